@@ -1,0 +1,2 @@
+export * from "./professional";
+export * from "./signingCredential";

@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+/** A `YYYY-MM-DD` string. Lexicographic order equals chronological order. */
+export type CalendarDate = string;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export const calendarDateSchema = z
+  .string({ error: "Choose a date." })
+  .trim()
+  .pipe(z.iso.date({ error: "Choose a valid date.", abort: true }))
+  .refine((date) => date >= "1900-01-01" && date < "2200-01-01", "Check the year of this date.");
+
+export const timestampSchema = z.iso.datetime();
+
+// A date-only ISO string parses as UTC, so the host's time zone cannot shift these results.
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
+}
+
+/** Last day of a leave period or a course; `start` counts as day one. */
+export function getLastDay(start: CalendarDate, dayCount: number): CalendarDate {
+  return addCalendarDays(start, dayCount - 1);
+}

@@ -1,0 +1,19 @@
+import { parsePhoneNumberFromString, type CountryCode } from "libphonenumber-js/max";
+import { z } from "zod";
+import { lineSchema } from "./text";
+
+export const INVALID_PHONE_MESSAGE = "Enter a valid phone number, with its area code.";
+
+export const emailSchema = lineSchema
+  .toLowerCase()
+  .pipe(z.email({ error: "Enter a valid e-mail address." }));
+
+/** E.164 form of `text`, or null when it is not a valid number. `region` is an ISO 3166 code. */
+export function normalizePhone(text: string, region: string): string | null {
+  const phone = parsePhoneNumberFromString(text, region as CountryCode);
+  return phone?.isValid() ? phone.number : null;
+}
+
+export function formatPhone(e164Number: string): string {
+  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+}

@@ -1,0 +1,60 @@
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
+import { format } from "date-fns/format";
+import { ptBR } from "date-fns/locale/pt-BR";
+import { parseISO } from "date-fns/parseISO";
+import { countDaysBetween, type CalendarDate } from "./calendarDates";
+import type { Language, Localized } from "./language";
+
+type AgeUnit = "year" | "month" | "day";
+
+const AGE_UNIT_NAMES: Localized<Record<AgeUnit, [singular: string, plural: string]>> = {
+  en: { year: ["year", "years"], month: ["month", "months"], day: ["day", "days"] },
+  "pt-BR": { year: ["ano", "anos"], month: ["mês", "meses"], day: ["dia", "dias"] },
+};
+const INFANT_AGE_LIMIT_MONTHS = 24;
+
+/** Printed form: "31 January 2027" or "31 de janeiro de 2027". */
+export function formatLongDate(date: CalendarDate, language: Language = "en"): string {
+  return language === "en"
+    ? format(parseISO(date), "d MMMM yyyy")
+    : format(parseISO(date), "d 'de' MMMM 'de' yyyy", { locale: ptBR });
+}
+
+/** List form: "31 Jan 2027". */
+export function formatShortDate(date: CalendarDate): string {
+  return format(parseISO(date), "d MMM yyyy");
+}
+
+/** Calendar date of `date` in the host's time zone. */
+export function toCalendarDate(date: Date): CalendarDate {
+  return format(date, "yyyy-MM-dd");
+}
+
+function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(parseISO(date), monthCount));
+}
+
+/** Whole years, or months and days below two years of age. */
+export function formatAge(
+  birthDate: CalendarDate,
+  today: CalendarDate,
+  language: Language = "en",
+): string {
+  function formatCount(count: number, unit: AgeUnit): string {
+    const [singular, plural] = AGE_UNIT_NAMES[language][unit];
+    return `${count} ${count === 1 ? singular : plural}`;
+  }
+
+  if (birthDate >= today) return formatCount(0, "day");
+
+  let monthCount = differenceInCalendarMonths(parseISO(today), parseISO(birthDate));
+  if (addCalendarMonths(birthDate, monthCount) > today) monthCount -= 1;
+  if (monthCount >= INFANT_AGE_LIMIT_MONTHS)
+    return formatCount(Math.floor(monthCount / 12), "year");
+
+  const dayCount = countDaysBetween(addCalendarMonths(birthDate, monthCount), today);
+  if (monthCount === 0) return formatCount(dayCount, "day");
+  if (dayCount === 0) return formatCount(monthCount, "month");
+  return `${formatCount(monthCount, "month")} ${formatCount(dayCount, "day")}`;
+}

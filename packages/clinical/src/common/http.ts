@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+export const idSchema = z.uuid({ error: "Expected a UUID." }).toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const revisionSchema = z.int32().min(1);
+
+export const pageQuerySchema = z.object({
+  cursor: z.base64url().max(2000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(200).default(30),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Messages keyed by dotted field path, such as `prescriptionItems.0.dose`. */
+export type FieldErrors = Record<string, string>;
+
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  /** On a duplicate conflict, the id of the record that already exists. */
+  existingId: z.uuid().optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

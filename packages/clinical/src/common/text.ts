@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { MAX_FIELD_LENGTH, MAX_PROSE_LENGTH } from "./limits";
+
+// With the u flag this range matches only unpaired surrogates, which PostgreSQL rejects.
+const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
+
+const storableTextSchema = z
+  .string({ error: "Fill in this field with text." })
+  .refine((text) => !text.includes("\0"), "Remove the NUL character from this text.")
+  .refine((text) => !UNPAIRED_SURROGATE.test(text), "Remove the broken character from this text.")
+  .normalize("NFC");
+
+/** Single-line text: NFC, trimmed, with whitespace runs collapsed. May be empty. */
+export const lineSchema = storableTextSchema
+  .overwrite((text) => text.replace(/\s+/g, " ").trim())
+  .max(MAX_FIELD_LENGTH, `Use at most ${MAX_FIELD_LENGTH} characters.`);
+
+/** Multi-line text: NFC with LF line endings, otherwise as typed. May be empty. */
+export const proseSchema = storableTextSchema
+  .overwrite((text) => text.replace(/\r\n?/g, "\n"))
+  .max(MAX_PROSE_LENGTH, "Use at most 20,000 characters.");
+
+/** Accepts null as an empty string. */
+export function mapNullToEmpty(schema: z.ZodString): z.ZodType<string, string | null> {
+  return schema
+    .nullable()
+    .transform((text) => text ?? "")
+    .pipe(z.string());
+}
+
+/** Parses null and blank text as null, and any other text with `schema`. */
+export function mapBlankToNull(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string({ error: "Fill in this field with text." })
+    .nullable()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(schema.nullable());
+}
+
+/** Search key that ignores letter case, accents, apostrophe variants and extra whitespace. */
+export function foldText(text: string): string {
+  return text
+    .replace(/[‘’ʼ`´]/g, "'")
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]|[\u200b-\u200f]/g, "")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+/** Joins the non-empty parts. */
+export function joinParts(
+  parts: readonly (string | null | undefined | false)[],
+  separator = " · ",
+): string {
+  return parts.filter(Boolean).join(separator);
+}

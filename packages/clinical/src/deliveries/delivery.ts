@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { timestampSchema } from "../common";
+
+export const channelSchema = z.enum(["email", "sms"]);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const deliverySchema = z.object({
+  id: z.uuid(),
+  documentId: z.uuid(),
+  channel: channelSchema,
+  destination: z.string(),
+  status: z.enum(["queued", "delivered", "failed"]),
+  error: z.string().nullable(),
+  linkStatus: z.enum(["active", "locked", "revoked"]),
+  createdAt: timestampSchema,
+  openedAt: timestampSchema.nullable(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const sendDocumentSchema = z.object({
+  channels: z.array(channelSchema).min(1, "Choose e-mail, SMS or both.").max(2),
+});
+export type SendDocumentRequest = z.infer<typeof sendDocumentSchema>;

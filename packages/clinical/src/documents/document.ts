@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { alertReportSchema } from "../alerts";
+import { timestampSchema } from "../common";
+import { deliverySchema } from "../deliveries";
+import { documentKindSchema } from "../generalDocuments";
+import { printoutSchema } from "../printouts";
+import { documentTypeSchema, storedDocumentBodySchema } from "./body";
+
+export const documentStatusSchema = z.enum(["draft", "issued", "sent", "viewed", "cancelled"]);
+export type DocumentStatus = z.infer<typeof documentStatusSchema>;
+
+export const documentListItemSchema = z.object({
+  id: z.uuid(),
+  patientId: z.uuid(),
+  patientName: z.string(),
+  type: documentTypeSchema,
+  kind: documentKindSchema.nullable(),
+  status: documentStatusSchema,
+  /** Display name, such as "Prescription" or "Referral: Cardiology". */
+  label: z.string(),
+  summary: z.string(),
+  /** The professional's calendar day of issue, or of creation for a draft. */
+  date: z.iso.date(),
+});
+export type DocumentListItem = z.infer<typeof documentListItemSchema>;
+
+export const documentSchema = storedDocumentBodySchema.extend({
+  ...documentListItemSchema.shape,
+  professionalId: z.uuid(),
+  revision: z.int(),
+  verificationCode: z.string().nullable(),
+  pdfUrl: z.string().nullable(),
+  templateId: z.uuid().nullable(),
+  protocolId: z.uuid().nullable(),
+  replacesId: z.uuid().nullable(),
+  replacedById: z.uuid().nullable(),
+  issuedAt: timestampSchema.nullable(),
+  cancelledAt: timestampSchema.nullable(),
+  cancelReason: z.string().nullable(),
+  createdAt: timestampSchema,
+  /** Frozen at issue, with the cancellation notice added after a cancel. Null for a draft. */
+  printout: printoutSchema.nullable(),
+  deliveries: z.array(deliverySchema),
+});
+export type ClinicalDocument = z.output<typeof documentSchema>;
+
+export const documentPreviewSchema = alertReportSchema.extend({
+  printout: printoutSchema,
+  fingerprint: z.string(),
+});
+export type DocumentPreview = z.infer<typeof documentPreviewSchema>;

@@ -1,0 +1,4 @@
+export * from "./body";
+export * from "./document";
+export * from "./items";
+export * from "./requests";

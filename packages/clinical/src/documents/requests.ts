@@ -1,0 +1,61 @@
+import { z } from "zod";
+import { signingCredentialSchema } from "../accounts";
+import {
+  calendarDateSchema,
+  idSchema,
+  lineSchema,
+  pageQuerySchema,
+  revisionSchema,
+} from "../common";
+import { documentBodySchema, documentTypeSchema } from "./body";
+import { documentStatusSchema } from "./document";
+
+const draftFieldsSchema = documentBodySchema
+  .extend({
+    patientId: idSchema,
+    templateId: idSchema.nullable(),
+    protocolId: idSchema.nullable(),
+    replacesId: idSchema.nullable(),
+  })
+  .partial();
+
+export const createDocumentSchema = draftFieldsSchema.extend({
+  id: idSchema,
+  type: documentTypeSchema,
+  patientId: idSchema,
+});
+export type CreateDocumentRequest = z.output<typeof createDocumentSchema>;
+
+export const updateDocumentSchema = draftFieldsSchema.extend({ revision: revisionSchema });
+export type UpdateDocumentRequest = z.output<typeof updateDocumentSchema>;
+
+export const documentListQuerySchema = pageQuerySchema.extend({
+  status: documentStatusSchema.optional(),
+  type: documentTypeSchema.optional(),
+  patientId: idSchema.optional(),
+  from: calendarDateSchema.optional(),
+  to: calendarDateSchema.optional(),
+});
+export type DocumentListQuery = z.output<typeof documentListQuerySchema>;
+
+const reviewSchema = z.object({
+  fingerprint: lineSchema,
+  reviewedAlertIds: z.array(lineSchema).max(2000).default([]),
+});
+
+export const issueDocumentSchema = signingCredentialSchema.extend(reviewSchema.shape);
+export type IssueDocumentRequest = z.output<typeof issueDocumentSchema>;
+
+export const issueBatchSchema = signingCredentialSchema.extend({
+  documents: z
+    .array(reviewSchema.extend({ id: idSchema }))
+    .min(1)
+    .max(20),
+});
+export type IssueBatchRequest = z.output<typeof issueBatchSchema>;
+
+export const cancelDocumentSchema = z.object({
+  reason: lineSchema.min(1, "Give a reason for cancelling."),
+});
+
+export const duplicateDocumentSchema = z.object({ id: idSchema });

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { lineSchema, mapNullToEmpty, MAX_LIST_LENGTH, proseSchema } from "../common";
+
+export const documentKindSchema = z.enum([
+  "letter",
+  "attendance",
+  "companion",
+  "referral",
+  "referral-reply",
+  "consultation-request",
+  "report",
+  "insurer-letter",
+  "fitness",
+  "consent",
+  "aftercare",
+  "dental-plan",
+  "travel-letter",
+]);
+export type DocumentKind = z.infer<typeof documentKindSchema>;
+
+const fieldRowSchema = z.record(lineSchema, proseSchema);
+const fieldValueSchema = z.union([
+  proseSchema,
+  z.boolean(),
+  z.array(proseSchema).max(MAX_LIST_LENGTH),
+  z.array(fieldRowSchema).max(MAX_LIST_LENGTH),
+]);
+
+/** The part of a document body that a general document uses. */
+export const generalContentSchema = z.object({
+  /** Null unless the document type is "other". */
+  kind: documentKindSchema.nullable(),
+  title: mapNullToEmpty(lineSchema),
+  bodyText: mapNullToEmpty(proseSchema),
+  /** Values of the fields that the kind's definition declares. */
+  fields: z.record(lineSchema, fieldValueSchema),
+  /** Values of the named blanks, keyed by blank name. */
+  blankValues: z.record(lineSchema, lineSchema),
+  diagnosisConsent: z.boolean(),
+  /** SVG path data of the on-screen signature of the patient or guardian. */
+  patientSignature: z
+    .string()
+    .max(50_000)
+    .regex(/^M[ML\d .,-]+$/, "Expected SVG path data with M and L commands only.")
+    .nullable(),
+});
+export type GeneralContent = z.output<typeof generalContentSchema>;

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import {
+  calendarDateSchema,
+  emailSchema,
+  idSchema,
+  lineSchema,
+  mapBlankToNull,
+  MAX_LIST_LENGTH,
+  proseSchema,
+  revisionSchema,
+  timestampSchema,
+} from "../common";
+
+export const sexSchema = z.enum(["female", "male", "other"], { error: "Choose the sex." });
+export type Sex = z.infer<typeof sexSchema>;
+
+export const patientFieldsSchema = z.object({
+  name: lineSchema.min(1, "Enter the patient's name."),
+  birthDate: calendarDateSchema,
+  sex: sexSchema,
+  taxId: mapBlankToNull(lineSchema),
+  email: mapBlankToNull(emailSchema),
+  phone: mapBlankToNull(lineSchema),
+  allergies: z.array(lineSchema).max(MAX_LIST_LENGTH),
+  /** With an empty `allergies` array, true means "none known" and false "not recorded". */
+  noKnownAllergies: z.boolean(),
+  notes: mapBlankToNull(proseSchema),
+  archived: z.boolean(),
+});
+export type PatientFields = z.output<typeof patientFieldsSchema>;
+
+const { name, birthDate, sex } = patientFieldsSchema.shape;
+
+export const createPatientSchema = patientFieldsSchema
+  .partial()
+  .extend({ id: idSchema, name, birthDate, sex });
+export type CreatePatientRequest = z.output<typeof createPatientSchema>;
+
+export const updatePatientSchema = patientFieldsSchema
+  .partial()
+  .extend({ revision: revisionSchema });
+export type UpdatePatientRequest = z.output<typeof updatePatientSchema>;
+
+export const patientSchema = patientFieldsSchema.extend({
+  id: z.uuid(),
+  professionalId: z.uuid(),
+  revision: z.int(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+export type Patient = z.output<typeof patientSchema>;

@@ -1,0 +1,88 @@
+import type { Profession, Professional } from "../accounts";
+import {
+  formatAge,
+  formatLongDate,
+  formatPhone,
+  type CalendarDate,
+  type Localized,
+} from "../common";
+import type { PatientFields } from "../patients";
+import type { Printout, PrintoutBlock } from "./printout";
+
+export type Issuer = Pick<
+  Professional,
+  | "name"
+  | "profession"
+  | "councilNumber"
+  | "councilState"
+  | "specialty"
+  | "phone"
+  | "documentLanguage"
+  | "letterheadName"
+  | "letterheadLine"
+  | "logoUrl"
+  | "signatureImageUrl"
+>;
+
+export type PrintoutContext = {
+  patient: PatientFields;
+  professional: Issuer;
+  today: CalendarDate;
+};
+
+/** Input of every document validator and printout builder. */
+export type DocumentContext = PrintoutContext & {
+  /** One printable line for each current medicine of the patient. */
+  currentMedicines: string[];
+};
+
+const COUNCIL_NAMES: Record<Profession, string> = { doctor: "CRM", dentist: "CRO" };
+
+const PATIENT_LABELS: Localized<{ birthDate: string; age: string; taxId: string }> = {
+  en: { birthDate: "Date of birth", age: "Age", taxId: "Tax ID" },
+  "pt-BR": { birthDate: "Nascimento", age: "Idade", taxId: "CPF" },
+};
+
+export function formatRegistration(
+  professional: Pick<Issuer, "profession" | "councilState" | "councilNumber">,
+): string {
+  const { profession, councilState, councilNumber } = professional;
+  return `${COUNCIL_NAMES[profession]}-${councilState} ${councilNumber}`;
+}
+
+/** Adds the letterhead, patient and issuer to `blocks`. */
+export function createPrintout(
+  title: string,
+  blocks: PrintoutBlock[],
+  { patient, professional, today }: PrintoutContext,
+): Printout {
+  const language = professional.documentLanguage;
+  const labels = PATIENT_LABELS[language];
+  const details = [
+    { label: labels.birthDate, value: formatLongDate(patient.birthDate, language) },
+    { label: labels.age, value: formatAge(patient.birthDate, today, language) },
+  ];
+  if (patient.taxId) details.push({ label: labels.taxId, value: patient.taxId });
+
+  return {
+    formatVersion: 1,
+    language,
+    letterhead: {
+      name: professional.letterheadName,
+      line: professional.letterheadLine,
+      logoUrl: professional.logoUrl,
+    },
+    title,
+    patient: { name: patient.name, details },
+    blocks,
+    issuer: {
+      name: professional.name,
+      registration: formatRegistration(professional),
+      specialty: professional.specialty,
+      phone: professional.phone && formatPhone(professional.phone),
+      signatureImageUrl: professional.signatureImageUrl,
+    },
+    issuance: null,
+    cancellationNotice: null,
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./createPrintout";
+export * from "./printout";
