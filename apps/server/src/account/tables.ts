@@ -1,0 +1,36 @@
+import type { Profession } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
+import type { Generated } from "kysely";
+
+export type AccountTables = {
+  professionals: {
+    id: string;
+    email: string;
+    password_hash: string;
+    pin_hash: string | null;
+    pin_failure_count: Generated<number>;
+    name: string;
+    profession: Profession;
+    council_number: string;
+    council_state: string;
+    specialty: string | null;
+    phone: string | null;
+    time_zone: string;
+    document_language: Generated<Language>;
+    letterhead_name: string | null;
+    letterhead_line: string | null;
+    logo_image_id: string | null;
+    signature_image_id: string | null;
+    notifications_enabled: Generated<boolean>;
+    deletion_requested_at: Date | null;
+    created_at: Date;
+  };
+  sessions: {
+    professional_id: string;
+    id: string;
+    token_hash: Buffer;
+    signing_secret_hash: Buffer | null;
+    expires_at: Date;
+  };
+  images: { professional_id: string; id: string; media_type: string; content: Buffer };
+};

@@ -1,0 +1,95 @@
+import swagger from "@fastify/swagger";
+import { errorBodySchema, MAX_JSON_BYTES } from "@rubrica/clinical/common";
+import Fastify, { LogController, type FastifyInstance } from "fastify";
+import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { accountRoutes } from "./account/routes";
+import { authRoutes } from "./auth/routes";
+import type { ServerContext, ServerDependencies } from "./context";
+import { createDb } from "./db/database";
+import { decisionSupportRoutes } from "./decisionSupport/routes";
+import { deliveryRoutes } from "./delivery/routes";
+import { documentRoutes } from "./documents/routes";
+import { historyRoutes } from "./history/routes";
+import { requireAuthentication } from "./http/authentication";
+import { handleError } from "./http/errorHandler";
+import { createNotFoundError } from "./http/errors";
+import { logResponse } from "./http/logging";
+import { systemRoutes } from "./http/systemRoutes";
+import { startWorker, type Worker } from "./jobs/worker";
+import { medicineRoutes } from "./medicines/routes";
+import { patientRoutes } from "./patients/routes";
+import { protocolRoutes } from "./protocols/routes";
+import { publicPageRoutes } from "./publicPages/routes";
+import { recordExportRoutes } from "./recordExport/routes";
+import { templateRoutes } from "./templates/routes";
+
+const PUBLIC_ROUTES = [systemRoutes, authRoutes, publicPageRoutes];
+
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  patientRoutes,
+  historyRoutes,
+  medicineRoutes,
+  recordExportRoutes,
+  documentRoutes,
+  deliveryRoutes,
+  templateRoutes,
+  protocolRoutes,
+  decisionSupportRoutes,
+];
+
+export type Server = { app: FastifyInstance; context: ServerContext };
+
+/** The job worker starts when `app` is ready. `app.close()` drains both, then ends the pool. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: dependencies.settings.trustProxy,
+    logger: dependencies.logging,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
+  });
+  const context = { ...dependencies, ownerDb: createDb(dependencies.pool), logger: app.log };
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas type the handlers and generate OpenAPI. The API tests enforce them.
+  app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError("address");
+  });
+  app.addHook("onRequest", (_request, reply, done) => {
+    void reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
+    done();
+  });
+  app.addHook("onResponse", logResponse);
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Rubrica API", version: "0.1.0" },
+      components: { securitySchemes: { bearerAuth: { type: "http", scheme: "bearer" } } },
+    },
+    transform: (route) => {
+      const response = { default: errorBodySchema, ...(route.schema?.response as object) };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+    },
+  });
+
+  for (const routes of PUBLIC_ROUTES) await app.register(routes, { context });
+  await app.register(async (signedInApp) => {
+    requireAuthentication(signedInApp, context);
+    for (const routes of SIGNED_IN_ROUTES) await signedInApp.register(routes, { context });
+  });
+
+  let worker: Worker | undefined;
+  app.addHook("onReady", async () => {
+    worker = await startWorker(context);
+  });
+  app.addHook("onClose", async () => {
+    await worker?.stop();
+    await context.pool.end();
+  });
+
+  return { app, context };
+}

@@ -1,0 +1,29 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type pg from "pg";
+import type { Db } from "./db/database";
+import type { DrugFactsSource } from "./decisionSupport/drugFactsSource";
+import type { Mailer } from "./messaging/mailer";
+import type { SmsSender } from "./messaging/smsSender";
+import type { Settings } from "./settings";
+
+export type Clock = { now(): Date };
+
+/** Everything that touches the outside world. Each entry point passes its own implementations. */
+export type ServerDependencies = {
+  settings: Settings;
+  pool: pg.Pool;
+  mailer: Mailer;
+  sms: SmsSender | null;
+  drugFacts: DrugFactsSource;
+  clock: Clock;
+  logging: { level: "info" | "warn"; stream?: { write(line: string): void } };
+};
+
+export type ServerContext = ServerDependencies & {
+  /** Bypasses row-level security. Only for sign-in, public pages, jobs and shared tables. */
+  ownerDb: Db;
+  logger: FastifyBaseLogger;
+};
+
+export type Routes = FastifyPluginAsyncZod<{ context: ServerContext }>;

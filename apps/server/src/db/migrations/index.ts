@@ -1,0 +1,22 @@
+import { tenancyScript } from "./001Tenancy";
+import { accountsScript } from "./002Accounts";
+import { patientsScript } from "./003Patients";
+import { templatesScript } from "./004Templates";
+import { documentsScript } from "./005Documents";
+import { deliveriesScript } from "./006Deliveries";
+import { historyScript } from "./007History";
+import { medicinesScript } from "./008Medicines";
+import { decisionSupportScript } from "./009DecisionSupport";
+
+/** Applied in key order. A released script never changes; add a new one. */
+export const MIGRATION_SCRIPTS: Record<string, string> = {
+  "001_tenancy": tenancyScript,
+  "002_accounts": accountsScript,
+  "003_patients": patientsScript,
+  "004_templates": templatesScript,
+  "005_documents": documentsScript,
+  "006_deliveries": deliveriesScript,
+  "007_history": historyScript,
+  "008_medicines": medicinesScript,
+  "009_decision_support": decisionSupportScript,
+};

@@ -1,0 +1,1 @@
+export type DrugFactsSource = Record<never, never>;

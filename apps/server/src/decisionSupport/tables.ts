@@ -1,0 +1,1 @@
+export type DecisionSupportTables = Record<never, never>;

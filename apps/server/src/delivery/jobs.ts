@@ -1,0 +1,3 @@
+import type { JobDefinition } from "../jobs/jobDefinition";
+
+export const deliveryJobs: JobDefinition[] = [];

@@ -1,0 +1,40 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
+import type { DocumentStatus, DocumentType, StoredDocumentBody } from "@rubrica/clinical/documents";
+import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
+import type { Printout } from "@rubrica/clinical/printouts";
+import type { Generated, JSONColumnType } from "kysely";
+
+export type DocumentTables = {
+  documents: {
+    professional_id: string;
+    id: string;
+    patient_id: string;
+    revision: Generated<number>;
+    type: DocumentType;
+    kind: DocumentKind | null;
+    status: Generated<DocumentStatus>;
+    body: JSONColumnType<StoredDocumentBody>;
+    label: string;
+    summary: string;
+    /** Folded body text and verification code. */
+    search_text: string;
+    /** Time of issue, or of creation for a draft. */
+    sort_at: Date;
+    /** `sort_at` as a day in the professional's time zone at that time. */
+    calendar_date: CalendarDate;
+    template_id: string | null;
+    protocol_id: string | null;
+    replaces_id: string | null;
+    replaced_by_id: string | null;
+    verification_code: string | null;
+    printout: JSONColumnType<Printout | null, string | null | undefined, string>;
+    logo_image_id: string | null;
+    signature_image_id: string | null;
+    has_pdf: Generated<boolean>;
+    issued_at: Date | null;
+    cancelled_at: Date | null;
+    cancelled_date: CalendarDate | null;
+    cancel_reason: string | null;
+    created_at: Date;
+  };
+};

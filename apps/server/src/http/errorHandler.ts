@@ -1,0 +1,44 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { ApiError, createValidationError } from "./errors";
+import { describeErrorForLog } from "./logging";
+
+const MAX_REPORTED_FIELD_COUNT = 50;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+
+  if (error.statusCode === 413) {
+    const megabyteLimit = Math.ceil(request.routeOptions.bodyLimit / BYTES_PER_MEGABYTE);
+    const message = `This is too large to send. The limit is ${megabyteLimit} MB.`;
+    return new ApiError(413, { code: "too_large", message });
+  }
+
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const fields: FieldErrors = {};
+    for (const issue of error.validation.slice(0, MAX_REPORTED_FIELD_COUNT)) {
+      const path = issue.instancePath.slice(1).replaceAll("/", ".") || "body";
+      fields[path] ??= issue.message ?? "Check this field.";
+    }
+    return createValidationError(fields);
+  }
+
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError(error.statusCode, { code: "malformed_request", message: error.message });
+  }
+
+  request.log.error({ error: describeErrorForLog(error) }, "Unhandled request error");
+  const message = "The server could not finish this. Try again.";
+  return new ApiError(500, { code: "server_error", message });
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, body } = toApiError(error, request);
+  void reply.status(statusCode).type("application/json").send(JSON.stringify(body));
+}

@@ -1,0 +1,32 @@
+import type { ErrorBody, FieldErrors } from "@rubrica/clinical/common";
+
+/** An expected refusal. `body.message` is shown to the user. */
+export class ApiError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly body: ErrorBody,
+  ) {
+    super(body.message);
+  }
+}
+
+export function createSignedOutError(): ApiError {
+  return new ApiError(401, { code: "signed_out", message: "You are signed out. Sign in again." });
+}
+
+export function createNotFoundError(recordName: string): ApiError {
+  return new ApiError(404, { code: "not_found", message: `This ${recordName} was not found.` });
+}
+
+export function createConflictError(code: string, message: string): ApiError {
+  return new ApiError(409, { code, message });
+}
+
+export function createStaleRevisionError(recordName: string): ApiError {
+  return createConflictError("stale_revision", `This ${recordName} was changed on another device.`);
+}
+
+export function createValidationError(fields: FieldErrors): ApiError {
+  const message = [...new Set(Object.values(fields))].join(" ");
+  return new ApiError(422, { code: "invalid", message, fields });
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import type { Routes } from "../context";
+import { ApiError } from "./errors";
+
+export const systemRoutes: Routes = async (app, { context }) => {
+  app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+
+  app.get(
+    "/health",
+    {
+      schema: {
+        summary: "Check that the database answers",
+        response: { 200: z.object({ status: z.string() }) },
+      },
+    },
+    async () => {
+      await context.pool.query("SELECT 1").catch(() => {
+        throw new ApiError(503, { code: "unavailable", message: "The database is unavailable." });
+      });
+      return { status: "ok" };
+    },
+  );
+};

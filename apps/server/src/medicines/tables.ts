@@ -1,0 +1,1 @@
+export type MedicineTables = Record<never, never>;

@@ -1,0 +1,24 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
+import type { Sex } from "@rubrica/clinical/patients";
+import type { Generated } from "kysely";
+
+export type PatientTables = {
+  patients: {
+    professional_id: string;
+    id: string;
+    revision: Generated<number>;
+    name: string;
+    folded_name: string;
+    birth_date: CalendarDate;
+    sex: Sex;
+    tax_id: string | null;
+    email: string | null;
+    phone: string | null;
+    allergies: Generated<string[]>;
+    no_known_allergies: Generated<boolean>;
+    notes: string | null;
+    archived: Generated<boolean>;
+    created_at: Date;
+    updated_at: Date;
+  };
+};
