@@ -1,0 +1,21 @@
+import type { ErrorBody } from "@rubrica/clinical/common";
+
+/** `status` is the HTTP status, or null when the API did not answer. */
+export type ApiError = ErrorBody & { status: number | null };
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === "object" && error !== null && "status" in error && "code" in error;
+}
+
+/** True when the API was unreachable or timed out. */
+export function isConnectionError(error: unknown): boolean {
+  return isApiError(error) && error.status === null;
+}
+
+export function isRetryableError(error: unknown): boolean {
+  return isApiError(error) && (error.status === null || error.status >= 500);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return isApiError(error) ? error.message : "Something went wrong. Try again.";
+}

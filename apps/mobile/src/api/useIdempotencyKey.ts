@@ -1,0 +1,8 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+
+/** A key that stays the same across retries and double taps. Renew it after a success. */
+export function useIdempotencyKey(): { idempotencyKey: string; renewIdempotencyKey: () => void } {
+  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
+  return { idempotencyKey, renewIdempotencyKey: () => setIdempotencyKey(randomUUID()) };
+}

@@ -1,0 +1,88 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { colors, spacing } from "../theme";
+import { LoadStateCard } from "./LoadStateCard";
+import { RequestErrorCard } from "./RequestErrorCard";
+import { useContentPadding } from "./useContentPadding";
+
+/** The part of an RTK Query infinite-query result that the list reads. */
+type PagedQuery = {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+};
+
+type Props<Item> = FlashListProps<Item> & {
+  query: PagedQuery;
+  /** Completes "Loading …" and "Could not load …". */
+  subject: string;
+  emptyState: ReactElement;
+};
+
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  subject,
+  emptyState,
+  ...listProps
+}: Props<Item>): ReactElement {
+  const contentPadding = useContentPadding();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!listProps.data?.length) return null;
+    if (query.isFetching) {
+      return query.hasNextPage ? (
+        <ActivityIndicator color={colors.primary} aria-label="Loading more" />
+      ) : null;
+    }
+    return (
+      <RequestErrorCard
+        error={query.error}
+        onRetry={query.hasNextPage ? loadNextPage : query.refetch}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a row added at the top lands above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentPadding}
+      ItemSeparatorComponent={RowSeparator}
+      ListEmptyComponent={
+        query.currentData ? emptyState : <LoadStateCard subject={subject} query={query} />
+      }
+      ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: 8 },
+  footer: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { colors, sizes, typography } from "../theme";
+import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
+import type { IconName } from "./Icon";
+import { InputBox } from "./InputBox";
+
+export type TextFieldProps = FieldFrameProps &
+  TextInputProps & { icon?: IconName; trailing?: ReactNode; ref?: Ref<TextInput> };
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
+      <InputBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {trailing}
+      </InputBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field - 2,
+    padding: 0,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    // InputBox draws the focus ring.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  // Past maxHeight the text scrolls inside the field, which keeps the caret above the keyboard.
+  multiline: {
+    minHeight: 96,
+    maxHeight: 260,
+    paddingVertical: 12,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: "top",
+  },
+});

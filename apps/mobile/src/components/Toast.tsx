@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { colors, radii, sizes, spacing } from "../theme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+
+type ToastType = "success" | "error";
+
+const VISIBILITY_MS: Record<ToastType, number> = { success: 2500, error: 6000 };
+
+export function showToast(message: string, type: ToastType = "success"): void {
+  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+  return (
+    <Row
+      role="status"
+      aria-hidden={!isVisible}
+      style={[styles.toast, type === "error" && styles.error]}
+    >
+      <Icon name={type === "error" ? "alert-circle" : "checkmark-circle"} color="textOnDark" />
+      <AppText variant="label" color="textOnDark" style={styles.message}>
+        {text1}
+      </AppText>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + sizes.tabBar + 2 * spacing.md}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: "90%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    backgroundColor: colors.featureCard,
+    borderRadius: radii.tile,
+  },
+  error: { backgroundColor: colors.danger },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export function DeliveryNotifier(): null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { showToast } from "../../../components/Toast";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { clearSession, type SessionState } from "../../../store/sessionSlice";
+import { useGetProfileQuery } from "../api";
+import { endSession, restoreSession } from "../sessionThunks";
+
+/** Restores the stored session, keeps its profile current, and signs out when its token is refused. */
+export function useSessionStatus(): SessionState["status"] {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => state.session.status);
+  useGetProfileQuery(undefined, { skip: status !== "signedIn", selectFromResult: () => ({}) });
+
+  useEffect(() => {
+    if (status === "restoring") dispatch(restoreSession()).catch(() => dispatch(clearSession()));
+    if (status === "expired") {
+      showToast("You were signed out. Sign in again to continue.", "error");
+      void dispatch(endSession());
+    }
+  }, [dispatch, status]);
+
+  return status;
+}

@@ -1,0 +1,66 @@
+import { baseApi } from "../../api/baseApi";
+import type { AppDispatch, AppThunk } from "../../store/createStore";
+import { putEntry } from "../../store/outboxSlice";
+import type { StoredAccountState } from "../../store/persistence/accountPersistence";
+import { updatePreferences } from "../../store/preferencesSlice";
+import {
+  beginClosingSession,
+  clearSession,
+  setSession,
+  type Session,
+} from "../../store/sessionSlice";
+import { deleteStoredSession, readStoredSession, writeStoredSession } from "./storedSession";
+
+function hydrateStore(dispatch: AppDispatch, { preferences, entries }: StoredAccountState): void {
+  if (preferences) dispatch(updatePreferences(preferences));
+  for (const entry of entries) dispatch(putEntry(entry));
+}
+
+export function startSession({ token, professional }: Session): AppThunk {
+  return async (dispatch, _getState, { services, persistence, enqueueUpload }) => {
+    // An upload that the previous account started must end before this token is in use.
+    await enqueueUpload(async () => {});
+    const storedState = await persistence.openAccount(professional.id);
+    await writeStoredSession(services.secretStore, { token, professionalId: professional.id });
+    hydrateStore(dispatch, storedState);
+    dispatch(setSession({ token, professional, wasRestored: false }));
+    await persistence.flushWrites();
+  };
+}
+
+/** Local cleanup only; the caller revokes the token. */
+export function endSession({ keepUnsyncedWork } = { keepUnsyncedWork: true }): AppThunk {
+  return async (dispatch, getState, { services, persistence }) => {
+    if (getState().session.status === "closing") return;
+    dispatch(beginClosingSession());
+    // One failed step must not skip the others or leave the user signed in.
+    await Promise.allSettled([
+      deleteStoredSession(services.secretStore),
+      services.deviceLock.deleteSigningSecret(),
+      services.pdf.deleteLocalFiles(),
+      persistence.closeAccount({ keepUnsyncedWork }),
+    ]);
+    dispatch(clearSession());
+    dispatch(baseApi.util.resetApiState());
+  };
+}
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { services, persistence }) => {
+    const storedSession = await readStoredSession(services.secretStore);
+    if (!storedSession) return void dispatch(clearSession());
+
+    const storedState = await persistence.openAccount(storedSession.professionalId);
+    // The iOS keychain outlives a reinstall, but the stored profile does not.
+    if (!storedState.professional) return dispatch(endSession());
+
+    hydrateStore(dispatch, storedState);
+    dispatch(
+      setSession({
+        token: storedSession.token,
+        professional: storedState.professional,
+        wasRestored: true,
+      }),
+    );
+  };
+}

@@ -1,0 +1,36 @@
+import { useEffect } from "react";
+import { shallowEqual } from "react-redux";
+import type { RootState } from "../../../store/createStore";
+import { useAppDispatch, useAppSelector, useIsOffline } from "../../../store/hooks";
+import type { OutboxEntry } from "../../../store/outboxEntries";
+import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
+import { canUpload, syncOutbox } from "../syncOutbox";
+
+const DEBOUNCE_MS = 500;
+const RETRY_INTERVAL_MS = 10_000;
+
+function selectUploadableContents(state: RootState): OutboxEntry["content"][] {
+  return Object.values(state.outbox.entries)
+    .filter(({ id }) => canUpload(state, id))
+    .map(({ content }) => content);
+}
+
+/** Uploads the outbox after each pause in editing. A component, so that edits re-render only it. */
+export function BackgroundSync(): null {
+  const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
+  const uploadableContents = useAppSelector(selectUploadableContents, shallowEqual);
+  useConnectivityMonitor();
+
+  useEffect(() => {
+    if (isOffline || uploadableContents.length === 0) return undefined;
+    const debounceTimer = setTimeout(() => dispatch(syncOutbox()), DEBOUNCE_MS);
+    const retryTimer = setInterval(() => dispatch(syncOutbox()), RETRY_INTERVAL_MS);
+    return () => {
+      clearTimeout(debounceTimer);
+      clearInterval(retryTimer);
+    };
+  }, [dispatch, isOffline, uploadableContents]);
+
+  return null;
+}

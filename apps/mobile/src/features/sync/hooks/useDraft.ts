@@ -1,0 +1,78 @@
+import { useEffect, useId, useMemo, useRef } from "react";
+import type { RootState } from "../../../store/createStore";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { isUnsynced, type DraftContent, type DraftEntry } from "../../../store/outboxEntries";
+import {
+  closeDraft,
+  discardDraft,
+  flushDraft,
+  openDraft,
+  selectOpenDraft,
+  startDraft,
+  updateDraft,
+} from "../draftThunks";
+
+export type DraftSaveStatus = "untouched" | "saving" | "saved" | "savedOnPhone" | "failed";
+
+export type DraftActions = {
+  /** Starts a draft that is saved only once it is edited or flushed. */
+  startDraft(content: DraftContent): void;
+  /** Rejects with an ApiError; its code is "not_a_draft" for an issued document. */
+  openDraft(id: string): Promise<void>;
+  updateDraft(getChanges: (content: DraftContent) => Partial<DraftContent>): void;
+  /** Resolves to the draft's id once the server has its latest content. */
+  flushDraft(): Promise<string>;
+  discardDraft(): void;
+};
+
+type DraftEditor = {
+  draft: DraftEntry | undefined;
+  saveStatus: DraftSaveStatus;
+  actions: DraftActions;
+};
+
+function selectSaveStatus(state: RootState, editorKey: string): DraftSaveStatus {
+  const draft = selectOpenDraft(state, editorKey);
+  if (!draft || !isUnsynced(draft)) return draft?.baseRevision ? "saved" : "untouched";
+  if (draft.rejection) return "failed";
+  const isBlocked =
+    state.connectivity.isOffline || state.outbox.entries[draft.content.patientId]?.rejection;
+  if (!isBlocked) return "saving";
+  return state.outbox.hasStorageFailure ? "failed" : "savedOnPhone";
+}
+
+/** One editor's draft. Each edit is stored on the phone at once and uploaded in the background. */
+export function useDraft(): DraftEditor {
+  const dispatch = useAppDispatch();
+  const editorKey = useId();
+  const pendingLoad = useRef<AbortController>(null);
+
+  useEffect(
+    () => () => {
+      pendingLoad.current?.abort();
+      dispatch(closeDraft(editorKey));
+    },
+    [dispatch, editorKey],
+  );
+
+  const actions = useMemo<DraftActions>(
+    () => ({
+      startDraft: (content) => dispatch(startDraft(editorKey, content)),
+      openDraft(id) {
+        pendingLoad.current?.abort();
+        pendingLoad.current = new AbortController();
+        return dispatch(openDraft(editorKey, id, pendingLoad.current.signal));
+      },
+      updateDraft: (getChanges) => dispatch(updateDraft(editorKey, getChanges)),
+      flushDraft: () => dispatch(flushDraft(editorKey)),
+      discardDraft: () => dispatch(discardDraft(editorKey)),
+    }),
+    [dispatch, editorKey],
+  );
+
+  return {
+    draft: useAppSelector((state) => selectOpenDraft(state, editorKey)),
+    saveStatus: useAppSelector((state) => selectSaveStatus(state, editorKey)),
+    actions,
+  };
+}

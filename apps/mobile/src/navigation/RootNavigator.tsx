@@ -1,0 +1,41 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import type { ReactElement } from "react";
+import { BrandedLoader } from "../components/BrandedLoader";
+import { AppLockGate } from "../features/lock/components/AppLockGate";
+import { DeliveryNotifier } from "../features/notifications/components/DeliveryNotifier";
+import { useSessionStatus } from "../features/session/hooks/useSessionStatus";
+import { BackgroundSync } from "../features/sync/components/BackgroundSync";
+import { colors, fontSources } from "../theme";
+import { AuthStack } from "./AuthStack";
+import { MainStack } from "./MainStack";
+
+const FONT_SOURCES = { ...fontSources, ...Ionicons.font };
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+export function RootNavigator(): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const status = useSessionStatus();
+
+  const isSessionSettled = status === "signedIn" || status === "signedOut";
+  if (!isSessionSettled || !(areFontsLoaded || fontError)) return <BrandedLoader />;
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      {status === "signedIn" ? (
+        <AppLockGate>
+          <MainStack />
+          <BackgroundSync />
+          <DeliveryNotifier />
+        </AppLockGate>
+      ) : (
+        <AuthStack />
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import { Stack } from "../stack";
+
+export const documentScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../stack";
+
+export const patientScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../stack";
+
+export const templateScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+export type DeviceLock = { deleteSigningSecret(): Promise<void> };
+
+export const expoDeviceLock: DeviceLock = { deleteSigningSecret: async () => {} };

@@ -1,0 +1,3 @@
+export type PdfService = { deleteLocalFiles(): Promise<void> };
+
+export const expoPdfService: PdfService = { deleteLocalFiles: async () => {} };

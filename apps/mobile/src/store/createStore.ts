@@ -1,0 +1,66 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { baseApi } from "../api/baseApi";
+import type { HttpClient } from "../api/httpClient";
+import type { DeviceServices } from "../services/deviceServices";
+import { createTaskQueue } from "../utils/taskQueue";
+import { connectivitySlice } from "./connectivitySlice";
+import { outboxSlice, setStorageFailure } from "./outboxSlice";
+import { createAccountPersistence } from "./persistence/accountPersistence";
+import { preferencesSlice } from "./preferencesSlice";
+import { sessionSlice } from "./sessionSlice";
+import type { StoreDependencies } from "./storeDependencies";
+
+const rootReducer = combineSlices(
+  baseApi,
+  connectivitySlice,
+  outboxSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: DeviceServices, httpClient: HttpClient): AppStore {
+  const persistence = createAccountPersistence(services.secretStore, (hasFailed) => {
+    if (hasFailed !== store.getState().outbox.hasStorageFailure)
+      store.dispatch(setStorageFailure(hasFailed));
+  });
+  const extraArgument = { services, httpClient, persistence, enqueueUpload: createTaskQueue() };
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      // Upload arguments are binary, and both checks walk the whole cache on each keystroke.
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+
+  store.subscribe(() => {
+    const { session, preferences, outbox } = store.getState();
+    if (session.status !== "signedIn" || !session.professional) return;
+    persistence.saveState({
+      professional: session.professional,
+      preferences,
+      entries: outbox.entries,
+    });
+  });
+  return store;
+}

@@ -1,0 +1,35 @@
+import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
+import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
+import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
+
+export const fontSources = {
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+};
+
+// Android ignores `fontWeight` for a font loaded at run time, so each weight is its own family.
+const MEDIUM = "PlusJakartaSans_500Medium";
+const BOLD = "PlusJakartaSans_700Bold";
+const EXTRA_BOLD = "PlusJakartaSans_800ExtraBold";
+
+export const typography = {
+  hero: { fontFamily: EXTRA_BOLD, fontSize: 26, lineHeight: 33 },
+  screenTitle: { fontFamily: EXTRA_BOLD, fontSize: 20, lineHeight: 26 },
+  cardTitle: { fontFamily: EXTRA_BOLD, fontSize: 18, lineHeight: 24 },
+  item: { fontFamily: EXTRA_BOLD, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: MEDIUM, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: BOLD, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: BOLD, fontSize: 13, lineHeight: 18 },
+  secondary: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: BOLD, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: BOLD,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: "uppercase",
+  },
+} as const;
+
+export type TextVariant = keyof typeof typography;

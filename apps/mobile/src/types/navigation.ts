@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+import type { AccountRoutes } from "./routes/account";
+import type { DecisionSupportRoutes } from "./routes/decisionSupport";
+import type { DocumentRoutes } from "./routes/documents";
+import type { MedicineRoutes } from "./routes/medicines";
+import type { PatientRoutes } from "./routes/patients";
+import type { TemplateRoutes } from "./routes/templates";
+import type { WizardRoutes } from "./routes/wizard";
+
+export type TabRoutes = {
+  Home: undefined;
+  Patients: undefined;
+  Documents: undefined;
+  More: undefined;
+};
+
+export type MainRoutes = AccountRoutes &
+  DecisionSupportRoutes &
+  DocumentRoutes &
+  MedicineRoutes &
+  PatientRoutes &
+  TemplateRoutes &
+  WizardRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined; UnsyncedWork: undefined };
+
+export type MainNavigation = NativeStackNavigationProp<MainRoutes>;
+export type MainScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<
+  MainRoutes,
+  Name
+>;

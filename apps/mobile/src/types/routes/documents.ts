@@ -1,0 +1,1 @@
+export type DocumentRoutes = { DocumentDetail: { documentId: string } };

@@ -1,0 +1,1 @@
+export type MedicineRoutes = { RecordExport: { patientId: string } };

@@ -1,0 +1,7 @@
+export type PatientRoutes = {
+  /** `patientId` edits a patient; `newPatientId` fixes the id of a new one. */
+  PatientForm: { patientId?: string; newPatientId?: string; returnOnSave?: boolean };
+  PatientDetail: { patientId: string };
+  /** `unsyncedNoteId` edits a note that is still in the outbox. */
+  NoteForm: { patientId: string; unsyncedNoteId?: string };
+};

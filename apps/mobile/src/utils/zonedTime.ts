@@ -1,0 +1,16 @@
+import { formatShortDate, type CalendarDate } from "@rubrica/clinical/common";
+
+// Hermes has gaps in its time zone support, so the server supplies the offset.
+function shiftTimestamp(timestamp: string, utcOffsetMinutes: number): string {
+  return new Date(Date.parse(timestamp) + utcOffsetMinutes * 60_000).toISOString();
+}
+
+export function getZonedDate(timestamp: string, utcOffsetMinutes: number): CalendarDate {
+  return shiftTimestamp(timestamp, utcOffsetMinutes).slice(0, 10);
+}
+
+/** "31 Jan 2027, 22:30". */
+export function formatTimestamp(timestamp: string, utcOffsetMinutes: number): string {
+  const zonedTimestamp = shiftTimestamp(timestamp, utcOffsetMinutes);
+  return `${formatShortDate(zonedTimestamp.slice(0, 10))}, ${zonedTimestamp.slice(11, 16)}`;
+}
