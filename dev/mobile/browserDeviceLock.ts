@@ -1,0 +1,3 @@
+import type { DeviceLock } from "../../apps/mobile/src/services/deviceLock";
+
+export const browserDeviceLock: DeviceLock = { deleteSigningSecret: async () => {} };

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Rubrica</title>
+    <style>
+      html {
+        height: 100%;
+        background: #123b43;
+      }
+      /* The transform makes the body contain fixed-position sheets too. */
+      body {
+        height: 100%;
+        max-width: 430px;
+        margin: 0 auto;
+        overflow: hidden;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

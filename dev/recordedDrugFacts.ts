@@ -1,0 +1,3 @@
+import type { DrugFactsSource } from "../apps/server/src/decisionSupport/drugFactsSource";
+
+export const recordedDrugFacts: DrugFactsSource = {};

@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+import { runAsProfessional, runAsSession } from "../../apps/server/src/db/tenantScope";
+import { runIdempotently } from "../../apps/server/src/http/idempotency";
+import { hashToken } from "../../apps/server/src/http/tokens";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+
+test("an unscoped query sees only the signed-in professional's rows", async () => {
+  const [account] = await Promise.all([createAccount(server), createAccount(server)]);
+
+  const rows = await runAsSession(server.context, hashToken(account.token), ({ db }) =>
+    db.selectFrom("professionals").select("id").execute(),
+  );
+
+  expect(rows).toEqual([{ id: account.id }]);
+});
+
+test("a row for another professional cannot be written", async () => {
+  const [account, otherAccount] = await Promise.all([createAccount(server), createAccount(server)]);
+  const image = {
+    professional_id: otherAccount.id,
+    id: randomUUID(),
+    media_type: "image/png",
+    content: Buffer.alloc(1),
+  };
+
+  const insert = runAsProfessional(server.context, account.id, ({ db }) =>
+    db.insertInto("images").values(image).execute(),
+  );
+
+  await expect(insert).rejects.toThrow("row-level security");
+});
+
+test("every table with a professional_id has row-level security", async () => {
+  const { rows } = await server.context.pool.query(`
+    SELECT relname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+    WHERE relkind = 'r' AND attname = 'professional_id' AND NOT relrowsecurity`);
+
+  expect(rows).toEqual([]);
+});
+
+test("an unknown token is refused before any work runs", async () => {
+  const scope = runAsSession(server.context, hashToken("unknown"), () => expect.unreachable());
+
+  await expect(scope).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("work that swallows a database error is not acknowledged", async () => {
+  const account = await createAccount(server);
+
+  const scope = runAsProfessional(server.context, account.id, ({ db }) =>
+    sql`SELECT 1 / 0`.execute(db).catch(() => "ignored"),
+  );
+
+  await expect(scope).rejects.toThrow("aborted");
+});
+
+test("parallel requests with one idempotency key share one result", async () => {
+  const account = await createAccount(server);
+  const requestHash = hashToken("request");
+
+  const results = await Promise.all(
+    Array.from({ length: 5 }, () =>
+      runAsProfessional(server.context, account.id, (tenant) =>
+        runIdempotently(tenant, requestHash, async () => randomUUID()),
+      ),
+    ),
+  );
+
+  expect(new Set(results).size).toBe(1);
+});

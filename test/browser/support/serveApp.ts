@@ -1,0 +1,57 @@
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { createServer, type AddressInfo } from "node:net";
+import { join } from "node:path";
+import fastifyStatic from "@fastify/static";
+import { readSettings } from "../../../apps/server/src/settings";
+import { ROOT_DIRECTORY } from "../../../dev/environment";
+import { spawnExpo } from "../../../dev/expo";
+import { startInbox } from "../../../dev/inbox";
+import { createDevServer, DEV_MAIL_FROM } from "../../../dev/server";
+import { createTestDatabase } from "../../support/database";
+
+async function exportBrowserApp() {
+  const expo = spawnExpo(["export", "--platform", "web", "--no-minify"], "", [
+    "ignore",
+    "ignore",
+    "inherit",
+  ]);
+  const [exitCode] = await once(expo, "exit");
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+}
+
+// PUBLIC_URL must be known before the server listens.
+async function findFreePort() {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  return port;
+}
+
+if (!process.env.REUSE_BROWSER_EXPORT) await exportBrowserApp();
+
+const database = await createTestDatabase();
+const inbox = await startInbox({ webPort: 0 });
+const port = await findFreePort();
+const settings = readSettings({
+  DATABASE_URL: database.url,
+  PUBLIC_URL: `http://127.0.0.1:${port}`,
+  APP_SECRET: randomBytes(32).toString("hex"),
+  SMTP_URL: inbox.smtpUrl,
+  MAIL_FROM: DEV_MAIL_FROM,
+  TRUST_PROXY: "true",
+});
+const { app } = await createDevServer(settings, { usePubChem: false, browserOrigins: [] });
+await app.register(fastifyStatic, { root: join(ROOT_DIRECTORY, "dev/mobile/dist") });
+await app.listen({ host: "127.0.0.1", port });
+
+process.on("SIGTERM", () => {});
+console.log(`Serving ${settings.publicUrl} with inbox ${inbox.webUrl}`);
+
+await once(process, "SIGTERM");
+app.server.closeAllConnections();
+await app.close();
+await inbox.stop();
+await database.drop();
+process.exit(0);

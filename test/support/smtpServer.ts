@@ -1,0 +1,45 @@
+import { simpleParser } from "mailparser";
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { SMTPServer } from "smtp-server";
+
+export type ReceivedMail = { to: string; subject: string; text: string };
+
+export type TestSmtpServer = {
+  url: string;
+  messages: ReceivedMail[];
+  /** How the server answers RCPT TO. */
+  mode: "accept" | "refuse" | "hang";
+  stop(): Promise<void>;
+};
+
+export async function startSmtpServer(): Promise<TestSmtpServer> {
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo(_address, _session, callback) {
+      if (testServer.mode === "accept") callback();
+      if (testServer.mode === "refuse") callback(new Error("Mailbox unavailable"));
+    },
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject = "", text = "" }) => {
+        for (const { address } of session.envelope.rcptTo)
+          testServer.messages.push({ to: address, subject, text });
+        callback();
+      }, callback);
+    },
+  });
+  // A killed client resets its connection.
+  server.on("error", () => {});
+  await once(server.listen(0, "127.0.0.1"), "listening");
+
+  const testServer: TestSmtpServer = {
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    messages: [],
+    mode: "accept",
+    stop: () => new Promise((resolve) => server.close(resolve)),
+  };
+  return testServer;
+}
