@@ -21,6 +21,7 @@ import { patientRoutes } from "./patients/routes";
 import { protocolRoutes } from "./protocols/routes";
 import { publicPageRoutes } from "./publicPages/routes";
 import { recordExportRoutes } from "./recordExport/routes";
+import { suggestionRoutes } from "./suggestions/routes";
 import { templateRoutes } from "./templates/routes";
 
 const PUBLIC_ROUTES = [systemRoutes, authRoutes, publicPageRoutes];
@@ -33,6 +34,7 @@ const SIGNED_IN_ROUTES = [
   recordExportRoutes,
   documentRoutes,
   deliveryRoutes,
+  suggestionRoutes,
   templateRoutes,
   protocolRoutes,
   decisionSupportRoutes,

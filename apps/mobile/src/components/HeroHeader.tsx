@@ -55,13 +55,13 @@ export function HeroHeader({ title, eyebrow, subtitle, leading, trailing }: Prop
 }
 
 const styles = StyleSheet.create({
-  header: { backgroundColor: colors.primary, overflow: "hidden" },
+  header: { marginBottom: -spacing.md, backgroundColor: colors.primary, overflow: "hidden" },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   titles: { flex: 1 },
   // Taller than its visible part, because a corner radius cannot exceed the height.
   pageEdge: {
     height: 2 * radii.sheet,
-    marginBottom: spacing.md - 2 * radii.sheet,
+    marginBottom: -radii.sheet,
     backgroundColor: colors.page,
     borderRadius: radii.sheet,
   },
