@@ -17,6 +17,13 @@ import {
 export const documentTypeSchema = z.enum(["prescription", "exam", "certificate", "other"]);
 export type DocumentType = z.infer<typeof documentTypeSchema>;
 
+export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
+  prescription: "Prescription",
+  exam: "Exam request",
+  certificate: "Certificate",
+  other: "General document",
+};
+
 /** Everything that the editors change. Fields that the type does not use stay empty. */
 export const documentBodySchema = generalContentSchema.extend({
   type: documentTypeSchema,

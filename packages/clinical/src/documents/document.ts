@@ -49,3 +49,6 @@ export const documentPreviewSchema = alertReportSchema.extend({
   fingerprint: z.string(),
 });
 export type DocumentPreview = z.infer<typeof documentPreviewSchema>;
+
+export const documentBatchSchema = z.object({ documents: z.array(documentSchema) });
+export type DocumentBatch = z.output<typeof documentBatchSchema>;

@@ -2,3 +2,4 @@ export * from "./body";
 export * from "./document";
 export * from "./items";
 export * from "./requests";
+export * from "./limits";

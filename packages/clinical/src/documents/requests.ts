@@ -9,6 +9,7 @@ import {
 } from "../common";
 import { documentBodySchema, documentTypeSchema } from "./body";
 import { documentStatusSchema } from "./document";
+import { MAX_BATCH_DOCUMENT_COUNT } from "./limits";
 
 const draftFieldsSchema = documentBodySchema
   .extend({
@@ -37,6 +38,16 @@ export const documentListQuerySchema = pageQuerySchema.extend({
   to: calendarDateSchema.optional(),
 });
 export type DocumentListQuery = z.output<typeof documentListQuerySchema>;
+export type DocumentFilters = Omit<DocumentListQuery, "cursor" | "limit">;
+
+export const previewQuerySchema = z.object({
+  /** Comma-separated ids of the drafts that will be issued in the same batch. */
+  signedWith: z
+    .string()
+    .transform((ids) => ids.split(",").filter(Boolean))
+    .pipe(z.array(idSchema).max(MAX_BATCH_DOCUMENT_COUNT))
+    .optional(),
+});
 
 const reviewSchema = z.object({
   fingerprint: lineSchema,
@@ -50,7 +61,11 @@ export const issueBatchSchema = signingCredentialSchema.extend({
   documents: z
     .array(reviewSchema.extend({ id: idSchema }))
     .min(1)
-    .max(20),
+    .max(MAX_BATCH_DOCUMENT_COUNT)
+    .refine(
+      (reviews) => new Set(reviews.map(({ id }) => id)).size === reviews.length,
+      "List each document once.",
+    ),
 });
 export type IssueBatchRequest = z.output<typeof issueBatchSchema>;
 

@@ -1,0 +1,91 @@
+import type { Page } from "@rubrica/clinical/common";
+import type {
+  ClinicalDocument,
+  DocumentBatch,
+  DocumentFilters,
+  DocumentListItem,
+  DocumentPreview,
+  IssueBatchRequest,
+  IssueDocumentRequest,
+} from "@rubrica/clinical/documents";
+import { baseApi, cursorPagination } from "../../api/baseApi";
+
+export type DocumentListArguments = DocumentFilters & { limit?: number };
+
+type Idempotent = { idempotencyKey?: string };
+
+const STATUS_CHANGE_TAGS = ["Documents", "History", "Medicines"] as const;
+
+export const {
+  useListDocumentsInfiniteQuery,
+  useGetDocumentQuery,
+  useLoadPreviewMutation,
+  useIssueDocumentMutation,
+  useIssueBatchMutation,
+  useCancelDocumentMutation,
+  useDuplicateDocumentMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listDocuments: build.infiniteQuery<Page<DocumentListItem>, DocumentListArguments, string>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) => ({
+        url: "/documents",
+        params: { ...queryArg, cursor: pageParam || undefined },
+      }),
+      providesTags: ["Documents"],
+    }),
+    getDocument: build.query<ClinicalDocument, string>({
+      query: (id) => ({ url: `/documents/${id}` }),
+      providesTags: ["Documents"],
+    }),
+    // A mutation, so that no cached fingerprint or alert is ever reused.
+    loadPreview: build.mutation<DocumentPreview, { id: string; signedWith?: string[] }>({
+      query: ({ id, signedWith }) => ({
+        url: `/documents/${id}/preview`,
+        params: { signedWith: signedWith?.join(",") },
+        skipOfflineCache: true,
+      }),
+    }),
+    issueDocument: build.mutation<
+      ClinicalDocument,
+      IssueDocumentRequest & Idempotent & { id: string }
+    >({
+      query: ({ id, idempotencyKey, ...body }) => ({
+        url: `/documents/${id}/issue`,
+        method: "POST",
+        body,
+        idempotencyKey,
+        cacheAs: `/documents/${id}`,
+      }),
+      invalidatesTags: STATUS_CHANGE_TAGS,
+    }),
+    issueBatch: build.mutation<DocumentBatch, IssueBatchRequest & Idempotent>({
+      query: ({ idempotencyKey, ...body }) => ({
+        url: "/documents/issue",
+        method: "POST",
+        body,
+        idempotencyKey,
+      }),
+      invalidatesTags: STATUS_CHANGE_TAGS,
+    }),
+    cancelDocument: build.mutation<ClinicalDocument, Idempotent & { id: string; reason: string }>({
+      query: ({ id, idempotencyKey, reason }) => ({
+        url: `/documents/${id}/cancel`,
+        method: "POST",
+        body: { reason },
+        idempotencyKey,
+        cacheAs: `/documents/${id}`,
+      }),
+      invalidatesTags: STATUS_CHANGE_TAGS,
+    }),
+    duplicateDocument: build.mutation<ClinicalDocument, { id: string; draftId: string }>({
+      query: ({ id, draftId }) => ({
+        url: `/documents/${id}/duplicate`,
+        method: "POST",
+        body: { id: draftId },
+        cacheAs: `/documents/${draftId}`,
+      }),
+      invalidatesTags: ["Documents", "History"],
+    }),
+  }),
+});
