@@ -21,7 +21,9 @@ export default defineConfig({
   },
   webServer: {
     command: "node --import tsx test/browser/support/serveApp.ts",
-    wait: { stdout: /Serving (?<app_url>\S+) with inbox (?<inbox_url>\S+)/ },
+    wait: {
+      stdout: /Serving (?<app_url>\S+) with inbox (?<inbox_url>\S+) on (?<test_database_name>\S+)/,
+    },
     stdout: "pipe",
     timeout: 600_000,
     gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },

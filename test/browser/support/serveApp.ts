@@ -46,8 +46,8 @@ const { app } = await createDevServer(settings, { usePubChem: false, browserOrig
 await app.register(fastifyStatic, { root: join(ROOT_DIRECTORY, "dev/mobile/dist") });
 await app.listen({ host: "127.0.0.1", port });
 
-process.on("SIGTERM", () => {});
-console.log(`Serving ${settings.publicUrl} with inbox ${inbox.webUrl}`);
+const databaseName = new URL(database.url).pathname.slice(1);
+console.log(`Serving ${settings.publicUrl} with inbox ${inbox.webUrl} on ${databaseName}`);
 
 await once(process, "SIGTERM");
 app.server.closeAllConnections();

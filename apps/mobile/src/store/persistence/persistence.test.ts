@@ -1,0 +1,121 @@
+import { randomUUID } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createEmptyBody } from "@rubrica/clinical/documents";
+import {
+  buildProfessional,
+  createMemorySecretStore,
+  createTestStore,
+} from "../../../../../test/native/testStore";
+import { endSession, restoreSession, startSession } from "../../features/session/sessionThunks";
+import { startDraft, updateDraft } from "../../features/sync/draftThunks";
+import type { AppStore } from "../createStore";
+import { openEncryptedStorage } from "./encryptedStorage";
+import { MAX_CACHE_BYTES, openResponseCache } from "./responseCache";
+
+const EDITOR_KEY = "editor";
+
+async function openStoreWithDraft() {
+  const professional = buildProfessional();
+  const { store, services } = await createTestStore({ professional });
+  store.dispatch(
+    startDraft(EDITOR_KEY, {
+      body: createEmptyBody("other"),
+      patientId: randomUUID(),
+      patientName: "Ana Teste",
+      templateId: null,
+      protocolId: null,
+      replacesId: null,
+    }),
+  );
+  return { store, services, professional };
+}
+
+async function typeText(store: AppStore, bodyText: string) {
+  store.dispatch(updateDraft(EDITOR_KEY, ({ body }) => ({ body: { ...body, bodyText } })));
+  await store.dispatch((_dispatch, _getState, { persistence }) => persistence.flushWrites());
+}
+
+function listDraftTexts(store: AppStore) {
+  return Object.values(store.getState().outbox.entries).map((entry) => entry.content.body.bodyText);
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+test("an unsynced draft survives a restart", async () => {
+  const { store, services } = await openStoreWithDraft();
+  await typeText(store, "Não enxágue 🙂");
+
+  const restarted = await createTestStore({ services, professional: null });
+  await restarted.store.dispatch(restoreSession());
+
+  expect(listDraftTexts(restarted.store)).toEqual(["Não enxágue 🙂"]);
+});
+
+test("a keystroke writes only its own draft", async () => {
+  const { store } = await openStoreWithDraft();
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  await typeText(store, "a");
+
+  expect(jest.mocked(AsyncStorage.setItem).mock.calls).toEqual([
+    [expect.stringContaining("/outbox/"), expect.any(String)],
+  ]);
+});
+
+test("a failed write is reported", async () => {
+  const { store } = await openStoreWithDraft();
+  const storageError = new Error("SQLITE_FULL");
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockRejectedValueOnce(storageError)
+    .mockRejectedValueOnce(storageError);
+
+  await typeText(store, "a");
+
+  expect(store.getState().outbox.hasStorageFailure).toBe(true);
+});
+
+test("signing out keeps nothing but unsynced work", async () => {
+  const { store } = await openStoreWithDraft();
+  await typeText(store, "Unsynced");
+
+  await store.dispatch(endSession());
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringContaining("/outbox/")]);
+});
+
+test("unsynced work returns with its own account only", async () => {
+  const { store, professional } = await openStoreWithDraft();
+  await typeText(store, "Unsynced");
+  await store.dispatch(endSession());
+
+  await store.dispatch(startSession({ token: "other", professional: buildProfessional() }));
+  expect(listDraftTexts(store)).toEqual([]);
+
+  await store.dispatch(endSession());
+  await store.dispatch(startSession({ token: "own", professional }));
+  expect(listDraftTexts(store)).toEqual(["Unsynced"]);
+});
+
+test("a deletion request wipes unsynced work too", async () => {
+  const { store } = await openStoreWithDraft();
+  await typeText(store, "Unsynced");
+
+  await store.dispatch(endSession({ keepUnsyncedWork: false }));
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("the response cache evicts its oldest responses to stay within its bound", async () => {
+  const cache = await openResponseCache(
+    await openEncryptedStorage(createMemorySecretStore(), randomUUID()),
+  );
+  const response = "x".repeat(300_000);
+
+  for (let index = 0; index < 10; index += 1) cache.writeResponse(`key ${index}`, response);
+
+  expect(await cache.readResponse("key 0")).toBeUndefined();
+  expect(await cache.readResponse("key 9")).toBe(response);
+  const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(records.map(([, value]) => value).join("").length).toBeLessThan(MAX_CACHE_BYTES);
+});
