@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
 import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
 
 export type FieldFrameProps = {
   label: string;
@@ -20,11 +21,7 @@ export function FieldFrame({ label, hideLabel, hint, error, grow, children }: Pr
     <View style={[styles.frame, grow && styles.grow]}>
       {!hideLabel && <AppText variant="label">{label}</AppText>}
       {children}
-      {error ? (
-        <AppText variant="secondary" color="danger" role="alert">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <AppText variant="secondary">{hint}</AppText> : null}
     </View>
   );
