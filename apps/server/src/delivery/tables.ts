@@ -1,1 +1,34 @@
-export type DeliveryTables = Record<never, never>;
+import type { Channel, Delivery } from "@rubrica/clinical/deliveries";
+import type { Generated } from "kysely";
+
+export type DeliveryTables = {
+  deliveries: {
+    professional_id: string;
+    id: string;
+    document_id: string;
+    /** 0 for the first send. The channels of one request share an index. */
+    send_index: number;
+    channel: Channel;
+    destination: string;
+    status: Generated<Delivery["status"]>;
+    error: string | null;
+    link_hash: Buffer;
+    link_status: Generated<Delivery["linkStatus"]>;
+    wrong_answer_count: Generated<number>;
+    /** When a worker last started sending. */
+    claimed_at: Date | null;
+    opened_at: Date | null;
+    created_at: Date;
+    /** When it was last queued, delivered, failed, first opened or locked. */
+    last_event_at: Date;
+  };
+  document_pdfs: { professional_id: string; document_id: string; content: Buffer };
+  /** One row for each session, so that a sign-out deletes the device's token. */
+  push_tokens: {
+    professional_id: string;
+    session_id: string;
+    token: string;
+    platform: string;
+    updated_at: Date;
+  };
+};

@@ -1,2 +1,5 @@
 export * from "./createPrintout";
+export * from "./issuance";
+export * from "./labels";
+export * from "./pdfSource";
 export * from "./printout";

@@ -45,6 +45,10 @@ const printoutBlockSchema = z.discriminatedUnion("type", [
   }),
 ]);
 export type PrintoutBlock = z.infer<typeof printoutBlockSchema>;
+export type BlockOfType<Type extends PrintoutBlock["type"]> = Extract<
+  PrintoutBlock,
+  { type: Type }
+>;
 
 /** Everything that is printed, as plain text in `language`. Image URLs name immutable images. */
 export const printoutSchema = z.object({

@@ -1,0 +1,79 @@
+import type { Delivery } from "@rubrica/clinical/deliveries";
+import type { Tenant } from "../db/tenantScope";
+
+/** Oldest first. */
+export async function listDeliveries(tenant: Tenant, documentId: string): Promise<Delivery[]> {
+  const rows = await tenant.db
+    .selectFrom("deliveries")
+    .select([
+      "id",
+      "channel",
+      "destination",
+      "status",
+      "error",
+      "link_status",
+      "created_at",
+      "opened_at",
+    ])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("document_id", "=", documentId)
+    .orderBy("send_index")
+    .orderBy("channel")
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    documentId,
+    channel: row.channel,
+    destination: row.destination,
+    status: row.status,
+    error: row.error,
+    linkStatus: row.link_status,
+    createdAt: row.created_at.toISOString(),
+    openedAt: row.opened_at?.toISOString() ?? null,
+  }));
+}
+
+/** The caller holds the document's lock. */
+export async function failQueuedDeliveries(tenant: Tenant, documentId: string): Promise<void> {
+  await tenant.db
+    .updateTable("deliveries")
+    .set({
+      status: "failed",
+      error: "The document was cancelled before this message was sent.",
+      last_event_at: tenant.now,
+    })
+    .where("professional_id", "=", tenant.professionalId)
+    .where("document_id", "=", documentId)
+    .where("status", "=", "queued")
+    .execute();
+}
+
+/** Revokes the links sent to `oldDestination`, and fails the messages still queued for it. */
+export async function revokeLinks(
+  tenant: Tenant,
+  patientId: string,
+  oldDestination: string,
+): Promise<void> {
+  const documentIds = tenant.db
+    .selectFrom("documents")
+    .select("id")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId);
+  const update = tenant.db
+    .updateTable("deliveries")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("document_id", "in", documentIds)
+    .where("destination", "=", oldDestination);
+
+  await Promise.all([
+    update.set({ link_status: "revoked" }).where("link_status", "=", "active").execute(),
+    update
+      .set({
+        status: "failed",
+        error: "The patient's contact changed before this message was sent.",
+        last_event_at: tenant.now,
+      })
+      .where("status", "=", "queued")
+      .execute(),
+  ]);
+}

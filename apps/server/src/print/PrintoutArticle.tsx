@@ -1,0 +1,102 @@
+import { joinParts } from "@rubrica/clinical/common";
+import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
+import type { VNode } from "preact";
+import { BlockSection } from "./BlockSection";
+import { splitClosingBlock } from "./pagination";
+
+/** Data URIs. */
+export type PrintoutImages = {
+  logo: string | null;
+  signature: string | null;
+  qrCode: string | null;
+};
+
+type Props = { printout: Printout; images: PrintoutImages };
+
+function Letterhead({ printout: { letterhead, issuer }, images }: Props): VNode {
+  return (
+    <header class="letterhead">
+      {images.logo && <img class="logo" src={images.logo} alt="" />}
+      <div class="clinic">
+        <p class="clinic-name">{letterhead.name ?? issuer.name}</p>
+        {letterhead.line && <p class="secondary">{letterhead.line}</p>}
+      </div>
+      <div class="letterhead-issuer secondary">
+        {letterhead.name && (
+          <p>
+            <strong>{issuer.name}</strong>
+          </p>
+        )}
+        <p>{joinParts([issuer.specialty, issuer.registration])}</p>
+        {issuer.phone && <p>{issuer.phone}</p>}
+      </div>
+    </header>
+  );
+}
+
+function Closing({ printout: { issuer, issuance, language }, images }: Props): VNode {
+  const labels = PRINTOUT_LABELS[language];
+  return (
+    <footer class="closing">
+      <div class="signer">
+        <div class="signature-space">
+          {images.signature && <img src={images.signature} alt={labels.signature} />}
+        </div>
+        <p>
+          <strong>{issuer.name}</strong>
+        </p>
+        <p class="secondary">{joinParts([issuer.specialty, issuer.registration])}</p>
+      </div>
+      {issuance && (
+        <div class="verification">
+          {images.qrCode && <img src={images.qrCode} alt={labels.qrCode} />}
+          <div>
+            <p>
+              {labels.verificationCode} <span class="code">{issuance.code}</span>
+            </p>
+            <p>{issuance.issuedAtText}</p>
+            <p class="secondary">{issuance.signingStatement}</p>
+            <p class="secondary">
+              {labels.verifyAt} {issuance.verificationUrl}
+            </p>
+          </div>
+        </div>
+      )}
+    </footer>
+  );
+}
+
+export function PrintoutArticle({ printout, images }: Props): VNode {
+  const { title, patient, cancellationNotice, language } = printout;
+  const { leadingBlocks, closingBlock, isContinuation } = splitClosingBlock(printout.blocks);
+  const closing = <Closing printout={printout} images={images} />;
+  return (
+    <article class="printout">
+      <Letterhead printout={printout} images={images} />
+      {cancellationNotice && <p class="cancellation">{cancellationNotice}</p>}
+      <h1>{title}</h1>
+      <section class="patient">
+        <p class="overline">{PRINTOUT_LABELS[language].patient}</p>
+        <p class="patient-name">{patient.name}</p>
+        <dl>
+          {patient.details.map(({ label, value }) => (
+            <div>
+              <dt>{label}</dt> <dd>{value}</dd>
+            </div>
+          ))}
+        </dl>
+      </section>
+      {leadingBlocks.map((block) => (
+        <BlockSection block={block} />
+      ))}
+      {closingBlock ? (
+        <div class={isContinuation ? "keep-together continuation" : "keep-together"}>
+          <BlockSection block={closingBlock} />
+          {closing}
+        </div>
+      ) : (
+        closing
+      )}
+    </article>
+  );
+}

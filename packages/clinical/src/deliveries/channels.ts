@@ -1,0 +1,48 @@
+import { formatPhone } from "../common";
+import type { Channel } from "./delivery";
+
+export const MAX_RESENDS_PER_DAY = 5;
+export const MAX_WRONG_ANSWER_COUNT = 5;
+
+export const CHANNEL_LABELS: Record<Channel, string> = { email: "E-mail", sms: "SMS" };
+
+export const CHANNEL_PROBLEM_MESSAGES = {
+  missing_email: "This patient has no e-mail address.",
+  missing_phone: "This patient has no phone number.",
+  sms_unavailable: "SMS is unavailable: it has not been set up for your clinic.",
+};
+export type ChannelProblem = keyof typeof CHANNEL_PROBLEM_MESSAGES;
+
+type Contacts = { email: string | null; phone: string | null };
+
+export type ChannelTarget =
+  | { channel: Channel; destination: string; problem: null }
+  | { channel: Channel; destination: null; problem: ChannelProblem };
+
+/** Where `channel` sends to, or why it cannot be used. */
+export function resolveChannelTarget(
+  channel: Channel,
+  contacts: Contacts,
+  isSmsAvailable: boolean,
+): ChannelTarget {
+  if (channel === "sms" && !isSmsAvailable) {
+    return { channel, destination: null, problem: "sms_unavailable" };
+  }
+  const destination = channel === "email" ? contacts.email : contacts.phone;
+  if (destination) return { channel, destination, problem: null };
+  const problem = channel === "email" ? "missing_email" : "missing_phone";
+  return { channel, destination: null, problem };
+}
+
+/** The usable part of the last choice, or else the first usable channel. */
+export function getDefaultChannels(
+  usableChannels: Channel[],
+  lastChannels: Channel[] | null,
+): Channel[] {
+  const rememberedChannels = usableChannels.filter((channel) => lastChannels?.includes(channel));
+  return rememberedChannels.length > 0 ? rememberedChannels : usableChannels.slice(0, 1);
+}
+
+export function formatDestination(channel: Channel, destination: string): string {
+  return channel === "sms" ? formatPhone(destination) : destination;
+}

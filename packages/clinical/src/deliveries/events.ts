@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { lineSchema } from "../common";
+import { channelSchema } from "./delivery";
+
+const deliveryEventSchema = z.object({
+  /** The same through polling and through push, so that the app reports an event once. */
+  id: z.string(),
+  type: z.enum(["delivered", "failed", "viewed", "locked"]),
+  documentId: z.uuid(),
+  channel: channelSchema,
+  patientName: z.string(),
+});
+export type DeliveryEvent = z.infer<typeof deliveryEventSchema>;
+
+export const deliveryActivitySchema = z.object({
+  /** Newest first. */
+  events: z.array(deliveryEventSchema),
+  hasQueuedDeliveries: z.boolean(),
+});
+export type DeliveryActivity = z.infer<typeof deliveryActivitySchema>;
+
+export const pushTokenSchema = z.object({
+  token: z.string().regex(/^[!-~]{1,4096}$/, "Expected 1 to 4096 printable ASCII characters."),
+  platform: lineSchema.min(1),
+});
+export type PushToken = z.infer<typeof pushTokenSchema>;

@@ -1,0 +1,32 @@
+import type { Localized } from "../common";
+
+const ENGLISH_LABELS = {
+  patient: "Patient",
+  verificationCode: "Verification code",
+  verifyAt: "Check this document at",
+  qrCode: "QR code of the verification address",
+  signature: "Signature",
+  issuedOn: "Issued on",
+  atTime: "at",
+  cancelledOn: "Cancelled on",
+  signingStatement: "Signed electronically in Rubrica, without a digital certificate.",
+  page: "Page",
+  ofPageCount: "of",
+};
+
+export const PRINTOUT_LABELS: Localized<typeof ENGLISH_LABELS> = {
+  en: ENGLISH_LABELS,
+  "pt-BR": {
+    patient: "Paciente",
+    verificationCode: "Código de verificação",
+    verifyAt: "Confira este documento em",
+    qrCode: "Código QR do endereço de verificação",
+    signature: "Assinatura",
+    issuedOn: "Emitido em",
+    atTime: "às",
+    cancelledOn: "Cancelado em",
+    signingStatement: "Assinado eletronicamente no Rubrica, sem certificado digital.",
+    page: "Página",
+    ofPageCount: "de",
+  },
+};
