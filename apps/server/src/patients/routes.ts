@@ -1,3 +1,98 @@
+import { createPageSchema, idParamsSchema } from "@rubrica/clinical/common";
+import {
+  createPatientSchema,
+  patientListQuerySchema,
+  patientMatchQuerySchema,
+  patientSchema,
+  updatePatientSchema,
+} from "@rubrica/clinical/patients";
+import { z } from "zod";
 import type { Routes } from "../context";
+import { deletePatient } from "./deletePatient";
+import { getPatient, listMatchingPatients, listPatients } from "./queries";
+import { createPatient, updatePatient } from "./savePatient";
 
-export const patientRoutes: Routes = async () => {};
+const patientPageSchema = createPageSchema(patientSchema);
+
+export const patientRoutes: Routes = async (app, { context }) => {
+  const { phoneRegion } = context.settings;
+
+  app.get(
+    "/patients",
+    {
+      schema: {
+        summary: "List patients by name, or search them by name or tax ID",
+        querystring: patientListQuerySchema,
+        response: { 200: patientPageSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => listPatients(tenant, request.query)),
+  );
+
+  app.get(
+    "/patients/matches",
+    {
+      schema: {
+        summary: "Find patients, archived or not, with the same name and birth date",
+        querystring: patientMatchQuerySchema,
+        response: { 200: patientPageSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => listMatchingPatients(tenant, request.query)),
+  );
+
+  app.post(
+    "/patients",
+    {
+      schema: {
+        summary: "Add a patient",
+        body: createPatientSchema,
+        response: { 200: patientSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => createPatient(tenant, request.body, phoneRegion)),
+  );
+
+  app.get(
+    "/patients/:id",
+    {
+      schema: {
+        summary: "Read a patient",
+        params: idParamsSchema,
+        response: { 200: patientSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => getPatient(tenant, request.params.id)),
+  );
+
+  app.patch(
+    "/patients/:id",
+    {
+      schema: {
+        summary: "Change, archive or restore a patient",
+        params: idParamsSchema,
+        body: updatePatientSchema,
+        response: { 200: patientSchema },
+      },
+    },
+    (request) =>
+      request.runAsTenant((tenant) =>
+        updatePatient(tenant, request.params.id, request.body, phoneRegion),
+      ),
+  );
+
+  app.delete(
+    "/patients/:id",
+    {
+      schema: {
+        summary: "Delete a patient who has no issued document, with their drafts and notes",
+        params: idParamsSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await request.runAsTenant((tenant) => deletePatient(tenant, request.params.id));
+      return reply.status(204).send();
+    },
+  );
+};

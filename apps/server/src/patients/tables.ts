@@ -8,10 +8,13 @@ export type PatientTables = {
     id: string;
     revision: Generated<number>;
     name: string;
+    /** `foldName(name)`. */
     folded_name: string;
     birth_date: CalendarDate;
     sex: Sex;
     tax_id: string | null;
+    /** `getTaxIdKey(tax_id)`; unique for each professional. */
+    tax_id_key: string | null;
     email: string | null;
     phone: string | null;
     allergies: Generated<string[]>;

@@ -1,1 +1,4 @@
+export * from "./entry";
+export * from "./events";
+export * from "./leave";
 export * from "./notes";

@@ -1,1 +1,4 @@
+export * from "./allergies";
 export * from "./patient";
+export * from "./search";
+export * from "./validation";

@@ -8,6 +8,7 @@ CREATE TABLE patients (
   birth_date date NOT NULL,
   sex text NOT NULL CHECK (sex IN ('female', 'male', 'other')),
   tax_id text,
+  tax_id_key text,
   email text,
   phone text,
   allergies text[] NOT NULL DEFAULT '{}',
@@ -19,5 +20,7 @@ CREATE TABLE patients (
   PRIMARY KEY (professional_id, id)
 );
 CREATE INDEX patients_by_name ON patients (professional_id, archived, folded_name, id);
+CREATE UNIQUE INDEX patients_by_tax_id ON patients (professional_id, tax_id_key)
+  WHERE tax_id_key IS NOT NULL;
 CALL isolate_tenant_table('patients');
 `;

@@ -1,0 +1,66 @@
+import { MAX_LIST_LENGTH, type CalendarDate } from "@rubrica/clinical/common";
+import {
+  countRecentLeaveDays,
+  LEAVE_WINDOW_DAYS,
+  type DocumentHistoryEntry,
+  type LeavePeriod,
+  type PatientOverview,
+} from "@rubrica/clinical/history";
+import { sql } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { getPatient } from "../patients/queries";
+
+// Types and statuses are SQL literals here, because a parameter cannot match a partial index.
+
+async function getLastEntryDate(tenant: Tenant, patientId: string): Promise<CalendarDate | null> {
+  const isOfPatient = sql`professional_id = ${tenant.professionalId} AND patient_id = ${patientId}`;
+  const { rows } = await sql<{ date: CalendarDate | null }>`
+    SELECT greatest(
+      (SELECT calendar_date FROM documents WHERE ${isOfPatient} AND status <> 'draft'
+       ORDER BY calendar_date DESC LIMIT 1),
+      (SELECT calendar_date FROM history_events WHERE ${isOfPatient}
+       ORDER BY calendar_date DESC LIMIT 1)
+    ) AS date`.execute(tenant.db);
+  return rows[0]?.date ?? null;
+}
+
+function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<LeavePeriod[]> {
+  const start = sql<CalendarDate>`(body->>'certificateStart')::date`;
+  const dayCount = sql<number>`(body->>'certificateDays')::integer`;
+  return tenant.db
+    .selectFrom("documents")
+    .select([start.as("start"), dayCount.as("dayCount")])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where(sql<boolean>`type = 'certificate' AND status NOT IN ('draft', 'cancelled')`)
+    .where(dayCount, ">", sql<number>`${tenant.today}::date - ${start} - ${LEAVE_WINDOW_DAYS}`)
+    .execute();
+}
+
+function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHistoryEntry[]> {
+  return tenant.db
+    .selectFrom("documents")
+    .select(["id", "type", "kind", "status", "label", "summary"])
+    .select(["calendar_date as date", "cancel_reason as cancelReason"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("status", "=", sql.lit("draft"))
+    .orderBy("sort_at", "desc")
+    .orderBy("id", "desc")
+    .limit(MAX_LIST_LENGTH)
+    .execute();
+}
+
+export async function getPatientOverview(
+  tenant: Tenant,
+  patientId: string,
+): Promise<PatientOverview> {
+  const [patient, lastEntryDate, leavePeriods, drafts] = await Promise.all([
+    getPatient(tenant, patientId),
+    getLastEntryDate(tenant, patientId),
+    listRecentLeavePeriods(tenant, patientId),
+    listDrafts(tenant, patientId),
+  ]);
+  const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
+  return { patient, lastEntryDate, leaveDayCount, drafts };
+}

@@ -1,0 +1,119 @@
+import { idSchema, MAX_LIST_LENGTH, type Page } from "@rubrica/clinical/common";
+import {
+  foldName,
+  parsePatientSearch,
+  type Patient,
+  type PatientListQuery,
+  type PatientMatchQuery,
+} from "@rubrica/clinical/patients";
+import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
+import { z } from "zod";
+import type { Database } from "../db/database";
+import { createPage, decodeCursor } from "../db/keyset";
+import { toContainsPattern } from "../db/likePattern";
+import type { Tenant } from "../db/tenantScope";
+import { createNotFoundError } from "../http/errors";
+
+type PatientRow = Selectable<Database["patients"]>;
+type PatientSelect = SelectQueryBuilder<Database, "patients", PatientRow>;
+
+const sortKeySchema = z.tuple([z.string().refine((name) => !name.includes("\0")), idSchema]);
+
+export function toPatient(row: PatientRow): Patient {
+  return {
+    id: row.id,
+    professionalId: row.professional_id,
+    revision: row.revision,
+    name: row.name,
+    birthDate: row.birth_date,
+    sex: row.sex,
+    taxId: row.tax_id,
+    email: row.email,
+    phone: row.phone,
+    allergies: row.allergies,
+    noKnownAllergies: row.no_known_allergies,
+    notes: row.notes,
+    archived: row.archived,
+    createdAt: row.created_at.toISOString(),
+    updatedAt: row.updated_at.toISOString(),
+  };
+}
+
+function selectPatients({ db, professionalId }: Tenant): PatientSelect {
+  return db.selectFrom("patients").selectAll().where("professional_id", "=", professionalId);
+}
+
+async function loadPatient(select: PatientSelect, id: string): Promise<Patient> {
+  const row = await select.where("id", "=", id).executeTakeFirst();
+  if (!row) throw createNotFoundError("patient");
+  return toPatient(row);
+}
+
+export function getPatient(tenant: Tenant, id: string): Promise<Patient> {
+  return loadPatient(selectPatients(tenant), id);
+}
+
+/** Blocks edits, deletion and other lockers until the transaction ends. Drafts can still be saved. */
+export function lockPatient(tenant: Tenant, id: string): Promise<Patient> {
+  return loadPatient(selectPatients(tenant).forNoKeyUpdate(), id);
+}
+
+/** As `lockPatient`, and also blocks the insertion of rows that reference the patient. */
+export function lockPatientForDeletion(tenant: Tenant, id: string): Promise<Patient> {
+  return loadPatient(selectPatients(tenant).forUpdate(), id);
+}
+
+function applySearch(select: PatientSelect, searchText: string): PatientSelect {
+  const { nameWords, taxIdKey } = parsePatientSearch(searchText);
+  if (nameWords.length === 0) return select;
+  const namePatterns = nameWords.map(toContainsPattern);
+  const taxIdPattern = taxIdKey && toContainsPattern(taxIdKey);
+  return select.where(
+    sql<boolean>`(folded_name LIKE ALL (${namePatterns}) OR tax_id_key LIKE ${taxIdPattern})`,
+  );
+}
+
+export async function listPatients(
+  tenant: Tenant,
+  query: PatientListQuery,
+): Promise<Page<Patient>> {
+  let select = applySearch(selectPatients(tenant).where("archived", "=", query.archived), query.q);
+  const cursorKey = decodeCursor(query.cursor, sortKeySchema);
+  if (cursorKey) {
+    const [foldedName, id] = cursorKey;
+    select = select.where(sql<boolean>`(folded_name, id) > (${foldedName}, ${id})`);
+  }
+  const rows = await select
+    .orderBy("folded_name")
+    .orderBy("id")
+    .limit(query.limit + 1)
+    .execute();
+  return createPage(rows, query.limit, {
+    toItem: toPatient,
+    getSortKey: (row) => [row.folded_name, row.id],
+  });
+}
+
+/** Patients, archived or not, with the same folded name and birth date. */
+export async function listMatchingPatients(
+  tenant: Tenant,
+  { name, birthDate }: PatientMatchQuery,
+): Promise<Page<Patient>> {
+  const rows = await selectPatients(tenant)
+    // Naming both values lets the lookup use the index, in which `archived` precedes the name.
+    .where("archived", "in", [false, true])
+    .where("folded_name", "=", foldName(name))
+    .where("birth_date", "=", birthDate)
+    .orderBy("created_at")
+    .limit(MAX_LIST_LENGTH)
+    .execute();
+  return { items: rows.map(toPatient), nextCursor: null };
+}
+
+export async function findPatientByTaxIdKey(
+  tenant: Tenant,
+  taxIdKey: string,
+): Promise<Patient | undefined> {
+  const row = await selectPatients(tenant).where("tax_id_key", "=", taxIdKey).executeTakeFirst();
+  return row && toPatient(row);
+}

@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { foldText, lineSchema, pageQuerySchema } from "../common";
+import { patientFieldsSchema, type PatientFields } from "./patient";
+
+export const patientListQuerySchema = pageQuerySchema.extend({
+  q: lineSchema.default(""),
+  archived: z.stringbool().default(false),
+});
+export type PatientListQuery = z.output<typeof patientListQuerySchema>;
+
+export const patientMatchQuerySchema = patientFieldsSchema.pick({ name: true, birthDate: true });
+export type PatientMatchQuery = z.output<typeof patientMatchQuerySchema>;
+
+/** A patient matches when the name holds every word, or the tax ID holds `taxIdKey`. */
+type PatientSearch = { nameWords: string[]; taxIdKey: string | null };
+
+/** Sort and search key of a name. "D'Ávila-Reis" and "davila reis" have the same key. */
+export function foldName(name: string): string {
+  return foldText(name)
+    .replaceAll("'", "")
+    .replace(/[\s.,-]+/g, " ")
+    .trim();
+}
+
+/** The letters and digits of `taxId`, or null when it has no digit, as in "N/A". */
+export function getTaxIdKey(taxId: string | null): string | null {
+  const key = foldText(taxId ?? "").replace(/[^a-z\d]/g, "");
+  return /\d/.test(key) ? key : null;
+}
+
+export function parsePatientSearch(searchText: string): PatientSearch {
+  return {
+    nameWords: foldName(searchText).split(" ").filter(Boolean),
+    taxIdKey: getTaxIdKey(searchText),
+  };
+}
+
+/** In-memory equivalent of the server's search, for unsynced and cached patients. */
+export function matchesPatientSearch(
+  patient: Pick<PatientFields, "name" | "taxId">,
+  { nameWords, taxIdKey }: PatientSearch,
+): boolean {
+  if (taxIdKey !== null && getTaxIdKey(patient.taxId)?.includes(taxIdKey)) return true;
+  const foldedName = foldName(patient.name);
+  return nameWords.every((word) => foldedName.includes(word));
+}

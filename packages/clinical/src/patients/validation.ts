@@ -1,0 +1,22 @@
+import {
+  INVALID_PHONE_MESSAGE,
+  normalizePhone,
+  type CalendarDate,
+  type FieldErrors,
+} from "../common";
+import type { PatientFields } from "./patient";
+
+export type PatientValidationContext = { today: CalendarDate; phoneRegion: string };
+
+/** The rules that `patientFieldsSchema` cannot express, because they depend on `context`. */
+export function validatePatientFields(
+  { birthDate, phone }: Partial<PatientFields>,
+  context: PatientValidationContext,
+): FieldErrors {
+  const errors: FieldErrors = {};
+  if (birthDate && birthDate > context.today) {
+    errors.birthDate = "The birth date cannot be in the future.";
+  }
+  if (phone && !normalizePhone(phone, context.phoneRegion)) errors.phone = INVALID_PHONE_MESSAGE;
+  return errors;
+}
