@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { ApiUrlContext } from "./src/api/apiUrl";
 import { createHttpClient } from "./src/api/httpClient";
 import { ToastHost } from "./src/components/Toast";
 import { RootNavigator } from "./src/navigation/RootNavigator";
@@ -16,13 +17,15 @@ export function createApp(services: DeviceServices, apiUrl: string): ComponentTy
     return (
       <GestureHandlerRootView>
         <DeviceServicesContext value={services}>
-          <Provider store={store}>
-            <SafeAreaProvider>
-              <StatusBar style="dark" />
-              <RootNavigator />
-              <ToastHost />
-            </SafeAreaProvider>
-          </Provider>
+          <ApiUrlContext value={apiUrl}>
+            <Provider store={store}>
+              <SafeAreaProvider>
+                <StatusBar style="dark" />
+                <RootNavigator />
+                <ToastHost />
+              </SafeAreaProvider>
+            </Provider>
+          </ApiUrlContext>
         </DeviceServicesContext>
       </GestureHandlerRootView>
     );

@@ -4,6 +4,7 @@ import { renderAsync } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { ApiUrlContext } from "../../apps/mobile/src/api/apiUrl";
 import { DeviceServicesContext } from "../../apps/mobile/src/services/deviceServices";
 import { createTestStore, type TestStoreOptions } from "./testStore";
 
@@ -14,15 +15,17 @@ export async function renderInApp(element: ReactElement, options?: TestStoreOpti
   const { store, services } = await createTestStore(options);
   await renderAsync(
     <DeviceServicesContext value={services}>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <NavigationContainer>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Subject">{() => element}</Stack.Screen>
-            </Stack.Navigator>
-          </NavigationContainer>
-        </SafeAreaProvider>
-      </Provider>
+      <ApiUrlContext value="http://127.0.0.1">
+        <Provider store={store}>
+          <SafeAreaProvider>
+            <NavigationContainer>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+              </Stack.Navigator>
+            </NavigationContainer>
+          </SafeAreaProvider>
+        </Provider>
+      </ApiUrlContext>
     </DeviceServicesContext>,
   );
   return { store, services };

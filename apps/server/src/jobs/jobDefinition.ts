@@ -6,6 +6,7 @@ export type JobDefinition = {
   name: string;
   /** Cron pattern in UTC, for a recurring job. One server runs each occurrence. */
   schedule?: string;
+  runsAtStartup?: boolean;
   run(context: ServerContext, payload: unknown): Promise<void>;
 };
 

@@ -42,6 +42,10 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
     ),
   });
 
+  for (const { name, runsAtStartup } of JOBS) {
+    if (runsAtStartup) await runner.addJob(name, {}, { jobKey: name });
+  }
+
   return {
     async stop() {
       await runner.stop();
