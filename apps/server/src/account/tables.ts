@@ -1,6 +1,10 @@
-import type { Profession } from "@rubrica/clinical/accounts";
+import type { Profession, SignUpRequest } from "@rubrica/clinical/accounts";
 import type { Language } from "@rubrica/clinical/common";
 import type { Generated } from "kysely";
+
+export type ChallengePurpose = "sign_up" | "sign_in" | "password_reset" | "pin_reset";
+
+export type SignUpDetails = Omit<SignUpRequest, "email" | "password"> & { passwordHash: string };
 
 export type AccountTables = {
   professionals: {
@@ -23,6 +27,7 @@ export type AccountTables = {
     signature_image_id: string | null;
     notifications_enabled: Generated<boolean>;
     deletion_requested_at: Date | null;
+    purged_at: Date | null;
     created_at: Date;
   };
   sessions: {
@@ -31,6 +36,18 @@ export type AccountTables = {
     token_hash: Buffer;
     signing_secret_hash: Buffer | null;
     expires_at: Date;
+  };
+  challenges: {
+    id: string;
+    purpose: ChallengePurpose;
+    email: string;
+    professional_id: string | null;
+    sign_up_details: SignUpDetails | null;
+    /** Null when no code was sent, so that every answer is wrong. */
+    code_hash: Buffer | null;
+    attempt_count: Generated<number>;
+    expires_at: Date;
+    created_at: Date;
   };
   images: { professional_id: string; id: string; media_type: string; content: Buffer };
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "date-fns/addDays";
 import type { Db } from "../db/database";
+import type { Tenant } from "../db/tenantScope";
 import { generateToken, hashToken } from "../http/tokens";
 
 const SESSION_LIFETIME_DAYS = 30;
@@ -18,4 +19,24 @@ export async function createSession(db: Db, professionalId: string, now: Date): 
     })
     .execute();
   return token;
+}
+
+export async function revokeCurrentSession(tenant: Tenant): Promise<void> {
+  await tenant.db
+    .deleteFrom("sessions")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", tenant.sessionId)
+    .execute();
+}
+
+export async function revokeSessions(
+  db: Db,
+  professionalId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("professional_id", "=", professionalId)
+    .where("id", "is distinct from", keptSessionId)
+    .execute();
 }

@@ -1,2 +1,5 @@
+export * from "./authRequests";
+export * from "./deletion";
 export * from "./professional";
+export * from "./profile";
 export * from "./signingCredential";

@@ -19,8 +19,11 @@ CREATE TABLE professionals (
   signature_image_id uuid,
   notifications_enabled boolean NOT NULL DEFAULT true,
   deletion_requested_at timestamptz(3),
+  purged_at timestamptz(3),
   created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX professionals_by_deletion_request ON professionals (deletion_requested_at)
+  WHERE deletion_requested_at IS NOT NULL;
 CALL isolate_tenant_table('professionals', 'id');
 
 CREATE TABLE sessions (
@@ -32,6 +35,20 @@ CREATE TABLE sessions (
   PRIMARY KEY (professional_id, id)
 );
 CALL isolate_tenant_table('sessions');
+
+-- One row for each attempt that awaits an e-mailed code. The tenant role has no access.
+CREATE TABLE challenges (
+  id uuid PRIMARY KEY,
+  purpose text NOT NULL CHECK (purpose IN ('sign_up', 'sign_in', 'password_reset', 'pin_reset')),
+  email text NOT NULL,
+  professional_id uuid REFERENCES professionals ON DELETE CASCADE,
+  sign_up_details jsonb,
+  code_hash bytea,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz(3) NOT NULL,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX challenges_by_professional ON challenges (professional_id);
 
 -- Rows are immutable: an issued printout refers to its images by id.
 CREATE TABLE images (

@@ -1,0 +1,14 @@
+import type { Issuer } from "@rubrica/clinical/printouts";
+import type { Tenant } from "../db/tenantScope";
+import { getProfessionalRow, toIssuer } from "./professionals";
+
+type IssuerWithImageIds = Issuer & { logoImageId: string | null; signatureImageId: string | null };
+
+export async function getIssuer(tenant: Tenant): Promise<IssuerWithImageIds> {
+  const row = await getProfessionalRow(tenant);
+  return {
+    ...toIssuer(row),
+    logoImageId: row.logo_image_id,
+    signatureImageId: row.signature_image_id,
+  };
+}

@@ -1,0 +1,15 @@
+import { lineSchema } from "@rubrica/clinical/common";
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = lineSchema.refine(
+  isTimeZone,
+  "Choose a time zone such as America/Sao_Paulo.",
+);

@@ -1,0 +1,48 @@
+import { EMAIL_CODE_LIFETIME_MINUTES } from "@rubrica/clinical/accounts";
+import type { ChallengePurpose } from "../account/tables";
+import type { ServerContext } from "../context";
+import { ApiError } from "../http/errors";
+import { describeErrorForLog } from "../http/logging";
+import type { MailMessage } from "../messaging/mailer";
+
+type MailContent = Omit<MailMessage, "to">;
+
+const ACTION_DESCRIPTIONS: Record<ChallengePurpose, string> = {
+  sign_up: "create your account",
+  sign_in: "sign in",
+  password_reset: "reset your password",
+  pin_reset: "reset your PIN",
+};
+
+const EXISTING_ACCOUNT_MAIL: MailContent = {
+  subject: "You already have a Rubrica account",
+  text: 'Someone tried to create a Rubrica account with this address, which already has one. If it was you, sign in instead, or choose "Forgot password?".\n\nIf it was not you, ignore this message.',
+};
+
+const NO_ACCOUNT_MAIL: MailContent = {
+  subject: "No Rubrica account uses this address",
+  text: "Someone asked to reset a Rubrica password, but no active account uses this address. If it was you, try the address that you signed up with.\n\nIf it was not you, ignore this message.",
+};
+
+function buildMailContent(purpose: ChallengePurpose, code: string | null): MailContent {
+  if (!code) return purpose === "sign_up" ? EXISTING_ACCOUNT_MAIL : NO_ACCOUNT_MAIL;
+  return {
+    subject: "Your Rubrica code",
+    text: `Your code is ${code}\n\nEnter it in Rubrica to ${ACTION_DESCRIPTIONS[purpose]}. It works once and expires in ${EMAIL_CODE_LIFETIME_MINUTES} minutes. Never share it.\n\nIf you did not ask for it, do not enter it anywhere.`,
+  };
+}
+
+/** A null `code` sends an explanation instead, so that timing and failures reveal no account. */
+export async function sendChallengeMail(
+  context: ServerContext,
+  { email, purpose }: { email: string; purpose: ChallengePurpose },
+  code: string | null,
+): Promise<void> {
+  try {
+    await context.mailer.send({ to: email, ...buildMailContent(purpose, code) });
+  } catch (error) {
+    context.logger.warn({ error: describeErrorForLog(error) }, "Challenge mail failed");
+    const message = "The code could not be e-mailed. Check the address and try again.";
+    throw new ApiError(503, { code: "mail_failed", message });
+  }
+}

@@ -1,0 +1,175 @@
+import { createHmac, randomInt, randomUUID, timingSafeEqual } from "node:crypto";
+import {
+  EMAIL_CODE_LENGTH,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  type Challenge,
+  type ChallengeAnswer,
+} from "@rubrica/clinical/accounts";
+import { addMinutes } from "date-fns/addMinutes";
+import { subMinutes } from "date-fns/subMinutes";
+import type { Selectable } from "kysely";
+import type { AccountTables, ChallengePurpose, SignUpDetails } from "../account/tables";
+import type { ServerContext } from "../context";
+import type { Db } from "../db/database";
+import { ApiError, createConflictError } from "../http/errors";
+import { createRateLimit } from "../http/rateLimit";
+import { sendChallengeMail } from "./challengeMail";
+
+/** How long after its start an attempt can still get a new code. */
+export const CHALLENGE_RENEWAL_MINUTES = 60;
+const MAX_ATTEMPT_COUNT = 5;
+
+const SIGN_IN_CODE_LIMIT = {
+  name: "sign_in_code",
+  maxCount: 20,
+  windowSeconds: 60 * 60,
+  message: "Too many codes were sent to this address. Try again in an hour.",
+};
+
+// Sign-up and password recovery need no password, so this limit is what bounds code guessing.
+const OTHER_CODE_LIMIT = {
+  name: "other_code",
+  maxCount: 10,
+  windowSeconds: 24 * 60 * 60,
+  message: "Too many codes were sent to this address. Try again tomorrow.",
+};
+
+export type ChallengeRow = Selectable<AccountTables["challenges"]>;
+
+/** With neither `professionalId` nor `signUpDetails`, the challenge has no valid code. */
+type ChallengeRequest = {
+  purpose: ChallengePurpose;
+  email: string;
+  professionalId?: string;
+  signUpDetails?: SignUpDetails;
+};
+
+export function createExpiredCodeError(): ApiError {
+  return createConflictError("code_expired", "This code has expired. Ask for a new one.");
+}
+
+function generateCode(): string {
+  return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, "0");
+}
+
+function hashCode(context: ServerContext, challengeId: string, code: string): Buffer {
+  return createHmac("sha256", context.settings.appSecret)
+    .update(`challenge:${challengeId}:${code}`)
+    .digest();
+}
+
+function buildCodeColumns(
+  context: ServerContext,
+  challengeId: string,
+  code: string | null,
+): Pick<ChallengeRow, "code_hash" | "attempt_count" | "expires_at"> {
+  return {
+    code_hash: code ? hashCode(context, challengeId, code) : null,
+    attempt_count: 0,
+    expires_at: addMinutes(context.clock.now(), EMAIL_CODE_LIFETIME_MINUTES),
+  };
+}
+
+function countSentCode(
+  context: ServerContext,
+  { purpose, email }: ChallengeRequest,
+): Promise<void> {
+  const options = purpose === "sign_in" ? SIGN_IN_CODE_LIMIT : OTHER_CODE_LIMIT;
+  return createRateLimit(context, options).consume(`${purpose}:${email}`);
+}
+
+export async function startChallenge(
+  context: ServerContext,
+  request: ChallengeRequest,
+): Promise<Challenge> {
+  await countSentCode(context, request);
+  const challengeId = randomUUID();
+  const code = request.professionalId || request.signUpDetails ? generateCode() : null;
+  await context.ownerDb
+    .insertInto("challenges")
+    .values({
+      id: challengeId,
+      purpose: request.purpose,
+      email: request.email,
+      professional_id: request.professionalId,
+      sign_up_details: request.signUpDetails,
+      created_at: context.clock.now(),
+      ...buildCodeColumns(context, challengeId, code),
+    })
+    .execute();
+  await sendChallengeMail(context, request, code);
+  return { challengeId };
+}
+
+/** Sends a new code, which replaces the previous one. */
+export async function renewChallenge(context: ServerContext, challengeId: string): Promise<void> {
+  const challenge = await context.ownerDb
+    .selectFrom("challenges")
+    .select(["purpose", "email", "code_hash"])
+    .where("id", "=", challengeId)
+    .where("created_at", ">", subMinutes(context.clock.now(), CHALLENGE_RENEWAL_MINUTES))
+    .executeTakeFirst();
+  if (!challenge) {
+    throw createConflictError("attempt_ended", "This attempt has ended. Go back and start again.");
+  }
+
+  await countSentCode(context, challenge);
+  const code = challenge.code_hash ? generateCode() : null;
+  await context.ownerDb
+    .updateTable("challenges")
+    .set(buildCodeColumns(context, challengeId, code))
+    .where("id", "=", challengeId)
+    .execute();
+  await sendChallengeMail(context, challenge, code);
+}
+
+/** Counts the attempt before comparing, so that parallel guesses cannot exceed the limit. */
+export async function verifyChallenge(
+  context: ServerContext,
+  { challengeId, code }: ChallengeAnswer,
+  purposes: ChallengePurpose[],
+): Promise<ChallengeRow> {
+  const challenge = await context.ownerDb
+    .updateTable("challenges")
+    .set((expression) => ({ attempt_count: expression("attempt_count", "+", 1) }))
+    .where("id", "=", challengeId)
+    .where("purpose", "in", purposes)
+    .where("expires_at", ">", context.clock.now())
+    .returningAll()
+    .executeTakeFirst();
+  if (!challenge) throw createExpiredCodeError();
+
+  if (challenge.attempt_count > MAX_ATTEMPT_COUNT) {
+    const message = "This code was tried too many times. Ask for a new one.";
+    throw new ApiError(429, { code: "too_many_attempts", message });
+  }
+  const answerHash = hashCode(context, challengeId, code);
+  if (!challenge.code_hash || !timingSafeEqual(challenge.code_hash, answerHash)) {
+    const message = "Wrong code. Check the latest e-mail.";
+    throw new ApiError(403, { code: "wrong_code", message, fields: { code: message } });
+  }
+  return challenge;
+}
+
+/** Deletes the challenge and runs `work` in one transaction. Only one parallel caller succeeds. */
+export function completeChallenge<Result>(
+  context: ServerContext,
+  challenge: ChallengeRow,
+  work: (transaction: Db) => Promise<Result>,
+): Promise<Result> {
+  return context.ownerDb.transaction().execute(async (transaction) => {
+    // Locking the professional first keeps parallel resets from deadlocking on each other's rows.
+    await transaction
+      .selectFrom("professionals")
+      .select("id")
+      .where("id", "=", challenge.professional_id)
+      .forNoKeyUpdate()
+      .execute();
+    await transaction
+      .deleteFrom("challenges")
+      .where("id", "=", challenge.id)
+      .returning("id")
+      .executeTakeFirstOrThrow(() => createExpiredCodeError());
+    return work(transaction);
+  });
+}

@@ -1,0 +1,77 @@
+import type { SetPinRequest } from "@rubrica/clinical/accounts";
+import type { FastifyRequest } from "fastify";
+import { getProfessionalRow, updateProfessionalRow } from "../account/professionals";
+import type { ServerContext } from "../context";
+import type { Tenant } from "../db/tenantScope";
+import { ApiError, createConflictError } from "../http/errors";
+import { confirmPassword } from "./passwords";
+import { hashPin, verifyPin } from "./secretHashing";
+import { revokeCurrentSession } from "./sessions";
+
+const MAX_PIN_FAILURE_COUNT = 5;
+
+export type TenantRunner = Pick<FastifyRequest, "runAsTenant">;
+
+/**
+ * Returns the attempts that remain. One conditional UPDATE orders parallel attempts: past the limit
+ * it matches no row, and a right PIN gets the same reply as a wrong one.
+ */
+async function recordPinAttempt(tenant: Tenant, isCorrect: boolean): Promise<number> {
+  const row = await tenant.db
+    .updateTable("professionals")
+    .set((expression) => ({
+      pin_failure_count: isCorrect ? 0 : expression("pin_failure_count", "+", 1),
+    }))
+    .where("id", "=", tenant.professionalId)
+    .where("pin_failure_count", "<", MAX_PIN_FAILURE_COUNT)
+    .returning("pin_failure_count")
+    .executeTakeFirst();
+
+  const remainingCount = row ? MAX_PIN_FAILURE_COUNT - row.pin_failure_count : 0;
+  if (remainingCount === 0) await revokeCurrentSession(tenant);
+  return remainingCount;
+}
+
+/** Commits the attempt in its own transaction, so call it outside a tenant scope. */
+export async function confirmPin(
+  runner: TenantRunner,
+  context: ServerContext,
+  pin: string,
+  fieldName = "pin",
+): Promise<void> {
+  const { pin_hash: pinHash } = await runner.runAsTenant(getProfessionalRow);
+  if (!pinHash) throw createConflictError("pin_not_set", "Set your PIN first.");
+
+  const isCorrect = await verifyPin(pinHash, pin, context.settings.appSecret);
+  const remainingCount = await runner.runAsTenant((tenant) => recordPinAttempt(tenant, isCorrect));
+  if (remainingCount === 0) {
+    const message = "The PIN was wrong five times. Sign in again with your password.";
+    throw new ApiError(401, { code: "too_many_wrong_pins", message });
+  }
+  if (!isCorrect) {
+    const message = `Wrong PIN. ${remainingCount} ${remainingCount === 1 ? "try" : "tries"} left.`;
+    throw new ApiError(403, { code: "wrong_pin", message, fields: { [fieldName]: message } });
+  }
+}
+
+export async function setPin(
+  request: FastifyRequest,
+  context: ServerContext,
+  { pin, password, currentPin }: SetPinRequest,
+): Promise<void> {
+  const professional = await confirmPassword(request, context, password);
+  // A retried first set-up has no `currentPin`, and its `pin` is the one already stored.
+  if (professional.pin_hash) await confirmPin(request, context, currentPin ?? pin, "currentPin");
+
+  const pinHash = await hashPin(pin, context.settings.appSecret);
+  await request.runAsTenant(async (tenant) => {
+    await updateProfessionalRow(tenant, { pin_hash: pinHash });
+    // The previous PIN enrolled the signing secrets of the other sessions.
+    await tenant.db
+      .updateTable("sessions")
+      .set({ signing_secret_hash: null })
+      .where("professional_id", "=", tenant.professionalId)
+      .where("id", "!=", tenant.sessionId)
+      .execute();
+  });
+}

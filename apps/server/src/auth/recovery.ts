@@ -1,0 +1,130 @@
+import type {
+  Challenge,
+  PasswordResetRequest,
+  PinResetRequest,
+  SignInResult,
+} from "@rubrica/clinical/accounts";
+import type { FastifyRequest } from "fastify";
+import {
+  findProfessionalRowByEmail,
+  getProfessionalRow,
+  updateProfessionalRow,
+} from "../account/professionals";
+import type { ServerContext } from "../context";
+import type { Db } from "../db/database";
+import { runAsProfessional } from "../db/tenantScope";
+import { ApiError } from "../http/errors";
+import { generateToken } from "../http/tokens";
+import {
+  completeChallenge,
+  createExpiredCodeError,
+  startChallenge,
+  verifyChallenge,
+} from "./challenges";
+import { confirmPassword } from "./passwords";
+import { confirmPin, type TenantRunner } from "./pins";
+import { hashPassword, hashPin } from "./secretHashing";
+import { revokeSessions } from "./sessions";
+import { completeSignIn } from "./signIn";
+
+/** Ends the sessions, and the attempts that were started with the previous credentials. */
+async function endSignIns(
+  db: Db,
+  professionalId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await revokeSessions(db, professionalId, keptSessionId);
+  await db.deleteFrom("challenges").where("professional_id", "=", professionalId).execute();
+}
+
+export async function startPasswordRecovery(
+  context: ServerContext,
+  email: string,
+): Promise<Challenge> {
+  const professional = await findProfessionalRowByEmail(context.ownerDb, email);
+  const professionalId = professional?.deletion_requested_at ? undefined : professional?.id;
+  return startChallenge(context, { purpose: "password_reset", email, professionalId });
+}
+
+async function confirmPinIfSet(
+  context: ServerContext,
+  professionalId: string,
+  pin: PasswordResetRequest["pin"],
+): Promise<void> {
+  const runner: TenantRunner = {
+    runAsTenant: (work) => runAsProfessional(context, professionalId, work),
+  };
+  const professional = await runner.runAsTenant(getProfessionalRow);
+  if (!professional.pin_hash) return;
+  if (!pin) {
+    const message = "This account has a PIN. Enter it to continue.";
+    throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
+  }
+  await confirmPin(runner, context, pin);
+}
+
+export async function resetPassword(
+  context: ServerContext,
+  { password, pin, ...answer }: PasswordResetRequest,
+): Promise<SignInResult> {
+  const challenge = await verifyChallenge(context, answer, ["password_reset"]);
+  const professionalId = challenge.professional_id;
+  if (!professionalId) throw createExpiredCodeError();
+  await confirmPinIfSet(context, professionalId, pin);
+
+  const passwordHash = await hashPassword(password);
+  return completeChallenge(context, challenge, async (db) => {
+    await updateProfessionalRow({ db, professionalId }, { password_hash: passwordHash });
+    await endSignIns(db, professionalId);
+    return completeSignIn(context, db, professionalId);
+  });
+}
+
+export async function startPinRecovery(
+  request: FastifyRequest,
+  context: ServerContext,
+  password: string,
+): Promise<Challenge> {
+  const { id, email } = await confirmPassword(request, context, password);
+  return startChallenge(context, { purpose: "pin_reset", email, professionalId: id });
+}
+
+export async function resetPin(
+  request: FastifyRequest,
+  context: ServerContext,
+  { pin, ...answer }: PinResetRequest,
+): Promise<void> {
+  const { professionalId, sessionId } = await request.runAsTenant(async (tenant) => ({
+    professionalId: tenant.professionalId,
+    sessionId: tenant.sessionId,
+  }));
+  const challenge = await verifyChallenge(context, answer, ["pin_reset"]);
+  if (challenge.professional_id !== professionalId) throw createExpiredCodeError();
+
+  const pinHash = await hashPin(pin, context.settings.appSecret);
+  await completeChallenge(context, challenge, async (db) => {
+    await updateProfessionalRow(
+      { db, professionalId },
+      { pin_hash: pinHash, pin_failure_count: 0 },
+    );
+    await endSignIns(db, professionalId, sessionId);
+  });
+}
+
+/**
+ * For the operator: removes the PIN and the password, so that password recovery needs only the
+ * e-mailed code. Returns false when no active account has `email`.
+ */
+export function clearCredentials(ownerDb: Db, email: string): Promise<boolean> {
+  return ownerDb.transaction().execute(async (db) => {
+    const professional = await findProfessionalRowByEmail(db, email);
+    if (!professional || professional.deletion_requested_at) return false;
+
+    await updateProfessionalRow(
+      { db, professionalId: professional.id },
+      { password_hash: await hashPassword(generateToken()), pin_hash: null, pin_failure_count: 0 },
+    );
+    await endSignIns(db, professional.id);
+    return true;
+  });
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from "node:crypto";
+import type {
+  Challenge,
+  ChallengeAnswer,
+  SignInRequest,
+  SignInResult,
+  SignUpRequest,
+} from "@rubrica/clinical/accounts";
+import {
+  findProfessionalRowByEmail,
+  toProfessional,
+  updateProfessionalRow,
+} from "../account/professionals";
+import type { ServerContext } from "../context";
+import type { Db } from "../db/database";
+import { ApiError, createConflictError } from "../http/errors";
+import {
+  completeChallenge,
+  startChallenge,
+  verifyChallenge,
+  type ChallengeRow,
+} from "./challenges";
+import { authenticateWithPassword } from "./passwords";
+import { hashPassword } from "./secretHashing";
+import { createSession } from "./sessions";
+
+function createLockedAccountError(): ApiError {
+  const message = "This account is locked because its deletion was requested.";
+  return new ApiError(423, { code: "account_locked", message });
+}
+
+export async function startSignUp(
+  context: ServerContext,
+  { email, password, ...profile }: SignUpRequest,
+): Promise<Challenge> {
+  const [passwordHash, existingProfessional] = await Promise.all([
+    hashPassword(password),
+    findProfessionalRowByEmail(context.ownerDb, email),
+  ]);
+  const signUpDetails = existingProfessional ? undefined : { ...profile, passwordHash };
+  return startChallenge(context, { purpose: "sign_up", email, signUpDetails });
+}
+
+export async function startSignIn(
+  context: ServerContext,
+  request: SignInRequest,
+): Promise<Challenge> {
+  const professional = await authenticateWithPassword(context, request);
+  if (professional.deletion_requested_at) throw createLockedAccountError();
+  return startChallenge(context, {
+    purpose: "sign_in",
+    email: professional.email,
+    professionalId: professional.id,
+  });
+}
+
+async function createProfessional(db: Db, challenge: ChallengeRow, now: Date): Promise<string> {
+  const details = challenge.sign_up_details;
+  if (!details) throw new Error(`Challenge ${challenge.id} has no sign_up_details`);
+
+  const row = await db
+    .insertInto("professionals")
+    .values({
+      id: randomUUID(),
+      email: challenge.email,
+      password_hash: details.passwordHash,
+      name: details.name,
+      profession: details.profession,
+      council_number: details.councilNumber,
+      council_state: details.councilState,
+      specialty: details.specialty,
+      time_zone: details.timeZone,
+      created_at: now,
+    })
+    .onConflict((conflict) => conflict.column("email").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  // The right code proves control of the mailbox, so the account may be mentioned.
+  if (!row) {
+    throw createConflictError("account_exists", "This address already has an account. Sign in.");
+  }
+  return row.id;
+}
+
+/** Resets the count of wrong PINs and creates a session. */
+export async function completeSignIn(
+  context: ServerContext,
+  db: Db,
+  professionalId: string,
+): Promise<SignInResult> {
+  const row = await updateProfessionalRow({ db, professionalId }, { pin_failure_count: 0 });
+  if (row.deletion_requested_at) throw createLockedAccountError();
+  const token = await createSession(db, professionalId, context.clock.now());
+  return { token, professional: toProfessional(row, context) };
+}
+
+export async function signInWithCode(
+  context: ServerContext,
+  answer: ChallengeAnswer,
+): Promise<SignInResult> {
+  const challenge = await verifyChallenge(context, answer, ["sign_up", "sign_in"]);
+  return completeChallenge(context, challenge, async (db) => {
+    const professionalId =
+      challenge.professional_id ?? (await createProfessional(db, challenge, context.clock.now()));
+    return completeSignIn(context, db, professionalId);
+  });
+}

@@ -1,0 +1,44 @@
+import type { SigningCredential } from "@rubrica/clinical/accounts";
+import type { FastifyRequest } from "fastify";
+import type { ServerContext } from "../context";
+import type { Tenant } from "../db/tenantScope";
+import { ApiError, createValidationError } from "../http/errors";
+import { generateToken, hashToken } from "../http/tokens";
+import { confirmPin } from "./pins";
+
+async function confirmSigningSecret(tenant: Tenant, signingSecret: string): Promise<void> {
+  const session = await tenant.db
+    .selectFrom("sessions")
+    .select("id")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", tenant.sessionId)
+    .where("signing_secret_hash", "=", hashToken(signingSecret))
+    .executeTakeFirst();
+  if (!session) {
+    const message = "Biometrics must be set up again. Enter your PIN.";
+    throw new ApiError(403, { code: "wrong_signing_secret", message });
+  }
+}
+
+/** Runs its own transactions, so that a wrong PIN stays counted. Call it before the issuing one. */
+export async function verifySigningCredential(
+  request: FastifyRequest,
+  context: ServerContext,
+  { pin, signingSecret }: SigningCredential,
+): Promise<void> {
+  if (pin) return confirmPin(request, context, pin);
+  if (!signingSecret) throw createValidationError({ pin: "Enter your 6-digit PIN." });
+  return request.runAsTenant((tenant) => confirmSigningSecret(tenant, signingSecret));
+}
+
+/** Replaces the signing secret of the current session. Only its hash is stored. */
+export async function createSigningSecret(tenant: Tenant): Promise<string> {
+  const signingSecret = generateToken();
+  await tenant.db
+    .updateTable("sessions")
+    .set({ signing_secret_hash: hashToken(signingSecret) })
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", tenant.sessionId)
+    .execute();
+  return signingSecret;
+}

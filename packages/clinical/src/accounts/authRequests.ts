@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { emailSchema, idSchema, lineSchema, MAX_FIELD_LENGTH, mapBlankToNull } from "../common";
+import { professionalSchema } from "./professional";
+import { registrationSchema } from "./profile";
+import { pinSchema } from "./signingCredential";
+
+export const EMAIL_CODE_LENGTH = 6;
+export const EMAIL_CODE_LIFETIME_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 8;
+
+const passwordTextSchema = z
+  .string({ error: "Enter your password." })
+  .max(MAX_FIELD_LENGTH, `Use at most ${MAX_FIELD_LENGTH} characters.`)
+  .refine((text) => !text.includes("\0"), "Remove the NUL character from this password.");
+
+const currentPasswordSchema = passwordTextSchema.min(1, "Enter your password.");
+
+const newPasswordSchema = passwordTextSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
+export const emailCodeSchema = z
+  .string({ error: "Enter the code from the e-mail." })
+  .overwrite((text) => text.replace(/[\s-]/g, ""))
+  .regex(/^\d{6}$/, "The code has 6 digits.");
+
+export const signUpSchema = registrationSchema.extend({
+  email: emailSchema,
+  password: newPasswordSchema,
+  timeZone: lineSchema,
+});
+export type SignUpRequest = z.output<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type SignInRequest = z.output<typeof signInSchema>;
+
+export const challengeSchema = z.object({ challengeId: idSchema });
+export type Challenge = z.output<typeof challengeSchema>;
+
+export const challengeAnswerSchema = challengeSchema.extend({ code: emailCodeSchema });
+export type ChallengeAnswer = z.output<typeof challengeAnswerSchema>;
+
+export const signInResultSchema = z.object({ token: z.string(), professional: professionalSchema });
+export type SignInResult = z.output<typeof signInResultSchema>;
+
+export const passwordRecoverySchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = challengeAnswerSchema.extend({
+  password: newPasswordSchema,
+  /** Required when the account has a PIN. */
+  pin: mapBlankToNull(pinSchema).optional(),
+});
+export type PasswordResetRequest = z.output<typeof passwordResetSchema>;
+
+export const passwordConfirmationSchema = z.object({ password: currentPasswordSchema });
+export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
+
+export const setPinSchema = passwordConfirmationSchema.extend({
+  pin: pinSchema,
+  /** Required when the account has a PIN. */
+  currentPin: pinSchema.optional(),
+});
+export type SetPinRequest = z.output<typeof setPinSchema>;
+
+export const pinResetSchema = challengeAnswerSchema.extend({ pin: pinSchema });
+export type PinResetRequest = z.output<typeof pinResetSchema>;

@@ -1,0 +1,50 @@
+import { z } from "zod";
+import {
+  INVALID_PHONE_MESSAGE,
+  languageSchema,
+  lineSchema,
+  mapBlankToNull,
+  normalizePhone,
+} from "../common";
+import { professionSchema } from "./professional";
+
+/** What a document prints about its issuer. */
+export const registrationSchema = z.object({
+  name: lineSchema.min(1, "Enter your full name."),
+  profession: professionSchema,
+  councilNumber: lineSchema
+    .overwrite((text) => text.replace(/[ .-]/g, ""))
+    .regex(/^\d{4,10}$/, "The council number has 4 to 10 digits."),
+  councilState: lineSchema.toUpperCase().regex(/^[A-Z]{2}$/, "Use two letters, such as SP."),
+  specialty: mapBlankToNull(lineSchema).optional(),
+});
+
+export const letterheadSchema = z.object({
+  letterheadName: mapBlankToNull(lineSchema),
+  letterheadLine: mapBlankToNull(lineSchema),
+});
+
+/** Parses blank text as null, and a number as dialled in `region` as E.164. */
+export function createOptionalPhoneSchema(region: string): z.ZodType<string | null, string | null> {
+  return mapBlankToNull(
+    lineSchema
+      .transform((text) => normalizePhone(text, region))
+      .pipe(z.string({ error: INVALID_PHONE_MESSAGE })),
+  );
+}
+
+/** The server narrows `phone` and `timeZone`, which depend on its region and zone data. */
+export const profileChangesSchema = z
+  .object({
+    ...registrationSchema.shape,
+    ...letterheadSchema.shape,
+    phone: mapBlankToNull(lineSchema),
+    timeZone: lineSchema,
+    documentLanguage: languageSchema,
+    notificationsEnabled: z.boolean(),
+  })
+  .partial();
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
+export const PROFILE_IMAGE_KINDS = ["logo", "signature"] as const;
+export type ProfileImageKind = (typeof PROFILE_IMAGE_KINDS)[number];
