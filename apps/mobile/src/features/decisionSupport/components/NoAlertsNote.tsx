@@ -1,0 +1,16 @@
+import type { AlertReport } from "@rubrica/clinical/alerts";
+import type { ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+
+type Props = { report: AlertReport };
+
+/** States the limits of the check when it found nothing, so that silence is not read as approval. */
+export function NoAlertsNote({ report }: Props): ReactElement | null {
+  if (report.alerts.length > 0 || report.unchecked.length > 0) return null;
+  return (
+    <AppText variant="secondary">
+      None of Rubrica’s rules matched. They cover common allergies and interactions only, and not
+      doses, age, pregnancy or kidney function.
+    </AppText>
+  );
+}

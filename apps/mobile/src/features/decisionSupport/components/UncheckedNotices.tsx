@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+
+type Props = {
+  /** Unrecognised drug names and allergy tags. */
+  names: string[];
+  /** Tells which of `names` are allergies. */
+  allergyTags?: string[];
+};
+
+function quoteNames(names: string[]): string {
+  return names.map((name) => `“${name}”`).join(", ");
+}
+
+export function UncheckedNotices({ names, allergyTags = [] }: Props): ReactElement {
+  const allergies = names.filter((name) => allergyTags.includes(name));
+  const drugs = names.filter((name) => !allergyTags.includes(name));
+  return (
+    <>
+      {allergies.length > 0 && (
+        <AlertCard
+          tone="warning"
+          title="Allergy not checked"
+          message={`Rubrica does not recognise all of ${quoteNames(allergies)}. Compare it with each medicine yourself.`}
+        />
+      )}
+      {drugs.length > 0 && (
+        <AlertCard
+          tone="warning"
+          title="Not checked"
+          message={`Rubrica does not recognise all of ${quoteNames(drugs)}. Check the spelling, or check allergies and interactions yourself.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  getSubjectLabel,
+  listSubjectIds,
+  resolveAllergyTag,
+  splitCommaList,
+  toNameKey,
+  type ResolvedAllergyTag,
+} from "../drugs";
+import type { ClinicalAlert, Severity } from "./alert";
+import { createCheckedDrug, describeIngredient, type CheckedDrug } from "./checkedDrug";
+import { CROSS_REACTIONS } from "./data/crossReactions";
+
+type AllergyMatch = { severity: Severity; reason: string };
+
+/** Each cross-reaction once for each direction. */
+export const DIRECTED_CROSS_REACTIONS = CROSS_REACTIONS.flatMap(({ between, ...outcome }) => {
+  const firstIds = splitCommaList(between[0]);
+  const secondIds = splitCommaList(between[1]);
+  return [
+    { ...outcome, allergenIds: firstIds, drugIds: secondIds },
+    { ...outcome, allergenIds: secondIds, drugIds: firstIds },
+  ];
+});
+
+function matchIngredient(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
+  const ingredient = drug.ingredients.find((candidate) => tag.ingredients.includes(candidate));
+  if (!ingredient) return undefined;
+  return {
+    severity: "major",
+    reason: `${describeIngredient(drug, ingredient)} has the same ingredient.`,
+  };
+}
+
+function matchClass(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
+  for (const ingredient of drug.ingredients) {
+    const classId = ingredient.classes.find((id) => tag.classIds.includes(id));
+    if (!classId) continue;
+    const reason = `${describeIngredient(drug, ingredient)} is in the same class: ${getSubjectLabel(classId)}.`;
+    return { severity: "major", reason };
+  }
+  return undefined;
+}
+
+function matchLiteralName(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
+  if (drug.isFullyRecognised && tag.isFullyRecognised) return undefined;
+  const hasSameName = [...tag.literalWords, toNameKey(tag.text)].some(
+    (name) => name !== "" && ` ${drug.nameKey} `.includes(` ${name} `),
+  );
+  return hasSameName ? { severity: "major", reason: `${drug.name} has the same name.` } : undefined;
+}
+
+function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
+  const tagIds = [...tag.classIds, ...tag.ingredients.flatMap(listSubjectIds)];
+  for (const { allergenIds, drugIds, severity, message } of DIRECTED_CROSS_REACTIONS) {
+    if (!tagIds.some((id) => allergenIds.includes(id))) continue;
+    const ingredient = drug.ingredients.find((candidate) =>
+      listSubjectIds(candidate).some((id) => drugIds.includes(id)),
+    );
+    if (!ingredient) continue;
+    return {
+      severity,
+      reason: `${describeIngredient(drug, ingredient)} may cross-react. ${message}`,
+    };
+  }
+  return undefined;
+}
+
+/** At most one alert for each drug and tag: the closest match. */
+export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[]): ClinicalAlert[] {
+  return drugs.flatMap((drug, drugIndex) =>
+    tags.flatMap((tag, tagIndex): ClinicalAlert[] => {
+      const match =
+        matchIngredient(drug, tag) ??
+        matchClass(drug, tag) ??
+        matchLiteralName(drug, tag) ??
+        matchCrossReaction(drug, tag);
+      if (!match) return [];
+      return [
+        {
+          id: `allergy:${drugIndex}:${tagIndex}`,
+          kind: "allergy",
+          severity: match.severity,
+          message: `Recorded allergy: ${tag.text}. ${match.reason}`,
+          itemIndexes: [drugIndex],
+        },
+      ];
+    }),
+  );
+}
+
+/** `itemIndexes` of each alert refers to `drugNames`. */
+export function findAllergyAlerts(
+  drugNames: readonly string[],
+  allergyTags: readonly string[],
+): ClinicalAlert[] {
+  if (allergyTags.length === 0) return [];
+  const drugs = drugNames.map((name) => createCheckedDrug(name));
+  return matchAllergies(drugs, allergyTags.map(resolveAllergyTag));
+}

@@ -1,0 +1,109 @@
+import { ANTI_INFECTIVES } from "./data/antiInfectives";
+import { CARDIOVASCULAR } from "./data/cardiovascular";
+import { COMBINATION_BRANDS } from "./data/combinationBrands";
+import { ALLERGY_CLASSES, THERAPEUTIC_CLASSES } from "./data/drugClasses";
+import { CLASS_MEMBERS, DRUG_GROUPS } from "./data/drugGroups";
+import { PAIN_AND_DENTISTRY } from "./data/painAndDentistry";
+import { toNameKey } from "./nameParser";
+
+export type Ingredient = {
+  /** The English name in lower case. */
+  id: string;
+  name: string;
+  /** Ids of its classes and groups, main class first. */
+  classes: string[];
+};
+
+export type DrugName = { name: string; isBrand: boolean; ingredients: Ingredient[] };
+
+type DrugList = {
+  ingredientsById: Map<string, Ingredient>;
+  /** Keyed by `toNameKey`. */
+  namesByKey: Map<string, DrugName>;
+};
+
+const INGREDIENT_TABLES = [ANTI_INFECTIVES, PAIN_AND_DENTISTRY, CARDIOVASCULAR];
+
+export function splitCommaList(list: string): string[] {
+  return list ? list.split(",").map((entry) => entry.trim()) : [];
+}
+
+export const CLASS_NAMES_BY_ID: ReadonlyMap<string, string[]> = new Map(
+  Object.entries({ ...ALLERGY_CLASSES, ...THERAPEUTIC_CLASSES }).map(([classId, names]) => [
+    classId,
+    splitCommaList(names),
+  ]),
+);
+
+const MEMBERSHIPS = [
+  ...Object.entries(CLASS_MEMBERS).map(([classId, members]) => ({ classId, members })),
+  ...Object.entries(DRUG_GROUPS).map(([classId, { members }]) => ({ classId, members })),
+].map(({ classId, members }) => ({ classId, memberIds: new Set(splitCommaList(members)) }));
+
+function capitalizeName(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+function createIngredient(englishName: string, mainClassId: string): Ingredient {
+  const id = englishName.toLowerCase();
+  const classes = [mainClassId];
+  for (const { classId, memberIds } of MEMBERSHIPS) {
+    if (memberIds.has(id) || classes.some((ownId) => memberIds.has(ownId))) classes.push(classId);
+  }
+  return { id, name: capitalizeName(englishName), classes };
+}
+
+function buildDrugList(): DrugList {
+  const ingredientsById = new Map<string, Ingredient>();
+  const namesByKey = new Map<string, DrugName>();
+
+  function addNames(names: string, isBrand: boolean, ingredients: Ingredient[]): void {
+    for (const name of splitCommaList(names)) {
+      const key = toNameKey(name);
+      if (namesByKey.has(key)) throw new Error(`Drug name "${name}" is listed twice`);
+      namesByKey.set(key, { name: capitalizeName(name), isBrand, ingredients });
+    }
+  }
+
+  function getIngredient(id: string): Ingredient {
+    const ingredient = ingredientsById.get(id);
+    if (!ingredient) throw new Error(`COMBINATION_BRANDS has the unknown ingredient id "${id}"`);
+    return ingredient;
+  }
+
+  for (const [classId, rows] of INGREDIENT_TABLES.flatMap((table) => Object.entries(table))) {
+    for (const [names, brands = ""] of rows) {
+      const [englishName = ""] = splitCommaList(names);
+      const ingredient = createIngredient(englishName, classId);
+      ingredientsById.set(ingredient.id, ingredient);
+      addNames(names, false, [ingredient]);
+      addNames(brands, true, [ingredient]);
+    }
+  }
+  for (const [brands, ingredientIds] of COMBINATION_BRANDS) {
+    addNames(brands, true, splitCommaList(ingredientIds).map(getIngredient));
+  }
+  return { ingredientsById, namesByKey };
+}
+
+let drugList: DrugList | undefined;
+
+/** Indexed on first use, which keeps the work out of the app's start-up. */
+export function getDrugList(): DrugList {
+  drugList ??= buildDrugList();
+  return drugList;
+}
+
+/** The ids by which a rule can refer to `ingredient`: its own, its classes' and its groups'. */
+export function listSubjectIds(ingredient: Ingredient): string[] {
+  return [ingredient.id, ...ingredient.classes];
+}
+
+/** Label of an ingredient, class or group id; undefined for an unknown id. */
+export function getSubjectLabel(subjectId: string): string | undefined {
+  const label =
+    getDrugList().ingredientsById.get(subjectId)?.name ??
+    CLASS_NAMES_BY_ID.get(subjectId)?.[0] ??
+    DRUG_GROUPS[subjectId]?.label;
+  return label && capitalizeName(label);
+}

@@ -1,0 +1,12 @@
+export * from "./allergyTags";
+export {
+  getDrugList,
+  getSubjectLabel,
+  listSubjectIds,
+  splitCommaList,
+  type Ingredient,
+} from "./drugList";
+export { tokenizeName, toNameKey } from "./nameParser";
+export * from "./resolveDrug";
+export * from "./routes";
+export * from "./suggestDrugNames";

@@ -1,0 +1,54 @@
+import { QUALIFIER_WORDS } from "./data/qualifierWords";
+import { getDrugList, type DrugName, type Ingredient } from "./drugList";
+import { parseNames, type NamePart } from "./nameParser";
+
+/** Ingredient ids of names that the bundled list lacks, keyed as `listLookupNames` returns them. */
+export type ExternalSynonyms = ReadonlyMap<string, string>;
+
+export type ResolvedDrug = {
+  ingredients: Ingredient[];
+  /** False when any word is unaccounted for, since it may name another ingredient. */
+  isFullyRecognised: boolean;
+};
+
+const LOOKUP_NAME_PATTERN = /^[a-z]{4,40}( [a-z]{1,40})?$/;
+
+export function parseDrugName(text: string): NamePart<DrugName>[] {
+  return parseNames(text, {
+    valuesByName: getDrugList().namesByKey,
+    ignoredWords: QUALIFIER_WORDS,
+  });
+}
+
+export function resolveDrug(text: string, synonyms?: ExternalSynonyms): ResolvedDrug {
+  const parts = parseDrugName(text);
+  const listedNames = parts.flatMap((part) => part.values);
+  const ingredients = new Set(listedNames.flatMap((name) => name.ingredients));
+
+  let hasUnknownName = false;
+  for (const name of parts.flatMap((part) => part.unknownNames)) {
+    const ingredient = getDrugList().ingredientsById.get(synonyms?.get(name) ?? "");
+    if (ingredient) ingredients.add(ingredient);
+    else hasUnknownName = true;
+  }
+  return {
+    ingredients: [...ingredients],
+    isFullyRecognised: ingredients.size > 0 && !hasUnknownName,
+  };
+}
+
+/** The recognised ingredients of `text`. Use `resolveDrug` to learn whether they are all of them. */
+export function resolveIngredients(text: string): Ingredient[] {
+  return resolveDrug(text).ingredients;
+}
+
+/**
+ * The leading name of each unrecognised component, without strength, form or trailing free text.
+ * No other typed text may be sent to an outside service.
+ */
+export function listLookupNames(text: string): string[] {
+  return parseDrugName(text)
+    .filter((part) => part.values.length === 0)
+    .flatMap((part) => part.unknownNames.slice(0, 1))
+    .filter((name) => LOOKUP_NAME_PATTERN.test(name));
+}
