@@ -9,7 +9,7 @@ const baseEntrySchema = z.object({
   id: z.uuid(),
   /** The professional's calendar day. */
   date: z.iso.date(),
-  /** Display name in English, such as "Referral: Cardiology" or "Stopped Ibuprofen 400 mg". */
+  /** Display name in English, such as "Referral: Cardiology" or "Stopped: Ibuprofen 400 mg". */
   label: z.string(),
   /** A document's items, a note's whole text, or the reason for a medicine event. */
   summary: z.string(),
@@ -44,8 +44,8 @@ export type AllergyHistoryEntry = z.infer<typeof allergyEntrySchema>;
 
 const medicineEntrySchema = baseEntrySchema.extend({
   type: z.literal("medicine"),
-  /** "outside" records a medicine that was prescribed elsewhere. */
-  action: z.enum(["stopped", "outside"]),
+  /** "resumed" undoes a stop. "outside" and "removed" concern a medicine prescribed elsewhere. */
+  action: z.enum(["stopped", "resumed", "outside", "removed"]),
   medicineName: z.string(),
   /** Id of the prescription item or outside medicine. */
   courseId: z.string(),

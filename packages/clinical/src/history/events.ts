@@ -13,6 +13,13 @@ type MedicineEvent = Pick<MedicineHistoryEntry, "type" | "action" | "medicineNam
 /** A change to the record that the server adds to the timeline. */
 export type HistoryEvent = AllergyEvent | MedicineEvent;
 
+const MEDICINE_ACTION_LABELS: Record<MedicineEvent["action"], string> = {
+  stopped: "Stopped",
+  resumed: "Stop undone",
+  outside: "Prescribed elsewhere",
+  removed: "Removed from medicines",
+};
+
 function describeAllergyChange(change: AllergyChange): { label: string; summary: string } {
   const added = change.added.join(", ");
   const removed = change.removed.join(", ");
@@ -32,10 +39,7 @@ export function buildEventEntry(
   event: HistoryEvent,
 ): AllergyHistoryEntry | MedicineHistoryEntry {
   if (event.type === "allergy") return { ...event, id, date, ...describeAllergyChange(event) };
-  const label =
-    event.action === "stopped"
-      ? `Stopped ${event.medicineName}`
-      : `Prescribed elsewhere: ${event.medicineName}`;
+  const label = `${MEDICINE_ACTION_LABELS[event.action]}: ${event.medicineName}`;
   return { ...event, id, date, label };
 }
 

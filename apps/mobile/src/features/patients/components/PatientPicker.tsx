@@ -1,0 +1,71 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { Patient } from "@rubrica/clinical/patients";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { IconButton } from "../../../components/IconButton";
+import { Row } from "../../../components/Row";
+import { SearchField } from "../../../components/SearchField";
+import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { usePatient } from "../hooks/usePatient";
+import { PatientList } from "./PatientList";
+
+type Props = { onSelect: (patient: Patient) => void };
+
+/** Scrolls by itself. A patient who is added from here is selected when the form closes. */
+export function PatientPicker({ onSelect }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const [searchText, setSearchText] = useState("");
+  const [showsArchived, setShowsArchived] = useState(false);
+  const [newPatientId, setNewPatientId] = useState<string | null>(null);
+  const { patient: newPatient } = usePatient(useIsFocused() ? newPatientId : null);
+
+  const selectNewPatient = useEffectEvent(() => newPatient && onSelect(newPatient));
+  useEffect(() => void selectNewPatient(), [newPatient?.id]);
+
+  function addPatient(): void {
+    const id = randomUUID();
+    navigation.navigate("PatientForm", { newPatientId: id, returnOnSave: true });
+    setNewPatientId(id);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.controls}>
+        <Row>
+          <SearchField
+            grow
+            label="Search patients"
+            placeholder="Name or tax ID"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <IconButton icon="person-add-outline" label="Add patient" onPress={addPatient} />
+        </Row>
+        {showsArchived && (
+          <Chip
+            isSelected
+            role="checkbox"
+            icon="close"
+            label="Archived patients"
+            onPress={() => setShowsArchived(false)}
+          />
+        )}
+      </View>
+      <PatientList
+        searchText={searchText}
+        archived={showsArchived}
+        onSelect={onSelect}
+        onAdd={addPatient}
+        onShowArchived={() => setShowsArchived(true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,17 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import type { Patient } from "@rubrica/clinical/patients";
+import { useGetPatientQuery } from "../api";
+import { useIsLocalOnlyPatient, useLocalPatient } from "./useLocalPatient";
+
+type PatientResult = {
+  /** Includes unsynced edits. */
+  patient: Patient | undefined;
+  /** For `LoadStateCard`, while `patient` is undefined. */
+  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+};
+
+export function usePatient(id: string | null): PatientResult {
+  const isLocalOnly = useIsLocalOnlyPatient(id);
+  const query = useGetPatientQuery(id === null || isLocalOnly ? skipToken : id);
+  return { patient: useLocalPatient(id, query.currentData), query };
+}

@@ -1,0 +1,80 @@
+import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
+import {
+  foldName,
+  matchesPatientSearch,
+  parsePatientSearch,
+  type Patient,
+} from "@rubrica/clinical/patients";
+import { useEffect, useMemo, type ComponentProps } from "react";
+import type { PagedList } from "../../../components/PagedList";
+import { useIsOffline, useProfessional } from "../../../store/hooks";
+import { useDebouncedValue } from "../../../utils/useDebouncedValue";
+import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
+import { pickNewestRevision, toUnsyncedPatient } from "../localPatients";
+
+type PatientSearchResult = {
+  patients: Patient[];
+  query: ComponentProps<typeof PagedList>["query"];
+};
+
+/** One copy of each patient: the unsynced edit, else the newest revision. */
+function mergePatients(storedPatients: Patient[], unsyncedPatients: Patient[]): Patient[] {
+  const patientsById = new Map<string, Patient>();
+  for (const patient of storedPatients) {
+    const isNewest = pickNewestRevision([patientsById.get(patient.id), patient]) === patient;
+    if (isNewest) patientsById.set(patient.id, patient);
+  }
+  for (const patient of unsyncedPatients) patientsById.set(patient.id, patient);
+  return [...patientsById.values()];
+}
+
+function sortByName(patients: Patient[]): Patient[] {
+  return patients
+    .map((patient) => ({ patient, sortKey: foldName(patient.name) }))
+    .sort((first, second) => first.sortKey.localeCompare(second.sortKey))
+    .map(({ patient }) => patient);
+}
+
+/** Server results plus unsynced patients. Offline, it searches the cached and recently opened ones. */
+export function usePatientSearch(searchText: string, archived = false): PatientSearchResult {
+  const isOffline = useIsOffline();
+  const professionalId = useProfessional().id;
+  const unsyncedEntries = useUnsyncedEntries("patient");
+  const debouncedText = useDebouncedValue(searchText.trim().slice(0, MAX_FIELD_LENGTH));
+  const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : debouncedText, archived });
+  const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
+
+  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const needsNextCachedPage = isOffline && debouncedText !== "" && hasNextPage && !isError;
+  useEffect(() => {
+    if (needsNextCachedPage && !isFetching) void fetchNextPage();
+  }, [needsNextCachedPage, isFetching, fetchNextPage, currentData]);
+
+  const patients = useMemo(() => {
+    const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
+    if (!isOffline && unsyncedEntries.length === 0) return listedPatients;
+
+    const search = parsePatientSearch(debouncedText);
+    const candidates = mergePatients(
+      [...listedPatients, ...(recentPatients ?? [])],
+      unsyncedEntries.map((entry) => toUnsyncedPatient(entry, professionalId)),
+    );
+    return sortByName(
+      candidates.filter(
+        (patient) => patient.archived === archived && matchesPatientSearch(patient, search),
+      ),
+    );
+  }, [
+    currentData,
+    recentPatients,
+    unsyncedEntries,
+    debouncedText,
+    archived,
+    isOffline,
+    professionalId,
+  ]);
+
+  // Offline, reaching the end of the cached pages is expected, and the banner already explains it.
+  return { patients, query: isOffline && currentData ? { ...query, error: undefined } : query };
+}
