@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useState, type ReactElement, type Ref } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, spacing } from "../theme";
 import { LoadStateCard } from "./LoadStateCard";
@@ -7,7 +7,7 @@ import { RequestErrorCard } from "./RequestErrorCard";
 import { useContentPadding } from "./useContentPadding";
 
 /** The part of an RTK Query infinite-query result that the list reads. */
-type PagedQuery = {
+export type PagedQuery = {
   currentData?: unknown;
   error?: unknown;
   isFetching: boolean;
@@ -17,6 +17,7 @@ type PagedQuery = {
 };
 
 type Props<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery;
   /** Completes "Loading …" and "Could not load …". */
   subject: string;

@@ -6,6 +6,7 @@ type Props = {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   placeholder?: string;
   grow?: boolean;
 };
