@@ -1,3 +1,34 @@
 import type { DeviceLock } from "../../apps/mobile/src/services/deviceLock";
+import { browserSecretStore } from "./browserSecretStore";
 
-export const browserDeviceLock: DeviceLock = { deleteSigningSecret: async () => {} };
+const SECRET_NAME = "signingSecret";
+
+/** Set `localStorage.deviceLock` to "biometrics" or "none" to simulate another kind of phone. */
+function getLockKind(): string {
+  return localStorage.getItem("deviceLock") ?? "passcode";
+}
+
+function showPrompt(promptMessage: string): boolean {
+  return window.confirm(
+    `${promptMessage}\n\nThis stands in for the phone's ${getLockKind()}. OK passes and Cancel refuses.`,
+  );
+}
+
+export const browserDeviceLock: DeviceLock = {
+  hasBiometrics: () => getLockKind() === "biometrics",
+  hasScreenLock: async () => getLockKind() !== "none",
+  confirmDeviceOwner: async (promptMessage) => showPrompt(promptMessage),
+
+  async saveSigningSecret(signingSecret) {
+    await browserSecretStore.setSecret(SECRET_NAME, signingSecret);
+    return true;
+  },
+
+  async readSigningSecret(promptMessage) {
+    const signingSecret = await browserSecretStore.getSecret(SECRET_NAME);
+    if (!signingSecret) return { status: "invalidated" };
+    return showPrompt(promptMessage) ? { status: "read", signingSecret } : { status: "refused" };
+  },
+
+  deleteSigningSecret: () => browserSecretStore.deleteSecret(SECRET_NAME),
+};

@@ -1,3 +1,73 @@
-export type DeviceLock = { deleteSigningSecret(): Promise<void> };
+import * as LocalAuthentication from "expo-local-authentication";
+import * as SecureStore from "expo-secure-store";
 
-export const expoDeviceLock: DeviceLock = { deleteSigningSecret: async () => {} };
+/** "invalidated" means that the enrolled fingerprints or faces changed, which destroys the secret. */
+type SigningSecretResult =
+  { status: "read"; signingSecret: string } | { status: "refused" | "invalidated" };
+
+export type DeviceLock = {
+  /** True when biometrics are enrolled, allowed for this app and strong enough to guard a secret. */
+  hasBiometrics(): boolean;
+  hasScreenLock(): Promise<boolean>;
+  /** Shows the phone's own prompt: biometrics, with its passcode as the fallback. */
+  confirmDeviceOwner(promptMessage: string): Promise<boolean>;
+  /** Resolves to false when the user refuses the prompt or the phone cannot guard the secret. */
+  saveSigningSecret(signingSecret: string): Promise<boolean>;
+  readSigningSecret(promptMessage: string): Promise<SigningSecretResult>;
+  deleteSigningSecret(): Promise<void>;
+};
+
+const SECRET_NAME = "rubrica.signingSecret";
+
+const SECRET_OPTIONS: SecureStore.SecureStoreOptions = {
+  requireAuthentication: true,
+  // expo-secure-store needs a `keychainService` that unauthenticated entries do not share.
+  keychainService: "rubrica.biometrics",
+  keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+};
+
+function deleteSigningSecret(): Promise<void> {
+  return SecureStore.deleteItemAsync(SECRET_NAME, SECRET_OPTIONS);
+}
+
+export const expoDeviceLock: DeviceLock = {
+  hasBiometrics: () => SecureStore.canUseBiometricAuthentication(),
+
+  async hasScreenLock() {
+    const securityLevel = await LocalAuthentication.getEnrolledLevelAsync();
+    return securityLevel !== LocalAuthentication.SecurityLevel.NONE;
+  },
+
+  async confirmDeviceOwner(promptMessage) {
+    const { success } = await LocalAuthentication.authenticateAsync({ promptMessage });
+    return success;
+  },
+
+  async saveSigningSecret(signingSecret) {
+    try {
+      // iOS would update an existing entry and keep its outdated access control.
+      await deleteSigningSecret();
+      await SecureStore.setItemAsync(SECRET_NAME, signingSecret, {
+        ...SECRET_OPTIONS,
+        authenticationPrompt: "Turn on biometrics for Rubrica",
+      });
+      return true;
+    } catch {
+      return false;
+    }
+  },
+
+  async readSigningSecret(promptMessage) {
+    try {
+      const signingSecret = await SecureStore.getItemAsync(SECRET_NAME, {
+        ...SECRET_OPTIONS,
+        authenticationPrompt: promptMessage,
+      });
+      return signingSecret ? { status: "read", signingSecret } : { status: "invalidated" };
+    } catch {
+      return { status: "refused" };
+    }
+  },
+
+  deleteSigningSecret,
+};

@@ -44,8 +44,12 @@ type ChallengeRequest = {
   signUpDetails?: SignUpDetails;
 };
 
+function createCodeError(statusCode: number, errorCode: string, message: string): ApiError {
+  return new ApiError(statusCode, { code: errorCode, message, fields: { code: message } });
+}
+
 export function createExpiredCodeError(): ApiError {
-  return createConflictError("code_expired", "This code has expired. Ask for a new one.");
+  return createCodeError(409, "code_expired", "This code has expired. Ask for a new one.");
 }
 
 function generateCode(): string {
@@ -141,12 +145,11 @@ export async function verifyChallenge(
 
   if (challenge.attempt_count > MAX_ATTEMPT_COUNT) {
     const message = "This code was tried too many times. Ask for a new one.";
-    throw new ApiError(429, { code: "too_many_attempts", message });
+    throw createCodeError(429, "too_many_attempts", message);
   }
   const answerHash = hashCode(context, challengeId, code);
   if (!challenge.code_hash || !timingSafeEqual(challenge.code_hash, answerHash)) {
-    const message = "Wrong code. Check the latest e-mail.";
-    throw new ApiError(403, { code: "wrong_code", message, fields: { code: message } });
+    throw createCodeError(403, "wrong_code", "Wrong code. Check the latest e-mail.");
   }
   return challenge;
 }

@@ -1,1 +1,27 @@
-export type AccountRoutes = { Settings: undefined };
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+type ChallengeParams = { challengeId: string; email: string };
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  EmailCode: ChallengeParams;
+  PasswordRecovery: { email: string };
+  PasswordReset: ChallengeParams;
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
+  AuthRoutes,
+  Name
+>;
+
+export type AccountRoutes = {
+  Settings: undefined;
+  Profile: undefined;
+  TimeZone: undefined;
+  Letterhead: undefined;
+  Pin: undefined;
+  PinRecovery: undefined;
+  PinReset: { challengeId: string };
+  DataDeletion: undefined;
+};

@@ -1,0 +1,44 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "../../../components/AppText";
+import { BrandMark } from "../../../components/BrandMark";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { colors, radii, spacing } from "../../../theme";
+
+type Props = { title: string; subtitle: string; onBack?: () => void; children: ReactNode };
+
+export function AuthLayout({ title, subtitle, onBack, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen header={<View style={{ height: insets.top + spacing.sm }} />}>
+      <LinearGradient colors={[colors.accent, colors.primaryTint]} style={styles.panel}>
+        {onBack && (
+          <View style={styles.back}>
+            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          </View>
+        )}
+        <BrandMark size={60} />
+        <AppText variant="hero" role="heading" style={styles.centered}>
+          {title}
+        </AppText>
+        <AppText style={styles.centered}>{subtitle}</AppText>
+      </LinearGradient>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  back: { position: "absolute", top: spacing.md, left: spacing.md },
+  centered: { alignSelf: "stretch", textAlign: "center" },
+});

@@ -1,0 +1,63 @@
+import type { SigningCredential } from "@rubrica/clinical/accounts";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { isApiError } from "../../../api/errors";
+import { Checkbox } from "../../../components/Checkbox";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { useBiometrics } from "../hooks/useBiometrics";
+import { useRetryableTask } from "../hooks/useRetryableTask";
+import { PinPad } from "./PinPad";
+
+type Props = {
+  /** Shown by the phone's biometric prompt. */
+  promptMessage: string;
+  onSubmit: (credential: SigningCredential) => Promise<void>;
+};
+
+/** Asks for biometrics on mount when they are enabled, with the PIN pad as the fallback. */
+export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactElement {
+  const biometrics = useBiometrics();
+  const [isEnrolmentChecked, setIsEnrolmentChecked] = useState(false);
+  const canUseBiometrics = biometrics.status === "enabled";
+  const canEnrol = biometrics.status === "undecided";
+
+  const submission = useRetryableTask(async (credential: SigningCredential) => {
+    if (credential.pin && canEnrol && isEnrolmentChecked) {
+      await biometrics.enableBiometrics(credential.pin);
+    }
+    try {
+      await onSubmit(credential);
+    } catch (error) {
+      const isSecretRevoked = isApiError(error) && error.code === "wrong_signing_secret";
+      if (isSecretRevoked) await biometrics.disableBiometrics("undecided");
+      throw error;
+    }
+  });
+
+  async function submitWithBiometrics(): Promise<void> {
+    const signingSecret = await biometrics.readSigningSecret(promptMessage);
+    if (signingSecret) await submission.runTask({ signingSecret });
+  }
+
+  const promptOnMount = useEffectEvent(() => {
+    if (canUseBiometrics) void submitWithBiometrics();
+  });
+  useEffect(() => promptOnMount(), []);
+
+  return (
+    <>
+      <RequestErrorCard error={submission.error} onRetry={submission.retryTask} />
+      {canEnrol && (
+        <Checkbox
+          label="Use biometrics next time"
+          isChecked={isEnrolmentChecked}
+          onChange={setIsEnrolmentChecked}
+        />
+      )}
+      <PinPad
+        isBusy={submission.isRunning}
+        onComplete={(pin) => void submission.runTask({ pin })}
+        onUseBiometrics={canUseBiometrics ? submitWithBiometrics : undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { showToast } from "../../../components/Toast";
+import { useDeviceServices } from "../../../services/deviceServices";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { updatePreferences, type Preferences } from "../../../store/preferencesSlice";
+import { createSigningSecret } from "../api";
+
+type Biometrics = {
+  status: Preferences["biometrics"] | "unavailable";
+  /** Rejects with the API's error when `pin` is wrong. */
+  enableBiometrics(pin: string): Promise<void>;
+  /** "undecided" offers biometrics again on the PIN pad; "declined" does not. */
+  disableBiometrics(nextStatus: "undecided" | "declined"): Promise<void>;
+  /** Resolves to null when the PIN must be used instead. */
+  readSigningSecret(promptMessage: string): Promise<string | null>;
+};
+
+export function useBiometrics(): Biometrics {
+  const dispatch = useAppDispatch();
+  const { deviceLock } = useDeviceServices();
+  const preference = useAppSelector((state) => state.preferences.biometrics);
+
+  async function enableBiometrics(pin: string): Promise<void> {
+    // An untracked request keeps the secret out of the Redux store.
+    const request = dispatch(createSigningSecret.initiate(pin, { track: false }));
+    const { signingSecret } = await request.unwrap();
+    if (await deviceLock.saveSigningSecret(signingSecret)) {
+      dispatch(updatePreferences({ biometrics: "enabled" }));
+    } else {
+      showToast("Biometrics were not turned on. Your PIN still works.", "error");
+    }
+  }
+
+  async function disableBiometrics(nextStatus: "undecided" | "declined"): Promise<void> {
+    dispatch(updatePreferences({ biometrics: nextStatus }));
+    await deviceLock.deleteSigningSecret();
+  }
+
+  async function readSigningSecret(promptMessage: string): Promise<string | null> {
+    const result = await deviceLock.readSigningSecret(promptMessage);
+    if (result.status === "invalidated") await disableBiometrics("undecided");
+    return result.status === "read" ? result.signingSecret : null;
+  }
+
+  return {
+    status: deviceLock.hasBiometrics() ? preference : "unavailable",
+    enableBiometrics,
+    disableBiometrics,
+    readSigningSecret,
+  };
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  challengeAnswerSchema,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  emailCodeSchema,
+} from "@rubrica/clinical/accounts";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { Card } from "../../components/Card";
+import { useVerifyEmailCodeMutation } from "../../features/auth/api";
+import { AuthLayout } from "../../features/auth/components/AuthLayout";
+import { EmailCodeField } from "../../features/auth/components/CredentialFields";
+import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
+import { SubmitButton } from "../../features/auth/components/SubmitButton";
+import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { startSession } from "../../features/session/sessionThunks";
+import { useAppDispatch } from "../../store/hooks";
+import type { AuthScreenProps } from "../../types/routes/account";
+
+const formSchema = challengeAnswerSchema.omit({ challengeId: true });
+
+export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCode">): ReactElement {
+  const { challengeId, email } = route.params;
+  const dispatch = useAppDispatch();
+  const [verifyEmailCode] = useVerifyEmailCodeMutation();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: "" } });
+  const submission = useFormSubmission(form, async ({ code }) => {
+    await dispatch(startSession(await verifyEmailCode({ challengeId, code }).unwrap()));
+  });
+
+  const typedCode = useWatch({ control: form.control, name: "code" });
+  const completeCode = emailCodeSchema.safeParse(typedCode).data;
+  const submitCode = useEffectEvent(submission.submitForm);
+  useEffect(() => {
+    if (completeCode) submitCode();
+  }, [completeCode]);
+
+  return (
+    <AuthLayout
+      title="Check your e-mail"
+      subtitle={`Enter the 6-digit code sent to ${email}.`}
+      onBack={navigation.goBack}
+    >
+      <Card>
+        <EmailCodeField
+          control={form.control}
+          name="code"
+          label="Code"
+          hint={`It lasts ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+        />
+        <SubmitButton label="Continue" submission={submission} />
+      </Card>
+      <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
+    </AuthLayout>
+  );
+}

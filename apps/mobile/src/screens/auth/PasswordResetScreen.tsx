@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { passwordResetSchema } from "@rubrica/clinical/accounts";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { AlertCard } from "../../components/AlertCard";
+import { Card } from "../../components/Card";
+import { useResetPasswordMutation } from "../../features/auth/api";
+import { AuthLayout } from "../../features/auth/components/AuthLayout";
+import {
+  EmailCodeField,
+  PasswordField,
+  PinField,
+} from "../../features/auth/components/CredentialFields";
+import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
+import { SubmitButton } from "../../features/auth/components/SubmitButton";
+import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { startSession } from "../../features/session/sessionThunks";
+import { useAppDispatch } from "../../store/hooks";
+import type { AuthScreenProps } from "../../types/routes/account";
+
+const formSchema = passwordResetSchema.omit({ challengeId: true });
+
+export function PasswordResetScreen({
+  navigation,
+  route,
+}: AuthScreenProps<"PasswordReset">): ReactElement {
+  const { challengeId, email } = route.params;
+  const dispatch = useAppDispatch();
+  const [resetPassword] = useResetPasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: "", pin: "", password: "" },
+  });
+  const submission = useFormSubmission(form, async (values) => {
+    await dispatch(startSession(await resetPassword({ ...values, challengeId }).unwrap()));
+  });
+
+  return (
+    <AuthLayout
+      title="Set a new password"
+      subtitle={`Enter the 6-digit code sent to ${email}.`}
+      onBack={navigation.goBack}
+    >
+      <Card>
+        <EmailCodeField control={form.control} name="code" label="Code" />
+        <PinField
+          control={form.control}
+          name="pin"
+          label="Signing PIN"
+          hint="Leave it empty if you have never set one."
+        />
+        <PasswordField
+          isNew
+          control={form.control}
+          name="password"
+          label="New password"
+          enterKeyHint="go"
+          onSubmitEditing={submission.submitForm}
+        />
+        <SubmitButton label="Save and sign in" submission={submission} />
+      </Card>
+      <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
+      <AlertCard
+        tone="neutral"
+        title="Forgot the PIN too?"
+        message="Ask whoever runs Rubrica for you to reset your access. Your records are kept."
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,58 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { signInSchema } from "@rubrica/clinical/accounts";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { useSignInMutation } from "../../features/auth/api";
+import { AuthLayout } from "../../features/auth/components/AuthLayout";
+import { EmailField, PasswordField } from "../../features/auth/components/CredentialFields";
+import { SubmitButton } from "../../features/auth/components/SubmitButton";
+import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import type { AuthScreenProps } from "../../types/routes/account";
+
+export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactElement {
+  const [signIn] = useSignInMutation();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: "", password: "" },
+  });
+  const submission = useFormSubmission(form, async (values) => {
+    const { challengeId } = await signIn(values).unwrap();
+    navigation.navigate("EmailCode", { challengeId, email: values.email });
+  });
+
+  return (
+    <AuthLayout title="Rubrica" subtitle="Clinical documents, signed and sent from your phone.">
+      <Card>
+        <EmailField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          enterKeyHint="go"
+          onSubmitEditing={submission.submitForm}
+        />
+        <SubmitButton label="Sign in" submission={submission} />
+        <Button
+          variant="link"
+          label="Forgot password?"
+          onPress={() =>
+            navigation.navigate("PasswordRecovery", { email: form.getValues("email") })
+          }
+        />
+      </Card>
+      <Button
+        variant="link"
+        label="Create an account"
+        onPress={() => navigation.navigate("SignUp")}
+      />
+    </AuthLayout>
+  );
+}
