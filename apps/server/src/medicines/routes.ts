@@ -1,3 +1,103 @@
+import { idParamsSchema, idSchema } from "@rubrica/clinical/common";
+import {
+  createMedicineActionSchema,
+  createOutsideMedicineSchema,
+  limitMedicineList,
+  medicineListSchema,
+} from "@rubrica/clinical/medicines";
 import type { Routes } from "../context";
+import { getPatient } from "../patients/queries";
+import { recordMedicineAction, undoMedicineAction } from "./actions";
+import { recordOutsideMedicine, removeOutsideMedicine } from "./outsideMedicines";
+import { getPatientMedicines } from "./patientMedicines";
 
-export const medicineRoutes: Routes = async () => {};
+const response = { 200: medicineListSchema };
+
+export const medicineRoutes: Routes = async (app) => {
+  app.get(
+    "/patients/:id/medications",
+    {
+      schema: {
+        summary: "List a patient's current and past medicines",
+        params: idParamsSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant(async (tenant) =>
+        getPatientMedicines(tenant, await getPatient(tenant, request.params.id)),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
+  app.post(
+    "/patients/:id/medications/actions",
+    {
+      schema: {
+        summary: "Stop a medicine, or mark it as finished or continuing",
+        params: idParamsSchema,
+        body: createMedicineActionSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant((tenant) =>
+        recordMedicineAction(tenant, request.params.id, request.body),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
+  app.delete(
+    "/patients/:id/medications/actions/:actionId",
+    {
+      schema: {
+        summary: "Undo a stop, or a mark as finished or continuing",
+        params: idParamsSchema.extend({ actionId: idSchema }),
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant((tenant) =>
+        undoMedicineAction(tenant, request.params.id, request.params.actionId),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
+  app.post(
+    "/patients/:id/medications/outside",
+    {
+      schema: {
+        summary: "Record a medicine prescribed elsewhere",
+        params: idParamsSchema,
+        body: createOutsideMedicineSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant((tenant) =>
+        recordOutsideMedicine(tenant, request.params.id, request.body),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
+  app.delete(
+    "/patients/:id/medications/outside/:medicineId",
+    {
+      schema: {
+        summary: "Remove an outside medicine that was recorded by mistake",
+        params: idParamsSchema.extend({ medicineId: idSchema }),
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant((tenant) =>
+        removeOutsideMedicine(tenant, request.params.id, request.params.medicineId),
+      );
+      return limitMedicineList(list);
+    },
+  );
+};

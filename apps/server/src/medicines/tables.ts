@@ -1,1 +1,30 @@
-export type MedicineTables = Record<never, never>;
+import type { CalendarDate } from "@rubrica/clinical/common";
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import type { MedicineAction, StopReason } from "@rubrica/clinical/medicines";
+import type { JSONColumnType } from "kysely";
+
+export type MedicineTables = {
+  outside_medicines: {
+    professional_id: string;
+    id: string;
+    patient_id: string;
+    item: JSONColumnType<PrescriptionItem>;
+    prescriber: string | null;
+    start_date: CalendarDate;
+    created_at: Date;
+    removed_at: Date | null;
+  };
+  medicine_actions: {
+    professional_id: string;
+    id: string;
+    patient_id: string;
+    course_id: string;
+    type: MedicineAction["type"];
+    scope: MedicineAction["scope"];
+    calendar_date: CalendarDate;
+    reason: StopReason | null;
+    note: string | null;
+    created_at: Date;
+    undone_at: Date | null;
+  };
+};

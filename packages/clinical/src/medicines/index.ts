@@ -1,1 +1,11 @@
+export * from "./deriveMedicines";
+export * from "./entryWording";
+export * from "./limitMedicineList";
 export * from "./medicine";
+export * from "./medicineLines";
+export * from "./records";
+export * from "./renewal";
+export * from "./requests";
+export * from "./treatmentLines";
+export * from "./treatmentPeriods";
+export { STOP_REASON_LABELS } from "./wording";

@@ -91,3 +91,10 @@ export function listAllMedicines(list: MedicineList): Medicine[] {
 export function listAllCourses(medicine: Medicine): Course[] {
   return [...medicine.courses, ...medicine.earlierCourses];
 }
+
+export function findCourse(
+  list: MedicineList,
+  isMatch: (course: Course) => boolean,
+): Course | undefined {
+  return listAllMedicines(list).flatMap(listAllCourses).find(isMatch);
+}

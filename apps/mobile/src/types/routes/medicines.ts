@@ -1,1 +1,5 @@
-export type MedicineRoutes = { RecordExport: { patientId: string } };
+export type MedicineRoutes = {
+  StopMedicine: { patientId: string; courseId: string };
+  OutsideMedicine: { patientId: string };
+  RecordExport: { patientId: string };
+};

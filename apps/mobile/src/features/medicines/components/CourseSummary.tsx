@@ -1,0 +1,43 @@
+import { joinParts, type CalendarDate } from "@rubrica/clinical/common";
+import {
+  formatMedicineName,
+  formatRegimen,
+  isOutsideCourse,
+  type Course,
+} from "@rubrica/clinical/medicines";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { describeCourseStatus } from "../describeCourse";
+
+type Props = { course: Course; today: CalendarDate };
+
+export function CourseSummary({ course, today }: Props): ReactElement {
+  const regimen = formatRegimen(course);
+  const status = describeCourseStatus(course, today);
+  return (
+    <View style={styles.summary}>
+      <AppText variant="bodyStrong">{joinParts([formatMedicineName(course), course.form])}</AppText>
+      {regimen ? (
+        <AppText variant="secondary" color="text">
+          {regimen}
+        </AppText>
+      ) : null}
+      <AppText variant="secondary" color={status.color}>
+        {status.text}
+      </AppText>
+      {isOutsideCourse(course) && (
+        <AppText variant="secondary">
+          {joinParts(["Prescribed elsewhere", course.prescriber])}
+        </AppText>
+      )}
+      {course.needsReview && (
+        <AppText variant="label" color="warning">
+          Another dose was recorded later. Check whether this one still stands.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,70 @@
+import { formatShortDate, joinParts, type CalendarDate } from "@rubrica/clinical/common";
+import { formatMedicineName, isOutsideCourse, type Medicine } from "@rubrica/clinical/medicines";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { colors, spacing } from "../../../theme";
+import { describeCourseStatus } from "../describeCourse";
+import { CourseCorrections } from "./CourseCorrections";
+
+const PAGE_SIZE = 12;
+
+type Props = { patientId: string; medicine: Medicine; today: CalendarDate };
+
+export function EarlierCourses({ patientId, medicine, today }: Props): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { earlierCourses, earlierCourseCount } = medicine;
+  const hasMore = visibleCount < earlierCourses.length;
+  return (
+    <View style={styles.container}>
+      <View role="list" aria-label={`Earlier courses of ${medicine.drugName}`} style={styles.list}>
+        {earlierCourses.slice(0, visibleCount).map((course) => {
+          const status = describeCourseStatus(course, today);
+          const title = joinParts([formatShortDate(course.startDate), formatMedicineName(course)]);
+          return (
+            <View key={course.id} role="listitem" style={styles.course}>
+              <AppText variant="label">{title}</AppText>
+              <AppText variant="secondary">
+                {joinParts([
+                  course.dose,
+                  course.frequency,
+                  isOutsideCourse(course) && "Prescribed elsewhere",
+                ])}
+              </AppText>
+              {course.status !== "renewed" && (
+                <AppText variant="secondary" color={status.color}>
+                  {status.text}
+                </AppText>
+              )}
+              <CourseCorrections patientId={patientId} course={course} courseName={title} />
+            </View>
+          );
+        })}
+      </View>
+      {hasMore && (
+        <Button
+          compact
+          variant="link"
+          label="Show older"
+          accessibleName={`Show older courses of ${medicine.drugName}`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      {!hasMore && earlierCourseCount > earlierCourses.length && (
+        <AppText variant="secondary">Search the timeline for older prescriptions.</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.accent,
+  },
+  list: { gap: spacing.sm },
+  course: { alignItems: "flex-start", gap: spacing.xxs },
+});

@@ -1,0 +1,87 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
+import type { Course, Medicine } from "@rubrica/clinical/medicines";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Checkbox } from "../../../components/Checkbox";
+import { Icon } from "../../../components/Icon";
+import { Row } from "../../../components/Row";
+import { Touchable } from "../../../components/Touchable";
+import { spacing } from "../../../theme";
+import { formatCourseName } from "../describeCourse";
+import type { RenewalSelection } from "../hooks/useRenewalSelection";
+import { AllergyFlags } from "./AllergyFlags";
+import { CourseActions } from "./CourseActions";
+import { CourseSummary } from "./CourseSummary";
+import { EarlierCourses } from "./EarlierCourses";
+
+type Props = {
+  patientId: string;
+  medicine: Medicine;
+  today: CalendarDate;
+  /** Omitted for a past medicine, which has no tick box. */
+  selection?: RenewalSelection;
+};
+
+export function MedicineRow({ patientId, medicine, today, selection }: Props): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { courses, earlierCourseCount } = medicine;
+
+  const expander = earlierCourseCount > 0 && (
+    <Touchable
+      role="button"
+      label={`${earlierCourseCount} earlier, ${medicine.drugName}`}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.expander}
+    >
+      <AppText variant="label" color="primary">
+        {earlierCourseCount} earlier
+      </AppText>
+      <Icon name={isExpanded ? "chevron-up" : "chevron-down"} color="primary" size={16} />
+    </Touchable>
+  );
+
+  function renderCourse(course: Course, index: number): ReactElement {
+    const courseName = formatCourseName(course, medicine);
+    return (
+      <View key={course.id} style={styles.course}>
+        <Row alignTop>
+          <CourseSummary course={course} today={today} />
+          {selection && (
+            <Checkbox
+              hideLabel
+              label={`Renew ${courseName}`}
+              isChecked={selection.courses.includes(course)}
+              onChange={(isChecked) => selection.setSelected(course, isChecked)}
+            />
+          )}
+        </Row>
+        {course.instructions ? (
+          <AppText variant="secondary" numberOfLines={3}>
+            {course.instructions}
+          </AppText>
+        ) : null}
+        {index === 0 && <AllergyFlags medicine={medicine} />}
+        <Row wrap style={styles.actions}>
+          {index === courses.length - 1 && expander}
+          <CourseActions patientId={patientId} course={course} courseName={courseName} />
+        </Row>
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={medicine.drugName} style={styles.medicine}>
+      {courses.map(renderCourse)}
+      {isExpanded && <EarlierCourses patientId={patientId} medicine={medicine} today={today} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  medicine: { gap: spacing.sm, paddingVertical: spacing.sm },
+  course: { gap: spacing.xs },
+  actions: { justifyContent: "flex-end" },
+  expander: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+});

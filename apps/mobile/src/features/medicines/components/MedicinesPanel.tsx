@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { listActiveMedicines } from "@rubrica/clinical/medicines";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { StateCard } from "../../../components/StateCard";
+import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useMedicines } from "../hooks/useMedicines";
+import { ActiveMedicines } from "./ActiveMedicines";
+import { CourseChart } from "./CourseChart";
+import { PastMedicines } from "./PastMedicines";
+
+type Props = { patient: Pick<Patient, "id"> };
+
+/** It does not scroll by itself. */
+export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const { list, query } = useMedicines(patientId);
+  if (!list) return <LoadStateCard subject="medicines" query={query} />;
+
+  const hasActiveMedicines = listActiveMedicines(list).length > 0;
+  const hasPastMedicines = list.past.length > 0;
+  return (
+    <View style={styles.panel}>
+      {hasActiveMedicines ? (
+        <ActiveMedicines patientId={patientId} list={list} />
+      ) : (
+        <StateCard
+          icon="medkit-outline"
+          title="No current medicines"
+          message="Medicines appear here when you issue a prescription or record one from elsewhere."
+        />
+      )}
+      <Button
+        variant="outlined"
+        icon="add"
+        label="Prescribed elsewhere"
+        accessibleName="Add a medicine prescribed elsewhere"
+        onPress={() => navigation.navigate("OutsideMedicine", { patientId })}
+      />
+      {hasPastMedicines && <PastMedicines patientId={patientId} list={list} />}
+      {(hasActiveMedicines || hasPastMedicines) && <CourseChart list={list} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: spacing.md } });

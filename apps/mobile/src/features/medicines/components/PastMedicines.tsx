@@ -1,0 +1,47 @@
+import type { MedicineList } from "@rubrica/clinical/medicines";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { RowGroup } from "../../../components/RowGroup";
+import { spacing } from "../../../theme";
+import { MedicineRow } from "./MedicineRow";
+
+const PAGE_SIZE = 8;
+
+type Props = { patientId: string; list: MedicineList };
+
+export function PastMedicines({ patientId, list }: Props): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hasMore = visibleCount < list.past.length;
+  return (
+    <View role="region" aria-label="Past medicines" style={styles.section}>
+      <RowGroup title="Past medicines">
+        {list.past.slice(0, visibleCount).map((medicine) => (
+          <MedicineRow
+            key={medicine.key}
+            patientId={patientId}
+            medicine={medicine}
+            today={list.today}
+          />
+        ))}
+      </RowGroup>
+      {hasMore && (
+        <Button
+          compact
+          variant="link"
+          label="Show more past medicines"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      {!hasMore && list.pastCount > list.past.length && (
+        <AppText variant="secondary">
+          These are {list.past.length} of {list.pastCount}. Search the timeline or export the record
+          for the older ones.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.xs } });

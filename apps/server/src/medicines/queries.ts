@@ -1,0 +1,87 @@
+import type {
+  MedicineAction,
+  MedicineHistory,
+  MedicineRecord,
+  RecordedItem,
+} from "@rubrica/clinical/medicines";
+import { sql } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+
+async function listPrescriptions(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
+  const rows = await tenant.db
+    .selectFrom("documents")
+    .select(["id", "status", "calendar_date", "sort_at", "replaces_id"])
+    .select(sql<RecordedItem[]>`body -> 'prescriptionItems'`.as("items"))
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("type", "=", "prescription")
+    .where("issued_at", "is not", null)
+    .orderBy("sort_at")
+    .orderBy("id")
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    source: "prescription",
+    date: row.calendar_date,
+    recordedAt: row.sort_at.getTime(),
+    isCancelled: row.status === "cancelled",
+    replacesId: row.replaces_id,
+    prescriber: null,
+    items: row.items,
+  }));
+}
+
+async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
+  const rows = await tenant.db
+    .selectFrom("outside_medicines")
+    .select(["id", "item", "prescriber", "start_date", "created_at", "removed_at"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .orderBy("created_at")
+    .orderBy("id")
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    source: "outside",
+    date: row.start_date,
+    recordedAt: row.created_at.getTime(),
+    isCancelled: row.removed_at !== null,
+    replacesId: null,
+    prescriber: row.prescriber,
+    items: [{ ...row.item, id: row.id }],
+  }));
+}
+
+async function listMedicineActions(tenant: Tenant, patientId: string): Promise<MedicineAction[]> {
+  const rows = await tenant.db
+    .selectFrom("medicine_actions")
+    .select(["id", "type", "course_id", "scope", "calendar_date", "created_at", "reason", "note"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("undone_at", "is", null)
+    .orderBy("created_at")
+    .orderBy("id")
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    type: row.type,
+    courseId: row.course_id,
+    scope: row.scope,
+    date: row.calendar_date,
+    recordedAt: row.created_at.getTime(),
+    reason: row.reason,
+    note: row.note,
+  }));
+}
+
+export async function loadMedicineHistory(
+  tenant: Tenant,
+  patientId: string,
+): Promise<MedicineHistory> {
+  const [prescriptions, outsideMedicines, actions] = await Promise.all([
+    listPrescriptions(tenant, patientId),
+    listOutsideMedicines(tenant, patientId),
+    listMedicineActions(tenant, patientId),
+  ]);
+  return { records: [...prescriptions, ...outsideMedicines], actions };
+}

@@ -1,0 +1,122 @@
+import { formatLongDate, joinParts, type Language, type Localized } from "../common";
+import {
+  isDocumentEntry,
+  type AllergyHistoryEntry,
+  type DocumentHistoryEntry,
+  type HistoryEntry,
+  type NoteHistoryEntry,
+} from "../history";
+import { stopReasonSchema } from "./medicine";
+import { STOP_REASON_LABELS } from "./wording";
+
+const ENGLISH_WORDING = {
+  prescription: "Prescription",
+  exam: "Exam request",
+  certificate: "Certificate",
+  other: "Document",
+  cancelled: "Cancelled",
+  visit: "Visit",
+  call: "Call",
+  procedure: "Procedure",
+  tooth: "tooth",
+  teeth: "teeth",
+  addendum: "Addendum",
+  error: "Entered in error",
+  allergies: "Allergies updated",
+  allergyAdded: "Added",
+  allergyRemoved: "Removed",
+  noKnownAllergies: "No known allergies",
+  stopped: "Stopped",
+  resumed: "Stop undone",
+  outside: "Prescribed elsewhere",
+  removed: "Removed from medicines",
+};
+type EntryWording = typeof ENGLISH_WORDING;
+
+const ENTRY_WORDING: Localized<EntryWording> = {
+  en: ENGLISH_WORDING,
+  "pt-BR": {
+    prescription: "Receita",
+    exam: "Solicitação de exames",
+    certificate: "Atestado",
+    other: "Documento",
+    cancelled: "Cancelado",
+    visit: "Consulta",
+    call: "Telefonema",
+    procedure: "Procedimento",
+    tooth: "dente",
+    teeth: "dentes",
+    addendum: "Adendo",
+    error: "Registrado por engano",
+    allergies: "Alergias atualizadas",
+    allergyAdded: "Incluída",
+    allergyRemoved: "Removida",
+    noKnownAllergies: "Sem alergias conhecidas",
+    stopped: "Suspenso",
+    resumed: "Suspensão desfeita",
+    outside: "Prescrito por outro profissional",
+    removed: "Removido dos medicamentos",
+  },
+};
+
+type EntryText = { title: string; details: string[] };
+
+function describeDocumentEntry(entry: DocumentHistoryEntry, language: Language): EntryText {
+  const wording = ENTRY_WORDING[language];
+  const title = language === "en" ? entry.label : wording[entry.type];
+  if (entry.status !== "cancelled") return { title, details: [entry.summary] };
+  return {
+    title,
+    details: [joinParts([wording.cancelled, entry.cancelReason], ": "), entry.summary],
+  };
+}
+
+function describeNoteEntry(entry: NoteHistoryEntry, language: Language): EntryText {
+  const wording = ENTRY_WORDING[language];
+  const toothLabel = entry.teeth.length === 1 ? wording.tooth : wording.teeth;
+  const site = entry.teeth.length > 0 && `${toothLabel} ${entry.teeth.join(", ")}`;
+  const amendments = entry.amendments.map(
+    ({ kind, date, text }) => `${wording[kind]}, ${formatLongDate(date, language)}: ${text}`,
+  );
+  return {
+    title: joinParts([wording[entry.category], site], ", "),
+    details: [entry.summary, ...amendments],
+  };
+}
+
+function describeAllergyEntry(entry: AllergyHistoryEntry, wording: EntryWording): EntryText {
+  const { added, removed, noKnownAllergies } = entry;
+  const changes = [
+    added.length > 0 && `${wording.allergyAdded}: ${added.join(", ")}`,
+    removed.length > 0 && `${wording.allergyRemoved}: ${removed.join(", ")}`,
+    noKnownAllergies && wording.noKnownAllergies,
+  ];
+  return { title: wording.allergies, details: [joinParts(changes, "; ")] };
+}
+
+/** The timeline stores a stop as `formatStopReason` wrote it in English. */
+function translateStopSummary(summary: string, language: Language): string {
+  const reason = stopReasonSchema.options.find((option) => {
+    const label = STOP_REASON_LABELS.en[option];
+    return summary === label || summary.startsWith(`${label} (`);
+  });
+  if (!reason) return summary;
+  return summary.replace(STOP_REASON_LABELS.en[reason], STOP_REASON_LABELS[language][reason]);
+}
+
+function buildEntryText(entry: HistoryEntry, language: Language): EntryText {
+  const wording = ENTRY_WORDING[language];
+  if (isDocumentEntry(entry)) return describeDocumentEntry(entry, language);
+  if (entry.type === "note") return describeNoteEntry(entry, language);
+  if (entry.type === "allergy") return describeAllergyEntry(entry, wording);
+  return {
+    title: `${wording[entry.action]}: ${entry.medicineName}`,
+    details: [translateStopSummary(entry.summary, language)],
+  };
+}
+
+/** A timeline entry as it is printed in a letter or an export. */
+export function describeHistoryEntry(entry: HistoryEntry, language: Language): EntryText {
+  const { title, details } = buildEntryText(entry, language);
+  return { title, details: details.filter(Boolean) };
+}

@@ -1,0 +1,62 @@
+import { foldText } from "../common";
+import type { PrescriptionItem } from "../documents";
+import { normalizeRoute, resolveIngredients } from "../drugs";
+
+/** Identities of an item, each narrower than the one before. */
+export type MedicineKeys = {
+  /** False when `ingredients` is the typed name, because no ingredient was recognised. */
+  isRecognised: boolean;
+  ingredients: string;
+  /** Ingredients and route: one row of the list. */
+  medicine: string;
+  /** Strength and form, within one medicine. */
+  product: string;
+  /** Product, dose and frequency, within one medicine. */
+  regimen: string;
+};
+
+type NameKeys = Pick<MedicineKeys, "isRecognised" | "ingredients"> & { strength: string };
+
+const STRENGTH_IN_NAME = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
+
+function compactText(text: string): string {
+  return foldText(text).replace(/ /g, "").replace(/,/g, ".");
+}
+
+function computeNameKeys(drugName: string): NameKeys {
+  const foldedName = foldText(drugName);
+  const ingredientIds = resolveIngredients(drugName).map((ingredient) => ingredient.id);
+  const isRecognised = ingredientIds.length > 0;
+  return {
+    isRecognised,
+    ingredients: isRecognised
+      ? ingredientIds.sort().join("+")
+      : `name:${compactText(foldedName.replace(STRENGTH_IN_NAME, ""))}`,
+    strength: foldedName.match(STRENGTH_IN_NAME)?.join("+") ?? "",
+  };
+}
+
+function combineKeys(item: PrescriptionItem, nameKeys: NameKeys): MedicineKeys {
+  const product = compactText(`${item.strength || nameKeys.strength}|${item.form}`);
+  return {
+    isRecognised: nameKeys.isRecognised,
+    ingredients: nameKeys.ingredients,
+    medicine: `${nameKeys.ingredients}|${normalizeRoute(item.route)}`,
+    product,
+    regimen: `${product}|${compactText(`${item.dose}|${item.frequency}`)}`,
+  };
+}
+
+export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
+  return combineKeys(item, computeNameKeys(item.drugName));
+}
+
+/** A `getMedicineKeys` that resolves each distinct drug name once. */
+export function createKeyResolver(): typeof getMedicineKeys {
+  const keysByName = new Map<string, NameKeys>();
+  return (item) => {
+    const nameKeys = keysByName.get(item.drugName) ?? computeNameKeys(item.drugName);
+    keysByName.set(item.drugName, nameKeys);
+    return combineKeys(item, nameKeys);
+  };
+}

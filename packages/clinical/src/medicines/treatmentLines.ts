@@ -1,0 +1,54 @@
+import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
+import { isDocumentEntry, isEnteredInError, type HistoryEntry } from "../history";
+import { describeHistoryEntry } from "./entryWording";
+import { listAllMedicines, type MedicineList } from "./medicine";
+import { formatCourseOutcome, formatCoursePeriod, formatItemLine } from "./medicineLines";
+import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
+
+type DatedLine = { date: CalendarDate; text: string };
+
+function isVoid(entry: HistoryEntry): boolean {
+  if (isDocumentEntry(entry)) return entry.status === "draft" || entry.status === "cancelled";
+  return entry.type === "note" && isEnteredInError(entry);
+}
+
+function toPeriodLine(period: TreatmentPeriod, language: Language): DatedLine {
+  const outcome = formatCourseOutcome(period, language);
+  const treatment = joinParts([formatItemLine(period), outcome], "; ");
+  return { date: period.startDate, text: `${formatCoursePeriod(period, language)} – ${treatment}` };
+}
+
+function toEntryLine(entry: HistoryEntry, language: Language): DatedLine {
+  const { title, details } = describeHistoryEntry(entry, language);
+  const description = joinParts([title, details.join(" ")], ": ");
+  return { date: entry.date, text: `${formatLongDate(entry.date, language)} – ${description}` };
+}
+
+/**
+ * Dated lines for a letter, oldest first. A prescription or medicine entry gives one line for each
+ * treatment period that it belongs to. Drafts, cancelled documents and mistaken notes give none.
+ */
+export function buildTreatmentLines(
+  entries: HistoryEntry[],
+  list: MedicineList,
+  language: Language,
+): string[] {
+  const allPeriods = listAllMedicines(list).flatMap(listTreatmentPeriods);
+  const selectedPeriods = new Set<TreatmentPeriod>();
+  const otherEntries: HistoryEntry[] = [];
+
+  for (const entry of entries) {
+    if (isVoid(entry)) continue;
+    const sourceId = entry.type === "medicine" ? entry.courseId : entry.id;
+    const periods = allPeriods.filter((period) => period.sourceIds.includes(sourceId));
+    for (const period of periods) selectedPeriods.add(period);
+    if (periods.length === 0) otherEntries.push(entry);
+  }
+
+  return [
+    ...otherEntries.map((entry) => toEntryLine(entry, language)),
+    ...[...selectedPeriods].map((period) => toPeriodLine(period, language)),
+  ]
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .map((line) => line.text);
+}

@@ -1,0 +1,53 @@
+import { addCalendarDays, type CalendarDate } from "../common";
+import { listAllCourses, type Course, type Medicine } from "./medicine";
+import { createKeyResolver } from "./medicineKeys";
+
+/** Unbroken renewals of one regimen: the last course, with the `startDate` of the first. */
+export type TreatmentPeriod = Course & {
+  /** Ids of the courses that the period spans, and of their documents. */
+  sourceIds: string[];
+};
+
+export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
+
+export function compareByStart(first: Course, second: Course): number {
+  return Date.parse(first.startDate) - Date.parse(second.startDate);
+}
+
+/** Oldest first. */
+export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
+  const getKeys = createKeyResolver();
+  const periods: TreatmentPeriod[] = [];
+  const periodsByRegimen = new Map<string, TreatmentPeriod>();
+
+  // Newest first, so a renewed course extends the period of the course that renewed it.
+  const courses = listAllCourses(medicine).sort((first, second) => compareByStart(second, first));
+  for (const course of courses) {
+    const { regimen } = getKeys(course);
+    let period = course.status === "renewed" ? periodsByRegimen.get(regimen) : undefined;
+    if (!period) {
+      period = { ...course, sourceIds: [] };
+      periods.push(period);
+      periodsByRegimen.set(regimen, period);
+    }
+    period.startDate = course.startDate;
+    period.sourceIds.push(course.id);
+    if (course.documentId) period.sourceIds.push(course.documentId);
+  }
+  return periods.reverse().sort(compareByStart);
+}
+
+/** The days between `periods` (oldest first) on which none of them ran. */
+export function findGaps(periods: TreatmentPeriod[]): DateRange[] {
+  const gaps: DateRange[] = [];
+  let firstUncoveredDay: CalendarDate | undefined;
+  for (const { startDate, endDate } of periods) {
+    if (firstUncoveredDay && firstUncoveredDay < startDate) {
+      gaps.push({ startDate: firstUncoveredDay, endDate: addCalendarDays(startDate, -1) });
+    }
+    if (endDate === null) break;
+    const nextDay = addCalendarDays(endDate, 1);
+    if (!firstUncoveredDay || nextDay > firstUncoveredDay) firstUncoveredDay = nextDay;
+  }
+  return gaps;
+}

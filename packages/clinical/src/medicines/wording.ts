@@ -1,0 +1,54 @@
+import type { Localized } from "../common";
+import type { StopReason } from "./medicine";
+
+export const STOP_REASON_LABELS: Localized<Record<StopReason, string>> = {
+  en: {
+    "adverse-reaction": "Adverse reaction",
+    ineffective: "Not effective",
+    "no-longer-needed": "No longer needed",
+    switched: "Switched to another medicine",
+    "patient-choice": "Patient's choice",
+    other: "Other reason",
+  },
+  "pt-BR": {
+    "adverse-reaction": "Reação adversa",
+    ineffective: "Sem eficácia",
+    "no-longer-needed": "Não é mais necessário",
+    switched: "Troca por outro medicamento",
+    "patient-choice": "Decisão do paciente",
+    other: "Outro motivo",
+  },
+};
+
+const ENGLISH_WORDING = {
+  continuousUse: "continuous use",
+  unstatedDuration: "duration not stated",
+  outside: "prescribed elsewhere",
+  needsReview: "dose to be confirmed",
+  ended: "course ended",
+  renewed: "renewed",
+  changed: "dose changed",
+  stopped: "stopped",
+  formatSince: (date: string) => `Since ${date}`,
+  formatUntil: (date: string) => `until ${date}`,
+  formatPeriod: (start: string, end: string) => `${start} to ${end}`,
+  formatFinished: (date: string) => `marked as finished on ${date}`,
+};
+
+export const COURSE_WORDING: Localized<typeof ENGLISH_WORDING> = {
+  en: ENGLISH_WORDING,
+  "pt-BR": {
+    continuousUse: "uso contínuo",
+    unstatedDuration: "duração não informada",
+    outside: "prescrito por outro profissional",
+    needsReview: "dose a confirmar",
+    ended: "período encerrado",
+    renewed: "renovado",
+    changed: "dose alterada",
+    stopped: "suspenso",
+    formatSince: (date) => `Desde ${date}`,
+    formatUntil: (date) => `até ${date}`,
+    formatPeriod: (start, end) => `${start} a ${end}`,
+    formatFinished: (date) => `marcado como concluído em ${date}`,
+  },
+};
