@@ -3,7 +3,12 @@ import { CARDIOVASCULAR } from "./data/cardiovascular";
 import { COMBINATION_BRANDS } from "./data/combinationBrands";
 import { ALLERGY_CLASSES, THERAPEUTIC_CLASSES } from "./data/drugClasses";
 import { CLASS_MEMBERS, DRUG_GROUPS } from "./data/drugGroups";
+import { DIGESTIVE_AND_NUTRITION } from "./data/digestiveAndNutrition";
+import { ENDOCRINE_AND_UROLOGY } from "./data/endocrineAndUrology";
+import { NERVOUS_SYSTEM } from "./data/nervousSystem";
 import { PAIN_AND_DENTISTRY } from "./data/painAndDentistry";
+import { RESPIRATORY_AND_ALLERGY } from "./data/respiratoryAndAllergy";
+import { SKIN_AND_IMMUNOLOGY } from "./data/skinAndImmunology";
 import { toNameKey } from "./nameParser";
 
 export type Ingredient = {
@@ -22,7 +27,16 @@ type DrugList = {
   namesByKey: Map<string, DrugName>;
 };
 
-const INGREDIENT_TABLES = [ANTI_INFECTIVES, PAIN_AND_DENTISTRY, CARDIOVASCULAR];
+const INGREDIENT_TABLES = [
+  ANTI_INFECTIVES,
+  PAIN_AND_DENTISTRY,
+  CARDIOVASCULAR,
+  NERVOUS_SYSTEM,
+  ENDOCRINE_AND_UROLOGY,
+  DIGESTIVE_AND_NUTRITION,
+  RESPIRATORY_AND_ALLERGY,
+  SKIN_AND_IMMUNOLOGY,
+];
 
 export function splitCommaList(list: string): string[] {
   return list ? list.split(",").map((entry) => entry.trim()) : [];

@@ -24,10 +24,11 @@ const ROUTES_BY_SYNONYM = new Map(
   ),
 );
 
-/** Comparison key: "V.O.", "via oral" and "by mouth" give "oral". Blank text gives "". */
+/** Comparison key: "V.O.", "via oral" and "by mouth" give "oral", as does blank text. */
 export function normalizeRoute(text: string): string {
   const key = foldText(text)
     .replace(/\./g, "")
     .replace(/^(por via|via|uso) | (route|use)$/g, "");
+  if (key === "") return "oral";
   return ROUTES_BY_SYNONYM.get(key) ?? key;
 }

@@ -1,10 +1,7 @@
-import type { Severity } from "../alert";
-
-/** Applies in both directions. Each side is a comma-separated list of ingredient, class or group ids. */
-type CrossReaction = { between: [string, string]; severity: Severity; message: string };
+import type { InteractionDefinition } from "./interactionDefinition";
 
 /** Ordered by severity, since the first match is reported. */
-export const CROSS_REACTIONS: CrossReaction[] = [
+export const CROSS_REACTIONS: InteractionDefinition[] = [
   {
     between: ["penicillins", "cefalexin, cefadroxil, cefaclor, cefprozil, cefoxitin, cefalotin"],
     severity: "major",

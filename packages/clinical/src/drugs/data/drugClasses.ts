@@ -93,6 +93,7 @@ export const THERAPEUTIC_CLASSES = {
   dermatologicals: "skin medicines",
   diuretics: "diuretics, diuréticos",
   dopaminergics: "dopaminergic medicines",
+  eyeDrugs: "eye medicines",
   gastrointestinalDrugs: "digestive medicines",
   generalAnaesthetics: "general anaesthetics, general anesthetics, anestesia geral",
   goutDrugs: "gout medicines",
@@ -116,6 +117,7 @@ export const THERAPEUTIC_CLASSES = {
   respiratoryDrugs: "respiratory medicines",
   snris: "SNRIs, IRSN",
   stimulants: "amphetamine-like stimulants, amphetamines, anfetaminas",
+  sulfites: "sulfites, sulphites, sulfitos, metabisulfites, metabissulfitos, bissulfitos",
   urologicals: "urological medicines",
   vasoconstrictors:
     "adrenergic vasoconstrictors, vasoconstrictors, vasoconstritores, vasoconstritor",

@@ -1,0 +1,224 @@
+import type { InteractionDefinition } from "./interactionDefinition";
+
+export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
+  {
+    between: ["ergotAlkaloids", "strongCyp3a4Inhibitors, erythromycin, miconazole, fluconazole"],
+    severity: "major",
+    message: "The ergot level rises, with a risk of limb or brain ischaemia. Do not combine.",
+  },
+  {
+    between: [
+      "irinotecan",
+      "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, amiodarone, cimetidine",
+    ],
+    severity: "major",
+    message: "Irinotecan exposure rises: risk of severe neutropenia and diarrhoea.",
+  },
+  {
+    between: ["colchicine", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, ciclosporin"],
+    severity: "major",
+    message: "The colchicine level rises, and toxicity can be fatal. Avoid, or lower its dose.",
+  },
+  {
+    between: ["carbamazepine", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, isoniazid"],
+    severity: "major",
+    message:
+      "The carbamazepine level rises, with a risk of toxicity. Choose another medicine, or check the level.",
+  },
+  {
+    between: [
+      "carbamazepine, phenytoin",
+      "fluoxetine, fluvoxamine, cimetidine, metronidazole, ciprofloxacin",
+    ],
+    severity: "moderate",
+    message: "The antiepileptic level may change. Watch for dizziness and ataxia.",
+  },
+  {
+    between: [
+      "phenytoin",
+      "fluconazole, miconazole, voriconazole, amiodarone, isoniazid, sulfamethoxazole",
+    ],
+    severity: "major",
+    message: "The phenytoin level rises, with a risk of toxicity. Check the level.",
+  },
+  {
+    between: ["midazolam, triazolam, alprazolam", "strongCyp3a4Inhibitors"],
+    severity: "major",
+    message: "Sedation can be deep and prolonged. Avoid the combination.",
+  },
+  {
+    between: ["midazolam, triazolam, alprazolam, buspirone", "moderateCyp3a4Inhibitors"],
+    severity: "moderate",
+    message: "Sedation may be deeper and last longer. Lower the dose.",
+  },
+  {
+    between: [
+      "fentanyl, oxycodone, hydrocodone, methadone",
+      "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
+    ],
+    severity: "major",
+    message: "The opioid level rises, with a risk of respiratory depression.",
+  },
+  {
+    between: [
+      "pimozide, cisapride, domperidone, terfenadine, astemizole, ivabradine",
+      "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
+    ],
+    severity: "major",
+    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+  },
+  {
+    between: [
+      "amiodarone, dronedarone, quinidine, disopyramide, salmeterol",
+      "strongCyp3a4Inhibitors",
+    ],
+    severity: "major",
+    message: "Slower clearance raises the risk of serious arrhythmia. Avoid the combination.",
+  },
+  {
+    between: [
+      "quetiapine, lurasidone, eplerenone, finerenone, alfuzosin",
+      "strongCyp3a4Inhibitors",
+    ],
+    severity: "major",
+    message:
+      "Blocked CYP3A4 metabolism can raise levels several times over. Avoid the combination.",
+  },
+  {
+    between: [
+      "pde5Inhibitors, calciumChannelBlockers, tamsulosin",
+      "strongCyp3a4Inhibitors, erythromycin",
+    ],
+    severity: "moderate",
+    message: "Slower clearance can cause hypotension. Lower the dose, or choose another medicine.",
+  },
+  {
+    between: ["budesonide, fluticasone, triamcinolone", "ritonavir, cobicistat"],
+    severity: "major",
+    message: "Risk of Cushing's syndrome and adrenal suppression, even with inhaled or nasal use.",
+  },
+  {
+    between: [
+      "budesonide, fluticasone, methylprednisolone, dexamethasone",
+      "strongCyp3a4Inhibitors",
+    ],
+    severity: "moderate",
+    message: "The corticosteroid level rises. Watch for its systemic effects.",
+  },
+  {
+    between: [
+      "ciclosporin, tacrolimus, sirolimus",
+      "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
+    ],
+    severity: "major",
+    message: "The immunosuppressant level rises, with a risk of kidney injury. Check the level.",
+  },
+  {
+    between: ["ciclosporin, tacrolimus, sirolimus", "enzymeInducers"],
+    severity: "major",
+    message: "The immunosuppressant level falls, with a risk of rejection. Check the level.",
+  },
+  {
+    between: ["proteaseInhibitors, nirmatrelvir, cobicistat, dolutegravir", "enzymeInducers"],
+    severity: "major",
+    message:
+      "The antiviral level can fall, with treatment failure and resistance. Seek specialist advice.",
+  },
+  {
+    between: ["itraconazole, ketoconazole, voriconazole, posaconazole", "enzymeInducers"],
+    severity: "major",
+    message: "The antifungal level falls, and treatment may fail.",
+  },
+  {
+    between: ["hormonalContraceptives", "enzymeInducers, oxcarbazepine, modafinil, griseofulvin"],
+    severity: "major",
+    message:
+      "Contraception may fail, until 28 days after stopping. Advise an intrauterine or depot method.",
+  },
+  {
+    between: ["hormonalContraceptives", "topiramate, aprepitant, ritonavir, tirzepatide"],
+    severity: "moderate",
+    message: "Oral contraception may be less effective. Advise a barrier method too.",
+  },
+  {
+    between: [
+      "quetiapine, lurasidone, aripiprazole, methadone, tramadol, doxycycline, dihydropyridines",
+      "enzymeInducers",
+    ],
+    severity: "moderate",
+    message: "Enzyme induction lowers the other medicine's level, and it may stop working.",
+  },
+  {
+    between: ["tizanidine", "cyp1a2Inhibitors"],
+    severity: "major",
+    message: "The tizanidine level rises: risk of severe hypotension and sedation. Do not combine.",
+  },
+  {
+    between: ["tizanidine", "norfloxacin, cimetidine, ethinylestradiol, verapamil"],
+    severity: "moderate",
+    message: "The tizanidine level may rise, with hypotension and sedation.",
+  },
+  {
+    between: ["ramelteon", "cyp1a2Inhibitors"],
+    severity: "major",
+    message: "The ramelteon level can rise sharply. Avoid the combination.",
+  },
+  {
+    between: ["agomelatine, duloxetine, clozapine", "ciprofloxacin, fluvoxamine"],
+    severity: "major",
+    message:
+      "Blocked CYP1A2 metabolism can raise levels several times over. Avoid the combination.",
+  },
+  {
+    between: [
+      "theophylline, aminophylline",
+      "cyp1a2Inhibitors, norfloxacin, erythromycin, clarithromycin, cimetidine",
+    ],
+    severity: "major",
+    message:
+      "The theophylline level rises: risk of seizures and arrhythmia. Avoid, or check the level.",
+  },
+  {
+    between: ["tamoxifen", "cyp2d6Inhibitors"],
+    severity: "major",
+    message:
+      "Tamoxifen is activated less and may protect less against recurrence. Choose another medicine.",
+  },
+  {
+    between: ["thioridazine, pimozide", "cyp2d6Inhibitors, fluvoxamine, sertraline"],
+    severity: "major",
+    message: "The antipsychotic level rises, with a risk of serious arrhythmia. Do not combine.",
+  },
+  {
+    between: [
+      "metoprolol, atomoxetine, risperidone, aripiprazole, tricyclics, flecainide, propafenone",
+      "cyp2d6Inhibitors",
+    ],
+    severity: "moderate",
+    message: "Blocked CYP2D6 metabolism raises levels. A lower dose may be needed.",
+  },
+  {
+    between: [
+      "sulfonylureas",
+      "miconazole, fluconazole, voriconazole, sulfamethoxazole, clarithromycin",
+    ],
+    severity: "major",
+    message: "Risk of severe hypoglycaemia. Choose another medicine, or monitor glucose closely.",
+  },
+  {
+    between: ["repaglinide", "gemfibrozil, clopidogrel"],
+    severity: "major",
+    message:
+      "The repaglinide level rises, with a risk of severe hypoglycaemia. Avoid the combination.",
+  },
+  {
+    between: ["sulfonylureas, insulins", "quinolones"],
+    severity: "moderate",
+    message: "Blood glucose can fall or rise sharply. Monitor it during the course.",
+  },
+  {
+    between: ["sulfonylureas, insulins", "glp1Agonists"],
+    severity: "moderate",
+    message: "Hypoglycaemia is more likely. Consider a lower dose of the insulin or sulfonylurea.",
+  },
+];

@@ -1,0 +1,189 @@
+import type { InteractionDefinition } from "./interactionDefinition";
+
+export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
+  {
+    between: [
+      "maois",
+      "serotoninReuptakeInhibitors, tricyclics, nefazodone, trazodone, mirtazapine",
+    ],
+    severity: "major",
+    message:
+      "Risk of fatal serotonin syndrome. Do not combine; leave 14 days between them, or 5 weeks after fluoxetine.",
+  },
+  {
+    between: [
+      "maois",
+      "serotonergicOpioids, triptans, cyclobenzaprine, st john's wort, carbamazepine",
+    ],
+    severity: "major",
+    message: "Risk of serotonin syndrome. Avoid during the MAO inhibitor and for 14 days after it.",
+  },
+  {
+    between: [
+      "maois",
+      "stimulants, atomoxetine, decongestants, isometheptene, bupropion, buspirone",
+    ],
+    severity: "major",
+    message:
+      "Risk of hypertensive crisis. Avoid during the MAO inhibitor and for 14 days after it.",
+  },
+  {
+    between: ["maois", "maois"],
+    severity: "major",
+    message: "Two MAO inhibitors: risk of hypertensive crisis and serotonin syndrome.",
+  },
+  {
+    between: ["tranylcypromine, phenelzine, isocarboxazid", "levodopa, entacapone, methyldopa"],
+    severity: "major",
+    message:
+      "Risk of hypertensive crisis. Avoid during the MAO inhibitor and for 14 days after it.",
+  },
+  {
+    between: ["maois", "opioids"],
+    severity: "moderate",
+    message: "The opioid's effects may be stronger. Use small doses and monitor closely.",
+  },
+  {
+    between: ["serotoninReuptakeInhibitors, tricyclics", "tramadol, pethidine"],
+    severity: "major",
+    message: "Risk of serotonin syndrome and seizures. Prefer another analgesic.",
+  },
+  {
+    between: ["serotoninReuptakeInhibitors", "serotoninReuptakeInhibitors, st john's wort"],
+    severity: "major",
+    message: "Risk of serotonin syndrome. Avoid, unless this is a planned switch.",
+  },
+  {
+    between: [
+      "serotoninReuptakeInhibitors",
+      "serotonergicOpioids, triptans, trazodone, buspirone, lithium, cyclobenzaprine",
+    ],
+    severity: "moderate",
+    message: "Serotonin syndrome is possible. Tell the patient about agitation, tremor and fever.",
+  },
+  {
+    between: ["serotoninReuptakeInhibitors", "tricyclics"],
+    severity: "moderate",
+    message: "The tricyclic level may rise, and serotonin syndrome is possible. Use low doses.",
+  },
+  {
+    between: [
+      "tramadol",
+      "cyclobenzaprine, triptans, mirtazapine, trazodone, lithium, st john's wort",
+    ],
+    severity: "moderate",
+    message: "Serotonin syndrome and seizures are possible.",
+  },
+  {
+    between: ["bupropion", "tramadol"],
+    severity: "major",
+    message: "Both lower the seizure threshold. Prefer another analgesic.",
+  },
+  {
+    between: ["opioids", "sedatives, gabapentinoids"],
+    severity: "major",
+    message:
+      "Risk of deep sedation and fatal respiratory depression. Avoid, or use the lowest doses for the shortest time.",
+  },
+  {
+    between: ["opioids", "opioids, otherSedatingDrugs"],
+    severity: "moderate",
+    message: "Sedation and respiratory depression add up. Use the lowest doses.",
+  },
+  {
+    between: ["sedatives", "sedatives, gabapentinoids, otherSedatingDrugs"],
+    severity: "moderate",
+    message: "Sedation adds up, with a risk of falls and impaired driving.",
+  },
+  {
+    between: ["opioids", "naltrexone"],
+    severity: "major",
+    message: "Naltrexone blocks the opioid and can bring on withdrawal.",
+  },
+  {
+    between: ["codeine", "cyp2d6Inhibitors"],
+    severity: "moderate",
+    message: "Less codeine is converted to morphine, so it may not relieve pain.",
+  },
+  {
+    between: ["lithium", "nonAspirinNsaids, thiazides, loopDiuretics, aceInhibitors, arbs"],
+    severity: "major",
+    message:
+      "The lithium level rises, with a risk of toxicity. Avoid, or check the level within a week.",
+  },
+  {
+    between: ["lithium", "nitroimidazoles, tetracyclines, potassiumSparingDiuretics, topiramate"],
+    severity: "moderate",
+    message: "The lithium level may rise. Check it, and watch for tremor and confusion.",
+  },
+  {
+    between: ["lithium", "carbamazepine, haloperidol, verapamil, diltiazem, methyldopa"],
+    severity: "moderate",
+    message: "Neurotoxicity is possible, even at a normal lithium level.",
+  },
+  {
+    between: ["valproate", "lamotrigine"],
+    severity: "major",
+    message:
+      "The lamotrigine level doubles, with a risk of severe rash. Use the lower dose schedule.",
+  },
+  {
+    between: ["valproate", "carbapenems"],
+    severity: "major",
+    message: "The valproate level falls quickly, with a risk of seizures. Avoid the combination.",
+  },
+  {
+    between: ["valproate", "aspirin, topiramate, barbiturates, phenytoin, carbamazepine"],
+    severity: "moderate",
+    message: "Levels and toxicity of either medicine may change. Monitor closely.",
+  },
+  {
+    between: ["lamotrigine", "ethinylestradiol, enzymeInducers"],
+    severity: "moderate",
+    message: "The lamotrigine level falls, with a risk of seizures. Its dose may need to change.",
+  },
+  {
+    between: ["clozapine", "carbamazepine, dipyrone"],
+    severity: "major",
+    message: "Both can cause agranulocytosis. Avoid the combination.",
+  },
+  {
+    between: ["metoclopramide, bromopride", "antipsychotics, promethazine"],
+    severity: "major",
+    message:
+      "Risk of extrapyramidal reactions and neuroleptic malignant syndrome. Avoid the combination.",
+  },
+  {
+    between: ["metoclopramide", "bromopride"],
+    severity: "moderate",
+    message: "Both block dopamine, so extrapyramidal reactions are more likely.",
+  },
+  {
+    between: [
+      "dopaminergics",
+      "metoclopramide, bromopride, phenothiazines, haloperidol, risperidone, sulpiride",
+    ],
+    severity: "moderate",
+    message: "The two oppose each other, and parkinsonism may worsen.",
+  },
+  {
+    between: ["cholinesteraseInhibitors", "antimuscarinics, tricyclics, diphenhydramine"],
+    severity: "moderate",
+    message: "The two oppose each other, and confusion may worsen.",
+  },
+  {
+    between: ["disulfiram", "nitroimidazoles"],
+    severity: "major",
+    message: "Risk of psychosis and confusion. Leave 14 days after disulfiram.",
+  },
+  {
+    between: ["isotretinoin, acitretin", "tetracyclines"],
+    severity: "major",
+    message: "Risk of intracranial hypertension. Avoid the combination.",
+  },
+  {
+    between: ["isotretinoin, acitretin", "vitamin a"],
+    severity: "major",
+    message: "Risk of vitamin A toxicity. Avoid the combination.",
+  },
+];

@@ -1,0 +1,96 @@
+import type { IngredientTable } from "./drugClasses";
+
+export const DIGESTIVE_AND_NUTRITION: IngredientTable = {
+  protonPumpInhibitors: [
+    ["omeprazole, omeprazol", "Losec, Prilosec, Peprazol"],
+    ["esomeprazole, esomeprazol", "Nexium, Esio"],
+    ["pantoprazole, pantoprazol", "Pantozol, Protonix, Tecta"],
+    ["lansoprazole, lansoprazol", "Prevacid, Prazol, Zoton"],
+    ["dexlansoprazole, dexlansoprazol", "Dexilant"],
+    ["rabeprazole, rabeprazol", "Pariet, Aciphex"],
+  ],
+  h2Blockers: [
+    ["cimetidine, cimetidina", "Tagamet"],
+    ["famotidine, famotidina", "Pepcid, Famox"],
+    ["ranitidine, ranitidina", "Antak"],
+  ],
+  antacids: [
+    ["aluminium hydroxide, hidróxido de alumínio, aluminum hydroxide"],
+    ["magnesium hydroxide, hidróxido de magnésio, milk of magnesia, leite de magnésia"],
+    ["sodium bicarbonate, bicarbonato de sódio"],
+  ],
+  antiemetics: [
+    ["metoclopramide, metoclopramida", "Plasil, Reglan, Maxolon"],
+    ["bromopride, bromoprida", "Digesan, Plamet"],
+    ["domperidone, domperidona", "Motilium, Peridal"],
+    ["ondansetron, ondansetrona", "Zofran, Vonau, Vonau Flash"],
+    ["aprepitant, aprepitanto", "Emend"],
+  ],
+  antimuscarinics: [
+    ["hyoscine, escopolamina, scopolamine, hioscina", "Buscopan"],
+    ["atropine, atropina"],
+    ["oxybutynin, oxibutinina", "Retemic, Ditropan"],
+    ["solifenacin, solifenacina", "Vesicare"],
+    ["tolterodine, tolterodina", "Detrusitol, Detrol"],
+    ["biperiden, biperideno", "Akineton"],
+  ],
+  laxatives: [
+    ["lactulose", "Lactulona, Duphalac"],
+    ["macrogol, polyethylene glycol, polietilenoglicol", "MiraLax, PEG-Lax"],
+    ["bisacodyl, bisacodil", "Dulcolax, Lacto-Purga"],
+    ["senna, sene", "Senokot"],
+    ["psyllium, ispaghula, plantago ovata", "Metamucil, Fybogel"],
+  ],
+  aminosalicylates: [
+    ["mesalazine, mesalazina, mesalamine", "Mesacol, Pentasa, Asacol"],
+    ["sulfasalazine, sulfassalazina", "Azulfin, Salazopyrin"],
+  ],
+  gastrointestinalDrugs: [
+    ["simeticone, simeticona, simethicone, dimeticona", "Luftal"],
+    ["loperamide, loperamida", "Imosec, Imodium"],
+    ["racecadotril, racecadotrila", "Tiorfan"],
+    ["sucralfate, sucralfato", "Sucrafilm, Carafate"],
+    ["bismuth subsalicylate, subsalicilato de bismuto", "Pepto-Bismol"],
+    ["mebeverine, mebeverina", "Duspatalin, Colofac"],
+    ["trimebutine, trimebutina", "Digedrat"],
+    ["adiphenine, adifenina"],
+    ["cisapride, cisaprida"],
+    ["orlistat, orlistate", "Xenical"],
+    ["ursodeoxycholic acid, ácido ursodesoxicólico, ursodiol", "Ursacol"],
+    ["saccharomyces boulardii", "Floratil"],
+    ["oral rehydration salts, sais para reidratação oral, soro de reidratação oral"],
+  ],
+  minerals: [
+    ["iron, ferro, ferrous, ferroso, ferripolimaltose", "Noripurum, Neutrofer"],
+    [
+      "calcium, cálcio, calcium carbonate, carbonato de cálcio, calcium citrate, citrato de cálcio",
+      "Os-Cal, Tums",
+    ],
+    ["magnesium, magnésio, magnesium oxide, óxido de magnésio"],
+    [
+      "potassium, potássio, potassium chloride, cloreto de potássio, potassium citrate, citrato de potássio, KCl",
+      "Slow-K, Klor-Con, Litocit",
+    ],
+    ["zinc, zinco"],
+    ["sodium chloride, cloreto de sódio, saline, normal saline, soro fisiológico"],
+  ],
+  vitamins: [
+    ["folic acid, ácido fólico, folate", "Endofolin"],
+    ["vitamin A, vitamina A, retinol", "Arovit"],
+    ["vitamin B1, vitamina B1, thiamine, tiamina", "Benerva"],
+    ["vitamin B6, vitamina B6, pyridoxine, piridoxina"],
+    ["vitamin B12, vitamina B12, cyanocobalamin, cianocobalamina, hydroxocobalamin"],
+    ["vitamin C, vitamina C, ascorbic acid, ácido ascórbico"],
+    [
+      "vitamin D, vitamina D, vitamin D3, vitamina D3, colecalciferol, cholecalciferol",
+      "Addera, Addera D3, DePura",
+    ],
+    ["vitamin K, vitamina K, phytomenadione, fitomenadiona, phytonadione", "Kanakion"],
+    ["calcitriol", "Rocaltrol"],
+  ],
+  herbals: [
+    ["St John's wort, erva-de-são-joão, St Johns wort, hipérico, hypericum, hypericum perforatum"],
+    ["ginkgo biloba, ginkgo", "Tebonin, Tanakan"],
+    ["valerian, valeriana"],
+  ],
+};
