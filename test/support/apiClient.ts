@@ -34,9 +34,9 @@ export type TestAccount = ApiClient & {
 };
 
 export function decodeBody(content: Buffer, contentType: unknown): unknown {
-  if (String(contentType).includes("json") && content.length > 0)
-    return JSON.parse(content.toString());
-  return String(contentType).startsWith("text/") ? content.toString() : content;
+  if (/^text\/|ndjson/.test(String(contentType))) return content.toString();
+  const isJson = String(contentType).includes("json") && content.length > 0;
+  return isJson ? JSON.parse(content.toString()) : content;
 }
 
 export function createFetchTransport(
