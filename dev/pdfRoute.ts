@@ -1,3 +1,52 @@
+import { chromium, type Browser } from "@playwright/test";
+import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import type { FastifyPluginAsync } from "fastify";
+import { z } from "zod";
+import { ApiError } from "../apps/server/src/http/errors";
+import { findChromium } from "./chromium";
 
-export const pdfRoute: FastifyPluginAsync = async () => {};
+async function launchChromium(): Promise<Browser> {
+  try {
+    return await chromium.launch({
+      executablePath: findChromium(),
+      // The dev entry handles these signals, and closes the browser through `onClose`.
+      handleSIGINT: false,
+      handleSIGTERM: false,
+    });
+  } catch {
+    const message =
+      "The browser preview makes PDFs with Chromium. Install it, or set CHROMIUM_PATH.";
+    throw new ApiError(503, { code: "chromium_unavailable", message });
+  }
+}
+
+async function printHtml(browser: Browser, html: string): Promise<Buffer> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  try {
+    await page.route("**/*", (route) => route.abort());
+    await page.setContent(html);
+    return await page.pdf({ preferCSSPageSize: true });
+  } finally {
+    await page.close();
+  }
+}
+
+/** Stands in for expo-print in the browser preview. Chromium starts at the first request. */
+export const pdfRoute: FastifyPluginAsync = async (app) => {
+  let pendingBrowser: Promise<Browser> | undefined;
+
+  app.post<{ Body: { html: string } }>(
+    "/dev/pdf",
+    { bodyLimit: MAX_FILE_BYTES, schema: { hide: true, body: z.object({ html: z.string() }) } },
+    async (request, reply) => {
+      pendingBrowser ??= launchChromium();
+      const pdf = await printHtml(await pendingBrowser, request.body.html);
+      return reply.type("application/pdf").send(pdf);
+    },
+  );
+
+  app.addHook("onClose", async () => {
+    const browser = await pendingBrowser?.catch(() => null);
+    await browser?.close();
+  });
+};

@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  channelSchema,
+  getDefaultChannels,
+  resolveChannelTarget,
+  type Channel,
+} from "@rubrica/clinical/deliveries";
+import { useState, type ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Row } from "../../../components/Row";
+import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
+import type { MainNavigation } from "../../../types/navigation";
+import { usePatient } from "../../patients/hooks/usePatient";
+import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { useSendDocuments } from "../hooks/useSendDocuments";
+import { ChannelOption } from "./ChannelOption";
+
+type Props = {
+  documentIds: string[];
+  patientId: string;
+  /** Preselected in place of the last choice. */
+  preferredChannels?: Channel[];
+  onDone: () => void;
+};
+
+export function SendForm({
+  documentIds,
+  patientId,
+  preferredChannels,
+  onDone,
+}: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const { smsAvailable } = useProfessional();
+  const isOffline = useIsOffline();
+  const lastChannels = useAppSelector((state) => state.preferences.lastChannels);
+  const { patient, query } = usePatient(patientId);
+  // Until an edit syncs, the server would send to the old contact and not to the one shown.
+  const isPatientUnsynced = useUnsyncedEntries("patient").some(({ id }) => id === patientId);
+  const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
+  const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
+
+  if (!patient) return <LoadStateCard subject="the patient's contacts" query={query} />;
+
+  const targets = channelSchema.options.map((channel) =>
+    resolveChannelTarget(channel, patient, smsAvailable),
+  );
+  const usableChannels = targets.filter(({ problem }) => !problem).map(({ channel }) => channel);
+  const defaultChannels = getDefaultChannels(usableChannels, preferredChannels ?? lastChannels);
+  const channels = usableChannels.filter(
+    (channel) => overrides[channel] ?? defaultChannels.includes(channel),
+  );
+
+  async function handleSend(): Promise<void> {
+    const isSent = await sendDocuments(channels);
+    if (isSent && navigation.isFocused()) onDone();
+  }
+
+  return (
+    <Card
+      title={`Send to ${patient.name}`}
+      subtitle="The message holds your name and a private link, and no clinical details."
+    >
+      {targets.map((target) => (
+        <ChannelOption
+          key={target.channel}
+          target={target}
+          isSelected={channels.includes(target.channel)}
+          onChange={(isSelected) => setOverrides({ ...overrides, [target.channel]: isSelected })}
+          onAddContact={() => navigation.navigate("PatientForm", { patientId, returnOnSave: true })}
+        />
+      ))}
+      {isOffline && <AlertCard tone="warning" title="Connect to issue and send" />}
+      {!isOffline && isPatientUnsynced && (
+        <AlertCard
+          tone="warning"
+          title="This patient's changes have not synced yet"
+          message="You can send as soon as they do."
+        />
+      )}
+      {!isOffline && !isPatientUnsynced && <RequestErrorCard error={error} onRetry={handleSend} />}
+      <Row>
+        <Button grow variant="outlined" label="Don't send" disabled={isSending} onPress={onDone} />
+        <Button
+          grow
+          icon="paper-plane-outline"
+          label="Send"
+          isLoading={isSending}
+          disabled={isOffline || isPatientUnsynced || channels.length === 0}
+          onPress={handleSend}
+        />
+      </Row>
+    </Card>
+  );
+}

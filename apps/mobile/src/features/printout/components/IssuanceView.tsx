@@ -1,0 +1,45 @@
+import type { Language } from "@rubrica/clinical/common";
+import { PRINTOUT_LABELS, type Issuance } from "@rubrica/clinical/printouts";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { AppText } from "../../../components/AppText";
+import { Row } from "../../../components/Row";
+import { colors, spacing } from "../../../theme";
+
+const QR_CODE_SIZE = 84;
+
+type Props = { issuance: Issuance; language: Language };
+
+export function IssuanceView({ issuance, language }: Props): ReactElement {
+  const labels = PRINTOUT_LABELS[language];
+  return (
+    <View style={styles.issuance}>
+      <Row style={styles.row}>
+        <View accessible role="img" aria-label={labels.qrCode}>
+          <QRCode value={issuance.verificationUrl} size={QR_CODE_SIZE} color={colors.text} />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="secondary">{labels.verificationCode}</AppText>
+          <AppText variant="item" selectable style={styles.code}>
+            {issuance.code}
+          </AppText>
+          <AppText variant="secondary">{issuance.issuedAtText}</AppText>
+        </View>
+      </Row>
+      <AppText variant="secondary">{issuance.signingStatement}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  issuance: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  row: { gap: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+  code: { letterSpacing: 1.5 },
+});

@@ -1,0 +1,49 @@
+import type { BlockOfType } from "@rubrica/clinical/printouts";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { colors, spacing } from "../../../theme";
+
+type Props = { block: BlockOfType<"table"> };
+
+export function TableBlock({ block: { columns, rows, footer } }: Props): ReactElement {
+  function renderCells(cells: string[], section: "header" | "body" | "footer"): ReactElement[] {
+    return columns.map(({ align, widthPercent }, index) => (
+      <AppText
+        key={index}
+        role={section === "header" ? "columnheader" : "cell"}
+        variant={section === "body" ? "secondary" : "label"}
+        color="text"
+        style={[styles.cell, { width: `${widthPercent}%`, textAlign: align }]}
+      >
+        {cells[index]}
+      </AppText>
+    ));
+  }
+
+  const labels = columns.map(({ label }) => label);
+  return (
+    <View role="table">
+      <View role="row" style={[styles.row, styles.header]}>
+        {renderCells(labels, "header")}
+      </View>
+      {rows.map((cells, index) => (
+        <View key={index} role="row" style={styles.row}>
+          {renderCells(cells, "body")}
+        </View>
+      ))}
+      {footer && (
+        <View role="row" style={[styles.row, styles.footer]}>
+          {renderCells(footer, "footer")}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.cardBorder },
+  header: { borderColor: colors.text },
+  footer: { borderTopWidth: 1, borderBottomWidth: 0, borderColor: colors.text },
+  cell: { paddingVertical: spacing.xs, paddingHorizontal: spacing.xxs },
+});
