@@ -34,6 +34,8 @@ export type PrintoutContext = {
 export type DocumentContext = PrintoutContext & {
   /** One printable line for each current medicine of the patient. */
   currentMedicines: string[];
+  /** One printable line for each medicine whose duration was not stated. */
+  unstatedMedicines: string[];
 };
 
 const COUNCIL_NAMES: Record<Profession, string> = { doctor: "CRM", dentist: "CRO" };
