@@ -12,16 +12,22 @@ import { getPatient } from "../patients/queries";
 
 // Types and statuses are SQL literals here, because a parameter cannot match a partial index.
 
-async function getLastEntryDate(tenant: Tenant, patientId: string): Promise<CalendarDate | null> {
+type Activity = Pick<PatientOverview, "lastEntryDate" | "hasIssuedDocuments">;
+
+function getActivity(tenant: Tenant, patientId: string): Promise<Activity> {
   const isOfPatient = sql`professional_id = ${tenant.professionalId} AND patient_id = ${patientId}`;
-  const { rows } = await sql<{ date: CalendarDate | null }>`
-    SELECT greatest(
-      (SELECT calendar_date FROM documents WHERE ${isOfPatient} AND status <> 'draft'
-       ORDER BY calendar_date DESC LIMIT 1),
-      (SELECT calendar_date FROM history_events WHERE ${isOfPatient}
-       ORDER BY calendar_date DESC LIMIT 1)
-    ) AS date`.execute(tenant.db);
-  return rows[0]?.date ?? null;
+  const lastDates = sql`(SELECT
+    (SELECT calendar_date FROM documents WHERE ${isOfPatient} AND issued_at IS NOT NULL
+     ORDER BY calendar_date DESC LIMIT 1) AS issue_date,
+    (SELECT calendar_date FROM history_events WHERE ${isOfPatient}
+     ORDER BY calendar_date DESC LIMIT 1) AS event_date)`;
+  return tenant.db
+    .selectFrom(lastDates.as("last_dates"))
+    .select([
+      sql<CalendarDate | null>`greatest(issue_date, event_date)`.as("lastEntryDate"),
+      sql<boolean>`issue_date IS NOT NULL`.as("hasIssuedDocuments"),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<LeavePeriod[]> {
@@ -55,12 +61,12 @@ export async function getPatientOverview(
   tenant: Tenant,
   patientId: string,
 ): Promise<PatientOverview> {
-  const [patient, lastEntryDate, leavePeriods, drafts] = await Promise.all([
+  const [patient, activity, leavePeriods, drafts] = await Promise.all([
     getPatient(tenant, patientId),
-    getLastEntryDate(tenant, patientId),
+    getActivity(tenant, patientId),
     listRecentLeavePeriods(tenant, patientId),
     listDrafts(tenant, patientId),
   ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
-  return { patient, lastEntryDate, leaveDayCount, drafts };
+  return { patient, ...activity, leaveDayCount, drafts };
 }

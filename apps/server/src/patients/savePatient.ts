@@ -13,6 +13,7 @@ import {
 import { sql, type Insertable } from "kysely";
 import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
+import { revokeLinks } from "../delivery/queries";
 import { appendHistoryEvent } from "../history/events";
 import { ApiError, createStaleRevisionError, createValidationError } from "../http/errors";
 import { findPatientByTaxIdKey, getPatient, lockPatient, toPatient } from "./queries";
@@ -133,6 +134,12 @@ export async function updatePatient(
   const allergyChange = findAllergyChange(before, after);
   if (allergyChange) {
     await appendHistoryEvent(tenant, { type: "allergy", patientId: id, ...allergyChange });
+  }
+  for (const contact of ["email", "phone"] as const) {
+    const oldDestination = before[contact];
+    if (oldDestination && oldDestination !== after[contact]) {
+      await revokeLinks(tenant, id, oldDestination);
+    }
   }
   return after;
 }

@@ -88,6 +88,8 @@ const patientOverviewSchema = z.object({
   lastEntryDate: z.iso.date().nullable(),
   /** See `countRecentLeaveDays`. */
   leaveDayCount: z.int(),
+  /** True blocks deletion of the patient. */
+  hasIssuedDocuments: z.boolean(),
   /** Newest first. */
   drafts: z.array(documentEntrySchema),
 });

@@ -1,5 +1,5 @@
 import type { Page } from "@rubrica/clinical/common";
-import type { Patient, PatientMatchQuery } from "@rubrica/clinical/patients";
+import type { Patient } from "@rubrica/clinical/patients";
 import { baseApi, cursorPagination } from "../../api/baseApi";
 import type { StoreDependencies } from "../../store/storeDependencies";
 import { readRecentPatients, writeRecentPatient } from "./recentPatients";
@@ -18,13 +18,9 @@ export const patientsApi = baseApi.injectEndpoints({
       query: (id) => ({ url: `/patients/${id}` }),
       providesTags: ["Patients"],
     }),
-    listMatchingPatients: build.query<Page<Patient>, PatientMatchQuery>({
-      query: (params) => ({ url: "/patients/matches", params, skipOfflineCache: true }),
-      providesTags: ["Patients"],
-    }),
     deletePatient: build.mutation<unknown, string>({
       query: (id) => ({ url: `/patients/${id}`, method: "DELETE" }),
-      invalidatesTags: (_result, error) => (error ? [] : ["Patients", "Documents"]),
+      invalidatesTags: ["Patients", "Documents"],
     }),
     listRecentPatients: build.query<Patient[], void>({
       async queryFn(_argument, { extra }) {

@@ -1,6 +1,66 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChoiceChips } from "../../components/ChoiceChips";
+import { IconButton } from "../../components/IconButton";
+import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { SearchField } from "../../components/SearchField";
+import { PatientList } from "../../features/patients/components/PatientList";
+import { spacing } from "../../theme";
+import type { MainNavigation } from "../../types/navigation";
+
+const ARCHIVE_OPTIONS = [
+  { value: false, label: "Active" },
+  { value: true, label: "Archived" },
+];
 
 export function PatientsScreen(): ReactElement {
-  return <ScreenHeader hideBack title="Patients" />;
+  const navigation = useNavigation<MainNavigation>();
+  const [searchText, setSearchText] = useState("");
+  const [showsArchived, setShowsArchived] = useState(false);
+
+  function addPatient(): void {
+    navigation.navigate("PatientForm", {});
+  }
+
+  return (
+    <Screen
+      disableScroll
+      header={
+        <ScreenHeader
+          hideBack
+          title="Patients"
+          subtitle="Records and treatment history"
+          action={<IconButton icon="add" label="Add patient" onPress={addPatient} />}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <SearchField
+          label="Search by name or tax ID"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ChoiceChips
+          hideLabel
+          label="Patients to show"
+          options={ARCHIVE_OPTIONS}
+          value={showsArchived}
+          onChange={setShowsArchived}
+        />
+      </View>
+      <PatientList
+        searchText={searchText}
+        archived={showsArchived}
+        onSelect={(patient) => navigation.navigate("PatientDetail", { patientId: patient.id })}
+        onAdd={addPatient}
+        onShowArchived={() => setShowsArchived(true)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

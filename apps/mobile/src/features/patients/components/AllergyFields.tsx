@@ -1,0 +1,77 @@
+import { addTypedAllergies, type AllergyRecord } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { Card } from "../../../components/Card";
+import { Checkbox } from "../../../components/Checkbox";
+import { Chip } from "../../../components/Chip";
+import { FieldError } from "../../../components/FieldError";
+import { FormTextField } from "../../../components/FormTextField";
+import { IconButton } from "../../../components/IconButton";
+import { Row } from "../../../components/Row";
+import type { PatientFormHandle } from "../hooks/usePatientForm";
+
+type Props = { form: PatientFormHandle };
+
+export function AllergyFields({ form }: Props): ReactElement {
+  const { control, setValue, getValues, trigger } = form;
+  const { errors } = useFormState({ control, name: "allergies" });
+  const [allergies, noKnownAllergies] = useWatch({
+    control,
+    name: ["allergies", "noKnownAllergies"],
+  });
+
+  function setRecord(record: AllergyRecord): void {
+    setValue("allergies", record.allergies, { shouldDirty: true, shouldValidate: true });
+    setValue("noKnownAllergies", record.noKnownAllergies, { shouldDirty: true });
+  }
+
+  async function addTypedAllergy(): Promise<void> {
+    if (!(await trigger("typedAllergy"))) return;
+    setRecord(addTypedAllergies(getValues(), getValues("typedAllergy")));
+    setValue("typedAllergy", "", { shouldDirty: true });
+  }
+
+  function removeAllergy(tag: string): void {
+    setRecord({ allergies: allergies.filter((other) => other !== tag), noKnownAllergies: false });
+  }
+
+  return (
+    <Card title="Allergies">
+      {allergies.length > 0 && (
+        <Row wrap>
+          {allergies.map((tag) => (
+            <Chip
+              key={tag}
+              icon="close"
+              label={tag}
+              accessibleName={`Remove ${tag}`}
+              onPress={() => removeAllergy(tag)}
+            />
+          ))}
+        </Row>
+      )}
+      <FormTextField
+        control={control}
+        name="typedAllergy"
+        label="Allergy"
+        placeholder="Medicine, class or substance"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={addTypedAllergy}
+        trailing={<IconButton icon="add" label="Add allergy" onPress={addTypedAllergy} />}
+      />
+      <FieldError message={errors.allergies?.message} />
+      {allergies.length === 0 && (
+        <Checkbox
+          label="No known allergies"
+          hint="Leave unticked if you have not asked."
+          isChecked={noKnownAllergies}
+          onChange={(isChecked) => setRecord({ allergies, noKnownAllergies: isChecked })}
+        />
+      )}
+    </Card>
+  );
+}

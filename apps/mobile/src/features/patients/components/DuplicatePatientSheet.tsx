@@ -1,0 +1,80 @@
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { findAllergyChange, type AllergyRecord } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+import { Badge } from "../../../components/Badge";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { Sheet } from "../../../components/Sheet";
+import type { DuplicatePatient } from "../findDuplicatePatient";
+import { useArchivePatient } from "../hooks/useArchivePatient";
+import { usePatient } from "../hooks/usePatient";
+import { AllergyBadges } from "./AllergyBadges";
+
+const HEADINGS = {
+  taxId: { title: "This patient already exists", subtitle: "A record has the same tax ID." },
+  nameAndBirthDate: {
+    title: "Is this the same person?",
+    subtitle: "A record has the same name and birth date.",
+  },
+};
+
+type Props = {
+  duplicate: DuplicatePatient;
+  /** The allergies in the form, which opening the existing record does not copy. */
+  enteredAllergies: AllergyRecord;
+  onOpenExisting: () => void;
+  onSaveAnyway: () => void;
+  onClose: () => void;
+};
+
+export function DuplicatePatientSheet({
+  duplicate,
+  enteredAllergies,
+  onOpenExisting,
+  onSaveAnyway,
+  onClose,
+}: Props): ReactElement {
+  const { patient, query } = usePatient(duplicate.existingId);
+  const { setArchived, isSaving } = useArchivePatient();
+  const missingAllergies = (patient && findAllergyChange(patient, enteredAllergies)?.added) ?? [];
+
+  async function openExisting(): Promise<void> {
+    if (!patient?.archived || (await setArchived(patient, false))) onOpenExisting();
+  }
+
+  return (
+    <Sheet {...HEADINGS[duplicate.sharedField]} onClose={onClose}>
+      {patient ? (
+        <Card
+          title={patient.name}
+          subtitle={joinParts([`Born ${formatShortDate(patient.birthDate)}`, patient.taxId], "\n")}
+          action={patient.archived && <Badge label="Archived" />}
+        >
+          <AllergyBadges patient={patient} />
+        </Card>
+      ) : (
+        <LoadStateCard subject="the record" query={query} />
+      )}
+      {missingAllergies.length > 0 && (
+        <AlertCard
+          tone="warning"
+          title={`Not on that record: ${missingAllergies.join(", ")}`}
+          message="What you typed here is not copied. Add the allergy to that record."
+        />
+      )}
+      <Button
+        label={patient?.archived ? "Restore and open" : "Open existing record"}
+        disabled={!patient}
+        isLoading={isSaving}
+        onPress={openExisting}
+      />
+      {duplicate.sharedField === "taxId" ? (
+        <Button variant="outlined" label="Correct the tax ID" onPress={onClose} />
+      ) : (
+        <Button variant="outlined" label="Save as a different person" onPress={onSaveAnyway} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { addTypedAllergies, type Patient } from "@rubrica/clinical/patients";
+import { useRef, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
+import { Button } from "../../../components/Button";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { useLeaveGuard } from "../../../components/useLeaveGuard";
+import { usePatientForm } from "../hooks/usePatientForm";
+import { DuplicatePatientSheet } from "./DuplicatePatientSheet";
+import { PatientFormFields } from "./PatientFormFields";
+
+type Props = {
+  patientId: string;
+  /** The record to edit, or null for a new patient. */
+  base: Patient | null;
+  onSaved: () => void;
+  onOpenExisting: (existingId: string) => void;
+};
+
+export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const { form, submitForm, requestError, duplicate, dismissDuplicate } = usePatientForm({
+    patientId,
+    base,
+    onSaved: leaveAfterSave,
+  });
+  const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
+
+  function leaveAfterSave(): void {
+    allowLeaving();
+    onSaved();
+  }
+
+  function openExisting(existingId: string): void {
+    dismissDuplicate();
+    allowLeaving();
+    onOpenExisting(existingId);
+  }
+
+  async function savePatient(): Promise<void> {
+    await submitForm();
+    // A text field scrolls into view when it takes focus; these two cannot take it.
+    if (form.getFieldState("birthDate").invalid || form.getFieldState("sex").invalid) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<ScreenHeader title={base ? "Edit patient" : "New patient"} subtitle={base?.name} />}
+      footer={
+        <>
+          <RequestErrorCard error={requestError} onRetry={savePatient} />
+          <Button
+            label="Save patient"
+            isLoading={form.formState.isSubmitting}
+            onPress={savePatient}
+          />
+        </>
+      }
+    >
+      <PatientFormFields form={form} />
+      {duplicate && (
+        <DuplicatePatientSheet
+          duplicate={duplicate}
+          enteredAllergies={addTypedAllergies(form.getValues(), form.getValues("typedAllergy"))}
+          onOpenExisting={() => openExisting(duplicate.existingId)}
+          onSaveAnyway={() => submitForm({ allowSameName: true })}
+          onClose={dismissDuplicate}
+        />
+      )}
+      {confirmationSheet}
+    </Screen>
+  );
+}

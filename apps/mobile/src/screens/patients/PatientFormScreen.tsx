@@ -1,0 +1,42 @@
+import type { Patient } from "@rubrica/clinical/patients";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { PatientForm } from "../../features/patients/components/PatientForm";
+import { usePatient } from "../../features/patients/hooks/usePatient";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function PatientFormScreen({
+  navigation,
+  route,
+}: MainScreenProps<"PatientForm">): ReactElement {
+  const { patientId: editedId, newPatientId, returnOnSave } = route.params;
+  const [patientId] = useState(() => editedId ?? newPatientId ?? randomUUID());
+  const { patient, query } = usePatient(editedId ?? null);
+
+  // Fixed once loaded: a newer revision under older form values would overwrite another device's edit.
+  const [base, setBase] = useState<Patient | null>(null);
+  if (patient && !base && !query.isFetching) setBase(patient);
+
+  function openPatient(id: string): void {
+    navigation.replace("PatientDetail", { patientId: id });
+  }
+
+  if (editedId && !base) {
+    return (
+      <Screen header={<ScreenHeader title="Edit patient" />}>
+        <LoadStateCard subject="the patient" query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <PatientForm
+      patientId={patientId}
+      base={base}
+      onSaved={editedId || returnOnSave ? navigation.goBack : () => openPatient(patientId)}
+      onOpenExisting={openPatient}
+    />
+  );
+}
