@@ -41,7 +41,10 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
     () => createPatientFormSchema({ today, phoneRegion }),
     [today, phoneRegion],
   );
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: toFormValues(base) });
+  const form = useForm<PatientFormValues, unknown, PatientFields>({
+    resolver: zodResolver(schema),
+    defaultValues: toFormValues(base),
+  });
 
   async function saveFields(fields: PatientFields, allowSameName: boolean): Promise<void> {
     setRequestError(null);

@@ -1,0 +1,148 @@
+import { randomUUID } from "node:crypto";
+import type { ErrorBody } from "@rubrica/clinical/common";
+import type { HistoryPage, NoteHistoryEntry } from "@rubrica/clinical/history";
+import { sql } from "kysely";
+import { beforeAll, beforeEach, expect, test } from "vitest";
+import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
+import type { TestAccount } from "../support/apiClient";
+import { buildNoteRequest, createNote } from "../support/historyRecords";
+import { createPatient } from "../support/records";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+let account: TestAccount;
+let patientId: string;
+
+beforeAll(async () => {
+  account = await createAccount(server);
+});
+beforeEach(async () => {
+  server.setTime("2027-01-31T22:30:00-03:00");
+  patientId = (await createPatient(account)).id;
+});
+
+function requestAmendment(noteId: string, fields: object = {}) {
+  const url = `/patients/${patientId}/notes/${noteId}/amendments`;
+  const body = { id: randomUUID(), kind: "addendum", text: "Culture was negative.", ...fields };
+  return account.request<NoteHistoryEntry>("POST", url, body);
+}
+
+async function listEntries(queryString = "") {
+  return (await account.get<HistoryPage>(`/patients/${patientId}/history?${queryString}`)).items;
+}
+
+function runTenantStatement(statement: string) {
+  return runAsProfessional(server.context, account.id, ({ db }) => sql.raw(statement).execute(db));
+}
+
+test("a note appears in the history as typed, with its teeth", async () => {
+  const text = "1. Extraction\n\nINR <3.5 & stable";
+
+  await createNote(account, patientId, { category: "procedure", text, teeth: ["48", "38", "48"] });
+
+  expect(await listEntries()).toMatchObject([
+    { type: "note", label: "Procedure: teeth 38, 48", summary: text, teeth: ["38", "48"] },
+  ]);
+});
+
+test("a backdated note records the day on which it was written", async () => {
+  const note = await createNote(account, patientId, { date: "2026-06-01" });
+
+  expect(note).toMatchObject({ date: "2026-06-01", recordedDate: "2027-01-31" });
+});
+
+test.each([
+  ["text", { text: " \n" }],
+  ["date", { date: "2027-02-01" }],
+  ["date", { date: "1989-12-31" }],
+  ["teeth.0", { teeth: ["59"] }],
+])("an invalid %s is refused: %j", async (fieldPath, fields) => {
+  const url = `/patients/${patientId}/notes`;
+
+  const { body } = await account.request<ErrorBody>("POST", url, buildNoteRequest(fields));
+
+  expect(Object.keys(body.fields!)).toEqual([fieldPath]);
+});
+
+test("repeating a note's id never overwrites it", async () => {
+  const note = await createNote(account, patientId);
+
+  await createNote(account, patientId, { id: note.id, text: "Rewritten" });
+
+  expect(await listEntries()).toEqual([note]);
+});
+
+test("an addendum is dated and leaves the original text", async () => {
+  const note = await createNote(account, patientId);
+
+  await requestAmendment(note.id);
+
+  expect(await listEntries()).toMatchObject([
+    { summary: note.summary, amendments: [{ text: "Culture was negative.", date: "2027-01-31" }] },
+  ]);
+});
+
+test("an addendum is searchable", async () => {
+  const note = await createNote(account, patientId);
+  await requestAmendment(note.id);
+
+  expect(await listEntries("q=CULTURE")).toMatchObject([{ id: note.id }]);
+});
+
+test("parallel addenda are all kept, and a repeated one is kept once", async () => {
+  const note = await createNote(account, patientId);
+  const repeatedId = randomUUID();
+
+  await Promise.all(
+    [repeatedId, repeatedId, randomUUID()].map((id) => requestAmendment(note.id, { id })),
+  );
+
+  const stored = await account.get<NoteHistoryEntry>(`/patients/${patientId}/notes/${note.id}`);
+  expect(stored.amendments).toHaveLength(2);
+});
+
+test("a note entered in error stays in the history, with the reason", async () => {
+  const note = await createNote(account, patientId);
+
+  await requestAmendment(note.id, { kind: "error", text: "Wrong patient" });
+
+  expect(await listEntries()).toMatchObject([
+    { summary: note.summary, amendments: [{ kind: "error", text: "Wrong patient" }] },
+  ]);
+});
+
+test("a note entered in error takes no addendum", async () => {
+  const note = await createNote(account, patientId);
+  await requestAmendment(note.id, { kind: "error", text: "Wrong patient" });
+
+  expect((await requestAmendment(note.id)).status).toBe(409);
+});
+
+test("a note is not found under another patient", async () => {
+  const note = await createNote(account, (await createPatient(account)).id);
+
+  expect((await requestAmendment(note.id)).status).toBe(404);
+});
+
+test.each([
+  "summary = 'Rewritten'",
+  "calendar_date = '2020-01-01'",
+  "amendments = '[]'",
+  `amendments = jsonb_set(amendments, '{0,text}', '"Rewritten"')`,
+])("the database refuses to set %s", async (assignment) => {
+  const note = await createNote(account, patientId);
+  await requestAmendment(note.id);
+
+  const update = runTenantStatement(
+    `UPDATE history_events SET ${assignment} WHERE id = '${note.id}'`,
+  );
+
+  await expect(update).rejects.toThrow("append-only");
+});
+
+test("the database refuses to delete a note", async () => {
+  await expect(runTenantStatement("DELETE FROM history_events")).rejects.toThrow(
+    "permission denied",
+  );
+});
