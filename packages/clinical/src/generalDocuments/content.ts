@@ -45,3 +45,18 @@ export const generalContentSchema = z.object({
     .nullable(),
 });
 export type GeneralContent = z.output<typeof generalContentSchema>;
+export type FieldValues = GeneralContent["fields"];
+export type FieldValue = FieldValues[string];
+export type FieldRow = z.output<typeof fieldRowSchema>;
+
+export function createEmptyContent(kind: DocumentKind): GeneralContent {
+  return {
+    kind,
+    title: "",
+    bodyText: "",
+    fields: {},
+    blankValues: {},
+    diagnosisConsent: false,
+    patientSignature: null,
+  };
+}

@@ -1,1 +1,41 @@
+export { buildGeneralDocument, describeGeneralDocument } from "./build";
+export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
 export * from "./content";
+export * from "./copyContent";
+export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
+export { formatFee, parseFee, sumFees } from "./fees";
+export {
+  applyFieldChanges,
+  hasValue,
+  isFieldApplicable,
+  readStrings,
+  readText,
+} from "./fieldValues";
+export {
+  areAllergiesTicked,
+  createMedicineValues,
+  findStaleMedicinesProblem,
+  listTickedMedicines,
+  type TickedMedicine,
+} from "./historyFields";
+export {
+  findMergeProblem,
+  formatBlank,
+  formatMergeField,
+  MERGE_FIELDS,
+  resolveMergeFields,
+} from "./mergeFields";
+export { containsPatientName, replacePatientDetails } from "./patientDetails";
+export {
+  isPlanRowFilled,
+  readPlanRows,
+  readSections,
+  splitTeeth,
+  type LetterSection,
+  type PlanRow,
+  type SectionStyle,
+} from "./rows";
+export * from "./starterTemplates";
+export * from "./suggestions";
+export { listBlankNames } from "./typedTexts";
+export { validateGeneralDocument } from "./validate";

@@ -1,0 +1,89 @@
+import type { DocumentContext } from "../printouts";
+import { listKindFields } from "./catalog";
+import {
+  createEmptyContent,
+  type DocumentKind,
+  type FieldValue,
+  type GeneralContent,
+} from "./content";
+import type { FieldDefinition, FieldScope } from "./definition";
+import { hasValue, isFieldApplicable } from "./fieldValues";
+import { replacePatientDetails } from "./patientDetails";
+import { readPlanRows } from "./rows";
+import { mapTypedTexts } from "./typedTexts";
+
+const DUPLICATE_SCOPES: readonly FieldScope[] = ["patient", "narrative", "reusable"];
+const TEMPLATE_SCOPES: readonly FieldScope[] = ["narrative", "reusable"];
+
+export function isTemplateField(field: FieldDefinition): boolean {
+  return TEMPLATE_SCOPES.includes(field.scope);
+}
+
+function getInitialValue(field: FieldDefinition, context: DocumentContext): FieldValue | undefined {
+  const isHistoryField = field.type === "medicines" || field.type === "allergies";
+  return isHistoryField ? field.isTickedByDefault : field.getInitialValue?.(context);
+}
+
+/** A null `context` gives the empty content that a new template starts from. */
+export function createInitialContent(
+  kind: DocumentKind,
+  context: DocumentContext | null,
+): GeneralContent {
+  const content = createEmptyContent(kind);
+  if (!context) return content;
+  for (const field of listKindFields(kind)) {
+    const value = getInitialValue(field, context);
+    if (value !== undefined) content.fields[field.key] = value;
+  }
+  return content;
+}
+
+/** The title, the text and the filled fields in `scopes`; no blank values, consent or signature. */
+function pickContent(source: GeneralContent, scopes: readonly FieldScope[]): GeneralContent {
+  const { kind, title, bodyText } = source;
+  const content = { ...createEmptyContent(kind ?? "letter"), title, bodyText };
+  for (const field of listKindFields(kind)) {
+    const value = source.fields[field.key];
+    const isCopied = scopes.includes(field.scope) && isFieldApplicable(field, source.fields);
+    if (isCopied && value !== undefined && hasValue(value)) content.fields[field.key] = value;
+  }
+  return content;
+}
+
+/** Content for a duplicate or an applied template. Dates and history ticks start afresh. */
+export function copyGeneralContent(
+  source: GeneralContent,
+  context: DocumentContext,
+): GeneralContent {
+  const copy = pickContent(source, DUPLICATE_SCOPES);
+  const initialFields = createInitialContent(source.kind ?? "letter", context).fields;
+  return {
+    ...copy,
+    fields: { ...initialFields, ...copy.fields },
+    blankValues: { ...source.blankValues },
+  };
+}
+
+/** `context` is that of the patient whom `source` was written for, or null if there was none. */
+export function toTemplateContent(
+  source: GeneralContent,
+  context: DocumentContext | null,
+): GeneralContent {
+  const template = pickContent(source, context ? ["reusable"] : TEMPLATE_SCOPES);
+  const { rows } = template.fields;
+  if (rows) template.fields.rows = readPlanRows(rows).map((row) => ({ ...row, teeth: "" }));
+  return context
+    ? mapTypedTexts(template, (text) => replacePatientDetails(text, context))
+    : template;
+}
+
+/** A letter that starts with the dated `treatmentLines` of the ticked history entries. */
+export function createHistoryLetterContent(
+  kind: "referral" | "report" | "insurer-letter",
+  treatmentLines: readonly string[],
+  context: DocumentContext,
+): GeneralContent {
+  const content = createInitialContent(kind, context);
+  content.fields.treatments = treatmentLines.map((line) => line.replace(/\s+/g, " ")).join("\n");
+  return content;
+}

@@ -1,0 +1,95 @@
+import type { Profession } from "../accounts";
+import type { FieldErrors, Language, Localized } from "../common";
+import type { DocumentContext, PrintoutBlock } from "../printouts";
+import type { FieldValue, GeneralContent } from "./content";
+import type { SuggestionGroup } from "./suggestions";
+
+/**
+ * How far a value is copied:
+ * - "document": never (dates, findings);
+ * - "patient": into a duplicate (a companion's name);
+ * - "narrative": into a duplicate, and into a template written without a patient;
+ * - "reusable": into duplicates and templates.
+ */
+export type FieldScope = "document" | "patient" | "narrative" | "reusable";
+
+export type FieldOption = { value: string; label: string; wording: Localized };
+
+type FieldTypeOptions =
+  | {
+      type: "line";
+      suggestionGroup?: SuggestionGroup;
+      presets?: Record<Profession, readonly Localized[]>;
+      inputKind?: "name" | "phone";
+    }
+  | { type: "prose" }
+  /** Text with one item a line. */
+  | { type: "list" }
+  /** Text that needs `diagnosisConsent`. */
+  | { type: "diagnosis" }
+  | { type: "date"; limit?: "notFuture" | "notPast"; notBeforeKey?: string }
+  | { type: "time"; afterKey?: string }
+  | { type: "choice"; options: readonly FieldOption[] }
+  | { type: "multiChoice"; options: readonly FieldOption[] }
+  | { type: "medicines"; isTickedByDefault: boolean; hasAmounts?: boolean }
+  | { type: "allergies"; isTickedByDefault: boolean; isAlwaysPrinted?: boolean }
+  | { type: "sections" }
+  | { type: "planRows" };
+
+export type FieldDefinition<Key extends string = string> = FieldTypeOptions & {
+  key: Key;
+  label: string;
+  scope: FieldScope;
+  placeholder?: string;
+  hint?: string;
+  /** Makes the field required, with this error while it is empty. */
+  requiredMessage?: string;
+  /** The field applies only while the choice `key` holds one of `values`. */
+  condition?: { key: string; values: readonly string[] };
+  /** Keys that cannot hold a value together with this field. */
+  excludedKeys?: readonly string[];
+  getInitialValue?: (context: DocumentContext) => FieldValue;
+};
+
+export type FieldType = FieldDefinition["type"];
+export type FieldOfType<Type extends FieldType> = Extract<FieldDefinition, { type: Type }>;
+
+export type FormCard<Key extends string = string> = {
+  title: string;
+  subtitle?: string;
+  fields: readonly FieldDefinition<Key>[];
+};
+
+export type PrintedValues<Key extends string = string> = {
+  /** Each field as it prints: merged, formatted and translated. Empty when it has no value. */
+  printed: Record<Key | "title" | "bodyText", string>;
+  content: GeneralContent;
+  language: Language;
+  mergeText: (text: string) => string;
+};
+
+export type KindDefinition<Key extends string = string> = {
+  label: string;
+  description: string;
+  /** The professions that usually issue this kind. It orders the picker and restricts nothing. */
+  professions: readonly Profession[];
+  /** Printed unless the content has its own title. */
+  title: Localized;
+  cards: readonly FormCard<Key>[];
+  /** Rules that span several fields. */
+  validate?(content: GeneralContent): FieldErrors;
+  /** `subject` completes the list label, as in "Referral: Cardiology". */
+  describe(values: PrintedValues<NoInfer<Key>>): { subject?: string; summary: string };
+  /** Null entries are empty sections, which do not print. */
+  buildBlocks(
+    values: PrintedValues<NoInfer<Key>>,
+    context: DocumentContext,
+  ): (PrintoutBlock | null)[];
+};
+
+/** Infers the field keys from `cards`, so that a mistyped key in `printed` fails to compile. */
+export function defineKind<const Key extends string>(
+  definition: KindDefinition<Key>,
+): KindDefinition {
+  return definition;
+}

@@ -1,0 +1,61 @@
+import { joinParts } from "../../common";
+import { createFieldsBlock, createTextBlock } from "../blocks";
+import { defineKind } from "../definition";
+import { createDiagnosisBlock } from "./sharedBlocks";
+import { DIAGNOSIS_FIELD } from "./sharedFields";
+import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_FIELDS } from "./visit";
+
+const WORDING = {
+  en: {
+    purpose: "Purpose",
+    noLeave: "This declaration confirms attendance only. It does not grant leave.",
+  },
+  "pt-BR": {
+    purpose: "Finalidade",
+    noLeave: "Esta declaração comprova apenas o comparecimento e não concede afastamento.",
+  },
+};
+
+export const attendance = defineKind({
+  label: "Attendance declaration",
+  description: "Proof of a visit, with no leave",
+  professions: ["doctor", "dentist"],
+  title: { en: "Attendance declaration", "pt-BR": "Declaração de comparecimento" },
+  cards: [
+    { title: "Visit", fields: VISIT_FIELDS },
+    {
+      title: "Details",
+      subtitle: "An employer or a school may read these.",
+      fields: [
+        {
+          key: "purpose",
+          type: "line",
+          label: "Purpose",
+          placeholder: "Consultation, tests, treatment",
+          scope: "reusable",
+        },
+        DIAGNOSIS_FIELD,
+      ],
+    },
+  ],
+  validate: validateVisit,
+  describe: ({ printed, language }) => ({
+    summary: joinParts([formatVisit(printed, language), printed.purpose]),
+  }),
+  buildBlocks({ printed, language }, { patient, professional }) {
+    const wording = WORDING[language];
+    const appointment = APPOINTMENT_NAMES[language][professional.profession];
+    const visit = formatVisit(printed, language);
+    const statement = {
+      en: `I declare that ${patient.name} attended ${appointment} on ${visit}.`,
+      "pt-BR": `Declaro, para os devidos fins, que ${patient.name} compareceu a ${appointment} no dia ${visit}.`,
+    };
+    return [
+      createTextBlock(null, statement[language]),
+      createFieldsBlock([[wording.purpose, printed.purpose]]),
+      createDiagnosisBlock(printed.diagnosis, language),
+      createTextBlock(null, printed.bodyText),
+      createTextBlock(null, wording.noLeave),
+    ];
+  },
+});

@@ -1,0 +1,148 @@
+import { joinParts } from "../../common";
+import type { DocumentContext } from "../../printouts";
+import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { defineKind } from "../definition";
+import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
+
+const AGE_OF_MAJORITY = 18;
+
+const WORDING = {
+  en: {
+    procedure: "Procedure",
+    site: "Site",
+    aim: "Aim",
+    benefits: "Expected benefits",
+    risks: "Risks and possible complications",
+    alternatives: "Alternatives",
+    noTreatment: "Without treatment",
+    declaration: "Declaration",
+    formatDeclaration: (signer: string, professional: string) =>
+      `I, ${signer}, confirm that ${professional} explained the above in words that I understand, and that my questions were answered. I understand that no result can be guaranteed. I may withdraw this consent at any time, without giving a reason and without any effect on future care.\n\nI freely consent to the procedure.`,
+    formatGuardian: (guardian: string, patient: string) =>
+      `${guardian}, as legal guardian of ${patient}`,
+  },
+  "pt-BR": {
+    procedure: "Procedimento",
+    site: "Local",
+    aim: "Objetivo",
+    benefits: "Benefícios esperados",
+    risks: "Riscos e possíveis complicações",
+    alternatives: "Alternativas",
+    noTreatment: "Consequências de não tratar",
+    declaration: "Declaração",
+    formatDeclaration: (signer: string, professional: string) =>
+      `Eu, ${signer}, declaro que recebi de ${professional} as informações acima, em linguagem clara, e que minhas dúvidas foram esclarecidas. Estou ciente de que não há garantia de resultado. Posso revogar este consentimento a qualquer momento, sem justificativa e sem prejuízo do atendimento.\n\nAutorizo, de livre vontade, a realização do procedimento.`,
+    formatGuardian: (guardian: string, patient: string) =>
+      `${guardian}, responsável legal por ${patient}`,
+  },
+};
+
+function isMinor({ patient, today }: DocumentContext): boolean {
+  const majorityYear = Number(patient.birthDate.slice(0, 4)) + AGE_OF_MAJORITY;
+  return today < `${majorityYear}${patient.birthDate.slice(4)}`;
+}
+
+const GUARDIAN_CONDITION = { key: "signer", values: ["guardian"] };
+
+export const consent = defineKind({
+  label: "Informed consent",
+  description: "Signed on the screen or in ink",
+  professions: ["doctor", "dentist"],
+  title: { en: "Informed consent", "pt-BR": "Termo de consentimento livre e esclarecido" },
+  cards: [
+    {
+      title: "What is proposed",
+      fields: [
+        PROCEDURE_FIELD,
+        SITE_FIELD,
+        { key: "aim", type: "prose", label: "Aim", scope: "reusable" },
+        { key: "benefits", type: "list", label: "Benefits", scope: "reusable" },
+      ],
+    },
+    {
+      title: "What to weigh",
+      subtitle: "The right to withdraw always prints.",
+      fields: [
+        {
+          key: "risks",
+          type: "list",
+          label: "Risks",
+          scope: "reusable",
+          requiredMessage: "List the risks that you explained.",
+        },
+        { key: "alternatives", type: "list", label: "Alternatives", scope: "reusable" },
+        { key: "noTreatment", type: "prose", label: "Result of no treatment", scope: "reusable" },
+      ],
+    },
+    {
+      title: "Who consents",
+      fields: [
+        {
+          key: "signer",
+          type: "choice",
+          label: "Signed by",
+          scope: "patient",
+          requiredMessage: "Choose who signs.",
+          getInitialValue: (context) => (isMinor(context) ? "guardian" : "patient"),
+          options: [
+            { value: "patient", label: "Patient", wording: { en: "Patient", "pt-BR": "Paciente" } },
+            {
+              value: "guardian",
+              label: "Guardian",
+              wording: { en: "Legal guardian", "pt-BR": "Responsável legal" },
+            },
+          ],
+        },
+        {
+          key: "guardianName",
+          type: "line",
+          label: "Guardian's name",
+          scope: "patient",
+          inputKind: "name",
+          condition: GUARDIAN_CONDITION,
+          requiredMessage: "Enter the guardian's name.",
+        },
+        {
+          key: "guardianRelationship",
+          type: "line",
+          label: "Relationship to the patient",
+          scope: "patient",
+          condition: GUARDIAN_CONDITION,
+        },
+      ],
+    },
+  ],
+  describe: ({ printed, content }) => ({
+    subject: printed.procedure,
+    summary: joinParts([
+      printed.site,
+      content.patientSignature ? "Signed on the screen" : "To be signed in ink",
+    ]),
+  }),
+  buildBlocks({ printed, language, content }, { patient, professional }) {
+    const wording = WORDING[language];
+    const { guardianName } = printed;
+    const declarant = guardianName
+      ? wording.formatGuardian(guardianName, patient.name)
+      : patient.name;
+    const signer = {
+      name: guardianName || patient.name,
+      role: joinParts([printed.signer, printed.guardianRelationship]),
+      path: content.patientSignature,
+    };
+    return [
+      createFieldsBlock([
+        [wording.procedure, printed.procedure],
+        [wording.site, printed.site],
+      ]),
+      createTextBlock(wording.aim, printed.aim),
+      createListBlock(wording.benefits, printed.benefits),
+      createListBlock(wording.risks, printed.risks),
+      createListBlock(wording.alternatives, printed.alternatives),
+      createTextBlock(wording.noTreatment, printed.noTreatment),
+      createTextBlock(null, printed.bodyText),
+      createTextBlock(wording.declaration, wording.formatDeclaration(declarant, professional.name)),
+      { type: "signatures", title: null, signers: [signer] },
+    ];
+  },
+});

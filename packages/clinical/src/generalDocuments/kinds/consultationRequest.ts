@@ -1,0 +1,135 @@
+import { joinParts, type FieldErrors } from "../../common";
+import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { defineKind, type FieldOption } from "../definition";
+import { hasValue } from "../fieldValues";
+import { createAllergiesBlock, createMedicinesBlock } from "./sharedBlocks";
+import { createHistoryFields, PROCEDURE_FIELD, RECIPIENT_FIELD } from "./sharedFields";
+
+const REPLY_LINE_COUNT = 5;
+
+const WORDING = {
+  en: {
+    recipient: "To",
+    procedure: "Planned procedure",
+    plannedDate: "Planned date",
+    formatOpening: (name: string) =>
+      `Dear colleague,\nI would be grateful for your advice before I treat ${name}.`,
+    questions: "Questions",
+    summary: "Clinical summary",
+    reply: "Your reply, with date, signature and council number",
+  },
+  "pt-BR": {
+    recipient: "Aos cuidados de",
+    procedure: "Procedimento proposto",
+    plannedDate: "Data prevista",
+    formatOpening: (name: string) =>
+      `Prezado(a) colega,\nSolicito, por gentileza, seu parecer antes de iniciar o tratamento de ${name}.`,
+    questions: "Questões",
+    summary: "Resumo clínico",
+    reply: "Parecer, com data, assinatura e número do conselho",
+  },
+};
+
+const QUESTIONS: FieldOption[] = [
+  {
+    value: "anticoagulants",
+    label: "Anticoagulants",
+    wording: {
+      en: "Should any anticoagulant or antiplatelet medicine be continued, adjusted or paused? If paused, from when and for how long?",
+      "pt-BR":
+        "O anticoagulante ou antiagregante, se em uso, deve ser mantido, ajustado ou suspenso? Se suspenso, a partir de quando e por quanto tempo?",
+    },
+  },
+  {
+    value: "antibiotic-cover",
+    label: "Antibiotic cover",
+    wording: {
+      en: "Is antibiotic prophylaxis indicated? If so, which regimen do you advise?",
+      "pt-BR":
+        "Há indicação de profilaxia antibiótica? Em caso afirmativo, qual o esquema recomendado?",
+    },
+  },
+  {
+    value: "anaesthetic",
+    label: "Anaesthetic",
+    wording: {
+      en: "Is there any restriction on local anaesthetic, with or without a vasoconstrictor?",
+      "pt-BR": "Há restrição ao uso de anestésico local, com ou sem vasoconstritor?",
+    },
+  },
+  {
+    value: "stability",
+    label: "Safe to proceed",
+    wording: {
+      en: "Is the patient's condition stable enough for this procedure as an outpatient?",
+      "pt-BR": "O quadro clínico permite a realização do procedimento em ambiente ambulatorial?",
+    },
+  },
+];
+
+export const consultationRequest = defineKind({
+  label: "Consultation request",
+  description: "Ask a colleague before a procedure",
+  professions: ["dentist"],
+  title: { en: "Consultation request", "pt-BR": "Solicitação de parecer" },
+  cards: [
+    {
+      title: "What is planned",
+      fields: [
+        PROCEDURE_FIELD,
+        {
+          key: "plannedDate",
+          type: "date",
+          label: "Planned date",
+          scope: "document",
+          limit: "notPast",
+        },
+        RECIPIENT_FIELD,
+      ],
+    },
+    {
+      title: "What you need to know",
+      fields: [
+        {
+          key: "questions",
+          type: "multiChoice",
+          label: "Questions",
+          scope: "reusable",
+          options: QUESTIONS,
+        },
+        { key: "otherQuestions", type: "list", label: "Other questions", scope: "reusable" },
+        { key: "summary", type: "prose", label: "Clinical summary", scope: "narrative" },
+      ],
+    },
+    {
+      title: "From the history",
+      fields: createHistoryFields({ isTickedByDefault: true, isForColleague: true }),
+    },
+  ],
+  validate: ({ fields }): FieldErrors =>
+    hasValue(fields.questions) || hasValue(fields.otherQuestions)
+      ? {}
+      : { "fields.questions": "Tick or write at least one question." },
+  describe: ({ printed }) => ({
+    subject: printed.procedure,
+    summary: joinParts([printed.recipient, printed.questions || printed.otherQuestions]),
+  }),
+  buildBlocks({ printed, language }, { patient }) {
+    const wording = WORDING[language];
+    const questions = joinParts([printed.questions, printed.otherQuestions], "\n");
+    return [
+      createFieldsBlock([
+        [wording.recipient, printed.recipient],
+        [wording.procedure, printed.procedure],
+        [wording.plannedDate, printed.plannedDate],
+      ]),
+      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(wording.summary, printed.summary),
+      createMedicinesBlock(printed.medicines, language),
+      createAllergiesBlock(printed.allergies, language),
+      createListBlock(wording.questions, questions, { ordered: true }),
+      createTextBlock(null, printed.bodyText),
+      { type: "ruledLines", title: wording.reply, lineCount: REPLY_LINE_COUNT },
+    ];
+  },
+});

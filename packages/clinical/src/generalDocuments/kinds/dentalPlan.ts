@@ -1,0 +1,98 @@
+import { joinParts, type Language } from "../../common";
+import { createFieldsBlock, createTextBlock } from "../blocks";
+import { defineKind } from "../definition";
+import { formatFee, sumFees } from "../fees";
+import { isPlanRowFilled, readPlanRows, splitTeeth, type PlanRow } from "../rows";
+
+const WORDING = {
+  en: {
+    teeth: "Tooth (FDI)",
+    procedure: "Procedure",
+    fee: "Fee",
+    total: "Total",
+    alternatives: "Alternatives",
+    validUntil: "Fees valid until",
+    closing:
+      "Findings during treatment may change this plan. Any change, and its cost, will be agreed with you first.",
+  },
+  "pt-BR": {
+    teeth: "Dente (FDI)",
+    procedure: "Procedimento",
+    fee: "Valor",
+    total: "Total",
+    alternatives: "Alternativas de tratamento",
+    validUntil: "Valores válidos até",
+    closing:
+      "Este plano pode mudar conforme os achados durante o tratamento. Qualquer alteração, assim como seu custo, será combinada previamente.",
+  },
+};
+
+/** Empty while any fee of `rows` cannot be parsed, so that a partial total never shows. */
+function formatTotal(rows: readonly PlanRow[], language: Language): string {
+  const cents = sumFees(rows.map((row) => row.fee));
+  return cents === null || rows.length === 0 ? "" : formatFee(cents, language);
+}
+
+export const dentalPlan = defineKind({
+  label: "Dental treatment plan",
+  description: "Teeth, procedures, fees and a total",
+  professions: ["dentist"],
+  title: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento odontológico" },
+  cards: [
+    {
+      title: "Procedures",
+      fields: [
+        {
+          key: "rows",
+          type: "planRows",
+          label: "Procedures",
+          scope: "reusable",
+          getInitialValue: () => [{ teeth: "", procedure: "", fee: "" }],
+        },
+      ],
+    },
+    {
+      title: "Terms",
+      fields: [
+        { key: "alternatives", type: "prose", label: "Alternatives", scope: "reusable" },
+        {
+          key: "validUntil",
+          type: "date",
+          label: "Valid until",
+          scope: "document",
+          limit: "notPast",
+        },
+      ],
+    },
+  ],
+  describe({ content, language, mergeText }) {
+    const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);
+    const procedures = rows.map((row) => joinParts([mergeText(row.procedure), row.teeth], " "));
+    return { summary: joinParts([formatTotal(rows, language), joinParts(procedures, "; ")]) };
+  },
+  buildBlocks({ printed, content, language, mergeText }) {
+    const wording = WORDING[language];
+    const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);
+    return [
+      {
+        type: "table",
+        title: null,
+        columns: [
+          { label: wording.teeth, align: "left", widthPercent: 22 },
+          { label: wording.procedure, align: "left", widthPercent: 44 },
+          { label: wording.fee, align: "right", widthPercent: 34 },
+        ],
+        rows: rows.map((row) => [
+          splitTeeth(row.teeth).join(", ") || "–",
+          mergeText(row.procedure.trim()),
+          formatTotal([row], language),
+        ]),
+        footer: [wording.total, "", formatTotal(rows, language)],
+      },
+      createTextBlock(wording.alternatives, printed.alternatives),
+      createFieldsBlock([[wording.validUntil, printed.validUntil]]),
+      createTextBlock(null, printed.bodyText),
+      createTextBlock(null, wording.closing),
+    ];
+  },
+});

@@ -1,0 +1,97 @@
+import { joinParts } from "../../common";
+import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { defineKind } from "../definition";
+import { createAllergiesBlock, createDiagnosisBlock, createMedicinesBlock } from "./sharedBlocks";
+import { createHistoryFields, DIAGNOSIS_FIELD } from "./sharedFields";
+
+const WORDING = {
+  en: {
+    formatOpening: (name: string) =>
+      `To whom it may concern,\n${name} is under my care and will be travelling as follows.`,
+    destination: "Destination",
+    departureDate: "Departure",
+    returnDate: "Return",
+    devices: "Devices and supplies",
+    personalUse:
+      "The items listed above are for the patient's own treatment and need to stay with the patient throughout the journey.",
+  },
+  "pt-BR": {
+    formatOpening: (name: string) =>
+      `A quem possa interessar,\nDeclaro que ${name} está sob meus cuidados e realizará a viagem a seguir.`,
+    destination: "Destino",
+    departureDate: "Ida",
+    returnDate: "Volta",
+    devices: "Dispositivos e insumos",
+    personalUse:
+      "Os itens relacionados acima destinam-se a tratamento próprio e devem permanecer com o(a) paciente durante toda a viagem.",
+  },
+};
+
+export const travelLetter = defineKind({
+  label: "Travel letter",
+  description: "Medicines and devices for a journey",
+  professions: ["doctor"],
+  title: { en: "Travel letter", "pt-BR": "Declaração para viagem" },
+  cards: [
+    {
+      title: "Journey",
+      fields: [
+        {
+          key: "destination",
+          type: "line",
+          label: "Destination",
+          scope: "patient",
+          inputKind: "name",
+          requiredMessage: "Enter the destination.",
+        },
+        { key: "departureDate", type: "date", label: "Departure", scope: "document" },
+        {
+          key: "returnDate",
+          type: "date",
+          label: "Return",
+          scope: "document",
+          limit: "notPast",
+          notBeforeKey: "departureDate",
+        },
+      ],
+    },
+    {
+      title: "What the patient carries",
+      fields: [
+        ...createHistoryFields({ isTickedByDefault: true, hasAmounts: true }),
+        {
+          key: "devices",
+          type: "list",
+          label: "Devices and supplies",
+          placeholder: "Insulin pump, needles, CPAP",
+          scope: "narrative",
+        },
+        DIAGNOSIS_FIELD,
+      ],
+    },
+  ],
+  describe: ({ printed }) => ({
+    subject: printed.destination,
+    summary: joinParts([
+      printed.departureDate && `Leaves ${printed.departureDate}`,
+      printed.returnDate && `Returns ${printed.returnDate}`,
+    ]),
+  }),
+  buildBlocks({ printed, language }, { patient }) {
+    const wording = WORDING[language];
+    return [
+      createTextBlock(null, wording.formatOpening(patient.name)),
+      createFieldsBlock([
+        [wording.destination, printed.destination],
+        [wording.departureDate, printed.departureDate],
+        [wording.returnDate, printed.returnDate],
+      ]),
+      createMedicinesBlock(printed.medicines, language),
+      createListBlock(wording.devices, printed.devices),
+      printed.medicines || printed.devices ? createTextBlock(null, wording.personalUse) : null,
+      createAllergiesBlock(printed.allergies, language),
+      createDiagnosisBlock(printed.diagnosis, language),
+      createTextBlock(null, printed.bodyText),
+    ];
+  },
+});

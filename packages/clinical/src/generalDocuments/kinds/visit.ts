@@ -1,0 +1,88 @@
+import type { Profession } from "../../accounts";
+import { joinParts, type FieldErrors, type Language, type Localized } from "../../common";
+import type { GeneralContent } from "../content";
+import type { FieldDefinition } from "../definition";
+import { hasValue } from "../fieldValues";
+
+// The date and hours of a visit, shared by the attendance and companion declarations.
+
+type VisitKey = "date" | "partOfDay" | "arrival" | "departure";
+
+export const APPOINTMENT_NAMES: Localized<Record<Profession, string>> = {
+  en: { doctor: "a medical appointment", dentist: "a dental appointment" },
+  "pt-BR": { doctor: "atendimento médico", dentist: "atendimento odontológico" },
+};
+
+export const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
+  {
+    key: "date",
+    type: "date",
+    label: "Date",
+    scope: "document",
+    limit: "notFuture",
+    requiredMessage: "Choose the date of the visit.",
+    getInitialValue: ({ today }) => today,
+  },
+  {
+    key: "partOfDay",
+    type: "choice",
+    label: "Part of the day",
+    hint: "Or give the exact times below.",
+    scope: "document",
+    excludedKeys: ["arrival", "departure"],
+    options: [
+      {
+        value: "morning",
+        label: "Morning",
+        wording: { en: "in the morning", "pt-BR": "no período da manhã" },
+      },
+      {
+        value: "afternoon",
+        label: "Afternoon",
+        wording: { en: "in the afternoon", "pt-BR": "no período da tarde" },
+      },
+      {
+        value: "evening",
+        label: "Evening",
+        wording: { en: "in the evening", "pt-BR": "no período da noite" },
+      },
+      {
+        value: "all-day",
+        label: "All day",
+        wording: { en: "for the whole day", "pt-BR": "em período integral" },
+      },
+    ],
+  },
+  {
+    key: "arrival",
+    type: "time",
+    label: "Arrival",
+    scope: "document",
+    excludedKeys: ["partOfDay"],
+  },
+  {
+    key: "departure",
+    type: "time",
+    label: "Departure",
+    scope: "document",
+    excludedKeys: ["partOfDay"],
+    afterKey: "arrival",
+  },
+];
+
+export function validateVisit({ fields }: GeneralContent): FieldErrors {
+  if (hasValue(fields.arrival) === hasValue(fields.departure)) return {};
+  return hasValue(fields.arrival)
+    ? { "fields.departure": "Add the time of departure." }
+    : { "fields.arrival": "Add the time of arrival." };
+}
+
+/** "9 January 2027, from 09:15 to 10:30" */
+export function formatVisit(printed: Record<VisitKey, string>, language: Language): string {
+  const { date, partOfDay, arrival, departure } = printed;
+  const hours: Localized = {
+    en: `from ${arrival} to ${departure}`,
+    "pt-BR": `das ${arrival} às ${departure}`,
+  };
+  return joinParts([date, arrival && departure ? hours[language] : partOfDay], ", ");
+}

@@ -1,0 +1,199 @@
+import {
+  foldText,
+  formatAge,
+  formatLongDate,
+  formatPhone,
+  joinParts,
+  MAX_PROSE_LENGTH,
+  type Language,
+  type Localized,
+} from "../common";
+import { formatAllergies } from "../patients";
+import { formatRegistration, type DocumentContext } from "../printouts";
+
+type BlankValues = Record<string, string>;
+
+type MergeField = {
+  name: string;
+  label: string;
+  /** Null when the record does not have the value. */
+  getValue: (context: DocumentContext, language: Language) => string | null;
+};
+
+const NO_MEDICINES: Localized = { en: "none listed", "pt-BR": "nenhum listado" };
+
+export const MERGE_FIELDS: readonly MergeField[] = [
+  { name: "patient.name", label: "Patient's name", getValue: ({ patient }) => patient.name },
+  {
+    name: "patient.age",
+    label: "Age",
+    getValue: ({ patient, today }, language) => formatAge(patient.birthDate, today, language),
+  },
+  {
+    name: "patient.firstName",
+    label: "First name",
+    getValue: ({ patient }) => patient.name.split(" ")[0] ?? null,
+  },
+  {
+    name: "patient.birthDate",
+    label: "Birth date",
+    getValue: ({ patient }, language) => formatLongDate(patient.birthDate, language),
+  },
+  { name: "patient.taxId", label: "Tax ID", getValue: ({ patient }) => patient.taxId },
+  {
+    name: "patient.allergies",
+    label: "Allergies",
+    getValue: ({ patient }, language) => formatAllergies(patient, language),
+  },
+  {
+    name: "patient.medicines",
+    label: "Current medicines",
+    getValue: ({ currentMedicines }, language) =>
+      currentMedicines.join("; ") || NO_MEDICINES[language],
+  },
+  {
+    name: "patient.phone",
+    label: "Patient's phone",
+    getValue: ({ patient }) => patient.phone && formatPhone(patient.phone),
+  },
+  { name: "patient.email", label: "Patient's e-mail", getValue: ({ patient }) => patient.email },
+  {
+    name: "today",
+    label: "Today",
+    getValue: ({ today }, language) => formatLongDate(today, language),
+  },
+  {
+    name: "professional.name",
+    label: "My name",
+    getValue: ({ professional }) => professional.name,
+  },
+  {
+    name: "professional.registration",
+    label: "My council number",
+    getValue: ({ professional }) => formatRegistration(professional),
+  },
+  {
+    name: "professional.phone",
+    label: "My phone",
+    getValue: ({ professional }) => professional.phone && formatPhone(professional.phone),
+  },
+];
+
+/** Matches a `{{merge field}}` or a `[[named blank]]`. */
+export const PLACEHOLDER_PATTERN = /\{\{[^{}]{0,200}\}\}|\[\[(?!\s*\])[^[\]\n]{1,200}\]\]/g;
+
+/** A merge field that lost a brace while it was edited, such as `{{patient.name}`. */
+const BROKEN_FIELD_PATTERN =
+  /\{{1,2}(?:(?:patient|professional)\.\w{1,40}|today\b)\}?|\b(?:(?:patient|professional)\.\w{1,40}|today)\}\}/g;
+
+export function formatMergeField(name: string): string {
+  return `{{${name}}}`;
+}
+
+export function formatBlank(name: string): string {
+  return `[[${name}]]`;
+}
+
+function isBlank(placeholder: string): boolean {
+  return placeholder.startsWith("[[");
+}
+
+function getPlaceholderName(placeholder: string): string {
+  return placeholder.slice(2, -2).replace(/\s+/g, " ").trim();
+}
+
+function listPlaceholders(text: string): string[] {
+  return text.match(PLACEHOLDER_PATTERN) ?? [];
+}
+
+function findMergeField(placeholder: string): MergeField | undefined {
+  const name = getPlaceholderName(placeholder).toLowerCase();
+  return MERGE_FIELDS.find((field) => field.name.toLowerCase() === name);
+}
+
+/** Names in order of first use. Names that differ only in case or accents are one blank. */
+export function listBlankNamesInTexts(texts: readonly string[]): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const name of texts.flatMap(listPlaceholders).filter(isBlank).map(getPlaceholderName)) {
+    if (!namesByKey.has(foldText(name))) namesByKey.set(foldText(name), name);
+  }
+  return [...namesByKey.values()];
+}
+
+export function formatUnfilledBlankMessage(name: string): string {
+  return `Fill in the blank “${name}”.`;
+}
+
+/** The value of a placeholder, or null when it is unknown, unfilled or not on record. */
+export type PlaceholderResolver = (placeholder: string) => string | null;
+
+export function createPlaceholderResolver(
+  blankValues: BlankValues,
+  context: DocumentContext | null,
+): PlaceholderResolver {
+  const filledBlanks = new Map(
+    Object.entries(blankValues)
+      .filter(([, value]) => value.trim() !== "")
+      .map(([name, value]) => [foldText(name), value.trim()]),
+  );
+  const fieldValues = new Map<MergeField, string | null>();
+
+  return (placeholder) => {
+    if (isBlank(placeholder))
+      return filledBlanks.get(foldText(getPlaceholderName(placeholder))) ?? null;
+    const field = findMergeField(placeholder);
+    if (!field || !context) return null;
+    if (!fieldValues.has(field))
+      fieldValues.set(field, field.getValue(context, context.professional.documentLanguage));
+    return fieldValues.get(field) ?? null;
+  };
+}
+
+/** Replaces in a single pass, so a merged value is never merged again. */
+export function replacePlaceholders(text: string, resolve: PlaceholderResolver): string {
+  return text.replace(PLACEHOLDER_PATTERN, (placeholder) => resolve(placeholder) ?? placeholder);
+}
+
+/** Names every merge field of `text` that cannot be filled. Blanks are not checked. */
+export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver): string | null {
+  const placeholders = listPlaceholders(text);
+  const messages = placeholders
+    .filter((placeholder) => !isBlank(placeholder) && resolve(placeholder) === null)
+    .map((placeholder) =>
+      findMergeField(placeholder)
+        ? `Nothing is on record for ${placeholder}.`
+        : `${placeholder} is not a merge field.`,
+    );
+  for (const field of text.replace(PLACEHOLDER_PATTERN, " ").match(BROKEN_FIELD_PATTERN) ?? [])
+    messages.push(`${field} needs two braces on each side.`);
+
+  const mergedLength = placeholders.reduce(
+    (length, placeholder) => length + (resolve(placeholder)?.length ?? 0),
+    0,
+  );
+  if (mergedLength > MAX_PROSE_LENGTH)
+    messages.push("The merge fields here add more than 20,000 characters.");
+  return [...new Set(messages)].join(" ") || null;
+}
+
+/** A placeholder that has no value stays as typed. */
+export function resolveMergeFields(
+  text: string,
+  blankValues: BlankValues,
+  context: DocumentContext | null,
+): string {
+  return replacePlaceholders(text, createPlaceholderResolver(blankValues, context));
+}
+
+/** One message that names every unknown merge field and unfilled blank of `text`. */
+export function findMergeProblem(
+  text: string,
+  blankValues: BlankValues,
+  context: DocumentContext,
+): string | null {
+  const resolve = createPlaceholderResolver(blankValues, context);
+  const blankMessages = listBlankNamesInTexts([text])
+    .filter((name) => resolve(formatBlank(name)) === null)
+    .map(formatUnfilledBlankMessage);
+  return joinParts([findMergeFieldProblem(text, resolve), ...blankMessages], " ") || null;
+}

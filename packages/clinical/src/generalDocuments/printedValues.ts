@@ -1,0 +1,78 @@
+import { calendarDateSchema, formatLongDate, type Language } from "../common";
+import type { DocumentContext } from "../printouts";
+import { listKindFields } from "./catalog";
+import type { GeneralContent } from "./content";
+import type { FieldDefinition, PrintedValues } from "./definition";
+import { isFieldApplicable, readStrings, readText } from "./fieldValues";
+import { formatTickedAllergies, formatTickedMedicines, listTickedMedicines } from "./historyFields";
+import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
+
+/** Limits `{{patient.medicines}}` to the ticked lines, so that it cannot print an unticked one. */
+function createMergeContext(content: GeneralContent, context: DocumentContext): DocumentContext {
+  const field = listKindFields(content.kind).find((candidate) => candidate.type === "medicines");
+  const hasTicks = field?.isTickedByDefault || readStrings(content.fields.medicines).length > 0;
+  if (!field || !hasTicks) return context;
+  const tickedMedicines = listTickedMedicines(field, content.fields, context);
+  return { ...context, currentMedicines: tickedMedicines.map(({ medicine }) => medicine) };
+}
+
+/** Without `context`, merge fields stay as typed and history fields are empty. */
+export function createPrintedValues(
+  content: GeneralContent,
+  context: DocumentContext | null,
+  language: Language,
+): PrintedValues {
+  const { fields } = content;
+  const mergeContext = context && createMergeContext(content, context);
+  const resolve = createPlaceholderResolver(content.blankValues, mergeContext);
+
+  function mergeText(text: string): string {
+    return replacePlaceholders(text, resolve).trimEnd();
+  }
+
+  function formatField(field: FieldDefinition): string {
+    const text = readText(fields[field.key]);
+    switch (field.type) {
+      case "prose":
+      case "list":
+        return mergeText(text);
+      case "line":
+      case "time":
+        return mergeText(text.trim());
+      case "diagnosis":
+        return content.diagnosisConsent ? mergeText(text.trim()) : "";
+      case "date": {
+        const date = calendarDateSchema.safeParse(text).data;
+        return date ? formatLongDate(date, language) : "";
+      }
+      case "choice":
+        return field.options.find((option) => option.value === text)?.wording[language] ?? "";
+      case "multiChoice":
+        return field.options
+          .filter((option) => readStrings(fields[field.key]).includes(option.value))
+          .map((option) => option.wording[language])
+          .join("\n");
+      case "medicines": {
+        const tickedMedicines = context ? listTickedMedicines(field, fields, context) : [];
+        return formatTickedMedicines(
+          tickedMedicines.map((row) => ({ ...row, amount: mergeText(row.amount) })),
+          language,
+        );
+      }
+      case "allergies":
+        return context ? formatTickedAllergies(field, fields, context, language) : "";
+      // Rows have no single printed form: their kinds read them from `content`.
+      case "sections":
+      case "planRows":
+        return "";
+    }
+  }
+
+  const printed: Record<string, string> = {
+    title: mergeText(content.title.trim()),
+    bodyText: mergeText(content.bodyText),
+  };
+  for (const field of listKindFields(content.kind))
+    printed[field.key] = isFieldApplicable(field, fields) ? formatField(field) : "";
+  return { printed, content, language, mergeText };
+}

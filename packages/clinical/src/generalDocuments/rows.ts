@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { toothSchema, type FieldErrors } from "../common";
+import type { FieldValue } from "./content";
+import { parseFee } from "./fees";
+import { hasValue, readRows } from "./fieldValues";
+
+export const sectionStyleSchema = z.enum(["text", "bullets", "numbers"]);
+export type SectionStyle = z.infer<typeof sectionStyleSchema>;
+
+export type LetterSection = { heading: string; style: SectionStyle; text: string };
+export type PlanRow = { teeth: string; procedure: string; fee: string };
+
+export function readSections(value: FieldValue | undefined): LetterSection[] {
+  return readRows(value).map(({ heading = "", style, text = "" }) => ({
+    heading,
+    style: sectionStyleSchema.safeParse(style).data ?? "text",
+    text,
+  }));
+}
+
+export function readPlanRows(value: FieldValue | undefined): PlanRow[] {
+  return readRows(value).map(({ teeth = "", procedure = "", fee = "" }) => ({
+    teeth,
+    procedure,
+    fee,
+  }));
+}
+
+export function isPlanRowFilled(row: PlanRow): boolean {
+  return Object.values(row).some(hasValue);
+}
+
+export function splitTeeth(text: string): string[] {
+  return [...new Set(text.split(/[\s,;]+/).filter(Boolean))];
+}
+
+export function validateSections(sections: readonly LetterSection[], path: string): FieldErrors {
+  const errors: FieldErrors = {};
+  sections.forEach(({ heading, text }, index) => {
+    if (hasValue(heading) && !hasValue(text))
+      errors[`${path}.${index}.text`] = "Write this section, or remove it.";
+  });
+  return errors;
+}
+
+export function validatePlanRows(rows: readonly PlanRow[], path: string): FieldErrors {
+  if (!rows.some(isPlanRowFilled)) return { [path]: "Add at least one procedure." };
+
+  const errors: FieldErrors = {};
+  rows.forEach((row, index) => {
+    if (!isPlanRowFilled(row)) return;
+    const badTooth = splitTeeth(row.teeth).find((tooth) => !toothSchema.safeParse(tooth).success);
+    const feeError = parseFee(row.fee).error;
+    if (badTooth)
+      errors[`${path}.${index}.teeth`] = `“${badTooth}” is not an FDI tooth, such as 36 or 75.`;
+    if (!hasValue(row.procedure)) errors[`${path}.${index}.procedure`] = "Name the procedure.";
+    if (feeError) errors[`${path}.${index}.fee`] = feeError;
+  });
+  return errors;
+}

@@ -1,0 +1,172 @@
+import { defineStarter, joinLines } from "./starterTemplate";
+
+export const GENERAL_STARTERS = [
+  defineStarter({
+    id: "attendance",
+    name: "Attendance for treatment",
+    professions: ["doctor", "dentist"],
+    kind: "attendance",
+    wording: {
+      en: { fields: { purpose: "Consultation and treatment" } },
+      "pt-BR": { fields: { purpose: "Consulta e tratamento" } },
+    },
+  }),
+  defineStarter({
+    id: "under-care",
+    name: "Patient under my care",
+    professions: ["doctor", "dentist"],
+    kind: "letter",
+    wording: {
+      en: {
+        title: "Declaration of ongoing care",
+        bodyText:
+          "To whom it may concern,\n\nI declare that {{patient.name}}, born on {{patient.birthDate}}, has been under my care since [[Under care since]].\n\nThis declaration is issued at the patient's request.",
+      },
+      "pt-BR": {
+        title: "Declaração de acompanhamento clínico",
+        bodyText:
+          "A quem possa interessar,\n\nDeclaro, para os devidos fins, que {{patient.name}}, com nascimento em {{patient.birthDate}}, está sob meus cuidados desde [[Under care since]].\n\nDeclaração emitida a pedido do(a) paciente.",
+      },
+    },
+  }),
+  defineStarter({
+    id: "medicine-at-school",
+    name: "Medicine at school",
+    professions: ["doctor", "dentist"],
+    kind: "letter",
+    wording: {
+      en: {
+        title: "Medicine during school hours",
+        bodyText:
+          "To the school,\n\n{{patient.name}}, aged {{patient.age}}, needs [[Medicine and dose]] at [[Time of day]] until [[Last day]]. Please keep it in its original packaging, and contact the family at once if there is any reaction.",
+        fields: {
+          sections: [{ heading: "Allergies", style: "text", text: "{{patient.allergies}}" }],
+        },
+      },
+      "pt-BR": {
+        title: "Medicação em horário escolar",
+        bodyText:
+          "À escola,\n\n{{patient.name}}, {{patient.age}}, necessita receber [[Medicine and dose]] às [[Time of day]], até [[Last day]]. Solicito manter o medicamento na embalagem original e avisar a família imediatamente em caso de qualquer reação.",
+        fields: {
+          sections: [{ heading: "Alergias", style: "text", text: "{{patient.allergies}}" }],
+        },
+      },
+    },
+  }),
+  defineStarter({
+    id: "wound-aftercare",
+    name: "Stitches aftercare",
+    professions: ["doctor"],
+    kind: "aftercare",
+    wording: {
+      en: {
+        fields: {
+          procedure: "Wound closure with stitches",
+          site: "[[Site]]",
+          instructions: joinLines(
+            "Keep the dressing clean and dry for 48 hours.",
+            "Then wash gently with soap and water once a day, pat dry and cover again.",
+            "Come back in [[Days until removal]] days to have the stitches removed.",
+          ),
+          avoid: joinLines(
+            "Swimming and soaking until the stitches are out",
+            "Exercise that stretches the wound",
+            "Sun on the scar for three months",
+          ),
+          warningSigns: joinLines(
+            "Bleeding that does not stop after 10 minutes of firm pressure",
+            "Spreading redness, pus, increasing pain or fever",
+            "The wound opening",
+          ),
+        },
+      },
+      "pt-BR": {
+        fields: {
+          procedure: "Sutura de ferimento",
+          site: "[[Site]]",
+          instructions: joinLines(
+            "Mantenha o curativo limpo e seco por 48 horas.",
+            "Depois, lave delicadamente com água e sabonete uma vez ao dia, seque e cubra novamente.",
+            "Retorne em [[Days until removal]] dias para a retirada dos pontos.",
+          ),
+          avoid: joinLines(
+            "Piscina, mar e banheira até a retirada dos pontos",
+            "Esforços que estiquem a região",
+            "Sol na cicatriz por três meses",
+          ),
+          warningSigns: joinLines(
+            "Sangramento que não cessa após 10 minutos de compressão",
+            "Vermelhidão que se espalha, pus, dor crescente ou febre",
+            "Abertura dos pontos",
+          ),
+        },
+      },
+    },
+  }),
+  defineStarter({
+    id: "cardiology-referral",
+    name: "Cardiology referral",
+    professions: ["doctor"],
+    kind: "referral",
+    wording: {
+      en: {
+        fields: {
+          specialty: "Cardiology",
+          question: "Please assess [[Main problem]] and advise on investigation and treatment.",
+          summary:
+            "{{patient.name}}, aged {{patient.age}}, has had [[Main problem]] for [[Duration]]. Blood pressure today: [[Blood pressure]] mmHg.",
+        },
+      },
+      "pt-BR": {
+        fields: {
+          specialty: "Cardiologia",
+          question:
+            "Solicito avaliação de [[Main problem]] e orientação quanto à investigação e ao tratamento.",
+          summary:
+            "{{patient.name}}, {{patient.age}}, apresenta [[Main problem]] há [[Duration]]. Pressão arterial hoje: [[Blood pressure]] mmHg.",
+        },
+      },
+    },
+  }),
+  defineStarter({
+    id: "imaging-authorisation",
+    name: "Imaging authorisation",
+    professions: ["doctor", "dentist"],
+    kind: "insurer-letter",
+    wording: {
+      en: {
+        fields: {
+          item: "[[Imaging study]]",
+          justification:
+            "The study is needed to [[Purpose of the study]]. Its result will decide the treatment.",
+          risk: "Without it, diagnosis and the right treatment may be delayed.",
+        },
+      },
+      "pt-BR": {
+        fields: {
+          item: "[[Imaging study]]",
+          justification:
+            "O exame é necessário para [[Purpose of the study]]. O resultado definirá a conduta.",
+          risk: "A não realização pode atrasar o diagnóstico e o tratamento adequado.",
+        },
+      },
+    },
+  }),
+  defineStarter({
+    id: "exercise-fitness",
+    name: "Fitness for exercise",
+    professions: ["doctor"],
+    kind: "fitness",
+    wording: {
+      en: {
+        fields: { activity: "Recreational physical exercise" },
+        bodyText: "Stop and seek care in case of chest pain, fainting or unusual breathlessness.",
+      },
+      "pt-BR": {
+        fields: { activity: "Atividade física recreativa" },
+        bodyText:
+          "Em caso de dor no peito, desmaio ou falta de ar fora do habitual, interrompa a atividade e procure atendimento.",
+      },
+    },
+  }),
+];

@@ -1,0 +1,123 @@
+import { calendarDateSchema, formatShortDate, type FieldErrors } from "../common";
+import type { DocumentContext } from "../printouts";
+import { getKindDefinition, listKindFields } from "./catalog";
+import type { FieldValues, GeneralContent } from "./content";
+import type { FieldDefinition, FieldOfType } from "./definition";
+import { validateFieldShapes } from "./fieldShapes";
+import { hasValue, isFieldApplicable, readStrings, readText } from "./fieldValues";
+import { findStaleMedicinesProblem } from "./historyFields";
+import {
+  createPlaceholderResolver,
+  findMergeFieldProblem,
+  formatBlank,
+  formatUnfilledBlankMessage,
+} from "./mergeFields";
+import { readPlanRows, readSections, validatePlanRows, validateSections } from "./rows";
+import { listBlankNames, listTypedTexts } from "./typedTexts";
+
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+function findDateProblem(
+  field: FieldOfType<"date">,
+  fields: FieldValues,
+  today: string,
+): string | null {
+  const { data: date, error } = calendarDateSchema.safeParse(fields[field.key]);
+  if (error) return error.issues.map((issue) => issue.message).join(" ");
+  if (field.limit === "notFuture" && date > today) return "This date cannot be in the future.";
+  if (field.limit === "notPast" && date < today) return "This date has already passed.";
+  const earliest =
+    field.notBeforeKey && calendarDateSchema.safeParse(fields[field.notBeforeKey]).data;
+  return earliest && date < earliest ? `Choose ${formatShortDate(earliest)} or later.` : null;
+}
+
+function findTimeProblem(field: FieldOfType<"time">, fields: FieldValues): string | null {
+  const time = readText(fields[field.key]).trim();
+  if (!TIME_PATTERN.test(time)) return "Write the time as hours and minutes, such as 09:15.";
+  const earlierTime = field.afterKey ? readText(fields[field.afterKey]).trim() : "";
+  return TIME_PATTERN.test(earlierTime) && time <= earlierTime
+    ? `${field.label} must be after ${earlierTime}.`
+    : null;
+}
+
+function findChoiceProblem(
+  field: FieldOfType<"choice" | "multiChoice">,
+  chosenValues: readonly string[],
+): string | null {
+  const values = field.options.map((option) => option.value);
+  const unknownValue = chosenValues.find((value) => !values.includes(value));
+  return unknownValue === undefined
+    ? null
+    : `“${unknownValue}” is not a choice for ${field.key}. Use ${values.join(", ")}.`;
+}
+
+/** Finds a value that other fields would keep from printing. */
+function findConflict(field: FieldDefinition, { kind, fields }: GeneralContent): string | null {
+  const conflictingKey = isFieldApplicable(field, fields)
+    ? field.excludedKeys?.find((key) => hasValue(fields[key]))
+    : field.condition?.key;
+  const conflictingField = listKindFields(kind).find(({ key }) => key === conflictingKey);
+  return conflictingField ? `Clear this, or change “${conflictingField.label}”.` : null;
+}
+
+function findValueProblem(
+  field: FieldDefinition,
+  content: GeneralContent,
+  context: DocumentContext,
+): string | null {
+  const { fields } = content;
+  const value = fields[field.key];
+  if (field.type === "medicines") return findStaleMedicinesProblem(field, fields, context);
+  if (!hasValue(value))
+    return isFieldApplicable(field, fields) ? (field.requiredMessage ?? null) : null;
+
+  const conflict = findConflict(field, content);
+  if (conflict) return conflict;
+  if (field.type === "date") return findDateProblem(field, fields, context.today);
+  if (field.type === "time") return findTimeProblem(field, fields);
+  if (field.type === "choice") return findChoiceProblem(field, [readText(value)]);
+  if (field.type === "multiChoice") return findChoiceProblem(field, readStrings(value));
+  return null;
+}
+
+function validateField(
+  field: FieldDefinition,
+  content: GeneralContent,
+  context: DocumentContext,
+): FieldErrors {
+  const path = `fields.${field.key}`;
+  const value = content.fields[field.key];
+  if (field.type === "sections") return validateSections(readSections(value), path);
+  if (field.type === "planRows") return validatePlanRows(readPlanRows(value), path);
+  if (field.type === "diagnosis" && hasValue(value) && !content.diagnosisConsent)
+    return { diagnosisConsent: "Tick that the patient agreed, or remove the diagnosis." };
+  const problem = findValueProblem(field, content, context);
+  return problem ? { [path]: problem } : {};
+}
+
+function validatePlaceholders(content: GeneralContent, context: DocumentContext): FieldErrors {
+  const resolve = createPlaceholderResolver(content.blankValues, context);
+  const errors: FieldErrors = {};
+  for (const { path, text } of listTypedTexts(content)) {
+    const problem = findMergeFieldProblem(text, resolve);
+    if (problem) errors[path] = problem;
+  }
+  for (const name of listBlankNames(content)) {
+    if (resolve(formatBlank(name)) === null)
+      errors[`blankValues.${name}`] = formatUnfilledBlankMessage(name);
+  }
+  return errors;
+}
+
+/** The rules for issuing a general document. An empty result means that it can be issued. */
+export function validateGeneralDocument(
+  content: GeneralContent,
+  context: DocumentContext,
+): FieldErrors {
+  const errors: FieldErrors = { ...getKindDefinition(content.kind).validate?.(content) };
+  for (const field of listKindFields(content.kind))
+    Object.assign(errors, validateField(field, content, context));
+  if (content.patientSignature !== null && content.kind !== "consent")
+    errors.patientSignature = "Only an informed consent takes the patient's signature.";
+  return { ...errors, ...validatePlaceholders(content, context), ...validateFieldShapes(content) };
+}
