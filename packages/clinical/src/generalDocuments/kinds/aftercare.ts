@@ -27,7 +27,7 @@ const WORDING = {
 export const aftercare = defineKind({
   label: "Aftercare instructions",
   description: "What to do, avoid and watch for",
-  professions: ["doctor", "dentist"],
+  professions: ["dentist"],
   title: { en: "Aftercare instructions", "pt-BR": "Orientações pós-procedimento" },
   cards: [
     { title: "What was done", fields: [PROCEDURE_FIELD, SITE_FIELD] },

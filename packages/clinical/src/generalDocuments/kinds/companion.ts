@@ -28,7 +28,7 @@ const RELATIONSHIPS = [
 export const companion = defineKind({
   label: "Companion declaration",
   description: "For whoever came with the patient",
-  professions: ["doctor", "dentist"],
+  professions: ["doctor"],
   title: { en: "Companion declaration", "pt-BR": "Declaração de acompanhante" },
   cards: [
     {

@@ -47,7 +47,7 @@ const GUARDIAN_CONDITION = { key: "signer", values: ["guardian"] };
 export const consent = defineKind({
   label: "Informed consent",
   description: "Signed on the screen or in ink",
-  professions: ["doctor", "dentist"],
+  professions: ["dentist"],
   title: { en: "Informed consent", "pt-BR": "Termo de consentimento livre e esclarecido" },
   cards: [
     {

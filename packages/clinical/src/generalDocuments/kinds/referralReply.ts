@@ -29,7 +29,7 @@ const WORDING = {
 export const referralReply = defineKind({
   label: "Reply to a referral",
   description: "Tell the referrer what you found",
-  professions: ["doctor", "dentist"],
+  professions: ["doctor"],
   title: { en: "Reply to a referral", "pt-BR": "Contrarreferência" },
   cards: [
     { title: "Reply to", fields: [RECIPIENT_FIELD] },

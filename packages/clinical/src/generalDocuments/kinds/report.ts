@@ -31,7 +31,7 @@ const CONTENT_KEYS = ["history", "findings", "treatments", "response", "limitati
 export const report = defineKind({
   label: "Report",
   description: "History, findings and prognosis",
-  professions: ["doctor", "dentist"],
+  professions: ["doctor"],
   title: { en: "Clinical report", "pt-BR": "Relatório clínico" },
   cards: [
     {

@@ -1,0 +1,147 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radii, sizes, spacing } from "../theme";
+import { AppText } from "./AppText";
+import { Segments } from "./Segments";
+import { Touchable } from "./Touchable";
+
+type Dentition = "adult" | "child";
+
+/** FDI quadrants as the clinician faces them: the patient's right comes first. */
+type Quadrants = readonly [right: number, left: number];
+
+const DENTITIONS = {
+  adult: { upper: [1, 2], lower: [4, 3], sidePositions: [3, 4, 5, 6, 7, 8] },
+  child: { upper: [5, 6], lower: [8, 7], sidePositions: [3, 4, 5] },
+} as const;
+
+const DENTITION_OPTIONS = [
+  { value: "adult", label: "Adult" },
+  { value: "child", label: "Child" },
+] as const;
+
+const CANINE_POSITION = 3;
+const FIRST_PRIMARY_TOOTH = "51";
+
+/** Fits a card on a 320-point screen. */
+const ARCH_WIDTH = 244;
+
+type Props = { selectedTeeth: readonly string[]; onChange: (teeth: string[]) => void };
+
+/** Both arches as seen in an open mouth, which leaves each tooth a full touch target. */
+export function ToothChart({ selectedTeeth, onChange }: Props): ReactElement {
+  const [dentition, setDentition] = useState<Dentition>(
+    selectedTeeth.some((tooth) => tooth >= FIRST_PRIMARY_TOOTH) ? "child" : "adult",
+  );
+  const { upper, lower, sidePositions } = DENTITIONS[dentition];
+
+  function renderTooth(quadrant: number, position: number): ReactElement {
+    const tooth = `${quadrant}${position}`;
+    const isSelected = selectedTeeth.includes(tooth);
+    const otherTeeth = selectedTeeth.filter((selectedTooth) => selectedTooth !== tooth);
+    return (
+      <Touchable
+        role="checkbox"
+        label={`Tooth ${tooth}`}
+        aria-checked={isSelected}
+        onPress={() => onChange(isSelected ? otherTeeth : [...otherTeeth, tooth].sort())}
+        style={styles.target}
+      >
+        <View
+          style={[
+            styles.tooth,
+            position > CANINE_POSITION && styles.backTooth,
+            isSelected && styles.selected,
+          ]}
+        >
+          <AppText
+            variant="label"
+            color={isSelected ? "textOnDark" : "text"}
+            maxFontSizeMultiplier={1.5}
+          >
+            {tooth}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  function renderArch([right, left]: Quadrants, isLower: boolean): ReactElement {
+    const lateralStyle = isLower ? styles.lowerLateral : styles.upperLateral;
+    return (
+      <View
+        role="group"
+        aria-label={isLower ? "Lower teeth" : "Upper teeth"}
+        style={isLower && styles.lowerArch}
+      >
+        <View style={[styles.incisors, isLower && styles.lowerIncisors]}>
+          <View style={lateralStyle}>{renderTooth(right, 2)}</View>
+          {renderTooth(right, 1)}
+          {renderTooth(left, 1)}
+          <View style={lateralStyle}>{renderTooth(left, 2)}</View>
+        </View>
+        {sidePositions.map((position) => (
+          <View
+            key={position}
+            style={[styles.pair, position === CANINE_POSITION && styles.canines]}
+          >
+            {renderTooth(right, position)}
+            {position === CANINE_POSITION && (
+              <AppText variant="overline">{isLower ? "Lower" : "Upper"}</AppText>
+            )}
+            {renderTooth(left, position)}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.chart}>
+      {renderArch(upper, false)}
+      <View style={styles.pair}>
+        <AppText variant="overline" style={styles.side}>
+          R
+        </AppText>
+        <AppText variant="overline" style={styles.side}>
+          L
+        </AppText>
+      </View>
+      {renderArch(lower, true)}
+      <View style={styles.center}>
+        <Segments options={DENTITION_OPTIONS} value={dentition} onChange={setDentition} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { width: ARCH_WIDTH, alignSelf: "center" },
+  lowerArch: { flexDirection: "column-reverse" },
+  incisors: { flexDirection: "row", alignItems: "flex-start", justifyContent: "center" },
+  lowerIncisors: { alignItems: "flex-end" },
+  upperLateral: { marginTop: spacing.sm },
+  lowerLateral: { marginBottom: spacing.sm },
+  pair: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  canines: { marginHorizontal: spacing.sm },
+  side: { width: sizes.touchTarget, textAlign: "center" },
+  center: {
+    position: "absolute",
+    top: "50%",
+    left: sizes.touchTarget + spacing.xs,
+    right: sizes.touchTarget + spacing.xs,
+    transform: [{ translateY: "-50%" }],
+  },
+  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xxs },
+  tooth: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.pill,
+  },
+  backTooth: { borderRadius: radii.control },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+});
