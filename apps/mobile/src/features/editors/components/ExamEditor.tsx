@@ -1,0 +1,80 @@
+import { MAX_EXAM_ITEM_COUNT, type ExamItem } from "@rubrica/clinical/documents";
+import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { FieldError } from "../../../components/FieldError";
+import { ItemControls } from "../../../components/ItemControls";
+import { TextField } from "../../../components/TextField";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+
+export function ExamEditor({
+  body: { examItems },
+  onChange,
+  errors,
+}: BodyEditorProps): ReactElement {
+  const [addedIndex, setAddedIndex] = useState<number | null>(null);
+
+  function addItem(): void {
+    setAddedIndex(examItems.length);
+    onChange({ examItems: [...examItems, { examName: "", indication: "" }] });
+  }
+
+  function updateItem(changedIndex: number, changes: Partial<ExamItem>): void {
+    onChange({
+      examItems: examItems.map((item, index) =>
+        index === changedIndex ? { ...item, ...changes } : item,
+      ),
+    });
+  }
+
+  return (
+    <>
+      {examItems.map((item, index) => {
+        const title = `Exam ${index + 1}`;
+        return (
+          <Card
+            key={index}
+            role="group"
+            aria-label={title}
+            title={title}
+            action={
+              <ItemControls
+                items={examItems}
+                index={index}
+                itemName={item.examName.trim() || title}
+                onChange={(items) => onChange({ examItems: items })}
+              />
+            }
+          >
+            <TextField
+              label="Exam name"
+              autoFocus={index === addedIndex}
+              enterKeyHint="done"
+              value={item.examName}
+              error={errors[`examItems.${index}.examName`]}
+              onChangeText={(examName) => updateItem(index, { examName })}
+            />
+            <TextField
+              label="Clinical indication"
+              placeholder="Optional"
+              enterKeyHint="done"
+              value={item.indication}
+              error={errors[`examItems.${index}.indication`]}
+              onChangeText={(indication) => updateItem(index, { indication })}
+            />
+          </Card>
+        );
+      })}
+      {examItems.length < MAX_EXAM_ITEM_COUNT && (
+        <Button variant="tinted" icon="add" label="Add exam" onPress={addItem} />
+      )}
+      {examItems.length === MAX_EXAM_ITEM_COUNT && (
+        <AppText variant="secondary">
+          This request has its limit of {MAX_EXAM_ITEM_COUNT} exams. Start another one for more.
+        </AppText>
+      )}
+      <FieldError message={errors.examItems} />
+    </>
+  );
+}

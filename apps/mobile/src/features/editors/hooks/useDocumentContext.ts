@@ -1,0 +1,53 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { listCurrentMedicineLines, listUnstatedMedicineLines } from "@rubrica/clinical/medicines";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { useMemo } from "react";
+import { useProfessional, useToday } from "../../../store/hooks";
+import { useGetMedicinesQuery } from "../../medicines/api";
+import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { usePatient } from "../../patients/hooks/usePatient";
+
+export type PatientContext = DocumentContext & {
+  patient: Patient;
+  /** True when the medicine lists are empty because they failed to load. */
+  areMedicinesUnavailable: boolean;
+};
+
+type PatientContextResult = {
+  context: PatientContext | null;
+  /** For `LoadStateCard`, while `context` is null. */
+  patientQuery: ReturnType<typeof usePatient>["query"];
+};
+
+/** The context does not wait for the medicines, so a slow connection never delays writing. */
+export function usePatientContext(patientId: string | null): PatientContextResult {
+  const professional = useProfessional();
+  const today = useToday();
+  const { patient, query: patientQuery } = usePatient(patientId);
+  const isLocalOnly = useIsLocalOnlyPatient(patientId);
+  const { currentData: medicines, error } = useGetMedicinesQuery(
+    patientId === null || isLocalOnly ? skipToken : patientId,
+  );
+  const areMedicinesUnavailable = !medicines && Boolean(error);
+
+  const context = useMemo(() => {
+    if (!patient) return null;
+    const language = professional.documentLanguage;
+    return {
+      patient,
+      professional,
+      today,
+      currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
+      unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
+      areMedicinesUnavailable,
+    };
+  }, [patient, professional, today, medicines, areMedicinesUnavailable]);
+
+  return { context, patientQuery };
+}
+
+/** Null until the patient is loaded. Works offline, and for a patient who is only on this phone. */
+export function useDocumentContext(patientId: string | null): DocumentContext | null {
+  return usePatientContext(patientId).context;
+}
