@@ -1,3 +1,4 @@
+import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { DocumentStatus, DocumentType, StoredDocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
@@ -16,7 +17,7 @@ export type DocumentTables = {
     body: JSONColumnType<StoredDocumentBody>;
     label: string;
     summary: string;
-    /** Folded body text and verification code. */
+    /** Folded label, summary, body text, verification code and cancel reason. */
     search_text: string;
     /** Time of issue, or of creation for a draft. */
     sort_at: Date;
@@ -28,6 +29,11 @@ export type DocumentTables = {
     replaced_by_id: string | null;
     verification_code: string | null;
     printout: JSONColumnType<Printout | null, string | null | undefined, string>;
+    /** Fingerprint of the preview that was signed. */
+    fingerprint: string | null;
+    /** The alerts of that preview. */
+    alert_report: JSONColumnType<AlertReport | null, string | null | undefined, string>;
+    reviewed_alert_ids: string[] | null;
     logo_image_id: string | null;
     signature_image_id: string | null;
     has_pdf: Generated<boolean>;

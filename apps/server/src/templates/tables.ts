@@ -1,1 +1,21 @@
-export type TemplateTables = Record<never, never>;
+import type { DocumentBody, ExamItem, PrescriptionItem } from "@rubrica/clinical/documents";
+import type { JSONColumnType } from "kysely";
+
+type NamedRecordColumns = {
+  professional_id: string;
+  id: string;
+  name: string;
+  folded_name: string;
+  updated_at: Date;
+};
+
+export type TemplateTables = {
+  templates: NamedRecordColumns & { body: JSONColumnType<DocumentBody> };
+  protocols: NamedRecordColumns & {
+    indication: string;
+    prescription_items: JSONColumnType<PrescriptionItem[]>;
+    exam_items: JSONColumnType<ExamItem[]>;
+    /** Ids of `templates` rows or of starter templates. */
+    template_ids: string[];
+  };
+};

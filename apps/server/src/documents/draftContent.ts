@@ -1,0 +1,91 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import {
+  normalizeBody,
+  type ClinicalDocument,
+  type CreateDocumentRequest,
+  type DocumentBody,
+  type StoredDocumentBody,
+} from "@rubrica/clinical/documents";
+import type { Insertable } from "kysely";
+import { toDescriptionColumns } from "./descriptionColumns";
+import type { DocumentTables } from "./tables";
+
+/** Everything about a draft that its author controls. Items carry no server-assigned fields. */
+export type DraftContent = Pick<
+  ClinicalDocument,
+  "patientId" | "templateId" | "protocolId" | "replacesId"
+> & { body: DocumentBody };
+
+type ItemIdentity = { id: string; documentId: string; position: number };
+
+type ContentColumns = Pick<
+  Insertable<DocumentTables["documents"]>,
+  | "label"
+  | "summary"
+  | "search_text"
+  | "type"
+  | "kind"
+  | "body"
+  | "patient_id"
+  | "template_id"
+  | "protocol_id"
+  | "replaces_id"
+>;
+
+function addItemIdentities<Item>(items: Item[], documentId: string): (Item & ItemIdentity)[] {
+  return items.map((item, position) => ({ ...item, id: randomUUID(), documentId, position }));
+}
+
+function removeItemIdentities<Item>(items: (Item & Partial<ItemIdentity>)[]): Item[] {
+  return items.map(
+    ({ id: _id, documentId: _documentId, position: _position, ...item }) => item as Item,
+  );
+}
+
+export function toDraftContent(fields: CreateDocumentRequest): DraftContent {
+  const body = normalizeBody(fields);
+  return {
+    patientId: fields.patientId,
+    templateId: fields.templateId ?? null,
+    protocolId: fields.protocolId ?? null,
+    replacesId: fields.replacesId ?? null,
+    body: {
+      ...body,
+      prescriptionItems: removeItemIdentities(body.prescriptionItems),
+      examItems: removeItemIdentities(body.examItems),
+    },
+  };
+}
+
+/** Clears a patient signature that was given for another body or patient than that of `content`. */
+export function clearOutdatedSignature(
+  content: DraftContent,
+  storedContent: DraftContent,
+): DraftContent {
+  const isOutdated =
+    content.body.patientSignature !== null &&
+    content.body.patientSignature === storedContent.body.patientSignature &&
+    (content.patientId !== storedContent.patientId ||
+      !isDeepStrictEqual(content.body, storedContent.body));
+  return isOutdated ? { ...content, body: { ...content.body, patientSignature: null } } : content;
+}
+
+export function toContentColumns(documentId: string, content: DraftContent): ContentColumns {
+  const { body } = content;
+  const storedBody: StoredDocumentBody = {
+    ...body,
+    prescriptionItems: addItemIdentities(body.prescriptionItems, documentId),
+    examItems: addItemIdentities(body.examItems, documentId),
+  };
+  return {
+    ...toDescriptionColumns(body),
+    type: body.type,
+    kind: body.kind,
+    body: JSON.stringify(storedBody),
+    patient_id: content.patientId,
+    template_id: content.templateId,
+    protocol_id: content.protocolId,
+    replaces_id: content.replacesId,
+  };
+}

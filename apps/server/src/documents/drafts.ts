@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  copyBody,
+  type ClinicalDocument,
+  type CreateDocumentRequest,
+  type UpdateDocumentRequest,
+} from "@rubrica/clinical/documents";
+import type { Tenant } from "../db/tenantScope";
+import { createStaleRevisionError } from "../http/errors";
+import { getPatient, lockPatient } from "../patients/queries";
+import { loadDocumentContext } from "./documentContext";
+import { clearOutdatedSignature, toContentColumns, toDraftContent } from "./draftContent";
+import { checkReferences } from "./draftReferences";
+import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
+import { assertDraft, assertNotArchived } from "./stateChecks";
+
+/** Returns the existing document when `request.id` is already in use. */
+export async function createDraft(
+  tenant: Tenant,
+  request: CreateDocumentRequest,
+): Promise<ClinicalDocument> {
+  const patient = await lockPatient(tenant, request.patientId);
+  const existingDocument = await findDocument(tenant, request.id);
+  if (existingDocument) return existingDocument;
+
+  assertNotArchived(patient);
+  const content = toDraftContent(request);
+  await checkReferences(tenant, content);
+
+  const row = await tenant.db
+    .insertInto("documents")
+    .values({
+      ...toContentColumns(request.id, content),
+      professional_id: tenant.professionalId,
+      id: request.id,
+      sort_at: tenant.now,
+      calendar_date: tenant.today,
+      created_at: tenant.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(DOCUMENT_COLUMNS)
+    .executeTakeFirst();
+  return row ? toDocument(row) : getDocument(tenant, request.id);
+}
+
+export async function updateDraft(
+  tenant: Tenant,
+  id: string,
+  { revision, ...changes }: UpdateDocumentRequest,
+): Promise<ClinicalDocument> {
+  const draft = await lockDocument(tenant, id);
+  assertDraft(draft);
+
+  const storedContent = toDraftContent(draft);
+  const content = toDraftContent({ ...draft, ...changes });
+  // Also covers a retry whose first response was lost, although its revision is stale.
+  if (isDeepStrictEqual(content, storedContent)) return draft;
+  if (revision !== draft.revision) throw createStaleRevisionError("draft");
+
+  if (content.patientId !== draft.patientId) await lockPatient(tenant, content.patientId);
+  await checkReferences(tenant, content, storedContent);
+
+  const row = await tenant.db
+    .updateTable("documents")
+    .set({
+      ...toContentColumns(id, clearOutdatedSignature(content, storedContent)),
+      revision: draft.revision + 1,
+    })
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .returning(DOCUMENT_COLUMNS)
+    .executeTakeFirstOrThrow();
+  return toDocument(row);
+}
+
+/** With a `revision`, a draft that has changed since then is kept. */
+export async function deleteDraft(tenant: Tenant, id: string, revision?: number): Promise<void> {
+  const draft = await lockDocument(tenant, id);
+  assertDraft(draft);
+  if (revision !== undefined && revision !== draft.revision)
+    throw createStaleRevisionError("draft");
+
+  await tenant.db
+    .deleteFrom("documents")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .execute();
+}
+
+export async function duplicateDocument(
+  tenant: Tenant,
+  sourceId: string,
+  draftId: string,
+): Promise<ClinicalDocument> {
+  const { body, patientId } = toDraftContent(await getDocument(tenant, sourceId));
+  const context = await loadDocumentContext(tenant, await getPatient(tenant, patientId));
+  return createDraft(tenant, { ...copyBody(body, context), id: draftId, patientId });
+}

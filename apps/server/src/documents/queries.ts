@@ -1,0 +1,117 @@
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
+import { sql, type Selectable } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { listDeliveries } from "../delivery/queries";
+import { createNotFoundError } from "../http/errors";
+import type { DocumentTables } from "./tables";
+
+/** The current name, which may differ from the one in a frozen printout. */
+export const PATIENT_NAME_COLUMN = sql<string>`(
+  SELECT name FROM patients
+  WHERE patients.professional_id = documents.professional_id AND patients.id = documents.patient_id
+)`.as("patient_name");
+
+const STORED_COLUMNS = [
+  "professional_id",
+  "id",
+  "patient_id",
+  "revision",
+  "status",
+  "body",
+  "label",
+  "summary",
+  "calendar_date",
+  "template_id",
+  "protocol_id",
+  "replaces_id",
+  "replaced_by_id",
+  "verification_code",
+  "printout",
+  "has_pdf",
+  "issued_at",
+  "cancelled_at",
+  "cancelled_date",
+  "cancel_reason",
+  "created_at",
+] as const;
+
+/** The selection that `toDocument` reads. */
+export const DOCUMENT_COLUMNS = [...STORED_COLUMNS, PATIENT_NAME_COLUMN] as const;
+
+type DocumentRow = Pick<
+  Selectable<DocumentTables["documents"]>,
+  (typeof STORED_COLUMNS)[number]
+> & {
+  patient_name: string;
+};
+
+function toPrintout({ printout, cancelled_date }: DocumentRow): Printout | null {
+  if (!printout || !cancelled_date) return printout;
+  return {
+    ...printout,
+    cancellationNotice: formatCancellationNotice(cancelled_date, printout.language),
+  };
+}
+
+export function toDocument(
+  row: DocumentRow,
+  deliveries: ClinicalDocument["deliveries"] = [],
+): ClinicalDocument {
+  return {
+    ...row.body,
+    id: row.id,
+    professionalId: row.professional_id,
+    patientId: row.patient_id,
+    patientName: row.patient_name,
+    revision: row.revision,
+    status: row.status,
+    label: row.label,
+    summary: row.summary,
+    date: row.calendar_date,
+    verificationCode: row.verification_code,
+    pdfUrl: row.has_pdf && row.status !== "cancelled" ? `/documents/${row.id}/pdf` : null,
+    templateId: row.template_id,
+    protocolId: row.protocol_id,
+    replacesId: row.replaces_id,
+    replacedById: row.replaced_by_id,
+    issuedAt: row.issued_at?.toISOString() ?? null,
+    cancelledAt: row.cancelled_at?.toISOString() ?? null,
+    cancelReason: row.cancel_reason,
+    createdAt: row.created_at.toISOString(),
+    printout: toPrintout(row),
+    deliveries,
+  };
+}
+
+export async function findDocument(tenant: Tenant, id: string): Promise<ClinicalDocument | null> {
+  const [row, deliveries] = await Promise.all([
+    tenant.db
+      .selectFrom("documents")
+      .select(DOCUMENT_COLUMNS)
+      .where("professional_id", "=", tenant.professionalId)
+      .where("id", "=", id)
+      .executeTakeFirst(),
+    listDeliveries(tenant, id),
+  ]);
+  return row ? toDocument(row, deliveries) : null;
+}
+
+export async function getDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
+  const document = await findDocument(tenant, id);
+  if (!document) throw createNotFoundError("document");
+  return document;
+}
+
+/** As `getDocument`, and locks the row until the transaction ends. */
+export async function lockDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
+  const row = await tenant.db
+    .selectFrom("documents")
+    .select(DOCUMENT_COLUMNS)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!row) throw createNotFoundError("document");
+  return toDocument(row, row.status === "draft" ? [] : await listDeliveries(tenant, id));
+}

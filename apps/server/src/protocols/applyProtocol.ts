@@ -1,0 +1,36 @@
+import { randomUUID } from "node:crypto";
+import type { ClinicalDocument, DocumentBatch } from "@rubrica/clinical/documents";
+import { buildProtocolDrafts, type ApplyProtocolRequest } from "@rubrica/clinical/protocols";
+import type { Tenant } from "../db/tenantScope";
+import { loadDocumentContext } from "../documents/documentContext";
+import { createDraft } from "../documents/drafts";
+import { getPatient } from "../patients/queries";
+import { getProtocolTemplates } from "./protocolTemplates";
+import { getProtocol } from "./queries";
+
+export async function applyProtocol(
+  tenant: Tenant,
+  protocolId: string,
+  { patientId, blankValues }: ApplyProtocolRequest,
+): Promise<DocumentBatch> {
+  const [protocol, patient] = await Promise.all([
+    getProtocol(tenant, protocolId),
+    getPatient(tenant, patientId),
+  ]);
+  const context = await loadDocumentContext(tenant, patient);
+  const language = context.professional.documentLanguage;
+  const templates = await getProtocolTemplates(tenant, protocol.templateIds, language);
+
+  const documents: ClinicalDocument[] = [];
+  for (const { body, templateId } of buildProtocolDrafts(
+    protocol,
+    templates,
+    blankValues,
+    context,
+  )) {
+    documents.push(
+      await createDraft(tenant, { ...body, id: randomUUID(), patientId, protocolId, templateId }),
+    );
+  }
+  return { documents };
+}

@@ -1,0 +1,26 @@
+import { idSchema, type Language } from "@rubrica/clinical/common";
+import { listStarterTemplates, type TemplateChoice } from "@rubrica/clinical/templates";
+import type { Tenant } from "../db/tenantScope";
+import { createNotFoundError, createValidationError } from "../http/errors";
+import { getTemplate } from "../templates/queries";
+
+/** Throws unless each id names a starter template or one of the tenant's general templates. */
+export async function getProtocolTemplates(
+  tenant: Tenant,
+  templateIds: string[],
+  language: Language = "en",
+): Promise<TemplateChoice[]> {
+  const starterTemplates = listStarterTemplates(language);
+  const templates: TemplateChoice[] = [];
+  for (const id of templateIds) {
+    const starterTemplate = starterTemplates.find((starter) => starter.id === id);
+    if (!starterTemplate && !idSchema.safeParse(id).success) throw createNotFoundError("template");
+    templates.push(starterTemplate ?? (await getTemplate(tenant, id)));
+  }
+  if (templates.some((template) => template.body.type !== "other")) {
+    throw createValidationError({
+      templateIds: "A protocol lists only templates of general documents.",
+    });
+  }
+  return templates;
+}

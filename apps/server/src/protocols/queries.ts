@@ -1,0 +1,102 @@
+import { foldText, type Page, type PageQuery } from "@rubrica/clinical/common";
+import {
+  validateProtocolParts,
+  type CreateProtocolRequest,
+  type Protocol,
+  type ProtocolFields,
+  type UpdateProtocolRequest,
+} from "@rubrica/clinical/protocols";
+import type { Insertable, Selectable } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { createNotFoundError, createValidationError } from "../http/errors";
+import { listByName } from "../templates/listByName";
+import type { TemplateTables } from "../templates/tables";
+import { getProtocolTemplates } from "./protocolTemplates";
+
+type ProtocolTable = TemplateTables["protocols"];
+
+function toProtocol(row: Selectable<ProtocolTable>): Protocol {
+  return {
+    id: row.id,
+    professionalId: row.professional_id,
+    name: row.name,
+    indication: row.indication,
+    prescriptionItems: row.prescription_items,
+    examItems: row.exam_items,
+    templateIds: row.template_ids,
+    updatedAt: row.updated_at.toISOString(),
+  };
+}
+
+async function toValidatedColumns(
+  tenant: Tenant,
+  fields: ProtocolFields,
+): Promise<Omit<Insertable<ProtocolTable>, "professional_id" | "id">> {
+  const fieldErrors = validateProtocolParts(fields);
+  if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
+  const templates = await getProtocolTemplates(tenant, [...new Set(fields.templateIds)]);
+  return {
+    name: fields.name,
+    folded_name: foldText(fields.name),
+    indication: fields.indication,
+    prescription_items: JSON.stringify(fields.prescriptionItems),
+    exam_items: JSON.stringify(fields.examItems),
+    template_ids: templates.map((template) => template.id),
+    updated_at: tenant.now,
+  };
+}
+
+export function listProtocols(tenant: Tenant, query: PageQuery): Promise<Page<Protocol>> {
+  return listByName(tenant, "protocols", query, toProtocol);
+}
+
+export async function getProtocol(tenant: Tenant, id: string): Promise<Protocol> {
+  const row = await tenant.db
+    .selectFrom("protocols")
+    .selectAll()
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!row) throw createNotFoundError("protocol");
+  return toProtocol(row);
+}
+
+/** Returns the existing protocol when `id` is already in use. */
+export async function createProtocol(
+  tenant: Tenant,
+  { id, ...fields }: CreateProtocolRequest,
+): Promise<Protocol> {
+  const emptyParts = { prescriptionItems: [], examItems: [], templateIds: [] };
+  const columns = await toValidatedColumns(tenant, { ...emptyParts, ...fields });
+  await tenant.db
+    .insertInto("protocols")
+    .values({ ...columns, professional_id: tenant.professionalId, id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return getProtocol(tenant, id);
+}
+
+export async function updateProtocol(
+  tenant: Tenant,
+  id: string,
+  changes: UpdateProtocolRequest,
+): Promise<Protocol> {
+  const protocol = await getProtocol(tenant, id);
+  const columns = await toValidatedColumns(tenant, { ...protocol, ...changes });
+  await tenant.db
+    .updateTable("protocols")
+    .set(columns)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .execute();
+  return getProtocol(tenant, id);
+}
+
+export async function deleteProtocol(tenant: Tenant, id: string): Promise<void> {
+  const { numDeletedRows } = await tenant.db
+    .deleteFrom("protocols")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) throw createNotFoundError("protocol");
+}

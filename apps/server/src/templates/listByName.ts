@@ -1,0 +1,32 @@
+import { idSchema, proseSchema, type Page, type PageQuery } from "@rubrica/clinical/common";
+import { sql, type Selectable } from "kysely";
+import { z } from "zod";
+import { createPage, decodeCursor } from "../db/keyset";
+import type { Tenant } from "../db/tenantScope";
+import type { TemplateTables } from "./tables";
+
+const sortKeySchema = z.tuple([proseSchema, idSchema]);
+
+/** One page of templates or protocols, in alphabetical order. */
+export async function listByName<TableName extends keyof TemplateTables, Item>(
+  tenant: Tenant,
+  tableName: TableName,
+  { cursor, limit }: PageQuery,
+  toItem: (row: Selectable<TemplateTables[TableName]>) => Item,
+): Promise<Page<Item>> {
+  type Row = Selectable<TemplateTables[TableName]> & { folded_name: string; id: string };
+
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const isAfterCursor = sortKey
+    ? sql`(folded_name, id) > (${sortKey[0]}, ${sortKey[1]})`
+    : sql`true`;
+  const { rows } = await sql<Row>`
+    SELECT * FROM ${sql.table(tableName)}
+    WHERE professional_id = ${tenant.professionalId} AND ${isAfterCursor}
+    ORDER BY folded_name, id
+    LIMIT ${limit + 1}`.execute(tenant.db);
+  return createPage<Row, Item>(rows, limit, {
+    toItem,
+    getSortKey: (row) => [row.folded_name, row.id],
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  copyGeneralContent,
+  createInitialContent,
+  replacePatientDetails,
+  toTemplateContent,
+} from "../generalDocuments";
+import type { DocumentContext } from "../printouts";
+import { createEmptyBody, documentBodySchema, type DocumentBody } from "./body";
+import type { ClinicalDocument } from "./document";
+import type { PrescriptionItem } from "./items";
+import { TYPE_DEFINITIONS } from "./types";
+
+export type PartialDocumentBody = Partial<DocumentBody> & Pick<DocumentBody, "type">;
+
+/** A complete body that holds only the fields that `values.type` uses. */
+export function normalizeBody(values: PartialDocumentBody): DocumentBody {
+  const entries = TYPE_DEFINITIONS[values.type].fieldNames
+    .map((fieldName) => [fieldName, values[fieldName]] as const)
+    .filter(([, value]) => value !== undefined && value !== null);
+  return { ...createEmptyBody(values.type), ...Object.fromEntries(entries) };
+}
+
+export function createInitialBody(
+  choice: Pick<DocumentBody, "type" | "kind">,
+  context: DocumentContext,
+): DocumentBody {
+  const body = createEmptyBody(choice.type, choice.kind);
+  if (body.kind) return { ...body, ...createInitialContent(body.kind, context) };
+  return body.type === "certificate" ? { ...body, certificateStart: context.today } : body;
+}
+
+/** The patient signed the previous content, so any other change clears `patientSignature`. */
+export function applyBodyChanges(body: DocumentBody, changes: Partial<DocumentBody>): DocumentBody {
+  const changedBody = { ...body, ...changes };
+  const hasOtherChange = Object.keys(changes).some((name) => name !== "patientSignature");
+  return hasOtherChange ? { ...changedBody, patientSignature: null } : changedBody;
+}
+
+function clearRelationToCurrent(item: PrescriptionItem): PrescriptionItem {
+  return { ...item, relationToCurrent: null };
+}
+
+/** Drops the answers that belong to one occasion: start date, consent, signature, dose relations. */
+function clearOccasionFields(body: DocumentBody): DocumentBody {
+  return normalizeBody({
+    ...body,
+    certificateStart: null,
+    diagnosisConsent: false,
+    patientSignature: null,
+    prescriptionItems: body.prescriptionItems.map(clearRelationToCurrent),
+  });
+}
+
+/** The body of a duplicate, or of a draft that starts from a template. */
+export function copyBody(body: DocumentBody, context: DocumentContext): DocumentBody {
+  const copy = clearOccasionFields(body);
+  return copy.type === "other" ? { ...copy, ...copyGeneralContent(copy, context) } : copy;
+}
+
+/** Removes what belongs to the patient in `context`. Pass null for a body that has no patient. */
+export function toTemplateBody(body: DocumentBody, context: DocumentContext | null): DocumentBody {
+  const copy = clearOccasionFields(body);
+  if (copy.type === "other") return { ...copy, ...toTemplateContent(copy, context) };
+  if (!context) return { ...copy, blankValues: {} };
+
+  // In an item, the resulting merge field blocks saving until the professional rewrites the text.
+  return {
+    ...copy,
+    blankValues: {},
+    icdCode: "",
+    bodyText: replacePatientDetails(copy.bodyText, context),
+    prescriptionItems: copy.prescriptionItems.map((item) => ({
+      ...item,
+      instructions: replacePatientDetails(item.instructions, context),
+    })),
+    examItems: copy.examItems.map((item) => ({
+      ...item,
+      indication: replacePatientDetails(item.indication, context),
+    })),
+  };
+}
+
+/** Unlike a duplicate, a replacement keeps the dates and wording. The patient signs again. */
+export function createReplacementBody(document: ClinicalDocument): DocumentBody {
+  return { ...documentBodySchema.parse(document), patientSignature: null };
+}

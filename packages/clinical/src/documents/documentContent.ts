@@ -1,0 +1,57 @@
+import { formatLongDate, type FieldErrors, type Language } from "../common";
+import {
+  createPrintout,
+  type DocumentContext,
+  type Printout,
+  type PrintoutBlock,
+} from "../printouts";
+import type { DocumentBody } from "./body";
+import { TYPE_DEFINITIONS } from "./types";
+import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
+
+/** The errors that block issue, keyed by field path. Empty when `body` can be issued. */
+export function validateDocumentBody(
+  body: DocumentBody,
+  context: DocumentContext,
+  original: OriginalDocument | null = null,
+): FieldErrors {
+  const definition = TYPE_DEFINITIONS[body.type];
+  return {
+    ...definition.validateTemplate(body),
+    ...definition.validateIssue(body, context, original),
+  };
+}
+
+/** The errors that block saving a template. Values that vary by patient may be missing. */
+export function validateTemplateBody(body: DocumentBody): FieldErrors {
+  return TYPE_DEFINITIONS[body.type].validateTemplate(body);
+}
+
+function createReplacementNotice(original: OriginalDocument, language: Language): PrintoutBlock {
+  const date = formatLongDate(original.date, language);
+  const text =
+    language === "en"
+      ? `This document replaces ${original.verificationCode}, issued on ${date}.`
+      : `Este documento substitui o de código ${original.verificationCode}, emitido em ${date}.`;
+  return { type: "text", title: null, text };
+}
+
+/** Accepts an incomplete `body`, so that a draft can be previewed. */
+export function buildDocumentPrintout(
+  body: DocumentBody,
+  context: DocumentContext,
+  original: OriginalDocument | null = null,
+): Printout {
+  const { title, blocks } = TYPE_DEFINITIONS[body.type].build(body, context);
+  if (!original) return createPrintout(title, blocks, context);
+  const notice = createReplacementNotice(original, context.professional.documentLanguage);
+  return createPrintout(title, [...blocks, notice], context);
+}
+
+/** Text for lists and search. Merge fields are resolved only when `context` is given. */
+export function describeDocument(
+  body: DocumentBody,
+  context?: DocumentContext,
+): DocumentDescription {
+  return TYPE_DEFINITIONS[body.type].describe(body, context);
+}

@@ -1,0 +1,146 @@
+import {
+  countDaysBetween,
+  formatLongDate,
+  formatShortDate,
+  getLastDay,
+  joinParts,
+  type FieldErrors,
+  type Language,
+} from "../../common";
+import { findMergeProblem, resolveMergeFields } from "../../generalDocuments";
+import type { LabelledValue, PrintoutBlock } from "../../printouts";
+import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
+import { MAX_CERTIFICATE_BACKDATE_DAYS, MAX_CERTIFICATE_DAYS } from "../limits";
+import { formatDayCount } from "./formatDayCount";
+import type { TypeDefinition } from "./typeDefinition";
+
+// The shape of an ICD-10 (J11.1, J111) or ICD-11 (1E32, CA40.0) code.
+const ICD_CODE = /^([A-Z]\d[A-Z\d]|[A-Z\d][A-Z]\d[A-Z\d])(\.?[A-Z\d]{1,4})?$/i;
+const ICD_CODE_SEPARATOR = /[\s,;/+]+/;
+
+const DAY_COUNT_MESSAGE = `Days of leave must be between 1 and ${MAX_CERTIFICATE_DAYS}.`;
+
+const WORDING = {
+  en: {
+    titles: { doctor: "Medical certificate", dentist: "Dental certificate" },
+    certify: (patientName: string, days: string) =>
+      `I certify that ${patientName} is under my care and needs ${days} of leave.`,
+    leave: "Leave",
+    firstDay: "First day",
+    lastDay: "Last day",
+    icdCode: "ICD code",
+    consent: "The patient agreed to the diagnosis appearing on this document.",
+  },
+  "pt-BR": {
+    titles: { doctor: "Atestado médico", dentist: "Atestado odontológico" },
+    certify: (patientName: string, days: string) =>
+      `Atesto, para os devidos fins, que ${patientName} está sob meus cuidados e necessita de ${days} de afastamento.`,
+    leave: "Afastamento",
+    firstDay: "Primeiro dia",
+    lastDay: "Último dia",
+    icdCode: "CID",
+    consent: "O(a) paciente autorizou a inclusão do diagnóstico neste documento.",
+  },
+};
+
+function isValidDayCount(dayCount: number | null): dayCount is number {
+  return dayCount !== null && dayCount >= 1 && dayCount <= MAX_CERTIFICATE_DAYS;
+}
+
+function isIcdCodeList(text: string): boolean {
+  const codes = text.split(ICD_CODE_SEPARATOR).filter(Boolean);
+  return codes.length > 0 && codes.every((code) => ICD_CODE.test(code));
+}
+
+function listLeaveFields(body: DocumentBody, language: Language): LabelledValue[] {
+  const { certificateDays, certificateStart } = body;
+  if (!isValidDayCount(certificateDays) || !certificateStart) return [];
+  const wording = WORDING[language];
+  const lastDay = getLastDay(certificateStart, certificateDays);
+  return [
+    { label: wording.leave, value: formatDayCount(certificateDays, language) },
+    { label: wording.firstDay, value: formatLongDate(certificateStart, language) },
+    { label: wording.lastDay, value: formatLongDate(lastDay, language) },
+  ];
+}
+
+export const certificateDefinition: TypeDefinition = {
+  fieldNames: [
+    "certificateDays",
+    "certificateStart",
+    "icdCode",
+    "diagnosisConsent",
+    "bodyText",
+    "blankValues",
+  ],
+
+  validateTemplate({ certificateDays, icdCode }) {
+    const errors: FieldErrors = {};
+    if (certificateDays !== null && !isValidDayCount(certificateDays)) {
+      errors.certificateDays = DAY_COUNT_MESSAGE;
+    }
+    if (icdCode.trim() && !isIcdCodeList(icdCode))
+      errors.icdCode = "Enter only the ICD code, such as J11.1.";
+    return errors;
+  },
+
+  validateIssue(body, context, original) {
+    const { certificateDays, certificateStart } = body;
+    const errors: FieldErrors = {};
+    if (certificateDays === null) errors.certificateDays = DAY_COUNT_MESSAGE;
+    if (!certificateStart) {
+      errors.certificateStart = "Choose the first day of leave.";
+    } else if (
+      countDaysBetween(certificateStart, context.today) > MAX_CERTIFICATE_BACKDATE_DAYS &&
+      certificateStart !== original?.certificateStart
+    ) {
+      errors.certificateStart = `Leave cannot start more than ${MAX_CERTIFICATE_BACKDATE_DAYS} days in the past.`;
+    }
+    if (body.icdCode.trim() && !body.diagnosisConsent) {
+      errors.diagnosisConsent = "Confirm that the patient agreed, or remove the ICD code.";
+    }
+    const mergeProblem = findMergeProblem(body.bodyText, body.blankValues, context);
+    if (mergeProblem) errors.bodyText = mergeProblem;
+    return errors;
+  },
+
+  build(body, context) {
+    const { documentLanguage: language, profession } = context.professional;
+    const wording = WORDING[language];
+    const blocks: PrintoutBlock[] = [];
+
+    if (isValidDayCount(body.certificateDays)) {
+      const days = formatDayCount(body.certificateDays, language);
+      blocks.push({ type: "text", title: null, text: wording.certify(context.patient.name, days) });
+    }
+    const leaveFields = listLeaveFields(body, language);
+    if (leaveFields.length > 0) blocks.push({ type: "fields", title: null, fields: leaveFields });
+    if (body.bodyText.trim()) {
+      const text = resolveMergeFields(body.bodyText, body.blankValues, context);
+      blocks.push({ type: "text", title: null, text });
+    }
+    if (body.icdCode && body.diagnosisConsent) {
+      blocks.push(
+        { type: "fields", title: null, fields: [{ label: wording.icdCode, value: body.icdCode }] },
+        { type: "text", title: null, text: wording.consent },
+      );
+    }
+    return { title: wording.titles[profession], blocks };
+  },
+
+  describe({ certificateDays, certificateStart, icdCode, bodyText, blankValues }, context) {
+    const summary = joinParts(
+      [
+        certificateDays !== null && `${formatDayCount(certificateDays, "en")} of leave`,
+        certificateDays !== null && certificateStart && `from ${formatShortDate(certificateStart)}`,
+      ],
+      " ",
+    );
+    const statement = context ? resolveMergeFields(bodyText, blankValues, context) : bodyText;
+    return {
+      label: DOCUMENT_TYPE_LABELS.certificate,
+      summary,
+      searchText: joinParts([icdCode, statement], " "),
+    };
+  },
+};

@@ -1,0 +1,50 @@
+import { joinParts, type FieldErrors } from "../../common";
+import { DOCUMENT_TYPE_LABELS } from "../body";
+import type { ExamItem } from "../items";
+import { MAX_EXAM_ITEM_COUNT } from "../limits";
+import { findMergeFieldErrors, validateItems } from "./itemValidation";
+import type { TypeDefinition } from "./typeDefinition";
+
+const WORDING = {
+  en: { title: "Exam request", indication: "Clinical indication" },
+  "pt-BR": { title: "Solicitação de exames", indication: "Indicação clínica" },
+};
+
+function validateItem(item: ExamItem): FieldErrors {
+  return item.examName.trim() ? findMergeFieldErrors(item) : { examName: "Enter the exam name." };
+}
+
+export const examRequestDefinition: TypeDefinition = {
+  fieldNames: ["examItems"],
+
+  validateTemplate({ examItems }) {
+    const errors = validateItems("examItems", examItems, validateItem);
+    if (examItems.length > MAX_EXAM_ITEM_COUNT) {
+      errors.examItems = `An exam request holds at most ${MAX_EXAM_ITEM_COUNT} exams.`;
+    }
+    return errors;
+  },
+
+  validateIssue({ examItems }): FieldErrors {
+    return examItems.length === 0 ? { examItems: "Add at least one exam." } : {};
+  },
+
+  build({ examItems }, { professional }) {
+    const wording = WORDING[professional.documentLanguage];
+    const items = examItems.map(({ examName, indication }) => ({
+      text: examName,
+      details: indication ? [`${wording.indication}: ${indication}`] : [],
+    }));
+    return { title: wording.title, blocks: [{ type: "list", title: null, ordered: true, items }] };
+  },
+
+  describe({ examItems }) {
+    const examNames = examItems.map((item) => item.examName);
+    const indications = examItems.map((item) => item.indication);
+    return {
+      label: DOCUMENT_TYPE_LABELS.exam,
+      summary: joinParts(examNames, ", "),
+      searchText: joinParts([...examNames, ...indications], " "),
+    };
+  },
+};

@@ -1,0 +1,24 @@
+import {
+  buildGeneralDocument,
+  describeGeneralDocument,
+  generalContentSchema,
+  validateGeneralDocument,
+} from "../../generalDocuments";
+import type { DocumentType } from "../body";
+import { certificateDefinition } from "./certificate";
+import { examRequestDefinition } from "./examRequest";
+import { prescriptionDefinition } from "./prescription";
+import type { TypeDefinition } from "./typeDefinition";
+
+export const TYPE_DEFINITIONS: Record<DocumentType, TypeDefinition> = {
+  prescription: prescriptionDefinition,
+  exam: examRequestDefinition,
+  certificate: certificateDefinition,
+  other: {
+    fieldNames: generalContentSchema.keyof().options,
+    validateTemplate: () => ({}),
+    validateIssue: (body, context) => validateGeneralDocument(body, context),
+    build: buildGeneralDocument,
+    describe: describeGeneralDocument,
+  },
+};

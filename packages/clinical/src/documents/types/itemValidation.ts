@@ -1,0 +1,30 @@
+import type { FieldErrors } from "../../common";
+
+const MERGE_FIELD_OR_BLANK_START = /\{\{|\[\[/;
+
+/** Prefixes each item's errors with `<listName>.<index>.`. */
+export function validateItems<Item>(
+  listName: string,
+  items: Item[],
+  validateItem: (item: Item) => FieldErrors,
+): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const [index, item] of items.entries()) {
+    for (const [fieldName, message] of Object.entries(validateItem(item))) {
+      errors[`${listName}.${index}.${fieldName}`] = message;
+    }
+  }
+  return errors;
+}
+
+/** Items feed the medicine list and exports as stored, so they cannot hold merge fields. */
+export function findMergeFieldErrors(item: object): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const [fieldName, value] of Object.entries(item)) {
+    if (typeof value === "string" && MERGE_FIELD_OR_BLANK_START.test(value)) {
+      errors[fieldName] =
+        "Rewrite the part in double brackets: merge fields and blanks do not work here.";
+    }
+  }
+  return errors;
+}

@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { idSchema, lineSchema, timestampSchema, type FieldErrors } from "../common";
+import {
+  documentBodySchema,
+  normalizeBody,
+  validateTemplateBody,
+  type DocumentBody,
+} from "../documents";
+
+const MAX_PROTOCOL_TEMPLATE_COUNT = 10;
+
+const { prescriptionItems, examItems, blankValues } = documentBodySchema.shape;
+
+export const protocolFieldsSchema = z.object({
+  name: lineSchema.min(1, "Give this protocol a name."),
+  indication: lineSchema.min(1, "Enter the indication that this protocol is for."),
+  prescriptionItems,
+  examItems,
+  /** Ids of general-document templates: the professional's own, or starter templates. */
+  templateIds: z
+    .array(lineSchema.toLowerCase())
+    .max(
+      MAX_PROTOCOL_TEMPLATE_COUNT,
+      `A protocol holds at most ${MAX_PROTOCOL_TEMPLATE_COUNT} templates.`,
+    ),
+});
+export type ProtocolFields = z.output<typeof protocolFieldsSchema>;
+
+const { name, indication } = protocolFieldsSchema.shape;
+
+export const createProtocolSchema = protocolFieldsSchema
+  .partial()
+  .extend({ id: idSchema, name, indication });
+export type CreateProtocolRequest = z.output<typeof createProtocolSchema>;
+
+export const updateProtocolSchema = protocolFieldsSchema.partial();
+export type UpdateProtocolRequest = z.output<typeof updateProtocolSchema>;
+
+export const applyProtocolSchema = z.object({
+  patientId: idSchema,
+  blankValues: blankValues.default({}),
+});
+export type ApplyProtocolRequest = z.output<typeof applyProtocolSchema>;
+
+export const protocolSchema = protocolFieldsSchema.extend({
+  id: z.uuid(),
+  professionalId: z.uuid(),
+  updatedAt: timestampSchema,
+});
+export type Protocol = z.output<typeof protocolSchema>;
+
+export function getProtocolBody(
+  protocol: Pick<ProtocolFields, "prescriptionItems" | "examItems">,
+  type: "prescription" | "exam",
+): DocumentBody {
+  return normalizeBody({ ...protocol, type });
+}
+
+/** The error under `parts` concerns the protocol as a whole. */
+export function validateProtocolParts(protocol: ProtocolFields): FieldErrors {
+  const parts = [protocol.prescriptionItems, protocol.examItems, protocol.templateIds];
+  if (parts.every((part) => part.length === 0)) {
+    return { parts: "Add at least one medicine, exam or general document to this protocol." };
+  }
+  return {
+    ...validateTemplateBody(getProtocolBody(protocol, "prescription")),
+    ...validateTemplateBody(getProtocolBody(protocol, "exam")),
+  };
+}

@@ -1,0 +1,48 @@
+import { foldText } from "../common";
+import { copyBody, type DocumentBody } from "../documents";
+import { listBlankNames } from "../generalDocuments";
+import type { DocumentContext } from "../printouts";
+import { isStarterTemplateId, type TemplateChoice } from "../templates";
+import { getProtocolBody, type ProtocolFields } from "./protocol";
+
+type ProtocolDraft = { body: DocumentBody; templateId: string | null };
+
+/** Each blank once, however its name is capitalised or accented in each template. */
+export function listSharedBlankNames(templates: TemplateChoice[]): string[] {
+  const names = templates.flatMap((template) => listBlankNames(template.body));
+  const foldedNames = names.map(foldText);
+  return names.filter((name, index) => foldedNames.indexOf(foldText(name)) === index);
+}
+
+function fillBlanks(body: DocumentBody, blankValues: Record<string, string>): DocumentBody {
+  const values = new Map(
+    Object.entries(blankValues).map(([name, value]) => [foldText(name), value]),
+  );
+  const entries = listBlankNames(body).map(
+    (name) => [name, values.get(foldText(name)) ?? ""] as const,
+  );
+  return { ...body, blankValues: Object.fromEntries(entries) };
+}
+
+/** One draft for each non-empty part: the prescription, the exam request, then each template. */
+export function buildProtocolDrafts(
+  protocol: ProtocolFields,
+  templates: TemplateChoice[],
+  blankValues: Record<string, string>,
+  context: DocumentContext,
+): ProtocolDraft[] {
+  const parts: ProtocolDraft[] = [];
+  if (protocol.prescriptionItems.length > 0) {
+    parts.push({ body: getProtocolBody(protocol, "prescription"), templateId: null });
+  }
+  if (protocol.examItems.length > 0) {
+    parts.push({ body: getProtocolBody(protocol, "exam"), templateId: null });
+  }
+  for (const { id, body } of templates) {
+    parts.push({ body, templateId: isStarterTemplateId(id) ? null : id });
+  }
+  return parts.map((part) => ({
+    ...part,
+    body: fillBlanks(copyBody(part.body, context), blankValues),
+  }));
+}

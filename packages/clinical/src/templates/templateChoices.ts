@@ -1,0 +1,27 @@
+import type { Profession } from "../accounts";
+import type { Language } from "../common";
+import { DOCUMENT_TYPE_LABELS, normalizeBody, type DocumentBody } from "../documents";
+import { getKindDefinition, STARTER_TEMPLATES } from "../generalDocuments";
+
+/** A professional's own template or a starter template. */
+export type TemplateChoice = { id: string; name: string; body: DocumentBody };
+
+export function isStarterTemplateId(id: string): boolean {
+  return STARTER_TEMPLATES.some((starter) => starter.id === id);
+}
+
+export function listStarterTemplates(
+  language: Language,
+): (TemplateChoice & { professions: readonly Profession[] })[] {
+  return STARTER_TEMPLATES.map(({ id, name, professions, content }) => ({
+    id,
+    name,
+    professions,
+    body: normalizeBody({ ...content[language], type: "other" }),
+  }));
+}
+
+/** "Prescription", or the name of a general document's kind. */
+export function getBodyTypeLabel({ type, kind }: Pick<DocumentBody, "type" | "kind">): string {
+  return kind ? getKindDefinition(kind).label : DOCUMENT_TYPE_LABELS[type];
+}
