@@ -1,3 +1,68 @@
+import { Readable } from "node:stream";
+import { idParamsSchema } from "@rubrica/clinical/common";
+import { pdfSourceSchema } from "@rubrica/clinical/printouts";
+import {
+  exportQuerySchema,
+  FHIR_JSON_TYPE,
+  FHIR_NDJSON_TYPE,
+} from "@rubrica/clinical/recordExport";
+import { z } from "zod";
 import type { Routes } from "../context";
+import { openAccountBundles, openPatientBundle } from "./fhirStreams";
+import { getHistoryPdfSource } from "./historyPdf";
 
-export const recordExportRoutes: Routes = async () => {};
+/** In byte mode the stream reads ahead by bytes, not by 16 chunks of any size. */
+function toByteStream(chunks: AsyncIterable<string>): Readable {
+  return Readable.from(chunks, { objectMode: false });
+}
+
+export const recordExportRoutes: Routes = async (app) => {
+  app.get(
+    "/patients/:id/export",
+    {
+      schema: {
+        summary: "Render a period of a patient's history, for the app to print as a PDF",
+        params: idParamsSchema,
+        querystring: exportQuerySchema,
+        response: { 200: pdfSourceSchema },
+      },
+    },
+    (request) =>
+      request.runAsTenant((tenant) =>
+        getHistoryPdfSource(tenant, request.params.id, request.query),
+      ),
+  );
+
+  app.get(
+    "/patients/:id/fhir",
+    {
+      schema: {
+        summary: "Export a patient's whole record as a FHIR R4 Bundle",
+        params: idParamsSchema,
+        produces: [FHIR_JSON_TYPE],
+        response: { 200: z.unknown() },
+      },
+    },
+    async (request, reply) => {
+      const chunks = await openPatientBundle(request, request.params.id);
+      return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
+    },
+  );
+
+  app.get(
+    "/me/export",
+    {
+      // Fastify would answer HEAD by reading the whole stream.
+      exposeHeadRoute: false,
+      schema: {
+        summary: "Export every patient's record, as one FHIR R4 Bundle on each line",
+        produces: [FHIR_NDJSON_TYPE],
+        response: { 200: z.unknown() },
+      },
+    },
+    async (request, reply) => {
+      const chunks = await openAccountBundles(request);
+      return reply.type(`${FHIR_NDJSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
+    },
+  );
+};

@@ -18,6 +18,12 @@ export type MedicineKeys = {
 type NameKeys = Pick<MedicineKeys, "isRecognised" | "ingredients"> & { strength: string };
 
 const STRENGTH_IN_NAME = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
+const ORAL_FORM = /^$|\b(tab|cap|comp|cp\b|pill|dragea|syrup|xarope|suspens|oral)/;
+
+/** The route is optional, so a blank one counts as oral unless the form suggests another. */
+function getRouteKey({ route, form }: PrescriptionItem): string {
+  return normalizeRoute(route) || (ORAL_FORM.test(foldText(form)) ? "oral" : "");
+}
 
 function compactText(text: string): string {
   return foldText(text).replace(/ /g, "").replace(/,/g, ".");
@@ -41,7 +47,7 @@ function combineKeys(item: PrescriptionItem, nameKeys: NameKeys): MedicineKeys {
   return {
     isRecognised: nameKeys.isRecognised,
     ingredients: nameKeys.ingredients,
-    medicine: `${nameKeys.ingredients}|${normalizeRoute(item.route)}`,
+    medicine: `${nameKeys.ingredients}|${getRouteKey(item)}`,
     product,
     regimen: `${product}|${compactText(`${item.dose}|${item.frequency}`)}`,
   };

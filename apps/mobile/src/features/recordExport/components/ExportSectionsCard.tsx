@@ -1,0 +1,34 @@
+import { EXPORT_SECTIONS, type ExportSection } from "@rubrica/clinical/recordExport";
+import type { ReactElement } from "react";
+import { Card } from "../../../components/Card";
+import { Checkbox } from "../../../components/Checkbox";
+import { FieldError } from "../../../components/FieldError";
+
+const SECTION_TEXTS: Record<ExportSection, { label: string; hint: string }> = {
+  allergies: { label: "Allergies", hint: "As recorded today, and changes" },
+  medicines: { label: "Medicines", hint: "Current, past and why they stopped" },
+  documents: { label: "Documents", hint: "A summary of each, without drafts" },
+  notes: { label: "Notes", hint: "In full, with their addenda" },
+};
+
+type Props = { sections: ExportSection[]; onChange: (sections: ExportSection[]) => void };
+
+export function ExportSectionsCard({ sections, onChange }: Props): ReactElement {
+  return (
+    <Card title="Include">
+      {EXPORT_SECTIONS.map((section) => (
+        <Checkbox
+          key={section}
+          {...SECTION_TEXTS[section]}
+          isChecked={sections.includes(section)}
+          onChange={(isChecked) =>
+            onChange(
+              isChecked ? [...sections, section] : sections.filter((other) => other !== section),
+            )
+          }
+        />
+      ))}
+      {sections.length === 0 && <FieldError message="Tick at least one section." />}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  EXPORT_SECTIONS,
+  findPeriodError,
+  type ExportOptions,
+} from "@rubrica/clinical/recordExport";
+import { useState, type ReactElement } from "react";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ChoiceChips } from "../../components/ChoiceChips";
+import { RequestErrorCard } from "../../components/RequestErrorCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { usePatient } from "../../features/patients/hooks/usePatient";
+import { useSharePdf } from "../../features/pdf/hooks/useSharePdf";
+import { useLoadHistoryPdfSourceMutation } from "../../features/recordExport/api";
+import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
+import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
+import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
+import { useProfessional } from "../../store/hooks";
+import type { MainScreenProps } from "../../types/navigation";
+
+const LANGUAGE_OPTIONS = [
+  { label: "English", value: "en" },
+  { label: "Português", value: "pt-BR" },
+] as const;
+
+export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): ReactElement {
+  const { patientId } = route.params;
+  const { patient } = usePatient(patientId);
+  const { documentLanguage } = useProfessional();
+  const [loadPdfSource] = useLoadHistoryPdfSourceMutation();
+  const { sharePdf, isSharing, error } = useSharePdf();
+  const [options, setOptions] = useState<ExportOptions>({
+    sections: EXPORT_SECTIONS,
+    language: documentLanguage,
+  });
+  const isValid = options.sections.length > 0 && !findPeriodError(options.from, options.to);
+
+  function changeOptions(changes: Partial<ExportOptions>): void {
+    setOptions({ ...options, ...changes });
+  }
+
+  function shareHistory(): void {
+    void sharePdf(() => loadPdfSource({ patientId, ...options }).unwrap());
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Export record" subtitle={patient?.name} />}
+      footer={
+        <>
+          <RequestErrorCard error={error} onRetry={shareHistory} />
+          <Button
+            icon="share-outline"
+            label="Share PDF"
+            isLoading={isSharing}
+            disabled={!isValid}
+            onPress={shareHistory}
+          />
+        </>
+      }
+    >
+      <ExportPeriodCard period={options} onChange={changeOptions} />
+      <ExportSectionsCard
+        sections={options.sections}
+        onChange={(sections) => changeOptions({ sections })}
+      />
+      <Card title="Language">
+        <ChoiceChips
+          hideLabel
+          label="Language"
+          options={LANGUAGE_OPTIONS}
+          value={options.language}
+          onChange={(language) => changeOptions({ language })}
+        />
+      </Card>
+      <FhirExportCard patientId={patientId} />
+    </Screen>
+  );
+}

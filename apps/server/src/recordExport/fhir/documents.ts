@@ -1,0 +1,102 @@
+import type { DocumentReference } from "@medplum/fhirtypes";
+import { joinParts } from "@rubrica/clinical/common";
+import { isEnteredInError, type HistoryEntry } from "@rubrica/clinical/history";
+import { describeHistoryEntry } from "@rubrica/clinical/medicines";
+import type { Patient } from "@rubrica/clinical/patients";
+import { formatCancellationNotice } from "@rubrica/clinical/printouts";
+import { formatPrintoutText } from "@rubrica/clinical/recordExport";
+import type { IssuedDocumentRow } from "../queries";
+import { deriveResourceId } from "./derivedIds";
+import {
+  createReference,
+  createTextAttachment,
+  type IdentifiedResource,
+  type RecordParties,
+} from "./elements";
+
+function createTextDocument(
+  { id, title, text }: { id: string; title: string; text: string },
+  parties: RecordParties,
+): DocumentReference & { id: string } {
+  return {
+    resourceType: "DocumentReference",
+    id,
+    status: "current",
+    type: { text: title },
+    subject: parties.patient,
+    author: [parties.practitioner],
+    content: [{ attachment: createTextAttachment(title, text) }],
+  };
+}
+
+function getDocumentStatus(document: IssuedDocumentRow): DocumentReference["status"] {
+  if (document.status !== "cancelled") return "current";
+  return document.replaced_by_id ? "superseded" : "entered-in-error";
+}
+
+function formatDocumentText({
+  printout,
+  cancelled_date,
+  cancel_reason,
+}: IssuedDocumentRow): string {
+  if (!printout) throw new Error("Expected an issued document to have a printout");
+  const cancellationNotice =
+    cancelled_date &&
+    joinParts([formatCancellationNotice(cancelled_date, printout.language), cancel_reason], ": ");
+  return formatPrintoutText({ ...printout, cancellationNotice });
+}
+
+export function toDocumentReference(
+  document: IssuedDocumentRow,
+  parties: RecordParties,
+): IdentifiedResource {
+  const { id, label: title, replaces_id: replacesId } = document;
+  return {
+    ...createTextDocument({ id, title, text: formatDocumentText(document) }, parties),
+    masterIdentifier: { value: document.verification_code ?? "" },
+    status: getDocumentStatus(document),
+    date: document.sort_at.toISOString(),
+    relatesTo: replacesId ? [{ code: "replaces", target: createReference(replacesId) }] : [],
+    description: document.summary,
+  };
+}
+
+export function toServiceRequests(
+  document: IssuedDocumentRow,
+  parties: RecordParties,
+): IdentifiedResource[] {
+  return document.body.examItems.map((item) => ({
+    resourceType: "ServiceRequest",
+    id: item.id,
+    requisition: { value: document.verification_code ?? "" },
+    status: document.status === "cancelled" ? "revoked" : "active",
+    intent: "order",
+    code: { text: item.examName },
+    subject: parties.patient,
+    authoredOn: document.sort_at.toISOString(),
+    requester: parties.practitioner,
+    reasonCode: [{ text: item.indication }],
+    supportingInfo: [createReference(document.id)],
+  }));
+}
+
+/** A timeline entry that is not a document: a note with its addenda, or a recorded change. */
+export function toEventReference(entry: HistoryEntry, parties: RecordParties): IdentifiedResource {
+  const { title, details } = describeHistoryEntry(entry, "en");
+  const text = [title, ...details].join("\n\n");
+  return {
+    ...createTextDocument({ id: entry.id, title, text }, parties),
+    status: entry.type === "note" && isEnteredInError(entry) ? "entered-in-error" : "current",
+    context: { period: { start: entry.date, end: entry.date } },
+  };
+}
+
+/** The free-text notes of the patient form, if there are any. */
+export function toPatientNotesReferences(
+  { id: patientId, notes }: Patient,
+  parties: RecordParties,
+): IdentifiedResource[] {
+  if (!notes) return [];
+  const id = deriveResourceId(patientId, "notes");
+  return [createTextDocument({ id, title: "Patient notes", text: notes }, parties)];
+}

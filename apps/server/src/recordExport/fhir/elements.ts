@@ -1,0 +1,48 @@
+import type { Attachment, Patient, Practitioner, Reference, Resource } from "@medplum/fhirtypes";
+
+export type IdentifiedResource = Resource & { id: string };
+
+/** Whom the resources of one bundle are about and by. */
+export type RecordParties = { patient: Reference<Patient>; practitioner: Reference<Practitioner> };
+
+// A FHIR string may hold no control character other than tab, line feed and carriage return.
+const FORBIDDEN_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;
+
+function toUrn(id: string): string {
+  return `urn:uuid:${id}`;
+}
+
+export function createReference(
+  id: string,
+  display?: string,
+): { reference: string; display?: string } {
+  return { reference: toUrn(id), display };
+}
+
+export function createTextAttachment(title: string, text: string): Attachment {
+  return {
+    title,
+    contentType: "text/plain; charset=utf-8",
+    data: Buffer.from(text).toString("base64"),
+  };
+}
+
+/** FHIR forbids null and empty strings, arrays and objects, so each becomes undefined. */
+function omitEmptyValues(value: unknown): unknown {
+  if (typeof value === "string") {
+    return value.trim() ? value.replace(FORBIDDEN_CHARACTERS, "\uFFFD") : undefined;
+  }
+  if (typeof value !== "object" || value === null) return value ?? undefined;
+  if (Array.isArray(value)) {
+    const items = value.map(omitEmptyValues).filter((item) => item !== undefined);
+    return items.length > 0 ? items : undefined;
+  }
+  const entries = Object.entries(value)
+    .map(([key, child]) => [key, omitEmptyValues(child)])
+    .filter(([, child]) => child !== undefined);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+export function serializeBundleEntry(resource: IdentifiedResource): string {
+  return JSON.stringify({ fullUrl: toUrn(resource.id), resource: omitEmptyValues(resource) });
+}

@@ -1,0 +1,39 @@
+import type { ContactPoint } from "@medplum/fhirtypes";
+import type { Patient } from "@rubrica/clinical/patients";
+import { formatRegistration, type Issuer } from "@rubrica/clinical/printouts";
+import type { IdentifiedResource, RecordParties } from "./elements";
+
+function toContactPoints(system: "phone" | "email", value: string | null): ContactPoint[] {
+  return value ? [{ system, value }] : [];
+}
+
+export function toPatientResource(patient: Patient, parties: RecordParties): IdentifiedResource {
+  const taxIdType = {
+    coding: [{ system: "http://terminology.hl7.org/CodeSystem/v2-0203", code: "TAX" }],
+  };
+  return {
+    resourceType: "Patient",
+    id: patient.id,
+    identifier: patient.taxId ? [{ type: taxIdType, value: patient.taxId }] : [],
+    active: !patient.archived,
+    name: [{ text: patient.name }],
+    telecom: [
+      ...toContactPoints("phone", patient.phone),
+      ...toContactPoints("email", patient.email),
+    ],
+    gender: patient.sex,
+    birthDate: patient.birthDate,
+    generalPractitioner: [parties.practitioner],
+  };
+}
+
+export function toPractitionerResource(id: string, issuer: Issuer): IdentifiedResource {
+  return {
+    resourceType: "Practitioner",
+    id,
+    identifier: [{ value: formatRegistration(issuer) }],
+    name: [{ text: issuer.name }],
+    telecom: toContactPoints("phone", issuer.phone),
+    qualification: [issuer.profession, issuer.specialty ?? ""].map((text) => ({ code: { text } })),
+  };
+}

@@ -1,0 +1,160 @@
+import { isDocumentEntry, type HistoryEntry } from "@rubrica/clinical/history";
+import {
+  listAllCourses,
+  listAllMedicines,
+  listTreatmentPeriods,
+  type Course,
+  type Medicine,
+} from "@rubrica/clinical/medicines";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { Issuer } from "@rubrica/clinical/printouts";
+import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
+import type { FastifyRequest } from "fastify";
+import { getIssuer } from "../account/issuer";
+import type { Tenant } from "../db/tenantScope";
+import { listHistory } from "../history/timeline";
+import { getPatientMedicines } from "../medicines/patientMedicines";
+import { getPatient } from "../patients/queries";
+import { toAllergyResources } from "./fhir/allergies";
+import {
+  toDocumentReference,
+  toEventReference,
+  toPatientNotesReferences,
+  toServiceRequests,
+} from "./fhir/documents";
+import {
+  createReference,
+  serializeBundleEntry,
+  type IdentifiedResource,
+  type RecordParties,
+} from "./fhir/elements";
+import { toMedicationRequests, toMedicationStatement } from "./fhir/medications";
+import { toPatientResource, toPractitionerResource } from "./fhir/people";
+import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "./queries";
+
+// Each page and each batch has its own short transaction, so a slow download holds no connection.
+const ENTRY_PAGE_SIZE = 100;
+const PATIENT_BATCH_SIZE = 10;
+
+type Session = Pick<FastifyRequest, "runAsTenant">;
+
+type RecordPage = {
+  documents: IssuedDocumentRow[];
+  events: HistoryEntry[];
+  nextCursor: string | null;
+};
+
+type RecordStart = { patient: Patient; medicines: Medicine[]; firstPage: RecordPage; readAt: Date };
+
+async function loadRecordPage(
+  tenant: Tenant,
+  patientId: string,
+  cursor?: string,
+): Promise<RecordPage> {
+  const page = await listHistory(tenant, patientId, { cursor, limit: ENTRY_PAGE_SIZE });
+  const entries = page.items.filter((entry) => isExportedEntry(entry, EXPORT_SECTIONS));
+  const documentIds = entries.filter(isDocumentEntry).map((entry) => entry.id);
+  return {
+    documents: await listIssuedDocuments(tenant, documentIds),
+    events: entries.filter((entry) => !isDocumentEntry(entry)),
+    nextCursor: page.nextCursor,
+  };
+}
+
+async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<RecordStart> {
+  // Medicines are read first, so that every prescription they refer to is in the pages.
+  const medicines = listAllMedicines(await getPatientMedicines(tenant, patient));
+  const firstPage = await loadRecordPage(tenant, patient.id);
+  return { patient, medicines, firstPage, readAt: tenant.now };
+}
+
+function toPageResources(
+  page: RecordPage,
+  coursesById: Map<string, Course>,
+  parties: RecordParties,
+): IdentifiedResource[] {
+  return [
+    ...page.documents.flatMap((document) => [
+      toDocumentReference(document, parties),
+      ...toMedicationRequests(document, coursesById, parties),
+      ...toServiceRequests(document, parties),
+    ]),
+    ...page.events.map((event) => toEventReference(event, parties)),
+  ];
+}
+
+/** One Bundle as chunks of JSON on a single line. */
+async function* generateBundle(
+  session: Session,
+  issuer: Issuer,
+  { patient, medicines, firstPage, readAt }: RecordStart,
+): AsyncGenerator<string> {
+  const parties = {
+    patient: createReference(patient.id, patient.name),
+    practitioner: createReference(patient.professionalId, issuer.name),
+  };
+  const leadingEntries = [
+    toPatientResource(patient, parties),
+    toPractitionerResource(patient.professionalId, issuer),
+    ...toAllergyResources(patient, parties),
+    ...toPatientNotesReferences(patient, parties),
+    ...medicines
+      .flatMap(listTreatmentPeriods)
+      .map((period) => toMedicationStatement(period, parties)),
+  ].map(serializeBundleEntry);
+  const coursesById = new Map(
+    medicines.flatMap(listAllCourses).map((course) => [course.id, course]),
+  );
+
+  function serializePage(page: RecordPage): string {
+    const resources = toPageResources(page, coursesById, parties);
+    return resources.map((resource) => `,${serializeBundleEntry(resource)}`).join("");
+  }
+
+  const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
+  yield `{${header},"entry":[${leadingEntries.join(",")}${serializePage(firstPage)}`;
+  let { nextCursor } = firstPage;
+  while (nextCursor) {
+    const cursor = nextCursor;
+    const page = await session.runAsTenant((tenant) => loadRecordPage(tenant, patient.id, cursor));
+    yield serializePage(page);
+    nextCursor = page.nextCursor;
+  }
+  yield "]}";
+}
+
+async function* generateAllBundles(session: Session, issuer: Issuer): AsyncGenerator<string> {
+  let lastPatientId: string | null = null;
+  do {
+    const afterId: string | null = lastPatientId;
+    const records: RecordStart[] = await session.runAsTenant(async (tenant) => {
+      const batch: RecordStart[] = [];
+      for (const patient of await listPatientsAfter(tenant, afterId, PATIENT_BATCH_SIZE)) {
+        batch.push(await loadRecordStart(tenant, patient));
+      }
+      return batch;
+    });
+    for (const record of records) {
+      yield* generateBundle(session, issuer, record);
+      yield "\n";
+    }
+    lastPatientId = records.at(-1)?.patient.id ?? null;
+  } while (lastPatientId);
+}
+
+/** Rejects before the first chunk when the session or `patientId` is not valid. */
+export async function openPatientBundle(
+  session: Session,
+  patientId: string,
+): Promise<AsyncIterable<string>> {
+  const { issuer, record } = await session.runAsTenant(async (tenant) => ({
+    issuer: await getIssuer(tenant),
+    record: await loadRecordStart(tenant, await getPatient(tenant, patientId)),
+  }));
+  return generateBundle(session, issuer, record);
+}
+
+/** One Bundle on each line. Rejects before the first chunk when the session is not valid. */
+export async function openAccountBundles(session: Session): Promise<AsyncIterable<string>> {
+  return generateAllBundles(session, await session.runAsTenant(getIssuer));
+}

@@ -1,0 +1,143 @@
+import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
+import { isDocumentEntry, type HistoryEntry } from "../history";
+import {
+  compareByStart,
+  describeHistoryEntry,
+  formatCourseOutcome,
+  formatCoursePeriod,
+  formatMedicineName,
+  formatRegimen,
+  isActiveCourse,
+  listAllMedicines,
+  listTreatmentPeriods,
+  type MedicineList,
+  type TreatmentPeriod,
+} from "../medicines";
+import { formatAllergies } from "../patients";
+import {
+  createPrintout,
+  type Printout,
+  type PrintoutBlock,
+  type PrintoutContext,
+} from "../printouts";
+import { EXPORT_SECTIONS, type ExportOptions, type ExportSection } from "./exportOptions";
+import { EXPORT_WORDING } from "./exportWording";
+
+const EVENT_SECTIONS = { note: "notes", allergy: "allergies", medicine: "medicines" } as const;
+
+/** A draft is unsigned work, and is never exported. */
+export function isExportedEntry(entry: HistoryEntry, sections: ExportSection[]): boolean {
+  if (isDocumentEntry(entry)) return sections.includes("documents") && entry.status !== "draft";
+  return sections.includes(EVENT_SECTIONS[entry.type]);
+}
+
+function formatExportPeriod(options: ExportOptions, language: Language): string {
+  const wording = EXPORT_WORDING[language];
+  const from = options.from && formatLongDate(options.from, language);
+  const to = options.to && formatLongDate(options.to, language);
+  if (from) return to ? wording.formatPeriod(from, to) : wording.formatPeriodStart(from);
+  return to ? wording.formatPeriodEnd(to) : wording.wholeRecord;
+}
+
+/** Tells the reader what the export leaves out. */
+function buildScopeBlock(
+  options: ExportOptions,
+  today: CalendarDate,
+  language: Language,
+): PrintoutBlock {
+  const wording = EXPORT_WORDING[language];
+  const sectionNames = EXPORT_SECTIONS.filter((section) => options.sections.includes(section)).map(
+    (section) => wording.sections[section],
+  );
+  return {
+    type: "fields",
+    title: null,
+    fields: [
+      { label: wording.period, value: formatExportPeriod(options, language) },
+      { label: wording.includedSections, value: sectionNames.join(", ") },
+      { label: wording.exportDate, value: formatLongDate(today, language) },
+    ],
+  };
+}
+
+function buildPeriodBlocks(
+  title: string,
+  periods: TreatmentPeriod[],
+  language: Language,
+): PrintoutBlock[] {
+  const items = periods.map((period) => ({
+    text: joinParts([formatMedicineName(period), period.form]),
+    details: [
+      formatRegimen(period),
+      isActiveCourse(period) ? period.instructions : "",
+      joinParts(
+        [formatCoursePeriod(period, language), formatCourseOutcome(period, language)],
+        "; ",
+      ),
+    ].filter(Boolean),
+  }));
+  return items.length > 0 ? [{ type: "list", title, ordered: false, items }] : [];
+}
+
+/** Current medicines always print; past ones print when they overlap the period. */
+function buildMedicineBlocks(
+  list: MedicineList,
+  { from, to }: ExportOptions,
+  language: Language,
+): PrintoutBlock[] {
+  const wording = EXPORT_WORDING[language];
+  const periods = listAllMedicines(list).flatMap(listTreatmentPeriods);
+  const current = periods.filter((period) => period.status === "current");
+  const unstated = periods.filter((period) => period.status === "unstated");
+  const past = periods
+    .filter((period) => !isActiveCourse(period))
+    .filter(({ startDate }) => !to || startDate <= to)
+    .filter(({ endDate }) => !from || !endDate || endDate >= from)
+    .sort((first, second) => compareByStart(second, first));
+
+  const currentBlocks: PrintoutBlock[] =
+    current.length > 0
+      ? buildPeriodBlocks(wording.currentMedicines, current, language)
+      : [{ type: "text", title: wording.currentMedicines, text: wording.noMedicines }];
+  return [
+    ...currentBlocks,
+    ...buildPeriodBlocks(wording.unstatedMedicines, unstated, language),
+    ...buildPeriodBlocks(wording.pastMedicines, past, language),
+  ];
+}
+
+function buildTimelineBlock(entries: HistoryEntry[], language: Language): PrintoutBlock {
+  const { timeline: title, noEntries } = EXPORT_WORDING[language];
+  if (entries.length === 0) return { type: "text", title, text: noEntries };
+  const items = entries.map((entry) => {
+    const { title: text, details } = describeHistoryEntry(entry, language);
+    return { text, aside: formatLongDate(entry.date, language), details };
+  });
+  return { type: "list", title, ordered: false, items };
+}
+
+/** `entries` are those of the period that pass `isExportedEntry`, newest first. */
+export function buildHistoryPrintout(
+  { entries, medicines }: { entries: HistoryEntry[]; medicines: MedicineList },
+  options: ExportOptions,
+  context: PrintoutContext,
+): Printout {
+  const language = options.language ?? context.professional.documentLanguage;
+  const wording = EXPORT_WORDING[language];
+
+  const blocks = [buildScopeBlock(options, context.today, language)];
+  if (options.sections.includes("allergies")) {
+    const text = formatAllergies(context.patient, language);
+    blocks.push({ type: "text", title: wording.sections.allergies, text, boxed: true });
+  }
+  if (options.sections.includes("medicines")) {
+    blocks.push(...buildMedicineBlocks(medicines, options, language));
+  }
+  blocks.push(buildTimelineBlock(entries, language));
+
+  return createPrintout(wording.title, blocks, {
+    ...context,
+    // An export takes no PIN, so it must not carry the signature image.
+    professional: { ...context.professional, documentLanguage: language, signatureImageUrl: null },
+  });
+}

@@ -1,0 +1,4 @@
+export * from "./exportOptions";
+export * from "./historyPrintout";
+export * from "./mediaTypes";
+export * from "./printoutText";

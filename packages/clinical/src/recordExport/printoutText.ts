@@ -1,0 +1,56 @@
+import { joinParts } from "../common";
+import {
+  PRINTOUT_LABELS,
+  type LabelledValue,
+  type Printout,
+  type PrintoutBlock,
+} from "../printouts";
+
+function formatField({ label, value }: LabelledValue): string {
+  return `${label}: ${value}`;
+}
+
+function listBlockLines(block: PrintoutBlock): string[] {
+  switch (block.type) {
+    case "text":
+      return [block.text];
+    case "fields":
+      return block.fields.map(formatField);
+    case "list":
+      return block.items.flatMap(({ text, aside, details = [] }, index) => [
+        `${block.ordered ? `${index + 1}.` : "-"} ${joinParts([text, aside])}`,
+        ...details,
+      ]);
+    case "table": {
+      const header = block.columns.map((column) => column.label);
+      return [header, ...block.rows, block.footer ?? []].map((cells) => cells.join("\t"));
+    }
+    case "signatures":
+      return block.signers.map(({ name, role }) => joinParts([name, role], ", "));
+    case "ruledLines":
+      return [];
+  }
+}
+
+/** Every word of `printout` as plain text, for a FHIR attachment. */
+export function formatPrintoutText(printout: Printout): string {
+  const { letterhead, patient, issuer, issuance } = printout;
+  const labels = PRINTOUT_LABELS[printout.language];
+  const paragraphs = [
+    [letterhead.name, letterhead.line],
+    [printout.cancellationNotice, printout.title],
+    [{ label: labels.patient, value: patient.name }, ...patient.details].map(formatField),
+    ...printout.blocks.map((block) => [block.title, ...listBlockLines(block)]),
+    [issuer.name, joinParts([issuer.specialty, issuer.registration]), issuer.phone],
+    [
+      issuance && formatField({ label: labels.verificationCode, value: issuance.code }),
+      issuance?.issuedAtText,
+      issuance?.signingStatement,
+      issuance?.verificationUrl,
+    ],
+  ];
+  return joinParts(
+    paragraphs.map((lines) => joinParts(lines, "\n")),
+    "\n\n",
+  );
+}
