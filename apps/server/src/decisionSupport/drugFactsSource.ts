@@ -1,1 +1,8 @@
-export type DrugFactsSource = Record<never, never>;
+import type { DrugFacts } from "@rubrica/clinical/drugs";
+
+/** Both methods resolve to null for an unknown name and on any failure. They never reject. */
+export type DrugFactsSource = {
+  fetchFacts(drugName: string): Promise<DrugFacts | null>;
+  /** The most relevant synonyms come first. */
+  fetchSynonyms(drugName: string): Promise<string[] | null>;
+};

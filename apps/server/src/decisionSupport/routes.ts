@@ -1,3 +1,114 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import {
+  alertReportSchema,
+  drugListCheckSchema,
+  drugLookupSchema,
+  drugRulesSchema,
+} from "@rubrica/clinical/alerts";
+import { idSchema } from "@rubrica/clinical/common";
+import { documentBodySchema } from "@rubrica/clinical/documents";
+import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
 import type { Routes } from "../context";
+import { getPatient } from "../patients/queries";
+import { checkDrugs, checkPrescription } from "./checkPrescription";
+import { listCachedCompounds, refreshCompounds } from "./drugFacts";
+import { getDrugRules } from "./drugRules";
+import { loadBundledRules } from "./interactionRules";
+import { cacheSynonyms, listDistinctLookupNames, listUncachedNames } from "./synonyms";
 
-export const decisionSupportRoutes: Routes = async () => {};
+/** Past this, the editor gets its alerts, and the look-up fills the cache for the next check. */
+const EDITOR_LOOKUP_TIMEOUT_MS = 700;
+
+const prescriptionCheckSchema = z.object({
+  /** Null checks the items only against each other. */
+  patientId: idSchema.nullable(),
+  items: documentBodySchema.shape.prescriptionItems,
+  replacesId: idSchema.nullable().default(null),
+});
+
+export const decisionSupportRoutes: Routes = async (app, { context }) => {
+  app.addHook("onReady", () => loadBundledRules(context.ownerDb));
+
+  async function lookUpUnlistedNames(request: FastifyRequest, drugNames: string[]): Promise<void> {
+    const lookupNames = listDistinctLookupNames(drugNames);
+    if (lookupNames.length === 0) return;
+    // This authenticates the request before any outside call is made.
+    const uncachedNames = await request.runAsTenant(({ db }) => listUncachedNames(db, lookupNames));
+    await cacheSynonyms(context, uncachedNames);
+  }
+
+  app.post(
+    "/decision-support/check",
+    {
+      schema: {
+        summary: "Check drugs against each other and against allergies",
+        body: drugListCheckSchema,
+        response: { 200: alertReportSchema },
+      },
+    },
+    async (request) => {
+      const { drugs, allergies } = request.body;
+      await lookUpUnlistedNames(request, drugs);
+      const items = drugs.map((drugName) => ({ drugName }));
+      return request.runAsTenant(({ db }) => checkDrugs(db, { items, allergyTags: allergies }));
+    },
+  );
+
+  app.post(
+    "/decision-support/check-prescription",
+    {
+      schema: {
+        summary: "Check unsaved prescription items against a patient's allergies and medicines",
+        body: prescriptionCheckSchema,
+        response: { 200: alertReportSchema },
+      },
+    },
+    async (request) => {
+      const { patientId, items, replacesId } = request.body;
+      const drugNames = items.map((item) => item.drugName);
+      await Promise.race([
+        lookUpUnlistedNames(request, drugNames),
+        sleep(EDITOR_LOOKUP_TIMEOUT_MS),
+      ]);
+      return request.runAsTenant(async (tenant) => {
+        if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
+        const patient = await getPatient(tenant, patientId);
+        return checkPrescription(tenant, { patient, items, replacesId });
+      });
+    },
+  );
+
+  app.get(
+    "/decision-support/rules",
+    {
+      schema: {
+        summary: "List a drug's ingredients with their allergy and interaction rules",
+        querystring: drugLookupSchema,
+        response: { 200: drugRulesSchema },
+      },
+    },
+    async (request) => {
+      await lookUpUnlistedNames(request, [request.query.name]);
+      return request.runAsTenant(({ db }) => getDrugRules(db, request.query.name));
+    },
+  );
+
+  app.get(
+    "/decision-support/facts",
+    {
+      schema: {
+        summary: "Get PubChem's facts about a drug's ingredients",
+        querystring: drugLookupSchema,
+        response: { 200: drugFactsReportSchema },
+      },
+    },
+    async (request) => {
+      const cachedCompounds = await request.runAsTenant((tenant) =>
+        listCachedCompounds(tenant, request.query.name),
+      );
+      return refreshCompounds(context, cachedCompounds);
+    },
+  );
+};

@@ -20,3 +20,12 @@ export const alertReportSchema = z.object({
   unchecked: z.array(z.string()),
 });
 export type AlertReport = z.infer<typeof alertReportSchema>;
+
+/** Sort comparator: most severe first. */
+export function compareBySeverity(
+  first: { severity: Severity },
+  second: { severity: Severity },
+): number {
+  const { options } = severitySchema;
+  return options.indexOf(second.severity) - options.indexOf(first.severity);
+}

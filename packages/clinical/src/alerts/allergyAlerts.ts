@@ -7,10 +7,11 @@ import {
   type ResolvedAllergyTag,
 } from "../drugs";
 import type { ClinicalAlert, Severity } from "./alert";
-import { createCheckedDrug, describeIngredient, type CheckedDrug } from "./checkedDrug";
+import { createCheckedDrug, describeDrug, type CheckedDrug } from "./checkedDrug";
 import { CROSS_REACTIONS } from "./data/crossReactions";
 
-type AllergyMatch = { severity: Severity; reason: string };
+/** `cause` is the id of the matched ingredient, or "name". */
+type AllergyMatch = { severity: Severity; cause: string; reason: string };
 
 /** Each cross-reaction once for each direction. */
 export const DIRECTED_CROSS_REACTIONS = CROSS_REACTIONS.flatMap(({ between, ...outcome }) => {
@@ -27,7 +28,8 @@ function matchIngredient(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMat
   if (!ingredient) return undefined;
   return {
     severity: "major",
-    reason: `${describeIngredient(drug, ingredient)} has the same ingredient.`,
+    cause: ingredient.id,
+    reason: `${describeDrug(drug, ingredient)} has the same ingredient.`,
   };
 }
 
@@ -35,8 +37,8 @@ function matchClass(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | 
   for (const ingredient of drug.ingredients) {
     const classId = ingredient.classes.find((id) => tag.classIds.includes(id));
     if (!classId) continue;
-    const reason = `${describeIngredient(drug, ingredient)} is in the same class: ${getSubjectLabel(classId)}.`;
-    return { severity: "major", reason };
+    const reason = `${describeDrug(drug, ingredient)} is in the same class: ${getSubjectLabel(classId)}.`;
+    return { severity: "major", cause: ingredient.id, reason };
   }
   return undefined;
 }
@@ -46,7 +48,9 @@ function matchLiteralName(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMa
   const hasSameName = [...tag.literalWords, toNameKey(tag.text)].some(
     (name) => name !== "" && ` ${drug.nameKey} `.includes(` ${name} `),
   );
-  return hasSameName ? { severity: "major", reason: `${drug.name} has the same name.` } : undefined;
+  return hasSameName
+    ? { severity: "major", cause: "name", reason: `${drug.name} has the same name.` }
+    : undefined;
 }
 
 function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
@@ -59,7 +63,8 @@ function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): Allergy
     if (!ingredient) continue;
     return {
       severity,
-      reason: `${describeIngredient(drug, ingredient)} may cross-react. ${message}`,
+      cause: ingredient.id,
+      reason: `${describeDrug(drug, ingredient)} may cross-react. ${message}`,
     };
   }
   return undefined;
@@ -67,7 +72,7 @@ function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): Allergy
 
 /** At most one alert for each drug and tag: the closest match. */
 export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[]): ClinicalAlert[] {
-  return drugs.flatMap((drug, drugIndex) =>
+  return drugs.flatMap((drug) =>
     tags.flatMap((tag, tagIndex): ClinicalAlert[] => {
       const match =
         matchIngredient(drug, tag) ??
@@ -77,11 +82,11 @@ export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[])
       if (!match) return [];
       return [
         {
-          id: `allergy:${drugIndex}:${tagIndex}`,
+          id: `allergy:${drug.id}:${tagIndex}:${match.cause}`,
           kind: "allergy",
           severity: match.severity,
           message: `Recorded allergy: ${tag.text}. ${match.reason}`,
-          itemIndexes: [drugIndex],
+          itemIndexes: drug.itemIndexes,
         },
       ];
     }),
@@ -94,6 +99,6 @@ export function findAllergyAlerts(
   allergyTags: readonly string[],
 ): ClinicalAlert[] {
   if (allergyTags.length === 0) return [];
-  const drugs = drugNames.map((name) => createCheckedDrug(name));
+  const drugs = drugNames.map((drugName, index) => createCheckedDrug({ drugName }, index));
   return matchAllergies(drugs, allergyTags.map(resolveAllergyTag));
 }

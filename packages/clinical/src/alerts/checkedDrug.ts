@@ -1,20 +1,66 @@
+import { joinParts } from "../common";
 import {
+  normalizeRoute,
   resolveDrug,
+  toNameKey,
   type ExternalSynonyms,
   type Ingredient,
   type ResolvedDrug,
-  toNameKey,
 } from "../drugs";
 
-export type CheckedDrug = ResolvedDrug & { name: string; nameKey: string };
+export type DrugInput = { drugName: string; form?: string; route?: string };
 
-export function createCheckedDrug(name: string, synonyms?: ExternalSynonyms): CheckedDrug {
-  return { name, nameKey: toNameKey(name), ...resolveDrug(name, synonyms) };
+export type CheckedDrug = ResolvedDrug & {
+  name: string;
+  nameKey: string;
+  isAppliedToSkin: boolean;
+  /** Distinguishes the drug within alert ids. */
+  id: string;
+  /** Empty for a drug from the patient's history. */
+  itemIndexes: number[];
+  /** For a drug from the history, the phrase that follows its name: "prescribed on 2 Jan 2027". */
+  origin?: string;
+};
+
+const SKIN_FORM_PATTERN = /\b(cream|creme|emulgel|locao|lotion|ointment|pomada|shampoo|xampu)\b/;
+
+function isAppliedToSkin({ drugName, form = "", route = "" }: DrugInput): boolean {
+  const description = toNameKey(`${drugName} ${form}`);
+  if (/\b(oral|vaginal)\b/.test(description)) return false;
+  return route ? normalizeRoute(route) === "topical" : SKIN_FORM_PATTERN.test(description);
 }
 
-/** The name as typed, followed by `ingredient` unless the name already shows it. */
-export function describeIngredient(drug: CheckedDrug, ingredient: Ingredient): string {
-  return drug.nameKey.includes(toNameKey(ingredient.id))
-    ? drug.name
-    : `${drug.name} (${ingredient.id})`;
+export function createCheckedDrug(
+  input: DrugInput,
+  index: number,
+  synonyms?: ExternalSynonyms,
+): CheckedDrug {
+  return {
+    ...resolveDrug(input.drugName, synonyms),
+    name: input.drugName,
+    nameKey: toNameKey(input.drugName),
+    isAppliedToSkin: isAppliedToSkin(input),
+    id: String(index),
+    itemIndexes: [index],
+  };
+}
+
+export function isPoorlyAbsorbed(drug: CheckedDrug, ingredient: Ingredient): boolean {
+  return drug.isAppliedToSkin && ingredient.classes.includes("poorlyAbsorbedThroughSkin");
+}
+
+/** The name as typed, with its origin, and with `ingredient` unless the name already shows it. */
+export function describeDrug(drug: CheckedDrug, ingredient?: Ingredient): string {
+  const isHidden = ingredient !== undefined && !drug.nameKey.includes(toNameKey(ingredient.id));
+  const details = joinParts([isHidden && ingredient.id, drug.origin], ", ");
+  return details ? `${drug.name} (${details})` : drug.name;
+}
+
+export type DrugPair = [CheckedDrug, CheckedDrug];
+
+/** Each pair within `drugs`, and each of `drugs` with each of `earlierDrugs`. */
+export function listDrugPairs(drugs: CheckedDrug[], earlierDrugs: CheckedDrug[]): DrugPair[] {
+  return drugs.flatMap((drug, index) =>
+    [...drugs.slice(index + 1), ...earlierDrugs].map((other): DrugPair => [drug, other]),
+  );
 }

@@ -10,3 +10,4 @@ export { tokenizeName, toNameKey } from "./nameParser";
 export * from "./resolveDrug";
 export * from "./routes";
 export * from "./suggestDrugNames";
+export * from "./drugFacts";

@@ -52,3 +52,10 @@ export function listLookupNames(text: string): string[] {
     .flatMap((part) => part.unknownNames.slice(0, 1))
     .filter((name) => LOOKUP_NAME_PATTERN.test(name));
 }
+
+/** The first listed ingredient that one of a compound's `synonyms` names, alone and in full. */
+export function findIngredientBySynonyms(synonyms: string[]): Ingredient | undefined {
+  return synonyms
+    .map((synonym) => resolveDrug(synonym))
+    .find((drug) => drug.isFullyRecognised && drug.ingredients.length === 1)?.ingredients[0];
+}

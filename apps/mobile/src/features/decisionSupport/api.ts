@@ -1,0 +1,39 @@
+import type { AlertReport, DrugListCheckRequest, DrugRules } from "@rubrica/clinical/alerts";
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import type { DrugFactsReport } from "@rubrica/clinical/drugs";
+import { baseApi } from "../../api/baseApi";
+
+export type PrescriptionCheckRequest = {
+  /** Null in a template or protocol, whose items are checked only against each other. */
+  patientId: string | null;
+  replacesId: string | null;
+  items: PrescriptionItem[];
+};
+
+export type PrescriptionCheck = { request: PrescriptionCheckRequest; report: AlertReport };
+
+export const {
+  useCheckPrescriptionQuery,
+  useCheckDrugListQuery,
+  useGetDrugRulesQuery,
+  useGetDrugFactsQuery,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    checkPrescription: build.query<PrescriptionCheck, PrescriptionCheckRequest>({
+      query: (body) => ({ method: "POST", url: "/decision-support/check-prescription", body }),
+      transformResponse: (report: AlertReport, _meta, request) => ({ request, report }),
+      providesTags: ["Patients", "Medicines"],
+      keepUnusedDataFor: 0,
+    }),
+    checkDrugList: build.query<AlertReport, DrugListCheckRequest>({
+      query: (body) => ({ method: "POST", url: "/decision-support/check", body }),
+      keepUnusedDataFor: 0,
+    }),
+    getDrugRules: build.query<DrugRules, string>({
+      query: (name) => ({ url: "/decision-support/rules", params: { name } }),
+    }),
+    getDrugFacts: build.query<DrugFactsReport, string>({
+      query: (name) => ({ url: "/decision-support/facts", params: { name } }),
+    }),
+  }),
+});

@@ -1,0 +1,43 @@
+import {
+  prepareDrugCheck,
+  runDrugCheck,
+  type AlertReport,
+  type DrugCheckInput,
+} from "@rubrica/clinical/alerts";
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { Db } from "../db/database";
+import type { Tenant } from "../db/tenantScope";
+import { getPatientMedicines } from "../medicines/patientMedicines";
+import { listEarlierDrugs } from "./earlierDrugs";
+import { listRulesWithin } from "./interactionRules";
+import { getCachedSynonyms } from "./synonyms";
+
+type Prescription = {
+  patient: Pick<Patient, "id" | "allergies">;
+  items: PrescriptionItem[];
+  /** The document that this one replaces, whose items do not count as history. */
+  replacesId: string | null;
+};
+
+/** Reads only the database: a name that is neither listed nor cached is reported as unchecked. */
+export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertReport> {
+  const drugNames = [...input.items, ...(input.earlierDrugs ?? [])].map((drug) => drug.drugName);
+  const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
+  return runDrugCheck(check, await listRulesWithin(db, check.subjectIds));
+}
+
+/** Checks `items` against each other, the patient's allergies and the patient's medicines. */
+export async function checkPrescription(
+  tenant: Tenant,
+  { patient, items, replacesId }: Prescription,
+): Promise<AlertReport> {
+  if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
+
+  const medicines = await getPatientMedicines(tenant, patient, { excludeDocumentId: replacesId });
+  return checkDrugs(tenant.db, {
+    items,
+    allergyTags: patient.allergies,
+    earlierDrugs: listEarlierDrugs(medicines, items),
+  });
+}

@@ -1,0 +1,28 @@
+import type { ClinicalAlert } from "./alert";
+import { describeDrug, listDrugPairs, type CheckedDrug, type DrugPair } from "./checkedDrug";
+
+function findPairAlerts([drug, other]: DrugPair): ClinicalAlert[] {
+  const sharedIds = drug.ingredients
+    .filter((ingredient) => other.ingredients.includes(ingredient))
+    .map((ingredient) => ingredient.id);
+  if (sharedIds.length === 0 && drug.nameKey !== other.nameKey) return [];
+
+  const overlap =
+    sharedIds.length > 0 ? `both contain ${sharedIds.join(" and ")}` : "have the same name";
+  return [
+    {
+      id: `duplicate:${drug.id}:${other.id}`,
+      kind: "duplicate",
+      severity: drug.isAppliedToSkin === other.isAppliedToSkin ? "moderate" : "minor",
+      message: `${describeDrug(drug)} and ${describeDrug(other)} ${overlap}. Check the total dose, and tell the patient whether to use both.`,
+      itemIndexes: [...drug.itemIndexes, ...other.itemIndexes],
+    },
+  ];
+}
+
+export function findDuplicateAlerts(
+  drugs: CheckedDrug[],
+  overlappingDrugs: CheckedDrug[],
+): ClinicalAlert[] {
+  return listDrugPairs(drugs, overlappingDrugs).flatMap(findPairAlerts);
+}
