@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing } from "../theme";
 import { AppText } from "./AppText";
@@ -26,10 +26,15 @@ const FIRST_PRIMARY_TOOTH = "51";
 /** Fits a card on a 320-point screen. */
 const ARCH_WIDTH = 244;
 
-type Props = { selectedTeeth: readonly string[]; onChange: (teeth: string[]) => void };
+type Props = {
+  selectedTeeth: readonly string[];
+  onChange: (teeth: string[]) => void;
+  /** Drawn between the arches, under the adult or child switch. */
+  children?: ReactNode;
+};
 
 /** Both arches as seen in an open mouth, which leaves each tooth a full touch target. */
-export function ToothChart({ selectedTeeth, onChange }: Props): ReactElement {
+export function ToothChart({ selectedTeeth, onChange, children }: Props): ReactElement {
   const [dentition, setDentition] = useState<Dentition>(
     selectedTeeth.some((tooth) => tooth >= FIRST_PRIMARY_TOOTH) ? "child" : "adult",
   );
@@ -110,6 +115,7 @@ export function ToothChart({ selectedTeeth, onChange }: Props): ReactElement {
       {renderArch(lower, true)}
       <View style={styles.center}>
         <Segments options={DENTITION_OPTIONS} value={dentition} onChange={setDentition} />
+        {children}
       </View>
     </View>
   );
@@ -127,6 +133,7 @@ const styles = StyleSheet.create({
   side: { width: sizes.touchTarget, textAlign: "center" },
   center: {
     position: "absolute",
+    gap: spacing.md,
     top: "50%",
     left: sizes.touchTarget + spacing.xs,
     right: sizes.touchTarget + spacing.xs,

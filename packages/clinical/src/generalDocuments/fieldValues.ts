@@ -1,5 +1,13 @@
+import { z } from "zod";
 import type { FieldRow, FieldValue, FieldValues } from "./content";
 import type { FieldDefinition } from "./definition";
+
+/** `HH:mm`. It also accepts "9:15" and "9h15". */
+export const timeSchema = z
+  .string()
+  .trim()
+  .overwrite((time) => time.replace(/h/i, ":").replace(/^\d:/, "0$&"))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 // A draft may hold a value of the wrong type. The readers treat it as empty; validation names it.
 

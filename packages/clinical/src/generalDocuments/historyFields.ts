@@ -23,7 +23,7 @@ const AMOUNT_LABEL: Localized = { en: "Amount carried", "pt-BR": "Quantidade tra
 
 const CHECKSUM_MODULUS = 2 ** 31 - 1;
 
-function listOfferedMedicines(context: DocumentContext): string[] {
+export function listOfferedMedicines(context: DocumentContext): string[] {
   return [...new Set([...context.currentMedicines, ...context.unstatedMedicines])];
 }
 

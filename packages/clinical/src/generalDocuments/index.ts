@@ -10,11 +10,13 @@ export {
   isFieldApplicable,
   readStrings,
   readText,
+  timeSchema,
 } from "./fieldValues";
 export {
   areAllergiesTicked,
   createMedicineValues,
   findStaleMedicinesProblem,
+  listOfferedMedicines,
   listTickedMedicines,
   type TickedMedicine,
 } from "./historyFields";

@@ -3,7 +3,7 @@ import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
 import type { FieldDefinition, PrintedValues } from "./definition";
-import { isFieldApplicable, readStrings, readText } from "./fieldValues";
+import { isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
 import { formatTickedAllergies, formatTickedMedicines, listTickedMedicines } from "./historyFields";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
 
@@ -37,8 +37,9 @@ export function createPrintedValues(
       case "list":
         return mergeText(text);
       case "line":
-      case "time":
         return mergeText(text.trim());
+      case "time":
+        return timeSchema.safeParse(text).data ?? "";
       case "diagnosis":
         return content.diagnosisConsent ? mergeText(text.trim()) : "";
       case "date": {

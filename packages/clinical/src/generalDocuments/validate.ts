@@ -4,7 +4,7 @@ import { getKindDefinition, listKindFields } from "./catalog";
 import type { FieldValues, GeneralContent } from "./content";
 import type { FieldDefinition, FieldOfType } from "./definition";
 import { validateFieldShapes } from "./fieldShapes";
-import { hasValue, isFieldApplicable, readStrings, readText } from "./fieldValues";
+import { hasValue, isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
 import { findStaleMedicinesProblem } from "./historyFields";
 import {
   createPlaceholderResolver,
@@ -14,8 +14,6 @@ import {
 } from "./mergeFields";
 import { readPlanRows, readSections, validatePlanRows, validateSections } from "./rows";
 import { listBlankNames, listTypedTexts } from "./typedTexts";
-
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 function findDateProblem(
   field: FieldOfType<"date">,
@@ -32,12 +30,10 @@ function findDateProblem(
 }
 
 function findTimeProblem(field: FieldOfType<"time">, fields: FieldValues): string | null {
-  const time = readText(fields[field.key]).trim();
-  if (!TIME_PATTERN.test(time)) return "Write the time as hours and minutes, such as 09:15.";
-  const earlierTime = field.afterKey ? readText(fields[field.afterKey]).trim() : "";
-  return TIME_PATTERN.test(earlierTime) && time <= earlierTime
-    ? `${field.label} must be after ${earlierTime}.`
-    : null;
+  const time = timeSchema.safeParse(fields[field.key]).data;
+  if (!time) return "Write the time as hours and minutes, such as 09:15.";
+  const earlierTime = field.afterKey && timeSchema.safeParse(fields[field.afterKey]).data;
+  return earlierTime && time <= earlierTime ? `${field.label} must be after ${earlierTime}.` : null;
 }
 
 function findChoiceProblem(

@@ -1,0 +1,99 @@
+import {
+  areAllergiesTicked,
+  hasValue,
+  isFieldApplicable,
+  isTemplateField,
+  type FieldDefinition,
+  type FormCard,
+} from "@rubrica/clinical/generalDocuments";
+import { formatAllergies } from "@rubrica/clinical/patients";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "../../../components/Card";
+import { Checkbox } from "../../../components/Checkbox";
+import { FieldError } from "../../../components/FieldError";
+import { FieldFrame } from "../../../components/FieldFrame";
+import { spacing } from "../../../theme";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import type { FieldChangeHandler } from "../hooks/useFieldChanges";
+import { MedicinesField } from "./MedicinesField";
+import { ValueField } from "./ValueField";
+
+type Props = BodyEditorProps & { card: FormCard; onFieldChange: FieldChangeHandler };
+
+/** One titled card of a kind's definition. Null when none of its fields applies. */
+export function FieldsCard({
+  card,
+  body,
+  onChange,
+  onFieldChange,
+  errors,
+  target,
+}: Props): ReactElement | null {
+  const { fields } = body;
+  // A field that no longer applies stays while it has text, so that nothing typed is hidden.
+  const visibleFields = card.fields
+    .filter((field) => target !== null || isTemplateField(field))
+    .filter((field) => isFieldApplicable(field, fields) || hasValue(fields[field.key]));
+  if (visibleFields.length === 0) return null;
+
+  function renderField(field: FieldDefinition): ReactNode {
+    const sharedProps = { errors, onFieldChange };
+    if (field.type === "medicines")
+      return (
+        target && (
+          <MedicinesField {...sharedProps} field={field} fields={fields} context={target.context} />
+        )
+      );
+    if (field.type === "allergies")
+      return (
+        target && (
+          <FieldFrame label={field.label} error={errors["fields.allergies"]}>
+            <Checkbox
+              label="Include allergies"
+              hint={formatAllergies(target.context.patient)}
+              isChecked={areAllergiesTicked(field, fields)}
+              onChange={(allergies) => onFieldChange(field, { allergies })}
+            />
+          </FieldFrame>
+        )
+      );
+    return (
+      <ValueField
+        {...sharedProps}
+        field={field}
+        value={fields[field.key]}
+        isTemplate={target === null}
+      />
+    );
+  }
+
+  return (
+    <Card title={card.title} subtitle={card.subtitle}>
+      <View style={styles.fields}>
+        {visibleFields.map((field) => (
+          <View key={field.key} style={[styles.field, field.type === "time" && styles.narrowField]}>
+            {renderField(field)}
+            {field.type === "diagnosis" && hasValue(fields[field.key]) && (
+              <View>
+                <Checkbox
+                  label="The patient agreed to the diagnosis being stated"
+                  isChecked={body.diagnosisConsent}
+                  onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
+                />
+                <FieldError message={errors.diagnosisConsent} />
+              </View>
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.md },
+  field: { width: "100%", gap: spacing.sm },
+  // Two share a row where the card is wide enough.
+  narrowField: { width: 150, flexGrow: 1 },
+});

@@ -1,0 +1,83 @@
+import { getKindDefinition, listBlankNames } from "@rubrica/clinical/generalDocuments";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Card } from "../../../components/Card";
+import { FieldError } from "../../../components/FieldError";
+import { TextField } from "../../../components/TextField";
+import { useProfessional } from "../../../store/hooks";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { useFieldChanges } from "../hooks/useFieldChanges";
+import { BlankFields } from "./BlankFields";
+import { FieldsCard } from "./FieldsCard";
+import { MergeTextField } from "./MergeTextField";
+import { PatientSignatureCard } from "./PatientSignatureCard";
+
+/** The form of every general document, drawn from the definition of `body.kind`. */
+export function GeneralDocumentEditor(props: BodyEditorProps): ReactElement {
+  const { body, onChange, errors, target } = props;
+  const { documentLanguage } = useProfessional();
+  const changeField = useFieldChanges(body.fields, onChange);
+  const definition = getKindDefinition(body.kind);
+  const isLetter = (body.kind ?? "letter") === "letter";
+  const blankNames = target ? listBlankNames(body) : [];
+
+  const titleProps = {
+    value: body.title,
+    onChangeText: (title: string) => onChange({ title }),
+    error: errors.title,
+    returnKeyType: "done",
+  } as const;
+  const textProps = {
+    value: body.bodyText,
+    onChangeText: (bodyText: string) => onChange({ bodyText }),
+    error: errors.bodyText,
+    isTemplate: target === null,
+    multiline: true,
+  };
+
+  return (
+    <>
+      <FieldError message={errors.fields ?? errors.patientSignature} />
+      {blankNames.length > 0 && (
+        <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
+          <BlankFields
+            names={blankNames}
+            values={body.blankValues}
+            onChange={(blankValues) => onChange({ blankValues })}
+            errors={errors}
+          />
+        </Card>
+      )}
+      {isLetter && (
+        <Card title="Your letter" subtitle="It prints exactly as you type it.">
+          <TextField {...titleProps} label="Title" />
+          <MergeTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
+        </Card>
+      )}
+      {definition.cards.map((card) => (
+        <FieldsCard {...props} key={card.title} card={card} onFieldChange={changeField} />
+      ))}
+      {!isLetter && (
+        <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
+          <MergeTextField {...textProps} label="Additional text" />
+          <TextField
+            {...titleProps}
+            label="Printed title"
+            placeholder={definition.title[documentLanguage]}
+          />
+        </Card>
+      )}
+      {target && body.kind === "consent" && (
+        <PatientSignatureCard
+          content={body}
+          context={target.context}
+          onChange={(patientSignature) => onChange({ patientSignature })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  letterText: { minHeight: 200 },
+});

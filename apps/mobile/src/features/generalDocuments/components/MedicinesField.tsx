@@ -1,0 +1,95 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import {
+  createMedicineValues,
+  findStaleMedicinesProblem,
+  listOfferedMedicines,
+  listTickedMedicines,
+  type FieldOfType,
+  type FieldValues,
+  type TickedMedicine,
+} from "@rubrica/clinical/generalDocuments";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { Fragment, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { Checkbox } from "../../../components/Checkbox";
+import { FieldFrame } from "../../../components/FieldFrame";
+import { TextField } from "../../../components/TextField";
+import type { FieldChangeHandler } from "../hooks/useFieldChanges";
+
+type Props = {
+  field: FieldOfType<"medicines">;
+  fields: FieldValues;
+  context: DocumentContext;
+  errors: FieldErrors;
+  onFieldChange: FieldChangeHandler;
+};
+
+export function MedicinesField({
+  field,
+  fields,
+  context,
+  errors,
+  onFieldChange,
+}: Props): ReactElement {
+  const offeredMedicines = listOfferedMedicines(context);
+  const tickedMedicines = listTickedMedicines(field, fields, context);
+  const staleProblem = findStaleMedicinesProblem(field, fields, context);
+  // The prefix also covers the rows of `medicineAmounts`.
+  const error = Object.entries(errors).find(([path]) => path.startsWith("fields.medicine"))?.[1];
+
+  function saveTicks(medicines: TickedMedicine[]): void {
+    onFieldChange(field, createMedicineValues(field, medicines, context));
+  }
+
+  /** A null `amount` unticks `medicine`. */
+  function changeMedicine(medicine: string, amount: string | null): void {
+    const otherMedicines = tickedMedicines.filter((ticked) => ticked.medicine !== medicine);
+    saveTicks(amount === null ? otherMedicines : [...otherMedicines, { medicine, amount }]);
+  }
+
+  return (
+    <>
+      <FieldFrame label={field.label} error={staleProblem ?? error}>
+        {offeredMedicines.length === 0 && (
+          <AppText variant="secondary">No current medicines are on record.</AppText>
+        )}
+        {offeredMedicines.map((medicine) => {
+          const ticked = tickedMedicines.find((candidate) => candidate.medicine === medicine);
+          return (
+            <Fragment key={medicine}>
+              <Checkbox
+                label={medicine}
+                hint={
+                  context.currentMedicines.includes(medicine)
+                    ? undefined
+                    : "Duration not stated. Tick it if it is still taken."
+                }
+                isChecked={ticked !== undefined}
+                onChange={(isChecked) => changeMedicine(medicine, isChecked ? "" : null)}
+              />
+              {field.hasAmounts && ticked && (
+                <TextField
+                  hideLabel
+                  label={`Amount carried of ${medicine}`}
+                  placeholder="Amount carried"
+                  value={ticked.amount}
+                  onChangeText={(amount) => changeMedicine(medicine, amount)}
+                  autoCapitalize="none"
+                  returnKeyType="done"
+                />
+              )}
+            </Fragment>
+          );
+        })}
+      </FieldFrame>
+      {staleProblem !== null && (
+        <Button
+          variant="tinted"
+          label="Use the list as ticked"
+          onPress={() => saveTicks(tickedMedicines)}
+        />
+      )}
+    </>
+  );
+}

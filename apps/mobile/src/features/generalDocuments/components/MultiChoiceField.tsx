@@ -1,0 +1,30 @@
+import { readStrings, type FieldOfType } from "@rubrica/clinical/generalDocuments";
+import type { ReactElement } from "react";
+import { Checkbox } from "../../../components/Checkbox";
+import { FieldFrame } from "../../../components/FieldFrame";
+import type { FieldEditorProps } from "../fieldEditorProps";
+
+type Props = FieldEditorProps<FieldOfType<"multiChoice">>;
+
+export function MultiChoiceField({ field, value, onChange, errors }: Props): ReactElement {
+  const chosenValues = readStrings(value);
+
+  function toggleOption(optionValue: string, isChecked: boolean): void {
+    const otherValues = chosenValues.filter((chosenValue) => chosenValue !== optionValue);
+    onChange(isChecked ? [...otherValues, optionValue] : otherValues);
+  }
+
+  return (
+    <FieldFrame label={field.label} error={errors[`fields.${field.key}`]}>
+      {field.options.map((option) => (
+        <Checkbox
+          key={option.value}
+          label={option.label}
+          hint={option.wording.en}
+          isChecked={chosenValues.includes(option.value)}
+          onChange={(isChecked) => toggleOption(option.value, isChecked)}
+        />
+      ))}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  buildGeneralDocument,
+  validateGeneralDocument,
+  type GeneralContent,
+} from "@rubrica/clinical/generalDocuments";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { BlockView } from "../../printout/components/BlockView";
+import { SignatureSheet } from "./SignatureSheet";
+
+type Props = {
+  content: GeneralContent;
+  context: DocumentContext;
+  onChange: (patientSignature: string | null) => void;
+};
+
+export function PatientSignatureCard({ content, context, onChange }: Props): ReactElement {
+  const [isSigning, setIsSigning] = useState(false);
+  const { title, blocks } = buildGeneralDocument(content, context);
+  const signatureBlock = blocks.find((block) => block.type === "signatures");
+  // Signing waits for a complete document, because correcting it would clear the signature.
+  const [firstProblem] = Object.values(validateGeneralDocument(content, context));
+
+  if (signatureBlock && content.patientSignature !== null) {
+    return (
+      <Card title="Signed on the screen" subtitle="Any further edit clears this signature.">
+        <BlockView block={signatureBlock} />
+        <Button variant="outlined" label="Remove signature" onPress={() => onChange(null)} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
+      <Button
+        variant="tinted"
+        icon="create-outline"
+        label="Sign on the screen"
+        disabled={firstProblem !== undefined}
+        onPress={() => setIsSigning(true)}
+      />
+      {firstProblem !== undefined && (
+        <AppText variant="secondary">
+          Finish the consent before it is signed. {firstProblem}
+        </AppText>
+      )}
+      {isSigning && (
+        <SignatureSheet
+          title={title}
+          blocks={blocks.filter((block) => block !== signatureBlock)}
+          signerName={signatureBlock?.signers[0]?.name ?? context.patient.name}
+          onSign={(path) => {
+            setIsSigning(false);
+            onChange(path);
+          }}
+          onClose={() => setIsSigning(false)}
+        />
+      )}
+    </Card>
+  );
+}

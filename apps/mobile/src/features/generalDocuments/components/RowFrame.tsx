@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { ItemControls } from "../../../components/ItemControls";
+import { Row } from "../../../components/Row";
+import { colors, spacing } from "../../../theme";
+
+type Props<Item> = {
+  name: string;
+  items: Item[];
+  index: number;
+  onChange: (items: Item[]) => void;
+  children: ReactNode;
+};
+
+/** One reorderable row of a form: its name, its controls and its fields. */
+export function RowFrame<Item>({ name, children, ...controlProps }: Props<Item>): ReactElement {
+  return (
+    <View role="group" aria-label={name} style={styles.frame}>
+      <Row>
+        <AppText variant="item" style={styles.name}>
+          {name}
+        </AppText>
+        <ItemControls {...controlProps} itemName={name.toLowerCase()} />
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,124 @@
+import { MAX_LIST_LENGTH } from "@rubrica/clinical/common";
+import {
+  hasValue,
+  readSections,
+  type LetterSection,
+  type SectionStyle,
+} from "@rubrica/clinical/generalDocuments";
+import { useState, type ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { FieldError } from "../../../components/FieldError";
+import { Row } from "../../../components/Row";
+import { TextField } from "../../../components/TextField";
+import type { FieldEditorProps } from "../fieldEditorProps";
+import { MergeTextField } from "./MergeTextField";
+import { RowFrame } from "./RowFrame";
+
+const STYLE_OPTIONS: ChoiceOption<SectionStyle>[] = [
+  { value: "text", label: "Plain" },
+  { value: "bullets", label: "Bullets" },
+  { value: "numbers", label: "Numbers" },
+];
+
+export function SectionsField({
+  field,
+  value,
+  onChange,
+  errors,
+  isTemplate,
+}: FieldEditorProps): ReactElement {
+  const sections = readSections(value);
+  const path = `fields.${field.key}`;
+  const [sectionsAfterRemoval, setSectionsAfterRemoval] = useState<LetterSection[] | null>(null);
+
+  function changeSection(changedSection: LetterSection, changes: Partial<LetterSection>): void {
+    onChange(
+      sections.map((section) =>
+        section === changedSection ? { ...section, ...changes } : section,
+      ),
+    );
+  }
+
+  function rearrangeSections(nextSections: LetterSection[]): void {
+    const removedSection = sections.find((section) => !nextSections.includes(section));
+    if (hasValue(removedSection?.text)) setSectionsAfterRemoval(nextSections);
+    else onChange(nextSections);
+  }
+
+  function addSection(style: SectionStyle): void {
+    onChange([...sections, { heading: "", style, text: "" }]);
+  }
+
+  return (
+    <>
+      {sections.map((section, index) => (
+        <RowFrame
+          key={index}
+          name={`Section ${index + 1}`}
+          items={sections}
+          index={index}
+          onChange={rearrangeSections}
+        >
+          <TextField
+            label="Heading"
+            value={section.heading}
+            onChangeText={(heading) => changeSection(section, { heading })}
+            error={errors[`${path}.${index}.heading`]}
+            returnKeyType="done"
+          />
+          <ChoiceChips
+            hideLabel
+            label="Layout"
+            options={STYLE_OPTIONS}
+            value={section.style}
+            onChange={(style) => changeSection(section, { style })}
+          />
+          <MergeTextField
+            multiline
+            label={section.style === "text" ? "Content" : "Items, one on each line"}
+            value={section.text}
+            onChangeText={(text) => changeSection(section, { text })}
+            error={errors[`${path}.${index}.text`]}
+            isTemplate={isTemplate}
+          />
+        </RowFrame>
+      ))}
+      <FieldError message={errors[path]} />
+      {sections.length < MAX_LIST_LENGTH && (
+        <Row wrap>
+          <Button
+            grow
+            compact
+            variant="tinted"
+            icon="add"
+            label="Add section"
+            onPress={() => addSection("text")}
+          />
+          <Button
+            grow
+            compact
+            variant="tinted"
+            icon="list"
+            label="Add list"
+            onPress={() => addSection("bullets")}
+          />
+        </Row>
+      )}
+      {sectionsAfterRemoval && (
+        <ConfirmSheet
+          isDestructive
+          title="Remove this section?"
+          message="What you wrote in it will be lost."
+          confirmLabel="Remove"
+          onConfirm={() => {
+            onChange(sectionsAfterRemoval);
+            setSectionsAfterRemoval(null);
+          }}
+          onClose={() => setSectionsAfterRemoval(null)}
+        />
+      )}
+    </>
+  );
+}
