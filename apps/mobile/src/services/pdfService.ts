@@ -1,7 +1,7 @@
-import { PAGE_LAYOUT, type PdfSource } from "@rubrica/clinical/printouts";
+import type { PdfSource } from "@rubrica/clinical/printouts";
 import { Directory, File, Paths } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { printToFile } from "./printToFile";
 
 type Download = { url: string; token: string; fileName: string; mimeType: string };
 
@@ -17,12 +17,6 @@ export type PdfService = {
 const PRINT_DIRECTORY_NAME = "Print";
 /** A receiving app may read a file after the share sheet closes, so these stay until sign-out. */
 const SHARE_DIRECTORY_NAME = "Shared";
-
-async function printToFile({ html }: PdfSource): Promise<File> {
-  // Without `textZoom`, Android scales the page by the system font size.
-  const { uri } = await printToFileAsync({ html, ...PAGE_LAYOUT, textZoom: 100 });
-  return new File(uri);
-}
 
 function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);

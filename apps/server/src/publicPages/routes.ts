@@ -1,3 +1,118 @@
+import formBody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
 import type { Routes } from "../context";
+import { runAsProfessional } from "../db/tenantScope";
+import { createRateLimit } from "../http/rateLimit";
+import { hashToken } from "../http/tokens";
+import { getDocumentPdf } from "../print/documentPdfs";
+import { sendPdf } from "../print/sendPdf";
+import { checkAnswer, getLink } from "./linkAccess";
+import { buildDocumentPage, buildLinkPage } from "./linkPages";
+import { getBrowserLanguage, sendErrorPage, sendPage } from "./responses";
+import { findVerification } from "./verification";
+import { buildCodeFormPage, buildVerificationPage } from "./verificationPages";
 
-export const publicPageRoutes: Routes = async () => {};
+const MAX_FORM_BYTES = 4096;
+const HTML_RESPONSE = { produces: ["text/html"], response: { default: z.string() } };
+
+const tokenParamsSchema = z.object({ token: z.string() });
+const answerFormSchema = z.object({
+  answer: z.string().default(""),
+  format: z.enum(["html", "pdf"]).default("html"),
+});
+
+export const publicPageRoutes: Routes = async (app, { context }) => {
+  const { ownerDb, clock } = context;
+  const verificationLimit = createRateLimit(context, {
+    name: "verify_code",
+    maxCount: 30,
+    windowSeconds: 60,
+    message: "Too many checks. Wait a minute, then try again.",
+  });
+
+  // `sendPage` sets the content security policy, which holds a hash of each page's stylesheet.
+  await app.register(helmet, { contentSecurityPolicy: false, frameguard: { action: "deny" } });
+  await app.register(formBody, { bodyLimit: MAX_FORM_BYTES });
+  app.setErrorHandler(sendErrorPage);
+
+  async function sendVerification(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    code: string | undefined,
+  ): Promise<FastifyReply> {
+    const language = getBrowserLanguage(request);
+    if (!code) return sendPage(reply, buildCodeFormPage(language));
+
+    await verificationLimit.consume(request.ip);
+    const verification = await findVerification(ownerDb, code);
+    return sendPage(
+      reply,
+      verification ? buildVerificationPage(verification) : buildCodeFormPage(language, code),
+    );
+  }
+
+  app.get(
+    "/d/:token",
+    {
+      schema: {
+        ...HTML_RESPONSE,
+        summary: "Ask the patient's identity question",
+        params: tokenParamsSchema,
+      },
+    },
+    async (request, reply) => {
+      const link = await getLink(ownerDb, hashToken(request.params.token), clock.now());
+      return sendPage(reply, buildLinkPage(link, null));
+    },
+  );
+
+  app.post(
+    "/d/:token",
+    {
+      schema: {
+        ...HTML_RESPONSE,
+        summary: "Check the patient's answer and return the document, as a page or a PDF",
+        consumes: ["application/x-www-form-urlencoded"],
+        params: tokenParamsSchema,
+        body: answerFormSchema,
+      },
+    },
+    async (request, reply) => {
+      const { answer, format } = request.body;
+      const link = await getLink(ownerDb, hashToken(request.params.token), clock.now());
+      const response = await runAsProfessional(context, link.professionalId, async (tenant) => {
+        const result = await checkAnswer(tenant, link, answer);
+        if (!result.isAdmitted) return { page: buildLinkPage(result.link, result.problem) };
+        if (format === "pdf") return { pdf: await getDocumentPdf(tenant, result.document) };
+        return { page: await buildDocumentPage(tenant, result.document, answer) };
+      });
+      return response.pdf ? sendPdf(reply, response.pdf) : sendPage(reply, response.page);
+    },
+  );
+
+  app.get(
+    "/verify",
+    {
+      schema: {
+        ...HTML_RESPONSE,
+        summary: "Ask for a verification code, or check the submitted one",
+        querystring: z.object({ code: z.string().optional() }),
+      },
+    },
+    (request, reply) => sendVerification(request, reply, request.query.code),
+  );
+
+  app.get(
+    "/verify/:code",
+    {
+      schema: {
+        ...HTML_RESPONSE,
+        summary: "Check a verification code",
+        params: z.object({ code: z.string() }),
+      },
+    },
+    (request, reply) => sendVerification(request, reply, request.params.code),
+  );
+};

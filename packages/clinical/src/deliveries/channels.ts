@@ -1,5 +1,5 @@
 import { formatPhone } from "../common";
-import type { Channel } from "./delivery";
+import type { Channel, Delivery } from "./delivery";
 
 export const MAX_RESENDS_PER_DAY = 5;
 export const MAX_WRONG_ANSWER_COUNT = 5;
@@ -45,4 +45,13 @@ export function getDefaultChannels(
 
 export function formatDestination(channel: Channel, destination: string): string {
   return channel === "sms" ? formatPhone(destination) : destination;
+}
+
+/** The deliveries of the latest send that the patient cannot open. `deliveries` is oldest first. */
+export function listUnusableDeliveries(deliveries: Delivery[]): Delivery[] {
+  const latestSendTime = deliveries.at(-1)?.createdAt;
+  return deliveries.filter(
+    ({ createdAt, status, linkStatus }) =>
+      createdAt === latestSendTime && (status === "failed" || linkStatus !== "active"),
+  );
 }

@@ -1,22 +1,36 @@
-import type { SendDocumentRequest } from "@rubrica/clinical/deliveries";
+import type {
+  DeliveryActivity,
+  PushToken,
+  SendDocumentRequest,
+} from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { baseApi } from "../../api/baseApi";
 
 type SendArguments = SendDocumentRequest & { documentId: string; idempotencyKey: string };
 
-const deliveryApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    sendDocument: build.mutation<ClinicalDocument, SendArguments>({
-      query: ({ documentId, channels, idempotencyKey }) => ({
-        url: `/documents/${documentId}/send`,
-        method: "POST",
-        body: { channels },
-        idempotencyKey,
-        cacheAs: `/documents/${documentId}`,
+const deliveryApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ["DeliveryActivity"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      sendDocument: build.mutation<ClinicalDocument, SendArguments>({
+        query: ({ documentId, channels, idempotencyKey }) => ({
+          url: `/documents/${documentId}/send`,
+          method: "POST",
+          body: { channels },
+          idempotencyKey,
+          cacheAs: `/documents/${documentId}`,
+        }),
+        invalidatesTags: ["Documents", "DeliveryActivity"],
       }),
-      invalidatesTags: ["Documents", "History"],
+      getDeliveryActivity: build.query<DeliveryActivity, void>({
+        query: () => ({ url: "/deliveries/activity", skipOfflineCache: true }),
+        providesTags: ["DeliveryActivity"],
+      }),
+      savePushToken: build.mutation<void, PushToken>({
+        query: (body) => ({ url: "/me/push-token", method: "PUT", body }),
+      }),
     }),
-  }),
-});
+  });
 
-export const { useSendDocumentMutation } = deliveryApi;
+export const { useSendDocumentMutation, useGetDeliveryActivityQuery, useSavePushTokenMutation } =
+  deliveryApi;

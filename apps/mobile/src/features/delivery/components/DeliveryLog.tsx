@@ -1,0 +1,101 @@
+import {
+  CHANNEL_LABELS,
+  formatDestination,
+  MAX_WRONG_ANSWER_COUNT,
+  type Channel,
+  type Delivery,
+} from "@rubrica/clinical/deliveries";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Badge } from "../../../components/Badge";
+import { Card } from "../../../components/Card";
+import type { IconName } from "../../../components/Icon";
+import { IconTile } from "../../../components/IconTile";
+import { Row } from "../../../components/Row";
+import { useProfessional } from "../../../store/hooks";
+import { spacing, type Tone } from "../../../theme";
+import { formatTimestamp } from "../../../utils/zonedTime";
+
+const CHANNEL_ICONS: Record<Channel, IconName> = {
+  email: "mail-outline",
+  sms: "chatbubble-outline",
+};
+
+const STATUS_BADGES: Record<Delivery["status"], { label: string; tone: Tone }> = {
+  queued: { label: "Sending", tone: "warning" },
+  delivered: { label: "Delivered", tone: "success" },
+  failed: { label: "Failed", tone: "danger" },
+};
+
+const ACCEPTANCE_NOTES: Record<Channel, string> = {
+  email: "Accepted by the mail server.",
+  sms: "Accepted by the SMS gateway.",
+};
+
+const LINK_NOTES = {
+  locked: `Link locked after ${MAX_WRONG_ANSWER_COUNT} wrong answers.`,
+  revoked: "Link turned off, because this contact was changed.",
+};
+
+function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
+  const { utcOffsetMinutes } = useProfessional();
+  const { channel, destination, status, error, linkStatus, createdAt, openedAt } = delivery;
+  return (
+    <Row role="listitem" alignTop>
+      <IconTile icon={CHANNEL_ICONS[channel]} tone={STATUS_BADGES[status].tone} size={36} />
+      <View style={styles.details}>
+        <Row wrap style={styles.heading}>
+          <AppText variant="bodyStrong">{CHANNEL_LABELS[channel]}</AppText>
+          <Badge {...STATUS_BADGES[status]} />
+        </Row>
+        <AppText variant="secondary" color="text">
+          {formatDestination(channel, destination)}
+        </AppText>
+        <AppText variant="secondary">{formatTimestamp(createdAt, utcOffsetMinutes)}</AppText>
+        {status === "delivered" && (
+          <AppText variant="secondary">{ACCEPTANCE_NOTES[channel]}</AppText>
+        )}
+        {error ? (
+          <AppText variant="secondary" color="danger">
+            {error}
+          </AppText>
+        ) : null}
+        {openedAt ? (
+          <AppText variant="label" color="success">
+            Opened on {formatTimestamp(openedAt, utcOffsetMinutes)}
+          </AppText>
+        ) : null}
+        {linkStatus !== "active" && (
+          <AppText variant="label" color="warning">
+            {LINK_NOTES[linkStatus]}
+          </AppText>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+type Props = { deliveries: Delivery[] };
+
+export function DeliveryLog({ deliveries }: Props): ReactElement {
+  return (
+    <Card title="Delivery log">
+      {deliveries.length === 0 ? (
+        <AppText variant="secondary">No messages to the patient yet.</AppText>
+      ) : (
+        <View role="list" aria-label="Delivery log" style={styles.list}>
+          {[...deliveries].reverse().map((delivery) => (
+            <DeliveryRow key={delivery.id} delivery={delivery} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  details: { flex: 1, gap: spacing.xxs },
+  heading: { justifyContent: "space-between" },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { listUnusableDeliveries } from "@rubrica/clinical/deliveries";
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { useState, type ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Row } from "../../../components/Row";
+import { useAppDispatch } from "../../../store/hooks";
+import type { MainNavigation } from "../../../types/navigation";
+import { loadDocumentPdfSource } from "../../pdf/documentPdfThunks";
+import { useSharePdf } from "../../pdf/hooks/useSharePdf";
+import { MoreActionsSheet } from "./MoreActionsSheet";
+
+type Props = { document: ClinicalDocument };
+
+export function DocumentActionBar({ document }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const dispatch = useAppDispatch();
+  const { sharePdf, isSharing, error } = useSharePdf();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id: documentId, patientId, label, status, deliveries } = document;
+
+  function openSendScreen(): void {
+    const failedChannels = listUnusableDeliveries(deliveries).map(({ channel }) => channel);
+    navigation.navigate("ResendDocument", { documentId, patientId, label, failedChannels });
+  }
+
+  function shareDocument(): void {
+    void sharePdf(() => dispatch(loadDocumentPdfSource(documentId)));
+  }
+
+  return (
+    <>
+      <RequestErrorCard error={error} onRetry={shareDocument} />
+      <Row>
+        {status !== "cancelled" && (
+          <Button grow label={deliveries.length > 0 ? "Resend" : "Send"} onPress={openSendScreen} />
+        )}
+        <Button
+          grow
+          variant="tinted"
+          label="Share PDF"
+          isLoading={isSharing}
+          onPress={shareDocument}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="neutral"
+          label="More actions"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
+      {isSheetOpen && (
+        <MoreActionsSheet document={document} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

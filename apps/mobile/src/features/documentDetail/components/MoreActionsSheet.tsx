@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { toTemplateBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+import { IconTile } from "../../../components/IconTile";
+import { ListRow } from "../../../components/ListRow";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Sheet } from "../../../components/Sheet";
+import { colors } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
+import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { usePatient } from "../../patients/hooks/usePatient";
+
+type Props = { document: ClinicalDocument; onClose: () => void };
+
+export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const { patient } = usePatient(document.patientId);
+  const context = useDocumentContext(document.patientId);
+  const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
+  // Fixed while the sheet is open, so a retry makes no second draft.
+  const [draftId] = useState(randomUUID);
+  const spinner = <ActivityIndicator color={colors.primary} aria-label="Working" />;
+
+  async function openDuplicate(): Promise<void> {
+    if (duplication.isLoading) return;
+    const { error } = await duplicateDocument({ id: document.id, draftId });
+    if (error) return;
+    onClose();
+    navigation.navigate("DocumentWizard", { draftId });
+  }
+
+  function openTemplateEditor(): void {
+    // Without the context, the patient's details would stay in the template's text.
+    if (!context) return;
+    onClose();
+    navigation.navigate("TemplateEditor", { initialBody: toTemplateBody(document, context) });
+  }
+
+  function openCancelScreen(): void {
+    onClose();
+    navigation.navigate("CancelDocument", {
+      documentId: document.id,
+      label: document.label,
+      patientName: document.patientName,
+    });
+  }
+
+  return (
+    <Sheet title="More actions" subtitle="An issued document cannot be edited." onClose={onClose}>
+      {patient && <ArchivedPatientNotice patient={patient} />}
+      <RequestErrorCard error={duplication.error} onRetry={openDuplicate} />
+      <ListRow
+        flat
+        title="Duplicate"
+        subtitle="Start a new draft with the same content"
+        leading={<IconTile icon="duplicate-outline" />}
+        trailing={duplication.isLoading ? spinner : undefined}
+        onPress={openDuplicate}
+      />
+      <ListRow
+        flat
+        title="Save as template"
+        subtitle="Reuse the wording, without the patient's details"
+        leading={<IconTile icon="bookmark-outline" />}
+        trailing={context ? undefined : spinner}
+        onPress={openTemplateEditor}
+      />
+      {document.status !== "cancelled" && (
+        <ListRow
+          flat
+          title="Cancel document"
+          subtitle="Mark it as no longer valid"
+          leading={<IconTile icon="close-circle-outline" tone="danger" />}
+          onPress={openCancelScreen}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import type { ReactElement } from "react";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { StateCard } from "../../components/StateCard";
+import { DeliveryLog } from "../../features/delivery/components/DeliveryLog";
+import { DocumentActionBar } from "../../features/documentDetail/components/DocumentActionBar";
+import { DocumentLinks } from "../../features/documentDetail/components/DocumentLinks";
+import { DocumentNotices } from "../../features/documentDetail/components/DocumentNotices";
+import { DocumentStatusBar } from "../../features/documentDetail/components/DocumentStatusBar";
+import { useGetDocumentQuery } from "../../features/documents/api";
+import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
+import { PrintoutView } from "../../features/printout/components/PrintoutView";
+import { useIsOffline } from "../../store/hooks";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function DocumentDetailScreen({
+  route,
+  navigation,
+}: MainScreenProps<"DocumentDetail">): ReactElement {
+  const { documentId } = route.params;
+  const query = useGetDocumentQuery(documentId);
+  const document = query.currentData;
+  const isOffline = useIsOffline();
+  const isPdfMissing = document?.printout && !document.pdfUrl && document.status !== "cancelled";
+  usePdfUpload(isPdfMissing && !isOffline ? [documentId] : []);
+
+  const header = (
+    <ScreenHeader
+      title={document?.label ?? "Document"}
+      subtitle={document && joinParts([document.patientName, formatShortDate(document.date)])}
+    />
+  );
+
+  if (!document?.printout) {
+    const isDraft = document && !query.isFetching && !query.error;
+    return (
+      <Screen header={header}>
+        {isDraft ? (
+          <StateCard
+            icon="create-outline"
+            title="This document is still a draft"
+            action={{
+              label: "Open the draft",
+              onPress: () => navigation.replace("DocumentWizard", { draftId: documentId }),
+            }}
+          />
+        ) : (
+          <LoadStateCard subject="the document" query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={<DocumentActionBar document={document} />}>
+      <DocumentStatusBar document={document} />
+      <DocumentNotices document={document} />
+      <PrintoutView printout={document.printout} />
+      <DeliveryLog deliveries={document.deliveries} />
+      <DocumentLinks document={document} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SendForm } from "../../features/delivery/components/SendForm";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function ResendDocumentScreen({
+  route,
+  navigation,
+}: MainScreenProps<"ResendDocument">): ReactElement {
+  const { documentId, patientId, label, failedChannels } = route.params;
+  return (
+    <Screen header={<ScreenHeader title="Send document" subtitle={label} />}>
+      <SendForm
+        documentIds={[documentId]}
+        patientId={patientId}
+        preferredChannels={failedChannels.length > 0 ? failedChannels : undefined}
+        onDone={navigation.goBack}
+      />
+    </Screen>
+  );
+}

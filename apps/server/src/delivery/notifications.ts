@@ -1,0 +1,71 @@
+import type { DeliveryActivity, DeliveryEvent, PushToken } from "@rubrica/clinical/deliveries";
+import { subHours } from "date-fns/subHours";
+import type { Selectable } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { createSignedOutError } from "../http/errors";
+import type { DeliveryTables } from "./tables";
+
+/** Covers the largest batch: 20 documents on two channels. */
+const MAX_EVENT_COUNT = 40;
+const ACTIVITY_WINDOW_HOURS = 24;
+
+type DeliveryState = Pick<
+  Selectable<DeliveryTables["deliveries"]>,
+  "status" | "link_status" | "opened_at"
+>;
+
+function getEventType(delivery: DeliveryState): DeliveryEvent["type"] | null {
+  if (delivery.link_status === "locked") return "locked";
+  if (delivery.opened_at) return "viewed";
+  return delivery.status === "queued" ? null : delivery.status;
+}
+
+/** The latest event of each recent delivery. It has no cursor, which a late commit could slip behind. */
+export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActivity> {
+  const rows = await tenant.db
+    .selectFrom("deliveries")
+    .innerJoin("documents", "documents.id", "deliveries.document_id")
+    .innerJoin("patients", "patients.id", "documents.patient_id")
+    .select([
+      "deliveries.id",
+      "deliveries.status",
+      "document_id",
+      "channel",
+      "link_status",
+      "opened_at",
+      "patients.name",
+    ])
+    .where("deliveries.professional_id", "=", tenant.professionalId)
+    .where("documents.professional_id", "=", tenant.professionalId)
+    .where("patients.professional_id", "=", tenant.professionalId)
+    .where("last_event_at", ">", subHours(tenant.now, ACTIVITY_WINDOW_HOURS))
+    .orderBy("last_event_at", "desc")
+    .orderBy("deliveries.id", "desc")
+    .limit(MAX_EVENT_COUNT)
+    .execute();
+
+  const events = rows.flatMap((row) => {
+    const type = getEventType(row);
+    if (!type) return [];
+    return {
+      id: `${row.id}:${type}`,
+      type,
+      documentId: row.document_id,
+      channel: row.channel,
+      patientName: row.name,
+    };
+  });
+  return { events, hasQueuedDeliveries: rows.some(({ status }) => status === "queued") };
+}
+
+export async function savePushToken(tenant: Tenant, { token, platform }: PushToken): Promise<void> {
+  if (!tenant.sessionId) throw createSignedOutError();
+  const columns = { token, platform, updated_at: tenant.now };
+  await tenant.db
+    .insertInto("push_tokens")
+    .values({ professional_id: tenant.professionalId, session_id: tenant.sessionId, ...columns })
+    .onConflict((conflict) =>
+      conflict.columns(["professional_id", "session_id"]).doUpdateSet(columns),
+    )
+    .execute();
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+import {
+  CHANNEL_PROBLEM_MESSAGES,
+  MAX_RESENDS_PER_DAY,
+  resolveChannelTarget,
+  type Channel,
+} from "@rubrica/clinical/deliveries";
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { subHours } from "date-fns/subHours";
+import type { ServerContext } from "../context";
+import type { Tenant } from "../db/tenantScope";
+import { getDocument, lockDocument } from "../documents/queries";
+import { ApiError, createConflictError, createValidationError } from "../http/errors";
+import { hashToken } from "../http/tokens";
+import { lockPatient } from "../patients/queries";
+import { enqueueDelivery } from "./jobs";
+import { deriveLinkToken } from "./links";
+import { listDeliveries } from "./queries";
+
+function assertSendable({ status }: ClinicalDocument): void {
+  if (status === "draft")
+    throw createConflictError("not_issued", "Issue this document before sending it.");
+  if (status === "cancelled")
+    throw createConflictError("cancelled", "A cancelled document cannot be sent.");
+}
+
+/** Throws a 429 past the resend limit. The document's lock serialises concurrent callers. */
+async function allocateSendIndex(tenant: Tenant, documentId: string): Promise<number> {
+  const sends = await tenant.db
+    .selectFrom("deliveries")
+    .select(["send_index", "created_at"])
+    .distinctOn("send_index")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("document_id", "=", documentId)
+    .execute();
+
+  const windowStart = subHours(tenant.now, 24);
+  const recentResends = sends.filter(
+    (send) => send.send_index > 0 && send.created_at > windowStart,
+  );
+  if (recentResends.length >= MAX_RESENDS_PER_DAY) {
+    throw new ApiError(429, {
+      code: "resend_limit",
+      message: `A document can be resent ${MAX_RESENDS_PER_DAY} times in 24 hours. Try again later, or share the PDF.`,
+    });
+  }
+  return sends.length;
+}
+
+/** Queues one delivery for each channel. Each row commits together with its job. */
+export async function sendDocument(
+  tenant: Tenant,
+  { settings, sms }: ServerContext,
+  documentId: string,
+  channels: Channel[],
+): Promise<ClinicalDocument> {
+  // The patient is locked before the document, and only an issued document's patient is fixed.
+  const unlockedDocument = await getDocument(tenant, documentId);
+  assertSendable(unlockedDocument);
+  const patient = await lockPatient(tenant, unlockedDocument.patientId);
+  const document = await lockDocument(tenant, documentId);
+  assertSendable(document);
+  const sendIndex = await allocateSendIndex(tenant, documentId);
+
+  for (const channel of new Set(channels)) {
+    const { destination, problem } = resolveChannelTarget(channel, patient, sms !== null);
+    if (problem) throw createValidationError({ channels: CHANNEL_PROBLEM_MESSAGES[problem] });
+
+    const id = randomUUID();
+    await tenant.db
+      .insertInto("deliveries")
+      .values({
+        professional_id: tenant.professionalId,
+        id,
+        document_id: documentId,
+        send_index: sendIndex,
+        channel,
+        destination,
+        link_hash: hashToken(deriveLinkToken(id, settings.appSecret)),
+        created_at: tenant.now,
+        last_event_at: tenant.now,
+      })
+      .execute();
+    await enqueueDelivery(tenant.db, id);
+  }
+  return { ...document, deliveries: await listDeliveries(tenant, documentId) };
+}

@@ -1,0 +1,114 @@
+import type { Localized } from "@rubrica/clinical/common";
+
+const ENGLISH_LABELS = {
+  identityTitle: "Confirm that it is you",
+  sentYouADocument: "sent you a document. Answer one question to open it.",
+  questions: {
+    email: "Your year of birth, or the last 4 digits of your phone number",
+    sms: "Your year of birth",
+  },
+  guardianHint: "If the document is for someone in your care, answer for them.",
+  answerProblems: {
+    malformed: "Enter 4 digits only, not a full date or phone number.",
+    wrong: "That does not match our records.",
+  },
+  remainingAttempts: "Tries left",
+  openDocument: "Open document",
+  downloadPdf: "Download PDF",
+  printHint: "You can print this page from your browser's menu.",
+  notices: {
+    locked: {
+      title: "This link is locked",
+      message: "There were too many wrong answers. Ask the clinic to send you a new link.",
+    },
+    unavailable: {
+      title: "This link does not work",
+      message: "It may be incomplete or no longer valid. Ask the clinic to send you a new link.",
+    },
+    rateLimited: { title: "Too many checks", message: "Wait a minute, then try again." },
+    failed: {
+      title: "This page could not be opened",
+      message: "Go back and try again in a moment.",
+    },
+  },
+  verifyTitle: "Check a document",
+  verifyInstructions: "Enter the 8 letters and digits printed beside the document's QR code.",
+  checkCode: "Check",
+  unknownCode: "No document has this code. Check each character and try again.",
+  issuedTitle: "This document was issued in Rubrica",
+  compareHint: "Compare these details with the document that you were given.",
+  cancelledHint: "The issuer cancelled this document. Do not accept it.",
+  verifyLimits:
+    "This page does not show the document's content. The issuer stated their own name and council registration; Rubrica has not checked them.",
+  checkAnother: "Check another code",
+  issuer: "Issued by",
+  registration: "Council registration",
+  documentType: "Type",
+  issueDate: "Date of issue",
+  patientInitials: "Patient's initials",
+  documentTypes: {
+    prescription: "Prescription",
+    exam: "Exam request",
+    certificate: "Certificate",
+    other: "General document",
+  },
+};
+
+export type NoticeName = keyof typeof ENGLISH_LABELS.notices;
+
+export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
+  en: ENGLISH_LABELS,
+  "pt-BR": {
+    identityTitle: "Confirme que é você",
+    sentYouADocument: "enviou um documento para você. Responda a uma pergunta para abri-lo.",
+    questions: {
+      email: "Seu ano de nascimento ou os 4 últimos dígitos do seu telefone",
+      sms: "Seu ano de nascimento",
+    },
+    guardianHint: "Se o documento é de alguém sob seus cuidados, use os dados dessa pessoa.",
+    answerProblems: {
+      malformed: "Digite apenas 4 dígitos, e não a data ou o telefone completo.",
+      wrong: "A resposta não confere com o cadastro.",
+    },
+    remainingAttempts: "Tentativas restantes",
+    openDocument: "Abrir documento",
+    downloadPdf: "Baixar PDF",
+    printHint: "Você pode imprimir esta página pelo menu do navegador.",
+    notices: {
+      locked: {
+        title: "Este link foi bloqueado",
+        message: "Houve muitas respostas incorretas. Peça à clínica um novo link.",
+      },
+      unavailable: {
+        title: "Este link não funciona",
+        message: "Ele pode estar incompleto ou não ser mais válido. Peça à clínica um novo link.",
+      },
+      rateLimited: { title: "Muitas consultas", message: "Aguarde um minuto e tente novamente." },
+      failed: {
+        title: "Não foi possível abrir esta página",
+        message: "Volte e tente novamente em instantes.",
+      },
+    },
+    verifyTitle: "Verificar um documento",
+    verifyInstructions: "Digite os 8 caracteres impressos ao lado do código QR do documento.",
+    checkCode: "Verificar",
+    unknownCode: "Nenhum documento tem este código. Confira cada caractere e tente novamente.",
+    issuedTitle: "Este documento foi emitido no Rubrica",
+    compareHint: "Compare estes dados com o documento que você recebeu.",
+    cancelledHint: "O emissor cancelou este documento. Não o aceite.",
+    verifyLimits:
+      "Esta página não mostra o conteúdo do documento. O nome e o registro no conselho foram informados pelo emissor; o Rubrica não os conferiu.",
+    checkAnother: "Verificar outro código",
+    issuer: "Emitido por",
+    registration: "Registro no conselho",
+    documentType: "Tipo",
+    issueDate: "Data de emissão",
+    patientInitials: "Iniciais do paciente",
+    documentTypes: {
+      prescription: "Receita",
+      exam: "Solicitação de exames",
+      certificate: "Atestado",
+      other: "Documento geral",
+    },
+  },
+};

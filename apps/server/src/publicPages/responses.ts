@@ -1,0 +1,49 @@
+import { hash } from "node:crypto";
+import type { Language } from "@rubrica/clinical/common";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { describeErrorForLog } from "../http/logging";
+import { renderHtmlPage } from "../print/htmlPage";
+import { buildNoticePage, type PublicPage } from "./cardPage";
+import type { NoticeName } from "./labels";
+
+const NOTICES_BY_STATUS_CODE: Record<number, NoticeName> = {
+  404: "unavailable",
+  429: "rateLimited",
+};
+
+function createContentSecurityPolicy(stylesheet: string): string {
+  return [
+    "default-src 'none'",
+    `style-src 'sha256-${hash("sha256", stylesheet, "base64")}'`,
+    "img-src data:",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join("; ");
+}
+
+export function sendPage(reply: FastifyReply, page: PublicPage): FastifyReply {
+  return reply
+    .status(page.statusCode)
+    .type("text/html; charset=utf-8")
+    .header("content-security-policy", createContentSecurityPolicy(page.stylesheet))
+    .header("x-robots-tag", "noindex, nofollow")
+    .send(renderHtmlPage(page));
+}
+
+/** For a page that has no document to take its language from. */
+export function getBrowserLanguage(request: FastifyRequest): Language {
+  return /^\s*pt\b/i.test(request.headers["accept-language"] ?? "") ? "pt-BR" : "en";
+}
+
+export function sendErrorPage(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const statusCode = error.statusCode ?? 500;
+  if (statusCode >= 500)
+    request.log.error({ error: describeErrorForLog(error) }, "Unhandled page error");
+  const noticeName = NOTICES_BY_STATUS_CODE[statusCode] ?? "failed";
+  return sendPage(reply, buildNoticePage(statusCode, noticeName, getBrowserLanguage(request)));
+}

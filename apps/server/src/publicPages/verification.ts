@@ -1,0 +1,52 @@
+import type { CalendarDate, Language } from "@rubrica/clinical/common";
+import type { DocumentType } from "@rubrica/clinical/documents";
+import type { Db } from "../db/database";
+
+const NAME_PARTICLES = new Set(["da", "das", "de", "do", "dos", "e"]);
+
+/** Everything that the holder of a code may learn. */
+export type Verification = {
+  code: string;
+  language: Language;
+  issuerName: string;
+  registration: string;
+  type: DocumentType;
+  issuedDate: CalendarDate;
+  cancelledDate: CalendarDate | null;
+  patientInitials: string;
+};
+
+function formatInitials(name: string): string {
+  return name
+    .split(" ")
+    .filter((word) => !NAME_PARTICLES.has(word.toLowerCase()))
+    .flatMap((word) => word.match(/\p{L}/u) ?? [])
+    .map((letter) => `${letter.toUpperCase()}.`)
+    .join(" ");
+}
+
+/** Ignores letter case, spaces and punctuation in `typedCode`. */
+export async function findVerification(db: Db, typedCode: string): Promise<Verification | null> {
+  const code = typedCode
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, "");
+  const row = await db
+    .selectFrom("documents")
+    .select(["type", "printout", "calendar_date", "cancelled_date"])
+    .where("verification_code", "=", code)
+    .executeTakeFirst();
+  if (!row?.printout) return null;
+
+  const { language, issuer, patient } = row.printout;
+  return {
+    code,
+    language,
+    issuerName: issuer.name,
+    registration: issuer.registration,
+    type: row.type,
+    issuedDate: row.calendar_date,
+    cancelledDate: row.cancelled_date,
+    patientInitials: formatInitials(patient.name),
+  };
+}
