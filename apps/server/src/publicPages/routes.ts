@@ -1,6 +1,6 @@
 import formBody from "@fastify/formbody";
 import helmet from "@fastify/helmet";
-import type { FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
 import { runAsProfessional } from "../db/tenantScope";
@@ -8,6 +8,7 @@ import { createRateLimit } from "../http/rateLimit";
 import { hashToken } from "../http/tokens";
 import { getDocumentPdf } from "../print/documentPdfs";
 import { sendPdf } from "../print/sendPdf";
+import type { PublicPage } from "./cardPage";
 import { checkAnswer, getLink } from "./linkAccess";
 import { buildDocumentPage, buildLinkPage } from "./linkPages";
 import { getBrowserLanguage, sendErrorPage, sendPage } from "./responses";
@@ -15,7 +16,10 @@ import { findVerification } from "./verification";
 import { buildCodeFormPage, buildVerificationPage } from "./verificationPages";
 
 const MAX_FORM_BYTES = 4096;
-const HTML_RESPONSE = { produces: ["text/html"], response: { default: z.string() } };
+const HTML_RESPONSE = {
+  produces: ["text/html"],
+  response: { default: z.unknown().meta({ type: "string" }) },
+};
 
 const tokenParamsSchema = z.object({ token: z.string() });
 const answerFormSchema = z.object({
@@ -37,20 +41,13 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
   await app.register(formBody, { bodyLimit: MAX_FORM_BYTES });
   app.setErrorHandler(sendErrorPage);
 
-  async function sendVerification(
-    request: FastifyRequest,
-    reply: FastifyReply,
-    code: string | undefined,
-  ): Promise<FastifyReply> {
+  async function checkCode(request: FastifyRequest, code: string | undefined): Promise<PublicPage> {
     const language = getBrowserLanguage(request);
-    if (!code) return sendPage(reply, buildCodeFormPage(language));
+    if (!code) return buildCodeFormPage(language);
 
     await verificationLimit.consume(request.ip);
     const verification = await findVerification(ownerDb, code);
-    return sendPage(
-      reply,
-      verification ? buildVerificationPage(verification) : buildCodeFormPage(language, code),
-    );
+    return verification ? buildVerificationPage(verification) : buildCodeFormPage(language, code);
   }
 
   app.get(
@@ -101,7 +98,7 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
         querystring: z.object({ code: z.string().optional() }),
       },
     },
-    (request, reply) => sendVerification(request, reply, request.query.code),
+    async (request, reply) => sendPage(reply, await checkCode(request, request.query.code)),
   );
 
   app.get(
@@ -113,6 +110,6 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
         params: z.object({ code: z.string() }),
       },
     },
-    (request, reply) => sendVerification(request, reply, request.params.code),
+    async (request, reply) => sendPage(reply, await checkCode(request, request.params.code)),
   );
 };

@@ -9,6 +9,7 @@ import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Sheet } from "../../../components/Sheet";
 import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
+import { useDuplicateDocumentMutation } from "../../documents/api";
 import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
