@@ -1,0 +1,169 @@
+import { foldText } from "@rubrica/clinical/common";
+import {
+  validateDocumentBody,
+  type ClinicalDocument,
+  type DocumentPreview,
+  type IssueBatchRequest,
+} from "@rubrica/clinical/documents";
+import { createIssuance } from "@rubrica/clinical/printouts";
+import type { Tenant } from "../db/tenantScope";
+import { ApiError, createConflictError, createValidationError } from "../http/errors";
+import { lockPatient } from "../patients/queries";
+import { getZonedTime } from "../timeZones";
+import { markReplaced } from "./cancel";
+import { toDescriptionColumns } from "./descriptionColumns";
+import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
+import { buildPreview, findSignedPreview, getSharedPatientId } from "./preview";
+import { DOCUMENT_COLUMNS, getDocument, lockDocument, toDocument } from "./queries";
+import { assertDraft, assertNotArchived } from "./stateChecks";
+import { storeUniqueCode } from "./verificationCode";
+
+type Review = IssueBatchRequest["documents"][number];
+type ReviewedDocument = { document: ClinicalDocument; review: Review };
+type VerifiedDraft = ReviewedDocument & {
+  preview: DocumentPreview;
+  original: ClinicalDocument | null;
+};
+
+function createStalePreviewError(): ApiError {
+  return createConflictError(
+    "stale_preview",
+    "The document or its alerts changed after the preview. Review it again before signing.",
+  );
+}
+
+/** True when an earlier request issued every document with the same fingerprint. */
+async function isRetry(tenant: Tenant, batch: ReviewedDocument[]): Promise<boolean> {
+  for (const { document, review } of batch) {
+    const signedPreview = await findSignedPreview(tenant, document);
+    if (document.status === "cancelled" || signedPreview?.fingerprint !== review.fingerprint) {
+      return false;
+    }
+  }
+  return true;
+}
+
+async function lockOriginal(
+  tenant: Tenant,
+  draft: ClinicalDocument,
+  drafts: ClinicalDocument[],
+): Promise<ClinicalDocument | null> {
+  if (!draft.replacesId) return null;
+  const original = await lockDocument(tenant, draft.replacesId);
+  const correctionCount = drafts.filter(({ replacesId }) => replacesId === original.id).length;
+  if (original.replacedById || correctionCount > 1) {
+    throw createConflictError(
+      "already_replaced",
+      "Another correction already replaces this document. Correct that one instead.",
+    );
+  }
+  return original;
+}
+
+async function verifyDraft(
+  tenant: Tenant,
+  { document, review }: ReviewedDocument,
+  drafts: ClinicalDocument[],
+  context: StoredDocumentContext,
+): Promise<VerifiedDraft> {
+  // The draft may have moved to another patient before it was locked.
+  if (document.patientId !== context.patient.id) throw createStalePreviewError();
+
+  const original = await lockOriginal(tenant, document, drafts);
+  const fieldErrors = validateDocumentBody(document, context, original);
+  if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
+
+  const preview = await buildPreview(tenant, { draft: document, batch: drafts, original, context });
+  if (preview.fingerprint !== review.fingerprint) throw createStalePreviewError();
+
+  const unreviewedAlert = preview.alerts.find(
+    (alert) => alert.severity === "major" && !review.reviewedAlertIds.includes(alert.id),
+  );
+  if (unreviewedAlert) {
+    const message = `Review this alert before issuing: ${unreviewedAlert.message}`;
+    throw new ApiError(422, { code: "unreviewed_alerts", message });
+  }
+  return { document, review, preview, original };
+}
+
+function freezeDraft(
+  tenant: Tenant,
+  { document, review, preview }: VerifiedDraft,
+  context: StoredDocumentContext,
+  publicUrl: string,
+): Promise<ClinicalDocument> {
+  const { printout, fingerprint, alerts, unchecked } = preview;
+  const description = toDescriptionColumns(document, context);
+  const time = getZonedTime(tenant.now, tenant.timeZone);
+
+  return storeUniqueCode(tenant.db, async (code) => {
+    const issuance = createIssuance({
+      code,
+      date: tenant.today,
+      time,
+      publicUrl,
+      language: printout.language,
+    });
+    const row = await tenant.db
+      .updateTable("documents")
+      .set({
+        ...description,
+        search_text: `${description.search_text} ${foldText(code)}`,
+        status: "issued",
+        revision: document.revision + 1,
+        verification_code: code,
+        printout: JSON.stringify({ ...printout, issuance }),
+        logo_image_id: context.professional.logoImageId,
+        signature_image_id: context.professional.signatureImageId,
+        fingerprint,
+        alert_report: JSON.stringify({ alerts, unchecked }),
+        reviewed_alert_ids: alerts
+          .map(({ id }) => id)
+          .filter((id) => review.reviewedAlertIds.includes(id)),
+        issued_at: tenant.now,
+        sort_at: tenant.now,
+        calendar_date: tenant.today,
+      })
+      .where("professional_id", "=", tenant.professionalId)
+      .where("id", "=", document.id)
+      .returning(DOCUMENT_COLUMNS)
+      .executeTakeFirstOrThrow();
+    return toDocument(row);
+  });
+}
+
+/**
+ * Issues one patient's drafts, all or none, and returns them in the order of `reviews`.
+ * The caller verifies the signing credential first.
+ */
+export async function issueDocuments(
+  tenant: Tenant,
+  reviews: Review[],
+  publicUrl: string,
+): Promise<ClinicalDocument[]> {
+  const unlockedDocuments = await Promise.all(reviews.map(({ id }) => getDocument(tenant, id)));
+  // The patient lock serialises batches, and holds back allergy edits until the alerts are checked.
+  const patient = await lockPatient(tenant, getSharedPatientId(unlockedDocuments));
+  const batch: ReviewedDocument[] = [];
+  for (const review of reviews)
+    batch.push({ review, document: await lockDocument(tenant, review.id) });
+
+  const documents = batch.map(({ document }) => document);
+  if (await isRetry(tenant, batch)) return documents;
+  documents.forEach(assertDraft);
+  assertNotArchived(patient);
+
+  // Issuing a prescription changes the history that the other previews read, so verify all first.
+  const context = await loadDocumentContext(tenant, patient);
+  const verifiedDrafts: VerifiedDraft[] = [];
+  for (const entry of batch)
+    verifiedDrafts.push(await verifyDraft(tenant, entry, documents, context));
+
+  const issuedDocuments: ClinicalDocument[] = [];
+  for (const draft of verifiedDrafts) {
+    const issuedDocument = await freezeDraft(tenant, draft, context, publicUrl);
+    if (draft.original) await markReplaced(tenant, draft.original, issuedDocument);
+    issuedDocuments.push(issuedDocument);
+  }
+  return issuedDocuments;
+}
