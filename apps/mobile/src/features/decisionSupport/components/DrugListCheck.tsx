@@ -1,0 +1,53 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { useCheckDrugListQuery } from "../api";
+import { ClinicalAlertCard } from "./ClinicalAlertCard";
+import { NameListField, type NameList } from "./NameListField";
+import { NoAlertsNote } from "./NoAlertsNote";
+import { UncheckedNotices } from "./UncheckedNotices";
+
+const EMPTY_LIST: NameList = { names: [], pendingText: "" };
+
+export function DrugListCheck(): ReactElement {
+  const [drugs, setDrugs] = useState(EMPTY_LIST);
+  const [allergies, setAllergies] = useState(EMPTY_LIST);
+  const canCheck = drugs.names.length > 0 && drugs.names.length + allergies.names.length > 1;
+  const hasPendingText = `${drugs.pendingText}${allergies.pendingText}`.trim() !== "";
+  const query = useCheckDrugListQuery(
+    canCheck ? { drugs: drugs.names, allergies: allergies.names } : skipToken,
+  );
+  const report = query.currentData;
+
+  return (
+    <>
+      <Card>
+        <NameListField label="Drugs" addLabel="Add drug" value={drugs} onChange={setDrugs} />
+        <NameListField
+          label="Allergies (optional)"
+          addLabel="Add allergy"
+          value={allergies}
+          onChange={setAllergies}
+        />
+        {hasPendingText && (
+          <AppText variant="secondary">Tap + to include what you typed in the check.</AppText>
+        )}
+        {!canCheck && !hasPendingText && (
+          <AppText variant="secondary">Add two or more drugs, or a drug and an allergy.</AppText>
+        )}
+      </Card>
+      {canCheck && !report && <LoadStateCard subject="the alerts" query={query} />}
+      {report && (
+        <>
+          {report.alerts.map((alert) => (
+            <ClinicalAlertCard key={alert.id} alert={alert} />
+          ))}
+          <UncheckedNotices names={report.unchecked} allergyTags={allergies.names} />
+          {!hasPendingText && <NoAlertsNote report={report} />}
+        </>
+      )}
+    </>
+  );
+}
