@@ -4,6 +4,7 @@ import { buildProtocolDrafts, type ApplyProtocolRequest } from "@rubrica/clinica
 import type { Tenant } from "../db/tenantScope";
 import { loadDocumentContext } from "../documents/documentContext";
 import { createDraft } from "../documents/drafts";
+import { createConflictError } from "../http/errors";
 import { getPatient } from "../patients/queries";
 import { getProtocolTemplates } from "./protocolTemplates";
 import { getProtocol } from "./queries";
@@ -21,13 +22,16 @@ export async function applyProtocol(
   const language = context.professional.documentLanguage;
   const templates = await getProtocolTemplates(tenant, protocol.templateIds, language);
 
+  const drafts = buildProtocolDrafts(protocol, templates, blankValues, context);
+  if (drafts.length === 0) {
+    throw createConflictError(
+      "empty_protocol",
+      "This protocol's templates were deleted. Add to it before applying it.",
+    );
+  }
+
   const documents: ClinicalDocument[] = [];
-  for (const { body, templateId } of buildProtocolDrafts(
-    protocol,
-    templates,
-    blankValues,
-    context,
-  )) {
+  for (const { body, templateId } of drafts) {
     documents.push(
       await createDraft(tenant, { ...body, id: randomUUID(), patientId, protocolId, templateId }),
     );

@@ -1,6 +1,6 @@
 import { foldText, type Page, type PageQuery } from "@rubrica/clinical/common";
 import {
-  validateProtocolParts,
+  validateProtocol,
   type CreateProtocolRequest,
   type Protocol,
   type ProtocolFields,
@@ -32,7 +32,7 @@ async function toValidatedColumns(
   tenant: Tenant,
   fields: ProtocolFields,
 ): Promise<Omit<Insertable<ProtocolTable>, "professional_id" | "id">> {
-  const fieldErrors = validateProtocolParts(fields);
+  const fieldErrors = validateProtocol(fields);
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
   const templates = await getProtocolTemplates(tenant, [...new Set(fields.templateIds)]);
   return {

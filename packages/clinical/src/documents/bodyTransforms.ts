@@ -29,6 +29,19 @@ export function createInitialBody(
   return body.type === "certificate" ? { ...body, certificateStart: context.today } : body;
 }
 
+/** A `path=value` string for each non-empty value nested in `value`. */
+function listFilledValues(value: unknown, path = ""): string[] {
+  if (typeof value !== "object" || value === null)
+    return value ? [`${path}=${JSON.stringify(value)}`] : [];
+  return Object.entries(value).flatMap(([key, child]) => listFilledValues(child, `${path}.${key}`));
+}
+
+/** True when `body` holds a value that a new draft of its type would not. */
+export function hasTypedContent(body: DocumentBody, context: DocumentContext): boolean {
+  const initialValues = new Set(listFilledValues(createInitialBody(body, context)));
+  return listFilledValues(body).some((value) => !initialValues.has(value));
+}
+
 /** The patient signed the previous content, so any other change clears `patientSignature`. */
 export function applyBodyChanges(body: DocumentBody, changes: Partial<DocumentBody>): DocumentBody {
   const changedBody = { ...body, ...changes };

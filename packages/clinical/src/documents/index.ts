@@ -5,3 +5,4 @@ export * from "./documentContent";
 export * from "./items";
 export * from "./limits";
 export * from "./requests";
+export * from "./validateWithSchema";

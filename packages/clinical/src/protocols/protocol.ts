@@ -4,6 +4,7 @@ import {
   documentBodySchema,
   normalizeBody,
   validateTemplateBody,
+  validateWithSchema,
   type DocumentBody,
 } from "../documents";
 
@@ -11,7 +12,7 @@ const MAX_PROTOCOL_TEMPLATE_COUNT = 10;
 
 const { prescriptionItems, examItems, blankValues } = documentBodySchema.shape;
 
-export const protocolFieldsSchema = z.object({
+const protocolFieldsSchema = z.object({
   name: lineSchema.min(1, "Give this protocol a name."),
   indication: lineSchema.min(1, "Enter the indication that this protocol is for."),
   prescriptionItems,
@@ -56,8 +57,14 @@ export function getProtocolBody(
   return normalizeBody({ ...protocol, type });
 }
 
-/** The error under `parts` concerns the protocol as a whole. */
-export function validateProtocolParts(protocol: ProtocolFields): FieldErrors {
+/** The prescription and the exam request, each only if it has items. */
+export function listProtocolBodies(protocol: ProtocolFields): DocumentBody[] {
+  return [getProtocolBody(protocol, "prescription"), getProtocolBody(protocol, "exam")].filter(
+    (body) => body.prescriptionItems.length > 0 || body.examItems.length > 0,
+  );
+}
+
+function validateParts(protocol: ProtocolFields): FieldErrors {
   const parts = [protocol.prescriptionItems, protocol.examItems, protocol.templateIds];
   if (parts.every((part) => part.length === 0)) {
     return { parts: "Add at least one medicine, exam or general document to this protocol." };
@@ -66,4 +73,9 @@ export function validateProtocolParts(protocol: ProtocolFields): FieldErrors {
     ...validateTemplateBody(getProtocolBody(protocol, "prescription")),
     ...validateTemplateBody(getProtocolBody(protocol, "exam")),
   };
+}
+
+/** The error under `parts` concerns the protocol as a whole. */
+export function validateProtocol(protocol: ProtocolFields): FieldErrors {
+  return validateWithSchema(protocolFieldsSchema, protocol, validateParts);
 }

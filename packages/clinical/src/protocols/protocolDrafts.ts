@@ -3,7 +3,7 @@ import { copyBody, type DocumentBody } from "../documents";
 import { listBlankNames } from "../generalDocuments";
 import type { DocumentContext } from "../printouts";
 import { isStarterTemplateId, type TemplateChoice } from "../templates";
-import { getProtocolBody, type ProtocolFields } from "./protocol";
+import { listProtocolBodies, type ProtocolFields } from "./protocol";
 
 type ProtocolDraft = { body: DocumentBody; templateId: string | null };
 
@@ -31,16 +31,10 @@ export function buildProtocolDrafts(
   blankValues: Record<string, string>,
   context: DocumentContext,
 ): ProtocolDraft[] {
-  const parts: ProtocolDraft[] = [];
-  if (protocol.prescriptionItems.length > 0) {
-    parts.push({ body: getProtocolBody(protocol, "prescription"), templateId: null });
-  }
-  if (protocol.examItems.length > 0) {
-    parts.push({ body: getProtocolBody(protocol, "exam"), templateId: null });
-  }
-  for (const { id, body } of templates) {
-    parts.push({ body, templateId: isStarterTemplateId(id) ? null : id });
-  }
+  const parts: ProtocolDraft[] = [
+    ...listProtocolBodies(protocol).map((body) => ({ body, templateId: null })),
+    ...templates.map(({ id, body }) => ({ body, templateId: isStarterTemplateId(id) ? null : id })),
+  ];
   return parts.map((part) => ({
     ...part,
     body: fillBlanks(copyBody(part.body, context), blankValues),

@@ -1,8 +1,13 @@
 import { z } from "zod";
-import { idSchema, lineSchema, timestampSchema } from "../common";
-import { documentBodySchema, documentTypeSchema } from "../documents";
+import { idSchema, lineSchema, timestampSchema, type FieldErrors } from "../common";
+import {
+  documentBodySchema,
+  documentTypeSchema,
+  validateTemplateBody,
+  validateWithSchema,
+} from "../documents";
 
-export const templateNameSchema = lineSchema.min(1, "Give this template a name.");
+const templateNameSchema = lineSchema.min(1, "Give this template a name.");
 
 const templateBodySchema = documentBodySchema.omit({ type: true }).partial();
 
@@ -27,3 +32,12 @@ export const templateSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Template = z.output<typeof templateSchema>;
+
+export type TemplateFields = Pick<Template, "name" | "body">;
+
+const namedBodySchema = documentBodySchema.extend({ name: templateNameSchema });
+
+/** Errors are keyed by `name`, or by a path inside `body`. */
+export function validateTemplate({ name, body }: TemplateFields): FieldErrors {
+  return validateWithSchema(namedBodySchema, { ...body, name }, validateTemplateBody);
+}

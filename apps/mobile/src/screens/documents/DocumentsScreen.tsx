@@ -67,7 +67,13 @@ export function DocumentsScreen(): ReactElement {
         data={documents}
         renderItem={({ item }) => <DocumentRow document={item} />}
         ListHeaderComponent={
-          hasFilters ? <ActiveFilterChips filters={filters} onChange={setFilters} /> : null
+          hasFilters ? (
+            <ActiveFilterChips
+              filters={filters}
+              typeOptions={DOCUMENT_TYPE_OPTIONS}
+              onChange={setFilters}
+            />
+          ) : null
         }
         emptyState={emptyState}
       />

@@ -1,20 +1,29 @@
 import { formatShortDate } from "@rubrica/clinical/common";
-import { DOCUMENT_TYPE_LABELS, type DocumentFilters } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Chip } from "../../../components/Chip";
+import type { ChoiceOption } from "../../../components/ChoiceChips";
 import { Row } from "../../../components/Row";
 import { STATUS_APPEARANCE } from "../../../components/StatusBadge";
 import { spacing } from "../../../theme";
+import type { FilterValues } from "./DocumentFilterSheet";
 
-type Props = { filters: DocumentFilters; onChange: (filters: DocumentFilters) => void };
+type Props<Type> = {
+  filters: FilterValues<Type>;
+  typeOptions: readonly ChoiceOption<Type>[];
+  onChange: (filters: FilterValues<Type>) => void;
+};
 
 /** One chip for each active filter. A tap removes that filter. */
-export function ActiveFilterChips({ filters, onChange }: Props): ReactElement {
+export function ActiveFilterChips<Type>({
+  filters,
+  typeOptions,
+  onChange,
+}: Props<Type>): ReactElement {
   const { status, type, from, to } = filters;
   const labels = {
     status: status && STATUS_APPEARANCE[status].label,
-    type: type && DOCUMENT_TYPE_LABELS[type],
+    type: typeOptions.find((option) => option.value === type)?.label,
     from: from && `From ${formatShortDate(from)}`,
     to: to && `To ${formatShortDate(to)}`,
   };

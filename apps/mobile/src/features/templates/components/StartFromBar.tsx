@@ -1,0 +1,129 @@
+import { copyBody, hasTypedContent, type DocumentBody } from "@rubrica/clinical/documents";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
+import { Chip } from "../../../components/Chip";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import type { IconName } from "../../../components/Icon";
+import { spacing } from "../../../theme";
+import { useStartOptions, type StartOption } from "../hooks/useStartOptions";
+import { StarterNotice } from "./StarterNotice";
+import { TemplatePickerSheet } from "./TemplatePickerSheet";
+
+const MAX_CHIP_COUNT = 4;
+
+const SOURCE_ICONS: Record<StartOption["source"], IconName> = {
+  template: "copy-outline",
+  protocol: "git-branch-outline",
+  starter: "bulb-outline",
+};
+
+type Props = {
+  body: DocumentBody;
+  context: DocumentContext;
+  onApply: (start: {
+    body: DocumentBody;
+    templateId: string | null;
+    protocolId: string | null;
+  }) => void;
+};
+
+/** Renders nothing when no template or protocol fits `body`. */
+export function StartFromBar({ body, context, onApply }: Props): ReactElement | null {
+  const options = useStartOptions(body);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [unconfirmedOption, setUnconfirmedOption] = useState<StartOption | null>(null);
+  /** Its `body` is the one passed to `onApply`. */
+  const [appliedOption, setAppliedOption] = useState<StartOption | null>(null);
+  if (options.length === 0) return null;
+
+  function applyOption(option: StartOption): void {
+    const appliedBody = {
+      ...copyBody(option.body, context),
+      certificateStart: body.certificateStart,
+    };
+    setUnconfirmedOption(null);
+    setAppliedOption({ ...option, body: appliedBody });
+    onApply({
+      body: appliedBody,
+      templateId: option.source === "template" ? option.id : null,
+      protocolId: option.source === "protocol" ? option.id : null,
+    });
+  }
+
+  function selectOption(option: StartOption): void {
+    setIsPickerOpen(false);
+    const isUneditedTemplate = body === appliedOption?.body;
+    if (hasTypedContent(body, context) && !isUneditedTemplate) setUnconfirmedOption(option);
+    else applyOption(option);
+  }
+
+  return (
+    <>
+      <View role="group" aria-label="Start from" style={styles.bar}>
+        <AppText variant="overline">Start from</AppText>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}
+        >
+          {options.length > MAX_CHIP_COUNT && (
+            <Chip
+              icon="list"
+              label={`All ${options.length}`}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )}
+          {options.slice(0, MAX_CHIP_COUNT).map((option) => (
+            <Chip
+              key={option.id}
+              icon={SOURCE_ICONS[option.source]}
+              label={option.name}
+              accessibleName={`Start from ${option.name}`}
+              isSelected={option.id === appliedOption?.id}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      {appliedOption?.source === "starter" && <StarterNotice />}
+      {appliedOption?.hasOtherParts && (
+        <AlertCard
+          tone="primary"
+          title="One part of this protocol"
+          message="For all of its documents, use Apply protocol on the patient's screen."
+        />
+      )}
+      {isPickerOpen && (
+        <TemplatePickerSheet
+          title="Start from"
+          templates={options}
+          onSelect={selectOption}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {unconfirmedOption && (
+        <ConfirmSheet
+          isDestructive
+          title="Replace what you wrote?"
+          message={`“${unconfirmedOption.name}” takes the place of everything in this draft.`}
+          confirmLabel="Replace"
+          cancelLabel="Keep mine"
+          onConfirm={() => applyOption(unconfirmedOption)}
+          onClose={() => setUnconfirmedOption(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs },
+  // The chips scroll through the page gutter.
+  scroller: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+});
