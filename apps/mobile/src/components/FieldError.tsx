@@ -1,17 +1,28 @@
-import { createContext, use, type ReactElement, type RefCallback } from "react";
+import { createContext, use, useEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
 
+/** Returns the function that unregisters `view`. */
+export type RegisterErrorView = (view: View) => () => void;
+
 /** Receives the view of each visible error, so that a long form can scroll to the first one. */
-export const FieldErrorRefContext = createContext<RefCallback<View> | null>(null);
+export const FieldErrorContext = createContext<RegisterErrorView | null>(null);
 
 type Props = { message: string | undefined };
 
 export function FieldError({ message }: Props): ReactElement | null {
-  const registerErrorView = use(FieldErrorRefContext);
-  if (!message) return null;
+  const registerErrorView = use(FieldErrorContext);
+  const viewRef = useRef<View>(null);
+  const isVisible = Boolean(message);
+
+  useEffect(
+    () => (viewRef.current ? registerErrorView?.(viewRef.current) : undefined),
+    [registerErrorView, isVisible],
+  );
+
+  if (!isVisible) return null;
   return (
-    <View ref={registerErrorView} collapsable={false}>
+    <View ref={viewRef} collapsable={false}>
       <AppText variant="secondary" color="danger" role="alert">
         {message}
       </AppText>

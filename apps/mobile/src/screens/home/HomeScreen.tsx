@@ -1,6 +1,29 @@
-import type { ReactElement } from "react";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Screen } from "../../components/Screen";
+import { SearchField } from "../../components/SearchField";
+import { HomeDashboard } from "../../features/home/components/HomeDashboard";
+import { HomeHeader } from "../../features/home/components/HomeHeader";
+import { PatientSearchResults } from "../../features/home/components/PatientSearchResults";
+import { spacing } from "../../theme";
 
 export function HomeScreen(): ReactElement {
-  return <ScreenHeader hideBack title="Home" />;
+  const [searchText, setSearchText] = useState("");
+
+  return (
+    <Screen disableScroll header={<HomeHeader />}>
+      <View style={styles.search}>
+        <SearchField label="Search patients" value={searchText} onChangeText={setSearchText} />
+      </View>
+      {searchText.trim() ? (
+        <PatientSearchResults searchText={searchText} onPatientOpened={() => setSearchText("")} />
+      ) : (
+        <HomeDashboard />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

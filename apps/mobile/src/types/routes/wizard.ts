@@ -1,5 +1,7 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 
+export type DocumentTypeChoice = Pick<DocumentBody, "type" | "kind">;
+
 export type WizardRoutes = {
   /** The wizard skips each step whose answer is given. */
   DocumentWizard: {
@@ -7,10 +9,13 @@ export type WizardRoutes = {
     draftId?: string;
     patientId?: string;
     /** A chosen type and kind; the wizard adds the kind's initial values. */
-    choice?: Pick<DocumentBody, "type" | "kind">;
+    choice?: DocumentTypeChoice;
     /** A prefilled body, such as a renewal, used as it is. */
     initialBody?: DocumentBody;
     replacesId?: string;
+    /** Ends at the body step, for a draft that is signed together with others. */
+    returnOnDone?: boolean;
   };
   SignTogether: { patientId: string; documentIds?: string[] };
+  SendDocuments: { patientId: string; documentIds: string[] };
 };

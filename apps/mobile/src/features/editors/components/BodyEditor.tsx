@@ -1,0 +1,19 @@
+import type { DocumentType } from "@rubrica/clinical/documents";
+import type { ComponentType, ReactElement } from "react";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { GeneralDocumentEditor } from "../../generalDocuments/components/GeneralDocumentEditor";
+import { PrescriptionEditor } from "../../prescriptions/components/PrescriptionEditor";
+import { CertificateEditor } from "./CertificateEditor";
+import { ExamEditor } from "./ExamEditor";
+
+const EDITORS: Record<DocumentType, ComponentType<BodyEditorProps>> = {
+  prescription: PrescriptionEditor,
+  exam: ExamEditor,
+  certificate: CertificateEditor,
+  other: GeneralDocumentEditor,
+};
+
+export function BodyEditor(props: BodyEditorProps): ReactElement {
+  const Editor = EDITORS[props.body.type];
+  return <Editor {...props} />;
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { useContentPadding } from "../../../components/useContentPadding";
+import { spacing } from "../../../theme";
+import { DocumentRow } from "../../documents/components/DocumentRow";
+import { useDocumentList } from "../../documents/hooks/useDocumentList";
+import { usePatientSearch } from "../../patients/hooks/usePatientSearch";
+import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
+import { HomeShortcuts } from "./HomeShortcuts";
+import { NewDocumentCard } from "./NewDocumentCard";
+import { NoDocumentsCard } from "./NoDocumentsCard";
+
+const RECENT_DOCUMENT_COUNT = 10;
+
+export function HomeDashboard(): ReactElement {
+  const contentPadding = useContentPadding();
+  const { documents, query } = useDocumentList({ limit: RECENT_DOCUMENT_COUNT });
+  // Also caches the patient list, which the wizard's picker needs offline.
+  const { patients } = usePatientSearch("");
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isLoaded = query.currentData !== undefined;
+
+  async function refreshDocuments(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, contentPadding]}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshDocuments} />}
+    >
+      <UnsyncedWorkNotice />
+      <NewDocumentCard />
+      <HomeShortcuts />
+      <View role="group" aria-label="Recent documents" style={styles.documents}>
+        <AppText variant="cardTitle" role="heading">
+          Recent documents
+        </AppText>
+        {documents.slice(0, RECENT_DOCUMENT_COUNT).map((document) => (
+          <DocumentRow key={document.id} document={document} />
+        ))}
+        {!isLoaded && <LoadStateCard subject="recent documents" query={query} />}
+        {isLoaded && documents.length === 0 && (
+          <NoDocumentsCard hasPatients={patients.length > 0} />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  documents: { gap: 8 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { IconTile } from "../../../components/IconTile";
+import { Touchable } from "../../../components/Touchable";
+import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+
+const SHORTCUTS = [
+  { route: "Templates", label: "Templates", icon: "copy-outline", tone: "primary" },
+  { route: "Protocols", label: "Protocols", icon: "git-branch-outline", tone: "success" },
+  {
+    route: "DecisionSupport",
+    label: "Decision support",
+    icon: "shield-half-outline",
+    tone: "warning",
+  },
+  { route: "Settings", label: "Settings", icon: "settings-outline", tone: "neutral" },
+] as const;
+
+const SHORTCUT_MIN_WIDTH = 66;
+
+export function HomeShortcuts(): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  // With large text the shortcuts wrap onto another row, and their labels stay whole.
+  const flexBasis = SHORTCUT_MIN_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Card style={styles.card}>
+      {SHORTCUTS.map(({ route, label, icon, tone }) => (
+        <Touchable
+          key={route}
+          role="button"
+          label={label}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.shortcut, { flexBasis }]}
+        >
+          <IconTile icon={icon} tone={tone} />
+          <AppText variant="badge" style={styles.label}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 0,
+    paddingVertical: 12,
+    paddingHorizontal: spacing.xs,
+  },
+  shortcut: { flexGrow: 1, alignItems: "center", gap: 4 },
+  label: { textAlign: "center" },
+});

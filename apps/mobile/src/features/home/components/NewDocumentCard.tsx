@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { Icon } from "../../../components/Icon";
+import { Touchable } from "../../../components/Touchable";
+import { colors, radii, spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+
+export function NewDocumentCard(): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const quickChoices = useDocumentChoices().filter(({ type }) => type !== "other");
+
+  return (
+    <View style={styles.card}>
+      <AppText variant="overline" color="accent">
+        Write, sign and send
+      </AppText>
+      <View style={styles.tiles}>
+        {quickChoices.map(({ type, kind, label, icon }) => (
+          <Touchable
+            key={type}
+            role="button"
+            label={`New ${label.toLowerCase()}`}
+            onPress={() => navigation.navigate("DocumentWizard", { choice: { type, kind } })}
+            style={styles.tile}
+          >
+            <Icon name={icon} color="accent" size={22} />
+            <AppText variant="badge" color="textOnDark" style={styles.tileLabel}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      <Button
+        icon="add"
+        label="New document"
+        onPress={() => navigation.navigate("DocumentWizard", {})}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: 14,
+    backgroundColor: colors.featureCard,
+    borderRadius: radii.card,
+  },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 4,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+    backgroundColor: colors.featureTile,
+    borderRadius: radii.tile,
+  },
+  tileLabel: { textAlign: "center" },
+});

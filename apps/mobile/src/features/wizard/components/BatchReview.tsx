@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Screen } from "../../../components/Screen";
+import { StateCard } from "../../../components/StateCard";
+import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { useBatchPreview } from "../hooks/useBatchPreview";
+import type { PatientDraft } from "../hooks/usePatientDrafts";
+import { BatchChecklist } from "./BatchChecklist";
+import { DraftPreview } from "./DraftPreview";
+import { IssueFooter } from "./IssueFooter";
+import { LocalPreviewNotice } from "./LocalPreviewNotice";
+import { PatientHeader } from "./PatientHeader";
+
+type Props = {
+  drafts: PatientDraft[];
+  context: PatientContext;
+  onSelectionChange: (id: string, isSelected: boolean) => void;
+};
+
+export function BatchReview({ drafts, context, onSelectionChange }: Props): ReactElement {
+  const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
+
+  return (
+    <Screen
+      header={<PatientHeader title="Sign together" context={context} />}
+      footer={
+        <IssueFooter
+          label={selectedCount > 1 ? `Issue ${selectedCount} documents` : "Issue"}
+          patient={context.patient}
+          preview={preview}
+          blockingReason={blockingReason}
+        />
+      }
+    >
+      <ArchivedPatientNotice patient={context.patient} />
+      {items.length > 0 ? (
+        <BatchChecklist items={items} context={context} onSelectionChange={onSelectionChange} />
+      ) : (
+        <StateCard
+          icon="documents-outline"
+          title="No drafts to sign"
+          message="Issued documents are in the patient's history."
+        />
+      )}
+      <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
+      <LocalPreviewNotice preview={preview} context={context} />
+      {items
+        .filter(({ isSelected }) => isSelected)
+        .map(({ id, body, original }) => (
+          <DraftPreview
+            key={id}
+            documentId={id}
+            body={body}
+            original={original}
+            context={context}
+            preview={preview}
+          />
+        ))}
+    </Screen>
+  );
+}

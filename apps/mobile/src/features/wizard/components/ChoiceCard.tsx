@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Icon, type IconName } from "../../../components/Icon";
+import { IconTile } from "../../../components/IconTile";
+import { Touchable } from "../../../components/Touchable";
+import { colors, radii, spacing } from "../../../theme";
+
+type Props = { label: string; description: string; icon: IconName; onPress: () => void };
+
+export function ChoiceCard({ label, description, icon, onPress }: Props): ReactElement {
+  return (
+    <Touchable
+      role="button"
+      label={label}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <IconTile icon={icon} />
+      <View style={styles.text}>
+        <AppText variant="item">{label}</AppText>
+        <AppText variant="secondary">{description}</AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    padding: spacing.sm,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.card,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import {
+  buildDocumentPrintout,
+  documentBodySchema,
+  type ClinicalDocument,
+  type DocumentBody,
+} from "@rubrica/clinical/documents";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../theme";
+import { AlertReview } from "../../decisionSupport/components/AlertReview";
+import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
+import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import { PrintoutView } from "../../printout/components/PrintoutView";
+import type { PreviewReview } from "../hooks/usePreviewReview";
+import { ReplacementNotice } from "./ReplacementNotice";
+
+type Props = {
+  documentId: string;
+  body: DocumentBody;
+  original: ClinicalDocument | undefined;
+  context: PatientContext;
+  preview: PreviewReview;
+};
+
+/** The server's alerts and printout. Until they arrive, the printout is built on the phone. */
+export function DraftPreview({
+  documentId,
+  body,
+  original,
+  context,
+  preview,
+}: Props): ReactElement {
+  const review = preview.reviews?.find(({ id }) => id === documentId);
+  const printout =
+    review?.printout ??
+    buildDocumentPrintout(documentBodySchema.safeParse(body).data ?? body, context, original);
+
+  return (
+    <View role="region" aria-label="Preview" style={styles.preview}>
+      {review && (
+        <AlertReview
+          report={review}
+          allergyTags={context.patient.allergies}
+          reviewedAlertIds={review.reviewedAlertIds}
+          onChange={(alertIds) => preview.setReviewedAlertIds(documentId, alertIds)}
+        />
+      )}
+      {original && <ReplacementNotice original={original} />}
+      <PrintoutView printout={printout} />
+      {review && body.type === "prescription" && <NoAlertsNote report={review} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { useWizardDraft } from "../hooks/useWizardDraft";
+import type { WizardParams, WizardStep } from "../wizardSteps";
+import { BodyStep } from "./BodyStep";
+import { PreviewStep } from "./PreviewStep";
+
+type Props = {
+  source: WizardParams;
+  step: WizardStep | undefined;
+  onPreview: () => void;
+  onExit: () => void;
+};
+
+/** Holds the draft open during the earlier steps too, so that stepping back keeps its text. */
+export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactElement | null {
+  const { draft, query } = useWizardDraft(source);
+
+  if (step !== "body" && step !== "preview") return null;
+  if (!draft) {
+    return (
+      <Screen header={<ScreenHeader title="Draft" />}>
+        <LoadStateCard subject="the draft" query={query} />
+      </Screen>
+    );
+  }
+  if (step === "preview") return <PreviewStep draft={draft} />;
+  return (
+    <BodyStep
+      draft={draft}
+      submitLabel={source.returnOnDone ? "Done" : "Preview"}
+      onSubmit={source.returnOnDone ? onExit : onPreview}
+      onDiscarded={onExit}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SigningCredential } from "@rubrica/clinical/accounts";
+import type { Patient } from "@rubrica/clinical/patients";
+import { useState, type ReactElement } from "react";
+import { isApiError } from "../../../api/errors";
+import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import type { MainNavigation } from "../../../types/navigation";
+import { SigningSheet } from "../../signing/components/SigningSheet";
+import { useIssueReviews } from "../hooks/useIssueReviews";
+import type { DocumentReview, PreviewReview } from "../hooks/usePreviewReview";
+
+const CONNECT_MESSAGE = "Connect to issue and send";
+
+function describeUnreviewedAlerts(reviews: DocumentReview[]): string | null {
+  const alertCount = reviews.flatMap(({ alerts, reviewedAlertIds }) =>
+    alerts.filter(({ id, severity }) => severity === "major" && !reviewedAlertIds.includes(id)),
+  ).length;
+  if (alertCount === 0) return null;
+  return alertCount === 1
+    ? "1 alert still needs your review."
+    : `${alertCount} alerts still need your review.`;
+}
+
+type Props = {
+  patient: Patient;
+  preview: PreviewReview;
+  label: string;
+  /** Disables the button, and is shown above it. */
+  blockingReason?: string | null;
+};
+
+/** Signs what `preview` shows, then moves on to sending. */
+export function IssueFooter({ patient, preview, label, blockingReason }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const issueReviews = useIssueReviews();
+  // Fixed when the sheet opens, so that nothing loaded behind it can be signed unseen.
+  const [reviewsToSign, setReviewsToSign] = useState<DocumentReview[] | null>(null);
+  const [wasPressedOffline, setWasPressedOffline] = useState(false);
+  const [rejectionMessage, setRejectionMessage] = useState<string | null>(null);
+  const { reviews, isDisconnected, reloadPreviews } = preview;
+  const disabledReason = patient.archived
+    ? "Restore this patient to issue."
+    : (blockingReason ?? describeUnreviewedAlerts(reviews ?? []));
+
+  function startSigning(): void {
+    setRejectionMessage(null);
+    setWasPressedOffline(isDisconnected);
+    if (!isDisconnected) setReviewsToSign(reviews);
+  }
+
+  async function signReviews(
+    signedReviews: DocumentReview[],
+    credential: SigningCredential,
+  ): Promise<void> {
+    try {
+      await issueReviews(signedReviews, credential);
+    } catch (error) {
+      if (!isApiError(error)) throw error;
+      if (error.code === "unreachable") throw { ...error, message: CONNECT_MESSAGE };
+      if (error.status !== 409 && error.status !== 422) throw error;
+      setReviewsToSign(null);
+      setRejectionMessage(error.message);
+      reloadPreviews();
+      return;
+    }
+    setReviewsToSign(null);
+    navigation.replace("SendDocuments", {
+      patientId: patient.id,
+      documentIds: signedReviews.map(({ id }) => id),
+    });
+  }
+
+  return (
+    <>
+      {rejectionMessage ? (
+        <AlertCard tone="danger" title="Nothing was issued" message={rejectionMessage} />
+      ) : null}
+      {wasPressedOffline && isDisconnected && (
+        <AlertCard tone="warning" title={CONNECT_MESSAGE} message="Your work is kept as a draft." />
+      )}
+      {disabledReason ? (
+        <AppText variant="label" color="danger" aria-live="polite">
+          {disabledReason}
+        </AppText>
+      ) : null}
+      <Button
+        icon="finger-print"
+        label={label}
+        disabled={disabledReason !== null || (!reviews && !isDisconnected)}
+        onPress={startSigning}
+      />
+      {reviewsToSign && (
+        <SigningSheet
+          title="Sign and issue"
+          onSign={(credential) => signReviews(reviewsToSign, credential)}
+          onClose={() => setReviewsToSign(null)}
+        />
+      )}
+    </>
+  );
+}

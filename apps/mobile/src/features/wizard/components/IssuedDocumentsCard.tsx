@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { IconTile } from "../../../components/IconTile";
+import { Row } from "../../../components/Row";
+import { useGetDocumentQuery } from "../../documents/api";
+
+function IssuedDocumentRow({ documentId }: { documentId: string }): ReactElement {
+  const { currentData: document } = useGetDocumentQuery(documentId);
+  return (
+    <Row>
+      <IconTile icon="checkmark-circle" tone="success" />
+      <View style={styles.text}>
+        <AppText variant="item">{document?.label ?? "Document"}</AppText>
+        <AppText variant="secondary">
+          {document?.verificationCode ? `Code ${document.verificationCode}` : "Signed"}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+type Props = { documentIds: string[] };
+
+export function IssuedDocumentsCard({ documentIds }: Props): ReactElement {
+  return (
+    <Card>
+      {documentIds.map((documentId) => (
+        <IssuedDocumentRow key={documentId} documentId={documentId} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import type { PreviewReview } from "../hooks/usePreviewReview";
+
+type Props = { preview: PreviewReview; context: PatientContext };
+
+export function LocalPreviewNotice({ preview, context }: Props): ReactElement | null {
+  if (preview.reviews || !preview.isDisconnected) return null;
+  const medicinesNote = context.areMedicinesUnavailable
+    ? ", without the patient's current medicines"
+    : "";
+  return (
+    <AlertCard
+      tone="warning"
+      title="Alerts have not been checked"
+      message={`This preview was made on this phone${medicinesNote}. It updates when you reconnect.`}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { formatAge, joinParts } from "@rubrica/clinical/common";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Badge } from "../../../components/Badge";
+import { Row } from "../../../components/Row";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { colors, spacing } from "../../../theme";
+import { AllergyBadges } from "../../patients/components/AllergyBadges";
+import type { DraftSaveStatus } from "../../sync/hooks/useDraft";
+
+const DRAFT_PILLS: Record<DraftSaveStatus, ComponentProps<typeof Badge>> = {
+  untouched: { label: "New", tone: "neutral", icon: "create-outline" },
+  saving: { label: "Saving", tone: "neutral", icon: "sync-outline" },
+  saved: { label: "Saved", tone: "success", icon: "cloud-done-outline" },
+  savedOnPhone: { label: "Saved on this phone", tone: "warning", icon: "phone-portrait-outline" },
+  failed: { label: "Save failed", tone: "danger", icon: "alert-circle" },
+};
+
+type Props = {
+  title: string;
+  context: DocumentContext;
+  saveStatus?: DraftSaveStatus;
+  action?: ReactNode;
+};
+
+/** Keeps the patient, their allergies and the draft pill in sight while the content scrolls. */
+export function PatientHeader({
+  title,
+  context: { patient, today },
+  saveStatus,
+  action,
+}: Props): ReactElement {
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={joinParts([patient.name, formatAge(patient.birthDate, today)])}
+        action={action}
+      />
+      <Row alignTop style={styles.strip}>
+        <ScrollView tabIndex={0} style={styles.allergies}>
+          <AllergyBadges patient={patient} />
+        </ScrollView>
+        {saveStatus && (
+          <Row style={styles.pill}>
+            <Badge {...DRAFT_PILLS[saveStatus]} />
+          </Row>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+  },
+  // Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
+  allergies: { flex: 1, maxHeight: 78 },
+  // Fits "Saving" and "Saved", so that autosave does not rewrap the allergies.
+  pill: { minWidth: 80, justifyContent: "flex-end" },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { Screen } from "../../../components/Screen";
+import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { useIssuedDocumentRedirect } from "../hooks/useIssuedDocumentRedirect";
+import { usePreviewReview } from "../hooks/usePreviewReview";
+import type { WizardDraft } from "../hooks/useWizardDraft";
+import { DraftPreview } from "./DraftPreview";
+import { IssueFooter } from "./IssueFooter";
+import { LocalPreviewNotice } from "./LocalPreviewNotice";
+import { PatientHeader } from "./PatientHeader";
+
+type Props = { draft: WizardDraft };
+
+export function PreviewStep({ draft }: Props): ReactElement {
+  const { entry, saveStatus, actions, context, original } = draft;
+  const preview = usePreviewReview(entry.id, async () => [await actions.flushDraft()]);
+  useIssuedDocumentRedirect(entry.id, preview.error);
+
+  return (
+    <Screen
+      header={<PatientHeader title="Check and sign" context={context} saveStatus={saveStatus} />}
+      footer={<IssueFooter label="Issue" patient={context.patient} preview={preview} />}
+    >
+      <ArchivedPatientNotice patient={context.patient} />
+      <LocalPreviewNotice preview={preview} context={context} />
+      {preview.reviews || preview.isDisconnected ? (
+        <DraftPreview
+          documentId={entry.id}
+          body={entry.content.body}
+          original={original}
+          context={context}
+          preview={preview}
+        />
+      ) : (
+        <LoadStateCard
+          subject="the preview"
+          query={{
+            error: preview.error,
+            isFetching: !preview.error,
+            refetch: preview.reloadPreviews,
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

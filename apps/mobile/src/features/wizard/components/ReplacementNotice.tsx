@@ -1,0 +1,32 @@
+import { formatShortDate } from "@rubrica/clinical/common";
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+import { Button } from "../../../components/Button";
+
+type Props = {
+  original: ClinicalDocument;
+  /** Turns the draft into an independent one, once `original` can no longer be replaced. */
+  onUnlink?: () => void;
+};
+
+export function ReplacementNotice({ original, onUnlink }: Props): ReactElement {
+  const description = `${original.label} of ${formatShortDate(original.date)}, code ${original.verificationCode}.`;
+  if (original.status !== "cancelled") {
+    return (
+      <AlertCard tone="primary" title="Issuing this cancels the original" message={description} />
+    );
+  }
+  return (
+    <AlertCard tone="warning" title="The original is already cancelled" message={description}>
+      {onUnlink && (
+        <Button
+          compact
+          variant="outlined"
+          label="Make this a separate document"
+          onPress={onUnlink}
+        />
+      )}
+    </AlertCard>
+  );
+}

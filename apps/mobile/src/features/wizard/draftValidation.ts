@@ -1,0 +1,47 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import {
+  documentBodySchema,
+  validateDocumentBody,
+  type ClinicalDocument,
+  type DocumentBody,
+} from "@rubrica/clinical/documents";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+
+/** Applies the server's checks in the server's order: the schema on save, then the rules for issue. */
+export function validateDraftBody(
+  body: DocumentBody,
+  context: DocumentContext,
+  original: ClinicalDocument | undefined,
+): FieldErrors {
+  const { data: parsedBody, error } = documentBodySchema.safeParse(body);
+  const schemaErrors = (error?.issues ?? []).map(({ path, message }) => [path.join("."), message]);
+  return {
+    ...validateDocumentBody(parsedBody ?? body, context, original),
+    ...Object.fromEntries(schemaErrors),
+  };
+}
+
+/**
+ * The paths of `body` that hold a value now or are in `previousPaths`. A removed item's paths drop
+ * out, so the next item at its index starts untouched.
+ */
+export function collectTouchedPaths(
+  body: DocumentBody,
+  previousPaths: ReadonlySet<string>,
+): Set<string> {
+  const touchedPaths = new Set<string>();
+
+  function visitValue(value: unknown, path: string): boolean {
+    const hasValue =
+      typeof value === "object" && value !== null
+        ? Object.entries(value)
+            .map(([key, child]) => visitValue(child, `${path}.${key}`))
+            .includes(true)
+        : Boolean(value) || value === 0;
+    if (hasValue || previousPaths.has(path)) touchedPaths.add(path);
+    return hasValue;
+  }
+
+  for (const [name, value] of Object.entries(body)) visitValue(value, name);
+  return touchedPaths;
+}

@@ -1,0 +1,51 @@
+import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
+import { useAppDispatch } from "../../../store/hooks";
+import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import { validateDraftBody } from "../draftValidation";
+import { uploadPatientDrafts } from "../uploadPatientDrafts";
+import type { PatientDraft } from "./usePatientDrafts";
+import { usePreviewReview, type PreviewReview } from "./usePreviewReview";
+
+export type BatchItem = PatientDraft & { errorMessages: string[] };
+
+type BatchPreview = {
+  items: BatchItem[];
+  selectedCount: number;
+  preview: PreviewReview;
+  blockingReason: string | null;
+};
+
+function getBlockingReason(selectedItems: BatchItem[]): string | null {
+  if (selectedItems.length === 0) return "Tick at least one draft.";
+  if (selectedItems.length > MAX_BATCH_DOCUMENT_COUNT)
+    return `Tick at most ${MAX_BATCH_DOCUMENT_COUNT} drafts.`;
+  const hasIncompleteItem = selectedItems.some(({ errorMessages }) => errorMessages.length > 0);
+  return hasIncompleteItem ? "Finish or untick each incomplete draft." : null;
+}
+
+/** Alerts span the selection, so any change to it reloads the previews. */
+export function useBatchPreview(drafts: PatientDraft[], context: PatientContext): BatchPreview {
+  const dispatch = useAppDispatch();
+
+  const items = drafts.map((draft) => ({
+    ...draft,
+    errorMessages: [
+      ...new Set(Object.values(validateDraftBody(draft.body, context, draft.original))),
+    ],
+  }));
+  const selectedItems = items.filter(({ isSelected }) => isSelected);
+
+  const contentKey = selectedItems.map(({ id, revision }) => `${id}@${revision}`).join();
+  const preview = usePreviewReview(contentKey, async () => {
+    const ids = selectedItems.slice(0, MAX_BATCH_DOCUMENT_COUNT).map(({ id }) => id);
+    await dispatch(uploadPatientDrafts(context.patient.id, ids));
+    return ids;
+  });
+
+  return {
+    items,
+    selectedCount: selectedItems.length,
+    preview,
+    blockingReason: getBlockingReason(selectedItems),
+  };
+}

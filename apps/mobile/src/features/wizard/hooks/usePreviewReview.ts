@@ -1,0 +1,80 @@
+import type { DocumentPreview } from "@rubrica/clinical/documents";
+import { useEffect, useEffectEvent, useState } from "react";
+import { isConnectionError } from "../../../api/errors";
+import { useIsOffline } from "../../../store/hooks";
+import { useLoadPreviewMutation } from "../../documents/api";
+
+/** The server's preview of one draft, with the alerts that have been ticked on it. */
+export type DocumentReview = DocumentPreview & { id: string; reviewedAlertIds: string[] };
+
+export type PreviewReview = {
+  /** Null until every preview has loaded. */
+  reviews: DocumentReview[] | null;
+  /** A failure other than a lost connection. */
+  error: unknown;
+  isDisconnected: boolean;
+  /** Clears the ticks too. */
+  reloadPreviews: () => void;
+  setReviewedAlertIds: (documentId: string, reviewedAlertIds: string[]) => void;
+};
+
+type LoadResult = { contentKey: string; reviews?: DocumentReview[]; error?: unknown };
+
+/**
+ * Loads the previews afresh when `contentKey` changes, and retries on reconnection. `uploadDrafts`
+ * resolves to the drafts' ids once the server has their latest content.
+ */
+export function usePreviewReview(
+  contentKey: string,
+  uploadDrafts: () => Promise<string[]>,
+): PreviewReview {
+  const isOffline = useIsOffline();
+  const [loadPreview] = useLoadPreviewMutation();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [lastResult, setLastResult] = useState<LoadResult | null>(null);
+  const result = lastResult?.contentKey === contentKey ? lastResult : null;
+  const reviews = result?.reviews ?? null;
+  const isLoaded = reviews !== null;
+
+  const loadReviews = useEffectEvent(async (): Promise<DocumentReview[]> => {
+    const ids = await uploadDrafts();
+    const signedWith = ids.length > 1 ? ids : undefined;
+    return Promise.all(
+      ids.map(async (id) => {
+        const preview = await loadPreview({ id, signedWith }).unwrap();
+        return { ...preview, id, reviewedAlertIds: [] };
+      }),
+    );
+  });
+
+  useEffect(() => {
+    if (isLoaded) return undefined;
+    let isCurrent = true;
+    loadReviews().then(
+      (loadedReviews) => isCurrent && setLastResult({ contentKey, reviews: loadedReviews }),
+      (error: unknown) => isCurrent && setLastResult({ contentKey, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [contentKey, isLoaded, isOffline, attemptCount]);
+
+  const hasConnectionError = isConnectionError(result?.error);
+  return {
+    reviews,
+    error: hasConnectionError ? null : result?.error,
+    isDisconnected: isOffline || hasConnectionError,
+    reloadPreviews() {
+      setLastResult(null);
+      setAttemptCount((count) => count + 1);
+    },
+    setReviewedAlertIds(documentId, reviewedAlertIds) {
+      setLastResult({
+        contentKey,
+        reviews: reviews?.map((review) =>
+          review.id === documentId ? { ...review, reviewedAlertIds } : review,
+        ),
+      });
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { createInitialBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import { useEffect, useEffectEvent, useState, type ComponentProps } from "react";
+import type { LoadStateCard } from "../../../components/LoadStateCard";
+import type { DraftEntry } from "../../../store/outboxEntries";
+import { useGetDocumentQuery } from "../../documents/api";
+import { usePatientContext, type PatientContext } from "../../editors/hooks/useDocumentContext";
+import { useDraft, type DraftActions, type DraftSaveStatus } from "../../sync/hooks/useDraft";
+import type { WizardParams } from "../wizardSteps";
+import { useIssuedDocumentRedirect } from "./useIssuedDocumentRedirect";
+
+export type WizardDraft = {
+  entry: DraftEntry;
+  saveStatus: DraftSaveStatus;
+  actions: DraftActions;
+  context: PatientContext;
+  /** The document that this draft replaces, once loaded. */
+  original: ClinicalDocument | undefined;
+};
+
+type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
+
+function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {
+  const [error, setError] = useState<unknown>(null);
+  useIssuedDocumentRedirect(draftId, error);
+
+  useEffect(() => {
+    if (!draftId || error) return;
+    actions.openDraft(draftId).catch(setError);
+  }, [draftId, actions, error]);
+
+  return { error, isFetching: !error, refetch: () => setError(null) };
+}
+
+/** Opens or starts the draft that `source` describes. `draft` is null while `query` is pending. */
+export function useWizardDraft(source: WizardParams): {
+  draft: WizardDraft | null;
+  query: LoadQuery;
+} {
+  const { draft: entry, saveStatus, actions } = useDraft();
+  const draftQuery = useExistingDraft(source.draftId, actions);
+  const { context, patientQuery } = usePatientContext(
+    entry?.content.patientId ?? source.patientId ?? null,
+  );
+  const original = useGetDocumentQuery(entry?.content.replacesId ?? skipToken).currentData;
+
+  const startNewDraft = useEffectEvent(() => {
+    if (source.draftId || entry || !context) return;
+    const body = source.initialBody ?? (source.choice && createInitialBody(source.choice, context));
+    if (!body) return;
+    actions.startDraft({
+      body,
+      patientId: context.patient.id,
+      patientName: context.patient.name,
+      templateId: null,
+      protocolId: null,
+      replacesId: source.replacesId ?? null,
+    });
+  });
+  const hasContext = context !== null;
+  useEffect(() => startNewDraft(), [hasContext]);
+
+  return {
+    draft: entry && context ? { entry, saveStatus, actions, context, original } : null,
+    query: draftQuery.error ? draftQuery : patientQuery,
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { PatientPicker } from "../../features/patients/components/PatientPicker";
+import { DocumentTypePicker } from "../../features/wizard/components/DocumentTypePicker";
+import { DraftSteps } from "../../features/wizard/components/DraftSteps";
+import { useWizardSteps } from "../../features/wizard/hooks/useWizardSteps";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard">): ReactElement {
+  const { step, progressLabel, draftSource, completeStep, exitWizard } = useWizardSteps(
+    route.params,
+  );
+
+  return (
+    <>
+      {step === "type" && (
+        <Screen header={<ScreenHeader title="New document" subtitle={progressLabel} />}>
+          <DocumentTypePicker onSelect={(choice) => completeStep({ choice })} />
+        </Screen>
+      )}
+      {step === "patient" && (
+        <Screen
+          disableScroll
+          header={<ScreenHeader title="Choose the patient" subtitle={progressLabel} />}
+        >
+          <PatientPicker onSelect={({ id }) => completeStep({ patientId: id })} />
+        </Screen>
+      )}
+      {draftSource && (
+        // Another patient or type starts another draft. The earlier one stays saved under its own patient.
+        <DraftSteps
+          key={[draftSource.patientId, draftSource.choice?.type, draftSource.choice?.kind].join()}
+          source={draftSource}
+          step={step}
+          onPreview={completeStep}
+          onExit={exitWizard}
+        />
+      )}
+    </>
+  );
+}
