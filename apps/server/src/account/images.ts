@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { createNotFoundError } from "../http/errors";
 
@@ -5,6 +6,20 @@ const IMAGE_URL_PREFIX = "/images/";
 
 export function toImageUrl(imageId: string | null): string | null {
   return imageId && IMAGE_URL_PREFIX + imageId;
+}
+
+/**
+ * Held until the transaction ends. Issuing takes it shared and replacing an image exclusive, so an
+ * image cannot be deleted between being read from the profile and being referenced by a document.
+ */
+export async function lockProfileImages(
+  tenant: Tenant,
+  mode: "shared" | "exclusive",
+): Promise<void> {
+  const lockFunction =
+    mode === "shared" ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
+  const lockName = `profile_images:${tenant.professionalId}`;
+  await sql`SELECT ${lockFunction}(hashtextextended(${lockName}, 0))`.execute(tenant.db);
 }
 
 export async function getImageDataUriById(tenant: Tenant, imageId: string): Promise<string> {

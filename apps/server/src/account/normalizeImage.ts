@@ -1,17 +1,24 @@
 import { MAX_IMAGE_PIXELS } from "@rubrica/clinical/common";
-import sharp from "sharp";
+import sharp, { type Metadata, type Sharp } from "sharp";
 import { createValidationError } from "../http/errors";
 
 export type NormalizedImage = { mediaType: string; content: Buffer };
 
 /** About 300 dpi at the largest printed size. */
-const MAX_SIDE_PIXELS = 800;
+const STORED_SIDE_PIXELS = 800;
+
+// libvips streams by rows, so its memory grows with the width. It holds an interlaced image whole.
+const MAX_SIDE_PIXELS = 10_000;
+const MAX_INTERLACED_PIXELS = 13_000_000;
 
 // Checked before libvips sees the file, so that its SVG, TIFF and HEIF parsers never run.
 const JPEG_PNG_OR_WEBP_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 // Each upload is decoded once, so the operation cache would only hold memory.
 sharp.cache(false);
+
+/** Conversions run one at a time, which bounds their total memory. */
+let previousConversion: Promise<unknown> = Promise.resolve();
 
 function rejectImage(message: string): never {
   throw createValidationError({ image: message });
@@ -21,23 +28,42 @@ function rejectMalformedImage(): never {
   return rejectImage("This image is damaged and cannot be read. Choose another.");
 }
 
+function validateDimensions({ width, height, isProgressive }: Metadata): void {
+  const maxPixels = isProgressive ? MAX_INTERLACED_PIXELS : MAX_IMAGE_PIXELS;
+  if (width * height > maxPixels) {
+    rejectImage(
+      `This image is too large. The limit for its format is ${maxPixels / 1e6} megapixels.`,
+    );
+  }
+  if (Math.max(width, height) > MAX_SIDE_PIXELS) {
+    rejectImage("This image is too large. The limit is 10,000 pixels a side.");
+  }
+}
+
+async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<NormalizedImage> {
+  const content = await image
+    .autoOrient()
+    .resize(STORED_SIDE_PIXELS, STORED_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
+    .toFormat(format)
+    .toBuffer()
+    .catch(rejectMalformedImage);
+  return { mediaType: `image/${format}`, content };
+}
+
 /** Applies the EXIF orientation, scales down and re-encodes, which drops all metadata. */
 export async function normalizeImage(upload: Buffer): Promise<NormalizedImage> {
   if (!JPEG_PNG_OR_WEBP_SIGNATURE.test(upload.toString("hex", 0, 12))) {
     rejectImage("Choose a JPEG, PNG or WebP image.");
   }
 
+  // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.
   const image = sharp(upload, { limitInputPixels: false, failOn: "error" });
-  const { width, height, hasAlpha } = await image.metadata().catch(rejectMalformedImage);
-  if (width * height > MAX_IMAGE_PIXELS) {
-    rejectImage(`This image is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
-  }
+  const metadata = await image.metadata().catch(rejectMalformedImage);
+  validateDimensions(metadata);
 
-  const { data, info } = await image
-    .autoOrient()
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .toFormat(hasAlpha ? "png" : "jpeg")
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectMalformedImage);
-  return { mediaType: `image/${info.format}`, content: data };
+  const conversion = previousConversion.then(() =>
+    convertImage(image, metadata.hasAlpha ? "png" : "jpeg"),
+  );
+  previousConversion = Promise.allSettled([conversion]);
+  return conversion;
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { ProfileImageKind } from "@rubrica/clinical/accounts";
 import type { Tenant } from "../db/tenantScope";
+import { lockProfileImages } from "./images";
 import type { NormalizedImage } from "./normalizeImage";
-import { updateProfessionalRow, type ProfessionalRow } from "./professionals";
+import { getProfessionalRow, updateProfessionalRow, type ProfessionalRow } from "./professionals";
 
 /** The same column names exist in `professionals` and `documents`. */
 const IMAGE_COLUMNS = { logo: "logo_image_id", signature: "signature_image_id" } as const;
@@ -46,12 +47,8 @@ export async function replaceProfileImage(
   image: NormalizedImage | null,
 ): Promise<ProfessionalRow> {
   const column = IMAGE_COLUMNS[kind];
-  const { previousImageId } = await tenant.db
-    .selectFrom("professionals")
-    .select(`${column} as previousImageId`)
-    .where("id", "=", tenant.professionalId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  await lockProfileImages(tenant, "exclusive");
+  const previousImageId = (await getProfessionalRow(tenant))[column];
 
   const imageId = image && (await insertImage(tenant, image));
   const row = await updateProfessionalRow(tenant, { [column]: imageId });

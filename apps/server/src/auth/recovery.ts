@@ -13,7 +13,7 @@ import {
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { runAsProfessional } from "../db/tenantScope";
-import { ApiError } from "../http/errors";
+import { ApiError, createNotFoundError } from "../http/errors";
 import { generateToken } from "../http/tokens";
 import {
   completeChallenge,
@@ -98,8 +98,13 @@ export async function resetPin(
     professionalId: tenant.professionalId,
     sessionId: tenant.sessionId,
   }));
+  await context.ownerDb
+    .selectFrom("challenges")
+    .select("id")
+    .where("id", "=", answer.challengeId)
+    .where("professional_id", "=", professionalId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("PIN reset"));
   const challenge = await verifyChallenge(context, answer, ["pin_reset"]);
-  if (challenge.professional_id !== professionalId) throw createExpiredCodeError();
 
   const pinHash = await hashPin(pin, context.settings.appSecret);
   await completeChallenge(context, challenge, async (db) => {

@@ -4,7 +4,7 @@ import { isApiError } from "../../../api/errors";
 import { Checkbox } from "../../../components/Checkbox";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { useBiometrics } from "../hooks/useBiometrics";
-import { useRetryableTask } from "../hooks/useRetryableTask";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { PinPad } from "./PinPad";
 
 type Props = {

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { getErrorMessage } from "../../../api/errors";
+import { showToast } from "../../../components/Toast";
+import { useProfessional } from "../../../store/hooks";
+import { useUpdateProfileMutation } from "../api";
+import { SwitchRow } from "./SwitchRow";
+
+export function NotificationsRow(): ReactElement {
+  const professional = useProfessional();
+  const [updateProfile, { isLoading }] = useUpdateProfileMutation();
+
+  async function saveChoice(notificationsEnabled: boolean): Promise<void> {
+    const { error } = await updateProfile({ notificationsEnabled });
+    if (error) showToast(getErrorMessage(error), "error");
+  }
+
+  return (
+    <SwitchRow
+      title="Notifications"
+      subtitle="When a document is delivered or viewed"
+      icon="notifications-outline"
+      tone="warning"
+      isOn={professional.notificationsEnabled}
+      disabled={isLoading}
+      onChange={saveChoice}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import type { ProfileImageKind } from "@rubrica/clinical/accounts";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { FieldFrame } from "../../../components/FieldFrame";
+import { Icon } from "../../../components/Icon";
+import { IconButton } from "../../../components/IconButton";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Row } from "../../../components/Row";
+import { showToast } from "../../../components/Toast";
+import { colors, radii, sizes } from "../../../theme";
+import { StoredImage } from "../../images/components/StoredImage";
+import { pickImage } from "../../images/pickImage";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { useReplaceProfileImageMutation } from "../api";
+
+const PICKER_MESSAGES = {
+  cancelled: undefined,
+  denied: "Rubrica has no access to your photos. Allow it in the phone's settings to add an image.",
+  tooLarge: "This image is over 10 MB. Choose a smaller one.",
+  unreadable: "This image could not be read. Choose another.",
+};
+
+type Props = { kind: ProfileImageKind; label: string; hint: string; url: string | null };
+
+/** Saves each change at once. */
+export function ProfileImageField({ kind, label, hint, url }: Props): ReactElement {
+  const [replaceProfileImage] = useReplaceProfileImageMutation();
+  const [pickerMessage, setPickerMessage] = useState<string>();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const upload = useRetryableTask(async (content: ArrayBuffer | null) => {
+    await replaceProfileImage({ kind, content }).unwrap();
+    showToast(`${label} ${content ? "saved" : "removed"}.`);
+  });
+
+  async function chooseImage(): Promise<void> {
+    setPickerMessage(undefined);
+    const image = await pickImage();
+    if (image.status === "picked") await upload.runTask(image.content);
+    else setPickerMessage(PICKER_MESSAGES[image.status]);
+  }
+
+  function removeImage(): void {
+    setIsConfirmingRemoval(false);
+    void upload.runTask(null);
+  }
+
+  const actionLabel = url ? "Replace" : "Choose";
+  return (
+    <FieldFrame label={label} hint={hint} error={pickerMessage}>
+      <Row>
+        <View style={styles.thumbnail}>
+          {url ? (
+            <StoredImage url={url} label={`Your ${kind}`} style={styles.image} />
+          ) : (
+            <Icon name="image-outline" />
+          )}
+        </View>
+        <Button
+          grow
+          compact
+          variant="tinted"
+          label={actionLabel}
+          accessibleName={`${actionLabel} ${kind}`}
+          isLoading={upload.isRunning}
+          onPress={chooseImage}
+        />
+        {url && (
+          <IconButton
+            icon="trash-outline"
+            tone="danger"
+            label={`Remove ${kind}`}
+            disabled={upload.isRunning}
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        )}
+      </Row>
+      <RequestErrorCard error={upload.error} onRetry={upload.retryTask} />
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          isDestructive
+          title={`Remove the ${kind}?`}
+          message="New documents print without it. Issued ones keep it."
+          confirmLabel="Remove"
+          onConfirm={removeImage}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 92,
+    height: sizes.field,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.control,
+  },
+  image: { width: 80, height: sizes.touchTarget },
+});

@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { passwordConfirmationSchema, pinSchema } from "@rubrica/clinical/accounts";
+import type { ReactElement } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { showToast } from "../../components/Toast";
+import { PasswordField, PinField } from "../../features/auth/components/CredentialFields";
+import { SubmitButton } from "../../features/auth/components/SubmitButton";
+import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { useSetPinMutation } from "../../features/signing/api";
+import { NewPinFields, newPinSchema } from "../../features/signing/components/NewPinFields";
+import { useProfessional } from "../../store/hooks";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement {
+  const { hasPin } = useProfessional();
+  const [setPin] = useSetPinMutation();
+  const formSchema = newPinSchema.safeExtend({
+    ...passwordConfirmationSchema.shape,
+    currentPin: hasPin ? pinSchema : pinSchema.optional(),
+  });
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { pin: "", repeatedPin: "", password: "" },
+  });
+  const submission = useFormSubmission(form, async ({ pin, currentPin, password }) => {
+    await setPin({ pin, currentPin, password }).unwrap();
+    showToast("PIN saved.");
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={hasPin ? "Change PIN" : "Set PIN"} />}
+      footer={<SubmitButton label="Save PIN" submission={submission} />}
+    >
+      <FormProvider {...form}>
+        <Card>
+          {hasPin && (
+            <PinField
+              control={form.control}
+              name="currentPin"
+              label="Current PIN"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus("pin")}
+            />
+          )}
+          <NewPinFields />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            enterKeyHint="done"
+            onSubmitEditing={submission.submitForm}
+          />
+        </Card>
+      </FormProvider>
+      {hasPin && (
+        <Button
+          variant="link"
+          label="Forgot PIN?"
+          onPress={() => navigation.replace("PinRecovery")}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { foldText } from "@rubrica/clinical/common";
+import { FlashList } from "@shopify/flash-list";
+import { useCalendars } from "expo-localization";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { ListRow } from "../../components/ListRow";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { RequestErrorCard } from "../../components/RequestErrorCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SearchField } from "../../components/SearchField";
+import { useContentPadding } from "../../components/useContentPadding";
+import { useListTimeZonesQuery, useUpdateProfileMutation } from "../../features/settings/api";
+import { formatTimeZone } from "../../features/settings/timeZoneNames";
+import { useProfessional } from "../../store/hooks";
+import { spacing } from "../../theme";
+import type { MainScreenProps } from "../../types/navigation";
+import { useRetryableTask } from "../../utils/useRetryableTask";
+
+export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): ReactElement {
+  const currentTimeZone = useProfessional().timeZone;
+  const deviceTimeZone = useCalendars()[0].timeZone;
+  const contentPadding = useContentPadding();
+  const [searchText, setSearchText] = useState("");
+  const query = useListTimeZonesQuery();
+  const [updateProfile] = useUpdateProfileMutation();
+  const save = useRetryableTask(async (timeZone: string) => {
+    await updateProfile({ timeZone }).unwrap();
+    navigation.popTo("Settings");
+  });
+
+  const timeZones = query.currentData
+    ? new Set([currentTimeZone, deviceTimeZone ?? currentTimeZone, ...query.currentData.timeZones])
+    : [];
+  const matchingTimeZones = [...timeZones].filter((timeZone) =>
+    foldText(`${formatTimeZone(timeZone)} ${timeZone}`).includes(foldText(searchText)),
+  );
+
+  function renderTimeZone({ item: timeZone }: { item: string }): ReactElement {
+    const isCurrent = timeZone === currentTimeZone;
+    return (
+      <ListRow
+        flat
+        title={formatTimeZone(timeZone)}
+        subtitle={timeZone === deviceTimeZone ? "This phone's time zone" : undefined}
+        trailing={isCurrent && <Icon name="checkmark-circle" color="primary" />}
+        trailingLabel={isCurrent ? "selected" : undefined}
+        onPress={() => void save.runTask(timeZone)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      disableScroll
+      header={<ScreenHeader title="Time zone" subtitle="Dates your documents" />}
+    >
+      <View style={styles.search}>
+        <SearchField label="Search by city" value={searchText} onChangeText={setSearchText} />
+        <RequestErrorCard error={save.error} onRetry={save.retryTask} />
+      </View>
+      <FlashList
+        data={matchingTimeZones}
+        keyExtractor={(timeZone) => timeZone}
+        renderItem={renderTimeZone}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentPadding}
+        ListEmptyComponent={
+          query.currentData ? (
+            <AppText variant="secondary">No match. Try the nearest large city.</AppText>
+          ) : (
+            <LoadStateCard subject="time zones" query={query} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
