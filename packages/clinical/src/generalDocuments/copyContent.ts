@@ -7,7 +7,8 @@ import {
   type GeneralContent,
 } from "./content";
 import type { FieldDefinition, FieldScope } from "./definition";
-import { hasValue, isFieldApplicable } from "./fieldValues";
+import { hasValue, isFieldApplicable, readText } from "./fieldValues";
+import { listBlankNamesInTexts } from "./mergeFields";
 import { replacePatientDetails } from "./patientDetails";
 import { readPlanRows } from "./rows";
 import { mapTypedTexts } from "./typedTexts";
@@ -71,6 +72,9 @@ export function toTemplateContent(
 ): GeneralContent {
   const template = pickContent(source, context ? ["reusable"] : TEMPLATE_SCOPES);
   const { rows } = template.fields;
+  // A site such as "Tooth [[Tooth]]" came from a template, and is asked for again.
+  const site = readText(source.fields.site);
+  if (listBlankNamesInTexts([site]).length > 0) template.fields.site = site;
   if (rows) template.fields.rows = readPlanRows(rows).map((row) => ({ ...row, teeth: "" }));
   return context
     ? mapTypedTexts(template, (text) => replacePatientDetails(text, context))

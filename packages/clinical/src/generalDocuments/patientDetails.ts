@@ -1,5 +1,6 @@
 import { formatAge, formatLongDate, formatShortDate, languageSchema } from "../common";
 import type { DocumentContext } from "../printouts";
+import { listOfferedMedicines } from "./historyFields";
 import { formatBlank, formatMergeField, PLACEHOLDER_PATTERN } from "./mergeFields";
 
 type DetailRule = {
@@ -33,9 +34,8 @@ function createLiteralPattern(texts: readonly string[]): string {
     .join("|");
 }
 
-function createListPattern(items: readonly string[]): string {
-  const item = createLiteralPattern(items);
-  return item && `(?:${item})(?:${LIST_SEPARATOR}(?:${item}))*`;
+function createListPattern(itemPattern: string): string {
+  return itemPattern && `(?:${itemPattern})(?:${LIST_SEPARATOR}(?:${itemPattern}))*`;
 }
 
 /** Matches the letters and digits of `identifier` with any punctuation between them. */
@@ -84,6 +84,30 @@ function listNameRules(name: string): DetailRule[] {
   ];
 }
 
+/** Details that no merge field can supply for the next patient, so a blank asks for them. */
+function listBlankRules(context: DocumentContext): DetailRule[] {
+  const years = parseInt(formatAge(context.patient.birthDate, context.today), 10);
+  // A medicine line starts with the drug's name, which ends at its strength or at punctuation.
+  const drugNames = listOfferedMedicines(context).map((line) =>
+    line.replace(/(\s[\d(·–—]|[:,]).*/s, ""),
+  );
+  const drug = createLiteralPattern(drugNames);
+  return [
+    {
+      pattern: `${years}(?=[ -]year[ -]old)|(?<=aged? )${years}`,
+      replacement: formatBlank("Age in years"),
+    },
+    {
+      pattern: createListPattern(drug && `(?:${drug})(?:\\s+\\d[\\d.,]*\\s*(?:mcg|mg|g|ml))?`),
+      replacement: formatBlank("Medicine"),
+    },
+    {
+      pattern: `(?<=(?:tooth|teeth|dentes?) )${createListPattern("[1-8][1-8]")}`,
+      replacement: formatBlank("Tooth"),
+    },
+  ];
+}
+
 function listDetailRules(context: DocumentContext): DetailRule[] {
   const { patient, professional, today } = context;
   const { birthDate } = patient;
@@ -97,11 +121,8 @@ function listDetailRules(context: DocumentContext): DetailRule[] {
   const patternsByField = {
     "professional.name": createLiteralPattern([professional.name]),
     "patient.email": createLiteralPattern([patient.email ?? ""]),
-    "patient.medicines": createListPattern([
-      ...context.currentMedicines,
-      ...context.unstatedMedicines,
-    ]),
-    "patient.allergies": createListPattern(patient.allergies),
+    "patient.medicines": createListPattern(createLiteralPattern(listOfferedMedicines(context))),
+    "patient.allergies": createListPattern(createLiteralPattern(patient.allergies)),
     "patient.birthDate": `${writtenBirthDates}|0?${day}[./-]0?${month}[./-]${year}`,
     "patient.age": createLiteralPattern(
       languages.map((language) => formatAge(birthDate, today, language)),
@@ -113,7 +134,7 @@ function listDetailRules(context: DocumentContext): DetailRule[] {
     pattern,
     replacement: formatMergeField(name),
   }));
-  return [...fieldRules, ...listNameRules(patient.name)];
+  return [...fieldRules, ...listNameRules(patient.name), ...listBlankRules(context)];
 }
 
 function applyRules(text: string, candidateRules: readonly DetailRule[]): string {

@@ -78,7 +78,7 @@ export const fitness = defineKind({
           key: "restrictions",
           type: "prose",
           label: "Restrictions",
-          scope: "patient",
+          scope: "document",
           condition: { key: "outcome", values: ["restricted"] },
           requiredMessage: "Say what the restrictions are.",
         },
