@@ -1,12 +1,14 @@
 import {
   calendarDateSchema,
-  foldText,
   idSchema,
-  toothSchema,
   type CalendarDate,
   type Page,
 } from "@rubrica/clinical/common";
-import type { HistoryEntry, HistoryQuery } from "@rubrica/clinical/history";
+import {
+  parseHistorySearch,
+  type HistoryEntry,
+  type HistoryQuery,
+} from "@rubrica/clinical/history";
 import { CompiledQuery } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor } from "../db/keyset";
@@ -75,19 +77,6 @@ function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
   return cursorKey && cursorKey[0] <= to ? cursorKey : [to, MAX_EPOCH_MS, MAX_UUID];
 }
 
-/** Every word must match. A tooth number matches only whole, so "36" skips "360 mg". */
-function parseSearch(searchText: string): { likePatterns: string[]; toothPatterns: string[] } {
-  const words = foldText(searchText)
-    .split(/[\s,#-]+/)
-    .filter(Boolean);
-  return {
-    likePatterns: words.map(toContainsPattern),
-    toothPatterns: words
-      .filter((word) => toothSchema.safeParse(word).success)
-      .map((tooth) => `\\m${tooth}(?!\\d)`),
-  };
-}
-
 /** Documents and events of one patient, newest first. Throws a 404 for an unknown patient. */
 export async function listHistory(
   tenant: Tenant,
@@ -95,7 +84,7 @@ export async function listHistory(
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
-  const { likePatterns, toothPatterns } = parseSearch(query.q ?? "");
+  const { words, toothPatterns } = parseHistorySearch(query.q ?? "");
   const { rows } = await tenant.db.executeQuery<TimelineRow>(
     CompiledQuery.raw(TIMELINE_SQL, [
       tenant.professionalId,
@@ -106,7 +95,7 @@ export async function listHistory(
       query.from ?? MIN_DATE,
       query.type ?? null,
       query.status ?? null,
-      likePatterns,
+      words.map(toContainsPattern),
       toothPatterns,
       query.limit + 1,
     ]),

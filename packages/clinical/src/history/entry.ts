@@ -3,7 +3,7 @@ import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
 import { documentStatusSchema, documentTypeSchema } from "../documents";
 import { documentKindSchema } from "../generalDocuments";
 import { patientSchema } from "../patients";
-import { noteAmendmentSchema, noteCategorySchema } from "./notes";
+import { isEnteredInError, noteAmendmentSchema, noteCategorySchema } from "./notes";
 
 const baseEntrySchema = z.object({
   id: z.uuid(),
@@ -62,6 +62,12 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export function isDocumentEntry(entry: HistoryEntry): entry is DocumentHistoryEntry {
   return "status" in entry;
+}
+
+/** True for a draft, a cancelled document or a note entered in error: none of them is treatment. */
+export function isVoidEntry(entry: HistoryEntry): boolean {
+  if (isDocumentEntry(entry)) return entry.status === "draft" || entry.status === "cancelled";
+  return entry.type === "note" && isEnteredInError(entry);
 }
 
 const historyFiltersSchema = z

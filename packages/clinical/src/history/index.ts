@@ -2,3 +2,4 @@ export * from "./entry";
 export * from "./events";
 export * from "./leave";
 export * from "./notes";
+export * from "./search";

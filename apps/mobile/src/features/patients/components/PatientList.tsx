@@ -64,7 +64,6 @@ export function PatientList({
       subject="patients"
       data={patients}
       emptyState={renderEmptyState()}
-      keyboardDismissMode="on-drag"
       renderItem={({ item }) => <PatientRow patient={item} onPress={() => onSelect(item)} />}
     />
   );

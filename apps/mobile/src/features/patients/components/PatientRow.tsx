@@ -5,15 +5,9 @@ import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
 import { ListRow } from "../../../components/ListRow";
 import { useToday } from "../../../store/hooks";
-import type { PatientEntry } from "../../../store/outboxEntries";
-import { usePatientOutboxEntry } from "../hooks/useLocalPatient";
+import { useSyncBadge } from "../hooks/useSyncBadge";
 
-function getBadge(
-  patient: Patient,
-  entry?: PatientEntry,
-): ComponentProps<typeof Badge> | undefined {
-  if (entry?.rejection) return { label: "Could not sync", tone: "danger" };
-  if (entry) return { label: "On this phone", tone: "warning" };
+function getRecordBadge(patient: Patient): ComponentProps<typeof Badge> | undefined {
   if (patient.archived) return { label: "Archived" };
   return patient.allergies.length > 0 ? { label: "Allergy", tone: "danger" } : undefined;
 }
@@ -22,7 +16,7 @@ type Props = { patient: Patient; onPress: () => void };
 
 export function PatientRow({ patient, onPress }: Props): ReactElement {
   const today = useToday();
-  const badge = getBadge(patient, usePatientOutboxEntry(patient.id));
+  const badge = useSyncBadge(patient.id) ?? getRecordBadge(patient);
   const { name, birthDate, taxId } = patient;
   const ageLine = joinParts([formatAge(birthDate, today), formatShortDate(birthDate)]);
   return (

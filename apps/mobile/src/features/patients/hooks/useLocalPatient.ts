@@ -6,7 +6,7 @@ import { useAppSelector, useProfessional } from "../../../store/hooks";
 import type { PatientEntry } from "../../../store/outboxEntries";
 import { pickNewestRevision, selectListedPatient, toUnsyncedPatient } from "../localPatients";
 
-export function usePatientOutboxEntry(id: string | null): PatientEntry | undefined {
+function usePatientOutboxEntry(id: string | null): PatientEntry | undefined {
   const entry = useAppSelector((state) => (id === null ? undefined : state.outbox.entries[id]));
   return entry?.kind === "patient" ? entry : undefined;
 }

@@ -5,8 +5,8 @@ import {
   parsePatientSearch,
   type Patient,
 } from "@rubrica/clinical/patients";
-import { useEffect, useMemo, type ComponentProps } from "react";
-import type { PagedList } from "../../../components/PagedList";
+import { useEffect, useMemo } from "react";
+import type { PagedQuery } from "../../../components/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
@@ -15,7 +15,7 @@ import { pickNewestRevision, toUnsyncedPatient } from "../localPatients";
 
 type PatientSearchResult = {
   patients: Patient[];
-  query: ComponentProps<typeof PagedList>["query"];
+  query: PagedQuery;
 };
 
 /** One copy of each patient: the unsynced edit, else the newest revision. */

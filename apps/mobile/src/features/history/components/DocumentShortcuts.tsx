@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "../../../components/Button";
+import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+
+/** The three document types, then the three most-used kinds. */
+const SHORTCUT_COUNT = 6;
+
+type Props = { patientId: string };
+
+export function DocumentShortcuts({ patientId }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const choices = useDocumentChoices({ cachedOnly: true }).slice(0, SHORTCUT_COUNT);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <Button
+        compact
+        variant="outlined"
+        icon="git-branch-outline"
+        label="Apply protocol"
+        onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
+      />
+      {choices.map(({ type, kind, label, icon }) => (
+        <Button
+          key={label}
+          compact
+          variant="outlined"
+          icon={icon}
+          label={label}
+          accessibleName={`New: ${label}`}
+          onPress={() =>
+            navigation.navigate("DocumentWizard", { patientId, choice: { type, kind } })
+          }
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Scrolls to the screen's edges, past the page gutters.
+  scrollView: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,55 @@
+import { formatLongDate, formatShortDate, joinParts } from "@rubrica/clinical/common";
+import type { NoteHistoryEntry } from "@rubrica/clinical/history";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { colors, spacing } from "../../../theme";
+
+type Props = { note: NoteHistoryEntry };
+
+export function NoteCard({ note }: Props): ReactElement {
+  const { label, summary, date, recordedDate, amendments } = note;
+  const errorMark = amendments.find(({ kind }) => kind === "error");
+  const addenda = amendments.filter(({ kind }) => kind === "addendum");
+  const textStyle = errorMark && styles.struck;
+  return (
+    <Card
+      title={label}
+      subtitle={joinParts([
+        formatLongDate(date),
+        recordedDate !== date && `Recorded ${formatShortDate(recordedDate)}`,
+      ])}
+    >
+      {errorMark && (
+        <AlertCard
+          tone="danger"
+          title="Entered in error"
+          message={`${formatShortDate(errorMark.date)}: ${errorMark.text}`}
+        />
+      )}
+      <AppText selectable style={textStyle}>
+        {summary}
+      </AppText>
+      {addenda.map((addendum) => (
+        <View key={addendum.id} style={styles.addendum}>
+          <AppText variant="overline">Addendum · {formatShortDate(addendum.date)}</AppText>
+          <AppText selectable style={textStyle}>
+            {addendum.text}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  addendum: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  struck: { textDecorationLine: "line-through" },
+});

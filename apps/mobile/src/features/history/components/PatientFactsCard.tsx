@@ -1,0 +1,89 @@
+import { formatPhone, formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { LEAVE_WINDOW_DAYS, type PatientOverview } from "@rubrica/clinical/history";
+import type { Patient } from "@rubrica/clinical/patients";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Row } from "../../../components/Row";
+import { Touchable } from "../../../components/Touchable";
+import { colors, spacing } from "../../../theme";
+import { AllergyBadges } from "../../patients/components/AllergyBadges";
+
+/** Longer notes collapse, so that they cannot push the current medicines off the screen. */
+const MAX_SHORT_NOTES_LENGTH = 90;
+
+function PatientNotes({ notes }: { notes: string }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (notes.length <= MAX_SHORT_NOTES_LENGTH) {
+    return (
+      <AppText variant="secondary" color="text">
+        {notes}
+      </AppText>
+    );
+  }
+  return (
+    <Touchable
+      role="button"
+      label={notes}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Row alignTop>
+        <AppText
+          variant="secondary"
+          color="text"
+          numberOfLines={isExpanded ? undefined : 2}
+          style={styles.column}
+        >
+          {notes}
+        </AppText>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} />
+      </Row>
+    </Touchable>
+  );
+}
+
+function Fact({ label, value = "–" }: { label: string; value?: string }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
+      <AppText variant="secondary">{label}</AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
+    </View>
+  );
+}
+
+function formatLeave(dayCount: number): string {
+  if (dayCount === 0) return "None";
+  return dayCount === 1 ? "1 day" : `${dayCount} days`;
+}
+
+type Props = { patient: Patient; overview: PatientOverview | undefined };
+
+export function PatientFactsCard({ patient, overview }: Props): ReactElement {
+  const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email]);
+  const lastEntry = overview?.lastEntryDate ? formatShortDate(overview.lastEntryDate) : "None";
+  return (
+    <Card role="region" aria-label="Patient summary">
+      <AllergyBadges patient={patient} />
+      {patient.notes ? <PatientNotes notes={patient.notes.trim()} /> : null}
+      <Row alignTop style={styles.facts}>
+        <Fact label="Last entry" value={overview && lastEntry} />
+        <Fact
+          label={`Leave, last ${LEAVE_WINDOW_DAYS} days`}
+          value={overview && formatLeave(overview.leaveDayCount)}
+        />
+      </Row>
+      <AppText variant="secondary" selectable>
+        {contacts || "No phone or e-mail recorded"}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  fact: { flexGrow: 1, flexShrink: 1 },
+  column: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { PatientOverview } from "@rubrica/clinical/history";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { CurrentMedicinesCard } from "../../medicines/components/CurrentMedicinesCard";
+import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
+import { DocumentShortcuts } from "./DocumentShortcuts";
+import { PatientFactsCard } from "./PatientFactsCard";
+import { WaitingDraftsCard } from "./WaitingDraftsCard";
+
+type Props = {
+  patient: Patient;
+  overview: PatientOverview | undefined;
+  onShowMedicines: () => void;
+  onShowDrafts: () => void;
+};
+
+export function PatientSummary({
+  patient,
+  overview,
+  onShowMedicines,
+  onShowDrafts,
+}: Props): ReactElement {
+  const isLocalOnly = useIsLocalOnlyPatient(patient.id);
+  return (
+    <>
+      <ArchivedPatientNotice patient={patient} />
+      <PatientFactsCard patient={patient} overview={overview} />
+      {!isLocalOnly && <CurrentMedicinesCard patient={patient} onShowAll={onShowMedicines} />}
+      <DocumentShortcuts patientId={patient.id} />
+      <UnsyncedWorkNotice />
+      <WaitingDraftsCard
+        patientId={patient.id}
+        storedDrafts={overview?.drafts ?? []}
+        onShowAll={onShowDrafts}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { createEmptyBody } from "@rubrica/clinical/documents";
+import { createHistoryLetterContent } from "@rubrica/clinical/generalDocuments";
+import type { HistoryEntry } from "@rubrica/clinical/history";
+import { buildTreatmentLines } from "@rubrica/clinical/medicines";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Row } from "../../../components/Row";
+import type { MainNavigation } from "../../../types/navigation";
+import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
+import { useGetMedicinesQuery } from "../../medicines/api";
+
+const LETTERS = [
+  { kind: "insurer-letter", label: "Insurer", variant: "tinted" },
+  { kind: "report", label: "Report", variant: "tinted" },
+  { kind: "referral", label: "Refer", variant: "solid" },
+] as const;
+
+type Props = { patientId: string; entries: HistoryEntry[]; onEnd: () => void };
+
+/** Starts a letter that lists the treatment in `entries`. */
+export function SelectionActions({ patientId, entries, onEnd }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const context = useDocumentContext(patientId);
+  const { currentData: medicines, error, refetch } = useGetMedicinesQuery(patientId);
+
+  function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {
+    if (!context || !medicines) return;
+    const lines = buildTreatmentLines(entries, medicines, context.professional.documentLanguage);
+    const content = createHistoryLetterContent(kind, lines, context);
+    const initialBody = { ...createEmptyBody("other", kind), ...content };
+    navigation.navigate("DocumentWizard", { patientId, initialBody });
+    onEnd();
+  }
+
+  return (
+    <>
+      {!medicines && <RequestErrorCard error={error} onRetry={refetch} />}
+      <Row>
+        <AppText variant="label" role="status" aria-live="polite" style={styles.count}>
+          {entries.length === 0
+            ? "Tick the entries for a letter"
+            : `${entries.length} ticked for a letter`}
+        </AppText>
+        <Button
+          compact
+          variant="link"
+          label="Cancel"
+          accessibleName="Cancel selection"
+          onPress={onEnd}
+        />
+      </Row>
+      <Row>
+        {LETTERS.map(({ kind, label, variant }) => (
+          <Button
+            key={kind}
+            grow
+            variant={variant}
+            label={label}
+            disabled={entries.length === 0 || !context || !medicines}
+            onPress={() => startLetter(kind)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flex: 1 } });

@@ -1,0 +1,135 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { isDocumentEntry, isVoidEntry, type HistoryEntry } from "@rubrica/clinical/history";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Badge } from "../../../components/Badge";
+import { IconTile } from "../../../components/IconTile";
+import { Row } from "../../../components/Row";
+import { Touchable } from "../../../components/Touchable";
+import { useAppDispatch } from "../../../store/hooks";
+import { colors, radii, sizes, spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useSyncBadge } from "../../patients/hooks/useSyncBadge";
+import { cacheNote } from "../api";
+import { getEntryBadge, getEntryIcon, getEntryRemark } from "../entryAppearance";
+import { RepeatButton } from "./RepeatButton";
+
+// More than the visible lines hold. Laying out a whole 20,000-character note would slow scrolling.
+const MAX_EXCERPT_LENGTH = 400;
+
+function getExcerpt(text: string | null): string {
+  return (text ?? "").slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ").trim();
+}
+
+type Props = {
+  patientId: string;
+  entry: HistoryEntry;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onToggle: (entry: HistoryEntry) => void;
+};
+
+export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const dispatch = useAppDispatch();
+  const badge = useSyncBadge(entry.type === "note" ? entry.id : null) ?? getEntryBadge(entry);
+  const isSelecting = isSelected !== undefined;
+  const isVoid = isVoidEntry(entry);
+  const hasScreen = isDocumentEntry(entry) || entry.type === "note";
+  const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft";
+  const date = formatShortDate(entry.date);
+  const summary = hasScreen ? getExcerpt(entry.summary) : entry.summary;
+  const remark = getExcerpt(getEntryRemark(entry));
+  const isWithdrawn = isVoid && remark !== "";
+
+  function openEntry(): void {
+    if (entry.type === "note") {
+      dispatch(cacheNote(patientId, entry));
+      navigation.navigate("NoteDetail", { patientId, noteId: entry.id });
+    } else if (isRepeatable) navigation.navigate("DocumentDetail", { documentId: entry.id });
+    else navigation.navigate("DocumentWizard", { draftId: entry.id });
+  }
+
+  const content = (
+    <>
+      <Row>
+        {isSelecting ? (
+          <IconTile icon={isSelected ? "checkbox" : "square-outline"} size={40} />
+        ) : (
+          <IconTile {...getEntryIcon(entry)} size={40} />
+        )}
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" numberOfLines={hasScreen ? 2 : undefined}>
+            {entry.label}
+          </AppText>
+          <AppText variant="secondary">{date}</AppText>
+        </View>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <View style={[styles.details, isRepeatable && styles.besideRepeat]}>
+        {summary ? (
+          <AppText
+            variant="secondary"
+            color="text"
+            numberOfLines={hasScreen ? 4 : undefined}
+            style={isWithdrawn && styles.struck}
+          >
+            {summary}
+          </AppText>
+        ) : null}
+        {remark ? (
+          <AppText variant="secondary" color={isWithdrawn ? "danger" : "primary"} numberOfLines={2}>
+            {remark}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+
+  return (
+    <View role="article" style={[styles.card, isSelected && styles.selected]}>
+      {hasScreen || isSelecting ? (
+        <Touchable
+          role={isSelecting ? "checkbox" : "button"}
+          label={joinParts([entry.label, date, badge?.label, summary, remark], ", ")}
+          aria-checked={isSelected}
+          disabled={isSelecting && isVoid}
+          onPress={isSelecting ? () => onToggle(entry) : openEntry}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {isRepeatable && !isSelecting && (
+        <View style={styles.repeat}>
+          <RepeatButton entry={entry} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.card,
+  },
+  selected: { borderColor: colors.primary },
+  content: { gap: spacing.xs, padding: 12 },
+  titles: { flex: 1 },
+  details: { gap: spacing.xxs, justifyContent: "center" },
+  besideRepeat: {
+    minHeight: sizes.touchTarget - spacing.sm,
+    paddingRight: sizes.touchTarget + spacing.xs,
+  },
+  repeat: { position: "absolute", right: 8, bottom: 8 },
+  struck: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { isDocumentEntry, type DocumentHistoryEntry } from "@rubrica/clinical/history";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
+import type { MainNavigation } from "../../../types/navigation";
+import { useUnsyncedWork } from "../hooks/useUnsyncedWork";
+import { mergeUnsyncedWork } from "../mergeUnsyncedWork";
+
+const MAX_VISIBLE_DRAFT_COUNT = 3;
+
+type Props = { patientId: string; storedDrafts: DocumentHistoryEntry[]; onShowAll: () => void };
+
+export function WaitingDraftsCard({
+  patientId,
+  storedDrafts,
+  onShowAll,
+}: Props): ReactElement | null {
+  const navigation = useNavigation<MainNavigation>();
+  const drafts = mergeUnsyncedWork(storedDrafts, useUnsyncedWork(patientId)).filter(
+    isDocumentEntry,
+  );
+  if (drafts.length === 0) return null;
+
+  return (
+    <Card
+      role="region"
+      aria-label="Waiting drafts"
+      title={drafts.length === 1 ? "1 draft waiting" : `${drafts.length} drafts waiting`}
+      action={
+        drafts.length > 1 && (
+          <Button
+            compact
+            variant="tinted"
+            label="Sign together"
+            onPress={() => navigation.navigate("SignTogether", { patientId })}
+          />
+        )
+      }
+    >
+      <View>
+        {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map((draft) => (
+          <ListRow
+            key={draft.id}
+            flat
+            title={draft.label}
+            subtitle={joinParts([formatShortDate(draft.date), draft.summary])}
+            onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}
+          />
+        ))}
+        {drafts.length > MAX_VISIBLE_DRAFT_COUNT && (
+          <Button compact variant="link" label="All drafts" onPress={onShowAll} />
+        )}
+      </View>
+    </Card>
+  );
+}

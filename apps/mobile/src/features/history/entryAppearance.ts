@@ -1,0 +1,41 @@
+import { isDocumentEntry, isEnteredInError, type HistoryEntry } from "@rubrica/clinical/history";
+import type { IconName } from "../../components/Icon";
+import { STATUS_APPEARANCE } from "../../components/StatusBadge";
+import type { Tone } from "../../theme";
+
+type EntryIcon = { icon: IconName; tone: Tone };
+
+const ENTRY_ICONS = {
+  prescription: { icon: "medkit-outline", tone: "primary" },
+  exam: { icon: "flask-outline", tone: "primary" },
+  certificate: { icon: "ribbon-outline", tone: "primary" },
+  other: { icon: "document-text-outline", tone: "primary" },
+  visit: { icon: "clipboard-outline", tone: "neutral" },
+  call: { icon: "call-outline", tone: "neutral" },
+  procedure: { icon: "bandage-outline", tone: "neutral" },
+  allergy: { icon: "alert-circle-outline", tone: "danger" },
+  stopped: { icon: "stop-circle-outline", tone: "warning" },
+  resumed: { icon: "arrow-undo-outline", tone: "neutral" },
+  outside: { icon: "medkit-outline", tone: "neutral" },
+  removed: { icon: "remove-circle-outline", tone: "neutral" },
+} satisfies Record<string, EntryIcon>;
+
+export function getEntryIcon(entry: HistoryEntry): EntryIcon {
+  if (entry.type === "note") return ENTRY_ICONS[entry.category];
+  return ENTRY_ICONS[entry.type === "medicine" ? entry.action : entry.type];
+}
+
+export function getEntryBadge(entry: HistoryEntry): { label: string; tone: Tone } | null {
+  if (isDocumentEntry(entry)) return STATUS_APPEARANCE[entry.status];
+  return entry.type === "note" && isEnteredInError(entry)
+    ? { label: "In error", tone: "danger" }
+    : null;
+}
+
+/** What happened to the entry later: its cancellation, or a note's latest amendment. */
+export function getEntryRemark(entry: HistoryEntry): string | null {
+  if (isDocumentEntry(entry)) return entry.cancelReason && `Reason: ${entry.cancelReason}`;
+  const amendment = entry.type === "note" ? entry.amendments.at(-1) : undefined;
+  if (!amendment) return null;
+  return `${amendment.kind === "error" ? "Entered in error" : "Addendum"}: ${amendment.text}`;
+}

@@ -1,0 +1,29 @@
+import type { HistoryEntry } from "@rubrica/clinical/history";
+import { useCallback, useState } from "react";
+
+export type EntrySelection = {
+  /** Null outside selection mode. Whole entries are kept, so a selection outlasts a new search. */
+  selectedEntries: HistoryEntry[] | null;
+  startSelection: () => void;
+  endSelection: () => void;
+  toggleEntry: (entry: HistoryEntry) => void;
+};
+
+export function useEntrySelection(): EntrySelection {
+  const [selectedEntries, setSelectedEntries] = useState<HistoryEntry[] | null>(null);
+
+  const toggleEntry = useCallback((entry: HistoryEntry) => {
+    setSelectedEntries((previousEntries) => {
+      const entries = previousEntries ?? [];
+      const isSelected = entries.some(({ id }) => id === entry.id);
+      return isSelected ? entries.filter(({ id }) => id !== entry.id) : [...entries, entry];
+    });
+  }, []);
+
+  return {
+    selectedEntries,
+    startSelection: () => setSelectedEntries([]),
+    endSelection: () => setSelectedEntries(null),
+    toggleEntry,
+  };
+}

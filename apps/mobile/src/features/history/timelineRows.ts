@@ -1,0 +1,28 @@
+import type { HistoryEntry } from "@rubrica/clinical/history";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** `id` is the month as `YYYY-MM`. */
+type MonthRow = { type: "month"; id: string; label: string };
+
+export type TimelineRow = HistoryEntry | MonthRow;
+
+/** Puts a heading before each month of `entries`, which must be sorted by date. */
+export function buildTimelineRows(entries: HistoryEntry[]): {
+  rows: TimelineRow[];
+  headingIndices: number[];
+} {
+  const rows: TimelineRow[] = [];
+  const headingIndices: number[] = [];
+  let currentMonth = "";
+  for (const entry of entries) {
+    const month = entry.date.slice(0, 7);
+    if (month !== currentMonth) {
+      currentMonth = month;
+      headingIndices.push(rows.length);
+      rows.push({ type: "month", id: month, label: format(parseISO(entry.date), "MMMM yyyy") });
+    }
+    rows.push(entry);
+  }
+  return { rows, headingIndices };
+}

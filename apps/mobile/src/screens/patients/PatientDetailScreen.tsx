@@ -1,0 +1,87 @@
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import type { ReactElement } from "react";
+import { Button } from "../../components/Button";
+import { HeroHeader } from "../../components/HeroHeader";
+import { IconButton } from "../../components/IconButton";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { Row } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { PatientRecord } from "../../features/history/components/PatientRecord";
+import { SelectionActions } from "../../features/history/components/SelectionActions";
+import { useEntrySelection } from "../../features/history/hooks/useEntrySelection";
+import { usePatientOverview } from "../../features/history/hooks/usePatientOverview";
+import { useTimelineSearch } from "../../features/history/hooks/useTimelineSearch";
+import { PatientMenu } from "../../features/patients/components/PatientMenu";
+import { formatAgeAndSex } from "../../features/patients/patientLabels";
+import { useToday } from "../../store/hooks";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function PatientDetailScreen({
+  navigation,
+  route,
+}: MainScreenProps<"PatientDetail">): ReactElement {
+  const { patientId } = route.params;
+  const today = useToday();
+  const { patient, overview, query } = usePatientOverview(patientId);
+  const search = useTimelineSearch();
+  const selection = useEntrySelection();
+
+  // Going back from a search, by button or gesture, returns to the summary.
+  usePreventRemove(useIsFocused() && search.isOpen, search.closeSearch);
+  const backButton = <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />;
+
+  if (!patient) {
+    return (
+      <Screen header={<HeroHeader title="Patient" leading={backButton} />}>
+        <LoadStateCard subject="the patient" query={query} />
+      </Screen>
+    );
+  }
+
+  const footer = selection.selectedEntries ? (
+    <SelectionActions
+      patientId={patientId}
+      entries={selection.selectedEntries}
+      onEnd={selection.endSelection}
+    />
+  ) : (
+    <Row>
+      <Button
+        variant="tinted"
+        label="Add note"
+        onPress={() => navigation.navigate("NoteForm", { patientId })}
+      />
+      <Button
+        grow
+        icon="add"
+        label="New document"
+        onPress={() => navigation.navigate("DocumentWizard", { patientId })}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      disableScroll
+      footer={footer}
+      header={
+        <HeroHeader
+          title={patient.name}
+          subtitle={joinParts([
+            formatAgeAndSex(patient, today),
+            formatShortDate(patient.birthDate),
+          ])}
+          leading={backButton}
+          trailing={
+            !search.isOpen && (
+              <PatientMenu patient={patient} canDelete={!overview?.hasIssuedDocuments} />
+            )
+          }
+        />
+      }
+    >
+      <PatientRecord patient={patient} overview={overview} search={search} selection={selection} />
+    </Screen>
+  );
+}

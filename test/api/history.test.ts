@@ -1,0 +1,212 @@
+import type { HistoryEntry, HistoryPage } from "@rubrica/clinical/history";
+import type { Patient } from "@rubrica/clinical/patients";
+import fc from "fast-check";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import type { TestAccount } from "../support/apiClient";
+import { createNote, insertTimelineEntries } from "../support/historyRecords";
+import { listAllItems } from "../support/pages";
+import { createDraft, createPatient, issueDocument } from "../support/records";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+let account: TestAccount;
+let patient: Patient;
+
+beforeAll(async () => {
+  account = await createAccount(server);
+});
+beforeEach(async () => {
+  server.setTime("2027-01-31T22:30:00-03:00");
+  patient = await createPatient(account, { allergies: ["penicillin"] });
+});
+
+function listEntries(queryString = "", patientId = patient.id) {
+  return listAllItems<HistoryEntry>(account, `/patients/${patientId}/history?${queryString}`);
+}
+
+async function updatePatient(changes: object) {
+  patient = await account.patch(`/patients/${patient.id}`, {
+    revision: patient.revision,
+    ...changes,
+  });
+}
+
+function addHours(hourCount: number) {
+  return new Date(Date.UTC(2026, 0, 1, hourCount));
+}
+
+describe("timeline", () => {
+  test("a new patient's history is empty, even with an allergy", async () => {
+    expect(await listEntries()).toEqual([]);
+  });
+
+  test("a document issued at 22:30 on 31 January belongs to January", async () => {
+    const { id } = await issueDocument(account, patient.id);
+
+    expect(await listEntries("from=2027-01-01&to=2027-01-31")).toMatchObject([
+      { id, date: "2027-01-31" },
+    ]);
+    expect(await listEntries("from=2027-02-01")).toEqual([]);
+  });
+
+  test("a cancelled document stays, with the reason", async () => {
+    const { id } = await issueDocument(account, patient.id);
+
+    await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
+
+    expect(await listEntries()).toMatchObject([
+      { id, status: "cancelled", cancelReason: "Wrong patient" },
+    ]);
+  });
+
+  test("an archived patient keeps their history", async () => {
+    const { id } = await issueDocument(account, patient.id);
+
+    await updatePatient({ archived: true });
+
+    expect(await listEntries()).toMatchObject([{ id }]);
+  });
+
+  test("a backdated note sorts under its own date", async () => {
+    const document = await issueDocument(account, patient.id);
+    server.setTime("2027-02-05T12:00:00Z");
+
+    const note = await createNote(account, patient.id, { date: "2027-01-15" });
+
+    expect(await listEntries()).toMatchObject([{ id: document.id }, { id: note.id }]);
+  });
+
+  test.each([
+    [{ allergies: ["penicillin", "latex"] }, "Allergy added", "latex"],
+    [{ allergies: ["latex"] }, "Allergies updated", "Added: latex · Removed: penicillin"],
+    [
+      { allergies: [], noKnownAllergies: true },
+      "Allergies updated",
+      "Removed: penicillin · No known allergies",
+    ],
+  ])("changing allergies to %j is recorded", async (changes, label, summary) => {
+    await updatePatient(changes);
+
+    expect(await listEntries()).toMatchObject([
+      { type: "allergy", date: "2027-01-31", label, summary },
+    ]);
+  });
+
+  test("another patient's entries are not listed", async () => {
+    await insertTimelineEntries(
+      server.context.pool,
+      await createPatient(account),
+      [0, 1].map(addHours),
+    );
+
+    expect(await listEntries()).toEqual([]);
+  });
+
+  test("another professional's patient is not found", async () => {
+    await createNote(account, patient.id);
+    const otherAccount = await createAccount(server);
+
+    expect((await otherAccount.request("GET", `/patients/${patient.id}/history`)).status).toBe(404);
+  });
+});
+
+describe("paging", () => {
+  /** Inserts one entry at each hour, and returns the input index of each listed entry. */
+  async function listInsertedIndices(hours: number[], limit: number) {
+    const pagedPatient = await createPatient(account);
+    await insertTimelineEntries(server.context.pool, pagedPatient, hours.map(addHours));
+    const entries = await listEntries(`limit=${limit}`, pagedPatient.id);
+    return entries.map((entry) => Number(entry.summary.replace("Entry ", "")) - 1);
+  }
+
+  function expectEachOnceNewestFirst(indices: number[], hours: number[]) {
+    expect(new Set(indices).size).toBe(hours.length);
+    expect(indices.map((index) => hours[index])).toEqual(
+      [...hours].sort((first, second) => second - first),
+    );
+  }
+
+  test("of 120 entries, three with one timestamp across a page boundary each appear once", async () => {
+    const hours = Array.from({ length: 120 }, (_value, index) => index).fill(90, 89, 92);
+
+    expectEachOnceNewestFirst(await listInsertedIndices(hours, 30), hours);
+  });
+
+  test("any page size lists each entry once, newest first", async () => {
+    const hoursArbitrary = fc.array(fc.constantFrom(0, 2, 3, 4, 800), { maxLength: 12 });
+
+    await fc.assert(
+      fc.asyncProperty(hoursArbitrary, fc.integer({ min: 1, max: 5 }), async (hours, limit) => {
+        expectEachOnceNewestFirst(await listInsertedIndices(hours, limit), hours);
+      }),
+      { numRuns: 25 },
+    );
+  });
+
+  test("an entry added between two pages does not repeat a row", async () => {
+    await insertTimelineEntries(server.context.pool, patient, [0, 1, 2].map(addHours));
+    const url = `/patients/${patient.id}/history?limit=2`;
+    const { nextCursor } = await account.get<HistoryPage>(url);
+
+    await createNote(account, patient.id, { date: "2027-01-31" });
+
+    const secondPage = await account.get<HistoryPage>(`${url}&cursor=${nextCursor}`);
+    expect(secondPage.items).toMatchObject([{ summary: "Entry 1" }]);
+  });
+});
+
+describe("overview", () => {
+  async function getOverview() {
+    const page = await account.get<HistoryPage>(
+      `/patients/${patient.id}/history?includeOverview=true`,
+    );
+    return page.overview!;
+  }
+
+  function buildCertificate(certificateStart: string, certificateDays: number) {
+    return { type: "certificate", certificateStart, certificateDays, bodyText: "Needs rest." };
+  }
+
+  test("a new patient's overview has only their record", async () => {
+    expect(await getOverview()).toEqual({
+      patient,
+      lastEntryDate: null,
+      leaveDayCount: 0,
+      hasIssuedDocuments: false,
+      drafts: [],
+    });
+  });
+
+  test("a waiting draft is listed, and is not the last entry", async () => {
+    await createNote(account, patient.id, { date: "2026-11-20" });
+
+    const { id } = await createDraft(account, patient.id);
+
+    expect(await getOverview()).toMatchObject({ lastEntryDate: "2026-11-20", drafts: [{ id }] });
+  });
+
+  test("overlapping leave counts once", async () => {
+    await issueDocument(account, patient.id, buildCertificate("2027-01-10", 5));
+    await issueDocument(account, patient.id, buildCertificate("2027-01-13", 5));
+
+    expect((await getOverview()).leaveDayCount).toBe(8);
+  });
+
+  test("draft and cancelled certificates grant no leave", async () => {
+    await createDraft(account, patient.id, buildCertificate("2027-01-10", 5));
+    const { id } = await issueDocument(account, patient.id, buildCertificate("2027-01-20", 5));
+
+    await account.post(`/documents/${id}/cancel`, { reason: "Wrong dates" });
+
+    expect((await getOverview()).leaveDayCount).toBe(0);
+  });
+
+  test("leave that began before the window counts from the window's first day", async () => {
+    await issueDocument(account, patient.id, buildCertificate("2027-01-31", 3));
+
+    server.setTime("2027-04-02T12:00:00-03:00");
+
+    expect((await getOverview()).leaveDayCount).toBe(1);
+  });
+});

@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import { beforeAll, beforeEach, expect, test } from "vitest";
+import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
+import { lockPatientForDeletion } from "../../apps/server/src/patients/queries";
+import type { ApiResponse, TestAccount } from "../support/apiClient";
+import { createNote } from "../support/historyRecords";
+import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+let account: TestAccount;
+let patientId: string;
+
+beforeAll(async () => {
+  account = await createAccount(server);
+});
+beforeEach(async () => {
+  patientId = (await createPatient(account)).id;
+});
+
+function requestDeletion() {
+  return account.request("DELETE", `/patients/${patientId}`);
+}
+
+async function prepareIssueRequest() {
+  const { id } = await createDraft(account, patientId);
+  const { fingerprint } = await account.get<{ fingerprint: string }>(`/documents/${id}/preview`);
+  return () => account.request("POST", `/documents/${id}/issue`, { pin: account.pin, fingerprint });
+}
+
+async function countBlockedQueries() {
+  const { rowCount } = await server.context.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+/** Queues the requests, in order, behind a held patient lock, then releases it. Returns their statuses. */
+async function raceRequests(...senders: (() => Promise<ApiResponse<unknown>>)[]) {
+  const responses: Promise<ApiResponse<unknown>>[] = [];
+  await runAsProfessional(server.context, account.id, async (tenant) => {
+    await lockPatientForDeletion(tenant, patientId);
+    for (const sendRequest of senders) {
+      responses.push(sendRequest());
+      await expect.poll(countBlockedQueries, { timeout: 5000 }).toBe(responses.length);
+    }
+  });
+  return (await Promise.all(responses)).map(({ status }) => status);
+}
+
+test("deleting a patient removes their drafts and notes", async () => {
+  await createDraft(account, patientId);
+  await createNote(account, patientId);
+
+  expect((await requestDeletion()).status).toBe(204);
+
+  const { rows } = await server.context.pool.query(
+    `SELECT id FROM patients WHERE id = $1
+     UNION SELECT id FROM documents WHERE patient_id = $1
+     UNION SELECT id FROM history_events WHERE patient_id = $1`,
+    [patientId],
+  );
+  expect(rows).toEqual([]);
+});
+
+test("an issued document blocks deletion, even after it is cancelled", async () => {
+  const { id } = await issueDocument(account, patientId);
+  await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
+
+  expect(await requestDeletion()).toMatchObject({
+    status: 409,
+    body: { code: "has_issued_documents" },
+  });
+});
+
+test("a deletion that loses a race against issue is refused", async () => {
+  expect(await raceRequests(await prepareIssueRequest(), requestDeletion)).toEqual([200, 409]);
+});
+
+test("an issue that loses a race against deletion finds no draft", async () => {
+  expect(await raceRequests(requestDeletion, await prepareIssueRequest())).toEqual([204, 404]);
+});
+
+test("a new draft that loses a race against deletion finds no patient", async () => {
+  const draft = { id: randomUUID(), patientId, ...LETTER_BODY };
+
+  const statuses = await raceRequests(requestDeletion, () =>
+    account.request("POST", "/documents", draft),
+  );
+
+  expect(statuses).toEqual([204, 404]);
+});
