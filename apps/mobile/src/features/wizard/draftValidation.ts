@@ -2,6 +2,7 @@ import type { FieldErrors } from "@rubrica/clinical/common";
 import {
   documentBodySchema,
   validateDocumentBody,
+  validateWithSchema,
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
@@ -13,12 +14,9 @@ export function validateDraftBody(
   context: DocumentContext,
   original: ClinicalDocument | undefined,
 ): FieldErrors {
-  const { data: parsedBody, error } = documentBodySchema.safeParse(body);
-  const schemaErrors = (error?.issues ?? []).map(({ path, message }) => [path.join("."), message]);
-  return {
-    ...validateDocumentBody(parsedBody ?? body, context, original),
-    ...Object.fromEntries(schemaErrors),
-  };
+  return validateWithSchema(documentBodySchema, body, (parsedBody) =>
+    validateDocumentBody(parsedBody, context, original),
+  );
 }
 
 /**

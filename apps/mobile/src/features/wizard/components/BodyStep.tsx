@@ -13,6 +13,7 @@ import { Screen } from "../../../components/Screen";
 import { spacing } from "../../../theme";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { StartFromBar } from "../../templates/components/StartFromBar";
 import { useBodyErrors } from "../hooks/useBodyErrors";
 import { useErrorScrolling } from "../hooks/useErrorScrolling";
 import type { WizardDraft } from "../hooks/useWizardDraft";
@@ -87,6 +88,13 @@ export function BodyStep({ draft, submitLabel, onSubmit, onDiscarded }: Props): 
           <ReplacementNotice
             original={original}
             onUnlink={() => actions.updateDraft(() => ({ replacesId: null }))}
+          />
+        )}
+        {!replacesId && (
+          <StartFromBar
+            body={body}
+            context={context}
+            onApply={(start) => actions.updateDraft(() => start)}
           />
         )}
         <FieldErrorContext value={registerErrorView}>

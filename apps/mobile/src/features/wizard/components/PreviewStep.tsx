@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
-import { useIssuedDocumentRedirect } from "../hooks/useIssuedDocumentRedirect";
 import { usePreviewReview } from "../hooks/usePreviewReview";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 import { DraftPreview } from "./DraftPreview";
@@ -15,7 +14,6 @@ type Props = { draft: WizardDraft };
 export function PreviewStep({ draft }: Props): ReactElement {
   const { entry, saveStatus, actions, context, original } = draft;
   const preview = usePreviewReview(entry.id, async () => [await actions.flushDraft()]);
-  useIssuedDocumentRedirect(entry.id, preview.error);
 
   return (
     <Screen

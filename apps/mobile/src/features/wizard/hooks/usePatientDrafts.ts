@@ -3,11 +3,11 @@ import {
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
-import { useState, type ComponentProps } from "react";
-import type { LoadStateCard } from "../../../components/LoadStateCard";
+import { useState } from "react";
 import { useDocumentList } from "../../documents/hooks/useDocumentList";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import { useGetDocumentsByIdQuery } from "../api";
+import type { LoadQuery } from "./useExistingDraft";
 
 export type PatientDraft = {
   id: string;
@@ -22,7 +22,7 @@ type DraftVersion = Pick<PatientDraft, "id" | "revision" | "body"> & { replacesI
 
 type PatientDrafts = {
   drafts: PatientDraft[] | null;
-  query: ComponentProps<typeof LoadStateCard>["query"];
+  query: LoadQuery;
   setSelected: (id: string, isSelected: boolean) => void;
 };
 

@@ -1,13 +1,12 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { createInitialBody, type ClinicalDocument } from "@rubrica/clinical/documents";
-import { useEffect, useEffectEvent, useState, type ComponentProps } from "react";
-import type { LoadStateCard } from "../../../components/LoadStateCard";
+import { useEffect, useEffectEvent } from "react";
 import type { DraftEntry } from "../../../store/outboxEntries";
 import { useGetDocumentQuery } from "../../documents/api";
 import { usePatientContext, type PatientContext } from "../../editors/hooks/useDocumentContext";
 import { useDraft, type DraftActions, type DraftSaveStatus } from "../../sync/hooks/useDraft";
 import type { WizardParams } from "../wizardSteps";
-import { useIssuedDocumentRedirect } from "./useIssuedDocumentRedirect";
+import { useExistingDraft, type LoadQuery } from "./useExistingDraft";
 
 export type WizardDraft = {
   entry: DraftEntry;
@@ -17,20 +16,6 @@ export type WizardDraft = {
   /** The document that this draft replaces, once loaded. */
   original: ClinicalDocument | undefined;
 };
-
-type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
-
-function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {
-  const [error, setError] = useState<unknown>(null);
-  useIssuedDocumentRedirect(draftId, error);
-
-  useEffect(() => {
-    if (!draftId || error) return;
-    actions.openDraft(draftId).catch(setError);
-  }, [draftId, actions, error]);
-
-  return { error, isFetching: !error, refetch: () => setError(null) };
-}
 
 /** Opens or starts the draft that `source` describes. `draft` is null while `query` is pending. */
 export function useWizardDraft(source: WizardParams): {

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState, type ComponentProps } from "react";
+import { isApiError } from "../../../api/errors";
+import type { LoadStateCard } from "../../../components/LoadStateCard";
+import type { MainNavigation } from "../../../types/navigation";
+import type { DraftActions } from "../../sync/hooks/useDraft";
+
+export type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
+
+/** Opens the draft with `draftId`, or its detail screen if it has been issued since it was listed. */
+export function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {
+  const navigation = useNavigation<MainNavigation>();
+  const [error, setError] = useState<unknown>(null);
+
+  useEffect(() => {
+    if (!draftId) return;
+    if (!error) {
+      actions.openDraft(draftId).catch(setError);
+    } else if (isApiError(error) && error.code === "not_a_draft") {
+      navigation.replace("DocumentDetail", { documentId: draftId });
+    }
+  }, [draftId, actions, error, navigation]);
+
+  return { error, isFetching: !error, refetch: () => setError(null) };
+}
