@@ -1,4 +1,5 @@
 import { formatLongDate, joinParts, type Language, type Localized } from "../common";
+import { getKindDefinition } from "../generalDocuments";
 import {
   isDocumentEntry,
   type AllergyHistoryEntry,
@@ -13,7 +14,6 @@ const ENGLISH_WORDING = {
   prescription: "Prescription",
   exam: "Exam request",
   certificate: "Certificate",
-  other: "Document",
   cancelled: "Cancelled",
   visit: "Visit",
   call: "Call",
@@ -39,7 +39,6 @@ const ENTRY_WORDING: Localized<EntryWording> = {
     prescription: "Receita",
     exam: "Solicitação de exames",
     certificate: "Atestado",
-    other: "Documento",
     cancelled: "Cancelado",
     visit: "Consulta",
     call: "Telefonema",
@@ -63,7 +62,9 @@ type EntryText = { title: string; details: string[] };
 
 function describeDocumentEntry(entry: DocumentHistoryEntry, language: Language): EntryText {
   const wording = ENTRY_WORDING[language];
-  const title = language === "en" ? entry.label : wording[entry.type];
+  const typeName =
+    entry.type === "other" ? getKindDefinition(entry.kind).title[language] : wording[entry.type];
+  const title = language === "en" ? entry.label : typeName;
   if (entry.status !== "cancelled") return { title, details: [entry.summary] };
   return {
     title,

@@ -43,7 +43,7 @@ export function isPlainRenewal(item: PrescriptionItem, list: MedicineList): bool
 
 /**
  * The active medicine that `item` may either replace or add to: it has another strength or form,
- * or it is continuous while `item` is another dose and not continuous.
+ * it has several doses of this one, or it is continuous while `item` is another dose and is not.
  */
 export function findChangedMedicine(
   item: PrescriptionItem,
@@ -53,10 +53,11 @@ export function findChangedMedicine(
   if (!medicine || isPlainRenewal(item, list)) return undefined;
 
   const { product } = getMedicineKeys(item);
-  const isDoseChange = medicine.courses.some(
-    (course) =>
-      getMedicineKeys(course).product === product && (item.continuousUse || !course.continuousUse),
+  const sameProduct = medicine.courses.filter(
+    (course) => getMedicineKeys(course).product === product,
   );
+  const isDoseChange =
+    sameProduct.length === 1 && (item.continuousUse || !sameProduct[0]?.continuousUse);
   return isDoseChange ? undefined : medicine;
 }
 

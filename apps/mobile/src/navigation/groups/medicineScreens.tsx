@@ -1,8 +1,12 @@
+import { OutsideMedicineScreen } from "../../screens/medicines/OutsideMedicineScreen";
 import { RecordExportScreen } from "../../screens/medicines/RecordExportScreen";
+import { StopMedicineScreen } from "../../screens/medicines/StopMedicineScreen";
 import { Stack } from "../stack";
 
 export const medicineScreens = (
   <Stack.Group>
+    <Stack.Screen name="StopMedicine" component={StopMedicineScreen} />
+    <Stack.Screen name="OutsideMedicine" component={OutsideMedicineScreen} />
     <Stack.Screen name="RecordExport" component={RecordExportScreen} />
   </Stack.Group>
 );

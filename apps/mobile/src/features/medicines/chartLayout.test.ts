@@ -1,0 +1,48 @@
+import { expect, test } from "vitest";
+import {
+  buildAction,
+  buildPrescription,
+  deriveList,
+} from "../../../../../test/support/medicineHistory";
+import { layOutChart } from "./chartLayout";
+import { listAxisTicks } from "./chartTicks";
+
+const IBUPROFEN = { drugName: "Ibuprofen", strength: "400 mg", durationDays: 5 };
+const first = buildPrescription("2027-03-01", IBUPROFEN);
+const second = buildPrescription("2027-03-11", { ...IBUPROFEN, strength: "600 mg" });
+const events = [first, second, buildAction("2027-03-12", second, { note: "heartburn" })];
+const [row] = layOutChart(deriveList("2027-03-20", events), null).rows;
+
+test("two courses have a gap between them and a mark at the stop", () => {
+  expect(row?.segments).toMatchObject([
+    { kind: "past", start: 0, end: 0.25, isStopped: false },
+    { kind: "gap", start: 0.25, end: 0.5 },
+    { kind: "past", start: 0.5, end: 0.6, isStopped: true },
+  ]);
+});
+
+test("the text equivalent gives every bar's dates, dose and outcome", () => {
+  expect(row?.segments.map((segment) => segment.description)).toEqual([
+    "1 Mar 2027 to 5 Mar 2027: 400 mg, 1 tablet, Once a day; course ended",
+    "6 Mar 2027 to 10 Mar 2027: gap, not prescribed",
+    "11 Mar 2027 to 12 Mar 2027: 600 mg, 1 tablet, Once a day; stopped: Adverse reaction (heartburn)",
+  ]);
+});
+
+test("a row names its changes of strength", () => {
+  expect(row?.doses).toBe("400 mg → 600 mg");
+});
+
+test("a medicine that ended before the period has no row", () => {
+  expect(layOutChart(deriveList("2027-12-01", events), 90).rows).toEqual([]);
+});
+
+test.each([
+  ["2026-12-21", ["2027", "Feb", "Mar"]],
+  ["2026-03-21", ["Apr", "Jul", "Oct", "2027"]],
+  ["2024-03-21", ["2025", "2026", "2027"]],
+  ["2007-03-21", ["2010", "2015", "2020", "2025"]],
+])("an axis from %s to 20 March 2027 has the ticks %j", (startDate, expectedLabels) => {
+  const ticks = listAxisTicks({ startDate, endDate: "2027-03-20" });
+  expect(ticks.map((tick) => tick.label)).toEqual(expectedLabels);
+});

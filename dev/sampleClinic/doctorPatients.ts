@@ -1,0 +1,100 @@
+import {
+  createContinuousItem,
+  createExamRequest,
+  createOralItem,
+  createPrescription,
+  PARACETAMOL,
+} from "./bodies";
+import type { SampleAccount } from "./sampleAccount";
+import { addSamplePatient } from "./samplePatient";
+
+export async function seedChildPatient(account: SampleAccount): Promise<void> {
+  const date = account.setDay(2);
+  const patient = await addSamplePatient(account, {
+    name: "Theo Barros Amaral",
+    birthDate: account.getDate(560),
+    sex: "male",
+    email: "camila.barros@example.test",
+    noKnownAllergies: true,
+    notes: "The e-mail address is his mother's, Camila Barros.",
+  });
+
+  await patient.addNote({
+    category: "visit",
+    date,
+    text: "Two days of fever, pulling at the right ear. Weight 11 kg. Right drum red and bulging. Acute otitis media.",
+  });
+  const amoxicillin = createOralItem({
+    drugName: "Amoxicillin",
+    strength: "400 mg/5 mL",
+    form: "Suspension",
+    dose: "6 mL",
+    frequency: "Every 12 hours",
+    durationDays: 10,
+    quantity: "2 bottles",
+    instructions: "Shake well. Give every dose, even when he is better.",
+  });
+  await patient.issueDocument(createPrescription(amoxicillin), "viewed");
+  await patient.issueDocument(
+    {
+      type: "other",
+      kind: "companion",
+      fields: { companion: "Camila Barros", relationship: "Mother", date, partOfDay: "morning" },
+    },
+    "sent",
+  );
+}
+
+/** Prescribing an anti-inflammatory for him raises an alert from the history. */
+export async function seedWarfarinPatient(account: SampleAccount): Promise<void> {
+  const firstVisitDate = account.setDay(96);
+  const patient = await addSamplePatient(account, {
+    name: "Álvaro Siqueira Reis",
+    birthDate: "1958-09-02",
+    sex: "male",
+    email: "alvaro.reis@example.test",
+    phone: "(11) 95555-0177",
+    allergies: ["Dipyrone"],
+  });
+  const warfarin = createPrescription({
+    ...createContinuousItem("Warfarin", "5 mg"),
+    durationDays: 90,
+    quantity: "90 tablets",
+    instructions: "Take at the same time each evening. Target INR 2 to 3.",
+  });
+  const inrRequest = createExamRequest("Warfarin monitoring", "Prothrombin time and INR");
+
+  await patient.addNote({
+    category: "visit",
+    date: firstVisitDate,
+    text: "Permanent atrial fibrillation. Taking over his anticoagulation from the hospital clinic. INR 2.4, no bleeding.",
+  });
+  await patient.addOutsideMedicine({
+    ...createOralItem({
+      drugName: "Bisoprolol",
+      strength: "5 mg",
+      frequency: "Once a day",
+      continuousUse: true,
+    }),
+    startDate: account.getDate(400),
+    prescriber: "Hospital cardiology clinic",
+  });
+  await patient.issueDocument(warfarin, "viewed");
+  await patient.issueDocument(inrRequest, "viewed");
+
+  const lastVisitDate = account.setDay(8);
+  await patient.addNote({
+    category: "visit",
+    date: lastVisitDate,
+    text: "INR 2.6. Low back strain after lifting at work, with no red flags. Reminded to avoid anti-inflammatories.",
+  });
+  await patient.issueDocument(warfarin, "viewed");
+  await patient.issueDocument(createPrescription(PARACETAMOL), "sent");
+  await patient.issueDocument(
+    { type: "certificate", certificateDays: 3, certificateStart: lastVisitDate },
+    "viewed",
+  );
+
+  account.setDay(1);
+  await patient.saveDraft(inrRequest);
+}

@@ -1,0 +1,76 @@
+import type { Professional } from "@rubrica/clinical/accounts";
+import { addCalendarDays, type CalendarDate } from "@rubrica/clinical/common";
+import { deriveResourceId } from "../../apps/server/src/recordExport/fhir/derivedIds";
+import { getZonedDate } from "../../apps/server/src/timeZones";
+import type { SampleLogin } from "./logins";
+import type { SeedRequest, SeedServer } from "./seedServer";
+
+const TIME_ZONE = "America/Sao_Paulo";
+const OPENING_TIME = "T09:00:00-03:00";
+const REQUEST_INTERVAL_MS = 60_000;
+
+export type SampleProfile = Pick<
+  Professional,
+  "name" | "councilNumber" | "councilState" | "specialty"
+>;
+
+export type SampleAccount = {
+  server: SeedServer;
+  pin: string;
+  /** The sequence is the same on every run, so a repeated create returns the existing record. */
+  createId(): string;
+  /** Counted back from the day of sign-up, so a resumed run keeps its dates. */
+  getDate(daysAgo: number): CalendarDate;
+  /** Moves the server's clock to the morning of that day, and returns the day. */
+  setDay(daysAgo: number): CalendarDate;
+  /** Sends a signed-in request a minute after the previous one. */
+  sendRequest<Body>(method: SeedRequest["method"], url: string, body?: object): Promise<Body>;
+};
+
+type Session = { token: string; professional: Professional };
+
+async function authenticate(server: SeedServer, url: string, body: SampleLogin): Promise<Session> {
+  const [mailText, { challengeId }] = await Promise.all([
+    server.waitForMail(body.email),
+    server.sendRequest<{ challengeId: string }>({ method: "POST", url, body }),
+  ]);
+  const code = /\b\d{6}\b/.exec(mailText)?.[0];
+  return server.sendRequest({ method: "POST", url: "/auth/verify", body: { challengeId, code } });
+}
+
+/** Signs up, or signs in when an interrupted run has already created the account. */
+export async function openSampleAccount(
+  server: SeedServer,
+  details: SampleLogin & SampleProfile,
+  isRegistered: boolean,
+): Promise<SampleAccount> {
+  server.setTime(null);
+  const signUpBody = { ...details, timeZone: TIME_ZONE };
+  const url = isRegistered ? "/auth/signin" : "/auth/signup";
+  const { token, professional } = await authenticate(server, url, signUpBody);
+
+  const signUpDate = getZonedDate(new Date(professional.createdAt), TIME_ZONE);
+  let idCount = 0;
+  let epochMs = Date.now();
+  const account: SampleAccount = {
+    server,
+    pin: details.pin,
+    createId: () => deriveResourceId(professional.id, String((idCount += 1))),
+    getDate: (daysAgo) => addCalendarDays(signUpDate, -daysAgo),
+    setDay(daysAgo) {
+      const date = account.getDate(daysAgo);
+      epochMs = Date.parse(date + OPENING_TIME);
+      return date;
+    },
+    sendRequest(method, requestUrl, body) {
+      server.setTime(new Date((epochMs += REQUEST_INTERVAL_MS)));
+      const headers = { authorization: `Bearer ${token}` };
+      return server.sendRequest({ method, url: requestUrl, body, headers });
+    },
+  };
+
+  if (!professional.hasPin) {
+    await account.sendRequest("PUT", "/me/pin", { pin: details.pin, password: details.password });
+  }
+  return account;
+}

@@ -1,0 +1,68 @@
+import { expect, test } from "vitest";
+import {
+  buildAction,
+  buildItem,
+  buildOutsideMedicine,
+  buildPrescription,
+  deriveList,
+} from "../../../../test/support/medicineHistory";
+import { createRenewalBody, findChangedMedicine, listRenewableCourses } from "./renewal";
+
+const TODAY = "2027-03-01";
+const LOSARTAN = buildItem({
+  drugName: "Losartan",
+  strength: "50 mg",
+  durationDays: 90,
+  quantity: "90 tablets",
+  instructions: "In the morning.\nWith water.",
+  continuousUse: true,
+});
+const SHORT_COURSE = { ...LOSARTAN, strength: "100 mg", continuousUse: false };
+
+test("a renewal carries every field except the earlier relation", () => {
+  const list = deriveList(TODAY, [
+    buildPrescription(TODAY, { ...LOSARTAN, relationToCurrent: "replaces" }),
+  ]);
+  expect(createRenewalBody(listRenewableCourses(list)).prescriptionItems).toEqual([LOSARTAN]);
+});
+
+test.each([
+  ["with no stated duration", buildPrescription(TODAY, { drugName: "Omeprazole" })],
+  ["prescribed elsewhere", buildOutsideMedicine(TODAY, LOSARTAN)],
+  [
+    "that matches an allergy",
+    buildPrescription(TODAY, { drugName: "Amoxicillin", durationDays: 7 }),
+  ],
+])("renewing all leaves out a medicine %s", (_description, record) => {
+  expect(listRenewableCourses(deriveList(TODAY, [record], ["penicillin"]))).toEqual([]);
+});
+
+test("renewing all leaves out a dose that a later prescription may have replaced", () => {
+  const list = deriveList(TODAY, [
+    buildPrescription(TODAY, LOSARTAN),
+    buildPrescription(TODAY, SHORT_COURSE),
+  ]);
+  expect(listRenewableCourses(list)).toMatchObject([{ strength: "100 mg" }]);
+});
+
+test("renewing all includes a dose once it is confirmed as still taken", () => {
+  const first = buildPrescription(TODAY, LOSARTAN);
+  const events = [
+    first,
+    buildPrescription(TODAY, SHORT_COURSE),
+    buildAction(TODAY, first, { type: "continue" }),
+  ];
+  expect(listRenewableCourses(deriveList(TODAY, events))).toHaveLength(2);
+});
+
+test.each([
+  [true, { strength: "100 mg" }],
+  [true, { form: "Suspension" }],
+  [true, { dose: "2 tablets", continuousUse: false }],
+  [false, { dose: "2 tablets" }],
+  [false, { strength: "50MG", continuousUse: false }],
+  [false, { drugName: "Metformin" }],
+])("the replace-or-add question is %s for the change %o", (expected, changes) => {
+  const list = deriveList(TODAY, [buildPrescription(TODAY, LOSARTAN)]);
+  expect(findChangedMedicine({ ...LOSARTAN, ...changes }, list) !== undefined).toBe(expected);
+});
