@@ -19,12 +19,15 @@ export const documentKindSchema = z.enum([
 export type DocumentKind = z.infer<typeof documentKindSchema>;
 
 const fieldRowSchema = z.record(lineSchema, proseSchema);
-const fieldValueSchema = z.union([
-  proseSchema,
-  z.boolean(),
-  z.array(proseSchema).max(MAX_LIST_LENGTH),
-  z.array(fieldRowSchema).max(MAX_LIST_LENGTH),
-]);
+const fieldValueSchema = z.union(
+  [
+    proseSchema,
+    z.boolean(),
+    z.array(proseSchema).max(MAX_LIST_LENGTH),
+    z.array(fieldRowSchema).max(MAX_LIST_LENGTH),
+  ],
+  { error: "Use text, true or false, a list of text, or rows of text. Write numbers as text." },
+);
 
 /** The part of a document body that a general document uses. */
 export const generalContentSchema = z.object({

@@ -40,4 +40,4 @@ export {
 export * from "./starterTemplates";
 export * from "./suggestions";
 export { listBlankNames } from "./typedTexts";
-export { validateGeneralDocument } from "./validate";
+export { validateGeneralDocument, validateGeneralTemplate } from "./validate";

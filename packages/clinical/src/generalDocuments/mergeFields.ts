@@ -176,6 +176,11 @@ export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver
   return [...new Set(messages)].join(" ") || null;
 }
 
+/** For a template, which has no patient: names only misspelt and half-deleted merge fields. */
+export function findUnknownFieldProblem(text: string): string | null {
+  return findMergeFieldProblem(text, (placeholder) => (findMergeField(placeholder) ? "" : null));
+}
+
 /** A placeholder that has no value stays as typed. */
 export function resolveMergeFields(
   text: string,

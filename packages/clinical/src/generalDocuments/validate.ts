@@ -9,6 +9,7 @@ import { findStaleMedicinesProblem } from "./historyFields";
 import {
   createPlaceholderResolver,
   findMergeFieldProblem,
+  findUnknownFieldProblem,
   formatBlank,
   formatUnfilledBlankMessage,
 } from "./mergeFields";
@@ -91,18 +92,34 @@ function validateField(
   return problem ? { [path]: problem } : {};
 }
 
-function validatePlaceholders(content: GeneralContent, context: DocumentContext): FieldErrors {
-  const resolve = createPlaceholderResolver(content.blankValues, context);
+function collectTextErrors(
+  content: GeneralContent,
+  findProblem: (text: string) => string | null,
+): FieldErrors {
   const errors: FieldErrors = {};
   for (const { path, text } of listTypedTexts(content)) {
-    const problem = findMergeFieldProblem(text, resolve);
+    const problem = findProblem(text);
     if (problem) errors[path] = problem;
   }
+  return errors;
+}
+
+function validatePlaceholders(content: GeneralContent, context: DocumentContext): FieldErrors {
+  const resolve = createPlaceholderResolver(content.blankValues, context);
+  const errors = collectTextErrors(content, (text) => findMergeFieldProblem(text, resolve));
   for (const name of listBlankNames(content)) {
     if (resolve(formatBlank(name)) === null)
       errors[`blankValues.${name}`] = formatUnfilledBlankMessage(name);
   }
   return errors;
+}
+
+/** The rules for saving a template, which may be incomplete but must hold nothing misspelt. */
+export function validateGeneralTemplate(content: GeneralContent): FieldErrors {
+  return {
+    ...collectTextErrors(content, findUnknownFieldProblem),
+    ...validateFieldShapes(content),
+  };
 }
 
 /** The rules for issuing a general document. An empty result means that it can be issued. */
