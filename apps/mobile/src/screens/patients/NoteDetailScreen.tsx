@@ -39,7 +39,12 @@ export function NoteDetailScreen({
               label="Mark as error"
               onPress={() => amendNote("error")}
             />
-            <Button grow label="Add addendum" onPress={() => amendNote("addendum")} />
+            <Button
+              grow
+              label="Addendum"
+              accessibleName="Add addendum"
+              onPress={() => amendNote("addendum")}
+            />
           </Row>
         )
       }

@@ -21,7 +21,8 @@ export function PatientFormScreen({
   if (patient && !base && !query.isFetching) setBase(patient);
 
   function openPatient(id: string): void {
-    navigation.replace("PatientDetail", { patientId: id });
+    if (editedId) navigation.push("PatientDetail", { patientId: id });
+    else navigation.replace("PatientDetail", { patientId: id });
   }
 
   if (editedId && !base) {

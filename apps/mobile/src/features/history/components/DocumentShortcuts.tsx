@@ -6,14 +6,15 @@ import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
-/** The three document types, then the three most-used kinds. */
-const SHORTCUT_COUNT = 6;
+const SHORTCUT_COUNT = 4;
 
 type Props = { patientId: string };
 
 export function DocumentShortcuts({ patientId }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
-  const choices = useDocumentChoices({ cachedOnly: true }).slice(0, SHORTCUT_COUNT);
+  const choices = useDocumentChoices({ cachedOnly: true })
+    .filter(({ kind }) => kind !== null)
+    .slice(0, SHORTCUT_COUNT);
   return (
     <ScrollView
       horizontal

@@ -21,5 +21,5 @@ export function MonthHeading({ label, isPinned }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { padding: spacing.xs, backgroundColor: colors.page },
-  pinned: { paddingHorizontal: spacing.lg + spacing.xs },
+  pinned: { marginHorizontal: spacing.lg },
 });

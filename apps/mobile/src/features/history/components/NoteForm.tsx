@@ -11,6 +11,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { applyFieldErrors } from "../../../api/applyFieldErrors";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -92,6 +93,7 @@ export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
           label="Note"
           placeholder="What happened, what you found and the plan"
           hint="A saved note cannot be edited. It can take an addendum."
+          style={styles.text}
         />
         <DateTimeField
           mode="date"
@@ -108,3 +110,5 @@ export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ text: { minHeight: 180 } });

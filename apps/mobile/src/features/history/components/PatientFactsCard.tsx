@@ -16,7 +16,7 @@ const MAX_SHORT_NOTES_LENGTH = 90;
 
 function PatientNotes({ notes }: { notes: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (notes.length <= MAX_SHORT_NOTES_LENGTH) {
+  if (notes.length <= MAX_SHORT_NOTES_LENGTH && notes.split("\n").length <= 2) {
     return (
       <AppText variant="secondary" color="text">
         {notes}

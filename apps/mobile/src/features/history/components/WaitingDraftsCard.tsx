@@ -29,7 +29,7 @@ export function WaitingDraftsCard({
     <Card
       role="region"
       aria-label="Waiting drafts"
-      title={drafts.length === 1 ? "1 draft waiting" : `${drafts.length} drafts waiting`}
+      title={drafts.length === 1 ? "1 draft" : `${drafts.length} drafts`}
       action={
         drafts.length > 1 && (
           <Button

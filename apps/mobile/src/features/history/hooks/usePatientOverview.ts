@@ -6,9 +6,8 @@ import { isApiError } from "../../../api/errors";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useAppDispatch } from "../../../store/hooks";
 import { useGetMedicinesQuery } from "../../medicines/api";
-import { patientsApi } from "../../patients/api";
+import { cachePatient } from "../../patients/cachePatient";
 import { useIsLocalOnlyPatient, useLocalPatient } from "../../patients/hooks/useLocalPatient";
-import { UNTRACKED } from "../../sync/api";
 import { useListHistoryInfiniteQuery } from "../api";
 
 type PatientOverviewResult = {
@@ -31,15 +30,8 @@ export function usePatientOverview(patientId: string): PatientOverviewResult {
   const fetchedPatient = overview?.patient;
   const patient = useLocalPatient(patientId, fetchedPatient);
 
-  // Lets the forms and the wizard open for this patient at once, and offline search find them.
   useEffect(() => {
-    if (!fetchedPatient) return;
-    const { util, endpoints } = patientsApi;
-    const { id } = fetchedPatient;
-    dispatch(
-      util.upsertQueryEntries([{ endpointName: "getPatient", arg: id, value: fetchedPatient }]),
-    );
-    void dispatch(endpoints.setRecentPatient.initiate({ id, patient: fetchedPatient }, UNTRACKED));
+    if (fetchedPatient) dispatch(cachePatient(fetchedPatient));
   }, [dispatch, fetchedPatient]);
 
   const isDeleted = isApiError(query.error) && query.error.status === 404;

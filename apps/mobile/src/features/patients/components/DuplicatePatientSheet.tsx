@@ -13,7 +13,7 @@ import { usePatient } from "../hooks/usePatient";
 import { AllergyBadges } from "./AllergyBadges";
 
 const HEADINGS = {
-  taxId: { title: "This patient already exists", subtitle: "A record has the same tax ID." },
+  taxId: { title: "This tax ID is in use", subtitle: "It belongs to this record." },
   nameAndBirthDate: {
     title: "Is this the same person?",
     subtitle: "A record has the same name and birth date.",
@@ -61,7 +61,7 @@ export function DuplicatePatientSheet({
         <AlertCard
           tone="warning"
           title={`Not on that record: ${missingAllergies.join(", ")}`}
-          message="What you typed here is not copied. Add the allergy to that record."
+          message="Nothing in this form is copied. If this is the same person, add the allergy there."
         />
       )}
       <Button

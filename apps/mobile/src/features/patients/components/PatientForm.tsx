@@ -34,7 +34,8 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
 
   function openExisting(existingId: string): void {
     dismissDuplicate();
-    allowLeaving();
+    // The existing record replaces a new patient's form. An edit stays open beneath it.
+    if (!base) allowLeaving();
     onOpenExisting(existingId);
   }
 

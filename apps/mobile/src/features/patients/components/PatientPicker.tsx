@@ -22,8 +22,10 @@ export function PatientPicker({ onSelect }: Props): ReactElement {
   const [newPatientId, setNewPatientId] = useState<string | null>(null);
   const { patient: newPatient } = usePatient(useIsFocused() ? newPatientId : null);
 
-  const selectNewPatient = useEffectEvent(() => newPatient && onSelect(newPatient));
-  useEffect(() => void selectNewPatient(), [newPatient?.id]);
+  const selectNewPatient = useEffectEvent(() => {
+    if (newPatient) onSelect(newPatient);
+  });
+  useEffect(() => selectNewPatient(), [newPatient?.id]);
 
   function addPatient(): void {
     const id = randomUUID();

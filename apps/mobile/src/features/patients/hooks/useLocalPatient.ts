@@ -1,9 +1,11 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { Patient } from "@rubrica/clinical/patients";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppSelector, useProfessional } from "../../../store/hooks";
 import type { PatientEntry } from "../../../store/outboxEntries";
+import { patientsApi } from "../api";
 import { pickNewestRevision, selectListedPatient, toUnsyncedPatient } from "../localPatients";
 
 function usePatientOutboxEntry(id: string | null): PatientEntry | undefined {
@@ -18,7 +20,7 @@ export function useIsLocalOnlyPatient(id: string | null): boolean {
 
 /**
  * The best copy of a patient on this phone, without a request: an unsynced edit, else the newest of
- * `fetchedPatient` and the copies in loaded lists.
+ * `fetchedPatient` and the cached copies.
  */
 export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Patient | undefined {
   const store = useStore<RootState>();
@@ -28,20 +30,12 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
     () => (id === null ? undefined : selectListedPatient(store.getState(), id)),
     [store, id],
   );
-
-  // A synced entry leaves the outbox before the refetch ends; keeping it bridges that interval.
-  const [lastEntry, setLastEntry] = useState(entry);
-  if (entry && entry !== lastEntry) setLastEntry(entry);
-  const editedPatient = useMemo(
-    () => (lastEntry?.id === id ? toUnsyncedPatient(lastEntry, professionalId) : undefined),
-    [lastEntry, id, professionalId],
+  const { currentData: cachedPatient } = patientsApi.endpoints.getPatient.useQueryState(
+    id ?? skipToken,
   );
-
-  if (entry) return editedPatient;
-  const wasUploaded = Boolean(lastEntry?.unconfirmedContent);
-  return pickNewestRevision([
-    wasUploaded ? editedPatient : undefined,
-    fetchedPatient,
-    listedPatient,
-  ]);
+  const unsyncedPatient = useMemo(
+    () => entry && toUnsyncedPatient(entry, professionalId),
+    [entry, professionalId],
+  );
+  return unsyncedPatient ?? pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
 }

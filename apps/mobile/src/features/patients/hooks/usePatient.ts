@@ -13,5 +13,5 @@ type PatientResult = {
 export function usePatient(id: string | null): PatientResult {
   const isLocalOnly = useIsLocalOnlyPatient(id);
   const query = useGetPatientQuery(id === null || isLocalOnly ? skipToken : id);
-  return { patient: useLocalPatient(id, query.currentData), query };
+  return { patient: useLocalPatient(id), query };
 }
