@@ -1,4 +1,7 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { Page as ListPage } from "@rubrica/clinical/common";
+import type { ClinicalDocument, DocumentListItem } from "@rubrica/clinical/documents";
+import type { TestAccount } from "../../support/apiClient";
 import { enterPin } from "./accounts";
 
 /** From Home to the body step. `choiceLabel` is the title of a choice card. */
@@ -17,9 +20,34 @@ export async function chooseDocumentType(page: Page, choiceLabel: string): Promi
   await page.getByRole("button", { name: choiceLabel, exact: true }).click();
 }
 
+/** The text box of a plain letter. */
+export function getLetterText(page: Page): Locator {
+  return page.getByRole("textbox", { name: "Text", exact: true });
+}
+
+export async function writeLetter(page: Page, title: string, text: string): Promise<void> {
+  await page.getByRole("textbox", { name: "Title", exact: true }).fill(title);
+  await getLetterText(page).fill(text);
+}
+
+export async function goBack(page: Page, stepCount = 1): Promise<void> {
+  for (let step = 0; step < stepCount; step += 1) {
+    await page.getByRole("button", { name: "Back", exact: true }).click();
+  }
+}
+
+/** The rows of Home's list. */
+export function getRecentDocuments(page: Page): Locator {
+  return page.getByRole("group", { name: "Recent documents" }).getByRole("button");
+}
+
+export function getPreview(page: Page): Locator {
+  return page.getByRole("region", { name: "Preview" });
+}
+
 export async function openPreview(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Preview", exact: true }).click();
-  await expect(page.getByRole("region", { name: "Preview" })).toBeVisible();
+  await expect(getPreview(page)).toBeVisible();
 }
 
 /** From the preview to the choice of channels. */
@@ -43,4 +71,10 @@ export async function sendDocument(page: Page): Promise<void> {
 export async function skipSending(page: Page): Promise<void> {
   await page.getByRole("button", { name: /^Don.t send/ }).click();
   await expect(page.getByRole("heading", { name: "Signed and issued" })).toBeHidden();
+}
+
+/** The account's documents as the server holds them, newest first. */
+export async function listStoredDocuments(account: TestAccount): Promise<ClinicalDocument[]> {
+  const { items } = await account.get<ListPage<DocumentListItem>>("/documents");
+  return Promise.all(items.map(({ id }) => account.get<ClinicalDocument>(`/documents/${id}`)));
 }

@@ -54,14 +54,14 @@ export function CertificateEditor({
         <TextField
           multiline
           label="Statement"
-          hint="Optional. It prints below the period of leave."
+          placeholder="Optional. It prints below the period of leave."
           value={body.bodyText}
           error={errors.bodyText}
           onChangeText={(bodyText) => onChange({ bodyText })}
         />
         <TextField
           label="ICD code"
-          hint="Optional. It prints only with the patient's agreement."
+          placeholder="Optional, such as J11.1"
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="done"

@@ -5,6 +5,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { FieldError } from "../../../components/FieldError";
 import { ItemControls } from "../../../components/ItemControls";
+import { StateCard } from "../../../components/StateCard";
 import { TextField } from "../../../components/TextField";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 
@@ -66,6 +67,13 @@ export function ExamEditor({
           </Card>
         );
       })}
+      {target && examItems.length === 0 && (
+        <StateCard
+          icon="flask-outline"
+          title="No exams yet"
+          message="Add each test or image that you are requesting."
+        />
+      )}
       {examItems.length < MAX_EXAM_ITEM_COUNT && (
         <Button variant="tinted" icon="add" label="Add exam" onPress={addItem} />
       )}

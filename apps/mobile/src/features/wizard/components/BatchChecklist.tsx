@@ -3,27 +3,37 @@ import { describeDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
 import { Row } from "../../../components/Row";
+import { colors, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
 import type { BatchItem } from "../hooks/useBatchPreview";
+import type { PreviewReview } from "../hooks/usePreviewReview";
+import { DraftAlerts } from "./DraftAlerts";
 
 type Props = {
   items: BatchItem[];
   context: PatientContext;
+  preview: PreviewReview;
   onSelectionChange: (id: string, isSelected: boolean) => void;
 };
 
-export function BatchChecklist({ items, context, onSelectionChange }: Props): ReactElement {
+export function BatchChecklist({
+  items,
+  context,
+  preview,
+  onSelectionChange,
+}: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
 
   function renderItem({ id, body, isSelected, errorMessages }: BatchItem): ReactElement {
-    const { label } = describeDocument(body, context);
+    const { label, summary } = describeDocument(body, context);
     return (
-      <View key={id}>
+      <View key={id} style={styles.item}>
         <Row>
           <View style={styles.checkbox}>
             <Checkbox
@@ -42,9 +52,15 @@ export function BatchChecklist({ items, context, onSelectionChange }: Props): Re
             }
           />
         </Row>
+        {summary ? (
+          <AppText variant="secondary" numberOfLines={2} style={styles.summary}>
+            {summary}
+          </AppText>
+        ) : null}
         {isSelected && errorMessages.length > 0 && (
           <AlertCard tone="warning" title="Incomplete" message={errorMessages.join("\n")} />
         )}
+        <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
       </View>
     );
   }
@@ -57,5 +73,8 @@ export function BatchChecklist({ items, context, onSelectionChange }: Props): Re
 }
 
 const styles = StyleSheet.create({
+  item: { gap: spacing.xs, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   checkbox: { flex: 1 },
+  // Aligned under the checkbox's label.
+  summary: { marginTop: -spacing.md, paddingLeft: 34 },
 });

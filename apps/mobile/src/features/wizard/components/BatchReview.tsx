@@ -35,7 +35,12 @@ export function BatchReview({ drafts, context, onSelectionChange }: Props): Reac
     >
       <ArchivedPatientNotice patient={context.patient} />
       {items.length > 0 ? (
-        <BatchChecklist items={items} context={context} onSelectionChange={onSelectionChange} />
+        <BatchChecklist
+          items={items}
+          context={context}
+          preview={preview}
+          onSelectionChange={onSelectionChange}
+        />
       ) : (
         <StateCard
           icon="documents-outline"

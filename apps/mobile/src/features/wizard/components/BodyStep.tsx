@@ -1,9 +1,5 @@
-import {
-  applyBodyChanges,
-  DOCUMENT_TYPE_LABELS,
-  type DocumentBody,
-} from "@rubrica/clinical/documents";
-import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
+import { applyBodyChanges, type DocumentBody } from "@rubrica/clinical/documents";
+import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { useCallback, useMemo, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/AlertCard";
@@ -20,10 +16,6 @@ import type { WizardDraft } from "../hooks/useWizardDraft";
 import { DraftMenu } from "./DraftMenu";
 import { PatientHeader } from "./PatientHeader";
 import { ReplacementNotice } from "./ReplacementNotice";
-
-function getTypeLabel({ type, kind }: DocumentBody): string {
-  return KIND_CATALOG.find((entry) => entry.kind === kind)?.label ?? DOCUMENT_TYPE_LABELS[type];
-}
 
 type Props = {
   draft: WizardDraft;
@@ -61,7 +53,7 @@ export function BodyStep({ draft, submitLabel, onSubmit, onDiscarded }: Props): 
       scrollRef={scrollRef}
       header={
         <PatientHeader
-          title={getTypeLabel(body)}
+          title={getBodyTypeLabel(body)}
           context={context}
           saveStatus={saveStatus}
           action={<DraftMenu draft={draft} onDiscarded={onDiscarded} />}

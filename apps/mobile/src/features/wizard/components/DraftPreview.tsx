@@ -4,10 +4,9 @@ import {
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../theme";
-import { AlertReview } from "../../decisionSupport/components/AlertReview";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
 import { PrintoutView } from "../../printout/components/PrintoutView";
@@ -20,15 +19,18 @@ type Props = {
   original: ClinicalDocument | undefined;
   context: PatientContext;
   preview: PreviewReview;
+  /** Shown above the printout. */
+  children?: ReactNode;
 };
 
-/** The server's alerts and printout. Until they arrive, the printout is built on the phone. */
+/** The server's printout or, until it arrives, one built on the phone. */
 export function DraftPreview({
   documentId,
   body,
   original,
   context,
   preview,
+  children,
 }: Props): ReactElement {
   const review = preview.reviews?.find(({ id }) => id === documentId);
   const printout =
@@ -37,14 +39,7 @@ export function DraftPreview({
 
   return (
     <View role="region" aria-label="Preview" style={styles.preview}>
-      {review && (
-        <AlertReview
-          report={review}
-          allergyTags={context.patient.allergies}
-          reviewedAlertIds={review.reviewedAlertIds}
-          onChange={(alertIds) => preview.setReviewedAlertIds(documentId, alertIds)}
-        />
-      )}
+      {children}
       {original && <ReplacementNotice original={original} />}
       <PrintoutView printout={printout} />
       {review && body.type === "prescription" && <NoAlertsNote report={review} />}

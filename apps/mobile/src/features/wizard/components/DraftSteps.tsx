@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
+import { showToast } from "../../../components/Toast";
 import { useWizardDraft } from "../hooks/useWizardDraft";
 import type { WizardParams, WizardStep } from "../wizardSteps";
 import { BodyStep } from "./BodyStep";
@@ -17,8 +18,17 @@ type Props = {
 /** Holds the draft open during the earlier steps too, so that stepping back keeps its text. */
 export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactElement | null {
   const { draft, query } = useWizardDraft(source);
+  const isVisible = step === "body" || step === "preview";
 
-  if (step !== "body" && step !== "preview") return null;
+  const announceKeptDraft = useEffectEvent(() => {
+    if (!draft || draft.saveStatus === "untouched" || draft.saveStatus === "failed") return;
+    showToast(`Kept as a draft for ${draft.context.patient.name}`);
+  });
+  useEffect(() => {
+    if (!isVisible) announceKeptDraft();
+  }, [isVisible]);
+
+  if (!isVisible) return null;
   if (!draft) {
     return (
       <Screen header={<ScreenHeader title="Draft" />}>

@@ -4,6 +4,7 @@ import { Screen } from "../../../components/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { usePreviewReview } from "../hooks/usePreviewReview";
 import type { WizardDraft } from "../hooks/useWizardDraft";
+import { DraftAlerts } from "./DraftAlerts";
 import { DraftPreview } from "./DraftPreview";
 import { IssueFooter } from "./IssueFooter";
 import { LocalPreviewNotice } from "./LocalPreviewNotice";
@@ -12,12 +13,12 @@ import { PatientHeader } from "./PatientHeader";
 type Props = { draft: WizardDraft };
 
 export function PreviewStep({ draft }: Props): ReactElement {
-  const { entry, saveStatus, actions, context, original } = draft;
+  const { entry, actions, context, original } = draft;
   const preview = usePreviewReview(entry.id, async () => [await actions.flushDraft()]);
 
   return (
     <Screen
-      header={<PatientHeader title="Check and sign" context={context} saveStatus={saveStatus} />}
+      header={<PatientHeader title="Check and sign" context={context} />}
       footer={<IssueFooter label="Issue" patient={context.patient} preview={preview} />}
     >
       <ArchivedPatientNotice patient={context.patient} />
@@ -29,7 +30,13 @@ export function PreviewStep({ draft }: Props): ReactElement {
           original={original}
           context={context}
           preview={preview}
-        />
+        >
+          <DraftAlerts
+            documentId={entry.id}
+            allergyTags={context.patient.allergies}
+            preview={preview}
+          />
+        </DraftPreview>
       ) : (
         <LoadStateCard
           subject="the preview"
