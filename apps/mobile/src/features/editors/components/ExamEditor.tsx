@@ -13,6 +13,7 @@ export function ExamEditor({
   body: { examItems },
   onChange,
   errors,
+  target,
 }: BodyEditorProps): ReactElement {
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
 
