@@ -54,9 +54,8 @@ function matchLiteralName(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMa
 }
 
 function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
-  const tagIds = [...tag.classIds, ...tag.ingredients.flatMap(listSubjectIds)];
   for (const { allergenIds, drugIds, severity, message } of DIRECTED_CROSS_REACTIONS) {
-    if (!tagIds.some((id) => allergenIds.includes(id))) continue;
+    if (!allergenIds.some((id) => tag.subjectIds.has(id))) continue;
     const ingredient = drug.ingredients.find((candidate) =>
       listSubjectIds(candidate).some((id) => drugIds.includes(id)),
     );

@@ -2,13 +2,14 @@ import { joinParts } from "../common";
 import {
   normalizeRoute,
   resolveDrug,
+  resolveIngredients,
   toNameKey,
   type ExternalSynonyms,
   type Ingredient,
   type ResolvedDrug,
 } from "../drugs";
 
-export type DrugInput = { drugName: string; form?: string; route?: string };
+export type DrugInput = { drugName: string; strength?: string; form?: string; route?: string };
 
 export type CheckedDrug = ResolvedDrug & {
   name: string;
@@ -35,8 +36,12 @@ export function createCheckedDrug(
   index: number,
   synonyms?: ExternalSynonyms,
 ): CheckedDrug {
+  const { ingredients, isFullyRecognised } = resolveDrug(input.drugName, synonyms);
+  // A strength can name a further ingredient, as in "2% + epinephrine 1:100,000".
+  const strengthIngredients = resolveIngredients(input.strength ?? "");
   return {
-    ...resolveDrug(input.drugName, synonyms),
+    ingredients: [...new Set([...ingredients, ...strengthIngredients])],
+    isFullyRecognised,
     name: input.drugName,
     nameKey: toNameKey(input.drugName),
     isAppliedToSkin: isAppliedToSkin(input),

@@ -68,8 +68,10 @@ export function findMostSevereRule(
   const secondIds = listSubjectIds(second);
   let mostSevere: InteractionRule | undefined;
   for (const firstId of listSubjectIds(first)) {
+    const rulesByOtherId = index.get(firstId);
+    if (!rulesByOtherId) continue;
     for (const secondId of secondIds) {
-      const rule = index.get(firstId)?.get(secondId);
+      const rule = rulesByOtherId.get(secondId);
       if (rule && (!mostSevere || compareBySeverity(rule, mostSevere) < 0)) mostSevere = rule;
     }
   }

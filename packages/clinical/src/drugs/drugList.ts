@@ -1,6 +1,6 @@
 import { ANTI_INFECTIVES } from "./data/antiInfectives";
 import { CARDIOVASCULAR } from "./data/cardiovascular";
-import { COMBINATION_BRANDS } from "./data/combinationBrands";
+import { CARTRIDGE_PHRASES, COMBINATION_BRANDS } from "./data/combinationBrands";
 import { ALLERGY_CLASSES, THERAPEUTIC_CLASSES } from "./data/drugClasses";
 import { CLASS_MEMBERS, DRUG_GROUPS } from "./data/drugGroups";
 import { DIGESTIVE_AND_NUTRITION } from "./data/digestiveAndNutrition";
@@ -19,7 +19,11 @@ export type Ingredient = {
   classes: string[];
 };
 
-export type DrugName = { name: string; isBrand: boolean; ingredients: Ingredient[] };
+export type DrugName = {
+  name: string;
+  kind: "generic" | "brand" | "phrase";
+  ingredients: Ingredient[];
+};
 
 type DrugList = {
   ingredientsById: Map<string, Ingredient>;
@@ -71,17 +75,17 @@ function buildDrugList(): DrugList {
   const ingredientsById = new Map<string, Ingredient>();
   const namesByKey = new Map<string, DrugName>();
 
-  function addNames(names: string, isBrand: boolean, ingredients: Ingredient[]): void {
+  function addNames(names: string, kind: DrugName["kind"], ingredients: Ingredient[]): void {
     for (const name of splitCommaList(names)) {
       const key = toNameKey(name);
       if (namesByKey.has(key)) throw new Error(`Drug name "${name}" is listed twice`);
-      namesByKey.set(key, { name: capitalizeName(name), isBrand, ingredients });
+      namesByKey.set(key, { name: capitalizeName(name), kind, ingredients });
     }
   }
 
   function getIngredient(id: string): Ingredient {
     const ingredient = ingredientsById.get(id);
-    if (!ingredient) throw new Error(`COMBINATION_BRANDS has the unknown ingredient id "${id}"`);
+    if (!ingredient) throw new Error(`Ingredient id "${id}" is not in INGREDIENT_TABLES`);
     return ingredient;
   }
 
@@ -90,12 +94,15 @@ function buildDrugList(): DrugList {
       const [englishName = ""] = splitCommaList(names);
       const ingredient = createIngredient(englishName, classId);
       ingredientsById.set(ingredient.id, ingredient);
-      addNames(names, false, [ingredient]);
-      addNames(brands, true, [ingredient]);
+      addNames(names, "generic", [ingredient]);
+      addNames(brands, "brand", [ingredient]);
     }
   }
   for (const [brands, ingredientIds] of COMBINATION_BRANDS) {
-    addNames(brands, true, splitCommaList(ingredientIds).map(getIngredient));
+    addNames(brands, "brand", splitCommaList(ingredientIds).map(getIngredient));
+  }
+  for (const [phrases, ingredientIds] of CARTRIDGE_PHRASES) {
+    addNames(phrases, "phrase", splitCommaList(ingredientIds).map(getIngredient));
   }
   return { ingredientsById, namesByKey };
 }

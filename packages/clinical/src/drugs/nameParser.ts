@@ -11,6 +11,8 @@ export type NamePart<Value> = {
   values: Value[];
   /** Runs of consecutive words that are neither names nor ignored words, folded. */
   unknownNames: string[];
+  /** The words of a part that has only ignored words and no number, such as "silver nitrate". */
+  orphanWords: string[];
 };
 
 const MAX_NAME_TOKEN_COUNT = 5;
@@ -19,7 +21,14 @@ const SEPARATORS = new Set(["+", "/", ",", ";", "&", "and", "com", "e", "or", "o
 /** Splits into folded words, digit runs and separators, so "Amoxil500mg" is three tokens. */
 export function tokenizeName(text: string): string[] {
   // NFKD would turn the trade mark sign into letters of the preceding word.
-  return foldText(text.replace(/[™\u00ad]/g, "")).match(/\p{L}+|\d+|[+/,;&#]/gu) ?? [];
+  const foldedText = foldText(text.replace(/[™\u00ad]/g, ""));
+  // A comma between digits, as in "2,5" or "1:100,000", is not a separator.
+  return foldedText.replace(/(\d),(?=\d)/g, "$1.").match(/\p{L}+|\d+(?:h\b)?|[+/,;&#]/gu) ?? [];
+}
+
+/** A digit run, or an interval such as "12h". */
+function isNumber(token: string): boolean {
+  return /^\d+h?$/.test(token);
 }
 
 export function toNameKey(text: string): string {
@@ -49,7 +58,7 @@ function splitIntoTerms<Value>(text: string, vocabulary: Vocabulary<Value>): Ter
   while (index < tokens.length) {
     const { value, tokenCount = 1 } = findLongestName(tokens, index, vocabulary) ?? {};
     const termText = tokens.slice(index, index + tokenCount).join(" ");
-    const isIgnored = vocabulary.ignoredWords.has(termText) || /^\d+$/.test(termText);
+    const isIgnored = vocabulary.ignoredWords.has(termText) || isNumber(termText);
     terms.push({ text: termText, value, isIgnored });
     index += tokenCount;
   }
@@ -76,7 +85,11 @@ function buildPart<Value>(terms: Term<Value>[]): NamePart<Value> {
   // "Potassium" is a name on its own, and only a salt in "losartan potassium".
   const namingTerms = significantTerms.length > 0 ? significantTerms : terms;
   const unknownRuns = splitList(terms, (term) => term.isIgnored || term.value !== undefined);
+  const isOrphan = terms.every(
+    (term) => term.isIgnored && term.value === undefined && !isNumber(term.text),
+  );
   return {
+    orphanWords: isOrphan ? terms.map((term) => term.text) : [],
     values: namingTerms.map((term) => term.value).filter((value) => value !== undefined),
     unknownNames: unknownRuns.map((run) => run.map((term) => term.text).join(" ")),
   };

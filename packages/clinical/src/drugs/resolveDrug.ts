@@ -1,4 +1,4 @@
-import { QUALIFIER_WORDS } from "./data/qualifierWords";
+import { QUALIFIER_WORDS, SALT_WORDS } from "./data/qualifierWords";
 import { getDrugList, type DrugName, type Ingredient } from "./drugList";
 import { parseNames, type NamePart } from "./nameParser";
 
@@ -13,7 +13,7 @@ export type ResolvedDrug = {
 
 const LOOKUP_NAME_PATTERN = /^[a-z]{4,40}( [a-z]{1,40})?$/;
 
-export function parseDrugName(text: string): NamePart<DrugName>[] {
+function parseDrugName(text: string): NamePart<DrugName>[] {
   return parseNames(text, {
     valuesByName: getDrugList().namesByKey,
     ignoredWords: QUALIFIER_WORDS,
@@ -25,7 +25,7 @@ export function resolveDrug(text: string, synonyms?: ExternalSynonyms): Resolved
   const listedNames = parts.flatMap((part) => part.values);
   const ingredients = new Set(listedNames.flatMap((name) => name.ingredients));
 
-  let hasUnknownName = false;
+  let hasUnknownName = parts.some((part) => part.orphanWords.some((word) => SALT_WORDS.has(word)));
   for (const name of parts.flatMap((part) => part.unknownNames)) {
     const ingredient = getDrugList().ingredientsById.get(synonyms?.get(name) ?? "");
     if (ingredient) ingredients.add(ingredient);
@@ -47,7 +47,9 @@ export function resolveIngredients(text: string): Ingredient[] {
  * No other typed text may be sent to an outside service.
  */
 export function listLookupNames(text: string): string[] {
-  return parseDrugName(text)
+  return text
+    .split("+")
+    .flatMap((component) => parseDrugName(component).slice(0, 1))
     .filter((part) => part.values.length === 0)
     .flatMap((part) => part.unknownNames.slice(0, 1))
     .filter((name) => LOOKUP_NAME_PATTERN.test(name));

@@ -9,11 +9,14 @@ export function suggestDrugNames(text: string): string[] {
   const queryKey = toNameKey(text);
   if (queryKey.length < MIN_QUERY_LENGTH) return [];
 
+  const { namesByKey } = getDrugList();
+  // After a complete name, only names with a further word are of use.
+  const prefix = namesByKey.has(queryKey) ? `${queryKey} ` : queryKey;
   const matches: DrugName[] = [];
-  for (const [key, drugName] of getDrugList().namesByKey) {
-    if (key.startsWith(queryKey) && key !== queryKey) matches.push(drugName);
+  for (const [key, drugName] of namesByKey) {
+    if (key.startsWith(prefix)) matches.push(drugName);
   }
-  return [...matches.filter((match) => !match.isBrand), ...matches.filter((match) => match.isBrand)]
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map((match) => match.name);
+  const generics = matches.filter((match) => match.kind === "generic");
+  const brands = matches.filter((match) => match.kind === "brand");
+  return [...generics, ...brands].slice(0, MAX_SUGGESTION_COUNT).map((match) => match.name);
 }

@@ -76,7 +76,7 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
     message: "The INR may change. Check it after starting or stopping.",
   },
   {
-    between: ["coumarins", "prednisone, prednisolone, methylprednisolone, dexamethasone"],
+    between: ["coumarins", "systemicCorticosteroids"],
     severity: "moderate",
     message: "The INR may change, and gastrointestinal bleeding is more likely. Check the INR.",
   },
@@ -158,11 +158,23 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
       "Dipyrone can block the antiplatelet effect. Give aspirin at least 30 minutes earlier.",
   },
   {
-    between: [
-      "nsaids",
-      "prednisone, prednisolone, methylprednisolone, dexamethasone, betamethasone, deflazacort, hydrocortisone",
-    ],
+    between: ["nsaids", "systemicCorticosteroids"],
     severity: "moderate",
     message: "Ulcer and gastrointestinal bleeding are more likely. Consider gastric protection.",
+  },
+  {
+    between: ["thienopyridines, ticagrelor", "thienopyridines"],
+    severity: "major",
+    message: "Two P2Y12 inhibitors: risk of serious bleeding, unless this is a planned switch.",
+  },
+  {
+    between: ["tranexamic acid", "ethinylestradiol, hormonal contraceptive"],
+    severity: "major",
+    message: "With a combined hormonal contraceptive, the risk of thrombosis rises.",
+  },
+  {
+    between: ["coumarins", "levothyroxine"],
+    severity: "minor",
+    message: "The INR may change when the levothyroxine dose changes.",
   },
 ];

@@ -237,4 +237,52 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     severity: "major",
     message: "Risk of prolonged vasospasm. Leave at least 24 hours between them.",
   },
+  {
+    between: ["fluconazole, voriconazole", "ciprofloxacin, levofloxacin, quetiapine, tricyclics"],
+    severity: "moderate",
+    message: "Both can prolong the QT interval. Consider an ECG if there are other risk factors.",
+  },
+  {
+    between: ["verapamil", "diltiazem"],
+    severity: "major",
+    message: "Risk of severe bradycardia, heart block and heart failure.",
+  },
+  {
+    between: ["ivabradine", "betaBlockers, amiodarone, digoxin"],
+    severity: "moderate",
+    message: "Both slow the heart. Monitor the pulse.",
+  },
+  {
+    between: ["betaBlockers", "nonAspirinNsaids"],
+    severity: "minor",
+    message: "Regular NSAID use can raise blood pressure.",
+  },
+  {
+    between: ["alphaBlockers", "alphaBlockers"],
+    severity: "moderate",
+    message: "Two alpha blockers: risk of postural hypotension and fainting.",
+  },
+  {
+    between: ["pde5Inhibitors", "pde5Inhibitors"],
+    severity: "moderate",
+    message: "Two PDE5 inhibitors: risk of hypotension and priapism.",
+  },
+  {
+    between: ["stimulants, sibutramine", "stimulants, pseudoephedrine, ephedrine"],
+    severity: "moderate",
+    message: "Blood pressure and pulse may rise.",
+  },
+  {
+    between: [
+      "ergotamine, dihydroergotamine",
+      "nonSelectiveBetaBlockers, pseudoephedrine, isometheptene",
+    ],
+    severity: "moderate",
+    message: "Vasoconstriction adds up. Ask about cold or painful limbs.",
+  },
+  {
+    between: ["simvastatin, lovastatin", "ticagrelor"],
+    severity: "moderate",
+    message: "The statin level may rise. Limit its dose.",
+  },
 ];

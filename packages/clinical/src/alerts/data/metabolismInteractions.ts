@@ -221,4 +221,55 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: "Hypoglycaemia is more likely. Consider a lower dose of the insulin or sulfonylurea.",
   },
+  {
+    between: ["flecainide, propafenone", "ritonavir, cobicistat"],
+    severity: "major",
+    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+  },
+  {
+    between: [
+      "trazodone, tramadol, buprenorphine, loperamide, cilostazol, aripiprazole, zolpidem",
+      "strongCyp3a4Inhibitors",
+    ],
+    severity: "moderate",
+    message: "Blocked CYP3A4 metabolism raises levels. A lower dose may be needed.",
+  },
+  {
+    between: ["diazepam", "fluconazole, voriconazole, fluvoxamine, ritonavir, cimetidine"],
+    severity: "moderate",
+    message: "Sedation may be deeper and last longer. Lower the dose.",
+  },
+  {
+    between: ["citalopram, escitalopram", "omeprazole, esomeprazole, cimetidine"],
+    severity: "moderate",
+    message: "The antidepressant level rises, which can prolong the QT interval. Limit its dose.",
+  },
+  {
+    between: ["olanzapine, melatonin", "fluvoxamine, ciprofloxacin"],
+    severity: "moderate",
+    message: "Blocked CYP1A2 metabolism raises levels, with more sedation.",
+  },
+  {
+    between: ["celecoxib", "fluconazole"],
+    severity: "moderate",
+    message: "The celecoxib level doubles. Use its lowest dose.",
+  },
+  {
+    between: [
+      "systemicCorticosteroids, simvastatin, atorvastatin",
+      "rifamycins, carbamazepine, phenytoin",
+    ],
+    severity: "moderate",
+    message: "Enzyme induction lowers the other medicine's level, and it may stop working.",
+  },
+  {
+    between: ["phenytoin", "trimethoprim"],
+    severity: "moderate",
+    message: "The phenytoin level may rise. Watch for dizziness and ataxia.",
+  },
+  {
+    between: ["metformin", "cimetidine, dolutegravir"],
+    severity: "moderate",
+    message: "The metformin level rises. A lower dose may be needed.",
+  },
 ];

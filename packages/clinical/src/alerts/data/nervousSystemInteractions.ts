@@ -186,4 +186,19 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     severity: "major",
     message: "Risk of vitamin A toxicity. Avoid the combination.",
   },
+  {
+    between: ["tricyclics", "tricyclics, cyclobenzaprine, orphenadrine, antimuscarinics"],
+    severity: "moderate",
+    message: "Antimuscarinic effects add up: confusion, constipation and urinary retention.",
+  },
+  {
+    between: ["tramadol", "ondansetron"],
+    severity: "minor",
+    message: "Tramadol may relieve pain less, and serotonin syndrome has been reported.",
+  },
+  {
+    between: ["serotoninReuptakeInhibitors", "mirtazapine"],
+    severity: "minor",
+    message: "Often combined on purpose. Serotonin syndrome is rare but possible.",
+  },
 ];

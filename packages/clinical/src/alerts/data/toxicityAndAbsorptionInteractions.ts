@@ -55,10 +55,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     message: "With systemic use, kidney injury and hearing loss are more likely.",
   },
   {
-    between: [
-      "quinolones",
-      "prednisone, prednisolone, methylprednisolone, dexamethasone, betamethasone, deflazacort",
-    ],
+    between: ["quinolones", "systemicCorticosteroids"],
     severity: "moderate",
     message: "Tendon rupture is more likely, above all after the age of 60.",
   },
@@ -122,5 +119,20 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     between: ["protonPumpInhibitors", "protonPumpInhibitors"],
     severity: "minor",
     message: "Two proton pump inhibitors give no added benefit.",
+  },
+  {
+    between: ["ciclosporin", "tacrolimus"],
+    severity: "major",
+    message: "Risk of kidney injury. Do not combine.",
+  },
+  {
+    between: ["acetazolamide", "topiramate, aspirin"],
+    severity: "moderate",
+    message: "Risk of metabolic acidosis, mainly at high doses.",
+  },
+  {
+    between: ["allopurinol", "amoxicillin, ampicillin, aceInhibitors"],
+    severity: "minor",
+    message: "Rash and hypersensitivity are more likely.",
   },
 ];

@@ -2,7 +2,10 @@ import type { IngredientTable } from "./drugClasses";
 
 export const ANTI_INFECTIVES: IngredientTable = {
   penicillins: [
-    ["amoxicillin, amoxicilina, amoxycillin", "Amoxil, Novocilin, Velamox, Hiconcil, Trimox"],
+    [
+      "amoxicillin, amoxicilina, amoxycillin",
+      "Amoxil, Novocilin, Velamox, Hiconcil, Trimox, Sinot, Ocylin",
+    ],
     ["ampicillin, ampicilina", "Binotal, Amplacilina"],
     [
       "benzylpenicillin, benzilpenicilina, penicillin, penicilina, penicillin G, penicilina G",
@@ -17,6 +20,8 @@ export const ANTI_INFECTIVES: IngredientTable = {
     ["oxacillin, oxacilina"],
     ["piperacillin, piperacilina"],
     ["pivmecillinam", "Selexid"],
+    ["cloxacillin, cloxacilina"],
+    ["nafcillin"],
   ],
   cephalosporins: [
     ["cefalexin, cefalexina, cephalexin", "Keflex"],
@@ -34,18 +39,22 @@ export const ANTI_INFECTIVES: IngredientTable = {
     ["ceftazidime, ceftazidima", "Fortaz"],
     ["ceftriaxone, ceftriaxona", "Rocefin, Rocephin, Triaxin"],
     ["cefepime, cefepima"],
+    ["cefradine, cefradina, cephradine"],
   ],
   carbapenems: [["meropenem", "Meronem"], ["ertapenem", "Invanz"], ["imipenem"]],
   macrolides: [
     ["azithromycin, azitromicina", "Zithromax, Zitromax, Astro, Azi, Z-Pak"],
-    ["clarithromycin, claritromicina", "Klaricid, Biaxin"],
+    ["clarithromycin, claritromicina", "Klaricid, Biaxin, Clabat, Klaricid UD"],
     ["erythromycin, eritromicina", "Ilosone, Eritrex"],
     ["spiramycin, espiramicina", "Rovamicina"],
     ["telithromycin, telitromicina", "Ketek"],
   ],
   quinolones: [
     ["ciprofloxacin, ciprofloxacino, ciprofloxacina", "Cipro, Ciproxin, Proflox"],
-    ["levofloxacin, levofloxacino, levofloxacina", "Levaquin, Tavanic, Tamiram, Levoxin"],
+    [
+      "levofloxacin, levofloxacino, levofloxacina",
+      "Levaquin, Tavanic, Tamiram, Levoxin, Tavok, Livepax",
+    ],
     ["moxifloxacin, moxifloxacino, moxifloxacina", "Avalox, Avelox, Vigamox"],
     ["norfloxacin, norfloxacino, norfloxacina", "Floxacin"],
     ["ofloxacin, ofloxacino, ofloxacina", "Oflox"],
@@ -93,12 +102,14 @@ export const ANTI_INFECTIVES: IngredientTable = {
     ["vancomycin, vancomicina"],
     ["chloramphenicol, cloranfenicol"],
     ["mupirocin, mupirocina", "Bactroban"],
-    ["fusidic acid, ácido fusídico", "Verutex, Fucidin"],
+    ["fusidic acid, ácido fusídico, fusidate, fusidato", "Verutex, Fucidin"],
     ["bacitracin, bacitracina"],
     ["isoniazid, isoniazida"],
     ["ethambutol, etambutol"],
     ["pyrazinamide, pirazinamida"],
     ["dapsone, dapsona"],
+    ["polymyxin B, polimixina B"],
+    ["gramicidin, gramicidina"],
   ],
   azoles: [
     ["fluconazole, fluconazol", "Zoltec, Diflucan"],
@@ -108,6 +119,9 @@ export const ANTI_INFECTIVES: IngredientTable = {
     ["voriconazole, voriconazol", "Vfend"],
     ["posaconazole, posaconazol", "Noxafil"],
     ["clotrimazole, clotrimazol", "Canesten, Gino-Canesten"],
+    ["tioconazole, tioconazol"],
+    ["isoconazole, isoconazol", "Icaden"],
+    ["econazole, econazol"],
   ],
   antifungals: [
     ["nystatin, nistatina", "Micostatin, Mycostatin, Nystan"],
@@ -145,6 +159,7 @@ export const ANTI_INFECTIVES: IngredientTable = {
   benzimidazoles: [
     ["albendazole, albendazol", "Zentel"],
     ["mebendazole, mebendazol", "Pantelmin, Vermox"],
+    ["tiabendazole, tiabendazol"],
   ],
   aminoquinolines: [
     ["chloroquine, cloroquina"],

@@ -2,17 +2,17 @@ import type { IngredientTable } from "./drugClasses";
 
 export const CARDIOVASCULAR: IngredientTable = {
   anticoagulants: [
-    ["warfarin, varfarina, warfarina", "Marevan, Coumadin, Jantoven"],
+    ["warfarin, varfarina, warfarina", "Marevan, Coumadin, Jantoven, Marfarin"],
     ["phenprocoumon, femprocumona", "Marcoumar"],
     ["acenocoumarol, acenocumarol", "Sintrom"],
-    ["rivaroxaban, rivaroxabana", "Xarelto"],
+    ["rivaroxaban, rivaroxabana", "Xarelto, Vynaxa, Xafac"],
     ["apixaban, apixabana", "Eliquis"],
     ["edoxaban, edoxabana", "Lixiana, Savaysa"],
     ["dabigatran, dabigatrana", "Pradaxa"],
   ],
   heparins: [
     ["heparin, heparina"],
-    ["enoxaparin, enoxaparina", "Clexane, Lovenox"],
+    ["enoxaparin, enoxaparina", "Clexane, Lovenox, Versa"],
     ["dalteparin, dalteparina", "Fragmin"],
   ],
   thienopyridines: [
@@ -40,6 +40,7 @@ export const CARDIOVASCULAR: IngredientTable = {
     ["olmesartan, olmesartana", "Benicar, Olmetec"],
     ["telmisartan, telmisartana", "Micardis"],
     ["irbesartan, irbesartana", "Aprovel, Avapro"],
+    ["azilsartan, azilsartana", "Edarbi"],
   ],
   betaBlockers: [
     ["atenolol", "Atenol, Tenormin, Ablok"],
@@ -105,7 +106,7 @@ export const CARDIOVASCULAR: IngredientTable = {
     ],
     ["isosorbide dinitrate, dinitrato de isossorbida", "Isordil"],
     [
-      "nitroglycerin, nitroglicerina, glyceryl trinitrate, nitroglycerine, GTN",
+      "nitroglycerin, nitroglicerina, glyceryl trinitrate, nitroglycerine, GTN, trinitrato de glicerila",
       "Nitrostat, Tridil",
     ],
     ["propatylnitrate, propatilnitrato", "Sustrate"],

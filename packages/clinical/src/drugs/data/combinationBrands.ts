@@ -1,7 +1,10 @@
 /** Comma-separated product names, and the ingredient ids that each of them contains. */
 export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   // Anti-infectives
-  ["Augmentin, Clavulin, Sigma-Clav, Novamox, Co-amoxiclav", "amoxicillin, clavulanic acid"],
+  [
+    "Augmentin, Clavulin, Sigma-Clav, Sinot Clav, Novamox, Co-amoxiclav",
+    "amoxicillin, clavulanic acid",
+  ],
   ["Bactrim, Bactrim F, Septra, Septrin, Infectrin", "sulfamethoxazole, trimethoprim"],
   ["Co-trimoxazole, Cotrimoxazole, Cotrimoxazol", "sulfamethoxazole, trimethoprim"],
   ["Unasyn", "ampicillin, sulbactam"],
@@ -34,13 +37,21 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   ["Cefalium", "dihydroergotamine, paracetamol, caffeine, metoclopramide"],
   ["Cafergot", "ergotamine, caffeine"],
   ["Sumaxpro, Treximet", "sumatriptan, naproxen"],
-  ["Torsilax, Tandrilax, Mioflex A, Beserol", "diclofenac, carisoprodol, paracetamol, caffeine"],
+  [
+    "Torsilax, Tandrilax, Mioflex A, Beserol, Trilax, Infralax",
+    "diclofenac, carisoprodol, paracetamol, caffeine",
+  ],
   ["Alginac", "diclofenac, vitamin b1, vitamin b6, vitamin b12"],
   ["Doril, Cafiaspirina", "aspirin, caffeine"],
+  ["Doril Enxaqueca", "aspirin, paracetamol, caffeine"],
+  ["Adorlan", "diclofenac, tramadol"],
+  ["Targin", "oxycodone, naloxone"],
+  ["Dolamin Flex", "clonixin, cyclobenzaprine"],
   ["Vimovo", "naproxen, esomeprazole"],
 
   // Dental and topical anaesthetics
-  ["Mepiadre", "mepivacaine, epinephrine"],
+  ["Mepiadre, Mepivalem AD", "mepivacaine, epinephrine"],
+  ["Mepinor", "mepivacaine, norepinephrine"],
   ["Alphacaine, Lidostesim AD, Lignospan", "lidocaine, epinephrine"],
   ["Septocaine, Septanest, Orabloc", "articaine, epinephrine"],
   ["Prilonest, Citocaína", "prilocaine, felypressin"],
@@ -82,6 +93,7 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   ["Claritin D", "loratadine, pseudoephedrine"],
   ["Tylenol Sinus", "paracetamol, pseudoephedrine"],
   ["Cimegripe, Resfenol, Multigrip", "paracetamol, chlorphenamine, phenylephrine"],
+  ["Coristina D", "aspirin, dexchlorpheniramine, phenylephrine, caffeine"],
   ["Benegrip", "dipyrone, chlorphenamine, caffeine"],
   ["Decongex Plus", "brompheniramine, phenylephrine"],
   ["Celestamine", "betamethasone, dexchlorpheniramine"],
@@ -93,5 +105,12 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   ["Contrave", "naltrexone, bupropion"],
   ["Dramin B6", "dimenhydrinate, vitamin b6"],
   ["Citoneurin", "vitamin b1, vitamin b6, vitamin b12"],
-  ["Maalox", "aluminium hydroxide, magnesium hydroxide"],
+  ["Maalox", "aluminium hydroxide, magnesium hydroxide, simeticone"],
+];
+
+/** Wording on an anaesthetic cartridge that states whether it contains a vasoconstrictor. */
+export const CARTRIDGE_PHRASES: [phrases: string, ingredientIds: string][] = [
+  ["1:50.000, 1:80.000, 1:100.000, 1:200.000, 1:50000, 1:80000, 1:100000, 1:200000", "epinephrine"],
+  ["sem vaso, sem vasoconstritor, sem epinefrina, sem adrenalina", ""],
+  ["plain, without vasoconstrictor, without epinephrine, without adrenaline", ""],
 ];

@@ -40,9 +40,11 @@ export const DIGESTIVE_AND_NUTRITION: IngredientTable = {
     ["bisacodyl, bisacodil", "Dulcolax, Lacto-Purga"],
     ["senna, sene", "Senokot"],
     ["psyllium, ispaghula, plantago ovata", "Metamucil, Fybogel"],
+    ["picosulfate, picossulfato", "Guttalax, Dulcolax Gotas"],
+    ["docusate, docusato", "Colace"],
   ],
   aminosalicylates: [
-    ["mesalazine, mesalazina, mesalamine", "Mesacol, Pentasa, Asacol"],
+    ["mesalazine, mesalazina, mesalamine, 5-ASA", "Mesacol, Pentasa, Asacol"],
     ["sulfasalazine, sulfassalazina", "Azulfin, Salazopyrin"],
   ],
   gastrointestinalDrugs: [
@@ -72,14 +74,20 @@ export const DIGESTIVE_AND_NUTRITION: IngredientTable = {
       "Slow-K, Klor-Con, Litocit",
     ],
     ["zinc, zinco"],
-    ["sodium chloride, cloreto de sódio, saline, normal saline, soro fisiológico"],
+    [
+      "sodium chloride, cloreto de sódio, saline, normal saline, soro fisiológico",
+      "Neosoro Infantil",
+    ],
   ],
   vitamins: [
     ["folic acid, ácido fólico, folate", "Endofolin"],
     ["vitamin A, vitamina A, retinol", "Arovit"],
     ["vitamin B1, vitamina B1, thiamine, tiamina", "Benerva"],
     ["vitamin B6, vitamina B6, pyridoxine, piridoxina"],
-    ["vitamin B12, vitamina B12, cyanocobalamin, cianocobalamina, hydroxocobalamin"],
+    [
+      "vitamin B12, vitamina B12, cyanocobalamin, cianocobalamina, hydroxocobalamin, hidroxocobalamina, mecobalamina",
+      "Dozemast",
+    ],
     ["vitamin C, vitamina C, ascorbic acid, ácido ascórbico"],
     [
       "vitamin D, vitamina D, vitamin D3, vitamina D3, colecalciferol, cholecalciferol",
@@ -87,6 +95,7 @@ export const DIGESTIVE_AND_NUTRITION: IngredientTable = {
     ],
     ["vitamin K, vitamina K, phytomenadione, fitomenadiona, phytonadione", "Kanakion"],
     ["calcitriol", "Rocaltrol"],
+    ["vitamin E, vitamina E, tocopherol, tocoferol"],
   ],
   herbals: [
     ["St John's wort, erva-de-são-joão, St Johns wort, hipérico, hypericum, hypericum perforatum"],

@@ -104,7 +104,7 @@ export const THERAPEUTIC_CLASSES = {
   immunosuppressants: "immunosuppressants, imunossupressores",
   laxatives: "laxatives, laxantes",
   localAnaesthetics:
-    "local anaesthetics, local anesthetics, anestésicos locais, anestésico local, anestesia local",
+    "local anaesthetics, local anesthetics, anestésicos locais, anestésico local, anestesia local, anaesthetics, anesthetics, anestésicos",
   loopDiuretics: "loop diuretics, diuréticos de alça",
   maois: "MAO inhibitors, MAOIs, IMAOs",
   minerals: "minerals",

@@ -41,7 +41,8 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
     label: "NSAIDs other than aspirin",
     members: `ibuprofen, naproxen, diclofenac, aceclofenac, ketoprofen, ketorolac, nimesulide,
       meloxicam, piroxicam, tenoxicam, indometacin, mefenamic acid, etodolac, loxoprofen,
-      flurbiprofen, nabumetone, celecoxib, etoricoxib, phenylbutazone`,
+      flurbiprofen, nabumetone, celecoxib, etoricoxib, phenylbutazone, clonixin, dexketoprofen,
+      sulindac`,
   },
   reninAngiotensinBlockers: {
     label: "renin-angiotensin blockers",
@@ -108,10 +109,15 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       phenothiazines, quetiapine, olanzapine, clozapine, hydroxyzine, diphenhydramine,
       dimenhydrinate, nitrous oxide`,
   },
+  systemicCorticosteroids: {
+    label: "systemic corticosteroids",
+    members: `prednisone, prednisolone, methylprednisolone, dexamethasone, betamethasone,
+      deflazacort, hydrocortisone`,
+  },
   hormonalContraceptives: {
     label: "hormonal contraceptives",
     members: `hormonal contraceptive, ethinylestradiol, levonorgestrel, desogestrel, etonogestrel,
-      gestodene, drospirenone, dienogest, norethisterone, norgestimate`,
+      gestodene, drospirenone, dienogest, norethisterone, norgestimate, chlormadinone`,
   },
   chelatingCations: {
     label: "antacids and mineral supplements",

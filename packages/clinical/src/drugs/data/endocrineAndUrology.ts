@@ -86,10 +86,11 @@ export const ENDOCRINE_AND_UROLOGY: IngredientTable = {
     ["cyproterone, ciproterona", "Androcur"],
     ["medroxyprogesterone, medroxiprogesterona", "Provera, Depo-Provera"],
     ["progesterone, progesterona", "Utrogestan"],
+    ["chlormadinone, clormadinona"],
   ],
   hormones: [
     [
-      "hormonal contraceptive, anticoncepcional, contraceptive, contraceptives, combined oral contraceptive, contraceptivo, birth control",
+      "hormonal contraceptive, anticoncepcional, contraceptive, contraceptives, combined oral contraceptive, contraceptivo, birth control, pílula anticoncepcional",
     ],
     ["levothyroxine, levotiroxina, thyroxine", "Puran T4, Puran, Synthroid, Euthyrox, Levoid"],
     ["testosterone, testosterona", "Durateston, Deposteron, Nebido, AndroGel"],

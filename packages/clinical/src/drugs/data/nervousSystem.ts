@@ -54,6 +54,9 @@ export const NERVOUS_SYSTEM: IngredientTable = {
     ["flunitrazepam", "Rohypnol"],
     ["temazepam", "Restoril"],
     ["triazolam", "Halcion"],
+    ["cloxazolam", "Olcadil"],
+    ["nitrazepam"],
+    ["chlordiazepoxide, clordiazepóxido", "Librium"],
   ],
   hypnotics: [
     ["zolpidem", "Stilnox, Ambien, Patz"],

@@ -3,7 +3,10 @@ import type { IngredientTable } from "./drugClasses";
 export const PAIN_AND_DENTISTRY: IngredientTable = {
   analgesics: [["paracetamol, acetaminophen, acetaminofeno, APAP", "Tylenol, Panadol, Calpol"]],
   pyrazolones: [
-    ["dipyrone, dipirona, metamizole, metamizol", "Novalgina, Anador, Magnopyrol, Lisador Dip"],
+    [
+      "dipyrone, dipirona, metamizole, metamizol",
+      "Novalgina, Anador, Magnopyrol, Lisador Dip, Maxalgina, Dorflex Uno, Dipimed",
+    ],
     ["phenylbutazone, fenilbutazona", "Butazona"],
     ["propyphenazone, propifenazona"],
   ],
@@ -12,14 +15,20 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
       "aspirin, ácido acetilsalicílico, acetylsalicylic acid, ácido acetil salicílico, AAS, ASA",
       "Aspirina, Aspirina Prevent, Somalgin, Somalgin Cardio, Ecotrin",
     ],
-    ["ibuprofen, ibuprofeno", "Advil, Alivium, Motrin, Nurofen, Brufen, Buscofem, Spidufen"],
+    [
+      "ibuprofen, ibuprofeno",
+      "Advil, Alivium, Motrin, Nurofen, Brufen, Buscofem, Spidufen, Dalsy, Ibupril, Buprovil",
+    ],
     ["naproxen, naproxeno", "Flanax, Naprosyn, Aleve"],
-    ["diclofenac, diclofenaco", "Voltaren, Cataflam, Voltarol, Biofenac"],
+    [
+      "diclofenac, diclofenaco",
+      "Voltaren, Cataflam, Voltarol, Biofenac, Cataflampro, Flotac, Fenaflan",
+    ],
     ["aceclofenac, aceclofenaco", "Proflam"],
-    ["ketoprofen, cetoprofeno", "Profenid, Bi-Profenid, Artrosil"],
-    ["ketorolac, cetorolaco", "Toragesic, Toradol, Deocil"],
-    ["nimesulide, nimesulida", "Nisulid, Scaflam, Arflex, Cimelide"],
-    ["meloxicam", "Movatec, Mobic"],
+    ["ketoprofen, cetoprofeno", "Profenid, Bi-Profenid, Artrosil, Algie"],
+    ["ketorolac, cetorolaco", "Toragesic, Toradol, Deocil, Acular"],
+    ["nimesulide, nimesulida", "Nisulid, Scaflam, Arflex, Cimelide, Neosulida, Scaflogin"],
+    ["meloxicam", "Movatec, Mobic, Melocox, Bioflac"],
     ["piroxicam", "Feldene"],
     ["tenoxicam", "Tilatil"],
     ["indometacin, indometacina, indomethacin", "Indocid, Indocin"],
@@ -28,13 +37,16 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["loxoprofen, loxoprofeno", "Loxonin"],
     ["flurbiprofen, flurbiprofeno"],
     ["nabumetone, nabumetona"],
-    ["celecoxib, celecoxibe", "Celebra, Celebrex"],
+    ["celecoxib, celecoxibe", "Celebra, Celebrex, Foxis, Coques"],
     ["etoricoxib, etoricoxibe", "Arcoxia"],
+    ["clonixin, clonixinato", "Dolamin"],
+    ["dexketoprofen, dexcetoprofeno"],
+    ["sulindac"],
   ],
   opioids: [
     ["codeine, codeína", "Codein"],
     ["dihydrocodeine, di-hidrocodeína"],
-    ["tramadol", "Tramal, Ultram, Sylador, Zydol"],
+    ["tramadol", "Tramal, Ultram, Sylador, Zydol, Tramadon"],
     ["tapentadol", "Palexis, Nucynta, Palexia"],
     ["morphine, morfina", "Dimorf, MS Contin, Oramorph"],
     ["oxycodone, oxicodona", "OxyContin"],
@@ -42,7 +54,7 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["hydromorphone, hidromorfona", "Dilaudid"],
     ["fentanyl, fentanila, fentanil", "Durogesic, Duragesic"],
     ["methadone, metadona", "Mytedom"],
-    ["buprenorphine, buprenorfina", "Restiva, Butrans"],
+    ["buprenorphine, buprenorfina", "Restiva, Butrans, Transtec"],
     ["pethidine, petidina, meperidine, meperidina", "Dolantina, Demerol"],
     ["levomethadyl, levacetylmethadol"],
   ],
@@ -60,6 +72,7 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["rizatriptan, rizatriptana", "Maxalt"],
     ["zolmitriptan, zolmitriptana", "Zomig"],
     ["naratriptan, naratriptana", "Naramig"],
+    ["eletriptan, eletriptana", "Relpax"],
   ],
   ergotAlkaloids: [
     ["ergotamine, ergotamina"],
@@ -102,6 +115,7 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["epinephrine, epinefrina, adrenaline, adrenalina", "EpiPen"],
     ["norepinephrine, norepinefrina, noradrenaline, noradrenalina"],
     ["levonordefrin, levonordefrina, corbadrine, corbadrina"],
+    ["vasoconstrictor, vasoconstritor"],
   ],
   generalAnaesthetics: [
     ["sevoflurane, sevoflurano"],
@@ -115,7 +129,8 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["hydrogen peroxide, peróxido de hidrogênio, água oxigenada"],
   ],
   iodineCompounds: [
-    ["povidone-iodine, iodopovidona, PVPI", "Betadine, Povidine"],
+    // Betadine is left out: it is this antiseptic in most countries, and betahistine in Brazil.
+    ["povidone-iodine, iodopovidona, PVPI", "Povidine"],
     ["potassium iodide, iodeto de potássio"],
   ],
   dentalProducts: [

@@ -1,23 +1,28 @@
 const SALTS = `
   acetate acetato acetonida acetonide acid acido anhydrous anidra anidro arginina arginine axetil
-  base benzathine benzatina benzoate benzoato besilate besilato besylate bissulfato bisulfate
-  bitartarato bitartrate brometo bromide bromidrato butilbrometo butylbromide calcica calcico calcio
-  calcium carbonate carbonato chloride cilexetil cilexetila cipionato citrate citrato cloreto
-  cloridrato cypionate decanoate decanoato di dicloridrato diethylamine dietilamonio difosfato
-  digliconato digluconate digluconato dihidratada dihidratado dihydrate dihydrochloride dipropionate
-  dipropionato disodium disoproxil desoproxila dissodica dissodico enanthate enantato erbumina erbumine
-  estearato estolate estolato etexilate etexilato ethylsuccinate fosfato fumarate fumarato furoate
-  furoato gliconato gluconate gluconato hbr hcl hemi hemifumarato hemihydrate hemitartarato hiclato
-  hidratada hidratado hyclate hydrate hydrobromide hydrochloride lisina lysine magnesica magnesico
-  magnesio magnesium maleate maleato medoxomil medoxomila mesilate mesilato mesylate micronizada
-  micronized mofetil mofetila mono monohidratada monohidratado monohydrate monoidratada monoidratado nitrate nitrato
-  olamina oxalate oxalato pamoate pamoato phosphate potassica potassico potassio potassium prata
-  propionate propionato sesqui silver sodica sodico sodio sodium stearate succinate succinato
-  sulfate sulfato sulphate tartarato tartrate tri trihidratada trihidratado trihydrate triidratada
-  triidratado trometamina trometamol tromethamine undecanoate undecilato valerate valerato xinafoate
-  xinafoato zinc zincica zinco`;
+  base benzathine benzatina benzoate benzoato besilate besilato besylate bisglicinato bissulfato
+  bisulfate bitartarato bitartrate brometo bromide bromidrato butilbrometo butylbromide calcica
+  calcico calcio calcium carbonate carbonato chloride cilexetil cilexetila cipionato citrate
+  citrato cloreto cloridrato cypionate decanoate decanoato desoproxila di dicloridrato
+  diethylamine dietilamonio difosfato digliconato digluconate digluconato dihidratada dihidratado
+  dihydrate dihydrochloride diidratada diidratado dimesilato dimesylate dipropionate dipropionato
+  disodium disoproxil dissodica dissodico enantato enanthate erbumina erbumine estearato estolate
+  estolato etexilate etexilato ethylsuccinate fendizoato fosfato fumarate fumarato furoate furoato
+  gliconato gluconate gluconato hbr hcl hemi hemidratado hemieptaidratada hemifumarato hemihydrate
+  hemiidratado hemitartarato heptahidratado hexaidratado hiclato hidratada hidratado
+  hidrogenotartarato hidroxinaftoato hyclate hydrate hydrobromide hydrochloride lisina lisinato
+  lysine macrocrystals magnesica magnesico magnesio magnesium maleate maleato medoxomil medoxomila
+  mesilate mesilato mesylate micronizada micronizado micronized mofetil mofetila mono
+  monohidratada monohidratado monohydrate monoidratada monoidratado mucate mucato nitrate nitrato
+  olamina oxalate oxalato palmitate palmitato pamoate pamoato phosphate potassica potassico
+  potassio potassium prata propionate propionato sesqui sesquiidratado silver sodica sodico sodio
+  sodium stearate succinate succinato sulfate sulfato sulphate tartarato tartrate tri trihidratada
+  trihidratado trihydrate triidratada triidratado trometamina trometamol tromethamine undecanoate
+  undecilato valerate valerato xinafoate xinafoato zinc zincica zinco`;
 
-const UNITS = `g gr grams gramas iu kg mcg meq mg micrograms ml mmol u ug μg ui unidades units x #`;
+const UNITS = `
+  # bid daily g gr gramas grams iu kg mcg meq mg micrograms ml mmol prn qid tid u ug ui unidades
+  units x μg`;
 
 const FORMS_AND_ROUTES = `
   adesivo aerosol aerossol amp ampola ampolas ampoule bucal cap caplet caplets caps capsula capsulas
@@ -36,9 +41,15 @@ const RELEASE_AND_AUDIENCE = `
   lp modified mr odt paediatric pediatric pediatrico prolongada prolonged release retard sr
   sustained xl xr`;
 
+const MANUFACTURERS = `ache cimed ems eurofarma germed medley mylan prati sandoz teuto teva`;
+
 const CONNECTIVES = `da de do em for in of para per por uso use via`;
+
+export const SALT_WORDS: ReadonlySet<string> = new Set(SALTS.match(/\S+/g));
 
 /** Folded words that accompany a drug name without changing its ingredients. */
 export const QUALIFIER_WORDS: ReadonlySet<string> = new Set(
-  [SALTS, UNITS, FORMS_AND_ROUTES, RELEASE_AND_AUDIENCE, CONNECTIVES].join(" ").match(/\S+/g),
+  [SALTS, UNITS, FORMS_AND_ROUTES, RELEASE_AND_AUDIENCE, MANUFACTURERS, CONNECTIVES]
+    .join(" ")
+    .match(/\S+/g),
 );

@@ -21,6 +21,9 @@ export const RESPIRATORY_AND_ALLERGY: IngredientTable = {
     ["dimenhydrinate, dimenidrinato", "Dramin, Dramamine"],
     ["astemizole, astemizol"],
     ["terfenadine, terfenadina"],
+    ["ketotifen, cetotifeno", "Zaditen"],
+    ["cyproheptadine, ciproeptadina"],
+    ["carbinoxamine, carbinoxamina"],
   ],
   decongestants: [
     ["pseudoephedrine, pseudoefedrina", "Sudafed"],
@@ -53,5 +56,6 @@ export const RESPIRATORY_AND_ALLERGY: IngredientTable = {
     ["dropropizine, dropropizina", "Vibral"],
     ["levodropropizine, levodropropizina", "Antux"],
     ["cloperastine, cloperastina", "Seki"],
+    ["acebrophylline, acebrofilina", "Brondilat"],
   ],
 };

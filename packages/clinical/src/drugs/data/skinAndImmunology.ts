@@ -20,6 +20,8 @@ export const SKIN_AND_IMMUNOLOGY: IngredientTable = {
     ["dorzolamide, dorzolamida", "Trusopt"],
     ["acetazolamide, acetazolamida", "Diamox"],
     ["carmellose, carmelose"],
+    ["bimatoprost, bimatoprosta", "Lumigan"],
+    ["olopatadine, olopatadina", "Patanol"],
   ],
   thiopurines: [
     ["azathioprine, azatioprina", "Imuran"],

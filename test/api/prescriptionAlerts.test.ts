@@ -1,0 +1,177 @@
+import { randomUUID } from "node:crypto";
+import type { AlertReport } from "@rubrica/clinical/alerts";
+import { beforeEach, describe, expect, it } from "vitest";
+import type { TestAccount } from "../support/apiClient";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+} from "../support/records";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const CHECK_URL = "/decision-support/check-prescription";
+const REGIMEN = { dose: "1 tablet", frequency: "Once a day", route: "Oral" };
+const IBUPROFEN = { drugName: "Ibuprofen", strength: "400 mg", durationDays: 7 };
+const LOSARTAN = { drugName: "Losartan", strength: "50 mg", continuousUse: true };
+const WARFARIN = { drugName: "Warfarin", continuousUse: true };
+
+const server = setUpTestServer();
+let account: TestAccount;
+let patientId: string;
+
+function setDate(date: string) {
+  server.setTime(`${date}T15:00:00Z`);
+}
+
+beforeEach(async () => {
+  // The session must outlast the latest date that a test sets.
+  setDate("2027-04-01");
+  account = await createAccount(server);
+  setDate("2027-03-01");
+  patientId = (await createPatient(account)).id;
+});
+
+function issuePrescription(...items: object[]) {
+  return issueDocument(account, patientId, buildPrescriptionBody(...items));
+}
+
+function checkItems(items: object[], replacesId?: string) {
+  return account.post<AlertReport>(CHECK_URL, {
+    patientId,
+    replacesId,
+    items: items.map((item) => ({ ...REGIMEN, ...item })),
+  });
+}
+
+async function listMessages(...items: object[]) {
+  return (await checkItems(items)).alerts.map((alert) => alert.message);
+}
+
+describe("interactions with the patient's medicines", () => {
+  it("names last week's prescription", async () => {
+    await issuePrescription({ drugName: "Marevan", durationDays: 30 });
+    setDate("2027-03-08");
+    expect((await checkItems([IBUPROFEN])).alerts).toMatchObject([
+      {
+        severity: "major",
+        itemIndexes: [0],
+        message: expect.stringContaining(
+          "Ibuprofen with Marevan (warfarin, prescribed on 1 Mar 2027, until 30 Mar 2027)",
+        ),
+      },
+    ]);
+  });
+
+  it("counts an item with no stated duration", async () => {
+    await issuePrescription({ drugName: "Warfarin" });
+    setDate("2027-04-20");
+    expect(await listMessages(IBUPROFEN)).toEqual([expect.stringContaining("duration not stated")]);
+  });
+
+  it("counts a medicine prescribed elsewhere", async () => {
+    await account.post(`/patients/${patientId}/medications/outside`, {
+      id: randomUUID(),
+      ...WARFARIN,
+      startDate: "2027-02-01",
+    });
+    expect(await listMessages(IBUPROFEN)).toEqual([
+      expect.stringContaining("prescribed elsewhere"),
+    ]);
+  });
+
+  it("counts a course that ended 30 days ago", async () => {
+    await issuePrescription({ drugName: "Warfarin", durationDays: 1 });
+    setDate("2027-03-31");
+    expect(await listMessages(IBUPROFEN)).toEqual([expect.stringContaining("ended on 1 Mar 2027")]);
+  });
+
+  it("ignores a course that ended 31 days ago", async () => {
+    await issuePrescription({ drugName: "Warfarin", durationDays: 1 });
+    setDate("2027-04-01");
+    expect(await listMessages(IBUPROFEN)).toEqual([]);
+  });
+
+  it("ignores a draft", async () => {
+    await createDraft(account, patientId, buildPrescriptionBody(WARFARIN));
+    expect(await listMessages(IBUPROFEN)).toEqual([]);
+  });
+
+  it("ignores a cancelled prescription", async () => {
+    const { id } = await issuePrescription(WARFARIN);
+    await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
+    expect(await listMessages(IBUPROFEN)).toEqual([]);
+  });
+
+  it("ignores the document being replaced", async () => {
+    const { id } = await issuePrescription(WARFARIN);
+    expect((await checkItems([IBUPROFEN], id)).alerts).toEqual([]);
+  });
+
+  it("alerts once when the earlier medicine is renewed in the same prescription", async () => {
+    await issuePrescription(WARFARIN);
+    expect((await checkItems([WARFARIN, IBUPROFEN])).alerts).toMatchObject([
+      { itemIndexes: [0, 1] },
+    ]);
+  });
+
+  it("does not repeat an interaction between two earlier medicines", async () => {
+    await issuePrescription(WARFARIN, IBUPROFEN);
+    expect(await listMessages({ drugName: "Loratadine" })).toEqual([]);
+  });
+
+  it("reports an unrecognised current medicine as unchecked", async () => {
+    await issuePrescription({ drugName: "Zorbamine", continuousUse: true });
+    expect((await checkItems([IBUPROFEN])).unchecked).toEqual(["Zorbamine"]);
+  });
+});
+
+describe("duplicates of the patient's medicines", () => {
+  it.each([
+    ["a brand of a current ingredient", IBUPROFEN, { ...IBUPROFEN, drugName: "Advil" }],
+    ["a combination with a current ingredient", LOSARTAN, { drugName: "Hyzaar" }],
+    ["a second strength", LOSARTAN, { ...LOSARTAN, strength: "100 mg", relationToCurrent: "adds" }],
+    ["a short course repeated on its first day", IBUPROFEN, IBUPROFEN],
+  ])("warns about %s", async (_description, earlierItem, item) => {
+    await issuePrescription(earlierItem);
+    expect((await checkItems([item])).alerts).toMatchObject([
+      { kind: "duplicate", severity: "moderate" },
+    ]);
+  });
+
+  it.each([
+    ["the renewal of a continuous medicine", LOSARTAN, LOSARTAN],
+    ["the renewal of a 30-day course", { ...IBUPROFEN, durationDays: 30 }, IBUPROFEN],
+    ["the renewal of a short course near its end", IBUPROFEN, IBUPROFEN],
+    [
+      "a strength that replaces the current one",
+      LOSARTAN,
+      { ...LOSARTAN, strength: "100 mg", relationToCurrent: "replaces" },
+    ],
+    ["a course that has ended", { ...IBUPROFEN, durationDays: 3 }, { drugName: "Advil" }],
+  ])("does not warn about %s", async (_description, earlierItem, item) => {
+    await issuePrescription(earlierItem);
+    setDate("2027-03-06");
+    expect(await listMessages(item)).toEqual([]);
+  });
+});
+
+describe("the patient of a check", () => {
+  it("may be absent", async () => {
+    const report = await account.post<AlertReport>(CHECK_URL, {
+      patientId: null,
+      items: [WARFARIN, IBUPROFEN],
+    });
+    expect(report.alerts).toMatchObject([{ kind: "interaction" }]);
+  });
+
+  it("is not found by another professional", async () => {
+    const otherAccount = await createAccount(server);
+    const response = await otherAccount.request("POST", CHECK_URL, {
+      patientId,
+      items: [IBUPROFEN],
+    });
+    expect(response.status).toBe(404);
+  });
+});

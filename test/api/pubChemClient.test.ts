@@ -1,0 +1,82 @@
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import type { DrugFactsSource } from "../../apps/server/src/decisionSupport/drugFactsSource";
+import { createPubChemClient } from "../../apps/server/src/decisionSupport/pubChemClient";
+import { startHttpStub, type HttpStub } from "../support/httpStub";
+
+let pubChem: HttpStub;
+let client: DrugFactsSource;
+
+beforeEach(async () => {
+  pubChem = await startHttpStub(503);
+  client = createPubChemClient(`${pubChem.url}/rest/pug`);
+});
+
+afterEach(() => pubChem.stop());
+
+function setResponse(statusCode: number, body: string, headers = {}) {
+  pubChem.handleRequest = (_request, response) => response.writeHead(statusCode, headers).end(body);
+}
+
+function setProperties(...compounds: object[]) {
+  setResponse(200, JSON.stringify({ PropertyTable: { Properties: compounds } }));
+}
+
+describe("the PubChem client", () => {
+  it("sends the name as one path segment", async () => {
+    await client.fetchFacts("folic acid/x?");
+    expect(pubChem.requests.map(({ url }) => url)).toEqual([
+      "/rest/pug/compound/name/folic%20acid%2Fx%3F/property/MolecularFormula,MolecularWeight,IUPACName/JSON",
+    ]);
+  });
+
+  it("takes the first of several compounds", async () => {
+    setProperties({ CID: 2244 }, { CID: 5 });
+    expect(await client.fetchFacts("aspirin")).toMatchObject({ cid: 2244 });
+  });
+
+  it("accepts a numeric weight and omitted properties", async () => {
+    setProperties({ CID: 2244, MolecularWeight: 180.16 });
+    expect(await client.fetchFacts("aspirin")).toEqual({
+      cid: 2244,
+      formula: null,
+      weight: "180.16",
+      iupacName: null,
+    });
+  });
+
+  it.each([
+    ["an unknown name", 404, '{"Fault":{"Code":"PUGREST.NotFound"}}'],
+    ["a busy server", 503, "<html>Too many requests</html>"],
+    ["HTML with status 200", 200, "<html>Maintenance</html>"],
+    ["an empty table", 200, '{"PropertyTable":{"Properties":[]}}'],
+    ["compound id 0", 200, '{"PropertyTable":{"Properties":[{"CID":0}]}}'],
+  ])("returns null for %s", async (_description, statusCode, body) => {
+    setResponse(statusCode, body);
+    expect(await client.fetchFacts("aspirin")).toBeNull();
+  });
+
+  it("times out after 3 seconds when the body stalls", async () => {
+    pubChem.handleRequest = (_request, response) => response.writeHead(200).write("{");
+    const startTime = performance.now();
+    expect(await client.fetchFacts("aspirin")).toBeNull();
+    expect(performance.now() - startTime).toBeGreaterThan(2900);
+  });
+
+  it("sends nothing until Retry-After has passed", async () => {
+    setResponse(503, "", { "retry-after": "30" });
+    await client.fetchFacts("aspirin");
+    await client.fetchSynonyms("nuprin");
+    expect(pubChem.requests).toHaveLength(1);
+  });
+
+  it("spreads six requests over more than a second", async () => {
+    const startTime = performance.now();
+    await Promise.all(Array.from({ length: 6 }, () => client.fetchFacts("aspirin")));
+    expect(performance.now() - startTime).toBeGreaterThan(1000);
+  });
+
+  it("drops the requests that exceed its queue", async () => {
+    await Promise.all(Array.from({ length: 50 }, () => client.fetchFacts("aspirin")));
+    expect(pubChem.requests.length).toBeLessThan(15);
+  });
+});
