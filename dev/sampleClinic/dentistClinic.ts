@@ -109,10 +109,10 @@ async function seedPatientInTreatment(account: SampleAccount): Promise<void> {
   });
   await patient.issueDocument(createPrescription(...EXTRACTION_ITEMS), "viewed");
   await patient.issueDocument({ ...AFTERCARE, blankValues: { Tooth: "38" } }, "viewed");
-  await patient.issueDocument(
-    { ...ATTENDANCE, fields: { ...ATTENDANCE.fields, date, partOfDay: "morning" } },
-    "sent",
-  );
+  await patient.issueDocument({
+    ...ATTENDANCE,
+    fields: { ...ATTENDANCE.fields, date, partOfDay: "morning" },
+  });
 }
 
 export async function seedDentistClinic(account: SampleAccount): Promise<void> {

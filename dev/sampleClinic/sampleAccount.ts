@@ -1,6 +1,6 @@
+import { createHash } from "node:crypto";
 import type { Professional } from "@rubrica/clinical/accounts";
 import { addCalendarDays, type CalendarDate } from "@rubrica/clinical/common";
-import { deriveResourceId } from "../../apps/server/src/recordExport/fhir/derivedIds";
 import { getZonedDate } from "../../apps/server/src/timeZones";
 import type { SampleLogin } from "./logins";
 import type { SeedRequest, SeedServer } from "./seedServer";
@@ -29,6 +29,12 @@ export type SampleAccount = {
 
 type Session = { token: string; professional: Professional };
 
+/** A version 8 UUID from the hash of `name`. */
+function deriveUuid(name: string): string {
+  const digest = createHash("sha256").update(name).digest("hex");
+  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+}
+
 async function authenticate(server: SeedServer, url: string, body: SampleLogin): Promise<Session> {
   const [mailText, { challengeId }] = await Promise.all([
     server.waitForMail(body.email),
@@ -55,7 +61,7 @@ export async function openSampleAccount(
   const account: SampleAccount = {
     server,
     pin: details.pin,
-    createId: () => deriveResourceId(professional.id, String((idCount += 1))),
+    createId: () => deriveUuid(`${professional.id} ${(idCount += 1)}`),
     getDate: (daysAgo) => addCalendarDays(signUpDate, -daysAgo),
     setDay(daysAgo) {
       const date = account.getDate(daysAgo);

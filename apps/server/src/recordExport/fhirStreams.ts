@@ -38,6 +38,8 @@ const PATIENT_BATCH_SIZE = 10;
 
 type Session = Pick<FastifyRequest, "runAsTenant">;
 
+type ExportContext = { session: Session; issuer: Issuer; publicUrl: string };
+
 type RecordPage = {
   documents: IssuedDocumentRow[];
   events: HistoryEntry[];
@@ -85,13 +87,12 @@ function toPageResources(
 
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
-  session: Session,
-  issuer: Issuer,
+  { session, issuer, publicUrl }: ExportContext,
   { patient, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const parties = {
-    patient: createReference(patient.id, patient.name),
-    practitioner: createReference(patient.professionalId, issuer.name),
+    patient: createReference("Patient", patient.id, patient.name),
+    practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
   };
   const leadingEntries = [
     toPatientResource(patient, parties),
@@ -101,14 +102,14 @@ async function* generateBundle(
     ...medicines
       .flatMap(listTreatmentPeriods)
       .map((period) => toMedicationStatement(period, parties)),
-  ].map(serializeBundleEntry);
+  ].map((resource) => serializeBundleEntry(resource, publicUrl));
   const coursesById = new Map(
     medicines.flatMap(listAllCourses).map((course) => [course.id, course]),
   );
 
   function serializePage(page: RecordPage): string {
     const resources = toPageResources(page, coursesById, parties);
-    return resources.map((resource) => `,${serializeBundleEntry(resource)}`).join("");
+    return resources.map((resource) => `,${serializeBundleEntry(resource, publicUrl)}`).join("");
   }
 
   const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
@@ -123,11 +124,11 @@ async function* generateBundle(
   yield "]}";
 }
 
-async function* generateAllBundles(session: Session, issuer: Issuer): AsyncGenerator<string> {
+async function* generateAllBundles(context: ExportContext): AsyncGenerator<string> {
   let lastPatientId: string | null = null;
   do {
     const afterId: string | null = lastPatientId;
-    const records: RecordStart[] = await session.runAsTenant(async (tenant) => {
+    const records: RecordStart[] = await context.session.runAsTenant(async (tenant) => {
       const batch: RecordStart[] = [];
       for (const patient of await listPatientsAfter(tenant, afterId, PATIENT_BATCH_SIZE)) {
         batch.push(await loadRecordStart(tenant, patient));
@@ -135,7 +136,7 @@ async function* generateAllBundles(session: Session, issuer: Issuer): AsyncGener
       return batch;
     });
     for (const record of records) {
-      yield* generateBundle(session, issuer, record);
+      yield* generateBundle(context, record);
       yield "\n";
     }
     lastPatientId = records.at(-1)?.patient.id ?? null;
@@ -146,15 +147,19 @@ async function* generateAllBundles(session: Session, issuer: Issuer): AsyncGener
 export async function openPatientBundle(
   session: Session,
   patientId: string,
+  publicUrl: string,
 ): Promise<AsyncIterable<string>> {
   const { issuer, record } = await session.runAsTenant(async (tenant) => ({
     issuer: await getIssuer(tenant),
     record: await loadRecordStart(tenant, await getPatient(tenant, patientId)),
   }));
-  return generateBundle(session, issuer, record);
+  return generateBundle({ session, issuer, publicUrl }, record);
 }
 
 /** One Bundle on each line. Rejects before the first chunk when the session is not valid. */
-export async function openAccountBundles(session: Session): Promise<AsyncIterable<string>> {
-  return generateAllBundles(session, await session.runAsTenant(getIssuer));
+export async function openAccountBundles(
+  session: Session,
+  publicUrl: string,
+): Promise<AsyncIterable<string>> {
+  return generateAllBundles({ session, publicUrl, issuer: await session.runAsTenant(getIssuer) });
 }

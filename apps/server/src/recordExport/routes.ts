@@ -16,7 +16,9 @@ function toByteStream(chunks: AsyncIterable<string>): Readable {
   return Readable.from(chunks, { objectMode: false });
 }
 
-export const recordExportRoutes: Routes = async (app) => {
+export const recordExportRoutes: Routes = async (app, { context }) => {
+  const { publicUrl } = context.settings;
+
   app.get(
     "/patients/:id/export",
     {
@@ -44,7 +46,7 @@ export const recordExportRoutes: Routes = async (app) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openPatientBundle(request, request.params.id);
+      const chunks = await openPatientBundle(request, request.params.id, publicUrl);
       return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );
@@ -61,7 +63,7 @@ export const recordExportRoutes: Routes = async (app) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openAccountBundles(request);
+      const chunks = await openAccountBundles(request, publicUrl);
       return reply.type(`${FHIR_NDJSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );

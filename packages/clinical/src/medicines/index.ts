@@ -1,3 +1,5 @@
+export * from "./chartLayout";
+export * from "./chartTicks";
 export * from "./deriveMedicines";
 export * from "./entryWording";
 export * from "./limitMedicineList";

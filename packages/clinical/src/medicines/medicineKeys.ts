@@ -1,6 +1,6 @@
 import { foldText } from "../common";
 import type { PrescriptionItem } from "../documents";
-import { normalizeRoute, resolveIngredients } from "../drugs";
+import { listLookupNames, normalizeRoute, resolveIngredients } from "../drugs";
 
 /** Identities of an item, each narrower than the one before. */
 export type MedicineKeys = {
@@ -17,12 +17,13 @@ export type MedicineKeys = {
 
 type NameKeys = Pick<MedicineKeys, "isRecognised" | "ingredients"> & { strength: string };
 
-const STRENGTH_IN_NAME = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
+const STRENGTH_IN_NAME = /\b\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)?/g;
+const AMOUNT_WITH_UNIT = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
 const ORAL_FORM = /^$|\b(tab|cap|comp|cp\b|pill|dragea|syrup|xarope|suspens|oral)/;
 
 /** The route is optional, so a blank one counts as oral unless the form suggests another. */
 function getRouteKey({ route, form }: PrescriptionItem): string {
-  return normalizeRoute(route) || (ORAL_FORM.test(foldText(form)) ? "oral" : "");
+  return route || ORAL_FORM.test(foldText(form)) ? normalizeRoute(route) : "";
 }
 
 function compactText(text: string): string {
@@ -36,8 +37,9 @@ function computeNameKeys(drugName: string): NameKeys {
   return {
     isRecognised,
     ingredients: isRecognised
-      ? ingredientIds.sort().join("+")
-      : `name:${compactText(foldedName.replace(STRENGTH_IN_NAME, ""))}`,
+      ? // An unknown second component makes it another medicine.
+        [...ingredientIds, ...listLookupNames(drugName)].sort().join("+")
+      : `name:${compactText(foldedName.replace(AMOUNT_WITH_UNIT, ""))}`,
     strength: foldedName.match(STRENGTH_IN_NAME)?.join("+") ?? "",
   };
 }

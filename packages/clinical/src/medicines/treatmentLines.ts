@@ -1,16 +1,11 @@
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
-import { isDocumentEntry, isEnteredInError, type HistoryEntry } from "../history";
+import { isVoidEntry, type HistoryEntry } from "../history";
 import { describeHistoryEntry } from "./entryWording";
 import { listAllMedicines, type MedicineList } from "./medicine";
 import { formatCourseOutcome, formatCoursePeriod, formatItemLine } from "./medicineLines";
 import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
 
 type DatedLine = { date: CalendarDate; text: string };
-
-function isVoid(entry: HistoryEntry): boolean {
-  if (isDocumentEntry(entry)) return entry.status === "draft" || entry.status === "cancelled";
-  return entry.type === "note" && isEnteredInError(entry);
-}
 
 function toPeriodLine(period: TreatmentPeriod, language: Language): DatedLine {
   const outcome = formatCourseOutcome(period, language);
@@ -38,7 +33,7 @@ export function buildTreatmentLines(
   const otherEntries: HistoryEntry[] = [];
 
   for (const entry of entries) {
-    if (isVoid(entry)) continue;
+    if (isVoidEntry(entry)) continue;
     const sourceId = entry.type === "medicine" ? entry.courseId : entry.id;
     const periods = allPeriods.filter((period) => period.sourceIds.includes(sourceId));
     for (const period of periods) selectedPeriods.add(period);

@@ -1,7 +1,7 @@
+import { createHash } from "node:crypto";
 import type { CodeableConcept } from "@medplum/fhirtypes";
 import { foldText } from "@rubrica/clinical/common";
 import { formatAllergies, type Patient } from "@rubrica/clinical/patients";
-import { deriveResourceId } from "./derivedIds";
 import type { IdentifiedResource, RecordParties } from "./elements";
 
 const NO_KNOWN_ALLERGY = { system: "http://snomed.info/sct", code: "716186003" };
@@ -9,6 +9,11 @@ const ACTIVE_STATUS = {
   system: "http://terminology.hl7.org/CodeSystem/allergyintolerance-clinical",
   code: "active",
 };
+
+/** The same in every export, and within FHIR's limit of 64 characters. */
+function createAllergyId(patientId: string, tag: string): string {
+  return `${patientId}-${createHash("sha256").update(foldText(tag)).digest("hex").slice(0, 16)}`;
+}
 
 /** One resource for each tag, one that says "none known", or none when nothing was recorded. */
 export function toAllergyResources(patient: Patient, parties: RecordParties): IdentifiedResource[] {
@@ -18,7 +23,7 @@ export function toAllergyResources(patient: Patient, parties: RecordParties): Id
 
   return codes.map((code) => ({
     resourceType: "AllergyIntolerance",
-    id: deriveResourceId(patient.id, `allergy ${foldText(code.text)}`),
+    id: createAllergyId(patient.id, code.text),
     clinicalStatus: { coding: [ACTIVE_STATUS] },
     code,
     patient: parties.patient,

@@ -6,7 +6,6 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { formatCancellationNotice } from "@rubrica/clinical/printouts";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
 import type { IssuedDocumentRow } from "../queries";
-import { deriveResourceId } from "./derivedIds";
 import {
   createReference,
   createTextAttachment,
@@ -56,7 +55,9 @@ export function toDocumentReference(
     masterIdentifier: { value: document.verification_code ?? "" },
     status: getDocumentStatus(document),
     date: document.sort_at.toISOString(),
-    relatesTo: replacesId ? [{ code: "replaces", target: createReference(replacesId) }] : [],
+    relatesTo: replacesId
+      ? [{ code: "replaces", target: createReference("DocumentReference", replacesId) }]
+      : [],
     description: document.summary,
   };
 }
@@ -76,7 +77,7 @@ export function toServiceRequests(
     authoredOn: document.sort_at.toISOString(),
     requester: parties.practitioner,
     reasonCode: [{ text: item.indication }],
-    supportingInfo: [createReference(document.id)],
+    supportingInfo: [createReference("DocumentReference", document.id)],
   }));
 }
 
@@ -97,6 +98,6 @@ export function toPatientNotesReferences(
   parties: RecordParties,
 ): IdentifiedResource[] {
   if (!notes) return [];
-  const id = deriveResourceId(patientId, "notes");
+  const id = `${patientId}-notes`;
   return [createTextDocument({ id, title: "Patient notes", text: notes }, parties)];
 }

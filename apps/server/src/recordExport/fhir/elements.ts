@@ -1,4 +1,11 @@
-import type { Attachment, Patient, Practitioner, Reference, Resource } from "@medplum/fhirtypes";
+import type {
+  Attachment,
+  Patient,
+  Practitioner,
+  Reference,
+  Resource,
+  ResourceType,
+} from "@medplum/fhirtypes";
 
 export type IdentifiedResource = Resource & { id: string };
 
@@ -8,15 +15,12 @@ export type RecordParties = { patient: Reference<Patient>; practitioner: Referen
 // A FHIR string may hold no control character other than tab, line feed and carriage return.
 const FORBIDDEN_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;
 
-function toUrn(id: string): string {
-  return `urn:uuid:${id}`;
-}
-
 export function createReference(
+  resourceType: ResourceType,
   id: string,
   display?: string,
 ): { reference: string; display?: string } {
-  return { reference: toUrn(id), display };
+  return { reference: `${resourceType}/${id}`, display };
 }
 
 export function createTextAttachment(title: string, text: string): Attachment {
@@ -43,6 +47,10 @@ function omitEmptyValues(value: unknown): unknown {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
-export function serializeBundleEntry(resource: IdentifiedResource): string {
-  return JSON.stringify({ fullUrl: toUrn(resource.id), resource: omitEmptyValues(resource) });
+/** `fullUrl` only identifies the resource, so that relative references resolve within the bundle. */
+export function serializeBundleEntry(resource: IdentifiedResource, publicUrl: string): string {
+  return JSON.stringify({
+    fullUrl: `${publicUrl}/fhir/${resource.resourceType}/${resource.id}`,
+    resource: omitEmptyValues(resource),
+  });
 }

@@ -11,7 +11,6 @@ import {
   type TreatmentPeriod,
 } from "@rubrica/clinical/medicines";
 import type { IssuedDocumentRow } from "../queries";
-import { deriveResourceId } from "./derivedIds";
 import { createReference, type IdentifiedResource, type RecordParties } from "./elements";
 
 type SharedStatus = MedicationRequest["status"] & MedicationStatement["status"];
@@ -66,7 +65,7 @@ export function toMedicationRequests(
     intent: "order",
     medicationCodeableConcept: { text: formatProduct(item) },
     subject: parties.patient,
-    supportingInformation: [createReference(document.id)],
+    supportingInformation: [createReference("DocumentReference", document.id)],
     authoredOn: document.sort_at.toISOString(),
     requester: parties.practitioner,
     groupIdentifier: { value: document.verification_code ?? "" },
@@ -88,14 +87,14 @@ export function toMedicationStatement(
   const end = period.status === "finished" ? null : period.endDate;
   return {
     resourceType: "MedicationStatement",
-    id: deriveResourceId(period.id, "statement"),
+    id: `${period.id}-statement`,
     status: FHIR_STATUSES[period.status],
     statusReason: [{ text: formatStopReason(period) }],
     medicationCodeableConcept: { text: formatProduct(period) },
     subject: parties.patient,
     effectivePeriod: { start: period.startDate, end: end ?? undefined },
     informationSource: parties.practitioner,
-    derivedFrom: period.documentId ? [createReference(period.id)] : [],
+    derivedFrom: period.documentId ? [createReference("MedicationRequest", period.id)] : [],
     note: [{ text: formatCourseOutcome(period, "en") }],
     dosage: [toDosage(period)],
   };

@@ -1,8 +1,8 @@
+import type { SegmentKind } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { spacing } from "../../../theme";
-import type { SegmentKind } from "../chartLayout";
 import { ChartTrack } from "./ChartTrack";
 
 const LEGEND_ENTRIES: { label: string; kind: SegmentKind; isStopped?: boolean }[] = [

@@ -1,11 +1,9 @@
 import { formatShortDate } from "@rubrica/clinical/common";
-import type { DateRange } from "@rubrica/clinical/medicines";
+import { listAxisTicks, type ChartRow, type DateRange } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { colors, spacing } from "../../../theme";
-import type { ChartRow } from "../chartLayout";
-import { listAxisTicks } from "../chartTicks";
 import { ChartTrack } from "./ChartTrack";
 
 const TICK_LABEL_WIDTH = 80;

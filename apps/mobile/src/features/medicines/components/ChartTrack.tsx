@@ -1,7 +1,7 @@
+import type { ChartSegment } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../theme";
-import type { ChartSegment } from "../chartLayout";
 
 const TRACK_HEIGHT = 18;
 const BAR_HEIGHT = 10;

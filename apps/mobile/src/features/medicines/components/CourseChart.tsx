@@ -1,4 +1,4 @@
-import type { MedicineList } from "@rubrica/clinical/medicines";
+import { layOutChart, type ChartRow, type MedicineList } from "@rubrica/clinical/medicines";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
@@ -6,7 +6,6 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Segments } from "../../../components/Segments";
 import { spacing } from "../../../theme";
-import { layOutChart, type ChartRow } from "../chartLayout";
 import { ChartLegend } from "./ChartLegend";
 import { ChartPlot } from "./ChartPlot";
 

@@ -3,7 +3,7 @@ import {
   buildAction,
   buildPrescription,
   deriveList,
-} from "../../../../../test/support/medicineHistory";
+} from "../../../../test/support/medicineHistory";
 import { layOutChart } from "./chartLayout";
 import { listAxisTicks } from "./chartTicks";
 

@@ -1,5 +1,5 @@
-import { countDaysBetween, toCalendarDate } from "@rubrica/clinical/common";
-import type { DateRange } from "@rubrica/clinical/medicines";
+import { countDaysBetween, toCalendarDate } from "../common";
+import type { DateRange } from "./treatmentPeriods";
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";

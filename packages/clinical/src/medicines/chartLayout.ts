@@ -4,17 +4,15 @@ import {
   formatShortDate,
   joinParts,
   type CalendarDate,
-} from "@rubrica/clinical/common";
+} from "../common";
+import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
+import { formatCourseOutcome } from "./medicineLines";
 import {
   findGaps,
-  formatCourseOutcome,
-  listAllMedicines,
   listTreatmentPeriods,
   type DateRange,
-  type Medicine,
-  type MedicineList,
   type TreatmentPeriod,
-} from "@rubrica/clinical/medicines";
+} from "./treatmentPeriods";
 
 /** The axis spans at least this many days, so that a first course does not fill it. */
 const MIN_AXIS_DAY_COUNT = 14;

@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+import type { ErrorBody } from "@rubrica/clinical/common";
+import type { PdfSource } from "@rubrica/clinical/printouts";
+import { beforeAll, beforeEach, expect, test } from "vitest";
+import type { TestAccount } from "../support/apiClient";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+  LETTER_BODY,
+} from "../support/records";
+import { createAccount } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+let account: TestAccount;
+let patientId: string;
+
+beforeAll(async () => {
+  account = await createAccount(server);
+});
+
+beforeEach(async () => {
+  server.setTime("2027-03-01T10:00:00-03:00");
+  patientId = (await createPatient(account, { allergies: ["latex"] })).id;
+});
+
+function addNote(text: string, date = "2027-03-01"): Promise<unknown> {
+  return account.post(`/patients/${patientId}/notes`, {
+    id: randomUUID(),
+    category: "visit",
+    date,
+    text,
+  });
+}
+
+async function getExportHtml(query = ""): Promise<string> {
+  return (await account.get<PdfSource>(`/patients/${patientId}/export?${query}`)).html;
+}
+
+test("a history of 120 entries is exported whole, each once", async () => {
+  const texts = Array.from({ length: 120 }, (_, index) => `Entry ${index}.`);
+  await Promise.all(texts.map((text) => addNote(text)));
+  expect((await getExportHtml()).match(/Entry \d+\./g)?.sort()).toEqual(texts.sort());
+});
+
+test("a period includes its first and last day, newest first", async () => {
+  for (const date of ["2026-12-31", "2027-01-01", "2027-01-31", "2027-02-01"])
+    await addNote(`Seen ${date}`, date);
+  const html = await getExportHtml("from=2027-01-01&to=2027-01-31");
+  expect(html.match(/Seen [\d-]+/g)).toEqual(["Seen 2027-01-31", "Seen 2027-01-01"]);
+});
+
+test.each([
+  ["allergies", "latex"],
+  ["medicines", "Warfarin"],
+  ["documents", LETTER_BODY.title],
+  ["notes", "Feels well"],
+])("the section %s alone prints only its own content", async (section, expected) => {
+  await account.post(`/patients/${patientId}/medications/outside`, {
+    id: randomUUID(),
+    drugName: "Warfarin",
+  });
+  await issueDocument(account, patientId);
+  await addNote("Feels well");
+  const html = await getExportHtml(`sections=${section}`);
+  const markers = ["latex", "Warfarin", LETTER_BODY.title, "Feels well"];
+  expect(markers.filter((marker) => html.includes(marker))).toEqual([expected]);
+});
+
+test("a draft is left out", async () => {
+  await createDraft(account, patientId);
+  expect(await getExportHtml()).not.toContain(LETTER_BODY.title);
+});
+
+test("a cancelled document prints with its reason", async () => {
+  const { id } = await issueDocument(account, patientId);
+  await account.post(`/documents/${id}/cancel`, { reason: "Wrong date" });
+  expect(await getExportHtml()).toContain("Cancelled: Wrong date");
+});
+
+test("in Portuguese, a stop's reason is translated in the list and the timeline", async () => {
+  const { prescriptionItems } = await issueDocument(
+    account,
+    patientId,
+    buildPrescriptionBody({ drugName: "Enalapril" }),
+  );
+  await account.post(`/patients/${patientId}/medications/actions`, {
+    id: randomUUID(),
+    type: "stop",
+    courseId: prescriptionItems[0]?.id,
+    reason: "adverse-reaction",
+    note: "tosse",
+  });
+  expect((await getExportHtml("language=pt-BR")).match(/Reação adversa \(tosse\)/g)).toHaveLength(
+    2,
+  );
+});
+
+test("markup in a note stays text", async () => {
+  await addNote("<b>INR</b> & platelets");
+  expect(await getExportHtml()).toContain("&lt;b>INR&lt;/b> &amp; platelets");
+});
+
+test.each(["from=2027-02-01&to=2027-01-31", "sections=", "sections=billing", "language=fr"])(
+  "the query %s is refused",
+  async (query) => {
+    expect((await account.request("GET", `/patients/${patientId}/export?${query}`)).status).toBe(
+      422,
+    );
+  },
+);
+
+test("a history too large for one PDF is refused rather than cut", async () => {
+  await Promise.all(Array.from({ length: 200 }, () => addNote("x".repeat(20_000))));
+  const { body } = await account.request<ErrorBody>("GET", `/patients/${patientId}/export`);
+  expect(body.message).toContain("Choose a shorter period");
+});
