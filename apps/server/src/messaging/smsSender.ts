@@ -4,7 +4,6 @@ export type SmsMessage = { to: string; text: string };
 export type SmsSender = { send(message: SmsMessage): Promise<void> };
 
 const GATEWAY_TIMEOUT_MS = 10_000;
-const MAX_ERROR_LENGTH = 200;
 
 export function createGatewaySmsSender(gatewayUrl: string, token: string | undefined): SmsSender {
   return {
@@ -19,11 +18,13 @@ export function createGatewaySmsSender(gatewayUrl: string, token: string | undef
         // Following a redirect would turn the POST into a GET and report false acceptance.
         redirect: "manual",
         signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
+      }).catch((cause: unknown) => {
+        // The delivery log shows this message, and the one from `fetch` is only "fetch failed".
+        throw new Error("The SMS gateway did not answer.", { cause });
       });
       if (response.ok) return response.body?.cancel();
 
-      const reason = (await response.text()).slice(0, MAX_ERROR_LENGTH);
-      throw new Error(`SMS gateway returned HTTP ${response.status}: ${reason}`);
+      throw new Error(`SMS gateway returned HTTP ${response.status}: ${await response.text()}`);
     },
   };
 }

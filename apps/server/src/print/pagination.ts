@@ -54,6 +54,11 @@ export function splitClosingBlock(blocks: PrintoutBlock[]): BlockSplit {
       const leadingBlocks = [...otherBlocks, { ...lastBlock, text: text.slice(0, paragraphIndex) }];
       return { leadingBlocks, closingBlock, isContinuation: true };
     }
+    return {
+      leadingBlocks: [...otherBlocks, { ...lastBlock, text }],
+      closingBlock: null,
+      isContinuation: false,
+    };
   }
 
   return { leadingBlocks: blocks, closingBlock: null, isContinuation: false };
