@@ -1,0 +1,69 @@
+import {
+  getBodyTypeLabel,
+  isStarterTemplateId,
+  type TemplateChoice,
+} from "@rubrica/clinical/templates";
+import { useState, type ReactElement } from "react";
+import { Badge } from "../../../components/Badge";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { FieldError } from "../../../components/FieldError";
+import { ItemControls } from "../../../components/ItemControls";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { Row } from "../../../components/Row";
+import { TemplatePickerSheet } from "../../templates/components/TemplatePickerSheet";
+import { useTemplates } from "../../templates/hooks/useTemplates";
+
+type Props = { templateIds: string[]; error?: string; onChange: (templateIds: string[]) => void };
+
+export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props): ReactElement {
+  const { ownTemplates, starterTemplates, findTemplates, isComplete, query } = useTemplates();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (!isComplete) return <LoadStateCard subject="templates" query={query} />;
+
+  const templates = findTemplates(templateIds);
+  const availableTemplates = [...ownTemplates, ...starterTemplates].filter(
+    ({ id, body }) => body.type === "other" && !templateIds.includes(id),
+  );
+
+  function changeTemplates(changedTemplates: TemplateChoice[]): void {
+    setIsPickerOpen(false);
+    onChange(changedTemplates.map((template) => template.id));
+  }
+
+  return (
+    <>
+      {templates.map(({ id, name, body }, index) => (
+        <Card key={id} title={name} subtitle={getBodyTypeLabel(body)}>
+          <Row wrap>
+            <ItemControls
+              items={templates}
+              index={index}
+              itemName={name}
+              onChange={changeTemplates}
+            />
+            {isStarterTemplateId(id) && <Badge tone="warning" label="Wording to review" />}
+          </Row>
+        </Card>
+      ))}
+      {availableTemplates.length > 0 && (
+        <Button
+          variant="tinted"
+          icon="add"
+          label="Add general document"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      <FieldError message={error} />
+      {isPickerOpen && (
+        <TemplatePickerSheet
+          title="Add general document"
+          subtitle="A blank that several share is asked once"
+          templates={availableTemplates}
+          onSelect={(template) => changeTemplates([...templates, template])}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { IconTile } from "../../../components/IconTile";
+import { ListRow } from "../../../components/ListRow";
+import { Sheet } from "../../../components/Sheet";
+import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+
+type Props = {
+  onSelect: (choice: Pick<DocumentBody, "type" | "kind">) => void;
+  onClose: () => void;
+};
+
+export function TemplateTypeSheet({ onSelect, onClose }: Props): ReactElement {
+  const choices = useDocumentChoices({ cachedOnly: true });
+  return (
+    <Sheet title="New template" subtitle="Choose the document that it starts" onClose={onClose}>
+      <View>
+        {choices.map(({ type, kind, label, icon }) => (
+          <ListRow
+            flat
+            key={kind ?? type}
+            title={label}
+            leading={<IconTile icon={icon} />}
+            onPress={() => onSelect({ type, kind })}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

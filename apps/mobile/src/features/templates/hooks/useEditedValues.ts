@@ -1,0 +1,39 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import { useState, type Dispatch, type SetStateAction } from "react";
+
+const NO_ERRORS: FieldErrors = {};
+
+export type EditStatus = {
+  isDirty: boolean;
+  /** Shows errors from now on, and returns the current ones. */
+  revealErrors: () => FieldErrors;
+};
+
+type EditedValues<Values> = EditStatus & {
+  values: Values;
+  setValues: Dispatch<SetStateAction<Values>>;
+  errors: FieldErrors;
+};
+
+/** Form state for the controlled body editors. Errors stay hidden until the first attempt to save. */
+export function useEditedValues<Values>(
+  initialValues: Values,
+  validateValues: (values: Values) => FieldErrors,
+): EditedValues<Values> {
+  const [savedValues] = useState(initialValues);
+  const [values, setValues] = useState(savedValues);
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  function revealErrors(): FieldErrors {
+    setShowsErrors(true);
+    return validateValues(values);
+  }
+
+  return {
+    values,
+    setValues,
+    errors: showsErrors ? validateValues(values) : NO_ERRORS,
+    isDirty: values !== savedValues,
+    revealErrors,
+  };
+}

@@ -1,0 +1,73 @@
+import { listSharedBlankNames, type Protocol } from "@rubrica/clinical/protocols";
+import { useState, type ReactElement } from "react";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { RequestErrorCard } from "../../components/RequestErrorCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ArchivedPatientNotice } from "../../features/patients/components/ArchivedPatientNotice";
+import { usePatient } from "../../features/patients/hooks/usePatient";
+import { ProtocolBlanksForm } from "../../features/protocols/components/ProtocolBlanksForm";
+import { ProtocolList } from "../../features/protocols/components/ProtocolList";
+import { useApplyProtocol } from "../../features/protocols/hooks/useApplyProtocol";
+import { useTemplates } from "../../features/templates/hooks/useTemplates";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">): ReactElement {
+  const { patientId } = route.params;
+  const { patient, query: patientQuery } = usePatient(patientId);
+  const { findTemplates, isComplete: areTemplatesLoaded, query: templatesQuery } = useTemplates();
+  const { applyProtocol, retryRequest, pendingProtocolId, error } = useApplyProtocol(patientId);
+  const [protocolWithBlanks, setProtocolWithBlanks] = useState<Protocol | null>(null);
+  const header = <ScreenHeader title="Apply protocol" subtitle={patient?.name} />;
+
+  function selectProtocol(protocol: Protocol): void {
+    const blankNames = listSharedBlankNames(findTemplates(protocol.templateIds));
+    if (blankNames.length > 0) setProtocolWithBlanks(protocol);
+    else void applyProtocol({ protocolId: protocol.id, blankValues: {} });
+  }
+
+  if (!patient || !areTemplatesLoaded) {
+    return (
+      <Screen header={header}>
+        <LoadStateCard
+          subject={patient ? "protocols" : "the patient"}
+          query={patient ? templatesQuery : patientQuery}
+        />
+      </Screen>
+    );
+  }
+
+  if (patient.archived) {
+    return (
+      <Screen header={header}>
+        <ArchivedPatientNotice patient={patient} />
+      </Screen>
+    );
+  }
+
+  if (protocolWithBlanks) {
+    return (
+      <ProtocolBlanksForm
+        protocol={protocolWithBlanks}
+        templates={findTemplates(protocolWithBlanks.templateIds)}
+        patientName={patient.name}
+        isLoading={pendingProtocolId !== null}
+        error={error}
+        onSubmit={(blankValues) =>
+          applyProtocol({ protocolId: protocolWithBlanks.id, blankValues })
+        }
+        onBack={() => setProtocolWithBlanks(null)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      disableScroll
+      header={header}
+      footer={error ? <RequestErrorCard error={error} onRetry={retryRequest} /> : null}
+    >
+      <ProtocolList pendingProtocolId={pendingProtocolId} onSelect={selectProtocol} />
+    </Screen>
+  );
+}

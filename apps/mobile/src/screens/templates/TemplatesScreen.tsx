@@ -1,0 +1,86 @@
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import type { TemplateChoice } from "@rubrica/clinical/templates";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../components/IconButton";
+import { PagedList } from "../../components/PagedList";
+import { RequestErrorCard } from "../../components/RequestErrorCard";
+import { RowGroup } from "../../components/RowGroup";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { StateCard } from "../../components/StateCard";
+import { TemplateRow } from "../../features/templates/components/TemplateRow";
+import { TemplateTypeSheet } from "../../features/templates/components/TemplateTypeSheet";
+import { useTemplates } from "../../features/templates/hooks/useTemplates";
+import { spacing } from "../../theme";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function TemplatesScreen({ navigation }: MainScreenProps<"Templates">): ReactElement {
+  const { ownTemplates, starterTemplates, query } = useTemplates();
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+
+  function openTemplate(template: TemplateChoice): void {
+    navigation.navigate("TemplateEditor", { template });
+  }
+
+  function startTemplate(choice: Pick<DocumentBody, "type" | "kind">): void {
+    setIsTypeSheetOpen(false);
+    navigation.navigate("TemplateEditor", { choice });
+  }
+
+  return (
+    <Screen
+      disableScroll
+      header={
+        <ScreenHeader
+          title="Templates"
+          subtitle="Wording that you reuse"
+          action={
+            <IconButton icon="add" label="New template" onPress={() => setIsTypeSheetOpen(true)} />
+          }
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        subject="templates"
+        data={ownTemplates}
+        renderItem={({ item }) => (
+          <TemplateRow template={item} onPress={() => openTemplate(item)} />
+        )}
+        emptyState={
+          <StateCard
+            icon="copy-outline"
+            title="No templates of your own yet"
+            message="Write one, adapt a starter below, or save any draft as a template."
+            action={{ label: "Write a template", onPress: () => setIsTypeSheetOpen(true) }}
+          />
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {ownTemplates.length > 0 && (
+              <RequestErrorCard error={query.error} onRetry={query.refetch} />
+            )}
+            <RowGroup title="Starter templates">
+              {starterTemplates.map((template) => (
+                <TemplateRow
+                  flat
+                  key={template.id}
+                  template={template}
+                  onPress={() => openTemplate(template)}
+                />
+              ))}
+            </RowGroup>
+          </View>
+        }
+      />
+      {isTypeSheetOpen && (
+        <TemplateTypeSheet onSelect={startTemplate} onClose={() => setIsTypeSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
+});
