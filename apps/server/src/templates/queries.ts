@@ -28,10 +28,10 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
 }
 
 function toBodyColumn(values: PartialDocumentBody): string {
-  const body = toTemplateBody(normalizeBody(values), null);
+  const body = normalizeBody(values);
   const fieldErrors = validateTemplateBody(body);
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
-  return JSON.stringify(body);
+  return JSON.stringify(toTemplateBody(body, null));
 }
 
 export function listTemplates(tenant: Tenant, query: PageQuery): Promise<Page<Template>> {

@@ -3,6 +3,7 @@ import {
   describeGeneralDocument,
   generalContentSchema,
   validateGeneralDocument,
+  validateGeneralTemplate,
 } from "../../generalDocuments";
 import type { DocumentType } from "../body";
 import { certificateDefinition } from "./certificate";
@@ -16,7 +17,7 @@ export const TYPE_DEFINITIONS: Record<DocumentType, TypeDefinition> = {
   certificate: certificateDefinition,
   other: {
     fieldNames: generalContentSchema.keyof().options,
-    validateTemplate: () => ({}),
+    validateTemplate: validateGeneralTemplate,
     validateIssue: (body, context) => validateGeneralDocument(body, context),
     build: buildGeneralDocument,
     describe: describeGeneralDocument,

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
-import { FieldErrorRefContext } from "../../../components/FieldError";
+import { FieldErrorContext } from "../../../components/FieldError";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -88,7 +88,7 @@ export function RecordEditorFrame({
       }
     >
       <View ref={formRef} collapsable={false} style={styles.form}>
-        <FieldErrorRefContext value={registerErrorView}>{children}</FieldErrorRefContext>
+        <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
       </View>
       {confirmationSheet}
     </Screen>
