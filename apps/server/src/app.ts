@@ -88,6 +88,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.addHook("onReady", async () => {
     worker = await startWorker(context);
   });
+  // A connection that is busy when the drain starts would otherwise idle for 72 seconds.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook("onClose", async () => {
     await worker?.stop();
     await context.pool.end();

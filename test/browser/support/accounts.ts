@@ -1,38 +1,18 @@
 import { expect, type Page } from "@playwright/test";
-import type { Professional } from "@rubrica/clinical/accounts";
-import { createApiClient, createFetchTransport, type TestAccount } from "../../support/apiClient";
-import { generateClientAddress, generateCredentials } from "../../support/credentials";
+import { createFetchTransport, type TestAccount } from "../../support/apiClient";
+import { generateClientAddress } from "../../support/credentials";
+import { setAccountPin, signUpThroughApi } from "../../support/signUp";
 import { takeEmailedCode } from "./inbox";
 
-/** Signs up a doctor in São Paulo through the API, and sets a PIN. */
-export async function signUpAccount(signUpFields: object = {}): Promise<TestAccount> {
-  const { email, password, pin } = generateCredentials();
+export function signUpAccountWithoutPin(signUpFields: object = {}): Promise<TestAccount> {
   const transport = createFetchTransport(process.env.APP_URL!, {
     "x-forwarded-for": generateClientAddress(),
   });
-  const guest = createApiClient(transport);
-  const { challengeId } = await guest.post<{ challengeId: string }>("/auth/signup", {
-    email,
-    password,
-    name: "Marta Lima",
-    profession: "doctor",
-    councilNumber: "123456",
-    councilState: "SP",
-    specialty: "Family medicine",
-    timeZone: "America/Sao_Paulo",
-    ...signUpFields,
-  });
-  const { token, professional } = await guest.post<{ token: string; professional: Professional }>(
-    "/auth/verify",
-    {
-      challengeId,
-      code: await takeEmailedCode(email),
-    },
-  );
+  return signUpThroughApi(transport, takeEmailedCode, signUpFields);
+}
 
-  const client = createApiClient(transport, token);
-  await client.put("/me/pin", { pin, password });
-  return { ...client, id: professional.id, name: professional.name, email, password, pin, token };
+export async function signUpAccount(signUpFields: object = {}): Promise<TestAccount> {
+  return setAccountPin(await signUpAccountWithoutPin(signUpFields));
 }
 
 /** Opens the app and signs in through its screens, ending on Home. */

@@ -1,6 +1,5 @@
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
 import { join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import { readSettings } from "../../../apps/server/src/settings";
@@ -9,6 +8,7 @@ import { spawnExpo } from "../../../dev/expo";
 import { startInbox } from "../../../dev/inbox";
 import { createDevServer, DEV_MAIL_FROM } from "../../../dev/server";
 import { createTestDatabase } from "../../support/database";
+import { findFreePort } from "../../support/freePort";
 
 async function exportBrowserApp() {
   const expo = spawnExpo(["export", "--platform", "web", "--no-minify"], "", [
@@ -18,15 +18,6 @@ async function exportBrowserApp() {
   ]);
   const [exitCode] = await once(expo, "exit");
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
-}
-
-// PUBLIC_URL must be known before the server listens.
-async function findFreePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
 }
 
 if (!process.env.REUSE_BROWSER_EXPORT) await exportBrowserApp();
