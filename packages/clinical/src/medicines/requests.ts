@@ -7,10 +7,8 @@ import {
   mapBlankToNull,
   type CalendarDate,
 } from "../common";
-import { prescriptionItemSchema } from "../documents";
+import { MAX_DURATION_DAYS, prescriptionItemSchema } from "../documents";
 import { stopReasonSchema, type Course } from "./medicine";
-
-const MAX_OUTSIDE_DURATION_DAYS = 3650;
 
 const actionTargetShape = { id: idSchema, courseId: idSchema };
 
@@ -44,7 +42,7 @@ export const createOutsideMedicineSchema = prescriptionItemSchema.extend({
   durationDays: z
     .int({ error: "Enter a whole number of days." })
     .min(1, "Use at least 1 day.")
-    .max(MAX_OUTSIDE_DURATION_DAYS, "Use at most 3,650 days.")
+    .max(MAX_DURATION_DAYS, `Use at most ${MAX_DURATION_DAYS} days.`)
     .nullable()
     .default(null),
   /** Defaults to today. */
