@@ -11,6 +11,7 @@ import { deliveryRoutes } from "./delivery/routes";
 import { documentRoutes } from "./documents/routes";
 import { historyRoutes } from "./history/routes";
 import { requireAuthentication } from "./http/authentication";
+import { limitBodyComplexity } from "./http/bodyComplexity";
 import { handleError } from "./http/errorHandler";
 import { createNotFoundError } from "./http/errors";
 import { logResponse } from "./http/logging";
@@ -64,6 +65,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     void reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
     done();
   });
+  app.addHook("preValidation", limitBodyComplexity);
   app.addHook("onResponse", logResponse);
 
   await app.register(swagger, {

@@ -22,6 +22,14 @@
         height: 100%;
         overflow: hidden;
       }
+      /* As on a phone, a covered screen keeps its layout and a text area grows with its text. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

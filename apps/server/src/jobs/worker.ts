@@ -33,6 +33,8 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
     pgPool: pool,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    // Only batched completions are retried after a lost connection and awaited by `stop`.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       if (level === "error" || level === "warning") context.logger.warn(message);
     }),
@@ -46,8 +48,15 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
     if (runsAtStartup) await runner.addJob(name, {}, { jobKey: name });
   }
 
+  let isStopping = false;
+  // The unhandled rejection ends the process, so that no server accepts sends without a worker.
+  void runner.promise.then(() => {
+    if (!isStopping) throw new Error("Job worker stopped after repeated database errors");
+  });
+
   return {
     async stop() {
+      isStopping = true;
       await runner.stop();
       await pool.end();
     },

@@ -22,6 +22,7 @@ test.each([
 test.each([
   ["a\0b", "NUL"],
   ["a\ud83d", "broken character"],
+  [`a${"\u0301".repeat(31)}`, "too many accents"],
 ])("unstorable text %j is refused by cause", (text, expectedCause) => {
   expect(() => proseSchema.parse(text)).toThrow(expectedCause);
 });

@@ -4,10 +4,17 @@ import { MAX_FIELD_LENGTH, MAX_PROSE_LENGTH } from "./limits";
 // With the u flag this range matches only unpaired surrogates, which PostgreSQL rejects.
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
+// Unicode's stream-safe limit. Normalising a longer run of combining marks takes quadratic time.
+const COMBINING_MARK_RUN = /[\p{M}\uFF9E\uFF9F]{31}/u;
+
 const storableTextSchema = z
   .string({ error: "Fill in this field with text." })
   .refine((text) => !text.includes("\0"), "Remove the NUL character from this text.")
   .refine((text) => !UNPAIRED_SURROGATE.test(text), "Remove the broken character from this text.")
+  .refine((text) => !COMBINING_MARK_RUN.test(text), {
+    error: "One letter in this text has too many accents.",
+    abort: true,
+  })
   .normalize("NFC");
 
 /** Single-line text: NFC, trimmed, with whitespace runs collapsed. May be empty. */

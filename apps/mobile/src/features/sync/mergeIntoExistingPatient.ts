@@ -4,8 +4,9 @@ import { putEntry, removeEntry } from "../../store/outboxSlice";
 import { syncEndpoints, UNTRACKED } from "./api";
 import { rebaseChanges } from "./patientChanges";
 import { invalidateAffectedLists, syncOutbox } from "./syncOutbox";
+import { sendPatientEdit } from "./uploadPatient";
 
-const { loadLatestPatient, uploadPatientEdit } = syncEndpoints;
+const { loadLatestPatient } = syncEndpoints;
 
 /** Moves the drafts, notes and allergies of a patient added offline to the existing record. */
 export function mergeIntoExistingPatient(duplicate: PatientEntry, existingId: string): AppThunk {
@@ -22,7 +23,7 @@ export function mergeIntoExistingPatient(duplicate: PatientEntry, existingId: st
       id: existingId,
       revision: existing.revision,
     };
-    await dispatch(uploadPatientEdit.initiate(request, UNTRACKED)).unwrap();
+    await sendPatientEdit(dispatch, request);
 
     for (const entry of Object.values(getState().outbox.entries)) {
       if (entry.kind === "patient" || entry.content.patientId !== duplicate.id) continue;

@@ -1,7 +1,8 @@
-import type { PatientFields } from "@rubrica/clinical/patients";
+import type { PatientFields, UpdatePatientRequest } from "@rubrica/clinical/patients";
 import { isApiError, type ApiError } from "../../api/errors";
 import type { AppDispatch } from "../../store/createStore";
 import type { PatientEntry } from "../../store/outboxEntries";
+import { cachePatient } from "../patients/cachePatient";
 import { FIRST_REVISION, syncEndpoints, UNTRACKED } from "./api";
 import { getChangedFields, rebaseChanges } from "./patientChanges";
 
@@ -26,6 +27,16 @@ async function assertNoMatchingPatient(
   } satisfies ApiError;
 }
 
+/** Resolves to the new revision. */
+export async function sendPatientEdit(
+  dispatch: AppDispatch,
+  request: UpdatePatientRequest & { id: string },
+): Promise<number> {
+  const patient = await dispatch(uploadPatientEdit.initiate(request, UNTRACKED)).unwrap();
+  dispatch(cachePatient(patient));
+  return patient.revision;
+}
+
 /** Resolves to the base revision for the next edit. */
 export async function uploadPatient(dispatch: AppDispatch, entry: PatientEntry): Promise<number> {
   const { id, baseFields, baseRevision } = entry;
@@ -33,20 +44,23 @@ export async function uploadPatient(dispatch: AppDispatch, entry: PatientEntry):
 
   if (baseFields === null || baseRevision === null) {
     if (entry.needsDuplicateCheck) await assertNoMatchingPatient(dispatch, id, fields);
-    await dispatch(uploadNewPatient.initiate({ ...fields, id }, UNTRACKED)).unwrap();
+    const patient = await dispatch(
+      uploadNewPatient.initiate({ ...fields, id }, UNTRACKED),
+    ).unwrap();
+    dispatch(cachePatient(patient));
     return FIRST_REVISION;
   }
 
   try {
     const request = { ...getChangedFields(baseFields, fields), id, revision: baseRevision };
-    return (await dispatch(uploadPatientEdit.initiate(request, UNTRACKED)).unwrap()).revision;
+    return await sendPatientEdit(dispatch, request);
   } catch (error) {
     if (!isApiError(error) || error.code !== "stale_revision") throw error;
   }
 
   const latest = await dispatch(loadLatestPatient.initiate(id, UNTRACKED)).unwrap();
   const request = { ...rebaseChanges(baseFields, fields, latest), id, revision: latest.revision };
-  await dispatch(uploadPatientEdit.initiate(request, UNTRACKED)).unwrap();
+  await sendPatientEdit(dispatch, request);
   // The local fields still lack the other device's changes, so a further edit must merge too.
   return baseRevision;
 }
