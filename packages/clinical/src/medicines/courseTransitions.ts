@@ -35,7 +35,6 @@ export function isRunning(course: Course, date: CalendarDate): boolean {
 
 export function startCourse({ item, keys, record, lineageId, origin }: TracedItem): TracedCourse {
   const course: Course = {
-    ...toPrescriptionItem(item),
     id: item.id,
     documentId: record.source === "prescription" ? record.id : null,
     prescriber: record.prescriber,
@@ -47,6 +46,7 @@ export function startCourse({ item, keys, record, lineageId, origin }: TracedIte
     stopNote: null,
     needsReview: false,
     actionId: null,
+    ...toPrescriptionItem(item),
   };
   if (item.continuousUse) markContinuous(course);
   else course.endDate = getLastCoveredDay(course);

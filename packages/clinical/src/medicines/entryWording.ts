@@ -2,6 +2,7 @@ import { formatLongDate, joinParts, type Language, type Localized } from "../com
 import { getKindDefinition } from "../generalDocuments";
 import {
   isDocumentEntry,
+  isEnteredInError,
   type AllergyHistoryEntry,
   type DocumentHistoryEntry,
   type HistoryEntry,
@@ -76,11 +77,12 @@ function describeNoteEntry(entry: NoteHistoryEntry, language: Language): EntryTe
   const wording = ENTRY_WORDING[language];
   const toothLabel = entry.teeth.length === 1 ? wording.tooth : wording.teeth;
   const site = entry.teeth.length > 0 && `${toothLabel} ${entry.teeth.join(", ")}`;
+  const subject = joinParts([wording[entry.category], site], ", ");
   const amendments = entry.amendments.map(
     ({ kind, date, text }) => `${wording[kind]}, ${formatLongDate(date, language)}: ${text}`,
   );
   return {
-    title: joinParts([wording[entry.category], site], ", "),
+    title: joinParts([isEnteredInError(entry) && wording.error, subject], ": "),
     details: [entry.summary, ...amendments],
   };
 }

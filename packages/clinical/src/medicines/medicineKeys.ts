@@ -15,8 +15,6 @@ export type MedicineKeys = {
   regimen: string;
 };
 
-type NameKeys = Pick<MedicineKeys, "isRecognised" | "ingredients"> & { strength: string };
-
 const STRENGTH_IN_NAME = /\b\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)?/g;
 const AMOUNT_WITH_UNIT = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
 const ORAL_FORM = /^$|\b(tab|cap|comp|cp\b|pill|dragea|syrup|xarope|suspens|oral)/;
@@ -30,41 +28,33 @@ function compactText(text: string): string {
   return foldText(text).replace(/ /g, "").replace(/,/g, ".");
 }
 
-function computeNameKeys(drugName: string): NameKeys {
-  const foldedName = foldText(drugName);
-  const ingredientIds = resolveIngredients(drugName).map((ingredient) => ingredient.id);
+export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
+  const foldedName = foldText(item.drugName);
+  const ingredientIds = resolveIngredients(item.drugName).map((ingredient) => ingredient.id);
   const isRecognised = ingredientIds.length > 0;
+  // An unknown second component makes it another medicine than its known ingredient alone.
+  const ingredients = isRecognised
+    ? [...ingredientIds, ...listLookupNames(item.drugName)].sort().join("+")
+    : `name:${compactText(foldedName.replace(AMOUNT_WITH_UNIT, ""))}`;
+  const strength = item.strength || (foldedName.match(STRENGTH_IN_NAME) ?? []).join("+");
+  const product = compactText(`${strength}|${item.form}`);
   return {
     isRecognised,
-    ingredients: isRecognised
-      ? // An unknown second component makes it another medicine.
-        [...ingredientIds, ...listLookupNames(drugName)].sort().join("+")
-      : `name:${compactText(foldedName.replace(AMOUNT_WITH_UNIT, ""))}`,
-    strength: foldedName.match(STRENGTH_IN_NAME)?.join("+") ?? "",
-  };
-}
-
-function combineKeys(item: PrescriptionItem, nameKeys: NameKeys): MedicineKeys {
-  const product = compactText(`${item.strength || nameKeys.strength}|${item.form}`);
-  return {
-    isRecognised: nameKeys.isRecognised,
-    ingredients: nameKeys.ingredients,
-    medicine: `${nameKeys.ingredients}|${getRouteKey(item)}`,
+    ingredients,
+    medicine: `${ingredients}|${getRouteKey(item)}`,
     product,
     regimen: `${product}|${compactText(`${item.dose}|${item.frequency}`)}`,
   };
 }
 
-export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
-  return combineKeys(item, computeNameKeys(item.drugName));
-}
-
-/** A `getMedicineKeys` that resolves each distinct drug name once. */
+/** A memoised `getMedicineKeys`, since renewals repeat the same text. */
 export function createKeyResolver(): typeof getMedicineKeys {
-  const keysByName = new Map<string, NameKeys>();
+  const keysByText = new Map<string, MedicineKeys>();
   return (item) => {
-    const nameKeys = keysByName.get(item.drugName) ?? computeNameKeys(item.drugName);
-    keysByName.set(item.drugName, nameKeys);
-    return combineKeys(item, nameKeys);
+    const { drugName, strength, form, route, dose, frequency } = item;
+    const text = [drugName, strength, form, route, dose, frequency].join("\n");
+    const keys = keysByText.get(text) ?? getMedicineKeys(item);
+    keysByText.set(text, keys);
+    return keys;
   };
 }

@@ -50,7 +50,7 @@ export function describeCourseStatus(course: Course, today: CalendarDate): Statu
     case "renewed":
       return { text: "Renewed", color: "textSecondary" };
     case "changed":
-      return { text: `Changed after ${end}`, color: "primary" };
+      return { text: `Until ${end}, then changed`, color: "primary" };
   }
 }
 

@@ -54,7 +54,7 @@ export function OutsideMedicineScreen({
           control={control}
           name="prescriber"
           label="Prescribed by (optional)"
-          placeholder="Colleague, hospital or self-medication"
+          placeholder="Colleague or hospital"
           autoCapitalize="words"
           autoComplete="off"
           enterKeyHint="done"

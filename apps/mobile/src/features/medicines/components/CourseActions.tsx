@@ -3,6 +3,7 @@ import { isActiveCourse, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import type { MainNavigation } from "../../../types/navigation";
+import { useRenewal } from "../hooks/useRenewal";
 import { CourseCorrections } from "./CourseCorrections";
 import { MarkCourseButton } from "./MarkCourseButton";
 
@@ -10,8 +11,9 @@ type Props = { patientId: string; course: Course; courseName: string };
 
 export function CourseActions({ patientId, course, courseName }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
+  const renewCourses = useRenewal(patientId);
   const target = { patientId, courseId: course.id };
-  const stopLabel = course.status === "ended" ? "Stopped early" : "Stop";
+  const stopLabel = course.status === "ended" ? "Record a stop" : "Stop";
   return (
     <>
       {course.status === "unstated" && (
@@ -27,6 +29,15 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
       )}
       {course.status === "current" && course.needsReview && (
         <MarkCourseButton {...target} courseName={courseName} type="continue" label="Still taken" />
+      )}
+      {!isActiveCourse(course) && course.stopReason !== "adverse-reaction" && (
+        <Button
+          compact
+          variant="tinted"
+          label="Prescribe again"
+          accessibleName={`Prescribe again: ${courseName}`}
+          onPress={() => renewCourses([course])}
+        />
       )}
       <CourseCorrections patientId={patientId} course={course} courseName={courseName} />
       {(isActiveCourse(course) || course.status === "ended") && (

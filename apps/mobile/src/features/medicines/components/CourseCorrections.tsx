@@ -33,7 +33,7 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
         <Button
           compact
           variant="outlined"
-          label="Undo"
+          label={course.status === "stopped" ? "Undo stop" : "Undo"}
           accessibleName={`Undo the last change to ${courseName}`}
           onPress={() => setOpenSheet("undo")}
         />

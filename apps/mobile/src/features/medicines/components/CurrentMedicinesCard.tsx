@@ -1,3 +1,4 @@
+import { formatShortDate } from "@rubrica/clinical/common";
 import {
   formatMedicineName,
   listRenewableCourses,
@@ -11,6 +12,7 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { LoadStateCard } from "../../../components/LoadStateCard";
+import { useToday } from "../../../store/hooks";
 import { colors, spacing, type ColorName } from "../../../theme";
 import { useMedicines } from "../hooks/useMedicines";
 import { useRenewal } from "../hooks/useRenewal";
@@ -36,6 +38,7 @@ type Props = { patient: Pick<Patient, "id">; onShowAll?: () => void };
 
 export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElement {
   const { list, query } = useMedicines(patient.id);
+  const today = useToday();
   const renewCourses = useRenewal(patient.id);
   if (!list) return <LoadStateCard subject="medicines" query={query} />;
 
@@ -47,6 +50,8 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
       role="region"
       aria-label="Current medicines"
       title="Current medicines"
+      // A list from the offline cache may hold courses that have since ended.
+      subtitle={list.today < today ? `As of ${formatShortDate(list.today)}` : undefined}
       action={
         renewableCourses.length > 0 && (
           <Button
@@ -74,16 +79,23 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
               {label}: {courses.map(formatMedicineName).join(", ")}
             </AppText>
           ))}
+          {list.unstated.map((medicine) => (
+            <AllergyFlags key={medicine.key} medicine={medicine} />
+          ))}
         </View>
       )}
       {onShowAll && hasMedicines && (
-        <Button compact variant="link" label="All medicines" onPress={onShowAll} />
+        <View style={styles.link}>
+          <Button compact variant="link" label="All medicines" onPress={onShowAll} />
+        </View>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // The button's touch target already has space around its label.
+  link: { marginVertical: -spacing.sm },
   section: { gap: spacing.xs },
   divided: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.cardBorder },
 });

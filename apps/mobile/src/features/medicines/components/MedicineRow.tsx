@@ -25,6 +25,8 @@ type Props = {
 
 export function MedicineRow({ patientId, medicine, today, selection }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  // A past medicine is mostly read, so its actions wait behind a button.
+  const [showsActions, setShowsActions] = useState(selection !== undefined);
   const { courses, earlierCourseCount } = medicine;
 
   const expander = earlierCourseCount > 0 && (
@@ -48,16 +50,26 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
       <View key={course.id} style={styles.course}>
         <Row alignTop>
           <CourseSummary course={course} today={today} />
-          {selection && (
+          {selection ? (
             <Checkbox
               hideLabel
               label={`Renew ${courseName}`}
               isChecked={selection.courses.includes(course)}
               onChange={(isChecked) => selection.setSelected(course, isChecked)}
             />
+          ) : (
+            <Touchable
+              role="button"
+              label={`Options for ${courseName}`}
+              aria-expanded={showsActions}
+              onPress={() => setShowsActions(!showsActions)}
+              style={styles.optionsButton}
+            >
+              <Icon name="ellipsis-horizontal" />
+            </Touchable>
           )}
         </Row>
-        {course.instructions ? (
+        {selection && course.instructions ? (
           <AppText variant="secondary" numberOfLines={3}>
             {course.instructions}
           </AppText>
@@ -65,7 +77,9 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
         {index === 0 && <AllergyFlags medicine={medicine} />}
         <Row wrap style={styles.actions}>
           {index === courses.length - 1 && expander}
-          <CourseActions patientId={patientId} course={course} courseName={courseName} />
+          {showsActions && (
+            <CourseActions patientId={patientId} course={course} courseName={courseName} />
+          )}
         </Row>
       </View>
     );
@@ -82,6 +96,7 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
 const styles = StyleSheet.create({
   medicine: { gap: spacing.sm, paddingVertical: spacing.sm },
   course: { gap: spacing.xs },
+  optionsButton: { alignItems: "center", justifyContent: "center" },
   actions: { justifyContent: "flex-end" },
   expander: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 });

@@ -11,8 +11,8 @@ type PeriodChoice = "all" | "custom" | number;
 
 const PERIOD_OPTIONS: { label: string; value: PeriodChoice }[] = [
   { label: "Whole record", value: "all" },
-  { label: "Last year", value: 365 },
-  { label: "Last 90 days", value: 90 },
+  { label: "Past year", value: 365 },
+  { label: "Past 90 days", value: 90 },
   { label: "Choose dates", value: "custom" },
 ];
 
