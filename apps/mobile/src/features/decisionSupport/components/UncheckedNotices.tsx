@@ -21,14 +21,14 @@ export function UncheckedNotices({ names, allergyTags = [] }: Props): ReactEleme
         <AlertCard
           tone="warning"
           title="Allergy not checked"
-          message={`Rubrica does not recognise all of ${quoteNames(allergies)}. Compare it with each medicine yourself.`}
+          message={`Rubrica does not fully recognise ${quoteNames(allergies)}. Compare it with each medicine yourself.`}
         />
       )}
       {drugs.length > 0 && (
         <AlertCard
           tone="warning"
           title="Not checked"
-          message={`Rubrica does not recognise all of ${quoteNames(drugs)}. Check the spelling, or check allergies and interactions yourself.`}
+          message={`Rubrica does not fully recognise ${quoteNames(drugs)}. Check for allergies and interactions yourself.`}
         />
       )}
     </>

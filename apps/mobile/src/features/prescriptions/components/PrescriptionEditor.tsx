@@ -5,6 +5,7 @@ import {
   prescriptionItemSchema,
   type PrescriptionItem,
 } from "@rubrica/clinical/documents";
+import { resolveAllergyTag } from "@rubrica/clinical/drugs";
 import { findChangedMedicine, type Medicine } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
@@ -41,9 +42,9 @@ export function PrescriptionEditor({
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
   const { alerts, unchecked } = prescriptionAlerts.report;
   const allergyTags = target?.context.patient.allergies ?? [];
-  // Allergies and medicines from the history; an item's own notice is on its card.
-  const otherUncheckedNames = unchecked.filter(
-    (name) => allergyTags.includes(name) || !items.some((item) => hasDrugName(item, name)),
+  const uncheckedTags = allergyTags.filter((tag) => !resolveAllergyTag(tag).isFullyRecognised);
+  const uncheckedHistoryNames = unchecked.filter(
+    (name) => !allergyTags.includes(name) && !items.some((item) => hasDrugName(item, name)),
   );
   const isFull = items.length >= MAX_PRESCRIPTION_ITEM_COUNT;
 
@@ -81,6 +82,7 @@ export function PrescriptionEditor({
 
   return (
     <>
+      <UncheckedNotices names={uncheckedTags} allergyTags={allergyTags} />
       {items.map((item, index) => (
         <ItemCard
           key={index}
@@ -116,7 +118,7 @@ export function PrescriptionEditor({
           A prescription holds at most {MAX_PRESCRIPTION_ITEM_COUNT} medicines.
         </AppText>
       )}
-      <UncheckedNotices names={otherUncheckedNames} allergyTags={allergyTags} />
+      <UncheckedNotices names={uncheckedHistoryNames} />
       <CheckStatus {...prescriptionAlerts} />
     </>
   );

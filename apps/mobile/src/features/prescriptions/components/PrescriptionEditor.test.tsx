@@ -1,0 +1,152 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import { createEmptyBody, prescriptionItemSchema } from "@rubrica/clinical/documents";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { useState } from "react";
+import { renderInApp } from "../../../../../../test/native/renderInApp";
+import { buildProfessional, type TestStoreOptions } from "../../../../../../test/native/testStore";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { PrescriptionEditor } from "./PrescriptionEditor";
+
+const ALLERGIC_TARGET: BodyEditorProps["target"] = {
+  patientId: "6f1c1c1e-6b0a-4c55-9d0e-0c8f4f3f7a11",
+  replacesId: null,
+  context: {
+    patient: {
+      name: "Ana Teste",
+      birthDate: "1990-01-01",
+      sex: "female",
+      taxId: null,
+      email: null,
+      phone: null,
+      allergies: ["penicillin", "dipyrrone"],
+      noKnownAllergies: false,
+      notes: null,
+      archived: false,
+    },
+    professional: buildProfessional(),
+    today: "2027-03-01",
+    currentMedicines: [],
+  },
+};
+
+const BLEEDING_ALERT = {
+  id: "bleeding",
+  kind: "interaction",
+  severity: "major",
+  message: "Risk of bleeding.",
+  itemIndexes: [0],
+};
+
+type HarnessProps = {
+  drugNames: string[];
+  errors?: FieldErrors;
+  target?: BodyEditorProps["target"];
+};
+
+function EditorHarness({ drugNames, errors = {}, target = null }: HarnessProps) {
+  const [body, setBody] = useState({
+    ...createEmptyBody("prescription"),
+    prescriptionItems: drugNames.map((drugName) => prescriptionItemSchema.parse({ drugName })),
+  });
+  return (
+    <PrescriptionEditor
+      body={body}
+      errors={errors}
+      target={target}
+      onChange={(changes) => setBody({ ...body, ...changes })}
+    />
+  );
+}
+
+function stubReport(report: object): TestStoreOptions {
+  return { httpClient: async () => ({ data: { alerts: [], unchecked: [], ...report } }) };
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole("button", { name }));
+}
+
+async function editItemWithAlert() {
+  await renderInApp(
+    <EditorHarness drugNames={["Ibuprofen"]} />,
+    stubReport({ alerts: [BLEEDING_ALERT] }),
+  );
+  await screen.findByText(BLEEDING_ALERT.message);
+  pressButton("Edit medicine 1");
+}
+
+describe("PrescriptionEditor", () => {
+  it("fills in a suggested name and no dose", async () => {
+    await renderInApp(<EditorHarness drugNames={[]} />);
+    pressButton("Add medicine");
+    fireEvent.changeText(screen.getByLabelText("Drug name"), "amox");
+    pressButton("Amoxicillin");
+    expect(screen.getByLabelText("Drug name")).toHaveDisplayValue("Amoxicillin");
+    expect(screen.getByLabelText("Dose")).toHaveDisplayValue("");
+  });
+
+  it("offers one-tap values in the document's language", async () => {
+    const professional = buildProfessional({ documentLanguage: "pt-BR" });
+    await renderInApp(<EditorHarness drugNames={[""]} />, { professional });
+    fireEvent.press(screen.getByRole("radio", { name: "A cada 8 horas" }));
+    expect(screen.getByLabelText("Frequency")).toHaveDisplayValue("A cada 8 horas");
+  });
+
+  it("keeps an item open when it is moved", async () => {
+    await renderInApp(<EditorHarness drugNames={["Losartan", "Metformin"]} />, stubReport({}));
+    pressButton("Edit medicine 2");
+    pressButton("Move medicine 2 up");
+    const firstCard = within(screen.getByLabelText("Medicine 1"));
+    expect(firstCard.getByLabelText("Drug name")).toHaveDisplayValue("Metformin");
+  });
+
+  it("shows the errors of a collapsed item", async () => {
+    const errors = { "prescriptionItems.1.dose": "Enter the dose." };
+    await renderInApp(<EditorHarness drugNames={["Losartan", "Metformin"]} errors={errors} />);
+    expect(within(screen.getByLabelText("Medicine 2")).getByText("Enter the dose.")).toBeVisible();
+  });
+
+  it("accepts a twentieth item and no more", async () => {
+    await renderInApp(<EditorHarness drugNames={Array(19).fill("")} />);
+    fireEvent.press(screen.getByLabelText("Add medicine"));
+    expect(screen.getByLabelText("Medicine 20")).toBeVisible();
+    expect(screen.getByLabelText("Add medicine")).toBeDisabled();
+  });
+
+  it("says offline that alerts have not been checked", async () => {
+    await renderInApp(<EditorHarness drugNames={["Losartan"]} />);
+    expect(await screen.findByText("Alerts have not been checked")).toBeVisible();
+  });
+
+  it("raises an allergy alert offline", async () => {
+    await renderInApp(<EditorHarness drugNames={["Amoxil"]} target={ALLERGIC_TARGET} />);
+    expect(screen.getByText("Major alert: allergy")).toBeVisible();
+  });
+
+  it("marks a misspelt allergy as not checked", async () => {
+    await renderInApp(<EditorHarness drugNames={[]} target={ALLERGIC_TARGET} />);
+    expect(screen.getByText("Allergy not checked")).toBeVisible();
+  });
+
+  it("marks an unrecognised item as not checked", async () => {
+    await renderInApp(
+      <EditorHarness drugNames={["Zorbamine  5 mg "]} />,
+      stubReport({ unchecked: ["Zorbamine 5 mg"] }),
+    );
+    expect(
+      await within(screen.getByLabelText("Medicine 1")).findByText("Not checked"),
+    ).toBeVisible();
+  });
+
+  it("keeps an alert while the dose is typed", async () => {
+    await editItemWithAlert();
+    fireEvent.changeText(screen.getByLabelText("Dose"), "1 tablet");
+    expect(screen.getByText(BLEEDING_ALERT.message)).toBeVisible();
+  });
+
+  it("removes an alert as soon as its drug name changes", async () => {
+    await editItemWithAlert();
+    fireEvent.changeText(screen.getByLabelText("Drug name"), "Loratadine");
+    expect(screen.queryByText(BLEEDING_ALERT.message)).toBeNull();
+  });
+});
