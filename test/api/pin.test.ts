@@ -4,7 +4,8 @@ import { describe, expect, test } from "vitest";
 import { verifyPin } from "../../apps/server/src/auth/secretHashing";
 import type { ApiClient, TestAccount } from "../support/apiClient";
 import { createDraft, createPatient } from "../support/records";
-import { changeDigits, countParallelStatuses, isSignedIn, signIn } from "../support/signIns";
+import { changeDigits } from "../support/changeDigits";
+import { countParallelStatuses, isSignedIn, signIn } from "../support/signIns";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 

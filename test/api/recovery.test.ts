@@ -4,8 +4,8 @@ import type { Challenge } from "@rubrica/clinical/accounts";
 import type { ErrorBody } from "@rubrica/clinical/common";
 import { describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
+import { changeDigits } from "../support/changeDigits";
 import {
-  changeDigits,
   findEmailedCode,
   isSignedIn,
   signIn,

@@ -2,8 +2,8 @@ import type { Challenge, SignInResult } from "@rubrica/clinical/accounts";
 import type { ErrorBody } from "@rubrica/clinical/common";
 import { describe, expect, test } from "vitest";
 import { generateCredentials, generateEmail } from "../support/credentials";
+import { changeDigits } from "../support/changeDigits";
 import {
-  changeDigits,
   countParallelStatuses,
   findEmailedCode,
   isSignedIn,

@@ -11,11 +11,6 @@ export function findEmailedCode(server: TestServer, email: string): string | und
   return message?.text.match(/\b\d{6}\b/)?.[0];
 }
 
-/** Six digits that differ from `digits`. */
-export function changeDigits(digits: string): string {
-  return String((Number(digits) + 1) % 1_000_000).padStart(6, "0");
-}
-
 /** Posts `body` to a public route that e-mails a code, and returns the right answer. */
 export async function startChallenge<Body extends { email: string }>(
   server: TestServer,

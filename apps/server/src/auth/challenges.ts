@@ -16,7 +16,7 @@ import { createRateLimit } from "../http/rateLimit";
 import { sendChallengeMail } from "./challengeMail";
 
 /** How long after its start an attempt can still get a new code. */
-export const CHALLENGE_RENEWAL_MINUTES = 60;
+const CHALLENGE_RENEWAL_MINUTES = 60;
 const MAX_ATTEMPT_COUNT = 5;
 
 const SIGN_IN_CODE_LIMIT = {

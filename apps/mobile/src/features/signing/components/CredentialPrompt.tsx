@@ -1,8 +1,9 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { isApiError } from "../../../api/errors";
+import { isApiError, type ApiError } from "../../../api/errors";
 import { Checkbox } from "../../../components/Checkbox";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { showToast } from "../../../components/Toast";
 import { useBiometrics } from "../hooks/useBiometrics";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { PinPad } from "./PinPad";
@@ -20,15 +21,20 @@ export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactEleme
   const canUseBiometrics = biometrics.status === "enabled";
   const canEnrol = biometrics.status === "undecided";
 
+  async function handleRefusal({ code, message }: ApiError): Promise<void> {
+    if (code === "wrong_signing_secret") await biometrics.disableBiometrics("undecided");
+    // The sign-out unmounts this prompt, so the reason needs a toast.
+    if (code === "too_many_wrong_pins") showToast(message, "error");
+  }
+
   const submission = useRetryableTask(async (credential: SigningCredential) => {
-    if (credential.pin && canEnrol && isEnrolmentChecked) {
-      await biometrics.enableBiometrics(credential.pin);
-    }
     try {
+      if (credential.pin && canEnrol && isEnrolmentChecked) {
+        await biometrics.enableBiometrics(credential.pin);
+      }
       await onSubmit(credential);
     } catch (error) {
-      const isSecretRevoked = isApiError(error) && error.code === "wrong_signing_secret";
-      if (isSecretRevoked) await biometrics.disableBiometrics("undecided");
+      if (isApiError(error)) await handleRefusal(error);
       throw error;
     }
   });

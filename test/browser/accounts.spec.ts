@@ -1,0 +1,133 @@
+import type { Page } from "@playwright/test";
+import { generateCredentials } from "../support/credentials";
+import { changeDigits } from "../support/changeDigits";
+import { expectAccessible } from "./support/accessibility";
+import { signIn } from "./support/accounts";
+import { disconnectApi } from "./support/appLock";
+import { expect, test } from "./support/fixtures";
+import { takeEmailedCode } from "./support/inbox";
+import { openSetting } from "./support/settings";
+
+async function submitSignIn(page: Page, email: string, password: string) {
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+test("acceptance check 1: New account", async ({ page }) => {
+  const { email, password } = generateCredentials();
+  await page.goto("/");
+  await page.getByRole("button", { name: "Create an account" }).click();
+  await page.getByRole("textbox", { name: "Full name" }).fill("Rui Costa");
+  await page.getByRole("radio", { name: "Dentist" }).click();
+  await page.getByRole("textbox", { name: "Council number" }).fill("45678");
+  await page.getByRole("textbox", { name: "Council state" }).fill("mg");
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("button", { name: "Create account" }).click();
+  await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("textbox", { name: "Code" }).pressSequentially(await takeEmailedCode(email));
+
+  await expect(page.getByText("No documents yet — add a patient to start")).toBeVisible();
+  await page.getByRole("tab", { name: "Patients" }).click();
+  await expect(page.getByText("No patients yet")).toBeVisible();
+});
+
+test("a wrong password shows inline", async ({ page, account }) => {
+  await page.goto("/");
+
+  await submitSignIn(page, account.email, "not the password");
+
+  await expect(page.getByRole("alert")).toContainText("Wrong e-mail or password.");
+  await expectAccessible(page);
+});
+
+test("after a wrong code, a new code signs in", async ({ page, account }) => {
+  await page.goto("/");
+  await submitSignIn(page, account.email, account.password);
+  const codeField = page.getByRole("textbox", { name: "Code" });
+  await codeField.fill(changeDigits(await takeEmailedCode(account.email)));
+  await expect(page.getByRole("alert")).toContainText("Wrong code.");
+
+  await page.getByRole("button", { name: "Send a new code" }).click();
+  await expect(codeField).toBeEmpty();
+  await codeField.fill(await takeEmailedCode(account.email));
+
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
+test("a slow sign-in shows a spinner, times out and can be retried", async ({ page, account }) => {
+  await page.goto("/");
+  let requestCount = 0;
+  await page.route("**/auth/signin", async (route) => {
+    requestCount += 1;
+    if (requestCount > 1) await route.fallback();
+  });
+
+  await submitSignIn(page, account.email, account.password);
+  await expect(page.getByRole("progressbar", { name: "Working" })).toBeVisible();
+  // The browser times XMLHttpRequest itself, so Playwright's clock cannot shorten this.
+  await expect(page.getByRole("alert")).toContainText("took too long", { timeout: 25_000 });
+  await page.getByRole("button", { name: "Retry" }).click();
+
+  await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
+});
+
+test("a forgotten password is replaced with the code and the PIN", async ({ page, account }) => {
+  await page.goto("/");
+  await page.getByRole("textbox", { name: "E-mail" }).fill(account.email);
+  await page.getByRole("button", { name: "Forgot password?" }).click();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Send code" }).click();
+  await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
+  await page.getByRole("textbox", { name: "New password" }).fill("a new password");
+  await page.getByRole("button", { name: "Save and sign in" }).click();
+  await expect(page.getByRole("alert")).toContainText("This account has a PIN.");
+  await expectAccessible(page);
+
+  await page.getByRole("textbox", { name: "Signing PIN" }).fill(account.pin);
+  await page.getByRole("button", { name: "Save and sign in" }).click();
+
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
+async function signOut(page: Page) {
+  await openSetting(page, "Sign out");
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+}
+
+test("sign-out revokes the token", async ({ page, account }) => {
+  await signIn(page, account);
+  const signOutResponse = page.waitForResponse("**/auth/signout");
+
+  await signOut(page);
+
+  expect((await signOutResponse).status()).toBe(204);
+});
+
+test("sign-out clears the phone while offline", async ({ page, account }) => {
+  await signIn(page, account);
+  await disconnectApi(page);
+
+  await signOut(page);
+
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test("acceptance check 12: Deletion request", async ({ page, account }) => {
+  await signIn(page, account);
+  await openSetting(page, "Request data deletion");
+  await page.getByRole("textbox", { name: "Password" }).fill(account.password);
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Request deletion" }).click();
+  await page.getByRole("button", { name: "Delete my data" }).click();
+
+  await submitSignIn(page, account.email, account.password);
+
+  await expect(page.getByRole("alert")).toContainText("This account is locked");
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
