@@ -1,7 +1,7 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
@@ -24,6 +24,7 @@ export function LockScreen({ onUnlock }: Props): ReactElement {
 
   // Android's back button would otherwise pop the hidden screens.
   useEffect(() => {
+    if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       BackHandler.exitApp();
       return true;
