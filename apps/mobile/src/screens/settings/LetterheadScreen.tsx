@@ -57,19 +57,17 @@ export function LetterheadScreen(): ReactElement {
           hint="A transparent PNG prints best."
           url={professional.logoUrl}
         />
+        <ProfileImageField
+          kind="signature"
+          label="Signature"
+          hint="A close photo of dark ink on white paper."
+          url={professional.signatureImageUrl}
+        />
       </Card>
       <AppText variant="overline" role="heading">
         Preview
       </AppText>
       <LetterheadPreview letterheadName={letterheadName} letterheadLine={letterheadLine} />
-      <Card>
-        <ProfileImageField
-          kind="signature"
-          label="Signature"
-          hint="Sign in dark ink on white paper, then photograph it closely."
-          url={professional.signatureImageUrl}
-        />
-      </Card>
       {confirmationSheet}
     </Screen>
   );

@@ -48,7 +48,7 @@ export function SettingsScreen({ navigation }: MainScreenProps<"Settings">): Rea
         <ListRow
           flat
           title={professional.hasPin ? "Change PIN" : "Set PIN"}
-          subtitle="Signs documents and unlocks Rubrica"
+          subtitle="For signing and unlocking"
           leading={<IconTile icon="keypad-outline" />}
           onPress={() => navigation.navigate("Pin")}
         />

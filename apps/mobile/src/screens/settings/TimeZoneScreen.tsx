@@ -55,7 +55,7 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
   return (
     <Screen
       disableScroll
-      header={<ScreenHeader title="Time zone" subtitle="Dates your documents" />}
+      header={<ScreenHeader title="Time zone" subtitle="Sets the date and time of issue" />}
     >
       <View style={styles.search}>
         <SearchField label="Search by city" value={searchText} onChangeText={setSearchText} />

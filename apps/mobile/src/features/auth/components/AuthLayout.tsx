@@ -8,12 +8,18 @@ import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { colors, radii, spacing } from "../../../theme";
 
-type Props = { title: string; subtitle: string; onBack?: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  subtitle: string;
+  onBack?: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
-export function AuthLayout({ title, subtitle, onBack, children }: Props): ReactElement {
+export function AuthLayout({ title, subtitle, onBack, footer, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Screen header={<View style={{ height: insets.top + spacing.sm }} />}>
+    <Screen footer={footer} header={<View style={{ height: insets.top + spacing.sm }} />}>
       <LinearGradient colors={[colors.accent, colors.primaryTint]} style={styles.panel}>
         {onBack && (
           <View style={styles.back}>

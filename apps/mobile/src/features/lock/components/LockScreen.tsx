@@ -2,8 +2,8 @@ import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { BackHandler, Platform } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { AuthLayout } from "../../auth/components/AuthLayout";
 import { SignOutSheet } from "../../auth/components/SignOutSheet";
@@ -39,20 +39,32 @@ export function LockScreen({ onUnlock }: Props): ReactElement {
   }
 
   return (
-    <AuthLayout title="Rubrica is locked" subtitle={professional.name}>
+    <AuthLayout
+      title="Rubrica is locked"
+      subtitle={professional.name}
+      footer={
+        canCheckPin && (
+          <>
+            <AppText variant="cardTitle" role="heading">
+              Enter your PIN
+            </AppText>
+            <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
+            <Button
+              variant="link"
+              label="Forgot PIN? Sign in again"
+              onPress={() => setIsSignOutOpen(true)}
+            />
+          </>
+        )
+      }
+    >
       <StatusBar style="dark" />
-      {canCheckPin ? (
-        <Card title="Enter your PIN">
-          <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
-        </Card>
-      ) : (
-        <DeviceUnlock promptMessage={PROMPT_MESSAGE} onUnlock={onUnlock} />
+      {!canCheckPin && (
+        <>
+          <DeviceUnlock promptMessage={PROMPT_MESSAGE} onUnlock={onUnlock} />
+          <Button variant="link" label="Sign out" onPress={() => setIsSignOutOpen(true)} />
+        </>
       )}
-      <Button
-        variant="link"
-        label={canCheckPin ? "Forgot PIN? Sign in again" : "Sign out"}
-        onPress={() => setIsSignOutOpen(true)}
-      />
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </AuthLayout>
   );
