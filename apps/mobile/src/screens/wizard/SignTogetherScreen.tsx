@@ -13,7 +13,14 @@ export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): 
   const { drafts, query, setSelected } = usePatientDrafts(patientId, documentIds);
 
   if (context && drafts)
-    return <BatchReview drafts={drafts} context={context} onSelectionChange={setSelected} />;
+    return (
+      <BatchReview
+        drafts={drafts}
+        context={context}
+        isFetching={query.isFetching}
+        onSelectionChange={setSelected}
+      />
+    );
   return (
     <Screen header={<ScreenHeader title="Sign together" />}>
       <LoadStateCard subject="the drafts" query={context ? query : patientQuery} />

@@ -15,11 +15,19 @@ import { PatientHeader } from "./PatientHeader";
 type Props = {
   drafts: PatientDraft[];
   context: PatientContext;
+  isFetching: boolean;
   onSelectionChange: (id: string, isSelected: boolean) => void;
 };
 
-export function BatchReview({ drafts, context, onSelectionChange }: Props): ReactElement {
+export function BatchReview({
+  drafts,
+  context,
+  isFetching,
+  onSelectionChange,
+}: Props): ReactElement {
   const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
+  const isUploading =
+    !preview.error && items.some(({ isSelected, revision }) => isSelected && revision === null);
 
   return (
     <Screen
@@ -30,6 +38,7 @@ export function BatchReview({ drafts, context, onSelectionChange }: Props): Reac
           patient={context.patient}
           preview={preview}
           blockingReason={blockingReason}
+          isRefreshing={isFetching || isUploading}
         />
       }
     >

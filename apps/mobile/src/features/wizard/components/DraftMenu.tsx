@@ -8,18 +8,20 @@ import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
 import { showToast } from "../../../components/Toast";
 import type { MainNavigation } from "../../../types/navigation";
+import { useDraftBody } from "../hooks/useDraftBody";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 
 type Props = { draft: WizardDraft; onDiscarded: () => void };
 
 export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
+  const body = useDraftBody();
   const [openSheet, setOpenSheet] = useState<"options" | "discard" | null>(null);
 
   function saveAsTemplate(): void {
     setOpenSheet(null);
     navigation.navigate("TemplateEditor", {
-      initialBody: toTemplateBody(draft.entry.content.body, draft.context),
+      initialBody: toTemplateBody(body, draft.context),
     });
   }
 

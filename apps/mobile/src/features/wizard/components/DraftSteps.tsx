@@ -3,6 +3,7 @@ import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showToast } from "../../../components/Toast";
+import { DraftBodyContext } from "../hooks/useDraftBody";
 import { useWizardDraft } from "../hooks/useWizardDraft";
 import type { WizardParams, WizardStep } from "../wizardSteps";
 import { BodyStep } from "./BodyStep";
@@ -17,7 +18,7 @@ type Props = {
 
 /** Holds the draft open during the earlier steps too, so that stepping back keeps its text. */
 export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactElement | null {
-  const { draft, query } = useWizardDraft(source);
+  const { draft, body, query } = useWizardDraft(source);
   const isVisible = step === "body" || step === "preview";
 
   const announceKeptDraft = useEffectEvent(() => {
@@ -29,20 +30,22 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
   }, [isVisible]);
 
   if (!isVisible) return null;
-  if (!draft) {
+  if (!draft || !body) {
     return (
       <Screen header={<ScreenHeader title="Draft" />}>
         <LoadStateCard subject="the draft" query={query} />
       </Screen>
     );
   }
-  if (step === "preview") return <PreviewStep draft={draft} />;
+  if (step === "preview") return <PreviewStep draft={draft} body={body} />;
   return (
-    <BodyStep
-      draft={draft}
-      submitLabel={source.returnOnDone ? "Done" : "Preview"}
-      onSubmit={source.returnOnDone ? onExit : onPreview}
-      onDiscarded={onExit}
-    />
+    <DraftBodyContext value={body}>
+      <BodyStep
+        draft={draft}
+        submitLabel={source.returnOnDone ? "Done" : "Preview"}
+        onSubmit={source.returnOnDone ? onExit : onPreview}
+        onDiscarded={onExit}
+      />
+    </DraftBodyContext>
   );
 }

@@ -29,10 +29,18 @@ type Props = {
   label: string;
   /** Disables the button, and is shown above it. */
   blockingReason?: string | null;
+  /** True while `preview` may be about to reload. */
+  isRefreshing?: boolean;
 };
 
 /** Signs what `preview` shows, then moves on to sending. */
-export function IssueFooter({ patient, preview, label, blockingReason }: Props): ReactElement {
+export function IssueFooter({
+  patient,
+  preview,
+  label,
+  blockingReason,
+  isRefreshing,
+}: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const issueReviews = useIssueReviews();
   // Fixed when the sheet opens, so that nothing loaded behind it can be signed unseen.
@@ -89,6 +97,7 @@ export function IssueFooter({ patient, preview, label, blockingReason }: Props):
         icon="finger-print"
         label={label}
         disabled={disabledReason !== null || (!reviews && !isDisconnected)}
+        isLoading={isRefreshing && !isDisconnected}
         onPress={startSigning}
       />
       {reviewsToSign && (

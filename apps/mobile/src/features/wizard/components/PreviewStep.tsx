@@ -1,3 +1,4 @@
+import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
@@ -10,11 +11,11 @@ import { IssueFooter } from "./IssueFooter";
 import { LocalPreviewNotice } from "./LocalPreviewNotice";
 import { PatientHeader } from "./PatientHeader";
 
-type Props = { draft: WizardDraft };
+type Props = { draft: WizardDraft; body: DocumentBody };
 
-export function PreviewStep({ draft }: Props): ReactElement {
-  const { entry, actions, context, original } = draft;
-  const preview = usePreviewReview(entry.id, async () => [await actions.flushDraft()]);
+export function PreviewStep({ draft, body }: Props): ReactElement {
+  const { id, actions, context, original } = draft;
+  const preview = usePreviewReview(id, async () => [await actions.flushDraft()]);
 
   return (
     <Screen
@@ -25,17 +26,13 @@ export function PreviewStep({ draft }: Props): ReactElement {
       <LocalPreviewNotice preview={preview} context={context} />
       {preview.reviews || preview.isDisconnected ? (
         <DraftPreview
-          documentId={entry.id}
-          body={entry.content.body}
+          documentId={id}
+          body={body}
           original={original}
           context={context}
           preview={preview}
         >
-          <DraftAlerts
-            documentId={entry.id}
-            allergyTags={context.patient.allergies}
-            preview={preview}
-          />
+          <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
         </DraftPreview>
       ) : (
         <LoadStateCard

@@ -33,6 +33,8 @@ export function usePreviewReview(
   const [attemptCount, setAttemptCount] = useState(0);
   const [lastResult, setLastResult] = useState<LoadResult | null>(null);
   const result = lastResult?.contentKey === contentKey ? lastResult : null;
+  // Dropped at once, so that a key that returns later cannot bring back an old preview.
+  if (lastResult && !result) setLastResult(null);
   const reviews = result?.reviews ?? null;
   const isLoaded = reviews !== null;
 

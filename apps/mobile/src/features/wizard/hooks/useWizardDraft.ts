@@ -1,5 +1,10 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { createInitialBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import {
+  createInitialBody,
+  type ClinicalDocument,
+  type DocumentBody,
+} from "@rubrica/clinical/documents";
+import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { useEffect, useEffectEvent } from "react";
 import type { DraftEntry } from "../../../store/outboxEntries";
 import { useGetDocumentQuery } from "../../documents/api";
@@ -7,9 +12,14 @@ import { usePatientContext, type PatientContext } from "../../editors/hooks/useD
 import { useDraft, type DraftActions, type DraftSaveStatus } from "../../sync/hooks/useDraft";
 import type { WizardParams } from "../wizardSteps";
 import { useExistingDraft, type LoadQuery } from "./useExistingDraft";
+import { useShallowStableValue } from "./useShallowStableValue";
 
+/** The open draft without its body. Its reference does not change with each keystroke. */
 export type WizardDraft = {
-  entry: DraftEntry;
+  id: string;
+  typeLabel: string;
+  replacesId: string | null;
+  rejection: DraftEntry["rejection"];
   saveStatus: DraftSaveStatus;
   actions: DraftActions;
   context: PatientContext;
@@ -20,6 +30,7 @@ export type WizardDraft = {
 /** Opens or starts the draft that `source` describes. `draft` is null while `query` is pending. */
 export function useWizardDraft(source: WizardParams): {
   draft: WizardDraft | null;
+  body: DocumentBody | undefined;
   query: LoadQuery;
 } {
   const { draft: entry, saveStatus, actions } = useDraft();
@@ -45,8 +56,19 @@ export function useWizardDraft(source: WizardParams): {
   const hasContext = context !== null;
   useEffect(() => startNewDraft(), [hasContext]);
 
-  return {
-    draft: entry && context ? { entry, saveStatus, actions, context, original } : null,
-    query: draftQuery.error ? draftQuery : patientQuery,
-  };
+  const draft = useShallowStableValue(
+    entry && context
+      ? {
+          id: entry.id,
+          typeLabel: getBodyTypeLabel(entry.content.body),
+          replacesId: entry.content.replacesId,
+          rejection: entry.rejection,
+          saveStatus,
+          actions,
+          context,
+          original,
+        }
+      : null,
+  );
+  return { draft, body: entry?.content.body, query: draftQuery.error ? draftQuery : patientQuery };
 }
