@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { getSmsInboxAddress } from "../../dev/inboxSmsSender";
 import type { TestAccount } from "../support/apiClient";
@@ -187,9 +187,17 @@ test("a replacement and its original link to each other", async ({ page, account
   await expect(page.getByRole("article")).toContainText("Corrected letter");
 });
 
-test("Save as template opens the wording for review", async ({ page, account }) => {
+test("Save as template opens the wording once the medicines have loaded", async ({
+  page,
+  account,
+}) => {
   await openIssuedLetter(page, account);
+  const pendingRoutes: Route[] = [];
+  await page.route("**/medications", (route) => void pendingRoutes.push(route), { times: 1 });
   await chooseAction(page, "Save as template");
+  await expect(page.getByRole("dialog").getByRole("progressbar")).toBeVisible();
+
+  await pendingRoutes[0]!.continue();
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(LETTER_BODY.title);
 });
 

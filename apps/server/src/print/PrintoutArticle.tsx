@@ -2,7 +2,7 @@ import { joinParts } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
 import type { VNode } from "preact";
 import { BlockSection } from "./BlockSection";
-import { splitClosingBlock } from "./pagination";
+import { splitClosingBlocks } from "./pagination";
 
 /** Data URIs. */
 export type PrintoutImages = {
@@ -68,8 +68,7 @@ function Closing({ printout: { issuer, issuance, language }, images }: Props): V
 
 export function PrintoutArticle({ printout, images }: Props): VNode {
   const { title, patient, cancellationNotice, language } = printout;
-  const { leadingBlocks, closingBlock, isContinuation } = splitClosingBlock(printout.blocks);
-  const closing = <Closing printout={printout} images={images} />;
+  const { leadingBlocks, closingBlocks, isContinuation } = splitClosingBlocks(printout.blocks);
   return (
     <article class="printout">
       <Letterhead printout={printout} images={images} />
@@ -89,14 +88,12 @@ export function PrintoutArticle({ printout, images }: Props): VNode {
       {leadingBlocks.map((block) => (
         <BlockSection block={block} />
       ))}
-      {closingBlock ? (
-        <div class={isContinuation ? "keep-together continuation" : "keep-together"}>
-          <BlockSection block={closingBlock} />
-          {closing}
-        </div>
-      ) : (
-        closing
-      )}
+      <div class={isContinuation ? "ending continuation" : "ending"}>
+        {closingBlocks.map((block) => (
+          <BlockSection block={block} />
+        ))}
+        <Closing printout={printout} images={images} />
+      </div>
     </article>
   );
 }

@@ -30,36 +30,48 @@ export function isShortBlock(block: PrintoutBlock): boolean {
   return estimateLineCount(listRowTexts(block)) <= MAX_UNBROKEN_LINE_COUNT;
 }
 
+function isHandwritingBlock({ type }: PrintoutBlock): boolean {
+  return type === "signatures" || type === "ruledLines";
+}
+
 type BlockSplit = {
   leadingBlocks: PrintoutBlock[];
-  /** Shares a page with the signature. */
-  closingBlock: PrintoutBlock | null;
-  /** True when `closingBlock` is the last paragraph of the last leading block. */
+  /** These share a page with the issuer's signature. */
+  closingBlocks: PrintoutBlock[];
+  /** True when the first closing block is the last paragraph of the last leading block. */
   isContinuation: boolean;
 };
 
-/** WebKit ignores `break-before: avoid`, so the signature is wrapped with the content before it. */
-export function splitClosingBlock(blocks: PrintoutBlock[]): BlockSplit {
-  const lastBlock = blocks.at(-1);
-  const otherBlocks = blocks.slice(0, -1);
-  if (lastBlock && isShortBlock(lastBlock)) {
-    return { leadingBlocks: otherBlocks, closingBlock: lastBlock, isContinuation: false };
+function splitBlock(block: PrintoutBlock): BlockSplit {
+  if (isShortBlock(block))
+    return { leadingBlocks: [], closingBlocks: [block], isContinuation: false };
+  if (block.type !== "text" || block.boxed) {
+    return { leadingBlocks: [block], closingBlocks: [], isContinuation: false };
   }
 
-  if (lastBlock?.type === "text" && !lastBlock.boxed) {
-    const text = lastBlock.text.trimEnd();
-    const paragraphIndex = text.lastIndexOf("\n") + 1;
-    const closingBlock = { ...lastBlock, title: null, text: text.slice(paragraphIndex) };
-    if (paragraphIndex > 0 && isShortBlock(closingBlock)) {
-      const leadingBlocks = [...otherBlocks, { ...lastBlock, text: text.slice(0, paragraphIndex) }];
-      return { leadingBlocks, closingBlock, isContinuation: true };
-    }
-    return {
-      leadingBlocks: [...otherBlocks, { ...lastBlock, text }],
-      closingBlock: null,
-      isContinuation: false,
-    };
+  const text = block.text.trimEnd();
+  const paragraphIndex = text.lastIndexOf("\n") + 1;
+  const lastParagraph = { ...block, title: null, text: text.slice(paragraphIndex) };
+  if (paragraphIndex === 0 || !isShortBlock(lastParagraph)) {
+    return { leadingBlocks: [{ ...block, text }], closingBlocks: [], isContinuation: false };
   }
+  return {
+    leadingBlocks: [{ ...block, text: text.slice(0, paragraphIndex) }],
+    closingBlocks: [lastParagraph],
+    isContinuation: true,
+  };
+}
 
-  return { leadingBlocks: blocks, closingBlock: null, isContinuation: false };
+/** WebKit ignores `break-before: avoid`, so signatures are wrapped with the content before them. */
+export function splitClosingBlocks(blocks: PrintoutBlock[]): BlockSplit {
+  const contentIndex = blocks.findLastIndex((block) => !isHandwritingBlock(block));
+  const lastContentBlock = blocks[contentIndex];
+  if (!lastContentBlock) return { leadingBlocks: [], closingBlocks: blocks, isContinuation: false };
+
+  const { leadingBlocks, closingBlocks, isContinuation } = splitBlock(lastContentBlock);
+  return {
+    leadingBlocks: [...blocks.slice(0, contentIndex), ...leadingBlocks],
+    closingBlocks: [...closingBlocks, ...blocks.slice(contentIndex + 1)],
+    isContinuation,
+  };
 }

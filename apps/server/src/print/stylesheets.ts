@@ -44,7 +44,7 @@ const PRINTOUT_STYLESHEET = `
 .printout dt { color: var(--secondary); }
 
 .block { margin-top: 1.15em; white-space: pre-wrap; }
-.continuation .block { margin-top: 0; }
+.continuation .block:first-child { margin-top: 0; }
 .block h2 { margin-bottom: 0.25em; color: var(--primary); font-size: 1em; break-after: avoid; }
 .boxed { padding: 0.7em 1em; border: 1.25pt solid var(--text); border-radius: 4pt; }
 .boxed h2 { color: inherit; }
@@ -56,8 +56,8 @@ const PRINTOUT_STYLESHEET = `
 .block li + li { margin-top: 0.25em; }
 .block li.detailed { padding-bottom: 0.6em; break-inside: avoid; }
 .detailed .item-heading, .detailed::marker { font-weight: 700; }
-.item-heading { display: flex; justify-content: space-between; gap: 1.2em; }
-.item-aside { flex: none; max-width: 40%; font-weight: 400; text-align: right; }
+.item-heading { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 1.2em; }
+.item-aside { font-weight: 400; }
 .block table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 .block th, .block td { padding: 0.4em; border-bottom: 0.75pt solid var(--border); vertical-align: top; }
 .block tr > :first-child { padding-left: 0; }
@@ -69,26 +69,24 @@ const PRINTOUT_STYLESHEET = `
 .align-right { text-align: right; font-variant-numeric: tabular-nums; }
 .ruled-line { height: 2.1em; border-bottom: 0.75pt solid var(--border); }
 .signers { display: flex; flex-wrap: wrap; gap: 1em 2.5em; }
-.signer { width: 20em; max-width: 100%; text-align: center; break-inside: avoid; }
+.signer { flex: none; width: 17em; max-width: 100%; text-align: center; break-inside: avoid; }
 .signature-space { height: 5em; margin-bottom: 0.3em; border-bottom: 0.75pt solid var(--text); }
 .signature-space img, .signature-space svg { display: block; width: 100%; height: 100%; object-fit: contain; }
 
-.closing { padding-top: 1.6em; break-before: avoid; break-inside: avoid; }
-.closing .signer { margin-left: auto; }
-.verification {
-  display: flex; align-items: center; gap: 1.2em;
-  margin-top: 1.4em; padding-top: 1em; border-top: 0.75pt solid var(--border);
-}
-.verification img { flex: none; width: 6em; height: 6em; }
+.ending { break-before: avoid; break-inside: avoid; }
+.closing { display: flex; flex-direction: row-reverse; align-items: flex-end; gap: 1.6em; padding-top: 1.4em; }
+.verification { display: flex; flex: 1; align-items: center; gap: 1.1em; font-size: 0.88em; }
+.verification img { flex: none; width: 6.8em; height: 6.8em; }
 .code { font: 700 1.15em Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; white-space: nowrap; }
 
-@media print { body { font-size: 10.5pt; } }
-@media screen and (max-width: 600px) {
+@media print { body { font-size: 10.5pt; line-height: 1.4; } }
+@media screen and (max-width: 720px) {
   .letterhead-issuer { flex-basis: 100%; max-width: none; text-align: left; }
   .printout h1 { font-size: 1.5em; }
   .field { flex-direction: column; padding: 0.25em 0; }
   .block table { font-size: 0.82em; }
-  .verification { flex-direction: column; align-items: flex-start; }
+  .closing, .verification { flex-direction: column; align-items: center; text-align: center; }
+  .verification, .verification div { max-width: 100%; }
 }
 `;
 

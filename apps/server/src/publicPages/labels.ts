@@ -10,7 +10,7 @@ const ENGLISH_LABELS = {
   guardianHint: "If the document is for someone in your care, answer for them.",
   answerProblems: {
     malformed: "Enter 4 digits only, not a full date or phone number.",
-    wrong: "That does not match our records.",
+    wrong: "That does not match.",
   },
   remainingAttempts: "Tries left",
   openDocument: "Open document",
@@ -68,7 +68,7 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     guardianHint: "Se o documento é de alguém sob seus cuidados, use os dados dessa pessoa.",
     answerProblems: {
       malformed: "Digite apenas 4 dígitos, e não a data ou o telefone completo.",
-      wrong: "A resposta não confere com o cadastro.",
+      wrong: "A resposta não confere.",
     },
     remainingAttempts: "Tentativas restantes",
     openDocument: "Abrir documento",

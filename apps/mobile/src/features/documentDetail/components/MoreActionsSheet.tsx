@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { toTemplateBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
@@ -10,16 +10,15 @@ import { Sheet } from "../../../components/Sheet";
 import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
-import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
+import { SaveAsTemplateRow } from "./SaveAsTemplateRow";
 
 type Props = { document: ClinicalDocument; onClose: () => void };
 
 export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const { patient } = usePatient(document.patientId);
-  const context = useDocumentContext(document.patientId);
   const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
   // Fixed while the sheet is open, so a retry makes no second draft.
   const [draftId] = useState(randomUUID);
@@ -31,13 +30,6 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
     if (error) return;
     onClose();
     navigation.navigate("DocumentWizard", { draftId });
-  }
-
-  function openTemplateEditor(): void {
-    // Without the context, the patient's details would stay in the template's text.
-    if (!context) return;
-    onClose();
-    navigation.navigate("TemplateEditor", { initialBody: toTemplateBody(document, context) });
   }
 
   function openCancelScreen(): void {
@@ -61,14 +53,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
         trailing={duplication.isLoading ? spinner : undefined}
         onPress={openDuplicate}
       />
-      <ListRow
-        flat
-        title="Save as template"
-        subtitle="Reuse the wording, without the patient's details"
-        leading={<IconTile icon="bookmark-outline" />}
-        trailing={context ? undefined : spinner}
-        onPress={openTemplateEditor}
-      />
+      <SaveAsTemplateRow document={document} onOpen={onClose} />
       {document.status !== "cancelled" && (
         <ListRow
           flat

@@ -16,7 +16,7 @@ type Props = { printout: Printout };
 /** The printed page, reflowed to the phone's width. */
 export function PrintoutView({ printout }: Props): ReactElement {
   const { language, letterhead, patient, issuer, issuance, cancellationNotice } = printout;
-  const credentials = joinParts([issuer.specialty, issuer.registration]);
+  const credentials = joinParts([issuer.specialty, issuer.registration], "\n");
   const contactLine = joinParts([letterhead.line, issuer.phone], "\n");
   return (
     <Card role="article" style={styles.page}>
