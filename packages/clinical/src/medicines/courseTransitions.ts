@@ -46,6 +46,7 @@ export function startCourse({ item, keys, record, lineageId, origin }: TracedIte
     stopNote: null,
     needsReview: false,
     actionId: null,
+    // Last, because V8 is several times slower at adding properties after a spread.
     ...toPrescriptionItem(item),
   };
   if (item.continuousUse) markContinuous(course);

@@ -26,7 +26,7 @@ export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
     const { regimen } = getKeys(course);
     let period = course.status === "renewed" ? periodsByRegimen.get(regimen) : undefined;
     if (!period) {
-      period = { ...course, sourceIds: [] };
+      period = { sourceIds: [], ...course };
       periods.push(period);
       periodsByRegimen.set(regimen, period);
     }

@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import { screen, userEvent } from "@testing-library/react-native";
+import { renderInApp } from "../../../../../../test/native/renderInApp";
+import { UNREACHABLE } from "../../../../../../test/native/testStore";
+import { buildPrescription, deriveList } from "../../../../../../test/support/medicineHistory";
+import type { HttpClient } from "../../../api/httpClient";
+import { CurrentMedicinesCard } from "./CurrentMedicinesCard";
+import { MedicinesPanel } from "./MedicinesPanel";
+
+const patient = { id: randomUUID() };
+const prescription = buildPrescription(
+  "2020-03-01",
+  { drugName: "Losartan", strength: "50 mg", continuousUse: true },
+  { drugName: "Amoxicillin" },
+);
+const list = deriveList("2020-03-05", [prescription], ["penicillin"]);
+const httpClient: HttpClient = async () => ({ data: list });
+
+test("a screen reader gets each row of the chart as text", async () => {
+  await renderInApp(<MedicinesPanel patient={patient} />, { httpClient });
+
+  const name = "Losartan. From 1 Mar 2020: 50 mg, 1 tablet, Once a day; continuous use";
+  expect(await screen.findByRole("img", { name })).toBeOnTheScreen();
+});
+
+test("a second tap after a failure repeats the same action id", async () => {
+  const requestBodies: unknown[] = [];
+  await renderInApp(<MedicinesPanel patient={patient} />, {
+    httpClient: async ({ method, body }) => {
+      if (method !== "POST") return { data: list };
+      requestBodies.push(body);
+      return UNREACHABLE;
+    },
+  });
+
+  const query = { name: "Mark Amoxicillin as finished", disabled: false };
+  await userEvent.press(await screen.findByRole("button", query));
+  await userEvent.press(await screen.findByRole("button", query));
+
+  expect(requestBodies).toEqual([requestBodies[0], requestBodies[0]]);
+});
+
+test("the summary flags an allergy to a medicine with no stated duration", async () => {
+  await renderInApp(<CurrentMedicinesCard patient={patient} />, { httpClient });
+
+  expect(await screen.findByText("Matches an allergy")).toBeOnTheScreen();
+});
+
+test("the summary dates a list from an earlier day", async () => {
+  await renderInApp(<CurrentMedicinesCard patient={patient} />, { httpClient });
+
+  expect(await screen.findByText("As of 5 Mar 2020")).toBeOnTheScreen();
+});
