@@ -21,11 +21,27 @@ export async function signIn(
   account: Pick<TestAccount, "email" | "password">,
 ): Promise<void> {
   await page.goto("/");
+  await submitSignIn(page, account);
+}
+
+/** From the sign-in screen of a running app to Home. */
+export async function submitSignIn(
+  page: Page,
+  account: Pick<TestAccount, "email" | "password">,
+): Promise<void> {
   await page.getByRole("textbox", { name: "E-mail" }).fill(account.email);
   await page.getByLabel("Password", { exact: true }).fill(account.password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+}
+
+/** From any tab to the sign-in screen. */
+export async function signOut(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "More" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
 }
 
 /** Presses the digits on the PIN pad, which submits on the sixth. */

@@ -46,6 +46,8 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   toast: {
+    // It slides across the footer, where it must not take a tap.
+    pointerEvents: "none",
     maxWidth: "90%",
     paddingHorizontal: spacing.md,
     paddingVertical: 12,
