@@ -1,0 +1,180 @@
+import type { Page } from "@playwright/test";
+import { createDraft, createPatient, issueDocument } from "../support/records";
+import { expectAccessible } from "./support/accessibility";
+import { signIn } from "./support/accounts";
+import { expect, test } from "./support/fixtures";
+import { getPatientRow, openPatient, pressButton } from "./support/patients";
+
+async function startNewPatient(page: Page, name: string) {
+  await page.getByRole("tab", { name: "Patients" }).click();
+  await pressButton(page, "Add patient");
+  await fillIdentity(page, name);
+}
+
+async function fillIdentity(page: Page, name: string) {
+  await page.getByRole("textbox", { name: "Full name" }).fill(name);
+  await page.getByLabel("Birth date").fill("1990-01-01");
+  await page.getByRole("radio", { name: "Female" }).click();
+}
+
+async function choosePatientOption(page: Page, name: string) {
+  await pressButton(page, "Patient options");
+  await page.getByRole("button", { name }).click();
+}
+
+test("acceptance check 2: Add patient", async ({ page, account }) => {
+  await signIn(page, account);
+  await startNewPatient(page, "Ana Teste");
+  await page.getByRole("textbox", { name: "Allergy" }).fill("penicillin");
+  await pressButton(page, "Add allergy");
+  await expectAccessible(page);
+  await pressButton(page, "Save patient");
+
+  await expect(page.getByText("No history yet")).toBeVisible();
+  await expect(page.getByRole("group", { name: "Allergies" })).toContainText("penicillin");
+
+  await pressButton(page, "Back");
+  await expect(getPatientRow(page, "Ana Teste")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("allergies go from not recorded, to none known, to one typed but never added as a tag", async ({
+  page,
+  account,
+}) => {
+  await createPatient(account);
+  await signIn(page, account);
+  await openPatient(page);
+  const allergies = page.getByRole("group", { name: "Allergies" });
+  await expect(allergies).toContainText("Not recorded");
+
+  await choosePatientOption(page, "Edit patient");
+  await page.getByRole("checkbox", { name: "No known allergies" }).click();
+  await pressButton(page, "Save patient");
+  await expect(allergies).toContainText("No known allergies");
+
+  await choosePatientOption(page, "Edit patient");
+  await page.getByRole("textbox", { name: "Allergy" }).fill("penicillin");
+  await pressButton(page, "Save patient");
+  await expect(allergies).toContainText("penicillin");
+  await expect(allergies).not.toContainText("No known allergies");
+});
+
+test("the form shows every error at once, each beside its field", async ({ page, account }) => {
+  await signIn(page, account);
+  await startNewPatient(page, "");
+  await page.getByLabel("Birth date").fill("2150-01-01");
+  await page.getByRole("textbox", { name: "Phone" }).fill("98765");
+
+  await pressButton(page, "Save patient");
+
+  await expect(page.getByRole("alert")).toHaveText([
+    "Enter the patient's name.",
+    "The birth date cannot be in the future.",
+    "Enter a valid phone number, with its area code.",
+  ]);
+});
+
+test("an archived patient's tax ID points to their record and offers to restore it", async ({
+  page,
+  account,
+}) => {
+  const existing = await createPatient(account, {
+    name: "José Silva",
+    birthDate: "1960-05-05",
+    taxId: "111.444.777-35",
+    archived: true,
+  });
+  await signIn(page, account);
+  await startNewPatient(page, "Jose Silva");
+  await page.getByRole("textbox", { name: "Tax ID (optional)" }).fill("11144477735");
+  await pressButton(page, "Save patient");
+
+  await pressButton(page, "Restore and open");
+
+  await expect(page.getByRole("region", { name: "Patient summary" })).toBeVisible();
+  expect(await account.get("/patients")).toMatchObject({ items: [{ id: existing.id }] });
+});
+
+test("the same name and birth date warns, and can still be saved", async ({ page, account }) => {
+  await createPatient(account, { name: "RN de Ana" });
+  await signIn(page, account);
+  await startNewPatient(page, "RN de Ana");
+  await pressButton(page, "Save patient");
+
+  await pressButton(page, "Save as a different person");
+
+  await expect(page.getByText("No history yet")).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(getPatientRow(page, "RN de Ana")).toHaveCount(2);
+});
+
+test("a patient with an issued document can be archived but not deleted", async ({
+  page,
+  account,
+}) => {
+  await issueDocument(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+
+  await pressButton(page, "Patient options");
+  const archiveOption = page.getByRole("button", { name: "Archive patient" });
+  await expect(archiveOption).toBeVisible();
+  await expect(page.getByRole("button", { name: "Delete patient" })).toBeHidden();
+  await archiveOption.click();
+  await expect(page.getByText("This patient is archived")).toBeVisible();
+
+  await pressButton(page, "Back");
+  await expect(page.getByText("No patients yet")).toBeVisible();
+  await page.getByRole("radio", { name: "Archived" }).click();
+  await expect(getPatientRow(page, "Ana Teste")).toBeVisible();
+});
+
+test("a patient with only drafts is deleted after a confirmation", async ({ page, account }) => {
+  await createDraft(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+
+  await choosePatientOption(page, "Delete patient");
+  await expect(page.getByText("Their drafts, notes")).toBeVisible();
+  await pressButton(page, "Delete");
+
+  await expect(page.getByText("No patients yet")).toBeVisible();
+  expect(await account.get("/documents")).toMatchObject({ items: [] });
+});
+
+test("a patient added from the wizard is chosen for the document", async ({ page, account }) => {
+  await signIn(page, account);
+  await pressButton(page, "New document");
+  await pressButton(page, "Prescription");
+  await pressButton(page, "Add patient");
+  await fillIdentity(page, "Ana Teste");
+
+  await pressButton(page, "Save patient");
+
+  await expect(page.getByRole("button", { name: "Preview", exact: true })).toBeVisible();
+  await expect(page.getByText(/^Ana Teste · /)).toBeVisible();
+});
+
+test("offline, search covers cached patients and one added on the phone", async ({
+  page,
+  context,
+  account,
+}) => {
+  await createPatient(account, { name: "João Conceição" });
+  await createPatient(account, { name: "Zélia Dias" });
+  await signIn(page, account);
+  await page.getByRole("tab", { name: "Patients" }).click();
+  await expect(getPatientRow(page, "Zélia Dias")).toBeVisible();
+  await context.setOffline(true);
+  await startNewPatient(page, "Maria Conceição");
+  await pressButton(page, "Save patient");
+  await expect(page.getByText("No history yet")).toBeVisible();
+  await pressButton(page, "Back");
+
+  await page.getByRole("textbox", { name: "Search by name or tax ID" }).fill("conceicao");
+
+  await expect(getPatientRow(page, "Zélia Dias")).toBeHidden();
+  await expect(getPatientRow(page, "João Conceição")).toBeVisible();
+  await expect(getPatientRow(page, "Maria Conceição")).toContainText("On this phone");
+});
