@@ -11,6 +11,7 @@ import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { getDocument } from "../documents/queries";
 import { getPatient } from "../patients/queries";
 import { checkDrugs, checkPrescription } from "./checkPrescription";
 import { listCachedCompounds, refreshCompounds } from "./drugFacts";
@@ -73,6 +74,8 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
         sleep(EDITOR_LOOKUP_TIMEOUT_MS),
       ]);
       return request.runAsTenant(async (tenant) => {
+        // Throws a 404 for a document that is missing or belongs to another professional.
+        if (replacesId) await getDocument(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
         const patient = await getPatient(tenant, patientId);
         return checkPrescription(tenant, { patient, items, replacesId });

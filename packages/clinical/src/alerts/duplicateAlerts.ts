@@ -7,14 +7,14 @@ function findPairAlerts([drug, other]: DrugPair): ClinicalAlert[] {
     .map((ingredient) => ingredient.id);
   if (sharedIds.length === 0 && drug.nameKey !== other.nameKey) return [];
 
-  const overlap =
-    sharedIds.length > 0 ? `both contain ${sharedIds.join(" and ")}` : "have the same name";
+  const explanation =
+    drug.nameKey === other.nameKey ? "" : `: both contain ${sharedIds.join(" and ")}`;
   return [
     {
       id: `duplicate:${drug.id}:${other.id}`,
       kind: "duplicate",
       severity: drug.isAppliedToSkin === other.isAppliedToSkin ? "moderate" : "minor",
-      message: `${describeDrug(drug)} and ${describeDrug(other)} ${overlap}. Check the total dose, and tell the patient whether to use both.`,
+      message: `${describeDrug(drug)} overlaps with ${describeDrug(other)}${explanation}. Check the total dose, and tell the patient whether to use both.`,
       itemIndexes: [...drug.itemIndexes, ...other.itemIndexes],
     },
   ];

@@ -1,5 +1,6 @@
 import { listSubjectIds, splitCommaList, type Ingredient } from "../drugs";
 import { compareBySeverity, type Severity } from "./alert";
+import { ANAESTHESIA_INTERACTIONS } from "./data/anaesthesiaInteractions";
 import { BLEEDING_INTERACTIONS } from "./data/bleedingInteractions";
 import { CARDIOVASCULAR_INTERACTIONS } from "./data/cardiovascularInteractions";
 import type { InteractionDefinition } from "./data/interactionDefinition";
@@ -21,6 +22,7 @@ export type RuleIndex = Map<string, Map<string, InteractionRule>>;
 const DEFINITIONS = [
   ...BLEEDING_INTERACTIONS,
   ...CARDIOVASCULAR_INTERACTIONS,
+  ...ANAESTHESIA_INTERACTIONS,
   ...NERVOUS_SYSTEM_INTERACTIONS,
   ...METABOLISM_INTERACTIONS,
   ...TOXICITY_AND_ABSORPTION_INTERACTIONS,

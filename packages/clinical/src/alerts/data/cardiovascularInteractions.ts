@@ -150,31 +150,6 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "Low potassium or magnesium makes digoxin toxicity more likely. Monitor both.",
   },
   {
-    between: ["vasoconstrictors", "nonSelectiveBetaBlockers"],
-    severity: "major",
-    message:
-      "Risk of severe hypertension with bradycardia. In local anaesthesia, use the least vasoconstrictor and aspirate. Never withhold epinephrine in anaphylaxis.",
-  },
-  {
-    between: ["vasoconstrictors", "cocaine"],
-    severity: "major",
-    message: "Risk of severe hypertension and arrhythmia.",
-  },
-  {
-    between: [
-      "vasoconstrictors",
-      "tricyclics, snris, stimulants, atomoxetine, entacapone, maois, ergotAlkaloids",
-    ],
-    severity: "moderate",
-    message:
-      "Blood pressure and pulse may rise more than usual. In local anaesthesia, limit the vasoconstrictor and aspirate.",
-  },
-  {
-    between: ["prilocaine, benzocaine", "dapsone, sulfonamides, phenazopyridine"],
-    severity: "moderate",
-    message: "Risk of methaemoglobinaemia. Prefer another anaesthetic, or limit the dose.",
-  },
-  {
     between: [
       "simvastatin, lovastatin",
       "strongCyp3a4Inhibitors, erythromycin, miconazole, ciclosporin",

@@ -177,16 +177,6 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     message: "Risk of psychosis and confusion. Leave 14 days after disulfiram.",
   },
   {
-    between: ["isotretinoin, acitretin", "tetracyclines"],
-    severity: "major",
-    message: "Risk of intracranial hypertension. Avoid the combination.",
-  },
-  {
-    between: ["isotretinoin, acitretin", "vitamin a"],
-    severity: "major",
-    message: "Risk of vitamin A toxicity. Avoid the combination.",
-  },
-  {
     between: ["tricyclics", "tricyclics, cyclobenzaprine, orphenadrine, antimuscarinics"],
     severity: "moderate",
     message: "Antimuscarinic effects add up: confusion, constipation and urinary retention.",

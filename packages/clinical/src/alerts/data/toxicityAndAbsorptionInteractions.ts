@@ -135,4 +135,14 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     severity: "minor",
     message: "Rash and hypersensitivity are more likely.",
   },
+  {
+    between: ["isotretinoin, acitretin", "tetracyclines"],
+    severity: "major",
+    message: "Risk of intracranial hypertension. Avoid the combination.",
+  },
+  {
+    between: ["isotretinoin, acitretin", "vitamin a"],
+    severity: "major",
+    message: "Risk of vitamin A toxicity. Avoid the combination.",
+  },
 ];

@@ -14,6 +14,8 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   ["Candicort", "ketoconazole, betamethasone"],
   ["Novacort", "ketoconazole, betamethasone, neomycin"],
   ["Diprogenta", "betamethasone, gentamicin"],
+  ["Decadron Colírio", "dexamethasone, neomycin"],
+  ["Decadron Nasal", "dexamethasone, neomycin, phenylephrine"],
   ["Tobradex", "tobramycin, dexamethasone"],
   ["Paxlovid", "nirmatrelvir, ritonavir"],
   ["Kaletra", "lopinavir, ritonavir"],

@@ -9,7 +9,7 @@ export const ENDOCRINE_AND_UROLOGY: IngredientTable = {
   ],
   sulfonylureas: [
     ["glibenclamide, glibenclamida, glyburide", "Daonil"],
-    ["gliclazide, gliclazida", "Diamicron, Azukon"],
+    ["gliclazide, gliclazida, glicazida", "Diamicron, Azukon"],
     ["glimepiride, glimepirida", "Amaryl"],
     ["glipizide, glipizida", "Minidiab, Glucotrol"],
   ],

@@ -39,7 +39,7 @@ export const PAIN_AND_DENTISTRY: IngredientTable = {
     ["nabumetone, nabumetona"],
     ["celecoxib, celecoxibe", "Celebra, Celebrex, Foxis, Coques"],
     ["etoricoxib, etoricoxibe", "Arcoxia"],
-    ["clonixin, clonixinato", "Dolamin"],
+    ["clonixin, clonixina, clonixinato", "Dolamin"],
     ["dexketoprofen, dexcetoprofeno"],
     ["sulindac"],
   ],

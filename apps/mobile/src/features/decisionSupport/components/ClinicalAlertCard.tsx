@@ -6,7 +6,7 @@ import { SEVERITY_STYLES } from "../severityStyles";
 const KIND_LABELS: Record<ClinicalAlert["kind"], string> = {
   allergy: "allergy",
   interaction: "interaction",
-  duplicate: "duplicate medicine",
+  duplicate: "duplication",
 };
 
 type Props = { alert: ClinicalAlert; children?: ReactNode };

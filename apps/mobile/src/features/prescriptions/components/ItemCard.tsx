@@ -41,20 +41,28 @@ export function ItemCard({
   onChange,
   controls,
 }: Props): ReactElement {
-  const alertCards = (
-    <>
-      {alerts.map((alert) => (
-        <ClinicalAlertCard key={alert.id} alert={alert} />
-      ))}
-      {isUnchecked && <UncheckedNotices names={[item.drugName]} />}
-    </>
+  const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
+  const uncheckedNotice = isUnchecked && <UncheckedNotices names={[item.drugName]} />;
+  const relationQuestion = changedMedicine && (
+    <RelationQuestion
+      medicine={changedMedicine}
+      value={item.relationToCurrent}
+      onChange={(relationToCurrent) => onChange({ relationToCurrent })}
+    />
   );
 
   return (
     <Card role="group" aria-label={`Medicine ${itemNumber}`}>
       <AppText variant="overline">Medicine {itemNumber}</AppText>
       {isExpanded ? (
-        <ItemFields item={item} errors={errors} onChange={onChange} alerts={alertCards} />
+        <ItemFields
+          item={item}
+          errors={errors}
+          onChange={onChange}
+          alertCards={alertCards}
+          uncheckedNotice={uncheckedNotice}
+          relationQuestion={relationQuestion}
+        />
       ) : (
         <>
           <ItemSummary item={item} />
@@ -62,15 +70,9 @@ export function ItemCard({
             <FieldError key={fieldName} message={message} />
           ))}
           {alertCards}
+          {uncheckedNotice}
+          {relationQuestion}
         </>
-      )}
-      {changedMedicine && (
-        <RelationQuestion
-          medicine={changedMedicine}
-          value={item.relationToCurrent}
-          error={isExpanded ? errors.relationToCurrent : undefined}
-          onChange={(relationToCurrent) => onChange({ relationToCurrent })}
-        />
       )}
       <Row>
         <Button

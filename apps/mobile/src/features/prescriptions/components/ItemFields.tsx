@@ -1,6 +1,7 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { suggestDrugNames } from "@rubrica/clinical/drugs";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import type { TextInput } from "react-native";
 import { Checkbox } from "../../../components/Checkbox";
 import { DayCountField } from "../../../components/DayCountField";
@@ -27,15 +28,25 @@ type Props = {
   /** Keyed by the item's field name. */
   errors: FieldErrors;
   onChange: (changes: Partial<PrescriptionItem>) => void;
-  /** Shown under the drug name. */
-  alerts: ReactNode;
+  alertCards: ReactNode;
+  uncheckedNotice: ReactNode;
+  relationQuestion: ReactNode;
 };
 
-export function ItemFields({ item, errors, onChange, alerts }: Props): ReactElement {
+export function ItemFields({
+  item,
+  errors,
+  onChange,
+  alertCards,
+  uncheckedNotice,
+  relationQuestion,
+}: Props): ReactElement {
   const choices = ITEM_CHOICES[useProfessional().documentLanguage];
   const strengthInput = useRef<TextInput>(null);
   const doseInput = useRef<TextInput>(null);
   const frequencyInput = useRef<TextInput>(null);
+  const [isNameFocused, setIsNameFocused] = useState(false);
+  const isNameIncomplete = isNameFocused && suggestDrugNames(item.drugName).length > 0;
 
   function bindField(name: TextFieldName): FieldBinding {
     return {
@@ -54,8 +65,11 @@ export function ItemFields({ item, errors, onChange, alerts }: Props): ReactElem
         {...NEXT_KEY_PROPS}
         onSubmitEditing={() => strengthInput.current?.focus()}
         onSelectSuggestion={() => strengthInput.current?.focus()}
+        onFocus={() => setIsNameFocused(true)}
+        onBlur={() => setIsNameFocused(false)}
       />
-      {alerts}
+      {alertCards}
+      {!isNameIncomplete && uncheckedNotice}
       <Row alignTop>
         <TextField
           grow
@@ -78,6 +92,7 @@ export function ItemFields({ item, errors, onChange, alerts }: Props): ReactElem
           onSubmitEditing={() => frequencyInput.current?.focus()}
         />
       </Row>
+      {relationQuestion}
       <ChoiceTextField
         ref={frequencyInput}
         label="Frequency"

@@ -75,6 +75,11 @@ async function editItemWithAlert() {
   pressButton("Edit medicine 1");
 }
 
+async function renderOffline(drugName: string) {
+  await renderInApp(<EditorHarness drugNames={[drugName]} target={ALLERGIC_TARGET} />);
+  await screen.findByText("The full check runs when you are back online.");
+}
+
 describe("PrescriptionEditor", () => {
   it("fills in a suggested name and no dose", async () => {
     await renderInApp(<EditorHarness drugNames={[]} />);
@@ -100,6 +105,14 @@ describe("PrescriptionEditor", () => {
     expect(firstCard.getByLabelText("Drug name")).toHaveDisplayValue("Metformin");
   });
 
+  it("removes a named item after a confirmation", async () => {
+    await renderOffline("Losartan");
+    pressButton("Remove medicine 1");
+    expect(screen.getByText("Losartan")).toBeOnTheScreen();
+    pressButton("Remove");
+    expect(screen.queryByText("Losartan")).toBeNull();
+  });
+
   it("shows the errors of a collapsed item", async () => {
     const errors = { "prescriptionItems.1.dose": "Enter the dose." };
     await renderInApp(<EditorHarness drugNames={["Losartan", "Metformin"]} errors={errors} />);
@@ -119,12 +132,12 @@ describe("PrescriptionEditor", () => {
   });
 
   it("raises an allergy alert offline", async () => {
-    await renderInApp(<EditorHarness drugNames={["Amoxil"]} target={ALLERGIC_TARGET} />);
+    await renderOffline("Amoxil");
     expect(screen.getByText("Major alert: allergy")).toBeVisible();
   });
 
   it("marks a misspelt allergy as not checked", async () => {
-    await renderInApp(<EditorHarness drugNames={[]} target={ALLERGIC_TARGET} />);
+    await renderOffline("Losartan");
     expect(screen.getByText("Allergy not checked")).toBeVisible();
   });
 

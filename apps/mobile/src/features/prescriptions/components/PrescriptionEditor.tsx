@@ -10,6 +10,7 @@ import { findChangedMedicine, type Medicine } from "@rubrica/clinical/medicines"
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { FieldError } from "../../../components/FieldError";
 import { ItemControls } from "../../../components/ItemControls";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
@@ -18,6 +19,9 @@ import { useGetMedicinesQuery } from "../../medicines/api";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
+
+/** What `findIndex` returns when nothing matches. */
+const NO_INDEX = -1;
 
 function getItemErrors(errors: FieldErrors, index: number): FieldErrors {
   const prefix = `prescriptionItems.${index}.`;
@@ -38,6 +42,8 @@ export function PrescriptionEditor({
   const [expandedIndex, setExpandedIndex] = useState(() =>
     items.findIndex((item) => item.drugName === ""),
   );
+  const [removalIndex, setRemovalIndex] = useState(NO_INDEX);
+  const itemToRemove = items[removalIndex];
   const { currentData: medicines } = useGetMedicinesQuery(target?.patientId ?? skipToken);
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
   const { alerts, unchecked } = prescriptionAlerts.report;
@@ -70,9 +76,20 @@ export function PrescriptionEditor({
     });
   }
 
-  function rearrangeItems(newItems: PrescriptionItem[]): void {
+  function replaceItems(newItems: PrescriptionItem[]): void {
     setExpandedIndex(newItems.findIndex((item) => item === items[expandedIndex]));
     onChange({ prescriptionItems: newItems });
+  }
+
+  function rearrangeItems(newItems: PrescriptionItem[]): void {
+    const removedIndex = items.findIndex((item) => !newItems.includes(item));
+    if (items[removedIndex]?.drugName) setRemovalIndex(removedIndex);
+    else replaceItems(newItems);
+  }
+
+  function confirmRemoval(): void {
+    replaceItems(items.filter((item) => item !== itemToRemove));
+    setRemovalIndex(NO_INDEX);
   }
 
   function addItem(): void {
@@ -93,7 +110,7 @@ export function PrescriptionEditor({
           isUnchecked={unchecked.some((name) => hasDrugName(item, name))}
           changedMedicine={getChangedMedicine(item)}
           isExpanded={index === expandedIndex}
-          onToggle={() => setExpandedIndex(index === expandedIndex ? -1 : index)}
+          onToggle={() => setExpandedIndex(index === expandedIndex ? NO_INDEX : index)}
           onChange={(changes) => changeItem(index, changes)}
           controls={
             <ItemControls
@@ -105,6 +122,9 @@ export function PrescriptionEditor({
           }
         />
       ))}
+      {items.length === 0 && (
+        <AppText variant="secondary">No medicines yet. Alerts appear as you add them.</AppText>
+      )}
       <FieldError message={errors.prescriptionItems} />
       <Button
         variant="tinted"
@@ -120,6 +140,17 @@ export function PrescriptionEditor({
       )}
       <UncheckedNotices names={uncheckedHistoryNames} />
       <CheckStatus {...prescriptionAlerts} />
+      {itemToRemove && (
+        <ConfirmSheet
+          isDestructive
+          title="Remove this medicine?"
+          message={`${itemToRemove.drugName} and what you typed for it will be removed.`}
+          confirmLabel="Remove"
+          cancelLabel="Keep"
+          onConfirm={confirmRemoval}
+          onClose={() => setRemovalIndex(NO_INDEX)}
+        />
+      )}
     </>
   );
 }

@@ -17,7 +17,6 @@ const RELATION_OPTIONS = [
 type Props = {
   medicine: Medicine;
   value: Relation;
-  error: string | undefined;
   onChange: (relation: Relation) => void;
 };
 
