@@ -59,7 +59,7 @@ export function ItemCard({
           item={item}
           errors={errors}
           onChange={onChange}
-          alertCards={alertCards}
+          alerts={alertCards}
           uncheckedNotice={uncheckedNotice}
           relationQuestion={relationQuestion}
         />

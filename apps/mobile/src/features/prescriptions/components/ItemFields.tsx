@@ -28,16 +28,16 @@ type Props = {
   /** Keyed by the item's field name. */
   errors: FieldErrors;
   onChange: (changes: Partial<PrescriptionItem>) => void;
-  alertCards: ReactNode;
-  uncheckedNotice: ReactNode;
-  relationQuestion: ReactNode;
+  alerts: ReactNode;
+  uncheckedNotice?: ReactNode;
+  relationQuestion?: ReactNode;
 };
 
 export function ItemFields({
   item,
   errors,
   onChange,
-  alertCards,
+  alerts,
   uncheckedNotice,
   relationQuestion,
 }: Props): ReactElement {
@@ -68,7 +68,7 @@ export function ItemFields({
         onFocus={() => setIsNameFocused(true)}
         onBlur={() => setIsNameFocused(false)}
       />
-      {alertCards}
+      {alerts}
       {!isNameIncomplete && uncheckedNotice}
       <Row alignTop>
         <TextField

@@ -17,6 +17,7 @@ const RELATION_OPTIONS = [
 type Props = {
   medicine: Medicine;
   value: Relation;
+  error?: string;
   onChange: (relation: Relation) => void;
 };
 
