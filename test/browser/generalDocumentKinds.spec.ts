@@ -25,7 +25,7 @@ async function readPatientPage(context: BrowserContext, email: string): Promise<
 }
 
 for (const { kind, label } of KIND_CATALOG) {
-  test(`${label}: the form's values are alike in the preview, the PDF and the patient's page`, async ({
+  test(`${label}: the form's values are alike in the preview, the patient's page and the PDF`, async ({
     page,
     context,
     account,
@@ -49,8 +49,8 @@ for (const { kind, label } of KIND_CATALOG) {
 
     await signDocument(page, account.pin);
     await sendDocument(page);
+    expect(listMissingValues(await readPatientPage(context, patient.email!), values)).toEqual([]);
     const pdf = await downloadFile(page.getByRole("button", { name: "Share PDF" }));
     expect(listMissingValues((await extractPageTexts(pdf)).join(""), values)).toEqual([]);
-    expect(listMissingValues(await readPatientPage(context, patient.email!), values)).toEqual([]);
   });
 }

@@ -9,6 +9,7 @@ import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { useFieldChanges } from "../hooks/useFieldChanges";
 import { BlankFields } from "./BlankFields";
 import { FieldsCard } from "./FieldsCard";
+import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
 import { PatientSignatureCard } from "./PatientSignatureCard";
 
@@ -36,7 +37,7 @@ export function GeneralDocumentEditor(props: BodyEditorProps): ReactElement {
   };
 
   return (
-    <>
+    <LastFocusProvider>
       <FieldError message={errors.fields ?? errors.patientSignature} />
       {blankNames.length > 0 && (
         <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
@@ -74,7 +75,7 @@ export function GeneralDocumentEditor(props: BodyEditorProps): ReactElement {
           onChange={(patientSignature) => onChange({ patientSignature })}
         />
       )}
-    </>
+    </LastFocusProvider>
   );
 }
 

@@ -10,11 +10,13 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { Fragment, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Checkbox } from "../../../components/Checkbox";
 import { FieldFrame } from "../../../components/FieldFrame";
 import { TextField } from "../../../components/TextField";
+import { spacing } from "../../../theme";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 
 type Props = {
@@ -69,15 +71,16 @@ export function MedicinesField({
                 onChange={(isChecked) => changeMedicine(medicine, isChecked ? "" : null)}
               />
               {field.hasAmounts && ticked && (
-                <TextField
-                  hideLabel
-                  label={`Amount carried of ${medicine}`}
-                  placeholder="Amount carried"
-                  value={ticked.amount}
-                  onChangeText={(amount) => changeMedicine(medicine, amount)}
-                  autoCapitalize="none"
-                  returnKeyType="done"
-                />
+                <View style={styles.amount}>
+                  <TextField
+                    label="Amount carried"
+                    aria-label={`Amount carried of ${medicine}`}
+                    value={ticked.amount}
+                    onChangeText={(amount) => changeMedicine(medicine, amount)}
+                    autoCapitalize="none"
+                    returnKeyType="done"
+                  />
+                </View>
               )}
             </Fragment>
           );
@@ -93,3 +96,8 @@ export function MedicinesField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lines up with the label of the checkbox above it.
+  amount: { marginLeft: spacing.xl + spacing.sm, marginBottom: spacing.xs },
+});

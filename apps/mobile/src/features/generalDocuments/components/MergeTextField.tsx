@@ -6,6 +6,7 @@ import { ChipScroller } from "../../../components/ChipScroller";
 import { TextField, type TextFieldProps } from "../../../components/TextField";
 import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
+import { useLastFocus } from "./LastFocusProvider";
 
 type Selection = { start: number; end: number };
 
@@ -16,14 +17,14 @@ type Props = Omit<TextFieldProps, "ref"> & {
   onChangeText: (text: string) => void;
   /** Also offers named blanks. */
   isTemplate: boolean;
-  /** Otherwise the chips appear at the first focus. */
+  /** Otherwise the chips appear when the field is focused. */
   showChipsAtOnce?: boolean;
 };
 
 /** A text field with chips that insert a merge field or a blank at the caret. */
 export function MergeTextField({
   isTemplate,
-  showChipsAtOnce,
+  showChipsAtOnce = false,
   ...fieldProps
 }: Props): ReactElement {
   const { label, value, onChangeText } = fieldProps;
@@ -33,7 +34,7 @@ export function MergeTextField({
   // The selection is controlled only just after an insertion: doing so always makes the caret jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
   // The chips stay after a blur, so that the form does not shift under the next tap.
-  const [areChipsVisible, setAreChipsVisible] = useState(showChipsAtOnce);
+  const { hadFocusLast, recordFocus } = useLastFocus(showChipsAtOnce);
 
   /** Replaces the selection with `placeholder`, then selects `selectedName` or moves past it. */
   function insertPlaceholder(placeholder: string, selectedName = ""): void {
@@ -53,7 +54,7 @@ export function MergeTextField({
         {...fieldProps}
         ref={inputRef}
         selection={forcedSelection}
-        onFocus={() => setAreChipsVisible(true)}
+        onFocus={recordFocus}
         onChangeText={(text) => {
           setForcedSelection(undefined);
           onChangeText(text);
@@ -63,7 +64,7 @@ export function MergeTextField({
           setForcedSelection(undefined);
         }}
       />
-      {areChipsVisible && (
+      {hadFocusLast && (
         <View role="toolbar" aria-label={`Insert into ${label}`}>
           <ChipScroller>
             {isTemplate && (

@@ -1,7 +1,9 @@
 import { readStrings, type FieldOfType } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/Checkbox";
 import { FieldFrame } from "../../../components/FieldFrame";
+import { spacing } from "../../../theme";
 import type { FieldEditorProps } from "../fieldEditorProps";
 
 type Props = FieldEditorProps<FieldOfType<"multiChoice">>;
@@ -16,15 +18,21 @@ export function MultiChoiceField({ field, value, onChange, errors }: Props): Rea
 
   return (
     <FieldFrame label={field.label} error={errors[`fields.${field.key}`]}>
-      {field.options.map((option) => (
-        <Checkbox
-          key={option.value}
-          label={option.label}
-          hint={option.wording.en}
-          isChecked={chosenValues.includes(option.value)}
-          onChange={(isChecked) => toggleOption(option.value, isChecked)}
-        />
-      ))}
+      <View style={styles.options}>
+        {field.options.map((option) => (
+          <Checkbox
+            key={option.value}
+            label={option.label}
+            hint={option.wording.en}
+            isChecked={chosenValues.includes(option.value)}
+            onChange={(isChecked) => toggleOption(option.value, isChecked)}
+          />
+        ))}
+      </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});
