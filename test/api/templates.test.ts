@@ -60,6 +60,8 @@ test("a template stores no start date, consent or blank value", async () => {
 
 test.each([
   ["name", { name: " " }],
+  ["title", { body: { title: "{{patient.nmae}}" } }],
+  ["bodyText", { type: "certificate", body: { bodyText: "{{patient.nmae}}" } }],
   ["certificateDays", { type: "certificate", body: { certificateDays: 366 } }],
   [
     "prescriptionItems",

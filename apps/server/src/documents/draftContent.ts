@@ -58,7 +58,7 @@ export function toDraftContent(fields: CreateDocumentRequest): DraftContent {
   };
 }
 
-/** Clears a patient signature that was given for another body or patient than that of `content`. */
+/** Clears the stored patient signature when `content` changes the body or the patient. */
 export function clearOutdatedSignature(
   content: DraftContent,
   storedContent: DraftContent,

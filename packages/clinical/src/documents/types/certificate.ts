@@ -7,7 +7,11 @@ import {
   type FieldErrors,
   type Language,
 } from "../../common";
-import { findMergeProblem, resolveMergeFields } from "../../generalDocuments";
+import {
+  findMergeProblem,
+  resolveMergeFields,
+  validateGeneralTemplate,
+} from "../../generalDocuments";
 import type { LabelledValue, PrintoutBlock } from "../../printouts";
 import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
 import { MAX_CERTIFICATE_BACKDATE_DAYS, MAX_CERTIFICATE_DAYS } from "../limits";
@@ -74,8 +78,10 @@ export const certificateDefinition: TypeDefinition = {
     "blankValues",
   ],
 
-  validateTemplate({ certificateDays, icdCode }) {
-    const errors: FieldErrors = {};
+  validateTemplate(body) {
+    const { certificateDays, icdCode } = body;
+    // Finds misspelt merge fields in `bodyText`.
+    const errors = validateGeneralTemplate(body);
     if (certificateDays !== null && !isValidDayCount(certificateDays)) {
       errors.certificateDays = DAY_COUNT_MESSAGE;
     }

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { formatShortDate } from "@rubrica/clinical/common";
 import type { DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { ListRow } from "../../../components/ListRow";
 import { STATUS_APPEARANCE, StatusBadge } from "../../../components/StatusBadge";
+import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 
 type Props = { document: DocumentListItem };
@@ -21,11 +24,20 @@ export function DocumentRow({ document }: Props): ReactElement {
   return (
     <ListRow
       title={patientName}
-      subtitle={joinParts([label, formatShortDate(date)])}
+      subtitle={label}
       leading={<Avatar name={patientName} />}
-      trailing={<StatusBadge status={status} />}
-      trailingLabel={STATUS_APPEARANCE[status].label}
+      trailing={
+        <View style={styles.trailing}>
+          <StatusBadge status={status} />
+          <AppText variant="secondary">{formatShortDate(date)}</AppText>
+        </View>
+      }
+      trailingLabel={`${formatShortDate(date)}, ${STATUS_APPEARANCE[status].label}`}
       onPress={openDocument}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: "flex-end", gap: spacing.xxs },
+});

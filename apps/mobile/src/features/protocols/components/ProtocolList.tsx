@@ -21,7 +21,7 @@ function describeProtocol(protocol: Protocol): string {
     formatPartCount(protocol.examItems.length, "exam"),
     formatPartCount(protocol.templateIds.length, "document"),
   ];
-  return joinParts([protocol.indication, joinParts(partCounts, ", ") || "Empty"]);
+  return `${protocol.indication}\n${joinParts(partCounts, ", ") || "Empty"}`;
 }
 
 type Props = { onSelect: (protocol: Protocol) => void; pendingProtocolId?: string | null };

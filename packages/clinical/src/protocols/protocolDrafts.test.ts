@@ -1,0 +1,49 @@
+import { expect, test } from "vitest";
+import { createLetterContext } from "../../../../test/support/generalDocuments";
+import { normalizeBody, validateDocumentBody } from "../documents";
+import { listStarterTemplates, type TemplateChoice } from "../templates";
+import { buildProtocolDrafts, listSharedBlankNames } from "./protocolDrafts";
+
+const context = createLetterContext();
+const PROTOCOL = {
+  name: "Extraction",
+  indication: "Caries",
+  prescriptionItems: [],
+  examItems: [],
+  templateIds: [],
+};
+
+function buildLetterTemplate(bodyText: string): TemplateChoice {
+  return {
+    id: bodyText,
+    name: "Letter",
+    body: normalizeBody({ type: "other", title: "Note", bodyText }),
+  };
+}
+
+test("a blank is asked once, whatever its case and accents", () => {
+  const templates = ["[[Região]] [[Tooth]]", "[[regiao]] [[Side]]"].map(buildLetterTemplate);
+
+  expect(listSharedBlankNames(templates)).toEqual(["Região", "Tooth", "Side"]);
+});
+
+test("each draft receives only the values of its own blanks", () => {
+  const templates = ["[[Tooth]]", "[[constructor]]"].map(buildLetterTemplate);
+
+  const drafts = buildProtocolDrafts(PROTOCOL, templates, { Tooth: "36" }, context);
+
+  expect(drafts.map(({ body }) => body.blankValues)).toEqual([
+    { Tooth: "36" },
+    { constructor: "" },
+  ]);
+});
+
+test("the extraction aftercare and attendance starters can be issued once the tooth is given", () => {
+  const templates = listStarterTemplates("en").filter(({ id }) =>
+    ["extraction-aftercare", "attendance"].includes(id),
+  );
+
+  const drafts = buildProtocolDrafts(PROTOCOL, templates, { Tooth: "36" }, context);
+
+  expect(drafts.map(({ body }) => validateDocumentBody(body, context))).toEqual([{}, {}]);
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { basename } from "node:path/posix";
+import type { Professional } from "@rubrica/clinical/accounts";
+import sharp from "sharp";
+import { vi } from "vitest";
+import type { TestAccount } from "./apiClient";
+import { uploadPdf } from "./deliveries";
+import { getDocument } from "./documentRequests";
+import { createNote } from "./historyRecords";
+import { buildPrescriptionBody, createDraft, createPatient, issueDocument } from "./records";
+import { createProtocol, createTemplate } from "./templateRecords";
+import { createAccount } from "./testAccounts";
+import type { TestServer } from "./testServer";
+
+const CLIENT_ID_NAMES = [
+  "patient",
+  "draft",
+  "document",
+  "note",
+  "template",
+  "protocol",
+  "outsideMedicine",
+  "medicineAction",
+] as const;
+
+type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
+
+export type RecordIds = ClientIds & { course: string; image: string; challenge: string };
+export type PopulatedAccount = { account: TestAccount; ids: RecordIds };
+
+function generateClientIds(): ClientIds {
+  return Object.fromEntries(CLIENT_ID_NAMES.map((name) => [name, randomUUID()])) as ClientIds;
+}
+
+async function uploadLogo(account: TestAccount): Promise<string> {
+  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } })
+    .png()
+    .toBuffer();
+  await account.request("PUT", "/me/logo", image, { "content-type": "image/png" });
+  return basename((await account.get<Professional>("/me")).logoUrl!);
+}
+
+/** An account with one record of every kind. `marker` appears in their text. */
+export async function createPopulatedAccount(
+  server: TestServer,
+  marker: string,
+  ids: ClientIds = generateClientIds(),
+): Promise<PopulatedAccount> {
+  const account = await createAccount(server);
+  await createPatient(account, { id: ids.patient, name: marker });
+  await createNote(account, ids.patient, { id: ids.note, text: marker });
+  await createTemplate(account, { id: ids.template, name: marker });
+  await createProtocol(account, { id: ids.protocol, name: marker });
+  await createDraft(account, ids.patient, {
+    id: ids.draft,
+    ...buildPrescriptionBody({ drugName: marker }),
+  });
+  await issueDocument(account, ids.patient, {
+    type: "other",
+    kind: "referral",
+    fields: { specialty: `${marker}ology`, question: marker },
+  });
+
+  const prescription = await issueDocument(account, ids.patient, {
+    id: ids.document,
+    ...buildPrescriptionBody({ drugName: marker }, { drugName: "Losartan" }),
+  });
+  await uploadPdf(account, ids.document);
+  await account.post(`/documents/${ids.document}/send`, { channels: ["email"] });
+  // Hooks call this function, and `expect.poll` works only inside a test.
+  await vi.waitUntil(async () => (await getDocument(account, ids.document)).status === "sent", {
+    timeout: 30_000,
+  });
+
+  const [currentItem, finishedItem] = prescription.prescriptionItems;
+  const medicinesUrl = `/patients/${ids.patient}/medications`;
+  await account.post(`${medicinesUrl}/outside`, { id: ids.outsideMedicine, drugName: "Metformin" });
+  await account.post(`${medicinesUrl}/actions`, {
+    id: ids.medicineAction,
+    type: "finish",
+    courseId: finishedItem!.id,
+  });
+
+  const image = await uploadLogo(account);
+  const { challengeId } = await account.post<{ challengeId: string }>("/me/pin-recovery", {
+    password: account.password,
+  });
+  return { account, ids: { ...ids, course: currentItem!.id, image, challenge: challengeId } };
+}

@@ -1,0 +1,163 @@
+import { randomUUID } from "node:crypto";
+import { MINIMAL_PDF } from "./deliveries";
+import { buildNoteRequest } from "./historyRecords";
+import type { RecordIds } from "./populatedAccount";
+
+type RequestBuilder = (
+  ids: RecordIds,
+  pin: string,
+) => { url: string; body?: object; headers?: Record<string, string> };
+
+function buildDraftReferences(ids: RecordIds): object {
+  return {
+    type: "prescription",
+    patientId: ids.patient,
+    templateId: ids.template,
+    protocolId: ids.protocol,
+    replacesId: ids.document,
+  };
+}
+
+/** A well-formed request for each signed-in route that refers to existing records. */
+export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
+  "GET /images/{id}": (ids) => ({ url: `/images/${ids.image}` }),
+  "POST /me/pin-reset": (ids, pin) => ({
+    url: "/me/pin-reset",
+    body: { challengeId: ids.challenge, code: "000000", pin },
+  }),
+
+  "GET /patients/{id}": (ids) => ({ url: `/patients/${ids.patient}` }),
+  "PATCH /patients/{id}": (ids) => ({
+    url: `/patients/${ids.patient}`,
+    body: { revision: 1, name: "Edited" },
+  }),
+  "DELETE /patients/{id}": (ids) => ({ url: `/patients/${ids.patient}` }),
+  "GET /patients/{id}/history": (ids) => ({ url: `/patients/${ids.patient}/history` }),
+  "GET /patients/{id}/export": (ids) => ({ url: `/patients/${ids.patient}/export` }),
+  "GET /patients/{id}/fhir": (ids) => ({ url: `/patients/${ids.patient}/fhir` }),
+  "POST /patients/{id}/notes": (ids) => ({
+    url: `/patients/${ids.patient}/notes`,
+    body: buildNoteRequest(),
+  }),
+  "GET /patients/{id}/notes/{noteId}": (ids) => ({
+    url: `/patients/${ids.patient}/notes/${ids.note}`,
+  }),
+  "POST /patients/{id}/notes/{noteId}/amendments": (ids) => ({
+    url: `/patients/${ids.patient}/notes/${ids.note}/amendments`,
+    body: { id: randomUUID(), kind: "addendum", text: "Added" },
+  }),
+
+  "GET /patients/{id}/medications": (ids) => ({ url: `/patients/${ids.patient}/medications` }),
+  "POST /patients/{id}/medications/actions": (ids) => ({
+    url: `/patients/${ids.patient}/medications/actions`,
+    body: { id: randomUUID(), type: "finish", courseId: ids.course },
+  }),
+  "DELETE /patients/{id}/medications/actions/{actionId}": (ids) => ({
+    url: `/patients/${ids.patient}/medications/actions/${ids.medicineAction}`,
+  }),
+  "POST /patients/{id}/medications/outside": (ids) => ({
+    url: `/patients/${ids.patient}/medications/outside`,
+    body: { id: randomUUID(), drugName: "Aspirin" },
+  }),
+  "DELETE /patients/{id}/medications/outside/{medicineId}": (ids) => ({
+    url: `/patients/${ids.patient}/medications/outside/${ids.outsideMedicine}`,
+  }),
+  "POST /decision-support/check-prescription": (ids) => ({
+    url: "/decision-support/check-prescription",
+    body: { patientId: ids.patient, replacesId: ids.document, items: [{ drugName: "Aspirin" }] },
+  }),
+
+  "GET /documents": (ids) => ({ url: `/documents?patientId=${ids.patient}` }),
+  "POST /documents": (ids) => ({
+    url: "/documents",
+    body: { id: randomUUID(), ...buildDraftReferences(ids) },
+  }),
+  "GET /documents/{id}": (ids) => ({ url: `/documents/${ids.document}` }),
+  "PATCH /documents/{id}": (ids) => ({
+    url: `/documents/${ids.draft}`,
+    body: { revision: 1, ...buildDraftReferences(ids) },
+  }),
+  "DELETE /documents/{id}": (ids) => ({ url: `/documents/${ids.draft}` }),
+  "GET /documents/{id}/preview": (ids) => ({
+    url: `/documents/${ids.draft}/preview?signedWith=${ids.document}`,
+  }),
+  "POST /documents/{id}/issue": (ids, pin) => ({
+    url: `/documents/${ids.draft}/issue`,
+    body: { pin, fingerprint: "stale" },
+  }),
+  "POST /documents/issue": (ids, pin) => ({
+    url: "/documents/issue",
+    body: { pin, documents: [ids.draft, ids.document].map((id) => ({ id, fingerprint: "stale" })) },
+  }),
+  "POST /documents/{id}/cancel": (ids) => ({
+    url: `/documents/${ids.document}/cancel`,
+    body: { reason: "Wrong dose" },
+  }),
+  "POST /documents/{id}/duplicate": (ids) => ({
+    url: `/documents/${ids.document}/duplicate`,
+    body: { id: randomUUID() },
+  }),
+  "POST /documents/{id}/send": (ids) => ({
+    url: `/documents/${ids.document}/send`,
+    body: { channels: ["email"] },
+  }),
+  "GET /documents/{id}/html": (ids) => ({ url: `/documents/${ids.document}/html` }),
+  "GET /documents/{id}/pdf": (ids) => ({ url: `/documents/${ids.document}/pdf` }),
+  "PUT /documents/{id}/pdf": (ids) => ({
+    url: `/documents/${ids.document}/pdf`,
+    body: MINIMAL_PDF,
+    headers: { "content-type": "application/pdf" },
+  }),
+
+  "GET /templates/{id}": (ids) => ({ url: `/templates/${ids.template}` }),
+  "PATCH /templates/{id}": (ids) => ({
+    url: `/templates/${ids.template}`,
+    body: { name: "Edited" },
+  }),
+  "DELETE /templates/{id}": (ids) => ({ url: `/templates/${ids.template}` }),
+
+  "POST /protocols": (ids) => ({
+    url: "/protocols",
+    body: { id: randomUUID(), name: "Review", indication: "Review", templateIds: [ids.template] },
+  }),
+  "GET /protocols/{id}": (ids) => ({ url: `/protocols/${ids.protocol}` }),
+  "PATCH /protocols/{id}": (ids) => ({
+    url: `/protocols/${ids.protocol}`,
+    body: { templateIds: [ids.template] },
+  }),
+  "DELETE /protocols/{id}": (ids) => ({ url: `/protocols/${ids.protocol}` }),
+  "POST /protocols/{id}/apply": (ids) => ({
+    url: `/protocols/${ids.protocol}/apply`,
+    body: { patientId: ids.patient },
+  }),
+};
+
+/** The signed-in routes whose requests refer to no existing record. */
+export const ROUTES_WITHOUT_IDS = [
+  "POST /auth/signout",
+  "GET /me",
+  "PATCH /me",
+  "PUT /me/pin",
+  "POST /me/pin-recovery",
+  "POST /me/unlock",
+  "POST /me/signing-secret",
+  "POST /me/deletion",
+  "PUT /me/logo",
+  "DELETE /me/logo",
+  "PUT /me/signature",
+  "DELETE /me/signature",
+  "PUT /me/push-token",
+  "GET /me/export",
+  "GET /time-zones",
+  "GET /patients",
+  "POST /patients",
+  "GET /patients/matches",
+  "GET /templates",
+  "POST /templates",
+  "GET /protocols",
+  "GET /suggestions",
+  "GET /deliveries/activity",
+  "POST /decision-support/check",
+  "GET /decision-support/rules",
+  "GET /decision-support/facts",
+];
