@@ -1,0 +1,144 @@
+import {
+  buildNoteEntry,
+  type DocumentHistoryEntry,
+  type HistoryEntry,
+} from "@rubrica/clinical/history";
+import type { Patient } from "@rubrica/clinical/patients";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "expo-crypto";
+import { renderInApp } from "../../../../../test/native/renderInApp";
+import { buildProfessional, UNREACHABLE } from "../../../../../test/native/testStore";
+import type { HttpClient } from "../../api/httpClient";
+import { mergeUnsyncedWork } from "../../features/history/mergeUnsyncedWork";
+import { patientsApi } from "../../features/patients/api";
+import { deletePatient } from "../../features/patients/deletePatient";
+import { saveNote } from "../../features/sync/saveRecords";
+import type { AppStore } from "../../store/createStore";
+import type { MainScreenProps } from "../../types/navigation";
+import { PatientDetailScreen } from "./PatientDetailScreen";
+
+const ISSUED_LETTER: DocumentHistoryEntry = {
+  id: randomUUID(),
+  type: "other",
+  kind: "referral",
+  status: "issued",
+  date: "2025-05-20",
+  label: "Referral: Cardiology",
+  summary: "Chest pain on effort",
+  cancelReason: null,
+};
+
+function buildNote(date: string, text: string) {
+  return { id: randomUUID(), category: "visit" as const, date, text, teeth: [] };
+}
+
+/** The API serves `entries` until `disconnect` is called. */
+async function renderPatientScreen(entries: HistoryEntry[]) {
+  const professional = buildProfessional();
+  const patient: Patient = {
+    id: randomUUID(),
+    professionalId: professional.id,
+    revision: 1,
+    name: "Ana Teste",
+    birthDate: "1990-01-01",
+    sex: "female",
+    taxId: null,
+    email: null,
+    phone: null,
+    allergies: ["penicillin"],
+    noKnownAllergies: false,
+    notes: null,
+    archived: false,
+    createdAt: professional.createdAt,
+    updatedAt: professional.createdAt,
+  };
+  const overview = {
+    patient,
+    lastEntryDate: null,
+    leaveDayCount: 8,
+    hasIssuedDocuments: false,
+    drafts: [],
+  };
+  const medicines = { today: "2027-01-01", current: [], unstated: [], past: [], pastCount: 0 };
+  const httpClient = jest.fn<ReturnType<HttpClient>, Parameters<HttpClient>>(async ({ url }) => ({
+    data: url.endsWith("/history") ? { items: entries, nextCursor: null, overview } : medicines,
+  }));
+
+  const props = { route: { params: { patientId: patient.id } }, navigation: {} };
+  const { store } = await renderInApp(
+    <PatientDetailScreen {...(props as MainScreenProps<"PatientDetail">)} />,
+    { httpClient, professional },
+  );
+  await screen.findByText("8 days");
+  return { store, patient, disconnect: () => httpClient.mockResolvedValue(UNREACHABLE) };
+}
+
+function addNote(store: AppStore, patient: Patient, date: string, text: string) {
+  const content = { patientId: patient.id, patientName: patient.name, note: buildNote(date, text) };
+  return act(() => store.dispatch(saveNote(content)));
+}
+
+function readRecentPatients(store: AppStore) {
+  const request = patientsApi.endpoints.listRecentPatients.initiate(undefined, {
+    subscribe: false,
+  });
+  return act(() => store.dispatch(request).unwrap());
+}
+
+test("the screen shows the allergies and the timeline", async () => {
+  await renderPatientScreen([ISSUED_LETTER]);
+
+  expect(screen.getByText("penicillin")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: /^Referral: Cardiology, 20 May 2025, Issued/ }),
+  ).toBeOnTheScreen();
+});
+
+test("offline, search covers cached entries and unsynced notes", async () => {
+  const unrelatedNote = buildNoteEntry(buildNote("2025-04-01", "Sore throat"), "2025-04-01");
+  const { store, patient, disconnect } = await renderPatientScreen([ISSUED_LETTER, unrelatedNote]);
+  disconnect();
+  await addNote(store, patient, "2025-06-01", "Chest is clear");
+
+  const searchField = screen.getByLabelText("Search history");
+  fireEvent(searchField, "focus");
+  fireEvent.changeText(searchField, "CHEST");
+
+  await waitFor(() => expect(screen.queryByText("Sore throat")).not.toBeOnTheScreen());
+  expect(screen.getAllByText(/^Chest/)).toHaveLength(2);
+});
+
+test("an opened patient is kept for offline search", async () => {
+  const { store, patient } = await renderPatientScreen([]);
+
+  expect(await readRecentPatients(store)).toEqual([patient]);
+});
+
+test("deleting a patient removes them from the outbox and from offline search", async () => {
+  const { store, patient, disconnect } = await renderPatientScreen([]);
+  const httpClient = disconnect();
+  await addNote(store, patient, "2025-06-01", "Home visit");
+  httpClient.mockResolvedValueOnce({ data: null });
+
+  await act(() => store.dispatch(deletePatient(patient.id)));
+
+  expect(store.getState().outbox.entries).toEqual({});
+  expect(await readRecentPatients(store)).toEqual([]);
+});
+
+describe("unsynced work in the timeline", () => {
+  test("a backdated note sorts under its own date", () => {
+    const note = buildNoteEntry(buildNote("2025-01-10", "Sore throat"), "2025-06-01");
+
+    const entries = mergeUnsyncedWork([ISSUED_LETTER], { entries: [note], discardedDraftIds: [] });
+
+    expect(entries).toEqual([ISSUED_LETTER, note]);
+  });
+
+  test("a stale edit or discard never hides a document issued on another device", () => {
+    const staleDraft: HistoryEntry = { ...ISSUED_LETTER, status: "draft", summary: "Edited" };
+    const work = { entries: [staleDraft], discardedDraftIds: [ISSUED_LETTER.id] };
+
+    expect(mergeUnsyncedWork([ISSUED_LETTER], work)).toEqual([ISSUED_LETTER]);
+  });
+});
