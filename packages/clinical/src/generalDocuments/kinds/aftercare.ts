@@ -1,6 +1,7 @@
 import { formatPhone, joinParts } from "../../common";
-import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { createFieldsBlock, createListBlock } from "../blocks";
 import { defineKind } from "../definition";
+import { createNotesBlock } from "./sharedBlocks";
 import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -93,7 +94,7 @@ export const aftercare = defineKind({
         [wording.phone, printed.phone],
         [wording.reviewDate, printed.reviewDate],
       ]),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
     ];
   },
 });

@@ -1,7 +1,7 @@
 import { joinParts } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createDiagnosisBlock } from "./sharedBlocks";
+import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD } from "./sharedFields";
 import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_FIELDS } from "./visit";
 
@@ -54,7 +54,7 @@ export const attendance = defineKind({
       createTextBlock(null, statement[language]),
       createFieldsBlock([[wording.purpose, printed.purpose]]),
       createDiagnosisBlock(printed.diagnosis, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.noLeave),
     ];
   },

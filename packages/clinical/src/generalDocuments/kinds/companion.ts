@@ -1,6 +1,6 @@
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createDiagnosisBlock } from "./sharedBlocks";
+import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD } from "./sharedFields";
 import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_FIELDS } from "./visit";
 
@@ -75,7 +75,7 @@ export const companion = defineKind({
       createTextBlock(null, statement[language]),
       createFieldsBlock([[wording.relationship, printed.relationship]]),
       createDiagnosisBlock(printed.diagnosis, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.noLeave),
     ];
   },

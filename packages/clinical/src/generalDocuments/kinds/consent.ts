@@ -2,6 +2,7 @@ import { joinParts } from "../../common";
 import type { DocumentContext } from "../../printouts";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
+import { createNotesBlock } from "./sharedBlocks";
 import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
 
 const AGE_OF_MAJORITY = 18;
@@ -140,7 +141,7 @@ export const consent = defineKind({
       createListBlock(wording.risks, printed.risks),
       createListBlock(wording.alternatives, printed.alternatives),
       createTextBlock(wording.noTreatment, printed.noTreatment),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(wording.declaration, wording.formatDeclaration(declarant, professional.name)),
       { type: "signatures", title: null, signers: [signer] },
     ];

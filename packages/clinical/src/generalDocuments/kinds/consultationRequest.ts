@@ -2,7 +2,7 @@ import { joinParts, type FieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createMedicinesBlock } from "./sharedBlocks";
+import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
 import { createHistoryFields, PROCEDURE_FIELD, RECIPIENT_FIELD } from "./sharedFields";
 
 const REPLY_LINE_COUNT = 5;
@@ -128,7 +128,7 @@ export const consultationRequest = defineKind({
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),
       createListBlock(wording.questions, questions, { ordered: true }),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       { type: "ruledLines", title: wording.reply, lineCount: REPLY_LINE_COUNT },
     ];
   },

@@ -3,6 +3,7 @@ import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { formatFee, sumFees } from "../fees";
 import { isPlanRowFilled, readPlanRows, splitTeeth, type PlanRow } from "../rows";
+import { createNotesBlock } from "./sharedBlocks";
 
 const WORDING = {
   en: {
@@ -91,7 +92,7 @@ export const dentalPlan = defineKind({
       },
       createTextBlock(wording.alternatives, printed.alternatives),
       createFieldsBlock([[wording.validUntil, printed.validUntil]]),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
     ];
   },

@@ -1,7 +1,7 @@
 import { joinParts } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createDiagnosisBlock } from "./sharedBlocks";
+import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -108,7 +108,7 @@ export const fitness = defineKind({
       ]),
       createTextBlock(wording.restrictions, printed.restrictions),
       createDiagnosisBlock(printed.diagnosis, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
     ];
   },

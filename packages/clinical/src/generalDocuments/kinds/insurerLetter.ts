@@ -2,7 +2,12 @@ import { joinParts, type FieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createDiagnosisBlock, createMedicinesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createDiagnosisBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import { createHistoryFields, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -95,7 +100,7 @@ export const insurerLetter = defineKind({
       createTextBlock(wording.risk, printed.risk),
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
     ];
   },

@@ -2,7 +2,7 @@ import { joinParts, type FieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createMedicinesBlock } from "./sharedBlocks";
+import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
 import {
   createHistoryFields,
   RECIPIENT_FIELD,
@@ -116,7 +116,7 @@ export const referral = defineKind({
       createTextBlock(wording.results, printed.results),
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
     ];
   },

@@ -1,6 +1,6 @@
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createAllergiesBlock, createMedicinesBlock } from "./sharedBlocks";
+import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
 import { createHistoryFields, RECIPIENT_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -109,7 +109,7 @@ export const referralReply = defineKind({
       createAllergiesBlock(printed.allergies, language),
       createTextBlock(wording.plan, printed.plan),
       createTextBlock(wording.followUp, printed.followUp),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
     ];
   },

@@ -2,7 +2,12 @@ import type { FieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createDiagnosisBlock, createMedicinesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createDiagnosisBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import { createHistoryFields, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -86,7 +91,7 @@ export const report = defineKind({
       createAllergiesBlock(printed.allergies, language),
       createTextBlock(wording.limitations, printed.limitations),
       createTextBlock(wording.prognosis, printed.prognosis),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
     ];
   },
 });

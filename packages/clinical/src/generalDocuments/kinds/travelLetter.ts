@@ -1,7 +1,12 @@
 import { joinParts } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createAllergiesBlock, createDiagnosisBlock, createMedicinesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createDiagnosisBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import { createHistoryFields, DIAGNOSIS_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -91,7 +96,7 @@ export const travelLetter = defineKind({
       printed.medicines || printed.devices ? createTextBlock(null, wording.personalUse) : null,
       createAllergiesBlock(printed.allergies, language),
       createDiagnosisBlock(printed.diagnosis, language),
-      createTextBlock(null, printed.bodyText),
+      createNotesBlock(printed.bodyText, language),
     ];
   },
 });

@@ -4,10 +4,11 @@ import {
   isFieldApplicable,
   isTemplateField,
   type FieldDefinition,
+  type FieldValues,
   type FormCard,
 } from "@rubrica/clinical/generalDocuments";
 import { formatAllergies } from "@rubrica/clinical/patients";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
@@ -19,18 +20,23 @@ import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { MedicinesField } from "./MedicinesField";
 import { ValueField } from "./ValueField";
 
-type Props = BodyEditorProps & { card: FormCard; onFieldChange: FieldChangeHandler };
+type Props = Omit<BodyEditorProps, "body"> & {
+  card: FormCard;
+  fields: FieldValues;
+  diagnosisConsent: boolean;
+  onFieldChange: FieldChangeHandler;
+};
 
 /** One titled card of a kind's definition. Null when none of its fields applies. */
-export function FieldsCard({
+export const FieldsCard = memo(function FieldsCard({
   card,
-  body,
+  fields,
+  diagnosisConsent,
   onChange,
   onFieldChange,
   errors,
   target,
 }: Props): ReactElement | null {
-  const { fields } = body;
   // A field that no longer applies stays while it has text, so that nothing typed is hidden.
   const visibleFields = card.fields
     .filter((field) => target !== null || isTemplateField(field))
@@ -78,7 +84,7 @@ export function FieldsCard({
               <View>
                 <Checkbox
                   label="The patient agreed to the diagnosis being stated"
-                  isChecked={body.diagnosisConsent}
+                  isChecked={diagnosisConsent}
                   onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
                 />
                 <FieldError message={errors.diagnosisConsent} />
@@ -89,7 +95,7 @@ export function FieldsCard({
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.md },

@@ -1,5 +1,5 @@
 import { getKindDefinition, listBlankNames } from "@rubrica/clinical/generalDocuments";
-import type { ReactElement } from "react";
+import { memo, useCallback, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
 import { FieldError } from "../../../components/FieldError";
@@ -13,18 +13,25 @@ import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
 import { PatientSignatureCard } from "./PatientSignatureCard";
 
+const TitleField = memo(TextField);
+
 /** The form of every general document, drawn from the definition of `body.kind`. */
-export function GeneralDocumentEditor(props: BodyEditorProps): ReactElement {
-  const { body, onChange, errors, target } = props;
+export function GeneralDocumentEditor({
+  body,
+  onChange,
+  errors,
+  target,
+}: BodyEditorProps): ReactElement {
   const { documentLanguage } = useProfessional();
   const changeField = useFieldChanges(body.fields, onChange);
+  const changeTitle = useCallback((title: string) => onChange({ title }), [onChange]);
   const definition = getKindDefinition(body.kind);
   const isLetter = (body.kind ?? "letter") === "letter";
   const blankNames = target ? listBlankNames(body) : [];
 
   const titleProps = {
     value: body.title,
-    onChangeText: (title: string) => onChange({ title }),
+    onChangeText: changeTitle,
     error: errors.title,
     returnKeyType: "done",
   } as const;
@@ -51,17 +58,26 @@ export function GeneralDocumentEditor(props: BodyEditorProps): ReactElement {
       )}
       {isLetter && (
         <Card title="Your letter" subtitle="It prints exactly as you type it.">
-          <TextField {...titleProps} label="Title" />
+          <TitleField {...titleProps} label="Title" />
           <MergeTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
         </Card>
       )}
       {definition.cards.map((card) => (
-        <FieldsCard {...props} key={card.title} card={card} onFieldChange={changeField} />
+        <FieldsCard
+          key={card.title}
+          card={card}
+          fields={body.fields}
+          diagnosisConsent={body.diagnosisConsent}
+          errors={errors}
+          target={target}
+          onChange={onChange}
+          onFieldChange={changeField}
+        />
       ))}
       {!isLetter && (
         <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
-          <MergeTextField {...textProps} label="Additional text" />
-          <TextField
+          <MergeTextField {...textProps} label="Notes to print" />
+          <TitleField
             {...titleProps}
             label="Printed title"
             placeholder={definition.title[documentLanguage]}

@@ -1,16 +1,11 @@
-import { formatBlank, formatMergeField, MERGE_FIELDS } from "@rubrica/clinical/generalDocuments";
-import { useRef, useState, type ReactElement } from "react";
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import { Chip } from "../../../components/Chip";
-import { ChipScroller } from "../../../components/ChipScroller";
 import { TextField, type TextFieldProps } from "../../../components/TextField";
-import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import { useLastFocus } from "./LastFocusProvider";
+import { MergeToolbar, type Insertion } from "./MergeToolbar";
 
 type Selection = { start: number; end: number };
-
-const NEW_BLANK_NAME = "Name of the blank";
 
 type Props = Omit<TextFieldProps, "ref"> & {
   value: string;
@@ -27,8 +22,6 @@ export function MergeTextField({
   showChipsAtOnce = false,
   ...fieldProps
 }: Props): ReactElement {
-  const { label, value, onChangeText } = fieldProps;
-  const { profession } = useProfessional();
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<Selection>(null);
   // The selection is controlled only just after an insertion: doing so always makes the caret jump.
@@ -36,17 +29,23 @@ export function MergeTextField({
   // The chips stay after a blur, so that the form does not shift under the next tap.
   const { hadFocusLast, recordFocus } = useLastFocus(showChipsAtOnce);
 
-  /** Replaces the selection with `placeholder`, then selects `selectedName` or moves past it. */
-  function insertPlaceholder(placeholder: string, selectedName = ""): void {
+  // Read through a ref, so that the toolbar does not render at each keystroke.
+  const latestPropsRef = useRef(fieldProps);
+  useLayoutEffect(() => {
+    latestPropsRef.current = fieldProps;
+  });
+
+  const insertAtCaret = useCallback(({ text, selectedText }: Insertion) => {
+    const { value, onChangeText } = latestPropsRef.current;
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };
-    const textBefore = value.slice(0, start) + placeholder;
-    const selectionStart = textBefore.lastIndexOf(selectedName);
-    const selection = { start: selectionStart, end: selectionStart + selectedName.length };
+    const textBefore = value.slice(0, start) + text;
+    const nextStart = selectedText ? textBefore.lastIndexOf(selectedText) : textBefore.length;
+    const nextSelection = { start: nextStart, end: nextStart + (selectedText?.length ?? 0) };
     inputRef.current?.focus();
     onChangeText(textBefore + value.slice(end));
-    selectionRef.current = selection;
-    setForcedSelection(selection);
-  }
+    selectionRef.current = nextSelection;
+    setForcedSelection(nextSelection);
+  }, []);
 
   return (
     <View style={styles.field}>
@@ -57,7 +56,7 @@ export function MergeTextField({
         onFocus={recordFocus}
         onChangeText={(text) => {
           setForcedSelection(undefined);
-          onChangeText(text);
+          fieldProps.onChangeText(text);
         }}
         onSelectionChange={(event) => {
           selectionRef.current = event.nativeEvent.selection;
@@ -65,35 +64,11 @@ export function MergeTextField({
         }}
       />
       {hadFocusLast && (
-        <View role="toolbar" aria-label={`Insert into ${label}`}>
-          <ChipScroller>
-            {isTemplate && (
-              <Chip
-                icon="add"
-                label="Blank"
-                accessibleName="Insert Blank"
-                onPress={() => insertPlaceholder(formatBlank(NEW_BLANK_NAME), NEW_BLANK_NAME)}
-              />
-            )}
-            {isTemplate && profession === "dentist" && (
-              <Chip
-                icon="add"
-                label="Tooth"
-                accessibleName="Insert Tooth"
-                onPress={() => insertPlaceholder(formatBlank("Tooth"))}
-              />
-            )}
-            {MERGE_FIELDS.map((mergeField) => (
-              <Chip
-                key={mergeField.name}
-                icon="add"
-                label={mergeField.label}
-                accessibleName={`Insert ${mergeField.label}`}
-                onPress={() => insertPlaceholder(formatMergeField(mergeField.name))}
-              />
-            ))}
-          </ChipScroller>
-        </View>
+        <MergeToolbar
+          fieldLabel={fieldProps.label}
+          offersBlanks={isTemplate}
+          onInsert={insertAtCaret}
+        />
       )}
     </View>
   );
