@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
 
-export type KindExample = {
+type KindExample = {
   /** Text typed into each field, by label. Every line must print as typed. */
   texts: Record<string, string>;
   /** Dates and times, by label. */

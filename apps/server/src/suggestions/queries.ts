@@ -20,6 +20,7 @@ export async function listRecentGeneralDocuments(
     .selectFrom("documents")
     .select(["professional_id", "patient_id", "kind", "status", "body", "sort_at"])
     .where("professional_id", "=", tenant.professionalId)
+    .orderBy("calendar_date", "desc")
     .orderBy("sort_at", "desc")
     .limit(RECENT_DOCUMENT_COUNT);
 

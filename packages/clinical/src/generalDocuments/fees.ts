@@ -1,6 +1,6 @@
 import type { Language, Localized } from "../common";
 
-export type ParsedFee = { cents: number; error?: never } | { cents?: never; error: string };
+type ParsedFee = { cents: number; error?: never } | { cents?: never; error: string };
 
 const MAX_FEE_CENTS = 9_999_999_999;
 

@@ -3,7 +3,7 @@ export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
 export * from "./content";
 export * from "./copyContent";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
-export { formatFee, parseFee, sumFees } from "./fees";
+export { formatFee, sumFees } from "./fees";
 export {
   applyFieldChanges,
   hasValue,
@@ -29,7 +29,6 @@ export {
 } from "./mergeFields";
 export { containsPatientName, replacePatientDetails } from "./patientDetails";
 export {
-  isPlanRowFilled,
   readPlanRows,
   readSections,
   splitTeeth,

@@ -72,6 +72,11 @@ describe("resolveMergeFields", () => {
     );
   });
 
+  it("does not expand text past the prose limit", () => {
+    const text = "{{patient.medicines}}".repeat(900);
+    expect(resolveMergeFields(text, {}, context)).toBe(text);
+  });
+
   it("fills every spelling of a blank with one answer", () => {
     expect(resolveMergeFields("[[Tooth]] and [[ tooth ]]", { Tooth: "36" }, context)).toBe(
       "36 and 36",

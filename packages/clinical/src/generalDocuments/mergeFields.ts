@@ -125,7 +125,7 @@ export function formatUnfilledBlankMessage(name: string): string {
 }
 
 /** The value of a placeholder, or null when it is unknown, unfilled or not on record. */
-export type PlaceholderResolver = (placeholder: string) => string | null;
+type PlaceholderResolver = (placeholder: string) => string | null;
 
 export function createPlaceholderResolver(
   blankValues: BlankValues,
@@ -149,15 +149,24 @@ export function createPlaceholderResolver(
   };
 }
 
+function exceedsMergeLimit(text: string, resolve: PlaceholderResolver): boolean {
+  const mergedLength = listPlaceholders(text).reduce(
+    (length, placeholder) => length + (resolve(placeholder)?.length ?? 0),
+    0,
+  );
+  return mergedLength > MAX_PROSE_LENGTH;
+}
+
 /** Replaces in a single pass, so a merged value is never merged again. */
 export function replacePlaceholders(text: string, resolve: PlaceholderResolver): string {
+  // Drafts are merged before they are validated, so oversized text stays as typed.
+  if (exceedsMergeLimit(text, resolve)) return text;
   return text.replace(PLACEHOLDER_PATTERN, (placeholder) => resolve(placeholder) ?? placeholder);
 }
 
 /** Names every merge field of `text` that cannot be filled. Blanks are not checked. */
 export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver): string | null {
-  const placeholders = listPlaceholders(text);
-  const messages = placeholders
+  const messages = listPlaceholders(text)
     .filter((placeholder) => !isBlank(placeholder) && resolve(placeholder) === null)
     .map((placeholder) =>
       findMergeField(placeholder)
@@ -167,11 +176,7 @@ export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver
   for (const field of text.replace(PLACEHOLDER_PATTERN, " ").match(BROKEN_FIELD_PATTERN) ?? [])
     messages.push(`${field} needs two braces on each side.`);
 
-  const mergedLength = placeholders.reduce(
-    (length, placeholder) => length + (resolve(placeholder)?.length ?? 0),
-    0,
-  );
-  if (mergedLength > MAX_PROSE_LENGTH)
+  if (exceedsMergeLimit(text, resolve))
     messages.push("The merge fields here add more than 20,000 characters.");
   return [...new Set(messages)].join(" ") || null;
 }

@@ -5,7 +5,7 @@ import {
 } from "../../../../test/support/generalDocuments";
 import { documentKindSchema, type DocumentKind, type FieldValues } from "./content";
 import { createInitialContent } from "./copyContent";
-import { validateGeneralDocument } from "./validate";
+import { validateGeneralDocument, validateGeneralTemplate } from "./validate";
 
 const context = createLetterContext();
 
@@ -75,6 +75,15 @@ describe("placeholders", () => {
     expect(validateFields("referral", { summary: "{{patient.nmae}}, tooth [[Tooth]]" })).toEqual({
       "fields.summary": "{{patient.nmae}} is not a merge field.",
       "blankValues.Tooth": "Fill in the blank “Tooth”.",
+    });
+  });
+
+  it("refuses only the misspelt merge field in a template", () => {
+    const content = createCompleteContent("referral", {
+      summary: "{{patient.taxId}} [[Tooth]] {{oops}}",
+    });
+    expect(validateGeneralTemplate(content)).toEqual({
+      "fields.summary": "{{oops}} is not a merge field.",
     });
   });
 

@@ -1,6 +1,4 @@
 import { DENTAL_STARTERS } from "./dentalStarters";
 import { GENERAL_STARTERS } from "./generalStarters";
 
-export type { StarterTemplate } from "./starterTemplate";
-
 export const STARTER_TEMPLATES = [...DENTAL_STARTERS, ...GENERAL_STARTERS];

@@ -3,7 +3,7 @@ import type { Localized } from "../../common";
 import { createEmptyContent, type DocumentKind, type GeneralContent } from "../content";
 
 /** Model-written wording that no clinician has reviewed. The app marks it as wording to review. */
-export type StarterTemplate = {
+type StarterTemplate = {
   id: string;
   name: string;
   professions: readonly Profession[];

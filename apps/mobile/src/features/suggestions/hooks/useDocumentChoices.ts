@@ -5,7 +5,7 @@ import type { IconName } from "../../../components/Icon";
 import { useProfessional } from "../../../store/hooks";
 import { suggestionsApi } from "../api";
 
-export type DocumentChoice = {
+type DocumentChoice = {
   type: DocumentType;
   kind: DocumentKind | null;
   label: string;
