@@ -1,7 +1,6 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { memo, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
 import { FieldErrorContext } from "../../../components/FieldError";
 import { Screen } from "../../../components/Screen";
 import { spacing } from "../../../theme";
