@@ -17,10 +17,13 @@ export function NoteCard({ note }: Props): ReactElement {
   return (
     <Card
       title={label}
-      subtitle={joinParts([
-        formatLongDate(date),
-        recordedDate !== date && `Recorded ${formatShortDate(recordedDate)}`,
-      ])}
+      subtitle={joinParts(
+        [
+          formatLongDate(date),
+          recordedDate !== date && `Recorded ${formatShortDate(recordedDate)}`,
+        ],
+        "\n",
+      )}
     >
       {errorMark && (
         <AlertCard
