@@ -108,6 +108,19 @@ test("stopping for a reaction can add the allergy", async ({ page, account }) =>
   expect((await account.get<Patient>(`/patients/${patientId}`)).allergies).toEqual(["Amoxicillin"]);
 });
 
+test("a mistaken stop can be undone", async ({ page, account }) => {
+  await signInWithPrescription(page, account, [LOSARTAN]);
+  await openMedicines(page);
+  await page.getByRole("button", { name: "Stop Losartan" }).click();
+  await page.getByRole("radio", { name: "Not effective" }).click();
+  await page.getByRole("button", { name: "Stop medicine" }).click();
+
+  await page.getByRole("button", { name: "Options for Losartan" }).click();
+  await page.getByRole("button", { name: "Undo stop: Losartan" }).click();
+  await page.getByRole("button", { name: "Undo", exact: true }).click();
+  await expect(getRegion(page, "Taking now")).toContainText("Losartan 50 mg");
+});
+
 test("one tap marks a medicine with no duration as continuous", async ({ page, account }) => {
   await signInWithPrescription(page, account, [OMEPRAZOLE]);
   await openMedicines(page);

@@ -31,7 +31,7 @@ export type ChartSegment = {
 
 export type ChartRow = { key: string; name: string; doses: string; segments: ChartSegment[] };
 
-export type ChartLayout = { axis: DateRange; rows: ChartRow[]; isTruncated: boolean };
+type ChartLayout = { axis: DateRange; rows: ChartRow[]; isTruncated: boolean };
 
 type DatedSegment = DateRange & Omit<ChartSegment, "start" | "end"> & { strength: string };
 

@@ -58,7 +58,7 @@ function supersedeCourse(earlier: Course, later: Course, status: "renewed" | "ch
   closeCourse(earlier, status, addCalendarDays(later.startDate, -1));
 }
 
-/** A short course cannot end a continuous one, nor hearsay a prescription, unless it says so. */
+/** Without "replaces", a short course ends no continuous one, and an outside one no prescription. */
 function canReplace(earlier: Course, later: Course): boolean {
   if (later.relationToCurrent === "replaces") return true;
   if (isOutsideCourse(later) && !isOutsideCourse(earlier)) return false;

@@ -27,7 +27,6 @@ export const stopMedicineSchema = z
     path: ["note"],
     error: "Say why it was stopped.",
   });
-export type StopMedicineRequest = z.output<typeof stopMedicineSchema>;
 
 export const createMedicineActionSchema = z.discriminatedUnion(
   "type",

@@ -1,3 +1,4 @@
+import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type {
   CreateMedicineActionRequest,
   CreateOutsideMedicineRequest,
@@ -6,7 +7,12 @@ import type {
 import { baseApi } from "../../api/baseApi";
 import type { HttpRequest } from "../../api/httpClient";
 
-type ForPatient<Request> = Request & { patientId: string };
+type ForPatient<Request = unknown> = Request & { patientId: string };
+
+type WriteLifecycle = {
+  dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: MedicineList }>;
+};
 
 function getMedicinesUrl(patientId: string): string {
   return `/patients/${patientId}/medications`;
@@ -21,54 +27,65 @@ const medicineListApi = baseApi.injectEndpoints({
   }),
 });
 
-const medicineChangeApi = baseApi.injectEndpoints({
-  endpoints: (build) => {
-    /** Each write replies with the new list, so a stopped medicine is never left in a cache. */
-    function defineWrite<Request>(buildRequest: (request: Request) => HttpRequest) {
-      return build.mutation<MedicineList, ForPatient<Request>>({
-        query: (request) => {
-          const listUrl = getMedicinesUrl(request.patientId);
-          const httpRequest = buildRequest(request);
-          return { ...httpRequest, url: listUrl + httpRequest.url, cacheAs: listUrl };
-        },
-        async onQueryStarted({ patientId }, { dispatch, queryFulfilled }) {
-          // The calling component shows the error.
-          const result = await queryFulfilled.catch(() => null);
-          if (!result) return;
-          dispatch(
-            medicineListApi.util.updateQueryData("getMedicines", patientId, () => result.data),
-          );
-        },
-        invalidatesTags: ["History", "Medicines"],
-      });
-    }
-
-    return {
-      recordMedicineAction: defineWrite<{ action: CreateMedicineActionRequest }>(({ action }) => ({
-        url: "/actions",
-        method: "POST",
-        body: action,
-      })),
-      undoMedicineAction: defineWrite<{ actionId: string }>(({ actionId }) => ({
-        url: `/actions/${actionId}`,
-        method: "DELETE",
-      })),
-      recordOutsideMedicine: defineWrite<{ medicine: CreateOutsideMedicineRequest }>(
-        ({ medicine }) => ({ url: "/outside", method: "POST", body: medicine }),
-      ),
-      removeOutsideMedicine: defineWrite<{ medicineId: string }>(({ medicineId }) => ({
-        url: `/outside/${medicineId}`,
-        method: "DELETE",
-      })),
-    };
-  },
-});
-
 export const { useGetMedicinesQuery } = medicineListApi;
+
+// Each write replies with the new list. It goes into both caches, so that a stopped medicine is
+// not left as current when the refetch fails.
+function buildWriteRequest(
+  patientId: string,
+  request: HttpRequest,
+): HttpRequest & { cacheAs: string } {
+  const listUrl = getMedicinesUrl(patientId);
+  return { ...request, url: listUrl + request.url, cacheAs: listUrl };
+}
+
+async function storeUpdatedList(
+  { patientId }: ForPatient,
+  { dispatch, queryFulfilled }: WriteLifecycle,
+): Promise<void> {
+  // The calling component shows the error.
+  const result = await queryFulfilled.catch(() => null);
+  if (!result) return;
+  dispatch(medicineListApi.util.updateQueryData("getMedicines", patientId, () => result.data));
+}
+
+const WRITE_OPTIONS = {
+  onQueryStarted: storeUpdatedList,
+  invalidatesTags: ["History", "Medicines"],
+} as const;
 
 export const {
   useRecordMedicineActionMutation,
   useUndoMedicineActionMutation,
   useRecordOutsideMedicineMutation,
   useRemoveOutsideMedicineMutation,
-} = medicineChangeApi;
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    recordMedicineAction: build.mutation<
+      MedicineList,
+      ForPatient<{ action: CreateMedicineActionRequest }>
+    >({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, action }) =>
+        buildWriteRequest(patientId, { url: "/actions", method: "POST", body: action }),
+    }),
+    undoMedicineAction: build.mutation<MedicineList, ForPatient<{ actionId: string }>>({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, actionId }) =>
+        buildWriteRequest(patientId, { url: `/actions/${actionId}`, method: "DELETE" }),
+    }),
+    recordOutsideMedicine: build.mutation<
+      MedicineList,
+      ForPatient<{ medicine: CreateOutsideMedicineRequest }>
+    >({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, medicine }) =>
+        buildWriteRequest(patientId, { url: "/outside", method: "POST", body: medicine }),
+    }),
+    removeOutsideMedicine: build.mutation<MedicineList, ForPatient<{ medicineId: string }>>({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, medicineId }) =>
+        buildWriteRequest(patientId, { url: `/outside/${medicineId}`, method: "DELETE" }),
+    }),
+  }),
+});

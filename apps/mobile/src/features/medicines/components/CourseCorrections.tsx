@@ -19,9 +19,13 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
   const [undoAction, undoState] = useUndoMedicineActionMutation();
   const [removeMedicine, removeState] = useRemoveOutsideMedicineMutation();
   const { actionId } = course;
+  const undoLabel = course.status === "stopped" ? "Undo stop" : "Undo";
   const undoMessage = UNDO_MESSAGES[course.status];
 
-  async function closeOnSuccess(request: Promise<{ error?: unknown }>, toast: string) {
+  async function closeOnSuccess(
+    request: Promise<{ error?: unknown }>,
+    toast: string,
+  ): Promise<void> {
     if ((await request).error) return;
     setOpenSheet(null);
     showToast(toast);
@@ -33,8 +37,8 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
         <Button
           compact
           variant="outlined"
-          label={course.status === "stopped" ? "Undo stop" : "Undo"}
-          accessibleName={`Undo the last change to ${courseName}`}
+          label={undoLabel}
+          accessibleName={`${undoLabel}: ${courseName}`}
           onPress={() => setOpenSheet("undo")}
         />
       )}

@@ -7,7 +7,7 @@ type Props = { label: string; path: string; fileName: string; mimeType: string }
 
 export function DownloadButton({ label, ...file }: Props): ReactElement {
   const { shareDownload, isSharing, error } = useShareDownload();
-  const shareFile = () => void shareDownload(file);
+  const shareFile = (): void => void shareDownload(file);
   return (
     <>
       <RequestErrorCard error={error} onRetry={shareFile} />
