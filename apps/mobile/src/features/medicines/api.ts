@@ -1,18 +1,16 @@
-import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { TypedMutationOnQueryStarted } from "@reduxjs/toolkit/query/react";
 import type {
   CreateMedicineActionRequest,
   CreateOutsideMedicineRequest,
   MedicineList,
 } from "@rubrica/clinical/medicines";
 import { baseApi } from "../../api/baseApi";
+import type { sendApiRequest } from "../../api/baseQuery";
 import type { HttpRequest } from "../../api/httpClient";
 
 type ForPatient<Request = unknown> = Request & { patientId: string };
 
-type WriteLifecycle = {
-  dispatch: ThunkDispatch<never, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: MedicineList }>;
-};
+type WriteListener = TypedMutationOnQueryStarted<MedicineList, ForPatient, typeof sendApiRequest>;
 
 function getMedicinesUrl(patientId: string): string {
   return `/patients/${patientId}/medications`;
@@ -39,15 +37,12 @@ function buildWriteRequest(
   return { ...request, url: listUrl + request.url, cacheAs: listUrl };
 }
 
-async function storeUpdatedList(
-  { patientId }: ForPatient,
-  { dispatch, queryFulfilled }: WriteLifecycle,
-): Promise<void> {
+const storeUpdatedList: WriteListener = async ({ patientId }, { dispatch, queryFulfilled }) => {
   // The calling component shows the error.
   const result = await queryFulfilled.catch(() => null);
   if (!result) return;
   dispatch(medicineListApi.util.updateQueryData("getMedicines", patientId, () => result.data));
-}
+};
 
 const WRITE_OPTIONS = {
   onQueryStarted: storeUpdatedList,
