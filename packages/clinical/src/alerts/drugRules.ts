@@ -18,7 +18,7 @@ const ingredientRulesSchema = z.object({
   allergyRules: z.array(ruleSummarySchema),
   interactionRules: z.array(ruleSummarySchema),
 });
-export type IngredientRules = z.infer<typeof ingredientRulesSchema>;
+type IngredientRules = z.infer<typeof ingredientRulesSchema>;
 
 export const drugRulesSchema = z.object({
   isFullyRecognised: z.boolean(),

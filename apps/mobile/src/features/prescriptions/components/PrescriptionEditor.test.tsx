@@ -80,9 +80,13 @@ async function renderOffline(drugName: string) {
   await screen.findByText("The full check runs when you are back online.");
 }
 
+// The debounce and the store's batched notifications then fire only while a test waits for them.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe("PrescriptionEditor", () => {
   it("fills in a suggested name and no dose", async () => {
-    await renderInApp(<EditorHarness drugNames={[]} />);
+    await renderInApp(<EditorHarness drugNames={[]} />, stubReport({}));
     pressButton("Add medicine");
     fireEvent.changeText(screen.getByLabelText("Drug name"), "amox");
     pressButton("Amoxicillin");
