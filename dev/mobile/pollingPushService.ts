@@ -1,5 +1,4 @@
 import type { DeliveryActivity, DeliveryEvent } from "@rubrica/clinical/deliveries";
-import { randomUUID } from "expo-crypto";
 import { createHttpClient } from "../../apps/mobile/src/api/httpClient";
 import { readStoredSession } from "../../apps/mobile/src/features/session/storedSession";
 import type { PushService } from "../../apps/mobile/src/services/pushService";
@@ -20,7 +19,7 @@ export function createPollingPushService(secretStore: SecretStore): PushService 
   }
 
   return {
-    register: async () => `polling-${randomUUID()}`,
+    register: async () => `polling-${Date.now()}`,
 
     onMessage(handler) {
       let previousIds: Set<string> | null = null;

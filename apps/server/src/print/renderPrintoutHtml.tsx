@@ -41,7 +41,7 @@ export async function buildPrintoutPage(tenant: Tenant, printout: Printout): Pro
   };
 }
 
-export async function renderPrintoutHtml(tenant: Tenant, printout: Printout): Promise<string> {
+async function renderPrintoutHtml(tenant: Tenant, printout: Printout): Promise<string> {
   return renderHtmlPage(await buildPrintoutPage(tenant, printout));
 }
 
