@@ -248,3 +248,19 @@ describe("a medicine prescribed elsewhere", () => {
     );
   });
 });
+
+test("past medicines beyond the hundredth are only in the complete list", async () => {
+  for (let index = 0; index < 101; index += 1) {
+    await account.post(`${medicinesUrl}/outside`, {
+      id: randomUUID(),
+      drugName: `Formula ${index}`,
+      startDate: "2026-01-01",
+      durationDays: 1,
+    });
+  }
+  const lists = [
+    await getMedicines(),
+    await account.get<MedicineList>(`${medicinesUrl}?complete=true`),
+  ];
+  expect(lists.map((list) => list.past.length)).toEqual([100, 101]);
+});

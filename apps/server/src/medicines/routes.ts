@@ -5,6 +5,7 @@ import {
   limitMedicineList,
   medicineListSchema,
 } from "@rubrica/clinical/medicines";
+import { z } from "zod";
 import type { Routes } from "../context";
 import { getPatient } from "../patients/queries";
 import { recordMedicineAction, undoMedicineAction } from "./actions";
@@ -20,6 +21,7 @@ export const medicineRoutes: Routes = async (app) => {
       schema: {
         summary: "List a patient's current and past medicines",
         params: idParamsSchema,
+        querystring: z.object({ complete: z.stringbool().optional() }),
         response,
       },
     },
@@ -27,7 +29,7 @@ export const medicineRoutes: Routes = async (app) => {
       const list = await request.runAsTenant(async (tenant) =>
         getPatientMedicines(tenant, await getPatient(tenant, request.params.id)),
       );
-      return limitMedicineList(list);
+      return request.query.complete ? list : limitMedicineList(list);
     },
   );
 

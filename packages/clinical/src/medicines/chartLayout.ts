@@ -31,7 +31,7 @@ export type ChartSegment = {
 
 export type ChartRow = { key: string; name: string; doses: string; segments: ChartSegment[] };
 
-type ChartLayout = { axis: DateRange; rows: ChartRow[]; isTruncated: boolean };
+type ChartLayout = { axis: DateRange; rows: ChartRow[] };
 
 type DatedSegment = DateRange & Omit<ChartSegment, "start" | "end"> & { strength: string };
 
@@ -118,8 +118,5 @@ export function layOutChart(list: MedicineList, dayCount: number | null): ChartL
       segments: visibleSegments.map((segment) => positionSegment(segment, axis)),
     };
   });
-  const isTruncated =
-    list.pastCount > list.past.length ||
-    histories.some(({ medicine }) => medicine.earlierCourseCount > medicine.earlierCourses.length);
-  return { axis, rows: rows.filter((row) => row.segments.length > 0), isTruncated };
+  return { axis, rows: rows.filter((row) => row.segments.length > 0) };
 }

@@ -1,4 +1,4 @@
-import type { Medicine, MedicineList } from "./medicine";
+import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
 
 const MAX_PAST_MEDICINE_COUNT = 100;
 /** Earlier courses in one response, shared equally between the medicines that have any. */
@@ -28,4 +28,13 @@ export function limitMedicineList(list: MedicineList): MedicineList {
     unstated: list.unstated.map(limitCourses),
     past: past.map(limitCourses),
   };
+}
+
+export function isTruncatedList(list: MedicineList): boolean {
+  return (
+    list.pastCount > list.past.length ||
+    listAllMedicines(list).some(
+      (medicine) => medicine.earlierCourseCount > medicine.earlierCourses.length,
+    )
+  );
 }

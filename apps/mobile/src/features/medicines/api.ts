@@ -22,10 +22,20 @@ const medicineListApi = baseApi.injectEndpoints({
       query: (patientId) => ({ url: getMedicinesUrl(patientId) }),
       providesTags: ["Medicines"],
     }),
+    getCompleteMedicines: build.query<MedicineList, string>({
+      // Megabytes for a very long history, which would crowd out the offline cache.
+      query: (patientId) => ({
+        url: getMedicinesUrl(patientId),
+        params: { complete: true },
+        skipOfflineCache: true,
+      }),
+      providesTags: ["Medicines"],
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
-export const { useGetMedicinesQuery } = medicineListApi;
+export const { useGetMedicinesQuery, useGetCompleteMedicinesQuery } = medicineListApi;
 
 // Each write replies with the new list. It goes into both caches, so that a stopped medicine is
 // not left as current when the refetch fails.

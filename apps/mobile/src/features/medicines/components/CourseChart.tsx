@@ -1,4 +1,9 @@
-import { layOutChart, type ChartRow, type MedicineList } from "@rubrica/clinical/medicines";
+import {
+  isTruncatedList,
+  layOutChart,
+  type ChartRow,
+  type MedicineList,
+} from "@rubrica/clinical/medicines";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
@@ -36,7 +41,7 @@ export function CourseChart({ list }: Props): ReactElement {
   const [dayCount, setDayCount] = useState<number | null>(null);
   const [isText, setIsText] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { axis, rows, isTruncated } = useMemo(() => layOutChart(list, dayCount), [list, dayCount]);
+  const { axis, rows } = useMemo(() => layOutChart(list, dayCount), [list, dayCount]);
   const visibleRows = rows.slice(0, visibleCount);
 
   return (
@@ -72,7 +77,7 @@ export function CourseChart({ list }: Props): ReactElement {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {isTruncated && (
+      {isTruncatedList(list) && (
         <AppText variant="secondary">
           The oldest courses are not shown here. They are in the timeline and the exports.
         </AppText>

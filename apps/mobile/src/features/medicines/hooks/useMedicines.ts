@@ -1,5 +1,5 @@
-import type { MedicineList } from "@rubrica/clinical/medicines";
-import { useGetMedicinesQuery } from "../api";
+import { isTruncatedList, type MedicineList } from "@rubrica/clinical/medicines";
+import { useGetCompleteMedicinesQuery, useGetMedicinesQuery } from "../api";
 
 type Medicines = {
   list: MedicineList | undefined;
@@ -10,4 +10,12 @@ type Medicines = {
 export function useMedicines(patientId: string): Medicines {
   const query = useGetMedicinesQuery(patientId, { refetchOnMountOrArgChange: false });
   return { list: query.currentData, query };
+}
+
+/** For a letter, whose dates need every course. Only a truncated list costs a second request. */
+export function useCompleteMedicines(patientId: string): Medicines {
+  const medicines = useMedicines(patientId);
+  const isTruncated = medicines.list !== undefined && isTruncatedList(medicines.list);
+  const query = useGetCompleteMedicinesQuery(patientId, { skip: !isTruncated });
+  return isTruncated ? { list: query.currentData, query } : medicines;
 }
