@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { Patient } from "@rubrica/clinical/patients";
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -239,4 +240,23 @@ describe("an issued printout", () => {
 
     expect(printout?.blocks).toMatchObject([{ text: "Aged 2 months 18 days." }]);
   });
+});
+
+test("repeating create, issue and send gives one document and one delivery for each channel", async () => {
+  await patchPatient({ phone: "(11) 98765-4321" });
+  const id = randomUUID();
+  async function postTwice(url: string, body: object): Promise<void> {
+    const headers = { "idempotency-key": randomUUID() };
+    await account.request("POST", url, body, headers);
+    expect((await account.request("POST", url, body, headers)).status).toBe(200);
+  }
+
+  await postTwice("/documents", { ...LETTER_BODY, id, patientId: patient.id });
+  const { fingerprint } = await getPreview(account, id);
+  await postTwice(`/documents/${id}/issue`, { pin: account.pin, fingerprint });
+  await postTwice(`/documents/${id}/send`, { channels: ["email", "sms"] });
+
+  const { deliveries } = await getDocument(account, id);
+  expect(await account.get("/documents")).toMatchObject({ items: [{ id }] });
+  expect(deliveries.map((delivery) => delivery.channel).sort()).toEqual(["email", "sms"]);
 });

@@ -30,7 +30,5 @@ export type ExamItem = z.output<typeof examItemSchema>;
 const itemIdentityShape = { id: z.uuid(), documentId: z.uuid(), position: z.int() };
 
 export const storedPrescriptionItemSchema = prescriptionItemSchema.extend(itemIdentityShape);
-export type StoredPrescriptionItem = z.output<typeof storedPrescriptionItemSchema>;
 
 export const storedExamItemSchema = examItemSchema.extend(itemIdentityShape);
-export type StoredExamItem = z.output<typeof storedExamItemSchema>;
