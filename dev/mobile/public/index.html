@@ -14,13 +14,13 @@
         height: 100%;
         max-width: 430px;
         margin: 0 auto;
-        overflow: hidden;
+        overflow: clip;
         transform: translateZ(0);
       }
       #root {
         display: flex;
         height: 100%;
-        overflow: hidden;
+        overflow: clip;
       }
       /* As on a phone, a covered screen keeps its layout and a text area grows with its text. */
       [aria-hidden="true"][style*="display: none"] {

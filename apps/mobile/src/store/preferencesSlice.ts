@@ -4,7 +4,7 @@ import { clearSession } from "./sessionSlice";
 
 /** Kept on this phone until sign-out. */
 export type Preferences = {
-  /** Null before the first choice; empty after choosing not to send. */
+  /** Null before the first send. */
   lastChannels: Channel[] | null;
   biometrics: "undecided" | "enabled" | "declined";
 };
