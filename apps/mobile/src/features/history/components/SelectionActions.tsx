@@ -11,7 +11,7 @@ import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Row } from "../../../components/Row";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
-import { useGetMedicinesQuery } from "../../medicines/api";
+import { useCompleteMedicines } from "../../medicines/hooks/useMedicines";
 
 const LETTERS = [
   { kind: "insurer-letter", label: "Insurer", variant: "tinted" },
@@ -25,7 +25,7 @@ type Props = { patientId: string; entries: HistoryEntry[]; onEnd: () => void };
 export function SelectionActions({ patientId, entries, onEnd }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const context = useDocumentContext(patientId);
-  const { currentData: medicines, error, refetch } = useGetMedicinesQuery(patientId);
+  const { list: medicines, query } = useCompleteMedicines(patientId);
 
   function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {
     if (!context || !medicines) return;
@@ -38,7 +38,7 @@ export function SelectionActions({ patientId, entries, onEnd }: Props): ReactEle
 
   return (
     <>
-      {!medicines && <RequestErrorCard error={error} onRetry={refetch} />}
+      {!medicines && <RequestErrorCard error={query.error} onRetry={query.refetch} />}
       <Row>
         <AppText variant="label" role="status" aria-live="polite" style={styles.count}>
           {entries.length === 0
