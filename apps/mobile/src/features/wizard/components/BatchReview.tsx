@@ -4,6 +4,7 @@ import { Screen } from "../../../components/Screen";
 import { StateCard } from "../../../components/StateCard";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { useBatchPreview } from "../hooks/useBatchPreview";
 import type { PatientDraft } from "../hooks/usePatientDrafts";
 import { BatchChecklist } from "./BatchChecklist";
@@ -58,6 +59,7 @@ export function BatchReview({
         />
       )}
       <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
+      {preview.error ? <UnsyncedWorkNotice /> : null}
       <LocalPreviewNotice preview={preview} context={context} />
       {items
         .filter(({ isSelected }) => isSelected)

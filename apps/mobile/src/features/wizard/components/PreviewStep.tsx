@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { usePreviewReview } from "../hooks/usePreviewReview";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 import { DraftAlerts } from "./DraftAlerts";
@@ -15,7 +16,9 @@ type Props = { draft: WizardDraft; body: DocumentBody };
 
 export function PreviewStep({ draft, body }: Props): ReactElement {
   const { id, actions, context, original } = draft;
-  const preview = usePreviewReview(id, async () => [await actions.flushDraft()]);
+  // The patient changes when a duplicate that was added offline is merged into the existing record.
+  const contentKey = `${id}/${context.patient.id}`;
+  const preview = usePreviewReview(contentKey, async () => [await actions.flushDraft()]);
 
   return (
     <Screen
@@ -23,6 +26,7 @@ export function PreviewStep({ draft, body }: Props): ReactElement {
       footer={<IssueFooter label="Issue" patient={context.patient} preview={preview} />}
     >
       <ArchivedPatientNotice patient={context.patient} />
+      {preview.error ? <UnsyncedWorkNotice /> : null}
       <LocalPreviewNotice preview={preview} context={context} />
       {preview.reviews || preview.isDisconnected ? (
         <DraftPreview
