@@ -102,6 +102,22 @@ test("an earlier recipient is filled in with a tap", async ({ page, account }) =
   await expect(getTextBox(page, "Colleague or service")).toHaveValue("Dr Paulo Nunes");
 });
 
+test("the picker lists used kinds, then the profession's, then the rest", async ({ page }) => {
+  const dentist = await signUpAccount({ profession: "dentist" });
+  const patient = await createPatient(dentist);
+  await issueDocument(dentist, patient.id, {
+    type: "other",
+    kind: "travel-letter",
+    fields: { destination: "Portugal" },
+  });
+  await signIn(page, dentist);
+  await page.getByRole("button", { name: "New document", exact: true }).click();
+  const choices = page.getByRole("button", {
+    name: /^(Report|Dental treatment plan|Travel letter)$/,
+  });
+  await expect(choices).toContainText(["Travel letter", "Dental treatment plan", "Report"]);
+});
+
 test("a signature drawn on the screen shows in the consent's preview", async ({ page }) => {
   await signExtractionConsent(page);
   await openPreview(page);

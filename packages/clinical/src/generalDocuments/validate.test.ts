@@ -87,6 +87,13 @@ describe("placeholders", () => {
     });
   });
 
+  it("refuses more than 100 blanks with one message", () => {
+    const summary = Array.from({ length: 101 }, (_value, index) => `[[Blank ${index}]]`).join(" ");
+    expect(validateFields("referral", { summary })).toEqual({
+      fields: "Use at most 100 different blanks.",
+    });
+  });
+
   it("checks the text inside rows", () => {
     const errors = validateFields("letter", { sections: [{ heading: "{{oops}}", text: "Text" }] });
     expect(errors).toEqual({ "fields.sections.0.heading": "{{oops}} is not a merge field." });

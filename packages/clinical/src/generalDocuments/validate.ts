@@ -1,4 +1,4 @@
-import { calendarDateSchema, formatShortDate, type FieldErrors } from "../common";
+import { calendarDateSchema, formatShortDate, MAX_LIST_LENGTH, type FieldErrors } from "../common";
 import type { DocumentContext } from "../printouts";
 import { getKindDefinition, listKindFields } from "./catalog";
 import type { FieldValues, GeneralContent } from "./content";
@@ -107,7 +107,10 @@ function collectTextErrors(
 function validatePlaceholders(content: GeneralContent, context: DocumentContext): FieldErrors {
   const resolve = createPlaceholderResolver(content.blankValues, context);
   const errors = collectTextErrors(content, (text) => findMergeFieldProblem(text, resolve));
-  for (const name of listBlankNames(content)) {
+  const blankNames = listBlankNames(content);
+  if (blankNames.length > MAX_LIST_LENGTH)
+    return { ...errors, fields: `Use at most ${MAX_LIST_LENGTH} different blanks.` };
+  for (const name of blankNames) {
     if (resolve(formatBlank(name)) === null)
       errors[`blankValues.${name}`] = formatUnfilledBlankMessage(name);
   }
