@@ -51,8 +51,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 14,
     backgroundColor: colors.primaryTint,
+    borderWidth: 1,
+    borderColor: colors.accent,
     borderRadius: radii.control,
   },
-  selected: { backgroundColor: colors.primary },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -1,17 +1,17 @@
-import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
-import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
-import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
+import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold";
 
 export const fontSources = {
-  PlusJakartaSans_500Medium,
-  PlusJakartaSans_700Bold,
-  PlusJakartaSans_800ExtraBold,
+  Figtree_500Medium,
+  Figtree_700Bold,
+  Figtree_800ExtraBold,
 };
 
 // Android ignores `fontWeight` for a font loaded at run time, so each weight is its own family.
-const MEDIUM = "PlusJakartaSans_500Medium";
-const BOLD = "PlusJakartaSans_700Bold";
-const EXTRA_BOLD = "PlusJakartaSans_800ExtraBold";
+const MEDIUM = "Figtree_500Medium";
+const BOLD = "Figtree_700Bold";
+const EXTRA_BOLD = "Figtree_800ExtraBold";
 
 export const typography = {
   hero: { fontFamily: EXTRA_BOLD, fontSize: 26, lineHeight: 33 },
