@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { runAsProfessional, runAsSession } from "../../apps/server/src/db/tenantScope";
+import {
+  readAsSession,
+  runAsProfessional,
+  runAsSession,
+} from "../../apps/server/src/db/tenantScope";
 import { runIdempotently } from "../../apps/server/src/http/idempotency";
 import { hashToken } from "../../apps/server/src/http/tokens";
 import { createAccount } from "../support/testAccounts";
@@ -47,6 +51,53 @@ test("an unknown token is refused before any work runs", async () => {
   const scope = runAsSession(server.context, hashToken("unknown"), () => expect.unreachable());
 
   await expect(scope).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("a query sent after its scope has ended is refused", async () => {
+  const account = await createAccount(server);
+  const { db } = await runAsProfessional(server.context, account.id, async (tenant) => tenant);
+
+  await expect(sql`SELECT 1`.execute(db)).rejects.toThrow("scope ended");
+});
+
+test("an unscoped read sees only the signed-in professional's rows", async () => {
+  const [account] = await Promise.all([createAccount(server), createAccount(server)]);
+
+  const rows = await readAsSession(server.context, hashToken(account.token), ({ db }) =>
+    db.selectFrom("professionals").select("id").execute(),
+  );
+
+  expect(rows).toEqual([{ id: account.id }]);
+});
+
+test("a read with an unknown token reaches no row and is refused", async () => {
+  await createAccount(server);
+
+  // Any visible row would fail the cast, and the read would reject with a database error.
+  const read = readAsSession(server.context, hashToken("unknown"), ({ db }) =>
+    sql`SELECT email::integer FROM professionals`.execute(db),
+  );
+
+  await expect(read).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("a read is refused as soon as its token is revoked", async () => {
+  const account = await createAccount(server);
+  await account.get("/documents");
+
+  await account.post("/auth/signout");
+
+  expect((await account.request("GET", "/documents")).status).toBe(401);
+});
+
+test("a read cannot write", async () => {
+  const account = await createAccount(server);
+
+  const read = readAsSession(server.context, hashToken(account.token), ({ db }) =>
+    db.deleteFrom("sessions").execute(),
+  );
+
+  await expect(read).rejects.toThrow("read-only transaction");
 });
 
 test("work that swallows a database error is not acknowledged", async () => {

@@ -1,36 +1,53 @@
 import type { Delivery } from "@rubrica/clinical/deliveries";
-import type { Tenant } from "../db/tenantScope";
+import type { Selectable, SelectQueryBuilder, ShallowDehydrateObject } from "kysely";
+import type { Database } from "../db/database";
+import type { Tenant, TenantReader } from "../db/tenantScope";
+
+const DELIVERY_COLUMNS = [
+  "id",
+  "document_id",
+  "channel",
+  "destination",
+  "status",
+  "error",
+  "link_status",
+  "created_at",
+  "opened_at",
+] as const;
+
+type DeliveryRow = Pick<Selectable<Database["deliveries"]>, (typeof DELIVERY_COLUMNS)[number]>;
 
 /** Oldest first. */
-export async function listDeliveries(tenant: Tenant, documentId: string): Promise<Delivery[]> {
-  const rows = await tenant.db
+export function selectDeliveries(
+  tenant: TenantReader,
+  documentId: string,
+): SelectQueryBuilder<Database, "deliveries", DeliveryRow> {
+  return tenant.db
     .selectFrom("deliveries")
-    .select([
-      "id",
-      "channel",
-      "destination",
-      "status",
-      "error",
-      "link_status",
-      "created_at",
-      "opened_at",
-    ])
+    .select(DELIVERY_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .where("document_id", "=", documentId)
     .orderBy("send_index")
-    .orderBy("channel")
-    .execute();
-  return rows.map((row) => ({
+    .orderBy("channel");
+}
+
+/** A row that was nested in another as JSON has its timestamps as strings. */
+export function toDelivery(row: DeliveryRow | ShallowDehydrateObject<DeliveryRow>): Delivery {
+  return {
     id: row.id,
-    documentId,
+    documentId: row.document_id,
     channel: row.channel,
     destination: row.destination,
     status: row.status,
     error: row.error,
     linkStatus: row.link_status,
-    createdAt: row.created_at.toISOString(),
-    openedAt: row.opened_at?.toISOString() ?? null,
-  }));
+    createdAt: new Date(row.created_at).toISOString(),
+    openedAt: row.opened_at && new Date(row.opened_at).toISOString(),
+  };
+}
+
+export async function listDeliveries(tenant: Tenant, documentId: string): Promise<Delivery[]> {
+  return (await selectDeliveries(tenant, documentId).execute()).map(toDelivery);
 }
 
 /** The caller holds the document's lock. */

@@ -1,3 +1,5 @@
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import { listKindFields } from "@rubrica/clinical/generalDocuments";
 import { listCurrentMedicineLines, listUnstatedMedicineLines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
@@ -10,19 +12,31 @@ export type StoredDocumentContext = DocumentContext & {
   professional: Awaited<ReturnType<typeof getIssuer>>;
 };
 
+/** True for a kind with a medicines field, and for any text that names the merge field. */
+function usesMedicines(body: DocumentBody): boolean {
+  return (
+    listKindFields(body.kind).some((field) => field.type === "medicines") ||
+    /patient\.medicines/i.test(JSON.stringify(body))
+  );
+}
+
+/** With `bodies`, the context serves only those, and omits the medicines unless one uses them. */
 export async function loadDocumentContext(
   tenant: Tenant,
   patient: Patient,
+  bodies?: DocumentBody[],
 ): Promise<StoredDocumentContext> {
+  const needsMedicines = bodies?.some(usesMedicines) ?? true;
   const [professional, medicines] = await Promise.all([
     getIssuer(tenant),
-    getPatientMedicines(tenant, patient),
+    needsMedicines ? getPatientMedicines(tenant, patient) : null,
   ]);
+  const language = professional.documentLanguage;
   return {
     patient,
     professional,
     today: tenant.today,
-    currentMedicines: listCurrentMedicineLines(medicines, professional.documentLanguage),
-    unstatedMedicines: listUnstatedMedicineLines(medicines, professional.documentLanguage),
+    currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
+    unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
   };
 }

@@ -154,7 +154,7 @@ export async function issueDocuments(
   assertNotArchived(patient);
 
   // Issuing a prescription changes the history that the other previews read, so verify all first.
-  const context = await loadDocumentContext(tenant, patient);
+  const context = await loadDocumentContext(tenant, patient, documents);
   const verifiedDrafts: VerifiedDraft[] = [];
   for (const entry of batch)
     verifiedDrafts.push(await verifyDraft(tenant, entry, documents, context));

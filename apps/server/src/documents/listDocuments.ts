@@ -3,7 +3,7 @@ import type { DocumentListItem, DocumentListQuery } from "@rubrica/clinical/docu
 import { sql } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor } from "../db/keyset";
-import type { Tenant } from "../db/tenantScope";
+import type { TenantReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 import { PATIENT_NAME_COLUMN } from "./queries";
 
@@ -15,7 +15,7 @@ const sortKeySchema = z.tuple([
 
 /** Newest first. A `patientId` filter that names no patient of the tenant is a 404. */
 export async function listDocuments(
-  tenant: Tenant,
+  tenant: TenantReader,
   { status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
 ): Promise<Page<DocumentListItem>> {
   const sortKey = decodeCursor(cursor, sortKeySchema);
@@ -47,7 +47,8 @@ export async function listDocuments(
   if (sortKey)
     query = query.where(sql<boolean>`(calendar_date, sort_at, id) < (${sql.join(sortKey)})`);
 
-  const [rows] = await Promise.all([query.execute(), patientId && getPatient(tenant, patientId)]);
+  const rows = await query.execute();
+  if (patientId && rows.length === 0) await getPatient(tenant, patientId);
   return createPage(rows, limit, {
     getSortKey: (row) => [row.calendar_date, row.sort_at, row.id],
     toItem: (row) => ({

@@ -111,6 +111,6 @@ export async function previewDocument(
     getPatient(tenant, patientId),
     draft.replacesId ? getDocument(tenant, draft.replacesId) : null,
   ]);
-  const context = await loadDocumentContext(tenant, patient);
+  const context = await loadDocumentContext(tenant, patient, [draft]);
   return buildPreview(tenant, { draft, batch, original, context });
 }

@@ -1,8 +1,9 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { sql, type Selectable } from "kysely";
-import type { Tenant } from "../db/tenantScope";
-import { listDeliveries } from "../delivery/queries";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Tenant, TenantReader } from "../db/tenantScope";
+import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
 import { createNotFoundError } from "../http/errors";
 import type { DocumentTables } from "./tables";
 
@@ -59,7 +60,6 @@ export function toDocument(
   deliveries: ClinicalDocument["deliveries"] = [],
 ): ClinicalDocument {
   return {
-    ...row.body,
     id: row.id,
     professionalId: row.professional_id,
     patientId: row.patient_id,
@@ -81,23 +81,26 @@ export function toDocument(
     createdAt: row.created_at.toISOString(),
     printout: toPrintout(row),
     deliveries,
+    // Last, because V8 is several times slower at adding properties after a spread.
+    ...row.body,
   };
 }
 
-export async function findDocument(tenant: Tenant, id: string): Promise<ClinicalDocument | null> {
-  const [row, deliveries] = await Promise.all([
-    tenant.db
-      .selectFrom("documents")
-      .select(DOCUMENT_COLUMNS)
-      .where("professional_id", "=", tenant.professionalId)
-      .where("id", "=", id)
-      .executeTakeFirst(),
-    listDeliveries(tenant, id),
-  ]);
-  return row ? toDocument(row, deliveries) : null;
+export async function findDocument(
+  tenant: TenantReader,
+  id: string,
+): Promise<ClinicalDocument | null> {
+  const row = await tenant.db
+    .selectFrom("documents")
+    .select(DOCUMENT_COLUMNS)
+    .select(jsonArrayFrom(selectDeliveries(tenant, id)).as("deliveries"))
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .executeTakeFirst();
+  return row ? toDocument(row, row.deliveries.map(toDelivery)) : null;
 }
 
-export async function getDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
+export async function getDocument(tenant: TenantReader, id: string): Promise<ClinicalDocument> {
   const document = await findDocument(tenant, id);
   if (!document) throw createNotFoundError("document");
   return document;

@@ -40,7 +40,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
         response: { 200: createPageSchema(documentListItemSchema) },
       },
     },
-    (request) => request.runAsTenant((tenant) => listDocuments(tenant, request.query)),
+    (request) => request.readAsTenant((tenant) => listDocuments(tenant, request.query)),
   );
 
   app.post(
@@ -54,7 +54,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
     {
       schema: { summary: "Read a document with its deliveries", params: idParamsSchema, response },
     },
-    (request) => request.runAsTenant((tenant) => getDocument(tenant, request.params.id)),
+    (request) => request.readAsTenant((tenant) => getDocument(tenant, request.params.id)),
   );
 
   app.patch(

@@ -24,13 +24,19 @@ export const historyRoutes: Routes = async (app) => {
         response: { 200: historyPageSchema },
       },
     },
-    (request) =>
-      request.runAsTenant(async (tenant) => {
-        const { params, query } = request;
-        const page = await listHistory(tenant, params.id, query);
-        if (!query.includeOverview) return page;
-        return { ...page, overview: await getPatientOverview(tenant, params.id) };
-      }),
+    (request) => {
+      const { params, query } = request;
+      if (!query.includeOverview) {
+        return request.readAsTenant((tenant) => listHistory(tenant, params.id, query));
+      }
+      return request.runAsTenant(async (tenant) => {
+        const [page, overview] = await Promise.all([
+          listHistory(tenant, params.id, query),
+          getPatientOverview(tenant, params.id),
+        ]);
+        return { overview, ...page };
+      });
+    },
   );
 
   app.post(

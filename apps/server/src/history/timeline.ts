@@ -13,7 +13,7 @@ import { CompiledQuery } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
-import type { Tenant } from "../db/tenantScope";
+import { SCOPE_PROFESSIONAL_ID_SQL, type TenantReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 
 const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
@@ -28,27 +28,27 @@ type SortKey = z.output<typeof sortKeySchema>;
 // Each branch reads one index range backwards from the cursor, so every page costs the same.
 const TIMELINE_SQL = `
   SELECT id, type, calendar_date, label, summary, kind, status, cancel_reason, details, amendments,
-    (extract(epoch FROM sort_at) * 1000)::bigint AS sort_epoch_ms
+    (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms
   FROM (
     (SELECT id, type, calendar_date, sort_at, label, summary, kind, status, cancel_reason,
        NULL::jsonb AS details, NULL::jsonb AS amendments
      FROM documents
-     WHERE professional_id = $1 AND patient_id = $2
-       AND (calendar_date, sort_at, id) < ($3, $4, $5) AND calendar_date >= $6
-       AND ($7::text IS NULL OR type = $7) AND ($8::text IS NULL OR status = $8)
-       AND search_text LIKE ALL ($9) AND search_text ~ ALL ($10)
-     ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $11)
+     WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
+       AND (calendar_date, sort_at, id) < ($2, $3, $4) AND calendar_date >= $5
+       AND ($6::text IS NULL OR type = $6) AND ($7::text IS NULL OR status = $7)
+       AND search_text LIKE ALL ($8) AND search_text ~ ALL ($9)
+     ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $10)
     UNION ALL
     (SELECT id, type, calendar_date, created_at, label, summary, NULL, NULL, NULL,
        details, amendments
      FROM history_events
-     WHERE professional_id = $1 AND patient_id = $2
-       AND (calendar_date, created_at, id) < ($3, $4, $5) AND calendar_date >= $6
-       AND ($7::text IS NULL OR type = $7) AND $8::text IS NULL
-       AND search_text LIKE ALL ($9) AND search_text ~ ALL ($10)
-     ORDER BY calendar_date DESC, created_at DESC, id DESC LIMIT $11)
+     WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
+       AND (calendar_date, created_at, id) < ($2, $3, $4) AND calendar_date >= $5
+       AND ($6::text IS NULL OR type = $6) AND $7::text IS NULL
+       AND search_text LIKE ALL ($8) AND search_text ~ ALL ($9)
+     ORDER BY calendar_date DESC, created_at DESC, id DESC LIMIT $10)
   ) AS entries
-  ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $11`;
+  ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $10`;
 
 type TimelineRow = Pick<HistoryEntry, "id" | "type" | "label" | "summary"> & {
   calendar_date: CalendarDate;
@@ -67,8 +67,8 @@ function toHistoryEntry(row: TimelineRow): HistoryEntry {
     const cancelReason = row.cancel_reason;
     return { id, type, date, label, summary, kind, status, cancelReason } as HistoryEntry;
   }
-  const event = { id, type, date, label, summary, ...details };
-  return (type === "note" ? { ...event, amendments: row.amendments } : event) as HistoryEntry;
+  const noteFields = type === "note" && { amendments: row.amendments };
+  return { id, type, date, label, summary, ...details, ...noteFields } as HistoryEntry;
 }
 
 /** The exclusive upper bound of the page: the cursor, or the end of the day `query.to`. */
@@ -79,7 +79,7 @@ function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
 
 /** Documents and events of one patient, newest first. Throws a 404 for an unknown patient. */
 export async function listHistory(
-  tenant: Tenant,
+  tenant: TenantReader,
   patientId: string,
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
@@ -87,7 +87,6 @@ export async function listHistory(
   const { words, toothPatterns } = parseHistorySearch(query.q ?? "");
   const { rows } = await tenant.db.executeQuery<TimelineRow>(
     CompiledQuery.raw(TIMELINE_SQL, [
-      tenant.professionalId,
       patientId,
       boundDate,
       new Date(boundEpochMs).toISOString(),

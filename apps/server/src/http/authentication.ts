@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { ServerContext } from "../context";
-import { runAsSession, type TenantWork } from "../db/tenantScope";
+import { readAsSession, runAsSession, type TenantRead, type TenantWork } from "../db/tenantScope";
 import { createSignedOutError } from "./errors";
 import { runIdempotently } from "./idempotency";
 import { hashToken } from "./tokens";
@@ -9,6 +9,8 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Checks the bearer token and runs `work` in one transaction, which rolls back on a throw. */
     runAsTenant<Result>(work: TenantWork<Result>): Promise<Result>;
+    /** As `runAsTenant` for a read without locks, in one round trip for each query. */
+    readAsTenant<Result>(read: TenantRead<Result>): Promise<Result>;
     /** As `runAsTenant`, but a repeated `Idempotency-Key` on one URL returns the first result. */
     runOnceAsTenant<Result>(work: TenantWork<Result>): Promise<Result>;
   }
@@ -24,6 +26,10 @@ function getBearerToken(request: FastifyRequest): string {
 export function requireAuthentication(app: FastifyInstance, context: ServerContext): void {
   app.decorateRequest("runAsTenant", function runAsTenant(work) {
     return runAsSession(context, hashToken(getBearerToken(this)), work);
+  });
+
+  app.decorateRequest("readAsTenant", function readAsTenant(read) {
+    return readAsSession(context, hashToken(getBearerToken(this)), read);
   });
 
   app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work) {

@@ -11,7 +11,7 @@ import { z } from "zod";
 import type { Database } from "../db/database";
 import { createPage, decodeCursor } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
-import type { Tenant } from "../db/tenantScope";
+import type { Tenant, TenantReader } from "../db/tenantScope";
 import { createNotFoundError } from "../http/errors";
 
 type PatientRow = Selectable<Database["patients"]>;
@@ -39,7 +39,7 @@ export function toPatient(row: PatientRow): Patient {
   };
 }
 
-function selectPatients({ db, professionalId }: Tenant): PatientSelect {
+function selectPatients({ db, professionalId }: TenantReader): PatientSelect {
   return db.selectFrom("patients").selectAll().where("professional_id", "=", professionalId);
 }
 
@@ -49,7 +49,7 @@ async function loadPatient(select: PatientSelect, id: string): Promise<Patient> 
   return toPatient(row);
 }
 
-export function getPatient(tenant: Tenant, id: string): Promise<Patient> {
+export function getPatient(tenant: TenantReader, id: string): Promise<Patient> {
   return loadPatient(selectPatients(tenant), id);
 }
 
@@ -74,7 +74,7 @@ function applySearch(select: PatientSelect, searchText: string): PatientSelect {
 }
 
 export async function listPatients(
-  tenant: Tenant,
+  tenant: TenantReader,
   query: PatientListQuery,
 ): Promise<Page<Patient>> {
   let select = applySearch(selectPatients(tenant).where("archived", "=", query.archived), query.q);
@@ -83,10 +83,17 @@ export async function listPatients(
     const [foldedName, id] = cursorKey;
     select = select.where(sql<boolean>`(folded_name, id) > (${foldedName}, ${id})`);
   }
-  const rows = await select
+  // The index holds every searched column, so only the rows of the page are read from the table.
+  const pageIds = select
+    .clearSelect()
+    .select("id")
     .orderBy("folded_name")
     .orderBy("id")
-    .limit(query.limit + 1)
+    .limit(query.limit + 1);
+  const rows = await selectPatients(tenant)
+    .where(sql<boolean>`id = any(array${pageIds})`)
+    .orderBy("folded_name")
+    .orderBy("id")
     .execute();
   return createPage(rows, query.limit, {
     toItem: toPatient,

@@ -26,7 +26,7 @@ export const patientRoutes: Routes = async (app, { context }) => {
         response: { 200: patientPageSchema },
       },
     },
-    (request) => request.runAsTenant((tenant) => listPatients(tenant, request.query)),
+    (request) => request.readAsTenant((tenant) => listPatients(tenant, request.query)),
   );
 
   app.get(
@@ -62,7 +62,7 @@ export const patientRoutes: Routes = async (app, { context }) => {
         response: { 200: patientSchema },
       },
     },
-    (request) => request.runAsTenant((tenant) => getPatient(tenant, request.params.id)),
+    (request) => request.readAsTenant((tenant) => getPatient(tenant, request.params.id)),
   );
 
   app.patch(

@@ -94,31 +94,31 @@ async function* generateBundle(
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
   };
-  const leadingEntries = [
-    toPatientResource(patient, parties),
-    toPractitionerResource(patient.professionalId, issuer),
-    ...toAllergyResources(patient, parties),
-    ...toPatientNotesReferences(patient, parties),
-    ...medicines
-      .flatMap(listTreatmentPeriods)
-      .map((period) => toMedicationStatement(period, parties)),
-  ].map((resource) => serializeBundleEntry(resource, publicUrl));
   const coursesById = new Map(
     medicines.flatMap(listAllCourses).map((course) => [course.id, course]),
   );
 
-  function serializePage(page: RecordPage): string {
-    const resources = toPageResources(page, coursesById, parties);
+  function serializeNextEntries(resources: IdentifiedResource[]): string {
     return resources.map((resource) => `,${serializeBundleEntry(resource, publicUrl)}`).join("");
   }
 
   const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
-  yield `{${header},"entry":[${leadingEntries.join(",")}${serializePage(firstPage)}`;
+  yield `{${header},"entry":[${serializeBundleEntry(toPatientResource(patient, parties), publicUrl)}`;
+  yield serializeNextEntries([
+    toPractitionerResource(patient.professionalId, issuer),
+    ...toAllergyResources(patient, parties),
+    ...toPatientNotesReferences(patient, parties),
+  ]);
+  for (const medicine of medicines) {
+    const periods = listTreatmentPeriods(medicine);
+    yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, parties)));
+  }
+  yield serializeNextEntries(toPageResources(firstPage, coursesById, parties));
   let { nextCursor } = firstPage;
   while (nextCursor) {
     const cursor = nextCursor;
     const page = await session.runAsTenant((tenant) => loadRecordPage(tenant, patient.id, cursor));
-    yield serializePage(page);
+    yield serializeNextEntries(toPageResources(page, coursesById, parties));
     nextCursor = page.nextCursor;
   }
   yield "]}";
@@ -129,11 +129,8 @@ async function* generateAllBundles(context: ExportContext): AsyncGenerator<strin
   do {
     const afterId: string | null = lastPatientId;
     const records: RecordStart[] = await context.session.runAsTenant(async (tenant) => {
-      const batch: RecordStart[] = [];
-      for (const patient of await listPatientsAfter(tenant, afterId, PATIENT_BATCH_SIZE)) {
-        batch.push(await loadRecordStart(tenant, patient));
-      }
-      return batch;
+      const patients = await listPatientsAfter(tenant, afterId, PATIENT_BATCH_SIZE);
+      return Promise.all(patients.map((patient) => loadRecordStart(tenant, patient)));
     });
     for (const record of records) {
       yield* generateBundle(context, record);

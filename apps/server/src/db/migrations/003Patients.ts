@@ -19,7 +19,8 @@ CREATE TABLE patients (
   updated_at timestamptz(3) NOT NULL,
   PRIMARY KEY (professional_id, id)
 );
-CREATE INDEX patients_by_name ON patients (professional_id, archived, folded_name, id);
+CREATE INDEX patients_by_name ON patients (professional_id, archived, folded_name, id)
+  INCLUDE (tax_id_key);
 CREATE UNIQUE INDEX patients_by_tax_id ON patients (professional_id, tax_id_key)
   WHERE tax_id_key IS NOT NULL;
 CALL isolate_tenant_table('patients');

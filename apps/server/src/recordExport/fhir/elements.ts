@@ -41,10 +41,14 @@ function omitEmptyValues(value: unknown): unknown {
     const items = value.map(omitEmptyValues).filter((item) => item !== undefined);
     return items.length > 0 ? items : undefined;
   }
-  const entries = Object.entries(value)
-    .map(([key, child]) => [key, omitEmptyValues(child)])
-    .filter(([, child]) => child !== undefined);
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+  let object: Record<string, unknown> | undefined;
+  for (const key of Object.keys(value)) {
+    const child = omitEmptyValues(value[key as keyof typeof value]);
+    if (child === undefined) continue;
+    object ??= {};
+    object[key] = child;
+  }
+  return object;
 }
 
 /** `fullUrl` only identifies the resource, so that relative references resolve within the bundle. */
