@@ -59,6 +59,19 @@ test("after a wrong code, a new code signs in", async ({ page, account }) => {
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
+test("a code whose response was lost signs in on Retry", async ({ page, account }) => {
+  await page.goto("/");
+  await page.route("**/auth/verify", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await submitSignIn(page, account.email, account.password);
+  await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
+
+  await page.getByRole("button", { name: "Retry" }).click();
+
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
 test("a slow sign-in shows a spinner, times out and can be retried", async ({ page, account }) => {
   await page.goto("/");
   let requestCount = 0;

@@ -2,7 +2,7 @@ import type { BaseQueryApi } from "@reduxjs/toolkit/query/react";
 import { setOffline, type ConnectivityState } from "../store/connectivitySlice";
 import { expireSession, type SessionState } from "../store/sessionSlice";
 import type { StoreDependencies } from "../store/storeDependencies";
-import { isConnectionError, isRetryableError } from "./errors";
+import { isConnectionError, isRetryableError, isSignedOutError } from "./errors";
 import type { HttpRequest, HttpResult } from "./httpClient";
 
 type ApiRequest = HttpRequest & {
@@ -44,7 +44,7 @@ export async function sendApiRequest(request: ApiRequest, api: BaseQueryApi): Pr
 
   if (fallbackData !== undefined) return { data: fallbackData };
   if (result.error) {
-    if (result.error.status === 401 && token) api.dispatch(expireSession(token));
+    if (token && isSignedOutError(result.error)) api.dispatch(expireSession(token));
     return result;
   }
 

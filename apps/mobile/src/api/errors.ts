@@ -16,6 +16,10 @@ export function isRetryableError(error: unknown): boolean {
   return isApiError(error) && (error.status === null || error.status >= 500);
 }
 
+export function isSignedOutError(error: unknown): boolean {
+  return isApiError(error) && error.status === 401;
+}
+
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : "Something went wrong. Try again.";
 }

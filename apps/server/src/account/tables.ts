@@ -35,6 +35,8 @@ export type AccountTables = {
     id: string;
     token_hash: Buffer;
     signing_secret_hash: Buffer | null;
+    /** The hash that this session's last PIN change replaced, which identifies its retry. */
+    replaced_pin_hash: string | null;
     expires_at: Date;
   };
   challenges: {
@@ -45,6 +47,8 @@ export type AccountTables = {
     sign_up_details: SignUpDetails | null;
     /** Null when no code was sent, so that every answer is wrong. */
     code_hash: Buffer | null;
+    /** Null until the code is used. After that, only a request with this key can repeat it. */
+    idempotency_key_hash: Buffer | null;
     attempt_count: Generated<number>;
     expires_at: Date;
     created_at: Date;

@@ -7,12 +7,14 @@ import {
 } from "@rubrica/clinical/accounts";
 import { addMinutes } from "date-fns/addMinutes";
 import { subMinutes } from "date-fns/subMinutes";
-import type { Selectable } from "kysely";
+import type { FastifyRequest } from "fastify";
+import { sql, type Expression, type Selectable } from "kysely";
 import type { AccountTables, ChallengePurpose, SignUpDetails } from "../account/tables";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { ApiError, createConflictError } from "../http/errors";
 import { createRateLimit } from "../http/rateLimit";
+import { generateToken, hashToken } from "../http/tokens";
 import { sendChallengeMail } from "./challengeMail";
 
 /** How long after its start an attempt can still get a new code. */
@@ -35,6 +37,8 @@ const OTHER_CODE_LIMIT = {
 };
 
 export type ChallengeRow = Selectable<AccountTables["challenges"]>;
+
+type VerifiedChallenge = ChallengeRow & { requestKeyHash: Buffer };
 
 /** With neither `professionalId` nor `signUpDetails`, the challenge has no valid code. */
 type ChallengeRequest = {
@@ -111,6 +115,7 @@ export async function renewChallenge(context: ServerContext, challengeId: string
     .selectFrom("challenges")
     .select(["purpose", "email", "code_hash"])
     .where("id", "=", challengeId)
+    .where("idempotency_key_hash", "is", null)
     .where("created_at", ">", subMinutes(context.clock.now(), CHALLENGE_RENEWAL_MINUTES))
     .executeTakeFirst();
   if (!challenge) {
@@ -127,18 +132,26 @@ export async function renewChallenge(context: ServerContext, challengeId: string
   await sendChallengeMail(context, challenge, code);
 }
 
+function isUnusedOrRetried(requestKeyHash: Buffer): Expression<boolean> {
+  return sql`(idempotency_key_hash IS NULL OR idempotency_key_hash = ${requestKeyHash})`;
+}
+
 /** Counts the attempt before comparing, so that parallel guesses cannot exceed the limit. */
 export async function verifyChallenge(
+  request: FastifyRequest,
   context: ServerContext,
   { challengeId, code }: ChallengeAnswer,
   purposes: ChallengePurpose[],
-): Promise<ChallengeRow> {
+): Promise<VerifiedChallenge> {
+  // A request without an Idempotency-Key gets a random one, so it cannot be repeated.
+  const requestKeyHash = hashToken(String(request.headers["idempotency-key"] || generateToken()));
   const challenge = await context.ownerDb
     .updateTable("challenges")
     .set((expression) => ({ attempt_count: expression("attempt_count", "+", 1) }))
     .where("id", "=", challengeId)
     .where("purpose", "in", purposes)
     .where("expires_at", ">", context.clock.now())
+    .where(isUnusedOrRetried(requestKeyHash))
     .returningAll()
     .executeTakeFirst();
   if (!challenge) throw createExpiredCodeError();
@@ -151,14 +164,17 @@ export async function verifyChallenge(
   if (!challenge.code_hash || !timingSafeEqual(challenge.code_hash, answerHash)) {
     throw createCodeError(403, "wrong_code", "Wrong code. Check the latest e-mail.");
   }
-  return challenge;
+  return { ...challenge, requestKeyHash };
 }
 
-/** Deletes the challenge and runs `work` in one transaction. Only one parallel caller succeeds. */
+/**
+ * Marks the code as used and runs `work` in one transaction. `work` runs again for a retry with the
+ * same Idempotency-Key, because a stored response would hold a token in clear text.
+ */
 export function completeChallenge<Result>(
   context: ServerContext,
-  challenge: ChallengeRow,
-  work: (transaction: Db) => Promise<Result>,
+  challenge: VerifiedChallenge,
+  work: (transaction: Db, lockedChallenge: ChallengeRow) => Promise<Result>,
 ): Promise<Result> {
   return context.ownerDb.transaction().execute(async (transaction) => {
     // Locking the professional first keeps parallel resets from deadlocking on each other's rows.
@@ -168,11 +184,13 @@ export function completeChallenge<Result>(
       .where("id", "=", challenge.professional_id)
       .forNoKeyUpdate()
       .execute();
-    await transaction
-      .deleteFrom("challenges")
+    const lockedChallenge = await transaction
+      .updateTable("challenges")
+      .set({ idempotency_key_hash: challenge.requestKeyHash })
       .where("id", "=", challenge.id)
-      .returning("id")
+      .where(isUnusedOrRetried(challenge.requestKeyHash))
+      .returningAll()
       .executeTakeFirstOrThrow(() => createExpiredCodeError());
-    return work(transaction);
+    return work(transaction, lockedChallenge);
   });
 }

@@ -6,7 +6,7 @@ import type { Tenant } from "../db/tenantScope";
 import { ApiError, createConflictError } from "../http/errors";
 import { confirmPassword } from "./passwords";
 import { hashPin, verifyPin } from "./secretHashing";
-import { revokeCurrentSession } from "./sessions";
+import { getCurrentSession, revokeCurrentSession, updateCurrentSession } from "./sessions";
 
 const MAX_PIN_FAILURE_COUNT = 5;
 
@@ -54,18 +54,41 @@ export async function confirmPin(
   }
 }
 
+/** True when this session has already changed the PIN from `currentPin` to `pin`. */
+async function isRepeatedPinChange(
+  request: FastifyRequest,
+  { settings }: ServerContext,
+  { pin, currentPin }: SetPinRequest,
+  pinHash: string,
+): Promise<boolean> {
+  const { replaced_pin_hash: replacedPinHash } = await request.runAsTenant(getCurrentSession);
+  if (!currentPin || !replacedPinHash) return false;
+  return (
+    (await verifyPin(replacedPinHash, currentPin, settings.appSecret)) &&
+    (await verifyPin(pinHash, pin, settings.appSecret))
+  );
+}
+
 export async function setPin(
   request: FastifyRequest,
   context: ServerContext,
-  { pin, password, currentPin }: SetPinRequest,
+  change: SetPinRequest,
 ): Promise<void> {
-  const professional = await confirmPassword(request, context, password);
-  // A retried first set-up has no `currentPin`, and its `pin` is the one already stored.
-  if (professional.pin_hash) await confirmPin(request, context, currentPin ?? pin, "currentPin");
+  const { pin, password, currentPin } = change;
+  const { pin_hash: storedPinHash } = await confirmPassword(request, context, password);
+  if (storedPinHash) {
+    if (await isRepeatedPinChange(request, context, change, storedPinHash)) {
+      // The limit on wrong PINs applies to a retry too.
+      return confirmPin(request, context, pin);
+    }
+    // A retried first set-up has no `currentPin`, and its `pin` is the one already stored.
+    await confirmPin(request, context, currentPin ?? pin, "currentPin");
+  }
 
   const pinHash = await hashPin(pin, context.settings.appSecret);
   await request.runAsTenant(async (tenant) => {
     await updateProfessionalRow(tenant, { pin_hash: pinHash });
+    await updateCurrentSession(tenant, { replaced_pin_hash: storedPinHash });
     // The previous PIN enrolled the signing secrets of the other sessions.
     await tenant.db
       .updateTable("sessions")

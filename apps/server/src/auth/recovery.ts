@@ -31,10 +31,14 @@ import { completeSignIn } from "./signIn";
 async function endSignIns(
   db: Db,
   professionalId: string,
-  keptSessionId: string | null = null,
+  keptIds: { sessionId?: string | null; challengeId?: string } = {},
 ): Promise<void> {
-  await revokeSessions(db, professionalId, keptSessionId);
-  await db.deleteFrom("challenges").where("professional_id", "=", professionalId).execute();
+  await revokeSessions(db, professionalId, keptIds.sessionId);
+  await db
+    .deleteFrom("challenges")
+    .where("professional_id", "=", professionalId)
+    .where("id", "is distinct from", keptIds.challengeId ?? null)
+    .execute();
 }
 
 export async function startPasswordRecovery(
@@ -64,10 +68,11 @@ async function confirmPinIfSet(
 }
 
 export async function resetPassword(
+  request: FastifyRequest,
   context: ServerContext,
   { password, pin, ...answer }: PasswordResetRequest,
 ): Promise<SignInResult> {
-  const challenge = await verifyChallenge(context, answer, ["password_reset"]);
+  const challenge = await verifyChallenge(request, context, answer, ["password_reset"]);
   const professionalId = challenge.professional_id;
   if (!professionalId) throw createExpiredCodeError();
   await confirmPinIfSet(context, professionalId, pin);
@@ -75,7 +80,7 @@ export async function resetPassword(
   const passwordHash = await hashPassword(password);
   return completeChallenge(context, challenge, async (db) => {
     await updateProfessionalRow({ db, professionalId }, { password_hash: passwordHash });
-    await endSignIns(db, professionalId);
+    await endSignIns(db, professionalId, { challengeId: challenge.id });
     return completeSignIn(context, db, professionalId);
   });
 }
@@ -104,7 +109,7 @@ export async function resetPin(
     .where("id", "=", answer.challengeId)
     .where("professional_id", "=", professionalId)
     .executeTakeFirstOrThrow(() => createNotFoundError("PIN reset"));
-  const challenge = await verifyChallenge(context, answer, ["pin_reset"]);
+  const challenge = await verifyChallenge(request, context, answer, ["pin_reset"]);
 
   const pinHash = await hashPin(pin, context.settings.appSecret);
   await completeChallenge(context, challenge, async (db) => {
@@ -112,7 +117,7 @@ export async function resetPin(
       { db, professionalId },
       { pin_hash: pinHash, pin_failure_count: 0 },
     );
-    await endSignIns(db, professionalId, sessionId);
+    await endSignIns(db, professionalId, { sessionId, challengeId: challenge.id });
   });
 }
 

@@ -58,7 +58,7 @@ export const authRoutes: Routes = async (app, { context }) => {
         response: { 200: signInResultSchema },
       },
     },
-    (request) => signInWithCode(context, request.body),
+    (request) => signInWithCode(request, context, request.body),
   );
 
   app.post(
@@ -97,6 +97,6 @@ export const authRoutes: Routes = async (app, { context }) => {
         response: { 200: signInResultSchema },
       },
     },
-    (request) => resetPassword(context, request.body),
+    (request) => resetPassword(request, context, request.body),
   );
 };

@@ -1,10 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "date-fns/addDays";
+import type { Selectable, Updateable } from "kysely";
+import type { AccountTables } from "../account/tables";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
+import { createSignedOutError } from "../http/errors";
 import { generateToken, hashToken } from "../http/tokens";
 
 const SESSION_LIFETIME_DAYS = 30;
+
+type SessionTable = AccountTables["sessions"];
 
 /** Returns the bearer token; only its hash is stored. */
 export async function createSession(db: Db, professionalId: string, now: Date): Promise<string> {
@@ -19,6 +24,27 @@ export async function createSession(db: Db, professionalId: string, now: Date): 
     })
     .execute();
   return token;
+}
+
+export function getCurrentSession(tenant: Tenant): Promise<Selectable<SessionTable>> {
+  return tenant.db
+    .selectFrom("sessions")
+    .selectAll()
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", tenant.sessionId)
+    .executeTakeFirstOrThrow(() => createSignedOutError());
+}
+
+export async function updateCurrentSession(
+  tenant: Tenant,
+  columns: Updateable<SessionTable>,
+): Promise<void> {
+  await tenant.db
+    .updateTable("sessions")
+    .set(columns)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", tenant.sessionId)
+    .execute();
 }
 
 export async function revokeCurrentSession(tenant: Tenant): Promise<void> {

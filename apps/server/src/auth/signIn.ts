@@ -6,6 +6,7 @@ import type {
   SignInResult,
   SignUpRequest,
 } from "@rubrica/clinical/accounts";
+import type { FastifyRequest } from "fastify";
 import {
   findProfessionalRowByEmail,
   toProfessional,
@@ -79,6 +80,13 @@ async function createProfessional(db: Db, challenge: ChallengeRow, now: Date): P
   if (!row) {
     throw createConflictError("account_exists", "This address already has an account. Sign in.");
   }
+
+  // A retry of this challenge then signs in to the new account.
+  await db
+    .updateTable("challenges")
+    .set({ professional_id: row.id, sign_up_details: null })
+    .where("id", "=", challenge.id)
+    .execute();
   return row.id;
 }
 
@@ -95,13 +103,15 @@ export async function completeSignIn(
 }
 
 export async function signInWithCode(
+  request: FastifyRequest,
   context: ServerContext,
   answer: ChallengeAnswer,
 ): Promise<SignInResult> {
-  const challenge = await verifyChallenge(context, answer, ["sign_up", "sign_in"]);
-  return completeChallenge(context, challenge, async (db) => {
+  const challenge = await verifyChallenge(request, context, answer, ["sign_up", "sign_in"]);
+  return completeChallenge(context, challenge, async (db, lockedChallenge) => {
     const professionalId =
-      challenge.professional_id ?? (await createProfessional(db, challenge, context.clock.now()));
+      lockedChallenge.professional_id ??
+      (await createProfessional(db, lockedChallenge, context.clock.now()));
     return completeSignIn(context, db, professionalId);
   });
 }

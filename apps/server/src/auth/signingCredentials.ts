@@ -5,16 +5,11 @@ import type { Tenant } from "../db/tenantScope";
 import { ApiError, createValidationError } from "../http/errors";
 import { generateToken, hashToken } from "../http/tokens";
 import { confirmPin } from "./pins";
+import { getCurrentSession, updateCurrentSession } from "./sessions";
 
 async function confirmSigningSecret(tenant: Tenant, signingSecret: string): Promise<void> {
-  const session = await tenant.db
-    .selectFrom("sessions")
-    .select("id")
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", tenant.sessionId)
-    .where("signing_secret_hash", "=", hashToken(signingSecret))
-    .executeTakeFirst();
-  if (!session) {
+  const session = await getCurrentSession(tenant);
+  if (!session.signing_secret_hash?.equals(hashToken(signingSecret))) {
     const message = "Biometrics must be set up again. Enter your PIN.";
     throw new ApiError(403, { code: "wrong_signing_secret", message });
   }
@@ -34,11 +29,6 @@ export async function verifySigningCredential(
 /** Replaces the signing secret of the current session. Only its hash is stored. */
 export async function createSigningSecret(tenant: Tenant): Promise<string> {
   const signingSecret = generateToken();
-  await tenant.db
-    .updateTable("sessions")
-    .set({ signing_secret_hash: hashToken(signingSecret) })
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", tenant.sessionId)
-    .execute();
+  await updateCurrentSession(tenant, { signing_secret_hash: hashToken(signingSecret) });
   return signingSecret;
 }

@@ -59,7 +59,7 @@ export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
 export const setPinSchema = passwordConfirmationSchema.extend({
   pin: pinSchema,
   /** Required when the account has a PIN. */
-  currentPin: pinSchema.optional(),
+  currentPin: pinSchema.nullish(),
 });
 export type SetPinRequest = z.output<typeof setPinSchema>;
 

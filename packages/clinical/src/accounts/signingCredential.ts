@@ -10,7 +10,7 @@ export const pinSchema = z
 
 /** One of the two is required. */
 export const signingCredentialSchema = z.object({
-  pin: pinSchema.optional(),
-  signingSecret: lineSchema.optional(),
+  pin: pinSchema.nullish(),
+  signingSecret: lineSchema.nullish(),
 });
 export type SigningCredential = z.infer<typeof signingCredentialSchema>;

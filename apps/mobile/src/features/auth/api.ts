@@ -7,6 +7,7 @@ import type {
   SignUpRequest,
 } from "@rubrica/clinical/accounts";
 import { baseApi } from "../../api/baseApi";
+import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
 
 const authApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -16,8 +17,13 @@ const authApi = baseApi.injectEndpoints({
     signIn: build.mutation<Challenge, SignInRequest>({
       query: (body) => ({ url: "/auth/signin", method: "POST", body }),
     }),
-    verifyEmailCode: build.mutation<SignInResult, ChallengeAnswer>({
-      query: (body) => ({ url: "/auth/verify", method: "POST", body }),
+    verifyEmailCode: build.mutation<SignInResult, WithIdempotencyKey<ChallengeAnswer>>({
+      query: ({ idempotencyKey, ...body }) => ({
+        url: "/auth/verify",
+        method: "POST",
+        body,
+        idempotencyKey,
+      }),
     }),
     resendEmailCode: build.mutation<void, Challenge>({
       query: (body) => ({ url: "/auth/resend", method: "POST", body }),
@@ -25,8 +31,13 @@ const authApi = baseApi.injectEndpoints({
     startPasswordRecovery: build.mutation<Challenge, { email: string }>({
       query: (body) => ({ url: "/auth/password-recovery", method: "POST", body }),
     }),
-    resetPassword: build.mutation<SignInResult, PasswordResetRequest>({
-      query: (body) => ({ url: "/auth/password-reset", method: "POST", body }),
+    resetPassword: build.mutation<SignInResult, WithIdempotencyKey<PasswordResetRequest>>({
+      query: ({ idempotencyKey, ...body }) => ({
+        url: "/auth/password-reset",
+        method: "POST",
+        body,
+        idempotencyKey,
+      }),
     }),
   }),
 });

@@ -1,4 +1,5 @@
 import { baseApi } from "../../api/baseApi";
+import { showToast } from "../../components/Toast";
 import type { AppDispatch, AppThunk } from "../../store/createStore";
 import { putEntry } from "../../store/outboxSlice";
 import type { StoredAccountState } from "../../store/persistence/accountPersistence";
@@ -42,6 +43,20 @@ export function endSession({ keepUnsyncedWork } = { keepUnsyncedWork: true }): A
     ]);
     dispatch(clearSession());
     dispatch(baseApi.util.resetApiState());
+  };
+}
+
+/** A token that is refused after an unanswered deletion request counts as revoked by it. */
+export function endExpiredSession(): AppThunk {
+  return (dispatch, getState) => {
+    const { isDeletionUnconfirmed } = getState().preferences;
+    showToast(
+      isDeletionUnconfirmed
+        ? "This phone was cleared. If you can still sign in, request deletion again."
+        : "You were signed out. Sign in again to continue.",
+      "error",
+    );
+    return dispatch(endSession({ keepUnsyncedWork: !isDeletionUnconfirmed }));
   };
 }
 

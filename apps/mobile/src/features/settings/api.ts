@@ -1,9 +1,4 @@
-import type {
-  PasswordConfirmation,
-  Professional,
-  ProfileChanges,
-  ProfileImageKind,
-} from "@rubrica/clinical/accounts";
+import type { Professional, ProfileChanges, ProfileImageKind } from "@rubrica/clinical/accounts";
 import type { Dispatch } from "@reduxjs/toolkit";
 import { baseApi } from "../../api/baseApi";
 import { setProfessional } from "../../store/sessionSlice";
@@ -41,15 +36,8 @@ const settingsApi = baseApi.injectEndpoints({
     listTimeZones: build.query<{ timeZones: string[] }, void>({
       query: () => ({ url: "/time-zones", skipOfflineCache: true }),
     }),
-    requestDeletion: build.mutation<void, PasswordConfirmation>({
-      query: (body) => ({ url: "/me/deletion", method: "POST", body }),
-    }),
   }),
 });
 
-export const {
-  useUpdateProfileMutation,
-  useReplaceProfileImageMutation,
-  useListTimeZonesQuery,
-  useRequestDeletionMutation,
-} = settingsApi;
+export const { useUpdateProfileMutation, useReplaceProfileImageMutation, useListTimeZonesQuery } =
+  settingsApi;

@@ -5,6 +5,7 @@ import type {
   SetPinRequest,
 } from "@rubrica/clinical/accounts";
 import { baseApi } from "../../api/baseApi";
+import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
 
 const signingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,8 +16,13 @@ const signingApi = baseApi.injectEndpoints({
     startPinRecovery: build.mutation<Challenge, PasswordConfirmation>({
       query: (body) => ({ url: "/me/pin-recovery", method: "POST", body }),
     }),
-    resetPin: build.mutation<void, PinResetRequest>({
-      query: (body) => ({ url: "/me/pin-reset", method: "POST", body }),
+    resetPin: build.mutation<void, WithIdempotencyKey<PinResetRequest>>({
+      query: ({ idempotencyKey, ...body }) => ({
+        url: "/me/pin-reset",
+        method: "POST",
+        body,
+        idempotencyKey,
+      }),
     }),
     unlockWithPin: build.mutation<void, string>({
       query: (pin) => ({ url: "/me/unlock", method: "POST", body: { pin } }),

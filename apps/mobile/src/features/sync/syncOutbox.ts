@@ -1,6 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import { baseApi } from "../../api/baseApi";
-import { isApiError, isConnectionError, isRetryableError } from "../../api/errors";
+import {
+  isApiError,
+  isConnectionError,
+  isRetryableError,
+  isSignedOutError,
+} from "../../api/errors";
 import { showToast } from "../../components/Toast";
 import type { AppDispatch, AppThunk, RootState } from "../../store/createStore";
 import { isUnsynced, type OutboxEntry } from "../../store/outboxEntries";
@@ -56,7 +61,7 @@ function uploadOnce(entry: OutboxEntry): AppThunk<Promise<string>> {
     try {
       dispatch(confirmUpload({ id, revision: await sendEntry(dispatch, entry) }));
     } catch (error) {
-      if (!isApiError(error) || isRetryableError(error) || error.status === 401) throw error;
+      if (!isApiError(error) || isRetryableError(error) || isSignedOutError(error)) throw error;
       if (entry.kind === "draft" && !entry.isDiscarded && isDraftConflict(entry, error)) {
         const copyId = randomUUID();
         dispatch(convertDraftToCopy({ id, copyId }));

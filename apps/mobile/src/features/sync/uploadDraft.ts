@@ -1,5 +1,5 @@
 import type { CreateDocumentRequest } from "@rubrica/clinical/documents";
-import { isApiError, isRetryableError } from "../../api/errors";
+import { isApiError, isRetryableError, isSignedOutError } from "../../api/errors";
 import type { AppDispatch } from "../../store/createStore";
 import type { DraftEntry } from "../../store/outboxEntries";
 import { FIRST_REVISION, syncEndpoints, UNTRACKED } from "./api";
@@ -42,7 +42,7 @@ export async function deleteDiscardedDraft(
 ): Promise<void> {
   const request = { id: entry.id, revision: entry.baseRevision };
   const { error } = await dispatch(uploadDraftDeletion.initiate(request, UNTRACKED));
-  if (isRetryableError(error) || (isApiError(error) && error.status === 401)) throw error;
+  if (isRetryableError(error) || isSignedOutError(error)) throw error;
 }
 
 /** True when an existing draft was changed, issued or deleted on another device. */

@@ -6,6 +6,7 @@ import {
 } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Card } from "../../components/Card";
 import { useVerifyEmailCodeMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
@@ -23,9 +24,11 @@ export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCod
   const { challengeId, email } = route.params;
   const dispatch = useAppDispatch();
   const [verifyEmailCode] = useVerifyEmailCodeMutation();
+  const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: "" } });
   const submission = useFormSubmission(form, async ({ code }) => {
-    await dispatch(startSession(await verifyEmailCode({ challengeId, code }).unwrap()));
+    const session = await verifyEmailCode({ challengeId, code, idempotencyKey }).unwrap();
+    await dispatch(startSession(session));
   });
 
   const typedCode = useWatch({ control: form.control, name: "code" });

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordResetSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { AlertCard } from "../../components/AlertCard";
 import { Card } from "../../components/Card";
 import { useResetPasswordMutation } from "../../features/auth/api";
@@ -27,12 +28,14 @@ export function PasswordResetScreen({
   const { challengeId, email } = route.params;
   const dispatch = useAppDispatch();
   const [resetPassword] = useResetPasswordMutation();
+  const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: "", pin: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {
-    await dispatch(startSession(await resetPassword({ ...values, challengeId }).unwrap()));
+    const session = await resetPassword({ ...values, challengeId, idempotencyKey }).unwrap();
+    await dispatch(startSession(session));
   });
 
   return (

@@ -10,17 +10,14 @@ import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { RequestErrorCard } from "../../components/RequestErrorCard";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
 import { PasswordField } from "../../features/auth/components/CredentialFields";
 import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
 import { ExportAllRecordsButton } from "../../features/recordExport/components/ExportAllRecordsButton";
-import { endSession } from "../../features/session/sessionThunks";
-import { useRequestDeletionMutation } from "../../features/settings/api";
+import { requestDeletion } from "../../features/settings/requestDeletion";
 import { useAppDispatch } from "../../store/hooks";
 
 export function DataDeletionScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const [requestDeletion] = useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordConfirmationSchema),
@@ -28,9 +25,7 @@ export function DataDeletionScreen(): ReactElement {
   });
   const submission = useFormSubmission(form, async (values) => {
     setIsConfirming(false);
-    await requestDeletion(values).unwrap();
-    await dispatch(endSession({ keepUnsyncedWork: false }));
-    showToast("Deletion requested. Your account is locked.");
+    await dispatch(requestDeletion(values));
   });
 
   return (

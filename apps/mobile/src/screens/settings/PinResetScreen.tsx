@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { emailCodeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -21,12 +22,13 @@ export function PinResetScreen({ navigation, route }: MainScreenProps<"PinReset"
   const { challengeId } = route.params;
   const { email } = useProfessional();
   const [resetPin] = useResetPinMutation();
+  const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: "", pin: "", repeatedPin: "" },
   });
   const submission = useFormSubmission(form, async ({ code, pin }) => {
-    await resetPin({ challengeId, code, pin }).unwrap();
+    await resetPin({ challengeId, code, pin, idempotencyKey }).unwrap();
     showToast("PIN saved.");
     navigation.goBack();
   });

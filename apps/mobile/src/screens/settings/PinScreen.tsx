@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordConfirmationSchema, pinSchema } from "@rubrica/clinical/accounts";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -16,7 +16,9 @@ import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement {
-  const { hasPin } = useProfessional();
+  const professional = useProfessional();
+  // Fixed at mount: a first PIN whose response was lost must be retried with the same fields.
+  const [hasPin] = useState(professional.hasPin);
   const [setPin] = useSetPinMutation();
   const formSchema = newPinSchema.safeExtend({
     ...passwordConfirmationSchema.shape,

@@ -5,18 +5,30 @@ import {
   buildProfessional,
   createMemorySecretStore,
   createTestStore,
+  UNREACHABLE,
 } from "../../../../../test/native/testStore";
-import { endSession, restoreSession, startSession } from "../../features/session/sessionThunks";
+import type { HttpResult } from "../../api/httpClient";
+import {
+  endExpiredSession,
+  endSession,
+  restoreSession,
+  startSession,
+} from "../../features/session/sessionThunks";
+import { requestDeletion } from "../../features/settings/requestDeletion";
 import { startDraft, updateDraft } from "../../features/sync/draftThunks";
 import type { AppStore } from "../createStore";
+import { setProfessional } from "../sessionSlice";
 import { openEncryptedStorage } from "./encryptedStorage";
 import { MAX_CACHE_BYTES, openResponseCache } from "./responseCache";
 
 const EDITOR_KEY = "editor";
 
-async function openStoreWithDraft() {
+async function openStoreWithDraft(...responses: HttpResult[]) {
   const professional = buildProfessional();
-  const { store, services } = await createTestStore({ professional });
+  const { store, services } = await createTestStore({
+    professional,
+    httpClient: async () => responses.shift() ?? UNREACHABLE,
+  });
   store.dispatch(
     startDraft(EDITOR_KEY, {
       body: createEmptyBody("other"),
@@ -97,13 +109,52 @@ test("unsynced work returns with its own account only", async () => {
   expect(listDraftTexts(store)).toEqual(["Unsynced"]);
 });
 
-test("a deletion request wipes unsynced work too", async () => {
-  const { store } = await openStoreWithDraft();
-  await typeText(store, "Unsynced");
+describe("a deletion request", () => {
+  const SIGNED_OUT: HttpResult = {
+    error: { status: 401, code: "signed_out", message: "You are signed out." },
+  };
 
-  await store.dispatch(endSession({ keepUnsyncedWork: false }));
+  async function submitDeletion(store: AppStore) {
+    await typeText(store, "Unsynced");
+    await Promise.allSettled([store.dispatch(requestDeletion({ password: "a password" }))]);
+  }
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  test("wipes unsynced work too", async () => {
+    const { store } = await openStoreWithDraft({ data: "" });
+
+    await submitDeletion(store);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test("wipes it when the response is lost and the retry finds the token revoked", async () => {
+    const { store } = await openStoreWithDraft(UNREACHABLE, SIGNED_OUT);
+    await submitDeletion(store);
+    await submitDeletion(store);
+
+    await store.dispatch(endExpiredSession());
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test("keeps it when the token was revoked before the first attempt", async () => {
+    const { store } = await openStoreWithDraft(SIGNED_OUT);
+    await submitDeletion(store);
+
+    await store.dispatch(endExpiredSession());
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringContaining("/outbox/")]);
+  });
+
+  test("keeps it when a later profile shows that the request never arrived", async () => {
+    const { store, professional } = await openStoreWithDraft(UNREACHABLE);
+    await submitDeletion(store);
+    store.dispatch(setProfessional(professional));
+
+    await store.dispatch(endExpiredSession());
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringContaining("/outbox/")]);
+  });
 });
 
 test("the response cache evicts its oldest responses to stay within its bound", async () => {

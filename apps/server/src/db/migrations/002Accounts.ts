@@ -31,6 +31,7 @@ CREATE TABLE sessions (
   id uuid NOT NULL,
   token_hash bytea NOT NULL UNIQUE,
   signing_secret_hash bytea,
+  replaced_pin_hash text,
   expires_at timestamptz(3) NOT NULL,
   PRIMARY KEY (professional_id, id)
 );
@@ -44,6 +45,7 @@ CREATE TABLE challenges (
   professional_id uuid REFERENCES professionals ON DELETE CASCADE,
   sign_up_details jsonb,
   code_hash bytea,
+  idempotency_key_hash bytea,
   attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz(3) NOT NULL,
   created_at timestamptz(3) NOT NULL

@@ -1,9 +1,8 @@
 import { useEffect } from "react";
-import { showToast } from "../../../components/Toast";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { clearSession, type SessionState } from "../../../store/sessionSlice";
 import { useGetProfileQuery } from "../api";
-import { endSession, restoreSession } from "../sessionThunks";
+import { endExpiredSession, restoreSession } from "../sessionThunks";
 
 /** Restores the stored session, keeps its profile current, and signs out when its token is refused. */
 export function useSessionStatus(): SessionState["status"] {
@@ -13,10 +12,7 @@ export function useSessionStatus(): SessionState["status"] {
 
   useEffect(() => {
     if (status === "restoring") dispatch(restoreSession()).catch(() => dispatch(clearSession()));
-    if (status === "expired") {
-      showToast("You were signed out. Sign in again to continue.", "error");
-      void dispatch(endSession());
-    }
+    if (status === "expired") void dispatch(endExpiredSession());
   }, [dispatch, status]);
 
   return status;
