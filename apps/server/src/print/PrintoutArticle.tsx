@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
+import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
 import type { VNode } from "preact";
 import { BlockSection } from "./BlockSection";
 import { splitClosingBlocks } from "./pagination";
@@ -68,7 +68,8 @@ function Closing({ printout: { issuer, issuance, language }, images }: Props): V
 
 export function PrintoutArticle({ printout, images }: Props): VNode {
   const { title, patient, cancellationNotice, language } = printout;
-  const { leadingBlocks, closingBlocks, isContinuation } = splitClosingBlocks(printout.blocks);
+  const { signedBlocks, replyBlocks } = splitReplyBlocks(printout.blocks);
+  const { leadingBlocks, closingBlocks, isContinuation } = splitClosingBlocks(signedBlocks);
   return (
     <article class="printout">
       <Letterhead printout={printout} images={images} />
@@ -94,6 +95,9 @@ export function PrintoutArticle({ printout, images }: Props): VNode {
         ))}
         <Closing printout={printout} images={images} />
       </div>
+      {replyBlocks.map((block) => (
+        <BlockSection block={block} />
+      ))}
     </article>
   );
 }

@@ -30,10 +30,6 @@ export function isShortBlock(block: PrintoutBlock): boolean {
   return estimateLineCount(listRowTexts(block)) <= MAX_UNBROKEN_LINE_COUNT;
 }
 
-function isHandwritingBlock({ type }: PrintoutBlock): boolean {
-  return type === "signatures" || type === "ruledLines";
-}
-
 type BlockSplit = {
   leadingBlocks: PrintoutBlock[];
   /** These share a page with the issuer's signature. */
@@ -64,7 +60,7 @@ function splitBlock(block: PrintoutBlock): BlockSplit {
 
 /** WebKit ignores `break-before: avoid`, so signatures are wrapped with the content before them. */
 export function splitClosingBlocks(blocks: PrintoutBlock[]): BlockSplit {
-  const contentIndex = blocks.findLastIndex((block) => !isHandwritingBlock(block));
+  const contentIndex = blocks.findLastIndex(({ type }) => type !== "signatures");
   const lastContentBlock = blocks[contentIndex];
   if (!lastContentBlock) return { leadingBlocks: [], closingBlocks: blocks, isContinuation: false };
 

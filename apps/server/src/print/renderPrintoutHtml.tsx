@@ -41,13 +41,9 @@ export async function buildPrintoutPage(tenant: Tenant, printout: Printout): Pro
   };
 }
 
-async function renderPrintoutHtml(tenant: Tenant, printout: Printout): Promise<string> {
-  return renderHtmlPage(await buildPrintoutPage(tenant, printout));
-}
-
 export async function renderPdfSource(tenant: Tenant, printout: Printout): Promise<PdfSource> {
   return {
-    html: await renderPrintoutHtml(tenant, printout),
+    html: renderHtmlPage(await buildPrintoutPage(tenant, printout)),
     fileName: createPdfFileName(printout),
     footerText: formatFooterText(printout),
     language: printout.language,

@@ -38,7 +38,7 @@ const PRINTOUT_STYLESHEET = `
 }
 .printout h1 { margin: 1em 0 0.6em; font: 700 1.8em/1.2 Georgia, "Noto Serif", "Times New Roman", serif; }
 .patient { margin-bottom: 1.6em; padding: 0.7em 1em; border: 0.75pt solid var(--border); border-radius: 4pt; }
-.patient-name { font-size: 1.15em; font-weight: 700; }
+.patient-name { margin-bottom: 0.15em; font-size: 1.15em; font-weight: 700; line-height: 1.25; }
 .patient dl { display: flex; flex-wrap: wrap; gap: 0 1.6em; font-size: 0.9em; }
 .patient dt, .patient dd { display: inline; }
 .printout dt { color: var(--secondary); }
@@ -75,6 +75,7 @@ const PRINTOUT_STYLESHEET = `
 
 .ending { break-before: avoid; break-inside: avoid; }
 .closing { display: flex; flex-direction: row-reverse; align-items: flex-end; gap: 1.6em; padding-top: 1.4em; }
+.ending + .block { margin-top: 1.6em; padding-top: 1.1em; border-top: 0.75pt dashed var(--secondary); }
 .verification { display: flex; flex: 1; align-items: center; gap: 1.1em; font-size: 0.88em; }
 .verification img { flex: none; width: 6.8em; height: 6.8em; }
 .code { font: 700 1.15em Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; white-space: nowrap; }

@@ -36,7 +36,8 @@ const ENGLISH_LABELS = {
   checkCode: "Check",
   unknownCode: "No document has this code. Check each character and try again.",
   issuedTitle: "This document was issued in Rubrica",
-  compareHint: "Compare these details with the document that you were given.",
+  compareHint:
+    "It has not been cancelled. Compare these details with the document that you were given.",
   cancelledHint: "The issuer cancelled this document. Do not accept it.",
   verifyLimits:
     "This page does not show the document's content. The issuer stated their own name and council registration; Rubrica has not checked them.",
@@ -94,7 +95,7 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     checkCode: "Verificar",
     unknownCode: "Nenhum documento tem este código. Confira cada caractere e tente novamente.",
     issuedTitle: "Este documento foi emitido no Rubrica",
-    compareHint: "Compare estes dados com o documento que você recebeu.",
+    compareHint: "Ele não foi cancelado. Compare estes dados com o documento que você recebeu.",
     cancelledHint: "O emissor cancelou este documento. Não o aceite.",
     verifyLimits:
       "Esta página não mostra o conteúdo do documento. O nome e o registro no conselho foram informados pelo emissor; o Rubrica não os conferiu.",

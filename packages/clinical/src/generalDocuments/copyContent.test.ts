@@ -70,8 +70,8 @@ describe("toTemplateContent", () => {
     ["attendance", ["purpose"]],
     ["companion", []],
     ["referral", ["specialty", "recipient", "question"]],
-    ["referral-reply", ["recipient"]],
-    ["consultation-request", ["procedure", "recipient", "questions", "otherQuestions"]],
+    ["referral-reply", []],
+    ["consultation-request", ["procedure", "questions", "otherQuestions"]],
     ["report", []],
     ["insurer-letter", ["item", "risk"]],
     ["fitness", ["activity"]],
@@ -99,6 +99,28 @@ describe("toTemplateContent", () => {
     };
     const { fields, blankValues } = toTemplateContent(source, context);
     expect([fields.site, blankValues]).toEqual(["Tooth [[Tooth]]", {}]);
+  });
+
+  it("removes a companion and a diagnosis that the notes repeat", () => {
+    const source = {
+      ...createCompleteContent("companion", { companion: "Rui Teste", diagnosis: "Epilepsy" }),
+      bodyText: "Rui Teste was told about the epilepsy.",
+    };
+    expect(toTemplateContent(source, context).bodyText).toBe(
+      "[[Companion's name]] was told about the [[Diagnosis or ICD code]].",
+    );
+  });
+
+  it("gives each tooth one blank across all texts", () => {
+    const source = {
+      ...createCompleteContent("letter"),
+      title: "About tooth 36",
+      bodyText: "Restore tooth 16. Extract tooth 36.",
+    };
+    expect(toTemplateContent(source, context)).toMatchObject({
+      title: "About tooth [[Tooth]]",
+      bodyText: "Restore tooth [[Tooth 2]]. Extract tooth [[Tooth]].",
+    });
   });
 
   it("keeps the wording of a template that was written without a patient", () => {
@@ -145,8 +167,12 @@ describe("replacePatientDetails", () => {
     ["Still on sertraline 50 mg and Losartan.", "Still on [[Medicine]]."],
     [
       "Extraction of tooth 36; dentes 11, 21 e 22",
-      "Extraction of tooth [[Tooth]]; dentes [[Tooth]]",
+      "Extraction of tooth [[Tooth]]; dentes [[Tooth 2]]",
     ],
+    ["Stop losartan; keep sertraline.", "Stop [[Medicine]]; keep [[Medicine 2]]."],
+    ["Seen on 3 March 2026 and 04/03/2026", "Seen on [[Date]] and [[Date 2]]"],
+    ["Operada em 3 de março de 2026", "Operada em [[Date]]"],
+    ["Take 1-0-1 for 10 days", "Take 1-0-1 for 10 days"],
     ["{{patient.name}} for [[Dias]]\n\nINR <3.5", "{{patient.name}} for [[Dias]]\n\nINR <3.5"],
   ])("turns %j into %j", (text, expected) => {
     expect(replacePatientDetails(text, zeliaContext)).toBe(expected);

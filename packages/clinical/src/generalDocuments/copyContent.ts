@@ -1,4 +1,4 @@
-import type { DocumentContext } from "../printouts";
+import type { DocumentContext, LabelledValue } from "../printouts";
 import { listKindFields } from "./catalog";
 import {
   createEmptyContent,
@@ -9,7 +9,7 @@ import {
 import type { FieldDefinition, FieldScope } from "./definition";
 import { hasValue, isFieldApplicable, readText } from "./fieldValues";
 import { listBlankNamesInTexts } from "./mergeFields";
-import { replacePatientDetails } from "./patientDetails";
+import { createDetailReplacer } from "./patientDetails";
 import { readPlanRows } from "./rows";
 import { mapTypedTexts } from "./typedTexts";
 
@@ -65,6 +65,13 @@ export function copyGeneralContent(
   };
 }
 
+/** The one-line values that a template drops, such as a companion's name. Its text may repeat them. */
+function listPatientValues({ kind, fields }: GeneralContent): LabelledValue[] {
+  return listKindFields(kind)
+    .filter(({ type, scope }) => scope === "patient" && (type === "line" || type === "diagnosis"))
+    .map(({ key, label }) => ({ label, value: readText(fields[key]) }));
+}
+
 /** `context` is that of the patient whom `source` was written for, or null if there was none. */
 export function toTemplateContent(
   source: GeneralContent,
@@ -77,7 +84,7 @@ export function toTemplateContent(
   if (listBlankNamesInTexts([site]).length > 0) template.fields.site = site;
   if (rows) template.fields.rows = readPlanRows(rows).map((row) => ({ ...row, teeth: "" }));
   return context
-    ? mapTypedTexts(template, (text) => replacePatientDetails(text, context))
+    ? mapTypedTexts(template, createDetailReplacer(context, listPatientValues(source)))
     : template;
 }
 

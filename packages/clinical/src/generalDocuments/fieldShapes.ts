@@ -53,13 +53,22 @@ function listShapeEntries(field: FieldDefinition): [key: string, shape: z.ZodTyp
   return entries;
 }
 
+/** The keys of `content.fields` that the kind lacks. Only the API can write one. */
+export function listUnknownFieldKeys({
+  kind,
+  fields,
+}: Pick<GeneralContent, "kind" | "fields">): string[] {
+  const shapesByKey = new Map(listKindFields(kind).flatMap(listShapeEntries));
+  return Object.keys(fields).filter((key) => !shapesByKey.has(key));
+}
+
 /** Names each key of `content.fields` that the kind lacks or that has the wrong type. */
 export function validateFieldShapes({ kind, fields }: GeneralContent): FieldErrors {
   const kindFields = listKindFields(kind);
   const shapesByKey = new Map(kindFields.flatMap(listShapeEntries));
   const errors: FieldErrors = {};
 
-  const unknownKeys = Object.keys(fields).filter((key) => !shapesByKey.has(key));
+  const unknownKeys = listUnknownFieldKeys({ kind, fields });
   if (unknownKeys.length > 0) {
     const knownKeys = kindFields.map((field) => field.key).join(", ");
     errors.fields = `This kind has no field “${unknownKeys.join("”, “")}”. Its fields are ${knownKeys}.`;

@@ -4,6 +4,7 @@ export * from "./content";
 export * from "./copyContent";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
 export { formatFee, sumFees } from "./fees";
+export { listUnknownFieldKeys } from "./fieldShapes";
 export {
   applyFieldChanges,
   hasValue,
@@ -29,6 +30,7 @@ export {
 } from "./mergeFields";
 export { containsPatientName, replacePatientDetails } from "./patientDetails";
 export {
+  isPlanRowFilled,
   readPlanRows,
   readSections,
   splitTeeth,

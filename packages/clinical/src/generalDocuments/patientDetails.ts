@@ -1,58 +1,24 @@
 import { formatAge, formatLongDate, formatShortDate, languageSchema } from "../common";
-import type { DocumentContext } from "../printouts";
+import type { DocumentContext, LabelledValue } from "../printouts";
 import { listOfferedMedicines } from "./historyFields";
 import { formatBlank, formatMergeField, PLACEHOLDER_PATTERN } from "./mergeFields";
+import {
+  createIdentifierPattern,
+  createListPattern,
+  createLiteralPattern,
+  createPhonePattern,
+  DATE_PATTERN,
+  foldCharacters,
+} from "./textPatterns";
 
 type DetailRule = {
   /** Regular expression source without capture groups, matched against folded text. */
   pattern: string;
-  replacement: string;
   /** A lone name may also be a word ("Dias", "Rose"), so it must start with a capital. */
   needsCapital?: boolean;
-};
+} & ({ mergeFieldName: string } | { blankName: string });
 
 const NAME_PARTICLES = ["da", "das", "de", "do", "dos", "e", "van", "von"];
-const LIST_SEPARATOR = "(?:[,;]\\s*|,?\\s+(?:and|e)\\s+|\\n)";
-const MIN_IDENTIFIER_LENGTH = 5;
-
-/** Lower case without accents. Unlike `foldText` it keeps every character's index. */
-function foldCharacters(text: string): string {
-  return text
-    .replace(/[‘’ʼ]/g, "'")
-    .replace(/[^\s\da-z]/g, (character) => character.normalize("NFD").toLowerCase().charAt(0));
-}
-
-function createLiteralPattern(texts: readonly string[]): string {
-  return texts
-    .filter(Boolean)
-    .sort((first, second) => second.length - first.length)
-    .map((text) =>
-      foldCharacters(text)
-        .replace(/[.*+?^${}()|[\]\\]/g, "\\$&")
-        .replace(/\s+/g, "\\s+"),
-    )
-    .join("|");
-}
-
-function createListPattern(itemPattern: string): string {
-  return itemPattern && `(?:${itemPattern})(?:${LIST_SEPARATOR}(?:${itemPattern}))*`;
-}
-
-/** Matches the letters and digits of `identifier` with any punctuation between them. */
-function createIdentifierPattern(identifier: string): string {
-  const characters = foldCharacters(identifier).match(/[a-z\d]/g) ?? [];
-  return characters.length < MIN_IDENTIFIER_LENGTH ? "" : characters.join("[ ()./-]{0,2}");
-}
-
-/** Matches an E.164 number with or without its country and area codes. */
-function createPhonePattern(phone: string): string {
-  const digits = phone.replace(/\D/g, "");
-  const suffixes = [0, 1, 2, 3, 4].map((start) => createIdentifierPattern(digits.slice(start)));
-  return suffixes
-    .filter(Boolean)
-    .map((suffix) => `[+(]?${suffix}`)
-    .join("|");
-}
 
 function listNameParts(name: string): string[] {
   return foldCharacters(name)
@@ -65,20 +31,20 @@ function listNameRules(name: string): DetailRule[] {
   const anyPart = createLiteralPattern(nameParts);
   const particle = `(?:(?:${NAME_PARTICLES.join("|")})\\s+)?`;
   return [
-    { pattern: createLiteralPattern([name]), replacement: formatMergeField("patient.name") },
+    { pattern: createLiteralPattern([name]), mergeFieldName: "patient.name" },
     {
       pattern: anyPart && `(?:${anyPart})(?:\\s+${particle}(?:${anyPart}))+`,
-      replacement: formatMergeField("patient.name"),
+      mergeFieldName: "patient.name",
     },
     {
       pattern: createLiteralPattern(nameParts.slice(0, 1)),
-      replacement: formatMergeField("patient.firstName"),
+      mergeFieldName: "patient.firstName",
       needsCapital: true,
     },
     // A lone surname may belong to a relative or a colleague, so it is asked for, not merged.
     {
       pattern: createLiteralPattern(nameParts.slice(1)),
-      replacement: formatBlank("Surname"),
+      blankName: "Surname",
       needsCapital: true,
     },
   ];
@@ -95,20 +61,24 @@ function listBlankRules(context: DocumentContext): DetailRule[] {
   return [
     {
       pattern: `${years}(?=[ -]year[ -]old)|(?<=aged? )${years}`,
-      replacement: formatBlank("Age in years"),
+      blankName: "Age in years",
     },
     {
       pattern: createListPattern(drug && `(?:${drug})(?:\\s+\\d[\\d.,]*\\s*(?:mcg|mg|g|ml))?`),
-      replacement: formatBlank("Medicine"),
+      blankName: "Medicine",
     },
     {
       pattern: `(?<=(?:tooth|teeth|dentes?) )${createListPattern("[1-8][1-8]")}`,
-      replacement: formatBlank("Tooth"),
+      blankName: "Tooth",
     },
+    { pattern: DATE_PATTERN, blankName: "Date" },
   ];
 }
 
-function listDetailRules(context: DocumentContext): DetailRule[] {
+function listDetailRules(
+  context: DocumentContext,
+  patientValues: readonly LabelledValue[],
+): DetailRule[] {
   const { patient, professional, today } = context;
   const { birthDate } = patient;
   const languages = languageSchema.options;
@@ -132,13 +102,25 @@ function listDetailRules(context: DocumentContext): DetailRule[] {
   };
   const fieldRules = Object.entries(patternsByField).map(([name, pattern]) => ({
     pattern,
-    replacement: formatMergeField(name),
+    mergeFieldName: name,
   }));
-  return [...fieldRules, ...listNameRules(patient.name), ...listBlankRules(context)];
+  const valueRules = patientValues.map(({ label, value }) => ({
+    pattern: createLiteralPattern([value.trim()]),
+    blankName: label,
+  }));
+  return [
+    ...fieldRules,
+    ...valueRules,
+    ...listNameRules(patient.name),
+    ...listBlankRules(context),
+  ].filter((rule) => rule.pattern !== "");
 }
 
-function applyRules(text: string, candidateRules: readonly DetailRule[]): string {
-  const rules = candidateRules.filter((rule) => rule.pattern !== "");
+function applyRules(
+  text: string,
+  rules: readonly DetailRule[],
+  getPlaceholder: (rule: DetailRule, matchedText: string) => string,
+): string {
   const ruleGroups = rules.map((rule) => `(${rule.pattern})`).join("|");
   // Existing placeholders match first and in no group, which leaves them unchanged.
   const pattern = new RegExp(
@@ -152,15 +134,37 @@ function applyRules(text: string, candidateRules: readonly DetailRule[]): string
     const rule = rules.find((_rule, ruleIndex) => match[ruleIndex + 1] !== undefined);
     const initial = text.charAt(match.index);
     if (!rule || (rule.needsCapital && initial !== initial.toUpperCase())) continue;
-    result += text.slice(endIndex, match.index) + rule.replacement;
+    result += text.slice(endIndex, match.index) + getPlaceholder(rule, match[0]);
     endIndex = match.index + match[0].length;
   }
   return result + text.slice(endIndex);
 }
 
-/** Turns the patient's details in `text` back into merge fields, ignoring case and accents. */
+/**
+ * Returns a function that turns the patient's details in one document's texts into merge fields and
+ * blanks, ignoring case and accents. Each of `patientValues` becomes a blank named by its label.
+ */
+export function createDetailReplacer(
+  context: DocumentContext,
+  patientValues: readonly LabelledValue[],
+): (text: string) => string {
+  const rules = listDetailRules(context, patientValues);
+  const matchesByBlankName = new Map<string, string[]>();
+
+  // Different values get numbered blanks, or one answer would fill in for two teeth or medicines.
+  function getPlaceholder(rule: DetailRule, matchedText: string): string {
+    if ("mergeFieldName" in rule) return formatMergeField(rule.mergeFieldName);
+    const matches = [...new Set([...(matchesByBlankName.get(rule.blankName) ?? []), matchedText])];
+    matchesByBlankName.set(rule.blankName, matches);
+    const index = matches.indexOf(matchedText);
+    return formatBlank(index === 0 ? rule.blankName : `${rule.blankName} ${index + 1}`);
+  }
+
+  return (text) => text && applyRules(text.normalize("NFC"), rules, getPlaceholder);
+}
+
 export function replacePatientDetails(text: string, context: DocumentContext): string {
-  return text && applyRules(text.normalize("NFC"), listDetailRules(context));
+  return createDetailReplacer(context, [])(text);
 }
 
 export function containsPatientName(text: string, patientName: string): boolean {

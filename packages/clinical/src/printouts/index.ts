@@ -3,3 +3,4 @@ export * from "./issuance";
 export * from "./labels";
 export * from "./pdfSource";
 export * from "./printout";
+export * from "./replyBlocks";

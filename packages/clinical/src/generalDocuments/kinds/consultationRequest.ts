@@ -3,7 +3,7 @@ import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
 import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
-import { createHistoryFields, PROCEDURE_FIELD, RECIPIENT_FIELD } from "./sharedFields";
+import { createHistoryFields, PATIENT_CLINICIAN_FIELD, PROCEDURE_FIELD } from "./sharedFields";
 
 const REPLY_LINE_COUNT = 5;
 
@@ -84,7 +84,7 @@ export const consultationRequest = defineKind({
           scope: "document",
           limit: "notPast",
         },
-        RECIPIENT_FIELD,
+        PATIENT_CLINICIAN_FIELD,
       ],
     },
     {

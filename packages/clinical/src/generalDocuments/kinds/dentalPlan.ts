@@ -79,9 +79,9 @@ export const dentalPlan = defineKind({
         type: "table",
         title: null,
         columns: [
-          { label: wording.teeth, align: "left", widthPercent: 22 },
-          { label: wording.procedure, align: "left", widthPercent: 44 },
-          { label: wording.fee, align: "right", widthPercent: 34 },
+          { label: wording.teeth, align: "left", widthPercent: 21 },
+          { label: wording.procedure, align: "left", widthPercent: 43 },
+          { label: wording.fee, align: "right", widthPercent: 36 },
         ],
         rows: rows.map((row) => [
           splitTeeth(row.teeth).join(", ") || "–",

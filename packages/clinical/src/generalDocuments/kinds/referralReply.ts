@@ -1,7 +1,7 @@
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
-import { createHistoryFields, RECIPIENT_FIELD } from "./sharedFields";
+import { createHistoryFields, PATIENT_CLINICIAN_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
@@ -32,7 +32,7 @@ export const referralReply = defineKind({
   professions: ["doctor"],
   title: { en: "Reply to a referral", "pt-BR": "Contrarreferência" },
   cards: [
-    { title: "Reply to", fields: [RECIPIENT_FIELD] },
+    { title: "Reply to", fields: [PATIENT_CLINICIAN_FIELD] },
     {
       title: "Assessment",
       fields: [

@@ -34,6 +34,12 @@ export const RECIPIENT_FIELD: FieldDefinition<"recipient"> = {
   inputKind: "name",
 };
 
+/** A recipient who already treats this patient, and so must not get the next patient's letter. */
+export const PATIENT_CLINICIAN_FIELD: FieldDefinition<"recipient"> = {
+  ...RECIPIENT_FIELD,
+  scope: "narrative",
+};
+
 export const SPECIALTY_FIELD: FieldDefinition<"specialty"> = {
   key: "specialty",
   type: "line",

@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { TextField } from "../../../components/TextField";
 import { ToothChartSheet } from "../../../components/ToothChartSheet";
 
-const TOOTH_BLANK_NAME = /^(tooth|teeth|dentes?)$/i;
+const TOOTH_BLANK_NAME = /^(tooth|teeth|dentes?)( \d+)?$/i;
 
 type Props = {
   names: readonly string[];

@@ -1,4 +1,8 @@
-import { getKindDefinition, listBlankNames } from "@rubrica/clinical/generalDocuments";
+import {
+  getKindDefinition,
+  listBlankNames,
+  listUnknownFieldKeys,
+} from "@rubrica/clinical/generalDocuments";
 import { memo, useCallback, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
@@ -12,6 +16,7 @@ import { FieldsCard } from "./FieldsCard";
 import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
 import { PatientSignatureCard } from "./PatientSignatureCard";
+import { UnknownFieldsNotice } from "./UnknownFieldsNotice";
 
 const TitleField = memo(TextField);
 
@@ -28,6 +33,7 @@ export function GeneralDocumentEditor({
   const definition = getKindDefinition(body.kind);
   const isLetter = (body.kind ?? "letter") === "letter";
   const blankNames = target ? listBlankNames(body) : [];
+  const unknownKeys = listUnknownFieldKeys(body);
 
   const titleProps = {
     value: body.title,
@@ -45,7 +51,15 @@ export function GeneralDocumentEditor({
 
   return (
     <LastFocusProvider>
-      <FieldError message={errors.fields ?? errors.patientSignature} />
+      {unknownKeys.length > 0 ? (
+        <UnknownFieldsNotice
+          fields={body.fields}
+          unknownKeys={unknownKeys}
+          onChange={(fields) => onChange({ fields })}
+        />
+      ) : (
+        <FieldError message={errors.fields ?? errors.patientSignature} />
+      )}
       {blankNames.length > 0 && (
         <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
           <BlankFields

@@ -9,7 +9,10 @@ import type { FieldEditorProps } from "../fieldEditorProps";
 type Props = FieldEditorProps<FieldOfType<"multiChoice">>;
 
 export function MultiChoiceField({ field, value, onChange, errors }: Props): ReactElement {
-  const chosenValues = readStrings(value);
+  // Drops a value that is no option, which a draft written through the API may hold.
+  const chosenValues = readStrings(value).filter((chosenValue) =>
+    field.options.some((option) => option.value === chosenValue),
+  );
 
   function toggleOption(optionValue: string, isChecked: boolean): void {
     const otherValues = chosenValues.filter((chosenValue) => chosenValue !== optionValue);

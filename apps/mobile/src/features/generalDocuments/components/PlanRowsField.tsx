@@ -2,12 +2,13 @@ import { MAX_LIST_LENGTH } from "@rubrica/clinical/common";
 import {
   formatFee,
   hasValue,
+  isPlanRowFilled,
   readPlanRows,
   splitTeeth,
   sumFees,
   type PlanRow,
 } from "@rubrica/clinical/generalDocuments";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -29,9 +30,15 @@ export function PlanRowsField({
   isTemplate,
 }: FieldEditorProps): ReactElement {
   const { documentLanguage } = useProfessional();
+  const [addedIndex, setAddedIndex] = useState<number | null>(null);
   const rows = readPlanRows(value);
   const path = `fields.${field.key}`;
   const totalCents = sumFees(rows.map((row) => row.fee).filter(hasValue));
+
+  function addRow(): void {
+    setAddedIndex(rows.length);
+    onChange([...rows, { teeth: "", procedure: "", fee: "" }]);
+  }
 
   function changeRow(changedRow: PlanRow, changes: Partial<PlanRow>): void {
     onChange(rows.map((row) => (row === changedRow ? { ...row, ...changes } : row)));
@@ -45,10 +52,12 @@ export function PlanRowsField({
           name={`Item ${index + 1}`}
           items={rows}
           index={index}
+          hasContent={isPlanRowFilled(row)}
           onChange={onChange}
         >
           <TextField
             label="Procedure"
+            autoFocus={index === addedIndex}
             value={row.procedure}
             onChangeText={(procedure) => changeRow(row, { procedure })}
             error={errors[`${path}.${index}.procedure`]}
@@ -90,7 +99,7 @@ export function PlanRowsField({
         icon="add"
         label="Add procedure"
         disabled={rows.length >= MAX_LIST_LENGTH}
-        onPress={() => onChange([...rows, { teeth: "", procedure: "", fee: "" }])}
+        onPress={addRow}
       />
       <Row wrap accessible role="status" style={styles.total}>
         <AppText variant="bodyStrong" color="accent">

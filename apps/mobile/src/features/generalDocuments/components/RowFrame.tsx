@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { ItemControls } from "../../../components/ItemControls";
 import { Row } from "../../../components/Row";
 import { colors, spacing } from "../../../theme";
@@ -10,20 +11,52 @@ type Props<Item> = {
   items: Item[];
   index: number;
   onChange: (items: Item[]) => void;
+  /** Makes the removal of this row ask for confirmation. */
+  hasContent: boolean;
   children: ReactNode;
 };
 
 /** One reorderable row of a form: its name, its controls and its fields. */
-export function RowFrame<Item>({ name, children, ...controlProps }: Props<Item>): ReactElement {
+export function RowFrame<Item>({
+  name,
+  items,
+  index,
+  onChange,
+  hasContent,
+  children,
+}: Props<Item>): ReactElement {
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const itemName = name.toLowerCase();
+
+  function changeItems(nextItems: Item[]): void {
+    if (hasContent && nextItems.length < items.length) setIsConfirmingRemoval(true);
+    else onChange(nextItems);
+  }
+
+  function removeItem(): void {
+    setIsConfirmingRemoval(false);
+    onChange(items.filter((_item, itemIndex) => itemIndex !== index));
+  }
+
   return (
     <View role="group" aria-label={name} style={styles.frame}>
       <Row>
         <AppText variant="item" style={styles.name}>
           {name}
         </AppText>
-        <ItemControls {...controlProps} itemName={name.toLowerCase()} />
+        <ItemControls items={items} index={index} itemName={itemName} onChange={changeItems} />
       </Row>
       {children}
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          isDestructive
+          title={`Remove ${itemName}?`}
+          message="What you wrote in it will be lost."
+          confirmLabel="Remove"
+          onConfirm={removeItem}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
     </View>
   );
 }

@@ -8,7 +8,6 @@ import {
 import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { FieldError } from "../../../components/FieldError";
 import { Row } from "../../../components/Row";
 import { TextField } from "../../../components/TextField";
@@ -31,7 +30,7 @@ export function SectionsField({
 }: FieldEditorProps): ReactElement {
   const sections = readSections(value);
   const path = `fields.${field.key}`;
-  const [sectionsAfterRemoval, setSectionsAfterRemoval] = useState<LetterSection[] | null>(null);
+  const [addedIndex, setAddedIndex] = useState<number | null>(null);
 
   function changeSection(changedSection: LetterSection, changes: Partial<LetterSection>): void {
     onChange(
@@ -41,13 +40,8 @@ export function SectionsField({
     );
   }
 
-  function rearrangeSections(nextSections: LetterSection[]): void {
-    const removedSection = sections.find((section) => !nextSections.includes(section));
-    if (hasValue(removedSection?.text)) setSectionsAfterRemoval(nextSections);
-    else onChange(nextSections);
-  }
-
   function addSection(style: SectionStyle): void {
+    setAddedIndex(sections.length);
     onChange([...sections, { heading: "", style, text: "" }]);
   }
 
@@ -59,10 +53,12 @@ export function SectionsField({
           name={`Section ${index + 1}`}
           items={sections}
           index={index}
-          onChange={rearrangeSections}
+          hasContent={hasValue(section.text)}
+          onChange={onChange}
         >
           <TextField
             label="Heading"
+            autoFocus={index === addedIndex}
             value={section.heading}
             onChangeText={(heading) => changeSection(section, { heading })}
             error={errors[`${path}.${index}.heading`]}
@@ -105,19 +101,6 @@ export function SectionsField({
             onPress={() => addSection("bullets")}
           />
         </Row>
-      )}
-      {sectionsAfterRemoval && (
-        <ConfirmSheet
-          isDestructive
-          title="Remove this section?"
-          message="What you wrote in it will be lost."
-          confirmLabel="Remove"
-          onConfirm={() => {
-            onChange(sectionsAfterRemoval);
-            setSectionsAfterRemoval(null);
-          }}
-          onClose={() => setSectionsAfterRemoval(null)}
-        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
+import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
@@ -18,6 +18,7 @@ export function PrintoutView({ printout }: Props): ReactElement {
   const { language, letterhead, patient, issuer, issuance, cancellationNotice } = printout;
   const credentials = joinParts([issuer.specialty, issuer.registration], "\n");
   const contactLine = joinParts([letterhead.line, issuer.phone], "\n");
+  const { signedBlocks, replyBlocks } = splitReplyBlocks(printout.blocks);
   return (
     <Card role="article" style={styles.page}>
       <Row style={styles.letterhead}>
@@ -54,7 +55,7 @@ export function PrintoutView({ printout }: Props): ReactElement {
         ))}
       </View>
 
-      {printout.blocks.map((block, index) => (
+      {signedBlocks.map((block, index) => (
         <BlockView key={index} block={block} />
       ))}
 
@@ -64,6 +65,9 @@ export function PrintoutView({ printout }: Props): ReactElement {
         ) : null}
       </SignatureLine>
       {issuance && <IssuanceView issuance={issuance} language={language} />}
+      {replyBlocks.map((block, index) => (
+        <BlockView key={index} block={block} />
+      ))}
     </Card>
   );
 }

@@ -14,7 +14,11 @@ export function TableBlock({ block: { columns, rows, footer } }: Props): ReactEl
         role={section === "header" ? "columnheader" : "cell"}
         variant={section === "body" ? "secondary" : "label"}
         color="text"
-        style={[styles.cell, { width: `${widthPercent}%`, textAlign: align }]}
+        style={[
+          styles.cell,
+          index < columns.length - 1 && styles.innerCell,
+          { width: `${widthPercent}%`, textAlign: align },
+        ]}
       >
         {cells[index]}
       </AppText>
@@ -45,5 +49,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.cardBorder },
   header: { borderColor: colors.text },
   footer: { borderTopWidth: 1, borderBottomWidth: 0, borderColor: colors.text },
-  cell: { paddingVertical: spacing.xs, paddingHorizontal: spacing.xxs },
+  cell: { paddingVertical: spacing.xs },
+  innerCell: { paddingRight: spacing.xs },
 });

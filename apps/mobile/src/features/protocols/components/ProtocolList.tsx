@@ -21,7 +21,7 @@ function describeProtocol(protocol: Protocol): string {
     formatPartCount(protocol.examItems.length, "exam"),
     formatPartCount(protocol.templateIds.length, "document"),
   ];
-  return `${protocol.indication}\n${joinParts(partCounts, ", ") || "Empty"}`;
+  return `${joinParts(partCounts, ", ") || "Empty"}\n${protocol.indication}`;
 }
 
 type Props = { onSelect: (protocol: Protocol) => void; pendingProtocolId?: string | null };
