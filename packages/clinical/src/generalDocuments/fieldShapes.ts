@@ -2,7 +2,7 @@ import { z } from "zod";
 import { MAX_FIELD_LENGTH, type FieldErrors } from "../common";
 import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
-import type { FieldDefinition, FieldType } from "./definition";
+import type { FieldDefinition, FieldType, FormCard } from "./definition";
 import { sectionStyleSchema } from "./rows";
 
 const LINE_LENGTH_MESSAGE = `Use at most ${MAX_FIELD_LENGTH} characters.`;
@@ -51,6 +51,12 @@ function listShapeEntries(field: FieldDefinition): [key: string, shape: z.ZodTyp
   if (field.type === "medicines" && field.hasAmounts)
     entries.push(["medicineAmounts", amountsShape]);
   return entries;
+}
+
+/** The keys of `fields` that the form needs to draw `card`. */
+export function listCardValueKeys(card: FormCard): string[] {
+  const ownKeys = card.fields.flatMap(listShapeEntries).map(([key]) => key);
+  return [...ownKeys, ...card.fields.flatMap(({ condition }) => condition?.key ?? [])];
 }
 
 /** The keys of `content.fields` that the kind lacks. Only the API can write one. */

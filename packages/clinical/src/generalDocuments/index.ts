@@ -4,7 +4,7 @@ export * from "./content";
 export * from "./copyContent";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
 export { formatFee, sumFees } from "./fees";
-export { listUnknownFieldKeys } from "./fieldShapes";
+export { listCardValueKeys, listUnknownFieldKeys } from "./fieldShapes";
 export {
   applyFieldChanges,
   hasValue,

@@ -3,6 +3,7 @@ import {
   hasValue,
   isFieldApplicable,
   isTemplateField,
+  listCardValueKeys,
   type FieldDefinition,
   type FieldValues,
   type FormCard,
@@ -10,6 +11,7 @@ import {
 import { formatAllergies } from "@rubrica/clinical/patients";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
 import { FieldError } from "../../../components/FieldError";
@@ -26,6 +28,14 @@ type Props = Omit<BodyEditorProps, "body"> & {
   diagnosisConsent: boolean;
   onFieldChange: FieldChangeHandler;
 };
+
+/** Ignores the other cards' values, so that a keystroke renders only its own card. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    shallowEqual({ ...previous, fields: null }, { ...next, fields: null }) &&
+    listCardValueKeys(next.card).every((key) => previous.fields[key] === next.fields[key])
+  );
+}
 
 /** One titled card of a kind's definition. Null when none of its fields applies. */
 export const FieldsCard = memo(function FieldsCard({
@@ -95,7 +105,7 @@ export const FieldsCard = memo(function FieldsCard({
       </View>
     </Card>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.md },

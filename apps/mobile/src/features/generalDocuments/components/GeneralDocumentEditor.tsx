@@ -19,6 +19,7 @@ import { PatientSignatureCard } from "./PatientSignatureCard";
 import { UnknownFieldsNotice } from "./UnknownFieldsNotice";
 
 const TitleField = memo(TextField);
+const BodyTextField = memo(MergeTextField);
 
 /** The form of every general document, drawn from the definition of `body.kind`. */
 export function GeneralDocumentEditor({
@@ -30,6 +31,7 @@ export function GeneralDocumentEditor({
   const { documentLanguage } = useProfessional();
   const changeField = useFieldChanges(body.fields, onChange);
   const changeTitle = useCallback((title: string) => onChange({ title }), [onChange]);
+  const changeText = useCallback((bodyText: string) => onChange({ bodyText }), [onChange]);
   const definition = getKindDefinition(body.kind);
   const isLetter = (body.kind ?? "letter") === "letter";
   const blankNames = target ? listBlankNames(body) : [];
@@ -43,7 +45,7 @@ export function GeneralDocumentEditor({
   } as const;
   const textProps = {
     value: body.bodyText,
-    onChangeText: (bodyText: string) => onChange({ bodyText }),
+    onChangeText: changeText,
     error: errors.bodyText,
     isTemplate: target === null,
     multiline: true,
@@ -73,7 +75,7 @@ export function GeneralDocumentEditor({
       {isLetter && (
         <Card title="Your letter" subtitle="It prints exactly as you type it.">
           <TitleField {...titleProps} label="Title" />
-          <MergeTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
+          <BodyTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
         </Card>
       )}
       {definition.cards.map((card) => (
@@ -90,7 +92,7 @@ export function GeneralDocumentEditor({
       ))}
       {!isLetter && (
         <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
-          <MergeTextField {...textProps} label="Notes to print" />
+          <BodyTextField {...textProps} label="Notes to print" />
           <TitleField
             {...titleProps}
             label="Printed title"

@@ -65,7 +65,7 @@ export function MedicinesField({
                 hint={
                   context.currentMedicines.includes(medicine)
                     ? undefined
-                    : "Duration not stated. Tick it if it is still taken."
+                    : "Tick it if it is still taken."
                 }
                 isChecked={ticked !== undefined}
                 onChange={(isChecked) => changeMedicine(medicine, isChecked ? "" : null)}

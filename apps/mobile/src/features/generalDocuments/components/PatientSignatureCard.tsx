@@ -4,12 +4,34 @@ import {
   type GeneralContent,
 } from "@rubrica/clinical/generalDocuments";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
-import { useState, type ReactElement } from "react";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { BlockView } from "../../printout/components/BlockView";
 import { SignatureSheet } from "./SignatureSheet";
+
+type PromptProps = { problem: string | undefined; onStart: () => void };
+
+const SignaturePrompt = memo(function SignaturePrompt({
+  problem,
+  onStart,
+}: PromptProps): ReactElement {
+  return (
+    <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
+      <Button
+        variant="tinted"
+        icon="create-outline"
+        label="Sign on the screen"
+        disabled={problem !== undefined}
+        onPress={onStart}
+      />
+      {problem !== undefined && (
+        <AppText variant="secondary">Finish the consent before it is signed. {problem}</AppText>
+      )}
+    </Card>
+  );
+});
 
 type Props = {
   content: GeneralContent;
@@ -19,6 +41,7 @@ type Props = {
 
 export function PatientSignatureCard({ content, context, onChange }: Props): ReactElement {
   const [isSigning, setIsSigning] = useState(false);
+  const startSigning = useCallback(() => setIsSigning(true), []);
   const { title, blocks } = buildGeneralDocument(content, context);
   const signatureBlock = blocks.find((block) => block.type === "signatures");
   // Signing waits for a complete document, because correcting it would clear the signature.
@@ -34,19 +57,8 @@ export function PatientSignatureCard({ content, context, onChange }: Props): Rea
   }
 
   return (
-    <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
-      <Button
-        variant="tinted"
-        icon="create-outline"
-        label="Sign on the screen"
-        disabled={firstProblem !== undefined}
-        onPress={() => setIsSigning(true)}
-      />
-      {firstProblem !== undefined && (
-        <AppText variant="secondary">
-          Finish the consent before it is signed. {firstProblem}
-        </AppText>
-      )}
+    <>
+      <SignaturePrompt problem={firstProblem} onStart={startSigning} />
       {isSigning && (
         <SignatureSheet
           title={title}
@@ -59,6 +71,6 @@ export function PatientSignatureCard({ content, context, onChange }: Props): Rea
           onClose={() => setIsSigning(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
