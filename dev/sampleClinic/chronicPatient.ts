@@ -55,7 +55,7 @@ export async function seedChronicPatient(account: SampleAccount): Promise<void> 
     email: "maria.duarte@example.test",
     phone: "(11) 95555-0142",
     noKnownAllergies: true,
-    notes: "Retired teacher. Her daughter Luísa helps with the medicines.",
+    notes: "Hypertension and type 2 diabetes.",
   });
 
   await patient.addNote({

@@ -55,6 +55,7 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
     email: "alvaro.reis@example.test",
     phone: "(11) 95555-0177",
     allergies: ["Dipyrone"],
+    notes: "Atrial fibrillation. Target INR 2 to 3.",
   });
   const warfarin = createPrescription({
     ...createContinuousItem("Warfarin", "5 mg"),

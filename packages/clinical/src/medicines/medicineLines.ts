@@ -30,10 +30,16 @@ export function formatStopReason(
   return stopReason === "other" ? stopNote : `${label} (${stopNote})`;
 }
 
-/** "Losartan 50 mg, Tablet: 1 tablet, Oral, Once a day" */
+/** Lower-cases a value in sentence case, such as "Once a day". "IV" and "Tablet XR" stay as typed. */
+function toMidSentenceCase(text: string): string {
+  return /^[A-Z][^A-Z]+$/.test(text) ? text.toLowerCase() : text;
+}
+
+/** "Losartan 50 mg, tablet: 1 tablet, oral, once a day" */
 export function formatItemLine(item: PrescriptionItem): string {
-  const product = joinParts([formatMedicineName(item), item.form], ", ");
-  return joinParts([product, formatRegimen(item, ", ")], ": ");
+  const product = joinParts([formatMedicineName(item), toMidSentenceCase(item.form)], ", ");
+  const regimen = joinParts([item.dose, item.route, item.frequency].map(toMidSentenceCase), ", ");
+  return joinParts([product, regimen], ": ");
 }
 
 function formatSource(course: Course, language: Language): string {

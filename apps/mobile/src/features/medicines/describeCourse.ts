@@ -7,10 +7,12 @@ import {
 import {
   formatMedicineName,
   formatStopReason,
+  listTreatmentPeriods,
   type Course,
   type Medicine,
 } from "@rubrica/clinical/medicines";
 import type { ColorName } from "../../theme";
+import { isAdverseReaction } from "./stoppedCourses";
 
 const RENEWAL_NOTICE_DAYS = 14;
 
@@ -41,7 +43,7 @@ export function describeCourseStatus(course: Course, today: CalendarDate): Statu
     case "stopped":
       return {
         text: `Stopped ${end} · ${formatStopReason(course)}`,
-        color: course.stopReason === "adverse-reaction" ? "danger" : "text",
+        color: isAdverseReaction(course) ? "danger" : "text",
       };
     case "ended":
       return { text: `Ended ${end}`, color: "textSecondary" };
@@ -52,6 +54,17 @@ export function describeCourseStatus(course: Course, today: CalendarDate): Statu
     case "changed":
       return { text: `Until ${end}, then changed`, color: "primary" };
   }
+}
+
+/** When the unbroken renewals of `course` began. Null if its status line already gives the start. */
+export function describeRegimenStart(course: Course, medicine: Medicine): string | null {
+  const isCurrent = course.status === "current";
+  if (course.status === "unstated" || (isCurrent && !course.continuousUse)) return null;
+  // The first renewal may be among the courses that the API omitted.
+  if (medicine.earlierCourseCount > medicine.earlierCourses.length) return null;
+
+  const period = listTreatmentPeriods(medicine).find(({ id }) => id === course.id) ?? course;
+  return `${isCurrent ? "On this dose since" : "On this dose from"} ${formatShortDate(period.startDate)}`;
 }
 
 /** A name that tells `course` from the others that stand beside it. */

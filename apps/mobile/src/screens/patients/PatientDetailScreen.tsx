@@ -26,9 +26,19 @@ export function PatientDetailScreen({
   const { patient, overview, query } = usePatientOverview(patientId);
   const search = useTimelineSearch();
   const selection = useEntrySelection();
+  const isSearchingOrSelecting = search.isOpen || selection.selectedEntries !== null;
 
-  // Going back from a search, by button or gesture, returns to the summary.
-  usePreventRemove(useIsFocused() && search.isOpen, search.closeSearch);
+  // Going back, by button or gesture, closes the search and then the selection before the screen.
+  usePreventRemove(
+    useIsFocused() && isSearchingOrSelecting,
+    search.isOpen ? search.closeSearch : selection.endSelection,
+  );
+
+  function returnToSummary(): void {
+    selection.endSelection();
+    search.closeSearch();
+  }
+
   const backButton = <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />;
 
   if (!patient) {
@@ -43,7 +53,8 @@ export function PatientDetailScreen({
     <SelectionActions
       patientId={patientId}
       entries={selection.selectedEntries}
-      onEnd={selection.endSelection}
+      onLetterStarted={returnToSummary}
+      onCancel={selection.endSelection}
     />
   ) : (
     <Row>
@@ -74,7 +85,7 @@ export function PatientDetailScreen({
           ])}
           leading={backButton}
           trailing={
-            !search.isOpen && (
+            !isSearchingOrSelecting && (
               <PatientMenu patient={patient} canDelete={!overview?.hasIssuedDocuments} />
             )
           }

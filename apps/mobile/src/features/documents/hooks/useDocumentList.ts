@@ -1,40 +1,16 @@
-import type { CalendarDate } from "@rubrica/clinical/common";
-import {
-  describeDocument,
-  type DocumentFilters,
-  type DocumentListItem,
-} from "@rubrica/clinical/documents";
-import { useMemo, type ComponentProps } from "react";
-import type { PagedList } from "../../../components/PagedList";
+import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/documents";
+import { useMemo } from "react";
+import type { PagedQuery } from "../../../components/PagedList";
 import { useToday } from "../../../store/hooks";
-import type { DraftEntry } from "../../../store/outboxEntries";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import { useListDocumentsInfiniteQuery, type DocumentListArguments } from "../api";
+import { toDocumentListItem } from "../toDocumentListItem";
 import { useDiscardedDraftIds } from "./useDiscardedDraftIds";
 
 type DocumentList = {
   documents: DocumentListItem[];
-  query: ComponentProps<typeof PagedList>["query"];
+  query: PagedQuery;
 };
-
-export function toDocumentListItem(
-  { id, content }: DraftEntry,
-  date: CalendarDate,
-): DocumentListItem {
-  const { body, patientId, patientName } = content;
-  const { label, summary } = describeDocument(body);
-  return {
-    id,
-    patientId,
-    patientName,
-    type: body.type,
-    kind: body.kind,
-    status: "draft",
-    label,
-    summary,
-    date,
-  };
-}
 
 function matchesFilters(document: DocumentListItem, filters: DocumentFilters): boolean {
   const { status, type, patientId, from, to } = filters;

@@ -68,7 +68,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     setSegment("medicines");
     // The list is tall enough to scroll only after the panel is laid out.
     requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({ offset: summaryHeight, animated: true }),
+      listRef.current?.scrollToOffset({ offset: summaryHeight + spacing.lg, animated: true }),
     );
   }
 

@@ -19,10 +19,20 @@ const LETTERS = [
   { kind: "referral", label: "Refer", variant: "solid" },
 ] as const;
 
-type Props = { patientId: string; entries: HistoryEntry[]; onEnd: () => void };
+type Props = {
+  patientId: string;
+  entries: HistoryEntry[];
+  onLetterStarted: () => void;
+  onCancel: () => void;
+};
 
 /** Starts a letter that lists the treatment in `entries`. */
-export function SelectionActions({ patientId, entries, onEnd }: Props): ReactElement {
+export function SelectionActions({
+  patientId,
+  entries,
+  onLetterStarted,
+  onCancel,
+}: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const context = useDocumentContext(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
@@ -33,7 +43,7 @@ export function SelectionActions({ patientId, entries, onEnd }: Props): ReactEle
     const content = createHistoryLetterContent(kind, lines, context);
     const initialBody = { ...createEmptyBody("other", kind), ...content };
     navigation.navigate("DocumentWizard", { patientId, initialBody });
-    onEnd();
+    onLetterStarted();
   }
 
   return (
@@ -50,7 +60,7 @@ export function SelectionActions({ patientId, entries, onEnd }: Props): ReactEle
           variant="link"
           label="Cancel"
           accessibleName="Cancel selection"
-          onPress={onEnd}
+          onPress={onCancel}
         />
       </Row>
       <Row>

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
+import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { useUnsyncedWork } from "../hooks/useUnsyncedWork";
 import { mergeUnsyncedWork } from "../mergeUnsyncedWork";
@@ -20,6 +21,7 @@ export function WaitingDraftsCard({
   onShowAll,
 }: Props): ReactElement | null {
   const navigation = useNavigation<MainNavigation>();
+  const today = useToday();
   const drafts = mergeUnsyncedWork(storedDrafts, useUnsyncedWork(patientId)).filter(
     isDocumentEntry,
   );
@@ -47,7 +49,10 @@ export function WaitingDraftsCard({
             key={draft.id}
             flat
             title={draft.label}
-            subtitle={joinParts([formatShortDate(draft.date), draft.summary])}
+            subtitle={joinParts([
+              draft.date < today && `Started ${formatShortDate(draft.date)}`,
+              draft.summary,
+            ])}
             onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}
           />
         ))}

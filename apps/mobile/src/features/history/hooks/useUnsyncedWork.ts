@@ -2,7 +2,7 @@ import { buildNoteEntry } from "@rubrica/clinical/history";
 import { useMemo } from "react";
 import { useToday } from "../../../store/hooks";
 import { useDiscardedDraftIds } from "../../documents/hooks/useDiscardedDraftIds";
-import { toDocumentListItem } from "../../documents/hooks/useDocumentList";
+import { toDocumentListItem } from "../../documents/toDocumentListItem";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import type { UnsyncedWork } from "../mergeUnsyncedWork";
 

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import type { MainNavigation } from "../../../types/navigation";
 import { useRenewal } from "../hooks/useRenewal";
+import { isAdverseReaction } from "../stoppedCourses";
 import { CourseCorrections } from "./CourseCorrections";
 import { MarkCourseButton } from "./MarkCourseButton";
 
@@ -30,7 +31,7 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
       {course.status === "current" && course.needsReview && (
         <MarkCourseButton {...target} courseName={courseName} type="continue" label="Still taken" />
       )}
-      {!isActiveCourse(course) && course.stopReason !== "adverse-reaction" && (
+      {!isActiveCourse(course) && !isAdverseReaction(course) && (
         <Button
           compact
           variant="tinted"

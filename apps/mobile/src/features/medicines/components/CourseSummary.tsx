@@ -10,9 +10,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { describeCourseStatus } from "../describeCourse";
 
-type Props = { course: Course; today: CalendarDate };
+type Props = { course: Course; today: CalendarDate; startText?: string | null };
 
-export function CourseSummary({ course, today }: Props): ReactElement {
+export function CourseSummary({ course, today, startText }: Props): ReactElement {
   const regimen = formatRegimen(course);
   const status = describeCourseStatus(course, today);
   return (
@@ -23,6 +23,7 @@ export function CourseSummary({ course, today }: Props): ReactElement {
           {regimen}
         </AppText>
       ) : null}
+      {startText ? <AppText variant="secondary">{startText}</AppText> : null}
       <AppText variant="secondary" color={status.color}>
         {status.text}
       </AppText>

@@ -18,6 +18,7 @@ import { useMedicines } from "../hooks/useMedicines";
 import { useRenewal } from "../hooks/useRenewal";
 import { AllergyFlags } from "./AllergyFlags";
 import { CourseSummary } from "./CourseSummary";
+import { StoppedMedicines } from "./StoppedMedicines";
 
 type Footnote = { label: string; courses: Course[]; color: ColorName };
 
@@ -25,11 +26,9 @@ function listFootnotes(list: MedicineList, renewableCourses: Course[]): Footnote
   const omittedCourses = list.current
     .flatMap((medicine) => medicine.courses)
     .filter((course) => renewableCourses.length > 0 && !renewableCourses.includes(course));
-  const reactions = list.past.filter((medicine) => medicine.stopReason === "adverse-reaction");
   const footnotes: Footnote[] = [
     { label: "Renew all leaves out", courses: omittedCourses, color: "textSecondary" },
     { label: "Duration not stated", courses: list.unstated, color: "warning" },
-    { label: "Stopped for a reaction", courses: reactions, color: "danger" },
   ];
   return footnotes.filter((footnote) => footnote.courses.length > 0);
 }
@@ -84,6 +83,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
           ))}
         </View>
       )}
+      <StoppedMedicines list={list} />
       {onShowAll && hasMedicines && (
         <View style={styles.link}>
           <Button compact variant="link" label="All medicines" onPress={onShowAll} />

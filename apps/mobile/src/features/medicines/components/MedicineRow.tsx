@@ -8,7 +8,7 @@ import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { Touchable } from "../../../components/Touchable";
 import { spacing } from "../../../theme";
-import { formatCourseName } from "../describeCourse";
+import { describeRegimenStart, formatCourseName } from "../describeCourse";
 import type { RenewalSelection } from "../hooks/useRenewalSelection";
 import { AllergyFlags } from "./AllergyFlags";
 import { CourseActions } from "./CourseActions";
@@ -49,7 +49,11 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
     return (
       <View key={course.id} style={styles.course}>
         <Row alignTop>
-          <CourseSummary course={course} today={today} />
+          <CourseSummary
+            course={course}
+            today={today}
+            startText={describeRegimenStart(course, medicine)}
+          />
           {selection ? (
             <Checkbox
               hideLabel

@@ -47,4 +47,4 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: spacing.md } });
+const styles = StyleSheet.create({ panel: { gap: spacing.md, paddingTop: spacing.xs } });

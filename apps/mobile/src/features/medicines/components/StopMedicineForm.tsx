@@ -8,6 +8,7 @@ import {
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
@@ -19,7 +20,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showToast } from "../../../components/Toast";
 import { useLeaveGuard } from "../../../components/useLeaveGuard";
-import { useToday } from "../../../store/hooks";
+import { useIsOffline, useToday } from "../../../store/hooks";
 import { AllergyBadges } from "../../patients/components/AllergyBadges";
 import { useStopMedicineForm } from "../hooks/useStopMedicineForm";
 import { CourseSummary } from "./CourseSummary";
@@ -39,6 +40,7 @@ type Props = { patient: Patient; medicine: Medicine; course: Course };
 export function StopMedicineForm({ patient, medicine, course }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const isOffline = useIsOffline();
   const { form, submitForm, error } = useStopMedicineForm(patient, course, closeForm);
   const { control, formState } = form;
   const { confirmationSheet, allowLeaving } = useLeaveGuard(formState.isDirty);
@@ -69,6 +71,13 @@ export function StopMedicineForm({ patient, medicine, course }: Props): ReactEle
         </>
       }
     >
+      {isOffline && (
+        <AlertCard
+          tone="warning"
+          title="Stopping needs a connection"
+          message="An allergy that you add here is still saved on this phone."
+        />
+      )}
       <Card>
         {(scope.value === "medicine" ? medicine.courses : [course]).map((stoppedCourse) => (
           <CourseSummary key={stoppedCourse.id} course={stoppedCourse} today={today} />

@@ -61,7 +61,7 @@ export function useStopMedicineForm(
 
     setError(null);
     try {
-      await recordAction({ patientId: patient.id, action }).unwrap();
+      // The allergy goes first: the outbox keeps it offline, where the stop fails.
       if (addsAllergy) {
         const fields = patientFieldsSchema.parse({
           ...patient,
@@ -69,6 +69,7 @@ export function useStopMedicineForm(
         });
         await dispatch(savePatient(patient.id, fields, patient));
       }
+      await recordAction({ patientId: patient.id, action }).unwrap();
       onStopped(`${course.drugName} stopped${addsAllergy ? " and allergy added" : ""}`);
     } catch (failure) {
       if (!applyFieldErrors(form, failure)) setError(failure);

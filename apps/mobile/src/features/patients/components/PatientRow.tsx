@@ -3,10 +3,11 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
-import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { useToday } from "../../../store/hooks";
 import { useSyncBadge } from "../hooks/useSyncBadge";
+
+const ALLERGY_BADGE = { label: "Allergies", tone: "danger" } as const;
 
 type Props = { patient: Patient; onPress: () => void };
 
@@ -14,7 +15,7 @@ export function PatientRow({ patient, onPress }: Props): ReactElement {
   const today = useToday();
   const syncBadge = useSyncBadge(patient.id);
   const hasAllergies = patient.allergies.length > 0;
-  const allergyIcon = hasAllergies ? <Icon name="alert-circle" color="danger" /> : undefined;
+  const badge = syncBadge ?? (hasAllergies ? ALLERGY_BADGE : undefined);
   const { name, birthDate, taxId } = patient;
   const ageLine = joinParts([formatAge(birthDate, today), formatShortDate(birthDate)]);
   return (
@@ -22,7 +23,7 @@ export function PatientRow({ patient, onPress }: Props): ReactElement {
       title={name}
       subtitle={joinParts([ageLine, taxId], "\n")}
       leading={<Avatar name={name} />}
-      trailing={syncBadge ? <Badge {...syncBadge} /> : allergyIcon}
+      trailing={badge && <Badge {...badge} />}
       trailingLabel={joinParts([syncBadge?.label, hasAllergies && "Has allergies"], ", ")}
       onPress={onPress}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
+import { ChipScroller } from "../../../components/ChipScroller";
 import { TextField, type TextFieldProps } from "../../../components/TextField";
 import { spacing } from "../../../theme";
 
@@ -11,29 +12,23 @@ export function ChoiceTextField({ choices, ...fieldProps }: Props): ReactElement
   return (
     <View style={styles.field}>
       <TextField {...fieldProps} />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={`${fieldProps.label} choices`}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.choices}
-      >
-        {choices.map((choice) => (
-          <Chip
-            key={choice}
-            role="radio"
-            label={choice}
-            isSelected={choice === fieldProps.value}
-            onPress={() => fieldProps.onChangeText(choice)}
-          />
-        ))}
-      </ScrollView>
+      <View role="radiogroup" aria-label={`${fieldProps.label} choices`}>
+        <ChipScroller>
+          {choices.map((choice) => (
+            <Chip
+              key={choice}
+              role="radio"
+              label={choice}
+              isSelected={choice === fieldProps.value}
+              onPress={() => fieldProps.onChangeText(choice)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  choices: { gap: spacing.xs },
 });

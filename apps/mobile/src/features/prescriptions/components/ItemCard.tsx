@@ -1,7 +1,7 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
 import type { FieldErrors } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import type { Medicine } from "@rubrica/clinical/medicines";
+import type { Course, Medicine } from "@rubrica/clinical/medicines";
 import type { ReactElement, ReactNode } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -12,6 +12,7 @@ import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAler
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";
 import { ItemSummary } from "./ItemSummary";
+import { ReactionNotice } from "./ReactionNotice";
 import { RelationQuestion } from "./RelationQuestion";
 
 type Props = {
@@ -20,6 +21,8 @@ type Props = {
   /** Keyed by the item's field name. */
   errors: FieldErrors;
   alerts: ClinicalAlert[];
+  /** Courses of the same ingredient that were stopped for an adverse reaction. */
+  reactions: Course[];
   isUnchecked: boolean;
   /** The current medicine that this item either replaces or adds to. */
   changedMedicine: Medicine | undefined;
@@ -34,6 +37,7 @@ export function ItemCard({
   itemNumber,
   errors,
   alerts,
+  reactions,
   isUnchecked,
   changedMedicine,
   isExpanded,
@@ -41,7 +45,14 @@ export function ItemCard({
   onChange,
   controls,
 }: Props): ReactElement {
-  const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
+  const alertCards = (
+    <>
+      {alerts.map((alert) => (
+        <ClinicalAlertCard key={alert.id} alert={alert} />
+      ))}
+      <ReactionNotice reactions={reactions} />
+    </>
+  );
   const uncheckedNotice = isUnchecked && <UncheckedNotices names={[item.drugName]} />;
   const relationQuestion = changedMedicine && (
     <RelationQuestion

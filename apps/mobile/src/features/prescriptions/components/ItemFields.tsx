@@ -75,6 +75,7 @@ export function ItemFields({
           grow
           ref={strengthInput}
           label="Strength"
+          placeholder="mg, mg/mL"
           autoCapitalize="none"
           autoCorrect={false}
           {...bindField("strength")}
@@ -85,6 +86,7 @@ export function ItemFields({
           grow
           ref={doseInput}
           label="Dose"
+          placeholder="Tablets, mL"
           autoCapitalize="none"
           autoCorrect={false}
           {...bindField("dose")}

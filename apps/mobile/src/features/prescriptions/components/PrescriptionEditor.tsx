@@ -16,6 +16,7 @@ import { ItemControls } from "../../../components/ItemControls";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";
+import { listAdverseReactions, sharesIngredient } from "../../medicines/stoppedCourses";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
@@ -45,6 +46,7 @@ export function PrescriptionEditor({
   const [removalIndex, setRemovalIndex] = useState(NO_INDEX);
   const itemToRemove = items[removalIndex];
   const { currentData: medicines } = useGetMedicinesQuery(target?.patientId ?? skipToken);
+  const reactions = medicines ? listAdverseReactions(medicines) : [];
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
   const { alerts, unchecked } = prescriptionAlerts.report;
   const allergyTags = target?.context.patient.allergies ?? [];
@@ -107,6 +109,7 @@ export function PrescriptionEditor({
           itemNumber={index + 1}
           errors={getItemErrors(errors, index)}
           alerts={alerts.filter((alert) => alert.itemIndexes.includes(index))}
+          reactions={reactions.filter(({ drugName }) => sharesIngredient(drugName, item.drugName))}
           isUnchecked={unchecked.some((name) => hasDrugName(item, name))}
           changedMedicine={getChangedMedicine(item)}
           isExpanded={index === expandedIndex}
