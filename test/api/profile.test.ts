@@ -121,7 +121,17 @@ describe("images", () => {
     [
       "a large interlaced image",
       () => createImage(5000, 3000).png({ progressive: true }).toBuffer(),
-      "13 megapixels",
+      "for its format",
+    ],
+    [
+      "a wide 16-bit PNG",
+      () => createImage(6000, 2000).toColourspace("rgb16").png().toBuffer(),
+      "for its format",
+    ],
+    [
+      "a large WebP",
+      () => createImage(4000, 4000).webp({ effort: 0 }).toBuffer(),
+      "for its format",
     ],
     ["a very wide image", () => createImage(900_000, 2).png().toBuffer(), "pixels a side"],
   ])("%s is refused with its cause", async (_name, createContent, cause) => {

@@ -12,6 +12,7 @@ import { documentRoutes } from "./documents/routes";
 import { historyRoutes } from "./history/routes";
 import { requireAuthentication } from "./http/authentication";
 import { limitBodyComplexity } from "./http/bodyComplexity";
+import { ignoreEmptyInput } from "./http/emptyInput";
 import { handleError } from "./http/errorHandler";
 import { createNotFoundError } from "./http/errors";
 import { logResponse } from "./http/logging";
@@ -65,6 +66,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     void reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
     done();
   });
+  ignoreEmptyInput(app);
   app.addHook("preValidation", limitBodyComplexity);
   app.addHook("onResponse", logResponse);
 

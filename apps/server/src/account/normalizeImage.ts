@@ -7,9 +7,11 @@ export type NormalizedImage = { mediaType: string; content: Buffer };
 /** About 300 dpi at the largest printed size. */
 const STORED_SIDE_PIXELS = 800;
 
-// libvips streams by rows, so its memory grows with the width. It holds an interlaced image whole.
 const MAX_SIDE_PIXELS = 10_000;
-const MAX_INTERLACED_PIXELS = 13_000_000;
+const MAX_DECODING_BYTES = 60_000_000;
+
+/** Rows that libvips holds while it scales down an image that it can stream. */
+const BUFFERED_ROW_COUNT = 2000;
 
 // Checked before libvips sees the file, so that its SVG, TIFF and HEIF parsers never run.
 const JPEG_PNG_OR_WEBP_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -28,15 +30,35 @@ function rejectMalformedImage(): never {
   return rejectImage("This image is damaged and cannot be read. Choose another.");
 }
 
-function validateDimensions({ width, height, isProgressive }: Metadata): void {
-  const maxPixels = isProgressive ? MAX_INTERLACED_PIXELS : MAX_IMAGE_PIXELS;
-  if (width * height > maxPixels) {
-    rejectImage(
-      `This image is too large. The limit for its format is ${maxPixels / 1e6} megapixels.`,
-    );
+function estimateDecodingBytes({
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  isProgressive,
+  chromaSubsampling,
+}: Metadata): number {
+  // libwebp holds a whole lossless frame, at four bytes a pixel.
+  if (format === "webp") return width * height * 4;
+
+  const rowBytes = width * channels * (depth === "ushort" ? 2 : 1);
+  if (!isProgressive) return rowBytes * Math.min(height, BUFFERED_ROW_COUNT);
+
+  // An interlaced image is held whole, at up to twice its size. Chroma subsampling halves that.
+  return rowBytes * height * (chromaSubsampling === "4:2:0" ? 1 : 2);
+}
+
+function validateDimensions(metadata: Metadata): void {
+  const { width, height } = metadata;
+  if (width * height > MAX_IMAGE_PIXELS) {
+    rejectImage(`This image is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
   }
   if (Math.max(width, height) > MAX_SIDE_PIXELS) {
     rejectImage("This image is too large. The limit is 10,000 pixels a side.");
+  }
+  if (estimateDecodingBytes(metadata) > MAX_DECODING_BYTES) {
+    rejectImage("This image has too many pixels for its format. Choose a smaller one.");
   }
 }
 

@@ -8,6 +8,7 @@ import { subDays } from "date-fns/subDays";
 import { sql } from "kysely";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
+import { throttleLookup } from "./throttleLookup";
 
 const CACHE_LIFETIME_DAYS = 30;
 const MAX_COMPOUND_COUNT = 5;
@@ -39,7 +40,9 @@ export async function listCachedCompounds(
 }
 
 async function fetchAndCacheFacts(context: ServerContext, name: string): Promise<DrugFacts | null> {
-  const facts = await context.drugFacts.fetchFacts(name);
+  const facts = await throttleLookup(context, (signal) =>
+    context.drugFacts.fetchFacts(name, signal),
+  );
   if (!facts) return null;
 
   const { cid, formula, weight, iupacName } = facts;

@@ -1,13 +1,8 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { proseSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 import type { DrugFactsSource } from "./drugFactsSource";
 
-/** Includes the time spent in the queue. */
-const TIMEOUT_MS = 3000;
-/** PubChem allows five requests a second. */
-const REQUEST_INTERVAL_MS = 250;
-const MAX_QUEUE_DELAY_MS = 1500;
+const PROPERTIES_OPERATION = "property/MolecularFormula,MolecularWeight,IUPACName";
 const MAX_RETRY_AFTER_SECONDS = 300;
 
 // A name can match several compounds, best first. PubChem omits a property that it lacks.
@@ -31,30 +26,22 @@ const synonymsResponseSchema = z.object({
 });
 
 export function createPubChemClient(baseUrl: string): DrugFactsSource {
-  let nextRequestTime = 0;
-
-  /** The delay before a request may start, or null when the queue is full. */
-  function reserveRequestSlot(): number | null {
-    const delayMs = Math.max(0, nextRequestTime - performance.now());
-    if (delayMs > MAX_QUEUE_DELAY_MS) return null;
-    nextRequestTime = performance.now() + delayMs + REQUEST_INTERVAL_MS;
-    return delayMs;
-  }
+  let earliestRequestTimeMs = 0;
 
   function applyRetryAfter(response: Response): void {
     const seconds = Math.min(Number(response.headers.get("retry-after")), MAX_RETRY_AFTER_SECONDS);
-    if (seconds > 0)
-      nextRequestTime = Math.max(nextRequestTime, performance.now() + seconds * 1000);
+    if (seconds > 0) earliestRequestTimeMs = performance.now() + seconds * 1000;
   }
 
-  async function fetchJson(drugName: string, operation: string): Promise<unknown> {
-    const delayMs = reserveRequestSlot();
-    if (delayMs === null) return null;
+  async function fetchJson(
+    drugName: string,
+    operation: string,
+    signal?: AbortSignal,
+  ): Promise<unknown> {
+    if (performance.now() < earliestRequestTimeMs) return null;
 
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
     const path = `compound/name/${encodeURIComponent(drugName)}/${operation}/JSON`;
     try {
-      await sleep(delayMs);
       const response = await fetch(`${baseUrl.replace(/\/+$/, "")}/${path}`, { signal });
       if (response.ok) return await response.json();
       applyRetryAfter(response);
@@ -67,8 +54,8 @@ export function createPubChemClient(baseUrl: string): DrugFactsSource {
   }
 
   return {
-    async fetchFacts(drugName) {
-      const json = await fetchJson(drugName, "property/MolecularFormula,MolecularWeight,IUPACName");
+    async fetchFacts(drugName, signal) {
+      const json = await fetchJson(drugName, PROPERTIES_OPERATION, signal);
       const compound = propertiesResponseSchema.safeParse(json).data?.PropertyTable.Properties[0];
       if (!compound) return null;
       return {
@@ -79,8 +66,8 @@ export function createPubChemClient(baseUrl: string): DrugFactsSource {
       };
     },
 
-    async fetchSynonyms(drugName) {
-      const json = await fetchJson(drugName, "synonyms");
+    async fetchSynonyms(drugName, signal) {
+      const json = await fetchJson(drugName, "synonyms", signal);
       const compound = synonymsResponseSchema.safeParse(json).data?.InformationList.Information[0];
       return compound?.Synonym ?? null;
     },

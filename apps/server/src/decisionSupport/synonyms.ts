@@ -6,6 +6,7 @@ import {
 import { sql } from "kysely";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
+import { throttleLookup } from "./throttleLookup";
 
 /** Further down, PubChem's lists name mixtures and related compounds. */
 const MAX_SYNONYM_COUNT = 10;
@@ -42,7 +43,9 @@ export async function listUncachedNames(db: Db, lookupNames: string[]): Promise<
 }
 
 async function cacheSynonymsOfName(context: ServerContext, name: string): Promise<void> {
-  const synonyms = await context.drugFacts.fetchSynonyms(name);
+  const synonyms = await throttleLookup(context, (signal) =>
+    context.drugFacts.fetchSynonyms(name, signal),
+  );
   // A miss is not stored: text that PubChem does not know may not be a drug name at all.
   if (!synonyms) return;
   await context.ownerDb

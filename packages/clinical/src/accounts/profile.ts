@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  hasVisibleText,
   INVALID_PHONE_MESSAGE,
   languageSchema,
   lineSchema,
@@ -10,7 +11,7 @@ import { professionSchema } from "./professional";
 
 /** What a document prints about its issuer. */
 export const registrationSchema = z.object({
-  name: lineSchema.min(1, "Enter your full name."),
+  name: lineSchema.refine(hasVisibleText, "Enter your full name."),
   profession: professionSchema,
   councilNumber: lineSchema
     .overwrite((text) => text.replace(/[ .-]/g, ""))

@@ -198,3 +198,18 @@ describe("the report", () => {
     );
   });
 });
+
+it.each(["500 mg + 30 mg", "500 mg + codiene 30 mg"])(
+  "paracetamol with the strength %j is unchecked",
+  (strength) => {
+    expect(checkDrugs([{ drugName: "Paracetamol", strength }]).unchecked).toEqual(["Paracetamol"]);
+  },
+);
+
+it.each([
+  ["dipirona", "Buscopan comp.", "major"],
+  ["codeine", "Tylenol #2", "major"],
+  ["Plasil", "bromoprida", "moderate"],
+])("an allergy to %j with %j raises a %s alert", (tag, drugName, severity) => {
+  expect(checkDrugs([drugName], [tag]).alerts).toMatchObject([{ severity }]);
+});

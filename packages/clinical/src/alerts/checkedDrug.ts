@@ -1,5 +1,6 @@
 import { joinParts } from "../common";
 import {
+  countStrengths,
   normalizeRoute,
   resolveDrug,
   resolveIngredients,
@@ -36,12 +37,14 @@ export function createCheckedDrug(
   index: number,
   synonyms?: ExternalSynonyms,
 ): CheckedDrug {
-  const { ingredients, isFullyRecognised } = resolveDrug(input.drugName, synonyms);
+  const namedDrug = resolveDrug(input.drugName, synonyms);
   // A strength can name a further ingredient, as in "2% + epinephrine 1:100,000".
   const strengthIngredients = resolveIngredients(input.strength ?? "");
+  const ingredients = [...new Set([...namedDrug.ingredients, ...strengthIngredients])];
+  const hasUnnamedIngredient = countStrengths(input.strength ?? "") > ingredients.length;
   return {
-    ingredients: [...new Set([...ingredients, ...strengthIngredients])],
-    isFullyRecognised,
+    ingredients,
+    isFullyRecognised: namedDrug.isFullyRecognised && !hasUnnamedIngredient,
     name: input.drugName,
     nameKey: toNameKey(input.drugName),
     isAppliedToSkin: isAppliedToSkin(input),

@@ -5,6 +5,8 @@ import { lineSchema } from "./text";
 export const INVALID_PHONE_MESSAGE = "Enter a valid phone number, with its area code.";
 
 export const emailSchema = lineSchema
+  // An address pasted from a chat or a contact card can carry invisible formatting characters.
+  .overwrite((text) => text.replace(/\p{Cf}/gu, "").trim())
   .toLowerCase()
   .pipe(z.email({ error: "Enter a valid e-mail address." }));
 

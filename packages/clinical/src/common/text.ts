@@ -57,6 +57,11 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** False for text that is empty or holds only spaces and invisible characters. */
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{C}]/u.test(text);
+}
+
 /** Joins the non-empty parts. */
 export function joinParts(
   parts: readonly (string | null | undefined | false)[],

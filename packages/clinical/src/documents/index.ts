@@ -6,3 +6,4 @@ export * from "./items";
 export * from "./limits";
 export * from "./requests";
 export * from "./validateWithSchema";
+export * from "./types/formatDayCount";

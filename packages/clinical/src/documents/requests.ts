@@ -11,8 +11,20 @@ import { documentBodySchema, documentTypeSchema } from "./body";
 import { documentStatusSchema } from "./document";
 import { MAX_BATCH_DOCUMENT_COUNT } from "./limits";
 
+/** Accepts null as `emptyValue`, for a client that sends every field of its model. */
+function mapNullToValue<Value>(schema: z.ZodType<Value>, emptyValue: Value): z.ZodType<Value> {
+  return schema.nullable().transform((value) => value ?? emptyValue);
+}
+
+const bodyShape = documentBodySchema.shape;
+
 const draftFieldsSchema = documentBodySchema
   .extend({
+    fields: mapNullToValue(bodyShape.fields, {}),
+    blankValues: mapNullToValue(bodyShape.blankValues, {}),
+    diagnosisConsent: mapNullToValue(bodyShape.diagnosisConsent, false),
+    prescriptionItems: mapNullToValue(bodyShape.prescriptionItems, []),
+    examItems: mapNullToValue(bodyShape.examItems, []),
     patientId: idSchema,
     templateId: idSchema.nullable(),
     protocolId: idSchema.nullable(),

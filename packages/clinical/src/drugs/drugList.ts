@@ -1,6 +1,6 @@
 import { ANTI_INFECTIVES } from "./data/antiInfectives";
 import { CARDIOVASCULAR } from "./data/cardiovascular";
-import { CARTRIDGE_PHRASES, COMBINATION_BRANDS } from "./data/combinationBrands";
+import { COMBINATION_BRANDS, INGREDIENT_PHRASES } from "./data/combinationBrands";
 import { ALLERGY_CLASSES, THERAPEUTIC_CLASSES } from "./data/drugClasses";
 import { CLASS_MEMBERS, DRUG_GROUPS } from "./data/drugGroups";
 import { DIGESTIVE_AND_NUTRITION } from "./data/digestiveAndNutrition";
@@ -101,7 +101,7 @@ function buildDrugList(): DrugList {
   for (const [brands, ingredientIds] of COMBINATION_BRANDS) {
     addNames(brands, "brand", splitCommaList(ingredientIds).map(getIngredient));
   }
-  for (const [phrases, ingredientIds] of CARTRIDGE_PHRASES) {
+  for (const [phrases, ingredientIds] of INGREDIENT_PHRASES) {
     addNames(phrases, "phrase", splitCommaList(ingredientIds).map(getIngredient));
   }
   return { ingredientsById, namesByKey };

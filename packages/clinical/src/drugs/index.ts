@@ -9,5 +9,6 @@ export {
 export { tokenizeName, toNameKey } from "./nameParser";
 export * from "./resolveDrug";
 export * from "./routes";
+export * from "./strengths";
 export * from "./suggestDrugNames";
 export * from "./drugFacts";

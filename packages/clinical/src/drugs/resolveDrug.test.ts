@@ -54,9 +54,29 @@ describe("resolveDrug", () => {
     expect(resolveIds(text)).toEqual({ ids: ["paracetamol"], isFullyRecognised: false });
   });
 
-  it("resolves an unlisted name through an external synonym", () => {
+  it.each([
+    "amoxicilina 875/125",
+    "losartan 50/12,5 mg",
+    "paracetamol500mg + 30mg",
+    "amoxicillin 400 mg/5 ml + 57 mg/5 ml",
+  ])("does not fully recognise %j, which has a strength for an unnamed ingredient", (text) => {
+    expect(resolveDrug(text).isFullyRecognised).toBe(false);
+  });
+
+  it.each([
+    "Clavulin 875/125",
+    "amoxicillin + clavulanate 875 mg + 125 mg",
+    "amoxicilina 250mg/5ml",
+    "ibuprofeno 600 mg 8/8h",
+    "vitamin B12 + folic acid 1 mg + 5 mg",
+    "lidocaine 2% + epinephrine 1:100,000",
+  ])("fully recognises %j, which has an ingredient for each strength", (text) => {
+    expect(resolveDrug(text).isFullyRecognised).toBe(true);
+  });
+
+  it("resolves an unlisted name through an external synonym, but not fully", () => {
     const drug = resolveDrug("Nuprin 200 mg", new Map([["nuprin", "ibuprofen"]]));
-    expect(drug).toMatchObject({ ingredients: [{ id: "ibuprofen" }], isFullyRecognised: true });
+    expect(drug).toMatchObject({ ingredients: [{ id: "ibuprofen" }], isFullyRecognised: false });
   });
 
   it("ignores letter case, Unicode form and a strength after any listed name", () => {

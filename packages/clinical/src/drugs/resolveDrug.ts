@@ -1,13 +1,14 @@
 import { QUALIFIER_WORDS, SALT_WORDS } from "./data/qualifierWords";
 import { getDrugList, type DrugName, type Ingredient } from "./drugList";
 import { parseNames, type NamePart } from "./nameParser";
+import { countStrengths } from "./strengths";
 
 /** Ingredient ids of names that the bundled list lacks, keyed as `listLookupNames` returns them. */
 export type ExternalSynonyms = ReadonlyMap<string, string>;
 
 export type ResolvedDrug = {
   ingredients: Ingredient[];
-  /** False when any word is unaccounted for, since it may name another ingredient. */
+  /** False when any word or strength is unaccounted for, since it may name another ingredient. */
   isFullyRecognised: boolean;
 };
 
@@ -25,15 +26,21 @@ export function resolveDrug(text: string, synonyms?: ExternalSynonyms): Resolved
   const listedNames = parts.flatMap((part) => part.values);
   const ingredients = new Set(listedNames.flatMap((name) => name.ingredients));
 
-  let hasUnknownName = parts.some((part) => part.orphanWords.some((word) => SALT_WORDS.has(word)));
-  for (const name of parts.flatMap((part) => part.unknownNames)) {
+  const hasOrphanSalt = parts.some((part) => part.orphanWords.some((word) => SALT_WORDS.has(word)));
+
+  // A synonym gives one compound even for a combination brand, so its name still counts as unknown.
+  const unknownNames = parts.flatMap((part) => part.unknownNames);
+  for (const name of unknownNames) {
     const ingredient = getDrugList().ingredientsById.get(synonyms?.get(name) ?? "");
     if (ingredient) ingredients.add(ingredient);
-    else hasUnknownName = true;
   }
   return {
     ingredients: [...ingredients],
-    isFullyRecognised: ingredients.size > 0 && !hasUnknownName,
+    isFullyRecognised:
+      ingredients.size > 0 &&
+      unknownNames.length === 0 &&
+      !hasOrphanSalt &&
+      countStrengths(text) <= ingredients.size,
   };
 }
 

@@ -10,17 +10,30 @@ test.each([
   ["latex (rash, hives), iodine", ["latex (rash, hives)", "iodine"]],
   ["clorexidina 0,12%", ["clorexidina 0,12%"]],
   ["nonoxynol", ["nonoxynol"]],
+  ["NKDA, latex", ["latex"]],
+  ["nega alergia a dipirona", ["nega alergia a dipirona"]],
+  ["drug allergy", ["drug allergy"]],
+  ["alergia não conhecida", ["alergia não conhecida"]],
   [" , ", []],
 ])("typing %j adds %j", (typedText, expectedTags) => {
   expect(addTypedAllergies(NOT_RECORDED, typedText).allergies).toEqual(expectedTags);
 });
 
-test.each(["none", "NKDA", "No known allergies.", "nega alergias", "Não"])(
-  "typing %j marks none known instead of adding a tag",
-  (typedText) => {
-    expect(addTypedAllergies(NOT_RECORDED, typedText)).toEqual(NONE_KNOWN);
-  },
-);
+test.each([
+  "none",
+  "NKDA",
+  "No known allergies.",
+  "nega alergias",
+  "Não",
+  "no known drug allergies",
+  "N.K.D.A.",
+  "nil known",
+  "Sem alergias conhecidas",
+  "nega alergias medicamentosas",
+  "Não possui",
+])("typing %j marks none known instead of adding a tag", (typedText) => {
+  expect(addTypedAllergies(NOT_RECORDED, typedText)).toEqual(NONE_KNOWN);
+});
 
 test("typing a tag clears none known", () => {
   expect(addTypedAllergies(NONE_KNOWN, "penicillin")).toEqual(PENICILLIN);

@@ -12,8 +12,20 @@ const EMPTY_RECORD_LABELS: Localized<{ noneKnown: string; notRecorded: string }>
 
 // A separator inside parentheses or between digits is part of the tag: "latex (rash, hives)".
 const TAG_SEPARATOR = /(?:;|,(?!\d))(?![^(]*\))/;
-const NONE_KNOWN_PHRASE =
-  /^(none( known)?|no( known)?( allergies)?|nkd?a|nenhuma|(nega|sem) alergias?|nega|nao)\.?$/;
+
+// A tag states "none known" when it is a negation followed by only neutral words.
+const NEGATION_WORDS = new Set(
+  "denies desconhece nao nega nenhum nenhuma nil nka nkda no none sem".split(" "),
+);
+const NEUTRAL_WORDS = new Set(
+  `a alergia alergias allergies allergy any conhecida conhecidas drug known medicamentos
+  medicamentosa medicamentosas medication possui refere relata reported tem`.split(/\s+/),
+);
+
+function isNoneKnownPhrase(tag: string): boolean {
+  const [firstWord = "", ...otherWords] = foldText(tag.replaceAll(".", "")).split(" ");
+  return NEGATION_WORDS.has(firstWord) && otherWords.every((word) => NEUTRAL_WORDS.has(word));
+}
 
 /** One of three states: the listed tags, none known, or not recorded. */
 export function formatAllergies(record: AllergyRecord, language: Language = "en"): string {
@@ -22,20 +34,22 @@ export function formatAllergies(record: AllergyRecord, language: Language = "en"
   return record.noKnownAllergies ? labels.noneKnown : labels.notRecorded;
 }
 
-/** Drops blank and repeated tags, keeping the first spelling. Any tag clears `noKnownAllergies`. */
+/**
+ * Drops blank and repeated tags, keeping the first spelling. A phrase such as "none" or "NKDA" sets
+ * `noKnownAllergies`, and any other tag clears it.
+ */
 export function normalizeAllergies(record: AllergyRecord): AllergyRecord {
   const keys = record.allergies.map(foldText);
   const allergies = record.allergies.filter(
-    (tag, index) => keys[index] !== "" && keys.indexOf(foldText(tag)) === index,
+    (tag, index) =>
+      keys[index] !== "" && keys.indexOf(foldText(tag)) === index && !isNoneKnownPhrase(tag),
   );
-  return { allergies, noKnownAllergies: record.noKnownAllergies && allergies.length === 0 };
+  const isNoneKnown = record.noKnownAllergies || record.allergies.some(isNoneKnownPhrase);
+  return { allergies, noKnownAllergies: isNoneKnown && allergies.length === 0 };
 }
 
-/** Adds the tags in `typedText`. A phrase such as "none" or "NKDA" sets `noKnownAllergies`. */
+/** Adds the comma- or semicolon-separated tags in `typedText`. */
 export function addTypedAllergies(record: AllergyRecord, typedText: string): AllergyRecord {
-  if (NONE_KNOWN_PHRASE.test(foldText(typedText))) {
-    return normalizeAllergies({ allergies: record.allergies, noKnownAllergies: true });
-  }
   const typedTags = typedText.split(TAG_SEPARATOR).map((tag) => tag.trim());
   return normalizeAllergies({ ...record, allergies: [...record.allergies, ...typedTags] });
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   calendarDateSchema,
   emailSchema,
+  hasVisibleText,
   idSchema,
   lineSchema,
   mapBlankToNull,
@@ -15,7 +16,7 @@ export const sexSchema = z.enum(["female", "male", "other"], { error: "Choose th
 export type Sex = z.infer<typeof sexSchema>;
 
 export const patientFieldsSchema = z.object({
-  name: lineSchema.min(1, "Enter the patient's name."),
+  name: lineSchema.refine(hasVisibleText, "Enter the patient's name."),
   birthDate: calendarDateSchema,
   sex: sexSchema,
   taxId: mapBlankToNull(lineSchema),

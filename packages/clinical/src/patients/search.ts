@@ -22,9 +22,9 @@ export function foldName(name: string): string {
     .trim();
 }
 
-/** The letters and digits of `taxId`, or null when it has no digit, as in "N/A". */
+/** The letters and digits of `taxId` without a "CPF" label. Null when it has no digit, as in "N/A". */
 export function getTaxIdKey(taxId: string | null): string | null {
-  const key = foldText(taxId ?? "").replace(/[^a-z\d]/g, "");
+  const key = foldText(taxId ?? "").replace(/^cpf|[^a-z\d]/g, "");
   return /\d/.test(key) ? key : null;
 }
 

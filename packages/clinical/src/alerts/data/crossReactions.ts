@@ -77,6 +77,11 @@ export const CROSS_REACTIONS: InteractionDefinition[] = [
     message: "A rash with one of these makes a rash with the other more likely.",
   },
   {
+    between: ["metoclopramide", "bromopride"],
+    severity: "moderate",
+    message: "The two are closely related and cause the same reactions, including dystonia.",
+  },
+  {
     between: ["sulfites", "vasoconstrictors"],
     severity: "moderate",
     message: "Solutions with epinephrine or a similar vasoconstrictor usually contain a sulfite.",

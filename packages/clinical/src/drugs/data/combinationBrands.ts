@@ -23,6 +23,7 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
 
   // Pain
   ["Tylex, Paco, Codex, Co-codamol, Tylenol #3, Tylenol #4", "paracetamol, codeine"],
+  ["Tylenol #1, Tylenol #2, Tylenol No. 1, Tylenol No. 2", "paracetamol, codeine, caffeine"],
   ["Tylenol 3, Tylenol 4, Tylenol No. 3, Tylenol No. 4", "paracetamol, codeine"],
   ["Co-dydramol", "paracetamol, dihydrocodeine"],
   ["Ultracet, Revange, Paratram", "paracetamol, tramadol"],
@@ -110,8 +111,12 @@ export const COMBINATION_BRANDS: [brands: string, ingredientIds: string][] = [
   ["Maalox", "aluminium hydroxide, magnesium hydroxide, simeticone"],
 ];
 
-/** Wording on an anaesthetic cartridge that states whether it contains a vasoconstrictor. */
-export const CARTRIDGE_PHRASES: [phrases: string, ingredientIds: string][] = [
+/** Wording that implies ingredients, and is never suggested as a name. */
+export const INGREDIENT_PHRASES: [phrases: string, ingredientIds: string][] = [
+  // "Comp" can abbreviate "Composto" or "comprimido", so the reading with more ingredients applies.
+  ["Buscopan comp", "dipyrone, hyoscine"],
+
+  // An anaesthetic cartridge states whether it contains a vasoconstrictor.
   ["1:50.000, 1:80.000, 1:100.000, 1:200.000, 1:50000, 1:80000, 1:100000, 1:200000", "epinephrine"],
   ["sem vaso, sem vasoconstritor, sem epinefrina, sem adrenalina", ""],
   ["plain, without vasoconstrictor, without epinephrine, without adrenaline", ""],
