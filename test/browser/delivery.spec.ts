@@ -2,14 +2,14 @@ import type { Page, Route } from "@playwright/test";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { getSmsInboxAddress } from "../../dev/inboxSmsSender";
 import type { TestAccount } from "../support/apiClient";
-import { createPatient, issueDocument, LETTER_BODY } from "../support/records";
+import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { takeDocumentLink } from "./support/inbox";
 import { answerIdentityQuestion, openPatientLink } from "./support/patientPage";
 import { downloadFile, extractPageTexts } from "./support/pdf";
-import { openPreview, previewAndIssue, skipSending } from "./support/wizard";
+import { openPreview, previewAndIssue, sendDocument, skipSending } from "./support/wizard";
 
 async function openIssuedLetter(page: Page, account: TestAccount, patientFields = {}) {
   const patient = await createPatient(account, patientFields);
@@ -129,6 +129,25 @@ test("the last choice of channels is preselected", async ({ page, account }) => 
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
 });
 
+test("after Don't send it is the main action, and a channel stays ticked", async ({
+  page,
+  account,
+}) => {
+  await createDraft(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await page.getByRole("button", { name: LETTER_BODY.title }).click();
+  await previewAndIssue(page, account.pin);
+  const mainActionColor = await getButton(page, "Send").evaluate(
+    (button) => getComputedStyle(button).backgroundColor,
+  );
+  await skipSending(page);
+
+  await chooseAction(page, "Duplicate");
+  await previewAndIssue(page, account.pin);
+  await expect(getButton(page, "Don't send")).toHaveCSS("background-color", mainActionColor);
+  await expect(page.getByRole("checkbox", { name: "E-mail" })).toBeChecked();
+});
+
 test("a failure shows a toast, the provider's error and Resend, with notifications off", async ({
   page,
   account,
@@ -199,6 +218,21 @@ test("Save as template opens the wording once the medicines have loaded", async 
 
   await pendingRoutes[0]!.continue();
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(LETTER_BODY.title);
+});
+
+test("Share PDF works straight after Send, while the upload is pending", async ({
+  page,
+  account,
+}) => {
+  await createDraft(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await page.route("**/dev/pdf", () => {}, { times: 1 });
+  await page.getByRole("button", { name: LETTER_BODY.title }).click();
+  await Promise.all([page.waitForRequest("**/dev/pdf"), previewAndIssue(page, account.pin)]);
+  await sendDocument(page);
+
+  const [pageText] = await extractPageTexts(await downloadFile(getButton(page, "Share PDF")));
+  expect(pageText).toContain(LETTER_BODY.bodyText);
 });
 
 test("Share PDF hands over the signed document", async ({ page, account }) => {

@@ -1,5 +1,10 @@
 import type { Page } from "@playwright/test";
-import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+} from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn, signUpAccount } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
@@ -90,6 +95,33 @@ test("an unticked medicine stays out of a referral", async ({ page, account }) =
   await openPreview(page);
   await expect(getPreview(page)).toContainText("Losartan");
   await expect(getPreview(page)).not.toContainText("Sertraline");
+});
+
+test("medicines that fail to load are not shown as none", async ({ page }) => {
+  await page.route("**/medications", (route) => route.fulfill({ status: 500, json: {} }));
+  await startAsNewAccount(page, "Referral");
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await expect(page.getByText("No current medicines")).toBeHidden();
+});
+
+test("a draft with an unknown field can be repaired", async ({ page, account }) => {
+  const patient = await createPatient(account);
+  const fields = { specialty: "Cardiology", question: "Please assess.", sumary: "Palpitations" };
+  await createDraft(account, patient.id, { type: "other", kind: "referral", fields });
+  await signIn(page, account);
+  await page.getByRole("button", { name: "Referral: Cardiology" }).click();
+  await expect(page.getByText("sumary: Palpitations")).toBeVisible();
+  await page.getByRole("button", { name: "Remove from the draft" }).click();
+  await openPreview(page);
+  await expect(page.getByRole("button", { name: "Issue" })).toBeEnabled();
+});
+
+test("removing a filled plan row asks first", async ({ page }) => {
+  await startAsNewAccount(page, "Dental treatment plan", "dentist");
+  await getTextBox(page, "Procedure").fill("Crown");
+  await page.getByRole("button", { name: "Remove item 1" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
+  await expect(getTextBox(page, "Procedure")).toBeHidden();
 });
 
 test("an earlier recipient is filled in with a tap", async ({ page, account }) => {

@@ -5,7 +5,7 @@ import { startHttpStub } from "../support/httpStub";
 import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { answerIdentityQuestion, openPatientLink } from "./support/patientPage";
-import { extractPageTexts } from "./support/pdf";
+import { extractPageTexts, findBaselines } from "./support/pdf";
 
 const UNBROKEN_TEXT = "0123456789".repeat(20);
 
@@ -55,6 +55,16 @@ for (const [documentLanguage, pageLabel, countLabel] of [
   });
 }
 
+test("the room for a colleague's reply is below the issuer's signature", async ({ account }) => {
+  const fields = { procedure: "Extraction", questions: ["anticoagulants"] };
+  const { pageTexts } = await printDocument(account, {
+    type: "other",
+    kind: "consultation-request",
+    fields,
+  });
+  expect(pageTexts[0]).toMatch(/Signed electronically in Rubrica[^]*Your reply/);
+});
+
 // Each body fits on the first page but leaves no room there for the signature.
 const PAGE_FILLING_BODIES = {
   "short lines": buildLetterBody(buildLines(35).join("\n")),
@@ -97,6 +107,12 @@ test("the PDF prints every line and character as typed", async ({ account }) => 
   const { pageTexts } = await printDocument(account, buildLetterBody(TYPED_TEXT));
   // A blank line has no text to extract.
   expect(pageTexts[0]).toContain(TYPED_TEXT.replace("\n\n", "\n"));
+});
+
+test("the PDF keeps a blank line", async ({ account }) => {
+  const { pdf } = await printDocument(account, buildLetterBody(TYPED_TEXT));
+  const [first, second, third] = await findBaselines(pdf, ["Bite", "rinse", "Proceed"]);
+  expect((second! - third!) / (first! - second!)).toBeCloseTo(2, 0);
 });
 
 test("the patient's page shows text as typed, within a small phone's width", async ({

@@ -117,3 +117,16 @@ test("an archived patient's draft is issued only after restoring the patient", a
 
   expect(await listStoredDocuments(account)).toMatchObject([{ status: "issued" }]);
 });
+
+test("Issue stays disabled for a moment after the preview appears", async ({ page, account }) => {
+  await page.clock.install();
+  await createPatient(account);
+  await signIn(page, account);
+  await startDocument(page, "Attendance declaration");
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await openPreview(page);
+  await expect(page.getByRole("button", { name: "Issue" })).toBeDisabled();
+  await page.clock.resume();
+  await expect(page.getByRole("button", { name: "Issue" })).toBeEnabled();
+});

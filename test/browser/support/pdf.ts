@@ -1,12 +1,19 @@
 import { readFile } from "node:fs/promises";
 import type { Locator } from "@playwright/test";
-import { extractText } from "unpdf";
+import { extractText, getDocumentProxy } from "unpdf";
 
 /** The text of each page, with a line feed between lines. */
 export async function extractPageTexts(pdf: Uint8Array): Promise<string[]> {
   // PDF.js detaches the buffer that it is given, so it gets a copy.
   const { text } = await extractText(new Uint8Array(pdf));
   return text;
+}
+
+/** For each of `texts`, its baseline's distance from the bottom of the first page, in points. */
+export async function findBaselines(pdf: Uint8Array, texts: string[]): Promise<number[]> {
+  const firstPage = await (await getDocumentProxy(new Uint8Array(pdf))).getPage(1);
+  const items = (await firstPage.getTextContent()).items.filter((item) => "str" in item);
+  return texts.map((text) => Number(items.find((item) => item.str.includes(text))?.transform[5]));
 }
 
 /** Clicks `button` and returns the content of the download that it starts. */

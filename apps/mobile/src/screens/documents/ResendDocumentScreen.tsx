@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import type { MainScreenProps } from "../../types/navigation";
@@ -10,13 +9,12 @@ export function ResendDocumentScreen({
 }: MainScreenProps<"ResendDocument">): ReactElement {
   const { documentId, patientId, label, failedChannels } = route.params;
   return (
-    <Screen header={<ScreenHeader title="Send document" subtitle={label} />}>
-      <SendForm
-        documentIds={[documentId]}
-        patientId={patientId}
-        preferredChannels={failedChannels.length > 0 ? failedChannels : undefined}
-        onDone={navigation.goBack}
-      />
-    </Screen>
+    <SendForm
+      header={<ScreenHeader title="Send document" subtitle={label} />}
+      documentIds={[documentId]}
+      patientId={patientId}
+      preferredChannels={failedChannels.length > 0 ? failedChannels : undefined}
+      onDone={navigation.goBack}
+    />
   );
 }

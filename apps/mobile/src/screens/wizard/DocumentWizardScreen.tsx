@@ -1,7 +1,9 @@
+import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { PatientPicker } from "../../features/patients/components/PatientPicker";
+import { usePatient } from "../../features/patients/hooks/usePatient";
 import { DocumentTypePicker } from "../../features/wizard/components/DocumentTypePicker";
 import { DraftSteps } from "../../features/wizard/components/DraftSteps";
 import { useWizardSteps } from "../../features/wizard/hooks/useWizardSteps";
@@ -11,11 +13,19 @@ export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard"
   const { step, progressLabel, draftSource, completeStep, exitWizard } = useWizardSteps(
     route.params,
   );
+  const { patient } = usePatient(route.params.patientId ?? null);
 
   return (
     <>
       {step === "type" && (
-        <Screen header={<ScreenHeader title="New document" subtitle={progressLabel} />}>
+        <Screen
+          header={
+            <ScreenHeader
+              title="New document"
+              subtitle={joinParts([progressLabel, patient?.name])}
+            />
+          }
+        >
           <DocumentTypePicker onSelect={(choice) => completeStep({ choice })} />
         </Screen>
       )}

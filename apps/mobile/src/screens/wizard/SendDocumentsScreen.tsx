@@ -1,8 +1,9 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactElement } from "react";
-import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { SendPanel } from "../../features/delivery/components/SendPanel";
-import { usePatient } from "../../features/patients/hooks/usePatient";
+import { SendForm } from "../../features/delivery/components/SendForm";
+import { useGetDocumentQuery } from "../../features/documents/api";
+import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
 import { IssuedDocumentsCard } from "../../features/wizard/components/IssuedDocumentsCard";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -11,19 +12,28 @@ export function SendDocumentsScreen({
   navigation,
 }: MainScreenProps<"SendDocuments">): ReactElement {
   const { patientId, documentIds } = route.params;
-  const { patient } = usePatient(patientId);
+  const onlyDocumentId = documentIds.length === 1 ? documentIds[0] : undefined;
+  const replacesId = useGetDocumentQuery(onlyDocumentId ?? skipToken).currentData?.replacesId;
+  usePdfUpload(documentIds);
 
   function openIssuedDocuments(): void {
-    const [documentId] = documentIds;
-    if (documentId && documentIds.length === 1)
-      navigation.replace("DocumentDetail", { documentId });
-    else navigation.popTo("PatientDetail", { patientId });
+    const previousRouteName = navigation.getState().routes.at(-2)?.name;
+    if (!onlyDocumentId) navigation.popTo("PatientDetail", { patientId });
+    // A replacement takes over its original's screen, so that Back skips the cancelled document.
+    else if (replacesId && previousRouteName === "DocumentDetail")
+      navigation.popTo("DocumentDetail", { documentId: onlyDocumentId });
+    else navigation.replace("DocumentDetail", { documentId: onlyDocumentId });
   }
 
   return (
-    <Screen header={<ScreenHeader hideBack title="Signed and issued" subtitle={patient?.name} />}>
+    <SendForm
+      isOptional
+      header={<ScreenHeader hideBack title="Signed and issued" subtitle="Choose how to send" />}
+      documentIds={documentIds}
+      patientId={patientId}
+      onDone={openIssuedDocuments}
+    >
       <IssuedDocumentsCard documentIds={documentIds} />
-      <SendPanel documentIds={documentIds} patientId={patientId} onDone={openIssuedDocuments} />
-    </Screen>
+    </SendForm>
   );
 }

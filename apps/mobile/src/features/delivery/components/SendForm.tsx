@@ -5,14 +5,21 @@ import {
   resolveChannelTarget,
   type Channel,
 } from "@rubrica/clinical/deliveries";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Row } from "../../../components/Row";
-import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
+import { Screen } from "../../../components/Screen";
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsOffline,
+  useProfessional,
+} from "../../../store/hooks";
+import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
 import { usePatient } from "../../patients/hooks/usePatient";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
@@ -20,20 +27,30 @@ import { useSendDocuments } from "../hooks/useSendDocuments";
 import { ChannelOption } from "./ChannelOption";
 
 type Props = {
+  header: ReactNode;
   documentIds: string[];
   patientId: string;
   /** Preselected in place of the last choice. */
   preferredChannels?: Channel[];
+  /** Offers "Don't send". */
+  isOptional?: boolean;
   onDone: () => void;
+  /** Shown below the channels. */
+  children?: ReactNode;
 };
 
+/** A whole screen, so that its actions stay in the footer. */
 export function SendForm({
+  header,
   documentIds,
   patientId,
   preferredChannels,
+  isOptional = false,
   onDone,
+  children,
 }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
+  const dispatch = useAppDispatch();
   const { smsAvailable } = useProfessional();
   const isOffline = useIsOffline();
   const lastChannels = useAppSelector((state) => state.preferences.lastChannels);
@@ -43,36 +60,32 @@ export function SendForm({
   const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
 
-  if (!patient) return <LoadStateCard subject="the patient's contacts" query={query} />;
-
-  const targets = channelSchema.options.map((channel) =>
-    resolveChannelTarget(channel, patient, smsAvailable),
-  );
+  const targets = patient
+    ? channelSchema.options.map((channel) => resolveChannelTarget(channel, patient, smsAvailable))
+    : [];
   const usableChannels = targets.filter(({ problem }) => !problem).map(({ channel }) => channel);
   const defaultChannels = getDefaultChannels(usableChannels, preferredChannels ?? lastChannels);
   const channels = usableChannels.filter(
     (channel) => overrides[channel] ?? defaultChannels.includes(channel),
   );
+  // A remembered "none" makes "Don't send" the main action. A channel stays ticked, so Send is one tap.
+  const isSkipPreferred = isOptional && lastChannels?.length === 0;
+
+  function skipSending(): void {
+    // It counts as a choice only when sending was possible.
+    if (usableChannels.length > 0 && !isOffline) dispatch(updatePreferences({ lastChannels: [] }));
+    onDone();
+  }
 
   async function handleSend(): Promise<void> {
     const isSent = await sendDocuments(channels);
-    if (isSent && navigation.isFocused()) onDone();
+    if (!isSent) return;
+    dispatch(updatePreferences({ lastChannels: channels }));
+    if (navigation.isFocused()) onDone();
   }
 
-  return (
-    <Card
-      title={`Send to ${patient.name}`}
-      subtitle="The message holds your name and a private link, and no clinical details."
-    >
-      {targets.map((target) => (
-        <ChannelOption
-          key={target.channel}
-          target={target}
-          isSelected={channels.includes(target.channel)}
-          onChange={(isSelected) => setOverrides({ ...overrides, [target.channel]: isSelected })}
-          onAddContact={() => navigation.navigate("PatientForm", { patientId, returnOnSave: true })}
-        />
-      ))}
+  const footer = (
+    <>
       {isOffline && <AlertCard tone="warning" title="Connect to issue and send" />}
       {!isOffline && isPatientUnsynced && (
         <AlertCard
@@ -83,9 +96,18 @@ export function SendForm({
       )}
       {!isOffline && !isPatientUnsynced && <RequestErrorCard error={error} onRetry={handleSend} />}
       <Row>
-        <Button grow variant="outlined" label="Don't send" disabled={isSending} onPress={onDone} />
+        {isOptional && (
+          <Button
+            grow
+            variant={isSkipPreferred ? "solid" : "outlined"}
+            label="Don't send"
+            disabled={isSending}
+            onPress={skipSending}
+          />
+        )}
         <Button
           grow
+          variant={isSkipPreferred ? "tinted" : "solid"}
           icon="paper-plane-outline"
           label="Send"
           isLoading={isSending}
@@ -93,6 +115,34 @@ export function SendForm({
           onPress={handleSend}
         />
       </Row>
-    </Card>
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {patient ? (
+        <Card
+          title={`Send to ${patient.name}`}
+          subtitle="The message holds your name and a private link, and no clinical details."
+        >
+          {targets.map((target) => (
+            <ChannelOption
+              key={target.channel}
+              target={target}
+              isSelected={channels.includes(target.channel)}
+              onChange={(isSelected) =>
+                setOverrides({ ...overrides, [target.channel]: isSelected })
+              }
+              onAddContact={() =>
+                navigation.navigate("PatientForm", { patientId, returnOnSave: true })
+              }
+            />
+          ))}
+        </Card>
+      ) : (
+        <LoadStateCard subject="the patient's contacts" query={query} />
+      )}
+      {children}
+    </Screen>
   );
 }

@@ -1,8 +1,6 @@
 import type { Channel } from "@rubrica/clinical/deliveries";
 import { useState } from "react";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
-import { useAppDispatch } from "../../../store/hooks";
-import { updatePreferences } from "../../../store/preferencesSlice";
 import { useSendDocumentMutation } from "../api";
 
 type SendState = { isSending: boolean; error: unknown };
@@ -13,7 +11,6 @@ type DocumentSending = SendState & {
 };
 
 export function useSendDocuments(documentIds: string[]): DocumentSending {
-  const dispatch = useAppDispatch();
   const [sendDocument] = useSendDocumentMutation();
   const { idempotencyKey: keyPrefix } = useIdempotencyKey();
   const [state, setState] = useState<SendState>({ isSending: false, error: null });
@@ -32,7 +29,6 @@ export function useSendDocuments(documentIds: string[]): DocumentSending {
       setState({ isSending: false, error });
       return false;
     }
-    dispatch(updatePreferences({ lastChannels: channels }));
     setState({ isSending: false, error: null });
     return true;
   }

@@ -12,7 +12,7 @@ import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
-import { SaveAsTemplateRow } from "./SaveAsTemplateRow";
+import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow";
 
 type Props = { document: ClinicalDocument; onClose: () => void };
 
@@ -53,7 +53,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
         trailing={duplication.isLoading ? spinner : undefined}
         onPress={openDuplicate}
       />
-      <SaveAsTemplateRow document={document} onOpen={onClose} />
+      <SaveAsTemplateRow body={document} patientId={document.patientId} onOpen={onClose} />
       {document.status !== "cancelled" && (
         <ListRow
           flat

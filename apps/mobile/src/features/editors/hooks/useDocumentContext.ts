@@ -2,22 +2,27 @@ import { skipToken } from "@reduxjs/toolkit/query/react";
 import { listCurrentMedicineLines, listUnstatedMedicineLines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
-import { useMemo } from "react";
+import { useMemo, type ComponentProps } from "react";
+import type { LoadStateCard } from "../../../components/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { usePatient } from "../../patients/hooks/usePatient";
 
+export type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
+
 export type PatientContext = DocumentContext & {
   patient: Patient;
-  /** True when the medicine lists are empty because they failed to load. */
-  areMedicinesUnavailable: boolean;
+  /** While false, the medicine lists are empty whatever the patient takes. */
+  areMedicinesLoaded: boolean;
 };
 
 type PatientContextResult = {
   context: PatientContext | null;
   /** For `LoadStateCard`, while `context` is null. */
-  patientQuery: ReturnType<typeof usePatient>["query"];
+  patientQuery: LoadQuery;
+  /** For `LoadStateCard`, until `areMedicinesLoaded`. */
+  medicinesQuery: LoadQuery;
 };
 
 /** The context does not wait for the medicines, so a slow connection never delays writing. */
@@ -26,10 +31,11 @@ export function usePatientContext(patientId: string | null): PatientContextResul
   const today = useToday();
   const { patient, query: patientQuery } = usePatient(patientId);
   const isLocalOnly = useIsLocalOnlyPatient(patientId);
-  const { currentData: medicines, error } = useGetMedicinesQuery(
+  const medicinesQuery = useGetMedicinesQuery(
     patientId === null || isLocalOnly ? skipToken : patientId,
   );
-  const areMedicinesUnavailable = !medicines && Boolean(error);
+  const medicines = medicinesQuery.currentData;
+  const areMedicinesLoaded = isLocalOnly || medicines !== undefined;
 
   const context = useMemo(() => {
     if (!patient) return null;
@@ -40,11 +46,11 @@ export function usePatientContext(patientId: string | null): PatientContextResul
       today,
       currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
       unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
-      areMedicinesUnavailable,
+      areMedicinesLoaded,
     };
-  }, [patient, professional, today, medicines, areMedicinesUnavailable]);
+  }, [patient, professional, today, medicines, areMedicinesLoaded]);
 
-  return { context, patientQuery };
+  return { context, patientQuery, medicinesQuery };
 }
 
 /** Null until the patient is loaded. Works offline, and for a patient who is only on this phone. */

@@ -58,7 +58,12 @@ export const FieldsCard = memo(function FieldsCard({
     if (field.type === "medicines")
       return (
         target && (
-          <MedicinesField {...sharedProps} field={field} fields={fields} context={target.context} />
+          <MedicinesField
+            {...sharedProps}
+            field={field}
+            fields={fields}
+            patientId={target.patientId}
+          />
         )
       );
     if (field.type === "allergies")

@@ -15,25 +15,29 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Checkbox } from "../../../components/Checkbox";
 import { FieldFrame } from "../../../components/FieldFrame";
+import { LoadStateCard } from "../../../components/LoadStateCard";
 import { TextField } from "../../../components/TextField";
 import { spacing } from "../../../theme";
+import { usePatientContext } from "../../editors/hooks/useDocumentContext";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 
 type Props = {
   field: FieldOfType<"medicines">;
   fields: FieldValues;
-  context: DocumentContext;
+  patientId: string;
   errors: FieldErrors;
   onFieldChange: FieldChangeHandler;
 };
 
-export function MedicinesField({
+type ChecklistProps = Omit<Props, "patientId"> & { context: DocumentContext };
+
+function MedicineChecklist({
   field,
   fields,
   context,
   errors,
   onFieldChange,
-}: Props): ReactElement {
+}: ChecklistProps): ReactElement {
   const offeredMedicines = listOfferedMedicines(context);
   const tickedMedicines = listTickedMedicines(field, fields, context);
   const staleProblem = findStaleMedicinesProblem(field, fields, context);
@@ -94,6 +98,16 @@ export function MedicinesField({
         />
       )}
     </>
+  );
+}
+
+/** Waits for the medicines, because an empty checklist would read as "takes nothing". */
+export function MedicinesField({ patientId, ...checklistProps }: Props): ReactElement {
+  const { context, medicinesQuery } = usePatientContext(patientId);
+  return context?.areMedicinesLoaded ? (
+    <MedicineChecklist {...checklistProps} context={context} />
+  ) : (
+    <LoadStateCard subject="the medicines" query={medicinesQuery} />
   );
 }
 

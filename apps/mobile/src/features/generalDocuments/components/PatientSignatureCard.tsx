@@ -8,15 +8,19 @@ import { memo, useCallback, useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { BlockView } from "../../printout/components/BlockView";
 import { SignatureSheet } from "./SignatureSheet";
 
-type PromptProps = { problem: string | undefined; onStart: () => void };
+type PromptProps = { content: GeneralContent; context: DocumentContext; onStart: () => void };
 
 const SignaturePrompt = memo(function SignaturePrompt({
-  problem,
+  content,
+  context,
   onStart,
 }: PromptProps): ReactElement {
+  // Signing waits for a complete document, because correcting it would clear the signature.
+  const [problem] = Object.values(validateGeneralDocument(content, context));
   return (
     <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
       <Button
@@ -42,11 +46,15 @@ type Props = {
 export function PatientSignatureCard({ content, context, onChange }: Props): ReactElement {
   const [isSigning, setIsSigning] = useState(false);
   const startSigning = useCallback(() => setIsSigning(true), []);
+  // The prompt validates all of the text, so it waits for a pause in typing.
+  const debouncedContent = useDebouncedValue(content);
+  const prompt = (
+    <SignaturePrompt content={debouncedContent} context={context} onStart={startSigning} />
+  );
+  if (!isSigning && content.patientSignature === null) return prompt;
+
   const { title, blocks } = buildGeneralDocument(content, context);
   const signatureBlock = blocks.find((block) => block.type === "signatures");
-  // Signing waits for a complete document, because correcting it would clear the signature.
-  const [firstProblem] = Object.values(validateGeneralDocument(content, context));
-
   if (signatureBlock && content.patientSignature !== null) {
     return (
       <Card title="Signed on the screen" subtitle="Any further edit clears this signature.">
@@ -58,7 +66,7 @@ export function PatientSignatureCard({ content, context, onChange }: Props): Rea
 
   return (
     <>
-      <SignaturePrompt problem={firstProblem} onStart={startSigning} />
+      {prompt}
       {isSigning && (
         <SignatureSheet
           title={title}

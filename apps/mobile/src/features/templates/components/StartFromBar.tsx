@@ -21,7 +21,8 @@ const SOURCE_ICONS: Record<StartOption["source"], IconName> = {
 };
 
 type Props = {
-  body: DocumentBody;
+  choice: Pick<DocumentBody, "type" | "kind">;
+  getBody: () => DocumentBody;
   context: DocumentContext;
   onApply: (start: {
     body: DocumentBody;
@@ -30,9 +31,9 @@ type Props = {
   }) => void;
 };
 
-/** Renders nothing when no template or protocol fits `body`. */
-export function StartFromBar({ body, context, onApply }: Props): ReactElement | null {
-  const options = useStartOptions(body);
+/** Renders nothing when no template or protocol fits `choice`. */
+export function StartFromBar({ choice, getBody, context, onApply }: Props): ReactElement | null {
+  const options = useStartOptions(choice);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedOption, setUnconfirmedOption] = useState<StartOption | null>(null);
   /** Its `body` is the one passed to `onApply`. */
@@ -42,7 +43,7 @@ export function StartFromBar({ body, context, onApply }: Props): ReactElement | 
   function applyOption(option: StartOption): void {
     const appliedBody = {
       ...copyBody(option.body, context),
-      certificateStart: body.certificateStart,
+      certificateStart: getBody().certificateStart,
     };
     setUnconfirmedOption(null);
     setAppliedOption({ ...option, body: appliedBody });
@@ -55,6 +56,7 @@ export function StartFromBar({ body, context, onApply }: Props): ReactElement | 
 
   function selectOption(option: StartOption): void {
     setIsPickerOpen(false);
+    const body = getBody();
     const isUneditedTemplate = body === appliedOption?.body;
     if (hasTypedContent(body, context) && !isUneditedTemplate) setUnconfirmedOption(option);
     else applyOption(option);

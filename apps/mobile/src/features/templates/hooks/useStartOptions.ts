@@ -17,8 +17,11 @@ function listProtocolOptions(protocol: Protocol): StartOption[] {
   return bodies.map((body) => ({ id, name, body, hasOtherParts, source: "protocol" }));
 }
 
-/** The templates and protocol parts that have the type and kind of `body`. */
-export function useStartOptions({ type, kind }: DocumentBody): StartOption[] {
+/** The templates and protocol parts that have this `type` and `kind`. */
+export function useStartOptions({
+  type,
+  kind,
+}: Pick<DocumentBody, "type" | "kind">): StartOption[] {
   const { ownTemplates, starterTemplates } = useTemplates();
   const { protocols } = useProtocols();
   return [

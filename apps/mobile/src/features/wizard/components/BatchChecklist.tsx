@@ -3,7 +3,6 @@ import { describeDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
@@ -38,6 +37,7 @@ export function BatchChecklist({
           <View style={styles.checkbox}>
             <Checkbox
               label={label}
+              hint={summary}
               isChecked={isSelected}
               onChange={(isChecked) => onSelectionChange(id, isChecked)}
             />
@@ -52,11 +52,6 @@ export function BatchChecklist({
             }
           />
         </Row>
-        {summary ? (
-          <AppText variant="secondary" numberOfLines={2} style={styles.summary}>
-            {summary}
-          </AppText>
-        ) : null}
         {isSelected && errorMessages.length > 0 && (
           <AlertCard tone="warning" title="Incomplete" message={errorMessages.join("\n")} />
         )}
@@ -73,8 +68,11 @@ export function BatchChecklist({
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.xs, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  item: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
   checkbox: { flex: 1 },
-  // Aligned under the checkbox's label.
-  summary: { marginTop: -spacing.md, paddingLeft: 34 },
 });

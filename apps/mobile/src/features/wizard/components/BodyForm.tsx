@@ -1,23 +1,26 @@
 import { applyBodyChanges, type DocumentBody } from "@rubrica/clinical/documents";
-import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
-import type { DraftContent } from "../../../store/outboxEntries";
+import { memo, useCallback, useMemo, type ReactElement } from "react";
+import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { BodyEditor } from "../../editors/components/BodyEditor";
-import { StartFromBar } from "../../templates/components/StartFromBar";
 import { useDraftBody } from "../hooks/useDraftBody";
 import { useVisibleErrors } from "../hooks/useVisibleErrors";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 
-// A keystroke renders this form twice. Each of these renders in only one of the two passes.
 const MemoizedBodyEditor = memo(BodyEditor);
-const MemoizedStartFromBar = memo(StartFromBar);
 
-type Props = { draft: WizardDraft; showsAllErrors: boolean };
+type Props = {
+  draft: WizardDraft;
+  /** The body at the last submit. Once it is set, untouched fields show their errors too. */
+  submittedBody: DocumentBody | null;
+};
 
-export function BodyForm({ draft, showsAllErrors }: Props): ReactElement {
+export function BodyForm({ draft, submittedBody }: Props): ReactElement {
   const { actions, context, replacesId } = draft;
   const body = useDraftBody();
-  const deferredBody = useDeferredValue(body);
-  const errors = useVisibleErrors(deferredBody, draft, showsAllErrors);
+  // Validation reads all of the text, so it waits for a pause in typing or for a submit.
+  const debouncedBody = useDebouncedValue(body);
+  const validatedBody = body === submittedBody ? body : debouncedBody;
+  const errors = useVisibleErrors(validatedBody, draft, submittedBody !== null);
 
   const target = useMemo(
     () => ({ patientId: context.patient.id, replacesId, context }),
@@ -28,17 +31,6 @@ export function BodyForm({ draft, showsAllErrors }: Props): ReactElement {
       actions.updateDraft((content) => ({ body: applyBodyChanges(content.body, changes) })),
     [actions],
   );
-  const applyTemplate = useCallback(
-    (changes: Partial<DraftContent>) => actions.updateDraft(() => changes),
-    [actions],
-  );
 
-  return (
-    <>
-      {!replacesId && (
-        <MemoizedStartFromBar body={deferredBody} context={context} onApply={applyTemplate} />
-      )}
-      <MemoizedBodyEditor body={body} errors={errors} target={target} onChange={changeBody} />
-    </>
-  );
+  return <MemoizedBodyEditor body={body} errors={errors} target={target} onChange={changeBody} />;
 }

@@ -1,14 +1,17 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
+import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { memo, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { AlertCard } from "../../../components/AlertCard";
+import { Button } from "../../../components/Button";
 import { FieldErrorContext } from "../../../components/FieldError";
 import { Screen } from "../../../components/Screen";
 import { spacing } from "../../../theme";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { StartFromBar } from "../../templates/components/StartFromBar";
 import { validateDraftBody } from "../draftValidation";
 import { useErrorScrolling } from "../hooks/useErrorScrolling";
 import type { WizardDraft } from "../hooks/useWizardDraft";
-import { BodyFooter } from "./BodyFooter";
 import { BodyForm } from "./BodyForm";
 import { DraftMenu } from "./DraftMenu";
 import { PatientHeader } from "./PatientHeader";
@@ -16,6 +19,7 @@ import { ReplacementNotice } from "./ReplacementNotice";
 
 type Props = {
   draft: WizardDraft;
+  offersTemplates: boolean;
   submitLabel: string;
   /** Called only for a body that can be issued. */
   onSubmit: () => void;
@@ -24,17 +28,19 @@ type Props = {
 
 export const BodyStep = memo(function BodyStep({
   draft,
+  offersTemplates,
   submitLabel,
   onSubmit,
   onDiscarded,
 }: Props): ReactElement {
-  const { typeLabel, saveStatus, actions, context, original } = draft;
-  const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const { type, kind, saveStatus, rejection, actions, getBody, context, original } = draft;
+  const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
-  function submitBody(body: DocumentBody): void {
+  function submitBody(): void {
+    const body = getBody();
     Keyboard.dismiss();
-    setShowsAllErrors(true);
+    setSubmittedBody(body);
     const [firstMessage] = Object.values(validateDraftBody(body, context, original));
     if (firstMessage) scrollToFirstError(firstMessage);
     else onSubmit();
@@ -45,13 +51,24 @@ export const BodyStep = memo(function BodyStep({
       scrollRef={scrollRef}
       header={
         <PatientHeader
-          title={typeLabel}
+          title={getBodyTypeLabel({ type, kind })}
           context={context}
           saveStatus={saveStatus}
           action={<DraftMenu draft={draft} onDiscarded={onDiscarded} />}
         />
       }
-      footer={<BodyFooter draft={draft} label={submitLabel} onSubmit={submitBody} />}
+      footer={
+        <>
+          {saveStatus === "failed" && (
+            <AlertCard
+              tone="danger"
+              title={rejection ? "This draft is only on this phone" : "This draft is not saved"}
+              message={rejection?.message ?? "Free some space on this phone, or connect."}
+            />
+          )}
+          <Button label={submitLabel} onPress={submitBody} />
+        </>
+      }
     >
       <View ref={formRef} collapsable={false} style={styles.form}>
         <ArchivedPatientNotice patient={context.patient} />
@@ -61,8 +78,16 @@ export const BodyStep = memo(function BodyStep({
             onUnlink={() => actions.updateDraft(() => ({ replacesId: null }))}
           />
         )}
+        {offersTemplates && (
+          <StartFromBar
+            choice={{ type, kind }}
+            getBody={getBody}
+            context={context}
+            onApply={(changes) => actions.updateDraft(() => changes)}
+          />
+        )}
         <FieldErrorContext value={registerErrorView}>
-          <BodyForm draft={draft} showsAllErrors={showsAllErrors} />
+          <BodyForm draft={draft} submittedBody={submittedBody} />
         </FieldErrorContext>
       </View>
     </Screen>

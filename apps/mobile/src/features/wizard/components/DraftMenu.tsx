@@ -1,34 +1,31 @@
-import { useNavigation } from "@react-navigation/native";
-import { toTemplateBody } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
+import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import { showToast } from "../../../components/Toast";
-import type { MainNavigation } from "../../../types/navigation";
-import { useDraftBody } from "../hooks/useDraftBody";
+import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow";
 import type { WizardDraft } from "../hooks/useWizardDraft";
+
+const SHEET_TITLES = { options: "Draft options", discard: "Discard this draft?" };
 
 type Props = { draft: WizardDraft; onDiscarded: () => void };
 
+/** One sheet holds both views, because iOS may refuse a modal that opens while another closes. */
 export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
-  const navigation = useNavigation<MainNavigation>();
-  const body = useDraftBody();
-  const [openSheet, setOpenSheet] = useState<"options" | "discard" | null>(null);
+  const [view, setView] = useState<keyof typeof SHEET_TITLES | null>(null);
 
-  function saveAsTemplate(): void {
-    setOpenSheet(null);
-    navigation.navigate("TemplateEditor", {
-      initialBody: toTemplateBody(body, draft.context),
-    });
+  function closeSheet(): void {
+    setView(null);
   }
 
   function discardDraft(): void {
     draft.actions.discardDraft();
     showToast("Draft discarded");
-    setOpenSheet(null);
+    closeSheet();
     onDiscarded();
   }
 
@@ -38,34 +35,35 @@ export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
         icon="ellipsis-horizontal"
         tone="neutral"
         label="Draft options"
-        onPress={() => setOpenSheet("options")}
+        onPress={() => setView("options")}
       />
-      {openSheet === "options" && (
-        <Sheet title="Draft options" onClose={() => setOpenSheet(null)}>
-          <ListRow
-            title="Save as template"
-            subtitle="Reuse it, without this patient's details"
-            leading={<IconTile icon="copy-outline" />}
-            onPress={saveAsTemplate}
-          />
-          <ListRow
-            title="Discard draft"
-            subtitle="Delete what you have written"
-            leading={<IconTile icon="trash-outline" tone="danger" />}
-            onPress={() => setOpenSheet("discard")}
-          />
+      {view !== null && (
+        <Sheet title={SHEET_TITLES[view]} onClose={closeSheet}>
+          {view === "options" ? (
+            <>
+              <SaveAsTemplateRow
+                body={draft.getBody()}
+                patientId={draft.context.patient.id}
+                onOpen={closeSheet}
+              />
+              <ListRow
+                flat
+                title="Discard draft"
+                subtitle="Delete what you have written"
+                leading={<IconTile icon="trash-outline" tone="danger" />}
+                onPress={() => setView("discard")}
+              />
+            </>
+          ) : (
+            <>
+              <AppText>It is deleted from all your devices. This cannot be undone.</AppText>
+              <Row>
+                <Button grow variant="outlined" label="Keep editing" onPress={closeSheet} />
+                <Button grow variant="danger" label="Discard" onPress={discardDraft} />
+              </Row>
+            </>
+          )}
         </Sheet>
-      )}
-      {openSheet === "discard" && (
-        <ConfirmSheet
-          isDestructive
-          title="Discard this draft?"
-          message="It is deleted from all your devices. This cannot be undone."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={discardDraft}
-          onClose={() => setOpenSheet(null)}
-        />
       )}
     </>
   );

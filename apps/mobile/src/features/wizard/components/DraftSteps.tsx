@@ -42,6 +42,7 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
     <DraftBodyContext value={body}>
       <BodyStep
         draft={draft}
+        offersTemplates={!source.initialBody && !draft.replacesId}
         submitLabel={source.returnOnDone ? "Done" : "Preview"}
         onSubmit={source.returnOnDone ? onExit : onPreview}
         onDiscarded={onExit}

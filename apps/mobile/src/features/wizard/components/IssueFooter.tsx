@@ -7,11 +7,15 @@ import { AlertCard } from "../../../components/AlertCard";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import type { MainNavigation } from "../../../types/navigation";
+import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { SigningSheet } from "../../signing/components/SigningSheet";
 import { useIssueReviews } from "../hooks/useIssueReviews";
 import type { DocumentReview, PreviewReview } from "../hooks/usePreviewReview";
 
 const CONNECT_MESSAGE = "Connect to issue and send";
+
+/** Issue appears where Preview was, so with biometrics a double tap could sign an unread preview. */
+const DOUBLE_TAP_GUARD_MS = 500;
 
 function describeUnreviewedAlerts(reviews: DocumentReview[]): string | null {
   const alertCount = reviews.flatMap(({ alerts, reviewedAlertIds }) =>
@@ -48,6 +52,8 @@ export function IssueFooter({
   const [wasPressedOffline, setWasPressedOffline] = useState(false);
   const [rejectionMessage, setRejectionMessage] = useState<string | null>(null);
   const { reviews, isDisconnected, reloadPreviews } = preview;
+  const wasPreviewShown = useDebouncedValue(reviews !== null, DOUBLE_TAP_GUARD_MS);
+  const canSign = reviews !== null && wasPreviewShown;
   const disabledReason = patient.archived
     ? "Restore this patient to issue."
     : (blockingReason ?? describeUnreviewedAlerts(reviews ?? []));
@@ -96,7 +102,7 @@ export function IssueFooter({
       <Button
         icon="finger-print"
         label={label}
-        disabled={disabledReason !== null || (!reviews && !isDisconnected)}
+        disabled={disabledReason !== null || (!canSign && !isDisconnected)}
         isLoading={isRefreshing && !isDisconnected}
         onPress={startSigning}
       />

@@ -7,9 +7,9 @@ type Props = { preview: PreviewReview; context: PatientContext };
 
 export function LocalPreviewNotice({ preview, context }: Props): ReactElement | null {
   if (preview.reviews || !preview.isDisconnected) return null;
-  const medicinesNote = context.areMedicinesUnavailable
-    ? ", without the patient's current medicines"
-    : "";
+  const medicinesNote = context.areMedicinesLoaded
+    ? ""
+    : ", without the patient's current medicines";
   return (
     <AlertCard
       tone="warning"

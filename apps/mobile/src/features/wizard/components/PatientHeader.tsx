@@ -10,7 +10,7 @@ import { AllergyBadges } from "../../patients/components/AllergyBadges";
 import type { DraftSaveStatus } from "../../sync/hooks/useDraft";
 
 const DRAFT_PILLS: Record<DraftSaveStatus, ComponentProps<typeof Badge>> = {
-  untouched: { label: "New", tone: "neutral", icon: "create-outline" },
+  untouched: { label: "Draft", tone: "neutral", icon: "create-outline" },
   saving: { label: "Saving", tone: "neutral", icon: "sync-outline" },
   saved: { label: "Saved", tone: "success", icon: "cloud-done-outline" },
   savedOnPhone: { label: "Saved on this phone", tone: "warning", icon: "phone-portrait-outline" },

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ComponentProps } from "react";
+import { useEffect, useState } from "react";
 import { isApiError } from "../../../api/errors";
-import type { LoadStateCard } from "../../../components/LoadStateCard";
 import type { MainNavigation } from "../../../types/navigation";
+import type { LoadQuery } from "../../editors/hooks/useDocumentContext";
 import type { DraftActions } from "../../sync/hooks/useDraft";
-
-export type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
 
 /** Opens the draft with `draftId`, or its detail screen if it has been issued since it was listed. */
 export function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {

@@ -5,9 +5,9 @@ import {
 } from "@rubrica/clinical/documents";
 import { useState } from "react";
 import { useDocumentList } from "../../documents/hooks/useDocumentList";
+import type { LoadQuery } from "../../editors/hooks/useDocumentContext";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import { useGetDocumentsByIdQuery } from "../api";
-import type { LoadQuery } from "./useExistingDraft";
 
 export type PatientDraft = {
   id: string;

@@ -4,28 +4,43 @@ import {
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
-import { getBodyTypeLabel } from "@rubrica/clinical/templates";
-import { useEffect, useEffectEvent } from "react";
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import type { DraftEntry } from "../../../store/outboxEntries";
 import { useGetDocumentQuery } from "../../documents/api";
-import { usePatientContext, type PatientContext } from "../../editors/hooks/useDocumentContext";
+import {
+  usePatientContext,
+  type LoadQuery,
+  type PatientContext,
+} from "../../editors/hooks/useDocumentContext";
 import { useDraft, type DraftActions, type DraftSaveStatus } from "../../sync/hooks/useDraft";
 import type { WizardParams } from "../wizardSteps";
-import { useExistingDraft, type LoadQuery } from "./useExistingDraft";
+import { useExistingDraft } from "./useExistingDraft";
 import { useShallowStableValue } from "./useShallowStableValue";
 
 /** The open draft without its body. Its reference does not change with each keystroke. */
-export type WizardDraft = {
+export type WizardDraft = Pick<DocumentBody, "type" | "kind"> & {
   id: string;
-  typeLabel: string;
   replacesId: string | null;
   rejection: DraftEntry["rejection"];
   saveStatus: DraftSaveStatus;
   actions: DraftActions;
+  /** The latest body, for handlers. Calling it does not subscribe to changes. */
+  getBody: () => DocumentBody;
   context: PatientContext;
   /** The document that this draft replaces, once loaded. */
   original: ClinicalDocument | undefined;
 };
+
+function useBodyGetter(body: DocumentBody | undefined): WizardDraft["getBody"] {
+  const bodyRef = useRef(body);
+  useLayoutEffect(() => {
+    bodyRef.current = body;
+  });
+  return useCallback(() => {
+    if (!bodyRef.current) throw new Error("getBody requires an open draft");
+    return bodyRef.current;
+  }, []);
+}
 
 /** Opens or starts the draft that `source` describes. `draft` is null while `query` is pending. */
 export function useWizardDraft(source: WizardParams): {
@@ -34,6 +49,7 @@ export function useWizardDraft(source: WizardParams): {
   query: LoadQuery;
 } {
   const { draft: entry, saveStatus, actions } = useDraft();
+  const getBody = useBodyGetter(entry?.content.body);
   const draftQuery = useExistingDraft(source.draftId, actions);
   const { context, patientQuery } = usePatientContext(
     entry?.content.patientId ?? source.patientId ?? null,
@@ -60,11 +76,13 @@ export function useWizardDraft(source: WizardParams): {
     entry && context
       ? {
           id: entry.id,
-          typeLabel: getBodyTypeLabel(entry.content.body),
+          type: entry.content.body.type,
+          kind: entry.content.body.kind,
           replacesId: entry.content.replacesId,
           rejection: entry.rejection,
           saveStatus,
           actions,
+          getBody,
           context,
           original,
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { toTemplateBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import { toTemplateBody, type DocumentBody } from "@rubrica/clinical/documents";
 import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { IconTile } from "../../../components/IconTile";
@@ -8,18 +8,16 @@ import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { usePatientContext } from "../../editors/hooks/useDocumentContext";
-import { useGetMedicinesQuery } from "../../medicines/api";
 
 /** `onOpen` must unmount the row. */
-type Props = { document: ClinicalDocument; onOpen: () => void };
+type Props = { body: DocumentBody; patientId: string; onOpen: () => void };
 
 /** Waits for the patient and their medicines, which are needed to remove both from the text. */
-export function SaveAsTemplateRow({ document, onOpen }: Props): ReactElement {
+export function SaveAsTemplateRow({ body, patientId, onOpen }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
-  const { context, patientQuery } = usePatientContext(document.patientId);
-  const medicinesQuery = useGetMedicinesQuery(document.patientId);
+  const { context, patientQuery, medicinesQuery } = usePatientContext(patientId);
   const [isRequested, setIsRequested] = useState(false);
-  const completeContext = medicinesQuery.currentData && context;
+  const completeContext = context?.areMedicinesLoaded ? context : null;
   const pendingQuery = context ? medicinesQuery : patientQuery;
   const isWaiting = isRequested && pendingQuery.isFetching;
 
@@ -27,9 +25,9 @@ export function SaveAsTemplateRow({ document, onOpen }: Props): ReactElement {
     if (!isRequested || !completeContext) return;
     onOpen();
     navigation.navigate("TemplateEditor", {
-      initialBody: toTemplateBody(document, completeContext),
+      initialBody: toTemplateBody(body, completeContext),
     });
-  }, [isRequested, completeContext, document, navigation, onOpen]);
+  }, [isRequested, completeContext, body, navigation, onOpen]);
 
   return (
     <>
