@@ -1,5 +1,5 @@
 import type { Delivery } from "@rubrica/clinical/deliveries";
-import type { Selectable, SelectQueryBuilder, ShallowDehydrateObject } from "kysely";
+import type { Expression, Selectable, SelectQueryBuilder, ShallowDehydrateObject } from "kysely";
 import type { Database } from "../db/database";
 import type { Tenant, TenantReader } from "../db/tenantScope";
 
@@ -20,7 +20,7 @@ type DeliveryRow = Pick<Selectable<Database["deliveries"]>, (typeof DELIVERY_COL
 /** Oldest first. */
 export function selectDeliveries(
   tenant: TenantReader,
-  documentId: string,
+  documentId: string | Expression<string>,
 ): SelectQueryBuilder<Database, "deliveries", DeliveryRow> {
   return tenant.db
     .selectFrom("deliveries")

@@ -79,7 +79,6 @@ export function toContentColumns(documentId: string, content: DraftContent): Con
     examItems: addItemIdentities(body.examItems, documentId),
   };
   return {
-    ...toDescriptionColumns(body),
     type: body.type,
     kind: body.kind,
     body: JSON.stringify(storedBody),
@@ -87,5 +86,6 @@ export function toContentColumns(documentId: string, content: DraftContent): Con
     template_id: content.templateId,
     protocol_id: content.protocolId,
     replaces_id: content.replacesId,
+    ...toDescriptionColumns(body),
   };
 }

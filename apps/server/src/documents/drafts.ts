@@ -63,8 +63,8 @@ export async function updateDraft(
   const row = await tenant.db
     .updateTable("documents")
     .set({
-      ...toContentColumns(id, clearOutdatedSignature(content, storedContent)),
       revision: draft.revision + 1,
+      ...toContentColumns(id, clearOutdatedSignature(content, storedContent)),
     })
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)

@@ -1,7 +1,9 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
-import { sql, type Selectable } from "kysely";
+import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Database } from "../db/database";
+import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
 import { createNotFoundError } from "../http/errors";
@@ -86,17 +88,32 @@ export function toDocument(
   };
 }
 
+function selectDocument(
+  tenant: TenantReader,
+  id: Expression<string>,
+): SelectQueryBuilder<Database, "documents", DocumentRow> {
+  return tenant.db
+    .selectFrom("documents")
+    .select(DOCUMENT_COLUMNS)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id);
+}
+
+const queryDocument = precompileQuery((tenant, bind: BindValue<{ id: string }>) =>
+  selectDocument(tenant, bind("id")).select(
+    jsonArrayFrom(selectDeliveries(tenant, bind("id"))).as("deliveries"),
+  ),
+);
+
+const queryDocumentForUpdate = precompileQuery((tenant, bind: BindValue<{ id: string }>) =>
+  selectDocument(tenant, bind("id")).forNoKeyUpdate(),
+);
+
 export async function findDocument(
   tenant: TenantReader,
   id: string,
 ): Promise<ClinicalDocument | null> {
-  const row = await tenant.db
-    .selectFrom("documents")
-    .select(DOCUMENT_COLUMNS)
-    .select(jsonArrayFrom(selectDeliveries(tenant, id)).as("deliveries"))
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", id)
-    .executeTakeFirst();
+  const [row] = await queryDocument(tenant, { id });
   return row ? toDocument(row, row.deliveries.map(toDelivery)) : null;
 }
 
@@ -108,13 +125,7 @@ export async function getDocument(tenant: TenantReader, id: string): Promise<Cli
 
 /** As `getDocument`, and locks the row until the transaction ends. */
 export async function lockDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
-  const row = await tenant.db
-    .selectFrom("documents")
-    .select(DOCUMENT_COLUMNS)
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const [row] = await queryDocumentForUpdate(tenant, { id });
   if (!row) throw createNotFoundError("document");
   return toDocument(row, row.status === "draft" ? [] : await listDeliveries(tenant, id));
 }

@@ -11,11 +11,20 @@ import { z } from "zod";
 import type { Database } from "../db/database";
 import { createPage, decodeCursor } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
+import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { Tenant, TenantReader } from "../db/tenantScope";
 import { createNotFoundError } from "../http/errors";
 
 type PatientRow = Selectable<Database["patients"]>;
 type PatientSelect = SelectQueryBuilder<Database, "patients", PatientRow>;
+
+type SearchValues = {
+  archived: boolean;
+  namePatterns: string[];
+  taxIdPattern: string | null;
+  rowCount: number;
+};
+type CursorValues = { cursorName: string; cursorId: string };
 
 const sortKeySchema = z.tuple([z.string().refine((name) => !name.includes("\0")), idSchema]);
 
@@ -63,38 +72,49 @@ export function lockPatientForDeletion(tenant: Tenant, id: string): Promise<Pati
   return loadPatient(selectPatients(tenant).forUpdate(), id);
 }
 
-function applySearch(select: PatientSelect, searchText: string): PatientSelect {
-  const { nameWords, taxIdKey } = parsePatientSearch(searchText);
-  if (nameWords.length === 0) return select;
-  const namePatterns = nameWords.map(toContainsPattern);
-  const taxIdPattern = taxIdKey && toContainsPattern(taxIdKey);
-  return select.where(
-    sql<boolean>`(folded_name LIKE ALL (${namePatterns}) OR tax_id_key LIKE ${taxIdPattern})`,
-  );
+function selectSearchMatches(tenant: TenantReader, bind: BindValue<SearchValues>): PatientSelect {
+  return selectPatients(tenant)
+    .where("archived", "=", bind("archived"))
+    .where(
+      sql<boolean>`(folded_name LIKE ALL (${bind("namePatterns")}) OR tax_id_key LIKE ${bind("taxIdPattern")})`,
+    )
+    .orderBy("folded_name")
+    .orderBy("id")
+    .limit(bind("rowCount"));
 }
+
+/** The index holds every searched column, so only the rows of the page are read from the table. */
+function selectPageRows(tenant: TenantReader, matches: PatientSelect): PatientSelect {
+  return selectPatients(tenant)
+    .where(sql<boolean>`id = any(array${matches.clearSelect().select("id")})`)
+    .orderBy("folded_name")
+    .orderBy("id");
+}
+
+const queryFirstPage = precompileQuery((tenant, bind: BindValue<SearchValues>) =>
+  selectPageRows(tenant, selectSearchMatches(tenant, bind)),
+);
+
+const queryNextPage = precompileQuery((tenant, bind: BindValue<SearchValues & CursorValues>) => {
+  const isAfterCursor = sql<boolean>`(folded_name, id) > (${bind("cursorName")}, ${bind("cursorId")})`;
+  return selectPageRows(tenant, selectSearchMatches(tenant, bind).where(isAfterCursor));
+});
 
 export async function listPatients(
   tenant: TenantReader,
   query: PatientListQuery,
 ): Promise<Page<Patient>> {
-  let select = applySearch(selectPatients(tenant).where("archived", "=", query.archived), query.q);
+  const { nameWords, taxIdKey } = parsePatientSearch(query.q);
+  const values = {
+    archived: query.archived,
+    namePatterns: nameWords.map(toContainsPattern),
+    taxIdPattern: taxIdKey && toContainsPattern(taxIdKey),
+    rowCount: query.limit + 1,
+  };
   const cursorKey = decodeCursor(query.cursor, sortKeySchema);
-  if (cursorKey) {
-    const [foldedName, id] = cursorKey;
-    select = select.where(sql<boolean>`(folded_name, id) > (${foldedName}, ${id})`);
-  }
-  // The index holds every searched column, so only the rows of the page are read from the table.
-  const pageIds = select
-    .clearSelect()
-    .select("id")
-    .orderBy("folded_name")
-    .orderBy("id")
-    .limit(query.limit + 1);
-  const rows = await selectPatients(tenant)
-    .where(sql<boolean>`id = any(array${pageIds})`)
-    .orderBy("folded_name")
-    .orderBy("id")
-    .execute();
+  const rows = cursorKey
+    ? await queryNextPage(tenant, { cursorName: cursorKey[0], cursorId: cursorKey[1], ...values })
+    : await queryFirstPage(tenant, values);
   return createPage(rows, query.limit, {
     toItem: toPatient,
     getSortKey: (row) => [row.folded_name, row.id],
