@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, spacing } from "../theme";
+import { colors, MAX_HEADER_FONT_SCALE, radii, spacing } from "../theme";
 import { AppText } from "./AppText";
 import { OfflineBanner } from "./OfflineBanner";
 import { Row } from "./Row";
@@ -27,11 +27,16 @@ export function HeroHeader({ title, eyebrow, subtitle, leading, trailing }: Prop
           {leading}
           <View style={styles.titles}>
             {eyebrow ? (
-              <AppText variant="label" color="textOnDark">
+              <AppText
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                variant="label"
+                color="textOnDark"
+              >
                 {eyebrow}
               </AppText>
             ) : null}
             <AppText
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               variant={leading ? "screenTitle" : "hero"}
               color="textOnDark"
               role="heading"
@@ -40,7 +45,12 @@ export function HeroHeader({ title, eyebrow, subtitle, leading, trailing }: Prop
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="secondary" color="textOnDark" numberOfLines={2}>
+              <AppText
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                variant="secondary"
+                color="textOnDark"
+                numberOfLines={2}
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, sizes, spacing } from "../theme";
+import { colors, MAX_HEADER_FONT_SCALE, sizes, spacing } from "../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
@@ -27,11 +27,20 @@ export function ScreenHeader({ title, subtitle, action, hideBack, onBack }: Prop
           <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
         )}
         <View style={styles.titles}>
-          <AppText variant="screenTitle" role="heading" numberOfLines={2}>
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            variant="screenTitle"
+            role="heading"
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              variant="secondary"
+              numberOfLines={1}
+            >
               {subtitle}
             </AppText>
           ) : null}

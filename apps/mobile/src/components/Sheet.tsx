@@ -3,17 +3,18 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 
 const OPEN_ANIMATION = { duration: 180 };
 
-/** A Modal draws above every view, so a locked app hides its open sheets through this context. */
+/** A sheet draws above every view, so a locked app hides the open ones through this context. */
 export const SheetsHiddenContext = createContext(false);
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -36,21 +37,15 @@ export function Sheet({
   onClose,
   disableContentDrag,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isHidden = use(SheetsHiddenContext);
   useEffect(() => Keyboard.dismiss(), []);
+  if (isHidden) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!isHidden}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* On Android a Modal is outside the app's gesture root. */}
+    <Overlay label={title} onRequestClose={onClose}>
+      {/* An overlay is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
@@ -81,7 +76,7 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

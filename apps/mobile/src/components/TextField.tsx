@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from "react-native";
 import { colors, sizes, typography } from "../theme";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import type { IconName } from "./Icon";
@@ -22,6 +22,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  // Past this height the text scrolls inside the field, which keeps the caret above the keyboard.
+  const maxHeight = useWindowDimensions().height / 4;
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
       <InputBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
@@ -37,7 +39,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { maxHeight }], style]}
         />
         {trailing}
       </InputBox>
@@ -58,10 +60,8 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  // Past maxHeight the text scrolls inside the field, which keeps the caret above the keyboard.
   multiline: {
     minHeight: 96,
-    maxHeight: 260,
     paddingVertical: 12,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: "top",

@@ -33,3 +33,6 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Headers do not scroll, so larger text there would crowd out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
