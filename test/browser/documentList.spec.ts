@@ -4,6 +4,7 @@ import { createDraft, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getRecentDocuments } from "./support/wizard";
 import { goBack, startDocument } from "./support/wizard";
 
 const EXAM_BODY = { type: "exam", examItems: [{ examName: "TSH" }] };
@@ -88,4 +89,20 @@ test("a failed load offers Retry, which shows the empty state", async ({ page, a
   await page.getByRole("button", { name: "Retry" }).click();
 
   await expect(page.getByText("Nothing issued yet")).toBeVisible();
+});
+
+test("offline, the filters apply to the saved documents", async ({ page, context, account }) => {
+  const patient = await createPatient(account);
+  await createDraft(account, patient.id);
+  await issueDocument(account, patient.id);
+  await signIn(page, account);
+  await expect(getRecentDocuments(page)).toHaveCount(2);
+  await context.setOffline(true);
+
+  await page.getByRole("tab", { name: "Documents" }).click();
+  await page.getByRole("button", { name: "Filters", exact: true }).click();
+  await page.getByRole("radio", { name: "Issued" }).click();
+  await page.getByRole("button", { name: "Apply filters" }).click();
+
+  await expect(page.getByRole("button", { name: /^Ana Teste/ })).toHaveText([/Issued/]);
 });

@@ -193,6 +193,17 @@ test("a note entered in error cannot be ticked for a letter", async ({ page, acc
   ).toBeDisabled();
 });
 
+test("going back ends a selection before it leaves the patient", async ({ page, account }) => {
+  await createNote(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+  await pressButton(page, "Select entries");
+
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("button", { name: "Add note" })).toBeVisible();
+});
+
 test("a filtered entry repeats as a new draft", async ({ page, account }) => {
   const patient = await createPatient(account);
   await issueDocument(account, patient.id);

@@ -8,6 +8,7 @@ import { buildPrescriptionBody, createPatient, issueDocument } from "../support/
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { openPatient } from "./support/patients";
 import { downloadFile, extractPageTexts } from "./support/pdf";
 import { startTapCounter } from "./support/tapCounter";
 import { previewAndIssue, sendDocument } from "./support/wizard";
@@ -35,11 +36,6 @@ async function signInWithPrescription(
   await issueDocument(account, id, buildPrescriptionBody(...items));
   await signIn(page, account);
   return id;
-}
-
-async function openPatient(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Patients" }).click();
-  await page.getByRole("button", { name: "Ana Teste" }).click();
 }
 
 async function openMedicines(page: Page): Promise<void> {
@@ -106,6 +102,27 @@ test("stopping for a reaction can add the allergy", async ({ page, account }) =>
 
   await expect(getRegion(page, "Past medicines")).toContainText("Adverse reaction (rash)");
   expect((await account.get<Patient>(`/patients/${patientId}`)).allergies).toEqual(["Amoxicillin"]);
+});
+
+test("an allergy added with a stop that fails offline is kept", async ({
+  page,
+  context,
+  account,
+}) => {
+  const patientId = await signInWithPrescription(page, account, [AMOXICILLIN]);
+  await openMedicines(page);
+  await page.getByRole("button", { name: "Stop Amoxicillin" }).click();
+  await context.setOffline(true);
+  await page.getByRole("radio", { name: "Adverse reaction" }).click();
+  await page.getByRole("checkbox", { name: "Add to allergies" }).click();
+  await page.getByRole("button", { name: "Stop medicine" }).click();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect
+    .poll(() => account.get(`/patients/${patientId}`))
+    .toMatchObject({ allergies: ["Amoxicillin"] });
 });
 
 test("a mistaken stop can be undone", async ({ page, account }) => {

@@ -13,20 +13,27 @@ import {
 } from "../../features/documents/components/DocumentFilterSheet";
 import { DocumentRow } from "../../features/documents/components/DocumentRow";
 import { useDocumentList } from "../../features/documents/hooks/useDocumentList";
+import { useIsOffline } from "../../store/hooks";
 import type { MainNavigation } from "../../types/navigation";
 
 export function DocumentsScreen(): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const [filters, setFilters] = useState<DocumentFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const { documents, query } = useDocumentList(filters);
+  const isOffline = useIsOffline();
+  // Offline, the filters apply to the cached pages of the whole list.
+  const { documents, query } = useDocumentList(isOffline ? {} : filters, filters);
   const hasFilters = Object.values(filters).some(Boolean);
 
   const emptyState = hasFilters ? (
     <StateCard
       icon="funnel-outline"
       title="No documents match"
-      message="Try another status, type or period."
+      message={
+        isOffline
+          ? "While you are offline, only documents saved on this phone are filtered."
+          : "Try another status, type or period."
+      }
       action={{ label: "Clear filters", onPress: () => setFilters({}) }}
     />
   ) : (

@@ -1,5 +1,5 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { HeroHeader } from "../../components/HeroHeader";
@@ -13,7 +13,7 @@ import { useEntrySelection } from "../../features/history/hooks/useEntrySelectio
 import { usePatientOverview } from "../../features/history/hooks/usePatientOverview";
 import { useTimelineSearch } from "../../features/history/hooks/useTimelineSearch";
 import { PatientMenu } from "../../features/patients/components/PatientMenu";
-import { formatAgeAndSex } from "../../features/patients/patientLabels";
+import { formatAgeAndSex, formatBirthDate } from "../../features/patients/patientLabels";
 import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -65,7 +65,6 @@ export function PatientDetailScreen({
       />
       <Button
         grow
-        icon="add"
         label="New document"
         onPress={() => navigation.navigate("DocumentWizard", { patientId })}
       />
@@ -81,7 +80,7 @@ export function PatientDetailScreen({
           title={patient.name}
           subtitle={joinParts([
             formatAgeAndSex(patient, today),
-            formatShortDate(patient.birthDate),
+            formatBirthDate(patient.birthDate),
           ])}
           leading={backButton}
           trailing={

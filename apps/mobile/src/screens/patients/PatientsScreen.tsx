@@ -31,7 +31,7 @@ export function PatientsScreen(): ReactElement {
         <ScreenHeader
           hideBack
           title="Patients"
-          subtitle="Records and treatment history"
+          subtitle="Records and history"
           action={<IconButton icon="add" label="Add patient" onPress={addPatient} />}
         />
       }
@@ -39,6 +39,7 @@ export function PatientsScreen(): ReactElement {
       <View style={styles.controls}>
         <SearchField
           label="Search by name or tax ID"
+          placeholder="Name or tax ID"
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -7,6 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { ListRow } from "../../../components/ListRow";
 import { STATUS_APPEARANCE, StatusBadge } from "../../../components/StatusBadge";
+import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 
@@ -14,6 +15,7 @@ type Props = { document: DocumentListItem };
 
 export function DocumentRow({ document }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
+  const isNarrow = useIsNarrowLayout();
   const { id, patientName, label, date, status } = document;
 
   function openDocument(): void {
@@ -25,7 +27,7 @@ export function DocumentRow({ document }: Props): ReactElement {
     <ListRow
       title={patientName}
       subtitle={label}
-      leading={<Avatar name={patientName} />}
+      leading={!isNarrow && <Avatar name={patientName} />}
       trailing={
         <View style={styles.trailing}>
           <StatusBadge status={status} />

@@ -23,14 +23,20 @@ function matchesFilters(document: DocumentListItem, filters: DocumentFilters): b
   );
 }
 
-/** The server's rows, with this phone's unsynced drafts added, updated or removed. */
-export function useDocumentList(listArguments: DocumentListArguments): DocumentList {
+/**
+ * The server's rows for `listArguments`, with this phone's unsynced drafts added, updated or
+ * removed. `localFilters` then applies to every row.
+ */
+export function useDocumentList(
+  listArguments: DocumentListArguments,
+  localFilters: DocumentFilters = listArguments,
+): DocumentList {
   const query = useListDocumentsInfiniteQuery(listArguments);
   const unsyncedDrafts = useUnsyncedEntries("draft");
   const discardedIds = useDiscardedDraftIds();
   const today = useToday();
   const pages = query.currentData?.pages;
-  const { status, type, patientId, from, to } = listArguments;
+  const { status, type, patientId, from, to } = localFilters;
 
   const documents = useMemo(() => {
     const serverRows = (pages ?? [])

@@ -1,4 +1,5 @@
 import { formatPhone, formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { formatDayCount } from "@rubrica/clinical/documents";
 import { LEAVE_WINDOW_DAYS, type PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
@@ -55,8 +56,7 @@ function Fact({ label, value = "–" }: { label: string; value?: string }): Reac
 }
 
 function formatLeave(dayCount: number): string {
-  if (dayCount === 0) return "None";
-  return dayCount === 1 ? "1 day" : `${dayCount} days`;
+  return dayCount === 0 ? "None" : formatDayCount(dayCount, "en");
 }
 
 type Props = { patient: Patient; overview: PatientOverview | undefined };
@@ -68,7 +68,7 @@ export function PatientFactsCard({ patient, overview }: Props): ReactElement {
     <Card role="region" aria-label="Patient summary">
       <AllergyBadges patient={patient} />
       {patient.notes ? <PatientNotes notes={patient.notes.trim()} /> : null}
-      <Row alignTop style={styles.facts}>
+      <Row wrap alignTop style={styles.facts}>
         <Fact label="Last entry" value={overview && lastEntry} />
         <Fact
           label={`Leave, last ${LEAVE_WINDOW_DAYS} days`}
@@ -76,7 +76,10 @@ export function PatientFactsCard({ patient, overview }: Props): ReactElement {
         />
       </Row>
       <AppText variant="secondary" selectable>
-        {contacts || "No phone or e-mail recorded"}
+        {joinParts(
+          [contacts || "No phone or e-mail recorded", patient.taxId && `Tax ID ${patient.taxId}`],
+          "\n",
+        )}
       </AppText>
     </Card>
   );

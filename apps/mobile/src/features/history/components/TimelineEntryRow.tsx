@@ -8,6 +8,7 @@ import { Badge } from "../../../components/Badge";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { Touchable } from "../../../components/Touchable";
+import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
 import { useAppDispatch } from "../../../store/hooks";
 import { colors, radii, sizes, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
@@ -34,6 +35,7 @@ type Props = {
 export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
   const badge = useSyncBadge(entry.type === "note" ? entry.id : null) ?? getEntryBadge(entry);
   const isSelecting = isSelected !== undefined;
   const isVoid = isVoidEntry(entry);
@@ -55,11 +57,8 @@ export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Pro
   const content = (
     <>
       <Row>
-        {isSelecting ? (
-          <IconTile icon={isSelected ? "checkbox" : "square-outline"} size={40} />
-        ) : (
-          <IconTile {...getEntryIcon(entry)} size={40} />
-        )}
+        {isSelecting && <IconTile icon={isSelected ? "checkbox" : "square-outline"} size={40} />}
+        {!isSelecting && !isNarrow && <IconTile {...getEntryIcon(entry)} size={40} />}
         <View style={styles.titles}>
           <AppText variant="bodyStrong" numberOfLines={hasScreen ? 2 : undefined}>
             {entry.label}

@@ -16,8 +16,8 @@ const RECENT_DOCUMENT_COUNT = 10;
 
 export function HomeDashboard(): ReactElement {
   const contentPadding = useContentPadding();
-  const { documents, query } = useDocumentList({ limit: RECENT_DOCUMENT_COUNT });
-  // Also caches the patient list, which the wizard's picker needs offline.
+  // The tabs and the wizard's picker make the same two queries, so they open offline unvisited.
+  const { documents, query } = useDocumentList({});
   const { patients } = usePatientSearch("");
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isLoaded = query.currentData !== undefined;

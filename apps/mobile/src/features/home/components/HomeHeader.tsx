@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { Avatar } from "../../../components/Avatar";
 import { HeroHeader } from "../../../components/HeroHeader";
+import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
 import { useProfessional } from "../../../store/hooks";
 
 function getGreeting(): string {
@@ -14,6 +15,7 @@ function getGreeting(): string {
 
 export function HomeHeader(): ReactElement {
   const professional = useProfessional();
+  const isNarrow = useIsNarrowLayout();
   const [greeting, setGreeting] = useState(getGreeting);
 
   useEffect(() => {
@@ -26,7 +28,7 @@ export function HomeHeader(): ReactElement {
       eyebrow={greeting}
       title={professional.name}
       subtitle={joinParts([professional.specialty, formatRegistration(professional)])}
-      trailing={<Avatar name={professional.name} size={52} />}
+      trailing={!isNarrow && <Avatar name={professional.name} size={52} />}
     />
   );
 }

@@ -2,17 +2,19 @@ import { randomUUID } from "node:crypto";
 import { screen, userEvent } from "@testing-library/react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { UNREACHABLE } from "../../../../../../test/native/testStore";
-import { buildPrescription, deriveList } from "../../../../../../test/support/medicineHistory";
+import {
+  buildAction,
+  buildPrescription,
+  deriveList,
+} from "../../../../../../test/support/medicineHistory";
 import type { HttpClient } from "../../../api/httpClient";
 import { CurrentMedicinesCard } from "./CurrentMedicinesCard";
 import { MedicinesPanel } from "./MedicinesPanel";
 
+const LOSARTAN = { drugName: "Losartan", strength: "50 mg", continuousUse: true };
+
 const patient = { id: randomUUID() };
-const prescription = buildPrescription(
-  "2020-03-01",
-  { drugName: "Losartan", strength: "50 mg", continuousUse: true },
-  { drugName: "Amoxicillin" },
-);
+const prescription = buildPrescription("2020-03-01", LOSARTAN, { drugName: "Amoxicillin" });
 const list = deriveList("2020-03-05", [prescription], ["penicillin"]);
 const httpClient: HttpClient = async () => ({ data: list });
 
@@ -50,4 +52,35 @@ test("the summary dates a list from an earlier day", async () => {
   await renderInApp(<CurrentMedicinesCard patient={patient} />, { httpClient });
 
   expect(await screen.findByText("As of 5 Mar 2020")).toBeOnTheScreen();
+});
+
+test("the summary says why a medicine was stopped", async () => {
+  const stop = buildAction("2020-03-04", prescription, { reason: "ineffective" });
+  await renderInApp(<CurrentMedicinesCard patient={patient} />, {
+    httpClient: async () => ({ data: deriveList("2020-03-05", [prescription, stop]) }),
+  });
+
+  expect(await screen.findByText("Losartan · Not effective")).toBeOnTheScreen();
+});
+
+test("the summary keeps a reaction to a medicine that was prescribed again", async () => {
+  const events = [
+    prescription,
+    buildAction("2020-03-02", prescription, { note: "dizziness" }),
+    buildPrescription("2020-03-04", LOSARTAN),
+  ];
+  await renderInApp(<CurrentMedicinesCard patient={patient} />, {
+    httpClient: async () => ({ data: deriveList("2020-03-05", events) }),
+  });
+
+  expect(await screen.findByText("Losartan · Adverse reaction (dizziness)")).toBeOnTheScreen();
+});
+
+test("a renewed medicine dates from its first prescription", async () => {
+  const events = [prescription, buildPrescription("2020-06-01", LOSARTAN)];
+  await renderInApp(<MedicinesPanel patient={patient} />, {
+    httpClient: async () => ({ data: deriveList("2020-06-05", events) }),
+  });
+
+  expect(await screen.findByText("On this dose since 1 Mar 2020")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import { formatDayCount, type PrescriptionItem } from "@rubrica/clinical/documents";
 import { formatMedicineName, formatRegimen } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,8 +11,7 @@ type Props = { item: PrescriptionItem };
 export function ItemSummary({ item }: Props): ReactElement {
   const details = joinParts([
     formatRegimen(item),
-    item.durationDays !== null &&
-      `${item.durationDays} ${item.durationDays === 1 ? "day" : "days"}`,
+    item.durationDays !== null && formatDayCount(item.durationDays, "en"),
     item.continuousUse && "Continuous use",
     item.quantity && `Quantity: ${item.quantity}`,
   ]);
