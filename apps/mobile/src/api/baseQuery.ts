@@ -39,8 +39,12 @@ export async function sendApiRequest(request: ApiRequest, api: BaseQueryApi): Pr
   const result = await httpClient(request, token);
   const fallbackData = isRetryableError(result.error) ? await readCache() : undefined;
 
-  const isOffline = isConnectionError(result.error) || fallbackData !== undefined;
-  if (isOffline !== getState().connectivity.isOffline) api.dispatch(setOffline(isOffline));
+  const wasOffline = getState().connectivity.isOffline;
+  // A 5xx response, such as the health probe's while the database is down, is not a recovery.
+  const isOffline = wasOffline
+    ? isRetryableError(result.error)
+    : isConnectionError(result.error) || fallbackData !== undefined;
+  if (isOffline !== wasOffline) api.dispatch(setOffline(isOffline));
 
   if (fallbackData !== undefined) return { data: fallbackData };
   if (result.error) {

@@ -7,11 +7,21 @@ const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 // Unicode's stream-safe limit. Normalising a longer run of combining marks takes quadratic time.
 const COMBINING_MARK_RUN = /[\p{M}\uFF9E\uFF9F]{31}/u;
 
+// Both patterns match only such characters. Without the u flag, this test is much faster than they are.
+const NON_LATIN_CHARACTER = /[\u02FF-\uFFFF]/;
+
+function hasNonLatinMatch(text: string, pattern: RegExp): boolean {
+  return NON_LATIN_CHARACTER.test(text) && pattern.test(text);
+}
+
 const storableTextSchema = z
   .string({ error: "Fill in this field with text." })
   .refine((text) => !text.includes("\0"), "Remove the NUL character from this text.")
-  .refine((text) => !UNPAIRED_SURROGATE.test(text), "Remove the broken character from this text.")
-  .refine((text) => !COMBINING_MARK_RUN.test(text), {
+  .refine(
+    (text) => !hasNonLatinMatch(text, UNPAIRED_SURROGATE),
+    "Remove the broken character from this text.",
+  )
+  .refine((text) => !hasNonLatinMatch(text, COMBINING_MARK_RUN), {
     error: "One letter in this text has too many accents.",
     abort: true,
   })

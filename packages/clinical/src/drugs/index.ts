@@ -6,7 +6,7 @@ export {
   splitCommaList,
   type Ingredient,
 } from "./drugList";
-export { tokenizeName, toNameKey } from "./nameParser";
+export { toNameKey } from "./nameParser";
 export * from "./resolveDrug";
 export * from "./routes";
 export * from "./strengths";

@@ -51,6 +51,7 @@ CREATE TABLE challenges (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX challenges_by_professional ON challenges (professional_id);
+ALTER TABLE challenges ENABLE ROW LEVEL SECURITY;
 
 -- Rows are immutable: an issued printout refers to its images by id.
 CREATE TABLE images (

@@ -12,14 +12,13 @@ type Props = {
   title: string;
   subtitle: string;
   onBack?: () => void;
-  footer?: ReactNode;
   children: ReactNode;
 };
 
-export function AuthLayout({ title, subtitle, onBack, footer, children }: Props): ReactElement {
+export function AuthLayout({ title, subtitle, onBack, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Screen footer={footer} header={<View style={{ height: insets.top + spacing.sm }} />}>
+    <Screen header={<View style={{ height: insets.top + spacing.sm }} />}>
       <LinearGradient colors={[colors.accent, colors.primaryTint]} style={styles.panel}>
         {onBack && (
           <View style={styles.back}>

@@ -1,15 +1,13 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { BackHandler, Platform } from "react-native";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
-import { AuthLayout } from "../../auth/components/AuthLayout";
 import { SignOutSheet } from "../../auth/components/SignOutSheet";
 import { useUnlockWithPinMutation } from "../../signing/api";
 import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
 import { DeviceUnlock } from "./DeviceUnlock";
+import { LockLayout } from "./LockLayout";
 
 const PROMPT_MESSAGE = "Unlock Rubrica";
 
@@ -39,33 +37,21 @@ export function LockScreen({ onUnlock }: Props): ReactElement {
   }
 
   return (
-    <AuthLayout
-      title="Rubrica is locked"
-      subtitle={professional.name}
-      footer={
-        canCheckPin && (
-          <>
-            <AppText variant="cardTitle" role="heading">
-              Enter your PIN
-            </AppText>
-            <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
-            <Button
-              variant="link"
-              label="Forgot PIN? Sign in again"
-              onPress={() => setIsSignOutOpen(true)}
-            />
-          </>
-        )
-      }
+    <LockLayout
+      title={canCheckPin ? "Enter your PIN" : "Rubrica is locked"}
+      professionalName={professional.name}
     >
-      <StatusBar style="dark" />
-      {!canCheckPin && (
-        <>
-          <DeviceUnlock promptMessage={PROMPT_MESSAGE} onUnlock={onUnlock} />
-          <Button variant="link" label="Sign out" onPress={() => setIsSignOutOpen(true)} />
-        </>
+      {canCheckPin ? (
+        <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
+      ) : (
+        <DeviceUnlock promptMessage={PROMPT_MESSAGE} onUnlock={onUnlock} />
       )}
+      <Button
+        variant="link"
+        label={canCheckPin ? "Forgot PIN? Sign in again" : "Sign out"}
+        onPress={() => setIsSignOutOpen(true)}
+      />
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
-    </AuthLayout>
+    </LockLayout>
   );
 }
