@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { TestAccount } from "../support/apiClient";
 import { createPatient } from "../support/records";
 import { createProtocol } from "../support/templateRecords";
 import { expectAccessible } from "./support/accessibility";
@@ -43,10 +44,7 @@ test("acceptance check 7: Protocol", async ({ page, account }) => {
   });
 });
 
-test("a protocol of one document asks for its blank, then opens the draft", async ({
-  page,
-  account,
-}) => {
+async function openToothBlank(page: Page, account: TestAccount): Promise<void> {
   await createPatient(account);
   await createProtocol(account, {
     name: "Extraction",
@@ -57,10 +55,31 @@ test("a protocol of one document asks for its blank, then opens the draft", asyn
   await signIn(page, account);
 
   await applyProtocol(page, "Extraction");
+}
+
+test("a protocol of one document asks for its blank, then opens the draft", async ({
+  page,
+  account,
+}) => {
+  await openToothBlank(page, account);
   await page.getByRole("textbox", { name: "Tooth" }).fill("48");
   await expectAccessible(page);
   await page.getByRole("button", { name: "Create draft" }).click();
   await openPreview(page);
 
   await expect(page.getByRole("region", { name: "Preview" })).toContainText(/tooth 48/i);
+});
+
+test("a blank corrected after a lost response reaches the draft", async ({ page, account }) => {
+  await openToothBlank(page, account);
+  await page.route("**/apply", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole("textbox", { name: "Tooth" }).fill("48");
+  await page.getByRole("button", { name: "Create draft" }).click();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await page.getByRole("textbox", { name: "Tooth" }).fill("38");
+  await page.getByRole("button", { name: "Retry" }).click();
+  await openPreview(page);
+
+  await expect(page.getByRole("region", { name: "Preview" })).toContainText(/tooth 38/i);
 });

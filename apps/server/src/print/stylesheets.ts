@@ -80,7 +80,11 @@ const PRINTOUT_STYLESHEET = `
 .verification img { flex: none; width: 6.8em; height: 6.8em; }
 .code { font: 700 1.15em Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; white-space: nowrap; }
 
-@media print { body { font-size: 10.5pt; line-height: 1.4; } }
+@media print {
+  body { font-size: 10.5pt; line-height: 1.4; }
+  .block { margin-top: 0.85em; }
+  .block h2 { margin-bottom: 0.1em; }
+}
 @media screen and (max-width: 720px) {
   .letterhead-issuer { flex-basis: 100%; max-width: none; text-align: left; }
   .printout h1 { font-size: 1.5em; }

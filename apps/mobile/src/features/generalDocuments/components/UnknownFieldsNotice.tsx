@@ -17,7 +17,7 @@ export function UnknownFieldsNotice({ fields, unknownKeys, onChange }: Props): R
   const knownEntries = Object.entries(fields).filter(([key]) => !unknownKeys.includes(key));
   return (
     <>
-      <AlertCard tone="warning" title="This form has no place for" message={lines.join("\n")}>
+      <AlertCard tone="warning" title="Not part of this form" message={lines.join("\n")}>
         <Button
           compact
           variant="outlined"

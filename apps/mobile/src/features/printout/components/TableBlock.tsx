@@ -1,12 +1,17 @@
 import type { BlockOfType } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { colors, spacing } from "../../../theme";
+
+/** At the default text size. A narrower table would break a fee between its digits, so it scrolls. */
+const MIN_TABLE_WIDTH = 240;
 
 type Props = { block: BlockOfType<"table"> };
 
 export function TableBlock({ block: { columns, rows, footer } }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   function renderCells(cells: string[], section: "header" | "body" | "footer"): ReactElement[] {
     return columns.map(({ align, widthPercent }, index) => (
       <AppText
@@ -27,25 +32,31 @@ export function TableBlock({ block: { columns, rows, footer } }: Props): ReactEl
 
   const labels = columns.map(({ label }) => label);
   return (
-    <View role="table">
-      <View role="row" style={[styles.row, styles.header]}>
-        {renderCells(labels, "header")}
+    <ScrollView
+      horizontal
+      contentContainerStyle={[styles.table, { minWidth: MIN_TABLE_WIDTH * fontScale }]}
+    >
+      <View role="table" style={styles.table}>
+        <View role="row" style={[styles.row, styles.header]}>
+          {renderCells(labels, "header")}
+        </View>
+        {rows.map((cells, index) => (
+          <View key={index} role="row" style={styles.row}>
+            {renderCells(cells, "body")}
+          </View>
+        ))}
+        {footer && (
+          <View role="row" style={[styles.row, styles.footer]}>
+            {renderCells(footer, "footer")}
+          </View>
+        )}
       </View>
-      {rows.map((cells, index) => (
-        <View key={index} role="row" style={styles.row}>
-          {renderCells(cells, "body")}
-        </View>
-      ))}
-      {footer && (
-        <View role="row" style={[styles.row, styles.footer]}>
-          {renderCells(footer, "footer")}
-        </View>
-      )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  table: { width: "100%" },
   row: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.cardBorder },
   header: { borderColor: colors.text },
   footer: { borderTopWidth: 1, borderBottomWidth: 0, borderColor: colors.text },

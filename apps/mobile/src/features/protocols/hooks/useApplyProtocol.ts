@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
+import { shallowEqual } from "react-redux";
 import { useAppDispatch } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { syncEntry } from "../../sync/syncOutbox";
 import { useApplyProtocolMutation } from "../api";
 
 type ApplyRequest = { protocolId: string; blankValues: Record<string, string> };
+
+type Attempt = { request: ApplyRequest; idempotencyKey: string; error?: unknown };
 
 type ProtocolApplication = {
   /** Creates the drafts, then replaces the screen with their review. */
@@ -20,8 +23,7 @@ export function useApplyProtocol(patientId: string): ProtocolApplication {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const [createDrafts] = useApplyProtocolMutation();
-  const { idempotencyKey } = useIdempotencyKey();
-  const [attempt, setAttempt] = useState<{ request: ApplyRequest; error?: unknown } | null>(null);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
   const pendingProtocolId = attempt && !attempt.error ? attempt.request.protocolId : null;
 
   function openDrafts(documentIds: string[]): void {
@@ -32,7 +34,10 @@ export function useApplyProtocol(patientId: string): ProtocolApplication {
 
   async function applyProtocol(request: ApplyRequest): Promise<void> {
     if (pendingProtocolId) return;
-    setAttempt({ request });
+    // A corrected blank is a new request. The old key would return drafts with the old value.
+    const isRetry = attempt && shallowEqual(attempt.request.blankValues, request.blankValues);
+    const idempotencyKey = isRetry ? attempt.idempotencyKey : randomUUID();
+    setAttempt({ request, idempotencyKey });
     try {
       // The patient may have been added or restored on this phone a moment ago.
       await dispatch(syncEntry(patientId));
@@ -45,7 +50,7 @@ export function useApplyProtocol(patientId: string): ProtocolApplication {
       }).unwrap();
       openDrafts(documents.map((document) => document.id));
     } catch (error) {
-      setAttempt({ request, error });
+      setAttempt({ request, idempotencyKey, error });
     }
   }
 

@@ -3,6 +3,7 @@ import { describeDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Checkbox } from "../../../components/Checkbox";
@@ -33,25 +34,31 @@ export function BatchChecklist({
     const { label, summary } = describeDocument(body, context);
     return (
       <View key={id} style={styles.item}>
-        <Row>
-          <View style={styles.checkbox}>
-            <Checkbox
-              label={label}
-              hint={summary}
-              isChecked={isSelected}
-              onChange={(isChecked) => onSelectionChange(id, isChecked)}
+        <View>
+          <Row>
+            <View style={styles.checkbox}>
+              <Checkbox
+                label={label}
+                isChecked={isSelected}
+                onChange={(isChecked) => onSelectionChange(id, isChecked)}
+              />
+            </View>
+            <Button
+              compact
+              variant="link"
+              label="Edit"
+              accessibleName={`Edit ${label}`}
+              onPress={() =>
+                navigation.navigate("DocumentWizard", { draftId: id, returnOnDone: true })
+              }
             />
-          </View>
-          <Button
-            compact
-            variant="link"
-            label="Edit"
-            accessibleName={`Edit ${label}`}
-            onPress={() =>
-              navigation.navigate("DocumentWizard", { draftId: id, returnOnDone: true })
-            }
-          />
-        </Row>
+          </Row>
+          {summary ? (
+            <AppText variant="secondary" numberOfLines={2} style={styles.summary}>
+              {summary}
+            </AppText>
+          ) : null}
+        </View>
         {isSelected && errorMessages.length > 0 && (
           <AlertCard tone="warning" title="Incomplete" message={errorMessages.join("\n")} />
         )}
@@ -70,9 +77,11 @@ export function BatchChecklist({
 const styles = StyleSheet.create({
   item: {
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xxs,
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
   checkbox: { flex: 1 },
+  // Aligned under the checkbox's label.
+  summary: { paddingLeft: spacing.xl + spacing.sm },
 });

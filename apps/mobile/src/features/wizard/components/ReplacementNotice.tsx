@@ -11,7 +11,7 @@ type Props = {
 };
 
 export function ReplacementNotice({ original, onUnlink }: Props): ReactElement {
-  const description = `${original.label} of ${formatShortDate(original.date)}, code ${original.verificationCode}.`;
+  const description = `${original.label}, issued on ${formatShortDate(original.date)} with code ${original.verificationCode}.`;
   if (original.status !== "cancelled") {
     return (
       <AlertCard tone="primary" title="Issuing this cancels the original" message={description} />
