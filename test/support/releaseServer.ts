@@ -22,10 +22,10 @@ export async function startReleaseServer(
   port: number,
 ): Promise<ReleaseServer> {
   const url = `http://127.0.0.1:${port}`;
-  const [, ...nodeArguments] = packageJson.scripts.start.split(" ");
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn("sh", ["-c", packageJson.scripts.start], {
     cwd: ROOT_DIRECTORY,
     env: {
+      PATH: process.env.PATH,
       PUBLIC_URL: url,
       MAIL_FROM: "no-reply@rubrica.example",
       ...environment,

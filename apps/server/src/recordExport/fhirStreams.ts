@@ -9,12 +9,12 @@ import {
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
-import type { FastifyRequest } from "fastify";
 import { getIssuer } from "../account/issuer";
 import type { Tenant } from "../db/tenantScope";
 import { listHistory } from "../history/timeline";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
+import type { ExportSession } from "./exportQueue";
 import { toAllergyResources } from "./fhir/allergies";
 import {
   toDocumentReference,
@@ -36,9 +36,7 @@ import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "
 const ENTRY_PAGE_SIZE = 100;
 const PATIENT_BATCH_SIZE = 10;
 
-type Session = Pick<FastifyRequest, "runAsTenant">;
-
-type ExportContext = { session: Session; issuer: Issuer; publicUrl: string };
+type ExportContext = { session: ExportSession; issuer: Issuer; publicUrl: string };
 
 type RecordPage = {
   documents: IssuedDocumentRow[];
@@ -142,7 +140,7 @@ async function* generateAllBundles(context: ExportContext): AsyncGenerator<strin
 
 /** Rejects before the first chunk when the session or `patientId` is not valid. */
 export async function openPatientBundle(
-  session: Session,
+  session: ExportSession,
   patientId: string,
   publicUrl: string,
 ): Promise<AsyncIterable<string>> {
@@ -155,7 +153,7 @@ export async function openPatientBundle(
 
 /** One Bundle on each line. Rejects before the first chunk when the session is not valid. */
 export async function openAccountBundles(
-  session: Session,
+  session: ExportSession,
   publicUrl: string,
 ): Promise<AsyncIterable<string>> {
   return generateAllBundles({ session, publicUrl, issuer: await session.runAsTenant(getIssuer) });

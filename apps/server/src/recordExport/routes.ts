@@ -8,6 +8,7 @@ import {
 } from "@rubrica/clinical/recordExport";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { createExportQueue } from "./exportQueue";
 import { openAccountBundles, openPatientBundle } from "./fhirStreams";
 import { getHistoryPdfSource } from "./historyPdf";
 
@@ -18,6 +19,7 @@ function toByteStream(chunks: AsyncIterable<string>): Readable {
 
 export const recordExportRoutes: Routes = async (app, { context }) => {
   const { publicUrl } = context.settings;
+  const toQueuedSession = createExportQueue();
 
   app.get(
     "/patients/:id/export",
@@ -30,7 +32,7 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       },
     },
     (request) =>
-      request.runAsTenant((tenant) =>
+      toQueuedSession(request).runAsTenant((tenant) =>
         getHistoryPdfSource(tenant, request.params.id, request.query),
       ),
   );
@@ -46,7 +48,11 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openPatientBundle(request, request.params.id, publicUrl);
+      const chunks = await openPatientBundle(
+        toQueuedSession(request),
+        request.params.id,
+        publicUrl,
+      );
       return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );
@@ -63,7 +69,7 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openAccountBundles(request, publicUrl);
+      const chunks = await openAccountBundles(toQueuedSession(request), publicUrl);
       return reply.type(`${FHIR_NDJSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );

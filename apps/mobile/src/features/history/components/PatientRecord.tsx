@@ -1,7 +1,7 @@
 import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { PagedList } from "../../../components/PagedList";
 import { Segments } from "../../../components/Segments";
@@ -17,6 +17,8 @@ import { MonthHeading } from "./MonthHeading";
 import { PatientSummary } from "./PatientSummary";
 import { TimelineEntryRow } from "./TimelineEntryRow";
 import { TimelineToolbar } from "./TimelineToolbar";
+
+const MemoizedPatientSummary = memo(PatientSummary);
 
 const SEGMENTS = [
   { value: "timeline", label: "Timeline" },
@@ -50,7 +52,7 @@ type Props = {
 export function PatientRecord({ patient, overview, search, selection }: Props): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [segment, setSegment] = useState<"timeline" | "medicines">("timeline");
-  const [summaryHeight, setSummaryHeight] = useState(0);
+  const summaryHeightRef = useRef(0);
   const isLocalOnly = useIsLocalOnlyPatient(patient.id);
   const { entries, query } = useTimeline(patient.id, search.filters);
   const { selectedEntries, toggleEntry, startSelection } = selection;
@@ -64,13 +66,19 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.isOpen]);
 
-  function showMedicines(): void {
+  const showMedicines = useCallback(() => {
     setSegment("medicines");
     // The list is tall enough to scroll only after the panel is laid out.
     requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({ offset: summaryHeight + spacing.lg, animated: true }),
+      listRef.current?.scrollToOffset({
+        offset: summaryHeightRef.current + spacing.lg,
+        animated: true,
+      }),
     );
-  }
+  }, []);
+
+  const { applySheetFilters } = search;
+  const showDrafts = useCallback(() => applySheetFilters({ status: "draft" }), [applySheetFilters]);
 
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({ item, target }) =>
@@ -93,13 +101,15 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
         <>
           <View
             style={styles.section}
-            onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => {
+              summaryHeightRef.current = event.nativeEvent.layout.height;
+            }}
           >
-            <PatientSummary
+            <MemoizedPatientSummary
               patient={patient}
               overview={overview}
               onShowMedicines={showMedicines}
-              onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
+              onShowDrafts={showDrafts}
             />
           </View>
           {!isLocalOnly && <Segments options={SEGMENTS} value={segment} onChange={setSegment} />}

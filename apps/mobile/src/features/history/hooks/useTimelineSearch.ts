@@ -1,8 +1,7 @@
 import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { HistoryFilters } from "@rubrica/clinical/history";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
-import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 
 type SheetFilters = Omit<HistoryFilters, "q">;
 
@@ -11,7 +10,7 @@ export type TimelineSearch = {
   isOpen: boolean;
   text: string;
   sheetFilters: SheetFilters;
-  /** The debounced text and the sheet's filters, or undefined when none is set. */
+  /** The text and the sheet's filters, or undefined when none is set. */
   filters: HistoryFilters | undefined;
   setText: (text: string) => void;
   applySheetFilters: (filters: SheetFilters) => void;
@@ -23,17 +22,17 @@ export function useTimelineSearch(): TimelineSearch {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState("");
   const [sheetFilters, setSheetFilters] = useState<SheetFilters>({});
-  const debouncedText = useDebouncedValue(text.trim().slice(0, MAX_FIELD_LENGTH));
+  const queryText = text.trim().slice(0, MAX_FIELD_LENGTH);
 
   const filters = useMemo(() => {
-    const allFilters = { ...sheetFilters, q: debouncedText };
+    const allFilters = { ...sheetFilters, q: queryText };
     return isOpen && Object.values(allFilters).some(Boolean) ? allFilters : undefined;
-  }, [isOpen, sheetFilters, debouncedText]);
+  }, [isOpen, sheetFilters, queryText]);
 
-  function applySheetFilters(appliedFilters: SheetFilters): void {
+  const applySheetFilters = useCallback((appliedFilters: SheetFilters) => {
     setSheetFilters(appliedFilters);
     if (Object.values(appliedFilters).some(Boolean)) setIsOpen(true);
-  }
+  }, []);
 
   function closeSearch(): void {
     Keyboard.dismiss();
@@ -47,7 +46,8 @@ export function useTimelineSearch(): TimelineSearch {
     text,
     sheetFilters,
     filters,
-    setText,
+    // The field debounces its text, which can therefore arrive after the search has closed.
+    setText: (typedText) => setText(isOpen ? typedText : ""),
     applySheetFilters,
     openSearch: () => setIsOpen(true),
     closeSearch,

@@ -8,7 +8,6 @@ import {
 import { useEffect, useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
-import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
 import { pickNewestRevision, toUnsyncedPatient } from "../localPatients";
@@ -41,12 +40,12 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
   const isOffline = useIsOffline();
   const professionalId = useProfessional().id;
   const unsyncedEntries = useUnsyncedEntries("patient");
-  const debouncedText = useDebouncedValue(searchText.trim().slice(0, MAX_FIELD_LENGTH));
-  const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : debouncedText, archived });
+  const queryText = searchText.trim().slice(0, MAX_FIELD_LENGTH);
+  const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : queryText, archived });
   const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
 
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const needsNextCachedPage = isOffline && debouncedText !== "" && hasNextPage && !isError;
+  const needsNextCachedPage = isOffline && queryText !== "" && hasNextPage && !isError;
   useEffect(() => {
     if (needsNextCachedPage && !isFetching) void fetchNextPage();
   }, [needsNextCachedPage, isFetching, fetchNextPage, currentData]);
@@ -55,7 +54,7 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
     const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
     if (!isOffline && unsyncedEntries.length === 0) return listedPatients;
 
-    const search = parsePatientSearch(debouncedText);
+    const search = parsePatientSearch(queryText);
     const candidates = mergePatients(
       [...listedPatients, ...(recentPatients ?? [])],
       unsyncedEntries.map((entry) => toUnsyncedPatient(entry, professionalId)),
@@ -69,7 +68,7 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
     currentData,
     recentPatients,
     unsyncedEntries,
-    debouncedText,
+    queryText,
     archived,
     isOffline,
     professionalId,
