@@ -4,8 +4,7 @@ import { createDraft, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getRecentDocuments } from "./support/wizard";
-import { goBack, startDocument } from "./support/wizard";
+import { getRecentDocuments, goBack, startDocument } from "./support/wizard";
 
 const EXAM_BODY = { type: "exam", examItems: [{ examName: "TSH" }] };
 
@@ -79,9 +78,9 @@ test("a draft written offline is listed before it syncs", async ({ page, account
 });
 
 test("a failed load offers Retry, which shows the empty state", async ({ page, account }) => {
-  await signIn(page, account);
   const errorResponse = { status: 500, json: { code: "server_error", message: "Try again." } };
   await page.route("**/documents", (route) => route.fulfill(errorResponse));
+  await signIn(page, account);
   await page.getByRole("tab", { name: "Documents" }).click();
   await expect(page.getByText("Could not load documents")).toBeVisible();
   await page.unrouteAll();
@@ -104,5 +103,5 @@ test("offline, the filters apply to the saved documents", async ({ page, context
   await page.getByRole("radio", { name: "Issued" }).click();
   await page.getByRole("button", { name: "Apply filters" }).click();
 
-  await expect(page.getByRole("button", { name: /^Ana Teste/ })).toHaveText([/Issued/]);
+  await expect(getRows(page)).toHaveText([/Issued/]);
 });

@@ -101,6 +101,8 @@ test("the same name and birth date warns, and can still be saved", async ({ page
   await signIn(page, account);
   await startNewPatient(page, "RN de Ana");
   await pressButton(page, "Save patient");
+  await expect(page.getByRole("heading", { name: "Is this the same person?" })).toBeInViewport();
+  await expectAccessible(page);
 
   await pressButton(page, "Save as a different person");
 
@@ -121,6 +123,7 @@ test("a patient with an issued document can be archived but not deleted", async 
   const archiveOption = page.getByRole("button", { name: "Archive patient" });
   await expect(archiveOption).toBeVisible();
   await expect(page.getByRole("button", { name: "Delete patient" })).toBeHidden();
+  await expectAccessible(page);
   await archiveOption.click();
   await expect(page.getByText("This patient is archived")).toBeVisible();
 

@@ -1,11 +1,16 @@
 import { expect, test } from "vitest";
 import {
   buildAction,
+  buildItem,
   buildPrescription,
   deriveList,
 } from "../../../../test/support/medicineHistory";
 import type { DocumentHistoryEntry } from "../history";
-import { listCurrentMedicineLines, listUnstatedMedicineLines } from "./medicineLines";
+import {
+  formatItemLine,
+  listCurrentMedicineLines,
+  listUnstatedMedicineLines,
+} from "./medicineLines";
 import type { MedicineRecord } from "./records";
 import { buildTreatmentLines } from "./treatmentLines";
 
@@ -74,4 +79,9 @@ test("a line for a medicine with no duration says when it was prescribed", () =>
   expect(listUnstatedMedicineLines(list, "en")).toEqual([
     "Omeprazole, tablet: 1 tablet, oral, once a day (1 March 2027; duration not stated)",
   ]);
+});
+
+test("a line keeps the capitals of abbreviations and units", () => {
+  const item = buildItem({ drugName: "Ceftriaxone", form: "Injection", dose: "4 mL", route: "IM" });
+  expect(formatItemLine(item)).toBe("Ceftriaxone, injection: 4 mL, IM, once a day");
 });

@@ -10,8 +10,6 @@ import type {
 } from "@rubrica/clinical/documents";
 import { baseApi, cursorPagination } from "../../api/baseApi";
 
-export type DocumentListArguments = DocumentFilters & { limit?: number };
-
 type Idempotent = { idempotencyKey?: string };
 
 const STATUS_CHANGE_TAGS = ["Documents", "History", "Medicines"] as const;
@@ -26,7 +24,7 @@ export const {
   useDuplicateDocumentMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listDocuments: build.infiniteQuery<Page<DocumentListItem>, DocumentListArguments, string>({
+    listDocuments: build.infiniteQuery<Page<DocumentListItem>, DocumentFilters, string>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) => ({
         url: "/documents",

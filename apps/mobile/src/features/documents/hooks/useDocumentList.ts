@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useToday } from "../../../store/hooks";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
-import { useListDocumentsInfiniteQuery, type DocumentListArguments } from "../api";
+import { useListDocumentsInfiniteQuery } from "../api";
 import { toDocumentListItem } from "../toDocumentListItem";
 import { useDiscardedDraftIds } from "./useDiscardedDraftIds";
 
@@ -24,14 +24,14 @@ function matchesFilters(document: DocumentListItem, filters: DocumentFilters): b
 }
 
 /**
- * The server's rows for `listArguments`, with this phone's unsynced drafts added, updated or
+ * The server's rows for `serverFilters`, with this phone's unsynced drafts added, updated or
  * removed. `localFilters` then applies to every row.
  */
 export function useDocumentList(
-  listArguments: DocumentListArguments,
-  localFilters: DocumentFilters = listArguments,
+  serverFilters: DocumentFilters,
+  localFilters: DocumentFilters = serverFilters,
 ): DocumentList {
-  const query = useListDocumentsInfiniteQuery(listArguments);
+  const query = useListDocumentsInfiniteQuery(serverFilters);
   const unsyncedDrafts = useUnsyncedEntries("draft");
   const discardedIds = useDiscardedDraftIds();
   const today = useToday();
