@@ -1,10 +1,19 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { z } from "zod";
 
-/** Treats an empty query value, as in `?type=`, and an empty JSON body as omitted. */
+function isPagedListRequest(request: FastifyRequest): boolean {
+  const querySchema = request.routeOptions.schema?.querystring;
+  return querySchema instanceof z.ZodObject && "cursor" in querySchema.shape;
+}
+
+/** Treats a list's empty filter, as in `?type=`, and an empty JSON body as omitted. */
 export function ignoreEmptyInput(app: FastifyInstance): void {
   app.addHook("preValidation", (request, _reply, done) => {
-    const entries = Object.entries(request.query ?? {});
-    request.query = Object.fromEntries(entries.filter(([, value]) => value !== ""));
+    // On other routes, omitting a value can widen the request: no `sections` exports all of them.
+    if (isPagedListRequest(request)) {
+      const entries = Object.entries(request.query ?? {});
+      request.query = Object.fromEntries(entries.filter(([, value]) => value !== ""));
+    }
     done();
   });
 
