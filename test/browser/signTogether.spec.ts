@@ -4,6 +4,7 @@ import { buildPrescriptionBody, createDraft, createPatient } from "../support/re
 import { expectAccessible } from "./support/accessibility";
 import { enterPin, signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getPatientRow } from "./support/patients";
 import { getPreview, listStoredDocuments, sendDocument, signDocument } from "./support/wizard";
 
 let warfarinDraft: ClinicalDocument;
@@ -24,7 +25,7 @@ test.beforeEach(async ({ page, account }) => {
   await createDraft(account, patient.id, { type: "exam", examItems: [{ examName: "" }] });
   await signIn(page, account);
   await page.getByRole("textbox", { name: "Search patients" }).fill("Ana");
-  await page.getByRole("button", { name: "Ana Teste" }).click();
+  await getPatientRow(page, "Ana Teste").click();
 });
 
 test("an incomplete draft is finished in place, and all are signed and sent once", async ({
