@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { createApiClient } from "../support/apiClient";
+import { changeDigits } from "../support/changeDigits";
 import { createDraft, createPatient, issueDocument } from "../support/records";
-import { changeDigits, countParallelStatuses } from "../support/signIns";
+import { countParallelStatuses } from "../support/signIns";
 import {
   readEmailedCode,
   readLinkPath,
