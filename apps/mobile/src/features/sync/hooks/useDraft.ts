@@ -1,4 +1,4 @@
-import { useEffect, useId, useMemo, useRef } from "react";
+import { useDeferredValue, useEffect, useId, useMemo, useRef } from "react";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { isUnsynced, type DraftContent, type DraftEntry } from "../../../store/outboxEntries";
@@ -70,9 +70,14 @@ export function useDraft(): DraftEditor {
     [dispatch, editorKey],
   );
 
+  // Deferred, so that the first key after a save is painted before the new status renders.
+  const saveStatus = useDeferredValue(
+    useAppSelector((state) => selectSaveStatus(state, editorKey)),
+  );
+
   return {
     draft: useAppSelector((state) => selectOpenDraft(state, editorKey)),
-    saveStatus: useAppSelector((state) => selectSaveStatus(state, editorKey)),
+    saveStatus,
     actions,
   };
 }
