@@ -3,7 +3,6 @@ import {
   listAllCourses,
   listAllMedicines,
   listTreatmentPeriods,
-  type Course,
   type Medicine,
 } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
@@ -28,7 +27,12 @@ import {
   type IdentifiedResource,
   type RecordParties,
 } from "./fhir/elements";
-import { toMedicationRequests, toMedicationStatement } from "./fhir/medications";
+import {
+  toMedicationRequests,
+  toMedicationStatement,
+  toRequestStatus,
+  type RequestStatus,
+} from "./fhir/medications";
 import { toPatientResource, toPractitionerResource } from "./fhir/people";
 import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "./queries";
 
@@ -70,13 +74,13 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
 
 function toPageResources(
   page: RecordPage,
-  coursesById: Map<string, Course>,
+  statusesByCourseId: Map<string, RequestStatus>,
   parties: RecordParties,
 ): IdentifiedResource[] {
   return [
     ...page.documents.flatMap((document) => [
       toDocumentReference(document, parties),
-      ...toMedicationRequests(document, coursesById, parties),
+      ...toMedicationRequests(document, statusesByCourseId, parties),
       ...toServiceRequests(document, parties),
     ]),
     ...page.events.map((event) => toEventReference(event, parties)),
@@ -92,8 +96,8 @@ async function* generateBundle(
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
   };
-  const coursesById = new Map(
-    medicines.flatMap(listAllCourses).map((course) => [course.id, course]),
+  const statusesByCourseId = new Map(
+    medicines.flatMap(listAllCourses).map((course) => [course.id, toRequestStatus(course)]),
   );
 
   function serializeNextEntries(resources: IdentifiedResource[]): string {
@@ -107,16 +111,17 @@ async function* generateBundle(
     ...toAllergyResources(patient, parties),
     ...toPatientNotesReferences(patient, parties),
   ]);
-  for (const medicine of medicines) {
+  // Emptying the array frees the courses for the rest of a long download.
+  for (const medicine of medicines.splice(0)) {
     const periods = listTreatmentPeriods(medicine);
     yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, parties)));
   }
-  yield serializeNextEntries(toPageResources(firstPage, coursesById, parties));
+  yield serializeNextEntries(toPageResources(firstPage, statusesByCourseId, parties));
   let { nextCursor } = firstPage;
   while (nextCursor) {
     const cursor = nextCursor;
     const page = await session.runAsTenant((tenant) => loadRecordPage(tenant, patient.id, cursor));
-    yield serializeNextEntries(toPageResources(page, coursesById, parties));
+    yield serializeNextEntries(toPageResources(page, statusesByCourseId, parties));
     nextCursor = page.nextCursor;
   }
   yield "]}";

@@ -15,6 +15,8 @@ import { createReference, type IdentifiedResource, type RecordParties } from "./
 
 type SharedStatus = MedicationRequest["status"] & MedicationStatement["status"];
 
+export type RequestStatus = Pick<MedicationRequest, "status" | "statusReason">;
+
 const FHIR_STATUSES: Record<CourseStatus, SharedStatus> = {
   current: "active",
   unstated: "unknown",
@@ -40,28 +42,31 @@ function toDosage(item: PrescriptionItem): Dosage {
   };
 }
 
+export function toRequestStatus(course: Course): RequestStatus {
+  return { status: FHIR_STATUSES[course.status], statusReason: { text: formatStopReason(course) } };
+}
+
 function getRequestStatus(
   document: IssuedDocumentRow,
-  course: Course | undefined,
-): Pick<MedicationRequest, "status" | "statusReason"> {
+  courseStatus: RequestStatus | undefined,
+): RequestStatus {
   if (document.status === "cancelled") {
     return { status: "cancelled", statusReason: { text: document.cancel_reason ?? "" } };
   }
   // A prescription issued while the export runs has no course yet.
-  if (!course) return { status: "unknown" };
-  return { status: FHIR_STATUSES[course.status], statusReason: { text: formatStopReason(course) } };
+  return courseStatus ?? { status: "unknown" };
 }
 
 /** What was prescribed: one resource for each item, as it was signed. */
 export function toMedicationRequests(
   document: IssuedDocumentRow,
-  coursesById: Map<string, Course>,
+  statusesByCourseId: Map<string, RequestStatus>,
   parties: RecordParties,
 ): IdentifiedResource[] {
   return document.body.prescriptionItems.map((item) => ({
     resourceType: "MedicationRequest",
     id: item.id,
-    ...getRequestStatus(document, coursesById.get(item.id)),
+    ...getRequestStatus(document, statusesByCourseId.get(item.id)),
     intent: "order",
     medicationCodeableConcept: { text: formatProduct(item) },
     subject: parties.patient,
