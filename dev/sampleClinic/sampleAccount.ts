@@ -35,7 +35,7 @@ function deriveUuid(name: string): string {
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
-async function authenticate(server: SeedServer, url: string, body: SampleLogin): Promise<Session> {
+async function openSession(server: SeedServer, url: string, body: SampleLogin): Promise<Session> {
   const [mailText, { challengeId }] = await Promise.all([
     server.waitForMail(body.email),
     server.sendRequest<{ challengeId: string }>({ method: "POST", url, body }),
@@ -53,7 +53,7 @@ export async function openSampleAccount(
   server.setTime(null);
   const signUpBody = { ...details, timeZone: TIME_ZONE };
   const url = isRegistered ? "/auth/signin" : "/auth/signup";
-  const { token, professional } = await authenticate(server, url, signUpBody);
+  const { token, professional } = await openSession(server, url, signUpBody);
 
   const signUpDate = getZonedDate(new Date(professional.createdAt), TIME_ZONE);
   let idCount = 0;

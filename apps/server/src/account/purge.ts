@@ -49,7 +49,7 @@ async function deleteUnreferencedRows(db: Db, professionalId: string): Promise<v
 }
 
 /** Blanks the rows that issued documents refer to. The printouts hold all that was signed. */
-async function blankRetainedRows(db: Db, professionalId: string, now: Date): Promise<void> {
+async function anonymizeRetainedRows(db: Db, professionalId: string, now: Date): Promise<void> {
   await db
     .updateTable("patients")
     .set({
@@ -129,7 +129,7 @@ export async function purgeDueAccounts({ ownerDb, clock }: ServerContext): Promi
       .where("professional_id", "=", professionalId)
       .where("issued_at", "is", null)
       .execute();
-    await blankRetainedRows(db, professionalId, clock.now());
+    await anonymizeRetainedRows(db, professionalId, clock.now());
     await deleteUnreferencedRows(db, professionalId);
   });
 }
