@@ -1,3 +1,4 @@
+import pino from "pino";
 import { createServer } from "./app";
 import { migrateDatabase } from "./db/migrate";
 import { createPool } from "./db/pool";
@@ -6,6 +7,9 @@ import { createSmtpMailer } from "./messaging/mailer";
 import { createGatewaySmsSender } from "./messaging/smsSender";
 import { readSettings } from "./settings";
 import { describeStartupError } from "./startupErrors";
+
+// One write for many lines saves a system call on each request.
+const LOG_BUFFER_OPTIONS = { minLength: 4096, periodicFlush: 100 };
 
 try {
   const settings = readSettings(process.env);
@@ -20,7 +24,7 @@ try {
       : null,
     drugFacts: createPubChemClient(settings.pubChemUrl),
     clock: { now: () => new Date() },
-    logging: { level: "info" },
+    logging: { level: "info", stream: pino.destination(LOG_BUFFER_OPTIONS) },
   });
   await app.listen({ host: settings.host, port: settings.port });
 

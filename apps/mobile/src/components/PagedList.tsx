@@ -1,10 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useState, type ReactElement, type Ref } from "react";
+import { useEffect, useState, type ReactElement, type Ref } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, spacing } from "../theme";
 import { LoadStateCard } from "./LoadStateCard";
 import { RequestErrorCard } from "./RequestErrorCard";
 import { useContentPadding } from "./useContentPadding";
+
+/** Points drawn beyond the viewport. */
+const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE_DELAY_MS = 500;
 
 /** The part of an RTK Query infinite-query result that the list reads. */
 export type PagedQuery = {
@@ -36,6 +40,13 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const contentPadding = useContentPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [drawDistance, setDrawDistance] = useState(0);
+
+  // Rows beyond the viewport would delay the first paint, so they mount after the screen opens.
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_DISTANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -65,6 +76,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       keyExtractor={(item) => item.id}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       // Otherwise a row added at the top lands above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -51,6 +51,9 @@ export function createStore(services: DeviceServices, httpClient: HttpClient): A
         serializableCheck: false,
         immutableCheck: false,
       }).concat(baseApi.middleware),
+    // By default a request's pending state renders in an animation frame, and delays that frame.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: "timer", timeout: 0 } }),
   });
 
   store.subscribe(() => {

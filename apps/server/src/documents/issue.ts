@@ -1,4 +1,4 @@
-import { foldText } from "@rubrica/clinical/common";
+import { foldText, getLastDay, type CalendarDate } from "@rubrica/clinical/common";
 import {
   validateDocumentBody,
   type ClinicalDocument,
@@ -86,6 +86,13 @@ async function verifyDraft(
   return { document, review, preview, original };
 }
 
+function getLeaveLastDay({
+  certificateStart,
+  certificateDays,
+}: ClinicalDocument): CalendarDate | null {
+  return certificateStart && certificateDays ? getLastDay(certificateStart, certificateDays) : null;
+}
+
 function freezeDraft(
   tenant: Tenant,
   { document, review, preview }: VerifiedDraft,
@@ -121,6 +128,7 @@ function freezeDraft(
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),
         issued_at: tenant.now,
+        leave_last_day: getLeaveLastDay(document),
         sort_at: tenant.now,
         calendar_date: tenant.today,
       })

@@ -38,6 +38,8 @@ export type DocumentTables = {
     signature_image_id: string | null;
     has_pdf: Generated<boolean>;
     issued_at: Date | null;
+    /** Set when a certificate is issued. */
+    leave_last_day: CalendarDate | null;
     cancelled_at: Date | null;
     cancelled_date: CalendarDate | null;
     cancel_reason: string | null;

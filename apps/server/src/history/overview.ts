@@ -1,4 +1,4 @@
-import { MAX_LIST_LENGTH, type CalendarDate } from "@rubrica/clinical/common";
+import { addCalendarDays, MAX_LIST_LENGTH, type CalendarDate } from "@rubrica/clinical/common";
 import {
   countRecentLeaveDays,
   LEAVE_WINDOW_DAYS,
@@ -9,8 +9,6 @@ import {
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
-
-// Types and statuses are SQL literals here, because a parameter cannot match a partial index.
 
 type Activity = Pick<PatientOverview, "lastEntryDate" | "hasIssuedDocuments">;
 
@@ -38,23 +36,26 @@ function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<Leav
     .select([start.as("start"), dayCount.as("dayCount")])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
-    .where(sql<boolean>`type = 'certificate' AND status NOT IN ('draft', 'cancelled')`)
-    .where(dayCount, ">", sql<number>`${tenant.today}::date - ${start} - ${LEAVE_WINDOW_DAYS}`)
+    .where("leave_last_day", ">", addCalendarDays(tenant.today, -LEAVE_WINDOW_DAYS))
+    .where("status", "!=", "cancelled")
     .execute();
 }
 
 function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHistoryEntry[]> {
-  return tenant.db
-    .selectFrom("documents")
-    .select(["id", "type", "kind", "status", "label", "summary"])
-    .select(["calendar_date as date", "cancel_reason as cancelReason"])
-    .where("professional_id", "=", tenant.professionalId)
-    .where("patient_id", "=", patientId)
-    .where("status", "=", sql.lit("draft"))
-    .orderBy("sort_at", "desc")
-    .orderBy("id", "desc")
-    .limit(MAX_LIST_LENGTH)
-    .execute();
+  return (
+    tenant.db
+      .selectFrom("documents")
+      .select(["id", "type", "kind", "status", "label", "summary"])
+      .select(["calendar_date as date", "cancel_reason as cancelReason"])
+      .where("professional_id", "=", tenant.professionalId)
+      .where("patient_id", "=", patientId)
+      // A literal, because a parameter cannot match a partial index.
+      .where("status", "=", sql.lit("draft"))
+      .orderBy("sort_at", "desc")
+      .orderBy("id", "desc")
+      .limit(MAX_LIST_LENGTH)
+      .execute()
+  );
 }
 
 export async function getPatientOverview(

@@ -28,6 +28,7 @@ CREATE TABLE documents (
   signature_image_id uuid,
   has_pdf boolean NOT NULL DEFAULT false,
   issued_at timestamptz(3),
+  leave_last_day date,
   cancelled_at timestamptz(3),
   cancelled_date date,
   cancel_reason text,
@@ -47,8 +48,8 @@ CREATE INDEX documents_by_type ON documents (professional_id, type, calendar_dat
 CREATE INDEX documents_by_type_and_status
   ON documents (professional_id, type, status, calendar_date, sort_at, id);
 CREATE INDEX drafts_by_patient ON documents (professional_id, patient_id) WHERE status = 'draft';
-CREATE INDEX certificates_by_patient ON documents (professional_id, patient_id)
-  WHERE type = 'certificate';
+CREATE INDEX certificates_by_patient ON documents (professional_id, patient_id, leave_last_day)
+  WHERE leave_last_day IS NOT NULL;
 -- These two serve the foreign key checks when a document is deleted.
 CREATE INDEX documents_by_original ON documents (professional_id, replaces_id)
   WHERE replaces_id IS NOT NULL;
