@@ -26,7 +26,7 @@ async function previewDraft(page: Page) {
 
 async function enableBiometricsInSettings(page: Page, pin: string) {
   await page.getByRole("button", { name: "Settings" }).click();
-  await page.getByRole("switch", { name: "Biometrics" }).click();
+  await page.getByText("Biometrics", { exact: true }).click();
   await enterPin(page, pin);
   await expect(page.getByRole("switch", { name: "Biometrics" })).toBeChecked();
   await page.getByRole("button", { name: "Back" }).click();

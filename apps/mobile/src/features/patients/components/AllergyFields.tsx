@@ -54,7 +54,7 @@ export function AllergyFields({ form }: Props): ReactElement {
         control={control}
         name="typedAllergy"
         label="Allergy"
-        placeholder="Medicine, class or substance"
+        placeholder="Drug or substance"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

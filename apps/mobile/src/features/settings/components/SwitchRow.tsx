@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { Pressable, StyleSheet, Switch, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
@@ -27,11 +27,20 @@ export function SwitchRow({
 }: Props): ReactElement {
   return (
     <Row style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText variant="item">{title}</AppText>
-        <AppText variant="secondary">{subtitle}</AppText>
-      </View>
+      {/* The platform's switch is under 44 points high, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!isOn)}
+        style={styles.label}
+      >
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <AppText variant="item">{title}</AppText>
+          <AppText variant="secondary">{subtitle}</AppText>
+        </View>
+      </Pressable>
       <Switch
         aria-label={title}
         value={isOn}
@@ -47,5 +56,6 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
   row: { gap: 12, paddingVertical: spacing.sm },
+  label: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: spacing.xxs },
 });
