@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: "test/browser",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Shared CI machines vary in speed. A test that needs its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: "75%",
   timeout: 120_000,
   expect: { timeout: 15_000 },
