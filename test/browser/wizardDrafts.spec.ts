@@ -89,7 +89,7 @@ test.describe("a new letter", () => {
     await page.getByRole("button", { name: "Discard", exact: true }).click();
 
     await expect(page.getByText("No documents yet — add a patient to start")).toBeVisible();
-    await expect.poll(() => listStoredDocuments(account)).toEqual([]);
+    await expect.poll(() => account.get("/documents")).toMatchObject({ items: [] });
   });
 
   test("keeps line breaks through a template, in the preview, the PDF and the patient's page", async ({
