@@ -14,16 +14,15 @@ import {
 
 const SENT_ONCE = [{ status: "sent", deliveries: [{ channel: "email" }] }];
 
-/** The server handles the next request to `urlPattern`, but its response never arrives. */
+/** The server handles the next POST to `urlPattern`, but its response never arrives. */
 async function dropNextResponse(page: Page, urlPattern: string) {
-  await page.route(
-    urlPattern,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  let hasDropped = false;
+  await page.route(urlPattern, async (route) => {
+    if (hasDropped || route.request().method() !== "POST") return route.fallback();
+    hasDropped = true;
+    await route.fetch();
+    await route.abort();
+  });
 }
 
 test("dropped responses to create, issue and send give one document and one delivery", async ({
