@@ -7,6 +7,7 @@ import {
   MAX_LIST_LENGTH,
 } from "../common";
 import { generalContentSchema, type DocumentKind } from "../generalDocuments";
+import { rejectedDaysTextSchema } from "./dayCounts";
 import {
   examItemSchema,
   prescriptionItemSchema,
@@ -30,6 +31,7 @@ export const documentBodySchema = generalContentSchema.extend({
   prescriptionItems: z.array(prescriptionItemSchema).max(MAX_LIST_LENGTH),
   examItems: z.array(examItemSchema).max(MAX_LIST_LENGTH),
   certificateDays: z.int32({ error: "Enter a whole number of days." }).nullable(),
+  rejectedDaysText: rejectedDaysTextSchema,
   certificateStart: mapBlankToNull(calendarDateSchema),
   icdCode: mapNullToEmpty(lineSchema.toUpperCase()),
 });

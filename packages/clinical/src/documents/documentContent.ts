@@ -6,7 +6,9 @@ import {
   type PrintoutBlock,
 } from "../printouts";
 import type { DocumentBody } from "./body";
+import { findRejectedDaysErrors } from "./dayCounts";
 import { TYPE_DEFINITIONS } from "./types";
+import { validateItems } from "./types/itemValidation";
 import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
 
 /** The errors that block issue, keyed by field path. Empty when `body` can be issued. */
@@ -15,16 +17,21 @@ export function validateDocumentBody(
   context: DocumentContext,
   original: OriginalDocument | null = null,
 ): FieldErrors {
-  const definition = TYPE_DEFINITIONS[body.type];
   return {
-    ...definition.validateTemplate(body),
-    ...definition.validateIssue(body, context, original),
+    ...validateTemplateBody(body),
+    ...TYPE_DEFINITIONS[body.type].validateIssue(body, context, original),
   };
 }
 
 /** The errors that block saving a template. Values that vary by patient may be missing. */
 export function validateTemplateBody(body: DocumentBody): FieldErrors {
-  return TYPE_DEFINITIONS[body.type].validateTemplate(body);
+  return {
+    ...TYPE_DEFINITIONS[body.type].validateTemplate(body),
+    ...findRejectedDaysErrors(body.certificateDays, body.rejectedDaysText),
+    ...validateItems("prescriptionItems", body.prescriptionItems, (item) =>
+      findRejectedDaysErrors(item.durationDays, item.rejectedDaysText),
+    ),
+  };
 }
 
 function createReplacementNotice(original: OriginalDocument, language: Language): PrintoutBlock {

@@ -1,5 +1,6 @@
 export * from "./body";
 export * from "./bodyTransforms";
+export * from "./dayCounts";
 export * from "./document";
 export * from "./documentContent";
 export * from "./items";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { lineSchema, mapNullToEmpty, proseSchema } from "../common";
+import { rejectedDaysTextSchema } from "./dayCounts";
 
 const draftLineSchema = mapNullToEmpty(lineSchema).default("");
 
@@ -11,6 +12,7 @@ export const prescriptionItemSchema = z.object({
   dose: draftLineSchema,
   frequency: draftLineSchema,
   durationDays: z.int32({ error: "Enter a whole number of days." }).nullable().default(null),
+  rejectedDaysText: rejectedDaysTextSchema,
   quantity: draftLineSchema,
   route: draftLineSchema,
   instructions: mapNullToEmpty(proseSchema).default(""),

@@ -7,7 +7,7 @@ import {
   mapBlankToNull,
   type CalendarDate,
 } from "../common";
-import { MAX_DURATION_DAYS, prescriptionItemSchema } from "../documents";
+import { findRejectedDaysErrors, MAX_DURATION_DAYS, prescriptionItemSchema } from "../documents";
 import { stopReasonSchema, type Course } from "./medicine";
 
 const actionTargetShape = { id: idSchema, courseId: idSchema };
@@ -35,19 +35,24 @@ export const createMedicineActionSchema = z.discriminatedUnion(
 );
 export type CreateMedicineActionRequest = z.output<typeof createMedicineActionSchema>;
 
-export const createOutsideMedicineSchema = prescriptionItemSchema.extend({
-  id: idSchema,
-  drugName: lineSchema.min(1, "Enter the medicine's name."),
-  durationDays: z
-    .int({ error: "Enter a whole number of days." })
-    .min(1, "Use at least 1 day.")
-    .max(MAX_DURATION_DAYS, `Use at most ${MAX_DURATION_DAYS} days.`)
-    .nullable()
-    .default(null),
-  /** Defaults to today. */
-  startDate: calendarDateSchema.optional(),
-  prescriber: mapBlankToNull(lineSchema).default(null),
-});
+export const createOutsideMedicineSchema = prescriptionItemSchema
+  .extend({
+    id: idSchema,
+    drugName: lineSchema.min(1, "Enter the medicine's name."),
+    durationDays: z
+      .int({ error: "Enter a whole number of days." })
+      .min(1, "Use at least 1 day.")
+      .max(MAX_DURATION_DAYS, `Use at most ${MAX_DURATION_DAYS} days.`)
+      .nullable()
+      .default(null),
+    /** Defaults to today. */
+    startDate: calendarDateSchema.optional(),
+    prescriber: mapBlankToNull(lineSchema).default(null),
+  })
+  .superRefine(({ durationDays, rejectedDaysText }, context) => {
+    const message = findRejectedDaysErrors(durationDays, rejectedDaysText).rejectedDaysText;
+    if (message) context.addIssue({ code: "custom", path: ["rejectedDaysText"], message });
+  });
 export type CreateOutsideMedicineRequest = z.output<typeof createOutsideMedicineSchema>;
 
 export function findStopDateError(

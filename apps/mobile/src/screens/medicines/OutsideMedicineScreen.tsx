@@ -1,9 +1,10 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useController } from "react-hook-form";
-import type { ScrollView } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { DateTimeField } from "../../components/DateTimeField";
+import { FieldErrorContext } from "../../components/FieldError";
 import { FormTextField } from "../../components/FormTextField";
 import { RequestErrorCard } from "../../components/RequestErrorCard";
 import { Screen } from "../../components/Screen";
@@ -14,6 +15,8 @@ import { useOutsideMedicineForm } from "../../features/medicines/hooks/useOutsid
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { ItemFields } from "../../features/prescriptions/components/ItemFields";
 import { RelationQuestion } from "../../features/prescriptions/components/RelationQuestion";
+import { useErrorScrolling } from "../../features/wizard/hooks/useErrorScrolling";
+import { spacing } from "../../theme";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function OutsideMedicineScreen({
@@ -27,10 +30,13 @@ export function OutsideMedicineScreen({
   const { control, formState } = form;
   const { field: startDate } = useController({ control, name: "startDate" });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(formState.isDirty);
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
-  // The fields that a save can refuse are at the top of this long form.
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [formState.submitCount]);
+  const showFirstError = useEffectEvent(() => {
+    const [firstError] = Object.values(formState.errors);
+    if (firstError?.message) scrollToFirstError(firstError.message);
+  });
+  useEffect(() => showFirstError(), [formState.submitCount]);
 
   function closeForm(): void {
     allowLeaving();
@@ -49,42 +55,50 @@ export function OutsideMedicineScreen({
         </>
       }
     >
-      <Card>
-        <FormTextField
-          control={control}
-          name="prescriber"
-          label="Prescribed by (optional)"
-          placeholder="Colleague or hospital"
-          autoCapitalize="words"
-          autoComplete="off"
-          enterKeyHint="done"
-        />
-        <DateTimeField
-          mode="date"
-          label="Taking since"
-          value={startDate.value ?? null}
-          error={formState.errors.startDate?.message}
-          onChange={startDate.onChange}
-        />
-      </Card>
-      <Card title="Medicine" subtitle="Only the name is required. It counts in alerts.">
-        <ItemFields
-          item={item}
-          errors={itemErrors}
-          onChange={changeItem}
-          alerts={
-            activeMedicine && (
-              <RelationQuestion
-                medicine={activeMedicine}
-                value={item.relationToCurrent}
-                error={itemErrors.relationToCurrent}
-                onChange={(relationToCurrent) => changeItem({ relationToCurrent })}
-              />
-            )
-          }
-        />
-      </Card>
+      <View ref={formRef} collapsable={false} style={styles.form}>
+        <FieldErrorContext value={registerErrorView}>
+          <Card>
+            <FormTextField
+              control={control}
+              name="prescriber"
+              label="Prescribed by (optional)"
+              placeholder="Colleague or hospital"
+              autoCapitalize="words"
+              autoComplete="off"
+              enterKeyHint="done"
+            />
+            <DateTimeField
+              mode="date"
+              label="Taking since"
+              value={startDate.value ?? null}
+              error={formState.errors.startDate?.message}
+              onChange={startDate.onChange}
+            />
+          </Card>
+          <Card title="Medicine" subtitle="Only the name is required. It counts in alerts.">
+            <ItemFields
+              item={item}
+              errors={itemErrors}
+              onChange={changeItem}
+              alerts={
+                activeMedicine && (
+                  <RelationQuestion
+                    medicine={activeMedicine}
+                    value={item.relationToCurrent}
+                    error={itemErrors.relationToCurrent}
+                    onChange={(relationToCurrent) => changeItem({ relationToCurrent })}
+                  />
+                )
+              }
+            />
+          </Card>
+        </FieldErrorContext>
+      </View>
       {confirmationSheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+});

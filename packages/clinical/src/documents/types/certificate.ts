@@ -71,6 +71,7 @@ function listLeaveFields(body: DocumentBody, language: Language): LabelledValue[
 export const certificateDefinition: TypeDefinition = {
   fieldNames: [
     "certificateDays",
+    "rejectedDaysText",
     "certificateStart",
     "icdCode",
     "diagnosisConsent",

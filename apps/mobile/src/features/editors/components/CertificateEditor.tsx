@@ -34,8 +34,11 @@ export function CertificateEditor({
           label="Days of leave"
           icon="hourglass-outline"
           value={body.certificateDays}
+          rejectedText={body.rejectedDaysText}
           error={errors.certificateDays}
-          onChange={(certificateDays) => onChange({ certificateDays })}
+          onChange={(certificateDays, rejectedDaysText) =>
+            onChange({ certificateDays, rejectedDaysText })
+          }
         />
         {target && (
           <DateTimeField

@@ -107,8 +107,11 @@ export function ItemFields({
           grow
           label="Duration (days)"
           value={item.durationDays}
+          rejectedText={item.rejectedDaysText}
           error={errors.durationDays}
-          onChange={(durationDays) => onChange({ durationDays })}
+          onChange={(durationDays, rejectedDaysText) =>
+            onChange({ durationDays, rejectedDaysText })
+          }
         />
         <TextField
           grow

@@ -1,0 +1,25 @@
+import { lineSchema, type FieldErrors } from "../common";
+
+const DAY_COUNT_PATTERN = /^\s*(\d{1,6})\s*(d|days?|dias?)?\s*$/i;
+
+/**
+ * What a day count's field holds when it is not a number, such as "7-10". It is stored beside the
+ * count, so that it outlives the field and blocks issue and saving until it is corrected.
+ */
+export const rejectedDaysTextSchema = lineSchema.optional();
+
+/** Reads "3", " 03 ", "3d", "3 days" or "3 dias". Any other text is null. */
+export function parseDayCount(text: string): number | null {
+  const match = DAY_COUNT_PATTERN.exec(text);
+  return match && Number(match[1]);
+}
+
+/** A `dayCount` that was set later supersedes `rejectedDaysText`. */
+export function findRejectedDaysErrors(
+  dayCount: number | null,
+  rejectedDaysText = "",
+): FieldErrors {
+  const text = rejectedDaysText.trim();
+  if (dayCount !== null || text === "") return {};
+  return { rejectedDaysText: `“${text}” is not a whole number of days. Enter one, such as 7.` };
+}
