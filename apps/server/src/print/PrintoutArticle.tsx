@@ -3,6 +3,7 @@ import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clini
 import type { VNode } from "preact";
 import { BlockSection } from "./BlockSection";
 import { splitClosingBlocks } from "./pagination";
+import { PrintoutHeader } from "./PrintoutHeader";
 
 /** Data URIs. */
 export type PrintoutImages = {
@@ -12,27 +13,6 @@ export type PrintoutImages = {
 };
 
 type Props = { printout: Printout; images: PrintoutImages };
-
-function Letterhead({ printout: { letterhead, issuer }, images }: Props): VNode {
-  return (
-    <header class="letterhead">
-      {images.logo && <img class="logo" src={images.logo} alt="" />}
-      <div class="clinic">
-        <p class="clinic-name">{letterhead.name ?? issuer.name}</p>
-        {letterhead.line && <p class="secondary">{letterhead.line}</p>}
-      </div>
-      <div class="letterhead-issuer secondary">
-        {letterhead.name && (
-          <p>
-            <strong>{issuer.name}</strong>
-          </p>
-        )}
-        <p>{joinParts([issuer.specialty, issuer.registration])}</p>
-        {issuer.phone && <p>{issuer.phone}</p>}
-      </div>
-    </header>
-  );
-}
 
 function Closing({ printout: { issuer, issuance, language }, images }: Props): VNode {
   const labels = PRINTOUT_LABELS[language];
@@ -67,25 +47,11 @@ function Closing({ printout: { issuer, issuance, language }, images }: Props): V
 }
 
 export function PrintoutArticle({ printout, images }: Props): VNode {
-  const { title, patient, cancellationNotice, language } = printout;
   const { signedBlocks, replyBlocks } = splitReplyBlocks(printout.blocks);
   const { leadingBlocks, closingBlocks, isContinuation } = splitClosingBlocks(signedBlocks);
   return (
     <article class="printout">
-      <Letterhead printout={printout} images={images} />
-      {cancellationNotice && <p class="cancellation">{cancellationNotice}</p>}
-      <h1>{title}</h1>
-      <section class="patient">
-        <p class="overline">{PRINTOUT_LABELS[language].patient}</p>
-        <p class="patient-name">{patient.name}</p>
-        <dl>
-          {patient.details.map(({ label, value }) => (
-            <div>
-              <dt>{label}</dt> <dd>{value}</dd>
-            </div>
-          ))}
-        </dl>
-      </section>
+      <PrintoutHeader printout={printout} logo={images.logo} />
       {leadingBlocks.map((block) => (
         <BlockSection block={block} />
       ))}

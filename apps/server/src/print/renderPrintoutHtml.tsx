@@ -36,7 +36,7 @@ export async function buildPrintoutPage(tenant: Tenant, printout: Printout): Pro
   return {
     language: printout.language,
     title: printout.title,
-    stylesheet: createPrintoutStylesheet(printout),
+    stylesheet: createPrintoutStylesheet(printout.language, formatFooterText(printout)),
     content: <PrintoutArticle printout={printout} images={images} />,
   };
 }

@@ -1,9 +1,5 @@
-import {
-  formatFooterText,
-  PAGE_LAYOUT,
-  PRINTOUT_LABELS,
-  type Printout,
-} from "@rubrica/clinical/printouts";
+import type { Language } from "@rubrica/clinical/common";
+import { PAGE_LAYOUT, PRINTOUT_LABELS } from "@rubrica/clinical/printouts";
 
 const SANS_SERIF_FONTS = `"Helvetica Neue", Roboto, Arial, sans-serif`;
 const SECONDARY_TEXT_COLOR = "#566074";
@@ -104,16 +100,16 @@ function toCssString(text: string): string {
   return `"${escapedText}"`;
 }
 
-export function createPrintoutStylesheet(printout: Printout): string {
+export function createPrintoutStylesheet(language: Language, footerText: string): string {
   const { top, right, bottom, left } = PAGE_LAYOUT.margins;
-  const { page, ofPageCount } = PRINTOUT_LABELS[printout.language];
+  const { page, ofPageCount } = PRINTOUT_LABELS[language];
   const footerStyle = `color: ${SECONDARY_TEXT_COLOR}; font: 8pt ${SANS_SERIF_FONTS};`;
   return `${BASE_STYLESHEET}${PRINTOUT_STYLESHEET}
 @page {
   size: A4;
   margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
   @bottom-left {
-    content: ${toCssString(formatFooterText(printout))};
+    content: ${toCssString(footerText)};
     width: 80%; overflow-wrap: anywhere; ${footerStyle}
   }
   @bottom-right {

@@ -1,0 +1,50 @@
+import { joinParts } from "@rubrica/clinical/common";
+import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
+import type { VNode } from "preact";
+
+/** `logo` is a data URI. */
+type Props = { printout: Printout; logo: string | null };
+
+function Letterhead({ printout: { letterhead, issuer }, logo }: Props): VNode {
+  return (
+    <header class="letterhead">
+      {logo && <img class="logo" src={logo} alt="" />}
+      <div class="clinic">
+        <p class="clinic-name">{letterhead.name ?? issuer.name}</p>
+        {letterhead.line && <p class="secondary">{letterhead.line}</p>}
+      </div>
+      <div class="letterhead-issuer secondary">
+        {letterhead.name && (
+          <p>
+            <strong>{issuer.name}</strong>
+          </p>
+        )}
+        <p>{joinParts([issuer.specialty, issuer.registration])}</p>
+        {issuer.phone && <p>{issuer.phone}</p>}
+      </div>
+    </header>
+  );
+}
+
+/** The letterhead, the title and the patient. */
+export function PrintoutHeader({ printout, logo }: Props): VNode {
+  const { title, patient, cancellationNotice, language } = printout;
+  return (
+    <>
+      <Letterhead printout={printout} logo={logo} />
+      {cancellationNotice && <p class="cancellation">{cancellationNotice}</p>}
+      <h1>{title}</h1>
+      <section class="patient">
+        <p class="overline">{PRINTOUT_LABELS[language].patient}</p>
+        <p class="patient-name">{patient.name}</p>
+        <dl>
+          {patient.details.map(({ label, value }) => (
+            <div>
+              <dt>{label}</dt> <dd>{value}</dd>
+            </div>
+          ))}
+        </dl>
+      </section>
+    </>
+  );
+}
