@@ -40,7 +40,10 @@ function collectSchemaViolations(app: FastifyInstance, violations: string[]) {
 }
 
 /** Runs a server with its own database for the calling test file. `environment` overrides settings. */
-export function setUpTestServer(environment: Record<string, string> = {}): TestServer {
+export function setUpTestServer(
+  environment: Record<string, string> = {},
+  createDatabase: () => Promise<TestDatabase> = createTestDatabase,
+): TestServer {
   let database: TestDatabase;
   let frozenTime: Date | null = null;
   const schemaViolations: string[] = [];
@@ -52,7 +55,7 @@ export function setUpTestServer(environment: Record<string, string> = {}): TestS
   } as TestServer;
 
   beforeAll(async () => {
-    database = await createTestDatabase();
+    database = await createDatabase();
     server.smtp = await startSmtpServer();
     server.smsGateway = await startHttpStub(202);
     server.pubChem = await startHttpStub(503);
