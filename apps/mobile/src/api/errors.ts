@@ -20,6 +20,11 @@ export function isSignedOutError(error: unknown): boolean {
   return isApiError(error) && error.status === 401;
 }
 
+/** True when the id of a create holds other content, stored by a request whose response was lost. */
+export function isUsedIdError(error: unknown): boolean {
+  return isApiError(error) && error.code === "id_in_use";
+}
+
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : "Something went wrong. Try again.";
 }
