@@ -142,12 +142,14 @@ describe("a link's lifetime", () => {
     expect((await getPage(getLatestLinkPath(server, "sms"))).status).toBe(200);
   });
 
-  test("after a cancellation it shows only the date, in the professional's time zone", async () => {
+  test("after a cancellation it shows the professional's date, the issuer and what to do", async () => {
     server.setTime("2027-02-01T01:30:00Z");
     const { linkPath, submitAnswer, cancelDocument } = await setUpLink();
     await cancelDocument();
     for (const { body } of [await getPage(linkPath), await submitAnswer("1990")]) {
-      expect(getVisibleText(body)).toBe("Rubrica Cancelled on 31 January 2027");
+      expect(getVisibleText(body)).toBe(
+        "Rubrica Cancelled on 31 January 2027 This document was issued by  Marta Lima . It was cancelled and is no longer valid. Do not use any copy that you saved or printed. Ask the clinic what to do next.",
+      );
     }
   });
 

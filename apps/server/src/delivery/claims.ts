@@ -15,6 +15,7 @@ export type ClaimedDelivery = {
   destination: string;
   professionalName: string;
   language: Language;
+  isCorrection: boolean;
 };
 
 function buildClaimableCondition(now: Date): RawBuilder<boolean> {
@@ -45,6 +46,7 @@ export function claimDelivery(
       "destination",
       sql<string>`printout -> 'issuer' ->> 'name'`.as("professionalName"),
       sql<Language>`printout ->> 'language'`.as("language"),
+      sql<boolean>`replaces_id IS NOT NULL`.as("isCorrection"),
     ])
     .executeTakeFirst();
 }

@@ -2,19 +2,17 @@ import type { ServerContext } from "../context";
 import { runAsProfessional, type Tenant } from "../db/tenantScope";
 import type { ClaimedDelivery } from "./claims";
 import { deriveLinkToken } from "./links";
-import { MESSAGE_BUILDERS } from "./messages";
+import { buildDeliveryMessage } from "./messages";
 
 const MAX_ERROR_LENGTH = 500;
 
 async function sendMessage(
   { settings, mailer, sms }: ServerContext,
-  { channel, destination, language, professionalName }: ClaimedDelivery,
+  delivery: ClaimedDelivery,
   linkToken: string,
 ): Promise<void> {
-  const message = MESSAGE_BUILDERS[language](
-    professionalName,
-    `${settings.publicUrl}/d/${linkToken}`,
-  );
+  const { channel, destination } = delivery;
+  const message = buildDeliveryMessage(delivery, `${settings.publicUrl}/d/${linkToken}`);
   if (channel === "email") {
     return mailer.send({ to: destination, subject: message.subject, text: message.emailText });
   }

@@ -16,6 +16,18 @@ const ENGLISH_LABELS = {
   openDocument: "Open document",
   downloadPdf: "Download PDF",
   printHint: "You can print this page from your browser's menu.",
+  cancelledLink: {
+    issuedBy: "This document was issued by",
+    withdrawn: {
+      explanation: "It was cancelled and is no longer valid.",
+      advice: "Do not use any copy that you saved or printed. Ask the clinic what to do next.",
+    },
+    replaced: {
+      explanation: "It was replaced by a corrected version.",
+      advice:
+        "Use the corrected version, and not any copy of this one. Look for a newer message with its link. If you have none, ask the clinic to send it.",
+    },
+  },
   notices: {
     locked: {
       title: "This link is locked",
@@ -39,6 +51,8 @@ const ENGLISH_LABELS = {
   compareHint:
     "It has not been cancelled. Compare these details with the document that you were given.",
   cancelledHint: "The issuer cancelled this document. Do not accept it.",
+  replacedHint:
+    "The issuer replaced this document with a corrected version, which has its own code. Ask the patient for the corrected version, and check that one instead.",
   verifyLimits:
     "This page does not show the document's content. The issuer stated their own name and council registration; Rubrica has not checked them.",
   checkAnother: "Check another code",
@@ -75,6 +89,18 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     openDocument: "Abrir documento",
     downloadPdf: "Baixar PDF",
     printHint: "Você pode imprimir esta página pelo menu do navegador.",
+    cancelledLink: {
+      issuedBy: "Este documento foi emitido por",
+      withdrawn: {
+        explanation: "Ele foi cancelado e não é mais válido.",
+        advice: "Não use cópias que você salvou ou imprimiu. Pergunte à clínica o que fazer.",
+      },
+      replaced: {
+        explanation: "Ele foi substituído por uma versão corrigida.",
+        advice:
+          "Use a versão corrigida, e não cópias deste documento. Procure uma mensagem mais recente com o novo link. Se não a recebeu, peça à clínica que a envie.",
+      },
+    },
     notices: {
       locked: {
         title: "Este link foi bloqueado",
@@ -97,6 +123,8 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     issuedTitle: "Este documento foi emitido no Rubrica",
     compareHint: "Ele não foi cancelado. Compare estes dados com o documento que você recebeu.",
     cancelledHint: "O emissor cancelou este documento. Não o aceite.",
+    replacedHint:
+      "O emissor substituiu este documento por uma versão corrigida, que tem outro código. Peça ao paciente a versão corrigida e verifique o código dela.",
     verifyLimits:
       "Esta página não mostra o conteúdo do documento. O nome e o registro no conselho foram informados pelo emissor; o Rubrica não os conferiu.",
     checkAnother: "Verificar outro código",

@@ -22,6 +22,8 @@ export type Link = {
   wrongAnswerCount: number;
   openedAt: Date | null;
   cancelledDate: CalendarDate | null;
+  /** True when a corrected version was issued in place of the document. */
+  isReplaced: boolean;
   professionalName: string;
   language: Language;
 };
@@ -47,6 +49,7 @@ export async function getLink(db: Db, linkHash: Buffer, now: Date): Promise<Link
       "wrong_answer_count as wrongAnswerCount",
       "opened_at as openedAt",
       "cancelled_date as cancelledDate",
+      sql<boolean>`replaced_by_id IS NOT NULL`.as("isReplaced"),
       sql<string>`printout -> 'issuer' ->> 'name'`.as("professionalName"),
       sql<Language>`printout ->> 'language'`.as("language"),
     ])

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
 import { MAX_WRONG_ANSWER_COUNT } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice } from "@rubrica/clinical/printouts";
@@ -21,7 +22,7 @@ function buildQuestionPage(link: Link, problem: AnswerProblem | null): PublicPag
     { statusCode, language: link.language, title: labels.identityTitle },
     <form method="post">
       <p>
-        <strong>{link.professionalName}</strong> {labels.sentYouADocument}
+        <strong dir="auto">{link.professionalName}</strong> {labels.sentYouADocument}
       </p>
       <Field
         name="answer"
@@ -35,15 +36,29 @@ function buildQuestionPage(link: Link, problem: AnswerProblem | null): PublicPag
   );
 }
 
+/** Shown with no question first, so it holds neither the reason nor the content. */
+function buildCancelledPage(link: Link, cancelledDate: CalendarDate): PublicPage {
+  const { language } = link;
+  const labels = PAGE_LABELS[language].cancelledLink;
+  const { explanation, advice } = link.isReplaced ? labels.replaced : labels.withdrawn;
+  const title = formatCancellationNotice(cancelledDate, language);
+  return buildCardPage(
+    { statusCode: 200, language, title, tone: "danger" },
+    <>
+      <p>
+        {labels.issuedBy} <strong dir="auto">{link.professionalName}</strong>. {explanation}
+      </p>
+      <p>{advice}</p>
+    </>,
+  );
+}
+
 /** What a visitor sees until they give a correct answer. It never names the patient. */
 export function buildLinkPage(link: Link, problem: AnswerProblem | null): PublicPage {
   const { status, language, cancelledDate } = link;
   if (status === "revoked" || status === "expired")
     return buildNoticePage(410, "unavailable", language);
-  if (cancelledDate) {
-    const title = formatCancellationNotice(cancelledDate, language);
-    return buildCardPage({ statusCode: 200, language, title, tone: "danger" });
-  }
+  if (cancelledDate) return buildCancelledPage(link, cancelledDate);
   if (status === "locked") return buildNoticePage(429, "locked", language);
   return buildQuestionPage(link, problem);
 }

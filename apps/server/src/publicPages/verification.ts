@@ -13,6 +13,7 @@ export type Verification = {
   type: DocumentType;
   issuedDate: CalendarDate;
   cancelledDate: CalendarDate | null;
+  isReplaced: boolean;
   patientInitials: string;
 };
 
@@ -33,7 +34,7 @@ export async function findVerification(db: Db, typedCode: string): Promise<Verif
     .replace(/[^A-Z0-9]/g, "");
   const row = await db
     .selectFrom("documents")
-    .select(["type", "printout", "calendar_date", "cancelled_date"])
+    .select(["type", "printout", "calendar_date", "cancelled_date", "replaced_by_id"])
     .where("verification_code", "=", code)
     .executeTakeFirst();
   if (!row?.printout) return null;
@@ -47,6 +48,7 @@ export async function findVerification(db: Db, typedCode: string): Promise<Verif
     type: row.type,
     issuedDate: row.calendar_date,
     cancelledDate: row.cancelled_date,
+    isReplaced: row.replaced_by_id !== null,
     patientInitials: formatInitials(patient.name),
   };
 }

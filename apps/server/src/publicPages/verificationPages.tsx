@@ -37,10 +37,11 @@ export function buildVerificationPage(verification: Verification): PublicPage {
   const title = cancelledDate
     ? formatCancellationNotice(cancelledDate, language)
     : labels.issuedTitle;
+  const cancelledHint = verification.isReplaced ? labels.replacedHint : labels.cancelledHint;
   return buildCardPage(
     { statusCode: 200, language, title, tone: cancelledDate ? "danger" : "success" },
     <>
-      <p>{cancelledDate ? labels.cancelledHint : labels.compareHint}</p>
+      <p>{cancelledDate ? cancelledHint : labels.compareHint}</p>
       <dl>
         {details.map(([label, value]) => (
           <div>
