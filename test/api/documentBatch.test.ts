@@ -1,4 +1,4 @@
-import type { DocumentBatch } from "@rubrica/clinical/documents";
+import type { BatchPreview, DocumentBatch } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
@@ -153,5 +153,68 @@ describe("an interaction between two drafts", () => {
     );
 
     expect(response).toMatchObject({ status: 422, body: { code: "unreviewed_alerts" } });
+  });
+});
+
+describe("the preview of a batch", () => {
+  function requestBatchPreview(ids: string[]) {
+    return account.request<BatchPreview>("GET", `/documents/preview?ids=${ids.join(",")}`);
+  }
+
+  function buildLongPrescription(itemCount: number): object {
+    return buildPrescriptionBody(...Array<object>(itemCount).fill({ drugName: "Amoxicillin" }));
+  }
+
+  test("equals each draft's preview with signedWith, in the order of the ids", async () => {
+    const ids = await createDraftIds(WARFARIN_BODY, LETTER_BODY, IBUPROFEN_BODY);
+
+    const { body } = await requestBatchPreview(ids);
+
+    expect(body.previews).toEqual(await Promise.all(ids.map((id) => getPreview(account, id, ids))));
+  });
+
+  test("returns the signed previews once the batch is issued", async () => {
+    const ids = await createDraftIds(WARFARIN_BODY, IBUPROFEN_BODY);
+    const reviews = await reviewDrafts(ids);
+    await requestBatchIssue(reviews);
+
+    const { body } = await requestBatchPreview(ids);
+
+    expect(body.previews).toMatchObject(
+      reviews.map(({ id, fingerprint }) => ({ id, fingerprint })),
+    );
+  });
+
+  test("ignores a prescription that another draft of the batch corrects", async () => {
+    const original = await issueDocument(account, patient.id, WARFARIN_BODY);
+    const correction = {
+      ...buildPrescriptionBody({ drugName: "Loratadine" }),
+      replacesId: original.id,
+    };
+
+    const { body } = await requestBatchPreview(await createDraftIds(correction, IBUPROFEN_BODY));
+
+    expect(body.previews).toMatchObject([{ alerts: [] }, { alerts: [] }]);
+  });
+
+  test("accepts 100 medicines", async () => {
+    const ids = await createDraftIds(...Array<object>(5).fill(buildLongPrescription(20)));
+
+    expect((await requestBatchPreview(ids)).status).toBe(200);
+  });
+
+  test("refuses 101 medicines and names the limit", async () => {
+    const ids = await createDraftIds(buildLongPrescription(100), WARFARIN_BODY);
+
+    expect(await requestBatchPreview(ids)).toMatchObject({
+      status: 422,
+      body: {
+        message: "These prescriptions hold 101 medicines. At most 100 can be signed together.",
+      },
+    });
+  });
+
+  test("refuses an empty list of ids", async () => {
+    expect((await requestBatchPreview([])).status).toBe(422);
   });
 });

@@ -81,6 +81,9 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   "GET /documents/{id}/preview": (ids) => ({
     url: `/documents/${ids.draft}/preview?signedWith=${ids.document}`,
   }),
+  "GET /documents/preview": (ids) => ({
+    url: `/documents/preview?ids=${ids.draft},${ids.document}`,
+  }),
   "POST /documents/{id}/issue": (ids, pin) => ({
     url: `/documents/${ids.draft}/issue`,
     body: { pin, fingerprint: "stale" },

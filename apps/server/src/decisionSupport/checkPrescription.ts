@@ -16,8 +16,8 @@ import { getCachedSynonyms } from "./synonyms";
 type Prescription = {
   patient: Pick<Patient, "id" | "allergies">;
   items: PrescriptionItem[];
-  /** The document that this one replaces, whose items do not count as history. */
-  replacesId: string | null;
+  /** The documents that are being corrected, whose items do not count as history. */
+  replacedIds: string[];
 };
 
 /** Reads only the database: a name that is neither listed nor cached is reported as unchecked. */
@@ -30,11 +30,13 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertRe
 /** Checks `items` against each other, the patient's allergies and the patient's medicines. */
 export async function checkPrescription(
   tenant: Tenant,
-  { patient, items, replacesId }: Prescription,
+  { patient, items, replacedIds }: Prescription,
 ): Promise<AlertReport> {
   if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
 
-  const medicines = await getPatientMedicines(tenant, patient, { excludeDocumentId: replacesId });
+  const medicines = await getPatientMedicines(tenant, patient, {
+    excludedDocumentIds: replacedIds,
+  });
   return checkDrugs(tenant.db, {
     items,
     allergyTags: patient.allergies,

@@ -78,7 +78,11 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
         if (replacesId) await getDocument(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
         const patient = await getPatient(tenant, patientId);
-        return checkPrescription(tenant, { patient, items, replacesId });
+        return checkPrescription(tenant, {
+          patient,
+          items,
+          replacedIds: replacesId ? [replacesId] : [],
+        });
       });
     },
   );

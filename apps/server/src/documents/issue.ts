@@ -2,7 +2,6 @@ import { foldText, getLastDay, type CalendarDate } from "@rubrica/clinical/commo
 import {
   validateDocumentBody,
   type ClinicalDocument,
-  type DocumentPreview,
   type IssueBatchRequest,
 } from "@rubrica/clinical/documents";
 import { createIssuance } from "@rubrica/clinical/printouts";
@@ -12,18 +11,19 @@ import { lockPatient } from "../patients/queries";
 import { getZonedTime } from "../timeZones";
 import { markReplaced } from "./cancel";
 import { toDescriptionColumns } from "./descriptionColumns";
-import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
-import { buildPreview, findSignedPreview, getSharedPatientId } from "./preview";
+import {
+  findSignedPreview,
+  getSharedPatientId,
+  previewBatch,
+  type PreviewedDraft,
+} from "./preview";
 import { DOCUMENT_COLUMNS, getDocument, lockDocument, toDocument } from "./queries";
 import { assertDraft, assertNotArchived } from "./stateChecks";
 import { storeUniqueCode } from "./verificationCode";
 
 type Review = IssueBatchRequest["documents"][number];
 type ReviewedDocument = { document: ClinicalDocument; review: Review };
-type VerifiedDraft = ReviewedDocument & {
-  preview: DocumentPreview;
-  original: ClinicalDocument | null;
-};
+type VerifiedDraft = PreviewedDraft & { review: Review };
 
 function createStalePreviewError(): ApiError {
   return createConflictError(
@@ -47,8 +47,8 @@ async function lockOriginal(
   tenant: Tenant,
   draft: ClinicalDocument,
   drafts: ClinicalDocument[],
-): Promise<ClinicalDocument | null> {
-  if (!draft.replacesId) return null;
+): Promise<void> {
+  if (!draft.replacesId) return;
   const original = await lockDocument(tenant, draft.replacesId);
   const correctionCount = drafts.filter(({ replacesId }) => replacesId === original.id).length;
   if (original.replacedById || correctionCount > 1) {
@@ -57,24 +57,15 @@ async function lockOriginal(
       "Another correction already replaces this document. Correct that one instead.",
     );
   }
-  return original;
 }
 
-async function verifyDraft(
-  tenant: Tenant,
-  { document, review }: ReviewedDocument,
-  drafts: ClinicalDocument[],
-  context: StoredDocumentContext,
-): Promise<VerifiedDraft> {
-  // The draft may have moved to another patient before it was locked.
-  if (document.patientId !== context.patient.id) throw createStalePreviewError();
-
-  const original = await lockOriginal(tenant, document, drafts);
-  const fieldErrors = validateDocumentBody(document, context, original);
+function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): VerifiedDraft {
+  const { draft, original, context, preview } = previewedDraft;
+  const fieldErrors = validateDocumentBody(draft, context, original);
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
 
-  const preview = await buildPreview(tenant, { draft: document, batch: drafts, original, context });
-  if (preview.fingerprint !== review.fingerprint) throw createStalePreviewError();
+  const review = reviews.find(({ id }) => id === draft.id);
+  if (review?.fingerprint !== preview.fingerprint) throw createStalePreviewError();
 
   const unreviewedAlert = preview.alerts.find(
     (alert) => alert.severity === "major" && !review.reviewedAlertIds.includes(alert.id),
@@ -83,7 +74,7 @@ async function verifyDraft(
     const message = `Review this alert before issuing: ${unreviewedAlert.message}`;
     throw new ApiError(422, { code: "unreviewed_alerts", message });
   }
-  return { document, review, preview, original };
+  return { ...previewedDraft, review };
 }
 
 function getLeaveLastDay({
@@ -95,12 +86,11 @@ function getLeaveLastDay({
 
 function freezeDraft(
   tenant: Tenant,
-  { document, review, preview }: VerifiedDraft,
-  context: StoredDocumentContext,
+  { draft, context, preview, review }: VerifiedDraft,
   publicUrl: string,
 ): Promise<ClinicalDocument> {
   const { printout, fingerprint, alerts, unchecked } = preview;
-  const description = toDescriptionColumns(document, context);
+  const description = toDescriptionColumns(draft, context);
   const time = getZonedTime(tenant.now, tenant.timeZone);
 
   return storeUniqueCode(tenant.db, async (code) => {
@@ -117,7 +107,7 @@ function freezeDraft(
         ...description,
         search_text: `${description.search_text} ${foldText(code)}`,
         status: "issued",
-        revision: document.revision + 1,
+        revision: draft.revision + 1,
         verification_code: code,
         printout: JSON.stringify({ ...printout, issuance }),
         logo_image_id: context.professional.logoImageId,
@@ -128,12 +118,12 @@ function freezeDraft(
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),
         issued_at: tenant.now,
-        leave_last_day: getLeaveLastDay(document),
+        leave_last_day: getLeaveLastDay(draft),
         sort_at: tenant.now,
         calendar_date: tenant.today,
       })
       .where("professional_id", "=", tenant.professionalId)
-      .where("id", "=", document.id)
+      .where("id", "=", draft.id)
       .returning(DOCUMENT_COLUMNS)
       .executeTakeFirstOrThrow();
     return toDocument(row);
@@ -161,15 +151,17 @@ export async function issueDocuments(
   documents.forEach(assertDraft);
   assertNotArchived(patient);
 
+  // A draft may have moved to another patient before it was locked.
+  if (documents.some(({ patientId }) => patientId !== patient.id)) throw createStalePreviewError();
+  for (const draft of documents) await lockOriginal(tenant, draft, documents);
+
   // Issuing a prescription changes the history that the other previews read, so verify all first.
-  const context = await loadDocumentContext(tenant, patient, documents);
-  const verifiedDrafts: VerifiedDraft[] = [];
-  for (const entry of batch)
-    verifiedDrafts.push(await verifyDraft(tenant, entry, documents, context));
+  const previewedDrafts = await previewBatch(tenant, patient, documents);
+  const verifiedDrafts = previewedDrafts.map((draft) => verifyDraft(draft, reviews));
 
   const issuedDocuments: ClinicalDocument[] = [];
   for (const draft of verifiedDrafts) {
-    const issuedDocument = await freezeDraft(tenant, draft, context, publicUrl);
+    const issuedDocument = await freezeDraft(tenant, draft, publicUrl);
     if (draft.original) await markReplaced(tenant, draft.original, issuedDocument);
     issuedDocuments.push(issuedDocument);
   }

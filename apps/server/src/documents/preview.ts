@@ -2,24 +2,26 @@ import { hash } from "node:crypto";
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import {
   buildDocumentPrintout,
+  MAX_BATCH_ITEM_COUNT,
   type ClinicalDocument,
   type DocumentPreview,
 } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
-import { checkPrescription } from "../decisionSupport/checkPrescription";
 import { createValidationError } from "../http/errors";
 import { getPatient } from "../patients/queries";
+import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
 import { toDraftContent } from "./draftContent";
 import { getDocument } from "./queries";
 
-type PreviewInput = {
+/** A draft's preview, with the inputs that it was built from. */
+export type PreviewedDraft = {
   draft: ClinicalDocument;
-  /** The documents that are issued together with `draft`. May include it. */
-  batch: ClinicalDocument[];
+  /** The document that `draft` corrects. */
   original: ClinicalDocument | null;
   context: StoredDocumentContext;
+  preview: DocumentPreview;
 };
 
 /** Throws a 422 unless all `documents` have one patient. */
@@ -33,49 +35,40 @@ export function getSharedPatientId(documents: ClinicalDocument[]): string {
   return patientId;
 }
 
-// The other drafts of the batch are not in the patient's history yet, so their items are checked too.
-async function checkAlerts(
-  tenant: Tenant,
-  patient: Patient,
-  draft: ClinicalDocument,
-  batch: ClinicalDocument[],
-): Promise<AlertReport> {
-  const ownItems = draft.prescriptionItems;
-  if (ownItems.length === 0) return { alerts: [], unchecked: [] };
-
-  const otherItems = batch
-    .filter(({ id, status }) => id !== draft.id && status === "draft")
-    .sort((first, second) => first.id.localeCompare(second.id))
-    .flatMap((document) => document.prescriptionItems);
-  const report = await checkPrescription(tenant, {
-    patient,
-    items: [...ownItems, ...otherItems],
-    replacesId: draft.replacesId,
-  });
-
-  const foreignDrugNames = new Set(otherItems.map((item) => item.drugName));
-  for (const item of ownItems) foreignDrugNames.delete(item.drugName);
-  return {
-    alerts: report.alerts
-      .map((alert) => ({
-        ...alert,
-        itemIndexes: alert.itemIndexes.filter((index) => index < ownItems.length),
-      }))
-      .filter((alert) => alert.itemIndexes.length > 0),
-    unchecked: report.unchecked.filter((name) => !foreignDrugNames.has(name)),
-  };
+/** Runs before the alerts, whose cost is quadratic in the number of items. */
+function assertBatchItemCount(drafts: ClinicalDocument[]): void {
+  const itemCount = drafts.flatMap((draft) => draft.prescriptionItems).length;
+  if (itemCount > MAX_BATCH_ITEM_COUNT) {
+    throw createValidationError({
+      documents: `These prescriptions hold ${itemCount} medicines. At most ${MAX_BATCH_ITEM_COUNT} can be signed together.`,
+    });
+  }
 }
 
-export async function buildPreview(
+/** Previews `drafts` as signed together, in their order. Issue calls this under its locks. */
+export async function previewBatch(
   tenant: Tenant,
-  { draft, batch, original, context }: PreviewInput,
-): Promise<DocumentPreview> {
-  const content = toDraftContent(draft);
-  const printout = buildDocumentPrintout(content.body, context, original);
-  const report = await checkAlerts(tenant, context.patient, draft, batch);
-  // `content` adds what is signed but not printed, such as the patient's id.
-  const fingerprint = hash("sha256", JSON.stringify([content, printout, report]), "hex");
-  return { ...report, printout, fingerprint };
+  patient: Patient,
+  drafts: ClinicalDocument[],
+): Promise<PreviewedDraft[]> {
+  assertBatchItemCount(drafts);
+  const [context, batchAlerts] = await Promise.all([
+    loadDocumentContext(tenant, patient, drafts),
+    checkBatch(tenant, patient, drafts),
+  ]);
+
+  const previewedDrafts: PreviewedDraft[] = [];
+  for (const draft of drafts) {
+    const original = draft.replacesId ? await getDocument(tenant, draft.replacesId) : null;
+    const content = toDraftContent(draft);
+    const printout = buildDocumentPrintout(content.body, context, original);
+    const report = selectDraftAlerts(batchAlerts, draft);
+    // `content` adds what is signed but not printed, such as the patient's id.
+    const fingerprint = hash("sha256", JSON.stringify([content, printout, report]), "hex");
+    const preview = { id: draft.id, ...report, printout, fingerprint };
+    previewedDrafts.push({ draft, original, context, preview });
+  }
+  return previewedDrafts;
 }
 
 /** The preview that an issued document was signed with, or null for a draft. */
@@ -91,26 +84,18 @@ export async function findSignedPreview(
     .where("id", "=", id)
     .$narrowType<{ fingerprint: string; alert_report: AlertReport }>()
     .executeTakeFirstOrThrow();
-  return { ...alert_report, printout, fingerprint };
+  return { id, ...alert_report, printout, fingerprint };
 }
 
-export async function previewDocument(
-  tenant: Tenant,
-  id: string,
-  signedWithIds: string[] = [],
-): Promise<DocumentPreview> {
-  const [draft, batch] = await Promise.all([
-    getDocument(tenant, id),
-    Promise.all([...new Set(signedWithIds)].map((otherId) => getDocument(tenant, otherId))),
+/** One preview for each distinct id, in order. The drafts among them form one batch. */
+export async function previewDocuments(tenant: Tenant, ids: string[]): Promise<DocumentPreview[]> {
+  const documents = await Promise.all([...new Set(ids)].map((id) => getDocument(tenant, id)));
+  const patient = await getPatient(tenant, getSharedPatientId(documents));
+  const drafts = documents.filter(({ status }) => status === "draft");
+  const [previewedDrafts, signedPreviews] = await Promise.all([
+    previewBatch(tenant, patient, drafts),
+    Promise.all(documents.map((document) => findSignedPreview(tenant, document))),
   ]);
-  const patientId = getSharedPatientId([draft, ...batch]);
-  const signedPreview = await findSignedPreview(tenant, draft);
-  if (signedPreview) return signedPreview;
-
-  const [patient, original] = await Promise.all([
-    getPatient(tenant, patientId),
-    draft.replacesId ? getDocument(tenant, draft.replacesId) : null,
-  ]);
-  const context = await loadDocumentContext(tenant, patient, [draft]);
-  return buildPreview(tenant, { draft, batch, original, context });
+  const previews = [...previewedDrafts.map(({ preview }) => preview), ...signedPreviews];
+  return documents.flatMap(({ id }) => previews.find((preview) => preview?.id === id) ?? []);
 }

@@ -1,5 +1,7 @@
 import { createPageSchema, idParamsSchema, revisionSchema } from "@rubrica/clinical/common";
 import {
+  batchPreviewQuerySchema,
+  batchPreviewSchema,
   cancelDocumentSchema,
   createDocumentSchema,
   documentBatchSchema,
@@ -20,7 +22,7 @@ import { cancelDocument } from "./cancel";
 import { createDraft, deleteDraft, duplicateDocument, updateDraft } from "./drafts";
 import { issueDocuments } from "./issue";
 import { listDocuments } from "./listDocuments";
-import { previewDocument } from "./preview";
+import { previewDocuments } from "./preview";
 import { getDocument } from "./queries";
 
 const deleteQuerySchema = z.object({
@@ -99,10 +101,25 @@ export const documentRoutes: Routes = async (app, { context }) => {
         response: { 200: documentPreviewSchema },
       },
     },
-    (request) =>
-      request.runAsTenant((tenant) =>
-        previewDocument(tenant, request.params.id, request.query.signedWith),
-      ),
+    async (request) => {
+      const ids = [request.params.id, ...(request.query.signedWith ?? [])];
+      const [preview] = await request.runAsTenant((tenant) => previewDocuments(tenant, ids));
+      return preview;
+    },
+  );
+
+  app.get(
+    "/documents/preview",
+    {
+      schema: {
+        summary: "Read the previews of several drafts that will be signed together",
+        querystring: batchPreviewQuerySchema,
+        response: { 200: batchPreviewSchema },
+      },
+    },
+    async (request) => ({
+      previews: await request.runAsTenant((tenant) => previewDocuments(tenant, request.query.ids)),
+    }),
   );
 
   app.post(

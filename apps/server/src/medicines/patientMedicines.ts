@@ -3,15 +3,15 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { loadMedicineHistory } from "./queries";
 
-/** The complete list. The prescription `excludeDocumentId` counts as cancelled. */
+/** The complete list. The prescriptions of `excludedDocumentIds` count as cancelled. */
 export async function getPatientMedicines(
   tenant: Tenant,
   patient: Pick<Patient, "id" | "allergies">,
-  { excludeDocumentId }: { excludeDocumentId?: string | null } = {},
+  { excludedDocumentIds = [] }: { excludedDocumentIds?: string[] } = {},
 ): Promise<MedicineList> {
   const { records, actions } = await loadMedicineHistory(tenant, patient.id);
   const effectiveRecords = records.map((record) =>
-    record.id === excludeDocumentId ? { ...record, isCancelled: true } : record,
+    excludedDocumentIds.includes(record.id) ? { ...record, isCancelled: true } : record,
   );
   return deriveMedicines(
     { records: effectiveRecords, actions },

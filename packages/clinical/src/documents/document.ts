@@ -45,10 +45,14 @@ export const documentSchema = storedDocumentBodySchema.extend({
 export type ClinicalDocument = z.output<typeof documentSchema>;
 
 export const documentPreviewSchema = alertReportSchema.extend({
+  id: z.uuid(),
   printout: printoutSchema,
   fingerprint: z.string(),
 });
 export type DocumentPreview = z.infer<typeof documentPreviewSchema>;
+
+export const batchPreviewSchema = z.object({ previews: z.array(documentPreviewSchema) });
+export type BatchPreview = z.infer<typeof batchPreviewSchema>;
 
 export const documentBatchSchema = z.object({ documents: z.array(documentSchema) });
 export type DocumentBatch = z.output<typeof documentBatchSchema>;

@@ -52,13 +52,21 @@ export const documentListQuerySchema = pageQuerySchema.extend({
 export type DocumentListQuery = z.output<typeof documentListQuerySchema>;
 export type DocumentFilters = Omit<DocumentListQuery, "cursor" | "limit">;
 
+const BATCH_SIZE_MESSAGE = `At most ${MAX_BATCH_DOCUMENT_COUNT} documents can be signed together.`;
+
+const batchIdsSchema = z
+  .string()
+  .transform((ids) => ids.split(",").filter(Boolean))
+  .pipe(z.array(idSchema).max(MAX_BATCH_DOCUMENT_COUNT, BATCH_SIZE_MESSAGE));
+
 export const previewQuerySchema = z.object({
   /** Comma-separated ids of the drafts that will be issued in the same batch. */
-  signedWith: z
-    .string()
-    .transform((ids) => ids.split(",").filter(Boolean))
-    .pipe(z.array(idSchema).max(MAX_BATCH_DOCUMENT_COUNT))
-    .optional(),
+  signedWith: batchIdsSchema.optional(),
+});
+
+export const batchPreviewQuerySchema = z.object({
+  /** Comma-separated ids of the batch's drafts. */
+  ids: batchIdsSchema.refine((ids) => ids.length > 0, "Choose at least one document."),
 });
 
 const reviewSchema = z.object({
@@ -73,7 +81,7 @@ export const issueBatchSchema = signingCredentialSchema.extend({
   documents: z
     .array(reviewSchema.extend({ id: idSchema }))
     .min(1)
-    .max(MAX_BATCH_DOCUMENT_COUNT)
+    .max(MAX_BATCH_DOCUMENT_COUNT, BATCH_SIZE_MESSAGE)
     .refine(
       (reviews) => new Set(reviews.map(({ id }) => id)).size === reviews.length,
       "List each document once.",

@@ -1,10 +1,10 @@
 import type { Page } from "@rubrica/clinical/common";
 import type {
+  BatchPreview,
   ClinicalDocument,
   DocumentBatch,
   DocumentFilters,
   DocumentListItem,
-  DocumentPreview,
   IssueBatchRequest,
   IssueDocumentRequest,
 } from "@rubrica/clinical/documents";
@@ -17,7 +17,7 @@ const STATUS_CHANGE_TAGS = ["Documents", "History", "Medicines"] as const;
 export const {
   useListDocumentsInfiniteQuery,
   useGetDocumentQuery,
-  useLoadPreviewMutation,
+  useLoadPreviewsMutation,
   useIssueDocumentMutation,
   useIssueBatchMutation,
   useCancelDocumentMutation,
@@ -37,10 +37,10 @@ export const {
       providesTags: ["Documents"],
     }),
     // A mutation, so that no cached fingerprint or alert is ever reused.
-    loadPreview: build.mutation<DocumentPreview, { id: string; signedWith?: string[] }>({
-      query: ({ id, signedWith }) => ({
-        url: `/documents/${id}/preview`,
-        params: { signedWith: signedWith?.join(",") },
+    loadPreviews: build.mutation<BatchPreview, string[]>({
+      query: (ids) => ({
+        url: "/documents/preview",
+        params: { ids: ids.join(",") },
         skipOfflineCache: true,
       }),
     }),

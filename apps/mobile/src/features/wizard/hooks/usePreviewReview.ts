@@ -2,10 +2,10 @@ import type { DocumentPreview } from "@rubrica/clinical/documents";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isConnectionError } from "../../../api/errors";
 import { useIsOffline } from "../../../store/hooks";
-import { useLoadPreviewMutation } from "../../documents/api";
+import { useLoadPreviewsMutation } from "../../documents/api";
 
 /** The server's preview of one draft, with the alerts that have been ticked on it. */
-export type DocumentReview = DocumentPreview & { id: string; reviewedAlertIds: string[] };
+export type DocumentReview = DocumentPreview & { reviewedAlertIds: string[] };
 
 export type PreviewReview = {
   /** Null until every preview has loaded. */
@@ -29,7 +29,7 @@ export function usePreviewReview(
   uploadDrafts: () => Promise<string[]>,
 ): PreviewReview {
   const isOffline = useIsOffline();
-  const [loadPreview] = useLoadPreviewMutation();
+  const [loadPreviews] = useLoadPreviewsMutation();
   const [attemptCount, setAttemptCount] = useState(0);
   const [lastResult, setLastResult] = useState<LoadResult | null>(null);
   const result = lastResult?.contentKey === contentKey ? lastResult : null;
@@ -40,13 +40,9 @@ export function usePreviewReview(
 
   const loadReviews = useEffectEvent(async (): Promise<DocumentReview[]> => {
     const ids = await uploadDrafts();
-    const signedWith = ids.length > 1 ? ids : undefined;
-    return Promise.all(
-      ids.map(async (id) => {
-        const preview = await loadPreview({ id, signedWith }).unwrap();
-        return { ...preview, id, reviewedAlertIds: [] };
-      }),
-    );
+    if (ids.length === 0) return [];
+    const { previews } = await loadPreviews(ids).unwrap();
+    return previews.map((preview) => ({ ...preview, reviewedAlertIds: [] }));
   });
 
   useEffect(() => {
