@@ -1,37 +1,48 @@
-import type { HistoryEntry } from "@rubrica/clinical/history";
+import type { Language } from "@rubrica/clinical/common";
+import { isDocumentEntry } from "@rubrica/clinical/history";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import {
+  buildExportedEntry,
   buildHistoryPrintout,
   isExportedEntry,
+  type ExportedEntry,
   type ExportOptions,
 } from "@rubrica/clinical/recordExport";
+import { getImageDataUri } from "../account/images";
 import { getIssuer } from "../account/issuer";
 import type { Tenant } from "../db/tenantScope";
 import { listHistory } from "../history/timeline";
 import { createValidationError } from "../http/errors";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
-import { renderPdfSource } from "../print/renderPrintoutHtml";
+import { renderHistoryPdfSource } from "./historyPage";
+import { getExportedDocuments } from "./queries";
 
-const ENTRY_PAGE_SIZE = 500;
+const ENTRY_PAGE_SIZE = 100;
 /** Bounds the server's memory and the page count that a phone must lay out. */
 const MAX_ENTRIES_JSON_LENGTH = 4_000_000;
 
 async function listExportedEntries(
   tenant: Tenant,
   patientId: string,
-  { from, to, sections }: ExportOptions,
-): Promise<HistoryEntry[]> {
-  const entries: HistoryEntry[] = [];
+  { from, to, sections, documentDetail }: ExportOptions,
+  language: Language,
+): Promise<ExportedEntry[]> {
+  const entries: ExportedEntry[] = [];
   let jsonLength = 0;
   let cursor: string | undefined;
   do {
     const page = await listHistory(tenant, patientId, { from, to, cursor, limit: ENTRY_PAGE_SIZE });
-    const pageEntries = page.items.filter((entry) => isExportedEntry(entry, sections));
+    const items = page.items.filter((entry) => isExportedEntry(entry, sections));
+    const documentIds = items.filter(isDocumentEntry).map((entry) => entry.id);
+    const documents = await getExportedDocuments(tenant, documentIds, documentDetail);
+    const pageEntries = items.map((entry) =>
+      buildExportedEntry(entry, documents.get(entry.id), language),
+    );
     jsonLength += JSON.stringify(pageEntries).length;
     if (jsonLength > MAX_ENTRIES_JSON_LENGTH) {
       throw createValidationError({
-        from: "This is too much for one PDF. Choose a shorter period or fewer sections.",
+        from: "This is too much for one PDF. Choose a shorter period, fewer sections or summaries.",
       });
     }
     entries.push(...pageEntries);
@@ -50,7 +61,9 @@ export async function getHistoryPdfSource(
     getIssuer(tenant),
   ]);
   const medicines = await getPatientMedicines(tenant, patient);
-  const entries = await listExportedEntries(tenant, patientId, options);
   const context = { patient, professional, today: tenant.today };
-  return renderPdfSource(tenant, buildHistoryPrintout({ entries, medicines }, options, context));
+  const printout = buildHistoryPrintout(medicines, options, context);
+  const entries = await listExportedEntries(tenant, patientId, options, printout.language);
+  const logo = professional.logoUrl && (await getImageDataUri(tenant, professional.logoUrl));
+  return renderHistoryPdfSource({ printout, entries, logo });
 }

@@ -1,4 +1,5 @@
 import type { Patient } from "@rubrica/clinical/patients";
+import type { DocumentDetail, ExportedDocument } from "@rubrica/clinical/recordExport";
 import type { Selectable } from "kysely";
 import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
@@ -36,6 +37,28 @@ export async function listIssuedDocuments(
     .where((expression) => expression("id", "=", expression.fn.any(expression.val(documentIds))))
     .orderBy("sort_at", "desc")
     .execute();
+}
+
+/** Keyed by document id. Printouts are read only when `detail` is "full". */
+export async function getExportedDocuments(
+  tenant: Tenant,
+  documentIds: string[],
+  detail: DocumentDetail,
+): Promise<Map<string, ExportedDocument>> {
+  if (documentIds.length === 0) return new Map();
+  const rows = await tenant.db
+    .selectFrom("documents")
+    .select(["id", "cancelled_date"])
+    .$if(detail === "full", (select) => select.select("printout"))
+    .where("professional_id", "=", tenant.professionalId)
+    .where((expression) => expression("id", "=", expression.fn.any(expression.val(documentIds))))
+    .execute();
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      { printout: row.printout ?? null, cancelledDate: row.cancelled_date },
+    ]),
+  );
 }
 
 /** Archived patients included, in id order. */

@@ -15,14 +15,13 @@ const ENGLISH_WORDING = {
   prescription: "Prescription",
   exam: "Exam request",
   certificate: "Certificate",
-  cancelled: "Cancelled",
   visit: "Visit",
   call: "Call",
   procedure: "Procedure",
   tooth: "tooth",
   teeth: "teeth",
   addendum: "Addendum",
-  error: "Entered in error",
+  withdrawn: "Entry withdrawn",
   allergies: "Allergies updated",
   allergyAdded: "Added",
   allergyRemoved: "Removed",
@@ -40,14 +39,13 @@ const ENTRY_WORDING: Localized<EntryWording> = {
     prescription: "Receita",
     exam: "Solicitação de exames",
     certificate: "Atestado",
-    cancelled: "Cancelado",
     visit: "Consulta",
     call: "Telefonema",
     procedure: "Procedimento",
     tooth: "dente",
     teeth: "dentes",
     addendum: "Adendo",
-    error: "Registrado por engano",
+    withdrawn: "Registro retirado",
     allergies: "Alergias atualizadas",
     allergyAdded: "Incluída",
     allergyRemoved: "Removida",
@@ -61,30 +59,30 @@ const ENTRY_WORDING: Localized<EntryWording> = {
 
 type EntryText = { title: string; details: string[] };
 
+export function getDocumentTypeName(
+  { type, kind }: DocumentHistoryEntry,
+  language: Language,
+): string {
+  return type === "other" ? getKindDefinition(kind).title[language] : ENTRY_WORDING[language][type];
+}
+
 function describeDocumentEntry(entry: DocumentHistoryEntry, language: Language): EntryText {
-  const wording = ENTRY_WORDING[language];
-  const typeName =
-    entry.type === "other" ? getKindDefinition(entry.kind).title[language] : wording[entry.type];
-  const title = language === "en" ? entry.label : typeName;
-  if (entry.status !== "cancelled") return { title, details: [entry.summary] };
-  return {
-    title,
-    details: [joinParts([wording.cancelled, entry.cancelReason], ": "), entry.summary],
-  };
+  const title = language === "en" ? entry.label : getDocumentTypeName(entry, language);
+  return { title, details: [entry.summary] };
 }
 
 function describeNoteEntry(entry: NoteHistoryEntry, language: Language): EntryText {
   const wording = ENTRY_WORDING[language];
+  // The note may be another patient's, and the reason for withdrawing it may name them.
+  if (isEnteredInError(entry)) return { title: wording.withdrawn, details: [] };
+
   const toothLabel = entry.teeth.length === 1 ? wording.tooth : wording.teeth;
   const site = entry.teeth.length > 0 && `${toothLabel} ${entry.teeth.join(", ")}`;
   const subject = joinParts([wording[entry.category], site], ", ");
-  const amendments = entry.amendments.map(
-    ({ kind, date, text }) => `${wording[kind]}, ${formatLongDate(date, language)}: ${text}`,
+  const addenda = entry.amendments.map(
+    ({ date, text }) => `${wording.addendum}, ${formatLongDate(date, language)}: ${text}`,
   );
-  return {
-    title: joinParts([isEnteredInError(entry) && wording.error, subject], ": "),
-    details: [entry.summary, ...amendments],
-  };
+  return { title: subject, details: [entry.summary, ...addenda] };
 }
 
 function describeAllergyEntry(entry: AllergyHistoryEntry, wording: EntryWording): EntryText {

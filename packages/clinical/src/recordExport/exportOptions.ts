@@ -8,6 +8,9 @@ export type ExportSection = z.infer<typeof exportSectionSchema>;
 
 export const EXPORT_SECTIONS = exportSectionSchema.options;
 
+const documentDetailSchema = z.enum(["full", "summary"], { error: "Choose full or summary." });
+export type DocumentDetail = z.infer<typeof documentDetailSchema>;
+
 export function findPeriodError(from?: CalendarDate, to?: CalendarDate): string | undefined {
   return from && to && to < from ? "The end cannot be before the start." : undefined;
 }
@@ -22,6 +25,7 @@ export const exportQuerySchema = z
       .transform((text) => text.split(",").map((section) => section.trim()))
       .pipe(z.array(exportSectionSchema))
       .default(EXPORT_SECTIONS),
+    documentDetail: documentDetailSchema.default("full"),
     /** Defaults to the professional's document language. */
     language: languageSchema.optional(),
   })

@@ -1,8 +1,6 @@
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
-import { isDocumentEntry, type HistoryEntry } from "../history";
 import {
   compareByStart,
-  describeHistoryEntry,
   formatCourseOutcome,
   formatCoursePeriod,
   formatMedicineName,
@@ -20,16 +18,8 @@ import {
   type PrintoutBlock,
   type PrintoutContext,
 } from "../printouts";
-import { EXPORT_SECTIONS, type ExportOptions, type ExportSection } from "./exportOptions";
+import { EXPORT_SECTIONS, type ExportOptions } from "./exportOptions";
 import { EXPORT_WORDING } from "./exportWording";
-
-const EVENT_SECTIONS = { note: "notes", allergy: "allergies", medicine: "medicines" } as const;
-
-/** A draft is unsigned work, and is never exported. */
-export function isExportedEntry(entry: HistoryEntry, sections: ExportSection[]): boolean {
-  if (isDocumentEntry(entry)) return sections.includes("documents") && entry.status !== "draft";
-  return sections.includes(EVENT_SECTIONS[entry.type]);
-}
 
 function formatExportPeriod(options: ExportOptions, language: Language): string {
   const wording = EXPORT_WORDING[language];
@@ -49,15 +39,16 @@ function buildScopeBlock(
   const sectionNames = EXPORT_SECTIONS.filter((section) => options.sections.includes(section)).map(
     (section) => wording.sections[section],
   );
-  return {
-    type: "fields",
-    title: null,
-    fields: [
-      { label: wording.period, value: formatExportPeriod(options, language) },
-      { label: wording.includedSections, value: sectionNames.join(", ") },
-      { label: wording.exportDate, value: formatLongDate(today, language) },
-    ],
-  };
+  const fields = [
+    { label: wording.period, value: formatExportPeriod(options, language) },
+    { label: wording.includedSections, value: sectionNames.join(", ") },
+  ];
+  if (options.sections.includes("documents")) {
+    const value = wording.documentDetails[options.documentDetail];
+    fields.push({ label: wording.sections.documents, value });
+  }
+  fields.push({ label: wording.exportDate, value: formatLongDate(today, language) });
+  return { type: "fields", title: null, fields };
 }
 
 function buildPeriodBlocks(
@@ -106,19 +97,9 @@ function buildMedicineBlocks(
   ];
 }
 
-function buildTimelineBlock(entries: HistoryEntry[], language: Language): PrintoutBlock {
-  const { timeline: title, noEntries } = EXPORT_WORDING[language];
-  if (entries.length === 0) return { type: "text", title, text: noEntries };
-  const items = entries.map((entry) => {
-    const { title: text, details } = describeHistoryEntry(entry, language);
-    return { text, aside: formatLongDate(entry.date, language), details };
-  });
-  return { type: "list", title, ordered: false, items };
-}
-
-/** `entries` are those of the period that pass `isExportedEntry`, newest first. */
+/** What the export prints above its timeline. */
 export function buildHistoryPrintout(
-  { entries, medicines }: { entries: HistoryEntry[]; medicines: MedicineList },
+  medicines: MedicineList,
   options: ExportOptions,
   context: PrintoutContext,
 ): Printout {
@@ -130,14 +111,15 @@ export function buildHistoryPrintout(
     const text = formatAllergies(context.patient, language);
     blocks.push({ type: "text", title: wording.sections.allergies, text, boxed: true });
   }
+  if (options.sections.includes("notes") && context.patient.notes) {
+    blocks.push({ type: "text", title: wording.patientNotes, text: context.patient.notes });
+  }
   if (options.sections.includes("medicines")) {
     blocks.push(...buildMedicineBlocks(medicines, options, language));
   }
-  blocks.push(buildTimelineBlock(entries, language));
 
   return createPrintout(wording.title, blocks, {
     ...context,
-    // An export takes no PIN, so it must not carry the signature image.
-    professional: { ...context.professional, documentLanguage: language, signatureImageUrl: null },
+    professional: { ...context.professional, documentLanguage: language },
   });
 }

@@ -13,6 +13,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { useSharePdf } from "../../features/pdf/hooks/useSharePdf";
 import { useLoadHistoryPdfSourceMutation } from "../../features/recordExport/api";
+import { ExportDetailCard } from "../../features/recordExport/components/ExportDetailCard";
 import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
@@ -32,6 +33,7 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
   const { sharePdf, isSharing, error } = useSharePdf();
   const [options, setOptions] = useState<ExportOptions>({
     sections: EXPORT_SECTIONS,
+    documentDetail: "full",
     language: documentLanguage,
   });
   const isValid = options.sections.length > 0 && !findPeriodError(options.from, options.to);
@@ -65,6 +67,12 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
         sections={options.sections}
         onChange={(sections) => changeOptions({ sections })}
       />
+      {options.sections.includes("documents") && (
+        <ExportDetailCard
+          detail={options.documentDetail}
+          onChange={(documentDetail) => changeOptions({ documentDetail })}
+        />
+      )}
       <Card title="Language">
         <ChoiceChips
           hideLabel

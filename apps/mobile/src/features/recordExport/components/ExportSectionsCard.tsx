@@ -7,8 +7,8 @@ import { FieldError } from "../../../components/FieldError";
 const SECTION_TEXTS: Record<ExportSection, { label: string; hint: string }> = {
   allergies: { label: "Allergies", hint: "As recorded today, and changes" },
   medicines: { label: "Medicines", hint: "Current, past and why they stopped" },
-  documents: { label: "Documents", hint: "A summary of each, without drafts" },
-  notes: { label: "Notes", hint: "In full, with their addenda" },
+  documents: { label: "Documents", hint: "All that were issued, without drafts" },
+  notes: { label: "Notes", hint: "The patient's notes field, and each note with its addenda" },
 };
 
 type Props = { sections: ExportSection[]; onChange: (sections: ExportSection[]) => void };
