@@ -94,6 +94,24 @@ test("the patient filter leaves out other patients", async () => {
   expect(await listIds(`patientId=${patient.id}`)).toEqual([draft.id]);
 });
 
+test.each(["carvedilol", "12.5", "d'avila", "DAVILA carvedilol", "with food"])(
+  "searching %j finds a document by its patient and its text",
+  async (q) => {
+    const otherPatient = await createPatient(account, { name: "Bruna D’Ávila" });
+    const item = { drugName: "Carvedilol", strength: "12,5 mg", instructions: "Take with food" };
+    const { id } = await issueDocument(account, otherPatient.id, buildPrescriptionBody(item));
+    await issueDocument(account, patient.id);
+
+    expect(await listIds(new URLSearchParams({ q }).toString())).toEqual([id]);
+  },
+);
+
+test("a search needs every word", async () => {
+  await issueDocument(account, patient.id);
+
+  expect(await listIds("q=ana+carvedilol")).toEqual([]);
+});
+
 test("a document issued at 22:30 on 31 January is in January's range only", async () => {
   server.setTime("2027-02-01T01:30:00Z");
   const { id } = await issueDocument(account, patient.id);

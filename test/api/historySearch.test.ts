@@ -29,7 +29,7 @@ async function createRecords() {
   const noteFields = {
     category: "procedure",
     date: "2025-03-10",
-    text: "Lidocaine 2%.",
+    text: "Lidocaine 2%, 1,8 mL, with Dr Øster.",
     teeth: ["36"],
   };
   return {
@@ -56,6 +56,8 @@ const FILTER_CASES: [HistoryFilters, keyof typeof records][] = [
   [{ q: "x-ray" }, "exam"],
   [{ q: "follow-up letter" }, "draft"],
   [{ q: "#36" }, "note"],
+  [{ q: "1.8" }, "note"],
+  [{ q: "oster" }, "note"],
   [{ q: "%" }, "note"],
   [{ type: "exam" }, "exam"],
   [{ type: "note" }, "note"],

@@ -17,6 +17,7 @@ beforeAll(async () => {
       { name: "Zélia Dias", taxId: "52998224725" },
       { name: "João Conceição", taxId: "111.444.777-35" },
       { name: "Álvaro Reis" },
+      { name: "Łukasz Đặng" },
       { name: "bruna D’Ávila" },
       { name: "Maria Lima" },
       { name: "Maria Lima" },
@@ -39,6 +40,7 @@ test("patients sort alphabetically, ignoring accents and letter case", async () 
     "Álvaro Reis",
     "bruna D’Ávila",
     "João Conceição",
+    "Łukasz Đặng",
     "Maria Lima",
     "Zélia Dias",
   ]);
@@ -51,6 +53,7 @@ test.each([
   [" Conceição,  João ", "João Conceição"],
   ["d'avila", "bruna D’Ávila"],
   ["davila", "bruna D’Ávila"],
+  ["lukasz dang", "Łukasz Đặng"],
   ["11144477735", "João Conceição"],
   ["111.444", "João Conceição"],
   ["529.982.247-25", "Zélia Dias"],
@@ -85,4 +88,24 @@ test("the phone's offline search agrees with the server's", async () => {
 
 test("a malformed cursor is refused", async () => {
   expect((await account.request("GET", "/patients?cursor=AAAA")).status).toBe(422);
+});
+
+async function listMatches(storedName: string, enteredName: string): Promise<Patient[]> {
+  const otherAccount = await createAccount(server);
+  const { birthDate } = await createPatient(otherAccount, { name: storedName });
+  const parameters = new URLSearchParams({ name: enteredName, birthDate });
+  return listAllItems<Patient>(otherAccount, `/patients/matches?${parameters}`);
+}
+
+test.each([
+  ["José da Silva", "José Silva"],
+  ["José Silva", "José da Silva"],
+  ["Jose de Souza", "José Carlos Souza"],
+  ["José Carlos Souza", "José de Souza"],
+])("%s is a possible duplicate of %s with the same birth date", async (enteredName, storedName) => {
+  expect(await listMatches(storedName, enteredName)).toMatchObject([{ name: storedName }]);
+});
+
+test("twins who differ in a given name are not possible duplicates", async () => {
+  expect(await listMatches("Maria Clara da Silva", "Maria Luísa da Silva")).toEqual([]);
 });

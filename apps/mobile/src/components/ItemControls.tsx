@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { ConfirmSheet } from "./ConfirmSheet";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 
@@ -7,6 +8,8 @@ type Props<Item> = {
   index: number;
   /** Completes "Move … up" and "Remove …". */
   itemName: string;
+  /** Asked before removal. Omit it for an item that holds nothing typed. */
+  removalQuestion?: { title: string; message: string };
   onChange: (items: Item[]) => void;
 };
 
@@ -15,8 +18,16 @@ export function ItemControls<Item>({
   items,
   index,
   itemName,
+  removalQuestion,
   onChange,
 }: Props<Item>): ReactElement {
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+
+  function removeItem(): void {
+    setIsConfirmingRemoval(false);
+    onChange(items.filter((_item, itemIndex) => itemIndex !== index));
+  }
+
   function moveItem(targetIndex: number): void {
     const reordered = [...items];
     reordered.splice(targetIndex, 0, ...reordered.splice(index, 1));
@@ -47,8 +58,18 @@ export function ItemControls<Item>({
         icon="trash-outline"
         tone="danger"
         label={`Remove ${itemName}`}
-        onPress={() => onChange(items.filter((_item, itemIndex) => itemIndex !== index))}
+        onPress={removalQuestion ? () => setIsConfirmingRemoval(true) : removeItem}
       />
+      {isConfirmingRemoval && removalQuestion && (
+        <ConfirmSheet
+          {...removalQuestion}
+          isDestructive
+          confirmLabel="Remove"
+          cancelLabel="Keep"
+          onConfirm={removeItem}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -10,6 +10,8 @@ type Props = {
   title: string;
   onPress: () => void;
   subtitle?: string;
+  /** One more line under the subtitle. */
+  detail?: string;
   leading?: ReactNode;
   /** Replaces the chevron. Give its text as `trailingLabel`, for screen readers. */
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export function ListRow({
   title,
   onPress,
   subtitle,
+  detail,
   leading,
   trailing,
   trailingLabel,
@@ -30,7 +33,7 @@ export function ListRow({
   return (
     <Touchable
       role="button"
-      label={joinParts([title, subtitle, trailingLabel], ", ")}
+      label={joinParts([title, subtitle, trailingLabel, detail], ", ")}
       onPress={() => onPress()}
       style={[styles.row, !flat && styles.card]}
     >
@@ -42,6 +45,11 @@ export function ListRow({
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={2}>
             {subtitle}
+          </AppText>
+        ) : null}
+        {detail ? (
+          <AppText variant="secondary" color="text" numberOfLines={1}>
+            {detail}
           </AppText>
         ) : null}
       </View>

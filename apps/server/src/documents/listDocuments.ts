@@ -1,8 +1,11 @@
 import { calendarDateSchema, idSchema, timestampSchema, type Page } from "@rubrica/clinical/common";
 import type { DocumentListItem, DocumentListQuery } from "@rubrica/clinical/documents";
-import { sql } from "kysely";
+import { parseTextSearch } from "@rubrica/clinical/history";
+import { foldName } from "@rubrica/clinical/patients";
+import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor } from "../db/keyset";
+import { toContainsPattern } from "../db/likePattern";
 import type { TenantReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 import { PATIENT_NAME_COLUMN } from "./queries";
@@ -13,10 +16,23 @@ const sortKeySchema = z.tuple([
   idSchema,
 ]);
 
+/** Each word of `searchText` must be in the document's text or in its patient's name. */
+function buildSearchCondition(searchText: string): RawBuilder<boolean> {
+  const { words, numberPatterns } = parseTextSearch(searchText);
+  const textPatterns = words.map(toContainsPattern);
+  const namePatterns = words.map((word) => toContainsPattern(foldName(word)));
+  return sql<boolean>`search_text ~ ALL (${numberPatterns}) AND NOT EXISTS (
+    SELECT FROM patients, unnest(${textPatterns}::text[], ${namePatterns}::text[])
+      AS words (text_pattern, name_pattern)
+    WHERE patients.professional_id = documents.professional_id AND patients.id = documents.patient_id
+      AND search_text NOT LIKE text_pattern AND folded_name NOT LIKE name_pattern
+  )`;
+}
+
 /** Newest first. A `patientId` filter that names no patient of the tenant is a 404. */
 export async function listDocuments(
   tenant: TenantReader,
-  { status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
+  { q, status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
 ): Promise<Page<DocumentListItem>> {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   let query = tenant.db
@@ -39,6 +55,7 @@ export async function listDocuments(
     .orderBy("id", "desc")
     .limit(limit + 1);
 
+  if (q) query = query.where(buildSearchCondition(q));
   if (status) query = query.where("status", "=", status);
   if (type) query = query.where("type", "=", type);
   if (patientId) query = query.where("patient_id", "=", patientId);

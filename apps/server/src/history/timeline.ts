@@ -4,11 +4,7 @@ import {
   type CalendarDate,
   type Page,
 } from "@rubrica/clinical/common";
-import {
-  parseHistorySearch,
-  type HistoryEntry,
-  type HistoryQuery,
-} from "@rubrica/clinical/history";
+import { parseTextSearch, type HistoryEntry, type HistoryQuery } from "@rubrica/clinical/history";
 import { CompiledQuery } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor } from "../db/keyset";
@@ -84,7 +80,7 @@ export async function listHistory(
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
-  const { words, toothPatterns } = parseHistorySearch(query.q ?? "");
+  const { words, numberPatterns } = parseTextSearch(query.q ?? "");
   const { rows } = await tenant.db.executeQuery<TimelineRow>(
     CompiledQuery.raw(TIMELINE_SQL, [
       patientId,
@@ -95,7 +91,7 @@ export async function listHistory(
       query.type ?? null,
       query.status ?? null,
       words.map(toContainsPattern),
-      toothPatterns,
+      numberPatterns,
       query.limit + 1,
     ]),
   );

@@ -1,6 +1,7 @@
 import { idSchema, MAX_LIST_LENGTH, type Page } from "@rubrica/clinical/common";
 import {
-  foldName,
+  listMainNameWords,
+  NAME_PARTICLES,
   parsePatientSearch,
   type Patient,
   type PatientListQuery,
@@ -121,16 +122,21 @@ export async function listPatients(
   });
 }
 
-/** Patients, archived or not, with the same folded name and birth date. */
+/**
+ * Patients, archived or not, with the same birth date, where one name holds every main word of the
+ * other: "José Silva" matches "José da Silva" and "José Carlos Silva".
+ */
 export async function listMatchingPatients(
   tenant: Tenant,
   { name, birthDate }: PatientMatchQuery,
 ): Promise<Page<Patient>> {
+  const words = listMainNameWords(name);
+  const storedWords = sql`string_to_array(folded_name, ' ')`;
   const rows = await selectPatients(tenant)
-    // Naming both values lets the lookup use the index, in which `archived` precedes the name.
-    .where("archived", "in", [false, true])
-    .where("folded_name", "=", foldName(name))
     .where("birth_date", "=", birthDate)
+    .where(
+      sql<boolean>`(${storedWords} @> ${words} OR ${storedWords} <@ ${[...words, ...NAME_PARTICLES]})`,
+    )
     .orderBy("created_at")
     .limit(MAX_LIST_LENGTH)
     .execute();

@@ -33,7 +33,7 @@ export const patientRoutes: Routes = async (app, { context }) => {
     "/patients/matches",
     {
       schema: {
-        summary: "Find patients, archived or not, with the same name and birth date",
+        summary: "Find patients, archived or not, with the same birth date and a matching name",
         querystring: patientMatchQuerySchema,
         response: { 200: patientPageSchema },
       },

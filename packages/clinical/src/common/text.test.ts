@@ -44,6 +44,17 @@ test.each(["D'Ávila", "d’avila", " D´AVILA "])("%s folds to one search key",
   expect(foldText(name)).toBe("d'avila");
 });
 
+test.each([
+  ["Łukasz", "lukasz"],
+  ["Øster", "oster"],
+  ["Đặng", "dang"],
+  ["Yıldız", "yildiz"],
+  ["Weiß", "weiss"],
+  ["Sæther", "saether"],
+])("%s folds to plain letters", (name, expectedKey) => {
+  expect(foldText(name)).toBe(expectedKey);
+});
+
 test("a blank optional field is null", () => {
   expect(mapBlankToNull(emailSchema).parse("  ")).toBeNull();
 });

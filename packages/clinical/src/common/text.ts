@@ -56,6 +56,22 @@ export function mapBlankToNull(
     .pipe(schema.nullable());
 }
 
+// Unicode has no decomposition for these letters. A change needs a migration of the stored keys.
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ł: "l",
+  ø: "o",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ı: "i",
+  ŧ: "t",
+  æ: "ae",
+  œ: "oe",
+  ß: "ss",
+  þ: "th",
+};
+const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join("")}]`, "g");
+
 /** Search key that ignores letter case, accents, apostrophe variants and extra whitespace. */
 export function foldText(text: string): string {
   return text
@@ -63,6 +79,7 @@ export function foldText(text: string): string {
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]|[\u200b-\u200f]/g, "")
     .toLowerCase()
+    .replace(UNDECOMPOSED_LETTER, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
     .replace(/\s+/g, " ")
     .trim();
 }

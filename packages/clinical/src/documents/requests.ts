@@ -43,6 +43,8 @@ export const updateDocumentSchema = draftFieldsSchema.extend({ revision: revisio
 export type UpdateDocumentRequest = z.output<typeof updateDocumentSchema>;
 
 export const documentListQuerySchema = pageQuerySchema.extend({
+  /** Words from the document's text or code, or from its patient's name. */
+  q: lineSchema.optional(),
   status: documentStatusSchema.optional(),
   type: documentTypeSchema.optional(),
   patientId: idSchema.optional(),

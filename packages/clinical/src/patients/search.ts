@@ -22,6 +22,16 @@ export function foldName(name: string): string {
     .trim();
 }
 
+/** Connecting words that people leave out of a name. */
+export const NAME_PARTICLES = "da das de del della der di do dos du e la van von y".split(" ");
+
+/** The folded words of `name` without the particles after its first word. */
+export function listMainNameWords(name: string): string[] {
+  return foldName(name)
+    .split(" ")
+    .filter((word, index) => index === 0 || !NAME_PARTICLES.includes(word));
+}
+
 /** The letters and digits of `taxId` without a "CPF" label. Null when it has no digit, as in "N/A". */
 export function getTaxIdKey(taxId: string | null): string | null {
   const key = foldText(taxId ?? "").replace(/^cpf|[^a-z\d]/g, "");

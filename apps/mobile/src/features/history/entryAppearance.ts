@@ -1,4 +1,12 @@
-import { isDocumentEntry, isEnteredInError, type HistoryEntry } from "@rubrica/clinical/history";
+import {
+  buildExcerpt,
+  isDocumentEntry,
+  isEnteredInError,
+  matchesTextSearch,
+  parseTextSearch,
+  type ExcerptPart,
+  type HistoryEntry,
+} from "@rubrica/clinical/history";
 import type { IconName } from "../../components/Icon";
 import { STATUS_APPEARANCE } from "../../components/StatusBadge";
 import type { Tone } from "../../theme";
@@ -32,10 +40,26 @@ export function getEntryBadge(entry: HistoryEntry): { label: string; tone: Tone 
     : null;
 }
 
-/** What happened to the entry later: its cancellation, or a note's latest amendment. */
-export function getEntryRemark(entry: HistoryEntry): string | null {
-  if (isDocumentEntry(entry)) return entry.cancelReason && `Reason: ${entry.cancelReason}`;
-  const amendment = entry.type === "note" ? entry.amendments.at(-1) : undefined;
-  if (!amendment) return null;
-  return `${amendment.kind === "error" ? "Entered in error" : "Addendum"}: ${amendment.text}`;
+function buildLabelledExcerpt(label: string, text: string, searchText: string): ExcerptPart[] {
+  return [{ text: `${label}: `, isHit: false }, ...buildExcerpt(text, searchText)];
+}
+
+/**
+ * What happened to the entry later: its cancellation, or a note's latest amendment. An earlier
+ * addendum that matches `searchText` comes first, unless the note was entered in error.
+ */
+export function buildRemarkExcerpt(entry: HistoryEntry, searchText = ""): ExcerptPart[] {
+  if (isDocumentEntry(entry) && entry.cancelReason) {
+    return buildLabelledExcerpt("Reason", entry.cancelReason, searchText);
+  }
+  if (entry.type !== "note") return [];
+
+  const matchingAddendum =
+    searchText && !isEnteredInError(entry)
+      ? entry.amendments.find(({ text }) => matchesTextSearch(text, parseTextSearch(searchText)))
+      : undefined;
+  const amendment = matchingAddendum ?? entry.amendments.at(-1);
+  if (!amendment) return [];
+  const label = amendment.kind === "error" ? "Entered in error" : "Addendum";
+  return buildLabelledExcerpt(label, amendment.text, searchText);
 }

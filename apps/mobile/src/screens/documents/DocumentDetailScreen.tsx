@@ -9,6 +9,7 @@ import { DocumentActionBar } from "../../features/documentDetail/components/Docu
 import { DocumentLinks } from "../../features/documentDetail/components/DocumentLinks";
 import { DocumentNotices } from "../../features/documentDetail/components/DocumentNotices";
 import { DocumentStatusBar } from "../../features/documentDetail/components/DocumentStatusBar";
+import { SignedAlertsCard } from "../../features/documentDetail/components/SignedAlertsCard";
 import { useGetDocumentQuery } from "../../features/documents/api";
 import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
 import { PrintoutView } from "../../features/printout/components/PrintoutView";
@@ -58,6 +59,7 @@ export function DocumentDetailScreen({
       <DocumentStatusBar document={document} />
       <DocumentNotices document={document} />
       <PrintoutView printout={document.printout} />
+      {document.type === "prescription" && <SignedAlertsCard documentId={documentId} />}
       <DeliveryLog deliveries={document.deliveries} />
       <DocumentLinks document={document} />
     </Screen>

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { DocumentFilters } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { SearchField } from "../../components/SearchField";
 import { StateCard } from "../../components/StateCard";
 import { ActiveFilterChips } from "../../features/documents/components/ActiveFilterChips";
 import {
@@ -14,39 +17,52 @@ import {
 import { DocumentRow } from "../../features/documents/components/DocumentRow";
 import { useDocumentList } from "../../features/documents/hooks/useDocumentList";
 import { useIsOffline } from "../../store/hooks";
+import { spacing } from "../../theme";
 import type { MainNavigation } from "../../types/navigation";
 
 export function DocumentsScreen(): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const [filters, setFilters] = useState<DocumentFilters>({});
+  const [searchText, setSearchText] = useState("");
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const isOffline = useIsOffline();
+  const q = searchText.trim().slice(0, MAX_FIELD_LENGTH);
+  const listFilters = q ? { ...filters, q } : filters;
   // Offline, the filters apply to the cached pages of the whole list.
-  const { documents, query } = useDocumentList(isOffline ? {} : filters, filters);
+  const { documents, query } = useDocumentList(isOffline ? {} : listFilters, listFilters);
   const hasFilters = Object.values(filters).some(Boolean);
 
-  const emptyState = hasFilters ? (
-    <StateCard
-      icon="funnel-outline"
-      title="No documents match"
-      message={
-        isOffline
-          ? "While you are offline, only documents saved on this phone are filtered."
-          : "Try another status, type or period."
-      }
-      action={{ label: "Clear filters", onPress: () => setFilters({}) }}
-    />
-  ) : (
-    <StateCard
-      icon="document-text-outline"
-      title="Nothing issued yet"
-      message="Your drafts and issued documents appear here."
-      action={{
-        label: "Write a document",
-        onPress: () => navigation.navigate("DocumentWizard", {}),
-      }}
-    />
-  );
+  function clearSearchAndFilters(): void {
+    setSearchText("");
+    setFilters({});
+  }
+
+  const emptyState =
+    hasFilters || q ? (
+      <StateCard
+        icon="funnel-outline"
+        title="No documents match"
+        message={
+          isOffline
+            ? "While you are offline, only documents saved on this phone are searched."
+            : "Try another word, status, type or period."
+        }
+        action={{
+          label: hasFilters ? "Clear filters" : "Show all documents",
+          onPress: clearSearchAndFilters,
+        }}
+      />
+    ) : (
+      <StateCard
+        icon="document-text-outline"
+        title="Nothing issued yet"
+        message="Your drafts and issued documents appear here."
+        action={{
+          label: "Write a document",
+          onPress: () => navigation.navigate("DocumentWizard", {}),
+        }}
+      />
+    );
 
   return (
     <Screen
@@ -68,6 +84,14 @@ export function DocumentsScreen(): ReactElement {
         />
       }
     >
+      <View style={styles.search}>
+        <SearchField
+          label="Search documents"
+          placeholder="Patient, drug, title or code"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
       <PagedList
         query={query}
         subject="documents"
@@ -95,3 +119,7 @@ export function DocumentsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

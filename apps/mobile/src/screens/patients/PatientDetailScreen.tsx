@@ -1,6 +1,6 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { HeroHeader } from "../../components/HeroHeader";
 import { IconButton } from "../../components/IconButton";
@@ -34,10 +34,14 @@ export function PatientDetailScreen({
     search.isOpen ? search.closeSearch : selection.endSelection,
   );
 
-  function returnToSummary(): void {
+  // The ticks outlast going back from their letter, and are cleared once it is issued.
+  const clearUsedSelection = useEffectEvent(() => {
+    const wasIssued = navigation.getState().routes.at(-1)?.name === "SendDocuments";
+    if (!wasIssued || selection.selectedEntries === null) return;
     selection.endSelection();
     search.closeSearch();
-  }
+  });
+  useEffect(() => navigation.addListener("state", () => clearUsedSelection()), [navigation]);
 
   const backButton = <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />;
 
@@ -53,7 +57,6 @@ export function PatientDetailScreen({
     <SelectionActions
       patientId={patientId}
       entries={selection.selectedEntries}
-      onLetterStarted={returnToSummary}
       onCancel={selection.endSelection}
     />
   ) : (

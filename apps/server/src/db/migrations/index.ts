@@ -7,6 +7,7 @@ import { deliveriesScript } from "./006Deliveries";
 import { historyScript } from "./007History";
 import { medicinesScript } from "./008Medicines";
 import { decisionSupportScript } from "./009DecisionSupport";
+import { searchKeysScript } from "./010SearchKeys";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "007_history": historyScript,
   "008_medicines": medicinesScript,
   "009_decision_support": decisionSupportScript,
+  "010_search_keys": searchKeysScript,
 };

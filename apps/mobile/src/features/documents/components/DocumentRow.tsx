@@ -16,7 +16,7 @@ type Props = { document: DocumentListItem };
 export function DocumentRow({ document }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const isNarrow = useIsNarrowLayout();
-  const { id, patientName, label, date, status } = document;
+  const { id, patientName, label, summary, date, status } = document;
 
   function openDocument(): void {
     if (status === "draft") navigation.navigate("DocumentWizard", { draftId: id });
@@ -27,6 +27,7 @@ export function DocumentRow({ document }: Props): ReactElement {
     <ListRow
       title={patientName}
       subtitle={label}
+      detail={summary}
       leading={!isNarrow && <Avatar name={patientName} />}
       trailing={
         <View style={styles.trailing}>

@@ -1,3 +1,4 @@
+import { hasVisibleText } from "@rubrica/clinical/common";
 import { MAX_EXAM_ITEM_COUNT, type ExamItem } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
@@ -34,6 +35,12 @@ export function ExamEditor({
     <>
       {examItems.map((item, index) => {
         const title = `Exam ${index + 1}`;
+        const itemName = item.examName.trim() || title;
+        const isFilled = hasVisibleText(item.examName + item.indication);
+        const removalQuestion = {
+          title: "Remove this exam?",
+          message: `${itemName} and what you typed for it will be removed.`,
+        };
         return (
           <Card
             key={index}
@@ -44,7 +51,8 @@ export function ExamEditor({
               <ItemControls
                 items={examItems}
                 index={index}
-                itemName={item.examName.trim() || title}
+                itemName={itemName}
+                removalQuestion={isFilled ? removalQuestion : undefined}
                 onChange={(items) => onChange({ examItems: items })}
               />
             }

@@ -1,7 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { ItemControls } from "../../../components/ItemControls";
 import { Row } from "../../../components/Row";
 import { colors, spacing } from "../../../theme";
@@ -25,18 +24,11 @@ export function RowFrame<Item>({
   hasContent,
   children,
 }: Props<Item>): ReactElement {
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const itemName = name.toLowerCase();
-
-  function changeItems(nextItems: Item[]): void {
-    if (hasContent && nextItems.length < items.length) setIsConfirmingRemoval(true);
-    else onChange(nextItems);
-  }
-
-  function removeItem(): void {
-    setIsConfirmingRemoval(false);
-    onChange(items.filter((_item, itemIndex) => itemIndex !== index));
-  }
+  const removalQuestion = {
+    title: `Remove ${itemName}?`,
+    message: "What you wrote in it will be lost.",
+  };
 
   return (
     <View role="group" aria-label={name} style={styles.frame}>
@@ -44,19 +36,15 @@ export function RowFrame<Item>({
         <AppText variant="item" style={styles.name}>
           {name}
         </AppText>
-        <ItemControls items={items} index={index} itemName={itemName} onChange={changeItems} />
+        <ItemControls
+          items={items}
+          index={index}
+          itemName={itemName}
+          removalQuestion={hasContent ? removalQuestion : undefined}
+          onChange={onChange}
+        />
       </Row>
       {children}
-      {isConfirmingRemoval && (
-        <ConfirmSheet
-          isDestructive
-          title={`Remove ${itemName}?`}
-          message="What you wrote in it will be lost."
-          confirmLabel="Remove"
-          onConfirm={removeItem}
-          onClose={() => setIsConfirmingRemoval(false)}
-        />
-      )}
     </View>
   );
 }

@@ -56,6 +56,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const isLocalOnly = useIsLocalOnlyPatient(patient.id);
   const { entries, query } = useTimeline(patient.id, search.filters);
   const { selectedEntries, toggleEntry, startSelection } = selection;
+  const searchText = search.filters?.q;
   const showsTimeline = segment === "timeline" || search.isOpen;
   const { rows, headingIndices } = useMemo(
     () => buildTimelineRows(showsTimeline ? entries : []),
@@ -88,11 +89,12 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
         <TimelineEntryRow
           patientId={patient.id}
           entry={item}
+          searchText={searchText}
           isSelected={selectedEntries?.some(({ id }) => id === item.id)}
           onToggle={toggleEntry}
         />
       ),
-    [patient.id, selectedEntries, toggleEntry],
+    [patient.id, searchText, selectedEntries, toggleEntry],
   );
 
   const header = (

@@ -22,17 +22,11 @@ const LETTERS = [
 type Props = {
   patientId: string;
   entries: HistoryEntry[];
-  onLetterStarted: () => void;
   onCancel: () => void;
 };
 
 /** Starts a letter that lists the treatment in `entries`. */
-export function SelectionActions({
-  patientId,
-  entries,
-  onLetterStarted,
-  onCancel,
-}: Props): ReactElement {
+export function SelectionActions({ patientId, entries, onCancel }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const context = useDocumentContext(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
@@ -43,7 +37,6 @@ export function SelectionActions({
     const content = createHistoryLetterContent(kind, lines, context);
     const initialBody = { ...createEmptyBody("other", kind), ...content };
     navigation.navigate("DocumentWizard", { patientId, initialBody });
-    onLetterStarted();
   }
 
   return (

@@ -1,7 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import { isDocumentEntry, isVoidEntry, type HistoryEntry } from "@rubrica/clinical/history";
-import type { ReactElement } from "react";
+import {
+  buildExcerpt,
+  isDocumentEntry,
+  isVoidEntry,
+  type HistoryEntry,
+} from "@rubrica/clinical/history";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Badge } from "../../../components/Badge";
@@ -14,25 +19,26 @@ import { colors, radii, sizes, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useSyncBadge } from "../../patients/hooks/useSyncBadge";
 import { cacheNote } from "../api";
-import { getEntryBadge, getEntryIcon, getEntryRemark } from "../entryAppearance";
+import { buildRemarkExcerpt, getEntryBadge, getEntryIcon } from "../entryAppearance";
+import { ExcerptText, joinExcerpt } from "./ExcerptText";
 import { RepeatButton } from "./RepeatButton";
-
-// More than the visible lines hold. Laying out a whole 20,000-character note would slow scrolling.
-const MAX_EXCERPT_LENGTH = 400;
-
-function getExcerpt(text: string | null): string {
-  return (text ?? "").slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ").trim();
-}
 
 type Props = {
   patientId: string;
   entry: HistoryEntry;
+  searchText: string | undefined;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onToggle: (entry: HistoryEntry) => void;
 };
 
-export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Props): ReactElement {
+export function TimelineEntryRow({
+  patientId,
+  entry,
+  searchText,
+  isSelected,
+  onToggle,
+}: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
@@ -42,8 +48,18 @@ export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Pro
   const hasScreen = isDocumentEntry(entry) || entry.type === "note";
   const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft";
   const date = formatShortDate(entry.date);
-  const summary = hasScreen ? getExcerpt(entry.summary) : entry.summary;
-  const remark = getExcerpt(getEntryRemark(entry));
+  const { summaryParts, remarkParts } = useMemo(
+    () => ({
+      // An entry with no screen of its own shows its whole text.
+      summaryParts: hasScreen
+        ? buildExcerpt(entry.summary, searchText)
+        : [{ text: entry.summary, isHit: false }],
+      remarkParts: buildRemarkExcerpt(entry, searchText),
+    }),
+    [entry, hasScreen, searchText],
+  );
+  const summary = joinExcerpt(summaryParts);
+  const remark = joinExcerpt(remarkParts);
   const isWithdrawn = isVoid && remark !== "";
 
   function openEntry(): void {
@@ -69,19 +85,19 @@ export function TimelineEntryRow({ patientId, entry, isSelected, onToggle }: Pro
       </Row>
       <View style={[styles.details, isRepeatable && styles.besideRepeat]}>
         {summary ? (
-          <AppText
-            variant="secondary"
+          <ExcerptText
+            parts={summaryParts}
             color="text"
             numberOfLines={hasScreen ? 4 : undefined}
             style={isWithdrawn && styles.struck}
-          >
-            {summary}
-          </AppText>
+          />
         ) : null}
         {remark ? (
-          <AppText variant="secondary" color={isWithdrawn ? "danger" : "primary"} numberOfLines={2}>
-            {remark}
-          </AppText>
+          <ExcerptText
+            parts={remarkParts}
+            color={isWithdrawn ? "danger" : "primary"}
+            numberOfLines={2}
+          />
         ) : null}
       </View>
     </>

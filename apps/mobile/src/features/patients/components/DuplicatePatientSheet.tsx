@@ -16,7 +16,7 @@ const HEADINGS = {
   taxId: { title: "This tax ID is in use", subtitle: "It belongs to this record." },
   nameAndBirthDate: {
     title: "Is this the same person?",
-    subtitle: "A record has the same name and birth date.",
+    subtitle: "A record has a matching name and the same birth date.",
   },
 };
 

@@ -10,7 +10,6 @@ import { findChangedMedicine, type Medicine } from "@rubrica/clinical/medicines"
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { FieldError } from "../../../components/FieldError";
 import { ItemControls } from "../../../components/ItemControls";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
@@ -43,8 +42,6 @@ export function PrescriptionEditor({
   const [expandedIndex, setExpandedIndex] = useState(() =>
     items.findIndex((item) => item.drugName === ""),
   );
-  const [removalIndex, setRemovalIndex] = useState(NO_INDEX);
-  const itemToRemove = items[removalIndex];
   const { currentData: medicines } = useGetMedicinesQuery(target?.patientId ?? skipToken);
   const reactions = medicines ? listAdverseReactions(medicines) : [];
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
@@ -83,17 +80,6 @@ export function PrescriptionEditor({
     onChange({ prescriptionItems: newItems });
   }
 
-  function rearrangeItems(newItems: PrescriptionItem[]): void {
-    const removedIndex = items.findIndex((item) => !newItems.includes(item));
-    if (items[removedIndex]?.drugName) setRemovalIndex(removedIndex);
-    else replaceItems(newItems);
-  }
-
-  function confirmRemoval(): void {
-    replaceItems(items.filter((item) => item !== itemToRemove));
-    setRemovalIndex(NO_INDEX);
-  }
-
   function addItem(): void {
     setExpandedIndex(items.length);
     onChange({ prescriptionItems: [...items, prescriptionItemSchema.parse({})] });
@@ -120,7 +106,15 @@ export function PrescriptionEditor({
               items={items}
               index={index}
               itemName={`medicine ${index + 1}`}
-              onChange={rearrangeItems}
+              removalQuestion={
+                item.drugName
+                  ? {
+                      title: "Remove this medicine?",
+                      message: `${item.drugName} and what you typed for it will be removed.`,
+                    }
+                  : undefined
+              }
+              onChange={replaceItems}
             />
           }
         />
@@ -143,17 +137,6 @@ export function PrescriptionEditor({
       )}
       <UncheckedNotices names={uncheckedHistoryNames} />
       <CheckStatus {...prescriptionAlerts} />
-      {itemToRemove && (
-        <ConfirmSheet
-          isDestructive
-          title="Remove this medicine?"
-          message={`${itemToRemove.drugName} and what you typed for it will be removed.`}
-          confirmLabel="Remove"
-          cancelLabel="Keep"
-          onConfirm={confirmRemoval}
-          onClose={() => setRemovalIndex(NO_INDEX)}
-        />
-      )}
     </>
   );
 }
