@@ -24,6 +24,18 @@ describe("POST /decision-support/check", () => {
     });
   });
 
+  it("reports an interaction between two medicines of one entry", async () => {
+    expect(await checkDrugs(["metformin", "clopidogrel, omeprazole"])).toMatchObject({
+      alerts: [{ kind: "interaction", severity: "moderate", itemIndexes: [1] }],
+      unchecked: [],
+    });
+  });
+
+  it("applies a form to only its own medicine of an entry", async () => {
+    const { alerts } = await checkDrugs(["ibuprofen, warfarin, nystatin cream"]);
+    expect(alerts).toMatchObject([{ severity: "major" }]);
+  });
+
   it("reports an allergy by class", async () => {
     const { alerts } = await checkDrugs(["amoxicillin"], ["PENICILLIN"]);
     expect(alerts).toMatchObject([{ kind: "allergy", severity: "major" }]);
@@ -38,6 +50,7 @@ describe("POST /decision-support/check", () => {
 
   it.each([
     ["101 drugs", Array(101).fill("aspirin")],
+    ["102 drugs in 51 entries", Array(51).fill("aspirin, warfarin")],
     ["a name of 201 characters", ["a".repeat(201)]],
     ["a NUL character", ["aspirin\0"]],
   ])("refuses %s", async (_description, drugs) => {

@@ -70,6 +70,13 @@ describe("interactions with the patient's medicines", () => {
     expect(await listMessages(IBUPROFEN)).toEqual([expect.stringContaining("duration not stated")]);
   });
 
+  it("counts an ingredient that was typed in the earlier strength", async () => {
+    await issuePrescription({ drugName: "Paracetamol", strength: "500 mg + codeine 30 mg" });
+    expect((await checkItems([{ drugName: "Diazepam" }])).alerts).toMatchObject([
+      { severity: "major", message: expect.stringContaining("Paracetamol (codeine, prescribed") },
+    ]);
+  });
+
   it("counts a medicine prescribed elsewhere", async () => {
     await account.post(`/patients/${patientId}/medications/outside`, {
       id: randomUUID(),

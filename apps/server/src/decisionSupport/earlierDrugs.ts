@@ -27,10 +27,10 @@ function describeStatus({ status, continuousUse, endDate }: Course): string {
 }
 
 function toEarlierDrug(course: Course, isOverlapping: boolean): EarlierDrug {
-  const { id, drugName, form, route, startDate } = course;
+  const { id, drugName, strength, form, route, startDate } = course;
   const source = isOutsideCourse(course) ? "elsewhere" : `on ${formatShortDate(startDate)}`;
   const origin = `prescribed ${source}, ${describeStatus(course)}`;
-  return { id, drugName, form, route, origin, isOverlapping };
+  return { id, drugName, strength, form, route, origin, isOverlapping };
 }
 
 /** Repeating such a course doubles the supply, so it is not treated as a renewal. */

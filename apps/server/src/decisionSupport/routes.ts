@@ -13,6 +13,7 @@ import { z } from "zod";
 import type { Routes } from "../context";
 import { getDocument } from "../documents/queries";
 import { getPatient } from "../patients/queries";
+import { checkDrugList } from "./checkDrugList";
 import { checkDrugs, checkPrescription } from "./checkPrescription";
 import { listCachedCompounds, refreshCompounds } from "./drugFacts";
 import { getDrugRules } from "./drugRules";
@@ -50,10 +51,8 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request) => {
-      const { drugs, allergies } = request.body;
-      await lookUpUnlistedNames(request, drugs);
-      const items = drugs.map((drugName) => ({ drugName }));
-      return request.runAsTenant(({ db }) => checkDrugs(db, { items, allergyTags: allergies }));
+      await lookUpUnlistedNames(request, request.body.drugs);
+      return request.runAsTenant(({ db }) => checkDrugList(db, request.body));
     },
   );
 

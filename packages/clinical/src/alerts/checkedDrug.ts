@@ -15,7 +15,8 @@ export type DrugInput = { drugName: string; strength?: string; form?: string; ro
 export type CheckedDrug = ResolvedDrug & {
   name: string;
   nameKey: string;
-  isAppliedToSkin: boolean;
+  /** The normalized route, when it is to the skin, eye or ear. */
+  localRoute: string | undefined;
   /** Distinguishes the drug within alert ids. */
   id: string;
   /** Empty for a drug from the patient's history. */
@@ -24,12 +25,20 @@ export type CheckedDrug = ResolvedDrug & {
   origin?: string;
 };
 
-const SKIN_FORM_PATTERN = /\b(cream|creme|emulgel|locao|lotion|ointment|pomada|shampoo|xampu)\b/;
+const LOCAL_FORM_PATTERNS = new Map([
+  ["ophthalmic", /\b(colirio|eye|oftalmic[ao]|ophthalmic)\b/],
+  ["otic", /\b(ear|otic|otologic[ao])\b/],
+  ["topical", /\b(cream|creme|emulgel|locao|lotion|ointment|pomada|shampoo|xampu)\b/],
+]);
 
-function isAppliedToSkin({ drugName, form = "", route = "" }: DrugInput): boolean {
+function findLocalRoute({ drugName, form = "", route = "" }: DrugInput): string | undefined {
   const description = toNameKey(`${drugName} ${form}`);
-  if (/\b(oral|vaginal)\b/.test(description)) return false;
-  return route ? normalizeRoute(route) === "topical" : SKIN_FORM_PATTERN.test(description);
+  if (/\b(oral|vaginal)\b/.test(description)) return undefined;
+  const [localRoute] =
+    [...LOCAL_FORM_PATTERNS].find(([candidate, formPattern]) =>
+      route ? normalizeRoute(route) === candidate : formPattern.test(description),
+    ) ?? [];
+  return localRoute;
 }
 
 export function createCheckedDrug(
@@ -47,14 +56,14 @@ export function createCheckedDrug(
     isFullyRecognised: namedDrug.isFullyRecognised && !hasUnnamedIngredient,
     name: input.drugName,
     nameKey: toNameKey(input.drugName),
-    isAppliedToSkin: isAppliedToSkin(input),
+    localRoute: findLocalRoute(input),
     id: String(index),
     itemIndexes: [index],
   };
 }
 
 export function isPoorlyAbsorbed(drug: CheckedDrug, ingredient: Ingredient): boolean {
-  return drug.isAppliedToSkin && ingredient.classes.includes("poorlyAbsorbedThroughSkin");
+  return drug.localRoute !== undefined && ingredient.classes.includes("poorlyAbsorbedLocally");
 }
 
 /** The name as typed, with its origin, and with `ingredient` unless the name already shows it. */

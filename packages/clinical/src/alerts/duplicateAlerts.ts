@@ -13,7 +13,7 @@ function findPairAlerts([drug, other]: DrugPair): ClinicalAlert[] {
     {
       id: `duplicate:${drug.id}:${other.id}`,
       kind: "duplicate",
-      severity: drug.isAppliedToSkin === other.isAppliedToSkin ? "moderate" : "minor",
+      severity: drug.localRoute === other.localRoute ? "moderate" : "minor",
       message: `${describeDrug(drug)} overlaps with ${describeDrug(other)}${explanation}. Check the total dose, and tell the patient whether to use both.`,
       itemIndexes: [...drug.itemIndexes, ...other.itemIndexes],
     },

@@ -7,32 +7,40 @@ import {
   type CheckedDrug,
   type DrugPair,
 } from "./checkedDrug";
-import { findMostSevereRule, type RuleIndex } from "./interactionRules";
+import { findMostSevereOutcome, type RuleIndex } from "./interactionRules";
+import { isMarketedCombination } from "./marketedCombinations";
 
 type Interaction = { first: Ingredient; second: Ingredient; severity: Severity; message: string };
 
-const SKIN_USE_NOTE = "Unlikely with use on a small area of skin. With systemic use:";
+const LOCAL_USE_NOTE = "Unlikely with use on a small area. With systemic use:";
 
-/** The interactions of the pair's highest severity, one for each distinct message. */
-function findInteractions([drug, other]: DrugPair, ruleIndex: RuleIndex): Interaction[] {
+function listInteractions([drug, other]: DrugPair, ruleIndex: RuleIndex): Interaction[] {
+  return drug.ingredients.flatMap((first) =>
+    other.ingredients.flatMap((second): Interaction[] => {
+      const outcome =
+        first === second ? undefined : findMostSevereOutcome(ruleIndex, first, second);
+      if (!outcome) return [];
+      return isPoorlyAbsorbed(drug, first) || isPoorlyAbsorbed(other, second)
+        ? [{ first, second, severity: "minor", message: `${LOCAL_USE_NOTE} ${outcome.message}` }]
+        : [{ first, second, ...outcome }];
+    }),
+  );
+}
+
+/** The interactions of the highest severity, one for each distinct message. */
+function selectMostSevere(interactions: Interaction[]): Interaction[] {
   const interactionsByMessage = new Map<string, Interaction>();
-  for (const first of drug.ingredients) {
-    for (const second of other.ingredients) {
-      const rule = first === second ? undefined : findMostSevereRule(ruleIndex, first, second);
-      if (!rule) continue;
-      const isUnlikely = isPoorlyAbsorbed(drug, first) || isPoorlyAbsorbed(other, second);
-      const severity = isUnlikely ? "minor" : rule.severity;
-      const message = isUnlikely ? `${SKIN_USE_NOTE} ${rule.message}` : rule.message;
-      if (interactionsByMessage.has(message)) continue;
-      interactionsByMessage.set(message, { first, second, severity, message });
-    }
+  for (const interaction of interactions) {
+    if (interactionsByMessage.has(interaction.message)) continue;
+    interactionsByMessage.set(interaction.message, interaction);
   }
-  const interactions = [...interactionsByMessage.values()].sort(compareBySeverity);
-  return interactions.filter(({ severity }) => severity === interactions[0]?.severity);
+  const sorted = [...interactionsByMessage.values()].sort(compareBySeverity);
+  return sorted.filter(({ severity }) => severity === sorted[0]?.severity);
 }
 
 function findPairAlerts([drug, other]: DrugPair, ruleIndex: RuleIndex): ClinicalAlert[] {
-  return findInteractions([drug, other], ruleIndex).map(({ first, second, severity, message }) => ({
+  const interactions = listInteractions([drug, other], ruleIndex);
+  return selectMostSevere(interactions).map(({ first, second, severity, message }) => ({
     id: `interaction:${drug.id}:${other.id}:${first.id}:${second.id}`,
     kind: "interaction",
     severity,
@@ -41,17 +49,18 @@ function findPairAlerts([drug, other]: DrugPair, ruleIndex: RuleIndex): Clinical
   }));
 }
 
-/** For two medicines typed as one item. Marketed combinations often have lesser interactions. */
+/** For two medicines typed as one item. A marketed combination's lesser interactions are intended. */
 function findInternalAlerts(drug: CheckedDrug, ruleIndex: RuleIndex): ClinicalAlert[] {
-  return findInteractions([drug, drug], ruleIndex)
-    .filter(({ severity }) => severity === "major")
-    .map(({ first, second, severity, message }) => ({
-      id: `interaction:${drug.id}:${first.id}:${second.id}`,
-      kind: "interaction",
-      severity,
-      message: `${first.name} with ${second.id}. ${message}`,
-      itemIndexes: drug.itemIndexes,
-    }));
+  const interactions = listInteractions([drug, drug], ruleIndex).filter(
+    ({ first, second, severity }) => severity === "major" || !isMarketedCombination(first, second),
+  );
+  return selectMostSevere(interactions).map(({ first, second, severity, message }) => ({
+    id: `interaction:${drug.id}:${first.id}:${second.id}`,
+    kind: "interaction",
+    severity,
+    message: `${first.name} with ${second.id}. ${message}`,
+    itemIndexes: drug.itemIndexes,
+  }));
 }
 
 export function findInteractionAlerts(
@@ -61,7 +70,7 @@ export function findInteractionAlerts(
 ): ClinicalAlert[] {
   // An ingredient that is prescribed again alerts through its item, and not a second time.
   const prescribedIngredients = new Set(
-    drugs.filter((drug) => !drug.isAppliedToSkin).flatMap((drug) => drug.ingredients),
+    drugs.filter((drug) => !drug.localRoute).flatMap((drug) => drug.ingredients),
   );
   const otherEarlierDrugs = earlierDrugs.map((drug) => ({
     ...drug,

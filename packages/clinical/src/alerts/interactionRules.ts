@@ -3,10 +3,16 @@ import { compareBySeverity, type Severity } from "./alert";
 import { ANAESTHESIA_INTERACTIONS } from "./data/anaesthesiaInteractions";
 import { BLEEDING_INTERACTIONS } from "./data/bleedingInteractions";
 import { CARDIOVASCULAR_INTERACTIONS } from "./data/cardiovascularInteractions";
+import { ENZYME_INDUCTION_INTERACTIONS } from "./data/enzymeInductionInteractions";
+import { HEART_RHYTHM_INTERACTIONS } from "./data/heartRhythmInteractions";
 import type { InteractionDefinition } from "./data/interactionDefinition";
 import { METABOLISM_INTERACTIONS } from "./data/metabolismInteractions";
 import { NERVOUS_SYSTEM_INTERACTIONS } from "./data/nervousSystemInteractions";
+import { POTASSIUM_INTERACTIONS } from "./data/potassiumInteractions";
+import { SEROTONIN_AND_SEIZURE_INTERACTIONS } from "./data/serotoninAndSeizureInteractions";
+import { THROMBOSIS_INTERACTIONS } from "./data/thrombosisInteractions";
 import { TOXICITY_AND_ABSORPTION_INTERACTIONS } from "./data/toxicityAndAbsorptionInteractions";
+import { TRANSPORTER_INTERACTIONS } from "./data/transporterInteractions";
 
 /** Each side is an ingredient, class or group id. */
 export type InteractionRule = {
@@ -20,12 +26,18 @@ export type InteractionRule = {
 export type RuleIndex = Map<string, Map<string, InteractionRule>>;
 
 const DEFINITIONS = [
+  ...ANAESTHESIA_INTERACTIONS,
   ...BLEEDING_INTERACTIONS,
   ...CARDIOVASCULAR_INTERACTIONS,
-  ...ANAESTHESIA_INTERACTIONS,
-  ...NERVOUS_SYSTEM_INTERACTIONS,
   ...METABOLISM_INTERACTIONS,
+  ...NERVOUS_SYSTEM_INTERACTIONS,
   ...TOXICITY_AND_ABSORPTION_INTERACTIONS,
+  ...HEART_RHYTHM_INTERACTIONS,
+  ...POTASSIUM_INTERACTIONS,
+  ...THROMBOSIS_INTERACTIONS,
+  ...SEROTONIN_AND_SEIZURE_INTERACTIONS,
+  ...ENZYME_INDUCTION_INTERACTIONS,
+  ...TRANSPORTER_INTERACTIONS,
 ];
 
 function expandDefinition({ between, ...outcome }: InteractionDefinition): InteractionRule[] {
@@ -61,21 +73,19 @@ export function createRuleIndex(rules: readonly InteractionRule[]): RuleIndex {
   return index;
 }
 
-/** On equal severity, a rule for the ingredient wins over a rule for its class. */
-export function findMostSevereRule(
+/** The pair's highest severity, with the message of each rule that has it. */
+export function findMostSevereOutcome(
   index: RuleIndex,
   first: Ingredient,
   second: Ingredient,
-): InteractionRule | undefined {
+): Pick<InteractionRule, "severity" | "message"> | undefined {
   const secondIds = listSubjectIds(second);
-  let mostSevere: InteractionRule | undefined;
-  for (const firstId of listSubjectIds(first)) {
+  const rules = listSubjectIds(first).flatMap((firstId) => {
     const rulesByOtherId = index.get(firstId);
-    if (!rulesByOtherId) continue;
-    for (const secondId of secondIds) {
-      const rule = rulesByOtherId.get(secondId);
-      if (rule && (!mostSevere || compareBySeverity(rule, mostSevere) < 0)) mostSevere = rule;
-    }
-  }
-  return mostSevere;
+    return rulesByOtherId ? secondIds.flatMap((id) => rulesByOtherId.get(id) ?? []) : [];
+  });
+  const severity = rules.sort(compareBySeverity)[0]?.severity;
+  if (!severity) return undefined;
+  const messages = rules.filter((rule) => rule.severity === severity).map((rule) => rule.message);
+  return { severity, message: [...new Set(messages)].join(" ") };
 }

@@ -1,12 +1,17 @@
 import { z } from "zod";
 import { lineSchema, MAX_LIST_LENGTH } from "../common";
+import { splitDrugList } from "../drugs";
 
-const nameListSchema = z
-  .array(lineSchema)
-  .max(MAX_LIST_LENGTH, `Enter at most ${MAX_LIST_LENGTH} names.`);
+const TOO_MANY_NAMES = `Enter at most ${MAX_LIST_LENGTH} names.`;
+
+const nameListSchema = z.array(lineSchema).max(MAX_LIST_LENGTH, TOO_MANY_NAMES);
 
 export const drugListCheckSchema = z.object({
-  drugs: nameListSchema,
+  drugs: nameListSchema.refine(
+    (entries) => entries.flatMap(splitDrugList).length <= MAX_LIST_LENGTH,
+    // Names are resolved only once the length limits have passed.
+    { message: TOO_MANY_NAMES, when: ({ issues }) => issues.length === 0 },
+  ),
   allergies: nameListSchema.default([]),
 });
 export type DrugListCheckRequest = z.output<typeof drugListCheckSchema>;

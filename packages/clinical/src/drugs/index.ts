@@ -9,6 +9,7 @@ export {
 export { toNameKey } from "./nameParser";
 export * from "./resolveDrug";
 export * from "./routes";
+export * from "./splitDrugList";
 export * from "./strengths";
 export * from "./suggestDrugNames";
 export * from "./drugFacts";

@@ -22,8 +22,12 @@ const SEPARATORS = new Set(["+", "/", ",", ";", "&", "and", "com", "e", "or", "o
 export function tokenizeName(text: string): string[] {
   // NFKD would turn the trade mark sign into letters of the preceding word.
   const foldedText = foldText(text.replace(/[™\u00ad]/g, ""));
-  // A comma between digits, as in "2,5" or "1:100,000", is not a separator.
-  return foldedText.replace(/(\d),(?=\d)/g, "$1.").match(/\p{L}+|\d+(?:h\b)?|[+/,;&#]/gu) ?? [];
+  const normalizedText = foldedText
+    // A comma between digits, as in "2,5" or "1:100,000", is not a separator.
+    .replace(/(\d),(?=\d)/g, "$1.")
+    // "h" is a unit in "mcg/h" and "mg/24 h", but names an ingredient in "Aradois H".
+    .replace(/(g ?\/ ?|\/ ?\d+ )h\b/g, "$1hour");
+  return normalizedText.match(/\p{L}+|\d+(?:h\b)?|[+/,;&#]/gu) ?? [];
 }
 
 /** A digit run, or an interval such as "12h". */

@@ -34,6 +34,14 @@ describe("resolveDrug", () => {
     ["lidocaine 2% 1:100,000", ["lidocaine", "epinephrine"]],
     ["lidocaine without epinephrine", ["lidocaine"]],
     ["mepivacaína 3% sem vasoconstritor", ["mepivacaine"]],
+    ["metformina 500 mg ação prolongada", ["metformin"]],
+    ["nimesulida dispersível", ["nimesulide"]],
+    ["insulina glargina 100 UI/ml caneta preenchida", ["insulin glargine"]],
+    ["estradiol adesivo transdérmico", ["estradiol"]],
+    ["fentanil 25 mcg/h adesivo transdérmico", ["fentanyl"]],
+    ["rivastigmine 4.6 mg/24 h patches", ["rivastigmine"]],
+    ["salbutamol 100 mcg/dose inalador", ["salbutamol"]],
+    ["omeprazole gastro-resistant hard capsules", ["omeprazole"]],
   ])("resolves %s", (text, ids) => {
     expect(resolveIds(text)).toEqual({ ids, isFullyRecognised: true });
   });
@@ -49,6 +57,7 @@ describe("resolveDrug", () => {
     "paracetamol + zorbamine",
     "paracetamol zorbamine",
     "Tylenol PM",
+    "Tylenol H",
     "paracetamol + silver nitrate",
   ])("recognises only a part of %s", (text) => {
     expect(resolveIds(text)).toEqual({ ids: ["paracetamol"], isFullyRecognised: false });

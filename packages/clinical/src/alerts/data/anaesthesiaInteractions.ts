@@ -32,4 +32,10 @@ export const ANAESTHESIA_INTERACTIONS: InteractionDefinition[] = [
     message:
       "Articaine cartridges contain epinephrine, which can raise blood pressure sharply with this medicine. Use the least amount and aspirate.",
   },
+  {
+    between: ["lidocaine, bupivacaine, ropivacaine", "antiarrhythmics"],
+    severity: "minor",
+    message:
+      "Effects on the heart add up with intravenous use or large doses. Usual local doses are not affected.",
+  },
 ];

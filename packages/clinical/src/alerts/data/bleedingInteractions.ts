@@ -63,7 +63,10 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
     message: "The INR may rise. Check it after starting or stopping.",
   },
   {
-    between: ["coumarins", "rosuvastatin, fluvastatin, glucosamine, methyl salicylate, valproate"],
+    between: [
+      "coumarins",
+      "rosuvastatin, fluvastatin, glucosamine, methyl salicylate, bismuth subsalicylate, valproate",
+    ],
     severity: "moderate",
     message: "The INR may rise. Check it after starting or stopping.",
   },
@@ -125,7 +128,7 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
     message: "The ticagrelor level rises, with a risk of bleeding. Avoid the combination.",
   },
   {
-    between: ["clopidogrel", "omeprazole, esomeprazole, fluconazole, fluvoxamine"],
+    between: ["clopidogrel", "cyp2c19Inhibitors"],
     severity: "moderate",
     message:
       "Clopidogrel is activated less and may protect less. For acid suppression, prefer pantoprazole.",
@@ -168,13 +171,16 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
     message: "Two P2Y12 inhibitors: risk of serious bleeding, unless this is a planned switch.",
   },
   {
-    between: ["tranexamic acid", "ethinylestradiol, hormonal contraceptive"],
-    severity: "major",
-    message: "With a combined hormonal contraceptive, the risk of thrombosis rises.",
-  },
-  {
     between: ["coumarins", "levothyroxine"],
     severity: "minor",
     message: "The INR may change when the levothyroxine dose changes.",
+  },
+  {
+    between: [
+      "coumarins",
+      "quinidine, quinine, posaconazole, dronedarone, zileuton, aminosalicylates",
+    ],
+    severity: "moderate",
+    message: "The INR may rise. Check it after starting or stopping.",
   },
 ];

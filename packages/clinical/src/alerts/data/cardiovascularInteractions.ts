@@ -7,7 +7,7 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "Risk of severe, possibly fatal hypotension. The combination is contraindicated.",
   },
   {
-    between: ["riociguat", "nitrates"],
+    between: ["riociguat", "nitrates, nicorandil"],
     severity: "major",
     message: "Risk of severe hypotension. The combination is contraindicated.",
   },
@@ -15,69 +15,6 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     between: ["pde5Inhibitors", "alphaBlockers"],
     severity: "moderate",
     message: "Risk of postural hypotension. Start with the lowest dose.",
-  },
-  {
-    between: ["qtProlongingDrugs", "qtProlongingDrugs"],
-    severity: "major",
-    message:
-      "Both prolong the QT interval: risk of torsades de pointes. Avoid, or check the ECG and electrolytes.",
-  },
-  {
-    between: [
-      "amiodarone, sotalol, dofetilide, dronedarone, quinidine, disopyramide, pimozide, thioridazine",
-      "otherQtProlongingDrugs",
-    ],
-    severity: "major",
-    message:
-      "Both prolong the QT interval: risk of torsades de pointes. Avoid, or check the ECG and electrolytes.",
-  },
-  {
-    between: ["qtProlongingDrugs", "otherQtProlongingDrugs"],
-    severity: "moderate",
-    message: "Both can prolong the QT interval. Consider an ECG if there are other risk factors.",
-  },
-  {
-    between: ["sotalol, dofetilide", "thiazides, loopDiuretics"],
-    severity: "moderate",
-    message: "Low potassium or magnesium raises the risk of torsades de pointes. Check both.",
-  },
-  {
-    between: ["potassium", "potassiumSparingDiuretics"],
-    severity: "major",
-    message: "Risk of severe hyperkalaemia. Avoid, or monitor potassium closely.",
-  },
-  {
-    between: [
-      "potassiumSparingDiuretics",
-      "potassiumSparingDiuretics, trimethoprim, tacrolimus, ciclosporin",
-    ],
-    severity: "major",
-    message: "Risk of severe hyperkalaemia. Avoid, or monitor potassium closely.",
-  },
-  {
-    between: ["reninAngiotensinBlockers", "potassium, trimethoprim"],
-    severity: "major",
-    message:
-      "Risk of severe hyperkalaemia, above all in older people and kidney disease. Check potassium within a week.",
-  },
-  {
-    between: [
-      "reninAngiotensinBlockers",
-      "potassiumSparingDiuretics, drospirenone, tacrolimus, ciclosporin",
-    ],
-    severity: "moderate",
-    message: "Risk of hyperkalaemia. Monitor potassium and kidney function.",
-  },
-  {
-    between: ["drospirenone", "potassiumSparingDiuretics, potassium"],
-    severity: "moderate",
-    message: "Risk of hyperkalaemia. Check potassium in the first cycle.",
-  },
-  {
-    between: ["reninAngiotensinBlockers", "reninAngiotensinBlockers"],
-    severity: "major",
-    message:
-      "Double renin-angiotensin blockade: risk of hyperkalaemia, hypotension and kidney injury.",
   },
   {
     between: ["sacubitril", "aceInhibitors"],
@@ -92,30 +29,7 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
       "Risk of kidney injury and higher blood pressure, greatest when a diuretic and a renin-angiotensin blocker are both taken.",
   },
   {
-    between: ["betaBlockers", "verapamil, diltiazem"],
-    severity: "major",
-    message: "Risk of severe bradycardia, heart block and heart failure.",
-  },
-  {
-    between: [
-      "betaBlockers",
-      "betaBlockers, amiodarone, dronedarone, digoxin, cholinesteraseInhibitors",
-    ],
-    severity: "moderate",
-    message: "Both slow the heart. Monitor the pulse.",
-  },
-  {
-    between: ["amiodarone", "verapamil, diltiazem"],
-    severity: "moderate",
-    message: "Risk of bradycardia and heart block. Monitor the pulse and ECG.",
-  },
-  {
-    between: ["betaBlockers", "clonidine"],
-    severity: "moderate",
-    message: "Risk of bradycardia, and of rebound hypertension if clonidine is stopped first.",
-  },
-  {
-    between: ["nonSelectiveBetaBlockers", "betaAgonists"],
+    between: ["nonSelectiveBetaBlockers", "betaAgonists, xanthines"],
     severity: "moderate",
     message: "The beta blocker opposes the bronchodilator and can cause severe bronchospasm.",
   },
@@ -125,35 +39,12 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "The beta blocker can mask and prolong hypoglycaemia.",
   },
   {
-    between: ["digoxin", "amiodarone, dronedarone, quinidine, propafenone, verapamil, ciclosporin"],
-    severity: "major",
-    message:
-      "The digoxin level rises, with a risk of toxicity. Lower its dose and check the level.",
-  },
-  {
-    between: [
-      "digoxin",
-      "clarithromycin, erythromycin, telithromycin, itraconazole, ketoconazole, ritonavir",
-    ],
-    severity: "major",
-    message:
-      "The digoxin level rises, with a risk of toxicity. Choose another medicine, or check the level.",
-  },
-  {
-    between: ["digoxin", "azithromycin, diltiazem, spironolactone, trimethoprim, nonAspirinNsaids"],
-    severity: "moderate",
-    message: "The digoxin level may rise. Watch for nausea and bradycardia.",
-  },
-  {
     between: ["digoxin", "thiazides, loopDiuretics"],
     severity: "moderate",
     message: "Low potassium or magnesium makes digoxin toxicity more likely. Monitor both.",
   },
   {
-    between: [
-      "simvastatin, lovastatin",
-      "strongCyp3a4Inhibitors, erythromycin, miconazole, ciclosporin",
-    ],
+    between: ["simvastatin, lovastatin", "strongCyp3a4Inhibitors, erythromycin, miconazole"],
     severity: "major",
     message:
       "The statin level rises sharply: risk of rhabdomyolysis. Pause the statin, or choose another medicine.",
@@ -183,16 +74,6 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "The statin level may rise. Ask about muscle pain.",
   },
   {
-    between: ["pravastatin, pitavastatin", "clarithromycin, erythromycin"],
-    severity: "moderate",
-    message: "The statin level may rise. Limit its dose.",
-  },
-  {
-    between: ["rosuvastatin", "proteaseInhibitors"],
-    severity: "moderate",
-    message: "The statin level may rise. Limit its dose.",
-  },
-  {
     between: ["statins", "gemfibrozil, ciclosporin, fusidic acid"],
     severity: "major",
     message: "Risk of rhabdomyolysis. Avoid the combination.",
@@ -213,21 +94,6 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "Risk of prolonged vasospasm. Leave at least 24 hours between them.",
   },
   {
-    between: ["fluconazole, voriconazole", "ciprofloxacin, levofloxacin, quetiapine, tricyclics"],
-    severity: "moderate",
-    message: "Both can prolong the QT interval. Consider an ECG if there are other risk factors.",
-  },
-  {
-    between: ["verapamil", "diltiazem"],
-    severity: "major",
-    message: "Risk of severe bradycardia, heart block and heart failure.",
-  },
-  {
-    between: ["ivabradine", "betaBlockers, amiodarone, digoxin"],
-    severity: "moderate",
-    message: "Both slow the heart. Monitor the pulse.",
-  },
-  {
     between: ["betaBlockers", "nonAspirinNsaids"],
     severity: "minor",
     message: "Regular NSAID use can raise blood pressure.",
@@ -243,14 +109,14 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     message: "Two PDE5 inhibitors: risk of hypotension and priapism.",
   },
   {
-    between: ["stimulants, sibutramine", "stimulants, pseudoephedrine, ephedrine"],
+    between: ["sympathomimetics", "sympathomimetics"],
     severity: "moderate",
     message: "Blood pressure and pulse may rise.",
   },
   {
     between: [
       "ergotamine, dihydroergotamine",
-      "nonSelectiveBetaBlockers, pseudoephedrine, isometheptene",
+      "nonSelectiveBetaBlockers, sympathomimetics, decongestants",
     ],
     severity: "moderate",
     message: "Vasoconstriction adds up. Ask about cold or painful limbs.",
@@ -259,5 +125,42 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     between: ["simvastatin, lovastatin", "ticagrelor"],
     severity: "moderate",
     message: "The statin level may rise. Limit its dose.",
+  },
+  {
+    between: ["fibrates", "fibrates"],
+    severity: "major",
+    message: "Two fibrates: risk of rhabdomyolysis, with no added benefit. Do not combine.",
+  },
+  {
+    between: ["fibrates", "colchicine"],
+    severity: "moderate",
+    message: "Myopathy is more likely. Ask about muscle pain.",
+  },
+  {
+    between: ["fibrates", "ezetimibe"],
+    severity: "minor",
+    message: "Gallstones are more likely.",
+  },
+  {
+    between: ["aceInhibitors", "racecadotril, sirolimus"],
+    severity: "moderate",
+    message:
+      "Angioedema is more likely. Tell the patient to seek help for swelling of the face or throat.",
+  },
+  {
+    between: ["clonidine", "tricyclics, mirtazapine"],
+    severity: "moderate",
+    message:
+      "The antidepressant opposes clonidine, and rebound hypertension is worse. Monitor blood pressure.",
+  },
+  {
+    between: ["tizanidine", "clonidine, methyldopa, alphaBlockers, reninAngiotensinBlockers"],
+    severity: "moderate",
+    message: "Risk of postural hypotension. Start with the lowest dose.",
+  },
+  {
+    between: ["sympathomimetics, decongestants, bupropion, snris", "decongestants"],
+    severity: "minor",
+    message: "Blood pressure may rise, mainly with more than the usual dose of the decongestant.",
   },
 ];

@@ -2,7 +2,7 @@ import type { InteractionDefinition } from "./interactionDefinition";
 
 export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   {
-    between: ["ergotAlkaloids", "strongCyp3a4Inhibitors, erythromycin, miconazole, fluconazole"],
+    between: ["ergotAlkaloids", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors"],
     severity: "major",
     message: "The ergot level rises, with a risk of limb or brain ischaemia. Do not combine.",
   },
@@ -47,11 +47,6 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     message: "Sedation can be deep and prolonged. Avoid the combination.",
   },
   {
-    between: ["midazolam, triazolam, alprazolam, buspirone", "moderateCyp3a4Inhibitors"],
-    severity: "moderate",
-    message: "Sedation may be deeper and last longer. Lower the dose.",
-  },
-  {
     between: [
       "fentanyl, oxycodone, hydrocodone, methadone",
       "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
@@ -69,7 +64,7 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   },
   {
     between: [
-      "amiodarone, dronedarone, quinidine, disopyramide, salmeterol",
+      "amiodarone, dronedarone, quinidine, disopyramide, salmeterol, dofetilide, bepridil, halofantrine, levomethadyl",
       "strongCyp3a4Inhibitors",
     ],
     severity: "major",
@@ -77,20 +72,12 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   },
   {
     between: [
-      "quetiapine, lurasidone, eplerenone, finerenone, alfuzosin",
+      "quetiapine, lurasidone, eplerenone, finerenone, alfuzosin, avanafil, vardenafil, eletriptan, lercanidipine",
       "strongCyp3a4Inhibitors",
     ],
     severity: "major",
     message:
       "Blocked CYP3A4 metabolism can raise levels several times over. Avoid the combination.",
-  },
-  {
-    between: [
-      "pde5Inhibitors, calciumChannelBlockers, tamsulosin",
-      "strongCyp3a4Inhibitors, erythromycin",
-    ],
-    severity: "moderate",
-    message: "Slower clearance can cause hypotension. Lower the dose, or choose another medicine.",
   },
   {
     between: ["budesonide, fluticasone, triamcinolone", "ritonavir, cobicistat"],
@@ -99,7 +86,7 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   },
   {
     between: [
-      "budesonide, fluticasone, methylprednisolone, dexamethasone",
+      "budesonide, fluticasone, dexamethasone, prednisone, prednisolone, deflazacort",
       "strongCyp3a4Inhibitors",
     ],
     severity: "moderate",
@@ -114,47 +101,15 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     message: "The immunosuppressant level rises, with a risk of kidney injury. Check the level.",
   },
   {
-    between: ["ciclosporin, tacrolimus, sirolimus", "enzymeInducers"],
-    severity: "major",
-    message: "The immunosuppressant level falls, with a risk of rejection. Check the level.",
-  },
-  {
-    between: ["proteaseInhibitors, nirmatrelvir, cobicistat, dolutegravir", "enzymeInducers"],
-    severity: "major",
-    message:
-      "The antiviral level can fall, with treatment failure and resistance. Seek specialist advice.",
-  },
-  {
-    between: ["itraconazole, ketoconazole, voriconazole, posaconazole", "enzymeInducers"],
-    severity: "major",
-    message: "The antifungal level falls, and treatment may fail.",
-  },
-  {
-    between: ["hormonalContraceptives", "enzymeInducers, oxcarbazepine, modafinil, griseofulvin"],
-    severity: "major",
-    message:
-      "Contraception may fail, until 28 days after stopping. Advise an intrauterine or depot method.",
-  },
-  {
-    between: ["hormonalContraceptives", "topiramate, aprepitant, ritonavir, tirzepatide"],
-    severity: "moderate",
-    message: "Oral contraception may be less effective. Advise a barrier method too.",
-  },
-  {
-    between: [
-      "quetiapine, lurasidone, aripiprazole, methadone, tramadol, doxycycline, dihydropyridines",
-      "enzymeInducers",
-    ],
-    severity: "moderate",
-    message: "Enzyme induction lowers the other medicine's level, and it may stop working.",
-  },
-  {
     between: ["tizanidine", "cyp1a2Inhibitors"],
     severity: "major",
     message: "The tizanidine level rises: risk of severe hypotension and sedation. Do not combine.",
   },
   {
-    between: ["tizanidine", "norfloxacin, cimetidine, ethinylestradiol, verapamil"],
+    between: [
+      "tizanidine",
+      "norfloxacin, cimetidine, ethinylestradiol, verapamil, famotidine, aciclovir",
+    ],
     severity: "moderate",
     message: "The tizanidine level may rise, with hypotension and sedation.",
   },
@@ -171,7 +126,7 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   },
   {
     between: [
-      "theophylline, aminophylline",
+      "xanthines",
       "cyp1a2Inhibitors, norfloxacin, erythromycin, clarithromycin, cimetidine",
     ],
     severity: "major",
@@ -185,15 +140,12 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "Tamoxifen is activated less and may protect less against recurrence. Choose another medicine.",
   },
   {
-    between: ["thioridazine, pimozide", "cyp2d6Inhibitors, fluvoxamine, sertraline"],
+    between: ["thioridazine, pimozide, mesoridazine", "cyp2d6Inhibitors, fluvoxamine, sertraline"],
     severity: "major",
     message: "The antipsychotic level rises, with a risk of serious arrhythmia. Do not combine.",
   },
   {
-    between: [
-      "metoprolol, atomoxetine, risperidone, aripiprazole, tricyclics, flecainide, propafenone",
-      "cyp2d6Inhibitors",
-    ],
+    between: ["cyp2d6Substrates", "cyp2d6Inhibitors, ritonavir, mirabegron, cimetidine"],
     severity: "moderate",
     message: "Blocked CYP2D6 metabolism raises levels. A lower dose may be needed.",
   },
@@ -222,30 +174,31 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     message: "Hypoglycaemia is more likely. Consider a lower dose of the insulin or sulfonylurea.",
   },
   {
-    between: ["flecainide, propafenone", "ritonavir, cobicistat"],
+    between: ["flecainide, propafenone", "proteaseInhibitors, cobicistat"],
     severity: "major",
     message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
   },
   {
-    between: [
-      "trazodone, tramadol, buprenorphine, loperamide, cilostazol, aripiprazole, zolpidem",
-      "strongCyp3a4Inhibitors",
-    ],
+    between: ["cyp3a4Substrates", "strongCyp3a4Inhibitors"],
     severity: "moderate",
-    message: "Blocked CYP3A4 metabolism raises levels. A lower dose may be needed.",
+    message:
+      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
   },
   {
-    between: ["diazepam", "fluconazole, voriconazole, fluvoxamine, ritonavir, cimetidine"],
+    between: [
+      "diazepam, clobazam",
+      "fluconazole, voriconazole, fluvoxamine, ritonavir, cimetidine",
+    ],
     severity: "moderate",
     message: "Sedation may be deeper and last longer. Lower the dose.",
   },
   {
-    between: ["citalopram, escitalopram", "omeprazole, esomeprazole, cimetidine"],
+    between: ["citalopram, escitalopram", "cyp2c19Inhibitors"],
     severity: "moderate",
     message: "The antidepressant level rises, which can prolong the QT interval. Limit its dose.",
   },
   {
-    between: ["olanzapine, melatonin", "fluvoxamine, ciprofloxacin"],
+    between: ["olanzapine, melatonin, ropinirole, rasagiline", "fluvoxamine, ciprofloxacin"],
     severity: "moderate",
     message: "Blocked CYP1A2 metabolism raises levels, with more sedation.",
   },
@@ -255,21 +208,49 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     message: "The celecoxib level doubles. Use its lowest dose.",
   },
   {
-    between: [
-      "systemicCorticosteroids, simvastatin, atorvastatin",
-      "rifamycins, carbamazepine, phenytoin",
-    ],
-    severity: "moderate",
-    message: "Enzyme induction lowers the other medicine's level, and it may stop working.",
-  },
-  {
-    between: ["phenytoin", "trimethoprim"],
+    between: ["phenytoin", "trimethoprim, disulfiram, capecitabine, fluorouracil"],
     severity: "moderate",
     message: "The phenytoin level may rise. Watch for dizziness and ataxia.",
   },
   {
-    between: ["metformin", "cimetidine, dolutegravir"],
+    between: ["ergotAlkaloids", "macrolides, ciclosporin, efavirenz"],
     severity: "moderate",
-    message: "The metformin level rises. A lower dose may be needed.",
+    message: "The ergot level may rise. Ask about cold or painful limbs.",
+  },
+  {
+    between: ["sensitiveCyp3a4Substrates", "moderateCyp3a4Inhibitors"],
+    severity: "moderate",
+    message:
+      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+  },
+  {
+    between: ["cisapride, terfenadine, astemizole", "fluvoxamine"],
+    severity: "major",
+    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+  },
+  {
+    between: ["cilostazol, phenytoin", "cyp2c19Inhibitors"],
+    severity: "moderate",
+    message: "Blocked CYP2C19 metabolism raises levels. A lower dose may be needed.",
+  },
+  {
+    between: [
+      "xanthines",
+      "allopurinol, febuxostat, disulfiram, ethinylestradiol, fluconazole, verapamil, diltiazem, isoniazid",
+    ],
+    severity: "moderate",
+    message: "The theophylline level may rise. Watch for nausea, tremor and palpitations.",
+  },
+  {
+    between: ["sulfonylureas, pioglitazone", "gemfibrozil"],
+    severity: "moderate",
+    message:
+      "The diabetes medicine is cleared more slowly. Monitor glucose, and consider a lower dose.",
+  },
+  {
+    between: ["calciumChannelBlockers, tamsulosin", "erythromycin"],
+    severity: "moderate",
+    message:
+      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
   },
 ];

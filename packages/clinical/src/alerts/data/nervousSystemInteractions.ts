@@ -4,33 +4,11 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
   {
     between: [
       "maois",
-      "serotoninReuptakeInhibitors, tricyclics, nefazodone, trazodone, mirtazapine",
-    ],
-    severity: "major",
-    message:
-      "Risk of fatal serotonin syndrome. Do not combine; leave 14 days between them, or 5 weeks after fluoxetine.",
-  },
-  {
-    between: [
-      "maois",
-      "serotonergicOpioids, triptans, cyclobenzaprine, st john's wort, carbamazepine",
-    ],
-    severity: "major",
-    message: "Risk of serotonin syndrome. Avoid during the MAO inhibitor and for 14 days after it.",
-  },
-  {
-    between: [
-      "maois",
       "stimulants, atomoxetine, decongestants, isometheptene, bupropion, buspirone",
     ],
     severity: "major",
     message:
       "Risk of hypertensive crisis. Avoid during the MAO inhibitor and for 14 days after it.",
-  },
-  {
-    between: ["maois", "maois"],
-    severity: "major",
-    message: "Two MAO inhibitors: risk of hypertensive crisis and serotonin syndrome.",
   },
   {
     between: ["tranylcypromine, phenelzine, isocarboxazid", "levodopa, entacapone, methyldopa"],
@@ -42,42 +20,6 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     between: ["maois", "opioids"],
     severity: "moderate",
     message: "The opioid's effects may be stronger. Use small doses and monitor closely.",
-  },
-  {
-    between: ["serotoninReuptakeInhibitors, tricyclics", "tramadol, pethidine"],
-    severity: "major",
-    message: "Risk of serotonin syndrome and seizures. Prefer another analgesic.",
-  },
-  {
-    between: ["serotoninReuptakeInhibitors", "serotoninReuptakeInhibitors, st john's wort"],
-    severity: "major",
-    message: "Risk of serotonin syndrome. Avoid, unless this is a planned switch.",
-  },
-  {
-    between: [
-      "serotoninReuptakeInhibitors",
-      "serotonergicOpioids, triptans, trazodone, buspirone, lithium, cyclobenzaprine",
-    ],
-    severity: "moderate",
-    message: "Serotonin syndrome is possible. Tell the patient about agitation, tremor and fever.",
-  },
-  {
-    between: ["serotoninReuptakeInhibitors", "tricyclics"],
-    severity: "moderate",
-    message: "The tricyclic level may rise, and serotonin syndrome is possible. Use low doses.",
-  },
-  {
-    between: [
-      "tramadol",
-      "cyclobenzaprine, triptans, mirtazapine, trazodone, lithium, st john's wort",
-    ],
-    severity: "moderate",
-    message: "Serotonin syndrome and seizures are possible.",
-  },
-  {
-    between: ["bupropion", "tramadol"],
-    severity: "major",
-    message: "Both lower the seizure threshold. Prefer another analgesic.",
   },
   {
     between: ["opioids", "sedatives, gabapentinoids"],
@@ -117,7 +59,10 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     message: "The lithium level may rise. Check it, and watch for tremor and confusion.",
   },
   {
-    between: ["lithium", "carbamazepine, haloperidol, verapamil, diltiazem, methyldopa"],
+    between: [
+      "lithium",
+      "carbamazepine, phenytoin, antipsychotics, verapamil, diltiazem, methyldopa",
+    ],
     severity: "moderate",
     message: "Neurotoxicity is possible, even at a normal lithium level.",
   },
@@ -154,20 +99,17 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
       "Risk of extrapyramidal reactions and neuroleptic malignant syndrome. Avoid the combination.",
   },
   {
-    between: ["metoclopramide", "bromopride"],
+    between: ["dopamineBlockers", "dopamineBlockers"],
     severity: "moderate",
     message: "Both block dopamine, so extrapyramidal reactions are more likely.",
   },
   {
-    between: [
-      "dopaminergics",
-      "metoclopramide, bromopride, phenothiazines, haloperidol, risperidone, sulpiride",
-    ],
+    between: ["dopaminergics", "dopamineBlockers"],
     severity: "moderate",
     message: "The two oppose each other, and parkinsonism may worsen.",
   },
   {
-    between: ["cholinesteraseInhibitors", "antimuscarinics, tricyclics, diphenhydramine"],
+    between: ["cholinesteraseInhibitors", "antimuscarinics, antimuscarinicDrugs"],
     severity: "moderate",
     message: "The two oppose each other, and confusion may worsen.",
   },
@@ -177,18 +119,38 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     message: "Risk of psychosis and confusion. Leave 14 days after disulfiram.",
   },
   {
-    between: ["tricyclics", "tricyclics, cyclobenzaprine, orphenadrine, antimuscarinics"],
+    between: ["antimuscarinicDrugs", "antimuscarinicDrugs"],
     severity: "moderate",
     message: "Antimuscarinic effects add up: confusion, constipation and urinary retention.",
   },
   {
-    between: ["tramadol", "ondansetron"],
-    severity: "minor",
-    message: "Tramadol may relieve pain less, and serotonin syndrome has been reported.",
+    between: ["gabapentinoids", "gabapentinoids"],
+    severity: "moderate",
+    message: "Sedation adds up, with a risk of falls and impaired driving.",
   },
   {
-    between: ["serotoninReuptakeInhibitors", "mirtazapine"],
+    between: ["otherSedatingDrugs", "otherSedatingDrugs, gabapentinoids"],
     severity: "minor",
-    message: "Often combined on purpose. Serotonin syndrome is rare but possible.",
+    message: "Drowsiness adds up. Warn about driving, and about falls in older people.",
+  },
+  {
+    between: ["buprenorphine", "opioids"],
+    severity: "moderate",
+    message: "Buprenorphine can block the other opioid or bring on withdrawal.",
+  },
+  {
+    between: ["maois", "metoclopramide, brimonidine, modafinil, methyldopa, betaAgonists"],
+    severity: "moderate",
+    message: "Blood pressure may rise sharply. Monitor it.",
+  },
+  {
+    between: ["linezolid, procarbazine, moclobemide, methylene blue", "levodopa, entacapone"],
+    severity: "moderate",
+    message: "Blood pressure may rise sharply. Monitor it.",
+  },
+  {
+    between: ["hyoscine", "antimuscarinicDrugs"],
+    severity: "minor",
+    message: "Dry mouth, constipation and urinary retention are more likely.",
   },
 ];

@@ -45,12 +45,18 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     message: "Fluorouracil is cleared more slowly, with a risk of severe toxicity.",
   },
   {
-    between: ["ciclosporin, tacrolimus, tenofovir", "nonAspirinNsaids, aminoglycosides"],
+    between: [
+      "ciclosporin, tacrolimus, tenofovir",
+      "nonAspirinNsaids, aminoglycosides, vancomycin, tenofovir, sirolimus, zoledronic acid",
+    ],
     severity: "moderate",
     message: "Kidney injury is more likely. Monitor creatinine.",
   },
   {
-    between: ["gentamicin, amikacin, tobramycin", "loopDiuretics, vancomycin"],
+    between: [
+      "gentamicin, amikacin, tobramycin",
+      "loopDiuretics, vancomycin, gentamicin, amikacin, tobramycin",
+    ],
     severity: "moderate",
     message: "With systemic use, kidney injury and hearing loss are more likely.",
   },
@@ -87,7 +93,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     message: "Iron lowers the other medicine's absorption. Leave at least 2 hours between them.",
   },
   {
-    between: ["atazanavir", "protonPumpInhibitors"],
+    between: ["atazanavir, nelfinavir", "protonPumpInhibitors"],
     severity: "major",
     message:
       "Much less atazanavir is absorbed, with a risk of treatment failure. Avoid the combination.",
@@ -141,8 +147,30 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     message: "Risk of intracranial hypertension. Avoid the combination.",
   },
   {
-    between: ["isotretinoin, acitretin", "vitamin a"],
+    between: ["isotretinoin, acitretin", "vitamin a, isotretinoin, acitretin"],
     severity: "major",
     message: "Risk of vitamin A toxicity. Avoid the combination.",
+  },
+  {
+    between: ["tretinoin, vitamin a", "tetracyclines, tretinoin, isotretinoin, acitretin"],
+    severity: "moderate",
+    message:
+      "With oral tretinoin or high doses of vitamin A, there is a risk of intracranial hypertension.",
+  },
+  {
+    between: ["thiopurines", "thiopurines"],
+    severity: "major",
+    message:
+      "Azathioprine becomes mercaptopurine: risk of fatal bone marrow suppression. Do not combine.",
+  },
+  {
+    between: ["marrowSuppressants", "marrowSuppressants"],
+    severity: "moderate",
+    message: "Bone marrow suppression is more likely. Monitor the blood count.",
+  },
+  {
+    between: ["ciclosporin, mycophenolate", "orlistat, colestyramine"],
+    severity: "moderate",
+    message: "Less of the immunosuppressant is absorbed. Check its level.",
   },
 ];

@@ -88,8 +88,10 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
   otherQtProlongingDrugs: {
     label: "other medicines that can prolong the QT interval",
     members: `ciprofloxacin, levofloxacin, norfloxacin, ofloxacin, fluconazole, voriconazole,
-      telithromycin, quinine, quetiapine, risperidone, clozapine, tricyclics, hydroxyzine,
-      donepezil, cilostazol, propafenone`,
+      posaconazole, itraconazole, ketoconazole, telithromycin, spiramycin, saquinavir, lopinavir,
+      efavirenz, quinine, quetiapine, risperidone, paliperidone, clozapine, promethazine,
+      prochlorperazine, tricyclics, trazodone, hydroxyzine, donepezil, cilostazol, propafenone,
+      vardenafil`,
   },
   serotoninReuptakeInhibitors: {
     label: "serotonin reuptake inhibitors",
@@ -106,8 +108,10 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
   otherSedatingDrugs: {
     label: "other sedating medicines",
     members: `carisoprodol, cyclobenzaprine, tizanidine, baclofen, methocarbamol, orphenadrine,
-      phenothiazines, quetiapine, olanzapine, clozapine, hydroxyzine, diphenhydramine,
-      dimenhydrinate, nitrous oxide`,
+      phenothiazines, antipsychotics, tricyclics, mirtazapine, trazodone, clonidine, hydroxyzine,
+      diphenhydramine, dimenhydrinate, meclizine, chlorphenamine, dexchlorpheniramine,
+      brompheniramine, carbinoxamine, cyproheptadine, cinnarizine, flunarizine,
+      generalAnaesthetics`,
   },
   systemicCorticosteroids: {
     label: "systemic corticosteroids",
@@ -123,9 +127,115 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
     label: "antacids and mineral supplements",
     members: "iron, calcium, magnesium, zinc, aluminium hydroxide, magnesium hydroxide, sucralfate",
   },
-  poorlyAbsorbedThroughSkin: {
-    label: "little absorbed when applied to the skin",
-    members: `nonAspirinNsaids, ketoconazole, erythromycin, metronidazole, terbinafine, tetracyclines,
-      aminoglycosides, corticosteroids, tacrolimus, retinoids, fusidic acid`,
+  highestQtRiskDrugs: {
+    label: "medicines with the highest risk of torsades de pointes",
+    members: `amiodarone, sotalol, dofetilide, dronedarone, ibutilide, quinidine, disopyramide,
+      procainamide, bepridil, pimozide, thioridazine, mesoridazine, droperidol, ziprasidone,
+      cisapride, halofantrine, levomethadyl, sparfloxacin, arsenic trioxide, vandetanib`,
+  },
+  xanthines: {
+    label: "theophylline and aminophylline",
+    members: "theophylline, aminophylline",
+  },
+  amphetamines: {
+    label: "amphetamines",
+    members: `amphetamine, dextroamphetamine, lisdexamfetamine, methamphetamine, benzphetamine,
+      diethylpropion, phendimetrazine, phentermine`,
+  },
+  systemicOestrogens: {
+    label: "systemic oestrogens",
+    members: "ethinylestradiol, estradiol, conjugated estrogens",
+  },
+  thrombogenicDrugs: {
+    label: "medicines that raise the risk of thrombosis",
+    members: "systemicOestrogens, tibolone, raloxifene, tamoxifen, testosterone",
+  },
+  potassiumRaisingDrugs: {
+    label: "medicines that raise potassium",
+    members: `potassium, potassium iodide, potassiumSparingDiuretics, reninAngiotensinBlockers,
+      trimethoprim, pentamidine, ciclosporin, tacrolimus, drospirenone, heparins`,
+  },
+  cyp2c19Inhibitors: {
+    label: "CYP2C19 inhibitors",
+    members: `omeprazole, esomeprazole, cimetidine, fluconazole, voriconazole, fluvoxamine,
+      fluoxetine, moclobemide, ticlopidine`,
+  },
+  cyp2d6Substrates: {
+    label: "medicines cleared by CYP2D6",
+    members: `metoprolol, carvedilol, nebivolol, propranolol, atomoxetine, risperidone,
+      aripiprazole, haloperidol, tricyclics, vortioxetine, flecainide, propafenone, mexiletine,
+      dextromethorphan, metoclopramide, clozapine`,
+  },
+  sensitiveCyp3a4Substrates: {
+    label: "medicines cleared mainly by CYP3A4",
+    members: `quetiapine, lurasidone, eplerenone, finerenone, alfuzosin, pde5Inhibitors,
+      eletriptan, felodipine, nifedipine, lercanidipine, ticagrelor, cilostazol, ivabradine,
+      dronedarone, simvastatin, lovastatin, midazolam, triazolam, alprazolam, buspirone,
+      aprepitant, methylprednisolone`,
+  },
+  cyp3a4Substrates: {
+    label: "medicines cleared by CYP3A4",
+    members: `sensitiveCyp3a4Substrates, calciumChannelBlockers, atorvastatin, trazodone,
+      nefazodone, aripiprazole, haloperidol, zolpidem, zopiclone, eszopiclone, diazepam, tramadol,
+      buprenorphine, fentanyl, oxycodone, hydrocodone, methadone, levomethadyl, loperamide,
+      solifenacin, tolterodine, oxybutynin, saxagliptin, repaglinide, sibutramine, quinine,
+      rifabutin, bosentan, riociguat, clarithromycin, voriconazole, proteaseInhibitors,
+      tamsulosin`,
+  },
+  pGlycoproteinInhibitors: {
+    label: "P-glycoprotein inhibitors",
+    members: `amiodarone, dronedarone, quinidine, propafenone, verapamil, ticagrelor, macrolides,
+      itraconazole, ketoconazole, posaconazole, proteaseInhibitors, cobicistat, ciclosporin,
+      tacrolimus`,
+  },
+  pGlycoproteinSubstrates: {
+    label: "medicines cleared by P-glycoprotein",
+    members: `digoxin, dabigatran, edoxaban, colchicine, aliskiren, sirolimus, tacrolimus,
+      ciclosporin`,
+  },
+  otherSerotonergicDrugs: {
+    label: "other serotonergic medicines",
+    members: `serotonergicOpioids, tricyclics, trazodone, nefazodone, buspirone, lithium,
+      cyclobenzaprine, st john's wort`,
+  },
+  sympathomimetics: {
+    label: "systemic sympathomimetics",
+    members: "stimulants, sibutramine, atomoxetine, pseudoephedrine, ephedrine, isometheptene",
+  },
+  dopamineBlockers: {
+    label: "dopamine blockers",
+    members: "antipsychotics, promethazine, metoclopramide, bromopride, cinnarizine, flunarizine",
+  },
+  antimuscarinicDrugs: {
+    label: "medicines with strong antimuscarinic effects",
+    members: `atropine, oxybutynin, solifenacin, tolterodine, biperiden, tricyclics,
+      cyclobenzaprine, orphenadrine, phenothiazines, clozapine, diphenhydramine, dimenhydrinate,
+      hydroxyzine, cyproheptadine`,
+  },
+  marrowSuppressants: {
+    label: "medicines that can suppress the bone marrow",
+    members: `clozapine, methotrexate, thiopurines, leflunomide, mycophenolate, thionamides,
+      capecitabine, fluorouracil, irinotecan, procarbazine, linezolid, chloramphenicol,
+      ticlopidine`,
+  },
+  seizureThresholdDrugs: {
+    label: "medicines that lower the seizure threshold",
+    members: `bupropion, tramadol, pethidine, tapentadol, methadone, tricyclics, cyclobenzaprine,
+      antipsychotics, promethazine, lithium, stimulants, atomoxetine, xanthines, quinolones,
+      carbapenems, aminoquinolines, isoniazid, cholinesteraseInhibitors, baclofen, varenicline`,
+  },
+  possibleQtRiskDrugs: {
+    label: "medicines with a possible risk of QT prolongation",
+    members: `fluoxetine, sertraline, paroxetine, venlafaxine, mirtazapine, olanzapine,
+      aripiprazole, lurasidone, lithium, atomoxetine, galantamine, tramadol, buprenorphine,
+      tizanidine, alfuzosin, solifenacin, tolterodine, mirabegron, ivabradine, loperamide,
+      metoclopramide, famotidine, diphenhydramine, metronidazole, atazanavir, nelfinavir,
+      ritonavir, tacrolimus, tamoxifen, propofol`,
+  },
+  poorlyAbsorbedLocally: {
+    label: "little absorbed from the skin, eye or ear",
+    members: `nonAspirinNsaids, ketoconazole, erythromycin, metronidazole, terbinafine,
+      tetracyclines, aminoglycosides, quinolones, chloramphenicol, aciclovir, corticosteroids,
+      tacrolimus, retinoids, fusidic acid, promethazine, dexchlorpheniramine`,
   },
 };

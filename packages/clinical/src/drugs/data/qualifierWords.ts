@@ -21,25 +21,44 @@ const SALTS = `
   undecilato valerate valerato xinafoate xinafoato zinc zincica zinco`;
 
 const UNITS = `
-  # bid daily g gr gramas grams iu kg mcg meq mg micrograms ml mmol prn qid tid u ug ui unidades
-  units x μg`;
+  # bid daily dose doses g gr gramas grams hora horas hour hours iu kg mcg meq mg micrograms ml
+  mmol prn qid tid u ug ui unidades units x μg`;
 
 const FORMS_AND_ROUTES = `
-  adesivo aerosol aerossol amp ampola ampolas ampoule bucal cap caplet caplets caps capsula capsulas
-  capsule capsules cartridge chewable coated colirio comp comprimido comprimidos cp cpr cps cream creme
-  dental dermatologica dermatologico dispersible dragea drageas drops ear efervescente effervescent
-  elixir emulgel enteric enxaguante eye film frasco gel gotas granulado granules gts im inalatoria
-  inalatorio infusion inhaled inhaler injection injectable injetavel intramuscular intravenous iv ev liquid liquido
-  locao lotion lozenge mastigavel mouthwash nasal oftalmica oftalmico ointment ophthalmic orabase oral
-  orodispersivel otologica pasta paste pastilha patch pill pills po pomada powder retal rectal revestido revestidos
-  rinse sache sachet shampoo sc sl sol solucao solution spray sublingual supositorio suppository susp
-  suspensao suspension syrup tab tablet tablets tabs topica topical topico transdermal tubete vaginal
-  vo xampu xarope`;
+  adesivo adesivos aerosol aerossol amp ampola ampolas ampoule ampoules aplicador aplicadores
+  applicator aqueous aquosa aquoso auricular autoinjector autoinjetor bisnaga blister bochecho
+  bombinha bottle box bucal buccal caixa caneta canetas cap capilar caplet caplets caps capsula
+  capsulas capsule capsules carpule cartela cartridge cartridges chewable coated colirio colutorio
+  comp comprimido comprimidos concentrado concentrate conta cp cpr cps cream creme cutanea cutaneo
+  cutaneous dental dermatologica dermatologico dermica dermico device diluent diluente
+  disintegrating diskus dispersible dispersiveis dispersivel dispositivo dosimetrado dragea
+  drageas drops dry dura duras ear efervescente efervescentes effervescent elixir emplastro
+  emulgel emulsao emulsion endovenosa endovenoso enema enteric enterica enterico envelope
+  envelopes enxaguante enxaguatorio esmalte espuma ev eye filled film filme flaconete flaconetes
+  flexpen foam frasco frascos gastro gastrorresistente gastrorresistentes gel gelatin gelatinosa
+  gelatinosas geleia goma gota gotas granulado granules granulos gts gum hard im implant implante
+  inalacao inalador inalante inalatoria inalatorio infusao infusion inhalation inhaled inhaler inj
+  injecao injectable injection injetaveis injetavel intramuscular intranasal intrauterine
+  intrauterino intravenosa intravenoso intravenous iv jato jatos jelly kwikpen lacquer liofilizado
+  liquid liquida liquido locao lotion lozenge lozenges mastigaveis mastigavel metered
+  microgranulos mole moles mouth mouthwash nasal nebulisation nebuliser nebulizacao nebulizer
+  ocular oftalmica oftalmico oily ointment oleosa oleoso ophthalmic orabase oral orally
+  orodispersible orodispersiveis orodispersivel oromucosal otic otologica otologico ovule ovulo
+  ovulos pasta paste pastilha pastilhas patch patches pen penfill pens pessary pill pills po
+  pomada powder pre preenchida preenchidas prefilled puff puffs rectal refil resistant respimat
+  retal revestida revestidas revestido revestidos rinse sache saches sachet sachets sc seringa
+  seringas shampoo sl soft softgel softgels sol solostar soluble solucao solution soluveis soluvel
+  spray subcutanea subcutaneo subcutaneous sublinguais sublingual supositorio supositorios
+  suppositories suppository susp suspensao suspension syringe syringes syrup tab tablet tablets
+  tabs topica topical topico transdermal transdermica transdermicas transdermico transdermicos
+  tube tubete tubetes tubo turbuhaler vaginais vaginal vial vials vo xampu xarope`;
 
 const RELEASE_AND_AUDIENCE = `
-  adult adulto bd cd cr delayed dr ds ec er extended forte generic generico infantil ir la liberacao
-  lp modified mr odt paediatric pediatric pediatrico prolongada prolonged release retard sr
-  sustained xl xr`;
+  acao acting action adult adulto bd cd controlada controlled cr delayed depot desintegracao
+  dissolucao dr ds ec er estendida extended fast forte generic generico imediata immediate
+  infantil intermediaria intermediate ir la lenta liberacao long longa lp modificada modified mr
+  odt paediatric ped pediatric pediatrica pediatrico programada prolongada prolonged rapid rapida
+  release retard retardada short slow sr sustained ultrarrapida xl xr`;
 
 const MANUFACTURERS = `ache cimed ems eurofarma germed medley mylan prati sandoz teuto teva`;
 
