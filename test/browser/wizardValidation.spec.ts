@@ -38,10 +38,10 @@ test.describe("a certificate", () => {
   });
 
   test("shows the last day of leave for days typed with their unit", async ({ page }) => {
-    await page.getByLabel("Start date").fill("2100-02-27");
+    await page.getByLabel("Start date").fill("2025-02-27");
     await page.getByRole("textbox", { name: "Days of leave" }).fill(" 03 dias");
 
-    await expect(page.getByText("Last day of leave: 1 March 2100")).toBeVisible();
+    await expect(page.getByText("Last day of leave: 1 March 2025")).toBeVisible();
   });
 
   test("does not keep the earlier number when the days become unreadable", async ({

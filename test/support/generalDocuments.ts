@@ -25,6 +25,7 @@ export function createLetterContext({
 }: ContextOverrides = {}): DocumentContext {
   return {
     today: "2027-01-07",
+    getCurrentDateTime: () => `${overrides.today ?? "2027-01-07"}T15:00`,
     currentMedicines: [LOSARTAN_LINE, SERTRALINE_LINE],
     unstatedMedicines: [OMEPRAZOLE_LINE],
     ...overrides,

@@ -9,6 +9,11 @@ export function getZonedDate(timestamp: string, utcOffsetMinutes: number): Calen
   return shiftTimestamp(timestamp, utcOffsetMinutes).slice(0, 10);
 }
 
+/** `YYYY-MM-DDTHH:mm`. */
+export function getZonedDateTime(timestamp: string, utcOffsetMinutes: number): string {
+  return shiftTimestamp(timestamp, utcOffsetMinutes).slice(0, 16);
+}
+
 /** "31 Jan 2027, 22:30". */
 export function formatTimestamp(timestamp: string, utcOffsetMinutes: number): string {
   const zonedTimestamp = shiftTimestamp(timestamp, utcOffsetMinutes);

@@ -1,4 +1,4 @@
-import { joinParts, type Language } from "@rubrica/clinical/common";
+import { isolateDirection, joinParts, type Language } from "@rubrica/clinical/common";
 
 type DeliveryMessage = { subject: string; emailText: string; smsText: string };
 
@@ -36,7 +36,8 @@ export function buildDeliveryMessage(
 ): DeliveryMessage {
   const wording = WORDING[language];
   const document = isCorrection ? wording.correctedDocument : wording.document;
-  const subject = wording.formatSubject(professionalName, document);
+  const sender = isolateDirection(professionalName);
+  const subject = wording.formatSubject(sender, document);
   return {
     subject,
     emailText: joinParts(
@@ -49,6 +50,6 @@ export function buildDeliveryMessage(
       ],
       "\n\n",
     ),
-    smsText: `${wording.formatSms(professionalName, document)}: ${link}`,
+    smsText: `${wording.formatSms(sender, document)}: ${link}`,
   };
 }

@@ -6,6 +6,7 @@ import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { getIssuer } from "../account/issuer";
 import type { Tenant } from "../db/tenantScope";
 import { getPatientMedicines } from "../medicines/patientMedicines";
+import { getZonedTime } from "../timeZones";
 
 export type StoredDocumentContext = DocumentContext & {
   patient: Patient;
@@ -36,6 +37,7 @@ export async function loadDocumentContext(
     patient,
     professional,
     today: tenant.today,
+    getCurrentDateTime: () => `${tenant.today}T${getZonedTime(tenant.now, tenant.timeZone)}`,
     currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
     unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
   };

@@ -58,3 +58,11 @@ export function formatAge(
   if (dayCount === 0) return formatCount(monthCount, "month");
   return `${formatCount(monthCount, "month")} ${formatCount(dayCount, "day")}`;
 }
+
+export function isYoungerThan(
+  yearCount: number,
+  birthDate: CalendarDate,
+  today: CalendarDate,
+): boolean {
+  return today < addCalendarMonths(birthDate, yearCount * 12);
+}

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_FIELD_LENGTH, MAX_PROSE_LENGTH } from "./limits";
+import { replacePastedCharacters } from "./pastedText";
 
 // With the u flag this range matches only unpaired surrogates, which PostgreSQL rejects.
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
@@ -16,6 +17,7 @@ function hasNonLatinMatch(text: string, pattern: RegExp): boolean {
 
 const storableTextSchema = z
   .string({ error: "Fill in this field with text." })
+  .overwrite(replacePastedCharacters)
   .refine((text) => !text.includes("\0"), "Remove the NUL character from this text.")
   .refine(
     (text) => !hasNonLatinMatch(text, UNPAIRED_SURROGATE),

@@ -1,4 +1,10 @@
-import { formatLongDate, type FieldErrors, type Language } from "../common";
+import {
+  formatLongDate,
+  mapNestedTexts,
+  replacePastedCharacters,
+  type FieldErrors,
+  type Language,
+} from "../common";
 import {
   createPrintout,
   type DocumentContext,
@@ -6,10 +12,13 @@ import {
   type PrintoutBlock,
 } from "../printouts";
 import type { DocumentBody } from "./body";
+import { normalizeBody } from "./bodyTransforms";
 import { findRejectedDaysErrors } from "./dayCounts";
+import { isolateBodyValues, isolateContextValues } from "./directionIsolation";
 import { TYPE_DEFINITIONS } from "./types";
 import { validateItems } from "./types/itemValidation";
 import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
+import { findUnprintableCharacterErrors } from "./unprintableCharacters";
 
 /** The errors that block issue, keyed by field path. Empty when `body` can be issued. */
 export function validateDocumentBody(
@@ -17,7 +26,9 @@ export function validateDocumentBody(
   context: DocumentContext,
   original: OriginalDocument | null = null,
 ): FieldErrors {
+  const printout = buildDocumentPrintout(body, context, original);
   return {
+    ...findUnprintableCharacterErrors(printout, normalizeBody(body)),
     ...validateTemplateBody(body),
     ...TYPE_DEFINITIONS[body.type].validateIssue(body, context, original),
   };
@@ -49,10 +60,15 @@ export function buildDocumentPrintout(
   context: DocumentContext,
   original: OriginalDocument | null = null,
 ): Printout {
-  const { title, blocks } = TYPE_DEFINITIONS[body.type].build(body, context);
-  if (!original) return createPrintout(title, blocks, context);
-  const notice = createReplacementNotice(original, context.professional.documentLanguage);
-  return createPrintout(title, [...blocks, notice], context);
+  const { title, blocks } = TYPE_DEFINITIONS[body.type].build(
+    isolateBodyValues(body),
+    isolateContextValues(context),
+  );
+  const language = context.professional.documentLanguage;
+  const notices = original ? [createReplacementNotice(original, language)] : [];
+  const printout = createPrintout(title, [...blocks, ...notices], context);
+  // Input is cleaned as it is saved, but a record from the first release may hold these characters.
+  return mapNestedTexts(printout, replacePastedCharacters);
 }
 
 /** Text for lists and search. Merge fields are resolved only when `context` is given. */

@@ -76,8 +76,8 @@ export type KindDefinition<Key extends string = string> = {
   /** Printed unless the content has its own title. */
   title: Localized;
   cards: readonly FormCard<Key>[];
-  /** Rules that span several fields. */
-  validate?(content: GeneralContent): FieldErrors;
+  /** Rules that span several fields, or depend on the patient or the time. */
+  validate?(content: GeneralContent, context: DocumentContext): FieldErrors;
   /** `subject` completes the list label, as in "Referral: Cardiology". */
   describe(values: PrintedValues<NoInfer<Key>>): { subject?: string; summary: string };
   /** Null entries are empty sections, which do not print. */

@@ -2,6 +2,7 @@ export { buildGeneralDocument, describeGeneralDocument } from "./build";
 export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
 export * from "./content";
 export * from "./copyContent";
+export { listDamageMessages } from "./damagedPlaceholders";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
 export { formatFee, sumFees } from "./fees";
 export { listCardValueKeys, listUnknownFieldKeys } from "./fieldShapes";

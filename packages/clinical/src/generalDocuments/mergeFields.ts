@@ -3,13 +3,16 @@ import {
   formatAge,
   formatLongDate,
   formatPhone,
+  isolateDirection,
   joinParts,
   MAX_PROSE_LENGTH,
+  removeDirectionIsolates,
   type Language,
   type Localized,
 } from "../common";
 import { formatAllergies } from "../patients";
-import { formatRegistration, type DocumentContext } from "../printouts";
+import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
+import { listDamageMessages } from "./damagedPlaceholders";
 
 type BlankValues = Record<string, string>;
 
@@ -32,14 +35,19 @@ export const MERGE_FIELDS: readonly MergeField[] = [
   {
     name: "patient.firstName",
     label: "First name",
-    getValue: ({ patient }) => patient.name.split(" ")[0] ?? null,
+    getValue: ({ patient }) =>
+      isolateDirection(removeDirectionIsolates(patient.name).split(" ")[0] ?? ""),
   },
   {
     name: "patient.birthDate",
     label: "Birth date",
     getValue: ({ patient }, language) => formatLongDate(patient.birthDate, language),
   },
-  { name: "patient.taxId", label: "Tax ID", getValue: ({ patient }) => patient.taxId },
+  {
+    name: "patient.taxId",
+    label: "Tax ID",
+    getValue: ({ patient }, language) => patient.taxId && formatTaxId(patient.taxId, language),
+  },
   {
     name: "patient.allergies",
     label: "Allergies",
@@ -81,10 +89,6 @@ export const MERGE_FIELDS: readonly MergeField[] = [
 
 /** Matches a `{{merge field}}` or a `[[named blank]]`. */
 export const PLACEHOLDER_PATTERN = /\{\{[^{}]{0,200}\}\}|\[\[(?!\s*\])[^[\]\n]{1,200}\]\]/g;
-
-/** A merge field that lost a brace while it was edited, such as `{{patient.name}`. */
-const BROKEN_FIELD_PATTERN =
-  /\{{1,2}(?:(?:patient|professional)\.\w{1,40}|today\b)\}?|\b(?:(?:patient|professional)\.\w{1,40}|today)\}\}/g;
 
 export function formatMergeField(name: string): string {
   return `{{${name}}}`;
@@ -173,8 +177,7 @@ export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver
         ? `Nothing is on record for ${placeholder}.`
         : `${placeholder} is not a merge field.`,
     );
-  for (const field of text.replace(PLACEHOLDER_PATTERN, " ").match(BROKEN_FIELD_PATTERN) ?? [])
-    messages.push(`${field} needs two braces on each side.`);
+  messages.push(...listDamageMessages(text.replace(PLACEHOLDER_PATTERN, "…")));
 
   if (exceedsMergeLimit(text, resolve))
     messages.push("The merge fields here add more than 20,000 characters.");

@@ -130,7 +130,7 @@ export function validateGeneralDocument(
   content: GeneralContent,
   context: DocumentContext,
 ): FieldErrors {
-  const errors: FieldErrors = { ...getKindDefinition(content.kind).validate?.(content) };
+  const errors: FieldErrors = { ...getKindDefinition(content.kind).validate?.(content, context) };
   for (const field of listKindFields(content.kind))
     Object.assign(errors, validateField(field, content, context));
   if (content.patientSignature !== null && content.kind !== "consent")

@@ -7,6 +7,7 @@ import {
   type Localized,
 } from "../common";
 import type { PatientFields } from "../patients";
+import { formatTaxId } from "./formatTaxId";
 import type { Printout, PrintoutBlock } from "./printout";
 
 export type Issuer = Pick<
@@ -32,6 +33,8 @@ export type PrintoutContext = {
 
 /** Input of every document validator and printout builder. */
 export type DocumentContext = PrintoutContext & {
+  /** `YYYY-MM-DDTHH:mm` in the professional's time zone. A function, since an editor stays open. */
+  getCurrentDateTime: () => string;
   /** One printable line for each current medicine of the patient. */
   currentMedicines: string[];
   /** One printable line for each medicine whose duration was not stated. */
@@ -64,7 +67,8 @@ export function createPrintout(
     { label: labels.birthDate, value: formatLongDate(patient.birthDate, language) },
     { label: labels.age, value: formatAge(patient.birthDate, today, language) },
   ];
-  if (patient.taxId) details.push({ label: labels.taxId, value: patient.taxId });
+  if (patient.taxId)
+    details.push({ label: labels.taxId, value: formatTaxId(patient.taxId, language) });
 
   return {
     formatVersion: 1,

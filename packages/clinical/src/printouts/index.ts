@@ -1,4 +1,5 @@
 export * from "./createPrintout";
+export * from "./formatTaxId";
 export * from "./issuance";
 export * from "./labels";
 export * from "./pdfSource";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { foldText, joinParts, languageSchema } from "../common";
+import { foldText, isolateDirection, joinParts, languageSchema } from "../common";
 import type { Printout } from "./printout";
 
 /** A4, in points. */
@@ -23,7 +23,7 @@ export const pdfSourceSchema = z.object({
 export type PdfSource = z.infer<typeof pdfSourceSchema>;
 
 export function formatFooterText({ patient, issuance, cancellationNotice }: Printout): string {
-  return joinParts([patient.name, issuance?.code, cancellationNotice]);
+  return joinParts([isolateDirection(patient.name), issuance?.code, cancellationNotice]);
 }
 
 /** ASCII only, so it is safe in a path and a header. Omits the title, which may name a diagnosis. */

@@ -14,7 +14,11 @@ import {
 } from "../../generalDocuments";
 import type { LabelledValue, PrintoutBlock } from "../../printouts";
 import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
-import { MAX_CERTIFICATE_BACKDATE_DAYS, MAX_CERTIFICATE_DAYS } from "../limits";
+import {
+  MAX_CERTIFICATE_ADVANCE_DAYS,
+  MAX_CERTIFICATE_BACKDATE_DAYS,
+  MAX_CERTIFICATE_DAYS,
+} from "../limits";
 import { formatDayCount } from "./formatDayCount";
 import type { TypeDefinition } from "./typeDefinition";
 
@@ -102,6 +106,8 @@ export const certificateDefinition: TypeDefinition = {
       certificateStart !== original?.certificateStart
     ) {
       errors.certificateStart = `Leave cannot start more than ${MAX_CERTIFICATE_BACKDATE_DAYS} days in the past.`;
+    } else if (countDaysBetween(context.today, certificateStart) > MAX_CERTIFICATE_ADVANCE_DAYS) {
+      errors.certificateStart = "Leave must start within a year. Check the year of this date.";
     }
     if (body.icdCode.trim() && !body.diagnosisConsent) {
       errors.diagnosisConsent = "Confirm that the patient agreed, or remove the ICD code.";

@@ -1,11 +1,13 @@
-import { joinParts } from "../../common";
+import { isYoungerThan, joinParts, type FieldErrors } from "../../common";
 import type { DocumentContext } from "../../printouts";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import type { GeneralContent } from "../content";
 import { defineKind } from "../definition";
 import { createNotesBlock } from "./sharedBlocks";
 import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
 
 const AGE_OF_MAJORITY = 18;
+const MINIMUM_SIGNING_AGE = 12;
 
 const WORDING = {
   en: {
@@ -39,8 +41,17 @@ const WORDING = {
 };
 
 function isMinor({ patient, today }: DocumentContext): boolean {
-  const majorityYear = Number(patient.birthDate.slice(0, 4)) + AGE_OF_MAJORITY;
-  return today < `${majorityYear}${patient.birthDate.slice(4)}`;
+  return isYoungerThan(AGE_OF_MAJORITY, patient.birthDate, today);
+}
+
+function validateSigner(
+  { fields }: GeneralContent,
+  { patient, today }: DocumentContext,
+): FieldErrors {
+  const needsGuardian = isYoungerThan(MINIMUM_SIGNING_AGE, patient.birthDate, today);
+  return needsGuardian && fields.signer === "patient"
+    ? { "fields.signer": `A guardian must sign for a patient under ${MINIMUM_SIGNING_AGE}.` }
+    : {};
 }
 
 const GUARDIAN_CONDITION = { key: "signer", values: ["guardian"] };
@@ -113,6 +124,7 @@ export const consent = defineKind({
       ],
     },
   ],
+  validate: validateSigner,
   describe: ({ printed, content }) => ({
     subject: printed.procedure,
     summary: joinParts([

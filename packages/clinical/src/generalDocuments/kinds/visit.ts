@@ -1,12 +1,23 @@
 import type { Profession } from "../../accounts";
 import { joinParts, type FieldErrors, type Language, type Localized } from "../../common";
-import type { GeneralContent } from "../content";
+import type { DocumentContext } from "../../printouts";
+import type { FieldValues, GeneralContent } from "../content";
 import type { FieldDefinition } from "../definition";
-import { hasValue } from "../fieldValues";
+import { hasValue, readText, timeSchema } from "../fieldValues";
 
 // The date and hours of a visit, shared by the attendance and companion declarations.
 
 type VisitKey = "date" | "partOfDay" | "arrival" | "departure";
+
+/** The patient may still be on the way out when the declaration is signed. */
+const MAX_MINUTES_AHEAD = 30;
+
+/** The earliest time at which a visit in each part of the day can have ended. */
+const EARLIEST_END_TIMES = new Map([
+  ["afternoon", "12:00"],
+  ["evening", "17:00"],
+  ["all-day", "12:00"],
+]);
 
 export const APPOINTMENT_NAMES: Localized<Record<Profession, string>> = {
   en: { doctor: "a medical appointment", dentist: "a dental appointment" },
@@ -70,8 +81,31 @@ export const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
   },
 ];
 
-export function validateVisit({ fields }: GeneralContent): FieldErrors {
-  if (hasValue(fields.arrival) === hasValue(fields.departure)) return {};
+function validateVisitEnd(fields: FieldValues, context: DocumentContext): FieldErrors {
+  const now = context.getCurrentDateTime();
+  const date = readText(fields.date).trim();
+  if (!now.startsWith(`${date}T`)) return {};
+
+  function isTooFarAhead(time: string | undefined): boolean {
+    if (!time) return false;
+    // Both are wall-clock times in one zone, so both are read as UTC.
+    const end = Date.parse(`${date}T${time}Z`);
+    return end - Date.parse(`${now}Z`) > MAX_MINUTES_AHEAD * 60_000;
+  }
+
+  if (isTooFarAhead(timeSchema.safeParse(fields.departure).data)) {
+    return {
+      "fields.departure": `Departure cannot be more than ${MAX_MINUTES_AHEAD} minutes from now.`,
+    };
+  }
+  return isTooFarAhead(EARLIEST_END_TIMES.get(readText(fields.partOfDay)))
+    ? { "fields.partOfDay": "This part of the day is still ahead. Give the exact times instead." }
+    : {};
+}
+
+export function validateVisit({ fields }: GeneralContent, context: DocumentContext): FieldErrors {
+  if (hasValue(fields.arrival) === hasValue(fields.departure))
+    return validateVisitEnd(fields, context);
   return hasValue(fields.arrival)
     ? { "fields.departure": "Add the time of departure." }
     : { "fields.arrival": "Add the time of arrival." };

@@ -5,6 +5,7 @@ import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useMemo, type ComponentProps } from "react";
 import type { LoadStateCard } from "../../../components/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
+import { getZonedDateTime } from "../../../utils/zonedTime";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { usePatient } from "../../patients/hooks/usePatient";
@@ -44,6 +45,8 @@ export function usePatientContext(patientId: string | null): PatientContextResul
       patient,
       professional,
       today,
+      getCurrentDateTime: () =>
+        getZonedDateTime(new Date().toISOString(), professional.utcOffsetMinutes),
       currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
       unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
       areMedicinesLoaded,

@@ -1,0 +1,32 @@
+import { findUnprintableExcerpt, listNestedTexts, type FieldErrors } from "../common";
+import type { Printout } from "../printouts";
+import type { DocumentBody } from "./body";
+
+function listUnprintableExcerpts(value: unknown): { path: string; excerpt: string }[] {
+  return listNestedTexts(value).flatMap(({ path, text }) => {
+    const excerpt = findUnprintableExcerpt(text);
+    return excerpt === null ? [] : [{ path, excerpt }];
+  });
+}
+
+/** `printout` decides, so that unprinted text blocks nothing. `body` only locates the field. */
+export function findUnprintableCharacterErrors(
+  printout: Printout,
+  body: DocumentBody,
+): FieldErrors {
+  const [printedExcerpt] = listUnprintableExcerpts(printout);
+  if (!printedExcerpt) return {};
+
+  const typedExcerpts = listUnprintableExcerpts(body);
+  if (typedExcerpts.length === 0) {
+    return {
+      printout: `A character cannot be printed: “${printedExcerpt.excerpt}”. Retype it in the patient's record or in your profile.`,
+    };
+  }
+  return Object.fromEntries(
+    typedExcerpts.map(({ path, excerpt }) => [
+      path,
+      `A character cannot be printed: “${excerpt}”. Retype the part marked ▯.`,
+    ]),
+  );
+}
