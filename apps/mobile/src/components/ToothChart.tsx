@@ -1,11 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { use, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing } from "../theme";
 import { AppText } from "./AppText";
+import { DentitionContext, type Dentition } from "./DentitionProvider";
 import { Segments } from "./Segments";
 import { Touchable } from "./Touchable";
-
-type Dentition = "adult" | "child";
 
 /** FDI quadrants as the clinician faces them: the patient's right comes first. */
 type Quadrants = readonly [right: number, left: number];
@@ -35,8 +34,12 @@ type Props = {
 
 /** Both arches as seen in an open mouth, which leaves each tooth a full touch target. */
 export function ToothChart({ selectedTeeth, onChange, children }: Props): ReactElement {
+  const patientDentition = use(DentitionContext);
+  const selectedDentition = selectedTeeth.some((tooth) => tooth >= FIRST_PRIMARY_TOOTH)
+    ? "child"
+    : "adult";
   const [dentition, setDentition] = useState<Dentition>(
-    selectedTeeth.some((tooth) => tooth >= FIRST_PRIMARY_TOOTH) ? "child" : "adult",
+    selectedTeeth.length > 0 ? selectedDentition : patientDentition,
   );
   const { upper, lower, sidePositions } = DENTITIONS[dentition];
 

@@ -1,5 +1,6 @@
 import { listSharedBlankNames, type Protocol } from "@rubrica/clinical/protocols";
 import { useState, type ReactElement } from "react";
+import { DentitionProvider } from "../../components/DentitionProvider";
 import { LoadStateCard } from "../../components/LoadStateCard";
 import { RequestErrorCard } from "../../components/RequestErrorCard";
 import { Screen } from "../../components/Screen";
@@ -10,10 +11,12 @@ import { ProtocolBlanksForm } from "../../features/protocols/components/Protocol
 import { ProtocolList } from "../../features/protocols/components/ProtocolList";
 import { useApplyProtocol } from "../../features/protocols/hooks/useApplyProtocol";
 import { useTemplates } from "../../features/templates/hooks/useTemplates";
+import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">): ReactElement {
   const { patientId } = route.params;
+  const today = useToday();
   const { patient, query: patientQuery } = usePatient(patientId);
   const { findTemplates, isComplete: areTemplatesLoaded, query: templatesQuery } = useTemplates();
   const { applyProtocol, retryRequest, pendingProtocolId, error } = useApplyProtocol(patientId);
@@ -47,17 +50,19 @@ export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">)
 
   if (protocolWithBlanks) {
     return (
-      <ProtocolBlanksForm
-        protocol={protocolWithBlanks}
-        templates={findTemplates(protocolWithBlanks.templateIds)}
-        patientName={patient.name}
-        isLoading={pendingProtocolId !== null}
-        error={error}
-        onSubmit={(blankValues) =>
-          applyProtocol({ protocolId: protocolWithBlanks.id, blankValues })
-        }
-        onBack={() => setProtocolWithBlanks(null)}
-      />
+      <DentitionProvider birthDate={patient.birthDate} today={today}>
+        <ProtocolBlanksForm
+          protocol={protocolWithBlanks}
+          templates={findTemplates(protocolWithBlanks.templateIds)}
+          patientName={patient.name}
+          isLoading={pendingProtocolId !== null}
+          error={error}
+          onSubmit={(blankValues) =>
+            applyProtocol({ protocolId: protocolWithBlanks.id, blankValues })
+          }
+          onBack={() => setProtocolWithBlanks(null)}
+        />
+      </DentitionProvider>
     );
   }
 

@@ -1,5 +1,6 @@
 import { applyBodyChanges, type DocumentBody } from "@rubrica/clinical/documents";
 import { memo, useCallback, useMemo, type ReactElement } from "react";
+import { DentitionProvider } from "../../../components/DentitionProvider";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useDraftBody } from "../hooks/useDraftBody";
@@ -32,5 +33,9 @@ export function BodyForm({ draft, submittedBody }: Props): ReactElement {
     [actions],
   );
 
-  return <MemoizedBodyEditor body={body} errors={errors} target={target} onChange={changeBody} />;
+  return (
+    <DentitionProvider birthDate={context.patient.birthDate} today={context.today}>
+      <MemoizedBodyEditor body={body} errors={errors} target={target} onChange={changeBody} />
+    </DentitionProvider>
+  );
 }
