@@ -9,6 +9,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Row } from "../../../components/Row";
@@ -23,6 +24,7 @@ import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
 import { usePatient } from "../../patients/hooks/usePatient";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
 import { useSendDocuments } from "../hooks/useSendDocuments";
 import { ChannelOption } from "./ChannelOption";
 
@@ -59,6 +61,8 @@ export function SendForm({
   const isPatientUnsynced = useUnsyncedEntries("patient").some(({ id }) => id === patientId);
   const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
+  const hasDeadLink = useReplacesSentDocument(isOptional ? documentIds : []);
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
 
   const targets = patient
     ? channelSchema.options.map((channel) => resolveChannelTarget(channel, patient, smsAvailable))
@@ -69,11 +73,16 @@ export function SendForm({
     (channel) => overrides[channel] ?? defaultChannels.includes(channel),
   );
   // A remembered "none" makes "Don't send" the main action. A channel stays ticked, so Send is one tap.
-  const isSkipPreferred = isOptional && lastChannels?.length === 0;
+  const isSkipPreferred = isOptional && !hasDeadLink && lastChannels?.length === 0;
 
   function skipSending(): void {
     // It counts as a choice only when sending was possible.
     if (usableChannels.length > 0 && !isOffline) dispatch(updatePreferences({ lastChannels: [] }));
+    onDone();
+  }
+
+  function confirmSkip(): void {
+    setIsConfirmingSkip(false);
     onDone();
   }
 
@@ -102,7 +111,7 @@ export function SendForm({
             variant={isSkipPreferred ? "solid" : "outlined"}
             label="Don't send"
             disabled={isSending}
-            onPress={skipSending}
+            onPress={hasDeadLink ? () => setIsConfirmingSkip(true) : skipSending}
           />
         )}
         <Button
@@ -143,6 +152,17 @@ export function SendForm({
         <LoadStateCard subject="the patient's contacts" query={query} />
       )}
       {children}
+      {isConfirmingSkip && (
+        <ConfirmSheet
+          isDestructive
+          title="The patient holds a dead link"
+          message="The link that you sent no longer opens the document: it says that it was cancelled and replaced. Unless you send this correction or hand it over, the patient has no valid copy."
+          confirmLabel="Don't send"
+          cancelLabel="Go back"
+          onConfirm={confirmSkip}
+          onClose={() => setIsConfirmingSkip(false)}
+        />
+      )}
     </Screen>
   );
 }

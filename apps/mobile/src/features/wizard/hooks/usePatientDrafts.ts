@@ -14,11 +14,12 @@ export type PatientDraft = {
   /** Null while the latest content is only on this phone. */
   revision: number | null;
   body: DocumentBody;
+  replacesId: string | null;
   original: ClinicalDocument | undefined;
   isSelected: boolean;
 };
 
-type DraftVersion = Pick<PatientDraft, "id" | "revision" | "body"> & { replacesId: string | null };
+type DraftVersion = Pick<PatientDraft, "id" | "revision" | "body" | "replacesId">;
 
 type PatientDrafts = {
   drafts: PatientDraft[] | null;

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { createReplacementBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import type { MainNavigation } from "../../../types/navigation";
+import { usePatientDrafts } from "../../wizard/hooks/usePatientDrafts";
+
+type Props = { document: ClinicalDocument };
+
+/** Reopens the draft that already corrects `document`, or starts one. */
+export function CorrectButton({ document }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const { drafts, query } = usePatientDrafts(document.patientId, undefined);
+  const correction = drafts?.find(({ replacesId }) => replacesId === document.id);
+  const isSearching = !correction && Boolean(query.isFetching);
+  const [pressCount, setPressCount] = useState(0);
+  const handledPressCount = useRef(0);
+
+  const openCorrection = useEffectEvent(() => {
+    if (correction) return navigation.push("DocumentWizard", { draftId: correction.id });
+    navigation.push("DocumentWizard", {
+      patientId: document.patientId,
+      replacesId: document.id,
+      initialBody: createReplacementBody(document),
+    });
+  });
+  // A press waits for the drafts, or it could start a second correction.
+  useEffect(() => {
+    if (isSearching || handledPressCount.current === pressCount) return;
+    handledPressCount.current = pressCount;
+    if (navigation.isFocused()) openCorrection();
+  }, [isSearching, pressCount, navigation]);
+
+  return (
+    <Button
+      compact
+      variant="outlined"
+      icon="create-outline"
+      label="Correct and replace"
+      isLoading={isSearching && pressCount > 0}
+      onPress={() => setPressCount(pressCount + 1)}
+    />
+  );
+}
