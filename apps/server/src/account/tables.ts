@@ -2,7 +2,8 @@ import type { Profession, SignUpRequest } from "@rubrica/clinical/accounts";
 import type { Language } from "@rubrica/clinical/common";
 import type { Generated } from "kysely";
 
-export type ChallengePurpose = "sign_up" | "sign_in" | "password_reset" | "pin_reset";
+export type ChallengePurpose =
+  "sign_up" | "sign_in" | "password_reset" | "pin_reset" | "email_change";
 
 export type SignUpDetails = Omit<SignUpRequest, "email" | "password"> & { passwordHash: string };
 
@@ -37,6 +38,11 @@ export type AccountTables = {
     signing_secret_hash: Buffer | null;
     /** The hash that this session's last PIN change replaced, which identifies its retry. */
     replaced_pin_hash: string | null;
+    /** Likewise for the password. */
+    replaced_password_hash: string | null;
+    device_name: string | null;
+    created_at: Generated<Date>;
+    last_opened_at: Date | null;
     expires_at: Date;
   };
   challenges: {

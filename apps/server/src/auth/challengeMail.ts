@@ -12,6 +12,7 @@ const ACTION_DESCRIPTIONS: Record<ChallengePurpose, string> = {
   sign_in: "sign in",
   password_reset: "reset your password",
   pin_reset: "reset your PIN",
+  email_change: "make this your sign-in address",
 };
 
 const EXISTING_ACCOUNT_MAIL: MailContent = {
