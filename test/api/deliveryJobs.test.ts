@@ -1,9 +1,12 @@
 import type { ServerResponse } from "node:http";
-import type { DeliveryActivity } from "@rubrica/clinical/deliveries";
+import type { Channel, DeliveryActivity } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { describe, expect, test } from "vitest";
-import { claimDelivery } from "../../apps/server/src/delivery/claims";
-import { sweepDeliveriesJob } from "../../apps/server/src/delivery/jobs";
+import {
+  claimNextDelivery,
+  listExpiredClaims,
+  releaseExpiredClaims,
+} from "../../apps/server/src/delivery/claims";
 import {
   deliverDocument,
   getLatestLinkPath,
@@ -11,6 +14,7 @@ import {
   submitLinkForm,
   waitForDeliveries,
 } from "../support/deliveries";
+import { issueDocument } from "../support/records";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -34,13 +38,111 @@ async function setUpPendingSms() {
   return { account, patient, document, getDocument, acceptSms };
 }
 
+async function backdateQueuedDeliveries(column: "claimed_at" | "first_attempt_at") {
+  await server.context.pool.query(
+    `UPDATE deliveries SET ${column} = now() - interval '61 seconds' WHERE status = 'queued'`,
+  );
+}
+
+function listLoggedFailures(deliveryId: string) {
+  return server.logLines
+    .filter((line) => line.includes(deliveryId))
+    .map((line) => JSON.parse(line));
+}
+
+/** Resolves once the provider has failed the first attempt. */
+async function setUpFailedAttempt(channel: Channel) {
+  const { account, document } = await setUpIssuedDocument(server);
+  const { deliveries } = await account.post<ClinicalDocument>(`/documents/${document.id}/send`, {
+    channels: [channel],
+  });
+  const deliveryId = deliveries[0]!.id;
+  await expect.poll(() => listLoggedFailures(deliveryId)).not.toEqual([]);
+  return { account, document, deliveryId };
+}
+
+describe("a temporary error", () => {
+  test("of the mail server is retried", async () => {
+    server.smtp.mode = "defer";
+    const { account, document } = await setUpFailedAttempt("email");
+    server.smtp.mode = "accept";
+    expect((await waitForDeliveries(account, document.id)).status).toBe("sent");
+  });
+
+  test("of the gateway is retried no sooner than its Retry-After", async () => {
+    const requestTimes: number[] = [];
+    server.smsGateway.handleRequest = (_request, response) => {
+      requestTimes.push(performance.now());
+      response.writeHead(requestTimes.length === 1 ? 429 : 202, { "retry-after": "4" }).end();
+    };
+    const { account, document } = await setUpFailedAttempt("sms");
+    expect((await waitForDeliveries(account, document.id)).status).toBe("sent");
+    expect(requestTimes[1]! - requestTimes[0]!).toBeGreaterThan(3990);
+  });
+
+  test("fails the delivery after a minute", async () => {
+    server.smtp.mode = "defer";
+    const { account, document } = await setUpFailedAttempt("email");
+    await backdateQueuedDeliveries("first_attempt_at");
+    expect((await waitForDeliveries(account, document.id)).deliveries).toMatchObject([
+      { status: "failed", failureReason: "unavailable", error: expect.stringContaining("451") },
+    ]);
+  });
+
+  test("is not retried once the document is cancelled", async () => {
+    server.smtp.mode = "defer";
+    const { account, document } = await setUpFailedAttempt("email");
+    await account.post(`/documents/${document.id}/cancel`, { reason: "Wrong patient" });
+    server.smtp.mode = "accept";
+    expect((await waitForDeliveries(account, document.id)).deliveries).toMatchObject([
+      { status: "failed", error: expect.stringContaining("cancelled") },
+    ]);
+  });
+});
+
+test("20 hanging SMS do not hold back another account's e-mail", async () => {
+  const pendingResponses: ServerResponse[] = [];
+  server.smsGateway.handleRequest = (_request, response) => pendingResponses.push(response);
+  const sender = await setUpIssuedDocument(server);
+  const documentIds: string[] = [];
+  while (documentIds.length < 20) {
+    const { id } = await issueDocument(sender.account, sender.patient.id);
+    documentIds.push(id);
+  }
+  const other = await setUpIssuedDocument(server);
+  for (const id of documentIds)
+    await sender.account.post(`/documents/${id}/send`, { channels: ["sms"] });
+
+  expect((await deliverDocument(other.account, other.document.id)).status).toBe("sent");
+  expect(await sender.account.get("/deliveries/activity")).toMatchObject({ events: [] });
+
+  server.smsGateway.handleRequest = null;
+  for (const response of pendingResponses) response.writeHead(202).end();
+  for (const id of documentIds) await waitForDeliveries(sender.account, id);
+});
+
 describe("provider errors", () => {
+  test("a failure is logged with its code, and without the address", async () => {
+    server.smtp.mode = "refuse";
+    const { deliveryId } = await setUpFailedAttempt("email");
+    expect(listLoggedFailures(deliveryId)).toMatchObject([
+      { channel: "email", reason: "refused", code: 550 },
+    ]);
+    expect(JSON.stringify(listLoggedFailures(deliveryId))).not.toContain("@");
+  });
+
   test("a refused e-mail fails with the mail server's error", async () => {
     const { account, document } = await setUpIssuedDocument(server);
     server.smtp.mode = "refuse";
     expect(await deliverDocument(account, document.id)).toMatchObject({
       status: "issued",
-      deliveries: [{ status: "failed", error: expect.stringContaining("Mailbox unavailable") }],
+      deliveries: [
+        {
+          status: "failed",
+          failureReason: "refused",
+          error: expect.stringContaining("Mailbox unavailable"),
+        },
+      ],
     });
   });
 
@@ -56,16 +158,22 @@ describe("provider errors", () => {
 
 describe("a delivery in progress", () => {
   test("cannot be claimed by a second worker", async () => {
-    const { getDocument, acceptSms } = await setUpPendingSms();
-    const { deliveries } = await getDocument();
-    expect(await claimDelivery(server.context, deliveries[0]!.id)).toBeUndefined();
+    const { acceptSms } = await setUpPendingSms();
+    expect(await claimNextDelivery(server.context.ownerDb, "sms")).toBeUndefined();
+    await acceptSms();
+  });
+
+  test("does not count as abandoned", async () => {
+    const { acceptSms } = await setUpPendingSms();
+    expect(await listExpiredClaims(server.context.ownerDb)).toEqual([]);
     await acceptSms();
   });
 
   test("is sent again with the same link when its worker has been silent for a minute", async () => {
     const { account, document, acceptSms } = await setUpPendingSms();
-    server.setTime(new Date(Date.now() + 60_000));
-    await sweepDeliveriesJob.run(server.context, {});
+    const { ownerDb } = server.context;
+    await backdateQueuedDeliveries("claimed_at");
+    await releaseExpiredClaims(ownerDb, await listExpiredClaims(ownerDb));
 
     expect((await waitForDeliveries(account, document.id)).status).toBe("sent");
     const [firstRequest, secondRequest] = server.smsGateway.requests.slice(-2);

@@ -108,6 +108,7 @@ describe("GET /decision-support/facts", () => {
 
 describe("the rate of requests to PubChem", () => {
   it("spreads three look-ups over half a second", async () => {
+    setPubChemResponse(404);
     const startTimeMs = performance.now();
     await checkDrugs(["Nuprin", "Vimpat", "Anadin"]);
     expect(server.pubChem.requests).toHaveLength(3);

@@ -60,10 +60,29 @@ describe("the PubChem client", () => {
     expect(await client.fetchFacts("aspirin", AbortSignal.timeout(200))).toBeNull();
   });
 
-  it("sends nothing until Retry-After has passed", async () => {
-    setResponse(503, "", { "retry-after": "30" });
+  it.each([
+    [503, { "retry-after": "30" }],
+    [503, {}],
+    [429, {}],
+    [429, { "retry-after": "soon" }],
+  ])("pauses after a %i with the headers %j", async (statusCode, headers) => {
+    setResponse(statusCode, "", headers);
     await client.fetchFacts("aspirin");
     await client.fetchSynonyms("nuprin");
     expect(pubChem.requests).toHaveLength(1);
+  });
+
+  it("resumes once Retry-After has passed", async () => {
+    setResponse(503, "", { "retry-after": "1" });
+    await client.fetchFacts("aspirin");
+    setProperties({ CID: 2244 });
+    await expect.poll(() => client.fetchFacts("aspirin")).toMatchObject({ cid: 2244 });
+  });
+
+  it("does not pause after an unknown name", async () => {
+    setResponse(404, "");
+    await client.fetchFacts("aspirn");
+    await client.fetchFacts("aspirin");
+    expect(pubChem.requests).toHaveLength(2);
   });
 });

@@ -166,7 +166,7 @@ describe("the patient's page", () => {
     const { linkPath, submitAnswer } = await setUpLink("email", {
       account: { document_language: "pt-BR" },
     });
-    expect((await getPage(linkPath)).body).toContain("Seu ano de nascimento");
+    expect((await getPage(linkPath)).body).toContain("Ano de nascimento do paciente");
     expect((await submitAnswer("1990")).body).toContain("Assinado eletronicamente no Rubrica");
   });
 

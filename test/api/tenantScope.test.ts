@@ -112,12 +112,12 @@ test("work that swallows a database error is not acknowledged", async () => {
 
 test("parallel requests with one idempotency key share one result", async () => {
   const account = await createAccount(server);
-  const requestHash = hashToken("request");
+  const request = { url: "/documents/issue", headers: { "idempotency-key": randomUUID() } };
 
   const results = await Promise.all(
     Array.from({ length: 5 }, () =>
       runAsProfessional(server.context, account.id, (tenant) =>
-        runIdempotently(tenant, requestHash, async () => randomUUID()),
+        runIdempotently(tenant, request, async () => randomUUID()),
       ),
     ),
   );

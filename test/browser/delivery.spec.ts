@@ -115,7 +115,9 @@ test("a phone number added while sending receives the SMS", async ({ page, accou
   await expect(getDeliveryLog(page)).toContainText("Accepted by the SMS gateway.");
 
   const patientPage = await openPatientLink(page, getSmsInboxAddress("+5511987657001"));
-  await expect(patientPage.getByRole("textbox")).toHaveAccessibleName("Your year of birth");
+  await expect(patientPage.getByRole("textbox")).toHaveAccessibleName(
+    "The patient's year of birth",
+  );
 });
 
 test("the last choice of channels is preselected", async ({ page, account }) => {

@@ -8,8 +8,10 @@ export type ReceivedMail = { to: string; subject: string; text: string };
 export type TestSmtpServer = {
   url: string;
   messages: ReceivedMail[];
-  /** How the server answers RCPT TO. */
-  mode: "accept" | "refuse" | "hang";
+  /** "refuse" (550), "defer" (451) and "hang" apply to RCPT TO. "hold" keeps the reply to a message. */
+  mode: "accept" | "refuse" | "defer" | "hang" | "hold";
+  /** Each sends one reply that was kept. */
+  heldReplies: (() => void)[];
   stop(): Promise<void>;
 };
 
@@ -22,12 +24,15 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     onRcptTo(_address, _session, callback) {
       if (testServer.mode === "accept") callback();
       if (testServer.mode === "refuse") callback(new Error("Mailbox unavailable"));
+      if (testServer.mode === "defer")
+        callback(Object.assign(new Error("Try again later"), { responseCode: 451 }));
     },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
         for (const { address } of session.envelope.rcptTo)
           testServer.messages.push({ to: address, subject, text });
-        callback();
+        if (testServer.mode === "hold") testServer.heldReplies.push(() => callback());
+        else callback();
       }, callback);
     },
   });
@@ -39,6 +44,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     messages: [],
     mode: "accept",
+    heldReplies: [],
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
   return testServer;

@@ -94,6 +94,8 @@ export function setUpTestServer(
     server.smtp.mode = "accept";
     server.smsGateway.handleRequest = null;
     server.pubChem.handleRequest = null;
+    // A 503 pauses the client.
+    server.context.drugFacts = createPubChemClient(server.context.settings.pubChemUrl);
     expect(schemaViolations.splice(0)).toEqual([]);
   });
 

@@ -1,8 +1,10 @@
+import { EventEmitter } from "node:events";
 import swagger from "@fastify/swagger";
 import { errorBodySchema, MAX_JSON_BYTES } from "@rubrica/clinical/common";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./account/routes";
+import { verifyAppSecret } from "./appSecret";
 import { authRoutes } from "./auth/routes";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
@@ -53,7 +55,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
   });
-  const context = { ...dependencies, ownerDb: createDb(dependencies.pool), logger: app.log };
+  const context: ServerContext = {
+    ...dependencies,
+    ownerDb: createDb(dependencies.pool),
+    logger: app.log,
+    events: new EventEmitter(),
+  };
+  await verifyAppSecret(context.ownerDb, context.settings.appSecret);
 
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and generate OpenAPI. The API tests enforce them.
@@ -90,7 +98,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   let worker: Worker | undefined;
   app.addHook("onReady", async () => {
-    worker = await startWorker(context);
+    worker = startWorker(context);
   });
   // A connection that is busy when the drain starts would otherwise idle for 72 seconds.
   app.addHook("preClose", async () => {

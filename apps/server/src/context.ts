@@ -1,3 +1,4 @@
+import type { EventEmitter } from "node:events";
 import type { FastifyBaseLogger } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type pg from "pg";
@@ -24,6 +25,8 @@ export type ServerContext = ServerDependencies & {
   /** Bypasses row-level security. Only for sign-in, public pages, jobs and shared tables. */
   ownerDb: Db;
   logger: FastifyBaseLogger;
+  /** Wakes this process's worker before its next poll. */
+  events: EventEmitter<{ deliveryQueued: [] }>;
 };
 
 export type Routes = FastifyPluginAsyncZod<{ context: ServerContext }>;

@@ -17,6 +17,24 @@ test("PUBLIC_URL loses its trailing slash", () => {
   expect(readSettings(REQUIRED_SETTINGS).publicUrl).toBe("https://rubrica.example");
 });
 
-test("forwarded addresses are not trusted by default", () => {
-  expect(readSettings(REQUIRED_SETTINGS).trustProxy).toBe(false);
+test.each([
+  "https://clinic.example/rubrica",
+  "https://clinic.example/rubrica/",
+  "https://clinic.example?app=rubrica",
+  "https://clinic.example/#rubrica",
+  "https://user:password@clinic.example",
+])("PUBLIC_URL %s is refused", (url) => {
+  expect(() => readSettings({ ...REQUIRED_SETTINGS, PUBLIC_URL: url })).toThrow(
+    /PUBLIC_URL is invalid .*no path/,
+  );
+});
+
+test.each(["UK", "ZZ", "Brazil"])("PHONE_REGION %s is refused", (region) => {
+  expect(() => readSettings({ ...REQUIRED_SETTINGS, PHONE_REGION: region })).toThrow(
+    "PHONE_REGION is invalid",
+  );
+});
+
+test("PHONE_REGION is taken in any letter case", () => {
+  expect(readSettings({ ...REQUIRED_SETTINGS, PHONE_REGION: "pt " }).phoneRegion).toBe("PT");
 });

@@ -1,8 +1,14 @@
+import { phoneRegionSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .regex(
+      /^\w+:\/\/[^/\\?#@]+\/*$/,
+      "Expected an origin with no path, such as https://rubrica.example",
+    ),
   APP_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
@@ -11,9 +17,9 @@ const environmentSchema = z.object({
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PUBCHEM_URL: z.url().default("https://pubchem.ncbi.nlm.nih.gov/rest/pug"),
-  PHONE_REGION: z.string().toUpperCase().length(2).default("BR"),
+  PHONE_REGION: phoneRegionSchema.default("BR"),
   RETENTION_YEARS: z.coerce.number().int().min(1).default(20),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default("loopback"),
 });
 
 export type Settings = {

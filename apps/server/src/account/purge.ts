@@ -103,13 +103,7 @@ async function runForEachAccount(
   accounts: { id: string }[],
   work: (db: Db, professionalId: string) => Promise<void>,
 ): Promise<void> {
-  for (const { id } of accounts) {
-    await ownerDb.transaction().execute(async (db) => {
-      // A large account can exceed the pool's timeout, which is meant for requests.
-      await sql`SET LOCAL statement_timeout = '10min'`.execute(db);
-      await work(db, id);
-    });
-  }
+  for (const { id } of accounts) await ownerDb.transaction().execute((db) => work(db, id));
 }
 
 export async function purgeDueAccounts({ ownerDb, clock }: ServerContext): Promise<void> {

@@ -78,21 +78,31 @@ function buildCodeColumns(
   };
 }
 
-function countSentCode(
+/** Only a code that was sent is counted. The caller stores it afterwards, so no other can be guessed. */
+async function sendCode(
   context: ServerContext,
-  { purpose, email }: ChallengeRequest,
+  request: ChallengeRequest,
+  code: string | null,
 ): Promise<void> {
-  const options = purpose === "sign_in" ? SIGN_IN_CODE_LIMIT : OTHER_CODE_LIMIT;
-  return createRateLimit(context, options).consume(`${purpose}:${email}`);
+  const options = request.purpose === "sign_in" ? SIGN_IN_CODE_LIMIT : OTHER_CODE_LIMIT;
+  const rateLimit = createRateLimit(context, options);
+  const key = `${request.purpose}:${request.email}`;
+  try {
+    await rateLimit.consume(key);
+    await sendChallengeMail(context, request, code);
+  } catch (error) {
+    if (error instanceof ApiError) await rateLimit.refund(key);
+    throw error;
+  }
 }
 
 export async function startChallenge(
   context: ServerContext,
   request: ChallengeRequest,
 ): Promise<Challenge> {
-  await countSentCode(context, request);
   const challengeId = randomUUID();
   const code = request.professionalId || request.signUpDetails ? generateCode() : null;
+  await sendCode(context, request, code);
   await context.ownerDb
     .insertInto("challenges")
     .values({
@@ -105,7 +115,6 @@ export async function startChallenge(
       ...buildCodeColumns(context, challengeId, code),
     })
     .execute();
-  await sendChallengeMail(context, request, code);
   return { challengeId };
 }
 
@@ -122,14 +131,13 @@ export async function renewChallenge(context: ServerContext, challengeId: string
     throw createConflictError("attempt_ended", "This attempt has ended. Go back and start again.");
   }
 
-  await countSentCode(context, challenge);
   const code = challenge.code_hash ? generateCode() : null;
+  await sendCode(context, challenge, code);
   await context.ownerDb
     .updateTable("challenges")
     .set(buildCodeColumns(context, challengeId, code))
     .where("id", "=", challengeId)
     .execute();
-  await sendChallengeMail(context, challenge, code);
 }
 
 function isUnusedOrRetried(requestKeyHash: Buffer): Expression<boolean> {

@@ -8,10 +8,12 @@ import type { MedicineTables } from "../medicines/tables";
 import type { PatientTables } from "../patients/tables";
 import type { TemplateTables } from "../templates/tables";
 
-type IdempotencyTables = {
+type SystemTables = {
+  app_secret: { fingerprint: Buffer };
   idempotency_keys: {
     professional_id: string;
     request_hash: Buffer;
+    body_hash: Buffer | null;
     response: string | null;
     created_at: Date;
   };
@@ -22,9 +24,9 @@ export type Database = AccountTables &
   DeliveryTables &
   DocumentTables &
   HistoryTables &
-  IdempotencyTables &
   MedicineTables &
   PatientTables &
+  SystemTables &
   TemplateTables;
 
 export type Db = Kysely<Database>;

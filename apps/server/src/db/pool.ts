@@ -5,7 +5,11 @@ import pg from "pg";
 const STATEMENT_TIMEOUT_MS = 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** How long after `statement_timeout` a connection with no reply counts as dead. */
+const REPLY_MARGIN_MS = 2000;
+
+/** Frees the locks of a transaction whose connection went silent. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 
 // The default parser converts a date to local midnight, which shifts it between time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -18,11 +22,14 @@ pg.defaults.user ??= userInfo().username;
 function ignoreConnectionError(): void {}
 
 export function createPool(databaseUrl: string, overrides: pg.PoolConfig = {}): pg.Pool {
+  const statementTimeoutMs = overrides.statement_timeout ?? STATEMENT_TIMEOUT_MS;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: "rubrica",
     pipeline: true,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // In pipeline mode, this timeout also destroys the connection, so that it leaves the pool.
+    query_timeout: statementTimeoutMs ? statementTimeoutMs + REPLY_MARGIN_MS : undefined,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     ...overrides,

@@ -1,9 +1,12 @@
 import { proseSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
+import { getRetryAfterSeconds } from "../http/retryAfter";
 import type { DrugFactsSource } from "./drugFactsSource";
 
 const PROPERTIES_OPERATION = "property/MolecularFormula,MolecularWeight,IUPACName";
-const MAX_RETRY_AFTER_SECONDS = 300;
+const BUSY_STATUS_CODES = [429, 503];
+const DEFAULT_PAUSE_SECONDS = 60;
+const MAX_PAUSE_SECONDS = 3600;
 
 // A name can match several compounds, best first. PubChem omits a property that it lacks.
 const propertiesResponseSchema = z.object({
@@ -28,9 +31,9 @@ const synonymsResponseSchema = z.object({
 export function createPubChemClient(baseUrl: string): DrugFactsSource {
   let earliestRequestTimeMs = 0;
 
-  function applyRetryAfter(response: Response): void {
-    const seconds = Math.min(Number(response.headers.get("retry-after")), MAX_RETRY_AFTER_SECONDS);
-    if (seconds > 0) earliestRequestTimeMs = performance.now() + seconds * 1000;
+  function pauseRequests(response: Response): void {
+    const seconds = getRetryAfterSeconds(response) || DEFAULT_PAUSE_SECONDS;
+    earliestRequestTimeMs = performance.now() + Math.min(seconds, MAX_PAUSE_SECONDS) * 1000;
   }
 
   async function fetchJson(
@@ -44,7 +47,7 @@ export function createPubChemClient(baseUrl: string): DrugFactsSource {
     try {
       const response = await fetch(`${baseUrl.replace(/\/+$/, "")}/${path}`, { signal });
       if (response.ok) return await response.json();
-      applyRetryAfter(response);
+      if (BUSY_STATUS_CODES.includes(response.status)) pauseRequests(response);
       await response.body?.cancel();
       return null;
     } catch {

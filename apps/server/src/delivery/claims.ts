@@ -1,11 +1,15 @@
 import type { Language } from "@rubrica/clinical/common";
 import type { Channel } from "@rubrica/clinical/deliveries";
-import { subSeconds } from "date-fns/subSeconds";
-import { sql, type RawBuilder } from "kysely";
-import type { ServerContext } from "../context";
+import { sql } from "kysely";
+import type { Db } from "../db/database";
 
-/** Longer than the providers' timeouts. With the sweep's one-minute period, under two minutes. */
-const CLAIM_TIMEOUT_SECONDS = 45;
+// Claims and retries use the database's clock, which every server shares.
+
+/** A literal, so that the planner can use the partial indexes. */
+const IS_QUEUED = sql<boolean>`deliveries.status = 'queued'`;
+
+/** Longer than a provider's connection and reply timeouts together. */
+const HAS_EXPIRED_CLAIM = sql<boolean>`claimed_at < now() - interval '60 seconds'`;
 
 export type ClaimedDelivery = {
   id: string;
@@ -16,50 +20,64 @@ export type ClaimedDelivery = {
   professionalName: string;
   language: Language;
   isCorrection: boolean;
+  claimedAt: Date;
+  secondsSinceFirstAttempt: number;
 };
 
-function buildClaimableCondition(now: Date): RawBuilder<boolean> {
-  // The status is a literal, so that the planner can use the partial index.
-  return sql`deliveries.status = 'queued'
-    AND (claimed_at IS NULL OR claimed_at < ${subSeconds(now, CLAIM_TIMEOUT_SECONDS)})`;
-}
-
-/** Resolves to undefined when the delivery has ended or another worker is sending it. */
-export function claimDelivery(
-  { ownerDb, clock }: ServerContext,
-  deliveryId: string,
-): Promise<ClaimedDelivery | undefined> {
-  const now = clock.now();
-  return ownerDb
+/** Claims the oldest delivery of `channel` that is due and that no worker is sending. */
+export function claimNextDelivery(db: Db, channel: Channel): Promise<ClaimedDelivery | undefined> {
+  const nextId = db
+    .selectFrom("deliveries")
+    .select("id")
+    .where(IS_QUEUED)
+    .where("channel", "=", channel)
+    .where("claimed_at", "is", null)
+    .where("next_attempt_at", "<=", sql<Date>`now()`)
+    .orderBy("next_attempt_at")
+    .limit(1)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return db
     .updateTable("deliveries")
     .from("documents")
-    .set({ claimed_at: now })
+    .set({ claimed_at: sql`now()`, first_attempt_at: sql`coalesce(first_attempt_at, now())` })
     .whereRef("documents.professional_id", "=", "deliveries.professional_id")
     .whereRef("documents.id", "=", "deliveries.document_id")
-    .where("deliveries.id", "=", deliveryId)
-    .where(buildClaimableCondition(now))
+    .where("deliveries.id", "=", nextId)
+    .where(IS_QUEUED)
     .returning([
       "deliveries.id",
       "deliveries.professional_id as professionalId",
       "document_id as documentId",
       "channel",
       "destination",
+      sql<Date>`claimed_at`.as("claimedAt"),
       sql<string>`printout -> 'issuer' ->> 'name'`.as("professionalName"),
       sql<Language>`printout ->> 'language'`.as("language"),
       sql<boolean>`replaces_id IS NOT NULL`.as("isCorrection"),
+      sql<number>`date_part('epoch', now() - first_attempt_at)`.as("secondsSinceFirstAttempt"),
     ])
     .executeTakeFirst();
 }
 
-export async function listClaimableDeliveryIds({
-  ownerDb,
-  clock,
-}: ServerContext): Promise<string[]> {
-  const rows = await ownerDb
+export async function listExpiredClaims(db: Db): Promise<string[]> {
+  const rows = await db
     .selectFrom("deliveries")
     .select("id")
-    .where(buildClaimableCondition(clock.now()))
-    .orderBy("created_at")
+    .where(IS_QUEUED)
+    .where(HAS_EXPIRED_CLAIM)
     .execute();
   return rows.map(({ id }) => id);
+}
+
+/** Those of `deliveryIds` whose claim is still expired become claimable again. */
+export async function releaseExpiredClaims(db: Db, deliveryIds: string[]): Promise<void> {
+  if (deliveryIds.length === 0) return;
+  await db
+    .updateTable("deliveries")
+    .set({ claimed_at: null })
+    .where("id", "in", deliveryIds)
+    .where(IS_QUEUED)
+    .where(HAS_EXPIRED_CLAIM)
+    .execute();
 }

@@ -24,10 +24,13 @@ export const deliveryRoutes: Routes = async (app, { context }) => {
         response: { 200: documentSchema },
       },
     },
-    (request) =>
-      request.runOnceAsTenant((tenant) =>
+    async (request) => {
+      const document = await request.runOnceAsTenant((tenant) =>
         sendDocument(tenant, context, request.params.id, request.body.channels),
-      ),
+      );
+      context.events.emit("deliveryQueued");
+      return document;
+    },
   );
 
   app.get(

@@ -11,11 +11,10 @@ import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
 import { getDocument, lockDocument } from "../documents/queries";
 import { ApiError, createConflictError, createValidationError } from "../http/errors";
-import { hashToken } from "../http/tokens";
 import { lockPatient } from "../patients/queries";
-import { enqueueDelivery } from "./jobs";
-import { deriveLinkToken } from "./links";
+import { deriveLinkHash } from "./links";
 import { listDeliveries } from "./queries";
+import { resetWrongAnswers } from "./wrongAnswers";
 
 function assertSendable({ status }: ClinicalDocument): void {
   if (status === "draft")
@@ -47,7 +46,7 @@ async function allocateSendIndex(tenant: Tenant, documentId: string): Promise<nu
   return sends.length;
 }
 
-/** Queues one delivery for each channel. Each row commits together with its job. */
+/** Queues one delivery for each channel. */
 export async function sendDocument(
   tenant: Tenant,
   { settings, sms }: ServerContext,
@@ -61,6 +60,7 @@ export async function sendDocument(
   const document = await lockDocument(tenant, documentId);
   assertSendable(document);
   const sendIndex = await allocateSendIndex(tenant, documentId);
+  await resetWrongAnswers(tenant, patient.id);
 
   for (const channel of new Set(channels)) {
     const { destination, problem } = resolveChannelTarget(channel, patient, sms !== null);
@@ -76,12 +76,11 @@ export async function sendDocument(
         send_index: sendIndex,
         channel,
         destination,
-        link_hash: hashToken(deriveLinkToken(id, settings.appSecret)),
+        link_hash: deriveLinkHash(id, settings.appSecret),
         created_at: tenant.now,
         last_event_at: tenant.now,
       })
       .execute();
-    await enqueueDelivery(tenant.db, id);
   }
   return { ...document, deliveries: await listDeliveries(tenant, documentId) };
 }

@@ -11,11 +11,14 @@ export type DeliveryTables = {
     channel: Channel;
     destination: string;
     status: Generated<Delivery["status"]>;
+    failure_reason: Delivery["failureReason"];
     error: string | null;
     link_hash: Buffer;
     link_status: Generated<Delivery["linkStatus"]>;
     wrong_answer_count: Generated<number>;
-    /** When a worker last started sending. */
+    next_attempt_at: Generated<Date>;
+    first_attempt_at: Date | null;
+    /** When a worker started sending. Null while the delivery waits for an attempt. */
     claimed_at: Date | null;
     opened_at: Date | null;
     created_at: Date;

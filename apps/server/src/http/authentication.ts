@@ -33,10 +33,7 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   });
 
   app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work) {
-    const idempotencyKey = this.headers["idempotency-key"];
-    if (!idempotencyKey) return this.runAsTenant(work);
-    const requestHash = hashToken(`${this.url} ${idempotencyKey}`);
-    return this.runAsTenant((tenant) => runIdempotently(tenant, requestHash, work));
+    return this.runAsTenant((tenant) => runIdempotently(tenant, this, work));
   });
 
   app.addHook("onRoute", (route) => {

@@ -8,6 +8,8 @@ type RateLimitOptions = { name: string; maxCount: number; windowSeconds: number;
 export type RateLimit = {
   /** Counts one attempt, and throws a 429 past `maxCount`. */
   consume(key: string): Promise<void>;
+  /** Takes back one counted attempt. */
+  refund(key: string): Promise<void>;
   reset(key: string): Promise<void>;
 };
 
@@ -39,6 +41,9 @@ export function createRateLimit(context: ServerContext, options: RateLimitOption
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new ApiError(429, { code: "too_many_requests", message: options.message });
       }
+    },
+    async refund(key) {
+      await limiter.reward(hashKey(key));
     },
     async reset(key) {
       await limiter.delete(hashKey(key));

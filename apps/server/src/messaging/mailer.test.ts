@@ -2,7 +2,9 @@ import { createTransport } from "nodemailer";
 import { expect, test, vi } from "vitest";
 import { createSmtpMailer } from "./mailer";
 
-vi.mock("nodemailer", () => ({ createTransport: vi.fn() }));
+vi.mock("nodemailer", () => ({
+  createTransport: vi.fn(() => ({ use: () => ({ sendMail: async () => {} }) })),
+}));
 
 test.each([
   ["smtp://mail.example:587", true],
@@ -11,8 +13,9 @@ test.each([
   ["smtp://localhost:1025", false],
   ["smtp://127.0.0.1:1025", false],
   ["smtp://[::1]:1025", false],
-])("for %s, requireTLS is %s", (smtpUrl, requireTLS) => {
-  createSmtpMailer(smtpUrl, "no-reply@rubrica.example");
+])("for %s, requireTLS is %s", async (smtpUrl, requireTLS) => {
+  const mailer = createSmtpMailer(smtpUrl, "no-reply@rubrica.example");
+  await mailer.send({ to: "ana@example.test", subject: "Subject", text: "Text" });
   expect(createTransport).toHaveBeenLastCalledWith(
     expect.objectContaining({ requireTLS, ignoreTLS: !requireTLS }),
   );

@@ -1,12 +1,27 @@
-import { createTransport } from "nodemailer";
+import { createTransport, type NodemailerError } from "nodemailer";
+import { SendError } from "./sendError";
 
 export type MailMessage = { to: string; subject: string; text: string };
 
-/** `send` resolves when the mail server accepts the message, and rejects with its error. */
+/** `send` resolves when the mail server accepts the message, and otherwise rejects with a `SendError`. */
 export type Mailer = { send(message: MailMessage): Promise<void> };
 
-const SMTP_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const REPLY_TIMEOUT_MS = 30_000;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|::1)$/;
+
+function toSendError(error: NodemailerError, isTransmitted: boolean): SendError {
+  const { message, code, responseCode, permanent } = error;
+  if (responseCode) {
+    const reason = permanent ? "refused" : "unavailable";
+    return new SendError(message, { reason, code: responseCode });
+  }
+  if (!isTransmitted) return new SendError(message, { reason: "unavailable", code });
+  return new SendError(`No reply to the message, which may have arrived (${message})`, {
+    reason: "unconfirmed",
+    code,
+  });
+}
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const url = new URL(smtpUrl);
@@ -14,7 +29,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const isLoopback = LOOPBACK_HOST.test(host);
 
   // Explicit options, because nodemailer lets a URL's query string override `requireTLS`.
-  const transport = createTransport({
+  const transportOptions = {
     host,
     port: url.port ? Number(url.port) : undefined,
     secure: url.protocol === "smtps:",
@@ -23,14 +38,25 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+    dnsTimeout: CONNECTION_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
+  };
 
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+      // A timeout does not name its SMTP stage, but the message is read only once DATA is accepted.
+      let isTransmitted = false;
+      const transport = createTransport(transportOptions).use("stream", (mail, done) => {
+        mail.message?.processFunc((stream) => stream.once("end", () => (isTransmitted = true)));
+        done();
+      });
+      await transport
+        .sendMail({ from, to: { name: "", address: to }, subject, text })
+        .catch((error: NodemailerError) => {
+          throw toSendError(error, isTransmitted);
+        });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from "vitest";
+import { findFreePort } from "../../../../test/support/freePort";
 import { startHttpStub } from "../../../../test/support/httpStub";
 import { createGatewaySmsSender } from "./smsSender";
 
@@ -23,8 +24,44 @@ test("a redirect is not acceptance", async () => {
   await expect(sender.send(MESSAGE)).rejects.toThrow("HTTP 302");
 });
 
-test("a dropped connection rejects with a message that names the gateway", async () => {
+test.each([
+  [400, "refused"],
+  [401, "refused"],
+  [408, "unavailable"],
+  [429, "unavailable"],
+  [502, "unavailable"],
+])("HTTP %i is %s", async (statusCode, reason) => {
+  const { gateway, sender } = await startGateway();
+  gateway.handleRequest = (_request, response) => response.writeHead(statusCode).end();
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({ details: { reason } });
+});
+
+test("a proxy's error page is reduced to its status", async () => {
+  const { gateway, sender } = await startGateway();
+  gateway.handleRequest = (_request, response) =>
+    response.writeHead(502).end("<html><head><title>502 Bad Gateway</title></head></html>");
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({
+    message: "SMS gateway returned HTTP 502: Bad Gateway",
+  });
+});
+
+test("Retry-After may be a date", async () => {
+  const { gateway, sender } = await startGateway();
+  const retryAfter = new Date(Date.now() + 3_600_000).toUTCString();
+  gateway.handleRequest = (_request, response) =>
+    response.writeHead(429, { "retry-after": retryAfter }).end();
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({
+    details: { retryAfterSeconds: expect.closeTo(3600, -2) },
+  });
+});
+
+test("a refused connection is unavailable", async () => {
+  const sender = createGatewaySmsSender(`http://127.0.0.1:${await findFreePort()}`, undefined);
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({ details: { reason: "unavailable" } });
+});
+
+test("a connection that drops after the request is unconfirmed", async () => {
   const { gateway, sender } = await startGateway();
   gateway.handleRequest = (_request, response) => response.destroy();
-  await expect(sender.send(MESSAGE)).rejects.toThrow("The SMS gateway did not answer.");
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({ details: { reason: "unconfirmed" } });
 });

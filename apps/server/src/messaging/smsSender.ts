@@ -1,9 +1,36 @@
+import { getRetryAfterSeconds } from "../http/retryAfter";
+import { SendError } from "./sendError";
+
 export type SmsMessage = { to: string; text: string };
 
-/** `send` resolves when the gateway accepts the message, and rejects with its error. */
+/** `send` resolves when the gateway accepts the message, and otherwise rejects with a `SendError`. */
 export type SmsSender = { send(message: SmsMessage): Promise<void> };
 
-const GATEWAY_TIMEOUT_MS = 10_000;
+const GATEWAY_TIMEOUT_MS = 30_000;
+
+/** The errors of `fetch` that occur on an open connection, once the request may have been read. */
+const UNCONFIRMED_ERROR_CODE = /^(TimeoutError|UND_ERR_SOCKET|ECONNRESET|HPE_)/;
+
+function createNetworkError(error: Error): SendError {
+  const code = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? error.name;
+  if (UNCONFIRMED_ERROR_CODE.test(code)) {
+    const message = `No reply to the request, which may have arrived (${code})`;
+    return new SendError(message, { reason: "unconfirmed", code });
+  }
+  return new SendError(`SMS gateway is unreachable (${code})`, { reason: "unavailable", code });
+}
+
+async function createResponseError(response: Response): Promise<SendError> {
+  const { status, statusText } = response;
+  const body = await response.text().catch(() => "");
+  // A proxy's error page only repeats the status.
+  const detail = /^\s*(<!doctype|<html|$)/i.test(body) ? statusText : body;
+  return new SendError(`SMS gateway returned HTTP ${status}: ${detail}`, {
+    reason: status >= 500 || status === 408 || status === 429 ? "unavailable" : "refused",
+    code: status,
+    retryAfterSeconds: getRetryAfterSeconds(response),
+  });
+}
 
 export function createGatewaySmsSender(gatewayUrl: string, token: string | undefined): SmsSender {
   return {
@@ -18,13 +45,12 @@ export function createGatewaySmsSender(gatewayUrl: string, token: string | undef
         // Following a redirect would turn the POST into a GET and report false acceptance.
         redirect: "manual",
         signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
-      }).catch((cause: unknown) => {
-        // The delivery log shows this message, and the one from `fetch` is only "fetch failed".
-        throw new Error("The SMS gateway did not answer.", { cause });
+      }).catch((error: Error) => {
+        throw createNetworkError(error);
       });
-      if (response.ok) return response.body?.cancel();
-
-      throw new Error(`SMS gateway returned HTTP ${response.status}: ${await response.text()}`);
+      if (!response.ok) throw await createResponseError(response);
+      // The status is the acceptance, even if the body breaks off.
+      await response.body?.cancel().catch(() => {});
     },
   };
 }

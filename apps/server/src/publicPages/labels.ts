@@ -4,8 +4,8 @@ const ENGLISH_LABELS = {
   identityTitle: "Confirm that it is you",
   sentYouADocument: "sent you a document. Answer one question to open it.",
   questions: {
-    email: "Your year of birth, or the last 4 digits of your phone number",
-    sms: "Your year of birth",
+    birthYearOrPhone: "The patient's year of birth, or the last 4 digits of their phone number",
+    birthYear: "The patient's year of birth",
   },
   guardianHint: "If the document is for someone in your care, answer for them.",
   answerProblems: {
@@ -77,8 +77,9 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     identityTitle: "Confirme que é você",
     sentYouADocument: "enviou um documento para você. Responda a uma pergunta para abri-lo.",
     questions: {
-      email: "Seu ano de nascimento ou os 4 últimos dígitos do seu telefone",
-      sms: "Seu ano de nascimento",
+      birthYearOrPhone:
+        "Ano de nascimento do paciente ou os 4 últimos dígitos do telefone cadastrado",
+      birthYear: "Ano de nascimento do paciente",
     },
     guardianHint: "Se o documento é de alguém sob seus cuidados, use os dados dessa pessoa.",
     answerProblems: {

@@ -1,5 +1,4 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
-import { MAX_WRONG_ANSWER_COUNT } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice } from "@rubrica/clinical/printouts";
 import type { Tenant } from "../db/tenantScope";
@@ -10,14 +9,14 @@ import { PAGE_LABELS } from "./labels";
 import type { AnswerProblem, Link } from "./linkAccess";
 import { DOCUMENT_PAGE_STYLESHEET } from "./stylesheets";
 
-const PROBLEM_STATUS_CODES: Record<AnswerProblem, number> = { wrong: 403, malformed: 422 };
+const PROBLEM_STATUS_CODES: Record<AnswerProblem["type"], number> = { wrong: 403, malformed: 422 };
 
 function buildQuestionPage(link: Link, problem: AnswerProblem | null): PublicPage {
   const labels = PAGE_LABELS[link.language];
-  const remainingCount = MAX_WRONG_ANSWER_COUNT - link.wrongAnswerCount;
   const error =
-    problem && `${labels.answerProblems[problem]} ${labels.remainingAttempts}: ${remainingCount}.`;
-  const statusCode = problem ? PROBLEM_STATUS_CODES[problem] : 200;
+    problem &&
+    `${labels.answerProblems[problem.type]} ${labels.remainingAttempts}: ${problem.remainingCount}.`;
+  const statusCode = problem ? PROBLEM_STATUS_CODES[problem.type] : 200;
   return buildCardPage(
     { statusCode, language: link.language, title: labels.identityTitle },
     <form method="post">
@@ -27,7 +26,7 @@ function buildQuestionPage(link: Link, problem: AnswerProblem | null): PublicPag
       <Field
         name="answer"
         inputMode="numeric"
-        label={labels.questions[link.channel]}
+        label={labels.questions[link.acceptsPhoneDigits ? "birthYearOrPhone" : "birthYear"]}
         error={error}
       />
       <button>{labels.openDocument}</button>

@@ -1,8 +1,18 @@
-import { parsePhoneNumberFromString, type CountryCode } from "libphonenumber-js/max";
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from "libphonenumber-js/max";
 import { z } from "zod";
 import { lineSchema } from "./text";
 
 export const INVALID_PHONE_MESSAGE = "Enter a valid phone number, with its area code.";
+
+export const phoneRegionSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(isSupportedCountry, "Expected an ISO 3166 country code, such as BR");
 
 export const emailSchema = lineSchema
   // An address pasted from a chat or a contact card can carry invisible formatting characters.

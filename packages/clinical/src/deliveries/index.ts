@@ -1,3 +1,4 @@
 export * from "./channels";
 export * from "./delivery";
 export * from "./events";
+export * from "./failures";

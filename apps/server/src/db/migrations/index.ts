@@ -8,6 +8,8 @@ import { historyScript } from "./007History";
 import { medicinesScript } from "./008Medicines";
 import { decisionSupportScript } from "./009DecisionSupport";
 import { searchKeysScript } from "./010SearchKeys";
+import { deliveryQueueScript } from "./011DeliveryQueue";
+import { fingerprintsScript } from "./012Fingerprints";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -21,4 +23,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "008_medicines": medicinesScript,
   "009_decision_support": decisionSupportScript,
   "010_search_keys": searchKeysScript,
+  "011_delivery_queue": deliveryQueueScript,
+  "012_fingerprints": fingerprintsScript,
 };

@@ -1,5 +1,6 @@
 import {
   CHANNEL_LABELS,
+  describeFailure,
   formatDestination,
   MAX_WRONG_ANSWER_COUNT,
   type Channel,
@@ -22,10 +23,11 @@ const CHANNEL_ICONS: Record<Channel, IconName> = {
   sms: "chatbubble-outline",
 };
 
-const STATUS_BADGES: Record<Delivery["status"], { label: string; tone: Tone }> = {
+const STATUS_BADGES: Record<Delivery["status"] | "unconfirmed", { label: string; tone: Tone }> = {
   queued: { label: "Sending", tone: "warning" },
   delivered: { label: "Delivered", tone: "success" },
   failed: { label: "Failed", tone: "danger" },
+  unconfirmed: { label: "Not confirmed", tone: "warning" },
 };
 
 const ACCEPTANCE_NOTES: Record<Channel, string> = {
@@ -41,13 +43,15 @@ const LINK_NOTES = {
 function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
   const { utcOffsetMinutes } = useProfessional();
   const { channel, destination, status, error, linkStatus, createdAt, openedAt } = delivery;
+  const isUnconfirmed = delivery.failureReason === "unconfirmed";
+  const badge = STATUS_BADGES[isUnconfirmed ? "unconfirmed" : status];
   return (
     <Row role="listitem" alignTop>
-      <IconTile icon={CHANNEL_ICONS[channel]} tone={STATUS_BADGES[status].tone} size={36} />
+      <IconTile icon={CHANNEL_ICONS[channel]} tone={badge.tone} size={36} />
       <View style={styles.details}>
         <Row wrap style={styles.heading}>
           <AppText variant="bodyStrong">{CHANNEL_LABELS[channel]}</AppText>
-          <Badge {...STATUS_BADGES[status]} />
+          <Badge {...badge} />
         </Row>
         <AppText variant="secondary" color="text">
           {formatDestination(channel, destination)}
@@ -56,11 +60,14 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
         {status === "delivered" && (
           <AppText variant="secondary">{ACCEPTANCE_NOTES[channel]}</AppText>
         )}
-        {error ? (
-          <AppText variant="secondary" color="danger">
-            {error}
-          </AppText>
-        ) : null}
+        {status === "failed" && (
+          <>
+            <AppText variant="label" color={isUnconfirmed ? "warning" : "danger"}>
+              {describeFailure(delivery)}
+            </AppText>
+            <AppText variant="secondary">{error}</AppText>
+          </>
+        )}
         {openedAt ? (
           <AppText variant="label" color="success">
             Opened on {formatTimestamp(openedAt, utcOffsetMinutes)}

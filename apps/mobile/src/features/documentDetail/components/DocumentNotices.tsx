@@ -1,10 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
-import { CHANNEL_LABELS, listUnusableDeliveries } from "@rubrica/clinical/deliveries";
+import {
+  CHANNEL_LABELS,
+  describeFailure,
+  listUnusableDeliveries,
+  type Delivery,
+} from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import type { MainNavigation } from "../../../types/navigation";
+
+function DeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
+  const channelLabel = CHANNEL_LABELS[delivery.channel];
+  if (delivery.status !== "failed") {
+    return (
+      <AlertCard
+        tone="warning"
+        title={`${channelLabel} link no longer opens`}
+        message="Resend the document to give the patient a new link."
+      />
+    );
+  }
+  const message = describeFailure(delivery);
+  return delivery.failureReason === "unconfirmed" ? (
+    <AlertCard tone="warning" title={`${channelLabel} not confirmed`} message={message} />
+  ) : (
+    <AlertCard tone="danger" title={`${channelLabel} did not go out`} message={message} />
+  );
+}
 
 type Props = { document: ClinicalDocument };
 
@@ -28,21 +52,7 @@ export function DocumentNotices({ document }: Props): ReactElement | ReactElemen
     );
   }
 
-  return listUnusableDeliveries(deliveries).map(({ id, channel, error }) =>
-    error ? (
-      <AlertCard
-        key={id}
-        tone="danger"
-        title={`${CHANNEL_LABELS[channel]} did not go out`}
-        message={error}
-      />
-    ) : (
-      <AlertCard
-        key={id}
-        tone="warning"
-        title={`${CHANNEL_LABELS[channel]} link no longer opens`}
-        message="Resend the document to give the patient a new link."
-      />
-    ),
-  );
+  return listUnusableDeliveries(deliveries).map((delivery) => (
+    <DeliveryNotice key={delivery.id} delivery={delivery} />
+  ));
 }

@@ -1,0 +1,18 @@
+import type { FailureReason } from "@rubrica/clinical/deliveries";
+
+type SendErrorDetails = {
+  reason: FailureReason;
+  /** The SMTP reply code, HTTP status or system error code. Unlike `message`, it is safe to log. */
+  code?: string | number;
+  retryAfterSeconds?: number;
+};
+
+/** A message that its provider did not accept. `message` is the provider's error. */
+export class SendError extends Error {
+  constructor(
+    message: string,
+    readonly details: SendErrorDetails,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, test } from "vitest";
+import { setUpIssuedDocument } from "../support/deliveries";
+import { createDraft, createPatient } from "../support/records";
+import { createProtocol } from "../support/templateRecords";
+import { setUpTestServer } from "../support/testServer";
+
+const server = setUpTestServer();
+
+async function setUpTwoPatients() {
+  const records = await setUpIssuedDocument(server);
+  const headers = { "idempotency-key": randomUUID() };
+  return {
+    ...records,
+    otherPatient: await createPatient(records.account, { name: "Bruno Teste" }),
+    postWithKey: (url: string, body: object) => records.account.request("POST", url, body, headers),
+  };
+}
+
+describe("a reused Idempotency-Key", () => {
+  test("does not return one patient's protocol drafts for another", async () => {
+    const { account, patient, otherPatient, postWithKey } = await setUpTwoPatients();
+    const url = `/protocols/${(await createProtocol(account)).id}/apply`;
+    await postWithKey(url, { patientId: patient.id });
+    expect(await postWithKey(url, { patientId: otherPatient.id })).toMatchObject({
+      status: 409,
+      body: { code: "idempotency_key_in_use" },
+    });
+  });
+
+  test.each([
+    ["send", { channels: ["email"] }, { channels: ["sms"] }],
+    ["cancel", { reason: "Wrong dose" }, { reason: "Wrong patient" }],
+  ])("is refused for %s with another body", async (action, body, otherBody) => {
+    const { document, postWithKey } = await setUpTwoPatients();
+    const url = `/documents/${document.id}/${action}`;
+    await postWithKey(url, body);
+    expect((await postWithKey(url, otherBody)).body).toMatchObject({
+      code: "idempotency_key_in_use",
+    });
+  });
+
+  test("returns the issued document when the retry is signed another way", async () => {
+    const { account, patient, postWithKey } = await setUpTwoPatients();
+    const { signingSecret } = await account.post("/me/signing-secret", { pin: account.pin });
+    const url = `/documents/${(await createDraft(account, patient.id)).id}`;
+    const { fingerprint } = await account.get(`${url}/preview`);
+    const { body } = await postWithKey(`${url}/issue`, { fingerprint, signingSecret });
+    expect(await postWithKey(`${url}/issue`, { pin: account.pin, fingerprint })).toMatchObject({
+      status: 200,
+      body,
+    });
+  });
+});
