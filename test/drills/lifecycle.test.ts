@@ -26,10 +26,15 @@ async function startBlockedRequest(serverUrl: string) {
   return { response, releaseLock, sendRequest };
 }
 
-test("a missing setting stops the start, by name", async () => {
-  const start = startReleaseServer({ ...cluster.environment, SMTP_URL: "" }, await findFreePort());
+test.each([
+  [{ SMTP_URL: "" }, "SMTP_URL is not set"],
+  [{ PUBLIC_URL: "https://clinic.example/rubrica" }, "PUBLIC_URL is invalid"],
+  [{ PHONE_REGION: "UK" }, "PHONE_REGION is invalid"],
+  [{ APP_SECRET: "x".repeat(32) }, "APP_SECRET is not the secret of this database"],
+])("%j stops the start, by name", async (settings, expectedMessage) => {
+  const start = startReleaseServer({ ...cluster.environment, ...settings }, await findFreePort());
 
-  await expect(start).rejects.toThrow("SMTP_URL is not set");
+  await expect(start).rejects.toThrow(expectedMessage);
 });
 
 test("SIGTERM lets a request in flight finish, then exits cleanly", async () => {

@@ -22,7 +22,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo(_address, _session, callback) {
-      if (testServer.mode === "accept") callback();
+      if (testServer.mode === "accept" || testServer.mode === "hold") callback();
       if (testServer.mode === "refuse") callback(new Error("Mailbox unavailable"));
       if (testServer.mode === "defer")
         callback(Object.assign(new Error("Try again later"), { responseCode: 451 }));

@@ -1,12 +1,25 @@
 import { expect } from "vitest";
 import type { Cluster } from "./cluster";
 
-/** Blocks every write for the patient until the returned function is called. */
-export async function holdPatientLock(cluster: Cluster, patientId: string): Promise<() => void> {
+/** Keeps the locks of `statement` until the returned function is called. */
+async function holdLock(
+  cluster: Cluster,
+  statement: string,
+  values?: string[],
+): Promise<() => void> {
   const client = await cluster.pool.connect();
   await client.query("BEGIN");
-  await client.query("SELECT FROM patients WHERE id = $1 FOR UPDATE", [patientId]);
+  await client.query(statement, values);
   return () => client.release(true);
+}
+
+/** Blocks every write for the patient. */
+export function holdPatientLock(cluster: Cluster, patientId: string): Promise<() => void> {
+  return holdLock(cluster, "SELECT FROM patients WHERE id = $1 FOR UPDATE", [patientId]);
+}
+
+export function holdTableLock(cluster: Cluster, tableName: string): Promise<() => void> {
+  return holdLock(cluster, `LOCK TABLE ${tableName}`);
 }
 
 export async function waitForBlockedQueries(
