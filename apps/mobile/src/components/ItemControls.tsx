@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "./ConfirmSheet";
+import type { ReactElement } from "react";
 import { IconButton } from "./IconButton";
+import { RemoveButton, type RemovalQuestion } from "./RemoveButton";
 import { Row } from "./Row";
 
 type Props<Item> = {
@@ -8,8 +8,7 @@ type Props<Item> = {
   index: number;
   /** Completes "Move … up" and "Remove …". */
   itemName: string;
-  /** Asked before removal. Omit it for an item that holds nothing typed. */
-  removalQuestion?: { title: string; message: string };
+  removalQuestion?: RemovalQuestion;
   onChange: (items: Item[]) => void;
 };
 
@@ -21,13 +20,6 @@ export function ItemControls<Item>({
   removalQuestion,
   onChange,
 }: Props<Item>): ReactElement {
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-
-  function removeItem(): void {
-    setIsConfirmingRemoval(false);
-    onChange(items.filter((_item, itemIndex) => itemIndex !== index));
-  }
-
   function moveItem(targetIndex: number): void {
     const reordered = [...items];
     reordered.splice(targetIndex, 0, ...reordered.splice(index, 1));
@@ -54,22 +46,11 @@ export function ItemControls<Item>({
           />
         </>
       )}
-      <IconButton
-        icon="trash-outline"
-        tone="danger"
-        label={`Remove ${itemName}`}
-        onPress={removalQuestion ? () => setIsConfirmingRemoval(true) : removeItem}
+      <RemoveButton
+        itemName={itemName}
+        question={removalQuestion}
+        onRemove={() => onChange(items.filter((_item, itemIndex) => itemIndex !== index))}
       />
-      {isConfirmingRemoval && removalQuestion && (
-        <ConfirmSheet
-          {...removalQuestion}
-          isDestructive
-          confirmLabel="Remove"
-          cancelLabel="Keep"
-          onConfirm={removeItem}
-          onClose={() => setIsConfirmingRemoval(false)}
-        />
-      )}
     </Row>
   );
 }

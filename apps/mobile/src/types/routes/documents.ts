@@ -1,4 +1,5 @@
 import type { Channel } from "@rubrica/clinical/deliveries";
+import type { DocumentType } from "@rubrica/clinical/documents";
 
 export type DocumentRoutes = {
   DocumentDetail: { documentId: string };
@@ -8,5 +9,5 @@ export type DocumentRoutes = {
     label: string;
     failedChannels: Channel[];
   };
-  CancelDocument: { documentId: string; label: string; patientName: string };
+  CancelDocument: { documentId: string; type: DocumentType; label: string; patientName: string };
 };

@@ -36,6 +36,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
     onClose();
     navigation.navigate("CancelDocument", {
       documentId: document.id,
+      type: document.type,
       label: document.label,
       patientName: document.patientName,
     });
