@@ -2,8 +2,8 @@ import { EMAIL_CODE_LIFETIME_MINUTES } from "@rubrica/clinical/accounts";
 import type { ChallengePurpose } from "../account/tables";
 import type { ServerContext } from "../context";
 import { ApiError } from "../http/errors";
-import { describeErrorForLog } from "../http/logging";
 import type { MailMessage } from "../messaging/mailer";
+import { SendError } from "../messaging/sendError";
 
 type MailContent = Omit<MailMessage, "to">;
 
@@ -42,8 +42,12 @@ export async function sendChallengeMail(
   try {
     await context.mailer.send({ to: email, ...buildMailContent(purpose, code) });
   } catch (error) {
-    context.logger.warn({ error: describeErrorForLog(error) }, "Challenge mail failed");
-    const message = "The code could not be e-mailed. Check the address and try again.";
+    if (!(error instanceof SendError)) throw error;
+    context.logger.warn(error.details, "Challenge mail failed");
+    const message =
+      error.details.reason === "refused"
+        ? "The code could not be e-mailed. Check the address and try again."
+        : "The code could not be e-mailed just now. Try again in a few minutes.";
     throw new ApiError(503, { code: "mail_failed", message });
   }
 }
