@@ -10,6 +10,7 @@ import {
 } from "../../apps/server/src/account/purge";
 import { deriveLinkToken } from "../../apps/server/src/delivery/links";
 import type { TestAccount } from "../support/apiClient";
+import { uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { isSignedIn, signIn, startSignIn } from "../support/signIns";
@@ -20,6 +21,7 @@ const server = setUpTestServer();
 
 /** Tables that hold no professional's data. */
 const SHARED_TABLES = [
+  "app_secret",
   "drug_info_cache",
   "drug_synonym_cache",
   "interaction_rules",
@@ -35,7 +37,8 @@ const KEPT_ROW_COUNTS = {
   documents: 1,
   document_pdfs: 1,
   deliveries: 1,
-  images: 1,
+  files: 2,
+  file_chunks: 2,
   challenges: 0,
   history_events: 0,
   idempotency_keys: 0,
@@ -58,10 +61,7 @@ async function uploadImage(account: TestAccount, url: string) {
 async function createSentDocument(account: TestAccount, patientId: string) {
   const { id, verificationCode } = await issueDocument(account, patientId);
   const url = `/documents/${id}`;
-  await server.context.ownerDb
-    .insertInto("document_pdfs")
-    .values({ professional_id: account.id, document_id: id, content: Buffer.from("%PDF-") })
-    .execute();
+  await uploadPdf(account, id);
   const { body } = await account.request<ClinicalDocument>(
     "POST",
     `${url}/send`,

@@ -29,11 +29,11 @@ test("a row for another professional cannot be written", async () => {
     professional_id: otherAccount.id,
     id: randomUUID(),
     media_type: "image/png",
-    content: Buffer.alloc(1),
+    byte_count: 1,
   };
 
   const insert = runAsProfessional(server.context, account.id, ({ db }) =>
-    db.insertInto("images").values(image).execute(),
+    db.insertInto("files").values(image).execute(),
   );
 
   await expect(insert).rejects.toThrow("row-level security");

@@ -11,8 +11,11 @@ import { setUpTestServer, type TestServer } from "./testServer";
 /** The secret that the fixtures' PIN hashes and links were made with. */
 export const FIRST_RELEASE_APP_SECRET = "first-release-fixture-app-secret";
 
-/** Restores a dump from `test/fixtures/firstRelease`, and migrates it. */
-export async function createUpgradedDatabase(fixtureName: string): Promise<TestDatabase> {
+/** Restores a dump from `test/fixtures/firstRelease`, runs `extraSql` on it, and migrates it. */
+export async function createUpgradedDatabase(
+  fixtureName: string,
+  extraSql = "",
+): Promise<TestDatabase> {
   const dumpUrl = new URL(`../fixtures/firstRelease/${fixtureName}.sql`, import.meta.url);
   const database = await createTestDatabase({ migrate: false });
   const pool = createPool(database.url, { pipeline: false });
@@ -20,6 +23,7 @@ export async function createUpgradedDatabase(fixtureName: string): Promise<TestD
   try {
     await ensureTenantRole(client);
     await client.query(await readFile(dumpUrl, "utf8"));
+    await client.query(extraSql);
   } finally {
     client.release();
     await pool.end();
@@ -29,9 +33,9 @@ export async function createUpgradedDatabase(fixtureName: string): Promise<TestD
 }
 
 /** As `setUpTestServer`, on a database that the first release wrote. */
-export function setUpUpgradedServer(fixtureName: string): TestServer {
+export function setUpUpgradedServer(fixtureName: string, extraSql?: string): TestServer {
   return setUpTestServer({ APP_SECRET: FIRST_RELEASE_APP_SECRET }, () =>
-    createUpgradedDatabase(fixtureName),
+    createUpgradedDatabase(fixtureName, extraSql),
   );
 }
 

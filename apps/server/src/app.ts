@@ -6,14 +6,16 @@ import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zo
 import { accountRoutes } from "./account/routes";
 import { verifyAppSecret } from "./appSecret";
 import { authRoutes } from "./auth/routes";
+import { createCapacity } from "./capacity/capacity";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
 import { decisionSupportRoutes } from "./decisionSupport/routes";
 import { deliveryRoutes } from "./delivery/routes";
 import { documentRoutes } from "./documents/routes";
 import { historyRoutes } from "./history/routes";
-import { requireAuthentication } from "./http/authentication";
+import { limitAnonymousBodies, requireAuthentication } from "./http/authentication";
 import { limitBodyComplexity } from "./http/bodyComplexity";
+import { DEADLINE_OPTIONS, limitDrainTime } from "./http/deadlines";
 import { ignoreEmptyInput } from "./http/emptyInput";
 import { handleError } from "./http/errorHandler";
 import { createNotFoundError } from "./http/errors";
@@ -49,6 +51,7 @@ export type Server = { app: FastifyInstance; context: ServerContext };
 /** The job worker starts when `app` is ready. `app.close()` drains both, then ends the pool. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const app = Fastify({
+    ...DEADLINE_OPTIONS,
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: dependencies.settings.trustProxy,
     logger: dependencies.logging,
@@ -59,6 +62,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     ...dependencies,
     ownerDb: createDb(dependencies.pool),
     logger: app.log,
+    capacity: createCapacity(),
     events: new EventEmitter(),
   };
   await verifyAppSecret(context.ownerDb, context.settings.appSecret);
@@ -90,7 +94,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     },
   });
 
-  for (const routes of PUBLIC_ROUTES) await app.register(routes, { context });
+  await app.register(async (publicApp) => {
+    limitAnonymousBodies(publicApp);
+    for (const routes of PUBLIC_ROUTES) await publicApp.register(routes, { context });
+  });
   await app.register(async (signedInApp) => {
     requireAuthentication(signedInApp, context);
     for (const routes of SIGNED_IN_ROUTES) await signedInApp.register(routes, { context });
@@ -100,10 +107,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.addHook("onReady", async () => {
     worker = startWorker(context);
   });
-  // A connection that is busy when the drain starts would otherwise idle for 72 seconds.
-  app.addHook("preClose", async () => {
-    app.server.keepAliveTimeout = 1;
-  });
+  limitDrainTime(app);
   app.addHook("onClose", async () => {
     await worker?.stop();
     await context.pool.end();

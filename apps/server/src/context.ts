@@ -2,6 +2,7 @@ import type { EventEmitter } from "node:events";
 import type { FastifyBaseLogger } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type pg from "pg";
+import type { Capacity } from "./capacity/capacity";
 import type { Db } from "./db/database";
 import type { DrugFactsSource } from "./decisionSupport/drugFactsSource";
 import type { Mailer } from "./messaging/mailer";
@@ -25,6 +26,7 @@ export type ServerContext = ServerDependencies & {
   /** Bypasses row-level security. Only for sign-in, public pages, jobs and shared tables. */
   ownerDb: Db;
   logger: FastifyBaseLogger;
+  capacity: Capacity;
   /** Wakes this process's worker before its next poll. */
   events: EventEmitter<{ deliveryQueued: [] }>;
 };

@@ -1,16 +1,16 @@
 import { professionalSchema, PROFILE_IMAGE_KINDS } from "@rubrica/clinical/accounts";
-import { idParamsSchema, MAX_FILE_BYTES } from "@rubrica/clinical/common";
+import { idParamsSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { readWholeFile } from "../files/downloads";
+import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getImageDataUriById } from "./images";
 import { normalizeImage } from "./normalizeImage";
 import { toProfessional } from "./professionals";
 import { replaceProfileImage } from "./profileImages";
 
 export const imageRoutes: Routes = async (app, { context }) => {
-  // The format is detected from the bytes, whatever the declared content type.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+  acceptUploads(app);
 
   app.get(
     "/images/:id",
@@ -31,18 +31,19 @@ export const imageRoutes: Routes = async (app, { context }) => {
     app.put(
       `/me/${kind}`,
       {
-        bodyLimit: MAX_FILE_BYTES,
-        // Rejects an invalid token before the body is buffered and decoded.
-        onRequest: (request) => request.runAsTenant(async () => {}),
+        ...UPLOAD_ROUTE_OPTIONS,
         schema: {
           summary: `Replace the ${kind} image`,
           description: "The request body is a JPEG, PNG or WebP file.",
           response: { 200: professionalSchema },
         },
       },
-      async (request) => {
-        const upload = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-        const image = await normalizeImage(upload);
+      async (request, reply) => {
+        const image = await receiveUpload(context, reply, (upload) =>
+          context.capacity.imageConversions.runInSlot(upload.professionalId, async () =>
+            normalizeImage(await readWholeFile(context, upload)),
+          ),
+        );
         const row = await request.runAsTenant((tenant) => replaceProfileImage(tenant, kind, image));
         return toProfessional(row, context);
       },

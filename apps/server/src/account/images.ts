@@ -1,8 +1,10 @@
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
+import { findSmallFile } from "../files/queries";
 import { createNotFoundError } from "../http/errors";
 
 const IMAGE_URL_PREFIX = "/images/";
+const IMAGE_MEDIA_TYPES = ["image/png", "image/jpeg"];
 
 export function toImageUrl(imageId: string | null): string | null {
   return imageId && IMAGE_URL_PREFIX + imageId;
@@ -23,14 +25,9 @@ export async function lockProfileImages(
 }
 
 export async function getImageDataUriById(tenant: Tenant, imageId: string): Promise<string> {
-  const image = await tenant.db
-    .selectFrom("images")
-    .select(["media_type", "content"])
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", imageId)
-    .executeTakeFirst();
+  const image = await findSmallFile(tenant, imageId, IMAGE_MEDIA_TYPES);
   if (!image) throw createNotFoundError("image");
-  return `data:${image.media_type};base64,${image.content.toString("base64")}`;
+  return `data:${image.mediaType};base64,${image.content.toString("base64")}`;
 }
 
 /** `imageUrl` is a path from `toImageUrl`, as stored in a printout. */

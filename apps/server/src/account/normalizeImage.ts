@@ -1,8 +1,7 @@
 import { MAX_IMAGE_PIXELS } from "@rubrica/clinical/common";
 import sharp, { type Metadata, type Sharp } from "sharp";
+import type { FileContent } from "../files/queries";
 import { createValidationError } from "../http/errors";
-
-export type NormalizedImage = { mediaType: string; content: Buffer };
 
 /** About 300 dpi at the largest printed size. */
 const STORED_SIDE_PIXELS = 800;
@@ -18,9 +17,6 @@ const JPEG_PNG_OR_WEBP_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}574542
 
 // Each upload is decoded once, so the operation cache would only hold memory.
 sharp.cache(false);
-
-/** Conversions run one at a time, which bounds their total memory. */
-let previousConversion: Promise<unknown> = Promise.resolve();
 
 function rejectImage(message: string): never {
   throw createValidationError({ image: message });
@@ -62,7 +58,7 @@ function validateDimensions(metadata: Metadata): void {
   }
 }
 
-async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<NormalizedImage> {
+async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<FileContent> {
   const content = await image
     .autoOrient()
     .resize(STORED_SIDE_PIXELS, STORED_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
@@ -73,7 +69,7 @@ async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<Norma
 }
 
 /** Applies the EXIF orientation, scales down and re-encodes, which drops all metadata. */
-export async function normalizeImage(upload: Buffer): Promise<NormalizedImage> {
+export async function normalizeImage(upload: Buffer): Promise<FileContent> {
   if (!JPEG_PNG_OR_WEBP_SIGNATURE.test(upload.toString("hex", 0, 12))) {
     rejectImage("Choose a JPEG, PNG or WebP image.");
   }
@@ -83,9 +79,5 @@ export async function normalizeImage(upload: Buffer): Promise<NormalizedImage> {
   const metadata = await image.metadata().catch(rejectMalformedImage);
   validateDimensions(metadata);
 
-  const conversion = previousConversion.then(() =>
-    convertImage(image, metadata.hasAlpha ? "png" : "jpeg"),
-  );
-  previousConversion = Promise.allSettled([conversion]);
-  return conversion;
+  return convertImage(image, metadata.hasAlpha ? "png" : "jpeg");
 }

@@ -18,7 +18,7 @@ const FULLY_PURGED_TABLES = [
   "outside_medicines",
 ] as const;
 
-/** Deletes the patients and images that no document refers to, and the account once it is empty. */
+/** Deletes the patients and files that no document refers to, and the account once it is empty. */
 async function deleteUnreferencedRows(db: Db, professionalId: string): Promise<void> {
   const documents = db.selectFrom("documents").where("professional_id", "=", professionalId);
   await db
@@ -29,15 +29,17 @@ async function deleteUnreferencedRows(db: Db, professionalId: string): Promise<v
     )
     .execute();
 
-  const imageId = sql.ref<string>("images.id");
+  const fileId = sql.ref<string>("files.id");
+  const pdfs = db.selectFrom("document_pdfs").where("professional_id", "=", professionalId);
   await db
-    .deleteFrom("images")
+    .deleteFrom("files")
     .where("professional_id", "=", professionalId)
-    .where(({ not, exists }) =>
-      not(exists(documents.select("id").where("logo_image_id", "=", imageId))),
-    )
-    .where(({ not, exists }) =>
-      not(exists(documents.select("id").where("signature_image_id", "=", imageId))),
+    .where(({ and, not, exists }) =>
+      and([
+        not(exists(documents.select("id").where("logo_image_id", "=", fileId))),
+        not(exists(documents.select("id").where("signature_image_id", "=", fileId))),
+        not(exists(pdfs.select("file_id").where("file_id", "=", fileId))),
+      ]),
     )
     .execute();
 

@@ -59,5 +59,4 @@ export type AccountTables = {
     expires_at: Date;
     created_at: Date;
   };
-  images: { professional_id: string; id: string; media_type: string; content: Buffer };
 };

@@ -3,6 +3,7 @@ import type { AccountTables } from "../account/tables";
 import type { DecisionSupportTables } from "../decisionSupport/tables";
 import type { DeliveryTables } from "../delivery/tables";
 import type { DocumentTables } from "../documents/tables";
+import type { FileTables } from "../files/tables";
 import type { HistoryTables } from "../history/tables";
 import type { MedicineTables } from "../medicines/tables";
 import type { PatientTables } from "../patients/tables";
@@ -23,6 +24,7 @@ export type Database = AccountTables &
   DecisionSupportTables &
   DeliveryTables &
   DocumentTables &
+  FileTables &
   HistoryTables &
   MedicineTables &
   PatientTables &

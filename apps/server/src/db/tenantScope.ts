@@ -45,6 +45,8 @@ const LIVE_SESSION_SQL = `
 
 const SESSION_SCOPE_SQL = `SELECT sessions.id AS session_id, ${SCOPE_COLUMNS} ${LIVE_SESSION_SQL}`;
 
+const SESSION_OWNER_SQL = `SELECT professionals.id ${LIVE_SESSION_SQL}`;
+
 const PROFESSIONAL_SCOPE_SQL = `
   SELECT NULL AS session_id, ${SCOPE_COLUMNS} FROM professionals WHERE id = $1`;
 
@@ -123,6 +125,19 @@ export function runAsSession<Result>(
 ): Promise<Result> {
   const values = [tokenHash, context.clock.now()];
   return runInScope(context, { text: SESSION_SCOPE_SQL, values }, work);
+}
+
+/** As `runAsSession`, for a caller that needs only to know whose session it is. */
+export function getSessionProfessionalId(
+  { pool, clock }: ScopeContext,
+  tokenHash: Buffer,
+): Promise<string> {
+  return withConnection(pool, async (client) => {
+    const values = [tokenHash, clock.now()];
+    const { rows } = await sendStatement<{ id: string }>(client, SESSION_OWNER_SQL, values);
+    if (!rows[0]) throw createSignedOutError();
+    return rows[0].id;
+  });
 }
 
 /** For jobs and public pages, which authorise by other means. Locked accounts are included. */

@@ -25,7 +25,7 @@ export type DeliveryTables = {
     /** When it was last queued, delivered, failed, first opened or locked. */
     last_event_at: Date;
   };
-  document_pdfs: { professional_id: string; document_id: string; content: Buffer };
+  document_pdfs: { professional_id: string; document_id: string; file_id: string };
   /** One row for each session, so that a sign-out deletes the device's token. */
   push_tokens: {
     professional_id: string;

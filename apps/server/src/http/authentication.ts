@@ -1,12 +1,32 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import { holdSlot } from "../capacity/holdSlot";
+import { createUnreadReplies } from "../capacity/unreadReplies";
 import type { ServerContext } from "../context";
-import { readAsSession, runAsSession, type TenantRead, type TenantWork } from "../db/tenantScope";
+import {
+  getSessionProfessionalId,
+  readAsSession,
+  runAsSession,
+  type TenantRead,
+  type TenantWork,
+} from "../db/tenantScope";
+import { TRANSFER_TIMEOUT_MS } from "./deadlines";
 import { createSignedOutError } from "./errors";
 import { runIdempotently } from "./idempotency";
 import { hashToken } from "./tokens";
 
+const MAX_ANONYMOUS_BODY_BYTES = 16 * 1024;
+/** Node reads this much of a request together with its headers. */
+const MAX_SMALL_BODY_BYTES = 64 * 1024;
+
 declare module "fastify" {
+  interface FastifyContextConfig {
+    /** The handler reads the body itself, under its own limits. */
+    streamsBody?: boolean;
+  }
+
   interface FastifyRequest {
+    /** Checks the bearer token, in one round trip. */
+    getProfessionalId(): Promise<string>;
     /** Checks the bearer token and runs `work` in one transaction, which rolls back on a throw. */
     runAsTenant<Result>(work: TenantWork<Result>): Promise<Result>;
     /** As `runAsTenant` for a read without locks, in one round trip for each query. */
@@ -22,14 +42,45 @@ function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
+function buffersLargeBody({ headers, routeOptions }: FastifyRequest): boolean {
+  if (routeOptions.config.streamsBody) return false;
+  return "transfer-encoding" in headers || Number(headers["content-length"]) > MAX_SMALL_BODY_BYTES;
+}
+
+/** Routes without a token must read a body from anyone, so they accept only a small one. */
+export function limitAnonymousBodies(app: FastifyInstance): void {
+  app.addHook("onRoute", (route) => {
+    route.bodyLimit = MAX_ANONYMOUS_BODY_BYTES;
+  });
+}
+
 /** Makes every route of `app` a signed-in route. */
 export function requireAuthentication(app: FastifyInstance, context: ServerContext): void {
+  const { transactions, largeBodies } = context.capacity;
+  const unreadReplies = createUnreadReplies();
+
+  // Keyed by token, because finding its account first would add a round trip to every read.
+  function runInTurn<Result>(
+    request: FastifyRequest,
+    transact: (tokenHash: Buffer) => Promise<Result>,
+  ): Promise<Result> {
+    const token = getBearerToken(request);
+    return transactions.runInSlot(token, () => {
+      unreadReplies.assertBelowLimit(token);
+      return transact(hashToken(token));
+    });
+  }
+
+  app.decorateRequest("getProfessionalId", function getProfessionalId() {
+    return runInTurn(this, (tokenHash) => getSessionProfessionalId(context, tokenHash));
+  });
+
   app.decorateRequest("runAsTenant", function runAsTenant(work) {
-    return runAsSession(context, hashToken(getBearerToken(this)), work);
+    return runInTurn(this, (tokenHash) => runAsSession(context, tokenHash, work));
   });
 
   app.decorateRequest("readAsTenant", function readAsTenant(read) {
-    return readAsSession(context, hashToken(getBearerToken(this)), read);
+    return runInTurn(this, (tokenHash) => readAsSession(context, tokenHash, read));
   });
 
   app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work) {
@@ -40,6 +91,17 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     route.schema = { ...route.schema, security: [{ bearerAuth: [] }] };
   });
 
-  // Rejects a request without a token before its body is read.
-  app.addHook("onRequest", async (request) => void getBearerToken(request));
+  // Runs before the body is read. A GET has none, so its own transaction checks the token.
+  app.addHook("onRequest", async (request, reply) => {
+    if (request.method === "GET" || request.method === "HEAD") return void getBearerToken(request);
+    const key = await request.getProfessionalId();
+    if (buffersLargeBody(request)) {
+      await holdSlot(reply, { limit: largeBodies, key, timeoutMs: TRANSFER_TIMEOUT_MS });
+    }
+  });
+
+  app.addHook("onSend", (request, reply, payload, done) => {
+    if (reply.statusCode === 200) unreadReplies.trackReply(getBearerToken(request), reply, payload);
+    done();
+  });
 }

@@ -5,14 +5,19 @@ import { ApiError, createValidationError } from "./errors";
 import { describeErrorForLog } from "./logging";
 
 const MAX_REPORTED_FIELD_COUNT = 50;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BUSY_RETRY_SECONDS = 5;
+
+function formatByteCount(byteCount: number): string {
+  const kilobytes = byteCount / 1024;
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+}
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
 
   if (error.statusCode === 413) {
-    const megabyteLimit = Math.ceil(request.routeOptions.bodyLimit / BYTES_PER_MEGABYTE);
-    const message = `This is too large to send. The limit is ${megabyteLimit} MB.`;
+    const limit = formatByteCount(request.routeOptions.bodyLimit);
+    const message = `This is too large to send. The limit is ${limit}.`;
     return new ApiError(413, { code: "too_large", message });
   }
 
@@ -40,5 +45,6 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, body } = toApiError(error, request);
+  if (body.code === "busy") void reply.header("retry-after", BUSY_RETRY_SECONDS);
   void reply.status(statusCode).type("application/json").send(JSON.stringify(body));
 }

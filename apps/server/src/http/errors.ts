@@ -26,6 +26,11 @@ export function createStaleRevisionError(recordName: string): ApiError {
   return createConflictError("stale_revision", `This ${recordName} was changed on another device.`);
 }
 
+/** For a limit on concurrent work, which `reason` names. The same request can succeed later. */
+export function createBusyError(reason: string): ApiError {
+  return new ApiError(429, { code: "busy", message: `${reason} Try again in a moment.` });
+}
+
 export function createValidationError(fields: FieldErrors): ApiError {
   const message = [...new Set(Object.values(fields))].join(" ");
   return new ApiError(422, { code: "invalid", message, fields });

@@ -11,6 +11,8 @@ export const deleteExpiredRequestStateJob: JobDefinition = {
       .deleteFrom("idempotency_keys")
       .where("created_at", "<", subHours(clock.now(), IDEMPOTENCY_KEY_LIFETIME_HOURS))
       .execute();
+    // Uploads that a crash or a database outage left behind.
+    await ownerDb.deleteFrom("files").where("expires_at", "<", clock.now()).execute();
     // rate-limiter-flexible writes `expire` from the system clock.
     await pool.query("DELETE FROM rate_limits WHERE expire < $1", [Date.now()]);
   },

@@ -2,44 +2,46 @@ import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { createPdfFileName, type Printout } from "@rubrica/clinical/printouts";
 import type { Tenant } from "../db/tenantScope";
 import { getDocument, lockDocument } from "../documents/queries";
+import type { Download } from "../files/downloads";
+import { keepUpload, type Upload } from "../files/uploads";
 import { createConflictError, createNotFoundError, createValidationError } from "../http/errors";
-
-/** PDF readers look for the end-of-file marker in this many trailing bytes. */
-const TRAILER_BYTE_COUNT = 1024;
-
-export type PdfFile = { fileName: string; content: Buffer };
 
 export function getIssuedPrintout({ printout }: ClinicalDocument): Printout {
   if (!printout) throw createConflictError("not_issued", "Issue this document before sharing it.");
   return printout;
 }
 
-function isCompletePdf(content: unknown): content is Buffer {
-  return (
-    Buffer.isBuffer(content) &&
-    content.toString("latin1", 0, 5) === "%PDF-" &&
-    content.subarray(-TRAILER_BYTE_COUNT).includes("%%EOF")
-  );
+export function assertAcceptsPdf({ status }: ClinicalDocument): void {
+  if (status === "draft" || status === "cancelled") {
+    throw createConflictError("not_in_force", "A draft or a cancelled document cannot have a PDF.");
+  }
+}
+
+function isCompletePdf({ firstBytes, lastBytes }: Upload): boolean {
+  return firstBytes.toString("latin1", 0, 5) === "%PDF-" && lastBytes.includes("%%EOF");
 }
 
 /** The first upload is kept. A later one succeeds and changes nothing, so a retry is safe. */
 export async function storeDocumentPdf(
   tenant: Tenant,
   documentId: string,
-  content: unknown,
+  upload: Upload,
 ): Promise<ClinicalDocument> {
   const document = await lockDocument(tenant, documentId);
-  if (document.status === "draft" || document.status === "cancelled") {
-    throw createConflictError("not_in_force", "A draft or a cancelled document cannot have a PDF.");
-  }
-  if (!isCompletePdf(content))
+  assertAcceptsPdf(document);
+  if (!isCompletePdf(upload))
     throw createValidationError({ body: "This file is not a complete PDF." });
   if (document.pdfUrl) return document;
 
   await Promise.all([
+    keepUpload(tenant, upload, "application/pdf"),
     tenant.db
       .insertInto("document_pdfs")
-      .values({ professional_id: tenant.professionalId, document_id: documentId, content })
+      .values({
+        professional_id: tenant.professionalId,
+        document_id: documentId,
+        file_id: upload.id,
+      })
       .execute(),
     tenant.db
       .updateTable("documents")
@@ -52,13 +54,19 @@ export async function storeDocumentPdf(
 }
 
 /** Throws a 404 before the upload and after a cancellation. */
-export async function getDocumentPdf(tenant: Tenant, document: ClinicalDocument): Promise<PdfFile> {
+export async function getDocumentPdf(
+  tenant: Tenant,
+  document: ClinicalDocument,
+): Promise<Download> {
   if (!document.pdfUrl) throw createNotFoundError("PDF");
-  const { content } = await tenant.db
+  const { professionalId } = tenant;
+  const file = await tenant.db
     .selectFrom("document_pdfs")
-    .select("content")
-    .where("professional_id", "=", tenant.professionalId)
+    .innerJoin("files", "id", "file_id")
+    .select(["id", "media_type as mediaType", "byte_count as byteCount"])
+    .where("document_pdfs.professional_id", "=", professionalId)
+    .where("files.professional_id", "=", professionalId)
     .where("document_id", "=", document.id)
     .executeTakeFirstOrThrow();
-  return { fileName: createPdfFileName(getIssuedPrintout(document)), content };
+  return { ...file, professionalId, fileName: createPdfFileName(getIssuedPrintout(document)) };
 }

@@ -1,19 +1,24 @@
-import { idParamsSchema, MAX_FILE_BYTES } from "@rubrica/clinical/common";
+import { idParamsSchema } from "@rubrica/clinical/common";
 import { documentSchema } from "@rubrica/clinical/documents";
 import { pdfSourceSchema } from "@rubrica/clinical/printouts";
 import { z } from "zod";
 import type { Routes } from "../context";
 import { getDocument } from "../documents/queries";
-import { getDocumentPdf, getIssuedPrintout, storeDocumentPdf } from "./documentPdfs";
+import { sendDownload } from "../files/downloads";
+import { holdTransferSlot } from "../files/transfers";
+import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
+import {
+  assertAcceptsPdf,
+  getDocumentPdf,
+  getIssuedPrintout,
+  storeDocumentPdf,
+} from "./documentPdfs";
 import { renderPdfSource } from "./renderPrintoutHtml";
-import { sendPdf } from "./sendPdf";
 
 const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
 
-export const printRoutes: Routes = async (app) => {
-  app.addContentTypeParser("application/pdf", { parseAs: "buffer" }, (_request, body, done) =>
-    done(null, body),
-  );
+export const printRoutes: Routes = async (app, { context }) => {
+  acceptUploads(app);
 
   app.get(
     "/documents/:id/html",
@@ -34,7 +39,7 @@ export const printRoutes: Routes = async (app) => {
   app.put(
     "/documents/:id/pdf",
     {
-      bodyLimit: MAX_FILE_BYTES,
+      ...UPLOAD_ROUTE_OPTIONS,
       schema: {
         summary: "Store an issued document's PDF, once",
         consumes: ["application/pdf"],
@@ -43,8 +48,13 @@ export const printRoutes: Routes = async (app) => {
         response: { 200: documentSchema },
       },
     },
-    (request) =>
-      request.runAsTenant((tenant) => storeDocumentPdf(tenant, request.params.id, request.body)),
+    async (request, reply) => {
+      const { id } = request.params;
+      assertAcceptsPdf(await request.readAsTenant((tenant) => getDocument(tenant, id)));
+      return receiveUpload(context, reply, (upload) =>
+        request.runAsTenant((tenant) => storeDocumentPdf(tenant, id, upload)),
+      );
+    },
   );
 
   app.get(
@@ -61,7 +71,8 @@ export const printRoutes: Routes = async (app) => {
       const pdf = await request.runAsTenant(async (tenant) =>
         getDocumentPdf(tenant, await getDocument(tenant, request.params.id)),
       );
-      return sendPdf(reply, pdf);
+      await holdTransferSlot(context, reply, pdf.professionalId);
+      return sendDownload(context, reply, pdf);
     },
   );
 };

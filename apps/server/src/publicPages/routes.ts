@@ -1,13 +1,14 @@
 import formBody from "@fastify/formbody";
 import helmet from "@fastify/helmet";
-import type { FastifyRequest } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { runAsProfessional } from "../db/tenantScope";
+import { runAsProfessional, type TenantWork } from "../db/tenantScope";
+import { sendDownload } from "../files/downloads";
+import { holdTransferSlot } from "../files/transfers";
 import { createRateLimit } from "../http/rateLimit";
 import { hashToken } from "../http/tokens";
 import { getDocumentPdf } from "../print/documentPdfs";
-import { sendPdf } from "../print/sendPdf";
 import type { PublicPage } from "./cardPage";
 import { checkAnswer, getLink } from "./linkAccess";
 import { buildDocumentPage, buildLinkPage } from "./linkPages";
@@ -15,7 +16,6 @@ import { getBrowserLanguage, sendErrorPage, sendPage } from "./responses";
 import { findVerification } from "./verification";
 import { buildCodeFormPage, buildVerificationPage } from "./verificationPages";
 
-const MAX_FORM_BYTES = 4096;
 const HTML_RESPONSE = {
   produces: ["text/html"],
   response: { default: z.unknown().meta({ type: "string" }) },
@@ -38,7 +38,7 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
 
   // `sendPage` sets the content security policy, which holds a hash of each page's stylesheet.
   await app.register(helmet, { contentSecurityPolicy: false, frameguard: { action: "deny" } });
-  await app.register(formBody, { bodyLimit: MAX_FORM_BYTES });
+  await app.register(formBody);
   app.setErrorHandler(sendErrorPage);
 
   async function checkCode(request: FastifyRequest, code: string | undefined): Promise<PublicPage> {
@@ -48,6 +48,19 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
     await verificationLimit.consume(request.ip);
     const verification = await findVerification(ownerDb, code);
     return verification ? buildVerificationPage(verification) : buildCodeFormPage(language, code);
+  }
+
+  /** A professional's patients share limits of their own, so that they cannot use up the clinic's. */
+  async function runForPatient<Result>(
+    reply: FastifyReply,
+    professionalId: string,
+    work: TenantWork<Result>,
+  ): Promise<Result> {
+    const key = `patients:${professionalId}`;
+    await holdTransferSlot(context, reply, key);
+    return context.capacity.transactions.runInSlot(key, () =>
+      runAsProfessional(context, professionalId, work),
+    );
   }
 
   app.get(
@@ -79,13 +92,15 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
     async (request, reply) => {
       const { answer, format } = request.body;
       const link = await getLink(ownerDb, hashToken(request.params.token), clock.now());
-      const response = await runAsProfessional(context, link.professionalId, async (tenant) => {
+      const response = await runForPatient(reply, link.professionalId, async (tenant) => {
         const result = await checkAnswer(tenant, link, answer);
         if (!result.isAdmitted) return { page: buildLinkPage(result.link, result.problem) };
         if (format === "pdf") return { pdf: await getDocumentPdf(tenant, result.document) };
         return { page: await buildDocumentPage(tenant, result.document, answer) };
       });
-      return response.pdf ? sendPdf(reply, response.pdf) : sendPage(reply, response.page);
+      return response.pdf
+        ? sendDownload(context, reply, response.pdf)
+        : sendPage(reply, response.page);
     },
   );
 

@@ -1,18 +1,21 @@
-import type { FastifyRequest } from "fastify";
-import fastq from "fastq";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { holdSlot } from "../capacity/holdSlot";
+import type { ServerContext } from "../context";
 
-/** Bounds the memory of exports, and leaves most pool connections to other requests. */
-const CONCURRENT_TRANSACTION_COUNT = 2;
+const EXPORT_TIMEOUT_MS = 60 * 60_000;
 
 export type ExportSession = Pick<FastifyRequest, "runAsTenant">;
 
-/** Returns a function that wraps a request, so that its transactions wait in one shared queue. */
-export function createExportQueue(): (request: FastifyRequest) => ExportSession {
-  const queue = fastq.promise(
-    (runTransaction: () => Promise<unknown>) => runTransaction(),
-    CONCURRENT_TRANSACTION_COUNT,
-  );
-  return (request) => ({
-    runAsTenant: (work) => queue.push(() => request.runAsTenant(work)) as ReturnType<typeof work>,
-  });
+/** Counts the request as a running export. The session's transactions take turns with other exports'. */
+export async function startExport(
+  { capacity }: ServerContext,
+  reply: FastifyReply,
+): Promise<ExportSession> {
+  const { request } = reply;
+  const key = await request.getProfessionalId();
+  await holdSlot(reply, { limit: capacity.exportDownloads, key, timeoutMs: EXPORT_TIMEOUT_MS });
+  return {
+    runAsTenant: (work) =>
+      capacity.exportTransactions.runInSlot(key, () => request.runAsTenant(work)),
+  };
 }

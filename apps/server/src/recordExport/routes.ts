@@ -8,7 +8,7 @@ import {
 } from "@rubrica/clinical/recordExport";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { createExportQueue } from "./exportQueue";
+import { startExport } from "./exportQueue";
 import { openAccountBundles, openPatientBundle } from "./fhirStreams";
 import { getHistoryPdfSource } from "./historyPdf";
 
@@ -19,7 +19,6 @@ function toByteStream(chunks: AsyncIterable<string>): Readable {
 
 export const recordExportRoutes: Routes = async (app, { context }) => {
   const { publicUrl } = context.settings;
-  const toQueuedSession = createExportQueue();
 
   app.get(
     "/patients/:id/export",
@@ -31,15 +30,19 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
         response: { 200: pdfSourceSchema },
       },
     },
-    (request) =>
-      toQueuedSession(request).runAsTenant((tenant) =>
+    async (request, reply) => {
+      const session = await startExport(context, reply);
+      return session.runAsTenant((tenant) =>
         getHistoryPdfSource(tenant, request.params.id, request.query),
-      ),
+      );
+    },
   );
 
   app.get(
     "/patients/:id/fhir",
     {
+      // Fastify would answer HEAD by reading the whole stream.
+      exposeHeadRoute: false,
       schema: {
         summary: "Export a patient's whole record as a FHIR R4 Bundle",
         params: idParamsSchema,
@@ -48,11 +51,8 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openPatientBundle(
-        toQueuedSession(request),
-        request.params.id,
-        publicUrl,
-      );
+      const session = await startExport(context, reply);
+      const chunks = await openPatientBundle(session, request.params.id, publicUrl);
       return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );
@@ -60,7 +60,6 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
   app.get(
     "/me/export",
     {
-      // Fastify would answer HEAD by reading the whole stream.
       exposeHeadRoute: false,
       schema: {
         summary: "Export every patient's record, as one FHIR R4 Bundle on each line",
@@ -69,7 +68,8 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const chunks = await openAccountBundles(toQueuedSession(request), publicUrl);
+      const session = await startExport(context, reply);
+      const chunks = await openAccountBundles(session, publicUrl);
       return reply.type(`${FHIR_NDJSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );

@@ -10,6 +10,7 @@ import { decisionSupportScript } from "./009DecisionSupport";
 import { searchKeysScript } from "./010SearchKeys";
 import { deliveryQueueScript } from "./011DeliveryQueue";
 import { fingerprintsScript } from "./012Fingerprints";
+import { filesScript } from "./013Files";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "010_search_keys": searchKeysScript,
   "011_delivery_queue": deliveryQueueScript,
   "012_fingerprints": fingerprintsScript,
+  "013_files": filesScript,
 };

@@ -1,0 +1,77 @@
+import { createConcurrencyLimit, type ConcurrencyLimit } from "./concurrencyLimit";
+
+/** Below the app's 15-second request timeout. */
+const QUEUE_TIMEOUT_MS = 10_000;
+/** For slots that a slow client can hold for minutes, where waiting longer would not help. */
+const SHORT_QUEUE_TIMEOUT_MS = 1000;
+
+const MAX_TRANSACTION_COUNT = 4;
+const MAX_LARGE_BODY_COUNT = 4;
+/** Above the 20 PDFs of a full batch. */
+const MAX_TRANSFER_COUNT = 24;
+const MAX_EXPORT_COUNT = 4;
+
+/** How one process shares its pool connections, memory and CPU between accounts. */
+export type Capacity = Record<
+  | "transactions"
+  | "expensiveRequests"
+  | "largeBodies"
+  | "fileTransfers"
+  | "fileChunks"
+  | "imageConversions"
+  | "exportDownloads"
+  | "exportTransactions",
+  ConcurrencyLimit
+>;
+
+export function createCapacity(): Capacity {
+  return {
+    transactions: createConcurrencyLimit({
+      maxPerKey: MAX_TRANSACTION_COUNT,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: `Too many requests are waiting. The limit is ${MAX_TRANSACTION_COUNT} at a time.`,
+    }),
+    expensiveRequests: createConcurrencyLimit({
+      maxPerKey: 1,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: "Too many previews and checks are waiting. The limit is 1 at a time.",
+    }),
+    largeBodies: createConcurrencyLimit({
+      maxPerKey: MAX_LARGE_BODY_COUNT,
+      maxTotal: 8 * MAX_LARGE_BODY_COUNT,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: `Too many long texts are being saved. The limit is ${MAX_LARGE_BODY_COUNT} at a time.`,
+    }),
+    fileTransfers: createConcurrencyLimit({
+      maxPerKey: MAX_TRANSFER_COUNT,
+      maxTotal: 5 * MAX_TRANSFER_COUNT,
+      maxWaitMs: SHORT_QUEUE_TIMEOUT_MS,
+      message: `Too many files are being transferred. The limit is ${MAX_TRANSFER_COUNT} at a time.`,
+    }),
+    fileChunks: createConcurrencyLimit({
+      maxPerKey: 1,
+      maxTotal: 3,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: "The server is busy with other files.",
+    }),
+    // One conversion takes up to 70 MB.
+    imageConversions: createConcurrencyLimit({
+      maxPerKey: 1,
+      maxTotal: 1,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: "Too many images are waiting. The limit is 1 at a time.",
+    }),
+    exportDownloads: createConcurrencyLimit({
+      maxPerKey: MAX_EXPORT_COUNT,
+      maxTotal: 4 * MAX_EXPORT_COUNT,
+      maxWaitMs: SHORT_QUEUE_TIMEOUT_MS,
+      message: `Too many exports are running. The limit is ${MAX_EXPORT_COUNT} at a time.`,
+    }),
+    exportTransactions: createConcurrencyLimit({
+      maxPerKey: 1,
+      maxTotal: 2,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: "The server is busy with other exports.",
+    }),
+  };
+}
