@@ -1,3 +1,4 @@
+import { listBlankNames, STARTER_TEMPLATES } from "@rubrica/clinical/generalDocuments";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import sharp from "sharp";
 import type { TestAccount } from "../support/apiClient";
@@ -63,6 +64,45 @@ test("the room for a colleague's reply is below the issuer's signature", async (
     fields,
   });
   expect(pageTexts[0]).toMatch(/Signed electronically in Rubrica[^]*Your reply/);
+});
+
+const GUARDIAN_FIELDS = { signer: "guardian", guardianName: "Camila Barros de Albuquerque" };
+
+for (const documentLanguage of ["en", "pt-BR"] as const) {
+  test(`each starter consent, aftercare and consultation request is one page, in ${documentLanguage}`, async ({
+    account,
+  }) => {
+    await account.patch("/me", {
+      documentLanguage,
+      letterheadName: "Clínica Sorriso",
+      phone: "(11) 98765-4321",
+    });
+    const contents = STARTER_TEMPLATES.map(({ content }) => content[documentLanguage]).filter(
+      ({ kind }) => kind === "consent" || kind === "aftercare" || kind === "consultation-request",
+    );
+    for (const content of contents) {
+      const { pageTexts } = await printDocument(account, {
+        ...content,
+        type: "other",
+        fields: { ...content.fields, ...(content.kind === "consent" && GUARDIAN_FIELDS) },
+        blankValues: Object.fromEntries(listBlankNames(content).map((name) => [name, "36"])),
+      });
+      expect(pageTexts).toHaveLength(1);
+    }
+  });
+}
+
+test("a long consent's signature page names the document, the procedure and the tooth", async ({
+  account,
+}) => {
+  const fields = {
+    procedure: "Extraction",
+    site: "Tooth 36",
+    signer: "patient",
+    risks: buildLines(32).join("\n"),
+  };
+  const { pageTexts } = await printDocument(account, { type: "other", kind: "consent", fields });
+  expect(pageTexts[1]).toMatch(/Extraction \(Tooth 36\)[^]*Informed consent/);
 });
 
 // Each body fits on the first page but leaves no room there for the signature.

@@ -2,8 +2,8 @@ import { joinParts } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
 import type { VNode } from "preact";
 import { BlockSection } from "./BlockSection";
-import { splitClosingBlocks } from "./pagination";
-import { PrintoutHeader } from "./PrintoutHeader";
+import { isForm, splitClosingBlocks } from "./pagination";
+import { formatCredentials, PrintoutHeader } from "./PrintoutHeader";
 
 /** Data URIs. */
 export type PrintoutImages = {
@@ -14,7 +14,7 @@ export type PrintoutImages = {
 
 type Props = { printout: Printout; images: PrintoutImages };
 
-function Closing({ printout: { issuer, issuance, language }, images }: Props): VNode {
+function Closing({ printout: { title, issuer, issuance, language }, images }: Props): VNode {
   const labels = PRINTOUT_LABELS[language];
   return (
     <footer class="closing">
@@ -25,12 +25,13 @@ function Closing({ printout: { issuer, issuance, language }, images }: Props): V
         <p>
           <strong>{issuer.name}</strong>
         </p>
-        <p class="secondary">{joinParts([issuer.specialty, issuer.registration])}</p>
+        <p class="secondary">{formatCredentials(issuer)}</p>
       </div>
       {issuance && (
         <div class="verification">
           {images.qrCode && <img src={images.qrCode} alt={labels.qrCode} />}
-          <div>
+          {/* In print, the title is repeated here, because this may be a later page. */}
+          <div data-title={title}>
             <p>
               {labels.verificationCode} <span class="code">{issuance.code}</span>
             </p>
@@ -49,13 +50,18 @@ function Closing({ printout: { issuer, issuance, language }, images }: Props): V
 export function PrintoutArticle({ printout, images }: Props): VNode {
   const { signedBlocks, replyBlocks } = splitReplyBlocks(printout.blocks);
   const { leadingBlocks, closingBlocks, isContinuation } = splitClosingBlocks(signedBlocks);
+  const endingClassNames = [
+    "ending",
+    isContinuation && "continuation",
+    closingBlocks.length === 0 && "signature-only",
+  ];
   return (
-    <article class="printout">
+    <article class={isForm(printout.blocks) ? "printout compact" : "printout"}>
       <PrintoutHeader printout={printout} logo={images.logo} />
       {leadingBlocks.map((block) => (
         <BlockSection block={block} />
       ))}
-      <div class={isContinuation ? "ending continuation" : "ending"}>
+      <div class={joinParts(endingClassNames, " ")}>
         {closingBlocks.map((block) => (
           <BlockSection block={block} />
         ))}

@@ -1,9 +1,13 @@
-import { joinParts } from "@rubrica/clinical/common";
+import { isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
 import type { VNode } from "preact";
 
 /** `logo` is a data URI. */
 type Props = { printout: Printout; logo: string | null };
+
+export function formatCredentials({ specialty, registration }: Printout["issuer"]): string {
+  return joinParts([specialty && isolateDirection(specialty), registration]);
+}
 
 function Letterhead({ printout: { letterhead, issuer }, logo }: Props): VNode {
   return (
@@ -19,7 +23,7 @@ function Letterhead({ printout: { letterhead, issuer }, logo }: Props): VNode {
             <strong>{issuer.name}</strong>
           </p>
         )}
-        <p>{joinParts([issuer.specialty, issuer.registration])}</p>
+        <p>{formatCredentials(issuer)}</p>
         {issuer.phone && <p>{issuer.phone}</p>}
       </div>
     </header>

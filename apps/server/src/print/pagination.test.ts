@@ -27,6 +27,15 @@ test("a patient's signature stays with the declaration before it", () => {
   expect(closingBlocks).toEqual([declaration, signatures]);
 });
 
+test("a correction's notice does not part the declaration from the patient's signature", () => {
+  const blocks: PrintoutBlock[] = [
+    buildTextBlock("I agree to the procedure."),
+    { type: "signatures", title: null, signers: [] },
+    buildTextBlock("This document replaces 23ABCD45."),
+  ];
+  expect(splitClosingBlocks(blocks).closingBlocks).toEqual(blocks);
+});
+
 test("splitting loses and repeats no text", () => {
   fc.assert(
     fc.property(fc.array(fc.string(), { maxLength: 40, size: "max" }), (lines) => {

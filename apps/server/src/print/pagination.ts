@@ -58,9 +58,15 @@ function splitBlock(block: PrintoutBlock): BlockSplit {
   };
 }
 
+/** A consent or a request for a reply is a form, which is set tighter so that it fits one page. */
+export function isForm(blocks: PrintoutBlock[]): boolean {
+  return blocks.some(({ type }) => type === "signatures" || type === "ruledLines");
+}
+
 /** WebKit ignores `break-before: avoid`, so signatures are wrapped with the content before them. */
 export function splitClosingBlocks(blocks: PrintoutBlock[]): BlockSplit {
-  const contentIndex = blocks.findLastIndex(({ type }) => type !== "signatures");
+  const signaturesIndex = blocks.findIndex(({ type }) => type === "signatures");
+  const contentIndex = (signaturesIndex === -1 ? blocks.length : signaturesIndex) - 1;
   const lastContentBlock = blocks[contentIndex];
   if (!lastContentBlock) return { leadingBlocks: [], closingBlocks: blocks, isContinuation: false };
 

@@ -40,6 +40,7 @@ const PRINTOUT_STYLESHEET = `
 .printout dt { color: var(--secondary); }
 
 .block { margin-top: 1.15em; white-space: pre-wrap; }
+.block p, .block dd, .block td { unicode-bidi: plaintext; }
 .continuation .block:first-child { margin-top: 0; }
 .block h2 { margin-bottom: 0.25em; color: var(--primary); font-size: 1em; break-after: avoid; }
 .boxed { padding: 0.7em 1em; border: 1.25pt solid var(--text); border-radius: 4pt; }
@@ -69,7 +70,8 @@ const PRINTOUT_STYLESHEET = `
 .signature-space { height: 5em; margin-bottom: 0.3em; border-bottom: 0.75pt solid var(--text); }
 .signature-space img, .signature-space svg { display: block; width: 100%; height: 100%; object-fit: contain; }
 
-.ending { break-before: avoid; break-inside: avoid; }
+.ending { break-inside: avoid; }
+.ending.signature-only { break-before: avoid; }
 .closing { display: flex; flex-direction: row-reverse; align-items: flex-end; gap: 1.6em; padding-top: 1.4em; }
 .ending + .block { margin-top: 1.6em; padding-top: 1.1em; border-top: 0.75pt dashed var(--secondary); }
 .verification { display: flex; flex: 1; align-items: center; gap: 1.1em; font-size: 0.88em; }
@@ -80,6 +82,18 @@ const PRINTOUT_STYLESHEET = `
   body { font-size: 10.5pt; line-height: 1.4; }
   .block { margin-top: 0.85em; }
   .block h2 { margin-bottom: 0.1em; }
+  .verification div::before { content: attr(data-title); font-weight: 700; }
+
+  .compact { font-size: 10pt; line-height: 1.3; }
+  .compact .letterhead { padding-bottom: 0.6em; }
+  .compact .logo { max-height: 3.6em; }
+  .compact h1 { margin: 0.6em 0 0.45em; font-size: 1.6em; }
+  .compact .patient { margin-bottom: 0; padding: 0.5em 1em; }
+  .compact .block { margin-top: 0.65em; }
+  .compact .block li + li { margin-top: 0.1em; }
+  .compact .signature-space { height: 4.2em; }
+  .compact .closing { padding-top: 0.9em; }
+  .compact .ending + .block { margin-top: 1.1em; padding-top: 0.8em; }
 }
 @media screen and (max-width: 720px) {
   .letterhead-issuer { flex-basis: 100%; max-width: none; text-align: left; }

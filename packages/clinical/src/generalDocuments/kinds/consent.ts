@@ -19,8 +19,8 @@ const WORDING = {
     alternatives: "Alternatives",
     noTreatment: "Without treatment",
     declaration: "Declaration",
-    formatDeclaration: (signer: string, professional: string) =>
-      `I, ${signer}, confirm that ${professional} explained the above in words that I understand, and that my questions were answered. I understand that no result can be guaranteed. I may withdraw this consent at any time, without giving a reason and without any effect on future care.\n\nI freely consent to the procedure.`,
+    formatDeclaration: (signer: string, professional: string, procedure: string) =>
+      `I, ${signer}, confirm that ${professional} explained the above in words that I understand, and that my questions were answered. I understand that no result can be guaranteed. I may withdraw this consent at any time, without giving a reason and without any effect on future care.\n\nI freely consent to the procedure: ${procedure}.`,
     formatGuardian: (guardian: string, patient: string) =>
       `${guardian}, as legal guardian of ${patient}`,
   },
@@ -33,8 +33,8 @@ const WORDING = {
     alternatives: "Alternativas",
     noTreatment: "Consequências de não tratar",
     declaration: "Declaração",
-    formatDeclaration: (signer: string, professional: string) =>
-      `Eu, ${signer}, declaro que recebi de ${professional} as informações acima, em linguagem clara, e que minhas dúvidas foram esclarecidas. Estou ciente de que não há garantia de resultado. Posso revogar este consentimento a qualquer momento, sem justificativa e sem prejuízo do atendimento.\n\nAutorizo, de livre vontade, a realização do procedimento.`,
+    formatDeclaration: (signer: string, professional: string, procedure: string) =>
+      `Eu, ${signer}, declaro que recebi de ${professional} as informações acima, em linguagem clara, e que minhas dúvidas foram esclarecidas. Estou ciente de que não há garantia de resultado. Posso revogar este consentimento a qualquer momento, sem justificativa e sem prejuízo do atendimento.\n\nAutorizo, de livre vontade, a realização do procedimento: ${procedure}.`,
     formatGuardian: (guardian: string, patient: string) =>
       `${guardian}, responsável legal por ${patient}`,
   },
@@ -138,6 +138,8 @@ export const consent = defineKind({
     const declarant = guardianName
       ? wording.formatGuardian(guardianName, patient.name)
       : patient.name;
+    // The declaration shares a page with the signature, so it names what is signed.
+    const procedure = joinParts([printed.procedure, printed.site && `(${printed.site})`], " ");
     const signer = {
       name: guardianName || patient.name,
       role: joinParts([printed.signer, printed.guardianRelationship]),
@@ -154,7 +156,10 @@ export const consent = defineKind({
       createListBlock(wording.alternatives, printed.alternatives),
       createTextBlock(wording.noTreatment, printed.noTreatment),
       createNotesBlock(printed.bodyText, language),
-      createTextBlock(wording.declaration, wording.formatDeclaration(declarant, professional.name)),
+      createTextBlock(
+        wording.declaration,
+        wording.formatDeclaration(declarant, professional.name, procedure),
+      ),
       { type: "signatures", title: null, signers: [signer] },
     ];
   },
