@@ -1,5 +1,6 @@
 export * from "./allergyTags";
 export {
+  CLASS_NAMES_BY_ID,
   getDrugList,
   getSubjectLabel,
   listSubjectIds,

@@ -27,6 +27,7 @@ export {
   formatBlank,
   formatMergeField,
   MERGE_FIELDS,
+  PLACEHOLDER_PATTERN,
   resolveMergeFields,
 } from "./mergeFields";
 export { containsPatientName, replacePatientDetails } from "./patientDetails";
@@ -41,5 +42,5 @@ export {
 } from "./rows";
 export * from "./starterTemplates";
 export * from "./suggestions";
-export { listBlankNames } from "./typedTexts";
+export { listBlankNames, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";

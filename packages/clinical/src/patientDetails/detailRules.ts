@@ -1,0 +1,123 @@
+import type { LabelledValue, PrintoutContext } from "../printouts";
+import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
+import { getDetailType, type DetailType } from "./detailTypes";
+import { createAllergyPattern, createMedicinePattern } from "./drugPatterns";
+import {
+  createNamePartsPattern,
+  hasSeveralNameParts,
+  isCommonWord,
+  LEADING_NAME,
+  RELATIVE_INTRODUCTION_PATTERN,
+} from "./names";
+import { createIdentifierPattern, createLiteralPattern, createPhonePattern } from "./textPatterns";
+import { createToothPattern } from "./toothPatterns";
+
+/** What is known of the patient whom a text was written for. */
+export type DetailSource = PrintoutContext & {
+  /** Of every current and past medicine. */
+  drugNames: readonly string[];
+  /** The guardian or companion whom the document's fields name. */
+  relativeNames: readonly string[];
+  /** The document's other one-line values about the patient, such as the diagnosis. */
+  patientValues: readonly LabelledValue[];
+};
+
+export type DetailRule = {
+  /** Matched against folded text. */
+  expression: RegExp;
+  /** Null for the professional's own details, which are only hidden from later rules. */
+  type: DetailType | null;
+  /** The leading part of a match, as typed, that is the detail. Empty rejects the match. */
+  narrowMatch?: (typedText: string) => string;
+};
+
+const EMAIL_PATTERN = "[\\w.+-]{1,64}@[a-z\\d-]{1,63}(?:\\.[a-z\\d-]{1,63}){1,5}";
+const ADDRESS_PATTERN = [
+  "(?:rua|av\\.|avenida|travessa|alameda) [a-z\\d' ]{1,60}?,? (?:n[o°]\\.? ?)?\\d{1,5}",
+  "\\d{1,4} (?:[a-z']{1,20} ){1,2}(?:road|street|avenue|lane)",
+].join("|");
+/** A CPF, then a phone or card number, then a record number. */
+const NUMBER_PATTERN = [
+  "\\d{3}\\.\\d{3}\\.\\d{3}-\\d\\d",
+  "(?:\\+|\\((?=\\d{2,5}\\)))?\\d(?:[ ()-]{0,2}\\d){7,19}",
+  "(?<=\\b(?:prontuario|registro|matricula|rg|mrn|number|no)[.:]? )\\d[\\d.-]{3,20}[\\dx]",
+].join("|");
+
+/** Matches whole words only. An empty `pattern`, from a value that is not on record, gives no rule. */
+function createRules(
+  pattern: string,
+  type: DetailType | null,
+  narrowMatch?: DetailRule["narrowMatch"],
+): DetailRule[] {
+  if (!pattern) return [];
+  const expression = new RegExp(`(?<![a-z\\d])(?:${pattern})(?![a-z\\d])`, "g");
+  return [{ expression, type, narrowMatch }];
+}
+
+function rejectCommonWord(typedText: string): string {
+  return isCommonWord(typedText) ? "" : typedText;
+}
+
+function getLeadingName(typedText: string): string {
+  return LEADING_NAME.exec(typedText)?.[0] ?? "";
+}
+
+function listIdentifierRules({ patient, professional }: DetailSource): DetailRule[] {
+  return [
+    createRules(createLiteralPattern([patient.email ?? ""]), getDetailType("email")),
+    createRules(EMAIL_PATTERN, getDetailType("otherEmail")),
+    createRules(createBirthDatePattern(patient.birthDate), getDetailType("birthDate")),
+    createRules(createIdentifierPattern(patient.taxId ?? ""), getDetailType("taxId")),
+    createRules(createPhonePattern(patient.phone ?? ""), getDetailType("phone")),
+    createRules(createPhonePattern(professional.phone ?? ""), null),
+  ].flat();
+}
+
+function listNameRules({ patient, professional, relativeNames }: DetailSource): DetailRule[] {
+  const relative = getDetailType("relative");
+  // A name of one word cannot be told from a namesake's.
+  const fullName = hasSeveralNameParts(patient.name) ? patient.name : "";
+  return [
+    createRules(createLiteralPattern(relativeNames.filter(hasSeveralNameParts)), relative),
+    createRules(createLiteralPattern([fullName]), getDetailType("fullName")),
+    createRules(createLiteralPattern([professional.name]), null),
+    // A street is often named after a person, so it comes before the parts of names.
+    createRules(ADDRESS_PATTERN, getDetailType("address")),
+    createRules(
+      `(?<=\\b${RELATIVE_INTRODUCTION_PATTERN})[a-z][a-z.' -]{1,80}`,
+      relative,
+      getLeadingName,
+    ),
+    createRules(createNamePartsPattern(patient.name), getDetailType("namePart"), rejectCommonWord),
+    createRules(createNamePartsPattern(relativeNames.join(" ")), relative, rejectCommonWord),
+  ].flat();
+}
+
+function listClinicalRules(source: DetailSource): DetailRule[] {
+  const { patient, professional, today, drugNames, patientValues } = source;
+  // An age may run into its unit, as in "58yo", so its match need not end a word.
+  const ageExpression = new RegExp(
+    `(?<![a-z\\d])(?:${createAgePattern(patient.birthDate, today)})`,
+    "g",
+  );
+  return [
+    ...patientValues.map(({ label, value }) =>
+      createRules(createLiteralPattern([value]), {
+        category: "fieldValue",
+        label,
+        blankName: label,
+      }),
+    ),
+    createRules(createAllergyPattern(patient.allergies), getDetailType("allergy")),
+    createRules(createMedicinePattern(drugNames), getDetailType("medicine")),
+    createRules(DATE_PATTERN, getDetailType("date")),
+    createRules(NUMBER_PATTERN, getDetailType("number")),
+    { expression: ageExpression, type: getDetailType("age") },
+    createRules(createToothPattern(professional.profession), getDetailType("tooth")),
+  ].flat();
+}
+
+/** In order of precedence. */
+export function listDetailRules(source: DetailSource): DetailRule[] {
+  return [...listIdentifierRules(source), ...listNameRules(source), ...listClinicalRules(source)];
+}
