@@ -65,12 +65,77 @@ test.each([
   expect(Object.keys(body.fields!)).toEqual([fieldPath]);
 });
 
-test("repeating a note's id never overwrites it", async () => {
+function requestNote(fields: object, targetPatientId = patientId) {
+  const url = `/patients/${targetPatientId}/notes`;
+  return account.request<ErrorBody>("POST", url, buildNoteRequest(fields));
+}
+
+test("a repeated note is stored once", async () => {
   const note = await createNote(account, patientId);
 
-  await createNote(account, patientId, { id: note.id, text: "Rewritten" });
-
+  expect(await createNote(account, patientId, { id: note.id })).toEqual(note);
   expect(await listEntries()).toEqual([note]);
+});
+
+test("a repeated note passes although its date has since become invalid", async () => {
+  const note = await createNote(account, patientId);
+  await account.patch(`/patients/${patientId}`, { revision: 1, birthDate: "2026-01-01" });
+
+  expect(await createNote(account, patientId, { id: note.id })).toEqual(note);
+});
+
+test.each([{ text: "Rewritten" }, { date: "2025-03-11" }, { category: "call" }, { teeth: ["11"] }])(
+  "a used note id with %j is a 409 that says what is stored",
+  async (changes) => {
+    const note = await createNote(account, patientId);
+
+    const response = await requestNote({ id: note.id, ...changes });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: "id_in_use", message: "Already saved as: Visit, 10 Mar 2025, “Sore throat.”" },
+    });
+    expect(await listEntries()).toEqual([note]);
+  },
+);
+
+test("a note id that another patient's record uses is a 409", async () => {
+  const { id } = await createNote(account, patientId);
+
+  const response = await requestNote({ id }, (await createPatient(account)).id);
+
+  expect(response).toMatchObject({ status: 409, body: { code: "id_in_use" } });
+});
+
+test("a used addendum id with other text is a 409 that says what is stored", async () => {
+  const note = await createNote(account, patientId);
+  const id = randomUUID();
+  await requestAmendment(note.id, { id, text: "Took 50 mg." });
+
+  const response = await requestAmendment(note.id, { id, text: "Took 5 mg." });
+
+  expect(response).toMatchObject({
+    status: 409,
+    body: { code: "id_in_use", message: "Already saved as: “Took 50 mg.”" },
+  });
+});
+
+test("a day's notes are ordered by their time of writing, not of arrival", async () => {
+  for (const hour of [13, 15, 12, 14])
+    await createNote(account, patientId, {
+      text: `At ${hour}`,
+      writtenAt: `2027-01-31T${hour}:00:00Z`,
+    });
+
+  const summaries = (await listEntries()).map(({ summary }) => summary);
+
+  expect(summaries).toEqual(["At 15", "At 14", "At 13", "At 12"]);
+});
+
+test("a time of writing in the future becomes the present", async () => {
+  const note = await createNote(account, patientId, { writtenAt: "2031-01-01T00:00:00Z" });
+
+  expect(note.writtenAt).toBe("2027-02-01T01:30:00.000Z");
 });
 
 test("an addendum is dated and leaves the original text", async () => {

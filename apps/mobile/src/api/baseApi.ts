@@ -1,16 +1,8 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 import type { Page } from "@rubrica/clinical/common";
+import type { ResponseMeta } from "../store/connectivitySlice";
 import { sendApiRequest } from "./baseQuery";
-
-export const CACHE_TAGS = [
-  "Profile",
-  "Patients",
-  "Documents",
-  "History",
-  "Medicines",
-  "Templates",
-  "Protocols",
-] as const;
+import { CACHE_TAGS } from "./cacheTags";
 
 /** Each feature adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
@@ -26,3 +18,10 @@ export const cursorPagination = {
   initialPageParam: "",
   getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
 };
+
+export type WithLoadTime<Data> = Data & Pick<ResponseMeta, "loadedAt">;
+
+/** `transformResponse` for a list into which this phone's later writes are merged. */
+export function addLoadTime<Data>(data: Data, meta: ResponseMeta | undefined): WithLoadTime<Data> {
+  return { ...data, loadedAt: meta?.loadedAt ?? 0 };
+}

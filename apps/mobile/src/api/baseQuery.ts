@@ -1,9 +1,12 @@
-import type { BaseQueryApi } from "@reduxjs/toolkit/query/react";
-import { setOffline, type ConnectivityState } from "../store/connectivitySlice";
+import type { BaseQueryApi, QueryReturnValue } from "@reduxjs/toolkit/query/react";
+import { setOffline, type ConnectivityState, type ResponseMeta } from "../store/connectivitySlice";
 import { expireSession, type SessionState } from "../store/sessionSlice";
 import type { StoreDependencies } from "../store/storeDependencies";
-import { isConnectionError, isRetryableError, isSignedOutError } from "./errors";
-import type { HttpRequest, HttpResult } from "./httpClient";
+import { getCacheKey, readCachedResponse } from "./cachedResponses";
+import { isConnectionError, isRetryableError, isSignedOutError, type ApiError } from "./errors";
+import type { HttpRequest } from "./httpClient";
+
+export const HEALTH_URL = "/health";
 
 type ApiRequest = HttpRequest & {
   /** Keeps a GET out of the offline cache, for a response that must never be stale. */
@@ -12,47 +15,51 @@ type ApiRequest = HttpRequest & {
   cacheAs?: string;
 };
 
+type ApiResult = QueryReturnValue<unknown, ApiError, ResponseMeta>;
+
 type BaseQueryState = { session: SessionState; connectivity: ConnectivityState };
 
-function getCacheKey(url: string, params: HttpRequest["params"] = {}): string {
-  return `${url} ${JSON.stringify(params)}`;
-}
-
 /** Sends `request`, tracks connectivity, and serves GETs from the offline cache on failure. */
-export async function sendApiRequest(request: ApiRequest, api: BaseQueryApi): Promise<HttpResult> {
+export async function sendApiRequest(request: ApiRequest, api: BaseQueryApi): Promise<ApiResult> {
   const { httpClient, persistence } = api.extra as StoreDependencies;
   const getState = api.getState as () => BaseQueryState;
   const { token } = getState().session;
   // Read before any await, so that a late response cannot reach another account's cache.
   const responseCache = persistence.getResponseCache();
   const isCacheable = (request.method ?? "GET") === "GET" && !request.skipOfflineCache;
-  const cacheKey = getCacheKey(request.url, request.params);
 
-  async function readCache(): Promise<unknown> {
-    return isCacheable ? responseCache?.readResponse(cacheKey) : undefined;
+  async function readCache(fallbackError?: ApiError): Promise<ApiResult | undefined> {
+    if (!isCacheable || !responseCache) return undefined;
+    const cached = await readCachedResponse(responseCache, request);
+    return cached && { data: cached.data, meta: { loadedAt: cached.loadedAt, fallbackError } };
+  }
+
+  /** After a 5xx response, the health check tells one failing route from an outage. */
+  async function isApiDown(error: ApiError | undefined): Promise<boolean> {
+    if (!isRetryableError(error)) return false;
+    if (isConnectionError(error) || request.url === HEALTH_URL) return true;
+    if (getState().connectivity.isOffline) return true;
+    return isRetryableError((await httpClient({ url: HEALTH_URL }, null)).error);
   }
 
   // While offline, the health probe detects recovery, so cached screens need not wait for a timeout.
-  const offlineData = getState().connectivity.isOffline ? await readCache() : undefined;
-  if (offlineData !== undefined) return { data: offlineData };
+  const offlineResult = getState().connectivity.isOffline ? await readCache() : undefined;
+  if (offlineResult) return offlineResult;
 
+  const loadedAt = Date.now();
   const result = await httpClient(request, token);
-  const fallbackData = isRetryableError(result.error) ? await readCache() : undefined;
+  const isOffline = await isApiDown(result.error);
+  if (isOffline !== getState().connectivity.isOffline) api.dispatch(setOffline(isOffline));
 
-  const wasOffline = getState().connectivity.isOffline;
-  // A 5xx response, such as the health probe's while the database is down, is not a recovery.
-  const isOffline = wasOffline
-    ? isRetryableError(result.error)
-    : isConnectionError(result.error) || fallbackData !== undefined;
-  if (isOffline !== wasOffline) api.dispatch(setOffline(isOffline));
-
-  if (fallbackData !== undefined) return { data: fallbackData };
   if (result.error) {
     if (token && isSignedOutError(result.error)) api.dispatch(expireSession(token));
-    return result;
+    if (!isRetryableError(result.error)) return result;
+    return (await readCache(isOffline ? undefined : result.error)) ?? result;
   }
 
-  if (isCacheable) responseCache?.writeResponse(cacheKey, result.data);
-  if (request.cacheAs) responseCache?.writeResponse(getCacheKey(request.cacheAs), result.data);
-  return result;
+  const { data } = result;
+  if (isCacheable)
+    responseCache?.writeResponse(getCacheKey(request.url, request.params), data, loadedAt);
+  if (request.cacheAs) responseCache?.writeResponse(getCacheKey(request.cacheAs), data);
+  return { data, meta: { loadedAt } };
 }

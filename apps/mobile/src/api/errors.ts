@@ -1,7 +1,7 @@
 import type { ErrorBody } from "@rubrica/clinical/common";
 
 /** `status` is the HTTP status, or null when the API did not answer. */
-export type ApiError = ErrorBody & { status: number | null };
+export type ApiError = ErrorBody & { status: number | null; retryAfterSeconds?: number };
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === "object" && error !== null && "status" in error && "code" in error;
@@ -18,6 +18,16 @@ export function isRetryableError(error: unknown): boolean {
 
 export function isSignedOutError(error: unknown): boolean {
   return isApiError(error) && error.status === 401;
+}
+
+/** True when the API refused the request itself, so that repeating it unchanged will not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    isApiError(error) &&
+    !isRetryableError(error) &&
+    !isSignedOutError(error) &&
+    error.status !== 429
+  );
 }
 
 /** True when the id of a create holds other content, stored by a request whose response was lost. */

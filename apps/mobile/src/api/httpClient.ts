@@ -4,6 +4,9 @@ import type { ApiError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+/** Stands for the body of a 5xx response that a proxy wrote. */
+const SERVER_ERROR = { code: "internal", message: "Rubrica could not answer. Try again." };
+
 export type HttpRequest = {
   url: string;
   method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -20,9 +23,12 @@ export type HttpClient = (request: HttpRequest, token: string | null) => Promise
 
 function toApiError({ response, code }: AxiosError): ApiError {
   const errorBody = errorBodySchema.safeParse(response?.data);
-  if (response && errorBody.success) return { ...errorBody.data, status: response.status };
+  if (response && (errorBody.success || response.status >= 500)) {
+    const retryAfterSeconds = Number(response.headers["retry-after"]) || undefined;
+    return { ...(errorBody.data ?? SERVER_ERROR), status: response.status, retryAfterSeconds };
+  }
 
-  // Any other response came from a proxy or a captive portal, not from the API.
+  // Any other response came from a captive portal or the like, not from the API.
   return code === AxiosError.ETIMEDOUT
     ? { status: null, code: "timeout", message: "Rubrica took too long to answer." }
     : {

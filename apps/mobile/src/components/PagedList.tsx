@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, spacing } from "../theme";
 import { LoadStateCard } from "./LoadStateCard";
 import { RequestErrorCard } from "./RequestErrorCard";
+import { StaleDataNotice } from "./StaleDataNotice";
 import { useContentPadding } from "./useContentPadding";
 
 /** Points drawn beyond the viewport. */
@@ -12,6 +13,7 @@ const DRAW_DISTANCE_DELAY_MS = 500;
 
 /** The part of an RTK Query infinite-query result that the list reads. */
 export type PagedQuery = {
+  requestId?: string;
   currentData?: unknown;
   error?: unknown;
   isFetching: boolean;
@@ -20,12 +22,13 @@ export type PagedQuery = {
   refetch: () => unknown;
 };
 
-type Props<Item> = FlashListProps<Item> & {
+type Props<Item> = Omit<FlashListProps<Item>, "ListHeaderComponent"> & {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery;
   /** Completes "Loading …" and "Could not load …". */
   subject: string;
   emptyState: ReactElement;
+  ListHeaderComponent?: ReactElement | null;
 };
 
 function RowSeparator(): ReactElement {
@@ -36,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   subject,
   emptyState,
+  ListHeaderComponent: header,
   ...listProps
 }: Props<Item>): ReactElement {
   const contentPadding = useContentPadding();
@@ -82,6 +86,12 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        <>
+          <StaleDataNotice subject={subject} query={query} style={styles.notice} />
+          {header}
+        </>
+      }
       ListEmptyComponent={
         query.currentData ? emptyState : <LoadStateCard subject={subject} query={query} />
       }
@@ -97,5 +107,6 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   separator: { height: 8 },
+  notice: { paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.sm },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { UnsyncedWorkScreen } from "../screens/sync/UnsyncedWorkScreen";
 import { accountScreens } from "./groups/accountScreens";
 import { decisionSupportScreens } from "./groups/decisionSupportScreens";
 import { documentScreens } from "./groups/documentScreens";
 import { medicineScreens } from "./groups/medicineScreens";
 import { patientScreens } from "./groups/patientScreens";
+import { syncScreens } from "./groups/syncScreens";
 import { templateScreens } from "./groups/templateScreens";
 import { wizardScreens } from "./groups/wizardScreens";
 import { MainTabs } from "./MainTabs";
@@ -14,7 +14,7 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="UnsyncedWork" component={UnsyncedWorkScreen} />
+      {syncScreens}
       {patientScreens}
       {medicineScreens}
       {wizardScreens}

@@ -14,6 +14,7 @@ import { connectivitySlice } from "./connectivitySlice";
 import { outboxSlice, setStorageFailure } from "./outboxSlice";
 import { createAccountPersistence } from "./persistence/accountPersistence";
 import { preferencesSlice } from "./preferencesSlice";
+import { recentWritesSlice } from "./recentWritesSlice";
 import { sessionSlice } from "./sessionSlice";
 import type { StoreDependencies } from "./storeDependencies";
 
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   connectivitySlice,
   outboxSlice,
   preferencesSlice,
+  recentWritesSlice,
   sessionSlice,
 );
 
@@ -40,7 +42,13 @@ export function createStore(services: DeviceServices, httpClient: HttpClient): A
     if (hasFailed !== store.getState().outbox.hasStorageFailure)
       store.dispatch(setStorageFailure(hasFailed));
   });
-  const extraArgument = { services, httpClient, persistence, enqueueUpload: createTaskQueue() };
+  const extraArgument = {
+    services,
+    httpClient,
+    persistence,
+    enqueueUpload: createTaskQueue(),
+    enqueueFileUpload: createTaskQueue(),
+  };
 
   const store: AppStore = configureStore({
     reducer: rootReducer,
@@ -57,12 +65,14 @@ export function createStore(services: DeviceServices, httpClient: HttpClient): A
   });
 
   store.subscribe(() => {
-    const { session, preferences, outbox } = store.getState();
+    const { session, preferences, recentWrites, outbox } = store.getState();
     if (session.status !== "signedIn" || !session.professional) return;
     persistence.saveState({
       professional: session.professional,
       preferences,
+      recentWrites,
       entries: outbox.entries,
+      unreadableRecords: outbox.unreadableRecords,
     });
   });
   return store;

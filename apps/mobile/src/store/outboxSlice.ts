@@ -1,63 +1,90 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { ErrorBody } from "@rubrica/clinical/common";
-import { isUnsynced, type DraftContent, type OutboxEntry } from "./outboxEntries";
+import { isUnsynced, mayExistOnServer, type OutboxEntry } from "./outboxEntries";
+import type { StoredRecord } from "./persistence/accountPersistence";
 import { clearSession } from "./sessionSlice";
 
+/** An upload that failed without being refused. `retryAt` is in epoch milliseconds. */
+export type UploadFailure = { message: string; attemptCount: number; retryAt: number };
+
 export type OutboxState = {
-  /** Unsynced work and the drafts that are open in an editor, by id. */
+  /** Unsynced work and the entries that are open in an editor, by id. */
   entries: Record<string, OutboxEntry>;
+  /** By entry id. They are not stored, so a restart retries at once. */
+  failures: Record<string, UploadFailure>;
+  /** Stored entries that cannot be decrypted or parsed. They stay until the user discards them. */
+  unreadableRecords: StoredRecord[];
   hasStorageFailure: boolean;
 };
 
-const initialState: OutboxState = { entries: {}, hasStorageFailure: false };
+type Confirmation = { id: string; revision: number; keepsBaseContent: boolean };
+
+const initialState: OutboxState = {
+  entries: {},
+  failures: {},
+  unreadableRecords: [],
+  hasStorageFailure: false,
+};
+
+function deleteEntry(state: OutboxState, id: string): void {
+  delete state.entries[id];
+  delete state.failures[id];
+}
 
 function removeIfSettled(state: OutboxState, entry: OutboxEntry): void {
-  const isOpen = entry.kind === "draft" && entry.editorKeys.length > 0;
-  if (!isOpen && !isUnsynced(entry)) delete state.entries[entry.id];
+  if (entry.editorKeys.length === 0 && !isUnsynced(entry)) deleteEntry(state, entry.id);
 }
 
 export const outboxSlice = createSlice({
   name: "outbox",
   initialState,
   reducers: {
+    restoreOutbox(
+      state,
+      { payload }: PayloadAction<{ entries: OutboxEntry[]; unreadableRecords: StoredRecord[] }>,
+    ) {
+      state.entries = Object.fromEntries(payload.entries.map((entry) => [entry.id, entry]));
+      state.unreadableRecords = payload.unreadableRecords;
+    },
     putEntry(state, { payload: entry }: PayloadAction<OutboxEntry>) {
       state.entries[entry.id] = entry;
     },
     removeEntry(state, { payload: id }: PayloadAction<string>) {
-      delete state.entries[id];
+      deleteEntry(state, id);
     },
-    editDraft(state, { payload }: PayloadAction<{ id: string; changes: Partial<DraftContent> }>) {
-      const entry = state.entries[payload.id];
-      if (entry?.kind !== "draft") return;
-      entry.content = { ...entry.content, ...payload.changes };
-      entry.isDirty = true;
-      entry.rejection = null;
+    removeUnreadableRecord(state, { payload: name }: PayloadAction<string>) {
+      state.unreadableRecords = state.unreadableRecords.filter((record) => record.name !== name);
     },
-    closeDraftEditor(state, { payload: editorKey }: PayloadAction<string>) {
+    closeEditor(state, { payload: editorKey }: PayloadAction<string>) {
       for (const entry of Object.values(state.entries)) {
-        if (entry.kind !== "draft" || !entry.editorKeys.includes(editorKey)) continue;
+        if (!entry.editorKeys.includes(editorKey)) continue;
         entry.editorKeys = entry.editorKeys.filter((key) => key !== editorKey);
         removeIfSettled(state, entry);
       }
     },
-    markDraftDiscarded(state, { payload: id }: PayloadAction<string>) {
+    markDiscarded(state, { payload: id }: PayloadAction<string>) {
       const entry = state.entries[id];
-      if (entry?.kind !== "draft") return;
-      const mayExistOnServer = entry.baseRevision !== null || entry.unconfirmedContent !== null;
-      if (mayExistOnServer)
+      if (entry && mayExistOnServer(entry))
         Object.assign(entry, { isDiscarded: true, isDirty: true, rejection: null });
-      else delete state.entries[id];
+      else deleteEntry(state, id);
     },
-    convertDraftToCopy(state, { payload }: PayloadAction<{ id: string; copyId: string }>) {
+    /** Makes the entry a new record with the id `copyId`, and applies `changes` to its content. */
+    convertToCopy(
+      state,
+      { payload }: PayloadAction<{ id: string; copyId: string; changes: object }>,
+    ) {
       const entry = state.entries[payload.id];
-      if (entry?.kind !== "draft") return;
-      delete state.entries[payload.id];
+      if (!entry) return;
+      Object.assign(entry.content, payload.changes);
+      deleteEntry(state, payload.id);
       state.entries[payload.copyId] = {
         ...entry,
         id: payload.copyId,
         isDirty: true,
         unconfirmedContent: null,
         baseRevision: null,
+        baseContent: null,
+        rejection: null,
       };
     },
     startUpload(state, { payload: id }: PayloadAction<string>) {
@@ -66,12 +93,13 @@ export const outboxSlice = createSlice({
       entry.unconfirmedContent = entry.content;
       entry.isDirty = false;
     },
-    confirmUpload(state, { payload }: PayloadAction<{ id: string; revision: number }>) {
+    confirmUpload(state, { payload }: PayloadAction<Confirmation>) {
       const entry = state.entries[payload.id];
       if (!entry?.unconfirmedContent) return;
-      if (entry.kind === "patient") entry.baseFields = entry.unconfirmedContent;
+      if (payload.keepsBaseContent) entry.baseContent = entry.unconfirmedContent;
       entry.baseRevision = payload.revision;
       entry.unconfirmedContent = null;
+      delete state.failures[payload.id];
       removeIfSettled(state, entry);
     },
     rejectUpload(state, { payload }: PayloadAction<{ id: string; rejection: ErrorBody }>) {
@@ -81,6 +109,14 @@ export const outboxSlice = createSlice({
       if (!entry.isDirty) entry.rejection = payload.rejection;
       entry.isDirty = true;
       entry.unconfirmedContent = null;
+      delete state.failures[payload.id];
+    },
+    failUpload(state, { payload }: PayloadAction<{ id: string; failure: UploadFailure }>) {
+      if (state.entries[payload.id]) state.failures[payload.id] = payload.failure;
+    },
+    clearRejection(state, { payload: id }: PayloadAction<string>) {
+      const entry = state.entries[id];
+      if (entry) entry.rejection = null;
     },
     setStorageFailure(state, { payload }: PayloadAction<boolean>) {
       state.hasStorageFailure = payload;
@@ -90,14 +126,17 @@ export const outboxSlice = createSlice({
 });
 
 export const {
+  restoreOutbox,
   putEntry,
   removeEntry,
-  editDraft,
-  closeDraftEditor,
-  markDraftDiscarded,
-  convertDraftToCopy,
+  removeUnreadableRecord,
+  closeEditor,
+  markDiscarded,
+  convertToCopy,
   startUpload,
   confirmUpload,
   rejectUpload,
+  failUpload,
+  clearRejection,
   setStorageFailure,
 } = outboxSlice.actions;

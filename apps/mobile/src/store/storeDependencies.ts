@@ -10,4 +10,6 @@ export type StoreDependencies = {
   persistence: AccountPersistence;
   /** Serialises outbox uploads. */
   enqueueUpload: TaskQueue;
+  /** Files have their own queue, so that a slow one never delays a record. */
+  enqueueFileUpload: TaskQueue;
 };

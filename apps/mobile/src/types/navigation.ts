@@ -8,6 +8,7 @@ import type { DecisionSupportRoutes } from "./routes/decisionSupport";
 import type { DocumentRoutes } from "./routes/documents";
 import type { MedicineRoutes } from "./routes/medicines";
 import type { PatientRoutes } from "./routes/patients";
+import type { SyncRoutes } from "./routes/sync";
 import type { TemplateRoutes } from "./routes/templates";
 import type { WizardRoutes } from "./routes/wizard";
 
@@ -23,8 +24,9 @@ export type MainRoutes = AccountRoutes &
   DocumentRoutes &
   MedicineRoutes &
   PatientRoutes &
+  SyncRoutes &
   TemplateRoutes &
-  WizardRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined; UnsyncedWork: undefined };
+  WizardRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
 export type MainNavigation = NativeStackNavigationProp<MainRoutes>;
 export type MainScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<

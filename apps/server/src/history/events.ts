@@ -11,11 +11,12 @@ import type { Tenant } from "../db/tenantScope";
 
 type NewEntry = Omit<NoteHistoryEntry, "amendments"> | AllergyHistoryEntry | MedicineHistoryEntry;
 
-/** Does nothing when an event with the id of `entry` exists. */
+/** Does nothing when an event with the id of `entry` exists. `createdAt` orders a day's events. */
 export async function insertHistoryEntry(
   tenant: Tenant,
   patientId: string,
   entry: NewEntry,
+  createdAt = tenant.now,
 ): Promise<void> {
   const { id, type, date, label, summary, ...details } = entry;
   await tenant.db
@@ -26,7 +27,7 @@ export async function insertHistoryEntry(
       patient_id: patientId,
       type,
       calendar_date: date,
-      created_at: tenant.now,
+      created_at: createdAt,
       label,
       summary,
       details: JSON.stringify(details),

@@ -21,6 +21,8 @@ export const documentListItemSchema = z.object({
   summary: z.string(),
   /** The professional's calendar day of issue, or of creation for a draft. */
   date: z.iso.date(),
+  /** Only on a draft that keeps one device's version after a conflict: when that was written. */
+  conflictCopyAt: timestampSchema.optional(),
 });
 export type DocumentListItem = z.infer<typeof documentListItemSchema>;
 

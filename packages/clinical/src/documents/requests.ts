@@ -6,9 +6,10 @@ import {
   lineSchema,
   pageQuerySchema,
   revisionSchema,
+  timestampSchema,
 } from "../common";
 import { documentBodySchema, documentTypeSchema } from "./body";
-import { documentStatusSchema } from "./document";
+import { documentListItemSchema, documentStatusSchema } from "./document";
 import { MAX_BATCH_DOCUMENT_COUNT } from "./limits";
 
 /** Accepts null as `emptyValue`, for a client that sends every field of its model. */
@@ -36,6 +37,9 @@ export const createDocumentSchema = draftFieldsSchema.extend({
   id: idSchema,
   type: documentTypeSchema,
   patientId: idSchema,
+  /** For a draft written offline. It dates and orders the draft, and defaults to the present. */
+  writtenAt: timestampSchema.optional(),
+  conflictCopyAt: documentListItemSchema.shape.conflictCopyAt,
 });
 export type CreateDocumentRequest = z.output<typeof createDocumentSchema>;
 

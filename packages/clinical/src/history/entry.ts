@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
-import { documentStatusSchema, documentTypeSchema } from "../documents";
+import { calendarDateSchema, lineSchema, pageQuerySchema, timestampSchema } from "../common";
+import { documentListItemSchema, documentStatusSchema, documentTypeSchema } from "../documents";
 import { documentKindSchema } from "../generalDocuments";
 import { patientSchema } from "../patients";
 import { isEnteredInError, noteAmendmentSchema, noteCategorySchema } from "./notes";
@@ -20,6 +20,7 @@ const documentEntrySchema = baseEntrySchema.extend({
   kind: documentKindSchema.nullable(),
   status: documentStatusSchema,
   cancelReason: z.string().nullable(),
+  conflictCopyAt: documentListItemSchema.shape.conflictCopyAt,
 });
 export type DocumentHistoryEntry = z.infer<typeof documentEntrySchema>;
 
@@ -29,6 +30,8 @@ export const noteEntrySchema = baseEntrySchema.extend({
   teeth: z.array(z.string()),
   /** The day on which the server stored the note; later than `date` for a backdated note. */
   recordedDate: z.iso.date(),
+  /** Absent from the notes of the first release. */
+  writtenAt: timestampSchema.optional(),
   /** Oldest first. */
   amendments: z.array(noteAmendmentSchema),
 });

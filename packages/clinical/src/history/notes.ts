@@ -3,6 +3,7 @@ import {
   calendarDateSchema,
   idSchema,
   proseSchema,
+  timestampSchema,
   toothSchema,
   type CalendarDate,
 } from "../common";
@@ -27,6 +28,8 @@ export const createNoteSchema = z.object({
     .array(toothSchema)
     .overwrite((teeth) => [...new Set(teeth)].sort())
     .default([]),
+  /** For a note written offline. It orders the notes of one day, and defaults to the present. */
+  writtenAt: timestampSchema.optional(),
 });
 export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 

@@ -22,7 +22,8 @@ export const {
     checkPrescription: build.query<PrescriptionCheck, PrescriptionCheckRequest>({
       query: (body) => ({ method: "POST", url: "/decision-support/check-prescription", body }),
       transformResponse: (report: AlertReport, _meta, request) => ({ request, report }),
-      providesTags: ["Patients", "Medicines"],
+      providesTags: (_check, _error, { patientId }) =>
+        patientId ? [{ type: "Medicines", id: patientId }] : [],
       keepUnusedDataFor: 0,
     }),
     checkDrugList: build.query<AlertReport, DrugListCheckRequest>({

@@ -5,6 +5,8 @@ import type {
 } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { baseApi } from "../../api/baseApi";
+import { listDocumentTags } from "../../api/cacheTags";
+import { onDocumentWrite } from "../documents/storeWrittenDocuments";
 
 type SendArguments = SendDocumentRequest & { documentId: string; idempotencyKey: string };
 
@@ -18,9 +20,12 @@ const deliveryApi = baseApi
           method: "POST",
           body: { channels },
           idempotencyKey,
-          cacheAs: `/documents/${documentId}`,
         }),
-        invalidatesTags: ["Documents", "DeliveryActivity"],
+        onQueryStarted: onDocumentWrite,
+        invalidatesTags: (document) =>
+          document
+            ? ["DeliveryActivity", ...listDocumentTags(document)]
+            : ["DeliveryActivity", "Documents"],
       }),
       getDeliveryActivity: build.query<DeliveryActivity, void>({
         query: () => ({ url: "/deliveries/activity", skipOfflineCache: true }),

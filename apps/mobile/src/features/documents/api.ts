@@ -8,11 +8,22 @@ import type {
   IssueBatchRequest,
   IssueDocumentRequest,
 } from "@rubrica/clinical/documents";
-import { baseApi, cursorPagination } from "../../api/baseApi";
+import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../api/baseApi";
+import { DOCUMENT_LIST_TAG } from "../../api/cacheTags";
+import { queueMissingPdf } from "../sync/kinds/pdf";
+import {
+  listWrittenDocumentTags,
+  onDocumentWrite,
+  storeWrittenDocuments,
+  type WriteLifecycle,
+} from "./storeWrittenDocuments";
 
 type Idempotent = { idempotencyKey?: string };
 
-const STATUS_CHANGE_TAGS = ["Documents", "History", "Medicines"] as const;
+async function onDocumentIssue(_argument: unknown, lifecycle: WriteLifecycle): Promise<void> {
+  for (const document of await storeWrittenDocuments(lifecycle))
+    lifecycle.dispatch(queueMissingPdf(document));
+}
 
 export const {
   useListDocumentsInfiniteQuery,
@@ -24,17 +35,25 @@ export const {
   useDuplicateDocumentMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listDocuments: build.infiniteQuery<Page<DocumentListItem>, DocumentFilters, string>({
+    listDocuments: build.infiniteQuery<
+      WithLoadTime<Page<DocumentListItem>>,
+      DocumentFilters,
+      string
+    >({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) => ({
         url: "/documents",
         params: { ...queryArg, cursor: pageParam || undefined },
       }),
-      providesTags: ["Documents"],
+      transformResponse: addLoadTime<Page<DocumentListItem>>,
+      providesTags: [DOCUMENT_LIST_TAG],
     }),
     getDocument: build.query<ClinicalDocument, string>({
       query: (id) => ({ url: `/documents/${id}` }),
-      providesTags: ["Documents"],
+      providesTags: (document, _error, id) => [
+        { type: "Documents", id },
+        document && { type: "Documents", id: document.patientId },
+      ],
     }),
     // A mutation, so that no cached fingerprint or alert is ever reused.
     loadPreviews: build.mutation<BatchPreview, string[]>({
@@ -53,9 +72,9 @@ export const {
         method: "POST",
         body,
         idempotencyKey,
-        cacheAs: `/documents/${id}`,
       }),
-      invalidatesTags: STATUS_CHANGE_TAGS,
+      onQueryStarted: onDocumentIssue,
+      invalidatesTags: listWrittenDocumentTags,
     }),
     issueBatch: build.mutation<DocumentBatch, IssueBatchRequest & Idempotent>({
       query: ({ idempotencyKey, ...body }) => ({
@@ -64,7 +83,8 @@ export const {
         body,
         idempotencyKey,
       }),
-      invalidatesTags: STATUS_CHANGE_TAGS,
+      onQueryStarted: onDocumentIssue,
+      invalidatesTags: listWrittenDocumentTags,
     }),
     cancelDocument: build.mutation<ClinicalDocument, Idempotent & { id: string; reason: string }>({
       query: ({ id, idempotencyKey, reason }) => ({
@@ -72,18 +92,18 @@ export const {
         method: "POST",
         body: { reason },
         idempotencyKey,
-        cacheAs: `/documents/${id}`,
       }),
-      invalidatesTags: STATUS_CHANGE_TAGS,
+      onQueryStarted: onDocumentWrite,
+      invalidatesTags: listWrittenDocumentTags,
     }),
     duplicateDocument: build.mutation<ClinicalDocument, { id: string; draftId: string }>({
       query: ({ id, draftId }) => ({
         url: `/documents/${id}/duplicate`,
         method: "POST",
         body: { id: draftId },
-        cacheAs: `/documents/${draftId}`,
       }),
-      invalidatesTags: ["Documents", "History"],
+      onQueryStarted: onDocumentWrite,
+      invalidatesTags: listWrittenDocumentTags,
     }),
   }),
 });

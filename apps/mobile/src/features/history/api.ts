@@ -4,8 +4,10 @@ import type {
   HistoryPage,
   NoteHistoryEntry,
 } from "@rubrica/clinical/history";
-import { baseApi, cursorPagination } from "../../api/baseApi";
-import type { AppThunk } from "../../store/createStore";
+import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../api/baseApi";
+import type { CacheTag } from "../../api/cacheTags";
+import type { AppThunk, RootState } from "../../store/createStore";
+import { recordWrite } from "../../store/recentWritesSlice";
 
 /** Without `filters`, the first page also carries the patient's overview. */
 type HistoryArguments = { patientId: string; filters?: HistoryFilters };
@@ -16,9 +18,17 @@ function getNoteUrl({ patientId, noteId }: NoteReference): string {
   return `/patients/${patientId}/notes/${noteId}`;
 }
 
+function listHistoryTags(
+  _result: unknown,
+  _error: unknown,
+  { patientId }: { patientId: string },
+): CacheTag[] {
+  return [{ type: "History", id: patientId }];
+}
+
 const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listHistory: build.infiniteQuery<HistoryPage, HistoryArguments, string>({
+    listHistory: build.infiniteQuery<WithLoadTime<HistoryPage>, HistoryArguments, string>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg: { patientId, filters }, pageParam }) => ({
         url: `/patients/${patientId}/history`,
@@ -26,11 +36,12 @@ const historyApi = baseApi.injectEndpoints({
           ? { ...filters, cursor: pageParam }
           : (filters ?? { includeOverview: true }),
       }),
-      providesTags: ["History"],
+      transformResponse: addLoadTime<HistoryPage>,
+      providesTags: listHistoryTags,
     }),
     getNote: build.query<NoteHistoryEntry, NoteReference>({
       query: (reference) => ({ url: getNoteUrl(reference), skipOfflineCache: true }),
-      providesTags: ["History"],
+      providesTags: listHistoryTags,
     }),
     amendNote: build.mutation<NoteHistoryEntry, NoteReference & { amendment: AmendNoteRequest }>({
       query: ({ amendment, ...reference }) => ({
@@ -38,12 +49,22 @@ const historyApi = baseApi.injectEndpoints({
         method: "POST",
         body: amendment,
       }),
-      invalidatesTags: ["History"],
+      async onQueryStarted({ patientId }, { dispatch, getState, queryFulfilled }) {
+        const { token } = (getState() as RootState).session;
+        // The form shows the error.
+        const note = (await queryFulfilled.catch(() => null))?.data;
+        if (note && token === (getState() as RootState).session.token)
+          dispatch(recordWrite({ id: note.id, patientId, row: { ...note, patientId } }));
+      },
+      invalidatesTags: listHistoryTags,
     }),
   }),
 });
 
 export const { useListHistoryInfiniteQuery, useGetNoteQuery, useAmendNoteMutation } = historyApi;
+
+/** Reads the cached history without requesting it. */
+export const useHistoryQueryState = historyApi.endpoints.listHistory.useInfiniteQueryState;
 
 /** A timeline entry holds the whole note, so its screen opens at once, offline too. */
 export function cacheNote(patientId: string, note: NoteHistoryEntry): AppThunk<void> {

@@ -6,6 +6,7 @@ import type {
 } from "@rubrica/clinical/medicines";
 import { baseApi } from "../../api/baseApi";
 import type { sendApiRequest } from "../../api/baseQuery";
+import { listMedicineTags } from "../../api/cacheTags";
 import type { HttpRequest } from "../../api/httpClient";
 
 type ForPatient<Request = unknown> = Request & { patientId: string };
@@ -20,7 +21,7 @@ const medicineListApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getMedicines: build.query<MedicineList, string>({
       query: (patientId) => ({ url: getMedicinesUrl(patientId) }),
-      providesTags: ["Medicines"],
+      providesTags: (_list, _error, id) => [{ type: "Medicines", id }],
     }),
     getCompleteMedicines: build.query<MedicineList, string>({
       // Megabytes for a very long history, which would crowd out the offline cache.
@@ -29,7 +30,7 @@ const medicineListApi = baseApi.injectEndpoints({
         params: { complete: true },
         skipOfflineCache: true,
       }),
-      providesTags: ["Medicines"],
+      providesTags: (_list, _error, id) => [{ type: "Medicines", id }],
       keepUnusedDataFor: 0,
     }),
   }),
@@ -56,7 +57,8 @@ const storeUpdatedList: WriteListener = async ({ patientId }, { dispatch, queryF
 
 const WRITE_OPTIONS = {
   onQueryStarted: storeUpdatedList,
-  invalidatesTags: ["History", "Medicines"],
+  invalidatesTags: (_list: unknown, _error: unknown, { patientId }: ForPatient) =>
+    listMedicineTags(patientId),
 } as const;
 
 export const {

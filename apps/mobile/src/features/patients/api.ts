@@ -1,6 +1,7 @@
 import type { Page } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { baseApi, cursorPagination } from "../../api/baseApi";
+import { DOCUMENT_LIST_TAG, PATIENT_LIST_TAG } from "../../api/cacheTags";
 import type { StoreDependencies } from "../../store/storeDependencies";
 import { readRecentPatients, writeRecentPatient } from "./recentPatients";
 
@@ -12,15 +13,20 @@ export const patientsApi = baseApi.injectEndpoints({
         url: "/patients",
         params: { ...queryArg, cursor: pageParam || undefined },
       }),
-      providesTags: ["Patients"],
+      providesTags: [PATIENT_LIST_TAG],
     }),
     getPatient: build.query<Patient, string>({
       query: (id) => ({ url: `/patients/${id}` }),
-      providesTags: ["Patients"],
+      providesTags: (_patient, _error, id) => [{ type: "Patients", id }],
     }),
     deletePatient: build.mutation<unknown, string>({
       query: (id) => ({ url: `/patients/${id}`, method: "DELETE" }),
-      invalidatesTags: ["Patients", "Documents"],
+      invalidatesTags: (_result, _error, id) => [
+        PATIENT_LIST_TAG,
+        DOCUMENT_LIST_TAG,
+        { type: "Patients", id },
+        { type: "Documents", id },
+      ],
     }),
     listRecentPatients: build.query<Patient[], void>({
       async queryFn(_argument, { extra }) {
@@ -28,10 +34,10 @@ export const patientsApi = baseApi.injectEndpoints({
         return { data: cache ? await readRecentPatients(cache) : [] };
       },
     }),
-    setRecentPatient: build.mutation<null, { id: string; patient: Patient | null }>({
-      async queryFn({ id, patient }, { extra }) {
+    setRecentPatient: build.mutation<null, Patient>({
+      async queryFn(patient, { extra }) {
         const cache = (extra as StoreDependencies).persistence.getResponseCache();
-        if (cache) await writeRecentPatient(cache, id, patient);
+        if (cache) await writeRecentPatient(cache, patient.id, patient);
         return { data: null };
       },
     }),

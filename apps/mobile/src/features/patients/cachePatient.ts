@@ -15,6 +15,6 @@ export function cachePatient(patient: Patient): AppThunk<void> {
       return;
 
     dispatch(util.upsertQueryEntries([{ endpointName: "getPatient", arg: id, value: patient }]));
-    void dispatch(endpoints.setRecentPatient.initiate({ id, patient }, { track: false }));
+    void dispatch(endpoints.setRecentPatient.initiate(patient, { track: false }));
   };
 }

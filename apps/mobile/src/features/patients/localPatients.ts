@@ -26,8 +26,9 @@ export function pickNewestRevision(copies: (Patient | undefined)[]): Patient | u
 }
 
 export function toUnsyncedPatient(entry: PatientEntry, professionalId: string): Patient {
+  const { needsDuplicateCheck, ...fields } = entry.content;
   return {
-    ...entry.content,
+    ...fields,
     id: entry.id,
     professionalId,
     revision: entry.baseRevision ?? 0,

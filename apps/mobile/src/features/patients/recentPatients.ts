@@ -1,4 +1,4 @@
-import type { Patient } from "@rubrica/clinical/patients";
+import { patientSchema, type Patient } from "@rubrica/clinical/patients";
 import type { ResponseCache } from "../../store/persistence/responseCache";
 
 const CACHE_KEY = "recentPatients";
@@ -6,7 +6,8 @@ const MAX_RECENT_PATIENT_COUNT = 100;
 
 /** Patients opened on this phone, newest first. They stay searchable offline, after a restart too. */
 export async function readRecentPatients(cache: ResponseCache): Promise<Patient[]> {
-  return ((await cache.readResponse(CACHE_KEY)) ?? []) as Patient[];
+  const response = await cache.readResponse(CACHE_KEY);
+  return patientSchema.array().safeParse(response?.data).data ?? [];
 }
 
 /** Stores `patient` as the most recent one, or removes `id` when `patient` is null. */

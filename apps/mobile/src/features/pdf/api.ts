@@ -14,7 +14,6 @@ export const { endpoints: pdfEndpoints } = baseApi.injectEndpoints({
         body: content,
         contentType: "application/pdf",
       }),
-      invalidatesTags: (_result, error) => (error ? [] : ["Documents"]),
     }),
   }),
 });

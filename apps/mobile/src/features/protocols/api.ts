@@ -7,6 +7,7 @@ import type {
   UpdateProtocolRequest,
 } from "@rubrica/clinical/protocols";
 import { baseApi, cursorPagination } from "../../api/baseApi";
+import { listWrittenDocumentTags, onDocumentWrite } from "../documents/storeWrittenDocuments";
 
 export const {
   useListProtocolsInfiniteQuery,
@@ -43,7 +44,8 @@ export const {
         body,
         idempotencyKey,
       }),
-      invalidatesTags: ["Documents", "History"],
+      onQueryStarted: onDocumentWrite,
+      invalidatesTags: listWrittenDocumentTags,
     }),
   }),
 });

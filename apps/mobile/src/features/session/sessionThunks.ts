@@ -1,20 +1,24 @@
 import { baseApi } from "../../api/baseApi";
 import { showToast } from "../../components/Toast";
 import type { AppDispatch, AppThunk } from "../../store/createStore";
-import { putEntry } from "../../store/outboxSlice";
+import { restoreOutbox } from "../../store/outboxSlice";
 import type { StoredAccountState } from "../../store/persistence/accountPersistence";
 import { updatePreferences } from "../../store/preferencesSlice";
+import { restoreRecentWrites } from "../../store/recentWritesSlice";
 import {
   beginClosingSession,
   clearSession,
   setSession,
   type Session,
 } from "../../store/sessionSlice";
+import { parseOutboxRecords } from "../sync/storedEntries";
 import { deleteStoredSession, readStoredSession, writeStoredSession } from "./storedSession";
 
-function hydrateStore(dispatch: AppDispatch, { preferences, entries }: StoredAccountState): void {
+function hydrateStore(dispatch: AppDispatch, storedState: StoredAccountState): void {
+  const { preferences, recentWrites, outboxRecords } = storedState;
   if (preferences) dispatch(updatePreferences(preferences));
-  for (const entry of entries) dispatch(putEntry(entry));
+  dispatch(restoreRecentWrites(recentWrites));
+  dispatch(restoreOutbox(parseOutboxRecords(outboxRecords)));
 }
 
 export function startSession({ token, professional }: Session): AppThunk {

@@ -5,37 +5,37 @@ import type {
   UpdateDocumentRequest,
 } from "@rubrica/clinical/documents";
 import type {
+  AllergyHistoryEntry,
+  CreateNoteRequest,
+  NoteHistoryEntry,
+} from "@rubrica/clinical/history";
+import type {
   CreatePatientRequest,
   Patient,
   UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
 import { baseApi } from "../../api/baseApi";
-import type { NoteContent } from "../../store/outboxEntries";
+import { HEALTH_URL } from "../../api/baseQuery";
+import { onDocumentWrite } from "../documents/storeWrittenDocuments";
+
+export type PatientEditRequest = UpdatePatientRequest & { id: string };
 
 /** One-off requests of the sync engine. Its reads are mutations too, which are never deduplicated. */
 export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     probeHealth: build.mutation<unknown, void>({
-      query: () => ({ url: "/health", skipOfflineCache: true }),
+      query: () => ({ url: HEALTH_URL, skipOfflineCache: true }),
     }),
     loadDraft: build.mutation<ClinicalDocument, string>({
       query: (id) => ({ url: `/documents/${id}` }),
     }),
     uploadNewDraft: build.mutation<ClinicalDocument, CreateDocumentRequest>({
-      query: (body) => ({
-        url: "/documents",
-        method: "POST",
-        body,
-        cacheAs: `/documents/${body.id}`,
-      }),
+      query: (body) => ({ url: "/documents", method: "POST", body }),
+      onQueryStarted: onDocumentWrite,
     }),
     uploadDraftEdit: build.mutation<ClinicalDocument, UpdateDocumentRequest & { id: string }>({
-      query: ({ id, ...body }) => ({
-        url: `/documents/${id}`,
-        method: "PATCH",
-        body,
-        cacheAs: `/documents/${id}`,
-      }),
+      query: ({ id, ...body }) => ({ url: `/documents/${id}`, method: "PATCH", body }),
+      onQueryStarted: onDocumentWrite,
     }),
     uploadDraftDeletion: build.mutation<unknown, { id: string; revision: number | null }>({
       query: ({ id, revision }) => ({
@@ -54,6 +54,16 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         skipOfflineCache: true,
       }),
     }),
+    loadAllergyEvents: build.mutation<
+      Page<AllergyHistoryEntry>,
+      { patientId: string; limit: number }
+    >({
+      query: ({ patientId, limit }) => ({
+        url: `/patients/${patientId}/history`,
+        params: { type: "allergy", limit },
+        skipOfflineCache: true,
+      }),
+    }),
     uploadNewPatient: build.mutation<Patient, CreatePatientRequest>({
       query: (body) => ({
         url: "/patients",
@@ -62,7 +72,7 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         cacheAs: `/patients/${body.id}`,
       }),
     }),
-    uploadPatientEdit: build.mutation<Patient, UpdatePatientRequest & { id: string }>({
+    uploadPatientEdit: build.mutation<Patient, PatientEditRequest>({
       query: ({ id, ...body }) => ({
         url: `/patients/${id}`,
         method: "PATCH",
@@ -70,7 +80,7 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         cacheAs: `/patients/${id}`,
       }),
     }),
-    uploadNote: build.mutation<unknown, NoteContent>({
+    uploadNote: build.mutation<NoteHistoryEntry, { patientId: string; note: CreateNoteRequest }>({
       query: ({ patientId, note }) => ({
         url: `/patients/${patientId}/notes`,
         method: "POST",
@@ -82,6 +92,3 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
 
 /** Keeps a one-off request's result out of the store. */
 export const UNTRACKED = { track: false };
-
-/** A repeated create returns the current record, so its revision is not the base of local content. */
-export const FIRST_REVISION = 1;

@@ -8,9 +8,10 @@ import {
   type DraftContent,
   type DraftEntry,
 } from "../../store/outboxEntries";
-import { closeDraftEditor, editDraft, markDraftDiscarded, putEntry } from "../../store/outboxSlice";
+import { closeEditor, markDiscarded, putEntry } from "../../store/outboxSlice";
 import { syncEndpoints, UNTRACKED } from "./api";
-import { invalidateAffectedLists, syncEntry } from "./syncOutbox";
+import { invalidateEntryTags, syncEntry } from "./syncOutbox";
+import { writeEntry } from "./writeEntry";
 
 export function selectOpenDraft(state: RootState, editorKey: string): DraftEntry | undefined {
   return Object.values(state.outbox.entries).find(
@@ -23,13 +24,7 @@ function createDraftEntry(
   content: DraftContent,
   baseRevision: number | null,
 ): DraftEntry {
-  return {
-    ...createEntry("draft", id, content),
-    baseRevision,
-    isDirty: false,
-    isDiscarded: false,
-    editorKeys: [],
-  };
+  return { ...createEntry("draft", id, content), baseRevision, isDirty: false };
 }
 
 function toDraftEntry(document: ClinicalDocument): DraftEntry {
@@ -40,18 +35,27 @@ function toDraftEntry(document: ClinicalDocument): DraftEntry {
       message: "This document has already been issued.",
     } satisfies ApiError;
   }
-  const { id, revision, patientId, patientName, templateId, protocolId, replacesId } = document;
+  const {
+    id,
+    revision,
+    patientId,
+    patientName,
+    templateId,
+    protocolId,
+    replacesId,
+    conflictCopyAt,
+  } = document;
   const body = documentBodySchema.parse(document);
   return createDraftEntry(
     id,
-    { body, patientId, patientName, templateId, protocolId, replacesId },
+    { body, patientId, patientName, templateId, protocolId, replacesId, conflictCopyAt },
     revision,
   );
 }
 
 function attachEditor(editorKey: string, entry: DraftEntry): AppThunk<void> {
   return (dispatch) => {
-    dispatch(closeDraftEditor(editorKey));
+    dispatch(closeEditor(editorKey));
     dispatch(putEntry({ ...entry, editorKeys: [...new Set([...entry.editorKeys, editorKey])] }));
   };
 }
@@ -79,7 +83,8 @@ export function updateDraft(
 ): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectOpenDraft(getState(), editorKey);
-    if (draft) dispatch(editDraft({ id: draft.id, changes: getChanges(draft.content) }));
+    if (!draft) return;
+    dispatch(writeEntry({ ...draft, content: { ...draft.content, ...getChanges(draft.content) } }));
   };
 }
 
@@ -92,8 +97,8 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
       return draft;
     }
 
-    const { id, content, baseRevision } = getDraft();
-    if (baseRevision === null) dispatch(editDraft({ id, changes: {} }));
+    const { content, baseRevision } = getDraft();
+    if (baseRevision === null) dispatch(writeEntry(getDraft()));
     await dispatch(syncEntry(content.patientId));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;
@@ -114,16 +119,16 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
 export function discardDraft(editorKey: string): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectOpenDraft(getState(), editorKey);
-    if (draft) dispatch(markDraftDiscarded(draft.id));
+    if (draft) dispatch(markDiscarded(draft.id));
   };
 }
 
 export function closeDraft(editorKey: string): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectOpenDraft(getState(), editorKey);
-    dispatch(closeDraftEditor(editorKey));
+    dispatch(closeEditor(editorKey));
     const isSignedIn = getState().session.status === "signedIn";
     if (isSignedIn && draft?.baseRevision && !isUnsynced(draft))
-      dispatch(invalidateAffectedLists("draft"));
+      dispatch(invalidateEntryTags(draft));
   };
 }

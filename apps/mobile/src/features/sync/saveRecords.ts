@@ -1,13 +1,11 @@
+import type { CreateNoteRequest } from "@rubrica/clinical/history";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
-import type { AppThunk } from "../../store/createStore";
-import {
-  createEntry,
-  type NoteContent,
-  type NoteEntry,
-  type PatientEntry,
-} from "../../store/outboxEntries";
+import type { AppThunk, RootState } from "../../store/createStore";
+import { createEntry, type OutboxEntry, type PatientReference } from "../../store/outboxEntries";
 import { putEntry, removeEntry } from "../../store/outboxSlice";
+import { FIRST_REVISION } from "./kinds/kindDefinition";
 import { syncEntry } from "./syncOutbox";
+import { writeEntry } from "./writeEntry";
 
 export type SaveOutcome = "synced" | "savedOnPhone";
 
@@ -17,12 +15,12 @@ const STORAGE_FAILURE = {
   message: "This phone could not store your work. Free some space, or connect and try again.",
 };
 
-/** Throws the server's refusal for the open form to show, and then leaves the outbox unchanged. */
-function saveEntry(entry: PatientEntry | NoteEntry): AppThunk<Promise<SaveOutcome>> {
+/** Throws the server's refusal for the open form to show, and then restores the earlier content. */
+function saveEntry(entry: OutboxEntry): AppThunk<Promise<SaveOutcome>> {
   return async (dispatch, getState, { persistence }) => {
     const previousEntry = getState().outbox.entries[entry.id];
-    dispatch(putEntry(entry));
-    // After a connection error the entry stays in the outbox, which retries it.
+    dispatch(writeEntry(entry));
+    // After a failure the entry stays in the outbox, which reports and retries it.
     if (!getState().connectivity.isOffline) await dispatch(syncEntry(entry.id)).catch(() => {});
 
     const pendingEntry = getState().outbox.entries[entry.id];
@@ -48,21 +46,43 @@ export function savePatient(
     const { outbox, connectivity } = getState();
     const pendingEntry = outbox.entries[id];
     if (pendingEntry?.kind === "patient") {
-      return dispatch(
-        saveEntry({ ...pendingEntry, content: fields, isDirty: true, rejection: null }),
-      );
+      const content = { ...pendingEntry.content, ...fields };
+      return dispatch(saveEntry({ ...pendingEntry, content }));
     }
     return dispatch(
       saveEntry({
-        ...createEntry("patient", id, fields),
-        baseFields: base,
-        baseRevision: base?.revision ?? null,
-        needsDuplicateCheck: connectivity.isOffline,
+        ...createEntry("patient", id, { ...fields, needsDuplicateCheck: connectivity.isOffline }),
+        baseContent: base,
+        // Revision 0 is a new patient who synced while the form was open.
+        baseRevision: base && Math.max(base.revision, FIRST_REVISION),
       }),
     );
   };
 }
 
-export function saveNote(content: NoteContent): AppThunk<Promise<SaveOutcome>> {
-  return saveEntry(createEntry("note", content.note.id, content));
+type NoteValues = PatientReference & { note: Omit<CreateNoteRequest, "writtenAt"> };
+
+function toNoteEntry(
+  state: RootState,
+  { note: { id, ...note }, ...patient }: NoteValues,
+): OutboxEntry<"note"> {
+  const content = { ...patient, note };
+  const pendingEntry = state.outbox.entries[id];
+  return pendingEntry?.kind === "note"
+    ? { ...pendingEntry, content }
+    : createEntry("note", id, content);
+}
+
+export function saveNote(values: NoteValues): AppThunk<Promise<SaveOutcome>> {
+  return (dispatch, getState) =>
+    dispatch(saveEntry({ ...toNoteEntry(getState(), values), isHeld: false, editorKeys: [] }));
+}
+
+/** Keeps a note on this phone as it is typed. Only `saveNote` uploads it. */
+export function holdNote(values: NoteValues, editorKey: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    if (values.note.text.trim() === "") return void dispatch(removeEntry(values.note.id));
+    const entry = toNoteEntry(getState(), values);
+    dispatch(writeEntry({ ...entry, isHeld: true, editorKeys: [editorKey] }));
+  };
 }

@@ -18,7 +18,11 @@ export const { useGetDocumentsByIdQuery } = baseApi.injectEndpoints({
         }
         return { data: documents };
       },
-      providesTags: ["Documents"],
+      providesTags: (documents = [], _error, ids) =>
+        [...ids, ...documents.map(({ patientId }) => patientId)].map((id) => ({
+          type: "Documents",
+          id,
+        })),
     }),
   }),
 });

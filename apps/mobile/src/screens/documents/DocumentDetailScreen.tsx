@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { LoadStateCard } from "../../components/LoadStateCard";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { StaleDataNotice } from "../../components/StaleDataNotice";
 import { StateCard } from "../../components/StateCard";
 import { DeliveryLog } from "../../features/delivery/components/DeliveryLog";
 import { DocumentActionBar } from "../../features/documentDetail/components/DocumentActionBar";
@@ -13,7 +14,6 @@ import { SignedAlertsCard } from "../../features/documentDetail/components/Signe
 import { useGetDocumentQuery } from "../../features/documents/api";
 import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
 import { PrintoutView } from "../../features/printout/components/PrintoutView";
-import { useIsOffline } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function DocumentDetailScreen({
@@ -23,9 +23,7 @@ export function DocumentDetailScreen({
   const { documentId } = route.params;
   const query = useGetDocumentQuery(documentId);
   const document = query.currentData;
-  const isOffline = useIsOffline();
-  const isPdfMissing = document?.printout && !document.pdfUrl && document.status !== "cancelled";
-  usePdfUpload(isPdfMissing && !isOffline ? [documentId] : []);
+  usePdfUpload(document);
 
   const header = (
     <ScreenHeader
@@ -56,6 +54,7 @@ export function DocumentDetailScreen({
 
   return (
     <Screen header={header} footer={<DocumentActionBar document={document} />}>
+      <StaleDataNotice subject="the document" query={query} />
       <DocumentStatusBar document={document} />
       <DocumentNotices document={document} />
       <PrintoutView printout={document.printout} />

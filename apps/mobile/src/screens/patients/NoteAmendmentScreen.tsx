@@ -1,8 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { amendNoteSchema } from "@rubrica/clinical/history";
 import { randomUUID } from "expo-crypto";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { isUsedIdError } from "../../api/errors";
+import { AlreadySavedCard } from "../../components/AlreadySavedCard";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { FormTextField } from "../../components/FormTextField";
@@ -40,26 +42,44 @@ export function NoteAmendmentScreen({
   const { title, label, hint, action } = WORDING[kind];
   const { patient } = usePatient(patientId);
   const note = useGetNoteQuery({ patientId, noteId }).currentData;
-  const [amendNote, { error, isLoading, originalArgs }] = useAmendNoteMutation();
+  const [amendNote, { error, isLoading }] = useAmendNoteMutation();
+  const [amendmentId, setAmendmentId] = useState(randomUUID);
   const form = useForm({ resolver: zodResolver(amendmentFormSchema), defaultValues: { text: "" } });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
-  const submitAmendment = form.handleSubmit(async ({ text }) => {
-    // A retry keeps its id, so it is stored once. Edited text gets a new id, so it is not dropped.
-    const previousAttempt = originalArgs?.amendment;
-    const id = previousAttempt?.text === text ? previousAttempt.id : randomUUID();
-    const result = await amendNote({ patientId, noteId, amendment: { id, kind, text } });
-    if (result.error) return;
+  function leaveForm(): void {
     allowLeaving();
     navigation.goBack();
-  });
+  }
+
+  function submitAmendment(id = amendmentId): Promise<void> {
+    setAmendmentId(id);
+    return form.handleSubmit(async ({ text }) => {
+      const result = await amendNote({ patientId, noteId, amendment: { id, kind, text } });
+      if (!result.error) leaveForm();
+    })();
+  }
 
   return (
     <Screen
       header={<ScreenHeader title={title} subtitle={patient?.name} />}
       footer={
         <>
-          <RequestErrorCard error={error} onRetry={submitAmendment} />
+          {isUsedIdError(error) ? (
+            <AlreadySavedCard error={error}>
+              {kind === "addendum" && (
+                <Button
+                  compact
+                  variant="outlined"
+                  label="Add this text too"
+                  onPress={() => submitAmendment(randomUUID())}
+                />
+              )}
+              <Button compact variant="outlined" label="Keep what was saved" onPress={leaveForm} />
+            </AlreadySavedCard>
+          ) : (
+            <RequestErrorCard error={error} onRetry={submitAmendment} />
+          )}
           <Button
             variant={kind === "error" ? "danger" : "solid"}
             label={action}

@@ -2,16 +2,17 @@ import type { ReactElement } from "react";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { StateCard } from "../../components/StateCard";
+import { UnreadableRecordCard } from "../../features/sync/components/UnreadableRecordCard";
 import { UnsyncedEntryCard } from "../../features/sync/components/UnsyncedEntryCard";
-import { useUnsyncedEntries } from "../../features/sync/hooks/useUnsyncedEntries";
+import { useWaitingWork } from "../../features/sync/hooks/useWaitingWork";
 
 export function UnsyncedWorkScreen(): ReactElement {
-  const entries = useUnsyncedEntries();
+  const { entries, unreadableRecords } = useWaitingWork();
   return (
     <Screen
       header={<ScreenHeader title="Waiting to sync" subtitle="Work kept only on this phone" />}
     >
-      {entries.length === 0 && (
+      {entries.length === 0 && unreadableRecords.length === 0 && (
         <StateCard
           icon="cloud-done-outline"
           tone="success"
@@ -21,6 +22,9 @@ export function UnsyncedWorkScreen(): ReactElement {
       )}
       {entries.map((entry) => (
         <UnsyncedEntryCard key={entry.id} entry={entry} />
+      ))}
+      {unreadableRecords.map((record) => (
+        <UnreadableRecordCard key={record.name} record={record} />
       ))}
     </Screen>
   );

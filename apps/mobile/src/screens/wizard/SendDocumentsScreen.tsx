@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import { useGetDocumentQuery } from "../../features/documents/api";
-import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
 import { IssuedDocumentsCard } from "../../features/wizard/components/IssuedDocumentsCard";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -14,7 +13,6 @@ export function SendDocumentsScreen({
   const { patientId, documentIds } = route.params;
   const onlyDocumentId = documentIds.length === 1 ? documentIds[0] : undefined;
   const replacesId = useGetDocumentQuery(onlyDocumentId ?? skipToken).currentData?.replacesId;
-  usePdfUpload(documentIds);
 
   function openIssuedDocuments(): void {
     const previousRouteName = navigation.getState().routes.at(-2)?.name;

@@ -1,25 +1,34 @@
-import type { Professional } from "@rubrica/clinical/accounts";
+import { professionalSchema, type Professional } from "@rubrica/clinical/accounts";
 import type { SecretStore } from "../../services/secretStore";
 import { isUnsynced, type OutboxEntry } from "../outboxEntries";
 import type { Preferences } from "../preferencesSlice";
+import { recentWritesSchema, type RecentWrites } from "../recentWritesSlice";
 import { openEncryptedStorage, type EncryptedStorage } from "./encryptedStorage";
 import { createRecordWriter, type Records, type RecordWriter } from "./recordWriter";
 import { openResponseCache, type ResponseCache } from "./responseCache";
 
 const PROFILE_RECORD_NAME = "profile";
 const PREFERENCES_RECORD_NAME = "preferences";
+const RECENT_WRITES_RECORD_NAME = "recentWrites";
 const OUTBOX_PREFIX = "outbox/";
+
+/** `value` is undefined when the record cannot be read or decrypted. */
+export type StoredRecord = { name: string; value: unknown };
 
 type AccountState = {
   professional: Professional;
   preferences: Preferences;
+  recentWrites: RecentWrites;
   entries: Record<string, OutboxEntry>;
+  unreadableRecords: StoredRecord[];
 };
 
 export type StoredAccountState = {
   professional?: Professional;
   preferences?: Preferences;
-  entries: OutboxEntry[];
+  recentWrites: RecentWrites;
+  /** Unparsed: each kind of entry has its own schema. */
+  outboxRecords: StoredRecord[];
 };
 
 /** What the signed-in account keeps on this phone. */
@@ -33,33 +42,41 @@ export type AccountPersistence = {
 
 async function readRecords(storage: EncryptedStorage): Promise<Records> {
   const records: Records = new Map();
-  const outboxNames = await storage.listRecordNames(OUTBOX_PREFIX);
-  for (const name of [PROFILE_RECORD_NAME, PREFERENCES_RECORD_NAME, ...outboxNames]) {
-    const value = await storage.readRecord(name);
-    if (value !== undefined) records.set(name, value);
+  for (const name of [PROFILE_RECORD_NAME, PREFERENCES_RECORD_NAME, RECENT_WRITES_RECORD_NAME])
+    records.set(name, await storage.readRecord(name));
+  for (const name of await storage.listRecordNames(OUTBOX_PREFIX)) {
+    // A failed read is reported as an unreadable record, and does not block the others.
+    records.set(name, await storage.readRecord(name).catch(() => undefined));
   }
   return records;
 }
 
 function toStoredState(records: Records): StoredAccountState {
   return {
-    professional: records.get(PROFILE_RECORD_NAME) as Professional | undefined,
+    professional: professionalSchema.safeParse(records.get(PROFILE_RECORD_NAME)).data,
     preferences: records.get(PREFERENCES_RECORD_NAME) as Preferences | undefined,
-    entries: [...records]
+    recentWrites: recentWritesSchema.safeParse(records.get(RECENT_WRITES_RECORD_NAME)).data ?? [],
+    outboxRecords: [...records]
       .filter(([name]) => name.startsWith(OUTBOX_PREFIX))
-      .map(([, value]) => value as OutboxEntry)
-      .map((entry) => (entry.kind === "draft" ? { ...entry, editorKeys: [] } : entry)),
+      .map(([name, value]) => ({ name, value })),
   };
 }
 
-function toRecords({ professional, preferences, entries }: AccountState): Records {
-  return new Map<string, unknown>([
-    ...Object.values(entries)
+function toRecords(state: AccountState): Records {
+  const records: Records = new Map<string, unknown>([
+    ...Object.values(state.entries)
       .filter(isUnsynced)
       .map((entry) => [OUTBOX_PREFIX + entry.id, entry] as const),
-    [PROFILE_RECORD_NAME, professional],
-    [PREFERENCES_RECORD_NAME, preferences],
+    [PROFILE_RECORD_NAME, state.professional],
+    [PREFERENCES_RECORD_NAME, state.preferences],
+    [RECENT_WRITES_RECORD_NAME, state.recentWrites],
   ]);
+  for (const { name, value } of state.unreadableRecords) {
+    if (!records.has(name)) records.set(name, value);
+    // A new edit of the same draft or patient has taken the name.
+    else if (value !== undefined) records.set(`${name}/unreadable`, value);
+  }
+  return records;
 }
 
 export function createAccountPersistence(

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 import { createTaskQueue } from "../../utils/taskQueue";
 import type { EncryptedStorage } from "./encryptedStorage";
 
@@ -10,20 +11,30 @@ const MAX_RESPONSE_COUNT = 500;
 const RECORD_PREFIX = "cache/";
 const INDEX_RECORD_NAME = "cacheIndex";
 
-type IndexEntry = { recordName: string; byteCount: number };
+const indexEntrySchema = z.object({
+  recordName: z.string(),
+  byteCount: z.number(),
+  /** The first release stored no time. */
+  loadedAt: z.number().default(0),
+});
+const indexSchema = z.array(z.tuple([z.string(), indexEntrySchema]));
+type IndexEntry = z.output<typeof indexEntrySchema>;
+
+/** `loadedAt` is when the request was sent, in epoch milliseconds. */
+export type CachedResponse = { data: unknown; loadedAt: number };
 
 /** Least-recently-written cache of API responses. A storage failure counts as a cache miss. */
 export type ResponseCache = {
-  readResponse(key: string): Promise<unknown>;
-  writeResponse(key: string, response: unknown): void;
+  readResponse(key: string): Promise<CachedResponse | undefined>;
+  writeResponse(key: string, data: unknown, loadedAt?: number): void;
+  /** Deletes every response whose key or data mentions `id`. */
+  deleteResponses(id: string): Promise<void>;
   /** Finishes the pending writes and ignores later ones. */
   close(): Promise<void>;
 };
 
 async function loadIndex(storage: EncryptedStorage): Promise<Map<string, IndexEntry>> {
-  const index = new Map(
-    (await storage.readRecord(INDEX_RECORD_NAME)) as [string, IndexEntry][] | undefined,
-  );
+  const index = new Map(indexSchema.safeParse(await storage.readRecord(INDEX_RECORD_NAME)).data);
 
   // A crash between writing a response and its index entry leaves an unindexed record.
   const indexedNames = new Set([...index.values()].map((entry) => entry.recordName));
@@ -47,26 +58,47 @@ export async function openResponseCache(storage: EncryptedStorage): Promise<Resp
     }
   }
 
-  async function storeResponse(key: string, json: string): Promise<void> {
+  async function writeIndex(): Promise<void> {
+    await storage.writeRecord(INDEX_RECORD_NAME, JSON.stringify([...index]));
+  }
+
+  async function storeResponse(key: string, json: string, loadedAt: number): Promise<void> {
     // Keys may hold search text, so record names are random and the index is encrypted.
     const recordName = index.get(key)?.recordName ?? RECORD_PREFIX + randomUUID();
     index.delete(key);
-    if (json.length > MAX_RESPONSE_LENGTH) await storage.deleteRecords([recordName]);
-    else index.set(key, { recordName, byteCount: await storage.writeRecord(recordName, json) });
+    if (json.length > MAX_RESPONSE_LENGTH) {
+      await storage.deleteRecords([recordName]);
+    } else {
+      const byteCount = await storage.writeRecord(recordName, json);
+      index.set(key, { recordName, byteCount, loadedAt });
+    }
 
     await evictOldestResponses();
-    await storage.writeRecord(INDEX_RECORD_NAME, JSON.stringify([...index]));
+    await writeIndex();
+  }
+
+  async function deleteResponses(id: string): Promise<void> {
+    for (const [key, { recordName }] of index) {
+      if (!JSON.stringify([key, await storage.readRecord(recordName)]).includes(id)) continue;
+      index.delete(key);
+      await storage.deleteRecords([recordName]);
+    }
+    await writeIndex();
   }
 
   return {
     readResponse: (key) =>
       enqueueTask(async () => {
         const entry = index.get(key);
-        return entry && storage.readRecord(entry.recordName);
+        const data = entry && (await storage.readRecord(entry.recordName));
+        return entry && data !== undefined ? { data, loadedAt: entry.loadedAt } : undefined;
       }).catch(() => undefined),
-    writeResponse(key, response) {
+    writeResponse(key, data, loadedAt = Date.now()) {
       if (!isClosed)
-        enqueueTask(() => storeResponse(key, JSON.stringify(response))).catch(() => {});
+        enqueueTask(() => storeResponse(key, JSON.stringify(data), loadedAt)).catch(() => {});
+    },
+    async deleteResponses(id) {
+      if (!isClosed) await enqueueTask(() => deleteResponses(id));
     },
     close() {
       isClosed = true;

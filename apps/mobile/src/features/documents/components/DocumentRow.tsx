@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatShortDate } from "@rubrica/clinical/common";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import type { DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,12 +10,14 @@ import { STATUS_APPEARANCE, StatusBadge } from "../../../components/StatusBadge"
 import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
+import { useConflictCopyLabel } from "../hooks/useConflictCopyLabel";
 
 type Props = { document: DocumentListItem };
 
 export function DocumentRow({ document }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const isNarrow = useIsNarrowLayout();
+  const getCopyLabel = useConflictCopyLabel();
   const { id, patientName, label, summary, date, status } = document;
 
   function openDocument(): void {
@@ -26,7 +28,7 @@ export function DocumentRow({ document }: Props): ReactElement {
   return (
     <ListRow
       title={patientName}
-      subtitle={label}
+      subtitle={joinParts([getCopyLabel(document), label])}
       detail={summary}
       leading={!isNarrow && <Avatar name={patientName} />}
       trailing={

@@ -2,11 +2,10 @@ import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/docume
 import { matchesTextSearch, parseTextSearch } from "@rubrica/clinical/history";
 import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
-import { useToday } from "../../../store/hooks";
-import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { useRowChanges } from "../../sync/hooks/useRowChanges";
+import { mergeDatedRows } from "../../sync/mergeRows";
+import { isDocumentChange } from "../../sync/rowChanges";
 import { useListDocumentsInfiniteQuery } from "../api";
-import { toDocumentListItem } from "../toDocumentListItem";
-import { useDiscardedDraftIds } from "./useDiscardedDraftIds";
 
 type DocumentList = {
   documents: DocumentListItem[];
@@ -30,51 +29,26 @@ function matchesSearch({ patientName, label, summary }: DocumentListItem, q = ""
 }
 
 /**
- * The server's rows for `serverFilters`, with this phone's unsynced drafts added, updated or
- * removed. `localFilters` then applies to every row.
+ * The server's rows for `serverFilters`, with this phone's later changes. `localFilters` then
+ * applies to every row.
  */
 export function useDocumentList(
   serverFilters: DocumentFilters,
   localFilters: DocumentFilters = serverFilters,
 ): DocumentList {
   const query = useListDocumentsInfiniteQuery(serverFilters);
-  const unsyncedDrafts = useUnsyncedEntries("draft");
-  const discardedIds = useDiscardedDraftIds();
-  const today = useToday();
   const pages = query.currentData?.pages;
+  const changes = useRowChanges(pages?.[0]?.loadedAt);
   const { q, status, type, patientId, from, to } = localFilters;
   const isSearchedByServer = serverFilters.q === q;
 
   const documents = useMemo(() => {
-    const serverRows = (pages ?? [])
-      .flatMap((page) => page.items)
-      .filter((row) => row.status !== "draft" || !discardedIds.includes(row.id))
-      .filter((row) => isSearchedByServer || matchesSearch(row, q));
-    const newRows = unsyncedDrafts
-      .filter((draft) => !serverRows.some((row) => row.id === draft.id))
-      .map((draft) => toDocumentListItem(draft, today))
-      .filter((row) => matchesSearch(row, q))
-      .reverse();
-    const updatedRows = serverRows.map((row) => {
-      const draft = unsyncedDrafts.find(({ id }) => id === row.id);
-      return draft && row.status === "draft" ? toDocumentListItem(draft, row.date) : row;
-    });
-    return [...newRows, ...updatedRows].filter((row) =>
-      matchesFilters(row, { status, type, patientId, from, to }),
-    );
-  }, [
-    pages,
-    unsyncedDrafts,
-    discardedIds,
-    today,
-    isSearchedByServer,
-    q,
-    status,
-    type,
-    patientId,
-    from,
-    to,
-  ]);
+    const listedRows = pages?.flatMap((page) => page.items) ?? [];
+    const foundIds = new Set(isSearchedByServer ? listedRows.map(({ id }) => id) : []);
+    return mergeDatedRows<DocumentListItem>(listedRows, changes.filter(isDocumentChange))
+      .filter((row) => matchesFilters(row, { status, type, patientId, from, to }))
+      .filter((row) => foundIds.has(row.id) || matchesSearch(row, q));
+  }, [pages, changes, isSearchedByServer, q, status, type, patientId, from, to]);
 
   return { documents, query };
 }

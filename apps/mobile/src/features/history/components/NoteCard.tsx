@@ -5,12 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/AlertCard";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { useProfessional } from "../../../store/hooks";
 import { colors, spacing } from "../../../theme";
+import { formatTimestamp, getZonedDate } from "../../../utils/zonedTime";
 
 type Props = { note: NoteHistoryEntry };
 
 export function NoteCard({ note }: Props): ReactElement {
-  const { label, summary, date, recordedDate, amendments } = note;
+  const { label, summary, date, recordedDate, writtenAt, amendments } = note;
+  const { utcOffsetMinutes } = useProfessional();
+  const writtenDate = writtenAt ? getZonedDate(writtenAt, utcOffsetMinutes) : date;
   const errorMark = amendments.find(({ kind }) => kind === "error");
   const addenda = amendments.filter(({ kind }) => kind === "addendum");
   const textStyle = errorMark && styles.struck;
@@ -20,7 +24,8 @@ export function NoteCard({ note }: Props): ReactElement {
       subtitle={joinParts(
         [
           formatLongDate(date),
-          recordedDate !== date && `Recorded ${formatShortDate(recordedDate)}`,
+          writtenAt && `Written ${formatTimestamp(writtenAt, utcOffsetMinutes)}`,
+          recordedDate !== writtenDate && `Recorded ${formatShortDate(recordedDate)}`,
         ],
         "\n",
       )}

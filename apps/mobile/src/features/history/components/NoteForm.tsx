@@ -1,82 +1,69 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import {
-  createNoteSchema,
-  findNoteDateError,
-  NOTE_CATEGORY_LABELS,
-  noteCategorySchema,
-  type CreateNoteRequest,
-} from "@rubrica/clinical/history";
+import { NOTE_CATEGORY_LABELS, noteCategorySchema } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
-import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { applyFieldErrors } from "../../../api/applyFieldErrors";
+import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { DateTimeField } from "../../../components/DateTimeField";
 import { FormTextField } from "../../../components/FormTextField";
+import { IconButton } from "../../../components/IconButton";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Segments } from "../../../components/Segments";
 import { showToast } from "../../../components/Toast";
 import { ToothField } from "../../../components/ToothField";
-import { useLeaveGuard } from "../../../components/useLeaveGuard";
-import { useAppDispatch, useProfessional, useToday } from "../../../store/hooks";
-import { saveNote } from "../../sync/saveRecords";
+import { useAppSelector, useProfessional } from "../../../store/hooks";
+import { useNoteForm } from "../hooks/useNoteForm";
 
 const CATEGORY_OPTIONS = noteCategorySchema.options.map((value) => ({
   value,
   label: NOTE_CATEGORY_LABELS[value],
 }));
 
-type Props = { patient: Patient; unsyncedNote?: CreateNoteRequest };
+type Props = { patient: Patient; unsyncedNoteId?: string };
 
-export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
+export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const today = useToday();
   const isDentist = useProfessional().profession === "dentist";
-  const [newNoteId] = useState(randomUUID);
-  const [requestError, setRequestError] = useState<unknown>(null);
-  const form = useForm({
-    resolver: zodResolver(createNoteSchema),
-    defaultValues: unsyncedNote ?? {
-      id: newNoteId,
-      category: "visit",
-      date: today,
-      text: "",
-      teeth: [],
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { form, noteId, submitNote, discardNote, requestError } = useNoteForm({
+    patient,
+    unsyncedNoteId,
+    onSaved(outcome) {
+      showToast(outcome === "synced" ? "Note saved" : "Note saved on this phone");
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
+  const hasText = useAppSelector(({ outbox }) => noteId in outbox.entries);
+  const hasStorageFailure = useAppSelector(({ outbox }) => outbox.hasStorageFailure);
   const { control, formState } = form;
   const category = useController({ control, name: "category" }).field;
   const date = useController({ control, name: "date" }).field;
   const teeth = useController({ control, name: "teeth" }).field;
-  const { confirmationSheet, allowLeaving } = useLeaveGuard(formState.isDirty);
 
-  const submitNote = form.handleSubmit(async (note) => {
-    const dateError = findNoteDateError(note.date, { birthDate: patient.birthDate, today });
-    if (dateError) return form.setError("date", { message: dateError });
+  function discardAndLeave(): void {
+    setIsConfirmingDiscard(false);
+    discardNote();
+    navigation.goBack();
+  }
 
-    setRequestError(null);
-    try {
-      const outcome = await dispatch(
-        saveNote({ patientId: patient.id, patientName: patient.name, note }),
-      );
-      showToast(outcome === "synced" ? "Note saved" : "Note saved on this phone");
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      if (!applyFieldErrors(form, error)) setRequestError(error);
-    }
-  });
+  const discardButton = hasText && !formState.isSubmitting && (
+    <IconButton
+      icon="trash-outline"
+      tone="danger"
+      label="Discard note"
+      onPress={() => setIsConfirmingDiscard(true)}
+    />
+  );
 
   return (
     <Screen
-      header={<ScreenHeader title="New note" subtitle={patient.name} />}
+      header={<ScreenHeader title="New note" subtitle={patient.name} action={discardButton} />}
       footer={
         <>
           <RequestErrorCard error={requestError} onRetry={submitNote} />
@@ -84,6 +71,13 @@ export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
         </>
       }
     >
+      {hasStorageFailure && (
+        <AlertCard
+          tone="danger"
+          title="This phone cannot keep your text"
+          message="Free some space, or save the note while connected."
+        />
+      )}
       <Segments options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />
       <Card>
         <FormTextField
@@ -92,7 +86,8 @@ export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
           name="text"
           label="Note"
           placeholder="What happened, what you found and the plan"
-          hint="A saved note cannot be edited. It can take an addendum."
+          hint="Kept on this phone as you type. Once saved, it takes only an addendum."
+          readOnly={formState.isSubmitting}
           style={styles.text}
         />
         <DateTimeField
@@ -106,7 +101,16 @@ export function NoteForm({ patient, unsyncedNote }: Props): ReactElement {
           <ToothField label="Teeth" teeth={teeth.value ?? []} onChange={teeth.onChange} />
         )}
       </Card>
-      {confirmationSheet}
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          isDestructive
+          title="Discard this note?"
+          message="What you typed will be lost."
+          confirmLabel="Discard"
+          onConfirm={discardAndLeave}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Screen>
   );
 }

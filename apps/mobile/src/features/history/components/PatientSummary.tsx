@@ -4,9 +4,11 @@ import type { ReactElement } from "react";
 import { CurrentMedicinesCard } from "../../medicines/components/CurrentMedicinesCard";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { ConflictNotices } from "../../sync/components/ConflictNotices";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { DocumentShortcuts } from "./DocumentShortcuts";
 import { PatientFactsCard } from "./PatientFactsCard";
+import { UnfinishedNoteRow } from "./UnfinishedNoteRow";
 import { WaitingDraftsCard } from "./WaitingDraftsCard";
 
 type Props = {
@@ -26,15 +28,13 @@ export function PatientSummary({
   return (
     <>
       <ArchivedPatientNotice patient={patient} />
+      <ConflictNotices patientId={patient.id} />
+      <UnfinishedNoteRow patientId={patient.id} />
       <PatientFactsCard patient={patient} overview={overview} />
       {!isLocalOnly && <CurrentMedicinesCard patient={patient} onShowAll={onShowMedicines} />}
       <DocumentShortcuts patientId={patient.id} />
       <UnsyncedWorkNotice />
-      <WaitingDraftsCard
-        patientId={patient.id}
-        storedDrafts={overview?.drafts ?? []}
-        onShowAll={onShowDrafts}
-      />
+      <WaitingDraftsCard patientId={patient.id} onShowAll={onShowDrafts} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { joinParts } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
   isDocumentEntry,
@@ -20,6 +20,7 @@ import type { MainNavigation } from "../../../types/navigation";
 import { useSyncBadge } from "../../patients/hooks/useSyncBadge";
 import { cacheNote } from "../api";
 import { buildRemarkExcerpt, getEntryBadge, getEntryIcon } from "../entryAppearance";
+import { useEntryDateLabel } from "../hooks/useEntryDateLabel";
 import { ExcerptText, joinExcerpt } from "./ExcerptText";
 import { RepeatButton } from "./RepeatButton";
 
@@ -47,7 +48,7 @@ export function TimelineEntryRow({
   const isVoid = isVoidEntry(entry);
   const hasScreen = isDocumentEntry(entry) || entry.type === "note";
   const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft";
-  const date = formatShortDate(entry.date);
+  const date = useEntryDateLabel(entry);
   const { summaryParts, remarkParts } = useMemo(
     () => ({
       // An entry with no screen of its own shows its whole text.

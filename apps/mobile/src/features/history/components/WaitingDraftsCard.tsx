@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import { isDocumentEntry, type DocumentHistoryEntry } from "@rubrica/clinical/history";
+import type { DocumentHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -8,23 +8,23 @@ import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
-import { useUnsyncedWork } from "../hooks/useUnsyncedWork";
-import { mergeUnsyncedWork } from "../mergeUnsyncedWork";
+import { useConflictCopyLabel } from "../../documents/hooks/useConflictCopyLabel";
+import { useRowChanges } from "../../sync/hooks/useRowChanges";
+import { mergeDatedRows } from "../../sync/mergeRows";
+import { isDocumentChange } from "../../sync/rowChanges";
+import { useHistoryQueryState } from "../api";
 
 const MAX_VISIBLE_DRAFT_COUNT = 3;
 
-type Props = { patientId: string; storedDrafts: DocumentHistoryEntry[]; onShowAll: () => void };
+type Props = { patientId: string; onShowAll: () => void };
 
-export function WaitingDraftsCard({
-  patientId,
-  storedDrafts,
-  onShowAll,
-}: Props): ReactElement | null {
+export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement | null {
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
-  const drafts = mergeUnsyncedWork(storedDrafts, useUnsyncedWork(patientId)).filter(
-    isDocumentEntry,
-  );
+  const getCopyLabel = useConflictCopyLabel();
+  const firstPage = useHistoryQueryState({ patientId }).currentData?.pages[0];
+  const changes = useRowChanges(firstPage?.loadedAt, patientId).filter(isDocumentChange);
+  const drafts = mergeDatedRows<DocumentHistoryEntry>(firstPage?.overview?.drafts ?? [], changes);
   if (drafts.length === 0) return null;
 
   return (
@@ -50,7 +50,8 @@ export function WaitingDraftsCard({
             flat
             title={draft.label}
             subtitle={joinParts([
-              draft.date < today && `Started ${formatShortDate(draft.date)}`,
+              getCopyLabel(draft) ??
+                (draft.date < today && `Started ${formatShortDate(draft.date)}`),
               draft.summary,
             ])}
             onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}

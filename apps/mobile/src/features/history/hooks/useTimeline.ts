@@ -8,9 +8,9 @@ import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useIsOffline } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { useRowChanges } from "../../sync/hooks/useRowChanges";
+import { mergeDatedRows } from "../../sync/mergeRows";
 import { useListHistoryInfiniteQuery } from "../api";
-import { mergeUnsyncedWork } from "../mergeUnsyncedWork";
-import { useUnsyncedWork } from "./useUnsyncedWork";
 
 /** For a patient who is not on the server yet, and so has nothing to load. */
 const EMPTY_QUERY: PagedQuery = {
@@ -23,11 +23,10 @@ const EMPTY_QUERY: PagedQuery = {
 
 type Timeline = { entries: HistoryEntry[]; query: PagedQuery };
 
-/** Stored entries plus unsynced drafts and notes. Offline, `filters` apply to the cached pages. */
+/** Stored entries with this phone's later changes. Offline, `filters` apply to the cached pages. */
 export function useTimeline(patientId: string, filters: HistoryFilters | undefined): Timeline {
   const isOffline = useIsOffline();
   const isLocalOnly = useIsLocalOnlyPatient(patientId);
-  const unsyncedWork = useUnsyncedWork(patientId);
   const serverFilters = isOffline ? undefined : filters;
   const query = useListHistoryInfiniteQuery(
     isLocalOnly ? skipToken : { patientId, filters: serverFilters },
@@ -35,18 +34,20 @@ export function useTimeline(patientId: string, filters: HistoryFilters | undefin
     { refetchOnMountOrArgChange: serverFilters !== undefined },
   );
   const pages = query.currentData?.pages;
+  const changes = useRowChanges(pages?.[0]?.loadedAt, patientId);
 
   const entries = useMemo(() => {
-    const storedEntries = pages?.flatMap((page) => page.items) ?? [];
-    if (!filters) return mergeUnsyncedWork(storedEntries, unsyncedWork);
-    return mergeUnsyncedWork(
-      isOffline ? filterHistoryEntries(storedEntries, filters) : storedEntries,
-      {
-        ...unsyncedWork,
-        entries: filterHistoryEntries(unsyncedWork.entries, filters),
-      },
-    );
-  }, [pages, filters, unsyncedWork, isOffline]);
+    const listedEntries = pages?.flatMap((page) => page.items) ?? [];
+    const mergedEntries = mergeDatedRows<HistoryEntry>(listedEntries, changes);
+    if (!filters) return mergedEntries;
+    // The server searches more text than a row holds, so its matches stand.
+    const matches = [
+      ...(isOffline ? [] : listedEntries),
+      ...filterHistoryEntries(mergedEntries, filters),
+    ];
+    const matchingIds = new Set(matches.map(({ id }) => id));
+    return mergedEntries.filter(({ id }) => matchingIds.has(id));
+  }, [pages, filters, changes, isOffline]);
 
   return { entries, query: isLocalOnly ? EMPTY_QUERY : query };
 }

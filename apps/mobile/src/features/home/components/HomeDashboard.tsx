@@ -2,11 +2,13 @@ import { useState, type ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { LoadStateCard } from "../../../components/LoadStateCard";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useContentPadding } from "../../../components/useContentPadding";
 import { spacing } from "../../../theme";
 import { DocumentRow } from "../../documents/components/DocumentRow";
 import { useDocumentList } from "../../documents/hooks/useDocumentList";
 import { usePatientSearch } from "../../patients/hooks/usePatientSearch";
+import { ConflictNotices } from "../../sync/components/ConflictNotices";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { HomeShortcuts } from "./HomeShortcuts";
 import { NewDocumentCard } from "./NewDocumentCard";
@@ -36,13 +38,15 @@ export function HomeDashboard(): ReactElement {
       contentContainerStyle={[styles.content, contentPadding]}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshDocuments} />}
     >
-      <UnsyncedWorkNotice />
+      <ConflictNotices />
+      <UnsyncedWorkNotice remindsOfUnfinished />
       <NewDocumentCard />
       <HomeShortcuts />
       <View role="group" aria-label="Recent documents" style={styles.documents}>
         <AppText variant="cardTitle" role="heading">
           Recent documents
         </AppText>
+        <StaleDataNotice subject="recent documents" query={query} />
         {documents.slice(0, RECENT_DOCUMENT_COUNT).map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}

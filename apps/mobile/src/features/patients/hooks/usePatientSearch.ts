@@ -9,30 +9,30 @@ import { useEffect, useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { mergeRows } from "../../sync/mergeRows";
 import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
-import { pickNewestRevision, toUnsyncedPatient } from "../localPatients";
+import { toUnsyncedPatient } from "../localPatients";
 
 type PatientSearchResult = {
   patients: Patient[];
   query: PagedQuery;
 };
 
-/** One copy of each patient: the unsynced edit, else the newest revision. */
-function mergePatients(storedPatients: Patient[], unsyncedPatients: Patient[]): Patient[] {
-  const patientsById = new Map<string, Patient>();
-  for (const patient of storedPatients) {
-    const isNewest = pickNewestRevision([patientsById.get(patient.id), patient]) === patient;
-    if (isNewest) patientsById.set(patient.id, patient);
-  }
-  for (const patient of unsyncedPatients) patientsById.set(patient.id, patient);
-  return [...patientsById.values()];
-}
-
 function sortByName(patients: Patient[]): Patient[] {
   return patients
     .map((patient) => ({ patient, sortKey: foldName(patient.name) }))
     .sort((first, second) => first.sortKey.localeCompare(second.sortKey))
     .map(({ patient }) => patient);
+}
+
+/** One copy of each patient: the unsynced edit, else the newest revision. */
+function mergePatients(listed: Patient[], recent: Patient[], unsynced: Patient[]): Patient[] {
+  const changes = [...recent, ...unsynced].map((row) => ({ id: row.id, row }));
+  return mergeRows(listed, changes, {
+    chooseRow: (listedRow, row) =>
+      row && (unsynced.includes(row) || row.revision > listedRow.revision) ? row : listedRow,
+    sortRows: sortByName,
+  });
 }
 
 /** Server results plus unsynced patients. Offline, it searches the cached and recently opened ones. */
@@ -55,15 +55,11 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
     if (!isOffline && unsyncedEntries.length === 0) return listedPatients;
 
     const search = parsePatientSearch(queryText);
-    const candidates = mergePatients(
-      [...listedPatients, ...(recentPatients ?? [])],
+    return mergePatients(
+      listedPatients,
+      recentPatients ?? [],
       unsyncedEntries.map((entry) => toUnsyncedPatient(entry, professionalId)),
-    );
-    return sortByName(
-      candidates.filter(
-        (patient) => patient.archived === archived && matchesPatientSearch(patient, search),
-      ),
-    );
+    ).filter((patient) => patient.archived === archived && matchesPatientSearch(patient, search));
   }, [
     currentData,
     recentPatients,

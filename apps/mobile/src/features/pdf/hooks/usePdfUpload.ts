@@ -1,13 +1,14 @@
-import { useEffect } from "react";
-import { useAppDispatch } from "../../../store/hooks";
-import { uploadDocumentPdfs } from "../documentPdfThunks";
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { useEffect, useEffectEvent } from "react";
+import { useAppDispatch, useIsOffline } from "../../../store/hooks";
+import { queueMissingPdf } from "../../sync/kinds/pdf";
 
-/** Uploads the PDFs of `documentIds` in the background. The upload outlives the screen. */
-export function usePdfUpload(documentIds: string[]): void {
+/** Queues the PDF of a document that has none, such as one that another program issued. */
+export function usePdfUpload(document: ClinicalDocument | undefined): void {
   const dispatch = useAppDispatch();
-  // A string dependency compares by value, so a new array of the same ids starts no upload.
-  const joinedIds = documentIds.join(",");
-  useEffect(() => {
-    if (joinedIds) void dispatch(uploadDocumentPdfs(joinedIds.split(",")));
-  }, [dispatch, joinedIds]);
+  const isOffline = useIsOffline();
+  const queuePdf = useEffectEvent(() => {
+    if (document && !isOffline) dispatch(queueMissingPdf(document));
+  });
+  useEffect(() => queuePdf(), [document?.id, document?.issuedAt, isOffline]);
 }

@@ -7,11 +7,11 @@ import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
 import { canUpload, syncOutbox } from "../syncOutbox";
 
 const DEBOUNCE_MS = 500;
-const RETRY_INTERVAL_MS = 10_000;
+const RETRY_INTERVAL_MS = 5000;
 
 function selectUploadableContents(state: RootState): OutboxEntry["content"][] {
   return Object.values(state.outbox.entries)
-    .filter(({ id }) => canUpload(state, id))
+    .filter((entry) => canUpload(state, entry))
     .map(({ content }) => content);
 }
 

@@ -1,43 +1,30 @@
-import { useState, type ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { showToast } from "../../../components/Toast";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientEntry } from "../../../store/outboxEntries";
-import { putEntry } from "../../../store/outboxSlice";
-import { mergeIntoExistingPatient } from "../mergeIntoExistingPatient";
-import { POSSIBLE_DUPLICATE_CODE } from "../uploadPatient";
+import type { MainNavigation } from "../../../types/navigation";
+import { POSSIBLE_DUPLICATE_CODE } from "../kinds/patient";
+import { writeEntry } from "../writeEntry";
 
 type Props = { entry: PatientEntry; existingId: string };
 
 export function DuplicatePatientActions({ entry, existingId }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
-  const [isMerging, setIsMerging] = useState(false);
-  const [mergeError, setMergeError] = useState<unknown>(null);
 
-  async function mergePatients(): Promise<void> {
-    setIsMerging(true);
-    try {
-      await dispatch(mergeIntoExistingPatient(entry, existingId));
-      showToast("Drafts, notes and allergies were moved to the existing record.");
-    } catch (error) {
-      setMergeError(error);
-      setIsMerging(false);
-    }
+  function keepPatient(): void {
+    dispatch(writeEntry({ ...entry, content: { ...entry.content, needsDuplicateCheck: false } }));
   }
 
   return (
     <>
-      <RequestErrorCard error={mergeError} onRetry={mergePatients} />
-      <Button label="Move to the existing record" isLoading={isMerging} onPress={mergePatients} />
+      <Button
+        label="Move to the existing record"
+        onPress={() => navigation.navigate("ComparePatients", { entryId: entry.id, existingId })}
+      />
       {entry.rejection?.code === POSSIBLE_DUPLICATE_CODE && (
-        <Button
-          variant="outlined"
-          label="Keep as a different person"
-          onPress={() =>
-            dispatch(putEntry({ ...entry, rejection: null, needsDuplicateCheck: false }))
-          }
-        />
+        <Button variant="outlined" label="Keep as a different person" onPress={keepPatient} />
       )}
     </>
   );

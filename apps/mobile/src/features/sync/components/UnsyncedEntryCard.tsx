@@ -1,20 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { joinParts } from "@rubrica/clinical/common";
+import type { ReactElement } from "react";
+import { getErrorMessage } from "../../../api/errors";
 import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { Row } from "../../../components/Row";
-import { useAppDispatch } from "../../../store/hooks";
-import type { OutboxEntry } from "../../../store/outboxEntries";
+import { useAppDispatch, useAppSelector, useProfessional } from "../../../store/hooks";
+import { getEntryPatient, type OutboxEntry } from "../../../store/outboxEntries";
 import type { MainNavigation } from "../../../types/navigation";
-import { discardUnsyncedEntry } from "../discardUnsyncedEntry";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { formatTimestamp } from "../../../utils/zonedTime";
+import { getKindDefinition } from "../kinds";
+import { canMoveEntry, discardEntry } from "../patientWork";
+import { retryEntry } from "../syncOutbox";
+import { CopyTextButton } from "./CopyTextButton";
+import { DiscardButton } from "./DiscardButton";
 import { DuplicatePatientActions } from "./DuplicatePatientActions";
+import { EntryText } from "./EntryText";
 
-function describeEntry(entry: OutboxEntry): string {
-  if (entry.kind === "patient")
-    return entry.baseRevision === null ? "New patient" : "Patient details";
-  return entry.kind === "draft" ? "Draft" : "Note";
+function getDiscardWarning({ kind, baseRevision }: OutboxEntry): string {
+  return kind === "patient" && baseRevision === null
+    ? "This patient, with their drafts and notes, will be removed from this phone."
+    : "The changes that were not synced will be lost.";
 }
 
 type Props = { entry: OutboxEntry };
@@ -22,57 +30,70 @@ type Props = { entry: OutboxEntry };
 export function UnsyncedEntryCard({ entry }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const isNewPatient = entry.kind === "patient" && entry.baseRevision === null;
-  // A saved note is never overwritten, and one that was not refused may already be on the server.
-  const isEditable = entry.kind !== "note" || entry.rejection !== null;
+  const { utcOffsetMinutes } = useProfessional();
+  const failure = useAppSelector(({ outbox }) => outbox.failures[entry.id]);
+  const retry = useRetryableTask((id: string) => dispatch(retryEntry(id)));
 
-  function openEntry(): void {
-    if (entry.kind === "patient")
-      navigation.navigate("PatientForm", { patientId: entry.id, returnOnSave: true });
-    else if (entry.kind === "draft") navigation.navigate("DocumentWizard", { draftId: entry.id });
-    else
-      navigation.navigate("NoteForm", {
-        patientId: entry.content.patientId,
-        unsyncedNoteId: entry.id,
-      });
-  }
+  const { describeEntry, openEditor, isAppendOnly } = getKindDefinition(entry.kind);
+  const { title, text } = describeEntry(entry);
+  const { patientName } = getEntryPatient(entry);
+  const { rejection } = entry;
+  const failureMessage = retry.error ? getErrorMessage(retry.error) : failure?.message;
+  // No editor opens without its patient. A saved note that was not refused may be on the server.
+  const isEditable =
+    rejection?.code !== "not_found" && (!isAppendOnly || entry.isHeld || rejection !== null);
 
   return (
     <Card
-      title={entry.kind === "patient" ? entry.content.name : entry.content.patientName}
-      subtitle={describeEntry(entry)}
+      role="article"
+      title={patientName}
+      subtitle={`${title}\nWritten ${formatTimestamp(entry.writtenAt, utcOffsetMinutes)}`}
+      action={
+        <DiscardButton
+          warning={getDiscardWarning(entry)}
+          onDiscard={() => dispatch(discardEntry(entry))}
+        />
+      }
     >
-      {entry.rejection && (
-        <AlertCard tone="danger" title="Could not sync" message={entry.rejection.message} />
+      {rejection && <AlertCard tone="danger" title="Could not sync" message={rejection.message} />}
+      {!rejection && failureMessage !== undefined && (
+        <AlertCard tone="warning" title="Rubrica will try again" message={failureMessage} />
       )}
-      {entry.kind === "patient" && entry.rejection?.existingId && (
-        <DuplicatePatientActions entry={entry} existingId={entry.rejection.existingId} />
+      {text ? <EntryText text={text} /> : null}
+      {entry.kind === "patient" && rejection?.existingId && (
+        <DuplicatePatientActions entry={entry} existingId={rejection.existingId} />
       )}
-      <Row>
-        <Button
-          grow
-          compact
-          variant="dangerTinted"
-          label="Discard"
-          onPress={() => setIsConfirmingDiscard(true)}
-        />
-        {isEditable && <Button grow compact variant="tinted" label="Edit" onPress={openEntry} />}
+      <Row wrap>
+        {(rejection || failureMessage !== undefined) && (
+          <Button
+            grow
+            compact
+            variant="tinted"
+            label="Retry"
+            isLoading={retry.isRunning}
+            onPress={() => retry.runTask(entry.id)}
+          />
+        )}
+        {openEditor && isEditable && (
+          <Button
+            grow
+            compact
+            variant="tinted"
+            label="Edit"
+            onPress={() => openEditor(entry, navigation)}
+          />
+        )}
+        {text ? <CopyTextButton text={joinParts([patientName, title, text], "\n")} /> : null}
+        {canMoveEntry(entry) && !rejection?.existingId && (
+          <Button
+            grow
+            compact
+            variant="outlined"
+            label="Move to a patient"
+            onPress={() => navigation.navigate("MoveWork", { entryId: entry.id })}
+          />
+        )}
       </Row>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          isDestructive
-          title="Discard this work?"
-          message={
-            isNewPatient
-              ? "This patient, with their drafts and notes, will be removed from this phone."
-              : "The changes that were not synced will be lost."
-          }
-          confirmLabel="Discard"
-          onConfirm={() => dispatch(discardUnsyncedEntry(entry))}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Card>
   );
 }

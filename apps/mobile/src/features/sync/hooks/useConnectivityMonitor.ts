@@ -1,7 +1,8 @@
 import { addNetworkStateListener } from "expo-network";
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
-import { baseApi, CACHE_TAGS } from "../../../api/baseApi";
+import { baseApi } from "../../../api/baseApi";
+import { CACHE_TAGS } from "../../../api/cacheTags";
 import { useAppDispatch, useIsOffline } from "../../../store/hooks";
 import { syncEndpoints, UNTRACKED } from "../api";
 

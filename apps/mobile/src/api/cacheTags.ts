@@ -1,0 +1,33 @@
+export const CACHE_TAGS = [
+  "Profile",
+  "Patients",
+  "Documents",
+  "History",
+  "Medicines",
+  "Templates",
+  "Protocols",
+] as const;
+
+/** `id` is a patient's id, or for "Documents" a document's too. A bare type matches every id. */
+export type CacheTag = { type: (typeof CACHE_TAGS)[number]; id: string };
+
+export const PATIENT_LIST_TAG: CacheTag = { type: "Patients", id: "list" };
+export const DOCUMENT_LIST_TAG: CacheTag = { type: "Documents", id: "list" };
+
+/** What a change to a patient's medicines outdates. */
+export function listMedicineTags(patientId: string): CacheTag[] {
+  return [
+    { type: "History", id: patientId },
+    { type: "Medicines", id: patientId },
+  ];
+}
+
+/** What issuing or cancelling one of a patient's documents outdates. */
+export function listPatientRecordTags(patientId: string): CacheTag[] {
+  return [DOCUMENT_LIST_TAG, { type: "Documents", id: patientId }, ...listMedicineTags(patientId)];
+}
+
+/** What saving a draft or sending a document outdates. */
+export function listDocumentTags({ id, patientId }: { id: string; patientId: string }): CacheTag[] {
+  return [DOCUMENT_LIST_TAG, { type: "Documents", id }, { type: "History", id: patientId }];
+}

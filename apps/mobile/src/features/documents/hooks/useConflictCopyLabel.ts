@@ -1,0 +1,12 @@
+import type { DocumentListItem } from "@rubrica/clinical/documents";
+import { useProfessional } from "../../../store/hooks";
+import { formatTimestamp } from "../../../utils/zonedTime";
+
+type GetCopyLabel = (draft: Pick<DocumentListItem, "conflictCopyAt">) => string | undefined;
+
+/** "Copy from 9 Jan 2027, 10:32" for the version of a draft that was kept after a conflict. */
+export function useConflictCopyLabel(): GetCopyLabel {
+  const { utcOffsetMinutes } = useProfessional();
+  return ({ conflictCopyAt }) =>
+    conflictCopyAt && `Copy from ${formatTimestamp(conflictCopyAt, utcOffsetMinutes)}`;
+}

@@ -1,0 +1,17 @@
+import { formatShortDate } from "@rubrica/clinical/common";
+import { isDocumentEntry, type HistoryEntry } from "@rubrica/clinical/history";
+import { useProfessional } from "../../../store/hooks";
+import { formatTimestamp, getZonedDate } from "../../../utils/zonedTime";
+import { useConflictCopyLabel } from "../../documents/hooks/useConflictCopyLabel";
+
+/** The entry's day, with the time for a draft's copy and for a note that is not backdated. */
+export function useEntryDateLabel(entry: HistoryEntry): string {
+  const { utcOffsetMinutes } = useProfessional();
+  const getCopyLabel = useConflictCopyLabel();
+  if (isDocumentEntry(entry)) return getCopyLabel(entry) ?? formatShortDate(entry.date);
+
+  const writtenAt = entry.type === "note" ? entry.writtenAt : undefined;
+  return writtenAt && getZonedDate(writtenAt, utcOffsetMinutes) === entry.date
+    ? formatTimestamp(writtenAt, utcOffsetMinutes)
+    : formatShortDate(entry.date);
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { StateCard } from "../../../components/StateCard";
+
+/** For a screen whose entry was uploaded while it was open. */
+export function AlreadySyncedCard(): ReactElement {
+  return (
+    <StateCard
+      icon="cloud-done-outline"
+      title="Nothing left to move"
+      message="This work is on its way to the patient's record."
+    />
+  );
+}

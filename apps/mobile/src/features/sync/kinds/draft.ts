@@ -1,0 +1,129 @@
+import { describeDocument } from "@rubrica/clinical/documents";
+import { z } from "zod";
+import { listDocumentTags } from "../../../api/cacheTags";
+import { isApiError, isRefusal } from "../../../api/errors";
+import { showToast } from "../../../components/Toast";
+import type { AppThunk } from "../../../store/createStore";
+import type { DraftEntry } from "../../../store/outboxEntries";
+import { recordWrite } from "../../../store/recentWritesSlice";
+import { syncEndpoints, UNTRACKED } from "../api";
+import { draftBodySchema, formatDraftText } from "../draftBody";
+import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+
+const { uploadDraftDeletion, uploadDraftEdit, uploadNewDraft } = syncEndpoints;
+
+/** Another device changed, issued or deleted the draft. */
+const EDIT_CONFLICT_CODES = ["stale_revision", "not_a_draft", "not_found"];
+/** Another device gave the draft another patient before a lost create was replayed. */
+const CREATE_CONFLICT_CODES = ["id_in_use"];
+
+const contentSchema = patientReferenceSchema.extend({
+  body: draftBodySchema,
+  templateId: z.string().nullable(),
+  protocolId: z.string().nullable(),
+  replacesId: z.string().nullable(),
+  conflictCopyAt: z.string().optional(),
+});
+
+declare module "../../../store/outboxEntries" {
+  interface OutboxContents {
+    draft: z.output<typeof contentSchema>;
+  }
+}
+
+function sendDraft({
+  id,
+  content,
+  baseRevision,
+  writtenAt,
+}: DraftEntry): AppThunk<Promise<number>> {
+  return async (dispatch) => {
+    const { body, patientName, conflictCopyAt, ...references } = content;
+    const request = { ...body, ...references, id };
+    if (baseRevision === null) {
+      const createRequest = { ...request, writtenAt, conflictCopyAt };
+      await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
+      return FIRST_REVISION;
+    }
+    const editRequest = { ...request, revision: baseRevision };
+    return (await dispatch(uploadDraftEdit.initiate(editRequest, UNTRACKED)).unwrap()).revision;
+  };
+}
+
+export const draftKind: KindDefinition<"draft"> = {
+  contentSchema,
+
+  describeEntry: ({ content: { body } }) => ({
+    title: `Draft: ${describeDocument(body).label}`,
+    text: formatDraftText(body),
+  }),
+
+  uploadEntry: (entry) => async (dispatch) => {
+    try {
+      return await dispatch(sendDraft(entry));
+    } catch (error) {
+      // A draft outlives the template or protocol that it started from.
+      const hasSource = entry.content.templateId !== null || entry.content.protocolId !== null;
+      if (!hasSource || !isApiError(error) || error.status !== 404) throw error;
+      const content = { ...entry.content, templateId: null, protocolId: null };
+      return dispatch(sendDraft({ ...entry, content }));
+    }
+  },
+
+  resolveConflict: (entry, error) => async () => {
+    const conflictCodes = entry.baseRevision === null ? CREATE_CONFLICT_CODES : EDIT_CONFLICT_CODES;
+    if (entry.isDiscarded || !conflictCodes.includes(error.code)) throw error;
+    showToast(
+      "This draft was changed on another device. Your version was kept as a copy.",
+      "error",
+    );
+    return { type: "copy", changes: { conflictCopyAt: entry.writtenAt } };
+  },
+
+  deleteRecord:
+    ({ id, baseRevision, content }) =>
+    async (dispatch) => {
+      const request = { id, revision: baseRevision };
+      const { error } = await dispatch(uploadDraftDeletion.initiate(request, UNTRACKED));
+      if (error && !isRefusal(error)) throw error;
+      // A draft that was changed or issued on another device stays on the server.
+      if (!error || error.code === "not_found")
+        dispatch(recordWrite({ id, patientId: content.patientId, row: null }));
+    },
+
+  listTags: ({ id, content }) => listDocumentTags({ id, patientId: content.patientId }),
+
+  buildRow({ id, content }, date) {
+    const { body, patientId, patientName, conflictCopyAt } = content;
+    const { label, summary } = describeDocument(body);
+    return {
+      id,
+      patientId,
+      patientName,
+      type: body.type,
+      kind: body.kind,
+      status: "draft",
+      label,
+      summary,
+      date,
+      conflictCopyAt,
+      cancelReason: null,
+    };
+  },
+
+  getMoveChanges: ({ body }) => ({
+    body: {
+      ...body,
+      diagnosisConsent: false,
+      patientSignature: null,
+      prescriptionItems: body.prescriptionItems.map((item) => ({
+        ...item,
+        relationToCurrent: null,
+      })),
+    },
+    replacesId: null,
+    conflictCopyAt: undefined,
+  }),
+
+  openEditor: ({ id }, navigation) => navigation.navigate("DocumentWizard", { draftId: id }),
+};

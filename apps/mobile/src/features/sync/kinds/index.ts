@@ -1,0 +1,21 @@
+import type { OutboxKind } from "../../../store/outboxEntries";
+import { conflictNoticeKind } from "./conflictNotice";
+import { draftKind } from "./draft";
+import type { KindDefinition } from "./kindDefinition";
+import { noteKind } from "./note";
+import { patientKind } from "./patient";
+import { pdfKind } from "./pdf";
+
+const KIND_DEFINITIONS: { [Kind in OutboxKind]: KindDefinition<Kind> } = {
+  conflictNotice: conflictNoticeKind,
+  draft: draftKind,
+  note: noteKind,
+  patient: patientKind,
+  pdf: pdfKind,
+};
+
+export const OUTBOX_KINDS = Object.keys(KIND_DEFINITIONS) as OutboxKind[];
+
+export function getKindDefinition<Kind extends OutboxKind>(kind: Kind): KindDefinition<Kind> {
+  return KIND_DEFINITIONS[kind];
+}

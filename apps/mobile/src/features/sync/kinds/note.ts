@@ -1,0 +1,80 @@
+import { formatShortDate } from "@rubrica/clinical/common";
+import {
+  buildNoteEntry,
+  noteCategorySchema,
+  type NoteHistoryEntry,
+} from "@rubrica/clinical/history";
+import { z } from "zod";
+import { isUsedIdError } from "../../../api/errors";
+import { getEntryPatient, type OutboxEntry } from "../../../store/outboxEntries";
+import { recordWrite } from "../../../store/recentWritesSlice";
+import { syncEndpoints, UNTRACKED } from "../api";
+import { addConflictNotice } from "./conflictNotice";
+import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+
+const contentSchema = patientReferenceSchema.extend({
+  note: z.object({
+    category: noteCategorySchema,
+    date: z.iso.date(),
+    text: z.string(),
+    teeth: z.array(z.string()),
+  }),
+});
+
+declare module "../../../store/outboxEntries" {
+  interface OutboxContents {
+    note: z.output<typeof contentSchema>;
+  }
+}
+
+function buildNote(
+  { id, content, writtenAt }: OutboxEntry<"note">,
+  recordedDate = content.note.date,
+): NoteHistoryEntry {
+  return buildNoteEntry({ ...content.note, id, writtenAt }, recordedDate);
+}
+
+export const noteKind: KindDefinition<"note"> = {
+  contentSchema,
+  isAppendOnly: true,
+
+  describeEntry(entry) {
+    const { label, date, summary } = buildNote(entry);
+    const name = entry.isHeld ? "Unfinished note" : "Note";
+    return { title: `${name}: ${label}, ${formatShortDate(date)}`, text: summary };
+  },
+
+  uploadEntry:
+    ({ id, content: { patientId, note }, writtenAt }) =>
+    async (dispatch) => {
+      const request = { patientId, note: { ...note, id, writtenAt } };
+      const row = await dispatch(syncEndpoints.uploadNote.initiate(request, UNTRACKED)).unwrap();
+      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      return FIRST_REVISION;
+    },
+
+  resolveConflict: (entry, error) => async (dispatch) => {
+    if (!isUsedIdError(error)) throw error;
+    dispatch(
+      addConflictNotice({
+        ...getEntryPatient(entry),
+        title: "A note was saved twice",
+        message:
+          "Your first save went through, so the corrected text became a second note. Mark the first as entered in error.",
+      }),
+    );
+    return { type: "copy", changes: {} };
+  },
+
+  listTags: ({ content }) => [{ type: "History", id: content.patientId }],
+
+  buildRow: (entry, writtenDate) => ({
+    ...buildNote(entry, writtenDate),
+    patientId: entry.content.patientId,
+  }),
+
+  getMoveChanges: () => ({}),
+
+  openEditor: ({ id, content }, navigation) =>
+    navigation.navigate("NoteForm", { patientId: content.patientId, unsyncedNoteId: id }),
+};

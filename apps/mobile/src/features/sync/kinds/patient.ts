@@ -1,0 +1,146 @@
+import { joinParts } from "@rubrica/clinical/common";
+import { findAllergyChange, sexSchema, type Patient } from "@rubrica/clinical/patients";
+import { z } from "zod";
+import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
+import type { ApiError } from "../../../api/errors";
+import type { AppThunk } from "../../../store/createStore";
+import { getEntryPatient, type PatientEntry } from "../../../store/outboxEntries";
+import { cachePatient } from "../../patients/cachePatient";
+import { listPatientDetails } from "../../patients/patientDetails";
+import { syncEndpoints, UNTRACKED, type PatientEditRequest } from "../api";
+import { getChangedFields, rebaseChanges } from "../patientChanges";
+import { addConflictNotice } from "./conflictNotice";
+import { FIRST_REVISION, type KindDefinition } from "./kindDefinition";
+
+const {
+  loadAllergyEvents,
+  loadLatestPatient,
+  loadMatchingPatients,
+  uploadNewPatient,
+  uploadPatientEdit,
+} = syncEndpoints;
+
+export const POSSIBLE_DUPLICATE_CODE = "possible_duplicate";
+
+/** The API's largest page. */
+const MAX_EVENT_COUNT = 200;
+
+const contentSchema = z.object({
+  name: z.string(),
+  birthDate: z.iso.date(),
+  sex: sexSchema,
+  taxId: z.string().nullable(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  allergies: z.array(z.string()),
+  noKnownAllergies: z.boolean(),
+  notes: z.string().nullable(),
+  archived: z.boolean(),
+  /** True for a patient added offline, whose form could not look for an existing record. */
+  needsDuplicateCheck: z.boolean().optional(),
+});
+
+declare module "../../../store/outboxEntries" {
+  interface OutboxContents {
+    patient: z.output<typeof contentSchema>;
+  }
+}
+
+function assertNoMatchingPatient({ id, content }: PatientEntry): AppThunk {
+  return async (dispatch) => {
+    const { items } = await dispatch(loadMatchingPatients.initiate(content, UNTRACKED)).unwrap();
+    // An earlier upload whose response was lost has already created this patient.
+    if (!items[0] || items.some((patient) => patient.id === id)) return;
+    throw {
+      status: 409,
+      code: POSSIBLE_DUPLICATE_CODE,
+      message: "A patient with this name and birth date already exists.",
+      existingId: items[0].id,
+    } satisfies ApiError;
+  };
+}
+
+/** Resolves to the new revision. */
+function sendPatientEdit(request: PatientEditRequest): AppThunk<Promise<number>> {
+  return async (dispatch) => {
+    const patient = await dispatch(uploadPatientEdit.initiate(request, UNTRACKED)).unwrap();
+    dispatch(cachePatient(patient));
+    return patient.revision;
+  };
+}
+
+/**
+ * The allergies that may have been removed since `baseRevision`. One that `latest` still lists was
+ * recorded again, which the fields alone cannot show. Each revision has at most one allergy event.
+ */
+function loadRemovedAllergies(latest: Patient, baseRevision: number): AppThunk<Promise<string[]>> {
+  return async (dispatch) => {
+    const limit = Math.min(latest.revision - baseRevision, MAX_EVENT_COUNT);
+    if (limit < 2) return [];
+    const request = { patientId: latest.id, limit };
+    const { items } = await dispatch(loadAllergyEvents.initiate(request, UNTRACKED)).unwrap();
+    return items.flatMap((event) => event.removed);
+  };
+}
+
+export const patientKind: KindDefinition<"patient"> = {
+  contentSchema,
+  keepsBaseContent: true,
+
+  describeEntry: ({ content, baseRevision }) => ({
+    title: baseRevision === null ? "New patient" : "Patient details",
+    text: joinParts(
+      listPatientDetails(content).map(({ label, text }) => text && `${label}: ${text}`),
+      "\n",
+    ),
+  }),
+
+  uploadEntry: (entry) => async (dispatch) => {
+    const { id, baseContent, baseRevision } = entry;
+    const { needsDuplicateCheck, ...fields } = entry.content;
+    if (baseContent !== null && baseRevision !== null) {
+      const changes = getChangedFields(baseContent, fields);
+      return dispatch(sendPatientEdit({ ...changes, id, revision: baseRevision }));
+    }
+    if (needsDuplicateCheck) await dispatch(assertNoMatchingPatient(entry));
+    const request = { ...fields, id };
+    dispatch(cachePatient(await dispatch(uploadNewPatient.initiate(request, UNTRACKED)).unwrap()));
+    return FIRST_REVISION;
+  },
+
+  resolveConflict: (entry, error) => async (dispatch) => {
+    const { id, content, baseContent, baseRevision } = entry;
+    if (error.code !== "stale_revision" || baseContent === null || baseRevision === null)
+      throw error;
+
+    const latest = await dispatch(loadLatestPatient.initiate(id, UNTRACKED)).unwrap();
+    const reenteredAllergies = findAllergyChange(baseContent, content)?.removed.length
+      ? await dispatch(loadRemovedAllergies(latest, baseRevision))
+      : [];
+    const { changes, keptAllergies } = rebaseChanges(
+      baseContent,
+      content,
+      latest,
+      reenteredAllergies,
+    );
+    await dispatch(sendPatientEdit({ ...changes, id, revision: latest.revision }));
+
+    if (keptAllergies.length > 0) {
+      dispatch(
+        addConflictNotice({
+          ...getEntryPatient(entry),
+          title: `Allergy kept: ${keptAllergies.join(", ")}`,
+          message:
+            "Another device recorded it before your change arrived. Remove it again if it is wrong.",
+        }),
+      );
+    }
+    // The local fields still lack the other device's changes, so a further edit must merge too.
+    return { type: "stored", revision: baseRevision };
+  },
+
+  listTags: ({ id }) => [PATIENT_LIST_TAG, { type: "Patients", id }, ...listPatientRecordTags(id)],
+
+  openEditor: ({ id }, navigation) =>
+    navigation.navigate("PatientForm", { patientId: id, returnOnSave: true }),
+};

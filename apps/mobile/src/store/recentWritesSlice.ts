@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { documentListItemSchema } from "@rubrica/clinical/documents";
+import { noteEntrySchema } from "@rubrica/clinical/history";
+import { z } from "zod";
+import { clearSession } from "./sessionSlice";
+
+const MAX_WRITE_COUNT = 200;
+const MAX_TOTAL_SUMMARY_LENGTH = 200_000;
+
+export const documentRowSchema = documentListItemSchema.extend({
+  cancelReason: z.string().nullable(),
+});
+
+const listRowSchema = z.union([documentRowSchema, noteEntrySchema.extend({ patientId: z.uuid() })]);
+
+/** A record as the timeline shows it. A document's row serves the document lists too. */
+export type ListRow = z.output<typeof listRowSchema>;
+
+export const recentWritesSchema = z.array(
+  z.object({
+    id: z.uuid(),
+    patientId: z.uuid(),
+    /** Null for a deleted record. */
+    row: listRowSchema.nullable(),
+    /** Epoch milliseconds. A list loaded later already reflects the write. */
+    confirmedAt: z.number(),
+  }),
+);
+
+/** What this phone has stored on the server, oldest first, for lists that were cached before. */
+export type RecentWrites = z.output<typeof recentWritesSchema>;
+type RecentWrite = RecentWrites[number];
+
+function dropOldestWrites(writes: RecentWrites): RecentWrites {
+  const keptWrites = writes.slice(-MAX_WRITE_COUNT);
+  let totalLength = keptWrites.reduce((sum, { row }) => sum + (row?.summary.length ?? 0), 0);
+  while (totalLength > MAX_TOTAL_SUMMARY_LENGTH)
+    totalLength -= keptWrites.shift()?.row?.summary.length ?? 0;
+  return keptWrites;
+}
+
+export const recentWritesSlice = createSlice({
+  name: "recentWrites",
+  initialState: [] as RecentWrites,
+  reducers: {
+    restoreRecentWrites: (_writes, { payload }: PayloadAction<RecentWrites>) => payload,
+    recordWrite: {
+      prepare: (write: Omit<RecentWrite, "confirmedAt">) => ({
+        payload: { ...write, confirmedAt: Date.now() },
+      }),
+      reducer: (writes, { payload }: PayloadAction<RecentWrite>) =>
+        dropOldestWrites([...writes.filter(({ id }) => id !== payload.id), payload]),
+    },
+    removePatientWrites: (writes, { payload: patientId }: PayloadAction<string>) =>
+      writes.filter((write) => write.patientId !== patientId),
+  },
+  extraReducers: (builder) => builder.addCase(clearSession, () => []),
+});
+
+export const { restoreRecentWrites, recordWrite, removePatientWrites } = recentWritesSlice.actions;
