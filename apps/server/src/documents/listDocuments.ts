@@ -47,6 +47,7 @@ export async function listDocuments(
       "summary",
       "calendar_date",
       "sort_at",
+      "conflict_copy_at",
       PATIENT_NAME_COLUMN,
     ])
     .where("professional_id", "=", tenant.professionalId)
@@ -78,6 +79,7 @@ export async function listDocuments(
       label: row.label,
       summary: row.summary,
       date: row.calendar_date,
+      conflictCopyAt: row.conflict_copy_at?.toISOString(),
     }),
   });
 }

@@ -23,6 +23,8 @@ export type DocumentTables = {
     sort_at: Date;
     /** `sort_at` as a day in the professional's time zone at that time. */
     calendar_date: CalendarDate;
+    /** On a draft that keeps one device's version after a conflict: when that was written. */
+    conflict_copy_at: Date | null;
     template_id: string | null;
     protocol_id: string | null;
     replaces_id: string | null;

@@ -41,21 +41,23 @@ function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<Leav
     .execute();
 }
 
-function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHistoryEntry[]> {
-  return (
-    tenant.db
-      .selectFrom("documents")
-      .select(["id", "type", "kind", "status", "label", "summary"])
-      .select(["calendar_date as date", "cancel_reason as cancelReason"])
-      .where("professional_id", "=", tenant.professionalId)
-      .where("patient_id", "=", patientId)
-      // A literal, because a parameter cannot match a partial index.
-      .where("status", "=", sql.lit("draft"))
-      .orderBy("sort_at", "desc")
-      .orderBy("id", "desc")
-      .limit(MAX_LIST_LENGTH)
-      .execute()
-  );
+async function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHistoryEntry[]> {
+  const rows = await tenant.db
+    .selectFrom("documents")
+    .select(["id", "type", "kind", "status", "label", "summary"])
+    .select(["calendar_date as date", "cancel_reason as cancelReason", "conflict_copy_at"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    // A literal, because a parameter cannot match a partial index.
+    .where("status", "=", sql.lit("draft"))
+    .orderBy("sort_at", "desc")
+    .orderBy("id", "desc")
+    .limit(MAX_LIST_LENGTH)
+    .execute();
+  return rows.map(({ conflict_copy_at, ...draft }) => ({
+    ...draft,
+    conflictCopyAt: conflict_copy_at?.toISOString(),
+  }));
 }
 
 export async function getPatientOverview(

@@ -24,10 +24,10 @@ type SortKey = z.output<typeof sortKeySchema>;
 // Each branch reads one index range backwards from the cursor, so every page costs the same.
 const TIMELINE_SQL = `
   SELECT id, type, calendar_date, label, summary, kind, status, cancel_reason, details, amendments,
-    (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms
+    conflict_copy_at, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms
   FROM (
     (SELECT id, type, calendar_date, sort_at, label, summary, kind, status, cancel_reason,
-       NULL::jsonb AS details, NULL::jsonb AS amendments
+       NULL::jsonb AS details, NULL::jsonb AS amendments, conflict_copy_at
      FROM documents
      WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
        AND (calendar_date, sort_at, id) < ($2, $3, $4) AND calendar_date >= $5
@@ -36,7 +36,7 @@ const TIMELINE_SQL = `
      ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $10)
     UNION ALL
     (SELECT id, type, calendar_date, created_at, label, summary, NULL, NULL, NULL,
-       details, amendments
+       details, amendments, NULL
      FROM history_events
      WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
        AND (calendar_date, created_at, id) < ($2, $3, $4) AND calendar_date >= $5
@@ -52,6 +52,7 @@ type TimelineRow = Pick<HistoryEntry, "id" | "type" | "label" | "summary"> & {
   kind: string | null;
   status: string | null;
   cancel_reason: string | null;
+  conflict_copy_at: Date | null;
   /** Null for a document. */
   details: object | null;
   amendments: object[] | null;
@@ -61,7 +62,18 @@ function toHistoryEntry(row: TimelineRow): HistoryEntry {
   const { id, type, calendar_date: date, label, summary, kind, status, details } = row;
   if (details === null) {
     const cancelReason = row.cancel_reason;
-    return { id, type, date, label, summary, kind, status, cancelReason } as HistoryEntry;
+    const conflictCopyAt = row.conflict_copy_at?.toISOString();
+    return {
+      id,
+      type,
+      date,
+      label,
+      summary,
+      kind,
+      status,
+      cancelReason,
+      conflictCopyAt,
+    } as HistoryEntry;
   }
   const noteFields = type === "note" && { amendments: row.amendments };
   return { id, type, date, label, summary, ...details, ...noteFields } as HistoryEntry;

@@ -11,6 +11,7 @@ import { searchKeysScript } from "./010SearchKeys";
 import { deliveryQueueScript } from "./011DeliveryQueue";
 import { fingerprintsScript } from "./012Fingerprints";
 import { filesScript } from "./013Files";
+import { draftCopiesScript } from "./014DraftCopies";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "011_delivery_queue": deliveryQueueScript,
   "012_fingerprints": fingerprintsScript,
   "013_files": filesScript,
+  "014_draft_copies": draftCopiesScript,
 };
