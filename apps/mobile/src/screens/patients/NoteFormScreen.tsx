@@ -1,16 +1,25 @@
 import type { ReactElement } from "react";
+import { DentitionProvider } from "../../components/DentitionProvider";
 import { LoadStateCard } from "../../components/LoadStateCard";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { NoteForm } from "../../features/history/components/NoteForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
+import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function NoteFormScreen({ route }: MainScreenProps<"NoteForm">): ReactElement {
   const { patientId, unsyncedNoteId } = route.params;
+  const today = useToday();
   const { patient, query } = usePatient(patientId);
 
-  if (patient) return <NoteForm patient={patient} unsyncedNoteId={unsyncedNoteId} />;
+  if (patient) {
+    return (
+      <DentitionProvider birthDate={patient.birthDate} today={today}>
+        <NoteForm patient={patient} unsyncedNoteId={unsyncedNoteId} />
+      </DentitionProvider>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title="New note" />}>
       <LoadStateCard subject="the patient" query={query} />
