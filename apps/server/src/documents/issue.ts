@@ -1,9 +1,5 @@
-import { foldText, getLastDay, type CalendarDate } from "@rubrica/clinical/common";
-import {
-  validateDocumentBody,
-  type ClinicalDocument,
-  type IssueBatchRequest,
-} from "@rubrica/clinical/documents";
+import { foldText } from "@rubrica/clinical/common";
+import { type ClinicalDocument, type IssueBatchRequest } from "@rubrica/clinical/documents";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import type { Tenant } from "../db/tenantScope";
 import { ApiError, createConflictError, createValidationError } from "../http/errors";
@@ -11,6 +7,7 @@ import { lockPatient } from "../patients/queries";
 import { getZonedTime } from "../timeZones";
 import { markReplaced } from "./cancel";
 import { toDescriptionColumns } from "./descriptionColumns";
+import { getLeave } from "./leaveNotices";
 import {
   findSignedPreview,
   getSharedPatientId,
@@ -18,6 +15,7 @@ import {
   type PreviewedDraft,
 } from "./preview";
 import { DOCUMENT_COLUMNS, getDocument, lockDocument, toDocument } from "./queries";
+import { findReplacementConflict } from "./replacement";
 import { assertDraft, assertNotArchived } from "./stateChecks";
 import { storeUniqueCode } from "./verificationCode";
 
@@ -50,18 +48,12 @@ async function lockOriginal(
 ): Promise<void> {
   if (!draft.replacesId) return;
   const original = await lockDocument(tenant, draft.replacesId);
-  const correctionCount = drafts.filter(({ replacesId }) => replacesId === original.id).length;
-  if (original.replacedById || correctionCount > 1) {
-    throw createConflictError(
-      "already_replaced",
-      "Another correction already replaces this document. Correct that one instead.",
-    );
-  }
+  const conflict = findReplacementConflict(original, drafts);
+  if (conflict) throw createConflictError("already_replaced", conflict);
 }
 
 function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): VerifiedDraft {
-  const { draft, original, context, preview } = previewedDraft;
-  const fieldErrors = validateDocumentBody(draft, context, original);
+  const { draft, fieldErrors, preview } = previewedDraft;
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
 
   const review = reviews.find(({ id }) => id === draft.id);
@@ -75,13 +67,6 @@ function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): Verifie
     throw new ApiError(422, { code: "unreviewed_alerts", message });
   }
   return { ...previewedDraft, review };
-}
-
-function getLeaveLastDay({
-  certificateStart,
-  certificateDays,
-}: ClinicalDocument): CalendarDate | null {
-  return certificateStart && certificateDays ? getLastDay(certificateStart, certificateDays) : null;
 }
 
 function freezeDraft(
@@ -118,7 +103,7 @@ function freezeDraft(
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),
         issued_at: tenant.now,
-        leave_last_day: getLeaveLastDay(draft),
+        leave_last_day: getLeave(draft)?.lastDay ?? null,
         sort_at: tenant.now,
         calendar_date: tenant.today,
       })

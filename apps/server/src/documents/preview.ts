@@ -1,8 +1,10 @@
 import { hash } from "node:crypto";
 import type { AlertReport } from "@rubrica/clinical/alerts";
+import type { FieldErrors } from "@rubrica/clinical/common";
 import {
   buildDocumentPrintout,
   MAX_BATCH_ITEM_COUNT,
+  validateDocumentBody,
   type ClinicalDocument,
   type DocumentPreview,
 } from "@rubrica/clinical/documents";
@@ -13,7 +15,9 @@ import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
 import { toDraftContent } from "./draftContent";
+import { listLeaveNotices } from "./leaveNotices";
 import { getDocument } from "./queries";
+import { findReplacementConflict } from "./replacement";
 
 /** A draft's preview, with the inputs that it was built from. */
 export type PreviewedDraft = {
@@ -21,6 +25,7 @@ export type PreviewedDraft = {
   /** The document that `draft` corrects. */
   original: ClinicalDocument | null;
   context: StoredDocumentContext;
+  fieldErrors: FieldErrors;
   preview: DocumentPreview;
 };
 
@@ -65,8 +70,12 @@ export async function previewBatch(
     const report = selectDraftAlerts(batchAlerts, draft);
     // `content` adds what is signed but not printed, such as the patient's id.
     const fingerprint = hash("sha256", JSON.stringify([content, printout, report]), "hex");
-    const preview = { id: draft.id, ...report, printout, fingerprint };
-    previewedDrafts.push({ draft, original, context, preview });
+    const notices = await listLeaveNotices(tenant, draft, drafts);
+    const conflict = original && findReplacementConflict(original, drafts);
+    const fieldErrors = validateDocumentBody(content.body, context, original);
+    const issueErrors = conflict ? [conflict] : [...new Set(Object.values(fieldErrors))];
+    const preview = { id: draft.id, ...report, notices, issueErrors, printout, fingerprint };
+    previewedDrafts.push({ draft, original, context, fieldErrors, preview });
   }
   return previewedDrafts;
 }
@@ -84,7 +93,7 @@ export async function findSignedPreview(
     .where("id", "=", id)
     .$narrowType<{ fingerprint: string; alert_report: AlertReport }>()
     .executeTakeFirstOrThrow();
-  return { id, ...alert_report, printout, fingerprint };
+  return { id, ...alert_report, notices: [], issueErrors: [], printout, fingerprint };
 }
 
 /** One preview for each distinct id, in order. The drafts among them form one batch. */

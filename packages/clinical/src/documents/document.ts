@@ -46,10 +46,17 @@ export const documentSchema = storedDocumentBodySchema.extend({
 });
 export type ClinicalDocument = z.output<typeof documentSchema>;
 
+const previewNoticeSchema = z.object({ title: z.string(), message: z.string() });
+export type PreviewNotice = z.infer<typeof previewNoticeSchema>;
+
 export const documentPreviewSchema = alertReportSchema.extend({
   id: z.uuid(),
   printout: printoutSchema,
   fingerprint: z.string(),
+  /** What to know before signing. A notice does not block issue. */
+  notices: z.array(previewNoticeSchema),
+  /** The messages with which issue would refuse the draft now. */
+  issueErrors: z.array(z.string()),
 });
 export type DocumentPreview = z.infer<typeof documentPreviewSchema>;
 

@@ -62,6 +62,11 @@ export const {
         params: { ids: ids.join(",") },
         skipOfflineCache: true,
       }),
+      // An error that only the server finds means that this phone's copy of a record is stale.
+      invalidatesTags: (batch) =>
+        batch?.previews.some(({ issueErrors }) => issueErrors.length > 0)
+          ? ["Profile", "Patients", "Medicines"]
+          : [],
     }),
     issueDocument: build.mutation<
       ClinicalDocument,

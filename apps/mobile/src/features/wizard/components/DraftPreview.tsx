@@ -6,6 +6,7 @@ import {
 } from "@rubrica/clinical/documents";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlertCard } from "../../../components/AlertCard";
 import { spacing } from "../../../theme";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
@@ -41,6 +42,9 @@ export function DraftPreview({
     <View role="region" aria-label="Preview" style={styles.preview}>
       {children}
       {original && <ReplacementNotice original={original} />}
+      {review?.notices.map((notice, index) => (
+        <AlertCard key={index} tone="warning" {...notice} />
+      ))}
       <PrintoutView printout={printout} />
       {review && body.type === "prescription" && <NoAlertsNote report={review} />}
     </View>

@@ -54,9 +54,10 @@ export function IssueFooter({
   const { reviews, isDisconnected, reloadPreviews } = preview;
   const wasPreviewShown = useDebouncedValue(reviews !== null, DOUBLE_TAP_GUARD_MS);
   const canSign = reviews !== null && wasPreviewShown;
+  const [issueError] = reviews?.flatMap(({ issueErrors }) => issueErrors) ?? [];
   const disabledReason = patient.archived
     ? "Restore this patient to issue."
-    : (blockingReason ?? describeUnreviewedAlerts(reviews ?? []));
+    : (blockingReason ?? issueError ?? describeUnreviewedAlerts(reviews ?? []));
 
   function startSigning(): void {
     setRejectionMessage(null);
