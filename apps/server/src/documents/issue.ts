@@ -103,6 +103,7 @@ function freezeDraft(
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),
         issued_at: tenant.now,
+        conflict_copy_at: null,
         leave_last_day: getLeave(draft)?.lastDay ?? null,
         sort_at: tenant.now,
         calendar_date: tenant.today,
