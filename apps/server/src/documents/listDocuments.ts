@@ -4,7 +4,7 @@ import { parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
-import { createPage, decodeCursor } from "../db/keyset";
+import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import type { TenantReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
@@ -35,6 +35,7 @@ export async function listDocuments(
   { q, status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
 ): Promise<Page<DocumentListItem>> {
   const sortKey = decodeCursor(cursor, sortKeySchema);
+  const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
   let query = tenant.db
     .selectFrom("documents")
     .select([
@@ -51,9 +52,7 @@ export async function listDocuments(
       PATIENT_NAME_COLUMN,
     ])
     .where("professional_id", "=", tenant.professionalId)
-    .orderBy("calendar_date", "desc")
-    .orderBy("sort_at", "desc")
-    .orderBy("id", "desc")
+    .orderBy(order)
     .limit(limit + 1);
 
   if (q) query = query.where(buildSearchCondition(q));
@@ -65,7 +64,8 @@ export async function listDocuments(
   if (sortKey)
     query = query.where(sql<boolean>`(calendar_date, sort_at, id) < (${sql.join(sortKey)})`);
 
-  const rows = await query.execute();
+  const byteCount = sql`octet_length(summary)`;
+  const rows = await limitPageBytes(tenant.db, query, { order, byteCount }).execute();
   if (patientId && rows.length === 0) await getPatient(tenant, patientId);
   return createPage(rows, limit, {
     getSortKey: (row) => [row.calendar_date, row.sort_at, row.id],

@@ -5,11 +5,18 @@ import {
   type Page,
 } from "@rubrica/clinical/common";
 import { parseTextSearch, type HistoryEntry, type HistoryQuery } from "@rubrica/clinical/history";
-import { CompiledQuery } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
-import { createPage, decodeCursor } from "../db/keyset";
+import {
+  createPage,
+  decodeCursor,
+  limitPageBytes,
+  MAX_PAGE_BYTES,
+  type PageRow,
+} from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
-import { SCOPE_PROFESSIONAL_ID_SQL, type TenantReader } from "../db/tenantScope";
+import { precompileQuery, type BindValue } from "../db/precompiledQuery";
+import type { TenantReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 
 const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
@@ -21,30 +28,8 @@ const MAX_EPOCH_MS = Date.parse(MAX_DATE);
 const sortKeySchema = z.tuple([calendarDateSchema, z.int().min(0).max(MAX_EPOCH_MS), idSchema]);
 type SortKey = z.output<typeof sortKeySchema>;
 
-// Each branch reads one index range backwards from the cursor, so every page costs the same.
-const TIMELINE_SQL = `
-  SELECT id, type, calendar_date, label, summary, kind, status, cancel_reason, details, amendments,
-    conflict_copy_at, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms
-  FROM (
-    (SELECT id, type, calendar_date, sort_at, label, summary, kind, status, cancel_reason,
-       NULL::jsonb AS details, NULL::jsonb AS amendments, conflict_copy_at
-     FROM documents
-     WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
-       AND (calendar_date, sort_at, id) < ($2, $3, $4) AND calendar_date >= $5
-       AND ($6::text IS NULL OR type = $6) AND ($7::text IS NULL OR status = $7)
-       AND search_text LIKE ALL ($8) AND search_text ~ ALL ($9)
-     ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $10)
-    UNION ALL
-    (SELECT id, type, calendar_date, created_at, label, summary, NULL, NULL, NULL,
-       details, amendments, NULL
-     FROM history_events
-     WHERE professional_id = ${SCOPE_PROFESSIONAL_ID_SQL} AND patient_id = $1
-       AND (calendar_date, created_at, id) < ($2, $3, $4) AND calendar_date >= $5
-       AND ($6::text IS NULL OR type = $6) AND $7::text IS NULL
-       AND search_text LIKE ALL ($8) AND search_text ~ ALL ($9)
-     ORDER BY calendar_date DESC, created_at DESC, id DESC LIMIT $10)
-  ) AS entries
-  ORDER BY calendar_date DESC, sort_at DESC, id DESC LIMIT $10`;
+/** A stalled download holds its page in memory, so an export's pages are smaller. */
+export const MAX_EXPORT_PAGE_BYTES = MAX_PAGE_BYTES / 4;
 
 type TimelineRow = Pick<HistoryEntry, "id" | "type" | "label" | "summary"> & {
   calendar_date: CalendarDate;
@@ -57,6 +42,77 @@ type TimelineRow = Pick<HistoryEntry, "id" | "type" | "label" | "summary"> & {
   details: object | null;
   amendments: object[] | null;
 };
+
+/** Omits `sort_at`, because parsing a timestamp for each row is slow. */
+const SELECTED_COLUMNS = [
+  "id",
+  "type",
+  "calendar_date",
+  "sort_epoch_ms",
+  "label",
+  "summary",
+  "kind",
+  "status",
+  "cancel_reason",
+  "conflict_copy_at",
+  "details",
+  "amendments",
+  "remaining_bytes",
+] as const;
+
+type TimelineValues = {
+  patientId: string;
+  boundDate: CalendarDate;
+  boundTime: string;
+  boundId: string;
+  from: CalendarDate;
+  type: string | null;
+  status: string | null;
+  wordPatterns: string[];
+  numberPatterns: string[];
+  rowCount: number;
+};
+
+type TimelineQuery = (
+  tenant: TenantReader,
+  values: TimelineValues,
+) => Promise<PageRow<TimelineRow>[]>;
+
+// Each branch reads one index range backwards from the cursor, so every page costs the same.
+function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: number): TimelineQuery {
+  return precompileQuery(({ db, professionalId }, bind: BindValue<TimelineValues>) => {
+    const bound = sql`(${bind("boundDate")}, ${bind("boundTime")}, ${bind("boundId")})`;
+    const isMatch = sql`professional_id = ${professionalId} AND patient_id = ${bind("patientId")}
+      AND calendar_date >= ${bind("from")} AND (${bind("type")}::text IS NULL OR type = ${bind("type")})
+      AND search_text LIKE ALL (${bind("wordPatterns")})
+      AND search_text ~ ALL (${bind("numberPatterns")})`;
+    const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
+    const firstRows = sql`ORDER BY ${order} LIMIT ${bind("rowCount")}`;
+    const rows = sql<TimelineRow>`(
+      SELECT *, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms FROM (
+        (SELECT id, type, calendar_date, sort_at, label, summary, kind, status, cancel_reason,
+           NULL::jsonb AS details, NULL::jsonb AS amendments, conflict_copy_at,
+           ${documentBytes} AS byte_count
+         FROM documents
+         WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
+           AND (${bind("status")}::text IS NULL OR status = ${bind("status")})
+         ${firstRows})
+        UNION ALL
+        (SELECT id, type, calendar_date, created_at AS sort_at, label, summary, NULL, NULL, NULL,
+           details, amendments, NULL, byte_count
+         FROM history_events
+         WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
+           AND ${bind("status")}::text IS NULL
+         ${firstRows})
+      ) AS entries ${firstRows})`;
+    return limitPageBytes(db, rows, { order, byteCount: sql`byte_count`, maxBytes })
+      .clearSelect()
+      .select(SELECTED_COLUMNS);
+  });
+}
+
+const queryTimelinePage = createTimelineQuery(sql`octet_length(summary)`, MAX_PAGE_BYTES);
+const queryExportPage = createTimelineQuery(sql`byte_count`, MAX_EXPORT_PAGE_BYTES);
 
 function toHistoryEntry(row: TimelineRow): HistoryEntry {
   const { id, type, calendar_date: date, label, summary, kind, status, details } = row;
@@ -85,28 +141,26 @@ function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
   return cursorKey && cursorKey[0] <= to ? cursorKey : [to, MAX_EPOCH_MS, MAX_UUID];
 }
 
-/** Documents and events of one patient, newest first. Throws a 404 for an unknown patient. */
-export async function listHistory(
+async function listEntries(
+  queryPage: TimelineQuery,
   tenant: TenantReader,
   patientId: string,
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
   const { words, numberPatterns } = parseTextSearch(query.q ?? "");
-  const { rows } = await tenant.db.executeQuery<TimelineRow>(
-    CompiledQuery.raw(TIMELINE_SQL, [
-      patientId,
-      boundDate,
-      new Date(boundEpochMs).toISOString(),
-      boundId,
-      query.from ?? MIN_DATE,
-      query.type ?? null,
-      query.status ?? null,
-      words.map(toContainsPattern),
-      numberPatterns,
-      query.limit + 1,
-    ]),
-  );
+  const rows = await queryPage(tenant, {
+    patientId,
+    boundDate,
+    boundTime: new Date(boundEpochMs).toISOString(),
+    boundId,
+    from: query.from ?? MIN_DATE,
+    type: query.type ?? null,
+    status: query.status ?? null,
+    wordPatterns: words.map(toContainsPattern),
+    numberPatterns,
+    rowCount: query.limit + 1,
+  });
   // Any row proves that the patient exists, so only an empty page needs the lookup.
   if (rows.length === 0) await getPatient(tenant, patientId);
 
@@ -114,4 +168,22 @@ export async function listHistory(
     toItem: toHistoryEntry,
     getSortKey: (row): SortKey => [row.calendar_date, row.sort_epoch_ms, row.id],
   });
+}
+
+/** Documents and events of one patient, newest first. Throws a 404 for an unknown patient. */
+export function listHistory(
+  tenant: TenantReader,
+  patientId: string,
+  query: HistoryQuery,
+): Promise<Page<HistoryEntry>> {
+  return listEntries(queryTimelinePage, tenant, patientId, query);
+}
+
+/** As `listHistory`, for a caller that goes on to read the whole of each document on the page. */
+export function listHistoryForExport(
+  tenant: TenantReader,
+  patientId: string,
+  query: HistoryQuery,
+): Promise<Page<HistoryEntry>> {
+  return listEntries(queryExportPage, tenant, patientId, query);
 }

@@ -10,7 +10,7 @@ import {
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import type { Database } from "../db/database";
-import { createPage, decodeCursor } from "../db/keyset";
+import { createPage, decodeCursor, limitPageBytes, type PageSelect } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { Tenant, TenantReader } from "../db/tenantScope";
@@ -26,6 +26,9 @@ type SearchValues = {
   rowCount: number;
 };
 type CursorValues = { cursorName: string; cursorId: string };
+
+/** The size of a patient's fields that can be long. */
+export const PATIENT_BYTE_COUNT = sql`(coalesce(octet_length(notes), 0) + octet_length(allergies::text))`;
 
 const sortKeySchema = z.tuple([z.string().refine((name) => !name.includes("\0")), idSchema]);
 
@@ -85,11 +88,14 @@ function selectSearchMatches(tenant: TenantReader, bind: BindValue<SearchValues>
 }
 
 /** The index holds every searched column, so only the rows of the page are read from the table. */
-function selectPageRows(tenant: TenantReader, matches: PatientSelect): PatientSelect {
-  return selectPatients(tenant)
-    .where(sql<boolean>`id = any(array${matches.clearSelect().select("id")})`)
-    .orderBy("folded_name")
-    .orderBy("id");
+function selectPageRows(tenant: TenantReader, matches: PatientSelect): PageSelect<PatientRow> {
+  const rows = selectPatients(tenant).where(
+    sql<boolean>`id = any(array${matches.clearSelect().select("id")})`,
+  );
+  return limitPageBytes(tenant.db, rows, {
+    order: sql`folded_name, id`,
+    byteCount: PATIENT_BYTE_COUNT,
+  });
 }
 
 const queryFirstPage = precompileQuery((tenant, bind: BindValue<SearchValues>) =>

@@ -10,7 +10,7 @@ import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
 import { getIssuer } from "../account/issuer";
 import type { Tenant } from "../db/tenantScope";
-import { listHistory } from "../history/timeline";
+import { listHistoryForExport } from "../history/timeline";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import type { ExportSession } from "./exportQueue";
@@ -55,7 +55,7 @@ async function loadRecordPage(
   patientId: string,
   cursor?: string,
 ): Promise<RecordPage> {
-  const page = await listHistory(tenant, patientId, { cursor, limit: ENTRY_PAGE_SIZE });
+  const page = await listHistoryForExport(tenant, patientId, { cursor, limit: ENTRY_PAGE_SIZE });
   const entries = page.items.filter((entry) => isExportedEntry(entry, EXPORT_SECTIONS));
   const documentIds = entries.filter(isDocumentEntry).map((entry) => entry.id);
   return {

@@ -11,7 +11,7 @@ import {
 import { getImageDataUri } from "../account/images";
 import { getIssuer } from "../account/issuer";
 import type { Tenant } from "../db/tenantScope";
-import { listHistory } from "../history/timeline";
+import { listHistoryForExport } from "../history/timeline";
 import { createValidationError } from "../http/errors";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
@@ -32,7 +32,12 @@ async function listExportedEntries(
   let jsonLength = 0;
   let cursor: string | undefined;
   do {
-    const page = await listHistory(tenant, patientId, { from, to, cursor, limit: ENTRY_PAGE_SIZE });
+    const page = await listHistoryForExport(tenant, patientId, {
+      from,
+      to,
+      cursor,
+      limit: ENTRY_PAGE_SIZE,
+    });
     const items = page.items.filter((entry) => isExportedEntry(entry, sections));
     const documentIds = items.filter(isDocumentEntry).map((entry) => entry.id);
     const documents = await getExportedDocuments(tenant, documentIds, documentDetail);
@@ -42,7 +47,7 @@ async function listExportedEntries(
     jsonLength += JSON.stringify(pageEntries).length;
     if (jsonLength > MAX_ENTRIES_JSON_LENGTH) {
       throw createValidationError({
-        from: "This is too much for one PDF. Choose a shorter period, fewer sections or summaries.",
+        from: "This is too much for one PDF, which holds 4 million characters. Choose a shorter period, fewer sections or summaries.",
       });
     }
     entries.push(...pageEntries);

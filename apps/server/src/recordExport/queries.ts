@@ -1,9 +1,11 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentDetail, ExportedDocument } from "@rubrica/clinical/recordExport";
-import type { Selectable } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Database } from "../db/database";
+import { limitPageBytes } from "../db/keyset";
 import type { Tenant } from "../db/tenantScope";
-import { toPatient } from "../patients/queries";
+import { MAX_EXPORT_PAGE_BYTES } from "../history/timeline";
+import { PATIENT_BYTE_COUNT, toPatient } from "../patients/queries";
 
 const DOCUMENT_COLUMNS = [
   "id",
@@ -61,19 +63,28 @@ export async function getExportedDocuments(
   );
 }
 
-/** Archived patients included, in id order. */
+/** In id order, archived patients included. The batch ends early when their records are large. */
 export async function listPatientsAfter(
   tenant: Tenant,
   afterId: string | null,
   limit: number,
 ): Promise<Patient[]> {
-  const rows = await tenant.db
+  const isOfPatient = sql`professional_id = patients.professional_id AND patient_id = patients.id`;
+  const recordBytes = sql`${PATIENT_BYTE_COUNT}
+    + (SELECT coalesce(sum(byte_count), 0) FROM documents WHERE ${isOfPatient})
+    + (SELECT coalesce(sum(byte_count), 0) FROM history_events WHERE ${isOfPatient})`;
+  const patients = tenant.db
     .selectFrom("patients")
     .selectAll()
+    .select(recordBytes.as("record_bytes"))
     .where("professional_id", "=", tenant.professionalId)
     .$if(afterId !== null, (select) => select.where("id", ">", afterId))
     .orderBy("id")
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  const rows = await limitPageBytes(tenant.db, patients, {
+    order: sql`id`,
+    byteCount: sql`record_bytes`,
+    maxBytes: MAX_EXPORT_PAGE_BYTES,
+  }).execute();
   return rows.map(toPatient);
 }

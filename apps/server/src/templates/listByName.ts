@@ -1,7 +1,7 @@
 import { idSchema, proseSchema, type Page, type PageQuery } from "@rubrica/clinical/common";
 import { sql, type Selectable } from "kysely";
 import { z } from "zod";
-import { createPage, decodeCursor } from "../db/keyset";
+import { createPage, decodeCursor, limitPageBytes, type PageRow } from "../db/keyset";
 import type { Tenant } from "../db/tenantScope";
 import type { TemplateTables } from "./tables";
 
@@ -20,12 +20,15 @@ export async function listByName<TableName extends keyof TemplateTables, Item>(
   const isAfterCursor = sortKey
     ? sql`(folded_name, id) > (${sortKey[0]}, ${sortKey[1]})`
     : sql`true`;
-  const { rows } = await sql<Row>`
+  const order = sql`folded_name, id`;
+  const firstRows = sql<Row>`(
     SELECT * FROM ${sql.table(tableName)}
     WHERE professional_id = ${tenant.professionalId} AND ${isAfterCursor}
-    ORDER BY folded_name, id
-    LIMIT ${limit + 1}`.execute(tenant.db);
-  return createPage<Row, Item>(rows, limit, {
+    ORDER BY ${order}
+    LIMIT ${limit + 1})`;
+  const byteCount = sql`byte_count`;
+  const rows = await limitPageBytes(tenant.db, firstRows, { order, byteCount }).execute();
+  return createPage<Row, Item>(rows as PageRow<Row>[], limit, {
     toItem,
     getSortKey: (row) => [row.folded_name, row.id],
   });

@@ -12,6 +12,7 @@ import { deliveryQueueScript } from "./011DeliveryQueue";
 import { fingerprintsScript } from "./012Fingerprints";
 import { filesScript } from "./013Files";
 import { draftCopiesScript } from "./014DraftCopies";
+import { rowSizesScript } from "./015RowSizes";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "012_fingerprints": fingerprintsScript,
   "013_files": filesScript,
   "014_draft_copies": draftCopiesScript,
+  "015_row_sizes": rowSizesScript,
 };
