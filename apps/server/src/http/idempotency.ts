@@ -1,12 +1,38 @@
 import type { FastifyRequest } from "fastify";
+import { sql } from "kysely";
 import type { Tenant, TenantWork } from "../db/tenantScope";
 import { createConflictError } from "./errors";
 import { hashToken } from "./tokens";
+
+const MAX_STORED_REPLY_COUNT = 2000;
+const MAX_STORED_REPLY_BYTES = 20 * 1024 * 1024;
 
 /** A retry may carry another credential, and a stored hash of the PIN could be enumerated. */
 function hashRequestBody({ body }: FastifyRequest): Buffer {
   const { pin, signingSecret, ...content } = (body ?? {}) as Record<string, unknown>;
   return hashToken(JSON.stringify(content));
+}
+
+/** Keeps the account's latest replies. Refusing instead would stop a clinic from issuing. */
+async function deleteOldestReplies(tenant: Tenant, currentRequestHash: Buffer): Promise<void> {
+  const isOfTenant = sql`professional_id = ${tenant.professionalId}`;
+  await sql`
+    WITH replies AS (
+      SELECT request_hash, row_number() OVER latest AS reply_count,
+        sum(octet_length(response)) OVER latest AS byte_count
+      FROM idempotency_keys WHERE ${isOfTenant} AND request_hash <> ${currentRequestHash}
+      WINDOW latest AS (ORDER BY created_at DESC ROWS UNBOUNDED PRECEDING)
+    ), oldest_replies AS (
+      SELECT request_hash FROM idempotency_keys
+      WHERE ${isOfTenant} AND request_hash = ANY (ARRAY(
+        SELECT request_hash FROM replies
+        WHERE reply_count >= ${MAX_STORED_REPLY_COUNT} OR byte_count > ${MAX_STORED_REPLY_BYTES}))
+      FOR UPDATE SKIP LOCKED
+    )
+    DELETE FROM idempotency_keys
+    WHERE ${isOfTenant} AND request_hash = ANY (ARRAY(SELECT request_hash FROM oldest_replies))`.execute(
+    tenant.db,
+  );
 }
 
 /** Runs `work` once for each `Idempotency-Key` and URL, and returns the stored result on a repeat. */
@@ -41,10 +67,10 @@ export async function runIdempotently<Result>(
   if (stored.response !== null) return JSON.parse(stored.response) as Result;
 
   const result = await work(tenant);
-  await tenant.db
+  const storeReply = tenant.db
     .updateTable("idempotency_keys")
     .set({ response: JSON.stringify(result ?? null) })
-    .where((expression) => expression.and(key))
-    .execute();
+    .where((expression) => expression.and(key));
+  await Promise.all([storeReply.execute(), deleteOldestReplies(tenant, key.request_hash)]);
   return result;
 }
