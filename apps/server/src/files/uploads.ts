@@ -42,9 +42,6 @@ async function* splitIntoChunks(body: IncomingMessage): AsyncGenerator<Buffer> {
   } catch {
     const message = "The upload was interrupted. Try again.";
     throw new ApiError(400, { code: "malformed_request", message });
-  } finally {
-    // Discards the rest of a refused body, so that the client gets to read the refusal.
-    body.resume();
   }
   if (chunkLength > 0) yield chunk.subarray(0, chunkLength);
 }

@@ -1,3 +1,4 @@
+import { Writable } from "node:stream";
 import type { FieldErrors } from "@rubrica/clinical/common";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
@@ -39,12 +40,22 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError(500, { code: "server_error", message });
 }
 
+/**
+ * Many clients read a refusal only once they have sent their whole body. Node would discard it at
+ * full speed, which starves other requests, so this takes one chunk for each turn of the event loop.
+ */
+function discardBody({ raw }: FastifyRequest): void {
+  if (!raw.complete)
+    raw.pipe(new Writable({ write: (_chunk, _encoding, done) => setImmediate(done) }));
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { statusCode, body } = toApiError(error, request);
+  discardBody(request);
   if (body.code === "busy") void reply.header("retry-after", BUSY_RETRY_SECONDS);
   void reply.status(statusCode).type("application/json").send(JSON.stringify(body));
 }
