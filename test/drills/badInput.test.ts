@@ -6,8 +6,8 @@ import { beforeAll, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
 import { measurePeakMemory } from "../support/releaseServer";
 import { setUpCluster, signUp } from "./support/cluster";
+import { MEMORY_CAP_MEGABYTES } from "./support/impact";
 
-const MEMORY_CAP_MEGABYTES = 250;
 const MEGABYTE = 1024 * 1024;
 
 const cluster = setUpCluster(1);

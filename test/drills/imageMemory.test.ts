@@ -2,8 +2,8 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { measurePeakMemory } from "../support/releaseServer";
 import { setUpCluster, signUp } from "./support/cluster";
+import { MEMORY_CAP_MEGABYTES } from "./support/impact";
 
-const MEMORY_CAP_MEGABYTES = 250;
 const ROUND_COUNT = 3;
 
 const cluster = setUpCluster(1);

@@ -1,13 +1,17 @@
 import { execFileSync } from "node:child_process";
+import sharp from "sharp";
 import { expect, onTestFinished, test } from "vitest";
 import { readSettings } from "../../../apps/server/src/settings";
 import { seedSampleClinic } from "../../../dev/sampleClinic/seedSampleClinic";
 import { createApiClient, createFetchTransport } from "../../support/apiClient";
 import { createTestDatabase } from "../../support/database";
+import { uploadPdf } from "../../support/deliveries";
+import { buildPdf } from "../../support/files";
 import { findFreePort } from "../../support/freePort";
 import { listAllItems } from "../../support/pages";
+import { createPatient, issueDocument } from "../../support/records";
 import { startReleaseServer } from "../../support/releaseServer";
-import { readEmailedCode, setUpCluster } from "../support/cluster";
+import { readEmailedCode, setUpCluster, signUp } from "../support/cluster";
 
 const cluster = setUpCluster(1);
 
@@ -19,9 +23,21 @@ async function renderAllDocuments(serverUrl: string, tokens: string[]) {
       renderings.push(
         await client.get(`/documents/${id}/${status === "draft" ? "preview" : "html"}`),
       );
+      const { pdfUrl } = await client.get(`/documents/${id}`);
+      if (pdfUrl) renderings.push((await client.get(pdfUrl)).toString("base64"));
     }
   }
   return renderings;
+}
+
+/** Returns the token of a new account whose one document has a logo and a PDF of several chunks. */
+async function createAccountWithFiles() {
+  const account = await signUp(cluster);
+  const logo = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } });
+  await account.put("/me/logo", await logo.png().toBuffer());
+  const { id } = await issueDocument(account, (await createPatient(account)).id);
+  expect((await uploadPdf(account, id, buildPdf(300_000))).status).toBe(200);
+  return account.token;
 }
 
 async function signInForToken({ email, password }) {
@@ -48,7 +64,7 @@ test("a dump restored into a new database renders every document the same", asyn
     cluster.environment,
     Number(new URL(serverUrl).port),
   );
-  const tokens = await Promise.all(logins.map(signInForToken));
+  const tokens = await Promise.all([...logins.map(signInForToken), createAccountWithFiles()]);
   const expectedRenderings = await renderAllDocuments(serverUrl, tokens);
 
   const restoredDatabase = await createTestDatabase({ migrate: false });

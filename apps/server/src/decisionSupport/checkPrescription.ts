@@ -9,6 +9,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { getPatientMedicines } from "../medicines/patientMedicines";
+import { assertCheckSize } from "./checkSize";
 import { listEarlierDrugs } from "./earlierDrugs";
 import { listRulesWithin } from "./interactionRules";
 import { getCachedSynonyms } from "./synonyms";
@@ -24,6 +25,7 @@ type Prescription = {
 export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertReport> {
   const drugNames = [...input.items, ...(input.earlierDrugs ?? [])].map((drug) => drug.drugName);
   const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
+  assertCheckSize(check.drugs, check.earlierDrugs);
   return runDrugCheck(check, await listRulesWithin(db, check.subjectIds));
 }
 

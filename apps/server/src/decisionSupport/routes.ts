@@ -44,6 +44,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
   app.post(
     "/decision-support/check",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Check drugs against each other and against allergies",
         body: drugListCheckSchema,
@@ -59,6 +60,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
   app.post(
     "/decision-support/check-prescription",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Check unsaved prescription items against a patient's allergies and medicines",
         body: prescriptionCheckSchema,

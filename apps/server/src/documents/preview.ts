@@ -19,6 +19,8 @@ import { listLeaveNotices } from "./leaveNotices";
 import { getDocument } from "./queries";
 import { findReplacementConflict } from "./replacement";
 
+const MAX_BATCH_PRINTOUT_LENGTH = 2_000_000;
+
 /** A draft's preview, with the inputs that it was built from. */
 export type PreviewedDraft = {
   draft: ClinicalDocument;
@@ -50,6 +52,14 @@ function assertBatchItemCount(drafts: ClinicalDocument[]): void {
   }
 }
 
+function assertBatchPrintoutLength(printoutLength: number): void {
+  if (printoutLength > MAX_BATCH_PRINTOUT_LENGTH) {
+    throw createValidationError({
+      documents: "This is too much text to sign at once. The limit is 2 million characters.",
+    });
+  }
+}
+
 /** Previews `drafts` as signed together, in their order. Issue calls this under its locks. */
 export async function previewBatch(
   tenant: Tenant,
@@ -63,10 +73,13 @@ export async function previewBatch(
   ]);
 
   const previewedDrafts: PreviewedDraft[] = [];
+  let printoutLength = 0;
   for (const draft of drafts) {
     const original = draft.replacesId ? await getDocument(tenant, draft.replacesId) : null;
     const content = toDraftContent(draft);
     const printout = buildDocumentPrintout(content.body, context, original);
+    printoutLength += JSON.stringify(printout).length;
+    assertBatchPrintoutLength(printoutLength);
     const report = selectDraftAlerts(batchAlerts, draft);
     // `content` adds what is signed but not printed, such as the patient's id.
     const fingerprint = hash("sha256", JSON.stringify([content, printout, report]), "hex");

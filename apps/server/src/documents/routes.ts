@@ -94,6 +94,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.get(
     "/documents/:id/preview",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Read the printout, alerts and fingerprint to sign",
         params: idParamsSchema,
@@ -111,6 +112,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.get(
     "/documents/preview",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Read the previews of several drafts that will be signed together",
         querystring: batchPreviewQuerySchema,

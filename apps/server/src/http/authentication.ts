@@ -22,6 +22,8 @@ declare module "fastify" {
   interface FastifyContextConfig {
     /** The handler reads the body itself, under its own limits. */
     streamsBody?: boolean;
+    /** The handler can compute for tens of milliseconds, so a session runs one at a time. */
+    isExpensive?: boolean;
   }
 
   interface FastifyRequest {
@@ -56,7 +58,7 @@ export function limitAnonymousBodies(app: FastifyInstance): void {
 
 /** Makes every route of `app` a signed-in route. */
 export function requireAuthentication(app: FastifyInstance, context: ServerContext): void {
-  const { transactions, largeBodies } = context.capacity;
+  const { transactions, expensiveRequests, largeBodies } = context.capacity;
   const unreadReplies = createUnreadReplies();
 
   // Keyed by token, because finding its account first would add a round trip to every read.
@@ -65,7 +67,8 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     transact: (tokenHash: Buffer) => Promise<Result>,
   ): Promise<Result> {
     const token = getBearerToken(request);
-    return transactions.runInSlot(token, () => {
+    const limit = request.routeOptions.config.isExpensive ? expensiveRequests : transactions;
+    return limit.runInSlot(token, () => {
       unreadReplies.assertBelowLimit(token);
       return transact(hashToken(token));
     });

@@ -1,0 +1,22 @@
+import { createValidationError } from "../http/errors";
+
+/** Allows 20 new medicines against 2,400 earlier ones, or 100 combinations of two ingredients. */
+const MAX_COMPARISON_COUNT = 50_000;
+
+type Drug = { ingredients: readonly unknown[] };
+
+/** A drug with no known ingredient is still compared, by name. */
+function countIngredients(drugs: readonly Drug[]): number {
+  return drugs.reduce((count, drug) => count + Math.max(drug.ingredients.length, 1), 0);
+}
+
+/** Each new ingredient is compared with every other, and one typed name can hold dozens. */
+export function assertCheckSize(drugs: readonly Drug[], earlierDrugs: readonly Drug[]): void {
+  const newCount = countIngredients(drugs);
+  if (newCount * (newCount + countIngredients(earlierDrugs)) > MAX_COMPARISON_COUNT) {
+    throw createValidationError({
+      prescriptionItems:
+        "These medicines make too many pairs of ingredients to check at once. The limit is 50,000. Use fewer medicines.",
+    });
+  }
+}
