@@ -244,7 +244,7 @@ test("Share PDF hands over the signed document", async ({ page, account }) => {
   expect(pageText).toContain(document.verificationCode);
 });
 
-test("a failed PDF upload runs again when the document is next opened", async ({
+test("a failed PDF upload is retried in the background", async ({
   page,
   account,
 }) => {
@@ -253,8 +253,6 @@ test("a failed PDF upload runs again when the document is next opened", async ({
   const { getDocument } = await openIssuedLetter(page, account);
   await failedRequest;
 
-  await getButton(page, "Back").click();
-  await page.getByRole("button", { name: LETTER_BODY.title }).click();
   await expect.poll(getDocument, { timeout: 60_000 }).toMatchObject({ pdfUrl: expect.any(String) });
 });
 
