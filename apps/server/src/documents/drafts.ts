@@ -92,7 +92,8 @@ export async function duplicateDocument(
   sourceId: string,
   draftId: string,
 ): Promise<ClinicalDocument> {
-  const { body, patientId } = toDraftContent(await getDocument(tenant, sourceId));
+  const source = await getDocument(tenant, sourceId);
+  const { body, patientId } = toDraftContent(source);
   const context = await loadDocumentContext(tenant, await getPatient(tenant, patientId));
-  return createDraft(tenant, { ...copyBody(body, context), id: draftId, patientId });
+  return createDraft(tenant, { ...copyBody(body, context, source.date), id: draftId, patientId });
 }

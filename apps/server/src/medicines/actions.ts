@@ -71,6 +71,7 @@ export async function recordMedicineAction(
       calendar_date: date,
       reason: stop?.reason ?? null,
       note: stop?.note ?? null,
+      recorded_date: tenant.today,
       created_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())

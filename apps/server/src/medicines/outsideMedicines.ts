@@ -48,6 +48,7 @@ export async function recordOutsideMedicine(
       item: JSON.stringify(item),
       prescriber,
       start_date: startDate,
+      recorded_date: tenant.today,
       created_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -61,7 +62,7 @@ export async function recordOutsideMedicine(
       action: "outside",
       courseId: id,
       medicineName: formatMedicineName(item),
-      summary: joinParts([formatRegimen(item), prescriber]),
+      summary: joinParts([formatRegimen({ ...item, startDate }), prescriber]),
     });
   } else if ((await findOutsideMedicineRow(tenant, id))?.patient_id !== patientId) {
     throw createConflictError("id_in_use", "This medicine was recorded for another patient.");

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import type { MedicineAction, StopReason } from "@rubrica/clinical/medicines";
-import type { JSONColumnType } from "kysely";
+import type { Generated, JSONColumnType } from "kysely";
 
 export type MedicineTables = {
   outside_medicines: {
@@ -11,6 +11,9 @@ export type MedicineTables = {
     item: JSONColumnType<PrescriptionItem>;
     prescriber: string | null;
     start_date: CalendarDate;
+    /** `created_at` as a day in the professional's time zone. */
+    recorded_date: CalendarDate;
+    is_first_release: Generated<boolean>;
     created_at: Date;
     removed_at: Date | null;
   };
@@ -22,6 +25,7 @@ export type MedicineTables = {
     type: MedicineAction["type"];
     scope: MedicineAction["scope"];
     calendar_date: CalendarDate;
+    recorded_date: CalendarDate;
     reason: StopReason | null;
     note: string | null;
     created_at: Date;

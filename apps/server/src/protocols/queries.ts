@@ -1,4 +1,5 @@
 import { foldText, type Page, type PageQuery } from "@rubrica/clinical/common";
+import { convertStartToDelay } from "@rubrica/clinical/documents";
 import {
   validateProtocol,
   type CreateProtocolRequest,
@@ -39,7 +40,9 @@ async function toValidatedColumns(
     name: fields.name,
     folded_name: foldText(fields.name),
     indication: fields.indication,
-    prescription_items: JSON.stringify(fields.prescriptionItems),
+    prescription_items: JSON.stringify(
+      fields.prescriptionItems.map((item) => convertStartToDelay(item, tenant.today)),
+    ),
     exam_items: JSON.stringify(fields.examItems),
     template_ids: templates.map((template) => template.id),
     updated_at: tenant.now,

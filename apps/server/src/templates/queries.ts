@@ -27,11 +27,11 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
   };
 }
 
-function toBodyColumn(values: PartialDocumentBody): string {
+function toBodyColumn(tenant: Tenant, values: PartialDocumentBody): string {
   const body = normalizeBody(values);
   const fieldErrors = validateTemplateBody(body);
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
-  return JSON.stringify(toTemplateBody(body, null));
+  return JSON.stringify(toTemplateBody(body, null, tenant.today));
 }
 
 export function listTemplates(tenant: Tenant, query: PageQuery): Promise<Page<Template>> {
@@ -61,7 +61,7 @@ export async function createTemplate(
       id,
       name,
       folded_name: foldText(name),
-      body: toBodyColumn({ ...body, type }),
+      body: toBodyColumn(tenant, { ...body, type }),
       updated_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -80,7 +80,7 @@ export async function updateTemplate(
     .set({
       name,
       folded_name: name && foldText(name),
-      body: body && toBodyColumn({ ...body, type }),
+      body: body && toBodyColumn(tenant, { ...body, type }),
       updated_at: tenant.now,
     })
     .where("professional_id", "=", tenant.professionalId)

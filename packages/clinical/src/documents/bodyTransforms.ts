@@ -1,3 +1,4 @@
+import type { CalendarDate } from "../common";
 import {
   copyGeneralContent,
   createInitialContent,
@@ -8,6 +9,7 @@ import type { DocumentContext } from "../printouts";
 import { createEmptyBody, documentBodySchema, type DocumentBody } from "./body";
 import type { ClinicalDocument } from "./document";
 import type { PrescriptionItem } from "./items";
+import { convertStartToDelay, shiftStartDate } from "./itemSchedule";
 import { TYPE_DEFINITIONS } from "./types";
 
 export type PartialDocumentBody = Partial<DocumentBody> & Pick<DocumentBody, "type">;
@@ -50,7 +52,7 @@ export function applyBodyChanges(body: DocumentBody, changes: Partial<DocumentBo
 }
 
 function clearRelationToCurrent(item: PrescriptionItem): PrescriptionItem {
-  return { ...item, relationToCurrent: null };
+  return { ...item, relationToCurrent: null, replacedCourseId: null };
 }
 
 /** Drops the answers that belong to one occasion: start date, consent, signature, dose relations. */
@@ -64,15 +66,32 @@ function clearOccasionFields(body: DocumentBody): DocumentBody {
   });
 }
 
-/** The body of a duplicate, or of a draft that starts from a template. */
-export function copyBody(body: DocumentBody, context: DocumentContext): DocumentBody {
-  const copy = clearOccasionFields(body);
+/** The body of a duplicate of a document from `sourceDate`, or of a draft made from a template. */
+export function copyBody(
+  body: DocumentBody,
+  context: DocumentContext,
+  sourceDate: CalendarDate = context.today,
+): DocumentBody {
+  const prescriptionItems = body.prescriptionItems.map((item) =>
+    shiftStartDate(item, sourceDate, context.today),
+  );
+  const copy = clearOccasionFields({ ...body, prescriptionItems });
   return copy.type === "other" ? { ...copy, ...copyGeneralContent(copy, context) } : copy;
 }
 
-/** Removes what belongs to the patient in `context`. Pass null for a body that has no patient. */
-export function toTemplateBody(body: DocumentBody, context: DocumentContext | null): DocumentBody {
-  const copy = clearOccasionFields(body);
+/**
+ * Removes what belongs to the patient in `context`. Pass null for a body that has no patient.
+ * A later start becomes a delay in days from `sourceDate`.
+ */
+export function toTemplateBody(
+  body: DocumentBody,
+  context: DocumentContext | null,
+  sourceDate: CalendarDate | undefined = context?.today,
+): DocumentBody {
+  const prescriptionItems = body.prescriptionItems.map((item) =>
+    sourceDate ? convertStartToDelay(item, sourceDate) : item,
+  );
+  const copy = clearOccasionFields({ ...body, prescriptionItems });
   if (copy.type === "other") return { ...copy, ...toTemplateContent(copy, context) };
   if (!context) return { ...copy, blankValues: {} };
 

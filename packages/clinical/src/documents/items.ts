@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { lineSchema, mapNullToEmpty, proseSchema } from "../common";
+import {
+  calendarDateSchema,
+  idSchema,
+  lineSchema,
+  mapBlankToNull,
+  mapNullToEmpty,
+  proseSchema,
+} from "../common";
 import { rejectedDaysTextSchema } from "./dayCounts";
 
 const draftLineSchema = mapNullToEmpty(lineSchema).default("");
@@ -17,8 +24,19 @@ export const prescriptionItemSchema = z.object({
   route: draftLineSchema,
   instructions: mapNullToEmpty(proseSchema).default(""),
   continuousUse: z.boolean().default(false),
-  /** Relation to a current medicine with the same ingredient and route but another strength or form. */
-  relationToCurrent: z.enum(["replaces", "adds"]).nullable().default(null),
+  asNeeded: z.boolean().default(false),
+  /** A taper's step, which starts the day after the item before it ends. */
+  followsPrevious: z.boolean().default(false),
+  /** Taken on the same days as an earlier item with the same ingredients. */
+  takenTogether: z.boolean().default(false),
+  /** Null starts on the day of issue. */
+  startDate: mapBlankToNull(calendarDateSchema).default(null),
+  /** What a template or protocol holds in place of `startDate`. */
+  startDelayDays: z.int32({ error: "Enter a whole number of days." }).nullable().default(null),
+  /** Relation to the running courses of the same ingredients. "replaces-all" includes upcoming ones. */
+  relationToCurrent: z.enum(["replaces", "replaces-all", "adds"]).nullable().default(null),
+  /** Limits "replaces" to this one of several running doses. */
+  replacedCourseId: idSchema.nullable().default(null),
 });
 export type PrescriptionItem = z.output<typeof prescriptionItemSchema>;
 

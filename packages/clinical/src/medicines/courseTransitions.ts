@@ -39,7 +39,6 @@ export function startCourse({ item, keys, record, lineageId, origin }: TracedIte
     documentId: record.source === "prescription" ? record.id : null,
     prescriber: record.prescriber,
     status: item.durationDays === null ? "unstated" : "current",
-    startDate: origin.date,
     endDate: null,
     renewalDueDate: null,
     stopReason: null,
@@ -48,6 +47,7 @@ export function startCourse({ item, keys, record, lineageId, origin }: TracedIte
     actionId: null,
     // Last, because V8 is several times slower at adding properties after a spread.
     ...toPrescriptionItem(item),
+    startDate: origin.date,
   };
   if (item.continuousUse) markContinuous(course);
   else course.endDate = getLastCoveredDay(course);

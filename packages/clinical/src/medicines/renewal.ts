@@ -21,6 +21,12 @@ export function toPrescriptionItem(source: PrescriptionItem): PrescriptionItem {
     route: source.route,
     instructions: source.instructions,
     continuousUse: source.continuousUse,
+    asNeeded: source.asNeeded,
+    followsPrevious: source.followsPrevious,
+    takenTogether: source.takenTogether,
+    startDate: null,
+    startDelayDays: null,
+    replacedCourseId: null,
     relationToCurrent: source.relationToCurrent,
   };
 }

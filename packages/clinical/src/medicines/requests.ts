@@ -46,7 +46,10 @@ export const createOutsideMedicineSchema = prescriptionItemSchema
       .nullable()
       .default(null),
     /** Defaults to today. */
-    startDate: calendarDateSchema.optional(),
+    startDate: calendarDateSchema
+      .nullish()
+      .transform((date) => date ?? undefined)
+      .optional(),
     prescriber: mapBlankToNull(lineSchema).default(null),
   })
   .superRefine(({ durationDays, rejectedDaysText }, context) => {

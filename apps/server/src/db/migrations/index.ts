@@ -13,6 +13,7 @@ import { fingerprintsScript } from "./012Fingerprints";
 import { filesScript } from "./013Files";
 import { draftCopiesScript } from "./014DraftCopies";
 import { rowSizesScript } from "./015RowSizes";
+import { medicineCoursesScript } from "./016MedicineCourses";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "013_files": filesScript,
   "014_draft_copies": draftCopiesScript,
   "015_row_sizes": rowSizesScript,
+  "016_medicine_courses": medicineCoursesScript,
 };

@@ -6,11 +6,11 @@ const MERGE_FIELD_OR_BLANK_START = /\{\{|\[\[/;
 export function validateItems<Item>(
   listName: string,
   items: Item[],
-  validateItem: (item: Item) => FieldErrors,
+  validateItem: (item: Item, index: number) => FieldErrors,
 ): FieldErrors {
   const errors: FieldErrors = {};
   for (const [index, item] of items.entries()) {
-    for (const [fieldName, message] of Object.entries(validateItem(item))) {
+    for (const [fieldName, message] of Object.entries(validateItem(item, index))) {
       errors[`${listName}.${index}.${fieldName}`] = message;
     }
   }

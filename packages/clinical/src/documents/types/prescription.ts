@@ -1,29 +1,22 @@
-import { joinParts, type FieldErrors, type Language } from "../../common";
+import {
+  countDaysBetween,
+  joinParts,
+  type CalendarDate,
+  type FieldErrors,
+  type Localized,
+} from "../../common";
 import { DOCUMENT_TYPE_LABELS } from "../body";
+import { getIngredientKey } from "../ingredientKey";
+import { isSingleDose } from "../itemFrequency";
+import { formatStepsName } from "../itemNames";
 import type { PrescriptionItem } from "../items";
+import { groupSteps, MAX_START_DELAY_DAYS } from "../itemSchedule";
 import { MAX_DURATION_DAYS, MAX_PRESCRIPTION_ITEM_COUNT } from "../limits";
-import { formatDayCount } from "./formatDayCount";
 import { findMergeFieldErrors, validateItems } from "./itemValidation";
-import type { TypeDefinition } from "./typeDefinition";
+import { buildMedicinesBlock } from "./prescriptionBlocks";
+import type { OriginalDocument, TypeDefinition } from "./typeDefinition";
 
-const WORDING = {
-  en: {
-    title: "Prescription",
-    route: "Route",
-    quantity: "Quantity",
-    duration: "For",
-    continuousUse: "Continuous use",
-    supply: "supply for",
-  },
-  "pt-BR": {
-    title: "Receituário",
-    route: "Via",
-    quantity: "Quantidade",
-    duration: "Por",
-    continuousUse: "Uso contínuo",
-    supply: "quantidade para",
-  },
-};
+const TITLES: Localized<string> = { en: "Prescription", "pt-BR": "Receituário" };
 
 function validateDosage({ dose, frequency }: PrescriptionItem): FieldErrors {
   const errors: FieldErrors = {};
@@ -39,50 +32,79 @@ function validateItem(item: PrescriptionItem): FieldErrors {
   if (durationDays !== null && !(durationDays >= 1 && durationDays <= MAX_DURATION_DAYS)) {
     errors.durationDays = `Enter 1 to ${MAX_DURATION_DAYS} days, or leave this empty.`;
   }
+  const startDelayDays = item.startDelayDays ?? 0;
+  if (startDelayDays < 0 || startDelayDays > MAX_START_DELAY_DAYS) {
+    errors.startDelayDays = "Choose a start within a year.";
+  }
   return errors;
 }
 
-// The duration of a continuous item is its supply, which must not read as a date to stop.
-function formatDuration(item: PrescriptionItem, language: Language): string {
-  const wording = WORDING[language];
-  const days = item.durationDays === null ? "" : formatDayCount(item.durationDays, language);
-  if (!item.continuousUse) return days && `${wording.duration} ${days}`;
-  return joinParts([wording.continuousUse, days && `(${wording.supply} ${days})`], " ");
+function validateStep(
+  item: PrescriptionItem,
+  previousItem: PrescriptionItem | undefined,
+  nextItem: PrescriptionItem | undefined,
+): FieldErrors {
+  const errors: FieldErrors = {};
+  if (item.followsPrevious) {
+    if (!previousItem || getIngredientKey(previousItem) !== getIngredientKey(item)) {
+      errors.followsPrevious = "A step must come right after another step of the same medicine.";
+    } else if (item.startDate || item.startDelayDays) {
+      errors.startDate = "A step starts the day after the one before. Remove its start date.";
+    }
+  }
+  if (nextItem?.followsPrevious) {
+    if (item.continuousUse) errors.durationDays = "Only the last step can be continuous.";
+    else if (item.durationDays === null && !isSingleDose(item)) {
+      errors.durationDays = "Enter how many days this step lasts, so that the next one can follow.";
+    }
+  }
+  return errors;
 }
 
-function formatDrugWithStrength(item: PrescriptionItem): string {
-  return joinParts([item.drugName, item.strength], " ");
+/** A correction may go back to its original's date, or keep a start date that the original had. */
+function validateStartDate(
+  { startDate }: PrescriptionItem,
+  today: CalendarDate,
+  original: OriginalDocument | null,
+): FieldErrors {
+  if (!startDate || original?.prescriptionItems.some((item) => item.startDate === startDate)) {
+    return {};
+  }
+  if (startDate < (original?.date ?? today)) {
+    return { startDate: "This start date has passed. Choose today or a later day." };
+  }
+  const isTooLate = countDaysBetween(today, startDate) > MAX_START_DELAY_DAYS;
+  return isTooLate ? { startDate: "Choose a start within a year." } : {};
 }
 
 export const prescriptionDefinition: TypeDefinition = {
   fieldNames: ["prescriptionItems"],
 
   validateTemplate({ prescriptionItems }) {
-    const errors = validateItems("prescriptionItems", prescriptionItems, validateItem);
+    const errors = validateItems("prescriptionItems", prescriptionItems, (item, index) => ({
+      ...validateStep(item, prescriptionItems[index - 1], prescriptionItems[index + 1]),
+      ...validateItem(item),
+    }));
     if (prescriptionItems.length > MAX_PRESCRIPTION_ITEM_COUNT) {
       errors.prescriptionItems = `A prescription holds at most ${MAX_PRESCRIPTION_ITEM_COUNT} medicines.`;
     }
     return errors;
   },
 
-  validateIssue({ prescriptionItems }) {
+  validateIssue({ prescriptionItems }, { today }, original) {
     if (prescriptionItems.length === 0) return { prescriptionItems: "Add at least one medicine." };
-    return validateItems("prescriptionItems", prescriptionItems, validateDosage);
+    return validateItems("prescriptionItems", prescriptionItems, (item) => ({
+      ...validateDosage(item),
+      ...validateStartDate(item, today, original),
+    }));
   },
 
-  build({ prescriptionItems }, { professional }) {
+  build({ prescriptionItems }, { professional, today }) {
     const language = professional.documentLanguage;
-    const wording = WORDING[language];
-    const items = prescriptionItems.map((item) => ({
-      text: joinParts([formatDrugWithStrength(item), item.form], ", "),
-      ...(item.quantity && { aside: `${wording.quantity}: ${item.quantity}` }),
-      details: [
-        joinParts([item.dose, item.frequency, formatDuration(item, language)]),
-        item.route && `${wording.route}: ${item.route}`,
-        item.instructions,
-      ].filter((line) => line.trim()),
-    }));
-    return { title: wording.title, blocks: [{ type: "list", title: null, ordered: true, items }] };
+    return {
+      title: TITLES[language],
+      blocks: [buildMedicinesBlock(prescriptionItems, language, today)],
+    };
   },
 
   describe({ prescriptionItems }) {
@@ -97,7 +119,7 @@ export const prescriptionDefinition: TypeDefinition = {
     ]);
     return {
       label: DOCUMENT_TYPE_LABELS.prescription,
-      summary: joinParts(prescriptionItems.map(formatDrugWithStrength), ", "),
+      summary: joinParts(groupSteps(prescriptionItems).map(formatStepsName), ", "),
       searchText: joinParts(texts, " "),
     };
   },

@@ -6,7 +6,7 @@ import type { ClinicalDocument } from "../document";
 /** The issued document that a draft corrects and replaces. */
 export type OriginalDocument = Pick<
   ClinicalDocument,
-  "certificateStart" | "verificationCode" | "date"
+  "certificateStart" | "prescriptionItems" | "verificationCode" | "date"
 >;
 
 export type DocumentDescription = { label: string; summary: string; searchText: string };

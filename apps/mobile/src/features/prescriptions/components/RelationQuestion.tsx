@@ -9,10 +9,10 @@ import { colors, radii, spacing } from "../../../theme";
 
 type Relation = PrescriptionItem["relationToCurrent"];
 
-const RELATION_OPTIONS = [
+const RELATION_OPTIONS: { value: NonNullable<Relation>; label: string }[] = [
   { value: "replaces", label: "Replaces it" },
   { value: "adds", label: "Adds to it" },
-] as const;
+];
 
 type Props = {
   medicine: Medicine;
