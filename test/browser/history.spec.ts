@@ -63,7 +63,7 @@ test("5,000 entries open on two parallel requests and keep under 60 rows mounted
   await expect(page.getByRole("region", { name: "Current medicines" })).toBeInViewport({
     ratio: 1,
   });
-  await expect(page.getByText("Entry 1", { exact: true })).toBeVisible();
+  await expect(page.getByRole("article").getByText("Entry 1", { exact: true })).toBeVisible();
   expect(requestedPaths.filter((path) => path !== BACKGROUND_POLL_PATH).sort()).toEqual([
     `/patients/${patient.id}/history`,
     `/patients/${patient.id}/medications`,
