@@ -7,6 +7,7 @@ import {
   type MedicineList,
 } from "@rubrica/clinical/medicines";
 import type { Selectable } from "kysely";
+import { assertWithinQuota, createOutsideMedicineQuota } from "../capacity/quotas";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../history/events";
 import { createConflictError, createNotFoundError, createValidationError } from "../http/errors";
@@ -38,6 +39,7 @@ export async function recordOutsideMedicine(
     today: tenant.today,
   });
   if (dateError) throw createValidationError({ startDate: dateError });
+  await assertWithinQuota(tenant, createOutsideMedicineQuota(patientId), id);
 
   const insertedRow = await tenant.db
     .insertInto("outside_medicines")

@@ -1,25 +1,21 @@
-import type {
-  MedicineAction,
-  MedicineHistory,
-  MedicineRecord,
-  RecordedItem,
-} from "@rubrica/clinical/medicines";
-import { sql } from "kysely";
+import type { MedicineAction, MedicineHistory, MedicineRecord } from "@rubrica/clinical/medicines";
 import type { Tenant } from "../db/tenantScope";
+import { RECORDED_ITEMS_SQL } from "./recordedItemsSql";
 
 async function listPrescriptions(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
   const rows = await tenant.db
     .selectFrom("documents")
     .select(["id", "status", "calendar_date", "sort_at", "replaces_id"])
-    .select(sql<RecordedItem[]>`body -> 'prescriptionItems'`.as("items"))
+    .select(RECORDED_ITEMS_SQL.as("items"))
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "prescription")
     .where("issued_at", "is not", null)
-    .orderBy("sort_at")
-    .orderBy("id")
+    // The order of the window in `RECORDED_ITEMS_SQL`, so that the rows are sorted once.
+    .orderBy("sort_at", "desc")
+    .orderBy("id", "desc")
     .execute();
-  return rows.map((row) => ({
+  return rows.reverse().map((row) => ({
     id: row.id,
     source: "prescription",
     date: row.calendar_date,

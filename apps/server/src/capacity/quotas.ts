@@ -1,0 +1,43 @@
+import { sql, type RawBuilder } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { createConflictError } from "../http/errors";
+
+type Quota = { rows: RawBuilder<unknown>; maxCount: number; message: string };
+
+export const DRAFT_QUOTA: Quota = {
+  rows: sql`documents WHERE status = 'draft'`,
+  maxCount: 20_000,
+  message: "An account holds at most 20,000 drafts. Issue or discard some first.",
+};
+
+export const TEMPLATE_QUOTA: Quota = {
+  rows: sql`templates`,
+  maxCount: 2000,
+  message: "An account holds at most 2,000 templates. Delete some first.",
+};
+
+export const PROTOCOL_QUOTA: Quota = {
+  rows: sql`protocols`,
+  maxCount: 2000,
+  message: "An account holds at most 2,000 protocols. Delete some first.",
+};
+
+export function createOutsideMedicineQuota(patientId: string): Quota {
+  return {
+    rows: sql`outside_medicines WHERE patient_id = ${patientId}`,
+    maxCount: 500,
+    message: "A patient's record holds at most 500 medicines prescribed elsewhere.",
+  };
+}
+
+/**
+ * Throws a 409 when the row `id` would exceed `quota`. A retry for a stored row passes.
+ * It takes no lock, so concurrent creates can overshoot by a few rows.
+ */
+export async function assertWithinQuota(tenant: Tenant, quota: Quota, id: string): Promise<void> {
+  const { rows } = await sql`
+    SELECT FROM (SELECT professional_id, id FROM ${quota.rows}) AS counted
+    WHERE professional_id = ${tenant.professionalId}
+    HAVING count(*) >= ${quota.maxCount} AND NOT bool_or(id = ${id})`.execute(tenant.db);
+  if (rows.length > 0) throw createConflictError("limit_reached", quota.message);
+}
