@@ -41,7 +41,10 @@ describe("saving a protocol", () => {
   });
 
   test("refuses a template that is not a general document", async () => {
-    const template = await createTemplate(account, { type: "exam", body: {} });
+    const template = await createTemplate(account, {
+      type: "exam",
+      body: { examItems: [{ examName: "INR" }] },
+    });
 
     await expect(createProtocol(account, { templateIds: [template.id] })).rejects.toThrow(
       "returned 422",

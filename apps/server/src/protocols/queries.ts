@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { foldText, type Page, type PageQuery } from "@rubrica/clinical/common";
 import { convertStartToDelay } from "@rubrica/clinical/documents";
 import {
@@ -9,7 +10,11 @@ import {
 } from "@rubrica/clinical/protocols";
 import type { Insertable, Selectable } from "kysely";
 import type { Tenant } from "../db/tenantScope";
-import { createNotFoundError, createValidationError } from "../http/errors";
+import {
+  createNotFoundError,
+  createStaleRevisionError,
+  createValidationError,
+} from "../http/errors";
 import { listByName } from "../templates/listByName";
 import type { TemplateTables } from "../templates/tables";
 import { getProtocolTemplates } from "./protocolTemplates";
@@ -25,6 +30,7 @@ function toProtocol(row: Selectable<ProtocolTable>): Protocol {
     prescriptionItems: row.prescription_items,
     examItems: row.exam_items,
     templateIds: row.template_ids,
+    revision: row.revision,
     updatedAt: row.updated_at.toISOString(),
   };
 }
@@ -53,12 +59,17 @@ export function listProtocols(tenant: Tenant, query: PageQuery): Promise<Page<Pr
   return listByName(tenant, "protocols", query, toProtocol);
 }
 
-export async function getProtocol(tenant: Tenant, id: string): Promise<Protocol> {
+export async function getProtocol(
+  tenant: Tenant,
+  id: string,
+  { forUpdate = false } = {},
+): Promise<Protocol> {
   const row = await tenant.db
     .selectFrom("protocols")
     .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
+    .$if(forUpdate, (select) => select.forUpdate())
     .executeTakeFirst();
   if (!row) throw createNotFoundError("protocol");
   return toProtocol(row);
@@ -82,13 +93,19 @@ export async function createProtocol(
 export async function updateProtocol(
   tenant: Tenant,
   id: string,
-  changes: UpdateProtocolRequest,
+  { revision, ...changes }: UpdateProtocolRequest,
 ): Promise<Protocol> {
-  const protocol = await getProtocol(tenant, id);
-  const columns = await toValidatedColumns(tenant, { ...protocol, ...changes });
+  const protocol = await getProtocol(tenant, id, { forUpdate: true });
+  const changedProtocol = { ...protocol, ...changes };
+  // Also covers a retry whose first response was lost, although its revision is stale.
+  if (isDeepStrictEqual(changedProtocol, protocol)) return protocol;
+  if (revision !== undefined && revision !== protocol.revision)
+    throw createStaleRevisionError("protocol");
+
+  const columns = await toValidatedColumns(tenant, changedProtocol);
   await tenant.db
     .updateTable("protocols")
-    .set(columns)
+    .set({ ...columns, revision: protocol.revision + 1 })
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
     .execute();

@@ -1,18 +1,25 @@
-import { foldText, type Page, type PageQuery } from "@rubrica/clinical/common";
+import { isDeepStrictEqual } from "node:util";
+import { foldText, type FieldErrors, type Page, type PageQuery } from "@rubrica/clinical/common";
 import {
   normalizeBody,
   toTemplateBody,
   validateTemplateBody,
+  type DocumentBody,
   type PartialDocumentBody,
 } from "@rubrica/clinical/documents";
-import type {
-  CreateTemplateRequest,
-  Template,
-  UpdateTemplateRequest,
+import {
+  validateTemplateContent,
+  type CreateTemplateRequest,
+  type Template,
+  type UpdateTemplateRequest,
 } from "@rubrica/clinical/templates";
 import { sql, type Selectable } from "kysely";
 import type { Tenant } from "../db/tenantScope";
-import { createNotFoundError, createValidationError } from "../http/errors";
+import {
+  createNotFoundError,
+  createStaleRevisionError,
+  createValidationError,
+} from "../http/errors";
 import { listByName } from "./listByName";
 import type { TemplateTables } from "./tables";
 
@@ -23,27 +30,48 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
     type: row.body.type,
     name: row.name,
     body: row.body,
+    revision: row.revision,
     updatedAt: row.updated_at.toISOString(),
   };
 }
 
-function toBodyColumn(tenant: Tenant, values: PartialDocumentBody): string {
-  const body = normalizeBody(values);
-  const fieldErrors = validateTemplateBody(body);
+function assertNoErrors(fieldErrors: FieldErrors): void {
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
-  return JSON.stringify(toTemplateBody(body, null, tenant.today));
+}
+
+function toStoredBody(tenant: Tenant, values: PartialDocumentBody): DocumentBody {
+  const body = normalizeBody(values);
+  // Checked first as sent, because the conversion would silently drop an unknown field.
+  assertNoErrors(validateTemplateBody(body));
+  const storedBody = toTemplateBody(body, null, tenant.today);
+  assertNoErrors(validateTemplateContent(storedBody));
+  return storedBody;
+}
+
+function mergeBody(
+  body: DocumentBody,
+  changes: NonNullable<UpdateTemplateRequest["body"]>,
+): DocumentBody {
+  const mergedBody = normalizeBody({ ...body, ...changes });
+  const keptFields = mergedBody.kind === body.kind ? body.fields : {};
+  return { ...mergedBody, fields: { ...keptFields, ...changes.fields } };
 }
 
 export function listTemplates(tenant: Tenant, query: PageQuery): Promise<Page<Template>> {
   return listByName(tenant, "templates", query, toTemplate);
 }
 
-export async function getTemplate(tenant: Tenant, id: string): Promise<Template> {
+export async function getTemplate(
+  tenant: Tenant,
+  id: string,
+  { forUpdate = false } = {},
+): Promise<Template> {
   const row = await tenant.db
     .selectFrom("templates")
     .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
+    .$if(forUpdate, (select) => select.forUpdate())
     .executeTakeFirst();
   if (!row) throw createNotFoundError("template");
   return toTemplate(row);
@@ -61,7 +89,7 @@ export async function createTemplate(
       id,
       name,
       folded_name: foldText(name),
-      body: toBodyColumn(tenant, { ...body, type }),
+      body: JSON.stringify(toStoredBody(tenant, { ...body, type })),
       updated_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -72,15 +100,25 @@ export async function createTemplate(
 export async function updateTemplate(
   tenant: Tenant,
   id: string,
-  { name, body }: UpdateTemplateRequest,
+  { revision, ...changes }: UpdateTemplateRequest,
 ): Promise<Template> {
-  const { type } = await getTemplate(tenant, id);
+  const template = await getTemplate(tenant, id, { forUpdate: true });
+  const name = changes.name ?? template.name;
+  const body = changes.body
+    ? toStoredBody(tenant, mergeBody(template.body, changes.body))
+    : template.body;
+  // Also covers a retry whose first response was lost, although its revision is stale.
+  if (name === template.name && isDeepStrictEqual(body, template.body)) return template;
+  if (revision !== undefined && revision !== template.revision)
+    throw createStaleRevisionError("template");
+
   await tenant.db
     .updateTable("templates")
     .set({
       name,
-      folded_name: name && foldText(name),
-      body: body && toBodyColumn(tenant, { ...body, type }),
+      folded_name: foldText(name),
+      body: JSON.stringify(body),
+      revision: template.revision + 1,
       updated_at: tenant.now,
     })
     .where("professional_id", "=", tenant.professionalId)
@@ -100,7 +138,11 @@ export async function deleteTemplate(tenant: Tenant, id: string): Promise<void> 
 
   await tenant.db
     .updateTable("protocols")
-    .set({ template_ids: sql`array_remove(template_ids, ${id})`, updated_at: tenant.now })
+    .set({
+      template_ids: sql`array_remove(template_ids, ${id})`,
+      revision: sql`revision + 1`,
+      updated_at: tenant.now,
+    })
     .where("professional_id", "=", tenant.professionalId)
     .where(sql<boolean>`${id} = any(template_ids)`)
     .execute();

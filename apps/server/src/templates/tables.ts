@@ -1,11 +1,12 @@
 import type { DocumentBody, ExamItem, PrescriptionItem } from "@rubrica/clinical/documents";
-import type { JSONColumnType } from "kysely";
+import type { Generated, JSONColumnType } from "kysely";
 
 type NamedRecordColumns = {
   professional_id: string;
   id: string;
   name: string;
   folded_name: string;
+  revision: Generated<number>;
   updated_at: Date;
 };
 

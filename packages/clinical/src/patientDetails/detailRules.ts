@@ -14,6 +14,8 @@ import { createToothPattern } from "./toothPatterns";
 
 /** What is known of the patient whom a text was written for. */
 export type DetailSource = PrintoutContext & {
+  /** The name on an issued document, which may have changed since. */
+  formerName?: string;
   /** Of every current and past medicine. */
   drugNames: readonly string[];
   /** The guardian or companion whom the document's fields name. */
@@ -73,7 +75,8 @@ function listIdentifierRules({ patient, professional }: DetailSource): DetailRul
   ].flat();
 }
 
-function listNameRules({ patient, professional, relativeNames }: DetailSource): DetailRule[] {
+function listNameRules(source: DetailSource): DetailRule[] {
+  const { patient, professional, formerName = "", relativeNames } = source;
   const relative = getDetailType("relative");
   // A name of one word cannot be told from a namesake's.
   const fullName = hasSeveralNameParts(patient.name) ? patient.name : "";
@@ -88,7 +91,11 @@ function listNameRules({ patient, professional, relativeNames }: DetailSource): 
       relative,
       getLeadingName,
     ),
-    createRules(createNamePartsPattern(patient.name), getDetailType("namePart"), rejectCommonWord),
+    createRules(
+      createNamePartsPattern(`${patient.name} ${formerName}`),
+      getDetailType("namePart"),
+      rejectCommonWord,
+    ),
     createRules(createNamePartsPattern(relativeNames.join(" ")), relative, rejectCommonWord),
   ].flat();
 }

@@ -59,6 +59,10 @@ describe("names", () => {
   ])("of the patient %s", (name, markedText) => expectDetails(markedText, withPatient({ name })));
 });
 
+test("a name that has changed since issue is found", () => {
+  expectDetails("Mrs «namePart:Zélia Prado» came.", { ...source, formerName: "Zélia Prado" });
+});
+
 describe("identifiers", () => {
   test.each([
     "CPF «taxId:11144477735» or «taxId:111.444.777-35»",

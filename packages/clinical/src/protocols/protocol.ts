@@ -7,6 +7,13 @@ import {
   validateWithSchema,
   type DocumentBody,
 } from "../documents";
+import {
+  baseRevisionSchema,
+  listBodyValues,
+  storedRevisionSchema,
+  type ComparedValue,
+  type TemplateChoice,
+} from "../templates";
 
 const MAX_PROTOCOL_TEMPLATE_COUNT = 10;
 
@@ -34,7 +41,9 @@ export const createProtocolSchema = protocolFieldsSchema
   .extend({ id: idSchema, name, indication });
 export type CreateProtocolRequest = z.output<typeof createProtocolSchema>;
 
-export const updateProtocolSchema = protocolFieldsSchema.partial();
+export const updateProtocolSchema = protocolFieldsSchema
+  .partial()
+  .extend({ revision: baseRevisionSchema });
 export type UpdateProtocolRequest = z.output<typeof updateProtocolSchema>;
 
 export const applyProtocolSchema = z.object({
@@ -46,6 +55,7 @@ export type ApplyProtocolRequest = z.output<typeof applyProtocolSchema>;
 export const protocolSchema = protocolFieldsSchema.extend({
   id: z.uuid(),
   professionalId: z.uuid(),
+  revision: storedRevisionSchema,
   updatedAt: timestampSchema,
 });
 export type Protocol = z.output<typeof protocolSchema>;
@@ -62,6 +72,20 @@ export function listProtocolBodies(protocol: ProtocolFields): DocumentBody[] {
   return [getProtocolBody(protocol, "prescription"), getProtocolBody(protocol, "exam")].filter(
     (body) => body.prescriptionItems.length > 0 || body.examItems.length > 0,
   );
+}
+
+/** `templates` are those that `protocol.templateIds` name. */
+export function listProtocolValues(
+  protocol: ProtocolFields,
+  templates: TemplateChoice[],
+): ComparedValue[] {
+  const templateNames = templates.map((template) => template.name).join("\n");
+  return [
+    { path: "name", label: "Protocol name", text: protocol.name },
+    { path: "indication", label: "Indication", text: protocol.indication },
+    ...listProtocolBodies(protocol).flatMap(listBodyValues),
+    { path: "templateIds", label: "General documents", text: templateNames },
+  ];
 }
 
 function validateParts(protocol: ProtocolFields): FieldErrors {

@@ -5,7 +5,16 @@ import {
   documentTypeSchema,
   validateTemplateBody,
   validateWithSchema,
+  type DocumentBody,
 } from "../documents";
+import { listBodyValues } from "./bodyValues";
+import type { ComparedValue } from "./differences";
+
+/** A reply cached before revisions existed reads as 0, which is stale against any stored record. */
+export const storedRevisionSchema = z.int().default(0);
+
+/** With it, a record that has changed since is not overwritten. */
+export const baseRevisionSchema = z.int32().min(0).optional();
 
 const templateNameSchema = lineSchema.min(1, "Give this template a name.");
 
@@ -19,8 +28,11 @@ export const createTemplateSchema = z.object({
 });
 export type CreateTemplateRequest = z.output<typeof createTemplateSchema>;
 
-/** `body` replaces the whole stored body. */
-export const updateTemplateSchema = createTemplateSchema.pick({ name: true, body: true }).partial();
+/** What `body` and `body.fields` omit is kept. */
+export const updateTemplateSchema = createTemplateSchema
+  .pick({ name: true, body: true })
+  .partial()
+  .extend({ revision: baseRevisionSchema });
 export type UpdateTemplateRequest = z.output<typeof updateTemplateSchema>;
 
 export const templateSchema = z.object({
@@ -29,6 +41,7 @@ export const templateSchema = z.object({
   type: documentTypeSchema,
   name: z.string(),
   body: documentBodySchema,
+  revision: storedRevisionSchema,
   updatedAt: timestampSchema,
 });
 export type Template = z.output<typeof templateSchema>;
@@ -37,7 +50,21 @@ export type TemplateFields = Pick<Template, "name" | "body">;
 
 const namedBodySchema = documentBodySchema.extend({ name: templateNameSchema });
 
-/** Errors are keyed by `name`, or by a path inside `body`. */
+/** The errors of `body`, and one under `body` when a template would hold nothing of it. */
+export function validateTemplateContent(body: DocumentBody): FieldErrors {
+  // Every aftercare sheet starts with the professional's phone, so that alone is no content.
+  const isEmpty = listBodyValues(body).every(({ path }) => path === "fields.phone");
+  return {
+    ...(isEmpty && { body: "This template is empty. Keep or add something to reuse." }),
+    ...validateTemplateBody(body),
+  };
+}
+
+/** Errors are keyed by `name`, by `body`, or by a path inside `body`. */
 export function validateTemplate({ name, body }: TemplateFields): FieldErrors {
-  return validateWithSchema(namedBodySchema, { ...body, name }, validateTemplateBody);
+  return validateWithSchema(namedBodySchema, { ...body, name }, validateTemplateContent);
+}
+
+export function listTemplateValues({ name, body }: TemplateFields): ComparedValue[] {
+  return [{ path: "name", label: "Template name", text: name }, ...listBodyValues(body)];
 }

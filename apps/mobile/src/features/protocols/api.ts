@@ -11,6 +11,7 @@ import { listWrittenDocumentTags, onDocumentWrite } from "../documents/storeWrit
 
 export const {
   useListProtocolsInfiniteQuery,
+  useLoadProtocolMutation,
   useCreateProtocolMutation,
   useUpdateProtocolMutation,
   useDeleteProtocolMutation,
@@ -21,6 +22,11 @@ export const {
       infiniteQueryOptions: cursorPagination,
       query: ({ pageParam }) => ({ url: "/protocols", params: { cursor: pageParam || undefined } }),
       providesTags: ["Protocols"],
+    }),
+    /** For a save conflict, which also shows that the cached lists are stale. */
+    loadProtocol: build.mutation<Protocol, string>({
+      query: (id) => ({ url: `/protocols/${id}`, skipOfflineCache: true }),
+      invalidatesTags: ["Protocols", "Templates"],
     }),
     createProtocol: build.mutation<Protocol, CreateProtocolRequest>({
       query: (body) => ({ url: "/protocols", method: "POST", body }),

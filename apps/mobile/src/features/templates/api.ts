@@ -8,6 +8,7 @@ import { baseApi, cursorPagination } from "../../api/baseApi";
 
 export const {
   useListTemplatesInfiniteQuery,
+  useLoadTemplateMutation,
   useCreateTemplateMutation,
   useUpdateTemplateMutation,
   useDeleteTemplateMutation,
@@ -17,6 +18,11 @@ export const {
       infiniteQueryOptions: cursorPagination,
       query: ({ pageParam }) => ({ url: "/templates", params: { cursor: pageParam || undefined } }),
       providesTags: ["Templates"],
+    }),
+    /** For a save conflict, which also shows that the cached list is stale. */
+    loadTemplate: build.mutation<Template, string>({
+      query: (id) => ({ url: `/templates/${id}`, skipOfflineCache: true }),
+      invalidatesTags: ["Templates"],
     }),
     createTemplate: build.mutation<Template, CreateTemplateRequest>({
       query: (body) => ({ url: "/templates", method: "POST", body }),

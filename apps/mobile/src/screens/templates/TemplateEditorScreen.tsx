@@ -1,5 +1,4 @@
 import { createEmptyBody } from "@rubrica/clinical/documents";
-import { isStarterTemplateId } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
 import { TemplateForm } from "../../features/templates/components/TemplateForm";
 import type { MainScreenProps } from "../../types/navigation";
@@ -11,15 +10,15 @@ export function TemplateEditorScreen({
     const body = createEmptyBody(params.choice.type, params.choice.kind);
     return <TemplateForm initialValues={{ name: "", body }} />;
   }
-  if ("initialBody" in params) {
-    return (
-      <TemplateForm copiedFrom="document" initialValues={{ name: "", body: params.initialBody }} />
-    );
+  if ("review" in params) {
+    const { review } = params;
+    return <TemplateForm review={review} initialValues={{ name: "", body: review.body }} />;
   }
   const { template } = params;
-  return isStarterTemplateId(template.id) ? (
-    <TemplateForm copiedFrom="starter" initialValues={template} />
+  // The key restarts the form when a save conflict opens the newer revision.
+  return "revision" in template ? (
+    <TemplateForm key={template.revision} version={template} initialValues={template} />
   ) : (
-    <TemplateForm templateId={template.id} initialValues={template} />
+    <TemplateForm isStarterCopy initialValues={template} />
   );
 }

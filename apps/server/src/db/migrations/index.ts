@@ -14,6 +14,7 @@ import { filesScript } from "./013Files";
 import { draftCopiesScript } from "./014DraftCopies";
 import { rowSizesScript } from "./015RowSizes";
 import { medicineCoursesScript } from "./016MedicineCourses";
+import { templateRevisionsScript } from "./017TemplateRevisions";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -33,4 +34,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "014_draft_copies": draftCopiesScript,
   "015_row_sizes": rowSizesScript,
   "016_medicine_courses": medicineCoursesScript,
+  "017_template_revisions": templateRevisionsScript,
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { FieldErrorContext } from "../../../components/FieldError";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
@@ -9,24 +10,31 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showToast } from "../../../components/Toast";
 import { useLeaveGuard } from "../../../components/useLeaveGuard";
 import { spacing } from "../../../theme";
-import { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
+import type { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
 import type { EditStatus } from "../hooks/useEditedValues";
+import type { SaveConflict } from "../hooks/useRecordSave";
 import { DeleteRecordButton, type RecordDeletion } from "./DeleteRecordButton";
+import { SaveConflictSheet } from "./SaveConflictSheet";
 
 type Props = EditStatus & {
   recordLabel: "Template" | "Protocol";
   subtitle?: string;
+  /** Shown above the save button. */
+  status?: string;
+  errorScrolling: ReturnType<typeof useErrorScrolling>;
   /** Called only for valid values. Rejects with the request's error. */
-  onSave: () => Promise<void>;
+  onSave: (overriddenConflict: SaveConflict | null) => Promise<SaveConflict | null>;
   /** Null for a record that is not saved yet. */
   deletion: RecordDeletion | null;
   children: ReactNode;
 };
 
-/** The screen around a template or protocol form: save, delete and the leave guard. */
+/** The screen around a template or protocol form: save, conflicts, delete and the leave guard. */
 export function RecordEditorFrame({
   recordLabel,
   subtitle,
+  status,
+  errorScrolling,
   isDirty,
   revealErrors,
   onSave,
@@ -35,7 +43,8 @@ export function RecordEditorFrame({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const { confirmationSheet, allowLeaving } = useLeaveGuard(isDirty);
-  const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
+  const { scrollRef, formRef, registerErrorView, scrollToFirstError } = errorScrolling;
+  const [conflict, setConflict] = useState<SaveConflict | null>(null);
   const [saveRequest, setSaveRequest] = useState<{ isLoading?: boolean; error?: unknown }>({});
   const recordName = recordLabel.toLowerCase();
 
@@ -45,14 +54,17 @@ export function RecordEditorFrame({
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  async function saveRecord(): Promise<void> {
+  async function saveRecord(overriddenConflict: SaveConflict | null = null): Promise<void> {
     Keyboard.dismiss();
+    setConflict(null);
     const [firstMessage] = Object.values(revealErrors());
     if (firstMessage) return scrollToFirstError(firstMessage);
     setSaveRequest({ isLoading: true });
     try {
-      await onSave();
-      closeEditor(`${recordLabel} saved`);
+      const newConflict = await onSave(overriddenConflict);
+      if (!newConflict) return closeEditor(`${recordLabel} saved`);
+      setConflict(newConflict);
+      setSaveRequest({});
     } catch (error) {
       setSaveRequest({ error });
     }
@@ -79,6 +91,11 @@ export function RecordEditorFrame({
       footer={
         <>
           <RequestErrorCard error={saveRequest.error} onRetry={saveRecord} />
+          {status ? (
+            <AppText variant="label" color="warning" role="status" style={styles.status}>
+              {status}
+            </AppText>
+          ) : null}
           <Button
             label={`Save ${recordName}`}
             isLoading={saveRequest.isLoading}
@@ -90,6 +107,14 @@ export function RecordEditorFrame({
       <View ref={formRef} collapsable={false} style={styles.form}>
         <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
       </View>
+      {conflict && (
+        <SaveConflictSheet
+          recordName={recordName}
+          conflict={conflict}
+          onOverwrite={() => saveRecord(conflict)}
+          onClose={() => setConflict(null)}
+        />
+      )}
       {confirmationSheet}
     </Screen>
   );
@@ -97,4 +122,5 @@ export function RecordEditorFrame({
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
+  status: { textAlign: "center" },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { toTemplateBody, type DocumentBody } from "@rubrica/clinical/documents";
+import type { ClinicalDocument, DocumentBody } from "@rubrica/clinical/documents";
+import { createTemplateReview } from "@rubrica/clinical/templates";
 import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { IconTile } from "../../../components/IconTile";
@@ -7,34 +8,34 @@ import { ListRow } from "../../../components/ListRow";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
-import { usePatientContext } from "../../editors/hooks/useDocumentContext";
+import { useReviewContext } from "../hooks/useReviewContext";
 
 /** `onOpen` must unmount the row. */
-type Props = { body: DocumentBody; patientId: string; onOpen: () => void };
+type Props = { body: DocumentBody | ClinicalDocument; patientId: string; onOpen: () => void };
 
-/** Waits for the patient and their medicines, which are needed to remove both from the text. */
+/** Waits for the patient and their medicines, which are needed to find both in the text. */
 export function SaveAsTemplateRow({ body, patientId, onOpen }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
-  const { context, patientQuery, medicinesQuery } = usePatientContext(patientId);
+  const { context, pendingQuery } = useReviewContext(patientId);
   const [isRequested, setIsRequested] = useState(false);
-  const completeContext = context?.areMedicinesLoaded ? context : null;
-  const pendingQuery = context ? medicinesQuery : patientQuery;
   const isWaiting = isRequested && pendingQuery.isFetching;
 
   useEffect(() => {
-    if (!isRequested || !completeContext) return;
+    if (!isRequested || !context) return;
+    const asIssued = "printout" in body &&
+      body.printout && { today: body.date, formerName: body.printout.patient.name };
     onOpen();
     navigation.navigate("TemplateEditor", {
-      initialBody: toTemplateBody(body, completeContext),
+      review: createTemplateReview(body, { ...context, ...asIssued }),
     });
-  }, [isRequested, completeContext, body, navigation, onOpen]);
+  }, [isRequested, context, body, navigation, onOpen]);
 
   return (
     <>
       <ListRow
         flat
         title="Save as template"
-        subtitle="Reuse it, without the patient's details"
+        subtitle="Review it, then reuse it for other patients"
         leading={<IconTile icon="bookmark-outline" />}
         trailing={
           isWaiting ? <ActivityIndicator color={colors.primary} aria-label="Working" /> : undefined

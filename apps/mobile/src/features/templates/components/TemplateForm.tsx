@@ -1,55 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
-import type { DocumentBody } from "@rubrica/clinical/documents";
 import {
   getBodyTypeLabel,
-  validateTemplate,
-  type CreateTemplateRequest,
+  listTemplateValues,
+  type Template,
   type TemplateFields,
+  type TemplateReview,
 } from "@rubrica/clinical/templates";
-import { useCallback, type ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import type { ReactElement } from "react";
 import { Card } from "../../../components/Card";
+import { FieldError } from "../../../components/FieldError";
 import { TextField } from "../../../components/TextField";
+import type { MainScreenProps } from "../../../types/navigation";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useProtocols } from "../../protocols/hooks/useProtocols";
+import { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
 import {
   useCreateTemplateMutation,
   useDeleteTemplateMutation,
+  useLoadTemplateMutation,
   useUpdateTemplateMutation,
 } from "../api";
-import { useEditedValues } from "../hooks/useEditedValues";
-import { useRecordSave } from "../hooks/useRecordSave";
+import { useRecordSave, type RecordVersion } from "../hooks/useRecordSave";
+import { useTemplateValues } from "../hooks/useTemplateValues";
 import { RecordEditorFrame } from "./RecordEditorFrame";
 import { StarterNotice } from "./StarterNotice";
+import { TemplateReviewPanel } from "./TemplateReviewPanel";
 
 type Props = {
   /** Absent for a new template. */
-  templateId?: string;
+  version?: RecordVersion;
   initialValues: TemplateFields;
-  copiedFrom?: "starter" | "document";
+  isStarterCopy?: boolean;
+  /** For a template made from a patient's document. It takes the place of the editor at first. */
+  review?: TemplateReview;
 };
 
-export function TemplateForm({ templateId, initialValues, copiedFrom }: Props): ReactElement {
-  const [createTemplate] = useCreateTemplateMutation();
-  const [updateTemplate] = useUpdateTemplateMutation();
+export function TemplateForm({
+  version,
+  initialValues,
+  isStarterCopy,
+  review,
+}: Props): ReactElement {
+  const navigation = useNavigation<MainScreenProps<"TemplateEditor">["navigation"]>();
+  const [createRecord] = useCreateTemplateMutation();
+  const [updateRecord] = useUpdateTemplateMutation();
+  const [loadRecord] = useLoadTemplateMutation();
   const [deleteTemplate] = useDeleteTemplateMutation();
-  const saveTemplate = useRecordSave<Omit<CreateTemplateRequest, "id">>(
-    templateId,
-    createTemplate,
-    updateTemplate,
-  );
-  const { values, setValues, errors, isDirty, revealErrors } = useEditedValues(
-    initialValues,
-    validateTemplate,
-  );
+  const saveTemplate = useRecordSave<Pick<Template, "name" | "type" | "body">, Template>({
+    version,
+    createRecord,
+    updateRecord,
+    loadRecord,
+    listValues: listTemplateValues,
+    openRecord: (template) => navigation.replaceParams({ template }),
+  });
+  const form = useTemplateValues(initialValues, review);
+  const errorScrolling = useErrorScrolling();
   const { protocols } = useProtocols();
-  const { name, body } = values;
+  const { name, body, answers, openChoiceCount } = form;
+  const { name: nameError, ...bodyErrors } = form.errors;
+  const openChoicesText = `${openChoiceCount} ${openChoiceCount === 1 ? "choice" : "choices"} left`;
 
-  const changeBody = useCallback(
-    (changes: Partial<DocumentBody>) =>
-      setValues((current) => ({ ...current, body: { ...current.body, ...changes } })),
-    [setValues],
-  );
+  function openEditor(): void {
+    if (form.finishReview()) errorScrolling.scrollRef.current?.scrollTo({ y: 0, animated: false });
+    else errorScrolling.scrollToFirstError(openChoicesText);
+  }
 
   function describeDeletion(id: string): string {
     const protocolNames = protocols
@@ -69,34 +85,44 @@ export function TemplateForm({ templateId, initialValues, copiedFrom }: Props): 
     <RecordEditorFrame
       recordLabel="Template"
       subtitle={getBodyTypeLabel(body)}
-      isDirty={isDirty || copiedFrom === "document"}
-      revealErrors={revealErrors}
-      onSave={() => saveTemplate({ name, body, type: body.type })}
+      status={openChoiceCount > 0 ? openChoicesText : undefined}
+      errorScrolling={errorScrolling}
+      isDirty={form.isDirty}
+      revealErrors={form.revealErrors}
+      onSave={(conflict) => saveTemplate({ name, body, type: body.type }, conflict)}
       deletion={
-        templateId
-          ? { message: describeDeletion(templateId), sendRequest: () => deleteTemplate(templateId) }
+        version
+          ? { message: describeDeletion(version.id), sendRequest: () => deleteTemplate(version.id) }
           : null
       }
     >
-      {copiedFrom === "starter" && <StarterNotice />}
-      {copiedFrom === "document" && (
-        <AlertCard
-          tone="primary"
-          title="Review before saving"
-          message="The patient's details and history were taken out. Check that nothing else about them remains."
-        />
-      )}
+      {isStarterCopy && <StarterNotice />}
       <Card>
         <TextField
           label="Template name"
           hint="Only you see this name."
           enterKeyHint="done"
           value={name}
-          error={errors.name}
-          onChangeText={(text) => setValues((current) => ({ ...current, name: text }))}
+          error={nameError}
+          onChangeText={form.changeName}
         />
       </Card>
-      <BodyEditor body={body} errors={errors} target={null} onChange={changeBody} />
+      {review && answers ? (
+        <TemplateReviewPanel
+          review={review}
+          answers={answers}
+          body={body}
+          choiceErrors={form.choiceErrors}
+          bodyErrors={bodyErrors}
+          onChange={form.changeAnswers}
+          onEditBody={openEditor}
+        />
+      ) : (
+        <>
+          <FieldError message={form.errors.body} />
+          <BodyEditor body={body} errors={form.errors} target={null} onChange={form.changeBody} />
+        </>
+      )}
     </RecordEditorFrame>
   );
 }

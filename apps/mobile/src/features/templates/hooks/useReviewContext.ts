@@ -1,0 +1,30 @@
+import { listAllCourses, listAllMedicines } from "@rubrica/clinical/medicines";
+import type { ReviewContext } from "@rubrica/clinical/templates";
+import { useMemo } from "react";
+import { useProfessional, useToday } from "../../../store/hooks";
+import type { LoadQuery } from "../../editors/hooks/useDocumentContext";
+import { useGetCompleteMedicinesQuery } from "../../medicines/api";
+import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { usePatient } from "../../patients/hooks/usePatient";
+
+/** `context` is null until the patient and every medicine, past ones included, are loaded. */
+export function useReviewContext(patientId: string): {
+  context: ReviewContext | null;
+  pendingQuery: LoadQuery;
+} {
+  const professional = useProfessional();
+  const today = useToday();
+  const { patient, query: patientQuery } = usePatient(patientId);
+  const isLocalOnly = useIsLocalOnlyPatient(patientId);
+  const medicinesQuery = useGetCompleteMedicinesQuery(patientId, { skip: isLocalOnly });
+  const medicines = medicinesQuery.currentData;
+
+  const context = useMemo(() => {
+    if (!patient || (!medicines && !isLocalOnly)) return null;
+    const courses = medicines ? listAllMedicines(medicines).flatMap(listAllCourses) : [];
+    const drugNames = [...new Set(courses.map((course) => course.drugName))];
+    return { patient, professional, today, drugNames };
+  }, [patient, professional, today, medicines, isLocalOnly]);
+
+  return { context, pendingQuery: patient ? medicinesQuery : patientQuery };
+}

@@ -1,0 +1,83 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import {
+  applyReviewAnswers,
+  createInitialAnswers,
+  validateReviewAnswers,
+  validateTemplate,
+  type ReviewAnswers,
+  type TemplateFields,
+  type TemplateReview,
+} from "@rubrica/clinical/templates";
+import { useCallback, useState } from "react";
+import { useEditedValues, type EditStatus } from "./useEditedValues";
+
+/** While `answers` is set, the review decides the body. */
+type FormValues = TemplateFields & { answers: ReviewAnswers | null };
+
+type TemplateValues = FormValues &
+  EditStatus & {
+    errors: FieldErrors;
+    /** The choices that are still to be made. `choiceErrors` stays empty until an attempt to go on. */
+    openChoiceCount: number;
+    choiceErrors: FieldErrors;
+    changeName: (name: string) => void;
+    changeBody: (changes: Partial<DocumentBody>) => void;
+    changeAnswers: (update: (answers: ReviewAnswers) => ReviewAnswers) => void;
+    /** Hands the review's result to the editor. False while a choice is open. */
+    finishReview: () => boolean;
+  };
+
+export function useTemplateValues(
+  initialValues: TemplateFields,
+  review?: TemplateReview,
+): TemplateValues {
+  function getBody({ body, answers }: FormValues): DocumentBody {
+    return review && answers ? applyReviewAnswers(review, answers) : body;
+  }
+
+  const { values, setValues, errors, isDirty, revealErrors } = useEditedValues<FormValues>(
+    { ...initialValues, answers: review ? createInitialAnswers(review) : null },
+    (current) => validateTemplate({ name: current.name, body: getBody(current) }),
+  );
+  const [showsChoiceErrors, setShowsChoiceErrors] = useState(false);
+  const { name, answers } = values;
+  const body = getBody(values);
+  const choiceErrors = review && answers ? validateReviewAnswers(review, answers) : {};
+  const openChoiceCount = Object.keys(choiceErrors).length;
+
+  const changeBody = useCallback(
+    (changes: Partial<DocumentBody>) =>
+      setValues((current) => ({ ...current, body: { ...current.body, ...changes } })),
+    [setValues],
+  );
+  const changeAnswers = useCallback(
+    (update: (answers: ReviewAnswers) => ReviewAnswers) =>
+      setValues((current) => ({ ...current, answers: current.answers && update(current.answers) })),
+    [setValues],
+  );
+
+  function finishReview(): boolean {
+    setShowsChoiceErrors(true);
+    if (openChoiceCount === 0) setValues({ name, body, answers: null });
+    return openChoiceCount === 0;
+  }
+
+  return {
+    name,
+    body,
+    answers,
+    errors,
+    isDirty: isDirty || review !== undefined,
+    openChoiceCount,
+    choiceErrors: showsChoiceErrors ? choiceErrors : {},
+    revealErrors: () => {
+      setShowsChoiceErrors(true);
+      return { ...revealErrors(), ...choiceErrors };
+    },
+    changeName: (text) => setValues((current) => ({ ...current, name: text })),
+    changeBody,
+    changeAnswers,
+    finishReview,
+  };
+}
