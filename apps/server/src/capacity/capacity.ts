@@ -4,6 +4,8 @@ import { createConcurrencyLimit, type ConcurrencyLimit } from "./concurrencyLimi
 const QUEUE_TIMEOUT_MS = 10_000;
 /** For slots that a slow client can hold for minutes, where waiting longer would not help. */
 const SHORT_QUEUE_TIMEOUT_MS = 1000;
+/** For a step of a transfer that has started, which a refusal would cut short. */
+const LONG_QUEUE_TIMEOUT_MS = 40_000;
 
 const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
@@ -51,7 +53,7 @@ export function createCapacity(): Capacity {
     fileChunks: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 3,
-      maxWaitMs: QUEUE_TIMEOUT_MS,
+      maxWaitMs: LONG_QUEUE_TIMEOUT_MS,
       message: "The server is busy with other files.",
     }),
     // One conversion takes up to 70 MB.
@@ -70,7 +72,7 @@ export function createCapacity(): Capacity {
     exportTransactions: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 2,
-      maxWaitMs: QUEUE_TIMEOUT_MS,
+      maxWaitMs: LONG_QUEUE_TIMEOUT_MS,
       message: "The server is busy with other exports.",
     }),
   };
