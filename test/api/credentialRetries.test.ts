@@ -111,11 +111,11 @@ test("a completed attempt gets no new code", async () => {
   await expect(createClient(server).post("/auth/resend", answer)).rejects.toThrow("attempt_ended");
 });
 
-describe("after a change of the PIN from 111111 to 222222", () => {
+describe("after a change of the PIN from 481926 to 735184", () => {
   async function createAccountWithChangedPin() {
     const account = await createAccount(server, { pin_hash: null });
-    const change = { password: account.password, currentPin: "111111", pin: "222222" };
-    await account.put("/me/pin", { password: account.password, currentPin: null, pin: "111111" });
+    const change = { password: account.password, currentPin: "481926", pin: "735184" };
+    await account.put("/me/pin", { password: account.password, currentPin: null, pin: "481926" });
     await account.put("/me/pin", change);
     return { account, change };
   }
@@ -127,8 +127,8 @@ describe("after a change of the PIN from 111111 to 222222", () => {
   });
 
   test.each([
-    { currentPin: "111111", pin: "333333" },
-    { currentPin: "333333", pin: "222222" },
+    { currentPin: "481926", pin: "902417" },
+    { currentPin: "902417", pin: "735184" },
   ])("a change from $currentPin to $pin is a wrong PIN", async (pins) => {
     const { account, change } = await createAccountWithChangedPin();
 

@@ -207,3 +207,14 @@ describe("signing", () => {
     expect((await issueLetter(account, credential)).body.code).toBe("wrong_signing_secret");
   });
 });
+
+test.each(["000000", "123456"])("%s is refused as a new PIN", async (pin) => {
+  const account = await createAccount(server, { pin_hash: null });
+
+  const response = await account.request("PUT", "/me/pin", { pin, password: account.password });
+
+  expect(response).toMatchObject({
+    status: 422,
+    body: { fields: { pin: expect.stringContaining("too easy to guess") } },
+  });
+});

@@ -57,7 +57,10 @@ describe("a forgotten password", () => {
       await resetPassword(account.email, changeDigits(account.pin));
     }
 
-    expect((await resetPassword(account.email, account.pin)).body.code).toBe("too_many_wrong_pins");
+    expect((await resetPassword(account.email, account.pin)).body).toEqual({
+      code: "too_many_wrong_pins",
+      message: expect.stringContaining("Ask whoever runs Rubrica for you to reset your access"),
+    });
   });
 
   test("its code cannot be used to sign in", async () => {

@@ -1,11 +1,22 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { unguessablePinSchema } from "@rubrica/clinical/accounts";
+import { changeDigits } from "./changeDigits";
 
 export function generateCredentials(): { email: string; password: string; pin: string } {
   return {
     email: generateEmail(),
     password: randomUUID(),
-    pin: String(randomInt(100_000, 1_000_000)),
+    pin: generatePin(),
   };
+}
+
+/** `changeDigits` of the result is also accepted as a new PIN. */
+function generatePin(): string {
+  const pin = String(randomInt(100_000, 1_000_000));
+  const isAccepted = [pin, changeDigits(pin)].every(
+    (digits) => unguessablePinSchema.safeParse(digits).success,
+  );
+  return isAccepted ? pin : generatePin();
 }
 
 export function generateEmail(): string {

@@ -8,6 +8,7 @@ import { uploadPdf } from "./deliveries";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
 import { buildPrescriptionBody, createDraft, createPatient, issueDocument } from "./records";
+import { getSessionId } from "./signIns";
 import { createProtocol, createTemplate } from "./templateRecords";
 import { createAccount } from "./testAccounts";
 import type { TestServer } from "./testServer";
@@ -25,7 +26,12 @@ const CLIENT_ID_NAMES = [
 
 type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
 
-export type RecordIds = ClientIds & { course: string; image: string; challenge: string };
+export type RecordIds = ClientIds & {
+  course: string;
+  image: string;
+  challenge: string;
+  session: string;
+};
 export type PopulatedAccount = { account: TestAccount; ids: RecordIds };
 
 function generateClientIds(): ClientIds {
@@ -85,5 +91,9 @@ export async function createPopulatedAccount(
   const { challengeId } = await account.post<{ challengeId: string }>("/me/pin-recovery", {
     password: account.password,
   });
-  return { account, ids: { ...ids, course: currentItem!.id, image, challenge: challengeId } };
+  const session = await getSessionId(account);
+  return {
+    account,
+    ids: { ...ids, course: currentItem!.id, image, challenge: challengeId, session },
+  };
 }

@@ -1,4 +1,10 @@
-import type { Challenge, ChallengeAnswer, SignInResult } from "@rubrica/clinical/accounts";
+import type {
+  Challenge,
+  ChallengeAnswer,
+  SessionSummary,
+  SignInResult,
+} from "@rubrica/clinical/accounts";
+import type { Page } from "@rubrica/clinical/common";
 import type { ApiClient } from "./apiClient";
 import { createClient } from "./testAccounts";
 import type { TestServer } from "./testServer";
@@ -26,10 +32,22 @@ export function startSignIn(server: TestServer, { email, password }: Credentials
 }
 
 /** A client with a new session, as on another phone. */
-export async function signIn(server: TestServer, credentials: Credentials): Promise<ApiClient> {
+export async function signIn(
+  server: TestServer,
+  credentials: Credentials,
+  deviceName?: string,
+): Promise<ApiClient> {
   const answer = await startSignIn(server, credentials);
-  const { token } = await createClient(server).post<SignInResult>("/auth/verify", answer);
+  const { token } = await createClient(server).post<SignInResult>("/auth/verify", {
+    ...answer,
+    deviceName,
+  });
   return createClient(server, token);
+}
+
+export async function getSessionId(client: ApiClient): Promise<string> {
+  const { items } = await client.get<Page<SessionSummary>>("/me/sessions");
+  return items.find(({ isCurrent }) => isCurrent)!.id;
 }
 
 export async function isSignedIn(client: ApiClient): Promise<boolean> {

@@ -21,6 +21,11 @@ function buildDraftReferences(ids: RecordIds): object {
 /** A well-formed request for each signed-in route that refers to existing records. */
 export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   "GET /images/{id}": (ids) => ({ url: `/images/${ids.image}` }),
+  "DELETE /me/sessions/{id}": (ids) => ({ url: `/me/sessions/${ids.session}` }),
+  "POST /me/email-confirmation": (ids) => ({
+    url: "/me/email-confirmation",
+    body: { challengeId: ids.challenge, code: "000000" },
+  }),
   "POST /me/pin-reset": (ids, pin) => ({
     url: "/me/pin-reset",
     body: { challengeId: ids.challenge, code: "000000", pin },
@@ -140,6 +145,9 @@ export const ROUTES_WITHOUT_IDS = [
   "POST /auth/signout",
   "GET /me",
   "PATCH /me",
+  "GET /me/sessions",
+  "PUT /me/password",
+  "POST /me/email-change",
   "PUT /me/pin",
   "POST /me/pin-recovery",
   "POST /me/unlock",

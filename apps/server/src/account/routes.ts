@@ -5,6 +5,8 @@ import {
 } from "@rubrica/clinical/accounts";
 import { z } from "zod";
 import { credentialRoutes } from "../auth/credentialRoutes";
+import { sessionRoutes } from "../auth/sessionRoutes";
+import { updateCurrentSession } from "../auth/sessions";
 import type { Routes } from "../context";
 import { imageRoutes } from "./imageRoutes";
 import { getProfessionalRow, toProfessional, updateProfile } from "./professionals";
@@ -12,12 +14,17 @@ import { timeZoneSchema } from "./timeZoneSchema";
 
 export const accountRoutes: Routes = async (app, { context }) => {
   await app.register(credentialRoutes, { context });
+  await app.register(sessionRoutes, { context });
   await app.register(imageRoutes, { context });
 
   app.get(
     "/me",
     { schema: { summary: "Read the profile", response: { 200: professionalSchema } } },
-    async (request) => toProfessional(await request.runAsTenant(getProfessionalRow), context),
+    (request) =>
+      request.runAsTenant(async (tenant) => {
+        await updateCurrentSession(tenant, { last_opened_at: tenant.now });
+        return toProfessional(await getProfessionalRow(tenant), context);
+      }),
   );
 
   app.patch(

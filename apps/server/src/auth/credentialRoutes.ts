@@ -1,17 +1,22 @@
 import {
+  challengeAnswerSchema,
   challengeSchema,
+  emailChangeSchema,
+  passwordChangeSchema,
   passwordConfirmationSchema,
   pinResetSchema,
   pinSchema,
+  professionalSchema,
   setPinSchema,
 } from "@rubrica/clinical/accounts";
 import { z } from "zod";
 import { requestDeletion } from "../account/requestDeletion";
 import type { Routes } from "../context";
+import { completeEmailChange, startEmailChange } from "./changeEmail";
+import { changePassword } from "./changePassword";
 import { confirmPassword } from "./passwords";
 import { confirmPin, setPin } from "./pins";
 import { resetPin, startPinRecovery } from "./recovery";
-import { revokeCurrentSession } from "./sessions";
 import { createSigningSecret } from "./signingCredentials";
 
 const NO_CONTENT = { 204: z.undefined() };
@@ -19,13 +24,43 @@ const pinBodySchema = z.object({ pin: pinSchema });
 
 /** The signed-in routes that check or change a credential. */
 export const credentialRoutes: Routes = async (app, { context }) => {
-  app.post(
-    "/auth/signout",
-    { schema: { summary: "Revoke this token", response: NO_CONTENT } },
+  app.put(
+    "/me/password",
+    {
+      schema: {
+        summary: "Change the password and end the other sessions",
+        body: passwordChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
     async (request, reply) => {
-      await request.runAsTenant(revokeCurrentSession);
+      await changePassword(request, context, request.body);
       return reply.status(204).send();
     },
+  );
+
+  app.post(
+    "/me/email-change",
+    {
+      schema: {
+        summary: "Check the password and e-mail a code to a new address",
+        body: emailChangeSchema,
+        response: { 200: challengeSchema },
+      },
+    },
+    (request) => startEmailChange(request, context, request.body),
+  );
+
+  app.post(
+    "/me/email-confirmation",
+    {
+      schema: {
+        summary: "Change the e-mail address with the code",
+        body: challengeAnswerSchema,
+        response: { 200: professionalSchema },
+      },
+    },
+    (request) => completeEmailChange(request, context, request.body),
   );
 
   app.put(

@@ -40,6 +40,7 @@ export async function confirmPassword(
   request: FastifyRequest,
   context: ServerContext,
   password: string,
+  fieldName = "password",
 ): Promise<ProfessionalRow> {
   const professional = await request.runAsTenant(getProfessionalRow);
   // Keyed by id, so that failed sign-ins by a stranger cannot block a signed-in professional.
@@ -48,7 +49,7 @@ export async function confirmPassword(
 
   if (!(await verifyPassword(professional.password_hash, password))) {
     const message = "Wrong password.";
-    throw new ApiError(403, { code: "wrong_password", message, fields: { password: message } });
+    throw new ApiError(403, { code: "wrong_password", message, fields: { [fieldName]: message } });
   }
 
   await attemptLimit.reset(professional.id);

@@ -9,6 +9,7 @@ import { hashPin, verifyPin } from "./secretHashing";
 import { getCurrentSession, revokeCurrentSession, updateCurrentSession } from "./sessions";
 
 const MAX_PIN_FAILURE_COUNT = 5;
+const SIGN_IN_AGAIN_MESSAGE = "The PIN was wrong five times. Sign in again with your password.";
 
 export type TenantRunner = Pick<FastifyRequest, "runAsTenant">;
 
@@ -37,7 +38,7 @@ export async function confirmPin(
   runner: TenantRunner,
   context: ServerContext,
   pin: string,
-  fieldName = "pin",
+  { fieldName = "pin", limitMessage = SIGN_IN_AGAIN_MESSAGE } = {},
 ): Promise<void> {
   const { pin_hash: pinHash } = await runner.runAsTenant(getProfessionalRow);
   if (!pinHash) throw createConflictError("pin_not_set", "Set your PIN first.");
@@ -45,8 +46,7 @@ export async function confirmPin(
   const isCorrect = await verifyPin(pinHash, pin, context.settings.appSecret);
   const remainingCount = await runner.runAsTenant((tenant) => recordPinAttempt(tenant, isCorrect));
   if (remainingCount === 0) {
-    const message = "The PIN was wrong five times. Sign in again with your password.";
-    throw new ApiError(401, { code: "too_many_wrong_pins", message });
+    throw new ApiError(401, { code: "too_many_wrong_pins", message: limitMessage });
   }
   if (!isCorrect) {
     const message = `Wrong PIN. ${remainingCount} ${remainingCount === 1 ? "try" : "tries"} left.`;
@@ -82,7 +82,7 @@ export async function setPin(
       return confirmPin(request, context, pin);
     }
     // A retried first set-up has no `currentPin`, and its `pin` is the one already stored.
-    await confirmPin(request, context, currentPin ?? pin, "currentPin");
+    await confirmPin(request, context, currentPin ?? pin, { fieldName: "currentPin" });
   }
 
   const pinHash = await hashPin(pin, context.settings.appSecret);

@@ -13,8 +13,9 @@ import {
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { runAsProfessional } from "../db/tenantScope";
-import { ApiError, createNotFoundError } from "../http/errors";
+import { ApiError } from "../http/errors";
 import { generateToken } from "../http/tokens";
+import { assertOwnChallenge } from "./accountChallenges";
 import {
   completeChallenge,
   createExpiredCodeError,
@@ -24,22 +25,11 @@ import {
 import { confirmPassword } from "./passwords";
 import { confirmPin, type TenantRunner } from "./pins";
 import { hashPassword, hashPin } from "./secretHashing";
-import { revokeSessions } from "./sessions";
+import { endSignIns, getCurrentSession } from "./sessions";
 import { completeSignIn } from "./signIn";
 
-/** Ends the sessions, and the attempts that were started with the previous credentials. */
-async function endSignIns(
-  db: Db,
-  professionalId: string,
-  keptIds: { sessionId?: string | null; challengeId?: string } = {},
-): Promise<void> {
-  await revokeSessions(db, professionalId, keptIds.sessionId);
-  await db
-    .deleteFrom("challenges")
-    .where("professional_id", "=", professionalId)
-    .where("id", "is distinct from", keptIds.challengeId ?? null)
-    .execute();
-}
+const PIN_LIMIT_MESSAGE =
+  "The PIN was wrong five times, so it can no longer reset your password, even with a new code. Ask whoever runs Rubrica for you to reset your access. Your records are kept.";
 
 export async function startPasswordRecovery(
   context: ServerContext,
@@ -64,13 +54,13 @@ async function confirmPinIfSet(
     const message = "This account has a PIN. Enter it to continue.";
     throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
   }
-  await confirmPin(runner, context, pin);
+  await confirmPin(runner, context, pin, { limitMessage: PIN_LIMIT_MESSAGE });
 }
 
 export async function resetPassword(
   request: FastifyRequest,
   context: ServerContext,
-  { password, pin, ...answer }: PasswordResetRequest,
+  { password, pin, deviceName, ...answer }: PasswordResetRequest,
 ): Promise<SignInResult> {
   const challenge = await verifyChallenge(request, context, answer, ["password_reset"]);
   const professionalId = challenge.professional_id;
@@ -81,7 +71,7 @@ export async function resetPassword(
   return completeChallenge(context, challenge, async (db) => {
     await updateProfessionalRow({ db, professionalId }, { password_hash: passwordHash });
     await endSignIns(db, professionalId, { challengeId: challenge.id });
-    return completeSignIn(context, db, professionalId);
+    return completeSignIn(context, db, professionalId, deviceName);
   });
 }
 
@@ -99,16 +89,9 @@ export async function resetPin(
   context: ServerContext,
   { pin, ...answer }: PinResetRequest,
 ): Promise<void> {
-  const { professionalId, sessionId } = await request.runAsTenant(async (tenant) => ({
-    professionalId: tenant.professionalId,
-    sessionId: tenant.sessionId,
-  }));
-  await context.ownerDb
-    .selectFrom("challenges")
-    .select("id")
-    .where("id", "=", answer.challengeId)
-    .where("professional_id", "=", professionalId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("PIN reset"));
+  const { id: sessionId, professional_id: professionalId } =
+    await request.runAsTenant(getCurrentSession);
+  await assertOwnChallenge(context.ownerDb, professionalId, answer.challengeId);
   const challenge = await verifyChallenge(request, context, answer, ["pin_reset"]);
 
   const pinHash = await hashPin(pin, context.settings.appSecret);

@@ -1,8 +1,8 @@
 import {
-  challengeAnswerSchema,
   challengeSchema,
   passwordRecoverySchema,
   passwordResetSchema,
+  signInAnswerSchema,
   signInResultSchema,
   signInSchema,
   signUpSchema,
@@ -54,7 +54,7 @@ export const authRoutes: Routes = async (app, { context }) => {
     {
       schema: {
         summary: "Exchange a sign-up or sign-in code for a token",
-        body: challengeAnswerSchema,
+        body: signInAnswerSchema,
         response: { 200: signInResultSchema },
       },
     },

@@ -4,15 +4,22 @@ import type { Selectable, Updateable } from "kysely";
 import type { AccountTables } from "../account/tables";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
-import { createSignedOutError } from "../http/errors";
+import { createNotFoundError, createSignedOutError } from "../http/errors";
 import { generateToken, hashToken } from "../http/tokens";
+import { deleteChallenges } from "./accountChallenges";
 
 const SESSION_LIFETIME_DAYS = 30;
 
 type SessionTable = AccountTables["sessions"];
+type SessionScope = Pick<Tenant, "db" | "professionalId" | "sessionId">;
 
 /** Returns the bearer token; only its hash is stored. */
-export async function createSession(db: Db, professionalId: string, now: Date): Promise<string> {
+export async function createSession(
+  db: Db,
+  professionalId: string,
+  now: Date,
+  deviceName?: string | null,
+): Promise<string> {
   const token = generateToken();
   await db
     .insertInto("sessions")
@@ -20,13 +27,15 @@ export async function createSession(db: Db, professionalId: string, now: Date): 
       professional_id: professionalId,
       id: randomUUID(),
       token_hash: hashToken(token),
+      device_name: deviceName,
+      created_at: now,
       expires_at: addDays(now, SESSION_LIFETIME_DAYS),
     })
     .execute();
   return token;
 }
 
-export function getCurrentSession(tenant: Tenant): Promise<Selectable<SessionTable>> {
+export function getCurrentSession(tenant: SessionScope): Promise<Selectable<SessionTable>> {
   return tenant.db
     .selectFrom("sessions")
     .selectAll()
@@ -36,7 +45,7 @@ export function getCurrentSession(tenant: Tenant): Promise<Selectable<SessionTab
 }
 
 export async function updateCurrentSession(
-  tenant: Tenant,
+  tenant: SessionScope,
   columns: Updateable<SessionTable>,
 ): Promise<void> {
   await tenant.db
@@ -55,6 +64,15 @@ export async function revokeCurrentSession(tenant: Tenant): Promise<void> {
     .execute();
 }
 
+export async function revokeSession(tenant: Tenant, sessionId: string): Promise<void> {
+  await tenant.db
+    .deleteFrom("sessions")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", sessionId)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => createNotFoundError("session"));
+}
+
 export async function revokeSessions(
   db: Db,
   professionalId: string,
@@ -65,4 +83,14 @@ export async function revokeSessions(
     .where("professional_id", "=", professionalId)
     .where("id", "is distinct from", keptSessionId)
     .execute();
+}
+
+/** Ends the sessions, and the attempts that were started with the previous credentials. */
+export async function endSignIns(
+  db: Db,
+  professionalId: string,
+  keptIds: { sessionId?: string | null; challengeId?: string } = {},
+): Promise<void> {
+  await revokeSessions(db, professionalId, keptIds.sessionId);
+  await deleteChallenges(db, professionalId, keptIds.challengeId);
 }

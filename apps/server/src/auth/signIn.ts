@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type {
   Challenge,
-  ChallengeAnswer,
+  SignInAnswer,
   SignInRequest,
   SignInResult,
   SignUpRequest,
@@ -25,9 +25,9 @@ import { authenticateWithPassword } from "./passwords";
 import { hashPassword } from "./secretHashing";
 import { createSession } from "./sessions";
 
-function createLockedAccountError(): ApiError {
+function createLockedAccountError(lockedProfessionalId: string): ApiError {
   const message = "This account is locked because its deletion was requested.";
-  return new ApiError(423, { code: "account_locked", message });
+  return new ApiError(423, { code: "account_locked", message, lockedProfessionalId });
 }
 
 export async function startSignUp(
@@ -47,7 +47,7 @@ export async function startSignIn(
   request: SignInRequest,
 ): Promise<Challenge> {
   const professional = await authenticateWithPassword(context, request);
-  if (professional.deletion_requested_at) throw createLockedAccountError();
+  if (professional.deletion_requested_at) throw createLockedAccountError(professional.id);
   return startChallenge(context, {
     purpose: "sign_in",
     email: professional.email,
@@ -95,23 +95,24 @@ export async function completeSignIn(
   context: ServerContext,
   db: Db,
   professionalId: string,
+  deviceName: SignInAnswer["deviceName"],
 ): Promise<SignInResult> {
   const row = await updateProfessionalRow({ db, professionalId }, { pin_failure_count: 0 });
-  if (row.deletion_requested_at) throw createLockedAccountError();
-  const token = await createSession(db, professionalId, context.clock.now());
+  if (row.deletion_requested_at) throw createLockedAccountError(professionalId);
+  const token = await createSession(db, professionalId, context.clock.now(), deviceName);
   return { token, professional: toProfessional(row, context) };
 }
 
 export async function signInWithCode(
   request: FastifyRequest,
   context: ServerContext,
-  answer: ChallengeAnswer,
+  { deviceName, ...answer }: SignInAnswer,
 ): Promise<SignInResult> {
   const challenge = await verifyChallenge(request, context, answer, ["sign_up", "sign_in"]);
   return completeChallenge(context, challenge, async (db, lockedChallenge) => {
     const professionalId =
       lockedChallenge.professional_id ??
       (await createProfessional(db, lockedChallenge, context.clock.now()));
-    return completeSignIn(context, db, professionalId);
+    return completeSignIn(context, db, professionalId, deviceName);
   });
 }

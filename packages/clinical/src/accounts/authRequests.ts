@@ -2,7 +2,7 @@ import { z } from "zod";
 import { emailSchema, idSchema, lineSchema, MAX_FIELD_LENGTH, mapBlankToNull } from "../common";
 import { professionalSchema } from "./professional";
 import { registrationSchema } from "./profile";
-import { pinSchema } from "./signingCredential";
+import { pinSchema, unguessablePinSchema } from "./signingCredential";
 
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
@@ -41,12 +41,18 @@ export type Challenge = z.output<typeof challengeSchema>;
 export const challengeAnswerSchema = challengeSchema.extend({ code: emailCodeSchema });
 export type ChallengeAnswer = z.output<typeof challengeAnswerSchema>;
 
+export const signInAnswerSchema = challengeAnswerSchema.extend({
+  /** Names the new session in the list of signed-in phones. */
+  deviceName: mapBlankToNull(lineSchema).optional(),
+});
+export type SignInAnswer = z.output<typeof signInAnswerSchema>;
+
 export const signInResultSchema = z.object({ token: z.string(), professional: professionalSchema });
 export type SignInResult = z.output<typeof signInResultSchema>;
 
 export const passwordRecoverySchema = z.object({ email: emailSchema });
 
-export const passwordResetSchema = challengeAnswerSchema.extend({
+export const passwordResetSchema = signInAnswerSchema.extend({
   password: newPasswordSchema,
   /** Required when the account has a PIN. */
   pin: mapBlankToNull(pinSchema).optional(),
@@ -56,12 +62,21 @@ export type PasswordResetRequest = z.output<typeof passwordResetSchema>;
 export const passwordConfirmationSchema = z.object({ password: currentPasswordSchema });
 export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
 
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const emailChangeSchema = passwordConfirmationSchema.extend({ email: emailSchema });
+export type EmailChange = z.output<typeof emailChangeSchema>;
+
 export const setPinSchema = passwordConfirmationSchema.extend({
-  pin: pinSchema,
+  pin: unguessablePinSchema,
   /** Required when the account has a PIN. */
   currentPin: pinSchema.nullish(),
 });
 export type SetPinRequest = z.output<typeof setPinSchema>;
 
-export const pinResetSchema = challengeAnswerSchema.extend({ pin: pinSchema });
+export const pinResetSchema = challengeAnswerSchema.extend({ pin: unguessablePinSchema });
 export type PinResetRequest = z.output<typeof pinResetSchema>;

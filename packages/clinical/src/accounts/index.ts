@@ -2,4 +2,5 @@ export * from "./authRequests";
 export * from "./deletion";
 export * from "./professional";
 export * from "./profile";
+export * from "./sessionSummary";
 export * from "./signingCredential";

@@ -8,6 +8,23 @@ export const pinSchema = z
   .trim()
   .regex(/^\d{6}$/, "The PIN has 6 digits.");
 
+const DIGIT_RUNS = ["012345678901234", "987654321098765"];
+/** 121212, 123123, 112233, 111222 and 123321, with any digits. */
+const REPEATED_DIGITS = [/^(..)\1\1$/, /^(...)\1$/, /^(?:(.)\1+)+$/, /^(.)(.)(.)\3\2\1$/];
+
+function isGuessablePin(pin: string): boolean {
+  return (
+    DIGIT_RUNS.some((digitRun) => digitRun.includes(pin)) ||
+    REPEATED_DIGITS.some((pattern) => pattern.test(pin))
+  );
+}
+
+/** For a PIN that is being set. One that is already stored keeps working. */
+export const unguessablePinSchema = pinSchema.refine(
+  (pin) => pin.length !== PIN_LENGTH || !isGuessablePin(pin),
+  "This PIN is too easy to guess. Avoid repeats and runs, such as 000000 or 123456.",
+);
+
 /** One of the two is required. */
 export const signingCredentialSchema = z.object({
   pin: pinSchema.nullish(),

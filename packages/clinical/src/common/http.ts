@@ -25,5 +25,7 @@ export const errorBodySchema = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   /** On a duplicate conflict, the id of the record that already exists. */
   existingId: z.uuid().optional(),
+  /** On a locked account, its id, so that a phone can erase what it stores for it. */
+  lockedProfessionalId: z.uuid().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

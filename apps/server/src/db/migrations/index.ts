@@ -15,6 +15,7 @@ import { draftCopiesScript } from "./014DraftCopies";
 import { rowSizesScript } from "./015RowSizes";
 import { medicineCoursesScript } from "./016MedicineCourses";
 import { templateRevisionsScript } from "./017TemplateRevisions";
+import { signedInPhonesScript } from "./018SignedInPhones";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "015_row_sizes": rowSizesScript,
   "016_medicine_courses": medicineCoursesScript,
   "017_template_revisions": templateRevisionsScript,
+  "018_signed_in_phones": signedInPhonesScript,
 };
