@@ -85,7 +85,5 @@ export function getEntryPatient(entry: OutboxEntry): PatientReference {
 
 /** Oldest first. */
 export function sortByWritingTime<Item extends { writtenAt: string }>(entries: Item[]): Item[] {
-  return [...entries].sort(
-    (first, second) => Date.parse(first.writtenAt) - Date.parse(second.writtenAt),
-  );
+  return [...entries].sort((first, second) => (first.writtenAt < second.writtenAt ? -1 : 1));
 }

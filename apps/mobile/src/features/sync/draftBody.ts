@@ -8,7 +8,16 @@ import {
   type DocumentBody,
   type PrescriptionItem,
 } from "@rubrica/clinical/documents";
-import { documentKindSchema } from "@rubrica/clinical/generalDocuments";
+import {
+  documentKindSchema,
+  listKindFields,
+  readPlanRows,
+  readSections,
+  readStrings,
+  readText,
+  type FieldDefinition,
+  type FieldValue,
+} from "@rubrica/clinical/generalDocuments";
 import { formatRegimen } from "@rubrica/clinical/medicines";
 import { z } from "zod";
 
@@ -43,15 +52,61 @@ export const draftBodySchema = z
   }));
 
 function formatItemText(item: PrescriptionItem): string {
-  const name = joinParts([item.drugName.trim(), item.strength, item.form], " ");
+  const name = joinParts(
+    [item.followsPrevious && "Then", item.drugName.trim(), item.strength, item.form],
+    " ",
+  );
   const duration = item.durationDays !== null && `Days: ${item.durationDays}`;
   const use = item.continuousUse && "Continuous use";
-  return joinParts([name, formatRegimen(item), duration, use, item.quantity, item.instructions]);
+  const start = item.startDate && `From ${item.startDate}`;
+  return joinParts([
+    name,
+    formatRegimen(item),
+    start,
+    duration,
+    use,
+    item.quantity,
+    item.instructions,
+  ]);
 }
 
-/** What was typed into `body`, without its label. It needs no patient, who may be deleted. */
+function listFieldLines(field: FieldDefinition, value: FieldValue | undefined): string[] {
+  switch (field.type) {
+    case "sections":
+      return readSections(value).flatMap(({ heading, text }) => [heading, text]);
+    case "planRows":
+      return readPlanRows(value).map(({ teeth, procedure, fee }) =>
+        joinParts([teeth, procedure, fee]),
+      );
+    case "choice":
+    case "multiChoice": {
+      const chosenValues = [readText(value), ...readStrings(value)];
+      return field.options
+        .filter((option) => chosenValues.includes(option.value))
+        .map(({ label }) => label);
+    }
+    // These hold ticks on the patient's record, not text.
+    case "medicines":
+    case "allergies":
+      return [];
+    default:
+      return [readText(value)];
+  }
+}
+
+function formatGeneralText({ kind, title, bodyText, fields, blankValues }: DocumentBody): string {
+  const fieldTexts = listKindFields(kind).map((field) => [
+    field.label,
+    joinParts(listFieldLines(field, fields[field.key]), "\n"),
+  ]);
+  const labelledTexts = [...fieldTexts, ...Object.entries(blankValues)].map(
+    ([label, text]) => text && `${label}: ${text}`,
+  );
+  return joinParts([title, bodyText, ...labelledTexts], "\n");
+}
+
+/** What was typed into `body`. It needs no patient, who may be deleted. */
 export function formatDraftText(body: DocumentBody): string {
-  const { label, summary, searchText } = describeDocument(body);
   switch (body.type) {
     case "prescription":
       return joinParts(body.prescriptionItems.map(formatItemText), "\n");
@@ -60,12 +115,11 @@ export function formatDraftText(body: DocumentBody): string {
         body.examItems.map(({ examName, indication }) => joinParts([examName, indication])),
         "\n",
       );
-    case "certificate":
+    case "certificate": {
+      const { summary, searchText } = describeDocument(body);
       return joinParts([summary, searchText], "\n");
+    }
     case "other":
-      return searchText
-        .split("\n")
-        .filter((line) => line !== label)
-        .join("\n");
+      return formatGeneralText(body);
   }
 }

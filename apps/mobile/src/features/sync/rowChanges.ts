@@ -1,3 +1,4 @@
+import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../../store/createStore";
 import {
   getEntryPatient,
@@ -20,13 +21,13 @@ export function isDocumentChange(
 
 // Both selectors leave out an open record, so that typing does not re-render the lists behind it.
 
-export function selectClosedEntries({ outbox }: RootState): OutboxEntry[] {
-  return sortByWritingTime(
-    Object.values(outbox.entries).filter(
-      (entry) => isUnsynced(entry) && entry.editorKeys.length === 0,
+export const selectClosedEntries = createSelector(
+  (state: RootState) => state.outbox.entries,
+  (entries): OutboxEntry[] =>
+    sortByWritingTime(
+      Object.values(entries).filter((entry) => isUnsynced(entry) && entry.editorKeys.length === 0),
     ),
-  );
-}
+);
 
 /** The writes that a list requested at `loadedAt` may lack. */
 export function selectWritesSince(state: RootState, loadedAt: number): RecentWrites {

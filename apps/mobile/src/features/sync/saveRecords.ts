@@ -26,7 +26,10 @@ function saveEntry(entry: OutboxEntry): AppThunk<Promise<SaveOutcome>> {
     const pendingEntry = getState().outbox.entries[entry.id];
     if (!pendingEntry) return "synced";
     if (pendingEntry.rejection) {
-      dispatch(previousEntry ? putEntry(previousEntry) : removeEntry(entry.id));
+      // Without its editor, because the form may have closed during the request.
+      dispatch(
+        previousEntry ? putEntry({ ...previousEntry, editorKeys: [] }) : removeEntry(entry.id),
+      );
       throw pendingEntry.rejection;
     }
 

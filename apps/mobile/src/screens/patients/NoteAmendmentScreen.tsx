@@ -65,21 +65,7 @@ export function NoteAmendmentScreen({
       header={<ScreenHeader title={title} subtitle={patient?.name} />}
       footer={
         <>
-          {isUsedIdError(error) ? (
-            <AlreadySavedCard error={error}>
-              {kind === "addendum" && (
-                <Button
-                  compact
-                  variant="outlined"
-                  label="Add this text too"
-                  onPress={() => submitAmendment(randomUUID())}
-                />
-              )}
-              <Button compact variant="outlined" label="Keep what was saved" onPress={leaveForm} />
-            </AlreadySavedCard>
-          ) : (
-            <RequestErrorCard error={error} onRetry={submitAmendment} />
-          )}
+          {!isUsedIdError(error) && <RequestErrorCard error={error} onRetry={submitAmendment} />}
           <Button
             variant={kind === "error" ? "danger" : "solid"}
             label={action}
@@ -89,6 +75,19 @@ export function NoteAmendmentScreen({
         </>
       }
     >
+      {isUsedIdError(error) && (
+        <AlreadySavedCard error={error}>
+          {kind === "addendum" && (
+            <Button
+              compact
+              variant="outlined"
+              label="Add this text too"
+              onPress={() => submitAmendment(randomUUID())}
+            />
+          )}
+          <Button compact variant="outlined" label="Keep what was saved" onPress={leaveForm} />
+        </AlreadySavedCard>
+      )}
       <Card>
         <FormTextField multiline control={form.control} name="text" label={label} hint={hint} />
       </Card>

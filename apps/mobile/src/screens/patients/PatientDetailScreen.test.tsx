@@ -63,7 +63,8 @@ async function renderPatientScreen(entries: HistoryEntry[]) {
     data: url.endsWith("/history") ? { items: entries, nextCursor: null, overview } : medicines,
   }));
 
-  const props = { route: { params: { patientId: patient.id } }, navigation: {} };
+  const navigation = { addListener: () => () => {} };
+  const props = { route: { params: { patientId: patient.id } }, navigation };
   const { store } = await renderInApp(
     <PatientDetailScreen {...(props as MainScreenProps<"PatientDetail">)} />,
     { httpClient, professional },

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.cardBorder,
   },
   options: { alignItems: "stretch" },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
   option: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,6 +3,7 @@ import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { getErrorMessage } from "../../../api/errors";
 import { AlertCard } from "../../../components/AlertCard";
+import { Badge } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Row } from "../../../components/Row";
@@ -13,7 +14,7 @@ import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { formatTimestamp } from "../../../utils/zonedTime";
 import { getKindDefinition } from "../kinds";
 import { canMoveEntry, discardEntry } from "../patientWork";
-import { retryEntry } from "../syncOutbox";
+import { isWaitingForPatient, retryEntry } from "../syncOutbox";
 import { CopyTextButton } from "./CopyTextButton";
 import { DiscardButton } from "./DiscardButton";
 import { DuplicatePatientActions } from "./DuplicatePatientActions";
@@ -32,6 +33,7 @@ export function UnsyncedEntryCard({ entry }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { utcOffsetMinutes } = useProfessional();
   const failure = useAppSelector(({ outbox }) => outbox.failures[entry.id]);
+  const isWaiting = useAppSelector((state) => isWaitingForPatient(state, entry));
   const retry = useRetryableTask((id: string) => dispatch(retryEntry(id)));
 
   const { describeEntry, openEditor, isAppendOnly } = getKindDefinition(entry.kind);
@@ -58,6 +60,9 @@ export function UnsyncedEntryCard({ entry }: Props): ReactElement {
       {rejection && <AlertCard tone="danger" title="Could not sync" message={rejection.message} />}
       {!rejection && failureMessage !== undefined && (
         <AlertCard tone="warning" title="Rubrica will try again" message={failureMessage} />
+      )}
+      {isWaiting && !entry.isHeld && (
+        <Badge icon="time-outline" label="Syncs after its new patient" />
       )}
       {text ? <EntryText text={text} /> : null}
       {entry.kind === "patient" && rejection?.existingId && (

@@ -1,16 +1,22 @@
-import { describeDocument } from "@rubrica/clinical/documents";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
+import {
+  describeDocument,
+  documentBodySchema,
+  normalizeBody,
+  type ClinicalDocument,
+} from "@rubrica/clinical/documents";
 import { z } from "zod";
 import { listDocumentTags } from "../../../api/cacheTags";
 import { isApiError, isRefusal } from "../../../api/errors";
 import { showToast } from "../../../components/Toast";
 import type { AppThunk } from "../../../store/createStore";
-import type { DraftEntry } from "../../../store/outboxEntries";
+import type { DraftContent, DraftEntry } from "../../../store/outboxEntries";
 import { recordWrite } from "../../../store/recentWritesSlice";
 import { syncEndpoints, UNTRACKED } from "../api";
 import { draftBodySchema, formatDraftText } from "../draftBody";
 import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
 
-const { uploadDraftDeletion, uploadDraftEdit, uploadNewDraft } = syncEndpoints;
+const { loadDraft, uploadDraftDeletion, uploadDraftEdit, uploadNewDraft } = syncEndpoints;
 
 /** Another device changed, issued or deleted the draft. */
 const EDIT_CONFLICT_CODES = ["stale_revision", "not_a_draft", "not_found"];
@@ -50,6 +56,14 @@ function sendDraft({
   };
 }
 
+function hasContent(document: ClinicalDocument, content: DraftContent): boolean {
+  const body = documentBodySchema.safeParse(content.body).data;
+  if (!body || document.patientId !== content.patientId) return false;
+  const storedBody = documentBodySchema.parse(document);
+  // Structural sharing returns its first argument exactly when the two are deeply equal.
+  return copyWithStructuralSharing(storedBody, normalizeBody(body)) === storedBody;
+}
+
 export const draftKind: KindDefinition<"draft"> = {
   contentSchema,
 
@@ -70,9 +84,15 @@ export const draftKind: KindDefinition<"draft"> = {
     }
   },
 
-  resolveConflict: (entry, error) => async () => {
+  resolveConflict: (entry, error) => async (dispatch) => {
     const conflictCodes = entry.baseRevision === null ? CREATE_CONFLICT_CODES : EDIT_CONFLICT_CODES;
     if (entry.isDiscarded || !conflictCodes.includes(error.code)) throw error;
+    if (error.code === "not_a_draft") {
+      // Another device may have issued this very content, after the response to its save was lost.
+      const document = await dispatch(loadDraft.initiate(entry.id, UNTRACKED)).unwrap();
+      if (hasContent(document, entry.content))
+        return { type: "stored", revision: document.revision };
+    }
     showToast(
       "This draft was changed on another device. Your version was kept as a copy.",
       "error",

@@ -2,11 +2,15 @@ import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { z } from "zod";
 import type { AppThunk } from "../../../store/createStore";
 import { createEntry } from "../../../store/outboxEntries";
+import { rejectOnTimeout } from "../../../utils/rejectOnTimeout";
 import { pdfEndpoints } from "../../pdf/api";
 import { loadDocumentPdfSource } from "../../pdf/documentPdfThunks";
 import { UNTRACKED } from "../api";
 import { writeEntry } from "../writeEntry";
 import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+
+/** A web view that never finishes would otherwise block every later PDF. */
+const PRINT_TIMEOUT_MS = 60_000;
 
 const contentSchema = patientReferenceSchema.extend({ documentId: z.uuid(), label: z.string() });
 
@@ -27,9 +31,10 @@ export const pdfKind: KindDefinition<"pdf"> = {
     ({ id, content: { documentId } }) =>
     async (dispatch, getState, { services }) => {
       const source = await dispatch(loadDocumentPdfSource(documentId));
-      const request = { documentId, content: await services.pdf.createPdf(source) };
+      const content = await rejectOnTimeout(services.pdf.createPdf(source), PRINT_TIMEOUT_MS);
       // Printing can outlast the session, and another account may have signed in.
       if (!getState().outbox.entries[id]) throw new Error(`Entry ${id} left the outbox`);
+      const request = { documentId, content };
       await dispatch(pdfEndpoints.uploadDocumentPdf.initiate(request, UNTRACKED)).unwrap();
       return FIRST_REVISION;
     },
