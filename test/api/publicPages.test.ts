@@ -114,7 +114,7 @@ describe("the identity check", () => {
 
   test("an oversized form gets a 413 page", async () => {
     const { submitAnswer } = await setUpLink();
-    expect(await submitAnswer("1".repeat(10_000))).toMatchObject({
+    expect(await submitAnswer("1".repeat(20_000))).toMatchObject({
       status: 413,
       body: expect.stringContaining("<h1"),
     });

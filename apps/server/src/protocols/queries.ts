@@ -9,6 +9,7 @@ import {
   type UpdateProtocolRequest,
 } from "@rubrica/clinical/protocols";
 import type { Insertable, Selectable } from "kysely";
+import { assertWithinQuota, PROTOCOL_QUOTA } from "../capacity/quotas";
 import type { Tenant } from "../db/tenantScope";
 import {
   createNotFoundError,
@@ -82,6 +83,7 @@ export async function createProtocol(
 ): Promise<Protocol> {
   const emptyParts = { prescriptionItems: [], examItems: [], templateIds: [] };
   const columns = await toValidatedColumns(tenant, { ...emptyParts, ...fields });
+  await assertWithinQuota(tenant, PROTOCOL_QUOTA, id);
   await tenant.db
     .insertInto("protocols")
     .values({ ...columns, professional_id: tenant.professionalId, id })

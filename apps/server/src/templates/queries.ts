@@ -14,6 +14,7 @@ import {
   type UpdateTemplateRequest,
 } from "@rubrica/clinical/templates";
 import { sql, type Selectable } from "kysely";
+import { assertWithinQuota, TEMPLATE_QUOTA } from "../capacity/quotas";
 import type { Tenant } from "../db/tenantScope";
 import {
   createNotFoundError,
@@ -82,6 +83,7 @@ export async function createTemplate(
   tenant: Tenant,
   { id, type, name, body }: CreateTemplateRequest,
 ): Promise<Template> {
+  await assertWithinQuota(tenant, TEMPLATE_QUOTA, id);
   await tenant.db
     .insertInto("templates")
     .values({
