@@ -24,6 +24,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 type Props = {
   title: string;
   subtitle?: string;
+  closeLabel?: string;
   onClose: () => void;
   /** For content with vertical gestures of its own. */
   disableContentDrag?: boolean;
@@ -34,6 +35,7 @@ type Props = {
 export function Sheet({
   title,
   subtitle,
+  closeLabel = "Close",
   onClose,
   disableContentDrag,
   children,
@@ -69,7 +71,7 @@ export function Sheet({
                   </AppText>
                   {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
                 </View>
-                <IconButton icon="close" tone="neutral" label="Close" onPress={onClose} />
+                <IconButton icon="close" tone="neutral" label={closeLabel} onPress={onClose} />
               </Row>
               {children}
             </View>

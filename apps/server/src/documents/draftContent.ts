@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 import {
   normalizeBody,
   type ClinicalDocument,
@@ -56,19 +55,6 @@ export function toDraftContent(fields: CreateDocumentRequest): DraftContent {
       examItems: removeItemIdentities(body.examItems),
     },
   };
-}
-
-/** Clears the stored patient signature when `content` changes the body or the patient. */
-export function clearOutdatedSignature(
-  content: DraftContent,
-  storedContent: DraftContent,
-): DraftContent {
-  const isOutdated =
-    content.body.patientSignature !== null &&
-    content.body.patientSignature === storedContent.body.patientSignature &&
-    (content.patientId !== storedContent.patientId ||
-      !isDeepStrictEqual(content.body, storedContent.body));
-  return isOutdated ? { ...content, body: { ...content.body, patientSignature: null } } : content;
 }
 
 export function toContentColumns(documentId: string, content: DraftContent): ContentColumns {

@@ -9,8 +9,9 @@ import type { Tenant } from "../db/tenantScope";
 import { createStaleRevisionError } from "../http/errors";
 import { getPatient, lockPatient } from "../patients/queries";
 import { loadDocumentContext } from "./documentContext";
-import { clearOutdatedSignature, toContentColumns, toDraftContent } from "./draftContent";
+import { toContentColumns, toDraftContent } from "./draftContent";
 import { checkReferences } from "./draftReferences";
+import { bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
 import { assertDraft, assertNotArchived } from "./stateChecks";
 
@@ -24,7 +25,7 @@ export async function createDraft(
   if (existingDocument) return existingDocument;
 
   assertNotArchived(patient);
-  const content = toDraftContent(request);
+  const content = await bindSignature(tenant, toDraftContent(request), request);
   await checkReferences(tenant, content);
 
   const row = await tenant.db
@@ -59,12 +60,14 @@ export async function updateDraft(
 
   if (content.patientId !== draft.patientId) await lockPatient(tenant, content.patientId);
   await checkReferences(tenant, content, storedContent);
+  const clearedContent = clearOutdatedConsents(content, storedContent, changes);
+  const boundContent = await bindSignature(tenant, clearedContent, changes, storedContent);
 
   const row = await tenant.db
     .updateTable("documents")
     .set({
       revision: draft.revision + 1,
-      ...toContentColumns(id, clearOutdatedSignature(content, storedContent)),
+      ...toContentColumns(id, boundContent),
     })
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)

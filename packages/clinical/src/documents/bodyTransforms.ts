@@ -44,13 +44,6 @@ export function hasTypedContent(body: DocumentBody, context: DocumentContext): b
   return listFilledValues(body).some((value) => !initialValues.has(value));
 }
 
-/** The patient signed the previous content, so any other change clears `patientSignature`. */
-export function applyBodyChanges(body: DocumentBody, changes: Partial<DocumentBody>): DocumentBody {
-  const changedBody = { ...body, ...changes };
-  const hasOtherChange = Object.keys(changes).some((name) => name !== "patientSignature");
-  return hasOtherChange ? { ...changedBody, patientSignature: null } : changedBody;
-}
-
 function clearRelationToCurrent(item: PrescriptionItem): PrescriptionItem {
   return { ...item, relationToCurrent: null, replacedCourseId: null };
 }
@@ -62,6 +55,7 @@ function clearOccasionFields(body: DocumentBody): DocumentBody {
     certificateStart: null,
     diagnosisConsent: false,
     patientSignature: null,
+    signedWordingHash: null,
     prescriptionItems: body.prescriptionItems.map(clearRelationToCurrent),
   });
 }
@@ -114,5 +108,5 @@ export function toTemplateBody(
 
 /** Unlike a duplicate, a replacement keeps the dates and wording. The patient signs again. */
 export function createReplacementBody(document: ClinicalDocument): DocumentBody {
-  return { ...documentBodySchema.parse(document), patientSignature: null };
+  return { ...documentBodySchema.parse(document), patientSignature: null, signedWordingHash: null };
 }

@@ -7,6 +7,9 @@ import {
 } from "../common";
 import {
   createPrintout,
+  hashSignedWording,
+  hasPatientSignature,
+  removePatientSignature,
   type DocumentContext,
   type Printout,
   type PrintoutBlock,
@@ -20,6 +23,9 @@ import { validateItems } from "./types/itemValidation";
 import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
 import { findUnprintableCharacterErrors } from "./unprintableCharacters";
 
+const OUTDATED_SIGNATURE_MESSAGE =
+  "The wording changed after this consent was signed, so it must be signed again.";
+
 /** The errors that block issue, keyed by field path. Empty when `body` can be issued. */
 export function validateDocumentBody(
   body: DocumentBody,
@@ -27,7 +33,9 @@ export function validateDocumentBody(
   original: OriginalDocument | null = null,
 ): FieldErrors {
   const printout = buildDocumentPrintout(body, context, original);
+  const isSignatureOutdated = body.patientSignature !== null && !hasPatientSignature(printout);
   return {
+    ...(isSignatureOutdated && { patientSignature: OUTDATED_SIGNATURE_MESSAGE }),
     ...findUnprintableCharacterErrors(printout, normalizeBody(body)),
     ...validateTemplateBody(body),
     ...TYPE_DEFINITIONS[body.type].validateIssue(body, context, original),
@@ -54,21 +62,36 @@ function createReplacementNotice(original: OriginalDocument, language: Language)
   return { type: "text", title: null, text };
 }
 
+function buildBodyPrintout(body: DocumentBody, context: DocumentContext): Printout {
+  const { title, blocks } = TYPE_DEFINITIONS[body.type].build(
+    isolateBodyValues(body),
+    isolateContextValues(context),
+  );
+  // Input is cleaned as it is saved, but a record from the first release may hold these characters.
+  const printout = mapNestedTexts(createPrintout(title, blocks, context), replacePastedCharacters);
+  const isSignatureOutdated =
+    body.patientSignature !== null && body.signedWordingHash !== hashSignedWording(printout);
+  return isSignatureOutdated
+    ? { ...printout, blocks: removePatientSignature(printout.blocks) }
+    : printout;
+}
+
 /** Accepts an incomplete `body`, so that a draft can be previewed. */
 export function buildDocumentPrintout(
   body: DocumentBody,
   context: DocumentContext,
   original: OriginalDocument | null = null,
 ): Printout {
-  const { title, blocks } = TYPE_DEFINITIONS[body.type].build(
-    isolateBodyValues(body),
-    isolateContextValues(context),
-  );
-  const language = context.professional.documentLanguage;
-  const notices = original ? [createReplacementNotice(original, language)] : [];
-  const printout = createPrintout(title, [...blocks, ...notices], context);
-  // Input is cleaned as it is saved, but a record from the first release may hold these characters.
-  return mapNestedTexts(printout, replacePastedCharacters);
+  const printout = buildBodyPrintout(body, context);
+  if (!original) return printout;
+  const notice = createReplacementNotice(original, printout.language);
+  return { ...printout, blocks: [...printout.blocks, notice] };
+}
+
+/** True when the patient signed `body`, but not the wording that `printout` has. */
+export function needsNewSignature(body: DocumentBody, printout: Printout): boolean {
+  const wasSigned = Boolean(body.patientSignature ?? body.signedWordingHash);
+  return wasSigned && !hasPatientSignature(printout);
 }
 
 /** Text for lists and search. Merge fields are resolved only when `context` is given. */

@@ -1,4 +1,5 @@
 export * from "./body";
+export * from "./bodyChanges";
 export * from "./bodyTransforms";
 export * from "./dayCounts";
 export * from "./document";

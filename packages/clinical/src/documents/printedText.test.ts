@@ -53,6 +53,11 @@ describe("a damaged blank or merge field", () => {
     expect(errors.bodyText).toContain(`${placeholder} needs`);
   });
 
+  test("in an item is refused", () => {
+    const errors = validateDocumentBody(buildPrescription({ instructions: "[Weeks]]" }), context);
+    expect(Object.keys(errors)).toEqual(["prescriptionItems.0.instructions"]);
+  });
+
   test("two that balance each other are refused", () => {
     const errors = validateDocumentBody(buildLetter("[[Adjustment] for [Weeks]]"), context);
     expect(errors.bodyText).toMatch(/\[\[Adjustment\] needs.*\[Weeks\]\] needs/);

@@ -46,6 +46,8 @@ export const generalContentSchema = z.object({
     .max(50_000)
     .regex(/^M[ML\d .,-]+$/, "Expected SVG path data with M and L commands only.")
     .nullable(),
+  /** The `hashSignedWording` of what was signed. It stays when an edit clears the signature. */
+  signedWordingHash: z.hash("sha256").nullish(),
 });
 export type GeneralContent = z.output<typeof generalContentSchema>;
 export type FieldValues = GeneralContent["fields"];
@@ -61,5 +63,6 @@ export function createEmptyContent(kind: DocumentKind): GeneralContent {
     blankValues: {},
     diagnosisConsent: false,
     patientSignature: null,
+    signedWordingHash: null,
   };
 }

@@ -11,8 +11,8 @@ const DAMAGED_MERGE_FIELD =
 
 /** One message for each damaged blank or merge field. `text` must hold no whole one. */
 export function listDamageMessages(text: string): string[] {
-  // Most text has no bracket, and this test is much faster than the patterns.
-  if (!/[[\]{}]/.test(text)) return [];
+  // Most text has none of these, and this test is much faster than the patterns.
+  if (!/\[ ?\[|\]\]|[{}]/.test(text)) return [];
   const blanks = text.replace(NESTED_BRACKETS, " ").match(DAMAGED_BLANK) ?? [];
   const mergeFields = text.match(DAMAGED_MERGE_FIELD) ?? [];
   return [

@@ -5,3 +5,4 @@ export * from "./labels";
 export * from "./pdfSource";
 export * from "./printout";
 export * from "./replyBlocks";
+export * from "./signedWording";

@@ -1,6 +1,11 @@
 import type { FieldErrors } from "../../common";
+import { listDamageMessages } from "../../generalDocuments";
 
 const MERGE_FIELD_OR_BLANK_START = /\{\{|\[\[/;
+
+function hasPlaceholder(text: string): boolean {
+  return MERGE_FIELD_OR_BLANK_START.test(text) || listDamageMessages(text).length > 0;
+}
 
 /** Prefixes each item's errors with `<listName>.<index>.`. */
 export function validateItems<Item>(
@@ -21,7 +26,7 @@ export function validateItems<Item>(
 export function findMergeFieldErrors(item: object): FieldErrors {
   const errors: FieldErrors = {};
   for (const [fieldName, value] of Object.entries(item)) {
-    if (typeof value === "string" && MERGE_FIELD_OR_BLANK_START.test(value)) {
+    if (typeof value === "string" && hasPlaceholder(value)) {
       errors[fieldName] =
         "Rewrite the part in double brackets: merge fields and blanks do not work here.";
     }

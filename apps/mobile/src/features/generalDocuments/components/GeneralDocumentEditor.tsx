@@ -60,7 +60,7 @@ export function GeneralDocumentEditor({
           onChange={(fields) => onChange({ fields })}
         />
       ) : (
-        <FieldError message={errors.fields ?? errors.patientSignature} />
+        <FieldError message={errors.fields} />
       )}
       {blankNames.length > 0 && (
         <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
@@ -102,9 +102,10 @@ export function GeneralDocumentEditor({
       )}
       {target && body.kind === "consent" && (
         <PatientSignatureCard
-          content={body}
+          body={body}
           context={target.context}
-          onChange={(patientSignature) => onChange({ patientSignature })}
+          hasError={Boolean(errors.patientSignature)}
+          onChange={onChange}
         />
       )}
     </LastFocusProvider>

@@ -1,84 +1,98 @@
 import {
-  buildGeneralDocument,
-  validateGeneralDocument,
-  type GeneralContent,
-} from "@rubrica/clinical/generalDocuments";
-import type { DocumentContext } from "@rubrica/clinical/printouts";
-import { memo, useCallback, useState, type ReactElement } from "react";
+  needsNewSignature,
+  validateDocumentBody,
+  type DocumentBody,
+} from "@rubrica/clinical/documents";
+import {
+  hashSignedWording,
+  hasPatientSignature,
+  type DocumentContext,
+  type Printout,
+} from "@rubrica/clinical/printouts";
+import { useMemo, useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { FieldError } from "../../../components/FieldError";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
+import { buildLocalPrintout } from "../../printout/buildLocalPrintout";
 import { BlockView } from "../../printout/components/BlockView";
+import { SignAgainNotice } from "./SignAgainNotice";
 import { SignatureSheet } from "./SignatureSheet";
 
-type PromptProps = { content: GeneralContent; context: DocumentContext; onStart: () => void };
+const NO_SIGNATURE = { patientSignature: null, signedWordingHash: null };
 
-const SignaturePrompt = memo(function SignaturePrompt({
-  content,
-  context,
-  onStart,
-}: PromptProps): ReactElement {
+type Props = {
+  body: DocumentBody;
+  context: DocumentContext;
+  /** True when the outdated signature blocks the next step. */
+  hasError: boolean;
+  onChange: (changes: Partial<DocumentBody>) => void;
+};
+
+export function PatientSignatureCard({ body, context, hasError, onChange }: Props): ReactElement {
+  // Fixed when the sheet opens, so that the wording cannot change under the signer.
+  const [printoutToSign, setPrintoutToSign] = useState<Printout | null>(null);
+  // Validation reads all of the text, so it waits for a pause in typing.
+  const debouncedBody = useDebouncedValue(body);
   // Signing waits for a complete document, because correcting it would clear the signature.
-  const [problem] = Object.values(validateGeneralDocument(content, context));
+  const [problem] = useMemo(
+    () => Object.values(validateDocumentBody({ ...debouncedBody, ...NO_SIGNATURE }, context)),
+    [debouncedBody, context],
+  );
+  const printout = buildLocalPrintout(body, context);
+  const signatureBlock = printout.blocks.find(({ type }) => type === "signatures");
+
+  if (signatureBlock && hasPatientSignature(printout)) {
+    return (
+      <Card
+        title="Signed on the screen"
+        subtitle="If the wording changes, it needs a new signature."
+      >
+        <BlockView block={signatureBlock} />
+        <Button
+          variant="outlined"
+          label="Remove signature"
+          onPress={() => onChange(NO_SIGNATURE)}
+        />
+      </Card>
+    );
+  }
+
+  const isOutdated = needsNewSignature(body, printout);
   return (
     <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
+      {isOutdated && <SignAgainNotice />}
       <Button
         variant="tinted"
         icon="create-outline"
         label="Sign on the screen"
         disabled={problem !== undefined}
-        onPress={onStart}
+        onPress={() => setPrintoutToSign(printout)}
       />
+      {isOutdated && (
+        <>
+          <Button
+            variant="outlined"
+            label="Leave it for ink"
+            onPress={() => onChange(NO_SIGNATURE)}
+          />
+          <FieldError message={hasError ? "Choose how it will be signed." : undefined} />
+        </>
+      )}
       {problem !== undefined && (
         <AppText variant="secondary">Finish the consent before it is signed. {problem}</AppText>
       )}
-    </Card>
-  );
-});
-
-type Props = {
-  content: GeneralContent;
-  context: DocumentContext;
-  onChange: (patientSignature: string | null) => void;
-};
-
-export function PatientSignatureCard({ content, context, onChange }: Props): ReactElement {
-  const [isSigning, setIsSigning] = useState(false);
-  const startSigning = useCallback(() => setIsSigning(true), []);
-  // The prompt validates all of the text, so it waits for a pause in typing.
-  const debouncedContent = useDebouncedValue(content);
-  const prompt = (
-    <SignaturePrompt content={debouncedContent} context={context} onStart={startSigning} />
-  );
-  if (!isSigning && content.patientSignature === null) return prompt;
-
-  const { title, blocks } = buildGeneralDocument(content, context);
-  const signatureBlock = blocks.find((block) => block.type === "signatures");
-  if (signatureBlock && content.patientSignature !== null) {
-    return (
-      <Card title="Signed on the screen" subtitle="Any further edit clears this signature.">
-        <BlockView block={signatureBlock} />
-        <Button variant="outlined" label="Remove signature" onPress={() => onChange(null)} />
-      </Card>
-    );
-  }
-
-  return (
-    <>
-      {prompt}
-      {isSigning && (
+      {printoutToSign && (
         <SignatureSheet
-          title={title}
-          blocks={blocks.filter((block) => block !== signatureBlock)}
-          signerName={signatureBlock?.signers[0]?.name ?? context.patient.name}
-          onSign={(path) => {
-            setIsSigning(false);
-            onChange(path);
+          printout={printoutToSign}
+          onSign={(patientSignature) => {
+            setPrintoutToSign(null);
+            onChange({ patientSignature, signedWordingHash: hashSignedWording(printoutToSign) });
           }}
-          onClose={() => setIsSigning(false)}
+          onClose={() => setPrintoutToSign(null)}
         />
       )}
-    </>
+    </Card>
   );
 }

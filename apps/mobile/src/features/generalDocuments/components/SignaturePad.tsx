@@ -18,9 +18,9 @@ function extendStroke(strokes: Stroke[], point: Point): Stroke[] {
   return isFull(strokes) ? strokes : [...strokes.slice(0, -1), [...(strokes.at(-1) ?? []), point]];
 }
 
-type Props = { strokes: Stroke[]; onChange: Dispatch<SetStateAction<Stroke[]>> };
+type Props = { label: string; strokes: Stroke[]; onChange: Dispatch<SetStateAction<Stroke[]>> };
 
-export function SignaturePad({ strokes, onChange }: Props): ReactElement {
+export function SignaturePad({ label, strokes, onChange }: Props): ReactElement {
   const drawGesture = useMemo(
     () =>
       Gesture.Pan()
@@ -36,7 +36,7 @@ export function SignaturePad({ strokes, onChange }: Props): ReactElement {
 
   return (
     <GestureDetector gesture={drawGesture}>
-      <View accessible role="img" aria-label="Signature pad" collapsable={false} style={styles.pad}>
+      <View accessible role="img" aria-label={label} collapsable={false} style={styles.pad}>
         <View style={styles.baseline} />
         <Svg width="100%" height="100%">
           <Path

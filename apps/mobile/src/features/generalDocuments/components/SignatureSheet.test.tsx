@@ -1,3 +1,4 @@
+import type { Language } from "@rubrica/clinical/common";
 import { generalContentSchema } from "@rubrica/clinical/generalDocuments";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
@@ -6,13 +7,16 @@ import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { createSignaturePath, MAX_POINT_COUNT, type Point } from "../signaturePath";
 import { SignatureSheet } from "./SignatureSheet";
 
-async function renderSheet() {
+async function renderSheet(language: Language = "en") {
   const onSign = jest.fn();
+  const signers = [{ name: "Ana Teste", role: "Patient", path: null }];
   await renderInApp(
     <SignatureSheet
-      title="Informed consent"
-      blocks={[]}
-      signerName="Ana Teste"
+      printout={{
+        language,
+        title: "Informed consent",
+        blocks: [{ type: "signatures", title: null, signers }],
+      }}
       onSign={onSign}
       onClose={jest.fn()}
     />,
@@ -46,6 +50,14 @@ test("a stray touch cannot be accepted as a signature", async () => {
   await renderSheet();
   await drawLine({ x: 20, y: 30 }, { x: 24, y: 33 });
   expect(getAcceptButton()).toBeDisabled();
+});
+
+test("a Portuguese consent's sheet has Portuguese controls", async () => {
+  await renderSheet("pt-BR");
+  expect(screen.getByText("Assinatura de Ana Teste")).toBeOnTheScreen();
+  expect(
+    screen.getAllByRole("button", { name: /^(Fechar|Limpar|Confirmar assinatura)$/ }),
+  ).toHaveLength(3);
 });
 
 test("Clear removes the signature", async () => {

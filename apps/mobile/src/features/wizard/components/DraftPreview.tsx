@@ -1,6 +1,5 @@
 import {
-  buildDocumentPrintout,
-  documentBodySchema,
+  needsNewSignature,
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
@@ -10,6 +9,8 @@ import { AlertCard } from "../../../components/AlertCard";
 import { spacing } from "../../../theme";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import { SignAgainNotice } from "../../generalDocuments/components/SignAgainNotice";
+import { buildLocalPrintout } from "../../printout/buildLocalPrintout";
 import { PrintoutView } from "../../printout/components/PrintoutView";
 import type { PreviewReview } from "../hooks/usePreviewReview";
 import { ReplacementNotice } from "./ReplacementNotice";
@@ -34,14 +35,13 @@ export function DraftPreview({
   children,
 }: Props): ReactElement {
   const review = preview.reviews?.find(({ id }) => id === documentId);
-  const printout =
-    review?.printout ??
-    buildDocumentPrintout(documentBodySchema.safeParse(body).data ?? body, context, original);
+  const printout = review?.printout ?? buildLocalPrintout(body, context, original);
 
   return (
     <View role="region" aria-label="Preview" style={styles.preview}>
       {children}
       {original && <ReplacementNotice original={original} />}
+      {needsNewSignature(body, printout) && <SignAgainNotice />}
       {review?.notices.map((notice, index) => (
         <AlertCard key={index} tone="warning" {...notice} />
       ))}
