@@ -52,3 +52,19 @@ describe("a reused Idempotency-Key", () => {
     });
   });
 });
+
+describe("the id of one patient's document", () => {
+  const REFUSAL = { status: 409, body: { code: "id_in_use" } };
+
+  test("cannot create a draft for another", async () => {
+    const { account, document, otherPatient } = await setUpTwoPatients();
+    const draft = { id: document.id, type: "other", patientId: otherPatient.id };
+    expect(await account.request("POST", "/documents", draft)).toMatchObject(REFUSAL);
+  });
+
+  test("cannot name the duplicate of another's", async () => {
+    const { account, document, otherPatient } = await setUpTwoPatients();
+    const url = `/documents/${(await createDraft(account, otherPatient.id)).id}/duplicate`;
+    expect(await account.request("POST", url, { id: document.id })).toMatchObject(REFUSAL);
+  });
+});

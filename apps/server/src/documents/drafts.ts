@@ -6,7 +6,7 @@ import {
   type UpdateDocumentRequest,
 } from "@rubrica/clinical/documents";
 import type { Tenant } from "../db/tenantScope";
-import { createStaleRevisionError } from "../http/errors";
+import { createConflictError, createStaleRevisionError } from "../http/errors";
 import { getPatient, lockPatient } from "../patients/queries";
 import { loadDocumentContext } from "./documentContext";
 import { toContentColumns, toDraftContent } from "./draftContent";
@@ -15,14 +15,19 @@ import { bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
 import { assertDraft, assertNotArchived } from "./stateChecks";
 
-/** Returns the existing document when `request.id` is already in use. */
+function requireSamePatient(document: ClinicalDocument, patientId: string): ClinicalDocument {
+  if (document.patientId === patientId) return document;
+  throw createConflictError("id_in_use", "Already saved as another patient's document.");
+}
+
+/** Returns the existing document when `request.id` is already in use for the same patient. */
 export async function createDraft(
   tenant: Tenant,
   request: CreateDocumentRequest,
 ): Promise<ClinicalDocument> {
   const patient = await lockPatient(tenant, request.patientId);
   const existingDocument = await findDocument(tenant, request.id);
-  if (existingDocument) return existingDocument;
+  if (existingDocument) return requireSamePatient(existingDocument, patient.id);
 
   assertNotArchived(patient);
   const content = await bindSignature(tenant, toDraftContent(request), request);
@@ -41,7 +46,8 @@ export async function createDraft(
     .onConflict((conflict) => conflict.doNothing())
     .returning(DOCUMENT_COLUMNS)
     .executeTakeFirst();
-  return row ? toDocument(row) : getDocument(tenant, request.id);
+  if (row) return toDocument(row);
+  return requireSamePatient(await getDocument(tenant, request.id), patient.id);
 }
 
 export async function updateDraft(
