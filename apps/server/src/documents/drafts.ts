@@ -8,6 +8,8 @@ import {
 import type { Tenant } from "../db/tenantScope";
 import { createConflictError, createStaleRevisionError } from "../http/errors";
 import { getPatient, lockPatient } from "../patients/queries";
+import { getZonedDate } from "../timeZones";
+import { getWritingTime } from "../writingTime";
 import { loadDocumentContext } from "./documentContext";
 import { toContentColumns, toDraftContent } from "./draftContent";
 import { checkReferences } from "./draftReferences";
@@ -33,14 +35,18 @@ export async function createDraft(
   const content = await bindSignature(tenant, toDraftContent(request), request);
   await checkReferences(tenant, content);
 
+  const writtenAt = getWritingTime(tenant, request.writtenAt);
   const row = await tenant.db
     .insertInto("documents")
     .values({
       ...toContentColumns(request.id, content),
       professional_id: tenant.professionalId,
       id: request.id,
-      sort_at: tenant.now,
-      calendar_date: tenant.today,
+      sort_at: writtenAt,
+      calendar_date: getZonedDate(writtenAt, tenant.timeZone),
+      conflict_copy_at: request.conflictCopyAt
+        ? getWritingTime(tenant, request.conflictCopyAt)
+        : null,
       created_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())
