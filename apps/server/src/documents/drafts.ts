@@ -5,6 +5,7 @@ import {
   type CreateDocumentRequest,
   type UpdateDocumentRequest,
 } from "@rubrica/clinical/documents";
+import { assertWithinQuota, DRAFT_QUOTA } from "../capacity/quotas";
 import type { Tenant } from "../db/tenantScope";
 import { createConflictError, createStaleRevisionError } from "../http/errors";
 import { getPatient, lockPatient } from "../patients/queries";
@@ -32,6 +33,7 @@ export async function createDraft(
   if (existingDocument) return requireSamePatient(existingDocument, patient.id);
 
   assertNotArchived(patient);
+  await assertWithinQuota(tenant, DRAFT_QUOTA, request.id);
   const content = await bindSignature(tenant, toDraftContent(request), request);
   await checkReferences(tenant, content);
 
