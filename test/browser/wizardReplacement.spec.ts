@@ -32,6 +32,32 @@ test("Back from a replacement skips the cancelled original", async ({ page, acco
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
+test("Correct and replace reopens the correction that was started", async ({ page, account }) => {
+  await startReplacement(page, account);
+  await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+  await goBack(page);
+
+  await page.getByRole("button", { name: "Correct and replace" }).click();
+
+  await expect(getLetterText(page)).toHaveValue("Please return in three weeks.");
+});
+
+test("not sending the correction of a sent document warns of the dead link", async ({
+  page,
+  account,
+}) => {
+  const original = await startReplacement(page, account);
+  await account.post(`/documents/${original.id}/send`, { channels: ["email"] });
+  await expect
+    .poll(() => account.get(`/documents/${original.id}`))
+    .toMatchObject({ status: "sent" });
+  await previewAndIssue(page, account.pin);
+
+  await page.getByRole("button", { name: "Don't send" }).click();
+
+  await expect(page.getByRole("dialog")).toContainText("The patient holds a dead link");
+});
+
 test("a replacement whose original was cancelled can be issued on its own", async ({
   page,
   account,

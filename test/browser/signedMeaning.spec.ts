@@ -1,0 +1,117 @@
+import type { Page } from "@playwright/test";
+import { addCalendarDays, toCalendarDate } from "@rubrica/clinical/common";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+} from "../support/records";
+import { signIn } from "./support/accounts";
+import { expect, test } from "./support/fixtures";
+import { drawSignature } from "./support/kindExamples";
+import {
+  getPreview,
+  getRecentDocuments,
+  goBack,
+  openPreview,
+  signDocument,
+  startDocument,
+} from "./support/wizard";
+
+const TODAY = toCalendarDate(new Date());
+
+const CONSENT_BODY = {
+  type: "other",
+  kind: "consent",
+  fields: { procedure: "Extraction", risks: "Pain", signer: "patient" },
+  bodyText: "Allergies: {{patient.allergies}}",
+};
+
+function getButton(page: Page, name: string) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function signOnScreen(page: Page) {
+  await getButton(page, "Sign on the screen").click();
+  await drawSignature(page);
+  await getButton(page, "Accept signature").click();
+}
+
+test("an unreadable duration blocks the preview and stays in sight", async ({ page, account }) => {
+  const patient = await createPatient(account);
+  await createDraft(account, patient.id, buildPrescriptionBody({ drugName: "Amoxicillin" }));
+  await signIn(page, account);
+  await getRecentDocuments(page).click();
+  await getButton(page, "Edit medicine 1").click();
+  await page.getByRole("textbox", { name: "Duration" }).fill("7-10");
+  await getButton(page, "Done with medicine 1").click();
+
+  await getButton(page, "Preview").click();
+
+  await expect(page.getByText("“7-10” is not a whole number of days")).toBeInViewport();
+  await expect(getPreview(page)).toBeHidden();
+});
+
+test("an edited consent says in the editor and the preview that it must be signed again", async ({
+  page,
+  account,
+}) => {
+  await createDraft(account, (await createPatient(account)).id, CONSENT_BODY);
+  await signIn(page, account);
+  await getRecentDocuments(page).click();
+  await signOnScreen(page);
+
+  await page.getByRole("textbox", { name: "Risks" }).fill("Pain\nNumbness");
+
+  await expect(page.getByText("This consent must be signed again")).toBeVisible();
+  await openPreview(page);
+  await expect(getPreview(page)).toContainText("This consent must be signed again");
+});
+
+test("a consent whose allergies changed elsewhere is issued only after a new signature", async ({
+  page,
+  account,
+}) => {
+  const patient = await createPatient(account);
+  await createDraft(account, patient.id, CONSENT_BODY);
+  await signIn(page, account);
+  await getRecentDocuments(page).click();
+  await signOnScreen(page);
+  await account.patch(`/patients/${patient.id}`, { revision: 1, allergies: ["latex"] });
+
+  await openPreview(page);
+  await expect(getPreview(page)).toContainText("This consent must be signed again");
+  await expect(getButton(page, "Issue")).toBeDisabled();
+
+  await goBack(page);
+  await expect(getButton(page, "Leave it for ink")).toBeVisible();
+  await signOnScreen(page);
+  await openPreview(page);
+  await signDocument(page, account.pin);
+});
+
+test("overlapping leave is noted before signing", async ({ page, account }) => {
+  const patient = await createPatient(account);
+  await issueDocument(account, patient.id, {
+    type: "certificate",
+    certificateDays: 7,
+    certificateStart: addCalendarDays(TODAY, -3),
+  });
+  await signIn(page, account);
+  await startDocument(page, "Certificate");
+  await page.getByRole("textbox", { name: "Days of leave" }).fill("2");
+
+  await openPreview(page);
+
+  await expect(getPreview(page)).toContainText("This leave overlaps an earlier certificate");
+});
+
+test("the tooth chart opens on a child's teeth for a child", async ({ page, account }) => {
+  await createPatient(account, { birthDate: addCalendarDays(TODAY, -5 * 365) });
+  await signIn(page, account);
+  await startDocument(page, "Dental treatment plan");
+
+  await page.getByRole("button", { name: "Teeth" }).click();
+
+  await expect(page.getByRole("checkbox", { name: "Tooth 55" })).toBeVisible();
+});
