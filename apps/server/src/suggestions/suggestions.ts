@@ -1,6 +1,5 @@
 import { foldText } from "@rubrica/clinical/common";
 import {
-  containsPatientName,
   documentKindSchema,
   listKindFields,
   readPlanRows,
@@ -9,6 +8,7 @@ import {
   type SuggestionGroup,
   type Suggestions,
 } from "@rubrica/clinical/generalDocuments";
+import { containsPatientName } from "@rubrica/clinical/patientDetails";
 import type { Tenant } from "../db/tenantScope";
 import { listRecentGeneralDocuments, type RecentGeneralDocument } from "./queries";
 

@@ -44,7 +44,7 @@ function toStoredBody(tenant: Tenant, values: PartialDocumentBody): DocumentBody
   const body = normalizeBody(values);
   // Checked first as sent, because the conversion would silently drop an unknown field.
   assertNoErrors(validateTemplateBody(body));
-  const storedBody = toTemplateBody(body, null, tenant.today);
+  const storedBody = toTemplateBody(body, tenant.today);
   assertNoErrors(validateTemplateContent(storedBody));
   return storedBody;
 }

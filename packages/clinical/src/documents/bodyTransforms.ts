@@ -1,10 +1,5 @@
 import type { CalendarDate } from "../common";
-import {
-  copyGeneralContent,
-  createInitialContent,
-  replacePatientDetails,
-  toTemplateContent,
-} from "../generalDocuments";
+import { copyGeneralContent, createInitialContent, toTemplateContent } from "../generalDocuments";
 import type { DocumentContext } from "../printouts";
 import { createEmptyBody, documentBodySchema, type DocumentBody } from "./body";
 import type { ClinicalDocument } from "./document";
@@ -73,37 +68,13 @@ export function copyBody(
   return copy.type === "other" ? { ...copy, ...copyGeneralContent(copy, context) } : copy;
 }
 
-/**
- * Removes what belongs to the patient in `context`. Pass null for a body that has no patient.
- * A later start becomes a delay in days from `sourceDate`.
- */
-export function toTemplateBody(
-  body: DocumentBody,
-  context: DocumentContext | null,
-  sourceDate: CalendarDate | undefined = context?.today,
-): DocumentBody {
+/** What a template can hold of `body`. A later start becomes a delay in days from `sourceDate`. */
+export function toTemplateBody(body: DocumentBody, sourceDate: CalendarDate): DocumentBody {
   const prescriptionItems = body.prescriptionItems.map((item) =>
-    sourceDate ? convertStartToDelay(item, sourceDate) : item,
+    convertStartToDelay(item, sourceDate),
   );
-  const copy = clearOccasionFields({ ...body, prescriptionItems });
-  if (copy.type === "other") return { ...copy, ...toTemplateContent(copy, context) };
-  if (!context) return { ...copy, blankValues: {} };
-
-  // In an item, the resulting merge field blocks saving until the professional rewrites the text.
-  return {
-    ...copy,
-    blankValues: {},
-    icdCode: "",
-    bodyText: replacePatientDetails(copy.bodyText, context),
-    prescriptionItems: copy.prescriptionItems.map((item) => ({
-      ...item,
-      instructions: replacePatientDetails(item.instructions, context),
-    })),
-    examItems: copy.examItems.map((item) => ({
-      ...item,
-      indication: replacePatientDetails(item.indication, context),
-    })),
-  };
+  const copy = clearOccasionFields({ ...body, prescriptionItems, blankValues: {} });
+  return copy.type === "other" ? { ...copy, ...toTemplateContent(copy) } : copy;
 }
 
 /** Unlike a duplicate, a replacement keeps the dates and wording. The patient signs again. */

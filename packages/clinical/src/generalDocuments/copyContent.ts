@@ -1,4 +1,4 @@
-import type { DocumentContext, LabelledValue } from "../printouts";
+import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
 import {
   createEmptyContent,
@@ -7,11 +7,8 @@ import {
   type GeneralContent,
 } from "./content";
 import type { FieldDefinition, FieldScope } from "./definition";
-import { hasValue, isFieldApplicable, readText } from "./fieldValues";
-import { listBlankNamesInTexts } from "./mergeFields";
-import { createDetailReplacer } from "./patientDetails";
+import { hasValue, isFieldApplicable } from "./fieldValues";
 import { readPlanRows } from "./rows";
-import { mapTypedTexts } from "./typedTexts";
 
 const DUPLICATE_SCOPES: readonly FieldScope[] = ["patient", "narrative", "reusable"];
 const TEMPLATE_SCOPES: readonly FieldScope[] = ["narrative", "reusable"];
@@ -65,27 +62,12 @@ export function copyGeneralContent(
   };
 }
 
-/** The one-line values that a template drops, such as a companion's name. Its text may repeat them. */
-function listPatientValues({ kind, fields }: GeneralContent): LabelledValue[] {
-  return listKindFields(kind)
-    .filter(({ type, scope }) => scope === "patient" && (type === "line" || type === "diagnosis"))
-    .map(({ key, label }) => ({ label, value: readText(fields[key]) }));
-}
-
-/** `context` is that of the patient whom `source` was written for, or null if there was none. */
-export function toTemplateContent(
-  source: GeneralContent,
-  context: DocumentContext | null,
-): GeneralContent {
-  const template = pickContent(source, context ? ["reusable"] : TEMPLATE_SCOPES);
+/** What a template can hold of `source`. Its texts are unchanged. */
+export function toTemplateContent(source: GeneralContent): GeneralContent {
+  const template = pickContent(source, TEMPLATE_SCOPES);
   const { rows } = template.fields;
-  // A site such as "Tooth [[Tooth]]" came from a template, and is asked for again.
-  const site = readText(source.fields.site);
-  if (listBlankNamesInTexts([site]).length > 0) template.fields.site = site;
   if (rows) template.fields.rows = readPlanRows(rows).map((row) => ({ ...row, teeth: "" }));
-  return context
-    ? mapTypedTexts(template, createDetailReplacer(context, listPatientValues(source)))
-    : template;
+  return template;
 }
 
 /** A letter that starts with the dated `treatmentLines` of the ticked history entries. */

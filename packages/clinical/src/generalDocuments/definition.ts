@@ -8,7 +8,7 @@ import type { SuggestionGroup } from "./suggestions";
  * How far a value is copied:
  * - "document": never (dates, findings);
  * - "patient": into a duplicate (a companion's name);
- * - "narrative": into a duplicate, and into a template written without a patient;
+ * - "narrative": into a duplicate, and into a template if it is kept in the review;
  * - "reusable": into duplicates and templates.
  */
 export type FieldScope = "document" | "patient" | "narrative" | "reusable";

@@ -30,7 +30,6 @@ export {
   PLACEHOLDER_PATTERN,
   resolveMergeFields,
 } from "./mergeFields";
-export { containsPatientName, replacePatientDetails } from "./patientDetails";
 export {
   isPlanRowFilled,
   readPlanRows,

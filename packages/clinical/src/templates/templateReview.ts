@@ -61,7 +61,7 @@ export function createTemplateReview(
   document: DocumentBody,
   context: ReviewContext,
 ): TemplateReview {
-  const body = toTemplateBody(document, null, context.today);
+  const body = toTemplateBody(document, context.today);
   const findDetails = createDetailFinder(toDetailSource(document, context));
   const narrativePaths = listKindFields(body.kind)
     .filter(({ scope }) => scope === "narrative")

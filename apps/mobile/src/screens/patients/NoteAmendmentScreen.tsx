@@ -27,7 +27,7 @@ const WORDING = {
   error: {
     title: "Entered in error",
     label: "Reason",
-    hint: "The note stays in the history, struck through. This cannot be undone.",
+    hint: "The note stays in the history, struck through. Exports say only that it was withdrawn. This cannot be undone.",
     action: "Mark as entered in error",
   },
 };

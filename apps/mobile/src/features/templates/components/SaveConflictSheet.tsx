@@ -33,7 +33,7 @@ export function SaveConflictSheet({
     return (
       <ConfirmSheet
         title="Deleted on another device"
-        message={`This ${recordName} was deleted after you opened it. You can save your version again.`}
+        message={`This ${recordName} no longer exists. You can save your version again.`}
         confirmLabel="Save it again"
         onConfirm={onOverwrite}
         onClose={onClose}
@@ -43,7 +43,7 @@ export function SaveConflictSheet({
   return (
     <Sheet
       title="Changed on another device"
-      subtitle={`This ${recordName} was saved after you opened it. Yours is not saved yet.`}
+      subtitle={`You edited an older version of this ${recordName}. Yours is not saved yet.`}
       onClose={onClose}
     >
       {conflict.differences.map(({ path, label, savedText, editedText }) => (
