@@ -1,11 +1,18 @@
 import type { Page } from "@playwright/test";
+import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, issueDraft } from "../support/records";
 import { signIn, signOut, signUpAccount, submitSignIn } from "./support/accounts";
 import { expectAccessible } from "./support/accessibility";
-import { disconnectApi, reconnectApi, restartAppOffline } from "./support/appLock";
+import { disconnectApi, reconnectApi, restartApp, restartAppOffline } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { getPatientRow, openPatient, pressButton } from "./support/patients";
-import { chooseDocumentType, startDocument } from "./support/wizard";
+import {
+  chooseDocumentType,
+  getLetterText,
+  getRecentDocuments,
+  listStoredDocuments,
+  startDocument,
+} from "./support/wizard";
 
 async function goOffline(page: Page) {
   await page.context().setOffline(true);
@@ -18,24 +25,38 @@ async function addAllergyAndSave(page: Page, allergy: string) {
   await expect(page.getByRole("button", { name: "Add note" })).toBeVisible();
 }
 
-async function addPatient(page: Page, name: string, taxId = "") {
+/** `details` holds the text for each optional field, by the start of its label. */
+async function addPatient(page: Page, name: string, details: Record<string, string> = {}) {
   await page.getByRole("tab", { name: "Patients" }).click();
   await page.getByRole("button", { name: "Add patient" }).first().click();
   await page.getByRole("textbox", { name: "Full name" }).fill(name);
   await page.getByLabel("Birth date").fill("1990-01-01");
   await page.getByRole("radio", { name: "Female" }).click();
-  await page.getByRole("textbox", { name: "Tax ID (optional)" }).fill(taxId);
+  for (const [label, text] of Object.entries(details))
+    await page.getByRole("textbox", { name: label }).fill(text);
   await addAllergyAndSave(page, "latex");
+}
+
+async function reconnectAndOpenRefusedWork(page: Page) {
+  await pressButton(page, "Back");
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.context().setOffline(false);
+  await pressButton(page, /Some work could not sync/);
+}
+
+function getNoteText(page: Page) {
+  return page.getByRole("textbox", { name: "Note" });
 }
 
 async function addNote(page: Page, text: string) {
   await pressButton(page, "Add note");
-  await page.getByRole("textbox", { name: "Note" }).fill(text);
+  await getNoteText(page).fill(text);
   await pressButton(page, "Save note");
+  await expect(getNoteText(page)).toBeHidden();
 }
 
 async function typeLetterText(page: Page, text: string) {
-  await page.getByRole("textbox", { name: "Text", exact: true }).fill(text);
+  await getLetterText(page).fill(text);
 }
 
 async function addDraft(page: Page, text: string) {
@@ -48,9 +69,7 @@ async function addDraft(page: Page, text: string) {
 }
 
 async function listDocumentTexts(account) {
-  const { items } = await account.get("/documents");
-  const documents = await Promise.all(items.map(({ id }) => account.get(`/documents/${id}`)));
-  return documents.map(({ bodyText }) => bodyText).sort();
+  return (await listStoredDocuments(account)).map(({ bodyText }) => bodyText).sort();
 }
 
 async function listHistorySummaries(account) {
@@ -130,6 +149,8 @@ for (const [changeName, { applyChange, expectedTexts }] of Object.entries(REMOTE
 
     await expect(page.getByText("Your version was kept as a copy")).toBeVisible();
     await expect.poll(() => listDocumentTexts(account)).toEqual(expectedTexts);
+    await pressButton(page, "Back");
+    await expect(getRecentDocuments(page).first()).toHaveAccessibleName(/Copy from .+, \d\d:\d\d/);
   });
 }
 
@@ -170,33 +191,154 @@ test("a stale patient edit keeps an allergy that another device added", async ({
     .toMatchObject({ allergies: ["penicillin", "latex"] });
 });
 
-for (const [match, name, taxId] of [
-  ["tax ID", "Ana T. Silva", "11144477735"],
-  ["name and birth date", "ana teste", ""],
-]) {
-  test(`work for an offline patient moves to the record with the same ${match}`, async ({
-    page,
-    account,
-  }) => {
-    await createPatient(account, { taxId: "111.444.777-35", allergies: ["penicillin"] });
-    await signIn(page, account);
-    await goOffline(page);
-    await addPatient(page, name, taxId);
-    await addNote(page, "First visit");
-    await pressButton(page, "Back");
-    await page.getByRole("tab", { name: "Home" }).click();
+test("an offline patient is compared with the existing record before the move", async ({
+  page,
+  account,
+}) => {
+  await createPatient(account, { email: "old@example.test", allergies: ["penicillin"] });
+  await signIn(page, account);
+  await goOffline(page);
+  await addPatient(page, "Ana Teste", { "E-mail": "new@example.test", Phone: "(11) 98765-4321" });
+  await addNote(page, "First visit");
+  await reconnectAndOpenRefusedWork(page);
 
-    await page.context().setOffline(false);
-    await pressButton(page, /Some work could not sync/);
-    await expectAccessible(page);
-    await pressButton(page, "Move to the existing record");
+  await pressButton(page, "Move to the existing record");
+  await expect(page.getByRole("button", { name: "Continue" })).toBeDisabled();
+  await page.getByRole("radio", { name: "On this phone: new@example.test" }).click();
+  await expectAccessible(page);
+  await pressButton(page, "Continue");
+  await pressButton(page, "Move");
 
-    await expect.poll(() => listHistorySummaries(account)).toContain("First visit");
-    expect((await account.get("/patients")).items).toMatchObject([
-      { name: "Ana Teste", allergies: ["penicillin", "latex"] },
-    ]);
+  await expect.poll(() => listHistorySummaries(account)).toContain("First visit");
+  expect((await account.get("/patients")).items).toMatchObject([
+    { email: "new@example.test", phone: "+5511987654321", allergies: ["penicillin", "latex"] },
+  ]);
+});
+
+test("a record that shares only the tax ID is shown as possibly another person", async ({
+  page,
+  account,
+}) => {
+  const taxId = "111.444.777-35";
+  await createPatient(account, { name: "José Dias", birthDate: "1941-05-02", sex: "male", taxId });
+  await signIn(page, account);
+  await goOffline(page);
+  await addPatient(page, "Zélia Dias", { "Tax ID": "11144477735" });
+  await reconnectAndOpenRefusedWork(page);
+
+  await pressButton(page, "Move to the existing record");
+
+  await expect(page.getByText("These may be two people")).toBeVisible();
+  await expect(page.getByText("Still to choose: Name, Birth date, Sex")).toBeVisible();
+});
+
+test("a note for a patient deleted elsewhere can be read, copied and moved", async ({
+  page,
+  context,
+  account,
+}) => {
+  const deletedPatient = await createPatient(account);
+  await createPatient(account, { name: "Bruno Costa" });
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await signIn(page, account);
+  await openPatient(page);
+  await goOffline(page);
+  await addNote(page, "Home visit");
+  await account.request("DELETE", `/patients/${deletedPatient.id}`, { pin: account.pin });
+  await reconnectAndOpenRefusedWork(page);
+  await expectAccessible(page);
+
+  await pressButton(page, "Copy");
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain("Home visit");
+  await pressButton(page, "Move to a patient");
+  await getPatientRow(page, "Bruno Costa").click();
+  await pressButton(page, "Move");
+
+  await expect(page.getByText("Everything is synced")).toBeVisible();
+  expect(await listHistorySummaries(account)).toEqual(["Home visit"]);
+});
+
+test("a note reopens as typed after leaving it and after a restart", async ({ page, account }) => {
+  await createPatient(account);
+  await signIn(page, account);
+  await openPatient(page);
+  await pressButton(page, "Add note");
+  await getNoteText(page).fill("Chest is");
+  await pressButton(page, "Back");
+  await pressButton(page, "Unfinished note, Chest is");
+  await getNoteText(page).press("End");
+  await getNoteText(page).pressSequentially(" clear");
+  await expectAccessible(page);
+
+  await restartApp(page, account.pin);
+  await openPatient(page);
+  await pressButton(page, "Add note");
+  await pressButton(page, "Save note");
+
+  await expect(
+    page.getByRole("button", { name: /^Visit, .+, \d\d:\d\d, Chest is clear/ }),
+  ).toBeVisible();
+  expect(await listHistorySummaries(account)).toEqual(["Chest is clear"]);
+});
+
+test("a draft saved online stays listed after the signal drops", async ({ page, account }) => {
+  await createPatient(account);
+  await signIn(page, account);
+  await startDocument(page, "Letter");
+  await typeLetterText(page, "Saved online");
+  await expect(page.getByText(/^(Draft )?saved$/i)).toBeVisible();
+
+  await disconnectApi(page);
+  await restartAppOffline(page);
+
+  await getRecentDocuments(page).click();
+  await expect(getLetterText(page)).toHaveValue("Saved online");
+});
+
+test("a route that answers 500 shows its error over the cached rows", async ({ page, account }) => {
+  await createNote(account, (await createPatient(account)).id, { text: "Sore throat" });
+  await signIn(page, account);
+  await openPatient(page);
+  await expect(page.getByText("Sore throat")).toBeVisible();
+  const json = { code: "internal", message: "Something went wrong." };
+  await page.route("**/history?*", (route) => route.fulfill({ status: 500, json }), { times: 1 });
+
+  await restartApp(page, account.pin);
+  await openPatient(page);
+
+  await expect(page.getByText("Could not update the history")).toBeVisible();
+  await expect(page.getByText("Sore throat")).toBeVisible();
+  await expect(page.getByText("You are offline")).toHaveCount(0);
+  await pressButton(page, "Retry");
+  await expect(page.getByText("Could not update the history")).toBeHidden();
+});
+
+test("an addendum corrected after a lost response says what was stored", async ({
+  page,
+  account,
+}) => {
+  await createNote(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+  await pressButton(page, /^Visit/);
+  await pressButton(page, "Add addendum");
+  await page.route("**/amendments", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
   });
-}
+  await page.getByRole("textbox", { name: "Addendum" }).fill("Takes 50 mg");
+  await pressButton(page, "Save addendum");
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await page.getByRole("textbox", { name: "Addendum" }).fill("Takes 5 mg");
+  await pressButton(page, "Save addendum");
+
+  await expect(page.getByText("Already saved as: “Takes 50 mg”")).toBeVisible();
+  await pressButton(page, "Add this text too");
+  await expect(page.getByRole("button", { name: "Add addendum" })).toBeVisible();
+  await expect(page.getByText("Takes 5 mg", { exact: true })).toBeVisible();
+});
 
 test("a second account on the phone sees and uploads nothing of the first", async ({
   page,

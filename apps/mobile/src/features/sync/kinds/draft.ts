@@ -136,9 +136,11 @@ export const draftKind: KindDefinition<"draft"> = {
       ...body,
       diagnosisConsent: false,
       patientSignature: null,
+      signedWordingHash: null,
       prescriptionItems: body.prescriptionItems.map((item) => ({
         ...item,
         relationToCurrent: null,
+        replacedCourseId: null,
       })),
     },
     replacesId: null,

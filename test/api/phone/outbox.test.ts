@@ -1,0 +1,350 @@
+import {
+  interceptNextWrite,
+  loseNextResponse,
+  setUpPhoneClient,
+  startSignedInPhone,
+  UNREACHABLE,
+  type SimulatedPhone,
+} from "../../support/simulatedPhone";
+import { randomUUID } from "node:crypto";
+import type { Page } from "@rubrica/clinical/common";
+import type { ClinicalDocument, DocumentListItem } from "@rubrica/clinical/documents";
+import type { HistoryPage } from "@rubrica/clinical/history";
+import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { selectUnfinishedNote } from "../../../apps/mobile/src/features/history/unfinishedNote";
+import { toUnsyncedPatient } from "../../../apps/mobile/src/features/patients/localPatients";
+import { closeDraft, updateDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
+import { canMoveEntry, moveEntry } from "../../../apps/mobile/src/features/sync/patientWork";
+import { savePatient } from "../../../apps/mobile/src/features/sync/saveRecords";
+import { retryEntry } from "../../../apps/mobile/src/features/sync/syncOutbox";
+import type { TestAccount } from "../../support/apiClient";
+import { createNote } from "../../support/historyRecords";
+import {
+  appendToDraft,
+  callEndpoint,
+  editPatient,
+  EDITOR_KEY,
+  listWaitingItems,
+  loadTimeline,
+  openEditor,
+  signTogether,
+  typeNote,
+  writeLetter,
+  writeNote,
+} from "../../support/phoneActions";
+import { createDraft, createPatient, issueDraft, LETTER_BODY } from "../../support/records";
+import { createAccount } from "../../support/testAccounts";
+import { setUpTestServer } from "../../support/testServer";
+
+const server = setUpTestServer();
+const httpClient = setUpPhoneClient(server);
+let account: TestAccount;
+let patient: Patient;
+let phone: SimulatedPhone;
+
+beforeEach(async () => {
+  account = await createAccount(server);
+  patient = await createPatient(account, { allergies: ["penicillin", "latex"] });
+  phone = await startSignedInPhone(httpClient, account);
+});
+afterEach(() => void vi.useRealTimers());
+
+async function listStoredSummaries(patientId = patient.id, type = "note") {
+  const { items } = await account.get<HistoryPage>(`/patients/${patientId}/history?type=${type}`);
+  return items.map(({ summary }) => summary);
+}
+
+async function listStoredDocuments() {
+  return (await account.get<Page<DocumentListItem>>("/documents")).items;
+}
+
+describe("notes written offline", () => {
+  const MINUTES = ["01", "02", "03", "04"];
+  const EXPECTED_NOTES = MINUTES.toReversed().map((minute) => ({
+    summary: `Note ${minute}`,
+    writtenAt: `2025-03-10T12:${minute}:00.000Z`,
+  }));
+
+  beforeEach(async () => {
+    await loadTimeline(phone, patient.id);
+    await phone.disconnect();
+    for (const minute of MINUTES) {
+      vi.setSystemTime(`2025-03-10T12:${minute}:00Z`);
+      await writeNote(phone, patient, `Note ${minute}`);
+    }
+    vi.useRealTimers();
+    await phone.restart();
+  });
+
+  test("keep their order and times across a restart", async () => {
+    expect(await loadTimeline(phone, patient.id)).toMatchObject(EXPECTED_NOTES);
+  });
+
+  test("keep them on the server, although the first upload fails", async () => {
+    const error = { status: 500, code: "internal", message: "Something went wrong." };
+    interceptNextWrite(phone, async () => ({ error }));
+    await phone.reconnect();
+    await phone.restart();
+    await phone.reconnect();
+
+    expect(listWaitingItems(phone)).toEqual([]);
+    expect(await loadTimeline(phone, patient.id)).toMatchObject(EXPECTED_NOTES);
+  });
+
+  test("are followed by a later one, although the clock was set back", async () => {
+    vi.setSystemTime("2025-03-10T11:00:00Z");
+    await writeNote(phone, patient, "Last");
+    vi.useRealTimers();
+
+    await phone.reconnect();
+
+    expect((await listStoredSummaries())[0]).toBe("Last");
+  });
+});
+
+describe("a note that was typed but not saved", () => {
+  beforeEach(() => typeNote(phone, patient, "Half a sen"));
+
+  function getUnfinishedText() {
+    return selectUnfinishedNote(phone.getState(), patient.id)?.content.note.text;
+  }
+
+  test("reopens after a restart", async () => {
+    await phone.restart();
+
+    expect(getUnfinishedText()).toBe("Half a sen");
+  });
+
+  test("reopens after the session ended", async () => {
+    await phone.endSession();
+    await phone.signIn(account);
+
+    expect(getUnfinishedText()).toBe("Half a sen");
+  });
+
+  test("is not uploaded", async () => {
+    await phone.reconnect();
+
+    expect(await loadTimeline(phone, patient.id)).toEqual([]);
+  });
+});
+
+test("a note whose id is stored with other text becomes a second note, and the phone says so", async () => {
+  const { id } = await createNote(account, patient.id, { text: "Took 50 mg" });
+
+  await writeNote(phone, patient, "Took 5 mg", id);
+
+  expect(await listStoredSummaries()).toEqual(["Took 5 mg", "Took 50 mg"]);
+  expect(listWaitingItems(phone)).toMatchObject([{ title: "A note was saved twice" }]);
+});
+
+describe("an allergy removed offline", () => {
+  beforeEach(async () => {
+    await phone.disconnect();
+    await editPatient(phone, patient, { allergies: ["latex"] });
+  });
+
+  test("stays removed when another phone changed only the phone number", async () => {
+    await account.patch(`/patients/${patient.id}`, { revision: 1, phone: "+5511987654321" });
+
+    await phone.reconnect();
+
+    expect(await account.get(`/patients/${patient.id}`)).toMatchObject({
+      allergies: ["latex"],
+      phone: "+5511987654321",
+    });
+    expect(listWaitingItems(phone)).toEqual([]);
+  });
+
+  test("is kept, with a lasting notice, when another phone recorded it again", async () => {
+    await account.patch(`/patients/${patient.id}`, { revision: 1, allergies: ["latex"] });
+    await account.patch(`/patients/${patient.id}`, { revision: 2, allergies: patient.allergies });
+
+    await phone.reconnect();
+    await phone.restart();
+
+    expect(await account.get(`/patients/${patient.id}`)).toMatchObject({
+      allergies: patient.allergies,
+    });
+    expect(listWaitingItems(phone)).toMatchObject([{ title: "Allergy kept: penicillin" }]);
+  });
+});
+
+test("a new patient who syncs while their form is open can still be saved", async () => {
+  await phone.disconnect();
+  const fields = patientFieldsSchema.parse({ ...patient, name: "Zélia Dias" });
+  await phone.dispatch(savePatient(randomUUID(), fields, null));
+  const formBase = toUnsyncedPatient(listWaitingItems(phone)[0]!.entry, account.id);
+  await phone.reconnect();
+
+  await editPatient(phone, formBase, { notes: "Asthma" });
+
+  expect(await account.get(`/patients/${formBase.id}`)).toMatchObject({ notes: "Asthma" });
+});
+
+describe("work for a patient who was deleted elsewhere", () => {
+  beforeEach(async () => {
+    await phone.disconnect();
+    await writeNote(phone, patient, "Home visit");
+    writeLetter(phone, patient, "Dear colleague");
+    await account.request("DELETE", `/patients/${patient.id}`, { pin: account.pin });
+    await phone.reconnect();
+  });
+
+  test("stays readable, with the reason", () => {
+    const entry = { rejection: { message: "This patient was not found." } };
+
+    expect(listWaitingItems(phone)).toMatchObject([
+      { entry, title: "Note: Visit, 10 Mar 2025", text: "Home visit" },
+      { entry, title: "Draft: Follow-up letter", text: "Follow-up letter\nDear colleague" },
+    ]);
+  });
+
+  test("syncs once it is moved to another patient", async () => {
+    const target = await createPatient(account, { name: "Bruno Costa" });
+
+    for (const { entry } of listWaitingItems(phone)) phone.dispatch(moveEntry(entry, target));
+    await phone.reconnect();
+
+    expect(await listStoredSummaries(target.id, "")).toEqual(["Dear colleague", "Home visit"]);
+  });
+});
+
+test("a draft that moves to another patient loses its signature and consent", async () => {
+  await openEditor(phone, writeLetter(phone, patient, "Dear colleague"));
+  const consents = { patientSignature: "M0 0 L9 9", diagnosisConsent: true };
+  phone.dispatch(updateDraft(EDITOR_KEY, ({ body }) => ({ body: { ...body, ...consents } })));
+  phone.dispatch(closeDraft(EDITOR_KEY));
+
+  phone.dispatch(moveEntry(listWaitingItems(phone)[0]!.entry, await createPatient(account)));
+
+  expect(listWaitingItems(phone)[0]!.entry.content.body).toMatchObject({
+    patientSignature: null,
+    diagnosisConsent: false,
+  });
+});
+
+test("a note whose response was lost cannot be moved, because the server may have it", async () => {
+  loseNextResponse(phone);
+  await writeNote(phone, patient, "Home visit");
+
+  expect(canMoveEntry(listWaitingItems(phone)[0]!.entry)).toBe(false);
+});
+
+describe("a draft", () => {
+  test("that was refused syncs on Retry, once the cause is gone", async () => {
+    await account.patch(`/patients/${patient.id}`, { revision: 1, archived: true });
+    const draftId = writeLetter(phone, patient, "Dear colleague");
+    await phone.reconnect();
+    await account.patch(`/patients/${patient.id}`, { revision: 2, archived: false });
+
+    await phone.dispatch(retryEntry(draftId));
+
+    expect(await listStoredDocuments()).toMatchObject([{ id: draftId }]);
+  });
+
+  test("written offline is dated on the day of writing", async () => {
+    vi.setSystemTime("2025-03-10T23:30:00-03:00");
+    writeLetter(phone, patient, "Dear colleague");
+    vi.useRealTimers();
+
+    await phone.reconnect();
+
+    expect(await listStoredDocuments()).toMatchObject([{ date: "2025-03-10" }]);
+  });
+
+  test("edited on two phones leaves a copy that is marked with its time", async () => {
+    const draft = await createDraft(account, patient.id, { type: "other", bodyText: "Start" });
+    await appendToDraft(phone, draft.id, " here");
+    const { writtenAt } = listWaitingItems(phone)[0]!.entry;
+    await account.patch(`/documents/${draft.id}`, { revision: 1, bodyText: "Start there" });
+
+    await phone.reconnect();
+
+    const rows = (await listStoredDocuments()).map((row) => [row.summary, row.conflictCopyAt]);
+    expect(rows).toEqual([
+      ["Start here", writtenAt],
+      ["Start there", undefined],
+    ]);
+  });
+
+  test("loses the mark of a copy when it is issued", async () => {
+    const body = { ...LETTER_BODY, conflictCopyAt: "2025-03-10T12:00:00.000Z" };
+    const copy = await createDraft(account, patient.id, body);
+
+    expect(copy.conflictCopyAt).toBe(body.conflictCopyAt);
+    expect(await issueDraft(account, copy.id)).not.toHaveProperty("conflictCopyAt");
+  });
+
+  test("leaves no copy when another phone issued the edit whose response was lost", async () => {
+    const draft = await createDraft(account, patient.id);
+    await appendToDraft(phone, draft.id, " Thank you.");
+    loseNextResponse(phone);
+    await phone.reconnect();
+    await issueDraft(account, draft.id);
+
+    await phone.reconnect();
+
+    expect(await listStoredDocuments()).toMatchObject([{ id: draft.id, status: "issued" }]);
+    expect(listWaitingItems(phone)).toEqual([]);
+  });
+});
+
+describe("the PDFs of documents signed together", () => {
+  let documents: ClinicalDocument[];
+
+  beforeEach(async () => {
+    const drafts = [await createDraft(account, patient.id), await createDraft(account, patient.id)];
+    documents = await signTogether(phone, account, drafts);
+  });
+
+  async function countStoredPdfs() {
+    const storedDocuments = await Promise.all(
+      documents.map(({ id }) => account.get<ClinicalDocument>(`/documents/${id}`)),
+    );
+    return storedDocuments.filter(({ pdfUrl }) => pdfUrl).length;
+  }
+
+  test("upload after a failed attempt and a restart", async () => {
+    interceptNextWrite(phone, async () => UNREACHABLE);
+    await phone.reconnect();
+    expect(await countStoredPdfs()).toBe(0);
+
+    await phone.restart();
+    await phone.reconnect();
+
+    expect(await countStoredPdfs()).toBe(2);
+  });
+
+  test.each([429, 503])("wait for the Retry-After of a %i", async (status) => {
+    const error = { status, code: "busy", message: "Rubrica is busy.", retryAfterSeconds: 600 };
+    interceptNextWrite(phone, async () => ({ error }));
+    await phone.reconnect();
+
+    vi.setSystemTime(Date.now() + 300_000);
+    await phone.reconnect();
+    expect(await countStoredPdfs()).toBe(1);
+
+    vi.setSystemTime(Date.now() + 301_000);
+    await phone.reconnect();
+    expect(await countStoredPdfs()).toBe(2);
+  });
+
+  test("leave the outbox when their document is cancelled", async () => {
+    await callEndpoint(phone, "cancelDocument", { id: documents[0]!.id, reason: "Wrong patient" });
+
+    await phone.reconnect();
+
+    expect(listWaitingItems(phone)).toEqual([]);
+  });
+
+  test("do not delay a note while their upload hangs", async () => {
+    await new Promise<void>((resolve) => {
+      interceptNextWrite(phone, () => new Promise(() => resolve()));
+      void phone.reconnect();
+    });
+
+    expect(await writeNote(phone, patient, "Home visit")).toBe("synced");
+  });
+});

@@ -1,0 +1,236 @@
+import {
+  setUpPhoneClient,
+  startPhone,
+  UNREACHABLE,
+  type PhoneDisk,
+  type SimulatedPhone,
+} from "../../support/simulatedPhone";
+import { prescriptionItemSchema } from "@rubrica/clinical/documents";
+import { beforeEach, describe, expect, test } from "vitest";
+import { readCachedResponse } from "../../../apps/mobile/src/api/cachedResponses";
+import { recoverText } from "../../../apps/mobile/src/features/sync/recoverText";
+import { removeUnreadableRecord } from "../../../apps/mobile/src/store/outboxSlice";
+import {
+  openEncryptedStorage,
+  type EncryptedStorage,
+} from "../../../apps/mobile/src/store/persistence/encryptedStorage";
+// Written by the app's store at the commit that the file names, against that commit's server.
+import firstReleaseStorage from "../../fixtures/firstRelease/phoneStorage.json";
+import { appendToDraft, callEndpoint, listWaitingItems } from "../../support/phoneActions";
+import { currentProcess } from "../../support/phoneStorage";
+import { createPatient } from "../../support/records";
+import { listStoredTexts } from "../../support/storedTexts";
+import { createAccount } from "../../support/testAccounts";
+import { setUpTestServer } from "../../support/testServer";
+
+const { professionalId } = JSON.parse(firstReleaseStorage.secrets["rubrica.session"]);
+
+const server = setUpTestServer();
+const httpClient = setUpPhoneClient(server);
+let disk: PhoneDisk;
+
+beforeEach(() => {
+  disk = {
+    items: new Map(Object.entries(firstReleaseStorage.items)),
+    secrets: new Map(Object.entries(firstReleaseStorage.secrets)),
+  };
+});
+
+function startOfflinePhone(): Promise<SimulatedPhone> {
+  return startPhone(async () => UNREACHABLE, disk);
+}
+
+function accessStorage<Result>(work: (storage: EncryptedStorage) => Promise<Result>) {
+  const secretStore = { getSecret: async (name: string) => disk.secrets.get(name) };
+  return currentProcess.run({ items: disk.items, isAlive: true }, async () =>
+    work(await openEncryptedStorage(secretStore, professionalId)),
+  );
+}
+
+function listEntries(phone: SimulatedPhone, kind: string) {
+  return listWaitingItems(phone)
+    .map(({ entry }) => entry)
+    .filter((entry) => entry.kind === kind);
+}
+
+function findEntry(phone: SimulatedPhone, text: string) {
+  return listWaitingItems(phone).find((item) => `${item.title} ${item.text}`.includes(text))!.entry;
+}
+
+describe("storage that the first release wrote", () => {
+  let phone: SimulatedPhone;
+
+  beforeEach(async () => {
+    phone = await startOfflinePhone();
+  });
+
+  test("restores the session and the preferences", () => {
+    expect(phone.getState()).toMatchObject({
+      session: { status: "signedIn", professional: { name: "Marta Lima" } },
+      preferences: { lastChannels: ["email"], biometrics: "declined" },
+    });
+  });
+
+  test("opens every entry of the outbox", () => {
+    expect(listWaitingItems(phone)).toHaveLength(9);
+    expect(phone.getState().outbox.unreadableRecords).toEqual([]);
+  });
+
+  test("is migrated once, so that a restart changes no entry", async () => {
+    const items = listWaitingItems(phone);
+
+    await phone.restart();
+
+    expect(listWaitingItems(phone)).toEqual(items);
+  });
+
+  test("orders its notes by date", () => {
+    const texts = listEntries(phone, "note").map(({ content }) => content.note.text);
+
+    expect(texts).toEqual(["First visit", "Second visit", "Não enxágue 🙂"]);
+  });
+
+  test("keeps a prescription as typed, with defaults for the newer fields", () => {
+    expect(findEntry(phone, "Prednisone").content.body.prescriptionItems).toEqual([
+      {
+        ...prescriptionItemSchema.parse({}),
+        drugName: "Prednisone ",
+        strength: "20 mg",
+        durationDays: 5,
+      },
+    ]);
+  });
+
+  test.each([
+    [
+      "Sent once, then edited",
+      { baseRevision: 1, isDirty: true, unconfirmedContent: { body: { bodyText: "Sent once" } } },
+    ],
+    [
+      "Refused for its title",
+      { rejection: { code: "invalid" }, content: { body: { title: "T".repeat(201) } } },
+    ],
+    ["Discarded letter", { isDiscarded: true, baseRevision: 1 }],
+    ["Name: Zélia Dias", { baseRevision: null, content: { needsDuplicateCheck: true } }],
+    [
+      "Name: Ana Teste",
+      {
+        baseRevision: 2,
+        baseContent: { allergies: ["penicillin", "latex", "sulfa"] },
+        content: { allergies: ["penicillin", "sulfa"] },
+      },
+    ],
+  ])("keeps the upload state of the entry with %j", (text, expectedState) => {
+    expect(findEntry(phone, text)).toMatchObject(expectedState);
+  });
+
+  test("serves every cached response whole", async () => {
+    const index = await accessStorage((storage) => storage.readRecord("cacheIndex"));
+    const cache = phone.dispatch((_dispatch, _getState, { persistence }) =>
+      persistence.getResponseCache()!,
+    );
+    const routeEntries = index.filter(([key]) => key.startsWith("/"));
+
+    expect(routeEntries).toHaveLength(14);
+    for (const [key, { recordName }] of routeEntries) {
+      const [url, params] = key.split(" ");
+      const response = await phone.dispatch(() =>
+        readCachedResponse(cache, { url, params: JSON.parse(params) }),
+      );
+      expect(response?.data, key).toMatchObject(
+        await accessStorage((storage) => storage.readRecord(recordName)),
+      );
+    }
+  });
+
+  test("keeps the recently opened patients", async () => {
+    expect((await callEndpoint(phone, "listRecentPatients")).data).toMatchObject([
+      { name: "Ana Teste" },
+    ]);
+  });
+});
+
+test("the first release's unsynced work uploads to this release's server", async () => {
+  const account = await createAccount(server, { id: professionalId });
+  disk.secrets.set("rubrica.session", JSON.stringify({ token: account.token, professionalId }));
+  const phone = await startPhone(httpClient, disk);
+  await createPatient(account, {
+    id: findEntry(phone, "Name: Ana Teste").id,
+    allergies: ["latex"],
+  });
+
+  await phone.reconnect();
+
+  expect(await listStoredTexts(account)).toEqual(
+    expect.arrayContaining(
+      ["Ana Teste,", "Sent once, then edited", "First visit", "Second visit", "Não enxágue 🙂"].map(
+        (text) => expect.objectContaining({ text }),
+      ),
+    ),
+  );
+  expect(listWaitingItems(phone)).toMatchObject([
+    { text: expect.stringContaining("Refused for its title") },
+  ]);
+});
+
+describe("an entry that cannot be read", () => {
+  const DAMAGED_KEY = `rubrica/v1/${professionalId}/outbox/damaged`;
+  const UNKNOWN_ENTRY = { formatVersion: 3, kind: "condition", content: { name: "Asthma" } };
+
+  beforeEach(async () => {
+    disk.items.set(DAMAGED_KEY, "bm90IGEgY2lwaGVydGV4dA==");
+    await accessStorage((storage) =>
+      storage.writeRecord("outbox/unknown", JSON.stringify(UNKNOWN_ENTRY)),
+    );
+  });
+
+  test("is reported, and the others open", async () => {
+    const phone = await startOfflinePhone();
+
+    expect(phone.getState().outbox.unreadableRecords).toEqual([
+      { name: "outbox/damaged", value: undefined },
+      { name: "outbox/unknown", value: UNKNOWN_ENTRY },
+    ]);
+    expect(listWaitingItems(phone)).toHaveLength(9);
+  });
+
+  test("still gives its text", () => {
+    expect(recoverText(UNKNOWN_ENTRY)).toBe("condition\nAsthma");
+  });
+
+  test("is kept through a restart and a sign-out", async () => {
+    const phone = await startOfflinePhone();
+
+    await phone.restart();
+    await phone.endSession();
+
+    expect(disk.items.has(DAMAGED_KEY)).toBe(true);
+    expect(await accessStorage((storage) => storage.readRecord("outbox/unknown"))).toEqual(
+      UNKNOWN_ENTRY,
+    );
+  });
+
+  test("is not overwritten by a new edit of the same draft", async () => {
+    const phone = await startOfflinePhone();
+    const { id } = findEntry(phone, "Sent once, then edited");
+    await phone.dispatch((_dispatch, _getState, { persistence }) => persistence.flushWrites());
+    await accessStorage((storage) => storage.writeRecord(`outbox/${id}`, '"Earlier edit"'));
+    await phone.restart();
+
+    await appendToDraft(phone, id, "New edit");
+    await phone.restart();
+
+    expect(phone.getState().outbox.unreadableRecords.map(({ value }) => value)).toContain(
+      "Earlier edit",
+    );
+  });
+
+  test("is deleted when the user discards it", async () => {
+    const phone = await startOfflinePhone();
+
+    phone.dispatch(removeUnreadableRecord("outbox/damaged"));
+    await phone.restart();
+
+    expect(disk.items.has(DAMAGED_KEY)).toBe(false);
+  });
+});

@@ -1,0 +1,137 @@
+// What the app's screens do and show, for a simulated phone.
+import { randomUUID } from "node:crypto";
+import { createEmptyBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import type { HistoryEntry } from "@rubrica/clinical/history";
+import { patientFieldsSchema, type Patient, type PatientFields } from "@rubrica/clinical/patients";
+import { baseApi } from "../../apps/mobile/src/api/baseApi";
+import "../../apps/mobile/src/features/documents/api";
+import "../../apps/mobile/src/features/history/api";
+import {
+  closeDraft,
+  openDraft,
+  selectOpenDraft,
+  startDraft,
+  updateDraft,
+} from "../../apps/mobile/src/features/sync/draftThunks";
+import { getKindDefinition } from "../../apps/mobile/src/features/sync/kinds";
+import { mergeDatedRows } from "../../apps/mobile/src/features/sync/mergeRows";
+import {
+  listRowChanges,
+  selectClosedEntries,
+  selectWritesSince,
+} from "../../apps/mobile/src/features/sync/rowChanges";
+import { holdNote, saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
+import { closeEditor } from "../../apps/mobile/src/store/outboxSlice";
+import type { TestAccount } from "./apiClient";
+import type { SimulatedPhone } from "./simulatedPhone";
+
+export const EDITOR_KEY = "editor";
+
+type NamedPatient = Pick<Patient, "id" | "name">;
+
+function buildNoteValues({ id, name }: NamedPatient, text: string, noteId: string) {
+  const note = { id: noteId, category: "visit" as const, date: "2025-03-10", text, teeth: [] };
+  return { patientId: id, patientName: name, note };
+}
+
+/** Types a note and leaves the form without saving. */
+export function typeNote(phone: SimulatedPhone, patient: NamedPatient, text: string): void {
+  phone.dispatch(holdNote(buildNoteValues(patient, text, randomUUID()), "note form"));
+  phone.dispatch(closeEditor("note form"));
+}
+
+export function writeNote(
+  phone: SimulatedPhone,
+  patient: NamedPatient,
+  text: string,
+  noteId: string = randomUUID(),
+) {
+  return phone.dispatch(saveNote(buildNoteValues(patient, text, noteId)));
+}
+
+export function editPatient(phone: SimulatedPhone, base: Patient, changes: Partial<PatientFields>) {
+  return phone.dispatch(
+    savePatient(base.id, patientFieldsSchema.parse({ ...base, ...changes }), base),
+  );
+}
+
+/** Appends `text` to the open draft. */
+export function typeDraftText(phone: SimulatedPhone, text: string): void {
+  phone.dispatch(
+    updateDraft(EDITOR_KEY, ({ body }) => ({ body: { ...body, bodyText: body.bodyText + text } })),
+  );
+}
+
+/** Returns the new draft's id. */
+export function writeLetter(phone: SimulatedPhone, patient: NamedPatient, text: string): string {
+  phone.dispatch(
+    startDraft(EDITOR_KEY, {
+      body: { ...createEmptyBody("other"), title: "Follow-up letter" },
+      patientId: patient.id,
+      patientName: patient.name,
+      templateId: null,
+      protocolId: null,
+      replacesId: null,
+    }),
+  );
+  typeDraftText(phone, text);
+  const { id } = selectOpenDraft(phone.getState(), EDITOR_KEY)!;
+  phone.dispatch(closeDraft(EDITOR_KEY));
+  return id;
+}
+
+export function openEditor(phone: SimulatedPhone, draftId: string): Promise<void> {
+  return phone.dispatch(openDraft(EDITOR_KEY, draftId, new AbortController().signal));
+}
+
+export async function appendToDraft(phone: SimulatedPhone, draftId: string, text: string) {
+  await openEditor(phone, draftId);
+  typeDraftText(phone, text);
+  phone.dispatch(closeDraft(EDITOR_KEY));
+}
+
+/** Runs one of the app's queries or mutations. Resolves to RTK Query's result. */
+export function callEndpoint(
+  phone: SimulatedPhone,
+  endpointName: string,
+  argument?: unknown,
+  { subscribe = false } = {},
+) {
+  const options = { subscribe, forceRefetch: true };
+  return phone.dispatch(baseApi.endpoints[endpointName].initiate(argument, options));
+}
+
+export async function signTogether(
+  phone: SimulatedPhone,
+  { pin }: TestAccount,
+  drafts: ClinicalDocument[],
+): Promise<ClinicalDocument[]> {
+  const ids = drafts.map(({ id }) => id);
+  const { previews } = await callEndpoint(phone, "loadPreviews", ids).unwrap();
+  const documents = ids.map((id, index) => ({ id, fingerprint: previews[index].fingerprint }));
+  return (await callEndpoint(phone, "issueBatch", { documents, pin }).unwrap()).documents;
+}
+
+/** The first page of a patient's timeline, as the phone shows it. */
+export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
+  const { items, loadedAt } = (await callEndpoint(phone, "listHistory", { patientId })).data
+    .pages[0];
+  const state = phone.getState();
+  const changes = listRowChanges(
+    selectWritesSince(state, loadedAt),
+    selectClosedEntries(state),
+    state.session.professional!.utcOffsetMinutes,
+  );
+  return mergeDatedRows<HistoryEntry>(
+    items,
+    changes.filter((change) => change.patientId === patientId),
+  );
+}
+
+/** The title and text of each entry in the outbox, oldest first. */
+export function listWaitingItems(phone: SimulatedPhone) {
+  return selectClosedEntries(phone.getState()).map((entry) => ({
+    entry,
+    ...getKindDefinition(entry.kind).describeEntry(entry),
+  }));
+}
