@@ -315,6 +315,22 @@ test("a route that answers 500 shows its error over the cached rows", async ({ p
   await expect(page.getByText("Could not update the history")).toBeHidden();
 });
 
+test("the editor says when its medicines are cached after a 500", async ({ page, account }) => {
+  await createPatient(account);
+  await signIn(page, account);
+  await Promise.all([page.waitForResponse("**/medications"), openPatient(page)]);
+  await page.route("**/medications", (route) =>
+    route.fulfill({ status: 500, body: "Proxy error" }),
+  );
+
+  await pressButton(page, "New document");
+  await chooseDocumentType(page, "Letter");
+
+  await expect(
+    page.getByText("Could not update the medicines").filter({ visible: true }),
+  ).toBeVisible();
+});
+
 test("an addendum corrected after a lost response says what was stored", async ({
   page,
   account,

@@ -28,7 +28,7 @@ export function DocumentRow({ document }: Props): ReactElement {
   return (
     <ListRow
       title={patientName}
-      subtitle={joinParts([getCopyLabel(document), label])}
+      subtitle={joinParts([getCopyLabel(document), label], "\n")}
       detail={summary}
       leading={!isNarrow && <Avatar name={patientName} />}
       trailing={

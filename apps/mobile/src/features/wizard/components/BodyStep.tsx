@@ -16,6 +16,7 @@ import { BodyForm } from "./BodyForm";
 import { DraftMenu } from "./DraftMenu";
 import { PatientHeader } from "./PatientHeader";
 import { ReplacementNotice } from "./ReplacementNotice";
+import { StaleRecordNotices } from "./StaleRecordNotices";
 
 type Props = {
   draft: WizardDraft;
@@ -71,6 +72,7 @@ export const BodyStep = memo(function BodyStep({
       }
     >
       <View ref={formRef} collapsable={false} style={styles.form}>
+        <StaleRecordNotices patientId={context.patient.id} />
         <ArchivedPatientNotice patient={context.patient} />
         {original && (
           <ReplacementNotice
