@@ -1,9 +1,12 @@
 import type { ErrorBody } from "@rubrica/clinical/common";
+import { documentKindSchema } from "@rubrica/clinical/generalDocuments";
 import type { Protocol } from "@rubrica/clinical/protocols";
-import type { Template } from "@rubrica/clinical/templates";
+import { addEmptyFields, type Template } from "@rubrica/clinical/templates";
 import { beforeAll, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
+import { createCompleteContent } from "../support/generalDocuments";
 import { createProtocol, createTemplate } from "../support/templateRecords";
+import { parseBody } from "../support/templateReviews";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -54,6 +57,20 @@ describe("a PATCH", () => {
     });
     expect([bodyText, fields]).toEqual(["", { specialty: "Cardiology" }]);
   });
+
+  test.each(documentKindSchema.options)(
+    "from the app replaces every field of the kind %s",
+    async (kind) => {
+      const template = await createTemplate(account, {
+        body: { ...createCompleteContent(kind), title: "Theirs" },
+      });
+      const { fields } = await patchBody(
+        template,
+        addEmptyFields(parseBody({ kind, title: "Mine" })),
+      );
+      expect(fields).toEqual({});
+    },
+  );
 
   test("drops the old kind's fields with a change of kind", async () => {
     const template = await createTemplate(account, { body: REFERRAL_BODY });

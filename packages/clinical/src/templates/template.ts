@@ -7,6 +7,7 @@ import {
   validateWithSchema,
   type DocumentBody,
 } from "../documents";
+import { isTemplateField, listKindFields, type FieldValues } from "../generalDocuments";
 import { listBodyValues } from "./bodyValues";
 import type { ComparedValue } from "./differences";
 
@@ -63,6 +64,15 @@ export function validateTemplateContent(body: DocumentBody): FieldErrors {
 /** Errors are keyed by `name`, by `body`, or by a path inside `body`. */
 export function validateTemplate({ name, body }: TemplateFields): FieldErrors {
   return validateWithSchema(namedBodySchema, { ...body, name }, validateTemplateContent);
+}
+
+/** Spells out the empty fields, so that an update replaces the whole stored body. */
+export function addEmptyFields(body: DocumentBody): DocumentBody {
+  if (body.type !== "other") return body;
+  const fields: FieldValues = {};
+  for (const { key, type } of listKindFields(body.kind).filter(isTemplateField))
+    fields[key] = ["multiChoice", "sections", "planRows"].includes(type) ? [] : "";
+  return { ...body, fields: { ...fields, ...body.fields } };
 }
 
 export function listTemplateValues({ name, body }: TemplateFields): ComparedValue[] {

@@ -256,6 +256,15 @@ test("a later start is shown as the delay that replaces its date", () => {
   ]);
 });
 
+test("a duration that its field rejected blocks the reviewed template", () => {
+  const review = reviewBody(
+    { prescriptionItems: [{ drugName: "Amoxicillin", rejectedDaysText: "7-10" }] },
+    "prescription",
+  );
+  const errors = validateTemplateContent(applyReviewAnswers(review, answerReview(review)));
+  expect(Object.keys(errors)).toEqual(["prescriptionItems.0.rejectedDaysText"]);
+});
+
 test("a plan's teeth are listed as left out", () => {
   const rows = [{ teeth: "36", procedure: "Crown", fee: "900" }];
   expect(reviewBody({ kind: "dental-plan", fields: { rows } }).omittedValues).toMatchObject([

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import {
+  addEmptyFields,
   getBodyTypeLabel,
   listTemplateValues,
   type Template,
@@ -89,7 +90,9 @@ export function TemplateForm({
       errorScrolling={errorScrolling}
       isDirty={form.isDirty}
       revealErrors={form.revealErrors}
-      onSave={(conflict) => saveTemplate({ name, body, type: body.type }, conflict)}
+      onSave={(conflict) =>
+        saveTemplate({ name, body: addEmptyFields(body), type: body.type }, conflict)
+      }
       deletion={
         version
           ? { message: describeDeletion(version.id), sendRequest: () => deleteTemplate(version.id) }
