@@ -1,9 +1,14 @@
 import { chromium, type Browser } from "@playwright/test";
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
+import { pdfSourceSchema } from "@rubrica/clinical/printouts";
 import type { FastifyPluginAsync } from "fastify";
 import { z } from "zod";
+import { printWithFooters } from "../apps/mobile/src/services/printWithFooters";
 import { ApiError } from "../apps/server/src/http/errors";
 import { findChromium } from "./chromium";
+
+/** A PDF source prints as on a phone, and `html` alone as from a browser's print dialog. */
+const bodySchema = z.union([pdfSourceSchema, pdfSourceSchema.pick({ html: true })]);
 
 async function launchChromium(): Promise<Browser> {
   try {
@@ -35,13 +40,17 @@ async function printHtml(browser: Browser, html: string): Promise<Buffer> {
 export const pdfRoute: FastifyPluginAsync = async (app) => {
   let pendingBrowser: Promise<Browser> | undefined;
 
-  app.post<{ Body: { html: string } }>(
+  app.post<{ Body: z.infer<typeof bodySchema> }>(
     "/dev/pdf",
-    { bodyLimit: MAX_FILE_BYTES, schema: { hide: true, body: z.object({ html: z.string() }) } },
-    async (request, reply) => {
+    { bodyLimit: MAX_FILE_BYTES, schema: { hide: true, body: bodySchema } },
+    async ({ body }, reply) => {
       pendingBrowser ??= launchChromium();
-      const pdf = await printHtml(await pendingBrowser, request.body.html);
-      return reply.type("application/pdf").send(pdf);
+      const browser = await pendingBrowser;
+      const pdf =
+        "footerText" in body
+          ? await printWithFooters(body, (html) => printHtml(browser, html))
+          : await printHtml(browser, body.html);
+      return reply.type("application/pdf").send(Buffer.from(pdf));
     },
   );
 

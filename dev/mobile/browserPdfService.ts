@@ -11,11 +11,11 @@ async function fetchBlob(url: string, request: RequestInit): Promise<Blob> {
   return response.blob();
 }
 
-function printToBlob({ html }: PdfSource): Promise<Blob> {
+function printToBlob(source: PdfSource): Promise<Blob> {
   return fetchBlob(`${API_URL}/dev/pdf`, {
     method: "POST",
     headers: { "content-type": "application/json" },
-    body: JSON.stringify({ html }),
+    body: JSON.stringify(source),
   });
 }
 

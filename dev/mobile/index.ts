@@ -2,7 +2,6 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createApp } from "../../apps/mobile/App";
 import type { DeviceServices } from "../../apps/mobile/src/services/deviceServices";
-import { expoServices } from "../../apps/mobile/src/services/expoServices";
 import { API_URL } from "./apiUrl";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserDeviceLock } from "./browserDeviceLock";
@@ -14,11 +13,18 @@ const browserServices: DeviceServices = {
   secretStore: browserSecretStore,
   deviceLock: browserDeviceLock,
   pdf: browserPdfService,
+  deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   push: null,
   DateTimeInput: BrowserDateTimeInput,
 };
 
-const services = Platform.OS === "web" ? browserServices : expoServices;
+/** Not imported, because pdf-lib's browser build throws as Metro loads it. */
+function loadExpoServices(): DeviceServices {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("../../apps/mobile/src/services/expoServices").expoServices;
+}
+
+const services = Platform.OS === "web" ? browserServices : loadExpoServices();
 
 registerRootComponent(
   createApp({ ...services, push: createPollingPushService(services.secretStore) }, API_URL),

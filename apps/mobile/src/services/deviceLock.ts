@@ -8,6 +8,7 @@ type SigningSecretResult =
 export type DeviceLock = {
   /** True when biometrics are enrolled, allowed for this app and strong enough to guard a secret. */
   hasBiometrics(): boolean;
+  /** True when the phone cannot tell, so that an error never opens the app. */
   hasScreenLock(): Promise<boolean>;
   /** Shows the phone's own prompt: biometrics, with its passcode as the fallback. */
   confirmDeviceOwner(promptMessage: string): Promise<boolean>;
@@ -34,13 +35,13 @@ export const expoDeviceLock: DeviceLock = {
   hasBiometrics: () => SecureStore.canUseBiometricAuthentication(),
 
   async hasScreenLock() {
-    const securityLevel = await LocalAuthentication.getEnrolledLevelAsync();
+    const securityLevel = await LocalAuthentication.getEnrolledLevelAsync().catch(() => null);
     return securityLevel !== LocalAuthentication.SecurityLevel.NONE;
   },
 
   async confirmDeviceOwner(promptMessage) {
-    const { success } = await LocalAuthentication.authenticateAsync({ promptMessage });
-    return success;
+    const result = await LocalAuthentication.authenticateAsync({ promptMessage }).catch(() => null);
+    return result?.success ?? false;
   },
 
   async saveSigningSecret(signingSecret) {

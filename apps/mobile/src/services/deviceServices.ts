@@ -16,6 +16,8 @@ export type DeviceServices = {
   secretStore: SecretStore;
   deviceLock: DeviceLock;
   pdf: PdfService;
+  /** Deletes the copy that the photo picker made. */
+  deletePickedFile(uri: string): void;
   push: PushService | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 };

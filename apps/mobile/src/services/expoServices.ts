@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { NativeDateTimeInput } from "../components/NativeDateTimeInput";
 import { expoDeviceLock } from "./deviceLock";
 import type { DeviceServices } from "./deviceServices";
@@ -8,6 +9,7 @@ export const expoServices: DeviceServices = {
   secretStore: expoSecretStore,
   deviceLock: expoDeviceLock,
   pdf: expoPdfService,
+  deletePickedFile: (uri) => new File(uri).delete(),
   push: null,
   DateTimeInput: NativeDateTimeInput,
 };

@@ -1,7 +1,8 @@
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { printToFile } from "./printToFile";
+import { printHtml } from "./printHtml";
+import { printWithFooters } from "./printWithFooters";
 
 type Download = { url: string; token: string; fileName: string; mimeType: string };
 
@@ -13,8 +14,8 @@ export type PdfService = {
   deleteLocalFiles(): Promise<void>;
 };
 
-/** expo-print writes to this subdirectory of the cache on both platforms. */
-const PRINT_DIRECTORY_NAME = "Print";
+/** Where expo-print and expo-image-picker write. A crash can leave a file there. */
+const LIBRARY_DIRECTORY_NAMES = ["Print", "ImagePicker"];
 /** A receiving app may read a file after the share sheet closes, so these stay until sign-out. */
 const SHARE_DIRECTORY_NAME = "Shared";
 
@@ -28,27 +29,31 @@ function prepareSharedFile(fileName: string): File {
 
 export const expoPdfService: PdfService = {
   async createPdf(source) {
-    const file = await printToFile(source);
-    const content = await file.arrayBuffer();
-    file.delete();
-    return content;
+    return new Uint8Array(await printWithFooters(source, printHtml)).buffer;
   },
 
   async sharePdf(source) {
-    const printedFile = await printToFile(source);
-    const sharedFile = prepareSharedFile(source.fileName);
-    await printedFile.move(sharedFile);
-    await shareAsync(sharedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+    const content = await printWithFooters(source, printHtml);
+    const file = prepareSharedFile(source.fileName);
+    file.create();
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
   async shareDownload({ url, token, fileName, mimeType }) {
-    const headers = { Authorization: `Bearer ${token}` };
-    const file = await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers });
+    const file = prepareSharedFile(fileName);
+    // On Android a task waits 60 s for the next byte, where `downloadFileAsync` waits 10 s.
+    const task = File.createDownloadTask(url, file, {
+      headers: { Authorization: `Bearer ${token}` },
+      // An iOS background session waits for a connection instead of failing.
+      sessionType: "foreground",
+    });
+    await task.downloadAsync();
     await shareAsync(file.uri, { mimeType });
   },
 
   async deleteLocalFiles() {
-    for (const name of [PRINT_DIRECTORY_NAME, SHARE_DIRECTORY_NAME]) {
+    for (const name of [...LIBRARY_DIRECTORY_NAMES, SHARE_DIRECTORY_NAME]) {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }

@@ -1,6 +1,7 @@
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import { toByteArray } from "base64-js";
 import * as ImagePicker from "expo-image-picker";
+import type { DeviceServices } from "../../services/deviceServices";
 
 type PickedImage =
   | { status: "picked"; content: ArrayBuffer }
@@ -19,10 +20,12 @@ async function readAsset(asset: ImagePicker.ImagePickerAsset): Promise<ArrayBuff
   return response.arrayBuffer();
 }
 
-export async function pickImage(): Promise<PickedImage> {
-  const permission = await ImagePicker.requestMediaLibraryPermissionsAsync();
-  if (!permission.granted) return { status: "denied" };
+function isAccessDenial(error: unknown): boolean {
+  return error instanceof Error && "code" in error && String(error.code).includes("PERMISSION");
+}
 
+/** The system picker needs no library access, so none is requested. */
+export async function pickImage({ deletePickedFile }: DeviceServices): Promise<PickedImage> {
   try {
     const { assets } = await ImagePicker.launchImageLibraryAsync({
       mediaTypes: "images",
@@ -31,11 +34,11 @@ export async function pickImage(): Promise<PickedImage> {
     });
     const asset = assets?.[0];
     if (!asset) return { status: "cancelled" };
-    const content = await readAsset(asset);
+    const content = await readAsset(asset).finally(() => deletePickedFile(asset.uri));
     return content.byteLength > MAX_FILE_BYTES
       ? { status: "tooLarge" }
       : { status: "picked", content };
-  } catch {
-    return { status: "unreadable" };
+  } catch (error) {
+    return { status: isAccessDenial(error) ? "denied" : "unreadable" };
   }
 }

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { fromByteArray } from "base64-js";
+import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { buildProfessional } from "../../../../../../test/native/testStore";
@@ -11,19 +12,18 @@ jest.mock("expo-image-picker", () => ({
 }));
 
 const imagePicker = jest.mocked(ImagePicker);
+const pickedCopy = new File(Paths.cache, "photo");
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
 const ORIGINAL_FILE_BYTES = Uint8Array.of(1, 2, 3, 4);
 
 /** Picks a photo of `mimeType` and returns the bodies that the app uploaded. */
-async function pickLogo(mimeType: string, isAccessGranted = true) {
-  imagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
-    granted: isAccessGranted,
-  } as ImagePicker.MediaLibraryPermissionResponse);
+async function pickLogo(mimeType: string) {
+  pickedCopy.create({ overwrite: true });
   imagePicker.launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
     assets: [
       {
-        uri: "file:///cache/photo",
+        uri: pickedCopy.uri,
         width: 1,
         height: 1,
         mimeType,
@@ -54,6 +54,32 @@ test("a PNG is uploaded as its file, which keeps transparency", async () => {
 });
 
 test("with photo access denied, nothing is uploaded and the field says why", async () => {
-  expect(await pickLogo("image/png", false)).toEqual([]);
+  imagePicker.launchImageLibraryAsync.mockRejectedValueOnce(
+    Object.assign(new Error("User rejected permissions"), {
+      code: "ERR_USER_REJECTED_PERMISSIONS",
+    }),
+  );
+  expect(await pickLogo("image/png")).toEqual([]);
   expect(screen.getByText(/no access to your photos/)).toBeTruthy();
+});
+
+test("the picker opens for images without asking for library access", async () => {
+  await pickLogo("image/png");
+  expect(imagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+  expect(imagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mediaTypes: "images" }),
+  );
+});
+
+test("the picker's copy is deleted", async () => {
+  await pickLogo("image/png");
+  expect(pickedCopy.exists).toBe(false);
+});
+
+test("a photo that the picker cannot read is reported", async () => {
+  imagePicker.launchImageLibraryAsync.mockRejectedValueOnce(
+    new Error("Failed to read picked image"),
+  );
+  await pickLogo("image/png");
+  expect(screen.getByText(/could not be read/)).toBeTruthy();
 });

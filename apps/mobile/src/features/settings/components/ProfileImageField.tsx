@@ -9,6 +9,7 @@ import { IconButton } from "../../../components/IconButton";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Row } from "../../../components/Row";
 import { showToast } from "../../../components/Toast";
+import { useDeviceServices } from "../../../services/deviceServices";
 import { colors, radii, sizes } from "../../../theme";
 import { StoredImage } from "../../images/components/StoredImage";
 import { pickImage } from "../../images/pickImage";
@@ -26,6 +27,7 @@ type Props = { kind: ProfileImageKind; label: string; hint: string; url: string 
 
 /** Saves each change at once. */
 export function ProfileImageField({ kind, label, hint, url }: Props): ReactElement {
+  const services = useDeviceServices();
   const [replaceProfileImage] = useReplaceProfileImageMutation();
   const [pickerMessage, setPickerMessage] = useState<string>();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -36,7 +38,7 @@ export function ProfileImageField({ kind, label, hint, url }: Props): ReactEleme
 
   async function chooseImage(): Promise<void> {
     setPickerMessage(undefined);
-    const image = await pickImage();
+    const image = await pickImage(services);
     if (image.status === "picked") await upload.runTask(image.content);
     else setPickerMessage(PICKER_MESSAGES[image.status]);
   }
