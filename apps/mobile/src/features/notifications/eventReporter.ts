@@ -24,7 +24,16 @@ function formatEvent({ type, channel, patientName }: DeliveryEvent): string {
   }
 }
 
-export function createEventReporter(onNewEvents: () => void): EventReporter {
+type Callbacks = {
+  onNewEvents(): void;
+  /** When false, only problems are shown. */
+  areNotificationsEnabled(): boolean;
+};
+
+export function createEventReporter({
+  onNewEvents,
+  areNotificationsEnabled,
+}: Callbacks): EventReporter {
   const seenIds = new Set<string>();
   let hasPolled = false;
   let lastProblemTime = -Infinity;
@@ -33,7 +42,7 @@ export function createEventReporter(onNewEvents: () => void): EventReporter {
     if (event.type === "failed" || event.type === "locked") {
       lastProblemTime = Date.now();
       showToast(formatEvent(event), "error");
-    } else if (Date.now() - lastProblemTime > PROBLEM_PRIORITY_MS) {
+    } else if (areNotificationsEnabled() && Date.now() - lastProblemTime > PROBLEM_PRIORITY_MS) {
       showToast(formatEvent(event));
     }
   }

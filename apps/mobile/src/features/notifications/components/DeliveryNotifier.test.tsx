@@ -7,6 +7,7 @@ import type { HttpRequest } from "../../../api/httpClient";
 import { SheetsHiddenContext } from "../../../components/Sheet";
 import { showToast } from "../../../components/Toast";
 import type { PushService } from "../../../services/pushService";
+import { createEventReporter } from "../eventReporter";
 import { DeliveryNotifier } from "./DeliveryNotifier";
 
 jest.mock("../../../components/Toast", () => ({ showToast: jest.fn() }));
@@ -80,15 +81,33 @@ test("an event that arrives by push and then by polling shows one toast", async 
   expect(showToast).toHaveBeenCalledTimes(1);
 });
 
+test.each([{ hasPushService: false }, { isPermissionGranted: false }])(
+  "toasts still arrive with %j",
+  async (options) => {
+    const { events } = await renderNotifier(options);
+    events.push(buildEvent("delivered"));
+    await advanceSeconds(21);
+    expect(showToast).toHaveBeenCalledWith("E-mail to Ana Teste delivered");
+  },
+);
+
 test.each([
-  { hasPushService: false },
-  { isPermissionGranted: false },
-  { notificationsEnabled: false },
-])("toasts still arrive with %j", async (options) => {
-  const { events } = await renderNotifier(options);
-  events.push(buildEvent("delivered"));
+  ["delivered", 0],
+  ["viewed", 0],
+  ["failed", 1],
+  ["locked", 1],
+] as const)("with notifications off, a %s event shows %i toasts", async (type, expectedCount) => {
+  const { events } = await renderNotifier({ notificationsEnabled: false });
+  events.push(buildEvent(type));
   await advanceSeconds(21);
-  expect(showToast).toHaveBeenCalledWith("E-mail to Ana Teste delivered");
+  expect(showToast).toHaveBeenCalledTimes(expectedCount);
+});
+
+test("with notifications off, an event still refreshes the statuses", () => {
+  const onNewEvents = jest.fn();
+  const reporter = createEventReporter({ onNewEvents, areNotificationsEnabled: () => false });
+  reporter.reportEvent(buildEvent("viewed"));
+  expect(onNewEvents).toHaveBeenCalled();
 });
 
 test("a success does not replace a failure's toast", async () => {

@@ -1,6 +1,8 @@
 import { use, useEffect, useState } from "react";
+import { useStore } from "react-redux";
 import { baseApi } from "../../../api/baseApi";
 import { SheetsHiddenContext } from "../../../components/Sheet";
+import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useIsOffline } from "../../../store/hooks";
 import { useGetDeliveryActivityQuery } from "../../delivery/api";
 import { createEventReporter } from "../eventReporter";
@@ -11,12 +13,17 @@ const POLLING_INTERVALS_MS = { whileQueued: 1000, withoutPush: 20_000, withPush:
 /** Shows a toast and refreshes the statuses on screen when a delivery changes. */
 export function DeliveryNotifier(): null {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const push = usePushRegistration();
   const isOffline = useIsOffline();
-  // A toast names a patient and would draw above the lock screen.
+  // A locked app shows no toast, so its events wait for the unlock.
   const isPaused = use(SheetsHiddenContext) || isOffline;
   const [reporter] = useState(() =>
-    createEventReporter(() => dispatch(baseApi.util.invalidateTags(["Documents", "History"]))),
+    createEventReporter({
+      onNewEvents: () => dispatch(baseApi.util.invalidateTags(["Documents", "History"])),
+      areNotificationsEnabled: () =>
+        store.getState().session.professional?.notificationsEnabled ?? false,
+    }),
   );
 
   // Both subscriptions share one request, which RTK Query repeats at the shorter interval.
