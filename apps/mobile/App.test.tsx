@@ -46,11 +46,11 @@ beforeEach(async () => {
   // The app's store is private, so its cache timers cannot be cleared after the test.
   jest.useFakeTimers();
   jest.mocked(createHttpClient).mockReturnValue(servePatientListOnly);
-  // Stores a session. Without a PIN or biometrics, the app restores it and opens on Home.
+  // Stores a session. Without a PIN or a screen lock, the app restores it and opens on Home.
   const { services } = await createTestStore({
     professional: buildProfessional({ hasPin: false }),
   });
-  const deviceLock = { ...services.deviceLock, hasBiometrics: () => false };
+  const deviceLock = { ...services.deviceLock, hasScreenLock: async () => false };
   const App = createApp({ ...services, deviceLock }, "http://127.0.0.1");
   await renderAsync(<App />);
 

@@ -55,6 +55,9 @@ const SCREEN_PATHS: Record<string, RegExp[]> = {
   "Time zone": [...TO_SETTINGS, /^Time zone/],
   "Change PIN": [...TO_SETTINGS, /^Change PIN/],
   "Forgot PIN": [...TO_SETTINGS, /^Change PIN/, /^Forgot PIN/],
+  "Change password": [...TO_SETTINGS, /^Change password/],
+  "Change e-mail": [...TO_SETTINGS, /^Change e-mail/],
+  "Signed-in phones": [...TO_SETTINGS, /^Signed-in phones/],
   "Data deletion": [...TO_SETTINGS, /^Request data deletion/],
 };
 

@@ -22,6 +22,17 @@ test("a saved profile shows in Settings", async ({ page, account }) => {
   expect(await account.get("/me")).toMatchObject({ phone: "+5511987654321" });
 });
 
+test("saving the profile keeps a change made on another phone", async ({ page, account }) => {
+  await openSetting(page, "Profile");
+  await page.getByRole("textbox", { name: "Specialty" }).fill("");
+  await account.patch("/me", { councilNumber: "777777" });
+
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Profile saved.")).toBeVisible();
+  expect(await account.get("/me")).toMatchObject({ councilNumber: "777777", specialty: null });
+});
+
 test("the time zone is found by city", async ({ page }) => {
   await openSetting(page, "Time zone");
   await page.getByRole("textbox", { name: "Search by city" }).fill("Cuiabá");

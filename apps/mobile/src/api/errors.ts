@@ -20,6 +20,10 @@ export function isSignedOutError(error: unknown): boolean {
   return isApiError(error) && error.status === 401;
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return isApiError(error) && error.status === 404;
+}
+
 /** True when the API refused the request itself, so that repeating it unchanged will not help. */
 export function isRefusal(error: unknown): error is ApiError {
   return (

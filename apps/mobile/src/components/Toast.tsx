@@ -11,7 +11,27 @@ type ToastType = "success" | "error";
 
 const VISIBILITY_MS: Record<ToastType, number> = { success: 2500, error: 6000 };
 
+/** Set while toasts are paused. */
+let pause: { lastErrorMessage: string | null } | null = null;
+
+/** Hides the visible toast. Later ones are neither shown nor announced until `resumeToasts`. */
+export function pauseToasts(): void {
+  pause ??= { lastErrorMessage: null };
+  Toast.hide();
+}
+
+/** Returns the last error message that the pause withheld. */
+export function resumeToasts(): string | null {
+  const message = pause?.lastErrorMessage ?? null;
+  pause = null;
+  return message;
+}
+
 export function showToast(message: string, type: ToastType = "success"): void {
+  if (pause) {
+    if (type === "error") pause.lastErrorMessage = message;
+    return;
+  }
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }

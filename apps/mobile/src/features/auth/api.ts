@@ -6,6 +6,7 @@ import type {
   SignInResult,
   SignUpRequest,
 } from "@rubrica/clinical/accounts";
+import { modelName } from "expo-device";
 import { baseApi } from "../../api/baseApi";
 import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
 
@@ -21,7 +22,7 @@ const authApi = baseApi.injectEndpoints({
       query: ({ idempotencyKey, ...body }) => ({
         url: "/auth/verify",
         method: "POST",
-        body,
+        body: { ...body, deviceName: modelName },
         idempotencyKey,
       }),
     }),
@@ -35,7 +36,7 @@ const authApi = baseApi.injectEndpoints({
       query: ({ idempotencyKey, ...body }) => ({
         url: "/auth/password-reset",
         method: "POST",
-        body,
+        body: { ...body, deviceName: modelName },
         idempotencyKey,
       }),
     }),

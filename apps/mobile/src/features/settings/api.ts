@@ -1,6 +1,17 @@
-import type { Professional, ProfileChanges, ProfileImageKind } from "@rubrica/clinical/accounts";
+import type {
+  Challenge,
+  ChallengeAnswer,
+  EmailChange,
+  PasswordChange,
+  Professional,
+  ProfileChanges,
+  ProfileImageKind,
+  SessionSummary,
+} from "@rubrica/clinical/accounts";
+import type { Page } from "@rubrica/clinical/common";
 import type { Dispatch } from "@reduxjs/toolkit";
-import { baseApi } from "../../api/baseApi";
+import { baseApi, cursorPagination } from "../../api/baseApi";
+import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
 import { setProfessional } from "../../store/sessionSlice";
 
 async function storeReturnedProfile(
@@ -33,11 +44,48 @@ const settingsApi = baseApi.injectEndpoints({
           : { url: `/me/${kind}`, method: "DELETE" },
       onQueryStarted: storeReturnedProfile,
     }),
+    changePassword: build.mutation<void, PasswordChange>({
+      query: (body) => ({ url: "/me/password", method: "PUT", body }),
+      invalidatesTags: ["Profile"],
+    }),
+    startEmailChange: build.mutation<Challenge, EmailChange>({
+      query: (body) => ({ url: "/me/email-change", method: "POST", body }),
+    }),
+    confirmEmailChange: build.mutation<Professional, WithIdempotencyKey<ChallengeAnswer>>({
+      query: ({ idempotencyKey, ...body }) => ({
+        url: "/me/email-confirmation",
+        method: "POST",
+        body,
+        idempotencyKey,
+      }),
+      onQueryStarted: storeReturnedProfile,
+    }),
+    listSessions: build.infiniteQuery<Page<SessionSummary>, void, string>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ pageParam }) => ({
+        url: "/me/sessions",
+        params: { cursor: pageParam || undefined },
+        skipOfflineCache: true,
+      }),
+      providesTags: ["Profile"],
+    }),
+    revokeSession: build.mutation<void, string>({
+      query: (id) => ({ url: `/me/sessions/${id}`, method: "DELETE" }),
+      invalidatesTags: ["Profile"],
+    }),
     listTimeZones: build.query<{ timeZones: string[] }, void>({
       query: () => ({ url: "/time-zones", skipOfflineCache: true }),
     }),
   }),
 });
 
-export const { useUpdateProfileMutation, useReplaceProfileImageMutation, useListTimeZonesQuery } =
-  settingsApi;
+export const {
+  useUpdateProfileMutation,
+  useReplaceProfileImageMutation,
+  useChangePasswordMutation,
+  useStartEmailChangeMutation,
+  useConfirmEmailChangeMutation,
+  useListSessionsInfiniteQuery,
+  useRevokeSessionMutation,
+  useListTimeZonesQuery,
+} = settingsApi;

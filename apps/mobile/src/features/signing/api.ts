@@ -33,7 +33,7 @@ const signingApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { createSigningSecret } = signingApi.endpoints;
+export const { createSigningSecret, unlockWithPin } = signingApi.endpoints;
 
 export const {
   useSetPinMutation,

@@ -1,10 +1,13 @@
+import { ChangeEmailScreen } from "../../screens/settings/ChangeEmailScreen";
+import { ChangePasswordScreen } from "../../screens/settings/ChangePasswordScreen";
+import { ConfirmEmailScreen } from "../../screens/settings/ConfirmEmailScreen";
 import { DataDeletionScreen } from "../../screens/settings/DataDeletionScreen";
 import { LetterheadScreen } from "../../screens/settings/LetterheadScreen";
 import { PinRecoveryScreen } from "../../screens/settings/PinRecoveryScreen";
-import { PinResetScreen } from "../../screens/settings/PinResetScreen";
 import { PinScreen } from "../../screens/settings/PinScreen";
 import { ProfileScreen } from "../../screens/settings/ProfileScreen";
 import { SettingsScreen } from "../../screens/settings/SettingsScreen";
+import { SignedInPhonesScreen } from "../../screens/settings/SignedInPhonesScreen";
 import { TimeZoneScreen } from "../../screens/settings/TimeZoneScreen";
 import { Stack } from "../stack";
 
@@ -16,7 +19,10 @@ export const accountScreens = (
     <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
     <Stack.Screen name="Pin" component={PinScreen} />
     <Stack.Screen name="PinRecovery" component={PinRecoveryScreen} />
-    <Stack.Screen name="PinReset" component={PinResetScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
     <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
   </Stack.Group>
 );

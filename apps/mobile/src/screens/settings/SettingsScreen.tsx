@@ -53,8 +53,29 @@ export function SettingsScreen({ navigation }: MainScreenProps<"Settings">): Rea
           onPress={() => navigation.navigate("Pin")}
         />
         <BiometricsRow />
+        <ListRow
+          flat
+          title="Change password"
+          subtitle="Ends your other sign-ins"
+          leading={<IconTile icon="lock-closed-outline" tone="warning" />}
+          onPress={() => navigation.navigate("ChangePassword")}
+        />
+        <ListRow
+          flat
+          title="Signed-in phones"
+          subtitle="Where your account is open"
+          leading={<IconTile icon="phone-portrait-outline" tone="neutral" />}
+          onPress={() => navigation.navigate("SignedInPhones")}
+        />
       </RowGroup>
       <RowGroup title="Account">
+        <ListRow
+          flat
+          title="Change e-mail"
+          subtitle="For sign-in and codes"
+          leading={<IconTile icon="mail-outline" />}
+          onPress={() => navigation.navigate("ChangeEmail")}
+        />
         <NotificationsRow />
         <ListRow
           flat

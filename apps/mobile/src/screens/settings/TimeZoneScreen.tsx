@@ -1,4 +1,3 @@
-import { foldText } from "@rubrica/clinical/common";
 import { FlashList } from "@shopify/flash-list";
 import { useCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
@@ -13,14 +12,19 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
 import { useContentPadding } from "../../components/useContentPadding";
 import { useListTimeZonesQuery, useUpdateProfileMutation } from "../../features/settings/api";
-import { formatTimeZone } from "../../features/settings/timeZoneNames";
+import {
+  formatTimeZone,
+  getCurrentZoneName,
+  searchTimeZones,
+  type TimeZoneMatch,
+} from "../../features/settings/timeZoneNames";
 import { useProfessional } from "../../store/hooks";
 import { spacing } from "../../theme";
 import type { MainScreenProps } from "../../types/navigation";
 import { useRetryableTask } from "../../utils/useRetryableTask";
 
 export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): ReactElement {
-  const currentTimeZone = useProfessional().timeZone;
+  const currentTimeZone = getCurrentZoneName(useProfessional().timeZone);
   const deviceTimeZone = useCalendars()[0].timeZone;
   const contentPadding = useContentPadding();
   const [searchText, setSearchText] = useState("");
@@ -32,19 +36,23 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
   });
 
   const timeZones = query.currentData
-    ? new Set([currentTimeZone, deviceTimeZone ?? currentTimeZone, ...query.currentData.timeZones])
+    ? [currentTimeZone, deviceTimeZone ?? currentTimeZone, ...query.currentData.timeZones]
     : [];
-  const matchingTimeZones = [...timeZones].filter((timeZone) =>
-    foldText(`${formatTimeZone(timeZone)} ${timeZone}`).includes(foldText(searchText)),
-  );
 
-  function renderTimeZone({ item: timeZone }: { item: string }): ReactElement {
+  function describeMatch({ timeZone, otherCity }: TimeZoneMatch): string | undefined {
+    if (otherCity) return `Includes ${otherCity}`;
+    const isDeviceZone = deviceTimeZone && timeZone === getCurrentZoneName(deviceTimeZone);
+    return isDeviceZone ? "This phone's time zone" : undefined;
+  }
+
+  function renderTimeZone({ item }: { item: TimeZoneMatch }): ReactElement {
+    const { timeZone } = item;
     const isCurrent = timeZone === currentTimeZone;
     return (
       <ListRow
         flat
         title={formatTimeZone(timeZone)}
-        subtitle={timeZone === deviceTimeZone ? "This phone's time zone" : undefined}
+        subtitle={describeMatch(item)}
         trailing={isCurrent && <Icon name="checkmark-circle" color="primary" />}
         trailingLabel={isCurrent ? "selected" : undefined}
         onPress={() => void save.runTask(timeZone)}
@@ -62,8 +70,8 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
         <RequestErrorCard error={save.error} onRetry={save.retryTask} />
       </View>
       <FlashList
-        data={matchingTimeZones}
-        keyExtractor={(timeZone) => timeZone}
+        data={searchTimeZones(timeZones, searchText)}
+        keyExtractor={({ timeZone }) => timeZone}
         renderItem={renderTimeZone}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -22,6 +22,9 @@ export type AccountRoutes = {
   Letterhead: undefined;
   Pin: undefined;
   PinRecovery: undefined;
-  PinReset: { challengeId: string };
+  ChangePassword: undefined;
+  ChangeEmail: undefined;
+  ConfirmEmail: ChallengeParams;
+  SignedInPhones: undefined;
   DataDeletion: undefined;
 };

@@ -1,23 +1,22 @@
 import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { showToast } from "../../../components/Toast";
 import { useResendEmailCodeMutation } from "../api";
 
 type Props = { challengeId: string; onSent: () => void };
 
 export function NewCodeButton({ challengeId, onSent }: Props): ReactElement {
-  const [resendEmailCode, { isLoading, error }] = useResendEmailCodeMutation();
+  const [resendEmailCode, { isLoading, isSuccess, error }] = useResendEmailCodeMutation();
 
   async function sendNewCode(): Promise<void> {
     const result = await resendEmailCode({ challengeId });
-    if (result.error) return;
-    showToast("A new code is on its way.");
-    onSent();
+    if (!result.error) onSent();
   }
 
   return (
     <>
+      {isSuccess && <AlertCard tone="success" title="A new code is on its way." />}
       <RequestErrorCard error={error} onRetry={sendNewCode} />
       <Button variant="link" label="Send a new code" isLoading={isLoading} onPress={sendNewCode} />
     </>

@@ -1,10 +1,22 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import * as LocalAuthentication from "expo-local-authentication";
+import { usePreventScreenCapture } from "expo-screen-capture";
 import * as SecureStore from "expo-secure-store";
-import { AppState, Text, type AppStateStatus } from "react-native";
+import {
+  AccessibilityInfo,
+  AppState,
+  Platform,
+  StyleSheet,
+  Text,
+  type AppStateStatus,
+} from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional, type TestStoreOptions } from "../../../../../../test/native/testStore";
-import { setOffline } from "../../../store/connectivitySlice";
+import {
+  buildProfessional,
+  UNREACHABLE,
+  type TestStoreOptions,
+} from "../../../../../../test/native/testStore";
+import { showToast } from "../../../components/Toast";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import { AppLockGate } from "./AppLockGate";
 
@@ -13,6 +25,7 @@ jest.mock("expo-local-authentication", () => ({
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
 }));
+jest.mock("expo-screen-capture", () => ({ usePreventScreenCapture: jest.fn() }));
 jest.mock("expo-secure-store", () => ({
   canUseBiometricAuthentication: jest.fn(),
   getItemAsync: jest.fn(),
@@ -24,7 +37,14 @@ const secureStore = jest.mocked(SecureStore);
 const localAuthentication = jest.mocked(LocalAuthentication);
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = "active";
+  localAuthentication.getEnrolledLevelAsync.mockResolvedValue(
+    LocalAuthentication.SecurityLevel.SECRET,
+  );
   secureStore.canUseBiometricAuthentication.mockReturnValue(true);
   jest.spyOn(AppState, "addEventListener").mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);
@@ -78,14 +98,107 @@ test.each([
   expect(isContentVisible()).toBe(expected);
 });
 
-test("with no PIN and no biometrics the app does not lock", async () => {
-  secureStore.canUseBiometricAuthentication.mockReturnValue(false);
-  await renderGate({ professional: buildProfessional({ hasPin: false }) });
+describe("with no PIN and no usable biometrics", () => {
+  async function lockGate() {
+    secureStore.canUseBiometricAuthentication.mockReturnValue(false);
+    await renderGate({ professional: buildProfessional({ hasPin: false }) });
+    await returnFromBackground(5);
+  }
+
+  test("a phone with a screen lock locks the app", async () => {
+    await lockGate();
+
+    expect(isContentVisible()).toBe(false);
+  });
+
+  test("a phone with no screen lock opens the app", async () => {
+    localAuthentication.getEnrolledLevelAsync.mockResolvedValue(
+      LocalAuthentication.SecurityLevel.NONE,
+    );
+
+    await lockGate();
+
+    expect(isContentVisible()).toBe(true);
+  });
+
+  test("a failed screen lock check locks the app", async () => {
+    localAuthentication.getEnrolledLevelAsync.mockRejectedValue(new Error("No activity"));
+
+    await lockGate();
+
+    expect(isContentVisible()).toBe(false);
+  });
+
+  test("a failed passcode prompt keeps the app locked", async () => {
+    localAuthentication.authenticateAsync.mockRejectedValueOnce(new Error("No activity"));
+    await lockGate();
+
+    await fireEventAsync.press(screen.getByLabelText("Unlock"));
+
+    expect(localAuthentication.authenticateAsync).toHaveBeenCalledWith({
+      promptMessage: "Unlock Rubrica",
+    });
+    expect(isContentVisible()).toBe(false);
+  });
+});
+
+test("locked content stays in the layout and takes no touch", async () => {
+  await renderGate();
 
   await returnFromBackground(5);
 
-  expect(isContentVisible()).toBe(true);
+  let wrapper = screen.getByText("Ana Teste", { includeHiddenElements: true });
+  while (!wrapper.props["aria-hidden"]) wrapper = wrapper.parent!;
+  const { display, pointerEvents } = StyleSheet.flatten(wrapper.props.style);
+  expect({ display, pointerEvents }).toEqual({ display: undefined, pointerEvents: "none" });
 });
+
+test("the app switcher does not show the content", async () => {
+  await renderGate();
+
+  AppState.currentState = "inactive";
+  await act(async () => appStateListeners.forEach((listener) => listener("inactive")));
+
+  if (Platform.OS === "android") expect(usePreventScreenCapture).toHaveBeenCalled();
+  else expect(screen.getByRole("img", { name: "Rubrica" })).toBeOnTheScreen();
+});
+
+describe("a toast raised while locked", () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+
+  beforeEach(async () => {
+    await renderGate();
+    await returnFromBackground(5);
+    showToast("The draft was copied", "error");
+  });
+
+  test("is withheld", () => {
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  test("shows after the unlock", async () => {
+    await enterPin();
+
+    expect(announce).toHaveBeenCalledWith("The draft was copied");
+  });
+});
+
+test.each([
+  { network: "hangs", httpClient: () => new Promise<never>(() => {}), expected: true },
+  { network: "answers", httpClient: async () => ({ data: {} }), expected: false },
+])(
+  "when the network $network, the phone's own unlock is offered within 3 s: $expected",
+  async ({ httpClient, expected }) => {
+    jest.useFakeTimers();
+    await renderGate({ httpClient });
+    await returnFromBackground(5);
+
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    await act(() => jest.advanceTimersByTimeAsync(2900));
+
+    expect(screen.queryByLabelText("Unlock") !== null).toBe(expected);
+  },
+);
 
 test("enrolment stores the signing secret behind biometrics", async () => {
   await renderGate();
@@ -150,14 +263,10 @@ test("changed fingerprints keep the app locked and offer enrolment again", async
 test.each([true, false])(
   "offline, the phone's passcode unlocks when it passes: %s",
   async (success) => {
-    localAuthentication.getEnrolledLevelAsync.mockResolvedValueOnce(
-      LocalAuthentication.SecurityLevel.SECRET,
-    );
     localAuthentication.authenticateAsync.mockResolvedValueOnce(
       success ? { success } : { success, error: "user_cancel" },
     );
-    const store = await renderGate();
-    await act(async () => store.dispatch(setOffline(true)));
+    await renderGate({ httpClient: async () => UNREACHABLE });
     await returnFromBackground(5);
 
     await fireEventAsync.press(screen.getByLabelText("Unlock"));

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SheetsHiddenContext } from "../../../components/Sheet";
+import { pauseToasts, resumeToasts, showToast } from "../../../components/Toast";
 import { useAppLock } from "../hooks/useAppLock";
+import { AppSwitcherCover } from "./AppSwitcherCover";
 import { LockScreen } from "./LockScreen";
 
 type Props = { children: ReactNode };
@@ -9,17 +11,38 @@ type Props = { children: ReactNode };
 /** Keeps `children` mounted while locked, so that open forms and the sync keep their state. */
 export function AppLockGate({ children }: Props): ReactElement {
   const { isLocked, unlockApp } = useAppLock();
+
+  useLayoutEffect(() => {
+    if (!isLocked) return;
+    pauseToasts();
+    // A sign-out from the lock screen drops the withheld message, which may name a patient.
+    return () => void resumeToasts();
+  }, [isLocked]);
+
+  function handleUnlock(): void {
+    unlockApp();
+    const withheldError = resumeToasts();
+    if (withheldError) showToast(withheldError, "error");
+  }
+
   return (
     <>
-      <View style={[styles.content, isLocked && styles.hidden]}>
+      {/* Never flattened, so that locking does not move the native stack to another parent. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.content, isLocked && styles.covered]}
+      >
         <SheetsHiddenContext value={isLocked}>{children}</SheetsHiddenContext>
       </View>
-      {isLocked && <LockScreen onUnlock={unlockApp} />}
+      {isLocked && <LockScreen onUnlock={handleUnlock} />}
+      <AppSwitcherCover />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: "none" },
+  // With `display: "none"`, iOS unmounts the native views and the stack reports a pop.
+  covered: { opacity: 0, pointerEvents: "none", visibility: "hidden" },
 });

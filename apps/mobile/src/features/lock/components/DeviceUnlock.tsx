@@ -6,10 +6,19 @@ import { Card } from "../../../components/Card";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { useIsOffline } from "../../../store/hooks";
 
-type Props = { promptMessage: string; onUnlock: () => void };
+type Props = {
+  promptMessage: string;
+  onUnlock: () => void;
+  /** Shown beside the PIN pad, which may still work. */
+  isAlternative?: boolean;
+};
 
 /** Unlocks with the phone's own biometrics or passcode, when no PIN can be checked. */
-export function DeviceUnlock({ promptMessage, onUnlock }: Props): ReactElement | null {
+export function DeviceUnlock({
+  promptMessage,
+  onUnlock,
+  isAlternative,
+}: Props): ReactElement | null {
   const { deviceLock } = useDeviceServices();
   const isOffline = useIsOffline();
   const [hasScreenLock, setHasScreenLock] = useState<boolean | null>(null);
@@ -23,6 +32,17 @@ export function DeviceUnlock({ promptMessage, onUnlock }: Props): ReactElement |
   }
 
   if (hasScreenLock === null) return null;
+  if (isAlternative) {
+    return hasScreenLock ? (
+      <AlertCard
+        tone="warning"
+        title="Rubrica is slow to answer"
+        message="This phone's own lock works too."
+      >
+        <Button compact icon="lock-open-outline" label="Unlock" onPress={unlockWithDevice} />
+      </AlertCard>
+    ) : null;
+  }
   if (!hasScreenLock) {
     return (
       <AlertCard

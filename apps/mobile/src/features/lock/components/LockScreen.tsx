@@ -1,57 +1,26 @@
-import type { SigningCredential } from "@rubrica/clinical/accounts";
-import { useEffect, useState, type ReactElement } from "react";
-import { BackHandler, Platform } from "react-native";
-import { Button } from "../../../components/Button";
-import { useIsOffline, useProfessional } from "../../../store/hooks";
-import { SignOutSheet } from "../../auth/components/SignOutSheet";
-import { useUnlockWithPinMutation } from "../../signing/api";
-import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
-import { DeviceUnlock } from "./DeviceUnlock";
-import { LockLayout } from "./LockLayout";
-
-const PROMPT_MESSAGE = "Unlock Rubrica";
+import { useState, type ReactElement } from "react";
+import { BackHandler } from "react-native";
+import { Overlay } from "../../../components/Overlay";
+import { PinRecovery } from "../../signing/components/PinRecovery";
+import { UnlockPrompt } from "./UnlockPrompt";
 
 type Props = { onUnlock: () => void };
 
 export function LockScreen({ onUnlock }: Props): ReactElement {
-  const professional = useProfessional();
-  const isOffline = useIsOffline();
-  const [unlockWithPin] = useUnlockWithPinMutation();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
-  const canCheckPin = professional.hasPin && !isOffline;
+  const [isRecoveringPin, setIsRecoveringPin] = useState(false);
 
-  // Android's back button would otherwise pop the hidden screens.
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-
-  // Reading the signing secret already required biometrics, so only a PIN goes to the server.
-  async function unlockWithCredential({ pin }: SigningCredential): Promise<void> {
-    if (pin) await unlockWithPin(pin).unwrap();
-    onUnlock();
+  function handleBack(): void {
+    if (isRecoveringPin) setIsRecoveringPin(false);
+    else BackHandler.exitApp();
   }
 
   return (
-    <LockLayout
-      title={canCheckPin ? "Enter your PIN" : "Rubrica is locked"}
-      professionalName={professional.name}
-    >
-      {canCheckPin ? (
-        <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
+    <Overlay label="Lock screen" onRequestClose={handleBack}>
+      {isRecoveringPin ? (
+        <PinRecovery onSaved={onUnlock} onCancel={handleBack} />
       ) : (
-        <DeviceUnlock promptMessage={PROMPT_MESSAGE} onUnlock={onUnlock} />
+        <UnlockPrompt onUnlock={onUnlock} onForgotPin={() => setIsRecoveringPin(true)} />
       )}
-      <Button
-        variant="link"
-        label={canCheckPin ? "Forgot PIN? Sign in again" : "Sign out"}
-        onPress={() => setIsSignOutOpen(true)}
-      />
-      {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
-    </LockLayout>
+    </Overlay>
   );
 }

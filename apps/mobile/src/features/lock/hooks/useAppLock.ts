@@ -10,8 +10,7 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   const { deviceLock } = useDeviceServices();
   const { hasPin } = useProfessional();
   const wasRestored = useAppSelector((state) => state.session.wasRestored);
-  const canLock = hasPin || deviceLock.hasBiometrics();
-  const [isLocked, setIsLocked] = useState(wasRestored && canLock);
+  const [isLocked, setIsLocked] = useState(wasRestored);
   const backgroundStartMs = useRef<number | null>(null);
 
   useEffect(() => {
@@ -22,13 +21,21 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
       const elapsedMs = Date.now() - backgroundStartMs.current;
       backgroundStartMs.current = null;
       // A negative duration means that the phone's clock was set back.
-      if (canLock && (elapsedMs >= BACKGROUND_TIMEOUT_MS || elapsedMs < 0)) {
+      if (elapsedMs >= BACKGROUND_TIMEOUT_MS || elapsedMs < 0) {
         Keyboard.dismiss();
         setIsLocked(true);
       }
     });
     return () => subscription.remove();
-  }, [canLock]);
+  }, []);
+
+  // With neither a PIN nor a screen lock, there is nothing to ask for.
+  useEffect(() => {
+    if (!isLocked || hasPin) return;
+    void deviceLock.hasScreenLock().then((hasScreenLock) => {
+      if (!hasScreenLock) setIsLocked(false);
+    });
+  }, [deviceLock, hasPin, isLocked]);
 
   return { isLocked, unlockApp: () => setIsLocked(false) };
 }

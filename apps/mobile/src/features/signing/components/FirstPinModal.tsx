@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { passwordConfirmationSchema, type SigningCredential } from "@rubrica/clinical/accounts";
-import { use, type ReactElement } from "react";
+import { passwordConfirmationSchema } from "@rubrica/clinical/accounts";
+import { use, useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { Modal } from "react-native";
+import { Modal, Platform } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Screen } from "../../../components/Screen";
@@ -17,27 +17,43 @@ import { NewPinFields, newPinSchema } from "./NewPinFields";
 const TITLE = "Set your signing PIN";
 const formSchema = newPinSchema.safeExtend(passwordConfirmationSchema.shape);
 
-type Props = { onSign: (credential: SigningCredential) => Promise<void>; onClose: () => void };
+// An iOS modal is a view controller. Its screen must not be replaced until it has closed.
+const CLOSES_ASYNCHRONOUSLY = Platform.OS === "ios";
 
-/** Sets the first PIN and signs with it. The screen that holds the draft stays mounted beneath. */
-export function FirstPinModal({ onSign, onClose }: Props): ReactElement {
+type Props = {
+  /** Called once the modal has closed. */
+  onPinSaved: (pin: string) => void;
+  onClose: () => void;
+};
+
+/** Sets the first PIN. The screen that holds the draft stays mounted beneath. */
+export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
   const isHidden = use(SheetsHiddenContext);
   const [setPin] = useSetPinMutation();
+  const [savedPin, setSavedPin] = useState<string | null>(null);
+  const [isAwaitingDismissal, setIsAwaitingDismissal] = useState(CLOSES_ASYNCHRONOUSLY);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { pin: "", repeatedPin: "", password: "" },
   });
   const submission = useFormSubmission(form, async ({ pin, password }) => {
     await setPin({ pin, password }).unwrap();
-    await onSign({ pin });
+    setSavedPin(pin);
   });
+
+  const reportSavedPin = useEffectEvent(onPinSaved);
+  useEffect(() => {
+    if (savedPin && !isAwaitingDismissal) reportSavedPin(savedPin);
+  }, [savedPin, isAwaitingDismissal]);
 
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      visible={!isHidden}
+      visible={!isHidden && !savedPin}
       aria-label={TITLE}
+      onShow={() => setIsAwaitingDismissal(CLOSES_ASYNCHRONOUSLY)}
+      onDismiss={() => setIsAwaitingDismissal(false)}
       onRequestClose={onClose}
     >
       <Screen

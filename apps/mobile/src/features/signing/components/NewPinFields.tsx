@@ -1,4 +1,4 @@
-import { pinSchema } from "@rubrica/clinical/accounts";
+import { unguessablePinSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { z } from "zod";
@@ -6,7 +6,7 @@ import { PinField } from "../../auth/components/CredentialFields";
 
 /** Each PIN form adds its own fields with `safeExtend`, which keeps the refinement. */
 export const newPinSchema = z
-  .object({ pin: pinSchema, repeatedPin: z.string() })
+  .object({ pin: unguessablePinSchema, repeatedPin: z.string() })
   .refine(({ pin, repeatedPin }) => pin === repeatedPin, {
     path: ["repeatedPin"],
     error: "The two PINs are different.",

@@ -1,10 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
 import { Button } from "../../../components/Button";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Sheet } from "../../../components/Sheet";
 import { useProfessional } from "../../../store/hooks";
+import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { CredentialPrompt } from "./CredentialPrompt";
 import { FirstPinModal } from "./FirstPinModal";
 
@@ -18,15 +22,32 @@ type Props = {
 export function SigningSheet({ title, onSign, onClose }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const { hasPin } = useProfessional();
-  // Fixed at mount: `hasPin` turns true while the first signature is still in progress.
-  const [isFirstSigning] = useState(!hasPin);
+  // Fixed at mount: `hasPin` turns true before the modal has closed.
+  const [isSettingPin, setIsSettingPin] = useState(!hasPin);
+  const firstSigning = useRetryableTask(onSign);
+
+  function signWithFirstPin(pin: string): void {
+    setIsSettingPin(false);
+    void firstSigning.runTask({ pin });
+  }
 
   function openPinRecovery(): void {
     onClose();
     navigation.navigate("PinRecovery");
   }
 
-  if (isFirstSigning) return <FirstPinModal onSign={onSign} onClose={onClose} />;
+  if (isSettingPin) return <FirstPinModal onPinSaved={signWithFirstPin} onClose={onClose} />;
+
+  if (firstSigning.isRunning || firstSigning.error) {
+    return (
+      <Sheet title={title} subtitle="Your PIN is saved" onClose={onClose}>
+        {firstSigning.isRunning && (
+          <ActivityIndicator color={colors.primary} aria-label="Signing" />
+        )}
+        <RequestErrorCard error={firstSigning.error} onRetry={firstSigning.retryTask} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet disableContentDrag title={title} subtitle="Enter your 6-digit PIN" onClose={onClose}>

@@ -2,24 +2,24 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { emailCodeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { useIdempotencyKey } from "../../api/useIdempotencyKey";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
-import { EmailCodeField } from "../../features/auth/components/CredentialFields";
-import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
-import { useResetPinMutation } from "../../features/signing/api";
-import { NewPinFields, newPinSchema } from "../../features/signing/components/NewPinFields";
-import { useProfessional } from "../../store/hooks";
-import type { MainScreenProps } from "../../types/navigation";
+import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
+import { Card } from "../../../components/Card";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { showToast } from "../../../components/Toast";
+import { EmailCodeField } from "../../auth/components/CredentialFields";
+import { NewCodeButton } from "../../auth/components/NewCodeButton";
+import { SubmitButton } from "../../auth/components/SubmitButton";
+import { useFormSubmission } from "../../auth/hooks/useFormSubmission";
+import { useResetPinMutation } from "../api";
+import { NewPinFields, newPinSchema } from "./NewPinFields";
+import { useProfessional } from "../../../store/hooks";
 
 const formSchema = newPinSchema.safeExtend({ code: emailCodeSchema });
 
-export function PinResetScreen({ navigation, route }: MainScreenProps<"PinReset">): ReactElement {
-  const { challengeId } = route.params;
+type Props = { challengeId: string; onSaved: () => void; onCancel: () => void };
+
+export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactElement {
   const { email } = useProfessional();
   const [resetPin] = useResetPinMutation();
   const { idempotencyKey } = useIdempotencyKey();
@@ -29,13 +29,13 @@ export function PinResetScreen({ navigation, route }: MainScreenProps<"PinReset"
   });
   const submission = useFormSubmission(form, async ({ code, pin }) => {
     await resetPin({ challengeId, code, pin, idempotencyKey }).unwrap();
+    onSaved();
     showToast("PIN saved.");
-    navigation.goBack();
   });
 
   return (
     <Screen
-      header={<ScreenHeader title="Reset PIN" subtitle="Step 2 of 2" />}
+      header={<ScreenHeader title="Reset PIN" subtitle="Step 2 of 2" onBack={onCancel} />}
       footer={<SubmitButton label="Save PIN" submission={submission} />}
     >
       <FormProvider {...form}>

@@ -1,0 +1,31 @@
+import { useSyncExternalStore, type ReactElement } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+import { BrandMark } from "../../../components/BrandMark";
+import { Overlay } from "../../../components/Overlay";
+import { colors } from "../../../theme";
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+function isAppInactive(): boolean {
+  return AppState.currentState === "inactive" || AppState.currentState === "background";
+}
+
+/** An overlay, because expo-screen-capture's iOS blur would lie beneath an open sheet. */
+export function AppSwitcherCover(): ReactElement | null {
+  const isInactive = useSyncExternalStore(subscribeToAppState, isAppInactive);
+  if (!isInactive) return null;
+  return (
+    <Overlay label="Rubrica" onRequestClose={() => {}}>
+      <View accessible role="img" aria-label="Rubrica" style={styles.cover}>
+        <BrandMark size={96} />
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.page },
+});

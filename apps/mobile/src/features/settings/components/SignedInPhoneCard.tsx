@@ -1,0 +1,57 @@
+import type { SessionSummary } from "@rubrica/clinical/accounts";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Badge } from "../../../components/Badge";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { IconTile } from "../../../components/IconTile";
+import { Row } from "../../../components/Row";
+import { useProfessional } from "../../../store/hooks";
+import { spacing } from "../../../theme";
+import { formatTimestamp } from "../../../utils/zonedTime";
+
+type Props = { session: SessionSummary; onSignOut: () => void };
+
+export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
+  const { utcOffsetMinutes } = useProfessional();
+  const { isCurrent, createdAt, lastOpenedAt } = session;
+  const name = session.deviceName ?? "Unknown model";
+  return (
+    <Card>
+      <Row alignTop>
+        <IconTile icon="phone-portrait-outline" tone={isCurrent ? "primary" : "neutral"} />
+        <View style={styles.text}>
+          <Row style={styles.title}>
+            <AppText variant="item" numberOfLines={2} style={styles.name}>
+              {name}
+            </AppText>
+            {isCurrent && <Badge tone="success" label="This phone" />}
+          </Row>
+          <AppText variant="secondary">
+            Signed in {formatTimestamp(createdAt, utcOffsetMinutes)}
+          </AppText>
+          {!isCurrent && lastOpenedAt ? (
+            <AppText variant="secondary">
+              Last opened {formatTimestamp(lastOpenedAt, utcOffsetMinutes)}
+            </AppText>
+          ) : null}
+        </View>
+      </Row>
+      <Button
+        compact
+        variant={isCurrent ? "outlined" : "dangerTinted"}
+        icon="log-out-outline"
+        label="Sign out"
+        accessibleName={`Sign out ${isCurrent ? "this phone" : name}`}
+        onPress={onSignOut}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: spacing.xxs },
+  title: { flexWrap: "wrap", justifyContent: "space-between" },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { passwordConfirmationSchema, type Challenge } from "@rubrica/clinical/accounts";
+import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { PasswordField } from "../../auth/components/CredentialFields";
+import { SubmitButton } from "../../auth/components/SubmitButton";
+import { useFormSubmission } from "../../auth/hooks/useFormSubmission";
+import { useStartPinRecoveryMutation } from "../api";
+import { PinResetForm } from "./PinResetForm";
+
+type Props = { onSaved: () => void; onCancel: () => void };
+
+/** Takes the password, then an e-mailed code and the new PIN. */
+export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
+  const [challenge, setChallenge] = useState<Challenge | null>(null);
+  const [startPinRecovery] = useStartPinRecoveryMutation();
+  const form = useForm({
+    resolver: zodResolver(passwordConfirmationSchema),
+    defaultValues: { password: "" },
+  });
+  const submission = useFormSubmission(form, async (values) => {
+    setChallenge(await startPinRecovery(values).unwrap());
+  });
+
+  if (challenge) return <PinResetForm {...challenge} onSaved={onSaved} onCancel={onCancel} />;
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Reset PIN" subtitle="Step 1 of 2" onBack={onCancel} />}
+      footer={<SubmitButton label="Send code" submission={submission} />}
+    >
+      <AppText>
+        A new PIN takes your password and an e-mailed code. Your other phones will be signed out.
+      </AppText>
+      <Card>
+        <PasswordField
+          autoFocus
+          control={form.control}
+          name="password"
+          label="Password"
+          enterKeyHint="send"
+          onSubmitEditing={submission.submitForm}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { SessionSummary } from "@rubrica/clinical/accounts";
+import { useState, type ReactElement } from "react";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { LoadStateCard } from "../../components/LoadStateCard";
+import { RequestErrorCard } from "../../components/RequestErrorCard";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SignOutSheet } from "../../features/auth/components/SignOutSheet";
+import { useListSessionsInfiniteQuery } from "../../features/settings/api";
+import { SignedInPhoneCard } from "../../features/settings/components/SignedInPhoneCard";
+import { SignOutOtherPhoneSheet } from "../../features/settings/components/SignOutOtherPhoneSheet";
+import { useAllPages } from "../../features/templates/hooks/useAllPages";
+import type { MainScreenProps } from "../../types/navigation";
+
+export function SignedInPhonesScreen({
+  navigation,
+}: MainScreenProps<"SignedInPhones">): ReactElement {
+  const query = useListSessionsInfiniteQuery();
+  const { items } = useAllPages(query);
+  const [selectedSession, setSelectedSession] = useState<SessionSummary | null>(null);
+  const sessions = [...items].sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+  );
+
+  function closeSheet(): void {
+    setSelectedSession(null);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Signed-in phones" />}>
+      {query.currentData ? (
+        <RequestErrorCard error={query.error} onRetry={query.refetch} />
+      ) : (
+        <LoadStateCard subject="your phones" query={query} />
+      )}
+      {sessions.map((session) => (
+        <SignedInPhoneCard
+          key={session.id}
+          session={session}
+          onSignOut={() => setSelectedSession(session)}
+        />
+      ))}
+      <Card title="Lost a phone?">
+        <AppText variant="secondary">
+          Sign it out here. If someone may know your password, change it: that signs out every other
+          phone.
+        </AppText>
+        <Button
+          compact
+          variant="tinted"
+          label="Change password"
+          onPress={() => navigation.navigate("ChangePassword")}
+        />
+      </Card>
+      {selectedSession?.isCurrent && <SignOutSheet onClose={closeSheet} />}
+      {selectedSession && !selectedSession.isCurrent && (
+        <SignOutOtherPhoneSheet session={selectedSession} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
