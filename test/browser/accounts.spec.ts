@@ -1,12 +1,18 @@
 import type { Page } from "@playwright/test";
 import { generateCredentials } from "../support/credentials";
 import { changeDigits } from "../support/changeDigits";
+import { createPatient } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
-import { disconnectApi } from "./support/appLock";
+import { disconnectApi, reconnectApi } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { takeEmailedCode } from "./support/inbox";
 import { openSetting } from "./support/settings";
+import { startDocument } from "./support/wizard";
+
+function listStorageKeys(page: Page) {
+  return page.evaluate(() => Object.keys(localStorage));
+}
 
 async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
@@ -122,13 +128,42 @@ test("sign-out revokes the token", async ({ page, account }) => {
   expect((await signOutResponse).status()).toBe(204);
 });
 
-test("sign-out clears the phone while offline", async ({ page, account }) => {
+test("an offline sign-out clears the phone, and is sent after a restart", async ({
+  page,
+  account,
+}) => {
   await signIn(page, account);
   await disconnectApi(page);
-
   await signOut(page);
+  await expect
+    .poll(() => listStorageKeys(page))
+    .toEqual([expect.stringContaining("pendingSignOuts")]);
+  await page.reload();
 
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await reconnectApi(page);
+
+  await expect.poll(() => listStorageKeys(page)).toEqual([]);
+  expect(await account.get("/me/sessions")).toMatchObject({ items: [{ isCurrent: true }] });
+});
+
+test("a sign-in that finds the account locked erases its unsynced work", async ({
+  page,
+  account,
+}) => {
+  await createPatient(account);
+  await signIn(page, account);
+  await startDocument(page, "Letter");
+  await disconnectApi(page);
+  await page.getByRole("textbox", { name: "Title" }).fill("Unsynced letter");
+  await account.post("/me/deletion", { password: account.password });
+  await reconnectApi(page);
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+  expect(await listStorageKeys(page)).toContainEqual(expect.stringContaining("/outbox/"));
+
+  await submitSignIn(page, account.email, account.password);
+
+  await expect(page.getByRole("alert")).toContainText("This account is locked");
+  expect(await listStorageKeys(page)).toEqual([]);
 });
 
 test("acceptance check 12: Deletion request", async ({ page, account }) => {
@@ -142,5 +177,5 @@ test("acceptance check 12: Deletion request", async ({ page, account }) => {
   await submitSignIn(page, account.email, account.password);
 
   await expect(page.getByRole("alert")).toContainText("This account is locked");
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  expect(await listStorageKeys(page)).toEqual([]);
 });

@@ -1,20 +1,17 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Channel } from "@rubrica/clinical/deliveries";
-import { clearSession, setProfessional } from "./sessionSlice";
+import { clearSession } from "./sessionSlice";
 
 /** Kept on this phone until sign-out. */
 export type Preferences = {
   /** Null before the first send. */
   lastChannels: Channel[] | null;
   biometrics: "undecided" | "enabled" | "declined";
-  /** True while the outcome of an account deletion request is unknown. */
-  isDeletionUnconfirmed: boolean;
 };
 
 const initialState: Preferences = {
   lastChannels: null,
   biometrics: "undecided",
-  isDeletionUnconfirmed: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -25,13 +22,7 @@ export const preferencesSlice = createSlice({
       Object.assign(state, payload);
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(clearSession, () => initialState)
-      // The API returns a profile only for an account that is not locked.
-      .addCase(setProfessional, (state) => {
-        state.isDeletionUnconfirmed = false;
-      }),
+  extraReducers: (builder) => builder.addCase(clearSession, () => initialState),
 });
 
 export const { updatePreferences } = preferencesSlice.actions;

@@ -1,10 +1,17 @@
 import type { AppThunk } from "../../store/createStore";
+import { addPendingSignOut, requestSignOut } from "../session/pendingSignOuts";
 import { endSession } from "../session/sessionThunks";
 
-/** Does not wait for the server, so it works offline. The token then expires unused. */
+/** Does not wait for the server, so it works offline. `usePendingSignOuts` sends the token. */
 export function signOut(): AppThunk {
-  return (dispatch, getState, { httpClient }) => {
-    void httpClient({ url: "/auth/signout", method: "POST", body: {} }, getState().session.token);
-    return dispatch(endSession());
+  return async (dispatch, getState, { httpClient, services }) => {
+    const { token } = getState().session;
+    if (token) {
+      // A keychain failure must not leave the user signed in.
+      await addPendingSignOut(services.secretStore, token).catch(
+        () => void requestSignOut(httpClient, token),
+      );
+    }
+    await dispatch(endSession());
   };
 }

@@ -50,17 +50,18 @@ export function endSession({ keepUnsyncedWork } = { keepUnsyncedWork: true }): A
   };
 }
 
-/** A token that is refused after an unanswered deletion request counts as revoked by it. */
 export function endExpiredSession(): AppThunk {
-  return (dispatch, getState) => {
-    const { isDeletionUnconfirmed } = getState().preferences;
-    showToast(
-      isDeletionUnconfirmed
-        ? "This phone was cleared. If you can still sign in, request deletion again."
-        : "You were signed out. Sign in again to continue.",
-      "error",
-    );
-    return dispatch(endSession({ keepUnsyncedWork: !isDeletionUnconfirmed }));
+  return (dispatch) => {
+    showToast("You were signed out. Sign in again to continue.", "error");
+    return dispatch(endSession());
+  };
+}
+
+/** While signed out: erases the unsynced work that a sign-out kept for `professionalId`. */
+export function eraseStoredAccount(professionalId: string): AppThunk {
+  return async (_dispatch, _getState, { persistence }) => {
+    await persistence.openAccount(professionalId);
+    await persistence.closeAccount({ keepUnsyncedWork: false });
   };
 }
 

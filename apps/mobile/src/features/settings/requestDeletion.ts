@@ -1,27 +1,30 @@
 import type { PasswordConfirmation } from "@rubrica/clinical/accounts";
-import { isRetryableError, isSignedOutError } from "../../api/errors";
+import { isSignedOutError } from "../../api/errors";
 import { showToast } from "../../components/Toast";
 import type { AppThunk } from "../../store/createStore";
-import { updatePreferences } from "../../store/preferencesSlice";
 import { expireSession } from "../../store/sessionSlice";
 import { endSession } from "../session/sessionThunks";
 
-/** Locks the account and wipes this phone, or throws the ApiError. */
+/** Locks the account and, once the server confirms it, wipes this phone. Throws the ApiError. */
 export function requestDeletion(body: PasswordConfirmation): AppThunk {
-  return async (dispatch, getState, { httpClient, persistence }) => {
-    const { token } = getState().session;
-    const wasUnconfirmed = getState().preferences.isDeletionUnconfirmed;
-    // Stored first, so that the phone is also wiped after a lost response or a crash.
-    dispatch(updatePreferences({ isDeletionUnconfirmed: true }));
-    await persistence.flushWrites();
+  return async (dispatch, getState, { httpClient }) => {
+    const { token, professional } = getState().session;
 
-    // RTK Query would expire the session on a 401 before `isDeletionUnconfirmed` is restored.
+    async function isAccountLocked(): Promise<boolean> {
+      const credentials = { ...body, email: professional?.email };
+      const { error } = await httpClient(
+        { url: "/auth/signin", method: "POST", body: credentials },
+        null,
+      );
+      return error?.code === "account_locked";
+    }
+
+    // RTK Query would end the session on a 401, before its cause is known.
     const { error } = await httpClient({ url: "/me/deletion", method: "POST", body }, token);
-    if (error) {
-      if (!isRetryableError(error)) {
-        dispatch(updatePreferences({ isDeletionUnconfirmed: wasUnconfirmed }));
-      }
-      if (token && isSignedOutError(error)) dispatch(expireSession(token));
+    if (error && !isSignedOutError(error)) throw error;
+    // The token is refused also when an earlier request succeeded and its response was lost.
+    if (error && !(await isAccountLocked())) {
+      if (token) dispatch(expireSession(token));
       throw error;
     }
 

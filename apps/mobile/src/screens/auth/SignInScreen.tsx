@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { signInSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { isApiError } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { useSignInMutation } from "../../features/auth/api";
@@ -9,17 +10,24 @@ import { AuthLayout } from "../../features/auth/components/AuthLayout";
 import { EmailField, PasswordField } from "../../features/auth/components/CredentialFields";
 import { SubmitButton } from "../../features/auth/components/SubmitButton";
 import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { eraseStoredAccount } from "../../features/session/sessionThunks";
+import { useAppDispatch } from "../../store/hooks";
 import type { AuthScreenProps } from "../../types/routes/account";
 
 export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactElement {
+  const dispatch = useAppDispatch();
   const [signIn] = useSignInMutation();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {
-    const { challengeId } = await signIn(values).unwrap();
-    navigation.navigate("EmailCode", { challengeId, email: values.email });
+    const { data, error } = await signIn(values);
+    if (isApiError(error) && error.lockedProfessionalId) {
+      await dispatch(eraseStoredAccount(error.lockedProfessionalId));
+    }
+    if (!data) throw error;
+    navigation.navigate("EmailCode", { challengeId: data.challengeId, email: values.email });
   });
 
   return (

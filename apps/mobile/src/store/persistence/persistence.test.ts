@@ -17,7 +17,6 @@ import {
 import { requestDeletion } from "../../features/settings/requestDeletion";
 import { startDraft, updateDraft } from "../../features/sync/draftThunks";
 import type { AppStore } from "../createStore";
-import { setProfessional } from "../sessionSlice";
 import { openEncryptedStorage } from "./encryptedStorage";
 import { MAX_CACHE_BYTES, openResponseCache } from "./responseCache";
 
@@ -113,6 +112,9 @@ describe("a deletion request", () => {
   const SIGNED_OUT: HttpResult = {
     error: { status: 401, code: "signed_out", message: "You are signed out." },
   };
+  const LOCKED: HttpResult = {
+    error: { status: 423, code: "account_locked", message: "This account is locked." },
+  };
 
   async function submitDeletion(store: AppStore) {
     await typeText(store, "Unsynced");
@@ -127,12 +129,11 @@ describe("a deletion request", () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
-  test("wipes it when the response is lost and the retry finds the token revoked", async () => {
-    const { store } = await openStoreWithDraft(UNREACHABLE, SIGNED_OUT);
-    await submitDeletion(store);
+  test("wipes it when the response is lost and the retry finds the account locked", async () => {
+    const { store } = await openStoreWithDraft(UNREACHABLE, SIGNED_OUT, LOCKED);
     await submitDeletion(store);
 
-    await store.dispatch(endExpiredSession());
+    await submitDeletion(store);
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
@@ -146,10 +147,9 @@ describe("a deletion request", () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringContaining("/outbox/")]);
   });
 
-  test("keeps it when a later profile shows that the request never arrived", async () => {
-    const { store, professional } = await openStoreWithDraft(UNREACHABLE);
+  test("keeps it when the request fails and the session then ends", async () => {
+    const { store } = await openStoreWithDraft(UNREACHABLE);
     await submitDeletion(store);
-    store.dispatch(setProfessional(professional));
 
     await store.dispatch(endExpiredSession());
 
