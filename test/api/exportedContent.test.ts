@@ -65,6 +65,11 @@ async function listTimelineLines(query = ""): Promise<string[]> {
   return lines.slice(lines.indexOf("Timeline") + 1, lines.indexOf("End of the export."));
 }
 
+async function getDocumentReference(id: string): Promise<DocumentReference> {
+  const bundle = await account.get<Bundle>(`/patients/${patientId}/fhir`);
+  return bundle.entry?.find(({ resource }) => resource?.id === id)?.resource as DocumentReference;
+}
+
 describe("the patient's notes field", () => {
   test("prints in the whole record", async () => {
     expect(await getPrintedText()).toContain("Patient notes\nDifficult airway in 2019.");
@@ -128,6 +133,12 @@ describe("a record copy", () => {
     expect(body).not.toMatch(new RegExp(`${verificationCode}|<img|signature`));
   });
 
+  test("of a correction has its code nowhere, not even in the original's reason", async () => {
+    const { id } = await issueDocument(account, patientId, PRESCRIPTION);
+    const correction = await issueDocument(account, patientId, { ...PRESCRIPTION, replacesId: id });
+    expect(await getPrintedText()).not.toContain(correction.verificationCode);
+  });
+
   test("names who signed a consent without drawing the signature", async () => {
     const patientSignature = "M10 10 L123 45";
     await issueDocument(account, patientId, { ...CONSENT, patientSignature });
@@ -168,6 +179,38 @@ test.each(["full", "summary"])(
   },
 );
 
+test("a replaced document's reason is in the export's language", async () => {
+  const { id } = await issueDocument(account, patientId, LONG_LETTER);
+  await issueDocument(account, patientId, { ...LONG_LETTER, replacesId: id });
+  expect(await getPrintedText("language=pt-BR")).toContain(
+    "Cancelado em 1 de março de 2027: Corrigido e substituído",
+  );
+});
+
+describe("a cancelled document in the FHIR bundle", () => {
+  async function issueAndCancel(body: object): Promise<string> {
+    const { id } = await issueDocument(account, patientId, body);
+    await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
+    return id;
+  }
+
+  test("gives only its type, dates and reason", async () => {
+    const notice = "Cancelled on 1 March 2027: Wrong patient";
+    expect(await getDocumentReference(await issueAndCancel(LONG_LETTER))).toMatchObject({
+      type: { text: "Letter" },
+      description: notice,
+      content: [{ attachment: { title: "Letter", data: btoa(notice) } }],
+    });
+  });
+
+  test("withholds an exam's indication", async () => {
+    await issueAndCancel({ type: "exam", examItems: [{ examName: "CD4", indication: "Has HIV" }] });
+    expect(JSON.stringify(await account.get(`/patients/${patientId}/fhir`))).not.toContain(
+      "Has HIV",
+    );
+  });
+});
+
 describe("a note marked as an error", () => {
   let noteId: string;
 
@@ -190,9 +233,7 @@ describe("a note marked as an error", () => {
   });
 
   test("says only that it was withdrawn in the FHIR bundle", async () => {
-    const bundle = await account.get<Bundle>(`/patients/${patientId}/fhir`);
-    const note = bundle.entry?.find(({ resource }) => resource?.id === noteId)?.resource;
-    const { status, type, content, description } = note as DocumentReference;
+    const { status, type, content, description } = await getDocumentReference(noteId);
     expect({ status, type, description, attachment: content[0]?.attachment }).toEqual({
       status: "entered-in-error",
       type: { text: "Entry withdrawn" },

@@ -1,5 +1,5 @@
 import { foldText } from "@rubrica/clinical/common";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { formatReplacementReason, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { failQueuedDeliveries } from "../delivery/queries";
@@ -48,7 +48,7 @@ export async function markReplaced(
   replacement: ClinicalDocument,
 ): Promise<void> {
   if (original.status !== "cancelled") {
-    const reason = `Corrected and replaced by document ${replacement.verificationCode}`;
+    const reason = formatReplacementReason(replacement);
     await markCancelled(tenant, original.id, reason);
   }
   await tenant.db

@@ -1,6 +1,7 @@
 export * from "./body";
 export * from "./bodyChanges";
 export * from "./bodyTransforms";
+export * from "./cancellation";
 export * from "./dayCounts";
 export * from "./document";
 export * from "./documentContent";

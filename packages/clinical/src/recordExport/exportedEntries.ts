@@ -1,7 +1,8 @@
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
+import { formatExportedCancellation } from "../documents";
 import { isDocumentEntry, type DocumentHistoryEntry, type HistoryEntry } from "../history";
 import { describeHistoryEntry, getDocumentTypeName } from "../medicines";
-import { formatCancellationNotice, type Printout, type PrintoutBlock } from "../printouts";
+import type { Printout, PrintoutBlock } from "../printouts";
 import type { ExportSection } from "./exportOptions";
 import { EXPORT_WORDING } from "./exportWording";
 
@@ -47,10 +48,9 @@ function describeCancelledDocument(
   cancelledDate: CalendarDate,
   language: Language,
 ): { title: string; details: string[] } {
-  const notice = formatCancellationNotice(cancelledDate, language);
   return {
     title: getDocumentTypeName(entry, language),
-    details: [joinParts([notice, entry.cancelReason], ": ")],
+    details: [formatExportedCancellation(cancelledDate, entry.cancelReason, language)],
   };
 }
 

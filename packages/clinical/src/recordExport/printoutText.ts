@@ -38,7 +38,7 @@ export function formatPrintoutText(printout: Printout): string {
   const labels = PRINTOUT_LABELS[printout.language];
   const paragraphs = [
     [letterhead.name, letterhead.line],
-    [printout.cancellationNotice, printout.title],
+    [printout.title],
     [{ label: labels.patient, value: patient.name }, ...patient.details].map(formatField),
     ...printout.blocks.map((block) => [block.title, ...listBlockLines(block)]),
     [issuer.name, joinParts([issuer.specialty, issuer.registration]), issuer.phone],

@@ -1,10 +1,10 @@
 import type { DocumentReference } from "@medplum/fhirtypes";
-import { joinParts } from "@rubrica/clinical/common";
+import { formatExportedCancellation } from "@rubrica/clinical/documents";
 import { isEnteredInError, type HistoryEntry } from "@rubrica/clinical/history";
 import { describeHistoryEntry } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
-import { formatCancellationNotice } from "@rubrica/clinical/printouts";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
+import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import type { IssuedDocumentRow } from "../queries";
 import {
   createReference,
@@ -33,32 +33,34 @@ function getDocumentStatus(document: IssuedDocumentRow): DocumentReference["stat
   return document.replaced_by_id ? "superseded" : "entered-in-error";
 }
 
-function formatDocumentText({
-  printout,
-  cancelled_date,
-  cancel_reason,
-}: IssuedDocumentRow): string {
+type DocumentText = { title: string; text: string; summary: string };
+
+/** A cancelled document may be another patient's, so its own title, summary and text are withheld. */
+function buildDocumentText(document: IssuedDocumentRow): DocumentText {
+  const { body, label, summary, printout, cancelled_date, cancel_reason } = document;
+  if (cancelled_date) {
+    const text = formatExportedCancellation(cancelled_date, cancel_reason, "en");
+    return { title: getBodyTypeLabel(body), text, summary: text };
+  }
   if (!printout) throw new Error("Expected an issued document to have a printout");
-  const cancellationNotice =
-    cancelled_date &&
-    joinParts([formatCancellationNotice(cancelled_date, printout.language), cancel_reason], ": ");
-  return formatPrintoutText({ ...printout, cancellationNotice });
+  return { title: label, text: formatPrintoutText(printout), summary };
 }
 
 export function toDocumentReference(
   document: IssuedDocumentRow,
   parties: RecordParties,
 ): IdentifiedResource {
-  const { id, label: title, replaces_id: replacesId } = document;
+  const { id, replaces_id: replacesId } = document;
+  const { title, text, summary } = buildDocumentText(document);
   return {
-    ...createTextDocument({ id, title, text: formatDocumentText(document) }, parties),
+    ...createTextDocument({ id, title, text }, parties),
     masterIdentifier: { value: document.verification_code ?? "" },
     status: getDocumentStatus(document),
     date: document.sort_at.toISOString(),
     relatesTo: replacesId
       ? [{ code: "replaces", target: createReference("DocumentReference", replacesId) }]
       : [],
-    description: document.summary,
+    description: summary,
   };
 }
 
@@ -66,17 +68,18 @@ export function toServiceRequests(
   document: IssuedDocumentRow,
   parties: RecordParties,
 ): IdentifiedResource[] {
+  const isCancelled = document.status === "cancelled";
   return document.body.examItems.map((item) => ({
     resourceType: "ServiceRequest",
     id: item.id,
     requisition: { value: document.verification_code ?? "" },
-    status: document.status === "cancelled" ? "revoked" : "active",
+    status: isCancelled ? "revoked" : "active",
     intent: "order",
     code: { text: item.examName },
     subject: parties.patient,
     authoredOn: document.sort_at.toISOString(),
     requester: parties.practitioner,
-    reasonCode: [{ text: item.indication }],
+    reasonCode: isCancelled ? [] : [{ text: item.indication }],
     supportingInfo: [createReference("DocumentReference", document.id)],
   }));
 }
