@@ -11,7 +11,8 @@ export type TextSearch = {
 };
 
 const WORD_SEPARATOR = /[\s,#-]+/;
-const SEPARATED_NUMBER = /\d+(?:[.,]\d+)+/g;
+/** Takes the letters before the number too, so that the code "E11.9" stays one term. */
+const SEPARATED_NUMBER = /[a-z]*\d+(?:[.,]\d+)+/g;
 
 function isTooth(word: string): boolean {
   return toothSchema.safeParse(word).success;
