@@ -1,4 +1,5 @@
 export * from "./allergyTags";
+export { SALT_WORDS } from "./data/qualifierWords";
 export {
   CLASS_NAMES_BY_ID,
   getDrugList,

@@ -3,6 +3,7 @@ import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePa
 import { getDetailType, type DetailType } from "./detailTypes";
 import { createAllergyPattern, createMedicinePattern } from "./drugPatterns";
 import {
+  createLongerNamePattern,
   createNamePartsPattern,
   hasSeveralNameParts,
   isCommonWord,
@@ -60,6 +61,10 @@ function rejectCommonWord(typedText: string): string {
   return isCommonWord(typedText) ? "" : typedText;
 }
 
+function requireCapitalizedLastWord(typedText: string): string {
+  return /\s\p{Lu}\p{Ll}+$/u.test(typedText) ? typedText : "";
+}
+
 function getLeadingName(typedText: string): string {
   return LEADING_NAME.exec(typedText)?.[0] ?? "";
 }
@@ -82,10 +87,15 @@ function listNameRules(source: DetailSource): DetailRule[] {
   const fullName = hasSeveralNameParts(patient.name) ? patient.name : "";
   return [
     createRules(createLiteralPattern(relativeNames.filter(hasSeveralNameParts)), relative),
+    // A street is often named after a person, and a father or son may differ by one last word.
+    createRules(ADDRESS_PATTERN, getDetailType("address")),
+    createRules(
+      createLongerNamePattern(fullName),
+      getDetailType("namePart"),
+      requireCapitalizedLastWord,
+    ),
     createRules(createLiteralPattern([fullName]), getDetailType("fullName")),
     createRules(createLiteralPattern([professional.name]), null),
-    // A street is often named after a person, so it comes before the parts of names.
-    createRules(ADDRESS_PATTERN, getDetailType("address")),
     createRules(
       `(?<=\\b${RELATIVE_INTRODUCTION_PATTERN})[a-z][a-z.' -]{1,80}`,
       relative,

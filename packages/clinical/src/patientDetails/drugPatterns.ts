@@ -3,14 +3,16 @@ import {
   getDrugList,
   resolveAllergyTag,
   resolveIngredients,
+  SALT_WORDS,
   type Ingredient,
 } from "../drugs";
-import { createLiteralPattern, OPTIONAL_SPACE } from "./textPatterns";
+import { createLiteralPattern, OPTIONAL_SPACE, SPACE } from "./textPatterns";
 
 const AMOUNT = `\\d[\\d.,]{0,8}${OPTIONAL_SPACE}`;
 const UNIT = "(?:mcg|[uμ]g|mg|g|ml|ui|iu|%)";
 /** Such as "50 mg", "875/125 mg" or "250 mg/5 ml". */
 const STRENGTH = `(?:${AMOUNT}${UNIT}?${OPTIONAL_SPACE}[/+]${OPTIONAL_SPACE})?${AMOUNT}${UNIT}(?:/${UNIT})?`;
+const SALT = `(?:${createLiteralPattern([...SALT_WORDS])})`;
 
 /** Every generic and brand name, in both languages, of a product made only of `ingredients`. */
 function listDrugNames(ingredients: readonly Ingredient[]): string[] {
@@ -30,13 +32,14 @@ function listTypedNames(entry: string): string[] {
     .filter((name) => name.trim().length > 1);
 }
 
-/** The strength is part of the match, or it would stay beside the next patient's medicine. */
+/** The salt and strength are part of the match, or they would stay beside the next patient's medicine. */
 export function createMedicinePattern(drugNames: readonly string[]): string {
   const name = createLiteralPattern([
     ...drugNames.flatMap(listTypedNames),
     ...listDrugNames(drugNames.flatMap((drugName) => resolveIngredients(drugName))),
   ]);
-  return name && `(?:${name})(?:${OPTIONAL_SPACE}${STRENGTH})?`;
+  const nameWithSalt = `(?:${SALT}${SPACE}de${SPACE})?(?:${name})(?:${SPACE}${SALT}){0,2}`;
+  return name && `${nameWithSalt}(?:${OPTIONAL_SPACE}${STRENGTH})?`;
 }
 
 export function createAllergyPattern(allergies: readonly string[]): string {

@@ -54,6 +54,10 @@ describe("names", () => {
     ["Łukasz Øster", "«fullName:Lukasz Oster» and «namePart:Łukasz»"],
     ["Anne-Marie O'Neil", "«fullName:Anne Marie O’Neil», or «namePart:Anne»"],
     ["Will Young", "«namePart:Will» is young and will recover."],
+    ["João Silva", "Call «namePart:João Silva Filho» or Dr «namePart:João Silva da Costa»."],
+    ["João Silva", "«fullName:João Silva» Sex: M, of «address:Rua João Silva, 22»"],
+    ["Hans Strauß", "Mr «namePart:Strauss», or Herr «namePart:Strauß»"],
+    ["Rita D'Ávila", "Sra. «namePart:Ávila», or «namePart:Davila»"],
     ["João", "Hospital São «namePart:João»"],
     ["أحمد حسن", "For «fullName:أحمد حسن»."],
   ])("of the patient %s", (name, markedText) => expectDetails(markedText, withPatient({ name })));
@@ -84,6 +88,7 @@ describe("allergies and medicines", () => {
     "Call if hives appear.",
     "On «medicine:losartan 50 mg» and «medicine:metformin 850mg» bd.",
     "Em uso de «medicine:losartana» e «medicine:Glifage».",
+    "Usa «medicine:losartana potássica 50mg» e «medicine:cloridrato de metformina».",
     "Finished «medicine:Clavulin 875/125 mg», then «medicine:zzyxamab».",
   ])("%s", (markedText) => expectDetails(markedText));
 });

@@ -1,6 +1,8 @@
+import { foldName } from "../patients";
 import { createLiteralPattern, createWordPattern, foldCharacters, SPACE } from "./textPatterns";
 
 const NAME_PARTICLES = ["da", "das", "de", "do", "dos", "e", "van", "von"];
+const OPTIONAL_PARTICLE = `(?:(?:${NAME_PARTICLES.filter((word) => word !== "e").join("|")})${SPACE})?`;
 
 /** Names that are also everyday words. Alone and in lower case, they are read as the word. */
 const COMMON_WORDS = new Set(
@@ -33,11 +35,17 @@ export function hasSeveralNameParts(name: string): boolean {
   return listNameParts(name).length > 1;
 }
 
-/** Matches one part of `name`, or several in a row. */
+/** Matches one part of `name`, or several in a row. "Strauss" is a part of "Strauß", and "Ávila" of "D'Ávila". */
 export function createNamePartsPattern(name: string): string {
-  const part = createLiteralPattern(listNameParts(name));
-  const particle = `(?:(?:${NAME_PARTICLES.filter((word) => word !== "e").join("|")})${SPACE})?`;
-  return part && `(?:${part})(?:(?:-|${SPACE})${particle}(?:${part}))*`;
+  const spellings = [name, foldName(name), name.replace(/['’]/g, " ")];
+  const part = createLiteralPattern(spellings.flatMap(listNameParts));
+  return part && `(?:${part})(?:(?:-|${SPACE})${OPTIONAL_PARTICLE}(?:${part}))*`;
+}
+
+/** Matches `fullName` and the word after it, which makes it a namesake's if it is capitalised. */
+export function createLongerNamePattern(fullName: string): string {
+  const name = createLiteralPattern([fullName]);
+  return name && `${name}${SPACE}${OPTIONAL_PARTICLE}[a-z]+(?!:)`;
 }
 
 export function isCommonWord(typedText: string): boolean {
