@@ -26,6 +26,7 @@ export {
   findMergeProblem,
   formatBlank,
   formatMergeField,
+  listBlankNamesInTexts,
   MERGE_FIELDS,
   PLACEHOLDER_PATTERN,
   resolveMergeFields,
@@ -41,5 +42,5 @@ export {
 } from "./rows";
 export * from "./starterTemplates";
 export * from "./suggestions";
-export { listBlankNames, mapTypedTexts } from "./typedTexts";
+export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
 import { normalizeBody, validateDocumentBody } from "../documents";
 import { listStarterTemplates, type TemplateChoice } from "../templates";
-import { buildProtocolDrafts, listSharedBlankNames } from "./protocolDrafts";
+import { buildProtocolDrafts, getBlankUses, listSharedBlankNames } from "./protocolDrafts";
 
 const context = createLetterContext();
 const PROTOCOL = {
@@ -25,6 +25,15 @@ test("a blank is asked once, whatever its case and accents", () => {
   const templates = ["[[Região]] [[Tooth]]", "[[regiao]] [[Side]]"].map(buildLetterTemplate);
 
   expect(listSharedBlankNames(templates)).toEqual(["Região", "Tooth", "Side"]);
+});
+
+test("a shared blank is listed in its sentence from each template", () => {
+  const texts = ["Rest today. Stop [[Medicine]] now.", "Start [[medicine]] tomorrow."];
+
+  expect(getBlankUses(texts.map(buildLetterTemplate)).get("medicine")).toEqual([
+    "Letter: Stop ___ now.",
+    "Letter: Start ___ tomorrow.",
+  ]);
 });
 
 test("each draft receives only the values of its own blanks", () => {

@@ -1,6 +1,7 @@
 import { foldText } from "../common";
 import { copyBody, type DocumentBody } from "../documents";
-import { listBlankNames } from "../generalDocuments";
+import { listBlankNames, listBlankNamesInTexts, listTypedTexts } from "../generalDocuments";
+import { getSentenceAround, listPlaceholderRanges } from "../patientDetails";
 import type { DocumentContext } from "../printouts";
 import { isStarterTemplateId, type TemplateChoice } from "../templates";
 import { listProtocolBodies, type ProtocolFields } from "./protocol";
@@ -12,6 +13,33 @@ export function listSharedBlankNames(templates: TemplateChoice[]): string[] {
   const names = templates.flatMap((template) => listBlankNames(template.body));
   const foldedNames = names.map(foldText);
   return names.filter((name, index) => foldedNames.indexOf(foldText(name)) === index);
+}
+
+/** The first sentence of `body` that has each blank, keyed by the blank's folded name. */
+function getBlankSentences(body: DocumentBody): Map<string, string> {
+  const sentences = new Map<string, string>();
+  for (const { text } of listTypedTexts(body)) {
+    for (const range of listPlaceholderRanges(text)) {
+      const [name] = listBlankNamesInTexts([text.slice(range.startIndex, range.endIndex)]);
+      if (!name || sentences.has(foldText(name))) continue;
+      const { before, after } = getSentenceAround(text, range);
+      sentences.set(foldText(name), `${before}___${after}`);
+    }
+  }
+  return sentences;
+}
+
+/**
+ * One line for each template that has a blank, keyed by the blank's folded name. Two templates may
+ * mean different things by one name, as in "Stop [[Medicine]]" and "Start [[Medicine]]".
+ */
+export function getBlankUses(templates: TemplateChoice[]): Map<string, string[]> {
+  const uses = new Map<string, string[]>();
+  for (const { name, body } of templates) {
+    for (const [key, sentence] of getBlankSentences(body))
+      uses.set(key, [...(uses.get(key) ?? []), `${name}: ${sentence}`]);
+  }
+  return uses;
 }
 
 function fillBlanks(body: DocumentBody, blankValues: Record<string, string>): DocumentBody {

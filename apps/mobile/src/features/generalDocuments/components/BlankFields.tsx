@@ -13,10 +13,17 @@ type Props = {
   onChange: (values: Record<string, string>) => void;
   /** Read at `blankValues.<name>`. */
   errors?: FieldErrors;
+  getHint?: (name: string) => string | undefined;
 };
 
 /** One field for each named blank. A blank named Tooth also opens the chart. */
-export function BlankFields({ names, values, onChange, errors = {} }: Props): ReactElement {
+export function BlankFields({
+  names,
+  values,
+  onChange,
+  errors = {},
+  getHint,
+}: Props): ReactElement {
   const [chartBlankName, setChartBlankName] = useState<string | null>(null);
   // A Map, because a blank may be named like an object property, such as "constructor".
   const valuesByName = new Map(Object.entries(values));
@@ -27,6 +34,7 @@ export function BlankFields({ names, values, onChange, errors = {} }: Props): Re
         <TextField
           key={name}
           label={name}
+          hint={getHint?.(name)}
           value={valuesByName.get(name) ?? ""}
           onChangeText={(text) => onChange({ ...values, [name]: text })}
           error={errors[`blankValues.${name}`]}

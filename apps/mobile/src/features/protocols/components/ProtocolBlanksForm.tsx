@@ -1,5 +1,7 @@
+import { foldText } from "@rubrica/clinical/common";
 import { describeDocument } from "@rubrica/clinical/documents";
 import {
+  getBlankUses,
   listProtocolBodies,
   listSharedBlankNames,
   type Protocol,
@@ -40,6 +42,7 @@ export function ProtocolBlanksForm({
   onBack,
 }: Props): ReactElement {
   const [blankValues, setBlankValues] = useState<Record<string, string>>({});
+  const blankUses = getBlankUses(templates);
   const drafts = [
     ...listProtocolBodies(protocol).map((body) => describeDocument(body)),
     ...templates.map(({ name, body }) => ({ label: getBodyTypeLabel(body), summary: name })),
@@ -59,10 +62,14 @@ export function ProtocolBlanksForm({
         </>
       }
     >
-      <Card title="Fill in once" subtitle="Each value goes into every document that uses it.">
+      <Card
+        title="Fill in once"
+        subtitle="Each value goes into every document listed under it. Leave it empty to fill it in each draft."
+      >
         <BlankFields
           names={listSharedBlankNames(templates)}
           values={blankValues}
+          getHint={(name) => blankUses.get(foldText(name))?.join("\n")}
           onChange={setBlankValues}
         />
       </Card>
