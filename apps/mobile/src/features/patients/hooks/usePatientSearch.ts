@@ -5,7 +5,8 @@ import {
   parsePatientSearch,
   type Patient,
 } from "@rubrica/clinical/patients";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
+import { useRemainingPages } from "../../../api/useRemainingPages";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
@@ -44,11 +45,8 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
   const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : queryText, archived });
   const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
 
-  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const needsNextCachedPage = isOffline && queryText !== "" && hasNextPage && !isError;
-  useEffect(() => {
-    if (needsNextCachedPage && !isFetching) void fetchNextPage();
-  }, [needsNextCachedPage, isFetching, fetchNextPage, currentData]);
+  const { currentData } = query;
+  useRemainingPages(query, isOffline && queryText !== "");
 
   const patients = useMemo(() => {
     const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];

@@ -1,5 +1,6 @@
 import type { Page } from "@rubrica/clinical/common";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
+import { useRemainingPages } from "../../../api/useRemainingPages";
 
 export type ListQuery<Item> = {
   currentData?: { pages: Page<Item>[] };
@@ -12,11 +13,8 @@ export type ListQuery<Item> = {
 
 /** Loads every page of `query`. `items` holds the pages that have arrived. */
 export function useAllPages<Item>(query: ListQuery<Item>): { items: Item[]; isComplete: boolean } {
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage } = query;
-
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !error) fetchNextPage();
-  }, [currentData, hasNextPage, isFetching, error, fetchNextPage]);
+  const { currentData, hasNextPage } = query;
+  useRemainingPages(query);
 
   const items = useMemo(
     () => currentData?.pages.flatMap((page) => page.items) ?? [],
