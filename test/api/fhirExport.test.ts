@@ -46,7 +46,6 @@ async function createFullRecord(): Promise<string> {
         drugName: "Ibuprofen",
         durationDays: 7,
         quantity: "1 box",
-        instructions: "Pasted\u0007text",
       },
       { drugName: "Losartan", strength: "50 mg", continuousUse: true },
       { drugName: "Omeprazole", route: "", instructions: " " },
@@ -61,6 +60,7 @@ async function createFullRecord(): Promise<string> {
   await account.post(`/patients/${id}/medications/outside`, {
     id: randomUUID(),
     drugName: "Warfarin",
+    instructions: "Pasted\u0007text",
     continuousUse: true,
   });
 

@@ -145,7 +145,7 @@ describe("a stop", () => {
     async (date) => {
       const courseId = await prescribeItems(IBUPROFEN);
       server.setTime("2027-03-20T10:00:00-03:00");
-      expect(await postAction({ courseId, date })).toMatchObject({
+      expect(await postAction({ courseId, date, reason: "ineffective" })).toMatchObject({
         status: 422,
         body: { fields: { date: expect.any(String) } },
       });

@@ -32,7 +32,9 @@ export function buildPrescription(
     source: "prescription",
     date,
     recordedAt: getRecordedAt(date),
+    recordedDate: date,
     isCancelled: false,
+    isFirstRelease: false,
     replacesId: null,
     prescriber: null,
     items: items.map((item) => ({ ...buildItem(item), id: randomUUID() })),
@@ -61,9 +63,22 @@ export function buildAction(
     date,
     recordedAt: getRecordedAt(date),
     reason: isStop ? "adverse-reaction" : null,
+    recordedDate: date,
     note: null,
+    endsLaterCourses: false,
+    endsUpcomingCourses: false,
+    reactionGrade: null,
+    addedAllergies: [],
     ...fields,
   };
+}
+
+/** `event`, back-dated: it keeps its clinical date, and is entered on `recordedDate`. */
+export function recordOn<Event extends MedicineEvent>(
+  recordedDate: CalendarDate,
+  event: Event,
+): Event {
+  return { ...event, recordedDate, recordedAt: getRecordedAt(recordedDate) };
 }
 
 /** A record that another of `events` replaces counts as cancelled, as it does on the server. */

@@ -78,13 +78,14 @@ export async function createPopulatedAccount(
     timeout: 30_000,
   });
 
-  const [currentItem, finishedItem] = prescription.prescriptionItems;
+  const [currentItem, stoppedItem] = prescription.prescriptionItems;
   const medicinesUrl = `/patients/${ids.patient}/medications`;
   await account.post(`${medicinesUrl}/outside`, { id: ids.outsideMedicine, drugName: "Metformin" });
   await account.post(`${medicinesUrl}/actions`, {
     id: ids.medicineAction,
-    type: "finish",
-    courseId: finishedItem!.id,
+    type: "stop",
+    reason: "adverse-reaction",
+    courseId: stoppedItem!.id,
   });
 
   const image = await uploadLogo(account);

@@ -57,6 +57,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/patients/${ids.patient}/medications/actions`,
     body: { id: randomUUID(), type: "finish", courseId: ids.course },
   }),
+  "PATCH /patients/{id}/medications/actions/{actionId}": (ids) => ({
+    url: `/patients/${ids.patient}/medications/actions/${ids.medicineAction}`,
+    body: { reactionGrade: "serious" },
+  }),
   "DELETE /patients/{id}/medications/actions/{actionId}": (ids) => ({
     url: `/patients/${ids.patient}/medications/actions/${ids.medicineAction}`,
   }),
@@ -97,6 +101,7 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: "/documents/issue",
     body: { pin, documents: [ids.draft, ids.document].map((id) => ({ id, fingerprint: "stale" })) },
   }),
+  "GET /documents/{id}/cancellation": (ids) => ({ url: `/documents/${ids.document}/cancellation` }),
   "POST /documents/{id}/cancel": (ids) => ({
     url: `/documents/${ids.document}/cancel`,
     body: { reason: "Wrong dose" },

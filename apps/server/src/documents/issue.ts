@@ -1,5 +1,6 @@
 import { foldText } from "@rubrica/clinical/common";
 import { type ClinicalDocument, type IssueBatchRequest } from "@rubrica/clinical/documents";
+import { summarizePrescription } from "@rubrica/clinical/medicines";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import type { Tenant } from "../db/tenantScope";
 import { ApiError, createConflictError, createValidationError } from "../http/errors";
@@ -74,8 +75,11 @@ function freezeDraft(
   { draft, context, preview, review }: VerifiedDraft,
   publicUrl: string,
 ): Promise<ClinicalDocument> {
-  const { printout, fingerprint, alerts, unchecked } = preview;
+  const { printout, fingerprint, alerts, unchecked, medicineChanges } = preview;
   const description = toDescriptionColumns(draft, context);
+  if (draft.type === "prescription") {
+    description.summary = summarizePrescription(draft.prescriptionItems, medicineChanges);
+  }
   const time = getZonedTime(tenant.now, tenant.timeZone);
 
   return storeUniqueCode(tenant.db, async (code) => {
@@ -99,6 +103,7 @@ function freezeDraft(
         signature_image_id: context.professional.signatureImageId,
         fingerprint,
         alert_report: JSON.stringify({ alerts, unchecked }),
+        medicine_changes: JSON.stringify(medicineChanges),
         reviewed_alert_ids: alerts
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),

@@ -11,6 +11,7 @@ import {
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { createValidationError } from "../http/errors";
+import { previewMedicineChanges } from "../medicines/medicineChanges";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
@@ -67,9 +68,10 @@ export async function previewBatch(
   drafts: ClinicalDocument[],
 ): Promise<PreviewedDraft[]> {
   assertBatchItemCount(drafts);
-  const [context, batchAlerts] = await Promise.all([
+  const [context, batchAlerts, changesByDraftId] = await Promise.all([
     loadDocumentContext(tenant, patient, drafts),
     checkBatch(tenant, patient, drafts),
+    previewMedicineChanges(tenant, patient.id, drafts),
   ]);
 
   const previewedDrafts: PreviewedDraft[] = [];
@@ -81,13 +83,26 @@ export async function previewBatch(
     printoutLength += JSON.stringify(printout).length;
     assertBatchPrintoutLength(printoutLength);
     const report = selectDraftAlerts(batchAlerts, draft);
+    const medicineChanges = changesByDraftId.get(draft.id) ?? [];
     // `content` adds what is signed but not printed, such as the patient's id.
-    const fingerprint = hash("sha256", JSON.stringify([content, printout, report]), "hex");
+    const fingerprint = hash(
+      "sha256",
+      JSON.stringify([content, printout, report, medicineChanges]),
+      "hex",
+    );
     const notices = await listLeaveNotices(tenant, draft, drafts);
     const conflict = original && findReplacementConflict(original, drafts);
     const fieldErrors = validateDocumentBody(content.body, context, original);
     const issueErrors = conflict ? [conflict] : [...new Set(Object.values(fieldErrors))];
-    const preview = { id: draft.id, ...report, notices, issueErrors, printout, fingerprint };
+    const preview = {
+      id: draft.id,
+      ...report,
+      medicineChanges,
+      notices,
+      issueErrors,
+      printout,
+      fingerprint,
+    };
     previewedDrafts.push({ draft, original, context, fieldErrors, preview });
   }
   return previewedDrafts;
@@ -99,14 +114,22 @@ export async function findSignedPreview(
   { id, printout }: ClinicalDocument,
 ): Promise<DocumentPreview | null> {
   if (!printout) return null;
-  const { fingerprint, alert_report } = await tenant.db
+  const { fingerprint, alert_report, medicine_changes } = await tenant.db
     .selectFrom("documents")
-    .select(["fingerprint", "alert_report"])
+    .select(["fingerprint", "alert_report", "medicine_changes"])
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
     .$narrowType<{ fingerprint: string; alert_report: AlertReport }>()
     .executeTakeFirstOrThrow();
-  return { id, ...alert_report, notices: [], issueErrors: [], printout, fingerprint };
+  return {
+    id,
+    ...alert_report,
+    medicineChanges: medicine_changes ?? [],
+    notices: [],
+    issueErrors: [],
+    printout,
+    fingerprint,
+  };
 }
 
 /** One preview for each distinct id, in order. The drafts among them form one batch. */

@@ -1,12 +1,17 @@
+import { isDeepStrictEqual } from "node:util";
+import { formatShortDate, type CalendarDate } from "@rubrica/clinical/common";
 import {
-  findCourse,
   findStopDateError,
+  formatDoseNames,
   formatMedicineName,
   formatStopReason,
-  isActiveCourse,
+  listCourses,
+  type Course,
   type CreateMedicineActionRequest,
   type MedicineList,
+  type ReactionGrade,
 } from "@rubrica/clinical/medicines";
+import type { Selectable } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../history/events";
 import {
@@ -17,6 +22,15 @@ import {
 } from "../http/errors";
 import { lockPatient } from "../patients/queries";
 import { getPatientMedicines } from "./patientMedicines";
+import type { MedicineTables } from "./tables";
+
+type ActionRow = Selectable<MedicineTables["medicine_actions"]>;
+
+/** The columns that the request decides. */
+type ActionColumns = Omit<
+  ActionRow,
+  "professional_id" | "recorded_date" | "created_at" | "undone_at"
+>;
 
 function createCourseChangedError(): ApiError {
   return createConflictError(
@@ -25,19 +39,82 @@ function createCourseChangedError(): ApiError {
   );
 }
 
-function findActionRow(
-  tenant: Tenant,
-  actionId: string,
-): Promise<{ patient_id: string; undone_at: Date | null } | undefined> {
+function findActionRow(tenant: Tenant, actionId: string): Promise<ActionRow | undefined> {
   return tenant.db
     .selectFrom("medicine_actions")
-    .select(["patient_id", "undone_at"])
+    .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", actionId)
     .executeTakeFirst();
 }
 
-/** A repeated `action.id` changes nothing. Returns the patient's medicines afterwards. */
+function toActionColumns(
+  patientId: string,
+  action: CreateMedicineActionRequest,
+  defaultDate: CalendarDate,
+): ActionColumns {
+  const stop = action.type === "stop" ? action : null;
+  const reaction = stop?.reason === "adverse-reaction" ? stop : null;
+  return {
+    id: action.id,
+    patient_id: patientId,
+    course_id: action.courseId,
+    type: action.type,
+    scope: stop?.scope ?? "course",
+    calendar_date: stop?.date ?? defaultDate,
+    reason: stop?.reason ?? null,
+    note: stop?.note ?? null,
+    ends_later_courses: stop?.laterPrescriptions === "ended",
+    ends_upcoming_courses: stop?.upcomingCourses === "ended",
+    reaction_grade: reaction?.reactionGrade ?? null,
+    added_allergies: reaction?.addedAllergies ?? [],
+  };
+}
+
+function assertSameAction(
+  row: ActionRow,
+  patientId: string,
+  action: CreateMedicineActionRequest,
+): void {
+  if (isDeepStrictEqual(row, { ...row, ...toActionColumns(patientId, action, row.calendar_date) }))
+    return;
+  if (row.patient_id !== patientId) {
+    throw createConflictError("id_in_use", "This change was recorded for another patient.");
+  }
+  const date = formatShortDate(row.calendar_date);
+  const reason = formatStopReason({ stopReason: row.reason, stopNote: row.note });
+  throw createConflictError(
+    "id_in_use",
+    reason
+      ? `Already stopped on ${date}: ${reason}.`
+      : `Another answer was already recorded on ${date}.`,
+  );
+}
+
+/** False when the caller's list is out of date. A reaction can be added to a course that is over. */
+function canStop(course: Course, { reason, calendar_date: date }: ActionColumns): boolean {
+  switch (course.status) {
+    case "not-started":
+      return false;
+    case "renewed":
+    case "changed":
+      return course.endDate !== null && date <= course.endDate;
+    case "stopped":
+    case "finished":
+      return reason === "adverse-reaction" && course.stopReason !== reason;
+    default:
+      return course.stopReason === null;
+  }
+}
+
+function assertValidStop(list: MedicineList, course: Course, columns: ActionColumns): void {
+  if (!canStop(course, columns)) throw createCourseChangedError();
+  const { scope, reason, calendar_date: date } = columns;
+  const dateError = findStopDateError(list, { course, scope, reason, date });
+  if (dateError) throw createValidationError({ date: dateError });
+}
+
+/** An identical retry changes nothing. Returns the patient's medicines afterwards. */
 export async function recordMedicineAction(
   tenant: Tenant,
   patientId: string,
@@ -48,29 +125,23 @@ export async function recordMedicineAction(
     findActionRow(tenant, action.id),
     getPatientMedicines(tenant, patient),
   ]);
-  if (existingRow?.patient_id === patientId) return list;
+  if (existingRow) {
+    assertSameAction(existingRow, patientId, action);
+    return list;
+  }
 
-  const course = findCourse(list, ({ id }) => id === action.courseId);
+  const course = listCourses(list).find((candidate) =>
+    [candidate, ...candidate.steps].some(({ id }) => id === action.courseId),
+  );
   if (!course) throw createNotFoundError("medicine");
-  if (!isActiveCourse(course) && course.status !== "ended") throw createCourseChangedError();
-
-  const stop = action.type === "stop" ? action : null;
-  const date = stop?.date ?? tenant.today;
-  const dateError = stop && findStopDateError(date, course, tenant.today);
-  if (dateError) throw createValidationError({ date: dateError });
+  const columns = toActionColumns(patientId, action, tenant.today);
+  if (action.type === "stop") assertValidStop(list, course, columns);
 
   await tenant.db
     .insertInto("medicine_actions")
     .values({
+      ...columns,
       professional_id: tenant.professionalId,
-      id: action.id,
-      patient_id: patientId,
-      course_id: course.id,
-      type: action.type,
-      scope: stop?.scope ?? "course",
-      calendar_date: date,
-      reason: stop?.reason ?? null,
-      note: stop?.note ?? null,
       recorded_date: tenant.today,
       created_at: tenant.now,
     })
@@ -79,21 +150,31 @@ export async function recordMedicineAction(
 
   // The replay decides which actions apply to which course; one that had no effect rolls back.
   const updatedList = await getPatientMedicines(tenant, patient);
-  const updatedCourse = findCourse(updatedList, ({ id }) => id === course.id);
-  if (updatedCourse?.actionId !== action.id) throw createCourseChangedError();
+  const effect = findActionEffect(updatedList, action.id);
+  if (!effect) throw createCourseChangedError();
 
-  if (stop) {
+  if (action.type === "stop") {
     await appendHistoryEvent(tenant, {
+      ...effect,
       patientId,
-      date,
+      date: columns.calendar_date,
       type: "medicine",
       action: "stopped",
-      courseId: course.id,
-      medicineName: formatMedicineName(course),
-      summary: formatStopReason(updatedCourse),
+      summary: formatStopReason({ stopReason: action.reason, stopNote: action.note }),
     });
   }
   return updatedList;
+}
+
+/** Names every dose that an action changed, or else the drug of its reaction. */
+function findActionEffect(
+  list: MedicineList,
+  actionId: string,
+): { courseId: string; medicineName: string } | undefined {
+  const courses = listCourses(list).filter((course) => course.actionId === actionId);
+  if (courses[0]) return { courseId: courses[0].id, medicineName: formatDoseNames(courses) };
+  const reaction = list.reactions.find(({ id }) => id === actionId);
+  return reaction && { courseId: reaction.courseId, medicineName: formatMedicineName(reaction) };
 }
 
 export async function undoMedicineAction(
@@ -109,8 +190,8 @@ export async function undoMedicineAction(
   if (row?.patient_id !== patientId) throw createNotFoundError("change");
   if (row.undone_at) return list;
 
-  const course = findCourse(list, (candidate) => candidate.actionId === actionId);
-  if (!course) throw createCourseChangedError();
+  const effect = findActionEffect(list, actionId);
+  if (!effect) throw createCourseChangedError();
 
   await tenant.db
     .updateTable("medicine_actions")
@@ -118,15 +199,35 @@ export async function undoMedicineAction(
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", actionId)
     .execute();
-  if (course.status === "stopped") {
+  if (row.type === "stop") {
     await appendHistoryEvent(tenant, {
+      ...effect,
       patientId,
       type: "medicine",
       action: "resumed",
-      courseId: course.id,
-      medicineName: formatMedicineName(course),
       summary: "",
     });
   }
+  return getPatientMedicines(tenant, patient);
+}
+
+export async function gradeReaction(
+  tenant: Tenant,
+  patientId: string,
+  actionId: string,
+  grade: ReactionGrade,
+): Promise<MedicineList> {
+  // The lock keeps the grade from changing between a signature's alert check and its issue.
+  const patient = await lockPatient(tenant, patientId);
+  const { numUpdatedRows } = await tenant.db
+    .updateTable("medicine_actions")
+    .set({ reaction_grade: grade })
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("id", "=", actionId)
+    .where("reason", "=", "adverse-reaction")
+    .where("undone_at", "is", null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) throw createNotFoundError("reaction");
   return getPatientMedicines(tenant, patient);
 }

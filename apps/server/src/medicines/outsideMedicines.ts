@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from "node:util";
 import { joinParts } from "@rubrica/clinical/common";
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   findStartDateError,
   formatMedicineName,
   formatRegimen,
+  summarizeOutsideMedicine,
   type CreateOutsideMedicineRequest,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
@@ -15,10 +18,12 @@ import { lockPatient } from "../patients/queries";
 import { getPatientMedicines } from "./patientMedicines";
 import type { MedicineTables } from "./tables";
 
+type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
+
 function findOutsideMedicineRow(
   tenant: Tenant,
   medicineId: string,
-): Promise<Selectable<MedicineTables["outside_medicines"]> | undefined> {
+): Promise<OutsideMedicineRow | undefined> {
   return tenant.db
     .selectFrom("outside_medicines")
     .selectAll()
@@ -27,12 +32,44 @@ function findOutsideMedicineRow(
     .executeTakeFirst();
 }
 
-/** A repeated `id` changes nothing. Returns the patient's medicines afterwards. */
+/** The start date has a column of its own, and an outside medicine has no steps. */
+function toStoredItem(medicine: CreateOutsideMedicineRequest): PrescriptionItem {
+  const {
+    id: _id,
+    prescriber: _prescriber,
+    rejectedDaysText: _rejectedDaysText,
+    ...item
+  } = medicine;
+  return { ...item, startDate: null, startDelayDays: null, followsPrevious: false };
+}
+
+function assertSameMedicine(
+  row: OutsideMedicineRow | undefined,
+  patientId: string,
+  medicine: CreateOutsideMedicineRequest,
+): void {
+  if (row?.patient_id !== patientId) {
+    throw createConflictError("id_in_use", "This medicine was recorded for another patient.");
+  }
+  const isSame = isDeepStrictEqual(
+    [row.item, row.prescriber, row.start_date],
+    [toStoredItem(medicine), medicine.prescriber, medicine.startDate ?? row.start_date],
+  );
+  if (isSame) return;
+  const description = joinParts(
+    [formatMedicineName(row.item), formatRegimen(row.item, ", ")],
+    ", ",
+  );
+  throw createConflictError("id_in_use", `Already recorded as: ${description}.`);
+}
+
+/** An identical retry changes nothing. Returns the patient's medicines afterwards. */
 export async function recordOutsideMedicine(
   tenant: Tenant,
   patientId: string,
-  { id, prescriber, startDate = tenant.today, ...item }: CreateOutsideMedicineRequest,
+  medicine: CreateOutsideMedicineRequest,
 ): Promise<MedicineList> {
+  const { id, prescriber, startDate = tenant.today } = medicine;
   const patient = await lockPatient(tenant, patientId);
   const dateError = findStartDateError(startDate, {
     birthDate: patient.birthDate,
@@ -41,6 +78,7 @@ export async function recordOutsideMedicine(
   if (dateError) throw createValidationError({ startDate: dateError });
   await assertWithinQuota(tenant, createOutsideMedicineQuota(patientId), id);
 
+  const item = toStoredItem(medicine);
   const insertedRow = await tenant.db
     .insertInto("outside_medicines")
     .values({
@@ -64,10 +102,10 @@ export async function recordOutsideMedicine(
       action: "outside",
       courseId: id,
       medicineName: formatMedicineName(item),
-      summary: joinParts([formatRegimen({ ...item, startDate }), prescriber]),
+      ...summarizeOutsideMedicine(item, startDate, prescriber),
     });
-  } else if ((await findOutsideMedicineRow(tenant, id))?.patient_id !== patientId) {
-    throw createConflictError("id_in_use", "This medicine was recorded for another patient.");
+  } else {
+    assertSameMedicine(await findOutsideMedicineRow(tenant, id), patientId, medicine);
   }
   return getPatientMedicines(tenant, patient);
 }

@@ -1,4 +1,5 @@
 import type { MedicineAction, MedicineHistory, MedicineRecord } from "@rubrica/clinical/medicines";
+import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { RECORDED_ITEMS_SQL } from "./recordedItemsSql";
 
@@ -7,12 +8,14 @@ async function listPrescriptions(tenant: Tenant, patientId: string): Promise<Med
     .selectFrom("documents")
     .select(["id", "status", "calendar_date", "sort_at", "replaces_id"])
     .select(RECORDED_ITEMS_SQL.as("items"))
+    .select(sql<boolean>`medicine_changes IS NULL`.as("is_first_release"))
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "prescription")
     .where("issued_at", "is not", null)
     // The order of the window in `RECORDED_ITEMS_SQL`, so that the rows are sorted once.
     .orderBy("sort_at", "desc")
+    .orderBy("created_at", "desc")
     .orderBy("id", "desc")
     .execute();
   return rows.reverse().map((row) => ({
@@ -20,6 +23,8 @@ async function listPrescriptions(tenant: Tenant, patientId: string): Promise<Med
     source: "prescription",
     date: row.calendar_date,
     recordedAt: row.sort_at.getTime(),
+    recordedDate: row.calendar_date,
+    isFirstRelease: row.is_first_release,
     isCancelled: row.status === "cancelled",
     replacesId: row.replaces_id,
     prescriber: null,
@@ -30,7 +35,7 @@ async function listPrescriptions(tenant: Tenant, patientId: string): Promise<Med
 async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
   const rows = await tenant.db
     .selectFrom("outside_medicines")
-    .select(["id", "item", "prescriber", "start_date", "created_at", "removed_at"])
+    .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .orderBy("created_at")
@@ -41,6 +46,8 @@ async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<
     source: "outside",
     date: row.start_date,
     recordedAt: row.created_at.getTime(),
+    recordedDate: row.recorded_date,
+    isFirstRelease: row.is_first_release,
     isCancelled: row.removed_at !== null,
     replacesId: null,
     prescriber: row.prescriber,
@@ -51,7 +58,7 @@ async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<
 async function listMedicineActions(tenant: Tenant, patientId: string): Promise<MedicineAction[]> {
   const rows = await tenant.db
     .selectFrom("medicine_actions")
-    .select(["id", "type", "course_id", "scope", "calendar_date", "created_at", "reason", "note"])
+    .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("undone_at", "is", null)
@@ -67,6 +74,11 @@ async function listMedicineActions(tenant: Tenant, patientId: string): Promise<M
     recordedAt: row.created_at.getTime(),
     reason: row.reason,
     note: row.note,
+    recordedDate: row.recorded_date,
+    endsLaterCourses: row.ends_later_courses,
+    endsUpcomingCourses: row.ends_upcoming_courses,
+    reactionGrade: row.reaction_grade,
+    addedAllergies: row.added_allergies,
   }));
 }
 

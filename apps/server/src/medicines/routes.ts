@@ -1,14 +1,18 @@
 import { idParamsSchema, idSchema } from "@rubrica/clinical/common";
+import { cancellationPreviewSchema } from "@rubrica/clinical/documents";
 import {
   createMedicineActionSchema,
   createOutsideMedicineSchema,
   limitMedicineList,
   medicineListSchema,
+  updateReactionSchema,
 } from "@rubrica/clinical/medicines";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { getDocument } from "../documents/queries";
 import { getPatient } from "../patients/queries";
-import { recordMedicineAction, undoMedicineAction } from "./actions";
+import { gradeReaction, recordMedicineAction, undoMedicineAction } from "./actions";
+import { previewCancellation } from "./medicineChanges";
 import { recordOutsideMedicine, removeOutsideMedicine } from "./outsideMedicines";
 import { getPatientMedicines } from "./patientMedicines";
 
@@ -19,7 +23,7 @@ export const medicineRoutes: Routes = async (app) => {
     "/patients/:id/medications",
     {
       schema: {
-        summary: "List a patient's current and past medicines",
+        summary: "List a patient's current, upcoming and past medicines, and adverse reactions",
         params: idParamsSchema,
         querystring: z.object({ complete: z.stringbool().optional() }),
         response,
@@ -37,7 +41,7 @@ export const medicineRoutes: Routes = async (app) => {
     "/patients/:id/medications/actions",
     {
       schema: {
-        summary: "Stop a medicine, or mark it as finished or continuing",
+        summary: "Stop a medicine, or mark it as finished, continuous or still taken",
         params: idParamsSchema,
         body: createMedicineActionSchema,
         response,
@@ -51,11 +55,30 @@ export const medicineRoutes: Routes = async (app) => {
     },
   );
 
+  app.patch(
+    "/patients/:id/medications/actions/:actionId",
+    {
+      schema: {
+        summary: "Change the grade of an adverse reaction",
+        params: idParamsSchema.extend({ actionId: idSchema }),
+        body: updateReactionSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const { id, actionId } = request.params;
+      const list = await request.runAsTenant((tenant) =>
+        gradeReaction(tenant, id, actionId, request.body.reactionGrade),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
   app.delete(
     "/patients/:id/medications/actions/:actionId",
     {
       schema: {
-        summary: "Undo a stop, or a mark as finished or continuing",
+        summary: "Undo a stop, or a mark as finished, continuous or still taken",
         params: idParamsSchema.extend({ actionId: idSchema }),
         response,
       },
@@ -101,5 +124,20 @@ export const medicineRoutes: Routes = async (app) => {
       );
       return limitMedicineList(list);
     },
+  );
+
+  app.get(
+    "/documents/:id/cancellation",
+    {
+      schema: {
+        summary: "Preview what cancelling a prescription changes",
+        params: idParamsSchema,
+        response: { 200: cancellationPreviewSchema },
+      },
+    },
+    (request) =>
+      request.runAsTenant(async (tenant) =>
+        previewCancellation(tenant, await getDocument(tenant, request.params.id)),
+      ),
   );
 };

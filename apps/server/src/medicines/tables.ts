@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import type { MedicineAction, StopReason } from "@rubrica/clinical/medicines";
+import type { MedicineAction, ReactionGrade, StopReason } from "@rubrica/clinical/medicines";
 import type { Generated, JSONColumnType } from "kysely";
 
 export type MedicineTables = {
@@ -28,6 +28,10 @@ export type MedicineTables = {
     recorded_date: CalendarDate;
     reason: StopReason | null;
     note: string | null;
+    ends_later_courses: boolean;
+    ends_upcoming_courses: boolean;
+    reaction_grade: ReactionGrade | null;
+    added_allergies: string[];
     created_at: Date;
     undone_at: Date | null;
   };

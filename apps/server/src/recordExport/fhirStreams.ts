@@ -3,7 +3,9 @@ import {
   listAllCourses,
   listAllMedicines,
   listTreatmentPeriods,
+  splitIntoSteps,
   type Medicine,
+  type MedicineList,
 } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Issuer } from "@rubrica/clinical/printouts";
@@ -28,10 +30,11 @@ import {
   type RecordParties,
 } from "./fhir/elements";
 import {
+  toAdverseEvent,
+  toItemOutcome,
   toMedicationRequests,
   toMedicationStatement,
-  toRequestStatus,
-  type RequestStatus,
+  type ItemOutcome,
 } from "./fhir/medications";
 import { toPatientResource, toPractitionerResource } from "./fhir/people";
 import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "./queries";
@@ -48,7 +51,12 @@ type RecordPage = {
   nextCursor: string | null;
 };
 
-type RecordStart = { patient: Patient; medicines: Medicine[]; firstPage: RecordPage; readAt: Date };
+type RecordStart = Pick<MedicineList, "today" | "reactions"> & {
+  patient: Patient;
+  medicines: Medicine[];
+  firstPage: RecordPage;
+  readAt: Date;
+};
 
 async function loadRecordPage(
   tenant: Tenant,
@@ -67,20 +75,28 @@ async function loadRecordPage(
 
 async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<RecordStart> {
   // Medicines are read first, so that every prescription they refer to is in the pages.
-  const medicines = listAllMedicines(await getPatientMedicines(tenant, patient));
+  const list = await getPatientMedicines(tenant, patient);
   const firstPage = await loadRecordPage(tenant, patient.id);
-  return { patient, medicines, firstPage, readAt: tenant.now };
+  const { today, reactions } = list;
+  return {
+    patient,
+    today,
+    reactions,
+    medicines: listAllMedicines(list),
+    firstPage,
+    readAt: tenant.now,
+  };
 }
 
 function toPageResources(
   page: RecordPage,
-  statusesByCourseId: Map<string, RequestStatus>,
+  outcomesByItemId: Map<string, ItemOutcome>,
   parties: RecordParties,
 ): IdentifiedResource[] {
   return [
     ...page.documents.flatMap((document) => [
       toDocumentReference(document, parties),
-      ...toMedicationRequests(document, statusesByCourseId, parties),
+      ...toMedicationRequests(document, outcomesByItemId, parties),
       ...toServiceRequests(document, parties),
     ]),
     ...page.events.map((event) => toEventReference(event, parties)),
@@ -90,14 +106,17 @@ function toPageResources(
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
   { session, issuer, publicUrl }: ExportContext,
-  { patient, medicines, firstPage, readAt }: RecordStart,
+  { patient, today, reactions, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const parties = {
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
   };
-  const statusesByCourseId = new Map(
-    medicines.flatMap(listAllCourses).map((course) => [course.id, toRequestStatus(course)]),
+  const outcomesByItemId = new Map(
+    medicines
+      .flatMap(listAllCourses)
+      .flatMap((course) => splitIntoSteps(course, today))
+      .map((step) => [step.id, toItemOutcome(step)]),
   );
 
   function serializeNextEntries(resources: IdentifiedResource[]): string {
@@ -109,19 +128,22 @@ async function* generateBundle(
   yield serializeNextEntries([
     toPractitionerResource(patient.professionalId, issuer),
     ...toAllergyResources(patient, parties),
+    ...reactions.map((reaction) => toAdverseEvent(reaction, parties)),
     ...toPatientNotesReferences(patient, parties),
   ]);
   // Emptying the array frees the courses for the rest of a long download.
   for (const medicine of medicines.splice(0)) {
-    const periods = listTreatmentPeriods(medicine);
+    const periods = listTreatmentPeriods(medicine).flatMap((period) =>
+      splitIntoSteps(period, today),
+    );
     yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, parties)));
   }
-  yield serializeNextEntries(toPageResources(firstPage, statusesByCourseId, parties));
+  yield serializeNextEntries(toPageResources(firstPage, outcomesByItemId, parties));
   let { nextCursor } = firstPage;
   while (nextCursor) {
     const cursor = nextCursor;
     const page = await session.runAsTenant((tenant) => loadRecordPage(tenant, patient.id, cursor));
-    yield serializeNextEntries(toPageResources(page, statusesByCourseId, parties));
+    yield serializeNextEntries(toPageResources(page, outcomesByItemId, parties));
     nextCursor = page.nextCursor;
   }
   yield "]}";

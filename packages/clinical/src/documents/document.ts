@@ -5,6 +5,7 @@ import { deliverySchema } from "../deliveries";
 import { documentKindSchema } from "../generalDocuments";
 import { printoutSchema } from "../printouts";
 import { documentTypeSchema, storedDocumentBodySchema } from "./body";
+import { medicineChangeSchema } from "./medicineChange";
 
 export const documentStatusSchema = z.enum(["draft", "issued", "sent", "viewed", "cancelled"]);
 export type DocumentStatus = z.infer<typeof documentStatusSchema>;
@@ -53,6 +54,8 @@ export const documentPreviewSchema = alertReportSchema.extend({
   id: z.uuid(),
   printout: printoutSchema,
   fingerprint: z.string(),
+  /** What signing does to the patient's medicine list. The fingerprint covers it. */
+  medicineChanges: z.array(medicineChangeSchema),
   /** What to know before signing. A notice does not block issue. */
   notices: z.array(previewNoticeSchema),
   /** The messages with which issue would refuse the draft now. */

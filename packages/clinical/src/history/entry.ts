@@ -52,6 +52,8 @@ const medicineEntrySchema = baseEntrySchema.extend({
   medicineName: z.string(),
   /** Id of the prescription item or outside medicine. */
   courseId: z.string(),
+  /** An outside medicine's own dates, which begin its `summary`. */
+  period: z.object({ startDate: z.iso.date(), endDate: z.iso.date().nullable() }).optional(),
 });
 export type MedicineHistoryEntry = z.infer<typeof medicineEntrySchema>;
 

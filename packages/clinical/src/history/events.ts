@@ -5,7 +5,10 @@ import { NOTE_CATEGORY_LABELS, type CreateNoteRequest } from "./notes";
 
 type AllergyEvent = AllergyChange & { type: "allergy" };
 
-type MedicineEvent = Pick<MedicineHistoryEntry, "type" | "action" | "medicineName" | "courseId"> & {
+type MedicineEvent = Pick<
+  MedicineHistoryEntry,
+  "type" | "action" | "medicineName" | "courseId" | "period"
+> & {
   /** Why the medicine was stopped, or how an outside medicine is taken. */
   summary: string;
 };

@@ -5,7 +5,9 @@ import {
   joinParts,
   type CalendarDate,
 } from "../common";
-import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
+import { formatFrequency } from "../documents";
+import { splitIntoSteps } from "./courseSteps";
+import { listActiveMedicines, type Medicine, type MedicineList } from "./medicine";
 import { formatCourseOutcome } from "./medicineLines";
 import {
   findGaps,
@@ -50,7 +52,7 @@ function toPeriodSegment(period: TreatmentPeriod, today: CalendarDate): DatedSeg
   const range = { startDate: period.startDate, endDate: period.endDate ?? today };
   const hasKnownEnd = period.endDate !== null && kind !== "unstated";
   const dates = hasKnownEnd ? formatRange(range) : `From ${formatShortDate(period.startDate)}`;
-  const regimen = joinParts([period.strength, period.dose, period.frequency], ", ");
+  const regimen = joinParts([period.strength, period.dose, formatFrequency(period, "en")], ", ");
   return {
     ...range,
     kind,
@@ -71,7 +73,10 @@ function toGapSegment(gap: DateRange): DatedSegment {
 function listSegments(medicine: Medicine, today: CalendarDate): DatedSegment[] {
   const periods = listTreatmentPeriods(medicine);
   return [
-    ...periods.map((period) => toPeriodSegment(period, today)),
+    ...periods
+      .flatMap((period) => splitIntoSteps(period, today))
+      .filter(({ status }) => status !== "upcoming" && status !== "not-started")
+      .map((period) => toPeriodSegment(period, today)),
     ...findGaps(periods).map(toGapSegment),
   ].sort((first, second) => countDaysBetween(second.startDate, first.startDate));
 }
@@ -99,7 +104,7 @@ function positionSegment(segment: DatedSegment, axis: DateRange): ChartSegment {
 /** Lays out the last `dayCount` days up to today, or the whole history when it is null. */
 export function layOutChart(list: MedicineList, dayCount: number | null): ChartLayout {
   const { today } = list;
-  const histories = listAllMedicines(list).map((medicine) => ({
+  const histories = [...listActiveMedicines(list), ...list.past].map((medicine) => ({
     medicine,
     segments: listSegments(medicine, today),
   }));

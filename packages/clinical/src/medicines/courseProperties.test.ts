@@ -11,10 +11,10 @@ import {
   listActiveMedicines,
   listAllCourses,
   listAllMedicines,
-  type Course,
+  listCourses,
   type MedicineList,
 } from "./medicine";
-import { formatItemLine } from "./medicineLines";
+import { formatCourseLine } from "./medicineLines";
 import type { MedicineRecord } from "./records";
 import { createRenewalBody, listRenewableCourses } from "./renewal";
 import { findGaps, listTreatmentPeriods } from "./treatmentPeriods";
@@ -55,10 +55,6 @@ const historyArbitrary = fc.array(stepArbitrary, { maxLength: 12 }).map((steps) 
   }
   return { events, today, list: deriveList(today, events) };
 });
-
-function listCourses(list: MedicineList): Course[] {
-  return listAllMedicines(list).flatMap(listAllCourses);
-}
 
 test("a course of n days is current on exactly n days", () => {
   fc.assert(
@@ -127,7 +123,7 @@ test("a cancelled prescription changes nothing", () => {
 test("renewing all neither adds nor drops a regimen", () => {
   function listRegimens(list: MedicineList): Set<string> {
     const lines = listActiveMedicines(list).flatMap(({ key, courses }) =>
-      courses.map((course) => formatItemLine({ ...course, drugName: key })),
+      courses.map((course) => formatCourseLine({ ...course, drugName: key }, "en")),
     );
     return new Set(lines);
   }

@@ -1,87 +1,62 @@
 import { findAllergyAlerts } from "../alerts";
 import { foldText, type CalendarDate } from "../common";
+import { compareText } from "./compareText";
+import { toCourse } from "./courseState";
+import { traceCourses, type TracedCourse } from "./lineage";
 import {
-  applyAction,
-  applyPrescription,
-  hasExpired,
-  isRunning,
-  startCourse,
-  type TracedCourse,
-} from "./courseTransitions";
-import { traceItems, type TracedItem } from "./lineage";
-import { isActiveCourse, type Course, type Medicine, type MedicineList } from "./medicine";
-import type { MedicineAction, MedicineHistory, MedicineRecord } from "./records";
+  isActiveCourse,
+  type Course,
+  type CourseStatus,
+  type Medicine,
+  type MedicineList,
+  type Reaction,
+} from "./medicine";
+import { formatMedicineName } from "./medicineLines";
+import type { MedicineHistory } from "./records";
+import { replayHistory, type IngredientHistory } from "./replay";
 
-type MedicineEvents = {
-  itemsByOrigin: Map<MedicineRecord, TracedItem[]>;
-  actions: { action: MedicineAction; target: TracedItem }[];
-};
+type TargetedActions = IngredientHistory["actions"];
 
-function groupEventsByMedicine({ records, actions }: MedicineHistory): Map<string, MedicineEvents> {
-  const tracedItems = traceItems(records);
-  const liveItems = tracedItems.filter(({ record }) => !record.isCancelled);
+const FINAL_STATUSES: CourseStatus[] = ["ended", "finished", "stopped"];
 
-  const groups = new Map<string, MedicineEvents>();
-  for (const item of liveItems) {
-    const group: MedicineEvents = groups.get(item.keys.medicine) ?? {
-      itemsByOrigin: new Map(),
-      actions: [],
-    };
-    group.itemsByOrigin.set(item.origin, [...(group.itemsByOrigin.get(item.origin) ?? []), item]);
-    groups.set(item.keys.medicine, group);
+/** Maps each item id to the latest version of its course: the uncancelled one, if there is any. */
+function indexByItemId(courses: TracedCourse[]): Map<string, TracedCourse> {
+  const latestVersions = new Map(courses.map((course) => [course.originId, course]));
+  const coursesByItemId = new Map<string, TracedCourse>();
+  for (const course of courses) {
+    const latestVersion = latestVersions.get(course.originId) ?? course;
+    for (const { id } of course.items) coursesByItemId.set(id, latestVersion);
   }
-
-  const itemsById = new Map(tracedItems.map((traced) => [traced.item.id, traced]));
-  const liveItemsByLineageId = new Map(liveItems.map((traced) => [traced.lineageId, traced]));
-  for (const action of actions) {
-    const namedItem = itemsById.get(action.courseId);
-    if (!namedItem) continue;
-    const target = liveItemsByLineageId.get(namedItem.lineageId) ?? namedItem;
-    groups.get(target.keys.medicine)?.actions.push({ action, target });
-  }
-  return groups;
+  return coursesByItemId;
 }
 
-/** One medicine's courses: the newest record first, and each record's items in their order. */
-function replayEvents({ itemsByOrigin, actions }: MedicineEvents, today: CalendarDate): Course[] {
-  // The sort is stable, so an action follows a record with the same timestamp.
-  const events = [
-    ...[...itemsByOrigin].map(([{ recordedAt, date }, items]) => ({ recordedAt, date, items })),
-    ...actions.map(({ action, target }) => ({
-      action,
-      target,
-      // Clock skew between servers must not move an action before its course.
-      recordedAt: Math.max(action.recordedAt, target.origin.recordedAt),
-    })),
-  ].sort((first, second) => first.recordedAt - second.recordedAt);
-
-  const coursesByRecord: Course[][] = [];
-  let candidates: TracedCourse[] = [];
-  for (const event of events) {
-    const date = "items" in event ? event.date : event.action.date;
-    const running = candidates.filter(({ course }) => isRunning(course, date));
-    if ("items" in event) {
-      const started = event.items.map(startCourse);
-      applyPrescription(running, started);
-      coursesByRecord.push(started.map(({ course }) => course));
-      candidates = [...running, ...started];
-    } else {
-      applyAction(running, event.action, event.target);
-    }
+function groupByIngredients(
+  courses: TracedCourse[],
+  actions: TargetedActions,
+): IngredientHistory[] {
+  const groups = new Map<string, IngredientHistory>();
+  for (const course of courses.filter(({ record }) => !record.isCancelled)) {
+    const group = groups.get(course.keys.ingredients) ?? { courses: [], actions: [] };
+    group.courses.push(course);
+    groups.set(course.keys.ingredients, group);
   }
-
-  return coursesByRecord
-    .reverse()
-    .flat()
-    .map((course) =>
-      isActiveCourse(course) && hasExpired(course, today)
-        ? { ...course, status: "ended", needsReview: false }
-        : course,
-    );
+  for (const action of actions) groups.get(action.target.keys.ingredients)?.actions.push(action);
+  return [...groups.values()];
 }
 
-function compareText(first: string, second: string): number {
-  return first < second ? -1 : Number(first > second);
+/** Read from the stops alone, so that nothing that happens to a prescription can lose one. */
+function listReactions(actions: TargetedActions): Reaction[] {
+  return actions
+    .filter(({ action }) => action.reason === "adverse-reaction")
+    .sort(
+      ({ action: first }, { action: second }) =>
+        compareText(second.date, first.date) || second.recordedAt - first.recordedAt,
+    )
+    .map(({ action, target }) => {
+      const { id: courseId, drugName, strength, form, route } = target.items[0];
+      const { id, date, note, reactionGrade: grade, addedAllergies } = action;
+      return { id, courseId, drugName, strength, form, route, date, note, grade, addedAllergies };
+    });
 }
 
 function compareByLatestEnd(first: Course, second: Course): number {
@@ -95,30 +70,47 @@ function selectLeadingCourses(courses: Course[]): Course[] {
     ...courses.filter((course) => course.status === "unstated"),
   ];
   if (activeCourses.length > 0) return activeCourses;
-  return courses
-    .filter((course) => course.status !== "renewed" && course.status !== "changed")
-    .sort(compareByLatestEnd)
-    .slice(0, 1);
+  const finalCourses = courses.filter(({ status }) => FINAL_STATUSES.includes(status));
+  return (finalCourses.length > 0 ? finalCourses.sort(compareByLatestEnd) : courses).slice(0, 1);
 }
 
-function buildMedicine(key: string, allCourses: Course[], allergyTags: string[]): Medicine {
-  const courses = selectLeadingCourses(allCourses);
-  const [leadingCourse] = courses;
-  if (!leadingCourse) throw new Error("Expected a course that no later course supersedes");
+/** The allergy flags of a medicine that is being taken or is upcoming. */
+export function listAllergyFlags(course: Course, allergyTags: string[]): Medicine["allergyAlerts"] {
+  if (!isActiveCourse(course) && course.status !== "upcoming") return [];
+  // A strength can name a further ingredient, as in "500 mg + codeine 30 mg".
+  const name = course.strength.includes("+") ? formatMedicineName(course) : course.drugName;
+  return findAllergyAlerts([name], allergyTags).map(({ severity, message }) => ({
+    severity,
+    message,
+  }));
+}
 
-  const leadingCourses = new Set(courses);
-  const earlierCourses = allCourses.filter((course) => !leadingCourses.has(course));
-  const alerts = isActiveCourse(leadingCourse)
-    ? findAllergyAlerts([leadingCourse.drugName], allergyTags)
-    : [];
-  return {
-    ...leadingCourse,
-    key,
-    courses,
-    earlierCourses,
-    earlierCourseCount: earlierCourses.length,
-    allergyAlerts: alerts.map(({ severity, message }) => ({ severity, message })),
-  };
+/** A medicine's row, and a second one for its upcoming courses. Either may be missing. */
+function buildRows(key: string, allCourses: Course[], allergyTags: string[]): Medicine[] {
+  const upcomingCourses = allCourses
+    .filter((course) => course.status === "upcoming")
+    .sort((first, second) => compareText(first.startDate, second.startDate));
+  const otherCourses = allCourses.filter((course) => course.status !== "upcoming");
+  const leadingCourses = new Set(selectLeadingCourses(otherCourses));
+  const rows = [
+    {
+      courses: [...leadingCourses],
+      earlierCourses: otherCourses.filter((course) => !leadingCourses.has(course)),
+    },
+    { courses: upcomingCourses, earlierCourses: [] },
+  ];
+  return rows.flatMap(({ courses, earlierCourses }) => {
+    const [leadingCourse] = courses;
+    if (!leadingCourse) return [];
+    return {
+      key,
+      courses,
+      earlierCourses,
+      earlierCourseCount: earlierCourses.length,
+      allergyAlerts: listAllergyFlags(leadingCourse, allergyTags),
+      ...leadingCourse,
+    };
+  });
 }
 
 /** Replays `history` into one row for each ingredient set and route, as it stands on `today`. */
@@ -126,15 +118,42 @@ export function deriveMedicines(
   history: MedicineHistory,
   { today, allergyTags }: { today: CalendarDate; allergyTags: string[] },
 ): MedicineList {
-  const medicines = [...groupEventsByMedicine(history)]
-    .map(([key, events]) => buildMedicine(key, replayEvents(events, today), allergyTags))
-    .sort((first, second) => compareText(foldText(first.drugName), foldText(second.drugName)));
-  const past = medicines.filter((medicine) => !isActiveCourse(medicine)).sort(compareByLatestEnd);
+  const tracedCourses = traceCourses(history.records);
+  const coursesByItemId = indexByItemId(tracedCourses);
+  const findTracedCourse = (itemId: string): TracedCourse | undefined =>
+    coursesByItemId.get(itemId);
+  const actions = history.actions.flatMap((action) => {
+    const target = findTracedCourse(action.courseId);
+    return target ? { action, target } : [];
+  });
+
+  const coursesByKey = new Map<string, Course[]>();
+  for (const group of groupByIngredients(tracedCourses, actions)) {
+    for (const state of replayHistory(group, { today, findTracedCourse })) {
+      const key = `${state.traced.keys.ingredients}|${state.rowRoute.key}`;
+      const courses = coursesByKey.get(key) ?? [];
+      courses.push(toCourse(state, today));
+      coursesByKey.set(key, courses);
+    }
+  }
+
+  const medicines = [...coursesByKey]
+    .flatMap(([key, courses]) => buildRows(key, courses, allergyTags))
+    .sort(
+      (first, second) =>
+        compareText(foldText(first.drugName), foldText(second.drugName)) ||
+        compareText(first.key, second.key),
+    );
+  const past = medicines
+    .filter((medicine) => !isActiveCourse(medicine) && medicine.status !== "upcoming")
+    .sort(compareByLatestEnd);
   return {
     today,
     current: medicines.filter((medicine) => medicine.status === "current"),
     unstated: medicines.filter((medicine) => medicine.status === "unstated"),
+    upcoming: medicines.filter((medicine) => medicine.status === "upcoming"),
     past,
     pastCount: past.length,
+    reactions: listReactions(actions),
   };
 }

@@ -1,4 +1,11 @@
-import { formatLongDate, joinParts, type Language, type Localized } from "../common";
+import {
+  formatLongDate,
+  joinParts,
+  type CalendarDate,
+  type Language,
+  type Localized,
+} from "../common";
+import { getLastCoveredDay, type ItemDates, type PrescriptionItem } from "../documents";
 import { getKindDefinition } from "../generalDocuments";
 import {
   isDocumentEntry,
@@ -6,9 +13,11 @@ import {
   type AllergyHistoryEntry,
   type DocumentHistoryEntry,
   type HistoryEntry,
+  type MedicineHistoryEntry,
   type NoteHistoryEntry,
 } from "../history";
 import { stopReasonSchema } from "./medicine";
+import { formatCoursePeriod, formatRegimen } from "./medicineLines";
 import { STOP_REASON_LABELS } from "./wording";
 
 const ENGLISH_WORDING = {
@@ -105,6 +114,34 @@ function translateStopSummary(summary: string, language: Language): string {
   return summary.replace(STOP_REASON_LABELS.en[reason], STOP_REASON_LABELS[language][reason]);
 }
 
+function formatOutsidePeriod(period: ItemDates, language: Language): string {
+  return formatCoursePeriod({ ...period, status: "current" }, language);
+}
+
+/** The timeline row of an outside medicine, with the dates that it was recorded with. */
+export function summarizeOutsideMedicine(
+  item: PrescriptionItem,
+  startDate: CalendarDate,
+  prescriber: string | null,
+): Pick<MedicineHistoryEntry, "summary" | "period"> {
+  const period = {
+    startDate,
+    endDate: item.continuousUse ? null : getLastCoveredDay(item, startDate),
+  };
+  return {
+    period,
+    summary: joinParts([formatOutsidePeriod(period, "en"), formatRegimen(item), prescriber]),
+  };
+}
+
+function translateMedicineSummary(
+  { summary, period }: MedicineHistoryEntry,
+  language: Language,
+): string {
+  if (!period) return translateStopSummary(summary, language);
+  return summary.replace(formatOutsidePeriod(period, "en"), formatOutsidePeriod(period, language));
+}
+
 function buildEntryText(entry: HistoryEntry, language: Language): EntryText {
   const wording = ENTRY_WORDING[language];
   if (isDocumentEntry(entry)) return describeDocumentEntry(entry, language);
@@ -112,7 +149,7 @@ function buildEntryText(entry: HistoryEntry, language: Language): EntryText {
   if (entry.type === "allergy") return describeAllergyEntry(entry, wording);
   return {
     title: `${wording[entry.action]}: ${entry.medicineName}`,
-    details: [translateStopSummary(entry.summary, language)],
+    details: [translateMedicineSummary(entry, language)],
   };
 }
 

@@ -2,7 +2,7 @@ import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
 
 const MAX_PAST_MEDICINE_COUNT = 100;
 /** Earlier courses in one response, shared equally between the medicines that have any. */
-const EARLIER_COURSE_BUDGET = 400;
+const EARLIER_COURSE_BUDGET = 300;
 
 /** Omits the oldest past medicines and courses. Active courses and adverse reactions always stay. */
 export function limitMedicineList(list: MedicineList): MedicineList {

@@ -1,42 +1,60 @@
-import type { MedicineKeys } from "./medicineKeys";
-import { createKeyResolver } from "./medicineKeys";
+import { foldText } from "../common";
+import { groupSteps, type Steps } from "../documents";
+import { resolveIngredients } from "../drugs";
+import { createKeyResolver, type MedicineKeys } from "./medicineKeys";
 import type { MedicineRecord, RecordedItem } from "./records";
 
-/** An item, linked to the same item in the documents that it corrects or is corrected by. */
-export type TracedItem = {
-  item: RecordedItem;
+/** An item or a taper, linked to its versions in the documents that correct one another. */
+export type TracedCourse = {
+  items: Steps<RecordedItem>;
+  /** Those of the first step. */
   keys: MedicineKeys;
+  lastStepKeys: MedicineKeys;
   record: MedicineRecord;
   /** Id of the first item of the chain; shared by all its versions. */
-  lineageId: string;
+  originId: string;
   /** The record that first prescribed the item. It sets the start date and the replay order. */
   origin: MedicineRecord;
 };
 
-type Matcher = (original: TracedItem, corrected: TracedItem, hasSameIndex: boolean) => boolean;
+type Matcher = (original: TracedCourse, corrected: TracedCourse, hasSameIndex: boolean) => boolean;
 
-/** Strictest first. The last one pairs a misspelt name with its correction. */
+function isSameMedicine({ keys: first }: TracedCourse, { keys: second }: TracedCourse): boolean {
+  return first.ingredients === second.ingredients && first.route === second.route;
+}
+
+function isMisspelling(original: TracedCourse, corrected: TracedCourse): boolean {
+  const originalName = original.items[0].drugName;
+  return (
+    original.keys.product === corrected.keys.product &&
+    foldText(originalName)[0] === foldText(corrected.items[0].drugName)[0] &&
+    resolveIngredients(originalName).length === 0
+  );
+}
+
+/** Strictest first. */
 const MATCHERS: Matcher[] = [
-  ({ keys: original }, { keys: corrected }) =>
-    original.medicine === corrected.medicine && original.regimen === corrected.regimen,
-  (original, corrected) => original.keys.medicine === corrected.keys.medicine,
+  (original, corrected) =>
+    isSameMedicine(original, corrected) && original.keys.regimen === corrected.keys.regimen,
+  isSameMedicine,
   (original, corrected) => original.keys.ingredients === corrected.keys.ingredients,
-  (original, corrected, hasSameIndex) =>
-    hasSameIndex && !original.keys.isRecognised && original.keys.product === corrected.keys.product,
+  // The corrected strength names another set of ingredients.
+  (original, corrected) => original.items[0].drugName === corrected.items[0].drugName,
+  (original, corrected, hasSameIndex) => hasSameIndex && isMisspelling(original, corrected),
 ];
 
-function inheritLineage(originalItems: TracedItem[], correctedItems: TracedItem[]): void {
-  const matchedItems = new Set<TracedItem>();
+function inheritLineage(originalCourses: TracedCourse[], correctedCourses: TracedCourse[]): void {
+  const matchedCourses = new Set<TracedCourse>();
   for (const isMatch of MATCHERS) {
-    for (const [correctedIndex, corrected] of correctedItems.entries()) {
-      if (matchedItems.has(corrected)) continue;
-      const original = originalItems.find(
+    for (const [correctedIndex, corrected] of correctedCourses.entries()) {
+      if (matchedCourses.has(corrected)) continue;
+      const original = originalCourses.find(
         (candidate, index) =>
-          !matchedItems.has(candidate) && isMatch(candidate, corrected, index === correctedIndex),
+          !matchedCourses.has(candidate) && isMatch(candidate, corrected, index === correctedIndex),
       );
       if (!original) continue;
-      matchedItems.add(original).add(corrected);
-      corrected.lineageId = original.lineageId;
+      matchedCourses.add(original).add(corrected);
+      corrected.originId = original.originId;
       corrected.origin = original.origin;
     }
   }
@@ -57,20 +75,19 @@ function sortByChain(records: MedicineRecord[]): MedicineRecord[] {
   });
 }
 
-/** Every item of `records`, cancelled ones included. */
-export function traceItems(records: MedicineRecord[]): TracedItem[] {
+/** Every course of `records`, cancelled ones included. */
+export function traceCourses(records: MedicineRecord[]): TracedCourse[] {
   const getKeys = createKeyResolver();
-  const itemsByRecordId = new Map<string, TracedItem[]>();
+  const coursesByRecordId = new Map<string, TracedCourse[]>();
   for (const record of sortByChain(records)) {
-    const items = record.items.map((item) => ({
-      item,
-      keys: getKeys(item),
-      record,
-      lineageId: item.id,
-      origin: record,
-    }));
-    if (record.replacesId) inheritLineage(itemsByRecordId.get(record.replacesId) ?? [], items);
-    itemsByRecordId.set(record.id, items);
+    const courses = groupSteps(record.items).map((items) => {
+      const keys = getKeys(items[0]);
+      const lastStep = items.slice(1).at(-1);
+      const lastStepKeys = lastStep ? getKeys(lastStep) : keys;
+      return { items, keys, lastStepKeys, record, originId: items[0].id, origin: record };
+    });
+    if (record.replacesId) inheritLineage(coursesByRecordId.get(record.replacesId) ?? [], courses);
+    coursesByRecordId.set(record.id, courses);
   }
-  return [...itemsByRecordId.values()].flat();
+  return [...coursesByRecordId.values()].flat();
 }

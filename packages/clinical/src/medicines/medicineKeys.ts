@@ -1,58 +1,82 @@
 import { foldText } from "../common";
-import type { PrescriptionItem } from "../documents";
-import { listLookupNames, normalizeRoute, resolveIngredients } from "../drugs";
+import { getIngredientKey, isAsNeeded, type PrescriptionItem } from "../documents";
+import { normalizeRoute } from "../drugs";
+import { normalizeFrequency, normalizeSpelling } from "./regimenSpelling";
 
-/** Identities of an item, each narrower than the one before. */
+/** Comparison keys of an item, equal for other spellings of the same thing. */
 export type MedicineKeys = {
-  /** False when `ingredients` is the typed name, because no ingredient was recognised. */
-  isRecognised: boolean;
   ingredients: string;
-  /** Ingredients and route: one row of the list. */
-  medicine: string;
-  /** Strength and form, within one medicine. */
+  /** A blank route gives "oral", or an empty string when the form suggests otherwise. */
+  route: string;
+  isRouteStated: boolean;
+  /** The kind of route, as stated or as the form requires. Null when it could be any. */
+  routeKind: string | null;
+  form: string;
+  /** Strength, form and modified release. */
   product: string;
-  /** Product, dose and frequency, within one medicine. */
+  /** Product, dose, frequency and "as needed". */
   regimen: string;
+  instructions: string;
 };
 
-const STRENGTH_IN_NAME = /\b\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)?/g;
-const AMOUNT_WITH_UNIT = /\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|g|ml|ui|iu)\b|%)/g;
-const ORAL_FORM = /^$|\b(tab|cap|comp|cp\b|pill|dragea|syrup|xarope|suspens|oral)/;
+export type KeyResolver = (item: PrescriptionItem) => MedicineKeys;
 
-/** The route is optional, so a blank one counts as oral unless the form suggests another. */
-function getRouteKey({ route, form }: PrescriptionItem): string {
-  return route || ORAL_FORM.test(foldText(form)) ? normalizeRoute(route) : "";
-}
+const STRENGTH_IN_NAME = /\b\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|μg|g|ml|ui|iu)\b|%)?/g;
+const MODIFIED_RELEASE = /\b(xr|er|sr|cr|xl|mr|lp|retard|prolongada|extended|prolonged)\b/;
+const ORAL_FORM = /\b(tab|cap|comp|cp\b|pill|dragea|syrup|xarope|suspens|oral)/;
+const INJECTED_ROUTES = ["subcutaneous", "intramuscular", "intravenous"];
 
-function compactText(text: string): string {
-  return foldText(text).replace(/ /g, "").replace(/,/g, ".");
+const FORM_PATTERNS_BY_ROUTE_KIND = Object.entries({
+  ophthalmic: /\b(eye|colirio|ophthalmic|oftalmic[ao])\b/,
+  otic: /\b(ear|otic|otologic[ao])\b/,
+  nasal: /\bnasal\b/,
+  vaginal: /\b(vaginal|ovulo|pessary)\b/,
+  rectal: /\b(suppository|supositorio|enema)\b/,
+  oromucosal: /\b(mouthwash|enxaguante)\b/,
+  inhaled: /\b(inhaler|inalador)\b/,
+  transdermal: /\b(patch|adesivo)\b/,
+  injected: /\b(injection|injetavel|ampola|ampoule)\b/,
+  oral: ORAL_FORM,
+  topical: /\b(cream|creme|ointment|pomada|gel|emulgel|lotion|locao|shampoo|xampu)\b/,
+});
+
+function getRouteKind({ route, form, drugName }: PrescriptionItem): string | null {
+  if (route) {
+    const routeKey = normalizeRoute(route);
+    return INJECTED_ROUTES.includes(routeKey) ? "injected" : routeKey;
+  }
+  // The name's first word is the drug, and "captopril" is no capsule.
+  const formText = foldText(form || drugName.replace(/^\S+/, ""));
+  return FORM_PATTERNS_BY_ROUTE_KIND.find(([, pattern]) => pattern.test(formText))?.[0] ?? null;
 }
 
 export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
   const foldedName = foldText(item.drugName);
-  const ingredientIds = resolveIngredients(item.drugName).map((ingredient) => ingredient.id);
-  const isRecognised = ingredientIds.length > 0;
-  // An unknown second component makes it another medicine than its known ingredient alone.
-  const ingredients = isRecognised
-    ? [...ingredientIds, ...listLookupNames(item.drugName)].sort().join("+")
-    : `name:${compactText(foldedName.replace(AMOUNT_WITH_UNIT, ""))}`;
   const strength = item.strength || (foldedName.match(STRENGTH_IN_NAME) ?? []).join("+");
-  const product = compactText(`${strength}|${item.form}`);
+  const form = normalizeSpelling(item.form);
+  const product = [normalizeSpelling(strength), form, MODIFIED_RELEASE.test(foldedName)].join("|");
+  const dosage = [normalizeSpelling(item.dose), normalizeFrequency(item.frequency)];
+  const hasRoute = item.route !== "" || form === "" || ORAL_FORM.test(foldText(item.form));
   return {
-    isRecognised,
-    ingredients,
-    medicine: `${ingredients}|${getRouteKey(item)}`,
+    ingredients: getIngredientKey(item),
+    route: hasRoute ? normalizeRoute(item.route) : "",
+    isRouteStated: item.route !== "",
+    routeKind: getRouteKind(item),
+    form,
     product,
-    regimen: `${product}|${compactText(`${item.dose}|${item.frequency}`)}`,
+    regimen: [product, ...dosage, isAsNeeded(item)].join("|"),
+    instructions: foldText(item.instructions).replace(/\.$/, ""),
   };
 }
 
 /** A memoised `getMedicineKeys`, since renewals repeat the same text. */
-export function createKeyResolver(): typeof getMedicineKeys {
+export function createKeyResolver(): KeyResolver {
   const keysByText = new Map<string, MedicineKeys>();
   return (item) => {
-    const { drugName, strength, form, route, dose, frequency } = item;
-    const text = [drugName, strength, form, route, dose, frequency].join("\n");
+    const { drugName, strength, form, route, dose, frequency, asNeeded, instructions } = item;
+    const text = [drugName, strength, form, route, dose, frequency, asNeeded, instructions].join(
+      "\n",
+    );
     const keys = keysByText.get(text) ?? getMedicineKeys(item);
     keysByText.set(text, keys);
     return keys;

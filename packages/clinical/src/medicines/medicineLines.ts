@@ -1,5 +1,10 @@
-import { formatLongDate, joinParts, type Language } from "../common";
-import type { PrescriptionItem } from "../documents";
+import { formatLongDate, isolateDirection, joinParts, type Language } from "../common";
+import {
+  formatDuration,
+  formatFrequency,
+  formatStepsName,
+  type PrescriptionItem,
+} from "../documents";
 import {
   isOutsideCourse,
   listActiveMedicines,
@@ -9,14 +14,39 @@ import {
 } from "./medicine";
 import { COURSE_WORDING, STOP_REASON_LABELS } from "./wording";
 
+type Regimen = Pick<PrescriptionItem, "dose" | "route" | "frequency" | "asNeeded">;
+
 /** "Losartan 50 mg" */
 export function formatMedicineName(item: Pick<PrescriptionItem, "drugName" | "strength">): string {
   return joinParts([item.drugName, item.strength], " ");
 }
 
+/** Names a taper by all its steps, where `formatMedicineName` names today's. */
+export function formatWholeCourseName(course: Course): string {
+  return formatStepsName(course.steps.length > 0 ? course.steps : [course]);
+}
+
+/** "Losartan 50 mg, Losartan 25 mg". Doses that share a name are told apart by dose and frequency. */
+export function formatDoseNames(courses: Course[]): string {
+  const names = courses.map((course) => {
+    const name = formatMedicineName(course);
+    const isAmbiguous = courses.some(
+      (other) =>
+        formatMedicineName(other) === name &&
+        (other.dose !== course.dose || other.frequency !== course.frequency),
+    );
+    return isAmbiguous ? `${name} (${joinParts([course.dose, course.frequency], ", ")})` : name;
+  });
+  return [...new Set(names)].join(", ");
+}
+
 /** "1 tablet · Oral · Once a day" */
-export function formatRegimen(item: PrescriptionItem, separator?: string): string {
-  return joinParts([item.dose, item.route, item.frequency], separator);
+export function formatRegimen(
+  item: Regimen,
+  separator?: string,
+  language: Language = "en",
+): string {
+  return joinParts([item.dose, item.route, formatFrequency(item, language)], separator);
 }
 
 /** "Adverse reaction (dry cough)", or an empty string for a course that was not stopped. */
@@ -35,11 +65,63 @@ function toMidSentenceCase(text: string): string {
   return /^[A-Z][^A-Z]+$/.test(text) ? text.toLowerCase() : text;
 }
 
-/** "Losartan 50 mg, tablet: 1 tablet, oral, once a day" */
-export function formatItemLine(item: PrescriptionItem): string {
-  const product = joinParts([formatMedicineName(item), toMidSentenceCase(item.form)], ", ");
-  const regimen = joinParts([item.dose, item.route, item.frequency].map(toMidSentenceCase), ", ");
-  return joinParts([product, regimen], ": ");
+function joinPhrases(phrases: string[]): string {
+  return joinParts(
+    phrases.map((phrase) => isolateDirection(toMidSentenceCase(phrase))),
+    ", ",
+  );
+}
+
+function formatInstructions({ instructions }: PrescriptionItem): string {
+  return isolateDirection(instructions.replace(/\s+/g, " ").trim().replace(/\.$/, ""));
+}
+
+/** The steps that were or will be taken: a taper that was stopped has fewer than were signed. */
+function listReachedSteps({ steps, endDate, status }: Course): PrescriptionItem[] {
+  return steps.filter(
+    ({ startDate }) => endDate === null || startDate <= endDate || status === "not-started",
+  );
+}
+
+function hasOneProduct({ steps, strength, form }: Course): boolean {
+  return steps.every((step) => step.strength === strength && step.form === form);
+}
+
+/** "1 tablet, oral, once a day", or each step of a taper with its duration. */
+export function formatDosage(
+  course: Course,
+  language: Language = "en",
+  { includesInstructions = false } = {},
+): string {
+  const isTaper = course.steps.length > 0;
+  const parts = (isTaper ? listReachedSteps(course) : [course]).map((step) => {
+    const dosage = joinPhrases([
+      ...(hasOneProduct(course)
+        ? []
+        : [joinParts([step.strength, toMidSentenceCase(step.form)], " ")]),
+      step.dose,
+      step.route,
+      formatFrequency(step, language),
+      isTaper && !step.continuousUse ? formatDuration(step, language) : "",
+    ]);
+    return joinParts([dosage, includesInstructions && formatInstructions(step)], " – ");
+  });
+  return parts.join(`; ${COURSE_WORDING[language].nextStep} `);
+}
+
+/** "Losartan 50 mg, tablet". A taper of several products has only the drug's name. */
+export function formatCourseProduct(course: Course): string {
+  if (!hasOneProduct(course)) return isolateDirection(course.drugName);
+  return joinParts(
+    [isolateDirection(formatMedicineName(course)), joinPhrases([course.form])],
+    ", ",
+  );
+}
+
+/** The whole regimen: "Methotrexate 2.5 mg, tablet: 6 tablets, oral, at bedtime – Saturdays only" */
+export function formatCourseLine(course: Course, language: Language): string {
+  const dosage = formatDosage(course, language, { includesInstructions: true });
+  return joinParts([formatCourseProduct(course), dosage], ": ");
 }
 
 function formatSource(course: Course, language: Language): string {
@@ -48,12 +130,17 @@ function formatSource(course: Course, language: Language): string {
 }
 
 /** The dates of `course`. A course that never had a duration has only its start. */
-export function formatCoursePeriod(course: Course, language: Language): string {
+export function formatCoursePeriod(
+  course: Pick<Course, "status" | "startDate" | "endDate">,
+  language: Language,
+): string {
   const wording = COURSE_WORDING[language];
   const start = formatLongDate(course.startDate, language);
   const hasUnknownEnd = course.status === "unstated" || course.status === "finished";
   if (hasUnknownEnd || course.endDate === course.startDate) return start;
-  if (course.endDate === null) return wording.formatSince(start);
+  if (course.endDate === null) {
+    return course.status === "upcoming" ? wording.formatFrom(start) : wording.formatSince(start);
+  }
   return wording.formatPeriod(start, formatLongDate(course.endDate, language));
 }
 
@@ -61,7 +148,11 @@ function formatStatus(course: Course, language: Language): string {
   const wording = COURSE_WORDING[language];
   switch (course.status) {
     case "current":
-      return course.continuousUse ? wording.continuousUse : "";
+    case "upcoming":
+      if (course.continuousUse || course.steps.at(-1)?.continuousUse) return wording.continuousUse;
+      return course.endDate ? "" : wording.unstatedDuration;
+    case "not-started":
+      return wording.notStarted;
     case "unstated":
       return wording.unstatedDuration;
     case "finished":
@@ -76,7 +167,11 @@ function formatStatus(course: Course, language: Language): string {
 /** How `course` stands or why it ended, and who prescribed it if that was someone else. */
 export function formatCourseOutcome(course: Course, language: Language): string {
   const review = course.needsReview && COURSE_WORDING[language].needsReview;
-  return joinParts([formatStatus(course, language), review, formatSource(course, language)], "; ");
+  const laterReason = course.status !== "stopped" && formatStopReason(course, language);
+  return joinParts(
+    [formatStatus(course, language), laterReason, review, formatSource(course, language)],
+    "; ",
+  );
 }
 
 function listActiveCourses(list: MedicineList, status: CourseStatus): Course[] {
@@ -92,7 +187,7 @@ export function listCurrentMedicineLines(list: MedicineList, language: Language)
       course.endDate &&
       COURSE_WORDING[language].formatUntil(formatLongDate(course.endDate, language));
     const remarks = joinParts([lastDay, formatCourseOutcome(course, language)], "; ");
-    return `${formatItemLine(course)} (${remarks})`;
+    return `${formatCourseLine(course, language)} (${remarks})`;
   });
 }
 
@@ -100,6 +195,6 @@ export function listCurrentMedicineLines(list: MedicineList, language: Language)
 export function listUnstatedMedicineLines(list: MedicineList, language: Language): string[] {
   return listActiveCourses(list, "unstated").map(
     (course) =>
-      `${formatItemLine(course)} (${formatCoursePeriod(course, language)}; ${formatCourseOutcome(course, language)})`,
+      `${formatCourseLine(course, language)} (${formatCoursePeriod(course, language)}; ${formatCourseOutcome(course, language)})`,
   );
 }

@@ -1,89 +1,70 @@
-import { createEmptyBody, type DocumentBody, type PrescriptionItem } from "../documents";
+import { formatShortDate } from "../common";
 import {
-  isOutsideCourse,
-  listActiveMedicines,
-  type Course,
-  type Medicine,
-  type MedicineList,
-} from "./medicine";
-import { getMedicineKeys } from "./medicineKeys";
+  createEmptyBody,
+  prescriptionItemSchema,
+  type DocumentBody,
+  type PrescriptionItem,
+} from "../documents";
+import { isSameMedicine, isSameRegimen } from "./itemComparison";
+import { isOutsideCourse, listActiveMedicines, type Course, type MedicineList } from "./medicine";
 
-/** Copies the item's own fields and nothing else that `source` carries. */
-export function toPrescriptionItem(source: PrescriptionItem): PrescriptionItem {
-  return {
-    drugName: source.drugName,
-    strength: source.strength,
-    form: source.form,
-    dose: source.dose,
-    frequency: source.frequency,
-    durationDays: source.durationDays,
-    quantity: source.quantity,
-    route: source.route,
-    instructions: source.instructions,
-    continuousUse: source.continuousUse,
-    asNeeded: source.asNeeded,
-    followsPrevious: source.followsPrevious,
-    takenTogether: source.takenTogether,
-    startDate: null,
-    startDelayDays: null,
-    replacedCourseId: null,
-    relationToCurrent: source.relationToCurrent,
-  };
+/** Why "Renew all" leaves out an active course, or null if it takes it. */
+function findOmissionReason(course: Course): string | null {
+  if (isOutsideCourse(course)) return "Prescribed elsewhere";
+  if (course.needsReview) return "Awaiting review";
+  if (course.supersededBy) return `To be replaced on ${formatShortDate(course.supersededBy.date)}`;
+  // A taper is continuous only once its final, continuous step has begun.
+  if (course.continuousUse) return null;
+  if (course.endDate) return `Ends on ${formatShortDate(course.endDate)}`;
+  return course.status === "unstated" ? "Duration not stated" : "Still tapering";
 }
 
-/** The current or unstated medicine with the ingredients and route of `item`. */
-export function findActiveMedicine(
-  item: PrescriptionItem,
-  list: MedicineList,
-): Medicine | undefined {
-  const keys = getMedicineKeys(item);
-  return listActiveMedicines(list).find((medicine) => medicine.key === keys.medicine);
+function listActiveCourses(list: MedicineList): Course[] {
+  return listActiveMedicines(list).flatMap((medicine) => medicine.courses);
 }
 
-/** True when `item` repeats the strength, form, dose and frequency of an active course. */
-export function isPlainRenewal(item: PrescriptionItem, list: MedicineList): boolean {
-  const { regimen } = getMedicineKeys(item);
-  const courses = findActiveMedicine(item, list)?.courses ?? [];
-  return courses.some((course) => getMedicineKeys(course).regimen === regimen);
-}
-
-/**
- * The active medicine that `item` may either replace or add to: it has another strength or form,
- * it has several doses of this one, or it is continuous while `item` is another dose and is not.
- */
-export function findChangedMedicine(
-  item: PrescriptionItem,
-  list: MedicineList,
-): Medicine | undefined {
-  const medicine = findActiveMedicine(item, list);
-  if (!medicine || isPlainRenewal(item, list)) return undefined;
-
-  const { product } = getMedicineKeys(item);
-  const sameProduct = medicine.courses.filter(
-    (course) => getMedicineKeys(course).product === product,
-  );
-  const isDoseChange =
-    sameProduct.length === 1 && (item.continuousUse || !sameProduct[0]?.continuousUse);
-  return isDoseChange ? undefined : medicine;
-}
-
-/** What "Renew all" includes. Any other active course must be ticked by the professional. */
+/** What "Renew all" takes: the professional's own continuous medicines. */
 export function listRenewableCourses(list: MedicineList): Course[] {
-  return list.current
-    .filter((medicine) => medicine.allergyAlerts.length === 0)
-    .flatMap((medicine) => medicine.courses)
-    .filter(
-      (course) => course.status === "current" && !course.needsReview && !isOutsideCourse(course),
-    );
+  return listActiveCourses(list).filter((course) => findOmissionReason(course) === null);
+}
+
+/** The items that prescribe `course` again. A taper starts over, unless it has become continuous. */
+export function toRenewalItems(course: Course): PrescriptionItem[] {
+  const steps = course.steps.length > 0 && !course.continuousUse ? course.steps : [course];
+  // The earlier answers concerned the medicines of that day.
+  const answers = { relationToCurrent: null, replacedCourseId: null, takenTogether: false };
+  return steps.map((step) =>
+    prescriptionItemSchema.parse({ ...step, ...answers, startDate: null }),
+  );
 }
 
 export function createRenewalBody(courses: Course[]): DocumentBody {
-  return {
-    ...createEmptyBody("prescription"),
-    // The earlier answer concerned the medicines of that day; "replaces" would now end others.
-    prescriptionItems: courses.map((course) => ({
-      ...toPrescriptionItem(course),
-      relationToCurrent: null,
-    })),
-  };
+  return { ...createEmptyBody("prescription"), prescriptionItems: courses.flatMap(toRenewalItems) };
+}
+
+function renewsOrReplaces(item: PrescriptionItem, course: Course, isOnlyDose: boolean): boolean {
+  if (!isSameMedicine(item, course)) return false;
+  if (isSameRegimen(item, course)) return true;
+  if (item.replacedCourseId) return item.replacedCourseId === course.originId;
+  if (item.relationToCurrent === null)
+    return isOnlyDose && !item.followsPrevious && !item.takenTogether;
+  return item.relationToCurrent !== "adds";
+}
+
+/** The current and unstated courses that `items` neither renew nor replace, if they renew any. */
+export function listOmittedCourses(
+  list: MedicineList,
+  items: PrescriptionItem[],
+): { course: Course; reason: string }[] {
+  const isRenewal = listActiveCourses(list).some((course) =>
+    items.some((item) => isSameMedicine(item, course) && isSameRegimen(item, course)),
+  );
+  if (!isRenewal) return [];
+  return listActiveMedicines(list)
+    .flatMap(({ courses }) =>
+      courses.filter(
+        (course) => !items.some((item) => renewsOrReplaces(item, course, courses.length === 1)),
+      ),
+    )
+    .map((course) => ({ course, reason: findOmissionReason(course) ?? "Continuous use" }));
 }

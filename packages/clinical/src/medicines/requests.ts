@@ -1,14 +1,14 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
-  formatShortDate,
   idSchema,
   lineSchema,
   mapBlankToNull,
+  MAX_LIST_LENGTH,
   type CalendarDate,
 } from "../common";
 import { findRejectedDaysErrors, MAX_DURATION_DAYS, prescriptionItemSchema } from "../documents";
-import { stopReasonSchema, type Course } from "./medicine";
+import { reactionGradeSchema, stopReasonSchema } from "./medicine";
 
 const actionTargetShape = { id: idSchema, courseId: idSchema };
 
@@ -22,6 +22,14 @@ export const stopMedicineSchema = z
     date: calendarDateSchema.optional(),
     reason: stopReasonSchema,
     note: mapBlankToNull(lineSchema).default(null),
+    /** What became of the prescriptions that came after `date`. With no answer, they stand. */
+    laterPrescriptions: z.enum(["ended", "restarted"]).nullish(),
+    /** What becomes of the medicine's upcoming courses. With no answer, they stand. */
+    upcomingCourses: z.enum(["ended", "kept"]).nullish(),
+    /** For an adverse reaction. An ungraded one counts as serious. */
+    reactionGrade: reactionGradeSchema.nullish(),
+    /** The allergy tags that the caller saved with an adverse reaction, for Undo to name. */
+    addedAllergies: z.array(lineSchema).max(MAX_LIST_LENGTH).optional(),
   })
   .refine((stop) => stop.reason !== "other" || stop.note !== null, {
     path: ["note"],
@@ -30,10 +38,15 @@ export const stopMedicineSchema = z
 
 export const createMedicineActionSchema = z.discriminatedUnion(
   "type",
-  [stopMedicineSchema, z.object({ ...actionTargetShape, type: z.enum(["finish", "continue"]) })],
-  { error: "Choose stop, finish or continue." },
+  [
+    stopMedicineSchema,
+    z.object({ ...actionTargetShape, type: z.enum(["finish", "continue", "confirm"]) }),
+  ],
+  { error: "Choose stop, finish, continue or confirm." },
 );
 export type CreateMedicineActionRequest = z.output<typeof createMedicineActionSchema>;
+
+export const updateReactionSchema = z.object({ reactionGrade: reactionGradeSchema });
 
 export const createOutsideMedicineSchema = prescriptionItemSchema
   .extend({
@@ -57,19 +70,6 @@ export const createOutsideMedicineSchema = prescriptionItemSchema
     if (message) context.addIssue({ code: "custom", path: ["rejectedDaysText"], message });
   });
 export type CreateOutsideMedicineRequest = z.output<typeof createOutsideMedicineSchema>;
-
-export function findStopDateError(
-  date: CalendarDate,
-  { startDate, endDate }: Course,
-  today: CalendarDate,
-): string | null {
-  if (date > today) return "The stop date cannot be in the future.";
-  if (date < startDate)
-    return `This course began on ${formatShortDate(startDate)}. Choose that day or a later one.`;
-  if (endDate && date > endDate)
-    return `This course had already ended on ${formatShortDate(endDate)}.`;
-  return null;
-}
 
 export function findStartDateError(
   date: CalendarDate,

@@ -7,7 +7,7 @@ import {
 } from "../../../../test/support/medicineHistory";
 import type { DocumentHistoryEntry } from "../history";
 import {
-  formatItemLine,
+  formatCourseLine,
   listCurrentMedicineLines,
   listUnstatedMedicineLines,
 } from "./medicineLines";
@@ -83,5 +83,6 @@ test("a line for a medicine with no duration says when it was prescribed", () =>
 
 test("a line keeps the capitals of abbreviations and units", () => {
   const item = buildItem({ drugName: "Ceftriaxone", form: "Injection", dose: "4 mL", route: "IM" });
-  expect(formatItemLine(item)).toBe("Ceftriaxone, injection: 4 mL, IM, once a day");
+  const [course] = deriveList("2027-03-01", [buildPrescription("2027-03-01", item)]).unstated;
+  expect(formatCourseLine(course!, "en")).toBe("Ceftriaxone, injection: 4 mL, IM, once a day");
 });

@@ -2,14 +2,14 @@ import { formatLongDate, joinParts, type CalendarDate, type Language } from "../
 import { isVoidEntry, type HistoryEntry } from "../history";
 import { describeHistoryEntry } from "./entryWording";
 import { listAllMedicines, type MedicineList } from "./medicine";
-import { formatCourseOutcome, formatCoursePeriod, formatItemLine } from "./medicineLines";
+import { formatCourseLine, formatCourseOutcome, formatCoursePeriod } from "./medicineLines";
 import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
 
 type DatedLine = { date: CalendarDate; text: string };
 
 function toPeriodLine(period: TreatmentPeriod, language: Language): DatedLine {
   const outcome = formatCourseOutcome(period, language);
-  const treatment = joinParts([formatItemLine(period), outcome], "; ");
+  const treatment = joinParts([formatCourseLine(period, language), outcome], "; ");
   return { date: period.startDate, text: `${formatCoursePeriod(period, language)} – ${treatment}` };
 }
 

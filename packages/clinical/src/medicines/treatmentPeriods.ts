@@ -14,22 +14,33 @@ export function compareByStart(first: Course, second: Course): number {
   return Date.parse(first.startDate) - Date.parse(second.startDate);
 }
 
-/** Oldest first. */
+/** Oldest first. A taper is one period, and a course that never started is in none. */
 export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
   const getKeys = createKeyResolver();
   const periods: TreatmentPeriod[] = [];
   const periodsByRegimen = new Map<string, TreatmentPeriod>();
+  const periodsByCourseId = new Map<string, TreatmentPeriod>();
+
+  function findRenewalPeriod(course: Course): TreatmentPeriod | undefined {
+    if (course.status !== "renewed" || course.steps.length > 0) return undefined;
+    // A reply that the first release cached has no `supersededBy`.
+    return course.supersededBy
+      ? periodsByCourseId.get(course.supersededBy.courseId)
+      : periodsByRegimen.get(getKeys(course).regimen);
+  }
 
   // Newest first, so a renewed course extends the period of the course that renewed it.
-  const courses = listAllCourses(medicine).sort((first, second) => compareByStart(second, first));
+  const courses = listAllCourses(medicine)
+    .filter((course) => course.status !== "not-started")
+    .sort((first, second) => compareByStart(second, first));
   for (const course of courses) {
-    const { regimen } = getKeys(course);
-    let period = course.status === "renewed" ? periodsByRegimen.get(regimen) : undefined;
+    let period = findRenewalPeriod(course);
     if (!period) {
       period = { sourceIds: [], ...course };
       periods.push(period);
-      periodsByRegimen.set(regimen, period);
+      periodsByRegimen.set(getKeys(course).regimen, period);
     }
+    periodsByCourseId.set(course.id, period);
     period.startDate = course.startDate;
     period.sourceIds.push(course.id);
     if (course.documentId) period.sourceIds.push(course.documentId);

@@ -1,5 +1,5 @@
 import type { Localized } from "../common";
-import type { StopReason } from "./medicine";
+import type { ReactionGrade, StopReason } from "./medicine";
 
 export const STOP_REASON_LABELS: Localized<Record<StopReason, string>> = {
   en: {
@@ -20,6 +20,11 @@ export const STOP_REASON_LABELS: Localized<Record<StopReason, string>> = {
   },
 };
 
+export const REACTION_GRADE_LABELS: Localized<Record<ReactionGrade, string>> = {
+  en: { serious: "Serious or allergic", "side-effect": "Side effect" },
+  "pt-BR": { serious: "Grave ou alérgica", "side-effect": "Efeito colateral" },
+};
+
 const ENGLISH_WORDING = {
   continuousUse: "continuous use",
   unstatedDuration: "duration not stated",
@@ -29,6 +34,9 @@ const ENGLISH_WORDING = {
   renewed: "renewed",
   changed: "dose changed",
   stopped: "stopped",
+  notStarted: "not started",
+  nextStep: "then",
+  formatFrom: (date: string) => `From ${date}`,
   formatSince: (date: string) => `Since ${date}`,
   formatUntil: (date: string) => `until ${date}`,
   formatPeriod: (start: string, end: string) => `${start} to ${end}`,
@@ -46,6 +54,9 @@ export const COURSE_WORDING: Localized<typeof ENGLISH_WORDING> = {
     renewed: "renovado",
     changed: "dose alterada",
     stopped: "suspenso",
+    notStarted: "não iniciado",
+    nextStep: "depois",
+    formatFrom: (date) => `A partir de ${date}`,
     formatSince: (date) => `Desde ${date}`,
     formatUntil: (date) => `até ${date}`,
     formatPeriod: (start, end) => `${start} a ${end}`,

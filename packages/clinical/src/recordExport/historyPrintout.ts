@@ -3,11 +3,13 @@ import {
   compareByStart,
   formatCourseOutcome,
   formatCoursePeriod,
+  formatCourseProduct,
+  formatDosage,
   formatMedicineName,
-  formatRegimen,
   isActiveCourse,
   listAllMedicines,
   listTreatmentPeriods,
+  REACTION_GRADE_LABELS,
   type MedicineList,
   type TreatmentPeriod,
 } from "../medicines";
@@ -51,16 +53,19 @@ function buildScopeBlock(
   return { type: "fields", title: null, fields };
 }
 
+function isPast(period: TreatmentPeriod): boolean {
+  return !isActiveCourse(period) && period.status !== "upcoming";
+}
+
 function buildPeriodBlocks(
   title: string,
   periods: TreatmentPeriod[],
   language: Language,
 ): PrintoutBlock[] {
   const items = periods.map((period) => ({
-    text: joinParts([formatMedicineName(period), period.form]),
+    text: formatCourseProduct(period),
     details: [
-      formatRegimen(period),
-      isActiveCourse(period) ? period.instructions : "",
+      formatDosage(period, language, { includesInstructions: !isPast(period) }),
       joinParts(
         [formatCoursePeriod(period, language), formatCourseOutcome(period, language)],
         "; ",
@@ -70,7 +75,22 @@ function buildPeriodBlocks(
   return items.length > 0 ? [{ type: "list", title, ordered: false, items }] : [];
 }
 
-/** Current medicines always print; past ones print when they overlap the period. */
+function buildReactionBlocks({ reactions }: MedicineList, language: Language): PrintoutBlock[] {
+  const items = reactions.map((reaction) => ({
+    text: formatMedicineName(reaction),
+    details: [
+      joinParts([
+        formatLongDate(reaction.date, language),
+        reaction.grade && REACTION_GRADE_LABELS[language][reaction.grade],
+        reaction.note,
+      ]),
+    ],
+  }));
+  const title = EXPORT_WORDING[language].reactions;
+  return items.length > 0 ? [{ type: "list", title, ordered: false, items }] : [];
+}
+
+/** Reactions and current medicines always print; past ones print when they overlap the period. */
 function buildMedicineBlocks(
   list: MedicineList,
   { from, to }: ExportOptions,
@@ -80,8 +100,9 @@ function buildMedicineBlocks(
   const periods = listAllMedicines(list).flatMap(listTreatmentPeriods);
   const current = periods.filter((period) => period.status === "current");
   const unstated = periods.filter((period) => period.status === "unstated");
+  const upcoming = periods.filter((period) => period.status === "upcoming");
   const past = periods
-    .filter((period) => !isActiveCourse(period))
+    .filter(isPast)
     .filter(({ startDate }) => !to || startDate <= to)
     .filter(({ endDate }) => !from || !endDate || endDate >= from)
     .sort((first, second) => compareByStart(second, first));
@@ -91,8 +112,10 @@ function buildMedicineBlocks(
       ? buildPeriodBlocks(wording.currentMedicines, current, language)
       : [{ type: "text", title: wording.currentMedicines, text: wording.noMedicines }];
   return [
+    ...buildReactionBlocks(list, language),
     ...currentBlocks,
     ...buildPeriodBlocks(wording.unstatedMedicines, unstated, language),
+    ...buildPeriodBlocks(wording.upcomingMedicines, upcoming, language),
     ...buildPeriodBlocks(wording.pastMedicines, past, language),
   ];
 }

@@ -1,13 +1,20 @@
-import type { Dosage, MedicationRequest, MedicationStatement } from "@medplum/fhirtypes";
-import { joinParts } from "@rubrica/clinical/common";
-import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import type {
+  AdverseEvent,
+  Dosage,
+  MedicationRequest,
+  MedicationStatement,
+} from "@medplum/fhirtypes";
+import { joinParts, type CalendarDate } from "@rubrica/clinical/common";
+import { isAsNeeded, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   formatCourseOutcome,
   formatMedicineName,
   formatRegimen,
   formatStopReason,
+  REACTION_GRADE_LABELS,
   type Course,
   type CourseStatus,
+  type Reaction,
   type TreatmentPeriod,
 } from "@rubrica/clinical/medicines";
 import type { IssuedDocumentRow } from "../queries";
@@ -15,9 +22,13 @@ import { createReference, type IdentifiedResource, type RecordParties } from "./
 
 type SharedStatus = MedicationRequest["status"] & MedicationStatement["status"];
 
-export type RequestStatus = Pick<MedicationRequest, "status" | "statusReason">;
+type RequestStatus = Pick<MedicationRequest, "status" | "statusReason">;
+
+/** What the replay adds to a signed item. */
+export type ItemOutcome = { requestStatus: RequestStatus; startDate: CalendarDate };
 
 const FHIR_STATUSES: Record<CourseStatus, SharedStatus> = {
+  upcoming: "active",
   current: "active",
   unstated: "unknown",
   ended: "completed",
@@ -25,6 +36,13 @@ const FHIR_STATUSES: Record<CourseStatus, SharedStatus> = {
   renewed: "completed",
   changed: "stopped",
   stopped: "stopped",
+  "not-started": "stopped",
+};
+
+const STATEMENT_STATUSES: Record<CourseStatus, MedicationStatement["status"]> = {
+  ...FHIR_STATUSES,
+  upcoming: "intended",
+  "not-started": "not-taken",
 };
 
 const DAYS_UNIT = { unit: "days", system: "http://unitsofmeasure.org", code: "d" };
@@ -33,17 +51,22 @@ function formatProduct(item: PrescriptionItem): string {
   return joinParts([formatMedicineName(item), item.form], ", ");
 }
 
-function toDosage(item: PrescriptionItem): Dosage {
+function toDosage(item: PrescriptionItem, startDate?: CalendarDate): Dosage {
   return {
     text: joinParts([formatRegimen(item, ", "), item.continuousUse && "continuous use"], ", "),
     patientInstruction: item.instructions,
-    timing: { code: { text: item.frequency } },
+    timing: { code: { text: item.frequency }, repeat: { boundsPeriod: { start: startDate } } },
+    asNeededBoolean: isAsNeeded(item) || undefined,
     route: { text: item.route },
   };
 }
 
-export function toRequestStatus(course: Course): RequestStatus {
-  return { status: FHIR_STATUSES[course.status], statusReason: { text: formatStopReason(course) } };
+export function toItemOutcome(course: Course): ItemOutcome {
+  const statusReason = { text: formatStopReason(course) };
+  return {
+    requestStatus: { status: FHIR_STATUSES[course.status], statusReason },
+    startDate: course.startDate,
+  };
 }
 
 function getRequestStatus(
@@ -51,7 +74,9 @@ function getRequestStatus(
   courseStatus: RequestStatus | undefined,
 ): RequestStatus {
   if (document.status === "cancelled") {
-    return { status: "cancelled", statusReason: { text: document.cancel_reason ?? "" } };
+    // R4's "cancelled" would claim that nothing was taken.
+    const status = document.replaced_by_id ? "entered-in-error" : "stopped";
+    return { status, statusReason: { text: document.cancel_reason ?? "" } };
   }
   // A prescription issued while the export runs has no course yet.
   return courseStatus ?? { status: "unknown" };
@@ -60,13 +85,13 @@ function getRequestStatus(
 /** What was prescribed: one resource for each item, as it was signed. */
 export function toMedicationRequests(
   document: IssuedDocumentRow,
-  statusesByCourseId: Map<string, RequestStatus>,
+  outcomesByItemId: Map<string, ItemOutcome>,
   parties: RecordParties,
 ): IdentifiedResource[] {
   return document.body.prescriptionItems.map((item) => ({
     resourceType: "MedicationRequest",
     id: item.id,
-    ...getRequestStatus(document, statusesByCourseId.get(item.id)),
+    ...getRequestStatus(document, outcomesByItemId.get(item.id)?.requestStatus),
     intent: "order",
     medicationCodeableConcept: { text: formatProduct(item) },
     subject: parties.patient,
@@ -76,7 +101,7 @@ export function toMedicationRequests(
     groupIdentifier: { value: document.verification_code ?? "" },
     // The quantity is free text, which a FHIR Quantity cannot hold.
     note: [{ text: item.quantity && `Quantity: ${item.quantity}` }],
-    dosageInstruction: [toDosage(item)],
+    dosageInstruction: [toDosage(item, outcomesByItemId.get(item.id)?.startDate)],
     dispenseRequest: item.durationDays
       ? { expectedSupplyDuration: { value: item.durationDays, ...DAYS_UNIT } }
       : undefined,
@@ -93,7 +118,7 @@ export function toMedicationStatement(
   return {
     resourceType: "MedicationStatement",
     id: `${period.id}-statement`,
-    status: FHIR_STATUSES[period.status],
+    status: STATEMENT_STATUSES[period.status],
     statusReason: [{ text: formatStopReason(period) }],
     medicationCodeableConcept: { text: formatProduct(period) },
     subject: parties.patient,
@@ -102,5 +127,23 @@ export function toMedicationStatement(
     derivedFrom: period.documentId ? [createReference("MedicationRequest", period.id)] : [],
     note: [{ text: formatCourseOutcome(period, "en") }],
     dosage: [toDosage(period)],
+  };
+}
+
+export function toAdverseEvent(
+  reaction: Reaction,
+  parties: RecordParties,
+): AdverseEvent & IdentifiedResource {
+  return {
+    resourceType: "AdverseEvent",
+    id: reaction.id,
+    actuality: "actual",
+    event: { text: reaction.note ?? "" },
+    subject: parties.patient,
+    date: reaction.date,
+    seriousness: { text: reaction.grade ? REACTION_GRADE_LABELS.en[reaction.grade] : "" },
+    recorder: parties.practitioner,
+    // No reference, because the medicine's own record may have been removed.
+    suspectEntity: [{ instance: { display: formatMedicineName(reaction) } }],
   };
 }

@@ -1,0 +1,66 @@
+import type {
+  CancellationPreview,
+  ClinicalDocument,
+  MedicineChange,
+} from "@rubrica/clinical/documents";
+import {
+  addDrafts,
+  cancelRecords,
+  deriveMedicines,
+  listMedicineChanges,
+} from "@rubrica/clinical/medicines";
+import type { Tenant } from "../db/tenantScope";
+import { listPrescriptionDrafts } from "./patientMedicines";
+import { loadMedicineHistory } from "./queries";
+
+/** What each prescription among `drafts` changes, after the ones before it. Keyed by draft id. */
+export async function previewMedicineChanges(
+  tenant: Tenant,
+  patientId: string,
+  drafts: ClinicalDocument[],
+): Promise<Map<string, MedicineChange[]>> {
+  const changesByDraftId = new Map<string, MedicineChange[]>();
+  const prescriptions = listPrescriptionDrafts(drafts);
+  if (prescriptions.length === 0) return changesByDraftId;
+
+  const options = { today: tenant.today, allergyTags: [] };
+  let history = await loadMedicineHistory(tenant, patientId);
+  let list = deriveMedicines(history, options);
+  for (const draft of prescriptions) {
+    history = addDrafts(history, [draft], tenant.today);
+    const updatedList = deriveMedicines(history, options);
+    changesByDraftId.set(draft.id, listMedicineChanges(list, updatedList));
+    list = updatedList;
+  }
+  return changesByDraftId;
+}
+
+/** Empty unless `document` is a valid, issued prescription. */
+export async function previewCancellation(
+  tenant: Tenant,
+  { id, type, status, patientId, issuedAt }: ClinicalDocument,
+): Promise<CancellationPreview> {
+  if (type !== "prescription" || !issuedAt || status === "cancelled") {
+    return { medicineChanges: [], letters: [] };
+  }
+  const [history, letters] = await Promise.all([
+    loadMedicineHistory(tenant, patientId),
+    tenant.db
+      .selectFrom("documents")
+      .select(["id", "label"])
+      .where("professional_id", "=", tenant.professionalId)
+      .where("patient_id", "=", patientId)
+      // Documents that are signed together share their time of issue.
+      .where("issued_at", "=", new Date(issuedAt))
+      .where("type", "=", "other")
+      .where("status", "!=", "cancelled")
+      .orderBy("created_at")
+      .execute(),
+  ]);
+  const options = { today: tenant.today, allergyTags: [] };
+  const medicineChanges = listMedicineChanges(
+    deriveMedicines(history, options),
+    deriveMedicines(cancelRecords(history, [id]), options),
+  );
+  return { medicineChanges, letters };
+}

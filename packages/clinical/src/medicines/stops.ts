@@ -1,0 +1,79 @@
+import { addCalendarDays, formatShortDate, type CalendarDate } from "../common";
+import { isRouteMatch } from "./courseMatching";
+import {
+  listAllCourses,
+  listAllMedicines,
+  type Course,
+  type MedicineList,
+  type StopReason,
+} from "./medicine";
+import { createKeyResolver, getMedicineKeys } from "./medicineKeys";
+import type { MedicineAction } from "./records";
+import { compareByStart } from "./treatmentPeriods";
+
+export type StopDraft = Pick<MedicineAction, "scope" | "date"> & {
+  course: Course;
+  reason?: StopReason | null;
+};
+
+/** The begun courses of the stopped medicine, or of the one stopped dose. Latest start first. */
+function listCoursesInScope(list: MedicineList, { course, scope }: StopDraft): Course[] {
+  const getKeys = createKeyResolver();
+  const medicines = listAllMedicines(list);
+  const key = medicines.find((medicine) =>
+    listAllCourses(medicine).some(({ id }) => id === course.id),
+  )?.key;
+  return medicines
+    .filter((medicine) => medicine.key === key)
+    .flatMap(listAllCourses)
+    .filter(({ status }) => status !== "upcoming" && status !== "not-started")
+    .filter((other) => scope === "medicine" || getKeys(other).regimen === getKeys(course).regimen)
+    .sort((first, second) => compareByStart(second, first));
+}
+
+/** The first day of the unbroken period that leads up to the stopped course. */
+export function getEarliestStopDate(list: MedicineList, stop: StopDraft): CalendarDate {
+  if (stop.course.status === "upcoming") return list.today;
+  let earliestDate = stop.course.startDate;
+  for (const { startDate, endDate } of listCoursesInScope(list, stop)) {
+    const isAdjacent = endDate === null || addCalendarDays(endDate, 1) >= earliestDate;
+    if (isAdjacent && startDate < earliestDate) earliestDate = startDate;
+  }
+  return earliestDate < list.today ? earliestDate : list.today;
+}
+
+/** Only an adverse reaction may be dated after the course's last day. */
+export function findStopDateError(list: MedicineList, stop: StopDraft): string | null {
+  const { date, reason, course } = stop;
+  if (date > list.today) return "The stop date cannot be in the future.";
+
+  const earliestDate = getEarliestStopDate(list, stop);
+  if (date < earliestDate) {
+    return course.status === "upcoming"
+      ? "This course has not begun. Choose today."
+      : `This course began on ${formatShortDate(earliestDate)}. Choose that day or a later one.`;
+  }
+  if (course.endDate && date > course.endDate && reason !== "adverse-reaction") {
+    return `This course had already ended on ${formatShortDate(course.endDate)}.`;
+  }
+  return null;
+}
+
+/** The courses that a stop leaves standing unless it says otherwise. Each list is one question. */
+export function listStopQuestions(
+  list: MedicineList,
+  stop: StopDraft,
+): { laterCourses: Course[]; upcomingCourses: Course[] } {
+  const keys = getMedicineKeys(stop.course);
+  return {
+    laterCourses: listCoursesInScope(list, stop)
+      .filter(({ startDate }) => startDate > stop.date)
+      .reverse(),
+    upcomingCourses: list.upcoming
+      .filter(({ key }) => key.startsWith(`${keys.ingredients}|`))
+      .flatMap((medicine) => medicine.courses)
+      .filter(
+        (course) => course.id !== stop.course.id && isRouteMatch(getMedicineKeys(course), keys),
+      ),
+  };
+}
