@@ -1,13 +1,11 @@
 import type { Bundle } from "@medplum/fhirtypes";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
-import type { TestAccount } from "../support/apiClient";
-import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
-import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getRegion, openMedicines, signInWithPrescription } from "./support/medicines";
 import { openPatient } from "./support/patients";
 import { downloadFile, extractPageTexts } from "./support/pdf";
 import { startTapCounter } from "./support/tapCounter";
@@ -26,31 +24,10 @@ const METFORMIN = { drugName: "Metformin", strength: "850 mg", continuousUse: tr
 const AMOXICILLIN = { drugName: "Amoxicillin", strength: "500 mg", durationDays: 7 };
 const OMEPRAZOLE = { drugName: "Omeprazole", strength: "20 mg" };
 
-/** Ends on Home, and returns the patient's id. */
-async function signInWithPrescription(
-  page: Page,
-  account: TestAccount,
-  items: object[],
-): Promise<string> {
-  const { id } = await createPatient(account);
-  await issueDocument(account, id, buildPrescriptionBody(...items));
-  await signIn(page, account);
-  return id;
-}
-
-async function openMedicines(page: Page): Promise<void> {
-  await openPatient(page);
-  await page.getByRole("tab", { name: "Medicines" }).click();
-}
-
 async function openExport(page: Page): Promise<void> {
   await openPatient(page);
   await page.getByRole("button", { name: "Patient options" }).click();
   await page.getByRole("button", { name: "Export record" }).click();
-}
-
-function getRegion(page: Page, name: string): Locator {
-  return page.getByRole("region", { name });
 }
 
 test("current medicines are in sight in 2 taps from Home", async ({ page, account }) => {

@@ -1,11 +1,19 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
+import type { CancellationPreview } from "@rubrica/clinical/documents";
 import { baseApi } from "../../api/baseApi";
 
-export const { useGetSignedAlertsQuery } = baseApi.injectEndpoints({
+export const { useGetSignedAlertsQuery, usePreviewCancellationQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // The preview of an issued document is the one that was signed, so it never goes stale.
     getSignedAlerts: build.query<AlertReport, string>({
       query: (documentId) => ({ url: `/documents/${documentId}/preview` }),
+    }),
+    previewCancellation: build.query<CancellationPreview, string>({
+      query: (documentId) => ({
+        url: `/documents/${documentId}/cancellation`,
+        skipOfflineCache: true,
+      }),
+      keepUnusedDataFor: 0,
     }),
   }),
 });

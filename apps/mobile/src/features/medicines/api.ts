@@ -3,6 +3,7 @@ import type {
   CreateMedicineActionRequest,
   CreateOutsideMedicineRequest,
   MedicineList,
+  ReactionGrade,
 } from "@rubrica/clinical/medicines";
 import { baseApi } from "../../api/baseApi";
 import type { sendApiRequest } from "../../api/baseQuery";
@@ -63,6 +64,7 @@ const WRITE_OPTIONS = {
 
 export const {
   useRecordMedicineActionMutation,
+  useGradeReactionMutation,
   useUndoMedicineActionMutation,
   useRecordOutsideMedicineMutation,
   useRemoveOutsideMedicineMutation,
@@ -75,6 +77,14 @@ export const {
       ...WRITE_OPTIONS,
       query: ({ patientId, action }) =>
         buildWriteRequest(patientId, { url: "/actions", method: "POST", body: action }),
+    }),
+    gradeReaction: build.mutation<
+      MedicineList,
+      ForPatient<{ actionId: string; reactionGrade: ReactionGrade }>
+    >({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, actionId, ...body }) =>
+        buildWriteRequest(patientId, { url: `/actions/${actionId}`, method: "PATCH", body }),
     }),
     undoMedicineAction: build.mutation<MedicineList, ForPatient<{ actionId: string }>>({
       ...WRITE_OPTIONS,

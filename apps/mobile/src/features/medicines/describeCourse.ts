@@ -7,16 +7,20 @@ import {
 import {
   formatMedicineName,
   formatStopReason,
+  getStepIndex,
   listTreatmentPeriods,
   type Course,
   type Medicine,
 } from "@rubrica/clinical/medicines";
 import type { ColorName } from "../../theme";
-import { isAdverseReaction } from "./stoppedCourses";
 
 const RENEWAL_NOTICE_DAYS = 14;
 
 type StatusLine = { text: string; color: ColorName };
+
+export function isAdverseReaction({ stopReason }: Course): boolean {
+  return stopReason === "adverse-reaction";
+}
 
 function describeContinuousCourse({ renewalDueDate }: Course, today: CalendarDate): StatusLine {
   if (!renewalDueDate) return { text: "Continuous use", color: "textSecondary" };
@@ -28,27 +32,70 @@ function describeContinuousCourse({ renewalDueDate }: Course, today: CalendarDat
   };
 }
 
+/** "until 23 Jan 2027", for a taper or an upcoming course. */
+function describeOutlook({ endDate, steps, continuousUse }: Course): string {
+  if (endDate) return `until ${formatShortDate(endDate)}`;
+  if (continuousUse) return "continuous use";
+  return steps.at(-1)?.continuousUse ? "the last is continuous" : "no end stated";
+}
+
+function describeActiveCourse(course: Course, today: CalendarDate): StatusLine {
+  const { startDate, endDate, steps, supersededBy } = course;
+  if (supersededBy) {
+    return {
+      text: `Due to be replaced on ${formatShortDate(supersededBy.date)}`,
+      color: "primary",
+    };
+  }
+  if (course.continuousUse) return describeContinuousCourse(course, today);
+  if (steps.length > 0) {
+    const progress = `Step ${getStepIndex(course, today) + 1} of ${steps.length}`;
+    return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };
+  }
+  if (endDate) {
+    const progress = `Day ${countDaysBetween(startDate, today) + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
+    return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };
+  }
+  const confirmation =
+    course.confirmedDate && `still taken on ${formatShortDate(course.confirmedDate)}`;
+  return {
+    text: joinParts([`From ${formatShortDate(startDate)}`, "duration not stated", confirmation]),
+    color: "textSecondary",
+  };
+}
+
+/** `outcome`, with the reason of a stop or a reaction that was recorded later. */
+function describeClosedCourse(course: Course, outcome: string): StatusLine {
+  if (!course.stopReason) return { text: outcome, color: "textSecondary" };
+  return {
+    text: joinParts([outcome, formatStopReason(course)]),
+    color: isAdverseReaction(course) ? "danger" : "text",
+  };
+}
+
 export function describeCourseStatus(course: Course, today: CalendarDate): StatusLine {
-  const start = formatShortDate(course.startDate);
   const end = formatShortDate(course.endDate ?? today);
   switch (course.status) {
+    case "upcoming":
+      return {
+        text: joinParts([
+          `Starts ${formatShortDate(course.startDate)}`,
+          course.steps.length > 0 && `${course.steps.length} steps`,
+          describeOutlook(course),
+        ]),
+        color: "primary",
+      };
     case "current":
-      if (course.continuousUse) return describeContinuousCourse(course, today);
-      return {
-        text: `Day ${countDaysBetween(course.startDate, today) + 1} of ${course.durationDays} · until ${end}`,
-        color: "textSecondary",
-      };
     case "unstated":
-      return { text: `From ${start} · duration not stated`, color: "textSecondary" };
+      return describeActiveCourse(course, today);
     case "stopped":
-      return {
-        text: `Stopped ${end} · ${formatStopReason(course)}`,
-        color: isAdverseReaction(course) ? "danger" : "text",
-      };
+      return describeClosedCourse(course, `Stopped ${end}`);
+    case "not-started":
+      return describeClosedCourse(course, "Never started");
     case "ended":
-      return { text: `Ended ${end}`, color: "textSecondary" };
+      return describeClosedCourse(course, `Ended ${end}`);
     case "finished":
-      return { text: `Marked as finished ${end}`, color: "textSecondary" };
+      return describeClosedCourse(course, `Marked as finished ${end}`);
     case "renewed":
       return { text: "Renewed", color: "textSecondary" };
     case "changed":
@@ -59,7 +106,9 @@ export function describeCourseStatus(course: Course, today: CalendarDate): Statu
 /** When the unbroken renewals of `course` began. Null if its status line already gives the start. */
 export function describeRegimenStart(course: Course, medicine: Medicine): string | null {
   const isCurrent = course.status === "current";
-  if (course.status === "unstated" || (isCurrent && !course.continuousUse)) return null;
+  if (["unstated", "upcoming", "not-started"].includes(course.status) || course.steps.length > 0)
+    return null;
+  if (isCurrent && !course.continuousUse) return null;
   // The first renewal may be among the courses that the API omitted.
   if (medicine.earlierCourseCount > medicine.earlierCourses.length) return null;
 

@@ -14,6 +14,7 @@ import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { CancellationEffects } from "../../features/documentDetail/components/CancellationEffects";
 import { useCancelDocumentMutation } from "../../features/documents/api";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -23,7 +24,7 @@ export function CancelDocumentScreen({
   route,
   navigation,
 }: MainScreenProps<"CancelDocument">): ReactElement {
-  const { documentId, label, patientName } = route.params;
+  const { documentId, type, label, patientName } = route.params;
   const [cancelDocument, { error, isLoading }] = useCancelDocumentMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
@@ -72,6 +73,7 @@ export function CancelDocumentScreen({
         </Row>
       </Card>
       <RequestErrorCard error={error} onRetry={submitCancellation} />
+      {type === "prescription" && <CancellationEffects documentId={documentId} />}
       <AlertCard
         tone="warning"
         title="This cannot be undone"

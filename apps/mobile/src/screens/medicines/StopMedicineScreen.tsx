@@ -1,9 +1,4 @@
-import {
-  listAllMedicines,
-  type Course,
-  type Medicine,
-  type MedicineList,
-} from "@rubrica/clinical/medicines";
+import { listAllMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { LoadStateCard } from "../../components/LoadStateCard";
 import { Screen } from "../../components/Screen";
@@ -11,14 +6,19 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { StateCard } from "../../components/StateCard";
 import { StopMedicineForm } from "../../features/medicines/components/StopMedicineForm";
 import { useMedicines } from "../../features/medicines/hooks/useMedicines";
+import type { StopTarget } from "../../features/medicines/hooks/useStopMedicineForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import type { MainScreenProps } from "../../types/navigation";
 
-type StopTarget = { medicine: Medicine; course: Course };
-
-function findStopTarget(list: MedicineList, courseId: string): StopTarget | undefined {
+function findStopTarget(
+  list: MedicineList,
+  courseId: string,
+  isLaterReaction: boolean,
+): StopTarget | undefined {
   return listAllMedicines(list)
-    .flatMap((medicine) => medicine.courses.map((course) => ({ medicine, course })))
+    .flatMap((medicine) =>
+      medicine.courses.map((course) => ({ list, medicine, course, isLaterReaction })),
+    )
     .find(({ course }) => course.id === courseId);
 }
 
@@ -26,13 +26,13 @@ export function StopMedicineScreen({
   navigation,
   route,
 }: MainScreenProps<"StopMedicine">): ReactElement {
-  const { patientId, courseId } = route.params;
+  const { patientId, courseId, isLaterReaction } = route.params;
   const { patient, query } = usePatient(patientId);
   const { list } = useMedicines(patientId);
   // Read once from the list that opened this screen: the stop changes it while the form still saves.
-  const [target] = useState(() => list && findStopTarget(list, courseId));
+  const [target] = useState(() => list && findStopTarget(list, courseId, isLaterReaction));
 
-  if (patient && target) return <StopMedicineForm patient={patient} {...target} />;
+  if (patient && target) return <StopMedicineForm patient={patient} target={target} />;
   return (
     <Screen header={<ScreenHeader title="Stop medicine" />}>
       {target ? (

@@ -58,7 +58,15 @@ async function renderPatientScreen(entries: HistoryEntry[]) {
     hasIssuedDocuments: false,
     drafts: [],
   };
-  const medicines = { today: "2027-01-01", current: [], unstated: [], past: [], pastCount: 0 };
+  const medicines = {
+    today: "2027-01-01",
+    current: [],
+    unstated: [],
+    past: [],
+    upcoming: [],
+    reactions: [],
+    pastCount: 0,
+  };
   const httpClient = jest.fn<ReturnType<HttpClient>, Parameters<HttpClient>>(async ({ url }) => ({
     data: url.endsWith("/history") ? { items: entries, nextCursor: null, overview } : medicines,
   }));

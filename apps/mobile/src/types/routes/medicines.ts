@@ -1,5 +1,6 @@
 export type MedicineRoutes = {
-  StopMedicine: { patientId: string; courseId: string };
+  /** `isLaterReaction` records a reaction to a medicine that is no longer taken. */
+  StopMedicine: { patientId: string; courseId: string; isLaterReaction: boolean };
   OutsideMedicine: { patientId: string };
   RecordExport: { patientId: string };
 };

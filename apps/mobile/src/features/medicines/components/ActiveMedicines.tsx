@@ -1,11 +1,9 @@
-import type { Medicine, MedicineList } from "@rubrica/clinical/medicines";
+import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button } from "../../../components/Button";
-import { RowGroup } from "../../../components/RowGroup";
 import { useRenewal } from "../hooks/useRenewal";
 import { useRenewalSelection } from "../hooks/useRenewalSelection";
-import { MedicineRow } from "./MedicineRow";
+import { MedicineGroup } from "./MedicineGroup";
 
 type Props = { patientId: string; list: MedicineList };
 
@@ -14,30 +12,12 @@ export function ActiveMedicines({ patientId, list }: Props): ReactElement {
   const selection = useRenewalSelection(list);
   const renewCourses = useRenewal(patientId);
   const selectedCount = selection.courses.length;
-
-  function renderGroup(title: string, medicines: Medicine[]): ReactElement | null {
-    if (medicines.length === 0) return null;
-    return (
-      <View role="region" aria-label={title}>
-        <RowGroup title={title}>
-          {medicines.map((medicine) => (
-            <MedicineRow
-              key={medicine.key}
-              patientId={patientId}
-              medicine={medicine}
-              today={list.today}
-              selection={selection}
-            />
-          ))}
-        </RowGroup>
-      </View>
-    );
-  }
+  const groupProps = { patientId, today: list.today, selection };
 
   return (
     <>
-      {renderGroup("Taking now", list.current)}
-      {renderGroup("Duration not stated", list.unstated)}
+      <MedicineGroup {...groupProps} title="Taking now" medicines={list.current} />
+      <MedicineGroup {...groupProps} title="Duration not stated" medicines={list.unstated} />
       <Button
         variant="tinted"
         icon="repeat"

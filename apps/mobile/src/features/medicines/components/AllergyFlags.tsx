@@ -1,10 +1,17 @@
-import type { Medicine } from "@rubrica/clinical/medicines";
-import type { ReactElement } from "react";
+import { listAllergyFlags, type Medicine } from "@rubrica/clinical/medicines";
+import { useMemo, type ReactElement } from "react";
 import { AlertCard } from "../../../components/AlertCard";
+import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
-type Props = { medicine: Medicine };
+type Props = { patientId: string; medicine: Medicine };
 
-export function AllergyFlags({ medicine: { allergyAlerts } }: Props): ReactElement | null {
+/** Checked on the phone, so that an allergy counts before it has synced. */
+export function AllergyFlags({ patientId, medicine }: Props): ReactElement | null {
+  const allergyTags = useLocalPatient(patientId)?.allergies;
+  const allergyAlerts = useMemo(
+    () => (allergyTags ? listAllergyFlags(medicine, allergyTags) : medicine.allergyAlerts),
+    [medicine, allergyTags],
+  );
   if (allergyAlerts.length === 0) return null;
   const isMajor = allergyAlerts.some((alert) => alert.severity === "major");
   return (

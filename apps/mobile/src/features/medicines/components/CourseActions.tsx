@@ -3,8 +3,8 @@ import { isActiveCourse, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import type { MainNavigation } from "../../../types/navigation";
+import { isAdverseReaction } from "../describeCourse";
 import { useRenewal } from "../hooks/useRenewal";
-import { isAdverseReaction } from "../stoppedCourses";
 import { CourseCorrections } from "./CourseCorrections";
 import { MarkCourseButton } from "./MarkCourseButton";
 
@@ -14,24 +14,34 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
   const navigation = useNavigation<MainNavigation>();
   const renewCourses = useRenewal(patientId);
   const target = { patientId, courseId: course.id };
-  const stopLabel = course.status === "ended" ? "Record a stop" : "Stop";
+  const markProps = { ...target, courseName };
+  const isPast = !isActiveCourse(course) && course.status !== "upcoming";
+  const wasTolerated = isPast && !isAdverseReaction(course);
+
+  function renderStopButton(label: string, isLaterReaction = false): ReactElement {
+    return (
+      <Button
+        compact
+        variant="outlined"
+        label={label}
+        accessibleName={`${label} ${courseName}`}
+        onPress={() => navigation.navigate("StopMedicine", { ...target, isLaterReaction })}
+      />
+    );
+  }
+
   return (
     <>
       {course.status === "unstated" && (
         <>
-          <MarkCourseButton {...target} courseName={courseName} type="finish" label="Finished" />
-          <MarkCourseButton
-            {...target}
-            courseName={courseName}
-            type="continue"
-            label="Continuous"
-          />
+          <MarkCourseButton {...markProps} type="finish" label="Finished" />
+          <MarkCourseButton {...markProps} type="continue" label="Continuous" />
         </>
       )}
       {course.status === "current" && course.needsReview && (
-        <MarkCourseButton {...target} courseName={courseName} type="continue" label="Still taken" />
+        <MarkCourseButton {...markProps} type="continue" label="Still taken" />
       )}
-      {!isActiveCourse(course) && !isAdverseReaction(course) && (
+      {wasTolerated && (
         <Button
           compact
           variant="tinted"
@@ -41,15 +51,11 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
         />
       )}
       <CourseCorrections patientId={patientId} course={course} courseName={courseName} />
-      {(isActiveCourse(course) || course.status === "ended") && (
-        <Button
-          compact
-          variant="outlined"
-          label={stopLabel}
-          accessibleName={`${stopLabel} ${courseName}`}
-          onPress={() => navigation.navigate("StopMedicine", target)}
-        />
-      )}
+      {wasTolerated &&
+        course.status !== "not-started" &&
+        renderStopButton("Record a reaction", true)}
+      {course.status === "ended" && renderStopButton("Record a stop")}
+      {!isPast && renderStopButton("Stop")}
     </>
   );
 }

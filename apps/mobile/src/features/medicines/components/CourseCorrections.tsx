@@ -3,43 +3,40 @@ import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { showToast } from "../../../components/Toast";
-import { useRemoveOutsideMedicineMutation, useUndoMedicineActionMutation } from "../api";
+import { useRemoveOutsideMedicineMutation } from "../api";
+import { UndoActionButton } from "./UndoActionButton";
 
 const UNDO_MESSAGES: Partial<Record<CourseStatus, string>> = {
   stopped: "will no longer be marked as stopped. The timeline keeps both entries.",
   finished: "will no longer be marked as finished.",
   current: "will no longer be confirmed as continuing.",
+  unstated: "will no longer be confirmed as still taken.",
+  "not-started": "will no longer be called off. The timeline keeps both entries.",
 };
 
 type Props = { patientId: string; course: Course; courseName: string };
 
 /** Buttons that take back a mistaken action or outside medicine, after a confirmation. */
 export function CourseCorrections({ patientId, course, courseName }: Props): ReactElement {
-  const [openSheet, setOpenSheet] = useState<"undo" | "remove" | null>(null);
-  const [undoAction, undoState] = useUndoMedicineActionMutation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [removeMedicine, removeState] = useRemoveOutsideMedicineMutation();
-  const { actionId } = course;
-  const undoLabel = course.status === "stopped" ? "Undo stop" : "Undo";
   const undoMessage = UNDO_MESSAGES[course.status];
 
-  async function closeOnSuccess(
-    request: Promise<{ error?: unknown }>,
-    toast: string,
-  ): Promise<void> {
-    if ((await request).error) return;
-    setOpenSheet(null);
-    showToast(toast);
+  async function confirmRemoval(): Promise<void> {
+    if ((await removeMedicine({ patientId, medicineId: course.id })).error) return;
+    setIsConfirmingRemoval(false);
+    showToast(`${course.drugName} removed`);
   }
 
   return (
     <>
-      {actionId && undoMessage && (
-        <Button
-          compact
-          variant="outlined"
-          label={undoLabel}
-          accessibleName={`${undoLabel}: ${courseName}`}
-          onPress={() => setOpenSheet("undo")}
+      {course.actionId && undoMessage && (
+        <UndoActionButton
+          patientId={patientId}
+          actionId={course.actionId}
+          label={course.stopReason ? "Undo stop" : "Undo"}
+          medicineName={courseName}
+          message={`${courseName} ${undoMessage}`}
         />
       )}
       {isOutsideCourse(course) && (
@@ -48,23 +45,10 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
           variant="outlined"
           label="Remove"
           accessibleName={`Remove ${courseName}`}
-          onPress={() => setOpenSheet("remove")}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
-      {actionId && openSheet === "undo" && (
-        <ConfirmSheet
-          title="Undo this change?"
-          message={`${courseName} ${undoMessage}`}
-          confirmLabel="Undo"
-          isLoading={undoState.isLoading}
-          error={undoState.error}
-          onConfirm={() =>
-            void closeOnSuccess(undoAction({ patientId, actionId }), "Change undone")
-          }
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === "remove" && (
+      {isConfirmingRemoval && (
         <ConfirmSheet
           isDestructive
           title="Remove this medicine?"
@@ -72,13 +56,8 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
           confirmLabel="Remove"
           isLoading={removeState.isLoading}
           error={removeState.error}
-          onConfirm={() =>
-            void closeOnSuccess(
-              removeMedicine({ patientId, medicineId: course.id }),
-              `${course.drugName} removed`,
-            )
-          }
-          onClose={() => setOpenSheet(null)}
+          onConfirm={() => void confirmRemoval()}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
     </>

@@ -8,6 +8,8 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
+import { Badge } from "../../../components/Badge";
+import { spacing } from "../../../theme";
 import { describeCourseStatus } from "../describeCourse";
 
 type Props = { course: Course; today: CalendarDate; startText?: string | null };
@@ -33,12 +35,18 @@ export function CourseSummary({ course, today, startText }: Props): ReactElement
         </AppText>
       )}
       {course.needsReview && (
-        <AppText variant="label" color="warning">
-          Another dose was recorded later. Check whether this one still stands.
-        </AppText>
+        <View style={styles.review}>
+          <Badge tone="warning" label="Awaiting review" />
+          <AppText variant="secondary">
+            Another course was recorded beside it. Check whether this one still stands.
+          </AppText>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1 },
+  review: { alignItems: "flex-start", gap: spacing.xxs, paddingTop: spacing.xs },
+});

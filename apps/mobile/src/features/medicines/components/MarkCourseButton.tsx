@@ -9,8 +9,9 @@ type Props = {
   patientId: string;
   courseId: string;
   courseName: string;
-  type: "finish" | "continue";
+  type: "finish" | "continue" | "confirm";
   label: string;
+  onMarked?: () => void;
 };
 
 /** Records an action in one tap. A second tap after a failure repeats the same action id. */
@@ -20,6 +21,7 @@ export function MarkCourseButton({
   courseName,
   type,
   label,
+  onMarked,
 }: Props): ReactElement {
   const [recordAction, { isLoading }] = useRecordMedicineActionMutation();
   const { idempotencyKey: id, renewIdempotencyKey } = useIdempotencyKey();
@@ -29,6 +31,7 @@ export function MarkCourseButton({
     if (error) return showToast(getErrorMessage(error), "error");
     renewIdempotencyKey();
     showToast(`${courseName} marked as ${label.toLowerCase()}`);
+    onMarked?.();
   }
 
   return (

@@ -14,19 +14,21 @@ import { AllergyFlags } from "./AllergyFlags";
 import { CourseActions } from "./CourseActions";
 import { CourseSummary } from "./CourseSummary";
 import { EarlierCourses } from "./EarlierCourses";
+import { TaperSteps } from "./TaperSteps";
 
 type Props = {
   patientId: string;
   medicine: Medicine;
   today: CalendarDate;
-  /** Omitted for a past medicine, which has no tick box. */
+  /** Omitted for a past or upcoming medicine, which has no tick box. */
   selection?: RenewalSelection;
 };
 
 export function MedicineRow({ patientId, medicine, today, selection }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isPast = !selection && medicine.status !== "upcoming";
   // A past medicine is mostly read, so its actions wait behind a button.
-  const [showsActions, setShowsActions] = useState(selection !== undefined);
+  const [showsActions, setShowsActions] = useState(!isPast);
   const { courses, earlierCourseCount } = medicine;
 
   const expander = earlierCourseCount > 0 && (
@@ -54,14 +56,15 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
             today={today}
             startText={describeRegimenStart(course, medicine)}
           />
-          {selection ? (
+          {selection && (
             <Checkbox
               hideLabel
               label={`Renew ${courseName}`}
               isChecked={selection.courses.includes(course)}
               onChange={(isChecked) => selection.setSelected(course, isChecked)}
             />
-          ) : (
+          )}
+          {isPast && (
             <Touchable
               role="button"
               label={`Options for ${courseName}`}
@@ -73,12 +76,13 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
             </Touchable>
           )}
         </Row>
-        {selection && course.instructions ? (
+        {(!isPast || showsActions) && <TaperSteps course={course} today={today} />}
+        {!isPast && course.instructions ? (
           <AppText variant="secondary" numberOfLines={3}>
             {course.instructions}
           </AppText>
         ) : null}
-        {index === 0 && <AllergyFlags medicine={medicine} />}
+        {index === 0 && !isPast && <AllergyFlags patientId={patientId} medicine={medicine} />}
         <Row wrap style={styles.actions}>
           {index === courses.length - 1 && expander}
           {showsActions && (

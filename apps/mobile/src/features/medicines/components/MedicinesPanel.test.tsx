@@ -17,6 +17,7 @@ const patient = { id: randomUUID() };
 const prescription = buildPrescription("2020-03-01", LOSARTAN, { drugName: "Amoxicillin" });
 const list = deriveList("2020-03-05", [prescription], ["penicillin"]);
 const httpClient: HttpClient = async () => ({ data: list });
+const summaryCard = <CurrentMedicinesCard patient={patient} onShowAll={() => {}} />;
 
 test("a screen reader gets each row of the chart as text", async () => {
   await renderInApp(<MedicinesPanel patient={patient} />, { httpClient });
@@ -43,20 +44,20 @@ test("a second tap after a failure repeats the same action id", async () => {
 });
 
 test("the summary flags an allergy to a medicine with no stated duration", async () => {
-  await renderInApp(<CurrentMedicinesCard patient={patient} />, { httpClient });
+  await renderInApp(summaryCard, { httpClient });
 
   expect(await screen.findByText("Matches an allergy")).toBeOnTheScreen();
 });
 
 test("the summary dates a list from an earlier day", async () => {
-  await renderInApp(<CurrentMedicinesCard patient={patient} />, { httpClient });
+  await renderInApp(summaryCard, { httpClient });
 
   expect(await screen.findByText("As of 5 Mar 2020")).toBeOnTheScreen();
 });
 
 test("the summary says why a medicine was stopped", async () => {
   const stop = buildAction("2020-03-04", prescription, { reason: "ineffective" });
-  await renderInApp(<CurrentMedicinesCard patient={patient} />, {
+  await renderInApp(summaryCard, {
     httpClient: async () => ({ data: deriveList("2020-03-05", [prescription, stop]) }),
   });
 
@@ -69,7 +70,7 @@ test("the summary keeps a reaction to a medicine that was prescribed again", asy
     buildAction("2020-03-02", prescription, { note: "dizziness" }),
     buildPrescription("2020-03-04", LOSARTAN),
   ];
-  await renderInApp(<CurrentMedicinesCard patient={patient} />, {
+  await renderInApp(summaryCard, {
     httpClient: async () => ({ data: deriveList("2020-03-05", events) }),
   });
 
@@ -83,4 +84,31 @@ test("a renewed medicine dates from its first prescription", async () => {
   });
 
   expect(await screen.findByText("On this dose since 1 Mar 2020")).toBeOnTheScreen();
+});
+
+test("a taper's row shows today's step and the last day", async () => {
+  const steps = ["40 mg", "20 mg", "10 mg"].map((strength, index) => ({
+    drugName: "Prednisone",
+    strength,
+    durationDays: 5,
+    followsPrevious: index > 0,
+  }));
+  const data = deriveList("2020-03-07", [buildPrescription("2020-03-01", ...steps)]);
+  await renderInApp(summaryCard, { httpClient: async () => ({ data }) });
+
+  expect(await screen.findByText("Step 2 of 3 · until 15 Mar 2020")).toBeOnTheScreen();
+  expect(screen.getByText(/^Prednisone 20 mg/)).toBeOnTheScreen();
+});
+
+test("a continuous course awaits review beside its unanswered timed renewal", async () => {
+  const renewal = buildPrescription("2020-03-04", {
+    ...LOSARTAN,
+    continuousUse: false,
+    durationDays: 14,
+  });
+  await renderInApp(<MedicinesPanel patient={patient} />, {
+    httpClient: async () => ({ data: deriveList("2020-03-05", [prescription, renewal]) }),
+  });
+
+  expect(await screen.findByText("Awaiting review")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { listActiveMedicines } from "@rubrica/clinical/medicines";
+import { listActiveMedicines, listAllMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +11,9 @@ import type { MainNavigation } from "../../../types/navigation";
 import { useMedicines } from "../hooks/useMedicines";
 import { ActiveMedicines } from "./ActiveMedicines";
 import { CourseChart } from "./CourseChart";
+import { MedicineGroup } from "./MedicineGroup";
 import { PastMedicines } from "./PastMedicines";
+import { ReactionList } from "./ReactionList";
 
 type Props = { patient: Pick<Patient, "id"> };
 
@@ -22,7 +24,6 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
   if (!list) return <LoadStateCard subject="medicines" query={query} />;
 
   const hasActiveMedicines = listActiveMedicines(list).length > 0;
-  const hasPastMedicines = list.past.length > 0;
   return (
     <View style={styles.panel}>
       {hasActiveMedicines ? (
@@ -34,6 +35,12 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
           message="Medicines appear here when you issue a prescription or record one from elsewhere."
         />
       )}
+      <MedicineGroup
+        title="Upcoming"
+        medicines={list.upcoming}
+        patientId={patientId}
+        today={list.today}
+      />
       <Button
         variant="outlined"
         icon="add"
@@ -41,8 +48,9 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
         accessibleName="Add a medicine prescribed elsewhere"
         onPress={() => navigation.navigate("OutsideMedicine", { patientId })}
       />
-      {hasPastMedicines && <PastMedicines patientId={patientId} list={list} />}
-      {(hasActiveMedicines || hasPastMedicines) && <CourseChart list={list} />}
+      <ReactionList patientId={patientId} reactions={list.reactions} />
+      {list.past.length > 0 && <PastMedicines patientId={patientId} list={list} />}
+      {listAllMedicines(list).length > 0 && <CourseChart list={list} />}
     </View>
   );
 }

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { RowGroup } from "../../../components/RowGroup";
 import { spacing } from "../../../theme";
-import { MedicineRow } from "./MedicineRow";
+import { MedicineGroup } from "./MedicineGroup";
 
 const PAGE_SIZE = 8;
 
@@ -15,17 +14,13 @@ export function PastMedicines({ patientId, list }: Props): ReactElement {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasMore = visibleCount < list.past.length;
   return (
-    <View role="region" aria-label="Past medicines" style={styles.section}>
-      <RowGroup title="Past medicines">
-        {list.past.slice(0, visibleCount).map((medicine) => (
-          <MedicineRow
-            key={medicine.key}
-            patientId={patientId}
-            medicine={medicine}
-            today={list.today}
-          />
-        ))}
-      </RowGroup>
+    <View style={styles.section}>
+      <MedicineGroup
+        title="Past medicines"
+        medicines={list.past.slice(0, visibleCount)}
+        patientId={patientId}
+        today={list.today}
+      />
       {hasMore && (
         <Button
           compact

@@ -1,54 +1,54 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  STOP_REASON_LABELS,
-  stopReasonSchema,
-  type Course,
-  type Medicine,
-} from "@rubrica/clinical/medicines";
+import { formatShortDate } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { Checkbox } from "../../../components/Checkbox";
 import { ChoiceChips } from "../../../components/ChoiceChips";
 import { DateTimeField } from "../../../components/DateTimeField";
-import { FormTextField } from "../../../components/FormTextField";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showToast } from "../../../components/Toast";
 import { useLeaveGuard } from "../../../components/useLeaveGuard";
 import { useIsOffline, useToday } from "../../../store/hooks";
-import { AllergyBadges } from "../../patients/components/AllergyBadges";
-import { useStopMedicineForm } from "../hooks/useStopMedicineForm";
+import { useStopMedicineForm, type StopTarget } from "../hooks/useStopMedicineForm";
+import { CourseQuestion } from "./CourseQuestion";
 import { CourseSummary } from "./CourseSummary";
-
-const REASON_OPTIONS = stopReasonSchema.options.map((value) => ({
-  value,
-  label: STOP_REASON_LABELS.en[value],
-}));
+import { MedicineFormScreen } from "./MedicineFormScreen";
+import { StopReasonFields } from "./StopReasonFields";
 
 const SCOPE_OPTIONS = [
   { value: "medicine", label: "Every dose" },
   { value: "course", label: "Only this dose" },
 ] as const;
 
-type Props = { patient: Patient; medicine: Medicine; course: Course };
+const LATER_OPTIONS = [
+  { value: "ended", label: "Also ended" },
+  { value: "restarted", label: "Restarted then" },
+] as const;
 
-export function StopMedicineForm({ patient, medicine, course }: Props): ReactElement {
+const UPCOMING_OPTIONS = [
+  { value: "ended", label: "Call it off" },
+  { value: "kept", label: "Keep it" },
+] as const;
+
+type Props = { patient: Patient; target: StopTarget };
+
+export function StopMedicineForm({ patient, target }: Props): ReactElement {
+  const { medicine, course, isLaterReaction } = target;
   const navigation = useNavigation();
   const today = useToday();
   const isOffline = useIsOffline();
-  const { form, submitForm, error } = useStopMedicineForm(patient, course, closeForm);
+  const { form, questions, submission } = useStopMedicineForm(patient, target, closeForm);
   const { control, formState } = form;
   const { confirmationSheet, allowLeaving } = useLeaveGuard(formState.isDirty);
   const { field: scope } = useController({ control, name: "scope" });
-  const { field: reason } = useController({ control, name: "reason" });
   const { field: date } = useController({ control, name: "date" });
-  const { field: addsAllergy } = useController({ control, name: "addsAllergy" });
-  const isReaction = reason.value === "adverse-reaction";
+  const { field: laterAnswer } = useController({ control, name: "laterPrescriptions" });
+  const { field: upcomingAnswer } = useController({ control, name: "upcomingCourses" });
+  const laterDates = new Set(questions.laterCourses.map(({ startDate }) => startDate).sort());
 
   function closeForm(message: string): void {
     allowLeaving();
@@ -57,24 +57,28 @@ export function StopMedicineForm({ patient, medicine, course }: Props): ReactEle
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title="Stop medicine" subtitle={patient.name} />}
-      footer={
-        <>
-          <RequestErrorCard error={error} onRetry={submitForm} />
-          <Button
-            variant="danger"
-            label="Stop medicine"
-            isLoading={formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+    <MedicineFormScreen
+      header={
+        <ScreenHeader
+          title={isLaterReaction ? "Record a reaction" : "Stop medicine"}
+          subtitle={patient.name}
+        />
+      }
+      formState={formState}
+      submission={submission}
+      submitButton={
+        <Button
+          variant="danger"
+          label={isLaterReaction ? "Save reaction" : "Stop medicine"}
+          isLoading={formState.isSubmitting}
+          onPress={submission.submitForm}
+        />
       }
     >
       {isOffline && (
         <AlertCard
           tone="warning"
-          title="Stopping needs a connection"
+          title={`${isLaterReaction ? "Saving" : "Stopping"} needs a connection`}
           message="An allergy that you add here is still saved on this phone."
         />
       )}
@@ -82,7 +86,7 @@ export function StopMedicineForm({ patient, medicine, course }: Props): ReactEle
         {(scope.value === "medicine" ? medicine.courses : [course]).map((stoppedCourse) => (
           <CourseSummary key={stoppedCourse.id} course={stoppedCourse} today={today} />
         ))}
-        {medicine.courses.length > 1 && (
+        {medicine.courses.length > 1 && course.status !== "upcoming" && (
           <ChoiceChips
             label="What stops"
             options={SCOPE_OPTIONS}
@@ -92,55 +96,42 @@ export function StopMedicineForm({ patient, medicine, course }: Props): ReactEle
         )}
       </Card>
       <Card>
-        <ChoiceChips
-          label="Reason"
-          options={REASON_OPTIONS}
-          value={reason.value}
-          error={formState.errors.reason?.message}
-          onChange={(newReason) => {
-            reason.onChange(newReason);
-            if (newReason !== "adverse-reaction") addsAllergy.onChange(false);
-          }}
-        />
-        {isReaction && (
-          <Checkbox
-            label="Add to allergies"
-            hint="Later prescriptions will raise an alert."
-            isChecked={addsAllergy.value}
-            onChange={addsAllergy.onChange}
-          />
-        )}
-        {addsAllergy.value && (
-          <>
-            <AllergyBadges patient={patient} />
-            <FormTextField
-              control={control}
-              name="allergyTag"
-              label="New allergy"
-              autoComplete="off"
-              autoCorrect={false}
-              enterKeyHint="done"
-            />
-          </>
-        )}
-        <FormTextField
-          control={control}
-          name="note"
-          label={reason.value === "other" ? "Details" : "Details (optional)"}
-          placeholder={isReaction ? "Rash, cough, nausea" : undefined}
-          autoComplete="off"
-          enterKeyHint="done"
-        />
+        <StopReasonFields control={control} patient={patient} isLaterReaction={isLaterReaction} />
         <DateTimeField
           mode="date"
-          label="Stopped on"
+          label={isLaterReaction ? "Noticed on" : "Stopped on"}
           hint="The prescription itself does not change."
           value={date.value ?? null}
           error={formState.errors.date?.message}
-          onChange={date.onChange}
+          onChange={(newDate) => date.onChange(newDate ?? today)}
         />
+        {laterDates.size > 0 && (
+          <CourseQuestion title="Prescribed again after that day" courses={[]}>
+            <AppText>
+              On {[...laterDates].map((laterDate) => formatShortDate(laterDate)).join(", ")}
+            </AppText>
+            <ChoiceChips
+              label="Also ended, or restarted then?"
+              hint={laterAnswer.value ? undefined : "With no answer, that prescription stands."}
+              options={LATER_OPTIONS}
+              value={laterAnswer.value}
+              onChange={laterAnswer.onChange}
+            />
+          </CourseQuestion>
+        )}
+        {questions.upcomingCourses.length > 0 && (
+          <CourseQuestion title="Upcoming" courses={questions.upcomingCourses}>
+            <ChoiceChips
+              label="Call it off too, or keep it?"
+              options={UPCOMING_OPTIONS}
+              value={upcomingAnswer.value}
+              error={formState.errors.upcomingCourses?.message}
+              onChange={upcomingAnswer.onChange}
+            />
+          </CourseQuestion>
+        )}
       </Card>
       {confirmationSheet}
-    </Screen>
+    </MedicineFormScreen>
   );
 }

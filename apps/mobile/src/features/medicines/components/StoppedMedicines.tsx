@@ -1,37 +1,54 @@
-import { formatStopReason, type MedicineList } from "@rubrica/clinical/medicines";
+import { joinParts } from "@rubrica/clinical/common";
+import {
+  formatStopReason,
+  REACTION_GRADE_LABELS,
+  STOP_REASON_LABELS,
+  type MedicineList,
+  type Reaction,
+} from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { colors, radii, spacing } from "../../../theme";
-import { isAdverseReaction, listStoppedCourses } from "../stoppedCourses";
+import { colors, radii, spacing, type ColorName } from "../../../theme";
+import { isAdverseReaction } from "../describeCourse";
 
 /** Adverse reactions show even beyond this count. */
 const MAX_VISIBLE_COUNT = 3;
 
+function describeReaction({ grade, note }: Reaction): string {
+  const label = grade ? REACTION_GRADE_LABELS.en[grade] : STOP_REASON_LABELS.en["adverse-reaction"];
+  return joinParts([label, note && `(${note})`], " ");
+}
+
+function renderLine(
+  { id, drugName }: Pick<Reaction, "id" | "drugName">,
+  text: string,
+  color: ColorName,
+): ReactElement {
+  return (
+    <AppText key={id} variant="secondary" color={color}>
+      <AppText variant="label">{drugName} ·</AppText> {text}
+    </AppText>
+  );
+}
+
 type Props = { list: MedicineList };
 
-export function StoppedMedicines({ list }: Props): ReactElement | null {
-  const courses = listStoppedCourses(list);
-  if (courses.length === 0) return null;
-
-  const visibleCourses = courses.filter(
-    (course, index) => index < MAX_VISIBLE_COUNT || isAdverseReaction(course),
+export function StoppedMedicines({ list: { reactions, past } }: Props): ReactElement | null {
+  const otherStops = past.filter(
+    (medicine) => medicine.status === "stopped" && !isAdverseReaction(medicine),
   );
-  const hiddenCount = courses.length - visibleCourses.length;
+  if (reactions.length === 0 && otherStops.length === 0) return null;
+
+  const visibleStops = otherStops.slice(0, Math.max(0, MAX_VISIBLE_COUNT - reactions.length));
+  const hiddenCount = otherStops.length - visibleStops.length;
   return (
     <View role="group" aria-label="Tried and stopped" style={styles.tile}>
       <AppText variant="overline" role="heading">
         Tried and stopped
       </AppText>
-      {visibleCourses.map((course) => (
-        <AppText
-          key={course.id}
-          variant="secondary"
-          color={isAdverseReaction(course) ? "danger" : "text"}
-        >
-          <AppText variant="label">{course.drugName} ·</AppText> {formatStopReason(course)}
-        </AppText>
-      ))}
+      {reactions.map((reaction) => renderLine(reaction, describeReaction(reaction), "danger"))}
+      {visibleStops.map((medicine) => renderLine(medicine, formatStopReason(medicine), "text"))}
       {hiddenCount > 0 && <AppText variant="secondary">and {hiddenCount} more</AppText>}
     </View>
   );

@@ -3,7 +3,7 @@ import { useGetCompleteMedicinesQuery, useGetMedicinesQuery } from "../api";
 
 type Medicines = {
   list: MedicineList | undefined;
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: { requestId?: string; error?: unknown; isFetching: boolean; refetch: () => unknown };
 };
 
 /** Shares the request that the patient's screen makes when it opens. */

@@ -1,20 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { FieldErrors } from "@rubrica/clinical/common";
 import { prescriptionItemSchema, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
+  applyItemAnswer,
   createOutsideMedicineSchema,
-  findActiveMedicine,
+  dropUnaskedAnswers,
+  findOutsideQuestion,
   type CreateOutsideMedicineRequest,
-  type Medicine,
+  type ItemAnswer,
+  type ItemQuestion,
 } from "@rubrica/clinical/medicines";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
-import { applyFieldErrors } from "../../../api/applyFieldErrors";
 import { useToday } from "../../../store/hooks";
-import { useRecordOutsideMedicineMutation } from "../api";
+import { changeItem } from "../../prescriptions/itemEdits";
+import type { ItemFieldProps } from "../../prescriptions/itemFieldProps";
+import { useRecordOutsideMedicineMutation, useRemoveOutsideMedicineMutation } from "../api";
 import { useMedicines } from "./useMedicines";
+import { useReplaceableSubmit, type ReplaceableSubmit } from "./useReplaceableSubmit";
 
 const EMPTY_ITEM = prescriptionItemSchema.parse({});
 const ITEM_FIELD_NAMES = prescriptionItemSchema.keyof().options;
@@ -25,13 +29,10 @@ type OutsideMedicineForm = {
     unknown,
     CreateOutsideMedicineRequest
   >;
-  item: PrescriptionItem;
-  itemErrors: FieldErrors;
-  changeItem: (changes: Partial<PrescriptionItem>) => void;
-  /** The medicine already in the list that `item` either replaces or adds to. */
-  activeMedicine: Medicine | undefined;
-  submitForm: () => void;
-  error: unknown;
+  itemProps: ItemFieldProps;
+  question: ItemQuestion | null;
+  answerQuestion: (answer: ItemAnswer) => void;
+  submission: ReplaceableSubmit;
 };
 
 export function useOutsideMedicineForm(
@@ -39,47 +40,58 @@ export function useOutsideMedicineForm(
   onSaved: () => void,
 ): OutsideMedicineForm {
   const today = useToday();
-  const { list } = useMedicines(patientId);
+  // Read once: after a lost reply, a newer list would hold the medicine that is being entered.
+  const [list] = useState(useMedicines(patientId).list);
   const [recordMedicine] = useRecordOutsideMedicineMutation();
+  const [removeMedicine] = useRemoveOutsideMedicineMutation();
   const [id] = useState(randomUUID);
-  const [error, setError] = useState<unknown>(null);
+
+  function findQuestion(item: PrescriptionItem): ItemQuestion | null {
+    return list ? findOutsideQuestion(item, item.startDate ?? today, list) : null;
+  }
+
+  const schema = createOutsideMedicineSchema.refine(
+    (medicine) => findQuestion({ ...EMPTY_ITEM, ...medicine })?.answer !== null,
+    { path: ["relationToCurrent"], error: "Choose an answer." },
+  );
   const form = useForm({
-    resolver: zodResolver(createOutsideMedicineSchema),
+    resolver: zodResolver(schema),
     defaultValues: { ...EMPTY_ITEM, id, startDate: today, prescriber: "" },
   });
   // Every item field has a default value, so none is undefined.
   const item = useWatch({ control: form.control }) as PrescriptionItem;
   const { errors, isSubmitted } = form.formState;
-  const activeMedicine = list && findActiveMedicine(item, list);
+  const question = findQuestion(item);
 
-  function changeItem(changes: Partial<PrescriptionItem>): void {
-    for (const name of ITEM_FIELD_NAMES.filter((fieldName) => fieldName in changes)) {
-      form.setValue(name, changes[name], { shouldDirty: true, shouldValidate: isSubmitted });
-    }
-    if (list && findActiveMedicine({ ...item, ...changes }, list) !== activeMedicine) {
-      form.setValue("relationToCurrent", null);
+  function setItem(changedItem: PrescriptionItem): void {
+    const [newItem = changedItem] = dropUnaskedAnswers([changedItem], [findQuestion(changedItem)]);
+    for (const name of ITEM_FIELD_NAMES) {
+      if (newItem[name] === item[name]) continue;
+      form.setValue(name, newItem[name], { shouldDirty: true, shouldValidate: isSubmitted });
     }
   }
 
-  async function saveMedicine(medicine: CreateOutsideMedicineRequest): Promise<void> {
-    if (activeMedicine && !medicine.relationToCurrent) {
-      return form.setError("relationToCurrent", { message: "Choose one of the two." });
-    }
-    setError(null);
-    const result = await recordMedicine({ patientId, medicine });
-    if (!result.error) onSaved();
-    else if (!applyFieldErrors(form, result.error)) setError(result.error);
-  }
+  const submission = useReplaceableSubmit(form, {
+    async saveRecord(medicine) {
+      await recordMedicine({ patientId, medicine }).unwrap();
+      onSaved();
+    },
+    removeRecord: (medicineId) => removeMedicine({ patientId, medicineId }).unwrap(),
+  });
 
   return {
     form,
-    item,
-    itemErrors: Object.fromEntries(
-      ITEM_FIELD_NAMES.map((name) => [name, errors[name]?.message ?? ""]),
-    ),
-    changeItem,
-    activeMedicine,
-    submitForm: () => void form.handleSubmit(saveMedicine)(),
-    error,
+    itemProps: {
+      item,
+      errors: Object.fromEntries(
+        ITEM_FIELD_NAMES.map((name) => [name, errors[name]?.message ?? ""]),
+      ),
+      onChange: (changes) => setItem(changeItem(item, changes)),
+    },
+    question,
+    answerQuestion(answer) {
+      if (question) applyItemAnswer([item], 0, question, answer).forEach(setItem);
+    },
+    submission,
   };
 }

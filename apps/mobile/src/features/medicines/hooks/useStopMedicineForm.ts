@@ -1,15 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { lineSchema } from "@rubrica/clinical/common";
-import { findStopDateError, stopMedicineSchema, type Course } from "@rubrica/clinical/medicines";
-import { addTypedAllergies, patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
+import {
+  findStopDateError,
+  listStopQuestions,
+  stopMedicineSchema,
+  type Course,
+  type Medicine,
+  type MedicineList,
+} from "@rubrica/clinical/medicines";
+import { addTypedAllergies, findAllergyChange, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { applyFieldErrors } from "../../../api/applyFieldErrors";
-import { useAppDispatch, useToday } from "../../../store/hooks";
-import { savePatient } from "../../sync/saveRecords";
-import { useRecordMedicineActionMutation } from "../api";
+import { useToday } from "../../../store/hooks";
+import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "../api";
+import { useAllergyEdit } from "./useAllergyEdit";
+import { useReplaceableSubmit, type ReplaceableSubmit } from "./useReplaceableSubmit";
 
 const stopFormSchema = stopMedicineSchema
   .safeExtend({ addsAllergy: z.boolean(), allergyTag: lineSchema })
@@ -17,64 +24,96 @@ const stopFormSchema = stopMedicineSchema
     path: ["allergyTag"],
     error: "Name the allergy.",
   });
-type StopFormInput = z.input<typeof stopFormSchema>;
 type StopFormOutput = z.output<typeof stopFormSchema>;
+export type StopForm = UseFormReturn<z.input<typeof stopFormSchema>, unknown, StopFormOutput>;
+
+export type StopTarget = {
+  list: MedicineList;
+  medicine: Medicine;
+  course: Course;
+  /** Records a reaction to a medicine that is no longer taken. */
+  isLaterReaction: boolean;
+};
 
 type StopMedicineForm = {
-  form: UseFormReturn<StopFormInput, unknown, StopFormOutput>;
-  submitForm: () => void;
-  error: unknown;
+  form: StopForm;
+  questions: ReturnType<typeof listStopQuestions>;
+  submission: ReplaceableSubmit;
 };
 
 export function useStopMedicineForm(
   patient: Patient,
-  course: Course,
+  { list, course, isLaterReaction }: StopTarget,
   onStopped: (message: string) => void,
 ): StopMedicineForm {
-  const dispatch = useAppDispatch();
   const today = useToday();
   const [recordAction] = useRecordMedicineActionMutation();
+  const [undoAction] = useUndoMedicineActionMutation();
+  const saveAllergies = useAllergyEdit();
+  const [savedTags, setSavedTags] = useState<string[]>([]);
   const [id] = useState(randomUUID);
-  const [error, setError] = useState<unknown>(null);
+  const hasEnded = course.endDate !== null && course.endDate < today;
+
+  const schema = stopFormSchema.superRefine((values, context) => {
+    const stop = { ...values, course, date: values.date ?? today };
+    const dateError = findStopDateError(list, stop);
+    if (dateError) context.addIssue({ code: "custom", path: ["date"], message: dateError });
+    if (!values.upcomingCourses && listStopQuestions(list, stop).upcomingCourses.length > 0) {
+      context.addIssue({
+        code: "custom",
+        path: ["upcomingCourses"],
+        message: "Choose one of the two.",
+      });
+    }
+  });
   const form = useForm({
-    resolver: zodResolver(stopFormSchema),
+    resolver: zodResolver(schema),
     defaultValues: {
       id,
       type: "stop",
       courseId: course.id,
-      scope: "medicine",
-      date: course.endDate && course.endDate < today ? course.endDate : today,
+      scope: course.status === "upcoming" ? "course" : "medicine",
+      date: hasEnded && !isLaterReaction ? (course.endDate ?? today) : today,
+      reason: isLaterReaction ? "adverse-reaction" : undefined,
       note: "",
+      laterPrescriptions: null,
+      upcomingCourses: null,
+      reactionGrade: null,
       addsAllergy: false,
       allergyTag: course.drugName,
     },
   });
+  const { scope = "medicine", date = today, reason } = useWatch({ control: form.control });
+  const questions = listStopQuestions(list, { course, scope, date, reason });
 
-  // Both writes are idempotent, so Retry repeats the pair whichever of them failed.
-  async function stopMedicine({
-    addsAllergy,
-    allergyTag,
-    ...action
-  }: StopFormOutput): Promise<void> {
-    const dateError = findStopDateError(action.date ?? today, course, today);
-    if (dateError) return form.setError("date", { message: dateError });
-
-    setError(null);
-    try {
-      // The allergy goes first: the outbox keeps it offline, where the stop fails.
-      if (addsAllergy) {
-        const fields = patientFieldsSchema.parse({
-          ...patient,
-          ...addTypedAllergies(patient, allergyTag),
-        });
-        await dispatch(savePatient(patient.id, fields, patient));
-      }
-      await recordAction({ patientId: patient.id, action }).unwrap();
-      onStopped(`${course.drugName} stopped${addsAllergy ? " and allergy added" : ""}`);
-    } catch (failure) {
-      if (!applyFieldErrors(form, failure)) setError(failure);
-    }
+  /** Replaces the tags that an earlier submit of this form added, and returns the new ones. */
+  async function saveAddedAllergies(typedText: string): Promise<string[]> {
+    const allergies = patient.allergies.filter((tag) => !savedTags.includes(tag));
+    const before = { ...patient, allergies };
+    const after = addTypedAllergies(before, typedText);
+    const addedTags = findAllergyChange(before, after)?.added ?? [];
+    if (findAllergyChange(patient, after)) await saveAllergies(patient, after.allergies);
+    setSavedTags(addedTags);
+    return addedTags;
   }
 
-  return { form, error, submitForm: () => void form.handleSubmit(stopMedicine)() };
+  async function saveStop({ addsAllergy, allergyTag, ...stop }: StopFormOutput): Promise<void> {
+    // The allergy goes first: the outbox keeps it offline, where the stop fails.
+    const addedAllergies = await saveAddedAllergies(addsAllergy ? allergyTag : "");
+    const action = {
+      ...stop,
+      addedAllergies,
+      laterPrescriptions: questions.laterCourses.length > 0 ? stop.laterPrescriptions : null,
+      upcomingCourses: questions.upcomingCourses.length > 0 ? stop.upcomingCourses : null,
+    };
+    await recordAction({ patientId: patient.id, action }).unwrap();
+    const outcome = isLaterReaction ? "Reaction recorded" : `${course.drugName} stopped`;
+    onStopped(addsAllergy ? `${outcome} and allergy added` : outcome);
+  }
+
+  const submission = useReplaceableSubmit(form, {
+    saveRecord: saveStop,
+    removeRecord: (actionId) => undoAction({ patientId: patient.id, actionId }).unwrap(),
+  });
+  return { form, questions, submission };
 }

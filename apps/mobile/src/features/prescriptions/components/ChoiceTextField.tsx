@@ -1,17 +1,28 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { ChipScroller } from "../../../components/ChipScroller";
+import { Row } from "../../../components/Row";
 import { TextField, type TextFieldProps } from "../../../components/TextField";
 import { spacing } from "../../../theme";
 
-type Props = TextFieldProps & { choices: string[]; onChangeText: (text: string) => void };
+type Props = TextFieldProps & {
+  choices: string[];
+  /** A control at the far end of the label's line. */
+  labelAccessory?: ReactNode;
+  onChangeText: (text: string) => void;
+};
 
 /** A free-text field with a scrolling row of one-tap values. */
-export function ChoiceTextField({ choices, ...fieldProps }: Props): ReactElement {
+export function ChoiceTextField({ choices, labelAccessory, ...fieldProps }: Props): ReactElement {
   return (
     <View style={styles.field}>
-      <TextField {...fieldProps} />
+      <Row style={styles.labelLine}>
+        <AppText variant="label">{fieldProps.label}</AppText>
+        <View style={styles.accessory}>{labelAccessory}</View>
+      </Row>
+      <TextField {...fieldProps} hideLabel />
       <View role="radiogroup" aria-label={`${fieldProps.label} choices`}>
         <ChipScroller>
           {choices.map((choice) => (
@@ -31,4 +42,7 @@ export function ChoiceTextField({ choices, ...fieldProps }: Props): ReactElement
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  labelLine: { justifyContent: "space-between" },
+  // Its touch target reaches into the gaps above and below the line.
+  accessory: { marginVertical: -spacing.xs },
 });

@@ -1,7 +1,4 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
-import type { FieldErrors } from "@rubrica/clinical/common";
-import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import type { Course, Medicine } from "@rubrica/clinical/medicines";
 import type { ReactElement, ReactNode } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -12,77 +9,56 @@ import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAler
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";
 import { ItemSummary } from "./ItemSummary";
-import { ReactionNotice } from "./ReactionNotice";
-import { RelationQuestion } from "./RelationQuestion";
+import { bindStep, ScheduleFields, type StepsProps } from "./ScheduleFields";
 
-type Props = {
-  item: PrescriptionItem;
-  itemNumber: number;
-  /** Keyed by the item's field name. */
-  errors: FieldErrors;
+type Props = StepsProps & {
+  medicineNumber: number;
   alerts: ClinicalAlert[];
-  /** Courses of the same ingredient that were stopped for an adverse reaction. */
-  reactions: Course[];
   isUnchecked: boolean;
-  /** The current medicine that this item either replaces or adds to. */
-  changedMedicine: Medicine | undefined;
+  question: ReactNode;
   isExpanded: boolean;
   onToggle: () => void;
-  onChange: (changes: Partial<PrescriptionItem>) => void;
   controls: ReactNode;
 };
 
+/** One medicine of a prescription: a single item, or all the steps of a taper. */
 export function ItemCard({
-  item,
-  itemNumber,
-  errors,
+  medicineNumber,
   alerts,
-  reactions,
   isUnchecked,
-  changedMedicine,
+  question,
   isExpanded,
   onToggle,
-  onChange,
   controls,
+  ...stepsProps
 }: Props): ReactElement {
-  const alertCards = (
-    <>
-      {alerts.map((alert) => (
-        <ClinicalAlertCard key={alert.id} alert={alert} />
-      ))}
-      <ReactionNotice reactions={reactions} />
-    </>
-  );
-  const uncheckedNotice = isUnchecked && <UncheckedNotices names={[item.drugName]} />;
-  const relationQuestion = changedMedicine && (
-    <RelationQuestion
-      medicine={changedMedicine}
-      value={item.relationToCurrent}
-      onChange={(relationToCurrent) => onChange({ relationToCurrent })}
-    />
-  );
+  const { steps, stepErrors } = stepsProps;
+  const errorMessages = new Set(stepErrors.flatMap((errors) => Object.values(errors)));
+  const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
+  const uncheckedNotice = isUnchecked && <UncheckedNotices names={[steps[0].drugName]} />;
 
   return (
-    <Card role="group" aria-label={`Medicine ${itemNumber}`}>
-      <AppText variant="overline">Medicine {itemNumber}</AppText>
+    <Card role="group" aria-label={`Medicine ${medicineNumber}`}>
+      <AppText variant="overline">Medicine {medicineNumber}</AppText>
       {isExpanded ? (
         <ItemFields
-          item={item}
-          errors={errors}
-          onChange={onChange}
+          {...bindStep(stepsProps, 0)}
+          hasNextStep={steps.length > 1}
           alerts={alertCards}
           uncheckedNotice={uncheckedNotice}
-          relationQuestion={relationQuestion}
-        />
+        >
+          {question}
+          <ScheduleFields {...stepsProps} />
+        </ItemFields>
       ) : (
         <>
-          <ItemSummary item={item} />
-          {Object.entries(errors).map(([fieldName, message]) => (
-            <FieldError key={fieldName} message={message} />
+          <ItemSummary steps={steps} />
+          {[...errorMessages].map((message) => (
+            <FieldError key={message} message={message} />
           ))}
           {alertCards}
           {uncheckedNotice}
-          {relationQuestion}
+          {question}
         </>
       )}
       <Row>
@@ -92,7 +68,7 @@ export function ItemCard({
           variant="outlined"
           icon={isExpanded ? "checkmark" : "create-outline"}
           label={isExpanded ? "Done" : "Edit"}
-          accessibleName={`${isExpanded ? "Done with" : "Edit"} medicine ${itemNumber}`}
+          accessibleName={`${isExpanded ? "Done with" : "Edit"} medicine ${medicineNumber}`}
           onPress={onToggle}
         />
         {controls}

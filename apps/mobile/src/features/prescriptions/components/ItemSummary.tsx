@@ -1,31 +1,62 @@
-import { joinParts } from "@rubrica/clinical/common";
-import { formatDayCount, type PrescriptionItem } from "@rubrica/clinical/documents";
-import { formatMedicineName, formatRegimen } from "@rubrica/clinical/medicines";
-import type { ReactElement } from "react";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import {
+  formatDayCount,
+  formatStepsName,
+  type PrescriptionItem,
+  type Steps,
+} from "@rubrica/clinical/documents";
+import { formatRegimen } from "@rubrica/clinical/medicines";
+import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { spacing } from "../../../theme";
 
-type Props = { item: PrescriptionItem };
-
-export function ItemSummary({ item }: Props): ReactElement {
-  const details = joinParts([
+function formatDetails(item: PrescriptionItem): string {
+  return joinParts([
     formatRegimen(item),
     item.durationDays !== null && formatDayCount(item.durationDays, "en"),
     item.continuousUse && "Continuous use",
     item.quantity && `Quantity: ${item.quantity}`,
   ]);
+}
+
+function formatLaterStart({ startDate, startDelayDays }: PrescriptionItem): string {
+  if (startDate) return `Starts on ${formatShortDate(startDate)}`;
+  return startDelayDays ? `Starts after ${formatDayCount(startDelayDays, "en")}` : "";
+}
+
+type Props = { steps: Steps<PrescriptionItem> };
+
+export function ItemSummary({ steps }: Props): ReactElement {
+  const [firstStep] = steps;
+  const laterStart = formatLaterStart(firstStep);
+
+  function renderStep(step: PrescriptionItem, index: number): ReactElement {
+    const details = joinParts([steps.length > 1 && step.strength, formatDetails(step)]);
+    const line = joinParts([index > 0 && "Then", details], " ");
+    return (
+      <Fragment key={index}>
+        {line ? <AppText variant="secondary">{line}</AppText> : null}
+        {step.instructions ? (
+          <AppText variant="secondary" numberOfLines={2}>
+            {step.instructions}
+          </AppText>
+        ) : null}
+      </Fragment>
+    );
+  }
+
   return (
     <View style={styles.summary}>
       <AppText variant="item">
-        {joinParts([formatMedicineName(item), item.form]) || "No drug name yet"}
+        {joinParts([formatStepsName(steps), firstStep.form]) || "No drug name yet"}
       </AppText>
-      {details ? <AppText variant="secondary">{details}</AppText> : null}
-      {item.instructions ? (
-        <AppText variant="secondary" numberOfLines={2}>
-          {item.instructions}
+      {laterStart ? (
+        <AppText variant="label" color="primary">
+          {laterStart}
         </AppText>
       ) : null}
+      {steps.map(renderStep)}
     </View>
   );
 }

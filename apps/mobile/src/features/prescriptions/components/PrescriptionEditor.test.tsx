@@ -75,6 +75,14 @@ async function editItemWithAlert() {
   pressButton("Edit medicine 1");
 }
 
+async function editFirstItem(errors: FieldErrors = {}) {
+  await renderInApp(
+    <EditorHarness drugNames={["Prednisone", "Losartan"]} errors={errors} />,
+    stubReport({}),
+  );
+  pressButton("Edit medicine 1");
+}
+
 async function renderOffline(drugName: string) {
   await renderInApp(<EditorHarness drugNames={[drugName]} target={ALLERGIC_TARGET} />);
   await screen.findByText("The full check runs when you are back online.");
@@ -115,6 +123,52 @@ describe("PrescriptionEditor", () => {
     expect(screen.getByText("Losartan")).toBeOnTheScreen();
     pressButton("Remove");
     expect(screen.queryByText("Losartan")).toBeNull();
+  });
+
+  it("adds “as needed” to the frequency with the switch", async () => {
+    await editFirstItem();
+    fireEvent.press(screen.getByRole("radio", { name: "Every 6 hours" }));
+    fireEvent(screen.getByLabelText("As needed"), "valueChange", true);
+    pressButton("Done with medicine 1");
+    expect(screen.getByText("Every 6 hours, as needed")).toBeVisible();
+  });
+
+  it("shows the switch as on for a frequency that says “As needed”", async () => {
+    await editFirstItem();
+    fireEvent.changeText(screen.getByLabelText("Frequency"), "As needed");
+    expect(screen.getByRole("switch", { name: "As needed" })).toBeChecked();
+  });
+
+  it("moves a taper with all its steps", async () => {
+    await editFirstItem();
+    pressButton("Then…");
+    pressButton("Move medicine 1 down");
+    expect(within(screen.getByLabelText("Medicine 2")).getByLabelText("Step 2")).toBeVisible();
+  });
+
+  it("turns a step back into a separate medicine", async () => {
+    await editFirstItem();
+    pressButton("Then…");
+    pressButton("More for step 2");
+    pressButton("Make it a separate medicine");
+    expect(screen.getByText("One after the other, or together?")).toBeVisible();
+  });
+
+  it("takes a template's later start as a number of days", async () => {
+    await editFirstItem();
+    pressButton("Start later");
+    pressButton("After 14 days");
+    pressButton("One day later");
+    pressButton("Done with medicine 1");
+    expect(screen.getByText("Starts after 15 days")).toBeVisible();
+  });
+
+  it("shows the errors of a collapsed taper's step", async () => {
+    const message = "“7-10” is not a whole number of days.";
+    await editFirstItem({ "prescriptionItems.1.rejectedDaysText": message });
+    pressButton("Then…");
+    pressButton("Done with medicine 1");
+    expect(within(screen.getByLabelText("Medicine 1")).getByText(message)).toBeVisible();
   });
 
   it("shows the errors of a collapsed item", async () => {

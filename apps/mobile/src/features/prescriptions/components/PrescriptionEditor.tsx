@@ -1,24 +1,34 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { FieldErrors } from "@rubrica/clinical/common";
 import {
+  groupSteps,
   MAX_PRESCRIPTION_ITEM_COUNT,
   prescriptionItemSchema,
   type PrescriptionItem,
+  type Steps,
 } from "@rubrica/clinical/documents";
 import { resolveAllergyTag } from "@rubrica/clinical/drugs";
-import { findChangedMedicine, type Medicine } from "@rubrica/clinical/medicines";
+import {
+  applyItemAnswer,
+  dropUnaskedAnswers,
+  listItemQuestions,
+  listOmittedCourses,
+  toRenewalItems,
+} from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { FieldError } from "../../../components/FieldError";
 import { ItemControls } from "../../../components/ItemControls";
+import type { RemovalQuestion } from "../../../components/RemoveButton";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";
-import { listAdverseReactions, sharesIngredient } from "../../medicines/stoppedCourses";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
+import { OmittedMedicines } from "./OmittedMedicines";
+import { QuestionTile } from "./QuestionTile";
 
 /** What `findIndex` returns when nothing matches. */
 const NO_INDEX = -1;
@@ -32,6 +42,12 @@ function getItemErrors(errors: FieldErrors, index: number): FieldErrors {
   );
 }
 
+function getRemovalQuestion({ drugName }: PrescriptionItem): RemovalQuestion | undefined {
+  if (!drugName) return undefined;
+  const message = `${drugName} and what you typed for it will be removed.`;
+  return { title: "Remove this medicine?", message };
+}
+
 export function PrescriptionEditor({
   body,
   onChange,
@@ -39,11 +55,13 @@ export function PrescriptionEditor({
   target,
 }: BodyEditorProps): ReactElement {
   const items = body.prescriptionItems;
+  const medicines = groupSteps(items);
   const [expandedIndex, setExpandedIndex] = useState(() =>
-    items.findIndex((item) => item.drugName === ""),
+    medicines.findIndex(([firstStep]) => firstStep.drugName === ""),
   );
-  const { currentData: medicines } = useGetMedicinesQuery(target?.patientId ?? skipToken);
-  const reactions = medicines ? listAdverseReactions(medicines) : [];
+  const { currentData: list = null } = useGetMedicinesQuery(target?.patientId ?? skipToken);
+  const questionOptions = { replacesId: target?.replacesId };
+  const questions = listItemQuestions(items, list, questionOptions);
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
   const { alerts, unchecked } = prescriptionAlerts.report;
   const allergyTags = target?.context.patient.allergies ?? [];
@@ -53,86 +71,103 @@ export function PrescriptionEditor({
   );
   const isFull = items.length >= MAX_PRESCRIPTION_ITEM_COUNT;
 
-  function getChangedMedicine(item: PrescriptionItem): Medicine | undefined {
-    return medicines && findChangedMedicine(item, medicines);
+  function setItems(newItems: PrescriptionItem[]): void {
+    // Without the list, an answer's question is unknown rather than gone.
+    const prescriptionItems = list
+      ? dropUnaskedAnswers(newItems, listItemQuestions(newItems, list, questionOptions))
+      : newItems;
+    onChange({ prescriptionItems });
   }
 
-  function applyChanges(
-    item: PrescriptionItem,
-    changes: Partial<PrescriptionItem>,
-  ): PrescriptionItem {
-    const changedItem = { ...item, ...changes };
-    // An answer about one current medicine must not carry over to another.
-    const isSameQuestion = getChangedMedicine(changedItem) === getChangedMedicine(item);
-    return isSameQuestion ? changedItem : { ...changedItem, relationToCurrent: null };
+  function rearrangeMedicines(newMedicines: Steps<PrescriptionItem>[]): void {
+    setExpandedIndex(newMedicines.findIndex((steps) => steps === medicines[expandedIndex]));
+    setItems(newMedicines.flat());
   }
 
-  function changeItem(changedIndex: number, changes: Partial<PrescriptionItem>): void {
-    onChange({
-      prescriptionItems: items.map((item, index) =>
-        index === changedIndex ? applyChanges(item, changes) : item,
-      ),
-    });
+  function addMedicine(): void {
+    setExpandedIndex(medicines.length);
+    setItems([...items, prescriptionItemSchema.parse({})]);
   }
 
-  function replaceItems(newItems: PrescriptionItem[]): void {
-    setExpandedIndex(newItems.findIndex((item) => item === items[expandedIndex]));
-    onChange({ prescriptionItems: newItems });
+  /** An answer can turn a medicine into a step of another, which leaves one card fewer. */
+  function setAnsweredItems(newItems: PrescriptionItem[]): void {
+    if (groupSteps(newItems).length < medicines.length) setExpandedIndex(NO_INDEX);
+    setItems(newItems);
   }
 
-  function addItem(): void {
-    setExpandedIndex(items.length);
-    onChange({ prescriptionItems: [...items, prescriptionItemSchema.parse({})] });
+  function renderQuestion(itemIndex: number): ReactElement | null {
+    const question = questions[itemIndex];
+    if (!question) return null;
+    return (
+      <QuestionTile
+        key={itemIndex}
+        question={question}
+        earlierItem={items[question.itemIndex ?? NO_INDEX]}
+        onAnswer={(answer) => setAnsweredItems(applyItemAnswer(items, itemIndex, question, answer))}
+      />
+    );
+  }
+
+  function renderMedicine(steps: Steps<PrescriptionItem>, index: number): ReactElement {
+    const itemIndexes = steps.map((step) => items.indexOf(step));
+    return (
+      <ItemCard
+        key={index}
+        steps={steps}
+        medicineNumber={index + 1}
+        stepErrors={itemIndexes.map((itemIndex) => getItemErrors(errors, itemIndex))}
+        alerts={alerts.filter((alert) =>
+          alert.itemIndexes.some((itemIndex) => itemIndexes.includes(itemIndex)),
+        )}
+        isUnchecked={unchecked.some((name) => hasDrugName(steps[0], name))}
+        question={itemIndexes.map(renderQuestion)}
+        isUndated={target === null}
+        canAddStep={!isFull}
+        isExpanded={index === expandedIndex}
+        onToggle={() => setExpandedIndex(index === expandedIndex ? NO_INDEX : index)}
+        onChange={(newSteps) =>
+          setItems(
+            medicines.flatMap((otherSteps) => (otherSteps === steps ? newSteps : otherSteps)),
+          )
+        }
+        controls={
+          <ItemControls
+            items={medicines}
+            index={index}
+            itemName={`medicine ${index + 1}`}
+            removalQuestion={getRemovalQuestion(steps[0])}
+            onChange={rearrangeMedicines}
+          />
+        }
+      />
+    );
   }
 
   return (
     <>
       <UncheckedNotices names={uncheckedTags} allergyTags={allergyTags} />
-      {items.map((item, index) => (
-        <ItemCard
-          key={index}
-          item={item}
-          itemNumber={index + 1}
-          errors={getItemErrors(errors, index)}
-          alerts={alerts.filter((alert) => alert.itemIndexes.includes(index))}
-          reactions={reactions.filter(({ drugName }) => sharesIngredient(drugName, item.drugName))}
-          isUnchecked={unchecked.some((name) => hasDrugName(item, name))}
-          changedMedicine={getChangedMedicine(item)}
-          isExpanded={index === expandedIndex}
-          onToggle={() => setExpandedIndex(index === expandedIndex ? NO_INDEX : index)}
-          onChange={(changes) => changeItem(index, changes)}
-          controls={
-            <ItemControls
-              items={items}
-              index={index}
-              itemName={`medicine ${index + 1}`}
-              removalQuestion={
-                item.drugName
-                  ? {
-                      title: "Remove this medicine?",
-                      message: `${item.drugName} and what you typed for it will be removed.`,
-                    }
-                  : undefined
-              }
-              onChange={replaceItems}
-            />
-          }
-        />
-      ))}
+      {medicines.map(renderMedicine)}
       {items.length === 0 && (
         <AppText variant="secondary">No medicines yet. Alerts appear as you add them.</AppText>
       )}
       <FieldError message={errors.prescriptionItems} />
+      {list && !target?.replacesId && (
+        <OmittedMedicines
+          omissions={listOmittedCourses(list, items)}
+          canAdd={!isFull}
+          onAdd={(course) => setItems([...items, ...toRenewalItems(course)])}
+        />
+      )}
       <Button
         variant="tinted"
         icon="add"
         label="Add medicine"
         disabled={isFull}
-        onPress={addItem}
+        onPress={addMedicine}
       />
       {isFull && !errors.prescriptionItems && (
         <AppText variant="secondary">
-          A prescription holds at most {MAX_PRESCRIPTION_ITEM_COUNT} medicines.
+          A prescription holds at most {MAX_PRESCRIPTION_ITEM_COUNT} medicines, counting each step.
         </AppText>
       )}
       <UncheckedNotices names={uncheckedHistoryNames} />

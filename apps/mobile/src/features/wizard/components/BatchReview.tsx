@@ -12,6 +12,7 @@ import { DraftPreview } from "./DraftPreview";
 import { IssueFooter } from "./IssueFooter";
 import { LocalPreviewNotice } from "./LocalPreviewNotice";
 import { PatientHeader } from "./PatientHeader";
+import { ReviewChanges } from "./ReviewChanges";
 
 type Props = {
   drafts: PatientDraft[];
@@ -29,6 +30,9 @@ export function BatchReview({
   const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
   const isUploading =
     !preview.error && items.some(({ isSelected, revision }) => isSelected && revision === null);
+  const hasPrescription = items.some(
+    ({ isSelected, body }) => isSelected && body.type === "prescription",
+  );
 
   return (
     <Screen
@@ -58,6 +62,7 @@ export function BatchReview({
           message="Issued documents are in the patient's history."
         />
       )}
+      {hasPrescription && <ReviewChanges preview={preview} />}
       <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
       {preview.error ? <UnsyncedWorkNotice /> : null}
       <LocalPreviewNotice preview={preview} context={context} />

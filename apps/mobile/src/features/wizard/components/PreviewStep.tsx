@@ -11,6 +11,7 @@ import { DraftPreview } from "./DraftPreview";
 import { IssueFooter } from "./IssueFooter";
 import { LocalPreviewNotice } from "./LocalPreviewNotice";
 import { PatientHeader } from "./PatientHeader";
+import { ReviewChanges } from "./ReviewChanges";
 
 type Props = { draft: WizardDraft; body: DocumentBody };
 
@@ -37,6 +38,7 @@ export function PreviewStep({ draft, body }: Props): ReactElement {
           preview={preview}
         >
           <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
+          {body.type === "prescription" && <ReviewChanges preview={preview} />}
         </DraftPreview>
       ) : (
         <LoadStateCard

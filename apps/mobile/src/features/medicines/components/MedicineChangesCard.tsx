@@ -1,0 +1,68 @@
+import type { MedicineChange } from "@rubrica/clinical/documents";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Badge } from "../../../components/Badge";
+import { Card } from "../../../components/Card";
+import { Row } from "../../../components/Row";
+import { colors, spacing, type Tone } from "../../../theme";
+
+const TITLE = "What this changes";
+
+const CHANGE_TONES: Record<MedicineChange["type"], Tone> = {
+  new: "success",
+  added: "success",
+  resumed: "success",
+  renewed: "neutral",
+  corrected: "primary",
+  changed: "primary",
+  ends: "warning",
+  review: "warning",
+  removed: "danger",
+};
+
+function renderChange(change: MedicineChange, index: number): ReactElement {
+  return (
+    <View key={index} role="listitem" style={styles.change}>
+      <Row wrap style={styles.heading}>
+        <AppText variant="bodyStrong" style={styles.name}>
+          {change.medicineName}
+        </AppText>
+        <Badge label={change.label} tone={CHANGE_TONES[change.type]} />
+      </Row>
+      <AppText variant="secondary" color="text">
+        {change.detail}
+      </AppText>
+    </View>
+  );
+}
+
+type Props = { changes: MedicineChange[]; subtitle: string; children?: ReactNode };
+
+/** What signing or cancelling will do to the patient's medicine list. */
+export function MedicineChangesCard({ changes, subtitle, children }: Props): ReactElement {
+  return (
+    <Card role="region" aria-label={TITLE} title={TITLE} subtitle={subtitle}>
+      {changes.length > 0 ? (
+        <View role="list" style={styles.list}>
+          {changes.map(renderChange)}
+        </View>
+      ) : (
+        <AppText>The medicine list stays as it is.</AppText>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  change: {
+    gap: spacing.xxs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  heading: { justifyContent: "space-between" },
+  name: { flexShrink: 1 },
+});

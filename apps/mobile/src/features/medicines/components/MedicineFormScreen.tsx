@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { isUsedIdError } from "../../../api/errors";
+import { AlreadySavedCard } from "../../../components/AlreadySavedCard";
+import { Button } from "../../../components/Button";
+import { FieldErrorContext } from "../../../components/FieldError";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Screen } from "../../../components/Screen";
+import { spacing } from "../../../theme";
+import { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
+import type { ReplaceableSubmit } from "../hooks/useReplaceableSubmit";
+
+type Props = {
+  header: ReactElement;
+  formState: { errors: Record<string, { message?: string } | undefined>; submitCount: number };
+  submission: ReplaceableSubmit;
+  submitButton: ReactNode;
+  children: ReactNode;
+};
+
+/** Scrolls to the first field error, and shows any other failure above `submitButton`. */
+export function MedicineFormScreen({
+  header,
+  formState: { errors, submitCount },
+  submission: { error, submitForm, replaceStoredRecord },
+  submitButton,
+  children,
+}: Props): ReactElement {
+  const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
+
+  const showFirstError = useEffectEvent(() => {
+    const [firstError] = Object.values(errors);
+    if (firstError?.message) scrollToFirstError(firstError.message);
+  });
+  useEffect(() => showFirstError(), [submitCount]);
+
+  const footer = isUsedIdError(error) ? (
+    <AlreadySavedCard error={error}>
+      <Button label="Replace it with this" onPress={replaceStoredRecord} />
+    </AlreadySavedCard>
+  ) : (
+    <>
+      <RequestErrorCard error={error} onRetry={submitForm} />
+      {submitButton}
+    </>
+  );
+
+  return (
+    <Screen scrollRef={scrollRef} header={header} footer={footer}>
+      <View ref={formRef} collapsable={false} style={styles.form}>
+        <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from "react";
+import { getErrorMessage } from "../../../api/errors";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Sheet } from "../../../components/Sheet";
+import { showToast } from "../../../components/Toast";
+import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
+import { useUndoMedicineActionMutation } from "../api";
+import { useAllergyEdit } from "../hooks/useAllergyEdit";
+import { useMedicines } from "../hooks/useMedicines";
+
+const TITLE = "Undo this change?";
+
+type ActionProps = { patientId: string; actionId: string; message: string };
+
+function UndoSheet({
+  patientId,
+  actionId,
+  message,
+  onClose,
+}: ActionProps & { onClose: () => void }): ReactElement {
+  const [undoAction, { isLoading, error }] = useUndoMedicineActionMutation();
+  const [lastRemovedTags, setLastRemovedTags] = useState<string[]>([]);
+  const saveAllergies = useAllergyEdit();
+  const patient = useLocalPatient(patientId);
+  const reaction = useMedicines(patientId).list?.reactions.find(({ id }) => id === actionId);
+  const addedTags =
+    patient?.allergies.filter((tag) => reaction?.addedAllergies.includes(tag)) ?? [];
+
+  async function undoChange(removedTags: string[]): Promise<void> {
+    setLastRemovedTags(removedTags);
+    if ((await undoAction({ patientId, actionId })).error) return;
+    onClose();
+    if (!patient || removedTags.length === 0) return showToast("Change undone");
+    try {
+      await saveAllergies(
+        patient,
+        patient.allergies.filter((tag) => !removedTags.includes(tag)),
+      );
+      showToast("Change undone and allergy removed");
+    } catch (failure) {
+      showToast(`The allergy was not removed. ${getErrorMessage(failure)}`, "error");
+    }
+  }
+
+  if (addedTags.length === 0) {
+    return (
+      <ConfirmSheet
+        title={TITLE}
+        message={message}
+        confirmLabel="Undo"
+        isLoading={isLoading}
+        error={error}
+        onConfirm={() => void undoChange([])}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={TITLE} onClose={onClose}>
+      <AppText>{message}</AppText>
+      <AppText variant="bodyStrong">It also added an allergy: {addedTags.join(", ")}.</AppText>
+      <RequestErrorCard error={error} onRetry={() => void undoChange(lastRemovedTags)} />
+      <Button
+        label="Undo and remove the allergy"
+        disabled={isLoading}
+        onPress={() => void undoChange(addedTags)}
+      />
+      <Button
+        variant="outlined"
+        label="Undo and keep the allergy"
+        disabled={isLoading}
+        onPress={() => void undoChange([])}
+      />
+    </Sheet>
+  );
+}
+
+type Props = ActionProps & { label: string; medicineName: string };
+
+/** Takes back a mistaken action, and offers to remove an allergy that was added with it. */
+export function UndoActionButton({ label, medicineName, ...actionProps }: Props): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        variant="outlined"
+        label={label}
+        accessibleName={`${label}: ${medicineName}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <UndoSheet {...actionProps} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { ITEM_CHOICES, isAsNeeded } from "@rubrica/clinical/documents";
+import { useRef, type ReactElement, type Ref } from "react";
+import type { TextInput } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Checkbox } from "../../../components/Checkbox";
+import { DayCountField } from "../../../components/DayCountField";
+import { Row } from "../../../components/Row";
+import { SwitchField } from "../../../components/SwitchField";
+import { TextField } from "../../../components/TextField";
+import { useProfessional } from "../../../store/hooks";
+import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
+import { ChoiceTextField } from "./ChoiceTextField";
+
+type Props = ItemFieldProps & {
+  strengthRef?: Ref<TextInput>;
+  /** A step that another one follows cannot be continuous. */
+  hasNextStep?: boolean;
+};
+
+/** The fields that change from one step of a taper to the next. */
+export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props): ReactElement {
+  const { item, errors, onChange } = fieldProps;
+  const { documentLanguage } = useProfessional();
+  const doseInput = useRef<TextInput>(null);
+  const frequencyInput = useRef<TextInput>(null);
+  const frequencies = ITEM_CHOICES[documentLanguage].frequency.filter(
+    (frequency) => !isAsNeeded({ frequency, asNeeded: false }),
+  );
+  const isAsNeededInText = isAsNeeded({ ...item, asNeeded: false });
+
+  return (
+    <>
+      <Row alignTop>
+        <TextField
+          grow
+          ref={strengthRef}
+          label="Strength"
+          placeholder="mg, mg/mL"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...bindTextField(fieldProps, "strength")}
+          {...NEXT_KEY_PROPS}
+          onSubmitEditing={() => doseInput.current?.focus()}
+        />
+        <TextField
+          grow
+          ref={doseInput}
+          label="Dose"
+          placeholder="Tablets, mL"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...bindTextField(fieldProps, "dose")}
+          {...NEXT_KEY_PROPS}
+          onSubmitEditing={() => frequencyInput.current?.focus()}
+        />
+      </Row>
+      <ChoiceTextField
+        ref={frequencyInput}
+        label="Frequency"
+        choices={frequencies}
+        enterKeyHint="done"
+        {...bindTextField(fieldProps, "frequency")}
+        labelAccessory={
+          <SwitchField
+            label="As needed"
+            isOn={isAsNeeded(item)}
+            disabled={isAsNeededInText}
+            onChange={(asNeeded) => onChange({ asNeeded })}
+          >
+            <AppText variant="secondary" color="text">
+              As needed
+            </AppText>
+          </SwitchField>
+        }
+      />
+      <Row alignTop>
+        <DayCountField
+          grow
+          label="Duration (days)"
+          value={item.durationDays}
+          rejectedText={item.rejectedDaysText}
+          error={errors.durationDays}
+          onChange={(durationDays, rejectedDaysText) =>
+            onChange({ durationDays, rejectedDaysText })
+          }
+        />
+        <TextField
+          grow
+          label="Quantity"
+          autoCapitalize="none"
+          enterKeyHint="done"
+          {...bindTextField(fieldProps, "quantity")}
+        />
+      </Row>
+      {(!hasNextStep || item.continuousUse) && (
+        <Checkbox
+          label="Continuous use"
+          hint={item.continuousUse ? "The duration says when a renewal is due." : undefined}
+          isChecked={item.continuousUse}
+          onChange={(continuousUse) => onChange({ continuousUse })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { joinParts } from "@rubrica/clinical/common";
+import { formatMedicineName, formatRegimen, type Course } from "@rubrica/clinical/medicines";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { Row } from "../../../components/Row";
+import { RowGroup } from "../../../components/RowGroup";
+import { spacing } from "../../../theme";
+
+const TITLE = "Left out of this renewal";
+
+type Props = {
+  omissions: { course: Course; reason: string }[];
+  canAdd: boolean;
+  onAdd: (course: Course) => void;
+};
+
+export function OmittedMedicines({ omissions, canAdd, onAdd }: Props): ReactElement | null {
+  if (omissions.length === 0) return null;
+  return (
+    <View role="region" aria-label={TITLE}>
+      <RowGroup title={TITLE}>
+        {omissions.map(({ course, reason }) => (
+          <Row key={course.id} style={styles.row}>
+            <View style={styles.text}>
+              <AppText variant="bodyStrong">{formatMedicineName(course)}</AppText>
+              <AppText variant="secondary">
+                {joinParts([formatRegimen(course), reason], "\n")}
+              </AppText>
+            </View>
+            <Button
+              compact
+              variant="tinted"
+              icon="add"
+              label="Add"
+              accessibleName={`Add ${formatMedicineName(course)}`}
+              disabled={!canAdd}
+              onPress={() => onAdd(course)}
+            />
+          </Row>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import { createNextStep, type PrescriptionItem, type Steps } from "@rubrica/clinical/documents";
+import { useState, type ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { DateTimeField } from "../../../components/DateTimeField";
+import { Row } from "../../../components/Row";
+import { changeStep } from "../itemEdits";
+import type { ItemFieldProps } from "../itemFieldProps";
+import { StartDelayField } from "./StartDelayField";
+import { StepFields } from "./StepFields";
+
+export type StepsProps = {
+  steps: Steps<PrescriptionItem>;
+  /** By step index. */
+  stepErrors: FieldErrors[];
+  /** True in a template or protocol, where a later start is a number of days. */
+  isUndated: boolean;
+  canAddStep: boolean;
+  onChange: (steps: PrescriptionItem[]) => void;
+};
+
+export function bindStep(
+  { steps, stepErrors, onChange }: StepsProps,
+  index: number,
+): ItemFieldProps {
+  return {
+    item: steps[index] ?? steps[0],
+    errors: stepErrors[index] ?? {},
+    onChange: (changes) => onChange(changeStep(steps, index, changes)),
+  };
+}
+
+/** A medicine's later steps and later start. Until one is used, this is a single row of buttons. */
+export function ScheduleFields(stepsProps: StepsProps): ReactElement {
+  const { steps, isUndated, canAddStep, onChange } = stepsProps;
+  const [firstStep, ...laterSteps] = steps;
+  const lastStep = laterSteps.at(-1) ?? firstStep;
+  const startProps = bindStep(stepsProps, 0);
+  const [showsStart, setShowsStart] = useState(false);
+  if (!showsStart && (firstStep.startDate || firstStep.startDelayDays)) setShowsStart(true);
+
+  return (
+    <>
+      {laterSteps.map((step, index) => (
+        <StepFields
+          key={index}
+          {...bindStep(stepsProps, index + 1)}
+          firstStep={firstStep}
+          stepNumber={index + 2}
+          hasNextStep={step !== lastStep}
+          onRemove={() => onChange(steps.filter((otherStep) => otherStep !== step))}
+        />
+      ))}
+      <Row wrap>
+        <Button
+          compact
+          variant="outlined"
+          icon="return-down-forward"
+          label="Then…"
+          disabled={!canAddStep || lastStep.continuousUse}
+          onPress={() => onChange([...steps, createNextStep(lastStep)])}
+        />
+        {!showsStart && (
+          <Button
+            compact
+            variant="outlined"
+            icon="calendar-outline"
+            label="Start later"
+            onPress={() => setShowsStart(true)}
+          />
+        )}
+      </Row>
+      {showsStart && isUndated && <StartDelayField {...startProps} />}
+      {showsStart && !isUndated && (
+        <DateTimeField
+          clearable
+          mode="date"
+          label="Starts on"
+          hint="With no date, it starts on the day of issue."
+          value={firstStep.startDate}
+          error={startProps.errors.startDate}
+          onChange={(startDate) => startProps.onChange({ startDate, startDelayDays: null })}
+        />
+      )}
+    </>
+  );
+}
