@@ -37,7 +37,7 @@ const secureStore = jest.mocked(SecureStore);
 const localAuthentication = jest.mocked(LocalAuthentication);
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -189,8 +189,7 @@ test.each([
 ])(
   "when the network $network, the phone's own unlock is offered within 3 s: $expected",
   async ({ httpClient, expected }) => {
-    jest.useFakeTimers();
-    await renderGate({ httpClient });
+      await renderGate({ httpClient });
     await returnFromBackground(5);
 
     await act(() => jest.advanceTimersByTimeAsync(100));
