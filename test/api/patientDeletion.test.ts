@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, expect, test } from "vitest";
 import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
 import { lockPatientForDeletion } from "../../apps/server/src/patients/queries";
 import type { ApiResponse, TestAccount } from "../support/apiClient";
+import { changeDigits } from "../support/changeDigits";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { createAccount } from "../support/testAccounts";
@@ -19,8 +20,15 @@ beforeEach(async () => {
   patientId = (await createPatient(account)).id;
 });
 
-function requestDeletion() {
-  return account.request("DELETE", `/patients/${patientId}`);
+function requestDeletion(credential?: object) {
+  return account.request("DELETE", `/patients/${patientId}`, credential);
+}
+
+function recordMedicine() {
+  return account.post(`/patients/${patientId}/medications/outside`, {
+    id: randomUUID(),
+    drugName: "Metformin",
+  });
 }
 
 async function prepareIssueRequest() {
@@ -53,7 +61,7 @@ test("deleting a patient removes their drafts and notes", async () => {
   await createDraft(account, patientId);
   await createNote(account, patientId);
 
-  expect((await requestDeletion()).status).toBe(204);
+  expect((await requestDeletion({ pin: account.pin })).status).toBe(204);
 
   const { rows } = await server.context.pool.query(
     `SELECT id FROM patients WHERE id = $1
@@ -62,6 +70,49 @@ test("deleting a patient removes their drafts and notes", async () => {
     [patientId],
   );
   expect(rows).toEqual([]);
+});
+
+test("the counts cover this patient's drafts, notes and medicines", async () => {
+  await createNote(account, (await createPatient(account)).id);
+  await createDraft(account, patientId);
+  await createNote(account, patientId);
+  await createNote(account, patientId);
+  await recordMedicine();
+
+  expect(await account.get(`/patients/${patientId}/deletion`)).toEqual({
+    draftCount: 1,
+    noteCount: 2,
+    medicineCount: 1,
+  });
+});
+
+test.each([
+  { record: "note", addRecord: () => createNote(account, patientId), status: 403 },
+  { record: "medicine", addRecord: recordMedicine, status: 403 },
+  { record: "draft", addRecord: () => createDraft(account, patientId), status: 204 },
+])(
+  "without the PIN, deleting a patient with a $record answers $status",
+  async ({ addRecord, status }) => {
+    await addRecord();
+
+    expect((await requestDeletion()).status).toBe(status);
+  },
+);
+
+test("a wrong PIN deletes nothing", async () => {
+  await createNote(account, patientId);
+
+  await requestDeletion({ pin: changeDigits(account.pin) });
+
+  expect(await account.get(`/patients/${patientId}/deletion`)).toMatchObject({ noteCount: 1 });
+});
+
+test("an account with no PIN is not asked for one", async () => {
+  const newAccount = await createAccount(server, { pin_hash: null });
+  const { id } = await createPatient(newAccount);
+  await createNote(newAccount, id);
+
+  expect((await newAccount.request("DELETE", `/patients/${id}`)).status).toBe(204);
 });
 
 test("an issued document blocks deletion, even after it is cancelled", async () => {

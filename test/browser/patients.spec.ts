@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
+import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
-import { signIn } from "./support/accounts";
+import { enterPin, signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { getPatientRow, openPatient, pressButton } from "./support/patients";
 
@@ -139,11 +140,38 @@ test("a patient with only drafts is deleted after a confirmation", async ({ page
   await openPatient(page);
 
   await choosePatientOption(page, "Delete patient");
-  await expect(page.getByText("Their drafts, notes")).toBeVisible();
+  await expect(page.getByText("This erases 1 draft")).toBeVisible();
   await pressButton(page, "Delete");
 
   await expect(page.getByText("No patients yet")).toBeVisible();
   expect(await account.get("/documents")).toMatchObject({ items: [] });
+});
+
+test.describe("deleting a patient who has notes", () => {
+  test.beforeEach(async ({ page, account }) => {
+    const { id } = await createPatient(account);
+    await createNote(account, id);
+    await createNote(account, id);
+    await signIn(page, account);
+    await openPatient(page);
+    await choosePatientOption(page, "Delete patient");
+    await expect(page.getByText("This erases 2 notes")).toBeVisible();
+  });
+
+  test("takes the PIN", async ({ page, account }) => {
+    await expectAccessible(page);
+    await pressButton(page, "Delete");
+
+    await enterPin(page, account.pin);
+
+    await expect(page.getByText("No patients yet")).toBeVisible();
+  });
+
+  test("offers to archive them", async ({ page }) => {
+    await pressButton(page, "Archive");
+
+    await expect(page.getByText("This patient is archived")).toBeVisible();
+  });
 });
 
 test("a patient added from the wizard is chosen for the document", async ({ page, account }) => {

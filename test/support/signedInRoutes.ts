@@ -36,6 +36,7 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/patients/${ids.patient}`,
     body: { revision: 1, name: "Edited" },
   }),
+  "GET /patients/{id}/deletion": (ids) => ({ url: `/patients/${ids.patient}/deletion` }),
   "DELETE /patients/{id}": (ids) => ({ url: `/patients/${ids.patient}` }),
   "GET /patients/{id}/history": (ids) => ({ url: `/patients/${ids.patient}/history` }),
   "GET /patients/{id}/export": (ids) => ({ url: `/patients/${ids.patient}/export` }),

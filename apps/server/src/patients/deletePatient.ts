@@ -1,9 +1,43 @@
+import { erasesMoreThanDrafts, type DeletionCounts } from "@rubrica/clinical/patients";
+import { sql, type RawBuilder } from "kysely";
+import { getProfessionalRow } from "../account/professionals";
 import type { Tenant } from "../db/tenantScope";
-import { createConflictError } from "../http/errors";
+import { ApiError, createConflictError, createNotFoundError } from "../http/errors";
 import { lockPatientForDeletion } from "./queries";
 
+export function countErasedRecords(tenant: Tenant, id: string): Promise<DeletionCounts> {
+  function countRows(tableName: string, condition: RawBuilder<unknown>): RawBuilder<number> {
+    return sql`(
+      SELECT count(*)::integer FROM ${sql.table(tableName)}
+      WHERE professional_id = ${tenant.professionalId} AND patient_id = ${id} AND ${condition})`;
+  }
+
+  return tenant.db
+    .selectFrom("patients")
+    .select([
+      countRows("documents", sql`issued_at IS NULL`).as("draftCount"),
+      countRows("history_events", sql`type = 'note'`).as("noteCount"),
+      countRows("outside_medicines", sql`removed_at IS NULL`).as("medicineCount"),
+    ])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => createNotFoundError("patient"));
+}
+
+async function assertNoPinRequired(tenant: Tenant, id: string): Promise<void> {
+  const { pin_hash: pinHash } = await getProfessionalRow(tenant);
+  if (pinHash && erasesMoreThanDrafts(await countErasedRecords(tenant, id))) {
+    const message = "This patient has notes or medicines. Enter your PIN to delete them.";
+    throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
+  }
+}
+
 /** Deletes the patient with their drafts and history events. Throws a 409 once any document is issued. */
-export async function deletePatient(tenant: Tenant, id: string): Promise<void> {
+export async function deletePatient(
+  tenant: Tenant,
+  id: string,
+  { isPinConfirmed }: { isPinConfirmed: boolean },
+): Promise<void> {
   const { db, professionalId } = tenant;
   // Issuing locks the patient too, so no document can be issued between the check and the deletion.
   await lockPatientForDeletion(tenant, id);
@@ -22,6 +56,7 @@ export async function deletePatient(tenant: Tenant, id: string): Promise<void> {
       "A patient with issued documents cannot be deleted. Archive them instead.",
     );
   }
+  if (!isPinConfirmed) await assertNoPinRequired(tenant, id);
 
   await db
     .deleteFrom("documents")

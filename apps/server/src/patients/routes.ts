@@ -1,14 +1,17 @@
+import { signingCredentialSchema } from "@rubrica/clinical/accounts";
 import { createPageSchema, idParamsSchema } from "@rubrica/clinical/common";
 import {
   createPatientSchema,
+  deletionCountsSchema,
   patientListQuerySchema,
   patientMatchQuerySchema,
   patientSchema,
   updatePatientSchema,
 } from "@rubrica/clinical/patients";
 import { z } from "zod";
+import { verifySigningCredential } from "../auth/signingCredentials";
 import type { Routes } from "../context";
-import { deletePatient } from "./deletePatient";
+import { countErasedRecords, deletePatient } from "./deletePatient";
 import { getPatient, listMatchingPatients, listPatients } from "./queries";
 import { createPatient, updatePatient } from "./savePatient";
 
@@ -81,17 +84,35 @@ export const patientRoutes: Routes = async (app, { context }) => {
       ),
   );
 
+  app.get(
+    "/patients/:id/deletion",
+    {
+      schema: {
+        summary: "Count what deleting a patient would erase",
+        params: idParamsSchema,
+        response: { 200: deletionCountsSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => countErasedRecords(tenant, request.params.id)),
+  );
+
   app.delete(
     "/patients/:id",
     {
       schema: {
         summary: "Delete a patient who has no issued document, with their drafts and notes",
         params: idParamsSchema,
+        body: signingCredentialSchema.nullish(),
         response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
-      await request.runAsTenant((tenant) => deletePatient(tenant, request.params.id));
+      const credential = request.body ?? {};
+      const hasCredential = Boolean(credential.pin ?? credential.signingSecret);
+      if (hasCredential) await verifySigningCredential(request, context, credential);
+      await request.runAsTenant((tenant) =>
+        deletePatient(tenant, request.params.id, { isPinConfirmed: hasCredential }),
+      );
       return reply.status(204).send();
     },
   );

@@ -1,4 +1,5 @@
 export * from "./allergies";
+export * from "./deletion";
 export * from "./patient";
 export * from "./search";
 export * from "./validation";

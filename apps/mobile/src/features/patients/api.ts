@@ -1,5 +1,6 @@
+import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Page } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import type { DeletionCounts, Patient } from "@rubrica/clinical/patients";
 import { baseApi, cursorPagination } from "../../api/baseApi";
 import { DOCUMENT_LIST_TAG, PATIENT_LIST_TAG } from "../../api/cacheTags";
 import type { StoreDependencies } from "../../store/storeDependencies";
@@ -19,9 +20,18 @@ export const patientsApi = baseApi.injectEndpoints({
       query: (id) => ({ url: `/patients/${id}` }),
       providesTags: (_patient, _error, id) => [{ type: "Patients", id }],
     }),
-    deletePatient: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/patients/${id}`, method: "DELETE" }),
-      invalidatesTags: (_result, _error, id) => [
+    getDeletionCounts: build.query<DeletionCounts, string>({
+      query: (id) => ({ url: `/patients/${id}/deletion`, skipOfflineCache: true }),
+      providesTags: (_counts, _error, id) => [{ type: "History", id }],
+      keepUnusedDataFor: 0,
+    }),
+    deletePatient: build.mutation<unknown, { id: string; credential?: SigningCredential }>({
+      query: ({ id, credential }) => ({
+        url: `/patients/${id}`,
+        method: "DELETE",
+        body: credential,
+      }),
+      invalidatesTags: (_result, _error, { id }) => [
         PATIENT_LIST_TAG,
         DOCUMENT_LIST_TAG,
         { type: "Patients", id },
@@ -44,5 +54,9 @@ export const patientsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListPatientsInfiniteQuery, useGetPatientQuery, useListRecentPatientsQuery } =
-  patientsApi;
+export const {
+  useListPatientsInfiniteQuery,
+  useGetPatientQuery,
+  useGetDeletionCountsQuery,
+  useListRecentPatientsQuery,
+} = patientsApi;

@@ -1,20 +1,30 @@
-import { isApiError } from "../../api/errors";
-import type { AppThunk } from "../../store/createStore";
+import type { SigningCredential } from "@rubrica/clinical/accounts";
+import { isNotFoundError } from "../../api/errors";
+import type { AppThunk, RootState } from "../../store/createStore";
 import { mayExistOnServer } from "../../store/outboxEntries";
+import { unlockWithPin } from "../signing/api";
 import { UNTRACKED } from "../sync/api";
 import { forgetPatient } from "../sync/forgetPatient";
 import { patientsApi } from "./api";
 
 const { endpoints } = patientsApi;
 
+export function selectIsLocalOnly({ outbox }: RootState, id: string): boolean {
+  const entry = outbox.entries[id];
+  return entry !== undefined && !mayExistOnServer(entry);
+}
+
 /** Deletes the patient on the server, then what this phone stores about them. */
-export function deletePatient(id: string): AppThunk {
+export function deletePatient(id: string, credential?: SigningCredential): AppThunk {
   return async (dispatch, getState) => {
-    const entry = getState().outbox.entries[id];
-    if (!entry || mayExistOnServer(entry)) {
-      const { error } = await dispatch(endpoints.deletePatient.initiate(id, UNTRACKED));
+    if (!selectIsLocalOnly(getState(), id)) {
+      const { error } = await dispatch(
+        endpoints.deletePatient.initiate({ id, credential }, UNTRACKED),
+      );
       // A retry after a lost response finds the patient already deleted.
-      if (error && !(isApiError(error) && error.status === 404)) throw error;
+      if (error && !isNotFoundError(error)) throw error;
+    } else if (credential?.pin) {
+      await dispatch(unlockWithPin.initiate(credential.pin, UNTRACKED)).unwrap();
     }
     await dispatch(forgetPatient(id));
   };

@@ -2,7 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useEffect } from "react";
-import { isApiError } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useAppDispatch } from "../../../store/hooks";
 import { useGetMedicinesQuery } from "../../medicines/api";
@@ -34,6 +34,6 @@ export function usePatientOverview(patientId: string): PatientOverviewResult {
     if (fetchedPatient) dispatch(cachePatient(fetchedPatient));
   }, [dispatch, fetchedPatient]);
 
-  const isDeleted = isApiError(query.error) && query.error.status === 404;
+  const isDeleted = isNotFoundError(query.error);
   return { patient: isDeleted ? undefined : patient, overview, query };
 }

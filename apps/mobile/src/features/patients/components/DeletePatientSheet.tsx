@@ -1,39 +1,119 @@
-import type { Patient } from "@rubrica/clinical/patients";
+import type { SigningCredential } from "@rubrica/clinical/accounts";
+import {
+  erasesMoreThanDrafts,
+  type DeletionCounts,
+  type Patient,
+} from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { isApiError } from "../../../api/errors";
+import { AlertCard } from "../../../components/AlertCard";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { LoadStateCard } from "../../../components/LoadStateCard";
+import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Row } from "../../../components/Row";
+import { Sheet } from "../../../components/Sheet";
 import { showToast } from "../../../components/Toast";
-import { useAppDispatch } from "../../../store/hooks";
+import { useAppDispatch, useProfessional } from "../../../store/hooks";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
 import { deletePatient } from "../deletePatient";
+import { useDeletionCounts } from "../hooks/useDeletionCounts";
 
-type Props = { patient: Patient; onDeleted: () => void; onClose: () => void };
+type Props = {
+  patient: Patient;
+  onArchive: () => void;
+  onDeleted: () => void;
+  onClose: () => void;
+};
 
-export function DeletePatientSheet({ patient, onDeleted, onClose }: Props): ReactElement {
+/** "2 notes, 1 draft". Empty when every count is zero. */
+function formatCounts({ noteCount, medicineCount, draftCount }: DeletionCounts): string {
+  return Object.entries({ note: noteCount, medicine: medicineCount, draft: draftCount })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => `${count} ${noun}${count === 1 ? "" : "s"}`)
+    .join(", ");
+}
+
+export function DeletePatientSheet({
+  patient,
+  onArchive,
+  onDeleted,
+  onClose,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [requestError, setRequestError] = useState<unknown>(null);
+  const { hasPin } = useProfessional();
+  const { counts, query } = useDeletionCounts(patient.id);
+  const [isAskingForPin, setIsAskingForPin] = useState(false);
+  const title = `Delete ${patient.name}?`;
 
-  async function confirmDeletion(): Promise<void> {
-    setIsDeleting(true);
-    try {
-      await dispatch(deletePatient(patient.id));
-      showToast("Patient deleted");
-      onDeleted();
-    } catch (error) {
-      setRequestError(error);
-      setIsDeleting(false);
-    }
+  async function deleteWithCredential(credential?: SigningCredential): Promise<void> {
+    await dispatch(deletePatient(patient.id, credential));
+    showToast("Patient deleted");
+    onDeleted();
+  }
+
+  const confirmation = useRetryableTask(async (shownCounts: DeletionCounts) => {
+    if (hasPin && erasesMoreThanDrafts(shownCounts)) return setIsAskingForPin(true);
+    await deleteWithCredential().catch((error: unknown) => {
+      // Another phone has added records since they were counted.
+      if (isApiError(error) && error.code === "pin_required") query.refetch();
+      throw error;
+    });
+  });
+
+  if (!counts) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <LoadStateCard subject="what would be erased" query={query} />
+      </Sheet>
+    );
+  }
+
+  if (isAskingForPin) {
+    return (
+      <Sheet
+        disableContentDrag
+        title={title}
+        subtitle={`Enter your PIN to erase ${formatCounts(counts)}`}
+        onClose={onClose}
+      >
+        <CredentialPrompt promptMessage="Delete patient" onSubmit={deleteWithCredential} />
+      </Sheet>
+    );
   }
 
   return (
-    <ConfirmSheet
-      isDestructive
-      title={`Delete ${patient.name}?`}
-      message="Their drafts, notes, allergies and recorded medicines are deleted too. This cannot be undone. To keep them, archive the patient instead."
-      confirmLabel="Delete"
-      isLoading={isDeleting}
-      error={requestError}
-      onConfirm={confirmDeletion}
-      onClose={onClose}
-    />
+    <Sheet title={title} onClose={onClose}>
+      <AlertCard
+        tone="danger"
+        title={`This erases ${formatCounts(counts) || "their record"}`}
+        message="Their details and allergies go too. This cannot be undone."
+      />
+      {!patient.archived && (
+        <AppText>Archiving hides them from your list and keeps everything.</AppText>
+      )}
+      <RequestErrorCard error={confirmation.error} onRetry={confirmation.retryTask} />
+      <Row>
+        {patient.archived ? (
+          <Button grow variant="outlined" label="Keep archived" onPress={onClose} />
+        ) : (
+          <Button
+            grow
+            variant="tinted"
+            icon="archive-outline"
+            label="Archive"
+            onPress={onArchive}
+          />
+        )}
+        <Button
+          grow
+          variant="danger"
+          label="Delete"
+          isLoading={confirmation.isRunning}
+          onPress={() => void confirmation.runTask(counts)}
+        />
+      </Row>
+    </Sheet>
   );
 }

@@ -86,6 +86,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
       {openSheet === "delete" && (
         <DeletePatientSheet
           patient={patient}
+          onArchive={toggleArchived}
           onDeleted={leaveDeletedPatient}
           onClose={closeSheet}
         />

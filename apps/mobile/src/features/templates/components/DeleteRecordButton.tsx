@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { isApiError } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { IconButton } from "../../../components/IconButton";
 
@@ -25,7 +25,7 @@ export function DeleteRecordButton({
     setConfirmation({ isLoading: true });
     const { error } = await sendRequest();
     // A 404 means that an earlier attempt or another device has deleted the record.
-    const isDeleted = !error || (isApiError(error) && error.status === 404);
+    const isDeleted = !error || isNotFoundError(error);
     setConfirmation(isDeleted ? null : { error });
     if (isDeleted) onDeleted();
   }

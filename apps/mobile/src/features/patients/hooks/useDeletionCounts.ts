@@ -1,0 +1,40 @@
+import type { DeletionCounts } from "@rubrica/clinical/patients";
+import { isNotFoundError } from "../../../api/errors";
+import type { RootState } from "../../../store/createStore";
+import { useAppSelector } from "../../../store/hooks";
+import { selectPatientWork } from "../../sync/patientWork";
+import { useGetDeletionCountsQuery } from "../api";
+import { selectIsLocalOnly } from "../deletePatient";
+
+const NO_RECORDS: DeletionCounts = { draftCount: 0, noteCount: 0, medicineCount: 0 };
+
+type DeletionCountsResult = {
+  counts?: DeletionCounts;
+  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+};
+
+function countUnsyncedRecords(state: RootState, patientId: string, kind: "draft" | "note"): number {
+  return selectPatientWork(state, patientId).filter(
+    (entry) => entry.kind === kind && entry.baseRevision === null,
+  ).length;
+}
+
+/** What the server stores for the patient, plus what only this phone does. */
+export function useDeletionCounts(patientId: string): DeletionCountsResult {
+  const isLocalOnly = useAppSelector((state) => selectIsLocalOnly(state, patientId));
+  const localDraftCount = useAppSelector((state) =>
+    countUnsyncedRecords(state, patientId, "draft"),
+  );
+  const localNoteCount = useAppSelector((state) => countUnsyncedRecords(state, patientId, "note"));
+  const query = useGetDeletionCountsQuery(patientId, { skip: isLocalOnly });
+
+  // The server has no patient that it refused, or that another phone deleted.
+  const isNotStored = isLocalOnly || isNotFoundError(query.error);
+  const storedCounts = isNotStored ? NO_RECORDS : query.currentData;
+  const counts = storedCounts && {
+    ...storedCounts,
+    draftCount: storedCounts.draftCount + localDraftCount,
+    noteCount: storedCounts.noteCount + localNoteCount,
+  };
+  return { counts, query };
+}

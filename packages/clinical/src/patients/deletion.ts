@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+/** What deleting a patient erases, besides their details and allergies. */
+export const deletionCountsSchema = z.object({
+  draftCount: z.int(),
+  noteCount: z.int(),
+  medicineCount: z.int(),
+});
+export type DeletionCounts = z.infer<typeof deletionCountsSchema>;
+
+export function erasesMoreThanDrafts({ noteCount, medicineCount }: DeletionCounts): boolean {
+  return noteCount + medicineCount > 0;
+}
