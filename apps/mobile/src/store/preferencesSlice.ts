@@ -1,13 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Channel } from "@rubrica/clinical/deliveries";
+import { channelSchema } from "@rubrica/clinical/deliveries";
+import { z } from "zod";
 import { clearSession } from "./sessionSlice";
 
 /** Kept on this phone until sign-out. */
-export type Preferences = {
+export const preferencesSchema = z.object({
   /** Null before the first send. */
-  lastChannels: Channel[] | null;
-  biometrics: "undecided" | "enabled" | "declined";
-};
+  lastChannels: z.array(channelSchema).nullable(),
+  biometrics: z.enum(["undecided", "enabled", "declined"]),
+});
+export type Preferences = z.output<typeof preferencesSchema>;
 
 const initialState: Preferences = {
   lastChannels: null,

@@ -1,7 +1,7 @@
 import { professionalSchema, type Professional } from "@rubrica/clinical/accounts";
 import type { SecretStore } from "../../services/secretStore";
 import { isUnsynced, type OutboxEntry } from "../outboxEntries";
-import type { Preferences } from "../preferencesSlice";
+import { preferencesSchema, type Preferences } from "../preferencesSlice";
 import { recentWritesSchema, type RecentWrites } from "../recentWritesSlice";
 import { openEncryptedStorage, type EncryptedStorage } from "./encryptedStorage";
 import { createRecordWriter, type Records, type RecordWriter } from "./recordWriter";
@@ -54,7 +54,7 @@ async function readRecords(storage: EncryptedStorage): Promise<Records> {
 function toStoredState(records: Records): StoredAccountState {
   return {
     professional: professionalSchema.safeParse(records.get(PROFILE_RECORD_NAME)).data,
-    preferences: records.get(PREFERENCES_RECORD_NAME) as Preferences | undefined,
+    preferences: preferencesSchema.safeParse(records.get(PREFERENCES_RECORD_NAME)).data,
     recentWrites: recentWritesSchema.safeParse(records.get(RECENT_WRITES_RECORD_NAME)).data ?? [],
     outboxRecords: [...records]
       .filter(([name]) => name.startsWith(OUTBOX_PREFIX))
