@@ -37,6 +37,39 @@ test("a medicine that ended before the period has no row", () => {
   expect(layOutChart(deriveList("2027-12-01", events), 90).rows).toEqual([]);
 });
 
+test("a taper is one row, with its remaining steps after today", () => {
+  const steps = ["40 mg", "20 mg", "10 mg"].map((strength, index) => ({
+    drugName: "Prednisone",
+    strength,
+    durationDays: 5,
+    followsPrevious: index > 0,
+  }));
+  const list = deriveList("2027-03-07", [buildPrescription("2027-03-01", ...steps)]);
+
+  expect(layOutChart(list, null)).toMatchObject({
+    axis: { endDate: "2027-03-15" },
+    rows: [{ segments: [{ kind: "past" }, { kind: "current" }, { kind: "upcoming", end: 1 }] }],
+  });
+});
+
+test("an upcoming course shares the row of the same medicine", () => {
+  const later = buildPrescription("2027-03-02", { ...IBUPROFEN, startDate: "2027-03-20" });
+
+  expect(layOutChart(deriveList("2027-03-03", [first, later]), null).rows).toMatchObject([
+    { segments: [{ kind: "current" }, { kind: "upcoming" }] },
+  ]);
+});
+
+test("the last 90 days look at most 30 days ahead", () => {
+  const later = buildPrescription("2027-03-01", { ...IBUPROFEN, startDate: "2027-12-01" });
+
+  expect(layOutChart(deriveList("2027-03-01", [later]), 90)).toMatchObject({
+    axis: { endDate: "2027-03-31" },
+    todayPosition: 0.75,
+    rows: [],
+  });
+});
+
 test.each([
   ["2026-12-21", ["2027", "Feb", "Mar"]],
   ["2026-03-21", ["Apr", "Jul", "Oct", "2027"]],

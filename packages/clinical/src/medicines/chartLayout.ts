@@ -7,7 +7,7 @@ import {
 } from "../common";
 import { formatFrequency } from "../documents";
 import { splitIntoSteps } from "./courseSteps";
-import { listActiveMedicines, type Medicine, type MedicineList } from "./medicine";
+import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
 import { formatCourseOutcome } from "./medicineLines";
 import {
   findGaps,
@@ -19,7 +19,13 @@ import {
 /** The axis spans at least this many days, so that a first course does not fill it. */
 const MIN_AXIS_DAY_COUNT = 14;
 
-export type SegmentKind = "current" | "past" | "unstated" | "gap";
+/** The axis reaches this many days into the last upcoming course. */
+const UPCOMING_DAY_COUNT = 7;
+/** A chosen period looks ahead by at most this share of its length. */
+const MAX_FUTURE_SHARE = 1 / 3;
+const OPEN_END_DATE = "9999-12-31";
+
+export type SegmentKind = "current" | "upcoming" | "past" | "unstated" | "gap";
 
 export type ChartSegment = {
   kind: SegmentKind;
@@ -33,7 +39,12 @@ export type ChartSegment = {
 
 export type ChartRow = { key: string; name: string; doses: string; segments: ChartSegment[] };
 
-type ChartLayout = { axis: DateRange; rows: ChartRow[] };
+export type ChartLayout = {
+  axis: DateRange;
+  /** The end of today as a fraction of the axis. It is 1 unless something is upcoming. */
+  todayPosition: number;
+  rows: ChartRow[];
+};
 
 type DatedSegment = DateRange & Omit<ChartSegment, "start" | "end"> & { strength: string };
 
@@ -44,12 +55,12 @@ function formatRange({ startDate, endDate }: DateRange): string {
 
 function getPeriodKind({ status }: TreatmentPeriod): SegmentKind {
   if (status === "unstated" || status === "finished") return "unstated";
-  return status === "current" ? "current" : "past";
+  return status === "current" || status === "upcoming" ? status : "past";
 }
 
-function toPeriodSegment(period: TreatmentPeriod, today: CalendarDate): DatedSegment {
+function toPeriodSegment(period: TreatmentPeriod): DatedSegment {
   const kind = getPeriodKind(period);
-  const range = { startDate: period.startDate, endDate: period.endDate ?? today };
+  const range = { startDate: period.startDate, endDate: period.endDate ?? OPEN_END_DATE };
   const hasKnownEnd = period.endDate !== null && kind !== "unstated";
   const dates = hasKnownEnd ? formatRange(range) : `From ${formatShortDate(period.startDate)}`;
   const regimen = joinParts([period.strength, period.dose, formatFrequency(period, "en")], ", ");
@@ -75,10 +86,10 @@ function listSegments(medicine: Medicine, today: CalendarDate): DatedSegment[] {
   return [
     ...periods
       .flatMap((period) => splitIntoSteps(period, today))
-      .filter(({ status }) => status !== "upcoming" && status !== "not-started")
-      .map((period) => toPeriodSegment(period, today)),
+      .filter(({ status }) => status !== "not-started")
+      .map(toPeriodSegment),
     ...findGaps(periods).map(toGapSegment),
-  ].sort((first, second) => countDaysBetween(second.startDate, first.startDate));
+  ];
 }
 
 /** "50 mg → 100 mg" */
@@ -101,21 +112,57 @@ function positionSegment(segment: DatedSegment, axis: DateRange): ChartSegment {
   };
 }
 
-/** Lays out the last `dayCount` days up to today, or the whole history when it is null. */
+function countFutureDays(segments: DatedSegment[], today: CalendarDate): number {
+  const dayCounts = segments
+    .filter(({ kind }) => kind === "upcoming")
+    .map(({ startDate, endDate }) =>
+      Math.min(
+        countDaysBetween(today, endDate),
+        countDaysBetween(today, startDate) + UPCOMING_DAY_COUNT - 1,
+      ),
+    );
+  return Math.max(0, ...dayCounts);
+}
+
+type MedicineSegments = { medicine: Medicine; segments: DatedSegment[] };
+
+/** A medicine's upcoming courses share the row of its other ones. */
+function groupSegmentsByMedicine(list: MedicineList): MedicineSegments[] {
+  const groupsByKey = new Map<string, MedicineSegments>();
+  for (const medicine of listAllMedicines(list)) {
+    const group = groupsByKey.get(medicine.key) ?? { medicine, segments: [] };
+    group.segments = [...group.segments, ...listSegments(medicine, list.today)].sort(
+      (first, second) => countDaysBetween(second.startDate, first.startDate),
+    );
+    groupsByKey.set(medicine.key, group);
+  }
+  return [...groupsByKey.values()];
+}
+
+/** Lays out the last `dayCount` days, or the whole history when it is null, and what is upcoming. */
 export function layOutChart(list: MedicineList, dayCount: number | null): ChartLayout {
   const { today } = list;
-  const histories = [...listActiveMedicines(list), ...list.past].map((medicine) => ({
-    medicine,
-    segments: listSegments(medicine, today),
-  }));
+  const histories = groupSegmentsByMedicine(list);
   const historyDayCounts = histories.map(
     ({ segments }) => countDaysBetween(segments[0]?.startDate ?? today, today) + 1,
   );
-  const axisDayCount = dayCount ?? Math.max(MIN_AXIS_DAY_COUNT, ...historyDayCounts);
-  const axis = { startDate: addCalendarDays(today, 1 - axisDayCount), endDate: today };
+  const pastDayCount = dayCount ?? Math.max(MIN_AXIS_DAY_COUNT, ...historyDayCounts);
+  const futureDayCount = Math.min(
+    countFutureDays(
+      histories.flatMap(({ segments }) => segments),
+      today,
+    ),
+    dayCount === null ? Infinity : Math.round(dayCount * MAX_FUTURE_SHARE),
+  );
+  const axis = {
+    startDate: addCalendarDays(today, 1 - pastDayCount),
+    endDate: addCalendarDays(today, futureDayCount),
+  };
 
   const rows = histories.map(({ medicine, segments }) => {
-    const visibleSegments = segments.filter((segment) => segment.endDate >= axis.startDate);
+    const visibleSegments = segments.filter(
+      (segment) => segment.endDate >= axis.startDate && segment.startDate <= axis.endDate,
+    );
     return {
       key: medicine.key,
       name: medicine.drugName,
@@ -123,5 +170,9 @@ export function layOutChart(list: MedicineList, dayCount: number | null): ChartL
       segments: visibleSegments.map((segment) => positionSegment(segment, axis)),
     };
   });
-  return { axis, rows: rows.filter((row) => row.segments.length > 0) };
+  return {
+    axis,
+    todayPosition: pastDayCount / (pastDayCount + futureDayCount),
+    rows: rows.filter((row) => row.segments.length > 0),
+  };
 }

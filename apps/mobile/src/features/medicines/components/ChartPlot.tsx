@@ -1,5 +1,5 @@
 import { formatShortDate } from "@rubrica/clinical/common";
-import { listAxisTicks, type ChartRow, type DateRange } from "@rubrica/clinical/medicines";
+import { listAxisTicks, type ChartLayout } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
@@ -8,10 +8,8 @@ import { ChartTrack } from "./ChartTrack";
 
 const TICK_LABEL_WIDTH = 80;
 
-type Props = { axis: DateRange; rows: ChartRow[] };
-
 /** Names sit above their bars, so that the bars have the card's full width on a small phone. */
-export function ChartPlot({ axis, rows }: Props): ReactElement {
+export function ChartPlot({ axis, todayPosition, rows }: ChartLayout): ReactElement {
   const ticks = listAxisTicks(axis);
   return (
     <View style={styles.plot}>
@@ -43,7 +41,7 @@ export function ChartPlot({ axis, rows }: Props): ReactElement {
             {ticks.map(({ position }) => (
               <View key={position} style={[styles.gridLine, { left: `${position * 100}%` }]} />
             ))}
-            <ChartTrack segments={segments} />
+            <ChartTrack segments={segments} todayPosition={todayPosition} />
           </View>
         </View>
       ))}

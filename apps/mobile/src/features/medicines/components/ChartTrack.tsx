@@ -8,10 +8,10 @@ const BAR_HEIGHT = 10;
 /** Keeps a few days' course visible on an axis of several years. */
 const MIN_BAR_WIDTH = 6;
 
-type Props = { segments: Omit<ChartSegment, "description">[] };
+type Props = { segments: Omit<ChartSegment, "description">[]; todayPosition?: number };
 
-/** One medicine's bars. Each is anchored by its end, so that the last one meets today's edge. */
-export function ChartTrack({ segments }: Props): ReactElement {
+/** One medicine's bars. Each is anchored by its end, so that the last one meets the edge. */
+export function ChartTrack({ segments, todayPosition = 1 }: Props): ReactElement {
   return (
     <View style={styles.track}>
       {segments.map(({ kind, start, end, isStopped }, index) => (
@@ -27,6 +27,7 @@ export function ChartTrack({ segments }: Props): ReactElement {
           {isStopped && <View style={styles.stopMark} />}
         </View>
       ))}
+      {todayPosition < 1 && <View style={[styles.today, { left: `${todayPosition * 100}%` }]} />}
     </View>
   );
 }
@@ -44,8 +45,10 @@ const styles = StyleSheet.create({
   stopped: { zIndex: 1, minWidth: MIN_BAR_WIDTH + 3 },
   bar: { flex: 1, height: BAR_HEIGHT, borderRadius: 3 },
   current: { backgroundColor: colors.primary },
+  upcoming: { backgroundColor: colors.primaryTint, borderWidth: 1, borderColor: colors.primary },
   past: { backgroundColor: colors.inputBorder },
   unstated: { backgroundColor: colors.warningTint, borderWidth: 1, borderColor: colors.warning },
   gap: { height: 1, backgroundColor: colors.neutral },
+  today: { position: "absolute", width: 1.5, height: TRACK_HEIGHT, backgroundColor: colors.text },
   stopMark: { width: 3, height: TRACK_HEIGHT, borderRadius: 1, backgroundColor: colors.danger },
 });

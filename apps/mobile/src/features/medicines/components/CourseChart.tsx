@@ -41,7 +41,10 @@ export function CourseChart({ list }: Props): ReactElement {
   const [dayCount, setDayCount] = useState<number | null>(null);
   const [isText, setIsText] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { axis, rows } = useMemo(() => layOutChart(list, dayCount), [list, dayCount]);
+  const { axis, todayPosition, rows } = useMemo(
+    () => layOutChart(list, dayCount),
+    [list, dayCount],
+  );
   const visibleRows = rows.slice(0, visibleCount);
 
   return (
@@ -65,8 +68,8 @@ export function CourseChart({ list }: Props): ReactElement {
       {isText && visibleRows.map(renderRowText)}
       {!isText && rows.length > 0 && (
         <>
-          <ChartPlot axis={axis} rows={visibleRows} />
-          <ChartLegend />
+          <ChartPlot axis={axis} todayPosition={todayPosition} rows={visibleRows} />
+          <ChartLegend showsFuture={todayPosition < 1} />
         </>
       )}
       {visibleCount < rows.length && (

@@ -53,6 +53,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
       {list.current.length === 0 && <AppText variant="secondary">None recorded.</AppText>}
       {[...list.current, ...list.upcoming].map((medicine, index) => (
         <View key={medicine.id} style={[styles.section, index > 0 && styles.divided]}>
+          {index === list.current.length && <AppText variant="overline">Upcoming</AppText>}
           {medicine.courses.map((course) => (
             <CourseSummary key={course.id} course={course} today={list.today} />
           ))}

@@ -13,6 +13,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showToast } from "../../../components/Toast";
 import { useLeaveGuard } from "../../../components/useLeaveGuard";
 import { useIsOffline, useToday } from "../../../store/hooks";
+import { describeRegimenStart } from "../describeCourse";
 import { useStopMedicineForm, type StopTarget } from "../hooks/useStopMedicineForm";
 import { CourseQuestion } from "./CourseQuestion";
 import { CourseSummary } from "./CourseSummary";
@@ -84,7 +85,12 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
       )}
       <Card>
         {(scope.value === "medicine" ? medicine.courses : [course]).map((stoppedCourse) => (
-          <CourseSummary key={stoppedCourse.id} course={stoppedCourse} today={today} />
+          <CourseSummary
+            key={stoppedCourse.id}
+            course={stoppedCourse}
+            today={today}
+            startText={describeRegimenStart(stoppedCourse, medicine)}
+          />
         ))}
         {medicine.courses.length > 1 && course.status !== "upcoming" && (
           <ChoiceChips

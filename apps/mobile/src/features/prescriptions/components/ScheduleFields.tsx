@@ -52,14 +52,16 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
         />
       ))}
       <Row wrap>
-        <Button
-          compact
-          variant="outlined"
-          icon="return-down-forward"
-          label="Then…"
-          disabled={!canAddStep || lastStep.continuousUse}
-          onPress={() => onChange([...steps, createNextStep(lastStep)])}
-        />
+        {!lastStep.continuousUse && (
+          <Button
+            compact
+            variant="outlined"
+            icon="return-down-forward"
+            label="Then…"
+            disabled={!canAddStep}
+            onPress={() => onChange([...steps, createNextStep(lastStep)])}
+          />
+        )}
         {!showsStart && (
           <Button
             compact

@@ -30,7 +30,7 @@ export function BatchReview({
   const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
   const isUploading =
     !preview.error && items.some(({ isSelected, revision }) => isSelected && revision === null);
-  const hasPrescription = items.some(
+  const prescriptions = items.filter(
     ({ isSelected, body }) => isSelected && body.type === "prescription",
   );
 
@@ -62,7 +62,15 @@ export function BatchReview({
           message="Issued documents are in the patient's history."
         />
       )}
-      {hasPrescription && <ReviewChanges preview={preview} />}
+      {prescriptions.length > 0 && (
+        <ReviewChanges
+          patientId={context.patient.id}
+          preview={preview}
+          newItems={prescriptions.flatMap(({ body, original }) =>
+            original ? [] : body.prescriptionItems,
+          )}
+        />
+      )}
       <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
       {preview.error ? <UnsyncedWorkNotice /> : null}
       <LocalPreviewNotice preview={preview} context={context} />

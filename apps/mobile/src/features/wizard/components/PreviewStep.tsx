@@ -38,7 +38,13 @@ export function PreviewStep({ draft, body }: Props): ReactElement {
           preview={preview}
         >
           <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
-          {body.type === "prescription" && <ReviewChanges preview={preview} />}
+          {body.type === "prescription" && (
+            <ReviewChanges
+              patientId={context.patient.id}
+              preview={preview}
+              newItems={original ? [] : body.prescriptionItems}
+            />
+          )}
         </DraftPreview>
       ) : (
         <LoadStateCard

@@ -1,16 +1,39 @@
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import { formatMedicineName, listOmittedCourses } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
+import { useMedicines } from "../../medicines/hooks/useMedicines";
 import type { PreviewReview } from "../hooks/usePreviewReview";
 
-type Props = { preview: PreviewReview };
+type Props = {
+  patientId: string;
+  preview: PreviewReview;
+  /** The items of the previewed prescriptions that are not corrections. */
+  newItems: PrescriptionItem[];
+};
 
 /** What issuing the previewed prescriptions will do to the medicine list. Null until they load. */
-export function ReviewChanges({ preview: { reviews } }: Props): ReactElement | null {
+export function ReviewChanges({
+  patientId,
+  preview: { reviews },
+  newItems,
+}: Props): ReactElement | null {
+  const { list } = useMedicines(patientId);
   if (!reviews) return null;
+
+  const omissions = list ? listOmittedCourses(list, newItems) : [];
   return (
     <MedicineChangesCard
       changes={reviews.flatMap((review) => review.medicineChanges)}
       subtitle="In the medicine list. This is not printed."
-    />
+    >
+      {omissions.length > 0 && (
+        <AppText variant="secondary">
+          Left out of this renewal:{" "}
+          {omissions.map(({ course }) => formatMedicineName(course)).join(", ")}
+        </AppText>
+      )}
+    </MedicineChangesCard>
   );
 }
