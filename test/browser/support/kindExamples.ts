@@ -53,6 +53,7 @@ export const KIND_EXAMPLES: Record<DocumentKind, KindExample> = {
   },
   companion: {
     texts: { "Companion's name": "Rui Prado", "Relationship to the patient": "Brother" },
+    pickers: { Date: "2025-03-04" },
     choices: ["Afternoon"],
     printed: ["accompanied Ana Teste", "in the afternoon"],
   },

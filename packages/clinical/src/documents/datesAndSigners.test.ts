@@ -13,15 +13,17 @@ test.each([
   expect(Object.keys(validateDocumentBody(body, createLetterContext()))).toEqual(expectedPaths);
 });
 
-test.each<[FieldValues, string[]]>([
-  [{ arrival: "08:00", departure: "09:30" }, []],
-  [{ arrival: "08:00", departure: "09:31" }, ["fields.departure"]],
-  [{ arrival: "08:00", departure: "23:00", date: "2027-01-06" }, []],
-  [{ partOfDay: "morning" }, []],
-  [{ partOfDay: "afternoon" }, ["fields.partOfDay"]],
-  [{ partOfDay: "all-day" }, ["fields.partOfDay"]],
-])("at 09:00, the attendance %j has the errors %j", (fields, expectedPaths) => {
-  const context = createLetterContext({ getCurrentDateTime: () => "2027-01-07T09:00" });
+test.each<[string, FieldValues, string[]]>([
+  ["09:00", { arrival: "08:00", departure: "09:30" }, []],
+  ["09:00", { arrival: "08:00", departure: "09:31" }, ["fields.departure"]],
+  ["09:00", { arrival: "08:00", departure: "23:00", date: "2027-01-06" }, []],
+  ["09:00", { partOfDay: "morning" }, []],
+  ["09:00", { partOfDay: "afternoon" }, ["fields.partOfDay"]],
+  ["12:00", { partOfDay: "afternoon" }, []],
+  ["12:00", { partOfDay: "all-day" }, ["fields.partOfDay"]],
+  ["14:30", { partOfDay: "all-day" }, []],
+])("at %s, the attendance %j has the errors %j", (time, fields, expectedPaths) => {
+  const context = createLetterContext({ getCurrentDateTime: () => `2027-01-07T${time}` });
   const body = normalizeBody({
     type: "other",
     kind: "attendance",

@@ -16,7 +16,7 @@ const MAX_MINUTES_AHEAD = 30;
 const EARLIEST_END_TIMES = new Map([
   ["afternoon", "12:00"],
   ["evening", "17:00"],
-  ["all-day", "12:00"],
+  ["all-day", "15:00"],
 ]);
 
 export const APPOINTMENT_NAMES: Localized<Record<Profession, string>> = {
@@ -99,7 +99,7 @@ function validateVisitEnd(fields: FieldValues, context: DocumentContext): FieldE
     };
   }
   return isTooFarAhead(EARLIEST_END_TIMES.get(readText(fields.partOfDay)))
-    ? { "fields.partOfDay": "This part of the day is still ahead. Give the exact times instead." }
+    ? { "fields.partOfDay": "It is too early today to declare this. Give the exact times instead." }
     : {};
 }
 
