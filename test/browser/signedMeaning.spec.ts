@@ -6,10 +6,13 @@ import {
   createPatient,
   issueDocument,
 } from "../support/records";
-import { signIn } from "./support/accounts";
+import { createProtocol } from "../support/templateRecords";
+import { signIn, signUpAccount } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { drawSignature } from "./support/kindExamples";
+import { openPatient, pressButton } from "./support/patients";
 import {
+  getLetterText,
   getPreview,
   getRecentDocuments,
   goBack,
@@ -106,12 +109,43 @@ test("overlapping leave is noted before signing", async ({ page, account }) => {
   await expect(getPreview(page)).toContainText("This leave overlaps an earlier certificate");
 });
 
-test("the tooth chart opens on a child's teeth for a child", async ({ page, account }) => {
-  await createPatient(account, { birthDate: addCalendarDays(TODAY, -5 * 365) });
+test("pasted bullets, breaks and hyphens show as plain ones", async ({ page, account }) => {
+  await createPatient(account);
   await signIn(page, account);
-  await startDocument(page, "Dental treatment plan");
+  await startDocument(page, "Letter");
 
-  await page.getByRole("button", { name: "Teeth" }).click();
+  await getLetterText(page).fill("\uF0B7 Rest\u000B\uF0B7 1\u001E2 tablets");
 
-  await expect(page.getByRole("checkbox", { name: "Tooth 55" })).toBeVisible();
+  await expect(getLetterText(page)).toHaveValue("• Rest\n• 1-2 tablets");
+});
+
+test.describe("a child's tooth chart opens on the child's teeth", () => {
+  test.beforeEach(async ({ page }) => {
+    const dentist = await signUpAccount({ profession: "dentist" });
+    await createPatient(dentist, { birthDate: addCalendarDays(TODAY, -5 * 365) });
+    await createProtocol(dentist, { name: "Extraction", templateIds: ["extraction-aftercare"] });
+    await signIn(page, dentist);
+  });
+
+  test("in a document", async ({ page }) => {
+    await startDocument(page, "Dental treatment plan");
+    await pressButton(page, /^Teeth/);
+    await expect(page.getByRole("checkbox", { name: "Tooth 55" })).toBeVisible();
+  });
+
+  test("in a note", async ({ page }) => {
+    await openPatient(page);
+    await pressButton(page, "Add note");
+    await page.getByRole("tab", { name: "Procedure" }).click();
+    await pressButton(page, /^Teeth/);
+    await expect(page.getByRole("checkbox", { name: "Tooth 55" })).toBeVisible();
+  });
+
+  test("in a protocol", async ({ page }) => {
+    await openPatient(page);
+    await pressButton(page, "Apply protocol");
+    await pressButton(page, /Extraction/);
+    await pressButton(page, "Chart");
+    await expect(page.getByRole("checkbox", { name: "Tooth 55" })).toBeVisible();
+  });
 });

@@ -30,6 +30,10 @@
       textarea {
         field-sizing: content;
       }
+      /* As on a phone, a line's direction ignores its isolated values, which dir="auto" reads. */
+      div[dir="auto"] {
+        unicode-bidi: plaintext;
+      }
     </style>
   </head>
   <body>

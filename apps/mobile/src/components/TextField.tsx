@@ -1,3 +1,4 @@
+import { replacePastedCharacters } from "@rubrica/clinical/common";
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from "react-native";
 import { colors, sizes, typography } from "../theme";
@@ -17,6 +18,7 @@ export function TextField({
   icon,
   trailing,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -31,6 +33,10 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           {...inputProps}
+          // Pasted prose shows at once as it will be stored. A single line may be a password.
+          onChangeText={(text) =>
+            onChangeText?.(inputProps.multiline ? replacePastedCharacters(text) : text)
+          }
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -39,7 +39,7 @@ const PRINTOUT_STYLESHEET = `
 .patient dt, .patient dd { display: inline; }
 .printout dt { color: var(--secondary); }
 
-.block { margin-top: 1.15em; white-space: pre-wrap; }
+.block { margin-top: 1.15em; text-align: left; white-space: pre-wrap; }
 .block p, .block dd, .block td { unicode-bidi: plaintext; }
 .continuation .block:first-child { margin-top: 0; }
 .block h2 { margin-bottom: 0.25em; color: var(--primary); font-size: 1em; break-after: avoid; }

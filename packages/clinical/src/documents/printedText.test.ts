@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
 import { listNestedTexts, proseSchema } from "../common";
 import { createIssuance, formatFooterText, formatTaxId } from "../printouts";
+import { formatPrintoutText } from "../recordExport";
 import { documentBodySchema, type DocumentBody } from "./body";
 import { normalizeBody } from "./bodyTransforms";
 import { buildDocumentPrintout, validateDocumentBody } from "./documentContent";
@@ -79,6 +80,8 @@ describe("a damaged blank or merge field", () => {
 describe("text pasted from a word processor", () => {
   test.each([
     ["\uF0B7\tRest", "•\tRest"],
+    ["\uF0D8\tRest\u000B\uF0FC Drink", "•\tRest\n• Drink"],
+    ["Call \u202D+55 11 98765\u20114321\u202C", "Call +55 11 98765-4321"],
     ["Rest\u000BDrink", "Rest\nDrink"],
     ["1\u001E2 tablets", "1-2 tablets"],
     ["1\u00AD2 tablets", "1-2 tablets"],
@@ -101,13 +104,19 @@ describe("text pasted from a word processor", () => {
     expect(getPrintedText(buildLetter("1\u001E2 tablets"))).toContain("1-2 tablets");
   });
 
-  test.each(["\uF06D", "\u0007", "\u009F", "\u202E", "\uFFFD", "\u{F0000}"])(
+  test.each(["\uF06D", "\uF0D8", "\u0007", "\u009F", "\u202E", "\uFFFD", "\u{F0000}"])(
     "%j blocks issue, and the message shows where",
     (character) => {
       const errors = validateDocumentBody(buildLetter(`Take 50 ${character}g daily`), context);
       expect(errors.bodyText).toContain("“Take 50 ▯g daily”");
     },
   );
+
+  test.each(["👩\u200D⚕\uFE0F", "می\u200Cخواهم"])("the joiners of %s are printable", (text) => {
+    const body = documentBodySchema.parse(buildLetter(text));
+    expect(validateDocumentBody(body, context)).toEqual({});
+    expect(getPrintedText(body)).toContain(text);
+  });
 
   test("an unprintable character in an item is reported at its field", () => {
     const errors = validateDocumentBody(buildPrescription({ strength: "50 \uF06Dg" }), context);
@@ -142,6 +151,11 @@ describe("a right-to-left value", () => {
   ])("is isolated as %s", (placeholder, value) => {
     const letter = buildLetter(`${placeholder}, 3 days`, { Dose: "2 حبة" });
     expect(getPrintedText(letter, arabicContext)).toContain(`\n\u2068${value}\u2069, 3 days`);
+  });
+
+  test("has no isolates in the plain text that FHIR carries", () => {
+    const printout = buildDocumentPrintout(buildLetter("For {{patient.name}}."), arabicContext);
+    expect(formatPrintoutText(printout)).toContain(`For ${NAME}.`);
   });
 
   test("is isolated from the code in the footer", () => {

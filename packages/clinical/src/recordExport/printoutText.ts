@@ -1,4 +1,4 @@
-import { joinParts } from "../common";
+import { joinParts, removeDirectionIsolates } from "../common";
 import {
   PRINTOUT_LABELS,
   type LabelledValue,
@@ -49,8 +49,6 @@ export function formatPrintoutText(printout: Printout): string {
       issuance?.verificationUrl,
     ],
   ];
-  return joinParts(
-    paragraphs.map((lines) => joinParts(lines, "\n")),
-    "\n\n",
-  );
+  const paragraphTexts = paragraphs.map((lines) => joinParts(lines, "\n"));
+  return removeDirectionIsolates(joinParts(paragraphTexts, "\n\n"));
 }

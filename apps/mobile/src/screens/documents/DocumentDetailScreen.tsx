@@ -1,4 +1,4 @@
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { LoadStateCard } from "../../components/LoadStateCard";
 import { Screen } from "../../components/Screen";
@@ -28,7 +28,10 @@ export function DocumentDetailScreen({
   const header = (
     <ScreenHeader
       title={document?.label ?? "Document"}
-      subtitle={document && joinParts([document.patientName, formatShortDate(document.date)])}
+      subtitle={
+        document &&
+        joinParts([isolateDirection(document.patientName), formatShortDate(document.date)])
+      }
     />
   );
 

@@ -1,4 +1,4 @@
-import { formatAge, joinParts } from "@rubrica/clinical/common";
+import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -35,7 +35,7 @@ export function PatientHeader({
     <>
       <ScreenHeader
         title={title}
-        subtitle={joinParts([patient.name, formatAge(patient.birthDate, today)])}
+        subtitle={joinParts([isolateDirection(patient.name), formatAge(patient.birthDate, today)])}
         action={action}
       />
       <Row alignTop style={styles.strip}>
