@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { createContinuousItem, createOralItem, createPrescription } from "./bodies";
 import { DIABETES_EXAMS, seedChronicPatient } from "./chronicPatient";
-import { seedChildPatient, seedWarfarinPatient } from "./doctorPatients";
+import { seedChildPatient, seedTaperPatient, seedWarfarinPatient } from "./doctorPatients";
 import type { SampleAccount, SampleProfile } from "./sampleAccount";
 import type { SampleBody } from "./samplePatient";
 
@@ -73,5 +73,6 @@ export async function seedDoctorClinic(account: SampleAccount): Promise<void> {
 
   await seedChronicPatient(account);
   await seedWarfarinPatient(account);
+  await seedTaperPatient(account);
   await seedChildPatient(account);
 }

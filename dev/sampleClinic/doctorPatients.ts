@@ -1,3 +1,4 @@
+import { addCalendarDays } from "@rubrica/clinical/common";
 import {
   createContinuousItem,
   createExamRequest,
@@ -98,4 +99,55 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
 
   account.setDay(1);
   await patient.saveDraft(inrRequest);
+}
+
+/** She is on the second step of a taper, with a cream that starts when it ends. */
+export async function seedTaperPatient(account: SampleAccount): Promise<void> {
+  const date = account.setDay(6);
+  const patient = await addSamplePatient(account, {
+    name: "Renata Quintela Lobo",
+    birthDate: "1981-11-23",
+    sex: "female",
+    email: "renata.lobo@example.test",
+    noKnownAllergies: true,
+  });
+
+  await patient.addNote({
+    category: "visit",
+    date,
+    text: "Widespread itchy, blistering rash on both arms and the neck after gardening. Allergic contact dermatitis.",
+  });
+  const steps = ["2 tablets", "1 tablet", "½ tablet"].map((dose, index) =>
+    createOralItem({
+      drugName: "Prednisone",
+      strength: "20 mg",
+      dose,
+      frequency: "Once a day",
+      durationDays: 5,
+      quantity: index === 0 ? "18 tablets" : "",
+      instructions: "Take with breakfast.",
+      followsPrevious: index > 0,
+    }),
+  );
+  const loratadine = createOralItem({
+    drugName: "Loratadine",
+    strength: "10 mg",
+    frequency: "Once a day",
+    asNeeded: true,
+    durationDays: 15,
+    quantity: "15 tablets",
+    instructions: "For itching.",
+  });
+  const cream = createOralItem({
+    drugName: "Urea",
+    strength: "10%",
+    form: "Cream",
+    dose: "A thin layer",
+    route: "Topical",
+    frequency: "At bedtime",
+    durationDays: 30,
+    quantity: "1 tube",
+    startDate: addCalendarDays(date, 15),
+  });
+  await patient.issueDocument(createPrescription(...steps, loratadine, cream), "viewed");
 }

@@ -3,12 +3,7 @@ import type {
   ClinicalDocument,
   MedicineChange,
 } from "@rubrica/clinical/documents";
-import {
-  addDrafts,
-  cancelRecords,
-  deriveMedicines,
-  listMedicineChanges,
-} from "@rubrica/clinical/medicines";
+import { addDrafts, cancelRecords, listMedicineChanges } from "@rubrica/clinical/medicines";
 import type { Tenant } from "../db/tenantScope";
 import { listPrescriptionDrafts } from "./patientMedicines";
 import { loadMedicineHistory } from "./queries";
@@ -23,14 +18,11 @@ export async function previewMedicineChanges(
   const prescriptions = listPrescriptionDrafts(drafts);
   if (prescriptions.length === 0) return changesByDraftId;
 
-  const options = { today: tenant.today, allergyTags: [] };
   let history = await loadMedicineHistory(tenant, patientId);
-  let list = deriveMedicines(history, options);
   for (const draft of prescriptions) {
-    history = addDrafts(history, [draft], tenant.today);
-    const updatedList = deriveMedicines(history, options);
-    changesByDraftId.set(draft.id, listMedicineChanges(list, updatedList));
-    list = updatedList;
+    const updatedHistory = addDrafts(history, [draft], tenant.today);
+    changesByDraftId.set(draft.id, listMedicineChanges(history, updatedHistory, tenant.today));
+    history = updatedHistory;
   }
   return changesByDraftId;
 }
@@ -57,10 +49,6 @@ export async function previewCancellation(
       .orderBy("created_at")
       .execute(),
   ]);
-  const options = { today: tenant.today, allergyTags: [] };
-  const medicineChanges = listMedicineChanges(
-    deriveMedicines(history, options),
-    deriveMedicines(cancelRecords(history, [id]), options),
-  );
+  const medicineChanges = listMedicineChanges(history, cancelRecords(history, [id]), tenant.today);
   return { medicineChanges, letters };
 }

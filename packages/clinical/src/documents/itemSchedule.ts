@@ -51,6 +51,7 @@ function getStartDelay(item: PrescriptionItem, issueDate: CalendarDate): number 
 
 /** The first day of an item that is not a later step. */
 export function getStartDate(item: PrescriptionItem, issueDate: CalendarDate): CalendarDate {
+  if (item.startDate) return item.startDate;
   const delay = getStartDelay(item, issueDate);
   return delay > 0 ? addCalendarDays(issueDate, delay) : issueDate;
 }

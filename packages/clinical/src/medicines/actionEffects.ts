@@ -1,5 +1,6 @@
 import { hasSameRegimen, isRouteMatch, selectRepeated, selectSameRow } from "./courseMatching";
 import { closeCourse, type CourseState } from "./courseState";
+import { wasOtherRegimen } from "./firstReleaseCourses";
 import type { MedicineAction } from "./records";
 
 /** `target` is the course that the action names. If that was cancelled, it is in no replay. */
@@ -22,11 +23,12 @@ export function selectStoppedCourses(
   if (sameRow.includes(target)) {
     // The continuous course that awaits review beside its timed renewal is the same dose.
     return sameRow.filter(
-      (course) => course === target || (course.needsReview && hasSameRegimen(course, target)),
+      (course) => course === target || (course.needsReview && course.timedRenewal === target),
     );
   }
+  if (target.startDate > action.recordedDate) return [];
   // The stop precedes the renewal that it names, or that renewal was cancelled.
-  return target.startDate > action.recordedDate ? [] : selectRepeated(sameRow, target);
+  return selectRepeated(sameRow, target).filter((course) => !wasOtherRegimen(course, target));
 }
 
 /** True when the stop also ends `course`, which was on record and begins after the stop's date. */

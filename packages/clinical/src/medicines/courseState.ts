@@ -3,7 +3,7 @@ import { getLastCoveredDay, scheduleItems, type Steps } from "../documents";
 import type { MatchCandidate } from "./courseMatching";
 import { getStepOn, toStep } from "./courseSteps";
 import type { TracedCourse } from "./lineage";
-import type { Course, CourseStatus, CourseStep } from "./medicine";
+import { isPastCourse, type Course, type CourseStatus, type CourseStep } from "./medicine";
 import type { MedicineAction } from "./records";
 
 type Outcome = Extract<
@@ -24,6 +24,8 @@ export type CourseState = MatchCandidate & {
   supersededBy: Course["supersededBy"];
   stop: MedicineAction | null;
   needsReview: boolean;
+  /** The latest timed renewal that left this continuous course awaiting review. */
+  timedRenewal: CourseState | null;
   confirmedDate: CalendarDate | null;
   actionId: string | null;
 };
@@ -50,6 +52,7 @@ export function createCourseState(traced: TracedCourse): CourseState {
     supersededBy: null,
     stop: null,
     needsReview: false,
+    timedRenewal: null,
     confirmedDate: null,
     actionId: null,
   };
@@ -61,6 +64,10 @@ export function isRunning({ outcome, endDate }: CourseState, date: CalendarDate)
 
 export function isOutside({ traced }: CourseState): boolean {
   return traced.record.source === "outside";
+}
+
+export function isReplacement({ steps: [{ relationToCurrent }] }: CourseState): boolean {
+  return relationToCurrent === "replaces" || relationToCurrent === "replaces-all";
 }
 
 export function getRecordedAt({ traced }: CourseState): number {
@@ -76,7 +83,6 @@ export function wasRecordedAsFinished(course: CourseState): boolean {
 export function closeCourse(course: CourseState, outcome: Outcome, endDate: CalendarDate): void {
   course.outcome = outcome;
   course.endDate = endDate < course.startDate ? course.startDate : endDate;
-  course.needsReview = false;
 }
 
 export function supersedeCourse(earlier: CourseState, later: CourseState, outcome: Outcome): void {
@@ -109,23 +115,23 @@ export function toCourse(course: CourseState, today: CalendarDate): Course {
   const status = getStatus(course, step, today);
   const continuousUse = course.isContinuous && step === course.lastStep;
   const needsRenewal = status === "current" && continuousUse && !course.supersededBy;
-  // Not a spread, because V8 is several times slower at adding properties after one.
-  return Object.assign(toStep(step, course), {
-    id: steps[0].id,
+  const result: Course = {
     originId: traced.originId,
     documentId: isOutside(course) ? null : traced.record.id,
     prescriber: traced.record.prescriber,
     status,
-    continuousUse,
-    followsPrevious: false,
     steps: steps.length > 1 ? steps : [],
     renewalDueDate: needsRenewal ? getLastCoveredDay(step, step.startDate) : null,
     supersededBy: course.supersededBy,
     stopDate: stop?.date ?? null,
     stopReason: stop?.reason ?? null,
     stopNote: stop?.note ?? null,
-    needsReview: course.needsReview && status !== "ended",
+    needsReview: course.needsReview && !isPastCourse({ status }),
     confirmedDate: course.confirmedDate,
     actionId: course.actionId,
-  });
+    // Last, because V8 is several times slower at adding properties after a spread.
+    ...step,
+  };
+  const { id, startDate } = steps[0];
+  return Object.assign(result, { id, startDate, endDate, continuousUse, followsPrevious: false });
 }

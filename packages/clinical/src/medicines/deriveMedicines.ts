@@ -1,10 +1,11 @@
 import { findAllergyAlerts } from "../alerts";
 import { foldText, type CalendarDate } from "../common";
+import { findProtectedCourses } from "./backdatedCourses";
 import { compareText } from "./compareText";
 import { toCourse } from "./courseState";
 import { traceCourses, type TracedCourse } from "./lineage";
 import {
-  isActiveCourse,
+  isPastCourse,
   type Course,
   type CourseStatus,
   type Medicine,
@@ -16,6 +17,13 @@ import type { MedicineHistory } from "./records";
 import { replayHistory, type IngredientHistory } from "./replay";
 
 type TargetedActions = IngredientHistory["actions"];
+
+type DeriveOptions = {
+  today: CalendarDate;
+  allergyTags: string[];
+  /** Limits the rows to these values of `getIngredientKey`. No medicine affects another's row. */
+  ingredientKeys?: Set<string>;
+};
 
 const FINAL_STATUSES: CourseStatus[] = ["ended", "finished", "stopped"];
 
@@ -35,7 +43,7 @@ function groupByIngredients(
   actions: TargetedActions,
 ): IngredientHistory[] {
   const groups = new Map<string, IngredientHistory>();
-  for (const course of courses.filter(({ record }) => !record.isCancelled)) {
+  for (const course of courses) {
     const group = groups.get(course.keys.ingredients) ?? { courses: [], actions: [] };
     group.courses.push(course);
     groups.set(course.keys.ingredients, group);
@@ -76,7 +84,7 @@ function selectLeadingCourses(courses: Course[]): Course[] {
 
 /** The allergy flags of a medicine that is being taken or is upcoming. */
 export function listAllergyFlags(course: Course, allergyTags: string[]): Medicine["allergyAlerts"] {
-  if (!isActiveCourse(course) && course.status !== "upcoming") return [];
+  if (isPastCourse(course)) return [];
   // A strength can name a further ingredient, as in "500 mg + codeine 30 mg".
   const name = course.strength.includes("+") ? formatMedicineName(course) : course.drugName;
   return findAllergyAlerts([name], allergyTags).map(({ severity, message }) => ({
@@ -116,7 +124,7 @@ function buildRows(key: string, allCourses: Course[], allergyTags: string[]): Me
 /** Replays `history` into one row for each ingredient set and route, as it stands on `today`. */
 export function deriveMedicines(
   history: MedicineHistory,
-  { today, allergyTags }: { today: CalendarDate; allergyTags: string[] },
+  { today, allergyTags, ingredientKeys }: DeriveOptions,
 ): MedicineList {
   const tracedCourses = traceCourses(history.records);
   const coursesByItemId = indexByItemId(tracedCourses);
@@ -127,9 +135,13 @@ export function deriveMedicines(
     return target ? { action, target } : [];
   });
 
+  const replayedCourses = tracedCourses.filter(
+    ({ record, keys }) => !record.isCancelled && (ingredientKeys?.has(keys.ingredients) ?? true),
+  );
   const coursesByKey = new Map<string, Course[]>();
-  for (const group of groupByIngredients(tracedCourses, actions)) {
-    for (const state of replayHistory(group, { today, findTracedCourse })) {
+  for (const group of groupByIngredients(replayedCourses, actions)) {
+    const protectedCourses = findProtectedCourses(group, { today, findTracedCourse });
+    for (const state of replayHistory(group, { today, findTracedCourse, protectedCourses })) {
       const key = `${state.traced.keys.ingredients}|${state.rowRoute.key}`;
       const courses = coursesByKey.get(key) ?? [];
       courses.push(toCourse(state, today));
@@ -144,9 +156,7 @@ export function deriveMedicines(
         compareText(foldText(first.drugName), foldText(second.drugName)) ||
         compareText(first.key, second.key),
     );
-  const past = medicines
-    .filter((medicine) => !isActiveCourse(medicine) && medicine.status !== "upcoming")
-    .sort(compareByLatestEnd);
+  const past = medicines.filter(isPastCourse).sort(compareByLatestEnd);
   return {
     today,
     current: medicines.filter((medicine) => medicine.status === "current"),

@@ -127,6 +127,10 @@ export function isActiveCourse({ status }: Pick<Course, "status">): boolean {
   return status === "current" || status === "unstated";
 }
 
+export function isPastCourse({ status }: Pick<Course, "status">): boolean {
+  return !isActiveCourse({ status }) && status !== "upcoming";
+}
+
 export function isOutsideCourse({ documentId }: Pick<Course, "documentId">): boolean {
   return documentId === null;
 }

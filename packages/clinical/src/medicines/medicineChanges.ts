@@ -1,14 +1,15 @@
-import { formatShortDate, joinParts } from "../common";
+import { formatShortDate, joinParts, type CalendarDate } from "../common";
 import {
-  formatFrequency,
   formatStepsName,
+  getIngredientKey,
   groupSteps,
   type MedicineChange,
   type PrescriptionItem,
 } from "../documents";
+import { deriveMedicines } from "./deriveMedicines";
 import {
-  isActiveCourse,
   isOutsideCourse,
+  isPastCourse,
   listAllCourses,
   listAllMedicines,
   listCourses,
@@ -17,7 +18,8 @@ import {
 } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
 import { formatDosage, formatWholeCourseName } from "./medicineLines";
-import { normalizeSpelling } from "./regimenSpelling";
+import type { MedicineHistory } from "./records";
+import { formatRegimenChange } from "./regimenChange";
 
 type ChangeType = MedicineChange["type"];
 
@@ -33,18 +35,13 @@ const CHANGE_LABELS: Record<ChangeType, string> = {
   resumed: "Continues",
 };
 
-function isOnList(course: Course): boolean {
-  return isActiveCourse(course) || course.status === "upcoming";
-}
-
 function describeEnd({ status, endDate, continuousUse, steps }: Course): string {
   if (status === "not-started") return "will not start";
   if (endDate === null) {
     return continuousUse || steps.at(-1)?.continuousUse ? "continuous use" : "duration not stated";
   }
   if (status === "stopped") return `stopped on ${formatShortDate(endDate)}`;
-  const hasEnded = !isActiveCourse({ status }) && status !== "upcoming";
-  return `${hasEnded ? "ended" : "ends"} on ${formatShortDate(endDate)}`;
+  return `${isPastCourse({ status }) ? "ended" : "ends"} on ${formatShortDate(endDate)}`;
 }
 
 function describeDates(course: Course): string {
@@ -55,33 +52,10 @@ function describeDates(course: Course): string {
   ]);
 }
 
-/** The parts that differ, such as "1 tablet → 2 tablets". Empty for the same regimen. */
-function formatRegimenChange(earlier: Course, later: Course): string {
-  const hasSteps = earlier.steps.length > 0 || later.steps.length > 0;
-  const earlierKeys = getMedicineKeys(earlier);
-  const changesRegimen = (fields: Partial<PrescriptionItem>): boolean =>
-    getMedicineKeys({ ...earlier, ...fields }).regimen !== earlierKeys.regimen;
-
-  const { drugName, strength, form, dose, frequency, asNeeded, route } = later;
-  const hasOtherStrength = changesRegimen({ drugName, strength });
-  const hasOtherName = normalizeSpelling(drugName) !== normalizeSpelling(earlier.drugName);
-  const hasOtherRoute =
-    Boolean(route && earlier.route) && getMedicineKeys(later).route !== earlierKeys.route;
-  const [before, after] = [earlier, later].map((course) =>
-    hasSteps
-      ? joinParts([hasOtherStrength && course.strength, formatDosage(course)], ", ")
-      : joinParts(
-          [
-            hasOtherStrength && joinParts([hasOtherName && course.drugName, course.strength], " "),
-            changesRegimen({ form }) && course.form,
-            changesRegimen({ dose }) && course.dose,
-            hasOtherRoute && course.route,
-            changesRegimen({ frequency, asNeeded }) && formatFrequency(course, "en"),
-          ],
-          ", ",
-        ),
-  );
-  return before === after ? "" : `${before || "–"} → ${after || "–"}`;
+/** `formatDosage` names the strengths only of a taper that has several. */
+function formatStrengthAndDosage(course: Course): string {
+  const hasOneStrength = course.steps.every(({ strength }) => strength === course.strength);
+  return joinParts([hasOneStrength && course.strength, formatDosage(course)], ", ");
 }
 
 function describeInstructionChange(earlier: Course, later: Course): string {
@@ -97,15 +71,13 @@ function createChange(
   const joinDistinct = (describe: (earlier: Course, later: Course) => string): string =>
     joinParts([...new Set(earlierCourses.map((earlier) => describe(earlier, course)))], "; ");
   const regimenChange = joinDistinct(formatRegimenChange);
-  // The change to a taper already spells out its steps.
-  const dosage = course.steps.length > 0 && regimenChange ? "" : formatDosage(course);
   return {
     type,
     label: CHANGE_LABELS[type],
     medicineName: formatWholeCourseName(course),
     detail: joinParts([
       regimenChange,
-      dosage,
+      formatDosage(course),
       describeDates(course),
       joinDistinct(describeInstructionChange),
       remark,
@@ -130,12 +102,12 @@ function describeNewCourse(
   }
 
   const otherDoses = rowCourses
-    .filter((other) => isOnList(other) && other.documentId !== course.documentId)
+    .filter((other) => !isPastCourse(other) && other.documentId !== course.documentId)
     .filter(
       ({ startDate, endDate }) =>
         startDate <= course.startDate && (endDate ?? course.startDate) >= course.startDate,
     )
-    .map((other) => joinParts([other.strength, formatDosage(other)], ", "));
+    .map(formatStrengthAndDosage);
   if (otherDoses.length === 0) return createChange("new", course);
   return createChange("added", course, { remark: `beside ${otherDoses.join(" and ")}` });
 }
@@ -149,10 +121,10 @@ function getUpdateType(before: Course, after: Course): ChangeType | null {
       !formatRegimenChange(before, after) &&
       !describeInstructionChange(before, after);
     // A correction does not restart a course that is over, which the professional must see.
-    return isSame && isOnList(after) ? null : "corrected";
+    return isSame && !isPastCourse(after) ? null : "corrected";
   }
-  if (!isOnList(before)) return isOnList(after) ? "resumed" : null;
-  if (!isOnList(after)) return "ends";
+  if (isPastCourse(before)) return isPastCourse(after) ? null : "resumed";
+  if (isPastCourse(after)) return "ends";
   if (before.endDate !== after.endDate) {
     const endsSooner =
       after.endDate !== null && (before.endDate === null || after.endDate < before.endDate);
@@ -162,14 +134,11 @@ function getUpdateType(before: Course, after: Course): ChangeType | null {
   return after.needsReview ? "review" : "resumed";
 }
 
-/** "What this changes": the difference between two complete lists of one day. */
-export function listMedicineChanges(before: MedicineList, after: MedicineList): MedicineChange[] {
+function compareLists(before: MedicineList, after: MedicineList): MedicineChange[] {
   const medicines = listAllMedicines(after);
   const courses = listCourses(after);
   const earlierVersions = new Map(listCourses(before).map((course) => [course.originId, course]));
-  const newCourseIds = new Set(
-    courses.filter(({ originId }) => !earlierVersions.has(originId)).map(({ id }) => id),
-  );
+  const newCourses = courses.filter(({ originId }) => !earlierVersions.has(originId));
 
   function findChange(course: Course, key: string): MedicineChange | null {
     const earlierVersion = earlierVersions.get(course.originId);
@@ -182,10 +151,12 @@ export function listMedicineChanges(before: MedicineList, after: MedicineList): 
     const type = getUpdateType(earlierVersion, course);
     if (type === "corrected")
       return createChange(type, course, { earlierCourses: [earlierVersion] });
-    // The line of the new course already says what it takes over from today.
+    // The line of a new course covers what it renews, and what it replaces from today.
+    const successor = type && newCourses.find(({ id }) => id === course.supersededBy?.courseId);
     const isCovered =
-      (course.status === "renewed" || course.status === "changed") &&
-      newCourseIds.has(course.supersededBy?.courseId ?? "");
+      successor &&
+      course.status !== "not-started" &&
+      (isPastCourse(course) || !formatRegimenChange(course, successor));
     return type && !isCovered ? createChange(type, course) : null;
   }
 
@@ -197,6 +168,24 @@ export function listMedicineChanges(before: MedicineList, after: MedicineList): 
     .filter(({ originId }) => !remainingOriginIds.has(originId))
     .map((course) => createChange("removed", course));
   return [...changes, ...removals];
+}
+
+/** "What this changes": how the list differs once `addDrafts` or `cancelRecords` has given `after`. */
+export function listMedicineChanges(
+  before: MedicineHistory,
+  after: MedicineHistory,
+  today: CalendarDate,
+): MedicineChange[] {
+  const unchangedRecords = new Set(before.records);
+  const changedItems = after.records.flatMap((record) =>
+    unchangedRecords.has(record) ? [] : record.items,
+  );
+  const options = {
+    today,
+    allergyTags: [],
+    ingredientKeys: new Set(changedItems.map(getIngredientKey)),
+  };
+  return compareLists(deriveMedicines(before, options), deriveMedicines(after, options));
 }
 
 /** A prescription's row in lists: "Metformin 500 mg (1 tablet → 2 tablets), Losartan 50 mg". */

@@ -1,5 +1,6 @@
-import { isExactRepeat, selectRepeated } from "./courseMatching";
-import { isOutside, supersedeCourse, type CourseState } from "./courseState";
+import { hasSameRegimen, isExactRepeat, selectRepeated } from "./courseMatching";
+import { isOutside, isReplacement, supersedeCourse, type CourseState } from "./courseState";
+import { wasOtherRegimen } from "./firstReleaseCourses";
 
 /** A course on its first day, with the running courses of its ingredients that it may affect. */
 export type CourseStart = {
@@ -12,8 +13,8 @@ export type CourseStart = {
 export type Effect = {
   earlier: CourseState;
   later: CourseState;
-  /** "review" leaves `earlier` standing until the professional settles it; "kept" settles it. */
-  type: "renewed" | "changed" | "review" | "kept";
+  /** "review" and "timed-renewal" leave `earlier` standing, awaiting review. "kept" settles that. */
+  type: "superseded" | "review" | "timed-renewal" | "kept";
 };
 
 function selectOwnRow({ later, running }: CourseStart): CourseState[] {
@@ -22,23 +23,25 @@ function selectOwnRow({ later, running }: CourseStart): CourseState[] {
 
 function selectRepeatedCourses(start: CourseStart): CourseState[] {
   const { later } = start;
-  const repeated = selectRepeated(selectOwnRow(start), later);
-  if (later.steps[0].relationToCurrent !== "adds") return repeated;
-  return repeated.filter((earlier) => isExactRepeat(earlier, later));
+  const isAdded = later.steps[0].relationToCurrent === "adds";
+  return selectRepeated(selectOwnRow(start), later).filter(
+    (earlier) => (!isAdded || isExactRepeat(earlier, later)) && !wasOtherRegimen(earlier, later),
+  );
 }
 
 function getRepeatEffect(earlier: CourseState, later: CourseState): Effect["type"] | null {
-  const { relationToCurrent } = later.steps[0];
-  if (relationToCurrent === "replaces" || relationToCurrent === "replaces-all") {
-    return isExactRepeat(earlier, later) ? "renewed" : "changed";
-  }
+  if (isReplacement(later)) return "superseded";
   if (isOutside(later) && !isOutside(earlier)) return null;
-  if (earlier.isContinuous && !later.isContinuous) return relationToCurrent ? "kept" : "review";
+  if (earlier.isContinuous && !later.isContinuous) {
+    // The first release never asked "Still continuous?", so its "adds" is no answer to that.
+    const isAnswered = later.steps[0].relationToCurrent && !later.traced.origin.isFirstRelease;
+    return isAnswered ? "kept" : "timed-renewal";
+  }
 
   // A bridging supply does not cut another prescriber's course short.
   const endsSooner =
     earlier.endDate !== null && later.endDate !== null && later.endDate < earlier.endDate;
-  return endsSooner && isOutside(earlier) && !isOutside(later) ? null : "renewed";
+  return endsSooner && isOutside(earlier) && !isOutside(later) ? null : "superseded";
 }
 
 function selectReplacedCourses(start: CourseStart, repeated: CourseState[]): CourseState[] {
@@ -62,17 +65,17 @@ function selectReplacedCourses(start: CourseStart, repeated: CourseState[]): Cou
 /** With no answer, a timed course ends no continuous one, and an outside one no prescription. */
 function getUnansweredEffect(earlier: CourseState, later: CourseState): Effect["type"] {
   if (isOutside(later) && !isOutside(earlier)) return "review";
-  return earlier.isContinuous && !later.isContinuous ? "review" : "changed";
+  return earlier.isContinuous && !later.isContinuous ? "review" : "superseded";
 }
 
 function listChangeEffects(start: CourseStart, repeated: CourseState[]): Effect[] {
   const { later } = start;
   const { relationToCurrent, takenTogether } = later.steps[0];
-  if (relationToCurrent === "replaces" || relationToCurrent === "replaces-all") {
+  if (isReplacement(later)) {
     return selectReplacedCourses(start, repeated).map((earlier) => ({
       earlier,
       later,
-      type: "changed",
+      type: "superseded",
     }));
   }
   if (relationToCurrent === "adds" || takenTogether || repeated.length > 0) return [];
@@ -105,6 +108,11 @@ export function listEffects(starts: CourseStart[]): Effect[] {
 
 export function applyEffect({ earlier, later, type }: Effect): void {
   if (earlier.outcome) return;
-  if (type === "renewed" || type === "changed") supersedeCourse(earlier, later, type);
-  else earlier.needsReview = type === "review";
+  if (type === "superseded") {
+    const isRenewal = hasSameRegimen(earlier, later) && earlier.rowRoute.key === later.rowRoute.key;
+    supersedeCourse(earlier, later, isRenewal ? "renewed" : "changed");
+  } else {
+    earlier.needsReview = type !== "kept";
+    if (type === "timed-renewal") earlier.timedRenewal = later;
+  }
 }

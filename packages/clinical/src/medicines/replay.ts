@@ -13,12 +13,13 @@ import {
   closeCourse,
   createCourseState,
   getRecordedAt,
-  isOutside,
+  isReplacement,
   isRunning,
   supersedeCourse,
   wasRecordedAsFinished,
   type CourseState,
 } from "./courseState";
+import { reopenSingleDose } from "./firstReleaseCourses";
 import type { TracedCourse } from "./lineage";
 import { applyEffect, listEffects } from "./prescriptionEffects";
 import type { MedicineAction } from "./records";
@@ -30,36 +31,31 @@ export type IngredientHistory = {
   actions: { action: MedicineAction; target: TracedCourse }[];
 };
 
-type ReplayOptions = {
+export type ReplayOptions = {
   today: CalendarDate;
   /** The latest version of the course that holds the item `itemId`. */
   findTracedCourse: (itemId: string) => TracedCourse | undefined;
+  /** Courses that no event entered before them may end. */
+  protectedCourses: Set<TracedCourse>;
 };
 
 type ReplayEvent = { date: CalendarDate; recordedAt: number } & (
-  | { type: "start"; courses: CourseState[] }
-  | ({ type: "action" } & TargetedAction)
-  /** The moment at which a back-dated outside course was entered as still being taken. */
-  | { type: "entry"; course: CourseState }
+  { type: "start"; courses: CourseState[] } | ({ type: "action" } & TargetedAction)
 );
 
 type Replay = ReplayOptions & {
   getState: (traced: TracedCourse) => CourseState;
-  /** Courses that no event entered before them may end. */
-  protectedCourses: Set<TracedCourse>;
   running: CourseState[];
   /** Stops and courses that may end a course that has yet to begin. */
   pendingStops: TargetedAction[];
   pendingReplacements: CourseState[];
-  /** Time of entry of the latest stop that ended a course. */
-  lastStopRecordedAt: number;
 };
 
 function listEvents({ courses, actions }: IngredientHistory, { getState }: Replay): ReplayEvent[] {
   const events: ReplayEvent[] = [];
   const coursesByStart = new Map<string, CourseState[]>();
   for (const course of courses.map(getState)) {
-    const { id, recordedAt, recordedDate } = course.traced.origin;
+    const { id, recordedAt } = course.traced.origin;
     const startKey = `${id} ${course.startDate}`;
     const startedCourses = coursesByStart.get(startKey) ?? [];
     if (startedCourses.length === 0) {
@@ -67,13 +63,11 @@ function listEvents({ courses, actions }: IngredientHistory, { getState }: Repla
       events.push({ type: "start", date: course.startDate, recordedAt, courses: startedCourses });
     }
     startedCourses.push(course);
-    if (isOutside(course) && course.startDate < recordedDate && !wasRecordedAsFinished(course)) {
-      events.push({ type: "entry", date: recordedDate, recordedAt, course });
-    }
   }
 
   for (const { action, target: tracedTarget } of actions) {
     const target = getState(tracedTarget);
+    if (action.type === "continue") reopenSingleDose(target);
     // Neither clock skew nor a change of time zone may move an action before its course.
     const recordedAt = Math.max(action.recordedAt, getRecordedAt(target));
     const issueDate = tracedTarget.origin.date;
@@ -109,9 +103,7 @@ function isProtected(replay: Replay, course: CourseState, eventRecordedAt: numbe
 function mayAffect(later: CourseState, earlier: CourseState): boolean {
   if (wasRecordedAsFinished(later) || wasRecordedAsFinished(earlier)) return false;
   if (later.traced.record === earlier.traced.record) {
-    const { relationToCurrent } = later.steps[0];
-    const isReplacement = relationToCurrent === "replaces" || relationToCurrent === "replaces-all";
-    return isReplacement && later.startDate > later.traced.origin.date;
+    return isReplacement(later) && later.startDate > later.traced.origin.date;
   }
   const wasEnteredLater = getRecordedAt(earlier) > getRecordedAt(later);
   return !(wasEnteredLater && earlier.steps[0].relationToCurrent === "adds");
@@ -191,7 +183,6 @@ function applyStop(replay: Replay, stop: TargetedAction): void {
     } else {
       closeCourse(course, "stopped", action.date);
       recordStop(course, action);
-      replay.lastStopRecordedAt = Math.max(replay.lastStopRecordedAt, action.recordedAt);
     }
   }
   // A reaction after the last day leaves the course's dates as they are.
@@ -200,11 +191,11 @@ function applyStop(replay: Replay, stop: TargetedAction): void {
   replay.pendingStops.push(stop);
 }
 
-function runReplay(
-  history: IngredientHistory,
-  options: ReplayOptions,
-  protectedCourses: Set<TracedCourse>,
-): { courses: CourseState[]; contradictedCourses: Set<TracedCourse> } {
+/**
+ * Replays by clinical date, and within a day by order of entry. Returns the latest start first, and
+ * each record's courses in their order.
+ */
+export function replayHistory(history: IngredientHistory, options: ReplayOptions): CourseState[] {
   const states = new Map<TracedCourse, CourseState>();
   const replay: Replay = {
     ...options,
@@ -213,40 +204,22 @@ function runReplay(
       states.set(traced, state);
       return state;
     },
-    protectedCourses,
     running: [],
     pendingStops: [],
     pendingReplacements: [],
-    lastStopRecordedAt: 0,
   };
 
   const coursesByStart: CourseState[][] = [];
-  const contradictedCourses = new Set<TracedCourse>();
   for (const event of listEvents(history, replay)) {
     advanceTo(replay, event.date);
     if (event.type === "start") {
       startCourses(replay, event.courses);
       coursesByStart.push(event.courses);
-    } else if (event.type === "entry") {
-      const { rowRoute, traced } = event.course;
-      const isTaken = replay.running.some((course) => course.rowRoute.key === rowRoute.key);
-      if (!isTaken && replay.lastStopRecordedAt < event.recordedAt) contradictedCourses.add(traced);
     } else if (event.action.type === "stop") {
       applyStop(replay, event);
     } else if (replay.running.includes(event.target)) {
       applyMark(event);
     }
   }
-  return { courses: coursesByStart.reverse().flat(), contradictedCourses };
-}
-
-/**
- * Replays by clinical date, and within a day by order of entry. Returns the latest start first, and
- * each record's courses in their order.
- */
-export function replayHistory(history: IngredientHistory, options: ReplayOptions): CourseState[] {
-  const { courses, contradictedCourses } = runReplay(history, options, new Set());
-  // Older entries would end a medicine that was then recorded as still taken. It stands for review.
-  if (contradictedCourses.size === 0) return courses;
-  return runReplay(history, options, contradictedCourses).courses;
+  return coursesByStart.reverse().flat();
 }

@@ -6,7 +6,7 @@ import {
   formatCourseProduct,
   formatDosage,
   formatMedicineName,
-  isActiveCourse,
+  isPastCourse,
   listAllMedicines,
   listTreatmentPeriods,
   REACTION_GRADE_LABELS,
@@ -53,10 +53,6 @@ function buildScopeBlock(
   return { type: "fields", title: null, fields };
 }
 
-function isPast(period: TreatmentPeriod): boolean {
-  return !isActiveCourse(period) && period.status !== "upcoming";
-}
-
 function buildPeriodBlocks(
   title: string,
   periods: TreatmentPeriod[],
@@ -65,7 +61,7 @@ function buildPeriodBlocks(
   const items = periods.map((period) => ({
     text: formatCourseProduct(period),
     details: [
-      formatDosage(period, language, { includesInstructions: !isPast(period) }),
+      formatDosage(period, language, { includesInstructions: !isPastCourse(period) }),
       joinParts(
         [formatCoursePeriod(period, language), formatCourseOutcome(period, language)],
         "; ",
@@ -102,7 +98,7 @@ function buildMedicineBlocks(
   const unstated = periods.filter((period) => period.status === "unstated");
   const upcoming = periods.filter((period) => period.status === "upcoming");
   const past = periods
-    .filter(isPast)
+    .filter(isPastCourse)
     .filter(({ startDate }) => !to || startDate <= to)
     .filter(({ endDate }) => !from || !endDate || endDate >= from)
     .sort((first, second) => compareByStart(second, first));
