@@ -32,7 +32,7 @@ function listCoursesInScope(list: MedicineList, { course, scope }: StopDraft): C
 }
 
 /** The first day of the unbroken period that leads up to the stopped course. */
-export function getEarliestStopDate(list: MedicineList, stop: StopDraft): CalendarDate {
+function getEarliestStopDate(list: MedicineList, stop: StopDraft): CalendarDate {
   if (stop.course.status === "upcoming") return list.today;
   let earliestDate = stop.course.startDate;
   for (const { startDate, endDate } of listCoursesInScope(list, stop)) {
