@@ -22,6 +22,7 @@ export const medicineRoutes: Routes = async (app) => {
   app.get(
     "/patients/:id/medications",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "List a patient's current, upcoming and past medicines, and adverse reactions",
         params: idParamsSchema,
