@@ -32,6 +32,19 @@ test("Documents finds a prescription by its strength, and its row names the medi
   ]);
 });
 
+test("offline, Documents finds a name from plain letters", async ({ page, context, account }) => {
+  await createDraft(account, (await createPatient(account, { name: "Łucja D'Ávila" })).id);
+  await createDraft(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await expect(getRecentDocuments(page)).toHaveCount(2);
+  await context.setOffline(true);
+  await page.getByRole("tab", { name: "Documents" }).click();
+
+  await page.getByRole("textbox", { name: "Search documents" }).fill("lucja davila");
+
+  await expect(page.getByRole("button", { name: "Follow-up letter" })).toHaveText([/Łucja/]);
+});
+
 test("a hit in a long note shows the words around it", async ({ page, account }) => {
   const patient = await createPatient(account);
   const text = `${"Feels well. ".repeat(300)}Mild rash after penicillin in 2019. No swelling.`;

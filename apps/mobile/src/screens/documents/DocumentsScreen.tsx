@@ -44,7 +44,7 @@ export function DocumentsScreen(): ReactElement {
         title="No documents match"
         message={
           isOffline
-            ? "While you are offline, only documents saved on this phone are searched."
+            ? "While you are offline, only the names, titles and summaries saved on this phone are searched."
             : "Try another word, status, type or period."
         }
         action={{

@@ -1,5 +1,6 @@
 import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/documents";
 import { matchesTextSearch, parseTextSearch } from "@rubrica/clinical/history";
+import { foldName } from "@rubrica/clinical/patients";
 import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/PagedList";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
@@ -25,7 +26,9 @@ function matchesFilters(document: DocumentListItem, filters: DocumentFilters): b
 
 /** Unlike the server, the phone cannot search a document's whole body. */
 function matchesSearch({ patientName, label, summary }: DocumentListItem, q = ""): boolean {
-  return q === "" || matchesTextSearch(`${patientName} ${label} ${summary}`, parseTextSearch(q));
+  if (q === "") return true;
+  const text = [patientName, foldName(patientName), label, summary].join(" ");
+  return matchesTextSearch(text, parseTextSearch(q));
 }
 
 /**
