@@ -230,6 +230,15 @@ describe("delivery activity", () => {
     expect(after.events[0]!.id).not.toBe(before.events[0]!.id);
   });
 
+  test("a failure says whether the message may have arrived", async () => {
+    const { account, document } = await setUpIssuedDocument(server);
+    server.smsGateway.handleRequest = (_request, response) => response.destroy();
+    await deliverDocument(account, document.id, ["sms"]);
+    expect(await account.get("/deliveries/activity")).toMatchObject({
+      events: [{ type: "failed", failureReason: "unconfirmed" }],
+    });
+  });
+
   test("a queued delivery is flagged and has no event", async () => {
     const { account, acceptSms } = await setUpPendingSms();
     expect(await account.get("/deliveries/activity")).toEqual({

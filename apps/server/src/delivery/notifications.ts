@@ -31,6 +31,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
       "deliveries.status",
       "document_id",
       "channel",
+      "failure_reason",
       "link_status",
       "opened_at",
       "patients.name",
@@ -52,6 +53,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
       type,
       documentId: row.document_id,
       channel: row.channel,
+      failureReason: row.failure_reason,
       patientName: row.name,
     };
   });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { lineSchema } from "../common";
-import { channelSchema } from "./delivery";
+import { channelSchema, deliverySchema } from "./delivery";
 
 const deliveryEventSchema = z.object({
   /** The same through polling and through push, so that the app reports an event once. */
@@ -8,6 +8,7 @@ const deliveryEventSchema = z.object({
   type: z.enum(["delivered", "failed", "viewed", "locked"]),
   documentId: z.uuid(),
   channel: channelSchema,
+  failureReason: deliverySchema.shape.failureReason,
   patientName: z.string(),
 });
 export type DeliveryEvent = z.infer<typeof deliveryEventSchema>;

@@ -11,12 +11,14 @@ type EventReporter = {
   reportPolledEvents(events: DeliveryEvent[]): void;
 };
 
-function formatEvent({ type, channel, patientName }: DeliveryEvent): string {
+function formatEvent({ type, channel, failureReason, patientName }: DeliveryEvent): string {
   switch (type) {
     case "delivered":
       return `${CHANNEL_LABELS[channel]} to ${patientName} delivered`;
     case "failed":
-      return `${CHANNEL_LABELS[channel]} to ${patientName} failed. Resend it from the document.`;
+      return failureReason === "unconfirmed"
+        ? `${CHANNEL_LABELS[channel]} to ${patientName} was not confirmed, but may have arrived.`
+        : `${CHANNEL_LABELS[channel]} to ${patientName} failed. Resend it from the document.`;
     case "viewed":
       return `${patientName} opened a document`;
     case "locked":
