@@ -82,9 +82,12 @@ describe("a taper that ends in continuous use", () => {
     });
   });
 
-  test("is one row of the chart, with the steps that have begun", () => {
+  test("is one row of the chart", () => {
     expect(layOutChart(deriveList("2027-03-07", [taper]), null).rows).toMatchObject([
-      { doses: "40 mg → 20 mg", segments: [{ kind: "past" }, { kind: "current" }] },
+      {
+        doses: "40 mg → 20 mg → 5 mg",
+        segments: [{ kind: "past" }, { kind: "current" }, { kind: "upcoming" }],
+      },
     ]);
   });
 });
