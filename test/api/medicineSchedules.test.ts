@@ -202,3 +202,18 @@ test.each([
   ]);
   expect(printout?.blocks).toMatchObject([{ items: [{ details: [line, "Route: Oral"] }] }]);
 });
+
+test("a cancelled prescription is a stopped request in FHIR", async () => {
+  const { id } = await patient.prescribeItems([LOSARTAN_50]);
+  await patient.account.post(`/documents/${id}/cancel`, { reason: "No longer needed" });
+  expect(await listResources("MedicationRequest")).toMatchObject([{ status: "stopped" }]);
+});
+
+test("a corrected prescription is a request entered in error in FHIR", async () => {
+  const { id } = await patient.prescribeItems([LOSARTAN_50]);
+  await patient.prescribeItems([{ ...LOSARTAN_50, strength: "25 mg" }], { replacesId: id });
+  expect(await listResources("MedicationRequest")).toMatchObject([
+    { status: "active" },
+    { status: "entered-in-error" },
+  ]);
+});
