@@ -88,6 +88,19 @@ describe("interactions with the patient's medicines", () => {
     ]);
   });
 
+  it("still counts a current medicine after a past course of it is recorded", async () => {
+    for (const course of [
+      { startDate: "2027-02-19", durationDays: 180 },
+      { startDate: "2026-01-25", durationDays: 30 },
+    ])
+      await account.post(`/patients/${patientId}/medications/outside`, {
+        id: randomUUID(),
+        drugName: "Warfarin",
+        ...course,
+      });
+    expect((await checkItems([IBUPROFEN])).alerts).toMatchObject([{ severity: "major" }]);
+  });
+
   it("counts a course that ended 30 days ago", async () => {
     await issuePrescription({ drugName: "Warfarin", durationDays: 1 });
     setDate("2027-03-31");
@@ -161,6 +174,74 @@ describe("duplicates of the patient's medicines", () => {
     await issuePrescription(earlierItem);
     setDate("2027-03-06");
     expect(await listMessages(item)).toEqual([]);
+  });
+});
+
+describe("a taper", () => {
+  const steps = ["40 mg", "20 mg", "10 mg"].map((dose, index) => ({
+    drugName: "Prednisone",
+    dose,
+    durationDays: 5,
+    followsPrevious: index > 0,
+  }));
+
+  it("raises no duplication against itself", async () => {
+    expect(await listMessages(...steps)).toEqual([]);
+  });
+
+  it("raises an interaction once", async () => {
+    expect((await checkItems([...steps, IBUPROFEN])).alerts).toMatchObject([
+      { itemIndexes: [0, 3] },
+    ]);
+  });
+
+  it("counts until its last step ends", async () => {
+    await issuePrescription(...steps);
+    setDate("2027-03-12");
+    expect(await listMessages(IBUPROFEN)).toEqual([expect.stringContaining("until 15 Mar 2027")]);
+  });
+
+  it("overlaps a course that starts during its last step", async () => {
+    await issuePrescription({ drugName: "Meticorten", startDate: "2027-03-14" });
+    expect((await checkItems(steps)).alerts).toMatchObject([{ kind: "duplicate" }]);
+  });
+});
+
+describe("a later start", () => {
+  const LATER_LOSARTAN = { ...LOSARTAN, strength: "100 mg", startDate: "2027-03-10" };
+
+  it("counts in interactions before it begins", async () => {
+    await issuePrescription({ ...WARFARIN, startDate: "2027-03-04" });
+    expect((await checkItems([IBUPROFEN])).alerts).toMatchObject([
+      { severity: "major", message: expect.stringContaining("due to start on 4 Mar 2027") },
+    ]);
+  });
+
+  it("does not count once it is called off", async () => {
+    const { prescriptionItems } = await issuePrescription({ ...WARFARIN, startDate: "2027-03-04" });
+    await account.post(`/patients/${patientId}/medications/actions`, {
+      id: randomUUID(),
+      type: "stop",
+      scope: "course",
+      courseId: prescriptionItems[0]!.id,
+      reason: "no-longer-needed",
+    });
+    expect(await listMessages(IBUPROFEN)).toEqual([]);
+  });
+
+  it.each([
+    ["an item that runs into it", LOSARTAN, 1],
+    ["an item that ends before it", { drugName: "Losartan", durationDays: 9 }, 0],
+    ["an item that replaces it", { ...LOSARTAN, relationToCurrent: "replaces-all" }, 0],
+  ])("is checked for duplication with %s", async (_description, item, expectedCount) => {
+    await issuePrescription(LATER_LOSARTAN);
+    expect(await listMessages(item)).toHaveLength(expectedCount);
+  });
+
+  it("raises no duplication with the item of its prescription that it replaces", async () => {
+    expect(
+      await listMessages(LOSARTAN, { ...LATER_LOSARTAN, relationToCurrent: "replaces" }),
+    ).toEqual([]);
   });
 });
 

@@ -5,6 +5,7 @@ import {
   type DrugCheckInput,
 } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import { listStoppedDrugs } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
@@ -12,6 +13,7 @@ import { getPatientMedicines } from "../medicines/patientMedicines";
 import { assertCheckSize } from "./checkSize";
 import { listEarlierDrugs } from "./earlierDrugs";
 import { listRulesWithin } from "./interactionRules";
+import { addPeriods } from "./scheduledItems";
 import { getCachedSynonyms } from "./synonyms";
 
 type Prescription = {
@@ -23,9 +25,10 @@ type Prescription = {
 
 /** Reads only the database: a name that is neither listed nor cached is reported as unchecked. */
 export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertReport> {
-  const drugNames = [...input.items, ...(input.earlierDrugs ?? [])].map((drug) => drug.drugName);
+  const { items, earlierDrugs = [], stoppedDrugs = [] } = input;
+  const drugNames = [...items, ...earlierDrugs, ...stoppedDrugs].map((drug) => drug.drugName);
   const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
-  assertCheckSize(check.drugs, check.earlierDrugs);
+  assertCheckSize(check.drugs, [...check.earlierDrugs, ...check.stops.map(({ drug }) => drug)]);
   return runDrugCheck(check, await listRulesWithin(db, check.subjectIds));
 }
 
@@ -39,9 +42,11 @@ export async function checkPrescription(
   const medicines = await getPatientMedicines(tenant, patient, {
     excludedDocumentIds: replacedIds,
   });
+  const scheduledItems = addPeriods(items, tenant.today);
   return checkDrugs(tenant.db, {
-    items,
+    items: scheduledItems,
     allergyTags: patient.allergies,
-    earlierDrugs: listEarlierDrugs(medicines, items),
+    earlierDrugs: listEarlierDrugs(medicines, scheduledItems),
+    stoppedDrugs: listStoppedDrugs(medicines),
   });
 }

@@ -5,73 +5,123 @@ import {
   formatShortDate,
   type CalendarDate,
 } from "@rubrica/clinical/common";
-import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { toNameKey } from "@rubrica/clinical/drugs";
 import {
-  findActiveMedicine,
+  hasSameIngredients,
   isOutsideCourse,
-  isPlainRenewal,
+  isSameMedicine,
+  isSameRegimen,
   listActiveMedicines,
+  listAllCourses,
   type Course,
   type Medicine,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
+import { endBefore, type ScheduledItem } from "./scheduledItems";
 
 const RECENT_COURSE_DAYS = 30;
 const LONG_TERM_COURSE_DAYS = 28;
 
-function describeStatus({ status, continuousUse, endDate }: Course): string {
-  if (!endDate) return continuousUse ? "continuous use" : "duration not stated";
-  if (status === "current") return `until ${formatShortDate(endDate)}`;
+function getLastStep(course: Course): Course | Course["steps"][number] {
+  return course.steps.at(-1) ?? course;
+}
+
+function describeStart(course: Course): string {
+  const date = formatShortDate(course.startDate);
+  if (course.status === "upcoming") return `due to start on ${date}`;
+  return isOutsideCourse(course) ? "prescribed elsewhere" : `prescribed on ${date}`;
+}
+
+function describeEnd(course: Course): string {
+  const { status, endDate } = course;
+  if (!endDate) return getLastStep(course).continuousUse ? "continuous use" : "duration not stated";
+  if (status === "current" || status === "upcoming") return `until ${formatShortDate(endDate)}`;
   return `${status === "stopped" ? "stopped" : "ended"} on ${formatShortDate(endDate)}`;
 }
 
-function toEarlierDrug(course: Course, isOverlapping: boolean): EarlierDrug {
-  const { id, drugName, strength, form, route, startDate } = course;
-  const source = isOutsideCourse(course) ? "elsewhere" : `on ${formatShortDate(startDate)}`;
-  const origin = `prescribed ${source}, ${describeStatus(course)}`;
-  return { id, drugName, strength, form, route, origin, isOverlapping };
+function toEarlierDrug(course: Course, period: EarlierDrug["period"]): EarlierDrug {
+  const { id, drugName, strength, form, route } = course;
+  const origin = `${describeStart(course)}, ${describeEnd(course)}`;
+  return { id, drugName, strength, form, route, origin, period };
 }
 
 /** Repeating such a course doubles the supply, so it is not treated as a renewal. */
-function isInFirstHalfOfShortCourse(course: Course, today: CalendarDate): boolean {
+function isInFirstHalfOfShortCourse(course: Course, date: CalendarDate): boolean {
   if (course.continuousUse || !course.endDate) return false;
   const totalDays = countDaysBetween(course.startDate, course.endDate) + 1;
-  const remainingDays = countDaysBetween(today, course.endDate);
+  const remainingDays = countDaysBetween(date, course.endDate);
   return totalDays < LONG_TERM_COURSE_DAYS && remainingDays > totalDays / 2;
 }
 
-function isRenewedOrReplaced(
-  medicine: Medicine,
-  item: PrescriptionItem,
-  list: MedicineList,
-): boolean {
-  if (item.relationToCurrent === "replaces") return true;
-  // A patient who holds the same medicine under two names may take both.
-  const hasSameName = medicine.courses.some(
-    (course) => toNameKey(course.drugName) === toNameKey(item.drugName),
-  );
+function isRenewedBy(course: Course, item: ScheduledItem): boolean {
+  const lastStep = getLastStep(course);
   return (
-    hasSameName && isPlainRenewal(item, list) && !isInFirstHalfOfShortCourse(medicine, list.today)
+    lastStep.startDate <= item.period.startDate &&
+    // A patient who holds the same medicine under two names may take both.
+    toNameKey(lastStep.drugName) === toNameKey(item.drugName) &&
+    isSameRegimen(lastStep, item) &&
+    !isInFirstHalfOfShortCourse(course, item.period.startDate)
   );
 }
 
-/** The medicines of `list` that new `items` are checked against. */
-export function listEarlierDrugs(list: MedicineList, items: PrescriptionItem[]): EarlierDrug[] {
-  const supersededMedicines = new Set<Medicine>();
-  for (const item of items) {
-    const medicine = findActiveMedicine(item, list);
-    if (medicine && isRenewedOrReplaced(medicine, item, list)) supersededMedicines.add(medicine);
-  }
+/** The ones of `medicines` that `item` plainly renews, or that the professional said it replaces. */
+function listSupersededMedicines(item: ScheduledItem, medicines: Medicine[]): Medicine[] {
+  const relatedMedicines = medicines.filter((medicine) => hasSameIngredients(item, medicine));
+  const sameRouteMedicines = relatedMedicines.filter((medicine) => isSameMedicine(item, medicine));
+  if (item.relationToCurrent === null || item.relationToCurrent === "adds")
+    return sameRouteMedicines.filter(({ courses }) =>
+      courses.some((course) => isRenewedBy(course, item)),
+    );
 
-  const earliestEndDate = addCalendarDays(list.today, -RECENT_COURSE_DAYS);
-  const recentMedicines = list.past.filter(
-    ({ endDate }) => endDate !== null && endDate >= earliestEndDate,
+  return (sameRouteMedicines.length > 0 ? sameRouteMedicines : relatedMedicines).filter(
+    ({ startDate }) =>
+      item.relationToCurrent === "replaces-all" || startDate <= item.period.startDate,
   );
-  return [
-    ...listActiveMedicines(list).map((medicine) =>
-      toEarlierDrug(medicine, !supersededMedicines.has(medicine)),
-    ),
-    ...recentMedicines.map((medicine) => toEarlierDrug(medicine, false)),
-  ];
+}
+
+function getWholePeriod(medicine: Medicine): ScheduledItem["period"] {
+  let { startDate, endDate } = medicine;
+  for (const course of medicine.courses) {
+    if (course.startDate < startDate) startDate = course.startDate;
+    if (endDate !== null && (course.endDate === null || course.endDate > endDate))
+      endDate = course.endDate;
+  }
+  return { startDate, endDate };
+}
+
+function listPrescribedDrugs(list: MedicineList, items: ScheduledItem[]): EarlierDrug[] {
+  const medicines = [...listActiveMedicines(list), ...list.upcoming];
+  const replacementDates = new Map<Medicine, CalendarDate>();
+  for (const item of items.filter(({ followsPrevious }) => !followsPrevious)) {
+    for (const medicine of listSupersededMedicines(item, medicines)) {
+      const { startDate } = item.period;
+      const knownDate = replacementDates.get(medicine);
+      if (!knownDate || startDate < knownDate) replacementDates.set(medicine, startDate);
+    }
+  }
+  return medicines.map((medicine) =>
+    toEarlierDrug(medicine, endBefore(getWholePeriod(medicine), replacementDates.get(medicine))),
+  );
+}
+
+/** The last course of each medicine that is not taken now, if it ended recently. */
+function listRecentDrugs(list: MedicineList): EarlierDrug[] {
+  const earliestEndDate = addCalendarDays(list.today, -RECENT_COURSE_DAYS);
+  return list.past
+    .flatMap(
+      (medicine) =>
+        listAllCourses(medicine).find(
+          ({ status, endDate }) =>
+            status !== "not-started" &&
+            status !== "upcoming" &&
+            endDate !== null &&
+            endDate >= earliestEndDate,
+        ) ?? [],
+    )
+    .map((course) => toEarlierDrug(course, endBefore(course, list.today)));
+}
+
+/** The medicines of `list` that new `items` are checked against. */
+export function listEarlierDrugs(list: MedicineList, items: ScheduledItem[]): EarlierDrug[] {
+  return [...listPrescribedDrugs(list, items), ...listRecentDrugs(list)];
 }

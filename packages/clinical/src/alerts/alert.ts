@@ -6,7 +6,7 @@ export type Severity = z.infer<typeof severitySchema>;
 export const alertSchema = z.object({
   /** Deterministic for the same cause, and at most 200 characters. */
   id: z.string(),
-  kind: z.enum(["allergy", "interaction", "duplicate"]),
+  kind: z.enum(["allergy", "interaction", "duplicate", "reaction", "stop"]),
   severity: severitySchema,
   message: z.string(),
   /** Indexes of the checked drugs or prescription items that the alert concerns. */

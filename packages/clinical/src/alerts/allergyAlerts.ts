@@ -11,7 +11,7 @@ import { createCheckedDrug, describeDrug, type CheckedDrug } from "./checkedDrug
 import { CROSS_REACTIONS } from "./data/crossReactions";
 
 /** `cause` is the id of the matched ingredient, or "name". */
-type AllergyMatch = { severity: Severity; cause: string; reason: string };
+export type AllergyMatch = { severity: Severity; cause: string; reason: string };
 
 /** Each cross-reaction once for each direction. */
 export const DIRECTED_CROSS_REACTIONS = CROSS_REACTIONS.flatMap(({ between, ...outcome }) => {
@@ -69,15 +69,32 @@ function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): Allergy
   return undefined;
 }
 
-/** At most one alert for each drug and tag: the closest match. */
+/** The closest match of `drug` to `tag`. */
+export function matchAllergen(
+  drug: CheckedDrug,
+  tag: ResolvedAllergyTag,
+): AllergyMatch | undefined {
+  return (
+    matchIngredient(drug, tag) ??
+    matchClass(drug, tag) ??
+    matchLiteralName(drug, tag) ??
+    matchCrossReaction(drug, tag)
+  );
+}
+
+/** As `matchAllergen`, without classes and cross-reactions. */
+export function matchSameDrug(
+  drug: CheckedDrug,
+  tag: ResolvedAllergyTag,
+): AllergyMatch | undefined {
+  return matchIngredient(drug, tag) ?? matchLiteralName(drug, tag);
+}
+
+/** At most one alert for each drug and tag. */
 export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[]): ClinicalAlert[] {
   return drugs.flatMap((drug) =>
     tags.flatMap((tag, tagIndex): ClinicalAlert[] => {
-      const match =
-        matchIngredient(drug, tag) ??
-        matchClass(drug, tag) ??
-        matchLiteralName(drug, tag) ??
-        matchCrossReaction(drug, tag);
+      const match = matchAllergen(drug, tag);
       if (!match) return [];
       return [
         {

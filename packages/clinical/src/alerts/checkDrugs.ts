@@ -4,66 +4,88 @@ import {
   type ExternalSynonyms,
   type ResolvedAllergyTag,
 } from "../drugs";
-import { compareBySeverity, type AlertReport } from "./alert";
+import { compareBySeverity, type AlertReport, type ClinicalAlert } from "./alert";
 import { matchAllergies } from "./allergyAlerts";
 import { createCheckedDrug, type CheckedDrug, type DrugInput } from "./checkedDrug";
 import { findDuplicateAlerts } from "./duplicateAlerts";
 import { findInteractionAlerts } from "./interactionAlerts";
 import { createRuleIndex, type InteractionRule } from "./interactionRules";
+import { findStopAlerts, type CheckedStop, type Stop } from "./stopAlerts";
 
 /** A medicine from the patient's history. */
-export type EarlierDrug = DrugInput & {
-  id: string;
-  origin: string;
-  /** True when the patient would take it alongside the new items. */
-  isOverlapping: boolean;
-};
+export type EarlierDrug = DrugInput & { id: string; origin: string };
+
+export type StoppedDrug = DrugInput & Stop;
 
 export type DrugCheckInput = {
   items: readonly DrugInput[];
   allergyTags: readonly string[];
   earlierDrugs?: readonly EarlierDrug[];
+  stoppedDrugs?: readonly StoppedDrug[];
 };
 
 type DrugCheck = {
   drugs: CheckedDrug[];
-  earlierDrugs: (CheckedDrug & { isOverlapping: boolean })[];
+  earlierDrugs: CheckedDrug[];
+  stops: CheckedStop[];
   tags: ResolvedAllergyTag[];
   /** The check needs only the rules that have both sides among these ids. */
   subjectIds: string[];
 };
 
+/** True when `step` would raise the same alerts as `previous`. */
+function repeatsDrug(step: CheckedDrug, previous: CheckedDrug | undefined): boolean {
+  return (
+    previous !== undefined &&
+    step.localRoute === previous.localRoute &&
+    step.ingredients.every((ingredient) => previous.ingredients.includes(ingredient)) &&
+    (step.isFullyRecognised || (step.nameKey === previous.nameKey && !previous.isFullyRecognised))
+  );
+}
+
+/** A taper alerts once, at its first step. */
+function listCheckedItems(items: readonly DrugInput[], synonyms?: ExternalSynonyms): CheckedDrug[] {
+  return items
+    .map((item, index) => createCheckedDrug(item, index, synonyms))
+    .filter(
+      (drug, index, all) => !(items[index]?.followsPrevious && repeatsDrug(drug, all[index - 1])),
+    )
+    .filter((drug) => drug.name.trim() !== "");
+}
+
 /** Resolves every name. Blank items are skipped, and the others keep their indexes. */
 export function prepareDrugCheck(input: DrugCheckInput, synonyms?: ExternalSynonyms): DrugCheck {
-  const drugs = input.items
-    .map((item, index) => createCheckedDrug(item, index, synonyms))
-    .filter((drug) => drug.name.trim() !== "");
+  const drugs = listCheckedItems(input.items, synonyms);
   const earlierDrugs = (input.earlierDrugs ?? []).map((drug, index) => ({
     ...createCheckedDrug(drug, index, synonyms),
     id: drug.id,
     itemIndexes: [],
     origin: drug.origin,
-    isOverlapping: drug.isOverlapping,
   }));
   const ingredients = [...drugs, ...earlierDrugs].flatMap((drug) => drug.ingredients);
   return {
     drugs,
     earlierDrugs,
+    stops: (input.stoppedDrugs ?? []).map((stop, index) => ({
+      ...stop,
+      drug: createCheckedDrug(stop, index, synonyms),
+    })),
     tags: input.allergyTags.filter((tag) => tag.trim() !== "").map(resolveAllergyTag),
     subjectIds: [...new Set(ingredients.flatMap(listSubjectIds))],
   };
 }
 
+export function listPatientAlerts({ drugs, stops, tags }: DrugCheck): ClinicalAlert[] {
+  return [...matchAllergies(drugs, tags), ...findStopAlerts(drugs, stops)];
+}
+
 /** Alerts are ordered by severity. */
-export function runDrugCheck(
-  { drugs, earlierDrugs, tags }: DrugCheck,
-  rules: readonly InteractionRule[],
-): AlertReport {
-  const overlappingDrugs = earlierDrugs.filter((drug) => drug.isOverlapping);
+export function runDrugCheck(check: DrugCheck, rules: readonly InteractionRule[]): AlertReport {
+  const { drugs, earlierDrugs, tags } = check;
   const alerts = [
-    ...matchAllergies(drugs, tags),
+    ...listPatientAlerts(check),
     ...findInteractionAlerts(drugs, earlierDrugs, createRuleIndex(rules)),
-    ...findDuplicateAlerts(drugs, overlappingDrugs),
+    ...findDuplicateAlerts(drugs, earlierDrugs),
   ];
   const unknownDrugs = [...drugs, ...earlierDrugs].filter((drug) => !drug.isFullyRecognised);
   const unknownTags = tags.filter((tag) => !tag.isFullyRecognised);

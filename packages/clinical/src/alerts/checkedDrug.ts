@@ -1,4 +1,4 @@
-import { joinParts } from "../common";
+import { joinParts, type CalendarDate } from "../common";
 import {
   countStrengths,
   normalizeRoute,
@@ -10,13 +10,26 @@ import {
   type ResolvedDrug,
 } from "../drugs";
 
-export type DrugInput = { drugName: string; strength?: string; form?: string; route?: string };
+/** The days on which a drug is taken. A null `endDate` is open-ended. */
+type DrugPeriod = { startDate: CalendarDate; endDate: CalendarDate | null };
+
+export type DrugInput = {
+  drugName: string;
+  strength?: string;
+  form?: string;
+  route?: string;
+  /** Without one, the drug counts as taken alongside every other. */
+  period?: DrugPeriod;
+  /** A taper's step. */
+  followsPrevious?: boolean;
+};
 
 export type CheckedDrug = ResolvedDrug & {
   name: string;
   nameKey: string;
   /** The normalized route, when it is to the skin, eye or ear. */
   localRoute: string | undefined;
+  period: DrugPeriod | undefined;
   /** Distinguishes the drug within alert ids. */
   id: string;
   /** Empty for a drug from the patient's history. */
@@ -57,6 +70,7 @@ export function createCheckedDrug(
     name: input.drugName,
     nameKey: toNameKey(input.drugName),
     localRoute: findLocalRoute(input),
+    period: input.period,
     id: String(index),
     itemIndexes: [index],
   };
@@ -74,6 +88,13 @@ export function describeDrug(drug: CheckedDrug, ingredient?: Ingredient): string
 }
 
 export type DrugPair = [CheckedDrug, CheckedDrug];
+
+/** True when the two periods share a day. */
+export function areTakenTogether([{ period: first }, { period: second }]: DrugPair): boolean {
+  if (!first || !second) return true;
+  const laterStart = first.startDate > second.startDate ? first.startDate : second.startDate;
+  return [first, second].every(({ endDate }) => endDate === null || endDate >= laterStart);
+}
 
 /** Each pair within `drugs`, and each of `drugs` with each of `earlierDrugs`. */
 export function listDrugPairs(drugs: CheckedDrug[], earlierDrugs: CheckedDrug[]): DrugPair[] {

@@ -1,7 +1,14 @@
 import type { ClinicalAlert } from "./alert";
-import { describeDrug, listDrugPairs, type CheckedDrug, type DrugPair } from "./checkedDrug";
+import {
+  describeDrug,
+  areTakenTogether,
+  listDrugPairs,
+  type CheckedDrug,
+  type DrugPair,
+} from "./checkedDrug";
 
 function findPairAlerts([drug, other]: DrugPair): ClinicalAlert[] {
+  if (!areTakenTogether([drug, other])) return [];
   const sharedIds = drug.ingredients
     .filter((ingredient) => other.ingredients.includes(ingredient))
     .map((ingredient) => ingredient.id);
@@ -22,7 +29,7 @@ function findPairAlerts([drug, other]: DrugPair): ClinicalAlert[] {
 
 export function findDuplicateAlerts(
   drugs: CheckedDrug[],
-  overlappingDrugs: CheckedDrug[],
+  earlierDrugs: CheckedDrug[],
 ): ClinicalAlert[] {
-  return listDrugPairs(drugs, overlappingDrugs).flatMap(findPairAlerts);
+  return listDrugPairs(drugs, earlierDrugs).flatMap(findPairAlerts);
 }

@@ -1,12 +1,14 @@
 import type { Ingredient } from "../drugs";
 import { compareBySeverity, type ClinicalAlert, type Severity } from "./alert";
 import {
+  areTakenTogether,
   describeDrug,
   isPoorlyAbsorbed,
   listDrugPairs,
   type CheckedDrug,
   type DrugPair,
 } from "./checkedDrug";
+import { SWITCHABLE_CLASS_IDS } from "./data/pharmacologicClasses";
 import { findMostSevereOutcome, type RuleIndex } from "./interactionRules";
 import { isMarketedCombination } from "./marketedCombinations";
 
@@ -14,12 +16,19 @@ type Interaction = { first: Ingredient; second: Ingredient; severity: Severity; 
 
 const LOCAL_USE_NOTE = "Unlikely with use on a small area. With systemic use:";
 
+function isRoutineSwitch(pair: DrugPair, first: Ingredient, second: Ingredient): boolean {
+  return (
+    !areTakenTogether(pair) &&
+    SWITCHABLE_CLASS_IDS.some((id) => first.classes.includes(id) && second.classes.includes(id))
+  );
+}
+
 function listInteractions([drug, other]: DrugPair, ruleIndex: RuleIndex): Interaction[] {
   return drug.ingredients.flatMap((first) =>
     other.ingredients.flatMap((second): Interaction[] => {
       const outcome =
         first === second ? undefined : findMostSevereOutcome(ruleIndex, first, second);
-      if (!outcome) return [];
+      if (!outcome || isRoutineSwitch([drug, other], first, second)) return [];
       return isPoorlyAbsorbed(drug, first) || isPoorlyAbsorbed(other, second)
         ? [{ first, second, severity: "minor", message: `${LOCAL_USE_NOTE} ${outcome.message}` }]
         : [{ first, second, ...outcome }];

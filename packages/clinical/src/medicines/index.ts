@@ -13,6 +13,7 @@ export * from "./medicineLines";
 export * from "./records";
 export * from "./renewal";
 export * from "./requests";
+export * from "./stoppedDrugs";
 export * from "./stops";
 export * from "./treatmentLines";
 export * from "./treatmentPeriods";

@@ -7,6 +7,8 @@ const KIND_LABELS: Record<ClinicalAlert["kind"], string> = {
   allergy: "allergy",
   interaction: "interaction",
   duplicate: "duplication",
+  reaction: "adverse reaction",
+  stop: "stopped before",
 };
 
 type Props = { alert: ClinicalAlert; children?: ReactNode };

@@ -1,7 +1,8 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { findAllergyAlerts, type AlertReport } from "@rubrica/clinical/alerts";
+import { compareBySeverity, type AlertReport, type ClinicalAlert } from "@rubrica/clinical/alerts";
 import { foldText } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import { findPatientAlerts } from "@rubrica/clinical/medicines";
 import { useMemo } from "react";
 import { useIsOffline } from "../../../store/hooks";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
@@ -11,6 +12,7 @@ import {
   type PrescriptionCheck,
   type PrescriptionCheckRequest,
 } from "../../decisionSupport/api";
+import { useGetMedicinesQuery } from "../../medicines/api";
 
 const CHECK_DEBOUNCE_MS = 400;
 const EMPTY_REPORT: AlertReport = { alerts: [], unchecked: [] };
@@ -45,17 +47,10 @@ function getUnchangedReport(
   return { alerts, unchecked };
 }
 
-/** The phone's own allergy check needs no connection, and includes allergies not yet synced. */
-function addLocalAllergyAlerts(
-  report: AlertReport,
-  items: PrescriptionItem[],
-  allergyTags: string[],
-): AlertReport {
-  const drugNames = items.map((item) => item.drugName);
-  const localAlerts = findAllergyAlerts(drugNames, allergyTags).filter(
-    (localAlert) => !report.alerts.some((alert) => alert.id === localAlert.id),
-  );
-  return { ...report, alerts: [...localAlerts, ...report.alerts] };
+/** The phone's own check needs no connection, and includes allergies not yet synced. */
+function addLocalAlerts(report: AlertReport, localAlerts: ClinicalAlert[]): AlertReport {
+  const newAlerts = localAlerts.filter(({ id }) => !report.alerts.some((alert) => alert.id === id));
+  return { ...report, alerts: [...newAlerts, ...report.alerts].sort(compareBySeverity) };
 }
 
 export function usePrescriptionAlerts(
@@ -65,6 +60,8 @@ export function usePrescriptionAlerts(
   const isOffline = useIsOffline();
   const patientId = target?.patientId ?? null;
   const replacesId = target?.replacesId ?? null;
+  const allergyTags = target?.context.patient.allergies ?? [];
+  const medicines = useGetMedicinesQuery(patientId ?? skipToken).currentData;
   const request = useMemo(() => ({ patientId, replacesId, items }), [patientId, replacesId, items]);
   const debouncedRequest = useDebouncedValue(request, CHECK_DEBOUNCE_MS);
   const hasNamedItem = items.some((item) => item.drugName.trim() !== "");
@@ -83,7 +80,7 @@ export function usePrescriptionAlerts(
   const serverReport = hasNamedItem ? getUnchangedReport(query.data, request) : EMPTY_REPORT;
   return {
     status: getStatus(),
-    report: addLocalAllergyAlerts(serverReport, items, target?.context.patient.allergies ?? []),
+    report: addLocalAlerts(serverReport, findPatientAlerts(items, allergyTags, medicines)),
     retry: query.refetch,
   };
 }
