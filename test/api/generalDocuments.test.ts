@@ -6,7 +6,7 @@ import {
   type DocumentKind,
   type FieldValues,
 } from "@rubrica/clinical/generalDocuments";
-import { listCurrentMedicineLines, type MedicineList } from "@rubrica/clinical/medicines";
+import { listLetterMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
@@ -111,10 +111,10 @@ describe("a referral for a patient on losartan and sertraline, with sertraline u
   let draft: ClinicalDocument;
 
   async function listMedicineLines() {
-    return listCurrentMedicineLines(
+    return listLetterMedicines(
       await account.get<MedicineList>(`/patients/${patient.id}/medications`),
       "en",
-    );
+    ).map(({ line }) => line);
   }
 
   beforeEach(async () => {

@@ -6,11 +6,23 @@ import {
   type GeneralContent,
 } from "@rubrica/clinical/generalDocuments";
 import type { PatientFields } from "@rubrica/clinical/patients";
-import type { DocumentContext, Issuer } from "@rubrica/clinical/printouts";
+import type { DocumentContext, Issuer, LetterMedicine } from "@rubrica/clinical/printouts";
 
 export const LOSARTAN_LINE = "Losartan 50 mg: 1 tablet once a day";
 export const SERTRALINE_LINE = "Sertraline 50 mg: 1 tablet in the morning";
-export const OMEPRAZOLE_LINE = "Omeprazole 20 mg: 1 capsule before breakfast";
+
+export function buildLetterMedicine(line: string): LetterMedicine {
+  const [name = ""] = line.split(":");
+  return {
+    id: `${name}#1`,
+    name,
+    line,
+    isDraft: false,
+    unconfirmedCourseId: null,
+    aliases: [line],
+    firstReleaseLines: [],
+  };
+}
 
 type ContextOverrides = Partial<Omit<DocumentContext, "patient" | "professional">> & {
   patient?: Partial<PatientFields>;
@@ -26,8 +38,7 @@ export function createLetterContext({
   return {
     today: "2027-01-07",
     getCurrentDateTime: () => `${overrides.today ?? "2027-01-07"}T15:00`,
-    currentMedicines: [LOSARTAN_LINE, SERTRALINE_LINE],
-    unstatedMedicines: [OMEPRAZOLE_LINE],
+    medicines: [LOSARTAN_LINE, SERTRALINE_LINE].map(buildLetterMedicine),
     ...overrides,
     patient: {
       name: "Ana Teste",

@@ -1,6 +1,6 @@
-import type { DocumentBody } from "@rubrica/clinical/documents";
-import { listKindFields } from "@rubrica/clinical/generalDocuments";
-import { listCurrentMedicineLines, listUnstatedMedicineLines } from "@rubrica/clinical/medicines";
+import type { ClinicalDocument, DocumentBody } from "@rubrica/clinical/documents";
+import { usesMedicines } from "@rubrica/clinical/generalDocuments";
+import { listLetterMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { getIssuer } from "../account/issuer";
@@ -13,24 +13,17 @@ export type StoredDocumentContext = DocumentContext & {
   professional: Awaited<ReturnType<typeof getIssuer>>;
 };
 
-/** True for a kind with a medicines field, and for any text that names the merge field. */
-function usesMedicines(body: DocumentBody): boolean {
-  return (
-    listKindFields(body.kind).some((field) => field.type === "medicines") ||
-    /patient\.medicines/i.test(JSON.stringify(body))
-  );
-}
-
 /** With `bodies`, the context serves only those, and omits the medicines unless one uses them. */
 export async function loadDocumentContext(
   tenant: Tenant,
   patient: Patient,
   bodies?: DocumentBody[],
+  drafts: ClinicalDocument[] = [],
 ): Promise<StoredDocumentContext> {
   const needsMedicines = bodies?.some(usesMedicines) ?? true;
   const [professional, medicines] = await Promise.all([
     getIssuer(tenant),
-    needsMedicines ? getPatientMedicines(tenant, patient) : null,
+    needsMedicines ? getPatientMedicines(tenant, patient, { drafts }) : null,
   ]);
   const language = professional.documentLanguage;
   return {
@@ -38,7 +31,15 @@ export async function loadDocumentContext(
     professional,
     today: tenant.today,
     getCurrentDateTime: () => `${tenant.today}T${getZonedTime(tenant.now, tenant.timeZone)}`,
-    currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
-    unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
+    medicines: medicines ? listLetterMedicines(medicines, language) : [],
   };
+}
+
+/** The context of `drafts`, with the medicines as they will stand once all of them are issued. */
+export function loadBatchContext(
+  tenant: Tenant,
+  patient: Patient,
+  drafts: ClinicalDocument[],
+): Promise<StoredDocumentContext> {
+  return loadDocumentContext(tenant, patient, drafts, drafts);
 }

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { FieldErrors } from "@rubrica/clinical/common";
 import {
@@ -14,11 +15,12 @@ import { createValidationError } from "../http/errors";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
-import { loadDocumentContext, type StoredDocumentContext } from "./documentContext";
+import { loadBatchContext, type StoredDocumentContext } from "./documentContext";
 import { toDraftContent } from "./draftContent";
 import { listLeaveNotices } from "./leaveNotices";
 import { getDocument } from "./queries";
 import { findReplacementConflict } from "./replacement";
+import { listWaitingPrescriptionNotices } from "./waitingPrescriptionNotices";
 
 const MAX_BATCH_PRINTOUT_LENGTH = 2_000_000;
 
@@ -69,7 +71,7 @@ export async function previewBatch(
 ): Promise<PreviewedDraft[]> {
   assertBatchItemCount(drafts);
   const [context, batchAlerts, changesByDraftId] = await Promise.all([
-    loadDocumentContext(tenant, patient, drafts),
+    loadBatchContext(tenant, patient, drafts),
     checkBatch(tenant, patient, drafts),
     previewMedicineChanges(tenant, patient.id, drafts),
   ]);
@@ -77,6 +79,8 @@ export async function previewBatch(
   const previewedDrafts: PreviewedDraft[] = [];
   let printoutLength = 0;
   for (const draft of drafts) {
+    // Lets other requests run between the drafts of a large batch.
+    await setImmediate();
     const original = draft.replacesId ? await getDocument(tenant, draft.replacesId) : null;
     const content = toDraftContent(draft);
     const printout = buildDocumentPrintout(content.body, context, original);
@@ -90,7 +94,10 @@ export async function previewBatch(
       JSON.stringify([content, printout, report, medicineChanges]),
       "hex",
     );
-    const notices = await listLeaveNotices(tenant, draft, drafts);
+    const notices = [
+      ...(await listLeaveNotices(tenant, draft, drafts)),
+      ...(await listWaitingPrescriptionNotices(tenant, draft, drafts)),
+    ];
     const conflict = original && findReplacementConflict(original, drafts);
     const fieldErrors = validateDocumentBody(content.body, context, original);
     const issueErrors = conflict ? [conflict] : [...new Set(Object.values(fieldErrors))];

@@ -47,7 +47,12 @@ export const documentSchema = storedDocumentBodySchema.extend({
 });
 export type ClinicalDocument = z.output<typeof documentSchema>;
 
-const previewNoticeSchema = z.object({ title: z.string(), message: z.string() });
+const previewNoticeSchema = z.object({
+  title: z.string(),
+  message: z.string(),
+  /** A draft prescription that the letter could be signed with. */
+  waitingDraftId: z.uuid().optional(),
+});
 export type PreviewNotice = z.infer<typeof previewNoticeSchema>;
 
 export const documentPreviewSchema = alertReportSchema.extend({

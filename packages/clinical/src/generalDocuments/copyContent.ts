@@ -19,7 +19,9 @@ export function isTemplateField(field: FieldDefinition): boolean {
 
 function getInitialValue(field: FieldDefinition, context: DocumentContext): FieldValue | undefined {
   const isHistoryField = field.type === "medicines" || field.type === "allergies";
-  return isHistoryField ? field.isTickedByDefault : field.getInitialValue?.(context);
+  if (!isHistoryField) return field.getInitialValue?.(context);
+  // False would say that the professional unticked it, which also empties its merge field.
+  return field.isTickedByDefault ? true : undefined;
 }
 
 /** A null `context` gives the empty content that a new template starts from. */

@@ -47,7 +47,13 @@ const SHAPES: Record<FieldType, z.ZodType> = {
 
 function listShapeEntries(field: FieldDefinition): [key: string, shape: z.ZodType][] {
   const entries: [string, z.ZodType][] = [[field.key, SHAPES[field.type]]];
-  if (field.type === "medicines") entries.push(["medicinesChecksum", textShape]);
+  if (field.type === "medicines") {
+    entries.push(
+      ["draftMedicines", textListShape],
+      ["untickedMedicines", textListShape],
+      ["medicinesChecksum", textShape],
+    );
+  }
   if (field.type === "medicines" && field.hasAmounts)
     entries.push(["medicineAmounts", amountsShape]);
   return entries;

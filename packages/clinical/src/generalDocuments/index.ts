@@ -14,14 +14,13 @@ export {
   readText,
   timeSchema,
 } from "./fieldValues";
+export { areAllergiesTicked, findMedicinesField, usesMedicines } from "./historyFields";
 export {
-  areAllergiesTicked,
   createMedicineValues,
   findStaleMedicinesProblem,
-  listOfferedMedicines,
   listTickedMedicines,
   type TickedMedicine,
-} from "./historyFields";
+} from "./medicineTicks";
 export {
   findMergeProblem,
   formatBlank,
@@ -42,5 +41,6 @@ export {
 } from "./rows";
 export * from "./starterTemplates";
 export * from "./suggestions";
+export { createTickId } from "./tickIds";
 export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";

@@ -16,14 +16,24 @@ import { listDamageMessages } from "./damagedPlaceholders";
 
 type BlankValues = Record<string, string>;
 
+/** The flags say that the professional unticked that part of the history. */
+export type MergeContext = DocumentContext & {
+  areAllergiesOmitted?: boolean;
+  areMedicinesOmitted?: boolean;
+};
+
 type MergeField = {
   name: string;
   label: string;
   /** Null when the record does not have the value. */
-  getValue: (context: DocumentContext, language: Language) => string | null;
+  getValue: (context: MergeContext, language: Language) => string | null;
 };
 
 const NO_MEDICINES: Localized = { en: "none listed", "pt-BR": "nenhum listado" };
+const NOT_INCLUDED: Localized = {
+  en: "not included in this letter",
+  "pt-BR": "informação não incluída neste documento",
+};
 
 export const MERGE_FIELDS: readonly MergeField[] = [
   { name: "patient.name", label: "Patient's name", getValue: ({ patient }) => patient.name },
@@ -51,13 +61,16 @@ export const MERGE_FIELDS: readonly MergeField[] = [
   {
     name: "patient.allergies",
     label: "Allergies",
-    getValue: ({ patient }, language) => formatAllergies(patient, language),
+    getValue: ({ patient, areAllergiesOmitted }, language) =>
+      areAllergiesOmitted ? NOT_INCLUDED[language] : formatAllergies(patient, language),
   },
   {
     name: "patient.medicines",
     label: "Current medicines",
-    getValue: ({ currentMedicines }, language) =>
-      currentMedicines.join("; ") || NO_MEDICINES[language],
+    getValue: ({ medicines, areMedicinesOmitted }, language) => {
+      if (areMedicinesOmitted) return NOT_INCLUDED[language];
+      return medicines.map(({ line }) => line).join("; ") || NO_MEDICINES[language];
+    },
   },
   {
     name: "patient.phone",
@@ -133,7 +146,7 @@ type PlaceholderResolver = (placeholder: string) => string | null;
 
 export function createPlaceholderResolver(
   blankValues: BlankValues,
-  context: DocumentContext | null,
+  context: MergeContext | null,
 ): PlaceholderResolver {
   const filledBlanks = new Map(
     Object.entries(blankValues)

@@ -4,17 +4,9 @@ import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
 import type { FieldDefinition, PrintedValues } from "./definition";
 import { isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
-import { formatTickedAllergies, formatTickedMedicines, listTickedMedicines } from "./historyFields";
+import { createMergeContext, formatTickedAllergies } from "./historyFields";
+import { formatTickedMedicines, listTickedMedicines } from "./medicineTicks";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
-
-/** Limits `{{patient.medicines}}` to the ticked lines, so that it cannot print an unticked one. */
-function createMergeContext(content: GeneralContent, context: DocumentContext): DocumentContext {
-  const field = listKindFields(content.kind).find((candidate) => candidate.type === "medicines");
-  const hasTicks = field?.isTickedByDefault || readStrings(content.fields.medicines).length > 0;
-  if (!field || !hasTicks) return context;
-  const tickedMedicines = listTickedMedicines(field, content.fields, context);
-  return { ...context, currentMedicines: tickedMedicines.map(({ medicine }) => medicine) };
-}
 
 /** Without `context`, merge fields stay as typed and history fields are empty. */
 export function createPrintedValues(
@@ -54,7 +46,7 @@ export function createPrintedValues(
           .map((option) => option.wording[language])
           .join("\n");
       case "medicines": {
-        const tickedMedicines = context ? listTickedMedicines(field, fields, context) : [];
+        const tickedMedicines = listTickedMedicines(field, fields, context?.medicines ?? []);
         return formatTickedMedicines(
           tickedMedicines.map((row) => ({ ...row, amount: mergeText(row.amount) })),
           language,

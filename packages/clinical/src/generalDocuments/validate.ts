@@ -5,7 +5,7 @@ import type { FieldValues, GeneralContent } from "./content";
 import type { FieldDefinition, FieldOfType } from "./definition";
 import { validateFieldShapes } from "./fieldShapes";
 import { hasValue, isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
-import { findStaleMedicinesProblem } from "./historyFields";
+import { findStaleMedicinesProblem } from "./medicineTicks";
 import {
   createPlaceholderResolver,
   findMergeFieldProblem,
@@ -64,7 +64,8 @@ function findValueProblem(
 ): string | null {
   const { fields } = content;
   const value = fields[field.key];
-  if (field.type === "medicines") return findStaleMedicinesProblem(field, fields, context);
+  if (field.type === "medicines")
+    return findStaleMedicinesProblem(field, fields, context.medicines);
   if (!hasValue(value))
     return isFieldApplicable(field, fields) ? (field.requiredMessage ?? null) : null;
 

@@ -6,6 +6,7 @@ export * from "./entryWording";
 export * from "./itemAnswers";
 export * from "./itemComparison";
 export * from "./itemQuestions";
+export * from "./letterMedicines";
 export * from "./limitMedicineList";
 export * from "./medicine";
 export * from "./medicineChanges";

@@ -5,13 +5,7 @@ import {
   formatStepsName,
   type PrescriptionItem,
 } from "../documents";
-import {
-  isOutsideCourse,
-  listActiveMedicines,
-  type Course,
-  type CourseStatus,
-  type MedicineList,
-} from "./medicine";
+import { isOutsideCourse, type Course } from "./medicine";
 import { COURSE_WORDING, STOP_REASON_LABELS } from "./wording";
 
 type Regimen = Pick<PrescriptionItem, "dose" | "route" | "frequency" | "asNeeded">;
@@ -171,30 +165,5 @@ export function formatCourseOutcome(course: Course, language: Language): string 
   return joinParts(
     [formatStatus(course, language), laterReason, review, formatSource(course, language)],
     "; ",
-  );
-}
-
-function listActiveCourses(list: MedicineList, status: CourseStatus): Course[] {
-  return listActiveMedicines(list)
-    .flatMap((medicine) => medicine.courses)
-    .filter((course) => course.status === status);
-}
-
-/** One printable line for each current course. */
-export function listCurrentMedicineLines(list: MedicineList, language: Language): string[] {
-  return listActiveCourses(list, "current").map((course) => {
-    const lastDay =
-      course.endDate &&
-      COURSE_WORDING[language].formatUntil(formatLongDate(course.endDate, language));
-    const remarks = joinParts([lastDay, formatCourseOutcome(course, language)], "; ");
-    return `${formatCourseLine(course, language)} (${remarks})`;
-  });
-}
-
-/** One printable line for each course with no stated duration. */
-export function listUnstatedMedicineLines(list: MedicineList, language: Language): string[] {
-  return listActiveCourses(list, "unstated").map(
-    (course) =>
-      `${formatCourseLine(course, language)} (${formatCoursePeriod(course, language)}; ${formatCourseOutcome(course, language)})`,
   );
 }

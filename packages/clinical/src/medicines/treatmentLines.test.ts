@@ -6,11 +6,8 @@ import {
   deriveList,
 } from "../../../../test/support/medicineHistory";
 import type { DocumentHistoryEntry } from "../history";
-import {
-  formatCourseLine,
-  listCurrentMedicineLines,
-  listUnstatedMedicineLines,
-} from "./medicineLines";
+import { listLetterMedicines } from "./letterMedicines";
+import { formatCourseLine } from "./medicineLines";
 import type { MedicineRecord } from "./records";
 import { buildTreatmentLines } from "./treatmentLines";
 
@@ -69,14 +66,9 @@ test("a prescription that the list omits falls back on its summary", () => {
   ]);
 });
 
-test("current lines leave out stopped medicines and those with no duration", () => {
-  expect(listCurrentMedicineLines(list, "en")).toEqual([
+test("a letter's lines leave out stopped medicines", () => {
+  expect(listLetterMedicines(list, "en").map(({ line }) => line)).toEqual([
     "Losartan 50 mg, tablet: 1 tablet, oral, once a day (until 30 March 2027)",
-  ]);
-});
-
-test("a line for a medicine with no duration says when it was prescribed", () => {
-  expect(listUnstatedMedicineLines(list, "en")).toEqual([
     "Omeprazole, tablet: 1 tablet, oral, once a day (1 March 2027; duration not stated)",
   ]);
 });

@@ -8,6 +8,7 @@ import {
 } from "../common";
 import type { PatientFields } from "../patients";
 import { formatTaxId } from "./formatTaxId";
+import type { LetterMedicine } from "./letterMedicine";
 import type { Printout, PrintoutBlock } from "./printout";
 
 export type Issuer = Pick<
@@ -35,10 +36,8 @@ export type PrintoutContext = {
 export type DocumentContext = PrintoutContext & {
   /** `YYYY-MM-DDTHH:mm` in the professional's time zone. A function, since an editor stays open. */
   getCurrentDateTime: () => string;
-  /** One printable line for each current medicine of the patient. */
-  currentMedicines: string[];
-  /** One printable line for each medicine whose duration was not stated. */
-  unstatedMedicines: string[];
+  /** What the patient takes now, or is due to start. */
+  medicines: LetterMedicine[];
 };
 
 const COUNCIL_NAMES: Record<Profession, string> = { doctor: "CRM", dentist: "CRO" };

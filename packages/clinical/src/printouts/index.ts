@@ -2,6 +2,7 @@ export * from "./createPrintout";
 export * from "./formatTaxId";
 export * from "./issuance";
 export * from "./labels";
+export * from "./letterMedicine";
 export * from "./pdfSource";
 export * from "./printout";
 export * from "./replyBlocks";

@@ -1,5 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { listCurrentMedicineLines, listUnstatedMedicineLines } from "@rubrica/clinical/medicines";
+import { listLetterMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useMemo, type ComponentProps } from "react";
@@ -14,7 +14,7 @@ export type LoadQuery = ComponentProps<typeof LoadStateCard>["query"];
 
 export type PatientContext = DocumentContext & {
   patient: Patient;
-  /** While false, the medicine lists are empty whatever the patient takes. */
+  /** While false, the medicine list is empty whatever the patient takes. */
   areMedicinesLoaded: boolean;
 };
 
@@ -47,8 +47,7 @@ export function usePatientContext(patientId: string | null): PatientContextResul
       today,
       getCurrentDateTime: () =>
         getZonedDateTime(new Date().toISOString(), professional.utcOffsetMinutes),
-      currentMedicines: medicines ? listCurrentMedicineLines(medicines, language) : [],
-      unstatedMedicines: medicines ? listUnstatedMedicineLines(medicines, language) : [],
+      medicines: medicines ? listLetterMedicines(medicines, language) : [],
       areMedicinesLoaded,
     };
   }, [patient, professional, today, medicines, areMedicinesLoaded]);

@@ -1,7 +1,9 @@
 import {
+  findMedicinesField,
   getKindDefinition,
   listBlankNames,
   listUnknownFieldKeys,
+  usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
 import { memo, useCallback, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -16,6 +18,7 @@ import { FieldsCard } from "./FieldsCard";
 import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
 import { PatientSignatureCard } from "./PatientSignatureCard";
+import { StillTakingQuestion } from "./StillTakingQuestion";
 import { UnknownFieldsNotice } from "./UnknownFieldsNotice";
 
 const TitleField = memo(TextField);
@@ -36,6 +39,7 @@ export function GeneralDocumentEditor({
   const isLetter = (body.kind ?? "letter") === "letter";
   const blankNames = target ? listBlankNames(body) : [];
   const unknownKeys = listUnknownFieldKeys(body);
+  const hasOnlyMergedMedicines = !findMedicinesField(body) && usesMedicines(body);
 
   const titleProps = {
     value: body.title,
@@ -100,6 +104,10 @@ export function GeneralDocumentEditor({
           />
         </Card>
       )}
+      {hasOnlyMergedMedicines &&
+        target?.context.medicines.map((medicine) => (
+          <StillTakingQuestion key={medicine.id} patientId={target.patientId} medicine={medicine} />
+        ))}
       {target && body.kind === "consent" && (
         <PatientSignatureCard
           body={body}

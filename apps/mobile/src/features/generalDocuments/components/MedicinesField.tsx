@@ -2,24 +2,21 @@ import type { FieldErrors } from "@rubrica/clinical/common";
 import {
   createMedicineValues,
   findStaleMedicinesProblem,
-  listOfferedMedicines,
   listTickedMedicines,
   type FieldOfType,
   type FieldValues,
   type TickedMedicine,
 } from "@rubrica/clinical/generalDocuments";
-import type { DocumentContext } from "@rubrica/clinical/printouts";
-import { Fragment, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { LetterMedicine } from "@rubrica/clinical/printouts";
+import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { Checkbox } from "../../../components/Checkbox";
 import { FieldFrame } from "../../../components/FieldFrame";
 import { LoadStateCard } from "../../../components/LoadStateCard";
-import { TextField } from "../../../components/TextField";
-import { spacing } from "../../../theme";
-import { usePatientContext } from "../../editors/hooks/useDocumentContext";
+import { usePatientContext, type PatientContext } from "../../editors/hooks/useDocumentContext";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
+import { useOfferedMedicines } from "../hooks/useOfferedMedicines";
+import { MedicineTick } from "./MedicineTick";
 
 type Props = {
   field: FieldOfType<"medicines">;
@@ -29,7 +26,7 @@ type Props = {
   onFieldChange: FieldChangeHandler;
 };
 
-type ChecklistProps = Omit<Props, "patientId"> & { context: DocumentContext };
+type ChecklistProps = Omit<Props, "patientId"> & { context: PatientContext };
 
 function MedicineChecklist({
   field,
@@ -38,20 +35,25 @@ function MedicineChecklist({
   errors,
   onFieldChange,
 }: ChecklistProps): ReactElement {
-  const offeredMedicines = listOfferedMedicines(context);
-  const tickedMedicines = listTickedMedicines(field, fields, context);
-  const staleProblem = findStaleMedicinesProblem(field, fields, context);
+  const offeredMedicines = useOfferedMedicines(context);
+  const tickedMedicines = listTickedMedicines(field, fields, offeredMedicines);
+  const staleProblem = findStaleMedicinesProblem(field, fields, offeredMedicines);
   // The prefix also covers the rows of `medicineAmounts`.
   const error = Object.entries(errors).find(([path]) => path.startsWith("fields.medicine"))?.[1];
 
   function saveTicks(medicines: TickedMedicine[]): void {
-    onFieldChange(field, createMedicineValues(field, medicines, context));
+    onFieldChange(field, createMedicineValues(field, medicines, offeredMedicines));
   }
 
   /** A null `amount` unticks `medicine`. */
-  function changeMedicine(medicine: string, amount: string | null): void {
+  function changeMedicine(medicine: LetterMedicine, amount: string | null): void {
     const otherMedicines = tickedMedicines.filter((ticked) => ticked.medicine !== medicine);
     saveTicks(amount === null ? otherMedicines : [...otherMedicines, { medicine, amount }]);
+  }
+
+  /** An untouched list holds no tick to remove, and must go on following the history. */
+  function removeStoredTick(medicine: LetterMedicine): void {
+    if (Array.isArray(fields.medicines)) changeMedicine(medicine, null);
   }
 
   return (
@@ -60,35 +62,17 @@ function MedicineChecklist({
         {offeredMedicines.length === 0 && (
           <AppText variant="secondary">No current medicines are on record.</AppText>
         )}
-        {offeredMedicines.map((medicine) => {
-          const ticked = tickedMedicines.find((candidate) => candidate.medicine === medicine);
-          return (
-            <Fragment key={medicine}>
-              <Checkbox
-                label={medicine}
-                hint={
-                  context.currentMedicines.includes(medicine)
-                    ? undefined
-                    : "Tick it if it is still taken."
-                }
-                isChecked={ticked !== undefined}
-                onChange={(isChecked) => changeMedicine(medicine, isChecked ? "" : null)}
-              />
-              {field.hasAmounts && ticked && (
-                <View style={styles.amount}>
-                  <TextField
-                    label="Amount carried"
-                    aria-label={`Amount carried of ${medicine}`}
-                    value={ticked.amount}
-                    onChangeText={(amount) => changeMedicine(medicine, amount)}
-                    autoCapitalize="none"
-                    returnKeyType="done"
-                  />
-                </View>
-              )}
-            </Fragment>
-          );
-        })}
+        {offeredMedicines.map((medicine) => (
+          <MedicineTick
+            key={medicine.id}
+            patientId={context.patient.id}
+            medicine={medicine}
+            hasAmount={field.hasAmounts === true}
+            amount={tickedMedicines.find((ticked) => ticked.medicine === medicine)?.amount ?? null}
+            onChange={(amount) => changeMedicine(medicine, amount)}
+            onFinished={() => removeStoredTick(medicine)}
+          />
+        ))}
       </FieldFrame>
       {staleProblem !== null && (
         <Button
@@ -110,8 +94,3 @@ export function MedicinesField({ patientId, ...checklistProps }: Props): ReactEl
     <LoadStateCard subject="the medicines" query={medicinesQuery} />
   );
 }
-
-const styles = StyleSheet.create({
-  // Lines up with the label of the checkbox above it.
-  amount: { marginLeft: spacing.xl + spacing.sm, marginBottom: spacing.xs },
-});

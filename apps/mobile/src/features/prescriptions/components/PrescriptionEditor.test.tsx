@@ -25,7 +25,7 @@ const ALLERGIC_TARGET: BodyEditorProps["target"] = {
     },
     professional: buildProfessional(),
     today: "2027-03-01",
-    currentMedicines: [],
+    medicines: [],
   },
 };
 

@@ -5,7 +5,6 @@ import {
 } from "@rubrica/clinical/documents";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AlertCard } from "../../../components/AlertCard";
 import { spacing } from "../../../theme";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
@@ -13,6 +12,7 @@ import { SignAgainNotice } from "../../generalDocuments/components/SignAgainNoti
 import { buildLocalPrintout } from "../../printout/buildLocalPrintout";
 import { PrintoutView } from "../../printout/components/PrintoutView";
 import type { PreviewReview } from "../hooks/usePreviewReview";
+import { PreviewNoticeCard } from "./PreviewNoticeCard";
 import { ReplacementNotice } from "./ReplacementNotice";
 
 type Props = {
@@ -43,7 +43,12 @@ export function DraftPreview({
       {original && <ReplacementNotice original={original} />}
       {needsNewSignature(body, printout) && <SignAgainNotice />}
       {review?.notices.map((notice, index) => (
-        <AlertCard key={index} tone="warning" {...notice} />
+        <PreviewNoticeCard
+          key={index}
+          notice={notice}
+          patientId={context.patient.id}
+          batchIds={preview.reviews?.map(({ id }) => id) ?? []}
+        />
       ))}
       <PrintoutView printout={printout} />
       {review && body.type === "prescription" && <NoAlertsNote report={review} />}

@@ -27,12 +27,13 @@ type PatientDrafts = {
   setSelected: (id: string, isSelected: boolean) => void;
 };
 
-/** A patient's drafts with their unsynced edits: those in `documentIds`, or all. Each starts selected. */
+/** A patient's drafts with their unsynced edits: those in `documentIds`, or all of `type`. Each starts selected. */
 export function usePatientDrafts(
   patientId: string,
   documentIds: string[] | undefined,
+  type?: DocumentBody["type"],
 ): PatientDrafts {
-  const list = useDocumentList({ patientId, status: "draft" });
+  const list = useDocumentList({ patientId, type, status: "draft" });
   const ids = documentIds ?? list.documents.map(({ id }) => id);
   const storedQuery = useGetDocumentsByIdQuery([...ids].sort());
   const unsyncedEntries = useUnsyncedEntries("draft");

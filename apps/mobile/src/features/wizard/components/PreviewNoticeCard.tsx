@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PreviewNotice } from "@rubrica/clinical/documents";
+import type { ReactElement } from "react";
+import { AlertCard } from "../../../components/AlertCard";
+import { Button } from "../../../components/Button";
+import type { MainNavigation } from "../../../types/navigation";
+
+type Props = {
+  notice: PreviewNotice;
+  patientId: string;
+  /** The drafts that are being previewed. */
+  batchIds: string[];
+};
+
+export function PreviewNoticeCard({ notice, patientId, batchIds }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const { title, message, waitingDraftId } = notice;
+  return (
+    <AlertCard tone="warning" title={title} message={message}>
+      {waitingDraftId !== undefined && (
+        <Button
+          compact
+          variant="outlined"
+          label="Sign together"
+          onPress={() =>
+            navigation.replace("SignTogether", {
+              patientId,
+              documentIds: [waitingDraftId, ...batchIds],
+            })
+          }
+        />
+      )}
+    </AlertCard>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ClinicalDocument, PreviewNotice } from "@rubrica/clinical/documents";
+import { usesMedicines } from "@rubrica/clinical/generalDocuments";
+import { sql } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+
+const MAX_NOTICE_COUNT = 3;
+
+/** For a letter that lists medicines: the latest draft prescriptions that are not in its `batch`. */
+export async function listWaitingPrescriptionNotices(
+  tenant: Tenant,
+  draft: ClinicalDocument,
+  batch: ClinicalDocument[],
+): Promise<PreviewNotice[]> {
+  if (!usesMedicines(draft)) return [];
+
+  const prescriptions = await tenant.db
+    .selectFrom("documents")
+    .select(["id", "summary"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", draft.patientId)
+    .where("status", "=", "draft")
+    .where("type", "=", "prescription")
+    .where("summary", "!=", "")
+    .where(sql<boolean>`id <> ALL(${batch.map(({ id }) => id)}::uuid[])`)
+    .orderBy("sort_at", "desc")
+    .limit(MAX_NOTICE_COUNT)
+    .execute();
+  return prescriptions.map(({ id, summary }) => ({
+    title: "A prescription is still a draft",
+    message: `It holds ${summary}. Signed without it, this letter lists the medicines as they stand now.`,
+    waitingDraftId: id,
+  }));
+}
