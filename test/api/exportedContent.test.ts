@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Bundle, DocumentReference } from "@medplum/fhirtypes";
+import type { Bundle, DocumentReference, MedicationRequest } from "@medplum/fhirtypes";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
@@ -193,6 +193,36 @@ describe("a cancelled document in the FHIR bundle", () => {
     await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
     return id;
   }
+
+  async function listMedicationRequests(): Promise<MedicationRequest[]> {
+    const { entry = [] } = await account.get<Bundle>(`/patients/${patientId}/fhir`);
+    return entry
+      .map(({ resource }) => resource)
+      .filter((resource) => resource?.resourceType === "MedicationRequest");
+  }
+
+  test("has its medicines as stopped", async () => {
+    await issueAndCancel(PRESCRIPTION);
+    expect(await listMedicationRequests()).toMatchObject([{ status: "stopped" }]);
+  });
+
+  test("has its medicines as entered in error once it is corrected", async () => {
+    const { id } = await issueDocument(account, patientId, PRESCRIPTION);
+    server.setTime("2027-03-01T11:00:00-03:00");
+    await issueDocument(account, patientId, { ...PRESCRIPTION, replacesId: id });
+    const [, originalRequest] = await listMedicationRequests();
+    expect(originalRequest?.status).toBe("entered-in-error");
+  });
+
+  test("withholds a medicine's quantity and instructions", async () => {
+    const item = {
+      drugName: "Losartan",
+      quantity: "30 for Fabio",
+      instructions: "Fabio: at night",
+    };
+    await issueAndCancel(buildPrescriptionBody(item));
+    expect(JSON.stringify(await account.get(`/patients/${patientId}/fhir`))).not.toContain("Fabio");
+  });
 
   test("gives only its type, dates and reason", async () => {
     const notice = "Cancelled on 1 March 2027: Wrong patient";

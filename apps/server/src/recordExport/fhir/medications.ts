@@ -82,13 +82,22 @@ function getRequestStatus(
   return courseStatus ?? { status: "unknown" };
 }
 
+/** A cancelled prescription may be another patient's, whom its free text may name. */
+function listExportedItems({
+  status,
+  body,
+}: IssuedDocumentRow): IssuedDocumentRow["body"]["prescriptionItems"] {
+  if (status !== "cancelled") return body.prescriptionItems;
+  return body.prescriptionItems.map((item) => ({ ...item, quantity: "", instructions: "" }));
+}
+
 /** What was prescribed: one resource for each item, as it was signed. */
 export function toMedicationRequests(
   document: IssuedDocumentRow,
   outcomesByItemId: Map<string, ItemOutcome>,
   parties: RecordParties,
 ): IdentifiedResource[] {
-  return document.body.prescriptionItems.map((item) => ({
+  return listExportedItems(document).map((item) => ({
     resourceType: "MedicationRequest",
     id: item.id,
     ...getRequestStatus(document, outcomesByItemId.get(item.id)?.requestStatus),
