@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import type { TestAccount } from "../support/apiClient";
 import { createNote } from "../support/historyRecords";
@@ -100,6 +101,21 @@ test.describe("ticks on the timeline", () => {
     await goBack(page);
 
     await expect(page.getByRole("checkbox", { name: /^Prescription/ })).toBeChecked();
+  });
+
+  test("drop a note that another phone withdrew", async ({ page, account }) => {
+    const patient = await createPatient(account);
+    const note = await createNote(account, patient.id, { text: "HIV positive." });
+    await signIn(page, account);
+    await openPatient(page);
+    await pressButton(page, "Select entries");
+    await page.getByRole("checkbox", { name: "HIV positive." }).click();
+    const amendment = { id: randomUUID(), kind: "error", text: "Wrong patient" };
+    await account.post(`/patients/${patient.id}/notes/${note.id}/amendments`, amendment);
+
+    await page.getByRole("textbox", { name: /^Search/ }).fill("HIV");
+
+    await expect(page.getByText("Tick the entries for a letter")).toBeVisible();
   });
 
   test("are cleared once the letter is issued", async ({ page, account }) => {

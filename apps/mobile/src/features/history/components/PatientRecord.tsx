@@ -55,13 +55,15 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const summaryHeightRef = useRef(0);
   const isLocalOnly = useIsLocalOnlyPatient(patient.id);
   const { entries, query } = useTimeline(patient.id, search.filters);
-  const { selectedEntries, toggleEntry, startSelection } = selection;
+  const { selectedEntries, toggleEntry, startSelection, deselectVoidEntries } = selection;
   const searchText = search.filters?.q;
   const showsTimeline = segment === "timeline" || search.isOpen;
   const { rows, headingIndices } = useMemo(
     () => buildTimelineRows(showsTimeline ? entries : []),
     [showsTimeline, entries],
   );
+
+  useEffect(() => deselectVoidEntries(entries), [entries, deselectVoidEntries]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@rubrica/clinical/history";
+import { isVoidEntry, type HistoryEntry } from "@rubrica/clinical/history";
 import { useCallback, useState } from "react";
 
 export type EntrySelection = {
@@ -7,6 +7,8 @@ export type EntrySelection = {
   startSelection: () => void;
   endSelection: () => void;
   toggleEntry: (entry: HistoryEntry) => void;
+  /** Deselects those of `listedEntries` that were cancelled or withdrawn after they were selected. */
+  deselectVoidEntries: (listedEntries: HistoryEntry[]) => void;
 };
 
 export function useEntrySelection(): EntrySelection {
@@ -20,10 +22,20 @@ export function useEntrySelection(): EntrySelection {
     });
   }, []);
 
+  const deselectVoidEntries = useCallback((listedEntries: HistoryEntry[]) => {
+    const voidIds = new Set(listedEntries.filter(isVoidEntry).map(({ id }) => id));
+    setSelectedEntries((entries) =>
+      entries?.some(({ id }) => voidIds.has(id))
+        ? entries.filter(({ id }) => !voidIds.has(id))
+        : entries,
+    );
+  }, []);
+
   return {
     selectedEntries,
     startSelection: () => setSelectedEntries([]),
     endSelection: () => setSelectedEntries(null),
     toggleEntry,
+    deselectVoidEntries,
   };
 }
