@@ -1,6 +1,7 @@
 import {
   formatLongDate,
   mapNestedTexts,
+  removeDirectionIsolates,
   replacePastedCharacters,
   type FieldErrors,
   type Language,
@@ -99,5 +100,7 @@ export function describeDocument(
   body: DocumentBody,
   context?: DocumentContext,
 ): DocumentDescription {
-  return TYPE_DEFINITIONS[body.type].describe(body, context);
+  const description = TYPE_DEFINITIONS[body.type].describe(body, context);
+  // A line that was inserted from the history has isolates, which would split a searched phrase.
+  return mapNestedTexts(description, removeDirectionIsolates);
 }

@@ -106,10 +106,8 @@ export function formatDosage(
 /** "Losartan 50 mg, tablet". A taper of several products has only the drug's name. */
 export function formatCourseProduct(course: Course): string {
   if (!hasOneProduct(course)) return isolateDirection(course.drugName);
-  return joinParts(
-    [isolateDirection(formatMedicineName(course)), joinPhrases([course.form])],
-    ", ",
-  );
+  const name = joinParts([course.drugName, course.strength].map(isolateDirection), " ");
+  return joinParts([name, joinPhrases([course.form])], ", ");
 }
 
 /** The whole regimen: "Methotrexate 2.5 mg, tablet: 6 tablets, oral, at bedtime – Saturdays only" */

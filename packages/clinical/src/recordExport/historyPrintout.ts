@@ -1,4 +1,11 @@
-import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
+import {
+  formatLongDate,
+  isolateDirection,
+  joinParts,
+  mapNestedTexts,
+  type CalendarDate,
+  type Language,
+} from "../common";
 import {
   compareByStart,
   formatCourseOutcome,
@@ -72,7 +79,7 @@ function buildPeriodBlocks(
 }
 
 function buildReactionBlocks({ reactions }: MedicineList, language: Language): PrintoutBlock[] {
-  const items = reactions.map((reaction) => ({
+  const items = mapNestedTexts(reactions, isolateDirection).map((reaction) => ({
     text: formatMedicineName(reaction),
     details: [
       joinParts([
@@ -127,7 +134,7 @@ export function buildHistoryPrintout(
 
   const blocks = [buildScopeBlock(options, context.today, language)];
   if (options.sections.includes("allergies")) {
-    const text = formatAllergies(context.patient, language);
+    const text = formatAllergies(mapNestedTexts(context.patient, isolateDirection), language);
     blocks.push({ type: "text", title: wording.sections.allergies, text, boxed: true });
   }
   if (options.sections.includes("notes") && context.patient.notes) {

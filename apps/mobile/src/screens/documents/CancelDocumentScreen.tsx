@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { joinParts } from "@rubrica/clinical/common";
+import { isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { cancelDocumentSchema } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -43,7 +43,10 @@ export function CancelDocumentScreen({
   return (
     <Screen
       header={
-        <ScreenHeader title="Cancel this document?" subtitle={joinParts([patientName, label])} />
+        <ScreenHeader
+          title="Cancel this document?"
+          subtitle={joinParts([isolateDirection(patientName), label])}
+        />
       }
       footer={
         <Button
