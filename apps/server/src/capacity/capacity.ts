@@ -36,8 +36,7 @@ export function createCapacity(): Capacity {
     expensiveRequests: createConcurrencyLimit({
       maxPerKey: 1,
       maxWaitMs: QUEUE_TIMEOUT_MS,
-      message:
-        "Too many previews, checks and medicine lists are waiting. The limit is 1 at a time.",
+      message: "Too many large requests are waiting. The limit is 1 at a time.",
     }),
     largeBodies: createConcurrencyLimit({
       maxPerKey: MAX_LARGE_BODY_COUNT,

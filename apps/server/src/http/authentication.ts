@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { holdSlot } from "../capacity/holdSlot";
-import { createUnreadReplies } from "../capacity/unreadReplies";
+import { createLargeReplies } from "../capacity/largeReplies";
 import type { ServerContext } from "../context";
 import {
   getSessionProfessionalId,
@@ -59,7 +59,7 @@ export function limitAnonymousBodies(app: FastifyInstance): void {
 /** Makes every route of `app` a signed-in route. */
 export function requireAuthentication(app: FastifyInstance, context: ServerContext): void {
   const { transactions, expensiveRequests, largeBodies } = context.capacity;
-  const unreadReplies = createUnreadReplies();
+  const largeReplies = createLargeReplies();
 
   // Keyed by token, because finding its account first would add a round trip to every read.
   function runInTurn<Result>(
@@ -67,11 +67,18 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     transact: (tokenHash: Buffer) => Promise<Result>,
   ): Promise<Result> {
     const token = getBearerToken(request);
-    const limit = request.routeOptions.config.isExpensive ? expensiveRequests : transactions;
-    return limit.runInSlot(token, () => {
-      unreadReplies.assertBelowLimit(token);
+    function runTransaction(): Promise<Result> {
+      largeReplies.assertBelowLimit(token);
       return transact(hashToken(token));
-    });
+    }
+    function runAlone(): Promise<Result> {
+      return expensiveRequests.runInSlot(token, runTransaction);
+    }
+
+    if (request.routeOptions.config.isExpensive) return runAlone();
+    return transactions.runInSlot(token, () =>
+      largeReplies.hasRecentExpensiveReply(token) ? runAlone() : runTransaction(),
+    );
   }
 
   app.decorateRequest("getProfessionalId", function getProfessionalId() {
@@ -104,7 +111,7 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   });
 
   app.addHook("onSend", (request, reply, payload, done) => {
-    if (reply.statusCode === 200) unreadReplies.trackReply(getBearerToken(request), reply, payload);
+    if (reply.statusCode === 200) largeReplies.trackReply(getBearerToken(request), reply, payload);
     done();
   });
 }
