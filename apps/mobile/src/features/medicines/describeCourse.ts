@@ -81,7 +81,7 @@ export function describeCourseStatus(course: Course, today: CalendarDate): Statu
         text: joinParts([
           `Starts ${formatShortDate(course.startDate)}`,
           course.steps.length > 0 && `${course.steps.length} steps`,
-          describeOutlook(course),
+          course.endDate !== course.startDate && describeOutlook(course),
         ]),
         color: "primary",
       };
@@ -120,6 +120,9 @@ export function describeRegimenStart(course: Course, medicine: Medicine): string
 export function formatCourseName(course: Course, medicine: Medicine): string {
   const name = formatMedicineName(course);
   return medicine.courses.length > 1
-    ? joinParts([name, course.dose, course.frequency], ", ")
+    ? joinParts(
+        [name, course.dose, course.frequency, course.needsReview && "awaiting review"],
+        ", ",
+      )
     : name;
 }

@@ -72,7 +72,7 @@ export function useStopMedicineForm(
       id,
       type: "stop",
       courseId: course.id,
-      scope: course.status === "upcoming" ? "course" : "medicine",
+      scope: course.status === "upcoming" || course.needsReview ? "course" : "medicine",
       date: hasEnded && !isLaterReaction ? (course.endDate ?? today) : today,
       reason: isLaterReaction ? "adverse-reaction" : undefined,
       note: "",
