@@ -167,8 +167,9 @@ function startCourses(replay: Replay, courses: CourseState[]): void {
   for (const effect of listEffects(starts)) {
     const { earlier, later } = effect;
     const type = isProtected(replay, earlier, getRecordedAt(later)) ? "review" : effect.type;
+    const raisesReview = type === "review" || type === "timed-renewal";
     // A review can be settled only once the course that raises it has begun.
-    if (type !== "review" || later.startDate <= replay.today) applyEffect({ earlier, later, type });
+    if (!raisesReview || later.startDate <= replay.today) applyEffect({ earlier, later, type });
   }
   for (const { later } of starts) {
     if (later.steps[0].relationToCurrent === "replaces-all") replay.pendingReplacements.push(later);
