@@ -29,11 +29,6 @@ export function MedicineTick({
     <>
       <Checkbox
         label={medicine.line}
-        hint={
-          medicine.isDraft
-            ? "In a draft. It prints if that is signed first, or together."
-            : undefined
-        }
         isChecked={isTicked}
         onChange={(isChecked) => onChange(isChecked ? "" : null)}
       />

@@ -36,6 +36,7 @@ function MedicineChecklist({
   onFieldChange,
 }: ChecklistProps): ReactElement {
   const offeredMedicines = useOfferedMedicines(context);
+  const draftMedicines = offeredMedicines.filter(({ isDraft }) => isDraft);
   const tickedMedicines = listTickedMedicines(field, fields, offeredMedicines);
   const staleProblem = findStaleMedicinesProblem(field, fields, offeredMedicines);
   // The prefix also covers the rows of `medicineAmounts`.
@@ -56,24 +57,36 @@ function MedicineChecklist({
     if (Array.isArray(fields.medicines)) changeMedicine(medicine, null);
   }
 
+  function renderTick(medicine: LetterMedicine): ReactElement {
+    return (
+      <MedicineTick
+        key={medicine.id}
+        patientId={context.patient.id}
+        medicine={medicine}
+        hasAmount={field.hasAmounts === true}
+        amount={tickedMedicines.find((ticked) => ticked.medicine === medicine)?.amount ?? null}
+        onChange={(amount) => changeMedicine(medicine, amount)}
+        onFinished={() => removeStoredTick(medicine)}
+      />
+    );
+  }
+
   return (
     <>
       <FieldFrame label={field.label} error={staleProblem ?? error}>
-        {offeredMedicines.length === 0 && (
+        {context.medicines.length === 0 && (
           <AppText variant="secondary">No current medicines are on record.</AppText>
         )}
-        {offeredMedicines.map((medicine) => (
-          <MedicineTick
-            key={medicine.id}
-            patientId={context.patient.id}
-            medicine={medicine}
-            hasAmount={field.hasAmounts === true}
-            amount={tickedMedicines.find((ticked) => ticked.medicine === medicine)?.amount ?? null}
-            onChange={(amount) => changeMedicine(medicine, amount)}
-            onFinished={() => removeStoredTick(medicine)}
-          />
-        ))}
+        {context.medicines.map(renderTick)}
       </FieldFrame>
+      {draftMedicines.length > 0 && (
+        <FieldFrame
+          label="In a draft prescription"
+          hint="These print if the prescription is signed first, or together with this letter."
+        >
+          {draftMedicines.map(renderTick)}
+        </FieldFrame>
+      )}
       {staleProblem !== null && (
         <Button
           variant="tinted"
