@@ -21,11 +21,12 @@ function buildSearchCondition(searchText: string): RawBuilder<boolean> {
   const { words, numberPatterns } = parseTextSearch(searchText);
   const textPatterns = words.map(toContainsPattern);
   const namePatterns = words.map((word) => toContainsPattern(foldName(word)));
-  return sql<boolean>`search_text ~ ALL (${numberPatterns}) AND NOT EXISTS (
-    SELECT FROM patients, unnest(${textPatterns}::text[], ${namePatterns}::text[])
-      AS words (text_pattern, name_pattern)
-    WHERE patients.professional_id = documents.professional_id AND patients.id = documents.patient_id
-      AND search_text NOT LIKE text_pattern AND folded_name NOT LIKE name_pattern
+  // A join here would make PostgreSQL test and sort every document before it returns the first page.
+  const foldedName = sql`(SELECT folded_name FROM patients
+    WHERE professional_id = documents.professional_id AND id = documents.patient_id)`;
+  return sql<boolean>`search_text ~ ALL (${numberPatterns}) AND true = ALL (
+    SELECT search_text LIKE text_pattern OR ${foldedName} LIKE name_pattern
+    FROM unnest(${textPatterns}::text[], ${namePatterns}::text[]) AS words (text_pattern, name_pattern)
   )`;
 }
 
