@@ -197,21 +197,27 @@ describe("the preview of a batch", () => {
     expect(body.previews).toMatchObject([{ alerts: [] }, { alerts: [] }]);
   });
 
-  test("accepts 100 medicines", async () => {
-    const ids = await createDraftIds(...Array<object>(5).fill(buildLongPrescription(20)));
+  test("accepts 60 medicines", async () => {
+    const ids = await createDraftIds(...Array<object>(3).fill(buildLongPrescription(20)));
 
     expect((await requestBatchPreview(ids)).status).toBe(200);
   });
 
-  test("refuses 101 medicines and names the limit", async () => {
-    const ids = await createDraftIds(buildLongPrescription(100), WARFARIN_BODY);
+  test("refuses 61 medicines and names the limit", async () => {
+    const ids = await createDraftIds(buildLongPrescription(60), WARFARIN_BODY);
 
     expect(await requestBatchPreview(ids)).toMatchObject({
       status: 422,
       body: {
-        message: "These prescriptions hold 101 medicines. At most 100 can be signed together.",
+        message: "These prescriptions hold 61 medicines. At most 60 can be signed together.",
       },
     });
+  });
+
+  test("accepts one draft of any stored length", async () => {
+    const ids = await createDraftIds(buildLongPrescription(100));
+
+    expect((await requestBatchPreview(ids)).status).toBe(200);
   });
 
   test("refuses an empty list of ids", async () => {

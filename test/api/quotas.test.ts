@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
 import { setUpAccountWithPatient } from "../support/documentRequests";
 import { copyRow, generateLongText } from "../support/largeRecords";
-import { buildPrescriptionBody, createDraft, issueDraft, LETTER_BODY } from "../support/records";
+import { createDraft, issueDraft, LETTER_BODY } from "../support/records";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
@@ -128,9 +128,8 @@ test("a check of too many pairs of ingredients is refused, and names the limit",
 });
 
 test("a batch that prints over 2 million characters is refused, and names the limit", async () => {
-  const body = buildPrescriptionBody(
-    ...Array<object>(20).fill({ drugName: "Loratadine", instructions: generateLongText() }),
-  );
+  const rows = Array<object>(25).fill({ procedure: generateLongText() });
+  const body = { type: "other", kind: "dental-plan", fields: { rows } };
   const drafts = await Promise.all(
     [1, 2, 3, 4, 5].map(() => createDraft(account, patient.id, body)),
   );

@@ -28,13 +28,13 @@ test("a preview signed with 20 drafts of 100 interacting items is refused", asyn
 
   expect(response).toMatchObject({
     status: 422,
-    body: { message: expect.stringContaining("At most 100") },
+    body: { message: expect.stringContaining("At most 60") },
   });
 });
 
 test.each([
   { itemCount: 1, expectedStatus: 200 },
-  { itemCount: 5, expectedStatus: 200 },
+  { itemCount: 3, expectedStatus: 200 },
   { itemCount: 20, expectedStatus: 422 },
 ])(
   "20 parallel previews of 20 drafts of $itemCount items get $expectedStatus",
@@ -54,7 +54,7 @@ test.each([
 );
 
 test("the largest accepted batch of interacting items is previewed in one request", async () => {
-  const { account, ids } = await setUpBatch(20, 5);
+  const { account, ids } = await setUpBatch(20, 3);
 
   const { previews } = await expectNoImpact(cluster, () =>
     account.get(`/documents/preview?ids=${ids}`),

@@ -48,7 +48,8 @@ export function getSharedPatientId(documents: ClinicalDocument[]): string {
 /** Runs before the alerts, whose cost is quadratic in the number of items. */
 function assertBatchItemCount(drafts: ClinicalDocument[]): void {
   const itemCount = drafts.flatMap((draft) => draft.prescriptionItems).length;
-  if (itemCount > MAX_BATCH_ITEM_COUNT) {
+  // One draft always has a preview, whose `issueErrors` name its own limit.
+  if (drafts.length > 1 && itemCount > MAX_BATCH_ITEM_COUNT) {
     throw createValidationError({
       documents: `These prescriptions hold ${itemCount} medicines. At most ${MAX_BATCH_ITEM_COUNT} can be signed together.`,
     });

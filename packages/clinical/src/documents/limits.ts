@@ -6,4 +6,4 @@ export const MAX_CERTIFICATE_ADVANCE_DAYS = 365;
 export const MAX_DURATION_DAYS = 3650;
 export const MAX_BATCH_DOCUMENT_COUNT = 20;
 /** Prescription items across all the drafts that are signed together. */
-export const MAX_BATCH_ITEM_COUNT = 100;
+export const MAX_BATCH_ITEM_COUNT = 60;
