@@ -32,7 +32,7 @@ export type CourseState = MatchCandidate & {
 
 /** The course as it was signed or recorded. */
 export function createCourseState(traced: TracedCourse): CourseState {
-  const schedule = scheduleItems(traced.items, traced.origin.date);
+  const schedule = scheduleItems(traced.items, traced.record.date);
   const [firstStep, ...laterSteps] = schedule.map((dates, index) =>
     toStep(traced.items[index] ?? traced.items[0], dates),
   );

@@ -29,6 +29,29 @@ test("a replacement keeps the original's start date", () => {
   ]);
 });
 
+test.each([
+  ["is still to come", "2027-04-01", "2027-03-10"],
+  ["has passed", "2027-03-08", "2027-03-08"],
+])(
+  "without a later start that %s (%s), a replacement of 10 March starts on %s",
+  (_description, startDate, expected) => {
+    const original = buildPrescription("2027-03-01", { ...AMOXICILLIN, startDate });
+    const replacement = buildReplacement(original, "2027-03-10", AMOXICILLIN);
+    expect(deriveList("2027-03-10", [original, replacement]).current).toMatchObject([
+      { startDate: expected },
+    ]);
+  },
+);
+
+test("a replacement's delay counts from its own day, as it is printed", () => {
+  const delayedItem = { ...AMOXICILLIN, startDelayDays: 10 };
+  const original = buildPrescription("2027-03-01", delayedItem);
+  const replacement = buildReplacement(original, "2027-03-05", delayedItem);
+  expect(deriveList("2027-03-05", [original, replacement]).upcoming).toMatchObject([
+    { startDate: "2027-03-15" },
+  ]);
+});
+
 test("a medicine that a replacement adds starts on the replacement's day", () => {
   const original = buildPrescription("2027-03-01", AMOXICILLIN);
   const replacement = buildReplacement(original, "2027-03-04", IBUPROFEN, AMOXICILLIN);

@@ -1,11 +1,12 @@
 import { foldText } from "../common";
-import { groupSteps, type Steps } from "../documents";
+import { getStartDate, groupSteps, type Steps } from "../documents";
 import { resolveIngredients } from "../drugs";
 import { createKeyResolver, type MedicineKeys } from "./medicineKeys";
 import type { MedicineRecord, RecordedItem } from "./records";
 
 /** An item or a taper, linked to its versions in the documents that correct one another. */
 export type TracedCourse = {
+  /** A corrected course's first item has the `startDate` that it inherits. */
   items: Steps<RecordedItem>;
   /** Those of the first step. */
   keys: MedicineKeys;
@@ -13,7 +14,7 @@ export type TracedCourse = {
   record: MedicineRecord;
   /** Id of the first item of the chain; shared by all its versions. */
   originId: string;
-  /** The record that first prescribed the item. It sets the start date and the replay order. */
+  /** The record that first prescribed the item. It sets the order within a day. */
   origin: MedicineRecord;
 };
 
@@ -43,6 +44,14 @@ const MATCHERS: Matcher[] = [
   (original, corrected, hasSameIndex) => hasSameIndex && isMisspelling(original, corrected),
 ];
 
+/** A start that the correction prints stands, and removing a start that is still to come means now. */
+function inheritStartDate(original: TracedCourse, corrected: TracedCourse): void {
+  const [firstStep, ...laterSteps] = corrected.items;
+  const startDate = getStartDate(original.items[0], original.record.date);
+  if (firstStep.startDate || firstStep.startDelayDays || startDate > corrected.record.date) return;
+  corrected.items = [{ ...firstStep, startDate }, ...laterSteps];
+}
+
 function inheritLineage(originalCourses: TracedCourse[], correctedCourses: TracedCourse[]): void {
   const matchedCourses = new Set<TracedCourse>();
   for (const isMatch of MATCHERS) {
@@ -56,6 +65,7 @@ function inheritLineage(originalCourses: TracedCourse[], correctedCourses: Trace
       matchedCourses.add(original).add(corrected);
       corrected.originId = original.originId;
       corrected.origin = original.origin;
+      inheritStartDate(original, corrected);
     }
   }
 }
