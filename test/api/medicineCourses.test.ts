@@ -239,13 +239,31 @@ describe("a reaction to enalapril", () => {
   );
 });
 
-test("a finished medicine takes a later reaction and keeps its dates", async () => {
-  const prescription = await patient.prescribeItems([{ drugName: "Amoxicillin", durationDays: 7 }]);
-  patient.setDate("2027-03-12");
-  const { body } = await patient.postAction(prescription, { reason: "adverse-reaction" });
-  expect(body).toMatchObject({
-    past: [{ status: "ended", endDate: "2027-03-07" }],
-    reactions: [{ drugName: "Amoxicillin", date: "2027-03-12" }],
+describe("a later reaction to a finished medicine", () => {
+  beforeEach(async () => {
+    const prescription = await patient.prescribeItems([
+      { drugName: "Amoxicillin", durationDays: 7 },
+    ]);
+    patient.setDate("2027-03-12");
+    await patient.postAction(prescription, { reason: "adverse-reaction" });
+  });
+
+  test("keeps the medicine's dates", async () => {
+    expect(await patient.getMedicines()).toMatchObject({
+      past: [{ status: "ended", endDate: "2027-03-07" }],
+      reactions: [{ drugName: "Amoxicillin", date: "2027-03-12" }],
+    });
+  });
+
+  test("and its undoing are not called a stop on the timeline", async () => {
+    const [reaction] = (await patient.getMedicines()).reactions;
+    patient.setDate("2027-03-13");
+    await patient.account.delete(`/patients/${patient.id}/medications/actions/${reaction?.id}`);
+    expect((await patient.listEntries()).map(({ label }) => label)).toEqual([
+      "Reaction removed: Amoxicillin",
+      "Reaction recorded: Amoxicillin",
+      "Prescription",
+    ]);
   });
 });
 

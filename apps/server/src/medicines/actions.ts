@@ -159,7 +159,7 @@ export async function recordMedicineAction(
       patientId,
       date: columns.calendar_date,
       type: "medicine",
-      action: "stopped",
+      action: hasEndedCourse(updatedList, action.id) ? "stopped" : "reaction",
       summary: formatStopReason({ stopReason: action.reason, stopNote: action.note }),
     });
   }
@@ -175,6 +175,14 @@ function findActionEffect(
   if (courses[0]) return { courseId: courses[0].id, medicineName: formatDoseNames(courses) };
   const reaction = list.reactions.find(({ id }) => id === actionId);
   return reaction && { courseId: reaction.courseId, medicineName: formatMedicineName(reaction) };
+}
+
+/** False for a stop that only records a reaction, because its course is over or cancelled. */
+function hasEndedCourse(list: MedicineList, stopId: string): boolean {
+  return listCourses(list).some(
+    ({ actionId, status }) =>
+      actionId === stopId && (status === "stopped" || status === "not-started"),
+  );
 }
 
 export async function undoMedicineAction(
@@ -204,7 +212,7 @@ export async function undoMedicineAction(
       ...effect,
       patientId,
       type: "medicine",
-      action: "resumed",
+      action: hasEndedCourse(list, actionId) ? "resumed" : "reaction-removed",
       summary: "",
     });
   }

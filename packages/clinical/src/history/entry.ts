@@ -47,8 +47,11 @@ export type AllergyHistoryEntry = z.infer<typeof allergyEntrySchema>;
 
 const medicineEntrySchema = baseEntrySchema.extend({
   type: z.literal("medicine"),
-  /** "resumed" undoes a stop. "outside" and "removed" concern a medicine prescribed elsewhere. */
-  action: z.enum(["stopped", "resumed", "outside", "removed"]),
+  /**
+   * "resumed" undoes a stop. "reaction" is an adverse reaction to a course that was already over.
+   * "outside" and "removed" concern a medicine prescribed elsewhere.
+   */
+  action: z.enum(["stopped", "resumed", "reaction", "reaction-removed", "outside", "removed"]),
   medicineName: z.string(),
   /** Id of the prescription item or outside medicine. */
   courseId: z.string(),

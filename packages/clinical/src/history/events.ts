@@ -19,6 +19,8 @@ export type HistoryEvent = AllergyEvent | MedicineEvent;
 const MEDICINE_ACTION_LABELS: Record<MedicineEvent["action"], string> = {
   stopped: "Stopped",
   resumed: "Stop undone",
+  reaction: "Reaction recorded",
+  "reaction-removed": "Reaction removed",
   outside: "Prescribed elsewhere",
   removed: "Removed from medicines",
 };

@@ -37,6 +37,8 @@ const ENGLISH_WORDING = {
   noKnownAllergies: "No known allergies",
   stopped: "Stopped",
   resumed: "Stop undone",
+  reaction: "Reaction recorded",
+  "reaction-removed": "Reaction removed",
   outside: "Prescribed elsewhere",
   removed: "Removed from medicines",
 };
@@ -61,6 +63,8 @@ const ENTRY_WORDING: Localized<EntryWording> = {
     noKnownAllergies: "Sem alergias conhecidas",
     stopped: "Suspenso",
     resumed: "Suspensão desfeita",
+    reaction: "Reação registrada",
+    "reaction-removed": "Reação removida",
     outside: "Prescrito por outro profissional",
     removed: "Removido dos medicamentos",
   },

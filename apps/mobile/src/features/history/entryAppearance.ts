@@ -24,6 +24,8 @@ const ENTRY_ICONS = {
   allergy: { icon: "alert-circle-outline", tone: "danger" },
   stopped: { icon: "stop-circle-outline", tone: "warning" },
   resumed: { icon: "arrow-undo-outline", tone: "neutral" },
+  reaction: { icon: "alert-circle-outline", tone: "warning" },
+  "reaction-removed": { icon: "arrow-undo-outline", tone: "neutral" },
   outside: { icon: "medkit-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
