@@ -1,8 +1,11 @@
 /** Classes and groups whose members differ chemically but share one action, and so its harms. */
 export const PHARMACOLOGIC_CLASS_IDS = [
   "alphaBlockers",
+  "antihistamines",
   "antimuscarinics",
   "antipsychotics",
+  "aromataseInhibitors",
+  "benzamideAntiemetics",
   "betaAgonists",
   "cholinesteraseInhibitors",
   "coumarins",
@@ -14,11 +17,14 @@ export const PHARMACOLOGIC_CLASS_IDS = [
   "maois",
   "potassiumSparingDiuretics",
   "progestogens",
+  "prostaglandinEyeDrops",
   "proteaseInhibitors",
+  "reductaseInhibitors",
   "snris",
   "stimulants",
   "vasoconstrictors",
   "xanthines",
+  "zDrugs",
 ];
 
 /** Classes and groups in which one member can follow another with no washout. */

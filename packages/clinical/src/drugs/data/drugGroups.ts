@@ -202,6 +202,14 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
     label: "systemic sympathomimetics",
     members: "stimulants, sibutramine, atomoxetine, pseudoephedrine, ephedrine, isometheptene",
   },
+  benzamideAntiemetics: { label: "benzamide antiemetics", members: "metoclopramide, bromopride" },
+  zDrugs: { label: "Z-drug hypnotics", members: "zolpidem, zopiclone, eszopiclone" },
+  reductaseInhibitors: {
+    label: "5-alpha-reductase inhibitors",
+    members: "finasteride, dutasteride",
+  },
+  aromataseInhibitors: { label: "aromatase inhibitors", members: "anastrozole, letrozole" },
+  prostaglandinEyeDrops: { label: "prostaglandin eye drops", members: "latanoprost, bimatoprost" },
   dopamineBlockers: {
     label: "dopamine blockers",
     members: "antipsychotics, promethazine, metoclopramide, bromopride, cinnarizine, flunarizine",

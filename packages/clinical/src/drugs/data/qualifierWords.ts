@@ -25,33 +25,34 @@ const UNITS = `
   mmol prn qid tid u ug ui unidades units x μg`;
 
 const FORMS_AND_ROUTES = `
-  adesivo adesivos aerosol aerossol amp ampola ampolas ampoule ampoules aplicador aplicadores
-  applicator aqueous aquosa aquoso auricular autoinjector autoinjetor bisnaga blister bochecho
-  bombinha bottle box bucal buccal caixa caneta canetas cap capilar caplet caplets caps capsula
-  capsulas capsule capsules carpule cartela cartridge cartridges chewable coated colirio colutorio
-  comp comprimido comprimidos concentrado concentrate conta cp cpr cps cream creme cutanea cutaneo
-  cutaneous dental dermatologica dermatologico dermica dermico device diluent diluente
-  disintegrating diskus dispersible dispersiveis dispersivel dispositivo dosimetrado dragea
-  drageas drops dry dura duras ear efervescente efervescentes effervescent elixir emplastro
-  emulgel emulsao emulsion endovenosa endovenoso enema enteric enterica enterico envelope
-  envelopes enxaguante enxaguatorio esmalte espuma ev eye filled film filme flaconete flaconetes
-  flexpen foam frasco frascos gastro gastrorresistente gastrorresistentes gel gelatin gelatinosa
-  gelatinosas geleia goma gota gotas granulado granules granulos gts gum hard im implant implante
-  inalacao inalador inalante inalatoria inalatorio infusao infusion inhalation inhaled inhaler inj
-  injecao injectable injection injetaveis injetavel intramuscular intranasal intrauterine
-  intrauterino intravenosa intravenoso intravenous iv jato jatos jelly kwikpen lacquer liofilizado
-  liquid liquida liquido locao lotion lozenge lozenges mastigaveis mastigavel metered
-  microgranulos mole moles mouth mouthwash nasal nebulisation nebuliser nebulizacao nebulizer
-  ocular oftalmica oftalmico oily ointment oleosa oleoso ophthalmic orabase oral orally
-  orodispersible orodispersiveis orodispersivel oromucosal otic otologica otologico ovule ovulo
-  ovulos pasta paste pastilha pastilhas patch patches pen penfill pens pessary pill pills po
-  pomada powder pre preenchida preenchidas prefilled puff puffs rectal refil resistant respimat
-  retal revestida revestidas revestido revestidos rinse sache saches sachet sachets sc seringa
-  seringas shampoo sl soft softgel softgels sol solostar soluble solucao solution soluveis soluvel
-  spray subcutanea subcutaneo subcutaneous sublinguais sublingual supositorio supositorios
-  suppositories suppository susp suspensao suspension syringe syringes syrup tab tablet tablets
-  tabs topica topical topico transdermal transdermica transdermicas transdermico transdermicos
-  tube tubete tubetes tubo turbuhaler vaginais vaginal vial vials vo xampu xarope`;
+  adesivo adesivos aerosol aerossol amp ampola ampolas ampoule ampoules aplicador aplicadora
+  aplicadores applicator aqueous aquosa aquoso auricular autoinjector autoinjetor bisnaga blister
+  bochecho bombinha bottle box bucal buccal caixa caneta canetas cap capilar caplet caplets caps
+  capsula capsulas capsule capsules carpule cartela cartridge cartridges chewable coated colirio
+  colutorio comp comprimido comprimidos concentrado concentrate conta cp cpr cps cream creme
+  cutanea cutaneo cutaneous dental dermatologica dermatologico dermica dermico descartaveis
+  descartavel device diluent diluente disintegrating diskus dispersible dispersiveis dispersivel
+  disposable dispositivo dosimetrado dragea drageas drops dry dura duras ear efervescente
+  efervescentes effervescent elixir emplastro emulgel emulsao emulsion endovenosa endovenoso enema
+  enteric enterica enterico envelope envelopes enxaguante enxaguatorio esmalte espuma ev eye
+  filled film filme flaconete flaconetes flexpen foam frasco frascos gastro gastrorresistente
+  gastrorresistentes gel gelatin gelatinosa gelatinosas geleia goma gota gotas granulado granules
+  granulos gts gum hard im implant implante inalacao inalador inalante inalatoria inalatorio
+  infusao infusion inhalation inhaled inhaler inj injecao injectable injection injetaveis
+  injetavel intramuscular intranasal intrauterine intrauterino intravenosa intravenoso intravenous
+  iv jato jatos jelly kwikpen lacquer liofilizado liquid liquida liquido locao lotion lozenge
+  lozenges mastigaveis mastigavel metered microgranulos mole moles mouth mouthwash nasal
+  nebulisation nebuliser nebulizacao nebulizer ocular oftalmica oftalmico oily ointment oleosa
+  oleoso ophthalmic orabase oral orally orodispersible orodispersiveis orodispersivel oromucosal
+  otic otologica otologico ovule ovulo ovulos pasta paste pastilha pastilhas patch patches pen
+  penfill pens pessary pill pills po pomada powder pre preenchida preenchidas prefilled puff puffs
+  rectal refil resistant respimat retal revestida revestidas revestido revestidos rinse sache
+  saches sachet sachets sc seringa seringas shampoo sl soft softgel softgels sol solostar soluble
+  solucao solution soluveis soluvel spray subcutanea subcutaneo subcutaneous sublinguais
+  sublingual supositorio supositorios suppositories suppository susp suspensao suspension syringe
+  syringes syrup tab tablet tablets tabs topica topical topico transdermal transdermica
+  transdermicas transdermico transdermicos tube tubete tubetes tubo turbuhaler vaginais vaginal
+  vial vials vo xampu xarope`;
 
 const RELEASE_AND_AUDIENCE = `
   acao acting action adult adulto bd cd controlada controlled cr delayed depot desintegracao
