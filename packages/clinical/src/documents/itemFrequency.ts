@@ -7,7 +7,8 @@ type Frequency = Pick<PrescriptionItem, "frequency" | "asNeeded">;
 export const AS_NEEDED_PATTERN = /\b((as|if|when) needed|(se|quando) necessario|prn|sos)\b/;
 
 // Anchored, because "dose única diária" means once every day.
-const SINGLE_DOSE_PATTERN = /^((as )?(a )?single dose|(em )?dose unica)\.?$/;
+const SINGLE_DOSE_PATTERN =
+  /^((as )?(a )?single[ -]dose|(one dose|once) only|(em )?dose unica|uma (unica (dose|vez)|so vez))\.?$/;
 
 const AS_NEEDED_LABELS: Localized<string> = { en: "as needed", "pt-BR": "se necessário" };
 

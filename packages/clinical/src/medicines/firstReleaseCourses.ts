@@ -1,6 +1,7 @@
 // Records of the first release were answered and stopped under its rules. These exceptions keep
 // each medicine that it listed as current.
 import { foldText } from "../common";
+import { isSingleDose } from "../documents";
 import type { CourseState } from "./courseState";
 
 const REGIMEN_FIELD_NAMES = ["strength", "form", "dose", "frequency"] as const;
@@ -25,4 +26,9 @@ export function reopenSingleDose(course: CourseState): void {
   if (!course.traced.origin.isFirstRelease || course.lastStep.durationDays !== null) return;
   course.endDate = null;
   course.lastStep.endDate = null;
+}
+
+/** The first release took a repeated single dose for a renewal, and so asked for no relation. */
+export function mayHaveRenewedSingleDose(course: CourseState): boolean {
+  return course.traced.origin.isFirstRelease && isSingleDose(course.lastStep);
 }

@@ -6,7 +6,7 @@ import { COURSE_WORDING } from "./wording";
 function formatDates(course: Course, language: Language): string {
   // A taper's steps are counted from its first day, so the reader needs that too.
   if (course.status !== "current" || course.steps.length > 0)
-    return formatCoursePeriod(course, language);
+    return formatCoursePeriod(course, language).replace(/^./, (letter) => letter.toLowerCase());
   const { endDate } = course;
   return endDate ? COURSE_WORDING[language].formatUntil(formatLongDate(endDate, language)) : "";
 }

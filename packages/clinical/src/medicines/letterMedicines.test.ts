@@ -24,7 +24,7 @@ describe("a letter's line", () => {
     ],
     ["as needed", { durationDays: 5, asNeeded: true }, /as needed/],
     ["the date when no duration was stated", {}, /1 March 2027; duration not stated/],
-    ["a later start", { continuousUse: true, startDate: "2027-03-10" }, /10 March 2027/],
+    ["a later start", { continuousUse: true, startDate: "2027-03-10" }, /\(from 10 March 2027/],
   ])("prints %s", (_description, fields, expectedPattern) => {
     const prescription = buildPrescription(START, { drugName: "Methotrexate", ...fields });
     expect(listLines(START, prescription)).toEqual([expect.stringMatching(expectedPattern)]);

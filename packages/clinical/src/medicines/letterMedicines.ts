@@ -1,4 +1,4 @@
-import { foldText, joinParts, type CalendarDate, type Language } from "../common";
+import { joinParts, type CalendarDate, type Language } from "../common";
 import { formatStepsName, groupSteps, type PrescriptionItem } from "../documents";
 import { createTickId } from "../generalDocuments";
 import type { LetterMedicine } from "../printouts";
@@ -13,6 +13,7 @@ import {
 } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
 import { formatMedicineName, formatRegimen } from "./medicineLines";
+import { normalizeInstructions } from "./regimenSpelling";
 
 /** Derived from the content, because a renewal, a correction and each save of a draft change item ids. */
 function getTickId(firstStep: PrescriptionItem): string {
@@ -42,7 +43,9 @@ function isBridgingSupply(supply: Course, course: Course): boolean {
     supply.documentId !== course.documentId &&
     [supply, course].every((each) => isActiveCourse(each) && each.steps.length === 0) &&
     outlasts(course, supply) &&
-    ["", foldText(course.instructions)].includes(foldText(supply.instructions)) &&
+    ["", normalizeInstructions(course.instructions)].includes(
+      normalizeInstructions(supply.instructions),
+    ) &&
     isSameRegimen(supply, course)
   );
 }

@@ -1,7 +1,7 @@
 import { foldText } from "../common";
 import { getIngredientKey, isAsNeeded, type PrescriptionItem } from "../documents";
 import { normalizeRoute } from "../drugs";
-import { normalizeFrequency, normalizeSpelling } from "./regimenSpelling";
+import { normalizeFrequency, normalizeInstructions, normalizeSpelling } from "./regimenSpelling";
 
 /** Comparison keys of an item, equal for other spellings of the same thing. */
 export type MedicineKeys = {
@@ -65,7 +65,7 @@ export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
     form,
     product,
     regimen: [product, ...dosage, isAsNeeded(item)].join("|"),
-    instructions: foldText(item.instructions).replace(/\.$/, ""),
+    instructions: normalizeInstructions(item.instructions),
   };
 }
 

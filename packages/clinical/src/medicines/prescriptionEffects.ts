@@ -1,6 +1,6 @@
 import { hasSameRegimen, isExactRepeat, selectRepeated } from "./courseMatching";
 import { isOutside, isReplacement, supersedeCourse, type CourseState } from "./courseState";
-import { wasOtherRegimen } from "./firstReleaseCourses";
+import { mayHaveRenewedSingleDose, wasOtherRegimen } from "./firstReleaseCourses";
 
 /** A course on its first day, with the running courses of its ingredients that it may affect. */
 export type CourseStart = {
@@ -65,6 +65,7 @@ function selectReplacedCourses(start: CourseStart, repeated: CourseState[]): Cou
 /** With no answer, a timed course ends no continuous one, and an outside one no prescription. */
 function getUnansweredEffect(earlier: CourseState, later: CourseState): Effect["type"] {
   if (isOutside(later) && !isOutside(earlier)) return "review";
+  if (mayHaveRenewedSingleDose(later)) return "review";
   return earlier.isContinuous && !later.isContinuous ? "review" : "superseded";
 }
 

@@ -62,7 +62,7 @@ function normalizeNumber(text: string): string {
 function normalizeNumbers(text: string): string {
   // The space keeps "1½" from folding to "11/2". Other ratios, as in "875/125 mg", are no fractions.
   return foldText(text.replace(/[¼½¾]/g, " $&"))
-    .replace(/\u2044/g, "/")
+    .replace(/ ?[/\u2044] ?/g, "/")
     .replace(/\d+(?:[.,]\d+)*|\B[.,]\d+/g, normalizeNumber)
     .replace(
       /(^| )(?:(\d+) (?:e |and )?)?(1\/2|1\/4|3\/4)(?![\d./])/g,
@@ -79,6 +79,11 @@ function normalizeWord(word: string): string {
 export function normalizeSpelling(text: string): string {
   const words = normalizeNumbers(text).replace(/\(s\)/g, "").match(WORD_OR_NUMBER) ?? [];
   return words.map(normalizeWord).join(" ").replace("0.5 a ", "0.5 ");
+}
+
+/** Comparison key of instructions: "Take ½ at night." and "take 0,5 at night" give the same. */
+export function normalizeInstructions(text: string): string {
+  return normalizeNumbers(text).replace(/μg/g, "mcg").replace(/\.$/, "");
 }
 
 /** Comparison key of a frequency, without "as needed": "8/8h" and "Every 8 hours" give the same. */

@@ -122,13 +122,25 @@ describe("a dose that replaces another from 1 April", () => {
 
 test.each([
   ["Single dose", "ended"],
+  ["Once only", "ended"],
   ["dose única", "ended"],
+  ["Uma única vez", "ended"],
   ["Dose única diária", "unstated"],
 ])("the day after, a course with the frequency %s is %s", (frequency, status) => {
   const list = deriveList("2027-03-02", [
     buildPrescription("2027-03-01", { drugName: "Fluconazole", frequency }),
   ]);
   expect([...list.past, ...list.unstated]).toMatchObject([{ status }]);
+});
+
+test("a single dose that was repeated in the first release ends no other dose", () => {
+  const singleDose = { drugName: "Vitamin D", strength: "50000 IU", frequency: "Single dose" };
+  const dailyDose = { drugName: "Vitamin D", strength: "1000 IU", durationDays: 90 };
+  const records = [
+    buildPrescription("2027-01-01", singleDose, dailyDose),
+    buildPrescription("2027-02-01", singleDose),
+  ].map((record) => ({ ...record, isFirstRelease: true }));
+  expect(deriveList("2027-03-01", records).current).toMatchObject([dailyDose]);
 });
 
 test.each([
