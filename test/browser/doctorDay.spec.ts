@@ -56,6 +56,6 @@ test("a rash reaches the summary, a referral and the next prescription", async (
     await chooseDocumentType(page, "Prescription");
     await addMedicine(page, "Clavulin");
 
-    await expect(getMedicineCard(page, 1)).toContainText(/Earlier adverse reaction.*: rash/);
+    await expect(getMedicineCard(page, 1)).toContainText(/Major alert: adverse reaction.*rash/);
   });
 });
