@@ -8,26 +8,29 @@ export type SessionState = {
   status: "restoring" | "signedOut" | "signedIn" | "expired" | "closing";
   token: string | null;
   professional: Professional | null;
-  /** True after a cold start, false after a sign-in. */
-  wasRestored: boolean;
+  /** False only between a sign-in and the first screen after it. */
+  locksOnMount: boolean;
 };
 
 const initialState: SessionState = {
   status: "restoring",
   token: null,
   professional: null,
-  wasRestored: false,
+  locksOnMount: false,
 };
 
 export const sessionSlice = createSlice({
   name: "session",
   initialState,
   reducers: {
-    setSession(_state, { payload }: PayloadAction<Session & { wasRestored: boolean }>) {
+    setSession(_state, { payload }: PayloadAction<Session & { locksOnMount: boolean }>) {
       return { ...payload, status: "signedIn" as const };
     },
     setProfessional(state, { payload }: PayloadAction<Professional>) {
       if (state.professional?.id === payload.id) state.professional = payload;
+    },
+    enableLockOnMount(state) {
+      state.locksOnMount = true;
     },
     /** Takes the refused token, so that a late 401 cannot end a newer session. */
     expireSession(state, { payload: token }: PayloadAction<string>) {
@@ -42,5 +45,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { setSession, setProfessional, expireSession, beginClosingSession, clearSession } =
-  sessionSlice.actions;
+export const {
+  setSession,
+  setProfessional,
+  enableLockOnMount,
+  expireSession,
+  beginClosingSession,
+  clearSession,
+} = sessionSlice.actions;

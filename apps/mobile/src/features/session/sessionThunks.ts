@@ -28,7 +28,7 @@ export function startSession({ token, professional }: Session): AppThunk {
     const storedState = await persistence.openAccount(professional.id);
     await writeStoredSession(services.secretStore, { token, professionalId: professional.id });
     hydrateStore(dispatch, storedState);
-    dispatch(setSession({ token, professional, wasRestored: false }));
+    dispatch(setSession({ token, professional, locksOnMount: false }));
     await persistence.flushWrites();
   };
 }
@@ -79,7 +79,7 @@ export function restoreSession(): AppThunk {
       setSession({
         token: storedSession.token,
         professional: storedState.professional,
-        wasRestored: true,
+        locksOnMount: true,
       }),
     );
   };

@@ -2,9 +2,11 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import * as LocalAuthentication from "expo-local-authentication";
 import { usePreventScreenCapture } from "expo-screen-capture";
 import * as SecureStore from "expo-secure-store";
+import { useState } from "react";
 import {
   AccessibilityInfo,
   AppState,
+  Button,
   Platform,
   StyleSheet,
   Text,
@@ -98,6 +100,23 @@ test.each([
   expect(isContentVisible()).toBe(expected);
 });
 
+test("an app that mounts again after a sign-in is locked", async () => {
+  function RemountableGate() {
+    const [mountCount, setMountCount] = useState(0);
+    return (
+      <AppLockGate key={mountCount}>
+        <Text>Ana Teste</Text>
+        <Button title="Remount" onPress={() => setMountCount(mountCount + 1)} />
+      </AppLockGate>
+    );
+  }
+  await renderInApp(<RemountableGate />);
+
+  await fireEventAsync.press(screen.getByRole("button"));
+
+  expect(isContentVisible()).toBe(false);
+});
+
 describe("with no PIN and no usable biometrics", () => {
   async function lockGate() {
     secureStore.canUseBiometricAuthentication.mockReturnValue(false);
@@ -189,7 +208,7 @@ test.each([
 ])(
   "when the network $network, the phone's own unlock is offered within 3 s: $expected",
   async ({ httpClient, expected }) => {
-      await renderGate({ httpClient });
+    await renderGate({ httpClient });
     await returnFromBackground(5);
 
     await act(() => jest.advanceTimersByTimeAsync(100));

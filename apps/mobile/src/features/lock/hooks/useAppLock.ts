@@ -1,17 +1,22 @@
 import { useEffect, useRef, useState } from "react";
 import { AppState, Keyboard } from "react-native";
 import { useDeviceServices } from "../../../services/deviceServices";
-import { useAppSelector, useProfessional } from "../../../store/hooks";
+import { useAppDispatch, useAppSelector, useProfessional } from "../../../store/hooks";
+import { enableLockOnMount } from "../../../store/sessionSlice";
 
 const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
 
 /** Locks at a cold start and after `BACKGROUND_TIMEOUT_MS` in the background. */
 export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
+  const dispatch = useAppDispatch();
   const { deviceLock } = useDeviceServices();
   const { hasPin } = useProfessional();
-  const wasRestored = useAppSelector((state) => state.session.wasRestored);
-  const [isLocked, setIsLocked] = useState(wasRestored);
+  const locksOnMount = useAppSelector((state) => state.session.locksOnMount);
+  const [isLocked, setIsLocked] = useState(locksOnMount);
   const backgroundStartMs = useRef<number | null>(null);
+
+  // Android can destroy the activity and keep the store, so the app mounts again with no cold start.
+  useEffect(() => void dispatch(enableLockOnMount()), [dispatch]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (appState) => {
