@@ -18,7 +18,10 @@ const browserServices: DeviceServices = {
   DateTimeInput: BrowserDateTimeInput,
 };
 
-/** Not imported, because pdf-lib's browser build throws as Metro loads it. */
+/**
+ * Not imported. For the web, Metro takes pdf-lib's ES build, whose tslib 1.14 wrapper reads a default
+ * export that does not exist, and throws. For phones it takes the CommonJS build.
+ */
 function loadExpoServices(): DeviceServices {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require("../../apps/mobile/src/services/expoServices").expoServices;
