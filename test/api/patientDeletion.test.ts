@@ -6,6 +6,7 @@ import type { ApiResponse, TestAccount } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
+import { signIn } from "../support/signIns";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -113,6 +114,22 @@ test("an account with no PIN is not asked for one", async () => {
   await createNote(newAccount, id);
 
   expect((await newAccount.request("DELETE", `/patients/${id}`)).status).toBe(204);
+});
+
+test("a deletion is listed for the account's other sessions", async () => {
+  const otherPhone = await signIn(server, account);
+
+  await requestDeletion();
+
+  expect(await otherPhone.get("/patients/deleted")).toEqual({ ids: [patientId] });
+});
+
+test("a deletion is not listed for another account", async () => {
+  const otherAccount = await createAccount(server);
+
+  await requestDeletion();
+
+  expect(await otherAccount.get("/patients/deleted")).toEqual({ ids: [] });
 });
 
 test("an issued document blocks deletion, even after it is cancelled", async () => {

@@ -169,6 +169,7 @@ export const ROUTES_WITHOUT_IDS = [
   "GET /patients",
   "POST /patients",
   "GET /patients/matches",
+  "GET /patients/deleted",
   "GET /templates",
   "POST /templates",
   "GET /protocols",

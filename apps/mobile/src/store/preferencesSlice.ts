@@ -8,12 +8,15 @@ export const preferencesSchema = z.object({
   /** Null before the first send. */
   lastChannels: z.array(channelSchema).nullable(),
   biometrics: z.enum(["undecided", "enabled", "declined"]),
+  /** The deleted patients that this phone has erased from its cache. */
+  evictedPatientIds: z.array(z.string()).default([]),
 });
 export type Preferences = z.output<typeof preferencesSchema>;
 
 const initialState: Preferences = {
   lastChannels: null,
   biometrics: "undecided",
+  evictedPatientIds: [],
 };
 
 export const preferencesSlice = createSlice({

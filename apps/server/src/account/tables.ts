@@ -41,6 +41,8 @@ export type AccountTables = {
     /** Likewise for the password. */
     replaced_password_hash: string | null;
     device_name: string | null;
+    /** Deleted since this sign-in, newest first. The phone erases them from its cache. */
+    deleted_patient_ids: Generated<string[]>;
     created_at: Generated<Date>;
     last_opened_at: Date | null;
     expires_at: Date;

@@ -5,6 +5,8 @@ import type { Tenant } from "../db/tenantScope";
 import { ApiError, createConflictError, createNotFoundError } from "../http/errors";
 import { lockPatientForDeletion } from "./queries";
 
+const MAX_DELETED_ID_COUNT = 1000;
+
 export function countErasedRecords(tenant: Tenant, id: string): Promise<DeletionCounts> {
   function countRows(tableName: string, condition: RawBuilder<unknown>): RawBuilder<number> {
     return sql`(
@@ -30,6 +32,16 @@ async function assertNoPinRequired(tenant: Tenant, id: string): Promise<void> {
     const message = "This patient has notes or medicines. Enter your PIN to delete them.";
     throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
   }
+}
+
+async function recordDeletionInSessions({ db, professionalId }: Tenant, id: string): Promise<void> {
+  await db
+    .updateTable("sessions")
+    .set({
+      deleted_patient_ids: sql`(${id}::uuid || deleted_patient_ids)[1:${MAX_DELETED_ID_COUNT}]`,
+    })
+    .where("professional_id", "=", professionalId)
+    .execute();
 }
 
 /** Deletes the patient with their drafts and history events. Throws a 409 once any document is issued. */
@@ -68,4 +80,5 @@ export async function deletePatient(
     .where("professional_id", "=", professionalId)
     .where("id", "=", id)
     .execute();
+  await recordDeletionInSessions(tenant, id);
 }

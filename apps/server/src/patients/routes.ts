@@ -2,6 +2,7 @@ import { signingCredentialSchema } from "@rubrica/clinical/accounts";
 import { createPageSchema, idParamsSchema } from "@rubrica/clinical/common";
 import {
   createPatientSchema,
+  deletedPatientsSchema,
   deletionCountsSchema,
   patientListQuerySchema,
   patientMatchQuerySchema,
@@ -9,6 +10,7 @@ import {
   updatePatientSchema,
 } from "@rubrica/clinical/patients";
 import { z } from "zod";
+import { getCurrentSession } from "../auth/sessions";
 import { verifySigningCredential } from "../auth/signingCredentials";
 import type { Routes } from "../context";
 import { countErasedRecords, deletePatient } from "./deletePatient";
@@ -42,6 +44,20 @@ export const patientRoutes: Routes = async (app, { context }) => {
       },
     },
     (request) => request.runAsTenant((tenant) => listMatchingPatients(tenant, request.query)),
+  );
+
+  app.get(
+    "/patients/deleted",
+    {
+      schema: {
+        summary: "List the ids of the patients deleted since this sign-in",
+        response: { 200: deletedPatientsSchema },
+      },
+    },
+    async (request) => {
+      const session = await request.runAsTenant(getCurrentSession);
+      return { ids: session.deleted_patient_ids };
+    },
   );
 
   app.post(

@@ -8,6 +8,9 @@ export const deletionCountsSchema = z.object({
 });
 export type DeletionCounts = z.infer<typeof deletionCountsSchema>;
 
+export const deletedPatientsSchema = z.object({ ids: z.array(z.uuid()) });
+export type DeletedPatients = z.infer<typeof deletedPatientsSchema>;
+
 export function erasesMoreThanDrafts({ noteCount, medicineCount }: DeletionCounts): boolean {
   return noteCount + medicineCount > 0;
 }

@@ -1,6 +1,6 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Page } from "@rubrica/clinical/common";
-import type { DeletionCounts, Patient } from "@rubrica/clinical/patients";
+import type { DeletedPatients, DeletionCounts, Patient } from "@rubrica/clinical/patients";
 import { baseApi, cursorPagination } from "../../api/baseApi";
 import { DOCUMENT_LIST_TAG, PATIENT_LIST_TAG } from "../../api/cacheTags";
 import type { StoreDependencies } from "../../store/storeDependencies";
@@ -38,6 +38,10 @@ export const patientsApi = baseApi.injectEndpoints({
         { type: "Documents", id },
       ],
     }),
+    listDeletedPatients: build.query<DeletedPatients, void>({
+      query: () => ({ url: "/patients/deleted", skipOfflineCache: true }),
+      providesTags: [{ type: "Patients", id: "deleted" }],
+    }),
     listRecentPatients: build.query<Patient[], void>({
       async queryFn(_argument, { extra }) {
         const cache = (extra as StoreDependencies).persistence.getResponseCache();
@@ -58,5 +62,6 @@ export const {
   useListPatientsInfiniteQuery,
   useGetPatientQuery,
   useGetDeletionCountsQuery,
+  useListDeletedPatientsQuery,
   useListRecentPatientsQuery,
 } = patientsApi;

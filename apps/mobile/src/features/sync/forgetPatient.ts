@@ -1,14 +1,13 @@
 import type { AppThunk } from "../../store/createStore";
 import { removeEntry } from "../../store/outboxSlice";
+import { updatePreferences } from "../../store/preferencesSlice";
 import { removePatientWrites } from "../../store/recentWritesSlice";
+import { patientsApi } from "../patients/api";
 import { writeRecentPatient } from "../patients/recentPatients";
 import { selectPatientWork } from "./patientWork";
 
-/** Erases what this phone stores about a deleted patient: unsynced work and cached responses. */
-export function forgetPatient(patientId: string): AppThunk {
-  return async (dispatch, getState, { persistence }) => {
-    for (const { id } of selectPatientWork(getState(), patientId)) dispatch(removeEntry(id));
-    dispatch(removeEntry(patientId));
+function evictPatient(patientId: string): AppThunk {
+  return async (dispatch, _getState, { persistence }) => {
     dispatch(removePatientWrites(patientId));
 
     const cache = persistence.getResponseCache();
@@ -16,5 +15,33 @@ export function forgetPatient(patientId: string): AppThunk {
     // First, so that the other recent patients are not deleted with this one.
     await writeRecentPatient(cache, patientId, null);
     await cache.deleteResponses(patientId);
+  };
+}
+
+/** Erases what this phone stores about a patient that it deleted: unsynced work and cached responses. */
+export function forgetPatient(patientId: string): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id } of selectPatientWork(getState(), patientId)) dispatch(removeEntry(id));
+    dispatch(removeEntry(patientId));
+    return dispatch(evictPatient(patientId));
+  };
+}
+
+/** Erases from the cache the patients that any phone deleted. Their unsynced work stays. */
+export function evictDeletedPatients(deletedIds: string[]): AppThunk {
+  return async (dispatch, getState) => {
+    const { evictedPatientIds } = getState().preferences;
+    const newIds = deletedIds.filter((id) => !evictedPatientIds.includes(id));
+    if (newIds.length === 0) return;
+
+    for (const id of newIds) await dispatch(evictPatient(id));
+    dispatch(updatePreferences({ evictedPatientIds: deletedIds }));
+    // The list page that named them is gone too, and offline search needs it.
+    await dispatch(
+      patientsApi.endpoints.listPatients.initiate(
+        { q: "", archived: false },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
   };
 }

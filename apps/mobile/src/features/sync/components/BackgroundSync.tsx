@@ -4,6 +4,7 @@ import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector, useIsOffline } from "../../../store/hooks";
 import type { OutboxEntry } from "../../../store/outboxEntries";
 import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
+import { useDeletedPatientEviction } from "../hooks/useDeletedPatientEviction";
 import { canUpload, syncOutbox } from "../syncOutbox";
 
 const DEBOUNCE_MS = 500;
@@ -21,6 +22,7 @@ export function BackgroundSync(): null {
   const isOffline = useIsOffline();
   const uploadableContents = useAppSelector(selectUploadableContents, shallowEqual);
   useConnectivityMonitor();
+  useDeletedPatientEviction();
 
   useEffect(() => {
     if (isOffline || uploadableContents.length === 0) return undefined;
