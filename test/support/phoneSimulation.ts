@@ -1,6 +1,7 @@
 // Random steps for two phones of one account, and a ledger of every text that they saved.
 import { interceptNextWrite, loseNextResponse, type SimulatedPhone } from "./simulatedPhone";
 import { randomUUID } from "node:crypto";
+import { joinParts } from "@rubrica/clinical/common";
 import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
 import fc from "fast-check";
 import { isApiError } from "../../apps/mobile/src/api/errors";
@@ -79,7 +80,17 @@ const STEPS = {
   },
   async extendPatientNotes(input) {
     const patient = await loadPatient(input);
-    await editPatient(input.phone, patient, { notes: (patient.notes ?? "") + input.text });
+    await editPatient(input.phone, patient, {
+      notes: joinParts([patient.notes, input.text], "\n"),
+    });
+    recordText(input);
+  },
+  async renamePatient(input) {
+    const { simulation } = input;
+    const patient = await loadPatient(input);
+    await editPatient(input.phone, patient, { name: input.text });
+    // The name that the form showed was replaced on purpose.
+    simulation.savedTexts = simulation.savedTexts.filter(({ text }) => text !== patient.name);
     recordText(input);
   },
   async saveNote(input) {
@@ -152,6 +163,8 @@ const STEP_WEIGHTS: Partial<Record<StepName, number>> = {
   editDraft: 10,
   reconnect: 6,
   saveNote: 4,
+  renamePatient: 4,
+  extendPatientNotes: 4,
   loseUploadResponse: 4,
   deletePatientElsewhere: 1,
   issueDraft: 1,

@@ -18,8 +18,10 @@ import { closeDraft, updateDraft } from "../../../apps/mobile/src/features/sync/
 import { canMoveEntry, moveEntry } from "../../../apps/mobile/src/features/sync/patientWork";
 import { savePatient } from "../../../apps/mobile/src/features/sync/saveRecords";
 import { retryEntry } from "../../../apps/mobile/src/features/sync/syncOutbox";
+import { DRAFT_QUOTA } from "../../../apps/server/src/capacity/quotas";
 import type { TestAccount } from "../../support/apiClient";
 import { createNote } from "../../support/historyRecords";
+import { copyRow } from "../../support/largeRecords";
 import {
   appendToDraft,
   callEndpoint,
@@ -171,6 +173,54 @@ describe("an allergy removed offline", () => {
   });
 });
 
+describe("an e-mail changed on two phones", () => {
+  const EXPECTED_NOTICE = {
+    title: "Not changed: E-mail",
+    text: expect.stringContaining("E-mail: here@example.test"),
+  };
+
+  beforeEach(async () => {
+    await phone.disconnect();
+    await editPatient(phone, patient, { email: "here@example.test", notes: "Asthma" });
+    await account.patch(`/patients/${patient.id}`, { revision: 1, email: "there@example.test" });
+  });
+
+  test("keeps the stored value, and the other shows in a notice", async () => {
+    await phone.reconnect();
+
+    expect(await account.get(`/patients/${patient.id}`)).toMatchObject({
+      email: "there@example.test",
+      notes: "Asthma",
+    });
+    expect(listWaitingItems(phone)).toMatchObject([EXPECTED_NOTICE]);
+  });
+
+  test("leaves one notice although the merge's response is lost", async () => {
+    interceptNextWrite(phone, (_staleRequest, send) => {
+      loseNextResponse(phone);
+      return send();
+    });
+    await phone.reconnect();
+    await phone.restart();
+
+    await phone.reconnect();
+
+    expect(listWaitingItems(phone)).toMatchObject([EXPECTED_NOTICE]);
+  });
+});
+
+test("a replayed edit does not revert another phone's later correction", async () => {
+  loseNextResponse(phone);
+  await editPatient(phone, patient, { email: "mistyped@example.test" });
+  await account.patch(`/patients/${patient.id}`, { revision: 2, email: "right@example.test" });
+
+  await phone.reconnect();
+
+  expect(await account.get(`/patients/${patient.id}`)).toMatchObject({
+    email: "right@example.test",
+  });
+});
+
 test("a new patient who syncs while their form is open can still be saved", async () => {
   await phone.disconnect();
   const fields = patientFieldsSchema.parse({ ...patient, name: "Zélia Dias" });
@@ -242,6 +292,37 @@ describe("a draft", () => {
     await phone.dispatch(retryEntry(draftId));
 
     expect(await listStoredDocuments()).toMatchObject([{ id: draftId }]);
+  });
+
+  test("above the account's cap waits with the reason, and syncs on Retry below it", async () => {
+    const { id } = await createDraft(account, patient.id);
+    const copyCount = DRAFT_QUOTA.maxCount - 1;
+    await copyRow(server.context.pool, { table: "documents", id, copyCount });
+    const draftId = writeLetter(phone, patient, "Dear colleague");
+    await phone.reconnect();
+    await phone.restart();
+    expect(listWaitingItems(phone)[0]!.entry.rejection?.message).toBe(DRAFT_QUOTA.message);
+
+    await account.delete(`/documents/${id}`);
+    await phone.dispatch(retryEntry(draftId));
+
+    expect(await account.get(`/documents/${draftId}`)).toMatchObject({
+      bodyText: "Dear colleague",
+    });
+  });
+
+  test("whose id now belongs to another patient's document becomes a copy", async () => {
+    const otherPatient = await createPatient(account, { name: "Bruno Costa" });
+    const draftId = writeLetter(phone, patient, "Dear colleague");
+    loseNextResponse(phone);
+    await phone.reconnect();
+    const changes = { patientId: otherPatient.id, bodyText: "About Bruno" };
+    await account.patch(`/documents/${draftId}`, { revision: 1, ...changes });
+
+    await phone.reconnect();
+
+    expect(await listStoredSummaries(patient.id, "")).toEqual(["Dear colleague"]);
+    expect(await listStoredSummaries(otherPatient.id, "")).toEqual(["About Bruno"]);
   });
 
   test("written offline is dated on the day of writing", async () => {

@@ -50,13 +50,15 @@ async function settlePhone(phone: SimulatedPhone): Promise<void> {
 }
 
 function expectTextKept({ text, phone, draftId }: SavedText, storedTexts: StoredText[]): void {
-  const holderIds = new Set(
-    storedTexts.filter((stored) => stored.text.includes(text)).map(({ id }) => id),
-  );
+  const occurrenceCount =
+    storedTexts
+      .map((stored) => stored.text)
+      .join()
+      .split(text).length - 1;
   const isVisible = listWaitingItems(phone).some((item) => item.text.includes(text));
-  expect(holderIds.size > 0 || isVisible, `${text} is kept`).toBe(true);
+  expect(occurrenceCount > 0 || isVisible, `${text} is kept`).toBe(true);
   // A draft's conflict copy repeats the text that both versions share.
-  if (!draftId) expect(holderIds.size, `records that hold ${text}`).toBeLessThanOrEqual(1);
+  if (!draftId) expect(occurrenceCount, `occurrences of ${text}`).toBeLessThanOrEqual(1);
 }
 
 /** A copy is marked, differs from every other document, and follows a true conflict. */

@@ -19,14 +19,54 @@ test("a stale edit sends only the fields that it changed", () => {
   expect(changes).toEqual({ phone: "+5511987654321" });
 });
 
-test("notes written on two devices are both kept", () => {
-  const { changes } = rebaseChanges(
+test.each([
+  { edited: "Smoker", latest: "Pregnant", expected: "Pregnant\n\nSmoker" },
+  { edited: "pregnant", latest: "not pregnant", expected: "not pregnant\n\npregnant" },
+  { edited: "Ex-smoker", latest: "smoker", expected: "smoker\n\nEx-smoker" },
+  { edited: "Asthma\nSmoker", latest: "Asthma\nGout", expected: "Asthma\nGout\n\nSmoker" },
+  {
+    edited: "Asthma as a child",
+    latest: "Asthma\nGout",
+    expected: "Asthma\nGout\n\nAsthma as a child",
+  },
+  { edited: "Asthma\nSmoker", latest: "Gout\n\nSmoker", expected: "Gout\n\nSmoker" },
+  { edited: null, latest: "Asthma\nGout", expected: "Asthma\nGout" },
+])("notes changed to $edited here and $latest elsewhere are merged", (example) => {
+  const result = rebaseChanges(
     BASE,
-    { ...BASE, notes: "Smoker" },
-    { ...BASE, notes: "Pregnant" },
+    { ...BASE, notes: example.edited },
+    { ...BASE, notes: example.latest },
   );
 
-  expect(changes.notes).toBe("Pregnant\n\nSmoker");
+  expect(result).toMatchObject({ changes: { notes: example.expected }, hasMergedNotes: true });
+});
+
+test("a field that another device changed too keeps that device's value", () => {
+  const { changes, keptFieldNames } = rebaseChanges(
+    BASE,
+    { ...BASE, name: "Ana Lima", phone: "+5511987654321" },
+    { ...BASE, name: "Ana Souza" },
+  );
+
+  expect(changes).toEqual({ phone: "+5511987654321" });
+  expect(keptFieldNames).toEqual(["name"]);
+});
+
+test("the same change on two devices is no conflict", () => {
+  const edited = { ...BASE, name: "Ana Lima", notes: "Smoker" };
+
+  expect(rebaseChanges(BASE, edited, edited)).toMatchObject({
+    keptFieldNames: [],
+    hasMergedNotes: false,
+  });
+});
+
+test("a new value replaces one that another device removed", () => {
+  const base = { ...BASE, phone: "+5511911112222" };
+
+  const { changes } = rebaseChanges(base, { ...base, phone: "+5511987654321" }, BASE);
+
+  expect(changes).toEqual({ phone: "+5511987654321" });
 });
 
 const ALLERGIC = { ...BASE, allergies: ["penicillin", "latex"] };
@@ -38,7 +78,7 @@ test("a removed allergy stays removed when another device changed only the phone
     { ...ALLERGIC, phone: "+5511987654321" },
   );
 
-  expect(result).toEqual({
+  expect(result).toMatchObject({
     changes: { allergies: ["latex"], noKnownAllergies: false },
     keptAllergies: [],
   });
@@ -77,7 +117,7 @@ test.each([
     example.reenteredTags,
   );
 
-  expect(result).toEqual({
+  expect(result).toMatchObject({
     changes: { allergies: example.expectedTags, noKnownAllergies: false },
     keptAllergies: example.expectedKept,
   });

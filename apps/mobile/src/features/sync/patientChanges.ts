@@ -7,6 +7,8 @@ import {
 } from "@rubrica/clinical/patients";
 
 const FIELD_NAMES = patientFieldsSchema.keyof().options;
+/** These cannot hold the values of two devices. */
+const SCALAR_FIELD_NAMES = ["name", "birthDate", "sex", "taxId", "email", "phone"] as const;
 
 export function getChangedFields(
   base: PatientFields,
@@ -18,12 +20,23 @@ export function getChangedFields(
   return Object.fromEntries(changedNames.map((name) => [name, edited[name]]));
 }
 
-/** Both texts, unless one already holds the other. */
-export function mergeNotes(latestNotes: string, editedNotes: string): string {
-  if (latestNotes.includes(editedNotes)) return latestNotes;
-  return editedNotes.includes(latestNotes)
-    ? editedNotes
-    : joinParts([latestNotes, editedNotes], "\n\n");
+/** Compares whole lines, because "not pregnant" does not state "pregnant". */
+function includesLines(text: string, lines: string): boolean {
+  return `\n${text}\n`.includes(`\n${lines}\n`);
+}
+
+/** Both texts, unless one already holds the other's lines. */
+export function combineNotes(firstNotes: string, secondNotes: string): string {
+  if (includesLines(firstNotes, secondNotes)) return firstNotes;
+  if (includesLines(secondNotes, firstNotes)) return secondNotes;
+  return joinParts([firstNotes, secondNotes], "\n\n");
+}
+
+/** Adds the lines that the edit appended. Any other edit is added whole, to keep its meaning. */
+function mergeNotes(baseNotes: string, editedNotes: string, latestNotes: string): string {
+  const isAppended = editedNotes.startsWith(`${baseNotes}\n`);
+  const addedNotes = isAppended ? editedNotes.slice(baseNotes.length).trimStart() : editedNotes;
+  return combineNotes(latestNotes, addedNotes);
 }
 
 function includesTag(tags: string[], tag: string): boolean {
@@ -65,14 +78,18 @@ function mergeAllergies(
   };
 }
 
-type RebasedEdit = {
-  changes: Partial<PatientFields>;
+export type MergeConflicts = {
   /** Allergies that the edit denies, and that stay because another device recorded them since. */
   keptAllergies: string[];
+  /** Fields to which another device gave a different value, which stays. */
+  keptFieldNames: (keyof PatientFields)[];
+  /** True when the notes hold another device's text as well as the edit's. */
+  hasMergedNotes: boolean;
 };
 
 /**
- * Three-way merge of a stale edit. It erases nothing that another device recorded since `base`.
+ * Three-way merge of a stale edit. It erases nothing that another device recorded since `base`, so
+ * a replay after a lost response finds the same conflicts.
  * `reenteredAllergies` count as recorded since then, although `base` lists them too.
  */
 export function rebaseChanges(
@@ -80,14 +97,23 @@ export function rebaseChanges(
   edited: PatientFields,
   latest: PatientFields,
   reenteredAllergies: string[] = [],
-): RebasedEdit {
+): MergeConflicts & { changes: Partial<PatientFields> } {
   const changes = getChangedFields(base, edited);
-  if (changes.notes !== undefined && latest.notes && latest.notes !== base.notes) {
-    changes.notes = mergeNotes(latest.notes, edited.notes ?? "");
+
+  function hasConflict(name: keyof PatientFields): boolean {
+    return name in changes && ![null, base[name], edited[name]].includes(latest[name]);
   }
+
+  const keptFieldNames = SCALAR_FIELD_NAMES.filter(hasConflict);
+  for (const name of keptFieldNames) delete changes[name];
+
+  const hasMergedNotes = hasConflict("notes");
+  if (hasMergedNotes)
+    changes.notes = mergeNotes(base.notes ?? "", edited.notes ?? "", latest.notes ?? "");
+
   if (!changes.allergies && changes.noKnownAllergies === undefined)
-    return { changes, keptAllergies: [] };
+    return { changes, keptAllergies: [], keptFieldNames, hasMergedNotes };
 
   const { record, keptAllergies } = mergeAllergies(base, edited, latest, reenteredAllergies);
-  return { changes: { ...changes, ...record }, keptAllergies };
+  return { changes: { ...changes, ...record }, keptAllergies, keptFieldNames, hasMergedNotes };
 }

@@ -5,7 +5,7 @@ import {
   type PatientFields,
 } from "@rubrica/clinical/patients";
 import { listPatientDetails, type PatientDetail } from "../patients/patientDetails";
-import { mergeNotes } from "./patientChanges";
+import { combineNotes } from "./patientChanges";
 
 export type Choice = "local" | "existing" | "both";
 export type Choices = Partial<Record<PatientDetail["name"], Choice>>;
@@ -56,7 +56,7 @@ export function applyChoices(
   const both = {
     ...existing,
     ...normalizeAllergies({ ...existing, allergies: [...existing.allergies, ...local.allergies] }),
-    notes: mergeNotes(existing.notes ?? "", local.notes ?? ""),
+    notes: combineNotes(existing.notes ?? "", local.notes ?? ""),
   };
   const sources = { local, existing, both };
   const fields = { ...patientFieldsSchema.parse(existing), archived: false };

@@ -4,11 +4,12 @@ import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
 import type { ApiError } from "../../../api/errors";
 import type { AppThunk } from "../../../store/createStore";
-import { getEntryPatient, type PatientEntry } from "../../../store/outboxEntries";
+import type { PatientEntry } from "../../../store/outboxEntries";
 import { cachePatient } from "../../patients/cachePatient";
 import { listPatientDetails } from "../../patients/patientDetails";
 import { syncEndpoints, UNTRACKED, type PatientEditRequest } from "../api";
 import { getChangedFields, rebaseChanges } from "../patientChanges";
+import { describeConflicts } from "../patientConflicts";
 import { addConflictNotice } from "./conflictNotice";
 import { FIRST_REVISION, type KindDefinition } from "./kindDefinition";
 
@@ -117,7 +118,7 @@ export const patientKind: KindDefinition<"patient"> = {
     const reenteredAllergies = findAllergyChange(baseContent, content)?.removed.length
       ? await dispatch(loadRemovedAllergies(latest, baseRevision))
       : [];
-    const { changes, keptAllergies } = rebaseChanges(
+    const { changes, ...conflicts } = rebaseChanges(
       baseContent,
       content,
       latest,
@@ -125,16 +126,8 @@ export const patientKind: KindDefinition<"patient"> = {
     );
     await dispatch(sendPatientEdit({ ...changes, id, revision: latest.revision }));
 
-    if (keptAllergies.length > 0) {
-      dispatch(
-        addConflictNotice({
-          ...getEntryPatient(entry),
-          title: `Allergy kept: ${keptAllergies.join(", ")}`,
-          message:
-            "Another device recorded it before your change arrived. Remove it again if it is wrong.",
-        }),
-      );
-    }
+    for (const notice of describeConflicts(conflicts, content))
+      dispatch(addConflictNotice({ patientId: id, patientName: latest.name, ...notice }));
     // The local fields still lack the other device's changes, so a further edit must merge too.
     return { type: "stored", revision: baseRevision };
   },
