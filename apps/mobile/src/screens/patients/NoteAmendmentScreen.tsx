@@ -1,8 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { amendNoteSchema } from "@rubrica/clinical/history";
-import { randomUUID } from "expo-crypto";
-import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import type { ReactElement } from "react";
 import { isUsedIdError } from "../../api/errors";
 import { AlreadySavedCard } from "../../components/AlreadySavedCard";
 import { Button } from "../../components/Button";
@@ -11,17 +7,20 @@ import { FormTextField } from "../../components/FormTextField";
 import { RequestErrorCard } from "../../components/RequestErrorCard";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
-import { useAmendNoteMutation, useGetNoteQuery } from "../../features/history/api";
+import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
+import { StorageFailureNotice } from "../../features/history/components/StorageFailureNotice";
+import { useAmendmentForm } from "../../features/history/hooks/useAmendmentForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
+import { DiscardButton } from "../../features/sync/components/DiscardButton";
+import { useAppSelector } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 const WORDING = {
   addendum: {
     title: "Add an addendum",
     label: "Addendum",
-    hint: "It is dated today and shown beneath the note.",
+    hint: "Kept on this phone as you type. Once saved, it is dated and shown beneath the note.",
     action: "Save addendum",
   },
   error: {
@@ -32,8 +31,6 @@ const WORDING = {
   },
 };
 
-const amendmentFormSchema = amendNoteSchema.pick({ text: true });
-
 export function NoteAmendmentScreen({
   navigation,
   route,
@@ -42,57 +39,62 @@ export function NoteAmendmentScreen({
   const { title, label, hint, action } = WORDING[kind];
   const { patient } = usePatient(patientId);
   const note = useGetNoteQuery({ patientId, noteId }).currentData;
-  const [amendNote, { error, isLoading }] = useAmendNoteMutation();
-  const [amendmentId, setAmendmentId] = useState(randomUUID);
-  const form = useForm({ resolver: zodResolver(amendmentFormSchema), defaultValues: { text: "" } });
-  const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
+  const { form, entryId, submitAmendment, submitWithNewId, closeAmendment, requestError } =
+    useAmendmentForm({
+      ...route.params,
+      patientName: patient?.name,
+      onClose() {
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    });
+  const hasText = useAppSelector(({ outbox }) => entryId in outbox.entries);
+  const { isSubmitting } = form.formState;
+  const isAlreadySaved = isUsedIdError(requestError);
 
-  function leaveForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  function submitAmendment(id = amendmentId): Promise<void> {
-    setAmendmentId(id);
-    return form.handleSubmit(async ({ text }) => {
-      const result = await amendNote({ patientId, noteId, amendment: { id, kind, text } });
-      if (!result.error) leaveForm();
-    })();
-  }
+  const discardButton = hasText && !isSubmitting && (
+    <DiscardButton warning="What you typed will be lost." onDiscard={closeAmendment} />
+  );
 
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={patient?.name} />}
+      header={<ScreenHeader title={title} subtitle={patient?.name} action={discardButton} />}
       footer={
         <>
-          {!isUsedIdError(error) && <RequestErrorCard error={error} onRetry={submitAmendment} />}
+          {!isAlreadySaved && <RequestErrorCard error={requestError} onRetry={submitAmendment} />}
           <Button
             variant={kind === "error" ? "danger" : "solid"}
             label={action}
-            isLoading={isLoading}
+            isLoading={isSubmitting}
             onPress={submitAmendment}
           />
         </>
       }
     >
-      {isUsedIdError(error) && (
-        <AlreadySavedCard error={error}>
+      <StorageFailureNotice />
+      {isAlreadySaved && (
+        <AlreadySavedCard error={requestError}>
           {kind === "addendum" && (
             <Button
               compact
               variant="outlined"
               label="Add this text too"
-              onPress={() => submitAmendment(randomUUID())}
+              onPress={submitWithNewId}
             />
           )}
-          <Button compact variant="outlined" label="Keep what was saved" onPress={leaveForm} />
+          <Button compact variant="outlined" label="Keep what was saved" onPress={closeAmendment} />
         </AlreadySavedCard>
       )}
       <Card>
-        <FormTextField multiline control={form.control} name="text" label={label} hint={hint} />
+        <FormTextField
+          multiline
+          control={form.control}
+          name="text"
+          label={label}
+          hint={hint}
+          readOnly={isSubmitting}
+        />
       </Card>
       {note && <NoteCard note={note} />}
-      {confirmationSheet}
     </Screen>
   );
 }

@@ -6,8 +6,10 @@ import { LoadStateCard } from "../../components/LoadStateCard";
 import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { StaleDataNotice } from "../../components/StaleDataNotice";
 import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
+import { UnfinishedEntryRow } from "../../features/history/components/UnfinishedEntryRow";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { useUnsyncedEntries } from "../../features/sync/hooks/useUnsyncedEntries";
 import type { MainScreenProps } from "../../types/navigation";
@@ -20,6 +22,9 @@ export function NoteDetailScreen({
   const { patient } = usePatient(patientId);
   const query = useGetNoteQuery({ patientId, noteId });
   const isUnsynced = useUnsyncedEntries("note").some((entry) => entry.id === noteId);
+  const unfinishedAmendments = useUnsyncedEntries("amendment").filter(
+    ({ content }) => content.noteId === noteId,
+  );
   const note = query.currentData;
   const canAmend = note && !isUnsynced && !isEnteredInError(note);
 
@@ -49,6 +54,10 @@ export function NoteDetailScreen({
         )
       }
     >
+      <StaleDataNotice subject="the note" query={query} />
+      {unfinishedAmendments.map((entry) => (
+        <UnfinishedEntryRow key={entry.id} entry={entry} />
+      ))}
       {note ? <NoteCard note={note} /> : <LoadStateCard subject="the note" query={query} />}
       {isUnsynced && (
         <AlertCard

@@ -4,7 +4,6 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { AlertCard } from "../../../components/AlertCard";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
@@ -19,6 +18,7 @@ import { showToast } from "../../../components/Toast";
 import { ToothField } from "../../../components/ToothField";
 import { useAppSelector, useProfessional } from "../../../store/hooks";
 import { useNoteForm } from "../hooks/useNoteForm";
+import { StorageFailureNotice } from "./StorageFailureNotice";
 
 const CATEGORY_OPTIONS = noteCategorySchema.options.map((value) => ({
   value,
@@ -40,7 +40,6 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
     },
   });
   const hasText = useAppSelector(({ outbox }) => noteId in outbox.entries);
-  const hasStorageFailure = useAppSelector(({ outbox }) => outbox.hasStorageFailure);
   const { control, formState } = form;
   const category = useController({ control, name: "category" }).field;
   const date = useController({ control, name: "date" }).field;
@@ -71,13 +70,7 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
         </>
       }
     >
-      {hasStorageFailure && (
-        <AlertCard
-          tone="danger"
-          title="This phone cannot keep your text"
-          message="Free some space, or save the note while connected."
-        />
-      )}
+      <StorageFailureNotice />
       <Segments options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />
       <Card>
         <FormTextField

@@ -7,14 +7,15 @@ import {
 } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useEffectEvent, useId, useState } from "react";
+import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useStore } from "react-redux";
 import type { z } from "zod";
 import { applyFieldErrors } from "../../../api/applyFieldErrors";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useToday } from "../../../store/hooks";
-import { closeEditor, removeEntry } from "../../../store/outboxSlice";
+import { removeEntry } from "../../../store/outboxSlice";
+import { useHeldFormValues } from "../../sync/hooks/useHeldFormValues";
 import { holdNote, saveNote, type SaveOutcome } from "../../sync/saveRecords";
 import { selectUnfinishedNote } from "../unfinishedNote";
 
@@ -40,7 +41,6 @@ export function useNoteForm({ patient, unsyncedNoteId, onSaved }: Options): Note
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const today = useToday();
-  const editorKey = useId();
   const [requestError, setRequestError] = useState<unknown>(null);
   const patientReference = { patientId: patient.id, patientName: patient.name };
 
@@ -55,24 +55,13 @@ export function useNoteForm({ patient, unsyncedNoteId, onSaved }: Options): Note
   const form = useForm({ resolver: zodResolver(createNoteSchema), defaultValues: initialNote });
   const { isSubmitting } = form.formState;
 
-  const holdValues = useEffectEvent(({ teeth = [], ...values }: NoteFormValues) => {
+  useHeldFormValues(form.subscribe, ({ teeth = [], ...values }, editorKey) => {
     if (isSubmitting) return;
     const date = calendarDateSchema.safeParse(values.date).data ?? today;
     dispatch(
       holdNote({ ...patientReference, note: { ...values, date, teeth: [...teeth] } }, editorKey),
     );
   });
-
-  useEffect(() => {
-    const unsubscribe = form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => holdValues(values),
-    });
-    return () => {
-      unsubscribe();
-      dispatch(closeEditor(editorKey));
-    };
-  }, [dispatch, form, editorKey]);
 
   const submitNote = form.handleSubmit(async (note) => {
     const dateError = findNoteDateError(note.date, { birthDate: patient.birthDate, today });

@@ -1,4 +1,5 @@
 import type { OutboxKind } from "../../../store/outboxEntries";
+import { amendmentKind } from "./amendment";
 import { conflictNoticeKind } from "./conflictNotice";
 import { draftKind } from "./draft";
 import type { KindDefinition } from "./kindDefinition";
@@ -7,6 +8,7 @@ import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
 
 const KIND_DEFINITIONS: { [Kind in OutboxKind]: KindDefinition<Kind> } = {
+  amendment: amendmentKind,
   conflictNotice: conflictNoticeKind,
   draft: draftKind,
   note: noteKind,

@@ -1,0 +1,29 @@
+import { amendNoteSchema } from "@rubrica/clinical/history";
+import { z } from "zod";
+import { patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+
+const TITLES = { addendum: "Unfinished addendum", error: "Unfinished reason for an error" };
+
+const contentSchema = patientReferenceSchema.extend({
+  noteId: z.uuid(),
+  amendment: amendNoteSchema.extend({ text: z.string() }),
+});
+
+declare module "../../../store/outboxEntries" {
+  interface OutboxContents {
+    amendment: z.output<typeof contentSchema>;
+  }
+}
+
+/** A note's addendum or error reason as it is typed. It stays held: its form saves it. */
+export const amendmentKind: KindDefinition<"amendment"> = {
+  contentSchema,
+
+  describeEntry: ({ content: { amendment } }) => ({
+    title: TITLES[amendment.kind],
+    text: amendment.text,
+  }),
+
+  openEditor: ({ content: { patientId, noteId, amendment } }, navigation) =>
+    navigation.navigate("NoteAmendment", { patientId, noteId, kind: amendment.kind }),
+};
