@@ -29,6 +29,16 @@ test.each([
     expectedTexts: ["Amoxicillin 500 mg", "1 capsule", "7", "21 capsules", "With food"],
   },
   {
+    type: "prescription",
+    values: { prescriptionItems: [prescriptionItemSchema.parse({ rejectedDaysText: "7-10" })] },
+    expectedTexts: ["Days: 7-10"],
+  },
+  {
+    type: "certificate",
+    values: { rejectedDaysText: "2 or 3", blankValues: { reason: "surgery" } },
+    expectedTexts: ["Days: 2 or 3", "reason: surgery"],
+  },
+  {
     type: "exam",
     values: { examItems: [{ examName: "INR", indication: "On warfarin" }] },
     expectedTexts: ["INR · On warfarin"],

@@ -56,7 +56,8 @@ function formatItemText(item: PrescriptionItem): string {
     [item.followsPrevious && "Then", item.drugName.trim(), item.strength, item.form],
     " ",
   );
-  const duration = item.durationDays !== null && `Days: ${item.durationDays}`;
+  const days = item.durationDays ?? item.rejectedDaysText;
+  const duration = Boolean(days) && `Days: ${days}`;
   const use = item.continuousUse && "Continuous use";
   const start = item.startDate && `From ${item.startDate}`;
   return joinParts([
@@ -94,15 +95,17 @@ function listFieldLines(field: FieldDefinition, value: FieldValue | undefined): 
   }
 }
 
-function formatGeneralText({ kind, title, bodyText, fields, blankValues }: DocumentBody): string {
-  const fieldTexts = listKindFields(kind).map((field) => [
-    field.label,
-    joinParts(listFieldLines(field, fields[field.key]), "\n"),
-  ]);
-  const labelledTexts = [...fieldTexts, ...Object.entries(blankValues)].map(
-    ([label, text]) => text && `${label}: ${text}`,
-  );
-  return joinParts([title, bodyText, ...labelledTexts], "\n");
+function listBlankLines({ blankValues }: DocumentBody): string[] {
+  return Object.entries(blankValues).map(([name, text]) => text && `${name}: ${text}`);
+}
+
+function formatGeneralText(body: DocumentBody): string {
+  const { kind, title, bodyText, fields } = body;
+  const fieldTexts = listKindFields(kind).map((field) => {
+    const text = joinParts(listFieldLines(field, fields[field.key]), "\n");
+    return text && `${field.label}: ${text}`;
+  });
+  return joinParts([title, bodyText, ...fieldTexts, ...listBlankLines(body)], "\n");
 }
 
 /** What was typed into `body`. It needs no patient, who may be deleted. */
@@ -117,7 +120,8 @@ export function formatDraftText(body: DocumentBody): string {
       );
     case "certificate": {
       const { summary, searchText } = describeDocument(body);
-      return joinParts([summary, searchText], "\n");
+      const days = body.rejectedDaysText && `Days: ${body.rejectedDaysText}`;
+      return joinParts([summary || days, searchText, ...listBlankLines(body)], "\n");
     }
     case "other":
       return formatGeneralText(body);

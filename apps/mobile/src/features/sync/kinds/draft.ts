@@ -45,7 +45,8 @@ function sendDraft({
 }: DraftEntry): AppThunk<Promise<number>> {
   return async (dispatch) => {
     const { body, patientName, conflictCopyAt, ...references } = content;
-    const request = { ...body, ...references, id };
+    // An edit keeps what it omits, and a body that a template replaced has no `signedWordingHash`.
+    const request = { signedWordingHash: null, ...body, ...references, id };
     if (baseRevision === null) {
       const createRequest = { ...request, writtenAt, conflictCopyAt };
       await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
