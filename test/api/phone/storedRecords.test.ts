@@ -6,8 +6,9 @@ import {
   type SimulatedPhone,
 } from "../../support/simulatedPhone";
 import { prescriptionItemSchema } from "@rubrica/clinical/documents";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { readCachedResponse } from "../../../apps/mobile/src/api/cachedResponses";
+import { startSession } from "../../../apps/mobile/src/features/session/sessionThunks";
 import { recoverText } from "../../../apps/mobile/src/features/sync/recoverText";
 import { removeUnreadableRecord } from "../../../apps/mobile/src/store/outboxSlice";
 import {
@@ -147,6 +148,49 @@ describe("storage that the first release wrote", () => {
     expect((await callEndpoint(phone, "listRecentPatients")).data).toMatchObject([
       { name: "Ana Teste" },
     ]);
+  });
+});
+
+describe("the migration of the outbox", () => {
+  function listUntimedEntries(phone: SimulatedPhone) {
+    return listWaitingItems(phone).map(({ entry: { writtenAt, ...entry } }) => entry);
+  }
+
+  async function loadExpectedEntries() {
+    const diskCopy = { items: new Map(disk.items), secrets: new Map(disk.secrets) };
+    return listUntimedEntries(await startPhone(async () => UNREACHABLE, diskCopy));
+  }
+
+  test.each([0, 1, 4, 7, 8])("resumes in order after %i of its writes", async (writeCount) => {
+    const expectedEntries = await loadExpectedEntries();
+    const writeItem = vi.spyOn(disk.items, "set").mockImplementation((key, value) => {
+      if (writeItem.mock.calls.length > writeCount) throw new Error("Storage is full");
+      return Map.prototype.set.call(disk.items, key, value);
+    });
+    const phone = await startOfflinePhone();
+    await expect.poll(() => phone.getState().outbox.hasStorageFailure).toBe(true);
+    writeItem.mockRestore();
+    vi.setSystemTime(Date.now() + 60_000);
+    onTestFinished(() => void vi.useRealTimers());
+
+    await phone.restart();
+
+    expect(listUntimedEntries(phone)).toEqual(expectedEntries);
+  });
+
+  test("waits for a signed-out account, although another one signs in first", async () => {
+    const expectedEntries = await loadExpectedEntries();
+    const professional = await accessStorage((storage) => storage.readRecord("profile"));
+    // The first release's sign-out left only the outbox and its key.
+    disk.secrets.delete("rubrica.session");
+    disk.items = new Map([...disk.items].filter(([key]) => key.includes("/outbox/")));
+    const phone = await startOfflinePhone();
+    await phone.signIn(await createAccount(server));
+    await phone.endSession();
+
+    await phone.dispatch(startSession({ token: "new token", professional }));
+
+    expect(listUntimedEntries(phone)).toEqual(expectedEntries);
   });
 });
 
