@@ -283,6 +283,29 @@ test("a note reopens as typed after leaving it and after a restart", async ({ pa
   expect(await listHistorySummaries(account)).toEqual(["Chest is clear"]);
 });
 
+test("an addendum reopens as typed after a restart, until it is saved", async ({
+  page,
+  account,
+}) => {
+  await createNote(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+  await pressButton(page, /^Visit/);
+  await pressButton(page, "Add addendum");
+  await page.getByRole("textbox", { name: "Addendum" }).fill("Culture was negative");
+  await expectAccessible(page);
+
+  await restartApp(page, account.pin);
+  await openPatient(page);
+  await pressButton(page, /^Visit/);
+  await pressButton(page, "Unfinished addendum, Culture was negative");
+  await pressButton(page, "Save addendum");
+
+  await expect(page.getByRole("button", { name: "Add addendum" })).toBeVisible();
+  await expect(page.getByText("Culture was negative", { exact: true })).toBeVisible();
+  await expect(page.getByText("Unfinished addendum")).toHaveCount(0);
+});
+
 test("a draft saved online stays listed after the signal drops", async ({ page, account }) => {
   await createPatient(account);
   await signIn(page, account);
@@ -308,11 +331,11 @@ test("a route that answers 500 shows its error over the cached rows", async ({ p
   await restartApp(page, account.pin);
   await openPatient(page);
 
-  await expect(page.getByText("Could not update the history")).toBeVisible();
+  await expect(page.getByText("Could not refresh the history")).toBeVisible();
   await expect(page.getByText("Sore throat")).toBeVisible();
   await expect(page.getByText("You are offline")).toHaveCount(0);
   await pressButton(page, "Retry");
-  await expect(page.getByText("Could not update the history")).toBeHidden();
+  await expect(page.getByText("Could not refresh the history")).toBeHidden();
 });
 
 test("the editor says when its medicines are cached after a 500", async ({ page, account }) => {
@@ -327,8 +350,21 @@ test("the editor says when its medicines are cached after a 500", async ({ page,
   await chooseDocumentType(page, "Letter");
 
   await expect(
-    page.getByText("Could not update the medicines").filter({ visible: true }),
+    page.getByText("Could not refresh the medicines").filter({ visible: true }),
   ).toBeVisible();
+});
+
+test("the patient form says when its details are cached after a 500", async ({ page, account }) => {
+  const { id } = await createPatient(account);
+  await signIn(page, account);
+  await openPatient(page);
+  await page.route(`**/patients/${id}`, (route) => route.fulfill({ status: 500, body: "Error" }));
+
+  await pressButton(page, "Patient options");
+  await pressButton(page, /^Edit/);
+
+  await expect(page.getByText("Could not refresh the patient")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Full name" })).toHaveValue("Ana Teste");
 });
 
 test("an addendum corrected after a lost response says what was stored", async ({

@@ -88,7 +88,12 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
         <>
-          <StaleDataNotice subject={subject} query={query} style={styles.notice} />
+          {/* The footer shows `query.error`, which may be that of a later page. */}
+          <StaleDataNotice
+            subject={subject}
+            query={{ ...query, error: undefined }}
+            style={styles.notice}
+          />
           {header}
         </>
       }

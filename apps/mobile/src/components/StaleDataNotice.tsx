@@ -1,28 +1,33 @@
 import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { useAppSelector } from "../store/hooks";
+import { getErrorMessage, isRetryableError } from "../api/errors";
+import { useAppSelector, useIsOffline } from "../store/hooks";
 import { AlertCard } from "./AlertCard";
 import { Button } from "./Button";
 
 type Props = {
-  /** Completes "Could not update …". */
+  /** Completes "Could not refresh …". */
   subject: string;
-  query: { requestId?: string; refetch: () => unknown };
+  query: { requestId?: string; currentData?: unknown; error?: unknown; refetch: () => unknown };
   style?: StyleProp<ViewStyle>;
 };
 
 /** Goes above cached data whose route answered with a server error. */
 export function StaleDataNotice({ subject, query, style }: Props): ReactElement | null {
-  const error = useAppSelector(({ connectivity: { isOffline, fallbacks } }) =>
-    isOffline ? undefined : fallbacks.find(({ requestId }) => requestId === query.requestId)?.error,
+  const isOffline = useIsOffline();
+  const fallback = useAppSelector(({ connectivity }) =>
+    connectivity.fallbacks.find(({ requestId }) => requestId === query.requestId),
   );
-  if (!error) return null;
+  // With no stored response to fall back to, the query fails and keeps its data in memory.
+  const hasFailedRefetch = query.currentData !== undefined && isRetryableError(query.error);
+  const error = hasFailedRefetch ? query.error : fallback?.error;
+  if (isOffline || !error) return null;
   return (
     <View style={style}>
       <AlertCard
         tone="danger"
-        title={`Could not update ${subject}`}
-        message={`Showing saved data. ${error.message}`}
+        title={`Could not refresh ${subject}`}
+        message={`Showing saved data. ${getErrorMessage(error)}`}
       >
         <Button compact variant="outlined" label="Retry" onPress={query.refetch} />
       </AlertCard>

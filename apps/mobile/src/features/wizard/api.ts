@@ -16,7 +16,8 @@ export const { useGetDocumentsByIdQuery } = baseApi.injectEndpoints({
           if (!result.error) documents.push(result.data as ClinicalDocument);
           else if (result.error.status !== 404 && !entries[id]) return result;
         }
-        return { data: documents };
+        const fallback = responses.find(({ result }) => result.meta?.fallbackError);
+        return { data: documents, meta: fallback?.result.meta };
       },
       providesTags: (documents = [], _error, ids) =>
         [...ids, ...documents.map(({ patientId }) => patientId)].map((id) => ({

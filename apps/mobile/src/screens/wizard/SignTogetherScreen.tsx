@@ -17,7 +17,7 @@ export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): 
       <BatchReview
         drafts={drafts}
         context={context}
-        isFetching={query.isFetching}
+        query={query}
         onSelectionChange={setSelected}
       />
     );

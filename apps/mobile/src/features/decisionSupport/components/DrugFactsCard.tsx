@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useGetDrugFactsQuery } from "../api";
 
 const NO_FACTS_TEXT = "No facts available";
@@ -10,10 +11,12 @@ const NO_FACTS_TEXT = "No facts available";
 type Props = { drugName: string };
 
 export function DrugFactsCard({ drugName }: Props): ReactElement {
-  const { currentData, isFetching } = useGetDrugFactsQuery(drugName);
+  const query = useGetDrugFactsQuery(drugName);
+  const { currentData, isFetching } = query;
   const compounds = currentData?.compounds ?? [];
   return (
     <Card title="Ingredient facts" subtitle="From PubChem">
+      <StaleDataNotice subject="the facts" query={query} />
       {compounds.length === 0 && <AppText>{isFetching ? "Loading facts…" : NO_FACTS_TEXT}</AppText>}
       {compounds.map(({ name, facts }) => (
         <View key={name}>

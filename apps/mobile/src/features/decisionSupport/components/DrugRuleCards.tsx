@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Card } from "../../../components/Card";
 import { LoadStateCard } from "../../../components/LoadStateCard";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useGetDrugRulesQuery } from "../api";
 import { RuleList } from "./RuleList";
 import { UncheckedNotices } from "./UncheckedNotices";
@@ -14,6 +15,7 @@ export function DrugRuleCards({ drugName }: Props): ReactElement {
 
   return (
     <>
+      <StaleDataNotice subject="the rules" query={query} />
       {!drug.isFullyRecognised && <UncheckedNotices names={[drugName]} />}
       {drug.ingredients.map((ingredient) => (
         <Card key={ingredient.name} title={ingredient.name} subtitle={ingredient.classLabel}>

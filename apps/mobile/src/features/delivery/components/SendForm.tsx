@@ -22,6 +22,7 @@ import {
 } from "../../../store/hooks";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
+import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
 import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
 import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
@@ -129,6 +130,7 @@ export function SendForm({
 
   return (
     <Screen header={header} footer={footer}>
+      <StalePatientNotice patientId={patientId} />
       {patient ? (
         <Card
           title={`Send to ${patient.name}`}

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { LoadStateCard } from "../../../components/LoadStateCard";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { StateCard } from "../../../components/StateCard";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
@@ -26,6 +27,7 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
   const hasActiveMedicines = listActiveMedicines(list).length > 0;
   return (
     <View style={styles.panel}>
+      <StaleDataNotice subject="the medicines" query={query} />
       {hasActiveMedicines ? (
         <ActiveMedicines patientId={patientId} list={list} />
       ) : (

@@ -9,6 +9,7 @@ import { useLeaveGuard } from "../../../components/useLeaveGuard";
 import { usePatientForm } from "../hooks/usePatientForm";
 import { DuplicatePatientSheet } from "./DuplicatePatientSheet";
 import { PatientFormFields } from "./PatientFormFields";
+import { StalePatientNotice } from "./StalePatientNotice";
 
 type Props = {
   patientId: string;
@@ -62,6 +63,7 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
         </>
       }
     >
+      {base && <StalePatientNotice patientId={patientId} />}
       <PatientFormFields form={form} />
       {duplicate && (
         <DuplicatePatientSheet

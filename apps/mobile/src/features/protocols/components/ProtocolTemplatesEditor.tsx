@@ -11,6 +11,7 @@ import { FieldError } from "../../../components/FieldError";
 import { ItemControls } from "../../../components/ItemControls";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Row } from "../../../components/Row";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { TemplatePickerSheet } from "../../templates/components/TemplatePickerSheet";
 import { useTemplates } from "../../templates/hooks/useTemplates";
 
@@ -33,6 +34,7 @@ export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props)
 
   return (
     <>
+      <StaleDataNotice subject="templates" query={query} />
       {templates.map(({ id, name, body }, index) => (
         <Card key={id} title={name} subtitle={getBodyTypeLabel(body)}>
           <Row wrap>

@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector, useToday } from "../../../store/hooks";
 import type { PatientEntry } from "../../../store/outboxEntries";
 import type { MainNavigation } from "../../../types/navigation";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { formatAgeAndSex } from "../../patients/patientLabels";
 import { getKindDefinition } from "../kinds";
 import { applyChoices, comparePatients, type Choices } from "../patientComparison";
@@ -87,6 +88,7 @@ export function PatientComparison({ header, entry, existing }: Props): ReactElem
 
   return (
     <Screen header={header} footer={footer}>
+      <StalePatientNotice patientId={existing.id} />
       {identityWarning && (
         <AlertCard tone="danger" title="These may be two people" message={identityWarning} />
       )}

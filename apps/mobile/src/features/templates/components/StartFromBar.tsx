@@ -7,6 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import type { IconName } from "../../../components/Icon";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { spacing } from "../../../theme";
 import { useStartOptions, type StartOption } from "../hooks/useStartOptions";
 import { StarterNotice } from "./StarterNotice";
@@ -33,7 +34,7 @@ type Props = {
 
 /** Renders nothing when no template or protocol fits `choice`. */
 export function StartFromBar({ choice, getBody, context, onApply }: Props): ReactElement | null {
-  const options = useStartOptions(choice);
+  const { options, templatesQuery, protocolsQuery } = useStartOptions(choice);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedOption, setUnconfirmedOption] = useState<StartOption | null>(null);
   /** Its `body` is the one passed to `onApply`. */
@@ -64,6 +65,8 @@ export function StartFromBar({ choice, getBody, context, onApply }: Props): Reac
 
   return (
     <>
+      <StaleDataNotice subject="templates" query={templatesQuery} />
+      <StaleDataNotice subject="protocols" query={protocolsQuery} />
       <View role="group" aria-label="Start from" style={styles.bar}>
         <AppText variant="overline">Start from</AppText>
         <ScrollView

@@ -1,7 +1,8 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { listProtocolBodies, type Protocol } from "@rubrica/clinical/protocols";
-import type { TemplateChoice } from "@rubrica/clinical/templates";
+import type { Template, TemplateChoice } from "@rubrica/clinical/templates";
 import { useProtocols } from "../../protocols/hooks/useProtocols";
+import type { ListQuery } from "./useAllPages";
 import { useTemplates } from "./useTemplates";
 
 export type StartOption = TemplateChoice & {
@@ -17,16 +18,20 @@ function listProtocolOptions(protocol: Protocol): StartOption[] {
   return bodies.map((body) => ({ id, name, body, hasOtherParts, source: "protocol" }));
 }
 
+type StartOptions = {
+  options: StartOption[];
+  templatesQuery: ListQuery<Template>;
+  protocolsQuery: ListQuery<Protocol>;
+};
+
 /** The templates and protocol parts that have this `type` and `kind`. */
-export function useStartOptions({
-  type,
-  kind,
-}: Pick<DocumentBody, "type" | "kind">): StartOption[] {
-  const { ownTemplates, starterTemplates } = useTemplates();
-  const { protocols } = useProtocols();
-  return [
+export function useStartOptions({ type, kind }: Pick<DocumentBody, "type" | "kind">): StartOptions {
+  const { ownTemplates, starterTemplates, query: templatesQuery } = useTemplates();
+  const { protocols, query: protocolsQuery } = useProtocols();
+  const options = [
     ...ownTemplates.map((template): StartOption => ({ ...template, source: "template" })),
     ...protocols.flatMap(listProtocolOptions),
     ...starterTemplates.map((template): StartOption => ({ ...template, source: "starter" })),
   ].filter(({ body }) => body.type === type && body.kind === kind);
+  return { options, templatesQuery, protocolsQuery };
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { RequestErrorCard } from "../../../components/RequestErrorCard";
 import { Screen } from "../../../components/Screen";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { StateCard } from "../../../components/StateCard";
-import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import type { LoadQuery, PatientContext } from "../../editors/hooks/useDocumentContext";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { useBatchPreview } from "../hooks/useBatchPreview";
@@ -13,20 +14,16 @@ import { IssueFooter } from "./IssueFooter";
 import { LocalPreviewNotice } from "./LocalPreviewNotice";
 import { PatientHeader } from "./PatientHeader";
 import { ReviewChanges } from "./ReviewChanges";
+import { StaleRecordNotices } from "./StaleRecordNotices";
 
 type Props = {
   drafts: PatientDraft[];
   context: PatientContext;
-  isFetching: boolean;
+  query: LoadQuery;
   onSelectionChange: (id: string, isSelected: boolean) => void;
 };
 
-export function BatchReview({
-  drafts,
-  context,
-  isFetching,
-  onSelectionChange,
-}: Props): ReactElement {
+export function BatchReview({ drafts, context, query, onSelectionChange }: Props): ReactElement {
   const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
   const isUploading =
     !preview.error && items.some(({ isSelected, revision }) => isSelected && revision === null);
@@ -43,10 +40,12 @@ export function BatchReview({
           patient={context.patient}
           preview={preview}
           blockingReason={blockingReason}
-          isRefreshing={isFetching || isUploading}
+          isRefreshing={query.isFetching || isUploading}
         />
       }
     >
+      <StaleDataNotice subject="the drafts" query={query} />
+      <StaleRecordNotices patientId={context.patient.id} />
       <ArchivedPatientNotice patient={context.patient} />
       {items.length > 0 ? (
         <BatchChecklist
