@@ -10,6 +10,7 @@ export {
   applyFieldChanges,
   hasValue,
   isFieldApplicable,
+  readRows,
   readStrings,
   readText,
   timeSchema,
@@ -41,6 +42,6 @@ export {
 } from "./rows";
 export * from "./starterTemplates";
 export * from "./suggestions";
-export { createTickId } from "./tickIds";
+export { createTickId, describeTick } from "./tickIds";
 export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";

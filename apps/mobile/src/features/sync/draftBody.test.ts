@@ -64,6 +64,14 @@ test.each([
     },
     expectedTexts: ["36 · Crown · 1200"],
   },
+  {
+    type: "other",
+    values: {
+      kind: "travel-letter",
+      fields: { medicineAmounts: [{ medicine: "losartan#1204552", amount: "2 boxes" }] },
+    },
+    expectedTexts: ["losartan · 2 boxes"],
+  },
 ])("the text of a draft of type $type holds what was typed", ({ type, values, expectedTexts }) => {
   const text = formatDraftText({ ...createEmptyBody(type), ...values });
 

@@ -9,14 +9,16 @@ import {
   type PrescriptionItem,
 } from "@rubrica/clinical/documents";
 import {
+  describeTick,
   documentKindSchema,
   listKindFields,
   readPlanRows,
+  readRows,
   readSections,
   readStrings,
   readText,
   type FieldDefinition,
-  type FieldValue,
+  type FieldValues,
 } from "@rubrica/clinical/generalDocuments";
 import { formatRegimen } from "@rubrica/clinical/medicines";
 import { z } from "zod";
@@ -71,7 +73,8 @@ function formatItemText(item: PrescriptionItem): string {
   ]);
 }
 
-function listFieldLines(field: FieldDefinition, value: FieldValue | undefined): string[] {
+function listFieldLines(field: FieldDefinition, fields: FieldValues): string[] {
+  const value = fields[field.key];
   switch (field.type) {
     case "sections":
       return readSections(value).flatMap(({ heading, text }) => [heading, text]);
@@ -86,8 +89,11 @@ function listFieldLines(field: FieldDefinition, value: FieldValue | undefined): 
         .filter((option) => chosenValues.includes(option.value))
         .map(({ label }) => label);
     }
-    // These hold ticks on the patient's record, not text.
+    // Ticks refer to the patient's record. Only the amounts are typed.
     case "medicines":
+      return readRows(fields.medicineAmounts).map(({ medicine = "", amount }) =>
+        joinParts([describeTick(medicine), amount]),
+      );
     case "allergies":
       return [];
     default:
@@ -102,7 +108,7 @@ function listBlankLines({ blankValues }: DocumentBody): string[] {
 function formatGeneralText(body: DocumentBody): string {
   const { kind, title, bodyText, fields } = body;
   const fieldTexts = listKindFields(kind).map((field) => {
-    const text = joinParts(listFieldLines(field, fields[field.key]), "\n");
+    const text = joinParts(listFieldLines(field, fields), "\n");
     return text && `${field.label}: ${text}`;
   });
   return joinParts([title, bodyText, ...fieldTexts, ...listBlankLines(body)], "\n");
