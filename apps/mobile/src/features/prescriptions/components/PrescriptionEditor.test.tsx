@@ -2,6 +2,7 @@ import type { FieldErrors } from "@rubrica/clinical/common";
 import { createEmptyBody, prescriptionItemSchema } from "@rubrica/clinical/documents";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
+import { Switch } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { buildProfessional, type TestStoreOptions } from "../../../../../../test/native/testStore";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
@@ -136,7 +137,8 @@ describe("PrescriptionEditor", () => {
   it("shows the switch as on for a frequency that says “As needed”", async () => {
     await editFirstItem();
     fireEvent.changeText(screen.getByLabelText("Frequency"), "As needed");
-    expect(screen.getByRole("switch", { name: "As needed" })).toBeChecked();
+    // The role query does not recognise Android's native switch.
+    expect(screen.UNSAFE_getByType(Switch).props).toMatchObject({ value: true });
   });
 
   it("moves a taper with all its steps", async () => {
