@@ -87,7 +87,6 @@ function getEffectOfRepeat(running: ReferenceCourse, starting: ReferenceCourse):
   const isBridged =
     running.isOutside &&
     !starting.isOutside &&
-    Number.isFinite(getPlannedLastDay(running)) &&
     getPlannedLastDay(running) > getPlannedLastDay(starting);
   return isBridged ? "stands" : "ends";
 }

@@ -40,7 +40,7 @@ function getRepeatEffect(earlier: CourseState, later: CourseState): Effect["type
 
   // A bridging supply does not cut another prescriber's course short.
   const endsSooner =
-    earlier.endDate !== null && later.endDate !== null && later.endDate < earlier.endDate;
+    later.endDate !== null && (earlier.endDate === null || later.endDate < earlier.endDate);
   return endsSooner && isOutside(earlier) && !isOutside(later) ? null : "superseded";
 }
 

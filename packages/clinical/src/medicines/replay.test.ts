@@ -61,6 +61,14 @@ describe("a back-dated outside course", () => {
   });
 });
 
+test("a short supply does not end another prescriber's course that has no stated duration", () => {
+  const list = deriveList("2027-03-15", [
+    buildOutsideMedicine("2027-01-01", { drugName: "Warfarin" }),
+    buildPrescription("2027-03-01", { drugName: "Warfarin", durationDays: 5 }),
+  ]);
+  expect(list.unstated).toMatchObject([{ documentId: null, startDate: "2027-01-01" }]);
+});
+
 describe("a taper that ends in continuous use", () => {
   const taper = buildPrescription("2027-03-01", ...TAPER);
 
