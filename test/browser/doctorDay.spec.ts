@@ -27,11 +27,12 @@ test("a rash reaches the summary, a referral and the next prescription", async (
     await pressButton(page, "All medicines");
     await pressButton(page, "Stop Amoxicillin 500 mg");
     await page.getByRole("radio", { name: "Adverse reaction" }).click();
+    await page.getByRole("radio", { name: "Serious or allergic" }).click();
     await page.getByRole("textbox", { name: "Details" }).fill("rash");
     await pressButton(page, "Stop medicine");
 
     await expect(page.getByRole("group", { name: "Tried and stopped" })).toContainText(
-      "Amoxicillin · Adverse reaction (rash)",
+      "Amoxicillin · Serious or allergic (rash)",
     );
   });
 

@@ -61,11 +61,23 @@ test("a reaction's grade can be changed later, and sets the alert", async ({ pag
   await expect(getMedicineCard(page, 1).getByRole("alert")).toContainText(/Moderate.*dry cough/);
 });
 
+test("a stop for a reaction waits for its grade", async ({ page, account }) => {
+  await signInWithPrescription(page, account, [ENALAPRIL]);
+  await openMedicines(page);
+  await page.getByRole("button", { name: "Stop Enalapril" }).click();
+  await chooseOption(page, "Adverse reaction");
+
+  await pressButton(page, "Stop medicine");
+
+  await expect(page.getByText("Choose one of the two.")).toBeInViewport();
+});
+
 test("undoing a stop offers to remove the allergy that it added", async ({ page, account }) => {
   const patientId = await signInWithPrescription(page, account, [ENALAPRIL]);
   await openMedicines(page);
   await page.getByRole("button", { name: "Stop Enalapril" }).click();
   await chooseOption(page, "Adverse reaction");
+  await chooseOption(page, "Serious or allergic");
   await page.getByRole("checkbox", { name: "Add to allergies" }).click();
   await pressButton(page, "Stop medicine");
 
@@ -138,6 +150,7 @@ test("a finished medicine takes a later reaction", async ({ page, account }) => 
   await openMedicines(page);
   await page.getByRole("button", { name: "Options for Amoxicillin" }).click();
   await page.getByRole("button", { name: "Record a reaction" }).click();
+  await chooseOption(page, "Side effect");
   await page.getByRole("textbox", { name: "Details" }).fill("late rash");
 
   await pressButton(page, "Save reaction");

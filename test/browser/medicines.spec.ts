@@ -72,6 +72,7 @@ test("stopping for a reaction can add the allergy", async ({ page, account }) =>
   await openMedicines(page);
   await page.getByRole("button", { name: "Stop Amoxicillin" }).click();
   await page.getByRole("radio", { name: "Adverse reaction" }).click();
+  await page.getByRole("radio", { name: "Serious or allergic" }).click();
   await page.getByRole("checkbox", { name: "Add to allergies" }).click();
   await page.getByRole("textbox", { name: "Details" }).fill("rash");
   await expectAccessible(page);
@@ -91,6 +92,7 @@ test("an allergy added with a stop that fails offline is kept", async ({
   await page.getByRole("button", { name: "Stop Amoxicillin" }).click();
   await context.setOffline(true);
   await page.getByRole("radio", { name: "Adverse reaction" }).click();
+  await page.getByRole("radio", { name: "Serious or allergic" }).click();
   await page.getByRole("checkbox", { name: "Add to allergies" }).click();
   await page.getByRole("button", { name: "Stop medicine" }).click();
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();

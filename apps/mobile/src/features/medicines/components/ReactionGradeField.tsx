@@ -19,17 +19,20 @@ const GRADE_HINTS: Record<ReactionGrade, string> = {
 type Props = {
   value: ReactionGrade | null | undefined;
   hideLabel?: boolean;
+  /** Shown while `value` is empty. */
+  hint?: string;
+  error?: string;
   onChange: (grade: ReactionGrade) => void;
 };
 
 export function ReactionGradeField(fieldProps: Props): ReactElement {
-  const { value } = fieldProps;
+  const { value, hint } = fieldProps;
   return (
     <ChoiceChips
       {...fieldProps}
       label="Kind of reaction"
       options={GRADE_OPTIONS}
-      hint={value ? GRADE_HINTS[value] : "Until you choose, it counts as serious."}
+      hint={value ? GRADE_HINTS[value] : hint}
     />
   );
 }

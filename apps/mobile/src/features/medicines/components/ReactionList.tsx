@@ -46,6 +46,7 @@ function ReactionRow({ patientId, reaction }: RowProps): ReactElement {
       </Row>
       <ReactionGradeField
         hideLabel
+        hint="Until you choose, it counts as serious."
         value={reaction.grade}
         onChange={(grade) => void changeGrade(grade)}
       />

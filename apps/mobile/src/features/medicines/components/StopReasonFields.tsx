@@ -18,7 +18,10 @@ type Props = { control: StopForm["control"]; patient: Patient; isLaterReaction: 
 
 export function StopReasonFields({ control, patient, isLaterReaction }: Props): ReactElement {
   const { field: reason, fieldState: reasonState } = useController({ control, name: "reason" });
-  const { field: grade } = useController({ control, name: "reactionGrade" });
+  const { field: grade, fieldState: gradeState } = useController({
+    control,
+    name: "reactionGrade",
+  });
   const { field: addsAllergy } = useController({ control, name: "addsAllergy" });
   const isReaction = reason.value === "adverse-reaction";
 
@@ -42,7 +45,11 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
       )}
       {isReaction && (
         <>
-          <ReactionGradeField value={grade.value} onChange={grade.onChange} />
+          <ReactionGradeField
+            value={grade.value}
+            error={gradeState.error?.message}
+            onChange={grade.onChange}
+          />
           <Checkbox
             label="Add to allergies"
             hint="It will show on the record and in letters."

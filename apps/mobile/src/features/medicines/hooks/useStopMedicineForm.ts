@@ -18,11 +18,17 @@ import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "
 import { useAllergyEdit } from "./useAllergyEdit";
 import { useReplaceableSubmit, type ReplaceableSubmit } from "./useReplaceableSubmit";
 
+const NO_CHOICE_MESSAGE = "Choose one of the two.";
+
 const stopFormSchema = stopMedicineSchema
   .safeExtend({ addsAllergy: z.boolean(), allergyTag: lineSchema })
   .refine((values) => !values.addsAllergy || values.allergyTag !== "", {
     path: ["allergyTag"],
     error: "Name the allergy.",
+  })
+  .refine((values) => values.reason !== "adverse-reaction" || values.reactionGrade !== null, {
+    path: ["reactionGrade"],
+    error: NO_CHOICE_MESSAGE,
   });
 type StopFormOutput = z.output<typeof stopFormSchema>;
 export type StopForm = UseFormReturn<z.input<typeof stopFormSchema>, unknown, StopFormOutput>;
@@ -59,11 +65,7 @@ export function useStopMedicineForm(
     const dateError = findStopDateError(list, stop);
     if (dateError) context.addIssue({ code: "custom", path: ["date"], message: dateError });
     if (!values.upcomingCourses && listStopQuestions(list, stop).upcomingCourses.length > 0) {
-      context.addIssue({
-        code: "custom",
-        path: ["upcomingCourses"],
-        message: "Choose one of the two.",
-      });
+      context.addIssue({ code: "custom", path: ["upcomingCourses"], message: NO_CHOICE_MESSAGE });
     }
   });
   const form = useForm({
