@@ -16,6 +16,7 @@ import {
   openPreview,
   signDocument,
   startDocument,
+  writeLetter,
 } from "./support/wizard";
 
 async function writeReferral(page: Page): Promise<void> {
@@ -86,4 +87,26 @@ test("the editor asks about old medicines with no duration, and records each ans
   expect((await account.get<MedicineList>(medicinesUrl)).unstated).toMatchObject([
     { drugName: "Warfarin", confirmedDate: expect.any(String) },
   ]);
+});
+
+test("a plain letter that merges the medicines asks too, and prints the answer", async ({
+  page,
+  account,
+}) => {
+  const patient = await createPatient(account);
+  await account.post(`/patients/${patient.id}/medications/outside`, {
+    id: randomUUID(),
+    drugName: "Warfarin",
+    startDate: "2026-01-05",
+  });
+  await signIn(page, account);
+  await startDocument(page, "Letter");
+  await writeLetter(page, "Summary", "Medicines: {{patient.medicines}}");
+
+  await page.getByRole("button", { name: "Mark Warfarin as finished" }).click();
+  await expect(page.getByText("Still taking?")).toBeHidden();
+  await openPreview(page);
+
+  await expect(getPreview(page)).toContainText("Medicines:");
+  await expect(getPreview(page)).not.toContainText("Warfarin");
 });

@@ -61,6 +61,18 @@ test("an unticked draft stays a draft", async ({ page, account }) => {
   ]);
 });
 
+test("the phone's own previews cannot be signed", async ({ page }) => {
+  await page.route("**/documents/preview?*", (route) => route.abort());
+  await page.getByRole("button", { name: /Sign.*together/ }).click();
+  await page.getByRole("checkbox", { name: "Exam request" }).click();
+  await expect(page.getByText("This preview was made on this phone")).toBeVisible();
+
+  await page.getByRole("button", { name: "Issue 2 documents" }).click();
+
+  await expect(page.getByText("Connect to issue and send")).toBeVisible();
+  await expect(page.getByText("Sign and issue")).toBeHidden();
+});
+
 test("none is issued when one draft changed on another device", async ({ page, account }) => {
   await page.getByRole("button", { name: /Sign.*together/ }).click();
   await page.getByRole("checkbox", { name: "Exam request" }).click();
