@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 import { addCalendarDays, formatShortDate } from "@rubrica/clinical/common";
 import { buildPrescriptionBody, createDraft, createPatient } from "../support/records";
+import { createProtocol } from "../support/templateRecords";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
@@ -118,6 +119,37 @@ test("a timed renewal of a continuous medicine asks, and ends on its last day", 
   await openPreview(page);
 
   await expect(getRegion(page, CHANGES)).toContainText(formatShortDate(addCalendarDays(today, 13)));
+});
+
+test("a change of dose waits for its answer before the preview", async ({ page, account }) => {
+  await signInWithPrescription(page, account, [LOSARTAN]);
+  await startDocument(page, "Prescription");
+  await addMedicine(page, "Losartan", { Strength: "50 mg", Frequency: "At lunch" });
+  await expect(page.getByText("Already takes")).toBeVisible();
+
+  await pressButton(page, "Preview");
+
+  await expect(page.getByText("Choose an answer.")).toBeInViewport();
+});
+
+test("a protocol's change of dose is asked about before signing together", async ({
+  page,
+  account,
+}) => {
+  const lunchDose = { ...LOSARTAN, dose: "1 tablet", frequency: "At lunch" };
+  await createProtocol(account, { name: "Hypertension", prescriptionItems: [lunchDose] });
+  await signInWithPrescription(page, account, [LOSARTAN]);
+  await openPatient(page);
+  await pressButton(page, "Apply protocol");
+  await pressButton(page, /Hypertension/);
+  await expect(page.getByText("A prescription still needs your answer.")).toBeVisible();
+
+  await pressButton(page, "Answer");
+  await page.getByRole("radio", { name: "Adds to it" }).click();
+  await pressButton(page, "Done");
+
+  await expect(getRegion(page, CHANGES)).toContainText("Added");
+  await expect(page.getByRole("button", { name: "Issue 2 documents" })).toBeEnabled();
 });
 
 test("Renew all names what it left out, and one tap adds it", async ({ page, account }) => {

@@ -1,5 +1,21 @@
-import { createNextStep, prescriptionItemSchema } from "@rubrica/clinical/documents";
-import { changeItem, changeStep } from "./itemEdits";
+import {
+  createNextStep,
+  prescriptionItemSchema,
+  type PrescriptionItem,
+} from "@rubrica/clinical/documents";
+import { listItemQuestions } from "@rubrica/clinical/medicines";
+import {
+  buildItem,
+  buildPrescription,
+  deriveList,
+} from "../../../../../test/support/medicineHistory";
+import {
+  changeItem,
+  changeStep,
+  dropStaleAnswers,
+  dropUnpairedAnswers,
+  rearrangeSteps,
+} from "./itemEdits";
 
 const FIRST_STEP = prescriptionItemSchema.parse({
   drugName: "Prednisone",
@@ -34,4 +50,68 @@ test("an answer is cleared when the item becomes another medicine", () => {
 
 test("an answer is kept when the strength changes", () => {
   expect(changeItem(FIRST_STEP, { strength: "60 mg" }).relationToCurrent).toBe("replaces");
+});
+
+describe("rearrangeSteps", () => {
+  const firstStep = { ...FIRST_STEP, startDate: "2027-03-08" };
+  const secondStep = { ...SECOND_STEP, strength: "20 mg" };
+
+  it("keeps the start and the answer when the first step is removed", () => {
+    expect(rearrangeSteps([firstStep, secondStep], [secondStep])).toEqual([
+      { ...firstStep, strength: "20 mg" },
+    ]);
+  });
+
+  it("makes a first step that moves down follow the other", () => {
+    expect(rearrangeSteps([firstStep, secondStep], [secondStep, firstStep])).toEqual([
+      { ...firstStep, strength: "20 mg" },
+      { ...secondStep, strength: "40 mg" },
+    ]);
+  });
+});
+
+describe("dropUnpairedAnswers", () => {
+  const pairedItem = buildItem({ drugName: "Prednisone", takenTogether: true });
+
+  it("keeps “Together” after the item that it concerns", () => {
+    expect(dropUnpairedAnswers([FIRST_STEP, pairedItem])).toEqual([FIRST_STEP, pairedItem]);
+  });
+
+  it("clears “Together” once that item is removed", () => {
+    expect(dropUnpairedAnswers([pairedItem])).toMatchObject([{ takenTogether: false }]);
+  });
+});
+
+describe("dropStaleAnswers", () => {
+  const metformin = buildItem({ drugName: "Metformin", strength: "500 mg", continuousUse: true });
+  const list = deriveList("2027-03-01", [buildPrescription("2027-02-01", metformin)]);
+  const timedItem = buildItem({
+    ...metformin,
+    continuousUse: false,
+    durationDays: 14,
+    relationToCurrent: "replaces",
+  });
+
+  function getAnswerAfterEdit(item: PrescriptionItem, changes: Partial<PrescriptionItem>) {
+    const newItems = [{ ...item, ...changes }];
+    const questions = listItemQuestions(newItems, list);
+    const [newItem] = dropStaleAnswers(newItems, questions, listItemQuestions([item], list));
+    return newItem?.relationToCurrent;
+  }
+
+  it("does not take “Ends then” for “Replaces it”", () => {
+    expect(getAnswerAfterEdit(timedItem, { frequency: "At lunch" })).toBeNull();
+  });
+
+  it("does not take “Replaces it” for “Ends then”", () => {
+    const newDose = { ...timedItem, strength: "850 mg" };
+
+    expect(getAnswerAfterEdit(newDose, { strength: "500 mg" })).toBeNull();
+  });
+
+  it("keeps an answer while its question is the same", () => {
+    const newDose = { ...timedItem, strength: "850 mg" };
+
+    expect(getAnswerAfterEdit(newDose, { dose: "2 tablets" })).toBe("replaces");
+  });
 });

@@ -1,6 +1,8 @@
-import { getIngredientKey, type PrescriptionItem } from "@rubrica/clinical/documents";
+import { getIngredientKey, type PrescriptionItem, type Steps } from "@rubrica/clinical/documents";
+import { dropUnaskedAnswers, type ItemQuestion } from "@rubrica/clinical/medicines";
 
 const NO_ANSWER = { relationToCurrent: null, replacedCourseId: null, takenTogether: false };
+const LATER_STEP = { ...NO_ANSWER, followsPrevious: true, startDate: null, startDelayDays: null };
 
 /** An answer about one medicine does not carry over to another. */
 export function changeItem(
@@ -32,4 +34,53 @@ export function changeStep(
       route: step.route === firstStep.route ? changedStep.route : step.route,
     })),
   ];
+}
+
+/** `newOrder` as one medicine. The later start and the answer go to the step that is now first. */
+export function rearrangeSteps(
+  [firstStep]: Steps<PrescriptionItem>,
+  newOrder: PrescriptionItem[],
+): PrescriptionItem[] {
+  const firstStepFields = {
+    followsPrevious: false,
+    startDate: firstStep.startDate,
+    startDelayDays: firstStep.startDelayDays,
+    relationToCurrent: firstStep.relationToCurrent,
+    replacedCourseId: firstStep.replacedCourseId,
+    takenTogether: firstStep.takenTogether,
+  };
+  return newOrder.map((step, index) => ({
+    ...step,
+    ...(index === 0 ? firstStepFields : LATER_STEP),
+  }));
+}
+
+/** Clears "Together" once no earlier item has the same ingredients, where it would mean "Adds to it". */
+export function dropUnpairedAnswers(items: PrescriptionItem[]): PrescriptionItem[] {
+  const ingredientKeys = items.map(getIngredientKey);
+  return items.map((item, index) => {
+    const isUnpaired =
+      item.takenTogether && ingredientKeys.indexOf(getIngredientKey(item)) === index;
+    return isUnpaired ? { ...item, takenTogether: false } : item;
+  });
+}
+
+function getQuestionKey({ type, courses, itemIndex }: ItemQuestion): string {
+  return [type, itemIndex !== null, ...courses.map(({ id }) => id)].join();
+}
+
+/**
+ * Clears each answer whose question an edit has removed or changed. "Ends then", "Replaces it" and
+ * "Replaces them all" are stored alike, so one would otherwise pass for another.
+ */
+export function dropStaleAnswers(
+  items: PrescriptionItem[],
+  questions: (ItemQuestion | null)[],
+  previousQuestions: (ItemQuestion | null)[],
+): PrescriptionItem[] {
+  const previousKeys = previousQuestions.map((question) => question && getQuestionKey(question));
+  const unchangedQuestions = questions.map((question) =>
+    question && previousKeys.includes(getQuestionKey(question)) ? question : null,
+  );
+  return dropUnaskedAnswers(items, unchangedQuestions);
 }

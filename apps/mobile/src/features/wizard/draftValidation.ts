@@ -7,6 +7,8 @@ import {
   type DocumentBody,
 } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { listOpenQuestions, toQuestionErrors } from "../prescriptions/openQuestions";
+import type { WizardDraft } from "./hooks/useWizardDraft";
 
 /** Applies the server's checks in the server's order: the schema on save, then the rules for issue. */
 export function validateDraftBody(
@@ -17,6 +19,18 @@ export function validateDraftBody(
   return validateWithSchema(documentBodySchema, body, (parsedBody) =>
     validateDocumentBody(parsedBody, context, original),
   );
+}
+
+/** What keeps the editor from moving on: the server's checks, and questions that need an answer. */
+export function findEditorErrors(
+  body: DocumentBody,
+  draft: Pick<WizardDraft, "id" | "replacesId" | "context" | "original">,
+): FieldErrors {
+  const { context, original } = draft;
+  return {
+    ...validateDraftBody(body, context, original),
+    ...toQuestionErrors(listOpenQuestions(body.prescriptionItems, context.medicineList, draft)),
+  };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { listLetterMedicines } from "@rubrica/clinical/medicines";
+import { listLetterMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useMemo, type ComponentProps } from "react";
@@ -16,6 +16,8 @@ export type PatientContext = DocumentContext & {
   patient: Patient;
   /** While false, the medicine list is empty whatever the patient takes. */
   areMedicinesLoaded: boolean;
+  /** Null until it has loaded, and for a patient who is only on this phone. */
+  medicineList: MedicineList | null;
 };
 
 type PatientContextResult = {
@@ -49,6 +51,7 @@ export function usePatientContext(patientId: string | null): PatientContextResul
         getZonedDateTime(new Date().toISOString(), professional.utcOffsetMinutes),
       medicines: medicines ? listLetterMedicines(medicines, language) : [],
       areMedicinesLoaded,
+      medicineList: medicines ?? null,
     };
   }, [patient, professional, today, medicines, areMedicinesLoaded]);
 

@@ -10,6 +10,7 @@ import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNoti
 import { ItemFields } from "./ItemFields";
 import { ItemSummary } from "./ItemSummary";
 import { bindStep, ScheduleFields, type StepsProps } from "./ScheduleFields";
+import { StepHeader } from "./StepHeader";
 
 type Props = StepsProps & {
   medicineNumber: number;
@@ -32,7 +33,7 @@ export function ItemCard({
   controls,
   ...stepsProps
 }: Props): ReactElement {
-  const { steps, stepErrors } = stepsProps;
+  const { steps, stepErrors, onChange } = stepsProps;
   const errorMessages = new Set(stepErrors.flatMap((errors) => Object.values(errors)));
   const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
   const uncheckedNotice = isUnchecked && <UncheckedNotices names={[steps[0].drugName]} />;
@@ -43,7 +44,11 @@ export function ItemCard({
       {isExpanded ? (
         <ItemFields
           {...bindStep(stepsProps, 0)}
-          hasNextStep={steps.length > 1}
+          stepHeader={
+            steps.length > 1 ? (
+              <StepHeader steps={steps} index={0} onChange={onChange} />
+            ) : undefined
+          }
           alerts={alertCards}
           uncheckedNotice={uncheckedNotice}
         >

@@ -7,7 +7,8 @@ import { AdministrationFields } from "./AdministrationFields";
 import { DosageFields } from "./DosageFields";
 
 type Props = ItemFieldProps & {
-  hasNextStep?: boolean;
+  /** Given when the item is the first step of a taper. */
+  stepHeader?: ReactElement;
   alerts?: ReactNode;
   uncheckedNotice?: ReactNode;
   /** Shown after the dosage. */
@@ -15,7 +16,7 @@ type Props = ItemFieldProps & {
 };
 
 export function ItemFields({
-  hasNextStep,
+  stepHeader,
   alerts,
   uncheckedNotice,
   children,
@@ -40,7 +41,12 @@ export function ItemFields({
       />
       {alerts}
       {!isNameIncomplete && uncheckedNotice}
-      <DosageFields {...fieldProps} strengthRef={strengthInput} hasNextStep={hasNextStep} />
+      {stepHeader}
+      <DosageFields
+        {...fieldProps}
+        strengthRef={strengthInput}
+        hasNextStep={stepHeader !== undefined}
+      />
       {children}
       <AdministrationFields {...fieldProps} />
     </>

@@ -4,7 +4,16 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import { Switch } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional, type TestStoreOptions } from "../../../../../../test/native/testStore";
+import {
+  buildProfessional,
+  UNREACHABLE,
+  type TestStoreOptions,
+} from "../../../../../../test/native/testStore";
+import {
+  buildAction,
+  buildPrescription,
+  deriveList,
+} from "../../../../../../test/support/medicineHistory";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { PrescriptionEditor } from "./PrescriptionEditor";
 
@@ -148,6 +157,15 @@ describe("PrescriptionEditor", () => {
     expect(within(screen.getByLabelText("Medicine 2")).getByLabelText("Step 2")).toBeVisible();
   });
 
+  it("keeps the later steps when the first is removed", async () => {
+    await editFirstItem();
+    pressButton("Then…");
+    fireEvent.changeText(within(screen.getByLabelText("Step 2")).getByLabelText("Dose"), "½");
+    pressButton("Remove step 1");
+    pressButton("Remove");
+    expect(screen.getByLabelText("Dose")).toHaveDisplayValue("½");
+  });
+
   it("turns a step back into a separate medicine", async () => {
     await editFirstItem();
     pressButton("Then…");
@@ -194,6 +212,19 @@ describe("PrescriptionEditor", () => {
   it("raises an allergy alert offline", async () => {
     await renderOffline("Amoxil");
     expect(screen.getByText("Major alert: allergy")).toBeVisible();
+  });
+
+  it("raises a reaction's alert for its class from the list that the phone holds", async () => {
+    const prescription = buildPrescription("2027-02-01", { drugName: "Enalapril" });
+    const stop = buildAction("2027-02-10", prescription, {
+      reason: "adverse-reaction",
+      reactionGrade: "serious",
+    });
+    const list = deriveList("2027-03-01", [prescription, stop]);
+    await renderInApp(<EditorHarness drugNames={["Captopril"]} target={ALLERGIC_TARGET} />, {
+      httpClient: async ({ url }) => (url.endsWith("/medications") ? { data: list } : UNREACHABLE),
+    });
+    expect(await screen.findByText("Major alert: adverse reaction")).toBeVisible();
   });
 
   it("marks a misspelt allergy as not checked", async () => {

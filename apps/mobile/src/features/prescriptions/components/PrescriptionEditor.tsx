@@ -10,7 +10,6 @@ import {
 import { resolveAllergyTag } from "@rubrica/clinical/drugs";
 import {
   applyItemAnswer,
-  dropUnaskedAnswers,
   listItemQuestions,
   listOmittedCourses,
   toRenewalItems,
@@ -25,6 +24,8 @@ import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
+import { dropStaleAnswers, dropUnpairedAnswers } from "../itemEdits";
+import { getQuestionErrorPath } from "../openQuestions";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
 import { OmittedMedicines } from "./OmittedMedicines";
@@ -71,10 +72,11 @@ export function PrescriptionEditor({
   );
   const isFull = items.length >= MAX_PRESCRIPTION_ITEM_COUNT;
 
-  function setItems(newItems: PrescriptionItem[]): void {
+  function setItems(editedItems: PrescriptionItem[]): void {
+    const newItems = dropUnpairedAnswers(editedItems);
     // Without the list, an answer's question is unknown rather than gone.
     const prescriptionItems = list
-      ? dropUnaskedAnswers(newItems, listItemQuestions(newItems, list, questionOptions))
+      ? dropStaleAnswers(newItems, listItemQuestions(newItems, list, questionOptions), questions)
       : newItems;
     onChange({ prescriptionItems });
   }
@@ -103,6 +105,7 @@ export function PrescriptionEditor({
         key={itemIndex}
         question={question}
         earlierItem={items[question.itemIndex ?? NO_INDEX]}
+        error={errors[getQuestionErrorPath(itemIndex)]}
         onAnswer={(answer) => setAnsweredItems(applyItemAnswer(items, itemIndex, question, answer))}
       />
     );

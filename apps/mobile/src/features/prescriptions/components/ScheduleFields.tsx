@@ -8,6 +8,7 @@ import { changeStep } from "../itemEdits";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { StartDelayField } from "./StartDelayField";
 import { StepFields } from "./StepFields";
+import { StepHeader } from "./StepHeader";
 
 export type StepsProps = {
   steps: Steps<PrescriptionItem>;
@@ -48,7 +49,7 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
           firstStep={firstStep}
           stepNumber={index + 2}
           hasNextStep={step !== lastStep}
-          onRemove={() => onChange(steps.filter((otherStep) => otherStep !== step))}
+          header={<StepHeader steps={steps} index={index + 1} onChange={onChange} />}
         />
       ))}
       <Row wrap>

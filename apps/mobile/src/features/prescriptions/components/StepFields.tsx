@@ -1,11 +1,8 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { FieldError } from "../../../components/FieldError";
-import { RemoveButton } from "../../../components/RemoveButton";
-import { Row } from "../../../components/Row";
 import { colors, spacing } from "../../../theme";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { AdministrationFields } from "./AdministrationFields";
@@ -15,7 +12,7 @@ type Props = ItemFieldProps & {
   firstStep: PrescriptionItem;
   stepNumber: number;
   hasNextStep: boolean;
-  onRemove: () => void;
+  header: ReactNode;
 };
 
 /** A taper's second or later step. */
@@ -23,7 +20,7 @@ export function StepFields({
   firstStep,
   stepNumber,
   hasNextStep,
-  onRemove,
+  header,
   ...fieldProps
 }: Props): ReactElement {
   const { item, errors, onChange } = fieldProps;
@@ -34,20 +31,7 @@ export function StepFields({
 
   return (
     <View role="group" aria-label={`Step ${stepNumber}`} style={styles.step}>
-      <Row>
-        <View style={styles.titles}>
-          <AppText variant="item">Then, step {stepNumber}</AppText>
-          <AppText variant="secondary">From the day after step {stepNumber - 1}</AppText>
-        </View>
-        <RemoveButton
-          itemName={`step ${stepNumber}`}
-          question={{
-            title: `Remove step ${stepNumber}?`,
-            message: "What you typed for it will be removed.",
-          }}
-          onRemove={onRemove}
-        />
-      </Row>
+      {header}
       <FieldError message={errors.followsPrevious ?? errors.startDate} />
       <DosageFields {...fieldProps} hasNextStep={hasNextStep} />
       {isExpanded ? (
@@ -80,5 +64,4 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderLeftColor: colors.accent,
   },
-  titles: { flex: 1 },
 });

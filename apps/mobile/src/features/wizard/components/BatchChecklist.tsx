@@ -30,7 +30,12 @@ export function BatchChecklist({
 }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
 
-  function renderItem({ id, body, isSelected, errorMessages }: BatchItem): ReactElement {
+  function editDraft(draftId: string): void {
+    navigation.navigate("DocumentWizard", { draftId, returnOnDone: true });
+  }
+
+  function renderItem(item: BatchItem): ReactElement {
+    const { id, body, isSelected, errorMessages, openQuestions } = item;
     const { label, summary } = describeDocument(body, context);
     return (
       <View key={id} style={styles.item}>
@@ -48,9 +53,7 @@ export function BatchChecklist({
               variant="link"
               label="Edit"
               accessibleName={`Edit ${label}`}
-              onPress={() =>
-                navigation.navigate("DocumentWizard", { draftId: id, returnOnDone: true })
-              }
+              onPress={() => editDraft(id)}
             />
           </Row>
           {summary ? (
@@ -61,6 +64,15 @@ export function BatchChecklist({
         </View>
         {isSelected && errorMessages.length > 0 && (
           <AlertCard tone="warning" title="Incomplete" message={errorMessages.join("\n")} />
+        )}
+        {isSelected && openQuestions.length > 0 && (
+          <AlertCard
+            tone="warning"
+            title="Not answered yet"
+            message={openQuestions.map(({ text }) => text).join("\n")}
+          >
+            <Button compact variant="outlined" label="Answer" onPress={() => editDraft(id)} />
+          </AlertCard>
         )}
         <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
       </View>

@@ -9,7 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { spacing } from "../../../theme";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { StartFromBar } from "../../templates/components/StartFromBar";
-import { validateDraftBody } from "../draftValidation";
+import { findEditorErrors } from "../draftValidation";
 import { useErrorScrolling } from "../hooks/useErrorScrolling";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 import { BodyForm } from "./BodyForm";
@@ -42,7 +42,7 @@ export const BodyStep = memo(function BodyStep({
     const body = getBody();
     Keyboard.dismiss();
     setSubmittedBody(body);
-    const [firstMessage] = Object.values(validateDraftBody(body, context, original));
+    const [firstMessage] = Object.values(findEditorErrors(body, draft));
     if (firstMessage) scrollToFirstError(firstMessage);
     else onSubmit();
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { LoadStateCard } from "../../../components/LoadStateCard";
 import { Screen } from "../../../components/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { hasRequiredQuestion, listOpenQuestions } from "../../prescriptions/openQuestions";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { usePreviewReview } from "../hooks/usePreviewReview";
 import type { WizardDraft } from "../hooks/useWizardDraft";
@@ -20,11 +21,23 @@ export function PreviewStep({ draft, body }: Props): ReactElement {
   // The patient changes when a duplicate that was added offline is merged into the existing record.
   const contentKey = `${id}/${context.patient.id}`;
   const preview = usePreviewReview(contentKey, async () => [await actions.flushDraft()]);
+  // The medicine list can arrive after the editor was left, as for a draft written offline.
+  const questions = listOpenQuestions(body.prescriptionItems, context.medicineList, draft);
+  const blockingReason = hasRequiredQuestion(questions)
+    ? "Go back and answer the question about a current medicine."
+    : null;
 
   return (
     <Screen
       header={<PatientHeader title="Check and sign" context={context} />}
-      footer={<IssueFooter label="Issue" patient={context.patient} preview={preview} />}
+      footer={
+        <IssueFooter
+          label="Issue"
+          patient={context.patient}
+          preview={preview}
+          blockingReason={blockingReason}
+        />
+      }
     >
       <ArchivedPatientNotice patient={context.patient} />
       {preview.error ? <UnsyncedWorkNotice /> : null}

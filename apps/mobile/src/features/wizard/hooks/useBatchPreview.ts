@@ -1,12 +1,17 @@
 import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import {
+  hasRequiredQuestion,
+  listOpenQuestions,
+  type OpenQuestion,
+} from "../../prescriptions/openQuestions";
 import { validateDraftBody } from "../draftValidation";
 import { uploadPatientDrafts } from "../uploadPatientDrafts";
 import type { PatientDraft } from "./usePatientDrafts";
 import { usePreviewReview, type PreviewReview } from "./usePreviewReview";
 
-export type BatchItem = PatientDraft & { errorMessages: string[] };
+export type BatchItem = PatientDraft & { errorMessages: string[]; openQuestions: OpenQuestion[] };
 
 type BatchPreview = {
   items: BatchItem[];
@@ -20,7 +25,9 @@ function getBlockingReason(selectedItems: BatchItem[]): string | null {
   if (selectedItems.length > MAX_BATCH_DOCUMENT_COUNT)
     return `Tick at most ${MAX_BATCH_DOCUMENT_COUNT} drafts.`;
   const hasIncompleteItem = selectedItems.some(({ errorMessages }) => errorMessages.length > 0);
-  return hasIncompleteItem ? "Finish or untick each incomplete draft." : null;
+  if (hasIncompleteItem) return "Finish or untick each incomplete draft.";
+  const questions = selectedItems.flatMap(({ openQuestions }) => openQuestions);
+  return hasRequiredQuestion(questions) ? "A prescription still needs your answer." : null;
 }
 
 /** Alerts span the selection, so any change to it reloads the previews. */
@@ -32,6 +39,7 @@ export function useBatchPreview(drafts: PatientDraft[], context: PatientContext)
     errorMessages: [
       ...new Set(Object.values(validateDraftBody(draft.body, context, draft.original))),
     ],
+    openQuestions: listOpenQuestions(draft.body.prescriptionItems, context.medicineList, draft),
   }));
   const selectedItems = items.filter(({ isSelected }) => isSelected);
 

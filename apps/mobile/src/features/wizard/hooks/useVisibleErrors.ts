@@ -1,7 +1,7 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { useMemo, useState } from "react";
-import { collectTouchedPaths, validateDraftBody } from "../draftValidation";
+import { collectTouchedPaths, findEditorErrors } from "../draftValidation";
 import { useShallowStableValue } from "./useShallowStableValue";
 import type { WizardDraft } from "./useWizardDraft";
 
@@ -16,13 +16,13 @@ function useTouchedPaths(body: DocumentBody): ReadonlySet<string> {
 /** The errors of touched fields, or of all. The reference changes only when the content does. */
 export function useVisibleErrors(
   body: DocumentBody,
-  { context, original }: WizardDraft,
+  { id, replacesId, context, original }: WizardDraft,
   showsAllErrors: boolean,
 ): FieldErrors {
   const touchedPaths = useTouchedPaths(body);
   const errors = useMemo(
-    () => validateDraftBody(body, context, original),
-    [body, context, original],
+    () => findEditorErrors(body, { id, replacesId, context, original }),
+    [body, id, replacesId, context, original],
   );
   const visibleEntries = Object.entries(errors).filter(
     ([path]) => showsAllErrors || touchedPaths.has(path),

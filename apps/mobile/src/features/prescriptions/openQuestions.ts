@@ -1,0 +1,55 @@
+import type { FieldErrors } from "@rubrica/clinical/common";
+import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import {
+  formatMedicineName,
+  listCourses,
+  listItemQuestions,
+  type MedicineList,
+} from "@rubrica/clinical/medicines";
+
+export type OpenQuestion = {
+  itemIndex: number;
+  /** The medicine's name and the prompt. */
+  text: string;
+  /** With no answer, the list would have to guess. A "continuity" question awaits review instead. */
+  isRequired: boolean;
+};
+
+type DraftIds = { id: string; replacesId: string | null };
+
+/** The unanswered questions of a draft's `items`. */
+export function listOpenQuestions(
+  items: PrescriptionItem[],
+  list: MedicineList | null,
+  { id, replacesId }: DraftIds,
+): OpenQuestion[] {
+  // After a lost reply to Issue, the list already holds the draft's own courses.
+  if (list && listCourses(list).some(({ documentId }) => documentId === id)) return [];
+
+  const questions = listItemQuestions(items, list, { replacesId });
+  return items.flatMap((item, itemIndex) => {
+    const question = questions[itemIndex];
+    if (!question || question.answer) return [];
+    return {
+      itemIndex,
+      text: `${formatMedicineName(item)}: ${question.prompt}`,
+      isRequired: question.type !== "continuity",
+    };
+  });
+}
+
+export function hasRequiredQuestion(questions: OpenQuestion[]): boolean {
+  return questions.some(({ isRequired }) => isRequired);
+}
+
+export function getQuestionErrorPath(itemIndex: number): string {
+  return `itemQuestions.${itemIndex}`;
+}
+
+export function toQuestionErrors(questions: OpenQuestion[]): FieldErrors {
+  return Object.fromEntries(
+    questions
+      .filter(({ isRequired }) => isRequired)
+      .map(({ itemIndex }) => [getQuestionErrorPath(itemIndex), "Choose an answer."]),
+  );
+}
