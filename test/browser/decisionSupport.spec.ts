@@ -35,3 +35,11 @@ test("a list of drugs is checked against each other", async ({ page }) => {
   await expect(page.getByRole("alert")).toContainText("rhabdomyolysis");
   await expectAccessible(page);
 });
+
+test("two drugs typed as one entry are checked against each other", async ({ page }) => {
+  await page.getByRole("tab", { name: "Check a list" }).click();
+  await page.getByRole("textbox", { name: "Drugs" }).fill("clopidogrel, omeprazole");
+  await page.getByRole("button", { name: "Add drug" }).click();
+
+  await expect(page.getByRole("alert")).toContainText(/interaction.*clopidogrel/i);
+});

@@ -1,4 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
+import { splitDrugList } from "@rubrica/clinical/drugs";
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
@@ -14,7 +15,10 @@ const EMPTY_LIST: NameList = { names: [], pendingText: "" };
 export function DrugListCheck(): ReactElement {
   const [drugs, setDrugs] = useState(EMPTY_LIST);
   const [allergies, setAllergies] = useState(EMPTY_LIST);
-  const canCheck = drugs.names.length > 0 && drugs.names.length + allergies.names.length > 1;
+  // A single entry is checked too, since it can name several drugs.
+  const canCheck = drugs.names.length > 0;
+  const hasPair =
+    canCheck && drugs.names.flatMap(splitDrugList).length + allergies.names.length > 1;
   const hasPendingText = `${drugs.pendingText}${allergies.pendingText}`.trim() !== "";
   const query = useCheckDrugListQuery(
     canCheck ? { drugs: drugs.names, allergies: allergies.names } : skipToken,
@@ -34,7 +38,7 @@ export function DrugListCheck(): ReactElement {
         {hasPendingText && (
           <AppText variant="secondary">Tap + to include what you typed in the check.</AppText>
         )}
-        {!canCheck && !hasPendingText && (
+        {!hasPair && !hasPendingText && !report?.alerts.length && (
           <AppText variant="secondary">Add two or more drugs, or a drug and an allergy.</AppText>
         )}
       </Card>
@@ -45,7 +49,7 @@ export function DrugListCheck(): ReactElement {
             <ClinicalAlertCard key={alert.id} alert={alert} />
           ))}
           <UncheckedNotices names={report.unchecked} allergyTags={allergies.names} />
-          {!hasPendingText && <NoAlertsNote report={report} />}
+          {hasPair && !hasPendingText && <NoAlertsNote report={report} />}
         </>
       )}
     </>
