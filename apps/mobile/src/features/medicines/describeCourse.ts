@@ -52,6 +52,8 @@ function describeActiveCourse(course: Course, today: CalendarDate): StatusLine {
     const progress = `Step ${getStepIndex(course, today) + 1} of ${steps.length}`;
     return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };
   }
+  if (endDate === startDate)
+    return { text: `Only on ${formatShortDate(startDate)}`, color: "textSecondary" };
   if (endDate) {
     const progress = `Day ${countDaysBetween(startDate, today) + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
     return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };

@@ -3,6 +3,7 @@ import {
   formatMedicineName,
   formatRegimen,
   isOutsideCourse,
+  isPastCourse,
   type Course,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
@@ -23,6 +24,11 @@ export function CourseSummary({ course, today, startText }: Props): ReactElement
       {regimen ? (
         <AppText variant="secondary" color="text">
           {regimen}
+        </AppText>
+      ) : null}
+      {course.instructions && !isPastCourse(course) ? (
+        <AppText variant="secondary" color="text" numberOfLines={3}>
+          {course.instructions}
         </AppText>
       ) : null}
       {startText ? <AppText variant="secondary">{startText}</AppText> : null}

@@ -77,11 +77,6 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
           )}
         </Row>
         {(!isPast || showsActions) && <TaperSteps course={course} today={today} />}
-        {!isPast && course.instructions ? (
-          <AppText variant="secondary" numberOfLines={3}>
-            {course.instructions}
-          </AppText>
-        ) : null}
         {index === 0 && !isPast && <AllergyFlags patientId={patientId} medicine={medicine} />}
         <Row wrap style={styles.actions}>
           {index === courses.length - 1 && expander}

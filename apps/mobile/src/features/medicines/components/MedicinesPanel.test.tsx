@@ -26,6 +26,18 @@ test("a screen reader gets each row of the chart as text", async () => {
   expect(await screen.findByRole("img", { name })).toBeOnTheScreen();
 });
 
+test("the summary shows the instructions that restrict a dose", async () => {
+  const methotrexate = {
+    drugName: "Methotrexate",
+    continuousUse: true,
+    instructions: "Saturdays only",
+  };
+  const data = deriveList("2020-03-05", [buildPrescription("2020-03-01", methotrexate)]);
+  await renderInApp(summaryCard, { httpClient: async () => ({ data }) });
+
+  expect(await screen.findByText("Saturdays only")).toBeVisible();
+});
+
 test("a second tap after a failure repeats the same action id", async () => {
   const requestBodies: unknown[] = [];
   await renderInApp(<MedicinesPanel patient={patient} />, {

@@ -1,5 +1,5 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import { formatMedicineName, listOmittedCourses } from "@rubrica/clinical/medicines";
+import { formatDoseNames, listOmittedCourses } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
@@ -30,8 +30,7 @@ export function ReviewChanges({
     >
       {omissions.length > 0 && (
         <AppText variant="secondary">
-          Left out of this renewal:{" "}
-          {omissions.map(({ course }) => formatMedicineName(course)).join(", ")}
+          Left out of this renewal: {formatDoseNames(omissions.map(({ course }) => course))}
         </AppText>
       )}
     </MedicineChangesCard>
