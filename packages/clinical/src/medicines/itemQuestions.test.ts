@@ -109,6 +109,18 @@ describe("no question is asked", () => {
     ]);
   });
 
+  test.each(["replaces", "adds"] as const)(
+    "of a correction, about a dose that came later that day with %s",
+    (relationToCurrent) => {
+      const original = buildPrescription(TODAY, METFORMIN);
+      const list = deriveList(TODAY, [
+        original,
+        buildPrescription(TODAY, { ...LUNCH_DOSE, relationToCurrent }),
+      ]);
+      expect(listItemQuestions(original.items, list, { replacesId: original.id })).toEqual([null]);
+    },
+  );
+
   test.each(["2026-11-01", "2027-02-10"])("of a finished outside course from %s", (startDate) => {
     const list = deriveList(TODAY, [buildPrescription(FIRST_DAY, METFORMIN)]);
     expect(findOutsideQuestion(buildItem({ ...LUNCH_DOSE, ...TIMED }), startDate, list)).toBeNull();
@@ -116,6 +128,15 @@ describe("no question is asked", () => {
 });
 
 describe("replace or add", () => {
+  test("a correction keeps the answer that called off an upcoming course", () => {
+    const upcoming = buildPrescription(FIRST_DAY, { ...METFORMIN, startDate: "2027-03-20" });
+    const original = buildPrescription(TODAY, { ...LUNCH_DOSE, relationToCurrent: "replaces-all" });
+    const list = deriveList(TODAY, [upcoming, original]);
+    expect(listItemQuestions(original.items, list, { replacesId: original.id })).toMatchObject([
+      { answer: "replaces-all" },
+    ]);
+  });
+
   test.each([
     { strength: "850 mg" },
     { drugName: "Metformin XR" },

@@ -100,6 +100,22 @@ function listRunningCourses(
     });
 }
 
+/** The list holds no time of entry, but a course that replaced or answered about another came after it. */
+function followsOnSameDay(course: Course, original: Course): boolean {
+  if (course.startDate !== original.startDate) return false;
+  if (course.supersededBy?.courseId === original.id) return false;
+  const isAnswered = (each: Course): boolean => (each.steps[0] ?? each).relationToCurrent !== null;
+  return (
+    original.supersededBy?.courseId === course.id || (isAnswered(course) && !isAnswered(original))
+  );
+}
+
+/** A course that the corrected document called off is upcoming again. */
+function isUpcoming({ status, supersededBy }: Course, { replacesId }: DraftOptions): boolean {
+  if (status === "upcoming") return true;
+  return status === "not-started" && Boolean(replacesId) && supersededBy?.documentId === replacesId;
+}
+
 function createDraftCourse(
   steps: Steps<PrescriptionItem>,
   itemIndex: number,
@@ -116,13 +132,15 @@ function createDraftCourse(
     documentId !== null && documentId === options.replacesId;
 
   // A correction keeps its original's date.
-  const originalDate = courses.find(isCorrected)?.startDate ?? issueDate;
+  const original = courses.find(isCorrected);
+  const originalDate = original?.startDate ?? issueDate;
   const schedule = scheduleItems(steps, originalDate < issueDate ? originalDate : issueDate);
   const startDate = schedule[0]?.startDate ?? issueDate;
 
   const running = medicines
     .flatMap((medicine) => listRunningCourses(medicine, startDate, options))
-    .filter(({ course }) => !isCorrected(course));
+    .filter(({ course }) => !isCorrected(course))
+    .filter(({ course }) => !original || !followsOnSameDay(course, original));
   const sameRow = selectSameRow(running, keys);
   const hasStepsLeft = steps.length > 1;
   return {
@@ -136,7 +154,7 @@ function createDraftCourse(
     repeated: selectRepeated(sameRow, { keys, hasStepsLeft }),
     upcoming: courses.filter(
       (course) =>
-        course.status === "upcoming" &&
+        isUpcoming(course, options) &&
         course.startDate > startDate &&
         !isCorrected(course) &&
         isRouteMatch(getMedicineKeys(course), keys),
