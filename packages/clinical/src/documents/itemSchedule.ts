@@ -24,9 +24,11 @@ export function groupSteps<Item extends Pick<PrescriptionItem, "followsPrevious"
 }
 
 export function createNextStep(item: PrescriptionItem): PrescriptionItem {
-  const { drugName, strength, form, route, dose, frequency, durationDays } = item;
+  const { drugName, strength, form, route, instructions } = item;
+  const { dose, frequency, asNeeded, durationDays } = item;
   const emptyStep = prescriptionItemSchema.parse({ followsPrevious: true });
-  return { ...emptyStep, drugName, strength, form, route, dose, frequency, durationDays };
+  const dosage = { dose, frequency, asNeeded, durationDays };
+  return { ...emptyStep, drugName, strength, form, route, instructions, ...dosage };
 }
 
 // A draft may hold any integer, and a date far enough away makes `Date` throw.

@@ -38,6 +38,18 @@ test("a new route applies to the steps that have none of their own", () => {
   expect(steps.map((step) => step.route)).toEqual(["Sublingual", "Sublingual", "Rectal"]);
 });
 
+test("instructions typed under a taper apply to every step", () => {
+  const steps = changeStep([FIRST_STEP, SECOND_STEP], 0, { instructions: "With food" });
+
+  expect(steps.map((step) => step.instructions)).toEqual(["With food", "With food"]);
+});
+
+test("a new step keeps the restrictions of the one before", () => {
+  const restrictions = { asNeeded: true, instructions: "Saturdays only" };
+
+  expect(createNextStep({ ...FIRST_STEP, ...restrictions })).toMatchObject(restrictions);
+});
+
 test("a new strength applies to its step alone", () => {
   const steps = changeStep([FIRST_STEP, SECOND_STEP], 0, { strength: "60 mg" });
 

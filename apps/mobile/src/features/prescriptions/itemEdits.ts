@@ -14,7 +14,7 @@ export function changeItem(
   return isSameMedicine ? changedItem : { ...changedItem, ...NO_ANSWER };
 }
 
-/** Later steps follow the first one's name, and its form and route unless they have their own. */
+/** Later steps follow the first one's name, and any form, route or instructions that they share. */
 export function changeStep(
   steps: PrescriptionItem[],
   stepIndex: number,
@@ -32,6 +32,8 @@ export function changeStep(
       drugName: changes.drugName ?? step.drugName,
       form: step.form === firstStep.form ? changedStep.form : step.form,
       route: step.route === firstStep.route ? changedStep.route : step.route,
+      instructions:
+        step.instructions === firstStep.instructions ? changedStep.instructions : step.instructions,
     })),
   ];
 }

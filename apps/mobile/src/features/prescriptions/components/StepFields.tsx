@@ -26,7 +26,9 @@ export function StepFields({
   const { item, errors, onChange } = fieldProps;
   const [isExpanded, setIsExpanded] = useState(false);
   const hasOwnDetails =
-    item.form !== firstStep.form || item.route !== firstStep.route || item.instructions !== "";
+    item.form !== firstStep.form ||
+    item.route !== firstStep.route ||
+    item.instructions !== firstStep.instructions;
   if (hasOwnDetails && !isExpanded) setIsExpanded(true);
 
   return (
