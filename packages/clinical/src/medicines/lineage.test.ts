@@ -93,3 +93,22 @@ test("correcting an old prescription does not bring its dose back", () => {
     { courses: [{ strength: "100 mg" }] },
   ]);
 });
+
+test("a stop stays with its item when the strengths of two doses are corrected", () => {
+  const drops = { drugName: "Paracetamol", strength: "500 mg", form: "Drops", continuousUse: true };
+  const tablets = { ...drops, form: "Tablet" };
+  const original = buildPrescription("2027-03-01", tablets, {
+    ...drops,
+    strength: "500 mg + codeine 30 mg",
+  });
+  const stop = { ...buildAction("2027-03-03", original), scope: "course" as const };
+  const replacement = buildReplacement(
+    original,
+    "2027-03-04",
+    { ...tablets, strength: "500 mg + codeine 30 mg" },
+    drops,
+  );
+  expect(deriveList("2027-03-04", [original, stop, replacement]).current).toMatchObject([
+    { form: "Drops" },
+  ]);
+});

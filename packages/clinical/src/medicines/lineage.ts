@@ -24,6 +24,11 @@ function isSameMedicine({ keys: first }: TracedCourse, { keys: second }: TracedC
   return first.ingredients === second.ingredients && first.route === second.route;
 }
 
+function differsOnlyInStrength(original: TracedCourse, corrected: TracedCourse): boolean {
+  const fieldNames = ["drugName", "form", "route", "dose", "frequency"] as const;
+  return fieldNames.every((name) => original.items[0][name] === corrected.items[0][name]);
+}
+
 function isMisspelling(original: TracedCourse, corrected: TracedCourse): boolean {
   const originalName = original.items[0].drugName;
   return (
@@ -37,6 +42,7 @@ function isMisspelling(original: TracedCourse, corrected: TracedCourse): boolean
 const MATCHERS: Matcher[] = [
   (original, corrected) =>
     isSameMedicine(original, corrected) && original.keys.regimen === corrected.keys.regimen,
+  differsOnlyInStrength,
   isSameMedicine,
   (original, corrected) => original.keys.ingredients === corrected.keys.ingredients,
   // The corrected strength names another set of ingredients.
