@@ -94,8 +94,15 @@ describe("the database", () => {
     await expect(updateAsOwner(id, assignment)).rejects.toThrow("immutable");
   });
 
+  test("refuses to make an issued document a draft again", async () => {
+    const { id } = await issueDocument(account, patient.id);
+    const assignments =
+      "status = 'draft', issued_at = NULL, verification_code = NULL, printout = NULL";
+
+    await expect(updateAsOwner(id, assignments)).rejects.toThrow("cannot move back");
+  });
+
   test.each([
-    ["issued", "draft"],
     ["sent", "issued"],
     ["viewed", "sent"],
     ["cancelled", "viewed"],
