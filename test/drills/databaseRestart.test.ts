@@ -1,7 +1,10 @@
-import { expect, test } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
+import { expect, onTestFinished, test } from "vitest";
 import { setUpCluster } from "./support/cluster";
 import { holdTableLock, waitForBlockedQueries } from "./support/databaseFaults";
 import { releaseHeldReplies, restartBehindProxy, setUpLetters } from "./support/deliveries";
+
+const READ_ONLY_ERROR = '"code":"25006"';
 
 const cluster = setUpCluster(1);
 
@@ -41,6 +44,28 @@ test("scheduled jobs resume after a restart that interrupts one", async () => {
       timeout: 45_000,
     })
     .toMatchObject({ rowCount: 0 });
+});
+
+test("a database that comes back read-only is not retried in a tight loop", async () => {
+  const proxy = await restartBehindProxy(cluster);
+  const client = await cluster.pool.connect();
+  await client.query(`ALTER DATABASE "${client.database}" SET default_transaction_read_only = on`);
+  onTestFinished(async () => {
+    await client.query(`ALTER DATABASE "${client.database}" RESET default_transaction_read_only`);
+    client.release();
+  });
+  async function countFailedTransactions() {
+    const sql = "SELECT xact_rollback FROM pg_stat_database WHERE datname = current_database()";
+    return (await client.query(sql)).rows[0].xact_rollback;
+  }
+
+  await proxy.stop();
+  await proxy.start();
+  await expect.poll(() => cluster.servers[0].logLines.join()).toContain(READ_ONLY_ERROR);
+  const startCount = await countFailedTransactions();
+  await sleep(5000);
+
+  expect((await countFailedTransactions()) - startCount).toBeLessThan(50);
 });
 
 test("SIGTERM while the database is down exits cleanly", async () => {

@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
 import { findFreePort } from "../../support/freePort";
-import { createDraft } from "../../support/records";
+import { createDraft, createPatient } from "../../support/records";
 import { startReleaseServer } from "../../support/releaseServer";
-import { setUpCluster } from "../support/cluster";
-import { holdPatientLock, waitForBlockedQueries } from "../support/databaseFaults";
+import { setUpCluster, signUp } from "../support/cluster";
+import { holdTableLock, waitForBlockedQueries } from "../support/databaseFaults";
 import { releaseHeldReplies, restartBehindProxy, setUpLetters } from "../support/deliveries";
+import { runInParallel } from "../support/impact";
 
 const POOL_SIZE = 10;
 /** Longer than a claim's timeout and grace period together. */
@@ -16,11 +17,14 @@ const cluster = setUpCluster(1);
 test("with every connection silent, a document is delivered within 30 seconds", async () => {
   const proxy = await restartBehindProxy(cluster);
   const { account, patient, sendAll, listDeliveries } = await setUpLetters(cluster);
-  // Fills the pool with open transactions, one of which gets the patient's lock once it is silent.
-  const releaseLock = await holdPatientLock(cluster, patient.id);
-  const stuckRequests = Promise.allSettled(
-    Array.from({ length: POOL_SIZE }, () => createDraft(account, patient.id)),
-  );
+  // One account cannot fill the pool.
+  const otherAccounts = await runInParallel(POOL_SIZE - 1, () => signUp(cluster));
+  // The first transaction gets the patient's lock once its connection is silent.
+  const releaseLock = await holdTableLock(cluster, "patients");
+  const stuckRequests = Promise.allSettled([
+    createDraft(account, patient.id),
+    ...otherAccounts.map((otherAccount) => createPatient(otherAccount)),
+  ]);
   await waitForBlockedQueries(cluster, POOL_SIZE);
 
   proxy.silenceConnections();

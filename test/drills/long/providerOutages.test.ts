@@ -9,6 +9,7 @@ const SLOW_POLLING = { timeout: 90_000, interval: 500 };
 
 afterEach(() => {
   releaseHeldReplies(cluster);
+  cluster.smtp.replyDelayMs = 0;
   cluster.smsGateway.handleRequest = null;
 });
 
@@ -62,6 +63,17 @@ test("with no reply before DATA, the message is retried", async () => {
 
   await expect.poll(listDeliveries, SLOW_POLLING).toMatchObject([{ status: "delivered" }]);
 });
+
+test("a mail server that takes 25 seconds for each reply is cut off before the claim expires", async () => {
+  const { sendAll, listDeliveries, countEmails } = await setUpLetters(cluster);
+  cluster.smtp.replyDelayMs = 25_000;
+  await sendAll("email");
+
+  await expect
+    .poll(listDeliveries, { ...SLOW_POLLING, timeout: 60_000 })
+    .toMatchObject([{ status: "failed", failureReason: "unconfirmed" }]);
+  expect(countEmails()).toBe(1);
+}, 120_000);
 
 test("20 hanging SMS delay another account's e-mail by under 3 seconds", async () => {
   const smsLetters = await setUpLetters(cluster, 20);

@@ -8,7 +8,7 @@ import type { Db } from "../db/database";
 /** A literal, so that the planner can use the partial indexes. */
 const IS_QUEUED = sql<boolean>`deliveries.status = 'queued'`;
 
-/** Longer than a provider's connection and reply timeouts together. */
+/** Longer than the timeout of a whole send, on either channel. */
 const HAS_EXPIRED_CLAIM = sql<boolean>`claimed_at < now() - interval '60 seconds'`;
 
 export type ClaimedDelivery = {
@@ -60,12 +60,15 @@ export function claimNextDelivery(db: Db, channel: Channel): Promise<ClaimedDeli
     .executeTakeFirst();
 }
 
+/** The row lock makes this fail on a read-only database, where no outcome can be recorded yet. */
 export async function listExpiredClaims(db: Db): Promise<string[]> {
   const rows = await db
     .selectFrom("deliveries")
     .select("id")
     .where(IS_QUEUED)
     .where(HAS_EXPIRED_CLAIM)
+    .forNoKeyUpdate()
+    .skipLocked()
     .execute();
   return rows.map(({ id }) => id);
 }

@@ -8,12 +8,14 @@ import { createPool } from "../db/pool";
 import { describeErrorForLog } from "../http/logging";
 import { deleteExpiredRequestStateJob } from "./deleteExpiredRequestState";
 import type { JobDefinition } from "./jobDefinition";
-import { repeatUntilAborted } from "./loops";
+import { repeatUntilAborted, sleepUnlessAborted } from "./loops";
 
 const JOBS = [...accountJobs, deleteExpiredRequestStateJob];
 
 /** Purging a large account takes longer than the timeout that is meant for requests. */
 const JOB_STATEMENT_TIMEOUT_MS = 600_000;
+/** On a read-only database, each runner starts and then fails at once. */
+const RESTART_DELAY_MS = 1000;
 
 function createTask(job: JobDefinition, context: ServerContext): Task {
   return async () => {
@@ -65,6 +67,7 @@ export async function runScheduledJobs(context: ServerContext, signal: AbortSign
       runner.promise.finally(() => subscription.abort()),
       fetchError.finally(() => runner.stop()),
     ]);
+    await sleepUnlessAborted(RESTART_DELAY_MS, signal);
   });
   await pool.end();
 }

@@ -8,6 +8,8 @@ export type Mailer = { send(message: MailMessage): Promise<void> };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const REPLY_TIMEOUT_MS = 30_000;
+/** For all the replies together. It ends a slow send before its delivery's claim expires. */
+const SEND_TIMEOUT_MS = 55_000;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|::1)$/;
 
 function toSendError(error: NodemailerError, isTransmitted: boolean): SendError {
@@ -52,8 +54,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         mail.message?.processFunc((stream) => stream.once("end", () => (isTransmitted = true)));
         done();
       });
+      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
       await transport
-        .sendMail({ from, to: { name: "", address: to }, subject, text })
+        .sendMail({ from, to: { name: "", address: to }, subject, text, signal })
         .catch((error: NodemailerError) => {
           throw toSendError(error, isTransmitted);
         });

@@ -45,6 +45,13 @@ test("a proxy's error page is reduced to its status", async () => {
   });
 });
 
+test("an error body that does not end is read only in part", async () => {
+  const { gateway, sender } = await startGateway();
+  gateway.handleRequest = (_request, response) =>
+    response.writeHead(500).write("Out of memory. ".repeat(1000));
+  await expect(sender.send(MESSAGE)).rejects.toThrow("HTTP 500: Out of memory.");
+});
+
 test("Retry-After may be a date", async () => {
   const { gateway, sender } = await startGateway();
   const retryAfter = new Date(Date.now() + 3_600_000).toUTCString();

@@ -7,6 +7,7 @@ export type SmsMessage = { to: string; text: string };
 export type SmsSender = { send(message: SmsMessage): Promise<void> };
 
 const GATEWAY_TIMEOUT_MS = 30_000;
+const MAX_ERROR_BODY_LENGTH = 4096;
 
 /** The errors of `fetch` that occur on an open connection, once the request may have been read. */
 const UNCONFIRMED_ERROR_CODE = /^(TimeoutError|UND_ERR_SOCKET|ECONNRESET|HPE_)/;
@@ -20,9 +21,19 @@ function createNetworkError(error: Error): SendError {
   return new SendError(`SMS gateway is unreachable (${code})`, { reason: "unavailable", code });
 }
 
+/** Stops reading past `MAX_ERROR_BODY_LENGTH`, because a faulty gateway's body may not end. */
+async function readErrorBody({ body }: Response): Promise<string> {
+  let text = "";
+  for await (const chunk of body?.pipeThrough(new TextDecoderStream()) ?? []) {
+    text += chunk;
+    if (text.length > MAX_ERROR_BODY_LENGTH) break;
+  }
+  return text;
+}
+
 async function createResponseError(response: Response): Promise<SendError> {
   const { status, statusText } = response;
-  const body = await response.text().catch(() => "");
+  const body = await readErrorBody(response).catch(() => "");
   // A proxy's error page only repeats the status.
   const detail = /^\s*(<!doctype|<html|$)/i.test(body) ? statusText : body;
   return new SendError(`SMS gateway returned HTTP ${status}: ${detail}`, {
