@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import { createAccountKeyLookup } from "../capacity/accountKeys";
 import { holdSlot } from "../capacity/holdSlot";
 import { createLargeReplies } from "../capacity/largeReplies";
 import type { ServerContext } from "../context";
@@ -22,11 +23,13 @@ declare module "fastify" {
   interface FastifyContextConfig {
     /** The handler reads the body itself, under its own limits. */
     streamsBody?: boolean;
-    /** The handler can compute for tens of milliseconds, so a session runs one at a time. */
+    /** The handler can compute for tens of milliseconds, so an account runs one at a time. */
     isExpensive?: boolean;
   }
 
   interface FastifyRequest {
+    /** What the request's limits are counted under, from its first transaction on. */
+    accountKey: string;
     /** Checks the bearer token, in one round trip. */
     getProfessionalId(): Promise<string>;
     /** Checks the bearer token and runs `work` in one transaction, which rolls back on a throw. */
@@ -60,26 +63,30 @@ export function limitAnonymousBodies(app: FastifyInstance): void {
 export function requireAuthentication(app: FastifyInstance, context: ServerContext): void {
   const { transactions, expensiveRequests, largeBodies } = context.capacity;
   const largeReplies = createLargeReplies();
+  const getAccountKey = createAccountKeyLookup(context);
 
-  // Keyed by token, because finding its account first would add a round trip to every read.
-  function runInTurn<Result>(
+  async function runInTurn<Result>(
     request: FastifyRequest,
     transact: (tokenHash: Buffer) => Promise<Result>,
   ): Promise<Result> {
-    const token = getBearerToken(request);
+    const tokenHash = hashToken(getBearerToken(request));
+    const key = await getAccountKey(tokenHash);
+    request.accountKey = key;
     function runTransaction(): Promise<Result> {
-      largeReplies.assertBelowLimit(token);
-      return transact(hashToken(token));
+      largeReplies.assertBelowLimit(key);
+      return transact(tokenHash);
     }
     function runAlone(): Promise<Result> {
-      return expensiveRequests.runInSlot(token, runTransaction);
+      return expensiveRequests.runInSlot(key, runTransaction);
     }
 
     if (request.routeOptions.config.isExpensive) return runAlone();
-    return transactions.runInSlot(token, () =>
-      largeReplies.hasRecentExpensiveReply(token) ? runAlone() : runTransaction(),
+    return transactions.runInSlot(key, () =>
+      largeReplies.hasRecentExpensiveReply(key) ? runAlone() : runTransaction(),
     );
   }
+
+  app.decorateRequest("accountKey", "");
 
   app.decorateRequest("getProfessionalId", function getProfessionalId() {
     return runInTurn(this, (tokenHash) => getSessionProfessionalId(context, tokenHash));
@@ -111,7 +118,7 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   });
 
   app.addHook("onSend", (request, reply, payload, done) => {
-    if (reply.statusCode === 200) largeReplies.trackReply(getBearerToken(request), reply, payload);
+    if (reply.statusCode === 200) largeReplies.trackReply(request.accountKey, reply, payload);
     done();
   });
 }
