@@ -1,8 +1,14 @@
 import { randomBytes } from "node:crypto";
+import type { Challenge, SignInResult } from "@rubrica/clinical/accounts";
 import type pg from "pg";
 import { afterAll, beforeAll, vi } from "vitest";
 import { createPool } from "../../../apps/server/src/db/pool";
-import { createFetchTransport, type TestAccount, type Transport } from "../../support/apiClient";
+import {
+  createApiClient,
+  createFetchTransport,
+  type TestAccount,
+  type Transport,
+} from "../../support/apiClient";
 import { createTestDatabase, type TestDatabase } from "../../support/database";
 import { findFreePort } from "../../support/freePort";
 import { startHttpStub, type HttpStub } from "../../support/httpStub";
@@ -16,6 +22,8 @@ export type Cluster = {
   pool: pg.Pool;
   smtp: TestSmtpServer;
   smsGateway: HttpStub;
+  /** Answers 503, with no `Retry-After`. */
+  pubChem: HttpStub;
   /** Sends each request to the next server, as a load balancer does. */
   transport: Transport;
 };
@@ -23,7 +31,6 @@ export type Cluster = {
 /** Starts release servers at the same time on one empty database, for the calling test file. */
 export function setUpCluster(serverCount = 2): Cluster {
   let database: TestDatabase;
-  let pubChem: HttpStub;
   let requestCount = 0;
   const cluster = {
     transport(request) {
@@ -34,7 +41,7 @@ export function setUpCluster(serverCount = 2): Cluster {
 
   beforeAll(async () => {
     database = await createTestDatabase({ migrate: false });
-    pubChem = await startHttpStub(503);
+    cluster.pubChem = await startHttpStub(503);
     cluster.pool = createPool(database.url, { application_name: "drill", max: 2 });
     cluster.smtp = await startSmtpServer();
     cluster.smsGateway = await startHttpStub(202);
@@ -43,7 +50,7 @@ export function setUpCluster(serverCount = 2): Cluster {
       APP_SECRET: randomBytes(32).toString("hex"),
       SMTP_URL: cluster.smtp.url,
       SMS_GATEWAY_URL: cluster.smsGateway.url,
-      PUBCHEM_URL: pubChem.url,
+      PUBCHEM_URL: cluster.pubChem.url,
     };
     cluster.servers = await Promise.all(
       Array.from({ length: serverCount }, async () =>
@@ -58,7 +65,7 @@ export function setUpCluster(serverCount = 2): Cluster {
       cluster.pool.end(),
       cluster.smtp.stop(),
       cluster.smsGateway.stop(),
-      pubChem.stop(),
+      cluster.pubChem.stop(),
     ]);
     await database.drop();
   });
@@ -88,6 +95,16 @@ export async function signUp(cluster: Cluster): Promise<TestAccount> {
   return setAccountPin(
     await signUpThroughApi(cluster.transport, (email) => readEmailedCode(cluster, email)),
   );
+}
+
+/** The same account with a new session, as on another phone. */
+export async function signInAgain(cluster: Cluster, account: TestAccount): Promise<TestAccount> {
+  const guest = createApiClient(cluster.transport);
+  const { email, password } = account;
+  const { challengeId } = await guest.post<Challenge>("/auth/signin", { email, password });
+  const code = await readEmailedCode(cluster, email);
+  const { token } = await guest.post<SignInResult>("/auth/verify", { challengeId, code });
+  return { ...account, ...createApiClient(cluster.transport, token), token };
 }
 
 export function submitAnswer(cluster: Cluster, linkPath: string, answer: string) {
