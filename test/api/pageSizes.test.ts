@@ -7,6 +7,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { MAX_PAGE_BYTES } from "../../apps/server/src/db/keyset";
 import type { TestAccount } from "../support/apiClient";
 import { requestIssue, setUpAccountWithPatient } from "../support/documentRequests";
+import { createCompleteContent } from "../support/generalDocuments";
 import { createNote } from "../support/historyRecords";
 import {
   copyIssuedDocument,
@@ -153,6 +154,15 @@ describe("past 4 MB of very long prescriptions", () => {
     const { body } = await requestIssue(account, draft.id);
 
     expect(Object.keys(body.fields!)).toEqual(["prescriptionItems.0.instructions"]);
+  });
+
+  test("a letter cannot be signed with the shortened instructions", async () => {
+    const letter = { type: "other", ...createCompleteContent("referral") };
+    const draft = await createDraft(account, patient.id, letter);
+
+    const { body } = await requestIssue(account, draft.id);
+
+    expect(Object.keys(body.fields!)).toEqual(["fields.medicines"]);
   });
 
   test("the FHIR export holds every prescription's instructions whole", async () => {

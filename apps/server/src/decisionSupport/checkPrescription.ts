@@ -7,6 +7,7 @@ import {
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { listStoppedDrugs } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
+import { computeThenYield } from "../capacity/computeThenYield";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { getPatientMedicines } from "../medicines/patientMedicines";
@@ -29,7 +30,8 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertRe
   const drugNames = [...items, ...earlierDrugs, ...stoppedDrugs].map((drug) => drug.drugName);
   const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
   assertCheckSize(check.drugs, [...check.earlierDrugs, ...check.stops.map(({ drug }) => drug)]);
-  return runDrugCheck(check, await listRulesWithin(db, check.subjectIds));
+  const rules = await listRulesWithin(db, check.subjectIds);
+  return computeThenYield(() => runDrugCheck(check, rules));
 }
 
 /** Checks `items` against each other, the patient's allergies and the patient's medicines. */

@@ -1,7 +1,7 @@
 import { createValidationError } from "../http/errors";
 
-/** Allows 20 new medicines against 2,400 earlier ones, or 100 combinations of two ingredients. */
-const MAX_COMPARISON_COUNT = 50_000;
+/** Allows 20 new ingredients against 980 earlier ones, or 100 against 100. */
+const MAX_COMPARISON_COUNT = 20_000;
 
 type Drug = { ingredients: readonly unknown[] };
 
@@ -16,7 +16,7 @@ export function assertCheckSize(drugs: readonly Drug[], earlierDrugs: readonly D
   if (newCount * (newCount + countIngredients(earlierDrugs)) > MAX_COMPARISON_COUNT) {
     throw createValidationError({
       prescriptionItems:
-        "These medicines make too many pairs of ingredients to check at once. The limit is 50,000. Use fewer medicines.",
+        "These medicines make too many pairs of ingredients to check at once. The limit is 20,000. Use fewer medicines.",
     });
   }
 }

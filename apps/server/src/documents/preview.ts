@@ -13,6 +13,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { createValidationError } from "../http/errors";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
+import { EXCERPT_MARK } from "../medicines/recordedItemsSql";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadBatchContext, type StoredDocumentContext } from "./documentContext";
@@ -64,6 +65,15 @@ function assertBatchPrintoutLength(printoutLength: number): void {
   }
 }
 
+/** A letter must not print the excerpt that the medicine list holds of a very long instruction. */
+function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): FieldErrors {
+  if (draft.type !== "other" || !printoutJson.includes(EXCERPT_MARK)) return {};
+  return {
+    "fields.medicines":
+      "One medicine's instructions are too long for a letter. Leave out the one marked “continued on prescription”.",
+  };
+}
+
 /** Previews `drafts` as signed together, in their order. Issue calls this under its locks. */
 export async function previewBatch(
   tenant: Tenant,
@@ -71,11 +81,10 @@ export async function previewBatch(
   drafts: ClinicalDocument[],
 ): Promise<PreviewedDraft[]> {
   assertBatchItemCount(drafts);
-  const [context, batchAlerts, changesByDraftId] = await Promise.all([
-    loadBatchContext(tenant, patient, drafts),
-    checkBatch(tenant, patient, drafts),
-    previewMedicineChanges(tenant, patient.id, drafts),
-  ]);
+  // Each replays the patient's medicines. Run together, they would block the event loop as one step.
+  const context = await loadBatchContext(tenant, patient, drafts);
+  const batchAlerts = await checkBatch(tenant, patient, drafts);
+  const changesByDraftId = await previewMedicineChanges(tenant, patient.id, drafts);
 
   const previewedDrafts: PreviewedDraft[] = [];
   let printoutLength = 0;
@@ -85,7 +94,8 @@ export async function previewBatch(
     const original = draft.replacesId ? await getDocument(tenant, draft.replacesId) : null;
     const content = toDraftContent(draft);
     const printout = buildDocumentPrintout(content.body, context, original);
-    printoutLength += JSON.stringify(printout).length;
+    const printoutJson = JSON.stringify(printout);
+    printoutLength += printoutJson.length;
     assertBatchPrintoutLength(printoutLength);
     const report = selectDraftAlerts(batchAlerts, draft);
     const medicineChanges = changesByDraftId.get(draft.id) ?? [];
@@ -100,7 +110,10 @@ export async function previewBatch(
       ...(await listWaitingPrescriptionNotices(tenant, draft, drafts)),
     ];
     const conflict = original && findReplacementConflict(original, drafts);
-    const fieldErrors = validateDocumentBody(content.body, context, original);
+    const fieldErrors = {
+      ...findExcerptErrors(draft, printoutJson),
+      ...validateDocumentBody(content.body, context, original),
+    };
     const issueErrors = conflict ? [conflict] : [...new Set(Object.values(fieldErrors))];
     const preview = {
       id: draft.id,

@@ -127,6 +127,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.post(
     "/documents/:id/issue",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Sign and issue a draft",
         params: idParamsSchema,
@@ -148,6 +149,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.post(
     "/documents/issue",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Sign and issue several drafts of one patient, all or none",
         body: issueBatchSchema,
@@ -184,6 +186,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.post(
     "/documents/:id/duplicate",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Copy a document into a new draft",
         params: idParamsSchema,

@@ -4,6 +4,7 @@ import type {
   MedicineChange,
 } from "@rubrica/clinical/documents";
 import { addDrafts, cancelRecords, listMedicineChanges } from "@rubrica/clinical/medicines";
+import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
 import { listPrescriptionDrafts } from "./patientMedicines";
 import { loadMedicineHistory } from "./queries";
@@ -21,7 +22,10 @@ export async function previewMedicineChanges(
   let history = await loadMedicineHistory(tenant, patientId);
   for (const draft of prescriptions) {
     const updatedHistory = addDrafts(history, [draft], tenant.today);
-    changesByDraftId.set(draft.id, listMedicineChanges(history, updatedHistory, tenant.today));
+    const changes = await computeThenYield(() =>
+      listMedicineChanges(history, updatedHistory, tenant.today),
+    );
+    changesByDraftId.set(draft.id, changes);
     history = updatedHistory;
   }
   return changesByDraftId;
@@ -49,6 +53,8 @@ export async function previewCancellation(
       .orderBy("created_at")
       .execute(),
   ]);
-  const medicineChanges = listMedicineChanges(history, cancelRecords(history, [id]), tenant.today);
+  const medicineChanges = await computeThenYield(() =>
+    listMedicineChanges(history, cancelRecords(history, [id]), tenant.today),
+  );
   return { medicineChanges, letters };
 }

@@ -6,6 +6,7 @@ import {
   type MedicineList,
 } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
+import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
 import { loadMedicineHistory } from "./queries";
 
@@ -30,8 +31,10 @@ export async function getPatientMedicines(
   { excludedDocumentIds = [], drafts = [] }: ListOptions = {},
 ): Promise<MedicineList> {
   const history = cancelRecords(await loadMedicineHistory(tenant, patient.id), excludedDocumentIds);
-  return deriveMedicines(addDrafts(history, listPrescriptionDrafts(drafts), tenant.today), {
-    today: tenant.today,
-    allergyTags: patient.allergies,
-  });
+  return computeThenYield(() =>
+    deriveMedicines(addDrafts(history, listPrescriptionDrafts(drafts), tenant.today), {
+      today: tenant.today,
+      allergyTags: patient.allergies,
+    }),
+  );
 }

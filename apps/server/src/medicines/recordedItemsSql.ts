@@ -6,12 +6,14 @@ const LONG_PRESCRIPTION_BYTES = sql.lit(32 * 1024);
 const MAX_LONG_PRESCRIPTIONS_BYTES = sql.lit(4 * 1024 * 1024);
 const EXCERPT_LENGTH = sql.lit(200);
 
-// An item with double brackets cannot be issued, so a renewal never signs the excerpt unnoticed.
+/** An item with double brackets cannot be issued, so a renewal never signs the excerpt unnoticed. */
+export const EXCERPT_MARK = "[[continued on prescription";
+
 const EXCERPTED_ITEMS_SQL = sql`(
   SELECT jsonb_agg(
     CASE WHEN length(item ->> 'instructions') <= ${EXCERPT_LENGTH} THEN item
-    ELSE item || jsonb_build_object('instructions', format('%s… [[continued on prescription %s]]',
-      left(item ->> 'instructions', ${EXCERPT_LENGTH}), verification_code))
+    ELSE item || jsonb_build_object('instructions', format('%s… %s %s]]',
+      left(item ->> 'instructions', ${EXCERPT_LENGTH}), ${sql.lit(EXCERPT_MARK)}, verification_code))
     END ORDER BY item_index)
   FROM jsonb_array_elements(body -> 'prescriptionItems') WITH ORDINALITY AS items (item, item_index))`;
 

@@ -19,10 +19,14 @@ import { getPatientMedicines } from "./patientMedicines";
 const response = { 200: medicineListSchema };
 
 export const medicineRoutes: Routes = async (app) => {
+  // Every route here replays all of the patient's medicines.
+  app.addHook("onRoute", (route) => {
+    route.config = { ...route.config, isExpensive: true };
+  });
+
   app.get(
     "/patients/:id/medications",
     {
-      config: { isExpensive: true },
       schema: {
         summary: "List a patient's current, upcoming and past medicines, and adverse reactions",
         params: idParamsSchema,

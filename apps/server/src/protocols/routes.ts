@@ -76,6 +76,7 @@ export const protocolRoutes: Routes = async (app) => {
   app.post(
     "/protocols/:id/apply",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Create one draft for each part of a protocol, all or none",
         params: idParamsSchema,

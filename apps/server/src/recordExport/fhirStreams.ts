@@ -11,6 +11,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
 import { getIssuer } from "../account/issuer";
+import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
 import { listHistoryForExport } from "../history/timeline";
 import { getPatientMedicines } from "../medicines/patientMedicines";
@@ -123,6 +124,12 @@ async function* generateBundle(
     return resources.map((resource) => `,${serializeBundleEntry(resource, publicUrl)}`).join("");
   }
 
+  function serializePage(page: RecordPage): Promise<string> {
+    return computeThenYield(() =>
+      serializeNextEntries(toPageResources(page, outcomesByItemId, parties)),
+    );
+  }
+
   const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
   yield `{${header},"entry":[${serializeBundleEntry(toPatientResource(patient, parties), publicUrl)}`;
   yield serializeNextEntries([
@@ -138,12 +145,12 @@ async function* generateBundle(
     );
     yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, parties)));
   }
-  yield serializeNextEntries(toPageResources(firstPage, outcomesByItemId, parties));
+  yield await serializePage(firstPage);
   let { nextCursor } = firstPage;
   while (nextCursor) {
     const cursor = nextCursor;
     const page = await session.runAsTenant((tenant) => loadRecordPage(tenant, patient.id, cursor));
-    yield serializeNextEntries(toPageResources(page, outcomesByItemId, parties));
+    yield await serializePage(page);
     nextCursor = page.nextCursor;
   }
   yield "]}";
