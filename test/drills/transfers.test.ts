@@ -1,14 +1,13 @@
-import { randomBytes, randomUUID } from "node:crypto";
-import { buffer, json } from "node:stream/consumers";
+import { randomUUID } from "node:crypto";
+import { json } from "node:stream/consumers";
 import { MAX_FILE_BYTES, MAX_JSON_BYTES } from "@rubrica/clinical/common";
-import sharp from "sharp";
 import { expect, test } from "vitest";
 import { uploadPdf } from "../support/deliveries";
 import { buildPdf } from "../support/files";
 import { findFreePort } from "../support/freePort";
-import { createPatient, issueDocument } from "../support/records";
 import { startReleaseServer } from "../support/releaseServer";
 import { setUpCluster, signUp } from "./support/cluster";
+import { setUpDocument } from "./support/documents";
 import { expectNoImpact, runInParallel } from "./support/impact";
 import { startStalledDownload, startStalledUpload, waitForResponse } from "./support/slowClients";
 
@@ -16,12 +15,6 @@ const LARGEST_PDF = buildPdf(MAX_FILE_BYTES);
 const JSON_POST = { method: "POST", contentType: "application/json" };
 
 const cluster = setUpCluster(1);
-
-async function setUpDocument() {
-  const account = await signUp(cluster);
-  const { id } = await issueDocument(account, (await createPatient(account)).id);
-  return { account, id, pdfUrl: `${cluster.servers[0].url}/documents/${id}/pdf` };
-}
 
 async function countFiles(professionalId: string) {
   const sql = "SELECT FROM files WHERE professional_id = $1";
@@ -47,7 +40,7 @@ test("a JSON body with a made-up token is refused before it ends", async () => {
 });
 
 test("of 30 stalled PDF uploads of one account, those past its limit are refused", async () => {
-  const { account, pdfUrl } = await setUpDocument();
+  const { account, pdfUrl } = await setUpDocument(cluster);
 
   const refusal = await expectNoImpact(cluster, async () => {
     const uploads = await runInParallel(30, () =>
@@ -60,7 +53,10 @@ test("of 30 stalled PDF uploads of one account, those past its limit are refused
 });
 
 test("an account that holds all its transfer slots leaves another account's free", async () => {
-  const [{ account, pdfUrl }, other] = await Promise.all([setUpDocument(), setUpDocument()]);
+  const [{ account, pdfUrl }, other] = await Promise.all([
+    setUpDocument(cluster),
+    setUpDocument(cluster),
+  ]);
   await runInParallel(24, () => startStalledUpload(pdfUrl, account.token, buildPdf(100)));
   await expect.poll(() => countFiles(account.id)).toBe(24);
 
@@ -68,7 +64,7 @@ test("an account that holds all its transfer slots leaves another account's free
 });
 
 test("interrupted uploads leave no file and free their slots", async () => {
-  const { account, id, pdfUrl } = await setUpDocument();
+  const { account, id, pdfUrl } = await setUpDocument(cluster);
   const uploads = await runInParallel(24, () =>
     startStalledUpload(pdfUrl, account.token, buildPdf(300_000)),
   );
@@ -90,40 +86,8 @@ test("200 stalled JSON bodies of 1 MB are not all buffered", async () => {
   );
 });
 
-test("20 slow readers of a 10 MB PDF each get all of it", async () => {
-  const { account, id, pdfUrl } = await setUpDocument();
-  await uploadPdf(account, id, LARGEST_PDF);
-
-  const responses = await expectNoImpact(cluster, () =>
-    runInParallel(20, () => startStalledDownload(pdfUrl, account.token)),
-  );
-  const comparisons = await expectNoImpact(cluster, () =>
-    Promise.all(responses.map(async (response) => LARGEST_PDF.equals(await buffer(response)))),
-  );
-
-  expect(comparisons).toEqual(Array(20).fill(true));
-}, 120_000);
-
-test("15 logos of nearly 10 MB at once are converted in turn", async () => {
-  const account = await signUp(cluster);
-  const raw = { width: 1800, height: 1800, channels: 3 } as const;
-  const logo = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-
-  const responses = await expectNoImpact(cluster, () =>
-    runInParallel(15, () =>
-      account.request("PUT", "/me/logo", logo, { "content-type": "image/png" }),
-    ),
-  );
-
-  // A slow machine refuses the last ones, after they have waited for 10 seconds.
-  const statuses = responses.map(({ status }) => status).filter((status) => status !== 429);
-  expect(new Set(statuses)).toEqual(new Set([200]));
-}, 120_000);
-
 test("SIGTERM exits cleanly during a stalled upload and a stalled download", async () => {
-  const { account, id } = await setUpDocument();
+  const { account, id } = await setUpDocument(cluster);
   await uploadPdf(account, id, LARGEST_PDF);
   const server = await startReleaseServer(cluster.environment, await findFreePort());
   const pdfUrl = `${server.url}/documents/${id}/pdf`;
