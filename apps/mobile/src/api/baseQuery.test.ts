@@ -1,6 +1,8 @@
-import { createTestStore } from "../../../../test/native/testStore";
+import type { BaseQueryApi } from "@reduxjs/toolkit/query/react";
+import { buildProfessional, createTestStore } from "../../../../test/native/testStore";
 import { syncEndpoints, UNTRACKED } from "../features/sync/api";
 import { setOffline } from "../store/connectivitySlice";
+import { sendApiRequest } from "./baseQuery";
 import type { HttpResult } from "./httpClient";
 
 async function isOfflineAfterProbe(probeResult: HttpResult) {
@@ -18,4 +20,34 @@ test("an API whose database is down does not end the offline state", async () =>
   const error = { status: 503, code: "unavailable", message: "The database is unavailable." };
 
   expect(await isOfflineAfterProbe({ error })).toBe(true);
+});
+
+describe("a busy API", () => {
+  async function readProfileTwice() {
+    const professional = buildProfessional();
+    const error = { status: 429, code: "busy", message: "Too many requests are waiting." };
+    const results: HttpResult[] = [{ data: professional }, { error }];
+    const { store } = await createTestStore({ httpClient: async () => results.shift()! });
+    const readProfile = () =>
+      store.dispatch((dispatch, getState, extra) =>
+        sendApiRequest({ url: "/me" }, { dispatch, getState, extra } as BaseQueryApi),
+      );
+    await readProfile();
+    return { store, professional, secondResult: await readProfile() };
+  }
+
+  test("leaves a read with its cached response", async () => {
+    const { professional, secondResult } = await readProfileTwice();
+
+    expect(secondResult).toMatchObject({
+      data: professional,
+      meta: { fallbackError: { code: "busy" } },
+    });
+  });
+
+  test("does not start the offline state", async () => {
+    const { store } = await readProfileTwice();
+
+    expect(store.getState().connectivity.isOffline).toBe(false);
+  });
 });

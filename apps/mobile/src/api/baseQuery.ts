@@ -3,7 +3,13 @@ import { setOffline, type ConnectivityState, type ResponseMeta } from "../store/
 import { expireSession, type SessionState } from "../store/sessionSlice";
 import type { StoreDependencies } from "../store/storeDependencies";
 import { getCacheKey, readCachedResponse } from "./cachedResponses";
-import { isConnectionError, isRetryableError, isSignedOutError, type ApiError } from "./errors";
+import {
+  isConnectionError,
+  isRetryableError,
+  isServerFailure,
+  isSignedOutError,
+  type ApiError,
+} from "./errors";
 import type { HttpRequest } from "./httpClient";
 
 export const HEALTH_URL = "/health";
@@ -36,10 +42,10 @@ export async function sendApiRequest(request: ApiRequest, api: BaseQueryApi): Pr
 
   /** After a 5xx response, the health check tells one failing route from an outage. */
   async function isApiDown(error: ApiError | undefined): Promise<boolean> {
-    if (!isRetryableError(error)) return false;
+    if (!isServerFailure(error)) return false;
     if (isConnectionError(error) || request.url === HEALTH_URL) return true;
     if (getState().connectivity.isOffline) return true;
-    return isRetryableError((await httpClient({ url: HEALTH_URL }, null)).error);
+    return isServerFailure((await httpClient({ url: HEALTH_URL }, null)).error);
   }
 
   // While offline, the health probe detects recovery, so cached screens need not wait for a timeout.

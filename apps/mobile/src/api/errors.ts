@@ -12,8 +12,14 @@ export function isConnectionError(error: unknown): boolean {
   return isApiError(error) && error.status === null;
 }
 
-export function isRetryableError(error: unknown): boolean {
+/** True when the API was unreachable, timed out or gave a 5xx. */
+export function isServerFailure(error: unknown): boolean {
   return isApiError(error) && (error.status === null || error.status >= 500);
+}
+
+/** True when the same request can succeed within seconds. */
+export function isRetryableError(error: unknown): boolean {
+  return isServerFailure(error) || (isApiError(error) && error.code === "busy");
 }
 
 export function isSignedOutError(error: unknown): boolean {

@@ -35,13 +35,16 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
     <Screen
       header={<PatientHeader title="Sign together" context={context} />}
       footer={
-        <IssueFooter
-          label={selectedCount > 1 ? `Issue ${selectedCount} documents` : "Issue"}
-          patient={context.patient}
-          preview={preview}
-          blockingReason={blockingReason}
-          isRefreshing={query.isFetching || isUploading}
-        />
+        <>
+          <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
+          <IssueFooter
+            label={selectedCount > 1 ? `Issue ${selectedCount} documents` : "Issue"}
+            patient={context.patient}
+            preview={preview}
+            blockingReason={blockingReason}
+            isRefreshing={query.isFetching || isUploading}
+          />
+        </>
       }
     >
       <StaleDataNotice subject="the drafts" query={query} />
@@ -70,7 +73,6 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
           )}
         />
       )}
-      <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
       {preview.error ? <UnsyncedWorkNotice /> : null}
       <LocalPreviewNotice preview={preview} context={context} />
       {items
