@@ -86,3 +86,12 @@ test("20 hanging SMS delay another account's e-mail by under 3 seconds", async (
   await expect.poll(emailLetter.countEmails, { timeout: 3000 }).toBe(1);
   for (const response of pendingResponses) response.writeHead(202).end();
 });
+
+test("SIGTERM during a send that outlasts the shutdown timeout exits with 1", async () => {
+  const { sendAll } = await setUpLetters(cluster);
+  cluster.smtp.replyDelayMs = 25_000;
+  await sendAll("email");
+  await sleep(2000);
+
+  expect(await cluster.servers[0].stop()).toBe(1);
+}, 120_000);
