@@ -4,7 +4,7 @@ import {
   buildPrescription,
   deriveList,
 } from "../../../../../test/support/medicineHistory";
-import { listOpenQuestions } from "./openQuestions";
+import { findCompetingItem, listOpenQuestions } from "./openQuestions";
 
 const LOSARTAN = buildItem({ drugName: "Losartan", strength: "50 mg", continuousUse: true });
 const NEW_DOSE = { ...LOSARTAN, strength: "100 mg" };
@@ -47,4 +47,16 @@ test("a taper that was issued with a lost reply is not asked about itself", () =
   const list = deriveList("2027-03-01", [taper]);
 
   expect(listOpenQuestions(steps, list, { ...DRAFT, id: taper.id })).toEqual([]);
+});
+
+test("two drafts with different doses of one medicine compete", () => {
+  expect(findCompetingItem([[LOSARTAN], [], [NEW_DOSE]])).toBe(LOSARTAN);
+});
+
+test.each([
+  ["two doses in one draft", [[LOSARTAN, NEW_DOSE]]],
+  ["two drafts of one dose", [[LOSARTAN], [{ ...LOSARTAN }]]],
+  ["two medicines", [[LOSARTAN], [{ ...NEW_DOSE, drugName: "Atenolol" }]]],
+])("%s do not compete", (_description, prescriptions) => {
+  expect(findCompetingItem(prescriptions)).toBeUndefined();
 });

@@ -2,6 +2,8 @@ import type { FieldErrors } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   formatMedicineName,
+  isSameMedicine,
+  isSameRegimen,
   listCourses,
   listItemQuestions,
   type MedicineList,
@@ -36,6 +38,18 @@ export function listOpenQuestions(
       isRequired: question.type !== "continuity",
     };
   });
+}
+
+/** An item that another of `prescriptions` doses differently. No question relates two drafts. */
+export function findCompetingItem(
+  prescriptions: PrescriptionItem[][],
+): PrescriptionItem | undefined {
+  return prescriptions.flatMap((items, index) => {
+    const laterItems = prescriptions.slice(index + 1).flat();
+    return items.filter((item) =>
+      laterItems.some((other) => isSameMedicine(item, other) && !isSameRegimen(item, other)),
+    );
+  })[0];
 }
 
 export function hasRequiredQuestion(questions: OpenQuestion[]): boolean {

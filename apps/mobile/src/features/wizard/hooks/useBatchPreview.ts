@@ -2,6 +2,7 @@ import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientContext } from "../../editors/hooks/useDocumentContext";
 import {
+  findCompetingItem,
   hasRequiredQuestion,
   listOpenQuestions,
   type OpenQuestion,
@@ -26,6 +27,9 @@ function getBlockingReason(selectedItems: BatchItem[]): string | null {
     return `Tick at most ${MAX_BATCH_DOCUMENT_COUNT} drafts.`;
   const hasIncompleteItem = selectedItems.some(({ errorMessages }) => errorMessages.length > 0);
   if (hasIncompleteItem) return "Finish or untick each incomplete draft.";
+  const competingItem = findCompetingItem(selectedItems.map(({ body }) => body.prescriptionItems));
+  if (competingItem)
+    return `Two prescriptions dose ${competingItem.drugName} differently. Untick one, and sign it afterwards.`;
   const questions = selectedItems.flatMap(({ openQuestions }) => openQuestions);
   return hasRequiredQuestion(questions) ? "A prescription still needs your answer." : null;
 }
