@@ -215,12 +215,14 @@ test("Save as template opens the wording once the medicines have loaded", async 
 }) => {
   await openIssuedLetter(page, account);
   const pendingRoutes: Route[] = [];
-  await page.route("**/medications", (route) => void pendingRoutes.push(route), { times: 1 });
+  await page.route(/medications\?complete=true/, (route) => void pendingRoutes.push(route));
   await chooseAction(page, "Save as template");
-  await expect(page.getByRole("dialog").getByRole("progressbar")).toBeVisible();
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
+  const wording = page.getByRole("region", { name: "Your template" });
+  await expect(wording).toBeHidden();
 
   await pendingRoutes[0]!.continue();
-  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(LETTER_BODY.title);
+  await expect(wording).toContainText(LETTER_BODY.title);
 });
 
 test("Share PDF works straight after Send, while the upload is pending", async ({

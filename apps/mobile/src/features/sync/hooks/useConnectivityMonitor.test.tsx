@@ -16,10 +16,11 @@ test.each([
     const httpClient = jest.fn(async () => response);
     const { store } = await renderInApp(<BackgroundSync />, { httpClient });
     const [reportNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+    httpClient.mockClear();
 
     await act(async () => reportNetworkState({ isConnected }));
 
-    expect(httpClient).toHaveBeenCalledTimes(1);
+    expect(httpClient.mock.calls).toMatchObject([[{ url: "/health" }, expect.anything()]]);
     expect(store.getState().connectivity.isOffline).toBe(isOffline);
   },
 );
