@@ -11,7 +11,7 @@ const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
 /** Above the 20 PDFs of a full batch. */
 const MAX_TRANSFER_COUNT = 24;
-const MAX_EXPORT_COUNT = 4;
+export const MAX_EXPORT_COUNT = 4;
 
 /** How one process shares its pool connections, memory and CPU between accounts. */
 export type Capacity = Record<
