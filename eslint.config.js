@@ -2,6 +2,28 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
+const TEST_FILES = ["test/**/*.{ts,tsx}", "**/*.test.{ts,tsx}"];
+
+const CAPITALIZED_WORD = "/^[A-Z][a-z]+(?![a-zA-Z_\\u002F]|-[A-Z])/";
+const PHRASE = "/[A-Za-z]{2} | [A-Za-z]{2}/";
+
+/** Strings that only programmers read, or that stand beside their translation. */
+const EXEMPT_PARENTS = [
+  "TSLiteralType",
+  'NewExpression[callee.name="Error"]',
+  'Property:matches([key.name="en"], [key.value="pt-BR"])',
+];
+
+function forbidUntranslatedText(patterns, exemptParents) {
+  const texts = patterns.flatMap((pattern) => [
+    `Literal[value=${pattern}]:not([regex])`,
+    `TemplateElement[value.raw=${pattern}]`,
+  ]);
+  const exemptions = [...EXEMPT_PARENTS, ...exemptParents].map((parent) => `${parent} *`);
+  const selector = `:matches(${texts.join(", ")}):not(${exemptions.join(", ")})`;
+  return ["error", { selector, message: "Text for users needs both languages." }];
+}
+
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "test-results", "playwright-report"]),
   { files: ["{apps,dev}/mobile/**/*.{ts,tsx}", "test/native/**"], extends: [expoConfig] },
@@ -24,7 +46,38 @@ export default defineConfig(
     },
   },
   {
-    files: ["test/**/*.{ts,tsx}", "**/*.test.{ts,tsx}"],
+    files: ["apps/mobile/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "react/jsx-no-literals": "error",
+      "no-restricted-syntax": forbidUntranslatedText(
+        [CAPITALIZED_WORD, PHRASE],
+        [
+          // Route names.
+          "CallExpression[callee.object.name=/^(navigation|StackActions)$/]",
+          'Property[key.name="route"]',
+          'JSXOpeningElement[name.property.name="Screen"] > JSXAttribute[name.name="name"]',
+        ],
+      ),
+    },
+  },
+  {
+    files: ["{apps/server,packages/clinical}/src/**/*.{ts,tsx}"],
+    ignores: [...TEST_FILES, "apps/server/src/db/**"],
+    rules: {
+      "no-restricted-syntax": forbidUntranslatedText(
+        ["/^[A-Z][a-z]* [a-z]| [a-z]+\\.$/"],
+        // SQL, logs and the OpenAPI descriptions.
+        [
+          "TaggedTemplateExpression",
+          "CallExpression[callee.property.name=/^(info|warn|error)$/]",
+          'Property[key.name="schema"]',
+        ],
+      ),
+    },
+  },
+  {
+    files: TEST_FILES,
     rules: {
       "@typescript-eslint/explicit-function-return-type": "off",
       "@typescript-eslint/no-non-null-assertion": "off",

@@ -16,8 +16,10 @@ const server = setUpTestServer();
 test("an unscoped query sees only the signed-in professional's rows", async () => {
   const [account] = await Promise.all([createAccount(server), createAccount(server)]);
 
-  const rows = await runAsSession(server.context, hashToken(account.token), ({ db }) =>
-    db.selectFrom("professionals").select("id").execute(),
+  const rows = await runAsSession(
+    server.context,
+    { tokenHash: hashToken(account.token), language: "en" },
+    ({ db }) => db.selectFrom("professionals").select("id").execute(),
   );
 
   expect(rows).toEqual([{ id: account.id }]);
@@ -48,7 +50,11 @@ test("every table with a professional_id has row-level security", async () => {
 });
 
 test("an unknown token is refused before any work runs", async () => {
-  const scope = runAsSession(server.context, hashToken("unknown"), () => expect.unreachable());
+  const scope = runAsSession(
+    server.context,
+    { tokenHash: hashToken("unknown"), language: "en" },
+    () => expect.unreachable(),
+  );
 
   await expect(scope).rejects.toMatchObject({ statusCode: 401 });
 });
@@ -63,8 +69,10 @@ test("a query sent after its scope has ended is refused", async () => {
 test("an unscoped read sees only the signed-in professional's rows", async () => {
   const [account] = await Promise.all([createAccount(server), createAccount(server)]);
 
-  const rows = await readAsSession(server.context, hashToken(account.token), ({ db }) =>
-    db.selectFrom("professionals").select("id").execute(),
+  const rows = await readAsSession(
+    server.context,
+    { tokenHash: hashToken(account.token), language: "en" },
+    ({ db }) => db.selectFrom("professionals").select("id").execute(),
   );
 
   expect(rows).toEqual([{ id: account.id }]);
@@ -74,8 +82,10 @@ test("a read with an unknown token reaches no row and is refused", async () => {
   await createAccount(server);
 
   // Any visible row would fail the cast, and the read would reject with a database error.
-  const read = readAsSession(server.context, hashToken("unknown"), ({ db }) =>
-    sql`SELECT email::integer FROM professionals`.execute(db),
+  const read = readAsSession(
+    server.context,
+    { tokenHash: hashToken("unknown"), language: "en" },
+    ({ db }) => sql`SELECT email::integer FROM professionals`.execute(db),
   );
 
   await expect(read).rejects.toMatchObject({ statusCode: 401 });
@@ -93,8 +103,10 @@ test("a read is refused as soon as its token is revoked", async () => {
 test("a read cannot write", async () => {
   const account = await createAccount(server);
 
-  const read = readAsSession(server.context, hashToken(account.token), ({ db }) =>
-    db.deleteFrom("sessions").execute(),
+  const read = readAsSession(
+    server.context,
+    { tokenHash: hashToken(account.token), language: "en" },
+    ({ db }) => db.deleteFrom("sessions").execute(),
   );
 
   await expect(read).rejects.toThrow("read-only transaction");

@@ -1,5 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
+import { initializeTranslations } from "../../apps/mobile/src/initializeTranslations";
 import "../support/seedPropertyTests";
+
+initializeTranslations("en");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -15,6 +15,7 @@ import {
 } from "../../apps/mobile/src/features/session/sessionThunks";
 import { syncEndpoints, UNTRACKED } from "../../apps/mobile/src/features/sync/api";
 import { syncOutbox } from "../../apps/mobile/src/features/sync/syncOutbox";
+import { initializeTranslations } from "../../apps/mobile/src/initializeTranslations";
 import type { DeviceServices } from "../../apps/mobile/src/services/deviceServices";
 import {
   createStore,
@@ -29,6 +30,8 @@ import type { TestServer } from "./testServer";
 vi.mock("@react-native-async-storage/async-storage", () => import("./phoneStorage"));
 vi.mock("expo-crypto", () => import("../native/nodeExpoCrypto"));
 vi.mock("../../apps/mobile/src/components/Toast", () => ({ showToast: () => {} }));
+
+initializeTranslations("en");
 
 export const UNREACHABLE: HttpResult = {
   error: { status: null, code: "unreachable", message: "Rubrica cannot be reached." },

@@ -1,4 +1,5 @@
 import type { ErrorBody } from "@rubrica/clinical/common";
+import { t } from "i18next";
 
 /** `status` is the HTTP status, or null when the API did not answer. */
 export type ApiError = ErrorBody & { status: number | null; retryAfterSeconds?: number };
@@ -46,5 +47,5 @@ export function isUsedIdError(error: unknown): boolean {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return isApiError(error) ? error.message : "Something went wrong. Try again.";
+  return isApiError(error) ? error.message : t("errors.unknown");
 }

@@ -1,11 +1,10 @@
 import { errorBodySchema } from "@rubrica/clinical/common";
 import { AxiosError, create, isAxiosError } from "axios";
+import { t } from "i18next";
+import { getLanguage } from "../i18n/language";
 import type { ApiError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
-
-/** Stands for the body of a 5xx response that a proxy wrote. */
-const SERVER_ERROR = { code: "internal", message: "Rubrica could not answer. Try again." };
 
 export type HttpRequest = {
   url: string;
@@ -25,17 +24,15 @@ function toApiError({ response, code }: AxiosError): ApiError {
   const errorBody = errorBodySchema.safeParse(response?.data);
   if (response && (errorBody.success || response.status >= 500)) {
     const retryAfterSeconds = Number(response.headers["retry-after"]) || undefined;
-    return { ...(errorBody.data ?? SERVER_ERROR), status: response.status, retryAfterSeconds };
+    // A 5xx response that a proxy wrote has no such body.
+    const body = errorBody.data ?? { code: "internal", message: t("errors.server") };
+    return { ...body, status: response.status, retryAfterSeconds };
   }
 
   // Any other response came from a captive portal or the like, not from the API.
   return code === AxiosError.ETIMEDOUT
-    ? { status: null, code: "timeout", message: "Rubrica took too long to answer." }
-    : {
-        status: null,
-        code: "unreachable",
-        message: "Rubrica cannot be reached. Check your connection.",
-      };
+    ? { status: null, code: "timeout", message: t("errors.timeout") }
+    : { status: null, code: "unreachable", message: t("errors.unreachable") };
 }
 
 export function createHttpClient(apiUrl: string): HttpClient {
@@ -55,6 +52,7 @@ export function createHttpClient(apiUrl: string): HttpClient {
         params,
         data: body,
         headers: {
+          "Accept-Language": getLanguage(),
           Authorization: token && `Bearer ${token}`,
           "Content-Type": contentType,
           "Idempotency-Key": idempotencyKey,

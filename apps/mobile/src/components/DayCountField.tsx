@@ -1,5 +1,7 @@
+import { localizeFieldErrors } from "@rubrica/clinical/common";
 import { findRejectedDaysErrors, parseDayCount } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useLanguage } from "../i18n/language";
 import { TextField, type TextFieldProps } from "./TextField";
 
 type Props = Omit<TextFieldProps, "value" | "onChange"> & {
@@ -16,6 +18,7 @@ export function DayCountField({
   error,
   ...fieldProps
 }: Props): ReactElement {
+  const errors = localizeFieldErrors(findRejectedDaysErrors(value, rejectedText), useLanguage());
   const [typedText, setTypedText] = useState("");
   // `value` also changes from outside, through a template or a one-tap choice.
   const valueText = parseDayCount(typedText) === value ? typedText : String(value);
@@ -32,7 +35,7 @@ export function DayCountField({
       inputMode="numeric"
       enterKeyHint="done"
       value={value === null ? rejectedText : valueText}
-      error={findRejectedDaysErrors(value, rejectedText).rejectedDaysText ?? error}
+      error={errors.rejectedDaysText ?? error}
       onChangeText={changeText}
     />
   );

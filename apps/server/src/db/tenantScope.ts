@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@rubrica/clinical/common";
+import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import { sql, type Expression } from "kysely";
 import type pg from "pg";
 import type { ServerContext } from "../context";
@@ -15,6 +15,8 @@ export type Tenant = {
   professionalId: string;
   /** Null in a job or on a public page. */
   sessionId: string | null;
+  /** The reader's, from `Accept-Language`. In a job or on a public page, the document language. */
+  language: Language;
   timeZone: string;
   now: Date;
   today: CalendarDate;
@@ -25,17 +27,27 @@ export type TenantWork<Result> = (tenant: Tenant) => Promise<Result>;
 /** The part of a `Tenant` that a read without locks needs. */
 export type TenantReader = { db: Db; professionalId: string | Expression<string> };
 
-export type TenantRead<Result> = (reader: TenantReader) => Promise<Result>;
+/** For a read that words its result. */
+export type LocalizedReader = TenantReader & Pick<Tenant, "language">;
+
+export type TenantRead<Result> = (reader: LocalizedReader) => Promise<Result>;
 
 /** The professional of the current scope. Null outside one, so a comparison matches no row. */
 export const SCOPE_PROFESSIONAL_ID_SQL =
   "nullif(current_setting('rubrica.professional_id', true), '')::uuid";
 
 type ScopeContext = Pick<ServerContext, "pool" | "clock">;
-type ScopeRow = { professional_id: string; session_id: string | null; time_zone: string };
+type ScopeRow = {
+  professional_id: string;
+  session_id: string | null;
+  time_zone: string;
+  document_language: Language;
+};
+
+export type SessionCaller = { tokenHash: Buffer; language: Language };
 
 const SCOPE_COLUMNS = `
-  professionals.id AS professional_id, professionals.time_zone,
+  professionals.id AS professional_id, professionals.time_zone, professionals.document_language,
   set_config('rubrica.professional_id', professionals.id::text, true),
   set_config('role', '${TENANT_ROLE}', true)`;
 
@@ -83,6 +95,7 @@ function runInScope<Result>(
   { pool, clock }: ScopeContext,
   scopeQuery: { text: string; values: unknown[] },
   work: TenantWork<Result>,
+  language?: Language,
 ): Promise<Result> {
   return withConnection(pool, async (client) => {
     const [, scope] = await Promise.all([
@@ -103,6 +116,7 @@ function runInScope<Result>(
       db,
       professionalId: row.professional_id,
       sessionId: row.session_id,
+      language: language ?? row.document_language,
       timeZone: row.time_zone,
       now,
       get today() {
@@ -120,11 +134,11 @@ function runInScope<Result>(
 /** Throws a 401 unless `tokenHash` belongs to a live session of an unlocked account. */
 export function runAsSession<Result>(
   context: ScopeContext,
-  tokenHash: Buffer,
+  { tokenHash, language }: SessionCaller,
   work: TenantWork<Result>,
 ): Promise<Result> {
   const values = [tokenHash, context.clock.now()];
-  return runInScope(context, { text: SESSION_SCOPE_SQL, values }, work);
+  return runInScope(context, { text: SESSION_SCOPE_SQL, values }, work, language);
 }
 
 /** As `runAsSession`, for a caller that needs only to know whose session it is. */
@@ -155,7 +169,7 @@ export function runAsProfessional<Result>(
  */
 export function readAsSession<Result>(
   { pool, clock }: ScopeContext,
-  tokenHash: Buffer,
+  { tokenHash, language }: SessionCaller,
   read: TenantRead<Result>,
 ): Promise<Result> {
   const db = createConnectionDb((text, values) =>
@@ -170,5 +184,5 @@ export function readAsSession<Result>(
       return result;
     }),
   );
-  return read({ db, professionalId: sql.raw(SCOPE_PROFESSIONAL_ID_SQL) });
+  return read({ db, language, professionalId: sql.raw(SCOPE_PROFESSIONAL_ID_SQL) });
 }

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import type { AlertReport } from "@rubrica/clinical/alerts";
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { localizeFieldErrors, type LocalizedFieldErrors } from "@rubrica/clinical/common";
 import {
   buildDocumentPrintout,
   MAX_BATCH_ITEM_COUNT,
@@ -31,7 +31,7 @@ export type PreviewedDraft = {
   /** The document that `draft` corrects. */
   original: ClinicalDocument | null;
   context: StoredDocumentContext;
-  fieldErrors: FieldErrors;
+  fieldErrors: LocalizedFieldErrors;
   preview: DocumentPreview;
 };
 
@@ -66,7 +66,7 @@ function assertBatchPrintoutLength(printoutLength: number): void {
 }
 
 /** A letter must not print the excerpt that the medicine list holds of a very long instruction. */
-function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): FieldErrors {
+function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): LocalizedFieldErrors {
   if (draft.type !== "other" || !printoutJson.includes(EXCERPT_MARK)) return {};
   return {
     "fields.medicines":
@@ -114,7 +114,9 @@ export async function previewBatch(
       ...findExcerptErrors(draft, printoutJson),
       ...validateDocumentBody(content.body, context, original),
     };
-    const issueErrors = conflict ? [conflict] : [...new Set(Object.values(fieldErrors))];
+    const issueErrors = conflict
+      ? [conflict]
+      : [...new Set(Object.values(localizeFieldErrors(fieldErrors, tenant.language)))];
     const preview = {
       id: draft.id,
       ...report,

@@ -7,12 +7,14 @@ import {
   getSessionProfessionalId,
   readAsSession,
   runAsSession,
+  type SessionCaller,
   type TenantRead,
   type TenantWork,
 } from "../db/tenantScope";
 import { TRANSFER_TIMEOUT_MS } from "./deadlines";
 import { createSignedOutError } from "./errors";
 import { runIdempotently } from "./idempotency";
+import { getRequestLanguage } from "./language";
 import { hashToken } from "./tokens";
 
 const MAX_ANONYMOUS_BODY_BYTES = 16 * 1024;
@@ -67,14 +69,14 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
 
   async function runInTurn<Result>(
     request: FastifyRequest,
-    transact: (tokenHash: Buffer) => Promise<Result>,
+    transact: (caller: SessionCaller) => Promise<Result>,
   ): Promise<Result> {
     const tokenHash = hashToken(getBearerToken(request));
     const key = await getAccountKey(tokenHash);
     request.accountKey = key;
     function runTransaction(): Promise<Result> {
       largeReplies.assertBelowLimit(key);
-      return transact(tokenHash);
+      return transact({ tokenHash, language: getRequestLanguage(request) });
     }
     function runAlone(): Promise<Result> {
       return expensiveRequests.runInSlot(key, runTransaction);
@@ -89,15 +91,15 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   app.decorateRequest("accountKey", "");
 
   app.decorateRequest("getProfessionalId", function getProfessionalId() {
-    return runInTurn(this, (tokenHash) => getSessionProfessionalId(context, tokenHash));
+    return runInTurn(this, ({ tokenHash }) => getSessionProfessionalId(context, tokenHash));
   });
 
   app.decorateRequest("runAsTenant", function runAsTenant(work) {
-    return runInTurn(this, (tokenHash) => runAsSession(context, tokenHash, work));
+    return runInTurn(this, (caller) => runAsSession(context, caller, work));
   });
 
   app.decorateRequest("readAsTenant", function readAsTenant(read) {
-    return runInTurn(this, (tokenHash) => readAsSession(context, tokenHash, read));
+    return runInTurn(this, (caller) => readAsSession(context, caller, read));
   });
 
   app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work) {

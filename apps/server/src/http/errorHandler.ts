@@ -1,8 +1,9 @@
 import { Writable } from "node:stream";
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { getSchemaMessage, type LocalizedFieldErrors } from "@rubrica/clinical/common";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { ApiError, createValidationError } from "./errors";
+import { getRequestLanguage } from "./language";
 import { describeErrorForLog } from "./logging";
 
 const MAX_REPORTED_FIELD_COUNT = 50;
@@ -23,10 +24,13 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
 
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields: FieldErrors = {};
+    const fields: LocalizedFieldErrors = {};
     for (const issue of error.validation.slice(0, MAX_REPORTED_FIELD_COUNT)) {
       const path = issue.instancePath.slice(1).replaceAll("/", ".") || "body";
-      fields[path] ??= issue.message ?? "Check this field.";
+      fields[path] ??= getSchemaMessage({
+        ...issue.params,
+        message: issue.message ?? issue.keyword,
+      });
     }
     return createValidationError(fields);
   }
@@ -54,8 +58,9 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, body } = toApiError(error, request);
+  const apiError = toApiError(error, request);
+  const body = apiError.localizeBody(getRequestLanguage(request));
   discardBody(request);
   if (body.code === "busy") void reply.header("retry-after", BUSY_RETRY_SECONDS);
-  void reply.status(statusCode).type("application/json").send(JSON.stringify(body));
+  void reply.status(apiError.statusCode).type("application/json").send(JSON.stringify(body));
 }

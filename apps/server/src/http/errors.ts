@@ -1,12 +1,35 @@
-import type { ErrorBody, FieldErrors } from "@rubrica/clinical/common";
+import {
+  createLocalized,
+  localizeFieldErrors,
+  selectText,
+  type ErrorBody,
+  type Language,
+  type Localized,
+  type LocalizedFieldErrors,
+  type UntranslatedText,
+} from "@rubrica/clinical/common";
+
+type LocalizedErrorBody = Omit<ErrorBody, "message" | "fields"> & {
+  message: Localized | UntranslatedText;
+  fields?: LocalizedFieldErrors;
+};
 
 /** An expected refusal. `body.message` is shown to the user. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
-    readonly body: ErrorBody,
+    readonly body: LocalizedErrorBody,
   ) {
-    super(body.message);
+    super(selectText(body.message, "en"));
+  }
+
+  localizeBody(language: Language): ErrorBody {
+    const { message, fields } = this.body;
+    return {
+      ...this.body,
+      message: selectText(message, language),
+      fields: fields && localizeFieldErrors(fields, language),
+    };
   }
 }
 
@@ -18,7 +41,7 @@ export function createNotFoundError(recordName: string): ApiError {
   return new ApiError(404, { code: "not_found", message: `This ${recordName} was not found.` });
 }
 
-export function createConflictError(code: string, message: string): ApiError {
+export function createConflictError(code: string, message: Localized | UntranslatedText): ApiError {
   return new ApiError(409, { code, message });
 }
 
@@ -31,7 +54,9 @@ export function createBusyError(reason: string): ApiError {
   return new ApiError(429, { code: "busy", message: `${reason} Try again in a moment.` });
 }
 
-export function createValidationError(fields: FieldErrors): ApiError {
-  const message = [...new Set(Object.values(fields))].join(" ");
+export function createValidationError(fields: LocalizedFieldErrors): ApiError {
+  const message = createLocalized((language) =>
+    [...new Set(Object.values(localizeFieldErrors(fields, language)))].join(" "),
+  );
   return new ApiError(422, { code: "invalid", message, fields });
 }

@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
-import { foldText, type FieldErrors, type Page, type PageQuery } from "@rubrica/clinical/common";
+import {
+  foldText,
+  type LocalizedFieldErrors,
+  type Page,
+  type PageQuery,
+} from "@rubrica/clinical/common";
 import {
   normalizeBody,
   toTemplateBody,
@@ -36,7 +41,7 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
   };
 }
 
-function assertNoErrors(fieldErrors: FieldErrors): void {
+function assertNoErrors(fieldErrors: LocalizedFieldErrors): void {
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
 }
 

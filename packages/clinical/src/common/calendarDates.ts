@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { defineSchemaMessage } from "./fieldErrors";
 
 /** A `YYYY-MM-DD` string. Lexicographic order equals chronological order. */
 export type CalendarDate = string;
@@ -6,10 +7,24 @@ export type CalendarDate = string;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 export const calendarDateSchema = z
-  .string({ error: "Choose a date." })
+  .string({ error: defineSchemaMessage({ en: "Choose a date.", "pt-BR": "Escolha uma data." }) })
   .trim()
-  .pipe(z.iso.date({ error: "Choose a valid date.", abort: true }))
-  .refine((date) => date >= "1900-01-01" && date < "2200-01-01", "Check the year of this date.");
+  .pipe(
+    z.iso.date({
+      error: defineSchemaMessage({
+        en: "Choose a valid date.",
+        "pt-BR": "Escolha uma data válida.",
+      }),
+      abort: true,
+    }),
+  )
+  .refine(
+    (date) => date >= "1900-01-01" && date < "2200-01-01",
+    defineSchemaMessage({
+      en: "Check the year of this date.",
+      "pt-BR": "Confira o ano desta data.",
+    }),
+  );
 
 export const timestampSchema = z.iso.datetime();
 

@@ -4,6 +4,7 @@ import {
   type CountryCode,
 } from "libphonenumber-js/max";
 import { z } from "zod";
+import { defineSchemaMessage } from "./fieldErrors";
 import { lineSchema } from "./text";
 
 export const INVALID_PHONE_MESSAGE = "Enter a valid phone number, with its area code.";
@@ -18,7 +19,14 @@ export const emailSchema = lineSchema
   // An address pasted from a chat or a contact card can carry invisible formatting characters.
   .overwrite((text) => text.replace(/\p{Cf}/gu, "").trim())
   .toLowerCase()
-  .pipe(z.email({ error: "Enter a valid e-mail address." }));
+  .pipe(
+    z.email({
+      error: defineSchemaMessage({
+        en: "Enter a valid e-mail address.",
+        "pt-BR": "Informe um e-mail válido.",
+      }),
+    }),
+  );
 
 /** E.164 form of `text`, or null when it is not a valid number. `region` is an ISO 3166 code. */
 export function normalizePhone(text: string, region: string): string | null {

@@ -21,9 +21,9 @@ export function formatLongDate(date: CalendarDate, language: Language = "en"): s
     : format(parseISO(date), "d 'de' MMMM 'de' yyyy", { locale: ptBR });
 }
 
-/** List form: "31 Jan 2027". */
-export function formatShortDate(date: CalendarDate): string {
-  return format(parseISO(date), "d MMM yyyy");
+/** List form: "31 Jan 2027" or "31/01/2027". */
+export function formatShortDate(date: CalendarDate, language: Language = "en"): string {
+  return format(parseISO(date), language === "en" ? "d MMM yyyy" : "dd/MM/yyyy");
 }
 
 /** Calendar date of `date` in the host's time zone. */

@@ -1,6 +1,9 @@
 import { z } from "zod";
+import { defineSchemaMessage } from "./fieldErrors";
 
-export const idSchema = z.uuid({ error: "Expected a UUID." }).toLowerCase();
+export const idSchema = z
+  .uuid({ error: defineSchemaMessage({ en: "Expected a UUID.", "pt-BR": "Informe um UUID." }) })
+  .toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const revisionSchema = z.int32().min(1);
 
@@ -15,9 +18,6 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
-
-/** Messages keyed by dotted field path, such as `prescriptionItems.0.dose`. */
-export type FieldErrors = Record<string, string>;
 
 export const errorBodySchema = z.object({
   code: z.string(),

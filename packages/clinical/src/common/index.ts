@@ -2,6 +2,7 @@ export * from "./calendarDates";
 export * from "./contacts";
 export * from "./dateFormatting";
 export * from "./direction";
+export * from "./fieldErrors";
 export * from "./http";
 export * from "./language";
 export * from "./limits";

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { defineSchemaMessage } from "./fieldErrors";
+import type { Localized } from "./language";
 import { MAX_FIELD_LENGTH, MAX_PROSE_LENGTH } from "./limits";
 import { replacePastedCharacters } from "./pastedText";
 
@@ -15,16 +17,39 @@ function hasNonLatinMatch(text: string, pattern: RegExp): boolean {
   return NON_LATIN_CHARACTER.test(text) && pattern.test(text);
 }
 
-const storableTextSchema = z
-  .string({ error: "Fill in this field with text." })
+const stringSchema = z.string({
+  error: defineSchemaMessage({
+    en: "Fill in this field with text.",
+    "pt-BR": "Preencha este campo com texto.",
+  }),
+});
+
+export const LINE_LENGTH_MESSAGE: Localized = {
+  en: `Use at most ${MAX_FIELD_LENGTH} characters.`,
+  "pt-BR": `Use no máximo ${MAX_FIELD_LENGTH} caracteres.`,
+};
+
+const storableTextSchema = stringSchema
   .overwrite(replacePastedCharacters)
-  .refine((text) => !text.includes("\0"), "Remove the NUL character from this text.")
+  .refine(
+    (text) => !text.includes("\0"),
+    defineSchemaMessage({
+      en: "Remove the NUL character from this text.",
+      "pt-BR": "Remova o caractere NUL deste texto.",
+    }),
+  )
   .refine(
     (text) => !hasNonLatinMatch(text, UNPAIRED_SURROGATE),
-    "Remove the broken character from this text.",
+    defineSchemaMessage({
+      en: "Remove the broken character from this text.",
+      "pt-BR": "Remova o caractere corrompido deste texto.",
+    }),
   )
   .refine((text) => !hasNonLatinMatch(text, COMBINING_MARK_RUN), {
-    error: "One letter in this text has too many accents.",
+    error: defineSchemaMessage({
+      en: "One letter in this text has too many accents.",
+      "pt-BR": "Uma letra deste texto tem acentos demais.",
+    }),
     abort: true,
   })
   .normalize("NFC");
@@ -32,12 +57,18 @@ const storableTextSchema = z
 /** Single-line text: NFC, trimmed, with whitespace runs collapsed. May be empty. */
 export const lineSchema = storableTextSchema
   .overwrite((text) => text.replace(/\s+/g, " ").trim())
-  .max(MAX_FIELD_LENGTH, `Use at most ${MAX_FIELD_LENGTH} characters.`);
+  .max(MAX_FIELD_LENGTH, defineSchemaMessage(LINE_LENGTH_MESSAGE));
 
 /** Multi-line text: NFC with LF line endings, otherwise as typed. May be empty. */
 export const proseSchema = storableTextSchema
   .overwrite((text) => text.replace(/\r\n?/g, "\n"))
-  .max(MAX_PROSE_LENGTH, "Use at most 20,000 characters.");
+  .max(
+    MAX_PROSE_LENGTH,
+    defineSchemaMessage({
+      en: "Use at most 20,000 characters.",
+      "pt-BR": "Use no máximo 20.000 caracteres.",
+    }),
+  );
 
 /** Accepts null as an empty string. */
 export function mapNullToEmpty(schema: z.ZodString): z.ZodType<string, string | null> {
@@ -51,8 +82,7 @@ export function mapNullToEmpty(schema: z.ZodString): z.ZodType<string, string | 
 export function mapBlankToNull(
   schema: z.ZodType<string, string>,
 ): z.ZodType<string | null, string | null> {
-  return z
-    .string({ error: "Fill in this field with text." })
+  return stringSchema
     .nullable()
     .transform((text) => (text?.trim() ? text : null))
     .pipe(schema.nullable());

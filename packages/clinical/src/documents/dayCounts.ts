@@ -1,4 +1,4 @@
-import { lineSchema, type FieldErrors } from "../common";
+import { lineSchema, type LocalizedFieldErrors } from "../common";
 
 const DAY_COUNT_PATTERN = /^\s*(\d{1,6})\s*(d|days?|dias?)?\s*$/i;
 
@@ -18,7 +18,7 @@ export function parseDayCount(text: string): number | null {
 export function findRejectedDaysErrors(
   dayCount: number | null,
   rejectedDaysText = "",
-): FieldErrors {
+): LocalizedFieldErrors {
   const text = rejectedDaysText.trim();
   if (dayCount !== null || text === "") return {};
   return { rejectedDaysText: `“${text}” is not a whole number of days. Enter one, such as 7.` };

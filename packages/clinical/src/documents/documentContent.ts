@@ -3,7 +3,7 @@ import {
   mapNestedTexts,
   removeDirectionIsolates,
   replacePastedCharacters,
-  type FieldErrors,
+  type LocalizedFieldErrors,
   type Language,
 } from "../common";
 import {
@@ -32,7 +32,7 @@ export function validateDocumentBody(
   body: DocumentBody,
   context: DocumentContext,
   original: OriginalDocument | null = null,
-): FieldErrors {
+): LocalizedFieldErrors {
   const printout = buildDocumentPrintout(body, context, original);
   const isSignatureOutdated = body.patientSignature !== null && !hasPatientSignature(printout);
   return {
@@ -44,7 +44,7 @@ export function validateDocumentBody(
 }
 
 /** The errors that block saving a template. Values that vary by patient may be missing. */
-export function validateTemplateBody(body: DocumentBody): FieldErrors {
+export function validateTemplateBody(body: DocumentBody): LocalizedFieldErrors {
   return {
     ...TYPE_DEFINITIONS[body.type].validateTemplate(body),
     ...findRejectedDaysErrors(body.certificateDays, body.rejectedDaysText),

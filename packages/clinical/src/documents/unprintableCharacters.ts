@@ -1,4 +1,4 @@
-import { findUnprintableExcerpt, listNestedTexts, type FieldErrors } from "../common";
+import { findUnprintableExcerpt, listNestedTexts, type LocalizedFieldErrors } from "../common";
 import type { Printout } from "../printouts";
 import type { DocumentBody } from "./body";
 
@@ -13,7 +13,7 @@ function listUnprintableExcerpts(value: unknown): { path: string; excerpt: strin
 export function findUnprintableCharacterErrors(
   printout: Printout,
   body: DocumentBody,
-): FieldErrors {
+): LocalizedFieldErrors {
   const [printedExcerpt] = listUnprintableExcerpts(printout);
   if (!printedExcerpt) return {};
 

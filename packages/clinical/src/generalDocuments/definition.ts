@@ -1,5 +1,5 @@
 import type { Profession } from "../accounts";
-import type { FieldErrors, Language, Localized } from "../common";
+import type { LocalizedFieldErrors, Language, Localized } from "../common";
 import type { DocumentContext, PrintoutBlock } from "../printouts";
 import type { FieldValue, GeneralContent } from "./content";
 import type { SuggestionGroup } from "./suggestions";
@@ -77,7 +77,7 @@ export type KindDefinition<Key extends string = string> = {
   title: Localized;
   cards: readonly FormCard<Key>[];
   /** Rules that span several fields, or depend on the patient or the time. */
-  validate?(content: GeneralContent, context: DocumentContext): FieldErrors;
+  validate?(content: GeneralContent, context: DocumentContext): LocalizedFieldErrors;
   /** `subject` completes the list label, as in "Referral: Cardiology". */
   describe(values: PrintedValues<NoInfer<Key>>): { subject?: string; summary: string };
   /** Null entries are empty sections, which do not print. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_FIELD_LENGTH, type FieldErrors } from "../common";
+import { MAX_FIELD_LENGTH, type LocalizedFieldErrors } from "../common";
 import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
 import type { FieldDefinition, FieldType, FormCard } from "./definition";
@@ -75,10 +75,10 @@ export function listUnknownFieldKeys({
 }
 
 /** Names each key of `content.fields` that the kind lacks or that has the wrong type. */
-export function validateFieldShapes({ kind, fields }: GeneralContent): FieldErrors {
+export function validateFieldShapes({ kind, fields }: GeneralContent): LocalizedFieldErrors {
   const kindFields = listKindFields(kind);
   const shapesByKey = new Map(kindFields.flatMap(listShapeEntries));
-  const errors: FieldErrors = {};
+  const errors: LocalizedFieldErrors = {};
 
   const unknownKeys = listUnknownFieldKeys({ kind, fields });
   if (unknownKeys.length > 0) {

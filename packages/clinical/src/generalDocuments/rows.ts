@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { toothSchema, type FieldErrors } from "../common";
+import { toothSchema, type LocalizedFieldErrors } from "../common";
 import type { FieldValue } from "./content";
 import { parseFee } from "./fees";
 import { hasValue, readRows } from "./fieldValues";
@@ -34,8 +34,11 @@ export function splitTeeth(text: string): string[] {
   return [...new Set(text.split(/[\s,;]+/).filter(Boolean))];
 }
 
-export function validateSections(sections: readonly LetterSection[], path: string): FieldErrors {
-  const errors: FieldErrors = {};
+export function validateSections(
+  sections: readonly LetterSection[],
+  path: string,
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   sections.forEach(({ heading, text }, index) => {
     if (hasValue(heading) && !hasValue(text))
       errors[`${path}.${index}.text`] = "Write this section, or remove it.";
@@ -43,10 +46,10 @@ export function validateSections(sections: readonly LetterSection[], path: strin
   return errors;
 }
 
-export function validatePlanRows(rows: readonly PlanRow[], path: string): FieldErrors {
+export function validatePlanRows(rows: readonly PlanRow[], path: string): LocalizedFieldErrors {
   if (!rows.some(isPlanRowFilled)) return { [path]: "Add at least one procedure." };
 
-  const errors: FieldErrors = {};
+  const errors: LocalizedFieldErrors = {};
   rows.forEach((row, index) => {
     if (!isPlanRowFilled(row)) return;
     const badTooth = splitTeeth(row.teeth).find((tooth) => !toothSchema.safeParse(tooth).success);

@@ -1,4 +1,9 @@
-import { calendarDateSchema, formatShortDate, MAX_LIST_LENGTH, type FieldErrors } from "../common";
+import {
+  calendarDateSchema,
+  formatShortDate,
+  MAX_LIST_LENGTH,
+  type LocalizedFieldErrors,
+} from "../common";
 import type { DocumentContext } from "../printouts";
 import { getKindDefinition, listKindFields } from "./catalog";
 import type { FieldValues, GeneralContent } from "./content";
@@ -82,7 +87,7 @@ function validateField(
   field: FieldDefinition,
   content: GeneralContent,
   context: DocumentContext,
-): FieldErrors {
+): LocalizedFieldErrors {
   const path = `fields.${field.key}`;
   const value = content.fields[field.key];
   if (field.type === "sections") return validateSections(readSections(value), path);
@@ -96,8 +101,8 @@ function validateField(
 function collectTextErrors(
   content: GeneralContent,
   findProblem: (text: string) => string | null,
-): FieldErrors {
-  const errors: FieldErrors = {};
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   for (const { path, text } of listTypedTexts(content)) {
     const problem = findProblem(text);
     if (problem) errors[path] = problem;
@@ -105,7 +110,10 @@ function collectTextErrors(
   return errors;
 }
 
-function validatePlaceholders(content: GeneralContent, context: DocumentContext): FieldErrors {
+function validatePlaceholders(
+  content: GeneralContent,
+  context: DocumentContext,
+): LocalizedFieldErrors {
   const resolve = createPlaceholderResolver(content.blankValues, context);
   const errors = collectTextErrors(content, (text) => findMergeFieldProblem(text, resolve));
   const blankNames = listBlankNames(content);
@@ -119,7 +127,7 @@ function validatePlaceholders(content: GeneralContent, context: DocumentContext)
 }
 
 /** The rules for saving a template, which may be incomplete but must hold nothing misspelt. */
-export function validateGeneralTemplate(content: GeneralContent): FieldErrors {
+export function validateGeneralTemplate(content: GeneralContent): LocalizedFieldErrors {
   return {
     ...collectTextErrors(content, findUnknownFieldProblem),
     ...validateFieldShapes(content),
@@ -130,8 +138,10 @@ export function validateGeneralTemplate(content: GeneralContent): FieldErrors {
 export function validateGeneralDocument(
   content: GeneralContent,
   context: DocumentContext,
-): FieldErrors {
-  const errors: FieldErrors = { ...getKindDefinition(content.kind).validate?.(content, context) };
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {
+    ...getKindDefinition(content.kind).validate?.(content, context),
+  };
   for (const field of listKindFields(content.kind))
     Object.assign(errors, validateField(field, content, context));
   if (content.patientSignature !== null && content.kind !== "consent")

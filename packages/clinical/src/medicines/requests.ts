@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  addSchemaIssue,
   calendarDateSchema,
   idSchema,
   lineSchema,
@@ -67,7 +68,7 @@ export const createOutsideMedicineSchema = prescriptionItemSchema
   })
   .superRefine(({ durationDays, rejectedDaysText }, context) => {
     const message = findRejectedDaysErrors(durationDays, rejectedDaysText).rejectedDaysText;
-    if (message) context.addIssue({ code: "custom", path: ["rejectedDaysText"], message });
+    if (message) addSchemaIssue(context, message, ["rejectedDaysText"]);
   });
 export type CreateOutsideMedicineRequest = z.output<typeof createOutsideMedicineSchema>;
 

@@ -2,7 +2,7 @@ import {
   INVALID_PHONE_MESSAGE,
   normalizePhone,
   type CalendarDate,
-  type FieldErrors,
+  type LocalizedFieldErrors,
 } from "../common";
 import type { PatientFields } from "./patient";
 
@@ -12,8 +12,8 @@ export type PatientValidationContext = { today: CalendarDate; phoneRegion: strin
 export function validatePatientFields(
   { birthDate, phone }: Partial<PatientFields>,
   context: PatientValidationContext,
-): FieldErrors {
-  const errors: FieldErrors = {};
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   if (birthDate && birthDate > context.today) {
     errors.birthDate = "The birth date cannot be in the future.";
   }

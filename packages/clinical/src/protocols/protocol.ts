@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, lineSchema, timestampSchema, type FieldErrors } from "../common";
+import { idSchema, lineSchema, timestampSchema, type LocalizedFieldErrors } from "../common";
 import {
   documentBodySchema,
   normalizeBody,
@@ -88,7 +88,7 @@ export function listProtocolValues(
   ];
 }
 
-function validateParts(protocol: ProtocolFields): FieldErrors {
+function validateParts(protocol: ProtocolFields): LocalizedFieldErrors {
   const parts = [protocol.prescriptionItems, protocol.examItems, protocol.templateIds];
   if (parts.every((part) => part.length === 0)) {
     return { parts: "Add at least one medicine, exam or general document to this protocol." };
@@ -100,6 +100,6 @@ function validateParts(protocol: ProtocolFields): FieldErrors {
 }
 
 /** The error under `parts` concerns the protocol as a whole. */
-export function validateProtocol(protocol: ProtocolFields): FieldErrors {
+export function validateProtocol(protocol: ProtocolFields): LocalizedFieldErrors {
   return validateWithSchema(protocolFieldsSchema, protocol, validateParts);
 }

@@ -14,7 +14,7 @@ import {
 
 /** One filled value of a body, as its editor names and shows it. */
 export type BodyValue = {
-  /** As in `FieldErrors`, such as "fields.sections.0.text". */
+  /** As in `LocalizedFieldErrors`, such as "fields.sections.0.text". */
   path: string;
   label: string;
   text: string;

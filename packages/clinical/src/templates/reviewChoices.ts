@@ -1,4 +1,4 @@
-import { foldText, type FieldErrors } from "../common";
+import { foldText, type LocalizedFieldErrors } from "../common";
 import type { DocumentBody } from "../documents";
 import { formatBlank, formatMergeField, listBlankNames, mapTypedTexts } from "../generalDocuments";
 import { replaceRanges, type PatientDetail } from "../patientDetails";
@@ -50,8 +50,11 @@ function findValueProblem(value: ReviewedValue, answers: ReviewAnswers): string 
 }
 
 /** One error for each choice that is still to be made, under the key of that choice. */
-export function validateReviewAnswers(review: TemplateReview, answers: ReviewAnswers): FieldErrors {
-  const errors: FieldErrors = {};
+export function validateReviewAnswers(
+  review: TemplateReview,
+  answers: ReviewAnswers,
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   for (const value of review.values.filter(needsReview)) {
     const problem = findValueProblem(value, answers);
     if (problem) errors[value.path] = problem;

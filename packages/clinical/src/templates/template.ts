@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, lineSchema, timestampSchema, type FieldErrors } from "../common";
+import { idSchema, lineSchema, timestampSchema, type LocalizedFieldErrors } from "../common";
 import {
   documentBodySchema,
   documentTypeSchema,
@@ -52,7 +52,7 @@ export type TemplateFields = Pick<Template, "name" | "body">;
 const namedBodySchema = documentBodySchema.extend({ name: templateNameSchema });
 
 /** The errors of `body`, and one under `body` when a template would hold nothing of it. */
-export function validateTemplateContent(body: DocumentBody): FieldErrors {
+export function validateTemplateContent(body: DocumentBody): LocalizedFieldErrors {
   // Every aftercare sheet starts with the professional's phone, so that alone is no content.
   const isEmpty = listBodyValues(body).every(({ path }) => path === "fields.phone");
   return {
@@ -62,7 +62,7 @@ export function validateTemplateContent(body: DocumentBody): FieldErrors {
 }
 
 /** Errors are keyed by `name`, by `body`, or by a path inside `body`. */
-export function validateTemplate({ name, body }: TemplateFields): FieldErrors {
+export function validateTemplate({ name, body }: TemplateFields): LocalizedFieldErrors {
   return validateWithSchema(namedBodySchema, { ...body, name }, validateTemplateContent);
 }
 

@@ -1,4 +1,4 @@
-import { formatPhone, lineSchema, normalizePhone } from "@rubrica/clinical/common";
+import { addSchemaIssue, formatPhone, lineSchema, normalizePhone } from "@rubrica/clinical/common";
 import {
   addTypedAllergies,
   patientFieldsSchema,
@@ -21,7 +21,7 @@ export function createPatientFormSchema(
   function createFieldCheck(name: "birthDate" | "phone") {
     return (value: string | null, issues: z.RefinementCtx): void => {
       const message = validatePatientFields({ [name]: value }, context)[name];
-      if (message) issues.addIssue(message);
+      if (message) addSchemaIssue(issues, message);
     };
   }
 

@@ -1,4 +1,4 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common";
 import {
   documentBodySchema,
   validateDocumentBody,
@@ -7,6 +7,7 @@ import {
   type DocumentBody,
 } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { getLanguage } from "../../i18n/language";
 import { listOpenQuestions, toQuestionErrors } from "../prescriptions/openQuestions";
 import type { WizardDraft } from "./hooks/useWizardDraft";
 
@@ -16,9 +17,10 @@ export function validateDraftBody(
   context: DocumentContext,
   original: ClinicalDocument | undefined,
 ): FieldErrors {
-  return validateWithSchema(documentBodySchema, body, (parsedBody) =>
+  const errors = validateWithSchema(documentBodySchema, body, (parsedBody) =>
     validateDocumentBody(parsedBody, context, original),
   );
+  return localizeFieldErrors(errors, getLanguage());
 }
 
 /** What keeps the editor from moving on: the server's checks, and questions that need an answer. */

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import {
   challengeAnswerSchema,
   EMAIL_CODE_LIFETIME_MINUTES,
@@ -6,6 +5,7 @@ import {
 } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Card } from "../../components/Card";
 import { useVerifyEmailCodeMutation } from "../../features/auth/api";
@@ -25,7 +25,7 @@ export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCod
   const dispatch = useAppDispatch();
   const [verifyEmailCode] = useVerifyEmailCodeMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: "" } });
+  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { code: "" } });
   const submission = useFormSubmission(form, async ({ code }) => {
     const session = await verifyEmailCode({ challengeId, code, idempotencyKey }).unwrap();
     await dispatch(startSession(session));

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordRecoverySchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { Card } from "../../components/Card";
 import { useStartPasswordRecoveryMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
@@ -16,7 +16,7 @@ export function PasswordRecoveryScreen({
 }: AuthScreenProps<"PasswordRecovery">): ReactElement {
   const [startPasswordRecovery] = useStartPasswordRecoveryMutation();
   const form = useForm({
-    resolver: zodResolver(passwordRecoverySchema),
+    resolver: createFormResolver(passwordRecoverySchema),
     defaultValues: { email: route.params.email },
   });
   const submission = useFormSubmission(form, async ({ email }) => {

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordResetSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { AlertCard } from "../../components/AlertCard";
 import { Card } from "../../components/Card";
@@ -30,7 +30,7 @@ export function PasswordResetScreen({
   const [resetPassword] = useResetPasswordMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { code: "", pin: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

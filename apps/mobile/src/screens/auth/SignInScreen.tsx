@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { signInSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { isApiError } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -18,7 +18,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
   const dispatch = useAppDispatch();
   const [signIn] = useSignInMutation();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: createFormResolver(signInSchema),
     defaultValues: { email: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

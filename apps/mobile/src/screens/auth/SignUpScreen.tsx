@@ -1,8 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { registrationSchema, signUpSchema } from "@rubrica/clinical/accounts";
 import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { useLeaveGuard } from "../../components/useLeaveGuard";
@@ -25,7 +25,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
   const [signUp] = useSignUpMutation();
   const [step, setStep] = useState<keyof typeof STEP_SUBTITLES>("registration");
   const registrationForm = useForm({
-    resolver: zodResolver(registrationSchema),
+    resolver: createFormResolver(registrationSchema),
     defaultValues: {
       name: "",
       profession: undefined,
@@ -35,7 +35,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
     },
   });
   const credentialsForm = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: createFormResolver(credentialsSchema),
     defaultValues: { email: "", password: "" },
   });
   const { confirmationSheet } = useLeaveGuard(registrationForm.formState.isDirty);

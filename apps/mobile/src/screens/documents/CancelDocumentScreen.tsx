@@ -1,8 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { cancelDocumentSchema } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { AlertCard } from "../../components/AlertCard";
 import { Button } from "../../components/Button";
@@ -28,7 +28,7 @@ export function CancelDocumentScreen({
   const [cancelDocument, { error, isLoading }] = useCancelDocumentMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
-    resolver: zodResolver(cancelDocumentSchema),
+    resolver: createFormResolver(cancelDocumentSchema),
     defaultValues: { reason: "" },
   });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);

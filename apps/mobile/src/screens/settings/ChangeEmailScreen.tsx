@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { emailChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -17,7 +17,7 @@ export function ChangeEmailScreen({ navigation }: MainScreenProps<"ChangeEmail">
   const currentEmail = useProfessional().email;
   const [startEmailChange] = useStartEmailChangeMutation();
   const form = useForm({
-    resolver: zodResolver(emailChangeSchema),
+    resolver: createFormResolver(emailChangeSchema),
     defaultValues: { email: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

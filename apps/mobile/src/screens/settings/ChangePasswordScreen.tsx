@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -18,7 +18,7 @@ export function ChangePasswordScreen({
 }: MainScreenProps<"ChangePassword">): ReactElement {
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: createFormResolver(passwordChangeSchema),
     defaultValues: { currentPassword: "", password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

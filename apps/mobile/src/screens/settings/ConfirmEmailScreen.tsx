@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { challengeAnswerSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -23,7 +23,7 @@ export function ConfirmEmailScreen({
   const { challengeId, email } = route.params;
   const [confirmEmailChange] = useConfirmEmailChangeMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: "" } });
+  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { code: "" } });
   const submission = useFormSubmission(form, async ({ code }) => {
     await confirmEmailChange({ challengeId, code, idempotencyKey }).unwrap();
     showToast("E-mail changed.");

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordConfirmationSchema, PURGE_DELAY_DAYS } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { AlertCard } from "../../components/AlertCard";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -20,7 +20,7 @@ export function DataDeletionScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({
-    resolver: zodResolver(passwordConfirmationSchema),
+    resolver: createFormResolver(passwordConfirmationSchema),
     defaultValues: { password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

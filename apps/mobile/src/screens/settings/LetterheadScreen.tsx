@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { letterheadSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { FormTextField } from "../../components/FormTextField";
@@ -16,7 +16,7 @@ import { useProfessional } from "../../store/hooks";
 export function LetterheadScreen(): ReactElement {
   const professional = useProfessional();
   const form = useForm({
-    resolver: zodResolver(letterheadSchema),
+    resolver: createFormResolver(letterheadSchema),
     defaultValues: {
       letterheadName: professional.letterheadName ?? "",
       letterheadLine: professional.letterheadLine ?? "",

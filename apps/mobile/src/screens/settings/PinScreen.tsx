@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordConfirmationSchema, pinSchema } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -25,7 +25,7 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
     currentPin: hasPin ? pinSchema : pinSchema.optional(),
   });
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { pin: "", repeatedPin: "", password: "" },
   });
   const submission = useFormSubmission(form, async ({ pin, currentPin, password }) => {

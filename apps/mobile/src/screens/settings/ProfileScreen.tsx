@@ -1,8 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { createOptionalPhoneSchema, registrationSchema } from "@rubrica/clinical/accounts";
 import { formatPhone } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { createFormResolver } from "../../api/createFormResolver";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { FormTextField } from "../../components/FormTextField";
@@ -17,7 +17,7 @@ export function ProfileScreen(): ReactElement {
   const { name, profession, councilNumber, councilState, specialty, phone, phoneRegion } =
     useProfessional();
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       registrationSchema.extend({ phone: createOptionalPhoneSchema(phoneRegion) }),
     ),
     defaultValues: {

@@ -4,7 +4,7 @@ import {
   formatShortDate,
   getLastDay,
   joinParts,
-  type FieldErrors,
+  type LocalizedFieldErrors,
   type Language,
 } from "../../common";
 import {
@@ -97,7 +97,7 @@ export const certificateDefinition: TypeDefinition = {
 
   validateIssue(body, context, original) {
     const { certificateDays, certificateStart } = body;
-    const errors: FieldErrors = {};
+    const errors: LocalizedFieldErrors = {};
     if (certificateDays === null) errors.certificateDays = DAY_COUNT_MESSAGE;
     if (!certificateStart) {
       errors.certificateStart = "Choose the first day of leave.";

@@ -1,4 +1,4 @@
-import { joinParts, type FieldErrors } from "../../common";
+import { joinParts, type LocalizedFieldErrors } from "../../common";
 import { DOCUMENT_TYPE_LABELS } from "../body";
 import type { ExamItem } from "../items";
 import { MAX_EXAM_ITEM_COUNT } from "../limits";
@@ -10,7 +10,7 @@ const WORDING = {
   "pt-BR": { title: "Solicitação de exames", indication: "Indicação clínica" },
 };
 
-function validateItem(item: ExamItem): FieldErrors {
+function validateItem(item: ExamItem): LocalizedFieldErrors {
   return item.examName.trim() ? findMergeFieldErrors(item) : { examName: "Enter the exam name." };
 }
 
@@ -25,7 +25,7 @@ export const examRequestDefinition: TypeDefinition = {
     return errors;
   },
 
-  validateIssue({ examItems }): FieldErrors {
+  validateIssue({ examItems }): LocalizedFieldErrors {
     return examItems.length === 0 ? { examItems: "Add at least one exam." } : {};
   },
 

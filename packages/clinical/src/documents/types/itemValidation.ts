@@ -1,4 +1,4 @@
-import type { FieldErrors } from "../../common";
+import type { LocalizedFieldErrors } from "../../common";
 import { listDamageMessages } from "../../generalDocuments";
 
 const MERGE_FIELD_OR_BLANK_START = /\{\{|\[\[/;
@@ -11,9 +11,9 @@ function hasPlaceholder(text: string): boolean {
 export function validateItems<Item>(
   listName: string,
   items: Item[],
-  validateItem: (item: Item, index: number) => FieldErrors,
-): FieldErrors {
-  const errors: FieldErrors = {};
+  validateItem: (item: Item, index: number) => LocalizedFieldErrors,
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   for (const [index, item] of items.entries()) {
     for (const [fieldName, message] of Object.entries(validateItem(item, index))) {
       errors[`${listName}.${index}.${fieldName}`] = message;
@@ -23,8 +23,8 @@ export function validateItems<Item>(
 }
 
 /** Items feed the medicine list and exports as stored, so they cannot hold merge fields. */
-export function findMergeFieldErrors(item: object): FieldErrors {
-  const errors: FieldErrors = {};
+export function findMergeFieldErrors(item: object): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   for (const [fieldName, value] of Object.entries(item)) {
     if (typeof value === "string" && hasPlaceholder(value)) {
       errors[fieldName] =

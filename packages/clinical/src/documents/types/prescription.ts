@@ -2,7 +2,7 @@ import {
   countDaysBetween,
   joinParts,
   type CalendarDate,
-  type FieldErrors,
+  type LocalizedFieldErrors,
   type Localized,
 } from "../../common";
 import { DOCUMENT_TYPE_LABELS } from "../body";
@@ -18,14 +18,14 @@ import type { OriginalDocument, TypeDefinition } from "./typeDefinition";
 
 const TITLES: Localized<string> = { en: "Prescription", "pt-BR": "Receituário" };
 
-function validateDosage({ dose, frequency }: PrescriptionItem): FieldErrors {
-  const errors: FieldErrors = {};
+function validateDosage({ dose, frequency }: PrescriptionItem): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   if (!dose.trim()) errors.dose = "Enter the dose.";
   if (!frequency.trim()) errors.frequency = "Enter the frequency.";
   return errors;
 }
 
-function validateItem(item: PrescriptionItem): FieldErrors {
+function validateItem(item: PrescriptionItem): LocalizedFieldErrors {
   const { drugName, durationDays } = item;
   const errors = findMergeFieldErrors(item);
   if (!drugName.trim()) errors.drugName = "Enter the drug name.";
@@ -43,8 +43,8 @@ function validateStep(
   item: PrescriptionItem,
   previousItem: PrescriptionItem | undefined,
   nextItem: PrescriptionItem | undefined,
-): FieldErrors {
-  const errors: FieldErrors = {};
+): LocalizedFieldErrors {
+  const errors: LocalizedFieldErrors = {};
   if (item.followsPrevious) {
     if (!previousItem || getIngredientKey(previousItem) !== getIngredientKey(item)) {
       errors.followsPrevious = "A step must come right after another step of the same medicine.";
@@ -66,7 +66,7 @@ function validateStartDate(
   { startDate }: PrescriptionItem,
   today: CalendarDate,
   original: OriginalDocument | null,
-): FieldErrors {
+): LocalizedFieldErrors {
   if (!startDate || original?.prescriptionItems.some((item) => item.startDate === startDate)) {
     return {};
   }

@@ -1,4 +1,4 @@
-import type { FieldErrors } from "../../common";
+import type { LocalizedFieldErrors } from "../../common";
 import type { DocumentContext, PrintoutBlock } from "../../printouts";
 import type { DocumentBody } from "../body";
 import type { ClinicalDocument } from "../document";
@@ -15,13 +15,13 @@ export type TypeDefinition = {
   /** The body fields that this type uses. All others stay empty. */
   fieldNames: (keyof DocumentBody)[];
   /** The rules that a template must meet too. */
-  validateTemplate(body: DocumentBody): FieldErrors;
+  validateTemplate(body: DocumentBody): LocalizedFieldErrors;
   /** The further rules for issue. */
   validateIssue(
     body: DocumentBody,
     context: DocumentContext,
     original: OriginalDocument | null,
-  ): FieldErrors;
+  ): LocalizedFieldErrors;
   build(body: DocumentBody, context: DocumentContext): { title: string; blocks: PrintoutBlock[] };
   describe(body: DocumentBody, context?: DocumentContext): DocumentDescription;
 };

@@ -1,4 +1,4 @@
-import { isYoungerThan, joinParts, type FieldErrors } from "../../common";
+import { isYoungerThan, joinParts, type LocalizedFieldErrors } from "../../common";
 import type { DocumentContext } from "../../printouts";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import type { GeneralContent } from "../content";
@@ -47,7 +47,7 @@ function isMinor({ patient, today }: DocumentContext): boolean {
 function validateSigner(
   { fields }: GeneralContent,
   { patient, today }: DocumentContext,
-): FieldErrors {
+): LocalizedFieldErrors {
   const needsGuardian = isYoungerThan(MINIMUM_SIGNING_AGE, patient.birthDate, today);
   return needsGuardian && fields.signer === "patient"
     ? { "fields.signer": `A guardian must sign for a patient under ${MINIMUM_SIGNING_AGE}.` }

@@ -1,4 +1,4 @@
-import { joinParts, type FieldErrors } from "../../common";
+import { joinParts, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -106,7 +106,7 @@ export const consultationRequest = defineKind({
       fields: createHistoryFields({ isTickedByDefault: true, isForColleague: true }),
     },
   ],
-  validate: ({ fields }): FieldErrors =>
+  validate: ({ fields }): LocalizedFieldErrors =>
     hasValue(fields.questions) || hasValue(fields.otherQuestions)
       ? {}
       : { "fields.questions": "Tick or write at least one question." },

@@ -1,4 +1,4 @@
-import { joinParts, type FieldErrors } from "../../common";
+import { joinParts, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -74,7 +74,7 @@ export const insurerLetter = defineKind({
     },
     { title: "From the history", fields: createHistoryFields({ isTickedByDefault: false }) },
   ],
-  validate: ({ fields }): FieldErrors =>
+  validate: ({ fields }): LocalizedFieldErrors =>
     [fields.justification, fields.treatments, fields.risk].some(hasValue)
       ? {}
       : { "fields.justification": "Say why it is needed, what was tried or what is at risk." },

@@ -1,4 +1,4 @@
-import type { FieldErrors } from "../../common";
+import type { LocalizedFieldErrors } from "../../common";
 import { createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -17,7 +17,7 @@ export const letter = defineKind({
     },
   ],
   validate({ title, bodyText, fields }) {
-    const errors: FieldErrors = {};
+    const errors: LocalizedFieldErrors = {};
     const hasSection = readSections(fields.sections).some(({ text }) => hasValue(text));
     if (!hasValue(title)) errors.title = "Give the letter a title.";
     if (!hasValue(bodyText) && !hasSection) errors.bodyText = "Write the text of the letter.";

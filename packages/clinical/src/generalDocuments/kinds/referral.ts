@@ -1,4 +1,4 @@
-import { joinParts, type FieldErrors } from "../../common";
+import { joinParts, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -93,7 +93,7 @@ export const referral = defineKind({
       ],
     },
   ],
-  validate: ({ fields }): FieldErrors =>
+  validate: ({ fields }): LocalizedFieldErrors =>
     hasValue(fields.specialty) || hasValue(fields.recipient)
       ? {}
       : { "fields.specialty": "Name a specialty or a colleague." },

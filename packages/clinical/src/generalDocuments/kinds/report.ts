@@ -1,4 +1,4 @@
-import type { FieldErrors } from "../../common";
+import type { LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -70,7 +70,7 @@ export const report = defineKind({
       ],
     },
   ],
-  validate: ({ fields, bodyText }): FieldErrors =>
+  validate: ({ fields, bodyText }): LocalizedFieldErrors =>
     hasValue(bodyText) || CONTENT_KEYS.some((key) => hasValue(fields[key]))
       ? {}
       : { "fields.history": "Write at least one section of the report." },

@@ -1,5 +1,5 @@
 import type { Profession } from "../../accounts";
-import { joinParts, type FieldErrors, type Language, type Localized } from "../../common";
+import { joinParts, type LocalizedFieldErrors, type Language, type Localized } from "../../common";
 import type { DocumentContext } from "../../printouts";
 import type { FieldValues, GeneralContent } from "../content";
 import type { FieldDefinition } from "../definition";
@@ -81,7 +81,7 @@ export const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
   },
 ];
 
-function validateVisitEnd(fields: FieldValues, context: DocumentContext): FieldErrors {
+function validateVisitEnd(fields: FieldValues, context: DocumentContext): LocalizedFieldErrors {
   const now = context.getCurrentDateTime();
   const date = readText(fields.date).trim();
   if (!now.startsWith(`${date}T`)) return {};
@@ -103,7 +103,10 @@ function validateVisitEnd(fields: FieldValues, context: DocumentContext): FieldE
     : {};
 }
 
-export function validateVisit({ fields }: GeneralContent, context: DocumentContext): FieldErrors {
+export function validateVisit(
+  { fields }: GeneralContent,
+  context: DocumentContext,
+): LocalizedFieldErrors {
   if (hasValue(fields.arrival) === hasValue(fields.departure))
     return validateVisitEnd(fields, context);
   return hasValue(fields.arrival)

@@ -1,3 +1,4 @@
+import { selectText } from "@rubrica/clinical/common";
 import {
   needsNewSignature,
   validateDocumentBody,
@@ -14,6 +15,7 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { FieldError } from "../../../components/FieldError";
+import { useLanguage } from "../../../i18n/language";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { buildLocalPrintout } from "../../printout/buildLocalPrintout";
 import { BlockView } from "../../printout/components/BlockView";
@@ -31,6 +33,7 @@ type Props = {
 };
 
 export function PatientSignatureCard({ body, context, hasError, onChange }: Props): ReactElement {
+  const language = useLanguage();
   // Fixed when the sheet opens, so that the wording cannot change under the signer.
   const [printoutToSign, setPrintoutToSign] = useState<Printout | null>(null);
   // Validation reads all of the text, so it waits for a pause in typing.
@@ -81,7 +84,9 @@ export function PatientSignatureCard({ body, context, hasError, onChange }: Prop
         </>
       )}
       {problem !== undefined && (
-        <AppText variant="secondary">Finish the consent before it is signed. {problem}</AppText>
+        <AppText variant="secondary">
+          Finish the consent before it is signed. {selectText(problem, language)}
+        </AppText>
       )}
       {printoutToSign && (
         <SignatureSheet

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { amendNoteSchema, type AmendNoteRequest } from "@rubrica/clinical/history";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useStore } from "react-redux";
 import type { z } from "zod";
+import { createFormResolver } from "../../../api/createFormResolver";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch } from "../../../store/hooks";
 import { removeEntry } from "../../../store/outboxSlice";
@@ -47,7 +47,7 @@ export function useAmendmentForm(options: Options): AmendmentFormState {
   });
   const patientName = options.patientName ?? initialContent.patientName;
   const form = useForm({
-    resolver: zodResolver(amendNoteSchema),
+    resolver: createFormResolver(amendNoteSchema),
     defaultValues: initialContent.amendment,
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { calendarDateSchema } from "@rubrica/clinical/common";
 import {
   createNoteSchema,
@@ -11,6 +10,7 @@ import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useStore } from "react-redux";
 import type { z } from "zod";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { applyFieldErrors } from "../../../api/applyFieldErrors";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useToday } from "../../../store/hooks";
@@ -52,7 +52,10 @@ export function useNoteForm({ patient, unsyncedNoteId, onSaved }: Options): Note
     if (entry?.kind === "note") return { ...entry.content.note, id: entry.id };
     return { id: randomUUID(), category: "visit", date: today, text: "", teeth: [] };
   });
-  const form = useForm({ resolver: zodResolver(createNoteSchema), defaultValues: initialNote });
+  const form = useForm({
+    resolver: createFormResolver(createNoteSchema),
+    defaultValues: initialNote,
+  });
   const { isSubmitting } = form.formState;
 
   useHeldFormValues(form.subscribe, ({ teeth = [], ...values }, editorKey) => {

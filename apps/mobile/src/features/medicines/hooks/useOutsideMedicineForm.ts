@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { prescriptionItemSchema, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   applyItemAnswer,
@@ -13,6 +12,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { useToday } from "../../../store/hooks";
 import { changeItem } from "../../prescriptions/itemEdits";
 import type { ItemFieldProps } from "../../prescriptions/itemFieldProps";
@@ -55,7 +55,7 @@ export function useOutsideMedicineForm(
     { path: ["relationToCurrent"], error: "Choose an answer." },
   );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: { ...EMPTY_ITEM, id, startDate: today, prescriber: "" },
   });
   // Every item field has a default value, so none is undefined.

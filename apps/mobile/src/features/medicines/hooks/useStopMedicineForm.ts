@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { lineSchema } from "@rubrica/clinical/common";
 import {
   findStopDateError,
@@ -13,6 +12,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { useToday } from "../../../store/hooks";
 import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "../api";
 import { useAllergyEdit } from "./useAllergyEdit";
@@ -69,7 +69,7 @@ export function useStopMedicineForm(
     }
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: {
       id,
       type: "stop",

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import { useMemo, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { applyFieldErrors } from "../../../api/applyFieldErrors";
 import { isApiError } from "../../../api/errors";
 import { showToast } from "../../../components/Toast";
@@ -42,7 +42,7 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
     [today, phoneRegion],
   );
   const form = useForm<PatientFormValues, unknown, PatientFields>({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: toFormValues(base),
   });
 

@@ -1,8 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordConfirmationSchema } from "@rubrica/clinical/accounts";
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Modal, Platform } from "react-native";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Screen } from "../../../components/Screen";
@@ -33,7 +33,7 @@ export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
   const [savedPin, setSavedPin] = useState<string | null>(null);
   const [isAwaitingDismissal, setIsAwaitingDismissal] = useState(CLOSES_ASYNCHRONOUSLY);
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { pin: "", repeatedPin: "", password: "" },
   });
   const submission = useFormSubmission(form, async ({ pin, password }) => {

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { passwordConfirmationSchema, type Challenge } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Screen } from "../../../components/Screen";
@@ -19,7 +19,7 @@ export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
   const [challenge, setChallenge] = useState<Challenge | null>(null);
   const [startPinRecovery] = useStartPinRecoveryMutation();
   const form = useForm({
-    resolver: zodResolver(passwordConfirmationSchema),
+    resolver: createFormResolver(passwordConfirmationSchema),
     defaultValues: { password: "" },
   });
   const submission = useFormSubmission(form, async (values) => {

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { emailCodeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { createFormResolver } from "../../../api/createFormResolver";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
 import { Card } from "../../../components/Card";
 import { Screen } from "../../../components/Screen";
@@ -24,7 +24,7 @@ export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactEl
   const [resetPin] = useResetPinMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { code: "", pin: "", repeatedPin: "" },
   });
   const submission = useFormSubmission(form, async ({ code, pin }) => {

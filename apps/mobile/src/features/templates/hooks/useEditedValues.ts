@@ -1,5 +1,10 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import {
+  localizeFieldErrors,
+  type FieldErrors,
+  type LocalizedFieldErrors,
+} from "@rubrica/clinical/common";
 import { useState, type Dispatch, type SetStateAction } from "react";
+import { useLanguage } from "../../../i18n/language";
 
 const NO_ERRORS: FieldErrors = {};
 
@@ -18,21 +23,26 @@ type EditedValues<Values> = EditStatus & {
 /** Form state for the controlled body editors. Errors stay hidden until the first attempt to save. */
 export function useEditedValues<Values>(
   initialValues: Values,
-  validateValues: (values: Values) => FieldErrors,
+  validateValues: (values: Values) => LocalizedFieldErrors,
 ): EditedValues<Values> {
+  const language = useLanguage();
   const [savedValues] = useState(initialValues);
   const [values, setValues] = useState(savedValues);
   const [showsErrors, setShowsErrors] = useState(false);
 
+  function findErrors(): FieldErrors {
+    return localizeFieldErrors(validateValues(values), language);
+  }
+
   function revealErrors(): FieldErrors {
     setShowsErrors(true);
-    return validateValues(values);
+    return findErrors();
   }
 
   return {
     values,
     setValues,
-    errors: showsErrors ? validateValues(values) : NO_ERRORS,
+    errors: showsErrors ? findErrors() : NO_ERRORS,
     isDirty: values !== savedValues,
     revealErrors,
   };

@@ -1,4 +1,4 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import {
   applyReviewAnswers,
@@ -10,6 +10,7 @@ import {
   type TemplateReview,
 } from "@rubrica/clinical/templates";
 import { useCallback, useState } from "react";
+import { useLanguage } from "../../../i18n/language";
 import { useEditedValues, type EditStatus } from "./useEditedValues";
 
 /** While `answers` is set, the review decides the body. */
@@ -43,7 +44,10 @@ export function useTemplateValues(
   const [showsChoiceErrors, setShowsChoiceErrors] = useState(false);
   const { name, answers } = values;
   const body = getBody(values);
-  const choiceErrors = review && answers ? validateReviewAnswers(review, answers) : {};
+  const choiceErrors = localizeFieldErrors(
+    review && answers ? validateReviewAnswers(review, answers) : {},
+    useLanguage(),
+  );
   const openChoiceCount = Object.keys(choiceErrors).length;
 
   const changeBody = useCallback(
