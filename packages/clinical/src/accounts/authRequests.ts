@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { emailSchema, idSchema, lineSchema, MAX_FIELD_LENGTH, mapBlankToNull } from "../common";
+import {
+  defineSchemaMessage,
+  emailSchema,
+  idSchema,
+  LINE_LENGTH_MESSAGE,
+  lineSchema,
+  mapBlankToNull,
+  MAX_FIELD_LENGTH,
+} from "../common";
 import { professionalSchema } from "./professional";
 import { registrationSchema } from "./profile";
 import { pinSchema, unguessablePinSchema } from "./signingCredential";
@@ -8,22 +16,44 @@ export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
 
-const passwordTextSchema = z
-  .string({ error: "Enter your password." })
-  .max(MAX_FIELD_LENGTH, `Use at most ${MAX_FIELD_LENGTH} characters.`)
-  .refine((text) => !text.includes("\0"), "Remove the NUL character from this password.");
+const MISSING_PASSWORD_MESSAGE = defineSchemaMessage({
+  en: "Enter your password.",
+  "pt-BR": "Informe sua senha.",
+});
 
-const currentPasswordSchema = passwordTextSchema.min(1, "Enter your password.");
+const passwordTextSchema = z
+  .string({ error: MISSING_PASSWORD_MESSAGE })
+  .max(MAX_FIELD_LENGTH, defineSchemaMessage(LINE_LENGTH_MESSAGE))
+  .refine(
+    (text) => !text.includes("\0"),
+    defineSchemaMessage({
+      en: "Remove the NUL character from this password.",
+      "pt-BR": "Remova o caractere NUL desta senha.",
+    }),
+  );
+
+const currentPasswordSchema = passwordTextSchema.min(1, MISSING_PASSWORD_MESSAGE);
 
 const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
-  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  defineSchemaMessage({
+    en: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+    "pt-BR": `Use pelo menos ${MIN_PASSWORD_LENGTH} caracteres.`,
+  }),
 );
 
 export const emailCodeSchema = z
-  .string({ error: "Enter the code from the e-mail." })
+  .string({
+    error: defineSchemaMessage({
+      en: "Enter the code from the e-mail.",
+      "pt-BR": "Digite o código recebido por e-mail.",
+    }),
+  })
   .overwrite((text) => text.replace(/[\s-]/g, ""))
-  .regex(/^\d{6}$/, "The code has 6 digits.");
+  .regex(
+    /^\d{6}$/,
+    defineSchemaMessage({ en: "The code has 6 digits.", "pt-BR": "O código tem 6 dígitos." }),
+  );
 
 export const signUpSchema = registrationSchema.extend({
   email: emailSchema,

@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { languageSchema, timestampSchema } from "../common";
+import { defineSchemaMessage, languageSchema, timestampSchema } from "../common";
 
-export const professionSchema = z.enum(["doctor", "dentist"], { error: "Choose a profession." });
+export const professionSchema = z.enum(["doctor", "dentist"], {
+  error: defineSchemaMessage({ en: "Choose a profession.", "pt-BR": "Escolha a profissão." }),
+});
 export type Profession = z.infer<typeof professionSchema>;
 
 export const professionalSchema = z.object({

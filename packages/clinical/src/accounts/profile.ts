@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  defineSchemaMessage,
   hasVisibleText,
   INVALID_PHONE_MESSAGE,
   languageSchema,
@@ -11,12 +12,29 @@ import { professionSchema } from "./professional";
 
 /** What a document prints about its issuer. */
 export const registrationSchema = z.object({
-  name: lineSchema.refine(hasVisibleText, "Enter your full name."),
+  name: lineSchema.refine(
+    hasVisibleText,
+    defineSchemaMessage({ en: "Enter your full name.", "pt-BR": "Informe seu nome completo." }),
+  ),
   profession: professionSchema,
   councilNumber: lineSchema
     .overwrite((text) => text.replace(/[ .-]/g, ""))
-    .regex(/^\d{4,10}$/, "The council number has 4 to 10 digits."),
-  councilState: lineSchema.toUpperCase().regex(/^[A-Z]{2}$/, "Use two letters, such as SP."),
+    .regex(
+      /^\d{4,10}$/,
+      defineSchemaMessage({
+        en: "The council number has 4 to 10 digits.",
+        "pt-BR": "O número do conselho tem de 4 a 10 dígitos.",
+      }),
+    ),
+  councilState: lineSchema
+    .toUpperCase()
+    .regex(
+      /^[A-Z]{2}$/,
+      defineSchemaMessage({
+        en: "Use two letters, such as SP.",
+        "pt-BR": "Use duas letras, como SP.",
+      }),
+    ),
   specialty: mapBlankToNull(lineSchema).optional(),
 });
 
@@ -30,7 +48,7 @@ export function createOptionalPhoneSchema(region: string): z.ZodType<string | nu
   return mapBlankToNull(
     lineSchema
       .transform((text) => normalizePhone(text, region))
-      .pipe(z.string({ error: INVALID_PHONE_MESSAGE })),
+      .pipe(z.string({ error: defineSchemaMessage(INVALID_PHONE_MESSAGE) })),
   );
 }
 

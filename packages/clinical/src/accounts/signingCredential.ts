@@ -1,12 +1,20 @@
 import { z } from "zod";
-import { lineSchema } from "../common";
+import { defineSchemaMessage, lineSchema, type Localized } from "../common";
 
 export const PIN_LENGTH = 6;
 
+export const MISSING_PIN_MESSAGE: Localized = {
+  en: "Enter your 6-digit PIN.",
+  "pt-BR": "Digite seu PIN de 6 dígitos.",
+};
+
 export const pinSchema = z
-  .string({ error: "Enter your 6-digit PIN." })
+  .string({ error: defineSchemaMessage(MISSING_PIN_MESSAGE) })
   .trim()
-  .regex(/^\d{6}$/, "The PIN has 6 digits.");
+  .regex(
+    /^\d{6}$/,
+    defineSchemaMessage({ en: "The PIN has 6 digits.", "pt-BR": "O PIN tem 6 dígitos." }),
+  );
 
 const DIGIT_RUNS = ["012345678901234", "987654321098765"];
 /** 121212, 123123, 112233, 111222 and 123321, with any digits. */
@@ -22,7 +30,10 @@ function isGuessablePin(pin: string): boolean {
 /** For a PIN that is being set. One that is already stored keeps working. */
 export const unguessablePinSchema = pinSchema.refine(
   (pin) => pin.length !== PIN_LENGTH || !isGuessablePin(pin),
-  "This PIN is too easy to guess. Avoid repeats and runs, such as 000000 or 123456.",
+  defineSchemaMessage({
+    en: "This PIN is too easy to guess. Avoid repeats and runs, such as 000000 or 123456.",
+    "pt-BR": "Este PIN é fácil de adivinhar. Evite repetições e sequências, como 000000 ou 123456.",
+  }),
 );
 
 /** One of the two is required. */

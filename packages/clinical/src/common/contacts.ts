@@ -5,15 +5,25 @@ import {
 } from "libphonenumber-js/max";
 import { z } from "zod";
 import { defineSchemaMessage } from "./fieldErrors";
+import type { Localized } from "./language";
 import { lineSchema } from "./text";
 
-export const INVALID_PHONE_MESSAGE = "Enter a valid phone number, with its area code.";
+export const INVALID_PHONE_MESSAGE: Localized = {
+  en: "Enter a valid phone number, with its area code.",
+  "pt-BR": "Informe um telefone válido, com DDD.",
+};
 
 export const phoneRegionSchema = z
   .string()
   .trim()
   .toUpperCase()
-  .refine(isSupportedCountry, "Expected an ISO 3166 country code, such as BR");
+  .refine(
+    isSupportedCountry,
+    defineSchemaMessage({
+      en: "Expected an ISO 3166 country code, such as BR",
+      "pt-BR": "Informe um código de país ISO 3166, como BR",
+    }),
+  );
 
 export const emailSchema = lineSchema
   // An address pasted from a chat or a contact card can carry invisible formatting characters.

@@ -6,6 +6,7 @@ export * from "./fieldErrors";
 export * from "./http";
 export * from "./language";
 export * from "./limits";
+export * from "./lists";
 export * from "./nestedTexts";
 export * from "./pastedText";
 export * from "./teeth";

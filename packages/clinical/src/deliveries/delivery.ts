@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { timestampSchema } from "../common";
+import { defineSchemaMessage, timestampSchema } from "../common";
 
 export const channelSchema = z.enum(["email", "sms"]);
 export type Channel = z.infer<typeof channelSchema>;
@@ -30,6 +30,15 @@ export const deliverySchema = z.object({
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export const sendDocumentSchema = z.object({
-  channels: z.array(channelSchema).min(1, "Choose e-mail, SMS or both.").max(2),
+  channels: z
+    .array(channelSchema)
+    .min(
+      1,
+      defineSchemaMessage({
+        en: "Choose e-mail, SMS or both.",
+        "pt-BR": "Escolha e-mail, SMS ou ambos.",
+      }),
+    )
+    .max(2),
 });
 export type SendDocumentRequest = z.infer<typeof sendDocumentSchema>;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { lineSchema } from "../common";
+import { defineSchemaMessage, lineSchema } from "../common";
 import { channelSchema, deliverySchema } from "./delivery";
 
 const deliveryEventSchema = z.object({
@@ -21,7 +21,15 @@ export const deliveryActivitySchema = z.object({
 export type DeliveryActivity = z.infer<typeof deliveryActivitySchema>;
 
 export const pushTokenSchema = z.object({
-  token: z.string().regex(/^[!-~]{1,4096}$/, "Expected 1 to 4096 printable ASCII characters."),
+  token: z
+    .string()
+    .regex(
+      /^[!-~]{1,4096}$/,
+      defineSchemaMessage({
+        en: "Expected 1 to 4096 printable ASCII characters.",
+        "pt-BR": "Use de 1 a 4096 caracteres ASCII imprimíveis.",
+      }),
+    ),
   platform: lineSchema.min(1),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;

@@ -1,28 +1,37 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
+  createListSchema,
+  defineSchemaMessage,
   emailSchema,
   hasVisibleText,
   idSchema,
   lineSchema,
   mapBlankToNull,
-  MAX_LIST_LENGTH,
   proseSchema,
   revisionSchema,
   timestampSchema,
 } from "../common";
 
-export const sexSchema = z.enum(["female", "male", "other"], { error: "Choose the sex." });
+export const sexSchema = z.enum(["female", "male", "other"], {
+  error: defineSchemaMessage({ en: "Choose the sex.", "pt-BR": "Escolha o sexo." }),
+});
 export type Sex = z.infer<typeof sexSchema>;
 
 export const patientFieldsSchema = z.object({
-  name: lineSchema.refine(hasVisibleText, "Enter the patient's name."),
+  name: lineSchema.refine(
+    hasVisibleText,
+    defineSchemaMessage({
+      en: "Enter the patient's name.",
+      "pt-BR": "Informe o nome do paciente.",
+    }),
+  ),
   birthDate: calendarDateSchema,
   sex: sexSchema,
   taxId: mapBlankToNull(lineSchema),
   email: mapBlankToNull(emailSchema),
   phone: mapBlankToNull(lineSchema),
-  allergies: z.array(lineSchema).max(MAX_LIST_LENGTH),
+  allergies: createListSchema(lineSchema),
   /** With an empty `allergies` array, true means "none known" and false "not recorded". */
   noKnownAllergies: z.boolean(),
   notes: mapBlankToNull(proseSchema),

@@ -15,7 +15,10 @@ export function validatePatientFields(
 ): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
   if (birthDate && birthDate > context.today) {
-    errors.birthDate = "The birth date cannot be in the future.";
+    errors.birthDate = {
+      en: "The birth date cannot be in the future.",
+      "pt-BR": "A data de nascimento não pode estar no futuro.",
+    };
   }
   if (phone && !normalizePhone(phone, context.phoneRegion)) errors.phone = INVALID_PHONE_MESSAGE;
   return errors;
