@@ -93,3 +93,13 @@ export function createApiClient(transport: Transport, token?: string): ApiClient
     delete: (url) => requestSuccessfully("DELETE", url),
   };
 }
+
+/** A copy of `client` that sends `language` as `Accept-Language` with every request. */
+export function addAcceptLanguage<Client extends ApiClient>(
+  client: Client,
+  language: string,
+): Client {
+  const transport: Transport = ({ method, url, body, headers }) =>
+    client.request(method, url, body, { "accept-language": language, ...headers });
+  return { ...client, ...createApiClient(transport) };
+}
