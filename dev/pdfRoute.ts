@@ -4,7 +4,7 @@ import { pdfSourceSchema } from "@rubrica/clinical/printouts";
 import type { FastifyPluginAsync } from "fastify";
 import { z } from "zod";
 import { printWithFooters } from "../apps/mobile/src/services/printWithFooters";
-import { ApiError } from "../apps/server/src/http/errors";
+import { ApiError } from "../apps/server/src/common/errors";
 import { findChromium } from "./chromium";
 
 /** A PDF source prints as on a phone, and `html` alone as from a browser's print dialog. */

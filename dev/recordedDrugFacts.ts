@@ -1,5 +1,5 @@
 import type { DrugFacts } from "@rubrica/clinical/drugs";
-import type { DrugFactsSource } from "../apps/server/src/decisionSupport/drugFactsSource";
+import type { DrugFactsSource } from "../apps/server/src/pubChem/drugFactsSource";
 
 const COMPOUNDS: (DrugFacts & { synonyms: string[] })[] = [
   {

@@ -1,8 +1,8 @@
 import cors from "@fastify/cors";
 import { createServer, type Server } from "../apps/server/src/app";
 import { createPool } from "../apps/server/src/db/pool";
-import { createPubChemClient } from "../apps/server/src/decisionSupport/pubChemClient";
 import { createSmtpMailer } from "../apps/server/src/messaging/mailer";
+import { createPubChemClient } from "../apps/server/src/pubChem/pubChemClient";
 import type { Settings } from "../apps/server/src/settings";
 import { createInboxSmsSender } from "./inboxSmsSender";
 import { pdfRoute } from "./pdfRoute";

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import type { Professional } from "@rubrica/clinical/accounts";
 import { addCalendarDays, type CalendarDate } from "@rubrica/clinical/common";
-import { getZonedDate } from "../../apps/server/src/timeZones";
+import { getZonedDate } from "../../apps/server/src/common/timeZones";
 import type { SampleLogin } from "./logins";
 import type { SeedRequest, SeedServer } from "./seedServer";
 

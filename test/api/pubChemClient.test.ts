@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
-import type { DrugFactsSource } from "../../apps/server/src/decisionSupport/drugFactsSource";
-import { createPubChemClient } from "../../apps/server/src/decisionSupport/pubChemClient";
+import type { DrugFactsSource } from "../../apps/server/src/pubChem/drugFactsSource";
+import { createPubChemClient } from "../../apps/server/src/pubChem/pubChemClient";
 import { startHttpStub, type HttpStub } from "../support/httpStub";
 
 let pubChem: HttpStub;

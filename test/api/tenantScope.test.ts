@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
+import { hashToken } from "../../apps/server/src/common/tokens";
 import {
   readAsSession,
   runAsProfessional,
   runAsSession,
 } from "../../apps/server/src/db/tenantScope";
 import { runIdempotently } from "../../apps/server/src/http/idempotency";
-import { hashToken } from "../../apps/server/src/http/tokens";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 

@@ -5,12 +5,16 @@ import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./account/routes";
 import { verifyAppSecret } from "./appSecret";
+import { credentialRoutes } from "./auth/credentialRoutes";
 import { authRoutes } from "./auth/routes";
+import { sessionRoutes } from "./auth/sessionRoutes";
 import { createCapacity } from "./capacity/capacity";
+import { createNotFoundError } from "./common/errors";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
 import { decisionSupportRoutes } from "./decisionSupport/routes";
 import { deliveryRoutes } from "./delivery/routes";
+import { draftRoutes } from "./documents/draftRoutes";
 import { documentRoutes } from "./documents/routes";
 import { historyRoutes } from "./history/routes";
 import { limitAnonymousBodies, requireAuthentication } from "./http/authentication";
@@ -18,27 +22,31 @@ import { limitBodyComplexity } from "./http/bodyComplexity";
 import { DEADLINE_OPTIONS, limitDrainTime } from "./http/deadlines";
 import { ignoreEmptyInput } from "./http/emptyInput";
 import { handleError } from "./http/errorHandler";
-import { createNotFoundError } from "./http/errors";
 import { logResponse } from "./http/logging";
 import { systemRoutes } from "./http/systemRoutes";
-import { startWorker, type Worker } from "./jobs/worker";
 import { medicineRoutes } from "./medicines/routes";
 import { patientRoutes } from "./patients/routes";
+import { printRoutes } from "./print/routes";
 import { protocolRoutes } from "./protocols/routes";
 import { publicPageRoutes } from "./publicPages/routes";
 import { recordExportRoutes } from "./recordExport/routes";
 import { suggestionRoutes } from "./suggestions/routes";
 import { templateRoutes } from "./templates/routes";
+import { startWorker, type Worker } from "./worker";
 
 const PUBLIC_ROUTES = [systemRoutes, authRoutes, publicPageRoutes];
 
 const SIGNED_IN_ROUTES = [
+  credentialRoutes,
+  sessionRoutes,
   accountRoutes,
   patientRoutes,
   historyRoutes,
   medicineRoutes,
   recordExportRoutes,
+  draftRoutes,
   documentRoutes,
+  printRoutes,
   deliveryRoutes,
   suggestionRoutes,
   templateRoutes,

@@ -3,13 +3,12 @@ import type { FastifyBaseLogger } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type pg from "pg";
 import type { Capacity } from "./capacity/capacity";
+import type { Clock } from "./common/clock";
 import type { Db } from "./db/database";
-import type { DrugFactsSource } from "./decisionSupport/drugFactsSource";
 import type { Mailer } from "./messaging/mailer";
 import type { SmsSender } from "./messaging/smsSender";
+import type { DrugFactsSource } from "./pubChem/drugFactsSource";
 import type { Settings } from "./settings";
-
-export type Clock = { now(): Date };
 
 /** Everything that touches the outside world. Each entry point passes its own implementations. */
 export type ServerDependencies = {

@@ -3,9 +3,9 @@ import pino from "pino";
 import { createServer } from "./app";
 import { migrateDatabase } from "./db/migrate";
 import { createPool } from "./db/pool";
-import { createPubChemClient } from "./decisionSupport/pubChemClient";
 import { createSmtpMailer } from "./messaging/mailer";
 import { createGatewaySmsSender } from "./messaging/smsSender";
+import { createPubChemClient } from "./pubChem/pubChemClient";
 import { readSettings } from "./settings";
 import { describeStartupError } from "./startupErrors";
 

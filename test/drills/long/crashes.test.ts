@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { beforeAll, expect, test, vi } from "vitest";
+import { hashToken } from "../../../apps/server/src/common/tokens";
 import { createApiClient, type Transport } from "../../support/apiClient";
 import { findFreePort } from "../../support/freePort";
 import { createPatient, issueDocument, LETTER_BODY } from "../../support/records";
 import { startReleaseServer } from "../../support/releaseServer";
-import { hashToken } from "../../../apps/server/src/http/tokens";
 import { setUpCluster, signUp } from "../support/cluster";
 import { terminateConnections } from "../support/databaseFaults";
 

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
+import { createNotFoundError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { findSmallFile } from "../files/queries";
-import { createNotFoundError } from "../http/errors";
 
 const IMAGE_URL_PREFIX = "/images/";
 const IMAGE_MEDIA_TYPES = ["image/png", "image/jpeg"];

@@ -1,7 +1,7 @@
 import { MAX_IMAGE_PIXELS } from "@rubrica/clinical/common";
 import sharp, { type Metadata, type Sharp } from "sharp";
+import { createValidationError } from "../common/errors";
 import type { FileContent } from "../files/queries";
-import { createValidationError } from "../http/errors";
 
 /** About 300 dpi at the largest printed size. */
 const STORED_SIDE_PIXELS = 800;

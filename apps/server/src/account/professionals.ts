@@ -4,9 +4,9 @@ import type { Issuer } from "@rubrica/clinical/printouts";
 import type { Selectable, Updateable } from "kysely";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
+import type { AccountTables } from "../db/tables/account";
 import type { Tenant } from "../db/tenantScope";
 import { toImageUrl } from "./images";
-import type { AccountTables } from "./tables";
 
 export type ProfessionalRow = Selectable<AccountTables["professionals"]>;
 

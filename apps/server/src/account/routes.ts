@@ -4,17 +4,13 @@ import {
   profileChangesSchema,
 } from "@rubrica/clinical/accounts";
 import { z } from "zod";
-import { credentialRoutes } from "../auth/credentialRoutes";
-import { sessionRoutes } from "../auth/sessionRoutes";
-import { updateCurrentSession } from "../auth/sessions";
 import type { Routes } from "../context";
+import { updateCurrentSession } from "./currentSession";
 import { imageRoutes } from "./imageRoutes";
 import { getProfessionalRow, toProfessional, updateProfile } from "./professionals";
 import { timeZoneSchema } from "./timeZoneSchema";
 
 export const accountRoutes: Routes = async (app, { context }) => {
-  await app.register(credentialRoutes, { context });
-  await app.register(sessionRoutes, { context });
   await app.register(imageRoutes, { context });
 
   app.get(

@@ -1,5 +1,5 @@
+import { createNotFoundError } from "../common/errors";
 import type { Db } from "../db/database";
-import { createNotFoundError } from "../http/errors";
 
 /** Row-level security does not cover challenges, so another account's id is refused here. */
 export async function assertOwnChallenge(

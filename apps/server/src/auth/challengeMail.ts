@@ -1,7 +1,7 @@
 import { EMAIL_CODE_LIFETIME_MINUTES } from "@rubrica/clinical/accounts";
-import type { ChallengePurpose } from "../account/tables";
+import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { ApiError } from "../http/errors";
+import type { ChallengePurpose } from "../db/tables/account";
 import type { MailMessage } from "../messaging/mailer";
 import { SendError } from "../messaging/sendError";
 

@@ -9,12 +9,12 @@ import { addMinutes } from "date-fns/addMinutes";
 import { subMinutes } from "date-fns/subMinutes";
 import type { FastifyRequest } from "fastify";
 import { sql, type Expression, type Selectable } from "kysely";
-import type { AccountTables, ChallengePurpose, SignUpDetails } from "../account/tables";
+import { ApiError, createConflictError } from "../common/errors";
+import { generateToken, hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
-import { ApiError, createConflictError } from "../http/errors";
+import type { AccountTables, ChallengePurpose, SignUpDetails } from "../db/tables/account";
 import { createRateLimit } from "../http/rateLimit";
-import { generateToken, hashToken } from "../http/tokens";
 import { sendChallengeMail } from "./challengeMail";
 
 /** How long after its start an attempt can still get a new code. */

@@ -11,8 +11,8 @@ import {
   toProfessional,
   updateProfessionalRow,
 } from "../account/professionals";
+import { createConflictError, createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { createConflictError, createValidationError } from "../http/errors";
 import { describeErrorForLog } from "../http/logging";
 import { assertOwnChallenge, deleteChallenges } from "./accountChallenges";
 import { completeChallenge, startChallenge, verifyChallenge } from "./challenges";

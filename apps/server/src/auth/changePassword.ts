@@ -1,11 +1,12 @@
 import type { PasswordChange } from "@rubrica/clinical/accounts";
 import type { FastifyRequest } from "fastify";
+import { getCurrentSession, updateCurrentSession } from "../account/currentSession";
 import { updateProfessionalRow } from "../account/professionals";
+import { createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { createValidationError } from "../http/errors";
 import { confirmPassword } from "./passwords";
 import { hashPassword, verifyPassword } from "./secretHashing";
-import { endSignIns, getCurrentSession, updateCurrentSession } from "./sessions";
+import { endSignIns } from "./sessions";
 
 /** Ends every other session. A retry from the same session succeeds and changes nothing. */
 export async function changePassword(

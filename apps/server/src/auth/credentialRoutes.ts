@@ -10,13 +10,13 @@ import {
   setPinSchema,
 } from "@rubrica/clinical/accounts";
 import { z } from "zod";
-import { requestDeletion } from "../account/requestDeletion";
 import type { Routes } from "../context";
 import { completeEmailChange, startEmailChange } from "./changeEmail";
 import { changePassword } from "./changePassword";
 import { confirmPassword } from "./passwords";
 import { confirmPin, setPin } from "./pins";
 import { resetPin, startPinRecovery } from "./recovery";
+import { requestDeletion } from "./requestDeletion";
 import { createSigningSecret } from "./signingCredentials";
 
 const NO_CONTENT = { 204: z.undefined() };

@@ -5,8 +5,8 @@ import {
   getProfessionalRow,
   type ProfessionalRow,
 } from "../account/professionals";
+import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { ApiError } from "../http/errors";
 import { createRateLimit } from "../http/rateLimit";
 import { hashPassword, verifyPassword } from "./secretHashing";
 

@@ -1,12 +1,13 @@
 import type { SetPinRequest } from "@rubrica/clinical/accounts";
 import type { FastifyRequest } from "fastify";
+import { getCurrentSession, updateCurrentSession } from "../account/currentSession";
 import { getProfessionalRow, updateProfessionalRow } from "../account/professionals";
+import { ApiError, createConflictError } from "../common/errors";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
-import { ApiError, createConflictError } from "../http/errors";
 import { confirmPassword } from "./passwords";
 import { hashPin, verifyPin } from "./secretHashing";
-import { getCurrentSession, revokeCurrentSession, updateCurrentSession } from "./sessions";
+import { revokeCurrentSession } from "./sessions";
 
 const MAX_PIN_FAILURE_COUNT = 5;
 const SIGN_IN_AGAIN_MESSAGE = "The PIN was wrong five times. Sign in again with your password.";

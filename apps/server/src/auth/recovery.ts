@@ -5,16 +5,17 @@ import type {
   SignInResult,
 } from "@rubrica/clinical/accounts";
 import type { FastifyRequest } from "fastify";
+import { getCurrentSession } from "../account/currentSession";
 import {
   findProfessionalRowByEmail,
   getProfessionalRow,
   updateProfessionalRow,
 } from "../account/professionals";
+import { ApiError } from "../common/errors";
+import { generateToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { runAsProfessional } from "../db/tenantScope";
-import { ApiError } from "../http/errors";
-import { generateToken } from "../http/tokens";
 import { assertOwnChallenge } from "./accountChallenges";
 import {
   completeChallenge,
@@ -25,7 +26,7 @@ import {
 import { confirmPassword } from "./passwords";
 import { confirmPin, type TenantRunner } from "./pins";
 import { hashPassword, hashPin } from "./secretHashing";
-import { endSignIns, getCurrentSession } from "./sessions";
+import { endSignIns } from "./sessions";
 import { completeSignIn } from "./signIn";
 
 const PIN_LIMIT_MESSAGE =

@@ -1,17 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "date-fns/addDays";
-import type { Selectable, Updateable } from "kysely";
-import type { AccountTables } from "../account/tables";
+import { createNotFoundError } from "../common/errors";
+import { generateToken, hashToken } from "../common/tokens";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
-import { createNotFoundError, createSignedOutError } from "../http/errors";
-import { generateToken, hashToken } from "../http/tokens";
 import { deleteChallenges } from "./accountChallenges";
 
 const SESSION_LIFETIME_DAYS = 30;
-
-type SessionTable = AccountTables["sessions"];
-type SessionScope = Pick<Tenant, "db" | "professionalId" | "sessionId">;
 
 /** Returns the bearer token; only its hash is stored. */
 export async function createSession(
@@ -33,27 +28,6 @@ export async function createSession(
     })
     .execute();
   return token;
-}
-
-export function getCurrentSession(tenant: SessionScope): Promise<Selectable<SessionTable>> {
-  return tenant.db
-    .selectFrom("sessions")
-    .selectAll()
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", tenant.sessionId)
-    .executeTakeFirstOrThrow(() => createSignedOutError());
-}
-
-export async function updateCurrentSession(
-  tenant: SessionScope,
-  columns: Updateable<SessionTable>,
-): Promise<void> {
-  await tenant.db
-    .updateTable("sessions")
-    .set(columns)
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", tenant.sessionId)
-    .execute();
 }
 
 export async function revokeCurrentSession(tenant: Tenant): Promise<void> {

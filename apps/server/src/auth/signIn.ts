@@ -12,9 +12,9 @@ import {
   toProfessional,
   updateProfessionalRow,
 } from "../account/professionals";
+import { ApiError, createConflictError } from "../common/errors";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
-import { ApiError, createConflictError } from "../http/errors";
 import {
   completeChallenge,
   startChallenge,

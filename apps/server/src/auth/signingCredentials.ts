@@ -1,11 +1,11 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { FastifyRequest } from "fastify";
+import { getCurrentSession, updateCurrentSession } from "../account/currentSession";
+import { ApiError, createValidationError } from "../common/errors";
+import { generateToken, hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
-import { ApiError, createValidationError } from "../http/errors";
-import { generateToken, hashToken } from "../http/tokens";
 import { confirmPin } from "./pins";
-import { getCurrentSession, updateCurrentSession } from "./sessions";
 
 async function confirmSigningSecret(tenant: Tenant, signingSecret: string): Promise<void> {
   const session = await getCurrentSession(tenant);

@@ -1,6 +1,5 @@
 import { LruMap } from "toad-cache";
-import type { ServerContext } from "../context";
-import { getSessionProfessionalId } from "../db/tenantScope";
+import { getSessionProfessionalId, type ScopeContext } from "../db/tenantScope";
 
 const MAX_CACHED_TOKEN_COUNT = 10_000;
 /** Bounds how long a revoked token can take turns from its account. */
@@ -11,7 +10,7 @@ const CACHE_LIFETIME_MS = 60_000;
  * round trip and authorises nothing: each transaction checks its token again.
  */
 export function createAccountKeyLookup(
-  context: ServerContext,
+  context: ScopeContext,
 ): (tokenHash: Buffer) => Promise<string> {
   const professionalIds = new LruMap<string>(MAX_CACHED_TOKEN_COUNT, CACHE_LIFETIME_MS);
   return async (tokenHash) => {

@@ -1,4 +1,4 @@
-import { createBusyError } from "../http/errors";
+import { createBusyError } from "../common/errors";
 
 type ConcurrencyOptions = {
   maxPerKey: number;

@@ -1,6 +1,6 @@
 import { finished } from "node:stream";
 import type { FastifyReply } from "fastify";
-import { createBusyError } from "../http/errors";
+import { createBusyError } from "../common/errors";
 
 const MAX_UNREAD_MEGABYTES = 16;
 /** A shorter reply goes straight into the socket's buffer. */

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
+import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { createConflictError } from "../http/errors";
 
 type Quota = { rows: RawBuilder<unknown>; maxCount: number; message: string };
 

@@ -1,13 +1,13 @@
 import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
-import type { AccountTables } from "../account/tables";
-import type { DecisionSupportTables } from "../decisionSupport/tables";
-import type { DeliveryTables } from "../delivery/tables";
-import type { DocumentTables } from "../documents/tables";
-import type { FileTables } from "../files/tables";
-import type { HistoryTables } from "../history/tables";
-import type { MedicineTables } from "../medicines/tables";
-import type { PatientTables } from "../patients/tables";
-import type { TemplateTables } from "../templates/tables";
+import type { AccountTables } from "./tables/account";
+import type { DecisionSupportTables } from "./tables/decisionSupport";
+import type { DeliveryTables } from "./tables/delivery";
+import type { DocumentTables } from "./tables/documents";
+import type { FileTables } from "./tables/files";
+import type { HistoryTables } from "./tables/history";
+import type { MedicineTables } from "./tables/medicines";
+import type { PatientTables } from "./tables/patients";
+import type { TemplateTables } from "./tables/templates";
 
 type SystemTables = {
   app_secret: { fingerprint: Buffer };

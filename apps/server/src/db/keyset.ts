@@ -1,7 +1,7 @@
 import type { Page } from "@rubrica/clinical/common";
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { z } from "zod";
-import { createValidationError } from "../http/errors";
+import { createValidationError } from "../common/errors";
 import type { Db } from "./database";
 
 export const MAX_PAGE_BYTES = 1024 * 1024;

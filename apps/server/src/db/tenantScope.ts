@@ -1,9 +1,9 @@
 import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import { sql, type Expression } from "kysely";
 import type pg from "pg";
-import type { ServerContext } from "../context";
-import { createSignedOutError } from "../http/errors";
-import { getZonedDate } from "../timeZones";
+import type { Clock } from "../common/clock";
+import { createSignedOutError } from "../common/errors";
+import { getZonedDate } from "../common/timeZones";
 import { createConnectionDb } from "./connectionDb";
 import type { Db } from "./database";
 import { sendStatement } from "./pipeline";
@@ -36,7 +36,8 @@ export type TenantRead<Result> = (reader: LocalizedReader) => Promise<Result>;
 export const SCOPE_PROFESSIONAL_ID_SQL =
   "nullif(current_setting('rubrica.professional_id', true), '')::uuid";
 
-type ScopeContext = Pick<ServerContext, "pool" | "clock">;
+export type ScopeContext = { pool: pg.Pool; clock: Clock };
+
 type ScopeRow = {
   professional_id: string;
   session_id: string | null;

@@ -1,4 +1,4 @@
-import { createValidationError } from "../http/errors";
+import { createValidationError } from "../common/errors";
 
 /** Allows 20 new ingredients against 980 earlier ones, or 100 against 100. */
 const MAX_COMPARISON_COUNT = 20_000;

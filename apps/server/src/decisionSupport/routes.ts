@@ -11,13 +11,13 @@ import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { getDocument } from "../documents/queries";
 import { getPatient } from "../patients/queries";
 import { checkDrugList } from "./checkDrugList";
 import { checkDrugs, checkPrescription } from "./checkPrescription";
 import { listCachedCompounds, refreshCompounds } from "./drugFacts";
 import { getDrugRules } from "./drugRules";
 import { loadBundledRules } from "./interactionRules";
+import { assertReplacedDocumentExists } from "./replacedDocument";
 import { cacheSynonyms, listDistinctLookupNames, listUncachedNames } from "./synonyms";
 
 /** Past this, the editor gets its alerts, and the look-up fills the cache for the next check. */
@@ -75,8 +75,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
         sleep(EDITOR_LOOKUP_TIMEOUT_MS),
       ]);
       return request.runAsTenant(async (tenant) => {
-        // Throws a 404 for a document that is missing or belongs to another professional.
-        if (replacesId) await getDocument(tenant, replacesId);
+        if (replacesId) await assertReplacedDocumentExists(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
         const patient = await getPatient(tenant, patientId);
         return checkPrescription(tenant, {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { ApiError } from "../http/errors";
 import { createRateLimit } from "../http/rateLimit";
 
 /** Includes the time spent waiting for a slot. */

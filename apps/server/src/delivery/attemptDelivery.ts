@@ -3,7 +3,7 @@ import { SendError } from "../messaging/sendError";
 import type { ClaimedDelivery } from "./claims";
 import { deriveLinkToken } from "./links";
 import { buildDeliveryMessage } from "./messages";
-import type { Outcome } from "./outcomes";
+import type { AttemptOutcome } from "./outcomes";
 import { getRetryDelaySeconds } from "./retryDelay";
 
 const MAX_ERROR_LENGTH = 500;
@@ -34,7 +34,7 @@ function formatProviderError({ message }: SendError, linkToken: string): string 
 export async function attemptDelivery(
   context: ServerContext,
   delivery: ClaimedDelivery,
-): Promise<Outcome> {
+): Promise<AttemptOutcome> {
   const linkToken = deriveLinkToken(delivery.id, context.settings.appSecret);
   try {
     await sendMessage(context, delivery, linkToken);

@@ -1,6 +1,6 @@
 import { createHmac } from "node:crypto";
 import { subYears } from "date-fns/subYears";
-import { hashToken } from "../http/tokens";
+import { hashToken } from "../common/tokens";
 
 /** 128 bits. Hexadecimal, because SMS apps drop a trailing "-" or "_" from a link. */
 const LINK_TOKEN_LENGTH = 32;

@@ -1,9 +1,9 @@
 import type { DeliveryActivity, DeliveryEvent, PushToken } from "@rubrica/clinical/deliveries";
 import { subHours } from "date-fns/subHours";
 import type { Selectable } from "kysely";
+import { createSignedOutError } from "../common/errors";
+import type { DeliveryTables } from "../db/tables/delivery";
 import type { Tenant } from "../db/tenantScope";
-import { createSignedOutError } from "../http/errors";
-import type { DeliveryTables } from "./tables";
 
 /** Covers the largest batch: 20 documents on two channels. */
 const MAX_EVENT_COUNT = 40;

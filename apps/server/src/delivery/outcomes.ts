@@ -4,7 +4,7 @@ import type { Tenant } from "../db/tenantScope";
 import type { ClaimedDelivery } from "./claims";
 
 /** What one attempt makes of its delivery. */
-export type Outcome =
+export type AttemptOutcome =
   | { status: "delivered" }
   | { status: "queued"; retryDelaySeconds: number }
   | { status: "failed"; reason: FailureReason; error: string };
@@ -13,7 +13,7 @@ export type Outcome =
 export async function recordOutcome(
   tenant: Tenant,
   delivery: ClaimedDelivery,
-  outcome: Outcome,
+  outcome: AttemptOutcome,
 ): Promise<void> {
   const update = tenant.db
     .updateTable("deliveries")

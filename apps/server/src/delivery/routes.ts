@@ -1,38 +1,9 @@
-import { idParamsSchema } from "@rubrica/clinical/common";
-import {
-  deliveryActivitySchema,
-  pushTokenSchema,
-  sendDocumentSchema,
-} from "@rubrica/clinical/deliveries";
-import { documentSchema } from "@rubrica/clinical/documents";
+import { deliveryActivitySchema, pushTokenSchema } from "@rubrica/clinical/deliveries";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { printRoutes } from "../print/routes";
 import { getDeliveryActivity, savePushToken } from "./notifications";
-import { sendDocument } from "./sendDocument";
 
-export const deliveryRoutes: Routes = async (app, { context }) => {
-  await app.register(printRoutes, { context });
-
-  app.post(
-    "/documents/:id/send",
-    {
-      schema: {
-        summary: "Send or resend a document's link to its patient",
-        params: idParamsSchema,
-        body: sendDocumentSchema,
-        response: { 200: documentSchema },
-      },
-    },
-    async (request) => {
-      const document = await request.runOnceAsTenant((tenant) =>
-        sendDocument(tenant, context, request.params.id, request.body.channels),
-      );
-      context.events.emit("deliveryQueued");
-      return document;
-    },
-  );
-
+export const deliveryRoutes: Routes = async (app) => {
   app.get(
     "/deliveries/activity",
     {

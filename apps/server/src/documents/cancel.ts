@@ -1,9 +1,9 @@
 import { foldText } from "@rubrica/clinical/common";
 import { formatReplacementReason, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { sql } from "kysely";
+import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { failQueuedDeliveries } from "../delivery/queries";
-import { createConflictError } from "../http/errors";
 import { getDocument, lockDocument } from "./queries";
 
 async function markCancelled(tenant: Tenant, id: string, reason: string): Promise<void> {

@@ -4,9 +4,9 @@ import { listLetterMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { getIssuer } from "../account/issuer";
+import { getZonedTime } from "../common/timeZones";
 import type { Tenant } from "../db/tenantScope";
 import { getPatientMedicines } from "../medicines/patientMedicines";
-import { getZonedTime } from "../timeZones";
 
 export type StoredDocumentContext = DocumentContext & {
   patient: Patient;

@@ -7,8 +7,8 @@ import {
   type StoredDocumentBody,
 } from "@rubrica/clinical/documents";
 import type { Insertable } from "kysely";
+import type { DocumentTables } from "../db/tables/documents";
 import { toDescriptionColumns } from "./descriptionColumns";
-import type { DocumentTables } from "./tables";
 
 /** Everything about a draft that its author controls. Items carry no server-assigned fields. */
 export type DraftContent = Pick<

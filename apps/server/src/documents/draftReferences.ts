@@ -1,5 +1,5 @@
+import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { createValidationError } from "../http/errors";
 import { getProtocol } from "../protocols/queries";
 import { getTemplate } from "../templates/queries";
 import type { DraftContent } from "./draftContent";

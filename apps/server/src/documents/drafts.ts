@@ -6,11 +6,11 @@ import {
   type UpdateDocumentRequest,
 } from "@rubrica/clinical/documents";
 import { assertWithinQuota, DRAFT_QUOTA } from "../capacity/quotas";
+import { createConflictError, createStaleRevisionError } from "../common/errors";
+import { getZonedDate } from "../common/timeZones";
+import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
-import { createConflictError, createStaleRevisionError } from "../http/errors";
 import { getPatient, lockPatient } from "../patients/queries";
-import { getZonedDate } from "../timeZones";
-import { getWritingTime } from "../writingTime";
 import { loadDocumentContext } from "./documentContext";
 import { toContentColumns, toDraftContent } from "./draftContent";
 import { checkReferences } from "./draftReferences";
@@ -37,7 +37,7 @@ export async function createDraft(
   const content = await bindSignature(tenant, toDraftContent(request), request);
   await checkReferences(tenant, content);
 
-  const writtenAt = getWritingTime(tenant, request.writtenAt);
+  const writtenAt = getWritingTime(request.writtenAt, tenant.now);
   const row = await tenant.db
     .insertInto("documents")
     .values({
@@ -47,7 +47,7 @@ export async function createDraft(
       sort_at: writtenAt,
       calendar_date: getZonedDate(writtenAt, tenant.timeZone),
       conflict_copy_at: request.conflictCopyAt
-        ? getWritingTime(tenant, request.conflictCopyAt)
+        ? getWritingTime(request.conflictCopyAt, tenant.now)
         : null,
       created_at: tenant.now,
     })

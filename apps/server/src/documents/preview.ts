@@ -10,8 +10,8 @@ import {
   type DocumentPreview,
 } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
+import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { createValidationError } from "../http/errors";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
 import { EXCERPT_MARK } from "../medicines/recordedItemsSql";
 import { getPatient } from "../patients/queries";

@@ -2,12 +2,12 @@ import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
+import type { DocumentTables } from "../db/tables/documents";
 import type { Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
-import { createNotFoundError } from "../http/errors";
-import type { DocumentTables } from "./tables";
 
 /** The current name, which may differ from the one in a frozen printout. */
 export const PATIENT_NAME_COLUMN = sql<string>`(

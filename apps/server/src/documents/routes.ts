@@ -1,33 +1,28 @@
-import { createPageSchema, idParamsSchema, revisionSchema } from "@rubrica/clinical/common";
+import { createPageSchema, idParamsSchema } from "@rubrica/clinical/common";
+import { sendDocumentSchema } from "@rubrica/clinical/deliveries";
 import {
   batchPreviewQuerySchema,
   batchPreviewSchema,
   cancelDocumentSchema,
-  createDocumentSchema,
+  cancellationPreviewSchema,
   documentBatchSchema,
   documentListItemSchema,
   documentListQuerySchema,
   documentPreviewSchema,
   documentSchema,
-  duplicateDocumentSchema,
   issueBatchSchema,
   issueDocumentSchema,
   previewQuerySchema,
-  updateDocumentSchema,
 } from "@rubrica/clinical/documents";
-import { z } from "zod";
 import { verifySigningCredential } from "../auth/signingCredentials";
 import type { Routes } from "../context";
+import { previewCancellation } from "../medicines/medicineChanges";
 import { cancelDocument } from "./cancel";
-import { createDraft, deleteDraft, duplicateDocument, updateDraft } from "./drafts";
 import { issueDocuments } from "./issue";
 import { listDocuments } from "./listDocuments";
 import { previewDocuments } from "./preview";
 import { getDocument } from "./queries";
-
-const deleteQuerySchema = z.object({
-  revision: z.coerce.number<number>().pipe(revisionSchema).optional(),
-});
+import { sendDocument } from "./send";
 
 export const documentRoutes: Routes = async (app, { context }) => {
   const { publicUrl } = context.settings;
@@ -45,50 +40,12 @@ export const documentRoutes: Routes = async (app, { context }) => {
     (request) => request.readAsTenant((tenant) => listDocuments(tenant, request.query)),
   );
 
-  app.post(
-    "/documents",
-    { schema: { summary: "Create a draft", body: createDocumentSchema, response } },
-    (request) => request.runAsTenant((tenant) => createDraft(tenant, request.body)),
-  );
-
   app.get(
     "/documents/:id",
     {
       schema: { summary: "Read a document with its deliveries", params: idParamsSchema, response },
     },
     (request) => request.readAsTenant((tenant) => getDocument(tenant, request.params.id)),
-  );
-
-  app.patch(
-    "/documents/:id",
-    {
-      schema: {
-        summary: "Change a draft",
-        params: idParamsSchema,
-        body: updateDocumentSchema,
-        response,
-      },
-    },
-    (request) =>
-      request.runAsTenant((tenant) => updateDraft(tenant, request.params.id, request.body)),
-  );
-
-  app.delete(
-    "/documents/:id",
-    {
-      schema: {
-        summary: "Discard a draft",
-        params: idParamsSchema,
-        querystring: deleteQuerySchema,
-        response: { 204: z.undefined() },
-      },
-    },
-    async (request, reply) => {
-      await request.runAsTenant((tenant) =>
-        deleteDraft(tenant, request.params.id, request.query.revision),
-      );
-      return reply.status(204).send();
-    },
   );
 
   app.get(
@@ -168,6 +125,41 @@ export const documentRoutes: Routes = async (app, { context }) => {
   );
 
   app.post(
+    "/documents/:id/send",
+    {
+      schema: {
+        summary: "Send or resend a document's link to its patient",
+        params: idParamsSchema,
+        body: sendDocumentSchema,
+        response: { 200: documentSchema },
+      },
+    },
+    async (request) => {
+      const document = await request.runOnceAsTenant((tenant) =>
+        sendDocument(tenant, context, request.params.id, request.body.channels),
+      );
+      context.events.emit("deliveryQueued");
+      return document;
+    },
+  );
+
+  app.get(
+    "/documents/:id/cancellation",
+    {
+      config: { isExpensive: true },
+      schema: {
+        summary: "Preview what cancelling a prescription changes",
+        params: idParamsSchema,
+        response: { 200: cancellationPreviewSchema },
+      },
+    },
+    (request) =>
+      request.runAsTenant(async (tenant) =>
+        previewCancellation(tenant, await getDocument(tenant, request.params.id)),
+      ),
+  );
+
+  app.post(
     "/documents/:id/cancel",
     {
       schema: {
@@ -180,23 +172,6 @@ export const documentRoutes: Routes = async (app, { context }) => {
     (request) =>
       request.runOnceAsTenant((tenant) =>
         cancelDocument(tenant, request.params.id, request.body.reason),
-      ),
-  );
-
-  app.post(
-    "/documents/:id/duplicate",
-    {
-      config: { isExpensive: true },
-      schema: {
-        summary: "Copy a document into a new draft",
-        params: idParamsSchema,
-        body: duplicateDocumentSchema,
-        response,
-      },
-    },
-    (request) =>
-      request.runAsTenant((tenant) =>
-        duplicateDocument(tenant, request.params.id, request.body.id),
       ),
   );
 };

@@ -1,6 +1,6 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
-import { createConflictError } from "../http/errors";
+import { createConflictError } from "../common/errors";
 
 export function assertDraft(document: ClinicalDocument): void {
   if (document.status !== "draft") {

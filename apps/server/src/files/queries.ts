@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Insertable } from "kysely";
+import type { FileTables } from "../db/tables/files";
 import type { Tenant } from "../db/tenantScope";
-import type { FileTables } from "./tables";
 
 export const CHUNK_BYTES = 128 * 1024;
 

@@ -2,9 +2,9 @@ import type { IncomingMessage } from "node:http";
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import { addHours } from "date-fns/addHours";
 import { errorCodes, type FastifyInstance, type FastifyReply } from "fastify";
+import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
-import { ApiError } from "../http/errors";
 import { CHUNK_BYTES, insertChunk, insertFileRow, type StoredFile } from "./queries";
 import { holdTransferSlot, runChunkTransaction } from "./transfers";
 

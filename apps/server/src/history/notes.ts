@@ -9,11 +9,11 @@ import {
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
 import { sql } from "kysely";
+import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
+import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
-import { createConflictError, createNotFoundError, createValidationError } from "../http/errors";
+import { insertHistoryEntry } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
-import { getWritingTime } from "../writingTime";
-import { insertHistoryEntry } from "./events";
 
 const MAX_QUOTE_LENGTH = 200;
 
@@ -76,7 +76,7 @@ export async function createNote(
   const dateError = findNoteDateError(request.date, { birthDate, today: tenant.today });
   if (dateError) throw createValidationError({ date: dateError });
 
-  const writtenAt = getWritingTime(tenant, request.writtenAt);
+  const writtenAt = getWritingTime(request.writtenAt, tenant.now);
   const { amendments, ...entry } = buildNoteEntry(
     { ...request, writtenAt: writtenAt.toISOString() },
     tenant.today,

@@ -2,6 +2,8 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import { createAccountKeyLookup } from "../capacity/accountKeys";
 import { holdSlot } from "../capacity/holdSlot";
 import { createLargeReplies } from "../capacity/largeReplies";
+import { createSignedOutError } from "../common/errors";
+import { hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import {
   getSessionProfessionalId,
@@ -12,10 +14,8 @@ import {
   type TenantWork,
 } from "../db/tenantScope";
 import { TRANSFER_TIMEOUT_MS } from "./deadlines";
-import { createSignedOutError } from "./errors";
 import { runIdempotently } from "./idempotency";
 import { getRequestLanguage } from "./language";
-import { hashToken } from "./tokens";
 
 const MAX_ANONYMOUS_BODY_BYTES = 16 * 1024;
 /** Node reads this much of a request together with its headers. */

@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from "fastify";
-import { ApiError } from "./errors";
+import { ApiError } from "../common/errors";
 
 /** Several times the largest valid body. Validation allocates an error for each invalid value. */
 const MAX_JSON_VALUE_COUNT = 10_000;

@@ -2,7 +2,7 @@ import { Writable } from "node:stream";
 import { getSchemaMessage, type LocalizedFieldErrors } from "@rubrica/clinical/common";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
-import { ApiError, createValidationError } from "./errors";
+import { ApiError, createValidationError } from "../common/errors";
 import { getRequestLanguage } from "./language";
 import { describeErrorForLog } from "./logging";
 

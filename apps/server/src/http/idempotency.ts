@@ -1,8 +1,8 @@
 import type { FastifyRequest } from "fastify";
 import { sql } from "kysely";
+import { createConflictError } from "../common/errors";
+import { hashToken } from "../common/tokens";
 import type { Tenant, TenantWork } from "../db/tenantScope";
-import { createConflictError } from "./errors";
-import { hashToken } from "./tokens";
 
 const MAX_STORED_REPLY_COUNT = 2000;
 const MAX_STORED_REPLY_BYTES = 20 * 1024 * 1024;

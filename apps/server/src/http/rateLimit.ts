@@ -1,7 +1,7 @@
 import { createHmac } from "node:crypto";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { ApiError } from "./errors";
 
 type RateLimitOptions = { name: string; maxCount: number; windowSeconds: number; message: string };
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { ApiError } from "../common/errors";
 import type { Routes } from "../context";
-import { ApiError } from "./errors";
 
 export const systemRoutes: Routes = async (app, { context }) => {
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());

@@ -1,16 +1,12 @@
 import { once } from "node:events";
 import { Logger, parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type pg from "pg";
-import { accountJobs } from "../account/jobs";
 import type { ServerContext } from "../context";
 import { createDb } from "../db/database";
 import { createPool } from "../db/pool";
 import { describeErrorForLog } from "../http/logging";
-import { deleteExpiredRequestStateJob } from "./deleteExpiredRequestState";
 import type { JobDefinition } from "./jobDefinition";
 import { repeatUntilAborted, sleepUnlessAborted } from "./loops";
-
-const JOBS = [...accountJobs, deleteExpiredRequestStateJob];
 
 /** Purging a large account takes longer than the timeout that is meant for requests. */
 const JOB_STATEMENT_TIMEOUT_MS = 600_000;
@@ -35,7 +31,11 @@ function createTask(job: JobDefinition, context: ServerContext): Task {
   };
 }
 
-function startRunner(context: ServerContext, pool: pg.Pool): Promise<Runner> {
+function startRunner(
+  context: ServerContext,
+  pool: pg.Pool,
+  jobs: JobDefinition[],
+): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency: 1,
@@ -45,19 +45,23 @@ function startRunner(context: ServerContext, pool: pg.Pool): Promise<Runner> {
     logger: new Logger(() => (level, message) => {
       if (level === "error" || level === "warning") context.logger.warn(message);
     }),
-    taskList: Object.fromEntries(JOBS.map((job) => [job.name, createTask(job, context)])),
-    parsedCronItems: parseCronItems(JOBS.map((job) => ({ task: job.name, match: job.schedule }))),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, context)])),
+    parsedCronItems: parseCronItems(jobs.map((job) => ({ task: job.name, match: job.schedule }))),
   });
 }
 
 /** Runs each job on its schedule until `signal` aborts, then finishes the one in progress. */
-export async function runScheduledJobs(context: ServerContext, signal: AbortSignal): Promise<void> {
+export async function runScheduledJobs(
+  context: ServerContext,
+  jobs: JobDefinition[],
+  signal: AbortSignal,
+): Promise<void> {
   // One connection listens for new jobs, and the other fetches them.
   const pool = createPool(context.settings.databaseUrl, { max: 2 });
   // graphile-worker does not retry a lost connection: it stops when it cannot complete a job, and
   // it caches a failure of its first fetch. So a runner is replaced after either kind of error.
   await repeatUntilAborted(context.logger.child({ loop: "scheduled_jobs" }), signal, async () => {
-    const runner = await startRunner(context, pool);
+    const runner = await startRunner(context, pool, jobs);
     const subscription = new AbortController();
     const fetchError = once(runner.events, "worker:getJob:error", {
       signal: AbortSignal.any([signal, subscription.signal]),

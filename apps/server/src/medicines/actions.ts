@@ -12,17 +12,17 @@ import {
   type ReactionGrade,
 } from "@rubrica/clinical/medicines";
 import type { Selectable } from "kysely";
-import type { Tenant } from "../db/tenantScope";
-import { appendHistoryEvent } from "../history/events";
 import {
   createConflictError,
   createNotFoundError,
   createValidationError,
   type ApiError,
-} from "../http/errors";
+} from "../common/errors";
+import type { MedicineTables } from "../db/tables/medicines";
+import type { Tenant } from "../db/tenantScope";
+import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { getPatientMedicines } from "./patientMedicines";
-import type { MedicineTables } from "./tables";
 
 type ActionRow = Selectable<MedicineTables["medicine_actions"]>;
 

@@ -11,12 +11,12 @@ import {
 } from "@rubrica/clinical/medicines";
 import type { Selectable } from "kysely";
 import { assertWithinQuota, createOutsideMedicineQuota } from "../capacity/quotas";
+import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
+import type { MedicineTables } from "../db/tables/medicines";
 import type { Tenant } from "../db/tenantScope";
-import { appendHistoryEvent } from "../history/events";
-import { createConflictError, createNotFoundError, createValidationError } from "../http/errors";
+import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { getPatientMedicines } from "./patientMedicines";
-import type { MedicineTables } from "./tables";
 
 type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
 

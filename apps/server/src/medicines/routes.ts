@@ -1,5 +1,4 @@
 import { idParamsSchema, idSchema } from "@rubrica/clinical/common";
-import { cancellationPreviewSchema } from "@rubrica/clinical/documents";
 import {
   createMedicineActionSchema,
   createOutsideMedicineSchema,
@@ -9,10 +8,8 @@ import {
 } from "@rubrica/clinical/medicines";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { getDocument } from "../documents/queries";
 import { getPatient } from "../patients/queries";
 import { gradeReaction, recordMedicineAction, undoMedicineAction } from "./actions";
-import { previewCancellation } from "./medicineChanges";
 import { recordOutsideMedicine, removeOutsideMedicine } from "./outsideMedicines";
 import { getPatientMedicines } from "./patientMedicines";
 
@@ -129,20 +126,5 @@ export const medicineRoutes: Routes = async (app) => {
       );
       return limitMedicineList(list);
     },
-  );
-
-  app.get(
-    "/documents/:id/cancellation",
-    {
-      schema: {
-        summary: "Preview what cancelling a prescription changes",
-        params: idParamsSchema,
-        response: { 200: cancellationPreviewSchema },
-      },
-    },
-    (request) =>
-      request.runAsTenant(async (tenant) =>
-        previewCancellation(tenant, await getDocument(tenant, request.params.id)),
-      ),
   );
 };

@@ -1,4 +1,4 @@
-import { getRetryAfterSeconds } from "../http/retryAfter";
+import { getRetryAfterSeconds } from "../common/retryAfter";
 import { SendError } from "./sendError";
 
 export type SmsMessage = { to: string; text: string };

@@ -1,8 +1,8 @@
 import { erasesMoreThanDrafts, type DeletionCounts } from "@rubrica/clinical/patients";
 import { sql, type RawBuilder } from "kysely";
 import { getProfessionalRow } from "../account/professionals";
+import { ApiError, createConflictError, createNotFoundError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { ApiError, createConflictError, createNotFoundError } from "../http/errors";
 import { lockPatientForDeletion } from "./queries";
 
 const MAX_DELETED_ID_COUNT = 1000;

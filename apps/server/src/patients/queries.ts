@@ -9,12 +9,12 @@ import {
 } from "@rubrica/clinical/patients";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
+import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
 import { createPage, decodeCursor, limitPageBytes, type PageSelect } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { Tenant, TenantReader } from "../db/tenantScope";
-import { createNotFoundError } from "../http/errors";
 
 type PatientRow = Selectable<Database["patients"]>;
 type PatientSelect = SelectQueryBuilder<Database, "patients", PatientRow>;

@@ -10,7 +10,7 @@ import {
   updatePatientSchema,
 } from "@rubrica/clinical/patients";
 import { z } from "zod";
-import { getCurrentSession } from "../auth/sessions";
+import { getCurrentSession } from "../account/currentSession";
 import { verifySigningCredential } from "../auth/signingCredentials";
 import type { Routes } from "../context";
 import { countErasedRecords, deletePatient } from "./deletePatient";

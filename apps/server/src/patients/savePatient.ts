@@ -11,11 +11,11 @@ import {
   type UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
 import { sql, type Insertable } from "kysely";
+import { ApiError, createStaleRevisionError, createValidationError } from "../common/errors";
 import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { revokeLinks } from "../delivery/queries";
-import { appendHistoryEvent } from "../history/events";
-import { ApiError, createStaleRevisionError, createValidationError } from "../http/errors";
+import { appendHistoryEvent } from "../historyEvents/events";
 import { findPatientByTaxIdKey, getPatient, lockPatient, toPatient } from "./queries";
 
 type EditableColumns = Omit<

@@ -1,10 +1,10 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { createPdfFileName, type Printout } from "@rubrica/clinical/printouts";
+import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { getDocument, lockDocument } from "../documents/queries";
 import type { Download } from "../files/downloads";
 import { keepUpload, type Upload } from "../files/uploads";
-import { createConflictError, createNotFoundError, createValidationError } from "../http/errors";
 
 export function getIssuedPrintout({ printout }: ClinicalDocument): Printout {
   if (!printout) throw createConflictError("not_issued", "Issue this document before sharing it.");

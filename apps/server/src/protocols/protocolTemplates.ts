@@ -1,7 +1,7 @@
 import { idSchema, type Language } from "@rubrica/clinical/common";
 import { listStarterTemplates, type TemplateChoice } from "@rubrica/clinical/templates";
+import { createNotFoundError, createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { createNotFoundError, createValidationError } from "../http/errors";
 import { getTemplate } from "../templates/queries";
 
 /** Throws unless each id names a starter template or one of the tenant's general templates. */

@@ -10,14 +10,14 @@ import {
 } from "@rubrica/clinical/protocols";
 import type { Insertable, Selectable } from "kysely";
 import { assertWithinQuota, PROTOCOL_QUOTA } from "../capacity/quotas";
-import type { Tenant } from "../db/tenantScope";
 import {
   createNotFoundError,
   createStaleRevisionError,
   createValidationError,
-} from "../http/errors";
+} from "../common/errors";
+import type { TemplateTables } from "../db/tables/templates";
+import type { Tenant } from "../db/tenantScope";
 import { listByName } from "../templates/listByName";
-import type { TemplateTables } from "../templates/tables";
 import { getProtocolTemplates } from "./protocolTemplates";
 
 type ProtocolTable = TemplateTables["protocols"];

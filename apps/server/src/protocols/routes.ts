@@ -1,14 +1,11 @@
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "@rubrica/clinical/common";
-import { documentBatchSchema } from "@rubrica/clinical/documents";
 import {
-  applyProtocolSchema,
   createProtocolSchema,
   protocolSchema,
   updateProtocolSchema,
 } from "@rubrica/clinical/protocols";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { applyProtocol } from "./applyProtocol";
 import {
   createProtocol,
   deleteProtocol,
@@ -71,20 +68,5 @@ export const protocolRoutes: Routes = async (app) => {
       await request.runAsTenant((tenant) => deleteProtocol(tenant, request.params.id));
       return reply.status(204).send();
     },
-  );
-
-  app.post(
-    "/protocols/:id/apply",
-    {
-      config: { isExpensive: true },
-      schema: {
-        summary: "Create one draft for each part of a protocol, all or none",
-        params: idParamsSchema,
-        body: applyProtocolSchema,
-        response: { 200: documentBatchSchema },
-      },
-    },
-    (request) =>
-      request.runOnceAsTenant((tenant) => applyProtocol(tenant, request.params.id, request.body)),
   );
 };

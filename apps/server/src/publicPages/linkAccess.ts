@@ -2,6 +2,7 @@ import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
+import { createNotFoundError } from "../common/errors";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { getLinkCutoff } from "../delivery/links";
@@ -11,7 +12,6 @@ import {
   resetWrongAnswers,
 } from "../delivery/wrongAnswers";
 import { lockDocument } from "../documents/queries";
-import { createNotFoundError } from "../http/errors";
 import { lockPatient } from "../patients/queries";
 
 export type Link = {

@@ -10,9 +10,9 @@ import {
 } from "@rubrica/clinical/recordExport";
 import { getImageDataUri } from "../account/images";
 import { getIssuer } from "../account/issuer";
+import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { listHistoryForExport } from "../history/timeline";
-import { createValidationError } from "../http/errors";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import { renderHistoryPdfSource } from "./historyPage";

@@ -7,7 +7,7 @@ import type { Tenant } from "../db/tenantScope";
 import { MAX_EXPORT_PAGE_BYTES } from "../history/timeline";
 import { PATIENT_BYTE_COUNT, toPatient } from "../patients/queries";
 
-const DOCUMENT_COLUMNS = [
+const EXPORTED_COLUMNS = [
   "id",
   "status",
   "body",
@@ -24,7 +24,7 @@ const DOCUMENT_COLUMNS = [
 
 export type IssuedDocumentRow = Pick<
   Selectable<Database["documents"]>,
-  (typeof DOCUMENT_COLUMNS)[number]
+  (typeof EXPORTED_COLUMNS)[number]
 >;
 
 export async function listIssuedDocuments(
@@ -34,7 +34,7 @@ export async function listIssuedDocuments(
   if (documentIds.length === 0) return [];
   return tenant.db
     .selectFrom("documents")
-    .select(DOCUMENT_COLUMNS)
+    .select(EXPORTED_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .where((expression) => expression("id", "=", expression.fn.any(expression.val(documentIds))))
     .orderBy("sort_at", "desc")

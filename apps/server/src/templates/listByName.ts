@@ -2,8 +2,8 @@ import { idSchema, proseSchema, type Page, type PageQuery } from "@rubrica/clini
 import { sql, type Selectable } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor, limitPageBytes, type PageRow } from "../db/keyset";
+import type { TemplateTables } from "../db/tables/templates";
 import type { Tenant } from "../db/tenantScope";
-import type { TemplateTables } from "./tables";
 
 const sortKeySchema = z.tuple([proseSchema, idSchema]);
 

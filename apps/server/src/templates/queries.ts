@@ -20,14 +20,14 @@ import {
 } from "@rubrica/clinical/templates";
 import { sql, type Selectable } from "kysely";
 import { assertWithinQuota, TEMPLATE_QUOTA } from "../capacity/quotas";
-import type { Tenant } from "../db/tenantScope";
 import {
   createNotFoundError,
   createStaleRevisionError,
   createValidationError,
-} from "../http/errors";
+} from "../common/errors";
+import type { TemplateTables } from "../db/tables/templates";
+import type { Tenant } from "../db/tenantScope";
 import { listByName } from "./listByName";
-import type { TemplateTables } from "./tables";
 
 function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
   return {

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { ClinicalDocument, DocumentBatch } from "@rubrica/clinical/documents";
 import { buildProtocolDrafts, type ApplyProtocolRequest } from "@rubrica/clinical/protocols";
+import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { loadDocumentContext } from "../documents/documentContext";
-import { createDraft } from "../documents/drafts";
-import { createConflictError } from "../http/errors";
 import { getPatient } from "../patients/queries";
-import { getProtocolTemplates } from "./protocolTemplates";
-import { getProtocol } from "./queries";
+import { getProtocolTemplates } from "../protocols/protocolTemplates";
+import { getProtocol } from "../protocols/queries";
+import { loadDocumentContext } from "./documentContext";
+import { createDraft } from "./drafts";
 
 export async function applyProtocol(
   tenant: Tenant,

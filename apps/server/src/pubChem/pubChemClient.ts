@@ -1,6 +1,6 @@
 import { proseSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
-import { getRetryAfterSeconds } from "../http/retryAfter";
+import { getRetryAfterSeconds } from "../common/retryAfter";
 import type { DrugFactsSource } from "./drugFactsSource";
 
 const PROPERTIES_OPERATION = "property/MolecularFormula,MolecularWeight,IUPACName";

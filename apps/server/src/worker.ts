@@ -1,7 +1,11 @@
 import { setMaxListeners } from "node:events";
-import type { ServerContext } from "../context";
-import { runDeliveryWorker } from "../delivery/worker";
-import { runScheduledJobs } from "./scheduledJobs";
+import { accountJobs } from "./account/jobs";
+import type { ServerContext } from "./context";
+import { runDeliveryWorker } from "./delivery/worker";
+import { deleteExpiredRequestStateJob } from "./jobs/deleteExpiredRequestState";
+import { runScheduledJobs } from "./jobs/scheduledJobs";
+
+const SCHEDULED_JOBS = [...accountJobs, deleteExpiredRequestStateJob];
 
 export type Worker = { stop(): Promise<void> };
 
@@ -12,7 +16,7 @@ export function startWorker(context: ServerContext): Worker {
   setMaxListeners(0, shutdown.signal);
   const work = Promise.all([
     runDeliveryWorker(context, shutdown.signal),
-    runScheduledJobs(context, shutdown.signal),
+    runScheduledJobs(context, SCHEDULED_JOBS, shutdown.signal),
   ]);
   return {
     async stop() {

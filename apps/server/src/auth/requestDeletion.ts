@@ -1,6 +1,6 @@
-import { revokeSessions } from "../auth/sessions";
+import { updateProfessionalRow } from "../account/professionals";
 import type { Tenant } from "../db/tenantScope";
-import { updateProfessionalRow } from "./professionals";
+import { revokeSessions } from "./sessions";
 
 /** Locks the account. The purge job finds it by `deletion_requested_at`. */
 export async function requestDeletion(tenant: Tenant): Promise<void> {

@@ -7,14 +7,14 @@ import {
 } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { subHours } from "date-fns/subHours";
+import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
-import { getDocument, lockDocument } from "../documents/queries";
-import { ApiError, createConflictError, createValidationError } from "../http/errors";
+import { deriveLinkHash } from "../delivery/links";
+import { listDeliveries } from "../delivery/queries";
+import { resetWrongAnswers } from "../delivery/wrongAnswers";
 import { lockPatient } from "../patients/queries";
-import { deriveLinkHash } from "./links";
-import { listDeliveries } from "./queries";
-import { resetWrongAnswers } from "./wrongAnswers";
+import { getDocument, lockDocument } from "./queries";
 
 function assertSendable({ status }: ClinicalDocument): void {
   if (status === "draft")
