@@ -5,12 +5,12 @@ import {
   type DrugCheckInput,
 } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import { listStoppedDrugs } from "@rubrica/clinical/medicines";
+import { cancelRecords, listStoppedDrugs, type MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
-import { getPatientMedicines } from "../medicines/patientMedicines";
+import { replayMedicineHistory } from "../medicines/patientMedicines";
 import { assertCheckSize } from "./checkSize";
 import { listEarlierDrugs } from "./earlierDrugs";
 import { listRulesWithin } from "./interactionRules";
@@ -18,7 +18,8 @@ import { addPeriods } from "./scheduledItems";
 import { getCachedSynonyms } from "./synonyms";
 
 type Prescription = {
-  patient: Pick<Patient, "id" | "allergies">;
+  patient: Pick<Patient, "allergies">;
+  history: MedicineHistory;
   items: PrescriptionItem[];
   /** The documents that are being corrected, whose items do not count as history. */
   replacedIds: string[];
@@ -37,13 +38,15 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertRe
 /** Checks `items` against each other, the patient's allergies and the patient's medicines. */
 export async function checkPrescription(
   tenant: Tenant,
-  { patient, items, replacedIds }: Prescription,
+  { patient, history, items, replacedIds }: Prescription,
 ): Promise<AlertReport> {
   if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
 
-  const medicines = await getPatientMedicines(tenant, patient, {
-    excludedDocumentIds: replacedIds,
-  });
+  const medicines = await replayMedicineHistory(
+    tenant,
+    patient,
+    cancelRecords(history, replacedIds),
+  );
   const scheduledItems = addPeriods(items, tenant.today);
   return checkDrugs(tenant.db, {
     items: scheduledItems,

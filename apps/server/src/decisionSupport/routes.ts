@@ -11,6 +11,7 @@ import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { loadMedicineHistory } from "../medicines/queries";
 import { getPatient } from "../patients/queries";
 import { checkDrugList } from "./checkDrugList";
 import { checkDrugs, checkPrescription } from "./checkPrescription";
@@ -77,9 +78,9 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
       return request.runAsTenant(async (tenant) => {
         if (replacesId) await assertReplacedDocumentExists(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
-        const patient = await getPatient(tenant, patientId);
         return checkPrescription(tenant, {
-          patient,
+          patient: await getPatient(tenant, patientId),
+          history: await loadMedicineHistory(tenant, patientId),
           items,
           replacedIds: replacesId ? [replacesId] : [],
         });

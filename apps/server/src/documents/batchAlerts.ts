@@ -1,5 +1,6 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { checkPrescription } from "../decisionSupport/checkPrescription";
@@ -13,12 +14,14 @@ type BatchAlerts = { report: AlertReport; items: BatchItem[] };
 export async function checkBatch(
   tenant: Tenant,
   patient: Patient,
+  history: MedicineHistory,
   drafts: ClinicalDocument[],
 ): Promise<BatchAlerts> {
   // Sorted, so that alert ids and fingerprints do not depend on the order of the request.
   const sortedDrafts = drafts.toSorted((first, second) => first.id.localeCompare(second.id));
   const report = await checkPrescription(tenant, {
     patient,
+    history,
     items: sortedDrafts.flatMap((draft) => draft.prescriptionItems),
     replacedIds: drafts.flatMap((draft) => draft.replacesId ?? []),
   });

@@ -9,10 +9,13 @@ import {
   type ClinicalDocument,
   type DocumentPreview,
 } from "@rubrica/clinical/documents";
+import { usesMedicines } from "@rubrica/clinical/generalDocuments";
+import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
+import { loadMedicineHistory } from "../medicines/queries";
 import { EXCERPT_MARK } from "../medicines/recordedItemsSql";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
@@ -74,6 +77,18 @@ function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): Local
   };
 }
 
+/** Empty when no draft prescribes or lists medicines, since nothing then reads it. */
+async function loadBatchHistory(
+  tenant: Tenant,
+  patientId: string,
+  drafts: ClinicalDocument[],
+): Promise<MedicineHistory> {
+  const needsHistory = drafts.some(
+    (draft) => draft.type === "prescription" || usesMedicines(draft),
+  );
+  return needsHistory ? loadMedicineHistory(tenant, patientId) : { records: [], actions: [] };
+}
+
 /** Previews `drafts` as signed together, in their order. Issue calls this under its locks. */
 export async function previewBatch(
   tenant: Tenant,
@@ -81,10 +96,11 @@ export async function previewBatch(
   drafts: ClinicalDocument[],
 ): Promise<PreviewedDraft[]> {
   assertBatchItemCount(drafts);
-  // Each replays the patient's medicines. Run together, they would block the event loop as one step.
-  const context = await loadBatchContext(tenant, patient, drafts);
-  const batchAlerts = await checkBatch(tenant, patient, drafts);
-  const changesByDraftId = await previewMedicineChanges(tenant, patient.id, drafts);
+  const history = await loadBatchHistory(tenant, patient.id, drafts);
+  // Each replays the history. Run together, they would block the event loop as one step.
+  const context = await loadBatchContext(tenant, patient, history, drafts);
+  const batchAlerts = await checkBatch(tenant, patient, history, drafts);
+  const changesByDraftId = await previewMedicineChanges(tenant, history, drafts);
 
   const previewedDrafts: PreviewedDraft[] = [];
   let printoutLength = 0;

@@ -3,7 +3,12 @@ import type {
   ClinicalDocument,
   MedicineChange,
 } from "@rubrica/clinical/documents";
-import { addDrafts, cancelRecords, listMedicineChanges } from "@rubrica/clinical/medicines";
+import {
+  addDrafts,
+  cancelRecords,
+  listMedicineChanges,
+  type MedicineHistory,
+} from "@rubrica/clinical/medicines";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
 import { listPrescriptionDrafts } from "./patientMedicines";
@@ -12,14 +17,14 @@ import { loadMedicineHistory } from "./queries";
 /** What each prescription among `drafts` changes, after the ones before it. Keyed by draft id. */
 export async function previewMedicineChanges(
   tenant: Tenant,
-  patientId: string,
+  storedHistory: MedicineHistory,
   drafts: ClinicalDocument[],
 ): Promise<Map<string, MedicineChange[]>> {
   const changesByDraftId = new Map<string, MedicineChange[]>();
   const prescriptions = listPrescriptionDrafts(drafts);
   if (prescriptions.length === 0) return changesByDraftId;
 
-  let history = await loadMedicineHistory(tenant, patientId);
+  let history = storedHistory;
   for (const draft of prescriptions) {
     const updatedHistory = addDrafts(history, [draft], tenant.today);
     const changes = await computeThenYield(() =>
