@@ -1,23 +1,16 @@
 import type { Page } from "@playwright/test";
 import { generateCredentials } from "../support/credentials";
 import { changeDigits } from "../support/changeDigits";
-import { createPatient } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
-import { signIn } from "./support/accounts";
-import { disconnectApi, reconnectApi } from "./support/appLock";
+import { signIn, signOut, submitCredentials } from "./support/accounts";
+import { disconnectApi, loseNextResponse, reconnectApi } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { takeEmailedCode } from "./support/inbox";
 import { openSetting } from "./support/settings";
-import { startDocument } from "./support/wizard";
+import { signInAndStartDocument } from "./support/wizard";
 
 function listStorageKeys(page: Page) {
   return page.evaluate(() => Object.keys(localStorage));
-}
-
-async function submitSignIn(page: Page, email: string, password: string) {
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
 }
 
 test("acceptance check 1: New account", async ({ page }) => {
@@ -30,9 +23,7 @@ test("acceptance check 1: New account", async ({ page }) => {
   await page.getByRole("textbox", { name: "Council state" }).fill("mg");
   await expectAccessible(page);
   await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
-  await page.getByRole("button", { name: "Create account" }).click();
+  await submitCredentials(page, { email, password }, "Create account");
   await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("textbox", { name: "Code" }).pressSequentially(await takeEmailedCode(email));
@@ -45,7 +36,7 @@ test("acceptance check 1: New account", async ({ page }) => {
 test("a wrong password shows inline", async ({ page, account }) => {
   await page.goto("/");
 
-  await submitSignIn(page, account.email, "not the password");
+  await submitCredentials(page, { ...account, password: "not the password" });
 
   await expect(page.getByRole("alert")).toContainText("Wrong e-mail or password.");
   await expectAccessible(page);
@@ -53,7 +44,7 @@ test("a wrong password shows inline", async ({ page, account }) => {
 
 test("after a wrong code, a new code signs in", async ({ page, account }) => {
   await page.goto("/");
-  await submitSignIn(page, account.email, account.password);
+  await submitCredentials(page, account);
   const codeField = page.getByRole("textbox", { name: "Code" });
   await codeField.fill(changeDigits(await takeEmailedCode(account.email)));
   await expect(page.getByRole("alert")).toContainText("Wrong code.");
@@ -67,10 +58,8 @@ test("after a wrong code, a new code signs in", async ({ page, account }) => {
 
 test("a code whose response was lost signs in on Retry", async ({ page, account }) => {
   await page.goto("/");
-  await page.route("**/auth/verify", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await submitSignIn(page, account.email, account.password);
+  await loseNextResponse(page, "**/auth/verify");
+  await submitCredentials(page, account);
   await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
 
   await page.getByRole("button", { name: "Retry" }).click();
@@ -86,7 +75,7 @@ test("a slow sign-in shows a spinner, times out and can be retried", async ({ pa
     if (requestCount > 1) await route.fallback();
   });
 
-  await submitSignIn(page, account.email, account.password);
+  await submitCredentials(page, account);
   await expect(page.getByRole("progressbar", { name: "Working" })).toBeVisible();
   // The browser times XMLHttpRequest itself, so Playwright's clock cannot shorten this.
   await expect(page.getByRole("alert")).toContainText("took too long", { timeout: 25_000 });
@@ -112,12 +101,6 @@ test("a forgotten password is replaced with the code and the PIN", async ({ page
 
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
-
-async function signOut(page: Page) {
-  await openSetting(page, "Sign out");
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
-  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
-}
 
 test("sign-out revokes the token", async ({ page, account }) => {
   await signIn(page, account);
@@ -150,9 +133,7 @@ test("a sign-in that finds the account locked erases its unsynced work", async (
   page,
   account,
 }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
   await disconnectApi(page);
   await page.getByRole("textbox", { name: "Title" }).fill("Unsynced letter");
   await account.post("/me/deletion", { password: account.password });
@@ -160,7 +141,7 @@ test("a sign-in that finds the account locked erases its unsynced work", async (
   await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
   expect(await listStorageKeys(page)).toContainEqual(expect.stringContaining("/outbox/"));
 
-  await submitSignIn(page, account.email, account.password);
+  await submitCredentials(page, account);
 
   await expect(page.getByRole("alert")).toContainText("This account is locked");
   expect(await listStorageKeys(page)).toEqual([]);
@@ -174,7 +155,7 @@ test("acceptance check 12: Deletion request", async ({ page, account }) => {
   await page.getByRole("button", { name: "Request deletion" }).click();
   await page.getByRole("button", { name: "Delete my data" }).click();
 
-  await submitSignIn(page, account.email, account.password);
+  await submitCredentials(page, account);
 
   await expect(page.getByRole("alert")).toContainText("This account is locked");
   expect(await listStorageKeys(page)).toEqual([]);

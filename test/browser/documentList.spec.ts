@@ -4,7 +4,7 @@ import { createDraft, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getRecentDocuments, goBack, startDocument } from "./support/wizard";
+import { getRecentDocuments, goBack, signInAndStartDocument } from "./support/wizard";
 
 const EXAM_BODY = { type: "exam", examItems: [{ examName: "TSH" }] };
 
@@ -65,9 +65,7 @@ test("scrolling reaches the oldest document, on the second page", async ({ page,
 });
 
 test("a draft written offline is listed before it syncs", async ({ page, account }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
   await page.context().setOffline(true);
   await page.getByRole("textbox", { name: "Title" }).fill("Written offline");
   await goBack(page, 3);

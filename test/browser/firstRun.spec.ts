@@ -1,6 +1,8 @@
 import { generateCredentials, generateEmail } from "../support/credentials";
+import { submitCredentials } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { takeDocumentLink, takeEmailedCode } from "./support/inbox";
+import { fillPatientIdentity } from "./support/patients";
 import {
   chooseDocumentType,
   goBack,
@@ -24,17 +26,13 @@ test("a new user signs up, sends a letter and sees that the patient viewed it", 
     await page.getByRole("textbox", { name: "Council number" }).fill("123456");
     await page.getByRole("textbox", { name: "Council state" }).fill("sp");
     await page.getByRole("button", { name: "Continue" }).click();
-    await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-    await page.getByRole("textbox", { name: "Password" }).fill(password);
-    await page.getByRole("button", { name: "Create account" }).click();
+    await submitCredentials(page, { email, password }, "Create account");
     await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(email));
   });
 
   await test.step("add Ana Teste", async () => {
     await page.getByRole("button", { name: "Add a patient" }).click();
-    await page.getByRole("textbox", { name: "Full name" }).fill("Ana Teste");
-    await page.getByLabel("Birth date").fill("1990-01-01");
-    await page.getByRole("radio", { name: "Female" }).click();
+    await fillPatientIdentity(page, "Ana Teste");
     await page.getByRole("textbox", { name: "E-mail" }).fill(patientEmail);
     await page.getByRole("button", { name: "Save patient" }).click();
   });

@@ -1,11 +1,11 @@
-import type { BrowserContext } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
 import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { takeDocumentLink } from "./support/inbox";
 import { fillExample, KIND_EXAMPLES } from "./support/kindExamples";
+import { answerIdentityQuestion, openPatientLink } from "./support/patientPage";
 import { downloadFile, extractPageTexts } from "./support/pdf";
 import { openPreview, sendDocument, signDocument, startDocument } from "./support/wizard";
 
@@ -15,11 +15,9 @@ function listMissingValues(text: string, values: string[]): string[] {
   return values.filter((value) => !normalizeText(text).includes(normalizeText(value)));
 }
 
-async function readPatientPage(context: BrowserContext, email: string): Promise<string> {
-  const patientPage = await context.newPage();
-  await patientPage.goto(await takeDocumentLink(email));
-  await patientPage.getByRole("textbox").fill("1990");
-  await patientPage.getByRole("button").click();
+async function readPatientPage(page: Page, email: string): Promise<string> {
+  const patientPage = await openPatientLink(page, email);
+  await answerIdentityQuestion(patientPage, "1990");
   await expect(patientPage.getByRole("main")).toContainText("Ana Teste");
   return patientPage.getByRole("main").innerText();
 }
@@ -27,7 +25,6 @@ async function readPatientPage(context: BrowserContext, email: string): Promise<
 for (const { kind, label } of KIND_CATALOG) {
   test(`${label}: the form's values are alike in the preview, the patient's page and the PDF`, async ({
     page,
-    context,
     account,
   }) => {
     const example = KIND_EXAMPLES[kind];
@@ -49,7 +46,7 @@ for (const { kind, label } of KIND_CATALOG) {
 
     await signDocument(page, account.pin);
     await sendDocument(page);
-    expect(listMissingValues(await readPatientPage(context, patient.email!), values)).toEqual([]);
+    expect(listMissingValues(await readPatientPage(page, patient.email!), values)).toEqual([]);
     const pdf = await downloadFile(page.getByRole("button", { name: "Share PDF" }));
     expect(listMissingValues((await extractPageTexts(pdf)).join(""), values)).toEqual([]);
   });

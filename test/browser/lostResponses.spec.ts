@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { loseNextResponse } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { getStoredMedicines, openMedicines, signInWithPrescription } from "./support/medicines";
 import { pressButton } from "./support/patients";
@@ -13,9 +14,7 @@ test.beforeEach(async ({ page, account }) => {
 });
 
 async function saveAndLoseResponse(page: Page, buttonName: string) {
-  await page.route("**/medications/*", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextResponse(page, "**/medications/*");
   await pressButton(page, buttonName);
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
 }

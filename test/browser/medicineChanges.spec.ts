@@ -18,6 +18,7 @@ import {
   goBack,
   openPreview,
   signDocument,
+  signInAndStartDocument,
   skipSending,
   startDocument,
 } from "./support/wizard";
@@ -66,9 +67,7 @@ test("two items of one medicine become steps when the doctor says so", async ({
   page,
   account,
 }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Prescription");
+  await signInAndStartDocument(page, account, "Prescription");
   await addMedicine(page, "Prednisone", { Strength: "40 mg", "Duration (days)": "5" });
   await addMedicine(page, "Prednisone", { Strength: "20 mg", "Duration (days)": "5" });
 

@@ -7,12 +7,13 @@ import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import {
+  fillStopForm,
   getRegion,
   getStoredMedicines,
   openMedicines,
   signInWithPrescription,
 } from "./support/medicines";
-import { openPatient, pressButton } from "./support/patients";
+import { choosePatientOption, openPatient, pressButton } from "./support/patients";
 import { addMedicine, getMedicineCard } from "./support/prescriptions";
 import { chooseDocumentType } from "./support/wizard";
 
@@ -43,10 +44,7 @@ async function recordEarlierCourse(
 
 test("a reaction's grade can be changed later, and sets the alert", async ({ page, account }) => {
   await signInWithPrescription(page, account, [ENALAPRIL]);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Enalapril" }).click();
-  await chooseOption(page, "Adverse reaction");
-  await chooseOption(page, "Serious or allergic");
+  await fillStopForm(page, "Enalapril", ["Adverse reaction", "Serious or allergic"]);
   await page.getByRole("textbox", { name: "Details" }).fill("dry cough");
   await pressButton(page, "Stop medicine");
 
@@ -63,9 +61,7 @@ test("a reaction's grade can be changed later, and sets the alert", async ({ pag
 
 test("a stop for a reaction waits for its grade", async ({ page, account }) => {
   await signInWithPrescription(page, account, [ENALAPRIL]);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Enalapril" }).click();
-  await chooseOption(page, "Adverse reaction");
+  await fillStopForm(page, "Enalapril", ["Adverse reaction"]);
 
   await pressButton(page, "Stop medicine");
 
@@ -74,10 +70,7 @@ test("a stop for a reaction waits for its grade", async ({ page, account }) => {
 
 test("undoing a stop offers to remove the allergy that it added", async ({ page, account }) => {
   const patientId = await signInWithPrescription(page, account, [ENALAPRIL]);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Enalapril" }).click();
-  await chooseOption(page, "Adverse reaction");
-  await chooseOption(page, "Serious or allergic");
+  await fillStopForm(page, "Enalapril", ["Adverse reaction", "Serious or allergic"]);
   await page.getByRole("checkbox", { name: "Add to allergies" }).click();
   await pressButton(page, "Stop medicine");
 
@@ -94,9 +87,7 @@ test("a stop dated before a renewal asks about that prescription", async ({ page
   const stopDate = addCalendarDays(await recordEarlierCourse(account, patient.id, ENALAPRIL), -10);
   await issueDocument(account, patient.id, buildPrescriptionBody(ENALAPRIL));
   await signIn(page, account);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Enalapril" }).click();
-  await chooseOption(page, "Not effective");
+  await fillStopForm(page, "Enalapril", ["Not effective"]);
   await page.getByLabel("Stopped on").fill(stopDate);
   await expectAccessible(page);
 
@@ -169,8 +160,7 @@ test("an allergy added offline flags its medicine at once", async ({ page, conte
   await expect(getRegion(page, "Current medicines")).toContainText("Enalapril");
   await context.setOffline(true);
 
-  await pressButton(page, "Patient options");
-  await page.getByRole("button", { name: "Edit patient" }).click();
+  await choosePatientOption(page, "Edit patient");
   await page.getByRole("textbox", { name: /allerg/i }).fill("enalapril");
   await page.getByRole("button", { name: /^Save/ }).click();
 

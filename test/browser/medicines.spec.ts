@@ -5,8 +5,13 @@ import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { getRegion, openMedicines, signInWithPrescription } from "./support/medicines";
-import { openPatient } from "./support/patients";
+import {
+  fillStopForm,
+  getRegion,
+  openMedicines,
+  signInWithPrescription,
+} from "./support/medicines";
+import { choosePatientOption, openPatient } from "./support/patients";
 import { downloadFile, extractPageTexts } from "./support/pdf";
 import { startTapCounter } from "./support/tapCounter";
 import { previewAndIssue, sendDocument } from "./support/wizard";
@@ -26,8 +31,7 @@ const OMEPRAZOLE = { drugName: "Omeprazole", strength: "20 mg" };
 
 async function openExport(page: Page): Promise<void> {
   await openPatient(page);
-  await page.getByRole("button", { name: "Patient options" }).click();
-  await page.getByRole("button", { name: "Export record" }).click();
+  await choosePatientOption(page, "Export record");
 }
 
 test("current medicines are in sight in 2 taps from Home", async ({ page, account }) => {
@@ -69,10 +73,7 @@ test("only the ticked medicines go into a renewal", async ({ page, account }) =>
 
 test("stopping for a reaction can add the allergy", async ({ page, account }) => {
   const patientId = await signInWithPrescription(page, account, [AMOXICILLIN]);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Amoxicillin" }).click();
-  await page.getByRole("radio", { name: "Adverse reaction" }).click();
-  await page.getByRole("radio", { name: "Serious or allergic" }).click();
+  await fillStopForm(page, "Amoxicillin", ["Adverse reaction", "Serious or allergic"]);
   await page.getByRole("checkbox", { name: "Add to allergies" }).click();
   await page.getByRole("textbox", { name: "Details" }).fill("rash");
   await expectAccessible(page);
@@ -106,9 +107,7 @@ test("an allergy added with a stop that fails offline is kept", async ({
 
 test("a mistaken stop can be undone", async ({ page, account }) => {
   await signInWithPrescription(page, account, [LOSARTAN]);
-  await openMedicines(page);
-  await page.getByRole("button", { name: "Stop Losartan" }).click();
-  await page.getByRole("radio", { name: "Not effective" }).click();
+  await fillStopForm(page, "Losartan", ["Not effective"]);
   await page.getByRole("button", { name: "Stop medicine" }).click();
 
   await page.getByRole("button", { name: "Options for Losartan" }).click();

@@ -1,17 +1,30 @@
 import type { Page } from "@playwright/test";
+import type { TestAccount } from "../support/apiClient";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, issueDraft } from "../support/records";
 import { signIn, signOut, signUpAccount, submitSignIn } from "./support/accounts";
 import { expectAccessible } from "./support/accessibility";
-import { disconnectApi, reconnectApi, restartApp, restartAppOffline } from "./support/appLock";
+import {
+  disconnectApi,
+  loseNextResponse,
+  reconnectApi,
+  restartApp,
+  restartAppOffline,
+} from "./support/appLock";
 import { expect, test } from "./support/fixtures";
-import { getPatientRow, openPatient, pressButton } from "./support/patients";
+import {
+  choosePatientOption,
+  getPatientRow,
+  openPatient,
+  pressButton,
+  startNewPatient,
+} from "./support/patients";
 import {
   chooseDocumentType,
   getLetterText,
   getRecentDocuments,
   listStoredDocuments,
-  startDocument,
+  signInAndStartDocument,
 } from "./support/wizard";
 
 async function goOffline(page: Page) {
@@ -27,11 +40,7 @@ async function addAllergyAndSave(page: Page, allergy: string) {
 
 /** `details` holds the text for each optional field, by the start of its label. */
 async function addPatient(page: Page, name: string, details: Record<string, string> = {}) {
-  await page.getByRole("tab", { name: "Patients" }).click();
-  await page.getByRole("button", { name: "Add patient" }).first().click();
-  await page.getByRole("textbox", { name: "Full name" }).fill(name);
-  await page.getByLabel("Birth date").fill("1990-01-01");
-  await page.getByRole("radio", { name: "Female" }).click();
+  await startNewPatient(page, name);
   for (const [label, text] of Object.entries(details))
     await page.getByRole("textbox", { name: label }).fill(text);
   await addAllergyAndSave(page, "latex");
@@ -53,6 +62,14 @@ async function addNote(page: Page, text: string) {
   await getNoteText(page).fill(text);
   await pressButton(page, "Save note");
   await expect(getNoteText(page)).toBeHidden();
+}
+
+async function startAddendum(page: Page, account: TestAccount) {
+  await createNote(account, (await createPatient(account)).id);
+  await signIn(page, account);
+  await openPatient(page);
+  await pressButton(page, /^Visit/);
+  await pressButton(page, "Add addendum");
 }
 
 async function typeLetterText(page: Page, text: string) {
@@ -155,14 +172,10 @@ for (const [changeName, { applyChange, expectedTexts }] of Object.entries(REMOTE
 }
 
 test("typing on after a lost save response makes no copy", async ({ page, account }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
   await typeLetterText(page, "One");
   await expect.poll(() => listDocumentTexts(account)).toEqual(["One"]);
-  await page.route("**/documents/*", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextResponse(page, "**/documents/*");
   await typeLetterText(page, "One two");
   await expect.poll(() => listDocumentTexts(account)).toEqual(["One two"]);
 
@@ -179,8 +192,7 @@ test("a stale patient edit keeps an allergy that another device added", async ({
   await signIn(page, account);
   await openPatient(page);
   await goOffline(page);
-  await pressButton(page, "Patient options");
-  await pressButton(page, /^Edit/);
+  await choosePatientOption(page, "Edit patient");
   await addAllergyAndSave(page, "latex");
   await account.patch(`/patients/${id}`, { revision, allergies: ["penicillin"] });
 
@@ -287,11 +299,7 @@ test("an addendum reopens as typed after a restart, until it is saved", async ({
   page,
   account,
 }) => {
-  await createNote(account, (await createPatient(account)).id);
-  await signIn(page, account);
-  await openPatient(page);
-  await pressButton(page, /^Visit/);
-  await pressButton(page, "Add addendum");
+  await startAddendum(page, account);
   await page.getByRole("textbox", { name: "Addendum" }).fill("Culture was negative");
   await expectAccessible(page);
 
@@ -307,9 +315,7 @@ test("an addendum reopens as typed after a restart, until it is saved", async ({
 });
 
 test("a draft saved online stays listed after the signal drops", async ({ page, account }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
   await typeLetterText(page, "Saved online");
   await expect(page.getByText(/^(Draft )?saved$/i)).toBeVisible();
 
@@ -360,8 +366,7 @@ test("the patient form says when its details are cached after a 500", async ({ p
   await openPatient(page);
   await page.route(`**/patients/${id}`, (route) => route.fulfill({ status: 500, body: "Error" }));
 
-  await pressButton(page, "Patient options");
-  await pressButton(page, /^Edit/);
+  await choosePatientOption(page, "Edit patient");
 
   await expect(page.getByText("Could not refresh the patient")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Full name" })).toHaveValue("Ana Teste");
@@ -371,14 +376,8 @@ test("an addendum corrected after a lost response says what was stored", async (
   page,
   account,
 }) => {
-  await createNote(account, (await createPatient(account)).id);
-  await signIn(page, account);
-  await openPatient(page);
-  await pressButton(page, /^Visit/);
-  await pressButton(page, "Add addendum");
-  await page.route("**/amendments", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await startAddendum(page, account);
+  await loseNextResponse(page, "**/amendments");
   await page.getByRole("textbox", { name: "Addendum" }).fill("Takes 50 mg");
   await pressButton(page, "Save addendum");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();

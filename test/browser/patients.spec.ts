@@ -1,27 +1,16 @@
-import type { Page } from "@playwright/test";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { enterPin, signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getPatientRow, openPatient, pressButton } from "./support/patients";
-
-async function startNewPatient(page: Page, name: string) {
-  await page.getByRole("tab", { name: "Patients" }).click();
-  await pressButton(page, "Add patient");
-  await fillIdentity(page, name);
-}
-
-async function fillIdentity(page: Page, name: string) {
-  await page.getByRole("textbox", { name: "Full name" }).fill(name);
-  await page.getByLabel("Birth date").fill("1990-01-01");
-  await page.getByRole("radio", { name: "Female" }).click();
-}
-
-async function choosePatientOption(page: Page, name: string) {
-  await pressButton(page, "Patient options");
-  await page.getByRole("button", { name }).click();
-}
+import {
+  choosePatientOption,
+  fillPatientIdentity,
+  getPatientRow,
+  openPatient,
+  pressButton,
+  startNewPatient,
+} from "./support/patients";
 
 test("acceptance check 2: Add patient", async ({ page, account }) => {
   await signIn(page, account);
@@ -179,7 +168,7 @@ test("a patient added from the wizard is chosen for the document", async ({ page
   await pressButton(page, "New document");
   await pressButton(page, "Prescription");
   await pressButton(page, "Add patient");
-  await fillIdentity(page, "Ana Teste");
+  await fillPatientIdentity(page, "Ana Teste");
 
   await pressButton(page, "Save patient");
 

@@ -4,6 +4,7 @@ import { createPatient } from "../support/records";
 import { createProtocol } from "../support/templateRecords";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
+import { loseNextResponse } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { addMedicine } from "./support/prescriptions";
 import { goBack, openPreview } from "./support/wizard";
@@ -72,7 +73,7 @@ test("a protocol of one document asks for its blank, then opens the draft", asyn
 
 test("a blank corrected after a lost response reaches the draft", async ({ page, account }) => {
   await openToothBlank(page, account);
-  await page.route("**/apply", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextResponse(page, "**/apply");
   await page.getByRole("textbox", { name: "Tooth" }).fill("48");
   await page.getByRole("button", { name: "Create draft" }).click();
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();

@@ -18,6 +18,7 @@ import {
   goBack,
   openPreview,
   signDocument,
+  signInAndStartDocument,
   startDocument,
 } from "./support/wizard";
 
@@ -110,9 +111,7 @@ test("overlapping leave is noted before signing", async ({ page, account }) => {
 });
 
 test("pasted bullets, breaks and hyphens show as plain ones", async ({ page, account }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
 
   await getLetterText(page).fill("\uF0B7 Rest\u000B\uF0B7 1\u001E2 tablets");
 

@@ -3,9 +3,10 @@ import { createPatient } from "../support/records";
 import { createTemplate } from "../support/templateRecords";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
+import { loseNextResponse } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { addMedicine, getMedicineCard } from "./support/prescriptions";
-import { goBack, startDocument } from "./support/wizard";
+import { goBack, signInAndStartDocument, startDocument } from "./support/wizard";
 
 async function saveTemplate(page: Page, name: string): Promise<void> {
   await page.getByRole("textbox", { name: "Template name" }).fill(name);
@@ -56,9 +57,7 @@ test("a draft saved as a template holds a merge field in place of the patient's 
   page,
   account,
 }) => {
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
   await page.getByRole("textbox", { name: "Title" }).fill("Results for Ana Teste");
 
   await page.getByRole("button", { name: "Draft options" }).click();
@@ -79,9 +78,7 @@ test("a save repeated after a lost response leaves one template, with the latest
   await page.getByRole("button", { name: "Templates" }).click();
   await expect(page.getByText("No templates of your own yet")).toBeVisible();
   await page.getByRole("button", { name: "Patient under my care" }).click();
-  await page.route("**/templates", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextResponse(page, "**/templates");
   await saveTemplate(page, "First name");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
 

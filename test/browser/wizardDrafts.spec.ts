@@ -3,6 +3,7 @@ import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { takeDocumentLink } from "./support/inbox";
+import { answerIdentityQuestion } from "./support/patientPage";
 import { downloadFile, extractPageTexts } from "./support/pdf";
 import {
   chooseDocumentType,
@@ -118,8 +119,7 @@ test.describe("a new letter", () => {
     expect(pdfText).toContain("1. Bite on gauze\n2. Do not rinse\nCall if bleeding");
 
     await page.goto(await takeDocumentLink(patientEmail));
-    await page.getByRole("textbox").fill("1990");
-    await page.getByRole("button").click();
+    await answerIdentityQuestion(page, "1990");
     expect(await page.getByRole("article").innerText()).toContain(text);
   });
 });

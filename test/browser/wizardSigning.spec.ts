@@ -8,6 +8,7 @@ import {
   listStoredDocuments,
   openPreview,
   signDocument,
+  signInAndStartDocument,
   startDocument,
   writeLetter,
 } from "./support/wizard";
@@ -122,9 +123,7 @@ test("an archived patient's draft is issued only after restoring the patient", a
 
 test("Issue stays disabled for a moment after the preview appears", async ({ page, account }) => {
   await page.clock.install();
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Attendance declaration");
+  await signInAndStartDocument(page, account, "Attendance declaration");
   await page.clock.pauseAt(Date.now() + 5000);
 
   await openPreview(page);

@@ -10,7 +10,7 @@ import {
   goBack,
   listStoredDocuments,
   openPreview,
-  startDocument,
+  signInAndStartDocument,
   writeLetter,
 } from "./support/wizard";
 
@@ -18,9 +18,7 @@ test.describe("a certificate", () => {
   const DAY_COUNT_ERROR = "Days of leave must be between 1 and 365.";
 
   test.beforeEach(async ({ page, account }) => {
-    await createPatient(account);
-    await signIn(page, account);
-    await startDocument(page, "Certificate");
+    await signInAndStartDocument(page, account, "Certificate");
   });
 
   test("acceptance check 5: Certificate limit", async ({ page, account }) => {
@@ -144,9 +142,7 @@ test("a letter past 20,000 characters shows the limit and is kept uncut", async 
   account,
 }) => {
   const text = "word ".repeat(4000) + "x";
-  await createPatient(account);
-  await signIn(page, account);
-  await startDocument(page, "Letter");
+  await signInAndStartDocument(page, account, "Letter");
 
   await writeLetter(page, "Report", text);
   await expect(page.getByText("This draft is only on this phone")).toBeVisible();

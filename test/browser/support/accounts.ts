@@ -4,6 +4,8 @@ import { generateClientAddress } from "../../support/credentials";
 import { setAccountPin, signUpThroughApi } from "../../support/signUp";
 import { takeEmailedCode } from "./inbox";
 
+type Credentials = Pick<TestAccount, "email" | "password">;
+
 export function signUpAccountWithoutPin(signUpFields: object = {}): Promise<TestAccount> {
   const transport = createFetchTransport(process.env.APP_URL!, {
     "x-forwarded-for": generateClientAddress(),
@@ -16,22 +18,25 @@ export async function signUpAccount(signUpFields: object = {}): Promise<TestAcco
 }
 
 /** Opens the app and signs in through its screens, ending on Home. */
-export async function signIn(
-  page: Page,
-  account: Pick<TestAccount, "email" | "password">,
-): Promise<void> {
+export async function signIn(page: Page, account: Credentials): Promise<void> {
   await page.goto("/");
   await submitSignIn(page, account);
 }
 
-/** From the sign-in screen of a running app to Home. */
-export async function submitSignIn(
+/** Fills the sign-in or sign-up form, and presses its button. */
+export async function submitCredentials(
   page: Page,
-  account: Pick<TestAccount, "email" | "password">,
+  { email, password }: Credentials,
+  buttonName = "Sign in",
 ): Promise<void> {
-  await page.getByRole("textbox", { name: "E-mail" }).fill(account.email);
-  await page.getByLabel("Password", { exact: true }).fill(account.password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("button", { name: buttonName, exact: true }).click();
+}
+
+/** From the sign-in screen of a running app to Home. */
+export async function submitSignIn(page: Page, account: Credentials): Promise<void> {
+  await submitCredentials(page, account);
   await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 }
@@ -42,6 +47,7 @@ export async function signOut(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Settings" }).click();
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
 }
 
 /** Presses the digits on the PIN pad, which submits on the sixth. */

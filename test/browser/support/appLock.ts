@@ -14,6 +14,11 @@ export async function reconnectApi(page: Page): Promise<void> {
   await page.unroute(ALL_URLS);
 }
 
+/** The server handles the next request to `urlPattern`, but its response never arrives. */
+export async function loseNextResponse(page: Page, urlPattern: string): Promise<void> {
+  await page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 /** Chooses the kind of phone that the stand-in simulates. Call it before the app opens. */
 export async function setDeviceLock(page: Page, kind: "biometrics" | "none"): Promise<void> {
   await page.addInitScript((lockKind) => localStorage.setItem("deviceLock", lockKind), kind);

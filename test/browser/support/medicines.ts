@@ -22,6 +22,17 @@ export async function openMedicines(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Medicines" }).click();
 }
 
+/** From any tab to the stop form of `drugName`, with each of `optionNames` chosen. */
+export async function fillStopForm(
+  page: Page,
+  drugName: string,
+  optionNames: string[],
+): Promise<void> {
+  await openMedicines(page);
+  await page.getByRole("button", { name: `Stop ${drugName}` }).click();
+  for (const name of optionNames) await page.getByRole("radio", { name, exact: true }).click();
+}
+
 export function getRegion(page: Page, name: string): Locator {
   return page.getByRole("region", { name });
 }

@@ -2,7 +2,8 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import type { Page as ListPage } from "@rubrica/clinical/common";
 import type { ClinicalDocument, DocumentListItem } from "@rubrica/clinical/documents";
 import type { TestAccount } from "../../support/apiClient";
-import { enterPin } from "./accounts";
+import { createPatient } from "../../support/records";
+import { enterPin, signIn } from "./accounts";
 
 /** From Home to the body step. `choiceLabel` is the title of a choice card. */
 export async function startDocument(
@@ -14,6 +15,17 @@ export async function startDocument(
   await chooseDocumentType(page, choiceLabel);
   await page.getByRole("button", { name: patientName }).click();
   await expect(page.getByRole("button", { name: "Preview", exact: true })).toBeVisible();
+}
+
+/** Creates Ana Teste, signs in, and ends on the body step of her new document. */
+export async function signInAndStartDocument(
+  page: Page,
+  account: TestAccount,
+  choiceLabel: string,
+): Promise<void> {
+  await createPatient(account);
+  await signIn(page, account);
+  await startDocument(page, choiceLabel);
 }
 
 export async function chooseDocumentType(page: Page, choiceLabel: string): Promise<void> {
