@@ -31,49 +31,73 @@ export function createCapacity(): Capacity {
     transactions: createConcurrencyLimit({
       maxPerKey: MAX_TRANSACTION_COUNT,
       maxWaitMs: QUEUE_TIMEOUT_MS,
-      message: `Too many requests are waiting. The limit is ${MAX_TRANSACTION_COUNT} at a time.`,
+      message: {
+        en: `Too many requests are waiting. The limit is ${MAX_TRANSACTION_COUNT} at a time.`,
+        "pt-BR": `Há muitas solicitações na fila. O limite é de ${MAX_TRANSACTION_COUNT} por vez.`,
+      },
     }),
     expensiveRequests: createConcurrencyLimit({
       maxPerKey: 1,
       maxWaitMs: QUEUE_TIMEOUT_MS,
-      message: "Too many large requests are waiting. The limit is 1 at a time.",
+      message: {
+        en: "Too many large requests are waiting. The limit is 1 at a time.",
+        "pt-BR": "Há muitas solicitações grandes na fila. O limite é de 1 por vez.",
+      },
     }),
     largeBodies: createConcurrencyLimit({
       maxPerKey: MAX_LARGE_BODY_COUNT,
       maxTotal: 8 * MAX_LARGE_BODY_COUNT,
       maxWaitMs: QUEUE_TIMEOUT_MS,
-      message: `Too many long texts are being saved. The limit is ${MAX_LARGE_BODY_COUNT} at a time.`,
+      message: {
+        en: `Too many long texts are being saved. The limit is ${MAX_LARGE_BODY_COUNT} at a time.`,
+        "pt-BR": `Há muitos textos longos sendo salvos. O limite é de ${MAX_LARGE_BODY_COUNT} por vez.`,
+      },
     }),
     fileTransfers: createConcurrencyLimit({
       maxPerKey: MAX_TRANSFER_COUNT,
       maxTotal: 5 * MAX_TRANSFER_COUNT,
       maxWaitMs: SHORT_QUEUE_TIMEOUT_MS,
-      message: `Too many files are being transferred. The limit is ${MAX_TRANSFER_COUNT} at a time.`,
+      message: {
+        en: `Too many files are being transferred. The limit is ${MAX_TRANSFER_COUNT} at a time.`,
+        "pt-BR": `Há muitos arquivos em transferência. O limite é de ${MAX_TRANSFER_COUNT} por vez.`,
+      },
     }),
     fileChunks: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 3,
       maxWaitMs: LONG_QUEUE_TIMEOUT_MS,
-      message: "The server is busy with other files.",
+      message: {
+        en: "The server is busy with other files.",
+        "pt-BR": "O servidor está ocupado com outros arquivos.",
+      },
     }),
     // One conversion takes up to 70 MB.
     imageConversions: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 1,
       maxWaitMs: QUEUE_TIMEOUT_MS,
-      message: "Too many images are waiting. The limit is 1 at a time.",
+      message: {
+        en: "Too many images are waiting. The limit is 1 at a time.",
+        "pt-BR": "Há muitas imagens na fila. O limite é de 1 por vez.",
+      },
     }),
     exportDownloads: createConcurrencyLimit({
       maxPerKey: MAX_EXPORT_COUNT,
       maxTotal: 4 * MAX_EXPORT_COUNT,
       maxWaitMs: SHORT_QUEUE_TIMEOUT_MS,
-      message: `Too many exports are running. The limit is ${MAX_EXPORT_COUNT} at a time.`,
+      message: {
+        en: `Too many exports are running. The limit is ${MAX_EXPORT_COUNT} at a time.`,
+        "pt-BR": `Há muitas exportações em andamento. O limite é de ${MAX_EXPORT_COUNT} por vez.`,
+      },
     }),
     exportTransactions: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 2,
       maxWaitMs: LONG_QUEUE_TIMEOUT_MS,
-      message: "The server is busy with other exports.",
+      message: {
+        en: "The server is busy with other exports.",
+        "pt-BR": "O servidor está ocupado com outras exportações.",
+      },
     }),
   };
 }

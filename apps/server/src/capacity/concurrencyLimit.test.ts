@@ -3,7 +3,11 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createConcurrencyLimit } from "./concurrencyLimit";
 
-const OPTIONS = { maxPerKey: 1, maxWaitMs: 10_000, message: "The limit is 1." };
+const OPTIONS = {
+  maxPerKey: 1,
+  maxWaitMs: 10_000,
+  message: { en: "The limit is 1.", "pt-BR": "O limite é 1." },
+};
 
 test("running work never exceeds the limit for a key or in total", async () => {
   const keysArbitrary = fc.array(fc.constantFrom("a", "b", "c"), { size: "large" });
@@ -43,7 +47,13 @@ test("a caller that waits too long gets a 429 that names the limit", async () =>
 
   await expect(limit.acquireSlot("a")).rejects.toMatchObject({
     statusCode: 429,
-    body: { code: "busy", message: "The limit is 1. Try again in a moment." },
+    body: {
+      code: "busy",
+      message: {
+        en: "The limit is 1. Try again in a moment.",
+        "pt-BR": "O limite é 1. Tente de novo em instantes.",
+      },
+    },
   });
 });
 

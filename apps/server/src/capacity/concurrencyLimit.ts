@@ -1,3 +1,4 @@
+import type { Localized } from "@rubrica/clinical/common";
 import { createBusyError } from "../common/errors";
 
 type ConcurrencyOptions = {
@@ -5,7 +6,7 @@ type ConcurrencyOptions = {
   maxTotal?: number;
   /** After this long without a slot, the caller gets a 429 with `message`. */
   maxWaitMs: number;
-  message: string;
+  message: Localized;
 };
 
 type ReleaseSlot = () => void;

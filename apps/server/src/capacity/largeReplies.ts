@@ -44,9 +44,10 @@ export function createLargeReplies(): LargeReplies {
     hasRecentExpensiveReply: (key) => expiryTimersByKey.has(key),
     assertBelowLimit(key) {
       if ((byteCountsByKey.get(key) ?? 0) < MAX_UNREAD_MEGABYTES * 1024 * 1024) return;
-      throw createBusyError(
-        `Earlier replies are still downloading. The limit is ${MAX_UNREAD_MEGABYTES} MB at a time.`,
-      );
+      throw createBusyError({
+        en: `Earlier replies are still downloading. The limit is ${MAX_UNREAD_MEGABYTES} MB at a time.`,
+        "pt-BR": `Respostas anteriores ainda estão sendo baixadas. O limite é de ${MAX_UNREAD_MEGABYTES} MB por vez.`,
+      });
     },
   };
 }

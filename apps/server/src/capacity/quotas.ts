@@ -1,32 +1,45 @@
+import type { Localized } from "@rubrica/clinical/common";
 import { sql, type RawBuilder } from "kysely";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 
-type Quota = { rows: RawBuilder<unknown>; maxCount: number; message: string };
+type Quota = { rows: RawBuilder<unknown>; maxCount: number; message: Localized };
 
 export const DRAFT_QUOTA: Quota = {
   rows: sql`documents WHERE status = 'draft'`,
   maxCount: 20_000,
-  message: "An account holds at most 20,000 drafts. Issue or discard some first.",
+  message: {
+    en: "An account holds at most 20,000 drafts. Issue or discard some first.",
+    "pt-BR": "Uma conta comporta até 20.000 rascunhos. Emita ou descarte alguns primeiro.",
+  },
 };
 
 export const TEMPLATE_QUOTA: Quota = {
   rows: sql`templates`,
   maxCount: 2000,
-  message: "An account holds at most 2,000 templates. Delete some first.",
+  message: {
+    en: "An account holds at most 2,000 templates. Delete some first.",
+    "pt-BR": "Uma conta comporta até 2.000 modelos. Exclua alguns primeiro.",
+  },
 };
 
 export const PROTOCOL_QUOTA: Quota = {
   rows: sql`protocols`,
   maxCount: 2000,
-  message: "An account holds at most 2,000 protocols. Delete some first.",
+  message: {
+    en: "An account holds at most 2,000 protocols. Delete some first.",
+    "pt-BR": "Uma conta comporta até 2.000 protocolos. Exclua alguns primeiro.",
+  },
 };
 
 export function createOutsideMedicineQuota(patientId: string): Quota {
   return {
     rows: sql`outside_medicines WHERE patient_id = ${patientId}`,
     maxCount: 500,
-    message: "A patient's record holds at most 500 medicines prescribed elsewhere.",
+    message: {
+      en: "A patient's record holds at most 500 medicines prescribed elsewhere.",
+      "pt-BR": "Um prontuário comporta até 500 medicamentos prescritos por outros profissionais.",
+    },
   };
 }
 

@@ -8,6 +8,7 @@ import {
   type LocalizedFieldErrors,
   type UntranslatedText,
 } from "@rubrica/clinical/common";
+import { NOT_FOUND_MESSAGES, STALE_REVISION_MESSAGES } from "./recordMessages";
 
 type LocalizedErrorBody = Omit<ErrorBody, "message" | "fields"> & {
   message: Localized | UntranslatedText;
@@ -34,24 +35,36 @@ export class ApiError extends Error {
 }
 
 export function createSignedOutError(): ApiError {
-  return new ApiError(401, { code: "signed_out", message: "You are signed out. Sign in again." });
+  return new ApiError(401, {
+    code: "signed_out",
+    message: {
+      en: "You are signed out. Sign in again.",
+      "pt-BR": "Sua sessão foi encerrada. Entre de novo.",
+    },
+  });
 }
 
-export function createNotFoundError(recordName: string): ApiError {
-  return new ApiError(404, { code: "not_found", message: `This ${recordName} was not found.` });
+export function createNotFoundError(recordType: keyof typeof NOT_FOUND_MESSAGES): ApiError {
+  return new ApiError(404, { code: "not_found", message: NOT_FOUND_MESSAGES[recordType] });
 }
 
 export function createConflictError(code: string, message: Localized | UntranslatedText): ApiError {
   return new ApiError(409, { code, message });
 }
 
-export function createStaleRevisionError(recordName: string): ApiError {
-  return createConflictError("stale_revision", `This ${recordName} was changed on another device.`);
+export function createStaleRevisionError(
+  recordType: keyof typeof STALE_REVISION_MESSAGES,
+): ApiError {
+  return createConflictError("stale_revision", STALE_REVISION_MESSAGES[recordType]);
 }
 
 /** For a limit on concurrent work, which `reason` names. The same request can succeed later. */
-export function createBusyError(reason: string): ApiError {
-  return new ApiError(429, { code: "busy", message: `${reason} Try again in a moment.` });
+export function createBusyError(reason: Localized): ApiError {
+  const message = {
+    en: `${reason.en} Try again in a moment.`,
+    "pt-BR": `${reason["pt-BR"]} Tente de novo em instantes.`,
+  };
+  return new ApiError(429, { code: "busy", message });
 }
 
 export function createValidationError(fields: LocalizedFieldErrors): ApiError {
