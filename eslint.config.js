@@ -4,6 +4,12 @@ import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TEST_FILES = ["test/**/*.{ts,tsx}", "**/*.test.{ts,tsx}"];
 
+/** Whoever runs the server reads these in a terminal, in English. */
+const OPERATOR_FILES = [
+  "apps/server/src/{appSecret,main,settings,startupErrors}.ts",
+  "apps/server/src/{commands,db/migrations}/**",
+];
+
 const CAPITALIZED_WORD = "/^[A-Z][a-z]+(?![a-zA-Z_\\u002F]|-[A-Z])/";
 const PHRASE = "/[A-Za-z]{2} | [A-Za-z]{2}/";
 
@@ -12,6 +18,8 @@ const EXEMPT_PARENTS = [
   "TSLiteralType",
   'NewExpression[callee.name="Error"]',
   'Property:matches([key.name="en"], [key.value="pt-BR"])',
+  // An English table whose type the Portuguese one must match.
+  "VariableDeclarator[id.name=/^ENGLISH_/]",
 ];
 
 function forbidUntranslatedText(patterns, exemptParents) {
@@ -63,7 +71,7 @@ export default defineConfig(
   },
   {
     files: ["{apps/server,packages/clinical}/src/**/*.{ts,tsx}"],
-    ignores: [...TEST_FILES, "apps/server/src/db/**"],
+    ignores: [...TEST_FILES, ...OPERATOR_FILES],
     rules: {
       "no-restricted-syntax": forbidUntranslatedText(
         ["/^[A-Z][a-z]* [a-z]| [a-z]+\\.$/"],

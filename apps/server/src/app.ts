@@ -83,7 +83,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     throw createNotFoundError("address");
   });
   app.addHook("onRequest", (_request, reply, done) => {
-    void reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
+    void reply.headers({
+      "cache-control": "no-store",
+      "x-content-type-options": "nosniff",
+      vary: "Accept-Language",
+    });
     done();
   });
   ignoreEmptyInput(app);

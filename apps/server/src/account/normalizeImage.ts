@@ -1,4 +1,4 @@
-import { MAX_IMAGE_PIXELS } from "@rubrica/clinical/common";
+import { MAX_IMAGE_PIXELS, type Localized } from "@rubrica/clinical/common";
 import sharp, { type Metadata, type Sharp } from "sharp";
 import { createValidationError } from "../common/errors";
 import type { FileContent } from "../files/queries";
@@ -18,12 +18,15 @@ const JPEG_PNG_OR_WEBP_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}574542
 // Each upload is decoded once, so the operation cache would only hold memory.
 sharp.cache(false);
 
-function rejectImage(message: string): never {
+function rejectImage(message: Localized): never {
   throw createValidationError({ image: message });
 }
 
 function rejectMalformedImage(): never {
-  return rejectImage("This image is damaged and cannot be read. Choose another.");
+  return rejectImage({
+    en: "This image is damaged and cannot be read. Choose another.",
+    "pt-BR": "Esta imagem está corrompida e não pode ser lida. Escolha outra.",
+  });
 }
 
 function estimateDecodingBytes({
@@ -48,13 +51,22 @@ function estimateDecodingBytes({
 function validateDimensions(metadata: Metadata): void {
   const { width, height } = metadata;
   if (width * height > MAX_IMAGE_PIXELS) {
-    rejectImage(`This image is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
+    rejectImage({
+      en: `This image is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
+      "pt-BR": `Esta imagem é grande demais. O limite é de ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
+    });
   }
   if (Math.max(width, height) > MAX_SIDE_PIXELS) {
-    rejectImage("This image is too large. The limit is 10,000 pixels a side.");
+    rejectImage({
+      en: "This image is too large. The limit is 10,000 pixels a side.",
+      "pt-BR": "Esta imagem é grande demais. O limite é de 10.000 pixels por lado.",
+    });
   }
   if (estimateDecodingBytes(metadata) > MAX_DECODING_BYTES) {
-    rejectImage("This image has too many pixels for its format. Choose a smaller one.");
+    rejectImage({
+      en: "This image has too many pixels for its format. Choose a smaller one.",
+      "pt-BR": "Esta imagem tem pixels demais para o formato. Escolha uma menor.",
+    });
   }
 }
 
@@ -71,7 +83,10 @@ async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<FileC
 /** Applies the EXIF orientation, scales down and re-encodes, which drops all metadata. */
 export async function normalizeImage(upload: Buffer): Promise<FileContent> {
   if (!JPEG_PNG_OR_WEBP_SIGNATURE.test(upload.toString("hex", 0, 12))) {
-    rejectImage("Choose a JPEG, PNG or WebP image.");
+    rejectImage({
+      en: "Choose a JPEG, PNG or WebP image.",
+      "pt-BR": "Escolha uma imagem JPEG, PNG ou WebP.",
+    });
   }
 
   // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.

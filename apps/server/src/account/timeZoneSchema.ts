@@ -1,4 +1,4 @@
-import { lineSchema } from "@rubrica/clinical/common";
+import { defineSchemaMessage, lineSchema } from "@rubrica/clinical/common";
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -11,5 +11,8 @@ function isTimeZone(timeZone: string): boolean {
 
 export const timeZoneSchema = lineSchema.refine(
   isTimeZone,
-  "Choose a time zone such as America/Sao_Paulo.",
+  defineSchemaMessage({
+    en: "Choose a time zone such as America/Sao_Paulo.",
+    "pt-BR": "Escolha um fuso horário, como America/Sao_Paulo.",
+  }),
 );

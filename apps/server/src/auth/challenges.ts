@@ -5,6 +5,7 @@ import {
   type Challenge,
   type ChallengeAnswer,
 } from "@rubrica/clinical/accounts";
+import type { Language, Localized } from "@rubrica/clinical/common";
 import { addMinutes } from "date-fns/addMinutes";
 import { subMinutes } from "date-fns/subMinutes";
 import type { FastifyRequest } from "fastify";
@@ -25,7 +26,10 @@ const SIGN_IN_CODE_LIMIT = {
   name: "sign_in_code",
   maxCount: 20,
   windowSeconds: 60 * 60,
-  message: "Too many codes were sent to this address. Try again in an hour.",
+  message: {
+    en: "Too many codes were sent to this address. Try again in an hour.",
+    "pt-BR": "Muitos códigos foram enviados para este e-mail. Tente de novo em uma hora.",
+  },
 };
 
 // Sign-up and password recovery need no password, so this limit is what bounds code guessing.
@@ -33,7 +37,10 @@ const OTHER_CODE_LIMIT = {
   name: "other_code",
   maxCount: 10,
   windowSeconds: 24 * 60 * 60,
-  message: "Too many codes were sent to this address. Try again tomorrow.",
+  message: {
+    en: "Too many codes were sent to this address. Try again tomorrow.",
+    "pt-BR": "Muitos códigos foram enviados para este e-mail. Tente de novo amanhã.",
+  },
 };
 
 export type ChallengeRow = Selectable<AccountTables["challenges"]>;
@@ -44,16 +51,21 @@ type VerifiedChallenge = ChallengeRow & { requestKeyHash: Buffer };
 type ChallengeRequest = {
   purpose: ChallengePurpose;
   email: string;
+  /** Of the e-mail. */
+  language: Language;
   professionalId?: string;
   signUpDetails?: SignUpDetails;
 };
 
-function createCodeError(statusCode: number, errorCode: string, message: string): ApiError {
+function createCodeError(statusCode: number, errorCode: string, message: Localized): ApiError {
   return new ApiError(statusCode, { code: errorCode, message, fields: { code: message } });
 }
 
 export function createExpiredCodeError(): ApiError {
-  return createCodeError(409, "code_expired", "This code has expired. Ask for a new one.");
+  return createCodeError(409, "code_expired", {
+    en: "This code has expired. Ask for a new one.",
+    "pt-BR": "Este código expirou. Peça um novo.",
+  });
 }
 
 function generateCode(): string {
@@ -119,7 +131,11 @@ export async function startChallenge(
 }
 
 /** Sends a new code, which replaces the previous one. */
-export async function renewChallenge(context: ServerContext, challengeId: string): Promise<void> {
+export async function renewChallenge(
+  context: ServerContext,
+  challengeId: string,
+  language: Language,
+): Promise<void> {
   const challenge = await context.ownerDb
     .selectFrom("challenges")
     .select(["purpose", "email", "code_hash"])
@@ -128,11 +144,14 @@ export async function renewChallenge(context: ServerContext, challengeId: string
     .where("created_at", ">", subMinutes(context.clock.now(), CHALLENGE_RENEWAL_MINUTES))
     .executeTakeFirst();
   if (!challenge) {
-    throw createConflictError("attempt_ended", "This attempt has ended. Go back and start again.");
+    throw createConflictError("attempt_ended", {
+      en: "This attempt has ended. Go back and start again.",
+      "pt-BR": "Esta tentativa foi encerrada. Volte e comece de novo.",
+    });
   }
 
   const code = challenge.code_hash ? generateCode() : null;
-  await sendCode(context, challenge, code);
+  await sendCode(context, { ...challenge, language }, code);
   await context.ownerDb
     .updateTable("challenges")
     .set(buildCodeColumns(context, challengeId, code))
@@ -165,12 +184,18 @@ export async function verifyChallenge(
   if (!challenge) throw createExpiredCodeError();
 
   if (challenge.attempt_count > MAX_ATTEMPT_COUNT) {
-    const message = "This code was tried too many times. Ask for a new one.";
+    const message = {
+      en: "This code was tried too many times. Ask for a new one.",
+      "pt-BR": "Houve tentativas demais com este código. Peça um novo.",
+    };
     throw createCodeError(429, "too_many_attempts", message);
   }
   const answerHash = hashCode(context, challengeId, code);
   if (!challenge.code_hash || !timingSafeEqual(challenge.code_hash, answerHash)) {
-    throw createCodeError(403, "wrong_code", "Wrong code. Check the latest e-mail.");
+    throw createCodeError(403, "wrong_code", {
+      en: "Wrong code. Check the latest e-mail.",
+      "pt-BR": "Código incorreto. Confira o e-mail mais recente.",
+    });
   }
   return { ...challenge, requestKeyHash };
 }

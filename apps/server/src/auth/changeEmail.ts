@@ -4,6 +4,7 @@ import type {
   EmailChange,
   Professional,
 } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
 import type { FastifyRequest } from "fastify";
 import pg from "pg";
 import {
@@ -13,15 +14,12 @@ import {
 } from "../account/professionals";
 import { createConflictError, createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
+import { getRequestLanguage } from "../http/language";
 import { describeErrorForLog } from "../http/logging";
 import { assertOwnChallenge, deleteChallenges } from "./accountChallenges";
 import { completeChallenge, startChallenge, verifyChallenge } from "./challenges";
+import { MAIL_WORDING } from "./mailWording";
 import { confirmPassword } from "./passwords";
-
-const PREVIOUS_ADDRESS_MAIL = {
-  subject: "Your Rubrica e-mail address was changed",
-  text: "Your Rubrica account now signs in with another e-mail address.\n\nIf you did not change it, tell whoever runs Rubrica for you at once.",
-};
 
 /** An address that has an account gets a code too, so that the reply does not reveal it. */
 export async function startEmailChange(
@@ -31,11 +29,14 @@ export async function startEmailChange(
 ): Promise<Challenge> {
   const professional = await confirmPassword(request, context, password);
   if (email === professional.email) {
-    throw createValidationError({ email: "This is already your address." });
+    throw createValidationError({
+      email: { en: "This is already your address.", "pt-BR": "Este já é o seu e-mail." },
+    });
   }
   return startChallenge(context, {
     purpose: "email_change",
     email,
+    language: getRequestLanguage(request),
     professionalId: professional.id,
   });
 }
@@ -43,18 +44,22 @@ export async function startEmailChange(
 /** The right code proves control of the mailbox, so its account may be mentioned. */
 function rethrowAsTakenAddress(error: unknown): never {
   if (error instanceof pg.DatabaseError && error.constraint === "professionals_email_key") {
-    throw createConflictError(
-      "account_exists",
-      "Another Rubrica account already uses this address.",
-    );
+    throw createConflictError("account_exists", {
+      en: "Another Rubrica account already uses this address.",
+      "pt-BR": "Outra conta do Rubrica já usa este e-mail.",
+    });
   }
   throw error;
 }
 
 /** The change has committed, so a failure is only logged. */
-async function notifyPreviousAddress(context: ServerContext, email: string): Promise<void> {
+async function notifyPreviousAddress(
+  context: ServerContext,
+  email: string,
+  language: Language,
+): Promise<void> {
   try {
-    await context.mailer.send({ to: email, ...PREVIOUS_ADDRESS_MAIL });
+    await context.mailer.send({ to: email, ...MAIL_WORDING[language].addressChanged });
   } catch (error) {
     context.logger.warn({ error: describeErrorForLog(error) }, "E-mail change notice failed");
   }
@@ -76,6 +81,7 @@ export async function completeEmailChange(
     return updateProfessionalRow({ db, professionalId }, { email: challenge.email });
   }).catch(rethrowAsTakenAddress);
 
-  if (row.email !== previousEmail) await notifyPreviousAddress(context, previousEmail);
+  if (row.email !== previousEmail)
+    await notifyPreviousAddress(context, previousEmail, getRequestLanguage(request));
   return toProfessional(row, context);
 }

@@ -23,7 +23,12 @@ export async function changePassword(
 
   const professional = await confirmPassword(request, context, currentPassword, "currentPassword");
   if (password === currentPassword) {
-    throw createValidationError({ password: "Choose a password other than your current one." });
+    throw createValidationError({
+      password: {
+        en: "Choose a password other than your current one.",
+        "pt-BR": "Escolha uma senha diferente da atual.",
+      },
+    });
   }
 
   const passwordHash = await hashPassword(password);

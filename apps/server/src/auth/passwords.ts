@@ -14,7 +14,10 @@ const PASSWORD_ATTEMPT_LIMIT = {
   name: "password",
   maxCount: 10,
   windowSeconds: 15 * 60,
-  message: "Too many wrong passwords. Try again in 15 minutes.",
+  message: {
+    en: "Too many wrong passwords. Try again in 15 minutes.",
+    "pt-BR": "Muitas tentativas com senha incorreta. Tente de novo em 15 minutos.",
+  },
 };
 
 /** An unknown address takes the same work and gets the same error as a wrong password. */
@@ -28,7 +31,10 @@ export async function authenticateWithPassword(
   const professional = await findProfessionalRowByEmail(context.ownerDb, email);
   if (!professional) await hashPassword(password);
   if (!professional || !(await verifyPassword(professional.password_hash, password))) {
-    throw new ApiError(403, { code: "wrong_password", message: "Wrong e-mail or password." });
+    throw new ApiError(403, {
+      code: "wrong_password",
+      message: { en: "Wrong e-mail or password.", "pt-BR": "E-mail ou senha incorretos." },
+    });
   }
 
   await attemptLimit.reset(email);
@@ -48,7 +54,7 @@ export async function confirmPassword(
   await attemptLimit.consume(professional.id);
 
   if (!(await verifyPassword(professional.password_hash, password))) {
-    const message = "Wrong password.";
+    const message = { en: "Wrong password.", "pt-BR": "Senha incorreta." };
     throw new ApiError(403, { code: "wrong_password", message, fields: { [fieldName]: message } });
   }
 

@@ -1,4 +1,5 @@
 import type { SetPinRequest } from "@rubrica/clinical/accounts";
+import type { Localized } from "@rubrica/clinical/common";
 import type { FastifyRequest } from "fastify";
 import { getCurrentSession, updateCurrentSession } from "../account/currentSession";
 import { getProfessionalRow, updateProfessionalRow } from "../account/professionals";
@@ -10,7 +11,10 @@ import { hashPin, verifyPin } from "./secretHashing";
 import { revokeCurrentSession } from "./sessions";
 
 const MAX_PIN_FAILURE_COUNT = 5;
-const SIGN_IN_AGAIN_MESSAGE = "The PIN was wrong five times. Sign in again with your password.";
+const SIGN_IN_AGAIN_MESSAGE = {
+  en: "The PIN was wrong five times. Sign in again with your password.",
+  "pt-BR": "PIN incorreto cinco vezes. Entre de novo com sua senha.",
+};
 
 export type TenantRunner = Pick<FastifyRequest, "runAsTenant">;
 
@@ -34,6 +38,15 @@ async function recordPinAttempt(tenant: Tenant, isCorrect: boolean): Promise<num
   return remainingCount;
 }
 
+function describeWrongPin(remainingCount: number): Localized {
+  if (remainingCount === 1)
+    return { en: "Wrong PIN. 1 try left.", "pt-BR": "PIN incorreto. Resta 1 tentativa." };
+  return {
+    en: `Wrong PIN. ${remainingCount} tries left.`,
+    "pt-BR": `PIN incorreto. Restam ${remainingCount} tentativas.`,
+  };
+}
+
 /** Commits the attempt in its own transaction, so call it outside a tenant scope. */
 export async function confirmPin(
   runner: TenantRunner,
@@ -42,7 +55,11 @@ export async function confirmPin(
   { fieldName = "pin", limitMessage = SIGN_IN_AGAIN_MESSAGE } = {},
 ): Promise<void> {
   const { pin_hash: pinHash } = await runner.runAsTenant(getProfessionalRow);
-  if (!pinHash) throw createConflictError("pin_not_set", "Set your PIN first.");
+  if (!pinHash)
+    throw createConflictError("pin_not_set", {
+      en: "Set your PIN first.",
+      "pt-BR": "Crie seu PIN primeiro.",
+    });
 
   const isCorrect = await verifyPin(pinHash, pin, context.settings.appSecret);
   const remainingCount = await runner.runAsTenant((tenant) => recordPinAttempt(tenant, isCorrect));
@@ -50,7 +67,7 @@ export async function confirmPin(
     throw new ApiError(401, { code: "too_many_wrong_pins", message: limitMessage });
   }
   if (!isCorrect) {
-    const message = `Wrong PIN. ${remainingCount} ${remainingCount === 1 ? "try" : "tries"} left.`;
+    const message = describeWrongPin(remainingCount);
     throw new ApiError(403, { code: "wrong_pin", message, fields: { [fieldName]: message } });
   }
 }

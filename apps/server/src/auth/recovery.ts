@@ -4,6 +4,7 @@ import type {
   PinResetRequest,
   SignInResult,
 } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
 import type { FastifyRequest } from "fastify";
 import { getCurrentSession } from "../account/currentSession";
 import {
@@ -16,6 +17,7 @@ import { generateToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { runAsProfessional } from "../db/tenantScope";
+import { getRequestLanguage } from "../http/language";
 import { assertOwnChallenge } from "./accountChallenges";
 import {
   completeChallenge,
@@ -29,16 +31,20 @@ import { hashPassword, hashPin } from "./secretHashing";
 import { endSignIns } from "./sessions";
 import { completeSignIn } from "./signIn";
 
-const PIN_LIMIT_MESSAGE =
-  "The PIN was wrong five times, so it can no longer reset your password, even with a new code. Ask whoever runs Rubrica for you to reset your access. Your records are kept.";
+const PIN_LIMIT_MESSAGE = {
+  en: "The PIN was wrong five times, so it can no longer reset your password, even with a new code. Ask whoever runs Rubrica for you to reset your access. Your records are kept.",
+  "pt-BR":
+    "Após cinco erros, o PIN não pode mais redefinir sua senha, nem com um novo código. Peça a quem administra o Rubrica que redefina seu acesso. Seus registros continuam guardados.",
+};
 
 export async function startPasswordRecovery(
   context: ServerContext,
   email: string,
+  language: Language,
 ): Promise<Challenge> {
   const professional = await findProfessionalRowByEmail(context.ownerDb, email);
   const professionalId = professional?.deletion_requested_at ? undefined : professional?.id;
-  return startChallenge(context, { purpose: "password_reset", email, professionalId });
+  return startChallenge(context, { purpose: "password_reset", email, language, professionalId });
 }
 
 async function confirmPinIfSet(
@@ -52,7 +58,10 @@ async function confirmPinIfSet(
   const professional = await runner.runAsTenant(getProfessionalRow);
   if (!professional.pin_hash) return;
   if (!pin) {
-    const message = "This account has a PIN. Enter it to continue.";
+    const message = {
+      en: "This account has a PIN. Enter it to continue.",
+      "pt-BR": "Esta conta tem um PIN. Digite-o para continuar.",
+    };
     throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
   }
   await confirmPin(runner, context, pin, { limitMessage: PIN_LIMIT_MESSAGE });
@@ -82,7 +91,8 @@ export async function startPinRecovery(
   password: string,
 ): Promise<Challenge> {
   const { id, email } = await confirmPassword(request, context, password);
-  return startChallenge(context, { purpose: "pin_reset", email, professionalId: id });
+  const language = getRequestLanguage(request);
+  return startChallenge(context, { purpose: "pin_reset", email, language, professionalId: id });
 }
 
 export async function resetPin(

@@ -10,6 +10,7 @@ import {
 import { z } from "zod";
 import { timeZoneSchema } from "../account/timeZoneSchema";
 import type { Routes } from "../context";
+import { getRequestLanguage } from "../http/language";
 import { createRateLimit } from "../http/rateLimit";
 import { renewChallenge } from "./challenges";
 import { resetPassword, startPasswordRecovery } from "./recovery";
@@ -21,7 +22,10 @@ export const authRoutes: Routes = async (app, { context }) => {
     name: "auth_address",
     maxCount: 300,
     windowSeconds: 10 * 60,
-    message: "Too many attempts from this network. Try again in 10 minutes.",
+    message: {
+      en: "Too many attempts from this network. Try again in 10 minutes.",
+      "pt-BR": "Muitas tentativas a partir desta rede. Tente de novo em 10 minutos.",
+    },
   });
   app.addHook("preHandler", (request) => addressLimit.consume(request.ip));
 
@@ -34,7 +38,7 @@ export const authRoutes: Routes = async (app, { context }) => {
         response: { 200: challengeSchema },
       },
     },
-    (request) => startSignUp(context, request.body),
+    (request) => startSignUp(context, request.body, getRequestLanguage(request)),
   );
 
   app.post(
@@ -46,7 +50,7 @@ export const authRoutes: Routes = async (app, { context }) => {
         response: { 200: challengeSchema },
       },
     },
-    (request) => startSignIn(context, request.body),
+    (request) => startSignIn(context, request.body, getRequestLanguage(request)),
   );
 
   app.post(
@@ -71,7 +75,7 @@ export const authRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      await renewChallenge(context, request.body.challengeId);
+      await renewChallenge(context, request.body.challengeId, getRequestLanguage(request));
       return reply.status(204).send();
     },
   );
@@ -85,7 +89,7 @@ export const authRoutes: Routes = async (app, { context }) => {
         response: { 200: challengeSchema },
       },
     },
-    (request) => startPasswordRecovery(context, request.body.email),
+    (request) => startPasswordRecovery(context, request.body.email, getRequestLanguage(request)),
   );
 
   app.post(

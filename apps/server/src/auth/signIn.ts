@@ -6,6 +6,7 @@ import type {
   SignInResult,
   SignUpRequest,
 } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
 import type { FastifyRequest } from "fastify";
 import {
   findProfessionalRowByEmail,
@@ -26,31 +27,40 @@ import { hashPassword } from "./secretHashing";
 import { createSession } from "./sessions";
 
 function createLockedAccountError(lockedProfessionalId: string): ApiError {
-  const message = "This account is locked because its deletion was requested.";
+  const message = {
+    en: "This account is locked because its deletion was requested.",
+    "pt-BR": "Esta conta está bloqueada porque sua exclusão foi solicitada.",
+  };
   return new ApiError(423, { code: "account_locked", message, lockedProfessionalId });
 }
 
 export async function startSignUp(
   context: ServerContext,
   { email, password, ...profile }: SignUpRequest,
+  language: Language,
 ): Promise<Challenge> {
   const [passwordHash, existingProfessional] = await Promise.all([
     hashPassword(password),
     findProfessionalRowByEmail(context.ownerDb, email),
   ]);
-  const signUpDetails = existingProfessional ? undefined : { ...profile, passwordHash };
-  return startChallenge(context, { purpose: "sign_up", email, signUpDetails });
+  const documentLanguage = profile.documentLanguage ?? language;
+  const signUpDetails = existingProfessional
+    ? undefined
+    : { ...profile, documentLanguage, passwordHash };
+  return startChallenge(context, { purpose: "sign_up", email, language, signUpDetails });
 }
 
 export async function startSignIn(
   context: ServerContext,
   request: SignInRequest,
+  language: Language,
 ): Promise<Challenge> {
   const professional = await authenticateWithPassword(context, request);
   if (professional.deletion_requested_at) throw createLockedAccountError(professional.id);
   return startChallenge(context, {
     purpose: "sign_in",
     email: professional.email,
+    language,
     professionalId: professional.id,
   });
 }
@@ -71,6 +81,7 @@ async function createProfessional(db: Db, challenge: ChallengeRow, now: Date): P
       council_state: details.councilState,
       specialty: details.specialty,
       time_zone: details.timeZone,
+      document_language: details.documentLanguage,
       created_at: now,
     })
     .onConflict((conflict) => conflict.column("email").doNothing())
@@ -78,7 +89,10 @@ async function createProfessional(db: Db, challenge: ChallengeRow, now: Date): P
     .executeTakeFirst();
   // The right code proves control of the mailbox, so the account may be mentioned.
   if (!row) {
-    throw createConflictError("account_exists", "This address already has an account. Sign in.");
+    throw createConflictError("account_exists", {
+      en: "This address already has an account. Sign in.",
+      "pt-BR": "Este e-mail já tem uma conta. Entre com sua senha.",
+    });
   }
 
   // A retry of this challenge then signs in to the new account.

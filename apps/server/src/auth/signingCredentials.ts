@@ -1,4 +1,4 @@
-import type { SigningCredential } from "@rubrica/clinical/accounts";
+import { MISSING_PIN_MESSAGE, type SigningCredential } from "@rubrica/clinical/accounts";
 import type { FastifyRequest } from "fastify";
 import { getCurrentSession, updateCurrentSession } from "../account/currentSession";
 import { ApiError, createValidationError } from "../common/errors";
@@ -10,7 +10,10 @@ import { confirmPin } from "./pins";
 async function confirmSigningSecret(tenant: Tenant, signingSecret: string): Promise<void> {
   const session = await getCurrentSession(tenant);
   if (!session.signing_secret_hash?.equals(hashToken(signingSecret))) {
-    const message = "Biometrics must be set up again. Enter your PIN.";
+    const message = {
+      en: "Biometrics must be set up again. Enter your PIN.",
+      "pt-BR": "É preciso configurar a biometria de novo. Digite seu PIN.",
+    };
     throw new ApiError(403, { code: "wrong_signing_secret", message });
   }
 }
@@ -22,7 +25,7 @@ export async function verifySigningCredential(
   { pin, signingSecret }: SigningCredential,
 ): Promise<void> {
   if (pin) return confirmPin(request, context, pin);
-  if (!signingSecret) throw createValidationError({ pin: "Enter your 6-digit PIN." });
+  if (!signingSecret) throw createValidationError({ pin: MISSING_PIN_MESSAGE });
   return request.runAsTenant((tenant) => confirmSigningSecret(tenant, signingSecret));
 }
 

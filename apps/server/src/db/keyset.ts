@@ -50,7 +50,12 @@ export function decodeCursor<SortKey>(
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
-    throw createValidationError({ cursor: "This page is not valid. Reload the list." });
+    throw createValidationError({
+      cursor: {
+        en: "This page is not valid. Reload the list.",
+        "pt-BR": "Esta página não é válida. Recarregue a lista.",
+      },
+    });
   }
 }
 

@@ -24,10 +24,10 @@ export async function applyProtocol(
 
   const drafts = buildProtocolDrafts(protocol, templates, blankValues, context);
   if (drafts.length === 0) {
-    throw createConflictError(
-      "empty_protocol",
-      "This protocol's templates were deleted. Add to it before applying it.",
-    );
+    throw createConflictError("empty_protocol", {
+      en: "This protocol's templates were deleted. Add to it before applying it.",
+      "pt-BR": "Os modelos deste protocolo foram excluídos. Adicione conteúdo antes de aplicá-lo.",
+    });
   }
 
   const documents: ClinicalDocument[] = [];

@@ -31,10 +31,16 @@ export async function cancelDocument(
   const document = await lockDocument(tenant, id);
   if (document.cancelReason === reason) return document;
   if (document.status === "cancelled") {
-    throw createConflictError("already_cancelled", "This document has already been cancelled.");
+    throw createConflictError("already_cancelled", {
+      en: "This document has already been cancelled.",
+      "pt-BR": "Este documento já foi cancelado.",
+    });
   }
   if (document.status === "draft") {
-    throw createConflictError("not_issued", "A draft cannot be cancelled. Discard it instead.");
+    throw createConflictError("not_issued", {
+      en: "A draft cannot be cancelled. Discard it instead.",
+      "pt-BR": "Não é possível cancelar um rascunho. Você pode descartá-lo.",
+    });
   }
 
   await markCancelled(tenant, id, reason);

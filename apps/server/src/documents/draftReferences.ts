@@ -12,11 +12,19 @@ async function checkOriginal(
 ): Promise<void> {
   const original = await getDocument(tenant, originalId);
   if (original.status === "draft") {
-    throw createValidationError({ replacesId: "Only an issued document can be replaced." });
+    throw createValidationError({
+      replacesId: {
+        en: "Only an issued document can be replaced.",
+        "pt-BR": "Só um documento emitido pode ser substituído.",
+      },
+    });
   }
   if (original.patientId !== content.patientId || original.type !== content.body.type) {
     throw createValidationError({
-      replacesId: "A correction keeps the patient and type of the document that it replaces.",
+      replacesId: {
+        en: "A correction keeps the patient and type of the document that it replaces.",
+        "pt-BR": "Uma correção mantém o paciente e o tipo do documento que substitui.",
+      },
     });
   }
 }

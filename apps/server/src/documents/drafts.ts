@@ -20,7 +20,10 @@ import { assertDraft, assertNotArchived } from "./stateChecks";
 
 function requireSamePatient(document: ClinicalDocument, patientId: string): ClinicalDocument {
   if (document.patientId === patientId) return document;
-  throw createConflictError("id_in_use", "Already saved as another patient's document.");
+  throw createConflictError("id_in_use", {
+    en: "Already saved as another patient's document.",
+    "pt-BR": "Já foi salvo como documento de outro paciente.",
+  });
 }
 
 /** Returns the existing document when `request.id` is already in use for the same patient. */

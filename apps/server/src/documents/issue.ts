@@ -25,10 +25,11 @@ type ReviewedDocument = { document: ClinicalDocument; review: Review };
 type VerifiedDraft = PreviewedDraft & { review: Review };
 
 function createStalePreviewError(): ApiError {
-  return createConflictError(
-    "stale_preview",
-    "The document or its alerts changed after the preview. Review it again before signing.",
-  );
+  return createConflictError("stale_preview", {
+    en: "The document or its alerts changed after the preview. Review it again before signing.",
+    "pt-BR":
+      "O documento ou seus alertas mudaram depois da prévia. Revise de novo antes de assinar.",
+  });
 }
 
 /** True when an earlier request issued every document with the same fingerprint. */

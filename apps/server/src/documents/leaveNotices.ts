@@ -1,4 +1,9 @@
-import { formatShortDate, getLastDay, type CalendarDate } from "@rubrica/clinical/common";
+import {
+  formatShortDate,
+  getLastDay,
+  type CalendarDate,
+  type Language,
+} from "@rubrica/clinical/common";
 import {
   MAX_CERTIFICATE_DAYS,
   type ClinicalDocument,
@@ -9,6 +14,24 @@ import type { Tenant } from "../db/tenantScope";
 
 const MAX_NOTICE_COUNT = 5;
 
+const WORDING = {
+  en: {
+    formatPeriod: (start: string, end: string) => `${start} to ${end}`,
+    issuedTitle: "This leave overlaps an earlier certificate",
+    describeIssued: (code: string, period: string) =>
+      `Certificate ${code} already covers ${period}.`,
+    batchTitle: "This leave overlaps another certificate",
+    describeBatch: (period: string) => `One that you are signing with it covers ${period}.`,
+  },
+  "pt-BR": {
+    formatPeriod: (start: string, end: string) => `de ${start} a ${end}`,
+    issuedTitle: "Este afastamento coincide com um atestado anterior",
+    describeIssued: (code: string, period: string) => `O atestado ${code} já cobre ${period}.`,
+    batchTitle: "Este afastamento coincide com outro atestado",
+    describeBatch: (period: string) => `Um atestado que você vai assinar junto cobre ${period}.`,
+  },
+};
+
 type Leave = { firstDay: CalendarDate; lastDay: CalendarDate };
 
 /** Null for a document that grants no valid period of leave. */
@@ -18,10 +41,10 @@ export function getLeave({ certificateStart, certificateDays }: ClinicalDocument
   return { firstDay: certificateStart, lastDay: getLastDay(certificateStart, certificateDays) };
 }
 
-function formatLeave({ firstDay, lastDay }: Leave): string {
-  return firstDay === lastDay
-    ? formatShortDate(firstDay)
-    : `${formatShortDate(firstDay)} to ${formatShortDate(lastDay)}`;
+function formatLeave({ firstDay, lastDay }: Leave, language: Language): string {
+  const start = formatShortDate(firstDay, language);
+  if (firstDay === lastDay) return start;
+  return WORDING[language].formatPeriod(start, formatShortDate(lastDay, language));
 }
 
 function listIssuedLeave(
@@ -29,7 +52,7 @@ function listIssuedLeave(
   patientId: string,
   period: Leave,
   replacedIds: string[],
-): Promise<(Leave & { code: string | null })[]> {
+): Promise<(Leave & { code: string })[]> {
   const firstDay = sql<CalendarDate>`body ->> 'certificateStart'`;
   return tenant.db
     .selectFrom("documents")
@@ -42,7 +65,7 @@ function listIssuedLeave(
     .where(sql<boolean>`id <> ALL(${replacedIds}::uuid[])`)
     .orderBy("leave_last_day")
     .limit(MAX_NOTICE_COUNT)
-    .$narrowType<{ lastDay: CalendarDate }>()
+    .$narrowType<{ lastDay: CalendarDate; code: string }>()
     .execute();
 }
 
@@ -61,14 +84,15 @@ export async function listLeaveNotices(
     .filter(({ id }) => id !== draft.id)
     .flatMap((otherDraft) => getLeave(otherDraft) ?? [])
     .filter(({ firstDay, lastDay }) => firstDay <= leave.lastDay && lastDay >= leave.firstDay);
+  const wording = WORDING[tenant.language];
   return [
     ...issuedLeave.map((otherLeave) => ({
-      title: "This leave overlaps an earlier certificate",
-      message: `Certificate ${otherLeave.code} already covers ${formatLeave(otherLeave)}.`,
+      title: wording.issuedTitle,
+      message: wording.describeIssued(otherLeave.code, formatLeave(otherLeave, tenant.language)),
     })),
     ...batchLeave.map((otherLeave) => ({
-      title: "This leave overlaps another certificate",
-      message: `One that you are signing with it covers ${formatLeave(otherLeave)}.`,
+      title: wording.batchTitle,
+      message: wording.describeBatch(formatLeave(otherLeave, tenant.language)),
     })),
   ];
 }

@@ -43,7 +43,10 @@ export function getSharedPatientId(documents: ClinicalDocument[]): string {
   const [patientId, otherPatientId] = new Set(documents.map((document) => document.patientId));
   if (!patientId || otherPatientId) {
     throw createValidationError({
-      documents: "Only one patient's documents can be signed together.",
+      documents: {
+        en: "Only one patient's documents can be signed together.",
+        "pt-BR": "Só documentos do mesmo paciente podem ser assinados juntos.",
+      },
     });
   }
   return patientId;
@@ -55,7 +58,10 @@ function assertBatchItemCount(drafts: ClinicalDocument[]): void {
   // One draft always has a preview, whose `issueErrors` name its own limit.
   if (drafts.length > 1 && itemCount > MAX_BATCH_ITEM_COUNT) {
     throw createValidationError({
-      documents: `These prescriptions hold ${itemCount} medicines. At most ${MAX_BATCH_ITEM_COUNT} can be signed together.`,
+      documents: {
+        en: `These prescriptions hold ${itemCount} medicines. At most ${MAX_BATCH_ITEM_COUNT} can be signed together.`,
+        "pt-BR": `Estas receitas somam ${itemCount} medicamentos. É possível assinar até ${MAX_BATCH_ITEM_COUNT} de uma vez.`,
+      },
     });
   }
 }
@@ -63,7 +69,10 @@ function assertBatchItemCount(drafts: ClinicalDocument[]): void {
 function assertBatchPrintoutLength(printoutLength: number): void {
   if (printoutLength > MAX_BATCH_PRINTOUT_LENGTH) {
     throw createValidationError({
-      documents: "This is too much text to sign at once. The limit is 2 million characters.",
+      documents: {
+        en: "This is too much text to sign at once. The limit is 2 million characters.",
+        "pt-BR": "É texto demais para assinar de uma vez. O limite é de 2 milhões de caracteres.",
+      },
     });
   }
 }
@@ -72,8 +81,11 @@ function assertBatchPrintoutLength(printoutLength: number): void {
 function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): LocalizedFieldErrors {
   if (draft.type !== "other" || !printoutJson.includes(EXCERPT_MARK)) return {};
   return {
-    "fields.medicines":
-      "One medicine's instructions are too long for a letter. Leave out the one marked “continued on prescription”.",
+    "fields.medicines": {
+      en: "One medicine's instructions are too long for a letter. Leave out the one marked “continued on prescription”.",
+      "pt-BR":
+        "As instruções de um medicamento são longas demais para uma carta. Deixe de fora o que está marcado com “continua na receita”.",
+    },
   };
 }
 
@@ -131,7 +143,7 @@ export async function previewBatch(
       ...validateDocumentBody(content.body, context, original),
     };
     const issueErrors = conflict
-      ? [conflict]
+      ? [conflict[tenant.language]]
       : [...new Set(Object.values(localizeFieldErrors(fieldErrors, tenant.language)))];
     const preview = {
       id: draft.id,

@@ -18,9 +18,15 @@ import { getDocument, lockDocument } from "./queries";
 
 function assertSendable({ status }: ClinicalDocument): void {
   if (status === "draft")
-    throw createConflictError("not_issued", "Issue this document before sending it.");
+    throw createConflictError("not_issued", {
+      en: "Issue this document before sending it.",
+      "pt-BR": "Emita este documento antes de enviá-lo.",
+    });
   if (status === "cancelled")
-    throw createConflictError("cancelled", "A cancelled document cannot be sent.");
+    throw createConflictError("cancelled", {
+      en: "A cancelled document cannot be sent.",
+      "pt-BR": "Um documento cancelado não pode ser enviado.",
+    });
 }
 
 /** Throws a 429 past the resend limit. The document's lock serialises concurrent callers. */
@@ -40,7 +46,10 @@ async function allocateSendIndex(tenant: Tenant, documentId: string): Promise<nu
   if (recentResends.length >= MAX_RESENDS_PER_DAY) {
     throw new ApiError(429, {
       code: "resend_limit",
-      message: `A document can be resent ${MAX_RESENDS_PER_DAY} times in 24 hours. Try again later, or share the PDF.`,
+      message: {
+        en: `A document can be resent ${MAX_RESENDS_PER_DAY} times in 24 hours. Try again later, or share the PDF.`,
+        "pt-BR": `Um documento pode ser reenviado ${MAX_RESENDS_PER_DAY} vezes em 24 horas. Tente mais tarde ou compartilhe o PDF.`,
+      },
     });
   }
   return sends.length;

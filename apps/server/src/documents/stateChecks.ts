@@ -4,18 +4,18 @@ import { createConflictError } from "../common/errors";
 
 export function assertDraft(document: ClinicalDocument): void {
   if (document.status !== "draft") {
-    throw createConflictError(
-      "not_a_draft",
-      "This document has already been issued. Duplicate it to make changes.",
-    );
+    throw createConflictError("not_a_draft", {
+      en: "This document has already been issued. Duplicate it to make changes.",
+      "pt-BR": "Este documento já foi emitido. Duplique-o para fazer alterações.",
+    });
   }
 }
 
 export function assertNotArchived(patient: Patient): void {
   if (patient.archived) {
-    throw createConflictError(
-      "patient_archived",
-      "This patient is archived. Restore them to issue a new document.",
-    );
+    throw createConflictError("patient_archived", {
+      en: "This patient is archived. Restore them to issue a new document.",
+      "pt-BR": "Este paciente está arquivado. Restaure o cadastro para emitir um novo documento.",
+    });
   }
 }

@@ -5,6 +5,19 @@ import type { Tenant } from "../db/tenantScope";
 
 const MAX_NOTICE_COUNT = 3;
 
+const WORDING = {
+  en: {
+    title: "A prescription is still a draft",
+    describeDraft: (summary: string) =>
+      `It holds ${summary}. Signed without it, this letter lists the medicines as they stand now.`,
+  },
+  "pt-BR": {
+    title: "Uma receita ainda é rascunho",
+    describeDraft: (summary: string) =>
+      `Ela contém ${summary}. Se for assinado sem ela, este documento lista os medicamentos como estão agora.`,
+  },
+};
+
 /** For a letter that lists medicines: the latest draft prescriptions that are not in its `batch`. */
 export async function listWaitingPrescriptionNotices(
   tenant: Tenant,
@@ -26,8 +39,8 @@ export async function listWaitingPrescriptionNotices(
     .limit(MAX_NOTICE_COUNT)
     .execute();
   return prescriptions.map(({ id, summary }) => ({
-    title: "A prescription is still a draft",
-    message: `It holds ${summary}. Signed without it, this letter lists the medicines as they stand now.`,
+    title: WORDING[tenant.language].title,
+    message: WORDING[tenant.language].describeDraft(summary),
     waitingDraftId: id,
   }));
 }

@@ -40,7 +40,10 @@ async function* splitIntoChunks(body: IncomingMessage): AsyncGenerator<Buffer> {
       }
     }
   } catch {
-    const message = "The upload was interrupted. Try again.";
+    const message = {
+      en: "The upload was interrupted. Try again.",
+      "pt-BR": "O envio do arquivo foi interrompido. Tente de novo.",
+    };
     throw new ApiError(400, { code: "malformed_request", message });
   }
   if (chunkLength > 0) yield chunk.subarray(0, chunkLength);

@@ -22,6 +22,9 @@ export function limitBodyComplexity(
   done: HookHandlerDoneFunction,
 ): void {
   if (!hasTooManyValues(request.body)) return done();
-  const message = "This is too large to send. The limit is 10,000 values.";
+  const message = {
+    en: "This is too large to send. The limit is 10,000 values.",
+    "pt-BR": "O conteúdo é grande demais para enviar. O limite é de 10.000 valores.",
+  };
   done(new ApiError(413, { code: "too_large", message }));
 }

@@ -19,7 +19,10 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 
   if (error.statusCode === 413) {
     const limit = formatByteCount(request.routeOptions.bodyLimit);
-    const message = `This is too large to send. The limit is ${limit}.`;
+    const message = {
+      en: `This is too large to send. The limit is ${limit}.`,
+      "pt-BR": `O conteúdo é grande demais para enviar. O limite é de ${limit}.`,
+    };
     return new ApiError(413, { code: "too_large", message });
   }
 
@@ -36,11 +39,18 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
 
   if (error.statusCode && error.statusCode < 500) {
-    return new ApiError(error.statusCode, { code: "malformed_request", message: error.message });
+    const message = {
+      en: error.message,
+      "pt-BR": "Não foi possível ler esta solicitação. Confira o endereço, o formato e o conteúdo.",
+    };
+    return new ApiError(error.statusCode, { code: "malformed_request", message });
   }
 
   request.log.error({ error: describeErrorForLog(error) }, "Unhandled request error");
-  const message = "The server could not finish this. Try again.";
+  const message = {
+    en: "The server could not finish this. Try again.",
+    "pt-BR": "O servidor não conseguiu concluir. Tente de novo.",
+  };
   return new ApiError(500, { code: "server_error", message });
 }
 

@@ -59,10 +59,11 @@ export async function runIdempotently<Result>(
     .returning(["body_hash", "response"])
     .executeTakeFirstOrThrow();
   if (stored.body_hash && !stored.body_hash.equals(bodyHash)) {
-    throw createConflictError(
-      "idempotency_key_in_use",
-      "An earlier try already went through, with other details. Go back and check its result.",
-    );
+    throw createConflictError("idempotency_key_in_use", {
+      en: "An earlier try already went through, with other details. Go back and check its result.",
+      "pt-BR":
+        "Uma tentativa anterior já foi concluída, com outros dados. Volte e confira o resultado.",
+    });
   }
   if (stored.response !== null) return JSON.parse(stored.response) as Result;
 

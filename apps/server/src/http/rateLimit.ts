@@ -1,9 +1,15 @@
 import { createHmac } from "node:crypto";
+import type { Localized } from "@rubrica/clinical/common";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "../common/errors";
 import type { ServerContext } from "../context";
 
-type RateLimitOptions = { name: string; maxCount: number; windowSeconds: number; message: string };
+type RateLimitOptions = {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+  message: Localized | string;
+};
 
 export type RateLimit = {
   /** Counts one attempt, and throws a 429 past `maxCount`. */

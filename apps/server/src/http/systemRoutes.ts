@@ -15,7 +15,13 @@ export const systemRoutes: Routes = async (app, { context }) => {
     },
     async () => {
       await context.pool.query("SELECT 1").catch(() => {
-        throw new ApiError(503, { code: "unavailable", message: "The database is unavailable." });
+        throw new ApiError(503, {
+          code: "unavailable",
+          message: {
+            en: "The database is unavailable.",
+            "pt-BR": "O banco de dados está indisponível.",
+          },
+        });
       });
       return { status: "ok" };
     },

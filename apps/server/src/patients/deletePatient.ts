@@ -29,7 +29,10 @@ export function countErasedRecords(tenant: Tenant, id: string): Promise<Deletion
 async function assertNoPinRequired(tenant: Tenant, id: string): Promise<void> {
   const { pin_hash: pinHash } = await getProfessionalRow(tenant);
   if (pinHash && erasesMoreThanDrafts(await countErasedRecords(tenant, id))) {
-    const message = "This patient has notes or medicines. Enter your PIN to delete them.";
+    const message = {
+      en: "This patient has notes or medicines. Enter your PIN to delete them.",
+      "pt-BR": "Este paciente tem anotações ou medicamentos. Digite seu PIN para excluí-lo.",
+    };
     throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
   }
 }
@@ -63,10 +66,10 @@ export async function deletePatient(
     .limit(1)
     .executeTakeFirst();
   if (issuedDocument) {
-    throw createConflictError(
-      "has_issued_documents",
-      "A patient with issued documents cannot be deleted. Archive them instead.",
-    );
+    throw createConflictError("has_issued_documents", {
+      en: "A patient with issued documents cannot be deleted. Archive them instead.",
+      "pt-BR": "Não é possível excluir um paciente com documentos emitidos. Você pode arquivá-lo.",
+    });
   }
   if (!isPinConfirmed) await assertNoPinRequired(tenant, id);
 

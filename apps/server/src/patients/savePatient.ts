@@ -71,7 +71,10 @@ async function reserveTaxId(tenant: Tenant, patientId: string, taxId: string): P
 
   const existing = await findPatientByTaxIdKey(tenant, taxIdKey);
   if (!existing || existing.id === patientId) return;
-  const message = `${existing.name}${existing.archived ? " (archived)" : ""} already has this tax ID.`;
+  const message = {
+    en: `${existing.name}${existing.archived ? " (archived)" : ""} already has this tax ID.`,
+    "pt-BR": `${existing.name}${existing.archived ? " (cadastro arquivado)" : ""} já tem este CPF.`,
+  };
   throw new ApiError(409, {
     code: "duplicate_tax_id",
     message,
@@ -114,7 +117,12 @@ export async function updatePatient(
   if (revision !== before.revision) throw createStaleRevisionError("patient");
   assertValidFields(tenant, changes, phoneRegion);
   if (changes.noKnownAllergies && !changes.allergies && before.allergies.length > 0) {
-    throw createValidationError({ allergies: "Remove the listed allergies first." });
+    throw createValidationError({
+      allergies: {
+        en: "Remove the listed allergies first.",
+        "pt-BR": "Remova primeiro as alergias listadas.",
+      },
+    });
   }
   if (changes.taxId) await reserveTaxId(tenant, id, changes.taxId);
 

@@ -7,13 +7,20 @@ import type { Download } from "../files/downloads";
 import { keepUpload, type Upload } from "../files/uploads";
 
 export function getIssuedPrintout({ printout }: ClinicalDocument): Printout {
-  if (!printout) throw createConflictError("not_issued", "Issue this document before sharing it.");
+  if (!printout)
+    throw createConflictError("not_issued", {
+      en: "Issue this document before sharing it.",
+      "pt-BR": "Emita este documento antes de compartilhá-lo.",
+    });
   return printout;
 }
 
 export function assertAcceptsPdf({ status }: ClinicalDocument): void {
   if (status === "draft" || status === "cancelled") {
-    throw createConflictError("not_in_force", "A draft or a cancelled document cannot have a PDF.");
+    throw createConflictError("not_in_force", {
+      en: "A draft or a cancelled document cannot have a PDF.",
+      "pt-BR": "Um rascunho ou um documento cancelado não pode ter PDF.",
+    });
   }
 }
 
@@ -30,7 +37,12 @@ export async function storeDocumentPdf(
   const document = await lockDocument(tenant, documentId);
   assertAcceptsPdf(document);
   if (!isCompletePdf(upload))
-    throw createValidationError({ body: "This file is not a complete PDF." });
+    throw createValidationError({
+      body: {
+        en: "This file is not a complete PDF.",
+        "pt-BR": "Este arquivo não é um PDF completo.",
+      },
+    });
   if (document.pdfUrl) return document;
 
   await Promise.all([

@@ -19,7 +19,10 @@ export async function getProtocolTemplates(
   }
   if (templates.some((template) => template.body.type !== "other")) {
     throw createValidationError({
-      templateIds: "A protocol lists only templates of general documents.",
+      templateIds: {
+        en: "A protocol lists only templates of general documents.",
+        "pt-BR": "Um protocolo só aceita modelos de documentos gerais.",
+      },
     });
   }
   return templates;

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
-import type { Language } from "@rubrica/clinical/common";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { getRequestLanguage } from "../http/language";
 import { describeErrorForLog } from "../http/logging";
 import { renderHtmlPage } from "../print/htmlPage";
 import { buildNoticePage, type PublicPage } from "./cardPage";
@@ -31,11 +31,6 @@ export function sendPage(reply: FastifyReply, page: PublicPage): FastifyReply {
     .send(renderHtmlPage(page));
 }
 
-/** For a page that has no document to take its language from. */
-export function getBrowserLanguage(request: FastifyRequest): Language {
-  return /^\s*pt\b/i.test(request.headers["accept-language"] ?? "") ? "pt-BR" : "en";
-}
-
 export function sendErrorPage(
   error: FastifyError,
   request: FastifyRequest,
@@ -45,5 +40,5 @@ export function sendErrorPage(
   if (statusCode >= 500)
     request.log.error({ error: describeErrorForLog(error) }, "Unhandled page error");
   const noticeName = NOTICES_BY_STATUS_CODE[statusCode] ?? "failed";
-  return sendPage(reply, buildNoticePage(statusCode, noticeName, getBrowserLanguage(request)));
+  return sendPage(reply, buildNoticePage(statusCode, noticeName, getRequestLanguage(request)));
 }

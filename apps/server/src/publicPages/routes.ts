@@ -7,12 +7,13 @@ import type { Routes } from "../context";
 import { runAsProfessional, type TenantWork } from "../db/tenantScope";
 import { sendDownload } from "../files/downloads";
 import { holdTransferSlot } from "../files/transfers";
+import { getRequestLanguage } from "../http/language";
 import { createRateLimit } from "../http/rateLimit";
 import { getDocumentPdf } from "../print/documentPdfs";
 import type { PublicPage } from "./cardPage";
 import { checkAnswer, getLink } from "./linkAccess";
 import { buildDocumentPage, buildLinkPage } from "./linkPages";
-import { getBrowserLanguage, sendErrorPage, sendPage } from "./responses";
+import { sendErrorPage, sendPage } from "./responses";
 import { findVerification } from "./verification";
 import { buildCodeFormPage, buildVerificationPage } from "./verificationPages";
 
@@ -33,7 +34,10 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
     name: "verify_code",
     maxCount: 30,
     windowSeconds: 60,
-    message: "Too many checks. Wait a minute, then try again.",
+    message: {
+      en: "Too many checks. Wait a minute, then try again.",
+      "pt-BR": "Muitas verificações. Aguarde um minuto e tente de novo.",
+    },
   });
 
   // `sendPage` sets the content security policy, which holds a hash of each page's stylesheet.
@@ -42,7 +46,7 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
   app.setErrorHandler(sendErrorPage);
 
   async function checkCode(request: FastifyRequest, code: string | undefined): Promise<PublicPage> {
-    const language = getBrowserLanguage(request);
+    const language = getRequestLanguage(request);
     if (!code) return buildCodeFormPage(language);
 
     await verificationLimit.consume(request.ip);

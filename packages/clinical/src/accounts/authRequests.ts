@@ -3,6 +3,7 @@ import {
   defineSchemaMessage,
   emailSchema,
   idSchema,
+  languageSchema,
   LINE_LENGTH_MESSAGE,
   lineSchema,
   mapBlankToNull,
@@ -59,6 +60,8 @@ export const signUpSchema = registrationSchema.extend({
   email: emailSchema,
   password: newPasswordSchema,
   timeZone: lineSchema,
+  /** Defaults to the language of the request. */
+  documentLanguage: languageSchema.optional(),
 });
 export type SignUpRequest = z.output<typeof signUpSchema>;
 
