@@ -18,7 +18,7 @@ async function sendMessage(
   if (channel === "email") {
     return mailer.send({ to: destination, subject: message.subject, text: message.emailText });
   }
-  if (!sms) throw new SendError("SMS is turned off on this server.", { reason: "unavailable" });
+  if (!sms) throw new SendError("", { reason: "unavailable", errorType: "sms_off" });
   return sms.send({ to: destination, text: message.smsText });
 }
 
@@ -42,7 +42,7 @@ export async function attemptDelivery(
   } catch (error) {
     if (!(error instanceof SendError)) throw error;
 
-    const { reason, code, retryAfterSeconds } = error.details;
+    const { reason, errorType = null, code, retryAfterSeconds } = error.details;
     const retryDelaySeconds =
       reason === "unavailable"
         ? getRetryDelaySeconds(delivery.secondsSinceFirstAttempt, retryAfterSeconds)
@@ -52,6 +52,6 @@ export async function attemptDelivery(
       "Delivery attempt failed",
     );
     if (retryDelaySeconds !== null) return { status: "queued", retryDelaySeconds };
-    return { status: "failed", reason, error: formatProviderError(error, linkToken) };
+    return { status: "failed", reason, errorType, error: formatProviderError(error, linkToken) };
   }
 }

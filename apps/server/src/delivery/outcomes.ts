@@ -1,5 +1,6 @@
 import type { FailureReason } from "@rubrica/clinical/deliveries";
 import { sql } from "kysely";
+import type { DeliveryErrorType } from "../common/deliveryErrors";
 import type { Tenant } from "../db/tenantScope";
 import type { ClaimedDelivery } from "./claims";
 
@@ -7,7 +8,7 @@ import type { ClaimedDelivery } from "./claims";
 export type AttemptOutcome =
   | { status: "delivered" }
   | { status: "queued"; retryDelaySeconds: number }
-  | { status: "failed"; reason: FailureReason; error: string };
+  | { status: "failed"; reason: FailureReason; errorType: DeliveryErrorType | null; error: string };
 
 /** Safe to repeat after a commit whose reply was lost. */
 export async function recordOutcome(
@@ -30,7 +31,13 @@ export async function recordOutcome(
       .execute();
     // Also overwrites a failure that a concurrent cancel recorded, because the message did leave.
     await update
-      .set({ status: "delivered", failure_reason: null, error: null, last_event_at: tenant.now })
+      .set({
+        status: "delivered",
+        failure_reason: null,
+        error_type: null,
+        error: null,
+        last_event_at: tenant.now,
+      })
       .execute();
     return;
   }
@@ -42,9 +49,15 @@ export async function recordOutcome(
     const nextAttemptAt = sql<Date>`now() + make_interval(secs => ${outcome.retryDelaySeconds})`;
     await claimedUpdate.set({ claimed_at: null, next_attempt_at: nextAttemptAt }).execute();
   } else {
-    const { status, reason, error } = outcome;
+    const { status, reason, errorType, error } = outcome;
     await claimedUpdate
-      .set({ status, failure_reason: reason, error, last_event_at: tenant.now })
+      .set({
+        status,
+        failure_reason: reason,
+        error_type: errorType,
+        error,
+        last_event_at: tenant.now,
+      })
       .execute();
   }
 }

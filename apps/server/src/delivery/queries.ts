@@ -1,5 +1,7 @@
+import type { Language } from "@rubrica/clinical/common";
 import type { Delivery } from "@rubrica/clinical/deliveries";
 import type { Expression, Selectable, SelectQueryBuilder, ShallowDehydrateObject } from "kysely";
+import { formatDeliveryError } from "../common/deliveryErrors";
 import type { Database } from "../db/database";
 import type { Tenant, TenantReader } from "../db/tenantScope";
 
@@ -10,6 +12,7 @@ const DELIVERY_COLUMNS = [
   "destination",
   "status",
   "failure_reason",
+  "error_type",
   "error",
   "link_status",
   "created_at",
@@ -33,7 +36,10 @@ export function selectDeliveries(
 }
 
 /** A row that was nested in another as JSON has its timestamps as strings. */
-export function toDelivery(row: DeliveryRow | ShallowDehydrateObject<DeliveryRow>): Delivery {
+export function toDelivery(
+  row: DeliveryRow | ShallowDehydrateObject<DeliveryRow>,
+  language: Language,
+): Delivery {
   return {
     id: row.id,
     documentId: row.document_id,
@@ -41,7 +47,7 @@ export function toDelivery(row: DeliveryRow | ShallowDehydrateObject<DeliveryRow
     destination: row.destination,
     status: row.status,
     failureReason: row.failure_reason,
-    error: row.error,
+    error: formatDeliveryError(row.error_type, row.error, language),
     linkStatus: row.link_status,
     createdAt: new Date(row.created_at).toISOString(),
     openedAt: row.opened_at && new Date(row.opened_at).toISOString(),
@@ -49,7 +55,8 @@ export function toDelivery(row: DeliveryRow | ShallowDehydrateObject<DeliveryRow
 }
 
 export async function listDeliveries(tenant: Tenant, documentId: string): Promise<Delivery[]> {
-  return (await selectDeliveries(tenant, documentId).execute()).map(toDelivery);
+  const rows = await selectDeliveries(tenant, documentId).execute();
+  return rows.map((row) => toDelivery(row, tenant.language));
 }
 
 /** The caller holds the document's lock. */
@@ -58,7 +65,7 @@ export async function failQueuedDeliveries(tenant: Tenant, documentId: string): 
     .updateTable("deliveries")
     .set({
       status: "failed",
-      error: "The document was cancelled before this message was sent.",
+      error_type: "document_cancelled",
       last_event_at: tenant.now,
     })
     .where("professional_id", "=", tenant.professionalId)
@@ -89,7 +96,7 @@ export async function revokeLinks(
     update
       .set({
         status: "failed",
-        error: "The patient's contact changed before this message was sent.",
+        error_type: "contact_changed",
         last_event_at: tenant.now,
       })
       .where("status", "=", "queued")

@@ -6,7 +6,7 @@ import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
-import type { Tenant, TenantReader } from "../db/tenantScope";
+import type { LocalizedReader, Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
 
 /** The current name, which may differ from the one in a frozen printout. */
@@ -112,14 +112,16 @@ const queryDocumentForUpdate = precompileQuery((tenant, bind: BindValue<{ id: st
 );
 
 export async function findDocument(
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   id: string,
 ): Promise<ClinicalDocument | null> {
   const [row] = await queryDocument(tenant, { id });
-  return row ? toDocument(row, row.deliveries.map(toDelivery)) : null;
+  if (!row) return null;
+  const deliveries = row.deliveries.map((delivery) => toDelivery(delivery, tenant.language));
+  return toDocument(row, deliveries);
 }
 
-export async function getDocument(tenant: TenantReader, id: string): Promise<ClinicalDocument> {
+export async function getDocument(tenant: LocalizedReader, id: string): Promise<ClinicalDocument> {
   const document = await findDocument(tenant, id);
   if (!document) throw createNotFoundError("document");
   return document;

@@ -19,10 +19,7 @@ function toSendError(error: NodemailerError, isTransmitted: boolean): SendError 
     return new SendError(message, { reason, code: responseCode });
   }
   if (!isTransmitted) return new SendError(message, { reason: "unavailable", code });
-  return new SendError(`No reply to the message, which may have arrived (${message})`, {
-    reason: "unconfirmed",
-    code,
-  });
+  return new SendError(message, { reason: "unconfirmed", errorType: "mail_unconfirmed", code });
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {

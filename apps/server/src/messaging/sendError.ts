@@ -1,7 +1,10 @@
 import type { FailureReason } from "@rubrica/clinical/deliveries";
+import type { DeliveryErrorType } from "../common/deliveryErrors";
 
 type SendErrorDetails = {
   reason: FailureReason;
+  /** Selects the sentence that a reader sees around `message`. */
+  errorType?: DeliveryErrorType;
   /** The SMTP reply code, HTTP status or system error code. Unlike `message`, it is safe to log. */
   code?: string | number;
   retryAfterSeconds?: number;

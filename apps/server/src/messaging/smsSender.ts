@@ -15,10 +15,9 @@ const UNCONFIRMED_ERROR_CODE = /^(TimeoutError|UND_ERR_SOCKET|ECONNRESET|HPE_)/;
 function createNetworkError(error: Error): SendError {
   const code = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? error.name;
   if (UNCONFIRMED_ERROR_CODE.test(code)) {
-    const message = `No reply to the request, which may have arrived (${code})`;
-    return new SendError(message, { reason: "unconfirmed", code });
+    return new SendError(code, { reason: "unconfirmed", errorType: "sms_unconfirmed", code });
   }
-  return new SendError(`SMS gateway is unreachable (${code})`, { reason: "unavailable", code });
+  return new SendError(code, { reason: "unavailable", errorType: "sms_unreachable", code });
 }
 
 /** Stops reading past `MAX_ERROR_BODY_LENGTH`, because a faulty gateway's body may not end. */
@@ -36,8 +35,9 @@ async function createResponseError(response: Response): Promise<SendError> {
   const body = await readErrorBody(response).catch(() => "");
   // A proxy's error page only repeats the status.
   const detail = /^\s*(<!doctype|<html|$)/i.test(body) ? statusText : body;
-  return new SendError(`SMS gateway returned HTTP ${status}: ${detail}`, {
+  return new SendError(`HTTP ${status}: ${detail}`, {
     reason: status >= 500 || status === 408 || status === 429 ? "unavailable" : "refused",
+    errorType: "sms_error_response",
     code: status,
     retryAfterSeconds: getRetryAfterSeconds(response),
   });

@@ -16,6 +16,7 @@ import { rowSizesScript } from "./015RowSizes";
 import { medicineCoursesScript } from "./016MedicineCourses";
 import { templateRevisionsScript } from "./017TemplateRevisions";
 import { signedInPhonesScript } from "./018SignedInPhones";
+import { deliveryErrorsScript } from "./019DeliveryErrors";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "016_medicine_courses": medicineCoursesScript,
   "017_template_revisions": templateRevisionsScript,
   "018_signed_in_phones": signedInPhonesScript,
+  "019_delivery_errors": deliveryErrorsScript,
 };

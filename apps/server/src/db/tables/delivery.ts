@@ -1,5 +1,6 @@
 import type { Channel, Delivery } from "@rubrica/clinical/deliveries";
 import type { Generated } from "kysely";
+import type { DeliveryErrorType } from "../../common/deliveryErrors";
 
 export type DeliveryTables = {
   deliveries: {
@@ -12,6 +13,8 @@ export type DeliveryTables = {
     destination: string;
     status: Generated<Delivery["status"]>;
     failure_reason: Delivery["failureReason"];
+    error_type: DeliveryErrorType | null;
+    /** The provider's own text. */
     error: string | null;
     link_hash: Buffer;
     link_status: Generated<Delivery["linkStatus"]>;
