@@ -7,7 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { ApiUrlContext } from "./src/api/apiUrl";
 import { createHttpClient } from "./src/api/httpClient";
-import { ToastHost } from "./src/components/Toast";
+import { ToastHost } from "./src/components/feedback/Toast";
 import { initializeTranslations } from "./src/initializeTranslations";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { DeviceServicesContext, type DeviceServices } from "./src/services/deviceServices";

@@ -5,14 +5,14 @@ import type { DeviceServices } from "../../apps/mobile/src/services/deviceServic
 import { API_URL } from "./apiUrl";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserDeviceLock } from "./browserDeviceLock";
-import { browserPdfService } from "./browserPdfService";
+import { browserFileService } from "./browserFileService";
 import { browserSecretStore } from "./browserSecretStore";
 import { createPollingPushService } from "./pollingPushService";
 
 const browserServices: DeviceServices = {
   secretStore: browserSecretStore,
   deviceLock: browserDeviceLock,
-  pdf: browserPdfService,
+  files: browserFileService,
   deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   push: null,
   DateTimeInput: BrowserDateTimeInput,
@@ -24,7 +24,7 @@ const browserServices: DeviceServices = {
  */
 function loadExpoServices(): DeviceServices {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require("../../apps/mobile/src/services/expoServices").expoServices;
+  return require("../../apps/mobile/src/expoServices").expoServices;
 }
 
 const services = Platform.OS === "web" ? browserServices : loadExpoServices();

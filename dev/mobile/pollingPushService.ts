@@ -1,6 +1,6 @@
 import type { DeliveryActivity, DeliveryEvent } from "@rubrica/clinical/deliveries";
 import { createHttpClient } from "../../apps/mobile/src/api/httpClient";
-import { readStoredSession } from "../../apps/mobile/src/features/session/storedSession";
+import { readStoredSession } from "../../apps/mobile/src/features/auth/storedSession";
 import type { PushService } from "../../apps/mobile/src/services/pushService";
 import type { SecretStore } from "../../apps/mobile/src/services/secretStore";
 import { API_URL } from "./apiUrl";

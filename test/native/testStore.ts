@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Professional } from "@rubrica/clinical/accounts";
-import { baseApi } from "../../apps/mobile/src/api/baseApi";
 import type { HttpClient, HttpResult } from "../../apps/mobile/src/api/httpClient";
-import { startSession } from "../../apps/mobile/src/features/session/sessionThunks";
+import { expoServices } from "../../apps/mobile/src/expoServices";
+import { startSession } from "../../apps/mobile/src/features/auth/sessionThunks";
 import type { DeviceServices } from "../../apps/mobile/src/services/deviceServices";
-import { expoServices } from "../../apps/mobile/src/services/expoServices";
 import type { SecretStore } from "../../apps/mobile/src/services/secretStore";
+import { baseApi } from "../../apps/mobile/src/store/baseApi";
 import { createStore, type AppStore } from "../../apps/mobile/src/store/createStore";
 
 export const UNREACHABLE: HttpResult = {

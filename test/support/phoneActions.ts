@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createEmptyBody, type ClinicalDocument } from "@rubrica/clinical/documents";
 import type { HistoryEntry } from "@rubrica/clinical/history";
 import { patientFieldsSchema, type Patient, type PatientFields } from "@rubrica/clinical/patients";
-import { baseApi } from "../../apps/mobile/src/api/baseApi";
+import { baseApi } from "../../apps/mobile/src/store/baseApi";
 import "../../apps/mobile/src/features/documents/api";
 import "../../apps/mobile/src/features/history/api";
 import {
@@ -13,15 +13,15 @@ import {
   startDraft,
   updateDraft,
 } from "../../apps/mobile/src/features/sync/draftThunks";
-import { getKindDefinition } from "../../apps/mobile/src/features/sync/kinds";
-import { mergeDatedRows } from "../../apps/mobile/src/features/sync/mergeRows";
+import { getOutboxKindDefinition } from "../../apps/mobile/src/features/sync/kinds";
 import {
   listRowChanges,
-  selectClosedEntries,
+  selectClosedItems,
   selectWritesSince,
 } from "../../apps/mobile/src/features/sync/rowChanges";
 import { holdNote, saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
 import { closeEditor } from "../../apps/mobile/src/store/outboxSlice";
+import { mergeDatedRows } from "../../apps/mobile/src/utils/mergeRows";
 import type { TestAccount } from "./apiClient";
 import type { SimulatedPhone } from "./simulatedPhone";
 
@@ -119,7 +119,7 @@ export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
   const state = phone.getState();
   const changes = listRowChanges(
     selectWritesSince(state, loadedAt),
-    selectClosedEntries(state),
+    selectClosedItems(state),
     state.session.professional!.utcOffsetMinutes,
   );
   return mergeDatedRows<HistoryEntry>(
@@ -128,10 +128,10 @@ export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
   );
 }
 
-/** The title and text of each entry in the outbox, oldest first. */
+/** The title and text of each item in the outbox, oldest first. */
 export function listWaitingItems(phone: SimulatedPhone) {
-  return selectClosedEntries(phone.getState()).map((entry) => ({
-    entry,
-    ...getKindDefinition(entry.kind).describeEntry(entry),
+  return selectClosedItems(phone.getState()).map((item) => ({
+    item,
+    ...getOutboxKindDefinition(item.kind).describeItem(item),
   }));
 }

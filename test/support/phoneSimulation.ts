@@ -1,10 +1,9 @@
 // Random steps for two phones of one account, and a ledger of every text that they saved.
-import { interceptNextWrite, loseNextResponse, type SimulatedPhone } from "./simulatedPhone";
 import { randomUUID } from "node:crypto";
 import { joinParts } from "@rubrica/clinical/common";
 import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
 import fc from "fast-check";
-import { isApiError } from "../../apps/mobile/src/api/errors";
+import { isRequestError } from "../../apps/mobile/src/api/errors";
 import { toUnsyncedPatient } from "../../apps/mobile/src/features/patients/localPatients";
 import { closeDraft, selectOpenDraft } from "../../apps/mobile/src/features/sync/draftThunks";
 import { savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
@@ -12,8 +11,8 @@ import { syncOutbox } from "../../apps/mobile/src/features/sync/syncOutbox";
 import type { TestAccount } from "./apiClient";
 import {
   callEndpoint,
-  editPatient,
   EDITOR_KEY,
+  editPatient,
   openEditor,
   signTogether,
   typeDraftText,
@@ -22,6 +21,7 @@ import {
   writeNote,
 } from "./phoneActions";
 import { suspendForever } from "./phoneStorage";
+import { interceptNextWrite, loseNextResponse, type SimulatedPhone } from "./simulatedPhone";
 import { listStoredTexts, type StoredText } from "./storedTexts";
 
 /** `draftId` is the draft into which `text` was typed, which a conflict may have copied since. */
@@ -61,8 +61,8 @@ function typeIntoOpenDraft(input: StepInput): void {
 /** The patient as the phone's form would show them. */
 async function loadPatient(input: StepInput): Promise<Patient> {
   const { id } = choosePatient(input);
-  const entry = input.phone.getState().outbox.entries[id];
-  if (entry?.kind === "patient") return toUnsyncedPatient(entry, input.simulation.account.id);
+  const item = input.phone.getState().outbox.items[id];
+  if (item?.kind === "patient") return toUnsyncedPatient(item, input.simulation.account.id);
   return callEndpoint(input.phone, "getPatient", id).unwrap();
 }
 
@@ -192,7 +192,7 @@ export async function runSteps(simulation: Simulation, phones: SimulatedPhone[],
       });
     } catch (error) {
       // A screen shows the API's error in place of a success, so nothing counts as saved.
-      if (!isApiError(error)) throw error;
+      if (!isRequestError(error)) throw error;
     }
   }
 }

@@ -1,7 +1,6 @@
 // Import this module before any of the app's, so that its mocks apply.
 import type { Professional } from "@rubrica/clinical/accounts";
 import { beforeAll, onTestFinished, vi } from "vitest";
-import { baseApi } from "../../apps/mobile/src/api/baseApi";
 import {
   createHttpClient,
   type HttpClient,
@@ -12,11 +11,12 @@ import {
   endSession,
   restoreSession,
   startSession,
-} from "../../apps/mobile/src/features/session/sessionThunks";
-import { syncEndpoints, UNTRACKED } from "../../apps/mobile/src/features/sync/api";
+} from "../../apps/mobile/src/features/auth/sessionThunks";
+import { syncEndpoints } from "../../apps/mobile/src/features/sync/api";
 import { syncOutbox } from "../../apps/mobile/src/features/sync/syncOutbox";
 import { initializeTranslations } from "../../apps/mobile/src/initializeTranslations";
 import type { DeviceServices } from "../../apps/mobile/src/services/deviceServices";
+import { baseApi, UNTRACKED } from "../../apps/mobile/src/store/baseApi";
 import {
   createStore,
   type AppDispatch,
@@ -29,7 +29,7 @@ import type { TestServer } from "./testServer";
 
 vi.mock("@react-native-async-storage/async-storage", () => import("./phoneStorage"));
 vi.mock("expo-crypto", () => import("../native/nodeExpoCrypto"));
-vi.mock("../../apps/mobile/src/components/Toast", () => ({ showToast: () => {} }));
+vi.mock("../../apps/mobile/src/components/feedback/Toast", () => ({ showToast: () => {} }));
 
 initializeTranslations("en");
 
@@ -68,7 +68,7 @@ function createServices(secrets: PhoneDisk["secrets"]): DeviceServices {
       deleteSecret: async (key) => void secrets.delete(key),
     },
     deviceLock: { deleteSigningSecret: async () => {} },
-    pdf: {
+    files: {
       createPdf: async () => new TextEncoder().encode("%PDF-1.4\n%%EOF\n").buffer,
       deleteLocalFiles: async () => {},
     },

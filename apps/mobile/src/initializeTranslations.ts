@@ -3,10 +3,50 @@ import "intl-pluralrules";
 import { createLocalized, type Language } from "@rubrica/clinical/common";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { authTranslations } from "./features/auth/translations";
+import { decisionSupportTranslations } from "./features/decisionSupport/translations";
+import { deliveryTranslations } from "./features/delivery/translations";
+import { documentDetailTranslations } from "./features/documentDetail/translations";
+import { documentsTranslations } from "./features/documents/translations";
+import { editorsTranslations } from "./features/editors/translations";
+import { historyTranslations } from "./features/history/translations";
+import { homeTranslations } from "./features/home/translations";
+import { lockTranslations } from "./features/lock/translations";
+import { medicinesTranslations } from "./features/medicines/translations";
+import { patientsTranslations } from "./features/patients/translations";
+import { prescriptionsTranslations } from "./features/prescriptions/translations";
+import { printoutTranslations } from "./features/printout/translations";
+import { recordExportTranslations } from "./features/recordExport/translations";
+import { settingsTranslations } from "./features/settings/translations";
+import { signingTranslations } from "./features/signing/translations";
+import { suggestionsTranslations } from "./features/suggestions/translations";
+import { syncTranslations } from "./features/sync/translations";
+import { templatesTranslations } from "./features/templates/translations";
+import { wizardTranslations } from "./features/wizard/translations";
 import { commonTranslations } from "./i18n/commonTranslations";
 
 const NAMESPACES = {
   common: commonTranslations,
+  auth: authTranslations,
+  decisionSupport: decisionSupportTranslations,
+  delivery: deliveryTranslations,
+  documentDetail: documentDetailTranslations,
+  documents: documentsTranslations,
+  editors: editorsTranslations,
+  history: historyTranslations,
+  home: homeTranslations,
+  lock: lockTranslations,
+  medicines: medicinesTranslations,
+  patients: patientsTranslations,
+  prescriptions: prescriptionsTranslations,
+  printout: printoutTranslations,
+  recordExport: recordExportTranslations,
+  settings: settingsTranslations,
+  signing: signingTranslations,
+  suggestions: suggestionsTranslations,
+  sync: syncTranslations,
+  templates: templatesTranslations,
+  wizard: wizardTranslations,
 };
 
 declare module "i18next" {

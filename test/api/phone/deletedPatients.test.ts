@@ -5,8 +5,8 @@ import {
 } from "../../support/simulatedPhone";
 import type { DeletedPatients, Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import { cachePatient } from "../../../apps/mobile/src/features/patients/cachePatient";
-import { evictDeletedPatients } from "../../../apps/mobile/src/features/sync/forgetPatient";
+import { evictDeletedPatients } from "../../../apps/mobile/src/features/patients/forgetPatient";
+import { cachePatient } from "../../../apps/mobile/src/store/patientCache";
 import { callEndpoint, loadTimeline, writeNote } from "../../support/phoneActions";
 import { createPatient } from "../../support/records";
 import { createAccount } from "../../support/testAccounts";
@@ -59,7 +59,7 @@ describe("offline, after a patient was deleted elsewhere", () => {
   });
 
   test("their unsynced note stays", () => {
-    expect(Object.values(phone.getState().outbox.entries)).toMatchObject([
+    expect(Object.values(phone.getState().outbox.items)).toMatchObject([
       { kind: "note", content: { note: { text: "Home visit" } } },
     ]);
   });

@@ -5,8 +5,8 @@ import {
 } from "../../support/simulatedPhone";
 import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
+import { forgetPatient } from "../../../apps/mobile/src/features/patients/forgetPatient";
 import { closeDraft, discardDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
-import { forgetPatient } from "../../../apps/mobile/src/features/sync/forgetPatient";
 import type { TestAccount } from "../../support/apiClient";
 import {
   callEndpoint,

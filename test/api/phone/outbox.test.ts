@@ -15,9 +15,9 @@ import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { selectUnfinishedNote } from "../../../apps/mobile/src/features/history/unfinishedNote";
 import { toUnsyncedPatient } from "../../../apps/mobile/src/features/patients/localPatients";
 import { closeDraft, updateDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
-import { canMoveEntry, moveEntry } from "../../../apps/mobile/src/features/sync/patientWork";
+import { canMoveItem, moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
 import { savePatient } from "../../../apps/mobile/src/features/sync/saveRecords";
-import { retryEntry } from "../../../apps/mobile/src/features/sync/syncOutbox";
+import { retryItem } from "../../../apps/mobile/src/features/sync/syncOutbox";
 import { DRAFT_QUOTA } from "../../../apps/server/src/capacity/quotas";
 import type { TestAccount } from "../../support/apiClient";
 import { createNote } from "../../support/historyRecords";
@@ -25,8 +25,8 @@ import { copyRow } from "../../support/largeRecords";
 import {
   appendToDraft,
   callEndpoint,
-  editPatient,
   EDITOR_KEY,
+  editPatient,
   listWaitingItems,
   loadTimeline,
   openEditor,
@@ -225,7 +225,7 @@ test("a new patient who syncs while their form is open can still be saved", asyn
   await phone.disconnect();
   const fields = patientFieldsSchema.parse({ ...patient, name: "Zélia Dias" });
   await phone.dispatch(savePatient(randomUUID(), fields, null));
-  const formBase = toUnsyncedPatient(listWaitingItems(phone)[0]!.entry, account.id);
+  const formBase = toUnsyncedPatient(listWaitingItems(phone)[0]!.item, account.id);
   await phone.reconnect();
 
   await editPatient(phone, formBase, { notes: "Asthma" });
@@ -243,18 +243,18 @@ describe("work for a patient who was deleted elsewhere", () => {
   });
 
   test("stays readable, with the reason", () => {
-    const entry = { rejection: { message: "This patient was not found." } };
+    const item = { rejection: { message: "This patient was not found." } };
 
     expect(listWaitingItems(phone)).toMatchObject([
-      { entry, title: "Note: Visit, 10 Mar 2025", text: "Home visit" },
-      { entry, title: "Draft: Follow-up letter", text: "Follow-up letter\nDear colleague" },
+      { item, title: "Note: Visit, 10 Mar 2025", text: "Home visit" },
+      { item, title: "Draft: Follow-up letter", text: "Follow-up letter\nDear colleague" },
     ]);
   });
 
   test("syncs once it is moved to another patient", async () => {
     const target = await createPatient(account, { name: "Bruno Costa" });
 
-    for (const { entry } of listWaitingItems(phone)) phone.dispatch(moveEntry(entry, target));
+    for (const { item } of listWaitingItems(phone)) phone.dispatch(moveItem(item, target));
     await phone.reconnect();
 
     expect(await listStoredSummaries(target.id, "")).toEqual(["Dear colleague", "Home visit"]);
@@ -267,9 +267,9 @@ test("a draft that moves to another patient loses its signature and consent", as
   phone.dispatch(updateDraft(EDITOR_KEY, ({ body }) => ({ body: { ...body, ...consents } })));
   phone.dispatch(closeDraft(EDITOR_KEY));
 
-  phone.dispatch(moveEntry(listWaitingItems(phone)[0]!.entry, await createPatient(account)));
+  phone.dispatch(moveItem(listWaitingItems(phone)[0]!.item, await createPatient(account)));
 
-  expect(listWaitingItems(phone)[0]!.entry.content.body).toMatchObject({
+  expect(listWaitingItems(phone)[0]!.item.content.body).toMatchObject({
     patientSignature: null,
     diagnosisConsent: false,
   });
@@ -279,7 +279,7 @@ test("a note whose response was lost cannot be moved, because the server may hav
   loseNextResponse(phone);
   await writeNote(phone, patient, "Home visit");
 
-  expect(canMoveEntry(listWaitingItems(phone)[0]!.entry)).toBe(false);
+  expect(canMoveItem(listWaitingItems(phone)[0]!.item)).toBe(false);
 });
 
 describe("a draft", () => {
@@ -289,7 +289,7 @@ describe("a draft", () => {
     await phone.reconnect();
     await account.patch(`/patients/${patient.id}`, { revision: 2, archived: false });
 
-    await phone.dispatch(retryEntry(draftId));
+    await phone.dispatch(retryItem(draftId));
 
     expect(await listStoredDocuments()).toMatchObject([{ id: draftId }]);
   });
@@ -301,10 +301,10 @@ describe("a draft", () => {
     const draftId = writeLetter(phone, patient, "Dear colleague");
     await phone.reconnect();
     await phone.restart();
-    expect(listWaitingItems(phone)[0]!.entry.rejection?.message).toBe(DRAFT_QUOTA.message);
+    expect(listWaitingItems(phone)[0]!.item.rejection?.message).toBe(DRAFT_QUOTA.message);
 
     await account.delete(`/documents/${id}`);
-    await phone.dispatch(retryEntry(draftId));
+    await phone.dispatch(retryItem(draftId));
 
     expect(await account.get(`/documents/${draftId}`)).toMatchObject({
       bodyText: "Dear colleague",
@@ -338,7 +338,7 @@ describe("a draft", () => {
   test("edited on two phones leaves a copy that is marked with its time", async () => {
     const draft = await createDraft(account, patient.id, { type: "other", bodyText: "Start" });
     await appendToDraft(phone, draft.id, " here");
-    const { writtenAt } = listWaitingItems(phone)[0]!.entry;
+    const { writtenAt } = listWaitingItems(phone)[0]!.item;
     await account.patch(`/documents/${draft.id}`, { revision: 1, bodyText: "Start there" });
 
     await phone.reconnect();

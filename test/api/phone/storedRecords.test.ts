@@ -7,9 +7,9 @@ import {
 } from "../../support/simulatedPhone";
 import { prescriptionItemSchema } from "@rubrica/clinical/documents";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
-import { readCachedResponse } from "../../../apps/mobile/src/api/cachedResponses";
-import { startSession } from "../../../apps/mobile/src/features/session/sessionThunks";
+import { startSession } from "../../../apps/mobile/src/features/auth/sessionThunks";
 import { recoverText } from "../../../apps/mobile/src/features/sync/recoverText";
+import { readCachedResponse } from "../../../apps/mobile/src/store/cachedResponses";
 import { removeUnreadableRecord } from "../../../apps/mobile/src/store/outboxSlice";
 import {
   openEncryptedStorage,
@@ -48,14 +48,14 @@ function accessStorage<Result>(work: (storage: EncryptedStorage) => Promise<Resu
   );
 }
 
-function listEntries(phone: SimulatedPhone, kind: string) {
+function listItems(phone: SimulatedPhone, kind: string) {
   return listWaitingItems(phone)
-    .map(({ entry }) => entry)
-    .filter((entry) => entry.kind === kind);
+    .map(({ item }) => item)
+    .filter((item) => item.kind === kind);
 }
 
-function findEntry(phone: SimulatedPhone, text: string) {
-  return listWaitingItems(phone).find((item) => `${item.title} ${item.text}`.includes(text))!.entry;
+function findItem(phone: SimulatedPhone, text: string) {
+  return listWaitingItems(phone).find((item) => `${item.title} ${item.text}`.includes(text))!.item;
 }
 
 describe("storage that the first release wrote", () => {
@@ -72,12 +72,12 @@ describe("storage that the first release wrote", () => {
     });
   });
 
-  test("opens every entry of the outbox", () => {
+  test("opens every item of the outbox", () => {
     expect(listWaitingItems(phone)).toHaveLength(9);
     expect(phone.getState().outbox.unreadableRecords).toEqual([]);
   });
 
-  test("is migrated once, so that a restart changes no entry", async () => {
+  test("is migrated once, so that a restart changes no item", async () => {
     const items = listWaitingItems(phone);
 
     await phone.restart();
@@ -86,13 +86,13 @@ describe("storage that the first release wrote", () => {
   });
 
   test("orders its notes by date", () => {
-    const texts = listEntries(phone, "note").map(({ content }) => content.note.text);
+    const texts = listItems(phone, "note").map(({ content }) => content.note.text);
 
     expect(texts).toEqual(["First visit", "Second visit", "Não enxágue 🙂"]);
   });
 
   test("keeps a prescription as typed, with defaults for the newer fields", () => {
-    expect(findEntry(phone, "Prednisone").content.body.prescriptionItems).toEqual([
+    expect(findItem(phone, "Prednisone").content.body.prescriptionItems).toEqual([
       {
         ...prescriptionItemSchema.parse({}),
         drugName: "Prednisone ",
@@ -121,8 +121,8 @@ describe("storage that the first release wrote", () => {
         content: { allergies: ["penicillin", "sulfa"] },
       },
     ],
-  ])("keeps the upload state of the entry with %j", (text, expectedState) => {
-    expect(findEntry(phone, text)).toMatchObject(expectedState);
+  ])("keeps the upload state of the item with %j", (text, expectedState) => {
+    expect(findItem(phone, text)).toMatchObject(expectedState);
   });
 
   test("serves every cached response whole", async () => {
@@ -152,17 +152,17 @@ describe("storage that the first release wrote", () => {
 });
 
 describe("the migration of the outbox", () => {
-  function listUntimedEntries(phone: SimulatedPhone) {
-    return listWaitingItems(phone).map(({ entry: { writtenAt, ...entry } }) => entry);
+  function listUntimedItems(phone: SimulatedPhone) {
+    return listWaitingItems(phone).map(({ item: { writtenAt, ...item } }) => item);
   }
 
-  async function loadExpectedEntries() {
+  async function loadExpectedItems() {
     const diskCopy = { items: new Map(disk.items), secrets: new Map(disk.secrets) };
-    return listUntimedEntries(await startPhone(async () => UNREACHABLE, diskCopy));
+    return listUntimedItems(await startPhone(async () => UNREACHABLE, diskCopy));
   }
 
   test.each([0, 1, 4, 7, 8])("resumes in order after %i of its writes", async (writeCount) => {
-    const expectedEntries = await loadExpectedEntries();
+    const expectedItems = await loadExpectedItems();
     const writeItem = vi.spyOn(disk.items, "set").mockImplementation((key, value) => {
       if (writeItem.mock.calls.length > writeCount) throw new Error("Storage is full");
       return Map.prototype.set.call(disk.items, key, value);
@@ -175,11 +175,11 @@ describe("the migration of the outbox", () => {
 
     await phone.restart();
 
-    expect(listUntimedEntries(phone)).toEqual(expectedEntries);
+    expect(listUntimedItems(phone)).toEqual(expectedItems);
   });
 
   test("waits for a signed-out account, although another one signs in first", async () => {
-    const expectedEntries = await loadExpectedEntries();
+    const expectedItems = await loadExpectedItems();
     const professional = await accessStorage((storage) => storage.readRecord("profile"));
     // The first release's sign-out left only the outbox and its key.
     disk.secrets.delete("rubrica.session");
@@ -190,7 +190,7 @@ describe("the migration of the outbox", () => {
 
     await phone.dispatch(startSession({ token: "new token", professional }));
 
-    expect(listUntimedEntries(phone)).toEqual(expectedEntries);
+    expect(listUntimedItems(phone)).toEqual(expectedItems);
   });
 });
 
@@ -199,7 +199,7 @@ test("the first release's unsynced work uploads to this release's server", async
   disk.secrets.set("rubrica.session", JSON.stringify({ token: account.token, professionalId }));
   const phone = await startPhone(httpClient, disk);
   await createPatient(account, {
-    id: findEntry(phone, "Name: Ana Teste").id,
+    id: findItem(phone, "Name: Ana Teste").id,
     allergies: ["latex"],
   });
 
@@ -217,14 +217,14 @@ test("the first release's unsynced work uploads to this release's server", async
   ]);
 });
 
-describe("an entry that cannot be read", () => {
+describe("an item that cannot be read", () => {
   const DAMAGED_KEY = `rubrica/v1/${professionalId}/outbox/damaged`;
-  const UNKNOWN_ENTRY = { formatVersion: 3, kind: "condition", content: { name: "Asthma" } };
+  const UNKNOWN_ITEM = { formatVersion: 3, kind: "condition", content: { name: "Asthma" } };
 
   beforeEach(async () => {
     disk.items.set(DAMAGED_KEY, "bm90IGEgY2lwaGVydGV4dA==");
     await accessStorage((storage) =>
-      storage.writeRecord("outbox/unknown", JSON.stringify(UNKNOWN_ENTRY)),
+      storage.writeRecord("outbox/unknown", JSON.stringify(UNKNOWN_ITEM)),
     );
   });
 
@@ -233,13 +233,13 @@ describe("an entry that cannot be read", () => {
 
     expect(phone.getState().outbox.unreadableRecords).toEqual([
       { name: "outbox/damaged", value: undefined },
-      { name: "outbox/unknown", value: UNKNOWN_ENTRY },
+      { name: "outbox/unknown", value: UNKNOWN_ITEM },
     ]);
     expect(listWaitingItems(phone)).toHaveLength(9);
   });
 
   test("still gives its text", () => {
-    expect(recoverText(UNKNOWN_ENTRY)).toBe("condition\nAsthma");
+    expect(recoverText(UNKNOWN_ITEM)).toBe("condition\nAsthma");
   });
 
   test("is kept through a restart and a sign-out", async () => {
@@ -250,13 +250,13 @@ describe("an entry that cannot be read", () => {
 
     expect(disk.items.has(DAMAGED_KEY)).toBe(true);
     expect(await accessStorage((storage) => storage.readRecord("outbox/unknown"))).toEqual(
-      UNKNOWN_ENTRY,
+      UNKNOWN_ITEM,
     );
   });
 
   test("is not overwritten by a new edit of the same draft", async () => {
     const phone = await startOfflinePhone();
-    const { id } = findEntry(phone, "Sent once, then edited");
+    const { id } = findItem(phone, "Sent once, then edited");
     await phone.dispatch((_dispatch, _getState, { persistence }) => persistence.flushWrites());
     await accessStorage((storage) => storage.writeRecord(`outbox/${id}`, '"Earlier edit"'));
     await phone.restart();

@@ -83,10 +83,10 @@ function expectCopyNeeded(
 
 function expectOnlyBlockedWork(phone: SimulatedPhone): void {
   const uploadableItems = listWaitingItems(phone).filter(
-    ({ entry }) =>
-      !entry.isHeld &&
-      entry.rejection?.code !== "not_found" &&
-      !isWaitingForPatient(phone.getState(), entry),
+    ({ item }) =>
+      !item.isHeld &&
+      item.rejection?.code !== "not_found" &&
+      !isWaitingForPatient(phone.getState(), item),
   );
   expect(uploadableItems).toEqual([]);
   expect(phone.getState().outbox.unreadableRecords).toEqual([]);

@@ -2,7 +2,7 @@ import { errorBodySchema } from "@rubrica/clinical/common";
 import { AxiosError, create, isAxiosError } from "axios";
 import { t } from "i18next";
 import { getLanguage } from "../i18n/language";
-import type { ApiError } from "./errors";
+import type { RequestError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -16,11 +16,11 @@ export type HttpRequest = {
   idempotencyKey?: string;
 };
 
-export type HttpResult = { data: unknown; error?: undefined } | { error: ApiError };
+export type HttpResult = { data: unknown; error?: undefined } | { error: RequestError };
 
 export type HttpClient = (request: HttpRequest, token: string | null) => Promise<HttpResult>;
 
-function toApiError({ response, code }: AxiosError): ApiError {
+function toRequestError({ response, code }: AxiosError): RequestError {
   const errorBody = errorBodySchema.safeParse(response?.data);
   if (response && (errorBody.success || response.status >= 500)) {
     const retryAfterSeconds = Number(response.headers["retry-after"]) || undefined;
@@ -61,7 +61,7 @@ export function createHttpClient(apiUrl: string): HttpClient {
       return { data };
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      return { error: toApiError(error) };
+      return { error: toRequestError(error) };
     }
   };
 }

@@ -3,10 +3,11 @@ import {
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
 import { use, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../components/AppText";
-import { Icon } from "../components/Icon";
-import { Touchable } from "../components/Touchable";
+import { AppText } from "../components/primitives/AppText";
+import { Icon } from "../components/primitives/Icon";
+import { Touchable } from "../components/primitives/Touchable";
 import { colors, radii, shadows, sizes, spacing } from "../theme";
 import type { TabRoutes } from "../types/navigation";
 
@@ -19,6 +20,7 @@ const TAB_ICONS = {
 const NEW_BUTTON_SIZE = 58;
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const bottomOffset = Math.max(insets.bottom, spacing.sm);
 
@@ -28,7 +30,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     return (
       <Touchable
         role="tab"
-        label={name}
+        label={t(`tabs.${name}`)}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(name)}
         style={styles.tab}
@@ -39,7 +41,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
           size={22}
         />
         <AppText variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
-          {name}
+          {t(`tabs.${name}`)}
         </AppText>
       </Touchable>
     );
@@ -57,7 +59,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       </View>
       <Touchable
         role="tab"
-        label="New"
+        label={t("tabs.new")}
         onPress={() => navigation.navigate("DocumentWizard", {})}
         style={styles.newButton}
       >

@@ -2,10 +2,11 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import type { ReactElement } from "react";
-import { BrandedLoader } from "../components/BrandedLoader";
+import { BrandedLoader } from "../components/feedback/BrandedLoader";
+import { useSessionStatus } from "../features/auth/hooks/useSessionStatus";
+import { DeliveryNotifier } from "../features/delivery/components/DeliveryNotifier";
 import { AppLockGate } from "../features/lock/components/AppLockGate";
-import { DeliveryNotifier } from "../features/notifications/components/DeliveryNotifier";
-import { useSessionStatus } from "../features/session/hooks/useSessionStatus";
+import { DeletedPatientEviction } from "../features/patients/components/DeletedPatientEviction";
 import { BackgroundSync } from "../features/sync/components/BackgroundSync";
 import { colors, fontSources } from "../theme";
 import { AuthStack } from "./AuthStack";
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
         <AppLockGate>
           <MainStack />
           <BackgroundSync />
+          <DeletedPatientEviction />
           <DeliveryNotifier />
         </AppLockGate>
       ) : (

@@ -1,6 +1,6 @@
 import { createContext, use, type ComponentType } from "react";
 import type { DeviceLock } from "./deviceLock";
-import type { PdfService } from "./pdfService";
+import type { FileService } from "./fileService";
 import type { PushService } from "./pushService";
 import type { SecretStore } from "./secretStore";
 
@@ -15,7 +15,7 @@ export type DateTimeInputProps = {
 export type DeviceServices = {
   secretStore: SecretStore;
   deviceLock: DeviceLock;
-  pdf: PdfService;
+  files: FileService;
   /** Deletes the copy that the photo picker made. */
   deletePickedFile(uri: string): void;
   push: PushService | null;

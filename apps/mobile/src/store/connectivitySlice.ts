@@ -1,5 +1,5 @@
 import { createSlice, isFulfilled, type PayloadAction } from "@reduxjs/toolkit";
-import type { ApiError } from "../api/errors";
+import type { RequestError } from "../api/errors";
 
 const MAX_FALLBACK_COUNT = 50;
 
@@ -8,14 +8,14 @@ export type ResponseMeta = {
   /** When the request for this data was sent, in epoch milliseconds. */
   loadedAt: number;
   /** The server error in place of which the cached response was served. */
-  fallbackError?: ApiError;
+  fallbackError?: RequestError;
 };
 
 export type ConnectivityState = {
   /** Offline means that the API does not answer, whatever the phone's network state is. */
   isOffline: boolean;
   /** The latest queries that fell back to the cache although the API is up. */
-  fallbacks: { requestId: string; error: ApiError }[];
+  fallbacks: { requestId: string; error: RequestError }[];
 };
 
 const initialState: ConnectivityState = { isOffline: false, fallbacks: [] };

@@ -6,10 +6,10 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import { baseApi } from "../api/baseApi";
 import type { HttpClient } from "../api/httpClient";
 import type { DeviceServices } from "../services/deviceServices";
 import { createTaskQueue } from "../utils/taskQueue";
+import { baseApi } from "./baseApi";
 import { connectivitySlice } from "./connectivitySlice";
 import { outboxSlice, setStorageFailure } from "./outboxSlice";
 import { createAccountPersistence } from "./persistence/accountPersistence";
@@ -71,7 +71,7 @@ export function createStore(services: DeviceServices, httpClient: HttpClient): A
       professional: session.professional,
       preferences,
       recentWrites,
-      entries: outbox.entries,
+      items: outbox.items,
       unreadableRecords: outbox.unreadableRecords,
     });
   });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { ErrorBody } from "@rubrica/clinical/common";
-import { isUnsynced, mayExistOnServer, type OutboxEntry } from "./outboxEntries";
+import { isUnsynced, mayExistOnServer, type OutboxItem } from "./outboxItems";
 import type { StoredRecord } from "./persistence/accountPersistence";
 import { clearSession } from "./sessionSlice";
 
@@ -8,11 +8,11 @@ import { clearSession } from "./sessionSlice";
 export type UploadFailure = { message: string; attemptCount: number; retryAt: number };
 
 export type OutboxState = {
-  /** Unsynced work and the entries that are open in an editor, by id. */
-  entries: Record<string, OutboxEntry>;
-  /** By entry id. They are not stored, so a restart retries at once. */
+  /** Unsynced work and the items that are open in an editor, by id. */
+  items: Record<string, OutboxItem>;
+  /** By item id. They are not stored, so a restart retries at once. */
   failures: Record<string, UploadFailure>;
-  /** Stored entries that cannot be decrypted or parsed. They stay until the user discards them. */
+  /** Stored items that cannot be decrypted or parsed. They stay until the user discards them. */
   unreadableRecords: StoredRecord[];
   hasStorageFailure: boolean;
 };
@@ -20,19 +20,19 @@ export type OutboxState = {
 type Confirmation = { id: string; revision: number; keepsBaseContent: boolean };
 
 const initialState: OutboxState = {
-  entries: {},
+  items: {},
   failures: {},
   unreadableRecords: [],
   hasStorageFailure: false,
 };
 
-function deleteEntry(state: OutboxState, id: string): void {
-  delete state.entries[id];
+function deleteItem(state: OutboxState, id: string): void {
+  delete state.items[id];
   delete state.failures[id];
 }
 
-function removeIfSettled(state: OutboxState, entry: OutboxEntry): void {
-  if (entry.editorKeys.length === 0 && !isUnsynced(entry)) deleteEntry(state, entry.id);
+function removeIfSettled(state: OutboxState, item: OutboxItem): void {
+  if (item.editorKeys.length === 0 && !isUnsynced(item)) deleteItem(state, item.id);
 }
 
 export const outboxSlice = createSlice({
@@ -41,44 +41,44 @@ export const outboxSlice = createSlice({
   reducers: {
     restoreOutbox(
       state,
-      { payload }: PayloadAction<{ entries: OutboxEntry[]; unreadableRecords: StoredRecord[] }>,
+      { payload }: PayloadAction<{ items: OutboxItem[]; unreadableRecords: StoredRecord[] }>,
     ) {
-      state.entries = Object.fromEntries(payload.entries.map((entry) => [entry.id, entry]));
+      state.items = Object.fromEntries(payload.items.map((item) => [item.id, item]));
       state.unreadableRecords = payload.unreadableRecords;
     },
-    putEntry(state, { payload: entry }: PayloadAction<OutboxEntry>) {
-      state.entries[entry.id] = entry;
+    putItem(state, { payload: item }: PayloadAction<OutboxItem>) {
+      state.items[item.id] = item;
     },
-    removeEntry(state, { payload: id }: PayloadAction<string>) {
-      deleteEntry(state, id);
+    removeItem(state, { payload: id }: PayloadAction<string>) {
+      deleteItem(state, id);
     },
     removeUnreadableRecord(state, { payload: name }: PayloadAction<string>) {
       state.unreadableRecords = state.unreadableRecords.filter((record) => record.name !== name);
     },
     closeEditor(state, { payload: editorKey }: PayloadAction<string>) {
-      for (const entry of Object.values(state.entries)) {
-        if (!entry.editorKeys.includes(editorKey)) continue;
-        entry.editorKeys = entry.editorKeys.filter((key) => key !== editorKey);
-        removeIfSettled(state, entry);
+      for (const item of Object.values(state.items)) {
+        if (!item.editorKeys.includes(editorKey)) continue;
+        item.editorKeys = item.editorKeys.filter((key) => key !== editorKey);
+        removeIfSettled(state, item);
       }
     },
     markDiscarded(state, { payload: id }: PayloadAction<string>) {
-      const entry = state.entries[id];
-      if (entry && mayExistOnServer(entry))
-        Object.assign(entry, { isDiscarded: true, isDirty: true, rejection: null });
-      else deleteEntry(state, id);
+      const item = state.items[id];
+      if (item && mayExistOnServer(item))
+        Object.assign(item, { isDiscarded: true, isDirty: true, rejection: null });
+      else deleteItem(state, id);
     },
-    /** Makes the entry a new record with the id `copyId`, and applies `changes` to its content. */
+    /** Makes the item a new record with the id `copyId`, and applies `changes` to its content. */
     convertToCopy(
       state,
       { payload }: PayloadAction<{ id: string; copyId: string; changes: object }>,
     ) {
-      const entry = state.entries[payload.id];
-      if (!entry) return;
-      Object.assign(entry.content, payload.changes);
-      deleteEntry(state, payload.id);
-      state.entries[payload.copyId] = {
-        ...entry,
+      const item = state.items[payload.id];
+      if (!item) return;
+      Object.assign(item.content, payload.changes);
+      deleteItem(state, payload.id);
+      state.items[payload.copyId] = {
+        ...item,
         id: payload.copyId,
         isDirty: true,
         unconfirmedContent: null,
@@ -88,35 +88,35 @@ export const outboxSlice = createSlice({
       };
     },
     startUpload(state, { payload: id }: PayloadAction<string>) {
-      const entry = state.entries[id];
-      if (!entry || entry.unconfirmedContent) return;
-      entry.unconfirmedContent = entry.content;
-      entry.isDirty = false;
+      const item = state.items[id];
+      if (!item || item.unconfirmedContent) return;
+      item.unconfirmedContent = item.content;
+      item.isDirty = false;
     },
     confirmUpload(state, { payload }: PayloadAction<Confirmation>) {
-      const entry = state.entries[payload.id];
-      if (!entry?.unconfirmedContent) return;
-      if (payload.keepsBaseContent) entry.baseContent = entry.unconfirmedContent;
-      entry.baseRevision = payload.revision;
-      entry.unconfirmedContent = null;
+      const item = state.items[payload.id];
+      if (!item?.unconfirmedContent) return;
+      if (payload.keepsBaseContent) item.baseContent = item.unconfirmedContent;
+      item.baseRevision = payload.revision;
+      item.unconfirmedContent = null;
       delete state.failures[payload.id];
-      removeIfSettled(state, entry);
+      removeIfSettled(state, item);
     },
     rejectUpload(state, { payload }: PayloadAction<{ id: string; rejection: ErrorBody }>) {
-      const entry = state.entries[payload.id];
-      if (!entry) return;
+      const item = state.items[payload.id];
+      if (!item) return;
       // A newer edit may have corrected the cause, so it gets its own upload.
-      if (!entry.isDirty) entry.rejection = payload.rejection;
-      entry.isDirty = true;
-      entry.unconfirmedContent = null;
+      if (!item.isDirty) item.rejection = payload.rejection;
+      item.isDirty = true;
+      item.unconfirmedContent = null;
       delete state.failures[payload.id];
     },
     failUpload(state, { payload }: PayloadAction<{ id: string; failure: UploadFailure }>) {
-      if (state.entries[payload.id]) state.failures[payload.id] = payload.failure;
+      if (state.items[payload.id]) state.failures[payload.id] = payload.failure;
     },
     clearRejection(state, { payload: id }: PayloadAction<string>) {
-      const entry = state.entries[id];
-      if (entry) entry.rejection = null;
+      const item = state.items[id];
+      if (item) item.rejection = null;
     },
     setStorageFailure(state, { payload }: PayloadAction<boolean>) {
       state.hasStorageFailure = payload;
@@ -127,8 +127,8 @@ export const outboxSlice = createSlice({
 
 export const {
   restoreOutbox,
-  putEntry,
-  removeEntry,
+  putItem,
+  removeItem,
   removeUnreadableRecord,
   closeEditor,
   markDiscarded,

@@ -11,17 +11,20 @@ export const documentRowSchema = documentListItemSchema.extend({
   cancelReason: z.string().nullable(),
 });
 
-const listRowSchema = z.union([documentRowSchema, noteEntrySchema.extend({ patientId: z.uuid() })]);
+const recordRowSchema = z.union([
+  documentRowSchema,
+  noteEntrySchema.extend({ patientId: z.uuid() }),
+]);
 
 /** A record as the timeline shows it. A document's row serves the document lists too. */
-export type ListRow = z.output<typeof listRowSchema>;
+export type RecordRow = z.output<typeof recordRowSchema>;
 
 export const recentWritesSchema = z.array(
   z.object({
     id: z.uuid(),
     patientId: z.uuid(),
     /** Null for a deleted record. */
-    row: listRowSchema.nullable(),
+    row: recordRowSchema.nullable(),
     /** Epoch milliseconds. A list loaded later already reflects the write. */
     confirmedAt: z.number(),
   }),

@@ -7,8 +7,8 @@ import type {
   SignUpRequest,
 } from "@rubrica/clinical/accounts";
 import { modelName } from "expo-device";
-import { baseApi } from "../../api/baseApi";
 import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
+import { baseApi } from "../../store/baseApi";
 
 const authApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,6 @@
 import type { AppThunk } from "../../store/createStore";
-import { addPendingSignOut, requestSignOut } from "../session/pendingSignOuts";
-import { endSession } from "../session/sessionThunks";
+import { addPendingSignOut, requestSignOut } from "./pendingSignOuts";
+import { endSession } from "./sessionThunks";
 
 /** Does not wait for the server, so it works offline. `usePendingSignOuts` sends the token. */
 export function signOut(): AppThunk {

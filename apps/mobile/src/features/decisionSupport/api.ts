@@ -1,7 +1,7 @@
 import type { AlertReport, DrugListCheckRequest, DrugRules } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import type { DrugFactsReport } from "@rubrica/clinical/drugs";
-import { baseApi } from "../../api/baseApi";
+import { baseApi } from "../../store/baseApi";
 
 export type PrescriptionCheckRequest = {
   /** Null in a template or protocol, whose items are checked only against each other. */

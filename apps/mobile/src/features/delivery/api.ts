@@ -4,9 +4,9 @@ import type {
   SendDocumentRequest,
 } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import { baseApi } from "../../api/baseApi";
 import { listDocumentTags } from "../../api/cacheTags";
-import { onDocumentWrite } from "../documents/storeWrittenDocuments";
+import { baseApi } from "../../store/baseApi";
+import { onDocumentWrite } from "../../store/storeWrittenDocuments";
 
 type SendArguments = SendDocumentRequest & { documentId: string; idempotencyKey: string };
 

@@ -1,6 +1,6 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { CancellationPreview } from "@rubrica/clinical/documents";
-import { baseApi } from "../../api/baseApi";
+import { baseApi } from "../../store/baseApi";
 
 export const { useGetSignedAlertsQuery, usePreviewCancellationQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({

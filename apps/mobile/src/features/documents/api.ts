@@ -8,15 +8,16 @@ import type {
   IssueBatchRequest,
   IssueDocumentRequest,
 } from "@rubrica/clinical/documents";
-import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../api/baseApi";
 import { DOCUMENT_LIST_TAG } from "../../api/cacheTags";
-import { queueMissingPdf } from "../sync/kinds/pdf";
+import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
+import type { RootState } from "../../store/createStore";
 import {
   listWrittenDocumentTags,
   onDocumentWrite,
   storeWrittenDocuments,
   type WriteLifecycle,
-} from "./storeWrittenDocuments";
+} from "../../store/storeWrittenDocuments";
+import { queueMissingPdf } from "../sync/kinds/pdf";
 
 type Idempotent = { idempotencyKey?: string };
 
@@ -28,6 +29,7 @@ async function onDocumentIssue(_argument: unknown, lifecycle: WriteLifecycle): P
 export const {
   useListDocumentsInfiniteQuery,
   useGetDocumentQuery,
+  useGetDocumentsByIdQuery,
   useLoadPreviewsMutation,
   useIssueDocumentMutation,
   useIssueBatchMutation,
@@ -54,6 +56,27 @@ export const {
         { type: "Documents", id },
         document && { type: "Documents", id: document.patientId },
       ],
+    }),
+    /** Leaves out a deleted draft, and one that fails to load but has a copy in the outbox. */
+    getDocumentsById: build.query<ClinicalDocument[], string[]>({
+      async queryFn(ids, { getState }, _options, sendRequest) {
+        const { items } = (getState() as RootState).outbox;
+        const responses = await Promise.all(
+          ids.map(async (id) => ({ id, result: await sendRequest({ url: `/documents/${id}` }) })),
+        );
+        const documents: ClinicalDocument[] = [];
+        for (const { id, result } of responses) {
+          if (!result.error) documents.push(result.data as ClinicalDocument);
+          else if (result.error.status !== 404 && !items[id]) return result;
+        }
+        const fallback = responses.find(({ result }) => result.meta?.fallbackError);
+        return { data: documents, meta: fallback?.result.meta };
+      },
+      providesTags: (documents = [], _error, ids) =>
+        [...ids, ...documents.map(({ patientId }) => patientId)].map((id) => ({
+          type: "Documents",
+          id,
+        })),
     }),
     // A mutation, so that no cached fingerprint or alert is ever reused.
     loadPreviews: build.mutation<BatchPreview, string[]>({

@@ -4,8 +4,8 @@ import type {
   HistoryPage,
   NoteHistoryEntry,
 } from "@rubrica/clinical/history";
-import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../api/baseApi";
 import type { CacheTag } from "../../api/cacheTags";
+import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import { recordWrite } from "../../store/recentWritesSlice";
 

@@ -1,3 +1,4 @@
+import type { Language } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
   isDocumentEntry,
@@ -7,8 +8,8 @@ import {
   type ExcerptPart,
   type HistoryEntry,
 } from "@rubrica/clinical/history";
-import type { IconName } from "../../components/Icon";
-import { STATUS_APPEARANCE } from "../../components/StatusBadge";
+import { getStatusAppearance } from "../../components/clinical/StatusBadge";
+import type { IconName } from "../../components/primitives/Icon";
 import type { Tone } from "../../theme";
 
 type EntryIcon = { icon: IconName; tone: Tone };
@@ -35,8 +36,11 @@ export function getEntryIcon(entry: HistoryEntry): EntryIcon {
   return ENTRY_ICONS[entry.type === "medicine" ? entry.action : entry.type];
 }
 
-export function getEntryBadge(entry: HistoryEntry): { label: string; tone: Tone } | null {
-  if (isDocumentEntry(entry)) return STATUS_APPEARANCE[entry.status];
+export function getEntryBadge(
+  entry: HistoryEntry,
+  language: Language,
+): { label: string; tone: Tone } | null {
+  if (isDocumentEntry(entry)) return getStatusAppearance(entry.status, language);
   return entry.type === "note" && isEnteredInError(entry)
     ? { label: "In error", tone: "danger" }
     : null;

@@ -1,11 +1,11 @@
 import type { NoteAmendment } from "@rubrica/clinical/history";
 import type { AppThunk } from "../../store/createStore";
-import { createEntry, type OutboxContents } from "../../store/outboxEntries";
-import { removeEntry } from "../../store/outboxSlice";
-import { writeEntry } from "../sync/writeEntry";
+import { createItem, type OutboxContents } from "../../store/outboxItems";
+import { removeItem } from "../../store/outboxSlice";
+import { writeItem } from "../sync/writeItem";
 
 /** A note has at most one unfinished amendment of each kind. */
-export function getAmendmentEntryId(noteId: string, kind: NoteAmendment["kind"]): string {
+export function getAmendmentItemId(noteId: string, kind: NoteAmendment["kind"]): string {
   return `${noteId}.${kind}`;
 }
 
@@ -15,9 +15,9 @@ export function holdAmendment(
   editorKey: string,
 ): AppThunk<void> {
   return (dispatch) => {
-    const id = getAmendmentEntryId(content.noteId, content.amendment.kind);
-    if (content.amendment.text.trim() === "") return void dispatch(removeEntry(id));
-    const entry = createEntry("amendment", id, content);
-    dispatch(writeEntry({ ...entry, isHeld: true, editorKeys: [editorKey] }));
+    const id = getAmendmentItemId(content.noteId, content.amendment.kind);
+    if (content.amendment.text.trim() === "") return void dispatch(removeItem(id));
+    const item = createItem("amendment", id, content);
+    dispatch(writeItem({ ...item, isHeld: true, editorKeys: [editorKey] }));
   };
 }

@@ -5,10 +5,10 @@ import type {
   MedicineList,
   ReactionGrade,
 } from "@rubrica/clinical/medicines";
-import { baseApi } from "../../api/baseApi";
-import type { sendApiRequest } from "../../api/baseQuery";
 import { listMedicineTags } from "../../api/cacheTags";
 import type { HttpRequest } from "../../api/httpClient";
+import { baseApi } from "../../store/baseApi";
+import type { sendApiRequest } from "../../store/baseQuery";
 
 type ForPatient<Request = unknown> = Request & { patientId: string };
 

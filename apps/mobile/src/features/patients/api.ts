@@ -1,12 +1,11 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Page } from "@rubrica/clinical/common";
 import type { DeletedPatients, DeletionCounts, Patient } from "@rubrica/clinical/patients";
-import { baseApi, cursorPagination } from "../../api/baseApi";
 import { DOCUMENT_LIST_TAG, PATIENT_LIST_TAG } from "../../api/cacheTags";
-import type { StoreDependencies } from "../../store/storeDependencies";
-import { readRecentPatients, writeRecentPatient } from "./recentPatients";
+import { cursorPagination } from "../../store/baseApi";
+import { patientCacheApi } from "../../store/patientCache";
 
-export const patientsApi = baseApi.injectEndpoints({
+export const patientsApi = patientCacheApi.injectEndpoints({
   endpoints: (build) => ({
     listPatients: build.infiniteQuery<Page<Patient>, { q: string; archived: boolean }, string>({
       infiniteQueryOptions: cursorPagination,
@@ -15,10 +14,6 @@ export const patientsApi = baseApi.injectEndpoints({
         params: { ...queryArg, cursor: pageParam || undefined },
       }),
       providesTags: [PATIENT_LIST_TAG],
-    }),
-    getPatient: build.query<Patient, string>({
-      query: (id) => ({ url: `/patients/${id}` }),
-      providesTags: (_patient, _error, id) => [{ type: "Patients", id }],
     }),
     getDeletionCounts: build.query<DeletionCounts, string>({
       query: (id) => ({ url: `/patients/${id}/deletion`, skipOfflineCache: true }),
@@ -41,19 +36,6 @@ export const patientsApi = baseApi.injectEndpoints({
     listDeletedPatients: build.query<DeletedPatients, void>({
       query: () => ({ url: "/patients/deleted", skipOfflineCache: true }),
       providesTags: [{ type: "Patients", id: "deleted" }],
-    }),
-    listRecentPatients: build.query<Patient[], void>({
-      async queryFn(_argument, { extra }) {
-        const cache = (extra as StoreDependencies).persistence.getResponseCache();
-        return { data: cache ? await readRecentPatients(cache) : [] };
-      },
-    }),
-    setRecentPatient: build.mutation<null, Patient>({
-      async queryFn(patient, { extra }) {
-        const cache = (extra as StoreDependencies).persistence.getResponseCache();
-        if (cache) await writeRecentPatient(cache, patient.id, patient);
-        return { data: null };
-      },
     }),
   }),
 });

@@ -1,17 +1,17 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { isNotFoundError } from "../../api/errors";
+import { UNTRACKED } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
-import { mayExistOnServer } from "../../store/outboxEntries";
+import { mayExistOnServer } from "../../store/outboxItems";
 import { unlockWithPin } from "../signing/api";
-import { UNTRACKED } from "../sync/api";
-import { forgetPatient } from "../sync/forgetPatient";
 import { patientsApi } from "./api";
+import { forgetPatient } from "./forgetPatient";
 
 const { endpoints } = patientsApi;
 
 export function selectIsLocalOnly({ outbox }: RootState, id: string): boolean {
-  const entry = outbox.entries[id];
-  return entry !== undefined && !mayExistOnServer(entry);
+  const item = outbox.items[id];
+  return item !== undefined && !mayExistOnServer(item);
 }
 
 /** Deletes the patient on the server, then what this phone stores about them. */

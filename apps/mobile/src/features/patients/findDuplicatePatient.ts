@@ -5,8 +5,9 @@ import {
   type PatientFields,
 } from "@rubrica/clinical/patients";
 import { isConnectionError } from "../../api/errors";
+import { UNTRACKED } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
-import { syncEndpoints, UNTRACKED } from "../sync/api";
+import { syncEndpoints } from "../sync/api";
 
 /** The same tax ID blocks saving. The same name and birth date only warns. */
 export type DuplicatePatient = { existingId: string; sharedField: "taxId" | "nameAndBirthDate" };

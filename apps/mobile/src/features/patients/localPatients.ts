@@ -1,6 +1,6 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { RootState } from "../../store/createStore";
-import type { PatientEntry } from "../../store/outboxEntries";
+import type { PatientItem } from "../../store/outboxItems";
 import { patientsApi } from "./api";
 
 /** Stands for the timestamps that the server assigns when the patient syncs. */
@@ -25,13 +25,13 @@ export function pickNewestRevision(copies: (Patient | undefined)[]): Patient | u
   );
 }
 
-export function toUnsyncedPatient(entry: PatientEntry, professionalId: string): Patient {
-  const { needsDuplicateCheck, ...fields } = entry.content;
+export function toUnsyncedPatient(item: PatientItem, professionalId: string): Patient {
+  const { needsDuplicateCheck, ...fields } = item.content;
   return {
     ...fields,
-    id: entry.id,
+    id: item.id,
     professionalId,
-    revision: entry.baseRevision ?? 0,
+    revision: item.baseRevision ?? 0,
     createdAt: UNASSIGNED_TIMESTAMP,
     updatedAt: UNASSIGNED_TIMESTAMP,
   };

@@ -1,6 +1,6 @@
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import type { ExportOptions } from "@rubrica/clinical/recordExport";
-import { baseApi } from "../../api/baseApi";
+import { baseApi } from "../../store/baseApi";
 
 export const { useLoadHistoryPdfSourceMutation } = baseApi.injectEndpoints({
   endpoints: (build) => ({

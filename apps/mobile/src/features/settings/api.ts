@@ -1,3 +1,4 @@
+import type { Dispatch } from "@reduxjs/toolkit";
 import type {
   Challenge,
   ChallengeAnswer,
@@ -9,9 +10,8 @@ import type {
   SessionSummary,
 } from "@rubrica/clinical/accounts";
 import type { Page } from "@rubrica/clinical/common";
-import type { Dispatch } from "@reduxjs/toolkit";
-import { baseApi, cursorPagination } from "../../api/baseApi";
 import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
+import { baseApi, cursorPagination } from "../../store/baseApi";
 import { setProfessional } from "../../store/sessionSlice";
 
 async function storeReturnedProfile(

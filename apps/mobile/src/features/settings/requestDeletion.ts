@@ -1,11 +1,11 @@
 import type { PasswordConfirmation } from "@rubrica/clinical/accounts";
 import { isSignedOutError } from "../../api/errors";
-import { showToast } from "../../components/Toast";
+import { showToast } from "../../components/feedback/Toast";
 import type { AppThunk } from "../../store/createStore";
 import { expireSession } from "../../store/sessionSlice";
-import { endSession } from "../session/sessionThunks";
+import { endSession } from "../auth/sessionThunks";
 
-/** Locks the account and, once the server confirms it, wipes this phone. Throws the ApiError. */
+/** Locks the account and, once the server confirms it, wipes this phone. Throws the RequestError. */
 export function requestDeletion(body: PasswordConfirmation): AppThunk {
   return async (dispatch, getState, { httpClient }) => {
     const { token, professional } = getState().session;

@@ -4,8 +4,8 @@ import type {
   PinResetRequest,
   SetPinRequest,
 } from "@rubrica/clinical/accounts";
-import { baseApi } from "../../api/baseApi";
 import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
+import { baseApi } from "../../store/baseApi";
 
 const signingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

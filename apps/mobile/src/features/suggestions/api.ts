@@ -1,5 +1,5 @@
 import type { Suggestions } from "@rubrica/clinical/generalDocuments";
-import { baseApi } from "../../api/baseApi";
+import { baseApi } from "../../store/baseApi";
 
 export const suggestionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

@@ -14,9 +14,10 @@ import type {
   Patient,
   UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
-import { baseApi } from "../../api/baseApi";
-import { HEALTH_URL } from "../../api/baseQuery";
-import { onDocumentWrite } from "../documents/storeWrittenDocuments";
+import type { PdfSource } from "@rubrica/clinical/printouts";
+import { baseApi } from "../../store/baseApi";
+import { HEALTH_URL } from "../../store/baseQuery";
+import { onDocumentWrite } from "../../store/storeWrittenDocuments";
 
 export type PatientEditRequest = UpdatePatientRequest & { id: string };
 
@@ -87,8 +88,16 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         body: note,
       }),
     }),
+    loadDocumentPdfSource: build.mutation<PdfSource, string>({
+      query: (documentId) => ({ url: `/documents/${documentId}/html`, skipOfflineCache: true }),
+    }),
+    uploadDocumentPdf: build.mutation<unknown, { documentId: string; content: ArrayBuffer }>({
+      query: ({ documentId, content }) => ({
+        url: `/documents/${documentId}/pdf`,
+        method: "PUT",
+        body: content,
+        contentType: "application/pdf",
+      }),
+    }),
   }),
 });
-
-/** Keeps a one-off request's result out of the store. */
-export const UNTRACKED = { track: false };

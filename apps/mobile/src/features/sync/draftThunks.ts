@@ -1,39 +1,40 @@
 import { documentBodySchema, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
-import type { ApiError } from "../../api/errors";
+import type { RequestError } from "../../api/errors";
+import { UNTRACKED } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
-  createEntry,
+  createItem,
   isUnsynced,
-  type DraftContent,
-  type DraftEntry,
-} from "../../store/outboxEntries";
-import { closeEditor, markDiscarded, putEntry } from "../../store/outboxSlice";
-import { syncEndpoints, UNTRACKED } from "./api";
-import { invalidateEntryTags, syncEntry } from "./syncOutbox";
-import { writeEntry } from "./writeEntry";
+  type DraftItem,
+  type LocalDraftContent,
+} from "../../store/outboxItems";
+import { closeEditor, markDiscarded, putItem } from "../../store/outboxSlice";
+import { syncEndpoints } from "./api";
+import { invalidateItemTags, syncItem } from "./syncOutbox";
+import { writeItem } from "./writeItem";
 
-export function selectOpenDraft(state: RootState, editorKey: string): DraftEntry | undefined {
-  return Object.values(state.outbox.entries).find(
-    (entry): entry is DraftEntry => entry.kind === "draft" && entry.editorKeys.includes(editorKey),
+export function selectOpenDraft(state: RootState, editorKey: string): DraftItem | undefined {
+  return Object.values(state.outbox.items).find(
+    (item): item is DraftItem => item.kind === "draft" && item.editorKeys.includes(editorKey),
   );
 }
 
-function createDraftEntry(
+function createDraftItem(
   id: string,
-  content: DraftContent,
+  content: LocalDraftContent,
   baseRevision: number | null,
-): DraftEntry {
-  return { ...createEntry("draft", id, content), baseRevision, isDirty: false };
+): DraftItem {
+  return { ...createItem("draft", id, content), baseRevision, isDirty: false };
 }
 
-function toDraftEntry(document: ClinicalDocument): DraftEntry {
+function toDraftItem(document: ClinicalDocument): DraftItem {
   if (document.status !== "draft") {
     throw {
       status: 409,
       code: "not_a_draft",
       message: "This document has already been issued.",
-    } satisfies ApiError;
+    } satisfies RequestError;
   }
   const {
     id,
@@ -46,70 +47,69 @@ function toDraftEntry(document: ClinicalDocument): DraftEntry {
     conflictCopyAt,
   } = document;
   const body = documentBodySchema.parse(document);
-  return createDraftEntry(
+  return createDraftItem(
     id,
     { body, patientId, patientName, templateId, protocolId, replacesId, conflictCopyAt },
     revision,
   );
 }
 
-function attachEditor(editorKey: string, entry: DraftEntry): AppThunk<void> {
+function attachEditor(editorKey: string, item: DraftItem): AppThunk<void> {
   return (dispatch) => {
     dispatch(closeEditor(editorKey));
-    dispatch(putEntry({ ...entry, editorKeys: [...new Set([...entry.editorKeys, editorKey])] }));
+    dispatch(putItem({ ...item, editorKeys: [...new Set([...item.editorKeys, editorKey])] }));
   };
 }
 
 /** The new draft is stored nowhere until its first edit. */
-export function startDraft(editorKey: string, content: DraftContent): AppThunk<void> {
-  return attachEditor(editorKey, createDraftEntry(randomUUID(), content, null));
+export function startDraft(editorKey: string, content: LocalDraftContent): AppThunk<void> {
+  return attachEditor(editorKey, createDraftItem(randomUUID(), content, null));
 }
 
 /** Unsynced content on this phone takes precedence over the server's. */
 export function openDraft(editorKey: string, id: string, signal: AbortSignal): AppThunk {
   return async (dispatch, getState) => {
-    const localEntry = getState().outbox.entries[id];
-    const entry =
-      localEntry?.kind === "draft"
-        ? { ...localEntry, isDiscarded: false }
-        : toDraftEntry(await dispatch(syncEndpoints.loadDraft.initiate(id, UNTRACKED)).unwrap());
-    if (!signal.aborted) dispatch(attachEditor(editorKey, entry));
+    const localItem = getState().outbox.items[id];
+    const item =
+      localItem?.kind === "draft"
+        ? { ...localItem, isDiscarded: false }
+        : toDraftItem(await dispatch(syncEndpoints.loadDraft.initiate(id, UNTRACKED)).unwrap());
+    if (!signal.aborted) dispatch(attachEditor(editorKey, item));
   };
 }
 
 export function updateDraft(
   editorKey: string,
-  getChanges: (content: DraftContent) => Partial<DraftContent>,
+  getChanges: (content: LocalDraftContent) => Partial<LocalDraftContent>,
 ): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectOpenDraft(getState(), editorKey);
     if (!draft) return;
-    dispatch(writeEntry({ ...draft, content: { ...draft.content, ...getChanges(draft.content) } }));
+    dispatch(writeItem({ ...draft, content: { ...draft.content, ...getChanges(draft.content) } }));
   };
 }
 
-/** Uploads the draft and its patient now. Resolves to the draft's id, or throws the ApiError. */
+/** Uploads the draft and its patient now. Resolves to the draft's id, or throws the RequestError. */
 export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
-    function getDraft(): DraftEntry {
+    function getDraft(): DraftItem {
       const draft = selectOpenDraft(getState(), editorKey);
       if (!draft) throw new Error(`No draft is open for editorKey ${editorKey}`);
       return draft;
     }
 
     const { content, baseRevision } = getDraft();
-    if (baseRevision === null) dispatch(writeEntry(getDraft()));
-    await dispatch(syncEntry(content.patientId));
+    if (baseRevision === null) dispatch(writeItem(getDraft()));
+    await dispatch(syncItem(content.patientId));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;
     do {
       syncedId = getDraft().id;
-      await dispatch(syncEntry(syncedId));
+      await dispatch(syncItem(syncedId));
     } while (getDraft().id !== syncedId);
 
     // A rejected patient edit may hold an allergy that the server's alerts would miss.
-    const rejection =
-      getState().outbox.entries[content.patientId]?.rejection ?? getDraft().rejection;
+    const rejection = getState().outbox.items[content.patientId]?.rejection ?? getDraft().rejection;
     if (rejection) throw rejection;
     if (isUnsynced(getDraft())) throw new Error(`Draft ${syncedId} is still unsynced after upload`);
     return syncedId;
@@ -129,6 +129,6 @@ export function closeDraft(editorKey: string): AppThunk<void> {
     dispatch(closeEditor(editorKey));
     const isSignedIn = getState().session.status === "signedIn";
     if (isSignedIn && draft?.baseRevision && !isUnsynced(draft))
-      dispatch(invalidateEntryTags(draft));
+      dispatch(invalidateItemTags(draft));
   };
 }

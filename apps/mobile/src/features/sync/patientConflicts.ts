@@ -1,6 +1,6 @@
 import type { PatientFields } from "@rubrica/clinical/patients";
-import { listPatientDetails } from "../patients/patientDetails";
 import type { MergeConflicts } from "./patientChanges";
+import { listPatientDetails } from "./patientDetails";
 
 type Notice = { title: string; message: string };
 

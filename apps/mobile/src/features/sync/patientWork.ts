@@ -2,41 +2,41 @@ import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
-  getEntryPatient,
+  getItemPatient,
   mayExistOnServer,
   sortByWritingTime,
-  type OutboxEntry,
-  type PatientEntry,
-} from "../../store/outboxEntries";
-import { convertToCopy, removeEntry } from "../../store/outboxSlice";
-import { getKindDefinition } from "./kinds";
+  type OutboxItem,
+  type PatientItem,
+} from "../../store/outboxItems";
+import { convertToCopy, removeItem } from "../../store/outboxSlice";
+import { getOutboxKindDefinition } from "./kinds";
 import { savePatient } from "./saveRecords";
 
-/** The entries that belong to a patient, oldest first, without the patient's own. */
-export function selectPatientWork({ outbox }: RootState, patientId: string): OutboxEntry[] {
-  return sortByWritingTime(Object.values(outbox.entries)).filter(
-    (entry) => entry.id !== patientId && getEntryPatient(entry).patientId === patientId,
+/** The items that belong to a patient, oldest first, without the patient's own. */
+export function selectPatientWork({ outbox }: RootState, patientId: string): OutboxItem[] {
+  return sortByWritingTime(Object.values(outbox.items)).filter(
+    (item) => item.id !== patientId && getItemPatient(item).patientId === patientId,
   );
 }
 
 /** The work of a patient who never reached the server is discarded with the patient. */
-export function discardEntry({ id, kind, baseRevision }: OutboxEntry): AppThunk<void> {
+export function discardItem({ id, kind, baseRevision }: OutboxItem): AppThunk<void> {
   return (dispatch, getState) => {
     if (kind === "patient" && baseRevision === null) {
-      for (const entry of selectPatientWork(getState(), id)) dispatch(removeEntry(entry.id));
+      for (const item of selectPatientWork(getState(), id)) dispatch(removeItem(item.id));
     }
-    dispatch(removeEntry(id));
+    dispatch(removeItem(id));
   };
 }
 
-/** False while the server may have the entry's content under its current patient. */
-export function canMoveEntry(entry: OutboxEntry): boolean {
+/** False while the server may have the item's content under its current patient. */
+export function canMoveItem(item: OutboxItem): boolean {
   const isMovableKind =
-    entry.kind === "patient" || "getMoveChanges" in getKindDefinition(entry.kind);
-  return isMovableKind && (entry.rejection !== null || !mayExistOnServer(entry));
+    item.kind === "patient" || "getMoveChanges" in getOutboxKindDefinition(item.kind);
+  return isMovableKind && (item.rejection !== null || !mayExistOnServer(item));
 }
 
-function reassignEntry(id: string, patient: Patient, changes: object = {}): AppThunk<void> {
+function reassignItem(id: string, patient: Patient, changes: object = {}): AppThunk<void> {
   const reference = { patientId: patient.id, patientName: patient.name };
   return (dispatch) =>
     void dispatch(
@@ -44,22 +44,22 @@ function reassignEntry(id: string, patient: Patient, changes: object = {}): AppT
     );
 }
 
-/** Makes `entry` a new record of another person. It keeps its time of writing. */
-export function moveEntry(entry: OutboxEntry, patient: Patient): AppThunk<void> {
-  const changes = getKindDefinition(entry.kind).getMoveChanges?.(entry.content);
-  return reassignEntry(entry.id, patient, changes);
+/** Makes `item` a new record of another person. It keeps its time of writing. */
+export function moveItem(item: OutboxItem, patient: Patient): AppThunk<void> {
+  const changes = getOutboxKindDefinition(item.kind).getMoveChanges?.(item.content);
+  return reassignItem(item.id, patient, changes);
 }
 
 /** Saves `fields` to `existing`, which is the same person as `duplicate`, and moves the work there. */
 export function mergeIntoPatient(
-  duplicate: PatientEntry,
+  duplicate: PatientItem,
   existing: Patient,
   fields: PatientFields,
 ): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(savePatient(existing.id, fields, existing));
     for (const { id } of selectPatientWork(getState(), duplicate.id))
-      dispatch(reassignEntry(id, { ...existing, ...fields }));
-    dispatch(removeEntry(duplicate.id));
+      dispatch(reassignItem(id, { ...existing, ...fields }));
+    dispatch(removeItem(duplicate.id));
   };
 }

@@ -1,54 +1,53 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../../store/createStore";
 import {
-  getEntryPatient,
+  getItemPatient,
   isUnsynced,
   sortByWritingTime,
-  type OutboxEntry,
-} from "../../store/outboxEntries";
-import type { ListRow, RecentWrites } from "../../store/recentWritesSlice";
+  type OutboxItem,
+} from "../../store/outboxItems";
+import type { RecentWrites, RecordRow } from "../../store/recentWritesSlice";
+import type { RowChange } from "../../utils/mergeRows";
 import { getZonedDate } from "../../utils/zonedTime";
-import { getKindDefinition } from "./kinds";
-import type { RowChange } from "./mergeRows";
+import { getOutboxKindDefinition } from "./kinds";
 
-export type ListRowChange = RowChange<ListRow> & { patientId: string };
+export type RecordRowChange = RowChange<RecordRow> & { patientId: string };
 
 export function isDocumentChange(
-  change: ListRowChange,
-): change is ListRowChange & RowChange<Extract<ListRow, { status: string }>> {
+  change: RecordRowChange,
+): change is RecordRowChange & RowChange<Extract<RecordRow, { status: string }>> {
   return change.row === null || "status" in change.row;
 }
 
 // Both selectors leave out an open record, so that typing does not re-render the lists behind it.
 
-export const selectClosedEntries = createSelector(
-  (state: RootState) => state.outbox.entries,
-  (entries): OutboxEntry[] =>
+export const selectClosedItems = createSelector(
+  (state: RootState) => state.outbox.items,
+  (items): OutboxItem[] =>
     sortByWritingTime(
-      Object.values(entries).filter((entry) => isUnsynced(entry) && entry.editorKeys.length === 0),
+      Object.values(items).filter((item) => isUnsynced(item) && item.editorKeys.length === 0),
     ),
 );
 
 /** The writes that a list requested at `loadedAt` may lack. */
 export function selectWritesSince(state: RootState, loadedAt: number): RecentWrites {
   return state.recentWrites.filter(
-    ({ id, confirmedAt }) =>
-      confirmedAt >= loadedAt && !state.outbox.entries[id]?.editorKeys.length,
+    ({ id, confirmedAt }) => confirmedAt >= loadedAt && !state.outbox.items[id]?.editorKeys.length,
   );
 }
 
 /** Oldest first: what the server has confirmed, then what waits in the outbox. */
 export function listRowChanges(
   writes: RecentWrites,
-  entries: OutboxEntry[],
+  items: OutboxItem[],
   utcOffsetMinutes: number,
-): ListRowChange[] {
-  const unsyncedChanges = entries.flatMap((entry) => {
-    const writtenDate = getZonedDate(entry.writtenAt, utcOffsetMinutes);
-    const row = !entry.isHeld && getKindDefinition(entry.kind).buildRow?.(entry, writtenDate);
+): RecordRowChange[] {
+  const unsyncedChanges = items.flatMap((item) => {
+    const writtenDate = getZonedDate(item.writtenAt, utcOffsetMinutes);
+    const row = !item.isHeld && getOutboxKindDefinition(item.kind).buildRow?.(item, writtenDate);
     if (!row) return [];
-    const { patientId } = getEntryPatient(entry);
-    return { id: entry.id, patientId, row: entry.isDiscarded ? null : row };
+    const { patientId } = getItemPatient(item);
+    return { id: item.id, patientId, row: item.isDiscarded ? null : row };
   });
   return [...writes, ...unsyncedChanges];
 }

@@ -1,11 +1,11 @@
 import type { CreateNoteRequest } from "@rubrica/clinical/history";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import type { AppThunk, RootState } from "../../store/createStore";
-import { createEntry, type OutboxEntry, type PatientReference } from "../../store/outboxEntries";
-import { putEntry, removeEntry } from "../../store/outboxSlice";
+import { createItem, type OutboxItem, type PatientReference } from "../../store/outboxItems";
+import { putItem, removeItem } from "../../store/outboxSlice";
 import { FIRST_REVISION } from "./kinds/kindDefinition";
-import { syncEntry } from "./syncOutbox";
-import { writeEntry } from "./writeEntry";
+import { syncItem } from "./syncOutbox";
+import { writeItem } from "./writeItem";
 
 export type SaveOutcome = "synced" | "savedOnPhone";
 
@@ -16,21 +16,19 @@ const STORAGE_FAILURE = {
 };
 
 /** Throws the server's refusal for the open form to show, and then restores the earlier content. */
-function saveEntry(entry: OutboxEntry): AppThunk<Promise<SaveOutcome>> {
+function saveItem(item: OutboxItem): AppThunk<Promise<SaveOutcome>> {
   return async (dispatch, getState, { persistence }) => {
-    const previousEntry = getState().outbox.entries[entry.id];
-    dispatch(writeEntry(entry));
-    // After a failure the entry stays in the outbox, which reports and retries it.
-    if (!getState().connectivity.isOffline) await dispatch(syncEntry(entry.id)).catch(() => {});
+    const previousItem = getState().outbox.items[item.id];
+    dispatch(writeItem(item));
+    // After a failure the item stays in the outbox, which reports and retries it.
+    if (!getState().connectivity.isOffline) await dispatch(syncItem(item.id)).catch(() => {});
 
-    const pendingEntry = getState().outbox.entries[entry.id];
-    if (!pendingEntry) return "synced";
-    if (pendingEntry.rejection) {
+    const pendingItem = getState().outbox.items[item.id];
+    if (!pendingItem) return "synced";
+    if (pendingItem.rejection) {
       // Without its editor, because the form may have closed during the request.
-      dispatch(
-        previousEntry ? putEntry({ ...previousEntry, editorKeys: [] }) : removeEntry(entry.id),
-      );
-      throw pendingEntry.rejection;
+      dispatch(previousItem ? putItem({ ...previousItem, editorKeys: [] }) : removeItem(item.id));
+      throw pendingItem.rejection;
     }
 
     await persistence.flushWrites();
@@ -47,14 +45,14 @@ export function savePatient(
 ): AppThunk<Promise<SaveOutcome>> {
   return (dispatch, getState) => {
     const { outbox, connectivity } = getState();
-    const pendingEntry = outbox.entries[id];
-    if (pendingEntry?.kind === "patient") {
-      const content = { ...pendingEntry.content, ...fields };
-      return dispatch(saveEntry({ ...pendingEntry, content }));
+    const pendingItem = outbox.items[id];
+    if (pendingItem?.kind === "patient") {
+      const content = { ...pendingItem.content, ...fields };
+      return dispatch(saveItem({ ...pendingItem, content }));
     }
     return dispatch(
-      saveEntry({
-        ...createEntry("patient", id, { ...fields, needsDuplicateCheck: connectivity.isOffline }),
+      saveItem({
+        ...createItem("patient", id, { ...fields, needsDuplicateCheck: connectivity.isOffline }),
         baseContent: base,
         // Revision 0 is a new patient who synced while the form was open.
         baseRevision: base && Math.max(base.revision, FIRST_REVISION),
@@ -65,27 +63,27 @@ export function savePatient(
 
 type NoteValues = PatientReference & { note: Omit<CreateNoteRequest, "writtenAt"> };
 
-function toNoteEntry(
+function toNoteItem(
   state: RootState,
   { note: { id, ...note }, ...patient }: NoteValues,
-): OutboxEntry<"note"> {
+): OutboxItem<"note"> {
   const content = { ...patient, note };
-  const pendingEntry = state.outbox.entries[id];
-  return pendingEntry?.kind === "note"
-    ? { ...pendingEntry, content }
-    : createEntry("note", id, content);
+  const pendingItem = state.outbox.items[id];
+  return pendingItem?.kind === "note"
+    ? { ...pendingItem, content }
+    : createItem("note", id, content);
 }
 
 export function saveNote(values: NoteValues): AppThunk<Promise<SaveOutcome>> {
   return (dispatch, getState) =>
-    dispatch(saveEntry({ ...toNoteEntry(getState(), values), isHeld: false, editorKeys: [] }));
+    dispatch(saveItem({ ...toNoteItem(getState(), values), isHeld: false, editorKeys: [] }));
 }
 
 /** Keeps a note on this phone as it is typed. Only `saveNote` uploads it. */
 export function holdNote(values: NoteValues, editorKey: string): AppThunk<void> {
   return (dispatch, getState) => {
-    if (values.note.text.trim() === "") return void dispatch(removeEntry(values.note.id));
-    const entry = toNoteEntry(getState(), values);
-    dispatch(writeEntry({ ...entry, isHeld: true, editorKeys: [editorKey] }));
+    if (values.note.text.trim() === "") return void dispatch(removeItem(values.note.id));
+    const item = toNoteItem(getState(), values);
+    dispatch(writeItem({ ...item, isHeld: true, editorKeys: [editorKey] }));
   };
 }

@@ -1,69 +1,69 @@
 import { randomUUID } from "expo-crypto";
-import { baseApi } from "../../api/baseApi";
-import { getErrorMessage, isApiError, isConnectionError, isRefusal } from "../../api/errors";
+import { getErrorMessage, isConnectionError, isRefusal, isRequestError } from "../../api/errors";
+import { baseApi } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
-  getEntryPatient,
+  getItemPatient,
   isUnsynced,
   sortByWritingTime,
-  type OutboxEntry,
+  type OutboxItem,
   type OutboxKind,
-} from "../../store/outboxEntries";
+} from "../../store/outboxItems";
 import {
   clearRejection,
   confirmUpload,
   convertToCopy,
   failUpload,
   rejectUpload,
-  removeEntry,
+  removeItem,
   startUpload,
 } from "../../store/outboxSlice";
-import { getKindDefinition } from "./kinds";
+import { getOutboxKindDefinition } from "./kinds";
 import type { UploadOutcome } from "./kinds/kindDefinition";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
-export function invalidateEntryTags(entry: OutboxEntry): AppThunk<void> {
-  const tags = getKindDefinition(entry.kind).listTags?.(entry) ?? [];
+export function invalidateItemTags(item: OutboxItem): AppThunk<void> {
+  const tags = getOutboxKindDefinition(item.kind).listTags?.(item) ?? [];
   return (dispatch) => void dispatch(baseApi.util.invalidateTags(tags));
 }
 
 /** A patient's other records wait until the patient exists on the server. */
-export function isWaitingForPatient({ outbox }: RootState, entry: OutboxEntry): boolean {
-  const { patientId } = getEntryPatient(entry);
-  return patientId !== entry.id && outbox.entries[patientId]?.baseRevision === null;
+export function isWaitingForPatient({ outbox }: RootState, item: OutboxItem): boolean {
+  const { patientId } = getItemPatient(item);
+  return patientId !== item.id && outbox.items[patientId]?.baseRevision === null;
 }
 
-export function canUpload(state: RootState, entry: OutboxEntry): boolean {
-  const isPaused = entry.isHeld || entry.rejection !== null || isWaitingForPatient(state, entry);
-  return state.session.status === "signedIn" && isUnsynced(entry) && !isPaused;
+export function canUpload(state: RootState, item: OutboxItem): boolean {
+  const isPaused = item.isHeld || item.rejection !== null || isWaitingForPatient(state, item);
+  return state.session.status === "signedIn" && isUnsynced(item) && !isPaused;
 }
 
-function sendEntry<Kind extends OutboxKind>(
-  entry: OutboxEntry<Kind>,
+function sendItem<Kind extends OutboxKind>(
+  item: OutboxItem<Kind>,
 ): AppThunk<Promise<UploadOutcome<Kind>>> {
   return async (dispatch) => {
-    const { uploadEntry, resolveConflict } = getKindDefinition<Kind>(entry.kind);
-    if (!uploadEntry) throw new Error(`An entry of kind ${entry.kind} must stay held`);
-    const sentEntry = { ...entry, content: entry.unconfirmedContent ?? entry.content };
+    const { uploadItem, resolveConflict } = getOutboxKindDefinition<Kind>(item.kind);
+    if (!uploadItem) throw new Error(`An item of kind ${item.kind} must stay held`);
+    const sentItem = { ...item, content: item.unconfirmedContent ?? item.content };
     try {
-      return { type: "stored", revision: await dispatch(uploadEntry(sentEntry)) };
+      return { type: "stored", revision: await dispatch(uploadItem(sentItem)) };
     } catch (error) {
       if (!resolveConflict || !isRefusal(error)) throw error;
-      return dispatch(resolveConflict(sentEntry, error));
+      return dispatch(resolveConflict(sentItem, error));
     }
   };
 }
 
-/** Makes one upload and resolves to the entry's id, which is new when it became a copy. */
-function uploadOnce(entry: OutboxEntry): AppThunk<Promise<string>> {
+/** Makes one upload and resolves to the item's id, which is new when it became a copy. */
+function uploadOnce(item: OutboxItem): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { persistence }) => {
-    const { id } = entry;
-    const { deleteRecord, keepsBaseContent = false } = getKindDefinition(entry.kind);
-    if (deleteRecord && entry.isDiscarded && !entry.unconfirmedContent) {
-      await dispatch(deleteRecord(entry));
-      dispatch(removeEntry(id));
+    const { id } = item;
+    const { deleteRecord, keepsBaseContent = false } = getOutboxKindDefinition(item.kind);
+    if (deleteRecord && item.isDiscarded && !item.unconfirmedContent) {
+      await dispatch(deleteRecord(item));
+      dispatch(removeItem(id));
       return id;
     }
 
@@ -71,7 +71,7 @@ function uploadOnce(entry: OutboxEntry): AppThunk<Promise<string>> {
     // Stored first, so that the same request is replayed after a crash.
     await persistence.flushWrites();
     try {
-      const outcome = await dispatch(sendEntry(entry));
+      const outcome = await dispatch(sendItem(item));
       if (outcome.type === "copy") {
         const copyId = randomUUID();
         dispatch(convertToCopy({ id, copyId, changes: outcome.changes }));
@@ -87,44 +87,45 @@ function uploadOnce(entry: OutboxEntry): AppThunk<Promise<string>> {
 }
 
 /** Doubles the delay before each background retry, and waits at least as long as Retry-After. */
-function recordFailure(entry: OutboxEntry, error: unknown): AppThunk<void> {
+function recordFailure(item: OutboxItem, error: unknown): AppThunk<void> {
   return (dispatch, getState) => {
     // Reconnecting retries a record at once. A file may itself be the cause of the timeout.
-    if (isConnectionError(error) && !getKindDefinition(entry.kind).isFile) return;
-    const earlierCount = getState().outbox.failures[entry.id]?.attemptCount ?? 0;
+    if (isConnectionError(error) && !getOutboxKindDefinition(item.kind).isFile) return;
+    const earlierCount = getState().outbox.failures[item.id]?.attemptCount ?? 0;
     const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** earlierCount, MAX_RETRY_DELAY_MS);
-    const retryAfterMs = isApiError(error) ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+    const retryAfterMs = isRequestError(error) ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
     const failure = {
       message: getErrorMessage(error),
       attemptCount: earlierCount + 1,
       retryAt: Date.now() + Math.max(backoffMs, retryAfterMs),
     };
-    dispatch(failUpload({ id: entry.id, failure }));
+    dispatch(failUpload({ id: item.id, failure }));
   };
 }
 
-function uploadUntilSettled(entryId: string): AppThunk {
+function uploadUntilSettled(itemId: string): AppThunk {
   return async (dispatch, getState) => {
-    let entry = getState().outbox.entries[entryId];
-    while (entry && canUpload(getState(), entry)) {
+    let item = getState().outbox.items[itemId];
+    while (item && canUpload(getState(), item)) {
       try {
-        const nextId: string = await dispatch(uploadOnce(entry));
-        // An open draft keeps its entry, so autosave does not refetch the lists behind the editor.
-        if (!getState().outbox.entries[entry.id]) dispatch(invalidateEntryTags(entry));
-        entry = getState().outbox.entries[nextId];
+        const nextId: string = await dispatch(uploadOnce(item));
+        // An open draft keeps its item, so autosave does not refetch the lists behind the editor.
+        if (!getState().outbox.items[item.id]) dispatch(invalidateItemTags(item));
+        item = getState().outbox.items[nextId];
       } catch (error) {
-        if (entry) dispatch(recordFailure(entry, error));
+        if (item) dispatch(recordFailure(item, error));
         throw error;
       }
     }
   };
 }
 
-/** Uploads one entry until it is synced or rejected. Throws when the outcome is unknown. */
-export function syncEntry(id: string, { waitsForBackoff = false } = {}): AppThunk {
+/** Uploads one item until it is synced or rejected. Throws when the outcome is unknown. */
+export function syncItem(id: string, { waitsForBackoff = false } = {}): AppThunk {
   return (dispatch, getState, { enqueueUpload, enqueueFileUpload }) => {
-    const kind = getState().outbox.entries[id]?.kind;
-    const enqueueTask = kind && getKindDefinition(kind).isFile ? enqueueFileUpload : enqueueUpload;
+    const kind = getState().outbox.items[id]?.kind;
+    const enqueueTask =
+      kind && getOutboxKindDefinition(kind).isFile ? enqueueFileUpload : enqueueUpload;
     return enqueueTask(async () => {
       const retryAt = getState().outbox.failures[id]?.retryAt ?? 0;
       if (!waitsForBackoff || retryAt <= Date.now()) await dispatch(uploadUntilSettled(id));
@@ -132,13 +133,13 @@ export function syncEntry(id: string, { waitsForBackoff = false } = {}): AppThun
   };
 }
 
-function syncEntries(entries: OutboxEntry[]): AppThunk {
+function syncItems(items: OutboxItem[]): AppThunk {
   return async (dispatch) => {
-    for (const { id } of entries) {
+    for (const { id } of items) {
       try {
-        await dispatch(syncEntry(id, { waitsForBackoff: true }));
+        await dispatch(syncItem(id, { waitsForBackoff: true }));
       } catch (error) {
-        // Any other failure is recorded with its entry, and does not hold up the rest.
+        // Any other failure is recorded with its item, and does not hold up the rest.
         if (isConnectionError(error)) return;
       }
     }
@@ -148,18 +149,18 @@ function syncEntries(entries: OutboxEntry[]): AppThunk {
 /** Uploads everything that is due: patients first, then the rest in the order written. */
 export function syncOutbox(): AppThunk {
   return async (dispatch, getState) => {
-    const entries = sortByWritingTime(Object.values(getState().outbox.entries));
-    const patients = entries.filter(({ kind }) => kind === "patient");
-    const files = entries.filter(({ kind }) => getKindDefinition(kind).isFile);
-    const records = entries.filter((entry) => !patients.includes(entry) && !files.includes(entry));
-    await dispatch(syncEntries([...patients, ...records, ...files]));
+    const items = sortByWritingTime(Object.values(getState().outbox.items));
+    const patients = items.filter(({ kind }) => kind === "patient");
+    const files = items.filter(({ kind }) => getOutboxKindDefinition(kind).isFile);
+    const records = items.filter((item) => !patients.includes(item) && !files.includes(item));
+    await dispatch(syncItems([...patients, ...records, ...files]));
   };
 }
 
-/** Tries a refused or failed entry again. A new failure shows on the entry. */
-export function retryEntry(id: string): AppThunk {
+/** Tries a refused or failed item again. A new failure shows on the item. */
+export function retryItem(id: string): AppThunk {
   return async (dispatch) => {
     dispatch(clearRejection(id));
-    await dispatch(syncEntry(id));
+    await dispatch(syncItem(id));
   };
 }

@@ -4,17 +4,17 @@ import {
   emailCodeSchema,
 } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
+import { useWatch } from "react-hook-form";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
-import { Card } from "../../components/Card";
+import { Card } from "../../components/primitives/Card";
 import { useVerifyEmailCodeMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
-import { EmailCodeField } from "../../features/auth/components/CredentialFields";
 import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
-import { startSession } from "../../features/session/sessionThunks";
+import { startSession } from "../../features/auth/sessionThunks";
+import { EmailCodeField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useAppDispatch } from "../../store/hooks";
 import type { AuthScreenProps } from "../../types/routes/account";
 
@@ -25,7 +25,7 @@ export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCod
   const dispatch = useAppDispatch();
   const [verifyEmailCode] = useVerifyEmailCodeMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { code: "" } });
+  const form = useSchemaForm(formSchema, { code: "" });
   const submission = useFormSubmission(form, async ({ code }) => {
     const session = await verifyEmailCode({ challengeId, code, idempotencyKey }).unwrap();
     await dispatch(startSession(session));
@@ -48,7 +48,6 @@ export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCod
         <EmailCodeField
           control={form.control}
           name="code"
-          label="Code"
           hint={`It lasts ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
         />
         <SubmitButton label="Continue" submission={submission} />

@@ -1,13 +1,12 @@
 import { passwordRecoverySchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { Card } from "../../components/Card";
+import { Card } from "../../components/primitives/Card";
 import { useStartPasswordRecoveryMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
-import { EmailField } from "../../features/auth/components/CredentialFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { EmailField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { AuthScreenProps } from "../../types/routes/account";
 
 export function PasswordRecoveryScreen({
@@ -15,10 +14,7 @@ export function PasswordRecoveryScreen({
   route,
 }: AuthScreenProps<"PasswordRecovery">): ReactElement {
   const [startPasswordRecovery] = useStartPasswordRecoveryMutation();
-  const form = useForm({
-    resolver: createFormResolver(passwordRecoverySchema),
-    defaultValues: { email: route.params.email },
-  });
+  const form = useSchemaForm(passwordRecoverySchema, { email: route.params.email });
   const submission = useFormSubmission(form, async ({ email }) => {
     const { challengeId } = await startPasswordRecovery({ email }).unwrap();
     navigation.navigate("PasswordReset", { challengeId, email });
@@ -34,7 +30,6 @@ export function PasswordRecoveryScreen({
         <EmailField
           control={form.control}
           name="email"
-          label="E-mail"
           enterKeyHint="send"
           onSubmitEditing={submission.submitForm}
         />

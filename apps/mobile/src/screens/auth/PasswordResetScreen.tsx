@@ -1,21 +1,16 @@
 import { passwordResetSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
-import { AlertCard } from "../../components/AlertCard";
-import { Card } from "../../components/Card";
+import { AlertCard } from "../../components/feedback/AlertCard";
+import { Card } from "../../components/primitives/Card";
 import { useResetPasswordMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
-import {
-  EmailCodeField,
-  PasswordField,
-  PinField,
-} from "../../features/auth/components/CredentialFields";
 import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
-import { startSession } from "../../features/session/sessionThunks";
+import { startSession } from "../../features/auth/sessionThunks";
+import { EmailCodeField, PasswordField, PinField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useAppDispatch } from "../../store/hooks";
 import type { AuthScreenProps } from "../../types/routes/account";
 
@@ -29,10 +24,7 @@ export function PasswordResetScreen({
   const dispatch = useAppDispatch();
   const [resetPassword] = useResetPasswordMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({
-    resolver: createFormResolver(formSchema),
-    defaultValues: { code: "", pin: "", password: "" },
-  });
+  const form = useSchemaForm(formSchema, { code: "", pin: "", password: "" });
   const submission = useFormSubmission(form, async (values) => {
     const session = await resetPassword({ ...values, challengeId, idempotencyKey }).unwrap();
     await dispatch(startSession(session));
@@ -45,7 +37,7 @@ export function PasswordResetScreen({
       onBack={navigation.goBack}
     >
       <Card>
-        <EmailCodeField control={form.control} name="code" label="Code" />
+        <EmailCodeField control={form.control} name="code" />
         <PinField
           control={form.control}
           name="pin"

@@ -1,17 +1,17 @@
 import { registrationSchema, signUpSchema } from "@rubrica/clinical/accounts";
 import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { FormProvider } from "react-hook-form";
+import { Button } from "../../components/buttons/Button";
+import { Card } from "../../components/primitives/Card";
 import { useSignUpMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
-import { EmailField, PasswordField } from "../../features/auth/components/CredentialFields";
 import { RegistrationFields } from "../../features/auth/components/RegistrationFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { EmailAndPasswordFields } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useLeaveGuard } from "../../forms/useLeaveGuard";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { AuthScreenProps } from "../../types/routes/account";
 
 const credentialsSchema = signUpSchema.pick({ email: true, password: true });
@@ -24,20 +24,14 @@ const STEP_SUBTITLES = {
 export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactElement {
   const [signUp] = useSignUpMutation();
   const [step, setStep] = useState<keyof typeof STEP_SUBTITLES>("registration");
-  const registrationForm = useForm({
-    resolver: createFormResolver(registrationSchema),
-    defaultValues: {
-      name: "",
-      profession: undefined,
-      councilNumber: "",
-      councilState: "",
-      specialty: "",
-    },
+  const registrationForm = useSchemaForm(registrationSchema, {
+    name: "",
+    profession: undefined,
+    councilNumber: "",
+    councilState: "",
+    specialty: "",
   });
-  const credentialsForm = useForm({
-    resolver: createFormResolver(credentialsSchema),
-    defaultValues: { email: "", password: "" },
-  });
+  const credentialsForm = useSchemaForm(credentialsSchema, { email: "", password: "" });
   const { confirmationSheet } = useLeaveGuard(registrationForm.formState.isDirty);
 
   const submission = useFormSubmission(credentialsForm, async (credentials) => {
@@ -67,22 +61,11 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
         </FormProvider>
       ) : (
         <Card>
-          <EmailField
-            autoFocus
-            control={credentialsForm.control}
-            name="email"
-            label="E-mail"
-            hint="We send a code here each time you sign in."
-            enterKeyHint="next"
-            onSubmitEditing={() => credentialsForm.setFocus("password")}
-          />
-          <PasswordField
-            isNew
-            control={credentialsForm.control}
-            name="password"
-            label="Password"
-            enterKeyHint="go"
-            onSubmitEditing={submission.submitForm}
+          <EmailAndPasswordFields
+            isNewPassword
+            form={credentialsForm}
+            emailProps={{ autoFocus: true, hint: "We send a code here each time you sign in." }}
+            onSubmit={submission.submitForm}
           />
           <SubmitButton label="Create account" submission={submission} />
         </Card>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/AppText";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { Segments } from "../../components/Segments";
+import { Segments } from "../../components/fields/Segments";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
 import { DrugListCheck } from "../../features/decisionSupport/components/DrugListCheck";
 import { DrugLookup } from "../../features/decisionSupport/components/DrugLookup";
 import { spacing } from "../../theme";

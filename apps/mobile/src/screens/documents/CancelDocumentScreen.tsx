@@ -1,21 +1,21 @@
 import { isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { cancelDocumentSchema } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
-import { AlertCard } from "../../components/AlertCard";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Chip } from "../../components/Chip";
-import { FormTextField } from "../../components/FormTextField";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Row } from "../../components/Row";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { Button } from "../../components/buttons/Button";
+import { Chip } from "../../components/buttons/Chip";
+import { AlertCard } from "../../components/feedback/AlertCard";
+import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
+import { Row } from "../../components/primitives/Row";
 import { CancellationEffects } from "../../features/documentDetail/components/CancellationEffects";
 import { useCancelDocumentMutation } from "../../features/documents/api";
+import { FormTextField } from "../../forms/FormTextField";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useLeaveGuard } from "../../forms/useLeaveGuard";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { MainScreenProps } from "../../types/navigation";
 
 const COMMON_REASONS = ["Issued by mistake", "Wrong patient", "Treatment changed"];
@@ -25,17 +25,14 @@ export function CancelDocumentScreen({
   navigation,
 }: MainScreenProps<"CancelDocument">): ReactElement {
   const { documentId, type, label, patientName } = route.params;
-  const [cancelDocument, { error, isLoading }] = useCancelDocumentMutation();
+  const [cancelDocument] = useCancelDocumentMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({
-    resolver: createFormResolver(cancelDocumentSchema),
-    defaultValues: { reason: "" },
-  });
+  const form = useSchemaForm(cancelDocumentSchema, { reason: "" });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
-  const submitCancellation = form.handleSubmit(async ({ reason }) => {
-    const result = await cancelDocument({ id: documentId, reason, idempotencyKey });
-    if (result.error || !navigation.isFocused()) return;
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ reason }) => {
+    await cancelDocument({ id: documentId, reason, idempotencyKey }).unwrap();
+    if (!navigation.isFocused()) return;
     allowLeaving();
     navigation.goBack();
   });
@@ -52,8 +49,8 @@ export function CancelDocumentScreen({
         <Button
           variant="danger"
           label="Cancel document"
-          isLoading={isLoading}
-          onPress={submitCancellation}
+          isLoading={isSubmitting}
+          onPress={submitForm}
         />
       }
     >
@@ -75,7 +72,7 @@ export function CancelDocumentScreen({
           ))}
         </Row>
       </Card>
-      <RequestErrorCard error={error} onRetry={submitCancellation} />
+      <RequestErrorCard error={error} onRetry={submitForm} />
       {type === "prescription" && <CancellationEffects documentId={documentId} />}
       <AlertCard
         tone="warning"

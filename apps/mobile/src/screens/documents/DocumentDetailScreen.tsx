@@ -1,18 +1,18 @@
 import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { StaleDataNotice } from "../../components/StaleDataNotice";
-import { StateCard } from "../../components/StateCard";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
+import { StateCard } from "../../components/feedback/StateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { DeliveryLog } from "../../features/delivery/components/DeliveryLog";
 import { DocumentActionBar } from "../../features/documentDetail/components/DocumentActionBar";
 import { DocumentLinks } from "../../features/documentDetail/components/DocumentLinks";
 import { DocumentNotices } from "../../features/documentDetail/components/DocumentNotices";
 import { DocumentStatusBar } from "../../features/documentDetail/components/DocumentStatusBar";
 import { SignedAlertsCard } from "../../features/documentDetail/components/SignedAlertsCard";
+import { usePdfUpload } from "../../features/documentDetail/hooks/usePdfUpload";
 import { useGetDocumentQuery } from "../../features/documents/api";
-import { usePdfUpload } from "../../features/pdf/hooks/usePdfUpload";
 import { PrintoutView } from "../../features/printout/components/PrintoutView";
 import type { MainScreenProps } from "../../types/navigation";
 

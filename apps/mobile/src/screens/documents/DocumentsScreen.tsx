@@ -3,12 +3,12 @@ import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { DocumentFilters } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
-import { PagedList } from "../../components/PagedList";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { SearchField } from "../../components/SearchField";
-import { StateCard } from "../../components/StateCard";
+import { Button } from "../../components/buttons/Button";
+import { StateCard } from "../../components/feedback/StateCard";
+import { SearchField } from "../../components/fields/SearchField";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { PagedList } from "../../components/lists/PagedList";
 import { ActiveFilterChips } from "../../features/documents/components/ActiveFilterChips";
 import {
   DOCUMENT_TYPE_OPTIONS,

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import type { MainScreenProps } from "../../types/navigation";
 

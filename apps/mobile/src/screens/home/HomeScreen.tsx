@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Screen } from "../../components/Screen";
-import { SearchField } from "../../components/SearchField";
+import { SearchField } from "../../components/fields/SearchField";
+import { Screen } from "../../components/layout/Screen";
 import { HomeDashboard } from "../../features/home/components/HomeDashboard";
 import { HomeHeader } from "../../features/home/components/HomeHeader";
 import { PatientSearchResults } from "../../features/home/components/PatientSearchResults";

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { DateTimeField } from "../../components/DateTimeField";
-import { FormTextField } from "../../components/FormTextField";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { Button } from "../../components/buttons/Button";
+import { showToast } from "../../components/feedback/Toast";
+import { DateTimeField } from "../../components/fields/DateTimeField";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
 import { MedicineFormScreen } from "../../features/medicines/components/MedicineFormScreen";
-import { useOutsideMedicineForm } from "../../features/medicines/hooks/useOutsideMedicineForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { ItemFields } from "../../features/prescriptions/components/ItemFields";
 import { QuestionTile } from "../../features/prescriptions/components/QuestionTile";
+import { useOutsideMedicineForm } from "../../features/prescriptions/hooks/useOutsideMedicineForm";
+import { FormTextField } from "../../forms/FormTextField";
+import { useLeaveGuard } from "../../forms/useLeaveGuard";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function OutsideMedicineScreen({

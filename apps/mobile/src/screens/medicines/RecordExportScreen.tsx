@@ -4,19 +4,19 @@ import {
   type ExportOptions,
 } from "@rubrica/clinical/recordExport";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { ChoiceChips } from "../../components/ChoiceChips";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { Button } from "../../components/buttons/Button";
+import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
+import { ChoiceChips } from "../../components/fields/ChoiceChips";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
 import { usePatient } from "../../features/patients/hooks/usePatient";
-import { useSharePdf } from "../../features/pdf/hooks/useSharePdf";
 import { useLoadHistoryPdfSourceMutation } from "../../features/recordExport/api";
 import { ExportDetailCard } from "../../features/recordExport/components/ExportDetailCard";
 import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
+import { useSharePdf } from "../../services/useSharePdf";
 import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 

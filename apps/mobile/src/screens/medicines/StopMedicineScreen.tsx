@@ -1,9 +1,9 @@
 import { listAllMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { StateCard } from "../../components/StateCard";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { StateCard } from "../../components/feedback/StateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { StopMedicineForm } from "../../features/medicines/components/StopMedicineForm";
 import { useMedicines } from "../../features/medicines/hooks/useMedicines";
 import type { StopTarget } from "../../features/medicines/hooks/useStopMedicineForm";

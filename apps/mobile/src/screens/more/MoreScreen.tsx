@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
-import { Avatar } from "../../components/Avatar";
-import { HeroHeader } from "../../components/HeroHeader";
-import { IconTile } from "../../components/IconTile";
-import { ListRow } from "../../components/ListRow";
-import { RowGroup } from "../../components/RowGroup";
-import { Screen } from "../../components/Screen";
+import { HeroHeader } from "../../components/layout/HeroHeader";
+import { Screen } from "../../components/layout/Screen";
+import { ListRow } from "../../components/lists/ListRow";
+import { RowGroup } from "../../components/lists/RowGroup";
+import { Avatar } from "../../components/primitives/Avatar";
+import { IconTile } from "../../components/primitives/IconTile";
 import { useProfessional } from "../../store/hooks";
 import type { MainNavigation } from "../../types/navigation";
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
 import { isUsedIdError } from "../../api/errors";
-import { AlreadySavedCard } from "../../components/AlreadySavedCard";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { FormTextField } from "../../components/FormTextField";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { Button } from "../../components/buttons/Button";
+import { AlreadySavedCard } from "../../components/feedback/AlreadySavedCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
 import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
 import { StorageFailureNotice } from "../../features/history/components/StorageFailureNotice";
 import { useAmendmentForm } from "../../features/history/hooks/useAmendmentForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { DiscardButton } from "../../features/sync/components/DiscardButton";
+import { FormTextField } from "../../forms/FormTextField";
+import { SubmitButton } from "../../forms/SubmitButton";
 import { useAppSelector } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -39,17 +39,16 @@ export function NoteAmendmentScreen({
   const { title, label, hint, action } = WORDING[kind];
   const { patient } = usePatient(patientId);
   const note = useGetNoteQuery({ patientId, noteId }).currentData;
-  const { form, entryId, submitAmendment, submitWithNewId, closeAmendment, requestError } =
-    useAmendmentForm({
-      ...route.params,
-      patientName: patient?.name,
-      onClose() {
-        if (navigation.isFocused()) navigation.goBack();
-      },
-    });
-  const hasText = useAppSelector(({ outbox }) => entryId in outbox.entries);
-  const { isSubmitting } = form.formState;
-  const isAlreadySaved = isUsedIdError(requestError);
+  const { form, itemId, submission, submitWithNewId, closeAmendment } = useAmendmentForm({
+    ...route.params,
+    patientName: patient?.name,
+    onClose() {
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const hasText = useAppSelector(({ outbox }) => itemId in outbox.items);
+  const { isSubmitting, error } = submission;
+  const isAlreadySaved = isUsedIdError(error);
 
   const discardButton = hasText && !isSubmitting && (
     <DiscardButton warning="What you typed will be lost." onDiscard={closeAmendment} />
@@ -59,20 +58,16 @@ export function NoteAmendmentScreen({
     <Screen
       header={<ScreenHeader title={title} subtitle={patient?.name} action={discardButton} />}
       footer={
-        <>
-          {!isAlreadySaved && <RequestErrorCard error={requestError} onRetry={submitAmendment} />}
-          <Button
-            variant={kind === "error" ? "danger" : "solid"}
-            label={action}
-            isLoading={isSubmitting}
-            onPress={submitAmendment}
-          />
-        </>
+        <SubmitButton
+          variant={kind === "error" ? "danger" : "solid"}
+          label={action}
+          submission={isAlreadySaved ? { ...submission, error: null } : submission}
+        />
       }
     >
       <StorageFailureNotice />
       {isAlreadySaved && (
-        <AlreadySavedCard error={requestError}>
+        <AlreadySavedCard error={error}>
           {kind === "addendum" && (
             <Button
               compact

@@ -1,17 +1,17 @@
 import { isEnteredInError, type NoteAmendment } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../components/AlertCard";
-import { Button } from "../../components/Button";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Row } from "../../components/Row";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { StaleDataNotice } from "../../components/StaleDataNotice";
+import { Button } from "../../components/buttons/Button";
+import { AlertCard } from "../../components/feedback/AlertCard";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Row } from "../../components/primitives/Row";
 import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
-import { UnfinishedEntryRow } from "../../features/history/components/UnfinishedEntryRow";
+import { UnfinishedItemRow } from "../../features/history/components/UnfinishedItemRow";
 import { usePatient } from "../../features/patients/hooks/usePatient";
-import { useUnsyncedEntries } from "../../features/sync/hooks/useUnsyncedEntries";
+import { useUnsyncedItems } from "../../features/sync/hooks/useUnsyncedItems";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function NoteDetailScreen({
@@ -21,8 +21,8 @@ export function NoteDetailScreen({
   const { patientId, noteId } = route.params;
   const { patient } = usePatient(patientId);
   const query = useGetNoteQuery({ patientId, noteId });
-  const isUnsynced = useUnsyncedEntries("note").some((entry) => entry.id === noteId);
-  const unfinishedAmendments = useUnsyncedEntries("amendment").filter(
+  const isUnsynced = useUnsyncedItems("note").some((item) => item.id === noteId);
+  const unfinishedAmendments = useUnsyncedItems("amendment").filter(
     ({ content }) => content.noteId === noteId,
   );
   const note = query.currentData;
@@ -55,8 +55,8 @@ export function NoteDetailScreen({
       }
     >
       <StaleDataNotice subject="the note" query={query} />
-      {unfinishedAmendments.map((entry) => (
-        <UnfinishedEntryRow key={entry.id} entry={entry} />
+      {unfinishedAmendments.map((item) => (
+        <UnfinishedItemRow key={item.id} item={item} />
       ))}
       {note ? <NoteCard note={note} /> : <LoadStateCard subject="the note" query={query} />}
       {isUnsynced && (

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { DentitionProvider } from "../../components/DentitionProvider";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { DentitionProvider } from "../../components/clinical/DentitionProvider";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { NoteForm } from "../../features/history/components/NoteForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { useToday } from "../../store/hooks";

@@ -130,6 +130,6 @@ test("deleting a patient removes them from the outbox and from offline search", 
 
   await act(() => store.dispatch(deletePatient(patient.id)));
 
-  expect(store.getState().outbox.entries).toEqual({});
+  expect(store.getState().outbox.items).toEqual({});
   expect(await readRecentPatients(store)).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { Button } from "../../components/Button";
-import { HeroHeader } from "../../components/HeroHeader";
-import { IconButton } from "../../components/IconButton";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Row } from "../../components/Row";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/buttons/Button";
+import { IconButton } from "../../components/buttons/IconButton";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { HeroHeader } from "../../components/layout/HeroHeader";
+import { Screen } from "../../components/layout/Screen";
+import { Row } from "../../components/primitives/Row";
 import { PatientRecord } from "../../features/history/components/PatientRecord";
 import { SelectionActions } from "../../features/history/components/SelectionActions";
 import { useEntrySelection } from "../../features/history/hooks/useEntrySelection";

@@ -1,9 +1,9 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PatientForm } from "../../features/patients/components/PatientForm";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import type { MainScreenProps } from "../../types/navigation";

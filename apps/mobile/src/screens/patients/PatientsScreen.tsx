@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChoiceChips } from "../../components/ChoiceChips";
-import { IconButton } from "../../components/IconButton";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { SearchField } from "../../components/SearchField";
+import { IconButton } from "../../components/buttons/IconButton";
+import { ChoiceChips } from "../../components/fields/ChoiceChips";
+import { SearchField } from "../../components/fields/SearchField";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PatientList } from "../../features/patients/components/PatientList";
 import { spacing } from "../../theme";
 import type { MainNavigation } from "../../types/navigation";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ProtocolForm } from "../../features/protocols/components/ProtocolForm";
+import { ProtocolForm } from "../../features/templates/components/ProtocolForm";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ProtocolEditorScreen({

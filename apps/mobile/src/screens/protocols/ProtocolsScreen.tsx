@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { IconButton } from "../../components/IconButton";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ProtocolList } from "../../features/protocols/components/ProtocolList";
+import { IconButton } from "../../components/buttons/IconButton";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { ProtocolList } from "../../features/templates/components/ProtocolList";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ProtocolsScreen({ navigation }: MainScreenProps<"Protocols">): ReactElement {

@@ -1,25 +1,21 @@
 import { emailChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { EmailField, PasswordField } from "../../features/auth/components/CredentialFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
 import { useStartEmailChangeMutation } from "../../features/settings/api";
+import { EmailAndPasswordFields } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ChangeEmailScreen({ navigation }: MainScreenProps<"ChangeEmail">): ReactElement {
   const currentEmail = useProfessional().email;
   const [startEmailChange] = useStartEmailChangeMutation();
-  const form = useForm({
-    resolver: createFormResolver(emailChangeSchema),
-    defaultValues: { email: "", password: "" },
-  });
+  const form = useSchemaForm(emailChangeSchema, { email: "", password: "" });
   const submission = useFormSubmission(form, async (values) => {
     const { challengeId } = await startEmailChange(values).unwrap();
     navigation.navigate("ConfirmEmail", { challengeId, email: values.email });
@@ -34,20 +30,10 @@ export function ChangeEmailScreen({ navigation }: MainScreenProps<"ChangeEmail">
         A code goes to the new address. Until you enter it, you sign in with {currentEmail}.
       </AppText>
       <Card>
-        <EmailField
-          autoFocus
-          control={form.control}
-          name="email"
-          label="New e-mail"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus("password")}
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          enterKeyHint="send"
-          onSubmitEditing={submission.submitForm}
+        <EmailAndPasswordFields
+          form={form}
+          emailProps={{ autoFocus: true, label: "New e-mail" }}
+          onSubmit={submission.submitForm}
         />
       </Card>
     </Screen>

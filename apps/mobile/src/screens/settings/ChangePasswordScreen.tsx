@@ -1,26 +1,22 @@
 import { passwordChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
-import { PasswordField } from "../../features/auth/components/CredentialFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { showToast } from "../../components/feedback/Toast";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
 import { useChangePasswordMutation } from "../../features/settings/api";
+import { PasswordField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ChangePasswordScreen({
   navigation,
 }: MainScreenProps<"ChangePassword">): ReactElement {
   const [changePassword] = useChangePasswordMutation();
-  const form = useForm({
-    resolver: createFormResolver(passwordChangeSchema),
-    defaultValues: { currentPassword: "", password: "" },
-  });
+  const form = useSchemaForm(passwordChangeSchema, { currentPassword: "", password: "" });
   const submission = useFormSubmission(form, async (values) => {
     await changePassword(values).unwrap();
     showToast("Password changed.");
@@ -47,7 +43,6 @@ export function ChangePasswordScreen({
           control={form.control}
           name="password"
           label="New password"
-          enterKeyHint="done"
           onSubmitEditing={submission.submitForm}
         />
       </Card>

@@ -1,17 +1,16 @@
 import { challengeAnswerSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
-import { EmailCodeField } from "../../features/auth/components/CredentialFields";
+import { showToast } from "../../components/feedback/Toast";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
 import { NewCodeButton } from "../../features/auth/components/NewCodeButton";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
 import { useConfirmEmailChangeMutation } from "../../features/settings/api";
+import { EmailCodeField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { MainScreenProps } from "../../types/navigation";
 
 const formSchema = challengeAnswerSchema.omit({ challengeId: true });
@@ -23,7 +22,7 @@ export function ConfirmEmailScreen({
   const { challengeId, email } = route.params;
   const [confirmEmailChange] = useConfirmEmailChangeMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { code: "" } });
+  const form = useSchemaForm(formSchema, { code: "" });
   const submission = useFormSubmission(form, async ({ code }) => {
     await confirmEmailChange({ challengeId, code, idempotencyKey }).unwrap();
     showToast("E-mail changed.");
@@ -36,12 +35,7 @@ export function ConfirmEmailScreen({
       footer={<SubmitButton label="Save e-mail" submission={submission} />}
     >
       <Card>
-        <EmailCodeField
-          control={form.control}
-          name="code"
-          label="Code"
-          hint={`Sent to ${email}.`}
-        />
+        <EmailCodeField control={form.control} name="code" hint={`Sent to ${email}.`} />
       </Card>
       <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
     </Screen>

@@ -1,28 +1,24 @@
 import { passwordConfirmationSchema, PURGE_DELAY_DAYS } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { AlertCard } from "../../components/AlertCard";
-import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { PasswordField } from "../../features/auth/components/CredentialFields";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { Button } from "../../components/buttons/Button";
+import { AlertCard } from "../../components/feedback/AlertCard";
+import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { ExportAllRecordsButton } from "../../features/recordExport/components/ExportAllRecordsButton";
 import { requestDeletion } from "../../features/settings/requestDeletion";
+import { PasswordField } from "../../forms/CredentialFields";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useAppDispatch } from "../../store/hooks";
 
 export function DataDeletionScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const form = useForm({
-    resolver: createFormResolver(passwordConfirmationSchema),
-    defaultValues: { password: "" },
-  });
+  const form = useSchemaForm(passwordConfirmationSchema, { password: "" });
   const submission = useFormSubmission(form, async (values) => {
     setIsConfirming(false);
     await dispatch(requestDeletion(values));
@@ -49,12 +45,7 @@ export function DataDeletionScreen(): ReactElement {
         />
       </Card>
       <Card>
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          enterKeyHint="done"
-        />
+        <PasswordField control={form.control} name="password" />
         <RequestErrorCard error={submission.error} onRetry={submission.submitForm} />
         <Button
           variant="danger"

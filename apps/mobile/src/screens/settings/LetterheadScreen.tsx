@@ -1,26 +1,23 @@
 import { letterheadSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { FormTextField } from "../../components/FormTextField";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
+import { useWatch } from "react-hook-form";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
 import { LetterheadPreview } from "../../features/settings/components/LetterheadPreview";
 import { ProfileImageField } from "../../features/settings/components/ProfileImageField";
 import { useProfileFormSubmission } from "../../features/settings/hooks/useProfileFormSubmission";
+import { FormTextField } from "../../forms/FormTextField";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 
 export function LetterheadScreen(): ReactElement {
   const professional = useProfessional();
-  const form = useForm({
-    resolver: createFormResolver(letterheadSchema),
-    defaultValues: {
-      letterheadName: professional.letterheadName ?? "",
-      letterheadLine: professional.letterheadLine ?? "",
-    },
+  const form = useSchemaForm(letterheadSchema, {
+    letterheadName: professional.letterheadName ?? "",
+    letterheadLine: professional.letterheadLine ?? "",
   });
   const [letterheadName, letterheadLine] = useWatch({
     control: form.control,

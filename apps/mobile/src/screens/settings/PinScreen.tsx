@@ -1,17 +1,17 @@
 import { passwordConfirmationSchema, pinSchema } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
-import { PasswordField, PinField } from "../../features/auth/components/CredentialFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
-import { useFormSubmission } from "../../features/auth/hooks/useFormSubmission";
+import { FormProvider } from "react-hook-form";
+import { Button } from "../../components/buttons/Button";
+import { showToast } from "../../components/feedback/Toast";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Card } from "../../components/primitives/Card";
 import { useSetPinMutation } from "../../features/signing/api";
 import { NewPinFields, newPinSchema } from "../../features/signing/components/NewPinFields";
+import { PasswordField, PinField } from "../../forms/CredentialFields";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useFormSubmission } from "../../forms/useFormSubmission";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -24,10 +24,7 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
     ...passwordConfirmationSchema.shape,
     currentPin: hasPin ? pinSchema : pinSchema.optional(),
   });
-  const form = useForm({
-    resolver: createFormResolver(formSchema),
-    defaultValues: { pin: "", repeatedPin: "", password: "" },
-  });
+  const form = useSchemaForm(formSchema, { pin: "", repeatedPin: "", password: "" });
   const submission = useFormSubmission(form, async ({ pin, currentPin, password }) => {
     await setPin({ pin, currentPin, password }).unwrap();
     showToast("PIN saved.");
@@ -54,8 +51,6 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
           <PasswordField
             control={form.control}
             name="password"
-            label="Password"
-            enterKeyHint="done"
             onSubmitEditing={submission.submitForm}
           />
         </Card>

@@ -1,26 +1,24 @@
 import { createOptionalPhoneSchema, registrationSchema } from "@rubrica/clinical/accounts";
 import { formatPhone } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { createFormResolver } from "../../api/createFormResolver";
-import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { FormTextField } from "../../components/FormTextField";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { FormProvider } from "react-hook-form";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
 import { RegistrationFields } from "../../features/auth/components/RegistrationFields";
-import { SubmitButton } from "../../features/auth/components/SubmitButton";
 import { useProfileFormSubmission } from "../../features/settings/hooks/useProfileFormSubmission";
+import { FormTextField } from "../../forms/FormTextField";
+import { SubmitButton } from "../../forms/SubmitButton";
+import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 
 export function ProfileScreen(): ReactElement {
   const { name, profession, councilNumber, councilState, specialty, phone, phoneRegion } =
     useProfessional();
-  const form = useForm({
-    resolver: createFormResolver(
-      registrationSchema.extend({ phone: createOptionalPhoneSchema(phoneRegion) }),
-    ),
-    defaultValues: {
+  const form = useSchemaForm(
+    registrationSchema.extend({ phone: createOptionalPhoneSchema(phoneRegion) }),
+    {
       name,
       profession,
       councilNumber,
@@ -28,7 +26,7 @@ export function ProfileScreen(): ReactElement {
       specialty: specialty ?? "",
       phone: phone ? formatPhone(phone) : "",
     },
-  });
+  );
   const { submission, confirmationSheet } = useProfileFormSubmission(form, "Profile saved.");
 
   return (

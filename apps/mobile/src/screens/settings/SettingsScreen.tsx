@@ -1,11 +1,11 @@
 import { joinParts } from "@rubrica/clinical/common";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import { useState, type ReactElement } from "react";
-import { IconTile } from "../../components/IconTile";
-import { ListRow } from "../../components/ListRow";
-import { RowGroup } from "../../components/RowGroup";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { ListRow } from "../../components/lists/ListRow";
+import { RowGroup } from "../../components/lists/RowGroup";
+import { IconTile } from "../../components/primitives/IconTile";
 import { SignOutSheet } from "../../features/auth/components/SignOutSheet";
 import { BiometricsRow } from "../../features/settings/components/BiometricsRow";
 import { DocumentLanguageRow } from "../../features/settings/components/DocumentLanguageRow";

@@ -1,17 +1,17 @@
 import type { SessionSummary } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { useAllPages } from "../../api/useAllPages";
+import { Button } from "../../components/buttons/Button";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AppText } from "../../components/primitives/AppText";
+import { Card } from "../../components/primitives/Card";
 import { SignOutSheet } from "../../features/auth/components/SignOutSheet";
 import { useListSessionsInfiniteQuery } from "../../features/settings/api";
 import { SignedInPhoneCard } from "../../features/settings/components/SignedInPhoneCard";
 import { SignOutOtherPhoneSheet } from "../../features/settings/components/SignOutOtherPhoneSheet";
-import { useAllPages } from "../../features/templates/hooks/useAllPages";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function SignedInPhonesScreen({

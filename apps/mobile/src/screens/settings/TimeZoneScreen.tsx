@@ -2,15 +2,15 @@ import { FlashList } from "@shopify/flash-list";
 import { useCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
-import { ListRow } from "../../components/ListRow";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { RequestErrorCard } from "../../components/RequestErrorCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { SearchField } from "../../components/SearchField";
-import { useContentPadding } from "../../components/useContentPadding";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
+import { SearchField } from "../../components/fields/SearchField";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { useContentPadding } from "../../components/layout/useContentPadding";
+import { ListRow } from "../../components/lists/ListRow";
+import { AppText } from "../../components/primitives/AppText";
+import { Icon } from "../../components/primitives/Icon";
 import { useListTimeZonesQuery, useUpdateProfileMutation } from "../../features/settings/api";
 import {
   formatTimeZone,

@@ -1,23 +1,23 @@
 import type { ReactElement } from "react";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { PatientComparison } from "../../features/patients/components/PatientComparison";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { AlreadySyncedCard } from "../../features/sync/components/AlreadySyncedCard";
-import { PatientComparison } from "../../features/sync/components/PatientComparison";
-import { canMoveEntry } from "../../features/sync/patientWork";
+import { canMoveItem } from "../../features/sync/patientWork";
 import { useAppSelector } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ComparePatientsScreen({ route }: MainScreenProps<"ComparePatients">): ReactElement {
-  const { entryId, existingId } = route.params;
-  const entry = useAppSelector(({ outbox }) => outbox.entries[entryId]);
+  const { itemId, existingId } = route.params;
+  const item = useAppSelector(({ outbox }) => outbox.items[itemId]);
   const { patient, query } = usePatient(existingId);
   const header = <ScreenHeader title="Compare records" subtitle="Choose what to keep" />;
-  const isMovable = entry?.kind === "patient" && canMoveEntry(entry);
+  const isMovable = item?.kind === "patient" && canMoveItem(item);
 
   if (isMovable && patient)
-    return <PatientComparison header={header} entry={entry} existing={patient} />;
+    return <PatientComparison header={header} item={item} existing={patient} />;
   return (
     <Screen header={header}>
       {isMovable ? (

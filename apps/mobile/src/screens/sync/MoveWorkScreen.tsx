@@ -1,29 +1,29 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { showToast } from "../../components/Toast";
+import { showToast } from "../../components/feedback/Toast";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { PatientPicker } from "../../features/patients/components/PatientPicker";
 import { formatAgeAndSex, formatBirthDate } from "../../features/patients/patientLabels";
 import { AlreadySyncedCard } from "../../features/sync/components/AlreadySyncedCard";
-import { getKindDefinition } from "../../features/sync/kinds";
-import { canMoveEntry, moveEntry } from "../../features/sync/patientWork";
+import { getOutboxKindDefinition } from "../../features/sync/kinds";
+import { canMoveItem, moveItem } from "../../features/sync/patientWork";
 import { useAppDispatch, useAppSelector, useToday } from "../../store/hooks";
-import { getEntryPatient } from "../../store/outboxEntries";
+import { getItemPatient } from "../../store/outboxItems";
 import type { MainScreenProps } from "../../types/navigation";
 
 const TITLE = "Move to a patient";
 
 export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork">): ReactElement {
-  const { entryId } = route.params;
+  const { itemId } = route.params;
   const dispatch = useAppDispatch();
   const today = useToday();
-  const entry = useAppSelector(({ outbox }) => outbox.entries[entryId]);
+  const item = useAppSelector(({ outbox }) => outbox.items[itemId]);
   const [target, setTarget] = useState<Patient | null>(null);
 
-  if (!entry || !canMoveEntry(entry)) {
+  if (!item || !canMoveItem(item)) {
     return (
       <Screen header={<ScreenHeader title={TITLE} />}>
         <AlreadySyncedCard />
@@ -31,17 +31,17 @@ export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork"
     );
   }
 
-  const { patientId, patientName } = getEntryPatient(entry);
-  const { title } = getKindDefinition(entry.kind).describeEntry(entry);
+  const { patientId, patientName } = getItemPatient(item);
+  const { title } = getOutboxKindDefinition(item.kind).describeItem(item);
 
   const selectPatient = (patient: Patient): void => {
     if (patient.id === patientId) showToast("Choose another patient.", "error");
-    else if (entry.kind !== "patient") setTarget(patient);
-    else navigation.navigate("ComparePatients", { entryId, existingId: patient.id });
+    else if (item.kind !== "patient") setTarget(patient);
+    else navigation.navigate("ComparePatients", { itemId, existingId: patient.id });
   };
 
   const confirmMove = (patient: Patient): void => {
-    dispatch(moveEntry(entry, patient));
+    dispatch(moveItem(item, patient));
     showToast(`Moved to ${patient.name}`);
     navigation.goBack();
   };

@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { renderInApp } from "../../../../../test/native/renderInApp";
-import { showToast } from "../../components/Toast";
+import { showToast } from "../../components/feedback/Toast";
 import { restoreOutbox } from "../../store/outboxSlice";
 import { UnsyncedWorkScreen } from "./UnsyncedWorkScreen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock("../../components/Toast");
+jest.mock("../../components/feedback/Toast");
 
 beforeEach(async () => {
   const { store } = await renderInApp(<UnsyncedWorkScreen />);
   const record = { name: "outbox/unknown", value: { content: { text: "Chest is clear" } } };
-  act(() => void store.dispatch(restoreOutbox({ entries: [], unreadableRecords: [record] })));
+  act(() => void store.dispatch(restoreOutbox({ items: [], unreadableRecords: [record] })));
 });
 
 function pressCopy() {

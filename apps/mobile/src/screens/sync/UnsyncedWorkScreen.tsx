@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { StateCard } from "../../components/StateCard";
+import { StateCard } from "../../components/feedback/StateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { UnreadableRecordCard } from "../../features/sync/components/UnreadableRecordCard";
-import { UnsyncedEntryCard } from "../../features/sync/components/UnsyncedEntryCard";
+import { UnsyncedItemCard } from "../../features/sync/components/UnsyncedItemCard";
 import { useWaitingWork } from "../../features/sync/hooks/useWaitingWork";
 
 export function UnsyncedWorkScreen(): ReactElement {
-  const { entries, unreadableRecords } = useWaitingWork();
+  const { items, unreadableRecords } = useWaitingWork();
   return (
     <Screen
       header={<ScreenHeader title="Waiting to sync" subtitle="Work kept only on this phone" />}
     >
-      {entries.length === 0 && unreadableRecords.length === 0 && (
+      {items.length === 0 && unreadableRecords.length === 0 && (
         <StateCard
           icon="cloud-done-outline"
           tone="success"
@@ -20,8 +20,8 @@ export function UnsyncedWorkScreen(): ReactElement {
           message="Drafts, patients and notes that you save without a connection wait here."
         />
       )}
-      {entries.map((entry) => (
-        <UnsyncedEntryCard key={entry.id} entry={entry} />
+      {items.map((item) => (
+        <UnsyncedItemCard key={item.id} item={item} />
       ))}
       {unreadableRecords.map((record) => (
         <UnreadableRecordCard key={record.name} record={record} />

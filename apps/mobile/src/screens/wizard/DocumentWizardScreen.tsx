@@ -1,7 +1,7 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PatientPicker } from "../../features/patients/components/PatientPicker";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { DocumentTypePicker } from "../../features/wizard/components/DocumentTypePicker";

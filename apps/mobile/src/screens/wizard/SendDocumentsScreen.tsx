@@ -1,6 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactElement } from "react";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import { useGetDocumentQuery } from "../../features/documents/api";
 import { IssuedDocumentsCard } from "../../features/wizard/components/IssuedDocumentsCard";

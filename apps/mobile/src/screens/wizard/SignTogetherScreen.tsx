@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { LoadStateCard } from "../../components/LoadStateCard";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { usePatientContext } from "../../features/editors/hooks/useDocumentContext";
+import { LoadStateCard } from "../../components/feedback/LoadStateCard";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { usePatientDrafts } from "../../features/documents/hooks/usePatientDrafts";
+import { usePatientContext } from "../../features/editors/hooks/usePatientContext";
 import { BatchReview } from "../../features/wizard/components/BatchReview";
-import { usePatientDrafts } from "../../features/wizard/hooks/usePatientDrafts";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): ReactElement {

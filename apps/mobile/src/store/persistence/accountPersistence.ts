@@ -1,6 +1,6 @@
 import { professionalSchema, type Professional } from "@rubrica/clinical/accounts";
 import type { SecretStore } from "../../services/secretStore";
-import { isUnsynced, type OutboxEntry } from "../outboxEntries";
+import { isUnsynced, type OutboxItem } from "../outboxItems";
 import { preferencesSchema, type Preferences } from "../preferencesSlice";
 import { recentWritesSchema, type RecentWrites } from "../recentWritesSlice";
 import { openEncryptedStorage, type EncryptedStorage } from "./encryptedStorage";
@@ -19,7 +19,7 @@ type AccountState = {
   professional: Professional;
   preferences: Preferences;
   recentWrites: RecentWrites;
-  entries: Record<string, OutboxEntry>;
+  items: Record<string, OutboxItem>;
   unreadableRecords: StoredRecord[];
 };
 
@@ -27,7 +27,7 @@ export type StoredAccountState = {
   professional?: Professional;
   preferences?: Preferences;
   recentWrites: RecentWrites;
-  /** Unparsed: each kind of entry has its own schema. */
+  /** Unparsed: each kind of item has its own schema. */
   outboxRecords: StoredRecord[];
 };
 
@@ -64,9 +64,9 @@ function toStoredState(records: Records): StoredAccountState {
 
 function toRecords(state: AccountState): Records {
   const records: Records = new Map<string, unknown>([
-    ...Object.values(state.entries)
+    ...Object.values(state.items)
       .filter(isUnsynced)
-      .map((entry) => [OUTBOX_PREFIX + entry.id, entry] as const),
+      .map((item) => [OUTBOX_PREFIX + item.id, item] as const),
     [PROFILE_RECORD_NAME, state.professional],
     [PREFERENCES_RECORD_NAME, state.preferences],
     [RECENT_WRITES_RECORD_NAME, state.recentWrites],

@@ -13,7 +13,7 @@ import {
   endSession,
   restoreSession,
   startSession,
-} from "../../features/session/sessionThunks";
+} from "../../features/auth/sessionThunks";
 import { requestDeletion } from "../../features/settings/requestDeletion";
 import { startDraft, updateDraft } from "../../features/sync/draftThunks";
 import type { AppStore } from "../createStore";
@@ -47,7 +47,7 @@ async function typeText(store: AppStore, bodyText: string) {
 }
 
 function listDraftTexts(store: AppStore) {
-  return Object.values(store.getState().outbox.entries).map((entry) => entry.content.body.bodyText);
+  return Object.values(store.getState().outbox.items).map((item) => item.content.body.bodyText);
 }
 
 beforeEach(() => AsyncStorage.clear());

@@ -2,10 +2,10 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText } from "../../../components/AppText";
-import { BrandMark } from "../../../components/BrandMark";
-import { IconButton } from "../../../components/IconButton";
-import { Screen } from "../../../components/Screen";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { Screen } from "../../../components/layout/Screen";
+import { AppText } from "../../../components/primitives/AppText";
+import { BrandMark } from "../../../components/primitives/BrandMark";
 import { colors, radii, spacing } from "../../../theme";
 
 type Props = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { useResendEmailCodeMutation } from "../api";
 
 type Props = { challengeId: string; onSent: () => void };

@@ -2,9 +2,9 @@ import type { registrationSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { Controller, useFormContext } from "react-hook-form";
 import type { z } from "zod";
-import { ChoiceChips } from "../../../components/ChoiceChips";
-import { FormTextField } from "../../../components/FormTextField";
-import { Row } from "../../../components/Row";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { Row } from "../../../components/primitives/Row";
+import { FormTextField } from "../../../forms/FormTextField";
 
 const PROFESSION_OPTIONS = [
   { value: "doctor", label: "Doctor" },

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useAppDispatch } from "../../../store/hooks";
 import { signOut } from "../signOut";
 

@@ -1,7 +1,7 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Checkbox } from "../../../components/Checkbox";
+import { Checkbox } from "../../../components/fields/Checkbox";
 import { spacing } from "../../../theme";
 import { ClinicalAlertCard } from "./ClinicalAlertCard";
 import { UncheckedNotices } from "./UncheckedNotices";

@@ -1,6 +1,6 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
 import type { ReactElement, ReactNode } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import { SEVERITY_STYLES } from "../severityStyles";
 
 const KIND_LABELS: Record<ClinicalAlert["kind"], string> = {

@@ -1,9 +1,9 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { useGetDrugFactsQuery } from "../api";
 
 const NO_FACTS_TEXT = "No facts available";

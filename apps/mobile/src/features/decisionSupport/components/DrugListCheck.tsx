@@ -1,9 +1,9 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { splitDrugList } from "@rubrica/clinical/drugs";
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { LoadStateCard } from "../../../components/LoadStateCard";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { useCheckDrugListQuery } from "../api";
 import { ClinicalAlertCard } from "./ClinicalAlertCard";
 import { NameListField, type NameList } from "./NameListField";

@@ -1,8 +1,8 @@
 import { drugLookupSchema } from "@rubrica/clinical/alerts";
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
+import { Button } from "../../../components/buttons/Button";
+import { Card } from "../../../components/primitives/Card";
 import { DrugFactsCard } from "./DrugFactsCard";
 import { DrugNameField } from "./DrugNameField";
 import { DrugRuleCards } from "./DrugRuleCards";

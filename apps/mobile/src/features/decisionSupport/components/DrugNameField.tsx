@@ -1,9 +1,9 @@
 import { suggestDrugNames } from "@rubrica/clinical/drugs";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../../components/Chip";
-import { Row } from "../../../components/Row";
-import { TextField, type TextFieldProps } from "../../../components/TextField";
+import { Chip } from "../../../components/buttons/Chip";
+import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
+import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
 
 type Props = TextFieldProps & {

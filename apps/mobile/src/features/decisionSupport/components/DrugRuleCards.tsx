@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { Card } from "../../../components/primitives/Card";
 import { useGetDrugRulesQuery } from "../api";
 import { RuleList } from "./RuleList";
 import { UncheckedNotices } from "./UncheckedNotices";

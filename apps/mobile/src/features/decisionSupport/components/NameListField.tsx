@@ -1,8 +1,8 @@
 import { drugLookupSchema } from "@rubrica/clinical/alerts";
 import { useState, type ReactElement } from "react";
-import { Chip } from "../../../components/Chip";
-import { IconButton } from "../../../components/IconButton";
-import { Row } from "../../../components/Row";
+import { Chip } from "../../../components/buttons/Chip";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { Row } from "../../../components/primitives/Row";
 import { DrugNameField } from "./DrugNameField";
 
 /** `pendingText` is typed but not yet added to `names`. */

@@ -1,6 +1,6 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 
 type Props = { report: AlertReport };
 

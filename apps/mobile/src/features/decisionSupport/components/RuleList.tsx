@@ -1,9 +1,9 @@
 import type { RuleSummary } from "@rubrica/clinical/alerts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
+import { Row } from "../../../components/primitives/Row";
 import { colors, spacing } from "../../../theme";
 import { SEVERITY_STYLES } from "../severityStyles";
 

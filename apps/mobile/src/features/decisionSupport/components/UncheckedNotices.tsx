@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 
 type Props = {
   /** Unrecognised drug names and allergy tags. */

@@ -7,9 +7,9 @@ import {
 } from "@rubrica/clinical/deliveries";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Checkbox } from "../../../components/Checkbox";
+import { Button } from "../../../components/buttons/Button";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, radii, spacing } from "../../../theme";
 
 const ADD_CONTACT_LABELS: Partial<Record<ChannelProblem, string>> = {

@@ -8,12 +8,13 @@ import {
 } from "@rubrica/clinical/deliveries";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
-import { Card } from "../../../components/Card";
-import type { IconName } from "../../../components/Icon";
-import { IconTile } from "../../../components/IconTile";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
+import { Card } from "../../../components/primitives/Card";
+import type { IconName } from "../../../components/primitives/Icon";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { spacing, type Tone } from "../../../theme";
 import { formatTimestamp } from "../../../utils/zonedTime";
@@ -41,6 +42,7 @@ const LINK_NOTES = {
 };
 
 function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
+  const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const { channel, destination, status, error, linkStatus, createdAt, openedAt } = delivery;
   const isUnconfirmed = delivery.failureReason === "unconfirmed";
@@ -56,7 +58,9 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
         <AppText variant="secondary" color="text">
           {formatDestination(channel, destination)}
         </AppText>
-        <AppText variant="secondary">{formatTimestamp(createdAt, utcOffsetMinutes)}</AppText>
+        <AppText variant="secondary">
+          {formatTimestamp(createdAt, utcOffsetMinutes, language)}
+        </AppText>
         {status === "delivered" && (
           <AppText variant="secondary">{ACCEPTANCE_NOTES[channel]}</AppText>
         )}
@@ -70,7 +74,7 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
         )}
         {openedAt ? (
           <AppText variant="label" color="success">
-            Opened on {formatTimestamp(openedAt, utcOffsetMinutes)}
+            Opened on {formatTimestamp(openedAt, utcOffsetMinutes, language)}
           </AppText>
         ) : null}
         {linkStatus !== "active" && (

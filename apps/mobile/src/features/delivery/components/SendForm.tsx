@@ -6,14 +6,14 @@ import {
   type Channel,
 } from "@rubrica/clinical/deliveries";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Row } from "../../../components/Row";
-import { Screen } from "../../../components/Screen";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { Screen } from "../../../components/layout/Screen";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import {
   useAppDispatch,
   useAppSelector,
@@ -24,7 +24,7 @@ import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
 import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
-import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
+import { useUnsyncedItems } from "../../sync/hooks/useUnsyncedItems";
 import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
 import { useSendDocuments } from "../hooks/useSendDocuments";
 import { ChannelOption } from "./ChannelOption";
@@ -59,7 +59,7 @@ export function SendForm({
   const lastChannels = useAppSelector((state) => state.preferences.lastChannels);
   const { patient, query } = usePatient(patientId);
   // Until an edit syncs, the server would send to the old contact and not to the one shown.
-  const isPatientUnsynced = useUnsyncedEntries("patient").some(({ id }) => id === patientId);
+  const isPatientUnsynced = useUnsyncedItems("patient").some(({ id }) => id === patientId);
   const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
   const hasDeadLink = useReplacesSentDocument(isOptional ? documentIds : []);

@@ -1,4 +1,4 @@
-import { useGetDocumentsByIdQuery } from "../../wizard/api";
+import { useGetDocumentsByIdQuery } from "../../documents/api";
 
 /** True when one of the documents cancelled an original whose link the patient was sent. */
 export function useReplacesSentDocument(documentIds: string[]): boolean {

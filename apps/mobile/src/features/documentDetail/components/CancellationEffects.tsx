@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { LoadStateCard } from "../../../components/LoadStateCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
 import { usePreviewCancellationQuery } from "../api";
 

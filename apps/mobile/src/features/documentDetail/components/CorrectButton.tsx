@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { createReplacementBody, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
 import type { MainNavigation } from "../../../types/navigation";
-import { usePatientDrafts } from "../../wizard/hooks/usePatientDrafts";
+import { usePatientDrafts } from "../../documents/hooks/usePatientDrafts";
 
 type Props = { document: ClinicalDocument };
 

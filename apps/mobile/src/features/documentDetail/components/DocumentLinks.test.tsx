@@ -2,11 +2,11 @@ import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import { DocumentLinks } from "./DocumentLinks";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock("../../../components/Toast", () => ({ showToast: jest.fn() }));
+jest.mock("../../../components/feedback/Toast", () => ({ showToast: jest.fn() }));
 
 async function pressCopyCode() {
   await renderInApp(

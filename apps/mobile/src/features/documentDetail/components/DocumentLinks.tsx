@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { Icon } from "../../../components/Icon";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { RowGroup } from "../../../components/RowGroup";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
+import { ListRow } from "../../../components/lists/ListRow";
+import { RowGroup } from "../../../components/lists/RowGroup";
+import { Icon } from "../../../components/primitives/Icon";
+import { IconTile } from "../../../components/primitives/IconTile";
 import type { MainNavigation } from "../../../types/navigation";
 
 async function copyCode(code: string): Promise<void> {

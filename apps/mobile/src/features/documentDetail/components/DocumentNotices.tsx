@@ -7,8 +7,8 @@ import {
 } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import type { MainNavigation } from "../../../types/navigation";
 
 function DeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Row } from "../../../components/Row";
-import { StatusBadge } from "../../../components/StatusBadge";
+import { StatusBadge } from "../../../components/clinical/StatusBadge";
+import { Row } from "../../../components/primitives/Row";
 import { CorrectButton } from "./CorrectButton";
 
 type Props = { document: ClinicalDocument };

@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Sheet } from "../../../components/Sheet";
-import { colors } from "../../../theme";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Spinner } from "../../../components/primitives/Spinner";
+import { Sheet } from "../../../components/sheets/Sheet";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
@@ -22,7 +21,6 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
   const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
   // Fixed while the sheet is open, so a retry makes no second draft.
   const [draftId] = useState(randomUUID);
-  const spinner = <ActivityIndicator color={colors.primary} aria-label="Working" />;
 
   async function openDuplicate(): Promise<void> {
     if (duplication.isLoading) return;
@@ -51,7 +49,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
         title="Duplicate"
         subtitle="Start a new draft with the same content"
         leading={<IconTile icon="duplicate-outline" />}
-        trailing={duplication.isLoading ? spinner : undefined}
+        trailing={duplication.isLoading ? <Spinner /> : undefined}
         onPress={openDuplicate}
       />
       <SaveAsTemplateRow body={document} patientId={document.patientId} onOpen={onClose} />

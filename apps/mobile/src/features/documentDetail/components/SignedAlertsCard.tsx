@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Row } from "../../../components/Row";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { Icon } from "../../../components/primitives/Icon";
+import { Row } from "../../../components/primitives/Row";
 import { useIsOffline } from "../../../store/hooks";
 import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAlertCard";
 import { useGetSignedAlertsQuery } from "../api";

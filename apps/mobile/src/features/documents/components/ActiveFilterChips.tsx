@@ -1,10 +1,11 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "../../../components/Chip";
-import type { ChoiceOption } from "../../../components/ChoiceChips";
-import { Row } from "../../../components/Row";
-import { STATUS_APPEARANCE } from "../../../components/StatusBadge";
+import { Chip } from "../../../components/buttons/Chip";
+import { getStatusAppearance } from "../../../components/clinical/StatusBadge";
+import type { ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { FilterValues } from "./DocumentFilterSheet";
 
@@ -20,9 +21,10 @@ export function ActiveFilterChips<Type>({
   typeOptions,
   onChange,
 }: Props<Type>): ReactElement {
+  const language = useLanguage();
   const { status, type, from, to } = filters;
   const labels = {
-    status: status && STATUS_APPEARANCE[status].label,
+    status: status && getStatusAppearance(status, language).label,
     type: typeOptions.find((option) => option.value === type)?.label,
     from: from && `From ${formatShortDate(from)}`,
     to: to && `To ${formatShortDate(to)}`,

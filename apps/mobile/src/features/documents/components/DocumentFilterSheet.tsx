@@ -6,12 +6,13 @@ import {
   type DocumentStatus,
 } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
-import { DateTimeField } from "../../../components/DateTimeField";
-import { Row } from "../../../components/Row";
-import { Sheet } from "../../../components/Sheet";
-import { STATUS_APPEARANCE } from "../../../components/StatusBadge";
+import { Button } from "../../../components/buttons/Button";
+import { getStatusAppearance } from "../../../components/clinical/StatusBadge";
+import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { Row } from "../../../components/primitives/Row";
+import { Sheet } from "../../../components/sheets/Sheet";
+import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 
 export type FilterValues<Type> = {
@@ -24,11 +25,6 @@ export type FilterValues<Type> = {
 export const DOCUMENT_TYPE_OPTIONS = documentTypeSchema.options.map((value) => ({
   value,
   label: DOCUMENT_TYPE_LABELS[value],
-}));
-
-const STATUS_OPTIONS = documentStatusSchema.options.map((value) => ({
-  value,
-  label: STATUS_APPEARANCE[value].label,
 }));
 
 const ALL_OPTION = { value: undefined, label: "All" };
@@ -47,10 +43,15 @@ export function DocumentFilterSheet<Type>({
   onApply,
   onClose,
 }: Props<Type>): ReactElement {
+  const language = useLanguage();
   const today = useToday();
   const [values, setValues] = useState(filters);
   const { type, status, from, to } = values;
   const isRangeReversed = from !== undefined && to !== undefined && to < from;
+  const statusOptions = documentStatusSchema.options.map((value) => ({
+    value,
+    label: getStatusAppearance(value, language).label,
+  }));
 
   function applyFilters(appliedFilters: FilterValues<Type>): void {
     onApply(appliedFilters);
@@ -61,7 +62,7 @@ export function DocumentFilterSheet<Type>({
     <Sheet title="Filters" onClose={onClose}>
       <ChoiceChips
         label="Status"
-        options={[ALL_OPTION, ...STATUS_OPTIONS]}
+        options={[ALL_OPTION, ...statusOptions]}
         value={status}
         onChange={(value) => setValues({ ...values, status: value })}
       />

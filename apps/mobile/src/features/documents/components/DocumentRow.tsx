@@ -3,11 +3,12 @@ import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import type { DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Avatar } from "../../../components/Avatar";
-import { ListRow } from "../../../components/ListRow";
-import { STATUS_APPEARANCE, StatusBadge } from "../../../components/StatusBadge";
-import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
+import { getStatusAppearance, StatusBadge } from "../../../components/clinical/StatusBadge";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
+import { ListRow } from "../../../components/lists/ListRow";
+import { AppText } from "../../../components/primitives/AppText";
+import { Avatar } from "../../../components/primitives/Avatar";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useConflictCopyLabel } from "../hooks/useConflictCopyLabel";
@@ -15,6 +16,7 @@ import { useConflictCopyLabel } from "../hooks/useConflictCopyLabel";
 type Props = { document: DocumentListItem };
 
 export function DocumentRow({ document }: Props): ReactElement {
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const isNarrow = useIsNarrowLayout();
   const getCopyLabel = useConflictCopyLabel();
@@ -37,7 +39,7 @@ export function DocumentRow({ document }: Props): ReactElement {
           <AppText variant="secondary">{formatShortDate(date)}</AppText>
         </View>
       }
-      trailingLabel={`${formatShortDate(date)}, ${STATUS_APPEARANCE[status].label}`}
+      trailingLabel={`${formatShortDate(date)}, ${getStatusAppearance(status, language).label}`}
       onPress={openDocument}
     />
   );

@@ -1,4 +1,5 @@
 import type { DocumentListItem } from "@rubrica/clinical/documents";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { formatTimestamp } from "../../../utils/zonedTime";
 
@@ -6,7 +7,8 @@ type GetCopyLabel = (draft: Pick<DocumentListItem, "conflictCopyAt">) => string 
 
 /** "Copy from 9 Jan 2027, 10:32" for the version of a draft that was kept after a conflict. */
 export function useConflictCopyLabel(): GetCopyLabel {
+  const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   return ({ conflictCopyAt }) =>
-    conflictCopyAt && `Copy from ${formatTimestamp(conflictCopyAt, utcOffsetMinutes)}`;
+    conflictCopyAt && `Copy from ${formatTimestamp(conflictCopyAt, utcOffsetMinutes, language)}`;
 }

@@ -2,9 +2,9 @@ import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/docume
 import { matchesTextSearch, parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
 import { useMemo } from "react";
-import type { PagedQuery } from "../../../components/PagedList";
+import type { PagedQuery } from "../../../components/lists/PagedList";
+import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
-import { mergeDatedRows } from "../../sync/mergeRows";
 import { isDocumentChange } from "../../sync/rowChanges";
 import { useListDocumentsInfiniteQuery } from "../api";
 

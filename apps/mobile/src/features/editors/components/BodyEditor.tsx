@@ -1,10 +1,10 @@
 import type { DocumentType } from "@rubrica/clinical/documents";
 import type { ComponentType, ReactElement } from "react";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
-import { GeneralDocumentEditor } from "../../generalDocuments/components/GeneralDocumentEditor";
 import { PrescriptionEditor } from "../../prescriptions/components/PrescriptionEditor";
 import { CertificateEditor } from "./CertificateEditor";
 import { ExamEditor } from "./ExamEditor";
+import { GeneralDocumentEditor } from "./GeneralDocumentEditor";
 
 const EDITORS: Record<DocumentType, ComponentType<BodyEditorProps>> = {
   prescription: PrescriptionEditor,

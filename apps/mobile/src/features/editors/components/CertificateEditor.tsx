@@ -2,15 +2,15 @@ import { formatLongDate, getLastDay } from "@rubrica/clinical/common";
 import { MAX_CERTIFICATE_DAYS, type DocumentBody } from "@rubrica/clinical/documents";
 import { listBlankNames } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
-import { Badge } from "../../../components/Badge";
-import { Card } from "../../../components/Card";
-import { Checkbox } from "../../../components/Checkbox";
-import { DateTimeField } from "../../../components/DateTimeField";
-import { DayCountField } from "../../../components/DayCountField";
-import { FieldError } from "../../../components/FieldError";
-import { TextField } from "../../../components/TextField";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { DayCountField } from "../../../components/fields/DayCountField";
+import { FieldError } from "../../../components/fields/FieldError";
+import { TextField } from "../../../components/fields/TextField";
+import { Badge } from "../../../components/primitives/Badge";
+import { Card } from "../../../components/primitives/Card";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
-import { BlankFields } from "../../generalDocuments/components/BlankFields";
+import { BlankFields } from "./BlankFields";
 
 function formatLastDay({ certificateDays, certificateStart }: DocumentBody): string | null {
   if (!certificateStart || certificateDays === null) return null;

@@ -1,13 +1,13 @@
 import { hasVisibleText } from "@rubrica/clinical/common";
 import { MAX_EXAM_ITEM_COUNT, type ExamItem } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { FieldError } from "../../../components/FieldError";
-import { ItemControls } from "../../../components/ItemControls";
-import { StateCard } from "../../../components/StateCard";
-import { TextField } from "../../../components/TextField";
+import { Button } from "../../../components/buttons/Button";
+import { StateCard } from "../../../components/feedback/StateCard";
+import { FieldError } from "../../../components/fields/FieldError";
+import { TextField } from "../../../components/fields/TextField";
+import { ItemControls } from "../../../components/lists/ItemControls";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 
 export function ExamEditor({

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";

@@ -1,7 +1,7 @@
 import type { ExcerptPart } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { StyleSheet, type TextProps } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, type ColorName } from "../../../theme";
 
 export function joinExcerpt(parts: ExcerptPart[]): string {

@@ -2,9 +2,10 @@ import { formatLongDate, formatShortDate, joinParts } from "@rubrica/clinical/co
 import type { NoteHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { colors, spacing } from "../../../theme";
 import { formatTimestamp, getZonedDate } from "../../../utils/zonedTime";
@@ -13,6 +14,7 @@ type Props = { note: NoteHistoryEntry };
 
 export function NoteCard({ note }: Props): ReactElement {
   const { label, summary, date, recordedDate, writtenAt, amendments } = note;
+  const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const writtenDate = writtenAt ? getZonedDate(writtenAt, utcOffsetMinutes) : date;
   const errorMark = amendments.find(({ kind }) => kind === "error");
@@ -24,7 +26,7 @@ export function NoteCard({ note }: Props): ReactElement {
       subtitle={joinParts(
         [
           formatLongDate(date),
-          writtenAt && `Written ${formatTimestamp(writtenAt, utcOffsetMinutes)}`,
+          writtenAt && `Written ${formatTimestamp(writtenAt, utcOffsetMinutes, language)}`,
           recordedDate !== writtenDate && `Recorded ${formatShortDate(recordedDate)}`,
         ],
         "\n",

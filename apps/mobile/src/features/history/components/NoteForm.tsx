@@ -4,18 +4,17 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { DateTimeField } from "../../../components/DateTimeField";
-import { FormTextField } from "../../../components/FormTextField";
-import { IconButton } from "../../../components/IconButton";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { Segments } from "../../../components/Segments";
-import { showToast } from "../../../components/Toast";
-import { ToothField } from "../../../components/ToothField";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { ToothField } from "../../../components/clinical/ToothField";
+import { showToast } from "../../../components/feedback/Toast";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { Segments } from "../../../components/fields/Segments";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { Card } from "../../../components/primitives/Card";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { FormTextField } from "../../../forms/FormTextField";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { useAppSelector, useProfessional } from "../../../store/hooks";
 import { useNoteForm } from "../hooks/useNoteForm";
 import { StorageFailureNotice } from "./StorageFailureNotice";
@@ -31,7 +30,7 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
   const navigation = useNavigation();
   const isDentist = useProfessional().profession === "dentist";
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { form, noteId, submitNote, discardNote, requestError } = useNoteForm({
+  const { form, noteId, submission, discardNote } = useNoteForm({
     patient,
     unsyncedNoteId,
     onSaved(outcome) {
@@ -39,10 +38,10 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const hasText = useAppSelector(({ outbox }) => noteId in outbox.entries);
-  const { control, formState } = form;
+  const hasText = useAppSelector(({ outbox }) => noteId in outbox.items);
+  const { control } = form;
   const category = useController({ control, name: "category" }).field;
-  const date = useController({ control, name: "date" }).field;
+  const { field: date, fieldState: dateState } = useController({ control, name: "date" });
   const teeth = useController({ control, name: "teeth" }).field;
 
   function discardAndLeave(): void {
@@ -51,7 +50,7 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
     navigation.goBack();
   }
 
-  const discardButton = hasText && !formState.isSubmitting && (
+  const discardButton = hasText && !submission.isSubmitting && (
     <IconButton
       icon="trash-outline"
       tone="danger"
@@ -63,12 +62,7 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title="New note" subtitle={patient.name} action={discardButton} />}
-      footer={
-        <>
-          <RequestErrorCard error={requestError} onRetry={submitNote} />
-          <Button label="Save note" isLoading={formState.isSubmitting} onPress={submitNote} />
-        </>
-      }
+      footer={<SubmitButton label="Save note" submission={submission} />}
     >
       <StorageFailureNotice />
       <Segments options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />
@@ -80,14 +74,14 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
           label="Note"
           placeholder="What happened, what you found and the plan"
           hint="Kept on this phone as you type. Once saved, it takes only an addendum."
-          readOnly={formState.isSubmitting}
+          readOnly={submission.isSubmitting}
           style={styles.text}
         />
         <DateTimeField
           mode="date"
           label="Date"
           value={date.value}
-          error={formState.errors.date?.message}
+          error={dateState.error?.message}
           onChange={date.onChange}
         />
         {isDentist && (

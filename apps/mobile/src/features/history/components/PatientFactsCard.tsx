@@ -4,13 +4,13 @@ import { LEAVE_WINDOW_DAYS, type PatientOverview } from "@rubrica/clinical/histo
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { Row } from "../../../components/Row";
-import { Touchable } from "../../../components/Touchable";
+import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { Icon } from "../../../components/primitives/Icon";
+import { Row } from "../../../components/primitives/Row";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, spacing } from "../../../theme";
-import { AllergyBadges } from "../../patients/components/AllergyBadges";
 
 /** Longer notes collapse, so that they cannot push the current medicines off the screen. */
 const MAX_SHORT_NOTES_LENGTH = 90;

@@ -4,8 +4,8 @@ import type { DocumentHistoryEntry } from "@rubrica/clinical/history";
 import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { getErrorMessage } from "../../../api/errors";
-import { IconButton } from "../../../components/IconButton";
-import { showToast } from "../../../components/Toast";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { showToast } from "../../../components/feedback/Toast";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
 

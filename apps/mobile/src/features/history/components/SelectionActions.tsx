@@ -5,12 +5,12 @@ import type { HistoryEntry } from "@rubrica/clinical/history";
 import { buildTreatmentLines } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Row } from "../../../components/Row";
+import { Button } from "../../../components/buttons/Button";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import type { MainNavigation } from "../../../types/navigation";
-import { useDocumentContext } from "../../editors/hooks/useDocumentContext";
+import { usePatientContext } from "../../editors/hooks/usePatientContext";
 import { useCompleteMedicines } from "../../medicines/hooks/useMedicines";
 
 const LETTERS = [
@@ -28,7 +28,7 @@ type Props = {
 /** Starts a letter that lists the treatment in `entries`. */
 export function SelectionActions({ patientId, entries, onCancel }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
-  const context = useDocumentContext(patientId);
+  const { context } = usePatientContext(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
 
   function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useAppSelector } from "../../../store/hooks";
 
 /** For a form that keeps its text as it is typed. */

@@ -8,16 +8,17 @@ import {
 } from "@rubrica/clinical/history";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
-import { IconTile } from "../../../components/IconTile";
-import { Row } from "../../../components/Row";
-import { Touchable } from "../../../components/Touchable";
-import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Row } from "../../../components/primitives/Row";
+import { Touchable } from "../../../components/primitives/Touchable";
+import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch } from "../../../store/hooks";
 import { colors, radii, sizes, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
-import { useSyncBadge } from "../../patients/hooks/useSyncBadge";
+import { useSyncBadge } from "../../sync/hooks/useSyncBadge";
 import { cacheNote } from "../api";
 import { buildRemarkExcerpt, getEntryBadge, getEntryIcon } from "../entryAppearance";
 import { useEntryDateLabel } from "../hooks/useEntryDateLabel";
@@ -40,10 +41,12 @@ export function TimelineEntryRow({
   isSelected,
   onToggle,
 }: Props): ReactElement {
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
-  const badge = useSyncBadge(entry.type === "note" ? entry.id : null) ?? getEntryBadge(entry);
+  const badge =
+    useSyncBadge(entry.type === "note" ? entry.id : null) ?? getEntryBadge(entry, language);
   const isSelecting = isSelected !== undefined;
   const isVoid = isVoidEntry(entry);
   const hasScreen = isDocumentEntry(entry) || entry.type === "note";

@@ -1,10 +1,10 @@
 import type { HistoryEntry } from "@rubrica/clinical/history";
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import type { ChoiceOption } from "../../../components/ChoiceChips";
-import { IconButton } from "../../../components/IconButton";
-import { Row } from "../../../components/Row";
-import { SearchField } from "../../../components/SearchField";
+import { IconButton } from "../../../components/buttons/IconButton";
+import type { ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { SearchField } from "../../../components/fields/SearchField";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { useIsOffline } from "../../../store/hooks";
 import { ActiveFilterChips } from "../../documents/components/ActiveFilterChips";
 import {

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useAppSelector } from "../../../store/hooks";
 import { selectUnfinishedNote } from "../unfinishedNote";
-import { UnfinishedEntryRow } from "./UnfinishedEntryRow";
+import { UnfinishedItemRow } from "./UnfinishedItemRow";
 
 type Props = { patientId: string };
 
 export function UnfinishedNoteRow({ patientId }: Props): ReactElement | null {
-  const entry = useAppSelector((state) => selectUnfinishedNote(state, patientId));
-  return entry ? <UnfinishedEntryRow entry={entry} title="Unfinished note" /> : null;
+  const item = useAppSelector((state) => selectUnfinishedNote(state, patientId));
+  return item ? <UnfinishedItemRow item={item} title="Unfinished note" /> : null;
 }

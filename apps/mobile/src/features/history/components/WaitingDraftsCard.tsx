@@ -3,14 +3,14 @@ import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import type { DocumentHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { ListRow } from "../../../components/ListRow";
+import { Button } from "../../../components/buttons/Button";
+import { ListRow } from "../../../components/lists/ListRow";
+import { Card } from "../../../components/primitives/Card";
 import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
+import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useConflictCopyLabel } from "../../documents/hooks/useConflictCopyLabel";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
-import { mergeDatedRows } from "../../sync/mergeRows";
 import { isDocumentChange } from "../../sync/rowChanges";
 import { useHistoryQueryState } from "../api";
 

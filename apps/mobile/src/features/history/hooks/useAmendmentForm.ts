@@ -1,16 +1,17 @@
 import { amendNoteSchema, type AmendNoteRequest } from "@rubrica/clinical/history";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 import { useStore } from "react-redux";
 import type { z } from "zod";
-import { createFormResolver } from "../../../api/createFormResolver";
+import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch } from "../../../store/hooks";
-import { removeEntry } from "../../../store/outboxSlice";
-import { useHeldFormValues } from "../../sync/hooks/useHeldFormValues";
+import { removeItem } from "../../../store/outboxSlice";
 import { useAmendNoteMutation } from "../api";
-import { getAmendmentEntryId, holdAmendment } from "../unfinishedAmendment";
+import { getAmendmentItemId, holdAmendment } from "../unfinishedAmendment";
+import { useHeldFormValues } from "./useHeldFormValues";
 
 type Options = {
   patientId: string;
@@ -23,13 +24,12 @@ type Options = {
 
 type AmendmentFormState = {
   form: UseFormReturn<z.input<typeof amendNoteSchema>, unknown, AmendNoteRequest>;
-  entryId: string;
-  submitAmendment: () => Promise<void>;
+  itemId: string;
+  submission: FormSubmission;
   /** For text that was corrected after its id had been stored. */
   submitWithNewId: () => Promise<void>;
   /** Removes the text from this phone, and calls `onClose`. */
   closeAmendment: () => void;
-  requestError: unknown;
 };
 
 /** The text is kept with its id, so a save that is repeated after a restart adds nothing twice. */
@@ -37,19 +37,16 @@ export function useAmendmentForm(options: Options): AmendmentFormState {
   const { patientId, noteId, kind, onClose } = options;
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const [amendNote, { error: requestError }] = useAmendNoteMutation();
-  const entryId = getAmendmentEntryId(noteId, kind);
+  const [amendNote] = useAmendNoteMutation();
+  const itemId = getAmendmentItemId(noteId, kind);
 
   const [initialContent] = useState(() => {
-    const entry = store.getState().outbox.entries[entryId];
-    if (entry?.kind === "amendment") return entry.content;
+    const item = store.getState().outbox.items[itemId];
+    if (item?.kind === "amendment") return item.content;
     return { patientName: "", amendment: { id: randomUUID(), kind, text: "" } };
   });
   const patientName = options.patientName ?? initialContent.patientName;
-  const form = useForm({
-    resolver: createFormResolver(amendNoteSchema),
-    defaultValues: initialContent.amendment,
-  });
+  const form = useSchemaForm(amendNoteSchema, initialContent.amendment);
 
   useHeldFormValues(form.subscribe, (amendment, editorKey) =>
     dispatch(
@@ -58,19 +55,19 @@ export function useAmendmentForm(options: Options): AmendmentFormState {
   );
 
   function closeAmendment(): void {
-    dispatch(removeEntry(entryId));
+    dispatch(removeItem(itemId));
     onClose();
   }
 
-  const submitAmendment = form.handleSubmit(async (amendment) => {
-    const result = await amendNote({ patientId, noteId, amendment });
-    if (!result.error) closeAmendment();
+  const submission = useFormSubmission(form, async (amendment) => {
+    await amendNote({ patientId, noteId, amendment }).unwrap();
+    closeAmendment();
   });
 
   function submitWithNewId(): Promise<void> {
     form.setValue("id", randomUUID());
-    return submitAmendment();
+    return submission.submitForm();
   }
 
-  return { form, entryId, submitAmendment, submitWithNewId, closeAmendment, requestError };
+  return { form, itemId, submission, submitWithNewId, closeAmendment };
 }

@@ -3,10 +3,10 @@ import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useEffect } from "react";
 import { isNotFoundError } from "../../../api/errors";
-import type { PagedQuery } from "../../../components/PagedList";
+import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useAppDispatch } from "../../../store/hooks";
+import { cachePatient } from "../../../store/patientCache";
 import { useGetMedicinesQuery } from "../../medicines/api";
-import { cachePatient } from "../../patients/cachePatient";
 import { useIsLocalOnlyPatient, useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import { useListHistoryInfiniteQuery } from "../api";
 

@@ -5,11 +5,11 @@ import {
   type HistoryFilters,
 } from "@rubrica/clinical/history";
 import { useMemo } from "react";
-import type { PagedQuery } from "../../../components/PagedList";
+import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline } from "../../../store/hooks";
+import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
-import { mergeDatedRows } from "../../sync/mergeRows";
 import { useListHistoryInfiniteQuery } from "../api";
 
 /** For a patient who is not on the server yet, and so has nothing to load. */

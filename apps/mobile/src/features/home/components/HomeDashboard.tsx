@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
-import { useContentPadding } from "../../../components/useContentPadding";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { useContentPadding } from "../../../components/layout/useContentPadding";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import { DocumentRow } from "../../documents/components/DocumentRow";
 import { useDocumentList } from "../../documents/hooks/useDocumentList";

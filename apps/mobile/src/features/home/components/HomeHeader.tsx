@@ -2,9 +2,9 @@ import { joinParts } from "@rubrica/clinical/common";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import { useEffect, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
-import { Avatar } from "../../../components/Avatar";
-import { HeroHeader } from "../../../components/HeroHeader";
-import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
+import { HeroHeader } from "../../../components/layout/HeroHeader";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
+import { Avatar } from "../../../components/primitives/Avatar";
 import { useProfessional } from "../../../store/hooks";
 
 function getGreeting(): string {

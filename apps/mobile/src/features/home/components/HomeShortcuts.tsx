@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { IconTile } from "../../../components/IconTile";
-import { Touchable } from "../../../components/Touchable";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Icon } from "../../../components/Icon";
-import { Touchable } from "../../../components/Touchable";
+import { Button } from "../../../components/buttons/Button";
+import { AppText } from "../../../components/primitives/AppText";
+import { Icon } from "../../../components/primitives/Icon";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StateCard } from "../../../components/StateCard";
+import { StateCard } from "../../../components/feedback/StateCard";
 import type { MainNavigation } from "../../../types/navigation";
 
 type Props = { hasPatients: boolean };

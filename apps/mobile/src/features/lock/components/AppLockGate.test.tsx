@@ -18,7 +18,7 @@ import {
   UNREACHABLE,
   type TestStoreOptions,
 } from "../../../../../../test/native/testStore";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import { AppLockGate } from "./AppLockGate";
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SheetsHiddenContext } from "../../../components/Sheet";
-import { pauseToasts, resumeToasts, showToast } from "../../../components/Toast";
+import { pauseToasts, resumeToasts, showToast } from "../../../components/feedback/Toast";
+import { SheetsHiddenContext } from "../../../components/sheets/Sheet";
 import { useAppLock } from "../hooks/useAppLock";
 import { AppSwitcherCover } from "./AppSwitcherCover";
 import { LockScreen } from "./LockScreen";

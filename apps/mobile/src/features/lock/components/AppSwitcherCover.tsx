@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from "react";
 import { AppState, StyleSheet, View } from "react-native";
-import { BrandMark } from "../../../components/BrandMark";
-import { Overlay } from "../../../components/Overlay";
+import { BrandMark } from "../../../components/primitives/BrandMark";
+import { Overlay } from "../../../components/sheets/Overlay";
 import { colors } from "../../../theme";
 
 function subscribeToAppState(onChange: () => void): () => void {

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { useIsOffline } from "../../../store/hooks";
 

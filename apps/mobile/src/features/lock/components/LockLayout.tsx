@@ -3,8 +3,8 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText } from "../../../components/AppText";
-import { BrandMark } from "../../../components/BrandMark";
+import { AppText } from "../../../components/primitives/AppText";
+import { BrandMark } from "../../../components/primitives/BrandMark";
 import { colors, radii, spacing } from "../../../theme";
 
 type Props = { title: string; professionalName: string; children: ReactNode };

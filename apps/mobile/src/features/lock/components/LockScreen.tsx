@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { BackHandler } from "react-native";
-import { Overlay } from "../../../components/Overlay";
+import { Overlay } from "../../../components/sheets/Overlay";
 import { PinRecovery } from "../../signing/components/PinRecovery";
 import { UnlockPrompt } from "./UnlockPrompt";
 

@@ -1,10 +1,10 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { Row } from "../../../components/Row";
+import { Button } from "../../../components/buttons/Button";
+import { Row } from "../../../components/primitives/Row";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { SignOutSheet } from "../../auth/components/SignOutSheet";
-import { useGetProfileQuery } from "../../session/api";
+import { useGetProfileQuery } from "../../auth/profileApi";
 import { useUnlockWithPinMutation } from "../../signing/api";
 import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
 import { useHasTimedOut } from "../hooks/useHasTimedOut";

@@ -1,6 +1,6 @@
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
 import { useRenewal } from "../hooks/useRenewal";
 import { useRenewalSelection } from "../hooks/useRenewalSelection";
 import { MedicineGroup } from "./MedicineGroup";

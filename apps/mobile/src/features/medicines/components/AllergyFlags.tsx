@@ -1,6 +1,6 @@
 import { listAllergyFlags, type Medicine } from "@rubrica/clinical/medicines";
 import { useMemo, type ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
 type Props = { patientId: string; medicine: Medicine };

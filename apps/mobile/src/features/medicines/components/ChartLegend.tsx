@@ -1,7 +1,7 @@
 import type { SegmentKind } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
 

@@ -2,7 +2,7 @@ import { formatShortDate } from "@rubrica/clinical/common";
 import { listAxisTicks, type ChartLayout } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
 

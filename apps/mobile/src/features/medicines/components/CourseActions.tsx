@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isActiveCourse, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
 import type { MainNavigation } from "../../../types/navigation";
 import { isAdverseReaction } from "../describeCourse";
 import { useRenewal } from "../hooks/useRenewal";

@@ -6,10 +6,10 @@ import {
 } from "@rubrica/clinical/medicines";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Segments } from "../../../components/Segments";
+import { Button } from "../../../components/buttons/Button";
+import { Segments } from "../../../components/fields/Segments";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { spacing } from "../../../theme";
 import { ChartLegend } from "./ChartLegend";
 import { ChartPlot } from "./ChartPlot";

@@ -1,8 +1,8 @@
 import { isOutsideCourse, type Course, type CourseStatus } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { showToast } from "../../../components/feedback/Toast";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRemoveOutsideMedicineMutation } from "../api";
 import { UndoActionButton } from "./UndoActionButton";
 

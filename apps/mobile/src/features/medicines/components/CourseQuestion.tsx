@@ -1,7 +1,7 @@
 import type { Course } from "@rubrica/clinical/medicines";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { useToday } from "../../../store/hooks";
 import { colors, radii, spacing } from "../../../theme";
 import { CourseSummary } from "./CourseSummary";

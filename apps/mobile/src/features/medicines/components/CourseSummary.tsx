@@ -8,8 +8,8 @@ import {
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
 import { spacing } from "../../../theme";
 import { describeCourseStatus } from "../describeCourse";
 

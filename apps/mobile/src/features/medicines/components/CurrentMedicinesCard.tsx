@@ -8,11 +8,11 @@ import {
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { Button } from "../../../components/buttons/Button";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { useToday } from "../../../store/hooks";
 import { colors, spacing } from "../../../theme";
 import { useMedicines } from "../hooks/useMedicines";

@@ -2,8 +2,8 @@ import { formatShortDate, joinParts, type CalendarDate } from "@rubrica/clinical
 import { formatMedicineName, isOutsideCourse, type Medicine } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, spacing } from "../../../theme";
 import { describeCourseStatus } from "../describeCourse";
 import { CourseCorrections } from "./CourseCorrections";

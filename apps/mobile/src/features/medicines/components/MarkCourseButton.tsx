@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { getErrorMessage } from "../../../api/errors";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
-import { Button } from "../../../components/Button";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { showToast } from "../../../components/feedback/Toast";
 import { useRecordMedicineActionMutation } from "../api";
 
 type Props = {

@@ -1,10 +1,10 @@
 import type { MedicineChange } from "@rubrica/clinical/documents";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
-import { Card } from "../../../components/Card";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
 import { colors, spacing, type Tone } from "../../../theme";
 
 const TITLE = "What this changes";

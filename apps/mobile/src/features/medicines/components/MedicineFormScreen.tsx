@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { isUsedIdError } from "../../../api/errors";
-import { AlreadySavedCard } from "../../../components/AlreadySavedCard";
-import { Button } from "../../../components/Button";
-import { FieldErrorContext } from "../../../components/FieldError";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Screen } from "../../../components/Screen";
+import { Button } from "../../../components/buttons/Button";
+import { AlreadySavedCard } from "../../../components/feedback/AlreadySavedCard";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { FieldErrorContext } from "../../../components/fields/FieldError";
+import { Screen } from "../../../components/layout/Screen";
+import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { spacing } from "../../../theme";
-import { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
 import type { ReplaceableSubmit } from "../hooks/useReplaceableSubmit";
 
 type Props = {

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@rubrica/clinical/common";
 import type { Medicine } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { RowGroup } from "../../../components/RowGroup";
+import { RowGroup } from "../../../components/lists/RowGroup";
 import type { RenewalSelection } from "../hooks/useRenewalSelection";
 import { MedicineRow } from "./MedicineRow";
 

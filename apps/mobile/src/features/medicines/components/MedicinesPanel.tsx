@@ -3,10 +3,10 @@ import { listActiveMedicines, listAllMedicines } from "@rubrica/clinical/medicin
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
-import { StateCard } from "../../../components/StateCard";
+import { Button } from "../../../components/buttons/Button";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { StateCard } from "../../../components/feedback/StateCard";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useMedicines } from "../hooks/useMedicines";

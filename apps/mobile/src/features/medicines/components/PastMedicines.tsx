@@ -1,8 +1,8 @@
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import { MedicineGroup } from "./MedicineGroup";
 

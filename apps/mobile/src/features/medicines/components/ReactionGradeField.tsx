@@ -4,7 +4,7 @@ import {
   type ReactionGrade,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { ChoiceChips } from "../../../components/ChoiceChips";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 
 const GRADE_OPTIONS = reactionGradeSchema.options.map((value) => ({
   value,

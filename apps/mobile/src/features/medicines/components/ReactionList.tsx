@@ -3,10 +3,10 @@ import { formatMedicineName, type Reaction, type ReactionGrade } from "@rubrica/
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../../api/errors";
-import { AppText } from "../../../components/AppText";
-import { Row } from "../../../components/Row";
-import { RowGroup } from "../../../components/RowGroup";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
+import { RowGroup } from "../../../components/lists/RowGroup";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
 import { useGradeReactionMutation } from "../api";
 import { ReactionGradeField } from "./ReactionGradeField";

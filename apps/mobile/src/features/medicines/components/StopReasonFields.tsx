@@ -2,10 +2,10 @@ import { STOP_REASON_LABELS, stopReasonSchema, type StopReason } from "@rubrica/
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { Checkbox } from "../../../components/Checkbox";
-import { ChoiceChips } from "../../../components/ChoiceChips";
-import { FormTextField } from "../../../components/FormTextField";
-import { AllergyBadges } from "../../patients/components/AllergyBadges";
+import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { FormTextField } from "../../../forms/FormTextField";
 import type { StopForm } from "../hooks/useStopMedicineForm";
 import { ReactionGradeField } from "./ReactionGradeField";
 

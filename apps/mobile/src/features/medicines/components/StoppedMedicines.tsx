@@ -8,7 +8,7 @@ import {
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, radii, spacing, type ColorName } from "../../../theme";
 import { isAdverseReaction } from "../describeCourse";
 

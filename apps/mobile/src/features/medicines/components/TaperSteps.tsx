@@ -3,7 +3,7 @@ import { formatFrequency } from "@rubrica/clinical/documents";
 import { getStepIndex, isActiveCourse, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, radii, spacing } from "../../../theme";
 
 type Props = { course: Course; today: CalendarDate };

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { getErrorMessage } from "../../../api/errors";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Sheet } from "../../../components/Sheet";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { AppText } from "../../../components/primitives/AppText";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import { useUndoMedicineActionMutation } from "../api";
 import { useAllergyEdit } from "../hooks/useAllergyEdit";

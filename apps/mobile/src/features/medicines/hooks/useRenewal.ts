@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { MAX_LIST_LENGTH } from "@rubrica/clinical/common";
 import { createRenewalBody, type Course } from "@rubrica/clinical/medicines";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import type { MainNavigation } from "../../../types/navigation";
 
 /** Returns a function that opens the wizard on one prescription holding `courses`. */

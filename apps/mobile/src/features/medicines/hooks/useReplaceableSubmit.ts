@@ -1,13 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { applyFieldErrors } from "../../../api/applyFieldErrors";
+import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
 
-export type ReplaceableSubmit = {
-  submitForm: () => void;
+export type ReplaceableSubmit = FormSubmission & {
   /** Takes back what an earlier submit stored, and saves the form in its place. */
   replaceStoredRecord: () => void;
-  error: unknown;
 };
 
 type RecordWrites<Values> = {
@@ -21,29 +19,16 @@ export function useReplaceableSubmit<Input extends FieldValues, Values extends {
   { saveRecord, removeRecord }: RecordWrites<Values>,
 ): ReplaceableSubmit {
   const [replacementId, setReplacementId] = useState<string | null>(null);
-  const [error, setError] = useState<unknown>(null);
-
-  function submitWith(write: (values: Values) => Promise<void>): void {
-    void form.handleSubmit(async (values) => {
-      setError(null);
-      try {
-        await write({ ...values, id: replacementId ?? values.id });
-      } catch (failure) {
-        if (!applyFieldErrors(form, failure)) setError(failure);
-      }
-    })();
-  }
+  const submission = useFormSubmission(form, (values) =>
+    saveRecord({ ...values, id: replacementId ?? values.id }),
+  );
 
   async function replaceRecord(values: Values): Promise<void> {
-    await removeRecord(values.id);
+    await removeRecord(replacementId ?? values.id);
     const id = randomUUID();
     setReplacementId(id);
     await saveRecord({ ...values, id });
   }
 
-  return {
-    submitForm: () => submitWith(saveRecord),
-    replaceStoredRecord: () => submitWith(replaceRecord),
-    error,
-  };
+  return { ...submission, replaceStoredRecord: () => submission.submitWith(replaceRecord) };
 }

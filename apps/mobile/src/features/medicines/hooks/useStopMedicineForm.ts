@@ -10,9 +10,9 @@ import {
 import { addTypedAllergies, findAllergyChange, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { createFormResolver } from "../../../api/createFormResolver";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useToday } from "../../../store/hooks";
 import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "../api";
 import { useAllergyEdit } from "./useAllergyEdit";
@@ -68,22 +68,19 @@ export function useStopMedicineForm(
       context.addIssue({ code: "custom", path: ["upcomingCourses"], message: NO_CHOICE_MESSAGE });
     }
   });
-  const form = useForm({
-    resolver: createFormResolver(schema),
-    defaultValues: {
-      id,
-      type: "stop",
-      courseId: course.id,
-      scope: course.status === "upcoming" || course.needsReview ? "course" : "medicine",
-      date: hasEnded && !isLaterReaction ? (course.endDate ?? today) : today,
-      reason: isLaterReaction ? "adverse-reaction" : undefined,
-      note: "",
-      laterPrescriptions: null,
-      upcomingCourses: null,
-      reactionGrade: null,
-      addsAllergy: false,
-      allergyTag: course.drugName,
-    },
+  const form = useSchemaForm(schema, {
+    id,
+    type: "stop",
+    courseId: course.id,
+    scope: course.status === "upcoming" || course.needsReview ? "course" : "medicine",
+    date: hasEnded && !isLaterReaction ? (course.endDate ?? today) : today,
+    reason: isLaterReaction ? "adverse-reaction" : undefined,
+    note: "",
+    laterPrescriptions: null,
+    upcomingCourses: null,
+    reactionGrade: null,
+    addsAllergy: false,
+    allergyTag: course.drugName,
   });
   const { scope = "medicine", date = today, reason } = useWatch({ control: form.control });
   const questions = listStopQuestions(list, { course, scope, date, reason });

@@ -1,13 +1,13 @@
 import { addTypedAllergies, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { Card } from "../../../components/Card";
-import { Checkbox } from "../../../components/Checkbox";
-import { Chip } from "../../../components/Chip";
-import { FieldError } from "../../../components/FieldError";
-import { FormTextField } from "../../../components/FormTextField";
-import { IconButton } from "../../../components/IconButton";
-import { Row } from "../../../components/Row";
+import { Chip } from "../../../components/buttons/Chip";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { FieldError } from "../../../components/fields/FieldError";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
+import { FormTextField } from "../../../forms/FormTextField";
 import type { PatientFormHandle } from "../hooks/usePatientForm";
 
 type Props = { form: PatientFormHandle };

@@ -1,7 +1,7 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useArchivePatient } from "../hooks/useArchivePatient";
 
 type Props = { patient: Patient };

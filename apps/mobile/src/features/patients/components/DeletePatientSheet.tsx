@@ -5,15 +5,15 @@ import {
   type Patient,
 } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
-import { isApiError } from "../../../api/errors";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Row } from "../../../components/Row";
-import { Sheet } from "../../../components/Sheet";
-import { showToast } from "../../../components/Toast";
+import { isRequestError } from "../../../api/errors";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useAppDispatch, useProfessional } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
@@ -57,7 +57,7 @@ export function DeletePatientSheet({
     if (hasPin && erasesMoreThanDrafts(shownCounts)) return setIsAskingForPin(true);
     await deleteWithCredential().catch((error: unknown) => {
       // Another phone has added records since they were counted.
-      if (isApiError(error) && error.code === "pin_required") query.refetch();
+      if (isRequestError(error) && error.code === "pin_required") query.refetch();
       throw error;
     });
   });

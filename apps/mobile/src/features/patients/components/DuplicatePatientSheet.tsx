@@ -1,16 +1,16 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Badge } from "../../../components/Badge";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { Sheet } from "../../../components/Sheet";
+import { Button } from "../../../components/buttons/Button";
+import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { Badge } from "../../../components/primitives/Badge";
+import { Card } from "../../../components/primitives/Card";
+import { Sheet } from "../../../components/sheets/Sheet";
 import type { DuplicatePatient } from "../findDuplicatePatient";
 import { useArchivePatient } from "../hooks/useArchivePatient";
 import { usePatient } from "../hooks/usePatient";
-import { AllergyBadges } from "./AllergyBadges";
 
 const HEADINGS = {
   taxId: { title: "This tax ID is in use", subtitle: "It belongs to this record." },

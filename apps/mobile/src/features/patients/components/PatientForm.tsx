@@ -1,11 +1,10 @@
 import { addTypedAllergies, type Patient } from "@rubrica/clinical/patients";
 import { useRef, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
-import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { useLeaveGuard } from "../../../components/useLeaveGuard";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { SubmitButton } from "../../../forms/SubmitButton";
+import { useLeaveGuard } from "../../../forms/useLeaveGuard";
 import { usePatientForm } from "../hooks/usePatientForm";
 import { DuplicatePatientSheet } from "./DuplicatePatientSheet";
 import { PatientFormFields } from "./PatientFormFields";
@@ -21,7 +20,7 @@ type Props = {
 
 export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const { form, submitForm, requestError, duplicate, dismissDuplicate } = usePatientForm({
+  const { form, submission, saveAsDifferentPerson, duplicate, dismissDuplicate } = usePatientForm({
     patientId,
     base,
     onSaved: leaveAfterSave,
@@ -41,7 +40,7 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
   }
 
   async function savePatient(): Promise<void> {
-    await submitForm();
+    await submission.submitForm();
     // A text field scrolls into view when it takes focus; these two cannot take it.
     if (form.getFieldState("birthDate").invalid || form.getFieldState("sex").invalid) {
       scrollRef.current?.scrollTo({ y: 0 });
@@ -53,14 +52,10 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
       scrollRef={scrollRef}
       header={<ScreenHeader title={base ? "Edit patient" : "New patient"} subtitle={base?.name} />}
       footer={
-        <>
-          <RequestErrorCard error={requestError} onRetry={savePatient} />
-          <Button
-            label="Save patient"
-            isLoading={form.formState.isSubmitting}
-            onPress={savePatient}
-          />
-        </>
+        <SubmitButton
+          label="Save patient"
+          submission={{ ...submission, submitForm: savePatient }}
+        />
       }
     >
       {base && <StalePatientNotice patientId={patientId} />}
@@ -70,7 +65,7 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
           duplicate={duplicate}
           enteredAllergies={addTypedAllergies(form.getValues(), form.getValues("typedAllergy"))}
           onOpenExisting={() => openExisting(duplicate.existingId)}
-          onSaveAnyway={() => submitForm({ allowSameName: true })}
+          onSaveAnyway={saveAsDifferentPerson}
           onClose={dismissDuplicate}
         />
       )}

@@ -1,7 +1,7 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { PagedList } from "../../../components/PagedList";
-import { StateCard } from "../../../components/StateCard";
+import { StateCard } from "../../../components/feedback/StateCard";
+import { PagedList } from "../../../components/lists/PagedList";
 import { useIsOffline } from "../../../store/hooks";
 import { usePatientSearch } from "../hooks/usePatientSearch";
 import { PatientRow } from "./PatientRow";

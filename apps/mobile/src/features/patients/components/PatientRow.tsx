@@ -1,12 +1,12 @@
 import { formatAge, joinParts } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { Avatar } from "../../../components/Avatar";
-import { Badge } from "../../../components/Badge";
-import { ListRow } from "../../../components/ListRow";
-import { useIsNarrowLayout } from "../../../components/useIsNarrowLayout";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
+import { ListRow } from "../../../components/lists/ListRow";
+import { Avatar } from "../../../components/primitives/Avatar";
+import { Badge } from "../../../components/primitives/Badge";
 import { useToday } from "../../../store/hooks";
-import { useSyncBadge } from "../hooks/useSyncBadge";
+import { useSyncBadge } from "../../sync/hooks/useSyncBadge";
 import { formatBirthDate } from "../patientLabels";
 
 const ALLERGY_BADGE = { label: "Allergies", tone: "danger" } as const;

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { useGetPatientQuery } from "../api";
 import { useIsLocalOnlyPatient, useLocalPatient } from "../hooks/useLocalPatient";
 

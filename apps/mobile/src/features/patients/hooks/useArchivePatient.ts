@@ -1,7 +1,7 @@
 import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
 import { useState } from "react";
 import { getErrorMessage } from "../../../api/errors";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import { useAppDispatch } from "../../../store/hooks";
 import { savePatient } from "../../sync/saveRecords";
 

@@ -1,5 +1,6 @@
 import type { DeletionCounts } from "@rubrica/clinical/patients";
 import { isNotFoundError } from "../../../api/errors";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import type { RootState } from "../../../store/createStore";
 import { useAppSelector } from "../../../store/hooks";
 import { selectPatientWork } from "../../sync/patientWork";
@@ -10,12 +11,12 @@ const NO_RECORDS: DeletionCounts = { draftCount: 0, noteCount: 0, medicineCount:
 
 type DeletionCountsResult = {
   counts?: DeletionCounts;
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: LoadQuery;
 };
 
 function countUnsyncedRecords(state: RootState, patientId: string, kind: "draft" | "note"): number {
   return selectPatientWork(state, patientId).filter(
-    (entry) => entry.kind === kind && entry.baseRevision === null,
+    (item) => item.kind === kind && item.baseRevision === null,
   ).length;
 }
 

@@ -4,18 +4,18 @@ import { useMemo } from "react";
 import { useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppSelector, useProfessional } from "../../../store/hooks";
-import type { PatientEntry } from "../../../store/outboxEntries";
+import type { PatientItem } from "../../../store/outboxItems";
 import { patientsApi } from "../api";
 import { pickNewestRevision, selectListedPatient, toUnsyncedPatient } from "../localPatients";
 
-function usePatientOutboxEntry(id: string | null): PatientEntry | undefined {
-  const entry = useAppSelector((state) => (id === null ? undefined : state.outbox.entries[id]));
-  return entry?.kind === "patient" ? entry : undefined;
+function usePatientOutboxItem(id: string | null): PatientItem | undefined {
+  const item = useAppSelector((state) => (id === null ? undefined : state.outbox.items[id]));
+  return item?.kind === "patient" ? item : undefined;
 }
 
 /** True for a patient who was added on this phone and does not exist on the server yet. */
 export function useIsLocalOnlyPatient(id: string | null): boolean {
-  return usePatientOutboxEntry(id)?.baseRevision === null;
+  return usePatientOutboxItem(id)?.baseRevision === null;
 }
 
 /**
@@ -25,7 +25,7 @@ export function useIsLocalOnlyPatient(id: string | null): boolean {
 export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Patient | undefined {
   const store = useStore<RootState>();
   const professionalId = useProfessional().id;
-  const entry = usePatientOutboxEntry(id);
+  const item = usePatientOutboxItem(id);
   const listedPatient = useMemo(
     () => (id === null ? undefined : selectListedPatient(store.getState(), id)),
     [store, id],
@@ -34,8 +34,8 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
     id ?? skipToken,
   );
   const unsyncedPatient = useMemo(
-    () => entry && toUnsyncedPatient(entry, professionalId),
-    [entry, professionalId],
+    () => item && toUnsyncedPatient(item, professionalId),
+    [item, professionalId],
   );
   return unsyncedPatient ?? pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
 }

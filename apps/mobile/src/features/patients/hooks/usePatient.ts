@@ -1,5 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { Patient } from "@rubrica/clinical/patients";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useGetPatientQuery } from "../api";
 import { useIsLocalOnlyPatient, useLocalPatient } from "./useLocalPatient";
 
@@ -7,7 +8,7 @@ type PatientResult = {
   /** Includes unsynced edits. */
   patient: Patient | undefined;
   /** For `LoadStateCard`, while `patient` is undefined. */
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: LoadQuery;
 };
 
 export function usePatient(id: string | null): PatientResult {

@@ -1,10 +1,10 @@
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
-import { useMemo, useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
-import { createFormResolver } from "../../../api/createFormResolver";
-import { applyFieldErrors } from "../../../api/applyFieldErrors";
-import { isApiError } from "../../../api/errors";
-import { showToast } from "../../../components/Toast";
+import { useState } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import { isRequestError } from "../../../api/errors";
+import { showToast } from "../../../components/feedback/Toast";
+import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useAppDispatch, useProfessional, useToday } from "../../../store/hooks";
 import { savePatient } from "../../sync/saveRecords";
 import { findDuplicatePatient, type DuplicatePatient } from "../findDuplicatePatient";
@@ -25,8 +25,8 @@ type Options = {
 
 type PatientFormState = {
   form: PatientFormHandle;
-  submitForm: (options?: { allowSameName: boolean }) => Promise<void>;
-  requestError: unknown;
+  submission: FormSubmission;
+  saveAsDifferentPerson: () => Promise<void>;
   duplicate: DuplicatePatient | null;
   dismissDuplicate: () => void;
 };
@@ -35,42 +35,31 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
   const dispatch = useAppDispatch();
   const today = useToday();
   const { phoneRegion } = useProfessional();
-  const [requestError, setRequestError] = useState<unknown>(null);
   const [duplicate, setDuplicate] = useState<DuplicatePatient | null>(null);
-  const schema = useMemo(
-    () => createPatientFormSchema({ today, phoneRegion }),
-    [today, phoneRegion],
-  );
-  const form = useForm<PatientFormValues, unknown, PatientFields>({
-    resolver: createFormResolver(schema),
-    defaultValues: toFormValues(base),
-  });
+  const form = useSchemaForm(createPatientFormSchema({ today, phoneRegion }), toFormValues(base));
 
-  async function saveFields(fields: PatientFields, allowSameName: boolean): Promise<void> {
-    setRequestError(null);
+  async function saveFields(fields: PatientFields): Promise<void> {
     setDuplicate(null);
-    try {
-      const match = allowSameName
-        ? null
-        : await dispatch(findDuplicatePatient(patientId, fields, base));
-      if (match) return setDuplicate(match);
-
-      const outcome = await dispatch(savePatient(patientId, fields, base));
-      showToast(outcome === "synced" ? "Patient saved" : "Patient saved on this phone");
-      onSaved();
-    } catch (error) {
-      if (isApiError(error) && error.existingId) {
+    const outcome = await dispatch(savePatient(patientId, fields, base)).catch((error: unknown) => {
+      if (isRequestError(error) && error.existingId) {
         setDuplicate({ existingId: error.existingId, sharedField: "taxId" });
       }
-      if (!applyFieldErrors(form, error)) setRequestError(error);
-    }
+      throw error;
+    });
+    showToast(outcome === "synced" ? "Patient saved" : "Patient saved on this phone");
+    onSaved();
   }
+
+  const submission = useFormSubmission(form, async (fields) => {
+    const match = await dispatch(findDuplicatePatient(patientId, fields, base));
+    if (match) setDuplicate(match);
+    else await saveFields(fields);
+  });
 
   return {
     form,
-    submitForm: (options) =>
-      form.handleSubmit((fields) => saveFields(fields, options?.allowSameName ?? false))(),
-    requestError,
+    submission,
+    saveAsDifferentPerson: () => submission.submitWith(saveFields),
     duplicate,
     dismissDuplicate: () => setDuplicate(null),
   };

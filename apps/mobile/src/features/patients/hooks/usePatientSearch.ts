@@ -7,10 +7,10 @@ import {
 } from "@rubrica/clinical/patients";
 import { useMemo } from "react";
 import { useRemainingPages } from "../../../api/useRemainingPages";
-import type { PagedQuery } from "../../../components/PagedList";
+import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
-import { useUnsyncedEntries } from "../../sync/hooks/useUnsyncedEntries";
-import { mergeRows } from "../../sync/mergeRows";
+import { mergeRows } from "../../../utils/mergeRows";
+import { useUnsyncedItems } from "../../sync/hooks/useUnsyncedItems";
 import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
 import { toUnsyncedPatient } from "../localPatients";
 
@@ -40,7 +40,7 @@ function mergePatients(listed: Patient[], recent: Patient[], unsynced: Patient[]
 export function usePatientSearch(searchText: string, archived = false): PatientSearchResult {
   const isOffline = useIsOffline();
   const professionalId = useProfessional().id;
-  const unsyncedEntries = useUnsyncedEntries("patient");
+  const unsyncedItems = useUnsyncedItems("patient");
   const queryText = searchText.trim().slice(0, MAX_FIELD_LENGTH);
   const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : queryText, archived });
   const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
@@ -50,23 +50,15 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
 
   const patients = useMemo(() => {
     const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
-    if (!isOffline && unsyncedEntries.length === 0) return listedPatients;
+    if (!isOffline && unsyncedItems.length === 0) return listedPatients;
 
     const search = parsePatientSearch(queryText);
     return mergePatients(
       listedPatients,
       recentPatients ?? [],
-      unsyncedEntries.map((entry) => toUnsyncedPatient(entry, professionalId)),
+      unsyncedItems.map((item) => toUnsyncedPatient(item, professionalId)),
     ).filter((patient) => patient.archived === archived && matchesPatientSearch(patient, search));
-  }, [
-    currentData,
-    recentPatients,
-    unsyncedEntries,
-    queryText,
-    archived,
-    isOffline,
-    professionalId,
-  ]);
+  }, [currentData, recentPatients, unsyncedItems, queryText, archived, isOffline, professionalId]);
 
   // Offline, reaching the end of the cached pages is expected, and the banner already explains it.
   return { patients, query: isOffline && currentData ? { ...query, error: undefined } : query };

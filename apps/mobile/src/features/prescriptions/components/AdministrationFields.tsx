@@ -1,6 +1,6 @@
 import { ITEM_CHOICES } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { TextField } from "../../../components/TextField";
+import { TextField } from "../../../components/fields/TextField";
 import { useProfessional } from "../../../store/hooks";
 import { bindTextField, type ItemFieldProps } from "../itemFieldProps";
 import { ChoiceTextField } from "./ChoiceTextField";

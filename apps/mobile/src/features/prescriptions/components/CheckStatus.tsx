@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { AppText } from "../../../components/primitives/AppText";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
 import type { PrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 

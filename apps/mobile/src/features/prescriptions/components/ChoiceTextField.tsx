@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Chip } from "../../../components/Chip";
-import { ChipScroller } from "../../../components/ChipScroller";
-import { Row } from "../../../components/Row";
-import { TextField, type TextFieldProps } from "../../../components/TextField";
+import { Chip } from "../../../components/buttons/Chip";
+import { ChipScroller } from "../../../components/buttons/ChipScroller";
+import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
 
 type Props = TextFieldProps & {

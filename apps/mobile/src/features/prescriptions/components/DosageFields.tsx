@@ -1,12 +1,12 @@
 import { ITEM_CHOICES, isAsNeeded } from "@rubrica/clinical/documents";
 import { useRef, type ReactElement, type Ref } from "react";
 import type { TextInput } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Checkbox } from "../../../components/Checkbox";
-import { DayCountField } from "../../../components/DayCountField";
-import { Row } from "../../../components/Row";
-import { SwitchField } from "../../../components/SwitchField";
-import { TextField } from "../../../components/TextField";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { DayCountField } from "../../../components/fields/DayCountField";
+import { SwitchField } from "../../../components/fields/SwitchField";
+import { TextField } from "../../../components/fields/TextField";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { useProfessional } from "../../../store/hooks";
 import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
 import { ChoiceTextField } from "./ChoiceTextField";

@@ -1,10 +1,10 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
 import type { ReactElement, ReactNode } from "react";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { FieldError } from "../../../components/FieldError";
-import { Row } from "../../../components/Row";
+import { Button } from "../../../components/buttons/Button";
+import { FieldError } from "../../../components/fields/FieldError";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
 import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAlertCard";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";

@@ -8,7 +8,7 @@ import {
 import { formatRegimen } from "@rubrica/clinical/medicines";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 
 function formatDetails(item: PrescriptionItem): string {

@@ -2,10 +2,10 @@ import { joinParts } from "@rubrica/clinical/common";
 import { formatMedicineName, formatRegimen, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Row } from "../../../components/Row";
-import { RowGroup } from "../../../components/RowGroup";
+import { Button } from "../../../components/buttons/Button";
+import { RowGroup } from "../../../components/lists/RowGroup";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
 
 const TITLE = "Left out of this renewal";

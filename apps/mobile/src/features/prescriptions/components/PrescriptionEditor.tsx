@@ -15,11 +15,11 @@ import {
   toRenewalItems,
 } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { FieldError } from "../../../components/FieldError";
-import { ItemControls } from "../../../components/ItemControls";
-import type { RemovalQuestion } from "../../../components/RemoveButton";
+import { Button } from "../../../components/buttons/Button";
+import { FieldError } from "../../../components/fields/FieldError";
+import { ItemControls } from "../../../components/lists/ItemControls";
+import type { RemovalQuestion } from "../../../components/lists/RemoveButton";
+import { AppText } from "../../../components/primitives/AppText";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";

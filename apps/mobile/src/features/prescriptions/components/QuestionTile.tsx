@@ -8,8 +8,8 @@ import {
   type ItemQuestion,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { ChoiceChips } from "../../../components/ChoiceChips";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { AppText } from "../../../components/primitives/AppText";
 import { CourseQuestion } from "../../medicines/components/CourseQuestion";
 
 type Props = {

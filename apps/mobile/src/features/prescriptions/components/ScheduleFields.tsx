@@ -1,9 +1,9 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import { createNextStep, type PrescriptionItem, type Steps } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { DateTimeField } from "../../../components/DateTimeField";
-import { Row } from "../../../components/Row";
+import { Button } from "../../../components/buttons/Button";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { Row } from "../../../components/primitives/Row";
 import { changeStep } from "../itemEdits";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { StartDelayField } from "./StartDelayField";

@@ -1,12 +1,12 @@
 import { formatDayCount, MAX_START_DELAY_DAYS } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Chip } from "../../../components/Chip";
-import { ChipScroller } from "../../../components/ChipScroller";
-import { FieldFrame } from "../../../components/FieldFrame";
-import { IconButton } from "../../../components/IconButton";
-import { Row } from "../../../components/Row";
+import { Chip } from "../../../components/buttons/Chip";
+import { ChipScroller } from "../../../components/buttons/ChipScroller";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { FieldFrame } from "../../../components/fields/FieldFrame";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import type { ItemFieldProps } from "../itemFieldProps";
 
 const COMMON_DAY_COUNTS = [0, 7, 14, 21, 30, 60, 90, 180];

@@ -1,8 +1,8 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { FieldError } from "../../../components/FieldError";
+import { Button } from "../../../components/buttons/Button";
+import { FieldError } from "../../../components/fields/FieldError";
 import { colors, spacing } from "../../../theme";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { AdministrationFields } from "./AdministrationFields";

@@ -1,9 +1,9 @@
 import type { PrescriptionItem, Steps } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { ItemControls } from "../../../components/ItemControls";
-import { Row } from "../../../components/Row";
+import { ItemControls } from "../../../components/lists/ItemControls";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { rearrangeSteps } from "../itemEdits";
 
 type Props = {

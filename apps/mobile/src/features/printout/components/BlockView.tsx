@@ -2,7 +2,7 @@ import { SIGNATURE_VIEW_BOX, type PrintoutBlock } from "@rubrica/clinical/printo
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, radii, spacing } from "../../../theme";
 import { ListBlock } from "./ListBlock";
 import { SignatureLine } from "./SignatureLine";

@@ -3,8 +3,8 @@ import { PRINTOUT_LABELS, type Issuance } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { AppText } from "../../../components/AppText";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
 import { colors, spacing } from "../../../theme";
 
 const QR_CODE_SIZE = 84;

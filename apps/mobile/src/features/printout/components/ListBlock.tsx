@@ -1,7 +1,7 @@
 import type { BlockOfType } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 
 type Props = { block: BlockOfType<"list"> };

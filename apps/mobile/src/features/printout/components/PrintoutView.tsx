@@ -2,14 +2,14 @@ import { joinParts } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
 import { colors, radii, spacing } from "../../../theme";
-import { StoredImage } from "../../images/components/StoredImage";
 import { BlockView } from "./BlockView";
 import { IssuanceView } from "./IssuanceView";
 import { SignatureLine } from "./SignatureLine";
+import { StoredImage } from "./StoredImage";
 
 type Props = { printout: Printout };
 

@@ -1,7 +1,7 @@
 import type { BlockOfType } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, spacing } from "../../../theme";
 
 /** At the default text size. A narrower table would break a fee between its digits, so it scrolls. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { useShareDownload } from "../../pdf/hooks/useShareDownload";
+import { Button } from "../../../components/buttons/Button";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { useShareDownload } from "../hooks/useShareDownload";
 
 type Props = { label: string; path: string; fileName: string; mimeType: string };
 

@@ -1,8 +1,8 @@
 import type { DocumentDetail } from "@rubrica/clinical/recordExport";
 import type { ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
+import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 
 const DETAIL_OPTIONS: ChoiceOption<DocumentDetail>[] = [
   { label: "In full", value: "full" },

@@ -1,9 +1,9 @@
 import { addCalendarDays } from "@rubrica/clinical/common";
 import { findPeriodError, type ExportOptions } from "@rubrica/clinical/recordExport";
 import { useState, type ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { ChoiceChips } from "../../../components/ChoiceChips";
-import { DateTimeField } from "../../../components/DateTimeField";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { Card } from "../../../components/primitives/Card";
 import { useToday } from "../../../store/hooks";
 
 /** A number is a count of days that ends today. */

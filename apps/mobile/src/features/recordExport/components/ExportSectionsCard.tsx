@@ -1,8 +1,8 @@
 import { EXPORT_SECTIONS, type ExportSection } from "@rubrica/clinical/recordExport";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { Checkbox } from "../../../components/Checkbox";
-import { FieldError } from "../../../components/FieldError";
+import { Checkbox } from "../../../components/fields/Checkbox";
+import { FieldError } from "../../../components/fields/FieldError";
+import { Card } from "../../../components/primitives/Card";
 
 const SECTION_TEXTS: Record<ExportSection, { label: string; hint: string }> = {
   allergies: { label: "Allergies", hint: "As recorded today, and changes" },

@@ -1,6 +1,6 @@
 import { FHIR_JSON_TYPE } from "@rubrica/clinical/recordExport";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
+import { Card } from "../../../components/primitives/Card";
 import { useToday } from "../../../store/hooks";
 import { DownloadButton } from "./DownloadButton";
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Sheet } from "../../../components/Sheet";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { PinPad } from "../../signing/components/PinPad";

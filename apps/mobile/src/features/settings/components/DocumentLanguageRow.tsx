@@ -1,10 +1,10 @@
 import { languageSchema, type Language, type Localized } from "@rubrica/clinical/common";
 import { useState, type ReactElement } from "react";
-import { ChoiceChips } from "../../../components/ChoiceChips";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Sheet } from "../../../components/Sheet";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { useUpdateProfileMutation } from "../api";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { getErrorMessage } from "../../../api/errors";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import { useProfessional } from "../../../store/hooks";
 import { useUpdateProfileMutation } from "../api";
 import { SwitchRow } from "./SwitchRow";

@@ -1,20 +1,20 @@
 import type { ProfileImageKind } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { FieldFrame } from "../../../components/FieldFrame";
-import { Icon } from "../../../components/Icon";
-import { IconButton } from "../../../components/IconButton";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Row } from "../../../components/Row";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { FieldFrame } from "../../../components/fields/FieldFrame";
+import { Icon } from "../../../components/primitives/Icon";
+import { Row } from "../../../components/primitives/Row";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { colors, radii, sizes } from "../../../theme";
-import { StoredImage } from "../../images/components/StoredImage";
-import { pickImage } from "../../images/pickImage";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { StoredImage } from "../../printout/components/StoredImage";
 import { useReplaceProfileImageMutation } from "../api";
+import { pickImage } from "../pickImage";
 
 const PICKER_MESSAGES = {
   cancelled: undefined,

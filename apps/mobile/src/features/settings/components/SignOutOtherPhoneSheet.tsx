@@ -1,8 +1,8 @@
 import type { SessionSummary } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { isNotFoundError } from "../../../api/errors";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { useRevokeSessionMutation } from "../api";
 

@@ -1,12 +1,13 @@
 import type { SessionSummary } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Badge } from "../../../components/Badge";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { IconTile } from "../../../components/IconTile";
-import { Row } from "../../../components/Row";
+import { Button } from "../../../components/buttons/Button";
+import { AppText } from "../../../components/primitives/AppText";
+import { Badge } from "../../../components/primitives/Badge";
+import { Card } from "../../../components/primitives/Card";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import { formatTimestamp } from "../../../utils/zonedTime";
@@ -14,6 +15,7 @@ import { formatTimestamp } from "../../../utils/zonedTime";
 type Props = { session: SessionSummary; onSignOut: () => void };
 
 export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
+  const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const { isCurrent, createdAt, lastOpenedAt } = session;
   const name = session.deviceName ?? "Unknown model";
@@ -29,11 +31,11 @@ export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
             {isCurrent && <Badge tone="success" label="This phone" />}
           </Row>
           <AppText variant="secondary">
-            Signed in {formatTimestamp(createdAt, utcOffsetMinutes)}
+            Signed in {formatTimestamp(createdAt, utcOffsetMinutes, language)}
           </AppText>
           {!isCurrent && lastOpenedAt ? (
             <AppText variant="secondary">
-              Last opened {formatTimestamp(lastOpenedAt, utcOffsetMinutes)}
+              Last opened {formatTimestamp(lastOpenedAt, utcOffsetMinutes, language)}
             </AppText>
           ) : null}
         </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import type { IconName } from "../../../components/Icon";
-import { IconTile } from "../../../components/IconTile";
-import { SwitchField } from "../../../components/SwitchField";
+import { SwitchField } from "../../../components/fields/SwitchField";
+import { AppText } from "../../../components/primitives/AppText";
+import type { IconName } from "../../../components/primitives/Icon";
+import { IconTile } from "../../../components/primitives/IconTile";
 import { spacing, type Tone } from "../../../theme";
 
 type Props = {

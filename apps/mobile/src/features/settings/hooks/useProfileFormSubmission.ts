@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ProfileChanges } from "@rubrica/clinical/accounts";
 import { useRef, type ReactElement } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { showToast } from "../../../components/Toast";
-import { useLeaveGuard } from "../../../components/useLeaveGuard";
-import { useFormSubmission, type FormSubmission } from "../../auth/hooks/useFormSubmission";
+import { showToast } from "../../../components/feedback/Toast";
+import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
+import { useLeaveGuard } from "../../../forms/useLeaveGuard";
 import { useUpdateProfileMutation } from "../api";
 
 /** Saves the edited fields of `form` and goes back. Leaving with unsaved changes asks first. */

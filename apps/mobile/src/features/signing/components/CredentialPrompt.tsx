@@ -1,11 +1,11 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { isApiError, type ApiError } from "../../../api/errors";
-import { Checkbox } from "../../../components/Checkbox";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { showToast } from "../../../components/Toast";
-import { useBiometrics } from "../hooks/useBiometrics";
+import { isRequestError, type RequestError } from "../../../api/errors";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { Checkbox } from "../../../components/fields/Checkbox";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { useBiometrics } from "../hooks/useBiometrics";
 import { PinPad } from "./PinPad";
 
 type Props = {
@@ -21,7 +21,7 @@ export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactEleme
   const canUseBiometrics = biometrics.status === "enabled";
   const canEnrol = biometrics.status === "undecided";
 
-  async function handleRefusal({ code, message }: ApiError): Promise<void> {
+  async function handleRefusal({ code, message }: RequestError): Promise<void> {
     if (code === "wrong_signing_secret") await biometrics.disableBiometrics("undecided");
     // The sign-out unmounts this prompt, so the reason needs a toast.
     if (code === "too_many_wrong_pins") showToast(message, "error");
@@ -34,7 +34,7 @@ export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactEleme
       }
       await onSubmit(credential);
     } catch (error) {
-      if (isApiError(error)) await handleRefusal(error);
+      if (isRequestError(error)) await handleRefusal(error);
       throw error;
     }
   });

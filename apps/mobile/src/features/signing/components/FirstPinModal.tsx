@@ -1,16 +1,16 @@
 import { passwordConfirmationSchema } from "@rubrica/clinical/accounts";
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 import { Modal, Platform } from "react-native";
-import { createFormResolver } from "../../../api/createFormResolver";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { SheetsHiddenContext } from "../../../components/Sheet";
-import { PasswordField } from "../../auth/components/CredentialFields";
-import { SubmitButton } from "../../auth/components/SubmitButton";
-import { useFormSubmission } from "../../auth/hooks/useFormSubmission";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { SheetsHiddenContext } from "../../../components/sheets/Sheet";
+import { PasswordField } from "../../../forms/CredentialFields";
+import { SubmitButton } from "../../../forms/SubmitButton";
+import { useFormSubmission } from "../../../forms/useFormSubmission";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useSetPinMutation } from "../api";
 import { NewPinFields, newPinSchema } from "./NewPinFields";
 
@@ -32,10 +32,7 @@ export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
   const [setPin] = useSetPinMutation();
   const [savedPin, setSavedPin] = useState<string | null>(null);
   const [isAwaitingDismissal, setIsAwaitingDismissal] = useState(CLOSES_ASYNCHRONOUSLY);
-  const form = useForm({
-    resolver: createFormResolver(formSchema),
-    defaultValues: { pin: "", repeatedPin: "", password: "" },
-  });
+  const form = useSchemaForm(formSchema, { pin: "", repeatedPin: "", password: "" });
   const submission = useFormSubmission(form, async ({ pin, password }) => {
     await setPin({ pin, password }).unwrap();
     setSavedPin(pin);
@@ -67,9 +64,7 @@ export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
             <PasswordField
               control={form.control}
               name="password"
-              label="Password"
               hint="The one you sign in with, to confirm it is you."
-              enterKeyHint="done"
             />
           </Card>
         </FormProvider>

@@ -2,7 +2,7 @@ import { unguessablePinSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { z } from "zod";
-import { PinField } from "../../auth/components/CredentialFields";
+import { PinField } from "../../../forms/CredentialFields";
 
 /** Each PIN form adds its own fields with `safeExtend`, which keeps the refinement. */
 export const newPinSchema = z

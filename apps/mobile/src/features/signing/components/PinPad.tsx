@@ -1,10 +1,10 @@
 import { PIN_LENGTH } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Icon, type IconName } from "../../../components/Icon";
-import { Row } from "../../../components/Row";
-import { Touchable } from "../../../components/Touchable";
+import { AppText } from "../../../components/primitives/AppText";
+import { Icon, type IconName } from "../../../components/primitives/Icon";
+import { Row } from "../../../components/primitives/Row";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, sizes, spacing } from "../../../theme";
 
 const DIGIT_ROWS = [

@@ -1,14 +1,13 @@
 import { passwordConfirmationSchema, type Challenge } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { createFormResolver } from "../../../api/createFormResolver";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { PasswordField } from "../../auth/components/CredentialFields";
-import { SubmitButton } from "../../auth/components/SubmitButton";
-import { useFormSubmission } from "../../auth/hooks/useFormSubmission";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { PasswordField } from "../../../forms/CredentialFields";
+import { SubmitButton } from "../../../forms/SubmitButton";
+import { useFormSubmission } from "../../../forms/useFormSubmission";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useStartPinRecoveryMutation } from "../api";
 import { PinResetForm } from "./PinResetForm";
 
@@ -18,10 +17,7 @@ type Props = { onSaved: () => void; onCancel: () => void };
 export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
   const [challenge, setChallenge] = useState<Challenge | null>(null);
   const [startPinRecovery] = useStartPinRecoveryMutation();
-  const form = useForm({
-    resolver: createFormResolver(passwordConfirmationSchema),
-    defaultValues: { password: "" },
-  });
+  const form = useSchemaForm(passwordConfirmationSchema, { password: "" });
   const submission = useFormSubmission(form, async (values) => {
     setChallenge(await startPinRecovery(values).unwrap());
   });
@@ -41,7 +37,6 @@ export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
           autoFocus
           control={form.control}
           name="password"
-          label="Password"
           enterKeyHint="send"
           onSubmitEditing={submission.submitForm}
         />

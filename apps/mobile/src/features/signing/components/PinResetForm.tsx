@@ -1,19 +1,19 @@
 import { emailCodeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { createFormResolver } from "../../../api/createFormResolver";
+import { FormProvider } from "react-hook-form";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
-import { Card } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { showToast } from "../../../components/Toast";
-import { EmailCodeField } from "../../auth/components/CredentialFields";
+import { showToast } from "../../../components/feedback/Toast";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { Card } from "../../../components/primitives/Card";
+import { EmailCodeField } from "../../../forms/CredentialFields";
+import { SubmitButton } from "../../../forms/SubmitButton";
+import { useFormSubmission } from "../../../forms/useFormSubmission";
+import { useSchemaForm } from "../../../forms/useSchemaForm";
+import { useProfessional } from "../../../store/hooks";
 import { NewCodeButton } from "../../auth/components/NewCodeButton";
-import { SubmitButton } from "../../auth/components/SubmitButton";
-import { useFormSubmission } from "../../auth/hooks/useFormSubmission";
 import { useResetPinMutation } from "../api";
 import { NewPinFields, newPinSchema } from "./NewPinFields";
-import { useProfessional } from "../../../store/hooks";
 
 const formSchema = newPinSchema.safeExtend({ code: emailCodeSchema });
 
@@ -23,10 +23,7 @@ export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactEl
   const { email } = useProfessional();
   const [resetPin] = useResetPinMutation();
   const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({
-    resolver: createFormResolver(formSchema),
-    defaultValues: { code: "", pin: "", repeatedPin: "" },
-  });
+  const form = useSchemaForm(formSchema, { code: "", pin: "", repeatedPin: "" });
   const submission = useFormSubmission(form, async ({ code, pin }) => {
     await resetPin({ challengeId, code, pin, idempotencyKey }).unwrap();
     onSaved();
@@ -40,12 +37,7 @@ export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactEl
     >
       <FormProvider {...form}>
         <Card>
-          <EmailCodeField
-            control={form.control}
-            name="code"
-            label="Code"
-            hint={`Sent to ${email}.`}
-          />
+          <EmailCodeField control={form.control} name="code" hint={`Sent to ${email}.`} />
           <NewPinFields />
         </Card>
       </FormProvider>

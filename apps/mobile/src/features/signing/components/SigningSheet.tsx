@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
-import { Button } from "../../../components/Button";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { Sheet } from "../../../components/Sheet";
+import { Button } from "../../../components/buttons/Button";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { Spinner } from "../../../components/primitives/Spinner";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
-import { colors } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { CredentialPrompt } from "./CredentialPrompt";
@@ -41,9 +40,7 @@ export function SigningSheet({ title, onSign, onClose }: Props): ReactElement {
   if (firstSigning.isRunning || firstSigning.error) {
     return (
       <Sheet title={title} subtitle="Your PIN is saved" onClose={onClose}>
-        {firstSigning.isRunning && (
-          <ActivityIndicator color={colors.primary} aria-label="Signing" />
-        )}
+        {firstSigning.isRunning && <Spinner label="Signing" />}
         <RequestErrorCard error={firstSigning.error} onRetry={firstSigning.retryTask} />
       </Sheet>
     );

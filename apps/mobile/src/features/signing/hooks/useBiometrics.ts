@@ -1,5 +1,6 @@
-import { showToast } from "../../../components/Toast";
+import { showToast } from "../../../components/feedback/Toast";
 import { useDeviceServices } from "../../../services/deviceServices";
+import { UNTRACKED } from "../../../store/baseApi";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { updatePreferences, type Preferences } from "../../../store/preferencesSlice";
 import { createSigningSecret } from "../api";
@@ -21,7 +22,7 @@ export function useBiometrics(): Biometrics {
 
   async function enableBiometrics(pin: string): Promise<void> {
     // An untracked request keeps the secret out of the Redux store.
-    const request = dispatch(createSigningSecret.initiate(pin, { track: false }));
+    const request = dispatch(createSigningSecret.initiate(pin, UNTRACKED));
     const { signingSecret } = await request.unwrap();
     if (await deviceLock.saveSigningSecret(signingSecret)) {
       dispatch(updatePreferences({ biometrics: "enabled" }));

@@ -1,8 +1,8 @@
 import { foldText } from "@rubrica/clinical/common";
 import type { SuggestionGroup } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
-import { Chip } from "../../../components/Chip";
-import { ChipScroller } from "../../../components/ChipScroller";
+import { Chip } from "../../../components/buttons/Chip";
+import { ChipScroller } from "../../../components/buttons/ChipScroller";
 import { useGetSuggestionsQuery } from "../api";
 
 const MAX_CHIP_COUNT = 12;

@@ -1,7 +1,7 @@
 import type { Profession } from "@rubrica/clinical/accounts";
 import { DOCUMENT_TYPE_LABELS, type DocumentType } from "@rubrica/clinical/documents";
 import { KIND_CATALOG, type DocumentKind } from "@rubrica/clinical/generalDocuments";
-import type { IconName } from "../../../components/Icon";
+import type { IconName } from "../../../components/primitives/Icon";
 import { useProfessional } from "../../../store/hooks";
 import { suggestionsApi } from "../api";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { StateCard } from "../../../components/StateCard";
+import { StateCard } from "../../../components/feedback/StateCard";
 
-/** For a screen whose entry was uploaded while it was open. */
+/** For a screen whose item was uploaded while it was open. */
 export function AlreadySyncedCard(): ReactElement {
   return (
     <StateCard

@@ -2,17 +2,16 @@ import { useEffect } from "react";
 import { shallowEqual } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector, useIsOffline } from "../../../store/hooks";
-import type { OutboxEntry } from "../../../store/outboxEntries";
+import type { OutboxItem } from "../../../store/outboxItems";
 import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
-import { useDeletedPatientEviction } from "../hooks/useDeletedPatientEviction";
 import { canUpload, syncOutbox } from "../syncOutbox";
 
 const DEBOUNCE_MS = 500;
 const RETRY_INTERVAL_MS = 5000;
 
-function selectUploadableContents(state: RootState): OutboxEntry["content"][] {
-  return Object.values(state.outbox.entries)
-    .filter((entry) => canUpload(state, entry))
+function selectUploadableContents(state: RootState): OutboxItem["content"][] {
+  return Object.values(state.outbox.items)
+    .filter((item) => canUpload(state, item))
     .map(({ content }) => content);
 }
 
@@ -22,7 +21,6 @@ export function BackgroundSync(): null {
   const isOffline = useIsOffline();
   const uploadableContents = useAppSelector(selectUploadableContents, shallowEqual);
   useConnectivityMonitor();
-  useDeletedPatientEviction();
 
   useEffect(() => {
     if (isOffline || uploadableContents.length === 0) return undefined;

@@ -1,17 +1,17 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useAppDispatch } from "../../../store/hooks";
-import { removeEntry } from "../../../store/outboxSlice";
-import { useUnsyncedEntries } from "../hooks/useUnsyncedEntries";
+import { removeItem } from "../../../store/outboxSlice";
+import { useUnsyncedItems } from "../hooks/useUnsyncedItems";
 
 /** Without `patientId`, the notices of every patient show, each with the patient's name. */
 type Props = { patientId?: string };
 
 export function ConflictNotices({ patientId }: Props): ReactElement[] {
   const dispatch = useAppDispatch();
-  return useUnsyncedEntries("conflictNotice")
+  return useUnsyncedItems("conflictNotice")
     .filter(({ content }) => !patientId || content.patientId === patientId)
     .map(({ id, content }) => (
       <AlertCard
@@ -24,7 +24,7 @@ export function ConflictNotices({ patientId }: Props): ReactElement[] {
           compact
           variant="outlined"
           label="Got it"
-          onPress={() => dispatch(removeEntry(id))}
+          onPress={() => dispatch(removeItem(id))}
         />
       </AlertCard>
     ));

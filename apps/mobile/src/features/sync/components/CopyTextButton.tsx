@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { showToast } from "../../../components/feedback/Toast";
 
 type Props = { text: string };
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { IconButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 
 type Props = { warning: string; onDiscard: () => void };
 

@@ -1,29 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
 import { useAppDispatch } from "../../../store/hooks";
-import type { PatientEntry } from "../../../store/outboxEntries";
+import type { PatientItem } from "../../../store/outboxItems";
 import type { MainNavigation } from "../../../types/navigation";
 import { POSSIBLE_DUPLICATE_CODE } from "../kinds/patient";
-import { writeEntry } from "../writeEntry";
+import { writeItem } from "../writeItem";
 
-type Props = { entry: PatientEntry; existingId: string };
+type Props = { item: PatientItem; existingId: string };
 
-export function DuplicatePatientActions({ entry, existingId }: Props): ReactElement {
+export function DuplicatePatientActions({ item, existingId }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
 
   function keepPatient(): void {
-    dispatch(writeEntry({ ...entry, content: { ...entry.content, needsDuplicateCheck: false } }));
+    dispatch(writeItem({ ...item, content: { ...item.content, needsDuplicateCheck: false } }));
   }
 
   return (
     <>
       <Button
         label="Move to the existing record"
-        onPress={() => navigation.navigate("ComparePatients", { entryId: entry.id, existingId })}
+        onPress={() => navigation.navigate("ComparePatients", { itemId: item.id, existingId })}
       />
-      {entry.rejection?.code === POSSIBLE_DUPLICATE_CODE && (
+      {item.rejection?.code === POSSIBLE_DUPLICATE_CODE && (
         <Button variant="outlined" label="Keep as a different person" onPress={keepPatient} />
       )}
     </>

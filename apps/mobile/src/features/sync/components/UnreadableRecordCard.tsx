@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Card } from "../../../components/Card";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { Card } from "../../../components/primitives/Card";
 import { useAppDispatch } from "../../../store/hooks";
 import { removeUnreadableRecord } from "../../../store/outboxSlice";
 import type { StoredRecord } from "../../../store/persistence/accountPersistence";
 import { recoverText } from "../recoverText";
 import { CopyTextButton } from "./CopyTextButton";
 import { DiscardButton } from "./DiscardButton";
-import { EntryText } from "./EntryText";
+import { ItemText } from "./UnsyncedText";
 
 type Props = { record: StoredRecord };
 
@@ -36,7 +36,7 @@ export function UnreadableRecordCard({ record }: Props): ReactElement {
       />
       {text ? (
         <>
-          <EntryText text={text} />
+          <ItemText text={text} />
           <CopyTextButton text={text} />
         </>
       ) : null}

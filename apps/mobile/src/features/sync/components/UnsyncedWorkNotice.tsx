@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
 import { useAppSelector, useIsOffline } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { useWaitingWork } from "../hooks/useWaitingWork";
@@ -14,16 +14,15 @@ type Props = {
 export function UnsyncedWorkNotice({ remindsOfUnfinished }: Props): ReactElement | null {
   const navigation = useNavigation<MainNavigation>();
   const isOffline = useIsOffline();
-  const { entries, unreadableRecords } = useWaitingWork();
-  const hasFailure = useAppSelector(({ outbox }) => entries.some(({ id }) => outbox.failures[id]));
-  const needsAttention = unreadableRecords.length > 0 || entries.some((entry) => entry.rejection);
-  const itemCount = entries.length + unreadableRecords.length;
+  const { items, unreadableRecords } = useWaitingWork();
+  const hasFailure = useAppSelector(({ outbox }) => items.some(({ id }) => outbox.failures[id]));
+  const needsAttention = unreadableRecords.length > 0 || items.some((item) => item.rejection);
+  const itemCount = items.length + unreadableRecords.length;
 
   function getTitle(): string | null {
     if (needsAttention) return "Some work could not sync";
-    if (hasFailure || (isOffline && entries.some(({ isHeld }) => !isHeld)))
-      return "Waiting to sync";
-    return remindsOfUnfinished && entries.some(({ isHeld }) => isHeld) ? "Unfinished work" : null;
+    if (hasFailure || (isOffline && items.some(({ isHeld }) => !isHeld))) return "Waiting to sync";
+    return remindsOfUnfinished && items.some(({ isHeld }) => isHeld) ? "Unfinished work" : null;
   }
 
   const title = getTitle();

@@ -1,10 +1,10 @@
 import { addNetworkStateListener } from "expo-network";
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
-import { baseApi } from "../../../api/baseApi";
 import { CACHE_TAGS } from "../../../api/cacheTags";
+import { baseApi, UNTRACKED } from "../../../store/baseApi";
 import { useAppDispatch, useIsOffline } from "../../../store/hooks";
-import { syncEndpoints, UNTRACKED } from "../api";
+import { syncEndpoints } from "../api";
 
 const PROBE_INTERVAL_MS = 5000;
 

@@ -3,16 +3,16 @@ import { shallowEqual } from "react-redux";
 import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
 import {
   listRowChanges,
-  selectClosedEntries,
+  selectClosedItems,
   selectWritesSince,
-  type ListRowChange,
+  type RecordRowChange,
 } from "../rowChanges";
 
 /**
  * What this phone changed since a list was requested, for one patient or all of them. `loadedAt`
  * is undefined while the list has no data.
  */
-export function useRowChanges(loadedAt: number | undefined, patientId?: string): ListRowChange[] {
+export function useRowChanges(loadedAt: number | undefined, patientId?: string): RecordRowChange[] {
   const { utcOffsetMinutes } = useProfessional();
   // Online, a list without data is about to load, and would only flash rows that may be outdated.
   const emptyListTime = useIsOffline() ? 0 : Infinity;
@@ -20,12 +20,12 @@ export function useRowChanges(loadedAt: number | undefined, patientId?: string):
     (state) => selectWritesSince(state, loadedAt ?? emptyListTime),
     shallowEqual,
   );
-  const entries = useAppSelector(selectClosedEntries, shallowEqual);
+  const items = useAppSelector(selectClosedItems, shallowEqual);
   return useMemo(
     () =>
-      listRowChanges(writes, entries, utcOffsetMinutes).filter(
+      listRowChanges(writes, items, utcOffsetMinutes).filter(
         (change) => !patientId || change.patientId === patientId,
       ),
-    [writes, entries, utcOffsetMinutes, patientId],
+    [writes, items, utcOffsetMinutes, patientId],
   );
 }

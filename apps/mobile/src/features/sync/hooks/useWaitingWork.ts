@@ -1,14 +1,14 @@
 import { useAppSelector } from "../../../store/hooks";
-import type { OutboxEntry } from "../../../store/outboxEntries";
+import type { OutboxItem } from "../../../store/outboxItems";
 import type { StoredRecord } from "../../../store/persistence/accountPersistence";
-import { useUnsyncedEntries } from "./useUnsyncedEntries";
+import { useUnsyncedItems } from "./useUnsyncedItems";
 
-type WaitingWork = { entries: OutboxEntry[]; unreadableRecords: StoredRecord[] };
+type WaitingWork = { items: OutboxItem[]; unreadableRecords: StoredRecord[] };
 
 /** What "Waiting to sync" lists. */
 export function useWaitingWork(): WaitingWork {
   return {
-    entries: useUnsyncedEntries().filter(({ kind }) => kind !== "conflictNotice"),
+    items: useUnsyncedItems().filter(({ kind }) => kind !== "conflictNotice"),
     unreadableRecords: useAppSelector(({ outbox }) => outbox.unreadableRecords),
   };
 }

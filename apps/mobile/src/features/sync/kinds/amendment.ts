@@ -1,6 +1,6 @@
 import { amendNoteSchema } from "@rubrica/clinical/history";
 import { z } from "zod";
-import { patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+import { patientReferenceSchema, type OutboxKindDefinition } from "./kindDefinition";
 
 const TITLES = { addendum: "Unfinished addendum", error: "Unfinished reason for an error" };
 
@@ -9,17 +9,17 @@ const contentSchema = patientReferenceSchema.extend({
   amendment: amendNoteSchema.extend({ text: z.string() }),
 });
 
-declare module "../../../store/outboxEntries" {
+declare module "../../../store/outboxItems" {
   interface OutboxContents {
     amendment: z.output<typeof contentSchema>;
   }
 }
 
 /** A note's addendum or error reason as it is typed. It stays held: its form saves it. */
-export const amendmentKind: KindDefinition<"amendment"> = {
+export const amendmentKind: OutboxKindDefinition<"amendment"> = {
   contentSchema,
 
-  describeEntry: ({ content: { amendment } }) => ({
+  describeItem: ({ content: { amendment } }) => ({
     title: TITLES[amendment.kind],
     text: amendment.text,
   }),

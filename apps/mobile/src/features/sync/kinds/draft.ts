@@ -7,14 +7,19 @@ import {
 } from "@rubrica/clinical/documents";
 import { z } from "zod";
 import { listDocumentTags } from "../../../api/cacheTags";
-import { isApiError, isRefusal } from "../../../api/errors";
-import { showToast } from "../../../components/Toast";
+import { isRefusal, isRequestError } from "../../../api/errors";
+import { showToast } from "../../../components/feedback/Toast";
+import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
-import type { DraftContent, DraftEntry } from "../../../store/outboxEntries";
+import type { DraftItem, LocalDraftContent } from "../../../store/outboxItems";
 import { recordWrite } from "../../../store/recentWritesSlice";
-import { syncEndpoints, UNTRACKED } from "../api";
+import { syncEndpoints } from "../api";
 import { draftBodySchema, formatDraftText } from "../draftBody";
-import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+import {
+  FIRST_REVISION,
+  patientReferenceSchema,
+  type OutboxKindDefinition,
+} from "./kindDefinition";
 
 const { loadDraft, uploadDraftDeletion, uploadDraftEdit, uploadNewDraft } = syncEndpoints;
 
@@ -31,18 +36,13 @@ const contentSchema = patientReferenceSchema.extend({
   conflictCopyAt: z.string().optional(),
 });
 
-declare module "../../../store/outboxEntries" {
+declare module "../../../store/outboxItems" {
   interface OutboxContents {
     draft: z.output<typeof contentSchema>;
   }
 }
 
-function sendDraft({
-  id,
-  content,
-  baseRevision,
-  writtenAt,
-}: DraftEntry): AppThunk<Promise<number>> {
+function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThunk<Promise<number>> {
   return async (dispatch) => {
     const { body, patientName, conflictCopyAt, ...references } = content;
     // An edit keeps what it omits, and a body that a template replaced has no `signedWordingHash`.
@@ -57,7 +57,7 @@ function sendDraft({
   };
 }
 
-function hasContent(document: ClinicalDocument, content: DraftContent): boolean {
+function hasContent(document: ClinicalDocument, content: LocalDraftContent): boolean {
   const body = documentBodySchema.safeParse(content.body).data;
   if (!body || document.patientId !== content.patientId) return false;
   const storedBody = documentBodySchema.parse(document);
@@ -65,40 +65,40 @@ function hasContent(document: ClinicalDocument, content: DraftContent): boolean 
   return copyWithStructuralSharing(storedBody, normalizeBody(body)) === storedBody;
 }
 
-export const draftKind: KindDefinition<"draft"> = {
+export const draftKind: OutboxKindDefinition<"draft"> = {
   contentSchema,
 
-  describeEntry: ({ content: { body } }) => ({
+  describeItem: ({ content: { body } }) => ({
     title: `Draft: ${describeDocument(body).label}`,
     text: formatDraftText(body),
   }),
 
-  uploadEntry: (entry) => async (dispatch) => {
+  uploadItem: (item) => async (dispatch) => {
     try {
-      return await dispatch(sendDraft(entry));
+      return await dispatch(sendDraft(item));
     } catch (error) {
       // A draft outlives the template or protocol that it started from.
-      const hasSource = entry.content.templateId !== null || entry.content.protocolId !== null;
-      if (!hasSource || !isApiError(error) || error.status !== 404) throw error;
-      const content = { ...entry.content, templateId: null, protocolId: null };
-      return dispatch(sendDraft({ ...entry, content }));
+      const hasSource = item.content.templateId !== null || item.content.protocolId !== null;
+      if (!hasSource || !isRequestError(error) || error.status !== 404) throw error;
+      const content = { ...item.content, templateId: null, protocolId: null };
+      return dispatch(sendDraft({ ...item, content }));
     }
   },
 
-  resolveConflict: (entry, error) => async (dispatch) => {
-    const conflictCodes = entry.baseRevision === null ? CREATE_CONFLICT_CODES : EDIT_CONFLICT_CODES;
-    if (entry.isDiscarded || !conflictCodes.includes(error.code)) throw error;
+  resolveConflict: (item, error) => async (dispatch) => {
+    const conflictCodes = item.baseRevision === null ? CREATE_CONFLICT_CODES : EDIT_CONFLICT_CODES;
+    if (item.isDiscarded || !conflictCodes.includes(error.code)) throw error;
     if (error.code === "not_a_draft") {
       // Another device may have issued this very content, after the response to its save was lost.
-      const document = await dispatch(loadDraft.initiate(entry.id, UNTRACKED)).unwrap();
-      if (hasContent(document, entry.content))
+      const document = await dispatch(loadDraft.initiate(item.id, UNTRACKED)).unwrap();
+      if (hasContent(document, item.content))
         return { type: "stored", revision: document.revision };
     }
     showToast(
       "This draft was changed on another device. Your version was kept as a copy.",
       "error",
     );
-    return { type: "copy", changes: { conflictCopyAt: entry.writtenAt } };
+    return { type: "copy", changes: { conflictCopyAt: item.writtenAt } };
   },
 
   deleteRecord:

@@ -1,13 +1,13 @@
-import type { OutboxKind } from "../../../store/outboxEntries";
+import type { OutboxKind } from "../../../store/outboxItems";
 import { amendmentKind } from "./amendment";
 import { conflictNoticeKind } from "./conflictNotice";
 import { draftKind } from "./draft";
-import type { KindDefinition } from "./kindDefinition";
+import type { OutboxKindDefinition } from "./kindDefinition";
 import { noteKind } from "./note";
 import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
 
-const KIND_DEFINITIONS: { [Kind in OutboxKind]: KindDefinition<Kind> } = {
+const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   amendment: amendmentKind,
   conflictNotice: conflictNoticeKind,
   draft: draftKind,
@@ -18,6 +18,8 @@ const KIND_DEFINITIONS: { [Kind in OutboxKind]: KindDefinition<Kind> } = {
 
 export const OUTBOX_KINDS = Object.keys(KIND_DEFINITIONS) as OutboxKind[];
 
-export function getKindDefinition<Kind extends OutboxKind>(kind: Kind): KindDefinition<Kind> {
+export function getOutboxKindDefinition<Kind extends OutboxKind>(
+  kind: Kind,
+): OutboxKindDefinition<Kind> {
   return KIND_DEFINITIONS[kind];
 }

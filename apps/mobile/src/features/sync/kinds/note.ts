@@ -6,11 +6,16 @@ import {
 } from "@rubrica/clinical/history";
 import { z } from "zod";
 import { isUsedIdError } from "../../../api/errors";
-import { getEntryPatient, type OutboxEntry } from "../../../store/outboxEntries";
+import { UNTRACKED } from "../../../store/baseApi";
+import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
 import { recordWrite } from "../../../store/recentWritesSlice";
-import { syncEndpoints, UNTRACKED } from "../api";
+import { syncEndpoints } from "../api";
 import { addConflictNotice } from "./conflictNotice";
-import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+import {
+  FIRST_REVISION,
+  patientReferenceSchema,
+  type OutboxKindDefinition,
+} from "./kindDefinition";
 
 const contentSchema = patientReferenceSchema.extend({
   note: z.object({
@@ -21,30 +26,30 @@ const contentSchema = patientReferenceSchema.extend({
   }),
 });
 
-declare module "../../../store/outboxEntries" {
+declare module "../../../store/outboxItems" {
   interface OutboxContents {
     note: z.output<typeof contentSchema>;
   }
 }
 
 function buildNote(
-  { id, content, writtenAt }: OutboxEntry<"note">,
+  { id, content, writtenAt }: OutboxItem<"note">,
   recordedDate = content.note.date,
 ): NoteHistoryEntry {
   return buildNoteEntry({ ...content.note, id, writtenAt }, recordedDate);
 }
 
-export const noteKind: KindDefinition<"note"> = {
+export const noteKind: OutboxKindDefinition<"note"> = {
   contentSchema,
   isAppendOnly: true,
 
-  describeEntry(entry) {
-    const { label, date, summary } = buildNote(entry);
-    const name = entry.isHeld ? "Unfinished note" : "Note";
+  describeItem(item) {
+    const { label, date, summary } = buildNote(item);
+    const name = item.isHeld ? "Unfinished note" : "Note";
     return { title: `${name}: ${label}, ${formatShortDate(date)}`, text: summary };
   },
 
-  uploadEntry:
+  uploadItem:
     ({ id, content: { patientId, note }, writtenAt }) =>
     async (dispatch) => {
       const request = { patientId, note: { ...note, id, writtenAt } };
@@ -53,11 +58,11 @@ export const noteKind: KindDefinition<"note"> = {
       return FIRST_REVISION;
     },
 
-  resolveConflict: (entry, error) => async (dispatch) => {
+  resolveConflict: (item, error) => async (dispatch) => {
     if (!isUsedIdError(error)) throw error;
     dispatch(
       addConflictNotice({
-        ...getEntryPatient(entry),
+        ...getItemPatient(item),
         title: "A note was saved twice",
         message:
           "Your first save went through, so the corrected text became a second note. Mark the first as entered in error.",
@@ -68,9 +73,9 @@ export const noteKind: KindDefinition<"note"> = {
 
   listTags: ({ content }) => [{ type: "History", id: content.patientId }],
 
-  buildRow: (entry, writtenDate) => ({
-    ...buildNote(entry, writtenDate),
-    patientId: entry.content.patientId,
+  buildRow: (item, writtenDate) => ({
+    ...buildNote(item, writtenDate),
+    patientId: item.content.patientId,
   }),
 
   getMoveChanges: () => ({}),

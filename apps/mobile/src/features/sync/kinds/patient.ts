@@ -2,16 +2,17 @@ import { joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, sexSchema, type Patient } from "@rubrica/clinical/patients";
 import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
-import type { ApiError } from "../../../api/errors";
+import type { RequestError } from "../../../api/errors";
+import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
-import type { PatientEntry } from "../../../store/outboxEntries";
-import { cachePatient } from "../../patients/cachePatient";
-import { listPatientDetails } from "../../patients/patientDetails";
-import { syncEndpoints, UNTRACKED, type PatientEditRequest } from "../api";
+import type { PatientItem } from "../../../store/outboxItems";
+import { cachePatient } from "../../../store/patientCache";
+import { syncEndpoints, type PatientEditRequest } from "../api";
 import { getChangedFields, rebaseChanges } from "../patientChanges";
 import { describeConflicts } from "../patientConflicts";
+import { listPatientDetails } from "../patientDetails";
 import { addConflictNotice } from "./conflictNotice";
-import { FIRST_REVISION, type KindDefinition } from "./kindDefinition";
+import { FIRST_REVISION, type OutboxKindDefinition } from "./kindDefinition";
 
 const {
   loadAllergyEvents,
@@ -41,13 +42,13 @@ const contentSchema = z.object({
   needsDuplicateCheck: z.boolean().optional(),
 });
 
-declare module "../../../store/outboxEntries" {
+declare module "../../../store/outboxItems" {
   interface OutboxContents {
     patient: z.output<typeof contentSchema>;
   }
 }
 
-function assertNoMatchingPatient({ id, content }: PatientEntry): AppThunk {
+function assertNoMatchingPatient({ id, content }: PatientItem): AppThunk {
   return async (dispatch) => {
     const { items } = await dispatch(loadMatchingPatients.initiate(content, UNTRACKED)).unwrap();
     // An earlier upload whose response was lost has already created this patient.
@@ -57,7 +58,7 @@ function assertNoMatchingPatient({ id, content }: PatientEntry): AppThunk {
       code: POSSIBLE_DUPLICATE_CODE,
       message: "A patient with this name and birth date already exists.",
       existingId: items[0].id,
-    } satisfies ApiError;
+    } satisfies RequestError;
   };
 }
 
@@ -84,11 +85,11 @@ function loadRemovedAllergies(latest: Patient, baseRevision: number): AppThunk<P
   };
 }
 
-export const patientKind: KindDefinition<"patient"> = {
+export const patientKind: OutboxKindDefinition<"patient"> = {
   contentSchema,
   keepsBaseContent: true,
 
-  describeEntry: ({ content, baseRevision }) => ({
+  describeItem: ({ content, baseRevision }) => ({
     title: baseRevision === null ? "New patient" : "Patient details",
     text: joinParts(
       listPatientDetails(content).map(({ label, text }) => text && `${label}: ${text}`),
@@ -96,21 +97,21 @@ export const patientKind: KindDefinition<"patient"> = {
     ),
   }),
 
-  uploadEntry: (entry) => async (dispatch) => {
-    const { id, baseContent, baseRevision } = entry;
-    const { needsDuplicateCheck, ...fields } = entry.content;
+  uploadItem: (item) => async (dispatch) => {
+    const { id, baseContent, baseRevision } = item;
+    const { needsDuplicateCheck, ...fields } = item.content;
     if (baseContent !== null && baseRevision !== null) {
       const changes = getChangedFields(baseContent, fields);
       return dispatch(sendPatientEdit({ ...changes, id, revision: baseRevision }));
     }
-    if (needsDuplicateCheck) await dispatch(assertNoMatchingPatient(entry));
+    if (needsDuplicateCheck) await dispatch(assertNoMatchingPatient(item));
     const request = { ...fields, id };
     dispatch(cachePatient(await dispatch(uploadNewPatient.initiate(request, UNTRACKED)).unwrap()));
     return FIRST_REVISION;
   },
 
-  resolveConflict: (entry, error) => async (dispatch) => {
-    const { id, content, baseContent, baseRevision } = entry;
+  resolveConflict: (item, error) => async (dispatch) => {
+    const { id, content, baseContent, baseRevision } = item;
     if (error.code !== "stale_revision" || baseContent === null || baseRevision === null)
       throw error;
 

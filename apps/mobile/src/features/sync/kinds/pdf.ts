@@ -1,45 +1,49 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { z } from "zod";
+import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
-import { createEntry } from "../../../store/outboxEntries";
+import { createItem } from "../../../store/outboxItems";
 import { rejectOnTimeout } from "../../../utils/rejectOnTimeout";
-import { pdfEndpoints } from "../../pdf/api";
-import { loadDocumentPdfSource } from "../../pdf/documentPdfThunks";
-import { UNTRACKED } from "../api";
-import { writeEntry } from "../writeEntry";
-import { FIRST_REVISION, patientReferenceSchema, type KindDefinition } from "./kindDefinition";
+import { syncEndpoints } from "../api";
+import { loadDocumentPdfSource } from "../loadDocumentPdfSource";
+import { writeItem } from "../writeItem";
+import {
+  FIRST_REVISION,
+  patientReferenceSchema,
+  type OutboxKindDefinition,
+} from "./kindDefinition";
 
 /** A web view that never finishes would otherwise block every later PDF. */
 const PRINT_TIMEOUT_MS = 60_000;
 
 const contentSchema = patientReferenceSchema.extend({ documentId: z.uuid(), label: z.string() });
 
-declare module "../../../store/outboxEntries" {
+declare module "../../../store/outboxItems" {
   interface OutboxContents {
     pdf: z.output<typeof contentSchema>;
   }
 }
 
 /** The PDF of an issued document. No file is stored: each attempt prints it again. */
-export const pdfKind: KindDefinition<"pdf"> = {
+export const pdfKind: OutboxKindDefinition<"pdf"> = {
   contentSchema,
   isFile: true,
 
-  describeEntry: ({ content }) => ({ title: `PDF: ${content.label}`, text: "" }),
+  describeItem: ({ content }) => ({ title: `PDF: ${content.label}`, text: "" }),
 
-  uploadEntry:
+  uploadItem:
     ({ id, content: { documentId } }) =>
     async (dispatch, getState, { services }) => {
       const source = await dispatch(loadDocumentPdfSource(documentId));
-      const content = await rejectOnTimeout(services.pdf.createPdf(source), PRINT_TIMEOUT_MS);
+      const content = await rejectOnTimeout(services.files.createPdf(source), PRINT_TIMEOUT_MS);
       // Printing can outlast the session, and another account may have signed in.
-      if (!getState().outbox.entries[id]) throw new Error(`Entry ${id} left the outbox`);
+      if (!getState().outbox.items[id]) throw new Error(`Item ${id} left the outbox`);
       const request = { documentId, content };
-      await dispatch(pdfEndpoints.uploadDocumentPdf.initiate(request, UNTRACKED)).unwrap();
+      await dispatch(syncEndpoints.uploadDocumentPdf.initiate(request, UNTRACKED)).unwrap();
       return FIRST_REVISION;
     },
 
-  resolveConflict: (_entry, error) => async () => {
+  resolveConflict: (_item, error) => async () => {
     // A cancelled document needs no PDF.
     if (error.code !== "not_in_force") throw error;
     return { type: "stored", revision: FIRST_REVISION };
@@ -54,8 +58,8 @@ export function queueMissingPdf(document: ClinicalDocument): AppThunk<void> {
     const { id: documentId, patientId, patientName, label, status, pdfUrl } = document;
     // The document's own id is taken while its draft is open in the wizard.
     const id = `${documentId}.pdf`;
-    if (status === "draft" || status === "cancelled" || pdfUrl || getState().outbox.entries[id])
+    if (status === "draft" || status === "cancelled" || pdfUrl || getState().outbox.items[id])
       return;
-    dispatch(writeEntry(createEntry("pdf", id, { documentId, patientId, patientName, label })));
+    dispatch(writeItem(createItem("pdf", id, { documentId, patientId, patientName, label })));
   };
 }

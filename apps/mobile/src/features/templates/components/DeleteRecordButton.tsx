@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { isNotFoundError } from "../../../api/errors";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { IconButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 
 export type RecordDeletion = {
   /** Says what else the deletion affects. */

@@ -2,8 +2,8 @@ import { getSentenceAround, type PatientDetail } from "@rubrica/clinical/patient
 import type { ReviewChoice } from "@rubrica/clinical/templates";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
+import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { AppText } from "../../../components/primitives/AppText";
 import { colors, spacing } from "../../../theme";
 import { HighlightedText } from "./HighlightedText";
 

@@ -1,6 +1,6 @@
 import type { TextRange } from "@rubrica/clinical/patientDetails";
 import { Fragment, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { tones, type Tone } from "../../../theme";
 
 /** `ranges` are in order and do not overlap. */

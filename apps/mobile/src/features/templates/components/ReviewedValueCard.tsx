@@ -7,9 +7,9 @@ import {
   type ReviewedValue,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { ChoiceChips, type ChoiceOption } from "../../../components/ChoiceChips";
-import { TextField } from "../../../components/TextField";
+import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { TextField } from "../../../components/fields/TextField";
+import { Card } from "../../../components/primitives/Card";
 import { DetailChoice } from "./DetailChoice";
 import { HighlightedText } from "./HighlightedText";
 

@@ -2,11 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ClinicalDocument, DocumentBody } from "@rubrica/clinical/documents";
 import { createTemplateReview } from "@rubrica/clinical/templates";
 import { useEffect, useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { RequestErrorCard } from "../../../components/RequestErrorCard";
-import { colors } from "../../../theme";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Spinner } from "../../../components/primitives/Spinner";
 import type { MainNavigation } from "../../../types/navigation";
 import { useReviewContext } from "../hooks/useReviewContext";
 
@@ -37,9 +36,7 @@ export function SaveAsTemplateRow({ body, patientId, onOpen }: Props): ReactElem
         title="Save as template"
         subtitle="Review it, then reuse it for other patients"
         leading={<IconTile icon="bookmark-outline" />}
-        trailing={
-          isWaiting ? <ActivityIndicator color={colors.primary} aria-label="Working" /> : undefined
-        }
+        trailing={isWaiting ? <Spinner /> : undefined}
         onPress={() => setIsRequested(true)}
       />
       {isRequested && !isWaiting && (

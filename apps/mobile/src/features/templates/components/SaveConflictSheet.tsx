@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { Sheet } from "../../../components/Sheet";
+import { Button } from "../../../components/buttons/Button";
+import { AppText } from "../../../components/primitives/AppText";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { colors, radii, spacing } from "../../../theme";
 import type { SaveConflict } from "../hooks/useRecordSave";
 

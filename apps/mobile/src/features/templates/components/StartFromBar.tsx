@@ -2,12 +2,12 @@ import { copyBody, hasTypedContent, type DocumentBody } from "@rubrica/clinical/
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Chip } from "../../../components/Chip";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import type { IconName } from "../../../components/Icon";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { Chip } from "../../../components/buttons/Chip";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { AppText } from "../../../components/primitives/AppText";
+import type { IconName } from "../../../components/primitives/Icon";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { spacing } from "../../../theme";
 import { useStartOptions, type StartOption } from "../hooks/useStartOptions";
 import { StarterNotice } from "./StarterNotice";

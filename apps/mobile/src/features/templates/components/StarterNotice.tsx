@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 
 export function StarterNotice(): ReactElement {
   return (

@@ -9,21 +9,21 @@ import {
   type TemplateReview,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { FieldError } from "../../../components/FieldError";
-import { TextField } from "../../../components/TextField";
+import { FieldError } from "../../../components/fields/FieldError";
+import { TextField } from "../../../components/fields/TextField";
+import { Card } from "../../../components/primitives/Card";
+import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import type { MainScreenProps } from "../../../types/navigation";
 import { BodyEditor } from "../../editors/components/BodyEditor";
-import { useProtocols } from "../../protocols/hooks/useProtocols";
-import { useErrorScrolling } from "../../wizard/hooks/useErrorScrolling";
+import { useProtocols } from "../hooks/useProtocols";
+import { useRecordSave, type RecordVersion } from "../hooks/useRecordSave";
+import { useTemplateValues } from "../hooks/useTemplateValues";
 import {
   useCreateTemplateMutation,
   useDeleteTemplateMutation,
   useLoadTemplateMutation,
   useUpdateTemplateMutation,
-} from "../api";
-import { useRecordSave, type RecordVersion } from "../hooks/useRecordSave";
-import { useTemplateValues } from "../hooks/useTemplateValues";
+} from "../templatesApi";
 import { RecordEditorFrame } from "./RecordEditorFrame";
 import { StarterNotice } from "./StarterNotice";
 import { TemplateReviewPanel } from "./TemplateReviewPanel";

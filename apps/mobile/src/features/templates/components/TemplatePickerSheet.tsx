@@ -1,7 +1,7 @@
 import type { TemplateChoice } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Sheet } from "../../../components/Sheet";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { TemplateRow } from "./TemplateRow";
 
 type Props<Choice> = {

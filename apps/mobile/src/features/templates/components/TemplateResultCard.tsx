@@ -4,10 +4,10 @@ import { listPlaceholderRanges } from "@rubrica/clinical/patientDetails";
 import { listBodyValues } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { FieldError } from "../../../components/FieldError";
+import { Button } from "../../../components/buttons/Button";
+import { FieldError } from "../../../components/fields/FieldError";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { HighlightedText } from "./HighlightedText";
 
 type Props = { body: DocumentBody; errors: FieldErrors; onEdit: () => void };

@@ -9,9 +9,9 @@ import {
 } from "@rubrica/clinical/templates";
 import { useCallback, type ReactElement } from "react";
 import { View } from "react-native";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
 import { ReviewedValueCard } from "./ReviewedValueCard";
 import { TemplateResultCard } from "./TemplateResultCard";
 

@@ -6,8 +6,8 @@ import {
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
 function describeTemplate({ id, body }: TemplateChoice): string {

@@ -1,9 +1,9 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { Sheet } from "../../../components/Sheet";
+import { ListRow } from "../../../components/lists/ListRow";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
 type Props = {

@@ -5,7 +5,7 @@ import {
 } from "@rubrica/clinical/templates";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
-import { isApiError } from "../../../api/errors";
+import { isRequestError } from "../../../api/errors";
 
 const FIRST_REVISION = 1;
 
@@ -39,7 +39,7 @@ type SaveRecord<Fields> = (
 ) => Promise<SaveConflict | null>;
 
 function hasErrorCode(error: unknown, code: string): boolean {
-  return isApiError(error) && error.code === code;
+  return isRequestError(error) && error.code === code;
 }
 
 /** The function updates `version`, or creates one record however often it is called. */

@@ -1,8 +1,8 @@
 import { listAllCourses, listAllMedicines } from "@rubrica/clinical/medicines";
 import type { ReviewContext } from "@rubrica/clinical/templates";
 import { useMemo } from "react";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
-import type { LoadQuery } from "../../editors/hooks/useDocumentContext";
 import { useGetCompleteMedicinesQuery } from "../../medicines/api";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { usePatient } from "../../patients/hooks/usePatient";

@@ -1,8 +1,8 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { listProtocolBodies, type Protocol } from "@rubrica/clinical/protocols";
 import type { Template, TemplateChoice } from "@rubrica/clinical/templates";
-import { useProtocols } from "../../protocols/hooks/useProtocols";
-import type { ListQuery } from "./useAllPages";
+import type { ListQuery } from "../../../api/useAllPages";
+import { useProtocols } from "./useProtocols";
 import { useTemplates } from "./useTemplates";
 
 export type StartOption = TemplateChoice & {

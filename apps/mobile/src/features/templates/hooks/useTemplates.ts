@@ -4,9 +4,9 @@ import {
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import { useMemo } from "react";
+import { useAllPages, type ListQuery } from "../../../api/useAllPages";
 import { useProfessional } from "../../../store/hooks";
-import { useListTemplatesInfiniteQuery } from "../api";
-import { useAllPages, type ListQuery } from "./useAllPages";
+import { useListTemplatesInfiniteQuery } from "../templatesApi";
 
 type TemplateList = {
   ownTemplates: Template[];

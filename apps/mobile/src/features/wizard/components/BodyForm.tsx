@@ -1,6 +1,6 @@
 import { applyBodyChanges, type DocumentBody } from "@rubrica/clinical/documents";
 import { memo, useCallback, useMemo, type ReactElement } from "react";
-import { DentitionProvider } from "../../../components/DentitionProvider";
+import { DentitionProvider } from "../../../components/clinical/DentitionProvider";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useDraftBody } from "../hooks/useDraftBody";

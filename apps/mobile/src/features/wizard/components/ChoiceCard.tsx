@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Icon, type IconName } from "../../../components/Icon";
-import { IconTile } from "../../../components/IconTile";
-import { Touchable } from "../../../components/Touchable";
+import { AppText } from "../../../components/primitives/AppText";
+import { Icon, type IconName } from "../../../components/primitives/Icon";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, spacing } from "../../../theme";
 
 type Props = { label: string; description: string; icon: IconName; onPress: () => void };

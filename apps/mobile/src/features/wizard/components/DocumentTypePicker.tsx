@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import type { DocumentTypeChoice } from "../../../types/routes/wizard";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";

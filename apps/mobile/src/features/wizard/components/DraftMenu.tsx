@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { IconButton } from "../../../components/IconButton";
-import { IconTile } from "../../../components/IconTile";
-import { ListRow } from "../../../components/ListRow";
-import { Row } from "../../../components/Row";
-import { Sheet } from "../../../components/Sheet";
-import { showToast } from "../../../components/Toast";
+import { Button } from "../../../components/buttons/Button";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { showToast } from "../../../components/feedback/Toast";
+import { ListRow } from "../../../components/lists/ListRow";
+import { AppText } from "../../../components/primitives/AppText";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Row } from "../../../components/primitives/Row";
+import { Sheet } from "../../../components/sheets/Sheet";
 import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { showToast } from "../../../components/Toast";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { Screen } from "../../../components/layout/Screen";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { DraftBodyContext } from "../hooks/useDraftBody";
 import { useWizardDraft } from "../hooks/useWizardDraft";
 import type { WizardParams, WizardStep } from "../wizardSteps";

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
-import { isApiError } from "../../../api/errors";
-import { AlertCard } from "../../../components/AlertCard";
-import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
+import { isRequestError } from "../../../api/errors";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { AppText } from "../../../components/primitives/AppText";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { SigningSheet } from "../../signing/components/SigningSheet";
@@ -72,7 +72,7 @@ export function IssueFooter({
     try {
       await issueReviews(signedReviews, credential);
     } catch (error) {
-      if (!isApiError(error)) throw error;
+      if (!isRequestError(error)) throw error;
       if (error.code === "unreachable") throw { ...error, message: CONNECT_MESSAGE };
       if (error.status !== 409 && error.status !== 422) throw error;
       setReviewsToSign(null);

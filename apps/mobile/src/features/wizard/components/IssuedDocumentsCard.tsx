@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { IconTile } from "../../../components/IconTile";
-import { Row } from "../../../components/Row";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { Row } from "../../../components/primitives/Row";
 import { useGetDocumentQuery } from "../../documents/api";
 
 function IssuedDocumentRow({ documentId }: { documentId: string }): ReactElement {

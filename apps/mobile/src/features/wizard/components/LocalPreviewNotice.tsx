@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import type { PreviewReview } from "../hooks/usePreviewReview";
 
 type Props = { preview: PreviewReview; context: PatientContext };

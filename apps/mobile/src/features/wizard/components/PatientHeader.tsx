@@ -2,12 +2,12 @@ import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Badge } from "../../../components/Badge";
-import { Row } from "../../../components/Row";
-import { ScreenHeader } from "../../../components/ScreenHeader";
+import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
+import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { Badge } from "../../../components/primitives/Badge";
+import { Row } from "../../../components/primitives/Row";
 import { colors, spacing } from "../../../theme";
-import { AllergyBadges } from "../../patients/components/AllergyBadges";
-import type { DraftSaveStatus } from "../../sync/hooks/useDraft";
+import type { DraftSaveStatus } from "../hooks/useDraft";
 
 const DRAFT_PILLS: Record<DraftSaveStatus, ComponentProps<typeof Badge>> = {
   untouched: { label: "Draft", tone: "neutral", icon: "create-outline" },

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PreviewNotice } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 import type { MainNavigation } from "../../../types/navigation";
 
 type Props = {

@@ -1,7 +1,7 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { LoadStateCard } from "../../../components/LoadStateCard";
-import { Screen } from "../../../components/Screen";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { Screen } from "../../../components/layout/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { hasRequiredQuestion, listOpenQuestions } from "../../prescriptions/openQuestions";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";

@@ -1,8 +1,8 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
-import { AlertCard } from "../../../components/AlertCard";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
 
 type Props = {
   original: ClinicalDocument;

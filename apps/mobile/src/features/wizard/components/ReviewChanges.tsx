@@ -1,7 +1,7 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { formatDoseNames, listOmittedCourses } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
-import { AppText } from "../../../components/AppText";
+import { AppText } from "../../../components/primitives/AppText";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
 import { useMedicines } from "../../medicines/hooks/useMedicines";
 import type { PreviewReview } from "../hooks/usePreviewReview";

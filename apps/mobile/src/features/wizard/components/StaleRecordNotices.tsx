@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";

@@ -1,6 +1,7 @@
 import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
 import { useAppDispatch } from "../../../store/hooks";
-import type { PatientContext } from "../../editors/hooks/useDocumentContext";
+import type { PatientDraft } from "../../documents/hooks/usePatientDrafts";
+import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import {
   findCompetingItem,
   hasRequiredQuestion,
@@ -9,12 +10,11 @@ import {
 } from "../../prescriptions/openQuestions";
 import { validateDraftBody } from "../draftValidation";
 import { uploadPatientDrafts } from "../uploadPatientDrafts";
-import type { PatientDraft } from "./usePatientDrafts";
 import { usePreviewReview, type PreviewReview } from "./usePreviewReview";
 
 export type BatchItem = PatientDraft & { errorMessages: string[]; openQuestions: OpenQuestion[] };
 
-type BatchPreview = {
+type BatchPreviewState = {
   items: BatchItem[];
   selectedCount: number;
   preview: PreviewReview;
@@ -35,7 +35,10 @@ function getBlockingReason(selectedItems: BatchItem[]): string | null {
 }
 
 /** Alerts span the selection, so any change to it reloads the previews. */
-export function useBatchPreview(drafts: PatientDraft[], context: PatientContext): BatchPreview {
+export function useBatchPreview(
+  drafts: PatientDraft[],
+  context: PatientContext,
+): BatchPreviewState {
   const dispatch = useAppDispatch();
 
   const items = drafts.map((draft) => ({

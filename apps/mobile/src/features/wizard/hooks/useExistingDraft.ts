@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { isApiError } from "../../../api/errors";
+import { isRequestError } from "../../../api/errors";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import type { MainNavigation } from "../../../types/navigation";
-import type { LoadQuery } from "../../editors/hooks/useDocumentContext";
-import type { DraftActions } from "../../sync/hooks/useDraft";
+import type { DraftActions } from "./useDraft";
 
 /** Opens the draft with `draftId`, or its detail screen if it has been issued since it was listed. */
 export function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {
@@ -14,7 +14,7 @@ export function useExistingDraft(draftId: string | undefined, actions: DraftActi
     if (!draftId) return;
     if (!error) {
       actions.openDraft(draftId).catch(setError);
-    } else if (isApiError(error) && error.code === "not_a_draft") {
+    } else if (isRequestError(error) && error.code === "not_a_draft") {
       navigation.replace("DocumentDetail", { documentId: draftId });
     }
   }, [draftId, actions, error, navigation]);

@@ -5,15 +5,12 @@ import {
   type DocumentBody,
 } from "@rubrica/clinical/documents";
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
-import type { DraftEntry } from "../../../store/outboxEntries";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
+import type { DraftItem } from "../../../store/outboxItems";
 import { useGetDocumentQuery } from "../../documents/api";
-import {
-  usePatientContext,
-  type LoadQuery,
-  type PatientContext,
-} from "../../editors/hooks/useDocumentContext";
-import { useDraft, type DraftActions, type DraftSaveStatus } from "../../sync/hooks/useDraft";
+import { usePatientContext, type PatientContext } from "../../editors/hooks/usePatientContext";
 import type { WizardParams } from "../wizardSteps";
+import { useDraft, type DraftActions, type DraftSaveStatus } from "./useDraft";
 import { useExistingDraft } from "./useExistingDraft";
 import { useShallowStableValue } from "./useShallowStableValue";
 
@@ -21,7 +18,7 @@ import { useShallowStableValue } from "./useShallowStableValue";
 export type WizardDraft = Pick<DocumentBody, "type" | "kind"> & {
   id: string;
   replacesId: string | null;
-  rejection: DraftEntry["rejection"];
+  rejection: DraftItem["rejection"];
   saveStatus: DraftSaveStatus;
   actions: DraftActions;
   /** The latest body, for handlers. Calling it does not subscribe to changes. */
@@ -48,16 +45,16 @@ export function useWizardDraft(source: WizardParams): {
   body: DocumentBody | undefined;
   query: LoadQuery;
 } {
-  const { draft: entry, saveStatus, actions } = useDraft();
-  const getBody = useBodyGetter(entry?.content.body);
+  const { draft: item, saveStatus, actions } = useDraft();
+  const getBody = useBodyGetter(item?.content.body);
   const draftQuery = useExistingDraft(source.draftId, actions);
   const { context, patientQuery } = usePatientContext(
-    entry?.content.patientId ?? source.patientId ?? null,
+    item?.content.patientId ?? source.patientId ?? null,
   );
-  const original = useGetDocumentQuery(entry?.content.replacesId ?? skipToken).currentData;
+  const original = useGetDocumentQuery(item?.content.replacesId ?? skipToken).currentData;
 
   const startNewDraft = useEffectEvent(() => {
-    if (source.draftId || entry || !context) return;
+    if (source.draftId || item || !context) return;
     const body = source.initialBody ?? (source.choice && createInitialBody(source.choice, context));
     if (!body) return;
     actions.startDraft({
@@ -73,13 +70,13 @@ export function useWizardDraft(source: WizardParams): {
   useEffect(() => startNewDraft(), [hasContext]);
 
   const draft = useShallowStableValue(
-    entry && context
+    item && context
       ? {
-          id: entry.id,
-          type: entry.content.body.type,
-          kind: entry.content.body.kind,
-          replacesId: entry.content.replacesId,
-          rejection: entry.rejection,
+          id: item.id,
+          type: item.content.body.type,
+          kind: item.content.body.kind,
+          replacesId: item.content.replacesId,
+          rejection: item.rejection,
           saveStatus,
           actions,
           getBody,
@@ -88,5 +85,5 @@ export function useWizardDraft(source: WizardParams): {
         }
       : null,
   );
-  return { draft, body: entry?.content.body, query: draftQuery.error ? draftQuery : patientQuery };
+  return { draft, body: item?.content.body, query: draftQuery.error ? draftQuery : patientQuery };
 }

@@ -1,0 +1,28 @@
+import { formatAllergies, type AllergyRecord } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../primitives/AppText";
+import { Badge } from "../primitives/Badge";
+import { Row } from "../primitives/Row";
+
+type Props = { patient: AllergyRecord };
+
+export function AllergyBadges({ patient }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { allergies, noKnownAllergies } = patient;
+  return (
+    <Row wrap role="group" aria-label={t("allergies")}>
+      <AppText variant="label">{t("allergies")}</AppText>
+      {allergies.map((tag) => (
+        <Badge key={tag} tone="danger" icon="alert-circle" label={tag} />
+      ))}
+      {allergies.length === 0 && (
+        <Badge
+          tone={noKnownAllergies ? "success" : "warning"}
+          icon={noKnownAllergies ? "checkmark-circle" : "help-circle"}
+          label={formatAllergies(patient)}
+        />
+      )}
+    </Row>
+  );
+}

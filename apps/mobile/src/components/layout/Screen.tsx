@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, spacing } from "../../theme";
+import { useContentPadding } from "./useContentPadding";
+
+type Props = {
+  header?: ReactNode;
+  /** Laid out below the content and above the keyboard, so it covers nothing. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a PagedList. */
+  disableScroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  disableScroll,
+  scrollRef,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const contentPadding = useContentPadding();
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      {header}
+      {disableScroll ? (
+        <View style={styles.content}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.content}
+          contentContainerStyle={[styles.scrollContent, contentPadding]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flex: 1 },
+  scrollContent: { gap: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

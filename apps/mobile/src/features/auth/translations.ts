@@ -1,0 +1,6 @@
+import { defineTranslations } from "../../i18n/defineTranslations";
+
+export const authTranslations = defineTranslations({
+  en: {},
+  "pt-BR": {},
+});

@@ -1,0 +1,125 @@
+import {
+  findMedicinesField,
+  getKindDefinition,
+  listBlankNames,
+  listUnknownFieldKeys,
+  usesMedicines,
+} from "@rubrica/clinical/generalDocuments";
+import { memo, useCallback, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { FieldError } from "../../../components/fields/FieldError";
+import { TextField } from "../../../components/fields/TextField";
+import { Card } from "../../../components/primitives/Card";
+import { useProfessional } from "../../../store/hooks";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { useFieldChanges } from "../hooks/useFieldChanges";
+import { BlankFields } from "./BlankFields";
+import { FieldsCard } from "./FieldsCard";
+import { LastFocusProvider } from "./LastFocusProvider";
+import { MergeTextField } from "./MergeTextField";
+import { PatientSignatureCard } from "./PatientSignatureCard";
+import { StillTakingQuestion } from "./StillTakingQuestion";
+import { UnknownFieldsNotice } from "./UnknownFieldsNotice";
+
+const TitleField = memo(TextField);
+const BodyTextField = memo(MergeTextField);
+
+/** The form of every general document, drawn from the definition of `body.kind`. */
+export function GeneralDocumentEditor({
+  body,
+  onChange,
+  errors,
+  target,
+}: BodyEditorProps): ReactElement {
+  const { documentLanguage } = useProfessional();
+  const changeField = useFieldChanges(body.fields, onChange);
+  const changeTitle = useCallback((title: string) => onChange({ title }), [onChange]);
+  const changeText = useCallback((bodyText: string) => onChange({ bodyText }), [onChange]);
+  const definition = getKindDefinition(body.kind);
+  const isLetter = (body.kind ?? "letter") === "letter";
+  const blankNames = target ? listBlankNames(body) : [];
+  const unknownKeys = listUnknownFieldKeys(body);
+  const hasOnlyMergedMedicines = !findMedicinesField(body) && usesMedicines(body);
+
+  const titleProps = {
+    value: body.title,
+    onChangeText: changeTitle,
+    error: errors.title,
+    returnKeyType: "done",
+  } as const;
+  const textProps = {
+    value: body.bodyText,
+    onChangeText: changeText,
+    error: errors.bodyText,
+    isTemplate: target === null,
+    multiline: true,
+  };
+
+  return (
+    <LastFocusProvider>
+      {unknownKeys.length > 0 ? (
+        <UnknownFieldsNotice
+          fields={body.fields}
+          unknownKeys={unknownKeys}
+          onChange={(fields) => onChange({ fields })}
+        />
+      ) : (
+        <FieldError message={errors.fields} />
+      )}
+      {blankNames.length > 0 && (
+        <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
+          <BlankFields
+            names={blankNames}
+            values={body.blankValues}
+            onChange={(blankValues) => onChange({ blankValues })}
+            errors={errors}
+          />
+        </Card>
+      )}
+      {isLetter && (
+        <Card title="Your letter" subtitle="It prints exactly as you type it.">
+          <TitleField {...titleProps} label="Title" />
+          <BodyTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
+        </Card>
+      )}
+      {definition.cards.map((card) => (
+        <FieldsCard
+          key={card.title}
+          card={card}
+          fields={body.fields}
+          diagnosisConsent={body.diagnosisConsent}
+          errors={errors}
+          target={target}
+          onChange={onChange}
+          onFieldChange={changeField}
+        />
+      ))}
+      {!isLetter && (
+        <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
+          <BodyTextField {...textProps} label="Notes to print" />
+          <TitleField
+            {...titleProps}
+            label="Printed title"
+            placeholder={definition.title[documentLanguage]}
+          />
+        </Card>
+      )}
+      {hasOnlyMergedMedicines &&
+        target?.context.medicines.map((medicine) => (
+          <StillTakingQuestion key={medicine.id} patientId={target.patientId} medicine={medicine} />
+        ))}
+      {target && body.kind === "consent" && (
+        <PatientSignatureCard
+          body={body}
+          context={target.context}
+          hasError={Boolean(errors.patientSignature)}
+          onChange={onChange}
+        />
+      )}
+    </LastFocusProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  letterText: { minHeight: 200 },
+});

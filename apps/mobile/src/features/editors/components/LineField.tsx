@@ -1,0 +1,44 @@
+import { readText, type FieldOfType } from "@rubrica/clinical/generalDocuments";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { TextField } from "../../../components/fields/TextField";
+import { useProfessional } from "../../../store/hooks";
+import { spacing } from "../../../theme";
+import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
+import type { FieldEditorProps } from "../fieldEditorProps";
+import { MergeTextField } from "./MergeTextField";
+
+type Props = FieldEditorProps<FieldOfType<"line">>;
+
+export function LineField({ field, value, onChange, errors, isTemplate }: Props): ReactElement {
+  const { profession, documentLanguage } = useProfessional();
+  const inputProps = {
+    label: field.label,
+    hint: field.hint,
+    placeholder: field.placeholder,
+    error: errors[`fields.${field.key}`],
+    value: readText(value),
+    onChangeText: onChange,
+    autoCapitalize: field.inputKind === "name" ? "words" : "sentences",
+    autoCorrect: field.inputKind === undefined,
+    keyboardType: field.inputKind === "phone" ? "phone-pad" : "default",
+    autoComplete: "off",
+    returnKeyType: "done",
+  } as const;
+
+  return (
+    <View style={styles.field}>
+      {isTemplate ? <MergeTextField {...inputProps} isTemplate /> : <TextField {...inputProps} />}
+      <SuggestionChips
+        text={inputProps.value}
+        group={field.suggestionGroup}
+        presets={field.presets?.[profession].map((preset) => preset[documentLanguage])}
+        onSelect={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

@@ -1,0 +1,123 @@
+import { MAX_LIST_LENGTH } from "@rubrica/clinical/common";
+import {
+  formatFee,
+  hasValue,
+  isPlanRowFilled,
+  readPlanRows,
+  splitTeeth,
+  sumFees,
+  type PlanRow,
+} from "@rubrica/clinical/generalDocuments";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../../components/buttons/Button";
+import { ToothField } from "../../../components/clinical/ToothField";
+import { FieldError } from "../../../components/fields/FieldError";
+import { TextField } from "../../../components/fields/TextField";
+import { AppText } from "../../../components/primitives/AppText";
+import { Row } from "../../../components/primitives/Row";
+import { useProfessional } from "../../../store/hooks";
+import { colors, radii, spacing } from "../../../theme";
+import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
+import type { FieldEditorProps } from "../fieldEditorProps";
+import { RowFrame } from "./RowFrame";
+
+export function PlanRowsField({
+  field,
+  value,
+  onChange,
+  errors,
+  isTemplate,
+}: FieldEditorProps): ReactElement {
+  const { documentLanguage } = useProfessional();
+  const [addedIndex, setAddedIndex] = useState<number | null>(null);
+  const rows = readPlanRows(value);
+  const path = `fields.${field.key}`;
+  const totalCents = sumFees(rows.map((row) => row.fee).filter(hasValue));
+
+  function addRow(): void {
+    setAddedIndex(rows.length);
+    onChange([...rows, { teeth: "", procedure: "", fee: "" }]);
+  }
+
+  function changeRow(changedRow: PlanRow, changes: Partial<PlanRow>): void {
+    onChange(rows.map((row) => (row === changedRow ? { ...row, ...changes } : row)));
+  }
+
+  return (
+    <>
+      {rows.map((row, index) => (
+        <RowFrame
+          key={index}
+          name={`Item ${index + 1}`}
+          items={rows}
+          index={index}
+          hasContent={isPlanRowFilled(row)}
+          onChange={onChange}
+        >
+          <TextField
+            label="Procedure"
+            autoFocus={index === addedIndex}
+            value={row.procedure}
+            onChangeText={(procedure) => changeRow(row, { procedure })}
+            error={errors[`${path}.${index}.procedure`]}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <SuggestionChips
+            group="procedures"
+            text={row.procedure}
+            onSelect={(procedure) => changeRow(row, { procedure })}
+          />
+          <Row alignTop>
+            {!isTemplate && (
+              <ToothField
+                grow
+                label="Teeth"
+                teeth={splitTeeth(row.teeth)}
+                onChange={(teeth) => changeRow(row, { teeth: teeth.join(", ") })}
+                error={errors[`${path}.${index}.teeth`]}
+              />
+            )}
+            <TextField
+              grow
+              label="Fee (R$)"
+              hint={splitTeeth(row.teeth).length > 1 ? "For all these teeth" : undefined}
+              value={row.fee}
+              onChangeText={(fee) => changeRow(row, { fee })}
+              error={errors[`${path}.${index}.fee`]}
+              inputMode="decimal"
+              autoComplete="off"
+              returnKeyType="done"
+            />
+          </Row>
+        </RowFrame>
+      ))}
+      <FieldError message={errors[path]} />
+      <Button
+        variant="tinted"
+        icon="add"
+        label="Add procedure"
+        disabled={rows.length >= MAX_LIST_LENGTH}
+        onPress={addRow}
+      />
+      <Row wrap accessible role="status" style={styles.total}>
+        <AppText variant="bodyStrong" color="accent">
+          Total
+        </AppText>
+        <AppText variant="cardTitle" color="textOnDark">
+          {totalCents === null ? "Check the fees" : formatFee(totalCents, documentLanguage)}
+        </AppText>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    justifyContent: "space-between",
+    padding: spacing.md,
+    backgroundColor: colors.featureCard,
+    borderRadius: radii.tile,
+  },
+});

@@ -1,0 +1,83 @@
+import { calendarDateSchema } from "@rubrica/clinical/common";
+import { readText, timeSchema, type FieldDefinition } from "@rubrica/clinical/generalDocuments";
+import { memo, type ReactElement } from "react";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { TextField } from "../../../components/fields/TextField";
+import type { FieldEditorProps } from "../fieldEditorProps";
+import type { FieldChangeHandler } from "../hooks/useFieldChanges";
+import { LineField } from "./LineField";
+import { MergeTextField } from "./MergeTextField";
+import { MultiChoiceField } from "./MultiChoiceField";
+import { PlanRowsField } from "./PlanRowsField";
+import { SectionsField } from "./SectionsField";
+
+type StandaloneField = Exclude<FieldDefinition, { type: "medicines" | "allergies" }>;
+
+type Props = Omit<FieldEditorProps<StandaloneField>, "onChange"> & {
+  onFieldChange: FieldChangeHandler;
+};
+
+/** The editor of a field that depends on its own value only. */
+export const ValueField = memo(function ValueField({
+  onFieldChange,
+  ...props
+}: Props): ReactElement {
+  const { field, value, errors, isTemplate } = props;
+  const text = readText(value);
+  const frameProps = { label: field.label, hint: field.hint, error: errors[`fields.${field.key}`] };
+  const onChange: FieldEditorProps["onChange"] = (nextValue) =>
+    onFieldChange(field, { [field.key]: nextValue });
+
+  switch (field.type) {
+    case "line":
+      return <LineField {...props} field={field} onChange={onChange} />;
+    case "diagnosis":
+      return (
+        <TextField {...frameProps} value={text} onChangeText={onChange} returnKeyType="done" />
+      );
+    case "prose":
+    case "list":
+      return (
+        <MergeTextField
+          {...frameProps}
+          multiline
+          hint={field.hint ?? (field.type === "list" ? "One on each line." : undefined)}
+          placeholder={field.placeholder}
+          value={text}
+          onChangeText={onChange}
+          isTemplate={isTemplate}
+        />
+      );
+    case "date":
+    case "time": {
+      // A draft written through the API may hold text that the picker cannot show.
+      const schema = field.type === "date" ? calendarDateSchema : timeSchema;
+      return (
+        <DateTimeField
+          {...frameProps}
+          mode={field.type}
+          clearable={!field.requiredMessage}
+          value={schema.safeParse(text).data ?? null}
+          onChange={(nextValue) => onChange(nextValue ?? "")}
+        />
+      );
+    }
+    case "choice":
+      return (
+        <ChoiceChips
+          {...frameProps}
+          options={field.options}
+          value={text}
+          // A second tap clears an optional choice.
+          onChange={(choice) => onChange(choice === text && !field.requiredMessage ? "" : choice)}
+        />
+      );
+    case "multiChoice":
+      return <MultiChoiceField {...props} field={field} onChange={onChange} />;
+    case "sections":
+      return <SectionsField {...props} onChange={onChange} />;
+    case "planRows":
+      return <PlanRowsField {...props} onChange={onChange} />;
+  }
+});

@@ -1,0 +1,57 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { listLetterMedicines, type MedicineList } from "@rubrica/clinical/medicines";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { useMemo } from "react";
+import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
+import { useProfessional, useToday } from "../../../store/hooks";
+import { getZonedDateTime } from "../../../utils/zonedTime";
+import { useGetMedicinesQuery } from "../../medicines/api";
+import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
+import { usePatient } from "../../patients/hooks/usePatient";
+
+export type PatientContext = DocumentContext & {
+  patient: Patient;
+  /** While false, the medicine list is empty whatever the patient takes. */
+  areMedicinesLoaded: boolean;
+  /** Null until it has loaded, and for a patient who is only on this phone. */
+  medicineList: MedicineList | null;
+};
+
+type PatientContextResult = {
+  context: PatientContext | null;
+  /** For `LoadStateCard`, while `context` is null. */
+  patientQuery: LoadQuery;
+  /** For `LoadStateCard`, until `areMedicinesLoaded`. */
+  medicinesQuery: LoadQuery;
+};
+
+/** The context does not wait for the medicines, so a slow connection never delays writing. */
+export function usePatientContext(patientId: string | null): PatientContextResult {
+  const professional = useProfessional();
+  const today = useToday();
+  const { patient, query: patientQuery } = usePatient(patientId);
+  const isLocalOnly = useIsLocalOnlyPatient(patientId);
+  const medicinesQuery = useGetMedicinesQuery(
+    patientId === null || isLocalOnly ? skipToken : patientId,
+  );
+  const medicines = medicinesQuery.currentData;
+  const areMedicinesLoaded = isLocalOnly || medicines !== undefined;
+
+  const context = useMemo(() => {
+    if (!patient) return null;
+    const language = professional.documentLanguage;
+    return {
+      patient,
+      professional,
+      today,
+      getCurrentDateTime: () =>
+        getZonedDateTime(new Date().toISOString(), professional.utcOffsetMinutes),
+      medicines: medicines ? listLetterMedicines(medicines, language) : [],
+      areMedicinesLoaded,
+      medicineList: medicines ?? null,
+    };
+  }, [patient, professional, today, medicines, areMedicinesLoaded]);
+
+  return { context, patientQuery, medicinesQuery };
+}

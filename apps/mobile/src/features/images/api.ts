@@ -1,9 +1,0 @@
-import { baseApi } from "../../api/baseApi";
-
-const imagesApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getImage: build.query<{ dataUri: string }, string>({ query: (url) => ({ url }) }),
-  }),
-});
-
-export const { useGetImageQuery } = imagesApi;

@@ -1,0 +1,132 @@
+import { useNavigation } from "@react-navigation/native";
+import { joinParts } from "@rubrica/clinical/common";
+import { findAllergyChange, type Patient } from "@rubrica/clinical/patients";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
+import { Button } from "../../../components/buttons/Button";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { showToast } from "../../../components/feedback/Toast";
+import { Screen } from "../../../components/layout/Screen";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { useAppDispatch, useAppSelector, useToday } from "../../../store/hooks";
+import type { PatientItem } from "../../../store/outboxItems";
+import type { MainNavigation } from "../../../types/navigation";
+import { useRetryableTask } from "../../../utils/useRetryableTask";
+import { getOutboxKindDefinition } from "../../sync/kinds";
+import { mergeIntoPatient, selectPatientWork } from "../../sync/patientWork";
+import { applyChoices, comparePatients, type Choices } from "../patientComparison";
+import { formatAgeAndSex } from "../patientLabels";
+import { COLUMN_TITLES, ComparedDetailRow } from "./ComparedDetailRow";
+import { StalePatientNotice } from "./StalePatientNotice";
+
+type Props = { header: ReactNode; item: PatientItem; existing: Patient };
+
+export function PatientComparison({ header, item, existing }: Props): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const work = useAppSelector((state) => selectPatientWork(state, item.id), shallowEqual);
+  const [choices, setChoices] = useState<Choices>({});
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const local = item.content;
+  const details = comparePatients(local, existing, choices);
+  const fields = applyChoices(local, existing, details);
+  const undecidedLabels = details.filter(({ choice }) => !choice).map(({ label }) => label);
+  const workTitles = work.map(
+    (item) => getOutboxKindDefinition(item.kind).describeItem(item).title,
+  );
+  const identityWarning =
+    (local.birthDate !== existing.birthDate || local.sex !== existing.sex) &&
+    [local, existing]
+      .map((patient) => `${patient.name}: ${formatAgeAndSex(patient, today)}`)
+      .join("\n");
+
+  const merge = useRetryableTask<void>(async () => {
+    await dispatch(mergeIntoPatient(item, existing, fields));
+    setIsConfirming(false);
+    showToast(`Moved to ${fields.name}`);
+    navigation.popTo("UnsyncedWork");
+  });
+
+  function describeMove(): string {
+    const changedLabels = details
+      .filter(({ isDifferent, choice }) => isDifferent && choice !== "existing")
+      .map(({ label }) => label);
+    const removedAllergies = findAllergyChange(existing, fields)?.removed ?? [];
+    return joinParts(
+      [
+        identityWarning
+          ? `These may be two people.\n${identityWarning}`
+          : formatAgeAndSex(existing, today),
+        workTitles.length > 0 && ["Moves to this record:", ...workTitles].join("\n"),
+        changedLabels.length > 0 && `Changes: ${changedLabels.join(", ")}.`,
+        removedAllergies.length > 0 && `Removes the allergy to ${removedAllergies.join(", ")}.`,
+        existing.archived && "The patient is restored from the archive.",
+        "This cannot be undone.",
+      ],
+      "\n\n",
+    );
+  }
+
+  const footer = (
+    <>
+      {undecidedLabels.length > 0 && (
+        <AppText variant="label" color="warning" aria-live="polite">
+          Still to choose: {undecidedLabels.join(", ")}
+        </AppText>
+      )}
+      <Button
+        label="Continue"
+        disabled={undecidedLabels.length > 0}
+        onPress={() => setIsConfirming(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <StalePatientNotice patientId={existing.id} />
+      {identityWarning && (
+        <AlertCard tone="danger" title="These may be two people" message={identityWarning} />
+      )}
+      <Card>
+        <Row alignTop>
+          <AppText variant="overline" style={styles.column}>
+            {COLUMN_TITLES.local}
+          </AppText>
+          <AppText variant="overline" style={styles.column}>
+            {COLUMN_TITLES.existing}
+          </AppText>
+        </Row>
+        {details
+          .filter(({ localText, existingText }) => localText || existingText)
+          .map((detail) => (
+            <ComparedDetailRow
+              key={detail.name}
+              detail={detail}
+              onChoose={(choice) => setChoices({ ...choices, [detail.name]: choice })}
+            />
+          ))}
+      </Card>
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Move to ${existing.name}?`}
+          message={describeMove()}
+          confirmLabel="Move"
+          isDestructive={identityWarning !== false}
+          isLoading={merge.isRunning}
+          error={merge.error}
+          onConfirm={merge.runTask}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -1,0 +1,25 @@
+import { useApiUrl } from "../../../api/apiUrl";
+import { useDeviceServices } from "../../../services/deviceServices";
+import { useShareTask, type ShareState } from "../../../services/useShareTask";
+import { useAppSelector } from "../../../store/hooks";
+
+type DownloadSharing = ShareState & {
+  /** `path` is an API path. Never rejects; a failure sets `error`. */
+  shareDownload(file: { path: string; fileName: string; mimeType: string }): Promise<void>;
+};
+
+export function useShareDownload(): DownloadSharing {
+  const { files } = useDeviceServices();
+  const apiUrl = useApiUrl();
+  const token = useAppSelector((state) => state.session.token);
+  const { runShareTask, ...state } = useShareTask(
+    "The file could not be downloaded. Check your connection.",
+  );
+  return {
+    ...state,
+    async shareDownload({ path, ...file }) {
+      if (token)
+        await runShareTask(() => files.shareDownload({ ...file, url: apiUrl + path, token }));
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import type { AppThunk } from "../../store/createStore";
+import type { OutboxItem } from "../../store/outboxItems";
+import { putItem } from "../../store/outboxSlice";
+
+/** Stores `item` as changed just now. Its time follows every other's, even if the clock went back. */
+export function writeItem(item: OutboxItem): AppThunk<void> {
+  return (dispatch, getState) => {
+    const laterTimes = Object.values(getState().outbox.items).map(
+      ({ writtenAt }) => Date.parse(writtenAt) + 1,
+    );
+    const writtenAt = new Date(Math.max(Date.now(), ...laterTimes)).toISOString();
+    dispatch(putItem({ ...item, writtenAt, isDirty: true, rejection: null }));
+  };
+}

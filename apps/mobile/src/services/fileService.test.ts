@@ -1,0 +1,132 @@
+import { PAGE_LAYOUT, type PdfSource } from "@rubrica/clinical/printouts";
+import { File, Paths, type DownloadTask } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { PDFDocument } from "pdf-lib";
+import { Platform } from "react-native";
+import { expoFileService } from "./fileService";
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const SOURCE: PdfSource = {
+  html: "<!doctype html><head></head><p>Letter</p>",
+  fileName: "joao-reis-K7M2QX9P.pdf",
+  footerText: "João Reis · K7M2QX9P",
+  language: "pt-BR",
+};
+
+const DOWNLOAD = {
+  url: "https://rubrica.example/patients/1/fhir",
+  token: "token",
+  fileName: "record.json",
+  mimeType: "application/json",
+};
+
+let printedUri: string;
+
+async function createTwoPagePdf() {
+  const pdf = await PDFDocument.create();
+  pdf.addPage().drawText("1");
+  pdf.addPage().drawText("2");
+  return pdf.save();
+}
+
+/** For each page, the count of embedded pages that it draws. */
+async function countStamps(content: ArrayBuffer) {
+  const pdf = await PDFDocument.load(new Uint8Array(content));
+  return pdf.getPages().map((page) => page.node.normalizedEntries().XObject.keys().length);
+}
+
+function mockDownloadTask(downloadAsync: () => Promise<null>) {
+  return jest.spyOn(File, "createDownloadTask").mockReturnValue({ downloadAsync } as DownloadTask);
+}
+
+function getSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(printToFileAsync).mockImplementation(async () => {
+    const file = new File(Paths.cache, "Print", "printed.pdf");
+    file.create({ intermediates: true, overwrite: true });
+    file.write(await createTwoPagePdf());
+    printedUri = file.uri;
+    return { uri: file.uri, numberOfPages: 2 };
+  });
+});
+
+test("the page size is A4", async () => {
+  await expoFileService.createPdf(SOURCE);
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ width: 595, height: 842 }),
+  );
+});
+
+test("the text and margins do not depend on the phone's settings", async () => {
+  await expoFileService.createPdf(SOURCE);
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining(
+      Platform.select({ ios: { margins: PAGE_LAYOUT.margins }, android: { textZoom: 100 } }),
+    ),
+  );
+});
+
+test("each page gets a stamped footer", async () => {
+  expect(await countStamps(await expoFileService.createPdf(SOURCE))).toEqual([1, 1]);
+});
+
+test("a failed print shares nothing", async () => {
+  jest.mocked(printToFileAsync).mockRejectedValue(new Error("Print failed"));
+  await expect(expoFileService.sharePdf(SOURCE)).rejects.toThrow("Print failed");
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test("a PDF is shared with its media type", async () => {
+  await expoFileService.sharePdf(SOURCE);
+  expect(shareAsync).toHaveBeenCalledWith(expect.any(String), {
+    mimeType: "application/pdf",
+    UTI: "com.adobe.pdf",
+  });
+});
+
+test("createPdf leaves no file behind", async () => {
+  await expoFileService.createPdf(SOURCE);
+  expect(new File(printedUri).exists).toBe(false);
+});
+
+test("one document can be shared twice under its file name", async () => {
+  await expoFileService.sharePdf(SOURCE);
+  await expoFileService.sharePdf(SOURCE);
+  expect(getSharedFile()).toMatchObject({ name: SOURCE.fileName, exists: true });
+});
+
+test("a download sends the bearer token and is then shared", async () => {
+  const createDownloadTask = mockDownloadTask(async () => null);
+  await expoFileService.shareDownload(DOWNLOAD);
+  expect(createDownloadTask).toHaveBeenCalledWith(DOWNLOAD.url, expect.any(File), {
+    headers: { Authorization: "Bearer token" },
+    sessionType: "foreground",
+  });
+  expect(getSharedFile().name).toBe("record.json");
+});
+
+test("a failed download shares nothing", async () => {
+  mockDownloadTask(() => Promise.reject(new Error("HTTP 503")));
+  await expect(expoFileService.shareDownload(DOWNLOAD)).rejects.toThrow("HTTP 503");
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test("deleteLocalFiles removes a photo that the picker left", async () => {
+  const photo = new File(Paths.cache, "ImagePicker", "signature.png");
+  photo.create({ intermediates: true });
+  await expoFileService.deleteLocalFiles();
+  expect(photo.exists).toBe(false);
+});
+
+test("deleteLocalFiles removes the shared files", async () => {
+  await expoFileService.sharePdf(SOURCE);
+  await expoFileService.deleteLocalFiles();
+  expect(getSharedFile().exists).toBe(false);
+});

@@ -1,0 +1,61 @@
+import type { PdfSource } from "@rubrica/clinical/printouts";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { printHtml } from "./printHtml";
+import { printWithFooters } from "./printWithFooters";
+
+type Download = { url: string; token: string; fileName: string; mimeType: string };
+
+export type FileService = {
+  createPdf(source: PdfSource): Promise<ArrayBuffer>;
+  sharePdf(source: PdfSource): Promise<void>;
+  /** Streams `url` to a file, so a large export is never held in memory. */
+  shareDownload(download: Download): Promise<void>;
+  deleteLocalFiles(): Promise<void>;
+};
+
+/** Where expo-print and expo-image-picker write. A crash can leave a file there. */
+const LIBRARY_DIRECTORY_NAMES = ["Print", "ImagePicker"];
+/** A receiving app may read a file after the share sheet closes, so these stay until sign-out. */
+const SHARE_DIRECTORY_NAME = "Shared";
+
+function prepareSharedFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName.replace(/[^\w.-]+/g, "-"));
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const expoFileService: FileService = {
+  async createPdf(source) {
+    return new Uint8Array(await printWithFooters(source, printHtml)).buffer;
+  },
+
+  async sharePdf(source) {
+    const content = await printWithFooters(source, printHtml);
+    const file = prepareSharedFile(source.fileName);
+    file.create();
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+  },
+
+  async shareDownload({ url, token, fileName, mimeType }) {
+    const file = prepareSharedFile(fileName);
+    // On Android a task waits 60 s for the next byte, where `downloadFileAsync` waits 10 s.
+    const task = File.createDownloadTask(url, file, {
+      headers: { Authorization: `Bearer ${token}` },
+      // An iOS background session waits for a connection instead of failing.
+      sessionType: "foreground",
+    });
+    await task.downloadAsync();
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async deleteLocalFiles() {
+    for (const name of [...LIBRARY_DIRECTORY_NAMES, SHARE_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
+};

@@ -1,0 +1,17 @@
+import type { PdfSource } from "@rubrica/clinical/printouts";
+import { useDeviceServices } from "./deviceServices";
+import { useShareTask, type ShareState } from "./useShareTask";
+
+type PdfSharing = ShareState & {
+  /** Never rejects; a failure, including one of `loadSource`, sets `error`. */
+  sharePdf(loadSource: () => Promise<PdfSource>): Promise<void>;
+};
+
+export function useSharePdf(): PdfSharing {
+  const { files } = useDeviceServices();
+  const { runShareTask, ...state } = useShareTask("The PDF could not be made on this phone.");
+  return {
+    ...state,
+    sharePdf: (loadSource) => runShareTask(async () => files.sharePdf(await loadSource())),
+  };
+}

@@ -1,0 +1,46 @@
+import { drugRulesSchema } from "@rubrica/clinical/alerts";
+import { createPageSchema } from "@rubrica/clinical/common";
+import { documentListItemSchema, documentSchema } from "@rubrica/clinical/documents";
+import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
+import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
+import { historyPageSchema } from "@rubrica/clinical/history";
+import { medicineListSchema } from "@rubrica/clinical/medicines";
+import { patientSchema } from "@rubrica/clinical/patients";
+import { protocolSchema } from "@rubrica/clinical/protocols";
+import { templateSchema } from "@rubrica/clinical/templates";
+import { z } from "zod";
+import type { HttpRequest } from "../api/httpClient";
+import type { CachedResponse, ResponseCache } from "./persistence/responseCache";
+
+const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** A schema's defaults complete a response that an earlier release cached. */
+const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
+  "/patients": createPageSchema(patientSchema),
+  "/patients/:id": patientSchema,
+  "/patients/:id/history": historyPageSchema,
+  "/patients/:id/medications": medicineListSchema,
+  "/documents": createPageSchema(documentListItemSchema),
+  "/documents/:id": documentSchema,
+  "/templates": createPageSchema(templateSchema),
+  "/protocols": createPageSchema(protocolSchema),
+  "/suggestions": suggestionsSchema,
+  "/decision-support/rules": drugRulesSchema,
+  "/decision-support/facts": drugFactsReportSchema,
+};
+
+export function getCacheKey(url: string, params: HttpRequest["params"] = {}): string {
+  return `${url} ${JSON.stringify(params)}`;
+}
+
+/** A response that its route's schema refuses is a cache miss, so that it cannot crash a screen. */
+export async function readCachedResponse(
+  cache: ResponseCache,
+  { url, params }: HttpRequest,
+): Promise<CachedResponse | undefined> {
+  const response = await cache.readResponse(getCacheKey(url, params));
+  if (!response) return undefined;
+  const schema = RESPONSE_SCHEMAS[url.replace(UUID_PATTERN, ":id")] ?? z.unknown();
+  const { success, data } = schema.safeParse(response.data);
+  return success ? { ...response, data } : undefined;
+}
