@@ -101,6 +101,7 @@ describe("the interaction rule table", () => {
         ingredient_b: "statins",
         severity: "minor",
         message: "Test rule.",
+        message_pt_br: "Regra de teste.",
       })
       .execute();
     const { alerts } = await checkDrugs(["simvastatin", "metformin"]);

@@ -94,7 +94,7 @@ latanoprost later latest laxatives least leave leaves leflunomide left lengthen 
 letrozole lets letter letterhead letters levamlodipine level levels levofloxacin levomepromazine
 levomethadyl levothyroxine lidocaine ligatures like likely limb limbs limit limitations limited
 limits lincosamides line linezolid lip liquid lisdexamfetamine list listed lists lithium little
-liver load loading lock locked locks log long longer look loperamide lopinavir loratadine loss lost
+liver load loading lock locked locks log long longer look loperamide loratadine loss lost
 lovastatin low lower lowers lowest loxoprofen lurasidone macrolides made magnesium mailed main
 mainly major make makes male malignant many maois march margin mark marked markedly marrow mask
 match matched matches matching may meals meant meclizine medical medication medicine medicines
@@ -118,7 +118,7 @@ paliperidone palpitations pantoprazole paper parkinsonism paroxetine part passco
 passwords past path patient patients pause paused penicillins pentamidine people per perforation
 period periodontics permanent permission person personal pethidine pharmacies phenazopyridine
 phendimetrazine phenelzine phenothiazines phenprocoumon phentermine phenylbutazone phenytoin phone
-phones photo photos physical physiotherapy pimozide pindolol pioglitazone piperazine pitavastatin
+phones photo photos physical physiotherapy pimozide pioglitazone piperazine pitavastatin
 place plain plan planned please pm poor posaconazole possible possibly potassium practice
 practitioner pravastatin prednisolone prednisone prefer pregnancy prescribe prescribed prescriber
 prescription prescriptions presence pressure prevent prevention preview previews priapism prilocaine
@@ -172,7 +172,7 @@ unfit unhandled unknown unless unlikely unlock unlocking unlocks unreachable unr
 unsigned unstable untick unticked until unusual up upcoming updated updates upload upon upper ups
 urgency urgent urinary urological us used uses usual usually valid valproate value values vancomycin
 vandetanib vardenafil varenicline variant vasoconstriction vasoconstrictor vasoconstrictors
-vasospasm venlafaxine verapamil verification version viewed viewport visit visits vitamin vomiting
+vasospasm venlafaxine verification version viewed viewport visit visits vitamin vomiting
 voriconazole vortioxetine wait waiting warfarin warm warn warning warns was wash watch water way
 ways we wed wednesday week weeks weigh weight welcome went were what whatever when where wherever
 whether which while white who whoever whole whom whose why width will with withdraw withdrawal

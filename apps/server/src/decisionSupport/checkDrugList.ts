@@ -1,4 +1,4 @@
-import type { AlertReport, DrugListCheckRequest } from "@rubrica/clinical/alerts";
+import type { DrugListCheckRequest, LocalizedAlertReport } from "@rubrica/clinical/alerts";
 import { splitDrugList } from "@rubrica/clinical/drugs";
 import type { Db } from "../db/database";
 import { checkDrugs } from "./checkPrescription";
@@ -7,7 +7,7 @@ import { checkDrugs } from "./checkPrescription";
 export async function checkDrugList(
   db: Db,
   { drugs, allergies }: DrugListCheckRequest,
-): Promise<AlertReport> {
+): Promise<LocalizedAlertReport> {
   const items = drugs.flatMap((line, lineIndex) =>
     splitDrugList(line).map((drugName) => ({ drugName, lineIndex })),
   );

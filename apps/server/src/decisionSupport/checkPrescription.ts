@@ -1,8 +1,8 @@
 import {
   prepareDrugCheck,
   runDrugCheck,
-  type AlertReport,
   type DrugCheckInput,
+  type LocalizedAlertReport,
 } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { cancelRecords, listStoppedDrugs, type MedicineHistory } from "@rubrica/clinical/medicines";
@@ -26,7 +26,7 @@ type Prescription = {
 };
 
 /** Reads only the database: a name that is neither listed nor cached is reported as unchecked. */
-export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertReport> {
+export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<LocalizedAlertReport> {
   const { items, earlierDrugs = [], stoppedDrugs = [] } = input;
   const drugNames = [...items, ...earlierDrugs, ...stoppedDrugs].map((drug) => drug.drugName);
   const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
@@ -39,7 +39,7 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<AlertRe
 export async function checkPrescription(
   tenant: Tenant,
   { patient, history, items, replacedIds }: Prescription,
-): Promise<AlertReport> {
+): Promise<LocalizedAlertReport> {
   if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
 
   const medicines = await replayMedicineHistory(

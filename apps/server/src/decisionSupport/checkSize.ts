@@ -15,8 +15,11 @@ export function assertCheckSize(drugs: readonly Drug[], earlierDrugs: readonly D
   const newCount = countIngredients(drugs);
   if (newCount * (newCount + countIngredients(earlierDrugs)) > MAX_COMPARISON_COUNT) {
     throw createValidationError({
-      prescriptionItems:
-        "These medicines make too many pairs of ingredients to check at once. The limit is 20,000. Use fewer medicines.",
+      prescriptionItems: {
+        en: "These medicines make too many pairs of ingredients to check at once. The limit is 20,000. Use fewer medicines.",
+        "pt-BR":
+          "Estes medicamentos formam pares de princípios ativos demais para verificar de uma vez. O limite é 20.000. Use menos medicamentos.",
+      },
     });
   }
 }

@@ -1,4 +1,6 @@
+import type { Language } from "@rubrica/clinical/common";
 import {
+  getDrugList,
   listLookupNames,
   resolveIngredients,
   type DrugFacts,
@@ -59,9 +61,10 @@ async function fetchAndCacheFacts(context: ServerContext, name: string): Promise
 export async function refreshCompounds(
   context: ServerContext,
   cachedCompounds: CachedCompound[],
+  language: Language,
 ): Promise<DrugFactsReport> {
   const compounds = cachedCompounds.map(async ({ name, facts, isFresh }) => ({
-    name,
+    name: getDrugList().ingredientsById.get(name)?.inlineName[language] ?? name,
     facts: isFresh ? facts : ((await fetchAndCacheFacts(context, name)) ?? facts),
   }));
   return { compounds: await Promise.all(compounds) };

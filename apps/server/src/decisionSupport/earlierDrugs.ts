@@ -2,8 +2,10 @@ import type { EarlierDrug } from "@rubrica/clinical/alerts";
 import {
   addCalendarDays,
   countDaysBetween,
+  createLocalized,
   formatShortDate,
   type CalendarDate,
+  type Language,
 } from "@rubrica/clinical/common";
 import { toNameKey } from "@rubrica/clinical/drugs";
 import {
@@ -17,6 +19,7 @@ import {
   type Medicine,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
+import { ORIGIN_WORDING } from "./originWording";
 import { endBefore, type ScheduledItem } from "./scheduledItems";
 
 const RECENT_COURSE_DAYS = 30;
@@ -26,22 +29,29 @@ function getLastStep(course: Course): Course | Course["steps"][number] {
   return course.steps.at(-1) ?? course;
 }
 
-function describeStart(course: Course): string {
-  const date = formatShortDate(course.startDate);
-  if (course.status === "upcoming") return `due to start on ${date}`;
-  return isOutsideCourse(course) ? "prescribed elsewhere" : `prescribed on ${date}`;
+function describeStart(course: Course, language: Language): string {
+  const wording = ORIGIN_WORDING[language];
+  const date = formatShortDate(course.startDate, language);
+  if (course.status === "upcoming") return wording.formatUpcoming(date);
+  return isOutsideCourse(course) ? wording.outside : wording.formatPrescribed(date);
 }
 
-function describeEnd(course: Course): string {
+function describeEnd(course: Course, language: Language): string {
+  const wording = ORIGIN_WORDING[language];
   const { status, endDate } = course;
-  if (!endDate) return getLastStep(course).continuousUse ? "continuous use" : "duration not stated";
-  if (status === "current" || status === "upcoming") return `until ${formatShortDate(endDate)}`;
-  return `${status === "stopped" ? "stopped" : "ended"} on ${formatShortDate(endDate)}`;
+  if (!endDate) {
+    return getLastStep(course).continuousUse ? wording.continuousUse : wording.unstatedDuration;
+  }
+  const date = formatShortDate(endDate, language);
+  if (status === "current" || status === "upcoming") return wording.formatUntil(date);
+  return status === "stopped" ? wording.formatStopped(date) : wording.formatEnded(date);
 }
 
 function toEarlierDrug(course: Course, period: EarlierDrug["period"]): EarlierDrug {
   const { id, drugName, strength, form, route } = course;
-  const origin = `${describeStart(course)}, ${describeEnd(course)}`;
+  const origin = createLocalized(
+    (language) => `${describeStart(course, language)}, ${describeEnd(course, language)}`,
+  );
   return { id, drugName, strength, form, route, origin, period };
 }
 

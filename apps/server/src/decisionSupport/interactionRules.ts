@@ -1,4 +1,5 @@
 import { listBundledRules, type InteractionRule } from "@rubrica/clinical/alerts";
+import type { Localized } from "@rubrica/clinical/common";
 import { sql } from "kysely";
 import type { Db } from "../db/database";
 
@@ -6,7 +7,7 @@ const RULE_COLUMNS = [
   "ingredient_a as ingredientA",
   "ingredient_b as ingredientB",
   "severity",
-  "message",
+  sql<Localized>`json_build_object('en', message, 'pt-BR', message_pt_br)`.as("message"),
 ] as const;
 
 /** Replaces the table's rows with the bundled rules. Concurrent readers see the old or the new set. */
@@ -17,9 +18,10 @@ export async function loadBundledRules(ownerDb: Db): Promise<void> {
     await sql`LOCK TABLE interaction_rules IN EXCLUSIVE MODE`.execute(db);
     await db.deleteFrom("interaction_rules").execute();
     await sql`
-      INSERT INTO interaction_rules (ingredient_a, ingredient_b, severity, message)
-      SELECT * FROM json_to_recordset(${rulesJson})
-        AS bundled("ingredientA" text, "ingredientB" text, severity text, message text)
+      INSERT INTO interaction_rules (ingredient_a, ingredient_b, severity, message, message_pt_br)
+      SELECT "ingredientA", "ingredientB", severity, message ->> 'en', message ->> 'pt-BR'
+      FROM json_to_recordset(${rulesJson})
+        AS bundled("ingredientA" text, "ingredientB" text, severity text, message json)
     `.execute(db);
   });
 }

@@ -4,6 +4,7 @@ import {
   drugListCheckSchema,
   drugLookupSchema,
   drugRulesSchema,
+  localizeAlertReport,
 } from "@rubrica/clinical/alerts";
 import { idSchema } from "@rubrica/clinical/common";
 import { documentBodySchema } from "@rubrica/clinical/documents";
@@ -11,6 +12,7 @@ import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { getRequestLanguage } from "../http/language";
 import { loadMedicineHistory } from "../medicines/queries";
 import { getPatient } from "../patients/queries";
 import { checkDrugList } from "./checkDrugList";
@@ -54,7 +56,8 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
     },
     async (request) => {
       await lookUpUnlistedNames(request, request.body.drugs);
-      return request.runAsTenant(({ db }) => checkDrugList(db, request.body));
+      const report = await request.runAsTenant(({ db }) => checkDrugList(db, request.body));
+      return localizeAlertReport(report, getRequestLanguage(request));
     },
   );
 
@@ -75,7 +78,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
         lookUpUnlistedNames(request, drugNames),
         sleep(EDITOR_LOOKUP_TIMEOUT_MS),
       ]);
-      return request.runAsTenant(async (tenant) => {
+      const report = await request.runAsTenant(async (tenant) => {
         if (replacesId) await assertReplacedDocumentExists(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
         return checkPrescription(tenant, {
@@ -85,6 +88,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
           replacedIds: replacesId ? [replacesId] : [],
         });
       });
+      return localizeAlertReport(report, getRequestLanguage(request));
     },
   );
 
@@ -99,7 +103,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
     },
     async (request) => {
       await lookUpUnlistedNames(request, [request.query.name]);
-      return request.runAsTenant(({ db }) => getDrugRules(db, request.query.name));
+      return request.runAsTenant((tenant) => getDrugRules(tenant, request.query.name));
     },
   );
 
@@ -116,7 +120,7 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
       const cachedCompounds = await request.runAsTenant((tenant) =>
         listCachedCompounds(tenant, request.query.name),
       );
-      return refreshCompounds(context, cachedCompounds);
+      return refreshCompounds(context, cachedCompounds, getRequestLanguage(request));
     },
   );
 };

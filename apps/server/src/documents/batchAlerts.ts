@@ -1,4 +1,4 @@
-import type { AlertReport } from "@rubrica/clinical/alerts";
+import type { LocalizedAlertReport } from "@rubrica/clinical/alerts";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
@@ -8,7 +8,7 @@ import { checkPrescription } from "../decisionSupport/checkPrescription";
 type BatchItem = { draftId: string; itemIndex: number; drugName: string };
 
 /** The `itemIndexes` of `report` refer to `items`. */
-type BatchAlerts = { report: AlertReport; items: BatchItem[] };
+type BatchAlerts = { report: LocalizedAlertReport; items: BatchItem[] };
 
 /** Checks the items of all `drafts` as one prescription: none is in the patient's history yet. */
 export async function checkBatch(
@@ -35,7 +35,7 @@ export async function checkBatch(
 export function selectDraftAlerts(
   { report, items }: BatchAlerts,
   draft: ClinicalDocument,
-): AlertReport {
+): LocalizedAlertReport {
   if (draft.prescriptionItems.length === 0) return { alerts: [], unchecked: [] };
 
   // Filtering first is several times faster, since most alerts of a large batch concern other drafts.

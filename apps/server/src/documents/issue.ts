@@ -55,17 +55,20 @@ async function lockOriginal(
 }
 
 function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): VerifiedDraft {
-  const { draft, fieldErrors, preview } = previewedDraft;
+  const { draft, fieldErrors, report, preview } = previewedDraft;
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
 
   const review = reviews.find(({ id }) => id === draft.id);
   if (review?.fingerprint !== preview.fingerprint) throw createStalePreviewError();
 
-  const unreviewedAlert = preview.alerts.find(
+  const unreviewedAlert = report.alerts.find(
     (alert) => alert.severity === "major" && !review.reviewedAlertIds.includes(alert.id),
   );
   if (unreviewedAlert) {
-    const message = `Review this alert before issuing: ${unreviewedAlert.message}`;
+    const message = {
+      en: `Review this alert before issuing: ${unreviewedAlert.message.en}`,
+      "pt-BR": `Revise este alerta antes de emitir: ${unreviewedAlert.message["pt-BR"]}`,
+    };
     throw new ApiError(422, { code: "unreviewed_alerts", message });
   }
   return { ...previewedDraft, review };
@@ -73,10 +76,10 @@ function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): Verifie
 
 function freezeDraft(
   tenant: Tenant,
-  { draft, context, preview, review }: VerifiedDraft,
+  { draft, context, report, preview, review }: VerifiedDraft,
   publicUrl: string,
 ): Promise<ClinicalDocument> {
-  const { printout, fingerprint, alerts, unchecked, medicineChanges } = preview;
+  const { printout, fingerprint, medicineChanges } = preview;
   const description = toDescriptionColumns(draft, context);
   if (draft.type === "prescription") {
     description.summary = summarizePrescription(draft.prescriptionItems, medicineChanges);
@@ -103,9 +106,9 @@ function freezeDraft(
         logo_image_id: context.professional.logoImageId,
         signature_image_id: context.professional.signatureImageId,
         fingerprint,
-        alert_report: JSON.stringify({ alerts, unchecked }),
+        alert_report: JSON.stringify(report),
         medicine_changes: JSON.stringify(medicineChanges),
-        reviewed_alert_ids: alerts
+        reviewed_alert_ids: report.alerts
           .map(({ id }) => id)
           .filter((id) => review.reviewedAlertIds.includes(id)),
         issued_at: tenant.now,

@@ -1,6 +1,10 @@
 import { hash } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
-import type { AlertReport } from "@rubrica/clinical/alerts";
+import {
+  localizeAlertReport,
+  storedAlertReportSchema,
+  type LocalizedAlertReport,
+} from "@rubrica/clinical/alerts";
 import { localizeFieldErrors, type LocalizedFieldErrors } from "@rubrica/clinical/common";
 import {
   buildDocumentPrintout,
@@ -35,6 +39,7 @@ export type PreviewedDraft = {
   original: ClinicalDocument | null;
   context: StoredDocumentContext;
   fieldErrors: LocalizedFieldErrors;
+  report: LocalizedAlertReport;
   preview: DocumentPreview;
 };
 
@@ -127,10 +132,11 @@ export async function previewBatch(
     assertBatchPrintoutLength(printoutLength);
     const report = selectDraftAlerts(batchAlerts, draft);
     const medicineChanges = changesByDraftId.get(draft.id) ?? [];
-    // `content` adds what is signed but not printed, such as the patient's id.
+    // `content` adds what is signed but not printed, such as the patient's id. Wording is hashed in
+    // one fixed language, so that a preview in one language can be signed in the other.
     const fingerprint = hash(
       "sha256",
-      JSON.stringify([content, printout, report, medicineChanges]),
+      JSON.stringify([content, printout, localizeAlertReport(report, "en"), medicineChanges]),
       "hex",
     );
     const notices = [
@@ -147,14 +153,14 @@ export async function previewBatch(
       : [...new Set(Object.values(localizeFieldErrors(fieldErrors, tenant.language)))];
     const preview = {
       id: draft.id,
-      ...report,
+      ...localizeAlertReport(report, tenant.language),
       medicineChanges,
       notices,
       issueErrors,
       printout,
       fingerprint,
     };
-    previewedDrafts.push({ draft, original, context, fieldErrors, preview });
+    previewedDrafts.push({ draft, original, context, fieldErrors, report, preview });
   }
   return previewedDrafts;
 }
@@ -170,11 +176,11 @@ export async function findSignedPreview(
     .select(["fingerprint", "alert_report", "medicine_changes"])
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
-    .$narrowType<{ fingerprint: string; alert_report: AlertReport }>()
+    .$narrowType<{ fingerprint: string }>()
     .executeTakeFirstOrThrow();
   return {
     id,
-    ...alert_report,
+    ...localizeAlertReport(storedAlertReportSchema.parse(alert_report), tenant.language),
     medicineChanges: medicine_changes ?? [],
     notices: [],
     issueErrors: [],

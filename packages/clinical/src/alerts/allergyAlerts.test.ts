@@ -62,7 +62,8 @@ describe("findAllergyAlerts", () => {
   });
 
   it("raises a major alert for every ingredient against its own name", () => {
-    for (const { name } of getDrugList().ingredientsById.values()) {
+    const ingredients = [...getDrugList().ingredientsById.values()];
+    for (const name of ingredients.flatMap((ingredient) => Object.values(ingredient.name))) {
       expect(findAllergyAlerts([name], [name]), name).toMatchObject([{ severity: "major" }]);
     }
   });
@@ -71,8 +72,11 @@ describe("findAllergyAlerts", () => {
     expect(findAllergyAlerts(["Tylenol", "Clavulin"], ["penicillin"])).toMatchObject([
       {
         itemIndexes: [1],
-        message:
-          "Recorded allergy: penicillin. Clavulin (amoxicillin) is in the same class: Penicillins.",
+        message: {
+          en: "Recorded allergy: penicillin. Clavulin (amoxicillin) is in the same class: Penicillins.",
+          "pt-BR":
+            "Alergia registrada: penicillin. Clavulin (amoxicilina) é da mesma classe: Penicilinas.",
+        },
       },
     ]);
   });

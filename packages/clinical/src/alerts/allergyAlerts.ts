@@ -1,3 +1,4 @@
+import type { Localized } from "../common";
 import {
   getSubjectLabel,
   listSubjectIds,
@@ -6,12 +7,12 @@ import {
   toNameKey,
   type ResolvedAllergyTag,
 } from "../drugs";
-import type { ClinicalAlert, Severity } from "./alert";
+import type { LocalizedAlert, Severity } from "./alert";
 import { createCheckedDrug, describeDrug, type CheckedDrug } from "./checkedDrug";
 import { CROSS_REACTIONS } from "./data/crossReactions";
 
 /** `cause` is the id of the matched ingredient, or "name". */
-export type AllergyMatch = { severity: Severity; cause: string; reason: string };
+export type AllergyMatch = { severity: Severity; cause: string; reason: Localized };
 
 /** Each cross-reaction once for each direction. */
 export const DIRECTED_CROSS_REACTIONS = CROSS_REACTIONS.flatMap(({ between, ...outcome }) => {
@@ -29,7 +30,10 @@ function matchIngredient(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMat
   return {
     severity: "major",
     cause: ingredient.id,
-    reason: `${describeDrug(drug, ingredient)} has the same ingredient.`,
+    reason: {
+      en: `${describeDrug(drug, "en", ingredient)} has the same ingredient.`,
+      "pt-BR": `${describeDrug(drug, "pt-BR", ingredient)} tem o mesmo princípio ativo.`,
+    },
   };
 }
 
@@ -37,7 +41,10 @@ function matchClass(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | 
   for (const ingredient of drug.ingredients) {
     const classId = ingredient.classes.find((id) => tag.classIds.includes(id));
     if (!classId) continue;
-    const reason = `${describeDrug(drug, ingredient)} is in the same class: ${getSubjectLabel(classId)}.`;
+    const reason = {
+      en: `${describeDrug(drug, "en", ingredient)} is in the same class: ${getSubjectLabel(classId, "en")}.`,
+      "pt-BR": `${describeDrug(drug, "pt-BR", ingredient)} é da mesma classe: ${getSubjectLabel(classId, "pt-BR")}.`,
+    };
     return { severity: "major", cause: ingredient.id, reason };
   }
   return undefined;
@@ -48,9 +55,12 @@ function matchLiteralName(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMa
   const hasSameName = [...tag.literalWords, toNameKey(tag.text)].some(
     (name) => name !== "" && ` ${drug.nameKey} `.includes(` ${name} `),
   );
-  return hasSameName
-    ? { severity: "major", cause: "name", reason: `${drug.name} has the same name.` }
-    : undefined;
+  if (!hasSameName) return undefined;
+  return {
+    severity: "major",
+    cause: "name",
+    reason: { en: `${drug.name} has the same name.`, "pt-BR": `${drug.name} tem o mesmo nome.` },
+  };
 }
 
 function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): AllergyMatch | undefined {
@@ -63,7 +73,10 @@ function matchCrossReaction(drug: CheckedDrug, tag: ResolvedAllergyTag): Allergy
     return {
       severity,
       cause: ingredient.id,
-      reason: `${describeDrug(drug, ingredient)} may cross-react. ${message}`,
+      reason: {
+        en: `${describeDrug(drug, "en", ingredient)} may cross-react. ${message.en}`,
+        "pt-BR": `${describeDrug(drug, "pt-BR", ingredient)} pode causar reação cruzada. ${message["pt-BR"]}`,
+      },
     };
   }
   return undefined;
@@ -91,9 +104,9 @@ export function matchSameDrug(
 }
 
 /** At most one alert for each drug and tag. */
-export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[]): ClinicalAlert[] {
+export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[]): LocalizedAlert[] {
   return drugs.flatMap((drug) =>
-    tags.flatMap((tag, tagIndex): ClinicalAlert[] => {
+    tags.flatMap((tag, tagIndex): LocalizedAlert[] => {
       const match = matchAllergen(drug, tag);
       if (!match) return [];
       return [
@@ -101,7 +114,10 @@ export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[])
           id: `allergy:${drug.id}:${tagIndex}:${match.cause}`,
           kind: "allergy",
           severity: match.severity,
-          message: `Recorded allergy: ${tag.text}. ${match.reason}`,
+          message: {
+            en: `Recorded allergy: ${tag.text}. ${match.reason.en}`,
+            "pt-BR": `Alergia registrada: ${tag.text}. ${match.reason["pt-BR"]}`,
+          },
           itemIndexes: drug.itemIndexes,
         },
       ];
@@ -113,7 +129,7 @@ export function matchAllergies(drugs: CheckedDrug[], tags: ResolvedAllergyTag[])
 export function findAllergyAlerts(
   drugNames: readonly string[],
   allergyTags: readonly string[],
-): ClinicalAlert[] {
+): LocalizedAlert[] {
   if (allergyTags.length === 0) return [];
   const drugs = drugNames.map((drugName, index) => createCheckedDrug({ drugName }, index));
   return matchAllergies(drugs, allergyTags.map(resolveAllergyTag));

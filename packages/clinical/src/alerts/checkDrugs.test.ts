@@ -131,7 +131,7 @@ describe("interactions", () => {
       ...RULES.flatMap((rule) => [rule.ingredientA, rule.ingredientB]),
       ...DIRECTED_CROSS_REACTIONS.flatMap((reaction) => reaction.drugIds),
     ];
-    expect(ids.filter((id) => !getSubjectLabel(id))).toEqual([]);
+    expect(ids.filter((id) => !getSubjectLabel(id, "en"))).toEqual([]);
   });
 });
 
@@ -141,7 +141,10 @@ describe("duplicates", () => {
       {
         kind: "duplicate",
         itemIndexes: [0, 1],
-        message: expect.stringContaining("both contain paracetamol"),
+        message: {
+          en: expect.stringContaining("both contain paracetamol"),
+          "pt-BR": expect.stringContaining("ambos contêm paracetamol"),
+        },
       },
     ]);
   });

@@ -1,10 +1,11 @@
+import type { Localized } from "../common";
 import {
   listSubjectIds,
   resolveAllergyTag,
   type ExternalSynonyms,
   type ResolvedAllergyTag,
 } from "../drugs";
-import { compareBySeverity, type AlertReport, type ClinicalAlert } from "./alert";
+import { compareBySeverity, type LocalizedAlert, type LocalizedAlertReport } from "./alert";
 import { matchAllergies } from "./allergyAlerts";
 import { createCheckedDrug, type CheckedDrug, type DrugInput } from "./checkedDrug";
 import { findDuplicateAlerts } from "./duplicateAlerts";
@@ -13,7 +14,7 @@ import { createRuleIndex, type InteractionRule } from "./interactionRules";
 import { findStopAlerts, type CheckedStop, type Stop } from "./stopAlerts";
 
 /** A medicine from the patient's history. */
-export type EarlierDrug = DrugInput & { id: string; origin: string };
+export type EarlierDrug = DrugInput & { id: string; origin: Localized };
 
 export type StoppedDrug = DrugInput & Stop;
 
@@ -75,12 +76,15 @@ export function prepareDrugCheck(input: DrugCheckInput, synonyms?: ExternalSynon
   };
 }
 
-export function listPatientAlerts({ drugs, stops, tags }: DrugCheck): ClinicalAlert[] {
+export function listPatientAlerts({ drugs, stops, tags }: DrugCheck): LocalizedAlert[] {
   return [...matchAllergies(drugs, tags), ...findStopAlerts(drugs, stops)];
 }
 
 /** Alerts are ordered by severity. */
-export function runDrugCheck(check: DrugCheck, rules: readonly InteractionRule[]): AlertReport {
+export function runDrugCheck(
+  check: DrugCheck,
+  rules: readonly InteractionRule[],
+): LocalizedAlertReport {
   const { drugs, earlierDrugs, tags } = check;
   const alerts = [
     ...listPatientAlerts(check),

@@ -1,4 +1,4 @@
-import { joinParts, type CalendarDate } from "../common";
+import { joinParts, type CalendarDate, type Language, type Localized } from "../common";
 import {
   countStrengths,
   normalizeRoute,
@@ -35,7 +35,7 @@ export type CheckedDrug = ResolvedDrug & {
   /** Empty for a drug from the patient's history. */
   itemIndexes: number[];
   /** For a drug from the history, the phrase that follows its name: "prescribed on 2 Jan 2027". */
-  origin?: string;
+  origin?: Localized;
 };
 
 const LOCAL_FORM_PATTERNS = new Map([
@@ -81,9 +81,14 @@ export function isPoorlyAbsorbed(drug: CheckedDrug, ingredient: Ingredient): boo
 }
 
 /** The name as typed, with its origin, and with `ingredient` unless the name already shows it. */
-export function describeDrug(drug: CheckedDrug, ingredient?: Ingredient): string {
-  const isHidden = ingredient !== undefined && !drug.nameKey.includes(toNameKey(ingredient.id));
-  const details = joinParts([isHidden && ingredient.id, drug.origin], ", ");
+export function describeDrug(
+  drug: CheckedDrug,
+  language: Language,
+  ingredient?: Ingredient,
+): string {
+  const ingredientName = ingredient?.inlineName[language] ?? "";
+  const isHidden = !drug.nameKey.includes(toNameKey(ingredientName));
+  const details = joinParts([isHidden && ingredientName, drug.origin?.[language]], ", ");
   return details ? `${drug.name} (${details})` : drug.name;
 }
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Language, Localized } from "../common";
 import { getSubjectLabel, listAllergyClassIds, listSubjectIds, type Ingredient } from "../drugs";
 import { compareBySeverity, severitySchema, type Severity } from "./alert";
 import { DIRECTED_CROSS_REACTIONS } from "./allergyAlerts";
@@ -26,18 +27,18 @@ export const drugRulesSchema = z.object({
 });
 export type DrugRules = z.infer<typeof drugRulesSchema>;
 
-type DirectedRule = { severity: Severity; message: string; counterpartIds: string[] };
+type DirectedRule = { severity: Severity; message: Localized; counterpartIds: string[] };
 
-function listLabels(subjectIds: string[]): string[] {
-  return [...new Set(subjectIds)].map((id) => getSubjectLabel(id) ?? id);
+function listLabels(subjectIds: string[], language: Language): string[] {
+  return [...new Set(subjectIds)].map((id) => getSubjectLabel(id, language) ?? id);
 }
 
 /** One summary for each message, most severe first. */
-function summarizeRules(rules: DirectedRule[]): RuleSummary[] {
+function summarizeRules(rules: DirectedRule[], language: Language): RuleSummary[] {
   const rulesByMessage = new Map<string, DirectedRule>();
   for (const rule of rules) {
-    const earlierIds = rulesByMessage.get(rule.message)?.counterpartIds ?? [];
-    rulesByMessage.set(rule.message, {
+    const earlierIds = rulesByMessage.get(rule.message.en)?.counterpartIds ?? [];
+    rulesByMessage.set(rule.message.en, {
       ...rule,
       counterpartIds: [...earlierIds, ...rule.counterpartIds],
     });
@@ -46,8 +47,8 @@ function summarizeRules(rules: DirectedRule[]): RuleSummary[] {
     .sort(compareBySeverity)
     .map(({ severity, message, counterpartIds }) => ({
       severity,
-      message,
-      counterparts: listLabels(counterpartIds),
+      message: message[language],
+      counterparts: listLabels(counterpartIds, language),
     }));
 }
 
@@ -59,7 +60,10 @@ function listAllergyRules(ingredient: Ingredient): DirectedRule[] {
   return [
     {
       severity: "major",
-      message: "An allergy to the same ingredient or class.",
+      message: {
+        en: "An allergy to the same ingredient or class.",
+        "pt-BR": "Alergia ao mesmo princípio ativo ou à mesma classe.",
+      },
       counterpartIds: [ingredient.id, ...listAllergyClassIds(ingredient)],
     },
     ...crossReactions.map((reaction) => ({
@@ -83,12 +87,13 @@ function listInteractionRules(ingredient: Ingredient, rules: InteractionRule[]):
 export function describeIngredientRules(
   ingredient: Ingredient,
   rules: InteractionRule[],
+  language: Language,
 ): IngredientRules {
-  const [classLabel = ""] = listLabels(ingredient.classes);
+  const [classLabel = ""] = listLabels(ingredient.classes, language);
   return {
-    name: ingredient.name,
+    name: ingredient.name[language],
     classLabel,
-    allergyRules: summarizeRules(listAllergyRules(ingredient)),
-    interactionRules: summarizeRules(listInteractionRules(ingredient, rules)),
+    allergyRules: summarizeRules(listAllergyRules(ingredient), language),
+    interactionRules: summarizeRules(listInteractionRules(ingredient, rules), language),
   };
 }

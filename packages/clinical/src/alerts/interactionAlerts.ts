@@ -1,5 +1,6 @@
+import { createLocalized, type Localized } from "../common";
 import type { Ingredient } from "../drugs";
-import { compareBySeverity, type ClinicalAlert, type Severity } from "./alert";
+import { compareBySeverity, type LocalizedAlert, type Severity } from "./alert";
 import {
   areTakenTogether,
   describeDrug,
@@ -12,9 +13,21 @@ import { SWITCHABLE_CLASS_IDS } from "./data/pharmacologicClasses";
 import { findMostSevereOutcome, type RuleIndex } from "./interactionRules";
 import { isMarketedCombination } from "./marketedCombinations";
 
-type Interaction = { first: Ingredient; second: Ingredient; severity: Severity; message: string };
+type Interaction = {
+  first: Ingredient;
+  second: Ingredient;
+  severity: Severity;
+  message: Localized;
+};
 
-const LOCAL_USE_NOTE = "Unlikely with use on a small area. With systemic use:";
+const LOCAL_USE_NOTE: Localized = {
+  en: "Unlikely with use on a small area. With systemic use:",
+  "pt-BR": "Improvável com uso em área pequena. Com uso sistêmico:",
+};
+
+function addLocalUseNote(message: Localized): Localized {
+  return createLocalized((language) => `${LOCAL_USE_NOTE[language]} ${message[language]}`);
+}
 
 function isRoutineSwitch(pair: DrugPair, first: Ingredient, second: Ingredient): boolean {
   return (
@@ -30,7 +43,7 @@ function listInteractions([drug, other]: DrugPair, ruleIndex: RuleIndex): Intera
         first === second ? undefined : findMostSevereOutcome(ruleIndex, first, second);
       if (!outcome || isRoutineSwitch([drug, other], first, second)) return [];
       return isPoorlyAbsorbed(drug, first) || isPoorlyAbsorbed(other, second)
-        ? [{ first, second, severity: "minor", message: `${LOCAL_USE_NOTE} ${outcome.message}` }]
+        ? [{ first, second, severity: "minor", message: addLocalUseNote(outcome.message) }]
         : [{ first, second, ...outcome }];
     }),
   );
@@ -40,26 +53,29 @@ function listInteractions([drug, other]: DrugPair, ruleIndex: RuleIndex): Intera
 function selectMostSevere(interactions: Interaction[]): Interaction[] {
   const interactionsByMessage = new Map<string, Interaction>();
   for (const interaction of interactions) {
-    if (interactionsByMessage.has(interaction.message)) continue;
-    interactionsByMessage.set(interaction.message, interaction);
+    if (interactionsByMessage.has(interaction.message.en)) continue;
+    interactionsByMessage.set(interaction.message.en, interaction);
   }
   const sorted = [...interactionsByMessage.values()].sort(compareBySeverity);
   return sorted.filter(({ severity }) => severity === sorted[0]?.severity);
 }
 
-function findPairAlerts([drug, other]: DrugPair, ruleIndex: RuleIndex): ClinicalAlert[] {
+function findPairAlerts([drug, other]: DrugPair, ruleIndex: RuleIndex): LocalizedAlert[] {
   const interactions = listInteractions([drug, other], ruleIndex);
   return selectMostSevere(interactions).map(({ first, second, severity, message }) => ({
     id: `interaction:${drug.id}:${other.id}:${first.id}:${second.id}`,
     kind: "interaction",
     severity,
-    message: `${describeDrug(drug, first)} with ${describeDrug(other, second)}. ${message}`,
+    message: {
+      en: `${describeDrug(drug, "en", first)} with ${describeDrug(other, "en", second)}. ${message.en}`,
+      "pt-BR": `${describeDrug(drug, "pt-BR", first)} com ${describeDrug(other, "pt-BR", second)}. ${message["pt-BR"]}`,
+    },
     itemIndexes: [...drug.itemIndexes, ...other.itemIndexes],
   }));
 }
 
 /** For two medicines typed as one item. A marketed combination's lesser interactions are intended. */
-function findInternalAlerts(drug: CheckedDrug, ruleIndex: RuleIndex): ClinicalAlert[] {
+function findInternalAlerts(drug: CheckedDrug, ruleIndex: RuleIndex): LocalizedAlert[] {
   const interactions = listInteractions([drug, drug], ruleIndex).filter(
     ({ first, second, severity }) => severity === "major" || !isMarketedCombination(first, second),
   );
@@ -67,7 +83,10 @@ function findInternalAlerts(drug: CheckedDrug, ruleIndex: RuleIndex): ClinicalAl
     id: `interaction:${drug.id}:${first.id}:${second.id}`,
     kind: "interaction",
     severity,
-    message: `${first.name} with ${second.id}. ${message}`,
+    message: {
+      en: `${first.name.en} with ${second.inlineName.en}. ${message.en}`,
+      "pt-BR": `${first.name["pt-BR"]} com ${second.inlineName["pt-BR"]}. ${message["pt-BR"]}`,
+    },
     itemIndexes: drug.itemIndexes,
   }));
 }
@@ -76,7 +95,7 @@ export function findInteractionAlerts(
   drugs: CheckedDrug[],
   earlierDrugs: CheckedDrug[],
   ruleIndex: RuleIndex,
-): ClinicalAlert[] {
+): LocalizedAlert[] {
   // An ingredient that is prescribed again alerts through its item, and not a second time.
   const prescribedIngredients = new Set(
     drugs.filter((drug) => !drug.localRoute).flatMap((drug) => drug.ingredients),

@@ -33,7 +33,7 @@ describe("interactions by mechanism", () => {
     ["dofetilide", "cimetidine", "major", /dofetilide level/],
   ])("%s with %s is %s", (first, second, severity, mechanism) => {
     expect(listAlerts([first, second])).toMatchObject([
-      { severity, message: expect.stringMatching(mechanism) },
+      { severity, message: { en: expect.stringMatching(mechanism) } },
     ]);
   });
 
@@ -41,7 +41,7 @@ describe("interactions by mechanism", () => {
     "one alert for tramadol with quetiapine includes %s",
     (mechanism) => {
       expect(listAlerts(["tramadol", "quetiapine"])).toMatchObject([
-        { message: expect.stringMatching(mechanism) },
+        { message: { en: expect.stringMatching(mechanism) } },
       ]);
     },
   );

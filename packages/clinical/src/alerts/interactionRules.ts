@@ -1,3 +1,4 @@
+import { createLocalized, type Localized } from "../common";
 import { listSubjectIds, splitCommaList, type Ingredient } from "../drugs";
 import { compareBySeverity, type Severity } from "./alert";
 import { ANAESTHESIA_INTERACTIONS } from "./data/anaesthesiaInteractions";
@@ -19,7 +20,7 @@ export type InteractionRule = {
   ingredientA: string;
   ingredientB: string;
   severity: Severity;
-  message: string;
+  message: Localized;
 };
 
 /** Holds each rule under both orders of its sides. */
@@ -87,5 +88,11 @@ export function findMostSevereOutcome(
   const severity = rules.sort(compareBySeverity)[0]?.severity;
   if (!severity) return undefined;
   const messages = rules.filter((rule) => rule.severity === severity).map((rule) => rule.message);
-  return { severity, message: [...new Set(messages)].join(" ") };
+  const distinctMessages = [...new Map(messages.map((message) => [message.en, message])).values()];
+  return {
+    severity,
+    message: createLocalized((language) =>
+      distinctMessages.map((message) => message[language]).join(" "),
+    ),
+  };
 }

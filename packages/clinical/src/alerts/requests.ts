@@ -1,8 +1,15 @@
 import { z } from "zod";
-import { lineSchema, MAX_LIST_LENGTH } from "../common";
+import { defineSchemaMessage, lineSchema, MAX_LIST_LENGTH } from "../common";
 import { splitDrugList } from "../drugs";
 
-const TOO_MANY_NAMES = `Enter at most ${MAX_LIST_LENGTH} names.`;
+const TOO_MANY_NAMES = defineSchemaMessage({
+  en: `Enter at most ${MAX_LIST_LENGTH} names.`,
+  "pt-BR": `Informe no máximo ${MAX_LIST_LENGTH} nomes.`,
+});
+const MISSING_NAME = defineSchemaMessage({
+  en: "Enter a drug name.",
+  "pt-BR": "Informe o nome de um fármaco.",
+});
 
 const nameListSchema = z.array(lineSchema).max(MAX_LIST_LENGTH, TOO_MANY_NAMES);
 
@@ -16,4 +23,4 @@ export const drugListCheckSchema = z.object({
 });
 export type DrugListCheckRequest = z.output<typeof drugListCheckSchema>;
 
-export const drugLookupSchema = z.object({ name: lineSchema.min(1, "Enter a drug name.") });
+export const drugLookupSchema = z.object({ name: lineSchema.min(1, MISSING_NAME) });

@@ -1,10 +1,11 @@
+import { createLocalized, joinParts, type Localized } from "../common";
 import {
   listAllergyClassIds,
   listSubjectIds,
   resolveAllergyTag,
   type ResolvedAllergyTag,
 } from "../drugs";
-import type { ClinicalAlert } from "./alert";
+import type { LocalizedAlert } from "./alert";
 import { matchAllergen, matchSameDrug, type AllergyMatch } from "./allergyAlerts";
 import type { CheckedDrug } from "./checkedDrug";
 import { PHARMACOLOGIC_CLASS_IDS } from "./data/pharmacologicClasses";
@@ -14,7 +15,7 @@ export type Stop = {
   id: string;
   cause: "serious-reaction" | "side-effect" | "other";
   /** A sentence that says what was stopped, when and why. */
-  description: string;
+  description: Localized;
 };
 
 export type CheckedStop = Stop & { drug: CheckedDrug };
@@ -45,10 +46,10 @@ function matchStop(
 }
 
 /** At most one alert for each drug and stop. */
-export function findStopAlerts(drugs: CheckedDrug[], stops: CheckedStop[]): ClinicalAlert[] {
+export function findStopAlerts(drugs: CheckedDrug[], stops: CheckedStop[]): LocalizedAlert[] {
   return stops.flatMap((stop) => {
     const allergen = toAllergen(stop.drug);
-    return drugs.flatMap((drug): ClinicalAlert[] => {
+    return drugs.flatMap((drug): LocalizedAlert[] => {
       const match = matchStop(drug, allergen, stop.cause);
       if (!match) return [];
       const hasSameName = drug.nameKey === stop.drug.nameKey;
@@ -57,7 +58,9 @@ export function findStopAlerts(drugs: CheckedDrug[], stops: CheckedStop[]): Clin
           id: `stop:${drug.id}:${stop.id}`,
           kind: stop.cause === "other" ? "stop" : "reaction",
           severity: match.severity,
-          message: hasSameName ? stop.description : `${stop.description} ${match.reason}`,
+          message: createLocalized((language) =>
+            joinParts([stop.description[language], !hasSameName && match.reason[language]], " "),
+          ),
           itemIndexes: drug.itemIndexes,
         },
       ];

@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { languageSchema } from "../common";
+import { resolveAllergyTag } from "./allergyTags";
 import { CLASS_MEMBERS, DRUG_GROUPS } from "./data/drugGroups";
 import {
   CLASS_NAMES_BY_ID,
@@ -29,13 +31,30 @@ describe("the bundled drug list", () => {
     }
   });
 
+  it.each([
+    ["warfarin", "Varfarina"],
+    ["aspirin", "Ácido acetilsalicílico"],
+    ["paracetamol", "Paracetamol"],
+    ["tramadol", "Tramadol"],
+    ["nsaids", "AINEs"],
+    ["coumarins", "Antagonistas da vitamina K"],
+  ])("labels %s in Portuguese as %s", (subjectId, expected) => {
+    expect(getSubjectLabel(subjectId, "pt-BR")).toBe(expected);
+  });
+
+  it.each(languageSchema.options)("reads each class's %s label as an allergy to it", (language) => {
+    for (const classId of CLASS_NAMES_BY_ID.keys()) {
+      expect(resolveAllergyTag(getSubjectLabel(classId, language)!).classIds).toEqual([classId]);
+    }
+  });
+
   it("uses no id for both an ingredient and a class", () => {
     const classIds = [...CLASS_NAMES_BY_ID.keys(), ...Object.keys(DRUG_GROUPS)];
     expect(classIds.filter((id) => ingredientsById.has(id))).toEqual([]);
   });
 
   it("lists only known ids as members", () => {
-    expect(memberships.filter(({ memberId }) => !getSubjectLabel(memberId))).toEqual([]);
+    expect(memberships.filter(({ memberId }) => !getSubjectLabel(memberId, "en"))).toEqual([]);
   });
 
   it("puts every ingredient of a member class in the enclosing class", () => {

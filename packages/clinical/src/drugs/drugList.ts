@@ -1,3 +1,4 @@
+import { createLocalized, languageSchema, type Language, type Localized } from "../common";
 import { ANTI_INFECTIVES } from "./data/antiInfectives";
 import { CARDIOVASCULAR } from "./data/cardiovascular";
 import { COMBINATION_BRANDS, INGREDIENT_PHRASES } from "./data/combinationBrands";
@@ -14,7 +15,9 @@ import { toNameKey } from "./nameParser";
 export type Ingredient = {
   /** The English name in lower case. */
   id: string;
-  name: string;
+  name: Localized;
+  /** `name` as it reads within a sentence. */
+  inlineName: Localized;
   /** Ids of its classes and groups, main class first. */
   classes: string[];
 };
@@ -22,6 +25,8 @@ export type Ingredient = {
 export type DrugName = {
   name: string;
   kind: "generic" | "brand" | "phrase";
+  /** The languages that use a generic name. Empty for a brand or a phrase. */
+  languages: Language[];
   ingredients: Ingredient[];
 };
 
@@ -46,10 +51,23 @@ export function splitCommaList(list: string): string[] {
   return list ? list.split(",").map((entry) => entry.trim()) : [];
 }
 
+/** `nameList` is "English names | Portuguese names", or one list for both languages. */
+function splitByLanguage(nameList: string): Localized<string[]> {
+  const [englishList = "", portugueseList = englishList] = nameList.split("|");
+  return { en: splitCommaList(englishList), "pt-BR": splitCommaList(portugueseList) };
+}
+
+function listDistinctNames(names: Localized<string[]>): string[] {
+  return [...new Set(Object.values(names).flat())];
+}
+
+const CLASS_NAME_LISTS: Record<string, string> = { ...ALLERGY_CLASSES, ...THERAPEUTIC_CLASSES };
+
+/** The names of both languages. */
 export const CLASS_NAMES_BY_ID: ReadonlyMap<string, string[]> = new Map(
-  Object.entries({ ...ALLERGY_CLASSES, ...THERAPEUTIC_CLASSES }).map(([classId, names]) => [
+  Object.entries(CLASS_NAME_LISTS).map(([classId, nameList]) => [
     classId,
-    splitCommaList(names),
+    listDistinctNames(splitByLanguage(nameList)),
   ]),
 );
 
@@ -62,25 +80,40 @@ function capitalizeName(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-function createIngredient(englishName: string, mainClassId: string): Ingredient {
-  const id = englishName.toLowerCase();
+function createIngredient(names: Localized<string[]>, mainClassId: string): Ingredient {
+  const mainName = createLocalized((language) => names[language][0] ?? "");
+  const id = mainName.en.toLowerCase();
   const classes = [mainClassId];
   for (const { classId, memberIds } of MEMBERSHIPS) {
     if (memberIds.has(id) || classes.some((ownId) => memberIds.has(ownId))) classes.push(classId);
   }
-  return { id, name: capitalizeName(englishName), classes };
+  return {
+    id,
+    name: createLocalized((language) => capitalizeName(mainName[language])),
+    inlineName: { ...mainName, en: id },
+    classes,
+  };
 }
 
 function buildDrugList(): DrugList {
   const ingredientsById = new Map<string, Ingredient>();
   const namesByKey = new Map<string, DrugName>();
 
-  function addNames(names: string, kind: DrugName["kind"], ingredients: Ingredient[]): void {
-    for (const name of splitCommaList(names)) {
-      const key = toNameKey(name);
-      if (namesByKey.has(key)) throw new Error(`Drug name "${name}" is listed twice`);
-      namesByKey.set(key, { name: capitalizeName(name), kind, ingredients });
+  function addName({ name, ...details }: DrugName): void {
+    const key = toNameKey(name);
+    if (namesByKey.has(key)) throw new Error(`Drug name "${name}" is listed twice`);
+    namesByKey.set(key, { name: capitalizeName(name), ...details });
+  }
+
+  function addGenericNames(names: Localized<string[]>, ingredient: Ingredient): void {
+    for (const name of listDistinctNames(names)) {
+      const languages = languageSchema.options.filter((language) => names[language].includes(name));
+      addName({ name, kind: "generic", languages, ingredients: [ingredient] });
     }
+  }
+
+  function addNames(names: string, kind: "brand" | "phrase", ingredients: Ingredient[]): void {
+    for (const name of splitCommaList(names)) addName({ name, kind, languages: [], ingredients });
   }
 
   function getIngredient(id: string): Ingredient {
@@ -90,11 +123,11 @@ function buildDrugList(): DrugList {
   }
 
   for (const [classId, rows] of INGREDIENT_TABLES.flatMap((table) => Object.entries(table))) {
-    for (const [names, brands = ""] of rows) {
-      const [englishName = ""] = splitCommaList(names);
-      const ingredient = createIngredient(englishName, classId);
+    for (const [nameList, brands = ""] of rows) {
+      const names = splitByLanguage(nameList);
+      const ingredient = createIngredient(names, classId);
       ingredientsById.set(ingredient.id, ingredient);
-      addNames(names, "generic", [ingredient]);
+      addGenericNames(names, ingredient);
       addNames(brands, "brand", [ingredient]);
     }
   }
@@ -121,10 +154,10 @@ export function listSubjectIds(ingredient: Ingredient): string[] {
 }
 
 /** Label of an ingredient, class or group id; undefined for an unknown id. */
-export function getSubjectLabel(subjectId: string): string | undefined {
+export function getSubjectLabel(subjectId: string, language: Language): string | undefined {
   const label =
-    getDrugList().ingredientsById.get(subjectId)?.name ??
-    CLASS_NAMES_BY_ID.get(subjectId)?.[0] ??
-    DRUG_GROUPS[subjectId]?.label;
+    getDrugList().ingredientsById.get(subjectId)?.name[language] ??
+    splitByLanguage(CLASS_NAME_LISTS[subjectId] ?? "")[language][0] ??
+    DRUG_GROUPS[subjectId]?.label[language];
   return label && capitalizeName(label);
 }

@@ -133,19 +133,27 @@ describe("findIngredientBySynonyms", () => {
 
 describe("suggestDrugNames", () => {
   it("puts generic names before brands", () => {
-    expect(suggestDrugNames("AMOXI")).toEqual(["Amoxicillin", "Amoxicilina", "Amoxil"]);
+    expect(suggestDrugNames("AMOXI", "en")).toEqual(["Amoxicillin", "Amoxicilina", "Amoxil"]);
+  });
+
+  it.each([
+    ["amoxi", ["Amoxicilina", "Amoxicillin", "Amoxil"]],
+    ["metamiz", ["Metamizol", "Metamizole"]],
+    ["warfar", ["Warfarina", "Warfarin"]],
+  ])("leads with Portuguese for %j in a Portuguese document", (text, expected) => {
+    expect(suggestDrugNames(text, "pt-BR")).toEqual(expected);
   });
 
   it("ignores accents", () => {
-    expect(suggestDrugNames("acido fol")).toEqual(["Ácido fólico"]);
+    expect(suggestDrugNames("acido fol", "en")).toEqual(["Ácido fólico"]);
   });
 
   it("suggests nothing for a complete name", () => {
-    expect(suggestDrugNames("ibuprofen")).toEqual([]);
+    expect(suggestDrugNames("ibuprofen", "en")).toEqual([]);
   });
 
   it("suggests the longer products of a complete brand", () => {
-    expect(suggestDrugNames("Buscopan")).toEqual(["Buscopan Composto"]);
+    expect(suggestDrugNames("Buscopan", "en")).toEqual(["Buscopan Composto"]);
   });
 });
 

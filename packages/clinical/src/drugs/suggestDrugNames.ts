@@ -1,11 +1,15 @@
+import type { Language } from "../common";
 import { getDrugList, type DrugName } from "./drugList";
 import { toNameKey } from "./nameParser";
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 5;
 
-/** Listed names that start with `text`, generic names before brands. Omits `text` itself. */
-export function suggestDrugNames(text: string): string[] {
+/**
+ * Listed names that start with `text`: the generic names of `language`, those of the other language,
+ * then brands. Omits `text` itself.
+ */
+export function suggestDrugNames(text: string, language: Language = "en"): string[] {
   const queryKey = toNameKey(text);
   if (queryKey.length < MIN_QUERY_LENGTH) return [];
 
@@ -17,6 +21,10 @@ export function suggestDrugNames(text: string): string[] {
     if (key.startsWith(prefix)) matches.push(drugName);
   }
   const generics = matches.filter((match) => match.kind === "generic");
+  const preferredGenerics = generics.filter((match) => match.languages.includes(language));
+  const otherGenerics = generics.filter((match) => !match.languages.includes(language));
   const brands = matches.filter((match) => match.kind === "brand");
-  return [...generics, ...brands].slice(0, MAX_SUGGESTION_COUNT).map((match) => match.name);
+  return [...preferredGenerics, ...otherGenerics, ...brands]
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((match) => match.name);
 }

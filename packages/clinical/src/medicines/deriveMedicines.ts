@@ -89,7 +89,7 @@ export function listAllergyFlags(course: Course, allergyTags: string[]): Medicin
   const name = course.strength.includes("+") ? formatMedicineName(course) : course.drugName;
   return findAllergyAlerts([name], allergyTags).map(({ severity, message }) => ({
     severity,
-    message,
+    message: message.en,
   }));
 }
 

@@ -1,36 +1,54 @@
 import {
   listPatientAlerts,
+  localizeAlert,
   prepareDrugCheck,
   type ClinicalAlert,
   type StoppedDrug,
 } from "../alerts";
-import { formatShortDate, joinParts } from "../common";
+import {
+  createLocalized,
+  formatShortDate,
+  joinParts,
+  type Language,
+  type Localized,
+} from "../common";
 import { getIngredientKey, type PrescriptionItem } from "../documents";
 import { listActiveMedicines, type Course, type MedicineList, type Reaction } from "./medicine";
 import { formatMedicineName, formatStopReason } from "./medicineLines";
 
 const REACTION_LABELS = {
-  serious: "Serious or allergic reaction to",
-  "side-effect": "Side effect of",
-  ungraded: "Adverse reaction to",
-};
+  serious: { en: "Serious or allergic reaction to", "pt-BR": "Reação grave ou alérgica a" },
+  "side-effect": { en: "Side effect of", "pt-BR": "Efeito colateral de" },
+  ungraded: { en: "Adverse reaction to", "pt-BR": "Reação adversa a" },
+} satisfies Record<string, Localized>;
 
 function convertReaction(reaction: Reaction): StoppedDrug {
   const { id, drugName, strength, grade, note } = reaction;
-  const event = `${REACTION_LABELS[grade ?? "ungraded"]} ${formatMedicineName(reaction)} on ${formatShortDate(reaction.date)}`;
+  const label = REACTION_LABELS[grade ?? "ungraded"];
+  const name = formatMedicineName(reaction);
+  const event: Localized = {
+    en: `${label.en} ${name} on ${formatShortDate(reaction.date, "en")}`,
+    "pt-BR": `${label["pt-BR"]} ${name} em ${formatShortDate(reaction.date, "pt-BR")}`,
+  };
   return {
     id,
     drugName,
     strength,
     cause: grade === "side-effect" ? "side-effect" : "serious-reaction",
-    description: `${joinParts([event, note && `(${note})`], " ")}.`,
+    description: createLocalized(
+      (language) => `${joinParts([event[language], note && `(${note})`], " ")}.`,
+    ),
   };
 }
 
 function convertStoppedCourse(course: Course): StoppedDrug {
   const { originId: id, drugName, strength } = course;
-  const date = formatShortDate(course.stopDate ?? course.startDate);
-  const description = `${formatMedicineName(course)} was stopped on ${date}: ${formatStopReason(course)}.`;
+  const name = formatMedicineName(course);
+  const date = course.stopDate ?? course.startDate;
+  const description: Localized = {
+    en: `${name} was stopped on ${formatShortDate(date, "en")}: ${formatStopReason(course, "en")}.`,
+    "pt-BR": `O uso de ${name} foi suspenso em ${formatShortDate(date, "pt-BR")}: ${formatStopReason(course, "pt-BR")}.`,
+  };
   return { id, drugName, strength, cause: "other", description };
 }
 
@@ -50,8 +68,10 @@ export function findPatientAlerts(
   items: PrescriptionItem[],
   allergyTags: string[],
   list: MedicineList | undefined,
+  language: Language = "en",
 ): ClinicalAlert[] {
   const stoppedDrugs = list ? listStoppedDrugs(list) : [];
   if (allergyTags.length + stoppedDrugs.length === 0) return [];
-  return listPatientAlerts(prepareDrugCheck({ items, allergyTags, stoppedDrugs }));
+  const check = prepareDrugCheck({ items, allergyTags, stoppedDrugs });
+  return listPatientAlerts(check).map((alert) => localizeAlert(alert, language));
 }

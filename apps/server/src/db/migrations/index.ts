@@ -17,6 +17,7 @@ import { medicineCoursesScript } from "./016MedicineCourses";
 import { templateRevisionsScript } from "./017TemplateRevisions";
 import { signedInPhonesScript } from "./018SignedInPhones";
 import { deliveryErrorsScript } from "./019DeliveryErrors";
+import { ruleTranslationsScript } from "./020RuleTranslations";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -39,4 +40,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "017_template_revisions": templateRevisionsScript,
   "018_signed_in_phones": signedInPhonesScript,
   "019_delivery_errors": deliveryErrorsScript,
+  "020_rule_translations": ruleTranslationsScript,
 };

@@ -8,6 +8,7 @@ export type DecisionSupportTables = {
     ingredient_b: string;
     severity: Severity;
     message: string;
+    message_pt_br: string;
   };
   drug_info_cache: {
     name: string;

@@ -1,4 +1,3 @@
-import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type {
   DocumentStatus,
@@ -38,8 +37,8 @@ export type DocumentTables = {
     printout: JSONColumnType<Printout | null, string | null | undefined, string>;
     /** Fingerprint of the preview that was signed. */
     fingerprint: string | null;
-    /** The alerts of that preview. */
-    alert_report: JSONColumnType<AlertReport | null, string | null | undefined, string>;
+    /** The alerts of that preview. Read with `storedAlertReportSchema`. */
+    alert_report: JSONColumnType<object | null, string | null | undefined, string>;
     /** Its "What this changes". Null for a draft, and for a document of the first release. */
     medicine_changes: JSONColumnType<MedicineChange[] | null, string | null | undefined, string>;
     reviewed_alert_ids: string[] | null;

@@ -5,8 +5,11 @@ export const CROSS_REACTIONS: InteractionDefinition[] = [
   {
     between: ["penicillins", "cefalexin, cefadroxil, cefaclor, cefprozil, cefoxitin, cefalotin"],
     severity: "major",
-    message:
-      "This cephalosporin has a side chain like that of common penicillins, so a cross-reaction is more likely.",
+    message: {
+      en: "This cephalosporin has a side chain like that of common penicillins, so a cross-reaction is more likely.",
+      "pt-BR":
+        "Esta cefalosporina tem cadeia lateral semelhante à de penicilinas comuns, por isso há maior risco de reação cruzada.",
+    },
   },
   {
     between: [
@@ -14,48 +17,76 @@ export const CROSS_REACTIONS: InteractionDefinition[] = [
       "carbamazepine, oxcarbazepine, phenytoin, barbiturates",
     ],
     severity: "major",
-    message: "Aromatic antiepileptics often cross-react, with severe skin reactions.",
+    message: {
+      en: "Aromatic antiepileptics often cross-react, with severe skin reactions.",
+      "pt-BR":
+        "A reação cruzada entre antiepilépticos aromáticos é frequente, com reações cutâneas graves.",
+    },
   },
   {
     between: ["venlafaxine", "desvenlafaxine"],
     severity: "major",
-    message: "Desvenlafaxine is the active metabolite of venlafaxine.",
+    message: {
+      en: "Desvenlafaxine is the active metabolite of venlafaxine.",
+      "pt-BR": "A desvenlafaxina é o metabólito ativo da venlafaxina.",
+    },
   },
   {
     between: ["loratadine", "desloratadine"],
     severity: "major",
-    message: "Desloratadine is the active metabolite of loratadine.",
+    message: {
+      en: "Desloratadine is the active metabolite of loratadine.",
+      "pt-BR": "A desloratadina é o metabólito ativo da loratadina.",
+    },
   },
   {
     between: ["risperidone", "paliperidone"],
     severity: "major",
-    message: "Paliperidone is the active metabolite of risperidone.",
+    message: {
+      en: "Paliperidone is the active metabolite of risperidone.",
+      "pt-BR": "A paliperidona é o metabólito ativo da risperidona.",
+    },
   },
   {
     between: ["theophylline", "aminophylline"],
     severity: "major",
-    message: "Aminophylline contains theophylline.",
+    message: {
+      en: "Aminophylline contains theophylline.",
+      "pt-BR": "A aminofilina contém teofilina.",
+    },
   },
   {
     between: ["penicillins", "cephalosporins"],
     severity: "moderate",
-    message:
-      "Penicillins and cephalosporins sometimes cross-react. Ask how severe the reaction was.",
+    message: {
+      en: "Penicillins and cephalosporins sometimes cross-react. Ask how severe the reaction was.",
+      "pt-BR":
+        "Penicilinas e cefalosporinas às vezes têm reação cruzada. Pergunte qual foi a gravidade da reação.",
+    },
   },
   {
     between: ["penicillins, cephalosporins", "carbapenems"],
     severity: "moderate",
-    message: "Carbapenems occasionally cross-react with other beta-lactams.",
+    message: {
+      en: "Carbapenems occasionally cross-react with other beta-lactams.",
+      "pt-BR": "Carbapenêmicos ocasionalmente têm reação cruzada com outros betalactâmicos.",
+    },
   },
   {
     between: ["pyrazolones", "nsaids"],
     severity: "moderate",
-    message: "Some patients react to both pyrazolones, such as dipyrone, and NSAIDs.",
+    message: {
+      en: "Some patients react to both pyrazolones, such as dipyrone, and NSAIDs.",
+      "pt-BR": "Alguns pacientes reagem tanto a pirazolonas, como a dipirona, quanto a AINEs.",
+    },
   },
   {
     between: ["salicylates", "nsaids"],
     severity: "moderate",
-    message: "Salicylates and NSAIDs can cross-react.",
+    message: {
+      en: "Salicylates and NSAIDs can cross-react.",
+      "pt-BR": "Salicilatos e AINEs podem ter reação cruzada.",
+    },
   },
   {
     between: [
@@ -63,32 +94,50 @@ export const CROSS_REACTIONS: InteractionDefinition[] = [
       "celecoxib, dapsone, darunavir, amprenavir, fosamprenavir, tipranavir",
     ],
     severity: "moderate",
-    message: "The label warns against use after a reaction to a sulfonamide.",
+    message: {
+      en: "The label warns against use after a reaction to a sulfonamide.",
+      "pt-BR": "A bula adverte contra o uso após reação a uma sulfonamida.",
+    },
   },
   {
     between: ["aceInhibitors", "arbs, sacubitril, aliskiren"],
     severity: "moderate",
-    message:
-      "Angioedema can recur with another medicine that acts on the renin-angiotensin system.",
+    message: {
+      en: "Angioedema can recur with another medicine that acts on the renin-angiotensin system.",
+      "pt-BR":
+        "O angioedema pode recorrer com outro medicamento que atue no sistema renina-angiotensina.",
+    },
   },
   {
     between: ["lamotrigine, tricyclics", "carbamazepine, oxcarbazepine, phenytoin"],
     severity: "moderate",
-    message: "A rash with one of these makes a rash with the other more likely.",
+    message: {
+      en: "A rash with one of these makes a rash with the other more likely.",
+      "pt-BR": "Quem teve erupção cutânea com um deles tem maior risco de erupção com o outro.",
+    },
   },
   {
     between: ["metoclopramide", "bromopride"],
     severity: "moderate",
-    message: "The two are closely related and cause the same reactions, including dystonia.",
+    message: {
+      en: "The two are closely related and cause the same reactions, including dystonia.",
+      "pt-BR": "Os dois são muito semelhantes e causam as mesmas reações, inclusive distonia.",
+    },
   },
   {
     between: ["sulfites", "vasoconstrictors"],
     severity: "moderate",
-    message: "Solutions with epinephrine or a similar vasoconstrictor usually contain a sulfite.",
+    message: {
+      en: "Solutions with epinephrine or a similar vasoconstrictor usually contain a sulfite.",
+      "pt-BR": "Soluções com epinefrina ou vasoconstritor semelhante costumam conter sulfito.",
+    },
   },
   {
     between: ["sulfonamides", "thiazides, loopDiuretics, sulfonylureas, acetazolamide"],
     severity: "minor",
-    message: "Both have a sulfonamide group. A cross-reaction is uncommon.",
+    message: {
+      en: "Both have a sulfonamide group. A cross-reaction is uncommon.",
+      "pt-BR": "Ambos têm um grupo sulfonamida. A reação cruzada é incomum.",
+    },
   },
 ];

@@ -4,7 +4,11 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
   {
     between: ["ergotAlkaloids", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors"],
     severity: "major",
-    message: "The ergot level rises, with a risk of limb or brain ischaemia. Do not combine.",
+    message: {
+      en: "The ergot level rises, with a risk of limb or brain ischaemia. Do not combine.",
+      "pt-BR":
+        "O nível do derivado do ergot aumenta, com risco de isquemia de membros ou cerebral. Não associe.",
+    },
   },
   {
     between: [
@@ -12,18 +16,28 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, amiodarone, cimetidine",
     ],
     severity: "major",
-    message: "Irinotecan exposure rises: risk of severe neutropenia and diarrhoea.",
+    message: {
+      en: "Irinotecan exposure rises: risk of severe neutropenia and diarrhoea.",
+      "pt-BR": "A exposição ao irinotecano aumenta: risco de neutropenia e diarreia graves.",
+    },
   },
   {
     between: ["colchicine", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, ciclosporin"],
     severity: "major",
-    message: "The colchicine level rises, and toxicity can be fatal. Avoid, or lower its dose.",
+    message: {
+      en: "The colchicine level rises, and toxicity can be fatal. Avoid, or lower its dose.",
+      "pt-BR":
+        "O nível de colchicina aumenta, e a toxicidade pode ser fatal. Evite a associação ou reduza a dose de colchicina.",
+    },
   },
   {
     between: ["carbamazepine", "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors, isoniazid"],
     severity: "major",
-    message:
-      "The carbamazepine level rises, with a risk of toxicity. Choose another medicine, or check the level.",
+    message: {
+      en: "The carbamazepine level rises, with a risk of toxicity. Choose another medicine, or check the level.",
+      "pt-BR":
+        "O nível de carbamazepina aumenta, com risco de toxicidade. Escolha outro medicamento ou verifique o nível sérico.",
+    },
   },
   {
     between: [
@@ -31,7 +45,10 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "fluoxetine, fluvoxamine, cimetidine, metronidazole, ciprofloxacin",
     ],
     severity: "moderate",
-    message: "The antiepileptic level may change. Watch for dizziness and ataxia.",
+    message: {
+      en: "The antiepileptic level may change. Watch for dizziness and ataxia.",
+      "pt-BR": "O nível do antiepiléptico pode se alterar. Observe se há tontura e ataxia.",
+    },
   },
   {
     between: [
@@ -39,12 +56,18 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "fluconazole, miconazole, voriconazole, amiodarone, isoniazid, sulfamethoxazole",
     ],
     severity: "major",
-    message: "The phenytoin level rises, with a risk of toxicity. Check the level.",
+    message: {
+      en: "The phenytoin level rises, with a risk of toxicity. Check the level.",
+      "pt-BR": "O nível de fenitoína aumenta, com risco de toxicidade. Verifique o nível sérico.",
+    },
   },
   {
     between: ["midazolam, triazolam, alprazolam", "strongCyp3a4Inhibitors"],
     severity: "major",
-    message: "Sedation can be deep and prolonged. Avoid the combination.",
+    message: {
+      en: "Sedation can be deep and prolonged. Avoid the combination.",
+      "pt-BR": "A sedação pode ser profunda e prolongada. Evite a associação.",
+    },
   },
   {
     between: [
@@ -52,7 +75,10 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
     ],
     severity: "major",
-    message: "The opioid level rises, with a risk of respiratory depression.",
+    message: {
+      en: "The opioid level rises, with a risk of respiratory depression.",
+      "pt-BR": "O nível do opioide aumenta, com risco de depressão respiratória.",
+    },
   },
   {
     between: [
@@ -60,7 +86,10 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
     ],
     severity: "major",
-    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+    message: {
+      en: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+      "pt-BR": "A eliminação mais lenta aumenta o risco de arritmia grave. Não associe.",
+    },
   },
   {
     between: [
@@ -68,7 +97,10 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors",
     ],
     severity: "major",
-    message: "Slower clearance raises the risk of serious arrhythmia. Avoid the combination.",
+    message: {
+      en: "Slower clearance raises the risk of serious arrhythmia. Avoid the combination.",
+      "pt-BR": "A eliminação mais lenta aumenta o risco de arritmia grave. Evite a associação.",
+    },
   },
   {
     between: [
@@ -76,13 +108,20 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors",
     ],
     severity: "major",
-    message:
-      "Blocked CYP3A4 metabolism can raise levels several times over. Avoid the combination.",
+    message: {
+      en: "Blocked CYP3A4 metabolism can raise levels several times over. Avoid the combination.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP3A4 pode aumentar os níveis em várias vezes. Evite a associação.",
+    },
   },
   {
     between: ["budesonide, fluticasone, triamcinolone", "ritonavir, cobicistat"],
     severity: "major",
-    message: "Risk of Cushing's syndrome and adrenal suppression, even with inhaled or nasal use.",
+    message: {
+      en: "Risk of Cushing's syndrome and adrenal suppression, even with inhaled or nasal use.",
+      "pt-BR":
+        "Risco de síndrome de Cushing e supressão adrenal, mesmo com uso inalatório ou nasal.",
+    },
   },
   {
     between: [
@@ -90,7 +129,10 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors",
     ],
     severity: "moderate",
-    message: "The corticosteroid level rises. Watch for its systemic effects.",
+    message: {
+      en: "The corticosteroid level rises. Watch for its systemic effects.",
+      "pt-BR": "O nível do corticoide aumenta. Observe se há efeitos sistêmicos.",
+    },
   },
   {
     between: [
@@ -98,12 +140,19 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "strongCyp3a4Inhibitors, moderateCyp3a4Inhibitors",
     ],
     severity: "major",
-    message: "The immunosuppressant level rises, with a risk of kidney injury. Check the level.",
+    message: {
+      en: "The immunosuppressant level rises, with a risk of kidney injury. Check the level.",
+      "pt-BR":
+        "O nível do imunossupressor aumenta, com risco de lesão renal. Verifique o nível sérico.",
+    },
   },
   {
     between: ["tizanidine", "cyp1a2Inhibitors"],
     severity: "major",
-    message: "The tizanidine level rises: risk of severe hypotension and sedation. Do not combine.",
+    message: {
+      en: "The tizanidine level rises: risk of severe hypotension and sedation. Do not combine.",
+      "pt-BR": "O nível de tizanidina aumenta: risco de hipotensão grave e sedação. Não associe.",
+    },
   },
   {
     between: [
@@ -111,18 +160,27 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "norfloxacin, cimetidine, ethinylestradiol, verapamil, famotidine, aciclovir",
     ],
     severity: "moderate",
-    message: "The tizanidine level may rise, with hypotension and sedation.",
+    message: {
+      en: "The tizanidine level may rise, with hypotension and sedation.",
+      "pt-BR": "O nível de tizanidina pode aumentar, com hipotensão e sedação.",
+    },
   },
   {
     between: ["ramelteon", "cyp1a2Inhibitors"],
     severity: "major",
-    message: "The ramelteon level can rise sharply. Avoid the combination.",
+    message: {
+      en: "The ramelteon level can rise sharply. Avoid the combination.",
+      "pt-BR": "O nível de ramelteona pode aumentar acentuadamente. Evite a associação.",
+    },
   },
   {
     between: ["agomelatine, duloxetine, clozapine", "ciprofloxacin, fluvoxamine"],
     severity: "major",
-    message:
-      "Blocked CYP1A2 metabolism can raise levels several times over. Avoid the combination.",
+    message: {
+      en: "Blocked CYP1A2 metabolism can raise levels several times over. Avoid the combination.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP1A2 pode aumentar os níveis em várias vezes. Evite a associação.",
+    },
   },
   {
     between: [
@@ -130,24 +188,37 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "cyp1a2Inhibitors, norfloxacin, erythromycin, clarithromycin, cimetidine",
     ],
     severity: "major",
-    message:
-      "The theophylline level rises: risk of seizures and arrhythmia. Avoid, or check the level.",
+    message: {
+      en: "The theophylline level rises: risk of seizures and arrhythmia. Avoid, or check the level.",
+      "pt-BR":
+        "O nível de teofilina aumenta: risco de convulsões e arritmia. Evite a associação ou verifique o nível sérico.",
+    },
   },
   {
     between: ["tamoxifen", "cyp2d6Inhibitors"],
     severity: "major",
-    message:
-      "Tamoxifen is activated less and may protect less against recurrence. Choose another medicine.",
+    message: {
+      en: "Tamoxifen is activated less and may protect less against recurrence. Choose another medicine.",
+      "pt-BR":
+        "O tamoxifeno é menos ativado e pode proteger menos contra a recidiva. Escolha outro medicamento.",
+    },
   },
   {
     between: ["thioridazine, pimozide, mesoridazine", "cyp2d6Inhibitors, fluvoxamine, sertraline"],
     severity: "major",
-    message: "The antipsychotic level rises, with a risk of serious arrhythmia. Do not combine.",
+    message: {
+      en: "The antipsychotic level rises, with a risk of serious arrhythmia. Do not combine.",
+      "pt-BR": "O nível do antipsicótico aumenta, com risco de arritmia grave. Não associe.",
+    },
   },
   {
     between: ["cyp2d6Substrates", "cyp2d6Inhibitors, ritonavir, mirabegron, cimetidine"],
     severity: "moderate",
-    message: "Blocked CYP2D6 metabolism raises levels. A lower dose may be needed.",
+    message: {
+      en: "Blocked CYP2D6 metabolism raises levels. A lower dose may be needed.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP2D6 aumenta os níveis. Pode ser necessário reduzir a dose.",
+    },
   },
   {
     between: [
@@ -155,34 +226,54 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "miconazole, fluconazole, voriconazole, sulfamethoxazole, clarithromycin",
     ],
     severity: "major",
-    message: "Risk of severe hypoglycaemia. Choose another medicine, or monitor glucose closely.",
+    message: {
+      en: "Risk of severe hypoglycaemia. Choose another medicine, or monitor glucose closely.",
+      "pt-BR":
+        "Risco de hipoglicemia grave. Escolha outro medicamento ou monitore a glicemia de perto.",
+    },
   },
   {
     between: ["repaglinide", "gemfibrozil, clopidogrel"],
     severity: "major",
-    message:
-      "The repaglinide level rises, with a risk of severe hypoglycaemia. Avoid the combination.",
+    message: {
+      en: "The repaglinide level rises, with a risk of severe hypoglycaemia. Avoid the combination.",
+      "pt-BR":
+        "O nível de repaglinida aumenta, com risco de hipoglicemia grave. Evite a associação.",
+    },
   },
   {
     between: ["sulfonylureas, insulins", "quinolones"],
     severity: "moderate",
-    message: "Blood glucose can fall or rise sharply. Monitor it during the course.",
+    message: {
+      en: "Blood glucose can fall or rise sharply. Monitor it during the course.",
+      "pt-BR": "A glicemia pode cair ou subir acentuadamente. Monitore-a durante o tratamento.",
+    },
   },
   {
     between: ["sulfonylureas, insulins", "glp1Agonists"],
     severity: "moderate",
-    message: "Hypoglycaemia is more likely. Consider a lower dose of the insulin or sulfonylurea.",
+    message: {
+      en: "Hypoglycaemia is more likely. Consider a lower dose of the insulin or sulfonylurea.",
+      "pt-BR":
+        "Maior risco de hipoglicemia. Considere reduzir a dose da insulina ou da sulfonilureia.",
+    },
   },
   {
     between: ["flecainide, propafenone", "proteaseInhibitors, cobicistat"],
     severity: "major",
-    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+    message: {
+      en: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+      "pt-BR": "A eliminação mais lenta aumenta o risco de arritmia grave. Não associe.",
+    },
   },
   {
     between: ["cyp3a4Substrates", "strongCyp3a4Inhibitors"],
     severity: "moderate",
-    message:
-      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+    message: {
+      en: "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP3A4 intensifica e prolonga os efeitos do outro medicamento. Pode ser necessário reduzir a dose.",
+    },
   },
   {
     between: [
@@ -190,48 +281,78 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "fluconazole, voriconazole, fluvoxamine, ritonavir, cimetidine",
     ],
     severity: "moderate",
-    message: "Sedation may be deeper and last longer. Lower the dose.",
+    message: {
+      en: "Sedation may be deeper and last longer. Lower the dose.",
+      "pt-BR": "A sedação pode ser mais profunda e mais prolongada. Reduza a dose.",
+    },
   },
   {
     between: ["citalopram, escitalopram", "cyp2c19Inhibitors"],
     severity: "moderate",
-    message: "The antidepressant level rises, which can prolong the QT interval. Limit its dose.",
+    message: {
+      en: "The antidepressant level rises, which can prolong the QT interval. Limit its dose.",
+      "pt-BR":
+        "O nível do antidepressivo aumenta, o que pode prolongar o intervalo QT. Limite sua dose.",
+    },
   },
   {
     between: ["olanzapine, melatonin, ropinirole, rasagiline", "fluvoxamine, ciprofloxacin"],
     severity: "moderate",
-    message: "Blocked CYP1A2 metabolism raises levels, with more sedation.",
+    message: {
+      en: "Blocked CYP1A2 metabolism raises levels, with more sedation.",
+      "pt-BR": "A inibição do metabolismo pelo CYP1A2 aumenta os níveis, com mais sedação.",
+    },
   },
   {
     between: ["celecoxib", "fluconazole"],
     severity: "moderate",
-    message: "The celecoxib level doubles. Use its lowest dose.",
+    message: {
+      en: "The celecoxib level doubles. Use its lowest dose.",
+      "pt-BR": "O nível de celecoxibe dobra. Use a menor dose de celecoxibe.",
+    },
   },
   {
     between: ["phenytoin", "trimethoprim, disulfiram, capecitabine, fluorouracil"],
     severity: "moderate",
-    message: "The phenytoin level may rise. Watch for dizziness and ataxia.",
+    message: {
+      en: "The phenytoin level may rise. Watch for dizziness and ataxia.",
+      "pt-BR": "O nível de fenitoína pode aumentar. Observe se há tontura e ataxia.",
+    },
   },
   {
     between: ["ergotAlkaloids", "macrolides, ciclosporin, efavirenz"],
     severity: "moderate",
-    message: "The ergot level may rise. Ask about cold or painful limbs.",
+    message: {
+      en: "The ergot level may rise. Ask about cold or painful limbs.",
+      "pt-BR":
+        "O nível do derivado do ergot pode aumentar. Pergunte sobre extremidades frias ou dolorosas.",
+    },
   },
   {
     between: ["sensitiveCyp3a4Substrates", "moderateCyp3a4Inhibitors"],
     severity: "moderate",
-    message:
-      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+    message: {
+      en: "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP3A4 intensifica e prolonga os efeitos do outro medicamento. Pode ser necessário reduzir a dose.",
+    },
   },
   {
     between: ["cisapride, terfenadine, astemizole", "fluvoxamine"],
     severity: "major",
-    message: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+    message: {
+      en: "Slower clearance raises the risk of serious arrhythmia. Do not combine.",
+      "pt-BR": "A eliminação mais lenta aumenta o risco de arritmia grave. Não associe.",
+    },
   },
   {
     between: ["cilostazol, phenytoin", "cyp2c19Inhibitors"],
     severity: "moderate",
-    message: "Blocked CYP2C19 metabolism raises levels. A lower dose may be needed.",
+    message: {
+      en: "Blocked CYP2C19 metabolism raises levels. A lower dose may be needed.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP2C19 aumenta os níveis. Pode ser necessário reduzir a dose.",
+    },
   },
   {
     between: [
@@ -239,18 +360,27 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
       "allopurinol, febuxostat, disulfiram, ethinylestradiol, fluconazole, verapamil, diltiazem, isoniazid",
     ],
     severity: "moderate",
-    message: "The theophylline level may rise. Watch for nausea, tremor and palpitations.",
+    message: {
+      en: "The theophylline level may rise. Watch for nausea, tremor and palpitations.",
+      "pt-BR": "O nível de teofilina pode aumentar. Observe se há náusea, tremor e palpitações.",
+    },
   },
   {
     between: ["sulfonylureas, pioglitazone", "gemfibrozil"],
     severity: "moderate",
-    message:
-      "The diabetes medicine is cleared more slowly. Monitor glucose, and consider a lower dose.",
+    message: {
+      en: "The diabetes medicine is cleared more slowly. Monitor glucose, and consider a lower dose.",
+      "pt-BR":
+        "O antidiabético é eliminado mais lentamente. Monitore a glicemia e considere reduzir a dose.",
+    },
   },
   {
     between: ["calciumChannelBlockers, tamsulosin", "erythromycin"],
     severity: "moderate",
-    message:
-      "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+    message: {
+      en: "Blocked CYP3A4 metabolism makes the other medicine's effects stronger and longer. A lower dose may be needed.",
+      "pt-BR":
+        "A inibição do metabolismo pelo CYP3A4 intensifica e prolonga os efeitos do outro medicamento. Pode ser necessário reduzir a dose.",
+    },
   },
 ];

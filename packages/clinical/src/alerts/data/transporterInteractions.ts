@@ -4,8 +4,11 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
   {
     between: ["digoxin", "amiodarone, dronedarone, quinidine, propafenone, verapamil, ciclosporin"],
     severity: "major",
-    message:
-      "The digoxin level rises, with a risk of toxicity. Lower its dose and check the level.",
+    message: {
+      en: "The digoxin level rises, with a risk of toxicity. Lower its dose and check the level.",
+      "pt-BR":
+        "O nível de digoxina aumenta, com risco de toxicidade. Reduza a dose de digoxina e verifique o nível sérico.",
+    },
   },
   {
     between: [
@@ -13,23 +16,35 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
       "clarithromycin, erythromycin, telithromycin, itraconazole, ketoconazole, ritonavir",
     ],
     severity: "major",
-    message:
-      "The digoxin level rises, with a risk of toxicity. Choose another medicine, or check the level.",
+    message: {
+      en: "The digoxin level rises, with a risk of toxicity. Choose another medicine, or check the level.",
+      "pt-BR":
+        "O nível de digoxina aumenta, com risco de toxicidade. Escolha outro medicamento ou verifique o nível sérico.",
+    },
   },
   {
     between: ["digoxin", "diltiazem, spironolactone, trimethoprim, nonAspirinNsaids"],
     severity: "moderate",
-    message: "The digoxin level may rise. Watch for nausea and bradycardia.",
+    message: {
+      en: "The digoxin level may rise. Watch for nausea and bradycardia.",
+      "pt-BR": "O nível de digoxina pode aumentar. Observe se há náusea e bradicardia.",
+    },
   },
   {
     between: ["metformin", "cimetidine, dolutegravir"],
     severity: "moderate",
-    message: "The metformin level rises. A lower dose may be needed.",
+    message: {
+      en: "The metformin level rises. A lower dose may be needed.",
+      "pt-BR": "O nível de metformina aumenta. Pode ser necessário reduzir a dose.",
+    },
   },
   {
     between: ["pravastatin, pitavastatin", "clarithromycin, erythromycin"],
     severity: "moderate",
-    message: "The statin level may rise. Limit its dose.",
+    message: {
+      en: "The statin level may rise. Limit its dose.",
+      "pt-BR": "O nível da estatina pode aumentar. Limite sua dose.",
+    },
   },
   {
     between: [
@@ -37,18 +52,27 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
       "proteaseInhibitors, cobicistat, leflunomide",
     ],
     severity: "moderate",
-    message: "The statin level may rise. Limit its dose.",
+    message: {
+      en: "The statin level may rise. Limit its dose.",
+      "pt-BR": "O nível da estatina pode aumentar. Limite sua dose.",
+    },
   },
   {
     between: ["pGlycoproteinSubstrates", "pGlycoproteinInhibitors"],
     severity: "moderate",
-    message:
-      "Blocked P-glycoprotein transport raises levels, more so with poor kidney function. Watch for toxicity.",
+    message: {
+      en: "Blocked P-glycoprotein transport raises levels, more so with poor kidney function. Watch for toxicity.",
+      "pt-BR":
+        "A inibição do transporte pela glicoproteína P aumenta os níveis, sobretudo com função renal comprometida. Observe sinais de toxicidade.",
+    },
   },
   {
     between: ["aliskiren", "ciclosporin, itraconazole, quinidine"],
     severity: "major",
-    message: "The aliskiren level rises several times over. Avoid the combination.",
+    message: {
+      en: "The aliskiren level rises several times over. Avoid the combination.",
+      "pt-BR": "O nível de alisquireno aumenta em várias vezes. Evite a associação.",
+    },
   },
   {
     between: [
@@ -56,27 +80,42 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
       "cimetidine, trimethoprim, dolutegravir, verapamil, prochlorperazine, thiazides",
     ],
     severity: "major",
-    message: "The dofetilide level rises: risk of torsades de pointes. Do not combine.",
+    message: {
+      en: "The dofetilide level rises: risk of torsades de pointes. Do not combine.",
+      "pt-BR": "O nível de dofetilida aumenta: risco de torsades de pointes. Não associe.",
+    },
   },
   {
     between: ["procainamide", "cimetidine, trimethoprim"],
     severity: "moderate",
-    message: "The kidneys clear procainamide more slowly. Monitor the ECG.",
+    message: {
+      en: "The kidneys clear procainamide more slowly. Monitor the ECG.",
+      "pt-BR": "Os rins eliminam a procainamida mais lentamente. Monitore o ECG.",
+    },
   },
   {
     between: ["probenecid", "ketorolac"],
     severity: "major",
-    message: "The ketorolac level triples: risk of bleeding and kidney injury. Do not combine.",
+    message: {
+      en: "The ketorolac level triples: risk of bleeding and kidney injury. Do not combine.",
+      "pt-BR": "O nível de cetorolaco triplica: risco de sangramento e lesão renal. Não associe.",
+    },
   },
   {
     between: ["bosentan", "glibenclamide"],
     severity: "major",
-    message: "Both block bile salt export: risk of liver injury. Do not combine.",
+    message: {
+      en: "Both block bile salt export: risk of liver injury. Do not combine.",
+      "pt-BR": "Ambos bloqueiam a excreção de sais biliares: risco de lesão hepática. Não associe.",
+    },
   },
   {
     between: ["repaglinide", "ciclosporin, trimethoprim"],
     severity: "moderate",
-    message:
-      "The diabetes medicine is cleared more slowly. Monitor glucose, and consider a lower dose.",
+    message: {
+      en: "The diabetes medicine is cleared more slowly. Monitor glucose, and consider a lower dose.",
+      "pt-BR":
+        "O antidiabético é eliminado mais lentamente. Monitore a glicemia e considere reduzir a dose.",
+    },
   },
 ];

@@ -1,3 +1,4 @@
+import type { Localized } from "../../common";
 import type { DrugClass } from "./drugClasses";
 
 // Members are comma-separated ids of ingredients, or of classes and groups completed further up.
@@ -31,52 +32,61 @@ export const CLASS_MEMBERS: Partial<Record<DrugClass, string>> = {
 };
 
 /** Ingredients that share a property on which a rule depends. */
-export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
-  coumarins: { label: "vitamin K antagonists", members: "warfarin, phenprocoumon, acenocoumarol" },
+export const DRUG_GROUPS: Record<string, { label: Localized; members: string }> = {
+  coumarins: {
+    label: { en: "vitamin K antagonists", "pt-BR": "antagonistas da vitamina K" },
+    members: "warfarin, phenprocoumon, acenocoumarol",
+  },
   directAnticoagulants: {
-    label: "direct oral anticoagulants",
+    label: { en: "direct oral anticoagulants", "pt-BR": "anticoagulantes orais diretos" },
     members: "rivaroxaban, apixaban, edoxaban, dabigatran",
   },
   nonAspirinNsaids: {
-    label: "NSAIDs other than aspirin",
+    label: { en: "NSAIDs other than aspirin", "pt-BR": "AINEs exceto ácido acetilsalicílico" },
     members: `ibuprofen, naproxen, diclofenac, aceclofenac, ketoprofen, ketorolac, nimesulide,
       meloxicam, piroxicam, tenoxicam, indometacin, mefenamic acid, etodolac, loxoprofen,
       flurbiprofen, nabumetone, celecoxib, etoricoxib, phenylbutazone, clonixin, dexketoprofen,
       sulindac`,
   },
   reninAngiotensinBlockers: {
-    label: "renin-angiotensin blockers",
+    label: {
+      en: "renin-angiotensin blockers",
+      "pt-BR": "bloqueadores do sistema renina-angiotensina",
+    },
     members: "aceInhibitors, arbs, aliskiren",
   },
   nonSelectiveBetaBlockers: {
-    label: "non-selective beta blockers",
+    label: { en: "non-selective beta blockers", "pt-BR": "betabloqueadores não seletivos" },
     members: "propranolol, nadolol, carvedilol, labetalol, pindolol, sotalol, timolol",
   },
   strongCyp3a4Inhibitors: {
-    label: "strong CYP3A4 inhibitors",
+    label: { en: "strong CYP3A4 inhibitors", "pt-BR": "inibidores potentes do CYP3A4" },
     members: `clarithromycin, telithromycin, itraconazole, ketoconazole, posaconazole, voriconazole,
       proteaseInhibitors, cobicistat, nefazodone`,
   },
   moderateCyp3a4Inhibitors: {
-    label: "moderate CYP3A4 inhibitors",
+    label: { en: "moderate CYP3A4 inhibitors", "pt-BR": "inibidores moderados do CYP3A4" },
     members: "erythromycin, fluconazole, miconazole, diltiazem, verapamil, dronedarone, aprepitant",
   },
   cyp1a2Inhibitors: {
-    label: "CYP1A2 inhibitors",
+    label: { en: "CYP1A2 inhibitors", "pt-BR": "inibidores do CYP1A2" },
     members: `ciprofloxacin, fluvoxamine, amiodarone, mexiletine, propafenone, ticlopidine,
       zileuton`,
   },
   cyp2d6Inhibitors: {
-    label: "CYP2D6 inhibitors",
+    label: { en: "CYP2D6 inhibitors", "pt-BR": "inibidores do CYP2D6" },
     members: "fluoxetine, paroxetine, bupropion, duloxetine, quinidine, terbinafine",
   },
   enzymeInducers: {
-    label: "liver enzyme inducers",
+    label: { en: "liver enzyme inducers", "pt-BR": "indutores de enzimas hepáticas" },
     members: `rifamycins, carbamazepine, phenytoin, barbiturates, st john's wort, bosentan,
       efavirenz`,
   },
   qtProlongingDrugs: {
-    label: "medicines with a known risk of torsades de pointes",
+    label: {
+      en: "medicines with a known risk of torsades de pointes",
+      "pt-BR": "medicamentos com risco conhecido de torsades de pointes",
+    },
     members: `amiodarone, anagrelide, arsenic trioxide, astemizole, azithromycin, bepridil,
       chloroquine, chlorpromazine, cisapride, citalopram, clarithromycin, cocaine, disopyramide,
       dofetilide, domperidone, dronedarone, droperidol, erythromycin, escitalopram, flecainide,
@@ -86,7 +96,10 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       thioridazine, vandetanib, ziprasidone`,
   },
   otherQtProlongingDrugs: {
-    label: "other medicines that can prolong the QT interval",
+    label: {
+      en: "other medicines that can prolong the QT interval",
+      "pt-BR": "outros medicamentos que podem prolongar o intervalo QT",
+    },
     members: `ciprofloxacin, levofloxacin, norfloxacin, ofloxacin, fluconazole, voriconazole,
       posaconazole, itraconazole, ketoconazole, telithromycin, spiramycin, saquinavir, lopinavir,
       efavirenz, quinine, quetiapine, risperidone, paliperidone, clozapine, promethazine,
@@ -94,19 +107,25 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       vardenafil`,
   },
   serotoninReuptakeInhibitors: {
-    label: "serotonin reuptake inhibitors",
+    label: {
+      en: "serotonin reuptake inhibitors",
+      "pt-BR": "inibidores da recaptação de serotonina",
+    },
     members: "ssris, snris, vortioxetine, sibutramine",
   },
   serotonergicOpioids: {
-    label: "serotonergic opioids",
+    label: { en: "serotonergic opioids", "pt-BR": "opioides serotoninérgicos" },
     members: "tramadol, tapentadol, pethidine, methadone, fentanyl, dextromethorphan",
   },
   sedatives: {
-    label: "benzodiazepines and similar sedatives",
+    label: {
+      en: "benzodiazepines and similar sedatives",
+      "pt-BR": "benzodiazepínicos e sedativos semelhantes",
+    },
     members: "benzodiazepines, barbiturates, zolpidem, zopiclone, eszopiclone",
   },
   otherSedatingDrugs: {
-    label: "other sedating medicines",
+    label: { en: "other sedating medicines", "pt-BR": "outros medicamentos sedativos" },
     members: `carisoprodol, cyclobenzaprine, tizanidine, baclofen, methocarbamol, orphenadrine,
       phenothiazines, antipsychotics, tricyclics, mirtazapine, trazodone, clonidine, hydroxyzine,
       diphenhydramine, dimenhydrinate, meclizine, chlorphenamine, dexchlorpheniramine,
@@ -114,67 +133,76 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       generalAnaesthetics`,
   },
   systemicCorticosteroids: {
-    label: "systemic corticosteroids",
+    label: { en: "systemic corticosteroids", "pt-BR": "corticoides sistêmicos" },
     members: `prednisone, prednisolone, methylprednisolone, dexamethasone, betamethasone,
       deflazacort, hydrocortisone`,
   },
   hormonalContraceptives: {
-    label: "hormonal contraceptives",
+    label: { en: "hormonal contraceptives", "pt-BR": "anticoncepcionais hormonais" },
     members: `hormonal contraceptive, ethinylestradiol, levonorgestrel, desogestrel, etonogestrel,
       gestodene, drospirenone, dienogest, norethisterone, norgestimate, chlormadinone`,
   },
   chelatingCations: {
-    label: "antacids and mineral supplements",
+    label: { en: "antacids and mineral supplements", "pt-BR": "antiácidos e suplementos minerais" },
     members: "iron, calcium, magnesium, zinc, aluminium hydroxide, magnesium hydroxide, sucralfate",
   },
   highestQtRiskDrugs: {
-    label: "medicines with the highest risk of torsades de pointes",
+    label: {
+      en: "medicines with the highest risk of torsades de pointes",
+      "pt-BR": "medicamentos com o maior risco de torsades de pointes",
+    },
     members: `amiodarone, sotalol, dofetilide, dronedarone, ibutilide, quinidine, disopyramide,
       procainamide, bepridil, pimozide, thioridazine, mesoridazine, droperidol, ziprasidone,
       cisapride, halofantrine, levomethadyl, sparfloxacin, arsenic trioxide, vandetanib`,
   },
   xanthines: {
-    label: "theophylline and aminophylline",
+    label: { en: "theophylline and aminophylline", "pt-BR": "teofilina e aminofilina" },
     members: "theophylline, aminophylline",
   },
   amphetamines: {
-    label: "amphetamines",
+    label: { en: "amphetamines", "pt-BR": "anfetaminas" },
     members: `amphetamine, dextroamphetamine, lisdexamfetamine, methamphetamine, benzphetamine,
       diethylpropion, phendimetrazine, phentermine`,
   },
   systemicOestrogens: {
-    label: "systemic oestrogens",
+    label: { en: "systemic oestrogens", "pt-BR": "estrogênios sistêmicos" },
     members: "ethinylestradiol, estradiol, conjugated estrogens",
   },
   thrombogenicDrugs: {
-    label: "medicines that raise the risk of thrombosis",
+    label: {
+      en: "medicines that raise the risk of thrombosis",
+      "pt-BR": "medicamentos que aumentam o risco de trombose",
+    },
     members: "systemicOestrogens, tibolone, raloxifene, tamoxifen, testosterone",
   },
   potassiumRaisingDrugs: {
-    label: "medicines that raise potassium",
+    label: { en: "medicines that raise potassium", "pt-BR": "medicamentos que elevam o potássio" },
     members: `potassium, potassium iodide, potassiumSparingDiuretics, reninAngiotensinBlockers,
       trimethoprim, pentamidine, ciclosporin, tacrolimus, drospirenone, heparins`,
   },
   cyp2c19Inhibitors: {
-    label: "CYP2C19 inhibitors",
+    label: { en: "CYP2C19 inhibitors", "pt-BR": "inibidores do CYP2C19" },
     members: `omeprazole, esomeprazole, cimetidine, fluconazole, voriconazole, fluvoxamine,
       fluoxetine, moclobemide, ticlopidine`,
   },
   cyp2d6Substrates: {
-    label: "medicines cleared by CYP2D6",
+    label: { en: "medicines cleared by CYP2D6", "pt-BR": "medicamentos metabolizados pelo CYP2D6" },
     members: `metoprolol, carvedilol, nebivolol, propranolol, atomoxetine, risperidone,
       aripiprazole, haloperidol, tricyclics, vortioxetine, flecainide, propafenone, mexiletine,
       dextromethorphan, metoclopramide, clozapine`,
   },
   sensitiveCyp3a4Substrates: {
-    label: "medicines cleared mainly by CYP3A4",
+    label: {
+      en: "medicines cleared mainly by CYP3A4",
+      "pt-BR": "medicamentos metabolizados principalmente pelo CYP3A4",
+    },
     members: `quetiapine, lurasidone, eplerenone, finerenone, alfuzosin, pde5Inhibitors,
       eletriptan, felodipine, nifedipine, lercanidipine, ticagrelor, cilostazol, ivabradine,
       dronedarone, simvastatin, lovastatin, midazolam, triazolam, alprazolam, buspirone,
       aprepitant, methylprednisolone`,
   },
   cyp3a4Substrates: {
-    label: "medicines cleared by CYP3A4",
+    label: { en: "medicines cleared by CYP3A4", "pt-BR": "medicamentos metabolizados pelo CYP3A4" },
     members: `sensitiveCyp3a4Substrates, calciumChannelBlockers, atorvastatin, trazodone,
       nefazodone, aripiprazole, haloperidol, zolpidem, zopiclone, eszopiclone, diazepam, tramadol,
       buprenorphine, fentanyl, oxycodone, hydrocodone, methadone, levomethadyl, loperamide,
@@ -183,57 +211,84 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       tamsulosin`,
   },
   pGlycoproteinInhibitors: {
-    label: "P-glycoprotein inhibitors",
+    label: { en: "P-glycoprotein inhibitors", "pt-BR": "inibidores da glicoproteína P" },
     members: `amiodarone, dronedarone, quinidine, propafenone, verapamil, ticagrelor, macrolides,
       itraconazole, ketoconazole, posaconazole, proteaseInhibitors, cobicistat, ciclosporin,
       tacrolimus`,
   },
   pGlycoproteinSubstrates: {
-    label: "medicines cleared by P-glycoprotein",
+    label: {
+      en: "medicines cleared by P-glycoprotein",
+      "pt-BR": "medicamentos eliminados pela glicoproteína P",
+    },
     members: `digoxin, dabigatran, edoxaban, colchicine, aliskiren, sirolimus, tacrolimus,
       ciclosporin`,
   },
   otherSerotonergicDrugs: {
-    label: "other serotonergic medicines",
+    label: { en: "other serotonergic medicines", "pt-BR": "outros medicamentos serotoninérgicos" },
     members: `serotonergicOpioids, tricyclics, trazodone, nefazodone, buspirone, lithium,
       cyclobenzaprine, st john's wort`,
   },
   sympathomimetics: {
-    label: "systemic sympathomimetics",
+    label: { en: "systemic sympathomimetics", "pt-BR": "simpatomiméticos sistêmicos" },
     members: "stimulants, sibutramine, atomoxetine, pseudoephedrine, ephedrine, isometheptene",
   },
-  benzamideAntiemetics: { label: "benzamide antiemetics", members: "metoclopramide, bromopride" },
-  zDrugs: { label: "Z-drug hypnotics", members: "zolpidem, zopiclone, eszopiclone" },
+  benzamideAntiemetics: {
+    label: { en: "benzamide antiemetics", "pt-BR": "antieméticos benzamídicos" },
+    members: "metoclopramide, bromopride",
+  },
+  zDrugs: {
+    label: { en: "Z-drug hypnotics", "pt-BR": "hipnóticos Z" },
+    members: "zolpidem, zopiclone, eszopiclone",
+  },
   reductaseInhibitors: {
-    label: "5-alpha-reductase inhibitors",
+    label: { en: "5-alpha-reductase inhibitors", "pt-BR": "inibidores da 5-alfa-redutase" },
     members: "finasteride, dutasteride",
   },
-  aromataseInhibitors: { label: "aromatase inhibitors", members: "anastrozole, letrozole" },
-  prostaglandinEyeDrops: { label: "prostaglandin eye drops", members: "latanoprost, bimatoprost" },
+  aromataseInhibitors: {
+    label: { en: "aromatase inhibitors", "pt-BR": "inibidores da aromatase" },
+    members: "anastrozole, letrozole",
+  },
+  prostaglandinEyeDrops: {
+    label: { en: "prostaglandin eye drops", "pt-BR": "colírios de prostaglandina" },
+    members: "latanoprost, bimatoprost",
+  },
   dopamineBlockers: {
-    label: "dopamine blockers",
+    label: { en: "dopamine blockers", "pt-BR": "bloqueadores da dopamina" },
     members: "antipsychotics, promethazine, metoclopramide, bromopride, cinnarizine, flunarizine",
   },
   antimuscarinicDrugs: {
-    label: "medicines with strong antimuscarinic effects",
+    label: {
+      en: "medicines with strong antimuscarinic effects",
+      "pt-BR": "medicamentos com forte efeito antimuscarínico",
+    },
     members: `atropine, oxybutynin, solifenacin, tolterodine, biperiden, tricyclics,
       cyclobenzaprine, orphenadrine, phenothiazines, clozapine, diphenhydramine, dimenhydrinate,
       hydroxyzine, cyproheptadine`,
   },
   marrowSuppressants: {
-    label: "medicines that can suppress the bone marrow",
+    label: {
+      en: "medicines that can suppress the bone marrow",
+      "pt-BR": "medicamentos que podem causar mielossupressão",
+    },
     members: `clozapine, methotrexate, thiopurines, leflunomide, mycophenolate, thionamides,
       capecitabine, fluorouracil, irinotecan, procarbazine, linezolid, chloramphenicol,
       ticlopidine`,
   },
   seizureThresholdDrugs: {
-    label: "medicines that lower the seizure threshold",
+    label: {
+      en: "medicines that lower the seizure threshold",
+      "pt-BR": "medicamentos que reduzem o limiar convulsivo",
+    },
     members: `bupropion, tramadol, pethidine, tapentadol, methadone, tricyclics, cyclobenzaprine,
       antipsychotics, promethazine, lithium, stimulants, atomoxetine, xanthines, quinolones,
       carbapenems, aminoquinolines, isoniazid, cholinesteraseInhibitors, baclofen, varenicline`,
   },
   possibleQtRiskDrugs: {
-    label: "medicines with a possible risk of QT prolongation",
+    label: {
+      en: "medicines with a possible risk of QT prolongation",
+      "pt-BR": "medicamentos com possível risco de prolongamento do QT",
+    },
     members: `fluoxetine, sertraline, paroxetine, venlafaxine, mirtazapine, olanzapine,
       aripiprazole, lurasidone, lithium, atomoxetine, galantamine, tramadol, buprenorphine,
       tizanidine, alfuzosin, solifenacin, tolterodine, mirabegron, ivabradine, loperamide,
@@ -241,7 +296,10 @@ export const DRUG_GROUPS: Record<string, { label: string; members: string }> = {
       ritonavir, tacrolimus, tamoxifen, propofol`,
   },
   poorlyAbsorbedLocally: {
-    label: "little absorbed from the skin, eye or ear",
+    label: {
+      en: "little absorbed from the skin, eye or ear",
+      "pt-BR": "pouco absorvidos pela pele, pelo olho ou pelo ouvido",
+    },
     members: `nonAspirinNsaids, ketoconazole, erythromycin, metronidazole, terbinafine,
       tetracyclines, aminoglycosides, quinolones, chloramphenicol, aciclovir, corticosteroids,
       tacrolimus, retinoids, fusidic acid, promethazine, dexchlorpheniramine`,
