@@ -1,7 +1,7 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
 import {
   buildCertificateBody,
   getPreview,
@@ -41,6 +41,19 @@ describe("after leave from 10 to 12 January", () => {
         message: `Certificate ${certificate.verificationCode} already covers 10 Jan 2027 to 12 Jan 2027.`,
       },
     ]);
+  });
+
+  test("the notice follows the reader's language, and the fingerprint does not", async () => {
+    const draft = await createDraft(account, patient.id, buildCertificateBody("2027-01-11"));
+    expect(await getPreview(addAcceptLanguage(account, "pt-BR"), draft.id)).toMatchObject({
+      fingerprint: (await getPreview(account, draft.id)).fingerprint,
+      notices: [
+        {
+          title: "Este afastamento coincide com um atestado anterior",
+          message: `O atestado ${certificate.verificationCode} já cobre de 10/01/2027 a 12/01/2027.`,
+        },
+      ],
+    });
   });
 
   test.each(["2027-01-07", "2027-01-13"])("3 days from %s get none", async (start) => {
@@ -87,6 +100,9 @@ describe("a preview's issueErrors", () => {
     await issueDocument(account, patient.id, body);
     expect((await getPreview(account, draft.id)).issueErrors).toEqual([
       expect.stringContaining("Another correction"),
+    ]);
+    expect((await getPreview(addAcceptLanguage(account, "pt-BR"), draft.id)).issueErrors).toEqual([
+      expect.stringContaining("Outra correção"),
     ]);
   });
 });
