@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { createLocalized } from "@rubrica/clinical/common";
 import {
-  CHANNEL_PROBLEM_MESSAGES,
+  describeChannelProblem,
   MAX_RESENDS_PER_DAY,
   resolveChannelTarget,
   type Channel,
@@ -73,7 +74,10 @@ export async function sendDocument(
 
   for (const channel of new Set(channels)) {
     const { destination, problem } = resolveChannelTarget(channel, patient, sms !== null);
-    if (problem) throw createValidationError({ channels: CHANNEL_PROBLEM_MESSAGES[problem] });
+    if (problem) {
+      const message = createLocalized((language) => describeChannelProblem(problem, language));
+      throw createValidationError({ channels: message });
+    }
 
     const id = randomUUID();
     await tenant.db

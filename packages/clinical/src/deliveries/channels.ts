@@ -1,4 +1,4 @@
-import { formatPhone } from "../common";
+import { formatPhone, type Language } from "../common";
 import type { Channel, Delivery } from "./delivery";
 
 export const MAX_RESENDS_PER_DAY = 5;
@@ -6,12 +6,31 @@ export const MAX_WRONG_ANSWER_COUNT = 5;
 
 export const CHANNEL_LABELS: Record<Channel, string> = { email: "E-mail", sms: "SMS" };
 
-export const CHANNEL_PROBLEM_MESSAGES = {
-  missing_email: "This patient has no e-mail address.",
-  missing_phone: "This patient has no phone number.",
-  sms_unavailable: "SMS is unavailable: it has not been set up for your clinic.",
+const PROBLEM_MESSAGES = {
+  missing_email: {
+    en: "This patient has no e-mail address.",
+    "pt-BR": "Este paciente não tem e-mail cadastrado.",
+  },
+  missing_phone: {
+    en: "This patient has no phone number.",
+    "pt-BR": "Este paciente não tem telefone cadastrado.",
+  },
+  sms_unavailable: {
+    en: "SMS is unavailable: it has not been set up for your clinic.",
+    "pt-BR": "O SMS está indisponível: não foi configurado para sua clínica.",
+  },
 };
-export type ChannelProblem = keyof typeof CHANNEL_PROBLEM_MESSAGES;
+export type ChannelProblem = keyof typeof PROBLEM_MESSAGES;
+
+export function describeChannelProblem(problem: ChannelProblem, language: Language): string {
+  return PROBLEM_MESSAGES[problem][language];
+}
+
+export const CHANNEL_PROBLEM_MESSAGES = {
+  missing_email: PROBLEM_MESSAGES.missing_email.en,
+  missing_phone: PROBLEM_MESSAGES.missing_phone.en,
+  sms_unavailable: PROBLEM_MESSAGES.sms_unavailable.en,
+};
 
 type Contacts = { email: string | null; phone: string | null };
 

@@ -1,6 +1,7 @@
 import { formatAllergies, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../i18n/language";
 import { AppText } from "../primitives/AppText";
 import { Badge } from "../primitives/Badge";
 import { Row } from "../primitives/Row";
@@ -9,6 +10,7 @@ type Props = { patient: AllergyRecord };
 
 export function AllergyBadges({ patient }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { allergies, noKnownAllergies } = patient;
   return (
     <Row wrap role="group" aria-label={t("allergies")}>
@@ -20,7 +22,7 @@ export function AllergyBadges({ patient }: Props): ReactElement {
         <Badge
           tone={noKnownAllergies ? "success" : "warning"}
           icon={noKnownAllergies ? "checkmark-circle" : "help-circle"}
-          label={formatAllergies(patient)}
+          label={formatAllergies(patient, language)}
         />
       )}
     </Row>
