@@ -2,8 +2,10 @@ import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@rubrica/clinical/common";
 import { prescriptionItemSchema, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
+  addAllergyFlags,
   deriveMedicines,
   type MedicineAction,
+  type MedicineHistory,
   type MedicineList,
   type MedicineRecord,
 } from "@rubrica/clinical/medicines";
@@ -82,20 +84,21 @@ export function recordOn<Event extends MedicineEvent>(
 }
 
 /** A record that another of `events` replaces counts as cancelled, as it does on the server. */
+export function buildHistory(events: MedicineEvent[]): MedicineHistory {
+  const records = events.filter((event) => "items" in event);
+  const replacedIds = new Set(records.map((record) => record.replacesId));
+  return {
+    records: records.map((record) =>
+      replacedIds.has(record.id) ? { ...record, isCancelled: true } : record,
+    ),
+    actions: events.filter((event) => "courseId" in event),
+  };
+}
+
 export function deriveList(
   today: CalendarDate,
   events: MedicineEvent[],
   allergyTags: string[] = [],
 ): MedicineList {
-  const records = events.filter((event) => "items" in event);
-  const replacedIds = new Set(records.map((record) => record.replacesId));
-  return deriveMedicines(
-    {
-      records: records.map((record) =>
-        replacedIds.has(record.id) ? { ...record, isCancelled: true } : record,
-      ),
-      actions: events.filter((event) => "courseId" in event),
-    },
-    { today, allergyTags },
-  );
+  return addAllergyFlags(deriveMedicines(buildHistory(events), { today }), allergyTags, "en");
 }

@@ -42,11 +42,7 @@ export async function checkPrescription(
 ): Promise<LocalizedAlertReport> {
   if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
 
-  const medicines = await replayMedicineHistory(
-    tenant,
-    patient,
-    cancelRecords(history, replacedIds),
-  );
+  const medicines = await replayMedicineHistory(tenant, cancelRecords(history, replacedIds));
   const scheduledItems = addPeriods(items, tenant.today);
   return checkDrugs(tenant.db, {
     items: scheduledItems,

@@ -56,5 +56,5 @@ export async function loadBatchContext(
 ): Promise<StoredDocumentContext> {
   if (!drafts.some(usesMedicines)) return buildContext(tenant, patient, null);
   const issuedHistory = addDrafts(history, listPrescriptionDrafts(drafts), tenant.today);
-  return buildContext(tenant, patient, await replayMedicineHistory(tenant, patient, issuedHistory));
+  return buildContext(tenant, patient, await replayMedicineHistory(tenant, issuedHistory));
 }

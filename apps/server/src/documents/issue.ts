@@ -76,13 +76,13 @@ function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): Verifie
 
 function freezeDraft(
   tenant: Tenant,
-  { draft, context, report, preview, review }: VerifiedDraft,
+  { draft, context, report, medicineChanges, preview, review }: VerifiedDraft,
   publicUrl: string,
 ): Promise<ClinicalDocument> {
-  const { printout, fingerprint, medicineChanges } = preview;
+  const { printout, fingerprint } = preview;
   const description = toDescriptionColumns(draft, context);
   if (draft.type === "prescription") {
-    description.summary = summarizePrescription(draft.prescriptionItems, medicineChanges);
+    description.summary = summarizePrescription(draft.prescriptionItems, medicineChanges.en);
   }
   const time = getZonedTime(tenant.now, tenant.timeZone);
 

@@ -5,22 +5,29 @@ import {
   storedAlertReportSchema,
   type LocalizedAlertReport,
 } from "@rubrica/clinical/alerts";
-import { localizeFieldErrors, type LocalizedFieldErrors } from "@rubrica/clinical/common";
+import {
+  createLocalized,
+  localizeFieldErrors,
+  type Localized,
+  type LocalizedFieldErrors,
+} from "@rubrica/clinical/common";
 import {
   buildDocumentPrintout,
   MAX_BATCH_ITEM_COUNT,
+  storedMedicineChangesSchema,
   validateDocumentBody,
   type ClinicalDocument,
   type DocumentPreview,
+  type MedicineChange,
 } from "@rubrica/clinical/documents";
 import { usesMedicines } from "@rubrica/clinical/generalDocuments";
 import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
+import { findExcerptErrors } from "../medicines/excerpts";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
 import { loadMedicineHistory } from "../medicines/queries";
-import { EXCERPT_MARK } from "../medicines/recordedItemsSql";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadBatchContext, type StoredDocumentContext } from "./documentContext";
@@ -40,6 +47,7 @@ export type PreviewedDraft = {
   context: StoredDocumentContext;
   fieldErrors: LocalizedFieldErrors;
   report: LocalizedAlertReport;
+  medicineChanges: Localized<MedicineChange[]>;
   preview: DocumentPreview;
 };
 
@@ -82,18 +90,6 @@ function assertBatchPrintoutLength(printoutLength: number): void {
   }
 }
 
-/** A letter must not print the excerpt that the medicine list holds of a very long instruction. */
-function findExcerptErrors(draft: ClinicalDocument, printoutJson: string): LocalizedFieldErrors {
-  if (draft.type !== "other" || !printoutJson.includes(EXCERPT_MARK)) return {};
-  return {
-    "fields.medicines": {
-      en: "One medicine's instructions are too long for a letter. Leave out the one marked “continued on prescription”.",
-      "pt-BR":
-        "As instruções de um medicamento são longas demais para uma carta. Deixe de fora o que está marcado com “continua na receita”.",
-    },
-  };
-}
-
 /** Empty when no draft prescribes or lists medicines, since nothing then reads it. */
 async function loadBatchHistory(
   tenant: Tenant,
@@ -131,12 +127,12 @@ export async function previewBatch(
     printoutLength += printoutJson.length;
     assertBatchPrintoutLength(printoutLength);
     const report = selectDraftAlerts(batchAlerts, draft);
-    const medicineChanges = changesByDraftId.get(draft.id) ?? [];
+    const medicineChanges = changesByDraftId.get(draft.id) ?? createLocalized(() => []);
     // `content` adds what is signed but not printed, such as the patient's id. Wording is hashed in
     // one fixed language, so that a preview in one language can be signed in the other.
     const fingerprint = hash(
       "sha256",
-      JSON.stringify([content, printout, localizeAlertReport(report, "en"), medicineChanges]),
+      JSON.stringify([content, printout, localizeAlertReport(report, "en"), medicineChanges.en]),
       "hex",
     );
     const notices = [
@@ -145,7 +141,7 @@ export async function previewBatch(
     ];
     const conflict = original && findReplacementConflict(original, drafts);
     const fieldErrors = {
-      ...findExcerptErrors(draft, printoutJson),
+      ...findExcerptErrors(draft, printoutJson, printout.language),
       ...validateDocumentBody(content.body, context, original),
     };
     const issueErrors = conflict
@@ -154,13 +150,21 @@ export async function previewBatch(
     const preview = {
       id: draft.id,
       ...localizeAlertReport(report, tenant.language),
-      medicineChanges,
+      medicineChanges: medicineChanges[tenant.language],
       notices,
       issueErrors,
       printout,
       fingerprint,
     };
-    previewedDrafts.push({ draft, original, context, fieldErrors, report, preview });
+    previewedDrafts.push({
+      draft,
+      original,
+      context,
+      fieldErrors,
+      report,
+      medicineChanges,
+      preview,
+    });
   }
   return previewedDrafts;
 }
@@ -181,7 +185,7 @@ export async function findSignedPreview(
   return {
     id,
     ...localizeAlertReport(storedAlertReportSchema.parse(alert_report), tenant.language),
-    medicineChanges: medicine_changes ?? [],
+    medicineChanges: storedMedicineChangesSchema.parse(medicine_changes)[tenant.language],
     notices: [],
     issueErrors: [],
     printout,

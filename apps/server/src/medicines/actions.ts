@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { formatShortDate, type CalendarDate } from "@rubrica/clinical/common";
+import type { CalendarDate } from "@rubrica/clinical/common";
 import {
   findStopDateError,
   formatDoseNames,
@@ -22,6 +22,7 @@ import type { MedicineTables } from "../db/tables/medicines";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
+import { CONFLICT_MESSAGES, describeStoredAction } from "./conflictMessages";
 import { getPatientMedicines } from "./patientMedicines";
 
 type ActionRow = Selectable<MedicineTables["medicine_actions"]>;
@@ -33,10 +34,7 @@ type ActionColumns = Omit<
 >;
 
 function createCourseChangedError(): ApiError {
-  return createConflictError(
-    "course_changed",
-    "This medicine has changed since you opened it. Check the list again.",
-  );
+  return createConflictError("course_changed", CONFLICT_MESSAGES.courseChanged);
 }
 
 function findActionRow(tenant: Tenant, actionId: string): Promise<ActionRow | undefined> {
@@ -79,16 +77,10 @@ function assertSameAction(
   if (isDeepStrictEqual(row, { ...row, ...toActionColumns(patientId, action, row.calendar_date) }))
     return;
   if (row.patient_id !== patientId) {
-    throw createConflictError("id_in_use", "This change was recorded for another patient.");
+    throw createConflictError("id_in_use", CONFLICT_MESSAGES.otherPatientAction);
   }
-  const date = formatShortDate(row.calendar_date);
-  const reason = formatStopReason({ stopReason: row.reason, stopNote: row.note });
-  throw createConflictError(
-    "id_in_use",
-    reason
-      ? `Already stopped on ${date}: ${reason}.`
-      : `Another answer was already recorded on ${date}.`,
-  );
+  const stop = { stopReason: row.reason, stopNote: row.note };
+  throw createConflictError("id_in_use", describeStoredAction(row.calendar_date, stop));
 }
 
 /** False when the caller's list is out of date. A reaction can be added to a course that is over. */
@@ -160,7 +152,7 @@ export async function recordMedicineAction(
       date: columns.calendar_date,
       type: "medicine",
       action: hasEndedCourse(updatedList, action.id) ? "stopped" : "reaction",
-      summary: formatStopReason({ stopReason: action.reason, stopNote: action.note }),
+      summary: formatStopReason({ stopReason: action.reason, stopNote: action.note }, "en"),
     });
   }
   return updatedList;

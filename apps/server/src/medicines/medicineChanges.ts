@@ -1,3 +1,4 @@
+import type { Localized } from "@rubrica/clinical/common";
 import type {
   CancellationPreview,
   ClinicalDocument,
@@ -19,8 +20,8 @@ export async function previewMedicineChanges(
   tenant: Tenant,
   storedHistory: MedicineHistory,
   drafts: ClinicalDocument[],
-): Promise<Map<string, MedicineChange[]>> {
-  const changesByDraftId = new Map<string, MedicineChange[]>();
+): Promise<Map<string, Localized<MedicineChange[]>>> {
+  const changesByDraftId = new Map<string, Localized<MedicineChange[]>>();
   const prescriptions = listPrescriptionDrafts(drafts);
   if (prescriptions.length === 0) return changesByDraftId;
 
@@ -61,5 +62,5 @@ export async function previewCancellation(
   const medicineChanges = await computeThenYield(() =>
     listMedicineChanges(history, cancelRecords(history, [id]), tenant.today),
   );
-  return { medicineChanges, letters };
+  return { medicineChanges: medicineChanges[tenant.language], letters };
 }

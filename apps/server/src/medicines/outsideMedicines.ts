@@ -1,10 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import { joinParts } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   findStartDateError,
   formatMedicineName,
-  formatRegimen,
   summarizeOutsideMedicine,
   type CreateOutsideMedicineRequest,
   type MedicineList,
@@ -16,6 +14,7 @@ import type { MedicineTables } from "../db/tables/medicines";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
+import { CONFLICT_MESSAGES, describeStoredMedicine } from "./conflictMessages";
 import { getPatientMedicines } from "./patientMedicines";
 
 type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
@@ -49,18 +48,13 @@ function assertSameMedicine(
   medicine: CreateOutsideMedicineRequest,
 ): void {
   if (row?.patient_id !== patientId) {
-    throw createConflictError("id_in_use", "This medicine was recorded for another patient.");
+    throw createConflictError("id_in_use", CONFLICT_MESSAGES.otherPatientMedicine);
   }
   const isSame = isDeepStrictEqual(
     [row.item, row.prescriber, row.start_date],
     [toStoredItem(medicine), medicine.prescriber, medicine.startDate ?? row.start_date],
   );
-  if (isSame) return;
-  const description = joinParts(
-    [formatMedicineName(row.item), formatRegimen(row.item, ", ")],
-    ", ",
-  );
-  throw createConflictError("id_in_use", `Already recorded as: ${description}.`);
+  if (!isSame) throw createConflictError("id_in_use", describeStoredMedicine(row.item));
 }
 
 /** An identical retry changes nothing. Returns the patient's medicines afterwards. */

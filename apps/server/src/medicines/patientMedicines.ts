@@ -1,5 +1,6 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import {
+  addAllergyFlags,
   deriveMedicines,
   type MedicineHistory,
   type MedicineList,
@@ -18,16 +19,16 @@ export function listPrescriptionDrafts(documents: ClinicalDocument[]): ClinicalD
 
 export function replayMedicineHistory(
   { today }: Tenant,
-  { allergies }: Pick<Patient, "allergies">,
   history: MedicineHistory,
 ): Promise<MedicineList> {
-  return computeThenYield(() => deriveMedicines(history, { today, allergyTags: allergies }));
+  return computeThenYield(() => deriveMedicines(history, { today }));
 }
 
-/** The complete list. */
+/** The complete list, with its allergy flags in the reader's language. */
 export async function getPatientMedicines(
   tenant: Tenant,
   patient: Pick<Patient, "id" | "allergies">,
 ): Promise<MedicineList> {
-  return replayMedicineHistory(tenant, patient, await loadMedicineHistory(tenant, patient.id));
+  const list = await replayMedicineHistory(tenant, await loadMedicineHistory(tenant, patient.id));
+  return addAllergyFlags(list, patient.allergies, tenant.language);
 }

@@ -1,19 +1,21 @@
 import type { RecordedItem } from "@rubrica/clinical/medicines";
 import { sql } from "kysely";
+import { EXCERPT_MARKS } from "./excerpts";
 
 /** Body and printout together. Twenty items with ordinary instructions take half of this. */
 const LONG_PRESCRIPTION_BYTES = sql.lit(32 * 1024);
 const MAX_LONG_PRESCRIPTIONS_BYTES = sql.lit(4 * 1024 * 1024);
 const EXCERPT_LENGTH = sql.lit(200);
 
-/** An item with double brackets cannot be issued, so a renewal never signs the excerpt unnoticed. */
-export const EXCERPT_MARK = "[[continued on prescription";
+const EXCERPT_MARK_SQL = sql`(
+  SELECT ${sql.lit(JSON.stringify(EXCERPT_MARKS))}::jsonb ->> document_language
+  FROM professionals WHERE professionals.id = documents.professional_id)`;
 
 const EXCERPTED_ITEMS_SQL = sql`(
   SELECT jsonb_agg(
     CASE WHEN length(item ->> 'instructions') <= ${EXCERPT_LENGTH} THEN item
-    ELSE item || jsonb_build_object('instructions', format('%s… %s %s]]',
-      left(item ->> 'instructions', ${EXCERPT_LENGTH}), ${sql.lit(EXCERPT_MARK)}, verification_code))
+    ELSE item || jsonb_build_object('instructions', format('%s… [[%s %s]]',
+      left(item ->> 'instructions', ${EXCERPT_LENGTH}), ${EXCERPT_MARK_SQL}, verification_code))
     END ORDER BY item_index)
   FROM jsonb_array_elements(body -> 'prescriptionItems') WITH ORDINALITY AS items (item, item_index))`;
 

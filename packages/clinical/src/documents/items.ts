@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
+  defineSchemaMessage,
   idSchema,
   lineSchema,
   mapBlankToNull,
@@ -9,7 +10,13 @@ import {
 } from "../common";
 import { rejectedDaysTextSchema } from "./dayCounts";
 
+export const WHOLE_DAYS_MESSAGE = defineSchemaMessage({
+  en: "Enter a whole number of days.",
+  "pt-BR": "Informe um número inteiro de dias.",
+});
+
 const draftLineSchema = mapNullToEmpty(lineSchema).default("");
+const draftDayCountSchema = z.int32({ error: WHOLE_DAYS_MESSAGE }).nullable().default(null);
 
 /** A draft item may be incomplete; `validateDocumentBody` applies the rules for issue. */
 export const prescriptionItemSchema = z.object({
@@ -18,7 +25,7 @@ export const prescriptionItemSchema = z.object({
   form: draftLineSchema,
   dose: draftLineSchema,
   frequency: draftLineSchema,
-  durationDays: z.int32({ error: "Enter a whole number of days." }).nullable().default(null),
+  durationDays: draftDayCountSchema,
   rejectedDaysText: rejectedDaysTextSchema,
   quantity: draftLineSchema,
   route: draftLineSchema,
@@ -32,7 +39,7 @@ export const prescriptionItemSchema = z.object({
   /** Null starts on the day of issue. */
   startDate: mapBlankToNull(calendarDateSchema).default(null),
   /** What a template or protocol holds in place of `startDate`. */
-  startDelayDays: z.int32({ error: "Enter a whole number of days." }).nullable().default(null),
+  startDelayDays: draftDayCountSchema,
   /** Relation to the running courses of the same ingredients. "replaces-all" includes upcoming ones. */
   relationToCurrent: z.enum(["replaces", "replaces-all", "adds"]).nullable().default(null),
   /** Limits "replaces" to this one of several running doses. */

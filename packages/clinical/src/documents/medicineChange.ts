@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createLocalized, languageSchema } from "../common";
 
 /** One line of "What this changes": an effect of signing or cancelling on the medicine list. */
 export const medicineChangeSchema = z.object({
@@ -28,6 +29,18 @@ export const medicineChangeSchema = z.object({
   endDate: z.iso.date().nullable(),
 });
 export type MedicineChange = z.infer<typeof medicineChangeSchema>;
+
+/**
+ * The changes that a document was signed with, in each language. An earlier format holds them only
+ * in English. They are null for a draft, and for a document of the first release.
+ */
+export const storedMedicineChangesSchema = z.union([
+  z.record(languageSchema, z.array(medicineChangeSchema)),
+  z
+    .array(medicineChangeSchema)
+    .nullable()
+    .transform((changes) => createLocalized(() => changes ?? [])),
+]);
 
 export const cancellationPreviewSchema = z.object({
   medicineChanges: z.array(medicineChangeSchema),

@@ -4,17 +4,18 @@ import {
   formatShortDate,
   joinParts,
   type CalendarDate,
+  type Language,
 } from "../common";
-import { formatFrequency } from "../documents";
 import { splitIntoSteps } from "./courseSteps";
 import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
-import { formatCourseOutcome } from "./medicineLines";
+import { formatCourseOutcome, formatStrengthAndDose } from "./medicineLines";
 import {
   findGaps,
   listTreatmentPeriods,
   type DateRange,
   type TreatmentPeriod,
 } from "./treatmentPeriods";
+import { COURSE_WORDING } from "./wording";
 
 /** The axis spans at least this many days, so that a first course does not fill it. */
 const MIN_AXIS_DAY_COUNT = 14;
@@ -48,9 +49,10 @@ export type ChartLayout = {
 
 type DatedSegment = DateRange & Omit<ChartSegment, "start" | "end"> & { strength: string };
 
-function formatRange({ startDate, endDate }: DateRange): string {
-  const start = formatShortDate(startDate);
-  return startDate === endDate ? start : `${start} to ${formatShortDate(endDate)}`;
+function formatRange({ startDate, endDate }: DateRange, language: Language): string {
+  const start = formatShortDate(startDate, language);
+  if (startDate === endDate) return start;
+  return COURSE_WORDING[language].formatPeriod(start, formatShortDate(endDate, language));
 }
 
 function getPeriodKind({ status }: TreatmentPeriod): SegmentKind {
@@ -58,37 +60,39 @@ function getPeriodKind({ status }: TreatmentPeriod): SegmentKind {
   return status === "current" || status === "upcoming" ? status : "past";
 }
 
-function toPeriodSegment(period: TreatmentPeriod): DatedSegment {
+function toPeriodSegment(period: TreatmentPeriod, language: Language): DatedSegment {
   const kind = getPeriodKind(period);
   const range = { startDate: period.startDate, endDate: period.endDate ?? OPEN_END_DATE };
   const hasKnownEnd = period.endDate !== null && kind !== "unstated";
-  const dates = hasKnownEnd ? formatRange(range) : `From ${formatShortDate(period.startDate)}`;
-  const regimen = joinParts([period.strength, period.dose, formatFrequency(period, "en")], ", ");
+  const dates = hasKnownEnd
+    ? formatRange(range, language)
+    : COURSE_WORDING[language].formatFrom(formatShortDate(period.startDate, language));
+  const regimen = formatStrengthAndDose(period, language);
   return {
     ...range,
     kind,
     strength: period.strength,
     isStopped: period.status === "stopped",
     description: joinParts(
-      [dates, joinParts([regimen, formatCourseOutcome(period, "en")], "; ")],
+      [dates, joinParts([regimen, formatCourseOutcome(period, language)], "; ")],
       ": ",
     ),
   };
 }
 
-function toGapSegment(gap: DateRange): DatedSegment {
-  const description = `${formatRange(gap)}: gap, not prescribed`;
+function toGapSegment(gap: DateRange, language: Language): DatedSegment {
+  const description = `${formatRange(gap, language)}: ${COURSE_WORDING[language].gap}`;
   return { ...gap, kind: "gap", strength: "", isStopped: false, description };
 }
 
-function listSegments(medicine: Medicine, today: CalendarDate): DatedSegment[] {
+function listSegments(medicine: Medicine, today: CalendarDate, language: Language): DatedSegment[] {
   const periods = listTreatmentPeriods(medicine);
   return [
     ...periods
       .flatMap((period) => splitIntoSteps(period, today))
       .filter(({ status }) => status !== "not-started")
-      .map(toPeriodSegment),
-    ...findGaps(periods).map(toGapSegment),
+      .map((period) => toPeriodSegment(period, language)),
+    ...findGaps(periods).map((gap) => toGapSegment(gap, language)),
   ];
 }
 
@@ -127,11 +131,11 @@ function countFutureDays(segments: DatedSegment[], today: CalendarDate): number 
 type MedicineSegments = { medicine: Medicine; segments: DatedSegment[] };
 
 /** A medicine's upcoming courses share the row of its other ones. */
-function groupSegmentsByMedicine(list: MedicineList): MedicineSegments[] {
+function groupSegmentsByMedicine(list: MedicineList, language: Language): MedicineSegments[] {
   const groupsByKey = new Map<string, MedicineSegments>();
   for (const medicine of listAllMedicines(list)) {
     const group = groupsByKey.get(medicine.key) ?? { medicine, segments: [] };
-    group.segments = [...group.segments, ...listSegments(medicine, list.today)].sort(
+    group.segments = [...group.segments, ...listSegments(medicine, list.today, language)].sort(
       (first, second) => countDaysBetween(second.startDate, first.startDate),
     );
     groupsByKey.set(medicine.key, group);
@@ -140,9 +144,13 @@ function groupSegmentsByMedicine(list: MedicineList): MedicineSegments[] {
 }
 
 /** Lays out the last `dayCount` days, or the whole history when it is null, and what is upcoming. */
-export function layOutChart(list: MedicineList, dayCount: number | null): ChartLayout {
+export function layOutChart(
+  list: MedicineList,
+  dayCount: number | null,
+  language: Language,
+): ChartLayout {
   const { today } = list;
-  const histories = groupSegmentsByMedicine(list);
+  const histories = groupSegmentsByMedicine(list, language);
   const historyDayCounts = histories.map(
     ({ segments }) => countDaysBetween(segments[0]?.startDate ?? today, today) + 1,
   );

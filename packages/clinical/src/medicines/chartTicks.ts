@@ -1,8 +1,12 @@
-import { countDaysBetween, toCalendarDate } from "../common";
-import type { DateRange } from "./treatmentPeriods";
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 import { format } from "date-fns/format";
+import { enUS } from "date-fns/locale/en-US";
+import { ptBR } from "date-fns/locale/pt-BR";
 import { parseISO } from "date-fns/parseISO";
+import { countDaysBetween, toCalendarDate, type Language } from "../common";
+import type { DateRange } from "./treatmentPeriods";
+
+const DATE_LOCALES = { en: enUS, "pt-BR": ptBR };
 
 /** As many labels as fit side by side on a 320-point screen. */
 const MAX_TICK_COUNT = 4;
@@ -19,14 +23,16 @@ function getMonthStep(monthCount: number): number {
 }
 
 /** Ticks on the first day of evenly spaced months. January is labelled with its year. */
-export function listAxisTicks({ startDate, endDate }: DateRange): AxisTick[] {
+export function listAxisTicks({ startDate, endDate }: DateRange, language: Language): AxisTick[] {
   const axisDayCount = countDaysBetween(startDate, endDate) + 1;
   const months = eachMonthOfInterval({ start: parseISO(startDate), end: parseISO(endDate) });
   const step = getMonthStep(months.length - 1);
   return months
     .filter((month) => (month.getFullYear() * MONTHS_PER_YEAR + month.getMonth()) % step === 0)
     .map((month) => ({
-      label: format(month, month.getMonth() === 0 ? "yyyy" : "MMM"),
+      label: format(month, month.getMonth() === 0 ? "yyyy" : "MMM", {
+        locale: DATE_LOCALES[language],
+      }),
       position: countDaysBetween(startDate, toCalendarDate(month)) / axisDayCount,
     }))
     .filter(({ position }) => position >= EDGE_MARGIN && position <= 1 - EDGE_MARGIN);

@@ -1,4 +1,3 @@
-import { findAllergyAlerts } from "../alerts";
 import { foldText, type CalendarDate } from "../common";
 import { findProtectedCourses } from "./backdatedCourses";
 import { compareText } from "./compareText";
@@ -12,7 +11,6 @@ import {
   type MedicineList,
   type Reaction,
 } from "./medicine";
-import { formatMedicineName } from "./medicineLines";
 import type { MedicineHistory } from "./records";
 import { replayHistory, type IngredientHistory } from "./replay";
 
@@ -20,7 +18,6 @@ type TargetedActions = IngredientHistory["actions"];
 
 type DeriveOptions = {
   today: CalendarDate;
-  allergyTags: string[];
   /** Limits the rows to these values of `getIngredientKey`. No medicine affects another's row. */
   ingredientKeys?: Set<string>;
 };
@@ -82,19 +79,8 @@ function selectLeadingCourses(courses: Course[]): Course[] {
   return (finalCourses.length > 0 ? finalCourses.sort(compareByLatestEnd) : courses).slice(0, 1);
 }
 
-/** The allergy flags of a medicine that is being taken or is upcoming. */
-export function listAllergyFlags(course: Course, allergyTags: string[]): Medicine["allergyAlerts"] {
-  if (isPastCourse(course)) return [];
-  // A strength can name a further ingredient, as in "500 mg + codeine 30 mg".
-  const name = course.strength.includes("+") ? formatMedicineName(course) : course.drugName;
-  return findAllergyAlerts([name], allergyTags).map(({ severity, message }) => ({
-    severity,
-    message: message.en,
-  }));
-}
-
 /** A medicine's row, and a second one for its upcoming courses. Either may be missing. */
-function buildRows(key: string, allCourses: Course[], allergyTags: string[]): Medicine[] {
+function buildRows(key: string, allCourses: Course[]): Medicine[] {
   const upcomingCourses = allCourses
     .filter((course) => course.status === "upcoming")
     .sort((first, second) => compareText(first.startDate, second.startDate));
@@ -115,7 +101,7 @@ function buildRows(key: string, allCourses: Course[], allergyTags: string[]): Me
       courses,
       earlierCourses,
       earlierCourseCount: earlierCourses.length,
-      allergyAlerts: listAllergyFlags(leadingCourse, allergyTags),
+      allergyAlerts: [],
       ...leadingCourse,
     };
   });
@@ -124,7 +110,7 @@ function buildRows(key: string, allCourses: Course[], allergyTags: string[]): Me
 /** Replays `history` into one row for each ingredient set and route, as it stands on `today`. */
 export function deriveMedicines(
   history: MedicineHistory,
-  { today, allergyTags, ingredientKeys }: DeriveOptions,
+  { today, ingredientKeys }: DeriveOptions,
 ): MedicineList {
   const tracedCourses = traceCourses(history.records);
   const coursesByItemId = indexByItemId(tracedCourses);
@@ -150,7 +136,7 @@ export function deriveMedicines(
   }
 
   const medicines = [...coursesByKey]
-    .flatMap(([key, courses]) => buildRows(key, courses, allergyTags))
+    .flatMap(([key, courses]) => buildRows(key, courses))
     .sort(
       (first, second) =>
         compareText(foldText(first.drugName), foldText(second.drugName)) ||

@@ -1,3 +1,4 @@
+export * from "./allergyFlags";
 export * from "./chartLayout";
 export * from "./chartTicks";
 export { getStepIndex, splitIntoSteps } from "./courseSteps";

@@ -45,7 +45,7 @@ function issueWithAnswer(
 ): MedicineList {
   const items = fields.map(buildItem);
   const question = listItemQuestions(items, deriveList(TODAY, events)).at(-1);
-  const option = question?.options.find((candidate) => candidate.label === label);
+  const option = question?.options.find((candidate) => candidate.label.en === label);
   if (!question || !option) throw new Error(`Expected a question with the option "${label}"`);
   const answeredItems = applyItemAnswer(items, items.length - 1, question, option.value);
   return deriveList(TODAY, [...events, buildPrescription(TODAY, ...answeredItems)]);

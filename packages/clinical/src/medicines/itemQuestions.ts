@@ -1,5 +1,5 @@
-import { joinParts, type CalendarDate } from "../common";
-import { formatFrequency, groupSteps, type PrescriptionItem } from "../documents";
+import type { CalendarDate, Localized } from "../common";
+import { groupSteps, type PrescriptionItem } from "../documents";
 import { isExactRepeat } from "./courseMatching";
 import {
   createDraftCourse,
@@ -8,6 +8,7 @@ import {
   type RunningCourse,
 } from "./draftCourses";
 import { isOutsideCourse, type Course, type MedicineList } from "./medicine";
+import { ANSWER_LABELS, formatReplacesLabel, QUESTION_PROMPTS } from "./questionWording";
 
 export type ItemAnswer =
   | NonNullable<PrescriptionItem["relationToCurrent"]>
@@ -17,11 +18,11 @@ export type ItemAnswer =
   | "after"
   | "together";
 
-type AnswerOption = { value: ItemAnswer; label: string };
+type AnswerOption = { value: ItemAnswer; label: Localized };
 
 export type ItemQuestion = {
   type: "relation" | "continuity" | "sequence";
-  prompt: string;
+  prompt: Localized;
   options: AnswerOption[];
   answer: ItemAnswer | null;
   /** The running courses that the question concerns, then the upcoming ones. */
@@ -50,16 +51,18 @@ function listRelationOptions(
   const hasSeveral = runningCount > 1;
   const options = (hasSeveral ? running : []).map((course): AnswerOption => ({
     value: `replaces:${course.originId}`,
-    label: `Replaces ${joinParts([course.strength, course.dose, formatFrequency(course, "en")], ", ")}`,
+    label: formatReplacesLabel(course),
   }));
   if (runningCount > 0) {
-    options.push({ value: "replaces", label: hasSeveral ? "Replaces them all" : "Replaces it" });
+    const label = hasSeveral ? ANSWER_LABELS.replacesSeveral : ANSWER_LABELS.replacesOne;
+    options.push({ value: "replaces", label });
   }
   if (hasUpcoming) {
-    const label = runningCount > 0 ? "Replaces the upcoming course too" : "Replaces it";
+    const label = runningCount > 0 ? ANSWER_LABELS.replacesUpcoming : ANSWER_LABELS.replacesOne;
     options.push({ value: "replaces-all", label });
   }
-  return [...options, { value: "adds", label: hasSeveral ? "Adds to them" : "Adds to it" }];
+  const label = hasSeveral ? ANSWER_LABELS.addsToSeveral : ANSWER_LABELS.addsToOne;
+  return [...options, { value: "adds", label }];
 }
 
 function createRelationQuestion(
@@ -72,7 +75,7 @@ function createRelationQuestion(
   const options = listRelationOptions(courses, precedingItem ? 1 : 0, upcoming.length > 0);
   return {
     type: "relation",
-    prompt: "Does this replace it or add to it?",
+    prompt: QUESTION_PROMPTS.relation,
     options,
     answer: findStoredAnswer(item, options),
     courses: [...courses, ...upcoming],
@@ -93,12 +96,18 @@ function createContinuityQuestion(draft: DraftCourse): ItemQuestion | null {
   if (draft.item.continuousUse || courses.length === 0) return null;
   const options: AnswerOption[] = [
     // Another prescriber's medicine must not become the professional's own continuous one.
-    { value: courses.every(isOutsideCourse) ? "adds" : "continuous", label: "Still continuous" },
-    { value: "replaces", label: draft.endDate ? "Ends then" : "No longer continuous" },
+    {
+      value: courses.every(isOutsideCourse) ? "adds" : "continuous",
+      label: ANSWER_LABELS.staysContinuous,
+    },
+    {
+      value: "replaces",
+      label: draft.endDate ? ANSWER_LABELS.endsWithDuration : ANSWER_LABELS.noLongerContinuous,
+    },
   ];
   return {
     type: "continuity",
-    prompt: "Still continuous, or ends then?",
+    prompt: QUESTION_PROMPTS.continuity,
     options,
     answer: findStoredAnswer(draft.item, options),
     courses,
@@ -109,10 +118,10 @@ function createContinuityQuestion(draft: DraftCourse): ItemQuestion | null {
 function createSequenceQuestion({ item }: DraftCourse, otherItem: DraftCourse): ItemQuestion {
   return {
     type: "sequence",
-    prompt: "One after the other, or together?",
+    prompt: QUESTION_PROMPTS.sequence,
     options: [
-      { value: "after", label: "One after the other" },
-      { value: "together", label: "Together" },
+      { value: "after", label: ANSWER_LABELS.after },
+      { value: "together", label: ANSWER_LABELS.together },
     ],
     answer: item.takenTogether ? "together" : null,
     courses: [],

@@ -90,7 +90,7 @@ export function listLetterMedicines(list: MedicineList, language: Language): Let
 }
 
 function formatDraftLine(steps: PrescriptionItem[], language: Language): string {
-  const regimens = steps.map((step) => formatRegimen(step, undefined, language));
+  const regimens = steps.map((step) => formatRegimen(step, language));
   return joinParts([formatStepsName(steps), joinParts(regimens, "; ")], ": ");
 }
 

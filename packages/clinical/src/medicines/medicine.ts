@@ -1,16 +1,24 @@
 import { z } from "zod";
 import { alertSchema } from "../alerts";
-import { countDaysBetween, type CalendarDate } from "../common";
+import { countDaysBetween, defineSchemaMessage, type CalendarDate } from "../common";
 import { prescriptionItemSchema } from "../documents";
 
 export const stopReasonSchema = z.enum(
   ["adverse-reaction", "ineffective", "no-longer-needed", "switched", "patient-choice", "other"],
-  { error: "Choose why it was stopped." },
+  {
+    error: defineSchemaMessage({
+      en: "Choose why it was stopped.",
+      "pt-BR": "Escolha o motivo da suspensão.",
+    }),
+  },
 );
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
 export const reactionGradeSchema = z.enum(["serious", "side-effect"], {
-  error: "Choose serious or side-effect.",
+  error: defineSchemaMessage({
+    en: "Choose serious or side-effect.",
+    "pt-BR": "Escolha “serious” ou “side-effect”.",
+  }),
 });
 export type ReactionGrade = z.infer<typeof reactionGradeSchema>;
 
@@ -88,7 +96,7 @@ const medicineSchema = courseSchema.extend({
   /** Newest first. The API omits the oldest ones of a very long history. */
   earlierCourses: z.array(courseSchema),
   earlierCourseCount: z.int(),
-  /** Always empty for a past medicine. */
+  /** Set by `addAllergyFlags`. Always empty for a past medicine. */
   allergyAlerts: z.array(alertSchema.pick({ severity: true, message: true })),
 });
 export type Medicine = z.output<typeof medicineSchema>;

@@ -1,4 +1,4 @@
-import { formatShortDate, joinParts, type CalendarDate } from "../common";
+import { createLocalized, joinParts, type CalendarDate, type Localized } from "../common";
 import {
   formatStepsName,
   getIngredientKey,
@@ -6,6 +6,8 @@ import {
   type MedicineChange,
   type PrescriptionItem,
 } from "../documents";
+import { describeChange } from "./changeWording";
+import { getEndType, type CourseChange, type InstructionChange } from "./courseChange";
 import { deriveMedicines } from "./deriveMedicines";
 import {
   isOutsideCourse,
@@ -17,88 +19,55 @@ import {
   type MedicineList,
 } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
-import { formatDosage, formatWholeCourseName } from "./medicineLines";
+import { formatWholeCourseName } from "./medicineLines";
 import type { MedicineHistory } from "./records";
-import { formatRegimenChange } from "./regimenChange";
+import { findRegimenChange } from "./regimenChange";
 
 type ChangeType = MedicineChange["type"];
 
-const CHANGE_LABELS: Record<ChangeType, string> = {
-  new: "New",
-  renewed: "Renewed",
-  changed: "Dose changed",
-  added: "Added",
-  corrected: "Corrected",
-  ends: "Ends",
-  review: "Awaits review",
-  removed: "Removed",
-  resumed: "Continues",
-};
-
-function describeEnd({ status, endDate, continuousUse, steps }: Course): string {
-  if (status === "not-started") return "will not start";
-  if (endDate === null) {
-    return continuousUse || steps.at(-1)?.continuousUse ? "continuous use" : "duration not stated";
-  }
-  if (status === "stopped") return `stopped on ${formatShortDate(endDate)}`;
-  return `${isPastCourse({ status }) ? "ended" : "ends"} on ${formatShortDate(endDate)}`;
+function findInstructionChange(earlier: Course, later: Course): InstructionChange | null {
+  if (getMedicineKeys(earlier).instructions === getMedicineKeys(later).instructions) return null;
+  return later.instructions ? "changed" : "removed";
 }
 
-function describeDates(course: Course): string {
-  return joinParts([
-    course.status === "upcoming" && `starts on ${formatShortDate(course.startDate)}`,
-    describeEnd(course),
-    isOutsideCourse(course) && "prescribed elsewhere",
-  ]);
-}
-
-/** `formatDosage` names the strengths only of a taper that has several. */
-function formatStrengthAndDosage(course: Course): string {
-  const hasOneStrength = course.steps.every(({ strength }) => strength === course.strength);
-  return joinParts([hasOneStrength && course.strength, formatDosage(course)], ", ");
-}
-
-function describeInstructionChange(earlier: Course, later: Course): string {
-  if (getMedicineKeys(earlier).instructions === getMedicineKeys(later).instructions) return "";
-  return later.instructions ? "instructions changed" : "instructions removed";
+/** Comparison key of the dates and the source that a change's detail states. */
+function getScheduleKey(course: Course): string {
+  const endType = getEndType(course);
+  return [
+    course.status === "upcoming" && course.startDate,
+    endType,
+    endType !== "not-started" && course.endDate,
+    isOutsideCourse(course),
+  ].join();
 }
 
 function createChange(
   type: ChangeType,
   course: Course,
-  { earlierCourses = [], remark = "" }: { earlierCourses?: Course[]; remark?: string } = {},
-): MedicineChange {
-  const joinDistinct = (describe: (earlier: Course, later: Course) => string): string =>
-    joinParts([...new Set(earlierCourses.map((earlier) => describe(earlier, course)))], "; ");
-  const regimenChange = joinDistinct(formatRegimenChange);
+  earlierCourses: Course[] = [],
+): CourseChange {
   return {
     type,
-    label: CHANGE_LABELS[type],
-    medicineName: formatWholeCourseName(course),
-    detail: joinParts([
-      regimenChange,
-      formatDosage(course),
-      describeDates(course),
-      joinDistinct(describeInstructionChange),
-      remark,
-    ]),
-    regimenChange,
-    startDate: course.startDate,
-    endDate: course.endDate,
+    course,
+    regimenChanges: earlierCourses.flatMap((earlier) => findRegimenChange(earlier, course) ?? []),
+    instructionChanges: earlierCourses.flatMap(
+      (earlier) => findInstructionChange(earlier, course) ?? [],
+    ),
+    otherDoses: [],
   };
 }
 
-function describeNewCourse(
+function classifyNewCourse(
   course: Course,
   rowCourses: Course[],
   allCourses: Course[],
-): MedicineChange {
+): CourseChange {
   const earlierCourses = allCourses.filter(
     ({ supersededBy }) => supersededBy?.courseId === course.id,
   );
   if (earlierCourses.length > 0) {
-    const isChanged = earlierCourses.some((earlier) => formatRegimenChange(earlier, course));
-    return createChange(isChanged ? "changed" : "renewed", course, { earlierCourses });
+    const renewal = createChange("renewed", course, earlierCourses);
+    return renewal.regimenChanges.length > 0 ? { ...renewal, type: "changed" } : renewal;
   }
 
   const otherDoses = rowCourses
@@ -106,10 +75,8 @@ function describeNewCourse(
     .filter(
       ({ startDate, endDate }) =>
         startDate <= course.startDate && (endDate ?? course.startDate) >= course.startDate,
-    )
-    .map(formatStrengthAndDosage);
-  if (otherDoses.length === 0) return createChange("new", course);
-  return createChange("added", course, { remark: `beside ${otherDoses.join(" and ")}` });
+    );
+  return { ...createChange(otherDoses.length > 0 ? "added" : "new", course), otherDoses };
 }
 
 /** How a course that is in both lists differs, or null if it does not. */
@@ -117,9 +84,9 @@ function getUpdateType(before: Course, after: Course): ChangeType | null {
   if (before.id !== after.id) {
     const isSame =
       formatWholeCourseName(before) === formatWholeCourseName(after) &&
-      describeDates(before) === describeDates(after) &&
-      !formatRegimenChange(before, after) &&
-      !describeInstructionChange(before, after);
+      getScheduleKey(before) === getScheduleKey(after) &&
+      !findRegimenChange(before, after) &&
+      !findInstructionChange(before, after);
     // A correction does not restart a course that is over, which the professional must see.
     return isSame && !isPastCourse(after) ? null : "corrected";
   }
@@ -134,29 +101,28 @@ function getUpdateType(before: Course, after: Course): ChangeType | null {
   return after.needsReview ? "review" : "resumed";
 }
 
-function compareLists(before: MedicineList, after: MedicineList): MedicineChange[] {
+function compareLists(before: MedicineList, after: MedicineList): CourseChange[] {
   const medicines = listAllMedicines(after);
   const courses = listCourses(after);
   const earlierVersions = new Map(listCourses(before).map((course) => [course.originId, course]));
   const newCourses = courses.filter(({ originId }) => !earlierVersions.has(originId));
 
-  function findChange(course: Course, key: string): MedicineChange | null {
+  function findChange(course: Course, key: string): CourseChange | null {
     const earlierVersion = earlierVersions.get(course.originId);
     if (!earlierVersion) {
       const rowCourses = medicines.flatMap((medicine) =>
         medicine.key === key ? medicine.courses : [],
       );
-      return describeNewCourse(course, rowCourses, courses);
+      return classifyNewCourse(course, rowCourses, courses);
     }
     const type = getUpdateType(earlierVersion, course);
-    if (type === "corrected")
-      return createChange(type, course, { earlierCourses: [earlierVersion] });
+    if (type === "corrected") return createChange(type, course, [earlierVersion]);
     // The line of a new course covers what it renews, and what it replaces from today.
     const successor = type && newCourses.find(({ id }) => id === course.supersededBy?.courseId);
     const isCovered =
       successor &&
       course.status !== "not-started" &&
-      (isPastCourse(course) || !formatRegimenChange(course, successor));
+      (isPastCourse(course) || !findRegimenChange(course, successor));
     return type && !isCovered ? createChange(type, course) : null;
   }
 
@@ -175,17 +141,14 @@ export function listMedicineChanges(
   before: MedicineHistory,
   after: MedicineHistory,
   today: CalendarDate,
-): MedicineChange[] {
+): Localized<MedicineChange[]> {
   const unchangedRecords = new Set(before.records);
   const changedItems = after.records.flatMap((record) =>
     unchangedRecords.has(record) ? [] : record.items,
   );
-  const options = {
-    today,
-    allergyTags: [],
-    ingredientKeys: new Set(changedItems.map(getIngredientKey)),
-  };
-  return compareLists(deriveMedicines(before, options), deriveMedicines(after, options));
+  const options = { today, ingredientKeys: new Set(changedItems.map(getIngredientKey)) };
+  const changes = compareLists(deriveMedicines(before, options), deriveMedicines(after, options));
+  return createLocalized((language) => changes.map((change) => describeChange(change, language)));
 }
 
 /** A prescription's row in lists: "Metformin 500 mg (1 tablet → 2 tablets), Losartan 50 mg". */

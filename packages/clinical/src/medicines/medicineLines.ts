@@ -37,16 +37,25 @@ export function formatDoseNames(courses: Course[]): string {
 /** "1 tablet · Oral · Once a day" */
 export function formatRegimen(
   item: Regimen,
-  separator?: string,
   language: Language = "en",
+  separator?: string,
 ): string {
   return joinParts([item.dose, item.route, formatFrequency(item, language)], separator);
+}
+
+/** "50 mg, 1 tablet, Once a day": what tells apart the doses of one medicine. */
+export function formatStrengthAndDose(
+  item: PrescriptionItem,
+  language: Language,
+  separator = ", ",
+): string {
+  return joinParts([item.strength, item.dose, formatFrequency(item, language)], separator);
 }
 
 /** "Adverse reaction (dry cough)", or an empty string for a course that was not stopped. */
 export function formatStopReason(
   { stopReason, stopNote }: Pick<Course, "stopReason" | "stopNote">,
-  language: Language = "en",
+  language: Language,
 ): string {
   if (!stopReason) return "";
   const label = STOP_REASON_LABELS[language][stopReason];
@@ -84,7 +93,7 @@ function hasOneProduct({ steps, strength, form }: Course): boolean {
 /** "1 tablet, oral, once a day", or each step of a taper with its duration. */
 export function formatDosage(
   course: Course,
-  language: Language = "en",
+  language: Language,
   { includesInstructions = false } = {},
 ): string {
   const isTaper = course.steps.length > 0;

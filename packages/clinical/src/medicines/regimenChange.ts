@@ -1,18 +1,24 @@
-import { joinParts } from "../common";
-import { formatFrequency, type PrescriptionItem } from "../documents";
+import { createLocalized, joinParts, type Localized } from "../common";
+import { formatFrequency, isAsNeeded, type PrescriptionItem } from "../documents";
 import type { Course } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
-import { normalizeSpelling } from "./regimenSpelling";
+import { normalizeFrequency, normalizeSpelling } from "./regimenSpelling";
+
+type FrequencyFormatter = (step: PrescriptionItem) => string;
 
 function listSteps(course: Course): PrescriptionItem[] {
   return course.steps.length > 0 ? course.steps : [course];
 }
 
+function getFrequencyKey(step: PrescriptionItem): string {
+  return `${normalizeFrequency(step.frequency)}|${isAsNeeded(step)}`;
+}
+
 /**
  * The parts that differ: "1 tablet → 2 tablets", or with a taper "5 mg → 40 mg × 5 d / 20 mg × 5 d".
- * Empty for the same regimen.
+ * Null for the same regimen.
  */
-export function formatRegimenChange(earlier: Course, later: Course): string {
+export function findRegimenChange(earlier: Course, later: Course): Localized | null {
   const steps = [earlier, later].flatMap(listSteps);
   const earlierKeys = getMedicineKeys(earlier);
   const differsIn = (
@@ -31,14 +37,14 @@ export function formatRegimenChange(earlier: Course, later: Course): string {
   const hasOtherRoute =
     Boolean(later.route && earlier.route) && getMedicineKeys(later).route !== earlierKeys.route;
 
-  function formatChangedParts(course: Course): string {
+  function formatChangedParts(course: Course, formatStepFrequency: FrequencyFormatter): string {
     const stepTexts = listSteps(course).map((step) => {
       const parts = [
         hasOtherStrength && joinParts([hasOtherName && step.drugName, step.strength], " "),
         hasOtherForm && step.form,
         hasOtherDose && step.dose,
         hasOtherRoute && step.route,
-        hasOtherFrequency && formatFrequency(step, "en"),
+        hasOtherFrequency && formatStepFrequency(step),
       ];
       const isTimedStep =
         course.steps.length > 0 && !step.continuousUse && step.durationDays !== null;
@@ -47,6 +53,11 @@ export function formatRegimenChange(earlier: Course, later: Course): string {
     return joinParts(stepTexts, " / ") || "–";
   }
 
-  const [before, after] = [formatChangedParts(earlier), formatChangedParts(later)];
-  return before === after ? "" : `${before} → ${after}`;
+  if (formatChangedParts(earlier, getFrequencyKey) === formatChangedParts(later, getFrequencyKey))
+    return null;
+  return createLocalized((language) =>
+    [earlier, later]
+      .map((course) => formatChangedParts(course, (step) => formatFrequency(step, language)))
+      .join(" → "),
+  );
 }

@@ -1,4 +1,4 @@
-import { formatShortDate } from "../common";
+import { formatShortDate, type CalendarDate, type Localized } from "../common";
 import {
   createEmptyBody,
   prescriptionItemSchema,
@@ -8,15 +8,33 @@ import {
 import { isSameMedicine, isSameRegimen } from "./itemComparison";
 import { isOutsideCourse, listActiveMedicines, type Course, type MedicineList } from "./medicine";
 
+export type RenewalOmission = { course: Course; reason: Localized };
+
+const REASONS = {
+  outside: { en: "Prescribed elsewhere", "pt-BR": "Prescrição externa" },
+  review: { en: "Awaiting review", "pt-BR": "Aguardando revisão" },
+  unstated: { en: "Duration not stated", "pt-BR": "Duração não informada" },
+  tapering: { en: "Still tapering", "pt-BR": "Etapas em andamento" },
+  continuous: { en: "Continuous use", "pt-BR": "Uso contínuo" },
+  formatReplacement: (date: CalendarDate): Localized => ({
+    en: `To be replaced on ${formatShortDate(date, "en")}`,
+    "pt-BR": `Substituição prevista para ${formatShortDate(date, "pt-BR")}`,
+  }),
+  formatEnd: (date: CalendarDate): Localized => ({
+    en: `Ends on ${formatShortDate(date, "en")}`,
+    "pt-BR": `Termina em ${formatShortDate(date, "pt-BR")}`,
+  }),
+};
+
 /** Why "Renew all" leaves out an active course, or null if it takes it. */
-function findOmissionReason(course: Course): string | null {
-  if (isOutsideCourse(course)) return "Prescribed elsewhere";
-  if (course.needsReview) return "Awaiting review";
-  if (course.supersededBy) return `To be replaced on ${formatShortDate(course.supersededBy.date)}`;
+function findOmissionReason(course: Course): Localized | null {
+  if (isOutsideCourse(course)) return REASONS.outside;
+  if (course.needsReview) return REASONS.review;
+  if (course.supersededBy) return REASONS.formatReplacement(course.supersededBy.date);
   // A taper is continuous only once its final, continuous step has begun.
   if (course.continuousUse) return null;
-  if (course.endDate) return `Ends on ${formatShortDate(course.endDate)}`;
-  return course.status === "unstated" ? "Duration not stated" : "Still tapering";
+  if (course.endDate) return REASONS.formatEnd(course.endDate);
+  return course.status === "unstated" ? REASONS.unstated : REASONS.tapering;
 }
 
 function listActiveCourses(list: MedicineList): Course[] {
@@ -55,7 +73,7 @@ function renewsOrReplaces(item: PrescriptionItem, course: Course, isOnlyDose: bo
 export function listOmittedCourses(
   list: MedicineList,
   items: PrescriptionItem[],
-): { course: Course; reason: string }[] {
+): RenewalOmission[] {
   const isRenewal = listActiveCourses(list).some((course) =>
     items.some((item) => isSameMedicine(item, course) && isSameRegimen(item, course)),
   );
@@ -66,5 +84,5 @@ export function listOmittedCourses(
         (course) => !items.some((item) => renewsOrReplaces(item, course, courses.length === 1)),
       ),
     )
-    .map((course) => ({ course, reason: findOmissionReason(course) ?? "Continuous use" }));
+    .map((course) => ({ course, reason: findOmissionReason(course) ?? REASONS.continuous }));
 }

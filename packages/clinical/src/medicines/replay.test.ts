@@ -91,7 +91,7 @@ describe("a taper that ends in continuous use", () => {
   });
 
   test("is one row of the chart", () => {
-    expect(layOutChart(deriveList("2027-03-07", [taper]), null).rows).toMatchObject([
+    expect(layOutChart(deriveList("2027-03-07", [taper]), null, "en").rows).toMatchObject([
       {
         doses: "40 mg → 20 mg → 5 mg",
         segments: [{ kind: "past" }, { kind: "current" }, { kind: "upcoming" }],
@@ -168,7 +168,10 @@ test("a renewal names each current medicine that it leaves out", () => {
   ]);
   const { prescriptionItems } = createRenewalBody(listRenewableCourses(list));
   expect(listOmittedCourses(list, prescriptionItems)).toMatchObject([
-    { course: { drugName: "Amoxicillin" }, reason: "Ends on 7 Mar 2027" },
-    { course: { drugName: "Warfarin" }, reason: "Prescribed elsewhere" },
+    {
+      course: { drugName: "Amoxicillin" },
+      reason: { en: "Ends on 7 Mar 2027", "pt-BR": "Termina em 07/03/2027" },
+    },
+    { course: { drugName: "Warfarin" }, reason: { en: "Prescribed elsewhere" } },
   ]);
 });

@@ -2,14 +2,41 @@ import { z } from "zod";
 import {
   addSchemaIssue,
   calendarDateSchema,
+  createListSchema,
+  defineSchemaMessage,
   idSchema,
   lineSchema,
   mapBlankToNull,
-  MAX_LIST_LENGTH,
   type CalendarDate,
+  type Localized,
 } from "../common";
-import { findRejectedDaysErrors, MAX_DURATION_DAYS, prescriptionItemSchema } from "../documents";
+import {
+  findRejectedDaysErrors,
+  MAX_DURATION_DAYS,
+  prescriptionItemSchema,
+  WHOLE_DAYS_MESSAGE,
+} from "../documents";
 import { reactionGradeSchema, stopReasonSchema } from "./medicine";
+
+const MESSAGES = {
+  missingNote: defineSchemaMessage({
+    en: "Say why it was stopped.",
+    "pt-BR": "Informe o motivo da suspensão.",
+  }),
+  unknownAction: defineSchemaMessage({
+    en: "Choose stop, finish, continue or confirm.",
+    "pt-BR": "Escolha “stop”, “finish”, “continue” ou “confirm”.",
+  }),
+  missingName: defineSchemaMessage({
+    en: "Enter the medicine's name.",
+    "pt-BR": "Informe o nome do medicamento.",
+  }),
+  tooFewDays: defineSchemaMessage({ en: "Use at least 1 day.", "pt-BR": "Use no mínimo 1 dia." }),
+  tooManyDays: defineSchemaMessage({
+    en: `Use at most ${MAX_DURATION_DAYS} days.`,
+    "pt-BR": `Use no máximo ${MAX_DURATION_DAYS} dias.`,
+  }),
+};
 
 const actionTargetShape = { id: idSchema, courseId: idSchema };
 
@@ -30,11 +57,11 @@ export const stopMedicineSchema = z
     /** For an adverse reaction. An ungraded one counts as serious. */
     reactionGrade: reactionGradeSchema.nullish(),
     /** The allergy tags that the caller saved with an adverse reaction, for Undo to name. */
-    addedAllergies: z.array(lineSchema).max(MAX_LIST_LENGTH).optional(),
+    addedAllergies: createListSchema(lineSchema).optional(),
   })
   .refine((stop) => stop.reason !== "other" || stop.note !== null, {
     path: ["note"],
-    error: "Say why it was stopped.",
+    error: MESSAGES.missingNote,
   });
 
 export const createMedicineActionSchema = z.discriminatedUnion(
@@ -43,7 +70,7 @@ export const createMedicineActionSchema = z.discriminatedUnion(
     stopMedicineSchema,
     z.object({ ...actionTargetShape, type: z.enum(["finish", "continue", "confirm"]) }),
   ],
-  { error: "Choose stop, finish, continue or confirm." },
+  { error: MESSAGES.unknownAction },
 );
 export type CreateMedicineActionRequest = z.output<typeof createMedicineActionSchema>;
 
@@ -52,11 +79,11 @@ export const updateReactionSchema = z.object({ reactionGrade: reactionGradeSchem
 export const createOutsideMedicineSchema = prescriptionItemSchema
   .extend({
     id: idSchema,
-    drugName: lineSchema.min(1, "Enter the medicine's name."),
+    drugName: lineSchema.min(1, MESSAGES.missingName),
     durationDays: z
-      .int({ error: "Enter a whole number of days." })
-      .min(1, "Use at least 1 day.")
-      .max(MAX_DURATION_DAYS, `Use at most ${MAX_DURATION_DAYS} days.`)
+      .int({ error: WHOLE_DAYS_MESSAGE })
+      .min(1, MESSAGES.tooFewDays)
+      .max(MAX_DURATION_DAYS, MESSAGES.tooManyDays)
       .nullable()
       .default(null),
     /** Defaults to today. */
@@ -75,7 +102,18 @@ export type CreateOutsideMedicineRequest = z.output<typeof createOutsideMedicine
 export function findStartDateError(
   date: CalendarDate,
   limits: { birthDate: CalendarDate; today: CalendarDate },
-): string | null {
-  if (date > limits.today) return "The start date cannot be in the future.";
-  return date < limits.birthDate ? "This date is before the patient was born." : null;
+): Localized | null {
+  if (date > limits.today) {
+    return {
+      en: "The start date cannot be in the future.",
+      "pt-BR": "A data de início não pode estar no futuro.",
+    };
+  }
+  if (date < limits.birthDate) {
+    return {
+      en: "This date is before the patient was born.",
+      "pt-BR": "Esta data é anterior ao nascimento do paciente.",
+    };
+  }
+  return null;
 }

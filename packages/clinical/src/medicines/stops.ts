@@ -1,4 +1,4 @@
-import { addCalendarDays, formatShortDate, type CalendarDate } from "../common";
+import { addCalendarDays, formatShortDate, type CalendarDate, type Localized } from "../common";
 import { isRouteMatch } from "./courseMatching";
 import {
   listAllCourses,
@@ -10,6 +10,25 @@ import {
 import { createKeyResolver, getMedicineKeys } from "./medicineKeys";
 import type { MedicineAction } from "./records";
 import { compareByStart } from "./treatmentPeriods";
+
+const MESSAGES = {
+  futureDate: {
+    en: "The stop date cannot be in the future.",
+    "pt-BR": "A data da suspensão não pode estar no futuro.",
+  },
+  notBegun: {
+    en: "This course has not begun. Choose today.",
+    "pt-BR": "Este tratamento ainda não começou. Escolha a data de hoje.",
+  },
+  formatBeforeStart: (startDate: CalendarDate): Localized => ({
+    en: `This course began on ${formatShortDate(startDate, "en")}. Choose that day or a later one.`,
+    "pt-BR": `Este tratamento começou em ${formatShortDate(startDate, "pt-BR")}. Escolha esse dia ou um posterior.`,
+  }),
+  formatAfterEnd: (endDate: CalendarDate): Localized => ({
+    en: `This course had already ended on ${formatShortDate(endDate, "en")}.`,
+    "pt-BR": `Este tratamento já havia terminado em ${formatShortDate(endDate, "pt-BR")}.`,
+  }),
+};
 
 export type StopDraft = Pick<MedicineAction, "scope" | "date"> & {
   course: Course;
@@ -43,18 +62,18 @@ function getEarliestStopDate(list: MedicineList, stop: StopDraft): CalendarDate 
 }
 
 /** Only an adverse reaction may be dated after the course's last day. */
-export function findStopDateError(list: MedicineList, stop: StopDraft): string | null {
+export function findStopDateError(list: MedicineList, stop: StopDraft): Localized | null {
   const { date, reason, course } = stop;
-  if (date > list.today) return "The stop date cannot be in the future.";
+  if (date > list.today) return MESSAGES.futureDate;
 
   const earliestDate = getEarliestStopDate(list, stop);
   if (date < earliestDate) {
     return course.status === "upcoming"
-      ? "This course has not begun. Choose today."
-      : `This course began on ${formatShortDate(earliestDate)}. Choose that day or a later one.`;
+      ? MESSAGES.notBegun
+      : MESSAGES.formatBeforeStart(earliestDate);
   }
   if (course.endDate && date > course.endDate && reason !== "adverse-reaction") {
-    return `This course had already ended on ${formatShortDate(course.endDate)}.`;
+    return MESSAGES.formatAfterEnd(course.endDate);
   }
   return null;
 }

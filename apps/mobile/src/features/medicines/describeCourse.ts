@@ -70,7 +70,7 @@ function describeActiveCourse(course: Course, today: CalendarDate): StatusLine {
 function describeClosedCourse(course: Course, outcome: string): StatusLine {
   if (!course.stopReason) return { text: outcome, color: "textSecondary" };
   return {
-    text: joinParts([outcome, formatStopReason(course)]),
+    text: joinParts([outcome, formatStopReason(course, "en")]),
     color: isAdverseReaction(course) ? "danger" : "text",
   };
 }

@@ -34,7 +34,7 @@ export function listOpenQuestions(
     if (!question || question.answer) return [];
     return {
       itemIndex,
-      text: `${formatMedicineName(item)}: ${question.prompt}`,
+      text: `${formatMedicineName(item)}: ${question.prompt.en}`,
       isRequired: question.type !== "continuity",
     };
   });

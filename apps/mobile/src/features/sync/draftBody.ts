@@ -64,7 +64,7 @@ function formatItemText(item: PrescriptionItem): string {
   const start = item.startDate && `From ${item.startDate}`;
   return joinParts([
     name,
-    formatRegimen(item),
+    formatRegimen(item, "en"),
     start,
     duration,
     use,

@@ -1,10 +1,5 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
-import type {
-  DocumentStatus,
-  DocumentType,
-  MedicineChange,
-  StoredDocumentBody,
-} from "@rubrica/clinical/documents";
+import type { DocumentStatus, DocumentType, StoredDocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
 import type { Printout } from "@rubrica/clinical/printouts";
 import type { Generated, JSONColumnType } from "kysely";
@@ -39,8 +34,8 @@ export type DocumentTables = {
     fingerprint: string | null;
     /** The alerts of that preview. Read with `storedAlertReportSchema`. */
     alert_report: JSONColumnType<object | null, string | null | undefined, string>;
-    /** Its "What this changes". Null for a draft, and for a document of the first release. */
-    medicine_changes: JSONColumnType<MedicineChange[] | null, string | null | undefined, string>;
+    /** Its "What this changes". Read with `storedMedicineChangesSchema`. */
+    medicine_changes: JSONColumnType<object | null, string | null | undefined, string>;
     reviewed_alert_ids: string[] | null;
     logo_image_id: string | null;
     signature_image_id: string | null;

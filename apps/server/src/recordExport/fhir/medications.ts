@@ -53,7 +53,10 @@ function formatProduct(item: PrescriptionItem): string {
 
 function toDosage(item: PrescriptionItem, startDate?: CalendarDate): Dosage {
   return {
-    text: joinParts([formatRegimen(item, ", "), item.continuousUse && "continuous use"], ", "),
+    text: joinParts(
+      [formatRegimen(item, "en", ", "), item.continuousUse && "continuous use"],
+      ", ",
+    ),
     patientInstruction: item.instructions,
     timing: { code: { text: item.frequency }, repeat: { boundsPeriod: { start: startDate } } },
     asNeededBoolean: isAsNeeded(item) || undefined,
@@ -62,7 +65,7 @@ function toDosage(item: PrescriptionItem, startDate?: CalendarDate): Dosage {
 }
 
 export function toItemOutcome(course: Course): ItemOutcome {
-  const statusReason = { text: formatStopReason(course) };
+  const statusReason = { text: formatStopReason(course, "en") };
   return {
     requestStatus: { status: FHIR_STATUSES[course.status], statusReason },
     startDate: course.startDate,
@@ -128,7 +131,7 @@ export function toMedicationStatement(
     resourceType: "MedicationStatement",
     id: `${period.id}-statement`,
     status: STATEMENT_STATUSES[period.status],
-    statusReason: [{ text: formatStopReason(period) }],
+    statusReason: [{ text: formatStopReason(period, "en") }],
     medicationCodeableConcept: { text: formatProduct(period) },
     subject: parties.patient,
     effectivePeriod: { start: period.startDate, end: end ?? undefined },

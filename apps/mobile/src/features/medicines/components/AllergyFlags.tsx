@@ -9,7 +9,7 @@ type Props = { patientId: string; medicine: Medicine };
 export function AllergyFlags({ patientId, medicine }: Props): ReactElement | null {
   const allergyTags = useLocalPatient(patientId)?.allergies;
   const allergyAlerts = useMemo(
-    () => (allergyTags ? listAllergyFlags(medicine, allergyTags) : medicine.allergyAlerts),
+    () => (allergyTags ? listAllergyFlags(medicine, allergyTags, "en") : medicine.allergyAlerts),
     [medicine, allergyTags],
   );
   if (allergyAlerts.length === 0) return null;

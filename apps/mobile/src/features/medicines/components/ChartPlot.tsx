@@ -10,7 +10,7 @@ const TICK_LABEL_WIDTH = 80;
 
 /** Names sit above their bars, so that the bars have the card's full width on a small phone. */
 export function ChartPlot({ axis, todayPosition, rows }: ChartLayout): ReactElement {
-  const ticks = listAxisTicks(axis);
+  const ticks = listAxisTicks(axis, "en");
   return (
     <View style={styles.plot}>
       <View aria-hidden style={styles.axis}>

@@ -42,7 +42,7 @@ export function CourseChart({ list }: Props): ReactElement {
   const [isText, setIsText] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { axis, todayPosition, rows } = useMemo(
-    () => layOutChart(list, dayCount),
+    () => layOutChart(list, dayCount, "en"),
     [list, dayCount],
   );
   const visibleRows = rows.slice(0, visibleCount);

@@ -16,7 +16,7 @@ import { describeCourseStatus } from "../describeCourse";
 type Props = { course: Course; today: CalendarDate; startText?: string | null };
 
 export function CourseSummary({ course, today, startText }: Props): ReactElement {
-  const regimen = formatRegimen(course);
+  const regimen = formatRegimen(course, "en");
   const status = describeCourseStatus(course, today);
   return (
     <View style={styles.summary}>

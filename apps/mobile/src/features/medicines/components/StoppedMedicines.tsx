@@ -48,7 +48,9 @@ export function StoppedMedicines({ list: { reactions, past } }: Props): ReactEle
         Tried and stopped
       </AppText>
       {reactions.map((reaction) => renderLine(reaction, describeReaction(reaction), "danger"))}
-      {visibleStops.map((medicine) => renderLine(medicine, formatStopReason(medicine), "text"))}
+      {visibleStops.map((medicine) =>
+        renderLine(medicine, formatStopReason(medicine, "en"), "text"),
+      )}
       {hiddenCount > 0 && <AppText variant="secondary">and {hiddenCount} more</AppText>}
     </View>
   );

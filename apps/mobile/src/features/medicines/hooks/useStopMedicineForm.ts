@@ -1,4 +1,4 @@
-import { lineSchema } from "@rubrica/clinical/common";
+import { addSchemaIssue, lineSchema } from "@rubrica/clinical/common";
 import {
   findStopDateError,
   listStopQuestions,
@@ -63,7 +63,7 @@ export function useStopMedicineForm(
   const schema = stopFormSchema.superRefine((values, context) => {
     const stop = { ...values, course, date: values.date ?? today };
     const dateError = findStopDateError(list, stop);
-    if (dateError) context.addIssue({ code: "custom", path: ["date"], message: dateError });
+    if (dateError) addSchemaIssue(context, dateError, ["date"]);
     if (!values.upcomingCourses && listStopQuestions(list, stop).upcomingCourses.length > 0) {
       context.addIssue({ code: "custom", path: ["upcomingCourses"], message: NO_CHOICE_MESSAGE });
     }

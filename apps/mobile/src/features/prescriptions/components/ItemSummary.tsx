@@ -13,7 +13,7 @@ import { spacing } from "../../../theme";
 
 function formatDetails(item: PrescriptionItem): string {
   return joinParts([
-    formatRegimen(item),
+    formatRegimen(item, "en"),
     item.durationDays !== null && formatDayCount(item.durationDays, "en"),
     item.continuousUse && "Continuous use",
     item.quantity && `Quantity: ${item.quantity}`,

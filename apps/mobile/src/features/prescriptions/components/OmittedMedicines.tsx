@@ -1,5 +1,10 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { formatMedicineName, formatRegimen, type Course } from "@rubrica/clinical/medicines";
+import {
+  formatMedicineName,
+  formatRegimen,
+  type Course,
+  type RenewalOmission,
+} from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
@@ -11,7 +16,7 @@ import { spacing } from "../../../theme";
 const TITLE = "Left out of this renewal";
 
 type Props = {
-  omissions: { course: Course; reason: string }[];
+  omissions: RenewalOmission[];
   canAdd: boolean;
   onAdd: (course: Course) => void;
 };
@@ -26,7 +31,7 @@ export function OmittedMedicines({ omissions, canAdd, onAdd }: Props): ReactElem
             <View style={styles.text}>
               <AppText variant="bodyStrong">{formatMedicineName(course)}</AppText>
               <AppText variant="secondary">
-                {joinParts([formatRegimen(course), reason], "\n")}
+                {joinParts([formatRegimen(course, "en"), reason.en], "\n")}
               </AppText>
             </View>
             <Button

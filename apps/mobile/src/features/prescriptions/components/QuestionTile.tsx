@@ -31,12 +31,12 @@ export function QuestionTile({ question, earlierItem, error, onAnswer }: Props):
     >
       {earlierItem && (
         <AppText>
-          {joinParts([formatMedicineName(earlierItem), formatRegimen(earlierItem)])}
+          {joinParts([formatMedicineName(earlierItem), formatRegimen(earlierItem, "en")])}
         </AppText>
       )}
       <ChoiceChips
-        label={prompt}
-        options={options}
+        label={prompt.en}
+        options={options.map(({ value, label }) => ({ value, label: label.en }))}
         value={answer}
         error={error}
         onChange={onAnswer}
