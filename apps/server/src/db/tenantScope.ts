@@ -6,7 +6,7 @@ import { createSignedOutError } from "../common/errors";
 import { getZonedDate } from "../common/timeZones";
 import { createConnectionDb } from "./connectionDb";
 import type { Db } from "./database";
-import { sendStatement } from "./pipeline";
+import { runPreparedStatement } from "./preparedStatements";
 import { TENANT_ROLE } from "./tenantRole";
 
 /** One transaction in which row-level security exposes a single professional's rows. */
@@ -100,8 +100,8 @@ function runInScope<Result>(
 ): Promise<Result> {
   return withConnection(pool, async (client) => {
     const [, scope] = await Promise.all([
-      sendStatement(client, "BEGIN"),
-      sendStatement<ScopeRow>(client, scopeQuery.text, scopeQuery.values),
+      client.query("BEGIN"),
+      runPreparedStatement<ScopeRow>(client, scopeQuery.text, scopeQuery.values),
     ]);
     const row = scope.rows[0];
     if (!row) throw createSignedOutError();
@@ -111,7 +111,7 @@ function runInScope<Result>(
     const db = createConnectionDb((text, values) => {
       // One branch of a rejected `Promise.all` can outlive the transaction and its connection.
       if (!isScopeOpen) throw new Error("Query was sent after its tenant scope ended");
-      return sendStatement(client, text, values);
+      return runPreparedStatement(client, text, values);
     });
     const tenant: Tenant = {
       db,
@@ -126,7 +126,7 @@ function runInScope<Result>(
     };
     const result = await work(tenant).finally(() => (isScopeOpen = false));
     // COMMIT of an aborted transaction succeeds and reports ROLLBACK.
-    const { command } = await sendStatement(client, "COMMIT");
+    const { command } = await client.query("COMMIT");
     if (command !== "COMMIT") throw new Error("Tenant transaction was aborted before COMMIT");
     return result;
   });
@@ -143,16 +143,14 @@ export function runAsSession<Result>(
 }
 
 /** As `runAsSession`, for a caller that needs only to know whose session it is. */
-export function getSessionProfessionalId(
+export async function getSessionProfessionalId(
   { pool, clock }: ScopeContext,
   tokenHash: Buffer,
 ): Promise<string> {
-  return withConnection(pool, async (client) => {
-    const values = [tokenHash, clock.now()];
-    const { rows } = await sendStatement<{ id: string }>(client, SESSION_OWNER_SQL, values);
-    if (!rows[0]) throw createSignedOutError();
-    return rows[0].id;
-  });
+  const values = [tokenHash, clock.now()];
+  const { rows } = await runPreparedStatement<{ id: string }>(pool, SESSION_OWNER_SQL, values);
+  if (!rows[0]) throw createSignedOutError();
+  return rows[0].id;
 }
 
 /** For jobs and public pages, which authorise by other means. Locked accounts are included. */
@@ -176,10 +174,10 @@ export function readAsSession<Result>(
   const db = createConnectionDb((text, values) =>
     withConnection(pool, async (client) => {
       const [, scope, result] = await Promise.all([
-        sendStatement(client, "BEGIN READ ONLY"),
-        sendStatement(client, READ_SCOPE_SQL, [tokenHash, clock.now()]),
-        sendStatement(client, text, values),
-        sendStatement(client, "COMMIT"),
+        client.query("BEGIN READ ONLY"),
+        runPreparedStatement(client, READ_SCOPE_SQL, [tokenHash, clock.now()]),
+        runPreparedStatement(client, text, values),
+        client.query("COMMIT"),
       ]);
       if (!scope.rows[0]?.professional_id) throw createSignedOutError();
       return result;

@@ -12,15 +12,11 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** Statements sent in one tick share one socket write. A statement with `values` is prepared. */
-export function sendStatement<Row extends pg.QueryResultRow>(
-  client: pg.PoolClient,
+/** PostgreSQL parses `text` once for each connection, and can reuse its plan. */
+export function runPreparedStatement<Row extends pg.QueryResultRow>(
+  client: pg.Pool | pg.PoolClient,
   text: string,
-  values?: unknown[],
+  values: unknown[],
 ): Promise<pg.QueryResult<Row>> {
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-  if (!values) return client.query<Row>(text);
   return client.query<Row>({ name: getStatementName(text), text, values });
 }
