@@ -1,6 +1,8 @@
 import type { Professional } from "@rubrica/clinical/accounts";
 import type { CalendarDate } from "@rubrica/clinical/common";
+import { useSyncExternalStore } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { subscribeToAppState } from "../utils/subscribeToAppState";
 import { getZonedDate } from "../utils/zonedTime";
 import type { AppDispatch, RootState } from "./createStore";
 
@@ -20,5 +22,8 @@ export function useProfessional(): Professional {
 /** Today in the professional's time zone, which may differ from the phone's. */
 export function useToday(): CalendarDate {
   const { utcOffsetMinutes } = useProfessional();
-  return getZonedDate(new Date().toISOString(), utcOffsetMinutes);
+  // A snapshot is read at every render, where a plain expression would be memoised.
+  return useSyncExternalStore(subscribeToAppState, () =>
+    getZonedDate(new Date().toISOString(), utcOffsetMinutes),
+  );
 }

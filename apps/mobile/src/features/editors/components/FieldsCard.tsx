@@ -3,15 +3,13 @@ import {
   hasValue,
   isFieldApplicable,
   isTemplateField,
-  listCardValueKeys,
   type FieldDefinition,
   type FieldValues,
   type FormCard,
 } from "@rubrica/clinical/generalDocuments";
 import { formatAllergies } from "@rubrica/clinical/patients";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { createContext, use, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
 import { FieldFrame } from "../../../components/fields/FieldFrame";
@@ -22,95 +20,98 @@ import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { MedicinesField } from "./MedicinesField";
 import { ValueField } from "./ValueField";
 
-type Props = Omit<BodyEditorProps, "body"> & {
-  card: FormCard;
-  fields: FieldValues;
+/** A context, so that a keystroke reaches the fields without rendering the cards around them. */
+export const FieldValuesContext = createContext<FieldValues>({});
+
+type SharedProps = Omit<BodyEditorProps, "body"> & {
   diagnosisConsent: boolean;
   onFieldChange: FieldChangeHandler;
 };
 
-/** Ignores the other cards' values, so that a keystroke renders only its own card. */
-function arePropsEqual(previous: Props, next: Props): boolean {
-  return (
-    shallowEqual({ ...previous, fields: null }, { ...next, fields: null }) &&
-    listCardValueKeys(next.card).every((key) => previous.fields[key] === next.fields[key])
-  );
+/** A field that no longer applies stays while it has text, so that nothing typed is hidden. */
+function isFieldVisible(field: FieldDefinition, fields: FieldValues, isTemplate: boolean): boolean {
+  if (isTemplate && !isTemplateField(field)) return false;
+  return isFieldApplicable(field, fields) || hasValue(fields[field.key]);
 }
 
-/** One titled card of a kind's definition. Null when none of its fields applies. */
-export const FieldsCard = memo(function FieldsCard({
-  card,
-  fields,
+function CardField({
+  field,
   diagnosisConsent,
   onChange,
   onFieldChange,
   errors,
   target,
-}: Props): ReactElement | null {
-  // A field that no longer applies stays while it has text, so that nothing typed is hidden.
-  const visibleFields = card.fields
-    .filter((field) => target !== null || isTemplateField(field))
-    .filter((field) => isFieldApplicable(field, fields) || hasValue(fields[field.key]));
-  if (visibleFields.length === 0) return null;
+}: SharedProps & { field: FieldDefinition }): ReactElement | null {
+  const fields = use(FieldValuesContext);
+  if (!isFieldVisible(field, fields, target === null)) return null;
 
-  function renderField(field: FieldDefinition): ReactNode {
-    const sharedProps = { errors, onFieldChange };
-    if (field.type === "medicines")
-      return (
-        target && (
-          <MedicinesField
-            {...sharedProps}
-            field={field}
-            fields={fields}
-            patientId={target.patientId}
+  const value = fields[field.key];
+  const includesAllergies = field.type === "allergies" && areAllergiesTicked(field, fields);
+  const medicinesField = field.type === "medicines" && target && (
+    <MedicinesField
+      field={field}
+      fields={fields}
+      patientId={target.patientId}
+      errors={errors}
+      onFieldChange={onFieldChange}
+    />
+  );
+
+  return (
+    <View style={[styles.field, field.type === "time" && styles.narrowField]}>
+      {medicinesField}
+      {field.type === "allergies" && target && (
+        <FieldFrame label={field.label} error={errors["fields.allergies"]}>
+          <Checkbox
+            label="Include allergies"
+            hint={formatAllergies(target.context.patient)}
+            isChecked={includesAllergies}
+            onChange={(allergies) => onFieldChange(field, { allergies })}
           />
-        )
-      );
-    if (field.type === "allergies")
-      return (
-        target && (
-          <FieldFrame label={field.label} error={errors["fields.allergies"]}>
-            <Checkbox
-              label="Include allergies"
-              hint={formatAllergies(target.context.patient)}
-              isChecked={areAllergiesTicked(field, fields)}
-              onChange={(allergies) => onFieldChange(field, { allergies })}
-            />
-          </FieldFrame>
-        )
-      );
-    return (
-      <ValueField
-        {...sharedProps}
-        field={field}
-        value={fields[field.key]}
-        isTemplate={target === null}
-      />
-    );
-  }
+        </FieldFrame>
+      )}
+      {field.type !== "medicines" && field.type !== "allergies" && (
+        <ValueField
+          field={field}
+          value={value}
+          isTemplate={target === null}
+          errors={errors}
+          onFieldChange={onFieldChange}
+        />
+      )}
+      {field.type === "diagnosis" && hasValue(value) && (
+        <View>
+          <Checkbox
+            label="The patient agreed to the diagnosis being stated"
+            isChecked={diagnosisConsent}
+            onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
+          />
+          <FieldError message={errors.diagnosisConsent} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** One titled card of a kind's definition. Null when none of its fields applies. */
+export function FieldsCard({
+  card,
+  ...sharedProps
+}: SharedProps & { card: FormCard }): ReactElement | null {
+  const fields = use(FieldValuesContext);
+  const isTemplate = sharedProps.target === null;
+  if (!card.fields.some((field) => isFieldVisible(field, fields, isTemplate))) return null;
 
   return (
     <Card title={card.title} subtitle={card.subtitle}>
       <View style={styles.fields}>
-        {visibleFields.map((field) => (
-          <View key={field.key} style={[styles.field, field.type === "time" && styles.narrowField]}>
-            {renderField(field)}
-            {field.type === "diagnosis" && hasValue(fields[field.key]) && (
-              <View>
-                <Checkbox
-                  label="The patient agreed to the diagnosis being stated"
-                  isChecked={diagnosisConsent}
-                  onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
-                />
-                <FieldError message={errors.diagnosisConsent} />
-              </View>
-            )}
-          </View>
+        {card.fields.map((field) => (
+          <CardField key={field.key} {...sharedProps} field={field} />
         ))}
       </View>
     </Card>
   );
-}, arePropsEqual);
+}
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.md },

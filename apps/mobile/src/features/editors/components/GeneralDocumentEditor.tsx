@@ -5,7 +5,7 @@ import {
   listUnknownFieldKeys,
   usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
-import { memo, useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
@@ -14,15 +14,12 @@ import { useProfessional } from "../../../store/hooks";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { useFieldChanges } from "../hooks/useFieldChanges";
 import { BlankFields } from "./BlankFields";
-import { FieldsCard } from "./FieldsCard";
+import { FieldsCard, FieldValuesContext } from "./FieldsCard";
 import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
 import { PatientSignatureCard } from "./PatientSignatureCard";
 import { StillTakingQuestion } from "./StillTakingQuestion";
 import { UnknownFieldsNotice } from "./UnknownFieldsNotice";
-
-const TitleField = memo(TextField);
-const BodyTextField = memo(MergeTextField);
 
 /** The form of every general document, drawn from the definition of `body.kind`. */
 export function GeneralDocumentEditor({
@@ -33,8 +30,6 @@ export function GeneralDocumentEditor({
 }: BodyEditorProps): ReactElement {
   const { documentLanguage } = useProfessional();
   const changeField = useFieldChanges(body.fields, onChange);
-  const changeTitle = useCallback((title: string) => onChange({ title }), [onChange]);
-  const changeText = useCallback((bodyText: string) => onChange({ bodyText }), [onChange]);
   const definition = getKindDefinition(body.kind);
   const isLetter = (body.kind ?? "letter") === "letter";
   const blankNames = target ? listBlankNames(body) : [];
@@ -43,13 +38,13 @@ export function GeneralDocumentEditor({
 
   const titleProps = {
     value: body.title,
-    onChangeText: changeTitle,
+    onChangeText: (title: string) => onChange({ title }),
     error: errors.title,
     returnKeyType: "done",
   } as const;
   const textProps = {
     value: body.bodyText,
-    onChangeText: changeText,
+    onChangeText: (bodyText: string) => onChange({ bodyText }),
     error: errors.bodyText,
     isTemplate: target === null,
     multiline: true,
@@ -78,26 +73,27 @@ export function GeneralDocumentEditor({
       )}
       {isLetter && (
         <Card title="Your letter" subtitle="It prints exactly as you type it.">
-          <TitleField {...titleProps} label="Title" />
-          <BodyTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
+          <TextField {...titleProps} label="Title" />
+          <MergeTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
         </Card>
       )}
-      {definition.cards.map((card) => (
-        <FieldsCard
-          key={card.title}
-          card={card}
-          fields={body.fields}
-          diagnosisConsent={body.diagnosisConsent}
-          errors={errors}
-          target={target}
-          onChange={onChange}
-          onFieldChange={changeField}
-        />
-      ))}
+      <FieldValuesContext value={body.fields}>
+        {definition.cards.map((card) => (
+          <FieldsCard
+            key={card.title}
+            card={card}
+            diagnosisConsent={body.diagnosisConsent}
+            errors={errors}
+            target={target}
+            onChange={onChange}
+            onFieldChange={changeField}
+          />
+        ))}
+      </FieldValuesContext>
       {!isLetter && (
         <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
-          <BodyTextField {...textProps} label="Notes to print" />
-          <TitleField
+          <MergeTextField {...textProps} label="Notes to print" />
+          <TextField
             {...titleProps}
             label="Printed title"
             placeholder={definition.title[documentLanguage]}

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from "react";
+import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
 import { spacing } from "../../../theme";
@@ -35,7 +35,7 @@ export function MergeTextField({
     latestPropsRef.current = fieldProps;
   });
 
-  const insertAtCaret = useCallback(({ text, selectedText }: Insertion) => {
+  function insertAtCaret({ text, selectedText }: Insertion): void {
     const { value, onChangeText } = latestPropsRef.current;
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };
     const textBefore = value.slice(0, start) + text;
@@ -45,7 +45,7 @@ export function MergeTextField({
     onChangeText(textBefore + value.slice(end));
     selectionRef.current = nextSelection;
     setForcedSelection(nextSelection);
-  }, []);
+  }
 
   return (
     <View style={styles.field}>

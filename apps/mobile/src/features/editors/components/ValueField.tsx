@@ -1,6 +1,6 @@
 import { calendarDateSchema } from "@rubrica/clinical/common";
 import { readText, timeSchema, type FieldDefinition } from "@rubrica/clinical/generalDocuments";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { TextField } from "../../../components/fields/TextField";
@@ -19,11 +19,14 @@ type Props = Omit<FieldEditorProps<StandaloneField>, "onChange"> & {
 };
 
 /** The editor of a field that depends on its own value only. */
-export const ValueField = memo(function ValueField({
+export function ValueField({
+  field,
+  value,
+  errors,
+  isTemplate,
   onFieldChange,
-  ...props
 }: Props): ReactElement {
-  const { field, value, errors, isTemplate } = props;
+  const props = { field, value, errors, isTemplate };
   const text = readText(value);
   const frameProps = { label: field.label, hint: field.hint, error: errors[`fields.${field.key}`] };
   const onChange: FieldEditorProps["onChange"] = (nextValue) =>
@@ -80,4 +83,4 @@ export const ValueField = memo(function ValueField({
     case "planRows":
       return <PlanRowsField {...props} onChange={onChange} />;
   }
-});
+}

@@ -3,7 +3,7 @@ import {
   type FieldDefinition,
   type FieldValues,
 } from "@rubrica/clinical/generalDocuments";
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 
 export type FieldChangeHandler = (field: FieldDefinition, changes: FieldValues) => void;
@@ -18,10 +18,10 @@ export function useFieldChanges(
     latestRef.current = { fields, onChange };
   });
 
-  return useCallback((field, changes) => {
+  return (field, changes) => {
     const latest = latestRef.current;
     // Stored at once, so that a second change before the next render builds on this one.
     latest.fields = applyFieldChanges(latest.fields, field, changes);
     latest.onChange({ fields: latest.fields });
-  }, []);
+  };
 }

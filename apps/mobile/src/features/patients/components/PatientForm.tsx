@@ -1,4 +1,4 @@
-import { addTypedAllergies, type Patient } from "@rubrica/clinical/patients";
+import type { Patient } from "@rubrica/clinical/patients";
 import { useRef, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Screen } from "../../../components/layout/Screen";
@@ -63,7 +63,7 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
       {duplicate && (
         <DuplicatePatientSheet
           duplicate={duplicate}
-          enteredAllergies={addTypedAllergies(form.getValues(), form.getValues("typedAllergy"))}
+          enteredAllergies={duplicate.enteredFields}
           onOpenExisting={() => openExisting(duplicate.existingId)}
           onSaveAnyway={saveAsDifferentPerson}
           onClose={dismissDuplicate}

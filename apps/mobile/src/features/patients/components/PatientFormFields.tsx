@@ -21,10 +21,12 @@ type Props = { form: PatientFormHandle };
 export function PatientFormFields({ form }: Props): ReactElement {
   const { control, setFocus } = form;
   const { defaultValues, dirtyFields } = useFormState({ control });
+  // Read here, because the form changes `dirtyFields` in place.
+  const isEdited = { email: dirtyFields.email, phone: dirtyFields.phone };
   const today = useToday();
 
   function getContactHint(contact: "email" | "phone"): string | undefined {
-    const isCorrected = Boolean(defaultValues?.[contact]) && dirtyFields[contact];
+    const isCorrected = Boolean(defaultValues?.[contact]) && isEdited[contact];
     return isCorrected ? "Links sent to the old contact will stop working." : undefined;
   }
 

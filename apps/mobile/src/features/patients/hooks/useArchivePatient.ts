@@ -15,19 +15,18 @@ export function useArchivePatient(): ArchiveAction {
   const dispatch = useAppDispatch();
   const [isSaving, setIsSaving] = useState(false);
 
+  async function saveArchived(patient: Patient, archived: boolean): Promise<void> {
+    const fields = patientFieldsSchema.parse({ ...patient, archived });
+    await dispatch(savePatient(patient.id, fields, patient));
+  }
+
   async function setArchived(patient: Patient, archived: boolean): Promise<boolean> {
     setIsSaving(true);
-    try {
-      const fields = patientFieldsSchema.parse({ ...patient, archived });
-      await dispatch(savePatient(patient.id, fields, patient));
-      showToast(archived ? "Patient archived" : "Patient restored");
-      return true;
-    } catch (error) {
-      showToast(getErrorMessage(error), "error");
-      return false;
-    } finally {
-      setIsSaving(false);
-    }
+    const errorMessage = await saveArchived(patient, archived).then(() => null, getErrorMessage);
+    setIsSaving(false);
+    if (errorMessage === null) showToast(archived ? "Patient archived" : "Patient restored");
+    else showToast(errorMessage, "error");
+    return errorMessage === null;
   }
 
   return { setArchived, isSaving };

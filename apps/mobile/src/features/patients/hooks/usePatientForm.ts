@@ -23,11 +23,13 @@ type Options = {
   onSaved: () => void;
 };
 
+type Duplicate = DuplicatePatient & { enteredFields: PatientFields };
+
 type PatientFormState = {
   form: PatientFormHandle;
   submission: FormSubmission;
   saveAsDifferentPerson: () => Promise<void>;
-  duplicate: DuplicatePatient | null;
+  duplicate: Duplicate | null;
   dismissDuplicate: () => void;
 };
 
@@ -35,14 +37,14 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
   const dispatch = useAppDispatch();
   const today = useToday();
   const { phoneRegion } = useProfessional();
-  const [duplicate, setDuplicate] = useState<DuplicatePatient | null>(null);
+  const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
   const form = useSchemaForm(createPatientFormSchema({ today, phoneRegion }), toFormValues(base));
 
   async function saveFields(fields: PatientFields): Promise<void> {
     setDuplicate(null);
     const outcome = await dispatch(savePatient(patientId, fields, base)).catch((error: unknown) => {
       if (isRequestError(error) && error.existingId) {
-        setDuplicate({ existingId: error.existingId, sharedField: "taxId" });
+        setDuplicate({ existingId: error.existingId, sharedField: "taxId", enteredFields: fields });
       }
       throw error;
     });
@@ -52,7 +54,7 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
 
   const submission = useFormSubmission(form, async (fields) => {
     const match = await dispatch(findDuplicatePatient(patientId, fields, base));
-    if (match) setDuplicate(match);
+    if (match) setDuplicate({ ...match, enteredFields: fields });
     else await saveFields(fields);
   });
 

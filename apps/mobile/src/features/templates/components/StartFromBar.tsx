@@ -23,7 +23,8 @@ const SOURCE_ICONS: Record<StartOption["source"], IconName> = {
 
 type Props = {
   choice: Pick<DocumentBody, "type" | "kind">;
-  getBody: () => DocumentBody;
+  /** Called on a tap, so that typing does not render the bar. */
+  readBody: () => DocumentBody;
   context: DocumentContext;
   onApply: (start: {
     body: DocumentBody;
@@ -33,7 +34,7 @@ type Props = {
 };
 
 /** Renders nothing when no template or protocol fits `choice`. */
-export function StartFromBar({ choice, getBody, context, onApply }: Props): ReactElement | null {
+export function StartFromBar({ choice, readBody, context, onApply }: Props): ReactElement | null {
   const { options, templatesQuery, protocolsQuery } = useStartOptions(choice);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedOption, setUnconfirmedOption] = useState<StartOption | null>(null);
@@ -44,7 +45,7 @@ export function StartFromBar({ choice, getBody, context, onApply }: Props): Reac
   function applyOption(option: StartOption): void {
     const appliedBody = {
       ...copyBody(option.body, context),
-      certificateStart: getBody().certificateStart,
+      certificateStart: readBody().certificateStart,
     };
     setUnconfirmedOption(null);
     setAppliedOption({ ...option, body: appliedBody });
@@ -57,7 +58,7 @@ export function StartFromBar({ choice, getBody, context, onApply }: Props): Reac
 
   function selectOption(option: StartOption): void {
     setIsPickerOpen(false);
-    const body = getBody();
+    const body = readBody();
     const isUneditedTemplate = body === appliedOption?.body;
     if (hasTypedContent(body, context) && !isUneditedTemplate) setUnconfirmedOption(option);
     else applyOption(option);

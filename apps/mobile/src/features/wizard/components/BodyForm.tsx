@@ -1,13 +1,11 @@
 import { applyBodyChanges, type DocumentBody } from "@rubrica/clinical/documents";
-import { memo, useCallback, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { DentitionProvider } from "../../../components/clinical/DentitionProvider";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { BodyEditor } from "../../editors/components/BodyEditor";
-import { useDraftBody } from "../hooks/useDraftBody";
+import { useDraftBody } from "../hooks/useDraft";
 import { useVisibleErrors } from "../hooks/useVisibleErrors";
 import type { WizardDraft } from "../hooks/useWizardDraft";
-
-const MemoizedBodyEditor = memo(BodyEditor);
 
 type Props = {
   draft: WizardDraft;
@@ -17,25 +15,21 @@ type Props = {
 
 export function BodyForm({ draft, submittedBody }: Props): ReactElement {
   const { actions, context, replacesId } = draft;
-  const body = useDraftBody();
+  const body = useDraftBody(draft);
   // Validation reads all of the text, so it waits for a pause in typing or for a submit.
   const debouncedBody = useDebouncedValue(body);
   const validatedBody = body === submittedBody ? body : debouncedBody;
   const errors = useVisibleErrors(validatedBody, draft, submittedBody !== null);
 
-  const target = useMemo(
-    () => ({ patientId: context.patient.id, replacesId, context }),
-    [replacesId, context],
-  );
-  const changeBody = useCallback(
-    (changes: Partial<DocumentBody>) =>
-      actions.updateDraft((content) => ({ body: applyBodyChanges(content.body, changes) })),
-    [actions],
-  );
+  const target = { patientId: context.patient.id, replacesId, context };
+
+  function changeBody(changes: Partial<DocumentBody>): void {
+    actions.updateDraft((content) => ({ body: applyBodyChanges(content.body, changes) }));
+  }
 
   return (
     <DentitionProvider birthDate={context.patient.birthDate} today={context.today}>
-      <MemoizedBodyEditor body={body} errors={errors} target={target} onChange={changeBody} />
+      <BodyEditor body={body} errors={errors} target={target} onChange={changeBody} />
     </DentitionProvider>
   );
 }

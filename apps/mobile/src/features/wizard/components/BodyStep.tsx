@@ -1,6 +1,6 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
-import { memo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -27,19 +27,19 @@ type Props = {
   onDiscarded: () => void;
 };
 
-export const BodyStep = memo(function BodyStep({
+export function BodyStep({
   draft,
   offersTemplates,
   submitLabel,
   onSubmit,
   onDiscarded,
 }: Props): ReactElement {
-  const { type, kind, saveStatus, rejection, actions, getBody, context, original } = draft;
+  const { type, kind, saveStatus, rejection, actions, context, original } = draft;
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
   function submitBody(): void {
-    const body = getBody();
+    const body = actions.readBody();
     Keyboard.dismiss();
     setSubmittedBody(body);
     const [firstMessage] = Object.values(findEditorErrors(body, draft));
@@ -83,7 +83,7 @@ export const BodyStep = memo(function BodyStep({
         {offersTemplates && (
           <StartFromBar
             choice={{ type, kind }}
-            getBody={getBody}
+            readBody={actions.readBody}
             context={context}
             onApply={(changes) => actions.updateDraft(() => changes)}
           />
@@ -94,7 +94,7 @@ export const BodyStep = memo(function BodyStep({
       </View>
     </Screen>
   );
-});
+}
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },

@@ -8,9 +8,21 @@ import { IconTile } from "../../../components/primitives/IconTile";
 import { Row } from "../../../components/primitives/Row";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow";
+import { useDraftBody } from "../hooks/useDraft";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 
 const SHEET_TITLES = { options: "Draft options", discard: "Discard this draft?" };
+
+function SaveDraftAsTemplateRow({
+  draft,
+  onOpen,
+}: {
+  draft: WizardDraft;
+  onOpen: () => void;
+}): ReactElement {
+  const body = useDraftBody(draft);
+  return <SaveAsTemplateRow body={body} patientId={draft.patientId} onOpen={onOpen} />;
+}
 
 type Props = { draft: WizardDraft; onDiscarded: () => void };
 
@@ -41,11 +53,7 @@ export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
         <Sheet title={SHEET_TITLES[view]} onClose={closeSheet}>
           {view === "options" ? (
             <>
-              <SaveAsTemplateRow
-                body={draft.getBody()}
-                patientId={draft.context.patient.id}
-                onOpen={closeSheet}
-              />
+              <SaveDraftAsTemplateRow draft={draft} onOpen={closeSheet} />
               <ListRow
                 flat
                 title="Discard draft"

@@ -3,7 +3,6 @@ import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { showToast } from "../../../components/feedback/Toast";
 import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
-import { DraftBodyContext } from "../hooks/useDraftBody";
 import { useWizardDraft } from "../hooks/useWizardDraft";
 import type { WizardParams, WizardStep } from "../wizardSteps";
 import { BodyStep } from "./BodyStep";
@@ -18,7 +17,7 @@ type Props = {
 
 /** Holds the draft open during the earlier steps too, so that stepping back keeps its text. */
 export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactElement | null {
-  const { draft, body, query } = useWizardDraft(source);
+  const { draft, query } = useWizardDraft(source);
   const isVisible = step === "body" || step === "preview";
 
   const announceKeptDraft = useEffectEvent(() => {
@@ -30,23 +29,21 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
   }, [isVisible]);
 
   if (!isVisible) return null;
-  if (!draft || !body) {
+  if (!draft) {
     return (
       <Screen header={<ScreenHeader title="Draft" />}>
         <LoadStateCard subject="the draft" query={query} />
       </Screen>
     );
   }
-  if (step === "preview") return <PreviewStep draft={draft} body={body} />;
+  if (step === "preview") return <PreviewStep draft={draft} />;
   return (
-    <DraftBodyContext value={body}>
-      <BodyStep
-        draft={draft}
-        offersTemplates={!source.initialBody && !draft.replacesId}
-        submitLabel={source.returnOnDone ? "Done" : "Preview"}
-        onSubmit={source.returnOnDone ? onExit : onPreview}
-        onDiscarded={onExit}
-      />
-    </DraftBodyContext>
+    <BodyStep
+      draft={draft}
+      offersTemplates={!source.initialBody && !draft.replacesId}
+      submitLabel={source.returnOnDone ? "Done" : "Preview"}
+      onSubmit={source.returnOnDone ? onExit : onPreview}
+      onDiscarded={onExit}
+    />
   );
 }

@@ -1,10 +1,10 @@
-import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { Screen } from "../../../components/layout/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { hasRequiredQuestion, listOpenQuestions } from "../../prescriptions/openQuestions";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
+import { useDraftBody } from "../hooks/useDraft";
 import { usePreviewReview } from "../hooks/usePreviewReview";
 import type { WizardDraft } from "../hooks/useWizardDraft";
 import { DraftAlerts } from "./DraftAlerts";
@@ -14,9 +14,10 @@ import { LocalPreviewNotice } from "./LocalPreviewNotice";
 import { PatientHeader } from "./PatientHeader";
 import { ReviewChanges } from "./ReviewChanges";
 
-type Props = { draft: WizardDraft; body: DocumentBody };
+type Props = { draft: WizardDraft };
 
-export function PreviewStep({ draft, body }: Props): ReactElement {
+export function PreviewStep({ draft }: Props): ReactElement {
+  const body = useDraftBody(draft);
   const { id, actions, context, original } = draft;
   // The patient changes when a duplicate that was added offline is merged into the existing record.
   const contentKey = `${id}/${context.patient.id}`;

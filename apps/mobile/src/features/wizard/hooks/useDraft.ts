@@ -1,4 +1,6 @@
-import { useDeferredValue, useEffect, useId, useMemo, useRef } from "react";
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import { useDeferredValue, useEffect, useId, useRef } from "react";
+import { shallowEqual, useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { isUnsynced, type DraftItem, type LocalDraftContent } from "../../../store/outboxItems";
@@ -23,13 +25,34 @@ export type DraftActions = {
   /** Resolves to the draft's id once the server has its latest content. */
   flushDraft(): Promise<string>;
   discardDraft(): void;
+  /** For handlers. A render reads the body with `useDraftBody`. */
+  readBody(): DocumentBody;
 };
 
+/** What typing in a draft's body leaves unchanged. */
+export type DraftSummary = Pick<DraftItem, "id" | "rejection"> &
+  Pick<LocalDraftContent, "patientId" | "replacesId"> &
+  Pick<DocumentBody, "type" | "kind"> & { editorKey: string };
+
 type DraftEditor = {
-  draft: DraftItem | undefined;
+  summary: DraftSummary | undefined;
   saveStatus: DraftSaveStatus;
   actions: DraftActions;
 };
+
+function selectSummary(state: RootState, editorKey: string): DraftSummary | undefined {
+  const draft = selectOpenDraft(state, editorKey);
+  if (!draft) return undefined;
+  const { id, rejection } = draft;
+  const { patientId, replacesId, body } = draft.content;
+  return { editorKey, id, rejection, patientId, replacesId, type: body.type, kind: body.kind };
+}
+
+function selectBody(state: RootState, editorKey: string): DocumentBody {
+  const draft = selectOpenDraft(state, editorKey);
+  if (!draft) throw new Error(`No draft is open for editorKey ${editorKey}`);
+  return draft.content.body;
+}
 
 function selectSaveStatus(state: RootState, editorKey: string): DraftSaveStatus {
   const draft = selectOpenDraft(state, editorKey);
@@ -44,6 +67,7 @@ function selectSaveStatus(state: RootState, editorKey: string): DraftSaveStatus 
 /** One editor's draft. Each edit is stored on the phone at once and uploaded in the background. */
 export function useDraft(): DraftEditor {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const editorKey = useId();
   const pendingLoad = useRef<AbortController>(null);
 
@@ -55,29 +79,30 @@ export function useDraft(): DraftEditor {
     [dispatch, editorKey],
   );
 
-  const actions = useMemo<DraftActions>(
-    () => ({
-      startDraft: (content) => dispatch(startDraft(editorKey, content)),
-      openDraft(id) {
-        pendingLoad.current?.abort();
-        pendingLoad.current = new AbortController();
-        return dispatch(openDraft(editorKey, id, pendingLoad.current.signal));
-      },
-      updateDraft: (getChanges) => dispatch(updateDraft(editorKey, getChanges)),
-      flushDraft: () => dispatch(flushDraft(editorKey)),
-      discardDraft: () => dispatch(discardDraft(editorKey)),
-    }),
-    [dispatch, editorKey],
-  );
+  const actions: DraftActions = {
+    startDraft: (content) => dispatch(startDraft(editorKey, content)),
+    openDraft(id) {
+      pendingLoad.current?.abort();
+      pendingLoad.current = new AbortController();
+      return dispatch(openDraft(editorKey, id, pendingLoad.current.signal));
+    },
+    updateDraft: (getChanges) => dispatch(updateDraft(editorKey, getChanges)),
+    flushDraft: () => dispatch(flushDraft(editorKey)),
+    discardDraft: () => dispatch(discardDraft(editorKey)),
+    readBody: () => selectBody(store.getState(), editorKey),
+  };
 
   // Deferred, so that the first key after a save is painted before the new status renders.
   const saveStatus = useDeferredValue(
     useAppSelector((state) => selectSaveStatus(state, editorKey)),
   );
 
-  return {
-    draft: useAppSelector((state) => selectOpenDraft(state, editorKey)),
-    saveStatus,
-    actions,
-  };
+  const summary = useAppSelector((state) => selectSummary(state, editorKey), shallowEqual);
+
+  return { summary, saveStatus, actions };
+}
+
+/** Its caller renders at each keystroke. */
+export function useDraftBody({ editorKey }: DraftSummary): DocumentBody {
+  return useAppSelector((state) => selectBody(state, editorKey));
 }

@@ -1,8 +1,7 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { collectTouchedPaths, findEditorErrors } from "../draftValidation";
-import { useShallowStableValue } from "./useShallowStableValue";
 import type { WizardDraft } from "./useWizardDraft";
 
 function useTouchedPaths(body: DocumentBody): ReadonlySet<string> {
@@ -13,19 +12,16 @@ function useTouchedPaths(body: DocumentBody): ReadonlySet<string> {
   return paths;
 }
 
-/** The errors of touched fields, or of all. The reference changes only when the content does. */
+/** The errors of touched fields, or of all. */
 export function useVisibleErrors(
   body: DocumentBody,
-  { id, replacesId, context, original }: WizardDraft,
+  draft: WizardDraft,
   showsAllErrors: boolean,
 ): FieldErrors {
   const touchedPaths = useTouchedPaths(body);
-  const errors = useMemo(
-    () => findEditorErrors(body, { id, replacesId, context, original }),
-    [body, id, replacesId, context, original],
-  );
+  const errors = findEditorErrors(body, draft);
   const visibleEntries = Object.entries(errors).filter(
     ([path]) => showsAllErrors || touchedPaths.has(path),
   );
-  return useShallowStableValue(Object.fromEntries(visibleEntries));
+  return Object.fromEntries(visibleEntries);
 }
