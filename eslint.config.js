@@ -55,7 +55,8 @@ export default defineConfig(
   },
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
-    ignores: TEST_FILES,
+    // Most place names are the same in both languages.
+    ignores: [...TEST_FILES, "**/timeZonePlaces.ts"],
     rules: {
       "react/jsx-no-literals": "error",
       "no-restricted-syntax": forbidUntranslatedText(

@@ -1,5 +1,8 @@
 import { execSync } from "node:child_process";
+import { languageSchema } from "@rubrica/clinical/common";
 import { Platform } from "react-native";
+import { findEnglishWords } from "../../test/support/findEnglishWords";
+import appJson from "./app.json";
 
 type ManifestEntry = { $: Record<string, string> };
 
@@ -26,7 +29,37 @@ if (Platform.OS === "ios") {
         .sort(),
     ).toEqual(["NSFaceIDUsageDescription", "NSPhotoLibraryUsageDescription"]);
   });
+
+  test("both languages are declared", () => {
+    expect(ios.infoPlist.CFBundleLocalizations).toEqual(languageSchema.options);
+  });
+
+  test("the English usage descriptions are those of Info.plist", () => {
+    const descriptions = Object.entries(ios.infoPlist).filter(([key]) =>
+      key.endsWith("UsageDescription"),
+    );
+    expect(appJson.expo.locales.en.ios).toEqual(Object.fromEntries(descriptions));
+  });
+
+  test("each usage description is translated", () => {
+    const { en, "pt-BR": portuguese } = appJson.expo.locales;
+    expect(Object.keys(portuguese.ios)).toEqual(Object.keys(en.ios));
+    expect(Object.values(portuguese.ios).flatMap(findEnglishWords)).toEqual([]);
+  });
 } else {
+  test("the app's languages are declared", () => {
+    expect(android.manifest.manifest.application[0].$["android:localeConfig"]).toBe(
+      "@xml/locales_config",
+    );
+  });
+
+  test("a change of language does not restart the activity", () => {
+    const [mainActivity] = android.manifest.manifest.application[0].activity;
+    expect(mainActivity.$["android:configChanges"].split("|")).toEqual(
+      expect.arrayContaining(["locale", "layoutDirection"]),
+    );
+  });
+
   test("the minimum version is Android 10", () => {
     expect(android.gradleProperties).toContainEqual({
       type: "property",

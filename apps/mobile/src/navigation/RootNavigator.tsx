@@ -7,6 +7,7 @@ import { useSessionStatus } from "../features/auth/hooks/useSessionStatus";
 import { DeliveryNotifier } from "../features/delivery/components/DeliveryNotifier";
 import { AppLockGate } from "../features/lock/components/AppLockGate";
 import { DeletedPatientEviction } from "../features/patients/components/DeletedPatientEviction";
+import { useAppLanguage } from "../features/settings/hooks/useAppLanguage";
 import { BackgroundSync } from "../features/sync/components/BackgroundSync";
 import { colors, fontSources } from "../theme";
 import { AuthStack } from "./AuthStack";
@@ -22,9 +23,11 @@ const NAVIGATION_THEME = {
 export function RootNavigator(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const status = useSessionStatus();
+  const { isLanguageRestored } = useAppLanguage();
 
   const isSessionSettled = status === "signedIn" || status === "signedOut";
-  if (!isSessionSettled || !(areFontsLoaded || fontError)) return <BrandedLoader />;
+  if (!isSessionSettled || !isLanguageRestored || !(areFontsLoaded || fontError))
+    return <BrandedLoader />;
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>

@@ -1,5 +1,6 @@
 import * as LocalAuthentication from "expo-local-authentication";
 import * as SecureStore from "expo-secure-store";
+import { t } from "i18next";
 
 /** "invalidated" means that the enrolled fingerprints or faces changed, which destroys the secret. */
 type SigningSecretResult =
@@ -13,7 +14,7 @@ export type DeviceLock = {
   /** Shows the phone's own prompt: biometrics, with its passcode as the fallback. */
   confirmDeviceOwner(promptMessage: string): Promise<boolean>;
   /** Resolves to false when the user refuses the prompt or the phone cannot guard the secret. */
-  saveSigningSecret(signingSecret: string): Promise<boolean>;
+  saveSigningSecret(signingSecret: string, promptMessage: string): Promise<boolean>;
   readSigningSecret(promptMessage: string): Promise<SigningSecretResult>;
   deleteSigningSecret(): Promise<void>;
 };
@@ -40,17 +41,19 @@ export const expoDeviceLock: DeviceLock = {
   },
 
   async confirmDeviceOwner(promptMessage) {
-    const result = await LocalAuthentication.authenticateAsync({ promptMessage }).catch(() => null);
+    // The library's default `cancelLabel` is English on every phone.
+    const options = { promptMessage, cancelLabel: t("actions.cancel") };
+    const result = await LocalAuthentication.authenticateAsync(options).catch(() => null);
     return result?.success ?? false;
   },
 
-  async saveSigningSecret(signingSecret) {
+  async saveSigningSecret(signingSecret, promptMessage) {
     try {
       // iOS would update an existing entry and keep its outdated access control.
       await deleteSigningSecret();
       await SecureStore.setItemAsync(SECRET_NAME, signingSecret, {
         ...SECRET_OPTIONS,
-        authenticationPrompt: "Turn on biometrics for Rubrica",
+        authenticationPrompt: promptMessage,
       });
       return true;
     } catch {

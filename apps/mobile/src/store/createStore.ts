@@ -11,6 +11,7 @@ import type { DeviceServices } from "../services/deviceServices";
 import { createTaskQueue } from "../utils/taskQueue";
 import { baseApi } from "./baseApi";
 import { connectivitySlice } from "./connectivitySlice";
+import { languageSlice } from "./languageSlice";
 import { outboxSlice, setStorageFailure } from "./outboxSlice";
 import { createAccountPersistence } from "./persistence/accountPersistence";
 import { preferencesSlice } from "./preferencesSlice";
@@ -21,6 +22,7 @@ import type { StoreDependencies } from "./storeDependencies";
 const rootReducer = combineSlices(
   baseApi,
   connectivitySlice,
+  languageSlice,
   outboxSlice,
   preferencesSlice,
   recentWritesSlice,

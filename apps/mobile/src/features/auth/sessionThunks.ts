@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { showToast } from "../../components/feedback/Toast";
 import { baseApi } from "../../store/baseApi";
 import type { AppDispatch, AppThunk } from "../../store/createStore";
@@ -52,7 +53,7 @@ export function endSession({ keepUnsyncedWork } = { keepUnsyncedWork: true }): A
 
 export function endExpiredSession(): AppThunk {
   return (dispatch) => {
-    showToast("You were signed out. Sign in again to continue.", "error");
+    showToast(t("session.expired", { ns: "auth" }), "error");
     return dispatch(endSession());
   };
 }

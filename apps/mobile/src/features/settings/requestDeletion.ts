@@ -1,4 +1,5 @@
 import type { PasswordConfirmation } from "@rubrica/clinical/accounts";
+import { t } from "i18next";
 import { isSignedOutError } from "../../api/errors";
 import { showToast } from "../../components/feedback/Toast";
 import type { AppThunk } from "../../store/createStore";
@@ -29,6 +30,6 @@ export function requestDeletion(body: PasswordConfirmation): AppThunk {
     }
 
     await dispatch(endSession({ keepUnsyncedWork: false }));
-    showToast("Deletion requested. Your account is locked.");
+    showToast(t("deletion.requested", { ns: "settings" }));
   };
 }

@@ -5,6 +5,7 @@ import {
 } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Card } from "../../components/primitives/Card";
 import { useVerifyEmailCodeMutation } from "../../features/auth/api";
@@ -21,6 +22,7 @@ import type { AuthScreenProps } from "../../types/routes/account";
 const formSchema = challengeAnswerSchema.omit({ challengeId: true });
 
 export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCode">): ReactElement {
+  const { t } = useTranslation(["auth", "common"]);
   const { challengeId, email } = route.params;
   const dispatch = useAppDispatch();
   const [verifyEmailCode] = useVerifyEmailCodeMutation();
@@ -40,17 +42,17 @@ export function EmailCodeScreen({ navigation, route }: AuthScreenProps<"EmailCod
 
   return (
     <AuthLayout
-      title="Check your e-mail"
-      subtitle={`Enter the 6-digit code sent to ${email}.`}
+      title={t("emailCode.title")}
+      subtitle={t("emailCode.instruction", { email })}
       onBack={navigation.goBack}
     >
       <Card>
         <EmailCodeField
           control={form.control}
           name="code"
-          hint={`It lasts ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+          hint={t("emailCode.lifetime", { minutes: EMAIL_CODE_LIFETIME_MINUTES })}
         />
-        <SubmitButton label="Continue" submission={submission} />
+        <SubmitButton label={t("common:actions.continue")} submission={submission} />
       </Card>
       <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
     </AuthLayout>

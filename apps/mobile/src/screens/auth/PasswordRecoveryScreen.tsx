@@ -1,5 +1,6 @@
 import { passwordRecoverySchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Card } from "../../components/primitives/Card";
 import { useStartPasswordRecoveryMutation } from "../../features/auth/api";
 import { AuthLayout } from "../../features/auth/components/AuthLayout";
@@ -13,6 +14,7 @@ export function PasswordRecoveryScreen({
   navigation,
   route,
 }: AuthScreenProps<"PasswordRecovery">): ReactElement {
+  const { t } = useTranslation("auth");
   const [startPasswordRecovery] = useStartPasswordRecoveryMutation();
   const form = useSchemaForm(passwordRecoverySchema, { email: route.params.email });
   const submission = useFormSubmission(form, async ({ email }) => {
@@ -22,8 +24,8 @@ export function PasswordRecoveryScreen({
 
   return (
     <AuthLayout
-      title="Forgot your password?"
-      subtitle="A new one takes an e-mailed code and your PIN, if you have set one."
+      title={t("passwordRecovery.title")}
+      subtitle={t("passwordRecovery.subtitle")}
       onBack={navigation.goBack}
     >
       <Card>
@@ -33,7 +35,7 @@ export function PasswordRecoveryScreen({
           enterKeyHint="send"
           onSubmitEditing={submission.submitForm}
         />
-        <SubmitButton label="Send code" submission={submission} />
+        <SubmitButton label={t("passwordRecovery.submit")} submission={submission} />
       </Card>
     </AuthLayout>
   );

@@ -1,5 +1,6 @@
 import { passwordResetSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { AlertCard } from "../../components/feedback/AlertCard";
 import { Card } from "../../components/primitives/Card";
@@ -20,6 +21,7 @@ export function PasswordResetScreen({
   navigation,
   route,
 }: AuthScreenProps<"PasswordReset">): ReactElement {
+  const { t } = useTranslation("auth");
   const { challengeId, email } = route.params;
   const dispatch = useAppDispatch();
   const [resetPassword] = useResetPasswordMutation();
@@ -32,8 +34,8 @@ export function PasswordResetScreen({
 
   return (
     <AuthLayout
-      title="Set a new password"
-      subtitle={`Enter the 6-digit code sent to ${email}.`}
+      title={t("passwordReset.title")}
+      subtitle={t("emailCode.instruction", { email })}
       onBack={navigation.goBack}
     >
       <Card>
@@ -41,24 +43,24 @@ export function PasswordResetScreen({
         <PinField
           control={form.control}
           name="pin"
-          label="Signing PIN"
-          hint="Leave it empty if you have never set one."
+          label={t("passwordReset.pin")}
+          hint={t("passwordReset.pinHint")}
         />
         <PasswordField
           isNew
           control={form.control}
           name="password"
-          label="New password"
+          label={t("passwordReset.password")}
           enterKeyHint="go"
           onSubmitEditing={submission.submitForm}
         />
-        <SubmitButton label="Save and sign in" submission={submission} />
+        <SubmitButton label={t("passwordReset.submit")} submission={submission} />
       </Card>
       <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
       <AlertCard
         tone="neutral"
-        title="Forgot the PIN too?"
-        message="Ask whoever runs Rubrica for you to reset your access. Your records are kept."
+        title={t("passwordReset.forgotPinTitle")}
+        message={t("passwordReset.forgotPinMessage")}
       />
     </AuthLayout>
   );

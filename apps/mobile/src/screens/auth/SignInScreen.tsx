@@ -1,5 +1,6 @@
 import { signInSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isRequestError } from "../../api/errors";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/primitives/Card";
@@ -14,6 +15,7 @@ import { useAppDispatch } from "../../store/hooks";
 import type { AuthScreenProps } from "../../types/routes/account";
 
 export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactElement {
+  const { t } = useTranslation(["auth", "common"]);
   const dispatch = useAppDispatch();
   const [signIn] = useSignInMutation();
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
@@ -27,13 +29,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
   });
 
   return (
-    <AuthLayout title="Rubrica" subtitle="Clinical documents, signed and sent from your phone.">
+    <AuthLayout title={t("common:appName")} subtitle={t("signIn.subtitle")}>
       <Card>
         <EmailAndPasswordFields form={form} onSubmit={submission.submitForm} />
-        <SubmitButton label="Sign in" submission={submission} />
+        <SubmitButton label={t("signIn.submit")} submission={submission} />
         <Button
           variant="link"
-          label="Forgot password?"
+          label={t("signIn.forgotPassword")}
           onPress={() =>
             navigation.navigate("PasswordRecovery", { email: form.getValues("email") })
           }
@@ -41,7 +43,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
       </Card>
       <Button
         variant="link"
-        label="Create an account"
+        label={t("signIn.createAccount")}
         onPress={() => navigation.navigate("SignUp")}
       />
     </AuthLayout>

@@ -2,6 +2,7 @@ import { registrationSchema, signUpSchema } from "@rubrica/clinical/accounts";
 import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/primitives/Card";
 import { useSignUpMutation } from "../../features/auth/api";
@@ -16,14 +17,10 @@ import type { AuthScreenProps } from "../../types/routes/account";
 
 const credentialsSchema = signUpSchema.pick({ email: true, password: true });
 
-const STEP_SUBTITLES = {
-  registration: "Step 1 of 2 · As printed on documents",
-  credentials: "Step 2 of 2 · How you sign in",
-};
-
 export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactElement {
+  const { t } = useTranslation(["auth", "common"]);
   const [signUp] = useSignUpMutation();
-  const [step, setStep] = useState<keyof typeof STEP_SUBTITLES>("registration");
+  const [step, setStep] = useState<"registration" | "credentials">("registration");
   const registrationForm = useSchemaForm(registrationSchema, {
     name: "",
     profession: undefined,
@@ -45,8 +42,8 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
 
   return (
     <AuthLayout
-      title="Create your account"
-      subtitle={STEP_SUBTITLES[step]}
+      title={t("signUp.title")}
+      subtitle={t(step === "registration" ? "signUp.registrationStep" : "signUp.credentialsStep")}
       onBack={step === "registration" ? navigation.goBack : () => setStep("registration")}
     >
       {step === "registration" ? (
@@ -54,7 +51,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
           <Card>
             <RegistrationFields />
             <Button
-              label="Continue"
+              label={t("common:actions.continue")}
               onPress={registrationForm.handleSubmit(() => setStep("credentials"))}
             />
           </Card>
@@ -64,10 +61,10 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactEl
           <EmailAndPasswordFields
             isNewPassword
             form={credentialsForm}
-            emailProps={{ autoFocus: true, hint: "We send a code here each time you sign in." }}
+            emailProps={{ autoFocus: true, hint: t("signUp.emailHint") }}
             onSubmit={submission.submitForm}
           />
-          <SubmitButton label="Create account" submission={submission} />
+          <SubmitButton label={t("signUp.submit")} submission={submission} />
         </Card>
       )}
       {confirmationSheet}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { HeroHeader } from "../../components/layout/HeroHeader";
 import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
@@ -12,6 +13,7 @@ import { useProfessional } from "../../store/hooks";
 import type { MainNavigation } from "../../types/navigation";
 
 export function MoreScreen(): ReactElement {
+  const { t } = useTranslation("settings");
   const navigation = useNavigation<MainNavigation>();
   const professional = useProfessional();
 
@@ -25,41 +27,41 @@ export function MoreScreen(): ReactElement {
         />
       }
     >
-      <RowGroup title="Practice">
+      <RowGroup title={t("more.practice")}>
         <ListRow
           flat
-          title="Templates"
-          subtitle="Wording and items that you reuse"
+          title={t("more.templates")}
+          subtitle={t("more.templatesHint")}
           leading={<IconTile icon="copy-outline" />}
           onPress={() => navigation.navigate("Templates")}
         />
         <ListRow
           flat
-          title="Protocols"
-          subtitle="Documents for one indication"
+          title={t("more.protocols")}
+          subtitle={t("more.protocolsHint")}
           leading={<IconTile icon="git-branch-outline" tone="success" />}
           onPress={() => navigation.navigate("Protocols")}
         />
         <ListRow
           flat
-          title="Decision support"
-          subtitle="Look up a drug or check a list"
+          title={t("more.decisionSupport")}
+          subtitle={t("more.decisionSupportHint")}
           leading={<IconTile icon="shield-half-outline" tone="warning" />}
           onPress={() => navigation.navigate("DecisionSupport")}
         />
       </RowGroup>
-      <RowGroup title="Account">
+      <RowGroup title={t("more.account")}>
         <ListRow
           flat
-          title="Settings"
-          subtitle="Profile, letterhead and security"
+          title={t("menu.title")}
+          subtitle={t("more.settingsHint")}
           leading={<IconTile icon="settings-outline" tone="neutral" />}
           onPress={() => navigation.navigate("Settings")}
         />
         <ListRow
           flat
-          title="Waiting to sync"
-          subtitle="Work kept only on this phone"
+          title={t("more.unsyncedWork")}
+          subtitle={t("more.unsyncedWorkHint")}
           leading={<IconTile icon="cloud-upload-outline" tone="neutral" />}
           onPress={() => navigation.navigate("UnsyncedWork")}
         />

@@ -1,5 +1,6 @@
 import { emailChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { AppText } from "../../components/primitives/AppText";
@@ -13,6 +14,7 @@ import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ChangeEmailScreen({ navigation }: MainScreenProps<"ChangeEmail">): ReactElement {
+  const { t } = useTranslation("settings");
   const currentEmail = useProfessional().email;
   const [startEmailChange] = useStartEmailChangeMutation();
   const form = useSchemaForm(emailChangeSchema, { email: "", password: "" });
@@ -23,16 +25,14 @@ export function ChangeEmailScreen({ navigation }: MainScreenProps<"ChangeEmail">
 
   return (
     <Screen
-      header={<ScreenHeader title="Change e-mail" subtitle="Step 1 of 2" />}
-      footer={<SubmitButton label="Send code" submission={submission} />}
+      header={<ScreenHeader title={t("email.title")} subtitle={t("email.firstStep")} />}
+      footer={<SubmitButton label={t("email.sendCode")} submission={submission} />}
     >
-      <AppText>
-        A code goes to the new address. Until you enter it, you sign in with {currentEmail}.
-      </AppText>
+      <AppText>{t("email.explanation", { email: currentEmail })}</AppText>
       <Card>
         <EmailAndPasswordFields
           form={form}
-          emailProps={{ autoFocus: true, label: "New e-mail" }}
+          emailProps={{ autoFocus: true, label: t("email.newEmail") }}
           onSubmit={submission.submitForm}
         />
       </Card>

@@ -1,5 +1,6 @@
 import { passwordChangeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/Toast";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -15,26 +16,27 @@ import type { MainScreenProps } from "../../types/navigation";
 export function ChangePasswordScreen({
   navigation,
 }: MainScreenProps<"ChangePassword">): ReactElement {
+  const { t } = useTranslation("settings");
   const [changePassword] = useChangePasswordMutation();
   const form = useSchemaForm(passwordChangeSchema, { currentPassword: "", password: "" });
   const submission = useFormSubmission(form, async (values) => {
     await changePassword(values).unwrap();
-    showToast("Password changed.");
+    showToast(t("password.saved"));
     navigation.goBack();
   });
 
   return (
     <Screen
-      header={<ScreenHeader title="Change password" />}
-      footer={<SubmitButton label="Save password" submission={submission} />}
+      header={<ScreenHeader title={t("password.title")} />}
+      footer={<SubmitButton label={t("password.submit")} submission={submission} />}
     >
-      <AppText>Your other phones will be signed out. This one stays signed in.</AppText>
+      <AppText>{t("password.explanation")}</AppText>
       <Card>
         <PasswordField
           autoFocus
           control={form.control}
           name="currentPassword"
-          label="Current password"
+          label={t("password.currentPassword")}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("password")}
         />
@@ -42,7 +44,7 @@ export function ChangePasswordScreen({
           isNew
           control={form.control}
           name="password"
-          label="New password"
+          label={t("password.newPassword")}
           onSubmitEditing={submission.submitForm}
         />
       </Card>

@@ -1,5 +1,6 @@
 import { challengeAnswerSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { showToast } from "../../components/feedback/Toast";
 import { Screen } from "../../components/layout/Screen";
@@ -19,23 +20,24 @@ export function ConfirmEmailScreen({
   navigation,
   route,
 }: MainScreenProps<"ConfirmEmail">): ReactElement {
+  const { t } = useTranslation("settings");
   const { challengeId, email } = route.params;
   const [confirmEmailChange] = useConfirmEmailChangeMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useSchemaForm(formSchema, { code: "" });
   const submission = useFormSubmission(form, async ({ code }) => {
     await confirmEmailChange({ challengeId, code, idempotencyKey }).unwrap();
-    showToast("E-mail changed.");
+    showToast(t("email.saved"));
     navigation.popTo("Settings");
   });
 
   return (
     <Screen
-      header={<ScreenHeader title="Change e-mail" subtitle="Step 2 of 2" />}
-      footer={<SubmitButton label="Save e-mail" submission={submission} />}
+      header={<ScreenHeader title={t("email.title")} subtitle={t("email.secondStep")} />}
+      footer={<SubmitButton label={t("email.submit")} submission={submission} />}
     >
       <Card>
-        <EmailCodeField control={form.control} name="code" hint={`Sent to ${email}.`} />
+        <EmailCodeField control={form.control} name="code" hint={t("email.codeHint", { email })} />
       </Card>
       <NewCodeButton challengeId={challengeId} onSent={() => form.resetField("code")} />
     </Screen>

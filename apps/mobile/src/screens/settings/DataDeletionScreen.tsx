@@ -1,5 +1,6 @@
 import { passwordConfirmationSchema, PURGE_DELAY_DAYS } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { AlertCard } from "../../components/feedback/AlertCard";
 import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
@@ -16,6 +17,7 @@ import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useAppDispatch } from "../../store/hooks";
 
 export function DataDeletionScreen(): ReactElement {
+  const { t } = useTranslation("settings");
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useSchemaForm(passwordConfirmationSchema, { password: "" });
@@ -25,23 +27,21 @@ export function DataDeletionScreen(): ReactElement {
   });
 
   return (
-    <Screen header={<ScreenHeader title="Request data deletion" />}>
-      <Card title="Export your records first">
-        <AppText variant="secondary">
-          The request locks your account at once, so this is your last chance to take a copy.
-        </AppText>
+    <Screen header={<ScreenHeader title={t("deletion.title")} />}>
+      <Card title={t("deletion.exportTitle")}>
+        <AppText variant="secondary">{t("deletion.exportMessage")}</AppText>
         <ExportAllRecordsButton />
       </Card>
-      <Card title="What happens to your data">
+      <Card title={t("deletion.outcomeTitle")}>
         <AlertCard
           tone="warning"
-          title={`Deleted after ${PURGE_DELAY_DAYS} days`}
-          message="Your profile and sign-in, patient records, notes, medicine lists, drafts, templates and protocols. This phone is cleared now, including work that has not synced."
+          title={t("deletion.deletedTitle", { days: PURGE_DELAY_DAYS })}
+          message={t("deletion.deletedMessage")}
         />
         <AlertCard
           tone="primary"
-          title="Kept for the legal retention period"
-          message="Issued documents, exactly as signed, with what is needed for patients to open their links and for pharmacies to check their codes."
+          title={t("deletion.keptTitle")}
+          message={t("deletion.keptMessage")}
         />
       </Card>
       <Card>
@@ -49,7 +49,7 @@ export function DataDeletionScreen(): ReactElement {
         <RequestErrorCard error={submission.error} onRetry={submission.submitForm} />
         <Button
           variant="danger"
-          label="Request deletion"
+          label={t("deletion.submit")}
           isLoading={submission.isSubmitting}
           onPress={form.handleSubmit(() => setIsConfirming(true))}
         />
@@ -57,9 +57,9 @@ export function DataDeletionScreen(): ReactElement {
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title="Delete your data?"
-          message="You will be signed out on every phone and cannot sign in again. This cannot be undone."
-          confirmLabel="Delete my data"
+          title={t("deletion.sheetTitle")}
+          message={t("deletion.sheetMessage")}
+          confirmLabel={t("deletion.confirm")}
           onConfirm={submission.submitForm}
           onClose={() => setIsConfirming(false)}
         />

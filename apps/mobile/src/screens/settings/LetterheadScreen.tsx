@@ -1,6 +1,7 @@
 import { letterheadSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { AppText } from "../../components/primitives/AppText";
@@ -14,6 +15,7 @@ import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 
 export function LetterheadScreen(): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
   const professional = useProfessional();
   const form = useSchemaForm(letterheadSchema, {
     letterheadName: professional.letterheadName ?? "",
@@ -23,18 +25,18 @@ export function LetterheadScreen(): ReactElement {
     control: form.control,
     name: ["letterheadName", "letterheadLine"],
   });
-  const { submission, confirmationSheet } = useProfileFormSubmission(form, "Letterhead saved.");
+  const { submission, confirmationSheet } = useProfileFormSubmission(form, t("letterhead.saved"));
 
   return (
     <Screen
-      header={<ScreenHeader title="Letterhead and signature" />}
-      footer={<SubmitButton label="Save" submission={submission} />}
+      header={<ScreenHeader title={t("letterhead.title")} />}
+      footer={<SubmitButton label={t("common:actions.save")} submission={submission} />}
     >
       <Card>
         <FormTextField
           control={form.control}
           name="letterheadName"
-          label="Clinic name"
+          label={t("letterhead.clinicName")}
           icon="business-outline"
           autoCapitalize="words"
           enterKeyHint="next"
@@ -43,26 +45,16 @@ export function LetterheadScreen(): ReactElement {
         <FormTextField
           control={form.control}
           name="letterheadLine"
-          label="Address line"
+          label={t("letterhead.address")}
           icon="location-outline"
           autoComplete="street-address"
           enterKeyHint="done"
         />
-        <ProfileImageField
-          kind="logo"
-          label="Logo"
-          hint="A transparent PNG prints best."
-          url={professional.logoUrl}
-        />
-        <ProfileImageField
-          kind="signature"
-          label="Signature"
-          hint="A close photo of dark ink on white paper."
-          url={professional.signatureImageUrl}
-        />
+        <ProfileImageField kind="logo" url={professional.logoUrl} />
+        <ProfileImageField kind="signature" url={professional.signatureImageUrl} />
       </Card>
       <AppText variant="overline" role="heading">
-        Preview
+        {t("letterhead.preview")}
       </AppText>
       <LetterheadPreview letterheadName={letterheadName} letterheadLine={letterheadLine} />
       {confirmationSheet}

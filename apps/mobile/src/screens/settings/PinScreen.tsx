@@ -1,6 +1,7 @@
 import { passwordConfirmationSchema, pinSchema } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { showToast } from "../../components/feedback/Toast";
 import { Screen } from "../../components/layout/Screen";
@@ -16,6 +17,7 @@ import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement {
+  const { t } = useTranslation("settings");
   const professional = useProfessional();
   // Fixed at mount: a first PIN whose response was lost must be retried with the same fields.
   const [hasPin] = useState(professional.hasPin);
@@ -27,14 +29,14 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
   const form = useSchemaForm(formSchema, { pin: "", repeatedPin: "", password: "" });
   const submission = useFormSubmission(form, async ({ pin, currentPin, password }) => {
     await setPin({ pin, currentPin, password }).unwrap();
-    showToast("PIN saved.");
+    showToast(t("pin.saved"));
     navigation.goBack();
   });
 
   return (
     <Screen
-      header={<ScreenHeader title={hasPin ? "Change PIN" : "Set PIN"} />}
-      footer={<SubmitButton label="Save PIN" submission={submission} />}
+      header={<ScreenHeader title={hasPin ? t("pin.changeTitle") : t("pin.setTitle")} />}
+      footer={<SubmitButton label={t("pin.submit")} submission={submission} />}
     >
       <FormProvider {...form}>
         <Card>
@@ -42,7 +44,7 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
             <PinField
               control={form.control}
               name="currentPin"
-              label="Current PIN"
+              label={t("pin.currentPin")}
               enterKeyHint="next"
               onSubmitEditing={() => form.setFocus("pin")}
             />
@@ -58,7 +60,7 @@ export function PinScreen({ navigation }: MainScreenProps<"Pin">): ReactElement 
       {hasPin && (
         <Button
           variant="link"
-          label="Forgot PIN?"
+          label={t("pin.forgotPin")}
           onPress={() => navigation.replace("PinRecovery")}
         />
       )}

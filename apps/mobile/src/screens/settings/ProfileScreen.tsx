@@ -2,6 +2,7 @@ import { createOptionalPhoneSchema, registrationSchema } from "@rubrica/clinical
 import { formatPhone } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { AppText } from "../../components/primitives/AppText";
@@ -14,6 +15,7 @@ import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useProfessional } from "../../store/hooks";
 
 export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
   const { name, profession, councilNumber, councilState, specialty, phone, phoneRegion } =
     useProfessional();
   const form = useSchemaForm(
@@ -27,12 +29,12 @@ export function ProfileScreen(): ReactElement {
       phone: phone ? formatPhone(phone) : "",
     },
   );
-  const { submission, confirmationSheet } = useProfileFormSubmission(form, "Profile saved.");
+  const { submission, confirmationSheet } = useProfileFormSubmission(form, t("profile.saved"));
 
   return (
     <Screen
-      header={<ScreenHeader title="Profile" />}
-      footer={<SubmitButton label="Save" submission={submission} />}
+      header={<ScreenHeader title={t("profile.title")} />}
+      footer={<SubmitButton label={t("common:actions.save")} submission={submission} />}
     >
       <FormProvider {...form}>
         <Card>
@@ -40,8 +42,8 @@ export function ProfileScreen(): ReactElement {
           <FormTextField
             control={form.control}
             name="phone"
-            label="Phone (optional)"
-            hint="Patients and colleagues see it on your documents."
+            label={t("profile.phone")}
+            hint={t("profile.phoneHint")}
             icon="call-outline"
             inputMode="tel"
             autoComplete="tel"
@@ -49,9 +51,7 @@ export function ProfileScreen(): ReactElement {
           />
         </Card>
       </FormProvider>
-      <AppText variant="secondary">
-        Changes apply to new documents. Issued ones stay as they were signed.
-      </AppText>
+      <AppText variant="secondary">{t("profile.note")}</AppText>
       {confirmationSheet}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { SessionSummary } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useAllPages } from "../../api/useAllPages";
 import { Button } from "../../components/buttons/Button";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
@@ -17,6 +18,7 @@ import type { MainScreenProps } from "../../types/navigation";
 export function SignedInPhonesScreen({
   navigation,
 }: MainScreenProps<"SignedInPhones">): ReactElement {
+  const { t } = useTranslation("settings");
   const query = useListSessionsInfiniteQuery();
   const { items } = useAllPages(query);
   const [selectedSession, setSelectedSession] = useState<SessionSummary | null>(null);
@@ -29,11 +31,11 @@ export function SignedInPhonesScreen({
   }
 
   return (
-    <Screen header={<ScreenHeader title="Signed-in phones" />}>
+    <Screen header={<ScreenHeader title={t("phones.title")} />}>
       {query.currentData ? (
         <RequestErrorCard error={query.error} onRetry={query.refetch} />
       ) : (
-        <LoadStateCard subject="your phones" query={query} />
+        <LoadStateCard subject={t("phones.subject")} query={query} />
       )}
       {sessions.map((session) => (
         <SignedInPhoneCard
@@ -42,15 +44,12 @@ export function SignedInPhonesScreen({
           onSignOut={() => setSelectedSession(session)}
         />
       ))}
-      <Card title="Lost a phone?">
-        <AppText variant="secondary">
-          Sign it out here. If someone may know your password, change it: that signs out every other
-          phone.
-        </AppText>
+      <Card title={t("phones.lostTitle")}>
+        <AppText variant="secondary">{t("phones.lostMessage")}</AppText>
         <Button
           compact
           variant="tinted"
-          label="Change password"
+          label={t("password.title")}
           onPress={() => navigation.navigate("ChangePassword")}
         />
       </Card>

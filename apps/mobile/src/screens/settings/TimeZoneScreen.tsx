@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
@@ -13,17 +14,21 @@ import { AppText } from "../../components/primitives/AppText";
 import { Icon } from "../../components/primitives/Icon";
 import { useListTimeZonesQuery, useUpdateProfileMutation } from "../../features/settings/api";
 import {
+  formatPlace,
   formatTimeZone,
   getCurrentZoneName,
   searchTimeZones,
   type TimeZoneMatch,
 } from "../../features/settings/timeZoneNames";
+import { useLanguage } from "../../i18n/language";
 import { useProfessional } from "../../store/hooks";
 import { spacing } from "../../theme";
 import type { MainScreenProps } from "../../types/navigation";
 import { useRetryableTask } from "../../utils/useRetryableTask";
 
 export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): ReactElement {
+  const { t } = useTranslation("settings");
+  const language = useLanguage();
   const currentTimeZone = getCurrentZoneName(useProfessional().timeZone);
   const deviceTimeZone = useCalendars()[0].timeZone;
   const contentPadding = useContentPadding();
@@ -40,9 +45,9 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
     : [];
 
   function describeMatch({ timeZone, otherCity }: TimeZoneMatch): string | undefined {
-    if (otherCity) return `Includes ${otherCity}`;
+    if (otherCity) return t("timeZone.otherCity", { city: formatPlace(otherCity, language) });
     const isDeviceZone = deviceTimeZone && timeZone === getCurrentZoneName(deviceTimeZone);
-    return isDeviceZone ? "This phone's time zone" : undefined;
+    return isDeviceZone ? t("timeZone.phoneZone") : undefined;
   }
 
   function renderTimeZone({ item }: { item: TimeZoneMatch }): ReactElement {
@@ -51,10 +56,10 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
     return (
       <ListRow
         flat
-        title={formatTimeZone(timeZone)}
+        title={formatTimeZone(timeZone, language)}
         subtitle={describeMatch(item)}
         trailing={isCurrent && <Icon name="checkmark-circle" color="primary" />}
-        trailingLabel={isCurrent ? "selected" : undefined}
+        trailingLabel={isCurrent ? t("timeZone.selected") : undefined}
         onPress={() => void save.runTask(timeZone)}
       />
     );
@@ -63,10 +68,10 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
   return (
     <Screen
       disableScroll
-      header={<ScreenHeader title="Time zone" subtitle="Sets the date and time of issue" />}
+      header={<ScreenHeader title={t("timeZone.title")} subtitle={t("timeZone.subtitle")} />}
     >
       <View style={styles.search}>
-        <SearchField label="Search by city" value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t("timeZone.search")} value={searchText} onChangeText={setSearchText} />
         <RequestErrorCard error={save.error} onRetry={save.retryTask} />
       </View>
       <FlashList
@@ -78,9 +83,9 @@ export function TimeZoneScreen({ navigation }: MainScreenProps<"TimeZone">): Rea
         contentContainerStyle={contentPadding}
         ListEmptyComponent={
           query.currentData ? (
-            <AppText variant="secondary">No match. Try the nearest large city.</AppText>
+            <AppText variant="secondary">{t("timeZone.noMatch")}</AppText>
           ) : (
-            <LoadStateCard subject="time zones" query={query} />
+            <LoadStateCard subject={t("timeZone.subject")} query={query} />
           )
         }
       />

@@ -1,5 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../../components/buttons/IconButton";
@@ -16,13 +17,14 @@ type Props = {
 };
 
 export function AuthLayout({ title, subtitle, onBack, children }: Props): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Screen header={<View style={{ height: insets.top + spacing.sm }} />}>
       <LinearGradient colors={[colors.accent, colors.primaryTint]} style={styles.panel}>
         {onBack && (
           <View style={styles.back}>
-            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+            <IconButton icon="chevron-back" label={t("actions.back")} onPress={onBack} />
           </View>
         )}
         <BrandMark size={60} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -7,6 +8,7 @@ import { useResendEmailCodeMutation } from "../api";
 type Props = { challengeId: string; onSent: () => void };
 
 export function NewCodeButton({ challengeId, onSent }: Props): ReactElement {
+  const { t } = useTranslation("auth");
   const [resendEmailCode, { isLoading, isSuccess, error }] = useResendEmailCodeMutation();
 
   async function sendNewCode(): Promise<void> {
@@ -16,9 +18,14 @@ export function NewCodeButton({ challengeId, onSent }: Props): ReactElement {
 
   return (
     <>
-      {isSuccess && <AlertCard tone="success" title="A new code is on its way." />}
+      {isSuccess && <AlertCard tone="success" title={t("emailCode.resent")} />}
       <RequestErrorCard error={error} onRetry={sendNewCode} />
-      <Button variant="link" label="Send a new code" isLoading={isLoading} onPress={sendNewCode} />
+      <Button
+        variant="link"
+        label={t("emailCode.resend")}
+        isLoading={isLoading}
+        onPress={sendNewCode}
+      />
     </>
   );
 }

@@ -1,25 +1,22 @@
-import type { registrationSchema } from "@rubrica/clinical/accounts";
+import { professionSchema, type registrationSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { Controller, useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { Row } from "../../../components/primitives/Row";
 import { FormTextField } from "../../../forms/FormTextField";
 
-const PROFESSION_OPTIONS = [
-  { value: "doctor", label: "Doctor" },
-  { value: "dentist", label: "Dentist" },
-];
-
 /** Requires a FormProvider whose values include those of `registrationSchema`. */
 export function RegistrationFields(): ReactElement {
+  const { t } = useTranslation("auth");
   const { control, setFocus } = useFormContext<z.input<typeof registrationSchema>>();
   return (
     <>
       <FormTextField
         control={control}
         name="name"
-        label="Full name"
+        label={t("registration.name")}
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
@@ -32,8 +29,11 @@ export function RegistrationFields(): ReactElement {
         name="profession"
         render={({ field, fieldState }) => (
           <ChoiceChips
-            label="Profession"
-            options={PROFESSION_OPTIONS}
+            label={t("registration.profession")}
+            options={professionSchema.options.map((value) => ({
+              value,
+              label: t(`registration.${value}`),
+            }))}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -45,8 +45,8 @@ export function RegistrationFields(): ReactElement {
           grow
           control={control}
           name="councilNumber"
-          label="Council number"
-          hint="CRM or CRO"
+          label={t("registration.councilNumber")}
+          hint={t("registration.councilNumberHint")}
           inputMode="numeric"
           enterKeyHint="next"
           onSubmitEditing={() => setFocus("councilState")}
@@ -55,8 +55,8 @@ export function RegistrationFields(): ReactElement {
           grow
           control={control}
           name="councilState"
-          label="Council state"
-          hint="Such as SP"
+          label={t("registration.councilState")}
+          hint={t("registration.councilStateHint")}
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="next"
@@ -66,7 +66,7 @@ export function RegistrationFields(): ReactElement {
       <FormTextField
         control={control}
         name="specialty"
-        label="Specialty (optional)"
+        label={t("registration.specialty")}
         icon="medkit-outline"
         enterKeyHint="done"
       />

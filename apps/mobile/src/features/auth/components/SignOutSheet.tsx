@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useAppDispatch } from "../../../store/hooks";
 import { signOut } from "../signOut";
@@ -6,12 +7,13 @@ import { signOut } from "../signOut";
 type Props = { onClose: () => void };
 
 export function SignOutSheet({ onClose }: Props): ReactElement {
+  const { t } = useTranslation("auth");
   const dispatch = useAppDispatch();
   return (
     <ConfirmSheet
-      title="Sign out?"
-      message="Signing in again takes a connection, your password and an e-mailed code. Work that has not synced stays on this phone until you return."
-      confirmLabel="Sign out"
+      title={t("signOutSheet.title")}
+      message={t("signOutSheet.message")}
+      confirmLabel={t("signOutSheet.confirm")}
       onConfirm={() => void dispatch(signOut())}
       onClose={onClose}
     />

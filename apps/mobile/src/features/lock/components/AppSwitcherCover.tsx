@@ -1,4 +1,5 @@
 import { useSyncExternalStore, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AppState, StyleSheet, View } from "react-native";
 import { BrandMark } from "../../../components/primitives/BrandMark";
 import { Overlay } from "../../../components/sheets/Overlay";
@@ -15,11 +16,12 @@ function isAppInactive(): boolean {
 
 /** An overlay, because expo-screen-capture's iOS blur would lie beneath an open sheet. */
 export function AppSwitcherCover(): ReactElement | null {
+  const { t } = useTranslation();
   const isInactive = useSyncExternalStore(subscribeToAppState, isAppInactive);
   if (!isInactive) return null;
   return (
-    <Overlay label="Rubrica" onRequestClose={() => {}}>
-      <View accessible role="img" aria-label="Rubrica" style={styles.cover}>
+    <Overlay label={t("appName")} onRequestClose={() => {}}>
+      <View accessible role="img" aria-label={t("appName")} style={styles.cover}>
         <BrandMark size={96} />
       </View>
     </Overlay>

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { AppText } from "../../../components/primitives/AppText";
@@ -19,6 +20,7 @@ export function DeviceUnlock({
   onUnlock,
   isAlternative,
 }: Props): ReactElement | null {
+  const { t } = useTranslation("lock");
   const { deviceLock } = useDeviceServices();
   const isOffline = useIsOffline();
   const [hasScreenLock, setHasScreenLock] = useState<boolean | null>(null);
@@ -36,10 +38,15 @@ export function DeviceUnlock({
     return hasScreenLock ? (
       <AlertCard
         tone="warning"
-        title="Rubrica is slow to answer"
-        message="This phone's own lock works too."
+        title={t("deviceUnlock.slowTitle")}
+        message={t("deviceUnlock.slowMessage")}
       >
-        <Button compact icon="lock-open-outline" label="Unlock" onPress={unlockWithDevice} />
+        <Button
+          compact
+          icon="lock-open-outline"
+          label={t("deviceUnlock.unlock")}
+          onPress={unlockWithDevice}
+        />
       </AlertCard>
     ) : null;
   }
@@ -47,15 +54,19 @@ export function DeviceUnlock({
     return (
       <AlertCard
         tone="warning"
-        title="Connect to unlock"
-        message="Your PIN is never kept on this phone, so it cannot be checked offline. To unlock offline in future, set a screen lock in the phone's settings."
+        title={t("deviceUnlock.noScreenLockTitle")}
+        message={t("deviceUnlock.noScreenLockMessage")}
       />
     );
   }
   return (
-    <Card title={isOffline ? "You are offline" : undefined}>
-      <AppText>Use the fingerprint, face or passcode that unlocks this phone.</AppText>
-      <Button icon="lock-open-outline" label="Unlock" onPress={unlockWithDevice} />
+    <Card title={isOffline ? t("deviceUnlock.offlineTitle") : undefined}>
+      <AppText>{t("deviceUnlock.instruction")}</AppText>
+      <Button
+        icon="lock-open-outline"
+        label={t("deviceUnlock.unlock")}
+        onPress={unlockWithDevice}
+      />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
 import { Overlay } from "../../../components/sheets/Overlay";
 import { PinRecovery } from "../../signing/components/PinRecovery";
@@ -7,6 +8,7 @@ import { UnlockPrompt } from "./UnlockPrompt";
 type Props = { onUnlock: () => void };
 
 export function LockScreen({ onUnlock }: Props): ReactElement {
+  const { t } = useTranslation("lock");
   const [isRecoveringPin, setIsRecoveringPin] = useState(false);
 
   function handleBack(): void {
@@ -15,7 +17,7 @@ export function LockScreen({ onUnlock }: Props): ReactElement {
   }
 
   return (
-    <Overlay label="Lock screen" onRequestClose={handleBack}>
+    <Overlay label={t("lockScreen.name")} onRequestClose={handleBack}>
       {isRecoveringPin ? (
         <PinRecovery onSaved={onUnlock} onCancel={handleBack} />
       ) : (

@@ -1,5 +1,6 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { Row } from "../../../components/primitives/Row";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
@@ -11,12 +12,12 @@ import { useHasTimedOut } from "../hooks/useHasTimedOut";
 import { DeviceUnlock } from "./DeviceUnlock";
 import { LockLayout } from "./LockLayout";
 
-const PROMPT_MESSAGE = "Unlock Rubrica";
 const RESPONSE_TIMEOUT_MS = 2000;
 
 type Props = { onUnlock: () => void; onForgotPin: () => void };
 
 export function UnlockPrompt({ onUnlock, onForgotPin }: Props): ReactElement {
+  const { t } = useTranslation("lock");
   const professional = useProfessional();
   const isOffline = useIsOffline();
   // Finds a hanging network, or a revoked session, before any PIN is typed.
@@ -37,22 +38,32 @@ export function UnlockPrompt({ onUnlock, onForgotPin }: Props): ReactElement {
 
   return (
     <LockLayout
-      title={canCheckPin ? "Enter your PIN" : "Rubrica is locked"}
+      title={canCheckPin ? t("lockScreen.pinTitle") : t("lockScreen.lockedTitle")}
       professionalName={professional.name}
     >
       {(!canCheckPin || isApiSlow) && (
         <DeviceUnlock
           isAlternative={canCheckPin}
-          promptMessage={PROMPT_MESSAGE}
+          promptMessage={t("lockScreen.devicePrompt")}
           onUnlock={onUnlock}
         />
       )}
       {canCheckPin && (
-        <CredentialPrompt promptMessage={PROMPT_MESSAGE} onSubmit={unlockWithCredential} />
+        <CredentialPrompt
+          promptMessage={t("lockScreen.devicePrompt")}
+          onSubmit={unlockWithCredential}
+        />
       )}
       <Row>
-        {canCheckPin && <Button grow variant="link" label="Forgot PIN?" onPress={onForgotPin} />}
-        <Button grow variant="link" label="Sign out" onPress={() => setIsSignOutOpen(true)} />
+        {canCheckPin && (
+          <Button grow variant="link" label={t("lockScreen.forgotPin")} onPress={onForgotPin} />
+        )}
+        <Button
+          grow
+          variant="link"
+          label={t("lockScreen.signOut")}
+          onPress={() => setIsSignOutOpen(true)}
+        />
       </Row>
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </LockLayout>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
@@ -8,6 +9,7 @@ import { useBiometrics } from "../../signing/hooks/useBiometrics";
 import { SwitchRow } from "./SwitchRow";
 
 export function BiometricsRow(): ReactElement {
+  const { t } = useTranslation("settings");
   const { hasPin } = useProfessional();
   const { status, enableBiometrics, disableBiometrics } = useBiometrics();
   const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
@@ -17,14 +19,14 @@ export function BiometricsRow(): ReactElement {
   });
 
   function getSubtitle(): string {
-    if (status === "unavailable") return "Not set up on this phone";
-    return hasPin ? "Unlock and sign without the PIN" : "Set a PIN first";
+    if (status === "unavailable") return t("biometrics.unavailable");
+    return hasPin ? t("biometrics.hint") : t("biometrics.needsPin");
   }
 
   return (
     <>
       <SwitchRow
-        title="Biometrics"
+        title={t("biometrics.title")}
         subtitle={getSubtitle()}
         icon="finger-print"
         tone="success"
@@ -35,8 +37,8 @@ export function BiometricsRow(): ReactElement {
       {isPinSheetOpen && (
         <Sheet
           disableContentDrag
-          title="Turn on biometrics"
-          subtitle="Any fingerprint or face on this phone can then sign in your name. Enter your PIN."
+          title={t("biometrics.sheetTitle")}
+          subtitle={t("biometrics.sheetSubtitle")}
           onClose={() => setIsPinSheetOpen(false)}
         >
           <RequestErrorCard error={enrolment.error} onRetry={enrolment.retryTask} />

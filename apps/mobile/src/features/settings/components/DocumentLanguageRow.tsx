@@ -1,5 +1,6 @@
-import { languageSchema, type Language, type Localized } from "@rubrica/clinical/common";
+import type { Language } from "@rubrica/clinical/common";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { ListRow } from "../../../components/lists/ListRow";
@@ -8,15 +9,10 @@ import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { useUpdateProfileMutation } from "../api";
-
-const TITLE = "Document language";
-const LANGUAGE_NAMES: Localized = { en: "English", "pt-BR": "Português (Brasil)" };
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../languageOptions";
 
 export function DocumentLanguageRow(): ReactElement {
+  const { t } = useTranslation("settings");
   const professional = useProfessional();
   const [updateProfile] = useUpdateProfileMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -29,17 +25,17 @@ export function DocumentLanguageRow(): ReactElement {
     <>
       <ListRow
         flat
-        title={TITLE}
+        title={t("documentLanguage.title")}
         subtitle={LANGUAGE_NAMES[professional.documentLanguage]}
-        leading={<IconTile icon="language-outline" tone="warning" />}
+        leading={<IconTile icon="document-text-outline" tone="warning" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={TITLE} onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t("documentLanguage.title")} onClose={() => setIsSheetOpen(false)}>
           <ChoiceChips
             hideLabel
-            label={TITLE}
-            hint="Used for the printed wording and for messages to patients. Issued documents keep their language."
+            label={t("documentLanguage.title")}
+            hint={t("documentLanguage.hint")}
             options={LANGUAGE_OPTIONS}
             value={professional.documentLanguage}
             onChange={save.runTask}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { showToast } from "../../../components/feedback/Toast";
 import { useProfessional } from "../../../store/hooks";
@@ -6,6 +7,7 @@ import { useUpdateProfileMutation } from "../api";
 import { SwitchRow } from "./SwitchRow";
 
 export function NotificationsRow(): ReactElement {
+  const { t } = useTranslation("settings");
   const professional = useProfessional();
   const [updateProfile, { isLoading }] = useUpdateProfileMutation();
 
@@ -16,8 +18,8 @@ export function NotificationsRow(): ReactElement {
 
   return (
     <SwitchRow
-      title="Notifications"
-      subtitle="When a document is delivered or viewed"
+      title={t("menu.notifications")}
+      subtitle={t("menu.notificationsHint")}
       icon="notifications-outline"
       tone="warning"
       isOn={professional.notificationsEnabled}

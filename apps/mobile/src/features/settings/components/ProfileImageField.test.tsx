@@ -35,7 +35,7 @@ async function pickLogo(mimeType: string) {
     ({ arrayBuffer: async () => ORIGINAL_FILE_BYTES.buffer }) as Response;
 
   const uploads: Uint8Array[] = [];
-  await renderInApp(<ProfileImageField kind="logo" label="Logo" hint="" url={null} />, {
+  await renderInApp(<ProfileImageField kind="logo" url={null} />, {
     httpClient: async ({ body }) => {
       uploads.push(new Uint8Array(body as ArrayBuffer));
       return { data: buildProfessional() };

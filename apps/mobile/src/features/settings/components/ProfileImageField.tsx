@@ -1,5 +1,6 @@
 import type { ProfileImageKind } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { IconButton } from "../../../components/buttons/IconButton";
@@ -16,31 +17,25 @@ import { StoredImage } from "../../printout/components/StoredImage";
 import { useReplaceProfileImageMutation } from "../api";
 import { pickImage } from "../pickImage";
 
-const PICKER_MESSAGES = {
-  cancelled: undefined,
-  denied: "Rubrica has no access to your photos. Allow it in the phone's settings to add an image.",
-  tooLarge: "This image is over 10 MB. Choose a smaller one.",
-  unreadable: "This image could not be read. Choose another.",
-};
-
-type Props = { kind: ProfileImageKind; label: string; hint: string; url: string | null };
+type Props = { kind: ProfileImageKind; url: string | null };
 
 /** Saves each change at once. */
-export function ProfileImageField({ kind, label, hint, url }: Props): ReactElement {
+export function ProfileImageField({ kind, url }: Props): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
   const services = useDeviceServices();
   const [replaceProfileImage] = useReplaceProfileImageMutation();
   const [pickerMessage, setPickerMessage] = useState<string>();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const upload = useRetryableTask(async (content: ArrayBuffer | null) => {
     await replaceProfileImage({ kind, content }).unwrap();
-    showToast(`${label} ${content ? "saved" : "removed"}.`);
+    showToast(t(content ? `${kind}.saved` : `${kind}.removed`));
   });
 
   async function chooseImage(): Promise<void> {
     setPickerMessage(undefined);
     const image = await pickImage(services);
     if (image.status === "picked") await upload.runTask(image.content);
-    else setPickerMessage(PICKER_MESSAGES[image.status]);
+    else if (image.status !== "cancelled") setPickerMessage(t(`imageField.${image.status}`));
   }
 
   function removeImage(): void {
@@ -48,13 +43,12 @@ export function ProfileImageField({ kind, label, hint, url }: Props): ReactEleme
     void upload.runTask(null);
   }
 
-  const actionLabel = url ? "Replace" : "Choose";
   return (
-    <FieldFrame label={label} hint={hint} error={pickerMessage}>
+    <FieldFrame label={t(`${kind}.label`)} hint={t(`${kind}.hint`)} error={pickerMessage}>
       <Row>
         <View style={styles.thumbnail}>
           {url ? (
-            <StoredImage url={url} label={`Your ${kind}`} style={styles.image} />
+            <StoredImage url={url} label={t(`${kind}.imageName`)} style={styles.image} />
           ) : (
             <Icon name="image-outline" />
           )}
@@ -63,8 +57,8 @@ export function ProfileImageField({ kind, label, hint, url }: Props): ReactEleme
           grow
           compact
           variant="tinted"
-          label={actionLabel}
-          accessibleName={`${actionLabel} ${kind}`}
+          label={t(url ? "imageField.replace" : "common:actions.choose")}
+          accessibleName={t(url ? `${kind}.replace` : `${kind}.choose`)}
           isLoading={upload.isRunning}
           onPress={chooseImage}
         />
@@ -72,7 +66,7 @@ export function ProfileImageField({ kind, label, hint, url }: Props): ReactEleme
           <IconButton
             icon="trash-outline"
             tone="danger"
-            label={`Remove ${kind}`}
+            label={t(`${kind}.remove`)}
             disabled={upload.isRunning}
             onPress={() => setIsConfirmingRemoval(true)}
           />
@@ -82,9 +76,9 @@ export function ProfileImageField({ kind, label, hint, url }: Props): ReactEleme
       {isConfirmingRemoval && (
         <ConfirmSheet
           isDestructive
-          title={`Remove the ${kind}?`}
-          message="New documents print without it. Issued ones keep it."
-          confirmLabel="Remove"
+          title={t(`${kind}.removalTitle`)}
+          message={t("imageField.removalMessage")}
+          confirmLabel={t("common:actions.remove")}
           onConfirm={removeImage}
           onClose={() => setIsConfirmingRemoval(false)}
         />

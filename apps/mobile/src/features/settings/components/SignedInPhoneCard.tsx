@@ -1,5 +1,6 @@
 import type { SessionSummary } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
@@ -15,10 +16,11 @@ import { formatTimestamp } from "../../../utils/zonedTime";
 type Props = { session: SessionSummary; onSignOut: () => void };
 
 export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
+  const { t } = useTranslation("settings");
   const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const { isCurrent, createdAt, lastOpenedAt } = session;
-  const name = session.deviceName ?? "Unknown model";
+  const name = session.deviceName ?? t("phones.unknownModel");
   return (
     <Card>
       <Row alignTop>
@@ -28,14 +30,18 @@ export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
             <AppText variant="item" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
-            {isCurrent && <Badge tone="success" label="This phone" />}
+            {isCurrent && <Badge tone="success" label={t("phones.current")} />}
           </Row>
           <AppText variant="secondary">
-            Signed in {formatTimestamp(createdAt, utcOffsetMinutes, language)}
+            {t("phones.signedInAt", {
+              timestamp: formatTimestamp(createdAt, utcOffsetMinutes, language),
+            })}
           </AppText>
           {!isCurrent && lastOpenedAt ? (
             <AppText variant="secondary">
-              Last opened {formatTimestamp(lastOpenedAt, utcOffsetMinutes, language)}
+              {t("phones.lastOpenedAt", {
+                timestamp: formatTimestamp(lastOpenedAt, utcOffsetMinutes, language),
+              })}
             </AppText>
           ) : null}
         </View>
@@ -44,8 +50,8 @@ export function SignedInPhoneCard({ session, onSignOut }: Props): ReactElement {
         compact
         variant={isCurrent ? "outlined" : "dangerTinted"}
         icon="log-out-outline"
-        label="Sign out"
-        accessibleName={`Sign out ${isCurrent ? "this phone" : name}`}
+        label={t("phones.signOut")}
+        accessibleName={isCurrent ? t("phones.signOutCurrent") : t("phones.signOutOther", { name })}
         onPress={onSignOut}
       />
     </Card>

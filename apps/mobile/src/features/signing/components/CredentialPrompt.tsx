@@ -1,5 +1,6 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isRequestError, type RequestError } from "../../../api/errors";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { showToast } from "../../../components/feedback/Toast";
@@ -16,6 +17,7 @@ type Props = {
 
 /** Asks for biometrics on mount when they are enabled, with the PIN pad as the fallback. */
 export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const biometrics = useBiometrics();
   const [isEnrolmentChecked, setIsEnrolmentChecked] = useState(false);
   const canUseBiometrics = biometrics.status === "enabled";
@@ -54,7 +56,7 @@ export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactEleme
       <RequestErrorCard error={submission.error} onRetry={submission.retryTask} />
       {canEnrol && (
         <Checkbox
-          label="Use biometrics next time"
+          label={t("biometrics.offer")}
           isChecked={isEnrolmentChecked}
           onChange={setIsEnrolmentChecked}
         />

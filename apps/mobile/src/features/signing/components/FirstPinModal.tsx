@@ -1,6 +1,7 @@
 import { passwordConfirmationSchema } from "@rubrica/clinical/accounts";
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Modal, Platform } from "react-native";
 import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
@@ -14,7 +15,6 @@ import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useSetPinMutation } from "../api";
 import { NewPinFields, newPinSchema } from "./NewPinFields";
 
-const TITLE = "Set your signing PIN";
 const formSchema = newPinSchema.safeExtend(passwordConfirmationSchema.shape);
 
 // An iOS modal is a view controller. Its screen must not be replaced until it has closed.
@@ -28,6 +28,7 @@ type Props = {
 
 /** Sets the first PIN. The screen that holds the draft stays mounted beneath. */
 export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const isHidden = use(SheetsHiddenContext);
   const [setPin] = useSetPinMutation();
   const [savedPin, setSavedPin] = useState<string | null>(null);
@@ -48,23 +49,29 @@ export function FirstPinModal({ onPinSaved, onClose }: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       visible={!isHidden && !savedPin}
-      aria-label={TITLE}
+      aria-label={t("firstPin.title")}
       onShow={() => setIsAwaitingDismissal(CLOSES_ASYNCHRONOUSLY)}
       onDismiss={() => setIsAwaitingDismissal(false)}
       onRequestClose={onClose}
     >
       <Screen
-        header={<ScreenHeader title={TITLE} subtitle="Your draft is saved" onBack={onClose} />}
-        footer={<SubmitButton label="Set PIN and sign" submission={submission} />}
+        header={
+          <ScreenHeader
+            title={t("firstPin.title")}
+            subtitle={t("firstPin.subtitle")}
+            onBack={onClose}
+          />
+        }
+        footer={<SubmitButton label={t("firstPin.submit")} submission={submission} />}
       >
-        <AppText>The PIN signs documents in your name and unlocks Rubrica.</AppText>
+        <AppText>{t("firstPin.explanation")}</AppText>
         <FormProvider {...form}>
           <Card>
             <NewPinFields />
             <PasswordField
               control={form.control}
               name="password"
-              hint="The one you sign in with, to confirm it is you."
+              hint={t("firstPin.passwordHint")}
             />
           </Card>
         </FormProvider>

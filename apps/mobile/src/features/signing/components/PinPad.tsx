@@ -1,5 +1,6 @@
 import { PIN_LENGTH } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon, type IconName } from "../../../components/primitives/Icon";
@@ -22,6 +23,7 @@ type Props = {
 };
 
 export function PinPad({ isBusy, onComplete, onUseBiometrics }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const [digits, setDigits] = useState("");
 
   function appendDigit(digit: string): void {
@@ -55,14 +57,18 @@ export function PinPad({ isBusy, onComplete, onUseBiometrics }: Props): ReactEle
   }
 
   return (
-    <View role="group" aria-label="PIN pad" style={styles.pad}>
+    <View role="group" aria-label={t("pinPad.name")} style={styles.pad}>
       {isBusy ? (
-        <ActivityIndicator color={colors.primary} aria-label="Checking" style={styles.progress} />
+        <ActivityIndicator
+          color={colors.primary}
+          aria-label={t("pinPad.checking")}
+          style={styles.progress}
+        />
       ) : (
         <Row
           accessible
           role="img"
-          aria-label={`${digits.length} of ${PIN_LENGTH} digits entered`}
+          aria-label={t("pinPad.progress", { enteredCount: digits.length, length: PIN_LENGTH })}
           style={styles.progress}
         >
           {Array.from({ length: PIN_LENGTH }, (_, index) => (
@@ -75,12 +81,12 @@ export function PinPad({ isBusy, onComplete, onUseBiometrics }: Props): ReactEle
       ))}
       <Row>
         {onUseBiometrics ? (
-          renderIconKey("finger-print", "Use biometrics", onUseBiometrics)
+          renderIconKey("finger-print", t("pinPad.useBiometrics"), onUseBiometrics)
         ) : (
           <View style={styles.key} />
         )}
         {renderDigitKey("0")}
-        {renderIconKey("backspace-outline", "Delete last digit", () =>
+        {renderIconKey("backspace-outline", t("pinPad.deleteDigit"), () =>
           setDigits(digits.slice(0, -1)),
         )}
       </Row>

@@ -1,5 +1,6 @@
 import { passwordConfirmationSchema, type Challenge } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { AppText } from "../../../components/primitives/AppText";
@@ -15,6 +16,7 @@ type Props = { onSaved: () => void; onCancel: () => void };
 
 /** Takes the password, then an e-mailed code and the new PIN. */
 export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const [challenge, setChallenge] = useState<Challenge | null>(null);
   const [startPinRecovery] = useStartPinRecoveryMutation();
   const form = useSchemaForm(passwordConfirmationSchema, { password: "" });
@@ -26,12 +28,16 @@ export function PinRecovery({ onSaved, onCancel }: Props): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title="Reset PIN" subtitle="Step 1 of 2" onBack={onCancel} />}
-      footer={<SubmitButton label="Send code" submission={submission} />}
+      header={
+        <ScreenHeader
+          title={t("pinRecovery.title")}
+          subtitle={t("pinRecovery.firstStep")}
+          onBack={onCancel}
+        />
+      }
+      footer={<SubmitButton label={t("pinRecovery.sendCode")} submission={submission} />}
     >
-      <AppText>
-        A new PIN takes your password and an e-mailed code. Your other phones will be signed out.
-      </AppText>
+      <AppText>{t("pinRecovery.explanation")}</AppText>
       <Card>
         <PasswordField
           autoFocus

@@ -1,6 +1,7 @@
 import { emailCodeSchema } from "@rubrica/clinical/accounts";
 import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
 import { showToast } from "../../../components/feedback/Toast";
 import { Screen } from "../../../components/layout/Screen";
@@ -20,6 +21,7 @@ const formSchema = newPinSchema.safeExtend({ code: emailCodeSchema });
 type Props = { challengeId: string; onSaved: () => void; onCancel: () => void };
 
 export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const { email } = useProfessional();
   const [resetPin] = useResetPinMutation();
   const { idempotencyKey } = useIdempotencyKey();
@@ -27,17 +29,27 @@ export function PinResetForm({ challengeId, onSaved, onCancel }: Props): ReactEl
   const submission = useFormSubmission(form, async ({ code, pin }) => {
     await resetPin({ challengeId, code, pin, idempotencyKey }).unwrap();
     onSaved();
-    showToast("PIN saved.");
+    showToast(t("pinRecovery.saved"));
   });
 
   return (
     <Screen
-      header={<ScreenHeader title="Reset PIN" subtitle="Step 2 of 2" onBack={onCancel} />}
-      footer={<SubmitButton label="Save PIN" submission={submission} />}
+      header={
+        <ScreenHeader
+          title={t("pinRecovery.title")}
+          subtitle={t("pinRecovery.secondStep")}
+          onBack={onCancel}
+        />
+      }
+      footer={<SubmitButton label={t("pinRecovery.submit")} submission={submission} />}
     >
       <FormProvider {...form}>
         <Card>
-          <EmailCodeField control={form.control} name="code" hint={`Sent to ${email}.`} />
+          <EmailCodeField
+            control={form.control}
+            name="code"
+            hint={t("pinRecovery.codeHint", { email })}
+          />
           <NewPinFields />
         </Card>
       </FormProvider>

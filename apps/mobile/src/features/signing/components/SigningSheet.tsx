@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { Spinner } from "../../../components/primitives/Spinner";
@@ -19,6 +20,7 @@ type Props = {
 };
 
 export function SigningSheet({ title, onSign, onClose }: Props): ReactElement {
+  const { t } = useTranslation("signing");
   const navigation = useNavigation<MainNavigation>();
   const { hasPin } = useProfessional();
   // Fixed at mount: `hasPin` turns true before the modal has closed.
@@ -39,17 +41,17 @@ export function SigningSheet({ title, onSign, onClose }: Props): ReactElement {
 
   if (firstSigning.isRunning || firstSigning.error) {
     return (
-      <Sheet title={title} subtitle="Your PIN is saved" onClose={onClose}>
-        {firstSigning.isRunning && <Spinner label="Signing" />}
+      <Sheet title={title} subtitle={t("signingSheet.pinSaved")} onClose={onClose}>
+        {firstSigning.isRunning && <Spinner label={t("signingSheet.progress")} />}
         <RequestErrorCard error={firstSigning.error} onRetry={firstSigning.retryTask} />
       </Sheet>
     );
   }
 
   return (
-    <Sheet disableContentDrag title={title} subtitle="Enter your 6-digit PIN" onClose={onClose}>
+    <Sheet disableContentDrag title={title} subtitle={t("signingSheet.subtitle")} onClose={onClose}>
       <CredentialPrompt promptMessage={title} onSubmit={onSign} />
-      <Button variant="link" label="Forgot PIN?" onPress={openPinRecovery} />
+      <Button variant="link" label={t("signingSheet.forgotPin")} onPress={openPinRecovery} />
     </Sheet>
   );
 }

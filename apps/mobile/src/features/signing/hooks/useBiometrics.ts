@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/feedback/Toast";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { UNTRACKED } from "../../../store/baseApi";
@@ -16,6 +17,7 @@ type Biometrics = {
 };
 
 export function useBiometrics(): Biometrics {
+  const { t } = useTranslation("signing");
   const dispatch = useAppDispatch();
   const { deviceLock } = useDeviceServices();
   const preference = useAppSelector((state) => state.preferences.biometrics);
@@ -24,10 +26,10 @@ export function useBiometrics(): Biometrics {
     // An untracked request keeps the secret out of the Redux store.
     const request = dispatch(createSigningSecret.initiate(pin, UNTRACKED));
     const { signingSecret } = await request.unwrap();
-    if (await deviceLock.saveSigningSecret(signingSecret)) {
+    if (await deviceLock.saveSigningSecret(signingSecret, t("biometrics.enrolmentPrompt"))) {
       dispatch(updatePreferences({ biometrics: "enabled" }));
     } else {
-      showToast("Biometrics were not turned on. Your PIN still works.", "error");
+      showToast(t("biometrics.enrolmentFailed"), "error");
     }
   }
 
