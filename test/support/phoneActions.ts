@@ -20,6 +20,7 @@ import {
   selectWritesSince,
 } from "../../apps/mobile/src/features/sync/rowChanges";
 import { holdNote, saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
+import { getLanguage } from "../../apps/mobile/src/i18n/language";
 import { closeEditor } from "../../apps/mobile/src/store/outboxSlice";
 import { mergeDatedRows } from "../../apps/mobile/src/utils/mergeRows";
 import type { TestAccount } from "./apiClient";
@@ -132,6 +133,6 @@ export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
 export function listWaitingItems(phone: SimulatedPhone) {
   return selectClosedItems(phone.getState()).map((item) => ({
     item,
-    ...getOutboxKindDefinition(item.kind).describeItem(item),
+    ...getOutboxKindDefinition(item.kind).describeItem(item, getLanguage()),
   }));
 }

@@ -1,4 +1,5 @@
-import type { ErrorBody } from "@rubrica/clinical/common";
+import type { Language } from "@rubrica/clinical/common";
+import type { RequestError } from "../api/errors";
 
 /** The content of each kind of item, by kind. A kind's definition declares its own member. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -7,6 +8,9 @@ export interface OutboxContents {}
 export type OutboxKind = keyof OutboxContents;
 
 export const ITEM_FORMAT_VERSION = 2;
+
+/** `language` is that of `message` and `fields`. `code` words the refusal in any other. */
+export type Rejection = RequestError & { language: Language };
 
 type Envelope<Kind, Content> = {
   formatVersion: typeof ITEM_FORMAT_VERSION;
@@ -32,7 +36,7 @@ type Envelope<Kind, Content> = {
   /** The content before this edit, for a kind with a three-way merge. */
   baseContent: Content | null;
   /** Why the server refused `content`. Uploads pause until the next edit or retry. */
-  rejection: ErrorBody | null;
+  rejection: Rejection | null;
   /** Open editors find the item by key, because a conflict changes its id. */
   editorKeys: string[];
 };

@@ -1,11 +1,16 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { ErrorBody } from "@rubrica/clinical/common";
-import { isUnsynced, mayExistOnServer, type OutboxItem } from "./outboxItems";
+import type { Language } from "@rubrica/clinical/common";
+import { isUnsynced, mayExistOnServer, type OutboxItem, type Rejection } from "./outboxItems";
 import type { StoredRecord } from "./persistence/accountPersistence";
 import { clearSession } from "./sessionSlice";
 
 /** An upload that failed without being refused. `retryAt` is in epoch milliseconds. */
-export type UploadFailure = { message: string; attemptCount: number; retryAt: number };
+export type UploadFailure = {
+  message: string;
+  language: Language;
+  attemptCount: number;
+  retryAt: number;
+};
 
 export type OutboxState = {
   /** Unsynced work and the items that are open in an editor, by id. */
@@ -102,7 +107,7 @@ export const outboxSlice = createSlice({
       delete state.failures[payload.id];
       removeIfSettled(state, item);
     },
-    rejectUpload(state, { payload }: PayloadAction<{ id: string; rejection: ErrorBody }>) {
+    rejectUpload(state, { payload }: PayloadAction<{ id: string; rejection: Rejection }>) {
       const item = state.items[payload.id];
       if (!item) return;
       // A newer edit may have corrected the cause, so it gets its own upload.

@@ -17,7 +17,7 @@ const PATIENT: PatientFields = {
 function mergeRecords(localFields: object, existingFields: object, choices: Choices = {}) {
   const local = { ...PATIENT, ...localFields };
   const existing = { ...PATIENT, ...existingFields };
-  const details = comparePatients(local, existing, choices);
+  const details = comparePatients(local, existing, choices, "en");
   return {
     undecidedNames: details.filter(({ choice }) => !choice).map(({ name }) => name),
     fields: applyChoices(local, existing, details),

@@ -1,3 +1,4 @@
+import type { Language } from "@rubrica/clinical/common";
 import {
   getTaxIdKey,
   normalizeAllergies,
@@ -24,11 +25,12 @@ export function comparePatients(
   local: PatientFields,
   existing: PatientFields,
   choices: Choices,
+  language: Language,
 ): ComparedDetail[] {
-  const existingDetails = listPatientDetails(existing);
+  const existingDetails = listPatientDetails(existing, language);
   const hasSameTaxId = getTaxIdKey(local.taxId) === getTaxIdKey(existing.taxId);
 
-  return listPatientDetails(local).map(({ name, label, text: localText }, index) => {
+  return listPatientDetails(local, language).map(({ name, label, text: localText }, index) => {
     const existingText = existingDetails[index]?.text ?? "";
     const isDifferent = name === "taxId" ? !hasSameTaxId : localText !== existingText;
     const canKeepBoth =

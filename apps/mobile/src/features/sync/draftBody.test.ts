@@ -73,7 +73,18 @@ test.each([
     expectedTexts: ["losartan · 2 boxes"],
   },
 ])("the text of a draft of type $type holds what was typed", ({ type, values, expectedTexts }) => {
-  const text = formatDraftText({ ...createEmptyBody(type), ...values });
+  const text = formatDraftText({ ...createEmptyBody(type), ...values }, "en");
 
   for (const expectedText of expectedTexts) expect(text).toContain(expectedText);
+});
+
+test.each([
+  ["2027-01-31", "A partir de 31/01/2027"],
+  ["20271-01-31", "A partir de 20271-01-31"],
+])("the start date %s reads as %j in Portuguese", (startDate, expectedText) => {
+  const prescriptionItems = [{ ...prescriptionItemSchema.parse({}), startDate }];
+
+  const text = formatDraftText({ ...createEmptyBody("prescription"), prescriptionItems }, "pt-BR");
+
+  expect(text).toBe(expectedText);
 });

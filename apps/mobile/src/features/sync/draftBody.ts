@@ -1,4 +1,9 @@
-import { joinParts } from "@rubrica/clinical/common";
+import {
+  calendarDateSchema,
+  formatShortDate,
+  joinParts,
+  type Language,
+} from "@rubrica/clinical/common";
 import {
   createEmptyBody,
   describeDocument,
@@ -21,6 +26,7 @@ import {
   type FieldValues,
 } from "@rubrica/clinical/generalDocuments";
 import { formatRegimen } from "@rubrica/clinical/medicines";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 
 const textsSchema = z.record(z.string(), z.string());
@@ -53,18 +59,29 @@ export const draftBodySchema = z
     examItems: body.examItems.map((item) => ({ ...examItemSchema.parse({}), ...item })),
   }));
 
-function formatItemText(item: PrescriptionItem): string {
+function formatTypedDate(date: string, language: Language): string {
+  return calendarDateSchema.safeParse(date).success ? formatShortDate(date, language) : date;
+}
+
+function formatItemText(item: PrescriptionItem, language: Language): string {
+  const t = getFixedT(language, "sync");
   const name = joinParts(
-    [item.followsPrevious && "Then", item.drugName.trim(), item.strength, item.form],
+    [
+      item.followsPrevious && t("draftText.nextStep"),
+      item.drugName.trim(),
+      item.strength,
+      item.form,
+    ],
     " ",
   );
   const days = item.durationDays ?? item.rejectedDaysText;
-  const duration = Boolean(days) && `Days: ${days}`;
-  const use = item.continuousUse && "Continuous use";
-  const start = item.startDate && `From ${item.startDate}`;
+  const duration = days ? t("draftText.days", { days }) : "";
+  const use = item.continuousUse && t("draftText.continuousUse");
+  const start =
+    item.startDate && t("draftText.start", { date: formatTypedDate(item.startDate, language) });
   return joinParts([
     name,
-    formatRegimen(item, "en"),
+    formatRegimen(item, language),
     start,
     duration,
     use,
@@ -115,10 +132,14 @@ function formatGeneralText(body: DocumentBody): string {
 }
 
 /** What was typed into `body`. It needs no patient, who may be deleted. */
-export function formatDraftText(body: DocumentBody): string {
+export function formatDraftText(body: DocumentBody, language: Language): string {
+  const t = getFixedT(language, "sync");
   switch (body.type) {
     case "prescription":
-      return joinParts(body.prescriptionItems.map(formatItemText), "\n");
+      return joinParts(
+        body.prescriptionItems.map((item) => formatItemText(item, language)),
+        "\n",
+      );
     case "exam":
       return joinParts(
         body.examItems.map(({ examName, indication }) => joinParts([examName, indication])),
@@ -126,7 +147,7 @@ export function formatDraftText(body: DocumentBody): string {
       );
     case "certificate": {
       const { summary, searchText } = describeDocument(body);
-      const days = body.rejectedDaysText && `Days: ${body.rejectedDaysText}`;
+      const days = body.rejectedDaysText && t("draftText.days", { days: body.rejectedDaysText });
       return joinParts([summary || days, searchText, ...listBlankLines(body)], "\n");
     }
     case "other":

@@ -1,6 +1,8 @@
 import { documentBodySchema, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
+import { t } from "i18next";
 import type { RequestError } from "../../api/errors";
+import { getLanguage } from "../../i18n/language";
 import { UNTRACKED } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
@@ -12,6 +14,7 @@ import {
 import { closeEditor, markDiscarded, putItem } from "../../store/outboxSlice";
 import { syncEndpoints } from "./api";
 import { invalidateItemTags, syncItem } from "./syncOutbox";
+import { localizeRejection } from "./uploadErrors";
 import { writeItem } from "./writeItem";
 
 export function selectOpenDraft(state: RootState, editorKey: string): DraftItem | undefined {
@@ -33,7 +36,7 @@ function toDraftItem(document: ClinicalDocument): DraftItem {
     throw {
       status: 409,
       code: "not_a_draft",
-      message: "This document has already been issued.",
+      message: t("errors.alreadyIssued", { ns: "sync" }),
     } satisfies RequestError;
   }
   const {
@@ -110,7 +113,7 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
 
     // A rejected patient edit may hold an allergy that the server's alerts would miss.
     const rejection = getState().outbox.items[content.patientId]?.rejection ?? getDraft().rejection;
-    if (rejection) throw rejection;
+    if (rejection) throw localizeRejection(rejection, getLanguage());
     if (isUnsynced(getDraft())) throw new Error(`Draft ${syncedId} is still unsynced after upload`);
     return syncedId;
   };

@@ -1,6 +1,18 @@
-import { formatPhone, formatShortDate } from "@rubrica/clinical/common";
+import { formatPhone, formatShortDate, type Language } from "@rubrica/clinical/common";
 import { formatAllergies, type PatientFields } from "@rubrica/clinical/patients";
-import { t } from "i18next";
+import { getFixedT } from "i18next";
+
+/** In the order of the form. */
+const DETAIL_NAMES = [
+  "name",
+  "birthDate",
+  "sex",
+  "taxId",
+  "email",
+  "phone",
+  "allergies",
+  "notes",
+] as const;
 
 export type PatientDetailLine = {
   name: Exclude<keyof PatientFields, "archived" | "noKnownAllergies">;
@@ -9,21 +21,23 @@ export type PatientDetailLine = {
   text: string;
 };
 
-/** A patient's details as text, in the order of the form. */
-export function listPatientDetails(patient: PatientFields): PatientDetailLine[] {
-  const hasAllergyRecord = patient.allergies.length > 0 || patient.noKnownAllergies;
-  return [
-    { name: "name", label: "Name", text: patient.name },
-    { name: "birthDate", label: "Birth date", text: formatShortDate(patient.birthDate) },
-    { name: "sex", label: "Sex", text: t(`sex.${patient.sex}`) },
-    { name: "taxId", label: "Tax ID", text: patient.taxId ?? "" },
-    { name: "email", label: "E-mail", text: patient.email ?? "" },
-    { name: "phone", label: "Phone", text: patient.phone ? formatPhone(patient.phone) : "" },
-    {
-      name: "allergies",
-      label: "Allergies",
-      text: hasAllergyRecord ? formatAllergies(patient) : "",
-    },
-    { name: "notes", label: "Notes", text: patient.notes ?? "" },
-  ];
+export function listPatientDetails(
+  patient: Partial<PatientFields>,
+  language: Language,
+): PatientDetailLine[] {
+  const t = getFixedT(language, ["sync", "common"]);
+  const { birthDate, sex, phone, allergies = [], noKnownAllergies = false } = patient;
+  const hasAllergyRecord = allergies.length > 0 || noKnownAllergies;
+  const texts = {
+    ...patient,
+    birthDate: birthDate && formatShortDate(birthDate, language),
+    sex: sex && t(`common:sex.${sex}`),
+    phone: phone && formatPhone(phone),
+    allergies: hasAllergyRecord ? formatAllergies({ allergies, noKnownAllergies }, language) : "",
+  };
+  return DETAIL_NAMES.map((name) => ({
+    name,
+    label: t(`patientDetail.${name}`),
+    text: texts[name] ?? "",
+  }));
 }

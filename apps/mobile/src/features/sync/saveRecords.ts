@@ -1,5 +1,7 @@
 import type { CreateNoteRequest } from "@rubrica/clinical/history";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
+import { t } from "i18next";
+import type { RequestError } from "../../api/errors";
 import type { AppThunk, RootState } from "../../store/createStore";
 import { createItem, type OutboxItem, type PatientReference } from "../../store/outboxItems";
 import { putItem, removeItem } from "../../store/outboxSlice";
@@ -9,11 +11,9 @@ import { writeItem } from "./writeItem";
 
 export type SaveOutcome = "synced" | "savedOnPhone";
 
-const STORAGE_FAILURE = {
-  status: null,
-  code: "storage_failure",
-  message: "This phone could not store your work. Free some space, or connect and try again.",
-};
+function createStorageError(): RequestError {
+  return { status: null, code: "storage_failure", message: t("errors.storage", { ns: "sync" }) };
+}
 
 /** Throws the server's refusal for the open form to show, and then restores the earlier content. */
 function saveItem(item: OutboxItem): AppThunk<Promise<SaveOutcome>> {
@@ -32,7 +32,7 @@ function saveItem(item: OutboxItem): AppThunk<Promise<SaveOutcome>> {
     }
 
     await persistence.flushWrites();
-    if (getState().outbox.hasStorageFailure) throw STORAGE_FAILURE;
+    if (getState().outbox.hasStorageFailure) throw createStorageError();
     return "savedOnPhone";
   };
 }

@@ -1,4 +1,4 @@
-import { errorBodySchema } from "@rubrica/clinical/common";
+import { errorBodySchema, languageSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 import { ITEM_FORMAT_VERSION, sortByWritingTime, type OutboxItem } from "../../store/outboxItems";
 import type { StoredRecord } from "../../store/persistence/accountPersistence";
@@ -42,6 +42,11 @@ function migrateVersionOne(records: StoredRecord[]): Map<string, unknown> {
   return migratedValues;
 }
 
+const rejectionSchema = errorBodySchema.extend({
+  status: z.int().nullable().default(422),
+  language: languageSchema.default("en"),
+});
+
 const envelopeSchema = z.object({
   formatVersion: z.literal(ITEM_FORMAT_VERSION),
   id: z.string(),
@@ -50,7 +55,7 @@ const envelopeSchema = z.object({
   isHeld: z.boolean(),
   isDiscarded: z.boolean(),
   baseRevision: z.int().nullable(),
-  rejection: errorBodySchema.nullable(),
+  rejection: rejectionSchema.nullable(),
 });
 
 const itemSchema = z.union(

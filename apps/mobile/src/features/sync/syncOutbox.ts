@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { getErrorMessage, isConnectionError, isRefusal, isRequestError } from "../../api/errors";
+import { getLanguage } from "../../i18n/language";
 import { baseApi } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
@@ -70,6 +71,7 @@ function uploadOnce(item: OutboxItem): AppThunk<Promise<string>> {
     dispatch(startUpload(id));
     // Stored first, so that the same request is replayed after a crash.
     await persistence.flushWrites();
+    const language = getLanguage();
     try {
       const outcome = await dispatch(sendItem(item));
       if (outcome.type === "copy") {
@@ -80,7 +82,7 @@ function uploadOnce(item: OutboxItem): AppThunk<Promise<string>> {
       dispatch(confirmUpload({ id, revision: outcome.revision, keepsBaseContent }));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      dispatch(rejectUpload({ id, rejection: error }));
+      dispatch(rejectUpload({ id, rejection: { ...error, language } }));
     }
     return id;
   };
@@ -96,6 +98,7 @@ function recordFailure(item: OutboxItem, error: unknown): AppThunk<void> {
     const retryAfterMs = isRequestError(error) ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
     const failure = {
       message: getErrorMessage(error),
+      language: getLanguage(),
       attemptCount: earlierCount + 1,
       retryAt: Date.now() + Math.max(backoffMs, retryAfterMs),
     };

@@ -1,6 +1,258 @@
 import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const syncTranslations = defineTranslations({
-  en: {},
-  "pt-BR": {},
+  en: {
+    alreadySynced: {
+      message: "This work is on its way to the patient's record.",
+      title: "Nothing left to move",
+    },
+    amendmentTitle: {
+      addendum: "Unfinished addendum",
+      error: "Unfinished reason for an error",
+    },
+    badge: {
+      pending: "On this phone",
+      rejected: "Could not sync",
+    },
+    compare: {
+      subject: "the existing record",
+      subtitle: "Choose what to keep",
+      title: "Compare records",
+    },
+    conflictText: {
+      duplicateNote:
+        "Your first save went through, so the corrected text became a second note. Mark the first as entered in error.",
+      keptAllergies:
+        "Another device recorded it before your change arrived. Remove it again if it is wrong.",
+      mergedNotes: "The text from both was kept. Edit the patient to check it.",
+      unappliedFields:
+        "Another device's change arrived first, and stays. Edit the patient if yours is right:",
+    },
+    conflictTitle: {
+      duplicateNote: "A note was saved twice",
+      keptAllergies: "Allergy kept: {{allergies}}",
+      mergedNotes: "Patient's notes changed on two devices",
+      unappliedFields: "Not changed: {{labels}}",
+    },
+    copy: {
+      action: "Copy",
+      done: "Text copied",
+      failed: "The text could not be copied.",
+    },
+    discardSheet: {
+      changesWarning: "The changes that were not synced will be lost.",
+      newPatientWarning:
+        "This patient, with their drafts and notes, will be removed from this phone.",
+      title: "Discard this work?",
+      unreadableWarning: "It will be removed from this phone for good.",
+    },
+    draftText: {
+      continuousUse: "Continuous use",
+      days: "Days: {{days}}",
+      nextStep: "Then",
+      start: "From {{date}}",
+    },
+    errors: {
+      alreadyIssued: "This document has already been issued.",
+      failedAttempt: "The last attempt failed.",
+      storage: "This phone could not store your work. Free some space, or connect and try again.",
+    },
+    itemCard: {
+      keepAsDifferent: "Keep as a different person",
+      moveToExisting: "Move to the existing record",
+      rejected: "Could not sync",
+      showAll: "Show all",
+      waitsForPatient: "Syncs after its new patient",
+      willRetry: "Rubrica will try again",
+      writtenAt: "Written {{time}}",
+    },
+    itemTitle: {
+      draft: "Draft: {{label}}",
+      newPatient: "New patient",
+      note: "Note: {{label}}, {{date}}",
+      patientEdit: "Patient details",
+      pdf: "PDF: {{label}}",
+      unfinishedNote: "Unfinished note: {{label}}, {{date}}",
+    },
+    move: {
+      confirm: "Move",
+      confirmTitle: "Move to {{name}}?",
+      done: "Moved to {{name}}",
+      samePatient: "Choose another patient.",
+      title: "Move to a patient",
+      writtenFor: "It was written for {{name}}.",
+    },
+    notices: {
+      dismiss: "Got it",
+      draftCopied: "This draft was changed on another device. Your version was kept as a copy.",
+      emptyValue: "none",
+    },
+    patientDetail: {
+      allergies: "Allergies",
+      birthDate: "Birth date",
+      email: "E-mail",
+      name: "Name",
+      notes: "Notes",
+      phone: "Phone",
+      sex: "Sex",
+      taxId: "Tax ID",
+    },
+    rejection: {
+      duplicate_tax_id: "Another patient already has this tax ID.",
+      invalid: "A value is not valid. Sync it again to see which.",
+      limit_reached: "The account has reached one of its limits. Sync it again to see which.",
+      not_found: "The patient or document was not found.",
+      other: "The server refused this change. Sync it again to see why.",
+      patient_archived: "This patient is archived. Restore them first.",
+      possible_duplicate: "A patient with this name and birth date already exists.",
+      too_large: "This is too large to send.",
+    },
+    reminder: {
+      changeCount_one: "{{count}} change on this phone",
+      changeCount_other: "{{count}} changes on this phone",
+      needsAttention: "Some work could not sync",
+      unfinished: "Unfinished work",
+    },
+    unreadable: {
+      alertTitle: "This work cannot be opened",
+      title: "Unreadable item",
+      withText: "It stays on this phone until you discard it. This is the text that it holds.",
+      withoutText:
+        "It may be damaged, or restored from another phone's backup. It stays here until you discard it.",
+    },
+    waitingWork: {
+      emptyMessage: "Drafts, patients and notes that you save without a connection wait here.",
+      emptyTitle: "Everything is synced",
+      subtitle: "Work kept only on this phone",
+      title: "Waiting to sync",
+    },
+  },
+  "pt-BR": {
+    alreadySynced: {
+      message: "Este item já está a caminho do prontuário.",
+      title: "Não há mais nada para mover",
+    },
+    amendmentTitle: {
+      addendum: "Adendo não concluído",
+      error: "Motivo de engano não concluído",
+    },
+    badge: {
+      pending: "Neste celular",
+      rejected: "Não sincronizou",
+    },
+    compare: {
+      subject: "o cadastro existente",
+      subtitle: "Escolha o que manter",
+      title: "Comparar cadastros",
+    },
+    conflictText: {
+      duplicateNote:
+        "A primeira tentativa já tinha sido salva, e o texto corrigido virou uma segunda anotação. Marque a primeira como registrada por engano.",
+      keptAllergies:
+        "Outro aparelho a registrou antes de sua alteração chegar. Remova de novo se estiver errada.",
+      mergedNotes: "Os dois textos foram mantidos. Edite o cadastro para conferir.",
+      unappliedFields:
+        "A alteração de outro aparelho chegou antes e foi mantida. Edite o cadastro se a sua estiver certa:",
+    },
+    conflictTitle: {
+      duplicateNote: "Uma anotação foi salva duas vezes",
+      keptAllergies: "Alergia mantida: {{allergies}}",
+      mergedNotes: "Observações alteradas em dois aparelhos",
+      unappliedFields: "Alteração não aplicada: {{labels}}",
+    },
+    copy: {
+      action: "Copiar",
+      done: "Texto copiado",
+      failed: "Não foi possível copiar o texto.",
+    },
+    discardSheet: {
+      changesWarning: "As alterações não sincronizadas serão perdidas.",
+      newPatientWarning:
+        "Este paciente será removido deste celular, com seus rascunhos e anotações.",
+      title: "Descartar este item?",
+      unreadableWarning: "Ele será removido deste celular definitivamente.",
+    },
+    draftText: {
+      continuousUse: "Uso contínuo",
+      days: "Dias: {{days}}",
+      nextStep: "Depois",
+      start: "A partir de {{date}}",
+    },
+    errors: {
+      alreadyIssued: "Este documento já foi emitido.",
+      failedAttempt: "A última tentativa falhou.",
+      storage:
+        "Não foi possível salvar neste celular. Libere espaço ou conecte-se e tente de novo.",
+    },
+    itemCard: {
+      keepAsDifferent: "Manter como outra pessoa",
+      moveToExisting: "Unir ao cadastro existente",
+      rejected: "Não foi possível sincronizar",
+      showAll: "Mostrar tudo",
+      waitsForPatient: "Sincroniza após o cadastro",
+      willRetry: "O Rubrica tentará de novo",
+      writtenAt: "Escrito em {{time}}",
+    },
+    itemTitle: {
+      draft: "Rascunho: {{label}}",
+      newPatient: "Novo paciente",
+      note: "Anotação: {{label}}, {{date}}",
+      patientEdit: "Cadastro do paciente",
+      pdf: "PDF: {{label}}",
+      unfinishedNote: "Anotação não concluída: {{label}}, {{date}}",
+    },
+    move: {
+      confirm: "Mover",
+      confirmTitle: "Mover para {{name}}?",
+      done: "Movido para {{name}}",
+      samePatient: "Escolha outro paciente.",
+      title: "Trocar de paciente",
+      writtenFor: "Este item foi escrito para {{name}}.",
+    },
+    notices: {
+      dismiss: "Entendi",
+      draftCopied:
+        "Este rascunho foi alterado em outro aparelho. Sua versão foi mantida como cópia.",
+      emptyValue: "em branco",
+    },
+    patientDetail: {
+      allergies: "Alergias",
+      birthDate: "Data de nascimento",
+      email: "E-mail",
+      name: "Nome",
+      notes: "Observações",
+      phone: "Telefone",
+      sex: "Sexo",
+      taxId: "CPF",
+    },
+    rejection: {
+      duplicate_tax_id: "Outro paciente já tem este CPF.",
+      invalid: "Há um valor inválido. Sincronize de novo para ver qual.",
+      limit_reached: "A conta atingiu um de seus limites. Sincronize de novo para ver qual.",
+      not_found: "O paciente ou o documento não foi encontrado.",
+      other: "O servidor recusou esta alteração. Sincronize de novo para ver o motivo.",
+      patient_archived: "Este paciente está arquivado. Restaure o cadastro primeiro.",
+      possible_duplicate: "Já existe um paciente com este nome e esta data de nascimento.",
+      too_large: "O conteúdo é grande demais para ser enviado.",
+    },
+    reminder: {
+      changeCount_one: "{{count}} alteração neste celular",
+      changeCount_other: "{{count}} alterações neste celular",
+      needsAttention: "Há itens não sincronizados",
+      unfinished: "Itens não concluídos",
+    },
+    unreadable: {
+      alertTitle: "Não é possível abrir este item",
+      title: "Item ilegível",
+      withText: "Ele fica neste celular até ser descartado. Este é o texto que ele contém.",
+      withoutText:
+        "Pode estar danificado ou ter vindo da cópia de segurança de outro celular. Ele fica aqui até ser descartado.",
+    },
+    waitingWork: {
+      emptyMessage: "Rascunhos, pacientes e anotações salvos sem conexão aguardam aqui.",
+      emptyTitle: "Tudo sincronizado",
+      subtitle: "O que está só neste celular",
+      title: "A sincronizar",
+    },
+  },
 });

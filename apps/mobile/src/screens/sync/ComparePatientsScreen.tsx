@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -10,10 +11,11 @@ import { useAppSelector } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ComparePatientsScreen({ route }: MainScreenProps<"ComparePatients">): ReactElement {
+  const { t } = useTranslation("sync");
   const { itemId, existingId } = route.params;
   const item = useAppSelector(({ outbox }) => outbox.items[itemId]);
   const { patient, query } = usePatient(existingId);
-  const header = <ScreenHeader title="Compare records" subtitle="Choose what to keep" />;
+  const header = <ScreenHeader title={t("compare.title")} subtitle={t("compare.subtitle")} />;
   const isMovable = item?.kind === "patient" && canMoveItem(item);
 
   if (isMovable && patient)
@@ -21,7 +23,7 @@ export function ComparePatientsScreen({ route }: MainScreenProps<"ComparePatient
   return (
     <Screen header={header}>
       {isMovable ? (
-        <LoadStateCard subject="the existing record" query={query} />
+        <LoadStateCard subject={t("compare.subject")} query={query} />
       ) : (
         <AlreadySyncedCard />
       )}

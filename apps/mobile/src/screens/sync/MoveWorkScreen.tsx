@@ -1,6 +1,7 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/Toast";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -10,13 +11,14 @@ import { formatAgeAndSex, formatBirthDate } from "../../features/patients/patien
 import { AlreadySyncedCard } from "../../features/sync/components/AlreadySyncedCard";
 import { getOutboxKindDefinition } from "../../features/sync/kinds";
 import { canMoveItem, moveItem } from "../../features/sync/patientWork";
+import { useLanguage } from "../../i18n/language";
 import { useAppDispatch, useAppSelector, useToday } from "../../store/hooks";
 import { getItemPatient } from "../../store/outboxItems";
 import type { MainScreenProps } from "../../types/navigation";
 
-const TITLE = "Move to a patient";
-
 export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork">): ReactElement {
+  const { t } = useTranslation("sync");
+  const language = useLanguage();
   const { itemId } = route.params;
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -25,38 +27,38 @@ export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork"
 
   if (!item || !canMoveItem(item)) {
     return (
-      <Screen header={<ScreenHeader title={TITLE} />}>
+      <Screen header={<ScreenHeader title={t("move.title")} />}>
         <AlreadySyncedCard />
       </Screen>
     );
   }
 
   const { patientId, patientName } = getItemPatient(item);
-  const { title } = getOutboxKindDefinition(item.kind).describeItem(item);
+  const { title } = getOutboxKindDefinition(item.kind).describeItem(item, language);
 
   const selectPatient = (patient: Patient): void => {
-    if (patient.id === patientId) showToast("Choose another patient.", "error");
+    if (patient.id === patientId) showToast(t("move.samePatient"), "error");
     else if (item.kind !== "patient") setTarget(patient);
     else navigation.navigate("ComparePatients", { itemId, existingId: patient.id });
   };
 
   const confirmMove = (patient: Patient): void => {
     dispatch(moveItem(item, patient));
-    showToast(`Moved to ${patient.name}`);
+    showToast(t("move.done", { name: patient.name }));
     navigation.goBack();
   };
 
   return (
-    <Screen disableScroll header={<ScreenHeader title={TITLE} subtitle={title} />}>
+    <Screen disableScroll header={<ScreenHeader title={t("move.title")} subtitle={title} />}>
       <PatientPicker onSelect={selectPatient} />
       {target && (
         <ConfirmSheet
-          title={`Move to ${target.name}?`}
+          title={t("move.confirmTitle", { name: target.name })}
           message={[
             joinParts([formatAgeAndSex(target, today), formatBirthDate(target.birthDate)]),
-            `${title}\nIt was written for ${patientName}.`,
+            `${title}\n${t("move.writtenFor", { name: patientName })}`,
           ].join("\n\n")}
-          confirmLabel="Move"
+          confirmLabel={t("move.confirm")}
           onConfirm={() => confirmMove(target)}
           onClose={() => setTarget(null)}
         />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StateCard } from "../../components/feedback/StateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -7,17 +8,18 @@ import { UnsyncedItemCard } from "../../features/sync/components/UnsyncedItemCar
 import { useWaitingWork } from "../../features/sync/hooks/useWaitingWork";
 
 export function UnsyncedWorkScreen(): ReactElement {
+  const { t } = useTranslation("sync");
   const { items, unreadableRecords } = useWaitingWork();
   return (
     <Screen
-      header={<ScreenHeader title="Waiting to sync" subtitle="Work kept only on this phone" />}
+      header={<ScreenHeader title={t("waitingWork.title")} subtitle={t("waitingWork.subtitle")} />}
     >
       {items.length === 0 && unreadableRecords.length === 0 && (
         <StateCard
           icon="cloud-done-outline"
           tone="success"
-          title="Everything is synced"
-          message="Drafts, patients and notes that you save without a connection wait here."
+          title={t("waitingWork.emptyTitle")}
+          message={t("waitingWork.emptyMessage")}
         />
       )}
       {items.map((item) => (

@@ -3,6 +3,7 @@ import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
+import { useLanguage } from "../../../i18n/language";
 import type { OutboxItem } from "../../../store/outboxItems";
 import type { MainNavigation } from "../../../types/navigation";
 import { getOutboxKindDefinition } from "../../sync/kinds";
@@ -13,7 +14,7 @@ type Props = { item: OutboxItem; title?: string };
 export function UnfinishedItemRow({ item, title }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const { describeItem, openEditor } = getOutboxKindDefinition(item.kind);
-  const description = describeItem(item);
+  const description = describeItem(item, useLanguage());
   return (
     <ListRow
       title={title ?? description.title}

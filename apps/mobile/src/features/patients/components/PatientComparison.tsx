@@ -12,6 +12,7 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch, useAppSelector, useToday } from "../../../store/hooks";
 import type { PatientItem } from "../../../store/outboxItems";
 import type { MainNavigation } from "../../../types/navigation";
@@ -28,17 +29,18 @@ type Props = { header: ReactNode; item: PatientItem; existing: Patient };
 export function PatientComparison({ header, item, existing }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
+  const language = useLanguage();
   const today = useToday();
   const work = useAppSelector((state) => selectPatientWork(state, item.id), shallowEqual);
   const [choices, setChoices] = useState<Choices>({});
   const [isConfirming, setIsConfirming] = useState(false);
 
   const local = item.content;
-  const details = comparePatients(local, existing, choices);
+  const details = comparePatients(local, existing, choices, language);
   const fields = applyChoices(local, existing, details);
   const undecidedLabels = details.filter(({ choice }) => !choice).map(({ label }) => label);
   const workTitles = work.map(
-    (item) => getOutboxKindDefinition(item.kind).describeItem(item).title,
+    (item) => getOutboxKindDefinition(item.kind).describeItem(item, language).title,
   );
   const identityWarning =
     (local.birthDate !== existing.birthDate || local.sex !== existing.sex) &&

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientItem } from "../../../store/outboxItems";
@@ -10,6 +11,7 @@ import { writeItem } from "../writeItem";
 type Props = { item: PatientItem; existingId: string };
 
 export function DuplicatePatientActions({ item, existingId }: Props): ReactElement {
+  const { t } = useTranslation("sync");
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
 
@@ -20,11 +22,11 @@ export function DuplicatePatientActions({ item, existingId }: Props): ReactEleme
   return (
     <>
       <Button
-        label="Move to the existing record"
+        label={t("itemCard.moveToExisting")}
         onPress={() => navigation.navigate("ComparePatients", { itemId: item.id, existingId })}
       />
       {item.rejection?.code === POSSIBLE_DUPLICATE_CODE && (
-        <Button variant="outlined" label="Keep as a different person" onPress={keepPatient} />
+        <Button variant="outlined" label={t("itemCard.keepAsDifferent")} onPress={keepPatient} />
       )}
     </>
   );

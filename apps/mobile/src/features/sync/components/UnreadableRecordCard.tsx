@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { Card } from "../../../components/primitives/Card";
 import { useAppDispatch } from "../../../store/hooks";
@@ -12,27 +13,24 @@ import { ItemText } from "./UnsyncedText";
 type Props = { record: StoredRecord };
 
 export function UnreadableRecordCard({ record }: Props): ReactElement {
+  const { t } = useTranslation("sync");
   const dispatch = useAppDispatch();
   const text = recoverText(record.value);
   return (
     <Card
       role="article"
-      title="Unreadable item"
+      title={t("unreadable.title")}
       action={
         <DiscardButton
-          warning="It will be removed from this phone for good."
+          warning={t("discardSheet.unreadableWarning")}
           onDiscard={() => dispatch(removeUnreadableRecord(record.name))}
         />
       }
     >
       <AlertCard
         tone="danger"
-        title="This work cannot be opened"
-        message={
-          text
-            ? "It stays on this phone until you discard it. This is the text that it holds."
-            : "It may be damaged, or restored from another phone's backup. It stays here until you discard it."
-        }
+        title={t("unreadable.alertTitle")}
+        message={text ? t("unreadable.withText") : t("unreadable.withoutText")}
       />
       {text ? (
         <>

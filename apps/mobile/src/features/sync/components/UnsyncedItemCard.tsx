@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -16,20 +17,16 @@ import { formatTimestamp } from "../../../utils/zonedTime";
 import { getOutboxKindDefinition } from "../kinds";
 import { canMoveItem, discardItem } from "../patientWork";
 import { isWaitingForPatient, retryItem } from "../syncOutbox";
+import { describeFailure, localizeRejection } from "../uploadErrors";
 import { CopyTextButton } from "./CopyTextButton";
 import { DiscardButton } from "./DiscardButton";
 import { DuplicatePatientActions } from "./DuplicatePatientActions";
 import { ItemText } from "./UnsyncedText";
 
-function getDiscardWarning({ kind, baseRevision }: OutboxItem): string {
-  return kind === "patient" && baseRevision === null
-    ? "This patient, with their drafts and notes, will be removed from this phone."
-    : "The changes that were not synced will be lost.";
-}
-
 type Props = { item: OutboxItem };
 
 export function UnsyncedItemCard({ item }: Props): ReactElement {
+  const { t } = useTranslation(["sync", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const language = useLanguage();
@@ -39,10 +36,14 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
   const retry = useRetryableTask((id: string) => dispatch(retryItem(id)));
 
   const { describeItem, openEditor, isAppendOnly } = getOutboxKindDefinition(item.kind);
-  const { title, text } = describeItem(item);
+  const { title, text } = describeItem(item, language);
   const { patientName } = getItemPatient(item);
-  const { rejection } = item;
-  const failureMessage = retry.error ? getErrorMessage(retry.error) : failure?.message;
+  const rejection = item.rejection && localizeRejection(item.rejection, language);
+  const writingTime = formatTimestamp(item.writtenAt, utcOffsetMinutes, language);
+  const isNewPatient = item.kind === "patient" && item.baseRevision === null;
+  const failureMessage = retry.error
+    ? getErrorMessage(retry.error)
+    : failure && describeFailure(failure, language);
   // No editor opens without its patient. A saved note that was not refused may be on the server.
   const isEditable =
     rejection?.code !== "not_found" && (!isAppendOnly || item.isHeld || rejection !== null);
@@ -51,20 +52,24 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
     <Card
       role="article"
       title={patientName}
-      subtitle={`${title}\nWritten ${formatTimestamp(item.writtenAt, utcOffsetMinutes, language)}`}
+      subtitle={`${title}\n${t("itemCard.writtenAt", { time: writingTime })}`}
       action={
         <DiscardButton
-          warning={getDiscardWarning(item)}
+          warning={
+            isNewPatient ? t("discardSheet.newPatientWarning") : t("discardSheet.changesWarning")
+          }
           onDiscard={() => dispatch(discardItem(item))}
         />
       }
     >
-      {rejection && <AlertCard tone="danger" title="Could not sync" message={rejection.message} />}
+      {rejection && (
+        <AlertCard tone="danger" title={t("itemCard.rejected")} message={rejection.message} />
+      )}
       {!rejection && failureMessage !== undefined && (
-        <AlertCard tone="warning" title="Rubrica will try again" message={failureMessage} />
+        <AlertCard tone="warning" title={t("itemCard.willRetry")} message={failureMessage} />
       )}
       {isWaiting && !item.isHeld && (
-        <Badge icon="time-outline" label="Syncs after its new patient" />
+        <Badge icon="time-outline" label={t("itemCard.waitsForPatient")} />
       )}
       {text ? <ItemText text={text} /> : null}
       {item.kind === "patient" && rejection?.existingId && (
@@ -76,7 +81,7 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
             grow
             compact
             variant="tinted"
-            label="Retry"
+            label={t("common:actions.retry")}
             isLoading={retry.isRunning}
             onPress={() => retry.runTask(item.id)}
           />
@@ -86,7 +91,7 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
             grow
             compact
             variant="tinted"
-            label="Edit"
+            label={t("common:actions.edit")}
             onPress={() => openEditor(item, navigation)}
           />
         )}
@@ -96,7 +101,7 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
             grow
             compact
             variant="outlined"
-            label="Move to a patient"
+            label={t("move.title")}
             onPress={() => navigation.navigate("MoveWork", { itemId: item.id })}
           />
         )}

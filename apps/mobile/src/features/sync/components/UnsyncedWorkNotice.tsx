@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
 import { useAppSelector, useIsOffline } from "../../../store/hooks";
@@ -12,6 +13,7 @@ type Props = {
 };
 
 export function UnsyncedWorkNotice({ remindsOfUnfinished }: Props): ReactElement | null {
+  const { t } = useTranslation("sync");
   const navigation = useNavigation<MainNavigation>();
   const isOffline = useIsOffline();
   const { items, unreadableRecords } = useWaitingWork();
@@ -20,9 +22,12 @@ export function UnsyncedWorkNotice({ remindsOfUnfinished }: Props): ReactElement
   const itemCount = items.length + unreadableRecords.length;
 
   function getTitle(): string | null {
-    if (needsAttention) return "Some work could not sync";
-    if (hasFailure || (isOffline && items.some(({ isHeld }) => !isHeld))) return "Waiting to sync";
-    return remindsOfUnfinished && items.some(({ isHeld }) => isHeld) ? "Unfinished work" : null;
+    if (needsAttention) return t("reminder.needsAttention");
+    if (hasFailure || (isOffline && items.some(({ isHeld }) => !isHeld)))
+      return t("waitingWork.title");
+    return remindsOfUnfinished && items.some(({ isHeld }) => isHeld)
+      ? t("reminder.unfinished")
+      : null;
   }
 
   const title = getTitle();
@@ -30,7 +35,7 @@ export function UnsyncedWorkNotice({ remindsOfUnfinished }: Props): ReactElement
   return (
     <ListRow
       title={title}
-      subtitle={itemCount === 1 ? "1 change on this phone" : `${itemCount} changes on this phone`}
+      subtitle={t("reminder.changeCount", { count: itemCount })}
       leading={
         <IconTile icon="cloud-upload-outline" tone={needsAttention ? "danger" : "warning"} />
       }

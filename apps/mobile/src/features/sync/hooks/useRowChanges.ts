@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
 import {
@@ -21,11 +20,7 @@ export function useRowChanges(loadedAt: number | undefined, patientId?: string):
     shallowEqual,
   );
   const items = useAppSelector(selectClosedItems, shallowEqual);
-  return useMemo(
-    () =>
-      listRowChanges(writes, items, utcOffsetMinutes).filter(
-        (change) => !patientId || change.patientId === patientId,
-      ),
-    [writes, items, utcOffsetMinutes, patientId],
+  return listRowChanges(writes, items, utcOffsetMinutes).filter(
+    (change) => !patientId || change.patientId === patientId,
   );
 }

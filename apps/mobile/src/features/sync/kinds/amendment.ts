@@ -1,8 +1,7 @@
 import { amendNoteSchema } from "@rubrica/clinical/history";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 import { patientReferenceSchema, type OutboxKindDefinition } from "./kindDefinition";
-
-const TITLES = { addendum: "Unfinished addendum", error: "Unfinished reason for an error" };
 
 const contentSchema = patientReferenceSchema.extend({
   noteId: z.uuid(),
@@ -19,10 +18,10 @@ declare module "../../../store/outboxItems" {
 export const amendmentKind: OutboxKindDefinition<"amendment"> = {
   contentSchema,
 
-  describeItem: ({ content: { amendment } }) => ({
-    title: TITLES[amendment.kind],
-    text: amendment.text,
-  }),
+  describeItem({ content: { amendment } }, language) {
+    const t = getFixedT(language, "sync");
+    return { title: t(`amendmentTitle.${amendment.kind}`), text: amendment.text };
+  },
 
   openEditor: ({ content: { patientId, noteId, amendment } }, navigation) =>
     navigation.navigate("NoteAmendment", { patientId, noteId, kind: amendment.kind }),

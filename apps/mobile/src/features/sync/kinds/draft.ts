@@ -5,10 +5,12 @@ import {
   normalizeBody,
   type ClinicalDocument,
 } from "@rubrica/clinical/documents";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listDocumentTags } from "../../../api/cacheTags";
 import { isRefusal, isRequestError } from "../../../api/errors";
 import { showToast } from "../../../components/feedback/Toast";
+import { getLanguage } from "../../../i18n/language";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
 import type { DraftItem, LocalDraftContent } from "../../../store/outboxItems";
@@ -68,10 +70,11 @@ function hasContent(document: ClinicalDocument, content: LocalDraftContent): boo
 export const draftKind: OutboxKindDefinition<"draft"> = {
   contentSchema,
 
-  describeItem: ({ content: { body } }) => ({
-    title: `Draft: ${describeDocument(body).label}`,
-    text: formatDraftText(body),
-  }),
+  describeItem({ content: { body } }, language) {
+    const t = getFixedT(language, "sync");
+    const { label } = describeDocument(body);
+    return { title: t("itemTitle.draft", { label }), text: formatDraftText(body, language) };
+  },
 
   uploadItem: (item) => async (dispatch) => {
     try {
@@ -94,10 +97,8 @@ export const draftKind: OutboxKindDefinition<"draft"> = {
       if (hasContent(document, item.content))
         return { type: "stored", revision: document.revision };
     }
-    showToast(
-      "This draft was changed on another device. Your version was kept as a copy.",
-      "error",
-    );
+    const t = getFixedT(getLanguage(), "sync");
+    showToast(t("notices.draftCopied"), "error");
     return { type: "copy", changes: { conflictCopyAt: item.writtenAt } };
   },
 

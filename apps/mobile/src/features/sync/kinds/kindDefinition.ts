@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@rubrica/clinical/common";
+import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import { z } from "zod";
 import type { CacheTag } from "../../../api/cacheTags";
 import type { RequestError } from "../../../api/errors";
@@ -12,6 +12,8 @@ export const FIRST_REVISION = 1;
 
 export const patientReferenceSchema = z.object({ patientId: z.uuid(), patientName: z.string() });
 
+export type ItemDescription = { title: string; text: string };
+
 export type UploadOutcome<Kind extends OutboxKind> =
   /** `revision` is the base of the next edit. */
   | { type: "stored"; revision: number }
@@ -23,7 +25,7 @@ export type OutboxKindDefinition<Kind extends OutboxKind> = {
   /** Parses stored content, which may be incomplete or invalid. It changes no typed text. */
   contentSchema: z.ZodType<OutboxContents[Kind]>;
   /** The item as "Waiting to sync" shows and copies it. */
-  describeItem(item: OutboxItem<Kind>): { title: string; text: string };
+  describeItem(item: OutboxItem<Kind>, language: Language): ItemDescription;
   /** Sends `item.content`, and resolves to the base revision of the next edit. Must be idempotent. */
   uploadItem?(item: OutboxItem<Kind>): AppThunk<Promise<number>>;
   /** Gets each refusal of `uploadItem`. Throwing leaves the item rejected, for its author. */

@@ -4,6 +4,7 @@ import {
   noteCategorySchema,
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 import { isUsedIdError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
@@ -43,10 +44,11 @@ export const noteKind: OutboxKindDefinition<"note"> = {
   contentSchema,
   isAppendOnly: true,
 
-  describeItem(item) {
+  describeItem(item, language) {
+    const t = getFixedT(language, "sync");
     const { label, date, summary } = buildNote(item);
-    const name = item.isHeld ? "Unfinished note" : "Note";
-    return { title: `${name}: ${label}, ${formatShortDate(date)}`, text: summary };
+    const titleKey = item.isHeld ? "itemTitle.unfinishedNote" : "itemTitle.note";
+    return { title: t(titleKey, { label, date: formatShortDate(date, language) }), text: summary };
   },
 
   uploadItem:
@@ -60,14 +62,7 @@ export const noteKind: OutboxKindDefinition<"note"> = {
 
   resolveConflict: (item, error) => async (dispatch) => {
     if (!isUsedIdError(error)) throw error;
-    dispatch(
-      addConflictNotice({
-        ...getItemPatient(item),
-        title: "A note was saved twice",
-        message:
-          "Your first save went through, so the corrected text became a second note. Mark the first as entered in error.",
-      }),
-    );
+    dispatch(addConflictNotice(getItemPatient(item), { type: "duplicateNote" }));
     return { type: "copy", changes: {} };
   },
 

@@ -1,16 +1,19 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, sexSchema, type Patient } from "@rubrica/clinical/patients";
+import { findAllergyChange, type Patient } from "@rubrica/clinical/patients";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
 import type { RequestError } from "../../../api/errors";
+import { getLanguage } from "../../../i18n/language";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
 import type { PatientItem } from "../../../store/outboxItems";
 import { cachePatient } from "../../../store/patientCache";
 import { syncEndpoints, type PatientEditRequest } from "../api";
+import { listPatientConflicts } from "../conflicts";
 import { getChangedFields, rebaseChanges } from "../patientChanges";
-import { describeConflicts } from "../patientConflicts";
 import { listPatientDetails } from "../patientDetails";
+import { storedPatientFieldsSchema } from "../storedPatientFields";
 import { addConflictNotice } from "./conflictNotice";
 import { FIRST_REVISION, type OutboxKindDefinition } from "./kindDefinition";
 
@@ -27,17 +30,7 @@ export const POSSIBLE_DUPLICATE_CODE = "possible_duplicate";
 /** The API's largest page. */
 const MAX_EVENT_COUNT = 200;
 
-const contentSchema = z.object({
-  name: z.string(),
-  birthDate: z.iso.date(),
-  sex: sexSchema,
-  taxId: z.string().nullable(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  allergies: z.array(z.string()),
-  noKnownAllergies: z.boolean(),
-  notes: z.string().nullable(),
-  archived: z.boolean(),
+const contentSchema = storedPatientFieldsSchema.extend({
   /** True for a patient added offline, whose form could not look for an existing record. */
   needsDuplicateCheck: z.boolean().optional(),
 });
@@ -53,10 +46,11 @@ function assertNoMatchingPatient({ id, content }: PatientItem): AppThunk {
     const { items } = await dispatch(loadMatchingPatients.initiate(content, UNTRACKED)).unwrap();
     // An earlier upload whose response was lost has already created this patient.
     if (!items[0] || items.some((patient) => patient.id === id)) return;
+    const t = getFixedT(getLanguage(), "sync");
     throw {
       status: 409,
       code: POSSIBLE_DUPLICATE_CODE,
-      message: "A patient with this name and birth date already exists.",
+      message: t(`rejection.${POSSIBLE_DUPLICATE_CODE}`),
       existingId: items[0].id,
     } satisfies RequestError;
   };
@@ -89,13 +83,16 @@ export const patientKind: OutboxKindDefinition<"patient"> = {
   contentSchema,
   keepsBaseContent: true,
 
-  describeItem: ({ content, baseRevision }) => ({
-    title: baseRevision === null ? "New patient" : "Patient details",
-    text: joinParts(
-      listPatientDetails(content).map(({ label, text }) => text && `${label}: ${text}`),
-      "\n",
-    ),
-  }),
+  describeItem({ content, baseRevision }, language) {
+    const t = getFixedT(language, "sync");
+    const lines = listPatientDetails(content, language).map(
+      ({ label, text }) => text && `${label}: ${text}`,
+    );
+    return {
+      title: baseRevision === null ? t("itemTitle.newPatient") : t("itemTitle.patientEdit"),
+      text: joinParts(lines, "\n"),
+    };
+  },
 
   uploadItem: (item) => async (dispatch) => {
     const { id, baseContent, baseRevision } = item;
@@ -127,8 +124,8 @@ export const patientKind: OutboxKindDefinition<"patient"> = {
     );
     await dispatch(sendPatientEdit({ ...changes, id, revision: latest.revision }));
 
-    for (const notice of describeConflicts(conflicts, content))
-      dispatch(addConflictNotice({ patientId: id, patientName: latest.name, ...notice }));
+    for (const conflict of listPatientConflicts(conflicts, content))
+      dispatch(addConflictNotice({ patientId: id, patientName: latest.name }, conflict));
     // The local fields still lack the other device's changes, so a further edit must merge too.
     return { type: "stored", revision: baseRevision };
   },

@@ -1,4 +1,5 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { getFixedT } from "i18next";
 import { z } from "zod";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
@@ -29,7 +30,10 @@ export const pdfKind: OutboxKindDefinition<"pdf"> = {
   contentSchema,
   isFile: true,
 
-  describeItem: ({ content }) => ({ title: `PDF: ${content.label}`, text: "" }),
+  describeItem({ content: { label } }, language) {
+    const t = getFixedT(language, "sync");
+    return { title: t("itemTitle.pdf", { label }), text: "" };
+  },
 
   uploadItem:
     ({ id, content: { documentId } }) =>
