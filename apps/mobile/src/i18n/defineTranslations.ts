@@ -1,5 +1,3 @@
-import type { Localized } from "@rubrica/clinical/common";
-
 type Messages = { readonly [key: string]: string | Messages };
 
 type Translation<Source> = {
@@ -24,6 +22,6 @@ function addPluralForms(messages: Messages): Messages {
 export function defineTranslations<const English extends Messages>(translations: {
   en: English;
   "pt-BR": NoInfer<Translation<English>>;
-}): Localized<Messages> & { en: English } {
+}): { en: English; "pt-BR": Messages } {
   return { en: translations.en, "pt-BR": addPluralForms(translations["pt-BR"] as Messages) };
 }
