@@ -1,14 +1,24 @@
-import { formatAge, formatShortDate, joinParts, type CalendarDate } from "@rubrica/clinical/common";
-import type { PatientFields, Sex } from "@rubrica/clinical/patients";
-
-export const SEX_LABELS: Record<Sex, string> = { female: "Female", male: "Male", other: "Other" };
+import {
+  formatAge,
+  formatShortDate,
+  joinParts,
+  type CalendarDate,
+  type Language,
+} from "@rubrica/clinical/common";
+import type { PatientFields } from "@rubrica/clinical/patients";
+import { getFixedT } from "i18next";
 
 /** A short date with no-break spaces, so that it wraps as a whole. */
-export function formatBirthDate(birthDate: CalendarDate): string {
-  return formatShortDate(birthDate).replace(/ /g, "\u00A0");
+export function formatBirthDate(birthDate: CalendarDate, language: Language): string {
+  return formatShortDate(birthDate, language).replace(/ /g, "\u00A0");
 }
 
 /** "37 years · Female". */
-export function formatAgeAndSex(patient: PatientFields, today: CalendarDate): string {
-  return joinParts([formatAge(patient.birthDate, today), SEX_LABELS[patient.sex]]);
+export function formatAgeAndSex(
+  patient: PatientFields,
+  today: CalendarDate,
+  language: Language,
+): string {
+  const t = getFixedT(language, "common");
+  return joinParts([formatAge(patient.birthDate, today, language), t(`sex.${patient.sex}`)]);
 }

@@ -14,6 +14,7 @@ import { usePatientOverview } from "../../features/history/hooks/usePatientOverv
 import { useTimelineSearch } from "../../features/history/hooks/useTimelineSearch";
 import { PatientMenu } from "../../features/patients/components/PatientMenu";
 import { formatAgeAndSex, formatBirthDate } from "../../features/patients/patientLabels";
+import { useLanguage } from "../../i18n/language";
 import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -22,6 +23,7 @@ export function PatientDetailScreen({
   route,
 }: MainScreenProps<"PatientDetail">): ReactElement {
   const { patientId } = route.params;
+  const language = useLanguage();
   const today = useToday();
   const { patient, overview, query } = usePatientOverview(patientId);
   const search = useTimelineSearch();
@@ -82,8 +84,8 @@ export function PatientDetailScreen({
         <HeroHeader
           title={patient.name}
           subtitle={joinParts([
-            formatAgeAndSex(patient, today),
-            formatBirthDate(patient.birthDate),
+            formatAgeAndSex(patient, today, language),
+            formatBirthDate(patient.birthDate, language),
           ])}
           leading={backButton}
           trailing={

@@ -1,6 +1,7 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -12,6 +13,7 @@ export function PatientFormScreen({
   navigation,
   route,
 }: MainScreenProps<"PatientForm">): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
   const { patientId: editedId, newPatientId, returnOnSave } = route.params;
   const [patientId] = useState(() => editedId ?? newPatientId ?? randomUUID());
   const { patient, query } = usePatient(editedId ?? null);
@@ -27,8 +29,8 @@ export function PatientFormScreen({
 
   if (editedId && !base) {
     return (
-      <Screen header={<ScreenHeader title="Edit patient" />}>
-        <LoadStateCard subject="the patient" query={query} />
+      <Screen header={<ScreenHeader title={t("form.editTitle")} />}>
+        <LoadStateCard subject={t("common:subjects.patient")} query={query} />
       </Screen>
     );
   }

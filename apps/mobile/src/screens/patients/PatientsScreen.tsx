@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { ChoiceChips } from "../../components/fields/ChoiceChips";
@@ -10,15 +11,15 @@ import { PatientList } from "../../features/patients/components/PatientList";
 import { spacing } from "../../theme";
 import type { MainNavigation } from "../../types/navigation";
 
-const ARCHIVE_OPTIONS = [
-  { value: false, label: "Active" },
-  { value: true, label: "Archived" },
-];
-
 export function PatientsScreen(): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const [searchText, setSearchText] = useState("");
   const [showsArchived, setShowsArchived] = useState(false);
+  const archiveOptions = [
+    { value: false, label: t("list.active") },
+    { value: true, label: t("list.archived") },
+  ];
 
   function addPatient(): void {
     navigation.navigate("PatientForm", {});
@@ -30,23 +31,23 @@ export function PatientsScreen(): ReactElement {
       header={
         <ScreenHeader
           hideBack
-          title="Patients"
-          subtitle="Records and history"
-          action={<IconButton icon="add" label="Add patient" onPress={addPatient} />}
+          title={t("common:tabs.Patients")}
+          subtitle={t("list.subtitle")}
+          action={<IconButton icon="add" label={t("list.add")} onPress={addPatient} />}
         />
       }
     >
       <View style={styles.controls}>
         <SearchField
-          label="Search by name or tax ID"
-          placeholder="Name or tax ID"
+          label={t("list.search")}
+          placeholder={t("list.searchPlaceholder")}
           value={searchText}
           onChangeText={setSearchText}
         />
         <ChoiceChips
           hideLabel
-          label="Patients to show"
-          options={ARCHIVE_OPTIONS}
+          label={t("list.filter")}
+          options={archiveOptions}
           value={showsArchived}
           onChange={setShowsArchived}
         />

@@ -55,7 +55,10 @@ export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork"
         <ConfirmSheet
           title={t("move.confirmTitle", { name: target.name })}
           message={[
-            joinParts([formatAgeAndSex(target, today), formatBirthDate(target.birthDate)]),
+            joinParts([
+              formatAgeAndSex(target, today, language),
+              formatBirthDate(target.birthDate, language),
+            ]),
             `${title}\n${t("move.writtenFor", { name: patientName })}`,
           ].join("\n\n")}
           confirmLabel={t("move.confirm")}

@@ -1,6 +1,7 @@
 import { addTypedAllergies, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components/buttons/Chip";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { Checkbox } from "../../../components/fields/Checkbox";
@@ -13,6 +14,7 @@ import type { PatientFormHandle } from "../hooks/usePatientForm";
 type Props = { form: PatientFormHandle };
 
 export function AllergyFields({ form }: Props): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
   const { control, setValue, getValues, trigger } = form;
   const { errors } = useFormState({ control, name: "allergies" });
   const [allergies, noKnownAllergies] = useWatch({
@@ -36,7 +38,7 @@ export function AllergyFields({ form }: Props): ReactElement {
   }
 
   return (
-    <Card title="Allergies">
+    <Card title={t("common:allergies")}>
       {allergies.length > 0 && (
         <Row wrap>
           {allergies.map((tag) => (
@@ -44,7 +46,7 @@ export function AllergyFields({ form }: Props): ReactElement {
               key={tag}
               icon="close"
               label={tag}
-              accessibleName={`Remove ${tag}`}
+              accessibleName={t("common:itemControls.remove", { itemName: tag })}
               onPress={() => removeAllergy(tag)}
             />
           ))}
@@ -53,21 +55,23 @@ export function AllergyFields({ form }: Props): ReactElement {
       <FormTextField
         control={control}
         name="typedAllergy"
-        label="Allergy"
-        placeholder="Drug or substance"
+        label={t("allergyFields.label")}
+        placeholder={t("allergyFields.placeholder")}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={addTypedAllergy}
-        trailing={<IconButton icon="add" label="Add allergy" onPress={addTypedAllergy} />}
+        trailing={
+          <IconButton icon="add" label={t("allergyFields.add")} onPress={addTypedAllergy} />
+        }
       />
       <FieldError message={errors.allergies?.message} />
       {allergies.length === 0 && (
         <Checkbox
-          label="No known allergies"
-          hint="Leave unticked if you have not asked."
+          label={t("allergyFields.noneKnown")}
+          hint={t("allergyFields.noneKnownHint")}
           isChecked={noKnownAllergies}
           onChange={(isChecked) => setRecord({ allergies, noKnownAllergies: isChecked })}
         />

@@ -1,5 +1,6 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useArchivePatient } from "../hooks/useArchivePatient";
@@ -7,18 +8,15 @@ import { useArchivePatient } from "../hooks/useArchivePatient";
 type Props = { patient: Patient };
 
 export function ArchivedPatientNotice({ patient }: Props): ReactElement | null {
+  const { t } = useTranslation("patients");
   const { setArchived, isSaving } = useArchivePatient();
   if (!patient.archived) return null;
   return (
-    <AlertCard
-      tone="neutral"
-      title="This patient is archived"
-      message="Their history is kept. Restore them to see them in your list again."
-    >
+    <AlertCard tone="neutral" title={t("archive.noticeTitle")} message={t("archive.noticeMessage")}>
       <Button
         compact
         variant="outlined"
-        label="Restore"
+        label={t("archive.restore")}
         isLoading={isSaving}
         onPress={() => setArchived(patient, false)}
       />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon } from "../../../components/primitives/Icon";
@@ -7,13 +8,10 @@ import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, spacing } from "../../../theme";
 import type { Choice, ComparedDetail } from "../patientComparison";
 
-export const COLUMN_TITLES = { local: "On this phone", existing: "Existing record" };
-
-const EMPTY_TEXT = "Not recorded";
-
 type Props = { detail: ComparedDetail; onChoose: (choice: Choice) => void };
 
 export function ComparedDetailRow({ detail, onChoose }: Props): ReactElement {
+  const { t } = useTranslation("patients");
   const { label, localText, existingText, isDifferent, canKeepBoth } = detail;
 
   function renderOption(choice: Choice, text: string): ReactElement {
@@ -21,7 +19,7 @@ export function ComparedDetailRow({ detail, onChoose }: Props): ReactElement {
     return (
       <Touchable
         role="radio"
-        label={choice === "both" ? text : `${COLUMN_TITLES[choice]}: ${text}`}
+        label={choice === "both" ? text : `${t(`comparisonColumn.${choice}`)}: ${text}`}
         aria-checked={isSelected}
         onPress={() => onChoose(choice)}
         style={[styles.option, choice !== "both" && styles.cell, isSelected && styles.selected]}
@@ -56,13 +54,13 @@ export function ComparedDetailRow({ detail, onChoose }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.detail}>
       <AppText variant="secondary" color={detail.choice ? "textSecondary" : "warning"}>
-        {detail.choice ? label : `${label}: choose one`}
+        {detail.choice ? label : t("comparison.chooseOne", { label })}
       </AppText>
       <Row style={styles.options}>
-        {renderOption("local", localText || EMPTY_TEXT)}
-        {renderOption("existing", existingText || EMPTY_TEXT)}
+        {renderOption("local", localText || t("comparison.emptyValue"))}
+        {renderOption("existing", existingText || t("comparison.emptyValue"))}
       </Row>
-      {canKeepBoth && renderOption("both", "Keep both")}
+      {canKeepBoth && renderOption("both", t("comparison.keepBoth"))}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import type { SigningCredential } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
 import {
   erasesMoreThanDrafts,
   type DeletionCounts,
   type Patient,
 } from "@rubrica/clinical/patients";
+import { getFixedT } from "i18next";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isRequestError } from "../../../api/errors";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -14,11 +17,14 @@ import { showToast } from "../../../components/feedback/Toast";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { Sheet } from "../../../components/sheets/Sheet";
+import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch, useProfessional } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
 import { deletePatient } from "../deletePatient";
 import { useDeletionCounts } from "../hooks/useDeletionCounts";
+
+const COUNT_NAMES = ["noteCount", "medicineCount", "draftCount"] as const;
 
 type Props = {
   patient: Patient;
@@ -28,10 +34,10 @@ type Props = {
 };
 
 /** "2 notes, 1 draft". Empty when every count is zero. */
-function formatCounts({ noteCount, medicineCount, draftCount }: DeletionCounts): string {
-  return Object.entries({ note: noteCount, medicine: medicineCount, draft: draftCount })
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${count} ${noun}${count === 1 ? "" : "s"}`)
+function formatCounts(counts: DeletionCounts, language: Language): string {
+  const t = getFixedT(language, "patients");
+  return COUNT_NAMES.filter((name) => counts[name] > 0)
+    .map((name) => t(`deleteSheet.${name}`, { count: counts[name] }))
     .join(", ");
 }
 
@@ -41,15 +47,17 @@ export function DeletePatientSheet({
   onDeleted,
   onClose,
 }: Props): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
+  const language = useLanguage();
   const dispatch = useAppDispatch();
   const { hasPin } = useProfessional();
   const { counts, query } = useDeletionCounts(patient.id);
   const [isAskingForPin, setIsAskingForPin] = useState(false);
-  const title = `Delete ${patient.name}?`;
+  const title = t("deleteSheet.title", { name: patient.name });
 
   async function deleteWithCredential(credential?: SigningCredential): Promise<void> {
     await dispatch(deletePatient(patient.id, credential));
-    showToast("Patient deleted");
+    showToast(t("deleteSheet.done"));
     onDeleted();
   }
 
@@ -65,20 +73,22 @@ export function DeletePatientSheet({
   if (!counts) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <LoadStateCard subject="what would be erased" query={query} />
+        <LoadStateCard subject={t("deleteSheet.subject")} query={query} />
       </Sheet>
     );
   }
+
+  const records = formatCounts(counts, language);
 
   if (isAskingForPin) {
     return (
       <Sheet
         disableContentDrag
         title={title}
-        subtitle={`Enter your PIN to erase ${formatCounts(counts)}`}
+        subtitle={t("deleteSheet.enterPin", { records })}
         onClose={onClose}
       >
-        <CredentialPrompt promptMessage="Delete patient" onSubmit={deleteWithCredential} />
+        <CredentialPrompt promptMessage={t("menu.delete")} onSubmit={deleteWithCredential} />
       </Sheet>
     );
   }
@@ -87,29 +97,29 @@ export function DeletePatientSheet({
     <Sheet title={title} onClose={onClose}>
       <AlertCard
         tone="danger"
-        title={`This erases ${formatCounts(counts) || "their record"}`}
-        message="Their details and allergies go too. This cannot be undone."
+        title={
+          records ? t("deleteSheet.erasesRecords", { records }) : t("deleteSheet.erasesPatient")
+        }
+        message={t("deleteSheet.warning")}
       />
-      {!patient.archived && (
-        <AppText>Archiving hides them from your list and keeps everything.</AppText>
-      )}
+      {!patient.archived && <AppText>{t("deleteSheet.archiveHint")}</AppText>}
       <RequestErrorCard error={confirmation.error} onRetry={confirmation.retryTask} />
       <Row>
         {patient.archived ? (
-          <Button grow variant="outlined" label="Keep archived" onPress={onClose} />
+          <Button grow variant="outlined" label={t("deleteSheet.keepArchived")} onPress={onClose} />
         ) : (
           <Button
             grow
             variant="tinted"
             icon="archive-outline"
-            label="Archive"
+            label={t("deleteSheet.archive")}
             onPress={onArchive}
           />
         )}
         <Button
           grow
           variant="danger"
-          label="Delete"
+          label={t("common:actions.delete")}
           isLoading={confirmation.isRunning}
           onPress={() => void confirmation.runTask(counts)}
         />

@@ -1,6 +1,7 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -8,17 +9,10 @@ import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Sheet } from "../../../components/sheets/Sheet";
+import { useLanguage } from "../../../i18n/language";
 import type { DuplicatePatient } from "../findDuplicatePatient";
 import { useArchivePatient } from "../hooks/useArchivePatient";
 import { usePatient } from "../hooks/usePatient";
-
-const HEADINGS = {
-  taxId: { title: "This tax ID is in use", subtitle: "It belongs to this record." },
-  nameAndBirthDate: {
-    title: "Is this the same person?",
-    subtitle: "A record has a matching name and the same birth date.",
-  },
-};
 
 type Props = {
   duplicate: DuplicatePatient;
@@ -36,6 +30,8 @@ export function DuplicatePatientSheet({
   onSaveAnyway,
   onClose,
 }: Props): ReactElement {
+  const { t } = useTranslation("patients");
+  const language = useLanguage();
   const { patient, query } = usePatient(duplicate.existingId);
   const { setArchived, isSaving } = useArchivePatient();
   const missingAllergies = (patient && findAllergyChange(patient, enteredAllergies)?.added) ?? [];
@@ -45,35 +41,45 @@ export function DuplicatePatientSheet({
   }
 
   return (
-    <Sheet {...HEADINGS[duplicate.sharedField]} onClose={onClose}>
+    <Sheet
+      title={t(`duplicateTitle.${duplicate.sharedField}`)}
+      subtitle={t(`duplicateSubtitle.${duplicate.sharedField}`)}
+      onClose={onClose}
+    >
       {patient ? (
         <Card
           title={patient.name}
-          subtitle={joinParts([`Born ${formatShortDate(patient.birthDate)}`, patient.taxId], "\n")}
-          action={patient.archived && <Badge label="Archived" />}
+          subtitle={joinParts(
+            [
+              t("duplicateSheet.born", { date: formatShortDate(patient.birthDate, language) }),
+              patient.taxId,
+            ],
+            "\n",
+          )}
+          action={patient.archived && <Badge label={t("duplicateSheet.archived")} />}
         >
           <AllergyBadges patient={patient} />
         </Card>
       ) : (
-        <LoadStateCard subject="the record" query={query} />
+        <LoadStateCard subject={t("duplicateSheet.subject")} query={query} />
       )}
       {missingAllergies.length > 0 && (
         <AlertCard
           tone="warning"
-          title={`Not on that record: ${missingAllergies.join(", ")}`}
-          message="Nothing in this form is copied. If this is the same person, add the allergy there."
+          title={t("duplicateSheet.missingAllergies", { allergies: missingAllergies.join(", ") })}
+          message={t("duplicateSheet.nothingCopied")}
         />
       )}
       <Button
-        label={patient?.archived ? "Restore and open" : "Open existing record"}
+        label={patient?.archived ? t("duplicateSheet.restoreAndOpen") : t("duplicateSheet.open")}
         disabled={!patient}
         isLoading={isSaving}
         onPress={openExisting}
       />
       {duplicate.sharedField === "taxId" ? (
-        <Button variant="outlined" label="Correct the tax ID" onPress={onClose} />
+        <Button variant="outlined" label={t("duplicateSheet.correctTaxId")} onPress={onClose} />
       ) : (
-        <Button variant="outlined" label="Save as a different person" onPress={onSaveAnyway} />
+        <Button variant="outlined" label={t("duplicateSheet.saveAnyway")} onPress={onSaveAnyway} />
       )}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Button } from "../../../components/buttons/Button";
@@ -21,12 +22,13 @@ import { getOutboxKindDefinition } from "../../sync/kinds";
 import { mergeIntoPatient, selectPatientWork } from "../../sync/patientWork";
 import { applyChoices, comparePatients, type Choices } from "../patientComparison";
 import { formatAgeAndSex } from "../patientLabels";
-import { COLUMN_TITLES, ComparedDetailRow } from "./ComparedDetailRow";
+import { ComparedDetailRow } from "./ComparedDetailRow";
 import { StalePatientNotice } from "./StalePatientNotice";
 
 type Props = { header: ReactNode; item: PatientItem; existing: Patient };
 
 export function PatientComparison({ header, item, existing }: Props): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const language = useLanguage();
@@ -45,13 +47,13 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
   const identityWarning =
     (local.birthDate !== existing.birthDate || local.sex !== existing.sex) &&
     [local, existing]
-      .map((patient) => `${patient.name}: ${formatAgeAndSex(patient, today)}`)
+      .map((patient) => `${patient.name}: ${formatAgeAndSex(patient, today, language)}`)
       .join("\n");
 
   const merge = useRetryableTask<void>(async () => {
     await dispatch(mergeIntoPatient(item, existing, fields));
     setIsConfirming(false);
-    showToast(`Moved to ${fields.name}`);
+    showToast(t("mergeSheet.done", { name: fields.name }));
     navigation.popTo("UnsyncedWork");
   });
 
@@ -63,13 +65,14 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
     return joinParts(
       [
         identityWarning
-          ? `These may be two people.\n${identityWarning}`
-          : formatAgeAndSex(existing, today),
-        workTitles.length > 0 && ["Moves to this record:", ...workTitles].join("\n"),
-        changedLabels.length > 0 && `Changes: ${changedLabels.join(", ")}.`,
-        removedAllergies.length > 0 && `Removes the allergy to ${removedAllergies.join(", ")}.`,
-        existing.archived && "The patient is restored from the archive.",
-        "This cannot be undone.",
+          ? `${t("comparison.identityWarning")}.\n${identityWarning}`
+          : formatAgeAndSex(existing, today, language),
+        workTitles.length > 0 && [t("mergeSheet.movedWork"), ...workTitles].join("\n"),
+        changedLabels.length > 0 && t("mergeSheet.changes", { labels: changedLabels.join(", ") }),
+        removedAllergies.length > 0 &&
+          t("mergeSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
+        existing.archived && t("mergeSheet.restores"),
+        t("mergeSheet.warning"),
       ],
       "\n\n",
     );
@@ -79,11 +82,11 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
     <>
       {undecidedLabels.length > 0 && (
         <AppText variant="label" color="warning" aria-live="polite">
-          Still to choose: {undecidedLabels.join(", ")}
+          {t("comparison.undecided", { labels: undecidedLabels.join(", ") })}
         </AppText>
       )}
       <Button
-        label="Continue"
+        label={t("common:actions.continue")}
         disabled={undecidedLabels.length > 0}
         onPress={() => setIsConfirming(true)}
       />
@@ -94,15 +97,19 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
     <Screen header={header} footer={footer}>
       <StalePatientNotice patientId={existing.id} />
       {identityWarning && (
-        <AlertCard tone="danger" title="These may be two people" message={identityWarning} />
+        <AlertCard
+          tone="danger"
+          title={t("comparison.identityWarning")}
+          message={identityWarning}
+        />
       )}
       <Card>
         <Row alignTop>
           <AppText variant="overline" style={styles.column}>
-            {COLUMN_TITLES.local}
+            {t("comparisonColumn.local")}
           </AppText>
           <AppText variant="overline" style={styles.column}>
-            {COLUMN_TITLES.existing}
+            {t("comparisonColumn.existing")}
           </AppText>
         </Row>
         {details
@@ -117,9 +124,9 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
       </Card>
       {isConfirming && (
         <ConfirmSheet
-          title={`Move to ${existing.name}?`}
+          title={t("mergeSheet.title", { name: existing.name })}
           message={describeMove()}
-          confirmLabel="Move"
+          confirmLabel={t("mergeSheet.confirm")}
           isDestructive={identityWarning !== false}
           isLoading={merge.isRunning}
           error={merge.error}

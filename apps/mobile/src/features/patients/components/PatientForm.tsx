@@ -1,5 +1,6 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
@@ -19,6 +20,7 @@ type Props = {
 };
 
 export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props): ReactElement {
+  const { t } = useTranslation("patients");
   const scrollRef = useRef<ScrollView>(null);
   const { form, submission, saveAsDifferentPerson, duplicate, dismissDuplicate } = usePatientForm({
     patientId,
@@ -50,10 +52,15 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title={base ? "Edit patient" : "New patient"} subtitle={base?.name} />}
+      header={
+        <ScreenHeader
+          title={base ? t("form.editTitle") : t("form.newTitle")}
+          subtitle={base?.name}
+        />
+      }
       footer={
         <SubmitButton
-          label="Save patient"
+          label={t("form.save")}
           submission={{ ...submission, submitForm: savePatient }}
         />
       }

@@ -2,16 +2,15 @@ import { formatAge } from "@rubrica/clinical/common";
 import { sexSchema } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { Controller, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { Card } from "../../../components/primitives/Card";
 import { FormTextField } from "../../../forms/FormTextField";
+import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import type { PatientFormHandle } from "../hooks/usePatientForm";
-import { SEX_LABELS } from "../patientLabels";
 import { AllergyFields } from "./AllergyFields";
-
-const SEX_OPTIONS = sexSchema.options.map((value) => ({ value, label: SEX_LABELS[value] }));
 
 // Autofill would offer the professional's own name and contacts.
 const NO_AUTOFILL = { autoComplete: "off", autoCorrect: false } as const;
@@ -19,25 +18,28 @@ const NO_AUTOFILL = { autoComplete: "off", autoCorrect: false } as const;
 type Props = { form: PatientFormHandle };
 
 export function PatientFormFields({ form }: Props): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
+  const language = useLanguage();
   const { control, setFocus } = form;
   const { defaultValues, dirtyFields } = useFormState({ control });
   // Read here, because the form changes `dirtyFields` in place.
   const isEdited = { email: dirtyFields.email, phone: dirtyFields.phone };
   const today = useToday();
+  const sexOptions = sexSchema.options.map((value) => ({ value, label: t(`common:sex.${value}`) }));
 
   function getContactHint(contact: "email" | "phone"): string | undefined {
     const isCorrected = Boolean(defaultValues?.[contact]) && isEdited[contact];
-    return isCorrected ? "Links sent to the old contact will stop working." : undefined;
+    return isCorrected ? t("form.contactChanged") : undefined;
   }
 
   return (
     <>
-      <Card title="Identity">
+      <Card title={t("form.identity")}>
         <FormTextField
           {...NO_AUTOFILL}
           control={control}
           name="name"
-          label="Full name"
+          label={t("form.name")}
           icon="person-outline"
           autoCapitalize="words"
           enterKeyHint="done"
@@ -48,9 +50,13 @@ export function PatientFormFields({ form }: Props): ReactElement {
           render={({ field, fieldState }) => (
             <DateTimeField
               mode="date"
-              label="Birth date"
+              label={t("form.birthDate")}
               value={field.value ?? null}
-              hint={field.value && field.value <= today ? formatAge(field.value, today) : undefined}
+              hint={
+                field.value && field.value <= today
+                  ? formatAge(field.value, today, language)
+                  : undefined
+              }
               error={fieldState.error?.message}
               onChange={field.onChange}
             />
@@ -61,8 +67,8 @@ export function PatientFormFields({ form }: Props): ReactElement {
           name="sex"
           render={({ field, fieldState }) => (
             <ChoiceChips
-              label="Sex"
-              options={SEX_OPTIONS}
+              label={t("form.sex")}
+              options={sexOptions}
               value={field.value}
               error={fieldState.error?.message}
               onChange={field.onChange}
@@ -73,7 +79,7 @@ export function PatientFormFields({ form }: Props): ReactElement {
           {...NO_AUTOFILL}
           control={control}
           name="taxId"
-          label="Tax ID (optional)"
+          label={t("form.taxId")}
           icon="card-outline"
           autoCapitalize="characters"
           keyboardType="numbers-and-punctuation"
@@ -83,12 +89,12 @@ export function PatientFormFields({ form }: Props): ReactElement {
         />
       </Card>
       <AllergyFields form={form} />
-      <Card title="Contacts" subtitle="Optional. Documents are sent to these.">
+      <Card title={t("form.contacts")} subtitle={t("form.contactsHint")}>
         <FormTextField
           {...NO_AUTOFILL}
           control={control}
           name="email"
-          label="E-mail"
+          label={t("form.email")}
           icon="mail-outline"
           hint={getContactHint("email")}
           autoCapitalize="none"
@@ -101,9 +107,9 @@ export function PatientFormFields({ form }: Props): ReactElement {
           {...NO_AUTOFILL}
           control={control}
           name="phone"
-          label="Phone"
+          label={t("form.phone")}
           icon="call-outline"
-          placeholder="With the area code"
+          placeholder={t("form.phonePlaceholder")}
           hint={getContactHint("phone")}
           inputMode="tel"
           enterKeyHint="done"
@@ -114,8 +120,8 @@ export function PatientFormFields({ form }: Props): ReactElement {
           multiline
           control={control}
           name="notes"
-          label="Notes (optional)"
-          hint="Shown on the patient's summary, such as chronic conditions."
+          label={t("form.notes")}
+          hint={t("form.notesHint")}
         />
       </Card>
     </>

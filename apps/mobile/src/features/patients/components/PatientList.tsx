@@ -1,5 +1,6 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { PagedList } from "../../../components/lists/PagedList";
 import { useIsOffline } from "../../../store/hooks";
@@ -21,6 +22,7 @@ export function PatientList({
   onAdd,
   onShowArchived,
 }: Props): ReactElement {
+  const { t } = useTranslation("patients");
   const isOffline = useIsOffline();
   const { patients, query } = usePatientSearch(searchText, archived);
 
@@ -29,13 +31,11 @@ export function PatientList({
       return (
         <StateCard
           icon="search-outline"
-          title="No patients found"
-          message={
-            isOffline
-              ? "While you are offline, only patients saved on this phone are searched."
-              : "Try part of the name, or the tax ID."
+          title={t("list.noMatchTitle")}
+          message={isOffline ? t("list.offlineSearchHint") : t("list.searchHint")}
+          action={
+            archived ? undefined : { label: t("list.searchArchived"), onPress: onShowArchived }
           }
-          action={archived ? undefined : { label: "Search archived", onPress: onShowArchived }}
         />
       );
     }
@@ -43,17 +43,17 @@ export function PatientList({
       return (
         <StateCard
           icon="archive-outline"
-          title="No archived patients"
-          message="Patients you archive appear here, with their history."
+          title={t("list.noArchivedTitle")}
+          message={t("list.noArchivedMessage")}
         />
       );
     }
     return (
       <StateCard
         icon="people-outline"
-        title="No patients yet"
-        message="A name, birth date and sex are enough to start."
-        action={{ label: "Add your first patient", onPress: onAdd }}
+        title={t("list.emptyTitle")}
+        message={t("list.emptyMessage")}
+        action={{ label: t("list.addFirst"), onPress: onAdd }}
       />
     );
   }
@@ -61,7 +61,7 @@ export function PatientList({
   return (
     <PagedList
       query={query}
-      subject="patients"
+      subject={t("list.subject")}
       data={patients}
       emptyState={renderEmptyState()}
       renderItem={({ item }) => <PatientRow patient={item} onPress={() => onSelect(item)} />}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { ListRow } from "../../../components/lists/ListRow";
@@ -13,6 +14,7 @@ import { DeletePatientSheet } from "./DeletePatientSheet";
 type Props = { patient: Patient; canDelete: boolean };
 
 export function PatientMenu({ patient, canDelete }: Props): ReactElement {
+  const { t } = useTranslation("patients");
   const navigation = useNavigation<MainNavigation>();
   const { setArchived } = useArchivePatient();
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
@@ -40,42 +42,38 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="Patient options"
+        label={t("menu.title")}
         onPress={() => setOpenSheet("menu")}
       />
       {openSheet === "menu" && (
-        <Sheet title="Patient options" subtitle={patient.name} onClose={closeSheet}>
+        <Sheet title={t("menu.title")} subtitle={patient.name} onClose={closeSheet}>
           <View>
             <ListRow
               flat
-              title="Edit patient"
-              subtitle="Identity, allergies and contacts"
+              title={t("form.editTitle")}
+              subtitle={t("menu.editHint")}
               leading={<IconTile icon="create-outline" />}
               onPress={() => openScreen("PatientForm")}
             />
             <ListRow
               flat
-              title="Export record"
-              subtitle="As a PDF, or for another system"
+              title={t("menu.export")}
+              subtitle={t("menu.exportHint")}
               leading={<IconTile icon="share-outline" />}
               onPress={() => openScreen("RecordExport")}
             />
             <ListRow
               flat
-              title={patient.archived ? "Restore patient" : "Archive patient"}
-              subtitle={
-                patient.archived
-                  ? "Show in your list again"
-                  : "Hide from your list; history is kept"
-              }
+              title={patient.archived ? t("menu.restore") : t("menu.archive")}
+              subtitle={patient.archived ? t("menu.restoreHint") : t("menu.archiveHint")}
               leading={<IconTile icon="archive-outline" tone="neutral" />}
               onPress={toggleArchived}
             />
             {canDelete && (
               <ListRow
                 flat
-                title="Delete patient"
-                subtitle="Possible until a document is issued"
+                title={t("menu.delete")}
+                subtitle={t("menu.deleteHint")}
                 leading={<IconTile icon="trash-outline" tone="danger" />}
                 onPress={() => setOpenSheet("delete")}
               />

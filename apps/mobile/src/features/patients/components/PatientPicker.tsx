@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { IconButton } from "../../../components/buttons/IconButton";
@@ -16,6 +17,7 @@ type Props = { onSelect: (patient: Patient) => void };
 
 /** Scrolls by itself. A patient who is added from here is selected when the form closes. */
 export function PatientPicker({ onSelect }: Props): ReactElement {
+  const { t } = useTranslation("patients");
   const navigation = useNavigation<MainNavigation>();
   const [searchText, setSearchText] = useState("");
   const [showsArchived, setShowsArchived] = useState(false);
@@ -39,19 +41,19 @@ export function PatientPicker({ onSelect }: Props): ReactElement {
         <Row>
           <SearchField
             grow
-            label="Search patients"
-            placeholder="Name or tax ID"
+            label={t("picker.search")}
+            placeholder={t("list.searchPlaceholder")}
             value={searchText}
             onChangeText={setSearchText}
           />
-          <IconButton icon="person-add-outline" label="Add patient" onPress={addPatient} />
+          <IconButton icon="person-add-outline" label={t("list.add")} onPress={addPatient} />
         </Row>
         {showsArchived && (
           <Chip
             isSelected
             role="checkbox"
             icon="close"
-            label="Archived patients"
+            label={t("picker.archived")}
             onPress={() => setShowsArchived(false)}
           />
         )}

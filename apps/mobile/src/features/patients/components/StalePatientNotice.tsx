@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { useGetPatientQuery } from "../api";
 import { useIsLocalOnlyPatient, useLocalPatient } from "../hooks/useLocalPatient";
@@ -7,10 +8,13 @@ type Props = { patientId: string };
 
 /** Shares the request of the screen's `usePatient`, and shows its server error. */
 export function StalePatientNotice({ patientId }: Props): ReactElement {
+  const { t } = useTranslation("common");
   const query = useGetPatientQuery(patientId, {
     skip: useIsLocalOnlyPatient(patientId),
     refetchOnMountOrArgChange: false,
   });
   const patient = useLocalPatient(patientId);
-  return <StaleDataNotice subject="the patient" query={{ ...query, currentData: patient }} />;
+  return (
+    <StaleDataNotice subject={t("subjects.patient")} query={{ ...query, currentData: patient }} />
+  );
 }

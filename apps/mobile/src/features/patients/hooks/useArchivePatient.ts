@@ -1,5 +1,6 @@
 import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { showToast } from "../../../components/feedback/Toast";
 import { useAppDispatch } from "../../../store/hooks";
@@ -12,6 +13,7 @@ type ArchiveAction = {
 };
 
 export function useArchivePatient(): ArchiveAction {
+  const { t } = useTranslation("patients");
   const dispatch = useAppDispatch();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -24,7 +26,7 @@ export function useArchivePatient(): ArchiveAction {
     setIsSaving(true);
     const errorMessage = await saveArchived(patient, archived).then(() => null, getErrorMessage);
     setIsSaving(false);
-    if (errorMessage === null) showToast(archived ? "Patient archived" : "Patient restored");
+    if (errorMessage === null) showToast(archived ? t("archive.archived") : t("archive.restored"));
     else showToast(errorMessage, "error");
     return errorMessage === null;
   }

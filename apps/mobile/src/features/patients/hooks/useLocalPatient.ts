@@ -26,6 +26,7 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
   const store = useStore<RootState>();
   const professionalId = useProfessional().id;
   const item = usePatientOutboxItem(id);
+  // Read once for each id, because a selector would search every list after each action.
   const listedPatient = useMemo(
     () => (id === null ? undefined : selectListedPatient(store.getState(), id)),
     [store, id],
@@ -33,9 +34,6 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
   const { currentData: cachedPatient } = patientsApi.endpoints.getPatient.useQueryState(
     id ?? skipToken,
   );
-  const unsyncedPatient = useMemo(
-    () => item && toUnsyncedPatient(item, professionalId),
-    [item, professionalId],
-  );
-  return unsyncedPatient ?? pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
+  if (item) return toUnsyncedPatient(item, professionalId);
+  return pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
 }

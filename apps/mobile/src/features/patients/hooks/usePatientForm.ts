@@ -1,6 +1,7 @@
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import { useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { isRequestError } from "../../../api/errors";
 import { showToast } from "../../../components/feedback/Toast";
 import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
@@ -34,6 +35,7 @@ type PatientFormState = {
 };
 
 export function usePatientForm({ patientId, base, onSaved }: Options): PatientFormState {
+  const { t } = useTranslation("patients");
   const dispatch = useAppDispatch();
   const today = useToday();
   const { phoneRegion } = useProfessional();
@@ -48,7 +50,7 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
       }
       throw error;
     });
-    showToast(outcome === "synced" ? "Patient saved" : "Patient saved on this phone");
+    showToast(outcome === "synced" ? t("form.saved") : t("form.savedOnPhone"));
     onSaved();
   }
 

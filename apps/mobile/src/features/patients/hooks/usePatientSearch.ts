@@ -5,7 +5,6 @@ import {
   parsePatientSearch,
   type Patient,
 } from "@rubrica/clinical/patients";
-import { useMemo } from "react";
 import { useRemainingPages } from "../../../api/useRemainingPages";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
@@ -48,17 +47,15 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
   const { currentData } = query;
   useRemainingPages(query, isOffline && queryText !== "");
 
-  const patients = useMemo(() => {
-    const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
-    if (!isOffline && unsyncedItems.length === 0) return listedPatients;
-
-    const search = parsePatientSearch(queryText);
-    return mergePatients(
-      listedPatients,
-      recentPatients ?? [],
-      unsyncedItems.map((item) => toUnsyncedPatient(item, professionalId)),
-    ).filter((patient) => patient.archived === archived && matchesPatientSearch(patient, search));
-  }, [currentData, recentPatients, unsyncedItems, queryText, archived, isOffline, professionalId]);
+  const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
+  const unsyncedPatients = unsyncedItems.map((item) => toUnsyncedPatient(item, professionalId));
+  const search = parsePatientSearch(queryText);
+  const patients =
+    isOffline || unsyncedPatients.length > 0
+      ? mergePatients(listedPatients, recentPatients ?? [], unsyncedPatients).filter(
+          (patient) => patient.archived === archived && matchesPatientSearch(patient, search),
+        )
+      : listedPatients;
 
   // Offline, reaching the end of the cached pages is expected, and the banner already explains it.
   return { patients, query: isOffline && currentData ? { ...query, error: undefined } : query };
