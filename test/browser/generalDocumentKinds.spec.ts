@@ -23,7 +23,7 @@ async function readPatientPage(page: Page, email: string): Promise<string> {
 }
 
 for (const { kind, label } of KIND_CATALOG) {
-  test(`${label}: the form's values are alike in the preview, the patient's page and the PDF`, async ({
+  test(`${label.en}: the form's values are alike in the preview, the patient's page and the PDF`, async ({
     page,
     account,
   }) => {
@@ -37,7 +37,7 @@ for (const { kind, label } of KIND_CATALOG) {
     await issueDocument(account, patient.id, buildPrescriptionBody(losartan));
     await signIn(page, account);
 
-    await startDocument(page, label);
+    await startDocument(page, label.en);
     await fillExample(page, example);
     await expectAccessible(page);
     await openPreview(page);

@@ -25,7 +25,7 @@ export function parseBody(values: object, type: DocumentType = "other"): Documen
 }
 
 export function reviewBody(values: object, type: DocumentType = "other"): TemplateReview {
-  return createTemplateReview(parseBody(values, type), REVIEW_CONTEXT);
+  return createTemplateReview(parseBody(values, type), REVIEW_CONTEXT, "en");
 }
 
 /** Keeps every section, item and preselection. Of the other details, it asks for those that pass `isAsked`. */

@@ -10,6 +10,14 @@ export function createLocalized<Value>(getValue: (language: Language) => Value):
   return { en: getValue("en"), "pt-BR": getValue("pt-BR") };
 }
 
+/** One entry of a table of wording, in each language. */
+export function pickLocalized<Key extends string>(
+  wording: Localized<Record<NoInfer<Key>, string>>,
+  key: Key,
+): Localized {
+  return createLocalized((language) => wording[language][key]);
+}
+
 /** `languageTags` are BCP 47 tags in order of preference. Every Portuguese reads as pt-BR. */
 export function chooseLanguage(languageTags: readonly string[]): Language {
   const supportedCode = languageTags

@@ -1,13 +1,14 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
+  createListSchema,
   lineSchema,
   mapBlankToNull,
   mapNullToEmpty,
-  MAX_LIST_LENGTH,
+  type Localized,
 } from "../common";
 import { generalContentSchema, type DocumentKind } from "../generalDocuments";
-import { rejectedDaysTextSchema } from "./dayCounts";
+import { dayCountSchema, rejectedDaysTextSchema } from "./dayCounts";
 import {
   examItemSchema,
   prescriptionItemSchema,
@@ -18,19 +19,19 @@ import {
 export const documentTypeSchema = z.enum(["prescription", "exam", "certificate", "other"]);
 export type DocumentType = z.infer<typeof documentTypeSchema>;
 
-export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
-  prescription: "Prescription",
-  exam: "Exam request",
-  certificate: "Certificate",
-  other: "General document",
+export const DOCUMENT_TYPE_LABELS: Record<DocumentType, Localized> = {
+  prescription: { en: "Prescription", "pt-BR": "Receita" },
+  exam: { en: "Exam request", "pt-BR": "Pedido de exames" },
+  certificate: { en: "Certificate", "pt-BR": "Atestado" },
+  other: { en: "General document", "pt-BR": "Documento geral" },
 };
 
 /** Everything that the editors change. Fields that the type does not use stay empty. */
 export const documentBodySchema = generalContentSchema.extend({
   type: documentTypeSchema,
-  prescriptionItems: z.array(prescriptionItemSchema).max(MAX_LIST_LENGTH),
-  examItems: z.array(examItemSchema).max(MAX_LIST_LENGTH),
-  certificateDays: z.int32({ error: "Enter a whole number of days." }).nullable(),
+  prescriptionItems: createListSchema(prescriptionItemSchema),
+  examItems: createListSchema(examItemSchema),
+  certificateDays: dayCountSchema.nullable(),
   rejectedDaysText: rejectedDaysTextSchema,
   certificateStart: mapBlankToNull(calendarDateSchema),
   icdCode: mapNullToEmpty(lineSchema.toUpperCase()),

@@ -1,6 +1,14 @@
-import { lineSchema, type LocalizedFieldErrors } from "../common";
+import { z } from "zod";
+import { defineSchemaMessage, lineSchema, type LocalizedFieldErrors } from "../common";
 
 const DAY_COUNT_PATTERN = /^\s*(\d{1,6})\s*(d|days?|dias?)?\s*$/i;
+
+export const dayCountSchema = z.int32({
+  error: defineSchemaMessage({
+    en: "Enter a whole number of days.",
+    "pt-BR": "Informe um número inteiro de dias.",
+  }),
+});
 
 /**
  * What a day count's field holds when it is not a number, such as "7-10". It is stored beside the
@@ -21,5 +29,10 @@ export function findRejectedDaysErrors(
 ): LocalizedFieldErrors {
   const text = rejectedDaysText.trim();
   if (dayCount !== null || text === "") return {};
-  return { rejectedDaysText: `“${text}” is not a whole number of days. Enter one, such as 7.` };
+  return {
+    rejectedDaysText: {
+      en: `“${text}” is not a whole number of days. Enter one, such as 7.`,
+      "pt-BR": `“${text}” não é um número inteiro de dias. Informe um, como 7.`,
+    },
+  };
 }

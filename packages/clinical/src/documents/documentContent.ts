@@ -24,8 +24,10 @@ import { validateItems } from "./types/itemValidation";
 import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
 import { findUnprintableCharacterErrors } from "./unprintableCharacters";
 
-const OUTDATED_SIGNATURE_MESSAGE =
-  "The wording changed after this consent was signed, so it must be signed again.";
+const OUTDATED_SIGNATURE_MESSAGE = {
+  en: "The wording changed after this consent was signed, so it must be signed again.",
+  "pt-BR": "O texto mudou depois da assinatura, por isso o termo precisa ser assinado de novo.",
+};
 
 /** The errors that block issue, keyed by field path. Empty when `body` can be issued. */
 export function validateDocumentBody(

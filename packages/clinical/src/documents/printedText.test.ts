@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
-import { listNestedTexts, proseSchema } from "../common";
+import { listNestedTexts, localizeFieldErrors, proseSchema, type FieldErrors } from "../common";
 import { createIssuance, formatFooterText, formatTaxId } from "../printouts";
 import { formatPrintoutText } from "../recordExport";
 import { documentBodySchema, type DocumentBody } from "./body";
@@ -28,6 +28,10 @@ function buildPrescription(item: object): DocumentBody {
   });
 }
 
+function getEnglishErrors(body: DocumentBody, printContext = context): FieldErrors {
+  return localizeFieldErrors(validateDocumentBody(body, printContext), "en");
+}
+
 function getPrintedText(body: DocumentBody, printContext = context): string {
   const { blocks } = buildDocumentPrintout(body, printContext);
   return listNestedTexts(blocks)
@@ -50,7 +54,7 @@ describe("a damaged blank or merge field", () => {
     "{Patient.Name}}",
     "{{name",
   ])("%s is refused and quoted", (placeholder) => {
-    const errors = validateDocumentBody(buildLetter(`Return in ${placeholder}`), context);
+    const errors = getEnglishErrors(buildLetter(`Return in ${placeholder}`));
     expect(errors.bodyText).toContain(`${placeholder} needs`);
   });
 
@@ -60,7 +64,7 @@ describe("a damaged blank or merge field", () => {
   });
 
   test("two that balance each other are refused", () => {
-    const errors = validateDocumentBody(buildLetter("[[Adjustment] for [Weeks]]"), context);
+    const errors = getEnglishErrors(buildLetter("[[Adjustment] for [Weeks]]"));
     expect(errors.bodyText).toMatch(/\[\[Adjustment\] needs.*\[Weeks\]\] needs/);
   });
 
@@ -107,7 +111,7 @@ describe("text pasted from a word processor", () => {
   test.each(["\uF06D", "\uF0D8", "\u0007", "\u009F", "\u202E", "\uFFFD", "\u{F0000}"])(
     "%j blocks issue, and the message shows where",
     (character) => {
-      const errors = validateDocumentBody(buildLetter(`Take 50 ${character}g daily`), context);
+      const errors = getEnglishErrors(buildLetter(`Take 50 ${character}g daily`));
       expect(errors.bodyText).toContain("“Take 50 ▯g daily”");
     },
   );
@@ -125,7 +129,7 @@ describe("text pasted from a word processor", () => {
 
   test("an unprintable character from the patient's record blocks issue", () => {
     const patientContext = createLetterContext({ patient: { allergies: ["\uF062-lactams"] } });
-    const errors = validateDocumentBody(buildLetter("{{patient.allergies}}"), patientContext);
+    const errors = getEnglishErrors(buildLetter("{{patient.allergies}}"), patientContext);
     expect(errors.printout).toContain("▯-lactams");
   });
 

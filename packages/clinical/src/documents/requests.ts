@@ -2,6 +2,7 @@ import { z } from "zod";
 import { signingCredentialSchema } from "../accounts";
 import {
   calendarDateSchema,
+  defineSchemaMessage,
   idSchema,
   lineSchema,
   pageQuerySchema,
@@ -58,7 +59,10 @@ export const documentListQuerySchema = pageQuerySchema.extend({
 export type DocumentListQuery = z.output<typeof documentListQuerySchema>;
 export type DocumentFilters = Omit<DocumentListQuery, "cursor" | "limit">;
 
-const BATCH_SIZE_MESSAGE = `At most ${MAX_BATCH_DOCUMENT_COUNT} documents can be signed together.`;
+const BATCH_SIZE_MESSAGE = defineSchemaMessage({
+  en: `At most ${MAX_BATCH_DOCUMENT_COUNT} documents can be signed together.`,
+  "pt-BR": `É possível assinar juntos no máximo ${MAX_BATCH_DOCUMENT_COUNT} documentos.`,
+});
 
 const batchIdsSchema = z
   .string()
@@ -72,7 +76,13 @@ export const previewQuerySchema = z.object({
 
 export const batchPreviewQuerySchema = z.object({
   /** Comma-separated ids of the batch's drafts. */
-  ids: batchIdsSchema.refine((ids) => ids.length > 0, "Choose at least one document."),
+  ids: batchIdsSchema.refine(
+    (ids) => ids.length > 0,
+    defineSchemaMessage({
+      en: "Choose at least one document.",
+      "pt-BR": "Escolha ao menos um documento.",
+    }),
+  ),
 });
 
 const reviewSchema = z.object({
@@ -90,13 +100,22 @@ export const issueBatchSchema = signingCredentialSchema.extend({
     .max(MAX_BATCH_DOCUMENT_COUNT, BATCH_SIZE_MESSAGE)
     .refine(
       (reviews) => new Set(reviews.map(({ id }) => id)).size === reviews.length,
-      "List each document once.",
+      defineSchemaMessage({
+        en: "List each document once.",
+        "pt-BR": "Liste cada documento uma só vez.",
+      }),
     ),
 });
 export type IssueBatchRequest = z.output<typeof issueBatchSchema>;
 
 export const cancelDocumentSchema = z.object({
-  reason: lineSchema.min(1, "Give a reason for cancelling."),
+  reason: lineSchema.min(
+    1,
+    defineSchemaMessage({
+      en: "Give a reason for cancelling.",
+      "pt-BR": "Informe o motivo do cancelamento.",
+    }),
+  ),
 });
 
 export const duplicateDocumentSchema = z.object({ id: idSchema });

@@ -20,13 +20,19 @@ export function findUnprintableCharacterErrors(
   const typedExcerpts = listUnprintableExcerpts(body);
   if (typedExcerpts.length === 0) {
     return {
-      printout: `A character cannot be printed: “${printedExcerpt.excerpt}”. Retype it in the patient's record or in your profile.`,
+      printout: {
+        en: `A character cannot be printed: “${printedExcerpt.excerpt}”. Retype it in the patient's record or in your profile.`,
+        "pt-BR": `Um caractere não pode ser impresso: “${printedExcerpt.excerpt}”. Digite-o de novo no prontuário do paciente ou no seu perfil.`,
+      },
     };
   }
   return Object.fromEntries(
     typedExcerpts.map(({ path, excerpt }) => [
       path,
-      `A character cannot be printed: “${excerpt}”. Retype the part marked ▯.`,
+      {
+        en: `A character cannot be printed: “${excerpt}”. Retype the part marked ▯.`,
+        "pt-BR": `Um caractere não pode ser impresso: “${excerpt}”. Digite de novo o trecho marcado com ▯.`,
+      },
     ]),
   );
 }

@@ -36,7 +36,7 @@ export function describeGeneralDocument(
   const values = createPrintedValues(content, context, "en");
   const { subject = "", summary } = definition.describe(values);
   const letterTitle = (content.kind ?? "letter") === "letter" && values.printed.title;
-  const label = letterTitle || joinParts([definition.label, createExcerpt(subject)], ": ");
+  const label = letterTitle || joinParts([definition.label.en, createExcerpt(subject)], ": ");
   const rowTexts = [
     ...readSections(content.fields.sections).flatMap(({ heading, text }) => [heading, text]),
     ...readPlanRows(content.fields.rows).flatMap(({ teeth, procedure }) => [teeth, procedure]),

@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { lineSchema, mapNullToEmpty, MAX_LIST_LENGTH, proseSchema } from "../common";
+import {
+  createListSchema,
+  defineSchemaMessage,
+  lineSchema,
+  mapNullToEmpty,
+  proseSchema,
+} from "../common";
 
 export const documentKindSchema = z.enum([
   "letter",
@@ -20,13 +26,14 @@ export type DocumentKind = z.infer<typeof documentKindSchema>;
 
 const fieldRowSchema = z.record(lineSchema, proseSchema);
 const fieldValueSchema = z.union(
-  [
-    proseSchema,
-    z.boolean(),
-    z.array(proseSchema).max(MAX_LIST_LENGTH),
-    z.array(fieldRowSchema).max(MAX_LIST_LENGTH),
-  ],
-  { error: "Use text, true or false, a list of text, or rows of text. Write numbers as text." },
+  [proseSchema, z.boolean(), createListSchema(proseSchema), createListSchema(fieldRowSchema)],
+  {
+    error: defineSchemaMessage({
+      en: "Use text, true or false, a list of text, or rows of text. Write numbers as text.",
+      "pt-BR":
+        "Use texto, um booleano, uma lista de textos ou linhas de textos. Escreva números como texto.",
+    }),
+  },
 );
 
 /** The part of a document body that a general document uses. */
@@ -44,7 +51,13 @@ export const generalContentSchema = z.object({
   patientSignature: z
     .string()
     .max(50_000)
-    .regex(/^M[ML\d .,-]+$/, "Expected SVG path data with M and L commands only.")
+    .regex(
+      /^M[ML\d .,-]+$/,
+      defineSchemaMessage({
+        en: "Expected SVG path data with M and L commands only.",
+        "pt-BR": "Envie um traçado SVG apenas com os comandos M e L.",
+      }),
+    )
     .nullable(),
   /** The `hashSignedWording` of what was signed. It stays when an edit clears the signature. */
   signedWordingHash: z.hash("sha256").nullish(),

@@ -13,7 +13,12 @@ import type { SuggestionGroup } from "./suggestions";
  */
 export type FieldScope = "document" | "patient" | "narrative" | "reusable";
 
-export type FieldOption = { value: string; label: string; wording: Localized };
+export type FieldOption = {
+  value: string;
+  label: Localized;
+  /** What prints, where that is not `label`. */
+  wording?: Localized;
+};
 
 type FieldTypeOptions =
   | {
@@ -38,12 +43,12 @@ type FieldTypeOptions =
 
 export type FieldDefinition<Key extends string = string> = FieldTypeOptions & {
   key: Key;
-  label: string;
+  label: Localized;
   scope: FieldScope;
-  placeholder?: string;
-  hint?: string;
+  placeholder?: Localized;
+  hint?: Localized;
   /** Makes the field required, with this error while it is empty. */
-  requiredMessage?: string;
+  requiredMessage?: Localized;
   /** The field applies only while the choice `key` holds one of `values`. */
   condition?: { key: string; values: readonly string[] };
   /** Keys that cannot hold a value together with this field. */
@@ -55,8 +60,8 @@ export type FieldType = FieldDefinition["type"];
 export type FieldOfType<Type extends FieldType> = Extract<FieldDefinition, { type: Type }>;
 
 export type FormCard<Key extends string = string> = {
-  title: string;
-  subtitle?: string;
+  title: Localized;
+  subtitle?: Localized;
   fields: readonly FieldDefinition<Key>[];
 };
 
@@ -69,11 +74,11 @@ export type PrintedValues<Key extends string = string> = {
 };
 
 export type KindDefinition<Key extends string = string> = {
-  label: string;
-  description: string;
+  label: Localized;
+  description: Localized;
   /** The professions that usually issue this kind. It orders the picker and restricts nothing. */
   professions: readonly Profession[];
-  /** Printed unless the content has its own title. */
+  /** Printed unless the content has its own title. It defaults to `label`. */
   title: Localized;
   cards: readonly FormCard<Key>[];
   /** Rules that span several fields, or depend on the patient or the time. */
@@ -89,7 +94,7 @@ export type KindDefinition<Key extends string = string> = {
 
 /** Infers the field keys from `cards`, so that a mistyped key in `printed` fails to compile. */
 export function defineKind<const Key extends string>(
-  definition: KindDefinition<Key>,
+  definition: Omit<KindDefinition<Key>, "title"> & { title?: Localized },
 ): KindDefinition {
-  return definition;
+  return { title: definition.label, ...definition };
 }

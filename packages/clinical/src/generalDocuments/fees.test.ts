@@ -23,18 +23,18 @@ describe("parseFee", () => {
   });
 
   it.each(["1.234", "1,234", "R$ 2.500"])("refuses the ambiguous %j by name", (text) => {
-    expect(parseFee(text).error).toContain(`“${text}” can be read in two ways`);
+    expect(parseFee(text).error?.en).toContain(`“${text}” can be read in two ways`);
   });
 
   it.each(["-5", "1e3", "12,34,56", "1.23.4", "1234,567", "$200", "two", "1.234.50"])(
     "refuses %j by name",
     (text) => {
-      expect(parseFee(text).error).toContain(`“${text}” is not a fee`);
+      expect(parseFee(text).error?.en).toContain(`“${text}” is not a fee`);
     },
   );
 
   it("refuses an amount that could not be added exactly", () => {
-    expect(parseFee("9".repeat(20)).error).toContain("too large");
+    expect(parseFee("9".repeat(20)).error?.en).toContain("too large");
   });
 
   it("reads back any formatted fee", () => {

@@ -1,6 +1,6 @@
 import type { Language, Localized } from "../common";
 
-type ParsedFee = { cents: number; error?: never } | { cents?: never; error: string };
+type ParsedFee = { cents: number; error?: never } | { cents?: never; error: Localized };
 
 const MAX_FEE_CENTS = 9_999_999_999;
 
@@ -20,23 +20,40 @@ const SEPARATORS: Localized<{ group: string; decimal: string }> = {
   "pt-BR": { group: ".", decimal: "," },
 };
 
+const MESSAGES = {
+  missing: {
+    en: "Enter the fee, or 0 for no charge.",
+    "pt-BR": "Informe o valor, ou 0 se não houver cobrança.",
+  },
+  formatAmbiguous: (fee: string, digits: number): Localized => ({
+    en: `“${fee}” can be read in two ways. Write ${digits}, or use two decimals.`,
+    "pt-BR": `“${fee}” pode ser lido de duas formas. Escreva ${digits} ou inclua os centavos.`,
+  }),
+  formatInvalid: (fee: string): Localized => ({
+    en: `“${fee}” is not a fee. Write it like 200 or 1.234,50.`,
+    "pt-BR": `“${fee}” não é um valor válido. Escreva como 200 ou 1.234,50.`,
+  }),
+  formatTooLarge: (fee: string): Localized => ({
+    en: `“${fee}” is too large for a fee.`,
+    "pt-BR": `“${fee}” é um valor alto demais.`,
+  }),
+};
+
 /** Parses an amount in reais, in Brazilian or English notation, to integer cents. */
 export function parseFee(text: string): ParsedFee {
   const typedFee = text.trim();
   const amount = typedFee.replace(/^R\$\s*/i, "");
-  if (amount === "") return { error: "Enter the fee, or 0 for no charge." };
+  if (amount === "") return { error: MESSAGES.missing };
   if (AMBIGUOUS_FEE.test(amount)) {
     const digits = Number(amount.replace(/\D/g, ""));
-    return {
-      error: `“${typedFee}” can be read in two ways. Write ${digits}, or use two decimals.`,
-    };
+    return { error: MESSAGES.formatAmbiguous(typedFee, digits) };
   }
 
   const match = FEE_PATTERNS.map((pattern) => pattern.exec(amount)).find(Boolean);
-  if (!match) return { error: `“${typedFee}” is not a fee. Write it like 200 or 1.234,50.` };
+  if (!match) return { error: MESSAGES.formatInvalid(typedFee) };
   const [, wholePart = "", decimals = ""] = match;
   const cents = Number(wholePart.replace(/\D/g, "") + decimals.padEnd(2, "0"));
-  return cents > MAX_FEE_CENTS ? { error: `“${typedFee}” is too large for a fee.` } : { cents };
+  return cents > MAX_FEE_CENTS ? { error: MESSAGES.formatTooLarge(typedFee) } : { cents };
 }
 
 export function formatFee(cents: number, language: Language): string {

@@ -1,25 +1,57 @@
 import { z } from "zod";
-import { MAX_FIELD_LENGTH, type LocalizedFieldErrors } from "../common";
+import {
+  defineSchemaMessage,
+  getSchemaMessage,
+  LINE_LENGTH_MESSAGE,
+  MAX_FIELD_LENGTH,
+  type Localized,
+  type LocalizedFieldErrors,
+} from "../common";
 import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
-import type { FieldDefinition, FieldType, FormCard } from "./definition";
+import type { FieldDefinition, FieldType } from "./definition";
 import { sectionStyleSchema } from "./rows";
 
-const LINE_LENGTH_MESSAGE = `Use at most ${MAX_FIELD_LENGTH} characters.`;
+/** Each one completes a sentence of `formatShapeIssue`. */
+const REQUIREMENTS = {
+  text: defineSchemaMessage({ en: "must be text", "pt-BR": "deve ser um texto" }),
+  textList: defineSchemaMessage({
+    en: "must be a list of text",
+    "pt-BR": "deve ser uma lista de textos",
+  }),
+  boolean: defineSchemaMessage({ en: "must be true or false", "pt-BR": "deve ser um booleano" }),
+  booleanOrTextList: defineSchemaMessage({
+    en: "must be true, false or a list of text",
+    "pt-BR": "deve ser um booleano ou uma lista de textos",
+  }),
+  sectionStyle: defineSchemaMessage({
+    en: "must be text, bullets or numbers",
+    "pt-BR": "deve ser “text”, “bullets” ou “numbers”",
+  }),
+};
 
-const textShape = z.string({ error: "must be text" });
+const textShape = z.string({ error: REQUIREMENTS.text });
 const lineShape = textShape.max(MAX_FIELD_LENGTH);
-const textListShape = z.array(textShape, { error: "must be a list of text" });
+const textListShape = z.array(textShape, { error: REQUIREMENTS.textList });
 
 function createRowsShape(columns: z.ZodRawShape): z.ZodType {
   const columnNames = Object.keys(columns).join(", ");
-  const rowShape = z.strictObject(columns, {
-    error: (issue) =>
-      issue.code === "unrecognized_keys"
-        ? `has no column “${issue.keys.join("”, “")}”; its columns are ${columnNames}`
-        : `must be a row with ${columnNames}`,
+  const columnsError = defineSchemaMessage({
+    en: `its columns are ${columnNames}`,
+    "pt-BR": `as colunas são ${columnNames}`,
   });
-  return z.array(rowShape.partial(), { error: `must be a list of rows with ${columnNames}` });
+  const rowError = defineSchemaMessage({
+    en: `must be a row with ${columnNames}`,
+    "pt-BR": `deve ser uma linha com ${columnNames}`,
+  });
+  const listError = defineSchemaMessage({
+    en: `must be a list of rows with ${columnNames}`,
+    "pt-BR": `deve ser uma lista de linhas com ${columnNames}`,
+  });
+  const rowShape = z.strictObject(columns, {
+    error: (issue) => (issue.code === "unrecognized_keys" ? columnsError : rowError),
+  });
+  return z.array(rowShape.partial(), { error: listError });
 }
 
 const amountsShape = createRowsShape({ medicine: textShape, amount: lineShape });
@@ -33,13 +65,11 @@ const SHAPES: Record<FieldType, z.ZodType> = {
   time: textShape,
   choice: textShape,
   multiChoice: textListShape,
-  medicines: z.union([z.boolean(), textListShape], {
-    error: "must be true, false or a list of text",
-  }),
-  allergies: z.boolean({ error: "must be true or false" }),
+  medicines: z.union([z.boolean(), textListShape], { error: REQUIREMENTS.booleanOrTextList }),
+  allergies: z.boolean({ error: REQUIREMENTS.boolean }),
   sections: createRowsShape({
     heading: lineShape,
-    style: z.enum(sectionStyleSchema.options, { error: "must be text, bullets or numbers" }),
+    style: z.enum(sectionStyleSchema.options, { error: REQUIREMENTS.sectionStyle }),
     text: textShape,
   }),
   planRows: createRowsShape({ teeth: textShape, procedure: lineShape, fee: lineShape }),
@@ -59,12 +89,6 @@ function listShapeEntries(field: FieldDefinition): [key: string, shape: z.ZodTyp
   return entries;
 }
 
-/** The keys of `fields` that the form needs to draw `card`. */
-export function listCardValueKeys(card: FormCard): string[] {
-  const ownKeys = card.fields.flatMap(listShapeEntries).map(([key]) => key);
-  return [...ownKeys, ...card.fields.flatMap(({ condition }) => condition?.key ?? [])];
-}
-
 /** The keys of `content.fields` that the kind lacks. Only the API can write one. */
 export function listUnknownFieldKeys({
   kind,
@@ -72,6 +96,22 @@ export function listUnknownFieldKeys({
 }: Pick<GeneralContent, "kind" | "fields">): string[] {
   const shapesByKey = new Map(listKindFields(kind).flatMap(listShapeEntries));
   return Object.keys(fields).filter((key) => !shapesByKey.has(key));
+}
+
+function formatShapeIssue(name: string, issue: z.core.$ZodIssue): Localized {
+  if (issue.code === "too_big") return LINE_LENGTH_MESSAGE;
+  const requirement = getSchemaMessage(issue);
+  if (issue.code === "unrecognized_keys") {
+    const columns = issue.keys.join("”, “");
+    return {
+      en: `The field “${name}” has no column “${columns}”; ${requirement.en}.`,
+      "pt-BR": `O campo “${name}” não tem a coluna “${columns}”; ${requirement["pt-BR"]}.`,
+    };
+  }
+  return {
+    en: `The field “${name}” ${requirement.en}.`,
+    "pt-BR": `O campo “${name}” ${requirement["pt-BR"]}.`,
+  };
 }
 
 /** Names each key of `content.fields` that the kind lacks or that has the wrong type. */
@@ -83,14 +123,16 @@ export function validateFieldShapes({ kind, fields }: GeneralContent): Localized
   const unknownKeys = listUnknownFieldKeys({ kind, fields });
   if (unknownKeys.length > 0) {
     const knownKeys = kindFields.map((field) => field.key).join(", ");
-    errors.fields = `This kind has no field “${unknownKeys.join("”, “")}”. Its fields are ${knownKeys}.`;
+    errors.fields = {
+      en: `This kind has no field “${unknownKeys.join("”, “")}”. Its fields are ${knownKeys}.`,
+      "pt-BR": `Este tipo de documento não tem o campo “${unknownKeys.join("”, “")}”. Os campos são ${knownKeys}.`,
+    };
   }
 
   for (const [key, value] of Object.entries(fields)) {
     for (const issue of shapesByKey.get(key)?.safeParse(value).error?.issues ?? []) {
       const name = [key, ...issue.path].join(".");
-      errors[`fields.${name}`] ??=
-        issue.code === "too_big" ? LINE_LENGTH_MESSAGE : `The field “${name}” ${issue.message}.`;
+      errors[`fields.${name}`] ??= formatShapeIssue(name, issue);
     }
   }
   return errors;

@@ -5,7 +5,7 @@ export * from "./copyContent";
 export { listDamageMessages } from "./damagedPlaceholders";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
 export { formatFee, sumFees } from "./fees";
-export { listCardValueKeys, listUnknownFieldKeys } from "./fieldShapes";
+export { listUnknownFieldKeys } from "./fieldShapes";
 export {
   applyFieldChanges,
   hasValue,
@@ -22,12 +22,12 @@ export {
   listTickedMedicines,
   type TickedMedicine,
 } from "./medicineTicks";
+export * from "./mergeFieldLabels";
 export {
   findMergeProblem,
   formatBlank,
   formatMergeField,
   listBlankNamesInTexts,
-  MERGE_FIELDS,
   PLACEHOLDER_PATTERN,
   resolveMergeFields,
 } from "./mergeFields";
@@ -35,6 +35,7 @@ export {
   isPlanRowFilled,
   readPlanRows,
   readSections,
+  sectionStyleSchema,
   splitTeeth,
   type LetterSection,
   type PlanRow,

@@ -12,7 +12,7 @@ import {
   deriveList,
   type MedicineEvent,
 } from "../../../../test/support/medicineHistory";
-import type { Language } from "../common";
+import { localizeFieldErrors, type Language } from "../common";
 import { addDraftMedicines, listLetterMedicines } from "../medicines";
 import type { LetterMedicine } from "../printouts";
 import type { GeneralContent } from "./content";
@@ -51,7 +51,9 @@ function readLetter(content: GeneralContent, medicines: LetterMedicine[]) {
   const context = createLetterContext({ medicines });
   return {
     lines: printContent(content, context).match(/^.* mg.*$/gm) ?? [],
-    problem: validateGeneralDocument(content, context)["fields.medicines"],
+    problem: localizeFieldErrors(validateGeneralDocument(content, context), "en")[
+      "fields.medicines"
+    ],
   };
 }
 

@@ -1,8 +1,15 @@
-import { joinParts, languageSchema, type Language, type Localized } from "../common";
+import {
+  createLocalized,
+  joinParts,
+  languageSchema,
+  type Language,
+  type Localized,
+} from "../common";
 import type { LetterMedicine } from "../printouts";
 import type { FieldValues } from "./content";
 import type { FieldOfType } from "./definition";
 import { readRows, readStrings } from "./fieldValues";
+import { joinMessages } from "./joinMessages";
 import { computeChecksum, describeTick, isSameMedicine, maskTickId } from "./tickIds";
 
 /*
@@ -18,6 +25,21 @@ export type TickedMedicine = { medicine: LetterMedicine; amount: string };
 type TickState = "ticked" | "unticked" | "undecided";
 
 const AMOUNT_LABEL: Localized = { en: "Amount carried", "pt-BR": "Quantidade transportada" };
+
+const PROBLEM_INTRODUCTIONS = {
+  ended: {
+    en: "No longer among the patient's current medicines",
+    "pt-BR": "O paciente não está mais em uso de",
+  },
+  added: {
+    en: "The patient's medicines have changed since these were ticked. Not ticked",
+    "pt-BR": "Os medicamentos do paciente mudaram depois desta seleção. Sem marcação",
+  },
+  changed: {
+    en: "The dose has changed, so check the amount carried",
+    "pt-BR": "A dose mudou. Confira a quantidade transportada",
+  },
+};
 
 function isSelectedBy(medicine: LetterMedicine, tick = ""): boolean {
   return (
@@ -118,8 +140,10 @@ function hasOutdatedAmount(fields: FieldValues, medicine: LetterMedicine): boole
   );
 }
 
-function formatProblem(introduction: string, names: string[]): string {
-  return names.length > 0 ? `${introduction}: ${[...new Set(names)].join("; ")}.` : "";
+function formatProblem(introduction: Localized, names: string[]): Localized | null {
+  if (names.length === 0) return null;
+  const nameList = [...new Set(names)].join("; ");
+  return createLocalized((language) => `${introduction[language]}: ${nameList}.`);
 }
 
 /** Says how the stored ticks differ from `medicines`, or returns null. */
@@ -127,7 +151,7 @@ export function findStaleMedicinesProblem(
   field: MedicinesField,
   fields: FieldValues,
   medicines: LetterMedicine[],
-): string | null {
+): Localized | null {
   const tickedMedicines = listTickedMedicines(field, fields, medicines);
   const changedMedicines = tickedMedicines
     .map(({ medicine }) => medicine)
@@ -139,21 +163,20 @@ export function findStaleMedicinesProblem(
     (medicine) => canTellAdditions && getTickState(field, fields, medicine) === "undecided",
   );
 
-  const problems = [
+  return joinMessages([
     formatProblem(
-      "No longer among the patient's current medicines",
+      PROBLEM_INTRODUCTIONS.ended,
       listStaleTicks(fields, tickedMedicines).map(describeTick),
     ),
     formatProblem(
-      "The patient's medicines have changed since these were ticked. Not ticked",
+      PROBLEM_INTRODUCTIONS.added,
       addedMedicines.map(({ name }) => name),
     ),
     formatProblem(
-      "The dose has changed, so check the amount carried",
+      PROBLEM_INTRODUCTIONS.changed,
       changedMedicines.map(({ name }) => name),
     ),
-  ];
-  return joinParts(problems, " ") || null;
+  ]);
 }
 
 /** One line for each ticked medicine. */

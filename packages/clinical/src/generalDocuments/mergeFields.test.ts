@@ -100,7 +100,7 @@ describe("findMergeProblem", () => {
 
   it("names every unknown field and unfilled blank", () => {
     expect(
-      findMergeProblem("{{patient.nmae}} [[Tooth]] {{x}} [[Side]]", { Side: " " }, context),
+      findMergeProblem("{{patient.nmae}} [[Tooth]] {{x}} [[Side]]", { Side: " " }, context)?.en,
     ).toBe(
       "{{patient.nmae}} is not a merge field. {{x}} is not a merge field. Fill in the blank “Tooth”. Fill in the blank “Side”.",
     );
@@ -108,7 +108,7 @@ describe("findMergeProblem", () => {
 
   it("names a field that the record has no value for", () => {
     const contextWithoutTaxId = createLetterContext({ patient: { taxId: null } });
-    expect(findMergeProblem("{{patient.taxId}}", {}, contextWithoutTaxId)).toBe(
+    expect(findMergeProblem("{{patient.taxId}}", {}, contextWithoutTaxId)?.en).toBe(
       "Nothing is on record for {{patient.taxId}}.",
     );
   });
@@ -116,19 +116,21 @@ describe("findMergeProblem", () => {
   it.each(["{{patient.name}", "{patient.name}", "{{today", "patient.age}}"])(
     "names the half-deleted field %s",
     (text) => {
-      expect(findMergeProblem(`Dear ${text},`, {}, context)).toBe(
+      expect(findMergeProblem(`Dear ${text},`, {}, context)?.en).toBe(
         `${text} needs two braces on each side.`,
       );
     },
   );
 
   it("does not read object properties as values", () => {
-    expect(findMergeProblem("{{constructor}} [[toString]]", {}, context)).toBe(
+    expect(findMergeProblem("{{constructor}} [[toString]]", {}, context)?.en).toBe(
       "{{constructor}} is not a merge field. Fill in the blank “toString”.",
     );
   });
 
   it("refuses merge fields that expand past the prose limit", () => {
-    expect(findMergeProblem("{{patient.medicines}}".repeat(900), {}, context)).toContain("20,000");
+    expect(findMergeProblem("{{patient.medicines}}".repeat(900), {}, context)?.en).toContain(
+      "20,000",
+    );
   });
 });

@@ -4,7 +4,6 @@ import {
   formatLongDate,
   formatPhone,
   isolateDirection,
-  joinParts,
   MAX_PROSE_LENGTH,
   removeDirectionIsolates,
   type Language,
@@ -13,6 +12,8 @@ import {
 import { formatAllergies } from "../patients";
 import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
 import { listDamageMessages } from "./damagedPlaceholders";
+import { joinMessages } from "./joinMessages";
+import { MERGE_FIELD_LABELS, type MergeFieldName } from "./mergeFieldLabels";
 
 type BlankValues = Record<string, string>;
 
@@ -23,8 +24,7 @@ export type MergeContext = DocumentContext & {
 };
 
 type MergeField = {
-  name: string;
-  label: string;
+  name: MergeFieldName;
   /** Null when the record does not have the value. */
   getValue: (context: MergeContext, language: Language) => string | null;
 };
@@ -34,68 +34,52 @@ const NOT_INCLUDED: Localized = {
   en: "not included in this letter",
   "pt-BR": "informação não incluída neste documento",
 };
+const MERGE_LIMIT_MESSAGE: Localized = {
+  en: "The merge fields here add more than 20,000 characters.",
+  "pt-BR": "Os campos automáticos deste texto somam mais de 20.000 caracteres.",
+};
 
-export const MERGE_FIELDS: readonly MergeField[] = [
-  { name: "patient.name", label: "Patient's name", getValue: ({ patient }) => patient.name },
+const MERGE_FIELDS: readonly MergeField[] = [
+  { name: "patient.name", getValue: ({ patient }) => patient.name },
   {
     name: "patient.age",
-    label: "Age",
     getValue: ({ patient, today }, language) => formatAge(patient.birthDate, today, language),
   },
   {
     name: "patient.firstName",
-    label: "First name",
     getValue: ({ patient }) =>
       isolateDirection(removeDirectionIsolates(patient.name).split(" ")[0] ?? ""),
   },
   {
     name: "patient.birthDate",
-    label: "Birth date",
     getValue: ({ patient }, language) => formatLongDate(patient.birthDate, language),
   },
   {
     name: "patient.taxId",
-    label: "Tax ID",
     getValue: ({ patient }, language) => patient.taxId && formatTaxId(patient.taxId, language),
   },
   {
     name: "patient.allergies",
-    label: "Allergies",
     getValue: ({ patient, areAllergiesOmitted }, language) =>
       areAllergiesOmitted ? NOT_INCLUDED[language] : formatAllergies(patient, language),
   },
   {
     name: "patient.medicines",
-    label: "Current medicines",
     getValue: ({ medicines, areMedicinesOmitted }, language) => {
       if (areMedicinesOmitted) return NOT_INCLUDED[language];
       return medicines.map(({ line }) => line).join("; ") || NO_MEDICINES[language];
     },
   },
-  {
-    name: "patient.phone",
-    label: "Patient's phone",
-    getValue: ({ patient }) => patient.phone && formatPhone(patient.phone),
-  },
-  { name: "patient.email", label: "Patient's e-mail", getValue: ({ patient }) => patient.email },
-  {
-    name: "today",
-    label: "Today",
-    getValue: ({ today }, language) => formatLongDate(today, language),
-  },
-  {
-    name: "professional.name",
-    label: "My name",
-    getValue: ({ professional }) => professional.name,
-  },
+  { name: "patient.phone", getValue: ({ patient }) => patient.phone && formatPhone(patient.phone) },
+  { name: "patient.email", getValue: ({ patient }) => patient.email },
+  { name: "today", getValue: ({ today }, language) => formatLongDate(today, language) },
+  { name: "professional.name", getValue: ({ professional }) => professional.name },
   {
     name: "professional.registration",
-    label: "My council number",
     getValue: ({ professional }) => formatRegistration(professional),
   },
   {
     name: "professional.phone",
-    label: "My phone",
     getValue: ({ professional }) => professional.phone && formatPhone(professional.phone),
   },
 ];
@@ -137,8 +121,23 @@ export function listBlankNamesInTexts(texts: readonly string[]): string[] {
   return [...namesByKey.values()];
 }
 
-export function formatUnfilledBlankMessage(name: string): string {
-  return `Fill in the blank “${name}”.`;
+export function formatUnfilledBlankMessage(name: string): Localized {
+  return { en: `Fill in the blank “${name}”.`, "pt-BR": `Preencha a lacuna “${name}”.` };
+}
+
+function formatUnresolvedFieldMessage(placeholder: string): Localized {
+  const field = findMergeField(placeholder);
+  if (!field) {
+    return {
+      en: `${placeholder} is not a merge field.`,
+      "pt-BR": `${placeholder} não é um campo automático.`,
+    };
+  }
+  // The stored name is English, so the Portuguese adds the field's label.
+  return {
+    en: `Nothing is on record for ${placeholder}.`,
+    "pt-BR": `Não há dado cadastrado para ${placeholder} (${MERGE_FIELD_LABELS[field.name]["pt-BR"]}).`,
+  };
 }
 
 /** The value of a placeholder, or null when it is unknown, unfilled or not on record. */
@@ -182,23 +181,21 @@ export function replacePlaceholders(text: string, resolve: PlaceholderResolver):
 }
 
 /** Names every merge field of `text` that cannot be filled. Blanks are not checked. */
-export function findMergeFieldProblem(text: string, resolve: PlaceholderResolver): string | null {
+export function findMergeFieldProblem(
+  text: string,
+  resolve: PlaceholderResolver,
+): Localized | null {
   const messages = listPlaceholders(text)
     .filter((placeholder) => !isBlank(placeholder) && resolve(placeholder) === null)
-    .map((placeholder) =>
-      findMergeField(placeholder)
-        ? `Nothing is on record for ${placeholder}.`
-        : `${placeholder} is not a merge field.`,
-    );
+    .map(formatUnresolvedFieldMessage);
   messages.push(...listDamageMessages(text.replace(PLACEHOLDER_PATTERN, "…")));
 
-  if (exceedsMergeLimit(text, resolve))
-    messages.push("The merge fields here add more than 20,000 characters.");
-  return [...new Set(messages)].join(" ") || null;
+  if (exceedsMergeLimit(text, resolve)) messages.push(MERGE_LIMIT_MESSAGE);
+  return joinMessages(messages);
 }
 
 /** For a template, which has no patient: names only misspelt and half-deleted merge fields. */
-export function findUnknownFieldProblem(text: string): string | null {
+export function findUnknownFieldProblem(text: string): Localized | null {
   return findMergeFieldProblem(text, (placeholder) => (findMergeField(placeholder) ? "" : null));
 }
 
@@ -216,10 +213,10 @@ export function findMergeProblem(
   text: string,
   blankValues: BlankValues,
   context: DocumentContext,
-): string | null {
+): Localized | null {
   const resolve = createPlaceholderResolver(blankValues, context);
   const blankMessages = listBlankNamesInTexts([text])
     .filter((name) => resolve(formatBlank(name)) === null)
     .map(formatUnfilledBlankMessage);
-  return joinParts([findMergeFieldProblem(text, resolve), ...blankMessages], " ") || null;
+  return joinMessages([findMergeFieldProblem(text, resolve), ...blankMessages]);
 }

@@ -2,11 +2,22 @@ import { calendarDateSchema, formatLongDate, type Language } from "../common";
 import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
 import type { GeneralContent } from "./content";
-import type { FieldDefinition, PrintedValues } from "./definition";
+import type { FieldDefinition, FieldOption, PrintedValues } from "./definition";
 import { isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
 import { createMergeContext, formatTickedAllergies } from "./historyFields";
 import { formatTickedMedicines, listTickedMedicines } from "./medicineTicks";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
+
+function formatOptions(
+  options: readonly FieldOption[],
+  chosenValues: readonly string[],
+  language: Language,
+): string {
+  return options
+    .filter(({ value }) => chosenValues.includes(value))
+    .map(({ label, wording }) => (wording ?? label)[language])
+    .join("\n");
+}
 
 /** Without `context`, merge fields stay as typed and history fields are empty. */
 export function createPrintedValues(
@@ -39,12 +50,9 @@ export function createPrintedValues(
         return date ? formatLongDate(date, language) : "";
       }
       case "choice":
-        return field.options.find((option) => option.value === text)?.wording[language] ?? "";
+        return formatOptions(field.options, [text], language);
       case "multiChoice":
-        return field.options
-          .filter((option) => readStrings(fields[field.key]).includes(option.value))
-          .map((option) => option.wording[language])
-          .join("\n");
+        return formatOptions(field.options, readStrings(fields[field.key]), language);
       case "medicines": {
         const tickedMedicines = listTickedMedicines(field, fields, context?.medicines ?? []);
         return formatTickedMedicines(

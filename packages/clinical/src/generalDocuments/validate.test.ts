@@ -3,6 +3,7 @@ import {
   createCompleteContent,
   createLetterContext,
 } from "../../../../test/support/generalDocuments";
+import { localizeFieldErrors } from "../common";
 import { documentKindSchema, type DocumentKind, type FieldValues } from "./content";
 import { createInitialContent } from "./copyContent";
 import { validateGeneralDocument, validateGeneralTemplate } from "./validate";
@@ -10,7 +11,8 @@ import { validateGeneralDocument, validateGeneralTemplate } from "./validate";
 const context = createLetterContext();
 
 function validateFields(kind: DocumentKind, fields: FieldValues = {}) {
-  return validateGeneralDocument(createCompleteContent(kind, fields), context);
+  const errors = validateGeneralDocument(createCompleteContent(kind, fields), context);
+  return localizeFieldErrors(errors, "en");
 }
 
 it.each(documentKindSchema.options)("accepts a complete %s", (kind) => {
@@ -82,7 +84,7 @@ describe("placeholders", () => {
     const content = createCompleteContent("referral", {
       summary: "{{patient.taxId}} [[Tooth]] {{oops}}",
     });
-    expect(validateGeneralTemplate(content)).toEqual({
+    expect(localizeFieldErrors(validateGeneralTemplate(content), "en")).toEqual({
       "fields.summary": "{{oops}} is not a merge field.",
     });
   });

@@ -1,7 +1,8 @@
 import {
   calendarDateSchema,
-  formatShortDate,
+  getSchemaMessage,
   MAX_LIST_LENGTH,
+  type Localized,
   type LocalizedFieldErrors,
 } from "../common";
 import type { DocumentContext } from "../printouts";
@@ -10,6 +11,7 @@ import type { FieldValues, GeneralContent } from "./content";
 import type { FieldDefinition, FieldOfType } from "./definition";
 import { validateFieldShapes } from "./fieldShapes";
 import { hasValue, isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
+import { joinMessages } from "./joinMessages";
 import { findStaleMedicinesProblem } from "./medicineTicks";
 import {
   createPlaceholderResolver,
@@ -20,53 +22,56 @@ import {
 } from "./mergeFields";
 import { readPlanRows, readSections, validatePlanRows, validateSections } from "./rows";
 import { listBlankNames, listTypedTexts } from "./typedTexts";
+import { MESSAGES } from "./validationMessages";
 
 function findDateProblem(
   field: FieldOfType<"date">,
   fields: FieldValues,
   today: string,
-): string | null {
+): Localized | null {
   const { data: date, error } = calendarDateSchema.safeParse(fields[field.key]);
-  if (error) return error.issues.map((issue) => issue.message).join(" ");
-  if (field.limit === "notFuture" && date > today) return "This date cannot be in the future.";
-  if (field.limit === "notPast" && date < today) return "This date has already passed.";
+  if (error) return joinMessages(error.issues.map(getSchemaMessage));
+  if (field.limit === "notFuture" && date > today) return MESSAGES.futureDate;
+  if (field.limit === "notPast" && date < today) return MESSAGES.pastDate;
   const earliest =
     field.notBeforeKey && calendarDateSchema.safeParse(fields[field.notBeforeKey]).data;
-  return earliest && date < earliest ? `Choose ${formatShortDate(earliest)} or later.` : null;
+  return earliest && date < earliest ? MESSAGES.formatEarlyDate(earliest) : null;
 }
 
-function findTimeProblem(field: FieldOfType<"time">, fields: FieldValues): string | null {
+function findTimeProblem(field: FieldOfType<"time">, fields: FieldValues): Localized | null {
   const time = timeSchema.safeParse(fields[field.key]).data;
-  if (!time) return "Write the time as hours and minutes, such as 09:15.";
+  if (!time) return MESSAGES.invalidTime;
   const earlierTime = field.afterKey && timeSchema.safeParse(fields[field.afterKey]).data;
-  return earlierTime && time <= earlierTime ? `${field.label} must be after ${earlierTime}.` : null;
+  return earlierTime && time <= earlierTime
+    ? MESSAGES.formatEarlyTime(field.label, earlierTime)
+    : null;
 }
 
 function findChoiceProblem(
   field: FieldOfType<"choice" | "multiChoice">,
   chosenValues: readonly string[],
-): string | null {
+): Localized | null {
   const values = field.options.map((option) => option.value);
   const unknownValue = chosenValues.find((value) => !values.includes(value));
   return unknownValue === undefined
     ? null
-    : `“${unknownValue}” is not a choice for ${field.key}. Use ${values.join(", ")}.`;
+    : MESSAGES.formatUnknownChoice(unknownValue, field.key, values);
 }
 
 /** Finds a value that other fields would keep from printing. */
-function findConflict(field: FieldDefinition, { kind, fields }: GeneralContent): string | null {
+function findConflict(field: FieldDefinition, { kind, fields }: GeneralContent): Localized | null {
   const conflictingKey = isFieldApplicable(field, fields)
     ? field.excludedKeys?.find((key) => hasValue(fields[key]))
     : field.condition?.key;
   const conflictingField = listKindFields(kind).find(({ key }) => key === conflictingKey);
-  return conflictingField ? `Clear this, or change “${conflictingField.label}”.` : null;
+  return conflictingField ? MESSAGES.formatConflict(conflictingField.label) : null;
 }
 
 function findValueProblem(
   field: FieldDefinition,
   content: GeneralContent,
   context: DocumentContext,
-): string | null {
+): Localized | null {
   const { fields } = content;
   const value = fields[field.key];
   if (field.type === "medicines")
@@ -93,14 +98,14 @@ function validateField(
   if (field.type === "sections") return validateSections(readSections(value), path);
   if (field.type === "planRows") return validatePlanRows(readPlanRows(value), path);
   if (field.type === "diagnosis" && hasValue(value) && !content.diagnosisConsent)
-    return { diagnosisConsent: "Tick that the patient agreed, or remove the diagnosis." };
+    return { diagnosisConsent: MESSAGES.missingDiagnosisConsent };
   const problem = findValueProblem(field, content, context);
   return problem ? { [path]: problem } : {};
 }
 
 function collectTextErrors(
   content: GeneralContent,
-  findProblem: (text: string) => string | null,
+  findProblem: (text: string) => Localized | null,
 ): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
   for (const { path, text } of listTypedTexts(content)) {
@@ -117,8 +122,7 @@ function validatePlaceholders(
   const resolve = createPlaceholderResolver(content.blankValues, context);
   const errors = collectTextErrors(content, (text) => findMergeFieldProblem(text, resolve));
   const blankNames = listBlankNames(content);
-  if (blankNames.length > MAX_LIST_LENGTH)
-    return { ...errors, fields: `Use at most ${MAX_LIST_LENGTH} different blanks.` };
+  if (blankNames.length > MAX_LIST_LENGTH) return { ...errors, fields: MESSAGES.tooManyBlanks };
   for (const name of blankNames) {
     if (resolve(formatBlank(name)) === null)
       errors[`blankValues.${name}`] = formatUnfilledBlankMessage(name);
@@ -145,6 +149,6 @@ export function validateGeneralDocument(
   for (const field of listKindFields(content.kind))
     Object.assign(errors, validateField(field, content, context));
   if (content.patientSignature !== null && content.kind !== "consent")
-    errors.patientSignature = "Only an informed consent takes the patient's signature.";
+    errors.patientSignature = MESSAGES.unexpectedSignature;
   return { ...errors, ...validatePlaceholders(content, context), ...validateFieldShapes(content) };
 }

@@ -79,7 +79,7 @@ export const DATE_PATTERN = `(?:${DAY}${ORDINAL}${SPACE}(?:a|to)${SPACE}(?=\\d))
 
 /** Matches the number alone, so that the words around it stay. It covers the age on any past day. */
 export function createAgePattern(birthDate: CalendarDate, today: CalendarDate): string {
-  const ageNumber = parseInt(formatAge(birthDate, today), 10);
+  const ageNumber = parseInt(formatAge(birthDate, today, "en"), 10);
   const currentAges = languageSchema.options.map((language) =>
     formatAge(birthDate, today, language).split(" ").slice(0, 2).join(" "),
   );

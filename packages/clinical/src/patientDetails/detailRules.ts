@@ -1,4 +1,5 @@
-import type { LabelledValue, PrintoutContext } from "../printouts";
+import type { Localized } from "../common";
+import type { PrintoutContext } from "../printouts";
 import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
 import { getDetailType, type DetailType } from "./detailTypes";
 import { createAllergyPattern, createMedicinePattern } from "./drugPatterns";
@@ -22,7 +23,7 @@ export type DetailSource = PrintoutContext & {
   /** The guardian or companion whom the document's fields name. */
   relativeNames: readonly string[];
   /** The document's other one-line values about the patient, such as the diagnosis. */
-  patientValues: readonly LabelledValue[];
+  patientValues: readonly { path: string; label: Localized; value: string }[];
 };
 
 export type DetailRule = {
@@ -118,9 +119,10 @@ function listClinicalRules(source: DetailSource): DetailRule[] {
     "g",
   );
   return [
-    ...patientValues.map(({ label, value }) =>
+    ...patientValues.map(({ path, label, value }) =>
       createRules(createLiteralPattern([value]), {
         category: "fieldValue",
+        fieldPath: path,
         label,
         blankName: label,
       }),

@@ -15,7 +15,13 @@ const source: DetailSource = {
   }),
   drugNames: ["Losartan", "Amoxicillin + clavulanate", "Zzyxamab 5 mg", "Metformina"],
   relativeNames: ["Rui Barbosa"],
-  patientValues: [{ label: "Diagnosis", value: "Epilepsy" }],
+  patientValues: [
+    {
+      path: "fields.diagnosis",
+      label: { en: "Diagnosis", "pt-BR": "Diagnóstico" },
+      value: "Epilepsy",
+    },
+  ],
 };
 const dentistSource: DetailSource = {
   ...source,

@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { idSchema, lineSchema, timestampSchema, type LocalizedFieldErrors } from "../common";
+import {
+  defineSchemaMessage,
+  idSchema,
+  lineSchema,
+  timestampSchema,
+  type Language,
+  type LocalizedFieldErrors,
+} from "../common";
 import {
   documentBodySchema,
   normalizeBody,
@@ -17,20 +24,39 @@ import {
 
 const MAX_PROTOCOL_TEMPLATE_COUNT = 10;
 
+const LABELS = {
+  name: { en: "Protocol name", "pt-BR": "Nome do protocolo" },
+  indication: { en: "Indication", "pt-BR": "Indicação" },
+  templateIds: { en: "General documents", "pt-BR": "Documentos gerais" },
+};
+
+const MESSAGES = {
+  missingName: { en: "Give this protocol a name.", "pt-BR": "Dê um nome a este protocolo." },
+  missingIndication: {
+    en: "Enter the indication that this protocol is for.",
+    "pt-BR": "Informe a indicação deste protocolo.",
+  },
+  noParts: {
+    en: "Add at least one medicine, exam or general document to this protocol.",
+    "pt-BR": "Adicione ao menos um medicamento, exame ou documento geral a este protocolo.",
+  },
+  tooManyTemplates: {
+    en: `A protocol holds at most ${MAX_PROTOCOL_TEMPLATE_COUNT} templates.`,
+    "pt-BR": `Um protocolo comporta no máximo ${MAX_PROTOCOL_TEMPLATE_COUNT} modelos.`,
+  },
+};
+
 const { prescriptionItems, examItems, blankValues } = documentBodySchema.shape;
 
 const protocolFieldsSchema = z.object({
-  name: lineSchema.min(1, "Give this protocol a name."),
-  indication: lineSchema.min(1, "Enter the indication that this protocol is for."),
+  name: lineSchema.min(1, defineSchemaMessage(MESSAGES.missingName)),
+  indication: lineSchema.min(1, defineSchemaMessage(MESSAGES.missingIndication)),
   prescriptionItems,
   examItems,
   /** Ids of general-document templates: the professional's own, or starter templates. */
   templateIds: z
     .array(lineSchema.toLowerCase())
-    .max(
-      MAX_PROTOCOL_TEMPLATE_COUNT,
-      `A protocol holds at most ${MAX_PROTOCOL_TEMPLATE_COUNT} templates.`,
-    ),
+    .max(MAX_PROTOCOL_TEMPLATE_COUNT, defineSchemaMessage(MESSAGES.tooManyTemplates)),
 });
 export type ProtocolFields = z.output<typeof protocolFieldsSchema>;
 
@@ -78,20 +104,21 @@ export function listProtocolBodies(protocol: ProtocolFields): DocumentBody[] {
 export function listProtocolValues(
   protocol: ProtocolFields,
   templates: TemplateChoice[],
+  language: Language,
 ): ComparedValue[] {
   const templateNames = templates.map((template) => template.name).join("\n");
   return [
-    { path: "name", label: "Protocol name", text: protocol.name },
-    { path: "indication", label: "Indication", text: protocol.indication },
-    ...listProtocolBodies(protocol).flatMap(listBodyValues),
-    { path: "templateIds", label: "General documents", text: templateNames },
+    { path: "name", label: LABELS.name[language], text: protocol.name },
+    { path: "indication", label: LABELS.indication[language], text: protocol.indication },
+    ...listProtocolBodies(protocol).flatMap((body) => listBodyValues(body, language)),
+    { path: "templateIds", label: LABELS.templateIds[language], text: templateNames },
   ];
 }
 
 function validateParts(protocol: ProtocolFields): LocalizedFieldErrors {
   const parts = [protocol.prescriptionItems, protocol.examItems, protocol.templateIds];
   if (parts.every((part) => part.length === 0)) {
-    return { parts: "Add at least one medicine, exam or general document to this protocol." };
+    return { parts: MESSAGES.noParts };
   }
   return {
     ...validateTemplateBody(getProtocolBody(protocol, "prescription")),

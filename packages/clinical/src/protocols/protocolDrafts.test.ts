@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
 import { normalizeBody, validateDocumentBody } from "../documents";
 import { listStarterTemplates, type TemplateChoice } from "../templates";
@@ -55,4 +55,27 @@ test("the extraction aftercare and attendance starters can be issued once the to
   const drafts = buildProtocolDrafts(PROTOCOL, templates, { Tooth: "36" }, context);
 
   expect(drafts.map(({ body }) => validateDocumentBody(body, context))).toEqual([{}, {}]);
+});
+
+describe("a Portuguese starter's blank", () => {
+  const starters = listStarterTemplates("pt-BR").filter(({ id }) => id === "extraction-aftercare");
+
+  test("is asked in Portuguese", () => {
+    expect(listSharedBlankNames(starters)).toEqual(["Dente"]);
+  });
+
+  test("is asked once with its English name in an own template", () => {
+    const templates = [...starters, buildLetterTemplate("Exodontia do [[Tooth]]")];
+
+    expect(listSharedBlankNames(templates)).toEqual(["Tooth"]);
+    expect(getBlankUses(templates).get("tooth")).toHaveLength(2);
+  });
+
+  test.each(["Dente", "Tooth"])("is filled by an answer to %s", (name) => {
+    const drafts = buildProtocolDrafts(PROTOCOL, starters, { [name]: "36" }, context);
+
+    expect(drafts).toMatchObject([
+      { body: { fields: { site: `Dente [[${name}]]` }, blankValues: { [name]: "36" } } },
+    ]);
+  });
 });

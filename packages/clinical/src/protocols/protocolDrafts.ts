@@ -4,13 +4,14 @@ import { listBlankNames, listBlankNamesInTexts, listTypedTexts } from "../genera
 import { getSentenceAround, listPlaceholderRanges } from "../patientDetails";
 import type { DocumentContext } from "../printouts";
 import { isStarterTemplateId, type TemplateChoice } from "../templates";
+import { alignStarterBlanks } from "./alignStarterBlanks";
 import { listProtocolBodies, type ProtocolFields } from "./protocol";
 
 type ProtocolDraft = { body: DocumentBody; templateId: string | null };
 
 /** Each blank once, however its name is capitalised or accented in each template. */
 export function listSharedBlankNames(templates: TemplateChoice[]): string[] {
-  const names = templates.flatMap((template) => listBlankNames(template.body));
+  const names = alignStarterBlanks(templates).flatMap(({ body }) => listBlankNames(body));
   const foldedNames = names.map(foldText);
   return names.filter((name, index) => foldedNames.indexOf(foldText(name)) === index);
 }
@@ -35,7 +36,7 @@ function getBlankSentences(body: DocumentBody): Map<string, string> {
  */
 export function getBlankUses(templates: TemplateChoice[]): Map<string, string[]> {
   const uses = new Map<string, string[]>();
-  for (const { name, body } of templates) {
+  for (const { name, body } of alignStarterBlanks(templates)) {
     for (const [key, sentence] of getBlankSentences(body))
       uses.set(key, [...(uses.get(key) ?? []), `${name}: ${sentence}`]);
   }
@@ -61,7 +62,10 @@ export function buildProtocolDrafts(
 ): ProtocolDraft[] {
   const parts: ProtocolDraft[] = [
     ...listProtocolBodies(protocol).map((body) => ({ body, templateId: null })),
-    ...templates.map(({ id, body }) => ({ body, templateId: isStarterTemplateId(id) ? null : id })),
+    ...alignStarterBlanks(templates, Object.keys(blankValues)).map(({ id, body }) => ({
+      body,
+      templateId: isStarterTemplateId(id) ? null : id,
+    })),
   ];
   return parts.map((part) => ({
     ...part,

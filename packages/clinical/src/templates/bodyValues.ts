@@ -1,4 +1,10 @@
-import { calendarDateSchema, formatLongDate, hasVisibleText, joinParts } from "../common";
+import {
+  calendarDateSchema,
+  formatLongDate,
+  hasVisibleText,
+  joinParts,
+  type Language,
+} from "../common";
 import type { DocumentBody, ExamItem, PrescriptionItem } from "../documents";
 import {
   hasValue,
@@ -11,6 +17,7 @@ import {
   type FieldDefinition,
   type FieldValue,
 } from "../generalDocuments";
+import { BODY_VALUE_WORDING } from "./bodyValueWording";
 
 /** One filled value of a body, as its editor names and shows it. */
 export type BodyValue = {
@@ -33,58 +40,74 @@ function toValues(columns: Column[], pathPrefix = "", labelPrefix = ""): BodyVal
   }));
 }
 
-function formatTick(isTicked: boolean): string {
-  return isTicked ? "Yes" : "";
+function formatTick(isTicked: boolean, language: Language): string {
+  return isTicked ? BODY_VALUE_WORDING[language].yes : "";
 }
 
-function formatDate(text: string | null): string {
+function formatDate(text: string | null, language: Language): string {
   const date = calendarDateSchema.safeParse(text).data;
-  return date ? formatLongDate(date) : (text ?? "");
+  return date ? formatLongDate(date, language) : (text ?? "");
 }
 
-function listMedicineValues(item: PrescriptionItem, index: number): BodyValue[] {
+function listMedicineValues(
+  item: PrescriptionItem,
+  index: number,
+  language: Language,
+): BodyValue[] {
+  const wording = BODY_VALUE_WORDING[language];
   const columns: Column[] = [
-    ["drugName", "Drug name", item.drugName, "itemText"],
-    ["strength", "Strength", item.strength, "itemText"],
-    ["form", "Form", item.form, "itemText"],
-    ["dose", "Dose", item.dose, "itemText"],
-    ["frequency", "Frequency", item.frequency, "itemText"],
+    ["drugName", wording.drugName, item.drugName, "itemText"],
+    ["strength", wording.strength, item.strength, "itemText"],
+    ["form", wording.form, item.form, "itemText"],
+    ["dose", wording.dose, item.dose, "itemText"],
+    ["frequency", wording.frequency, item.frequency, "itemText"],
     [
       "durationDays",
-      "Duration (days)",
+      wording.durationDays,
       String(item.durationDays ?? item.rejectedDaysText ?? ""),
       "fixed",
     ],
-    ["continuousUse", "Continuous use", formatTick(item.continuousUse), "fixed"],
-    ["asNeeded", "As needed", formatTick(item.asNeeded), "fixed"],
-    ["followsPrevious", "Follows the medicine above", formatTick(item.followsPrevious), "fixed"],
-    ["takenTogether", "Taken together", formatTick(item.takenTogether), "fixed"],
-    ["startDate", "Start date", formatDate(item.startDate), "fixed"],
-    ["startDelayDays", "Starts after (days)", String(item.startDelayDays ?? ""), "fixed"],
-    ["quantity", "Quantity", item.quantity, "itemText"],
-    ["route", "Route", item.route, "itemText"],
-    ["instructions", "Instructions", item.instructions, "itemText"],
+    ["continuousUse", wording.continuousUse, formatTick(item.continuousUse, language), "fixed"],
+    ["asNeeded", wording.asNeeded, formatTick(item.asNeeded, language), "fixed"],
+    [
+      "followsPrevious",
+      wording.followsPrevious,
+      formatTick(item.followsPrevious, language),
+      "fixed",
+    ],
+    ["takenTogether", wording.takenTogether, formatTick(item.takenTogether, language), "fixed"],
+    ["startDate", wording.startDate, formatDate(item.startDate, language), "fixed"],
+    ["startDelayDays", wording.startDelayDays, String(item.startDelayDays ?? ""), "fixed"],
+    ["quantity", wording.quantity, item.quantity, "itemText"],
+    ["route", wording.route, item.route, "itemText"],
+    ["instructions", wording.instructions, item.instructions, "itemText"],
     [
       "relationToCurrent",
-      "Replaces or adds to a current dose",
-      item.relationToCurrent ? "Answered" : "",
+      wording.relationToCurrent,
+      item.relationToCurrent ? wording.answered : "",
       "fixed",
     ],
   ];
-  return toValues(columns, `prescriptionItems.${index}`, `Medicine ${index + 1}`);
+  return toValues(columns, `prescriptionItems.${index}`, `${wording.medicine} ${index + 1}`);
 }
 
-function listExamValues(item: ExamItem, index: number): BodyValue[] {
+function listExamValues(item: ExamItem, index: number, language: Language): BodyValue[] {
+  const wording = BODY_VALUE_WORDING[language];
   const columns: Column[] = [
-    ["examName", "Exam name", item.examName, "itemText"],
-    ["indication", "Clinical indication", item.indication, "itemText"],
+    ["examName", wording.examName, item.examName, "itemText"],
+    ["indication", wording.indication, item.indication, "itemText"],
   ];
-  return toValues(columns, `examItems.${index}`, `Exam ${index + 1}`);
+  return toValues(columns, `examItems.${index}`, `${wording.exam} ${index + 1}`);
 }
 
-function listFieldValues(field: FieldDefinition, value: FieldValue | undefined): BodyValue[] {
+function listFieldValues(
+  field: FieldDefinition,
+  value: FieldValue | undefined,
+  language: Language,
+): BodyValue[] {
+  const wording = BODY_VALUE_WORDING[language];
   const path = `fields.${field.key}`;
-  const { label } = field;
+  const label = field.label[language];
   switch (field.type) {
     case "line":
     case "prose":
@@ -92,91 +115,87 @@ function listFieldValues(field: FieldDefinition, value: FieldValue | undefined):
     case "diagnosis":
       return [{ path, label, text: readText(value), type: "text" }];
     case "date":
-      return [{ path, label, text: formatDate(readText(value)), type: "fixed" }];
+      return [{ path, label, text: formatDate(readText(value), language), type: "fixed" }];
     case "time":
       return [{ path, label, text: readText(value), type: "fixed" }];
     case "choice":
     case "multiChoice": {
       const chosenValues = [readText(value), ...readStrings(value)];
       const options = field.options.filter((option) => chosenValues.includes(option.value));
-      return [
-        { path, label, text: options.map((option) => option.label).join("\n"), type: "fixed" },
-      ];
+      const text = options.map((option) => option.label[language]).join("\n");
+      return [{ path, label, text, type: "fixed" }];
     }
     case "medicines":
     case "allergies":
-      return [
-        {
-          path,
-          label,
-          text: hasValue(value) ? "Read from each patient's record" : "",
-          type: "fixed",
-        },
-      ];
+      return [{ path, label, text: hasValue(value) ? wording.fromRecord : "", type: "fixed" }];
     case "sections":
       return readSections(value).flatMap(({ heading, text }, index) => {
         const columns: Column[] = [
-          ["heading", "Heading", heading, "text"],
-          ["text", "Text", text, "text"],
+          ["heading", wording.heading, heading, "text"],
+          ["text", wording.text, text, "text"],
         ];
-        return toValues(columns, `${path}.${index}`, `Section ${index + 1}`);
+        return toValues(columns, `${path}.${index}`, `${wording.section} ${index + 1}`);
       });
     case "planRows":
       return readPlanRows(value).flatMap(({ teeth, procedure, fee }, index) => {
         const columns: Column[] = [
-          ["teeth", "Teeth", teeth, "fixed"],
+          ["teeth", wording.teeth, teeth, "fixed"],
           ["procedure", "", procedure, "text"],
-          ["fee", "Fee", fee, "fixed"],
+          ["fee", wording.fee, fee, "fixed"],
         ];
-        return toValues(columns, `${path}.${index}`, `Procedure ${index + 1}`);
+        return toValues(columns, `${path}.${index}`, `${wording.procedure} ${index + 1}`);
       });
   }
 }
 
-function getBodyTextLabel({ type, kind }: DocumentBody): string {
-  if (type === "certificate") return "Statement";
-  return kind === "letter" ? "Text" : "Notes to print";
+function getBodyTextLabel({ type, kind }: DocumentBody, language: Language): string {
+  const wording = BODY_VALUE_WORDING[language];
+  if (type === "certificate") return wording.statement;
+  return kind === "letter" ? wording.text : wording.notes;
 }
 
 /** Every filled value of `body`, in reading order. */
-export function listBodyValues(body: DocumentBody): BodyValue[] {
+export function listBodyValues(body: DocumentBody, language: Language): BodyValue[] {
+  const wording = BODY_VALUE_WORDING[language];
   const fieldValues = listKindFields(body.kind)
     .filter((field) => isFieldApplicable(field, body.fields))
-    .flatMap((field) => listFieldValues(field, body.fields[field.key]));
-  const textValues = toValues([["bodyText", getBodyTextLabel(body), body.bodyText, "text"]]);
+    .flatMap((field) => listFieldValues(field, body.fields[field.key], language));
+  const textValues = toValues([
+    ["bodyText", getBodyTextLabel(body, language), body.bodyText, "text"],
+  ]);
   const answers = Object.entries(body.blankValues).map(([name, text]): Column => [
     name,
-    `Answer to “${name}”`,
+    wording.formatAnswer(name),
     text,
     "fixed",
   ]);
 
   return [
     ...toValues([
-      ["title", "Title", body.title, "text"],
+      ["title", wording.title, body.title, "text"],
       [
         "certificateDays",
-        "Days of leave",
+        wording.certificateDays,
         String(body.certificateDays ?? body.rejectedDaysText ?? ""),
         "fixed",
       ],
-      ["certificateStart", "Start date", formatDate(body.certificateStart), "fixed"],
+      ["certificateStart", wording.startDate, formatDate(body.certificateStart, language), "fixed"],
     ]),
     ...(body.kind === "letter" ? [...textValues, ...fieldValues] : [...fieldValues, ...textValues]),
-    ...body.prescriptionItems.flatMap(listMedicineValues),
-    ...body.examItems.flatMap(listExamValues),
+    ...body.prescriptionItems.flatMap((item, index) => listMedicineValues(item, index, language)),
+    ...body.examItems.flatMap((item, index) => listExamValues(item, index, language)),
     ...toValues([
-      ["icdCode", "ICD code", body.icdCode, "fixed"],
+      ["icdCode", wording.icdCode, body.icdCode, "fixed"],
       [
         "diagnosisConsent",
-        "Agreed to show the diagnosis",
-        formatTick(body.diagnosisConsent),
+        wording.diagnosisConsent,
+        formatTick(body.diagnosisConsent, language),
         "fixed",
       ],
       [
         "patientSignature",
-        "Signed on the screen",
-        formatTick(body.patientSignature !== null),
+        wording.patientSignature,
+        formatTick(body.patientSignature !== null, language),
         "fixed",
       ],
     ]),

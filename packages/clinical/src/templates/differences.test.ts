@@ -6,8 +6,8 @@ import { listDifferences } from "./differences";
 
 function compareBodies(saved: object, edited: object, type?: DocumentType): string[][] {
   return listDifferences(
-    listBodyValues(parseBody(saved, type)),
-    listBodyValues(parseBody(edited, type)),
+    listBodyValues(parseBody(saved, type), "en"),
+    listBodyValues(parseBody(edited, type), "en"),
   ).map(({ label, savedText, editedText }) => [label, savedText, editedText]);
 }
 

@@ -1,4 +1,4 @@
-import { foldText, type LocalizedFieldErrors } from "../common";
+import { foldText, type Localized, type LocalizedFieldErrors } from "../common";
 import type { DocumentBody } from "../documents";
 import { formatBlank, formatMergeField, listBlankNames, mapTypedTexts } from "../generalDocuments";
 import { replaceRanges, type PatientDetail } from "../patientDetails";
@@ -12,6 +12,19 @@ export type ReviewAnswers = {
   choices: Record<string, ReviewChoice>;
   /** The rewritten texts of items' fields, keyed by path. */
   editedTexts: Record<string, string>;
+};
+
+const MESSAGES = {
+  openSection: { en: "Choose Keep or Clear.", "pt-BR": "Escolha Manter ou Limpar." },
+  openItemText: { en: "Choose Keep or Edit.", "pt-BR": "Escolha Manter ou Editar." },
+  uneditedItemText: {
+    en: "Change this text, or choose Keep.",
+    "pt-BR": "Altere este texto ou escolha Manter.",
+  },
+  openDetail: {
+    en: "Choose Keep or Ask each time.",
+    "pt-BR": "Escolha Manter ou Perguntar sempre.",
+  },
 };
 
 export function getDetailId({ path }: ReviewedValue, { startIndex }: PatientDetail): string {
@@ -40,13 +53,13 @@ export function createInitialAnswers({ values }: TemplateReview): ReviewAnswers 
   return { choices: Object.fromEntries(entries), editedTexts: {} };
 }
 
-function findValueProblem(value: ReviewedValue, answers: ReviewAnswers): string | null {
+function findValueProblem(value: ReviewedValue, answers: ReviewAnswers): Localized | null {
   const choice = answers.choices[value.path];
-  if (value.isNarrative) return choice ? null : "Choose Keep or Clear.";
+  if (value.isNarrative) return choice ? null : MESSAGES.openSection;
   if (value.type !== "itemText") return null;
-  if (!choice) return "Choose Keep or Edit.";
+  if (!choice) return MESSAGES.openItemText;
   const isUnedited = (answers.editedTexts[value.path] ?? value.text).trim() === value.text.trim();
-  return choice === "change" && isUnedited ? "Change this text, or choose Keep." : null;
+  return choice === "change" && isUnedited ? MESSAGES.uneditedItemText : null;
 }
 
 /** One error for each choice that is still to be made, under the key of that choice. */
@@ -60,7 +73,7 @@ export function validateReviewAnswers(
     if (problem) errors[value.path] = problem;
     for (const detail of listOpenDetails(value, answers)) {
       const id = getDetailId(value, detail);
-      if (!answers.choices[id]) errors[id] = "Choose Keep or Ask each time.";
+      if (!answers.choices[id]) errors[id] = MESSAGES.openDetail;
     }
   }
   return errors;
@@ -107,7 +120,7 @@ export function getPlaceholders(
         id,
         "mergeFieldName" in detail
           ? formatMergeField(detail.mergeFieldName)
-          : formatBlank(getBlankName(detail.blankName, detail.text)),
+          : formatBlank(getBlankName(detail.blankName[review.documentLanguage], detail.text)),
       );
     }
   }

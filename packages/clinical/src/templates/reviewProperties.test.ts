@@ -104,7 +104,9 @@ function listLeaves(value: unknown, path = ""): [path: string, leaf: unknown][] 
 
 function assertForEveryBody(check: (review: TemplateReview, body: DocumentBody) => void): void {
   fc.assert(
-    fc.property(bodyArbitrary, (body) => check(createTemplateReview(body, REVIEW_CONTEXT), body)),
+    fc.property(bodyArbitrary, (body) =>
+      check(createTemplateReview(body, REVIEW_CONTEXT, "en"), body),
+    ),
   );
 }
 

@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { idSchema, lineSchema, timestampSchema, type LocalizedFieldErrors } from "../common";
+import {
+  defineSchemaMessage,
+  idSchema,
+  lineSchema,
+  timestampSchema,
+  type Language,
+  type LocalizedFieldErrors,
+} from "../common";
 import {
   documentBodySchema,
   documentTypeSchema,
@@ -11,13 +18,23 @@ import { isTemplateField, listKindFields, type FieldValues } from "../generalDoc
 import { listBodyValues } from "./bodyValues";
 import type { ComparedValue } from "./differences";
 
+const NAME_LABEL = { en: "Template name", "pt-BR": "Nome do modelo" };
+
+const MESSAGES = {
+  missingName: { en: "Give this template a name.", "pt-BR": "Dê um nome a este modelo." },
+  empty: {
+    en: "This template is empty. Keep or add something to reuse.",
+    "pt-BR": "Este modelo está vazio. Mantenha ou adicione algo para reutilizar.",
+  },
+};
+
 /** A reply cached before revisions existed reads as 0, which is stale against any stored record. */
 export const storedRevisionSchema = z.int().default(0);
 
 /** With it, a record that has changed since is not overwritten. */
 export const baseRevisionSchema = z.int32().min(0).optional();
 
-const templateNameSchema = lineSchema.min(1, "Give this template a name.");
+const templateNameSchema = lineSchema.min(1, defineSchemaMessage(MESSAGES.missingName));
 
 const templateBodySchema = documentBodySchema.omit({ type: true }).partial();
 
@@ -54,9 +71,9 @@ const namedBodySchema = documentBodySchema.extend({ name: templateNameSchema });
 /** The errors of `body`, and one under `body` when a template would hold nothing of it. */
 export function validateTemplateContent(body: DocumentBody): LocalizedFieldErrors {
   // Every aftercare sheet starts with the professional's phone, so that alone is no content.
-  const isEmpty = listBodyValues(body).every(({ path }) => path === "fields.phone");
+  const isEmpty = listBodyValues(body, "en").every(({ path }) => path === "fields.phone");
   return {
-    ...(isEmpty && { body: "This template is empty. Keep or add something to reuse." }),
+    ...(isEmpty && { body: MESSAGES.empty }),
     ...validateTemplateBody(body),
   };
 }
@@ -75,6 +92,12 @@ export function addEmptyFields(body: DocumentBody): DocumentBody {
   return { ...body, fields: { ...fields, ...body.fields } };
 }
 
-export function listTemplateValues({ name, body }: TemplateFields): ComparedValue[] {
-  return [{ path: "name", label: "Template name", text: name }, ...listBodyValues(body)];
+export function listTemplateValues(
+  { name, body }: TemplateFields,
+  language: Language,
+): ComparedValue[] {
+  return [
+    { path: "name", label: NAME_LABEL[language], text: name },
+    ...listBodyValues(body, language),
+  ];
 }

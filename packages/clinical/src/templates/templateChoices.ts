@@ -10,18 +10,23 @@ export function isStarterTemplateId(id: string): boolean {
   return STARTER_TEMPLATES.some((starter) => starter.id === id);
 }
 
+/** No account stores a starter, so each one follows a change of `documentLanguage`. */
 export function listStarterTemplates(
-  language: Language,
+  documentLanguage: Language,
 ): (TemplateChoice & { professions: readonly Profession[] })[] {
   return STARTER_TEMPLATES.map(({ id, name, professions, content }) => ({
     id,
-    name,
+    name: name[documentLanguage],
     professions,
-    body: normalizeBody({ ...content[language], type: "other" }),
+    body: normalizeBody({ ...content[documentLanguage], type: "other" }),
   }));
 }
 
 /** "Prescription", or the name of a general document's kind. */
-export function getBodyTypeLabel({ type, kind }: Pick<DocumentBody, "type" | "kind">): string {
-  return kind ? getKindDefinition(kind).label : DOCUMENT_TYPE_LABELS[type];
+export function getBodyTypeLabel(
+  { type, kind }: Pick<DocumentBody, "type" | "kind">,
+  language: Language,
+): string {
+  const label = kind ? getKindDefinition(kind).label : DOCUMENT_TYPE_LABELS[type];
+  return label[language];
 }

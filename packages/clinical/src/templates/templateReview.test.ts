@@ -9,6 +9,7 @@ import {
   REVIEW_CONTEXT,
   reviewBody,
 } from "../../../../test/support/templateReviews";
+import { localizeFieldErrors, type FieldErrors } from "../common";
 import { resolveMergeFields } from "../generalDocuments";
 import {
   applyReviewAnswers,
@@ -28,8 +29,15 @@ function listDetailTexts(review: TemplateReview): string[] {
   return review.values.flatMap(({ details }) => details.map(({ text }) => text));
 }
 
-function listOpenChoices(review: TemplateReview, answers = createInitialAnswers(review)): string[] {
-  return Object.values(validateReviewAnswers(review, answers));
+function getChoiceErrors(
+  review: TemplateReview,
+  answers = createInitialAnswers(review),
+): FieldErrors {
+  return localizeFieldErrors(validateReviewAnswers(review, answers), "en");
+}
+
+function listOpenChoices(review: TemplateReview, answers?: ReviewAnswers): string[] {
+  return Object.values(getChoiceErrors(review, answers));
 }
 
 function createAnswers(choices: ReviewAnswers["choices"], editedTexts = {}): ReviewAnswers {
@@ -100,6 +108,20 @@ describe("a new blank", () => {
     expect(askForEveryDetail(review).bodyText).toBe("Stop [[Medicine 3]]");
   });
 
+  test.each([
+    ["pt-BR", "en", "Current or past medicine", "[[Medicamento]]"],
+    ["en", "pt-BR", "Medicamento em uso ou anterior", "[[Medicine]]"],
+  ] as const)(
+    "is named in the document language %s for a reader of %s",
+    (documentLanguage, language, expectedLabel, expectedBlank) => {
+      const professional = { ...REVIEW_CONTEXT.professional, documentLanguage };
+      const body = parseBody({ bodyText: "losartana" });
+      const review = createTemplateReview(body, { ...REVIEW_CONTEXT, professional }, language);
+      expect(review.values[0]?.details[0]?.label[language]).toBe(expectedLabel);
+      expect(askForEveryDetail(review).bodyText).toBe(expectedBlank);
+    },
+  );
+
   test("is shared by equal values only", () => {
     const review = reviewBody({
       title: "About tooth 36",
@@ -140,7 +162,8 @@ describe("a narrative section", () => {
 
   test("leaves a template that is refused when every one is cleared", () => {
     const answers = createAnswers({ "fields.history": "change", "fields.findings": "change" });
-    expect(validateTemplateContent(applyReviewAnswers(review, answers))).toEqual({
+    const errors = validateTemplateContent(applyReviewAnswers(review, answers));
+    expect(localizeFieldErrors(errors, "en")).toEqual({
       body: "This template is empty. Keep or add something to reuse.",
     });
   });
@@ -152,15 +175,19 @@ describe("an item's fields", () => {
     quantity: "30 for Fabio Nunes",
     instructions: "Take the amoxicillin with food",
   };
-  const review = createTemplateReview(parseBody({ prescriptionItems: [item] }, "prescription"), {
-    ...REVIEW_CONTEXT,
-    patient: { ...REVIEW_CONTEXT.patient, name: "Fabio Nunes" },
-  });
+  const review = createTemplateReview(
+    parseBody({ prescriptionItems: [item] }, "prescription"),
+    {
+      ...REVIEW_CONTEXT,
+      patient: { ...REVIEW_CONTEXT.patient, name: "Fabio Nunes" },
+    },
+    "en",
+  );
   const quantityPath = "prescriptionItems.0.quantity";
   const choices = { [quantityPath]: "change", "prescriptionItems.0.instructions": "keep" } as const;
 
   test("wait for Keep or Edit, even for the full name", () => {
-    expect(validateReviewAnswers(review, createInitialAnswers(review))).toEqual({
+    expect(getChoiceErrors(review)).toEqual({
       [quantityPath]: "Choose Keep or Edit.",
       "prescriptionItems.0.instructions": "Choose Keep or Edit.",
     });
@@ -205,7 +232,7 @@ describe("a certificate", () => {
   );
 
   test("offers its ICD code with Keep or Clear", () => {
-    expect(validateReviewAnswers(review, createInitialAnswers(review))).toEqual({
+    expect(getChoiceErrors(review)).toEqual({
       icdCode: "Choose Keep or Clear.",
     });
   });
@@ -277,7 +304,7 @@ test.each(["en", "pt-BR"] as const)(
   (language) => {
     const professional = { ...REVIEW_CONTEXT.professional, profession: "dentist" as const };
     const reviews = listStarterTemplates(language).map(({ body }) =>
-      createTemplateReview(body, { ...REVIEW_CONTEXT, professional }),
+      createTemplateReview(body, { ...REVIEW_CONTEXT, professional }, language),
     );
     expect(reviews.flatMap(listDetailTexts)).toEqual([]);
   },

@@ -1,3 +1,4 @@
+import type { Language } from "../common";
 import { toTemplateBody, type DocumentBody } from "../documents";
 import { listKindFields, readText, type FieldDefinition } from "../generalDocuments";
 import {
@@ -29,6 +30,8 @@ export type TemplateReview = {
   values: ReviewedValue[];
   /** The document's values that no template holds, such as its dates. */
   omittedValues: BodyValue[];
+  /** Names the new blanks, which become part of the text. */
+  documentLanguage: Language;
 };
 
 /** `today` is the day of issue for an issued document. */
@@ -46,12 +49,12 @@ function toDetailSource({ kind, fields }: DocumentBody, context: ReviewContext):
     relativeNames: RELATIVE_FIELD_KEYS.map((key) => readText(fields[key])),
     patientValues: listKindFields(kind)
       .filter(isPatientLine)
-      .map(({ key, label }) => ({ label, value: readText(fields[key]) })),
+      .map(({ key, label }) => ({ path: `fields.${key}`, label, value: readText(fields[key]) })),
   };
 }
 
-function isExpectedIn(value: BodyValue, { category, label }: DetailType): boolean {
-  if (category === "fieldValue") return label === value.label;
+function isExpectedIn(value: BodyValue, { category, fieldPath }: DetailType): boolean {
+  if (category === "fieldValue") return fieldPath === value.path;
   const key = value.path.slice(value.path.lastIndexOf(".") + 1);
   return EXPECTED_CATEGORIES[key]?.includes(category) ?? false;
 }
@@ -60,6 +63,7 @@ function isExpectedIn(value: BodyValue, { category, label }: DetailType): boolea
 export function createTemplateReview(
   document: DocumentBody,
   context: ReviewContext,
+  language: Language,
 ): TemplateReview {
   const body = toTemplateBody(document, context.today);
   const findDetails = createDetailFinder(toDetailSource(document, context));
@@ -67,13 +71,15 @@ export function createTemplateReview(
     .filter(({ scope }) => scope === "narrative")
     .map(({ key }) => `fields.${key}`);
 
-  const values = listBodyValues(body).map((value) => ({
+  const values = listBodyValues(body, language).map((value) => ({
     ...value,
     isNarrative: value.path === "icdCode" || narrativePaths.includes(value.path),
     details:
       value.type === "fixed" ? [] : findDetails(value.text, (type) => isExpectedIn(value, type)),
   }));
   const keptPaths = new Set(values.map(({ path }) => path));
-  const omittedValues = listBodyValues(document).filter(({ path }) => !keptPaths.has(path));
-  return { body, values, omittedValues };
+  const omittedValues = listBodyValues(document, language).filter(
+    ({ path }) => !keptPaths.has(path),
+  );
+  return { body, values, omittedValues, documentLanguage: context.professional.documentLanguage };
 }

@@ -90,7 +90,7 @@ function formatItemText(item: PrescriptionItem, language: Language): string {
   ]);
 }
 
-function listFieldLines(field: FieldDefinition, fields: FieldValues): string[] {
+function listFieldLines(field: FieldDefinition, fields: FieldValues, language: Language): string[] {
   const value = fields[field.key];
   switch (field.type) {
     case "sections":
@@ -104,7 +104,7 @@ function listFieldLines(field: FieldDefinition, fields: FieldValues): string[] {
       const chosenValues = [readText(value), ...readStrings(value)];
       return field.options
         .filter((option) => chosenValues.includes(option.value))
-        .map(({ label }) => label);
+        .map(({ label }) => label[language]);
     }
     // Ticks refer to the patient's record. Only the amounts are typed.
     case "medicines":
@@ -122,11 +122,11 @@ function listBlankLines({ blankValues }: DocumentBody): string[] {
   return Object.entries(blankValues).map(([name, text]) => text && `${name}: ${text}`);
 }
 
-function formatGeneralText(body: DocumentBody): string {
+function formatGeneralText(body: DocumentBody, language: Language): string {
   const { kind, title, bodyText, fields } = body;
   const fieldTexts = listKindFields(kind).map((field) => {
-    const text = joinParts(listFieldLines(field, fields), "\n");
-    return text && `${field.label}: ${text}`;
+    const text = joinParts(listFieldLines(field, fields, language), "\n");
+    return text && `${field.label[language]}: ${text}`;
   });
   return joinParts([title, bodyText, ...fieldTexts, ...listBlankLines(body)], "\n");
 }
@@ -151,6 +151,6 @@ export function formatDraftText(body: DocumentBody, language: Language): string 
       return joinParts([summary || days, searchText, ...listBlankLines(body)], "\n");
     }
     case "other":
-      return formatGeneralText(body);
+      return formatGeneralText(body, language);
   }
 }

@@ -1,5 +1,6 @@
 import { listSharedBlankNames, type Protocol } from "@rubrica/clinical/protocols";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { DentitionProvider } from "../../components/clinical/DentitionProvider";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
@@ -15,13 +16,14 @@ import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">): ReactElement {
+  const { t } = useTranslation(["templates", "common"]);
   const { patientId } = route.params;
   const today = useToday();
   const { patient, query: patientQuery } = usePatient(patientId);
   const { findTemplates, isComplete: areTemplatesLoaded, query: templatesQuery } = useTemplates();
   const { applyProtocol, retryRequest, pendingProtocolId, error } = useApplyProtocol(patientId);
   const [protocolWithBlanks, setProtocolWithBlanks] = useState<Protocol | null>(null);
-  const header = <ScreenHeader title="Apply protocol" subtitle={patient?.name} />;
+  const header = <ScreenHeader title={t("applyProtocol.title")} subtitle={patient?.name} />;
 
   function selectProtocol(protocol: Protocol): void {
     const blankNames = listSharedBlankNames(findTemplates(protocol.templateIds));
@@ -33,7 +35,7 @@ export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">)
     return (
       <Screen header={header}>
         <LoadStateCard
-          subject={patient ? "protocols" : "the patient"}
+          subject={patient ? t("subjects.protocols") : t("common:subjects.patient")}
           query={patient ? templatesQuery : patientQuery}
         />
       </Screen>

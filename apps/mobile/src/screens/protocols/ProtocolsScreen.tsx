@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -6,17 +7,18 @@ import { ProtocolList } from "../../features/templates/components/ProtocolList";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ProtocolsScreen({ navigation }: MainScreenProps<"Protocols">): ReactElement {
+  const { t } = useTranslation("templates");
   return (
     <Screen
       disableScroll
       header={
         <ScreenHeader
-          title="Protocols"
-          subtitle="Apply one from a patient"
+          title={t("protocolList.title")}
+          subtitle={t("protocolList.subtitle")}
           action={
             <IconButton
               icon="add"
-              label="New protocol"
+              label={t("protocol.newTitle")}
               onPress={() => navigation.navigate("ProtocolEditor", {})}
             />
           }

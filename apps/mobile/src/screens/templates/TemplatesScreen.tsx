@@ -1,6 +1,7 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { TemplateChoice } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
@@ -16,6 +17,7 @@ import { spacing } from "../../theme";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function TemplatesScreen({ navigation }: MainScreenProps<"Templates">): ReactElement {
+  const { t } = useTranslation("templates");
   const { ownTemplates, starterTemplates, query } = useTemplates();
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
 
@@ -33,17 +35,21 @@ export function TemplatesScreen({ navigation }: MainScreenProps<"Templates">): R
       disableScroll
       header={
         <ScreenHeader
-          title="Templates"
-          subtitle="Wording that you reuse"
+          title={t("templateList.title")}
+          subtitle={t("templateList.subtitle")}
           action={
-            <IconButton icon="add" label="New template" onPress={() => setIsTypeSheetOpen(true)} />
+            <IconButton
+              icon="add"
+              label={t("template.newTitle")}
+              onPress={() => setIsTypeSheetOpen(true)}
+            />
           }
         />
       }
     >
       <PagedList
         query={query}
-        subject="templates"
+        subject={t("subjects.templates")}
         data={ownTemplates}
         renderItem={({ item }) => (
           <TemplateRow template={item} onPress={() => openTemplate(item)} />
@@ -51,9 +57,12 @@ export function TemplatesScreen({ navigation }: MainScreenProps<"Templates">): R
         emptyState={
           <StateCard
             icon="copy-outline"
-            title="No templates of your own yet"
-            message="Write one, adapt a starter below, or save any draft as a template."
-            action={{ label: "Write a template", onPress: () => setIsTypeSheetOpen(true) }}
+            title={t("templateList.emptyTitle")}
+            message={t("templateList.emptyMessage")}
+            action={{
+              label: t("templateList.emptyAction"),
+              onPress: () => setIsTypeSheetOpen(true),
+            }}
           />
         }
         ListFooterComponent={
@@ -61,7 +70,7 @@ export function TemplatesScreen({ navigation }: MainScreenProps<"Templates">): R
             {ownTemplates.length > 0 && (
               <RequestErrorCard error={query.error} onRetry={query.refetch} />
             )}
-            <RowGroup title="Starter templates">
+            <RowGroup title={t("templateList.starters")}>
               {starterTemplates.map((template) => (
                 <TemplateRow
                   flat

@@ -40,7 +40,7 @@ function buildDocumentText(document: IssuedDocumentRow): DocumentText {
   const { body, label, summary, printout, cancelled_date, cancel_reason } = document;
   if (cancelled_date) {
     const text = formatExportedCancellation(cancelled_date, cancel_reason, "en");
-    return { title: getBodyTypeLabel(body), text, summary: text };
+    return { title: getBodyTypeLabel(body, "en"), text, summary: text };
   }
   if (!printout) throw new Error("Expected an issued document to have a printout");
   return { title: label, text: formatPrintoutText(printout), summary };

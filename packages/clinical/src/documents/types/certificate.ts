@@ -26,7 +26,32 @@ import type { TypeDefinition } from "./typeDefinition";
 const ICD_CODE = /^([A-Z]\d[A-Z\d]|[A-Z\d][A-Z]\d[A-Z\d])(\.?[A-Z\d]{1,4})?$/i;
 const ICD_CODE_SEPARATOR = /[\s,;/+]+/;
 
-const DAY_COUNT_MESSAGE = `Days of leave must be between 1 and ${MAX_CERTIFICATE_DAYS}.`;
+const MESSAGES = {
+  invalidDayCount: {
+    en: `Days of leave must be between 1 and ${MAX_CERTIFICATE_DAYS}.`,
+    "pt-BR": `O afastamento deve ter de 1 a ${MAX_CERTIFICATE_DAYS} dias.`,
+  },
+  invalidIcdCode: {
+    en: "Enter only the ICD code, such as J11.1.",
+    "pt-BR": "Informe apenas o código CID, como J11.1.",
+  },
+  missingStart: {
+    en: "Choose the first day of leave.",
+    "pt-BR": "Escolha o primeiro dia do afastamento.",
+  },
+  startTooEarly: {
+    en: `Leave cannot start more than ${MAX_CERTIFICATE_BACKDATE_DAYS} days in the past.`,
+    "pt-BR": `O afastamento não pode ter começado há mais de ${MAX_CERTIFICATE_BACKDATE_DAYS} dias.`,
+  },
+  startTooLate: {
+    en: "Leave must start within a year. Check the year of this date.",
+    "pt-BR": "O afastamento deve começar em até um ano. Confira o ano desta data.",
+  },
+  missingDiagnosisConsent: {
+    en: "Confirm that the patient agreed, or remove the ICD code.",
+    "pt-BR": "Confirme que o paciente autorizou ou remova o CID.",
+  },
+};
 
 const WORDING = {
   en: {
@@ -88,29 +113,28 @@ export const certificateDefinition: TypeDefinition = {
     // Finds misspelt merge fields in `bodyText`.
     const errors = validateGeneralTemplate(body);
     if (certificateDays !== null && !isValidDayCount(certificateDays)) {
-      errors.certificateDays = DAY_COUNT_MESSAGE;
+      errors.certificateDays = MESSAGES.invalidDayCount;
     }
-    if (icdCode.trim() && !isIcdCodeList(icdCode))
-      errors.icdCode = "Enter only the ICD code, such as J11.1.";
+    if (icdCode.trim() && !isIcdCodeList(icdCode)) errors.icdCode = MESSAGES.invalidIcdCode;
     return errors;
   },
 
   validateIssue(body, context, original) {
     const { certificateDays, certificateStart } = body;
     const errors: LocalizedFieldErrors = {};
-    if (certificateDays === null) errors.certificateDays = DAY_COUNT_MESSAGE;
+    if (certificateDays === null) errors.certificateDays = MESSAGES.invalidDayCount;
     if (!certificateStart) {
-      errors.certificateStart = "Choose the first day of leave.";
+      errors.certificateStart = MESSAGES.missingStart;
     } else if (
       countDaysBetween(certificateStart, context.today) > MAX_CERTIFICATE_BACKDATE_DAYS &&
       certificateStart !== original?.certificateStart
     ) {
-      errors.certificateStart = `Leave cannot start more than ${MAX_CERTIFICATE_BACKDATE_DAYS} days in the past.`;
+      errors.certificateStart = MESSAGES.startTooEarly;
     } else if (countDaysBetween(context.today, certificateStart) > MAX_CERTIFICATE_ADVANCE_DAYS) {
-      errors.certificateStart = "Leave must start within a year. Check the year of this date.";
+      errors.certificateStart = MESSAGES.startTooLate;
     }
     if (body.icdCode.trim() && !body.diagnosisConsent) {
-      errors.diagnosisConsent = "Confirm that the patient agreed, or remove the ICD code.";
+      errors.diagnosisConsent = MESSAGES.missingDiagnosisConsent;
     }
     const mergeProblem = findMergeProblem(body.bodyText, body.blankValues, context);
     if (mergeProblem) errors.bodyText = mergeProblem;
@@ -151,7 +175,7 @@ export const certificateDefinition: TypeDefinition = {
     );
     const statement = context ? resolveMergeFields(bodyText, blankValues, context) : bodyText;
     return {
-      label: DOCUMENT_TYPE_LABELS.certificate,
+      label: DOCUMENT_TYPE_LABELS.certificate.en,
       summary,
       searchText: joinParts([icdCode, statement], " "),
     };

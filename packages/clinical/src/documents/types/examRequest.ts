@@ -10,8 +10,17 @@ const WORDING = {
   "pt-BR": { title: "Solicitação de exames", indication: "Indicação clínica" },
 };
 
+const MESSAGES = {
+  missingName: { en: "Enter the exam name.", "pt-BR": "Informe o nome do exame." },
+  noItems: { en: "Add at least one exam.", "pt-BR": "Adicione ao menos um exame." },
+  tooManyItems: {
+    en: `An exam request holds at most ${MAX_EXAM_ITEM_COUNT} exams.`,
+    "pt-BR": `Um pedido comporta no máximo ${MAX_EXAM_ITEM_COUNT} exames.`,
+  },
+};
+
 function validateItem(item: ExamItem): LocalizedFieldErrors {
-  return item.examName.trim() ? findMergeFieldErrors(item) : { examName: "Enter the exam name." };
+  return item.examName.trim() ? findMergeFieldErrors(item) : { examName: MESSAGES.missingName };
 }
 
 export const examRequestDefinition: TypeDefinition = {
@@ -20,13 +29,13 @@ export const examRequestDefinition: TypeDefinition = {
   validateTemplate({ examItems }) {
     const errors = validateItems("examItems", examItems, validateItem);
     if (examItems.length > MAX_EXAM_ITEM_COUNT) {
-      errors.examItems = `An exam request holds at most ${MAX_EXAM_ITEM_COUNT} exams.`;
+      errors.examItems = MESSAGES.tooManyItems;
     }
     return errors;
   },
 
   validateIssue({ examItems }): LocalizedFieldErrors {
-    return examItems.length === 0 ? { examItems: "Add at least one exam." } : {};
+    return examItems.length === 0 ? { examItems: MESSAGES.noItems } : {};
   },
 
   build({ examItems }, { professional }) {
@@ -42,7 +51,7 @@ export const examRequestDefinition: TypeDefinition = {
     const examNames = examItems.map((item) => item.examName);
     const indications = examItems.map((item) => item.indication);
     return {
-      label: DOCUMENT_TYPE_LABELS.exam,
+      label: DOCUMENT_TYPE_LABELS.exam.en,
       summary: joinParts(examNames, ", "),
       searchText: joinParts([...examNames, ...indications], " "),
     };

@@ -3,6 +3,12 @@ import { listDamageMessages } from "../../generalDocuments";
 
 const MERGE_FIELD_OR_BLANK_START = /\{\{|\[\[/;
 
+const PLACEHOLDER_MESSAGE = {
+  en: "Rewrite the part in double brackets: merge fields and blanks do not work here.",
+  "pt-BR":
+    "Reescreva o trecho entre chaves ou colchetes duplos: campos automáticos e lacunas não funcionam aqui.",
+};
+
 function hasPlaceholder(text: string): boolean {
   return MERGE_FIELD_OR_BLANK_START.test(text) || listDamageMessages(text).length > 0;
 }
@@ -27,8 +33,7 @@ export function findMergeFieldErrors(item: object): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
   for (const [fieldName, value] of Object.entries(item)) {
     if (typeof value === "string" && hasPlaceholder(value)) {
-      errors[fieldName] =
-        "Rewrite the part in double brackets: merge fields and blanks do not work here.";
+      errors[fieldName] = PLACEHOLDER_MESSAGE;
     }
   }
   return errors;

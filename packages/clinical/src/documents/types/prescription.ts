@@ -18,23 +18,62 @@ import type { OriginalDocument, TypeDefinition } from "./typeDefinition";
 
 const TITLES: Localized<string> = { en: "Prescription", "pt-BR": "Receituário" };
 
+const MESSAGES = {
+  noItems: { en: "Add at least one medicine.", "pt-BR": "Adicione ao menos um medicamento." },
+  tooManyItems: {
+    en: `A prescription holds at most ${MAX_PRESCRIPTION_ITEM_COUNT} medicines.`,
+    "pt-BR": `Uma receita comporta no máximo ${MAX_PRESCRIPTION_ITEM_COUNT} medicamentos.`,
+  },
+  missingDrugName: { en: "Enter the drug name.", "pt-BR": "Informe o nome do medicamento." },
+  missingDose: { en: "Enter the dose.", "pt-BR": "Informe a dose." },
+  missingFrequency: { en: "Enter the frequency.", "pt-BR": "Informe a frequência." },
+  invalidDuration: {
+    en: `Enter 1 to ${MAX_DURATION_DAYS} days, or leave this empty.`,
+    "pt-BR": `Informe de 1 a ${MAX_DURATION_DAYS} dias ou deixe em branco.`,
+  },
+  startInPast: {
+    en: "This start date has passed. Choose today or a later day.",
+    "pt-BR": "Esta data de início já passou. Escolha hoje ou um dia posterior.",
+  },
+  startTooLate: {
+    en: "Choose a start within a year.",
+    "pt-BR": "Escolha um início em até um ano.",
+  },
+  misplacedStep: {
+    en: "A step must come right after another step of the same medicine.",
+    "pt-BR": "Uma etapa deve vir logo após outra do mesmo medicamento.",
+  },
+  stepWithStart: {
+    en: "A step starts the day after the one before. Remove its start date.",
+    "pt-BR": "Uma etapa começa no dia seguinte ao fim da anterior. Remova a data de início.",
+  },
+  continuousStep: {
+    en: "Only the last step can be continuous.",
+    "pt-BR": "Só a última etapa pode ser de uso contínuo.",
+  },
+  missingStepDuration: {
+    en: "Enter how many days this step lasts, so that the next one can follow.",
+    "pt-BR": "Informe quantos dias dura esta etapa, para que a próxima possa começar.",
+  },
+};
+
 function validateDosage({ dose, frequency }: PrescriptionItem): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
-  if (!dose.trim()) errors.dose = "Enter the dose.";
-  if (!frequency.trim()) errors.frequency = "Enter the frequency.";
+  if (!dose.trim()) errors.dose = MESSAGES.missingDose;
+  if (!frequency.trim()) errors.frequency = MESSAGES.missingFrequency;
   return errors;
 }
 
 function validateItem(item: PrescriptionItem): LocalizedFieldErrors {
   const { drugName, durationDays } = item;
   const errors = findMergeFieldErrors(item);
-  if (!drugName.trim()) errors.drugName = "Enter the drug name.";
+  if (!drugName.trim()) errors.drugName = MESSAGES.missingDrugName;
   if (durationDays !== null && !(durationDays >= 1 && durationDays <= MAX_DURATION_DAYS)) {
-    errors.durationDays = `Enter 1 to ${MAX_DURATION_DAYS} days, or leave this empty.`;
+    errors.durationDays = MESSAGES.invalidDuration;
   }
   const startDelayDays = item.startDelayDays ?? 0;
   if (startDelayDays < 0 || startDelayDays > MAX_START_DELAY_DAYS) {
-    errors.startDelayDays = "Choose a start within a year.";
+    errors.startDelayDays = MESSAGES.startTooLate;
   }
   return errors;
 }
@@ -47,15 +86,15 @@ function validateStep(
   const errors: LocalizedFieldErrors = {};
   if (item.followsPrevious) {
     if (!previousItem || getIngredientKey(previousItem) !== getIngredientKey(item)) {
-      errors.followsPrevious = "A step must come right after another step of the same medicine.";
+      errors.followsPrevious = MESSAGES.misplacedStep;
     } else if (item.startDate || item.startDelayDays) {
-      errors.startDate = "A step starts the day after the one before. Remove its start date.";
+      errors.startDate = MESSAGES.stepWithStart;
     }
   }
   if (nextItem?.followsPrevious) {
-    if (item.continuousUse) errors.durationDays = "Only the last step can be continuous.";
+    if (item.continuousUse) errors.durationDays = MESSAGES.continuousStep;
     else if (item.durationDays === null && !isSingleDose(item)) {
-      errors.durationDays = "Enter how many days this step lasts, so that the next one can follow.";
+      errors.durationDays = MESSAGES.missingStepDuration;
     }
   }
   return errors;
@@ -71,10 +110,10 @@ function validateStartDate(
     return {};
   }
   if (startDate < (original?.date ?? today)) {
-    return { startDate: "This start date has passed. Choose today or a later day." };
+    return { startDate: MESSAGES.startInPast };
   }
   const isTooLate = countDaysBetween(today, startDate) > MAX_START_DELAY_DAYS;
-  return isTooLate ? { startDate: "Choose a start within a year." } : {};
+  return isTooLate ? { startDate: MESSAGES.startTooLate } : {};
 }
 
 export const prescriptionDefinition: TypeDefinition = {
@@ -86,13 +125,13 @@ export const prescriptionDefinition: TypeDefinition = {
       ...validateItem(item),
     }));
     if (prescriptionItems.length > MAX_PRESCRIPTION_ITEM_COUNT) {
-      errors.prescriptionItems = `A prescription holds at most ${MAX_PRESCRIPTION_ITEM_COUNT} medicines.`;
+      errors.prescriptionItems = MESSAGES.tooManyItems;
     }
     return errors;
   },
 
   validateIssue({ prescriptionItems }, { today }, original) {
-    if (prescriptionItems.length === 0) return { prescriptionItems: "Add at least one medicine." };
+    if (prescriptionItems.length === 0) return { prescriptionItems: MESSAGES.noItems };
     return validateItems("prescriptionItems", prescriptionItems, (item) => ({
       ...validateDosage(item),
       ...validateStartDate(item, today, original),
@@ -118,7 +157,7 @@ export const prescriptionDefinition: TypeDefinition = {
       item.instructions,
     ]);
     return {
-      label: DOCUMENT_TYPE_LABELS.prescription,
+      label: DOCUMENT_TYPE_LABELS.prescription.en,
       summary: joinParts(groupSteps(prescriptionItems).map(formatStepsName), ", "),
       searchText: joinParts(texts, " "),
     };

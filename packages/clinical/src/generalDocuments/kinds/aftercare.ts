@@ -1,13 +1,11 @@
-import { formatPhone, joinParts } from "../../common";
+import { formatPhone, joinParts, pickLocalized } from "../../common";
 import { createFieldsBlock, createListBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createNotesBlock } from "./sharedBlocks";
+import { createNotesBlock, createProcedureBlock } from "./sharedBlocks";
 import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
-    procedure: "Procedure",
-    site: "Site",
     instructions: "What to do",
     avoid: "What to avoid",
     warningSigns: "Get help at once if you notice",
@@ -15,8 +13,6 @@ const WORDING = {
     reviewDate: "Review date",
   },
   "pt-BR": {
-    procedure: "Procedimento",
-    site: "Local",
     instructions: "O que fazer",
     avoid: "O que evitar",
     warningSigns: "Procure atendimento imediatamente em caso de",
@@ -26,39 +22,47 @@ const WORDING = {
 };
 
 export const aftercare = defineKind({
-  label: "Aftercare instructions",
-  description: "What to do, avoid and watch for",
+  label: { en: "Aftercare instructions", "pt-BR": "Orientações pós-procedimento" },
+  description: { en: "What to do, avoid and watch for", "pt-BR": "O que fazer, evitar e observar" },
   professions: ["dentist"],
-  title: { en: "Aftercare instructions", "pt-BR": "Orientações pós-procedimento" },
   cards: [
-    { title: "What was done", fields: [PROCEDURE_FIELD, SITE_FIELD] },
     {
-      title: "Instructions",
+      title: { en: "What was done", "pt-BR": "O que foi feito" },
+      fields: [PROCEDURE_FIELD, SITE_FIELD],
+    },
+    {
+      title: { en: "Instructions", "pt-BR": "Orientações" },
       fields: [
         {
           key: "instructions",
           type: "list",
-          label: "What to do",
+          label: pickLocalized(WORDING, "instructions"),
           scope: "reusable",
-          requiredMessage: "Say what the patient should do.",
+          requiredMessage: {
+            en: "Say what the patient should do.",
+            "pt-BR": "Diga o que o paciente deve fazer.",
+          },
         },
-        { key: "avoid", type: "list", label: "What to avoid", scope: "reusable" },
+        { key: "avoid", type: "list", label: pickLocalized(WORDING, "avoid"), scope: "reusable" },
         {
           key: "warningSigns",
           type: "list",
-          label: "Warning signs",
-          hint: "One on each line. They print in a box.",
+          label: { en: "Warning signs", "pt-BR": "Sinais de alerta" },
+          hint: {
+            en: "One on each line. They print in a box.",
+            "pt-BR": "Um por linha. São impressos em destaque.",
+          },
           scope: "reusable",
         },
       ],
     },
     {
-      title: "Follow-up",
+      title: { en: "Follow-up", "pt-BR": "Acompanhamento" },
       fields: [
         {
           key: "phone",
           type: "line",
-          label: "Phone for questions",
+          label: pickLocalized(WORDING, "phone"),
           scope: "reusable",
           inputKind: "phone",
           getInitialValue: ({ professional }) =>
@@ -67,7 +71,7 @@ export const aftercare = defineKind({
         {
           key: "reviewDate",
           type: "date",
-          label: "Review date",
+          label: pickLocalized(WORDING, "reviewDate"),
           scope: "document",
           limit: "notPast",
         },
@@ -83,10 +87,7 @@ export const aftercare = defineKind({
   buildBlocks({ printed, language }) {
     const wording = WORDING[language];
     return [
-      createFieldsBlock([
-        [wording.procedure, printed.procedure],
-        [wording.site, printed.site],
-      ]),
+      createProcedureBlock(printed, language),
       createListBlock(wording.instructions, printed.instructions),
       createListBlock(wording.avoid, printed.avoid),
       createListBlock(wording.warningSigns, printed.warningSigns, { boxed: true }),

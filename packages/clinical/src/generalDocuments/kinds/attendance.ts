@@ -1,9 +1,9 @@
-import { joinParts } from "../../common";
+import { joinParts, pickLocalized } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD } from "./sharedFields";
-import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_FIELDS } from "./visit";
+import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD } from "./visit";
 
 const WORDING = {
   en: {
@@ -17,21 +17,29 @@ const WORDING = {
 };
 
 export const attendance = defineKind({
-  label: "Attendance declaration",
-  description: "Proof of a visit, with no leave",
+  label: { en: "Attendance declaration", "pt-BR": "Declaração de comparecimento" },
+  description: {
+    en: "Proof of a visit, with no leave",
+    "pt-BR": "Comprova a presença, sem afastamento",
+  },
   professions: ["doctor", "dentist"],
-  title: { en: "Attendance declaration", "pt-BR": "Declaração de comparecimento" },
   cards: [
-    { title: "Visit", fields: VISIT_FIELDS },
+    VISIT_CARD,
     {
-      title: "Details",
-      subtitle: "An employer or a school may read these.",
+      title: { en: "Details", "pt-BR": "Detalhes" },
+      subtitle: {
+        en: "An employer or a school may read these.",
+        "pt-BR": "O empregador ou a escola poderá ler.",
+      },
       fields: [
         {
           key: "purpose",
           type: "line",
-          label: "Purpose",
-          placeholder: "Consultation, tests, treatment",
+          label: pickLocalized(WORDING, "purpose"),
+          placeholder: {
+            en: "Consultation, tests, treatment",
+            "pt-BR": "Consulta, exames, tratamento",
+          },
           scope: "reusable",
         },
         DIAGNOSIS_FIELD,

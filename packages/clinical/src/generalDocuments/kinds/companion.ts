@@ -1,16 +1,14 @@
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
-import { DIAGNOSIS_FIELD } from "./sharedFields";
-import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_FIELDS } from "./visit";
+import { DIAGNOSIS_FIELD, RELATIONSHIP_LABEL } from "./sharedFields";
+import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD } from "./visit";
 
 const WORDING = {
   en: {
-    relationship: "Relationship to the patient",
     noLeave: "This declaration confirms the companion's presence only. It does not grant leave.",
   },
   "pt-BR": {
-    relationship: "Parentesco ou vínculo",
     noLeave: "Esta declaração comprova apenas o acompanhamento e não concede afastamento.",
   },
 };
@@ -26,35 +24,43 @@ const RELATIONSHIPS = [
 ];
 
 export const companion = defineKind({
-  label: "Companion declaration",
-  description: "For whoever came with the patient",
+  label: { en: "Companion declaration", "pt-BR": "Declaração de acompanhante" },
+  description: {
+    en: "For whoever came with the patient",
+    "pt-BR": "Para quem veio com o paciente",
+  },
   professions: ["doctor"],
-  title: { en: "Companion declaration", "pt-BR": "Declaração de acompanhante" },
   cards: [
     {
-      title: "Companion",
+      title: { en: "Companion", "pt-BR": "Acompanhante" },
       fields: [
         {
           key: "companion",
           type: "line",
-          label: "Companion's name",
+          label: { en: "Companion's name", "pt-BR": "Nome do acompanhante" },
           scope: "patient",
           inputKind: "name",
-          requiredMessage: "Enter the companion's name.",
+          requiredMessage: {
+            en: "Enter the companion's name.",
+            "pt-BR": "Informe o nome do acompanhante.",
+          },
         },
         {
           key: "relationship",
           type: "line",
-          label: "Relationship to the patient",
+          label: RELATIONSHIP_LABEL,
           scope: "patient",
           presets: { doctor: RELATIONSHIPS, dentist: RELATIONSHIPS },
         },
       ],
     },
-    { title: "Visit", fields: VISIT_FIELDS },
+    VISIT_CARD,
     {
-      title: "Details",
-      subtitle: "The companion's employer may read these.",
+      title: { en: "Details", "pt-BR": "Detalhes" },
+      subtitle: {
+        en: "The companion's employer may read these.",
+        "pt-BR": "O empregador do acompanhante poderá ler.",
+      },
       fields: [DIAGNOSIS_FIELD],
     },
   ],
@@ -73,7 +79,7 @@ export const companion = defineKind({
     };
     return [
       createTextBlock(null, statement[language]),
-      createFieldsBlock([[wording.relationship, printed.relationship]]),
+      createFieldsBlock([[RELATIONSHIP_LABEL[language], printed.relationship]]),
       createDiagnosisBlock(printed.diagnosis, language),
       createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.noLeave),

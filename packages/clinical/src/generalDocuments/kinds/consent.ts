@@ -1,18 +1,21 @@
-import { isYoungerThan, joinParts, type LocalizedFieldErrors } from "../../common";
+import { isYoungerThan, joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
 import type { DocumentContext } from "../../printouts";
-import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { createListBlock, createTextBlock } from "../blocks";
 import type { GeneralContent } from "../content";
 import { defineKind } from "../definition";
-import { createNotesBlock } from "./sharedBlocks";
-import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
+import { createNotesBlock, createProcedureBlock } from "./sharedBlocks";
+import { PROCEDURE_FIELD, RELATIONSHIP_LABEL, SITE_FIELD } from "./sharedFields";
 
 const AGE_OF_MAJORITY = 18;
 const MINIMUM_SIGNING_AGE = 12;
 
+const GUARDIAN_REQUIRED_MESSAGE = {
+  en: `A guardian must sign for a patient under ${MINIMUM_SIGNING_AGE}.`,
+  "pt-BR": `Para menores de ${MINIMUM_SIGNING_AGE} anos, quem assina é o responsável.`,
+};
+
 const WORDING = {
   en: {
-    procedure: "Procedure",
-    site: "Site",
     aim: "Aim",
     benefits: "Expected benefits",
     risks: "Risks and possible complications",
@@ -25,8 +28,6 @@ const WORDING = {
       `${guardian}, as legal guardian of ${patient}`,
   },
   "pt-BR": {
-    procedure: "Procedimento",
-    site: "Local",
     aim: "Objetivo",
     benefits: "Benefícios esperados",
     risks: "Riscos e possíveis complicações",
@@ -50,57 +51,78 @@ function validateSigner(
 ): LocalizedFieldErrors {
   const needsGuardian = isYoungerThan(MINIMUM_SIGNING_AGE, patient.birthDate, today);
   return needsGuardian && fields.signer === "patient"
-    ? { "fields.signer": `A guardian must sign for a patient under ${MINIMUM_SIGNING_AGE}.` }
+    ? { "fields.signer": GUARDIAN_REQUIRED_MESSAGE }
     : {};
 }
 
 const GUARDIAN_CONDITION = { key: "signer", values: ["guardian"] };
 
 export const consent = defineKind({
-  label: "Informed consent",
-  description: "Signed on the screen or in ink",
+  label: { en: "Informed consent", "pt-BR": "Termo de consentimento" },
+  description: { en: "Signed on the screen or in ink", "pt-BR": "Assinado na tela ou à caneta" },
   professions: ["dentist"],
   title: { en: "Informed consent", "pt-BR": "Termo de consentimento livre e esclarecido" },
   cards: [
     {
-      title: "What is proposed",
+      title: { en: "What is proposed", "pt-BR": "O que se propõe" },
       fields: [
         PROCEDURE_FIELD,
         SITE_FIELD,
-        { key: "aim", type: "prose", label: "Aim", scope: "reusable" },
-        { key: "benefits", type: "list", label: "Benefits", scope: "reusable" },
+        { key: "aim", type: "prose", label: pickLocalized(WORDING, "aim"), scope: "reusable" },
+        {
+          key: "benefits",
+          type: "list",
+          label: { en: "Benefits", "pt-BR": "Benefícios" },
+          scope: "reusable",
+        },
       ],
     },
     {
-      title: "What to weigh",
-      subtitle: "The right to withdraw always prints.",
+      title: { en: "What to weigh", "pt-BR": "O que considerar" },
+      subtitle: {
+        en: "The right to withdraw always prints.",
+        "pt-BR": "O direito de revogar é sempre impresso.",
+      },
       fields: [
         {
           key: "risks",
           type: "list",
-          label: "Risks",
+          label: { en: "Risks", "pt-BR": "Riscos" },
           scope: "reusable",
-          requiredMessage: "List the risks that you explained.",
+          requiredMessage: {
+            en: "List the risks that you explained.",
+            "pt-BR": "Liste os riscos que você explicou.",
+          },
         },
-        { key: "alternatives", type: "list", label: "Alternatives", scope: "reusable" },
-        { key: "noTreatment", type: "prose", label: "Result of no treatment", scope: "reusable" },
+        {
+          key: "alternatives",
+          type: "list",
+          label: pickLocalized(WORDING, "alternatives"),
+          scope: "reusable",
+        },
+        {
+          key: "noTreatment",
+          type: "prose",
+          label: { en: "Result of no treatment", "pt-BR": "Consequências de não tratar" },
+          scope: "reusable",
+        },
       ],
     },
     {
-      title: "Who consents",
+      title: { en: "Who consents", "pt-BR": "Quem consente" },
       fields: [
         {
           key: "signer",
           type: "choice",
-          label: "Signed by",
+          label: { en: "Signed by", "pt-BR": "Quem assina" },
           scope: "patient",
-          requiredMessage: "Choose who signs.",
+          requiredMessage: { en: "Choose who signs.", "pt-BR": "Escolha quem assina." },
           getInitialValue: (context) => (isMinor(context) ? "guardian" : "patient"),
           options: [
-            { value: "patient", label: "Patient", wording: { en: "Patient", "pt-BR": "Paciente" } },
+            { value: "patient", label: { en: "Patient", "pt-BR": "Paciente" } },
             {
               value: "guardian",
-              label: "Guardian",
+              label: { en: "Guardian", "pt-BR": "Responsável" },
               wording: { en: "Legal guardian", "pt-BR": "Responsável legal" },
             },
           ],
@@ -108,16 +130,19 @@ export const consent = defineKind({
         {
           key: "guardianName",
           type: "line",
-          label: "Guardian's name",
+          label: { en: "Guardian's name", "pt-BR": "Nome do responsável" },
           scope: "patient",
           inputKind: "name",
           condition: GUARDIAN_CONDITION,
-          requiredMessage: "Enter the guardian's name.",
+          requiredMessage: {
+            en: "Enter the guardian's name.",
+            "pt-BR": "Informe o nome do responsável.",
+          },
         },
         {
           key: "guardianRelationship",
           type: "line",
-          label: "Relationship to the patient",
+          label: RELATIONSHIP_LABEL,
           scope: "patient",
           condition: GUARDIAN_CONDITION,
         },
@@ -146,10 +171,7 @@ export const consent = defineKind({
       path: content.patientSignature,
     };
     return [
-      createFieldsBlock([
-        [wording.procedure, printed.procedure],
-        [wording.site, printed.site],
-      ]),
+      createProcedureBlock(printed, language),
       createTextBlock(wording.aim, printed.aim),
       createListBlock(wording.benefits, printed.benefits),
       createListBlock(wording.risks, printed.risks),

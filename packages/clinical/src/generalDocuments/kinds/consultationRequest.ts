@@ -1,9 +1,14 @@
-import { joinParts, type LocalizedFieldErrors } from "../../common";
+import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
 import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
-import { createHistoryFields, PATIENT_CLINICIAN_FIELD, PROCEDURE_FIELD } from "./sharedFields";
+import {
+  createHistoryCard,
+  PATIENT_CLINICIAN_FIELD,
+  PROCEDURE_FIELD,
+  SUMMARY_FIELD,
+} from "./sharedFields";
 
 const REPLY_LINE_COUNT = 5;
 
@@ -15,7 +20,6 @@ const WORDING = {
     formatOpening: (name: string) =>
       `Dear colleague,\nI would be grateful for your advice before I treat ${name}.`,
     questions: "Questions",
-    summary: "Clinical summary",
     reply: "Your reply, with date, signature and council number",
   },
   "pt-BR": {
@@ -25,7 +29,6 @@ const WORDING = {
     formatOpening: (name: string) =>
       `Prezado(a) colega,\nSolicito, por gentileza, seu parecer antes de iniciar o tratamento de ${name}.`,
     questions: "Questões",
-    summary: "Resumo clínico",
     reply: "Parecer, com data, assinatura e número do conselho",
   },
 };
@@ -33,7 +36,7 @@ const WORDING = {
 const QUESTIONS: FieldOption[] = [
   {
     value: "anticoagulants",
-    label: "Anticoagulants",
+    label: { en: "Anticoagulants", "pt-BR": "Anticoagulantes" },
     wording: {
       en: "Should any anticoagulant or antiplatelet medicine be continued, adjusted or paused? If paused, from when and for how long?",
       "pt-BR":
@@ -42,7 +45,7 @@ const QUESTIONS: FieldOption[] = [
   },
   {
     value: "antibiotic-cover",
-    label: "Antibiotic cover",
+    label: { en: "Antibiotic cover", "pt-BR": "Profilaxia antibiótica" },
     wording: {
       en: "Is antibiotic prophylaxis indicated? If so, which regimen do you advise?",
       "pt-BR":
@@ -51,7 +54,7 @@ const QUESTIONS: FieldOption[] = [
   },
   {
     value: "anaesthetic",
-    label: "Anaesthetic",
+    label: { en: "Anaesthetic", "pt-BR": "Anestésico" },
     wording: {
       en: "Is there any restriction on local anaesthetic, with or without a vasoconstrictor?",
       "pt-BR": "Há restrição ao uso de anestésico local, com ou sem vasoconstritor?",
@@ -59,7 +62,7 @@ const QUESTIONS: FieldOption[] = [
   },
   {
     value: "stability",
-    label: "Safe to proceed",
+    label: { en: "Safe to proceed", "pt-BR": "Liberação clínica" },
     wording: {
       en: "Is the patient's condition stable enough for this procedure as an outpatient?",
       "pt-BR": "O quadro clínico permite a realização do procedimento em ambiente ambulatorial?",
@@ -67,20 +70,27 @@ const QUESTIONS: FieldOption[] = [
   },
 ];
 
+const MISSING_QUESTION_MESSAGE = {
+  en: "Tick or write at least one question.",
+  "pt-BR": "Marque ou escreva ao menos uma questão.",
+};
+
 export const consultationRequest = defineKind({
-  label: "Consultation request",
-  description: "Ask a colleague before a procedure",
+  label: { en: "Consultation request", "pt-BR": "Solicitação de parecer" },
+  description: {
+    en: "Ask a colleague before a procedure",
+    "pt-BR": "Consulte um colega antes do procedimento",
+  },
   professions: ["dentist"],
-  title: { en: "Consultation request", "pt-BR": "Solicitação de parecer" },
   cards: [
     {
-      title: "What is planned",
+      title: { en: "What is planned", "pt-BR": "O que está previsto" },
       fields: [
         PROCEDURE_FIELD,
         {
           key: "plannedDate",
           type: "date",
-          label: "Planned date",
+          label: pickLocalized(WORDING, "plannedDate"),
           scope: "document",
           limit: "notPast",
         },
@@ -88,28 +98,30 @@ export const consultationRequest = defineKind({
       ],
     },
     {
-      title: "What you need to know",
+      title: { en: "What you need to know", "pt-BR": "O que você precisa saber" },
       fields: [
         {
           key: "questions",
           type: "multiChoice",
-          label: "Questions",
+          label: pickLocalized(WORDING, "questions"),
           scope: "reusable",
           options: QUESTIONS,
         },
-        { key: "otherQuestions", type: "list", label: "Other questions", scope: "reusable" },
-        { key: "summary", type: "prose", label: "Clinical summary", scope: "narrative" },
+        {
+          key: "otherQuestions",
+          type: "list",
+          label: { en: "Other questions", "pt-BR": "Outras questões" },
+          scope: "reusable",
+        },
+        SUMMARY_FIELD,
       ],
     },
-    {
-      title: "From the history",
-      fields: createHistoryFields({ isTickedByDefault: true, isForColleague: true }),
-    },
+    createHistoryCard({ isTickedByDefault: true, isForColleague: true }),
   ],
   validate: ({ fields }): LocalizedFieldErrors =>
     hasValue(fields.questions) || hasValue(fields.otherQuestions)
       ? {}
-      : { "fields.questions": "Tick or write at least one question." },
+      : { "fields.questions": MISSING_QUESTION_MESSAGE },
   describe: ({ printed }) => ({
     subject: printed.procedure,
     summary: joinParts([printed.recipient, printed.questions || printed.otherQuestions]),
@@ -124,7 +136,7 @@ export const consultationRequest = defineKind({
         [wording.plannedDate, printed.plannedDate],
       ]),
       createTextBlock(null, wording.formatOpening(patient.name)),
-      createTextBlock(wording.summary, printed.summary),
+      createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),
       createListBlock(wording.questions, questions, { ordered: true }),

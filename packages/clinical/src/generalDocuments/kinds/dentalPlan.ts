@@ -1,4 +1,4 @@
-import { joinParts, type Language } from "../../common";
+import { joinParts, pickLocalized, type Language } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { formatFee, sumFees } from "../fees";
@@ -28,6 +28,8 @@ const WORDING = {
   },
 };
 
+const PROCEDURES_LABEL = { en: "Procedures", "pt-BR": "Procedimentos" };
+
 /** Empty while any fee of `rows` cannot be parsed, so that a partial total never shows. */
 function formatTotal(rows: readonly PlanRow[], language: Language): string {
   const cents = sumFees(rows.map((row) => row.fee));
@@ -35,31 +37,38 @@ function formatTotal(rows: readonly PlanRow[], language: Language): string {
 }
 
 export const dentalPlan = defineKind({
-  label: "Dental treatment plan",
-  description: "Teeth, procedures, fees and a total",
+  label: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento odontológico" },
+  description: {
+    en: "Teeth, procedures, fees and a total",
+    "pt-BR": "Dentes, procedimentos, valores e total",
+  },
   professions: ["dentist"],
-  title: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento odontológico" },
   cards: [
     {
-      title: "Procedures",
+      title: PROCEDURES_LABEL,
       fields: [
         {
           key: "rows",
           type: "planRows",
-          label: "Procedures",
+          label: PROCEDURES_LABEL,
           scope: "reusable",
           getInitialValue: () => [{ teeth: "", procedure: "", fee: "" }],
         },
       ],
     },
     {
-      title: "Terms",
+      title: { en: "Terms", "pt-BR": "Condições" },
       fields: [
-        { key: "alternatives", type: "prose", label: "Alternatives", scope: "reusable" },
+        {
+          key: "alternatives",
+          type: "prose",
+          label: pickLocalized(WORDING, "alternatives"),
+          scope: "reusable",
+        },
         {
           key: "validUntil",
           type: "date",
-          label: "Valid until",
+          label: { en: "Valid until", "pt-BR": "Válido até" },
           scope: "document",
           limit: "notPast",
         },

@@ -1,4 +1,4 @@
-import { joinParts } from "../../common";
+import { joinParts, pickLocalized } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
@@ -28,64 +28,87 @@ const WORDING = {
 };
 
 export const fitness = defineKind({
-  label: "Fitness statement",
-  description: "Fit, restricted or unfit for an activity",
+  label: { en: "Fitness statement", "pt-BR": "Atestado de aptidão" },
+  description: {
+    en: "Fit, restricted or unfit for an activity",
+    "pt-BR": "Apto, com restrições ou inapto",
+  },
   professions: ["doctor"],
   title: { en: "Fitness statement", "pt-BR": "Atestado de avaliação de aptidão" },
   cards: [
     {
-      title: "Examination",
+      title: { en: "Examination", "pt-BR": "Exame" },
       fields: [
         {
           key: "activity",
           type: "line",
-          label: "Activity",
-          placeholder: "Swimming, gym training, return to work",
+          label: pickLocalized(WORDING, "activity"),
+          placeholder: {
+            en: "Swimming, gym training, return to work",
+            "pt-BR": "Natação, academia, trabalho",
+          },
           scope: "reusable",
-          requiredMessage: "Name the activity.",
+          requiredMessage: { en: "Name the activity.", "pt-BR": "Informe a atividade." },
         },
         {
           key: "date",
           type: "date",
-          label: "Date examined",
+          label: { en: "Date examined", "pt-BR": "Data do exame" },
           scope: "document",
           limit: "notFuture",
-          requiredMessage: "Choose the date of the examination.",
+          requiredMessage: {
+            en: "Choose the date of the examination.",
+            "pt-BR": "Escolha a data do exame.",
+          },
           getInitialValue: ({ today }) => today,
         },
       ],
     },
     {
-      title: "Your finding",
+      title: { en: "Your finding", "pt-BR": "Sua avaliação" },
       fields: [
         {
           key: "outcome",
           type: "choice",
-          label: "Conclusion",
+          label: pickLocalized(WORDING, "outcome"),
           scope: "document",
-          requiredMessage: "Choose fit, restricted or unfit.",
+          requiredMessage: {
+            en: "Choose fit, restricted or unfit.",
+            "pt-BR": "Escolha apto, com restrições ou inapto.",
+          },
           options: [
-            { value: "fit", label: "Fit", wording: { en: "Fit", "pt-BR": "Apto(a)" } },
+            {
+              value: "fit",
+              label: { en: "Fit", "pt-BR": "Apto" },
+              wording: { en: "Fit", "pt-BR": "Apto(a)" },
+            },
             {
               value: "restricted",
-              label: "Restricted",
+              label: { en: "Restricted", "pt-BR": "Com restrições" },
               wording: { en: "Fit with restrictions", "pt-BR": "Apto(a) com restrições" },
             },
-            { value: "unfit", label: "Unfit", wording: { en: "Unfit", "pt-BR": "Inapto(a)" } },
+            {
+              value: "unfit",
+              label: { en: "Unfit", "pt-BR": "Inapto" },
+              wording: { en: "Unfit", "pt-BR": "Inapto(a)" },
+            },
           ],
         },
         {
           key: "restrictions",
           type: "prose",
-          label: "Restrictions",
+          label: pickLocalized(WORDING, "restrictions"),
           scope: "document",
           condition: { key: "outcome", values: ["restricted"] },
-          requiredMessage: "Say what the restrictions are.",
+          requiredMessage: {
+            en: "Say what the restrictions are.",
+            "pt-BR": "Descreva as restrições.",
+          },
         },
         {
           key: "validUntil",
           type: "date",
-          label: "Valid until",
+          label: pickLocalized(WORDING, "validUntil"),
           scope: "document",
           limit: "notPast",
         },

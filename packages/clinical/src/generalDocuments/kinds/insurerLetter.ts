@@ -1,4 +1,4 @@
-import { joinParts, type LocalizedFieldErrors } from "../../common";
+import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -8,7 +8,7 @@ import {
   createMedicinesBlock,
   createNotesBlock,
 } from "./sharedBlocks";
-import { createHistoryFields, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
+import { createHistoryCard, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
@@ -35,49 +35,73 @@ const WORDING = {
   },
 };
 
+const MISSING_GROUNDS_MESSAGE = {
+  en: "Say why it is needed, what was tried or what is at risk.",
+  "pt-BR": "Informe a justificativa, os tratamentos realizados ou os riscos.",
+};
+
 export const insurerLetter = defineKind({
-  label: "Insurer letter",
-  description: "Justify a treatment or a test",
+  label: { en: "Insurer letter", "pt-BR": "Justificativa ao plano de saúde" },
+  description: {
+    en: "Justify a treatment or a test",
+    "pt-BR": "Justifique um tratamento ou exame",
+  },
   professions: ["doctor"],
   title: { en: "Letter of clinical necessity", "pt-BR": "Justificativa ao plano de saúde" },
   cards: [
     {
-      title: "Request",
+      title: { en: "Request", "pt-BR": "Solicitação" },
       fields: [
         {
           key: "item",
           type: "line",
-          label: "Item requested",
-          placeholder: "A medicine, test or procedure",
+          label: pickLocalized(WORDING, "item"),
+          placeholder: {
+            en: "A medicine, test or procedure",
+            "pt-BR": "Medicamento, exame, cirurgia",
+          },
           scope: "reusable",
-          requiredMessage: "Name what you are requesting.",
+          requiredMessage: {
+            en: "Name what you are requesting.",
+            "pt-BR": "Informe o que está solicitando.",
+          },
         },
         {
           key: "insurer",
           type: "line",
-          label: "Insurer",
+          label: { en: "Insurer", "pt-BR": "Operadora" },
           scope: "narrative",
           suggestionGroup: "insurers",
           inputKind: "name",
         },
-        { key: "memberNumber", type: "line", label: "Member number", scope: "patient" },
+        {
+          key: "memberNumber",
+          type: "line",
+          label: pickLocalized(WORDING, "memberNumber"),
+          scope: "patient",
+        },
       ],
     },
     {
-      title: "Grounds",
+      title: { en: "Grounds", "pt-BR": "Fundamentação" },
       fields: [
         DIAGNOSIS_FIELD,
-        { key: "justification", type: "prose", label: "Why it is needed", scope: "narrative" },
+        {
+          key: "justification",
+          type: "prose",
+          label: pickLocalized(WORDING, "justification"),
+          scope: "narrative",
+        },
         TREATMENTS_FIELD,
-        { key: "risk", type: "prose", label: "Risk of going without", scope: "reusable" },
+        { key: "risk", type: "prose", label: pickLocalized(WORDING, "risk"), scope: "reusable" },
       ],
     },
-    { title: "From the history", fields: createHistoryFields({ isTickedByDefault: false }) },
+    createHistoryCard({ isTickedByDefault: false }),
   ],
   validate: ({ fields }): LocalizedFieldErrors =>
     [fields.justification, fields.treatments, fields.risk].some(hasValue)
       ? {}
-      : { "fields.justification": "Say why it is needed, what was tried or what is at risk." },
+      : { "fields.justification": MISSING_GROUNDS_MESSAGE },
   describe: ({ printed }) => ({
     subject: printed.item,
     summary: joinParts([

@@ -4,23 +4,37 @@ import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
 import { readSections } from "../rows";
 
+const MESSAGES = {
+  missingTitle: { en: "Give the letter a title.", "pt-BR": "Dê um título à carta." },
+  missingText: { en: "Write the text of the letter.", "pt-BR": "Escreva o texto da carta." },
+};
+
 export const letter = defineKind({
-  label: "Letter",
-  description: "A title and your own text",
+  label: { en: "Letter", "pt-BR": "Carta" },
+  description: { en: "A title and your own text", "pt-BR": "Um título e texto livre" },
   professions: ["doctor", "dentist"],
-  title: { en: "Letter", "pt-BR": "Carta" },
   cards: [
     {
-      title: "Sections and lists",
-      subtitle: "Optional. They print after the text, in this order.",
-      fields: [{ key: "sections", type: "sections", label: "Sections", scope: "reusable" }],
+      title: { en: "Sections and lists", "pt-BR": "Seções e listas" },
+      subtitle: {
+        en: "Optional. They print after the text, in this order.",
+        "pt-BR": "Opcional. São impressas após o texto, nesta ordem.",
+      },
+      fields: [
+        {
+          key: "sections",
+          type: "sections",
+          label: { en: "Sections", "pt-BR": "Seções" },
+          scope: "reusable",
+        },
+      ],
     },
   ],
   validate({ title, bodyText, fields }) {
     const errors: LocalizedFieldErrors = {};
     const hasSection = readSections(fields.sections).some(({ text }) => hasValue(text));
-    if (!hasValue(title)) errors.title = "Give the letter a title.";
-    if (!hasValue(bodyText) && !hasSection) errors.bodyText = "Write the text of the letter.";
+    if (!hasValue(title)) errors.title = MESSAGES.missingTitle;
+    if (!hasValue(bodyText) && !hasSection) errors.bodyText = MESSAGES.missingText;
     return errors;
   },
   describe: ({ printed, content, mergeText }) => ({

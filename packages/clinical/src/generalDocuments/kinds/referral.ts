@@ -1,93 +1,104 @@
-import { joinParts, type LocalizedFieldErrors } from "../../common";
+import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
 import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
 import {
-  createHistoryFields,
+  createHistoryCard,
   RECIPIENT_FIELD,
   SPECIALTY_FIELD,
+  SUMMARY_FIELD,
   TREATMENTS_FIELD,
 } from "./sharedFields";
 
 const WORDING = {
   en: {
     recipient: "To",
-    specialty: "Specialty",
     urgency: "Urgency",
     formatOpening: (name: string) =>
       `Dear colleague,\nI would be grateful if you would see ${name}.`,
     question: "Reason for referral",
-    summary: "Clinical summary",
     treatments: "Treatment so far",
     results: "Results",
     closing: "Thank you for your help. I would welcome your findings and advice.",
   },
   "pt-BR": {
     recipient: "Aos cuidados de",
-    specialty: "Especialidade",
     urgency: "Prioridade",
     formatOpening: (name: string) =>
       `Prezado(a) colega,\nEncaminho ${name} para sua avaliação e conduta.`,
     question: "Motivo do encaminhamento",
-    summary: "Resumo clínico",
     treatments: "Tratamentos realizados",
     results: "Resultados de exames",
     closing: "Agradeço a atenção e aguardo a contrarreferência.",
   },
 };
 
+const MISSING_RECIPIENT_MESSAGE = {
+  en: "Name a specialty or a colleague.",
+  "pt-BR": "Informe uma especialidade ou um colega.",
+};
+
 export const referral = defineKind({
-  label: "Referral",
-  description: "Send the patient to a specialist",
+  label: { en: "Referral", "pt-BR": "Encaminhamento" },
+  description: { en: "Send the patient to a specialist", "pt-BR": "Encaminhe a um especialista" },
   professions: ["doctor", "dentist"],
-  title: { en: "Referral", "pt-BR": "Encaminhamento" },
   cards: [
     {
-      title: "Refer to",
+      title: { en: "Refer to", "pt-BR": "Encaminhar para" },
       fields: [
         SPECIALTY_FIELD,
         RECIPIENT_FIELD,
         {
           key: "urgency",
           type: "choice",
-          label: "Urgency",
+          label: pickLocalized(WORDING, "urgency"),
           scope: "narrative",
           options: [
-            { value: "routine", label: "Routine", wording: { en: "Routine", "pt-BR": "Eletiva" } },
-            { value: "soon", label: "Soon", wording: { en: "Soon", "pt-BR": "Com brevidade" } },
-            { value: "urgent", label: "Urgent", wording: { en: "URGENT", "pt-BR": "URGENTE" } },
+            { value: "routine", label: { en: "Routine", "pt-BR": "Eletiva" } },
+            { value: "soon", label: { en: "Soon", "pt-BR": "Com brevidade" } },
+            {
+              value: "urgent",
+              label: { en: "Urgent", "pt-BR": "Urgente" },
+              wording: { en: "URGENT", "pt-BR": "URGENTE" },
+            },
           ],
         },
       ],
     },
     {
-      title: "The case",
+      title: { en: "The case", "pt-BR": "O caso" },
       fields: [
         {
           key: "question",
           type: "prose",
-          label: "Question",
-          placeholder: "What would you like assessed or done?",
+          label: { en: "Question", "pt-BR": "Motivo do encaminhamento" },
+          placeholder: {
+            en: "What would you like assessed or done?",
+            "pt-BR": "O que deve ser avaliado ou realizado?",
+          },
           scope: "reusable",
-          requiredMessage: "Say what you are asking of the colleague.",
+          requiredMessage: {
+            en: "Say what you are asking of the colleague.",
+            "pt-BR": "Diga o que você solicita ao colega.",
+          },
         },
-        { key: "summary", type: "prose", label: "Clinical summary", scope: "narrative" },
+        SUMMARY_FIELD,
       ],
     },
+    createHistoryCard({ isTickedByDefault: true, isForColleague: true }),
     {
-      title: "From the history",
-      fields: createHistoryFields({ isTickedByDefault: true, isForColleague: true }),
-    },
-    {
-      title: "Work so far",
+      title: { en: "Work so far", "pt-BR": "O que já foi feito" },
       fields: [
         TREATMENTS_FIELD,
         {
           key: "results",
           type: "prose",
-          label: "Results",
-          placeholder: "Tests and imaging, with dates",
+          label: pickLocalized(WORDING, "results"),
+          placeholder: {
+            en: "Tests and imaging, with dates",
+            "pt-BR": "Laboratório e imagem, com datas",
+          },
           scope: "narrative",
         },
       ],
@@ -96,7 +107,7 @@ export const referral = defineKind({
   validate: ({ fields }): LocalizedFieldErrors =>
     hasValue(fields.specialty) || hasValue(fields.recipient)
       ? {}
-      : { "fields.specialty": "Name a specialty or a colleague." },
+      : { "fields.specialty": MISSING_RECIPIENT_MESSAGE },
   describe: ({ printed }) => ({
     subject: printed.specialty || printed.recipient,
     summary: joinParts([printed.urgency, printed.question]),
@@ -106,12 +117,12 @@ export const referral = defineKind({
     return [
       createFieldsBlock([
         [wording.recipient, printed.recipient],
-        [wording.specialty, printed.specialty],
+        [SPECIALTY_FIELD.label[language], printed.specialty],
         [wording.urgency, printed.urgency],
       ]),
       createTextBlock(null, wording.formatOpening(patient.name)),
       createTextBlock(wording.question, printed.question),
-      createTextBlock(wording.summary, printed.summary),
+      createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
       createListBlock(wording.treatments, printed.treatments),
       createTextBlock(wording.results, printed.results),
       createMedicinesBlock(printed.medicines, language),

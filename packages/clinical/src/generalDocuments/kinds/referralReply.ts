@@ -1,7 +1,8 @@
+import { pickLocalized } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
-import { createHistoryFields, PATIENT_CLINICIAN_FIELD } from "./sharedFields";
+import { createHistoryCard, PATIENT_CLINICIAN_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
@@ -27,45 +28,52 @@ const WORDING = {
 };
 
 export const referralReply = defineKind({
-  label: "Reply to a referral",
-  description: "Tell the referrer what you found",
+  label: { en: "Reply to a referral", "pt-BR": "Contrarreferência" },
+  description: { en: "Tell the referrer what you found", "pt-BR": "Responda a quem encaminhou" },
   professions: ["doctor"],
-  title: { en: "Reply to a referral", "pt-BR": "Contrarreferência" },
   cards: [
-    { title: "Reply to", fields: [PATIENT_CLINICIAN_FIELD] },
+    { title: { en: "Reply to", "pt-BR": "Responder a" }, fields: [PATIENT_CLINICIAN_FIELD] },
     {
-      title: "Assessment",
+      title: { en: "Assessment", "pt-BR": "Atendimento" },
       fields: [
         {
           key: "findings",
           type: "prose",
-          label: "Findings",
+          label: pickLocalized(WORDING, "findings"),
           scope: "narrative",
-          requiredMessage: "Say what you found.",
+          requiredMessage: { en: "Say what you found.", "pt-BR": "Descreva sua avaliação." },
         },
-        { key: "treatmentGiven", type: "prose", label: "What was done", scope: "narrative" },
+        {
+          key: "treatmentGiven",
+          type: "prose",
+          label: pickLocalized(WORDING, "treatmentGiven"),
+          scope: "narrative",
+        },
         {
           key: "medicineChanges",
           type: "list",
-          label: "Changes of medicine",
-          placeholder: "Started, changed or stopped, and why",
+          label: pickLocalized(WORDING, "medicineChanges"),
+          placeholder: {
+            en: "Started, changed or stopped, and why",
+            "pt-BR": "O que iniciou, alterou ou suspendeu, e por quê",
+          },
           scope: "narrative",
         },
       ],
     },
     {
-      title: "Next steps",
+      title: { en: "Next steps", "pt-BR": "Próximos passos" },
       fields: [
-        { key: "plan", type: "prose", label: "Plan", scope: "narrative" },
+        { key: "plan", type: "prose", label: pickLocalized(WORDING, "plan"), scope: "narrative" },
         {
           key: "followUp",
           type: "choice",
-          label: "Who follows up",
+          label: { en: "Who follows up", "pt-BR": "Quem faz o seguimento" },
           scope: "narrative",
           options: [
             {
               value: "referrer",
-              label: "The referrer",
+              label: { en: "The referrer", "pt-BR": "Quem encaminhou" },
               wording: {
                 en: "I am returning the patient to your care.",
                 "pt-BR": "O seguimento fica aos seus cuidados.",
@@ -73,7 +81,7 @@ export const referralReply = defineKind({
             },
             {
               value: "me",
-              label: "I do",
+              label: { en: "I do", "pt-BR": "Eu" },
               wording: {
                 en: "I will continue to follow the patient.",
                 "pt-BR": "O seguimento permanece sob meus cuidados.",
@@ -81,7 +89,7 @@ export const referralReply = defineKind({
             },
             {
               value: "shared",
-              label: "Both of us",
+              label: { en: "Both of us", "pt-BR": "Em conjunto" },
               wording: {
                 en: "I suggest that we share the follow-up.",
                 "pt-BR": "Sugiro mantermos o seguimento em conjunto.",
@@ -91,10 +99,7 @@ export const referralReply = defineKind({
         },
       ],
     },
-    {
-      title: "From the history",
-      fields: createHistoryFields({ isTickedByDefault: true, isForColleague: true }),
-    },
+    createHistoryCard({ isTickedByDefault: true, isForColleague: true }),
   ],
   describe: ({ printed }) => ({ subject: printed.recipient, summary: printed.findings }),
   buildBlocks({ printed, language }, { patient }) {

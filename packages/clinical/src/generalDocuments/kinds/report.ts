@@ -1,4 +1,4 @@
-import type { LocalizedFieldErrors } from "../../common";
+import { pickLocalized, type LocalizedFieldErrors } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -8,7 +8,7 @@ import {
   createMedicinesBlock,
   createNotesBlock,
 } from "./sharedBlocks";
-import { createHistoryFields, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
+import { createHistoryCard, DIAGNOSIS_FIELD, TREATMENTS_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
@@ -33,47 +33,83 @@ const WORDING = {
 
 const CONTENT_KEYS = ["history", "findings", "treatments", "response", "limitations", "prognosis"];
 
+const MISSING_CONTENT_MESSAGE = {
+  en: "Write at least one section of the report.",
+  "pt-BR": "Preencha ao menos uma seção do relatório.",
+};
+
 export const report = defineKind({
-  label: "Report",
-  description: "History, findings and prognosis",
+  label: { en: "Report", "pt-BR": "Relatório" },
+  description: {
+    en: "History, findings and prognosis",
+    "pt-BR": "História, achados e prognóstico",
+  },
   professions: ["doctor"],
   title: { en: "Clinical report", "pt-BR": "Relatório clínico" },
   cards: [
     {
-      title: "The case",
+      title: { en: "The case", "pt-BR": "O caso" },
       fields: [
         {
           key: "requester",
           type: "line",
-          label: "Requested by",
-          placeholder: "The patient, a school, a court",
+          label: pickLocalized(WORDING, "requester"),
+          placeholder: {
+            en: "The patient, a school, a court",
+            "pt-BR": "Paciente, escola, Justiça",
+          },
           scope: "narrative",
         },
-        { key: "history", type: "prose", label: "History", scope: "narrative" },
-        { key: "findings", type: "prose", label: "Findings", scope: "narrative" },
+        {
+          key: "history",
+          type: "prose",
+          label: pickLocalized(WORDING, "history"),
+          scope: "narrative",
+        },
+        {
+          key: "findings",
+          type: "prose",
+          label: pickLocalized(WORDING, "findings"),
+          scope: "narrative",
+        },
         DIAGNOSIS_FIELD,
       ],
     },
     {
-      title: "Treatment",
+      title: { en: "Treatment", "pt-BR": "Tratamento" },
       fields: [
         TREATMENTS_FIELD,
-        { key: "response", type: "prose", label: "Response to treatment", scope: "narrative" },
+        {
+          key: "response",
+          type: "prose",
+          label: pickLocalized(WORDING, "response"),
+          scope: "narrative",
+        },
       ],
     },
-    { title: "From the history", fields: createHistoryFields({ isTickedByDefault: false }) },
+    createHistoryCard({ isTickedByDefault: false }),
     {
-      title: "Outlook",
+      title: { en: "Outlook", "pt-BR": "Evolução" },
       fields: [
-        { key: "limitations", type: "prose", label: "Limitations", scope: "narrative" },
-        { key: "prognosis", type: "prose", label: "Prognosis", scope: "narrative" },
+        {
+          key: "limitations",
+          type: "prose",
+          label: pickLocalized(WORDING, "limitations"),
+          scope: "narrative",
+        },
+        {
+          key: "prognosis",
+          type: "prose",
+          label: pickLocalized(WORDING, "prognosis"),
+          scope: "narrative",
+        },
       ],
     },
   ],
   validate: ({ fields, bodyText }): LocalizedFieldErrors =>
     hasValue(bodyText) || CONTENT_KEYS.some((key) => hasValue(fields[key]))
       ? {}
-      : { "fields.history": "Write at least one section of the report." },
+      : { "fields.history": MISSING_CONTENT_MESSAGE },
   describe: ({ printed }) => ({
     subject: printed.requester,
     summary: printed.findings || printed.history || printed.treatments || printed.bodyText,

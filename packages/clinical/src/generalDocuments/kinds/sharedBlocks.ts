@@ -1,30 +1,37 @@
 import type { Language } from "../../common";
 import type { PrintoutBlock } from "../../printouts";
-import { createListBlock, createTextBlock } from "../blocks";
+import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
+import { ALLERGIES_LABEL, MEDICINES_LABEL, PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
 
 const WORDING = {
   en: {
-    medicines: "Current medicines",
-    allergies: "Allergies",
     notes: "Notes",
     diagnosis: "Diagnosis",
     agreement: "The patient agreed to the diagnosis being stated in this document.",
   },
   "pt-BR": {
-    medicines: "Medicamentos em uso",
-    allergies: "Alergias",
     notes: "Observações",
     diagnosis: "Diagnóstico",
     agreement: "Diagnóstico informado com a autorização do(a) paciente.",
   },
 };
 
+export function createProcedureBlock(
+  printed: Record<"procedure" | "site", string>,
+  language: Language,
+): PrintoutBlock | null {
+  return createFieldsBlock([
+    [PROCEDURE_FIELD.label[language], printed.procedure],
+    [SITE_FIELD.label[language], printed.site],
+  ]);
+}
+
 export function createMedicinesBlock(medicines: string, language: Language): PrintoutBlock | null {
-  return createListBlock(WORDING[language].medicines, medicines);
+  return createListBlock(MEDICINES_LABEL[language], medicines);
 }
 
 export function createAllergiesBlock(allergies: string, language: Language): PrintoutBlock | null {
-  return createTextBlock(WORDING[language].allergies, allergies);
+  return createTextBlock(ALLERGIES_LABEL[language], allergies);
 }
 
 /** The additional text has a heading, or it would read as part of the section above it. */

@@ -1,34 +1,49 @@
-import type { FieldDefinition } from "../definition";
+import type { Localized } from "../../common";
+import type { FieldDefinition, FormCard } from "../definition";
+import { MISSING_PROCEDURE_MESSAGE } from "../rows";
+
+export const ALLERGIES_LABEL: Localized = { en: "Allergies", "pt-BR": "Alergias" };
+export const MEDICINES_LABEL: Localized = {
+  en: "Current medicines",
+  "pt-BR": "Medicamentos em uso",
+};
+export const RELATIONSHIP_LABEL: Localized = {
+  en: "Relationship to the patient",
+  "pt-BR": "Parentesco ou vínculo",
+};
 
 export const DIAGNOSIS_FIELD: FieldDefinition<"diagnosis"> = {
   key: "diagnosis",
   type: "diagnosis",
-  label: "Diagnosis or ICD code",
-  hint: "Optional. It prints only with the patient's agreement.",
+  label: { en: "Diagnosis or ICD code", "pt-BR": "Diagnóstico ou CID" },
+  hint: {
+    en: "Optional. It prints only with the patient's agreement.",
+    "pt-BR": "Opcional. Só é impresso com a autorização do paciente.",
+  },
   scope: "patient",
 };
 
 export const PROCEDURE_FIELD: FieldDefinition<"procedure"> = {
   key: "procedure",
   type: "line",
-  label: "Procedure",
+  label: { en: "Procedure", "pt-BR": "Procedimento" },
   scope: "reusable",
   suggestionGroup: "procedures",
-  requiredMessage: "Name the procedure.",
+  requiredMessage: MISSING_PROCEDURE_MESSAGE,
 };
 
 export const SITE_FIELD: FieldDefinition<"site"> = {
   key: "site",
   type: "line",
-  label: "Site",
-  placeholder: "Tooth, side or part of the body",
+  label: { en: "Site", "pt-BR": "Local" },
+  placeholder: { en: "Tooth, side or part of the body", "pt-BR": "Dente, lado ou região" },
   scope: "narrative",
 };
 
 export const RECIPIENT_FIELD: FieldDefinition<"recipient"> = {
   key: "recipient",
   type: "line",
-  label: "Colleague or service",
+  label: { en: "Colleague or service", "pt-BR": "Colega ou serviço" },
   scope: "reusable",
   suggestionGroup: "colleagues",
   inputKind: "name",
@@ -43,7 +58,7 @@ export const PATIENT_CLINICIAN_FIELD: FieldDefinition<"recipient"> = {
 export const SPECIALTY_FIELD: FieldDefinition<"specialty"> = {
   key: "specialty",
   type: "line",
-  label: "Specialty",
+  label: { en: "Specialty", "pt-BR": "Especialidade" },
   scope: "reusable",
   suggestionGroup: "specialties",
   presets: {
@@ -69,11 +84,21 @@ export const SPECIALTY_FIELD: FieldDefinition<"specialty"> = {
   },
 };
 
+export const SUMMARY_FIELD: FieldDefinition<"summary"> = {
+  key: "summary",
+  type: "prose",
+  label: { en: "Clinical summary", "pt-BR": "Resumo clínico" },
+  scope: "narrative",
+};
+
 export const TREATMENTS_FIELD: FieldDefinition<"treatments"> = {
   key: "treatments",
   type: "list",
-  label: "What was tried",
-  placeholder: "Treatment, dose, dates and why it stopped",
+  label: { en: "What was tried", "pt-BR": "Tratamentos realizados" },
+  placeholder: {
+    en: "Treatment, dose, dates and why it stopped",
+    "pt-BR": "Tratamento, dose, datas e motivo da suspensão",
+  },
   scope: "patient",
 };
 
@@ -92,7 +117,7 @@ export function createHistoryFields({
     {
       key: "medicines",
       type: "medicines",
-      label: "Current medicines",
+      label: MEDICINES_LABEL,
       scope: "document",
       isTickedByDefault,
       hasAmounts,
@@ -100,10 +125,17 @@ export function createHistoryFields({
     {
       key: "allergies",
       type: "allergies",
-      label: "Allergies",
+      label: ALLERGIES_LABEL,
       scope: "document",
       isTickedByDefault,
       isAlwaysPrinted: isForColleague,
     },
   ];
+}
+
+export function createHistoryCard(options: HistoryOptions): FormCard<"medicines" | "allergies"> {
+  return {
+    title: { en: "From the history", "pt-BR": "Do histórico" },
+    fields: createHistoryFields(options),
+  };
 }

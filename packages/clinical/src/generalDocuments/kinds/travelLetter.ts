@@ -1,4 +1,4 @@
-import { joinParts } from "../../common";
+import { joinParts, pickLocalized } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import {
@@ -33,27 +33,34 @@ const WORDING = {
 };
 
 export const travelLetter = defineKind({
-  label: "Travel letter",
-  description: "Medicines and devices for a journey",
+  label: { en: "Travel letter", "pt-BR": "Declaração para viagem" },
+  description: {
+    en: "Medicines and devices for a journey",
+    "pt-BR": "Medicamentos e dispositivos a levar",
+  },
   professions: ["doctor"],
-  title: { en: "Travel letter", "pt-BR": "Declaração para viagem" },
   cards: [
     {
-      title: "Journey",
+      title: { en: "Journey", "pt-BR": "Viagem" },
       fields: [
         {
           key: "destination",
           type: "line",
-          label: "Destination",
+          label: pickLocalized(WORDING, "destination"),
           scope: "patient",
           inputKind: "name",
-          requiredMessage: "Enter the destination.",
+          requiredMessage: { en: "Enter the destination.", "pt-BR": "Informe o destino." },
         },
-        { key: "departureDate", type: "date", label: "Departure", scope: "document" },
+        {
+          key: "departureDate",
+          type: "date",
+          label: pickLocalized(WORDING, "departureDate"),
+          scope: "document",
+        },
         {
           key: "returnDate",
           type: "date",
-          label: "Return",
+          label: pickLocalized(WORDING, "returnDate"),
           scope: "document",
           limit: "notPast",
           notBeforeKey: "departureDate",
@@ -61,14 +68,17 @@ export const travelLetter = defineKind({
       ],
     },
     {
-      title: "What the patient carries",
+      title: { en: "What the patient carries", "pt-BR": "O que o paciente leva" },
       fields: [
         ...createHistoryFields({ isTickedByDefault: true, hasAmounts: true }),
         {
           key: "devices",
           type: "list",
-          label: "Devices and supplies",
-          placeholder: "Insulin pump, needles, CPAP",
+          label: pickLocalized(WORDING, "devices"),
+          placeholder: {
+            en: "Insulin pump, needles, CPAP",
+            "pt-BR": "Bomba de insulina, agulhas, CPAP",
+          },
           scope: "narrative",
         },
         DIAGNOSIS_FIELD,

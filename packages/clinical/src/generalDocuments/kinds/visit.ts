@@ -2,7 +2,7 @@ import type { Profession } from "../../accounts";
 import { joinParts, type LocalizedFieldErrors, type Language, type Localized } from "../../common";
 import type { DocumentContext } from "../../printouts";
 import type { FieldValues, GeneralContent } from "../content";
-import type { FieldDefinition } from "../definition";
+import type { FieldDefinition, FormCard } from "../definition";
 import { hasValue, readText, timeSchema } from "../fieldValues";
 
 // The date and hours of a visit, shared by the attendance and companion declarations.
@@ -19,47 +19,63 @@ const EARLIEST_END_TIMES = new Map([
   ["all-day", "15:00"],
 ]);
 
+const MESSAGES = {
+  departureTooLate: {
+    en: `Departure cannot be more than ${MAX_MINUTES_AHEAD} minutes from now.`,
+    "pt-BR": `A saída deve ser, no máximo, daqui a ${MAX_MINUTES_AHEAD} minutos.`,
+  },
+  partOfDayTooLate: {
+    en: "It is too early today to declare this. Give the exact times instead.",
+    "pt-BR": "Ainda é cedo para declarar este período. Informe os horários.",
+  },
+  missingArrival: { en: "Add the time of arrival.", "pt-BR": "Informe o horário de chegada." },
+  missingDeparture: { en: "Add the time of departure.", "pt-BR": "Informe o horário de saída." },
+};
+
 export const APPOINTMENT_NAMES: Localized<Record<Profession, string>> = {
   en: { doctor: "a medical appointment", dentist: "a dental appointment" },
   "pt-BR": { doctor: "atendimento médico", dentist: "atendimento odontológico" },
 };
 
-export const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
+const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
   {
     key: "date",
     type: "date",
-    label: "Date",
+    label: { en: "Date", "pt-BR": "Data" },
     scope: "document",
     limit: "notFuture",
-    requiredMessage: "Choose the date of the visit.",
+    requiredMessage: {
+      en: "Choose the date of the visit.",
+      "pt-BR": "Escolha a data do atendimento.",
+    },
     getInitialValue: ({ today }) => today,
   },
   {
     key: "partOfDay",
     type: "choice",
-    label: "Part of the day",
-    hint: "Or give the exact times below.",
+    label: { en: "Part of the day", "pt-BR": "Período" },
+    hint: { en: "Or give the exact times below.", "pt-BR": "Ou informe os horários abaixo." },
     scope: "document",
     excludedKeys: ["arrival", "departure"],
     options: [
       {
         value: "morning",
-        label: "Morning",
+        label: { en: "Morning", "pt-BR": "Manhã" },
         wording: { en: "in the morning", "pt-BR": "no período da manhã" },
       },
       {
         value: "afternoon",
-        label: "Afternoon",
+        label: { en: "Afternoon", "pt-BR": "Tarde" },
         wording: { en: "in the afternoon", "pt-BR": "no período da tarde" },
       },
       {
         value: "evening",
-        label: "Evening",
+        label: { en: "Evening", "pt-BR": "Noite" },
         wording: { en: "in the evening", "pt-BR": "no período da noite" },
       },
       {
         value: "all-day",
-        label: "All day",
+        label: { en: "All day", "pt-BR": "Dia todo" },
         wording: { en: "for the whole day", "pt-BR": "em período integral" },
       },
     ],
@@ -67,19 +83,24 @@ export const VISIT_FIELDS: FieldDefinition<VisitKey>[] = [
   {
     key: "arrival",
     type: "time",
-    label: "Arrival",
+    label: { en: "Arrival", "pt-BR": "Chegada" },
     scope: "document",
     excludedKeys: ["partOfDay"],
   },
   {
     key: "departure",
     type: "time",
-    label: "Departure",
+    label: { en: "Departure", "pt-BR": "Saída" },
     scope: "document",
     excludedKeys: ["partOfDay"],
     afterKey: "arrival",
   },
 ];
+
+export const VISIT_CARD: FormCard<VisitKey> = {
+  title: { en: "Visit", "pt-BR": "Atendimento" },
+  fields: VISIT_FIELDS,
+};
 
 function validateVisitEnd(fields: FieldValues, context: DocumentContext): LocalizedFieldErrors {
   const now = context.getCurrentDateTime();
@@ -93,13 +114,10 @@ function validateVisitEnd(fields: FieldValues, context: DocumentContext): Locali
     return end - Date.parse(`${now}Z`) > MAX_MINUTES_AHEAD * 60_000;
   }
 
-  if (isTooFarAhead(timeSchema.safeParse(fields.departure).data)) {
-    return {
-      "fields.departure": `Departure cannot be more than ${MAX_MINUTES_AHEAD} minutes from now.`,
-    };
-  }
+  if (isTooFarAhead(timeSchema.safeParse(fields.departure).data))
+    return { "fields.departure": MESSAGES.departureTooLate };
   return isTooFarAhead(EARLIEST_END_TIMES.get(readText(fields.partOfDay)))
-    ? { "fields.partOfDay": "It is too early today to declare this. Give the exact times instead." }
+    ? { "fields.partOfDay": MESSAGES.partOfDayTooLate }
     : {};
 }
 
@@ -110,8 +128,8 @@ export function validateVisit(
   if (hasValue(fields.arrival) === hasValue(fields.departure))
     return validateVisitEnd(fields, context);
   return hasValue(fields.arrival)
-    ? { "fields.departure": "Add the time of departure." }
-    : { "fields.arrival": "Add the time of arrival." };
+    ? { "fields.departure": MESSAGES.missingDeparture }
+    : { "fields.arrival": MESSAGES.missingArrival };
 }
 
 /** "9 January 2027, from 09:15 to 10:30" */

@@ -1,11 +1,9 @@
 import { defineStarter, joinLines } from "./starterTemplate";
 
-// Blank names show only in the app, so they are English in both languages.
-
 export const DENTAL_STARTERS = [
   defineStarter({
     id: "extraction-aftercare",
-    name: "Extraction aftercare",
+    name: { en: "Extraction aftercare", "pt-BR": "Orientações pós-exodontia" },
     professions: ["dentist"],
     kind: "aftercare",
     wording: {
@@ -38,7 +36,7 @@ export const DENTAL_STARTERS = [
       "pt-BR": {
         fields: {
           procedure: "Extração dentária",
-          site: "Dente [[Tooth]]",
+          site: "Dente [[Dente]]",
           instructions: joinLines(
             "Morda a gaze com firmeza por 30 minutos. Se voltar a sangrar, morda uma gaze limpa por mais 30.",
             "No primeiro dia, aplique gelo envolto em um pano no rosto, por 15 minutos de cada vez.",
@@ -65,7 +63,7 @@ export const DENTAL_STARTERS = [
   }),
   defineStarter({
     id: "extraction-consent",
-    name: "Extraction consent",
+    name: { en: "Extraction consent", "pt-BR": "Consentimento para exodontia" },
     professions: ["dentist"],
     kind: "consent",
     wording: {
@@ -94,7 +92,7 @@ export const DENTAL_STARTERS = [
       "pt-BR": {
         fields: {
           procedure: "Extração dentária sob anestesia local",
-          site: "Dente [[Tooth]]",
+          site: "Dente [[Dente]]",
           aim: "Remover um dente que não pode ser mantido ou que põe em risco os dentes e tecidos vizinhos.",
           benefits: joinLines("Alívio ou prevenção da dor", "Eliminação de um foco de infecção"),
           risks: joinLines(
@@ -117,7 +115,7 @@ export const DENTAL_STARTERS = [
   }),
   defineStarter({
     id: "root-canal-consent",
-    name: "Root canal consent",
+    name: { en: "Root canal consent", "pt-BR": "Consentimento para endodontia" },
     professions: ["dentist"],
     kind: "consent",
     wording: {
@@ -140,7 +138,7 @@ export const DENTAL_STARTERS = [
       "pt-BR": {
         fields: {
           procedure: "Tratamento de canal",
-          site: "Dente [[Tooth]]",
+          site: "Dente [[Dente]]",
           aim: "Limpar e selar o interior do dente. Podem ser necessárias várias sessões e, depois, uma restauração definitiva.",
           benefits: joinLines("Preservação do dente natural", "Controle da dor e da infecção"),
           risks: joinLines(
@@ -157,7 +155,10 @@ export const DENTAL_STARTERS = [
   }),
   defineStarter({
     id: "anticoagulant-advice",
-    name: "Anticoagulant advice before an extraction",
+    name: {
+      en: "Anticoagulant advice before an extraction",
+      "pt-BR": "Parecer sobre anticoagulante antes de exodontia",
+    },
     professions: ["dentist"],
     kind: "consultation-request",
     wording: {
@@ -171,7 +172,7 @@ export const DENTAL_STARTERS = [
       },
       "pt-BR": {
         fields: {
-          procedure: "Extração do dente [[Tooth]] sob anestesia local",
+          procedure: "Extração do dente [[Dente]] sob anestesia local",
           questions: ["anticoagulants", "antibiotic-cover", "anaesthetic"],
           otherQuestions: "Em caso de uso de varfarina, quais são a faixa-alvo e o último INR?",
         },

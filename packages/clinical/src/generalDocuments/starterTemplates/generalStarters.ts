@@ -3,7 +3,7 @@ import { defineStarter, joinLines } from "./starterTemplate";
 export const GENERAL_STARTERS = [
   defineStarter({
     id: "attendance",
-    name: "Attendance for treatment",
+    name: { en: "Attendance for treatment", "pt-BR": "Comparecimento para tratamento" },
     professions: ["doctor", "dentist"],
     kind: "attendance",
     wording: {
@@ -13,7 +13,7 @@ export const GENERAL_STARTERS = [
   }),
   defineStarter({
     id: "under-care",
-    name: "Patient under my care",
+    name: { en: "Patient under my care", "pt-BR": "Paciente sob meus cuidados" },
     professions: ["doctor", "dentist"],
     kind: "letter",
     wording: {
@@ -25,13 +25,13 @@ export const GENERAL_STARTERS = [
       "pt-BR": {
         title: "Declaração de acompanhamento clínico",
         bodyText:
-          "A quem possa interessar,\n\nDeclaro, para os devidos fins, que {{patient.name}}, com nascimento em {{patient.birthDate}}, está sob meus cuidados desde [[Under care since]].\n\nDeclaração emitida a pedido do(a) paciente.",
+          "A quem possa interessar,\n\nDeclaro, para os devidos fins, que {{patient.name}}, com nascimento em {{patient.birthDate}}, está sob meus cuidados desde [[Em acompanhamento desde]].\n\nDeclaração emitida a pedido do(a) paciente.",
       },
     },
   }),
   defineStarter({
     id: "medicine-at-school",
-    name: "Medicine at school",
+    name: { en: "Medicine at school", "pt-BR": "Medicação na escola" },
     professions: ["doctor", "dentist"],
     kind: "letter",
     wording: {
@@ -46,7 +46,7 @@ export const GENERAL_STARTERS = [
       "pt-BR": {
         title: "Medicação em horário escolar",
         bodyText:
-          "À escola,\n\n{{patient.name}}, {{patient.age}}, necessita receber [[Medicine and dose]] às [[Time of day]], até [[Last day]]. Solicito manter o medicamento na embalagem original e avisar a família imediatamente em caso de qualquer reação.",
+          "À escola,\n\n{{patient.name}}, {{patient.age}}, necessita receber [[Medicamento e dose]] às [[Horário da dose]], até [[Último dia de uso]]. Solicito manter o medicamento na embalagem original e avisar a família imediatamente em caso de qualquer reação.",
         fields: {
           sections: [{ heading: "Alergias", style: "text", text: "{{patient.allergies}}" }],
         },
@@ -55,7 +55,7 @@ export const GENERAL_STARTERS = [
   }),
   defineStarter({
     id: "wound-aftercare",
-    name: "Stitches aftercare",
+    name: { en: "Stitches aftercare", "pt-BR": "Cuidados após sutura" },
     professions: ["doctor"],
     kind: "aftercare",
     wording: {
@@ -83,11 +83,11 @@ export const GENERAL_STARTERS = [
       "pt-BR": {
         fields: {
           procedure: "Sutura de ferimento",
-          site: "[[Site]]",
+          site: "[[Local da sutura]]",
           instructions: joinLines(
             "Mantenha o curativo limpo e seco por 48 horas.",
             "Depois, lave delicadamente com água e sabonete uma vez ao dia, seque e cubra novamente.",
-            "Retorne em [[Days until removal]] dias para a retirada dos pontos.",
+            "Retorne em [[Dias até a retirada]] dias para a retirada dos pontos.",
           ),
           avoid: joinLines(
             "Piscina, mar e banheira até a retirada dos pontos",
@@ -105,7 +105,7 @@ export const GENERAL_STARTERS = [
   }),
   defineStarter({
     id: "cardiology-referral",
-    name: "Cardiology referral",
+    name: { en: "Cardiology referral", "pt-BR": "Encaminhamento à cardiologia" },
     professions: ["doctor"],
     kind: "referral",
     wording: {
@@ -121,16 +121,16 @@ export const GENERAL_STARTERS = [
         fields: {
           specialty: "Cardiologia",
           question:
-            "Solicito avaliação de [[Main problem]] e orientação quanto à investigação e ao tratamento.",
+            "Solicito avaliação de [[Queixa principal]] e orientação quanto à investigação e ao tratamento.",
           summary:
-            "{{patient.name}}, {{patient.age}}, apresenta [[Main problem]] há [[Duration]]. Pressão arterial hoje: [[Blood pressure]] mmHg.",
+            "{{patient.name}}, {{patient.age}}, apresenta [[Queixa principal]] há [[Tempo de evolução]]. Pressão arterial hoje: [[Pressão arterial]] mmHg.",
         },
       },
     },
   }),
   defineStarter({
     id: "imaging-authorisation",
-    name: "Imaging authorisation",
+    name: { en: "Imaging authorisation", "pt-BR": "Autorização de exame de imagem" },
     professions: ["doctor", "dentist"],
     kind: "insurer-letter",
     wording: {
@@ -144,9 +144,9 @@ export const GENERAL_STARTERS = [
       },
       "pt-BR": {
         fields: {
-          item: "[[Imaging study]]",
+          item: "[[Exame de imagem]]",
           justification:
-            "O exame é necessário para [[Purpose of the study]]. O resultado definirá a conduta.",
+            "O exame é necessário para [[Finalidade do exame]]. O resultado definirá a conduta.",
           risk: "A não realização pode atrasar o diagnóstico e o tratamento adequado.",
         },
       },
@@ -154,7 +154,7 @@ export const GENERAL_STARTERS = [
   }),
   defineStarter({
     id: "exercise-fitness",
-    name: "Fitness for exercise",
+    name: { en: "Fitness for exercise", "pt-BR": "Aptidão para atividade física" },
     professions: ["doctor"],
     kind: "fitness",
     wording: {

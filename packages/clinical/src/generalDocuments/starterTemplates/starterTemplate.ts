@@ -5,7 +5,7 @@ import { createEmptyContent, type DocumentKind, type GeneralContent } from "../c
 /** Model-written wording that no clinician has reviewed. The app marks it as wording to review. */
 type StarterTemplate = {
   id: string;
-  name: string;
+  name: Localized;
   professions: readonly Profession[];
   content: Localized<GeneralContent>;
 };

@@ -24,7 +24,7 @@ export type FilterValues<Type> = {
 
 export const DOCUMENT_TYPE_OPTIONS = documentTypeSchema.options.map((value) => ({
   value,
-  label: DOCUMENT_TYPE_LABELS[value],
+  label: DOCUMENT_TYPE_LABELS[value].en,
 }));
 
 const ALL_OPTION = { value: undefined, label: "All" };

@@ -1,6 +1,7 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import { splitTeeth } from "@rubrica/clinical/generalDocuments";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { ToothChartSheet } from "../../../components/clinical/ToothChartSheet";
 import { TextField } from "../../../components/fields/TextField";
@@ -24,6 +25,7 @@ export function BlankFields({
   errors = {},
   getHint,
 }: Props): ReactElement {
+  const { t } = useTranslation("editors");
   const [chartBlankName, setChartBlankName] = useState<string | null>(null);
   // A Map, because a blank may be named like an object property, such as "constructor".
   const valuesByName = new Map(Object.entries(values));
@@ -46,7 +48,7 @@ export function BlankFields({
               <Button
                 compact
                 variant="tinted"
-                label="Chart"
+                label={t("blanks.chart")}
                 onPress={() => setChartBlankName(name)}
               />
             )

@@ -9,11 +9,13 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import { formatAllergies } from "@rubrica/clinical/patients";
 import { createContext, use, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
 import { FieldFrame } from "../../../components/fields/FieldFrame";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
@@ -42,6 +44,8 @@ function CardField({
   errors,
   target,
 }: SharedProps & { field: FieldDefinition }): ReactElement | null {
+  const { t } = useTranslation("editors");
+  const language = useLanguage();
   const fields = use(FieldValuesContext);
   if (!isFieldVisible(field, fields, target === null)) return null;
 
@@ -61,10 +65,10 @@ function CardField({
     <View style={[styles.field, field.type === "time" && styles.narrowField]}>
       {medicinesField}
       {field.type === "allergies" && target && (
-        <FieldFrame label={field.label} error={errors["fields.allergies"]}>
+        <FieldFrame label={field.label[language]} error={errors["fields.allergies"]}>
           <Checkbox
-            label="Include allergies"
-            hint={formatAllergies(target.context.patient)}
+            label={t("fields.includeAllergies")}
+            hint={formatAllergies(target.context.patient, language)}
             isChecked={includesAllergies}
             onChange={(allergies) => onFieldChange(field, { allergies })}
           />
@@ -82,7 +86,7 @@ function CardField({
       {field.type === "diagnosis" && hasValue(value) && (
         <View>
           <Checkbox
-            label="The patient agreed to the diagnosis being stated"
+            label={t("fields.diagnosisConsent")}
             isChecked={diagnosisConsent}
             onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
           />
@@ -98,12 +102,13 @@ export function FieldsCard({
   card,
   ...sharedProps
 }: SharedProps & { card: FormCard }): ReactElement | null {
+  const language = useLanguage();
   const fields = use(FieldValuesContext);
   const isTemplate = sharedProps.target === null;
   if (!card.fields.some((field) => isFieldVisible(field, fields, isTemplate))) return null;
 
   return (
-    <Card title={card.title} subtitle={card.subtitle}>
+    <Card title={card.title[language]} subtitle={card.subtitle?.[language]}>
       <View style={styles.fields}>
         {card.fields.map((field) => (
           <CardField key={field.key} {...sharedProps} field={field} />

@@ -6,6 +6,7 @@ import {
   usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
@@ -28,6 +29,7 @@ export function GeneralDocumentEditor({
   errors,
   target,
 }: BodyEditorProps): ReactElement {
+  const { t } = useTranslation("editors");
   const { documentLanguage } = useProfessional();
   const changeField = useFieldChanges(body.fields, onChange);
   const definition = getKindDefinition(body.kind);
@@ -62,7 +64,7 @@ export function GeneralDocumentEditor({
         <FieldError message={errors.fields} />
       )}
       {blankNames.length > 0 && (
-        <Card title="Fill in the blanks" subtitle="Each answer prints wherever its blank appears.">
+        <Card title={t("blanks.title")} subtitle={t("blanks.subtitle")}>
           <BlankFields
             names={blankNames}
             values={body.blankValues}
@@ -72,15 +74,20 @@ export function GeneralDocumentEditor({
         </Card>
       )}
       {isLetter && (
-        <Card title="Your letter" subtitle="It prints exactly as you type it.">
-          <TextField {...titleProps} label="Title" />
-          <MergeTextField {...textProps} showChipsAtOnce label="Text" style={styles.letterText} />
+        <Card title={t("letter.title")} subtitle={t("letter.subtitle")}>
+          <TextField {...titleProps} label={t("letter.titleLabel")} />
+          <MergeTextField
+            {...textProps}
+            showChipsAtOnce
+            label={t("letter.textLabel")}
+            style={styles.letterText}
+          />
         </Card>
       )}
       <FieldValuesContext value={body.fields}>
-        {definition.cards.map((card) => (
+        {definition.cards.map((card, index) => (
           <FieldsCard
-            key={card.title}
+            key={index}
             card={card}
             diagnosisConsent={body.diagnosisConsent}
             errors={errors}
@@ -91,11 +98,11 @@ export function GeneralDocumentEditor({
         ))}
       </FieldValuesContext>
       {!isLetter && (
-        <Card title="Anything else" subtitle="Optional. Empty sections do not print.">
-          <MergeTextField {...textProps} label="Notes to print" />
+        <Card title={t("extras.title")} subtitle={t("extras.subtitle")}>
+          <MergeTextField {...textProps} label={t("extras.notesLabel")} />
           <TextField
             {...titleProps}
-            label="Printed title"
+            label={t("extras.titleLabel")}
             placeholder={definition.title[documentLanguage]}
           />
         </Card>

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useId,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { createContext, use, useId, useState, type ReactElement, type ReactNode } from "react";
 
 type LastFocus = { fieldId: string | null; setFieldId: (fieldId: string) => void };
 
@@ -15,8 +7,7 @@ const LastFocusContext = createContext<LastFocus | null>(null);
 /** Remembers which field of a form had the focus last, also after that field loses it. */
 export function LastFocusProvider({ children }: { children: ReactNode }): ReactElement {
   const [fieldId, setFieldId] = useState<string | null>(null);
-  const lastFocus = useMemo(() => ({ fieldId, setFieldId }), [fieldId]);
-  return <LastFocusContext value={lastFocus}>{children}</LastFocusContext>;
+  return <LastFocusContext value={{ fieldId, setFieldId }}>{children}</LastFocusContext>;
 }
 
 /** With `isInitial`, the calling field counts as the last one until any field is focused. */

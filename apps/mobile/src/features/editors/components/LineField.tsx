@@ -2,6 +2,7 @@ import { readText, type FieldOfType } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextField } from "../../../components/fields/TextField";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
@@ -11,11 +12,12 @@ import { MergeTextField } from "./MergeTextField";
 type Props = FieldEditorProps<FieldOfType<"line">>;
 
 export function LineField({ field, value, onChange, errors, isTemplate }: Props): ReactElement {
+  const language = useLanguage();
   const { profession, documentLanguage } = useProfessional();
   const inputProps = {
-    label: field.label,
-    hint: field.hint,
-    placeholder: field.placeholder,
+    label: field.label[language],
+    hint: field.hint?.[language],
+    placeholder: field.placeholder?.[language],
     error: errors[`fields.${field.key}`],
     value: readText(value),
     onChangeText: onChange,

@@ -1,5 +1,6 @@
 import type { LetterMedicine } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { TextField } from "../../../components/fields/TextField";
@@ -24,6 +25,7 @@ export function MedicineTick({
   onChange,
   onFinished,
 }: Props): ReactElement {
+  const { t } = useTranslation("editors");
   const isTicked = amount !== null;
   return (
     <>
@@ -38,8 +40,8 @@ export function MedicineTick({
       {isTicked && hasAmount && (
         <View style={styles.amount}>
           <TextField
-            label="Amount carried"
-            aria-label={`Amount carried of ${medicine.line}`}
+            label={t("medicines.amount")}
+            aria-label={t("medicines.amountOf", { medicine: medicine.line })}
             value={amount}
             onChangeText={onChange}
             autoCapitalize="none"

@@ -9,10 +9,12 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import type { LetterMedicine } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { FieldFrame } from "../../../components/fields/FieldFrame";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { useOfferedMedicines } from "../hooks/useOfferedMedicines";
 import { usePatientContext, type PatientContext } from "../hooks/usePatientContext";
@@ -35,6 +37,8 @@ function MedicineChecklist({
   errors,
   onFieldChange,
 }: ChecklistProps): ReactElement {
+  const { t } = useTranslation("editors");
+  const language = useLanguage();
   const offeredMedicines = useOfferedMedicines(context);
   const draftMedicines = offeredMedicines.filter(({ isDraft }) => isDraft);
   const tickedMedicines = listTickedMedicines(field, fields, offeredMedicines);
@@ -73,24 +77,21 @@ function MedicineChecklist({
 
   return (
     <>
-      <FieldFrame label={field.label} error={staleProblem ?? error}>
+      <FieldFrame label={field.label[language]} error={staleProblem?.[language] ?? error}>
         {context.medicines.length === 0 && (
-          <AppText variant="secondary">No current medicines are on record.</AppText>
+          <AppText variant="secondary">{t("medicines.empty")}</AppText>
         )}
         {context.medicines.map(renderTick)}
       </FieldFrame>
       {draftMedicines.length > 0 && (
-        <FieldFrame
-          label="In a draft prescription"
-          hint="These print if the prescription is signed first, or together with this letter."
-        >
+        <FieldFrame label={t("medicines.inDraft")} hint={t("medicines.inDraftHint")}>
           {draftMedicines.map(renderTick)}
         </FieldFrame>
       )}
       {staleProblem !== null && (
         <Button
           variant="tinted"
-          label="Use the list as ticked"
+          label={t("medicines.confirmList")}
           onPress={() => saveTicks(tickedMedicines)}
         />
       )}
@@ -100,10 +101,11 @@ function MedicineChecklist({
 
 /** Waits for the medicines, because an empty checklist would read as "takes nothing". */
 export function MedicinesField({ patientId, ...checklistProps }: Props): ReactElement {
+  const { t } = useTranslation();
   const { context, medicinesQuery } = usePatientContext(patientId);
   return context?.areMedicinesLoaded ? (
     <MedicineChecklist {...checklistProps} context={context} />
   ) : (
-    <LoadStateCard subject="the medicines" query={medicinesQuery} />
+    <LoadStateCard subject={t("subjects.medicines")} query={medicinesQuery} />
   );
 }

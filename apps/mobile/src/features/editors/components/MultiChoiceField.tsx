@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldFrame } from "../../../components/fields/FieldFrame";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { FieldEditorProps } from "../fieldEditorProps";
 
 type Props = FieldEditorProps<FieldOfType<"multiChoice">>;
 
 export function MultiChoiceField({ field, value, onChange, errors }: Props): ReactElement {
+  const language = useLanguage();
   // Drops a value that is no option, which a draft written through the API may hold.
   const chosenValues = readStrings(value).filter((chosenValue) =>
     field.options.some((option) => option.value === chosenValue),
@@ -20,13 +22,13 @@ export function MultiChoiceField({ field, value, onChange, errors }: Props): Rea
   }
 
   return (
-    <FieldFrame label={field.label} error={errors[`fields.${field.key}`]}>
+    <FieldFrame label={field.label[language]} error={errors[`fields.${field.key}`]}>
       <View style={styles.options}>
         {field.options.map((option) => (
           <Checkbox
             key={option.value}
-            label={option.label}
-            hint={option.wording.en}
+            label={option.label[language]}
+            hint={option.wording?.[language]}
             isChecked={chosenValues.includes(option.value)}
             onChange={(isChecked) => toggleOption(option.value, isChecked)}
           />

@@ -1,4 +1,4 @@
-import { selectText } from "@rubrica/clinical/common";
+import { localizeFieldErrors } from "@rubrica/clinical/common";
 import {
   needsNewSignature,
   validateDocumentBody,
@@ -10,7 +10,8 @@ import {
   type DocumentContext,
   type Printout,
 } from "@rubrica/clinical/printouts";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { FieldError } from "../../../components/fields/FieldError";
 import { AppText } from "../../../components/primitives/AppText";
@@ -33,29 +34,25 @@ type Props = {
 };
 
 export function PatientSignatureCard({ body, context, hasError, onChange }: Props): ReactElement {
+  const { t } = useTranslation("editors");
   const language = useLanguage();
   // Fixed when the sheet opens, so that the wording cannot change under the signer.
   const [printoutToSign, setPrintoutToSign] = useState<Printout | null>(null);
   // Validation reads all of the text, so it waits for a pause in typing.
   const debouncedBody = useDebouncedValue(body);
   // Signing waits for a complete document, because correcting it would clear the signature.
-  const [problem] = useMemo(
-    () => Object.values(validateDocumentBody({ ...debouncedBody, ...NO_SIGNATURE }, context)),
-    [debouncedBody, context],
-  );
+  const errors = validateDocumentBody({ ...debouncedBody, ...NO_SIGNATURE }, context);
+  const [problem] = Object.values(localizeFieldErrors(errors, language));
   const printout = buildLocalPrintout(body, context);
   const signatureBlock = printout.blocks.find(({ type }) => type === "signatures");
 
   if (signatureBlock && hasPatientSignature(printout)) {
     return (
-      <Card
-        title="Signed on the screen"
-        subtitle="If the wording changes, it needs a new signature."
-      >
+      <Card title={t("signature.signedTitle")} subtitle={t("signature.signedHint")}>
         <BlockView block={signatureBlock} />
         <Button
           variant="outlined"
-          label="Remove signature"
+          label={t("signature.remove")}
           onPress={() => onChange(NO_SIGNATURE)}
         />
       </Card>
@@ -64,12 +61,12 @@ export function PatientSignatureCard({ body, context, hasError, onChange }: Prop
 
   const isOutdated = needsNewSignature(body, printout);
   return (
-    <Card title="Signature" subtitle="Left unsigned, the consent prints a line for ink.">
+    <Card title={t("signature.title")} subtitle={t("signature.hint")}>
       {isOutdated && <SignAgainNotice />}
       <Button
         variant="tinted"
         icon="create-outline"
-        label="Sign on the screen"
+        label={t("signature.sign")}
         disabled={problem !== undefined}
         onPress={() => setPrintoutToSign(printout)}
       />
@@ -77,16 +74,14 @@ export function PatientSignatureCard({ body, context, hasError, onChange }: Prop
         <>
           <Button
             variant="outlined"
-            label="Leave it for ink"
+            label={t("signature.useInk")}
             onPress={() => onChange(NO_SIGNATURE)}
           />
-          <FieldError message={hasError ? "Choose how it will be signed." : undefined} />
+          <FieldError message={hasError ? t("signature.missingChoice") : undefined} />
         </>
       )}
       {problem !== undefined && (
-        <AppText variant="secondary">
-          Finish the consent before it is signed. {selectText(problem, language)}
-        </AppText>
+        <AppText variant="secondary">{t("signature.incomplete", { problem })}</AppText>
       )}
       {printoutToSign && (
         <SignatureSheet

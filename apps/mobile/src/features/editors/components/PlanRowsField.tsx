@@ -9,6 +9,7 @@ import {
   type PlanRow,
 } from "@rubrica/clinical/generalDocuments";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { ToothField } from "../../../components/clinical/ToothField";
@@ -16,7 +17,7 @@ import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
-import { useProfessional } from "../../../store/hooks";
+import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
 import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
 import type { FieldEditorProps } from "../fieldEditorProps";
@@ -29,7 +30,8 @@ export function PlanRowsField({
   errors,
   isTemplate,
 }: FieldEditorProps): ReactElement {
-  const { documentLanguage } = useProfessional();
+  const { t } = useTranslation("editors");
+  const language = useLanguage();
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
   const rows = readPlanRows(value);
   const path = `fields.${field.key}`;
@@ -49,14 +51,14 @@ export function PlanRowsField({
       {rows.map((row, index) => (
         <RowFrame
           key={index}
-          name={`Item ${index + 1}`}
+          name={t("plan.rowName", { number: index + 1 })}
           items={rows}
           index={index}
           hasContent={isPlanRowFilled(row)}
           onChange={onChange}
         >
           <TextField
-            label="Procedure"
+            label={t("plan.procedure")}
             autoFocus={index === addedIndex}
             value={row.procedure}
             onChangeText={(procedure) => changeRow(row, { procedure })}
@@ -73,7 +75,7 @@ export function PlanRowsField({
             {!isTemplate && (
               <ToothField
                 grow
-                label="Teeth"
+                label={t("plan.teeth")}
                 teeth={splitTeeth(row.teeth)}
                 onChange={(teeth) => changeRow(row, { teeth: teeth.join(", ") })}
                 error={errors[`${path}.${index}.teeth`]}
@@ -81,8 +83,8 @@ export function PlanRowsField({
             )}
             <TextField
               grow
-              label="Fee (R$)"
-              hint={splitTeeth(row.teeth).length > 1 ? "For all these teeth" : undefined}
+              label={t("plan.fee")}
+              hint={splitTeeth(row.teeth).length > 1 ? t("plan.feeHint") : undefined}
               value={row.fee}
               onChangeText={(fee) => changeRow(row, { fee })}
               error={errors[`${path}.${index}.fee`]}
@@ -97,16 +99,16 @@ export function PlanRowsField({
       <Button
         variant="tinted"
         icon="add"
-        label="Add procedure"
+        label={t("plan.add")}
         disabled={rows.length >= MAX_LIST_LENGTH}
         onPress={addRow}
       />
       <Row wrap accessible role="status" style={styles.total}>
         <AppText variant="bodyStrong" color="accent">
-          Total
+          {t("plan.total")}
         </AppText>
         <AppText variant="cardTitle" color="textOnDark">
-          {totalCents === null ? "Check the fees" : formatFee(totalCents, documentLanguage)}
+          {totalCents === null ? t("plan.invalidTotal") : formatFee(totalCents, language)}
         </AppText>
       </Row>
     </>

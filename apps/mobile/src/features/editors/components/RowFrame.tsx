@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ItemControls } from "../../../components/lists/ItemControls";
 import { AppText } from "../../../components/primitives/AppText";
@@ -24,10 +25,11 @@ export function RowFrame<Item>({
   hasContent,
   children,
 }: Props<Item>): ReactElement {
+  const { t } = useTranslation("editors");
   const itemName = name.toLowerCase();
   const removalQuestion = {
-    title: `Remove ${itemName}?`,
-    message: "What you wrote in it will be lost.",
+    title: t("rowRemoval.title", { itemName }),
+    message: t("rowRemoval.message"),
   };
 
   return (

@@ -2,24 +2,20 @@ import { MAX_LIST_LENGTH } from "@rubrica/clinical/common";
 import {
   hasValue,
   readSections,
+  sectionStyleSchema,
   type LetterSection,
   type SectionStyle,
 } from "@rubrica/clinical/generalDocuments";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
-import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
+import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { Row } from "../../../components/primitives/Row";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import { MergeTextField } from "./MergeTextField";
 import { RowFrame } from "./RowFrame";
-
-const STYLE_OPTIONS: ChoiceOption<SectionStyle>[] = [
-  { value: "text", label: "Plain" },
-  { value: "bullets", label: "Bullets" },
-  { value: "numbers", label: "Numbers" },
-];
 
 export function SectionsField({
   field,
@@ -28,9 +24,14 @@ export function SectionsField({
   errors,
   isTemplate,
 }: FieldEditorProps): ReactElement {
+  const { t } = useTranslation("editors");
   const sections = readSections(value);
   const path = `fields.${field.key}`;
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
+  const styleOptions = sectionStyleSchema.options.map((style) => ({
+    value: style,
+    label: t(`sectionStyles.${style}`),
+  }));
 
   function changeSection(changedSection: LetterSection, changes: Partial<LetterSection>): void {
     onChange(
@@ -50,14 +51,14 @@ export function SectionsField({
       {sections.map((section, index) => (
         <RowFrame
           key={index}
-          name={`Section ${index + 1}`}
+          name={t("sections.rowName", { number: index + 1 })}
           items={sections}
           index={index}
           hasContent={hasValue(section.text)}
           onChange={onChange}
         >
           <TextField
-            label="Heading"
+            label={t("sections.heading")}
             autoFocus={index === addedIndex}
             value={section.heading}
             onChangeText={(heading) => changeSection(section, { heading })}
@@ -66,14 +67,14 @@ export function SectionsField({
           />
           <ChoiceChips
             hideLabel
-            label="Layout"
-            options={STYLE_OPTIONS}
+            label={t("sections.style")}
+            options={styleOptions}
             value={section.style}
             onChange={(style) => changeSection(section, { style })}
           />
           <MergeTextField
             multiline
-            label={section.style === "text" ? "Content" : "Items, one on each line"}
+            label={section.style === "text" ? t("sections.content") : t("sections.items")}
             value={section.text}
             onChangeText={(text) => changeSection(section, { text })}
             error={errors[`${path}.${index}.text`]}
@@ -89,7 +90,7 @@ export function SectionsField({
             compact
             variant="tinted"
             icon="add"
-            label="Add section"
+            label={t("sections.addSection")}
             onPress={() => addSection("text")}
           />
           <Button
@@ -97,7 +98,7 @@ export function SectionsField({
             compact
             variant="tinted"
             icon="list"
-            label="Add list"
+            label={t("sections.addList")}
             onPress={() => addSection("bullets")}
           />
         </Row>

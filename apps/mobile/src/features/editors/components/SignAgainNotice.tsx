@@ -1,12 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 
 export function SignAgainNotice(): ReactElement {
-  return (
-    <AlertCard
-      tone="warning"
-      title="This consent must be signed again"
-      message="Its wording changed after it was signed, so that signature does not print. Have it signed again, on the screen or in ink."
-    />
-  );
+  const { t } = useTranslation("editors");
+  return <AlertCard tone="warning" title={t("signAgain.title")} message={t("signAgain.message")} />;
 }

@@ -1,5 +1,6 @@
 import type { LetterMedicine } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { Row } from "../../../components/primitives/Row";
 import { MarkCourseButton } from "../../medicines/components/MarkCourseButton";
@@ -12,18 +13,24 @@ export function StillTakingQuestion({
   medicine,
   onFinished,
 }: Props): ReactElement | null {
+  const { t } = useTranslation("editors");
   const { unconfirmedCourseId: courseId, name: courseName } = medicine;
   if (courseId === null) return null;
   const courseProps = { patientId, courseId, courseName };
   return (
     <AlertCard
       tone="warning"
-      title="Still taking?"
-      message={`${courseName} has no stated duration, and has not been confirmed for 30 days or more.`}
+      title={t("stillTaking.title")}
+      message={t("stillTaking.message", { courseName })}
     >
       <Row wrap>
-        <MarkCourseButton {...courseProps} type="confirm" label="Still taking" />
-        <MarkCourseButton {...courseProps} type="finish" label="Finished" onMarked={onFinished} />
+        <MarkCourseButton {...courseProps} type="confirm" label={t("stillTaking.confirm")} />
+        <MarkCourseButton
+          {...courseProps}
+          type="finish"
+          label={t("stillTaking.finish")}
+          onMarked={onFinished}
+        />
       </Row>
     </AlertCard>
   );

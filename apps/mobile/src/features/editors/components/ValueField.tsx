@@ -1,9 +1,11 @@
 import { calendarDateSchema } from "@rubrica/clinical/common";
 import { readText, timeSchema, type FieldDefinition } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { TextField } from "../../../components/fields/TextField";
+import { useLanguage } from "../../../i18n/language";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { LineField } from "./LineField";
@@ -26,9 +28,15 @@ export function ValueField({
   isTemplate,
   onFieldChange,
 }: Props): ReactElement {
+  const { t } = useTranslation("editors");
+  const language = useLanguage();
   const props = { field, value, errors, isTemplate };
   const text = readText(value);
-  const frameProps = { label: field.label, hint: field.hint, error: errors[`fields.${field.key}`] };
+  const frameProps = {
+    label: field.label[language],
+    hint: field.hint?.[language],
+    error: errors[`fields.${field.key}`],
+  };
   const onChange: FieldEditorProps["onChange"] = (nextValue) =>
     onFieldChange(field, { [field.key]: nextValue });
 
@@ -45,8 +53,8 @@ export function ValueField({
         <MergeTextField
           {...frameProps}
           multiline
-          hint={field.hint ?? (field.type === "list" ? "One on each line." : undefined)}
-          placeholder={field.placeholder}
+          hint={frameProps.hint ?? (field.type === "list" ? t("fields.listHint") : undefined)}
+          placeholder={field.placeholder?.[language]}
           value={text}
           onChangeText={onChange}
           isTemplate={isTemplate}
@@ -70,7 +78,10 @@ export function ValueField({
       return (
         <ChoiceChips
           {...frameProps}
-          options={field.options}
+          options={field.options.map((option) => ({
+            value: option.value,
+            label: option.label[language],
+          }))}
           value={text}
           // A second tap clears an optional choice.
           onChange={(choice) => onChange(choice === text && !field.requiredMessage ? "" : choice)}

@@ -1,7 +1,10 @@
 import type { Profession } from "@rubrica/clinical/accounts";
+import type { Language } from "@rubrica/clinical/common";
 import { DOCUMENT_TYPE_LABELS, type DocumentType } from "@rubrica/clinical/documents";
 import { KIND_CATALOG, type DocumentKind } from "@rubrica/clinical/generalDocuments";
+import { useTranslation } from "react-i18next";
 import type { IconName } from "../../../components/primitives/Icon";
+import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { suggestionsApi } from "../api";
 
@@ -13,15 +16,11 @@ type DocumentChoice = {
   icon: IconName;
 };
 
-function createTypeChoice(type: DocumentType, description: string, icon: IconName): DocumentChoice {
-  return { type, kind: null, label: DOCUMENT_TYPE_LABELS[type], description, icon };
-}
-
-const TYPE_CHOICES = [
-  createTypeChoice("prescription", "Medicines, checked as you write", "medkit-outline"),
-  createTypeChoice("exam", "Laboratory tests and imaging", "flask-outline"),
-  createTypeChoice("certificate", "Days of leave", "ribbon-outline"),
-];
+const TYPE_ENTRIES = [
+  { type: "prescription", icon: "medkit-outline" },
+  { type: "exam", icon: "flask-outline" },
+  { type: "certificate", icon: "ribbon-outline" },
+] as const;
 
 const KIND_ICONS: Record<DocumentKind, IconName> = {
   letter: "document-text-outline",
@@ -40,7 +39,11 @@ const KIND_ICONS: Record<DocumentKind, IconName> = {
 };
 
 /** The kinds in `usedKinds` first, then the others of `profession`, then the rest. */
-function listKindChoices(profession: Profession, usedKinds: DocumentKind[]): DocumentChoice[] {
+function listKindChoices(
+  profession: Profession,
+  usedKinds: DocumentKind[],
+  language: Language,
+): DocumentChoice[] {
   const orderedEntries = new Set([
     ...usedKinds.flatMap((usedKind) => KIND_CATALOG.filter(({ kind }) => kind === usedKind)),
     ...KIND_CATALOG.filter(({ professions }) => professions.includes(profession)),
@@ -49,17 +52,26 @@ function listKindChoices(profession: Profession, usedKinds: DocumentKind[]): Doc
   return [...orderedEntries].map(({ kind, label, description }) => ({
     type: "other",
     kind,
-    label,
-    description,
+    label: label[language],
+    description: description[language],
     icon: KIND_ICONS[kind],
   }));
 }
 
 /** The three types, then the kinds. With `cachedOnly` it makes no request. */
 export function useDocumentChoices({ cachedOnly = false } = {}): DocumentChoice[] {
+  const { t } = useTranslation("suggestions");
+  const language = useLanguage();
   const { profession } = useProfessional();
   const { getSuggestions } = suggestionsApi.endpoints;
   getSuggestions.useQuerySubscription(undefined, { skip: cachedOnly });
   const { currentData } = getSuggestions.useQueryState();
-  return [...TYPE_CHOICES, ...listKindChoices(profession, currentData?.kinds ?? [])];
+  const typeChoices = TYPE_ENTRIES.map(({ type, icon }) => ({
+    type,
+    kind: null,
+    label: DOCUMENT_TYPE_LABELS[type][language],
+    description: t(`typeDescriptions.${type}`),
+    icon,
+  }));
+  return [...typeChoices, ...listKindChoices(profession, currentData?.kinds ?? [], language)];
 }

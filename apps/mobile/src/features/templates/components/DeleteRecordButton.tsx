@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isNotFoundError } from "../../../api/errors";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import type { RecordType } from "../hooks/useRecordSave";
 
 export type RecordDeletion = {
   /** Says what else the deletion affects. */
@@ -9,14 +11,15 @@ export type RecordDeletion = {
   sendRequest: () => Promise<{ error?: unknown }>;
 };
 
-type Props = RecordDeletion & { recordName: string; onDeleted: () => void };
+type Props = RecordDeletion & { recordType: RecordType; onDeleted: () => void };
 
 export function DeleteRecordButton({
-  recordName,
+  recordType,
   message,
   sendRequest,
   onDeleted,
 }: Props): ReactElement {
+  const { t } = useTranslation(["templates", "common"]);
   const [confirmation, setConfirmation] = useState<{ isLoading?: boolean; error?: unknown } | null>(
     null,
   );
@@ -35,17 +38,17 @@ export function DeleteRecordButton({
       <IconButton
         icon="trash-outline"
         tone="danger"
-        label={`Delete ${recordName}`}
+        label={t(`${recordType}.delete`)}
         onPress={() => setConfirmation({})}
       />
       {confirmation && (
         <ConfirmSheet
           {...confirmation}
           isDestructive
-          title={`Delete this ${recordName}?`}
+          title={t(`${recordType}.deleteQuestion`)}
           message={message}
-          confirmLabel="Delete"
-          cancelLabel="Keep it"
+          confirmLabel={t("common:actions.delete")}
+          cancelLabel={t("deletion.keep")}
           onConfirm={deleteRecord}
           onClose={() => setConfirmation(null)}
         />

@@ -1,20 +1,13 @@
 import { getSentenceAround, type PatientDetail } from "@rubrica/clinical/patientDetails";
 import type { ReviewChoice } from "@rubrica/clinical/templates";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import { HighlightedText } from "./HighlightedText";
-
-const MERGE_OPTIONS: ChoiceOption<ReviewChoice>[] = [
-  { label: "Keep", value: "keep" },
-  { label: "Use merge field", value: "change" },
-];
-const BLANK_OPTIONS: ChoiceOption<ReviewChoice>[] = [
-  { label: "Keep", value: "keep" },
-  { label: "Ask each time", value: "change" },
-];
 
 type Props = {
   id: string;
@@ -28,7 +21,7 @@ type Props = {
   onChoose: (id: string, choice: ReviewChoice) => void;
 };
 
-export const DetailChoice = memo(function DetailChoice({
+export function DetailChoice({
   id,
   detail,
   text,
@@ -37,12 +30,18 @@ export const DetailChoice = memo(function DetailChoice({
   error,
   onChoose,
 }: Props): ReactElement {
+  const { t } = useTranslation(["templates", "common"]);
+  const language = useLanguage();
   const { before, after } = getSentenceAround(text, detail);
-  const isMergeField = "mergeFieldName" in detail;
-  const outcome = isMergeField ? "filled in from each record" : "a blank that you fill in";
+  const label = detail.label[language];
+  const replacement = "mergeFieldName" in detail ? "mergeField" : "blank";
+  const options: ChoiceOption<ReviewChoice>[] = [
+    { label: t("common:actions.keep"), value: "keep" },
+    { label: t(`replacementOptions.${replacement}`), value: "change" },
+  ];
   return (
     <View style={styles.detail}>
-      <AppText variant="overline">{detail.label}</AppText>
+      <AppText variant="overline">{label}</AppText>
       <HighlightedText
         text={before + detail.text + after}
         ranges={[{ startIndex: before.length, endIndex: before.length + detail.text.length }]}
@@ -50,16 +49,16 @@ export const DetailChoice = memo(function DetailChoice({
       />
       <ChoiceChips
         hideLabel
-        label={`${detail.label}: ${detail.text}`}
-        options={isMergeField ? MERGE_OPTIONS : BLANK_OPTIONS}
+        label={`${label}: ${detail.text}`}
+        options={options}
         value={choice}
-        hint={placeholder && `Becomes ${placeholder}, ${outcome}.`}
+        hint={placeholder && t(`replacementHints.${replacement}`, { placeholder })}
         error={error}
         onChange={(newChoice) => onChoose(id, newChoice)}
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   detail: {

@@ -12,6 +12,7 @@ import {
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -19,6 +20,7 @@ import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { BlankFields } from "../../editors/components/BlankFields";
 import { StarterNotice } from "./StarterNotice";
 
@@ -41,11 +43,16 @@ export function ProtocolBlanksForm({
   onSubmit,
   onBack,
 }: Props): ReactElement {
+  const { t } = useTranslation("templates");
+  const language = useLanguage();
   const [blankValues, setBlankValues] = useState<Record<string, string>>({});
   const blankUses = getBlankUses(templates);
   const drafts = [
     ...listProtocolBodies(protocol).map((body) => describeDocument(body)),
-    ...templates.map(({ name, body }) => ({ label: getBodyTypeLabel(body), summary: name })),
+    ...templates.map(({ name, body }) => ({
+      label: getBodyTypeLabel(body, language),
+      summary: name,
+    })),
   ];
 
   return (
@@ -55,17 +62,14 @@ export function ProtocolBlanksForm({
         <>
           <RequestErrorCard error={error} onRetry={() => onSubmit(blankValues)} />
           <Button
-            label={drafts.length === 1 ? "Create draft" : `Create ${drafts.length} drafts`}
+            label={t("applyProtocol.submit", { count: drafts.length })}
             isLoading={isLoading}
             onPress={() => onSubmit(blankValues)}
           />
         </>
       }
     >
-      <Card
-        title="Fill in once"
-        subtitle="Each value goes into every document listed under it. Leave it empty to fill it in each draft."
-      >
+      <Card title={t("applyProtocol.blanksTitle")} subtitle={t("applyProtocol.blanksHint")}>
         <BlankFields
           names={listSharedBlankNames(templates)}
           values={blankValues}
@@ -73,7 +77,7 @@ export function ProtocolBlanksForm({
           onChange={setBlankValues}
         />
       </Card>
-      <Card title="This protocol creates">
+      <Card title={t("applyProtocol.draftsTitle")}>
         {drafts.map(({ label, summary }, index) => (
           <View key={index}>
             <AppText variant="bodyStrong">{label}</AppText>

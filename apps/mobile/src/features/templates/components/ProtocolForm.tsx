@@ -1,3 +1,4 @@
+import { DOCUMENT_TYPE_LABELS } from "@rubrica/clinical/documents";
 import {
   getProtocolBody,
   listProtocolValues,
@@ -5,12 +6,14 @@ import {
   type Protocol,
   type ProtocolFields,
 } from "@rubrica/clinical/protocols";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
+import { useLanguage } from "../../../i18n/language";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useEditedValues } from "../hooks/useEditedValues";
 import { useRecordSave } from "../hooks/useRecordSave";
@@ -40,6 +43,8 @@ type Props = {
 };
 
 export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
+  const { t } = useTranslation("templates");
+  const language = useLanguage();
   const [createRecord] = useCreateProtocolMutation();
   const [updateRecord] = useUpdateProtocolMutation();
   const [loadRecord] = useLoadProtocolMutation();
@@ -51,7 +56,7 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
     createRecord,
     updateRecord,
     loadRecord,
-    listValues: (fields) => listProtocolValues(fields, findTemplates(fields.templateIds)),
+    listValues: (fields) => listProtocolValues(fields, findTemplates(fields.templateIds), language),
     openRecord: onOpen,
   });
   const { values, setValues, errors, ...editStatus } = useEditedValues<ProtocolFields>(
@@ -64,21 +69,20 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
     ? findTemplates(values.templateIds).map(({ id }) => id)
     : values.templateIds;
 
-  const changeValues = useCallback(
-    (changes: Partial<ProtocolFields>) => setValues((current) => ({ ...current, ...changes })),
-    [setValues],
-  );
+  function changeValues(changes: Partial<ProtocolFields>): void {
+    setValues((current) => ({ ...current, ...changes }));
+  }
 
   return (
     <RecordEditorFrame
       {...editStatus}
-      recordLabel="Protocol"
+      recordType="protocol"
       errorScrolling={errorScrolling}
       onSave={(conflict) => saveProtocol({ ...values, templateIds }, conflict)}
       deletion={
         protocol
           ? {
-              message: "Documents already made from it do not change.",
+              message: t("deletion.message"),
               sendRequest: () => deleteProtocol(protocol.id),
             }
           : null
@@ -86,16 +90,16 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
     >
       <Card>
         <TextField
-          label="Protocol name"
+          label={t("protocol.name")}
           enterKeyHint="done"
           value={values.name}
           error={errors.name}
           onChangeText={(name) => changeValues({ name })}
         />
         <TextField
-          label="Indication"
-          placeholder="Such as uncomplicated UTI"
-          hint="The name and indication are not printed."
+          label={t("protocol.indication")}
+          placeholder={t("protocol.indicationPlaceholder")}
+          hint={t("protocol.indicationHint")}
           enterKeyHint="done"
           value={values.indication}
           error={errors.indication}
@@ -104,7 +108,7 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
       </Card>
       <FieldError message={errors.parts} />
       <AppText variant="overline" role="heading">
-        Prescription
+        {DOCUMENT_TYPE_LABELS.prescription[language]}
       </AppText>
       <BodyEditor
         body={getProtocolBody(values, "prescription")}
@@ -113,7 +117,7 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
         onChange={changeValues}
       />
       <AppText variant="overline" role="heading">
-        Exam request
+        {DOCUMENT_TYPE_LABELS.exam[language]}
       </AppText>
       <BodyEditor
         body={getProtocolBody(values, "exam")}
@@ -122,7 +126,7 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
         onChange={changeValues}
       />
       <AppText variant="overline" role="heading">
-        General documents
+        {t("protocolTemplates.title")}
       </AppText>
       <ProtocolTemplatesEditor
         templateIds={values.templateIds}

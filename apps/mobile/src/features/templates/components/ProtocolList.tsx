@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import type { Protocol } from "@rubrica/clinical/protocols";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { ListRow } from "../../../components/lists/ListRow";
 import { PagedList } from "../../../components/lists/PagedList";
@@ -10,47 +12,49 @@ import { Spinner } from "../../../components/primitives/Spinner";
 import type { MainNavigation } from "../../../types/navigation";
 import { useProtocols } from "../hooks/useProtocols";
 
-function formatPartCount(count: number, noun: string): string {
-  return count === 0 ? "" : `${count} ${noun}${count === 1 ? "" : "s"}`;
-}
+const PART_NAMES = ["prescriptionItems", "examItems", "templateIds"] as const;
 
-function describeProtocol(protocol: Protocol): string {
-  const partCounts = [
-    formatPartCount(protocol.prescriptionItems.length, "medicine"),
-    formatPartCount(protocol.examItems.length, "exam"),
-    formatPartCount(protocol.templateIds.length, "document"),
-  ];
-  return `${joinParts(partCounts, ", ") || "Empty"}\n${protocol.indication}`;
+function describeProtocol(protocol: Protocol, t: TFunction<"templates">): string {
+  const partCounts = PART_NAMES.map((partName) => {
+    const count = protocol[partName].length;
+    return count > 0 && t(`protocolParts.${partName}`, { count });
+  });
+  return `${joinParts(partCounts, ", ") || t("protocolParts.none")}\n${protocol.indication}`;
 }
 
 type Props = { onSelect: (protocol: Protocol) => void; pendingProtocolId?: string | null };
 
 export function ProtocolList({ onSelect, pendingProtocolId }: Props): ReactElement {
+  const { t } = useTranslation("templates");
   const navigation = useNavigation<MainNavigation>();
   const { protocols, query } = useProtocols();
 
   return (
     <PagedList
       query={query}
-      subject="protocols"
+      subject={t("subjects.protocols")}
       data={protocols}
       extraData={pendingProtocolId}
       renderItem={({ item }) => (
         <ListRow
           title={item.name}
-          subtitle={describeProtocol(item)}
+          subtitle={describeProtocol(item, t)}
           leading={<IconTile icon="git-branch-outline" tone="success" />}
-          trailing={item.id === pendingProtocolId ? <Spinner label="Creating drafts" /> : undefined}
+          trailing={
+            item.id === pendingProtocolId ? (
+              <Spinner label={t("applyProtocol.pending")} />
+            ) : undefined
+          }
           onPress={() => onSelect(item)}
         />
       )}
       emptyState={
         <StateCard
           icon="git-branch-outline"
-          title="No protocols yet"
-          message="A protocol holds the medicines, exams and documents for one indication, such as an uncomplicated UTI."
+          title={t("protocolList.emptyTitle")}
+          message={t("protocolList.emptyMessage")}
           action={{
-            label: "Write a protocol",
+            label: t("protocolList.emptyAction"),
             onPress: () => navigation.navigate("ProtocolEditor", {}),
           }}
         />

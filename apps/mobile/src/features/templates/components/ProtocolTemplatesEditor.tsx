@@ -4,6 +4,7 @@ import {
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
@@ -12,15 +13,18 @@ import { ItemControls } from "../../../components/lists/ItemControls";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { useTemplates } from "../hooks/useTemplates";
 import { TemplatePickerSheet } from "./TemplatePickerSheet";
 
 type Props = { templateIds: string[]; error?: string; onChange: (templateIds: string[]) => void };
 
 export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props): ReactElement {
+  const { t } = useTranslation("templates");
+  const language = useLanguage();
   const { ownTemplates, starterTemplates, findTemplates, isComplete, query } = useTemplates();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  if (!isComplete) return <LoadStateCard subject="templates" query={query} />;
+  if (!isComplete) return <LoadStateCard subject={t("subjects.templates")} query={query} />;
 
   const templates = findTemplates(templateIds);
   const availableTemplates = [...ownTemplates, ...starterTemplates].filter(
@@ -34,9 +38,9 @@ export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props)
 
   return (
     <>
-      <StaleDataNotice subject="templates" query={query} />
+      <StaleDataNotice subject={t("subjects.templates")} query={query} />
       {templates.map(({ id, name, body }, index) => (
-        <Card key={id} title={name} subtitle={getBodyTypeLabel(body)}>
+        <Card key={id} title={name} subtitle={getBodyTypeLabel(body, language)}>
           <Row wrap>
             <ItemControls
               items={templates}
@@ -44,7 +48,7 @@ export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props)
               itemName={name}
               onChange={changeTemplates}
             />
-            {isStarterTemplateId(id) && <Badge tone="warning" label="Wording to review" />}
+            {isStarterTemplateId(id) && <Badge tone="warning" label={t("starter.title")} />}
           </Row>
         </Card>
       ))}
@@ -52,15 +56,15 @@ export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props)
         <Button
           variant="tinted"
           icon="add"
-          label="Add general document"
+          label={t("protocolTemplates.add")}
           onPress={() => setIsPickerOpen(true)}
         />
       )}
       <FieldError message={error} />
       {isPickerOpen && (
         <TemplatePickerSheet
-          title="Add general document"
-          subtitle="A blank that several share is asked once"
+          title={t("protocolTemplates.add")}
+          subtitle={t("protocolTemplates.pickerHint")}
           templates={availableTemplates}
           onSelect={(template) => changeTemplates([...templates, template])}
           onClose={() => setIsPickerOpen(false)}

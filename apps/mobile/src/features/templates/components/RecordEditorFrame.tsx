@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -12,12 +13,12 @@ import type { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLeaveGuard } from "../../../forms/useLeaveGuard";
 import { spacing } from "../../../theme";
 import type { EditStatus } from "../hooks/useEditedValues";
-import type { SaveConflict } from "../hooks/useRecordSave";
+import type { RecordType, SaveConflict } from "../hooks/useRecordSave";
 import { DeleteRecordButton, type RecordDeletion } from "./DeleteRecordButton";
 import { SaveConflictSheet } from "./SaveConflictSheet";
 
 type Props = EditStatus & {
-  recordLabel: "Template" | "Protocol";
+  recordType: RecordType;
   subtitle?: string;
   /** Shown above the save button. */
   status?: string;
@@ -31,7 +32,7 @@ type Props = EditStatus & {
 
 /** The screen around a template or protocol form: save, conflicts, delete and the leave guard. */
 export function RecordEditorFrame({
-  recordLabel,
+  recordType,
   subtitle,
   status,
   errorScrolling,
@@ -41,12 +42,12 @@ export function RecordEditorFrame({
   deletion,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation("templates");
   const navigation = useNavigation();
   const { confirmationSheet, allowLeaving } = useLeaveGuard(isDirty);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = errorScrolling;
   const [conflict, setConflict] = useState<SaveConflict | null>(null);
   const [saveRequest, setSaveRequest] = useState<{ isLoading?: boolean; error?: unknown }>({});
-  const recordName = recordLabel.toLowerCase();
 
   function closeEditor(toastMessage: string): void {
     showToast(toastMessage);
@@ -62,7 +63,7 @@ export function RecordEditorFrame({
     setSaveRequest({ isLoading: true });
     try {
       const newConflict = await onSave(overriddenConflict);
-      if (!newConflict) return closeEditor(`${recordLabel} saved`);
+      if (!newConflict) return closeEditor(t(`${recordType}.saved`));
       setConflict(newConflict);
       setSaveRequest({});
     } catch (error) {
@@ -75,14 +76,14 @@ export function RecordEditorFrame({
       scrollRef={scrollRef}
       header={
         <ScreenHeader
-          title={deletion ? `Edit ${recordName}` : `New ${recordName}`}
+          title={deletion ? t(`${recordType}.editTitle`) : t(`${recordType}.newTitle`)}
           subtitle={subtitle}
           action={
             deletion && (
               <DeleteRecordButton
                 {...deletion}
-                recordName={recordName}
-                onDeleted={() => closeEditor(`${recordLabel} deleted`)}
+                recordType={recordType}
+                onDeleted={() => closeEditor(t(`${recordType}.deleted`))}
               />
             )
           }
@@ -97,7 +98,7 @@ export function RecordEditorFrame({
             </AppText>
           ) : null}
           <Button
-            label={`Save ${recordName}`}
+            label={t(`${recordType}.save`)}
             isLoading={saveRequest.isLoading}
             onPress={saveRecord}
           />
@@ -109,7 +110,7 @@ export function RecordEditorFrame({
       </View>
       {conflict && (
         <SaveConflictSheet
-          recordName={recordName}
+          recordType={recordType}
           conflict={conflict}
           onOverwrite={() => saveRecord(conflict)}
           onClose={() => setConflict(null)}

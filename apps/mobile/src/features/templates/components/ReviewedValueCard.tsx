@@ -1,4 +1,4 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { joinParts, type FieldErrors } from "@rubrica/clinical/common";
 import {
   getDetailId,
   listOpenDetails,
@@ -7,27 +7,13 @@ import {
   type ReviewedValue,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
 import { TextField } from "../../../components/fields/TextField";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { DetailChoice } from "./DetailChoice";
 import { HighlightedText } from "./HighlightedText";
-
-const SECTION_OPTIONS: ChoiceOption<ReviewChoice>[] = [
-  { label: "Keep", value: "keep" },
-  { label: "Clear", value: "change" },
-];
-const ITEM_OPTIONS: ChoiceOption<ReviewChoice>[] = [
-  { label: "Keep", value: "keep" },
-  { label: "Edit", value: "change" },
-];
-
-function getSubtitle({ isNarrative, type, details }: ReviewedValue): string | undefined {
-  if (isNarrative) return "Often about one patient only";
-  return type === "itemText"
-    ? [...new Set(details.map(({ label }) => label))].join(" · ")
-    : undefined;
-}
 
 type Props = {
   value: ReviewedValue;
@@ -46,12 +32,21 @@ export function ReviewedValueCard({
   onChoose,
   onEdit,
 }: Props): ReactElement {
+  const { t } = useTranslation(["templates", "common"]);
+  const language = useLanguage();
   const { path, label, text } = value;
   const choice = answers.choices[path];
   const isItem = value.type === "itemText";
   const isEditing = isItem && choice === "change";
+  const detailLabels = new Set(value.details.map((detail) => detail.label[language]));
+  const itemSubtitle = isItem ? joinParts([...detailLabels]) : undefined;
+  const options: ChoiceOption<ReviewChoice>[] = [
+    { label: t("common:actions.keep"), value: "keep" },
+    { label: isItem ? t("common:actions.edit") : t("review.clear"), value: "change" },
+  ];
+
   return (
-    <Card title={label} subtitle={getSubtitle(value)}>
+    <Card title={label} subtitle={value.isNarrative ? t("review.narrativeHint") : itemSubtitle}>
       {(isItem || value.isNarrative) && (
         <>
           <HighlightedText
@@ -62,9 +57,9 @@ export function ReviewedValueCard({
           <ChoiceChips
             hideLabel
             label={label}
-            options={isItem ? ITEM_OPTIONS : SECTION_OPTIONS}
+            options={options}
             value={choice}
-            hint={!isItem && choice === "change" ? "Left empty in the template." : undefined}
+            hint={!isItem && choice === "change" ? t("review.clearedHint") : undefined}
             error={isEditing ? undefined : errors[path]}
             onChange={(newChoice) => onChoose(path, newChoice)}
           />

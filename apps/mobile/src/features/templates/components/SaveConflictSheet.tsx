@@ -1,40 +1,43 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { colors, radii, spacing } from "../../../theme";
-import type { SaveConflict } from "../hooks/useRecordSave";
+import type { RecordType, SaveConflict } from "../hooks/useRecordSave";
 
 function VersionText({ name, text }: { name: string; text: string }): ReactElement {
+  const { t } = useTranslation("templates");
   return (
     <AppText>
       <AppText color="textSecondary">{name}: </AppText>
-      {text || "(empty)"}
+      {text || t("conflict.emptyValue")}
     </AppText>
   );
 }
 
 type Props = {
-  recordName: string;
+  recordType: RecordType;
   conflict: SaveConflict;
   onOverwrite: () => void;
   onClose: () => void;
 };
 
 export function SaveConflictSheet({
-  recordName,
+  recordType,
   conflict,
   onOverwrite,
   onClose,
 }: Props): ReactElement {
+  const { t } = useTranslation("templates");
   if (conflict.type === "deleted") {
     return (
       <ConfirmSheet
-        title="Deleted on another device"
-        message={`This ${recordName} no longer exists. You can save your version again.`}
-        confirmLabel="Save it again"
+        title={t("conflict.deletedTitle")}
+        message={t(`${recordType}.deletedElsewhere`)}
+        confirmLabel={t("conflict.saveAgain")}
         onConfirm={onOverwrite}
         onClose={onClose}
       />
@@ -42,20 +45,20 @@ export function SaveConflictSheet({
   }
   return (
     <Sheet
-      title="Changed on another device"
-      subtitle={`You edited an older version of this ${recordName}. Yours is not saved yet.`}
+      title={t("conflict.changedTitle")}
+      subtitle={t(`${recordType}.changedElsewhere`)}
       onClose={onClose}
     >
       {conflict.differences.map(({ path, label, savedText, editedText }) => (
         <View key={path} style={styles.difference}>
           <AppText variant="label">{label}</AppText>
-          <VersionText name="Saved" text={savedText} />
-          <VersionText name="Yours" text={editedText} />
+          <VersionText name={t("conflict.savedVersion")} text={savedText} />
+          <VersionText name={t("conflict.editedVersion")} text={editedText} />
         </View>
       ))}
       <View style={styles.actions}>
-        <Button label="Discard mine and open the saved one" onPress={conflict.openSavedRecord} />
-        <Button variant="dangerTinted" label="Replace it with mine" onPress={onOverwrite} />
+        <Button label={t("conflict.openSaved")} onPress={conflict.openSavedRecord} />
+        <Button variant="dangerTinted" label={t("conflict.overwrite")} onPress={onOverwrite} />
       </View>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { copyBody, hasTypedContent, type DocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -35,6 +36,7 @@ type Props = {
 
 /** Renders nothing when no template or protocol fits `choice`. */
 export function StartFromBar({ choice, readBody, context, onApply }: Props): ReactElement | null {
+  const { t } = useTranslation("templates");
   const { options, templatesQuery, protocolsQuery } = useStartOptions(choice);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedOption, setUnconfirmedOption] = useState<StartOption | null>(null);
@@ -66,10 +68,10 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
 
   return (
     <>
-      <StaleDataNotice subject="templates" query={templatesQuery} />
-      <StaleDataNotice subject="protocols" query={protocolsQuery} />
-      <View role="group" aria-label="Start from" style={styles.bar}>
-        <AppText variant="overline">Start from</AppText>
+      <StaleDataNotice subject={t("subjects.templates")} query={templatesQuery} />
+      <StaleDataNotice subject={t("subjects.protocols")} query={protocolsQuery} />
+      <View role="group" aria-label={t("startFrom.title")} style={styles.bar}>
+        <AppText variant="overline">{t("startFrom.title")}</AppText>
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -80,7 +82,7 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
           {options.length > MAX_CHIP_COUNT && (
             <Chip
               icon="list"
-              label={`All ${options.length}`}
+              label={t("startFrom.all", { total: options.length })}
               onPress={() => setIsPickerOpen(true)}
             />
           )}
@@ -89,7 +91,7 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
               key={option.id}
               icon={SOURCE_ICONS[option.source]}
               label={option.name}
-              accessibleName={`Start from ${option.name}`}
+              accessibleName={t("startFrom.option", { name: option.name })}
               isSelected={option.id === appliedOption?.id}
               onPress={() => selectOption(option)}
             />
@@ -100,13 +102,13 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
       {appliedOption?.hasOtherParts && (
         <AlertCard
           tone="primary"
-          title="One part of this protocol"
-          message="For all of its documents, use Apply protocol on the patient's screen."
+          title={t("startFrom.partTitle")}
+          message={t("startFrom.partMessage")}
         />
       )}
       {isPickerOpen && (
         <TemplatePickerSheet
-          title="Start from"
+          title={t("startFrom.title")}
           templates={options}
           onSelect={selectOption}
           onClose={() => setIsPickerOpen(false)}
@@ -115,10 +117,10 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
       {unconfirmedOption && (
         <ConfirmSheet
           isDestructive
-          title="Replace what you wrote?"
-          message={`“${unconfirmedOption.name}” takes the place of everything in this draft.`}
-          confirmLabel="Replace"
-          cancelLabel="Keep mine"
+          title={t("replaceSheet.title")}
+          message={t("replaceSheet.message", { name: unconfirmedOption.name })}
+          confirmLabel={t("replaceSheet.confirm")}
+          cancelLabel={t("replaceSheet.cancel")}
           onConfirm={() => applyOption(unconfirmedOption)}
           onClose={() => setUnconfirmedOption(null)}
         />

@@ -1,12 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 
 export function StarterNotice(): ReactElement {
-  return (
-    <AlertCard
-      tone="warning"
-      title="Wording to review"
-      message="No clinician has reviewed this starter text. Read it and adapt it before you use it."
-    />
-  );
+  const { t } = useTranslation("templates");
+  return <AlertCard tone="warning" title={t("starter.title")} message={t("starter.message")} />;
 }

@@ -9,10 +9,12 @@ import {
   type TemplateReview,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { Card } from "../../../components/primitives/Card";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
+import { useLanguage } from "../../../i18n/language";
 import type { MainScreenProps } from "../../../types/navigation";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useProtocols } from "../hooks/useProtocols";
@@ -43,6 +45,8 @@ export function TemplateForm({
   isStarterCopy,
   review,
 }: Props): ReactElement {
+  const { t } = useTranslation("templates");
+  const language = useLanguage();
   const navigation = useNavigation<MainScreenProps<"TemplateEditor">["navigation"]>();
   const [createRecord] = useCreateTemplateMutation();
   const [updateRecord] = useUpdateTemplateMutation();
@@ -53,7 +57,7 @@ export function TemplateForm({
     createRecord,
     updateRecord,
     loadRecord,
-    listValues: listTemplateValues,
+    listValues: (fields) => listTemplateValues(fields, language),
     openRecord: (template) => navigation.replaceParams({ template }),
   });
   const form = useTemplateValues(initialValues, review);
@@ -61,7 +65,7 @@ export function TemplateForm({
   const { protocols } = useProtocols();
   const { name, body, answers, openChoiceCount } = form;
   const { name: nameError, ...bodyErrors } = form.errors;
-  const openChoicesText = `${openChoiceCount} ${openChoiceCount === 1 ? "choice" : "choices"} left`;
+  const openChoicesText = t("review.openChoices", { count: openChoiceCount });
 
   function openEditor(): void {
     if (form.finishReview()) errorScrolling.scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -74,9 +78,9 @@ export function TemplateForm({
       .map((protocol) => protocol.name);
     return joinParts(
       [
-        "Documents already made from it do not change.",
+        t("deletion.message"),
         protocolNames.length > 0 &&
-          `It is also removed from these protocols: ${protocolNames.join(", ")}.`,
+          t("deletion.affectedProtocols", { names: protocolNames.join(", ") }),
       ],
       " ",
     );
@@ -84,8 +88,8 @@ export function TemplateForm({
 
   return (
     <RecordEditorFrame
-      recordLabel="Template"
-      subtitle={getBodyTypeLabel(body)}
+      recordType="template"
+      subtitle={getBodyTypeLabel(body, language)}
       status={openChoiceCount > 0 ? openChoicesText : undefined}
       errorScrolling={errorScrolling}
       isDirty={form.isDirty}
@@ -102,8 +106,8 @@ export function TemplateForm({
       {isStarterCopy && <StarterNotice />}
       <Card>
         <TextField
-          label="Template name"
-          hint="Only you see this name."
+          label={t("template.name")}
+          hint={t("template.nameHint")}
           enterKeyHint="done"
           value={name}
           error={nameError}

@@ -7,7 +7,8 @@ import {
   type ReviewChoice,
   type TemplateReview,
 } from "@rubrica/clinical/templates";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { AppText } from "../../../components/primitives/AppText";
@@ -35,14 +36,13 @@ export function TemplateReviewPanel({
   onChange,
   onEditBody,
 }: Props): ReactElement {
+  const { t } = useTranslation("templates");
   const reviewedValues = review.values.filter(needsReview);
   const placeholders = getPlaceholders(review, answers);
 
-  const changeChoice = useCallback(
-    (id: string, choice: ReviewChoice) =>
-      onChange((current) => ({ ...current, choices: { ...current.choices, [id]: choice } })),
-    [onChange],
-  );
+  function changeChoice(id: string, choice: ReviewChoice): void {
+    onChange((current) => ({ ...current, choices: { ...current.choices, [id]: choice } }));
+  }
 
   function changeText(path: string, text: string): void {
     onChange((current) => ({ ...current, editedTexts: { ...current.editedTexts, [path]: text } }));
@@ -51,11 +51,7 @@ export function TemplateReviewPanel({
   return (
     <>
       {reviewedValues.length > 0 && (
-        <AlertCard
-          tone="primary"
-          title="This may belong to the patient"
-          message="What you keep will print for other patients. Nothing changes unless it is shown here."
-        />
+        <AlertCard tone="primary" title={t("review.title")} message={t("review.message")} />
       )}
       {reviewedValues.map((value) => (
         <ReviewedValueCard
@@ -72,9 +68,9 @@ export function TemplateReviewPanel({
       {review.omittedValues.length > 0 && (
         <Card
           role="region"
-          aria-label="Left out"
-          title="Left out"
-          subtitle="These start afresh in each document."
+          aria-label={t("review.omittedTitle")}
+          title={t("review.omittedTitle")}
+          subtitle={t("review.omittedHint")}
         >
           {review.omittedValues.map(({ path, label, text }) => (
             <View key={path}>

@@ -6,31 +6,32 @@ import {
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
+import { useLanguage } from "../../../i18n/language";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
-
-function describeTemplate({ id, body }: TemplateChoice): string {
-  return joinParts([
-    getBodyTypeLabel(body),
-    body.type !== "other" && describeDocument(body).summary,
-    isStarterTemplateId(id) && "Wording to review",
-  ]);
-}
 
 type Props = { template: TemplateChoice; onPress: () => void; flat?: boolean };
 
 export function TemplateRow({ template, onPress, flat }: Props): ReactElement {
+  const { t } = useTranslation("templates");
+  const language = useLanguage();
   const choices = useDocumentChoices({ cachedOnly: true });
-  const choice = choices.find(
-    ({ type, kind }) => type === template.body.type && kind === template.body.kind,
-  );
-  const tone = isStarterTemplateId(template.id) ? "neutral" : "primary";
+  const { id, name, body } = template;
+  const choice = choices.find(({ type, kind }) => type === body.type && kind === body.kind);
+  const isStarter = isStarterTemplateId(id);
+  const tone = isStarter ? "neutral" : "primary";
+  const subtitle = joinParts([
+    getBodyTypeLabel(body, language),
+    body.type !== "other" && describeDocument(body).summary,
+    isStarter && t("starter.title"),
+  ]);
   return (
     <ListRow
       flat={flat}
-      title={template.name}
-      subtitle={describeTemplate(template)}
+      title={name}
+      subtitle={subtitle}
       leading={choice && <IconTile icon={choice.icon} tone={tone} />}
       onPress={onPress}
     />

@@ -1,5 +1,6 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
@@ -12,9 +13,10 @@ type Props = {
 };
 
 export function TemplateTypeSheet({ onSelect, onClose }: Props): ReactElement {
+  const { t } = useTranslation("templates");
   const choices = useDocumentChoices({ cachedOnly: true });
   return (
-    <Sheet title="New template" subtitle="Choose the document that it starts" onClose={onClose}>
+    <Sheet title={t("template.newTitle")} subtitle={t("template.typeHint")} onClose={onClose}>
       <View>
         {choices.map(({ type, kind, label, icon }) => (
           <ListRow

@@ -11,6 +11,8 @@ const FIRST_REVISION = 1;
 
 type Mutation<Request, Result = unknown> = (request: Request) => { unwrap(): Promise<Result> };
 
+export type RecordType = "template" | "protocol";
+
 export type RecordVersion = { id: string; revision: number };
 
 export type SaveConflict =

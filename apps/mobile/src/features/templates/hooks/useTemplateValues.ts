@@ -9,7 +9,7 @@ import {
   type TemplateFields,
   type TemplateReview,
 } from "@rubrica/clinical/templates";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useLanguage } from "../../../i18n/language";
 import { useEditedValues, type EditStatus } from "./useEditedValues";
 
@@ -50,16 +50,13 @@ export function useTemplateValues(
   );
   const openChoiceCount = Object.keys(choiceErrors).length;
 
-  const changeBody = useCallback(
-    (changes: Partial<DocumentBody>) =>
-      setValues((current) => ({ ...current, body: { ...current.body, ...changes } })),
-    [setValues],
-  );
-  const changeAnswers = useCallback(
-    (update: (answers: ReviewAnswers) => ReviewAnswers) =>
-      setValues((current) => ({ ...current, answers: current.answers && update(current.answers) })),
-    [setValues],
-  );
+  function changeBody(changes: Partial<DocumentBody>): void {
+    setValues((current) => ({ ...current, body: { ...current.body, ...changes } }));
+  }
+
+  function changeAnswers(update: (answers: ReviewAnswers) => ReviewAnswers): void {
+    setValues((current) => ({ ...current, answers: current.answers && update(current.answers) }));
+  }
 
   function finishReview(): boolean {
     setShowsChoiceErrors(true);

@@ -3,7 +3,6 @@ import {
   type Template,
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
-import { useMemo } from "react";
 import { useAllPages, type ListQuery } from "../../../api/useAllPages";
 import { useProfessional } from "../../../store/hooks";
 import { useListTemplatesInfiniteQuery } from "../templatesApi";
@@ -22,7 +21,7 @@ export function useTemplates(): TemplateList {
   const { profession, documentLanguage } = useProfessional();
   const query = useListTemplatesInfiniteQuery();
   const { items: ownTemplates, isComplete } = useAllPages(query);
-  const allStarters = useMemo(() => listStarterTemplates(documentLanguage), [documentLanguage]);
+  const allStarters = listStarterTemplates(documentLanguage);
 
   function findTemplates(ids: string[]): TemplateChoice[] {
     const templates = [...ownTemplates, ...allStarters];

@@ -7,8 +7,10 @@ import { AlertCard } from "../../../components/feedback/AlertCard";
 import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { localizeRejection } from "../../sync/uploadErrors";
 import { StartFromBar } from "../../templates/components/StartFromBar";
 import { findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "../hooks/useWizardDraft";
@@ -34,6 +36,7 @@ export function BodyStep({
   onSubmit,
   onDiscarded,
 }: Props): ReactElement {
+  const language = useLanguage();
   const { type, kind, saveStatus, rejection, actions, context, original } = draft;
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
@@ -52,7 +55,7 @@ export function BodyStep({
       scrollRef={scrollRef}
       header={
         <PatientHeader
-          title={getBodyTypeLabel({ type, kind })}
+          title={getBodyTypeLabel({ type, kind }, language)}
           context={context}
           saveStatus={saveStatus}
           action={<DraftMenu draft={draft} onDiscarded={onDiscarded} />}
@@ -64,7 +67,11 @@ export function BodyStep({
             <AlertCard
               tone="danger"
               title={rejection ? "This draft is only on this phone" : "This draft is not saved"}
-              message={rejection?.message ?? "Free some space on this phone, or connect."}
+              message={
+                rejection
+                  ? localizeRejection(rejection, language).message
+                  : "Free some space on this phone, or connect."
+              }
             />
           )}
           <Button label={submitLabel} onPress={submitBody} />

@@ -1,0 +1,37 @@
+import { foldText } from "../common";
+import {
+  formatBlank,
+  listBlankNames,
+  mapTypedTexts,
+  PLACEHOLDER_PATTERN,
+  STARTER_BLANK_NAMES,
+} from "../generalDocuments";
+import { isStarterTemplateId, type TemplateChoice } from "../templates";
+
+/**
+ * A starter's blank has a name in each language. This gives it the one that an own template or
+ * `answeredNames` already has, so that one answer fills both.
+ */
+export function alignStarterBlanks(
+  templates: TemplateChoice[],
+  answeredNames: string[] = [],
+): TemplateChoice[] {
+  const ownNames = templates
+    .filter(({ id }) => !isStarterTemplateId(id))
+    .flatMap(({ body }) => listBlankNames(body));
+  const usedNames = new Set([...ownNames, ...answeredNames].map(foldText));
+
+  function renameBlank(placeholder: string): string {
+    const usedName = STARTER_BLANK_NAMES.map((name) => Object.values(name))
+      .find((names) => names.map(formatBlank).includes(placeholder))
+      ?.find((name) => usedNames.has(foldText(name)));
+    return usedName ? formatBlank(usedName) : placeholder;
+  }
+
+  return templates.map((template) => {
+    const { id, body } = template;
+    if (!isStarterTemplateId(id)) return template;
+    const content = mapTypedTexts(body, (text) => text.replace(PLACEHOLDER_PATTERN, renameBlank));
+    return { ...template, body: { ...body, ...content } };
+  });
+}
