@@ -1,4 +1,5 @@
 import { CHANNEL_LABELS, type DeliveryEvent } from "@rubrica/clinical/deliveries";
+import { t } from "i18next";
 import { showToast } from "../../components/feedback/Toast";
 
 /** A new toast replaces the visible one, so successes are not shown for this long after a problem. */
@@ -12,18 +13,8 @@ type EventReporter = {
 };
 
 function formatEvent({ type, channel, failureReason, patientName }: DeliveryEvent): string {
-  switch (type) {
-    case "delivered":
-      return `${CHANNEL_LABELS[channel]} to ${patientName} delivered`;
-    case "failed":
-      return failureReason === "unconfirmed"
-        ? `${CHANNEL_LABELS[channel]} to ${patientName} was not confirmed, but may have arrived.`
-        : `${CHANNEL_LABELS[channel]} to ${patientName} failed. Resend it from the document.`;
-    case "viewed":
-      return `${patientName} opened a document`;
-    case "locked":
-      return `The link for ${patientName} is locked. Resend the document to make a new one.`;
-  }
+  const outcome = type === "failed" && failureReason === "unconfirmed" ? "unconfirmed" : type;
+  return t(`events.${outcome}`, { ns: "delivery", channel: CHANNEL_LABELS[channel], patientName });
 }
 
 type Callbacks = {

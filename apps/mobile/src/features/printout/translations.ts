@@ -1,6 +1,16 @@
 import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const printoutTranslations = defineTranslations({
-  en: {},
-  "pt-BR": {},
+  en: {
+    images: {
+      logo: "Clinic logo",
+      signature: "Signature",
+    },
+  },
+  "pt-BR": {
+    images: {
+      logo: "Logotipo da clínica",
+      signature: "Assinatura",
+    },
+  },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Segments } from "../../components/fields/Segments";
 import { Screen } from "../../components/layout/Screen";
@@ -8,16 +9,15 @@ import { DrugListCheck } from "../../features/decisionSupport/components/DrugLis
 import { DrugLookup } from "../../features/decisionSupport/components/DrugLookup";
 import { spacing } from "../../theme";
 
-const TABS = [
-  { value: "lookup", label: "Look up a drug" },
-  { value: "list", label: "Check a list" },
-] as const;
+const TABS = ["lookup", "list"] as const;
 
 export function DecisionSupportScreen(): ReactElement {
-  const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("lookup");
+  const { t } = useTranslation("decisionSupport");
+  const [tab, setTab] = useState<(typeof TABS)[number]>("lookup");
+  const tabOptions = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   return (
-    <Screen header={<ScreenHeader title="Decision support" subtitle="Advisory: you decide" />}>
-      <Segments options={TABS} value={tab} onChange={setTab} />
+    <Screen header={<ScreenHeader title={t("screen.title")} subtitle={t("screen.subtitle")} />}>
+      <Segments options={tabOptions} value={tab} onChange={setTab} />
       {/* Both panels stay mounted, so that switching keeps what was typed. */}
       <View style={tab === "lookup" ? styles.panel : styles.hidden}>
         <DrugLookup />
@@ -25,10 +25,7 @@ export function DecisionSupportScreen(): ReactElement {
       <View style={tab === "list" ? styles.panel : styles.hidden}>
         <DrugListCheck />
       </View>
-      <AppText variant="secondary">
-        The rules were compiled by an AI model and have not been reviewed by a clinician. They are
-        not complete, and do not replace the medicine’s label.
-      </AppText>
+      <AppText variant="secondary">{t("screen.disclaimer")}</AppText>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { cancelDocumentSchema } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useIdempotencyKey } from "../../api/useIdempotencyKey";
 import { Button } from "../../components/buttons/Button";
 import { Chip } from "../../components/buttons/Chip";
@@ -18,17 +19,19 @@ import { useLeaveGuard } from "../../forms/useLeaveGuard";
 import { useSchemaForm } from "../../forms/useSchemaForm";
 import type { MainScreenProps } from "../../types/navigation";
 
-const COMMON_REASONS = ["Issued by mistake", "Wrong patient", "Treatment changed"];
+const COMMON_REASON_KEYS = ["mistake", "wrongPatient", "treatmentChanged"] as const;
 
 export function CancelDocumentScreen({
   route,
   navigation,
 }: MainScreenProps<"CancelDocument">): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const { documentId, type, label, patientName } = route.params;
   const [cancelDocument] = useCancelDocumentMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useSchemaForm(cancelDocumentSchema, { reason: "" });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
+  const commonReasons = COMMON_REASON_KEYS.map((key) => t(`cancelReasons.${key}`));
 
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ reason }) => {
     await cancelDocument({ id: documentId, reason, idempotencyKey }).unwrap();
@@ -41,14 +44,14 @@ export function CancelDocumentScreen({
     <Screen
       header={
         <ScreenHeader
-          title="Cancel this document?"
+          title={t("cancelScreen.title")}
           subtitle={joinParts([isolateDirection(patientName), label])}
         />
       }
       footer={
         <Button
           variant="danger"
-          label="Cancel document"
+          label={t("cancelScreen.submit")}
           isLoading={isSubmitting}
           onPress={submitForm}
         />
@@ -58,12 +61,12 @@ export function CancelDocumentScreen({
         <FormTextField
           control={form.control}
           name="reason"
-          label="Reason"
-          hint="Kept in the history. The patient's link does not show it."
+          label={t("cancelScreen.reason")}
+          hint={t("cancelScreen.reasonHint")}
           returnKeyType="done"
         />
         <Row wrap>
-          {COMMON_REASONS.map((reason) => (
+          {commonReasons.map((reason) => (
             <Chip
               key={reason}
               label={reason}
@@ -76,8 +79,8 @@ export function CancelDocumentScreen({
       {type === "prescription" && <CancellationEffects documentId={documentId} />}
       <AlertCard
         tone="warning"
-        title="This cannot be undone"
-        message="The patient's link and the verification page will show the cancellation. No message goes out, so tell the patient if they already have a copy."
+        title={t("cancelScreen.warningTitle")}
+        message={t("cancelScreen.warningMessage")}
       />
       {confirmationSheet}
     </Screen>

@@ -1,5 +1,6 @@
 import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
 import { StateCard } from "../../components/feedback/StateCard";
@@ -14,12 +15,15 @@ import { SignedAlertsCard } from "../../features/documentDetail/components/Signe
 import { usePdfUpload } from "../../features/documentDetail/hooks/usePdfUpload";
 import { useGetDocumentQuery } from "../../features/documents/api";
 import { PrintoutView } from "../../features/printout/components/PrintoutView";
+import { useLanguage } from "../../i18n/language";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function DocumentDetailScreen({
   route,
   navigation,
 }: MainScreenProps<"DocumentDetail">): ReactElement {
+  const { t } = useTranslation("documentDetail");
+  const language = useLanguage();
   const { documentId } = route.params;
   const query = useGetDocumentQuery(documentId);
   const document = query.currentData;
@@ -27,10 +31,13 @@ export function DocumentDetailScreen({
 
   const header = (
     <ScreenHeader
-      title={document?.label ?? "Document"}
+      title={document?.label ?? t("screen.title")}
       subtitle={
         document &&
-        joinParts([isolateDirection(document.patientName), formatShortDate(document.date)])
+        joinParts([
+          isolateDirection(document.patientName),
+          formatShortDate(document.date, language),
+        ])
       }
     />
   );
@@ -42,14 +49,14 @@ export function DocumentDetailScreen({
         {isDraft ? (
           <StateCard
             icon="create-outline"
-            title="This document is still a draft"
+            title={t("screen.draftTitle")}
             action={{
-              label: "Open the draft",
+              label: t("screen.openDraft"),
               onPress: () => navigation.replace("DocumentWizard", { draftId: documentId }),
             }}
           />
         ) : (
-          <LoadStateCard subject="the document" query={query} />
+          <LoadStateCard subject={t("screen.subject")} query={query} />
         )}
       </Screen>
     );
@@ -57,7 +64,7 @@ export function DocumentDetailScreen({
 
   return (
     <Screen header={header} footer={<DocumentActionBar document={document} />}>
-      <StaleDataNotice subject="the document" query={query} />
+      <StaleDataNotice subject={t("screen.subject")} query={query} />
       <DocumentStatusBar document={document} />
       <DocumentNotices document={document} />
       <PrintoutView printout={document.printout} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import type { MainScreenProps } from "../../types/navigation";
@@ -7,10 +8,11 @@ export function ResendDocumentScreen({
   route,
   navigation,
 }: MainScreenProps<"ResendDocument">): ReactElement {
+  const { t } = useTranslation("delivery");
   const { documentId, patientId, label, failedChannels } = route.params;
   return (
     <SendForm
-      header={<ScreenHeader title="Send document" subtitle={label} />}
+      header={<ScreenHeader title={t("resendScreen.title")} subtitle={label} />}
       documentIds={[documentId]}
       patientId={patientId}
       preferredChannels={failedChannels.length > 0 ? failedChannels : undefined}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SearchField } from "../../components/fields/SearchField";
 import { Screen } from "../../components/layout/Screen";
@@ -8,12 +9,13 @@ import { PatientSearchResults } from "../../features/home/components/PatientSear
 import { spacing } from "../../theme";
 
 export function HomeScreen(): ReactElement {
+  const { t } = useTranslation("home");
   const [searchText, setSearchText] = useState("");
 
   return (
     <Screen disableScroll header={<HomeHeader />}>
       <View style={styles.search}>
-        <SearchField label="Search patients" value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t("screen.search")} value={searchText} onChangeText={setSearchText} />
       </View>
       {searchText.trim() ? (
         <PatientSearchResults searchText={searchText} onPatientOpened={() => setSearchText("")} />

@@ -1,5 +1,6 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { spacing } from "../../../theme";
@@ -20,6 +21,7 @@ export function AlertReview({
   reviewedAlertIds,
   onChange,
 }: Props): ReactElement | null {
+  const { t } = useTranslation("decisionSupport");
   function setReviewed(alertId: string, isReviewed: boolean): void {
     const otherIds = reviewedAlertIds.filter((id) => id !== alertId);
     onChange(isReviewed ? [...otherIds, alertId] : otherIds);
@@ -32,7 +34,7 @@ export function AlertReview({
         <ClinicalAlertCard key={alert.id} alert={alert}>
           {alert.severity === "major" && (
             <Checkbox
-              label="I have reviewed this alert"
+              label={t("alert.reviewed")}
               isChecked={reviewedAlertIds.includes(alert.id)}
               onChange={(isChecked) => setReviewed(alert.id, isChecked)}
             />

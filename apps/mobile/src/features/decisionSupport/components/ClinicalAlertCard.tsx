@@ -1,24 +1,17 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
-import { SEVERITY_STYLES } from "../severityStyles";
-
-const KIND_LABELS: Record<ClinicalAlert["kind"], string> = {
-  allergy: "allergy",
-  interaction: "interaction",
-  duplicate: "duplication",
-  reaction: "adverse reaction",
-  stop: "stopped before",
-};
+import { SEVERITY_TONES } from "../severityTones";
 
 type Props = { alert: ClinicalAlert; children?: ReactNode };
 
 export function ClinicalAlertCard({ alert, children }: Props): ReactElement {
-  const { label, tone } = SEVERITY_STYLES[alert.severity];
+  const { t } = useTranslation("decisionSupport");
   return (
     <AlertCard
-      tone={tone}
-      title={`${label} alert: ${KIND_LABELS[alert.kind]}`}
+      tone={SEVERITY_TONES[alert.severity]}
+      title={t(`alertTitle.${alert.severity}`, { kind: t(`alertKind.${alert.kind}`) })}
       message={alert.message}
     >
       {children}

@@ -1,37 +1,50 @@
-import { joinParts } from "@rubrica/clinical/common";
+import { joinParts, type Language } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { useGetDrugFactsQuery } from "../api";
 
-const NO_FACTS_TEXT = "No facts available";
+/** `weight` stays text, so that it keeps PubChem's significant digits. */
+function formatWeight(weight: string, language: Language): string {
+  return language === "pt-BR" ? weight.replace(".", ",") : weight;
+}
 
 type Props = { drugName: string };
 
 export function DrugFactsCard({ drugName }: Props): ReactElement {
+  const { t } = useTranslation("decisionSupport");
+  const language = useLanguage();
   const query = useGetDrugFactsQuery(drugName);
   const { currentData, isFetching } = query;
   const compounds = currentData?.compounds ?? [];
   return (
-    <Card title="Ingredient facts" subtitle="From PubChem">
-      <StaleDataNotice subject="the facts" query={query} />
-      {compounds.length === 0 && <AppText>{isFetching ? "Loading facts…" : NO_FACTS_TEXT}</AppText>}
+    <Card title={t("facts.title")} subtitle={t("facts.source")}>
+      <StaleDataNotice subject={t("facts.subject")} query={query} />
+      {compounds.length === 0 && (
+        <AppText>{isFetching ? t("facts.loading") : t("facts.none")}</AppText>
+      )}
       {compounds.map(({ name, facts }) => (
         <View key={name}>
           <AppText variant="overline">{name}</AppText>
           {facts ? (
             <>
               <AppText selectable variant="bodyStrong">
-                {joinParts([facts.formula, facts.weight && `${facts.weight} g/mol`])}
+                {joinParts([
+                  facts.formula,
+                  facts.weight &&
+                    t("facts.weight", { weight: formatWeight(facts.weight, language) }),
+                ])}
               </AppText>
               <AppText selectable variant="secondary">
-                {joinParts([facts.iupacName, `PubChem CID ${facts.cid}`], "\n")}
+                {joinParts([facts.iupacName, t("facts.compoundId", { cid: facts.cid })], "\n")}
               </AppText>
             </>
           ) : (
-            <AppText>{NO_FACTS_TEXT}</AppText>
+            <AppText>{t("facts.none")}</AppText>
           )}
         </View>
       ))}

@@ -1,6 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { splitDrugList } from "@rubrica/clinical/drugs";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
@@ -13,6 +14,7 @@ import { UncheckedNotices } from "./UncheckedNotices";
 const EMPTY_LIST: NameList = { names: [], pendingText: "" };
 
 export function DrugListCheck(): ReactElement {
+  const { t } = useTranslation("decisionSupport");
   const [drugs, setDrugs] = useState(EMPTY_LIST);
   const [allergies, setAllergies] = useState(EMPTY_LIST);
   // A single entry is checked too, since it can name several drugs.
@@ -28,21 +30,24 @@ export function DrugListCheck(): ReactElement {
   return (
     <>
       <Card>
-        <NameListField label="Drugs" addLabel="Add drug" value={drugs} onChange={setDrugs} />
         <NameListField
-          label="Allergies (optional)"
-          addLabel="Add allergy"
+          label={t("listCheck.drugs")}
+          addLabel={t("listCheck.addDrug")}
+          value={drugs}
+          onChange={setDrugs}
+        />
+        <NameListField
+          label={t("listCheck.allergies")}
+          addLabel={t("listCheck.addAllergy")}
           value={allergies}
           onChange={setAllergies}
         />
-        {hasPendingText && (
-          <AppText variant="secondary">Tap + to include what you typed in the check.</AppText>
-        )}
+        {hasPendingText && <AppText variant="secondary">{t("listCheck.pendingHint")}</AppText>}
         {!hasPair && !hasPendingText && !report?.alerts.length && (
-          <AppText variant="secondary">Add two or more drugs, or a drug and an allergy.</AppText>
+          <AppText variant="secondary">{t("listCheck.emptyHint")}</AppText>
         )}
       </Card>
-      {canCheck && !report && <LoadStateCard subject="the alerts" query={query} />}
+      {canCheck && !report && <LoadStateCard subject={t("listCheck.subject")} query={query} />}
       {report && (
         <>
           {report.alerts.map((alert) => (

@@ -1,9 +1,11 @@
 import { suggestDrugNames } from "@rubrica/clinical/drugs";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
 import { Row } from "../../../components/primitives/Row";
+import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 
 type Props = TextFieldProps & {
@@ -20,9 +22,11 @@ export function DrugNameField({
   onSelectSuggestion,
   ...fieldProps
 }: Props): ReactElement {
+  const { t } = useTranslation("decisionSupport");
+  const { documentLanguage } = useProfessional();
   const [typedText, setTypedText] = useState<string | null>(null);
   // A value that was chosen or prefilled needs no suggestions.
-  const suggestions = value === typedText ? suggestDrugNames(value) : [];
+  const suggestions = value === typedText ? suggestDrugNames(value, documentLanguage) : [];
 
   function selectSuggestion(name: string): void {
     onChangeText(name);
@@ -43,7 +47,7 @@ export function DrugNameField({
         }}
       />
       {suggestions.length > 0 && (
-        <Row wrap role="group" aria-label="Suggestions">
+        <Row wrap role="group" aria-label={t("nameField.suggestions")}>
           {suggestions.map((name) => (
             <Chip key={name} label={name} onPress={() => selectSuggestion(name)} />
           ))}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { Card } from "../../../components/primitives/Card";
@@ -9,18 +10,19 @@ import { UncheckedNotices } from "./UncheckedNotices";
 type Props = { drugName: string };
 
 export function DrugRuleCards({ drugName }: Props): ReactElement {
+  const { t } = useTranslation("decisionSupport");
   const query = useGetDrugRulesQuery(drugName);
   const drug = query.currentData;
-  if (!drug) return <LoadStateCard subject="the rules" query={query} />;
+  if (!drug) return <LoadStateCard subject={t("rules.subject")} query={query} />;
 
   return (
     <>
-      <StaleDataNotice subject="the rules" query={query} />
+      <StaleDataNotice subject={t("rules.subject")} query={query} />
       {!drug.isFullyRecognised && <UncheckedNotices names={[drugName]} />}
       {drug.ingredients.map((ingredient) => (
         <Card key={ingredient.name} title={ingredient.name} subtitle={ingredient.classLabel}>
-          <RuleList title="Allergies that alert" rules={ingredient.allergyRules} />
-          <RuleList title="Interactions" rules={ingredient.interactionRules} />
+          <RuleList title={t("rules.allergies")} rules={ingredient.allergyRules} />
+          <RuleList title={t("rules.interactions")} rules={ingredient.interactionRules} />
         </Card>
       ))}
     </>

@@ -1,8 +1,11 @@
 import { drugLookupSchema } from "@rubrica/clinical/alerts";
+import { getSchemaMessage } from "@rubrica/clinical/common";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components/buttons/Chip";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { DrugNameField } from "./DrugNameField";
 
 /** `pendingText` is typed but not yet added to `names`. */
@@ -16,12 +19,15 @@ type Props = {
 };
 
 export function NameListField({ label, addLabel, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { names, pendingText } = value;
   const [error, setError] = useState<string>();
 
   function addName(text: string): void {
     const result = drugLookupSchema.safeParse({ name: text });
-    setError(result.error?.issues[0]?.message);
+    const issue = result.error?.issues[0];
+    setError(issue && getSchemaMessage(issue)[language]);
     if (result.success)
       onChange({ names: [...new Set([...names, result.data.name])], pendingText: "" });
   }
@@ -56,7 +62,7 @@ export function NameListField({ label, addLabel, value, onChange }: Props): Reac
               isSelected
               icon="close"
               label={name}
-              accessibleName={`Remove ${name}`}
+              accessibleName={t("itemControls.remove", { itemName: name })}
               onPress={() => removeName(name)}
             />
           ))}

@@ -1,32 +1,30 @@
 import type { RuleSummary } from "@rubrica/clinical/alerts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
 import { Row } from "../../../components/primitives/Row";
 import { colors, spacing } from "../../../theme";
-import { SEVERITY_STYLES } from "../severityStyles";
+import { SEVERITY_TONES } from "../severityTones";
 
 type Props = { title: string; rules: RuleSummary[] };
 
 export function RuleList({ title, rules }: Props): ReactElement {
+  const { t } = useTranslation("decisionSupport");
   return (
     <>
       <AppText variant="overline" role="heading" style={styles.title}>
         {title}
       </AppText>
-      {rules.length === 0 && (
-        <AppText variant="secondary">
-          Rubrica has no rules here. The label may still list some.
-        </AppText>
-      )}
+      {rules.length === 0 && <AppText variant="secondary">{t("rules.none")}</AppText>}
       {rules.map((rule) => (
         <View key={rule.message} style={styles.rule}>
           <Row alignTop>
             <AppText variant="bodyStrong" style={styles.counterparts}>
               {rule.counterparts.join(", ")}
             </AppText>
-            <Badge {...SEVERITY_STYLES[rule.severity]} />
+            <Badge label={t(`severity.${rule.severity}`)} tone={SEVERITY_TONES[rule.severity]} />
           </Row>
           <AppText variant="secondary">{rule.message}</AppText>
         </View>

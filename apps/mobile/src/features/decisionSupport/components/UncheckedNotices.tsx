@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 
 type Props = {
@@ -13,6 +14,7 @@ function quoteNames(names: string[]): string {
 }
 
 export function UncheckedNotices({ names, allergyTags = [] }: Props): ReactElement {
+  const { t } = useTranslation("decisionSupport");
   const allergies = names.filter((name) => allergyTags.includes(name));
   const drugs = names.filter((name) => !allergyTags.includes(name));
   return (
@@ -20,15 +22,15 @@ export function UncheckedNotices({ names, allergyTags = [] }: Props): ReactEleme
       {allergies.length > 0 && (
         <AlertCard
           tone="warning"
-          title="Allergy not checked"
-          message={`Rubrica does not fully recognise ${quoteNames(allergies)}. Compare it with each medicine yourself.`}
+          title={t("unchecked.allergyTitle")}
+          message={t("unchecked.allergyMessage", { names: quoteNames(allergies) })}
         />
       )}
       {drugs.length > 0 && (
         <AlertCard
           tone="warning"
-          title="Not checked"
-          message={`Rubrica does not fully recognise ${quoteNames(drugs)}. Check for allergies and interactions yourself.`}
+          title={t("unchecked.drugTitle")}
+          message={t("unchecked.drugMessage", { names: quoteNames(drugs) })}
         />
       )}
     </>

@@ -1,21 +1,17 @@
 import {
   CHANNEL_LABELS,
-  CHANNEL_PROBLEM_MESSAGES,
+  describeChannelProblem,
   formatDestination,
-  type ChannelProblem,
   type ChannelTarget,
 } from "@rubrica/clinical/deliveries";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
-
-const ADD_CONTACT_LABELS: Partial<Record<ChannelProblem, string>> = {
-  missing_email: "Add e-mail address",
-  missing_phone: "Add phone number",
-};
 
 type Props = {
   target: ChannelTarget;
@@ -25,8 +21,10 @@ type Props = {
 };
 
 export function ChannelOption({ target, isSelected, onChange, onAddContact }: Props): ReactElement {
+  const { t } = useTranslation("delivery");
+  const language = useLanguage();
   const { channel, destination, problem } = target;
-  const addContactLabel = problem && ADD_CONTACT_LABELS[problem];
+  const isContactMissing = problem === "missing_email" || problem === "missing_phone";
   return (
     <View style={[styles.option, isSelected && styles.selected]}>
       <Checkbox
@@ -36,16 +34,18 @@ export function ChannelOption({ target, isSelected, onChange, onAddContact }: Pr
         disabled={problem !== null}
         onChange={onChange}
       />
-      {problem && <AppText variant="secondary">{CHANNEL_PROBLEM_MESSAGES[problem]}</AppText>}
-      {addContactLabel ? (
+      {problem && (
+        <AppText variant="secondary">{describeChannelProblem(problem, language)}</AppText>
+      )}
+      {isContactMissing && (
         <Button
           compact
           variant="tinted"
           icon="add"
-          label={addContactLabel}
+          label={t(`addContact.${channel}`)}
           onPress={onAddContact}
         />
-      ) : null}
+      )}
     </View>
   );
 }

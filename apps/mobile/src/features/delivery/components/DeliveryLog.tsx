@@ -7,6 +7,7 @@ import {
   type Delivery,
 } from "@rubrica/clinical/deliveries";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
@@ -24,36 +25,28 @@ const CHANNEL_ICONS: Record<Channel, IconName> = {
   sms: "chatbubble-outline",
 };
 
-const STATUS_BADGES: Record<Delivery["status"] | "unconfirmed", { label: string; tone: Tone }> = {
-  queued: { label: "Sending", tone: "warning" },
-  delivered: { label: "Delivered", tone: "success" },
-  failed: { label: "Failed", tone: "danger" },
-  unconfirmed: { label: "Not confirmed", tone: "warning" },
-};
-
-const ACCEPTANCE_NOTES: Record<Channel, string> = {
-  email: "Accepted by the mail server.",
-  sms: "Accepted by the SMS gateway.",
-};
-
-const LINK_NOTES = {
-  locked: `Link locked after ${MAX_WRONG_ANSWER_COUNT} wrong answers.`,
-  revoked: "Link turned off, because this contact was changed.",
+const STATUS_TONES: Record<Delivery["status"] | "unconfirmed", Tone> = {
+  queued: "warning",
+  delivered: "success",
+  failed: "danger",
+  unconfirmed: "warning",
 };
 
 function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
+  const { t } = useTranslation("delivery");
   const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const { channel, destination, status, error, linkStatus, createdAt, openedAt } = delivery;
   const isUnconfirmed = delivery.failureReason === "unconfirmed";
-  const badge = STATUS_BADGES[isUnconfirmed ? "unconfirmed" : status];
+  const displayedStatus = isUnconfirmed ? "unconfirmed" : status;
+  const tone = STATUS_TONES[displayedStatus];
   return (
     <Row role="listitem" alignTop>
-      <IconTile icon={CHANNEL_ICONS[channel]} tone={badge.tone} size={36} />
+      <IconTile icon={CHANNEL_ICONS[channel]} tone={tone} size={36} />
       <View style={styles.details}>
         <Row wrap style={styles.heading}>
           <AppText variant="bodyStrong">{CHANNEL_LABELS[channel]}</AppText>
-          <Badge {...badge} />
+          <Badge label={t(`status.${displayedStatus}`)} tone={tone} />
         </Row>
         <AppText variant="secondary" color="text">
           {formatDestination(channel, destination)}
@@ -62,24 +55,24 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
           {formatTimestamp(createdAt, utcOffsetMinutes, language)}
         </AppText>
         {status === "delivered" && (
-          <AppText variant="secondary">{ACCEPTANCE_NOTES[channel]}</AppText>
+          <AppText variant="secondary">{t(`acceptance.${channel}`)}</AppText>
         )}
         {status === "failed" && (
           <>
             <AppText variant="label" color={isUnconfirmed ? "warning" : "danger"}>
-              {describeFailure(delivery)}
+              {describeFailure(delivery, language)}
             </AppText>
             <AppText variant="secondary">{error}</AppText>
           </>
         )}
         {openedAt ? (
           <AppText variant="label" color="success">
-            Opened on {formatTimestamp(openedAt, utcOffsetMinutes, language)}
+            {t("log.opened", { time: formatTimestamp(openedAt, utcOffsetMinutes, language) })}
           </AppText>
         ) : null}
         {linkStatus !== "active" && (
           <AppText variant="label" color="warning">
-            {LINK_NOTES[linkStatus]}
+            {t(`linkStatus.${linkStatus}`, { answerCount: MAX_WRONG_ANSWER_COUNT })}
           </AppText>
         )}
       </View>
@@ -90,12 +83,13 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
 type Props = { deliveries: Delivery[] };
 
 export function DeliveryLog({ deliveries }: Props): ReactElement {
+  const { t } = useTranslation("delivery");
   return (
-    <Card title="Delivery log">
+    <Card title={t("log.title")}>
       {deliveries.length === 0 ? (
-        <AppText variant="secondary">No messages to the patient yet.</AppText>
+        <AppText variant="secondary">{t("log.empty")}</AppText>
       ) : (
-        <View role="list" aria-label="Delivery log" style={styles.list}>
+        <View role="list" aria-label={t("log.title")} style={styles.list}>
           {[...deliveries].reverse().map((delivery) => (
             <DeliveryRow key={delivery.id} delivery={delivery} />
           ))}

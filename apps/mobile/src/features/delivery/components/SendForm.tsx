@@ -6,6 +6,7 @@ import {
   type Channel,
 } from "@rubrica/clinical/deliveries";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
@@ -35,7 +36,7 @@ type Props = {
   patientId: string;
   /** Preselected in place of the last choice. */
   preferredChannels?: Channel[];
-  /** Offers "Don't send". */
+  /** Offers t("sendForm.skip"). */
   isOptional?: boolean;
   onDone: () => void;
   /** Shown below the channels. */
@@ -52,6 +53,7 @@ export function SendForm({
   onDone,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation("delivery");
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const { smsAvailable } = useProfessional();
@@ -73,7 +75,7 @@ export function SendForm({
   const channels = usableChannels.filter(
     (channel) => overrides[channel] ?? defaultChannels.includes(channel),
   );
-  // A remembered "none" makes "Don't send" the main action. A channel stays ticked, so Send is one tap.
+  // A remembered "none" makes t("sendForm.skip") the main action. A channel stays ticked, so Send is one tap.
   const isSkipPreferred = isOptional && !hasDeadLink && lastChannels?.length === 0;
 
   function skipSending(): void {
@@ -96,12 +98,12 @@ export function SendForm({
 
   const footer = (
     <>
-      {isOffline && <AlertCard tone="warning" title="Connect to issue and send" />}
+      {isOffline && <AlertCard tone="warning" title={t("sendForm.offline")} />}
       {!isOffline && isPatientUnsynced && (
         <AlertCard
           tone="warning"
-          title="This patient's changes have not synced yet"
-          message="You can send as soon as they do."
+          title={t("sendForm.unsyncedTitle")}
+          message={t("sendForm.unsyncedMessage")}
         />
       )}
       {!isOffline && !isPatientUnsynced && <RequestErrorCard error={error} onRetry={handleSend} />}
@@ -110,7 +112,7 @@ export function SendForm({
           <Button
             grow
             variant={isSkipPreferred ? "solid" : "outlined"}
-            label="Don't send"
+            label={t("sendForm.skip")}
             disabled={isSending}
             onPress={hasDeadLink ? () => setIsConfirmingSkip(true) : skipSending}
           />
@@ -119,7 +121,7 @@ export function SendForm({
           grow
           variant={isSkipPreferred ? "tinted" : "solid"}
           icon="paper-plane-outline"
-          label="Send"
+          label={t("sendForm.send")}
           isLoading={isSending}
           disabled={isOffline || isPatientUnsynced || channels.length === 0}
           onPress={handleSend}
@@ -133,8 +135,8 @@ export function SendForm({
       <StalePatientNotice patientId={patientId} />
       {patient ? (
         <Card
-          title={`Send to ${patient.name}`}
-          subtitle="The message holds your name and a private link, and no clinical details."
+          title={t("sendForm.title", { patientName: patient.name })}
+          subtitle={t("sendForm.subtitle")}
         >
           {targets.map((target) => (
             <ChannelOption
@@ -151,16 +153,16 @@ export function SendForm({
           ))}
         </Card>
       ) : (
-        <LoadStateCard subject="the patient's contacts" query={query} />
+        <LoadStateCard subject={t("sendForm.subject")} query={query} />
       )}
       {children}
       {isConfirmingSkip && (
         <ConfirmSheet
           isDestructive
-          title="The patient holds a dead link"
-          message="The link that you sent no longer opens the document: it says that it was cancelled and replaced. Unless you send this correction or hand it over, the patient has no valid copy."
-          confirmLabel="Don't send"
-          cancelLabel="Go back"
+          title={t("deadLinkSheet.title")}
+          message={t("deadLinkSheet.message")}
+          confirmLabel={t("sendForm.skip")}
+          cancelLabel={t("deadLinkSheet.cancel")}
           onConfirm={confirmSkip}
           onClose={() => setIsConfirmingSkip(false)}
         />

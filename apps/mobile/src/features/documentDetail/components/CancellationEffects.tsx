@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
@@ -8,18 +9,19 @@ type Props = { documentId: string };
 
 /** What cancelling a prescription does to the medicine list, and the letters that relied on it. */
 export function CancellationEffects({ documentId }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const query = usePreviewCancellationQuery(documentId);
-  if (!query.currentData) return <LoadStateCard subject="what this changes" query={query} />;
+  if (!query.currentData) return <LoadStateCard subject={t("effects.subject")} query={query} />;
 
   const { medicineChanges, letters } = query.currentData;
   const labels = letters.map(({ label }) => `“${label}”`).join(", ");
   return (
-    <MedicineChangesCard changes={medicineChanges} subtitle="In the patient's medicine list">
+    <MedicineChangesCard changes={medicineChanges} subtitle={t("effects.subtitle")}>
       {letters.length > 0 && (
         <AlertCard
           tone="warning"
-          title="Signed with this prescription"
-          message={`${labels} will stay valid, and may list these medicines. Correct or cancel what no longer holds.`}
+          title={t("effects.lettersTitle")}
+          message={t("effects.lettersMessage", { labels, count: letters.length })}
         />
       )}
     </MedicineChangesCard>

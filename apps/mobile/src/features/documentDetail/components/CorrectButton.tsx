@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { createReplacementBody, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import type { MainNavigation } from "../../../types/navigation";
 import { usePatientDrafts } from "../../documents/hooks/usePatientDrafts";
@@ -9,6 +10,7 @@ type Props = { document: ClinicalDocument };
 
 /** Reopens the draft that already corrects `document`, or starts one. */
 export function CorrectButton({ document }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const { drafts, query } = usePatientDrafts(document.patientId, undefined);
   const correction = drafts?.find(({ replacesId }) => replacesId === document.id);
@@ -36,7 +38,7 @@ export function CorrectButton({ document }: Props): ReactElement {
       compact
       variant="outlined"
       icon="create-outline"
-      label="Correct and replace"
+      label={t("statusBar.correct")}
       isLoading={isSearching && pressCount > 0}
       onPress={() => setPressCount(pressCount + 1)}
     />

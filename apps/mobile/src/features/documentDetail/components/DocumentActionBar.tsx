@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { listUnusableDeliveries } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -15,6 +16,7 @@ import { MoreActionsSheet } from "./MoreActionsSheet";
 type Props = { document: ClinicalDocument };
 
 export function DocumentActionBar({ document }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const { sharePdf, isSharing, error } = useSharePdf();
@@ -35,19 +37,23 @@ export function DocumentActionBar({ document }: Props): ReactElement {
       <RequestErrorCard error={error} onRetry={shareDocument} />
       <Row>
         {status !== "cancelled" && (
-          <Button grow label={deliveries.length > 0 ? "Resend" : "Send"} onPress={openSendScreen} />
+          <Button
+            grow
+            label={deliveries.length > 0 ? t("actionBar.resend") : t("actionBar.send")}
+            onPress={openSendScreen}
+          />
         )}
         <Button
           grow
           variant="tinted"
-          label="Share PDF"
+          label={t("actionBar.sharePdf")}
           isLoading={isSharing}
           onPress={shareDocument}
         />
         <IconButton
           icon="ellipsis-horizontal"
           tone="neutral"
-          label="More actions"
+          label={t("moreActions.title")}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/feedback/Toast";
 import { ListRow } from "../../../components/lists/ListRow";
 import { RowGroup } from "../../../components/lists/RowGroup";
@@ -9,23 +10,25 @@ import { Icon } from "../../../components/primitives/Icon";
 import { IconTile } from "../../../components/primitives/IconTile";
 import type { MainNavigation } from "../../../types/navigation";
 
-async function copyCode(code: string): Promise<void> {
-  const isCopied = await setStringAsync(code).catch(() => false);
-  if (isCopied) showToast("Code copied");
-  else showToast("The code could not be copied.", "error");
-}
-
 type Props = { document: ClinicalDocument };
 
 export function DocumentLinks({ document }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const { verificationCode, patientId, patientName, replacesId } = document;
+
+  async function copyCode(code: string): Promise<void> {
+    const isCopied = await setStringAsync(code).catch(() => false);
+    if (isCopied) showToast(t("links.codeCopied"));
+    else showToast(t("links.copyFailed"), "error");
+  }
+
   return (
-    <RowGroup title="Details">
+    <RowGroup title={t("links.title")}>
       {verificationCode ? (
         <ListRow
           flat
-          title="Copy code"
+          title={t("links.copyCode")}
           subtitle={verificationCode}
           leading={<IconTile icon="qr-code-outline" />}
           trailing={<Icon name="copy-outline" />}
@@ -34,7 +37,7 @@ export function DocumentLinks({ document }: Props): ReactElement {
       ) : null}
       <ListRow
         flat
-        title="Patient history"
+        title={t("links.patientHistory")}
         subtitle={patientName}
         leading={<IconTile icon="person-outline" />}
         onPress={() => navigation.push("PatientDetail", { patientId })}
@@ -42,8 +45,8 @@ export function DocumentLinks({ document }: Props): ReactElement {
       {replacesId ? (
         <ListRow
           flat
-          title="Open the original"
-          subtitle="The document that this one replaced"
+          title={t("links.openOriginal")}
+          subtitle={t("links.originalHint")}
           leading={<IconTile icon="arrow-undo-outline" />}
           onPress={() => navigation.push("DocumentDetail", { documentId: replacesId })}
         />

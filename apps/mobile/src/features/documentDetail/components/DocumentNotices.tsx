@@ -7,26 +7,34 @@ import {
 } from "@rubrica/clinical/deliveries";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
+import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
 
 function DeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
+  const { t } = useTranslation("documentDetail");
+  const language = useLanguage();
   const channelLabel = CHANNEL_LABELS[delivery.channel];
   if (delivery.status !== "failed") {
     return (
       <AlertCard
         tone="warning"
-        title={`${channelLabel} link no longer opens`}
-        message="Resend the document to give the patient a new link."
+        title={t("notices.deadLinkTitle", { channelLabel })}
+        message={t("notices.deadLinkMessage")}
       />
     );
   }
-  const message = describeFailure(delivery);
+  const message = describeFailure(delivery, language);
   return delivery.failureReason === "unconfirmed" ? (
-    <AlertCard tone="warning" title={`${channelLabel} not confirmed`} message={message} />
+    <AlertCard
+      tone="warning"
+      title={t("notices.unconfirmedTitle", { channelLabel })}
+      message={message}
+    />
   ) : (
-    <AlertCard tone="danger" title={`${channelLabel} did not go out`} message={message} />
+    <AlertCard tone="danger" title={t("notices.failedTitle", { channelLabel })} message={message} />
   );
 }
 
@@ -34,17 +42,22 @@ type Props = { document: ClinicalDocument };
 
 /** A cancellation, or what keeps the patient from opening the latest message. */
 export function DocumentNotices({ document }: Props): ReactElement | ReactElement[] {
+  const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const { status, cancelReason, replacedById, deliveries } = document;
 
   if (status === "cancelled") {
     return (
-      <AlertCard tone="danger" title="Reason for cancelling" message={cancelReason ?? undefined}>
+      <AlertCard
+        tone="danger"
+        title={t("notices.cancelReason")}
+        message={cancelReason ?? undefined}
+      >
         {replacedById ? (
           <Button
             compact
             variant="outlined"
-            label="Open the replacement"
+            label={t("notices.openReplacement")}
             onPress={() => navigation.push("DocumentDetail", { documentId: replacedById })}
           />
         ) : null}

@@ -1,5 +1,6 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StatusBadge } from "../../../components/clinical/StatusBadge";
 import { Row } from "../../../components/primitives/Row";
@@ -8,9 +9,10 @@ import { CorrectButton } from "./CorrectButton";
 type Props = { document: ClinicalDocument };
 
 export function DocumentStatusBar({ document }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   return (
     <Row wrap style={styles.bar}>
-      <View role="group" aria-label="Status" aria-live="polite">
+      <View role="group" aria-label={t("statusBar.label")} aria-live="polite">
         <StatusBadge status={document.status} />
       </View>
       {document.status !== "cancelled" && <CorrectButton document={document} />}

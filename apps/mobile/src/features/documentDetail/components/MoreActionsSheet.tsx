@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
@@ -16,6 +17,7 @@ import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow"
 type Props = { document: ClinicalDocument; onClose: () => void };
 
 export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
+  const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const { patient } = usePatient(document.patientId);
   const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
@@ -41,13 +43,13 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title="More actions" subtitle="An issued document cannot be edited." onClose={onClose}>
+    <Sheet title={t("moreActions.title")} subtitle={t("moreActions.subtitle")} onClose={onClose}>
       {patient && <ArchivedPatientNotice patient={patient} />}
       <RequestErrorCard error={duplication.error} onRetry={openDuplicate} />
       <ListRow
         flat
-        title="Duplicate"
-        subtitle="Start a new draft with the same content"
+        title={t("moreActions.duplicate")}
+        subtitle={t("moreActions.duplicateHint")}
         leading={<IconTile icon="duplicate-outline" />}
         trailing={duplication.isLoading ? <Spinner /> : undefined}
         onPress={openDuplicate}
@@ -56,8 +58,8 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
       {document.status !== "cancelled" && (
         <ListRow
           flat
-          title="Cancel document"
-          subtitle="Mark it as no longer valid"
+          title={t("moreActions.cancel")}
+          subtitle={t("moreActions.cancelHint")}
           leading={<IconTile icon="close-circle-outline" tone="danger" />}
           onPress={openCancelScreen}
         />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
@@ -17,6 +18,7 @@ import { NoDocumentsCard } from "./NoDocumentsCard";
 const RECENT_DOCUMENT_COUNT = 10;
 
 export function HomeDashboard(): ReactElement {
+  const { t } = useTranslation("home");
   const contentPadding = useContentPadding();
   // The tabs and the wizard's picker make the same two queries, so they open offline unvisited.
   const { documents, query } = useDocumentList({});
@@ -42,15 +44,15 @@ export function HomeDashboard(): ReactElement {
       <UnsyncedWorkNotice remindsOfUnfinished />
       <NewDocumentCard />
       <HomeShortcuts />
-      <View role="group" aria-label="Recent documents" style={styles.documents}>
+      <View role="group" aria-label={t("recentDocuments.title")} style={styles.documents}>
         <AppText variant="cardTitle" role="heading">
-          Recent documents
+          {t("recentDocuments.title")}
         </AppText>
-        <StaleDataNotice subject="recent documents" query={query} />
+        <StaleDataNotice subject={t("recentDocuments.subject")} query={query} />
         {documents.slice(0, RECENT_DOCUMENT_COUNT).map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
-        {!isLoaded && <LoadStateCard subject="recent documents" query={query} />}
+        {!isLoaded && <LoadStateCard subject={t("recentDocuments.subject")} query={query} />}
         {isLoaded && documents.length === 0 && (
           <NoDocumentsCard hasPatients={patients.length > 0} />
         )}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
@@ -9,37 +10,33 @@ import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 
 const SHORTCUTS = [
-  { route: "Templates", label: "Templates", icon: "copy-outline", tone: "primary" },
-  { route: "Protocols", label: "Protocols", icon: "git-branch-outline", tone: "success" },
-  {
-    route: "DecisionSupport",
-    label: "Decision support",
-    icon: "shield-half-outline",
-    tone: "warning",
-  },
-  { route: "Settings", label: "Settings", icon: "settings-outline", tone: "neutral" },
+  { route: "Templates", icon: "copy-outline", tone: "primary" },
+  { route: "Protocols", icon: "git-branch-outline", tone: "success" },
+  { route: "DecisionSupport", icon: "shield-half-outline", tone: "warning" },
+  { route: "Settings", icon: "settings-outline", tone: "neutral" },
 ] as const;
 
 const SHORTCUT_MIN_WIDTH = 66;
 
 export function HomeShortcuts(): ReactElement {
+  const { t } = useTranslation("home");
   const navigation = useNavigation<MainNavigation>();
   // With large text the shortcuts wrap onto another row, and their labels stay whole.
   const flexBasis = SHORTCUT_MIN_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <Card style={styles.card}>
-      {SHORTCUTS.map(({ route, label, icon, tone }) => (
+      {SHORTCUTS.map(({ route, icon, tone }) => (
         <Touchable
           key={route}
           role="button"
-          label={label}
+          label={t(`shortcuts.${route}`)}
           onPress={() => navigation.navigate(route)}
           style={[styles.shortcut, { flexBasis }]}
         >
           <IconTile icon={icon} tone={tone} />
           <AppText variant="badge" style={styles.label}>
-            {label}
+            {t(`shortcuts.${route}`)}
           </AppText>
         </Touchable>
       ))}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
@@ -10,20 +11,21 @@ import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
 export function NewDocumentCard(): ReactElement {
+  const { t } = useTranslation("home");
   const navigation = useNavigation<MainNavigation>();
   const quickChoices = useDocumentChoices().filter(({ type }) => type !== "other");
 
   return (
     <View style={styles.card}>
       <AppText variant="overline" color="accent">
-        Write, sign and send
+        {t("newDocument.title")}
       </AppText>
       <View style={styles.tiles}>
         {quickChoices.map(({ type, kind, label, icon }) => (
           <Touchable
             key={type}
             role="button"
-            label={`New ${label.toLowerCase()}`}
+            label={t(`newDocument.${type}`)}
             onPress={() => navigation.navigate("DocumentWizard", { choice: { type, kind } })}
             style={styles.tile}
           >
@@ -36,7 +38,7 @@ export function NewDocumentCard(): ReactElement {
       </View>
       <Button
         icon="add"
-        label="New document"
+        label={t("newDocument.other")}
         onPress={() => navigation.navigate("DocumentWizard", {})}
       />
     </View>

@@ -1,6 +1,7 @@
 import { joinParts } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
@@ -15,6 +16,7 @@ type Props = { printout: Printout };
 
 /** The printed page, reflowed to the phone's width. */
 export function PrintoutView({ printout }: Props): ReactElement {
+  const { t } = useTranslation("printout");
   const { language, letterhead, patient, issuer, issuance, cancellationNotice } = printout;
   const credentials = joinParts([issuer.specialty, issuer.registration], "\n");
   const contactLine = joinParts([letterhead.line, issuer.phone], "\n");
@@ -23,7 +25,7 @@ export function PrintoutView({ printout }: Props): ReactElement {
     <Card role="article" style={styles.page}>
       <Row style={styles.letterhead}>
         {letterhead.logoUrl ? (
-          <StoredImage url={letterhead.logoUrl} label="Clinic logo" style={styles.logo} />
+          <StoredImage url={letterhead.logoUrl} label={t("images.logo")} style={styles.logo} />
         ) : null}
         <View style={styles.clinic}>
           <AppText variant="item" color="primary">
@@ -61,7 +63,11 @@ export function PrintoutView({ printout }: Props): ReactElement {
 
       <SignatureLine name={issuer.name} caption={credentials}>
         {issuer.signatureImageUrl ? (
-          <StoredImage url={issuer.signatureImageUrl} label="Signature" style={styles.signature} />
+          <StoredImage
+            url={issuer.signatureImageUrl}
+            label={t("images.signature")}
+            style={styles.signature}
+          />
         ) : null}
       </SignatureLine>
       {issuance && <IssuanceView issuance={issuance} language={language} />}
