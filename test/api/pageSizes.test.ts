@@ -137,11 +137,19 @@ describe("past 4 MB of very long prescriptions", () => {
     expect(await getListedInstructions("Loratadine")).toBe(LONG_TEXT);
   });
 
-  test("the medicine list refers to the prescription for the rest of the oldest", async () => {
-    expect(await getListedInstructions("Omeprazole")).toBe(
-      `${LONG_TEXT.slice(0, 200)}… [[continued on prescription ${oldestPrescription.verificationCode}]]`,
-    );
-  });
+  test.each([
+    ["en", "continued on prescription"],
+    ["pt-BR", "continua na receita"],
+  ])(
+    "with documents in %s, the oldest instructions are marked “%s”",
+    async (documentLanguage, mark) => {
+      await account.patch("/me", { documentLanguage });
+
+      expect(await getListedInstructions("Omeprazole")).toBe(
+        `${LONG_TEXT.slice(0, 200)}… [[${mark} ${oldestPrescription.verificationCode}]]`,
+      );
+    },
+  );
 
   test("a renewal cannot be signed with the shortened instructions", async () => {
     const instructions = await getListedInstructions("Omeprazole");
@@ -156,14 +164,18 @@ describe("past 4 MB of very long prescriptions", () => {
     expect(Object.keys(body.fields!)).toEqual(["prescriptionItems.0.instructions"]);
   });
 
-  test("a letter cannot be signed with the shortened instructions", async () => {
-    const letter = { type: "other", ...createCompleteContent("referral") };
-    const draft = await createDraft(account, patient.id, letter);
+  test.each(["en", "pt-BR"])(
+    "a letter in %s cannot be signed with the shortened instructions",
+    async (documentLanguage) => {
+      await account.patch("/me", { documentLanguage });
+      const letter = { type: "other", ...createCompleteContent("referral") };
+      const draft = await createDraft(account, patient.id, letter);
 
-    const { body } = await requestIssue(account, draft.id);
+      const { body } = await requestIssue(account, draft.id);
 
-    expect(Object.keys(body.fields!)).toEqual(["fields.medicines"]);
-  });
+      expect(Object.keys(body.fields!)).toEqual(["fields.medicines"]);
+    },
+  );
 
   test("the FHIR export holds every prescription's instructions whole", async () => {
     const { entry } = await account.get(`/patients/${patient.id}/fhir`);

@@ -3,12 +3,12 @@ import { defineSchemaMessage, lineSchema, type LocalizedFieldErrors } from "../c
 
 const DAY_COUNT_PATTERN = /^\s*(\d{1,6})\s*(d|days?|dias?)?\s*$/i;
 
-export const dayCountSchema = z.int32({
-  error: defineSchemaMessage({
-    en: "Enter a whole number of days.",
-    "pt-BR": "Informe um número inteiro de dias.",
-  }),
+export const WHOLE_DAYS_MESSAGE = defineSchemaMessage({
+  en: "Enter a whole number of days.",
+  "pt-BR": "Informe um número inteiro de dias.",
 });
+
+export const dayCountSchema = z.int32({ error: WHOLE_DAYS_MESSAGE });
 
 /**
  * What a day count's field holds when it is not a number, such as "7-10". It is stored beside the

@@ -1,22 +1,16 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
-  defineSchemaMessage,
   idSchema,
   lineSchema,
   mapBlankToNull,
   mapNullToEmpty,
   proseSchema,
 } from "../common";
-import { rejectedDaysTextSchema } from "./dayCounts";
-
-export const WHOLE_DAYS_MESSAGE = defineSchemaMessage({
-  en: "Enter a whole number of days.",
-  "pt-BR": "Informe um número inteiro de dias.",
-});
+import { dayCountSchema, rejectedDaysTextSchema } from "./dayCounts";
 
 const draftLineSchema = mapNullToEmpty(lineSchema).default("");
-const draftDayCountSchema = z.int32({ error: WHOLE_DAYS_MESSAGE }).nullable().default(null);
+const draftDayCountSchema = dayCountSchema.nullable().default(null);
 
 /** A draft item may be incomplete; `validateDocumentBody` applies the rules for issue. */
 export const prescriptionItemSchema = z.object({

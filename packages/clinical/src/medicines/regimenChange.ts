@@ -1,17 +1,16 @@
-import { createLocalized, joinParts, type Localized } from "../common";
-import { formatFrequency, isAsNeeded, type PrescriptionItem } from "../documents";
+import { createLocalized, joinParts, type Language, type Localized } from "../common";
+import { formatFrequency, type PrescriptionItem } from "../documents";
 import type { Course } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
-import { normalizeFrequency, normalizeSpelling } from "./regimenSpelling";
-
-type FrequencyFormatter = (step: PrescriptionItem) => string;
+import { normalizeSpelling } from "./regimenSpelling";
 
 function listSteps(course: Course): PrescriptionItem[] {
   return course.steps.length > 0 ? course.steps : [course];
 }
 
-function getFrequencyKey(step: PrescriptionItem): string {
-  return `${normalizeFrequency(step.frequency)}|${isAsNeeded(step)}`;
+/** Null unless `step` is a timed step of a taper. */
+function getStepDayCount(course: Course, step: PrescriptionItem): number | null {
+  return course.steps.length > 0 && !step.continuousUse ? step.durationDays : null;
 }
 
 /**
@@ -37,27 +36,32 @@ export function findRegimenChange(earlier: Course, later: Course): Localized | n
   const hasOtherRoute =
     Boolean(later.route && earlier.route) && getMedicineKeys(later).route !== earlierKeys.route;
 
-  function formatChangedParts(course: Course, formatStepFrequency: FrequencyFormatter): string {
+  function getStepsKey(course: Course): string {
+    const stepKeys = listSteps(course).map((step) => {
+      const { regimen, route } = getMedicineKeys(step);
+      return [regimen, hasOtherRoute && route, getStepDayCount(course, step)];
+    });
+    return JSON.stringify(stepKeys);
+  }
+
+  function formatChangedParts(course: Course, language: Language): string {
     const stepTexts = listSteps(course).map((step) => {
       const parts = [
         hasOtherStrength && joinParts([hasOtherName && step.drugName, step.strength], " "),
         hasOtherForm && step.form,
         hasOtherDose && step.dose,
         hasOtherRoute && step.route,
-        hasOtherFrequency && formatStepFrequency(step),
+        hasOtherFrequency && formatFrequency(step, language),
       ];
-      const isTimedStep =
-        course.steps.length > 0 && !step.continuousUse && step.durationDays !== null;
-      return joinParts([joinParts(parts, ", "), isTimedStep && `${step.durationDays} d`], " × ");
+      const dayCount = getStepDayCount(course, step);
+      return joinParts([joinParts(parts, ", "), dayCount !== null && `${dayCount} d`], " × ");
     });
     return joinParts(stepTexts, " / ") || "–";
   }
 
-  if (formatChangedParts(earlier, getFrequencyKey) === formatChangedParts(later, getFrequencyKey))
-    return null;
-  return createLocalized((language) =>
-    [earlier, later]
-      .map((course) => formatChangedParts(course, (step) => formatFrequency(step, language)))
-      .join(" → "),
+  if (getStepsKey(earlier) === getStepsKey(later)) return null;
+  return createLocalized(
+    (language) =>
+      `${formatChangedParts(earlier, language)} → ${formatChangedParts(later, language)}`,
   );
 }
