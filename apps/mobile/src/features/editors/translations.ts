@@ -90,8 +90,6 @@ export const editorsTranslations = defineTranslations({
       signatureOf: "Signature of {{name}}",
     },
     stillTaking: {
-      confirm: "Still taking",
-      finish: "Finished",
       message:
         "{{courseName}} has no stated duration, and has not been confirmed for 30 days or more.",
       title: "Still taking?",
@@ -191,8 +189,6 @@ export const editorsTranslations = defineTranslations({
       signatureOf: "Assinatura de {{name}}",
     },
     stillTaking: {
-      confirm: "Ainda em uso",
-      finish: "Concluído",
       message:
         "{{courseName}} não tem duração definida, e o uso não é confirmado há 30 dias ou mais.",
       title: "Ainda em uso?",

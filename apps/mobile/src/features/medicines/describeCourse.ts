@@ -3,6 +3,7 @@ import {
   formatShortDate,
   joinParts,
   type CalendarDate,
+  type Language,
 } from "@rubrica/clinical/common";
 import {
   formatMedicineName,
@@ -12,6 +13,7 @@ import {
   type Course,
   type Medicine,
 } from "@rubrica/clinical/medicines";
+import { getFixedT } from "i18next";
 import type { ColorName } from "../../theme";
 
 const RENEWAL_NOTICE_DAYS = 14;
@@ -22,91 +24,108 @@ export function isAdverseReaction({ stopReason }: Course): boolean {
   return stopReason === "adverse-reaction";
 }
 
-function describeContinuousCourse({ renewalDueDate }: Course, today: CalendarDate): StatusLine {
-  if (!renewalDueDate) return { text: "Continuous use", color: "textSecondary" };
-  const dueDate = formatShortDate(renewalDueDate);
+function describeContinuousCourse(
+  { renewalDueDate }: Course,
+  today: CalendarDate,
+  language: Language,
+): StatusLine {
+  const t = getFixedT(language, "medicines");
+  if (!renewalDueDate) return { text: t("status.continuous"), color: "textSecondary" };
+  const date = formatShortDate(renewalDueDate, language);
   const remainingDayCount = countDaysBetween(today, renewalDueDate);
   return {
-    text: `Continuous · ${remainingDayCount < 0 ? "renewal was due" : "renew by"} ${dueDate}`,
+    text: t(remainingDayCount < 0 ? "status.renewalOverdue" : "status.renewBy", { date }),
     color: remainingDayCount <= RENEWAL_NOTICE_DAYS ? "warning" : "textSecondary",
   };
 }
 
-/** "until 23 Jan 2027", for a taper or an upcoming course. */
-function describeOutlook({ endDate, steps, continuousUse }: Course): string {
-  if (endDate) return `until ${formatShortDate(endDate)}`;
-  if (continuousUse) return "continuous use";
-  return steps.at(-1)?.continuousUse ? "the last is continuous" : "no end stated";
+/** "until 23 Jan 2027", for a timed or an upcoming course. */
+function describeEnd({ endDate, steps, continuousUse }: Course, language: Language): string {
+  const t = getFixedT(language, "medicines");
+  if (endDate) return t("statusEnd.date", { date: formatShortDate(endDate, language) });
+  if (continuousUse) return t("statusEnd.continuous");
+  return steps.at(-1)?.continuousUse ? t("statusEnd.continuousStep") : t("statusEnd.unstated");
 }
 
-function describeActiveCourse(course: Course, today: CalendarDate): StatusLine {
-  const { startDate, endDate, steps, supersededBy } = course;
-  if (supersededBy) {
-    return {
-      text: `Due to be replaced on ${formatShortDate(supersededBy.date)}`,
-      color: "primary",
-    };
-  }
-  if (course.continuousUse) return describeContinuousCourse(course, today);
+/** For an active course that is not continuous. */
+function describeProgress(course: Course, today: CalendarDate, language: Language): string {
+  const t = getFixedT(language, "medicines");
+  const { startDate, endDate, confirmedDate, steps } = course;
   if (steps.length > 0) {
-    const progress = `Step ${getStepIndex(course, today) + 1} of ${steps.length}`;
-    return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };
+    const stepNumber = getStepIndex(course, today) + 1;
+    const progress = t("status.step", { stepNumber, stepCount: steps.length });
+    return joinParts([progress, describeEnd(course, language)]);
   }
-  if (endDate === startDate)
-    return { text: `Only on ${formatShortDate(startDate)}`, color: "textSecondary" };
+  const date = formatShortDate(startDate, language);
+  if (endDate === startDate) return t("status.singleDay", { date });
   if (endDate) {
-    const progress = `Day ${countDaysBetween(startDate, today) + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
-    return { text: joinParts([progress, describeOutlook(course)]), color: "textSecondary" };
+    const dayNumber = countDaysBetween(startDate, today) + 1;
+    const dayCount = countDaysBetween(startDate, endDate) + 1;
+    return joinParts([t("status.day", { dayNumber, dayCount }), describeEnd(course, language)]);
   }
-  const confirmation =
-    course.confirmedDate && `still taken on ${formatShortDate(course.confirmedDate)}`;
-  return {
-    text: joinParts([`From ${formatShortDate(startDate)}`, "duration not stated", confirmation]),
-    color: "textSecondary",
-  };
+  return joinParts([
+    t("status.unstated", { date }),
+    confirmedDate && t("status.confirmed", { date: formatShortDate(confirmedDate, language) }),
+  ]);
+}
+
+function describeActiveCourse(course: Course, today: CalendarDate, language: Language): StatusLine {
+  const t = getFixedT(language, "medicines");
+  if (course.supersededBy) {
+    const date = formatShortDate(course.supersededBy.date, language);
+    return { text: t("status.replaced", { date }), color: "primary" };
+  }
+  if (course.continuousUse) return describeContinuousCourse(course, today, language);
+  return { text: describeProgress(course, today, language), color: "textSecondary" };
 }
 
 /** `outcome`, with the reason of a stop or a reaction that was recorded later. */
-function describeClosedCourse(course: Course, outcome: string): StatusLine {
+function describeClosedCourse(course: Course, outcome: string, language: Language): StatusLine {
   if (!course.stopReason) return { text: outcome, color: "textSecondary" };
   return {
-    text: joinParts([outcome, formatStopReason(course, "en")]),
+    text: joinParts([outcome, formatStopReason(course, language)]),
     color: isAdverseReaction(course) ? "danger" : "text",
   };
 }
 
-export function describeCourseStatus(course: Course, today: CalendarDate): StatusLine {
-  const end = formatShortDate(course.endDate ?? today);
+export function describeCourseStatus(
+  course: Course,
+  today: CalendarDate,
+  language: Language,
+): StatusLine {
+  const t = getFixedT(language, "medicines");
+  const date = formatShortDate(course.endDate ?? today, language);
   switch (course.status) {
     case "upcoming":
       return {
         text: joinParts([
-          `Starts ${formatShortDate(course.startDate)}`,
-          course.steps.length > 0 && `${course.steps.length} steps`,
-          course.endDate !== course.startDate && describeOutlook(course),
+          t("status.starts", { date: formatShortDate(course.startDate, language) }),
+          course.steps.length > 0 && t("status.steps", { stepCount: course.steps.length }),
+          course.endDate !== course.startDate && describeEnd(course, language),
         ]),
         color: "primary",
       };
     case "current":
     case "unstated":
-      return describeActiveCourse(course, today);
+      return describeActiveCourse(course, today, language);
     case "stopped":
-      return describeClosedCourse(course, `Stopped ${end}`);
     case "not-started":
-      return describeClosedCourse(course, "Never started");
     case "ended":
-      return describeClosedCourse(course, `Ended ${end}`);
     case "finished":
-      return describeClosedCourse(course, `Marked as finished ${end}`);
+      return describeClosedCourse(course, t(`status.${course.status}`, { date }), language);
     case "renewed":
-      return { text: "Renewed", color: "textSecondary" };
+      return { text: t("status.renewed"), color: "textSecondary" };
     case "changed":
-      return { text: `Until ${end}, then changed`, color: "primary" };
+      return { text: t("status.changed", { date }), color: "primary" };
   }
 }
 
 /** When the unbroken renewals of `course` began. Null if its status line already gives the start. */
-export function describeRegimenStart(course: Course, medicine: Medicine): string | null {
+export function describeRegimenStart(
+  course: Course,
+  medicine: Medicine,
+  language: Language,
+): string | null {
   const isCurrent = course.status === "current";
   if (["unstated", "upcoming", "not-started"].includes(course.status) || course.steps.length > 0)
     return null;
@@ -115,15 +134,23 @@ export function describeRegimenStart(course: Course, medicine: Medicine): string
   if (medicine.earlierCourseCount > medicine.earlierCourses.length) return null;
 
   const period = listTreatmentPeriods(medicine).find(({ id }) => id === course.id) ?? course;
-  return `${isCurrent ? "On this dose since" : "On this dose from"} ${formatShortDate(period.startDate)}`;
+  const t = getFixedT(language, "medicines");
+  const date = formatShortDate(period.startDate, language);
+  return t(isCurrent ? "course.doseSince" : "course.doseFrom", { date });
 }
 
 /** A name that tells `course` from the others that stand beside it. */
-export function formatCourseName(course: Course, medicine: Medicine): string {
+export function formatCourseName(course: Course, medicine: Medicine, language: Language): string {
+  const t = getFixedT(language, "medicines");
   const name = formatMedicineName(course);
   return medicine.courses.length > 1
     ? joinParts(
-        [name, course.dose, course.frequency, course.needsReview && "awaiting review"],
+        [
+          name,
+          course.dose,
+          course.frequency,
+          course.needsReview && t("course.awaitingReviewRemark"),
+        ],
         ", ",
       )
     : name;

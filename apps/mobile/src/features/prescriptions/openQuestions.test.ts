@@ -14,7 +14,14 @@ const DRAFT = { id: randomUUID(), replacesId: null };
 
 test("a change of dose requires an answer", () => {
   expect(listOpenQuestions([NEW_DOSE], LIST, DRAFT)).toEqual([
-    { itemIndex: 0, text: "Losartan 100 mg: Does this replace it or add to it?", isRequired: true },
+    {
+      itemIndex: 0,
+      text: {
+        en: "Losartan 100 mg: Does this replace it or add to it?",
+        "pt-BR": "Losartan 100 mg: Substituir ou somar as doses?",
+      },
+      isRequired: true,
+    },
   ]);
 });
 

@@ -1,4 +1,8 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import {
+  createLocalized,
+  type Localized,
+  type LocalizedFieldErrors,
+} from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   formatMedicineName,
@@ -9,10 +13,15 @@ import {
   type MedicineList,
 } from "@rubrica/clinical/medicines";
 
+export const UNANSWERED_MESSAGE: Localized = {
+  en: "Choose an answer.",
+  "pt-BR": "Escolha uma resposta.",
+};
+
 export type OpenQuestion = {
   itemIndex: number;
   /** The medicine's name and the prompt. */
-  text: string;
+  text: Localized;
   /** With no answer, the list would have to guess. A "continuity" question awaits review instead. */
   isRequired: boolean;
 };
@@ -34,7 +43,9 @@ export function listOpenQuestions(
     if (!question || question.answer) return [];
     return {
       itemIndex,
-      text: `${formatMedicineName(item)}: ${question.prompt.en}`,
+      text: createLocalized(
+        (language) => `${formatMedicineName(item)}: ${question.prompt[language]}`,
+      ),
       isRequired: question.type !== "continuity",
     };
   });
@@ -60,10 +71,10 @@ export function getQuestionErrorPath(itemIndex: number): string {
   return `itemQuestions.${itemIndex}`;
 }
 
-export function toQuestionErrors(questions: OpenQuestion[]): FieldErrors {
+export function toQuestionErrors(questions: OpenQuestion[]): LocalizedFieldErrors {
   return Object.fromEntries(
     questions
       .filter(({ isRequired }) => isRequired)
-      .map(({ itemIndex }) => [getQuestionErrorPath(itemIndex), "Choose an answer."]),
+      .map(({ itemIndex }) => [getQuestionErrorPath(itemIndex), UNANSWERED_MESSAGE]),
   );
 }

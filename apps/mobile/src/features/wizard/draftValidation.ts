@@ -29,9 +29,10 @@ export function findEditorErrors(
   draft: Pick<WizardDraft, "id" | "replacesId" | "context" | "original">,
 ): FieldErrors {
   const { context, original } = draft;
+  const questions = listOpenQuestions(body.prescriptionItems, context.medicineList, draft);
   return {
     ...validateDraftBody(body, context, original),
-    ...toQuestionErrors(listOpenQuestions(body.prescriptionItems, context.medicineList, draft)),
+    ...localizeFieldErrors(toQuestionErrors(questions), getLanguage()),
   };
 }
 

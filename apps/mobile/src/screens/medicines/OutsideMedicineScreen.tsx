@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { showToast } from "../../components/feedback/Toast";
 import { DateTimeField } from "../../components/fields/DateTimeField";
@@ -18,6 +19,7 @@ export function OutsideMedicineScreen({
   navigation,
   route,
 }: MainScreenProps<"OutsideMedicine">): ReactElement {
+  const { t } = useTranslation("medicines");
   const { patientId } = route.params;
   const { patient } = usePatient(patientId);
   const { form, itemProps, question, answerQuestion, submission } = useOutsideMedicineForm(
@@ -30,18 +32,18 @@ export function OutsideMedicineScreen({
 
   function closeForm(): void {
     allowLeaving();
-    showToast("Medicine recorded");
+    showToast(t("outside.saved"));
     navigation.goBack();
   }
 
   return (
     <MedicineFormScreen
-      header={<ScreenHeader title="Prescribed elsewhere" subtitle={patient?.name} />}
+      header={<ScreenHeader title={t("course.outside")} subtitle={patient?.name} />}
       formState={formState}
       submission={submission}
       submitButton={
         <Button
-          label="Save medicine"
+          label={t("outside.save")}
           isLoading={formState.isSubmitting}
           onPress={submission.submitForm}
         />
@@ -51,21 +53,21 @@ export function OutsideMedicineScreen({
         <FormTextField
           control={control}
           name="prescriber"
-          label="Prescribed by (optional)"
-          placeholder="Colleague or hospital"
+          label={t("outside.prescriber")}
+          placeholder={t("outside.prescriberPlaceholder")}
           autoCapitalize="words"
           autoComplete="off"
           enterKeyHint="done"
         />
         <DateTimeField
           mode="date"
-          label="Taking since"
+          label={t("outside.startDate")}
           value={startDate.value ?? null}
           error={formState.errors.startDate?.message}
           onChange={startDate.onChange}
         />
       </Card>
-      <Card title="Medicine" subtitle="Only the name is required. It counts in alerts.">
+      <Card title={t("outside.medicine")} subtitle={t("outside.hint")}>
         <ItemFields {...itemProps}>
           {question && (
             <QuestionTile

@@ -1,5 +1,6 @@
 import { listAllMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { StateCard } from "../../components/feedback/StateCard";
 import { Screen } from "../../components/layout/Screen";
@@ -26,6 +27,7 @@ export function StopMedicineScreen({
   navigation,
   route,
 }: MainScreenProps<"StopMedicine">): ReactElement {
+  const { t } = useTranslation(["medicines", "common"]);
   const { patientId, courseId, isLaterReaction } = route.params;
   const { patient, query } = usePatient(patientId);
   const { list } = useMedicines(patientId);
@@ -34,15 +36,15 @@ export function StopMedicineScreen({
 
   if (patient && target) return <StopMedicineForm patient={patient} target={target} />;
   return (
-    <Screen header={<ScreenHeader title="Stop medicine" />}>
+    <Screen header={<ScreenHeader title={t("stopCourse.title")} />}>
       {target ? (
-        <LoadStateCard subject="the patient" query={query} />
+        <LoadStateCard subject={t("common:subjects.patient")} query={query} />
       ) : (
         <StateCard
           icon="swap-horizontal"
-          title="This medicine has changed"
-          message="Go back and choose it again from the updated list."
-          action={{ label: "Go back", onPress: navigation.goBack }}
+          title={t("stop.changedTitle")}
+          message={t("stop.changedMessage")}
+          action={{ label: t("stop.goBack"), onPress: navigation.goBack }}
         />
       )}
     </Screen>

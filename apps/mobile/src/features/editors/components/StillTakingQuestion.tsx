@@ -24,13 +24,8 @@ export function StillTakingQuestion({
       message={t("stillTaking.message", { courseName })}
     >
       <Row wrap>
-        <MarkCourseButton {...courseProps} type="confirm" label={t("stillTaking.confirm")} />
-        <MarkCourseButton
-          {...courseProps}
-          type="finish"
-          label={t("stillTaking.finish")}
-          onMarked={onFinished}
-        />
+        <MarkCourseButton {...courseProps} type="confirm" />
+        <MarkCourseButton {...courseProps} type="finish" onMarked={onFinished} />
       </Row>
     </AlertCard>
   );

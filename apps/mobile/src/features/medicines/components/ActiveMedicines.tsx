@@ -1,5 +1,6 @@
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { useRenewal } from "../hooks/useRenewal";
 import { useRenewalSelection } from "../hooks/useRenewalSelection";
@@ -9,6 +10,7 @@ type Props = { patientId: string; list: MedicineList };
 
 /** The current and unstated medicines, with one button that renews those ticked in either. */
 export function ActiveMedicines({ patientId, list }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const selection = useRenewalSelection(list);
   const renewCourses = useRenewal(patientId);
   const selectedCount = selection.courses.length;
@@ -16,12 +18,16 @@ export function ActiveMedicines({ patientId, list }: Props): ReactElement {
 
   return (
     <>
-      <MedicineGroup {...groupProps} title="Taking now" medicines={list.current} />
-      <MedicineGroup {...groupProps} title="Duration not stated" medicines={list.unstated} />
+      <MedicineGroup {...groupProps} title={t("panel.current")} medicines={list.current} />
+      <MedicineGroup {...groupProps} title={t("panel.unstated")} medicines={list.unstated} />
       <Button
         variant="tinted"
         icon="repeat"
-        label={selectedCount > 0 ? `Renew ${selectedCount} ticked` : "Tick medicines to renew"}
+        label={
+          selectedCount > 0
+            ? t("renewal.selected", { count: selectedCount })
+            : t("renewal.noneSelected")
+        }
         disabled={selectedCount === 0}
         onPress={() => renewCourses(selection.courses)}
       />

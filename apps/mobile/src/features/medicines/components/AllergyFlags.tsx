@@ -1,23 +1,26 @@
 import { listAllergyFlags, type Medicine } from "@rubrica/clinical/medicines";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
+import { useLanguage } from "../../../i18n/language";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
 type Props = { patientId: string; medicine: Medicine };
 
 /** Checked on the phone, so that an allergy counts before it has synced. */
 export function AllergyFlags({ patientId, medicine }: Props): ReactElement | null {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const allergyTags = useLocalPatient(patientId)?.allergies;
-  const allergyAlerts = useMemo(
-    () => (allergyTags ? listAllergyFlags(medicine, allergyTags, "en") : medicine.allergyAlerts),
-    [medicine, allergyTags],
-  );
+  const allergyAlerts = allergyTags
+    ? listAllergyFlags(medicine, allergyTags, language)
+    : medicine.allergyAlerts;
   if (allergyAlerts.length === 0) return null;
   const isMajor = allergyAlerts.some((alert) => alert.severity === "major");
   return (
     <AlertCard
       tone={isMajor ? "danger" : "warning"}
-      title={isMajor ? "Matches an allergy" : "May cross-react"}
+      title={isMajor ? t("allergyFlag.match") : t("allergyFlag.crossReaction")}
       message={allergyAlerts.map((alert) => alert.message).join("\n")}
     />
   );

@@ -1,17 +1,18 @@
 import type { SegmentKind } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
 
-const LEGEND_ENTRIES: { label: string; kind: SegmentKind; isStopped?: boolean }[] = [
-  { label: "Current", kind: "current" },
-  { label: "Upcoming", kind: "upcoming" },
-  { label: "Past", kind: "past" },
-  { label: "Stopped", kind: "past", isStopped: true },
-  { label: "Gap", kind: "gap" },
-  { label: "No duration", kind: "unstated" },
+const LEGEND_ENTRIES: { kind: SegmentKind; isStopped?: boolean }[] = [
+  { kind: "current" },
+  { kind: "upcoming" },
+  { kind: "past" },
+  { kind: "past", isStopped: true },
+  { kind: "gap" },
+  { kind: "unstated" },
 ];
 
 function renderEntry(label: string, sample: ReactElement): ReactElement {
@@ -26,13 +27,18 @@ function renderEntry(label: string, sample: ReactElement): ReactElement {
 type Props = { showsFuture: boolean };
 
 export function ChartLegend({ showsFuture }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const entries = LEGEND_ENTRIES.filter(({ kind }) => showsFuture || kind !== "upcoming");
   return (
     <View aria-hidden style={styles.legend}>
-      {entries.map(({ label, kind, isStopped = false }) =>
-        renderEntry(label, <ChartTrack segments={[{ kind, isStopped, start: 0, end: 1 }]} />),
+      {entries.map(({ kind, isStopped = false }) =>
+        renderEntry(
+          isStopped ? t("legend.stopped") : t(`legend.${kind}`),
+          <ChartTrack segments={[{ kind, isStopped, start: 0, end: 1 }]} />,
+        ),
       )}
-      {showsFuture && renderEntry("Today", <ChartTrack segments={[]} todayPosition={0.5} />)}
+      {showsFuture &&
+        renderEntry(t("legend.today"), <ChartTrack segments={[]} todayPosition={0.5} />)}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { listAxisTicks, type ChartLayout } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
 
@@ -10,7 +11,8 @@ const TICK_LABEL_WIDTH = 80;
 
 /** Names sit above their bars, so that the bars have the card's full width on a small phone. */
 export function ChartPlot({ axis, todayPosition, rows }: ChartLayout): ReactElement {
-  const ticks = listAxisTicks(axis, "en");
+  const language = useLanguage();
+  const ticks = listAxisTicks(axis, language);
   return (
     <View style={styles.plot}>
       <View aria-hidden style={styles.axis}>
@@ -46,8 +48,8 @@ export function ChartPlot({ axis, todayPosition, rows }: ChartLayout): ReactElem
         </View>
       ))}
       <View style={styles.axisEnds}>
-        <AppText variant="secondary">{formatShortDate(axis.startDate)}</AppText>
-        <AppText variant="secondary">{formatShortDate(axis.endDate)}</AppText>
+        <AppText variant="secondary">{formatShortDate(axis.startDate, language)}</AppText>
+        <AppText variant="secondary">{formatShortDate(axis.endDate, language)}</AppText>
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isActiveCourse, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import type { MainNavigation } from "../../../types/navigation";
 import { isAdverseReaction } from "../describeCourse";
@@ -11,6 +12,7 @@ import { MarkCourseButton } from "./MarkCourseButton";
 type Props = { patientId: string; course: Course; courseName: string };
 
 export function CourseActions({ patientId, course, courseName }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const navigation = useNavigation<MainNavigation>();
   const renewCourses = useRenewal(patientId);
   const target = { patientId, courseId: course.id };
@@ -18,13 +20,14 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
   const isPast = !isActiveCourse(course) && course.status !== "upcoming";
   const wasTolerated = isPast && !isAdverseReaction(course);
 
-  function renderStopButton(label: string, isLaterReaction = false): ReactElement {
+  function renderStopButton(action: "stop" | "recordStop" | "recordReaction"): ReactElement {
+    const isLaterReaction = action === "recordReaction";
     return (
       <Button
         compact
         variant="outlined"
-        label={label}
-        accessibleName={`${label} ${courseName}`}
+        label={t(`actions.${action}`)}
+        accessibleName={t(`actions.${action}Name`, { name: courseName })}
         onPress={() => navigation.navigate("StopMedicine", { ...target, isLaterReaction })}
       />
     );
@@ -34,28 +37,26 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
     <>
       {course.status === "unstated" && (
         <>
-          <MarkCourseButton {...markProps} type="finish" label="Finished" />
-          <MarkCourseButton {...markProps} type="continue" label="Continuous" />
+          <MarkCourseButton {...markProps} type="finish" />
+          <MarkCourseButton {...markProps} type="continue" />
         </>
       )}
       {course.status === "current" && course.needsReview && (
-        <MarkCourseButton {...markProps} type="continue" label="Still taken" />
+        <MarkCourseButton {...markProps} type="continue" needsReview />
       )}
       {wasTolerated && (
         <Button
           compact
           variant="tinted"
-          label="Prescribe again"
-          accessibleName={`Prescribe again: ${courseName}`}
+          label={t("actions.prescribeAgain")}
+          accessibleName={t("actions.prescribeAgainName", { name: courseName })}
           onPress={() => renewCourses([course])}
         />
       )}
       <CourseCorrections patientId={patientId} course={course} courseName={courseName} />
-      {wasTolerated &&
-        course.status !== "not-started" &&
-        renderStopButton("Record a reaction", true)}
-      {course.status === "ended" && renderStopButton("Record a stop")}
-      {!isPast && renderStopButton("Stop")}
+      {wasTolerated && course.status !== "not-started" && renderStopButton("recordReaction")}
+      {course.status === "ended" && renderStopButton("recordStop")}
+      {!isPast && renderStopButton("stop")}
     </>
   );
 }

@@ -4,23 +4,19 @@ import {
   type ChartRow,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { Segments } from "../../../components/fields/Segments";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { ChartLegend } from "./ChartLegend";
 import { ChartPlot } from "./ChartPlot";
 
 const PAGE_SIZE = 12;
-
-const DAY_COUNT_OPTIONS = [
-  { label: "90 days", value: 90 },
-  { label: "1 year", value: 365 },
-  { label: "All time", value: null },
-];
 
 function renderRowText({ key, name, segments }: ChartRow): ReactElement {
   return (
@@ -38,33 +34,35 @@ function renderRowText({ key, name, segments }: ChartRow): ReactElement {
 type Props = { list: MedicineList };
 
 export function CourseChart({ list }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const [dayCount, setDayCount] = useState<number | null>(null);
   const [isText, setIsText] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { axis, todayPosition, rows } = useMemo(
-    () => layOutChart(list, dayCount, "en"),
-    [list, dayCount],
-  );
+  const { axis, todayPosition, rows } = layOutChart(list, dayCount, language);
   const visibleRows = rows.slice(0, visibleCount);
+  const dayCountOptions = [
+    { label: t("chart.quarter"), value: 90 },
+    { label: t("chart.year"), value: 365 },
+    { label: t("chart.allTime"), value: null },
+  ];
 
   return (
     <Card
       role="region"
-      aria-label="Courses over time"
-      title="Over time"
+      aria-label={t("chart.name")}
+      title={t("chart.title")}
       action={
         <Button
           compact
           variant="link"
-          label={isText ? "Show as chart" : "Show as text"}
+          label={isText ? t("chart.showChart") : t("chart.showText")}
           onPress={() => setIsText(!isText)}
         />
       }
     >
-      <Segments options={DAY_COUNT_OPTIONS} value={dayCount} onChange={setDayCount} />
-      {rows.length === 0 && (
-        <AppText variant="secondary">No medicines in this period. Choose a longer one.</AppText>
-      )}
+      <Segments options={dayCountOptions} value={dayCount} onChange={setDayCount} />
+      {rows.length === 0 && <AppText variant="secondary">{t("chart.empty")}</AppText>}
       {isText && visibleRows.map(renderRowText)}
       {!isText && rows.length > 0 && (
         <>
@@ -76,15 +74,11 @@ export function CourseChart({ list }: Props): ReactElement {
         <Button
           compact
           variant="link"
-          label="Show more medicines"
+          label={t("chart.showMore")}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {isTruncatedList(list) && (
-        <AppText variant="secondary">
-          The oldest courses are not shown here. They are in the timeline and the exports.
-        </AppText>
-      )}
+      {isTruncatedList(list) && <AppText variant="secondary">{t("chart.truncated")}</AppText>}
     </Card>
   );
 }

@@ -1,59 +1,56 @@
-import { isOutsideCourse, type Course, type CourseStatus } from "@rubrica/clinical/medicines";
+import { isOutsideCourse, type Course } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { showToast } from "../../../components/feedback/Toast";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRemoveOutsideMedicineMutation } from "../api";
 import { UndoActionButton } from "./UndoActionButton";
 
-const UNDO_MESSAGES: Partial<Record<CourseStatus, string>> = {
-  stopped: "will no longer be marked as stopped. The timeline keeps both entries.",
-  finished: "will no longer be marked as finished.",
-  current: "will no longer be confirmed as continuing.",
-  unstated: "will no longer be confirmed as still taken.",
-  "not-started": "will no longer be called off. The timeline keeps both entries.",
-};
+const UNDOABLE_STATUSES = ["stopped", "finished", "current", "unstated", "not-started"] as const;
 
 type Props = { patientId: string; course: Course; courseName: string };
 
 /** Buttons that take back a mistaken action or outside medicine, after a confirmation. */
 export function CourseCorrections({ patientId, course, courseName }: Props): ReactElement {
+  const { t } = useTranslation(["medicines", "common"]);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [removeMedicine, removeState] = useRemoveOutsideMedicineMutation();
-  const undoMessage = UNDO_MESSAGES[course.status];
+  const undoableStatus = UNDOABLE_STATUSES.find((status) => status === course.status);
+  const undoLabel = course.stopReason ? t("undo.stop") : t("common:actions.undo");
 
   async function confirmRemoval(): Promise<void> {
     if ((await removeMedicine({ patientId, medicineId: course.id })).error) return;
     setIsConfirmingRemoval(false);
-    showToast(`${course.drugName} removed`);
+    showToast(t("removal.done", { name: course.drugName }));
   }
 
   return (
     <>
-      {course.actionId && undoMessage && (
+      {course.actionId && undoableStatus && (
         <UndoActionButton
           patientId={patientId}
           actionId={course.actionId}
-          label={course.stopReason ? "Undo stop" : "Undo"}
-          medicineName={courseName}
-          message={`${courseName} ${undoMessage}`}
+          label={undoLabel}
+          accessibleName={`${undoLabel}: ${courseName}`}
+          message={t(`undoMessage.${undoableStatus}`, { name: courseName })}
         />
       )}
       {isOutsideCourse(course) && (
         <Button
           compact
           variant="outlined"
-          label="Remove"
-          accessibleName={`Remove ${courseName}`}
+          label={t("common:actions.remove")}
+          accessibleName={t("removal.name", { name: courseName })}
           onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
       {isConfirmingRemoval && (
         <ConfirmSheet
           isDestructive
-          title="Remove this medicine?"
-          message={`Remove ${courseName} only if it was recorded by mistake. If the patient no longer takes it, stop it instead.`}
-          confirmLabel="Remove"
+          title={t("removal.title")}
+          message={t("removal.message", { name: courseName })}
+          confirmLabel={t("common:actions.remove")}
           isLoading={removeState.isLoading}
           error={removeState.error}
           onConfirm={() => void confirmRemoval()}

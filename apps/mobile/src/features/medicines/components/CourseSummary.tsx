@@ -7,17 +7,21 @@ import {
   type Course,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { describeCourseStatus } from "../describeCourse";
 
 type Props = { course: Course; today: CalendarDate; startText?: string | null };
 
 export function CourseSummary({ course, today, startText }: Props): ReactElement {
-  const regimen = formatRegimen(course, "en");
-  const status = describeCourseStatus(course, today);
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
+  const regimen = formatRegimen(course, language);
+  const status = describeCourseStatus(course, today, language);
   return (
     <View style={styles.summary}>
       <AppText variant="bodyStrong">{joinParts([formatMedicineName(course), course.form])}</AppText>
@@ -36,16 +40,12 @@ export function CourseSummary({ course, today, startText }: Props): ReactElement
         {status.text}
       </AppText>
       {isOutsideCourse(course) && (
-        <AppText variant="secondary">
-          {joinParts(["Prescribed elsewhere", course.prescriber])}
-        </AppText>
+        <AppText variant="secondary">{joinParts([t("course.outside"), course.prescriber])}</AppText>
       )}
       {course.needsReview && (
         <View style={styles.review}>
-          <Badge tone="warning" label="Awaiting review" />
-          <AppText variant="secondary">
-            Another course was recorded beside it. Check whether this one still stands.
-          </AppText>
+          <Badge tone="warning" label={t("course.awaitingReview")} />
+          <AppText variant="secondary">{t("course.reviewHint")}</AppText>
         </View>
       )}
     </View>

@@ -7,12 +7,14 @@ import {
 } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import { colors, spacing } from "../../../theme";
 import { useMedicines } from "../hooks/useMedicines";
@@ -24,36 +26,44 @@ import { StoppedMedicines } from "./StoppedMedicines";
 type Props = { patient: Pick<Patient, "id">; onShowAll: () => void };
 
 export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElement {
+  const { t } = useTranslation(["medicines", "common"]);
+  const language = useLanguage();
   const { list, query } = useMedicines(patient.id);
   const today = useToday();
   const renewCourses = useRenewal(patient.id);
-  if (!list) return <LoadStateCard subject="medicines" query={query} />;
+  if (!list) return <LoadStateCard subject={t("panel.subject")} query={query} />;
 
   const renewableCourses = listRenewableCourses(list);
   const hasMedicines = listAllMedicines(list).length + list.reactions.length > 0;
   return (
     <Card
       role="region"
-      aria-label="Current medicines"
-      title="Current medicines"
+      aria-label={t("currentCard.title")}
+      title={t("currentCard.title")}
       // A list from the offline cache may hold courses that have since ended.
-      subtitle={list.today < today ? `As of ${formatShortDate(list.today)}` : undefined}
+      subtitle={
+        list.today < today
+          ? t("currentCard.asOf", { date: formatShortDate(list.today, language) })
+          : undefined
+      }
       action={
         listActiveMedicines(list).length > 0 && (
           <Button
             compact
             variant="tinted"
-            label="Renew all"
+            label={t("renewal.all")}
             onPress={renewableCourses.length > 0 ? () => renewCourses(renewableCourses) : onShowAll}
           />
         )
       }
     >
-      <StaleDataNotice subject="the medicines" query={query} />
-      {list.current.length === 0 && <AppText variant="secondary">None recorded.</AppText>}
+      <StaleDataNotice subject={t("common:subjects.medicines")} query={query} />
+      {list.current.length === 0 && <AppText variant="secondary">{t("currentCard.empty")}</AppText>}
       {[...list.current, ...list.upcoming].map((medicine, index) => (
         <View key={medicine.id} style={[styles.section, index > 0 && styles.divided]}>
-          {index === list.current.length && <AppText variant="overline">Upcoming</AppText>}
+          {index === list.current.length && (
+            <AppText variant="overline">{t("panel.upcoming")}</AppText>
+          )}
           {medicine.courses.map((course) => (
             <CourseSummary key={course.id} course={course} today={list.today} />
           ))}
@@ -63,7 +73,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
       {list.unstated.length > 0 && (
         <View style={[styles.section, styles.divided]}>
           <AppText variant="secondary" color="warning">
-            Duration not stated: {list.unstated.map(formatMedicineName).join(", ")}
+            {t("currentCard.unstated", { names: list.unstated.map(formatMedicineName).join(", ") })}
           </AppText>
           {list.unstated.map((medicine) => (
             <AllergyFlags key={medicine.key} patientId={patient.id} medicine={medicine} />
@@ -73,7 +83,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
       <StoppedMedicines list={list} />
       {hasMedicines && (
         <View style={styles.link}>
-          <Button compact variant="link" label="All medicines" onPress={onShowAll} />
+          <Button compact variant="link" label={t("currentCard.showAll")} onPress={onShowAll} />
         </View>
       )}
     </Card>

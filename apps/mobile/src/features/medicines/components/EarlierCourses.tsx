@@ -1,9 +1,11 @@
 import { formatShortDate, joinParts, type CalendarDate } from "@rubrica/clinical/common";
 import { formatMedicineName, isOutsideCourse, type Medicine } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import { describeCourseStatus } from "../describeCourse";
 import { CourseCorrections } from "./CourseCorrections";
@@ -13,15 +15,20 @@ const PAGE_SIZE = 12;
 type Props = { patientId: string; medicine: Medicine; today: CalendarDate };
 
 export function EarlierCourses({ patientId, medicine, today }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { earlierCourses, earlierCourseCount } = medicine;
+  const { drugName: name, earlierCourses, earlierCourseCount } = medicine;
   const hasMore = visibleCount < earlierCourses.length;
   return (
     <View style={styles.container}>
-      <View role="list" aria-label={`Earlier courses of ${medicine.drugName}`} style={styles.list}>
+      <View role="list" aria-label={t("earlier.list", { name })} style={styles.list}>
         {earlierCourses.slice(0, visibleCount).map((course) => {
-          const status = describeCourseStatus(course, today);
-          const title = joinParts([formatShortDate(course.startDate), formatMedicineName(course)]);
+          const status = describeCourseStatus(course, today, language);
+          const title = joinParts([
+            formatShortDate(course.startDate, language),
+            formatMedicineName(course),
+          ]);
           return (
             <View key={course.id} role="listitem" style={styles.course}>
               <AppText variant="label">{title}</AppText>
@@ -29,7 +36,7 @@ export function EarlierCourses({ patientId, medicine, today }: Props): ReactElem
                 {joinParts([
                   course.dose,
                   course.frequency,
-                  isOutsideCourse(course) && "Prescribed elsewhere",
+                  isOutsideCourse(course) && t("course.outside"),
                 ])}
               </AppText>
               {course.status !== "renewed" && (
@@ -46,13 +53,13 @@ export function EarlierCourses({ patientId, medicine, today }: Props): ReactElem
         <Button
           compact
           variant="link"
-          label="Show older"
-          accessibleName={`Show older courses of ${medicine.drugName}`}
+          label={t("earlier.showOlder")}
+          accessibleName={t("earlier.showOlderName", { name })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
       {!hasMore && earlierCourseCount > earlierCourses.length && (
-        <AppText variant="secondary">Search the timeline for older prescriptions.</AppText>
+        <AppText variant="secondary">{t("earlier.truncated")}</AppText>
       )}
     </View>
   );

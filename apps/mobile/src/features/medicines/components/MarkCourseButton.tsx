@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
 import { Button } from "../../../components/buttons/Button";
@@ -10,7 +11,8 @@ type Props = {
   courseId: string;
   courseName: string;
   type: "finish" | "continue" | "confirm";
-  label: string;
+  /** Words "continue" as the answer to a review. */
+  needsReview?: boolean;
   onMarked?: () => void;
 };
 
@@ -20,17 +22,19 @@ export function MarkCourseButton({
   courseId,
   courseName,
   type,
-  label,
+  needsReview,
   onMarked,
 }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const [recordAction, { isLoading }] = useRecordMedicineActionMutation();
   const { idempotencyKey: id, renewIdempotencyKey } = useIdempotencyKey();
+  const wording = needsReview ? "review" : type;
 
   async function markCourse(): Promise<void> {
     const { error } = await recordAction({ patientId, action: { id, type, courseId } });
     if (error) return showToast(getErrorMessage(error), "error");
     renewIdempotencyKey();
-    showToast(`${courseName} marked as ${label.toLowerCase()}`);
+    showToast(t(`markToast.${wording}`, { name: courseName }));
     onMarked?.();
   }
 
@@ -38,8 +42,8 @@ export function MarkCourseButton({
     <Button
       compact
       variant="tinted"
-      label={label}
-      accessibleName={`Mark ${courseName} as ${label.toLowerCase()}`}
+      label={t(`markLabel.${wording}`)}
+      accessibleName={t(`markName.${wording}`, { name: courseName })}
       isLoading={isLoading}
       onPress={() => void markCourse()}
     />

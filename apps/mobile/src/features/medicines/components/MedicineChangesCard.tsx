@@ -1,13 +1,12 @@
 import type { MedicineChange } from "@rubrica/clinical/documents";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
 import { colors, spacing, type Tone } from "../../../theme";
-
-const TITLE = "What this changes";
 
 const CHANGE_TONES: Record<MedicineChange["type"], Tone> = {
   new: "success",
@@ -41,14 +40,20 @@ type Props = { changes: MedicineChange[]; subtitle: string; children?: ReactNode
 
 /** What signing or cancelling will do to the patient's medicine list. */
 export function MedicineChangesCard({ changes, subtitle, children }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   return (
-    <Card role="region" aria-label={TITLE} title={TITLE} subtitle={subtitle}>
+    <Card
+      role="region"
+      aria-label={t("changes.title")}
+      title={t("changes.title")}
+      subtitle={subtitle}
+    >
       {changes.length > 0 ? (
         <View role="list" style={styles.list}>
           {changes.map(renderChange)}
         </View>
       ) : (
-        <AppText>The medicine list stays as it is.</AppText>
+        <AppText>{t("changes.none")}</AppText>
       )}
       {children}
     </Card>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isUsedIdError } from "../../../api/errors";
 import { Button } from "../../../components/buttons/Button";
@@ -26,6 +27,7 @@ export function MedicineFormScreen({
   submitButton,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
   const showFirstError = useEffectEvent(() => {
@@ -36,7 +38,7 @@ export function MedicineFormScreen({
 
   const footer = isUsedIdError(error) ? (
     <AlreadySavedCard error={error}>
-      <Button label="Replace it with this" onPress={replaceStoredRecord} />
+      <Button label={t("form.replace")} onPress={replaceStoredRecord} />
     </AlreadySavedCard>
   ) : (
     <>

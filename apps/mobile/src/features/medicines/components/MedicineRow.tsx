@@ -1,12 +1,14 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { Course, Medicine } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
 import { Touchable } from "../../../components/primitives/Touchable";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { describeRegimenStart, formatCourseName } from "../describeCourse";
 import type { RenewalSelection } from "../hooks/useRenewalSelection";
@@ -25,41 +27,44 @@ type Props = {
 };
 
 export function MedicineRow({ patientId, medicine, today, selection }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
   const isPast = !selection && medicine.status !== "upcoming";
   // A past medicine is mostly read, so its actions wait behind a button.
   const [showsActions, setShowsActions] = useState(!isPast);
   const { courses, earlierCourseCount } = medicine;
+  const expanderLabel = t("earlier.expand", { count: earlierCourseCount });
 
   const expander = earlierCourseCount > 0 && (
     <Touchable
       role="button"
-      label={`${earlierCourseCount} earlier, ${medicine.drugName}`}
+      label={`${expanderLabel}, ${medicine.drugName}`}
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
       style={styles.expander}
     >
       <AppText variant="label" color="primary">
-        {earlierCourseCount} earlier
+        {expanderLabel}
       </AppText>
       <Icon name={isExpanded ? "chevron-up" : "chevron-down"} color="primary" size={16} />
     </Touchable>
   );
 
   function renderCourse(course: Course, index: number): ReactElement {
-    const courseName = formatCourseName(course, medicine);
+    const courseName = formatCourseName(course, medicine, language);
     return (
       <View key={course.id} style={styles.course}>
         <Row alignTop>
           <CourseSummary
             course={course}
             today={today}
-            startText={describeRegimenStart(course, medicine)}
+            startText={describeRegimenStart(course, medicine, language)}
           />
           {selection && (
             <Checkbox
               hideLabel
-              label={`Renew ${courseName}`}
+              label={t("renewal.select", { name: courseName })}
               isChecked={selection.courses.includes(course)}
               onChange={(isChecked) => selection.setSelected(course, isChecked)}
             />
@@ -67,7 +72,7 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
           {isPast && (
             <Touchable
               role="button"
-              label={`Options for ${courseName}`}
+              label={t("course.options", { name: courseName })}
               aria-expanded={showsActions}
               onPress={() => setShowsActions(!showsActions)}
               style={styles.optionsButton}

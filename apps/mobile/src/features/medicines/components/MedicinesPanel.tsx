@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { listActiveMedicines, listAllMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
@@ -20,25 +21,26 @@ type Props = { patient: Pick<Patient, "id"> };
 
 /** It does not scroll by itself. */
 export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElement {
+  const { t } = useTranslation(["medicines", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const { list, query } = useMedicines(patientId);
-  if (!list) return <LoadStateCard subject="medicines" query={query} />;
+  if (!list) return <LoadStateCard subject={t("panel.subject")} query={query} />;
 
   const hasActiveMedicines = listActiveMedicines(list).length > 0;
   return (
     <View style={styles.panel}>
-      <StaleDataNotice subject="the medicines" query={query} />
+      <StaleDataNotice subject={t("common:subjects.medicines")} query={query} />
       {hasActiveMedicines ? (
         <ActiveMedicines patientId={patientId} list={list} />
       ) : (
         <StateCard
           icon="medkit-outline"
-          title="No current medicines"
-          message="Medicines appear here when you issue a prescription or record one from elsewhere."
+          title={t("panel.emptyTitle")}
+          message={t("panel.emptyMessage")}
         />
       )}
       <MedicineGroup
-        title="Upcoming"
+        title={t("panel.upcoming")}
         medicines={list.upcoming}
         patientId={patientId}
         today={list.today}
@@ -46,8 +48,8 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
       <Button
         variant="outlined"
         icon="add"
-        label="Prescribed elsewhere"
-        accessibleName="Add a medicine prescribed elsewhere"
+        label={t("course.outside")}
+        accessibleName={t("panel.addOutside")}
         onPress={() => navigation.navigate("OutsideMedicine", { patientId })}
       />
       <ReactionList patientId={patientId} reactions={list.reactions} />

@@ -1,5 +1,6 @@
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
@@ -11,12 +12,13 @@ const PAGE_SIZE = 8;
 type Props = { patientId: string; list: MedicineList };
 
 export function PastMedicines({ patientId, list }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasMore = visibleCount < list.past.length;
   return (
     <View style={styles.section}>
       <MedicineGroup
-        title="Past medicines"
+        title={t("past.title")}
         medicines={list.past.slice(0, visibleCount)}
         patientId={patientId}
         today={list.today}
@@ -25,14 +27,13 @@ export function PastMedicines({ patientId, list }: Props): ReactElement {
         <Button
           compact
           variant="link"
-          label="Show more past medicines"
+          label={t("past.showMore")}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
       {!hasMore && list.pastCount > list.past.length && (
         <AppText variant="secondary">
-          These are {list.past.length} of {list.pastCount}. Search the timeline or export the record
-          for the older ones.
+          {t("past.truncated", { shownCount: list.past.length, totalCount: list.pastCount })}
         </AppText>
       )}
     </View>

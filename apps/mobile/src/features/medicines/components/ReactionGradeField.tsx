@@ -4,17 +4,9 @@ import {
   type ReactionGrade,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
-
-const GRADE_OPTIONS = reactionGradeSchema.options.map((value) => ({
-  value,
-  label: REACTION_GRADE_LABELS.en[value],
-}));
-
-const GRADE_HINTS: Record<ReactionGrade, string> = {
-  serious: "A major alert for this medicine and its class.",
-  "side-effect": "A moderate alert for this medicine alone.",
-};
+import { useLanguage } from "../../../i18n/language";
 
 type Props = {
   value: ReactionGrade | null | undefined;
@@ -26,13 +18,19 @@ type Props = {
 };
 
 export function ReactionGradeField(fieldProps: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const { value, hint } = fieldProps;
+  const options = reactionGradeSchema.options.map((grade) => ({
+    value: grade,
+    label: REACTION_GRADE_LABELS[language][grade],
+  }));
   return (
     <ChoiceChips
       {...fieldProps}
-      label="Kind of reaction"
-      options={GRADE_OPTIONS}
-      hint={value ? GRADE_HINTS[value] : hint}
+      label={t("reactionGrade.label")}
+      options={options}
+      hint={value ? t(`reactionGrade.${value}`) : hint}
     />
   );
 }

@@ -3,6 +3,7 @@ import { formatShortDate } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { showToast } from "../../../components/feedback/Toast";
@@ -12,6 +13,7 @@ import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useLeaveGuard } from "../../../forms/useLeaveGuard";
+import { useLanguage } from "../../../i18n/language";
 import { useIsOffline, useToday } from "../../../store/hooks";
 import { describeRegimenStart } from "../describeCourse";
 import { useStopMedicineForm, type StopTarget } from "../hooks/useStopMedicineForm";
@@ -20,24 +22,15 @@ import { CourseSummary } from "./CourseSummary";
 import { MedicineFormScreen } from "./MedicineFormScreen";
 import { StopReasonFields } from "./StopReasonFields";
 
-const SCOPE_OPTIONS = [
-  { value: "medicine", label: "Every dose" },
-  { value: "course", label: "Only this dose" },
-] as const;
-
-const LATER_OPTIONS = [
-  { value: "ended", label: "Also ended" },
-  { value: "restarted", label: "Restarted then" },
-] as const;
-
-const UPCOMING_OPTIONS = [
-  { value: "ended", label: "Call it off" },
-  { value: "kept", label: "Keep it" },
-] as const;
+const SCOPES = ["medicine", "course"] as const;
+const LATER_ANSWERS = ["ended", "restarted"] as const;
+const UPCOMING_ANSWERS = ["ended", "kept"] as const;
 
 type Props = { patient: Patient; target: StopTarget };
 
 export function StopMedicineForm({ patient, target }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const { medicine, course, isLaterReaction } = target;
   const navigation = useNavigation();
   const today = useToday();
@@ -49,28 +42,27 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
   const { field: date } = useController({ control, name: "date" });
   const { field: laterAnswer } = useController({ control, name: "laterPrescriptions" });
   const { field: upcomingAnswer } = useController({ control, name: "upcomingCourses" });
-  const laterDates = new Set(questions.laterCourses.map(({ startDate }) => startDate).sort());
+  const laterDates = [...new Set(questions.laterCourses.map(({ startDate }) => startDate))]
+    .sort()
+    .map((startDate) => formatShortDate(startDate, language));
+  const wording = isLaterReaction ? "stopReaction" : "stopCourse";
 
-  function closeForm(message: string): void {
+  function closeForm(addsAllergy: boolean): void {
+    const outcome = addsAllergy ? "savedWithAllergy" : "saved";
     allowLeaving();
-    showToast(message);
+    showToast(t(`${wording}.${outcome}`, { name: course.drugName }));
     navigation.goBack();
   }
 
   return (
     <MedicineFormScreen
-      header={
-        <ScreenHeader
-          title={isLaterReaction ? "Record a reaction" : "Stop medicine"}
-          subtitle={patient.name}
-        />
-      }
+      header={<ScreenHeader title={t(`${wording}.title`)} subtitle={patient.name} />}
       formState={formState}
       submission={submission}
       submitButton={
         <Button
           variant="danger"
-          label={isLaterReaction ? "Save reaction" : "Stop medicine"}
+          label={t(`${wording}.submit`)}
           isLoading={formState.isSubmitting}
           onPress={submission.submitForm}
         />
@@ -79,8 +71,8 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
       {isOffline && (
         <AlertCard
           tone="warning"
-          title={`${isLaterReaction ? "Saving" : "Stopping"} needs a connection`}
-          message="An allergy that you add here is still saved on this phone."
+          title={t(`${wording}.offlineTitle`)}
+          message={t("stop.offlineMessage")}
         />
       )}
       <Card>
@@ -89,13 +81,13 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
             key={stoppedCourse.id}
             course={stoppedCourse}
             today={today}
-            startText={describeRegimenStart(stoppedCourse, medicine)}
+            startText={describeRegimenStart(stoppedCourse, medicine, language)}
           />
         ))}
         {medicine.courses.length > 1 && course.status !== "upcoming" && (
           <ChoiceChips
-            label="What stops"
-            options={SCOPE_OPTIONS}
+            label={t("stopScope.question")}
+            options={SCOPES.map((value) => ({ value, label: t(`stopScope.${value}`) }))}
             value={scope.value}
             onChange={scope.onChange}
           />
@@ -105,31 +97,32 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
         <StopReasonFields control={control} patient={patient} isLaterReaction={isLaterReaction} />
         <DateTimeField
           mode="date"
-          label={isLaterReaction ? "Noticed on" : "Stopped on"}
-          hint="The prescription itself does not change."
+          label={t(`${wording}.date`)}
+          hint={t("stop.dateHint")}
           value={date.value ?? null}
           error={formState.errors.date?.message}
           onChange={(newDate) => date.onChange(newDate ?? today)}
         />
-        {laterDates.size > 0 && (
-          <CourseQuestion title="Prescribed again after that day" courses={[]}>
-            <AppText>
-              On {[...laterDates].map((laterDate) => formatShortDate(laterDate)).join(", ")}
-            </AppText>
+        {laterDates.length > 0 && (
+          <CourseQuestion title={t("stopLater.title")} courses={[]}>
+            <AppText>{t("stopLater.dates", { dates: laterDates.join(", ") })}</AppText>
             <ChoiceChips
-              label="Also ended, or restarted then?"
-              hint={laterAnswer.value ? undefined : "With no answer, that prescription stands."}
-              options={LATER_OPTIONS}
+              label={t("stopLater.question")}
+              hint={laterAnswer.value ? undefined : t("stopLater.hint")}
+              options={LATER_ANSWERS.map((value) => ({ value, label: t(`stopLater.${value}`) }))}
               value={laterAnswer.value}
               onChange={laterAnswer.onChange}
             />
           </CourseQuestion>
         )}
         {questions.upcomingCourses.length > 0 && (
-          <CourseQuestion title="Upcoming" courses={questions.upcomingCourses}>
+          <CourseQuestion title={t("panel.upcoming")} courses={questions.upcomingCourses}>
             <ChoiceChips
-              label="Call it off too, or keep it?"
-              options={UPCOMING_OPTIONS}
+              label={t("stopUpcoming.question")}
+              options={UPCOMING_ANSWERS.map((value) => ({
+                value,
+                label: t(`stopUpcoming.${value}`),
+              }))}
               value={upcomingAnswer.value}
               error={formState.errors.upcomingCourses?.message}
               onChange={upcomingAnswer.onChange}

@@ -2,21 +2,20 @@ import { STOP_REASON_LABELS, stopReasonSchema, type StopReason } from "@rubrica/
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { FormTextField } from "../../../forms/FormTextField";
+import { useLanguage } from "../../../i18n/language";
 import type { StopForm } from "../hooks/useStopMedicineForm";
 import { ReactionGradeField } from "./ReactionGradeField";
-
-const REASON_OPTIONS = stopReasonSchema.options.map((value) => ({
-  value,
-  label: STOP_REASON_LABELS.en[value],
-}));
 
 type Props = { control: StopForm["control"]; patient: Patient; isLaterReaction: boolean };
 
 export function StopReasonFields({ control, patient, isLaterReaction }: Props): ReactElement {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const { field: reason, fieldState: reasonState } = useController({ control, name: "reason" });
   const { field: grade, fieldState: gradeState } = useController({
     control,
@@ -24,6 +23,10 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
   });
   const { field: addsAllergy } = useController({ control, name: "addsAllergy" });
   const isReaction = reason.value === "adverse-reaction";
+  const reasonOptions = stopReasonSchema.options.map((value) => ({
+    value,
+    label: STOP_REASON_LABELS[language][value],
+  }));
 
   function changeReason(newReason: StopReason): void {
     reason.onChange(newReason);
@@ -36,8 +39,8 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
     <>
       {!isLaterReaction && (
         <ChoiceChips
-          label="Reason"
-          options={REASON_OPTIONS}
+          label={t("stop.reason")}
+          options={reasonOptions}
           value={reason.value}
           error={reasonState.error?.message}
           onChange={changeReason}
@@ -51,8 +54,8 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
             onChange={grade.onChange}
           />
           <Checkbox
-            label="Add to allergies"
-            hint="It will show on the record and in letters."
+            label={t("stop.addAllergy")}
+            hint={t("stop.addAllergyHint")}
             isChecked={addsAllergy.value}
             onChange={addsAllergy.onChange}
           />
@@ -64,7 +67,7 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
           <FormTextField
             control={control}
             name="allergyTag"
-            label="New allergy"
+            label={t("stop.allergy")}
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="done"
@@ -74,8 +77,8 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
       <FormTextField
         control={control}
         name="note"
-        label={reason.value === "other" ? "Details" : "Details (optional)"}
-        placeholder={isReaction ? "Rash, cough, nausea" : undefined}
+        label={reason.value === "other" ? t("stop.note") : t("stop.optionalNote")}
+        placeholder={isReaction ? t("stop.notePlaceholder") : undefined}
         autoComplete="off"
         enterKeyHint="done"
       />

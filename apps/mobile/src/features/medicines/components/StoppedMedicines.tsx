@@ -1,4 +1,4 @@
-import { joinParts } from "@rubrica/clinical/common";
+import { joinParts, type Language } from "@rubrica/clinical/common";
 import {
   formatStopReason,
   REACTION_GRADE_LABELS,
@@ -7,16 +7,20 @@ import {
   type Reaction,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing, type ColorName } from "../../../theme";
 import { isAdverseReaction } from "../describeCourse";
 
 /** Adverse reactions show even beyond this count. */
 const MAX_VISIBLE_COUNT = 3;
 
-function describeReaction({ grade, note }: Reaction): string {
-  const label = grade ? REACTION_GRADE_LABELS.en[grade] : STOP_REASON_LABELS.en["adverse-reaction"];
+function describeReaction({ grade, note }: Reaction, language: Language): string {
+  const label = grade
+    ? REACTION_GRADE_LABELS[language][grade]
+    : STOP_REASON_LABELS[language]["adverse-reaction"];
   return joinParts([label, note && `(${note})`], " ");
 }
 
@@ -35,6 +39,8 @@ function renderLine(
 type Props = { list: MedicineList };
 
 export function StoppedMedicines({ list: { reactions, past } }: Props): ReactElement | null {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   const otherStops = past.filter(
     (medicine) => medicine.status === "stopped" && !isAdverseReaction(medicine),
   );
@@ -43,15 +49,19 @@ export function StoppedMedicines({ list: { reactions, past } }: Props): ReactEle
   const visibleStops = otherStops.slice(0, Math.max(0, MAX_VISIBLE_COUNT - reactions.length));
   const hiddenCount = otherStops.length - visibleStops.length;
   return (
-    <View role="group" aria-label="Tried and stopped" style={styles.tile}>
+    <View role="group" aria-label={t("currentCard.stopped")} style={styles.tile}>
       <AppText variant="overline" role="heading">
-        Tried and stopped
+        {t("currentCard.stopped")}
       </AppText>
-      {reactions.map((reaction) => renderLine(reaction, describeReaction(reaction), "danger"))}
-      {visibleStops.map((medicine) =>
-        renderLine(medicine, formatStopReason(medicine, "en"), "text"),
+      {reactions.map((reaction) =>
+        renderLine(reaction, describeReaction(reaction, language), "danger"),
       )}
-      {hiddenCount > 0 && <AppText variant="secondary">and {hiddenCount} more</AppText>}
+      {visibleStops.map((medicine) =>
+        renderLine(medicine, formatStopReason(medicine, language), "text"),
+      )}
+      {hiddenCount > 0 && (
+        <AppText variant="secondary">{t("currentCard.moreStopped", { hiddenCount })}</AppText>
+      )}
     </View>
   );
 }

@@ -1,28 +1,36 @@
-import { formatShortDate, joinParts, type CalendarDate } from "@rubrica/clinical/common";
-import { formatFrequency } from "@rubrica/clinical/documents";
-import { getStepIndex, isActiveCourse, type Course } from "@rubrica/clinical/medicines";
+import { formatShortDate, type CalendarDate } from "@rubrica/clinical/common";
+import {
+  formatStrengthAndDose,
+  getStepIndex,
+  isActiveCourse,
+  type Course,
+} from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
 
 type Props = { course: Course; today: CalendarDate };
 
 /** Every step of a taper, with today's in bold. Null for any other course. */
 export function TaperSteps({ course, today }: Props): ReactElement | null {
+  const { t } = useTranslation("medicines");
+  const language = useLanguage();
   if (course.steps.length === 0) return null;
   const currentIndex = isActiveCourse(course) ? getStepIndex(course, today) : null;
   return (
-    <View role="list" aria-label={`Steps of ${course.drugName}`} style={styles.tile}>
+    <View role="list" aria-label={t("course.steps", { name: course.drugName })} style={styles.tile}>
       {course.steps.map((step, index) => {
         const variant = index === currentIndex ? "label" : "secondary";
         return (
           <View key={step.id} role="listitem" style={styles.step}>
             <AppText variant={variant} style={styles.date}>
-              {formatShortDate(step.startDate)}
+              {formatShortDate(step.startDate, language)}
             </AppText>
             <AppText variant={variant} style={styles.regimen}>
-              {joinParts([step.strength, step.dose, formatFrequency(step, "en")])}
+              {formatStrengthAndDose(step, language, " · ")}
             </AppText>
           </View>
         );

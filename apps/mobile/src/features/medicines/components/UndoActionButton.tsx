@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -11,8 +12,6 @@ import { useUndoMedicineActionMutation } from "../api";
 import { useAllergyEdit } from "../hooks/useAllergyEdit";
 import { useMedicines } from "../hooks/useMedicines";
 
-const TITLE = "Undo this change?";
-
 type ActionProps = { patientId: string; actionId: string; message: string };
 
 function UndoSheet({
@@ -21,6 +20,7 @@ function UndoSheet({
   message,
   onClose,
 }: ActionProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(["medicines", "common"]);
   const [undoAction, { isLoading, error }] = useUndoMedicineActionMutation();
   const [lastRemovedTags, setLastRemovedTags] = useState<string[]>([]);
   const saveAllergies = useAllergyEdit();
@@ -33,24 +33,24 @@ function UndoSheet({
     setLastRemovedTags(removedTags);
     if ((await undoAction({ patientId, actionId })).error) return;
     onClose();
-    if (!patient || removedTags.length === 0) return showToast("Change undone");
+    if (!patient || removedTags.length === 0) return showToast(t("undo.done"));
     try {
       await saveAllergies(
         patient,
         patient.allergies.filter((tag) => !removedTags.includes(tag)),
       );
-      showToast("Change undone and allergy removed");
+      showToast(t("undo.doneWithAllergy"));
     } catch (failure) {
-      showToast(`The allergy was not removed. ${getErrorMessage(failure)}`, "error");
+      showToast(t("undo.allergyNotRemoved", { reason: getErrorMessage(failure) }), "error");
     }
   }
 
   if (addedTags.length === 0) {
     return (
       <ConfirmSheet
-        title={TITLE}
+        title={t("undo.title")}
         message={message}
-        confirmLabel="Undo"
+        confirmLabel={t("common:actions.undo")}
         isLoading={isLoading}
         error={error}
         onConfirm={() => void undoChange([])}
@@ -59,18 +59,20 @@ function UndoSheet({
     );
   }
   return (
-    <Sheet title={TITLE} onClose={onClose}>
+    <Sheet title={t("undo.title")} onClose={onClose}>
       <AppText>{message}</AppText>
-      <AppText variant="bodyStrong">It also added an allergy: {addedTags.join(", ")}.</AppText>
+      <AppText variant="bodyStrong">
+        {t("undo.addedAllergy", { tags: addedTags.join(", ") })}
+      </AppText>
       <RequestErrorCard error={error} onRetry={() => void undoChange(lastRemovedTags)} />
       <Button
-        label="Undo and remove the allergy"
+        label={t("undo.removeAllergy")}
         disabled={isLoading}
         onPress={() => void undoChange(addedTags)}
       />
       <Button
         variant="outlined"
-        label="Undo and keep the allergy"
+        label={t("undo.keepAllergy")}
         disabled={isLoading}
         onPress={() => void undoChange([])}
       />
@@ -78,10 +80,10 @@ function UndoSheet({
   );
 }
 
-type Props = ActionProps & { label: string; medicineName: string };
+type Props = ActionProps & { label: string; accessibleName: string };
 
 /** Takes back a mistaken action, and offers to remove an allergy that was added with it. */
-export function UndoActionButton({ label, medicineName, ...actionProps }: Props): ReactElement {
+export function UndoActionButton({ label, accessibleName, ...actionProps }: Props): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -89,7 +91,7 @@ export function UndoActionButton({ label, medicineName, ...actionProps }: Props)
         compact
         variant="outlined"
         label={label}
-        accessibleName={`${label}: ${medicineName}`}
+        accessibleName={accessibleName}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <UndoSheet {...actionProps} onClose={() => setIsSheetOpen(false)} />}

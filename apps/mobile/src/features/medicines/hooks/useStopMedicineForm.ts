@@ -1,4 +1,4 @@
-import { addSchemaIssue, lineSchema } from "@rubrica/clinical/common";
+import { addSchemaIssue, defineSchemaMessage, lineSchema } from "@rubrica/clinical/common";
 import {
   findStopDateError,
   listStopQuestions,
@@ -18,13 +18,16 @@ import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "
 import { useAllergyEdit } from "./useAllergyEdit";
 import { useReplaceableSubmit, type ReplaceableSubmit } from "./useReplaceableSubmit";
 
-const NO_CHOICE_MESSAGE = "Choose one of the two.";
+const NO_CHOICE_MESSAGE = defineSchemaMessage({
+  en: "Choose one of the two.",
+  "pt-BR": "Escolha uma das duas opções.",
+});
 
 const stopFormSchema = stopMedicineSchema
   .safeExtend({ addsAllergy: z.boolean(), allergyTag: lineSchema })
   .refine((values) => !values.addsAllergy || values.allergyTag !== "", {
     path: ["allergyTag"],
-    error: "Name the allergy.",
+    error: defineSchemaMessage({ en: "Name the allergy.", "pt-BR": "Informe a alergia." }),
   })
   .refine((values) => values.reason !== "adverse-reaction" || values.reactionGrade !== null, {
     path: ["reactionGrade"],
@@ -50,7 +53,7 @@ type StopMedicineForm = {
 export function useStopMedicineForm(
   patient: Patient,
   { list, course, isLaterReaction }: StopTarget,
-  onStopped: (message: string) => void,
+  onStopped: (addsAllergy: boolean) => void,
 ): StopMedicineForm {
   const today = useToday();
   const [recordAction] = useRecordMedicineActionMutation();
@@ -106,8 +109,7 @@ export function useStopMedicineForm(
       upcomingCourses: questions.upcomingCourses.length > 0 ? stop.upcomingCourses : null,
     };
     await recordAction({ patientId: patient.id, action }).unwrap();
-    const outcome = isLaterReaction ? "Reaction recorded" : `${course.drugName} stopped`;
-    onStopped(addsAllergy ? `${outcome} and allergy added` : outcome);
+    onStopped(addsAllergy);
   }
 
   const submission = useReplaceableSubmit(form, {

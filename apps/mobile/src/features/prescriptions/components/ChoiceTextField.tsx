@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { ChipScroller } from "../../../components/buttons/ChipScroller";
@@ -16,6 +17,7 @@ type Props = TextFieldProps & {
 
 /** A free-text field with a scrolling row of one-tap values. */
 export function ChoiceTextField({ choices, labelAccessory, ...fieldProps }: Props): ReactElement {
+  const { t } = useTranslation("prescriptions");
   return (
     <View style={styles.field}>
       <Row style={styles.labelLine}>
@@ -23,7 +25,7 @@ export function ChoiceTextField({ choices, labelAccessory, ...fieldProps }: Prop
         <View style={styles.accessory}>{labelAccessory}</View>
       </Row>
       <TextField {...fieldProps} hideLabel />
-      <View role="radiogroup" aria-label={`${fieldProps.label} choices`}>
+      <View role="radiogroup" aria-label={t("fields.choices", { label: fieldProps.label })}>
         <ChipScroller>
           {choices.map((choice) => (
             <Chip

@@ -1,5 +1,6 @@
 import { ITEM_CHOICES, isAsNeeded } from "@rubrica/clinical/documents";
 import { useRef, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { DayCountField } from "../../../components/fields/DayCountField";
@@ -19,6 +20,7 @@ type Props = ItemFieldProps & {
 
 /** The fields that change from one step of a taper to the next. */
 export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props): ReactElement {
+  const { t } = useTranslation("prescriptions");
   const { item, errors, onChange } = fieldProps;
   const { documentLanguage } = useProfessional();
   const doseInput = useRef<TextInput>(null);
@@ -34,8 +36,8 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
         <TextField
           grow
           ref={strengthRef}
-          label="Strength"
-          placeholder="mg, mg/mL"
+          label={t("fields.strength")}
+          placeholder={t("fields.strengthPlaceholder")}
           autoCapitalize="none"
           autoCorrect={false}
           {...bindTextField(fieldProps, "strength")}
@@ -45,8 +47,8 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
         <TextField
           grow
           ref={doseInput}
-          label="Dose"
-          placeholder="Tablets, mL"
+          label={t("fields.dose")}
+          placeholder={t("fields.dosePlaceholder")}
           autoCapitalize="none"
           autoCorrect={false}
           {...bindTextField(fieldProps, "dose")}
@@ -56,19 +58,19 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
       </Row>
       <ChoiceTextField
         ref={frequencyInput}
-        label="Frequency"
+        label={t("fields.frequency")}
         choices={frequencies}
         enterKeyHint="done"
         {...bindTextField(fieldProps, "frequency")}
         labelAccessory={
           <SwitchField
-            label="As needed"
+            label={t("fields.asNeeded")}
             isOn={isAsNeeded(item)}
             disabled={isAsNeededInText}
             onChange={(asNeeded) => onChange({ asNeeded })}
           >
             <AppText variant="secondary" color="text">
-              As needed
+              {t("fields.asNeeded")}
             </AppText>
           </SwitchField>
         }
@@ -76,7 +78,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
       <Row alignTop>
         <DayCountField
           grow
-          label="Duration (days)"
+          label={t("fields.duration")}
           value={item.durationDays}
           rejectedText={item.rejectedDaysText}
           error={errors.durationDays}
@@ -86,7 +88,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
         />
         <TextField
           grow
-          label="Quantity"
+          label={t("fields.quantity")}
           autoCapitalize="none"
           enterKeyHint="done"
           {...bindTextField(fieldProps, "quantity")}
@@ -94,8 +96,8 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
       </Row>
       {(!hasNextStep || item.continuousUse) && (
         <Checkbox
-          label="Continuous use"
-          hint={item.continuousUse ? "The duration says when a renewal is due." : undefined}
+          label={t("fields.continuous")}
+          hint={item.continuousUse ? t("fields.continuousHint") : undefined}
           isChecked={item.continuousUse}
           onChange={(continuousUse) => onChange({ continuousUse })}
         />

@@ -1,5 +1,6 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { FieldError } from "../../../components/fields/FieldError";
 import { AppText } from "../../../components/primitives/AppText";
@@ -33,14 +34,16 @@ export function ItemCard({
   controls,
   ...stepsProps
 }: Props): ReactElement {
+  const { t } = useTranslation(["prescriptions", "common"]);
   const { steps, stepErrors, onChange } = stepsProps;
+  const title = t("card.title", { medicineNumber });
   const errorMessages = new Set(stepErrors.flatMap((errors) => Object.values(errors)));
   const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
   const uncheckedNotice = isUnchecked && <UncheckedNotices names={[steps[0].drugName]} />;
 
   return (
-    <Card role="group" aria-label={`Medicine ${medicineNumber}`}>
-      <AppText variant="overline">Medicine {medicineNumber}</AppText>
+    <Card role="group" aria-label={title}>
+      <AppText variant="overline">{title}</AppText>
       {isExpanded ? (
         <ItemFields
           {...bindStep(stepsProps, 0)}
@@ -72,8 +75,8 @@ export function ItemCard({
           compact
           variant="outlined"
           icon={isExpanded ? "checkmark" : "create-outline"}
-          label={isExpanded ? "Done" : "Edit"}
-          accessibleName={`${isExpanded ? "Done with" : "Edit"} medicine ${medicineNumber}`}
+          label={isExpanded ? t("common:actions.done") : t("common:actions.edit")}
+          accessibleName={t(isExpanded ? "card.doneName" : "card.editName", { medicineNumber })}
           onPress={onToggle}
         />
         {controls}

@@ -1,6 +1,8 @@
 import { suggestDrugNames } from "@rubrica/clinical/drugs";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
+import { useProfessional } from "../../../store/hooks";
 import { DrugNameField } from "../../decisionSupport/components/DrugNameField";
 import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
 import { AdministrationFields } from "./AdministrationFields";
@@ -22,15 +24,17 @@ export function ItemFields({
   children,
   ...fieldProps
 }: Props): ReactElement {
+  const { t } = useTranslation("prescriptions");
+  const { documentLanguage } = useProfessional();
   const { drugName } = fieldProps.item;
   const strengthInput = useRef<TextInput>(null);
   const [isNameFocused, setIsNameFocused] = useState(false);
-  const isNameIncomplete = isNameFocused && suggestDrugNames(drugName).length > 0;
+  const isNameIncomplete = isNameFocused && suggestDrugNames(drugName, documentLanguage).length > 0;
 
   return (
     <>
       <DrugNameField
-        label="Drug name"
+        label={t("fields.drugName")}
         autoFocus={drugName === ""}
         {...bindTextField(fieldProps, "drugName")}
         {...NEXT_KEY_PROPS}

@@ -6,14 +6,14 @@ import {
   type RenewalOmission,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { RowGroup } from "../../../components/lists/RowGroup";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
-
-const TITLE = "Left out of this renewal";
 
 type Props = {
   omissions: RenewalOmission[];
@@ -22,24 +22,26 @@ type Props = {
 };
 
 export function OmittedMedicines({ omissions, canAdd, onAdd }: Props): ReactElement | null {
+  const { t } = useTranslation(["prescriptions", "common"]);
+  const language = useLanguage();
   if (omissions.length === 0) return null;
   return (
-    <View role="region" aria-label={TITLE}>
-      <RowGroup title={TITLE}>
+    <View role="region" aria-label={t("omitted.title")}>
+      <RowGroup title={t("omitted.title")}>
         {omissions.map(({ course, reason }) => (
           <Row key={course.id} style={styles.row}>
             <View style={styles.text}>
               <AppText variant="bodyStrong">{formatMedicineName(course)}</AppText>
               <AppText variant="secondary">
-                {joinParts([formatRegimen(course, "en"), reason.en], "\n")}
+                {joinParts([formatRegimen(course, language), reason[language]], "\n")}
               </AppText>
             </View>
             <Button
               compact
               variant="tinted"
               icon="add"
-              label="Add"
-              accessibleName={`Add ${formatMedicineName(course)}`}
+              label={t("common:actions.add")}
+              accessibleName={t("omitted.addName", { name: formatMedicineName(course) })}
               disabled={!canAdd}
               onPress={() => onAdd(course)}
             />

@@ -15,6 +15,7 @@ import {
   toRenewalItems,
 } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { FieldError } from "../../../components/fields/FieldError";
 import { ItemControls } from "../../../components/lists/ItemControls";
@@ -43,18 +44,13 @@ function getItemErrors(errors: FieldErrors, index: number): FieldErrors {
   );
 }
 
-function getRemovalQuestion({ drugName }: PrescriptionItem): RemovalQuestion | undefined {
-  if (!drugName) return undefined;
-  const message = `${drugName} and what you typed for it will be removed.`;
-  return { title: "Remove this medicine?", message };
-}
-
 export function PrescriptionEditor({
   body,
   onChange,
   errors,
   target,
 }: BodyEditorProps): ReactElement {
+  const { t } = useTranslation("prescriptions");
   const items = body.prescriptionItems;
   const medicines = groupSteps(items);
   const [expandedIndex, setExpandedIndex] = useState(() =>
@@ -97,6 +93,11 @@ export function PrescriptionEditor({
     setItems(newItems);
   }
 
+  function getRemovalQuestion({ drugName }: PrescriptionItem): RemovalQuestion | undefined {
+    if (!drugName) return undefined;
+    return { title: t("card.removalTitle"), message: t("card.removalMessage", { drugName }) };
+  }
+
   function renderQuestion(itemIndex: number): ReactElement | null {
     const question = questions[itemIndex];
     if (!question) return null;
@@ -137,7 +138,7 @@ export function PrescriptionEditor({
           <ItemControls
             items={medicines}
             index={index}
-            itemName={`medicine ${index + 1}`}
+            itemName={t("card.itemName", { medicineNumber: index + 1 })}
             removalQuestion={getRemovalQuestion(steps[0])}
             onChange={rearrangeMedicines}
           />
@@ -150,9 +151,7 @@ export function PrescriptionEditor({
     <>
       <UncheckedNotices names={uncheckedTags} allergyTags={allergyTags} />
       {medicines.map(renderMedicine)}
-      {items.length === 0 && (
-        <AppText variant="secondary">No medicines yet. Alerts appear as you add them.</AppText>
-      )}
+      {items.length === 0 && <AppText variant="secondary">{t("editor.empty")}</AppText>}
       <FieldError message={errors.prescriptionItems} />
       {list && !target?.replacesId && (
         <OmittedMedicines
@@ -164,13 +163,13 @@ export function PrescriptionEditor({
       <Button
         variant="tinted"
         icon="add"
-        label="Add medicine"
+        label={t("editor.add")}
         disabled={isFull}
         onPress={addMedicine}
       />
       {isFull && !errors.prescriptionItems && (
         <AppText variant="secondary">
-          A prescription holds at most {MAX_PRESCRIPTION_ITEM_COUNT} medicines, counting each step.
+          {t("editor.full", { maxCount: MAX_PRESCRIPTION_ITEM_COUNT })}
         </AppText>
       )}
       <UncheckedNotices names={uncheckedHistoryNames} />

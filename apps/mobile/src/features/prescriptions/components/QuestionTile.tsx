@@ -8,8 +8,10 @@ import {
   type ItemQuestion,
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { AppText } from "../../../components/primitives/AppText";
+import { useLanguage } from "../../../i18n/language";
 import { CourseQuestion } from "../../medicines/components/CourseQuestion";
 
 type Props = {
@@ -22,21 +24,25 @@ type Props = {
 
 /** An item's one question, under the courses or the earlier item that it concerns. */
 export function QuestionTile({ question, earlierItem, error, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation("prescriptions");
+  const language = useLanguage();
   const { courses, prompt, options, answer } = question;
-  const coursesTitle = courses.some(isActiveCourse) ? "Already takes" : "Already on the list";
+  const coursesTitle = courses.some(isActiveCourse)
+    ? t("question.alreadyTaken")
+    : t("question.alreadyListed");
   return (
     <CourseQuestion
-      title={earlierItem ? "Also in this prescription" : coursesTitle}
+      title={earlierItem ? t("question.samePrescription") : coursesTitle}
       courses={courses}
     >
       {earlierItem && (
         <AppText>
-          {joinParts([formatMedicineName(earlierItem), formatRegimen(earlierItem, "en")])}
+          {joinParts([formatMedicineName(earlierItem), formatRegimen(earlierItem, language)])}
         </AppText>
       )}
       <ChoiceChips
-        label={prompt.en}
-        options={options.map(({ value, label }) => ({ value, label: label.en }))}
+        label={prompt[language]}
+        options={options.map(({ value, label }) => ({ value, label: label[language] }))}
         value={answer}
         error={error}
         onChange={onAnswer}

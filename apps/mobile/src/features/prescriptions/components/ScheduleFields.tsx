@@ -1,6 +1,7 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import { createNextStep, type PrescriptionItem, type Steps } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { Row } from "../../../components/primitives/Row";
@@ -33,6 +34,7 @@ export function bindStep(
 
 /** A medicine's later steps and later start. Until one is used, this is a single row of buttons. */
 export function ScheduleFields(stepsProps: StepsProps): ReactElement {
+  const { t } = useTranslation("prescriptions");
   const { steps, isUndated, canAddStep, onChange } = stepsProps;
   const [firstStep, ...laterSteps] = steps;
   const lastStep = laterSteps.at(-1) ?? firstStep;
@@ -58,7 +60,7 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
             compact
             variant="outlined"
             icon="return-down-forward"
-            label="Then…"
+            label={t("step.add")}
             disabled={!canAddStep}
             onPress={() => onChange([...steps, createNextStep(lastStep)])}
           />
@@ -68,7 +70,7 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
             compact
             variant="outlined"
             icon="calendar-outline"
-            label="Start later"
+            label={t("start.later")}
             onPress={() => setShowsStart(true)}
           />
         )}
@@ -78,8 +80,8 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
         <DateTimeField
           clearable
           mode="date"
-          label="Starts on"
-          hint="With no date, it starts on the day of issue."
+          label={t("start.date")}
+          hint={t("start.dateHint")}
           value={firstStep.startDate}
           error={startProps.errors.startDate}
           onChange={(startDate) => startProps.onChange({ startDate, startDelayDays: null })}

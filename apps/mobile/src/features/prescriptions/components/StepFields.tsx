@@ -1,5 +1,6 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { FieldError } from "../../../components/fields/FieldError";
@@ -23,6 +24,7 @@ export function StepFields({
   header,
   ...fieldProps
 }: Props): ReactElement {
+  const { t } = useTranslation("prescriptions");
   const { item, errors, onChange } = fieldProps;
   const [isExpanded, setIsExpanded] = useState(false);
   const hasOwnDetails =
@@ -32,7 +34,7 @@ export function StepFields({
   if (hasOwnDetails && !isExpanded) setIsExpanded(true);
 
   return (
-    <View role="group" aria-label={`Step ${stepNumber}`} style={styles.step}>
+    <View role="group" aria-label={t("step.title", { stepNumber })} style={styles.step}>
       {header}
       <FieldError message={errors.followsPrevious ?? errors.startDate} />
       <DosageFields {...fieldProps} hasNextStep={hasNextStep} />
@@ -42,7 +44,7 @@ export function StepFields({
           <Button
             compact
             variant="link"
-            label="Make it a separate medicine"
+            label={t("step.separate")}
             onPress={() => onChange({ followsPrevious: false })}
           />
         </>
@@ -50,7 +52,7 @@ export function StepFields({
         <Button
           compact
           variant="link"
-          label={`More for step ${stepNumber}`}
+          label={t("step.more", { stepNumber })}
           onPress={() => setIsExpanded(true)}
         />
       )}

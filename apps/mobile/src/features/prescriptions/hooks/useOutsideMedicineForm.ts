@@ -1,3 +1,4 @@
+import { addSchemaIssue } from "@rubrica/clinical/common";
 import { prescriptionItemSchema, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   applyItemAnswer,
@@ -25,6 +26,7 @@ import {
 } from "../../medicines/hooks/useReplaceableSubmit";
 import { changeItem } from "../itemEdits";
 import type { ItemFieldProps } from "../itemFieldProps";
+import { UNANSWERED_MESSAGE } from "../openQuestions";
 
 const EMPTY_ITEM = prescriptionItemSchema.parse({});
 const ITEM_FIELD_NAMES = prescriptionItemSchema.keyof().options;
@@ -56,10 +58,10 @@ export function useOutsideMedicineForm(
     return list ? findOutsideQuestion(item, item.startDate ?? today, list) : null;
   }
 
-  const schema = createOutsideMedicineSchema.refine(
-    (medicine) => findQuestion({ ...EMPTY_ITEM, ...medicine })?.answer !== null,
-    { path: ["relationToCurrent"], error: "Choose an answer." },
-  );
+  const schema = createOutsideMedicineSchema.superRefine((medicine, context) => {
+    const isUnanswered = findQuestion({ ...EMPTY_ITEM, ...medicine })?.answer === null;
+    if (isUnanswered) addSchemaIssue(context, UNANSWERED_MESSAGE, ["relationToCurrent"]);
+  });
   const form = useSchemaForm(schema, { ...EMPTY_ITEM, id, startDate: today, prescriber: "" });
   // Every item field has a default value, so none is undefined.
   const item = useWatch({ control: form.control }) as PrescriptionItem;

@@ -4,6 +4,7 @@ import { foldText } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { findPatientAlerts } from "@rubrica/clinical/medicines";
 import { useMemo } from "react";
+import { useLanguage } from "../../../i18n/language";
 import { useIsOffline } from "../../../store/hooks";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
@@ -57,11 +58,13 @@ export function usePrescriptionAlerts(
   items: PrescriptionItem[],
   target: BodyEditorProps["target"],
 ): PrescriptionAlerts {
+  const language = useLanguage();
   const isOffline = useIsOffline();
   const patientId = target?.patientId ?? null;
   const replacesId = target?.replacesId ?? null;
   const allergyTags = target?.context.patient.allergies ?? [];
   const medicines = useGetMedicinesQuery(patientId ?? skipToken).currentData;
+  // The debounce and the status compare requests by identity.
   const request = useMemo(() => ({ patientId, replacesId, items }), [patientId, replacesId, items]);
   const debouncedRequest = useDebouncedValue(request, CHECK_DEBOUNCE_MS);
   const hasNamedItem = items.some((item) => item.drugName.trim() !== "");
@@ -80,7 +83,10 @@ export function usePrescriptionAlerts(
   const serverReport = hasNamedItem ? getUnchangedReport(query.data, request) : EMPTY_REPORT;
   return {
     status: getStatus(),
-    report: addLocalAlerts(serverReport, findPatientAlerts(items, allergyTags, medicines)),
+    report: addLocalAlerts(
+      serverReport,
+      findPatientAlerts(items, allergyTags, medicines, language),
+    ),
     retry: query.refetch,
   };
 }

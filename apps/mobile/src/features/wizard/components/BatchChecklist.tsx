@@ -8,6 +8,7 @@ import { Checkbox } from "../../../components/fields/Checkbox";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
@@ -28,6 +29,7 @@ export function BatchChecklist({
   preview,
   onSelectionChange,
 }: Props): ReactElement {
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
 
   function editDraft(draftId: string): void {
@@ -69,7 +71,7 @@ export function BatchChecklist({
           <AlertCard
             tone="warning"
             title="Not answered yet"
-            message={openQuestions.map(({ text }) => text).join("\n")}
+            message={openQuestions.map(({ text }) => text[language]).join("\n")}
           >
             <Button compact variant="outlined" label="Answer" onPress={() => editDraft(id)} />
           </AlertCard>
