@@ -1,19 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { Challenge } from "@rubrica/clinical/accounts";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { ApiClient, TestAccount } from "../support/apiClient";
+import { describe, expect, test } from "vitest";
+import type { ApiClient } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
 import { generateEmail } from "../support/credentials";
+import { setUpAccount } from "../support/setUpRecords";
 import { findEmailedCode, isSignedIn, signIn, startSignIn } from "../support/signIns";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-
-beforeEach(async () => {
-  account = await createAccount(server);
-});
+const account = setUpAccount(server);
 
 describe("a password change", () => {
   const NEW_PASSWORD = "a new password";

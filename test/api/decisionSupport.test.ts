@@ -1,16 +1,11 @@
 import { listBundledRules, type AlertReport, type DrugRules } from "@rubrica/clinical/alerts";
-import { beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { loadBundledRules } from "../../apps/server/src/decisionSupport/interactionRules";
-import type { TestAccount } from "../support/apiClient";
-import { createAccount } from "../support/testAccounts";
+import { setUpAccount } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-
-beforeAll(async () => {
-  account = await createAccount(server);
-});
+const account = setUpAccount(server);
 
 function checkDrugs(drugs: string[], allergies?: string[]) {
   return account.post<AlertReport>("/decision-support/check", { drugs, allergies });

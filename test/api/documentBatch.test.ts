@@ -1,8 +1,6 @@
 import type { BatchPreview, DocumentBatch } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { getDocument, getPreview, setUpAccountWithPatient } from "../support/documentRequests";
+import { describe, expect, test } from "vitest";
+import { getDocument, getPreview } from "../support/documentRequests";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -10,16 +8,13 @@ import {
   issueDocument,
   LETTER_BODY,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 const WARFARIN_BODY = buildPrescriptionBody({ drugName: "Warfarin", durationDays: 30 });
 const IBUPROFEN_BODY = buildPrescriptionBody({ drugName: "Ibuprofen", durationDays: 5 });

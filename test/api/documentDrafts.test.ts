@@ -1,14 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { ErrorBody } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildCertificateBody,
-  getDocument,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { describe, expect, test } from "vitest";
+import { buildCertificateBody, getDocument } from "../support/documentRequests";
 import { listAllItems } from "../support/pages";
 import {
   buildPrescriptionBody,
@@ -17,16 +11,13 @@ import {
   issueDocument,
   LETTER_BODY,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function patchDraft(draft: ClinicalDocument, changes: object) {
   const body = { revision: draft.revision, ...changes };

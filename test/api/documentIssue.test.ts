@@ -1,14 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Patient } from "@rubrica/clinical/patients";
 import sharp from "sharp";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  getDocument,
-  getPreview,
-  requestIssue,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { describe, expect, test } from "vitest";
+import { getDocument, getPreview, requestIssue } from "../support/documentRequests";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -16,16 +10,13 @@ import {
   issueDraft,
   LETTER_BODY,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 const INTERACTING_BODY = buildPrescriptionBody({ drugName: "Warfarin" }, { drugName: "Ibuprofen" });
 

@@ -1,23 +1,13 @@
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildCertificateBody,
-  getDocument,
-  requestIssue,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { buildCertificateBody, getDocument, requestIssue } from "../support/documentRequests";
 import { buildPrescriptionBody, createDraft, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 const TODAY = "2027-03-31";
 

@@ -1,8 +1,5 @@
 import type { DocumentListItem } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { setUpAccountWithPatient } from "../support/documentRequests";
+import { expect, test } from "vitest";
 import { listAllItems } from "../support/pages";
 import {
   buildPrescriptionBody,
@@ -11,16 +8,13 @@ import {
   issueDocument,
   issueDraft,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 async function listIds(query: string): Promise<string[]> {
   const documents = await listAllItems<DocumentListItem>(account, `/documents?${query}`);

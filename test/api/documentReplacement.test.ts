@@ -1,14 +1,7 @@
 import type { ServerResponse } from "node:http";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildCertificateBody,
-  getDocument,
-  requestIssue,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { expect, test } from "vitest";
+import { buildCertificateBody, getDocument, requestIssue } from "../support/documentRequests";
 import {
   createDraft,
   createPatient,
@@ -16,16 +9,13 @@ import {
   issueDraft,
   LETTER_BODY,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function createCorrection(
   original: ClinicalDocument,

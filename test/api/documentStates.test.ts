@@ -1,20 +1,14 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
-import type { TestAccount } from "../support/apiClient";
-import { setUpAccountWithPatient } from "../support/documentRequests";
 import { buildPrescriptionBody, createDraft, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function requestCancel(id: string, reason = "Wrong patient") {
   return account.request<ClinicalDocument>("POST", `/documents/${id}/cancel`, { reason });

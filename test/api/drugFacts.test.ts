@@ -1,14 +1,13 @@
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { DrugFactsReport } from "@rubrica/clinical/drugs";
 import { beforeEach, describe, expect, it, onTestFinished } from "vitest";
-import type { TestAccount } from "../support/apiClient";
 import {
   buildPrescriptionBody,
   createDraft,
   createPatient,
   issueDocument,
 } from "../support/records";
-import { createAccount } from "../support/testAccounts";
+import { setUpAccount } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const ASPIRIN_FACTS = {
@@ -34,10 +33,9 @@ const NUPRIN_RESPONSE = {
 };
 
 const server = setUpTestServer();
-let account: TestAccount;
+const account = setUpAccount(server);
 
 beforeEach(async () => {
-  account = await createAccount(server);
   server.pubChem.requests.length = 0;
   await server.context.ownerDb.deleteFrom("drug_info_cache").execute();
   await server.context.ownerDb.deleteFrom("drug_synonym_cache").execute();

@@ -7,9 +7,7 @@ import {
   type FieldValues,
 } from "@rubrica/clinical/generalDocuments";
 import { listLetterMedicines, type MedicineList } from "@rubrica/clinical/medicines";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeAll, beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createCompleteContent } from "../support/generalDocuments";
 import {
   buildPrescriptionBody,
@@ -19,22 +17,15 @@ import {
   issueDraft,
   LETTER_BODY,
 } from "../support/records";
-import { createAccount } from "../support/testAccounts";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patient: Patient;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { allergies: ["penicillin"] });
 
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-
-beforeEach(async () => {
-  // 22:30 on 7 January in São Paulo, which is already 8 January in UTC.
-  server.setTime("2027-01-08T01:30:00Z");
-  patient = await createPatient(account, { allergies: ["penicillin"] });
-});
+// 22:30 on 7 January in São Paulo, which is already 8 January in UTC.
+beforeEach(() => server.setTime("2027-01-08T01:30:00Z"));
 
 function buildBody(kind: DocumentKind, fields?: FieldValues) {
   return { type: "other", ...createCompleteContent(kind, fields) };

@@ -3,23 +3,18 @@ import {
   normalizeBody,
   type ClinicalDocument,
 } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
 import { hashSignedWording, hasPatientSignature } from "@rubrica/clinical/printouts";
 import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { getPreview, requestIssue, setUpAccountWithPatient } from "../support/documentRequests";
+import { getPreview, requestIssue } from "../support/documentRequests";
 import { createLetterContext } from "../support/generalDocuments";
 import { createDraft, issueDraft } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server, { allergies: ["penicillin"] }));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { allergies: ["penicillin"] });
 
 function patchDraft({ id, revision }: ClinicalDocument, changes: object) {
   return account.patch<ClinicalDocument>(`/documents/${id}`, { revision, ...changes });

@@ -1,17 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { ErrorBody, Page } from "@rubrica/clinical/common";
 import { formatAllergies, type Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { describe, expect, test } from "vitest";
 import { createPatient } from "../support/records";
+import { setUpAccount } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-beforeEach(async () => {
-  account = await createAccount(server);
-});
+const account = setUpAccount(server);
 
 function requestCreate(fields: object) {
   const body = { id: randomUUID(), name: "Ana Teste", birthDate: "1990-01-01", sex: "female" };

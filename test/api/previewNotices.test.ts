@@ -1,26 +1,18 @@
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
-import {
-  buildCertificateBody,
-  getPreview,
-  requestIssue,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { addAcceptLanguage } from "../support/apiClient";
+import { buildCertificateBody, getPreview, requestIssue } from "../support/documentRequests";
 import { createDraft, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
-beforeEach(async () => {
-  // 12:00 in the account's time zone.
-  server.setTime("2027-01-10T15:00:00Z");
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+// 12:00 in the account's time zone.
+beforeEach(() => server.setTime("2027-01-10T15:00:00Z"));
 
 describe("after leave from 10 to 12 January", () => {
   let certificate: ClinicalDocument;

@@ -1,22 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { DocumentBatch } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test, vi } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { setUpAccountWithPatient } from "../support/documentRequests";
+import { describe, expect, test, vi } from "vitest";
 import { listAllItems } from "../support/pages";
 import { issueDraft } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 const NO_ITEMS = { prescriptionItems: [], examItems: [] };
 

@@ -1,21 +1,15 @@
 import { randomUUID } from "node:crypto";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { setUpAccountWithPatient } from "../support/documentRequests";
+import { describe, expect, test } from "vitest";
 import { copyRow, generateLongText } from "../support/largeRecords";
 import { createDraft, issueDraft, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 describe.each([
   {

@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { ClinicalDocument, DocumentBatch } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { getPreview, requestIssue, setUpAccountWithPatient } from "../support/documentRequests";
+import { getPreview, requestIssue } from "../support/documentRequests";
 import { buildPrescriptionBody, createDraft, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createProtocol } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
@@ -13,15 +12,12 @@ const REACTION = { reason: "adverse-reaction", note: "angioedema" };
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 let prescription: ClinicalDocument;
 let actionUrl: string;
 
-beforeEach(async () => {
-  server.setTime("2027-03-01T15:00:00Z");
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+beforeEach(() => server.setTime("2027-03-01T15:00:00Z"));
 
 async function prescribeAndStop(stop: object, item: object = ENALAPRIL): Promise<void> {
   prescription = await issueDocument(account, patient.id, buildPrescriptionBody(item));

@@ -1,8 +1,7 @@
 import type { DocumentKind, FieldValues, Suggestions } from "@rubrica/clinical/generalDocuments";
-import type { Patient } from "@rubrica/clinical/patients";
-import { beforeEach, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { createDraft, createPatient, issueDocument } from "../support/records";
+import { expect, test } from "vitest";
+import { createDraft, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -17,13 +16,8 @@ const REFERRAL_FIELDS = {
 };
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  account = await createAccount(server);
-  patient = await createPatient(account);
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function issueKind(kind: DocumentKind, fields: FieldValues) {
   return issueDocument(account, patient.id, { type: "other", kind, fields });

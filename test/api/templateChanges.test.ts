@@ -2,12 +2,11 @@ import type { ErrorBody } from "@rubrica/clinical/common";
 import { documentKindSchema } from "@rubrica/clinical/generalDocuments";
 import type { Protocol } from "@rubrica/clinical/protocols";
 import { addEmptyFields, type Template } from "@rubrica/clinical/templates";
-import { beforeAll, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { describe, expect, test } from "vitest";
 import { createCompleteContent } from "../support/generalDocuments";
+import { setUpAccount } from "../support/setUpRecords";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { parseBody } from "../support/templateReviews";
-import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const REFERRAL_BODY = {
@@ -18,11 +17,7 @@ const REFERRAL_BODY = {
 };
 
 const server = setUpTestServer();
-let account: TestAccount;
-
-beforeAll(async () => {
-  account = await createAccount(server);
-});
+const account = setUpAccount(server);
 
 async function patchBody({ id }: Template, body: object): Promise<Template["body"]> {
   return (await account.patch<Template>(`/templates/${id}`, { body })).body;

@@ -1,25 +1,16 @@
-import type { Patient } from "@rubrica/clinical/patients";
 import type { Template } from "@rubrica/clinical/templates";
-import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildCertificateBody,
-  getDocument,
-  setUpAccountWithPatient,
-} from "../support/documentRequests";
+import { describe, expect, test } from "vitest";
+import { buildCertificateBody, getDocument } from "../support/documentRequests";
 import { listAllItems } from "../support/pages";
 import { createDraft, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 test("line breaks survive a template, a draft and issue", async () => {
   const bodyText = "1. Bite on gauze\n2. Do not rinse\n\nCall if bleeding";

@@ -1,16 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { beforeAll, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { expect, test } from "vitest";
 import { createPatient } from "../support/records";
+import { setUpAccount } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-
-beforeAll(async () => {
-  account = await createAccount(server);
-});
+const account = setUpAccount(server);
 
 test("a draft takes null for each optional field", async () => {
   const patient = await createPatient(account);

@@ -7,6 +7,7 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import type { PatientFields } from "@rubrica/clinical/patients";
 import type { DocumentContext, Issuer, LetterMedicine } from "@rubrica/clinical/printouts";
+import { buildPatientFields, buildProfessional } from "./people";
 
 export const LOSARTAN_LINE = "Losartan 50 mg: 1 tablet once a day";
 export const SERTRALINE_LINE = "Sertraline 50 mg: 1 tablet in the morning";
@@ -40,33 +41,14 @@ export function createLetterContext({
     getCurrentDateTime: () => `${overrides.today ?? "2027-01-07"}T15:00`,
     medicines: [LOSARTAN_LINE, SERTRALINE_LINE].map(buildLetterMedicine),
     ...overrides,
-    patient: {
-      name: "Ana Teste",
-      birthDate: "1990-01-01",
-      sex: "female",
+    patient: buildPatientFields({
       taxId: "111.444.777-35",
       email: "ana@example.test",
       phone: "+5511987654321",
       allergies: ["penicillin"],
-      noKnownAllergies: false,
-      notes: null,
-      archived: false,
       ...patient,
-    },
-    professional: {
-      name: "Marta Lima",
-      profession: "doctor",
-      councilNumber: "123456",
-      councilState: "SP",
-      specialty: null,
-      phone: null,
-      documentLanguage: "en",
-      letterheadName: null,
-      letterheadLine: null,
-      logoUrl: null,
-      signatureImageUrl: null,
-      ...professional,
-    },
+    }),
+    professional: buildProfessional(professional),
   };
 }
 

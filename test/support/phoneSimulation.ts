@@ -146,7 +146,7 @@ const STEPS = {
       interceptNextWrite(phone, (_request, send) => send().then(resolve).then(suspendForever));
       void phone.reconnect().then(resolve);
     });
-    phone.interceptRequest = null;
+    phone.setInterceptor(null);
     await phone.restart();
   },
   async renewSession({ phone, simulation }) {

@@ -24,7 +24,9 @@ import {
   type RootState,
 } from "../../apps/mobile/src/store/createStore";
 import type { TestAccount } from "./apiClient";
+import { createMemorySecretStore, UNREACHABLE } from "./appFakes";
 import { currentProcess, suspendForever, type AppProcess } from "./phoneStorage";
+import { createBeforeEach } from "./setUpRecords";
 import type { TestServer } from "./testServer";
 
 vi.mock("@react-native-async-storage/async-storage", () => import("./phoneStorage"));
@@ -32,10 +34,6 @@ vi.mock("expo-crypto", () => import("../native/nodeExpoCrypto"));
 vi.mock("../../apps/mobile/src/components/feedback/Toast", () => ({ showToast: () => {} }));
 
 initializeTranslations("en");
-
-export const UNREACHABLE: HttpResult = {
-  error: { status: null, code: "unreachable", message: "Rubrica cannot be reached." },
-};
 
 /** Stands between the app and the server. `send` forwards the request. */
 export type Interceptor = (
@@ -48,9 +46,9 @@ export type PhoneDisk = { items: Map<string, string>; secrets: Map<string, strin
 
 export type SimulatedPhone = {
   disk: PhoneDisk;
-  interceptRequest: Interceptor | null;
   dispatch: AppDispatch;
   getState(): RootState;
+  setInterceptor(interceptor: Interceptor | null): void;
   disconnect(): Promise<void>;
   /** Probes the API and uploads the outbox, as the app does when the network returns. */
   reconnect(): Promise<void>;
@@ -62,11 +60,7 @@ export type SimulatedPhone = {
 
 function createServices(secrets: PhoneDisk["secrets"]): DeviceServices {
   return {
-    secretStore: {
-      getSecret: async (key) => secrets.get(key) ?? null,
-      setSecret: async (key, value) => void secrets.set(key, value),
-      deleteSecret: async (key) => void secrets.delete(key),
-    },
+    secretStore: createMemorySecretStore(secrets),
     deviceLock: { deleteSigningSecret: async () => {} },
     files: {
       createPdf: async () => new TextEncoder().encode("%PDF-1.4\n%%EOF\n").buffer,
@@ -81,6 +75,7 @@ export async function startPhone(
   disk: PhoneDisk = { items: new Map(), secrets: new Map() },
 ): Promise<SimulatedPhone> {
   let isConnected = true;
+  let interceptRequest: Interceptor | null = null;
   let appProcess: AppProcess;
   let store: AppStore;
 
@@ -91,7 +86,7 @@ export async function startPhone(
       if (!ownProcess.isAlive) return suspendForever();
       if (!isConnected) return UNREACHABLE;
       const send = () => sendRequest(request, token);
-      const result = await (phone.interceptRequest?.(request, send) ?? send());
+      const result = await (interceptRequest?.(request, send) ?? send());
       return ownProcess.isAlive ? result : suspendForever();
     });
     return phone.dispatch(restoreSession());
@@ -110,9 +105,11 @@ export async function startPhone(
 
   const phone: SimulatedPhone = {
     disk,
-    interceptRequest: null,
     dispatch: ((action) => currentProcess.run(appProcess, store.dispatch, action)) as AppDispatch,
     getState: () => store.getState(),
+    setInterceptor(interceptor) {
+      interceptRequest = interceptor;
+    },
     disconnect: () => setConnected(false),
     async reconnect() {
       await setConnected(true);
@@ -153,13 +150,19 @@ export async function startSignedInPhone(
   return phone;
 }
 
+/** Gives each test a new phone that is signed in to `account`. */
+export function setUpPhone(server: TestServer, account: TestAccount): SimulatedPhone {
+  const httpClient = setUpPhoneClient(server);
+  return createBeforeEach(() => startSignedInPhone(httpClient, account));
+}
+
 /** Passes the phone's next request other than a GET to `interceptor`. */
 export function interceptNextWrite(phone: SimulatedPhone, interceptor: Interceptor): void {
-  phone.interceptRequest = (request, send) => {
+  phone.setInterceptor((request, send) => {
     if (!request.method) return send();
-    phone.interceptRequest = null;
+    phone.setInterceptor(null);
     return interceptor(request, send);
-  };
+  });
 }
 
 /** The server applies the phone's next write, but its response never arrives. */

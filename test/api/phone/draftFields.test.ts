@@ -1,9 +1,4 @@
-import {
-  loseNextResponse,
-  setUpPhoneClient,
-  startSignedInPhone,
-  type SimulatedPhone,
-} from "../../support/simulatedPhone";
+import { loseNextResponse, setUpPhone } from "../../support/simulatedPhone";
 import { randomUUID } from "node:crypto";
 import {
   createEmptyBody,
@@ -12,10 +7,9 @@ import {
 } from "@rubrica/clinical/documents";
 import { beforeEach, expect, test } from "vitest";
 import { closeDraft, updateDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
-import type { TestAccount } from "../../support/apiClient";
 import { EDITOR_KEY, openEditor } from "../../support/phoneActions";
-import { createDraft, createPatient } from "../../support/records";
-import { createAccount } from "../../support/testAccounts";
+import { createDraft } from "../../support/records";
+import { setUpAccount, setUpPatient } from "../../support/setUpRecords";
 import { setUpTestServer } from "../../support/testServer";
 
 const SIGNED_CONSENT: DocumentBody = {
@@ -50,15 +44,13 @@ const BODIES: Record<string, DocumentBody> = {
 };
 
 const server = setUpTestServer();
-const httpClient = setUpPhoneClient(server);
-let account: TestAccount;
-let phone: SimulatedPhone;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
+const phone = setUpPhone(server, account);
 let draftId: string;
 
 beforeEach(async () => {
-  account = await createAccount(server);
-  phone = await startSignedInPhone(httpClient, account);
-  draftId = (await createDraft(account, (await createPatient(account)).id)).id;
+  draftId = (await createDraft(account, patient.id)).id;
 });
 
 async function replaceBody(body: DocumentBody): Promise<void> {

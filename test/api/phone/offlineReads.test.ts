@@ -1,13 +1,7 @@
-import {
-  setUpPhoneClient,
-  startSignedInPhone,
-  type SimulatedPhone,
-} from "../../support/simulatedPhone";
-import type { Patient } from "@rubrica/clinical/patients";
+import { setUpPhone } from "../../support/simulatedPhone";
 import { beforeEach, describe, expect, test } from "vitest";
 import { forgetPatient } from "../../../apps/mobile/src/features/patients/forgetPatient";
 import { closeDraft, discardDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
-import type { TestAccount } from "../../support/apiClient";
 import {
   callEndpoint,
   EDITOR_KEY,
@@ -18,19 +12,15 @@ import {
   writeNote,
 } from "../../support/phoneActions";
 import { createDraft, createPatient } from "../../support/records";
-import { createAccount } from "../../support/testAccounts";
+import { setUpAccount, setUpPatient } from "../../support/setUpRecords";
 import { setUpTestServer } from "../../support/testServer";
 
 const server = setUpTestServer();
-const httpClient = setUpPhoneClient(server);
-let account: TestAccount;
-let patient: Patient;
-let phone: SimulatedPhone;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
+const phone = setUpPhone(server, account);
 
 beforeEach(async () => {
-  account = await createAccount(server);
-  patient = await createPatient(account);
-  phone = await startSignedInPhone(httpClient, account);
   await loadTimeline(phone, patient.id);
 });
 
@@ -95,10 +85,10 @@ test("a note outdates only its own patient's history", async () => {
   for (const { id } of [patient, otherPatient])
     await callEndpoint(phone, "listHistory", { patientId: id }, { subscribe: true });
   const requestedUrls: string[] = [];
-  phone.interceptRequest = ({ url }, send) => {
+  phone.setInterceptor(({ url }, send) => {
     requestedUrls.push(url);
     return send();
-  };
+  });
 
   await writeNote(phone, patient, "Home visit");
 
@@ -123,8 +113,7 @@ describe("a route that answers 500", () => {
   const error = { status: 500, code: "internal", message: "Something went wrong." };
 
   test("serves its cached rows with the error, and the app stays online", async () => {
-    phone.interceptRequest = async ({ url }, send) =>
-      url.endsWith("/history") ? { error } : send();
+    phone.setInterceptor(async ({ url }, send) => (url.endsWith("/history") ? { error } : send()));
 
     const { data, requestId } = await callEndpoint(phone, "listHistory", { patientId: patient.id });
 
@@ -136,7 +125,7 @@ describe("a route that answers 500", () => {
   });
 
   test("means offline when the health check fails too", async () => {
-    phone.interceptRequest = async () => ({ error });
+    phone.setInterceptor(async () => ({ error }));
 
     await loadTimeline(phone, patient.id);
 
@@ -145,7 +134,7 @@ describe("a route that answers 500", () => {
 });
 
 test("a cached response that its schema refuses is a cache miss", async () => {
-  phone.interceptRequest = async () => ({ data: { items: [{ id: "of another shape" }] } });
+  phone.setInterceptor(async () => ({ data: { items: [{ id: "of another shape" }] } }));
   await callEndpoint(phone, "listDocuments", {});
 
   await restartOffline();

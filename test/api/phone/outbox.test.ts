@@ -1,16 +1,9 @@
-import {
-  interceptNextWrite,
-  loseNextResponse,
-  setUpPhoneClient,
-  startSignedInPhone,
-  UNREACHABLE,
-  type SimulatedPhone,
-} from "../../support/simulatedPhone";
+import { interceptNextWrite, loseNextResponse, setUpPhone } from "../../support/simulatedPhone";
 import { randomUUID } from "node:crypto";
 import type { Page } from "@rubrica/clinical/common";
 import type { ClinicalDocument, DocumentListItem } from "@rubrica/clinical/documents";
 import type { HistoryPage } from "@rubrica/clinical/history";
-import { patientFieldsSchema, type Patient } from "@rubrica/clinical/patients";
+import { patientFieldsSchema } from "@rubrica/clinical/patients";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { selectUnfinishedNote } from "../../../apps/mobile/src/features/history/unfinishedNote";
 import { toUnsyncedPatient } from "../../../apps/mobile/src/features/patients/localPatients";
@@ -19,7 +12,7 @@ import { canMoveItem, moveItem } from "../../../apps/mobile/src/features/sync/pa
 import { savePatient } from "../../../apps/mobile/src/features/sync/saveRecords";
 import { retryItem } from "../../../apps/mobile/src/features/sync/syncOutbox";
 import { DRAFT_QUOTA } from "../../../apps/server/src/capacity/quotas";
-import type { TestAccount } from "../../support/apiClient";
+import { UNREACHABLE } from "../../support/appFakes";
 import { createNote } from "../../support/historyRecords";
 import { copyRow } from "../../support/largeRecords";
 import {
@@ -36,20 +29,14 @@ import {
   writeNote,
 } from "../../support/phoneActions";
 import { createDraft, createPatient, issueDraft, LETTER_BODY } from "../../support/records";
-import { createAccount } from "../../support/testAccounts";
+import { setUpAccount, setUpPatient } from "../../support/setUpRecords";
 import { setUpTestServer } from "../../support/testServer";
 
 const server = setUpTestServer();
-const httpClient = setUpPhoneClient(server);
-let account: TestAccount;
-let patient: Patient;
-let phone: SimulatedPhone;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { allergies: ["penicillin", "latex"] });
+const phone = setUpPhone(server, account);
 
-beforeEach(async () => {
-  account = await createAccount(server);
-  patient = await createPatient(account, { allergies: ["penicillin", "latex"] });
-  phone = await startSignedInPhone(httpClient, account);
-});
 afterEach(() => void vi.useRealTimers());
 
 async function listStoredSummaries(patientId = patient.id, type = "note") {

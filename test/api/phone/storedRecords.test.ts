@@ -1,7 +1,6 @@
 import {
   setUpPhoneClient,
   startPhone,
-  UNREACHABLE,
   type PhoneDisk,
   type SimulatedPhone,
 } from "../../support/simulatedPhone";
@@ -17,6 +16,7 @@ import {
 } from "../../../apps/mobile/src/store/persistence/encryptedStorage";
 // Written by the app's store at the commit that the file names, against that commit's server.
 import firstReleaseStorage from "../../fixtures/firstRelease/phoneStorage.json";
+import { UNREACHABLE } from "../../support/appFakes";
 import { appendToDraft, callEndpoint, listWaitingItems } from "../../support/phoneActions";
 import { currentProcess } from "../../support/phoneStorage";
 import { createPatient } from "../../support/records";

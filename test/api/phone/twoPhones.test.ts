@@ -44,7 +44,7 @@ async function startSimulation(): Promise<Simulation> {
 
 /** The restart closes the phone's editor and ends each backoff. */
 async function settlePhone(phone: SimulatedPhone): Promise<void> {
-  phone.interceptRequest = null;
+  phone.setInterceptor(null);
   await phone.restart();
   await phone.reconnect();
 }
