@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { DocumentFilters } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { StateCard } from "../../components/feedback/StateCard";
@@ -11,16 +12,19 @@ import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PagedList } from "../../components/lists/PagedList";
 import { ActiveFilterChips } from "../../features/documents/components/ActiveFilterChips";
 import {
-  DOCUMENT_TYPE_OPTIONS,
   DocumentFilterSheet,
+  listDocumentTypeOptions,
 } from "../../features/documents/components/DocumentFilterSheet";
 import { DocumentRow } from "../../features/documents/components/DocumentRow";
 import { useDocumentList } from "../../features/documents/hooks/useDocumentList";
+import { useLanguage } from "../../i18n/language";
 import { useIsOffline } from "../../store/hooks";
 import { spacing } from "../../theme";
 import type { MainNavigation } from "../../types/navigation";
 
 export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation("documents");
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const [filters, setFilters] = useState<DocumentFilters>({});
   const [searchText, setSearchText] = useState("");
@@ -31,6 +35,7 @@ export function DocumentsScreen(): ReactElement {
   // Offline, the filters apply to the cached pages of the whole list.
   const { documents, query } = useDocumentList(isOffline ? {} : listFilters, listFilters);
   const hasFilters = Object.values(filters).some(Boolean);
+  const typeOptions = listDocumentTypeOptions(language);
 
   function clearSearchAndFilters(): void {
     setSearchText("");
@@ -41,24 +46,20 @@ export function DocumentsScreen(): ReactElement {
     hasFilters || q ? (
       <StateCard
         icon="funnel-outline"
-        title="No documents match"
-        message={
-          isOffline
-            ? "While you are offline, only the names, titles and summaries saved on this phone are searched."
-            : "Try another word, status, type or period."
-        }
+        title={t("noMatch.title")}
+        message={isOffline ? t("noMatch.offlineMessage") : t("noMatch.message")}
         action={{
-          label: hasFilters ? "Clear filters" : "Show all documents",
+          label: hasFilters ? t("noMatch.clearFilters") : t("noMatch.showAll"),
           onPress: clearSearchAndFilters,
         }}
       />
     ) : (
       <StateCard
         icon="document-text-outline"
-        title="Nothing issued yet"
-        message="Your drafts and issued documents appear here."
+        title={t("empty.title")}
+        message={t("empty.message")}
         action={{
-          label: "Write a document",
+          label: t("empty.action"),
           onPress: () => navigation.navigate("DocumentWizard", {}),
         }}
       />
@@ -70,14 +71,14 @@ export function DocumentsScreen(): ReactElement {
       header={
         <ScreenHeader
           hideBack
-          title="Documents"
-          subtitle="Newest first"
+          title={t("screen.title")}
+          subtitle={t("screen.subtitle")}
           action={
             <Button
               compact
               variant="tinted"
               icon="options-outline"
-              label="Filters"
+              label={t("filters.title")}
               onPress={() => setIsFilterSheetOpen(true)}
             />
           }
@@ -86,24 +87,20 @@ export function DocumentsScreen(): ReactElement {
     >
       <View style={styles.search}>
         <SearchField
-          label="Search documents"
-          placeholder="Patient, drug, title or code"
+          label={t("screen.search")}
+          placeholder={t("screen.searchPlaceholder")}
           value={searchText}
           onChangeText={setSearchText}
         />
       </View>
       <PagedList
         query={query}
-        subject="documents"
+        subject={t("screen.subject")}
         data={documents}
         renderItem={({ item }) => <DocumentRow document={item} />}
         ListHeaderComponent={
           hasFilters ? (
-            <ActiveFilterChips
-              filters={filters}
-              typeOptions={DOCUMENT_TYPE_OPTIONS}
-              onChange={setFilters}
-            />
+            <ActiveFilterChips filters={filters} typeOptions={typeOptions} onChange={setFilters} />
           ) : null
         }
         emptyState={emptyState}
@@ -111,7 +108,7 @@ export function DocumentsScreen(): ReactElement {
       {isFilterSheetOpen && (
         <DocumentFilterSheet
           filters={filters}
-          typeOptions={DOCUMENT_TYPE_OPTIONS}
+          typeOptions={typeOptions}
           onApply={setFilters}
           onClose={() => setIsFilterSheetOpen(false)}
         />

@@ -1,5 +1,6 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PatientPicker } from "../../features/patients/components/PatientPicker";
@@ -10,6 +11,7 @@ import { useWizardSteps } from "../../features/wizard/hooks/useWizardSteps";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard">): ReactElement {
+  const { t } = useTranslation("wizard");
   const { step, progressLabel, draftSource, completeStep, exitWizard } = useWizardSteps(
     route.params,
   );
@@ -21,7 +23,7 @@ export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard"
         <Screen
           header={
             <ScreenHeader
-              title="New document"
+              title={t("steps.typeTitle")}
               subtitle={joinParts([progressLabel, patient?.name])}
             />
           }
@@ -32,7 +34,7 @@ export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard"
       {step === "patient" && (
         <Screen
           disableScroll
-          header={<ScreenHeader title="Choose the patient" subtitle={progressLabel} />}
+          header={<ScreenHeader title={t("steps.patientTitle")} subtitle={progressLabel} />}
         >
           <PatientPicker onSelect={({ id }) => completeStep({ patientId: id })} />
         </Screen>

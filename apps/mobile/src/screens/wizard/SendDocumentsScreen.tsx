@@ -1,5 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import { useGetDocumentQuery } from "../../features/documents/api";
@@ -10,6 +11,7 @@ export function SendDocumentsScreen({
   route,
   navigation,
 }: MainScreenProps<"SendDocuments">): ReactElement {
+  const { t } = useTranslation("wizard");
   const { patientId, documentIds } = route.params;
   const onlyDocumentId = documentIds.length === 1 ? documentIds[0] : undefined;
   const replacesId = useGetDocumentQuery(onlyDocumentId ?? skipToken).currentData?.replacesId;
@@ -26,7 +28,9 @@ export function SendDocumentsScreen({
   return (
     <SendForm
       isOptional
-      header={<ScreenHeader hideBack title="Signed and issued" subtitle="Choose how to send" />}
+      header={
+        <ScreenHeader hideBack title={t("sendScreen.title")} subtitle={t("sendScreen.subtitle")} />
+      }
       documentIds={documentIds}
       patientId={patientId}
       onDone={openIssuedDocuments}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
@@ -8,6 +9,7 @@ import { BatchReview } from "../../features/wizard/components/BatchReview";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): ReactElement {
+  const { t } = useTranslation("wizard");
   const { patientId, documentIds } = route.params;
   const { context, patientQuery } = usePatientContext(patientId);
   const { drafts, query, setSelected } = usePatientDrafts(patientId, documentIds);
@@ -22,8 +24,8 @@ export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): 
       />
     );
   return (
-    <Screen header={<ScreenHeader title="Sign together" />}>
-      <LoadStateCard subject="the drafts" query={context ? query : patientQuery} />
+    <Screen header={<ScreenHeader title={t("batch.title")} />}>
+      <LoadStateCard subject={t("batch.subject")} query={context ? query : patientQuery} />
     </Screen>
   );
 }

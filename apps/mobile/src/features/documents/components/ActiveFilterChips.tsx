@@ -1,5 +1,6 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { getStatusAppearance } from "../../../components/clinical/StatusBadge";
@@ -21,13 +22,14 @@ export function ActiveFilterChips<Type>({
   typeOptions,
   onChange,
 }: Props<Type>): ReactElement {
+  const { t } = useTranslation("documents");
   const language = useLanguage();
   const { status, type, from, to } = filters;
   const labels = {
     status: status && getStatusAppearance(status, language).label,
     type: typeOptions.find((option) => option.value === type)?.label,
-    from: from && `From ${formatShortDate(from)}`,
-    to: to && `To ${formatShortDate(to)}`,
+    from: from && t("filterChips.from", { date: formatShortDate(from, language) }),
+    to: to && t("filterChips.to", { date: formatShortDate(to, language) }),
   };
 
   return (
@@ -39,7 +41,7 @@ export function ActiveFilterChips<Type>({
             isSelected
             icon="close"
             label={label}
-            accessibleName={`Remove filter ${label}`}
+            accessibleName={t("filterChips.remove", { label })}
             onPress={() => onChange({ ...filters, [filterName]: undefined })}
           />
         ) : null,

@@ -1,11 +1,13 @@
-import { addCalendarDays, type CalendarDate } from "@rubrica/clinical/common";
+import { addCalendarDays, type CalendarDate, type Language } from "@rubrica/clinical/common";
 import {
   DOCUMENT_TYPE_LABELS,
   documentStatusSchema,
   documentTypeSchema,
   type DocumentStatus,
+  type DocumentType,
 } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { getStatusAppearance } from "../../../components/clinical/StatusBadge";
 import { ChoiceChips, type ChoiceOption } from "../../../components/fields/ChoiceChips";
@@ -22,12 +24,14 @@ export type FilterValues<Type> = {
   to?: CalendarDate;
 };
 
-export const DOCUMENT_TYPE_OPTIONS = documentTypeSchema.options.map((value) => ({
-  value,
-  label: DOCUMENT_TYPE_LABELS[value].en,
-}));
+export function listDocumentTypeOptions(language: Language): ChoiceOption<DocumentType>[] {
+  return documentTypeSchema.options.map((value) => ({
+    value,
+    label: DOCUMENT_TYPE_LABELS[value][language],
+  }));
+}
 
-const ALL_OPTION = { value: undefined, label: "All" };
+export const DOCUMENT_TYPE_OPTIONS = listDocumentTypeOptions("en");
 
 type Props<Type> = {
   filters: FilterValues<Type>;
@@ -43,11 +47,13 @@ export function DocumentFilterSheet<Type>({
   onApply,
   onClose,
 }: Props<Type>): ReactElement {
+  const { t } = useTranslation("documents");
   const language = useLanguage();
   const today = useToday();
   const [values, setValues] = useState(filters);
   const { type, status, from, to } = values;
   const isRangeReversed = from !== undefined && to !== undefined && to < from;
+  const allOption = { value: undefined, label: t("filters.all") };
   const statusOptions = documentStatusSchema.options.map((value) => ({
     value,
     label: getStatusAppearance(value, language).label,
@@ -59,50 +65,55 @@ export function DocumentFilterSheet<Type>({
   }
 
   return (
-    <Sheet title="Filters" onClose={onClose}>
+    <Sheet title={t("filters.title")} onClose={onClose}>
       <ChoiceChips
-        label="Status"
-        options={[ALL_OPTION, ...statusOptions]}
+        label={t("filters.status")}
+        options={[allOption, ...statusOptions]}
         value={status}
         onChange={(value) => setValues({ ...values, status: value })}
       />
       <ChoiceChips
-        label="Type"
-        options={[ALL_OPTION, ...typeOptions]}
+        label={t("filters.type")}
+        options={[allOption, ...typeOptions]}
         value={type}
         onChange={(value) => setValues({ ...values, type: value })}
       />
       <ChoiceChips
-        label="Period"
+        label={t("filters.period")}
         options={[
-          ALL_OPTION,
-          { value: today, label: "Today" },
-          { value: addCalendarDays(today, -6), label: "7 days" },
-          { value: addCalendarDays(today, -29), label: "30 days" },
+          allOption,
+          { value: today, label: t("filters.today") },
+          { value: addCalendarDays(today, -6), label: t("filters.week") },
+          { value: addCalendarDays(today, -29), label: t("filters.month") },
         ]}
         value={to ? null : from}
         onChange={(value) => setValues({ ...values, from: value, to: undefined })}
       />
       <DateTimeField
         clearable
-        label="From"
+        label={t("filters.from")}
         mode="date"
         value={from ?? null}
         onChange={(value) => setValues({ ...values, from: value ?? undefined })}
       />
       <DateTimeField
         clearable
-        label="To"
+        label={t("filters.to")}
         mode="date"
         value={to ?? null}
-        error={isRangeReversed ? "Choose a day on or after the first one." : undefined}
+        error={isRangeReversed ? t("filters.reversedRange") : undefined}
         onChange={(value) => setValues({ ...values, to: value ?? undefined })}
       />
       <Row>
-        <Button grow variant="outlined" label="Reset" onPress={() => applyFilters({})} />
         <Button
           grow
-          label="Apply filters"
+          variant="outlined"
+          label={t("filters.reset")}
+          onPress={() => applyFilters({})}
+        />
+        <Button
+          grow
+          label={t("filters.apply")}
           disabled={isRangeReversed}
           onPress={() => applyFilters(values)}
         />

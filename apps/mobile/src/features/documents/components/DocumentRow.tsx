@@ -21,6 +21,7 @@ export function DocumentRow({ document }: Props): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const getCopyLabel = useConflictCopyLabel();
   const { id, patientName, label, summary, date, status } = document;
+  const dateText = formatShortDate(date, language);
 
   function openDocument(): void {
     if (status === "draft") navigation.navigate("DocumentWizard", { draftId: id });
@@ -36,10 +37,10 @@ export function DocumentRow({ document }: Props): ReactElement {
       trailing={
         <View style={styles.trailing}>
           <StatusBadge status={status} />
-          <AppText variant="secondary">{formatShortDate(date)}</AppText>
+          <AppText variant="secondary">{dateText}</AppText>
         </View>
       }
-      trailingLabel={`${formatShortDate(date)}, ${getStatusAppearance(status, language).label}`}
+      trailingLabel={`${dateText}, ${getStatusAppearance(status, language).label}`}
       onPress={openDocument}
     />
   );

@@ -1,7 +1,6 @@
 import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/documents";
 import { matchesTextSearch, parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
-import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
@@ -42,16 +41,14 @@ export function useDocumentList(
   const query = useListDocumentsInfiniteQuery(serverFilters);
   const pages = query.currentData?.pages;
   const changes = useRowChanges(pages?.[0]?.loadedAt);
-  const { q, status, type, patientId, from, to } = localFilters;
+  const { q } = localFilters;
   const isSearchedByServer = serverFilters.q === q;
 
-  const documents = useMemo(() => {
-    const listedRows = pages?.flatMap((page) => page.items) ?? [];
-    const foundIds = new Set(isSearchedByServer ? listedRows.map(({ id }) => id) : []);
-    return mergeDatedRows<DocumentListItem>(listedRows, changes.filter(isDocumentChange))
-      .filter((row) => matchesFilters(row, { status, type, patientId, from, to }))
-      .filter((row) => foundIds.has(row.id) || matchesSearch(row, q));
-  }, [pages, changes, isSearchedByServer, q, status, type, patientId, from, to]);
+  const listedRows = pages?.flatMap((page) => page.items) ?? [];
+  const foundIds = new Set(isSearchedByServer ? listedRows.map(({ id }) => id) : []);
+  const documents = mergeDatedRows<DocumentListItem>(listedRows, changes.filter(isDocumentChange))
+    .filter((row) => matchesFilters(row, localFilters))
+    .filter((row) => foundIds.has(row.id) || matchesSearch(row, q));
 
   return { documents, query };
 }

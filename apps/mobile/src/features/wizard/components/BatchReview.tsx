@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
@@ -25,6 +26,7 @@ type Props = {
 };
 
 export function BatchReview({ drafts, context, query, onSelectionChange }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const { items, selectedCount, preview, blockingReason } = useBatchPreview(drafts, context);
   const isUploading =
     !preview.error && items.some(({ isSelected, revision }) => isSelected && revision === null);
@@ -34,12 +36,12 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
 
   return (
     <Screen
-      header={<PatientHeader title="Sign together" context={context} />}
+      header={<PatientHeader title={t("batch.title")} context={context} />}
       footer={
         <>
           <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />
           <IssueFooter
-            label={selectedCount > 1 ? `Issue ${selectedCount} documents` : "Issue"}
+            label={selectedCount > 1 ? t("batch.issue", { selectedCount }) : t("issue.submit")}
             patient={context.patient}
             preview={preview}
             blockingReason={blockingReason}
@@ -48,7 +50,7 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
         </>
       }
     >
-      <StaleDataNotice subject="the drafts" query={query} />
+      <StaleDataNotice subject={t("batch.subject")} query={query} />
       <StaleRecordNotices patientId={context.patient.id} />
       <ArchivedPatientNotice patient={context.patient} />
       {items.length > 0 ? (
@@ -61,8 +63,8 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
       ) : (
         <StateCard
           icon="documents-outline"
-          title="No drafts to sign"
-          message="Issued documents are in the patient's history."
+          title={t("batch.emptyTitle")}
+          message={t("batch.emptyMessage")}
         />
       )}
       {prescriptions.length > 0 && (

@@ -1,6 +1,7 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -36,6 +37,7 @@ export function BodyStep({
   onSubmit,
   onDiscarded,
 }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const language = useLanguage();
   const { type, kind, saveStatus, rejection, actions, context, original } = draft;
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
@@ -66,11 +68,11 @@ export function BodyStep({
           {saveStatus === "failed" && (
             <AlertCard
               tone="danger"
-              title={rejection ? "This draft is only on this phone" : "This draft is not saved"}
+              title={rejection ? t("saveFailure.rejectedTitle") : t("saveFailure.storageTitle")}
               message={
                 rejection
                   ? localizeRejection(rejection, language).message
-                  : "Free some space on this phone, or connect."
+                  : t("saveFailure.storageMessage")
               }
             />
           )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
@@ -9,10 +10,11 @@ import { ChoiceCard } from "./ChoiceCard";
 type Props = { onSelect: (choice: DocumentTypeChoice) => void };
 
 export function DocumentTypePicker({ onSelect }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const choices = useDocumentChoices();
   const groups = [
-    { title: "Prescribe, request, certify", items: choices.filter(({ type }) => type !== "other") },
-    { title: "General documents", items: choices.filter(({ type }) => type === "other") },
+    { title: t("typePicker.clinical"), items: choices.filter(({ type }) => type !== "other") },
+    { title: t("typePicker.general"), items: choices.filter(({ type }) => type === "other") },
   ];
 
   return (

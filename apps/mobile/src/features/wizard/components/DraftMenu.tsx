@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { showToast } from "../../../components/feedback/Toast";
@@ -10,8 +11,6 @@ import { Sheet } from "../../../components/sheets/Sheet";
 import { SaveAsTemplateRow } from "../../templates/components/SaveAsTemplateRow";
 import { useDraftBody } from "../hooks/useDraft";
 import type { WizardDraft } from "../hooks/useWizardDraft";
-
-const SHEET_TITLES = { options: "Draft options", discard: "Discard this draft?" };
 
 function SaveDraftAsTemplateRow({
   draft,
@@ -28,7 +27,8 @@ type Props = { draft: WizardDraft; onDiscarded: () => void };
 
 /** One sheet holds both views, because iOS may refuse a modal that opens while another closes. */
 export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
-  const [view, setView] = useState<keyof typeof SHEET_TITLES | null>(null);
+  const { t } = useTranslation(["wizard", "common"]);
+  const [view, setView] = useState<"options" | "discard" | null>(null);
 
   function closeSheet(): void {
     setView(null);
@@ -36,7 +36,7 @@ export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
 
   function discardDraft(): void {
     draft.actions.discardDraft();
-    showToast("Draft discarded");
+    showToast(t("draftMenu.discarded"));
     closeSheet();
     onDiscarded();
   }
@@ -46,28 +46,38 @@ export function DraftMenu({ draft, onDiscarded }: Props): ReactElement {
       <IconButton
         icon="ellipsis-horizontal"
         tone="neutral"
-        label="Draft options"
+        label={t("draftMenu.optionsTitle")}
         onPress={() => setView("options")}
       />
       {view !== null && (
-        <Sheet title={SHEET_TITLES[view]} onClose={closeSheet}>
+        <Sheet title={t(`draftMenu.${view}Title`)} onClose={closeSheet}>
           {view === "options" ? (
             <>
               <SaveDraftAsTemplateRow draft={draft} onOpen={closeSheet} />
               <ListRow
                 flat
-                title="Discard draft"
-                subtitle="Delete what you have written"
+                title={t("draftMenu.discard")}
+                subtitle={t("draftMenu.discardHint")}
                 leading={<IconTile icon="trash-outline" tone="danger" />}
                 onPress={() => setView("discard")}
               />
             </>
           ) : (
             <>
-              <AppText>It is deleted from all your devices. This cannot be undone.</AppText>
+              <AppText>{t("draftMenu.discardMessage")}</AppText>
               <Row>
-                <Button grow variant="outlined" label="Keep editing" onPress={closeSheet} />
-                <Button grow variant="danger" label="Discard" onPress={discardDraft} />
+                <Button
+                  grow
+                  variant="outlined"
+                  label={t("common:actions.keepEditing")}
+                  onPress={closeSheet}
+                />
+                <Button
+                  grow
+                  variant="danger"
+                  label={t("common:actions.discard")}
+                  onPress={discardDraft}
+                />
               </Row>
             </>
           )}

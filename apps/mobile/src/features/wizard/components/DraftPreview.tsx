@@ -4,6 +4,7 @@ import {
   type DocumentBody,
 } from "@rubrica/clinical/documents";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../theme";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
@@ -34,11 +35,12 @@ export function DraftPreview({
   preview,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const review = preview.reviews?.find(({ id }) => id === documentId);
   const printout = review?.printout ?? buildLocalPrintout(body, context, original);
 
   return (
-    <View role="region" aria-label="Preview" style={styles.preview}>
+    <View role="region" aria-label={t("preview.region")} style={styles.preview}>
       {children}
       {original && <ReplacementNotice original={original} />}
       {needsNewSignature(body, printout) && <SignAgainNotice />}

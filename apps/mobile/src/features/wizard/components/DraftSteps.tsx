@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { showToast } from "../../../components/feedback/Toast";
 import { Screen } from "../../../components/layout/Screen";
@@ -17,12 +18,13 @@ type Props = {
 
 /** Holds the draft open during the earlier steps too, so that stepping back keeps its text. */
 export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactElement | null {
+  const { t } = useTranslation(["wizard", "common"]);
   const { draft, query } = useWizardDraft(source);
   const isVisible = step === "body" || step === "preview";
 
   const announceKeptDraft = useEffectEvent(() => {
     if (!draft || draft.saveStatus === "untouched" || draft.saveStatus === "failed") return;
-    showToast(`Kept as a draft for ${draft.context.patient.name}`);
+    showToast(t("draft.kept", { patientName: draft.context.patient.name }));
   });
   useEffect(() => {
     if (!isVisible) announceKeptDraft();
@@ -31,8 +33,8 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
   if (!isVisible) return null;
   if (!draft) {
     return (
-      <Screen header={<ScreenHeader title="Draft" />}>
-        <LoadStateCard subject="the draft" query={query} />
+      <Screen header={<ScreenHeader title={t("draft.title")} />}>
+        <LoadStateCard subject={t("draft.subject")} query={query} />
       </Screen>
     );
   }
@@ -41,7 +43,7 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
     <BodyStep
       draft={draft}
       offersTemplates={!source.initialBody && !draft.replacesId}
-      submitLabel={source.returnOnDone ? "Done" : "Preview"}
+      submitLabel={source.returnOnDone ? t("common:actions.done") : t("draft.showPreview")}
       onSubmit={source.returnOnDone ? onExit : onPreview}
       onDiscarded={onExit}
     />

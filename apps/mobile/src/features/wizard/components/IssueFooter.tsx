@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isRequestError } from "../../../api/errors";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -12,19 +13,13 @@ import { SigningSheet } from "../../signing/components/SigningSheet";
 import { useIssueReviews } from "../hooks/useIssueReviews";
 import type { DocumentReview, PreviewReview } from "../hooks/usePreviewReview";
 
-const CONNECT_MESSAGE = "Connect to issue and send";
-
 /** Issue appears where Preview was, so with biometrics a double tap could sign an unread preview. */
 const DOUBLE_TAP_GUARD_MS = 500;
 
-function describeUnreviewedAlerts(reviews: DocumentReview[]): string | null {
-  const alertCount = reviews.flatMap(({ alerts, reviewedAlertIds }) =>
+function countUnreviewedAlerts(reviews: DocumentReview[]): number {
+  return reviews.flatMap(({ alerts, reviewedAlertIds }) =>
     alerts.filter(({ id, severity }) => severity === "major" && !reviewedAlertIds.includes(id)),
   ).length;
-  if (alertCount === 0) return null;
-  return alertCount === 1
-    ? "1 alert still needs your review."
-    : `${alertCount} alerts still need your review.`;
 }
 
 type Props = {
@@ -45,6 +40,7 @@ export function IssueFooter({
   blockingReason,
   isRefreshing,
 }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const navigation = useNavigation<MainNavigation>();
   const issueReviews = useIssueReviews();
   // Fixed when the sheet opens, so that nothing loaded behind it can be signed unseen.
@@ -55,9 +51,11 @@ export function IssueFooter({
   const wasPreviewShown = useDebouncedValue(reviews !== null, DOUBLE_TAP_GUARD_MS);
   const canSign = reviews !== null && wasPreviewShown;
   const [issueError] = reviews?.flatMap(({ issueErrors }) => issueErrors) ?? [];
+  const alertCount = countUnreviewedAlerts(reviews ?? []);
+  const alertReason = alertCount > 0 ? t("issue.unreviewedAlerts", { count: alertCount }) : null;
   const disabledReason = patient.archived
-    ? "Restore this patient to issue."
-    : (blockingReason ?? issueError ?? describeUnreviewedAlerts(reviews ?? []));
+    ? t("issue.archivedPatient")
+    : (blockingReason ?? issueError ?? alertReason);
 
   function startSigning(): void {
     setRejectionMessage(null);
@@ -73,7 +71,7 @@ export function IssueFooter({
       await issueReviews(signedReviews, credential);
     } catch (error) {
       if (!isRequestError(error)) throw error;
-      if (error.code === "unreachable") throw { ...error, message: CONNECT_MESSAGE };
+      if (error.code === "unreachable") throw { ...error, message: t("issue.offlineTitle") };
       if (error.status !== 409 && error.status !== 422) throw error;
       setReviewsToSign(null);
       setRejectionMessage(error.message);
@@ -90,10 +88,14 @@ export function IssueFooter({
   return (
     <>
       {rejectionMessage ? (
-        <AlertCard tone="danger" title="Nothing was issued" message={rejectionMessage} />
+        <AlertCard tone="danger" title={t("issue.rejectedTitle")} message={rejectionMessage} />
       ) : null}
       {wasPressedOffline && isDisconnected && (
-        <AlertCard tone="warning" title={CONNECT_MESSAGE} message="Your work is kept as a draft." />
+        <AlertCard
+          tone="warning"
+          title={t("issue.offlineTitle")}
+          message={t("issue.offlineMessage")}
+        />
       )}
       {disabledReason ? (
         <AppText variant="label" color="danger" aria-live="polite">
@@ -109,7 +111,7 @@ export function IssueFooter({
       />
       {reviewsToSign && (
         <SigningSheet
-          title="Sign and issue"
+          title={t("issue.signingTitle")}
           onSign={(credential) => signReviews(reviewsToSign, credential)}
           onClose={() => setReviewsToSign(null)}
         />

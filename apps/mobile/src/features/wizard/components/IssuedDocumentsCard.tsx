@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
@@ -7,14 +8,17 @@ import { Row } from "../../../components/primitives/Row";
 import { useGetDocumentQuery } from "../../documents/api";
 
 function IssuedDocumentRow({ documentId }: { documentId: string }): ReactElement {
+  const { t } = useTranslation("wizard");
   const { currentData: document } = useGetDocumentQuery(documentId);
   return (
     <Row>
       <IconTile icon="checkmark-circle" tone="success" />
       <View style={styles.text}>
-        <AppText variant="item">{document?.label ?? "Document"}</AppText>
+        <AppText variant="item">{document?.label ?? t("issuedDocuments.title")}</AppText>
         <AppText variant="secondary">
-          {document?.verificationCode ? `Code ${document.verificationCode}` : "Signed"}
+          {document?.verificationCode
+            ? t("issuedDocuments.code", { code: document.verificationCode })
+            : t("issuedDocuments.signed")}
         </AppText>
       </View>
     </Row>

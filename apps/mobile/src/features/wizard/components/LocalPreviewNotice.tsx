@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import type { PreviewReview } from "../hooks/usePreviewReview";
@@ -6,15 +7,17 @@ import type { PreviewReview } from "../hooks/usePreviewReview";
 type Props = { preview: PreviewReview; context: PatientContext };
 
 export function LocalPreviewNotice({ preview, context }: Props): ReactElement | null {
+  const { t } = useTranslation("wizard");
   if (preview.reviews || !preview.isDisconnected) return null;
-  const medicinesNote = context.areMedicinesLoaded
-    ? ""
-    : ", without the patient's current medicines";
   return (
     <AlertCard
       tone="warning"
-      title="Alerts have not been checked"
-      message={`This preview was made on this phone${medicinesNote}. It updates when you reconnect.`}
+      title={t("localPreview.title")}
+      message={
+        context.areMedicinesLoaded
+          ? t("localPreview.message")
+          : t("localPreview.messageWithoutMedicines")
+      }
     />
   );
 }

@@ -1,20 +1,22 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { Badge } from "../../../components/primitives/Badge";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import type { DraftSaveStatus } from "../hooks/useDraft";
 
-const DRAFT_PILLS: Record<DraftSaveStatus, ComponentProps<typeof Badge>> = {
-  untouched: { label: "Draft", tone: "neutral", icon: "create-outline" },
-  saving: { label: "Saving", tone: "neutral", icon: "sync-outline" },
-  saved: { label: "Saved", tone: "success", icon: "cloud-done-outline" },
-  savedOnPhone: { label: "Saved on this phone", tone: "warning", icon: "phone-portrait-outline" },
-  failed: { label: "Save failed", tone: "danger", icon: "alert-circle" },
+const DRAFT_PILLS: Record<DraftSaveStatus, Omit<ComponentProps<typeof Badge>, "label">> = {
+  untouched: { tone: "neutral", icon: "create-outline" },
+  saving: { tone: "neutral", icon: "sync-outline" },
+  saved: { tone: "success", icon: "cloud-done-outline" },
+  savedOnPhone: { tone: "warning", icon: "phone-portrait-outline" },
+  failed: { tone: "danger", icon: "alert-circle" },
 };
 
 type Props = {
@@ -31,11 +33,16 @@ export function PatientHeader({
   saveStatus,
   action,
 }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
+  const language = useLanguage();
   return (
     <>
       <ScreenHeader
         title={title}
-        subtitle={joinParts([isolateDirection(patient.name), formatAge(patient.birthDate, today)])}
+        subtitle={joinParts([
+          isolateDirection(patient.name),
+          formatAge(patient.birthDate, today, language),
+        ])}
         action={action}
       />
       <Row alignTop style={styles.strip}>
@@ -44,7 +51,7 @@ export function PatientHeader({
         </ScrollView>
         {saveStatus && (
           <Row style={styles.pill}>
-            <Badge {...DRAFT_PILLS[saveStatus]} />
+            <Badge {...DRAFT_PILLS[saveStatus]} label={t(`saveStatus.${saveStatus}`)} />
           </Row>
         )}
       </Row>

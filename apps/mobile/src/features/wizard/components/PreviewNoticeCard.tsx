@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PreviewNotice } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import type { MainNavigation } from "../../../types/navigation";
@@ -13,6 +14,7 @@ type Props = {
 };
 
 export function PreviewNoticeCard({ notice, patientId, batchIds }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const navigation = useNavigation<MainNavigation>();
   const { title, message, waitingDraftId } = notice;
   return (
@@ -21,7 +23,7 @@ export function PreviewNoticeCard({ notice, patientId, batchIds }: Props): React
         <Button
           compact
           variant="outlined"
-          label="Sign together"
+          label={t("batch.title")}
           onPress={() =>
             navigation.replace("SignTogether", {
               patientId,

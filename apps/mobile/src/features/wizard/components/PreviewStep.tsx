@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { Screen } from "../../../components/layout/Screen";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
@@ -17,6 +18,7 @@ import { ReviewChanges } from "./ReviewChanges";
 type Props = { draft: WizardDraft };
 
 export function PreviewStep({ draft }: Props): ReactElement {
+  const { t } = useTranslation("wizard");
   const body = useDraftBody(draft);
   const { id, actions, context, original } = draft;
   // The patient changes when a duplicate that was added offline is merged into the existing record.
@@ -24,16 +26,14 @@ export function PreviewStep({ draft }: Props): ReactElement {
   const preview = usePreviewReview(contentKey, async () => [await actions.flushDraft()]);
   // The medicine list can arrive after the editor was left, as for a draft written offline.
   const questions = listOpenQuestions(body.prescriptionItems, context.medicineList, draft);
-  const blockingReason = hasRequiredQuestion(questions)
-    ? "Go back and answer the question about a current medicine."
-    : null;
+  const blockingReason = hasRequiredQuestion(questions) ? t("preview.openQuestion") : null;
 
   return (
     <Screen
-      header={<PatientHeader title="Check and sign" context={context} />}
+      header={<PatientHeader title={t("preview.title")} context={context} />}
       footer={
         <IssueFooter
-          label="Issue"
+          label={t("issue.submit")}
           patient={context.patient}
           preview={preview}
           blockingReason={blockingReason}
@@ -62,7 +62,7 @@ export function PreviewStep({ draft }: Props): ReactElement {
         </DraftPreview>
       ) : (
         <LoadStateCard
-          subject="the preview"
+          subject={t("preview.subject")}
           query={{
             error: preview.error,
             isFetching: !preview.error,

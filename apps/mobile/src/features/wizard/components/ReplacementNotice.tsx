@@ -1,8 +1,10 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
+import { useLanguage } from "../../../i18n/language";
 
 type Props = {
   original: ClinicalDocument;
@@ -11,21 +13,20 @@ type Props = {
 };
 
 export function ReplacementNotice({ original, onUnlink }: Props): ReactElement {
-  const description = `${original.label}, issued on ${formatShortDate(original.date)} with code ${original.verificationCode}.`;
+  const { t } = useTranslation("wizard");
+  const language = useLanguage();
+  const description = t("replacement.original", {
+    label: original.label,
+    date: formatShortDate(original.date, language),
+    code: original.verificationCode ?? "",
+  });
   if (original.status !== "cancelled") {
-    return (
-      <AlertCard tone="primary" title="Issuing this cancels the original" message={description} />
-    );
+    return <AlertCard tone="primary" title={t("replacement.title")} message={description} />;
   }
   return (
-    <AlertCard tone="warning" title="The original is already cancelled" message={description}>
+    <AlertCard tone="warning" title={t("replacement.cancelledTitle")} message={description}>
       {onUnlink && (
-        <Button
-          compact
-          variant="outlined"
-          label="Make this a separate document"
-          onPress={onUnlink}
-        />
+        <Button compact variant="outlined" label={t("replacement.unlink")} onPress={onUnlink} />
       )}
     </AlertCard>
   );

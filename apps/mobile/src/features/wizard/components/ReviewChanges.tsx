@@ -1,6 +1,7 @@
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import { formatDoseNames, listOmittedCourses } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/primitives/AppText";
 import { MedicineChangesCard } from "../../medicines/components/MedicineChangesCard";
 import { useMedicines } from "../../medicines/hooks/useMedicines";
@@ -19,6 +20,7 @@ export function ReviewChanges({
   preview: { reviews },
   newItems,
 }: Props): ReactElement | null {
+  const { t } = useTranslation("wizard");
   const { list } = useMedicines(patientId);
   if (!reviews) return null;
 
@@ -26,11 +28,11 @@ export function ReviewChanges({
   return (
     <MedicineChangesCard
       changes={reviews.flatMap((review) => review.medicineChanges)}
-      subtitle="In the medicine list. This is not printed."
+      subtitle={t("changes.subtitle")}
     >
       {omissions.length > 0 && (
         <AppText variant="secondary">
-          Left out of this renewal: {formatDoseNames(omissions.map(({ course }) => course))}
+          {t("changes.omitted", { names: formatDoseNames(omissions.map(({ course }) => course)) })}
         </AppText>
       )}
     </MedicineChangesCard>

@@ -1,4 +1,7 @@
+import type { Language } from "@rubrica/clinical/common";
 import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
+import { getFixedT } from "i18next";
+import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientDraft } from "../../documents/hooks/usePatientDrafts";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
@@ -21,17 +24,17 @@ type BatchPreviewState = {
   blockingReason: string | null;
 };
 
-function getBlockingReason(selectedItems: BatchItem[]): string | null {
-  if (selectedItems.length === 0) return "Tick at least one draft.";
+function getBlockingReason(selectedItems: BatchItem[], language: Language): string | null {
+  const t = getFixedT(language, "wizard");
+  if (selectedItems.length === 0) return t("batchBlockers.noSelection");
   if (selectedItems.length > MAX_BATCH_DOCUMENT_COUNT)
-    return `Tick at most ${MAX_BATCH_DOCUMENT_COUNT} drafts.`;
+    return t("batchBlockers.tooMany", { maxCount: MAX_BATCH_DOCUMENT_COUNT });
   const hasIncompleteItem = selectedItems.some(({ errorMessages }) => errorMessages.length > 0);
-  if (hasIncompleteItem) return "Finish or untick each incomplete draft.";
+  if (hasIncompleteItem) return t("batchBlockers.incomplete");
   const competingItem = findCompetingItem(selectedItems.map(({ body }) => body.prescriptionItems));
-  if (competingItem)
-    return `Two prescriptions dose ${competingItem.drugName} differently. Untick one, and sign it afterwards.`;
+  if (competingItem) return t("batchBlockers.competingDoses", { drugName: competingItem.drugName });
   const questions = selectedItems.flatMap(({ openQuestions }) => openQuestions);
-  return hasRequiredQuestion(questions) ? "A prescription still needs your answer." : null;
+  return hasRequiredQuestion(questions) ? t("batchBlockers.openQuestion") : null;
 }
 
 /** Alerts span the selection, so any change to it reloads the previews. */
@@ -39,6 +42,7 @@ export function useBatchPreview(
   drafts: PatientDraft[],
   context: PatientContext,
 ): BatchPreviewState {
+  const language = useLanguage();
   const dispatch = useAppDispatch();
 
   const items = drafts.map((draft) => ({
@@ -61,6 +65,6 @@ export function useBatchPreview(
     items,
     selectedCount: selectedItems.length,
     preview,
-    blockingReason: getBlockingReason(selectedItems),
+    blockingReason: getBlockingReason(selectedItems, language),
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { listWizardSteps, type WizardParams, type WizardStep } from "../wizardSteps";
 
 /** Dispatched by the header's and Android's back buttons, and by the iOS swipe. */
@@ -16,6 +17,7 @@ type WizardSteps = {
 };
 
 export function useWizardSteps(params: WizardParams): WizardSteps {
+  const { t } = useTranslation("wizard");
   const navigation = useNavigation();
   const steps = listWizardSteps(params);
   const [stepIndex, setStepIndex] = useState(0);
@@ -42,7 +44,7 @@ export function useWizardSteps(params: WizardParams): WizardSteps {
 
   return {
     step: steps[stepIndex],
-    progressLabel: `Step ${stepIndex + 1} of ${steps.length}`,
+    progressLabel: t("steps.progress", { stepNumber: stepIndex + 1, stepCount: steps.length }),
     draftSource,
     completeStep,
     exitWizard,
