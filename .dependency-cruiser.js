@@ -57,9 +57,60 @@ const IMPORT_ORDERS = {
     "main",
     "commands",
   ],
+  "apps/mobile/src": [
+    "theme",
+    "types",
+    "utils",
+    "i18n",
+    "api",
+    "services",
+    "store",
+    "components",
+    "forms",
+    "features",
+    "screens",
+    "navigation",
+    "expoServices",
+    "initializeTranslations",
+  ],
+  "apps/mobile/src/components": [
+    "primitives",
+    "buttons",
+    "feedback",
+    "sheets",
+    "layout",
+    "lists",
+    "fields",
+    "clinical",
+  ],
+  "apps/mobile/src/features": [
+    // Independent
+    "decisionSupport",
+    "printout",
+    "recordExport",
+    "suggestions",
+    "sync",
+    // The account
+    "auth",
+    "signing",
+    "lock",
+    "settings",
+    // The patient's record
+    "patients",
+    "documents",
+    "delivery",
+    "medicines",
+    // Writing a document
+    "prescriptions",
+    "editors",
+    "templates",
+    "wizard",
+    // Across subjects
+    "documentDetail",
+    "history",
+    "home",
+  ],
 };
-
-const MOBILE_LAYERS = ["navigation", "screens", "features", "components", "theme"];
 
 function forbidImports(name, from, to) {
   return { name, severity: "error", from, to };
@@ -91,7 +142,7 @@ export default {
     forbidImports("no-file-cycles", {}, { circular: true }),
     // Covers the subfolders that no order lists.
     {
-      ...forbidImports("no-folder-cycles", { pathNot: "^apps/mobile" }, { circular: true }),
+      ...forbidImports("no-folder-cycles", {}, { circular: true }),
       scope: "folder",
     },
     ...Object.entries(IMPORT_ORDERS).flatMap(listOrderRules),
@@ -106,18 +157,6 @@ export default {
       "release-has-no-stand-ins",
       { path: "^(apps|packages)/" },
       { path: "^(dev|test|bench)/" },
-    ),
-    forbidImports(
-      "shared-code-imports-no-feature",
-      { path: "^apps/mobile/src/(api|services|store|types|utils)/" },
-      { path: "^apps/mobile/src/(navigation|screens|features)/" },
-    ),
-    ...MOBILE_LAYERS.slice(1).map((layer, index) =>
-      forbidImports(
-        `${layer}-imports-run-down`,
-        { path: `^apps/mobile/src/${layer}/` },
-        { path: `^apps/mobile/src/(${MOBILE_LAYERS.slice(0, index + 1).join("|")})/` },
-      ),
     ),
   ],
   options: {

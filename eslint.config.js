@@ -22,12 +22,21 @@ const EXEMPT_PARENTS = [
   "VariableDeclarator[id.name=/^ENGLISH_/]",
 ];
 
-function forbidUntranslatedText(patterns, exemptParents) {
+/** The name alone, so that text among a route's parameters is still found. */
+const ROUTE_NAMES = [
+  "CallExpression[callee.object.name=/^(navigation|StackActions)$/] > Literal",
+  'Property[key.name="route"] > Literal',
+  'JSXOpeningElement[name.property.name="Screen"] > JSXAttribute[name.name="name"] > Literal',
+  'CallExpression[callee.name="renderTab"] > Literal',
+];
+
+function forbidUntranslatedText(patterns, exemptParents, exemptNodes = []) {
   const texts = patterns.flatMap((pattern) => [
     `Literal[value=${pattern}]:not([regex])`,
     `TemplateElement[value.raw=${pattern}]`,
   ]);
-  const exemptions = [...EXEMPT_PARENTS, ...exemptParents].map((parent) => `${parent} *`);
+  const descendants = [...EXEMPT_PARENTS, ...exemptParents].map((parent) => `${parent} *`);
+  const exemptions = [...descendants, ...exemptNodes];
   const selector = `:matches(${texts.join(", ")}):not(${exemptions.join(", ")})`;
   return ["error", { selector, message: "Text for users needs both languages." }];
 }
@@ -56,17 +65,23 @@ export default defineConfig(
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
     // Most place names are the same in both languages.
-    ignores: [...TEST_FILES, "**/timeZonePlaces.ts"],
+    ignores: [...TEST_FILES, "**/timeZonePlaces.ts", "**/cacheTags.ts"],
     rules: {
+      // Syntax for which the React Compiler would silently skip a component or hook.
+      "react-hooks/todo": "error",
       "react/jsx-no-literals": "error",
       "no-restricted-syntax": forbidUntranslatedText(
         [CAPITALIZED_WORD, PHRASE],
         [
-          // Route names.
-          "CallExpression[callee.object.name=/^(navigation|StackActions)$/]",
-          'Property[key.name="route"]',
-          'JSXOpeningElement[name.property.name="Screen"] > JSXAttribute[name.name="name"]',
+          // Cache tags.
+          "Property[key.name=/^(provides|invalidates|list)Tags$/]",
+          'CallExpression[callee.property.name="invalidateTags"]',
+          'FunctionDeclaration[id.name=/^list.*Tags$/]:has(TSTypeReference[typeName.name="CacheTag"])',
+          // Headers, styles and paths.
+          "Property[key.name=/^(Authorization|boxShadow)$/]",
+          "VariableDeclarator[id.name=/_(STYLESHEET|DIRECTORY_NAMES?)$/]",
         ],
+        [...ROUTE_NAMES, "TemplateLiteral[quasis.0.value.raw=/^<!doctype/] > TemplateElement"],
       ),
     },
   },

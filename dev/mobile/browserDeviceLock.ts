@@ -1,3 +1,5 @@
+import type { Localized } from "@rubrica/clinical/common";
+import { getLanguage } from "../../apps/mobile/src/i18n/language";
 import type { DeviceLock } from "../../apps/mobile/src/services/deviceLock";
 import { browserSecretStore } from "./browserSecretStore";
 
@@ -9,9 +11,11 @@ function getLockKind(): string {
 }
 
 function showPrompt(promptMessage: string): boolean {
-  return window.confirm(
-    `${promptMessage}\n\nThis stands in for the phone's ${getLockKind()}. OK passes and Cancel refuses.`,
-  );
+  const explanation: Localized = {
+    en: `This stands in for the phone's ${getLockKind()}. OK passes and Cancel refuses.`,
+    "pt-BR": "Isto simula o bloqueio do celular. OK aceita e Cancelar recusa.",
+  };
+  return window.confirm(`${promptMessage}\n\n${explanation[getLanguage()]}`);
 }
 
 export const browserDeviceLock: DeviceLock = {

@@ -68,7 +68,13 @@ export async function createTestStore({
   professional = buildProfessional(),
   ...options
 }: TestStoreOptions = {}) {
-  const services = { ...expoServices, secretStore: createMemorySecretStore(), ...options.services };
+  const services = {
+    ...expoServices,
+    secretStore: createMemorySecretStore(),
+    // The native call is synchronous, but jest-expo's mock returns a promise.
+    deviceLock: { ...expoServices.deviceLock, hasBiometrics: () => true },
+    ...options.services,
+  };
   const store = createStore(services, httpClient);
   openStores.push(store);
   if (professional) await store.dispatch(startSession({ token: randomUUID(), professional }));

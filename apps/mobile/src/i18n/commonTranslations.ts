@@ -34,6 +34,7 @@ export const commonTranslations = defineTranslations({
     },
     errors: {
       alreadySaved: "Your first save went through",
+      pdf: "The PDF could not be made on this phone.",
       server: "Rubrica could not answer. Try again.",
       timeout: "Rubrica took too long to answer.",
       unknown: "Something went wrong. Try again.",
@@ -135,6 +136,7 @@ export const commonTranslations = defineTranslations({
     },
     errors: {
       alreadySaved: "A primeira tentativa já foi salva",
+      pdf: "Não foi possível gerar o PDF neste celular.",
       server: "O Rubrica não conseguiu responder. Tente de novo.",
       timeout: "O Rubrica demorou demais para responder.",
       unknown: "Algo deu errado. Tente de novo.",

@@ -4,11 +4,13 @@ import { printToFileAsync, type FilePrintOptions } from "expo-print";
 import { Platform } from "react-native";
 import { appendStylesheet } from "./printWithFooters";
 
+const NO_MARGIN_STYLESHEET = "@page { margin: 0; }";
+
 function getPrintOptions(html: string): FilePrintOptions {
   const { width, height, margins } = PAGE_LAYOUT;
   if (Platform.OS === "ios") {
     // WebKit's support for `@page` differs between iOS versions, so expo-print sets the margins.
-    return { html: appendStylesheet(html, "@page { margin: 0; }"), width, height, margins };
+    return { html: appendStylesheet(html, NO_MARGIN_STYLESHEET), width, height, margins };
   }
   // Without `textZoom`, the WebView scales the text by the system font size.
   return { html, width, height, textZoom: 100 };

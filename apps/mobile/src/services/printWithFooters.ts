@@ -9,7 +9,7 @@ const { width, margins } = PAGE_LAYOUT;
 const FOOTER_HEIGHT = margins.bottom - 14;
 
 // Only some engines draw page-margin boxes, so they are turned off in all.
-const MARGIN_BOX_RESET =
+const NO_MARGIN_BOX_STYLESHEET =
   "@page { @bottom-left { content: none; } @bottom-right { content: none; } }";
 
 const FOOTER_STYLESHEET = `
@@ -48,7 +48,7 @@ export async function printWithFooters(
   source: PdfSource,
   printHtml: HtmlPrinter,
 ): Promise<Uint8Array> {
-  const content = await printHtml(appendStylesheet(source.html, MARGIN_BOX_RESET));
+  const content = await printHtml(appendStylesheet(source.html, NO_MARGIN_BOX_STYLESHEET));
   const pdf = await PDFDocument.load(content, { updateMetadata: false });
   const footerPdf = await PDFDocument.load(
     await printHtml(renderFooterPages(source, pdf.getPageCount())),

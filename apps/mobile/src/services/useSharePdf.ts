@@ -1,4 +1,5 @@
 import type { PdfSource } from "@rubrica/clinical/printouts";
+import { useTranslation } from "react-i18next";
 import { useDeviceServices } from "./deviceServices";
 import { useShareTask, type ShareState } from "./useShareTask";
 
@@ -8,8 +9,9 @@ type PdfSharing = ShareState & {
 };
 
 export function useSharePdf(): PdfSharing {
+  const { t } = useTranslation();
   const { files } = useDeviceServices();
-  const { runShareTask, ...state } = useShareTask("The PDF could not be made on this phone.");
+  const { runShareTask, ...state } = useShareTask(t("errors.pdf"));
   return {
     ...state,
     sharePdf: (loadSource) => runShareTask(async () => files.sharePdf(await loadSource())),

@@ -100,12 +100,18 @@ function CardField({
 /** One titled card of a kind's definition. Null when none of its fields applies. */
 export function FieldsCard({
   card,
-  ...sharedProps
+  diagnosisConsent,
+  onChange,
+  onFieldChange,
+  errors,
+  target,
 }: SharedProps & { card: FormCard }): ReactElement | null {
   const language = useLanguage();
   const fields = use(FieldValuesContext);
-  const isTemplate = sharedProps.target === null;
-  if (!card.fields.some((field) => isFieldVisible(field, fields, isTemplate))) return null;
+  if (!card.fields.some((field) => isFieldVisible(field, fields, target === null))) return null;
+
+  // Rest props would be a new object at each keystroke, and would render the whole card.
+  const sharedProps = { diagnosisConsent, onChange, onFieldChange, errors, target };
 
   return (
     <Card title={card.title[language]} subtitle={card.subtitle?.[language]}>

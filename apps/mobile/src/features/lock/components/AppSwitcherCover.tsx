@@ -4,11 +4,7 @@ import { AppState, StyleSheet, View } from "react-native";
 import { BrandMark } from "../../../components/primitives/BrandMark";
 import { Overlay } from "../../../components/sheets/Overlay";
 import { colors } from "../../../theme";
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from "../../../utils/subscribeToAppState";
 
 function isAppInactive(): boolean {
   return AppState.currentState === "inactive" || AppState.currentState === "background";

@@ -20,7 +20,8 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") backgroundStartMs.current ??= Date.now();
+      if (appState === "background" && backgroundStartMs.current === null)
+        backgroundStartMs.current = Date.now();
       if (appState !== "active" || backgroundStartMs.current === null) return;
 
       const elapsedMs = Date.now() - backgroundStartMs.current;

@@ -29,12 +29,16 @@ export function CredentialPrompt({ promptMessage, onSubmit }: Props): ReactEleme
     if (code === "too_many_wrong_pins") showToast(message, "error");
   }
 
+  async function enrolAndSubmit(credential: SigningCredential): Promise<void> {
+    if (credential.pin && canEnrol && isEnrolmentChecked) {
+      await biometrics.enableBiometrics(credential.pin);
+    }
+    await onSubmit(credential);
+  }
+
   const submission = useRetryableTask(async (credential: SigningCredential) => {
     try {
-      if (credential.pin && canEnrol && isEnrolmentChecked) {
-        await biometrics.enableBiometrics(credential.pin);
-      }
-      await onSubmit(credential);
+      await enrolAndSubmit(credential);
     } catch (error) {
       if (isRequestError(error)) await handleRefusal(error);
       throw error;

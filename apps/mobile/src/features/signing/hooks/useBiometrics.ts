@@ -1,9 +1,11 @@
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/feedback/Toast";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { UNTRACKED } from "../../../store/baseApi";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { updatePreferences, type Preferences } from "../../../store/preferencesSlice";
+import { subscribeToAppState } from "../../../utils/subscribeToAppState";
 import { createSigningSecret } from "../api";
 
 type Biometrics = {
@@ -21,6 +23,7 @@ export function useBiometrics(): Biometrics {
   const dispatch = useAppDispatch();
   const { deviceLock } = useDeviceServices();
   const preference = useAppSelector((state) => state.preferences.biometrics);
+  const hasBiometrics = useSyncExternalStore(subscribeToAppState, deviceLock.hasBiometrics);
 
   async function enableBiometrics(pin: string): Promise<void> {
     // An untracked request keeps the secret out of the Redux store.
@@ -45,7 +48,7 @@ export function useBiometrics(): Biometrics {
   }
 
   return {
-    status: deviceLock.hasBiometrics() ? preference : "unavailable",
+    status: hasBiometrics ? preference : "unavailable",
     enableBiometrics,
     disableBiometrics,
     readSigningSecret,
