@@ -9,7 +9,7 @@ const MAX_SUGGESTION_COUNT = 5;
  * Listed names that start with `text`: the generic names of `language`, those of the other language,
  * then brands. Omits `text` itself.
  */
-export function suggestDrugNames(text: string, language: Language = "en"): string[] {
+export function suggestDrugNames(text: string, language: Language): string[] {
   const queryKey = toNameKey(text);
   if (queryKey.length < MIN_QUERY_LENGTH) return [];
 

@@ -68,7 +68,7 @@ export function findPatientAlerts(
   items: PrescriptionItem[],
   allergyTags: string[],
   list: MedicineList | undefined,
-  language: Language = "en",
+  language: Language,
 ): ClinicalAlert[] {
   const stoppedDrugs = list ? listStoppedDrugs(list) : [];
   if (allergyTags.length + stoppedDrugs.length === 0) return [];

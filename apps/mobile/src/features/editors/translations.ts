@@ -2,6 +2,30 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const editorsTranslations = defineTranslations({
   en: {
+    certificate: {
+      days: "Days of leave",
+      detailsTitle: "Details",
+      diagnosisConsent: "The patient agreed to show the diagnosis",
+      icdCode: "ICD code",
+      icdPlaceholder: "Optional, such as J11.1",
+      lastDay: "Last day of leave: {{lastDay}}",
+      leaveTitle: "Leave",
+      startDate: "Start date",
+      statement: "Statement",
+      statementPlaceholder: "Optional. It prints below the period of leave.",
+    },
+    exams: {
+      add: "Add exam",
+      emptyMessage: "Add each test or image that you are requesting.",
+      emptyTitle: "No exams yet",
+      indication: "Clinical indication",
+      indicationPlaceholder: "Optional",
+      itemTitle: "Exam {{number}}",
+      limit: "This request has its limit of {{maxCount}} exams. Start another one for more.",
+      name: "Exam name",
+      removeMessage: "{{itemName}} and what you typed for it will be removed.",
+      removeTitle: "Remove this exam?",
+    },
     blanks: {
       chart: "Chart",
       subtitle: "Each answer prints wherever its blank appears.",
@@ -101,6 +125,30 @@ export const editorsTranslations = defineTranslations({
     },
   },
   "pt-BR": {
+    certificate: {
+      days: "Dias de afastamento",
+      detailsTitle: "Detalhes",
+      diagnosisConsent: "O paciente autorizou informar o diagnóstico",
+      icdCode: "CID",
+      icdPlaceholder: "Opcional, como J11.1",
+      lastDay: "Último dia: {{lastDay}}",
+      leaveTitle: "Afastamento",
+      startDate: "Data de início",
+      statement: "Declaração",
+      statementPlaceholder: "Opcional. É impressa abaixo do período de afastamento.",
+    },
+    exams: {
+      add: "Adicionar exame",
+      emptyMessage: "Adicione cada exame que você quer solicitar.",
+      emptyTitle: "Nenhum exame ainda",
+      indication: "Indicação clínica",
+      indicationPlaceholder: "Opcional",
+      itemTitle: "Exame {{number}}",
+      limit: "Este pedido chegou ao limite de {{maxCount}} exames. Crie outro para pedir mais.",
+      name: "Nome do exame",
+      removeMessage: "Isto remove {{itemName}} e o que você digitou para esse exame.",
+      removeTitle: "Remover este exame?",
+    },
     blanks: {
       chart: "Odontograma",
       subtitle: "Cada resposta é impressa onde sua lacuna aparece.",

@@ -1,4 +1,4 @@
-import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common";
+import type { LocalizedFieldErrors } from "@rubrica/clinical/common";
 import {
   documentBodySchema,
   validateDocumentBody,
@@ -7,7 +7,6 @@ import {
   type DocumentBody,
 } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
-import { getLanguage } from "../../i18n/language";
 import { listOpenQuestions, toQuestionErrors } from "../prescriptions/openQuestions";
 import type { WizardDraft } from "./hooks/useWizardDraft";
 
@@ -16,23 +15,22 @@ export function validateDraftBody(
   body: DocumentBody,
   context: DocumentContext,
   original: ClinicalDocument | undefined,
-): FieldErrors {
-  const errors = validateWithSchema(documentBodySchema, body, (parsedBody) =>
+): LocalizedFieldErrors {
+  return validateWithSchema(documentBodySchema, body, (parsedBody) =>
     validateDocumentBody(parsedBody, context, original),
   );
-  return localizeFieldErrors(errors, getLanguage());
 }
 
 /** What keeps the editor from moving on: the server's checks, and questions that need an answer. */
 export function findEditorErrors(
   body: DocumentBody,
   draft: Pick<WizardDraft, "id" | "replacesId" | "context" | "original">,
-): FieldErrors {
+): LocalizedFieldErrors {
   const { context, original } = draft;
   const questions = listOpenQuestions(body.prescriptionItems, context.medicineList, draft);
   return {
     ...validateDraftBody(body, context, original),
-    ...localizeFieldErrors(toQuestionErrors(questions), getLanguage()),
+    ...toQuestionErrors(questions),
   };
 }
 

@@ -2,6 +2,14 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const wizardTranslations = defineTranslations({
   en: {
+    checklist: {
+      answer: "Answer",
+      editDraft: "Edit {{label}}",
+      incomplete: "Incomplete",
+      subtitle: "The ticked ones are issued together, or not at all.",
+      title: "Drafts",
+      unanswered: "Not answered yet",
+    },
     batch: {
       emptyMessage: "Issued documents are in the patient's history.",
       emptyTitle: "No drafts to sign",
@@ -95,6 +103,14 @@ export const wizardTranslations = defineTranslations({
     },
   },
   "pt-BR": {
+    checklist: {
+      answer: "Responder",
+      editDraft: "Editar {{label}}",
+      incomplete: "Incompleto",
+      subtitle: "Os marcados são emitidos juntos: todos ou nenhum.",
+      title: "Rascunhos",
+      unanswered: "Ainda sem resposta",
+    },
     batch: {
       emptyMessage: "Os documentos emitidos estão no histórico do paciente.",
       emptyTitle: "Nenhum rascunho para assinar",

@@ -1,7 +1,8 @@
-import { formatLongDate, getLastDay } from "@rubrica/clinical/common";
+import { formatLongDate, getLastDay, type Language } from "@rubrica/clinical/common";
 import { MAX_CERTIFICATE_DAYS, type DocumentBody } from "@rubrica/clinical/documents";
 import { listBlankNames } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { DayCountField } from "../../../components/fields/DayCountField";
@@ -9,13 +10,17 @@ import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { BlankFields } from "./BlankFields";
 
-function formatLastDay({ certificateDays, certificateStart }: DocumentBody): string | null {
+function formatLastDay(
+  { certificateDays, certificateStart }: DocumentBody,
+  language: Language,
+): string | null {
   if (!certificateStart || certificateDays === null) return null;
   if (certificateDays < 1 || certificateDays > MAX_CERTIFICATE_DAYS) return null;
-  return formatLongDate(getLastDay(certificateStart, certificateDays));
+  return formatLongDate(getLastDay(certificateStart, certificateDays), language);
 }
 
 export function CertificateEditor({
@@ -24,14 +29,16 @@ export function CertificateEditor({
   errors,
   target,
 }: BodyEditorProps): ReactElement {
-  const lastDay = formatLastDay(body);
+  const { t } = useTranslation("editors");
+  const language = useLanguage();
+  const lastDay = formatLastDay(body, language);
   const blankNames = target ? listBlankNames(body) : [];
 
   return (
     <>
-      <Card title="Leave">
+      <Card title={t("certificate.leaveTitle")}>
         <DayCountField
-          label="Days of leave"
+          label={t("certificate.days")}
           icon="hourglass-outline"
           value={body.certificateDays}
           rejectedText={body.rejectedDaysText}
@@ -42,7 +49,7 @@ export function CertificateEditor({
         />
         {target && (
           <DateTimeField
-            label="Start date"
+            label={t("certificate.startDate")}
             mode="date"
             value={body.certificateStart}
             error={errors.certificateStart}
@@ -50,21 +57,25 @@ export function CertificateEditor({
           />
         )}
         {lastDay && (
-          <Badge tone="primary" icon="calendar-outline" label={`Last day of leave: ${lastDay}`} />
+          <Badge
+            tone="primary"
+            icon="calendar-outline"
+            label={t("certificate.lastDay", { lastDay })}
+          />
         )}
       </Card>
-      <Card title="Details">
+      <Card title={t("certificate.detailsTitle")}>
         <TextField
           multiline
-          label="Statement"
-          placeholder="Optional. It prints below the period of leave."
+          label={t("certificate.statement")}
+          placeholder={t("certificate.statementPlaceholder")}
           value={body.bodyText}
           error={errors.bodyText}
           onChangeText={(bodyText) => onChange({ bodyText })}
         />
         <TextField
-          label="ICD code"
-          placeholder="Optional, such as J11.1"
+          label={t("certificate.icdCode")}
+          placeholder={t("certificate.icdPlaceholder")}
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="done"
@@ -75,7 +86,7 @@ export function CertificateEditor({
         {target && body.icdCode.trim() !== "" && (
           <>
             <Checkbox
-              label="The patient agreed to show the diagnosis"
+              label={t("certificate.diagnosisConsent")}
               isChecked={body.diagnosisConsent}
               onChange={(diagnosisConsent) => onChange({ diagnosisConsent })}
             />
@@ -84,7 +95,7 @@ export function CertificateEditor({
         )}
       </Card>
       {blankNames.length > 0 && (
-        <Card title="Fill in the blanks">
+        <Card title={t("blanks.title")}>
           <BlankFields
             names={blankNames}
             values={body.blankValues}

@@ -1,6 +1,7 @@
 import { hasVisibleText } from "@rubrica/clinical/common";
 import { MAX_EXAM_ITEM_COUNT, type ExamItem } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { FieldError } from "../../../components/fields/FieldError";
@@ -16,6 +17,7 @@ export function ExamEditor({
   errors,
   target,
 }: BodyEditorProps): ReactElement {
+  const { t } = useTranslation("editors");
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
 
   function addItem(): void {
@@ -34,12 +36,12 @@ export function ExamEditor({
   return (
     <>
       {examItems.map((item, index) => {
-        const title = `Exam ${index + 1}`;
+        const title = t("exams.itemTitle", { number: index + 1 });
         const itemName = item.examName.trim() || title;
         const isFilled = hasVisibleText(item.examName + item.indication);
         const removalQuestion = {
-          title: "Remove this exam?",
-          message: `${itemName} and what you typed for it will be removed.`,
+          title: t("exams.removeTitle"),
+          message: t("exams.removeMessage", { itemName }),
         };
         return (
           <Card
@@ -58,7 +60,7 @@ export function ExamEditor({
             }
           >
             <TextField
-              label="Exam name"
+              label={t("exams.name")}
               autoFocus={index === addedIndex}
               enterKeyHint="done"
               value={item.examName}
@@ -66,8 +68,8 @@ export function ExamEditor({
               onChangeText={(examName) => updateItem(index, { examName })}
             />
             <TextField
-              label="Clinical indication"
-              placeholder="Optional"
+              label={t("exams.indication")}
+              placeholder={t("exams.indicationPlaceholder")}
               enterKeyHint="done"
               value={item.indication}
               error={errors[`examItems.${index}.indication`]}
@@ -79,17 +81,15 @@ export function ExamEditor({
       {target && examItems.length === 0 && (
         <StateCard
           icon="flask-outline"
-          title="No exams yet"
-          message="Add each test or image that you are requesting."
+          title={t("exams.emptyTitle")}
+          message={t("exams.emptyMessage")}
         />
       )}
       {examItems.length < MAX_EXAM_ITEM_COUNT && (
-        <Button variant="tinted" icon="add" label="Add exam" onPress={addItem} />
+        <Button variant="tinted" icon="add" label={t("exams.add")} onPress={addItem} />
       )}
       {examItems.length === MAX_EXAM_ITEM_COUNT && (
-        <AppText variant="secondary">
-          This request has its limit of {MAX_EXAM_ITEM_COUNT} exams. Start another one for more.
-        </AppText>
+        <AppText variant="secondary">{t("exams.limit", { maxCount: MAX_EXAM_ITEM_COUNT })}</AppText>
       )}
       <FieldError message={errors.examItems} />
     </>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { describeDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -29,6 +30,7 @@ export function BatchChecklist({
   preview,
   onSelectionChange,
 }: Props): ReactElement {
+  const { t } = useTranslation(["wizard", "common"]);
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
 
@@ -53,8 +55,8 @@ export function BatchChecklist({
             <Button
               compact
               variant="link"
-              label="Edit"
-              accessibleName={`Edit ${label}`}
+              label={t("common:actions.edit")}
+              accessibleName={t("checklist.editDraft", { label })}
               onPress={() => editDraft(id)}
             />
           </Row>
@@ -65,15 +67,24 @@ export function BatchChecklist({
           ) : null}
         </View>
         {isSelected && errorMessages.length > 0 && (
-          <AlertCard tone="warning" title="Incomplete" message={errorMessages.join("\n")} />
+          <AlertCard
+            tone="warning"
+            title={t("checklist.incomplete")}
+            message={errorMessages.join("\n")}
+          />
         )}
         {isSelected && openQuestions.length > 0 && (
           <AlertCard
             tone="warning"
-            title="Not answered yet"
+            title={t("checklist.unanswered")}
             message={openQuestions.map(({ text }) => text[language]).join("\n")}
           >
-            <Button compact variant="outlined" label="Answer" onPress={() => editDraft(id)} />
+            <Button
+              compact
+              variant="outlined"
+              label={t("checklist.answer")}
+              onPress={() => editDraft(id)}
+            />
           </AlertCard>
         )}
         <DraftAlerts documentId={id} allergyTags={context.patient.allergies} preview={preview} />
@@ -82,7 +93,7 @@ export function BatchChecklist({
   }
 
   return (
-    <Card title="Drafts" subtitle="The ticked ones are issued together, or not at all.">
+    <Card title={t("checklist.title")} subtitle={t("checklist.subtitle")}>
       {items.map(renderItem)}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { localizeFieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
@@ -47,7 +48,8 @@ export function BodyStep({
     const body = actions.readBody();
     Keyboard.dismiss();
     setSubmittedBody(body);
-    const [firstMessage] = Object.values(findEditorErrors(body, draft));
+    const errors = localizeFieldErrors(findEditorErrors(body, draft), language);
+    const [firstMessage] = Object.values(errors);
     if (firstMessage) scrollToFirstError(firstMessage);
     else onSubmit();
   }

@@ -1,4 +1,4 @@
-import type { Language } from "@rubrica/clinical/common";
+import { localizeFieldErrors, type Language } from "@rubrica/clinical/common";
 import { MAX_BATCH_DOCUMENT_COUNT } from "@rubrica/clinical/documents";
 import { getFixedT } from "i18next";
 import { useLanguage } from "../../../i18n/language";
@@ -45,13 +45,14 @@ export function useBatchPreview(
   const language = useLanguage();
   const dispatch = useAppDispatch();
 
-  const items = drafts.map((draft) => ({
-    ...draft,
-    errorMessages: [
-      ...new Set(Object.values(validateDraftBody(draft.body, context, draft.original))),
-    ],
-    openQuestions: listOpenQuestions(draft.body.prescriptionItems, context.medicineList, draft),
-  }));
+  const items = drafts.map((draft) => {
+    const errors = validateDraftBody(draft.body, context, draft.original);
+    return {
+      ...draft,
+      errorMessages: [...new Set(Object.values(localizeFieldErrors(errors, language)))],
+      openQuestions: listOpenQuestions(draft.body.prescriptionItems, context.medicineList, draft),
+    };
+  });
   const selectedItems = items.filter(({ isSelected }) => isSelected);
 
   const contentKey = selectedItems.map(({ id, revision }) => `${id}@${revision}`).join();

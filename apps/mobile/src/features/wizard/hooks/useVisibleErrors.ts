@@ -1,6 +1,7 @@
-import type { FieldErrors } from "@rubrica/clinical/common";
+import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { useState } from "react";
+import { useLanguage } from "../../../i18n/language";
 import { collectTouchedPaths, findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "./useWizardDraft";
 
@@ -18,8 +19,9 @@ export function useVisibleErrors(
   draft: WizardDraft,
   showsAllErrors: boolean,
 ): FieldErrors {
+  const language = useLanguage();
   const touchedPaths = useTouchedPaths(body);
-  const errors = findEditorErrors(body, draft);
+  const errors = localizeFieldErrors(findEditorErrors(body, draft), language);
   const visibleEntries = Object.entries(errors).filter(
     ([path]) => showsAllErrors || touchedPaths.has(path),
   );
