@@ -138,7 +138,7 @@ export const syncTranslations = defineTranslations({
     },
     badge: {
       pending: "Neste celular",
-      rejected: "Não sincronizou",
+      rejected: "Não sincronizado",
     },
     compare: {
       subject: "o cadastro existente",
