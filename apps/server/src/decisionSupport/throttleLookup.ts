@@ -13,7 +13,7 @@ const SLOT_LIMIT = {
   name: "drug_lookup",
   maxCount: 1,
   windowSeconds: SLOT_DURATION_MS / 1000,
-  message: "Too many drug look-ups.",
+  message: { en: "Too many drug look-ups.", "pt-BR": "Muitas consultas de fármacos." },
 };
 
 async function reserveSlot(context: ServerContext): Promise<boolean> {

@@ -8,7 +8,7 @@ type RateLimitOptions = {
   name: string;
   maxCount: number;
   windowSeconds: number;
-  message: Localized | string;
+  message: Localized;
 };
 
 export type RateLimit = {

@@ -26,12 +26,6 @@ export function describeChannelProblem(problem: ChannelProblem, language: Langua
   return PROBLEM_MESSAGES[problem][language];
 }
 
-export const CHANNEL_PROBLEM_MESSAGES = {
-  missing_email: PROBLEM_MESSAGES.missing_email.en,
-  missing_phone: PROBLEM_MESSAGES.missing_phone.en,
-  sms_unavailable: PROBLEM_MESSAGES.sms_unavailable.en,
-};
-
 type Contacts = { email: string | null; phone: string | null };
 
 export type ChannelTarget =

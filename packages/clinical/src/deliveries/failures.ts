@@ -38,9 +38,6 @@ const NOT_SENT_MESSAGE: Localized = {
 };
 
 /** Says in one plain sentence why a delivery failed. Its `error` is the detail. */
-export function describeFailure(
-  { channel, failureReason }: Delivery,
-  language: Language = "en",
-): string {
+export function describeFailure({ channel, failureReason }: Delivery, language: Language): string {
   return (failureReason ? FAILURE_MESSAGES[channel][failureReason] : NOT_SENT_MESSAGE)[language];
 }

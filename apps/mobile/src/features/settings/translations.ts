@@ -181,7 +181,7 @@ export const settingsTranslations = defineTranslations({
       decisionSupportHint: "Consulte um fármaco ou verifique uma lista",
       account: "Conta",
       settingsHint: "Perfil, timbre e segurança",
-      unsyncedWork: "Aguardando sincronização",
+      unsyncedWork: "A sincronizar",
       unsyncedWorkHint: "O que está salvo só neste celular",
     },
     menu: {

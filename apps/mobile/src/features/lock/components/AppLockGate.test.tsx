@@ -156,6 +156,7 @@ describe("with no PIN and no usable biometrics", () => {
 
     expect(localAuthentication.authenticateAsync).toHaveBeenCalledWith({
       promptMessage: "Unlock Rubrica",
+      cancelLabel: "Cancel",
     });
     expect(isContentVisible()).toBe(false);
   });
