@@ -8,6 +8,9 @@ export const CACHE_TAGS = [
   "Protocols",
 ] as const;
 
+/** For a reply that the server words, and that may have none of `CACHE_TAGS`. */
+export const LANGUAGE_TAG = "language";
+
 /** `id` is a patient's id, or for "Documents" a document's too. A bare type matches every id. */
 export type CacheTag = { type: (typeof CACHE_TAGS)[number]; id: string };
 

@@ -1,13 +1,13 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 import type { Page } from "@rubrica/clinical/common";
-import { CACHE_TAGS } from "../api/cacheTags";
+import { CACHE_TAGS, LANGUAGE_TAG } from "../api/cacheTags";
 import { sendApiRequest } from "./baseQuery";
 import type { ResponseMeta } from "./connectivitySlice";
 
 /** Each feature adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
-  tagTypes: CACHE_TAGS,
+  tagTypes: [...CACHE_TAGS, LANGUAGE_TAG],
   keepUnusedDataFor: 600,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),

@@ -1,6 +1,7 @@
 import type { AlertReport, DrugListCheckRequest, DrugRules } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import type { DrugFactsReport } from "@rubrica/clinical/drugs";
+import { LANGUAGE_TAG } from "../../api/cacheTags";
 import { baseApi } from "../../store/baseApi";
 
 export type PrescriptionCheckRequest = {
@@ -23,18 +24,21 @@ export const {
       query: (body) => ({ method: "POST", url: "/decision-support/check-prescription", body }),
       transformResponse: (report: AlertReport, _meta, request) => ({ request, report }),
       providesTags: (_check, _error, { patientId }) =>
-        patientId ? [{ type: "Medicines", id: patientId }] : [],
+        patientId ? [{ type: "Medicines", id: patientId }] : [LANGUAGE_TAG],
       keepUnusedDataFor: 0,
     }),
     checkDrugList: build.query<AlertReport, DrugListCheckRequest>({
       query: (body) => ({ method: "POST", url: "/decision-support/check", body }),
+      providesTags: [LANGUAGE_TAG],
       keepUnusedDataFor: 0,
     }),
     getDrugRules: build.query<DrugRules, string>({
       query: (name) => ({ url: "/decision-support/rules", params: { name } }),
+      providesTags: [LANGUAGE_TAG],
     }),
     getDrugFacts: build.query<DrugFactsReport, string>({
       query: (name) => ({ url: "/decision-support/facts", params: { name } }),
+      providesTags: [LANGUAGE_TAG],
     }),
   }),
 });

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { chooseLanguage, languageSchema, type Language } from "@rubrica/clinical/common";
 import { getLocales } from "expo-localization";
 import { changeLanguage } from "i18next";
-import { CACHE_TAGS } from "../../api/cacheTags";
+import { CACHE_TAGS, LANGUAGE_TAG } from "../../api/cacheTags";
 import { getLanguage } from "../../i18n/language";
 import { baseApi } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
@@ -22,7 +22,7 @@ export function applyLanguageChoice(choice: LanguageChoice): AppThunk<void> {
       // Takes effect synchronously, because both catalogues are bundled.
       void changeLanguage(language);
       // The server worded the loaded rows and alerts.
-      dispatch(baseApi.util.invalidateTags([...CACHE_TAGS]));
+      dispatch(baseApi.util.invalidateTags([...CACHE_TAGS, LANGUAGE_TAG]));
     }
     dispatch(setLanguageChoice(choice));
   };

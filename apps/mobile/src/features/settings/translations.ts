@@ -313,7 +313,7 @@ export const settingsTranslations = defineTranslations({
       firstStep: "Etapa 1 de 2",
       secondStep: "Etapa 2 de 2",
       explanation:
-        "Enviaremos um código para o novo e-mail. Até digitá-lo, você continua entrando com {{email}}.",
+        "Enviaremos um código para o novo endereço. Até digitá-lo, você continua entrando com {{email}}.",
       newEmail: "Novo e-mail",
       sendCode: "Enviar código",
       codeHint: "Enviado para {{email}}.",
