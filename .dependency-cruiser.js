@@ -13,8 +13,8 @@ const IMPORT_ORDERS = {
     "documents",
     "templates",
     "protocols",
-    "history",
     "medicines",
+    "history",
     "recordExport",
   ],
   "apps/server/src": [

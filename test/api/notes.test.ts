@@ -191,7 +191,7 @@ test("a note is not found under another patient", async () => {
 });
 
 test.each([
-  "summary = 'Rewritten'",
+  `details = details || '{"summary": "Rewritten"}'`,
   "calendar_date = '2020-01-01'",
   "amendments = '[]'",
   `amendments = jsonb_set(amendments, '{0,text}', '"Rewritten"')`,

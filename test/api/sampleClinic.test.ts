@@ -25,10 +25,10 @@ async function createSeedTarget(): Promise<SeedTarget> {
   return { settings, pool, close: () => pool.end().then(database.drop) };
 }
 
-async function listTimelineLabels({ pool }: SeedTarget): Promise<unknown[]> {
+async function listTimelineFacts({ pool }: SeedTarget): Promise<unknown[]> {
   const { rows } = await pool.query(`
-    SELECT label, issued_at IS NULL AS is_draft, cancel_reason FROM documents
-    UNION ALL SELECT label, false, NULL FROM history_events ORDER BY 1, 2, 3`);
+    SELECT facts::jsonb, issued_at IS NULL AS is_draft, cancel_reason FROM documents
+    UNION ALL SELECT details - 'courseId' - 'writtenAt', false, NULL FROM history_events ORDER BY 1, 2, 3`);
   return rows;
 }
 
@@ -69,9 +69,9 @@ test("the documents cover every status", async () => {
 });
 
 test("a second run returns the same logins and adds nothing", async () => {
-  const expectedLabels = await listTimelineLabels(target);
+  const expectedLabels = await listTimelineFacts(target);
   expect(await seedSampleClinic(target.settings)).toEqual(logins);
-  expect(await listTimelineLabels(target)).toEqual(expectedLabels);
+  expect(await listTimelineFacts(target)).toEqual(expectedLabels);
 });
 
 test("a run that failed partway is completed by the next", async ({ onTestFinished }) => {
@@ -84,5 +84,5 @@ test("a run that failed partway is completed by the next", async ({ onTestFinish
   await interrupted.pool.query("ALTER TABLE documents DROP CONSTRAINT injected_fault");
 
   await seedSampleClinic(interrupted.settings);
-  expect(await listTimelineLabels(interrupted)).toEqual(await listTimelineLabels(target));
+  expect(await listTimelineFacts(interrupted)).toEqual(await listTimelineFacts(target));
 });

@@ -31,7 +31,7 @@ test("the migration gives an issued document the key that foldText gives", async
   await server.context.pool.query(
     `DROP INDEX patients_by_birth_date;
       ALTER TABLE documents DISABLE TRIGGER check_issued_document_update;
-      UPDATE documents SET search_text = '${firstReleaseKey}' WHERE label = 'Letter with a PDF';
+      UPDATE documents SET search_text = '${firstReleaseKey}' WHERE body ->> 'title' = 'Letter with a PDF';
       ALTER TABLE documents ENABLE TRIGGER check_issued_document_update;`,
   );
 

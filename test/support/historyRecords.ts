@@ -30,17 +30,18 @@ const BULK_INSERT_SQL = `
     FROM unnest($3::timestamptz[]) WITH ORDINALITY AS input (entered_at, position)
   ), letters AS (
     INSERT INTO documents (professional_id, patient_id, id, type, kind, status, body, printout,
-      verification_code, label, summary, search_text, calendar_date, sort_at, issued_at, created_at)
+      verification_code, facts, search_text, calendar_date, sort_at, issued_at, created_at)
     SELECT $1::uuid, $2::uuid, id, 'other', 'letter', 'issued', $4::jsonb, '{}',
-      left(encode(uuid_send(id), 'base64'), 8), 'Letter', summary, lower(summary), calendar_date,
-      entered_at, entered_at, entered_at
+      left(encode(uuid_send(id), 'base64'), 8),
+      json_build_object('type', 'other', 'kind', 'letter', 'subject', '', 'text', summary, 'codes', '{}'::json),
+      lower(summary), calendar_date, entered_at, entered_at, entered_at
     FROM entries WHERE position % 2 = 1
   )
   INSERT INTO history_events (professional_id, patient_id, id, type, details,
-    label, summary, search_text, calendar_date, created_at)
+    search_text, calendar_date, created_at)
   SELECT $1::uuid, $2::uuid, id, 'note',
-    jsonb_build_object('category', 'visit', 'teeth', '[]'::jsonb, 'recordedDate', calendar_date),
-    'Visit', summary, lower(summary), calendar_date, entered_at
+    jsonb_build_object('category', 'visit', 'summary', summary, 'teeth', '[]'::jsonb, 'recordedDate', calendar_date),
+    lower(summary), calendar_date, entered_at
   FROM entries WHERE position % 2 = 0`;
 
 /** Inserts "Entry 1", "Entry 2" and so on, one for each timestamp, alternating letters and notes. */

@@ -122,6 +122,7 @@ export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
     selectWritesSince(state, loadedAt),
     selectClosedItems(state),
     state.session.professional!.utcOffsetMinutes,
+    "en",
   );
   return mergeDatedRows<HistoryEntry>(
     items,

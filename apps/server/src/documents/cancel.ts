@@ -1,20 +1,26 @@
 import { foldText } from "@rubrica/clinical/common";
-import { formatReplacementReason, type ClinicalDocument } from "@rubrica/clinical/documents";
+import { createReplacementReason, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { sql } from "kysely";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { failQueuedDeliveries } from "../delivery/queries";
 import { getDocument, lockDocument } from "./queries";
 
-async function markCancelled(tenant: Tenant, id: string, reason: string): Promise<void> {
+type ReasonColumns = { cancel_reason: string } | { replacement_code: string };
+
+async function markCancelled(tenant: Tenant, id: string, reason: ReasonColumns): Promise<void> {
+  const reasonText =
+    "cancel_reason" in reason
+      ? reason.cancel_reason
+      : Object.values(createReplacementReason(reason.replacement_code)).join(" ");
   await tenant.db
     .updateTable("documents")
     .set({
       status: "cancelled",
       cancelled_at: tenant.now,
       cancelled_date: tenant.today,
-      cancel_reason: reason,
-      search_text: sql`search_text || ' ' || ${foldText(reason)}`,
+      ...reason,
+      search_text: sql`search_text || ' ' || ${foldText(reasonText)}`,
     })
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
@@ -43,7 +49,7 @@ export async function cancelDocument(
     });
   }
 
-  await markCancelled(tenant, id, reason);
+  await markCancelled(tenant, id, { cancel_reason: reason });
   return getDocument(tenant, id);
 }
 
@@ -53,9 +59,9 @@ export async function markReplaced(
   original: ClinicalDocument,
   replacement: ClinicalDocument,
 ): Promise<void> {
+  if (!replacement.verificationCode) throw new Error("Expected the replacement to be issued");
   if (original.status !== "cancelled") {
-    const reason = formatReplacementReason(replacement);
-    await markCancelled(tenant, original.id, reason);
+    await markCancelled(tenant, original.id, { replacement_code: replacement.verificationCode });
   }
   await tenant.db
     .updateTable("documents")

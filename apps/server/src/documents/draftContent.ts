@@ -20,8 +20,7 @@ type ItemIdentity = { id: string; documentId: string; position: number };
 
 type ContentColumns = Pick<
   Insertable<DocumentTables["documents"]>,
-  | "label"
-  | "summary"
+  | "facts"
   | "search_text"
   | "type"
   | "kind"

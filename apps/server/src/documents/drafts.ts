@@ -57,7 +57,7 @@ export async function createDraft(
     .onConflict((conflict) => conflict.doNothing())
     .returning(DOCUMENT_COLUMNS)
     .executeTakeFirst();
-  if (row) return toDocument(row);
+  if (row) return toDocument(row, tenant.language);
   return requireSamePatient(await getDocument(tenant, request.id), patient.id);
 }
 
@@ -90,7 +90,7 @@ export async function updateDraft(
     .where("id", "=", id)
     .returning(DOCUMENT_COLUMNS)
     .executeTakeFirstOrThrow();
-  return toDocument(row);
+  return toDocument(row, tenant.language);
 }
 
 /** With a `revision`, a draft that has changed since then is kept. */

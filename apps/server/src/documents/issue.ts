@@ -1,6 +1,9 @@
 import { foldText } from "@rubrica/clinical/common";
-import { type ClinicalDocument, type IssueBatchRequest } from "@rubrica/clinical/documents";
-import { summarizePrescription } from "@rubrica/clinical/medicines";
+import {
+  extractIssuedPrescriptionFacts,
+  type ClinicalDocument,
+  type IssueBatchRequest,
+} from "@rubrica/clinical/documents";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
@@ -82,7 +85,8 @@ function freezeDraft(
   const { printout, fingerprint } = preview;
   const description = toDescriptionColumns(draft, context);
   if (draft.type === "prescription") {
-    description.summary = summarizePrescription(draft.prescriptionItems, medicineChanges.en);
+    const facts = extractIssuedPrescriptionFacts(draft.prescriptionItems, medicineChanges);
+    description.facts = JSON.stringify(facts);
   }
   const time = getZonedTime(tenant.now, tenant.timeZone);
 
@@ -121,7 +125,7 @@ function freezeDraft(
       .where("id", "=", draft.id)
       .returning(DOCUMENT_COLUMNS)
       .executeTakeFirstOrThrow();
-    return toDocument(row);
+    return toDocument(row, tenant.language);
   });
 }
 

@@ -6,8 +6,9 @@ import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
-import type { TenantReader } from "../db/tenantScope";
+import type { LocalizedReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
+import { LISTED_DOCUMENT_BYTE_COUNT, readDescription } from "./descriptionColumns";
 import { PATIENT_NAME_COLUMN } from "./queries";
 
 const sortKeySchema = z.tuple([
@@ -32,7 +33,7 @@ function buildSearchCondition(searchText: string): RawBuilder<boolean> {
 
 /** Newest first. A `patientId` filter that names no patient of the tenant is a 404. */
 export async function listDocuments(
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   { q, status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
 ): Promise<Page<DocumentListItem>> {
   const sortKey = decodeCursor(cursor, sortKeySchema);
@@ -45,8 +46,7 @@ export async function listDocuments(
       "type",
       "kind",
       "status",
-      "label",
-      "summary",
+      "facts",
       "calendar_date",
       "sort_at",
       "conflict_copy_at",
@@ -65,7 +65,7 @@ export async function listDocuments(
   if (sortKey)
     query = query.where(sql<boolean>`(calendar_date, sort_at, id) < (${sql.join(sortKey)})`);
 
-  const byteCount = sql`octet_length(summary)`;
+  const byteCount = LISTED_DOCUMENT_BYTE_COUNT;
   const rows = await limitPageBytes(tenant.db, query, { order, byteCount }).execute();
   if (patientId && rows.length === 0) await getPatient(tenant, patientId);
   return createPage(rows, limit, {
@@ -77,8 +77,7 @@ export async function listDocuments(
       type: row.type,
       kind: row.kind,
       status: row.status,
-      label: row.label,
-      summary: row.summary,
+      ...readDescription(row, tenant.language),
       date: row.calendar_date,
       conflictCopyAt: row.conflict_copy_at?.toISOString(),
     }),

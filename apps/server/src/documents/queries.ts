@@ -1,3 +1,4 @@
+import type { Language } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
@@ -8,6 +9,7 @@ import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
 import type { LocalizedReader, Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
+import { readCancelReason, readDescription } from "./descriptionColumns";
 
 /** The current name, which may differ from the one in a frozen printout. */
 export const PATIENT_NAME_COLUMN = sql<string>`(
@@ -22,8 +24,7 @@ const STORED_COLUMNS = [
   "revision",
   "status",
   "body",
-  "label",
-  "summary",
+  "facts",
   "calendar_date",
   "conflict_copy_at",
   "template_id",
@@ -37,6 +38,7 @@ const STORED_COLUMNS = [
   "cancelled_at",
   "cancelled_date",
   "cancel_reason",
+  "replacement_code",
   "created_at",
 ] as const;
 
@@ -60,6 +62,7 @@ function toPrintout({ printout, cancelled_date }: DocumentRow): Printout | null 
 
 export function toDocument(
   row: DocumentRow,
+  language: Language,
   deliveries: ClinicalDocument["deliveries"] = [],
 ): ClinicalDocument {
   return {
@@ -69,8 +72,7 @@ export function toDocument(
     patientName: row.patient_name,
     revision: row.revision,
     status: row.status,
-    label: row.label,
-    summary: row.summary,
+    ...readDescription(row, language),
     date: row.calendar_date,
     conflictCopyAt: row.conflict_copy_at?.toISOString(),
     verificationCode: row.verification_code,
@@ -81,7 +83,7 @@ export function toDocument(
     replacedById: row.replaced_by_id,
     issuedAt: row.issued_at?.toISOString() ?? null,
     cancelledAt: row.cancelled_at?.toISOString() ?? null,
-    cancelReason: row.cancel_reason,
+    cancelReason: readCancelReason(row, language),
     createdAt: row.created_at.toISOString(),
     printout: toPrintout(row),
     deliveries,
@@ -118,7 +120,7 @@ export async function findDocument(
   const [row] = await queryDocument(tenant, { id });
   if (!row) return null;
   const deliveries = row.deliveries.map((delivery) => toDelivery(delivery, tenant.language));
-  return toDocument(row, deliveries);
+  return toDocument(row, tenant.language, deliveries);
 }
 
 export async function getDocument(tenant: LocalizedReader, id: string): Promise<ClinicalDocument> {
@@ -131,5 +133,6 @@ export async function getDocument(tenant: LocalizedReader, id: string): Promise<
 export async function lockDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
   const [row] = await queryDocumentForUpdate(tenant, { id });
   if (!row) throw createNotFoundError("document");
-  return toDocument(row, row.status === "draft" ? [] : await listDeliveries(tenant, id));
+  const deliveries = row.status === "draft" ? [] : await listDeliveries(tenant, id);
+  return toDocument(row, tenant.language, deliveries);
 }

@@ -2,6 +2,7 @@ import type { ClinicalDocument, PreviewNotice } from "@rubrica/clinical/document
 import { usesMedicines } from "@rubrica/clinical/generalDocuments";
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
+import { readDescription } from "./descriptionColumns";
 
 const MAX_NOTICE_COUNT = 3;
 
@@ -28,19 +29,19 @@ export async function listWaitingPrescriptionNotices(
 
   const prescriptions = await tenant.db
     .selectFrom("documents")
-    .select(["id", "summary"])
+    .select(["id", "facts"])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", draft.patientId)
     .where("status", "=", "draft")
     .where("type", "=", "prescription")
-    .where("summary", "!=", "")
+    .where(sql<boolean>`json_array_length(facts -> 'medicines') > 0`)
     .where(sql<boolean>`id <> ALL(${batch.map(({ id }) => id)}::uuid[])`)
     .orderBy("sort_at", "desc")
     .limit(MAX_NOTICE_COUNT)
     .execute();
-  return prescriptions.map(({ id, summary }) => ({
+  return prescriptions.map((row) => ({
     title: WORDING[tenant.language].title,
-    message: WORDING[tenant.language].describeDraft(summary),
-    waitingDraftId: id,
+    message: WORDING[tenant.language].describeDraft(readDescription(row, tenant.language).summary),
+    waitingDraftId: row.id,
   }));
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import { foldText, formatShortDate, MAX_LIST_LENGTH } from "@rubrica/clinical/common";
+import { foldText, MAX_LIST_LENGTH } from "@rubrica/clinical/common";
 import {
-  buildNoteEntry,
+  buildNoteFacts,
   findNoteDateError,
   isEnteredInError,
   type AmendNoteRequest,
@@ -12,16 +12,10 @@ import { sql } from "kysely";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
-import { insertHistoryEntry } from "../historyEvents/events";
+import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
-
-const MAX_QUOTE_LENGTH = 200;
-
-function quoteText(text: string): string {
-  const characters = [...text];
-  const ellipsis = characters.length > MAX_QUOTE_LENGTH ? "…" : "";
-  return `“${characters.slice(0, MAX_QUOTE_LENGTH).join("")}${ellipsis}”`;
-}
+import { EVENT_ENTRY_COLUMNS, toEventEntry } from "./entryRows";
+import { createSavedAmendmentMessage, createSavedNoteMessage, NOTE_MESSAGES } from "./noteMessages";
 
 async function findNote(
   tenant: Tenant,
@@ -30,15 +24,13 @@ async function findNote(
 ): Promise<NoteHistoryEntry | null> {
   const row = await tenant.db
     .selectFrom("history_events")
-    .select(["id", "type", "calendar_date as date", "label", "summary", "details", "amendments"])
+    .select(EVENT_ENTRY_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", noteId)
     .where("patient_id", "=", patientId)
-    .where("type", "=", "note")
     .executeTakeFirst();
-  if (!row) return null;
-  const { details, ...columns } = row;
-  return { ...columns, ...details } as NoteHistoryEntry;
+  const entry = row && toEventEntry(row, tenant.language);
+  return entry?.type === "note" ? entry : null;
 }
 
 export async function getNote(
@@ -68,22 +60,18 @@ export async function createNote(
   const storedNote = await findNote(tenant, patientId, request.id);
   if (storedNote) {
     if (isSameNote(storedNote, request)) return storedNote;
-    const { label, date, summary } = storedNote;
-    const message = `Already saved as: ${label}, ${formatShortDate(date)}, ${quoteText(summary)}`;
-    throw createConflictError("id_in_use", message);
+    throw createConflictError("id_in_use", createSavedNoteMessage(storedNote));
   }
 
   const dateError = findNoteDateError(request.date, { birthDate, today: tenant.today });
   if (dateError) throw createValidationError({ date: dateError });
 
   const writtenAt = getWritingTime(request.writtenAt, tenant.now);
-  const { amendments, ...entry } = buildNoteEntry(
-    { ...request, writtenAt: writtenAt.toISOString() },
-    tenant.today,
-  );
-  await insertHistoryEntry(tenant, patientId, entry, writtenAt);
+  const facts = buildNoteFacts({ ...request, writtenAt: writtenAt.toISOString() }, tenant.today);
+  const options = { id: request.id, date: request.date, createdAt: writtenAt };
+  await appendHistoryEvent(tenant, patientId, facts, options);
   const note = await findNote(tenant, patientId, request.id);
-  if (!note) throw createConflictError("id_in_use", "Already saved in another record.");
+  if (!note) throw createConflictError("id_in_use", NOTE_MESSAGES.otherRecord);
   return note;
 }
 
@@ -99,14 +87,13 @@ export async function amendNote(
   const storedAmendment = note.amendments.find(({ id }) => id === request.id);
   if (storedAmendment) {
     if (storedAmendment.kind === request.kind && storedAmendment.text === request.text) return note;
-    throw createConflictError("id_in_use", `Already saved as: ${quoteText(storedAmendment.text)}`);
+    throw createConflictError("id_in_use", createSavedAmendmentMessage(storedAmendment));
   }
   if (isEnteredInError(note)) {
-    throw createConflictError("entered_in_error", "This note is marked as entered in error.");
+    throw createConflictError("entered_in_error", NOTE_MESSAGES.enteredInError);
   }
   if (request.kind === "addendum" && note.amendments.length >= MAX_LIST_LENGTH) {
-    const message = `A note takes at most ${MAX_LIST_LENGTH} addenda. Write a new note.`;
-    throw createConflictError("too_many_addenda", message);
+    throw createConflictError("too_many_addenda", NOTE_MESSAGES.tooManyAddenda);
   }
 
   const amendments = [...note.amendments, { ...request, date: tenant.today }];

@@ -9,6 +9,7 @@ import {
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
+import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
 
 type Activity = Pick<PatientOverview, "lastEntryDate" | "hasIssuedDocuments">;
 
@@ -44,8 +45,7 @@ function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<Leav
 async function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHistoryEntry[]> {
   const rows = await tenant.db
     .selectFrom("documents")
-    .select(["id", "type", "kind", "status", "label", "summary"])
-    .select(["calendar_date as date", "cancel_reason as cancelReason", "conflict_copy_at"])
+    .select(DOCUMENT_ENTRY_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     // A literal, because a parameter cannot match a partial index.
@@ -54,10 +54,7 @@ async function listDrafts(tenant: Tenant, patientId: string): Promise<DocumentHi
     .orderBy("id", "desc")
     .limit(MAX_LIST_LENGTH)
     .execute();
-  return rows.map(({ conflict_copy_at, ...draft }) => ({
-    ...draft,
-    conflictCopyAt: conflict_copy_at?.toISOString(),
-  }));
+  return rows.map((row) => toDocumentEntry(row, tenant.language));
 }
 
 export async function getPatientOverview(

@@ -4,7 +4,11 @@ import {
   type CalendarDate,
   type Page,
 } from "@rubrica/clinical/common";
-import { parseTextSearch, type HistoryEntry, type HistoryQuery } from "@rubrica/clinical/history";
+import {
+  parseTextSearch,
+  type KnownHistoryEntry,
+  type HistoryQuery,
+} from "@rubrica/clinical/history";
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import {
@@ -16,8 +20,17 @@ import {
 } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
-import type { TenantReader } from "../db/tenantScope";
+import type { LocalizedReader } from "../db/tenantScope";
+import { LISTED_DOCUMENT_BYTE_COUNT } from "../documents/descriptionColumns";
 import { getPatient } from "../patients/queries";
+import {
+  DOCUMENT_ENTRY_COLUMNS,
+  EVENT_ENTRY_COLUMNS,
+  toDocumentEntry,
+  toEventEntry,
+  type DocumentEntryRow,
+  type EventEntryRow,
+} from "./entryRows";
 
 const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 const MIN_DATE = "0001-01-01";
@@ -31,32 +44,14 @@ type SortKey = z.output<typeof sortKeySchema>;
 /** A stalled download holds its page in memory, so an export's pages are smaller. */
 export const MAX_EXPORT_PAGE_BYTES = MAX_PAGE_BYTES / 4;
 
-type TimelineRow = Pick<HistoryEntry, "id" | "type" | "label" | "summary"> & {
-  calendar_date: CalendarDate;
+type TimelineRow = ((DocumentEntryRow & { details: null }) | EventEntryRow) & {
   sort_epoch_ms: number;
-  kind: string | null;
-  status: string | null;
-  cancel_reason: string | null;
-  conflict_copy_at: Date | null;
-  /** Null for a document. */
-  details: object | null;
-  amendments: object[] | null;
 };
 
 /** Omits `sort_at`, because parsing a timestamp for each row is slow. */
 const SELECTED_COLUMNS = [
-  "id",
-  "type",
-  "calendar_date",
+  ...new Set([...DOCUMENT_ENTRY_COLUMNS, ...EVENT_ENTRY_COLUMNS]),
   "sort_epoch_ms",
-  "label",
-  "summary",
-  "kind",
-  "status",
-  "cancel_reason",
-  "conflict_copy_at",
-  "details",
-  "amendments",
   "remaining_bytes",
 ] as const;
 
@@ -74,7 +69,7 @@ type TimelineValues = {
 };
 
 type TimelineQuery = (
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   values: TimelineValues,
 ) => Promise<PageRow<TimelineRow>[]>;
 
@@ -88,18 +83,18 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
       AND search_text ~ ALL (${bind("numberPatterns")})`;
     const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
     const firstRows = sql`ORDER BY ${order} LIMIT ${bind("rowCount")}`;
-    const rows = sql<TimelineRow>`(
+    const rows = sql<Record<(typeof SELECTED_COLUMNS)[number], unknown>>`(
       SELECT *, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms FROM (
-        (SELECT id, type, calendar_date, sort_at, label, summary, kind, status, cancel_reason,
-           NULL::jsonb AS details, NULL::jsonb AS amendments, conflict_copy_at,
+        (SELECT id, calendar_date, sort_at, facts, status, cancel_reason, replacement_code,
+           conflict_copy_at, NULL AS type, NULL::jsonb AS details, NULL::jsonb AS amendments,
            ${documentBytes} AS byte_count
          FROM documents
          WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
            AND (${bind("status")}::text IS NULL OR status = ${bind("status")})
          ${firstRows})
         UNION ALL
-        (SELECT id, type, calendar_date, created_at AS sort_at, label, summary, NULL, NULL, NULL,
-           details, amendments, NULL, byte_count
+        (SELECT id, calendar_date, created_at AS sort_at, NULL, NULL, NULL, NULL,
+           NULL, type, details, amendments, byte_count
          FROM history_events
          WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
            AND ${bind("status")}::text IS NULL
@@ -107,33 +102,13 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
       ) AS entries ${firstRows})`;
     return limitPageBytes(db, rows, { order, byteCount: sql`byte_count`, maxBytes })
       .clearSelect()
-      .select(SELECTED_COLUMNS);
+      .select(SELECTED_COLUMNS)
+      .$castTo<PageRow<TimelineRow>>();
   });
 }
 
-const queryTimelinePage = createTimelineQuery(sql`octet_length(summary)`, MAX_PAGE_BYTES);
+const queryTimelinePage = createTimelineQuery(LISTED_DOCUMENT_BYTE_COUNT, MAX_PAGE_BYTES);
 const queryExportPage = createTimelineQuery(sql`byte_count`, MAX_EXPORT_PAGE_BYTES);
-
-function toHistoryEntry(row: TimelineRow): HistoryEntry {
-  const { id, type, calendar_date: date, label, summary, kind, status, details } = row;
-  if (details === null) {
-    const cancelReason = row.cancel_reason;
-    const conflictCopyAt = row.conflict_copy_at?.toISOString();
-    return {
-      id,
-      type,
-      date,
-      label,
-      summary,
-      kind,
-      status,
-      cancelReason,
-      conflictCopyAt,
-    } as HistoryEntry;
-  }
-  const noteFields = type === "note" && { amendments: row.amendments };
-  return { id, type, date, label, summary, ...details, ...noteFields } as HistoryEntry;
-}
 
 /** The exclusive upper bound of the page: the cursor, or the end of the day `query.to`. */
 function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
@@ -143,10 +118,10 @@ function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
 
 async function listEntries(
   queryPage: TimelineQuery,
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<HistoryEntry>> {
+): Promise<Page<KnownHistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
   const { words, numberPatterns } = parseTextSearch(query.q ?? "");
   const rows = await queryPage(tenant, {
@@ -165,25 +140,28 @@ async function listEntries(
   if (rows.length === 0) await getPatient(tenant, patientId);
 
   return createPage(rows, query.limit, {
-    toItem: toHistoryEntry,
+    toItem: (row) =>
+      row.details === null
+        ? toDocumentEntry(row, tenant.language)
+        : toEventEntry(row, tenant.language),
     getSortKey: (row): SortKey => [row.calendar_date, row.sort_epoch_ms, row.id],
   });
 }
 
 /** Documents and events of one patient, newest first. Throws a 404 for an unknown patient. */
 export function listHistory(
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<HistoryEntry>> {
+): Promise<Page<KnownHistoryEntry>> {
   return listEntries(queryTimelinePage, tenant, patientId, query);
 }
 
 /** As `listHistory`, for a caller that goes on to read the whole of each document on the page. */
 export function listHistoryForExport(
-  tenant: TenantReader,
+  tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<HistoryEntry>> {
+): Promise<Page<KnownHistoryEntry>> {
   return listEntries(queryExportPage, tenant, patientId, query);
 }

@@ -1,24 +1,23 @@
 import { randomUUID } from "node:crypto";
 import { foldText, type CalendarDate } from "@rubrica/clinical/common";
-import {
-  buildEventEntry,
-  type AllergyHistoryEntry,
-  type HistoryEvent,
-  type MedicineHistoryEntry,
-  type NoteHistoryEntry,
-} from "@rubrica/clinical/history";
+import { buildEntrySearchText, type EventFacts } from "@rubrica/clinical/history";
 import type { Tenant } from "../db/tenantScope";
 
-type NewEntry = Omit<NoteHistoryEntry, "amendments"> | AllergyHistoryEntry | MedicineHistoryEntry;
+type EventOptions = {
+  id?: string;
+  date?: CalendarDate;
+  /** Orders the events of one day. */
+  createdAt?: Date;
+};
 
-/** Does nothing when an event with the id of `entry` exists. `createdAt` orders a day's events. */
-export async function insertHistoryEntry(
+/** Does nothing when an event with `id` exists. The caller holds the patient's lock. */
+export async function appendHistoryEvent(
   tenant: Tenant,
   patientId: string,
-  entry: NewEntry,
-  createdAt = tenant.now,
+  facts: EventFacts,
+  { id = randomUUID(), date = tenant.today, createdAt = tenant.now }: EventOptions = {},
 ): Promise<void> {
-  const { id, type, date, label, summary, ...details } = entry;
+  const { type, ...details } = facts;
   await tenant.db
     .insertInto("history_events")
     .values({
@@ -28,20 +27,10 @@ export async function insertHistoryEntry(
       type,
       calendar_date: date,
       created_at: createdAt,
-      label,
-      summary,
-      details: JSON.stringify(details),
-      search_text: foldText(`${label} ${summary}`),
+      // Amendments have their own column, and a new event has none.
+      details: JSON.stringify({ ...details, amendments: undefined }),
+      search_text: foldText(buildEntrySearchText(facts)),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-/** `date` defaults to today. The caller holds the patient's lock. */
-export function appendHistoryEvent(
-  tenant: Tenant,
-  { patientId, date, ...event }: HistoryEvent & { patientId: string; date?: CalendarDate },
-): Promise<void> {
-  const entry = buildEventEntry(randomUUID(), date ?? tenant.today, event);
-  return insertHistoryEntry(tenant, patientId, entry);
 }

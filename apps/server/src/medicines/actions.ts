@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import type { CalendarDate } from "@rubrica/clinical/common";
+import type { EventFacts } from "@rubrica/clinical/history";
 import {
   findStopDateError,
   formatDoseNames,
   formatMedicineName,
-  formatStopReason,
   listCourses,
   type Course,
   type CreateMedicineActionRequest,
@@ -146,14 +146,13 @@ export async function recordMedicineAction(
   if (!effect) throw createCourseChangedError();
 
   if (action.type === "stop") {
-    await appendHistoryEvent(tenant, {
+    const facts: EventFacts = {
       ...effect,
-      patientId,
-      date: columns.calendar_date,
       type: "medicine",
       action: hasEndedCourse(updatedList, action.id) ? "stopped" : "reaction",
-      summary: formatStopReason({ stopReason: action.reason, stopNote: action.note }, "en"),
-    });
+      stop: { reason: action.reason, note: action.note },
+    };
+    await appendHistoryEvent(tenant, patientId, facts, { date: columns.calendar_date });
   }
   return updatedList;
 }
@@ -200,12 +199,10 @@ export async function undoMedicineAction(
     .where("id", "=", actionId)
     .execute();
   if (row.type === "stop") {
-    await appendHistoryEvent(tenant, {
+    await appendHistoryEvent(tenant, patientId, {
       ...effect,
-      patientId,
       type: "medicine",
       action: hasEndedCourse(list, actionId) ? "resumed" : "reaction-removed",
-      summary: "",
     });
   }
   return getPatientMedicines(tenant, patient);

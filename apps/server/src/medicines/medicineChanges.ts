@@ -1,8 +1,10 @@
 import type { Localized } from "@rubrica/clinical/common";
-import type {
-  CancellationPreview,
-  ClinicalDocument,
-  MedicineChange,
+import {
+  describeDocumentFacts,
+  documentFactsSchema,
+  type CancellationPreview,
+  type ClinicalDocument,
+  type MedicineChange,
 } from "@rubrica/clinical/documents";
 import {
   addDrafts,
@@ -45,11 +47,11 @@ export async function previewCancellation(
   if (type !== "prescription" || !issuedAt || status === "cancelled") {
     return { medicineChanges: [], letters: [] };
   }
-  const [history, letters] = await Promise.all([
+  const [history, letterRows] = await Promise.all([
     loadMedicineHistory(tenant, patientId),
     tenant.db
       .selectFrom("documents")
-      .select(["id", "label"])
+      .select(["id", "facts"])
       .where("professional_id", "=", tenant.professionalId)
       .where("patient_id", "=", patientId)
       // Documents that are signed together share their time of issue.
@@ -59,6 +61,10 @@ export async function previewCancellation(
       .orderBy("created_at")
       .execute(),
   ]);
+  const letters = letterRows.map((row) => ({
+    id: row.id,
+    label: describeDocumentFacts(documentFactsSchema.parse(row.facts), tenant.language).label,
+  }));
   const medicineChanges = await computeThenYield(() =>
     listMedicineChanges(history, cancelRecords(history, [id]), tenant.today),
   );

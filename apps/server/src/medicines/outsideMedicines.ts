@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
+import { extractOutsideMedicineFacts } from "@rubrica/clinical/history";
 import {
   findStartDateError,
   formatMedicineName,
-  summarizeOutsideMedicine,
   type CreateOutsideMedicineRequest,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
@@ -90,13 +90,13 @@ export async function recordOutsideMedicine(
     .executeTakeFirst();
 
   if (insertedRow) {
-    await appendHistoryEvent(tenant, {
-      patientId,
+    await appendHistoryEvent(tenant, patientId, {
       type: "medicine",
       action: "outside",
       courseId: id,
       medicineName: formatMedicineName(item),
-      ...summarizeOutsideMedicine(item, startDate, prescriber),
+      prescriber,
+      ...extractOutsideMedicineFacts(item, startDate),
     });
   } else {
     assertSameMedicine(await findOutsideMedicineRow(tenant, id), patientId, medicine);
@@ -121,13 +121,11 @@ export async function removeOutsideMedicine(
       .where("professional_id", "=", tenant.professionalId)
       .where("id", "=", medicineId)
       .execute();
-    await appendHistoryEvent(tenant, {
-      patientId,
+    await appendHistoryEvent(tenant, patientId, {
       type: "medicine",
       action: "removed",
       courseId: medicineId,
       medicineName: formatMedicineName(row.item),
-      summary: "",
     });
   }
   return getPatientMedicines(tenant, patient);

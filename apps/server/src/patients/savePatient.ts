@@ -141,7 +141,7 @@ export async function updatePatient(
 
   const allergyChange = findAllergyChange(before, after);
   if (allergyChange) {
-    await appendHistoryEvent(tenant, { type: "allergy", patientId: id, ...allergyChange });
+    await appendHistoryEvent(tenant, id, { type: "allergy", ...allergyChange });
   }
   for (const contact of ["email", "phone"] as const) {
     const oldDestination = before[contact];

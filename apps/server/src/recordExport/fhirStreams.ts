@@ -1,4 +1,4 @@
-import { isDocumentEntry, type HistoryEntry } from "@rubrica/clinical/history";
+import { isDocumentEntry, type EventHistoryEntry } from "@rubrica/clinical/history";
 import {
   listAllCourses,
   listAllMedicines,
@@ -18,18 +18,14 @@ import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import type { ExportSession } from "./exportQueue";
 import { toAllergyResources } from "./fhir/allergies";
-import {
-  toDocumentReference,
-  toEventReference,
-  toPatientNotesReferences,
-  toServiceRequests,
-} from "./fhir/documents";
+import { toDocumentReference, toPatientNotesReferences, toServiceRequests } from "./fhir/documents";
 import {
   createReference,
   serializeBundleEntry,
   type IdentifiedResource,
-  type RecordParties,
+  type BundleContext,
 } from "./fhir/elements";
+import { toEventResources } from "./fhir/events";
 import {
   toAdverseEvent,
   toItemOutcome,
@@ -48,7 +44,7 @@ type ExportContext = { session: ExportSession; issuer: Issuer; publicUrl: string
 
 type RecordPage = {
   documents: IssuedDocumentRow[];
-  events: HistoryEntry[];
+  events: EventHistoryEntry[];
   nextCursor: string | null;
 };
 
@@ -92,15 +88,15 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
 function toPageResources(
   page: RecordPage,
   outcomesByItemId: Map<string, ItemOutcome>,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource[] {
   return [
     ...page.documents.flatMap((document) => [
-      toDocumentReference(document, parties),
-      ...toMedicationRequests(document, outcomesByItemId, parties),
-      ...toServiceRequests(document, parties),
+      toDocumentReference(document, bundle),
+      ...toMedicationRequests(document, outcomesByItemId, bundle),
+      ...toServiceRequests(document, bundle),
     ]),
-    ...page.events.map((event) => toEventReference(event, parties)),
+    ...page.events.flatMap((event) => toEventResources(event, bundle)),
   ];
 }
 
@@ -109,15 +105,16 @@ async function* generateBundle(
   { session, issuer, publicUrl }: ExportContext,
   { patient, today, reactions, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
-  const parties = {
+  const bundle = {
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
+    language: issuer.documentLanguage,
   };
   const outcomesByItemId = new Map(
     medicines
       .flatMap(listAllCourses)
       .flatMap((course) => splitIntoSteps(course, today))
-      .map((step) => [step.id, toItemOutcome(step)]),
+      .map((step) => [step.id, toItemOutcome(step, bundle.language)]),
   );
 
   function serializeNextEntries(resources: IdentifiedResource[]): string {
@@ -126,24 +123,24 @@ async function* generateBundle(
 
   function serializePage(page: RecordPage): Promise<string> {
     return computeThenYield(() =>
-      serializeNextEntries(toPageResources(page, outcomesByItemId, parties)),
+      serializeNextEntries(toPageResources(page, outcomesByItemId, bundle)),
     );
   }
 
   const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
-  yield `{${header},"entry":[${serializeBundleEntry(toPatientResource(patient, parties), publicUrl)}`;
+  yield `{${header},"entry":[${serializeBundleEntry(toPatientResource(patient, bundle), publicUrl)}`;
   yield serializeNextEntries([
     toPractitionerResource(patient.professionalId, issuer),
-    ...toAllergyResources(patient, parties),
-    ...reactions.map((reaction) => toAdverseEvent(reaction, parties)),
-    ...toPatientNotesReferences(patient, parties),
+    ...toAllergyResources(patient, bundle),
+    ...reactions.map((reaction) => toAdverseEvent(reaction, bundle)),
+    ...toPatientNotesReferences(patient, bundle),
   ]);
   // Emptying the array frees the courses for the rest of a long download.
   for (const medicine of medicines.splice(0)) {
     const periods = listTreatmentPeriods(medicine).flatMap((period) =>
       splitIntoSteps(period, today),
     );
-    yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, parties)));
+    yield serializeNextEntries(periods.map((period) => toMedicationStatement(period, bundle)));
   }
   yield await serializePage(firstPage);
   let { nextCursor } = firstPage;

@@ -1,4 +1,4 @@
-import type { Language } from "@rubrica/clinical/common";
+import type { Language, Localized } from "@rubrica/clinical/common";
 import { isDocumentEntry } from "@rubrica/clinical/history";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import {
@@ -21,6 +21,12 @@ import { getExportedDocuments } from "./queries";
 const ENTRY_PAGE_SIZE = 100;
 /** Bounds the server's memory and the page count that a phone must lay out. */
 const MAX_ENTRIES_JSON_LENGTH = 4_000_000;
+
+const TOO_LONG_MESSAGE: Localized = {
+  en: "This is too much for one PDF, which holds 4 million characters. Choose a shorter period, fewer sections or summaries.",
+  "pt-BR":
+    "É conteúdo demais para um PDF, que comporta 4 milhões de caracteres. Escolha um período menor, menos seções ou resumos.",
+};
 
 async function listExportedEntries(
   tenant: Tenant,
@@ -46,9 +52,7 @@ async function listExportedEntries(
     );
     jsonLength += JSON.stringify(pageEntries).length;
     if (jsonLength > MAX_ENTRIES_JSON_LENGTH) {
-      throw createValidationError({
-        from: "This is too much for one PDF, which holds 4 million characters. Choose a shorter period, fewer sections or summaries.",
-      });
+      throw createValidationError({ from: TOO_LONG_MESSAGE });
     }
     entries.push(...pageEntries);
     cursor = page.nextCursor ?? undefined;

@@ -11,8 +11,7 @@ const EXPORTED_COLUMNS = [
   "id",
   "status",
   "body",
-  "label",
-  "summary",
+  "facts",
   "replaces_id",
   "replaced_by_id",
   "verification_code",
@@ -20,6 +19,7 @@ const EXPORTED_COLUMNS = [
   "sort_at",
   "cancelled_date",
   "cancel_reason",
+  "replacement_code",
 ] as const;
 
 export type IssuedDocumentRow = Pick<
@@ -50,7 +50,7 @@ export async function getExportedDocuments(
   if (documentIds.length === 0) return new Map();
   const rows = await tenant.db
     .selectFrom("documents")
-    .select(["id", "cancelled_date"])
+    .select(["id", "cancelled_date", "cancel_reason"])
     .$if(detail === "full", (select) => select.select("printout"))
     .where("professional_id", "=", tenant.professionalId)
     .where((expression) => expression("id", "=", expression.fn.any(expression.val(documentIds))))
@@ -58,7 +58,11 @@ export async function getExportedDocuments(
   return new Map(
     rows.map((row) => [
       row.id,
-      { printout: row.printout ?? null, cancelledDate: row.cancelled_date },
+      {
+        printout: row.printout ?? null,
+        cancelledDate: row.cancelled_date,
+        cancelReason: row.cancel_reason,
+      },
     ]),
   );
 }

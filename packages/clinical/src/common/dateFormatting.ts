@@ -26,6 +26,13 @@ export function formatShortDate(date: CalendarDate, language: Language = "en"): 
   return format(parseISO(date), language === "en" ? "d MMM yyyy" : "dd/MM/yyyy");
 }
 
+/** "January 2027" or "janeiro de 2027". */
+export function formatMonth(date: CalendarDate, language: Language): string {
+  return language === "en"
+    ? format(parseISO(date), "MMMM yyyy")
+    : format(parseISO(date), "MMMM 'de' yyyy", { locale: ptBR });
+}
+
 /** Calendar date of `date` in the host's time zone. */
 export function toCalendarDate(date: Date): CalendarDate {
   return format(date, "yyyy-MM-dd");

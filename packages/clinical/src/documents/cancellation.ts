@@ -1,25 +1,28 @@
 import { joinParts, type CalendarDate, type Language, type Localized } from "../common";
 import { formatCancellationNotice } from "../printouts";
-import type { ClinicalDocument } from "./document";
 
 const REPLACEMENT_LABELS: Localized = {
   en: "Corrected and replaced",
   "pt-BR": "Corrigido e substituído",
 };
-const REPLACEMENT_REASON_PREFIX = "Corrected and replaced by document ";
 
-/** The cancel reason that issuing a correction stores on its original. */
-export function formatReplacementReason(replacement: ClinicalDocument): string {
-  return `${REPLACEMENT_REASON_PREFIX}${replacement.verificationCode}`;
+/** The cancel reason of a document that the correction with `replacementCode` cancelled. */
+export function createReplacementReason(replacementCode: string): Localized {
+  return {
+    en: `Corrected and replaced by document ${replacementCode}`,
+    "pt-BR": `Corrigido e substituído pelo documento ${replacementCode}`,
+  };
 }
 
-/** For an export. It omits a replacement's code, with which its record copy would verify as valid. */
+/**
+ * For an export. `typedReason` is null after a correction, whose code is omitted: with it, the
+ * correction's record copy would verify as valid.
+ */
 export function formatExportedCancellation(
   date: CalendarDate,
-  reason: string | null,
+  typedReason: string | null,
   language: Language,
 ): string {
-  const isReplacement = reason?.startsWith(REPLACEMENT_REASON_PREFIX);
-  const exportedReason = isReplacement ? REPLACEMENT_LABELS[language] : reason;
-  return joinParts([formatCancellationNotice(date, language), exportedReason], ": ");
+  const reason = typedReason ?? REPLACEMENT_LABELS[language];
+  return joinParts([formatCancellationNotice(date, language), reason], ": ");
 }

@@ -5,6 +5,7 @@ import { deliverySchema } from "../deliveries";
 import { documentKindSchema } from "../generalDocuments";
 import { printoutSchema } from "../printouts";
 import { documentTypeSchema, storedDocumentBodySchema } from "./body";
+import { documentFactsSchema } from "./facts";
 import { medicineChangeSchema } from "./medicineChange";
 
 export const documentStatusSchema = z.enum(["draft", "issued", "sent", "viewed", "cancelled"]);
@@ -17,9 +18,11 @@ export const documentListItemSchema = z.object({
   type: documentTypeSchema,
   kind: documentKindSchema.nullable(),
   status: documentStatusSchema,
-  /** Display name, such as "Prescription" or "Referral: Cardiology". */
+  /** In the reader's language, such as "Prescription" or "Referral: Cardiology". */
   label: z.string(),
   summary: z.string(),
+  /** Absent from a reply that the first release cached. */
+  facts: documentFactsSchema.optional(),
   /** The professional's calendar day of issue, or of creation for a draft. */
   date: z.iso.date(),
   /** Only on a draft that keeps one device's version after a conflict: when that was written. */

@@ -6,7 +6,8 @@ import { addCalendarDays } from "../common";
 import { printoutSchema } from "../printouts";
 import type { DocumentBody } from "./body";
 import { normalizeBody } from "./bodyTransforms";
-import { buildDocumentPrintout, describeDocument, validateDocumentBody } from "./documentContent";
+import { describeDocument } from "./description";
+import { buildDocumentPrintout, validateDocumentBody } from "./documentContent";
 import type { PrescriptionItem } from "./items";
 
 const context = createLetterContext();
@@ -120,7 +121,7 @@ describe("a certificate", () => {
   });
 
   test("keeps the ICD code out of its list summary", () => {
-    expect(describeDocument(buildCertificate({ icdCode: "F32.1" })).summary).toBe(
+    expect(describeDocument(buildCertificate({ icdCode: "F32.1" }), "en").summary).toBe(
       "3 days of leave from 30 Jan 2027",
     );
   });

@@ -1,10 +1,10 @@
 import {
   formatLongDate,
   mapNestedTexts,
-  removeDirectionIsolates,
   replacePastedCharacters,
   type LocalizedFieldErrors,
   type Language,
+  type Localized,
 } from "../common";
 import {
   createPrintout,
@@ -21,7 +21,7 @@ import { findRejectedDaysErrors } from "./dayCounts";
 import { isolateBodyValues, isolateContextValues } from "./directionIsolation";
 import { TYPE_DEFINITIONS } from "./types";
 import { validateItems } from "./types/itemValidation";
-import type { DocumentDescription, OriginalDocument } from "./types/typeDefinition";
+import type { OriginalDocument } from "./types/typeDefinition";
 import { findUnprintableCharacterErrors } from "./unprintableCharacters";
 
 const OUTDATED_SIGNATURE_MESSAGE = {
@@ -58,11 +58,11 @@ export function validateTemplateBody(body: DocumentBody): LocalizedFieldErrors {
 
 function createReplacementNotice(original: OriginalDocument, language: Language): PrintoutBlock {
   const date = formatLongDate(original.date, language);
-  const text =
-    language === "en"
-      ? `This document replaces ${original.verificationCode}, issued on ${date}.`
-      : `Este documento substitui o de código ${original.verificationCode}, emitido em ${date}.`;
-  return { type: "text", title: null, text };
+  const notice: Localized = {
+    en: `This document replaces ${original.verificationCode}, issued on ${date}.`,
+    "pt-BR": `Este documento substitui o de código ${original.verificationCode}, emitido em ${date}.`,
+  };
+  return { type: "text", title: null, text: notice[language] };
 }
 
 function buildBodyPrintout(body: DocumentBody, context: DocumentContext): Printout {
@@ -95,14 +95,4 @@ export function buildDocumentPrintout(
 export function needsNewSignature(body: DocumentBody, printout: Printout): boolean {
   const wasSigned = Boolean(body.patientSignature ?? body.signedWordingHash);
   return wasSigned && !hasPatientSignature(printout);
-}
-
-/** Text for lists and search. Merge fields are resolved only when `context` is given. */
-export function describeDocument(
-  body: DocumentBody,
-  context?: DocumentContext,
-): DocumentDescription {
-  const description = TYPE_DEFINITIONS[body.type].describe(body, context);
-  // A line that was inserted from the history has isolates, which would split a searched phrase.
-  return mapNestedTexts(description, removeDirectionIsolates);
 }

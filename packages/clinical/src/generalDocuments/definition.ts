@@ -2,6 +2,7 @@ import type { Profession } from "../accounts";
 import type { LocalizedFieldErrors, Language, Localized } from "../common";
 import type { DocumentContext, PrintoutBlock } from "../printouts";
 import type { FieldValue, GeneralContent } from "./content";
+import type { GeneralFacts } from "./facts";
 import type { SuggestionGroup } from "./suggestions";
 
 /**
@@ -83,8 +84,18 @@ export type KindDefinition<Key extends string = string> = {
   cards: readonly FormCard<Key>[];
   /** Rules that span several fields, or depend on the patient or the time. */
   validate?(content: GeneralContent, context: DocumentContext): LocalizedFieldErrors;
-  /** `subject` completes the list label, as in "Referral: Cardiology". */
-  describe(values: PrintedValues<NoInfer<Key>>): { subject?: string; summary: string };
+  /** What the list row stores besides its `summaryKeys`. It must hold no wording. */
+  extractFacts(
+    values: Omit<PrintedValues<NoInfer<Key>>, "language">,
+  ): Partial<Omit<GeneralFacts, "type" | "kind" | "codes">>;
+  /** The date, time and choice fields that `formatSummary` reads from `printed`. */
+  summaryKeys?: readonly NoInfer<Key>[];
+  /** The list row's summary. It defaults to `facts.text`. */
+  formatSummary?(values: {
+    facts: GeneralFacts;
+    printed: Record<NoInfer<Key>, string>;
+    language: Language;
+  }): string;
   /** Null entries are empty sections, which do not print. */
   buildBlocks(
     values: PrintedValues<NoInfer<Key>>,

@@ -1,9 +1,11 @@
-export { buildGeneralDocument, describeGeneralDocument } from "./build";
+export { buildGeneralDocument } from "./build";
 export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
 export * from "./content";
 export * from "./copyContent";
 export { listDamageMessages } from "./damagedPlaceholders";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
+export * from "./description";
+export { generalFactsSchema } from "./facts";
 export { formatFee, sumFees } from "./fees";
 export { listUnknownFieldKeys } from "./fieldShapes";
 export {

@@ -1,23 +1,13 @@
-import { calendarDateSchema, formatLongDate, type Language } from "../common";
+import type { Language } from "../common";
 import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
+import { formatFieldCode, readFieldCode } from "./codedFields";
 import type { GeneralContent } from "./content";
-import type { FieldDefinition, FieldOption, PrintedValues } from "./definition";
-import { isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
+import type { FieldDefinition, PrintedValues } from "./definition";
+import { isFieldApplicable, readText } from "./fieldValues";
 import { createMergeContext, formatTickedAllergies } from "./historyFields";
 import { formatTickedMedicines, listTickedMedicines } from "./medicineTicks";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
-
-function formatOptions(
-  options: readonly FieldOption[],
-  chosenValues: readonly string[],
-  language: Language,
-): string {
-  return options
-    .filter(({ value }) => chosenValues.includes(value))
-    .map(({ label, wording }) => (wording ?? label)[language])
-    .join("\n");
-}
 
 /** Without `context`, merge fields stay as typed and history fields are empty. */
 export function createPrintedValues(
@@ -41,18 +31,13 @@ export function createPrintedValues(
         return mergeText(text);
       case "line":
         return mergeText(text.trim());
-      case "time":
-        return timeSchema.safeParse(text).data ?? "";
       case "diagnosis":
         return content.diagnosisConsent ? mergeText(text.trim()) : "";
-      case "date": {
-        const date = calendarDateSchema.safeParse(text).data;
-        return date ? formatLongDate(date, language) : "";
-      }
+      case "date":
+      case "time":
       case "choice":
-        return formatOptions(field.options, [text], language);
       case "multiChoice":
-        return formatOptions(field.options, readStrings(fields[field.key]), language);
+        return formatFieldCode(field, readFieldCode(field, fields[field.key]), language);
       case "medicines": {
         const tickedMedicines = listTickedMedicines(field, fields, context?.medicines ?? []);
         return formatTickedMedicines(

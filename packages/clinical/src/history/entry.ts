@@ -1,117 +1,68 @@
 import { z } from "zod";
-import { calendarDateSchema, lineSchema, pageQuerySchema, timestampSchema } from "../common";
-import { documentListItemSchema, documentStatusSchema, documentTypeSchema } from "../documents";
-import { documentKindSchema } from "../generalDocuments";
-import { patientSchema } from "../patients";
-import { isEnteredInError, noteAmendmentSchema, noteCategorySchema } from "./notes";
-
-const baseEntrySchema = z.object({
-  id: z.uuid(),
-  /** The professional's calendar day. */
-  date: z.iso.date(),
-  /** Display name in English, such as "Referral: Cardiology" or "Stopped: Ibuprofen 400 mg". */
-  label: z.string(),
-  /** A document's items, a note's whole text, or the reason for a medicine event. */
-  summary: z.string(),
-});
-
-const documentEntrySchema = baseEntrySchema.extend({
-  type: documentTypeSchema,
-  kind: documentKindSchema.nullable(),
-  status: documentStatusSchema,
-  cancelReason: z.string().nullable(),
-  conflictCopyAt: documentListItemSchema.shape.conflictCopyAt,
-});
-export type DocumentHistoryEntry = z.infer<typeof documentEntrySchema>;
-
-export const noteEntrySchema = baseEntrySchema.extend({
-  type: z.literal("note"),
-  category: noteCategorySchema,
-  teeth: z.array(z.string()),
-  /** The day on which the server stored the note; later than `date` for a backdated note. */
-  recordedDate: z.iso.date(),
-  /** Absent from the notes of the first release. */
-  writtenAt: timestampSchema.optional(),
-  /** Oldest first. */
-  amendments: z.array(noteAmendmentSchema),
-});
-export type NoteHistoryEntry = z.infer<typeof noteEntrySchema>;
-
-const allergyEntrySchema = baseEntrySchema.extend({
-  type: z.literal("allergy"),
-  added: z.array(z.string()),
-  removed: z.array(z.string()),
-  noKnownAllergies: z.boolean(),
-});
-export type AllergyHistoryEntry = z.infer<typeof allergyEntrySchema>;
-
-const medicineEntrySchema = baseEntrySchema.extend({
-  type: z.literal("medicine"),
-  /**
-   * "resumed" undoes a stop. "reaction" is an adverse reaction to a course that was already over.
-   * "outside" and "removed" concern a medicine prescribed elsewhere.
-   */
-  action: z.enum(["stopped", "resumed", "reaction", "reaction-removed", "outside", "removed"]),
-  medicineName: z.string(),
-  /** Id of the prescription item or outside medicine. */
-  courseId: z.string(),
-  /** An outside medicine's own dates, which begin its `summary`. */
-  period: z.object({ startDate: z.iso.date(), endDate: z.iso.date().nullable() }).optional(),
-});
-export type MedicineHistoryEntry = z.infer<typeof medicineEntrySchema>;
-
-const historyEntrySchema = z.discriminatedUnion("type", [
+import type { CalendarDate, Language } from "../common";
+import { buildRowSearchText, documentTypeSchema, type RowText } from "../documents";
+import { EVENT_DEFINITIONS, type EventType } from "./catalog";
+import type { EntryDefinition, EntryLines } from "./definition";
+import {
+  documentDefinition,
   documentEntrySchema,
-  noteEntrySchema,
-  allergyEntrySchema,
-  medicineEntrySchema,
+  type DocumentHistoryEntry,
+} from "./types/document";
+import { unknownDefinition, type UnknownHistoryEntry } from "./types/unknown";
+
+/** What is stored of an entry that is not a document. */
+export type EventFacts = z.output<(typeof EVENT_DEFINITIONS)[EventType]["factsSchema"]>;
+export type EventHistoryEntry = z.output<(typeof EVENT_DEFINITIONS)[EventType]["entrySchema"]>;
+
+export const knownEntrySchema = z.discriminatedUnion("type", [
+  documentEntrySchema,
+  ...Object.values(EVENT_DEFINITIONS).map(({ entrySchema }) => entrySchema),
 ]);
-export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type KnownHistoryEntry = DocumentHistoryEntry | EventHistoryEntry;
 
-export function isDocumentEntry(entry: HistoryEntry): entry is DocumentHistoryEntry {
-  return "status" in entry;
+export type HistoryEntry = KnownHistoryEntry | UnknownHistoryEntry;
+
+type EntryFacts = HistoryEntry | EventFacts;
+
+const DOCUMENT_TYPES = new Set<string>(documentTypeSchema.options);
+
+export function isDocumentEntry(entry: EntryFacts): entry is DocumentHistoryEntry {
+  return DOCUMENT_TYPES.has(entry.type);
 }
 
-/** True for a draft, a cancelled document or a note entered in error: none of them is treatment. */
+function getEntryDefinition(entry: EntryFacts): EntryDefinition<EntryFacts> {
+  if (isDocumentEntry(entry)) return documentDefinition;
+  return entry.type === "unknown" ? unknownDefinition : EVENT_DEFINITIONS[entry.type];
+}
+
+/** The entry's own `label` and `summary` are in the language of the request that loaded it. */
+export function describeHistoryEntry(entry: EntryFacts, language: Language): RowText {
+  return getEntryDefinition(entry).describe(entry, language);
+}
+
+/** The entry as a letter or an export prints it. */
+export function buildEntryLines(entry: HistoryEntry, language: Language): EntryLines {
+  const { title, details } = getEntryDefinition(entry).buildLines(entry, language);
+  return { title, details: details.filter(Boolean) };
+}
+
+/** The entry's row in both languages, and whatever else finds it. */
+export function buildEntrySearchText(entry: EntryFacts): string {
+  const definition = getEntryDefinition(entry);
+  const rowText = buildRowSearchText((language) => definition.describe(entry, language));
+  return [rowText, ...(definition.listSearchTexts?.(entry) ?? [])].join(" ");
+}
+
+/** True for an entry that is not treatment, such as a draft or a note entered in error. */
 export function isVoidEntry(entry: HistoryEntry): boolean {
-  if (isDocumentEntry(entry)) return entry.status === "draft" || entry.status === "cancelled";
-  return entry.type === "note" && isEnteredInError(entry);
+  return getEntryDefinition(entry).isVoid?.(entry) ?? false;
 }
 
-const historyFiltersSchema = z
-  .object({
-    q: lineSchema,
-    type: z.enum([...documentTypeSchema.options, "note", "allergy", "medicine"]),
-    /** Only documents have a status, so this filter excludes every other entry. */
-    status: documentStatusSchema,
-    from: calendarDateSchema,
-    to: calendarDateSchema,
-  })
-  .partial();
-export type HistoryFilters = z.output<typeof historyFiltersSchema>;
-
-export const historyQuerySchema = pageQuerySchema.extend({
-  ...historyFiltersSchema.shape,
-  includeOverview: z.stringbool().optional(),
-});
-export type HistoryQuery = z.output<typeof historyQuerySchema>;
-
-const patientOverviewSchema = z.object({
-  patient: patientSchema,
-  /** Date of the newest entry that is not a draft. */
-  lastEntryDate: z.iso.date().nullable(),
-  /** See `countRecentLeaveDays`. */
-  leaveDayCount: z.int(),
-  /** True blocks deletion of the patient. */
-  hasIssuedDocuments: z.boolean(),
-  /** Newest first. */
-  drafts: z.array(documentEntrySchema),
-});
-export type PatientOverview = z.output<typeof patientOverviewSchema>;
-
-export const historyPageSchema = z.object({
-  items: z.array(historyEntrySchema),
-  nextCursor: z.string().nullable(),
-  overview: patientOverviewSchema.optional(),
-});
-export type HistoryPage = z.output<typeof historyPageSchema>;
+export function buildEventEntry<Facts extends EventFacts>(
+  id: string,
+  date: CalendarDate,
+  facts: Facts,
+  language: Language,
+): Facts & RowText & { id: string; date: CalendarDate } {
+  return { id, date, ...facts, ...describeHistoryEntry(facts, language) };
+}

@@ -1,7 +1,14 @@
+export * from "./catalog";
+export { RECORD_SECTIONS } from "./definition";
 export * from "./entry";
-export * from "./events";
 export * from "./excerpt";
 export * from "./leave";
 export * from "./notes";
+export * from "./page";
 export * from "./search";
 export { matchesTextSearch, parseTextSearch } from "./textSearch";
+export * from "./treatmentLines";
+export type { AllergyHistoryEntry } from "./types/allergy";
+export type { DocumentHistoryEntry } from "./types/document";
+export { extractOutsideMedicineFacts } from "./types/medicine";
+export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";

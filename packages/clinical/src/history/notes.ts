@@ -1,29 +1,52 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
+  defineSchemaMessage,
   idSchema,
   proseSchema,
   timestampSchema,
   toothSchema,
   type CalendarDate,
+  type Localized,
 } from "../common";
 
-export const noteCategorySchema = z.enum(["visit", "call", "procedure"], {
-  error: "Choose visit, call or procedure.",
-});
-export type NoteCategory = z.infer<typeof noteCategorySchema>;
+const MESSAGES = {
+  category: {
+    en: "Choose visit, call or procedure.",
+    "pt-BR": "Escolha consulta, ligação ou procedimento.",
+  },
+  emptyNote: { en: "Write the note.", "pt-BR": "Escreva a anotação." },
+  emptyAmendment: { en: "Fill in this field.", "pt-BR": "Preencha este campo." },
+  futureDate: {
+    en: "A note cannot be dated in the future.",
+    "pt-BR": "A anotação não pode ter data futura.",
+  },
+  dateBeforeBirth: {
+    en: "This date is before the patient was born.",
+    "pt-BR": "Esta data é anterior ao nascimento do paciente.",
+  },
+} satisfies Record<string, Localized>;
 
-export const NOTE_CATEGORY_LABELS: Record<NoteCategory, string> = {
-  visit: "Visit",
-  call: "Call",
-  procedure: "Procedure",
+export const noteCategorySchema = z.enum(["visit", "call", "procedure"], {
+  error: defineSchemaMessage(MESSAGES.category),
+});
+type NoteCategory = z.infer<typeof noteCategorySchema>;
+
+export const NOTE_CATEGORY_LABELS: Record<NoteCategory, Localized> = {
+  visit: { en: "Visit", "pt-BR": "Consulta" },
+  call: { en: "Call", "pt-BR": "Ligação" },
+  procedure: { en: "Procedure", "pt-BR": "Procedimento" },
 };
+
+function isFilled(text: string): boolean {
+  return text.trim() !== "";
+}
 
 export const createNoteSchema = z.object({
   id: idSchema,
   category: noteCategorySchema,
   date: calendarDateSchema,
-  text: proseSchema.refine((text) => text.trim() !== "", "Write the note."),
+  text: proseSchema.refine(isFilled, defineSchemaMessage(MESSAGES.emptyNote)),
   teeth: z
     .array(toothSchema)
     .overwrite((teeth) => [...new Set(teeth)].sort())
@@ -37,11 +60,12 @@ export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 export const amendNoteSchema = z.object({
   id: idSchema,
   kind: z.enum(["addendum", "error"]),
-  text: proseSchema.refine((text) => text.trim() !== "", "Fill in this field."),
+  text: proseSchema.refine(isFilled, defineSchemaMessage(MESSAGES.emptyAmendment)),
 });
 export type AmendNoteRequest = z.output<typeof amendNoteSchema>;
 
-export const noteAmendmentSchema = amendNoteSchema.extend({ date: z.iso.date() });
+/** Stored text is read as it is: an earlier release accepted text that `proseSchema` refuses. */
+export const noteAmendmentSchema = amendNoteSchema.extend({ text: z.string(), date: z.iso.date() });
 export type NoteAmendment = z.output<typeof noteAmendmentSchema>;
 
 export function isEnteredInError(note: { amendments: NoteAmendment[] }): boolean {
@@ -51,7 +75,7 @@ export function isEnteredInError(note: { amendments: NoteAmendment[] }): boolean
 export function findNoteDateError(
   date: CalendarDate,
   limits: { birthDate: CalendarDate; today: CalendarDate },
-): string | null {
-  if (date > limits.today) return "A note cannot be dated in the future.";
-  return date < limits.birthDate ? "This date is before the patient was born." : null;
+): Localized | null {
+  if (date > limits.today) return MESSAGES.futureDate;
+  return date < limits.birthDate ? MESSAGES.dateBeforeBirth : null;
 }

@@ -1,4 +1,5 @@
-import { isDocumentEntry, type HistoryEntry, type HistoryFilters } from "./entry";
+import { buildEntrySearchText, isDocumentEntry, type HistoryEntry } from "./entry";
+import type { HistoryFilters } from "./page";
 import { matchesTextSearch, parseTextSearch } from "./textSearch";
 
 /** For unsynced and cached entries. Unlike the server, it cannot search a document's whole body. */
@@ -8,18 +9,12 @@ export function filterHistoryEntries(
 ): HistoryEntry[] {
   const { q = "", type, status, from, to } = filters;
   const search = parseTextSearch(q);
-
-  function matchesSearch(entry: HistoryEntry): boolean {
-    const amendments = entry.type === "note" ? entry.amendments.map(({ text }) => text) : [];
-    return matchesTextSearch([entry.label, entry.summary, ...amendments].join(" "), search);
-  }
-
   return entries.filter(
     (entry) =>
       (!type || entry.type === type) &&
       (!status || (isDocumentEntry(entry) && entry.status === status)) &&
       (!from || entry.date >= from) &&
       (!to || entry.date <= to) &&
-      (q === "" || matchesSearch(entry)),
+      (q === "" || matchesTextSearch(buildEntrySearchText(entry), search)),
   );
 }

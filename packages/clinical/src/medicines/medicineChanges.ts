@@ -1,11 +1,5 @@
-import { createLocalized, joinParts, type CalendarDate, type Localized } from "../common";
-import {
-  formatStepsName,
-  getIngredientKey,
-  groupSteps,
-  type MedicineChange,
-  type PrescriptionItem,
-} from "../documents";
+import { createLocalized, type CalendarDate, type Localized } from "../common";
+import { getIngredientKey, type MedicineChange } from "../documents";
 import { describeChange } from "./changeWording";
 import { getEndType, type CourseChange, type InstructionChange } from "./courseChange";
 import { deriveMedicines } from "./deriveMedicines";
@@ -149,20 +143,4 @@ export function listMedicineChanges(
   const options = { today, ingredientKeys: new Set(changedItems.map(getIngredientKey)) };
   const changes = compareLists(deriveMedicines(before, options), deriveMedicines(after, options));
   return createLocalized((language) => changes.map((change) => describeChange(change, language)));
-}
-
-/** A prescription's row in lists: "Metformin 500 mg (1 tablet → 2 tablets), Losartan 50 mg". */
-export function summarizePrescription(
-  items: PrescriptionItem[],
-  changes: MedicineChange[],
-): string {
-  const names = new Set(groupSteps(items).map(formatStepsName));
-  const parts = [...names].map((name) => {
-    const regimenChanges = changes
-      .filter(({ medicineName }) => medicineName === name)
-      .map(({ regimenChange }) => regimenChange);
-    const remark = joinParts(regimenChanges, "; ");
-    return remark ? `${name} (${remark})` : name;
-  });
-  return joinParts(parts, ", ");
 }

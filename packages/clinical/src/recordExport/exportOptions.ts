@@ -1,18 +1,39 @@
 import { z } from "zod";
-import { calendarDateSchema, languageSchema, type CalendarDate } from "../common";
+import {
+  addSchemaIssue,
+  calendarDateSchema,
+  defineSchemaMessage,
+  languageSchema,
+  type CalendarDate,
+  type Localized,
+} from "../common";
+import { RECORD_SECTIONS } from "../history";
 
-const exportSectionSchema = z.enum(["allergies", "medicines", "documents", "notes"], {
-  error: "Choose among allergies, medicines, documents and notes.",
+const PERIOD_MESSAGE: Localized = {
+  en: "The end cannot be before the start.",
+  "pt-BR": "O fim não pode ser anterior ao início.",
+};
+
+const exportSectionSchema = z.enum(RECORD_SECTIONS, {
+  error: defineSchemaMessage({
+    en: "Choose among allergies, medicines, documents and notes.",
+    "pt-BR": "Escolha entre alergias, medicamentos, documentos e anotações.",
+  }),
 });
 export type ExportSection = z.infer<typeof exportSectionSchema>;
 
 export const EXPORT_SECTIONS = exportSectionSchema.options;
 
-const documentDetailSchema = z.enum(["full", "summary"], { error: "Choose full or summary." });
+const documentDetailSchema = z.enum(["full", "summary"], {
+  error: defineSchemaMessage({
+    en: "Choose full or summary.",
+    "pt-BR": "Escolha na íntegra ou resumo.",
+  }),
+});
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;
 
-export function findPeriodError(from?: CalendarDate, to?: CalendarDate): string | undefined {
-  return from && to && to < from ? "The end cannot be before the start." : undefined;
+export function findPeriodError(from?: CalendarDate, to?: CalendarDate): Localized | undefined {
+  return from && to && to < from ? PERIOD_MESSAGE : undefined;
 }
 
 export const exportQuerySchema = z
@@ -31,6 +52,6 @@ export const exportQuerySchema = z
   })
   .superRefine(({ from, to }, context) => {
     const message = findPeriodError(from, to);
-    if (message) context.addIssue({ code: "custom", path: ["to"], message });
+    if (message) addSchemaIssue(context, message, ["to"]);
   });
 export type ExportOptions = z.output<typeof exportQuerySchema>;

@@ -1,12 +1,16 @@
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
-import { formatExportedCancellation } from "../documents";
-import { isDocumentEntry, type DocumentHistoryEntry, type HistoryEntry } from "../history";
-import { describeHistoryEntry, getDocumentTypeName } from "../medicines";
+import { DOCUMENT_TYPE_LABELS, formatExportedCancellation } from "../documents";
+import { getKindDefinition } from "../generalDocuments";
+import {
+  buildEntryLines,
+  EVENT_DEFINITIONS,
+  isDocumentEntry,
+  type DocumentHistoryEntry,
+  type KnownHistoryEntry,
+} from "../history";
 import type { Printout, PrintoutBlock } from "../printouts";
 import type { ExportSection } from "./exportOptions";
 import { EXPORT_WORDING } from "./exportWording";
-
-const EVENT_SECTIONS = { note: "notes", allergy: "allergies", medicine: "medicines" } as const;
 
 /** One entry of the timeline, as the PDF prints it. */
 export type ExportedEntry = {
@@ -17,13 +21,19 @@ export type ExportedEntry = {
   blocks: PrintoutBlock[];
 };
 
-/** What the export reads from a document's row. `printout` is null when only a summary prints. */
-export type ExportedDocument = { printout: Printout | null; cancelledDate: CalendarDate | null };
+/** What the export reads from a document's row. */
+export type ExportedDocument = {
+  /** Null when only a summary prints. */
+  printout: Printout | null;
+  cancelledDate: CalendarDate | null;
+  /** As it was typed. Null when a correction cancelled the document. */
+  cancelReason: string | null;
+};
 
 /** A draft is unsigned work, and is never exported. */
-export function isExportedEntry(entry: HistoryEntry, sections: ExportSection[]): boolean {
+export function isExportedEntry(entry: KnownHistoryEntry, sections: ExportSection[]): boolean {
   if (isDocumentEntry(entry)) return sections.includes("documents") && entry.status !== "draft";
-  return sections.includes(EVENT_SECTIONS[entry.type]);
+  return sections.includes(EVENT_DEFINITIONS[entry.type].section);
 }
 
 function toTextBlock(text: string): PrintoutBlock {
@@ -44,24 +54,26 @@ function toCopyBlocks(block: PrintoutBlock, language: Language): PrintoutBlock[]
 
 /** The entry's label and summary are left out, because both can repeat the cancelled content. */
 function describeCancelledDocument(
-  entry: DocumentHistoryEntry,
+  { type, kind }: DocumentHistoryEntry,
   cancelledDate: CalendarDate,
+  cancelReason: string | null,
   language: Language,
 ): { title: string; details: string[] } {
+  const typeName = type === "other" ? getKindDefinition(kind).title : DOCUMENT_TYPE_LABELS[type];
   return {
-    title: getDocumentTypeName(entry, language),
-    details: [formatExportedCancellation(cancelledDate, entry.cancelReason, language)],
+    title: typeName[language],
+    details: [formatExportedCancellation(cancelledDate, cancelReason, language)],
   };
 }
 
 /** `document` is undefined unless `entry` is a document. */
 export function buildExportedEntry(
-  entry: HistoryEntry,
+  entry: KnownHistoryEntry,
   document: ExportedDocument | undefined,
   language: Language,
 ): ExportedEntry {
   const dateText = formatLongDate(entry.date, language);
-  const { printout, cancelledDate } = document ?? {};
+  const { printout, cancelledDate, cancelReason = null } = document ?? {};
   if (printout && !cancelledDate) {
     const blocks = printout.blocks.flatMap((block) => toCopyBlocks(block, language));
     return { title: printout.title, dateText, isRecordCopy: true, blocks };
@@ -69,7 +81,7 @@ export function buildExportedEntry(
 
   const { title, details } =
     cancelledDate && isDocumentEntry(entry)
-      ? describeCancelledDocument(entry, cancelledDate, language)
-      : describeHistoryEntry(entry, language);
+      ? describeCancelledDocument(entry, cancelledDate, cancelReason, language)
+      : buildEntryLines(entry, language);
   return { title, dateText, isRecordCopy: false, blocks: details.map(toTextBlock) };
 }

@@ -1,6 +1,7 @@
 import { joinParts, removeDirectionIsolates } from "../common";
 import {
   PRINTOUT_LABELS,
+  splitReplyBlocks,
   type LabelledValue,
   type Printout,
   type PrintoutBlock,
@@ -32,22 +33,29 @@ function listBlockLines(block: PrintoutBlock): string[] {
   }
 }
 
-/** Every word of `printout` as plain text, for a FHIR attachment. */
+function listTitledLines(block: PrintoutBlock): (string | null)[] {
+  return [block.title, ...listBlockLines(block)];
+}
+
+/** Every word of `printout` as plain text, in the order of the printed page, for a FHIR attachment. */
 export function formatPrintoutText(printout: Printout): string {
   const { letterhead, patient, issuer, issuance } = printout;
   const labels = PRINTOUT_LABELS[printout.language];
+  const { signedBlocks, replyBlocks } = splitReplyBlocks(printout.blocks);
   const paragraphs = [
-    [letterhead.name, letterhead.line],
+    [letterhead.name ?? issuer.name, letterhead.line, issuer.phone],
+    [printout.cancellationNotice],
     [printout.title],
     [{ label: labels.patient, value: patient.name }, ...patient.details].map(formatField),
-    ...printout.blocks.map((block) => [block.title, ...listBlockLines(block)]),
-    [issuer.name, joinParts([issuer.specialty, issuer.registration]), issuer.phone],
+    ...signedBlocks.map(listTitledLines),
+    [issuer.name, joinParts([issuer.specialty, issuer.registration])],
     [
       issuance && formatField({ label: labels.verificationCode, value: issuance.code }),
       issuance?.issuedAtText,
       issuance?.signingStatement,
-      issuance?.verificationUrl,
+      issuance && `${labels.verifyAt} ${issuance.verificationUrl}`,
     ],
+    ...replyBlocks.map(listTitledLines),
   ];
   const paragraphTexts = paragraphs.map((lines) => joinParts(lines, "\n"));
   return removeDirectionIsolates(joinParts(paragraphTexts, "\n\n"));

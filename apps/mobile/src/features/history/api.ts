@@ -1,11 +1,13 @@
-import type {
-  AmendNoteRequest,
-  HistoryFilters,
-  HistoryPage,
-  NoteHistoryEntry,
+import {
+  receivedHistoryPageSchema,
+  type AmendNoteRequest,
+  type HistoryFilters,
+  type HistoryPage,
+  type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
 import type { CacheTag } from "../../api/cacheTags";
 import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
+import type { ResponseMeta } from "../../store/connectivitySlice";
 import type { AppThunk, RootState } from "../../store/createStore";
 import { recordWrite } from "../../store/recentWritesSlice";
 
@@ -26,6 +28,14 @@ function listHistoryTags(
   return [{ type: "History", id: patientId }];
 }
 
+function parseHistoryPage(
+  page: HistoryPage,
+  meta: ResponseMeta | undefined,
+): WithLoadTime<HistoryPage> {
+  const items = receivedHistoryPageSchema.shape.items.parse(page.items);
+  return addLoadTime({ ...page, items }, meta);
+}
+
 const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listHistory: build.infiniteQuery<WithLoadTime<HistoryPage>, HistoryArguments, string>({
@@ -36,7 +46,7 @@ const historyApi = baseApi.injectEndpoints({
           ? { ...filters, cursor: pageParam }
           : (filters ?? { includeOverview: true }),
       }),
-      transformResponse: addLoadTime<HistoryPage>,
+      transformResponse: parseHistoryPage,
       providesTags: listHistoryTags,
     }),
     getNote: build.query<NoteHistoryEntry, NoteReference>({

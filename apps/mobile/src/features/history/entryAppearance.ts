@@ -8,6 +8,7 @@ import {
   type ExcerptPart,
   type HistoryEntry,
 } from "@rubrica/clinical/history";
+import { getFixedT } from "i18next";
 import { getStatusAppearance } from "../../components/clinical/StatusBadge";
 import type { IconName } from "../../components/primitives/Icon";
 import type { Tone } from "../../theme";
@@ -29,6 +30,7 @@ const ENTRY_ICONS = {
   "reaction-removed": { icon: "arrow-undo-outline", tone: "neutral" },
   outside: { icon: "medkit-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
+  unknown: { icon: "ellipse-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
 
 export function getEntryIcon(entry: HistoryEntry): EntryIcon {
@@ -42,7 +44,7 @@ export function getEntryBadge(
 ): { label: string; tone: Tone } | null {
   if (isDocumentEntry(entry)) return getStatusAppearance(entry.status, language);
   return entry.type === "note" && isEnteredInError(entry)
-    ? { label: "In error", tone: "danger" }
+    ? { label: getFixedT(language, "history")("timeline.inError"), tone: "danger" }
     : null;
 }
 
@@ -54,9 +56,14 @@ function buildLabelledExcerpt(label: string, text: string, searchText: string): 
  * What happened to the entry later: its cancellation, or a note's latest amendment. An earlier
  * addendum that matches `searchText` comes first, unless the note was entered in error.
  */
-export function buildRemarkExcerpt(entry: HistoryEntry, searchText = ""): ExcerptPart[] {
+export function buildRemarkExcerpt(
+  entry: HistoryEntry,
+  language: Language,
+  searchText = "",
+): ExcerptPart[] {
+  const t = getFixedT(language, "history");
   if (isDocumentEntry(entry) && entry.cancelReason) {
-    return buildLabelledExcerpt("Reason", entry.cancelReason, searchText);
+    return buildLabelledExcerpt(t("remarks.cancellation"), entry.cancelReason, searchText);
   }
   if (entry.type !== "note") return [];
 
@@ -66,6 +73,5 @@ export function buildRemarkExcerpt(entry: HistoryEntry, searchText = ""): Excerp
       : undefined;
   const amendment = matchingAddendum ?? entry.amendments.at(-1);
   if (!amendment) return [];
-  const label = amendment.kind === "error" ? "Entered in error" : "Addendum";
-  return buildLabelledExcerpt(label, amendment.text, searchText);
+  return buildLabelledExcerpt(t(`remarks.${amendment.kind}`), amendment.text, searchText);
 }

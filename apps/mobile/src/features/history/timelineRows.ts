@@ -1,6 +1,5 @@
+import { formatMonth, type Language } from "@rubrica/clinical/common";
 import type { HistoryEntry } from "@rubrica/clinical/history";
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 
 /** `id` is the month as `YYYY-MM`. */
 type MonthRow = { type: "month"; id: string; label: string };
@@ -8,7 +7,10 @@ type MonthRow = { type: "month"; id: string; label: string };
 export type TimelineRow = HistoryEntry | MonthRow;
 
 /** Puts a heading before each month of `entries`, which must be sorted by date. */
-export function buildTimelineRows(entries: HistoryEntry[]): {
+export function buildTimelineRows(
+  entries: HistoryEntry[],
+  language: Language,
+): {
   rows: TimelineRow[];
   headingIndices: number[];
 } {
@@ -20,7 +22,7 @@ export function buildTimelineRows(entries: HistoryEntry[]): {
     if (month !== currentMonth) {
       currentMonth = month;
       headingIndices.push(rows.length);
-      rows.push({ type: "month", id: month, label: format(parseISO(entry.date), "MMMM yyyy") });
+      rows.push({ type: "month", id: month, label: formatMonth(entry.date, language) });
     }
     rows.push(entry);
   }

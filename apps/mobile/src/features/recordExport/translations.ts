@@ -1,6 +1,121 @@
 import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const recordExportTranslations = defineTranslations({
-  en: {},
-  "pt-BR": {},
+  en: {
+    account: {
+      export: "Export all records",
+      fileName: "rubrica-records",
+    },
+    detail: {
+      title: "Documents",
+      full: {
+        label: "In full",
+        hint: "Every word as issued, marked “Record copy”, with no signature or QR code.",
+      },
+      summary: {
+        label: "Summaries",
+        hint: "A line or two for each. The first page says that these are summaries.",
+      },
+    },
+    downloadFailed: "The file could not be downloaded. Check your connection.",
+    fhir: {
+      title: "For another system",
+      subtitle: "The whole record as a FHIR R4 file, whatever you choose above.",
+      share: "Share FHIR file",
+      fileName: "patient-record",
+    },
+    period: {
+      title: "Period",
+      all: "Whole record",
+      pastYear: "Past year",
+      pastQuarter: "Past 90 days",
+      custom: "Choose dates",
+      from: "From",
+      to: "To",
+    },
+    screen: {
+      title: "Export record",
+      sharePdf: "Share PDF",
+      language: "Language",
+    },
+    sections: {
+      title: "Include",
+      emptyError: "Tick at least one section.",
+      allergies: {
+        label: "Allergies",
+        hint: "As recorded today, and changes",
+      },
+      medicines: {
+        label: "Medicines",
+        hint: "Current, past and why they stopped",
+      },
+      documents: {
+        label: "Documents",
+        hint: "All that were issued, without drafts",
+      },
+      notes: {
+        label: "Notes",
+        hint: "The patient's notes field, and each note with its addenda",
+      },
+    },
+  },
+  "pt-BR": {
+    account: {
+      export: "Exportar todos os prontuários",
+      fileName: "rubrica-prontuarios",
+    },
+    detail: {
+      title: "Documentos",
+      full: {
+        label: "Na íntegra",
+        hint: "Todo o texto emitido, marcado como “Cópia de prontuário”, sem assinatura nem código QR.",
+      },
+      summary: {
+        label: "Resumos",
+        hint: "Uma ou duas linhas para cada um. A primeira página informa que são resumos.",
+      },
+    },
+    downloadFailed: "Não foi possível baixar o arquivo. Verifique sua conexão.",
+    fhir: {
+      title: "Para outro sistema",
+      subtitle:
+        "O prontuário inteiro em um arquivo FHIR R4, quaisquer que sejam as escolhas acima.",
+      share: "Compartilhar FHIR",
+      fileName: "prontuario",
+    },
+    period: {
+      title: "Período",
+      all: "Todo o prontuário",
+      pastYear: "Último ano",
+      pastQuarter: "Últimos 90 dias",
+      custom: "Escolher datas",
+      from: "De",
+      to: "Até",
+    },
+    screen: {
+      title: "Exportar prontuário",
+      sharePdf: "Compartilhar PDF",
+      language: "Idioma",
+    },
+    sections: {
+      title: "Incluir",
+      emptyError: "Marque pelo menos uma seção.",
+      allergies: {
+        label: "Alergias",
+        hint: "As atuais e suas alterações",
+      },
+      medicines: {
+        label: "Medicamentos",
+        hint: "Em uso, anteriores e o motivo da suspensão",
+      },
+      documents: {
+        label: "Documentos",
+        hint: "Todos os emitidos, sem os rascunhos",
+      },
+      notes: {
+        label: "Anotações",
+        hint: "As observações do cadastro e cada anotação com seus adendos",
+      },
+    },
+  },
 });

@@ -5,6 +5,7 @@ import {
   type Language,
 } from "@rubrica/clinical/common";
 import {
+  buildBodySearchText,
   createEmptyBody,
   describeDocument,
   documentTypeSchema,
@@ -146,9 +147,9 @@ export function formatDraftText(body: DocumentBody, language: Language): string 
         "\n",
       );
     case "certificate": {
-      const { summary, searchText } = describeDocument(body);
+      const { summary } = describeDocument(body, language);
       const days = body.rejectedDaysText && t("draftText.days", { days: body.rejectedDaysText });
-      return joinParts([summary || days, searchText, ...listBlankLines(body)], "\n");
+      return joinParts([summary || days, buildBodySearchText(body), ...listBlankLines(body)], "\n");
     }
     case "other":
       return formatGeneralText(body, language);

@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import type { Language } from "@rubrica/clinical/common";
 import type { RootState } from "../../store/createStore";
 import {
   getItemPatient,
@@ -41,10 +42,12 @@ export function listRowChanges(
   writes: RecentWrites,
   items: OutboxItem[],
   utcOffsetMinutes: number,
+  language: Language,
 ): RecordRowChange[] {
   const unsyncedChanges = items.flatMap((item) => {
     const writtenDate = getZonedDate(item.writtenAt, utcOffsetMinutes);
-    const row = !item.isHeld && getOutboxKindDefinition(item.kind).buildRow?.(item, writtenDate);
+    const row =
+      !item.isHeld && getOutboxKindDefinition(item.kind).buildRow?.(item, writtenDate, language);
     if (!row) return [];
     const { patientId } = getItemPatient(item);
     return { id: item.id, patientId, row: item.isDiscarded ? null : row };

@@ -1,4 +1,5 @@
 import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
+import { describeDocumentRow } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
@@ -31,7 +32,7 @@ export function DocumentDetailScreen({
 
   const header = (
     <ScreenHeader
-      title={document?.label ?? t("screen.title")}
+      title={document ? describeDocumentRow(document, language).label : t("screen.title")}
       subtitle={
         document &&
         joinParts([

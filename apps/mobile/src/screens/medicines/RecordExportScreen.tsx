@@ -1,9 +1,11 @@
+import { languageSchema } from "@rubrica/clinical/common";
 import {
   EXPORT_SECTIONS,
   findPeriodError,
   type ExportOptions,
 } from "@rubrica/clinical/recordExport";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { RequestErrorCard } from "../../components/feedback/RequestErrorCard";
 import { ChoiceChips } from "../../components/fields/ChoiceChips";
@@ -16,16 +18,18 @@ import { ExportDetailCard } from "../../features/recordExport/components/ExportD
 import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
+import { LANGUAGE_NAMES } from "../../features/settings/languageOptions";
 import { useSharePdf } from "../../services/useSharePdf";
 import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
-const LANGUAGE_OPTIONS = [
-  { label: "English", value: "en" },
-  { label: "Português", value: "pt-BR" },
-] as const;
+const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): ReactElement {
+  const { t } = useTranslation("recordExport");
   const { patientId } = route.params;
   const { patient } = usePatient(patientId);
   const { documentLanguage } = useProfessional();
@@ -48,13 +52,13 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
 
   return (
     <Screen
-      header={<ScreenHeader title="Export record" subtitle={patient?.name} />}
+      header={<ScreenHeader title={t("screen.title")} subtitle={patient?.name} />}
       footer={
         <>
           <RequestErrorCard error={error} onRetry={shareHistory} />
           <Button
             icon="share-outline"
-            label="Share PDF"
+            label={t("screen.sharePdf")}
             isLoading={isSharing}
             disabled={!isValid}
             onPress={shareHistory}
@@ -73,10 +77,10 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
           onChange={(documentDetail) => changeOptions({ documentDetail })}
         />
       )}
-      <Card title="Language">
+      <Card title={t("screen.language")}>
         <ChoiceChips
           hideLabel
-          label="Language"
+          label={t("screen.language")}
           options={LANGUAGE_OPTIONS}
           value={options.language}
           onChange={(language) => changeOptions({ language })}

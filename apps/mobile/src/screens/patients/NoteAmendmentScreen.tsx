@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { isUsedIdError } from "../../api/errors";
 import { Button } from "../../components/buttons/Button";
 import { AlreadySavedCard } from "../../components/feedback/AlreadySavedCard";
@@ -16,27 +17,12 @@ import { SubmitButton } from "../../forms/SubmitButton";
 import { useAppSelector } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
-const WORDING = {
-  addendum: {
-    title: "Add an addendum",
-    label: "Addendum",
-    hint: "Kept on this phone as you type. Once saved, it is dated and shown beneath the note.",
-    action: "Save addendum",
-  },
-  error: {
-    title: "Entered in error",
-    label: "Reason",
-    hint: "The note stays in the history, struck through. Exports say only that it was withdrawn. This cannot be undone.",
-    action: "Mark as entered in error",
-  },
-};
-
 export function NoteAmendmentScreen({
   navigation,
   route,
 }: MainScreenProps<"NoteAmendment">): ReactElement {
+  const { t } = useTranslation("history");
   const { patientId, noteId, kind } = route.params;
-  const { title, label, hint, action } = WORDING[kind];
   const { patient } = usePatient(patientId);
   const note = useGetNoteQuery({ patientId, noteId }).currentData;
   const { form, itemId, submission, submitWithNewId, closeAmendment } = useAmendmentForm({
@@ -51,16 +37,22 @@ export function NoteAmendmentScreen({
   const isAlreadySaved = isUsedIdError(error);
 
   const discardButton = hasText && !isSubmitting && (
-    <DiscardButton warning="What you typed will be lost." onDiscard={closeAmendment} />
+    <DiscardButton warning={t("noteForm.discardWarning")} onDiscard={closeAmendment} />
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={patient?.name} action={discardButton} />}
+      header={
+        <ScreenHeader
+          title={t(`amendment.${kind}.title`)}
+          subtitle={patient?.name}
+          action={discardButton}
+        />
+      }
       footer={
         <SubmitButton
           variant={kind === "error" ? "danger" : "solid"}
-          label={action}
+          label={t(`amendment.${kind}.action`)}
           submission={isAlreadySaved ? { ...submission, error: null } : submission}
         />
       }
@@ -72,11 +64,16 @@ export function NoteAmendmentScreen({
             <Button
               compact
               variant="outlined"
-              label="Add this text too"
+              label={t("amendment.addToo")}
               onPress={submitWithNewId}
             />
           )}
-          <Button compact variant="outlined" label="Keep what was saved" onPress={closeAmendment} />
+          <Button
+            compact
+            variant="outlined"
+            label={t("amendment.keepSaved")}
+            onPress={closeAmendment}
+          />
         </AlreadySavedCard>
       )}
       <Card>
@@ -84,8 +81,8 @@ export function NoteAmendmentScreen({
           multiline
           control={form.control}
           name="text"
-          label={label}
-          hint={hint}
+          label={t(`amendment.${kind}.label`)}
+          hint={t(`amendment.${kind}.hint`)}
           readOnly={isSubmitting}
         />
       </Card>

@@ -1,5 +1,6 @@
 import { isEnteredInError, type NoteAmendment } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { AlertCard } from "../../components/feedback/AlertCard";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
@@ -18,6 +19,7 @@ export function NoteDetailScreen({
   navigation,
   route,
 }: MainScreenProps<"NoteDetail">): ReactElement {
+  const { t } = useTranslation("history");
   const { patientId, noteId } = route.params;
   const { patient } = usePatient(patientId);
   const query = useGetNoteQuery({ patientId, noteId });
@@ -34,36 +36,40 @@ export function NoteDetailScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title="Note" subtitle={patient?.name} />}
+      header={<ScreenHeader title={t("note.title")} subtitle={patient?.name} />}
       footer={
         canAmend && (
           <Row>
             <Button
               grow
               variant="dangerTinted"
-              label="Mark as error"
+              label={t("note.markAsError")}
               onPress={() => amendNote("error")}
             />
             <Button
               grow
-              label="Addendum"
-              accessibleName="Add addendum"
+              label={t("note.addendum")}
+              accessibleName={t("note.addAddendum")}
               onPress={() => amendNote("addendum")}
             />
           </Row>
         )
       }
     >
-      <StaleDataNotice subject="the note" query={query} />
+      <StaleDataNotice subject={t("note.subject")} query={query} />
       {unfinishedAmendments.map((item) => (
         <UnfinishedItemRow key={item.id} item={item} />
       ))}
-      {note ? <NoteCard note={note} /> : <LoadStateCard subject="the note" query={query} />}
+      {note ? (
+        <NoteCard note={note} />
+      ) : (
+        <LoadStateCard subject={t("note.subject")} query={query} />
+      )}
       {isUnsynced && (
         <AlertCard
           tone="neutral"
-          title="Saved on this phone"
-          message="You can add to this note once it has synced."
+          title={t("note.unsyncedTitle")}
+          message={t("note.unsyncedMessage")}
         />
       )}
     </Screen>

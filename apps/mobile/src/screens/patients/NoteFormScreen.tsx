@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { DentitionProvider } from "../../components/clinical/DentitionProvider";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { Screen } from "../../components/layout/Screen";
@@ -9,6 +10,7 @@ import { useToday } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function NoteFormScreen({ route }: MainScreenProps<"NoteForm">): ReactElement {
+  const { t } = useTranslation(["history", "common"]);
   const { patientId, unsyncedNoteId } = route.params;
   const today = useToday();
   const { patient, query } = usePatient(patientId);
@@ -21,8 +23,8 @@ export function NoteFormScreen({ route }: MainScreenProps<"NoteForm">): ReactEle
     );
   }
   return (
-    <Screen header={<ScreenHeader title="New note" />}>
-      <LoadStateCard subject="the patient" query={query} />
+    <Screen header={<ScreenHeader title={t("noteForm.title")} />}>
+      <LoadStateCard subject={t("common:subjects.patient")} query={query} />
     </Screen>
   );
 }

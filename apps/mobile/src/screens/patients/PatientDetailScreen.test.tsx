@@ -1,7 +1,7 @@
 import {
-  buildNoteEntry,
+  buildEventEntry,
+  buildNoteFacts,
   type DocumentHistoryEntry,
-  type HistoryEntry,
 } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -32,7 +32,7 @@ function buildNote(date: string, text: string) {
 }
 
 /** The API serves `entries` until `disconnect` is called. */
-async function renderPatientScreen(entries: HistoryEntry[]) {
+async function renderPatientScreen(entries: object[]) {
   const professional = buildProfessional();
   const patient: Patient = {
     id: randomUUID(),
@@ -102,8 +102,17 @@ test("the screen shows the allergies and the timeline", async () => {
   ).toBeOnTheScreen();
 });
 
+test("an entry of a type that the app does not know shows its label beside the others", async () => {
+  const laterEntry = { ...ISSUED_LETTER, id: randomUUID(), type: "vaccine", label: "Vaccine: BCG" };
+  await renderPatientScreen([laterEntry, ISSUED_LETTER]);
+
+  expect(screen.getByText("Vaccine: BCG")).toBeOnTheScreen();
+  expect(screen.getByText("Referral: Cardiology")).toBeOnTheScreen();
+});
+
 test("offline, search covers cached entries and unsynced notes", async () => {
-  const unrelatedNote = buildNoteEntry(buildNote("2025-04-01", "Sore throat"), "2025-04-01");
+  const { id, date, ...note } = buildNote("2025-04-01", "Sore throat");
+  const unrelatedNote = buildEventEntry(id, date, buildNoteFacts(note, date), "en");
   const { store, patient, disconnect } = await renderPatientScreen([ISSUED_LETTER, unrelatedNote]);
   disconnect();
   await addNote(store, patient, "2025-06-01", "Chest is clear");

@@ -1,6 +1,7 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { LoadStateCard } from "../../components/feedback/LoadStateCard";
@@ -22,6 +23,7 @@ export function PatientDetailScreen({
   navigation,
   route,
 }: MainScreenProps<"PatientDetail">): ReactElement {
+  const { t } = useTranslation(["history", "common"]);
   const { patientId } = route.params;
   const language = useLanguage();
   const today = useToday();
@@ -45,12 +47,14 @@ export function PatientDetailScreen({
   });
   useEffect(() => navigation.addListener("state", () => clearUsedSelection()), [navigation]);
 
-  const backButton = <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />;
+  const backButton = (
+    <IconButton icon="chevron-back" label={t("common:actions.back")} onPress={navigation.goBack} />
+  );
 
   if (!patient) {
     return (
-      <Screen header={<HeroHeader title="Patient" leading={backButton} />}>
-        <LoadStateCard subject="the patient" query={query} />
+      <Screen header={<HeroHeader title={t("patient.title")} leading={backButton} />}>
+        <LoadStateCard subject={t("common:subjects.patient")} query={query} />
       </Screen>
     );
   }
@@ -65,12 +69,12 @@ export function PatientDetailScreen({
     <Row>
       <Button
         variant="tinted"
-        label="Add note"
+        label={t("patient.addNote")}
         onPress={() => navigation.navigate("NoteForm", { patientId })}
       />
       <Button
         grow
-        label="New document"
+        label={t("patient.newDocument")}
         onPress={() => navigation.navigate("DocumentWizard", { patientId })}
       />
     </Row>

@@ -18,6 +18,8 @@ import { templateRevisionsScript } from "./017TemplateRevisions";
 import { signedInPhonesScript } from "./018SignedInPhones";
 import { deliveryErrorsScript } from "./019DeliveryErrors";
 import { ruleTranslationsScript } from "./020RuleTranslations";
+import { eventFactsScript } from "./021EventFacts";
+import { documentFactsScript } from "./022DocumentFacts";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -41,4 +43,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "018_signed_in_phones": signedInPhonesScript,
   "019_delivery_errors": deliveryErrorsScript,
   "020_rule_translations": ruleTranslationsScript,
+  "021_event_facts": eventFactsScript,
+  "022_document_facts": documentFactsScript,
 };

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@rubrica/clinical/common";
 import type { DocumentStatus, DocumentType, StoredDocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
 import type { Printout } from "@rubrica/clinical/printouts";
-import type { Generated, JSONColumnType } from "kysely";
+import type { ColumnType, Generated, JSONColumnType } from "kysely";
 
 export type DocumentTables = {
   documents: {
@@ -14,9 +14,9 @@ export type DocumentTables = {
     kind: DocumentKind | null;
     status: Generated<DocumentStatus>;
     body: JSONColumnType<StoredDocumentBody>;
-    label: string;
-    summary: string;
-    /** Folded label, summary, body text, verification code and cancel reason. */
+    /** Read with `documentFactsSchema`. */
+    facts: ColumnType<unknown, string, string>;
+    /** Folded label, summary and cancel reason in both languages, body text and verification code. */
     search_text: string;
     /** Time of issue, or of creation for a draft. */
     sort_at: Date;
@@ -45,7 +45,10 @@ export type DocumentTables = {
     leave_last_day: CalendarDate | null;
     cancelled_at: Date | null;
     cancelled_date: CalendarDate | null;
+    /** As it was typed. Null when a correction cancelled the document. */
     cancel_reason: string | null;
+    /** The verification code of the correction that cancelled the document. */
+    replacement_code: string | null;
     created_at: Date;
   };
 };

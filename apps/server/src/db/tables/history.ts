@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
-import type { NoteAmendment } from "@rubrica/clinical/history";
+import type { EventType } from "@rubrica/clinical/history";
 import type { JSONColumnType } from "kysely";
 
 export type HistoryTables = {
@@ -7,16 +7,14 @@ export type HistoryTables = {
     professional_id: string;
     id: string;
     patient_id: string;
-    type: "note" | "allergy" | "medicine";
+    type: EventType;
     calendar_date: CalendarDate;
     created_at: Date;
-    label: string;
-    summary: string;
-    /** The fields of the entry that are specific to `type`. */
+    /** The facts that never change. Read with the `factsSchema` of `type`, as is `amendments`. */
     details: JSONColumnType<object>;
-    /** Empty unless `type` is "note". */
-    amendments: JSONColumnType<NoteAmendment[], string | undefined>;
-    /** Folded label, summary and amendments. */
+    /** Empty unless the facts of `type` have `amendments`. An update can only append one. */
+    amendments: JSONColumnType<object[], string | undefined>;
+    /** The folded `buildEntrySearchText`. */
     search_text: string;
   };
 };

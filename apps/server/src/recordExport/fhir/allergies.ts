@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import type { CodeableConcept } from "@medplum/fhirtypes";
 import { foldText } from "@rubrica/clinical/common";
 import { formatAllergies, type Patient } from "@rubrica/clinical/patients";
-import type { IdentifiedResource, RecordParties } from "./elements";
+import type { IdentifiedResource, BundleContext } from "./elements";
 
 const NO_KNOWN_ALLERGY = { system: "http://snomed.info/sct", code: "716186003" };
 const ACTIVE_STATUS = {
@@ -16,9 +16,9 @@ function createAllergyId(patientId: string, tag: string): string {
 }
 
 /** One resource for each tag, one that says "none known", or none when nothing was recorded. */
-export function toAllergyResources(patient: Patient, parties: RecordParties): IdentifiedResource[] {
+export function toAllergyResources(patient: Patient, bundle: BundleContext): IdentifiedResource[] {
   const codes: (CodeableConcept & { text: string })[] = patient.noKnownAllergies
-    ? [{ coding: [NO_KNOWN_ALLERGY], text: formatAllergies(patient) }]
+    ? [{ coding: [NO_KNOWN_ALLERGY], text: formatAllergies(patient, bundle.language) }]
     : patient.allergies.map((text) => ({ text }));
 
   return codes.map((code) => ({
@@ -26,7 +26,7 @@ export function toAllergyResources(patient: Patient, parties: RecordParties): Id
     id: createAllergyId(patient.id, code.text),
     clinicalStatus: { coding: [ACTIVE_STATUS] },
     code,
-    patient: parties.patient,
-    recorder: parties.practitioner,
+    patient: bundle.patient,
+    recorder: bundle.practitioner,
   }));
 }

@@ -1,29 +1,30 @@
 import type { DocumentReference } from "@medplum/fhirtypes";
+import type { Language } from "@rubrica/clinical/common";
 import { formatExportedCancellation } from "@rubrica/clinical/documents";
-import { isEnteredInError, type HistoryEntry } from "@rubrica/clinical/history";
-import { describeHistoryEntry } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
+import { readDescription } from "../../documents/descriptionColumns";
 import type { IssuedDocumentRow } from "../queries";
 import {
   createReference,
   createTextAttachment,
   type IdentifiedResource,
-  type RecordParties,
+  type BundleContext,
 } from "./elements";
+import { FHIR_WORDING } from "./wording";
 
-function createTextDocument(
+export function createTextDocument(
   { id, title, text }: { id: string; title: string; text: string },
-  parties: RecordParties,
+  bundle: BundleContext,
 ): DocumentReference & { id: string } {
   return {
     resourceType: "DocumentReference",
     id,
     status: "current",
     type: { text: title },
-    subject: parties.patient,
-    author: [parties.practitioner],
+    subject: bundle.patient,
+    author: [bundle.practitioner],
     content: [{ attachment: createTextAttachment(title, text) }],
   };
 }
@@ -36,24 +37,25 @@ function getDocumentStatus(document: IssuedDocumentRow): DocumentReference["stat
 type DocumentText = { title: string; text: string; summary: string };
 
 /** A cancelled document may be another patient's, so its own title, summary and text are withheld. */
-function buildDocumentText(document: IssuedDocumentRow): DocumentText {
-  const { body, label, summary, printout, cancelled_date, cancel_reason } = document;
+function buildDocumentText(document: IssuedDocumentRow, language: Language): DocumentText {
+  const { body, printout, cancelled_date, cancel_reason } = document;
   if (cancelled_date) {
-    const text = formatExportedCancellation(cancelled_date, cancel_reason, "en");
-    return { title: getBodyTypeLabel(body, "en"), text, summary: text };
+    const text = formatExportedCancellation(cancelled_date, cancel_reason, language);
+    return { title: getBodyTypeLabel(body, language), text, summary: text };
   }
   if (!printout) throw new Error("Expected an issued document to have a printout");
+  const { label, summary } = readDescription(document, language);
   return { title: label, text: formatPrintoutText(printout), summary };
 }
 
 export function toDocumentReference(
   document: IssuedDocumentRow,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource {
   const { id, replaces_id: replacesId } = document;
-  const { title, text, summary } = buildDocumentText(document);
+  const { title, text, summary } = buildDocumentText(document, bundle.language);
   return {
-    ...createTextDocument({ id, title, text }, parties),
+    ...createTextDocument({ id, title, text }, bundle),
     masterIdentifier: { value: document.verification_code ?? "" },
     status: getDocumentStatus(document),
     date: document.sort_at.toISOString(),
@@ -66,7 +68,7 @@ export function toDocumentReference(
 
 export function toServiceRequests(
   document: IssuedDocumentRow,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource[] {
   const isCancelled = document.status === "cancelled";
   return document.body.examItems.map((item) => ({
@@ -76,31 +78,21 @@ export function toServiceRequests(
     status: isCancelled ? "revoked" : "active",
     intent: "order",
     code: { text: item.examName },
-    subject: parties.patient,
+    subject: bundle.patient,
     authoredOn: document.sort_at.toISOString(),
-    requester: parties.practitioner,
+    requester: bundle.practitioner,
     reasonCode: isCancelled ? [] : [{ text: item.indication }],
     supportingInfo: [createReference("DocumentReference", document.id)],
   }));
 }
 
-/** A timeline entry that is not a document: a note with its addenda, or a recorded change. */
-export function toEventReference(entry: HistoryEntry, parties: RecordParties): IdentifiedResource {
-  const { title, details } = describeHistoryEntry(entry, "en");
-  const text = [title, ...details].join("\n\n");
-  return {
-    ...createTextDocument({ id: entry.id, title, text }, parties),
-    status: entry.type === "note" && isEnteredInError(entry) ? "entered-in-error" : "current",
-    context: { period: { start: entry.date, end: entry.date } },
-  };
-}
-
 /** The free-text notes of the patient form, if there are any. */
 export function toPatientNotesReferences(
   { id: patientId, notes }: Patient,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource[] {
   if (!notes) return [];
   const id = `${patientId}-notes`;
-  return [createTextDocument({ id, title: "Patient notes", text: notes }, parties)];
+  const title = FHIR_WORDING[bundle.language].patientNotes;
+  return [createTextDocument({ id, title, text: notes }, bundle)];
 }

@@ -6,11 +6,16 @@ import type {
   Resource,
   ResourceType,
 } from "@medplum/fhirtypes";
+import type { Language } from "@rubrica/clinical/common";
 
 export type IdentifiedResource = Resource & { id: string };
 
-/** Whom the resources of one bundle are about and by. */
-export type RecordParties = { patient: Reference<Patient>; practitioner: Reference<Practitioner> };
+/** Whom the resources of one bundle are about and by, and the language of their texts. */
+export type BundleContext = {
+  patient: Reference<Patient>;
+  practitioner: Reference<Practitioner>;
+  language: Language;
+};
 
 // A FHIR string may hold no control character other than tab, line feed and carriage return.
 const FORBIDDEN_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;

@@ -4,7 +4,7 @@ import type {
   MedicationRequest,
   MedicationStatement,
 } from "@medplum/fhirtypes";
-import { joinParts, type CalendarDate } from "@rubrica/clinical/common";
+import { joinParts, type CalendarDate, type Language } from "@rubrica/clinical/common";
 import { isAsNeeded, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
   formatCourseOutcome,
@@ -17,8 +17,10 @@ import {
   type Reaction,
   type TreatmentPeriod,
 } from "@rubrica/clinical/medicines";
+import { readCancelReason } from "../../documents/descriptionColumns";
 import type { IssuedDocumentRow } from "../queries";
-import { createReference, type IdentifiedResource, type RecordParties } from "./elements";
+import { createReference, type IdentifiedResource, type BundleContext } from "./elements";
+import { FHIR_WORDING } from "./wording";
 
 type SharedStatus = MedicationRequest["status"] & MedicationStatement["status"];
 
@@ -45,18 +47,16 @@ const STATEMENT_STATUSES: Record<CourseStatus, MedicationStatement["status"]> = 
   "not-started": "not-taken",
 };
 
-const DAYS_UNIT = { unit: "days", system: "http://unitsofmeasure.org", code: "d" };
+const DAYS_UNIT = { system: "http://unitsofmeasure.org", code: "d" };
 
 function formatProduct(item: PrescriptionItem): string {
   return joinParts([formatMedicineName(item), item.form], ", ");
 }
 
-function toDosage(item: PrescriptionItem, startDate?: CalendarDate): Dosage {
+function toDosage(item: PrescriptionItem, language: Language, startDate?: CalendarDate): Dosage {
+  const continuousUse = item.continuousUse && FHIR_WORDING[language].continuousUse;
   return {
-    text: joinParts(
-      [formatRegimen(item, "en", ", "), item.continuousUse && "continuous use"],
-      ", ",
-    ),
+    text: joinParts([formatRegimen(item, language, ", "), continuousUse], ", "),
     patientInstruction: item.instructions,
     timing: { code: { text: item.frequency }, repeat: { boundsPeriod: { start: startDate } } },
     asNeededBoolean: isAsNeeded(item) || undefined,
@@ -64,8 +64,8 @@ function toDosage(item: PrescriptionItem, startDate?: CalendarDate): Dosage {
   };
 }
 
-export function toItemOutcome(course: Course): ItemOutcome {
-  const statusReason = { text: formatStopReason(course, "en") };
+export function toItemOutcome(course: Course, language: Language): ItemOutcome {
+  const statusReason = { text: formatStopReason(course, language) };
   return {
     requestStatus: { status: FHIR_STATUSES[course.status], statusReason },
     startDate: course.startDate,
@@ -75,11 +75,12 @@ export function toItemOutcome(course: Course): ItemOutcome {
 function getRequestStatus(
   document: IssuedDocumentRow,
   courseStatus: RequestStatus | undefined,
+  language: Language,
 ): RequestStatus {
   if (document.status === "cancelled") {
     // R4's "cancelled" would claim that nothing was taken.
     const status = document.replaced_by_id ? "entered-in-error" : "stopped";
-    return { status, statusReason: { text: document.cancel_reason ?? "" } };
+    return { status, statusReason: { text: readCancelReason(document, language) ?? "" } };
   }
   // A prescription issued while the export runs has no course yet.
   return courseStatus ?? { status: "unknown" };
@@ -98,24 +99,26 @@ function listExportedItems({
 export function toMedicationRequests(
   document: IssuedDocumentRow,
   outcomesByItemId: Map<string, ItemOutcome>,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource[] {
+  const { language } = bundle;
+  const wording = FHIR_WORDING[language];
   return listExportedItems(document).map((item) => ({
     resourceType: "MedicationRequest",
     id: item.id,
-    ...getRequestStatus(document, outcomesByItemId.get(item.id)?.requestStatus),
+    ...getRequestStatus(document, outcomesByItemId.get(item.id)?.requestStatus, language),
     intent: "order",
     medicationCodeableConcept: { text: formatProduct(item) },
-    subject: parties.patient,
+    subject: bundle.patient,
     supportingInformation: [createReference("DocumentReference", document.id)],
     authoredOn: document.sort_at.toISOString(),
-    requester: parties.practitioner,
+    requester: bundle.practitioner,
     groupIdentifier: { value: document.verification_code ?? "" },
     // The quantity is free text, which a FHIR Quantity cannot hold.
-    note: [{ text: item.quantity && `Quantity: ${item.quantity}` }],
-    dosageInstruction: [toDosage(item, outcomesByItemId.get(item.id)?.startDate)],
+    note: [{ text: item.quantity && `${wording.quantity}: ${item.quantity}` }],
+    dosageInstruction: [toDosage(item, language, outcomesByItemId.get(item.id)?.startDate)],
     dispenseRequest: item.durationDays
-      ? { expectedSupplyDuration: { value: item.durationDays, ...DAYS_UNIT } }
+      ? { expectedSupplyDuration: { value: item.durationDays, unit: wording.days, ...DAYS_UNIT } }
       : undefined,
   }));
 }
@@ -123,7 +126,7 @@ export function toMedicationRequests(
 /** What was taken, whoever prescribed it. */
 export function toMedicationStatement(
   period: TreatmentPeriod,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): IdentifiedResource {
   // A course marked as finished ended on an unknown day.
   const end = period.status === "finished" ? null : period.endDate;
@@ -131,30 +134,32 @@ export function toMedicationStatement(
     resourceType: "MedicationStatement",
     id: `${period.id}-statement`,
     status: STATEMENT_STATUSES[period.status],
-    statusReason: [{ text: formatStopReason(period, "en") }],
+    statusReason: [{ text: formatStopReason(period, bundle.language) }],
     medicationCodeableConcept: { text: formatProduct(period) },
-    subject: parties.patient,
+    subject: bundle.patient,
     effectivePeriod: { start: period.startDate, end: end ?? undefined },
-    informationSource: parties.practitioner,
+    informationSource: bundle.practitioner,
     derivedFrom: period.documentId ? [createReference("MedicationRequest", period.id)] : [],
-    note: [{ text: formatCourseOutcome(period, "en") }],
-    dosage: [toDosage(period)],
+    note: [{ text: formatCourseOutcome(period, bundle.language) }],
+    dosage: [toDosage(period, bundle.language)],
   };
 }
 
 export function toAdverseEvent(
   reaction: Reaction,
-  parties: RecordParties,
+  bundle: BundleContext,
 ): AdverseEvent & IdentifiedResource {
   return {
     resourceType: "AdverseEvent",
     id: reaction.id,
     actuality: "actual",
     event: { text: reaction.note ?? "" },
-    subject: parties.patient,
+    subject: bundle.patient,
     date: reaction.date,
-    seriousness: { text: reaction.grade ? REACTION_GRADE_LABELS.en[reaction.grade] : "" },
-    recorder: parties.practitioner,
+    seriousness: {
+      text: reaction.grade ? REACTION_GRADE_LABELS[bundle.language][reaction.grade] : "",
+    },
+    recorder: bundle.practitioner,
     // No reference, because the medicine's own record may have been removed.
     suspectEntity: [{ instance: { display: formatMedicineName(reaction) } }],
   };

@@ -1,13 +1,14 @@
 import type { ContactPoint } from "@medplum/fhirtypes";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatRegistration, type Issuer } from "@rubrica/clinical/printouts";
-import type { IdentifiedResource, RecordParties } from "./elements";
+import type { IdentifiedResource, BundleContext } from "./elements";
+import { FHIR_WORDING } from "./wording";
 
 function toContactPoints(system: "phone" | "email", value: string | null): ContactPoint[] {
   return value ? [{ system, value }] : [];
 }
 
-export function toPatientResource(patient: Patient, parties: RecordParties): IdentifiedResource {
+export function toPatientResource(patient: Patient, bundle: BundleContext): IdentifiedResource {
   const taxIdType = {
     coding: [{ system: "http://terminology.hl7.org/CodeSystem/v2-0203", code: "TAX" }],
   };
@@ -23,17 +24,18 @@ export function toPatientResource(patient: Patient, parties: RecordParties): Ide
     ],
     gender: patient.sex,
     birthDate: patient.birthDate,
-    generalPractitioner: [parties.practitioner],
+    generalPractitioner: [bundle.practitioner],
   };
 }
 
 export function toPractitionerResource(id: string, issuer: Issuer): IdentifiedResource {
+  const profession = FHIR_WORDING[issuer.documentLanguage].professions[issuer.profession];
   return {
     resourceType: "Practitioner",
     id,
     identifier: [{ value: formatRegistration(issuer) }],
     name: [{ text: issuer.name }],
     telecom: toContactPoints("phone", issuer.phone),
-    qualification: [issuer.profession, issuer.specialty ?? ""].map((text) => ({ code: { text } })),
+    qualification: [profession, issuer.specialty ?? ""].map((text) => ({ code: { text } })),
   };
 }

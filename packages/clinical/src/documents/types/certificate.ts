@@ -14,6 +14,7 @@ import {
 } from "../../generalDocuments";
 import type { LabelledValue, PrintoutBlock } from "../../printouts";
 import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
+import type { FactsOfType } from "../facts";
 import {
   MAX_CERTIFICATE_ADVANCE_DAYS,
   MAX_CERTIFICATE_BACKDATE_DAYS,
@@ -58,6 +59,8 @@ const WORDING = {
     titles: { doctor: "Medical certificate", dentist: "Dental certificate" },
     certify: (patientName: string, days: string) =>
       `I certify that ${patientName} is under my care and needs ${days} of leave.`,
+    formatLeave: (days: string) => `${days} of leave`,
+    formatStart: (date: string) => `from ${date}`,
     leave: "Leave",
     firstDay: "First day",
     lastDay: "Last day",
@@ -68,6 +71,8 @@ const WORDING = {
     titles: { doctor: "Atestado médico", dentist: "Atestado odontológico" },
     certify: (patientName: string, days: string) =>
       `Atesto, para os devidos fins, que ${patientName} está sob meus cuidados e necessita de ${days} de afastamento.`,
+    formatLeave: (days: string) => `${days} de afastamento`,
+    formatStart: (date: string) => `a partir de ${date}`,
     leave: "Afastamento",
     firstDay: "Primeiro dia",
     lastDay: "Último dia",
@@ -97,7 +102,17 @@ function listLeaveFields(body: DocumentBody, language: Language): LabelledValue[
   ];
 }
 
-export const certificateDefinition: TypeDefinition = {
+function formatLeaveSummary(
+  { dayCount, startDate }: FactsOfType<"certificate">,
+  language: Language,
+): string {
+  if (dayCount === null) return "";
+  const { formatLeave, formatStart } = WORDING[language];
+  const start = startDate && formatStart(formatShortDate(startDate, language));
+  return joinParts([formatLeave(formatDayCount(dayCount, language)), start], " ");
+}
+
+export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> = {
   fieldNames: [
     "certificateDays",
     "rejectedDaysText",
@@ -165,19 +180,19 @@ export const certificateDefinition: TypeDefinition = {
     return { title: wording.titles[profession], blocks };
   },
 
-  describe({ certificateDays, certificateStart, icdCode, bodyText, blankValues }, context) {
-    const summary = joinParts(
-      [
-        certificateDays !== null && `${formatDayCount(certificateDays, "en")} of leave`,
-        certificateDays !== null && certificateStart && `from ${formatShortDate(certificateStart)}`,
-      ],
-      " ",
-    );
+  extractFacts: ({ certificateDays, certificateStart }) => ({
+    type: "certificate",
+    dayCount: certificateDays,
+    startDate: certificateStart,
+  }),
+
+  describe: (facts, language) => ({
+    label: DOCUMENT_TYPE_LABELS.certificate[language],
+    summary: formatLeaveSummary(facts, language),
+  }),
+
+  buildSearchText({ icdCode, bodyText, blankValues }, context) {
     const statement = context ? resolveMergeFields(bodyText, blankValues, context) : bodyText;
-    return {
-      label: DOCUMENT_TYPE_LABELS.certificate.en,
-      summary,
-      searchText: joinParts([icdCode, statement], " "),
-    };
+    return joinParts([icdCode, statement], " ");
   },
 };

@@ -1,5 +1,6 @@
-import { joinParts, type LocalizedFieldErrors } from "../../common";
+import type { LocalizedFieldErrors } from "../../common";
 import { DOCUMENT_TYPE_LABELS } from "../body";
+import type { FactsOfType } from "../facts";
 import type { ExamItem } from "../items";
 import { MAX_EXAM_ITEM_COUNT } from "../limits";
 import { findMergeFieldErrors, validateItems } from "./itemValidation";
@@ -23,7 +24,7 @@ function validateItem(item: ExamItem): LocalizedFieldErrors {
   return item.examName.trim() ? findMergeFieldErrors(item) : { examName: MESSAGES.missingName };
 }
 
-export const examRequestDefinition: TypeDefinition = {
+export const examRequestDefinition: TypeDefinition<FactsOfType<"exam">> = {
   fieldNames: ["examItems"],
 
   validateTemplate({ examItems }) {
@@ -47,13 +48,15 @@ export const examRequestDefinition: TypeDefinition = {
     return { title: wording.title, blocks: [{ type: "list", title: null, ordered: true, items }] };
   },
 
-  describe({ examItems }) {
-    const examNames = examItems.map((item) => item.examName);
-    const indications = examItems.map((item) => item.indication);
-    return {
-      label: DOCUMENT_TYPE_LABELS.exam.en,
-      summary: joinParts(examNames, ", "),
-      searchText: joinParts([...examNames, ...indications], " "),
-    };
-  },
+  extractFacts: ({ examItems }) => ({
+    type: "exam",
+    examNames: examItems.map((item) => item.examName).filter(Boolean),
+  }),
+
+  describe: ({ examNames }, language) => ({
+    label: DOCUMENT_TYPE_LABELS.exam[language],
+    summary: examNames.join(", "),
+  }),
+
+  buildSearchText: ({ examItems }) => examItems.map((item) => item.indication).join(" "),
 };

@@ -1,6 +1,8 @@
 import {
   buildGeneralDocument,
-  describeGeneralDocument,
+  buildGeneralSearchText,
+  describeGeneralFacts,
+  extractGeneralFacts,
   generalContentSchema,
   validateGeneralDocument,
   validateGeneralTemplate,
@@ -20,6 +22,8 @@ export const TYPE_DEFINITIONS: Record<DocumentType, TypeDefinition> = {
     validateTemplate: validateGeneralTemplate,
     validateIssue: (body, context) => validateGeneralDocument(body, context),
     build: buildGeneralDocument,
-    describe: describeGeneralDocument,
+    extractFacts: extractGeneralFacts,
+    describe: describeGeneralFacts,
+    buildSearchText: buildGeneralSearchText,
   },
 };

@@ -1,17 +1,20 @@
 import {
   countDaysBetween,
+  createLocalized,
   joinParts,
   type CalendarDate,
   type LocalizedFieldErrors,
   type Localized,
 } from "../../common";
 import { DOCUMENT_TYPE_LABELS } from "../body";
+import type { FactsOfType } from "../facts";
 import { getIngredientKey } from "../ingredientKey";
 import { isSingleDose } from "../itemFrequency";
 import { formatStepsName } from "../itemNames";
 import type { PrescriptionItem } from "../items";
 import { groupSteps, MAX_START_DELAY_DAYS } from "../itemSchedule";
 import { MAX_DURATION_DAYS, MAX_PRESCRIPTION_ITEM_COUNT } from "../limits";
+import type { MedicineChange } from "../medicineChange";
 import { findMergeFieldErrors, validateItems } from "./itemValidation";
 import { buildMedicinesBlock } from "./prescriptionBlocks";
 import type { OriginalDocument, TypeDefinition } from "./typeDefinition";
@@ -116,7 +119,28 @@ function validateStartDate(
   return isTooLate ? { startDate: MESSAGES.startTooLate } : {};
 }
 
-export const prescriptionDefinition: TypeDefinition = {
+function listMedicineNames(items: PrescriptionItem[]): string[] {
+  return groupSteps(items).map(formatStepsName).filter(Boolean);
+}
+
+/** Names each medicine once, with what signing changed in its regimen. */
+export function extractIssuedPrescriptionFacts(
+  items: PrescriptionItem[],
+  changes: Localized<MedicineChange[]>,
+): FactsOfType<"prescription"> {
+  const medicines = [...new Set(listMedicineNames(items))].map((name) => {
+    const regimenChange = createLocalized((language) =>
+      changes[language]
+        .filter((change) => change.medicineName === name && change.regimenChange)
+        .map((change) => change.regimenChange)
+        .join("; "),
+    );
+    return regimenChange.en ? { name, regimenChange } : { name };
+  });
+  return { type: "prescription", medicines };
+}
+
+export const prescriptionDefinition: TypeDefinition<FactsOfType<"prescription">> = {
   fieldNames: ["prescriptionItems"],
 
   validateTemplate({ prescriptionItems }) {
@@ -146,7 +170,21 @@ export const prescriptionDefinition: TypeDefinition = {
     };
   },
 
-  describe({ prescriptionItems }) {
+  extractFacts: ({ prescriptionItems }) => ({
+    type: "prescription",
+    medicines: listMedicineNames(prescriptionItems).map((name) => ({ name })),
+  }),
+
+  describe: ({ medicines }, language) => ({
+    label: DOCUMENT_TYPE_LABELS.prescription[language],
+    summary: medicines
+      .map(({ name, regimenChange }) =>
+        regimenChange ? `${name} (${regimenChange[language]})` : name,
+      )
+      .join(", "),
+  }),
+
+  buildSearchText({ prescriptionItems }) {
     const texts = prescriptionItems.flatMap((item) => [
       item.drugName,
       item.strength,
@@ -156,10 +194,6 @@ export const prescriptionDefinition: TypeDefinition = {
       item.route,
       item.instructions,
     ]);
-    return {
-      label: DOCUMENT_TYPE_LABELS.prescription.en,
-      summary: joinParts(groupSteps(prescriptionItems).map(formatStepsName), ", "),
-      searchText: joinParts(texts, " "),
-    };
+    return joinParts(texts, " ");
   },
 };

@@ -1,7 +1,8 @@
-import type { LocalizedFieldErrors } from "../../common";
+import type { Language, LocalizedFieldErrors } from "../../common";
 import type { DocumentContext, PrintoutBlock } from "../../printouts";
 import type { DocumentBody } from "../body";
 import type { ClinicalDocument } from "../document";
+import type { DocumentFacts, RowText } from "../facts";
 
 /** The issued document that a draft corrects and replaces. */
 export type OriginalDocument = Pick<
@@ -9,9 +10,7 @@ export type OriginalDocument = Pick<
   "certificateStart" | "prescriptionItems" | "verificationCode" | "date"
 >;
 
-export type DocumentDescription = { label: string; summary: string; searchText: string };
-
-export type TypeDefinition = {
+export type TypeDefinition<Facts = DocumentFacts> = {
   /** The body fields that this type uses. All others stay empty. */
   fieldNames: (keyof DocumentBody)[];
   /** The rules that a template must meet too. */
@@ -23,5 +22,8 @@ export type TypeDefinition = {
     original: OriginalDocument | null,
   ): LocalizedFieldErrors;
   build(body: DocumentBody, context: DocumentContext): { title: string; blocks: PrintoutBlock[] };
-  describe(body: DocumentBody, context?: DocumentContext): DocumentDescription;
+  extractFacts(body: DocumentBody, context?: DocumentContext): Facts;
+  describe(facts: Facts, language: Language): RowText;
+  /** What a search finds, besides the label and summary. */
+  buildSearchText(body: DocumentBody, context?: DocumentContext): string;
 };

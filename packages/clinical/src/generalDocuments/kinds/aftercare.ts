@@ -11,6 +11,7 @@ const WORDING = {
     warningSigns: "Get help at once if you notice",
     phone: "Phone for questions",
     reviewDate: "Review date",
+    formatReview: (date: string) => `Review on ${date}`,
   },
   "pt-BR": {
     instructions: "O que fazer",
@@ -18,6 +19,7 @@ const WORDING = {
     warningSigns: "Procure atendimento imediatamente em caso de",
     phone: "Telefone para dúvidas",
     reviewDate: "Retorno",
+    formatReview: (date: string) => `Retorno em ${date}`,
   },
 };
 
@@ -78,12 +80,13 @@ export const aftercare = defineKind({
       ],
     },
   ],
-  describe: ({ printed }) => ({
+  extractFacts: ({ printed }) => ({
     subject: printed.procedure,
-    summary:
-      joinParts([printed.site, printed.reviewDate && `Review on ${printed.reviewDate}`]) ||
-      printed.instructions,
+    text: printed.site || printed.reviewDate ? printed.site : printed.instructions,
   }),
+  summaryKeys: ["reviewDate"],
+  formatSummary: ({ facts, printed: { reviewDate }, language }) =>
+    joinParts([facts.text, reviewDate && WORDING[language].formatReview(reviewDate)]),
   buildBlocks({ printed, language }) {
     const wording = WORDING[language];
     return [

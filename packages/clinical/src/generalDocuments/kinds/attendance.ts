@@ -3,7 +3,7 @@ import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD } from "./sharedFields";
-import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD } from "./visit";
+import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD, VISIT_KEYS } from "./visit";
 
 const WORDING = {
   en: {
@@ -47,9 +47,10 @@ export const attendance = defineKind({
     },
   ],
   validate: validateVisit,
-  describe: ({ printed, language }) => ({
-    summary: joinParts([formatVisit(printed, language), printed.purpose]),
-  }),
+  extractFacts: ({ printed }) => ({ text: printed.purpose }),
+  summaryKeys: VISIT_KEYS,
+  formatSummary: ({ facts, printed, language }) =>
+    joinParts([formatVisit(printed, language), facts.text]),
   buildBlocks({ printed, language }, { patient, professional }) {
     const wording = WORDING[language];
     const appointment = APPOINTMENT_NAMES[language][professional.profession];

@@ -2,7 +2,7 @@ import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
 import { DIAGNOSIS_FIELD, RELATIONSHIP_LABEL } from "./sharedFields";
-import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD } from "./visit";
+import { APPOINTMENT_NAMES, formatVisit, validateVisit, VISIT_CARD, VISIT_KEYS } from "./visit";
 
 const WORDING = {
   en: {
@@ -65,10 +65,9 @@ export const companion = defineKind({
     },
   ],
   validate: validateVisit,
-  describe: ({ printed, language }) => ({
-    subject: printed.companion,
-    summary: formatVisit(printed, language),
-  }),
+  extractFacts: ({ printed }) => ({ subject: printed.companion }),
+  summaryKeys: VISIT_KEYS,
+  formatSummary: ({ printed, language }) => formatVisit(printed, language),
   buildBlocks({ printed, language }, { patient, professional }) {
     const wording = WORDING[language];
     const appointment = APPOINTMENT_NAMES[language][professional.profession];

@@ -26,6 +26,8 @@ const WORDING = {
       `I, ${signer}, confirm that ${professional} explained the above in words that I understand, and that my questions were answered. I understand that no result can be guaranteed. I may withdraw this consent at any time, without giving a reason and without any effect on future care.\n\nI freely consent to the procedure: ${procedure}.`,
     formatGuardian: (guardian: string, patient: string) =>
       `${guardian}, as legal guardian of ${patient}`,
+    signedOnScreen: "Signed on the screen",
+    signedInInk: "To be signed in ink",
   },
   "pt-BR": {
     aim: "Objetivo",
@@ -38,6 +40,8 @@ const WORDING = {
       `Eu, ${signer}, declaro que recebi de ${professional} as informações acima, em linguagem clara, e que minhas dúvidas foram esclarecidas. Estou ciente de que não há garantia de resultado. Posso revogar este consentimento a qualquer momento, sem justificativa e sem prejuízo do atendimento.\n\nAutorizo, de livre vontade, a realização do procedimento: ${procedure}.`,
     formatGuardian: (guardian: string, patient: string) =>
       `${guardian}, responsável legal por ${patient}`,
+    signedOnScreen: "Assinado na tela",
+    signedInInk: "A assinar em papel",
   },
 };
 
@@ -150,13 +154,15 @@ export const consent = defineKind({
     },
   ],
   validate: validateSigner,
-  describe: ({ printed, content }) => ({
+  extractFacts: ({ printed, content }) => ({
     subject: printed.procedure,
-    summary: joinParts([
-      printed.site,
-      content.patientSignature ? "Signed on the screen" : "To be signed in ink",
-    ]),
+    text: printed.site,
+    isSignedOnScreen: content.patientSignature !== null,
   }),
+  formatSummary({ facts, language }) {
+    const { signedOnScreen, signedInInk } = WORDING[language];
+    return joinParts([facts.text, facts.isSignedOnScreen ? signedOnScreen : signedInInk]);
+  },
   buildBlocks({ printed, language, content }, { patient, professional }) {
     const wording = WORDING[language];
     const { guardianName } = printed;

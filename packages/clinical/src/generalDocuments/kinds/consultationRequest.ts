@@ -122,10 +122,13 @@ export const consultationRequest = defineKind({
     hasValue(fields.questions) || hasValue(fields.otherQuestions)
       ? {}
       : { "fields.questions": MISSING_QUESTION_MESSAGE },
-  describe: ({ printed }) => ({
+  extractFacts: ({ printed }) => ({
     subject: printed.procedure,
-    summary: joinParts([printed.recipient, printed.questions || printed.otherQuestions]),
+    text: joinParts([printed.recipient, !printed.questions && printed.otherQuestions]),
   }),
+  summaryKeys: ["questions"],
+  formatSummary: ({ facts, printed }) =>
+    joinParts([facts.text, printed.questions.replaceAll("\n", " ")]),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     const questions = joinParts([printed.questions, printed.otherQuestions], "\n");

@@ -30,10 +30,15 @@ const WORDING = {
 
 const PROCEDURES_LABEL = { en: "Procedures", "pt-BR": "Procedimentos" };
 
-/** Empty while any fee of `rows` cannot be parsed, so that a partial total never shows. */
-function formatTotal(rows: readonly PlanRow[], language: Language): string {
+/** Undefined while any fee of `rows` cannot be parsed, so that a partial total never shows. */
+function findTotalCents(rows: readonly PlanRow[]): number | undefined {
   const cents = sumFees(rows.map((row) => row.fee));
-  return cents === null || rows.length === 0 ? "" : formatFee(cents, language);
+  return cents === null || rows.length === 0 ? undefined : cents;
+}
+
+function formatTotal(rows: readonly PlanRow[], language: Language): string {
+  const cents = findTotalCents(rows);
+  return cents === undefined ? "" : formatFee(cents, language);
 }
 
 export const dentalPlan = defineKind({
@@ -75,11 +80,13 @@ export const dentalPlan = defineKind({
       ],
     },
   ],
-  describe({ content, language, mergeText }) {
+  extractFacts({ content, mergeText }) {
     const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);
     const procedures = rows.map((row) => joinParts([mergeText(row.procedure), row.teeth], " "));
-    return { summary: joinParts([formatTotal(rows, language), joinParts(procedures, "; ")]) };
+    return { text: joinParts(procedures, "; "), totalCents: findTotalCents(rows) };
   },
+  formatSummary: ({ facts: { totalCents, text }, language }) =>
+    joinParts([totalCents !== undefined && formatFee(totalCents, language), text]),
   buildBlocks({ printed, content, language, mergeText }) {
     const wording = WORDING[language];
     const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);

@@ -116,10 +116,9 @@ export const fitness = defineKind({
       ],
     },
   ],
-  describe: ({ printed }) => ({
-    subject: printed.activity,
-    summary: joinParts([printed.outcome, printed.restrictions]),
-  }),
+  extractFacts: ({ printed }) => ({ subject: printed.activity, text: printed.restrictions }),
+  summaryKeys: ["outcome"],
+  formatSummary: ({ facts, printed }) => joinParts([printed.outcome, facts.text]),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [

@@ -102,12 +102,9 @@ export const insurerLetter = defineKind({
     [fields.justification, fields.treatments, fields.risk].some(hasValue)
       ? {}
       : { "fields.justification": MISSING_GROUNDS_MESSAGE },
-  describe: ({ printed }) => ({
+  extractFacts: ({ printed }) => ({
     subject: printed.item,
-    summary: joinParts([
-      printed.insurer,
-      printed.justification || printed.risk || printed.treatments,
-    ]),
+    text: joinParts([printed.insurer, printed.justification || printed.risk || printed.treatments]),
   }),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];

@@ -37,8 +37,9 @@ export const letter = defineKind({
     if (!hasValue(bodyText) && !hasSection) errors.bodyText = MESSAGES.missingText;
     return errors;
   },
-  describe: ({ printed, content, mergeText }) => ({
-    summary: printed.bodyText || mergeText(readSections(content.fields.sections)[0]?.text ?? ""),
+  extractFacts: ({ printed, content, mergeText }) => ({
+    subject: printed.title,
+    text: printed.bodyText || mergeText(readSections(content.fields.sections)[0]?.text ?? ""),
   }),
   buildBlocks: ({ printed, content, mergeText }) => [
     createTextBlock(null, printed.bodyText),

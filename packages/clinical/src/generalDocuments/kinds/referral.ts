@@ -108,10 +108,12 @@ export const referral = defineKind({
     hasValue(fields.specialty) || hasValue(fields.recipient)
       ? {}
       : { "fields.specialty": MISSING_RECIPIENT_MESSAGE },
-  describe: ({ printed }) => ({
+  extractFacts: ({ printed }) => ({
     subject: printed.specialty || printed.recipient,
-    summary: joinParts([printed.urgency, printed.question]),
+    text: printed.question,
   }),
+  summaryKeys: ["urgency"],
+  formatSummary: ({ facts, printed }) => joinParts([printed.urgency, facts.text]),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [

@@ -101,7 +101,7 @@ export const referralReply = defineKind({
     },
     createHistoryCard({ isTickedByDefault: true, isForColleague: true }),
   ],
-  describe: ({ printed }) => ({ subject: printed.recipient, summary: printed.findings }),
+  extractFacts: ({ printed }) => ({ subject: printed.recipient, text: printed.findings }),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [

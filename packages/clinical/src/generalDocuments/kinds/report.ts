@@ -110,9 +110,9 @@ export const report = defineKind({
     hasValue(bodyText) || CONTENT_KEYS.some((key) => hasValue(fields[key]))
       ? {}
       : { "fields.history": MISSING_CONTENT_MESSAGE },
-  describe: ({ printed }) => ({
+  extractFacts: ({ printed }) => ({
     subject: printed.requester,
-    summary: printed.findings || printed.history || printed.treatments || printed.bodyText,
+    text: printed.findings || printed.history || printed.treatments || printed.bodyText,
   }),
   buildBlocks({ printed, language }) {
     const wording = WORDING[language];

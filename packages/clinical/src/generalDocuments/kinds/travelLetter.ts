@@ -19,6 +19,8 @@ const WORDING = {
     devices: "Devices and supplies",
     personalUse:
       "The items listed above are for the patient's own treatment and need to stay with the patient throughout the journey.",
+    formatDeparture: (date: string) => `Leaves ${date}`,
+    formatReturn: (date: string) => `Returns ${date}`,
   },
   "pt-BR": {
     formatOpening: (name: string) =>
@@ -29,6 +31,8 @@ const WORDING = {
     devices: "Dispositivos e insumos",
     personalUse:
       "Os itens relacionados acima destinam-se a tratamento próprio e devem permanecer com o(a) paciente durante toda a viagem.",
+    formatDeparture: (date: string) => `Ida em ${date}`,
+    formatReturn: (date: string) => `Volta em ${date}`,
   },
 };
 
@@ -85,13 +89,13 @@ export const travelLetter = defineKind({
       ],
     },
   ],
-  describe: ({ printed }) => ({
-    subject: printed.destination,
-    summary: joinParts([
-      printed.departureDate && `Leaves ${printed.departureDate}`,
-      printed.returnDate && `Returns ${printed.returnDate}`,
+  extractFacts: ({ printed }) => ({ subject: printed.destination }),
+  summaryKeys: ["departureDate", "returnDate"],
+  formatSummary: ({ printed: { departureDate, returnDate }, language }) =>
+    joinParts([
+      departureDate && WORDING[language].formatDeparture(departureDate),
+      returnDate && WORDING[language].formatReturn(returnDate),
     ]),
-  }),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [

@@ -7,7 +7,8 @@ import { hasValue, readText, timeSchema } from "../fieldValues";
 
 // The date and hours of a visit, shared by the attendance and companion declarations.
 
-type VisitKey = "date" | "partOfDay" | "arrival" | "departure";
+export const VISIT_KEYS = ["date", "partOfDay", "arrival", "departure"] as const;
+type VisitKey = (typeof VISIT_KEYS)[number];
 
 /** The patient may still be on the way out when the declaration is signed. */
 const MAX_MINUTES_AHEAD = 30;

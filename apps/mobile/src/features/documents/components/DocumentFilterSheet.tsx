@@ -31,8 +31,6 @@ export function listDocumentTypeOptions(language: Language): ChoiceOption<Docume
   }));
 }
 
-export const DOCUMENT_TYPE_OPTIONS = listDocumentTypeOptions("en");
-
 type Props<Type> = {
   filters: FilterValues<Type>;
   typeOptions: readonly ChoiceOption<Type>[];

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import type { DocumentListItem } from "@rubrica/clinical/documents";
+import { describeDocumentRow, type DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getStatusAppearance, StatusBadge } from "../../../components/clinical/StatusBadge";
@@ -20,7 +20,8 @@ export function DocumentRow({ document }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const isNarrow = useIsNarrowLayout();
   const getCopyLabel = useConflictCopyLabel();
-  const { id, patientName, label, summary, date, status } = document;
+  const { id, patientName, date, status } = document;
+  const { label, summary } = describeDocumentRow(document, language);
   const dateText = formatShortDate(date, language);
 
   function openDocument(): void {

@@ -1,4 +1,9 @@
-import type { DocumentFilters, DocumentListItem } from "@rubrica/clinical/documents";
+import {
+  buildRowSearchText,
+  describeDocumentRow,
+  type DocumentFilters,
+  type DocumentListItem,
+} from "@rubrica/clinical/documents";
 import { matchesTextSearch, parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
 import type { PagedQuery } from "../../../components/lists/PagedList";
@@ -24,9 +29,10 @@ function matchesFilters(document: DocumentListItem, filters: DocumentFilters): b
 }
 
 /** Unlike the server, the phone cannot search a document's whole body. */
-function matchesSearch({ patientName, label, summary }: DocumentListItem, q = ""): boolean {
+function matchesSearch(document: DocumentListItem, q = ""): boolean {
   if (q === "") return true;
-  const text = [patientName, foldName(patientName), label, summary].join(" ");
+  const rowText = buildRowSearchText((language) => describeDocumentRow(document, language));
+  const text = [document.patientName, foldName(document.patientName), rowText].join(" ");
   return matchesTextSearch(text, parseTextSearch(q));
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { spacing } from "../../../theme";
@@ -11,6 +12,7 @@ const SHORTCUT_COUNT = 4;
 type Props = { patientId: string };
 
 export function DocumentShortcuts({ patientId }: Props): ReactElement {
+  const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
   const choices = useDocumentChoices({ cachedOnly: true })
     .filter(({ kind }) => kind !== null)
@@ -26,7 +28,7 @@ export function DocumentShortcuts({ patientId }: Props): ReactElement {
         compact
         variant="outlined"
         icon="git-branch-outline"
-        label="Apply protocol"
+        label={t("shortcuts.applyProtocol")}
         onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
       />
       {choices.map(({ type, kind, label, icon }) => (
@@ -36,7 +38,7 @@ export function DocumentShortcuts({ patientId }: Props): ReactElement {
           variant="outlined"
           icon={icon}
           label={label}
-          accessibleName={`New: ${label}`}
+          accessibleName={t("shortcuts.newDocument", { label })}
           onPress={() =>
             navigation.navigate("DocumentWizard", { patientId, choice: { type, kind } })
           }

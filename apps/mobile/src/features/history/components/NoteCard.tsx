@@ -1,6 +1,7 @@
 import { formatLongDate, formatShortDate, joinParts } from "@rubrica/clinical/common";
-import type { NoteHistoryEntry } from "@rubrica/clinical/history";
+import { describeHistoryEntry, type NoteHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { AppText } from "../../../components/primitives/AppText";
@@ -13,7 +14,8 @@ import { formatTimestamp, getZonedDate } from "../../../utils/zonedTime";
 type Props = { note: NoteHistoryEntry };
 
 export function NoteCard({ note }: Props): ReactElement {
-  const { label, summary, date, recordedDate, writtenAt, amendments } = note;
+  const { t } = useTranslation("history");
+  const { summary, date, recordedDate, writtenAt, amendments } = note;
   const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const writtenDate = writtenAt ? getZonedDate(writtenAt, utcOffsetMinutes) : date;
@@ -22,12 +24,14 @@ export function NoteCard({ note }: Props): ReactElement {
   const textStyle = errorMark && styles.struck;
   return (
     <Card
-      title={label}
+      title={describeHistoryEntry(note, language).label}
       subtitle={joinParts(
         [
-          formatLongDate(date),
-          writtenAt && `Written ${formatTimestamp(writtenAt, utcOffsetMinutes, language)}`,
-          recordedDate !== writtenDate && `Recorded ${formatShortDate(recordedDate)}`,
+          formatLongDate(date, language),
+          writtenAt &&
+            t("note.written", { time: formatTimestamp(writtenAt, utcOffsetMinutes, language) }),
+          recordedDate !== writtenDate &&
+            t("note.recorded", { date: formatShortDate(recordedDate, language) }),
         ],
         "\n",
       )}
@@ -35,8 +39,8 @@ export function NoteCard({ note }: Props): ReactElement {
       {errorMark && (
         <AlertCard
           tone="danger"
-          title="Entered in error"
-          message={`${formatShortDate(errorMark.date)}: ${errorMark.text}`}
+          title={t("amendment.error.title")}
+          message={`${formatShortDate(errorMark.date, language)}: ${errorMark.text}`}
         />
       )}
       <AppText selectable style={textStyle}>
@@ -44,7 +48,9 @@ export function NoteCard({ note }: Props): ReactElement {
       </AppText>
       {addenda.map((addendum) => (
         <View key={addendum.id} style={styles.addendum}>
-          <AppText variant="overline">Addendum · {formatShortDate(addendum.date)}</AppText>
+          <AppText variant="overline">
+            {t("note.datedAddendum", { date: formatShortDate(addendum.date, language) })}
+          </AppText>
           <AppText selectable style={textStyle}>
             {addendum.text}
           </AppText>

@@ -3,6 +3,7 @@ import { NOTE_CATEGORY_LABELS, noteCategorySchema } from "@rubrica/clinical/hist
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { ToothField } from "../../../components/clinical/ToothField";
@@ -15,18 +16,16 @@ import { Card } from "../../../components/primitives/Card";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { FormTextField } from "../../../forms/FormTextField";
 import { SubmitButton } from "../../../forms/SubmitButton";
+import { useLanguage } from "../../../i18n/language";
 import { useAppSelector, useProfessional } from "../../../store/hooks";
 import { useNoteForm } from "../hooks/useNoteForm";
 import { StorageFailureNotice } from "./StorageFailureNotice";
 
-const CATEGORY_OPTIONS = noteCategorySchema.options.map((value) => ({
-  value,
-  label: NOTE_CATEGORY_LABELS[value],
-}));
-
 type Props = { patient: Patient; unsyncedNoteId?: string };
 
 export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
+  const { t } = useTranslation(["history", "common"]);
+  const language = useLanguage();
   const navigation = useNavigation();
   const isDentist = useProfessional().profession === "dentist";
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -34,7 +33,7 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
     patient,
     unsyncedNoteId,
     onSaved(outcome) {
-      showToast(outcome === "synced" ? "Note saved" : "Note saved on this phone");
+      showToast(outcome === "synced" ? t("noteForm.saved") : t("noteForm.savedOnPhone"));
       if (navigation.isFocused()) navigation.goBack();
     },
   });
@@ -43,6 +42,10 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
   const category = useController({ control, name: "category" }).field;
   const { field: date, fieldState: dateState } = useController({ control, name: "date" });
   const teeth = useController({ control, name: "teeth" }).field;
+  const categoryOptions = noteCategorySchema.options.map((value) => ({
+    value,
+    label: NOTE_CATEGORY_LABELS[value][language],
+  }));
 
   function discardAndLeave(): void {
     setIsConfirmingDiscard(false);
@@ -54,46 +57,52 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
     <IconButton
       icon="trash-outline"
       tone="danger"
-      label="Discard note"
+      label={t("noteForm.discard")}
       onPress={() => setIsConfirmingDiscard(true)}
     />
   );
 
   return (
     <Screen
-      header={<ScreenHeader title="New note" subtitle={patient.name} action={discardButton} />}
-      footer={<SubmitButton label="Save note" submission={submission} />}
+      header={
+        <ScreenHeader title={t("noteForm.title")} subtitle={patient.name} action={discardButton} />
+      }
+      footer={<SubmitButton label={t("noteForm.save")} submission={submission} />}
     >
       <StorageFailureNotice />
-      <Segments options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />
+      <Segments options={categoryOptions} value={category.value} onChange={category.onChange} />
       <Card>
         <FormTextField
           multiline
           control={control}
           name="text"
-          label="Note"
-          placeholder="What happened, what you found and the plan"
-          hint="Kept on this phone as you type. Once saved, it takes only an addendum."
+          label={t("note.title")}
+          placeholder={t("noteForm.placeholder")}
+          hint={t("noteForm.hint")}
           readOnly={submission.isSubmitting}
           style={styles.text}
         />
         <DateTimeField
           mode="date"
-          label="Date"
+          label={t("noteForm.date")}
           value={date.value}
           error={dateState.error?.message}
           onChange={date.onChange}
         />
         {isDentist && (
-          <ToothField label="Teeth" teeth={teeth.value ?? []} onChange={teeth.onChange} />
+          <ToothField
+            label={t("noteForm.teeth")}
+            teeth={teeth.value ?? []}
+            onChange={teeth.onChange}
+          />
         )}
       </Card>
       {isConfirmingDiscard && (
         <ConfirmSheet
           isDestructive
-          title="Discard this note?"
-          message="What you typed will be lost."
-          confirmLabel="Discard"
+          title={t("noteForm.discardTitle")}
+          message={t("noteForm.discardWarning")}
+          confirmLabel={t("common:actions.discard")}
           onConfirm={discardAndLeave}
           onClose={() => setIsConfirmingDiscard(false)}
         />

@@ -3,6 +3,7 @@ import { formatDayCount } from "@rubrica/clinical/documents";
 import { LEAVE_WINDOW_DAYS, type PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { AppText } from "../../../components/primitives/AppText";
@@ -10,6 +11,7 @@ import { Card } from "../../../components/primitives/Card";
 import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
 import { Touchable } from "../../../components/primitives/Touchable";
+import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 
 /** Longer notes collapse, so that they cannot push the current medicines off the screen. */
@@ -55,29 +57,32 @@ function Fact({ label, value = "–" }: { label: string; value?: string }): Reac
   );
 }
 
-function formatLeave(dayCount: number): string {
-  return dayCount === 0 ? "None" : formatDayCount(dayCount, "en");
-}
-
 type Props = { patient: Patient; overview: PatientOverview | undefined };
 
 export function PatientFactsCard({ patient, overview }: Props): ReactElement {
+  const { t } = useTranslation("history");
+  const language = useLanguage();
   const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email]);
-  const lastEntry = overview?.lastEntryDate ? formatShortDate(overview.lastEntryDate) : "None";
+  const lastEntry = overview?.lastEntryDate
+    ? formatShortDate(overview.lastEntryDate, language)
+    : t("facts.noEntry");
+  const leave = overview?.leaveDayCount
+    ? formatDayCount(overview.leaveDayCount, language)
+    : t("facts.noLeave");
   return (
-    <Card role="region" aria-label="Patient summary">
+    <Card role="region" aria-label={t("facts.name")}>
       <AllergyBadges patient={patient} />
       {patient.notes ? <PatientNotes notes={patient.notes.trim()} /> : null}
       <Row wrap alignTop style={styles.facts}>
-        <Fact label="Last entry" value={overview && lastEntry} />
-        <Fact
-          label={`Leave, last ${LEAVE_WINDOW_DAYS} days`}
-          value={overview && formatLeave(overview.leaveDayCount)}
-        />
+        <Fact label={t("facts.lastEntry")} value={overview && lastEntry} />
+        <Fact label={t("facts.leave", { dayCount: LEAVE_WINDOW_DAYS })} value={overview && leave} />
       </Row>
       <AppText variant="secondary" selectable>
         {joinParts(
-          [contacts || "No phone or e-mail recorded", patient.taxId && `Tax ID ${patient.taxId}`],
+          [
+            contacts || t("facts.noContact"),
+            patient.taxId && t("facts.taxId", { taxId: patient.taxId }),
+          ],
           "\n",
         )}
       </AppText>

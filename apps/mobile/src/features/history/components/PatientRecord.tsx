@@ -1,11 +1,13 @@
 import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { Segments } from "../../../components/fields/Segments";
 import { PagedList } from "../../../components/lists/PagedList";
+import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { MedicinesPanel } from "../../medicines/components/MedicinesPanel";
 import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
@@ -18,28 +20,7 @@ import { PatientSummary } from "./PatientSummary";
 import { TimelineEntryRow } from "./TimelineEntryRow";
 import { TimelineToolbar } from "./TimelineToolbar";
 
-const MemoizedPatientSummary = memo(PatientSummary);
-
-const SEGMENTS = [
-  { value: "timeline", label: "Timeline" },
-  { value: "medicines", label: "Medicines" },
-] as const;
-
-const EMPTY_HISTORY = (
-  <StateCard
-    icon="time-outline"
-    title="No history yet"
-    message="Documents, notes and changes of treatment appear here."
-  />
-);
-
-const NO_MATCHES = (
-  <StateCard
-    icon="search-outline"
-    title="No matching entries"
-    message="Search for a drug, exam, title, tooth or code, or change the filters."
-  />
-);
+const SEGMENTS = ["timeline", "medicines"] as const;
 
 type Props = {
   patient: Patient;
@@ -50,6 +31,8 @@ type Props = {
 
 /** One virtualised list: the summary is its header, and the chosen segment its content. */
 export function PatientRecord({ patient, overview, search, selection }: Props): ReactElement {
+  const { t } = useTranslation("history");
+  const language = useLanguage();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [segment, setSegment] = useState<"timeline" | "medicines">("timeline");
   const summaryHeightRef = useRef(0);
@@ -58,10 +41,8 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const { selectedEntries, toggleEntry, startSelection, deselectVoidEntries } = selection;
   const searchText = search.filters?.q;
   const showsTimeline = segment === "timeline" || search.isOpen;
-  const { rows, headingIndices } = useMemo(
-    () => buildTimelineRows(showsTimeline ? entries : []),
-    [showsTimeline, entries],
-  );
+  const { rows, headingIndices } = buildTimelineRows(showsTimeline ? entries : [], language);
+  const segmentOptions = SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }));
 
   useEffect(() => deselectVoidEntries(entries), [entries, deselectVoidEntries]);
 
@@ -69,7 +50,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.isOpen]);
 
-  const showMedicines = useCallback(() => {
+  function showMedicines(): void {
     setSegment("medicines");
     // The list is tall enough to scroll only after the panel is laid out.
     requestAnimationFrame(() =>
@@ -78,25 +59,34 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
         animated: true,
       }),
     );
-  }, []);
+  }
 
-  const { applySheetFilters } = search;
-  const showDrafts = useCallback(() => applySheetFilters({ status: "draft" }), [applySheetFilters]);
+  function renderRow({ item, target }: ListRenderItemInfo<TimelineRow>): ReactElement {
+    return item.type === "month" ? (
+      <MonthHeading label={item.label} isPinned={target === "StickyHeader"} />
+    ) : (
+      <TimelineEntryRow
+        patientId={patient.id}
+        entry={item}
+        searchText={searchText}
+        isSelected={selectedEntries?.some(({ id }) => id === item.id)}
+        onToggle={toggleEntry}
+      />
+    );
+  }
 
-  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item, target }) =>
-      item.type === "month" ? (
-        <MonthHeading label={item.label} isPinned={target === "StickyHeader"} />
-      ) : (
-        <TimelineEntryRow
-          patientId={patient.id}
-          entry={item}
-          searchText={searchText}
-          isSelected={selectedEntries?.some(({ id }) => id === item.id)}
-          onToggle={toggleEntry}
-        />
-      ),
-    [patient.id, searchText, selectedEntries, toggleEntry],
+  const emptyState = search.filters ? (
+    <StateCard
+      icon="search-outline"
+      title={t("timeline.noMatchTitle")}
+      message={t("timeline.noMatchMessage")}
+    />
+  ) : (
+    <StateCard
+      icon="time-outline"
+      title={t("timeline.emptyTitle")}
+      message={t("timeline.emptyMessage")}
+    />
   );
 
   const header = (
@@ -109,14 +99,16 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
               summaryHeightRef.current = event.nativeEvent.layout.height;
             }}
           >
-            <MemoizedPatientSummary
+            <PatientSummary
               patient={patient}
               overview={overview}
               onShowMedicines={showMedicines}
-              onShowDrafts={showDrafts}
+              onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
             />
           </View>
-          {!isLocalOnly && <Segments options={SEGMENTS} value={segment} onChange={setSegment} />}
+          {!isLocalOnly && (
+            <Segments options={segmentOptions} value={segment} onChange={setSegment} />
+          )}
         </>
       )}
       {(search.isOpen || rows.length > 0) && (
@@ -132,12 +124,12 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     <PagedList
       ref={listRef}
       query={query}
-      subject="the history"
+      subject={t("timeline.subject")}
       data={rows}
       stickyHeaderIndices={headingIndices}
       getItemType={(row) => (row.type === "month" ? "month" : "entry")}
       renderItem={renderRow}
-      emptyState={search.filters ? NO_MATCHES : EMPTY_HISTORY}
+      emptyState={emptyState}
       ListHeaderComponent={header}
       {...(!showsTimeline && {
         ListEmptyComponent: <MedicinesPanel patient={patient} />,

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { createEmptyBody } from "@rubrica/clinical/documents";
 import { createHistoryLetterContent } from "@rubrica/clinical/generalDocuments";
-import type { HistoryEntry } from "@rubrica/clinical/history";
-import { buildTreatmentLines } from "@rubrica/clinical/medicines";
+import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -14,9 +14,9 @@ import { usePatientContext } from "../../editors/hooks/usePatientContext";
 import { useCompleteMedicines } from "../../medicines/hooks/useMedicines";
 
 const LETTERS = [
-  { kind: "insurer-letter", label: "Insurer", variant: "tinted" },
-  { kind: "report", label: "Report", variant: "tinted" },
-  { kind: "referral", label: "Refer", variant: "solid" },
+  { kind: "insurer-letter", variant: "tinted" },
+  { kind: "report", variant: "tinted" },
+  { kind: "referral", variant: "solid" },
 ] as const;
 
 type Props = {
@@ -27,6 +27,7 @@ type Props = {
 
 /** Starts a letter that lists the treatment in `entries`. */
 export function SelectionActions({ patientId, entries, onCancel }: Props): ReactElement {
+  const { t } = useTranslation(["history", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const { context } = usePatientContext(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
@@ -45,24 +46,24 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
       <Row>
         <AppText variant="label" role="status" aria-live="polite" style={styles.count}>
           {entries.length === 0
-            ? "Tick the entries for a letter"
-            : `${entries.length} ticked for a letter`}
+            ? t("selection.prompt")
+            : t("selection.count", { count: entries.length })}
         </AppText>
         <Button
           compact
           variant="link"
-          label="Cancel"
-          accessibleName="Cancel selection"
+          label={t("common:actions.cancel")}
+          accessibleName={t("selection.cancel")}
           onPress={onCancel}
         />
       </Row>
       <Row>
-        {LETTERS.map(({ kind, label, variant }) => (
+        {LETTERS.map(({ kind, variant }) => (
           <Button
             key={kind}
             grow
             variant={variant}
-            label={label}
+            label={t(`letters.${kind}`)}
             disabled={entries.length === 0 || !context || !medicines}
             onPress={() => startLetter(kind)}
           />

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
+  describeHistoryEntry,
   isDocumentEntry,
   isVoidEntry,
   type HistoryEntry,
 } from "@rubrica/clinical/history";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
@@ -52,16 +53,12 @@ export function TimelineEntryRow({
   const hasScreen = isDocumentEntry(entry) || entry.type === "note";
   const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft";
   const date = useEntryDateLabel(entry);
-  const { summaryParts, remarkParts } = useMemo(
-    () => ({
-      // An entry with no screen of its own shows its whole text.
-      summaryParts: hasScreen
-        ? buildExcerpt(entry.summary, searchText)
-        : [{ text: entry.summary, isHit: false }],
-      remarkParts: buildRemarkExcerpt(entry, searchText),
-    }),
-    [entry, hasScreen, searchText],
-  );
+  const { label, summary: wholeSummary } = describeHistoryEntry(entry, language);
+  // An entry with no screen of its own shows its whole text.
+  const summaryParts = hasScreen
+    ? buildExcerpt(wholeSummary, searchText)
+    : [{ text: wholeSummary, isHit: false }];
+  const remarkParts = buildRemarkExcerpt(entry, language, searchText);
   const summary = joinExcerpt(summaryParts);
   const remark = joinExcerpt(remarkParts);
   const isWithdrawn = isVoid && remark !== "";
@@ -81,7 +78,7 @@ export function TimelineEntryRow({
         {!isSelecting && !isNarrow && <IconTile {...getEntryIcon(entry)} size={40} />}
         <View style={styles.titles}>
           <AppText variant="bodyStrong" numberOfLines={hasScreen ? 2 : undefined}>
-            {entry.label}
+            {label}
           </AppText>
           <AppText variant="secondary">{date}</AppText>
         </View>
@@ -112,7 +109,7 @@ export function TimelineEntryRow({
       {hasScreen || isSelecting ? (
         <Touchable
           role={isSelecting ? "checkbox" : "button"}
-          label={joinParts([entry.label, date, badge?.label, summary, remark], ", ")}
+          label={joinParts([label, date, badge?.label, summary, remark], ", ")}
           aria-checked={isSelected}
           disabled={isSelecting && isVoid}
           onPress={isSelecting ? () => onToggle(entry) : openEntry}

@@ -1,24 +1,30 @@
-import type { HistoryEntry } from "@rubrica/clinical/history";
+import type { Language } from "@rubrica/clinical/common";
+import { EVENT_DEFINITIONS, EVENT_TYPES, type KnownHistoryEntry } from "@rubrica/clinical/history";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/buttons/IconButton";
 import type { ChoiceOption } from "../../../components/fields/ChoiceChips";
 import { SearchField } from "../../../components/fields/SearchField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { useIsOffline } from "../../../store/hooks";
 import { ActiveFilterChips } from "../../documents/components/ActiveFilterChips";
 import {
-  DOCUMENT_TYPE_OPTIONS,
   DocumentFilterSheet,
+  listDocumentTypeOptions,
 } from "../../documents/components/DocumentFilterSheet";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 
-const TYPE_OPTIONS: ChoiceOption<HistoryEntry["type"]>[] = [
-  ...DOCUMENT_TYPE_OPTIONS,
-  { value: "note", label: "Note" },
-  { value: "allergy", label: "Allergy change" },
-  { value: "medicine", label: "Medicine change" },
-];
+function listTypeOptions(language: Language): ChoiceOption<KnownHistoryEntry["type"]>[] {
+  return [
+    ...listDocumentTypeOptions(language),
+    ...EVENT_TYPES.map((value) => ({
+      value,
+      label: EVENT_DEFINITIONS[value].filterLabel[language],
+    })),
+  ];
+}
 
 type Props = {
   search: TimelineSearch;
@@ -27,44 +33,51 @@ type Props = {
 };
 
 export function TimelineToolbar({ search, onStartSelection }: Props): ReactElement {
+  const { t } = useTranslation("history");
+  const language = useLanguage();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { sheetFilters, applySheetFilters } = search;
+  const typeOptions = listTypeOptions(language);
   return (
     <>
       <Row>
         <SearchField
           grow
-          label="Search history"
+          label={t("toolbar.search")}
           value={search.text}
           onChangeText={search.setText}
           onFocus={search.openSearch}
         />
         <IconButton
           icon="options-outline"
-          label="Filter history"
+          label={t("toolbar.filter")}
           onPress={() => setIsSheetOpen(true)}
         />
         {onStartSelection && (
-          <IconButton icon="checkbox-outline" label="Select entries" onPress={onStartSelection} />
+          <IconButton
+            icon="checkbox-outline"
+            label={t("toolbar.select")}
+            onPress={onStartSelection}
+          />
         )}
       </Row>
       {Object.values(sheetFilters).some(Boolean) && (
         <ActiveFilterChips
           filters={sheetFilters}
-          typeOptions={TYPE_OPTIONS}
+          typeOptions={typeOptions}
           onChange={applySheetFilters}
         />
       )}
       {isOffline && search.filters && (
         <AppText variant="secondary" color="warning">
-          While you are offline, only the entries saved on this phone are searched.
+          {t("toolbar.offline")}
         </AppText>
       )}
       {isSheetOpen && (
         <DocumentFilterSheet
           filters={sheetFilters}
-          typeOptions={TYPE_OPTIONS}
+          typeOptions={typeOptions}
           onApply={applySheetFilters}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import type { DocumentHistoryEntry } from "@rubrica/clinical/history";
+import { describeHistoryEntry, type DocumentHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { ListRow } from "../../../components/lists/ListRow";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { mergeDatedRows } from "../../../utils/mergeRows";
@@ -19,6 +21,8 @@ const MAX_VISIBLE_DRAFT_COUNT = 3;
 type Props = { patientId: string; onShowAll: () => void };
 
 export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement | null {
+  const { t } = useTranslation("history");
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
   const getCopyLabel = useConflictCopyLabel();
@@ -27,38 +31,41 @@ export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement
   const drafts = mergeDatedRows<DocumentHistoryEntry>(firstPage?.overview?.drafts ?? [], changes);
   if (drafts.length === 0) return null;
 
+  function renderDraft(draft: DocumentHistoryEntry): ReactElement {
+    const { label, summary } = describeHistoryEntry(draft, language);
+    const startLabel =
+      draft.date < today && t("drafts.started", { date: formatShortDate(draft.date, language) });
+    return (
+      <ListRow
+        key={draft.id}
+        flat
+        title={label}
+        subtitle={joinParts([getCopyLabel(draft) ?? startLabel, summary])}
+        onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}
+      />
+    );
+  }
+
   return (
     <Card
       role="region"
-      aria-label="Waiting drafts"
-      title={drafts.length === 1 ? "1 draft" : `${drafts.length} drafts`}
+      aria-label={t("drafts.name")}
+      title={t("drafts.count", { count: drafts.length })}
       action={
         drafts.length > 1 && (
           <Button
             compact
             variant="tinted"
-            label="Sign together"
+            label={t("drafts.signTogether")}
             onPress={() => navigation.navigate("SignTogether", { patientId })}
           />
         )
       }
     >
       <View>
-        {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map((draft) => (
-          <ListRow
-            key={draft.id}
-            flat
-            title={draft.label}
-            subtitle={joinParts([
-              getCopyLabel(draft) ??
-                (draft.date < today && `Started ${formatShortDate(draft.date)}`),
-              draft.summary,
-            ])}
-            onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}
-          />
-        ))}
+        {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map(renderDraft)}
         {drafts.length > MAX_VISIBLE_DRAFT_COUNT && (
-          <Button compact variant="link" label="All drafts" onPress={onShowAll} />
+          <Button compact variant="link" label={t("drafts.showAll")} onPress={onShowAll} />
         )}
       </View>
     </Card>

@@ -10,10 +10,10 @@ export function useEntryDateLabel(entry: HistoryEntry): string {
   const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   const getCopyLabel = useConflictCopyLabel();
-  if (isDocumentEntry(entry)) return getCopyLabel(entry) ?? formatShortDate(entry.date);
+  if (isDocumentEntry(entry)) return getCopyLabel(entry) ?? formatShortDate(entry.date, language);
 
   const writtenAt = entry.type === "note" ? entry.writtenAt : undefined;
   return writtenAt && getZonedDate(writtenAt, utcOffsetMinutes) === entry.date
     ? formatTimestamp(writtenAt, utcOffsetMinutes, language)
-    : formatShortDate(entry.date);
+    : formatShortDate(entry.date, language);
 }

@@ -14,14 +14,15 @@ export type EntrySelection = {
 export function useEntrySelection(): EntrySelection {
   const [selectedEntries, setSelectedEntries] = useState<HistoryEntry[] | null>(null);
 
-  const toggleEntry = useCallback((entry: HistoryEntry) => {
+  function toggleEntry(entry: HistoryEntry): void {
     setSelectedEntries((previousEntries) => {
       const entries = previousEntries ?? [];
       const isSelected = entries.some(({ id }) => id === entry.id);
       return isSelected ? entries.filter(({ id }) => id !== entry.id) : [...entries, entry];
     });
-  }, []);
+  }
 
+  // An effect depends on this function.
   const deselectVoidEntries = useCallback((listedEntries: HistoryEntry[]) => {
     const voidIds = new Set(listedEntries.filter(isVoidEntry).map(({ id }) => id));
     setSelectedEntries((entries) =>

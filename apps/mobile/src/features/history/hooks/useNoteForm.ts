@@ -12,6 +12,7 @@ import { useStore } from "react-redux";
 import type { z } from "zod";
 import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
 import { useSchemaForm } from "../../../forms/useSchemaForm";
+import { getLanguage } from "../../../i18n/language";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useToday } from "../../../store/hooks";
 import { removeItem } from "../../../store/outboxSlice";
@@ -54,7 +55,7 @@ export function useNoteForm({ patient, unsyncedNoteId, onSaved }: Options): Note
 
   const submission = useFormSubmission(form, async (note) => {
     const dateError = findNoteDateError(note.date, { birthDate: patient.birthDate, today });
-    if (dateError) return form.setError("date", { message: dateError });
+    if (dateError) return form.setError("date", { message: dateError[getLanguage()] });
     onSaved(await dispatch(saveNote({ ...patientReference, note })));
   });
 

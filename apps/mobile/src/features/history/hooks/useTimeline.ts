@@ -4,7 +4,6 @@ import {
   type HistoryEntry,
   type HistoryFilters,
 } from "@rubrica/clinical/history";
-import { useMemo } from "react";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline } from "../../../store/hooks";
 import { mergeDatedRows } from "../../../utils/mergeRows";
@@ -21,6 +20,17 @@ const EMPTY_QUERY: PagedQuery = {
   refetch: () => {},
 };
 
+/** The server searches more text than a row holds, so `serverMatches` stand. */
+function filterMergedEntries(
+  entries: HistoryEntry[],
+  filters: HistoryFilters,
+  serverMatches: HistoryEntry[],
+): HistoryEntry[] {
+  const matches = [...serverMatches, ...filterHistoryEntries(entries, filters)];
+  const matchingIds = new Set(matches.map(({ id }) => id));
+  return entries.filter(({ id }) => matchingIds.has(id));
+}
+
 type Timeline = { entries: HistoryEntry[]; query: PagedQuery };
 
 /** Stored entries with this phone's later changes. Offline, `filters` apply to the cached pages. */
@@ -36,18 +46,11 @@ export function useTimeline(patientId: string, filters: HistoryFilters | undefin
   const pages = query.currentData?.pages;
   const changes = useRowChanges(pages?.[0]?.loadedAt, patientId);
 
-  const entries = useMemo(() => {
-    const listedEntries = pages?.flatMap((page) => page.items) ?? [];
-    const mergedEntries = mergeDatedRows<HistoryEntry>(listedEntries, changes);
-    if (!filters) return mergedEntries;
-    // The server searches more text than a row holds, so its matches stand.
-    const matches = [
-      ...(isOffline ? [] : listedEntries),
-      ...filterHistoryEntries(mergedEntries, filters),
-    ];
-    const matchingIds = new Set(matches.map(({ id }) => id));
-    return mergedEntries.filter(({ id }) => matchingIds.has(id));
-  }, [pages, filters, changes, isOffline]);
+  const listedEntries = pages?.flatMap((page) => page.items) ?? [];
+  const mergedEntries = mergeDatedRows<HistoryEntry>(listedEntries, changes);
+  const entries = filters
+    ? filterMergedEntries(mergedEntries, filters, isOffline ? [] : listedEntries)
+    : mergedEntries;
 
   return { entries, query: isLocalOnly ? EMPTY_QUERY : query };
 }

@@ -1,6 +1,6 @@
 import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import type { HistoryFilters } from "@rubrica/clinical/history";
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 import { Keyboard } from "react-native";
 
 type SheetFilters = Omit<HistoryFilters, "q">;
@@ -22,17 +22,13 @@ export function useTimelineSearch(): TimelineSearch {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState("");
   const [sheetFilters, setSheetFilters] = useState<SheetFilters>({});
-  const queryText = text.trim().slice(0, MAX_FIELD_LENGTH);
+  const allFilters = { ...sheetFilters, q: text.trim().slice(0, MAX_FIELD_LENGTH) };
+  const filters = isOpen && Object.values(allFilters).some(Boolean) ? allFilters : undefined;
 
-  const filters = useMemo(() => {
-    const allFilters = { ...sheetFilters, q: queryText };
-    return isOpen && Object.values(allFilters).some(Boolean) ? allFilters : undefined;
-  }, [isOpen, sheetFilters, queryText]);
-
-  const applySheetFilters = useCallback((appliedFilters: SheetFilters) => {
+  function applySheetFilters(appliedFilters: SheetFilters): void {
     setSheetFilters(appliedFilters);
     if (Object.values(appliedFilters).some(Boolean)) setIsOpen(true);
-  }, []);
+  }
 
   function closeSearch(): void {
     Keyboard.dismiss();

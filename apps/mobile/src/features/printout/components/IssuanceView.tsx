@@ -28,6 +28,9 @@ export function IssuanceView({ issuance, language }: Props): ReactElement {
         </View>
       </Row>
       <AppText variant="secondary">{issuance.signingStatement}</AppText>
+      <AppText variant="secondary" selectable>
+        {labels.verifyAt} {issuance.verificationUrl}
+      </AppText>
     </View>
   );
 }

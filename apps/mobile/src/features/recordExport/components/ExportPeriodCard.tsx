@@ -1,28 +1,31 @@
 import { addCalendarDays } from "@rubrica/clinical/common";
 import { findPeriodError, type ExportOptions } from "@rubrica/clinical/recordExport";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 
 /** A number is a count of days that ends today. */
 type PeriodChoice = "all" | "custom" | number;
-
-const PERIOD_OPTIONS: { label: string; value: PeriodChoice }[] = [
-  { label: "Whole record", value: "all" },
-  { label: "Past year", value: 365 },
-  { label: "Past 90 days", value: 90 },
-  { label: "Choose dates", value: "custom" },
-];
 
 type Period = Pick<ExportOptions, "from" | "to">;
 
 type Props = { period: Period; onChange: (changes: Period) => void };
 
 export function ExportPeriodCard({ period: { from, to }, onChange }: Props): ReactElement {
+  const { t } = useTranslation("recordExport");
+  const language = useLanguage();
   const today = useToday();
   const [choice, setChoice] = useState<PeriodChoice>("all");
+  const options: { label: string; value: PeriodChoice }[] = [
+    { label: t("period.all"), value: "all" },
+    { label: t("period.pastYear"), value: 365 },
+    { label: t("period.pastQuarter"), value: 90 },
+    { label: t("period.custom"), value: "custom" },
+  ];
 
   function selectChoice(newChoice: PeriodChoice): void {
     setChoice(newChoice);
@@ -32,11 +35,11 @@ export function ExportPeriodCard({ period: { from, to }, onChange }: Props): Rea
   }
 
   return (
-    <Card title="Period">
+    <Card title={t("period.title")}>
       <ChoiceChips
         hideLabel
-        label="Period"
-        options={PERIOD_OPTIONS}
+        label={t("period.title")}
+        options={options}
         value={choice}
         onChange={selectChoice}
       />
@@ -45,16 +48,16 @@ export function ExportPeriodCard({ period: { from, to }, onChange }: Props): Rea
           <DateTimeField
             clearable
             mode="date"
-            label="From"
+            label={t("period.from")}
             value={from ?? null}
             onChange={(date) => onChange({ from: date ?? undefined })}
           />
           <DateTimeField
             clearable
             mode="date"
-            label="To"
+            label={t("period.to")}
             value={to ?? null}
-            error={findPeriodError(from, to)}
+            error={findPeriodError(from, to)?.[language]}
             onChange={(date) => onChange({ to: date ?? undefined })}
           />
         </>

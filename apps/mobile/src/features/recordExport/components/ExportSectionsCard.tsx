@@ -1,25 +1,21 @@
 import { EXPORT_SECTIONS, type ExportSection } from "@rubrica/clinical/recordExport";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
 import { Card } from "../../../components/primitives/Card";
 
-const SECTION_TEXTS: Record<ExportSection, { label: string; hint: string }> = {
-  allergies: { label: "Allergies", hint: "As recorded today, and changes" },
-  medicines: { label: "Medicines", hint: "Current, past and why they stopped" },
-  documents: { label: "Documents", hint: "All that were issued, without drafts" },
-  notes: { label: "Notes", hint: "The patient's notes field, and each note with its addenda" },
-};
-
 type Props = { sections: ExportSection[]; onChange: (sections: ExportSection[]) => void };
 
 export function ExportSectionsCard({ sections, onChange }: Props): ReactElement {
+  const { t } = useTranslation("recordExport");
   return (
-    <Card title="Include">
+    <Card title={t("sections.title")}>
       {EXPORT_SECTIONS.map((section) => (
         <Checkbox
           key={section}
-          {...SECTION_TEXTS[section]}
+          label={t(`sections.${section}.label`)}
+          hint={t(`sections.${section}.hint`)}
           isChecked={sections.includes(section)}
           onChange={(isChecked) =>
             onChange(
@@ -28,7 +24,7 @@ export function ExportSectionsCard({ sections, onChange }: Props): ReactElement 
           }
         />
       ))}
-      {sections.length === 0 && <FieldError message="Tick at least one section." />}
+      {sections.length === 0 && <FieldError message={t("sections.emptyError")} />}
     </Card>
   );
 }

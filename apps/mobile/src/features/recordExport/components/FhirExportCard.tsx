@@ -1,5 +1,6 @@
 import { FHIR_JSON_TYPE } from "@rubrica/clinical/recordExport";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/primitives/Card";
 import { useToday } from "../../../store/hooks";
 import { DownloadButton } from "./DownloadButton";
@@ -7,16 +8,14 @@ import { DownloadButton } from "./DownloadButton";
 type Props = { patientId: string };
 
 export function FhirExportCard({ patientId }: Props): ReactElement {
+  const { t } = useTranslation("recordExport");
   const today = useToday();
   return (
-    <Card
-      title="For another system"
-      subtitle="The whole record as a FHIR R4 file, whatever you choose above."
-    >
+    <Card title={t("fhir.title")} subtitle={t("fhir.subtitle")}>
       <DownloadButton
-        label="Share FHIR file"
+        label={t("fhir.share")}
         path={`/patients/${patientId}/fhir`}
-        fileName={`patient-record-${today}.json`}
+        fileName={`${t("fhir.fileName")}-${today}.json`}
         mimeType={FHIR_JSON_TYPE}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { useApiUrl } from "../../../api/apiUrl";
 import { useDeviceServices } from "../../../services/deviceServices";
 import { useShareTask, type ShareState } from "../../../services/useShareTask";
@@ -9,12 +10,11 @@ type DownloadSharing = ShareState & {
 };
 
 export function useShareDownload(): DownloadSharing {
+  const { t } = useTranslation("recordExport");
   const { files } = useDeviceServices();
   const apiUrl = useApiUrl();
   const token = useAppSelector((state) => state.session.token);
-  const { runShareTask, ...state } = useShareTask(
-    "The file could not be downloaded. Check your connection.",
-  );
+  const { runShareTask, ...state } = useShareTask(t("downloadFailed"));
   return {
     ...state,
     async shareDownload({ path, ...file }) {

@@ -1,4 +1,5 @@
 import { shallowEqual } from "react-redux";
+import { useLanguage } from "../../../i18n/language";
 import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
 import {
   listRowChanges,
@@ -12,6 +13,7 @@ import {
  * is undefined while the list has no data.
  */
 export function useRowChanges(loadedAt: number | undefined, patientId?: string): RecordRowChange[] {
+  const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
   // Online, a list without data is about to load, and would only flash rows that may be outdated.
   const emptyListTime = useIsOffline() ? 0 : Infinity;
@@ -20,7 +22,7 @@ export function useRowChanges(loadedAt: number | undefined, patientId?: string):
     shallowEqual,
   );
   const items = useAppSelector(selectClosedItems, shallowEqual);
-  return listRowChanges(writes, items, utcOffsetMinutes).filter(
+  return listRowChanges(writes, items, utcOffsetMinutes, language).filter(
     (change) => !patientId || change.patientId === patientId,
   );
 }

@@ -1,7 +1,9 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
 import {
   describeDocument,
+  describeDocumentFacts,
   documentBodySchema,
+  extractDocumentFacts,
   normalizeBody,
   type ClinicalDocument,
 } from "@rubrica/clinical/documents";
@@ -72,7 +74,7 @@ export const draftKind: OutboxKindDefinition<"draft"> = {
 
   describeItem({ content: { body } }, language) {
     const t = getFixedT(language, "sync");
-    const { label } = describeDocument(body);
+    const { label } = describeDocument(body, language);
     return { title: t("itemTitle.draft", { label }), text: formatDraftText(body, language) };
   },
 
@@ -115,9 +117,10 @@ export const draftKind: OutboxKindDefinition<"draft"> = {
 
   listTags: ({ id, content }) => listDocumentTags({ id, patientId: content.patientId }),
 
-  buildRow({ id, content }, date) {
+  buildRow({ id, content }, date, language) {
     const { body, patientId, patientName, conflictCopyAt } = content;
-    const { label, summary } = describeDocument(body);
+    const facts = extractDocumentFacts(body);
+    const { label, summary } = describeDocumentFacts(facts, language);
     return {
       id,
       patientId,
@@ -127,6 +130,7 @@ export const draftKind: OutboxKindDefinition<"draft"> = {
       status: "draft",
       label,
       summary,
+      facts,
       date,
       conflictCopyAt,
       cancelReason: null,

@@ -38,7 +38,7 @@ export type OutboxKindDefinition<Kind extends OutboxKind> = {
   /** The cached queries that a synced item outdates. */
   listTags?(item: OutboxItem<Kind>): CacheTag[];
   /** The item's row in the timeline and the document lists. */
-  buildRow?(item: OutboxItem<Kind>, writtenDate: CalendarDate): RecordRow;
+  buildRow?(item: OutboxItem<Kind>, writtenDate: CalendarDate, language: Language): RecordRow;
   /** Allows "Move to a patient". Returns the changes that the content needs for another person. */
   getMoveChanges?(content: OutboxContents[Kind]): Partial<OutboxContents[Kind]>;
   openEditor?(item: OutboxItem<Kind>, navigation: MainNavigation): void;

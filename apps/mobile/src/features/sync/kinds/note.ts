@@ -1,6 +1,7 @@
-import { formatShortDate } from "@rubrica/clinical/common";
+import { formatShortDate, type Language } from "@rubrica/clinical/common";
 import {
-  buildNoteEntry,
+  buildEventEntry,
+  buildNoteFacts,
   noteCategorySchema,
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
@@ -35,9 +36,11 @@ declare module "../../../store/outboxItems" {
 
 function buildNote(
   { id, content, writtenAt }: OutboxItem<"note">,
+  language: Language,
   recordedDate = content.note.date,
 ): NoteHistoryEntry {
-  return buildNoteEntry({ ...content.note, id, writtenAt }, recordedDate);
+  const facts = buildNoteFacts({ ...content.note, writtenAt }, recordedDate);
+  return buildEventEntry(id, content.note.date, facts, language);
 }
 
 export const noteKind: OutboxKindDefinition<"note"> = {
@@ -46,7 +49,7 @@ export const noteKind: OutboxKindDefinition<"note"> = {
 
   describeItem(item, language) {
     const t = getFixedT(language, "sync");
-    const { label, date, summary } = buildNote(item);
+    const { label, date, summary } = buildNote(item, language);
     const titleKey = item.isHeld ? "itemTitle.unfinishedNote" : "itemTitle.note";
     return { title: t(titleKey, { label, date: formatShortDate(date, language) }), text: summary };
   },
@@ -68,8 +71,8 @@ export const noteKind: OutboxKindDefinition<"note"> = {
 
   listTags: ({ content }) => [{ type: "History", id: content.patientId }],
 
-  buildRow: (item, writtenDate) => ({
-    ...buildNote(item, writtenDate),
+  buildRow: (item, writtenDate, language) => ({
+    ...buildNote(item, language, writtenDate),
     patientId: item.content.patientId,
   }),
 

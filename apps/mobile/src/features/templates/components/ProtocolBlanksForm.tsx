@@ -48,7 +48,7 @@ export function ProtocolBlanksForm({
   const [blankValues, setBlankValues] = useState<Record<string, string>>({});
   const blankUses = getBlankUses(templates);
   const drafts = [
-    ...listProtocolBodies(protocol).map((body) => describeDocument(body)),
+    ...listProtocolBodies(protocol).map((body) => describeDocument(body, language)),
     ...templates.map(({ name, body }) => ({
       label: getBodyTypeLabel(body, language),
       summary: name,

@@ -24,7 +24,7 @@ export function TemplateRow({ template, onPress, flat }: Props): ReactElement {
   const tone = isStarter ? "neutral" : "primary";
   const subtitle = joinParts([
     getBodyTypeLabel(body, language),
-    body.type !== "other" && describeDocument(body).summary,
+    body.type !== "other" && describeDocument(body, language).summary,
     isStarter && t("starter.title"),
   ]);
   return (

@@ -40,7 +40,7 @@ export function BatchChecklist({
 
   function renderItem(item: BatchItem): ReactElement {
     const { id, body, isSelected, errorMessages, openQuestions } = item;
-    const { label, summary } = describeDocument(body, context);
+    const { label, summary } = describeDocument(body, language, context);
     return (
       <View key={id} style={styles.item}>
         <View>

@@ -5,11 +5,9 @@ import {
   buildPrescription,
   deriveList,
 } from "../../../../test/support/medicineHistory";
-import type { DocumentHistoryEntry } from "../history";
-import { listLetterMedicines } from "./letterMedicines";
-import { formatCourseLine } from "./medicineLines";
-import type { MedicineRecord } from "./records";
+import { formatCourseLine, listLetterMedicines, type MedicineRecord } from "../medicines";
 import { buildTreatmentLines } from "./treatmentLines";
+import type { DocumentHistoryEntry } from "./types/document";
 
 const ENALAPRIL = { drugName: "Enalapril", strength: "10 mg", continuousUse: true };
 const first = buildPrescription("2027-01-10", ENALAPRIL);

@@ -1,9 +1,14 @@
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
-import { isVoidEntry, type HistoryEntry } from "../history";
-import { describeHistoryEntry } from "./entryWording";
-import { listAllMedicines, type MedicineList } from "./medicine";
-import { formatCourseLine, formatCourseOutcome, formatCoursePeriod } from "./medicineLines";
-import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
+import {
+  formatCourseLine,
+  formatCourseOutcome,
+  formatCoursePeriod,
+  listAllMedicines,
+  listTreatmentPeriods,
+  type MedicineList,
+  type TreatmentPeriod,
+} from "../medicines";
+import { buildEntryLines, isVoidEntry, type HistoryEntry } from "./entry";
 
 type DatedLine = { date: CalendarDate; text: string };
 
@@ -14,7 +19,7 @@ function toPeriodLine(period: TreatmentPeriod, language: Language): DatedLine {
 }
 
 function toEntryLine(entry: HistoryEntry, language: Language): DatedLine {
-  const { title, details } = describeHistoryEntry(entry, language);
+  const { title, details } = buildEntryLines(entry, language);
   const description = joinParts([title, details.join(" ")], ": ");
   return { date: entry.date, text: `${formatLongDate(entry.date, language)} – ${description}` };
 }

@@ -1,0 +1,41 @@
+import {
+  buildEntryLines,
+  isVoidEntry,
+  type EventHistoryEntry,
+  type EventType,
+} from "@rubrica/clinical/history";
+import { createTextDocument } from "./documents";
+import type { BundleContext, IdentifiedResource } from "./elements";
+
+type EntryOfType<Type extends EventType> = Extract<EventHistoryEntry, { type: Type }>;
+
+type EventMappers = {
+  [Type in EventType]: (entry: EntryOfType<Type>, bundle: BundleContext) => IdentifiedResource[];
+};
+
+/** A DocumentReference with the entry's words. */
+function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): IdentifiedResource[] {
+  const { title, details } = buildEntryLines(entry, bundle.language);
+  const text = [title, ...details].join("\n\n");
+  return [
+    {
+      ...createTextDocument({ id: entry.id, title, text }, bundle),
+      status: isVoidEntry(entry) ? "entered-in-error" : "current",
+      context: { period: { start: entry.date, end: entry.date } },
+    },
+  ];
+}
+
+const EVENT_MAPPERS: EventMappers = {
+  note: toTextResources,
+  allergy: toTextResources,
+  medicine: toTextResources,
+};
+
+export function toEventResources<Type extends EventType>(
+  entry: EntryOfType<Type> & { type: Type },
+  bundle: BundleContext,
+): IdentifiedResource[] {
+  const type: Type = entry.type;
+  return EVENT_MAPPERS[type](entry, bundle);
+}

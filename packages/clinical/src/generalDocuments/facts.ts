@@ -1,0 +1,19 @@
+import { z } from "zod";
+import { documentKindSchema } from "./content";
+
+/** What a general document's row in a list is worded from. */
+export const generalFactsSchema = z.object({
+  type: z.literal("other"),
+  kind: documentKindSchema,
+  /** Completes the label, as in "Referral: Cardiology". A letter's title is its whole label. */
+  subject: z.string(),
+  /** The summary's typed text, as an excerpt. Merge fields are resolved at issue. */
+  text: z.string(),
+  /** The values of the kind's `summaryKeys`. */
+  codes: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
+  /** A consent's. */
+  isSignedOnScreen: z.boolean().optional(),
+  /** A dental plan's, once every fee is valid. */
+  totalCents: z.int().optional(),
+});
+export type GeneralFacts = z.output<typeof generalFactsSchema>;

@@ -1,0 +1,16 @@
+import { allergyDefinition } from "./types/allergy";
+import { medicineDefinition } from "./types/medicine";
+import { noteDefinition } from "./types/note";
+
+/** Keyed by the `type` of each definition's facts. */
+export const EVENT_DEFINITIONS = {
+  note: noteDefinition,
+  allergy: allergyDefinition,
+  medicine: medicineDefinition,
+};
+
+export type EventType = keyof typeof EVENT_DEFINITIONS;
+
+export const EVENT_TYPES = Object.values(EVENT_DEFINITIONS).map(
+  ({ factsSchema }): EventType => factsSchema.shape.type.value,
+);

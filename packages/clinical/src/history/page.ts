@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
+import { documentStatusSchema, documentTypeSchema } from "../documents";
+import { patientSchema } from "../patients";
+import { EVENT_TYPES } from "./catalog";
+import { knownEntrySchema } from "./entry";
+import { documentEntrySchema } from "./types/document";
+import { unknownEntrySchema } from "./types/unknown";
+
+const historyFiltersSchema = z
+  .object({
+    q: lineSchema,
+    type: z.enum([...documentTypeSchema.options, ...EVENT_TYPES]),
+    /** Only documents have a status, so this filter excludes every other entry. */
+    status: documentStatusSchema,
+    from: calendarDateSchema,
+    to: calendarDateSchema,
+  })
+  .partial();
+export type HistoryFilters = z.output<typeof historyFiltersSchema>;
+
+export const historyQuerySchema = pageQuerySchema.extend({
+  ...historyFiltersSchema.shape,
+  includeOverview: z.stringbool().optional(),
+});
+export type HistoryQuery = z.output<typeof historyQuerySchema>;
+
+const patientOverviewSchema = z.object({
+  patient: patientSchema,
+  /** Date of the newest entry that is not a draft. */
+  lastEntryDate: z.iso.date().nullable(),
+  /** See `countRecentLeaveDays`. */
+  leaveDayCount: z.int(),
+  /** True blocks deletion of the patient. */
+  hasIssuedDocuments: z.boolean(),
+  /** Newest first. */
+  drafts: z.array(documentEntrySchema),
+});
+export type PatientOverview = z.output<typeof patientOverviewSchema>;
+
+/** A page as the server sends it. */
+export const historyPageSchema = z.object({
+  items: z.array(knownEntrySchema),
+  nextCursor: z.string().nullable(),
+  overview: patientOverviewSchema.optional(),
+});
+
+/** A page as the app reads it. An entry that this release cannot parse has the type "unknown". */
+export const receivedHistoryPageSchema = historyPageSchema.extend({
+  items: z.array(knownEntrySchema.or(unknownEntrySchema)),
+});
+export type HistoryPage = z.output<typeof receivedHistoryPageSchema>;

@@ -1,0 +1,83 @@
+import { z } from "zod";
+import {
+  formatLongDate,
+  joinParts,
+  timestampSchema,
+  type CalendarDate,
+  type Language,
+  type Localized,
+} from "../../common";
+import { defineEvent } from "../definition";
+import {
+  isEnteredInError,
+  NOTE_CATEGORY_LABELS,
+  noteAmendmentSchema,
+  noteCategorySchema,
+  type CreateNoteRequest,
+} from "../notes";
+
+const WORDING: Localized<Record<"tooth" | "teeth" | "addendum" | "withdrawn", string>> = {
+  en: { tooth: "tooth", teeth: "teeth", addendum: "Addendum", withdrawn: "Entry withdrawn" },
+  "pt-BR": { tooth: "dente", teeth: "dentes", addendum: "Adendo", withdrawn: "Registro retirado" },
+};
+
+const factsSchema = z.object({
+  type: z.literal("note"),
+  category: noteCategorySchema,
+  /** The whole text as it was typed, which is also the entry's summary. */
+  summary: z.string(),
+  teeth: z.array(z.string()),
+  /** The day on which the server stored the note; later than `date` for a backdated note. */
+  recordedDate: z.iso.date(),
+  /** Absent from the notes of the first release. */
+  writtenAt: timestampSchema.optional(),
+  /** Oldest first. */
+  amendments: z.array(noteAmendmentSchema),
+});
+type NoteFacts = z.output<typeof factsSchema>;
+
+export function buildNoteFacts(
+  { category, text, teeth, writtenAt }: Omit<CreateNoteRequest, "id" | "date">,
+  recordedDate: CalendarDate,
+): NoteFacts {
+  return { type: "note", category, summary: text, teeth, recordedDate, writtenAt, amendments: [] };
+}
+
+function formatTitle(
+  { category, teeth }: NoteFacts,
+  language: Language,
+  separator: string,
+): string {
+  const toothLabel = WORDING[language][teeth.length === 1 ? "tooth" : "teeth"];
+  const site = teeth.length > 0 && `${toothLabel} ${teeth.join(", ")}`;
+  return joinParts([NOTE_CATEGORY_LABELS[category][language], site], separator);
+}
+
+export const noteDefinition = defineEvent({
+  factsSchema,
+  filterLabel: { en: "Note", "pt-BR": "Anotação" },
+  section: "notes",
+
+  describe: (note, language) => ({
+    label: formatTitle(note, language, ": "),
+    summary: note.summary,
+  }),
+
+  buildLines(note, language) {
+    const wording = WORDING[language];
+    // The note may be another patient's, and the reason for withdrawing it may name them.
+    if (isEnteredInError(note)) return { title: wording.withdrawn, details: [] };
+
+    const addenda = note.amendments.map(
+      ({ date, text }) => `${wording.addendum}, ${formatLongDate(date, language)}: ${text}`,
+    );
+    return { title: formatTitle(note, language, ", "), details: [note.summary, ...addenda] };
+  },
+
+  listSearchTexts: ({ amendments }) => amendments.map(({ text }) => text),
+
+  isVoid: isEnteredInError,
+});
+
+export const noteEntrySchema = noteDefinition.entrySchema;
+export type NoteHistoryEntry = z.output<typeof noteEntrySchema>;
