@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { setUpIssuedDocument } from "../support/deliveries";
+import { addAcceptLanguage } from "../support/apiClient";
+import { deliverDocument, setUpIssuedDocument } from "../support/deliveries";
 import { createDraft, createPatient } from "../support/records";
 import { createProtocol } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
@@ -13,7 +14,8 @@ async function setUpTwoPatients() {
   return {
     ...records,
     otherPatient: await createPatient(records.account, { name: "Bruno Teste" }),
-    postWithKey: (url: string, body: object) => records.account.request("POST", url, body, headers),
+    postWithKey: (url: string, body: object, language = "en") =>
+      addAcceptLanguage(records.account, language).request("POST", url, body, headers),
   };
 }
 
@@ -37,6 +39,31 @@ describe("a reused Idempotency-Key", () => {
     await postWithKey(url, body);
     expect((await postWithKey(url, otherBody)).body).toMatchObject({
       code: "idempotency_key_in_use",
+    });
+  });
+
+  test("in the other language, returns the same drafts in that language", async () => {
+    const { account, patient, postWithKey } = await setUpTwoPatients();
+    const url = `/protocols/${(await createProtocol(account)).id}/apply`;
+    const { body } = await postWithKey(url, { patientId: patient.id });
+    const portugueseAccount = addAcceptLanguage(account, "pt-BR");
+    const documents = await Promise.all(
+      body.documents.map(({ id }) => portugueseAccount.get(`/documents/${id}`)),
+    );
+    expect(documents[0].label).toBe("Receita");
+    expect((await postWithKey(url, { patientId: patient.id }, "pt-BR")).body).toEqual({
+      documents,
+    });
+  });
+
+  test("in the other language, words an earlier delivery's error and sends nothing", async () => {
+    const { account, document, postWithKey } = await setUpTwoPatients();
+    server.smsGateway.handleRequest = (_request, response) => response.writeHead(402).end("E402");
+    await deliverDocument(account, document.id, ["sms"]);
+    const url = `/documents/${document.id}/send`;
+    await postWithKey(url, { channels: ["email"] });
+    expect((await postWithKey(url, { channels: ["email"] }, "pt-BR")).body).toMatchObject({
+      deliveries: [{ error: "O serviço de SMS respondeu HTTP 402: E402" }, { status: "queued" }],
     });
   });
 

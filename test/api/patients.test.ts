@@ -107,7 +107,7 @@ describe("allergies", () => {
     const { body: noneKnown } = await requestUpdate(skipped, { noKnownAllergies: true });
     const { body: listed } = await requestUpdate(noneKnown, { allergies: ["penicillin"] });
 
-    expect([skipped, noneKnown, listed].map((patient) => formatAllergies(patient))).toEqual([
+    expect([skipped, noneKnown, listed].map((patient) => formatAllergies(patient, "en"))).toEqual([
       "Not recorded",
       "No known allergies",
       "penicillin",

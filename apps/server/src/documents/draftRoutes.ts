@@ -11,6 +11,7 @@ import { z } from "zod";
 import type { Routes } from "../context";
 import { applyProtocol } from "./applyProtocol";
 import { createDraft, deleteDraft, duplicateDocument, updateDraft } from "./drafts";
+import { rewordDocuments } from "./storedReplies";
 
 const deleteQuerySchema = z.object({
   revision: z.coerce.number<number>().pipe(revisionSchema).optional(),
@@ -86,6 +87,9 @@ export const draftRoutes: Routes = async (app) => {
       },
     },
     (request) =>
-      request.runOnceAsTenant((tenant) => applyProtocol(tenant, request.params.id, request.body)),
+      request.runOnceAsTenant(
+        (tenant) => applyProtocol(tenant, request.params.id, request.body),
+        async (tenant, batch) => ({ documents: await rewordDocuments(tenant, batch.documents) }),
+      ),
   );
 };

@@ -23,6 +23,7 @@ import { listDocuments } from "./listDocuments";
 import { previewDocuments } from "./preview";
 import { getDocument } from "./queries";
 import { sendDocument } from "./send";
+import { rewordDocument, rewordDocuments } from "./storedReplies";
 
 export const documentRoutes: Routes = async (app, { context }) => {
   const { publicUrl } = context.settings;
@@ -96,8 +97,9 @@ export const documentRoutes: Routes = async (app, { context }) => {
       const { fingerprint, reviewedAlertIds, ...credential } = request.body;
       await verifySigningCredential(request, context, credential);
       const review = { id: request.params.id, fingerprint, reviewedAlertIds };
-      const [document] = await request.runOnceAsTenant((tenant) =>
-        issueDocuments(tenant, [review], publicUrl),
+      const [document] = await request.runOnceAsTenant(
+        (tenant) => issueDocuments(tenant, [review], publicUrl),
+        rewordDocuments,
       );
       return document;
     },
@@ -117,8 +119,9 @@ export const documentRoutes: Routes = async (app, { context }) => {
       const { documents: reviews, ...credential } = request.body;
       await verifySigningCredential(request, context, credential);
       return {
-        documents: await request.runOnceAsTenant((tenant) =>
-          issueDocuments(tenant, reviews, publicUrl),
+        documents: await request.runOnceAsTenant(
+          (tenant) => issueDocuments(tenant, reviews, publicUrl),
+          rewordDocuments,
         ),
       };
     },
@@ -135,8 +138,9 @@ export const documentRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request) => {
-      const document = await request.runOnceAsTenant((tenant) =>
-        sendDocument(tenant, context, request.params.id, request.body.channels),
+      const document = await request.runOnceAsTenant(
+        (tenant) => sendDocument(tenant, context, request.params.id, request.body.channels),
+        rewordDocument,
       );
       context.events.emit("deliveryQueued");
       return document;
@@ -170,8 +174,9 @@ export const documentRoutes: Routes = async (app, { context }) => {
       },
     },
     (request) =>
-      request.runOnceAsTenant((tenant) =>
-        cancelDocument(tenant, request.params.id, request.body.reason),
+      request.runOnceAsTenant(
+        (tenant) => cancelDocument(tenant, request.params.id, request.body.reason),
+        rewordDocument,
       ),
   );
 };

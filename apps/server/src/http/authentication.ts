@@ -14,7 +14,7 @@ import {
   type TenantWork,
 } from "../db/tenantScope";
 import { TRANSFER_TIMEOUT_MS } from "./deadlines";
-import { runIdempotently } from "./idempotency";
+import { runIdempotently, type RewordResult } from "./idempotency";
 import { getRequestLanguage } from "./language";
 
 const MAX_ANONYMOUS_BODY_BYTES = 16 * 1024;
@@ -39,7 +39,10 @@ declare module "fastify" {
     /** As `runAsTenant` for a read without locks, in one round trip for each query. */
     readAsTenant<Result>(read: TenantRead<Result>): Promise<Result>;
     /** As `runAsTenant`, but a repeated `Idempotency-Key` on one URL returns the first result. */
-    runOnceAsTenant<Result>(work: TenantWork<Result>): Promise<Result>;
+    runOnceAsTenant<Result>(
+      work: TenantWork<Result>,
+      rewordResult: RewordResult<Result>,
+    ): Promise<Result>;
   }
 }
 
@@ -102,8 +105,8 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     return runInTurn(this, (caller) => readAsSession(context, caller, read));
   });
 
-  app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work) {
-    return this.runAsTenant((tenant) => runIdempotently(tenant, this, work));
+  app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work, rewordResult) {
+    return this.runAsTenant((tenant) => runIdempotently(tenant, this, work, rewordResult));
   });
 
   app.addHook("onRoute", (route) => {

@@ -7,6 +7,9 @@ import type { Tenant, TenantWork } from "../db/tenantScope";
 const MAX_STORED_REPLY_COUNT = 2000;
 const MAX_STORED_REPLY_BYTES = 20 * 1024 * 1024;
 
+/** Words a stored result in `tenant.language`, which may differ from the first request's. */
+export type RewordResult<Result> = (tenant: Tenant, result: Result) => Promise<Result>;
+
 /** A retry may carry another credential, and a stored hash of the PIN could be enumerated. */
 function hashRequestBody({ body }: FastifyRequest): Buffer {
   const { pin, signingSecret, ...content } = (body ?? {}) as Record<string, unknown>;
@@ -40,6 +43,7 @@ export async function runIdempotently<Result>(
   tenant: Tenant,
   request: FastifyRequest,
   work: TenantWork<Result>,
+  rewordResult: RewordResult<Result>,
 ): Promise<Result> {
   const idempotencyKey = request.headers["idempotency-key"];
   if (!idempotencyKey) return work(tenant);
@@ -65,7 +69,7 @@ export async function runIdempotently<Result>(
         "Uma tentativa anterior já foi concluída, com outros dados. Volte e confira o resultado.",
     });
   }
-  if (stored.response !== null) return JSON.parse(stored.response) as Result;
+  if (stored.response !== null) return rewordResult(tenant, JSON.parse(stored.response) as Result);
 
   const result = await work(tenant);
   const storeReply = tenant.db

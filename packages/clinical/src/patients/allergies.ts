@@ -28,7 +28,7 @@ function isNoneKnownPhrase(tag: string): boolean {
 }
 
 /** One of three states: the listed tags, none known, or not recorded. */
-export function formatAllergies(record: AllergyRecord, language: Language = "en"): string {
+export function formatAllergies(record: AllergyRecord, language: Language): string {
   if (record.allergies.length > 0) return record.allergies.join(", ");
   const labels = EMPTY_RECORD_LABELS[language];
   return record.noKnownAllergies ? labels.noneKnown : labels.notRecorded;
