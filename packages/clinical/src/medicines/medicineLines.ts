@@ -35,11 +35,7 @@ export function formatDoseNames(courses: Course[]): string {
 }
 
 /** "1 tablet · Oral · Once a day" */
-export function formatRegimen(
-  item: Regimen,
-  language: Language = "en",
-  separator?: string,
-): string {
+export function formatRegimen(item: Regimen, language: Language, separator?: string): string {
   return joinParts([item.dose, item.route, formatFrequency(item, language)], separator);
 }
 

@@ -3,15 +3,17 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 /** No Portuguese word agrees with `name`, because a drug's name can have either gender. */
 export const medicinesTranslations = defineTranslations({
   en: {
+    actionName: {
+      prescribeAgain: "Prescribe again: {{name}}",
+      recordReaction: "Record a reaction {{name}}",
+      recordStop: "Record a stop {{name}}",
+      stop: "Stop {{name}}",
+    },
     actions: {
       prescribeAgain: "Prescribe again",
-      prescribeAgainName: "Prescribe again: {{name}}",
       recordReaction: "Record a reaction",
-      recordReactionName: "Record a reaction {{name}}",
       recordStop: "Record a stop",
-      recordStopName: "Record a stop {{name}}",
       stop: "Stop",
-      stopName: "Stop {{name}}",
     },
     allergyFlag: {
       crossReaction: "May cross-react",
@@ -236,15 +238,17 @@ export const medicinesTranslations = defineTranslations({
     },
   },
   "pt-BR": {
+    actionName: {
+      prescribeAgain: "Prescrever de novo: {{name}}",
+      recordReaction: "Registrar reação a {{name}}",
+      recordStop: "Registrar suspensão de {{name}}",
+      stop: "Suspender {{name}}",
+    },
     actions: {
       prescribeAgain: "Prescrever de novo",
-      prescribeAgainName: "Prescrever de novo: {{name}}",
       recordReaction: "Registrar reação",
-      recordReactionName: "Registrar reação a {{name}}",
       recordStop: "Registrar suspensão",
-      recordStopName: "Registrar suspensão de {{name}}",
       stop: "Suspender",
-      stopName: "Suspender {{name}}",
     },
     allergyFlag: {
       crossReaction: "Possível reação cruzada",
@@ -447,7 +451,7 @@ export const medicinesTranslations = defineTranslations({
       question: "O que suspender",
     },
     stopUpcoming: {
-      ended: "Suspender também",
+      ended: "Suspender",
       kept: "Manter",
       question: "Suspender também ou manter?",
     },

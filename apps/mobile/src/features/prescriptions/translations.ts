@@ -40,6 +40,7 @@ export const prescriptionsTranslations = defineTranslations({
       strengthPlaceholder: "mg, mg/mL",
     },
     omitted: {
+      add: "Add",
       addName: "Add {{name}}",
       title: "Left out of this renewal",
     },
@@ -115,7 +116,8 @@ export const prescriptionsTranslations = defineTranslations({
       strengthPlaceholder: "mg, mg/mL",
     },
     omitted: {
-      addName: "Adicionar {{name}}",
+      add: "Incluir",
+      addName: "Incluir {{name}}",
       title: "Fora desta renovação",
     },
     question: {

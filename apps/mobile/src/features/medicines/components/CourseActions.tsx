@@ -27,7 +27,7 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
         compact
         variant="outlined"
         label={t(`actions.${action}`)}
-        accessibleName={t(`actions.${action}Name`, { name: courseName })}
+        accessibleName={t(`actionName.${action}`, { name: courseName })}
         onPress={() => navigation.navigate("StopMedicine", { ...target, isLaterReaction })}
       />
     );
@@ -49,7 +49,7 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
           compact
           variant="tinted"
           label={t("actions.prescribeAgain")}
-          accessibleName={t("actions.prescribeAgainName", { name: courseName })}
+          accessibleName={t("actionName.prescribeAgain", { name: courseName })}
           onPress={() => renewCourses([course])}
         />
       )}

@@ -48,7 +48,7 @@ function ReactionRow({ patientId, reaction }: RowProps): ReactElement {
       </Row>
       <ReactionGradeField
         hideLabel
-        hint="Until you choose, it counts as serious."
+        hint={t("reactionGrade.ungraded")}
         value={reaction.grade}
         onChange={(grade) => void changeGrade(grade)}
       />

@@ -31,7 +31,7 @@ function renderLine(
 ): ReactElement {
   return (
     <AppText key={id} variant="secondary" color={color}>
-      <AppText variant="label">{drugName} ·</AppText> {text}
+      <AppText variant="label">{`${drugName} ·`}</AppText> {text}
     </AppText>
   );
 }

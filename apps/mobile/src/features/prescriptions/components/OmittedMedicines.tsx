@@ -22,7 +22,7 @@ type Props = {
 };
 
 export function OmittedMedicines({ omissions, canAdd, onAdd }: Props): ReactElement | null {
-  const { t } = useTranslation(["prescriptions", "common"]);
+  const { t } = useTranslation("prescriptions");
   const language = useLanguage();
   if (omissions.length === 0) return null;
   return (
@@ -40,7 +40,7 @@ export function OmittedMedicines({ omissions, canAdd, onAdd }: Props): ReactElem
               compact
               variant="tinted"
               icon="add"
-              label={t("common:actions.add")}
+              label={t("omitted.add")}
               accessibleName={t("omitted.addName", { name: formatMedicineName(course) })}
               disabled={!canAdd}
               onPress={() => onAdd(course)}
