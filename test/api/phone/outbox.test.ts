@@ -288,7 +288,7 @@ describe("a draft", () => {
     const draftId = writeLetter(phone, patient, "Dear colleague");
     await phone.reconnect();
     await phone.restart();
-    expect(listWaitingItems(phone)[0]!.item.rejection?.message).toBe(DRAFT_QUOTA.message);
+    expect(listWaitingItems(phone)[0]!.item.rejection?.message).toBe(DRAFT_QUOTA.message.en);
 
     await account.delete(`/documents/${id}`);
     await phone.dispatch(retryItem(draftId));

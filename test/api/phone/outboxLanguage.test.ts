@@ -14,8 +14,14 @@ import { localizeRejection } from "../../../apps/mobile/src/features/sync/upload
 import { uploadPatientDrafts } from "../../../apps/mobile/src/features/wizard/uploadPatientDrafts";
 import { createItem } from "../../../apps/mobile/src/store/outboxItems";
 import type { TestAccount } from "../../support/apiClient";
-import { editPatient, listWaitingItems, writeLetter } from "../../support/phoneActions";
-import { createPatient } from "../../support/records";
+import {
+  editPatient,
+  listWaitingItems,
+  signTogether,
+  writeLetter,
+  writeNote,
+} from "../../support/phoneActions";
+import { createDraft, createPatient } from "../../support/records";
 import { createAccount } from "../../support/testAccounts";
 import { setUpTestServer } from "../../support/testServer";
 
@@ -62,6 +68,27 @@ test("a notice that was stored as English text keeps that text", () => {
   expect(items.map(({ content }) => describeNotice(content, "pt-BR"))).toEqual([
     { title: wording.title, text: wording.message },
   ]);
+});
+
+test("a note written in English has a Portuguese title", async () => {
+  await phone.disconnect();
+  await writeNote(phone, patient, "Home visit");
+
+  await changeLanguage("pt-BR");
+
+  expect(listWaitingItems(phone)).toMatchObject([
+    { title: "Anotação: Consulta, 10/03/2025", text: "Home visit" },
+  ]);
+});
+
+test("a PDF queued in English has a Portuguese title", async () => {
+  const body = { type: "exam", examItems: [{ examName: "INR" }] };
+  await signTogether(phone, account, [await createDraft(account, patient.id, body)]);
+  await phone.restart();
+
+  await changeLanguage("pt-BR");
+
+  expect(listWaitingItems(phone)).toMatchObject([{ title: "PDF: Pedido de exames" }]);
 });
 
 describe("a draft that was refused in English before a restart", () => {

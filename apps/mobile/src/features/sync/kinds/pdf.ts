@@ -1,4 +1,8 @@
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import {
+  describeDocumentRow,
+  documentFactsSchema,
+  type ClinicalDocument,
+} from "@rubrica/clinical/documents";
 import { getFixedT } from "i18next";
 import { z } from "zod";
 import { UNTRACKED } from "../../../store/baseApi";
@@ -17,7 +21,12 @@ import {
 /** A web view that never finishes would otherwise block every later PDF. */
 const PRINT_TIMEOUT_MS = 60_000;
 
-const contentSchema = patientReferenceSchema.extend({ documentId: z.uuid(), label: z.string() });
+const contentSchema = patientReferenceSchema.extend({
+  documentId: z.uuid(),
+  facts: documentFactsSchema.optional().catch(undefined),
+  /** Shown when `facts` is missing, or has a shape that only a later release knows. */
+  label: z.string(),
+});
 
 declare module "../../../store/outboxItems" {
   interface OutboxContents {
@@ -30,8 +39,9 @@ export const pdfKind: OutboxKindDefinition<"pdf"> = {
   contentSchema,
   isFile: true,
 
-  describeItem({ content: { label } }, language) {
+  describeItem({ content }, language) {
     const t = getFixedT(language, "sync");
+    const { label } = describeDocumentRow({ ...content, summary: "" }, language);
     return { title: t("itemTitle.pdf", { label }), text: "" };
   },
 
@@ -59,11 +69,12 @@ export const pdfKind: OutboxKindDefinition<"pdf"> = {
 /** Does nothing unless `document` is in force, has no PDF and is not queued already. */
 export function queueMissingPdf(document: ClinicalDocument): AppThunk<void> {
   return (dispatch, getState) => {
-    const { id: documentId, patientId, patientName, label, status, pdfUrl } = document;
+    const { id: documentId, patientId, patientName, facts, label, status, pdfUrl } = document;
     // The document's own id is taken while its draft is open in the wizard.
     const id = `${documentId}.pdf`;
     if (status === "draft" || status === "cancelled" || pdfUrl || getState().outbox.items[id])
       return;
-    dispatch(writeItem(createItem("pdf", id, { documentId, patientId, patientName, label })));
+    const content = { documentId, patientId, patientName, facts, label };
+    dispatch(writeItem(createItem("pdf", id, content)));
   };
 }
