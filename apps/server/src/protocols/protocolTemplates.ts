@@ -8,7 +8,7 @@ import { getTemplate } from "../templates/queries";
 export async function getProtocolTemplates(
   tenant: Tenant,
   templateIds: string[],
-  language: Language = "en",
+  language: Language,
 ): Promise<TemplateChoice[]> {
   const starterTemplates = listStarterTemplates(language);
   const templates: TemplateChoice[] = [];

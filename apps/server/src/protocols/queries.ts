@@ -42,7 +42,11 @@ async function toValidatedColumns(
 ): Promise<Omit<Insertable<ProtocolTable>, "professional_id" | "id">> {
   const fieldErrors = validateProtocol(fields);
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
-  const templates = await getProtocolTemplates(tenant, [...new Set(fields.templateIds)]);
+  const templates = await getProtocolTemplates(
+    tenant,
+    [...new Set(fields.templateIds)],
+    tenant.language,
+  );
   return {
     name: fields.name,
     folded_name: foldText(fields.name),

@@ -15,12 +15,12 @@ export const templatesTranslations = defineTranslations({
     conflict: {
       changedTitle: "Changed on another device",
       deletedTitle: "Deleted on another device",
-      editedVersion: "Yours",
+      editedVersion: "Yours:",
       emptyValue: "(empty)",
       openSaved: "Discard mine and open the saved one",
       overwrite: "Replace it with mine",
       saveAgain: "Save it again",
-      savedVersion: "Saved",
+      savedVersion: "Saved:",
     },
     deletion: {
       affectedProtocols: "It is also removed from these protocols: {{names}}.",
@@ -108,6 +108,7 @@ export const templatesTranslations = defineTranslations({
       title: "Start from",
     },
     starter: {
+      badge: "Wording to review",
       message:
         "No clinician has reviewed this starter text. Read it and adapt it before you use it.",
       title: "Wording to review",
@@ -153,12 +154,12 @@ export const templatesTranslations = defineTranslations({
     conflict: {
       changedTitle: "Alterado em outro aparelho",
       deletedTitle: "Excluído em outro aparelho",
-      editedVersion: "Sua versão",
+      editedVersion: "Sua versão:",
       emptyValue: "(vazio)",
-      openSaved: "Descartar a minha e abrir a versão salva",
+      openSaved: "Descartar a minha e abrir a salva",
       overwrite: "Substituir pela minha",
       saveAgain: "Salvar de novo",
-      savedVersion: "Versão salva",
+      savedVersion: "Versão salva:",
     },
     deletion: {
       affectedProtocols: "Ele também será removido destes protocolos: {{names}}.",
@@ -246,6 +247,7 @@ export const templatesTranslations = defineTranslations({
       title: "Começar com",
     },
     starter: {
+      badge: "A revisar",
       message:
         "Nenhum profissional de saúde revisou este modelo pronto. Leia e adapte antes de usar.",
       title: "Texto a revisar",

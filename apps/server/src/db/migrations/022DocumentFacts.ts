@@ -16,7 +16,7 @@ CREATE TEMPORARY TABLE kinds (kind, coded_keys, search_words) AS VALUES
   ('fitness', '{outcome}', 'atestado de aptidao'),
   ('consent', '{}', 'termo de consentimento'),
   ('aftercare', '{reviewDate}', 'orientacoes pos-procedimento'),
-  ('dental-plan', '{}', 'plano de tratamento odontologico'),
+  ('dental-plan', '{}', 'plano de tratamento'),
   ('travel-letter', '{departureDate,returnDate}', 'declaracao para viagem');
 
 CREATE TEMPORARY TABLE field_options (option_index serial, key text, value text, english text, search_words text);

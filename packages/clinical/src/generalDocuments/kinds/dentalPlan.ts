@@ -42,12 +42,13 @@ function formatTotal(rows: readonly PlanRow[], language: Language): string {
 }
 
 export const dentalPlan = defineKind({
-  label: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento odontológico" },
+  label: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento" },
   description: {
     en: "Teeth, procedures, fees and a total",
     "pt-BR": "Dentes, procedimentos, valores e total",
   },
   professions: ["dentist"],
+  title: { en: "Dental treatment plan", "pt-BR": "Plano de tratamento odontológico" },
   cards: [
     {
       title: PROCEDURES_LABEL,

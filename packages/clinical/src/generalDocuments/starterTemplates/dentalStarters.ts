@@ -157,7 +157,7 @@ export const DENTAL_STARTERS = [
     id: "anticoagulant-advice",
     name: {
       en: "Anticoagulant advice before an extraction",
-      "pt-BR": "Parecer sobre anticoagulante antes de exodontia",
+      "pt-BR": "Anticoagulante antes de exodontia",
     },
     professions: ["dentist"],
     kind: "consultation-request",

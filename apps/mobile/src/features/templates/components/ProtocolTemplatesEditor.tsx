@@ -48,7 +48,7 @@ export function ProtocolTemplatesEditor({ templateIds, error, onChange }: Props)
               itemName={name}
               onChange={changeTemplates}
             />
-            {isStarterTemplateId(id) && <Badge tone="warning" label={t("starter.title")} />}
+            {isStarterTemplateId(id) && <Badge tone="warning" label={t("starter.badge")} />}
           </Row>
         </Card>
       ))}

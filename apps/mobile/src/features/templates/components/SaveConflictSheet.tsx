@@ -12,7 +12,7 @@ function VersionText({ name, text }: { name: string; text: string }): ReactEleme
   const { t } = useTranslation("templates");
   return (
     <AppText>
-      <AppText color="textSecondary">{name}: </AppText>
+      <AppText color="textSecondary">{name} </AppText>
       {text || t("conflict.emptyValue")}
     </AppText>
   );

@@ -25,7 +25,7 @@ export function TemplateRow({ template, onPress, flat }: Props): ReactElement {
   const subtitle = joinParts([
     getBodyTypeLabel(body, language),
     body.type !== "other" && describeDocument(body, language).summary,
-    isStarter && t("starter.title"),
+    isStarter && t("starter.badge"),
   ]);
   return (
     <ListRow

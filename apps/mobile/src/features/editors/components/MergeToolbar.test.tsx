@@ -1,0 +1,25 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { changeLanguage } from "i18next";
+import { renderInApp } from "../../../../../../test/native/renderInApp";
+import { buildProfessional } from "../../../../../../test/native/testStore";
+import { MergeToolbar } from "./MergeToolbar";
+
+test.each([
+  ["en", "pt-BR", "Insert Tooth", "[[Dente]]"],
+  ["en", "pt-BR", "Insert Blank", "[[Nome da lacuna]]"],
+  ["pt-BR", "en", "Inserir Lacuna", "[[Name of the blank]]"],
+  ["pt-BR", "pt-BR", "Inserir Nome do paciente", "{{patient.name}}"],
+] as const)(
+  "with the app in %s and documents in %s, %s inserts %s",
+  async (language, documentLanguage, name, expectedText) => {
+    const onInsert = jest.fn();
+    await changeLanguage(language);
+    await renderInApp(<MergeToolbar offersBlanks fieldLabel="Text" onInsert={onInsert} />, {
+      professional: buildProfessional({ profession: "dentist", documentLanguage }),
+    });
+
+    fireEvent.press(screen.getByRole("button", { name }));
+
+    expect(onInsert).toHaveBeenCalledWith(expect.objectContaining({ text: expectedText }));
+  },
+);
