@@ -1,5 +1,4 @@
 import type { Page } from "@rubrica/clinical/common";
-import { useMemo } from "react";
 import { useRemainingPages } from "./useRemainingPages";
 
 export type ListQuery<Item> = {
@@ -16,9 +15,6 @@ export function useAllPages<Item>(query: ListQuery<Item>): { items: Item[]; isCo
   const { currentData, hasNextPage } = query;
   useRemainingPages(query);
 
-  const items = useMemo(
-    () => currentData?.pages.flatMap((page) => page.items) ?? [],
-    [currentData],
-  );
+  const items = currentData?.pages.flatMap((page) => page.items) ?? [];
   return { items, isComplete: currentData !== undefined && !hasNextPage };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type RefObject } from "react";
+import { useEffect, useRef, useState, type RefObject } from "react";
 import type { ScrollView, View } from "react-native";
 import { showToast } from "../components/feedback/Toast";
 import type { RegisterErrorView } from "../components/fields/FieldError";
@@ -26,10 +26,10 @@ export function useErrorScrolling(): ErrorScrolling {
   const errorViews = useRef(new Set<View>());
   const [request, setRequest] = useState<{ fallbackMessage: string } | null>(null);
 
-  const registerErrorView = useCallback((view: View) => {
+  function registerErrorView(view: View): () => void {
     errorViews.current.add(view);
     return () => void errorViews.current.delete(view);
-  }, []);
+  }
 
   useEffect(() => {
     const form = formRef.current;
