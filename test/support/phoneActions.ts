@@ -51,9 +51,9 @@ export function writeNote(
 }
 
 export function editPatient(phone: SimulatedPhone, base: Patient, changes: Partial<PatientFields>) {
-  return phone.dispatch(
-    savePatient(base.id, patientFieldsSchema.parse({ ...base, ...changes }), base),
-  );
+  const fields = patientFieldsSchema.parse({ ...base, ...changes });
+  // A copy, because the store freezes what it holds, and tests reuse `base`.
+  return phone.dispatch(savePatient(base.id, fields, { ...base }));
 }
 
 /** Appends `text` to the open draft. */
