@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ClinicalDocument, DocumentBatch } from "@rubrica/clinical/documents";
 import { beforeEach, describe, expect, test } from "vitest";
+import { addAcceptLanguage } from "../support/apiClient";
 import { getPreview, requestIssue } from "../support/documentRequests";
 import { buildPrescriptionBody, createDraft, issueDocument } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
@@ -72,6 +73,16 @@ test.each([
 ])("a reaction extends to %s", async (_description, item, drugName) => {
   await prescribeAndStop(REACTION, item);
   expect((await listAlerts(drugName))[0]).toMatchObject({ kind: "reaction", severity: "major" });
+});
+
+test.each([
+  [REACTION, "Reação adversa a Enalapril 10 mg em 05/03/2027 (angioedema)."],
+  [{ reason: "ineffective" }, "O uso de Enalapril 10 mg foi suspenso em 05/03/2027: Sem eficácia."],
+])("a Portuguese reader sees the stop %j as %j", async (stop, message) => {
+  await prescribeAndStop(stop);
+  const draft = await createDraft(account, patient.id, buildPrescriptionBody(ENALAPRIL));
+  const { alerts } = await getPreview(addAcceptLanguage(account, "pt-BR"), draft.id);
+  expect(alerts).toMatchObject([{ message }]);
 });
 
 describe("after enalapril is stopped for angioedema", () => {

@@ -126,7 +126,7 @@ export const decisionSupportTranslations = defineTranslations({
     screen: {
       disclaimer:
         "As regras foram compiladas e traduzidas por um modelo de IA, sem revisão de profissional de saúde. Não são completas e não substituem a bula.",
-      subtitle: "Só orienta: você decide",
+      subtitle: "Orientativo: você decide",
       title: "Apoio à decisão",
     },
     severity: {

@@ -6,6 +6,7 @@ export const documentDetailTranslations = defineTranslations({
       resend: "Resend",
       send: "Send",
       sharePdf: "Share PDF",
+      sharePdfShort: "Share PDF",
     },
     cancelReasons: {
       mistake: "Issued by mistake",
@@ -78,6 +79,7 @@ export const documentDetailTranslations = defineTranslations({
       resend: "Reenviar",
       send: "Enviar",
       sharePdf: "Compartilhar PDF",
+      sharePdfShort: "Compartilhar",
     },
     cancelReasons: {
       mistake: "Emitido por engano",
@@ -99,7 +101,7 @@ export const documentDetailTranslations = defineTranslations({
       lettersMessage_other:
         "{{labels}} continuam valendo e podem citar estes medicamentos. Corrija ou cancele o que não se aplica mais.",
       lettersTitle: "Assinado com esta receita",
-      subject: "o que isto muda",
+      subject: "o que muda",
       subtitle: "Na lista de medicamentos do paciente",
     },
     links: {

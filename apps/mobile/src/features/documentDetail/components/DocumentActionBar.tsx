@@ -46,7 +46,8 @@ export function DocumentActionBar({ document }: Props): ReactElement {
         <Button
           grow
           variant="tinted"
-          label={t("actionBar.sharePdf")}
+          label={t("actionBar.sharePdfShort")}
+          accessibleName={t("actionBar.sharePdf")}
           isLoading={isSharing}
           onPress={shareDocument}
         />

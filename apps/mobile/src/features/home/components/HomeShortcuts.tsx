@@ -16,30 +16,35 @@ const SHORTCUTS = [
   { route: "Settings", icon: "settings-outline", tone: "neutral" },
 ] as const;
 
-const SHORTCUT_MIN_WIDTH = 66;
+const LABEL_WIDTH = 58;
 
 export function HomeShortcuts(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation<MainNavigation>();
   // With large text the shortcuts wrap onto another row, and their labels stay whole.
-  const flexBasis = SHORTCUT_MIN_WIDTH * useWindowDimensions().fontScale;
+  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <Card style={styles.card}>
-      {SHORTCUTS.map(({ route, icon, tone }) => (
-        <Touchable
-          key={route}
-          role="button"
-          label={t(`shortcuts.${route}`)}
-          onPress={() => navigation.navigate(route)}
-          style={[styles.shortcut, { flexBasis }]}
-        >
-          <IconTile icon={icon} tone={tone} />
-          <AppText variant="badge" style={styles.label}>
-            {t(`shortcuts.${route}`)}
-          </AppText>
-        </Touchable>
-      ))}
+      {SHORTCUTS.map(({ route, icon, tone }) => {
+        const label = t(`shortcuts.${route}`);
+        // Several words wrap, and one long word widens its shortcut.
+        const labelSize = label.includes(" ") ? { width: labelWidth } : { minWidth: labelWidth };
+        return (
+          <Touchable
+            key={route}
+            role="button"
+            label={label}
+            onPress={() => navigation.navigate(route)}
+            style={styles.shortcut}
+          >
+            <IconTile icon={icon} tone={tone} />
+            <AppText variant="badge" style={[styles.label, labelSize]}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </Card>
   );
 }

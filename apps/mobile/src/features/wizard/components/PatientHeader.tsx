@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   // Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
   allergies: { flex: 1, maxHeight: 78 },
-  // Fits "Saving" and "Saved", so that autosave does not rewrap the allergies.
-  pill: { minWidth: 80, maxWidth: 108, justifyContent: "flex-end" },
+  // Fits "Saving" and "Saved" in both languages, so that autosave does not rewrap the allergies.
+  pill: { minWidth: 92, maxWidth: 108, justifyContent: "flex-end" },
 });
