@@ -81,7 +81,12 @@ export default defineConfig(
           "Property[key.name=/^(Authorization|boxShadow)$/]",
           "VariableDeclarator[id.name=/_(STYLESHEET|DIRECTORY_NAMES?)$/]",
         ],
-        [...ROUTE_NAMES, "TemplateLiteral[quasis.0.value.raw=/^<!doctype/] > TemplateElement"],
+        [
+          ...ROUTE_NAMES,
+          // Translation keys and markup.
+          'CallExpression[callee.name="t"] > TemplateLiteral > TemplateElement',
+          "TemplateLiteral[quasis.0.value.raw=/^<!doctype/] > TemplateElement",
+        ],
       ),
     },
   },
