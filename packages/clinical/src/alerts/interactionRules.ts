@@ -4,6 +4,7 @@ import { compareBySeverity, type Severity } from "./alert";
 import { ANAESTHESIA_INTERACTIONS } from "./data/anaesthesiaInteractions";
 import { BLEEDING_INTERACTIONS } from "./data/bleedingInteractions";
 import { CARDIOVASCULAR_INTERACTIONS } from "./data/cardiovascularInteractions";
+import { CYP3A4_INTERACTIONS } from "./data/cyp3a4Interactions";
 import { ENZYME_INDUCTION_INTERACTIONS } from "./data/enzymeInductionInteractions";
 import { HEART_RHYTHM_INTERACTIONS } from "./data/heartRhythmInteractions";
 import type { InteractionDefinition } from "./data/interactionDefinition";
@@ -30,6 +31,7 @@ const DEFINITIONS = [
   ...ANAESTHESIA_INTERACTIONS,
   ...BLEEDING_INTERACTIONS,
   ...CARDIOVASCULAR_INTERACTIONS,
+  ...CYP3A4_INTERACTIONS,
   ...METABOLISM_INTERACTIONS,
   ...NERVOUS_SYSTEM_INTERACTIONS,
   ...TOXICITY_AND_ABSORPTION_INTERACTIONS,
