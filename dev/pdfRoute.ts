@@ -19,8 +19,11 @@ async function launchChromium(): Promise<Browser> {
       handleSIGTERM: false,
     });
   } catch {
-    const message =
-      "The browser preview makes PDFs with Chromium. Install it, or set CHROMIUM_PATH.";
+    const message = {
+      en: "The browser preview makes PDFs with Chromium. Install it, or set CHROMIUM_PATH.",
+      "pt-BR":
+        "No navegador, os PDFs são gerados pelo Chromium. Instale-o ou defina CHROMIUM_PATH.",
+    };
     throw new ApiError(503, { code: "chromium_unavailable", message });
   }
 }

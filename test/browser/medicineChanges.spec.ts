@@ -37,7 +37,7 @@ test("a taper written with Then… is one row with today's step and its last day
 }) => {
   const patient = await createPatient(account);
   const { today } = await getStoredMedicines(account, patient.id);
-  const lastDay = formatShortDate(addCalendarDays(today, 14));
+  const lastDay = formatShortDate(addCalendarDays(today, 14), "en");
   await signIn(page, account);
   await startDocument(page, "Prescription");
   await addMedicine(page, "Prednisone", { Strength: "40 mg", "Duration (days)": "5" });
@@ -99,9 +99,11 @@ test("a dose that starts later is upcoming, and what it replaces runs until then
   await openMedicines(page);
 
   await expect(getRegion(page, "Taking now")).toContainText(
-    `Due to be replaced on ${formatShortDate(startDate)}`,
+    `Due to be replaced on ${formatShortDate(startDate, "en")}`,
   );
-  await expect(getRegion(page, "Upcoming")).toContainText(`Starts ${formatShortDate(startDate)}`);
+  await expect(getRegion(page, "Upcoming")).toContainText(
+    `Starts ${formatShortDate(startDate, "en")}`,
+  );
 });
 
 test("a timed renewal of a continuous medicine asks, and ends on its last day", async ({
@@ -117,7 +119,9 @@ test("a timed renewal of a continuous medicine asks, and ends on its last day", 
   await page.getByRole("radio", { name: "Ends then" }).click();
   await openPreview(page);
 
-  await expect(getRegion(page, CHANGES)).toContainText(formatShortDate(addCalendarDays(today, 13)));
+  await expect(getRegion(page, CHANGES)).toContainText(
+    formatShortDate(addCalendarDays(today, 13), "en"),
+  );
 });
 
 test("a change of dose waits for its answer before the preview", async ({ page, account }) => {

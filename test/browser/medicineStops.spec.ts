@@ -95,7 +95,7 @@ test("a stop dated before a renewal asks about that prescription", async ({ page
   await pressButton(page, "Stop medicine");
 
   await expect(getRegion(page, "Past medicines")).toContainText(
-    `Stopped ${formatShortDate(stopDate)}`,
+    `Stopped ${formatShortDate(stopDate, "en")}`,
   );
 });
 
@@ -147,10 +147,10 @@ test("a finished medicine takes a later reaction", async ({ page, account }) => 
   await pressButton(page, "Save reaction");
 
   await expect(getRegion(page, "Adverse reactions")).toContainText(
-    `${formatShortDate(today)} · late rash`,
+    `${formatShortDate(today, "en")} · late rash`,
   );
   await expect(getRegion(page, "Past medicines")).toContainText(
-    `Ended ${formatShortDate(addCalendarDays(today, -24))}`,
+    `Ended ${formatShortDate(addCalendarDays(today, -24), "en")}`,
   );
 });
 

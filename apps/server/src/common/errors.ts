@@ -1,17 +1,15 @@
 import {
   createLocalized,
   localizeFieldErrors,
-  selectText,
   type ErrorBody,
   type Language,
   type Localized,
   type LocalizedFieldErrors,
-  type UntranslatedText,
 } from "@rubrica/clinical/common";
 import { NOT_FOUND_MESSAGES, STALE_REVISION_MESSAGES } from "./recordMessages";
 
 type LocalizedErrorBody = Omit<ErrorBody, "message" | "fields"> & {
-  message: Localized | UntranslatedText;
+  message: Localized;
   fields?: LocalizedFieldErrors;
 };
 
@@ -21,14 +19,14 @@ export class ApiError extends Error {
     readonly statusCode: number,
     readonly body: LocalizedErrorBody,
   ) {
-    super(selectText(body.message, "en"));
+    super(body.message.en);
   }
 
   localizeBody(language: Language): ErrorBody {
     const { message, fields } = this.body;
     return {
       ...this.body,
-      message: selectText(message, language),
+      message: message[language],
       fields: fields && localizeFieldErrors(fields, language),
     };
   }
@@ -48,7 +46,7 @@ export function createNotFoundError(recordType: keyof typeof NOT_FOUND_MESSAGES)
   return new ApiError(404, { code: "not_found", message: NOT_FOUND_MESSAGES[recordType] });
 }
 
-export function createConflictError(code: string, message: Localized | UntranslatedText): ApiError {
+export function createConflictError(code: string, message: Localized): ApiError {
   return new ApiError(409, { code, message });
 }
 

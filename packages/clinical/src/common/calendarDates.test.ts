@@ -22,7 +22,7 @@ test.each(["2027-02-29", "01/02/2027", "0027-01-01"])("%s is not a calendar date
 });
 
 test("a printed date has its month in letters", () => {
-  expect(formatLongDate("2027-03-01")).toBe("1 March 2027");
+  expect(formatLongDate("2027-03-01", "en")).toBe("1 March 2027");
   expect(formatLongDate("2027-03-01", "pt-BR")).toBe("1 de março de 2027");
 });
 
@@ -34,5 +34,5 @@ test.each([
   ["2025-01-07", "2027-01-07", "2 years"],
   ["1990-01-01", "2026-12-31", "36 years"],
 ])("born %s, the age on %s is %s", (birthDate, today, expectedAge) => {
-  expect(formatAge(birthDate, today)).toBe(expectedAge);
+  expect(formatAge(birthDate, today, "en")).toBe(expectedAge);
 });

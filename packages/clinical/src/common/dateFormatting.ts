@@ -15,14 +15,14 @@ const AGE_UNIT_NAMES: Localized<Record<AgeUnit, [singular: string, plural: strin
 const INFANT_AGE_LIMIT_MONTHS = 24;
 
 /** Printed form: "31 January 2027" or "31 de janeiro de 2027". */
-export function formatLongDate(date: CalendarDate, language: Language = "en"): string {
+export function formatLongDate(date: CalendarDate, language: Language): string {
   return language === "en"
     ? format(parseISO(date), "d MMMM yyyy")
     : format(parseISO(date), "d 'de' MMMM 'de' yyyy", { locale: ptBR });
 }
 
 /** List form: "31 Jan 2027" or "31/01/2027". */
-export function formatShortDate(date: CalendarDate, language: Language = "en"): string {
+export function formatShortDate(date: CalendarDate, language: Language): string {
   return format(parseISO(date), language === "en" ? "d MMM yyyy" : "dd/MM/yyyy");
 }
 
@@ -46,7 +46,7 @@ function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate
 export function formatAge(
   birthDate: CalendarDate,
   today: CalendarDate,
-  language: Language = "en",
+  language: Language,
 ): string {
   function formatCount(count: number, unit: AgeUnit): string {
     const [singular, plural] = AGE_UNIT_NAMES[language][unit];

@@ -5,14 +5,7 @@ import type { Language, Localized } from "./language";
 export type FieldErrors = Record<string, string>;
 
 /** What a rule returns. The API and the forms choose the language. */
-export type LocalizedFieldErrors = Record<string, Localized | UntranslatedText>;
-
-/** A message that has no Portuguese yet. */
-export type UntranslatedText = string;
-
-export function selectText(message: Localized | UntranslatedText, language: Language): string {
-  return typeof message === "string" ? message : message[language];
-}
+export type LocalizedFieldErrors = Record<string, Localized>;
 
 const schemaMessagesByEnglishText = new Map<string, Localized>();
 
@@ -28,10 +21,10 @@ export function defineSchemaMessage(message: Localized): string {
 /** For a message that a refinement builds, which may quote the input. */
 export function addSchemaIssue(
   context: z.RefinementCtx,
-  localizedMessage: Localized | UntranslatedText,
+  localizedMessage: Localized,
   path: string[] = [],
 ): void {
-  const message = selectText(localizedMessage, "en");
+  const message = localizedMessage.en;
   context.addIssue({ code: "custom", path, message, params: { localizedMessage } });
 }
 
@@ -57,6 +50,6 @@ export function toFieldErrors(issues: readonly z.core.$ZodIssue[]): LocalizedFie
 
 export function localizeFieldErrors(errors: LocalizedFieldErrors, language: Language): FieldErrors {
   return Object.fromEntries(
-    Object.entries(errors).map(([path, message]) => [path, selectText(message, language)]),
+    Object.entries(errors).map(([path, message]) => [path, message[language]]),
   );
 }
