@@ -70,7 +70,7 @@ export const BODY_VALUE_WORDING = {
     startDelayDays: "Começa após (dias)",
     quantity: "Quantidade",
     route: "Via",
-    instructions: "Orientações",
+    instructions: "Instruções",
     relationToCurrent: "Substitui ou se soma a uma dose em uso",
     exam: "Exame",
     examName: "Nome",

@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spacing.xs,

@@ -105,6 +105,7 @@ export const historyTranslations = defineTranslations({
     },
     toolbar: {
       search: "Search history",
+      searchPlaceholder: "Search history",
       filter: "Filter history",
       select: "Select entries",
       offline: "While you are offline, only the entries saved on this phone are searched.",
@@ -138,14 +139,14 @@ export const historyTranslations = defineTranslations({
     facts: {
       noEntry: "Nenhum",
       noLeave: "Nenhum",
-      leave: "Afastamento em {{dayCount}} dias",
+      leave: "Afastamento ({{dayCount}} dias)",
       taxId: "CPF {{taxId}}",
       name: "Resumo do paciente",
       lastEntry: "Último registro",
       noContact: "Sem telefone nem e-mail no cadastro",
     },
     letters: {
-      "insurer-letter": "Plano",
+      "insurer-letter": "Convênio",
       report: "Relatório",
       referral: "Encaminhar",
     },
@@ -214,6 +215,7 @@ export const historyTranslations = defineTranslations({
     },
     toolbar: {
       search: "Buscar no histórico",
+      searchPlaceholder: "Buscar",
       filter: "Filtrar histórico",
       select: "Selecionar registros",
       offline: "Sem conexão, a busca inclui só os registros salvos neste celular.",

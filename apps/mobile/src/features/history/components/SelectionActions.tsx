@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import type { MainNavigation } from "../../../types/navigation";
@@ -29,6 +30,7 @@ type Props = {
 export function SelectionActions({ patientId, entries, onCancel }: Props): ReactElement {
   const { t } = useTranslation(["history", "common"]);
   const navigation = useNavigation<MainNavigation>();
+  const isNarrow = useIsNarrowLayout();
   const { context } = usePatientContext(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
 
@@ -62,6 +64,7 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
           <Button
             key={kind}
             grow
+            compact={isNarrow}
             variant={variant}
             label={t(`letters.${kind}`)}
             disabled={entries.length === 0 || !context || !medicines}

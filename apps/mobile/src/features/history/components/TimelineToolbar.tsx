@@ -45,6 +45,7 @@ export function TimelineToolbar({ search, onStartSelection }: Props): ReactEleme
         <SearchField
           grow
           label={t("toolbar.search")}
+          placeholder={t("toolbar.searchPlaceholder")}
           value={search.text}
           onChangeText={search.setText}
           onFocus={search.openSearch}
