@@ -1,0 +1,240 @@
+import { listNestedTexts } from "@rubrica/clinical/common";
+import type { ClinicalDocument, DocumentListItem } from "@rubrica/clinical/documents";
+import {
+  applyFieldChanges,
+  formatMergeField,
+  isFieldApplicable,
+  KIND_CATALOG,
+  listKindFields,
+  MERGE_FIELD_LABELS,
+  type DocumentKind,
+  type FieldDefinition,
+  type FieldValue,
+  type FieldValues,
+} from "@rubrica/clinical/generalDocuments";
+import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/history";
+import type { PdfSource, Printout } from "@rubrica/clinical/printouts";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
+import {
+  deliverDocument,
+  getLatestLinkPath,
+  submitLinkForm,
+  uploadPdf,
+} from "../support/deliveries";
+import { getPreview } from "../support/documentRequests";
+import { findEnglishWords } from "../support/findEnglishWords";
+import { listAllItems } from "../support/pages";
+import {
+  buildFullCertificate,
+  buildFullPrescription,
+  createPortuguesePatient,
+  PORTUGUESE_EXAM_REQUEST,
+  PORTUGUESE_LETTER,
+} from "../support/portugueseRecords";
+import { createDraft, issueDocument } from "../support/records";
+import { createAccount, createClient } from "../support/testAccounts";
+import { setUpTestServer } from "../support/testServer";
+
+const TODAY = "2027-02-05";
+const NOW = `${TODAY}T21:00:00-03:00`;
+const TYPED_TEXT = "Texto digitado";
+
+const server = setUpTestServer();
+// It sends no Accept-Language: what is printed follows the document language alone.
+let account: TestAccount;
+let patientId: string;
+let historyLines: string[];
+
+async function buildHistoryLines(): Promise<string[]> {
+  return buildTreatmentLines(
+    await listAllItems<HistoryEntry>(account, `/patients/${patientId}/history?limit=100`),
+    await account.get(`/patients/${patientId}/medications`),
+    "pt-BR",
+  );
+}
+
+beforeAll(async () => {
+  server.setTime(NOW);
+  account = await createAccount(server, { document_language: "pt-BR", phone: "+551134567890" });
+  patientId = (await createPortuguesePatient(account)).id;
+  historyLines = await buildHistoryLines();
+});
+
+beforeEach(() => server.setTime(NOW));
+
+function buildFieldValue(field: FieldDefinition): FieldValue {
+  switch (field.type) {
+    case "line":
+    case "prose":
+    case "diagnosis":
+      return TYPED_TEXT;
+    case "list":
+      return field.key === "treatments" ? historyLines.join("\n") : `${TYPED_TEXT}\n${TYPED_TEXT}`;
+    case "date":
+      return TODAY;
+    case "time":
+      return field.afterKey ? "10:30" : "09:15";
+    case "choice":
+      return field.options[0]!.value;
+    case "multiChoice":
+      return field.options.map(({ value }) => value);
+    case "medicines":
+    case "allergies":
+      return true;
+    case "sections":
+      return [{ heading: TYPED_TEXT, style: "bullets", text: TYPED_TEXT }];
+    case "planRows":
+      return [{ teeth: "36", procedure: TYPED_TEXT, fee: "1.234,50" }];
+  }
+}
+
+/** Fills every field of `kind` that `chosenValues` allow, and prints every merge field. */
+function buildFullBody(kind: DocumentKind, chosenValues: FieldValues = {}): object {
+  let fields = chosenValues;
+  for (const field of listKindFields(kind)) {
+    const isSettled = [field.key, ...(field.excludedKeys ?? [])].some((key) => key in chosenValues);
+    if (isSettled || !isFieldApplicable(field, fields)) continue;
+    fields = applyFieldChanges(fields, field, { [field.key]: buildFieldValue(field) });
+  }
+  return {
+    type: "other",
+    kind,
+    title: kind === "letter" ? TYPED_TEXT : "",
+    bodyText: Object.keys(MERGE_FIELD_LABELS).map(formatMergeField).join("\n"),
+    fields,
+    diagnosisConsent: true,
+  };
+}
+
+const FULL_BODIES = Object.entries({
+  prescription: () => buildFullPrescription(TODAY),
+  exam: () => PORTUGUESE_EXAM_REQUEST,
+  certificate: () => buildFullCertificate(TODAY),
+  ...Object.fromEntries(KIND_CATALOG.map(({ kind }) => [kind, () => buildFullBody(kind)])),
+});
+
+const CHOICES = KIND_CATALOG.flatMap(({ kind }) =>
+  listKindFields(kind)
+    .filter((field) => field.type === "choice")
+    .flatMap(({ key, options }) => options.map(({ value }) => ({ kind, key, value }))),
+);
+
+function readPrintoutText(printout: Printout | null): string {
+  return listNestedTexts(printout)
+    .filter(({ path }) => !/\.(type|align)$/.test(path))
+    .map(({ text }) => text)
+    .join("\n");
+}
+
+/** The page's text, with what its attributes and its stylesheet show. */
+function readHtmlText(html: string): string {
+  const quotedTexts = html.matchAll(/(?:alt=|label=|placeholder=|title=|content: |\) )"(.*?)"/g);
+  const elementText = html.replace(/<style.*?<\/style>|<.*?>|&\w+;/gs, " ");
+  return [elementText, ...Array.from(quotedTexts, (match) => match[1])].join("\n");
+}
+
+async function readPublicPage(path: string): Promise<string> {
+  return readHtmlText((await createClient(server).request<string>("GET", path)).body);
+}
+
+async function answerLink(linkPath: string, answer: string): Promise<string> {
+  return readHtmlText((await submitLinkForm(server, linkPath, { answer })).body);
+}
+
+/** Sends the document on both channels. Returns every text that its patient can read. */
+async function collectPatientTexts({ id, printout, verificationCode }: ClinicalDocument) {
+  await uploadPdf(account, id);
+  await deliverDocument(account, id, ["email", "sms"]);
+  const linkPath = getLatestLinkPath(server);
+  const { subject, text } = server.smtp.messages.at(-1)!;
+  return {
+    printout: readPrintoutText(printout),
+    html: readHtmlText((await account.get<PdfSource>(`/documents/${id}/html`)).html),
+    email: `${subject}\n${text}`,
+    sms: Object.values(JSON.parse(server.smsGateway.requests.at(-1)!.body)).join("\n"),
+    questionPage: await readPublicPage(linkPath),
+    wrongAnswerPage: await answerLink(linkPath, "1989"),
+    documentPage: await answerLink(linkPath, "1990"),
+    checkPage: await readPublicPage(`/verify/${verificationCode}`),
+  };
+}
+
+function expectNoEnglish(textsByName: Record<string, string>): void {
+  for (const [name, text] of Object.entries(textsByName)) {
+    expect.soft(text.trim(), name).not.toBe("");
+    expect.soft(findEnglishWords(text), name).toEqual([]);
+  }
+}
+
+describe("in Portuguese, there is no English in", () => {
+  test.each(FULL_BODIES)("anything that the patient gets of a %s", async (_name, buildBody) => {
+    const document = await issueDocument(account, patientId, buildBody());
+
+    const texts = await collectPatientTexts(document);
+
+    expect(texts.documentPage).toContain(document.verificationCode);
+    expectNoEnglish(texts);
+  });
+
+  test.each(CHOICES)("a $kind whose $key is $value", async ({ kind, key, value }) => {
+    const draft = await createDraft(account, patientId, buildFullBody(kind, { [key]: value }));
+
+    const { printout, issueErrors } = await getPreview(account, draft.id);
+
+    expect(issueErrors).toEqual([]);
+    expectNoEnglish({ printout: readPrintoutText(printout) });
+  });
+
+  test("a correction, or the pages of its original", async () => {
+    const { id, verificationCode } = await issueDocument(account, patientId, PORTUGUESE_LETTER);
+    await deliverDocument(account, id);
+    const linkPath = getLatestLinkPath(server);
+
+    const body = { ...PORTUGUESE_LETTER, replacesId: id };
+    const correction = await issueDocument(account, patientId, body);
+
+    expectNoEnglish({
+      ...(await collectPatientTexts(correction)),
+      originalHtml: readHtmlText((await account.get<PdfSource>(`/documents/${id}/html`)).html),
+      originalLinkPage: await readPublicPage(linkPath),
+      originalCheckPage: await readPublicPage(`/verify/${verificationCode}`),
+    });
+  });
+
+  test.each(["/verify", "/verify/22222222", "/d/unknown"])("the page %s", async (path) => {
+    const visitor = addAcceptLanguage(createClient(server), "pt-BR");
+
+    expectNoEnglish({ page: readHtmlText((await visitor.request<string>("GET", path)).body) });
+  });
+});
+
+describe("with every type and kind issued in Portuguese, there is no English in", () => {
+  beforeAll(async () => {
+    server.setTime(NOW);
+    for (const [, buildBody] of FULL_BODIES) await issueDocument(account, patientId, buildBody());
+  });
+
+  test.each(["/documents", "/patients/:id/history"])("the rows of %s", async (path) => {
+    const url = `${path.replace(":id", patientId)}?limit=100`;
+
+    const rows = await listAllItems<DocumentListItem>(addAcceptLanguage(account, "pt-BR"), url);
+
+    expectNoEnglish({ rows: rows.flatMap(({ label, summary }) => [label, summary]).join("\n") });
+  });
+
+  test("the history's lines for a letter", async () => {
+    const lines = await buildHistoryLines();
+
+    expect(lines.join("\n")).toContain("3 dias de afastamento");
+    expectNoEnglish({ lines: lines.join("\n") });
+  });
+
+  test.each(["full", "summary"])("the %s history export", async (documentDetail) => {
+    const { html } = await account.get<PdfSource>(
+      `/patients/${patientId}/export?documentDetail=${documentDetail}`,
+    );
+
+    expectNoEnglish({ html: readHtmlText(html) });
+  });
+});
