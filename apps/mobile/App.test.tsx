@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
-import type { Patient } from "@rubrica/clinical/patients";
 import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
-import { buildProfessional, createTestStore, UNREACHABLE } from "../../test/native/testStore";
+import { createTestStore } from "../../test/native/testStore";
+import { UNREACHABLE } from "../../test/support/appFakes";
+import { buildPatient, buildProfessional } from "../../test/support/people";
 import { createApp } from "./App";
 import { createHttpClient, type HttpClient } from "./src/api/httpClient";
 
@@ -10,23 +10,7 @@ jest.mock("./src/api/httpClient");
 
 const SENTENCE = "Please return in two weeks.";
 
-const patient: Patient = {
-  id: randomUUID(),
-  professionalId: randomUUID(),
-  revision: 1,
-  name: "Ana Teste",
-  birthDate: "1990-01-01",
-  sex: "female",
-  taxId: null,
-  email: null,
-  phone: null,
-  allergies: [],
-  noKnownAllergies: false,
-  notes: null,
-  archived: false,
-  createdAt: "2027-01-01T12:00:00.000Z",
-  updatedAt: "2027-01-01T12:00:00.000Z",
-};
+const patient = buildPatient();
 
 const servePatientListOnly: HttpClient = async ({ url }) =>
   url === "/patients" ? { data: { items: [patient], nextCursor: null } } : UNREACHABLE;

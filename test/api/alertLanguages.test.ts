@@ -5,25 +5,20 @@ import {
   type DrugRules,
 } from "@rubrica/clinical/alerts";
 import { getDrugList } from "@rubrica/clinical/drugs";
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
-import { getPreview, requestIssue, setUpAccountWithPatient } from "../support/documentRequests";
+import { addAcceptLanguage } from "../support/apiClient";
+import { getPreview, requestIssue } from "../support/documentRequests";
 import { findEnglishWords } from "../support/findEnglishWords";
 import { buildPrescriptionBody, createDraft, issueDocument } from "../support/records";
+import { createBeforeEach, setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
+const account = setUpAccount(server);
+const portugueseAccount = createBeforeEach(async () => addAcceptLanguage(account, "pt-BR"));
+const patient = setUpPatient(account);
 
-let account: TestAccount;
-let portugueseAccount: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  server.setTime("2027-03-10T12:00:00Z");
-  ({ account, patient } = await setUpAccountWithPatient(server));
-  portugueseAccount = addAcceptLanguage(account, "pt-BR");
-});
+beforeEach(() => server.setTime("2027-03-10T12:00:00Z"));
 
 const INTERACTING_BODY = buildPrescriptionBody({ drugName: "Marevan" }, { drugName: "Ibuprofeno" });
 const ENGLISH_ALERT =

@@ -2,8 +2,8 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import { beforeAll, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
-import { setUpAccountWithPatient } from "../support/documentRequests";
-import { buildPrescriptionBody, issueDocument } from "../support/records";
+import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
+import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const DRUG_NAME = "أموكسيسيلين";
@@ -17,7 +17,8 @@ let patient: Patient;
 
 beforeAll(async () => {
   const patientFields = { name: "محمد علي", allergies: [ALLERGY, "latex"] };
-  ({ account, patient } = await setUpAccountWithPatient(server, patientFields));
+  account = await createAccount(server);
+  patient = await createPatient(account, patientFields);
   const item = { drugName: DRUG_NAME, strength: "500 mg", dose: DOSE, continuousUse: true };
   await issueDocument(account, patient.id, buildPrescriptionBody(item));
   await issueDocument(account, patient.id, {

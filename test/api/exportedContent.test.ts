@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Bundle, DocumentReference, MedicationRequest } from "@medplum/fhirtypes";
 import type { PdfSource } from "@rubrica/clinical/printouts";
-import { beforeAll, beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createNote } from "../support/historyRecords";
-import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
-import { createAccount } from "../support/testAccounts";
+import { buildPrescriptionBody, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const CONCLUSION = "NOT fit for general anaesthesia";
@@ -30,21 +29,13 @@ const CONSENT = {
 };
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { notes: "Difficult airway in 2019." });
 
-beforeAll(async () => {
-  server.setTime("2027-03-01T10:00:00-03:00");
-  account = await createAccount(server);
-});
-
-beforeEach(async () => {
-  server.setTime("2027-03-01T10:00:00-03:00");
-  patientId = (await createPatient(account, { notes: "Difficult airway in 2019." })).id;
-});
+beforeEach(() => server.setTime("2027-03-01T10:00:00-03:00"));
 
 function getExport(query = ""): Promise<PdfSource> {
-  return account.get(`/patients/${patientId}/export?${query}`);
+  return account.get(`/patients/${patient.id}/export?${query}`);
 }
 
 /** The text of each element of the page's body. */
@@ -66,7 +57,7 @@ async function listTimelineLines(query = ""): Promise<string[]> {
 }
 
 async function getDocumentReference(id: string): Promise<DocumentReference> {
-  const bundle = await account.get<Bundle>(`/patients/${patientId}/fhir`);
+  const bundle = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
   return bundle.entry?.find(({ resource }) => resource?.id === id)?.resource as DocumentReference;
 }
 
@@ -101,16 +92,16 @@ describe("a record copy", () => {
       "J11.1",
     ],
   ])("prints %s", async (_name, body, expected) => {
-    await issueDocument(account, patientId, body);
+    await issueDocument(account, patient.id, body);
     expect(await getPrintedText()).toContain(expected);
   });
 
   test("keeps the issued words after the patient changes", async () => {
-    await issueDocument(account, patientId, {
+    await issueDocument(account, patient.id, {
       ...LONG_LETTER,
       bodyText: "{{patient.name}} is well.",
     });
-    await account.patch(`/patients/${patientId}`, { revision: 1, name: "Ana Casada" });
+    await account.patch(`/patients/${patient.id}`, { revision: 1, name: "Ana Casada" });
     expect(await listTimelineLines()).toContain("Ana Teste is well.");
   });
 
@@ -118,7 +109,7 @@ describe("a record copy", () => {
     ["en", "Record copy"],
     ["pt-BR", "Cópia de prontuário"],
   ])("is marked beside its title, in %s", async (language, mark) => {
-    await issueDocument(account, patientId, LONG_LETTER);
+    await issueDocument(account, patient.id, LONG_LETTER);
     expect(await getPrintedText(`language=${language}`)).toContain(`${LONG_LETTER.title}\n${mark}`);
   });
 
@@ -127,21 +118,24 @@ describe("a record copy", () => {
   });
 
   test("has no verification code, QR code or signature line", async () => {
-    const { verificationCode } = await issueDocument(account, patientId, PRESCRIPTION);
+    const { verificationCode } = await issueDocument(account, patient.id, PRESCRIPTION);
     const { html } = await getExport();
     const body = html.slice(html.indexOf("<body>"));
     expect(body).not.toMatch(new RegExp(`${verificationCode}|<img|signature`));
   });
 
   test("of a correction has its code nowhere, not even in the original's reason", async () => {
-    const { id } = await issueDocument(account, patientId, PRESCRIPTION);
-    const correction = await issueDocument(account, patientId, { ...PRESCRIPTION, replacesId: id });
+    const { id } = await issueDocument(account, patient.id, PRESCRIPTION);
+    const correction = await issueDocument(account, patient.id, {
+      ...PRESCRIPTION,
+      replacesId: id,
+    });
     expect(await getPrintedText()).not.toContain(correction.verificationCode);
   });
 
   test("names who signed a consent without drawing the signature", async () => {
     const patientSignature = "M10 10 L123 45";
-    await issueDocument(account, patientId, { ...CONSENT, patientSignature });
+    await issueDocument(account, patient.id, { ...CONSENT, patientSignature });
     expect(await getPrintedText()).toContain("Signed on screen by\nAna Teste");
     expect((await getExport()).html).not.toContain(patientSignature);
   });
@@ -149,7 +143,7 @@ describe("a record copy", () => {
 
 describe("summaries", () => {
   test("replace the copies when they are chosen", async () => {
-    await issueDocument(account, patientId, PRESCRIPTION);
+    await issueDocument(account, patient.id, PRESCRIPTION);
     expect(await listTimelineLines("documentDetail=summary")).toEqual([
       "Prescription",
       "1 March 2027",
@@ -168,7 +162,7 @@ describe("summaries", () => {
 test.each(["full", "summary"])(
   "a cancelled document shows only its type, dates and reason, with the detail %s",
   async (documentDetail) => {
-    const { id } = await issueDocument(account, patientId, LONG_LETTER);
+    const { id } = await issueDocument(account, patient.id, LONG_LETTER);
     server.setTime("2027-03-04T10:00:00-03:00");
     await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
     expect(await listTimelineLines(`documentDetail=${documentDetail}`)).toEqual([
@@ -180,8 +174,8 @@ test.each(["full", "summary"])(
 );
 
 test("a replaced document's reason is in the export's language", async () => {
-  const { id } = await issueDocument(account, patientId, LONG_LETTER);
-  await issueDocument(account, patientId, { ...LONG_LETTER, replacesId: id });
+  const { id } = await issueDocument(account, patient.id, LONG_LETTER);
+  await issueDocument(account, patient.id, { ...LONG_LETTER, replacesId: id });
   expect(await getPrintedText("language=pt-BR")).toContain(
     "Cancelado em 1 de março de 2027: Corrigido e substituído",
   );
@@ -189,13 +183,13 @@ test("a replaced document's reason is in the export's language", async () => {
 
 describe("a cancelled document in the FHIR bundle", () => {
   async function issueAndCancel(body: object): Promise<string> {
-    const { id } = await issueDocument(account, patientId, body);
+    const { id } = await issueDocument(account, patient.id, body);
     await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
     return id;
   }
 
   async function listMedicationRequests(): Promise<MedicationRequest[]> {
-    const { entry = [] } = await account.get<Bundle>(`/patients/${patientId}/fhir`);
+    const { entry = [] } = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
     return entry
       .map(({ resource }) => resource)
       .filter((resource) => resource?.resourceType === "MedicationRequest");
@@ -207,9 +201,9 @@ describe("a cancelled document in the FHIR bundle", () => {
   });
 
   test("has its medicines as entered in error once it is corrected", async () => {
-    const { id } = await issueDocument(account, patientId, PRESCRIPTION);
+    const { id } = await issueDocument(account, patient.id, PRESCRIPTION);
     server.setTime("2027-03-01T11:00:00-03:00");
-    await issueDocument(account, patientId, { ...PRESCRIPTION, replacesId: id });
+    await issueDocument(account, patient.id, { ...PRESCRIPTION, replacesId: id });
     const [, originalRequest] = await listMedicationRequests();
     expect(originalRequest?.status).toBe("entered-in-error");
   });
@@ -221,7 +215,9 @@ describe("a cancelled document in the FHIR bundle", () => {
       instructions: "Fabio: at night",
     };
     await issueAndCancel(buildPrescriptionBody(item));
-    expect(JSON.stringify(await account.get(`/patients/${patientId}/fhir`))).not.toContain("Fabio");
+    expect(JSON.stringify(await account.get(`/patients/${patient.id}/fhir`))).not.toContain(
+      "Fabio",
+    );
   });
 
   test("gives only its type, dates and reason", async () => {
@@ -235,7 +231,7 @@ describe("a cancelled document in the FHIR bundle", () => {
 
   test("withholds an exam's indication", async () => {
     await issueAndCancel({ type: "exam", examItems: [{ examName: "CD4", indication: "Has HIV" }] });
-    expect(JSON.stringify(await account.get(`/patients/${patientId}/fhir`))).not.toContain(
+    expect(JSON.stringify(await account.get(`/patients/${patient.id}/fhir`))).not.toContain(
       "Has HIV",
     );
   });
@@ -246,8 +242,8 @@ describe("a note marked as an error", () => {
 
   beforeEach(async () => {
     const fields = { category: "procedure", teeth: ["36"], text: "HIV positive." };
-    noteId = (await createNote(account, patientId, fields)).id;
-    const path = `/patients/${patientId}/notes/${noteId}/amendments`;
+    noteId = (await createNote(account, patient.id, fields)).id;
+    const path = `/patients/${patient.id}/notes/${noteId}/amendments`;
     await account.post(path, { id: randomUUID(), kind: "addendum", text: "Viral load is high." });
     await account.post(path, { id: randomUUID(), kind: "error", text: "Belongs to Carlos Lima." });
   });
@@ -276,7 +272,7 @@ describe("a note marked as an error", () => {
   });
 
   test("is the same resource in the account's export", async () => {
-    const bundle = await account.get<Bundle>(`/patients/${patientId}/fhir`);
+    const bundle = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
     const entry = bundle.entry?.find(({ resource }) => resource?.id === noteId);
     expect(String(await account.get("/me/export"))).toContain(JSON.stringify(entry));
   });

@@ -1,35 +1,29 @@
 import type { HistoryEntry, HistoryPage } from "@rubrica/clinical/history";
-import type { Patient } from "@rubrica/clinical/patients";
 import fc from "fast-check";
-import { beforeAll, beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createNote, insertTimelineEntries } from "../support/historyRecords";
 import { listAllItems } from "../support/pages";
 import { createDraft, createPatient, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patient: Patient;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { allergies: ["penicillin"] });
 
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-beforeEach(async () => {
-  server.setTime("2027-01-31T22:30:00-03:00");
-  patient = await createPatient(account, { allergies: ["penicillin"] });
-});
+beforeEach(() => server.setTime("2027-01-31T22:30:00-03:00"));
 
 function listEntries(queryString = "", patientId = patient.id) {
   return listAllItems<HistoryEntry>(account, `/patients/${patientId}/history?${queryString}`);
 }
 
 async function updatePatient(changes: object) {
-  patient = await account.patch(`/patients/${patient.id}`, {
+  const updatedPatient = await account.patch(`/patients/${patient.id}`, {
     revision: patient.revision,
     ...changes,
   });
+  Object.assign(patient, updatedPatient);
 }
 
 function addHours(hourCount: number) {

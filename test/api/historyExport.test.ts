@@ -1,33 +1,19 @@
 import { randomUUID } from "node:crypto";
 import type { ErrorBody } from "@rubrica/clinical/common";
 import type { PdfSource } from "@rubrica/clinical/printouts";
-import { beforeAll, beforeEach, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildPrescriptionBody,
-  createDraft,
-  createPatient,
-  issueDocument,
-  LETTER_BODY,
-} from "../support/records";
-import { createAccount } from "../support/testAccounts";
+import { beforeEach, expect, test } from "vitest";
+import { buildPrescriptionBody, createDraft, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { allergies: ["latex"] });
 
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-
-beforeEach(async () => {
-  server.setTime("2027-03-01T10:00:00-03:00");
-  patientId = (await createPatient(account, { allergies: ["latex"] })).id;
-});
+beforeEach(() => server.setTime("2027-03-01T10:00:00-03:00"));
 
 function addNote(text: string, date = "2027-03-01"): Promise<unknown> {
-  return account.post(`/patients/${patientId}/notes`, {
+  return account.post(`/patients/${patient.id}/notes`, {
     id: randomUUID(),
     category: "visit",
     date,
@@ -36,7 +22,7 @@ function addNote(text: string, date = "2027-03-01"): Promise<unknown> {
 }
 
 async function getExportHtml(query = ""): Promise<string> {
-  return (await account.get<PdfSource>(`/patients/${patientId}/export?${query}`)).html;
+  return (await account.get<PdfSource>(`/patients/${patient.id}/export?${query}`)).html;
 }
 
 test("a history of 120 entries is exported whole, each once", async () => {
@@ -58,11 +44,11 @@ test.each([
   ["documents", LETTER_BODY.title],
   ["notes", "Feels well"],
 ])("the section %s alone prints only its own content", async (section, expected) => {
-  await account.post(`/patients/${patientId}/medications/outside`, {
+  await account.post(`/patients/${patient.id}/medications/outside`, {
     id: randomUUID(),
     drugName: "Warfarin",
   });
-  await issueDocument(account, patientId);
+  await issueDocument(account, patient.id);
   await addNote("Feels well");
   const html = await getExportHtml(`sections=${section}`);
   const markers = ["latex", "Warfarin", LETTER_BODY.title, "Feels well"];
@@ -70,17 +56,17 @@ test.each([
 });
 
 test("a draft is left out", async () => {
-  await createDraft(account, patientId);
+  await createDraft(account, patient.id);
   expect(await getExportHtml()).not.toContain(LETTER_BODY.title);
 });
 
 test("in Portuguese, a stop's reason is translated in the list and the timeline", async () => {
   const { prescriptionItems } = await issueDocument(
     account,
-    patientId,
+    patient.id,
     buildPrescriptionBody({ drugName: "Enalapril" }),
   );
-  await account.post(`/patients/${patientId}/medications/actions`, {
+  await account.post(`/patients/${patient.id}/medications/actions`, {
     id: randomUUID(),
     type: "stop",
     courseId: prescriptionItems[0]?.id,
@@ -104,11 +90,13 @@ test.each([
   "language=fr",
   "documentDetail=brief",
 ])("the query %s is refused", async (query) => {
-  expect((await account.request("GET", `/patients/${patientId}/export?${query}`)).status).toBe(422);
+  expect((await account.request("GET", `/patients/${patient.id}/export?${query}`)).status).toBe(
+    422,
+  );
 });
 
 test("a history too large for one PDF is refused rather than cut", async () => {
   await Promise.all(Array.from({ length: 200 }, () => addNote("x".repeat(20_000))));
-  const { body } = await account.request<ErrorBody>("GET", `/patients/${patientId}/export`);
+  const { body } = await account.request<ErrorBody>("GET", `/patients/${patient.id}/export`);
   expect(body.message).toContain("Choose a shorter period");
 });

@@ -1,10 +1,9 @@
 import type { BatchPreview, DocumentBatch } from "@rubrica/clinical/documents";
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import { getPreview, setUpAccountWithPatient } from "../support/documentRequests";
+import { getPreview } from "../support/documentRequests";
 import { createCompleteContent } from "../support/generalDocuments";
 import { buildPrescriptionBody, createDraft, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const LOSARTAN = { drugName: "Losartan", strength: "50 mg", continuousUse: true };
@@ -12,13 +11,12 @@ const REFERRAL_BODY = { type: "other", ...createCompleteContent("referral") };
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 let originalId: string;
 let referralId: string;
 
 beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server));
   originalId = (await issueDocument(account, patient.id, buildPrescriptionBody(LOSARTAN))).id;
   referralId = await createDraftId(REFERRAL_BODY);
 });

@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import type { ErrorBody, Page } from "@rubrica/clinical/common";
 import type { HistoryEntry } from "@rubrica/clinical/history";
 import type { MedicineList } from "@rubrica/clinical/medicines";
-import { beforeAll, beforeEach, describe, expect, test } from "vitest";
-import type { ApiResponse, TestAccount } from "../support/apiClient";
+import { beforeEach, describe, expect, test } from "vitest";
+import type { ApiResponse } from "../support/apiClient";
 import {
   buildPrescriptionBody,
   createDraft,
   createPatient,
   issueDocument,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -18,18 +19,13 @@ const AMOXICILLIN = { drugName: "Amoxicillin", strength: "500 mg", durationDays:
 const WARFARIN = { drugName: "Warfarin", strength: "5 mg", continuousUse: true };
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 let medicinesUrl: string;
 
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-
-beforeEach(async () => {
+beforeEach(() => {
   server.setTime("2027-03-01T10:00:00-03:00");
-  patientId = (await createPatient(account)).id;
-  medicinesUrl = `/patients/${patientId}/medications`;
+  medicinesUrl = `/patients/${patient.id}/medications`;
 });
 
 function getMedicines(): Promise<MedicineList> {
@@ -37,13 +33,13 @@ function getMedicines(): Promise<MedicineList> {
 }
 
 async function listMedicineEntries(): Promise<HistoryEntry[]> {
-  return (await account.get<Page<HistoryEntry>>(`/patients/${patientId}/history?type=medicine`))
+  return (await account.get<Page<HistoryEntry>>(`/patients/${patient.id}/history?type=medicine`))
     .items;
 }
 
 /** Returns the id of the first item. */
 async function prescribeItems(...items: object[]): Promise<string | undefined> {
-  const document = await issueDocument(account, patientId, buildPrescriptionBody(...items));
+  const document = await issueDocument(account, patient.id, buildPrescriptionBody(...items));
   return document.prescriptionItems[0]?.id;
 }
 
@@ -59,7 +55,7 @@ describe("amoxicillin and ibuprofen for 7 days on 1 March, with ibuprofen stoppe
   beforeEach(async () => {
     const { id, prescriptionItems } = await issueDocument(
       account,
-      patientId,
+      patient.id,
       buildPrescriptionBody(AMOXICILLIN, IBUPROFEN),
     );
     documentUrl = `/documents/${id}`;
@@ -107,7 +103,7 @@ describe("amoxicillin and ibuprofen for 7 days on 1 March, with ibuprofen stoppe
     server.setTime("2027-03-05T10:00:00-03:00");
     const replacesId = (await getMedicines()).current[0]?.documentId;
     const body = buildPrescriptionBody({ ...AMOXICILLIN, quantity: "21 capsules" }, IBUPROFEN);
-    await issueDocument(account, patientId, { ...body, replacesId });
+    await issueDocument(account, patient.id, { ...body, replacesId });
     expect(await getMedicines()).toMatchObject({
       current: [{ quantity: "21 capsules", startDate: "2027-03-01", endDate: "2027-03-07" }],
       past: [{ drugName: "Ibuprofen", status: "stopped", endDate: "2027-03-03" }],
@@ -120,7 +116,7 @@ describe("amoxicillin and ibuprofen for 7 days on 1 March, with ibuprofen stoppe
   });
 
   test("a new allergy flags the current medicine that it matches", async () => {
-    await account.patch(`/patients/${patientId}`, { revision: 1, allergies: ["penicillin"] });
+    await account.patch(`/patients/${patient.id}`, { revision: 1, allergies: ["penicillin"] });
     expect((await getMedicines()).current).toMatchObject([
       { allergyAlerts: [{ severity: "major" }] },
     ]);
@@ -128,7 +124,7 @@ describe("amoxicillin and ibuprofen for 7 days on 1 March, with ibuprofen stoppe
 });
 
 test("a draft does not count", async () => {
-  await createDraft(account, patientId, buildPrescriptionBody(AMOXICILLIN));
+  await createDraft(account, patient.id, buildPrescriptionBody(AMOXICILLIN));
   expect(await getMedicines()).toMatchObject({ current: [], unstated: [], past: [] });
 });
 

@@ -2,34 +2,27 @@ import { randomUUID } from "node:crypto";
 import type { ErrorBody } from "@rubrica/clinical/common";
 import type { HistoryPage, NoteHistoryEntry } from "@rubrica/clinical/history";
 import { sql } from "kysely";
-import { beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
-import type { TestAccount } from "../support/apiClient";
 import { buildNoteRequest, createNote } from "../support/historyRecords";
 import { createPatient } from "../support/records";
-import { createAccount } from "../support/testAccounts";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-beforeEach(async () => {
-  server.setTime("2027-01-31T22:30:00-03:00");
-  patientId = (await createPatient(account)).id;
-});
+beforeEach(() => server.setTime("2027-01-31T22:30:00-03:00"));
 
 function requestAmendment(noteId: string, fields: object = {}) {
-  const url = `/patients/${patientId}/notes/${noteId}/amendments`;
+  const url = `/patients/${patient.id}/notes/${noteId}/amendments`;
   const body = { id: randomUUID(), kind: "addendum", text: "Culture was negative.", ...fields };
   return account.request<NoteHistoryEntry>("POST", url, body);
 }
 
 async function listEntries(queryString = "") {
-  return (await account.get<HistoryPage>(`/patients/${patientId}/history?${queryString}`)).items;
+  return (await account.get<HistoryPage>(`/patients/${patient.id}/history?${queryString}`)).items;
 }
 
 function runTenantStatement(statement: string) {
@@ -39,7 +32,7 @@ function runTenantStatement(statement: string) {
 test("a note appears in the history as typed, with its teeth", async () => {
   const text = "1. Extraction\n\nINR <3.5 & stable";
 
-  await createNote(account, patientId, { category: "procedure", text, teeth: ["48", "38", "48"] });
+  await createNote(account, patient.id, { category: "procedure", text, teeth: ["48", "38", "48"] });
 
   expect(await listEntries()).toMatchObject([
     { type: "note", label: "Procedure: teeth 38, 48", summary: text, teeth: ["38", "48"] },
@@ -47,7 +40,7 @@ test("a note appears in the history as typed, with its teeth", async () => {
 });
 
 test("a backdated note records the day on which it was written", async () => {
-  const note = await createNote(account, patientId, { date: "2026-06-01" });
+  const note = await createNote(account, patient.id, { date: "2026-06-01" });
 
   expect(note).toMatchObject({ date: "2026-06-01", recordedDate: "2027-01-31" });
 });
@@ -58,36 +51,36 @@ test.each([
   ["date", { date: "1989-12-31" }],
   ["teeth.0", { teeth: ["59"] }],
 ])("an invalid %s is refused: %j", async (fieldPath, fields) => {
-  const url = `/patients/${patientId}/notes`;
+  const url = `/patients/${patient.id}/notes`;
 
   const { body } = await account.request<ErrorBody>("POST", url, buildNoteRequest(fields));
 
   expect(Object.keys(body.fields!)).toEqual([fieldPath]);
 });
 
-function requestNote(fields: object, targetPatientId = patientId) {
+function requestNote(fields: object, targetPatientId = patient.id) {
   const url = `/patients/${targetPatientId}/notes`;
   return account.request<ErrorBody>("POST", url, buildNoteRequest(fields));
 }
 
 test("a repeated note is stored once", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
 
-  expect(await createNote(account, patientId, { id: note.id })).toEqual(note);
+  expect(await createNote(account, patient.id, { id: note.id })).toEqual(note);
   expect(await listEntries()).toEqual([note]);
 });
 
 test("a repeated note passes although its date has since become invalid", async () => {
-  const note = await createNote(account, patientId);
-  await account.patch(`/patients/${patientId}`, { revision: 1, birthDate: "2026-01-01" });
+  const note = await createNote(account, patient.id);
+  await account.patch(`/patients/${patient.id}`, { revision: 1, birthDate: "2026-01-01" });
 
-  expect(await createNote(account, patientId, { id: note.id })).toEqual(note);
+  expect(await createNote(account, patient.id, { id: note.id })).toEqual(note);
 });
 
 test.each([{ text: "Rewritten" }, { date: "2025-03-11" }, { category: "call" }, { teeth: ["11"] }])(
   "a used note id with %j is a 409 that says what is stored",
   async (changes) => {
-    const note = await createNote(account, patientId);
+    const note = await createNote(account, patient.id);
 
     const response = await requestNote({ id: note.id, ...changes });
 
@@ -100,7 +93,7 @@ test.each([{ text: "Rewritten" }, { date: "2025-03-11" }, { category: "call" }, 
 );
 
 test("a note id that another patient's record uses is a 409", async () => {
-  const { id } = await createNote(account, patientId);
+  const { id } = await createNote(account, patient.id);
 
   const response = await requestNote({ id }, (await createPatient(account)).id);
 
@@ -108,7 +101,7 @@ test("a note id that another patient's record uses is a 409", async () => {
 });
 
 test("a used addendum id with other text is a 409 that says what is stored", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
   const id = randomUUID();
   await requestAmendment(note.id, { id, text: "Took 50 mg." });
 
@@ -122,7 +115,7 @@ test("a used addendum id with other text is a 409 that says what is stored", asy
 
 test("a day's notes are ordered by their time of writing, not of arrival", async () => {
   for (const hour of [13, 15, 12, 14])
-    await createNote(account, patientId, {
+    await createNote(account, patient.id, {
       text: `At ${hour}`,
       writtenAt: `2027-01-31T${hour}:00:00Z`,
     });
@@ -133,13 +126,13 @@ test("a day's notes are ordered by their time of writing, not of arrival", async
 });
 
 test("a time of writing in the future becomes the present", async () => {
-  const note = await createNote(account, patientId, { writtenAt: "2031-01-01T00:00:00Z" });
+  const note = await createNote(account, patient.id, { writtenAt: "2031-01-01T00:00:00Z" });
 
   expect(note.writtenAt).toBe("2027-02-01T01:30:00.000Z");
 });
 
 test("an addendum is dated and leaves the original text", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
 
   await requestAmendment(note.id);
 
@@ -149,26 +142,26 @@ test("an addendum is dated and leaves the original text", async () => {
 });
 
 test("an addendum is searchable", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
   await requestAmendment(note.id);
 
   expect(await listEntries("q=CULTURE")).toMatchObject([{ id: note.id }]);
 });
 
 test("parallel addenda are all kept, and a repeated one is kept once", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
   const repeatedId = randomUUID();
 
   await Promise.all(
     [repeatedId, repeatedId, randomUUID()].map((id) => requestAmendment(note.id, { id })),
   );
 
-  const stored = await account.get<NoteHistoryEntry>(`/patients/${patientId}/notes/${note.id}`);
+  const stored = await account.get<NoteHistoryEntry>(`/patients/${patient.id}/notes/${note.id}`);
   expect(stored.amendments).toHaveLength(2);
 });
 
 test("a note entered in error stays in the history, with the reason", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
 
   await requestAmendment(note.id, { kind: "error", text: "Wrong patient" });
 
@@ -178,7 +171,7 @@ test("a note entered in error stays in the history, with the reason", async () =
 });
 
 test("a note entered in error takes no addendum", async () => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
   await requestAmendment(note.id, { kind: "error", text: "Wrong patient" });
 
   expect((await requestAmendment(note.id)).status).toBe(409);
@@ -196,7 +189,7 @@ test.each([
   "amendments = '[]'",
   `amendments = jsonb_set(amendments, '{0,text}', '"Rewritten"')`,
 ])("the database refuses to set %s", async (assignment) => {
-  const note = await createNote(account, patientId);
+  const note = await createNote(account, patient.id);
   await requestAmendment(note.id);
 
   const update = runTenantStatement(

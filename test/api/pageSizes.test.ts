@@ -2,11 +2,9 @@ import type { Page } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { NoteHistoryEntry } from "@rubrica/clinical/history";
 import type { MedicineList } from "@rubrica/clinical/medicines";
-import type { Patient } from "@rubrica/clinical/patients";
 import { beforeEach, describe, expect, test } from "vitest";
 import { MAX_PAGE_BYTES } from "../../apps/server/src/db/keyset";
-import type { TestAccount } from "../support/apiClient";
-import { requestIssue, setUpAccountWithPatient } from "../support/documentRequests";
+import { requestIssue } from "../support/documentRequests";
 import { createCompleteContent } from "../support/generalDocuments";
 import { createNote } from "../support/historyRecords";
 import {
@@ -23,6 +21,7 @@ import {
   issueDocument,
   LETTER_BODY,
 } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { setUpTestServer } from "../support/testServer";
 
@@ -36,12 +35,8 @@ const LONG_ITEM = {
 
 const server = setUpTestServer();
 
-let account: TestAccount;
-let patient: Patient;
-
-beforeEach(async () => {
-  ({ account, patient } = await setUpAccountWithPatient(server, { notes: LONG_TEXT }));
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { notes: LONG_TEXT });
 
 describe.each([
   { table: "patients", getPath: () => "/patients", createRow: async () => patient },

@@ -1,39 +1,33 @@
 import { randomUUID } from "node:crypto";
-import { beforeAll, beforeEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
 import { lockPatientForDeletion } from "../../apps/server/src/patients/queries";
-import type { ApiResponse, TestAccount } from "../support/apiClient";
+import type { ApiResponse } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { signIn } from "../support/signIns";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
-
-beforeAll(async () => {
-  account = await createAccount(server);
-});
-beforeEach(async () => {
-  patientId = (await createPatient(account)).id;
-});
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function requestDeletion(credential?: object) {
-  return account.request("DELETE", `/patients/${patientId}`, credential);
+  return account.request("DELETE", `/patients/${patient.id}`, credential);
 }
 
 function recordMedicine() {
-  return account.post(`/patients/${patientId}/medications/outside`, {
+  return account.post(`/patients/${patient.id}/medications/outside`, {
     id: randomUUID(),
     drugName: "Metformin",
   });
 }
 
 async function prepareIssueRequest() {
-  const { id } = await createDraft(account, patientId);
+  const { id } = await createDraft(account, patient.id);
   const { fingerprint } = await account.get<{ fingerprint: string }>(`/documents/${id}/preview`);
   return () => account.request("POST", `/documents/${id}/issue`, { pin: account.pin, fingerprint });
 }
@@ -49,7 +43,7 @@ async function countBlockedQueries() {
 async function raceRequests(...senders: (() => Promise<ApiResponse<unknown>>)[]) {
   const responses: Promise<ApiResponse<unknown>>[] = [];
   await runAsProfessional(server.context, account.id, async (tenant) => {
-    await lockPatientForDeletion(tenant, patientId);
+    await lockPatientForDeletion(tenant, patient.id);
     for (const sendRequest of senders) {
       responses.push(sendRequest());
       await expect.poll(countBlockedQueries, { timeout: 5000 }).toBe(responses.length);
@@ -59,8 +53,8 @@ async function raceRequests(...senders: (() => Promise<ApiResponse<unknown>>)[])
 }
 
 test("deleting a patient removes their drafts and notes", async () => {
-  await createDraft(account, patientId);
-  await createNote(account, patientId);
+  await createDraft(account, patient.id);
+  await createNote(account, patient.id);
 
   expect((await requestDeletion({ pin: account.pin })).status).toBe(204);
 
@@ -68,19 +62,19 @@ test("deleting a patient removes their drafts and notes", async () => {
     `SELECT id FROM patients WHERE id = $1
      UNION SELECT id FROM documents WHERE patient_id = $1
      UNION SELECT id FROM history_events WHERE patient_id = $1`,
-    [patientId],
+    [patient.id],
   );
   expect(rows).toEqual([]);
 });
 
 test("the counts cover this patient's drafts, notes and medicines", async () => {
   await createNote(account, (await createPatient(account)).id);
-  await createDraft(account, patientId);
-  await createNote(account, patientId);
-  await createNote(account, patientId);
+  await createDraft(account, patient.id);
+  await createNote(account, patient.id);
+  await createNote(account, patient.id);
   await recordMedicine();
 
-  expect(await account.get(`/patients/${patientId}/deletion`)).toEqual({
+  expect(await account.get(`/patients/${patient.id}/deletion`)).toEqual({
     draftCount: 1,
     noteCount: 2,
     medicineCount: 1,
@@ -88,9 +82,9 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
 });
 
 test.each([
-  { record: "note", addRecord: () => createNote(account, patientId), status: 403 },
+  { record: "note", addRecord: () => createNote(account, patient.id), status: 403 },
   { record: "medicine", addRecord: recordMedicine, status: 403 },
-  { record: "draft", addRecord: () => createDraft(account, patientId), status: 204 },
+  { record: "draft", addRecord: () => createDraft(account, patient.id), status: 204 },
 ])(
   "without the PIN, deleting a patient with a $record answers $status",
   async ({ addRecord, status }) => {
@@ -101,11 +95,11 @@ test.each([
 );
 
 test("a wrong PIN deletes nothing", async () => {
-  await createNote(account, patientId);
+  await createNote(account, patient.id);
 
   await requestDeletion({ pin: changeDigits(account.pin) });
 
-  expect(await account.get(`/patients/${patientId}/deletion`)).toMatchObject({ noteCount: 1 });
+  expect(await account.get(`/patients/${patient.id}/deletion`)).toMatchObject({ noteCount: 1 });
 });
 
 test("an account with no PIN is not asked for one", async () => {
@@ -121,7 +115,7 @@ test("a deletion is listed for the account's other sessions", async () => {
 
   await requestDeletion();
 
-  expect(await otherPhone.get("/patients/deleted")).toEqual({ ids: [patientId] });
+  expect(await otherPhone.get("/patients/deleted")).toEqual({ ids: [patient.id] });
 });
 
 test("a deletion is not listed for another account", async () => {
@@ -133,7 +127,7 @@ test("a deletion is not listed for another account", async () => {
 });
 
 test("an issued document blocks deletion, even after it is cancelled", async () => {
-  const { id } = await issueDocument(account, patientId);
+  const { id } = await issueDocument(account, patient.id);
   await account.post(`/documents/${id}/cancel`, { reason: "Wrong patient" });
 
   expect(await requestDeletion()).toMatchObject({
@@ -151,7 +145,7 @@ test("an issue that loses a race against deletion finds no draft", async () => {
 });
 
 test("a new draft that loses a race against deletion finds no patient", async () => {
-  const draft = { id: randomUUID(), patientId, ...LETTER_BODY };
+  const draft = { id: randomUUID(), patientId: patient.id, ...LETTER_BODY };
 
   const statuses = await raceRequests(requestDeletion, () =>
     account.request("POST", "/documents", draft),

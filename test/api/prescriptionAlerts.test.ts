@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { AlertReport } from "@rubrica/clinical/alerts";
 import { beforeEach, describe, expect, it } from "vitest";
-import type { TestAccount } from "../support/apiClient";
-import {
-  buildPrescriptionBody,
-  createDraft,
-  createPatient,
-  issueDocument,
-} from "../support/records";
+import { buildPrescriptionBody, createDraft, issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -18,28 +13,22 @@ const LOSARTAN = { drugName: "Losartan", strength: "50 mg", continuousUse: true 
 const WARFARIN = { drugName: "Warfarin", continuousUse: true };
 
 const server = setUpTestServer();
-let account: TestAccount;
-let patientId: string;
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 function setDate(date: string) {
   server.setTime(`${date}T15:00:00Z`);
 }
 
-beforeEach(async () => {
-  // The session must outlast the latest date that a test sets.
-  setDate("2027-04-01");
-  account = await createAccount(server);
-  setDate("2027-03-01");
-  patientId = (await createPatient(account)).id;
-});
+beforeEach(() => setDate("2027-03-01"));
 
 function issuePrescription(...items: object[]) {
-  return issueDocument(account, patientId, buildPrescriptionBody(...items));
+  return issueDocument(account, patient.id, buildPrescriptionBody(...items));
 }
 
 function checkItems(items: object[], replacesId?: string) {
   return account.post<AlertReport>(CHECK_URL, {
-    patientId,
+    patientId: patient.id,
     replacesId,
     items: items.map((item) => ({ ...REGIMEN, ...item })),
   });
@@ -78,7 +67,7 @@ describe("interactions with the patient's medicines", () => {
   });
 
   it("counts a medicine prescribed elsewhere", async () => {
-    await account.post(`/patients/${patientId}/medications/outside`, {
+    await account.post(`/patients/${patient.id}/medications/outside`, {
       id: randomUUID(),
       ...WARFARIN,
       startDate: "2027-02-01",
@@ -93,7 +82,7 @@ describe("interactions with the patient's medicines", () => {
       { startDate: "2027-02-19", durationDays: 180 },
       { startDate: "2026-01-25", durationDays: 30 },
     ])
-      await account.post(`/patients/${patientId}/medications/outside`, {
+      await account.post(`/patients/${patient.id}/medications/outside`, {
         id: randomUUID(),
         drugName: "Warfarin",
         ...course,
@@ -114,7 +103,7 @@ describe("interactions with the patient's medicines", () => {
   });
 
   it("ignores a draft", async () => {
-    await createDraft(account, patientId, buildPrescriptionBody(WARFARIN));
+    await createDraft(account, patient.id, buildPrescriptionBody(WARFARIN));
     expect(await listMessages(IBUPROFEN)).toEqual([]);
   });
 
@@ -219,7 +208,7 @@ describe("a later start", () => {
 
   it("does not count once it is called off", async () => {
     const { prescriptionItems } = await issuePrescription({ ...WARFARIN, startDate: "2027-03-04" });
-    await account.post(`/patients/${patientId}/medications/actions`, {
+    await account.post(`/patients/${patient.id}/medications/actions`, {
       id: randomUUID(),
       type: "stop",
       scope: "course",
@@ -257,7 +246,7 @@ describe("the patient of a check", () => {
   it("is not found by another professional", async () => {
     const otherAccount = await createAccount(server);
     const response = await otherAccount.request("POST", CHECK_URL, {
-      patientId,
+      patientId: patient.id,
       items: [IBUPROFEN],
     });
     expect(response.status).toBe(404);

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { expect, test, vi } from "vitest";
-import { setUpAccountWithPatient } from "../support/documentRequests";
 import { issueDocument } from "../support/records";
+import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
 vi.mock(import("node:crypto"), async (importOriginal) => {
@@ -10,10 +10,11 @@ vi.mock(import("node:crypto"), async (importOriginal) => {
 });
 
 const server = setUpTestServer();
+const account = setUpAccount(server);
+const patient = setUpPatient(account);
 
 /** Issues a letter in a new account, with "22222222" as the first code that is generated. */
 async function issueWithFixedFirstCode() {
-  const { account, patient } = await setUpAccountWithPatient(server);
   for (let index = 0; index < 8; index += 1) vi.mocked(randomInt).mockImplementationOnce(() => 0);
   return issueDocument(account, patient.id);
 }

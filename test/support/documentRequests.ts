@@ -1,14 +1,6 @@
 import type { ErrorBody } from "@rubrica/clinical/common";
 import type { ClinicalDocument, DocumentPreview } from "@rubrica/clinical/documents";
 import type { TestAccount } from "./apiClient";
-import { createPatient } from "./records";
-import { createAccount } from "./testAccounts";
-import type { TestServer } from "./testServer";
-
-export async function setUpAccountWithPatient(server: TestServer, patientFields: object = {}) {
-  const account = await createAccount(server);
-  return { account, patient: await createPatient(account, patientFields) };
-}
 
 export function buildCertificateBody(certificateStart: string, fields: object = {}): object {
   return { type: "certificate", certificateDays: 3, certificateStart, ...fields };

@@ -1,10 +1,5 @@
-import {
-  setUpPhoneClient,
-  startSignedInPhone,
-  type SimulatedPhone,
-} from "../../support/simulatedPhone";
+import { setUpPhone } from "../../support/simulatedPhone";
 import { randomUUID } from "node:crypto";
-import type { Patient } from "@rubrica/clinical/patients";
 import { changeLanguage } from "i18next";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { describeNotice } from "../../../apps/mobile/src/features/sync/kinds/conflictNotice";
@@ -13,7 +8,6 @@ import { retryItem } from "../../../apps/mobile/src/features/sync/syncOutbox";
 import { localizeRejection } from "../../../apps/mobile/src/features/sync/uploadErrors";
 import { uploadPatientDrafts } from "../../../apps/mobile/src/features/wizard/uploadPatientDrafts";
 import { createItem } from "../../../apps/mobile/src/store/outboxItems";
-import type { TestAccount } from "../../support/apiClient";
 import {
   editPatient,
   listWaitingItems,
@@ -21,21 +15,15 @@ import {
   writeLetter,
   writeNote,
 } from "../../support/phoneActions";
-import { createDraft, createPatient } from "../../support/records";
-import { createAccount } from "../../support/testAccounts";
+import { createDraft } from "../../support/records";
+import { setUpAccount, setUpPatient } from "../../support/setUpRecords";
 import { setUpTestServer } from "../../support/testServer";
 
 const server = setUpTestServer();
-const httpClient = setUpPhoneClient(server);
-let account: TestAccount;
-let patient: Patient;
-let phone: SimulatedPhone;
+const account = setUpAccount(server);
+const patient = setUpPatient(account, { email: "old@example.test" });
+const phone = setUpPhone(server, account);
 
-beforeEach(async () => {
-  account = await createAccount(server);
-  patient = await createPatient(account, { email: "old@example.test" });
-  phone = await startSignedInPhone(httpClient, account);
-});
 afterEach(() => changeLanguage("en"));
 
 test("a notice from an English session reads in Portuguese, with the typed values", async () => {

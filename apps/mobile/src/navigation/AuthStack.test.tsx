@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { getCalendars, type Calendar } from "expo-localization";
 import { renderInApp } from "../../../../test/native/renderInApp";
-import { UNREACHABLE } from "../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../test/support/appFakes";
 import { AuthStack } from "./AuthStack";
 
 jest.mock("expo-device", () => ({ modelName: "Pixel 8" }));

@@ -1,5 +1,6 @@
 import type { BaseQueryApi } from "@reduxjs/toolkit/query/react";
-import { buildProfessional, createTestStore } from "../../../../test/native/testStore";
+import { createTestStore } from "../../../../test/native/testStore";
+import { buildProfessional } from "../../../../test/support/people";
 import type { HttpResult } from "../api/httpClient";
 import { syncEndpoints } from "../features/sync/api";
 import { UNTRACKED } from "./baseApi";

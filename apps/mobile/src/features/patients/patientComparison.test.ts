@@ -1,18 +1,7 @@
-import type { PatientFields } from "@rubrica/clinical/patients";
+import { buildPatientFields } from "../../../../../test/support/people";
 import { applyChoices, comparePatients, type Choices } from "./patientComparison";
 
-const PATIENT: PatientFields = {
-  name: "Ana Teste",
-  birthDate: "1990-01-01",
-  sex: "female",
-  taxId: null,
-  email: null,
-  phone: null,
-  allergies: [],
-  noKnownAllergies: false,
-  notes: null,
-  archived: false,
-};
+const PATIENT = buildPatientFields();
 
 function mergeRecords(localFields: object, existingFields: object, choices: Choices = {}) {
   const local = { ...PATIENT, ...localFields };

@@ -7,7 +7,8 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 import { renderInApp } from "../../../../../test/native/renderInApp";
-import { buildProfessional, UNREACHABLE } from "../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../test/support/appFakes";
+import { buildPatient, buildProfessional } from "../../../../../test/support/people";
 import type { HttpClient } from "../../api/httpClient";
 import { patientsApi } from "../../features/patients/api";
 import { deletePatient } from "../../features/patients/deletePatient";
@@ -34,23 +35,7 @@ function buildNote(date: string, text: string) {
 /** The API serves `entries` until `disconnect` is called. */
 async function renderPatientScreen(entries: object[]) {
   const professional = buildProfessional();
-  const patient: Patient = {
-    id: randomUUID(),
-    professionalId: professional.id,
-    revision: 1,
-    name: "Ana Teste",
-    birthDate: "1990-01-01",
-    sex: "female",
-    taxId: null,
-    email: null,
-    phone: null,
-    allergies: ["penicillin"],
-    noKnownAllergies: false,
-    notes: null,
-    archived: false,
-    createdAt: professional.createdAt,
-    updatedAt: professional.createdAt,
-  };
+  const patient = buildPatient({ professionalId: professional.id, allergies: ["penicillin"] });
   const overview = {
     patient,
     lastEntryDate: null,

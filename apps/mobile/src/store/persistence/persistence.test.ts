@@ -1,12 +1,9 @@
 import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createEmptyBody } from "@rubrica/clinical/documents";
-import {
-  buildProfessional,
-  createMemorySecretStore,
-  createTestStore,
-  UNREACHABLE,
-} from "../../../../../test/native/testStore";
+import { createTestStore } from "../../../../../test/native/testStore";
+import { createMemorySecretStore, UNREACHABLE } from "../../../../../test/support/appFakes";
+import { buildProfessional } from "../../../../../test/support/people";
 import type { HttpResult } from "../../api/httpClient";
 import {
   endExpiredSession,

@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { changeLanguage } from "i18next";
 import { useState } from "react";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional } from "../../../../../../test/native/testStore";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { DrugNameField } from "./DrugNameField";
 
 function ControlledField() {

@@ -2,7 +2,7 @@ import type { DeliveryEvent } from "@rubrica/clinical/deliveries";
 import { act } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional } from "../../../../../../test/native/testStore";
+import { buildProfessional } from "../../../../../../test/support/people";
 import type { HttpRequest } from "../../../api/httpClient";
 import { showToast } from "../../../components/feedback/Toast";
 import { SheetsHiddenContext } from "../../../components/sheets/Sheet";

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { changeLanguage } from "i18next";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional } from "../../../../../../test/native/testStore";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { MergeToolbar } from "./MergeToolbar";
 
 test.each([

@@ -13,11 +13,9 @@ import {
   type AppStateStatus,
 } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import {
-  buildProfessional,
-  UNREACHABLE,
-  type TestStoreOptions,
-} from "../../../../../../test/native/testStore";
+import { type TestStoreOptions } from "../../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../../test/support/appFakes";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { showToast } from "../../../components/feedback/Toast";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import { AppLockGate } from "./AppLockGate";

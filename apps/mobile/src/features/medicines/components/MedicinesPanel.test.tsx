@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { screen, userEvent } from "@testing-library/react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { UNREACHABLE } from "../../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../../test/support/appFakes";
 import {
   buildAction,
   buildPrescription,

@@ -1,22 +1,11 @@
-import { patientFieldsSchema } from "@rubrica/clinical/patients";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
+import { buildPatientFields } from "../../../../../../test/support/people";
 import { toFormValues } from "../patientFormSchema";
 import { PatientFormFields } from "./PatientFormFields";
 
-const PATIENT = patientFieldsSchema.parse({
-  name: "Ana Souza",
-  birthDate: "1990-01-01",
-  sex: "female",
-  taxId: null,
-  email: "ana@example.test",
-  phone: null,
-  allergies: [],
-  noKnownAllergies: false,
-  notes: null,
-  archived: false,
-});
+const PATIENT = buildPatientFields({ email: "ana@example.test" });
 
 function EditedPatient() {
   return <PatientFormFields form={useForm({ defaultValues: toFormValues(PATIENT) })} />;

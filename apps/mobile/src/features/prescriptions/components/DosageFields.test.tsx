@@ -2,7 +2,7 @@ import { prescriptionItemSchema } from "@rubrica/clinical/documents";
 import { screen, userEvent, within } from "@testing-library/react-native";
 import { changeLanguage } from "i18next";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional } from "../../../../../../test/native/testStore";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { DosageFields } from "./DosageFields";
 
 test.each([

@@ -4,16 +4,14 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import { Switch } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import {
-  buildProfessional,
-  UNREACHABLE,
-  type TestStoreOptions,
-} from "../../../../../../test/native/testStore";
+import { type TestStoreOptions } from "../../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../../test/support/appFakes";
 import {
   buildAction,
   buildPrescription,
   deriveList,
 } from "../../../../../../test/support/medicineHistory";
+import { buildPatientFields, buildProfessional } from "../../../../../../test/support/people";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { PrescriptionEditor } from "./PrescriptionEditor";
 
@@ -21,18 +19,7 @@ const ALLERGIC_TARGET: BodyEditorProps["target"] = {
   patientId: "6f1c1c1e-6b0a-4c55-9d0e-0c8f4f3f7a11",
   replacesId: null,
   context: {
-    patient: {
-      name: "Ana Teste",
-      birthDate: "1990-01-01",
-      sex: "female",
-      taxId: null,
-      email: null,
-      phone: null,
-      allergies: ["penicillin", "dipyrrone"],
-      noKnownAllergies: false,
-      notes: null,
-      archived: false,
-    },
+    patient: buildPatientFields({ allergies: ["penicillin", "dipyrrone"] }),
     professional: buildProfessional(),
     today: "2027-03-01",
     medicines: [],

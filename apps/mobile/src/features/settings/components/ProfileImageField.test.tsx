@@ -3,7 +3,7 @@ import { fromByteArray } from "base64-js";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional } from "../../../../../../test/native/testStore";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { ProfileImageField } from "./ProfileImageField";
 
 jest.mock("expo-image-picker", () => ({

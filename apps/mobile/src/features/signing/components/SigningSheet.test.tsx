@@ -1,7 +1,8 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { buildProfessional, UNREACHABLE } from "../../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../../test/support/appFakes";
+import { buildProfessional } from "../../../../../../test/support/people";
 import { SigningSheet } from "./SigningSheet";
 
 const PIN = "481926";

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { addNetworkStateListener } from "expo-network";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
-import { UNREACHABLE } from "../../../../../../test/native/testStore";
+import { UNREACHABLE } from "../../../../../../test/support/appFakes";
 import { BackgroundSync } from "../components/BackgroundSync";
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
