@@ -1,5 +1,5 @@
 import { countDaysBetween, type CalendarDate } from "@rubrica/clinical/common";
-import { documentStatusSchema, type DocumentStatus } from "@rubrica/clinical/documents";
+import { documentStatusSchema } from "@rubrica/clinical/documents";
 
 /** A change that this phone made to one record. `row` is null when it deleted the record. */
 export type RowChange<Row> = { id: string; row: Row | null };
@@ -29,10 +29,10 @@ export function mergeRows<Row extends { id: string }>(
   return sortRows([...rowsById.values()].reverse());
 }
 
-type DatedRow = { id: string; date: CalendarDate; status?: DocumentStatus };
+type DatedRow = { id: string; date: CalendarDate; status?: string };
 
 function getStatusIndex({ status }: DatedRow): number {
-  return status ? documentStatusSchema.options.indexOf(status) : 0;
+  return documentStatusSchema.options.findIndex((documentStatus) => documentStatus === status);
 }
 
 /** For the timeline and the document lists: newest day first, and no status moves back. */

@@ -1,4 +1,3 @@
-import { languageSchema } from "@rubrica/clinical/common";
 import {
   EXPORT_SECTIONS,
   findPeriodError,
@@ -18,15 +17,10 @@ import { ExportDetailCard } from "../../features/recordExport/components/ExportD
 import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
-import { LANGUAGE_NAMES } from "../../features/settings/languageOptions";
+import { LANGUAGE_OPTIONS } from "../../features/settings/languageOptions";
 import { useSharePdf } from "../../services/useSharePdf";
 import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
-
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): ReactElement {
   const { t } = useTranslation("recordExport");
