@@ -61,7 +61,7 @@ export const recordExportTranslations = defineTranslations({
   },
   "pt-BR": {
     account: {
-      export: "Exportar todos os prontuários",
+      export: "Exportar prontuários",
       fileName: "rubrica-prontuarios",
     },
     detail: {

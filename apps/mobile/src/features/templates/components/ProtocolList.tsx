@@ -19,7 +19,7 @@ function describeProtocol(protocol: Protocol, t: TFunction<"templates">): string
     const count = protocol[partName].length;
     return count > 0 && t(`protocolParts.${partName}`, { count });
   });
-  return `${joinParts(partCounts, ", ") || t("protocolParts.none")}\n${protocol.indication}`;
+  return joinParts(partCounts, ", ") || t("protocolParts.none");
 }
 
 type Props = { onSelect: (protocol: Protocol) => void; pendingProtocolId?: string | null };
@@ -39,6 +39,7 @@ export function ProtocolList({ onSelect, pendingProtocolId }: Props): ReactEleme
         <ListRow
           title={item.name}
           subtitle={describeProtocol(item, t)}
+          detail={item.indication}
           leading={<IconTile icon="git-branch-outline" tone="success" />}
           trailing={
             item.id === pendingProtocolId ? (
