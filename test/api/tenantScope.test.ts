@@ -129,7 +129,12 @@ test("parallel requests with one idempotency key share one result", async () => 
   const results = await Promise.all(
     Array.from({ length: 5 }, () =>
       runAsProfessional(server.context, account.id, (tenant) =>
-        runIdempotently(tenant, request, async () => randomUUID()),
+        runIdempotently(
+          tenant,
+          request,
+          async () => randomUUID(),
+          async (_tenant, result) => result,
+        ),
       ),
     ),
   );
