@@ -41,8 +41,8 @@ describe("after leave from 10 to 12 January", () => {
       fingerprint: (await getPreview(account, draft.id)).fingerprint,
       notices: [
         {
-          title: "Este afastamento coincide com um atestado anterior",
-          message: `O atestado ${certificate.verificationCode} já cobre de 10/01/2027 a 12/01/2027.`,
+          title: "Este afastamento se sobrepõe a um atestado anterior",
+          message: `O atestado ${certificate.verificationCode} já cobre o período de 10/01/2027 a 12/01/2027.`,
         },
       ],
     });

@@ -139,7 +139,7 @@ restricted restriction restrictions result results retention retinoids retry ret
 returning returns retype reuptake reuse review reviewed revoke rewrite rhabdomyolysis rifabutin
 rifamycins right rinse rinsing riociguat rise risedronate rises risk risks risperidone rivaroxaban
 road root ropinirole ropivacaine rosuvastatin route routine row rows rules running runs rupture
-sacubitril safe salicylate salicylates salt same sample sartans sat saturday save saved saving
+safe salicylate salicylates salt same sample sartans sat saturday save saved saving
 saxagliptin say says scale scar schedule school screen seal search searched second secondary secret
 section sections security sedating sedation sedatives see seek seizure seizures select selected
 selection selective self send sending sent sep separate sept september serious serotonergic

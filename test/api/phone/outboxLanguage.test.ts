@@ -109,7 +109,7 @@ describe("a draft that was refused in English before a restart", () => {
   test("says to sync again when the app does not know the code", () => {
     const { message } = localizeRejection({ ...getRejection(), code: "newer_code" }, "pt-BR");
 
-    expect(message).toContain("Sincronize de novo para ver o motivo");
+    expect(message).toContain("Tente de novo para ver o motivo");
   });
 
   test("takes the server's Portuguese message on Retry", async () => {

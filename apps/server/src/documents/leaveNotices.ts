@@ -25,10 +25,12 @@ const WORDING = {
   },
   "pt-BR": {
     formatPeriod: (start: string, end: string) => `de ${start} a ${end}`,
-    issuedTitle: "Este afastamento coincide com um atestado anterior",
-    describeIssued: (code: string, period: string) => `O atestado ${code} já cobre ${period}.`,
-    batchTitle: "Este afastamento coincide com outro atestado",
-    describeBatch: (period: string) => `Um atestado que você vai assinar junto cobre ${period}.`,
+    issuedTitle: "Este afastamento se sobrepõe a um atestado anterior",
+    describeIssued: (code: string, period: string) =>
+      `O atestado ${code} já cobre o período ${period}.`,
+    batchTitle: "Este afastamento se sobrepõe a outro atestado",
+    describeBatch: (period: string) =>
+      `Um atestado que você vai assinar junto cobre o período ${period}.`,
   },
 };
 

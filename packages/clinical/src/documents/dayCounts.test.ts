@@ -8,7 +8,7 @@ import { prescriptionItemSchema } from "./items";
 
 const MESSAGE = {
   en: "“7-10” is not a whole number of days. Enter one, such as 7.",
-  "pt-BR": "“7-10” não é um número inteiro de dias. Informe um, como 7.",
+  "pt-BR": "“7-10” não é um número inteiro de dias. Informe um número, como 7.",
 };
 const ITEM = prescriptionItemSchema.parse({
   drugName: "Amoxicillin",

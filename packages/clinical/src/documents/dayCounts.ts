@@ -32,7 +32,7 @@ export function findRejectedDaysErrors(
   return {
     rejectedDaysText: {
       en: `“${text}” is not a whole number of days. Enter one, such as 7.`,
-      "pt-BR": `“${text}” não é um número inteiro de dias. Informe um, como 7.`,
+      "pt-BR": `“${text}” não é um número inteiro de dias. Informe um número, como 7.`,
     },
   };
 }

@@ -17,7 +17,7 @@ const PERIOD_MESSAGE: Localized = {
 const exportSectionSchema = z.enum(RECORD_SECTIONS, {
   error: defineSchemaMessage({
     en: "Choose among allergies, medicines, documents and notes.",
-    "pt-BR": "Escolha entre alergias, medicamentos, documentos e anotações.",
+    "pt-BR": "Escolha entre “allergies”, “medicines”, “documents” e “notes”.",
   }),
 });
 export type ExportSection = z.infer<typeof exportSectionSchema>;
@@ -27,7 +27,7 @@ export const EXPORT_SECTIONS = exportSectionSchema.options;
 const documentDetailSchema = z.enum(["full", "summary"], {
   error: defineSchemaMessage({
     en: "Choose full or summary.",
-    "pt-BR": "Escolha na íntegra ou resumo.",
+    "pt-BR": "Escolha “full” ou “summary”.",
   }),
 });
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;

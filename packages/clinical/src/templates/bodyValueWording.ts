@@ -51,7 +51,7 @@ export const BODY_VALUE_WORDING = {
     teeth: "Dentes",
     fee: "Valor",
     patientSignature: "Assinado na tela",
-    statement: "Declaração",
+    statement: "Texto adicional",
     certificateDays: "Dias de afastamento",
     icdCode: "CID",
     diagnosisConsent: "Autorizou informar o diagnóstico",

@@ -67,8 +67,8 @@ export const authTranslations = defineTranslations({
     },
     signUp: {
       title: "Crie sua conta",
-      registrationStep: "Etapa 1 de 2 · Como sai nos documentos",
-      credentialsStep: "Etapa 2 de 2 · Dados de acesso",
+      registrationStep: "Passo 1 de 2 · Como sai nos documentos",
+      credentialsStep: "Passo 2 de 2 · Dados de acesso",
       emailHint: "A cada acesso, enviamos um código para este e-mail.",
       submit: "Criar conta",
     },
@@ -80,7 +80,7 @@ export const authTranslations = defineTranslations({
       councilNumber: "Nº do conselho",
       councilNumberHint: "CRM ou CRO",
       councilState: "UF do conselho",
-      councilStateHint: "Por exemplo, SP",
+      councilStateHint: "Ex.: SP",
       specialty: "Especialidade (opcional)",
     },
     emailCode: {

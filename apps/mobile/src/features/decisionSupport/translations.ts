@@ -106,7 +106,7 @@ export const decisionSupportTranslations = defineTranslations({
       allergies: "Alergias (opcional)",
       drugs: "Fármacos",
       emptyHint: "Adicione dois ou mais fármacos, ou um fármaco e uma alergia.",
-      pendingHint: "Toque em + para incluir o que digitou na verificação.",
+      pendingHint: "Toque em + para incluir na verificação o que digitou.",
       subject: "os alertas",
     },
     lookup: {
@@ -120,7 +120,7 @@ export const decisionSupportTranslations = defineTranslations({
     rules: {
       allergies: "Alergias que geram alerta",
       interactions: "Interações",
-      none: "O Rubrica não tem regras aqui. A bula ainda pode trazer alguma.",
+      none: "O Rubrica não tem regras aqui. Ainda assim, a bula pode trazer restrições.",
       subject: "as regras",
     },
     screen: {
@@ -135,15 +135,15 @@ export const decisionSupportTranslations = defineTranslations({
       moderate: "Moderada",
     },
     tabs: {
-      list: "Uma lista",
-      lookup: "Um fármaco",
+      list: "Verificar lista",
+      lookup: "Consultar fármaco",
     },
     unchecked: {
       allergyMessage:
-        "O Rubrica não reconhece por completo {{names}}. Faça você a comparação com cada medicamento.",
+        "O Rubrica não reconhece {{names}} por completo. Compare com cada medicamento por conta própria.",
       allergyTitle: "Alergia não verificada",
       drugMessage:
-        "O Rubrica não reconhece por completo {{names}}. Faça você a verificação de alergias e interações.",
+        "O Rubrica não reconhece {{names}} por completo. Verifique alergias e interações por conta própria.",
       drugTitle: "Não verificado",
     },
   },

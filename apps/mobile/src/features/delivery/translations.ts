@@ -93,7 +93,7 @@ export const deliveryTranslations = defineTranslations({
       subject: "os contatos do paciente",
       subtitle: "A mensagem leva seu nome e um link privado, sem dados clínicos.",
       title: "Enviar para {{patientName}}",
-      unsyncedMessage: "Você poderá enviar logo depois disso.",
+      unsyncedMessage: "Você poderá enviar após a sincronização.",
       unsyncedTitle: "As alterações deste paciente ainda não foram sincronizadas",
     },
     status: {

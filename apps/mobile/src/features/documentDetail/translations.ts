@@ -88,7 +88,7 @@ export const documentDetailTranslations = defineTranslations({
     },
     cancelScreen: {
       reason: "Motivo",
-      reasonHint: "Fica no histórico. O link do paciente não o mostra.",
+      reasonHint: "Fica no histórico. Não aparece no link do paciente.",
       submit: "Cancelar documento",
       title: "Cancelar documento?",
       warningMessage:
@@ -115,7 +115,7 @@ export const documentDetailTranslations = defineTranslations({
     },
     moreActions: {
       cancel: "Cancelar documento",
-      cancelHint: "Marcar como sem validade",
+      cancelHint: "Ele deixa de ser válido",
       duplicate: "Duplicar",
       duplicateHint: "Criar um rascunho com o mesmo conteúdo",
       subtitle: "Um documento emitido não pode ser editado.",

@@ -130,12 +130,12 @@ export const editorsTranslations = defineTranslations({
       detailsTitle: "Detalhes",
       diagnosisConsent: "O paciente autorizou informar o diagnóstico",
       icdCode: "CID",
-      icdPlaceholder: "Opcional, como J11.1",
+      icdPlaceholder: "Opcional. Ex.: J11.1",
       lastDay: "Último dia: {{lastDay}}",
       leaveTitle: "Afastamento",
       startDate: "Data de início",
-      statement: "Declaração",
-      statementPlaceholder: "Opcional. É impressa abaixo do período de afastamento.",
+      statement: "Texto adicional",
+      statementPlaceholder: "Opcional. É impresso abaixo do período de afastamento.",
     },
     exams: {
       add: "Adicionar exame",
@@ -146,7 +146,7 @@ export const editorsTranslations = defineTranslations({
       itemTitle: "Exame {{number}}",
       limit: "Este pedido chegou ao limite de {{maxCount}} exames. Crie outro para pedir mais.",
       name: "Nome do exame",
-      removeMessage: "Isto remove {{itemName}} e o que você digitou para esse exame.",
+      removeMessage: "{{itemName}} sai do pedido, junto com o que você digitou.",
       removeTitle: "Remover este exame?",
     },
     blanks: {
@@ -188,7 +188,7 @@ export const editorsTranslations = defineTranslations({
     plan: {
       add: "Adicionar procedimento",
       fee: "Valor (R$)",
-      feeHint: "Por todos os dentes",
+      feeHint: "Total destes dentes",
       invalidTotal: "Confira os valores",
       procedure: "Procedimento",
       rowName: "Item {{number}}",

@@ -139,7 +139,7 @@ export const historyTranslations = defineTranslations({
     facts: {
       noEntry: "Nenhum",
       noLeave: "Nenhum",
-      leave: "Afastamento ({{dayCount}} dias)",
+      leave: "Afast. últimos {{dayCount}} dias",
       taxId: "CPF {{taxId}}",
       name: "Resumo do paciente",
       lastEntry: "Último registro",

@@ -34,7 +34,7 @@ export const lockTranslations = defineTranslations({
       unlock: "Desbloquear",
       instruction: "Use a digital, o rosto ou o código que desbloqueia este celular.",
       offlineTitle: "Você está sem conexão",
-      slowTitle: "O Rubrica está demorando a responder",
+      slowTitle: "O Rubrica está demorando para responder",
       slowMessage: "O desbloqueio do próprio celular também serve.",
       noScreenLockTitle: "Conecte-se para desbloquear",
       noScreenLockMessage:

@@ -351,7 +351,7 @@ export const medicinesTranslations = defineTranslations({
       showMore: "Ver mais anteriores",
       title: "Medicamentos anteriores",
       truncated:
-        "Estes são {{shownCount}} de {{totalCount}}. Para os mais antigos, busque na linha do tempo ou exporte o prontuário.",
+        "Exibindo {{shownCount}} de {{totalCount}}. Para os mais antigos, busque na linha do tempo ou exporte o prontuário.",
     },
     reactionGrade: {
       label: "Tipo de reação",
@@ -416,7 +416,7 @@ export const medicinesTranslations = defineTranslations({
       dateHint: "A receita em si não muda.",
       goBack: "Voltar à lista",
       note: "Detalhes",
-      notePlaceholder: "Urticária, tosse, náusea",
+      notePlaceholder: "Exantema, tosse, náusea",
       offlineMessage: "Mesmo assim, uma alergia incluída aqui fica salva neste celular.",
       optionalNote: "Detalhes (opcional)",
       reason: "Motivo",
@@ -446,8 +446,8 @@ export const medicinesTranslations = defineTranslations({
       title: "Registrar reação",
     },
     stopScope: {
-      course: "Só esta dose",
-      medicine: "Todas as doses",
+      course: "Só esta posologia",
+      medicine: "Todas as posologias",
       question: "O que suspender",
     },
     stopUpcoming: {
@@ -469,7 +469,7 @@ export const medicinesTranslations = defineTranslations({
       current: "A confirmação de que o uso de {{name}} continua será desfeita.",
       finished: "O tratamento com {{name}} deixa de constar como concluído.",
       "not-started":
-        "O início de {{name}} volta a valer. A linha do tempo mantém os dois registros.",
+        "O tratamento com {{name}} volta a valer. A linha do tempo mantém os dois registros.",
       stopped: "A suspensão de {{name}} será desfeita. A linha do tempo mantém os dois registros.",
       unstated: "A confirmação de que o paciente ainda usa {{name}} será desfeita.",
     },

@@ -306,12 +306,12 @@ export const settingsTranslations = defineTranslations({
       signedOut: "Celular desconectado.",
       lostTitle: "Perdeu um celular?",
       lostMessage:
-        "Desconecte-o aqui. Se alguém pode saber sua senha, altere-a: isso desconecta todos os outros celulares.",
+        "Desconecte-o aqui. Se achar que alguém sabe sua senha, altere-a: isso desconecta todos os outros celulares.",
     },
     email: {
       title: "Alterar e-mail",
-      firstStep: "Etapa 1 de 2",
-      secondStep: "Etapa 2 de 2",
+      firstStep: "Passo 1 de 2",
+      secondStep: "Passo 2 de 2",
       explanation:
         "Enviaremos um código para o novo endereço. Até digitá-lo, você continua entrando com {{email}}.",
       newEmail: "Novo e-mail",

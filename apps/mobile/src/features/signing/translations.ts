@@ -77,8 +77,8 @@ export const signingTranslations = defineTranslations({
     },
     pinRecovery: {
       title: "Redefinir PIN",
-      firstStep: "Etapa 1 de 2",
-      secondStep: "Etapa 2 de 2",
+      firstStep: "Passo 1 de 2",
+      secondStep: "Passo 2 de 2",
       explanation:
         "Para criar um novo PIN, você precisa da senha e de um código enviado por e-mail. Seus outros celulares serão desconectados.",
       sendCode: "Enviar código",

@@ -99,10 +99,10 @@ export const syncTranslations = defineTranslations({
     },
     rejection: {
       duplicate_tax_id: "Another patient already has this tax ID.",
-      invalid: "A value is not valid. Sync it again to see which.",
-      limit_reached: "The account has reached one of its limits. Sync it again to see which.",
+      invalid: "A value is not valid. Retry to see which.",
+      limit_reached: "The account has reached one of its limits. Retry to see which.",
       not_found: "The patient or document was not found.",
-      other: "The server refused this change. Sync it again to see why.",
+      other: "The server refused this change. Retry to see why.",
       patient_archived: "This patient is archived. Restore them first.",
       possible_duplicate: "A patient with this name and birth date already exists.",
       too_large: "This is too large to send.",
@@ -134,11 +134,11 @@ export const syncTranslations = defineTranslations({
     },
     amendmentTitle: {
       addendum: "Adendo não concluído",
-      error: "Motivo de engano não concluído",
+      error: "Motivo do engano não concluído",
     },
     badge: {
       pending: "Neste celular",
-      rejected: "Não sincronizado",
+      rejected: "Não sincronizou",
     },
     compare: {
       subject: "o cadastro existente",
@@ -206,7 +206,7 @@ export const syncTranslations = defineTranslations({
       confirmTitle: "Mover para {{name}}?",
       done: "Movido para {{name}}",
       samePatient: "Escolha outro paciente.",
-      title: "Trocar de paciente",
+      title: "Mover para outro paciente",
       writtenFor: "Este item foi escrito para {{name}}.",
     },
     notices: {
@@ -227,10 +227,10 @@ export const syncTranslations = defineTranslations({
     },
     rejection: {
       duplicate_tax_id: "Outro paciente já tem este CPF.",
-      invalid: "Há um valor inválido. Sincronize de novo para ver qual.",
-      limit_reached: "A conta atingiu um de seus limites. Sincronize de novo para ver qual.",
+      invalid: "Há um valor inválido. Tente de novo para ver qual.",
+      limit_reached: "A conta atingiu um de seus limites. Tente de novo para ver qual.",
       not_found: "O paciente ou o documento não foi encontrado.",
-      other: "O servidor recusou esta alteração. Sincronize de novo para ver o motivo.",
+      other: "O servidor recusou esta alteração. Tente de novo para ver o motivo.",
       patient_archived: "Este paciente está arquivado. Restaure o cadastro primeiro.",
       possible_duplicate: "Já existe um paciente com este nome e esta data de nascimento.",
       too_large: "O conteúdo é grande demais para ser enviado.",
@@ -238,7 +238,7 @@ export const syncTranslations = defineTranslations({
     reminder: {
       changeCount_one: "{{count}} alteração neste celular",
       changeCount_other: "{{count}} alterações neste celular",
-      needsAttention: "Há itens não sincronizados",
+      needsAttention: "Falha ao sincronizar",
       unfinished: "Itens não concluídos",
     },
     unreadable: {

@@ -145,7 +145,7 @@ export const wizardTranslations = defineTranslations({
       optionsTitle: "Opções do rascunho",
     },
     issue: {
-      archivedPatient: "Restaure este paciente para emitir.",
+      archivedPatient: "Restaure o cadastro para emitir.",
       offlineMessage: "O que você escreveu fica salvo como rascunho.",
       offlineTitle: "Conecte-se para emitir e enviar",
       rejectedTitle: "Nada foi emitido",
@@ -163,7 +163,7 @@ export const wizardTranslations = defineTranslations({
       message: "Esta prévia foi gerada neste celular. Ela será atualizada quando a conexão voltar.",
       messageWithoutMedicines:
         "Esta prévia foi gerada neste celular, sem os medicamentos em uso do paciente. Ela será atualizada quando a conexão voltar.",
-      title: "Os alertas não foram verificados",
+      title: "Alertas não verificados",
     },
     preview: {
       openQuestion: "Volte e responda à pergunta sobre um medicamento em uso.",

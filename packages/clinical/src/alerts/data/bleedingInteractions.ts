@@ -223,7 +223,7 @@ export const BLEEDING_INTERACTIONS: InteractionDefinition[] = [
     message: {
       en: "Two NSAIDs add risk of ulcer, bleeding and kidney injury, with no added benefit.",
       "pt-BR":
-        "Dois AINEs somam risco de úlcera, sangramento e lesão renal, sem benefício adicional.",
+        "Dois AINEs aumentam o risco de úlcera, sangramento e lesão renal, sem benefício adicional.",
     },
   },
   {

@@ -196,7 +196,7 @@ export const CARDIOVASCULAR_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "The statin level may rise. Limit its dose.",
-      "pt-BR": "O nível da estatina pode aumentar. Limite sua dose.",
+      "pt-BR": "O nível da estatina pode aumentar. Limite a dose da estatina.",
     },
   },
   {

@@ -169,7 +169,7 @@ export const METABOLISM_INTERACTIONS: InteractionDefinition[] = [
     message: {
       en: "The antidepressant level rises, which can prolong the QT interval. Limit its dose.",
       "pt-BR":
-        "O nível do antidepressivo aumenta, o que pode prolongar o intervalo QT. Limite sua dose.",
+        "O nível do antidepressivo aumenta, o que pode prolongar o intervalo QT. Limite a dose do antidepressivo.",
     },
   },
   {

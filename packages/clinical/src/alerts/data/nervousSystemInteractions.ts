@@ -69,7 +69,7 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "Less codeine is converted to morphine, so it may not relieve pain.",
-      "pt-BR": "Menos codeína é convertida em morfina, por isso ela pode não aliviar a dor.",
+      "pt-BR": "A codeína é menos convertida em morfina e pode não aliviar a dor.",
     },
   },
   {
@@ -133,7 +133,7 @@ export const NERVOUS_SYSTEM_INTERACTIONS: InteractionDefinition[] = [
     message: {
       en: "The lamotrigine level falls, with a risk of seizures. Its dose may need to change.",
       "pt-BR":
-        "O nível de lamotrigina cai, com risco de convulsões. Pode ser necessário ajustar sua dose.",
+        "O nível de lamotrigina cai, com risco de convulsões. Pode ser necessário ajustar a dose de lamotrigina.",
     },
   },
   {

@@ -166,7 +166,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "Two statins add risk of myopathy, with no added benefit.",
-      "pt-BR": "Duas estatinas somam risco de miopatia, sem benefício adicional.",
+      "pt-BR": "Duas estatinas aumentam o risco de miopatia, sem benefício adicional.",
     },
   },
   {
@@ -174,7 +174,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "Two sulfonylureas add risk of hypoglycaemia, with no added benefit.",
-      "pt-BR": "Duas sulfonilureias somam risco de hipoglicemia, sem benefício adicional.",
+      "pt-BR": "Duas sulfonilureias aumentam o risco de hipoglicemia, sem benefício adicional.",
     },
   },
   {
@@ -183,7 +183,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     message: {
       en: "Two thiazides add risk of low sodium and potassium, with no added benefit.",
       "pt-BR":
-        "Dois tiazídicos somam risco de hiponatremia e hipocalemia, sem benefício adicional.",
+        "Dois tiazídicos aumentam o risco de hiponatremia e hipocalemia, sem benefício adicional.",
     },
   },
   {
@@ -265,7 +265,7 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "Less of the immunosuppressant is absorbed. Check its level.",
-      "pt-BR": "A absorção do imunossupressor diminui. Verifique seu nível sérico.",
+      "pt-BR": "A absorção do imunossupressor diminui. Verifique o nível sérico.",
     },
   },
 ];

@@ -43,7 +43,7 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "The statin level may rise. Limit its dose.",
-      "pt-BR": "O nível da estatina pode aumentar. Limite sua dose.",
+      "pt-BR": "O nível da estatina pode aumentar. Limite a dose da estatina.",
     },
   },
   {
@@ -54,7 +54,7 @@ export const TRANSPORTER_INTERACTIONS: InteractionDefinition[] = [
     severity: "moderate",
     message: {
       en: "The statin level may rise. Limit its dose.",
-      "pt-BR": "O nível da estatina pode aumentar. Limite sua dose.",
+      "pt-BR": "O nível da estatina pode aumentar. Limite a dose da estatina.",
     },
   },
   {

@@ -136,7 +136,7 @@ export const CARDIOVASCULAR: IngredientTable = {
     ["hydralazine | hidralazina", "Apresolina"],
     ["minoxidil", "Loniten"],
     ["aliskiren | alisquireno", "Rasilez"],
-    ["sacubitril | sacubitrila"],
+    ["sacubitril | sacubitril, sacubitrila"],
     ["ivabradine | ivabradina", "Procoralan"],
     ["trimetazidine | trimetazidina", "Vastarel"],
     ["ezetimibe | ezetimiba", "Zetia, Ezetrol"],
