@@ -20,7 +20,6 @@ export function isTemplateField(field: FieldDefinition): boolean {
 function getInitialValue(field: FieldDefinition, context: DocumentContext): FieldValue | undefined {
   const isHistoryField = field.type === "medicines" || field.type === "allergies";
   if (!isHistoryField) return field.getInitialValue?.(context);
-  // False would say that the professional unticked it, which also empties its merge field.
   return field.isTickedByDefault ? true : undefined;
 }
 

@@ -58,9 +58,18 @@ describe("the merge fields of the history", () => {
     );
   });
 
-  it("print the whole record in a new report, whose ticks are untouched", () => {
-    const { fields } = createInitialContent("report", createLetterContext());
-    expect(printLetter("report", fields)).toContain(
+  it.each(["report", "insurer-letter"] as const)(
+    "print nothing of the record in a new %s, which starts unticked",
+    (kind) => {
+      const { fields } = createInitialContent(kind, createLetterContext());
+      expect(printLetter(kind, fields)).toContain(
+        "Takes: not included in this letter. Allergic to: not included in this letter.",
+      );
+    },
+  );
+
+  it("print the whole record in a report with everything ticked", () => {
+    expect(printLetter("report", { medicines: true, allergies: true })).toContain(
       `Takes: ${LOSARTAN_LINE}; ${SERTRALINE_LINE}. Allergic to: penicillin.`,
     );
   });

@@ -49,13 +49,9 @@ export function createMergeContext(
   const { kind, fields } = content;
   const mergeContext: MergeContext = { ...context };
   for (const field of listKindFields(kind)) {
-    if (field.type !== "medicines" && field.type !== "allergies") continue;
-    // A kind that starts unticked holds no choice yet, so a merge field prints the whole record.
-    if (!field.isTickedByDefault && fields[field.key] === undefined) continue;
-
     if (field.type === "allergies") {
       mergeContext.areAllergiesOmitted = !areAllergiesTicked(field, fields);
-    } else {
+    } else if (field.type === "medicines") {
       const ticked = listTickedMedicines(field, fields, context.medicines);
       mergeContext.medicines = ticked.map(({ medicine }) => medicine);
       mergeContext.areMedicinesOmitted = ticked.length === 0 && context.medicines.length > 0;
