@@ -15,7 +15,7 @@ function getStepDayCount(course: Course, step: PrescriptionItem): number | null 
 
 /**
  * The parts that differ: "1 tablet → 2 tablets", or with a taper "5 mg → 40 mg × 5 d / 20 mg × 5 d".
- * Null for the same regimen.
+ * Null for the same regimen, however its days are split into steps.
  */
 export function findRegimenChange(earlier: Course, later: Course): Localized | null {
   const steps = [earlier, later].flatMap(listSteps);
@@ -35,6 +35,9 @@ export function findRegimenChange(earlier: Course, later: Course): Localized | n
   const hasOtherFrequency = differsIn(({ frequency, asNeeded }) => ({ frequency, asNeeded }));
   const hasOtherRoute =
     Boolean(later.route && earlier.route) && getMedicineKeys(later).route !== earlierKeys.route;
+  if (!(hasOtherStrength || hasOtherForm || hasOtherDose || hasOtherFrequency || hasOtherRoute)) {
+    return null;
+  }
 
   function getStepsKey(course: Course): string {
     const stepKeys = listSteps(course).map((step) => {
