@@ -9,8 +9,8 @@ import {
 import { isStarterTemplateId, type TemplateChoice } from "../templates";
 
 /**
- * A starter's blank has a name in each language. This gives it the one that an own template or
- * `answeredNames` already has, so that one answer fills both.
+ * A starter's blank has a name in each language. This gives it the one among `answeredNames`, or
+ * else the one that an own template has, so that one answer fills both.
  */
 export function alignStarterBlanks(
   templates: TemplateChoice[],
@@ -19,12 +19,16 @@ export function alignStarterBlanks(
   const ownNames = templates
     .filter(({ id }) => !isStarterTemplateId(id))
     .flatMap(({ body }) => listBlankNames(body));
-  const usedNames = new Set([...ownNames, ...answeredNames].map(foldText));
+  const ownKeys = new Set(ownNames.map(foldText));
+  const answeredKeys = new Set(answeredNames.map(foldText));
 
   function renameBlank(placeholder: string): string {
-    const usedName = STARTER_BLANK_NAMES.map((name) => Object.values(name))
-      .find((names) => names.map(formatBlank).includes(placeholder))
-      ?.find((name) => usedNames.has(foldText(name)));
+    const translations = STARTER_BLANK_NAMES.map((name) => Object.values(name)).find((names) =>
+      names.map(formatBlank).includes(placeholder),
+    );
+    const usedName =
+      translations?.find((name) => answeredKeys.has(foldText(name))) ??
+      translations?.find((name) => ownKeys.has(foldText(name)));
     return usedName ? formatBlank(usedName) : placeholder;
   }
 

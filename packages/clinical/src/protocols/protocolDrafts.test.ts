@@ -71,6 +71,14 @@ describe("a Portuguese starter's blank", () => {
     expect(getBlankUses(templates).get("tooth")).toHaveLength(2);
   });
 
+  test("is filled by its Portuguese name beside an own template that has the English one", () => {
+    const templates = [...starters, buildLetterTemplate("Exodontia do [[Tooth]]")];
+
+    const [draft] = buildProtocolDrafts(PROTOCOL, templates, { Dente: "36" }, context);
+
+    expect(draft!.body.blankValues).toEqual({ Dente: "36" });
+  });
+
   test.each(["Dente", "Tooth"])("is filled by an answer to %s", (name) => {
     const drafts = buildProtocolDrafts(PROTOCOL, starters, { [name]: "36" }, context);
 
