@@ -141,7 +141,7 @@ export async function previewBatch(
     ];
     const conflict = original && findReplacementConflict(original, drafts);
     const fieldErrors = {
-      ...findExcerptErrors(draft, printoutJson, printout.language),
+      ...findExcerptErrors(draft, printoutJson),
       ...validateDocumentBody(content.body, context, original),
     };
     const issueErrors = conflict

@@ -1,4 +1,4 @@
-import type { Language, Localized, LocalizedFieldErrors } from "@rubrica/clinical/common";
+import type { Localized, LocalizedFieldErrors } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 
 /**
@@ -14,10 +14,11 @@ export const EXCERPT_MARKS: Localized = {
 export function findExcerptErrors(
   draft: ClinicalDocument,
   printoutJson: string,
-  documentLanguage: Language,
 ): LocalizedFieldErrors {
-  const mark = EXCERPT_MARKS[documentLanguage];
-  if (draft.type !== "other" || !printoutJson.includes(`[[${mark}`)) return {};
+  if (draft.type !== "other") return {};
+  // The document language can change between the queries for the history and for the issuer.
+  const mark = Object.values(EXCERPT_MARKS).find((text) => printoutJson.includes(`[[${text}`));
+  if (!mark) return {};
   return {
     "fields.medicines": {
       en: `One medicine's instructions are too long for a letter. Leave out the one marked “${mark}”.`,
