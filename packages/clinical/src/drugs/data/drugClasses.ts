@@ -1,5 +1,6 @@
 // Each value lists the names that an allergy tag may use, as "English names | Portuguese names".
-// Each language starts with its label. Singular forms are derived.
+// Each language starts with its label. A singular is derived by dropping each final "s", and any
+// other singular is listed.
 
 /** An allergy to one member raises a major alert for every other member. */
 export const ALLERGY_CLASSES = {
@@ -9,7 +10,7 @@ export const ALLERGY_CLASSES = {
   aminoglycosides: "aminoglycosides | aminoglicosídeos",
   aminoquinolines: "aminoquinolines | aminoquinolinas",
   aminosalicylates: "aminosalicylates | aminossalicilatos",
-  arbs: "angiotensin receptor blockers, ARBs, sartans | bloqueadores do receptor de angiotensina, BRAs, sartanas",
+  arbs: "angiotensin receptor blockers, ARBs, sartans | bloqueadores do receptor de angiotensina, bloqueador do receptor de angiotensina, BRAs, sartanas",
   azoles: "azole antifungals, azoles | antifúngicos azólicos, azóis, azol, azólicos, imidazólicos",
   barbiturates: "barbiturates | barbitúricos",
   benzimidazoles: "benzimidazole anthelmintics | anti-helmínticos benzimidazólicos",
@@ -27,8 +28,8 @@ export const ALLERGY_CLASSES = {
     "ester local anaesthetics, ester anesthetics, esters, PABA | anestésicos locais tipo éster, ésteres",
   fibrates: "fibrates | fibratos",
   gabapentinoids: "gabapentinoids | gabapentinoides",
-  gliflozins: "SGLT2 inhibitors, gliflozins | inibidores do SGLT2, gliflozinas",
-  gliptins: "DPP-4 inhibitors, gliptins | inibidores da DPP-4, gliptinas",
+  gliflozins: "SGLT2 inhibitors, gliflozins | inibidores do SGLT2, inibidor do SGLT2, gliflozinas",
+  gliptins: "DPP-4 inhibitors, gliptins | inibidores da DPP-4, inibidor da DPP-4, gliptinas",
   glp1Agonists: "GLP-1 agonists | agonistas do GLP-1",
   guanosineAntivirals: "aciclovir-type antivirals | antivirais análogos do aciclovir",
   heparins: "heparins | heparinas",
@@ -44,9 +45,10 @@ export const ALLERGY_CLASSES = {
   opioids: "opioids, opiates, narcotics | opioides, opiáceos",
   penicillins: "penicillins, PCN, aminopenicillins | penicilinas, aminopenicilinas",
   phenothiazines: "phenothiazines | fenotiazinas",
-  pde5Inhibitors: "PDE5 inhibitors | inibidores da PDE5",
+  pde5Inhibitors: "PDE5 inhibitors | inibidores da PDE5, inibidor da PDE5",
   piperazineAntihistamines: "piperazine antihistamines | anti-histamínicos piperazínicos",
-  protonPumpInhibitors: "proton pump inhibitors, PPIs | inibidores da bomba de prótons, IBPs",
+  protonPumpInhibitors:
+    "proton pump inhibitors, PPIs | inibidores da bomba de prótons, inibidor da bomba de prótons, IBPs",
   pyrazolones: "pyrazolones, pyrazolidines | pirazolonas, pirazolônicos, pirazolidinas",
   quinolones: "quinolones, fluoroquinolones | quinolonas, fluoroquinolonas, fluorquinolonas",
   retinoids: "retinoids | retinoides",
@@ -89,9 +91,11 @@ export const THERAPEUTIC_CLASSES = {
   antivirals: "antivirals | antivirais",
   betaAgonists: "beta-2 agonists | agonistas beta-2",
   betaLactams: "beta-lactams, betalactams | betalactâmicos, beta-lactâmicos",
-  calciumChannelBlockers: "calcium channel blockers | bloqueadores dos canais de cálcio",
+  calciumChannelBlockers:
+    "calcium channel blockers | bloqueadores dos canais de cálcio, bloqueador dos canais de cálcio",
   cardiovascularDrugs: "cardiovascular medicines | medicamentos cardiovasculares",
-  cholinesteraseInhibitors: "cholinesterase inhibitors | inibidores da colinesterase",
+  cholinesteraseInhibitors:
+    "cholinesterase inhibitors | inibidores da colinesterase, inibidor da colinesterase",
   decongestants: "decongestants | descongestionantes",
   dentalProducts: "oral care products | produtos de uso bucal",
   dermatologicals: "skin medicines | medicamentos dermatológicos",
@@ -100,25 +104,26 @@ export const THERAPEUTIC_CLASSES = {
   eyeDrugs: "eye medicines | medicamentos oftálmicos",
   gastrointestinalDrugs: "digestive medicines | medicamentos do aparelho digestivo",
   generalAnaesthetics:
-    "general anaesthetics, general anesthetics | anestésicos gerais, anestesia geral",
+    "general anaesthetics, general anesthetics | anestésicos gerais, anestésico geral, anestesia geral",
   goutDrugs: "gout medicines | antigotosos",
-  h2Blockers: "H2 blockers | bloqueadores H2",
+  h2Blockers: "H2 blockers | bloqueadores H2, bloqueador H2",
   herbals: "herbal medicines | fitoterápicos",
   hormones: "hormonal medicines | medicamentos hormonais",
   hypnotics: "hypnotics | hipnóticos",
-  immunosuppressants: "immunosuppressants | imunossupressores",
+  immunosuppressants: "immunosuppressants | imunossupressores, imunossupressor",
   laxatives: "laxatives | laxantes",
   localAnaesthetics:
     "local anaesthetics, local anesthetics, anaesthetics, anesthetics | anestésicos locais, anestésico local, anestesia local, anestésicos",
   loopDiuretics: "loop diuretics | diuréticos de alça",
-  maois: "MAO inhibitors, MAOIs | inibidores da MAO, IMAOs",
+  maois: "MAO inhibitors, MAOIs | inibidores da MAO, inibidor da MAO, IMAOs",
   minerals: "minerals | minerais",
   muscleRelaxants: "muscle relaxants | relaxantes musculares, relaxante muscular",
   musculoskeletalDrugs: "bone and joint medicines | medicamentos osteoarticulares",
   nervousSystemDrugs: "nervous system medicines | medicamentos do sistema nervoso",
   potassiumSparingDiuretics: "potassium-sparing diuretics | diuréticos poupadores de potássio",
   progestogens: "progestogens, progestins | progestágenos",
-  proteaseInhibitors: "HIV protease inhibitors | inibidores da protease do HIV",
+  proteaseInhibitors:
+    "HIV protease inhibitors | inibidores da protease do HIV, inibidor da protease do HIV",
   respiratoryDrugs: "respiratory medicines | medicamentos do aparelho respiratório",
   snris: "SNRIs | IRSN",
   stimulants: "amphetamine-like stimulants, amphetamines | estimulantes anfetamínicos, anfetaminas",
