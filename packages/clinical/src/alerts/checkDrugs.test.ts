@@ -43,6 +43,11 @@ describe("interactions", () => {
     expect(listSeverities(first, second)).toEqual(["major"]);
   });
 
+  it("does not name atazanavir in the alert that nelfinavir shares with it", () => {
+    const [alert] = checkDrugs(["nelfinavir", "omeprazole"]).alerts;
+    expect(Object.values(alert!.message).join(" ")).not.toContain("atazanavir");
+  });
+
   it.each([
     ["sotalol", "haloperidol"],
     ["irinotecan", "cimetidine"],

@@ -64,8 +64,9 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     between: ["capecitabine, fluorouracil", "metronidazole"],
     severity: "major",
     message: {
-      en: "Fluorouracil is cleared more slowly, with a risk of severe toxicity.",
-      "pt-BR": "A fluoruracila é eliminada mais lentamente, com risco de toxicidade grave.",
+      en: "Fluorouracil, which is also the active form of capecitabine, is cleared more slowly, with a risk of severe toxicity.",
+      "pt-BR":
+        "A fluoruracila, que é também a forma ativa da capecitabina, é eliminada mais lentamente, com risco de toxicidade grave.",
     },
   },
   {
@@ -145,9 +146,9 @@ export const TOXICITY_AND_ABSORPTION_INTERACTIONS: InteractionDefinition[] = [
     between: ["atazanavir, nelfinavir", "protonPumpInhibitors"],
     severity: "major",
     message: {
-      en: "Much less atazanavir is absorbed, with a risk of treatment failure. Avoid the combination.",
+      en: "Much less of the antiviral is absorbed, with a risk of treatment failure. Avoid the combination.",
       "pt-BR":
-        "A absorção de atazanavir diminui muito, com risco de falha terapêutica. Evite a associação.",
+        "A absorção do antiviral diminui muito, com risco de falha terapêutica. Evite a associação.",
     },
   },
   {
