@@ -79,6 +79,12 @@ describe("a Portuguese starter's blank", () => {
     expect(draft!.body.blankValues).toEqual({ Dente: "36" });
   });
 
+  test("keeps its English name after an empty answer to that name", () => {
+    const [draft] = buildProtocolDrafts(PROTOCOL, starters, { Tooth: "" }, context);
+
+    expect(draft!.body.fields.site).toBe("Dente [[Tooth]]");
+  });
+
   test.each(["Dente", "Tooth"])("is filled by an answer to %s", (name) => {
     const drafts = buildProtocolDrafts(PROTOCOL, starters, { [name]: "36" }, context);
 
