@@ -14,13 +14,10 @@ import {
   updateDraft,
 } from "../../apps/mobile/src/features/sync/draftThunks";
 import { getOutboxKindDefinition } from "../../apps/mobile/src/features/sync/kinds";
-import {
-  listRowChanges,
-  selectClosedItems,
-  selectWritesSince,
-} from "../../apps/mobile/src/features/sync/rowChanges";
+import { listRowChanges, selectWritesSince } from "../../apps/mobile/src/features/sync/rowChanges";
 import { holdNote, saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
 import { getLanguage } from "../../apps/mobile/src/i18n/language";
+import { selectClosedItems } from "../../apps/mobile/src/store/outboxSelectors";
 import { closeEditor } from "../../apps/mobile/src/store/outboxSlice";
 import { mergeDatedRows } from "../../apps/mobile/src/utils/mergeRows";
 import type { TestAccount } from "./apiClient";

@@ -2,7 +2,7 @@ import type { NoteAmendment } from "@rubrica/clinical/history";
 import type { AppThunk } from "../../store/createStore";
 import { createItem, type OutboxContents } from "../../store/outboxItems";
 import { removeItem } from "../../store/outboxSlice";
-import { writeItem } from "../sync/writeItem";
+import { writeItem } from "../../store/writeItem";
 
 /** A note has at most one unfinished amendment of each kind. */
 export function getAmendmentItemId(noteId: string, kind: NoteAmendment["kind"]): string {

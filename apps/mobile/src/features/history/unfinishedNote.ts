@@ -1,6 +1,6 @@
 import type { RootState } from "../../store/createStore";
 import type { OutboxItem } from "../../store/outboxItems";
-import { selectClosedItems } from "../sync/rowChanges";
+import { selectClosedItems } from "../../store/outboxSelectors";
 
 /** A note that was typed for this patient but not saved, unless its form is open. */
 export function selectUnfinishedNote(

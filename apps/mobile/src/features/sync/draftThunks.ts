@@ -12,10 +12,10 @@ import {
   type LocalDraftContent,
 } from "../../store/outboxItems";
 import { closeEditor, markDiscarded, putItem } from "../../store/outboxSlice";
+import { writeItem } from "../../store/writeItem";
 import { syncEndpoints } from "./api";
 import { invalidateItemTags, syncItem } from "./syncOutbox";
 import { localizeRejection } from "./uploadErrors";
-import { writeItem } from "./writeItem";
 
 export function selectOpenDraft(state: RootState, editorKey: string): DraftItem | undefined {
   return Object.values(state.outbox.items).find(

@@ -1,12 +1,6 @@
-import { createSelector } from "@reduxjs/toolkit";
 import type { Language } from "@rubrica/clinical/common";
 import type { RootState } from "../../store/createStore";
-import {
-  getItemPatient,
-  isUnsynced,
-  sortByWritingTime,
-  type OutboxItem,
-} from "../../store/outboxItems";
+import { getItemPatient, type OutboxItem } from "../../store/outboxItems";
 import type { RecentWrites, RecordRow } from "../../store/recentWritesSlice";
 import type { RowChange } from "../../utils/mergeRows";
 import { getZonedDate } from "../../utils/zonedTime";
@@ -20,17 +14,7 @@ export function isDocumentChange(
   return change.row === null || "status" in change.row;
 }
 
-// Both selectors leave out an open record, so that typing does not re-render the lists behind it.
-
-export const selectClosedItems = createSelector(
-  (state: RootState) => state.outbox.items,
-  (items): OutboxItem[] =>
-    sortByWritingTime(
-      Object.values(items).filter((item) => isUnsynced(item) && item.editorKeys.length === 0),
-    ),
-);
-
-/** The writes that a list requested at `loadedAt` may lack. */
+/** The writes that a list requested at `loadedAt` may lack, without those of an open record. */
 export function selectWritesSince(state: RootState, loadedAt: number): RecentWrites {
   return state.recentWrites.filter(
     ({ id, confirmedAt }) => confirmedAt >= loadedAt && !state.outbox.items[id]?.editorKeys.length,

@@ -5,9 +5,9 @@ import type { RequestError } from "../../api/errors";
 import type { AppThunk, RootState } from "../../store/createStore";
 import { createItem, type OutboxItem, type PatientReference } from "../../store/outboxItems";
 import { putItem, removeItem } from "../../store/outboxSlice";
+import { writeItem } from "../../store/writeItem";
 import { FIRST_REVISION } from "./kinds/kindDefinition";
 import { syncItem } from "./syncOutbox";
-import { writeItem } from "./writeItem";
 
 export type SaveOutcome = "synced" | "savedOnPhone";
 

@@ -12,7 +12,7 @@ import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
 import { UnfinishedItemRow } from "../../features/history/components/UnfinishedItemRow";
 import { usePatient } from "../../features/patients/hooks/usePatient";
-import { useUnsyncedItems } from "../../features/sync/hooks/useUnsyncedItems";
+import { useUnsyncedItems } from "../../store/outboxHooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function NoteDetailScreen({

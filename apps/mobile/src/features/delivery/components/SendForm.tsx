@@ -21,11 +21,11 @@ import {
   useIsOffline,
   useProfessional,
 } from "../../../store/hooks";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
 import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
-import { useUnsyncedItems } from "../../sync/hooks/useUnsyncedItems";
 import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
 import { useSendDocuments } from "../hooks/useSendDocuments";
 import { ChannelOption } from "./ChannelOption";
@@ -36,7 +36,7 @@ type Props = {
   patientId: string;
   /** Preselected in place of the last choice. */
   preferredChannels?: Channel[];
-  /** Offers t("sendForm.skip"). */
+  /** Offers "Don't send". */
   isOptional?: boolean;
   onDone: () => void;
   /** Shown below the channels. */
@@ -75,7 +75,7 @@ export function SendForm({
   const channels = usableChannels.filter(
     (channel) => overrides[channel] ?? defaultChannels.includes(channel),
   );
-  // A remembered "none" makes t("sendForm.skip") the main action. A channel stays ticked, so Send is one tap.
+  // A remembered "none" makes "Don't send" the main action. A channel stays ticked, so Send is one tap.
   const isSkipPreferred = isOptional && !hasDeadLink && lastChannels?.length === 0;
 
   function skipSending(): void {

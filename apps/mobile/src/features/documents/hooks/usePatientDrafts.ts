@@ -5,7 +5,7 @@ import {
 } from "@rubrica/clinical/documents";
 import { useState } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
-import { useUnsyncedItems } from "../../sync/hooks/useUnsyncedItems";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { useGetDocumentsByIdQuery } from "../api";
 import { useDocumentList } from "./useDocumentList";
 

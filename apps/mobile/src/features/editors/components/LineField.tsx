@@ -5,9 +5,9 @@ import { TextField } from "../../../components/fields/TextField";
 import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
-import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import { MergeTextField } from "./MergeTextField";
+import { SuggestionChips } from "./SuggestionChips";
 
 type Props = FieldEditorProps<FieldOfType<"line">>;
 

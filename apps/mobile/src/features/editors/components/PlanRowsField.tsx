@@ -19,9 +19,9 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
-import { SuggestionChips } from "../../suggestions/components/SuggestionChips";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import { RowFrame } from "./RowFrame";
+import { SuggestionChips } from "./SuggestionChips";
 
 export function PlanRowsField({
   field,

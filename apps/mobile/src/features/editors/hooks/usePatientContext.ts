@@ -5,9 +5,9 @@ import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { useMemo } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { getZonedDateTime } from "../../../utils/zonedTime";
 import { useGetMedicinesQuery } from "../../medicines/api";
-import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { usePatient } from "../../patients/hooks/usePatient";
 
 export type PatientContext = DocumentContext & {

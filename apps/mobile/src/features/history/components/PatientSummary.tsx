@@ -1,9 +1,9 @@
 import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { CurrentMedicinesCard } from "../../medicines/components/CurrentMedicinesCard";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
-import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { ConflictNotices } from "../../sync/components/ConflictNotices";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
 import { DocumentShortcuts } from "./DocumentShortcuts";

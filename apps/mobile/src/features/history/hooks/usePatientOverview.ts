@@ -5,9 +5,10 @@ import { useEffect } from "react";
 import { isNotFoundError } from "../../../api/errors";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useAppDispatch } from "../../../store/hooks";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { cachePatient } from "../../../store/patientCache";
 import { useGetMedicinesQuery } from "../../medicines/api";
-import { useIsLocalOnlyPatient, useLocalPatient } from "../../patients/hooks/useLocalPatient";
+import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import { useListHistoryInfiniteQuery } from "../api";
 
 type PatientOverviewResult = {

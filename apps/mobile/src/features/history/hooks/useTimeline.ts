@@ -6,8 +6,8 @@ import {
 } from "@rubrica/clinical/history";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline } from "../../../store/hooks";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { mergeDatedRows } from "../../../utils/mergeRows";
-import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
 import { useListHistoryInfiniteQuery } from "../api";
 

@@ -8,8 +8,8 @@ import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard"
 import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
+import type { ReplaceableSubmit } from "../../../forms/useReplaceableSubmit";
 import { spacing } from "../../../theme";
-import type { ReplaceableSubmit } from "../hooks/useReplaceableSubmit";
 
 type Props = {
   header: ReactElement;

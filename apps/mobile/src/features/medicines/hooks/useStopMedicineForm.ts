@@ -12,11 +12,11 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
+import { useReplaceableSubmit, type ReplaceableSubmit } from "../../../forms/useReplaceableSubmit";
 import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useToday } from "../../../store/hooks";
 import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "../api";
 import { useAllergyEdit } from "./useAllergyEdit";
-import { useReplaceableSubmit, type ReplaceableSubmit } from "./useReplaceableSubmit";
 
 const NO_CHOICE_MESSAGE = defineSchemaMessage({
   en: "Choose one of the two.",

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useGetPatientQuery } from "../api";
-import { useIsLocalOnlyPatient, useLocalPatient } from "../hooks/useLocalPatient";
+import { useLocalPatient } from "../hooks/useLocalPatient";
 
 type Props = { patientId: string };
 

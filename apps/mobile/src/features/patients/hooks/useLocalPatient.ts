@@ -3,20 +3,10 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { useMemo } from "react";
 import { useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
-import { useAppSelector, useProfessional } from "../../../store/hooks";
-import type { PatientItem } from "../../../store/outboxItems";
+import { useProfessional } from "../../../store/hooks";
+import { usePatientOutboxItem } from "../../../store/outboxHooks";
 import { patientsApi } from "../api";
 import { pickNewestRevision, selectListedPatient, toUnsyncedPatient } from "../localPatients";
-
-function usePatientOutboxItem(id: string | null): PatientItem | undefined {
-  const item = useAppSelector((state) => (id === null ? undefined : state.outbox.items[id]));
-  return item?.kind === "patient" ? item : undefined;
-}
-
-/** True for a patient who was added on this phone and does not exist on the server yet. */
-export function useIsLocalOnlyPatient(id: string | null): boolean {
-  return usePatientOutboxItem(id)?.baseRevision === null;
-}
 
 /**
  * The best copy of a patient on this phone, without a request: an unsynced edit, else the newest of

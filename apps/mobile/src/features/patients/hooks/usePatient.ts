@@ -1,8 +1,9 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useGetPatientQuery } from "../api";
-import { useIsLocalOnlyPatient, useLocalPatient } from "./useLocalPatient";
+import { useLocalPatient } from "./useLocalPatient";
 
 type PatientResult = {
   /** Includes unsynced edits. */

@@ -8,8 +8,8 @@ import {
 import { useRemainingPages } from "../../../api/useRemainingPages";
 import type { PagedQuery } from "../../../components/lists/PagedList";
 import { useIsOffline, useProfessional } from "../../../store/hooks";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { mergeRows } from "../../../utils/mergeRows";
-import { useUnsyncedItems } from "../../sync/hooks/useUnsyncedItems";
 import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
 import { toUnsyncedPatient } from "../localPatients";
 

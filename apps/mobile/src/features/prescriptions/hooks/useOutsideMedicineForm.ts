@@ -13,6 +13,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { useReplaceableSubmit, type ReplaceableSubmit } from "../../../forms/useReplaceableSubmit";
 import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useToday } from "../../../store/hooks";
 import {
@@ -20,10 +21,6 @@ import {
   useRemoveOutsideMedicineMutation,
 } from "../../medicines/api";
 import { useMedicines } from "../../medicines/hooks/useMedicines";
-import {
-  useReplaceableSubmit,
-  type ReplaceableSubmit,
-} from "../../medicines/hooks/useReplaceableSubmit";
 import { changeItem } from "../itemEdits";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { UNANSWERED_MESSAGE } from "../openQuestions";

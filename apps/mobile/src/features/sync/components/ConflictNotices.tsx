@@ -5,8 +5,8 @@ import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch } from "../../../store/hooks";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { removeItem } from "../../../store/outboxSlice";
-import { useUnsyncedItems } from "../hooks/useUnsyncedItems";
 import { describeNotice } from "../kinds/conflictNotice";
 
 /** Without `patientId`, the notices of every patient show, each with the patient's name. */

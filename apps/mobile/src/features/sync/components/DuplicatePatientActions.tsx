@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { useAppDispatch } from "../../../store/hooks";
 import type { PatientItem } from "../../../store/outboxItems";
+import { writeItem } from "../../../store/writeItem";
 import type { MainNavigation } from "../../../types/navigation";
 import { POSSIBLE_DUPLICATE_CODE } from "../kinds/patient";
-import { writeItem } from "../writeItem";
 
 type Props = { item: PatientItem; existingId: string };
 

@@ -8,7 +8,7 @@ import type { StoredRecord } from "../../../store/persistence/accountPersistence
 import { recoverText } from "../recoverText";
 import { CopyTextButton } from "./CopyTextButton";
 import { DiscardButton } from "./DiscardButton";
-import { ItemText } from "./UnsyncedText";
+import { UnsyncedText } from "./UnsyncedText";
 
 type Props = { record: StoredRecord };
 
@@ -34,7 +34,7 @@ export function UnreadableRecordCard({ record }: Props): ReactElement {
       />
       {text ? (
         <>
-          <ItemText text={text} />
+          <UnsyncedText text={text} />
           <CopyTextButton text={text} />
         </>
       ) : null}

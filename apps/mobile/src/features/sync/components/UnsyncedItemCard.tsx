@@ -21,7 +21,7 @@ import { describeFailure, localizeRejection } from "../uploadErrors";
 import { CopyTextButton } from "./CopyTextButton";
 import { DiscardButton } from "./DiscardButton";
 import { DuplicatePatientActions } from "./DuplicatePatientActions";
-import { ItemText } from "./UnsyncedText";
+import { UnsyncedText } from "./UnsyncedText";
 
 type Props = { item: OutboxItem };
 
@@ -71,7 +71,7 @@ export function UnsyncedItemCard({ item }: Props): ReactElement {
       {isWaiting && !item.isHeld && (
         <Badge icon="time-outline" label={t("itemCard.waitsForPatient")} />
       )}
-      {text ? <ItemText text={text} /> : null}
+      {text ? <UnsyncedText text={text} /> : null}
       {item.kind === "patient" && rejection?.existingId && (
         <DuplicatePatientActions item={item} existingId={rejection.existingId} />
       )}

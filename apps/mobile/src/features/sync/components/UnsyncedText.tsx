@@ -9,7 +9,7 @@ const MAX_COLLAPSED_LENGTH = 400;
 
 type Props = { text: string };
 
-export function ItemText({ text }: Props): ReactElement {
+export function UnsyncedText({ text }: Props): ReactElement {
   const { t } = useTranslation("sync");
   const [isExpanded, setIsExpanded] = useState(false);
   const isTruncated = !isExpanded && text.length > MAX_COLLAPSED_LENGTH;

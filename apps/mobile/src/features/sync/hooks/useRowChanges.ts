@@ -1,12 +1,8 @@
 import { shallowEqual } from "react-redux";
 import { useLanguage } from "../../../i18n/language";
 import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
-import {
-  listRowChanges,
-  selectClosedItems,
-  selectWritesSince,
-  type RecordRowChange,
-} from "../rowChanges";
+import { selectClosedItems } from "../../../store/outboxSelectors";
+import { listRowChanges, selectWritesSince, type RecordRowChange } from "../rowChanges";
 
 /**
  * What this phone changed since a list was requested, for one patient or all of them. `loadedAt`

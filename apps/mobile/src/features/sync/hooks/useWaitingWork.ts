@@ -1,7 +1,7 @@
 import { useAppSelector } from "../../../store/hooks";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import type { OutboxItem } from "../../../store/outboxItems";
 import type { StoredRecord } from "../../../store/persistence/accountPersistence";
-import { useUnsyncedItems } from "./useUnsyncedItems";
 
 type WaitingWork = { items: OutboxItem[]; unreadableRecords: StoredRecord[] };
 

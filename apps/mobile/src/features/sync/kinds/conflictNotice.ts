@@ -3,8 +3,8 @@ import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 import type { AppThunk } from "../../../store/createStore";
 import { createItem, type OutboxContents, type PatientReference } from "../../../store/outboxItems";
+import { writeItem } from "../../../store/writeItem";
 import { conflictSchema, describeConflict, type Conflict } from "../conflicts";
-import { writeItem } from "../writeItem";
 import {
   patientReferenceSchema,
   type ItemDescription,

@@ -8,10 +8,10 @@ import { z } from "zod";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
 import { createItem } from "../../../store/outboxItems";
+import { writeItem } from "../../../store/writeItem";
 import { rejectOnTimeout } from "../../../utils/rejectOnTimeout";
 import { syncEndpoints } from "../api";
 import { loadDocumentPdfSource } from "../loadDocumentPdfSource";
-import { writeItem } from "../writeItem";
 import {
   FIRST_REVISION,
   patientReferenceSchema,

@@ -3,8 +3,8 @@ import type { ReviewContext } from "@rubrica/clinical/templates";
 import { useMemo } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useGetCompleteMedicinesQuery } from "../../medicines/api";
-import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 import { usePatient } from "../../patients/hooks/usePatient";
 
 /** `context` is null until the patient and every medicine, past ones included, are loaded. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
-import { useIsLocalOnlyPatient } from "../../patients/hooks/useLocalPatient";
 
 type Props = { patientId: string };
 

@@ -1,6 +1,6 @@
-import type { AppThunk } from "../../store/createStore";
-import type { OutboxItem } from "../../store/outboxItems";
-import { putItem } from "../../store/outboxSlice";
+import type { AppThunk } from "./createStore";
+import type { OutboxItem } from "./outboxItems";
+import { putItem } from "./outboxSlice";
 
 /** Stores `item` as changed just now. Its time follows every other's, even if the clock went back. */
 export function writeItem(item: OutboxItem): AppThunk<void> {

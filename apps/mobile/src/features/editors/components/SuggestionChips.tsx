@@ -3,7 +3,7 @@ import type { SuggestionGroup } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
 import { Chip } from "../../../components/buttons/Chip";
 import { ChipScroller } from "../../../components/buttons/ChipScroller";
-import { useGetSuggestionsQuery } from "../api";
+import { useGetSuggestionsQuery } from "../../suggestions/api";
 
 const MAX_CHIP_COUNT = 12;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
+import { useFormSubmission, type FormSubmission } from "./useFormSubmission";
 
 export type ReplaceableSubmit = FormSubmission & {
   /** Takes back what an earlier submit stored, and saves the form in its place. */

@@ -1,0 +1,12 @@
+import { createSelector } from "@reduxjs/toolkit";
+import type { RootState } from "./createStore";
+import { isUnsynced, sortByWritingTime, type OutboxItem } from "./outboxItems";
+
+/** Leaves out an open record, so that typing does not re-render the lists behind it. */
+export const selectClosedItems = createSelector(
+  (state: RootState) => state.outbox.items,
+  (items): OutboxItem[] =>
+    sortByWritingTime(
+      Object.values(items).filter((item) => isUnsynced(item) && item.editorKeys.length === 0),
+    ),
+);
