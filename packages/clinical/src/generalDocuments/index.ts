@@ -23,6 +23,7 @@ export {
   findStaleMedicinesProblem,
   listTickedMedicines,
   type TickedMedicine,
+  type TickValues,
 } from "./medicineTicks";
 export * from "./mergeFieldLabels";
 export {

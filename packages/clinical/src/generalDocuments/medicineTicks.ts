@@ -6,7 +6,7 @@ import {
   type Localized,
 } from "../common";
 import type { LetterMedicine } from "../printouts";
-import type { FieldValues } from "./content";
+import type { FieldValue, FieldValues } from "./content";
 import type { FieldOfType } from "./definition";
 import { readRows, readStrings } from "./fieldValues";
 import { joinMessages } from "./joinMessages";
@@ -19,6 +19,12 @@ import { computeChecksum, describeTick, isSameMedicine, maskTickId } from "./tic
  */
 
 type MedicinesField = FieldOfType<"medicines">;
+
+/** Every field value that the ticks are read from. */
+export type TickValues = Record<
+  "medicines" | "draftMedicines" | "untickedMedicines" | "medicineAmounts" | "medicinesChecksum",
+  FieldValue | undefined
+>;
 
 export type TickedMedicine = { medicine: LetterMedicine; amount: string };
 
@@ -51,7 +57,7 @@ function isSelectedBy(medicine: LetterMedicine, tick = ""): boolean {
 
 function getTickState(
   field: MedicinesField,
-  fields: FieldValues,
+  fields: Partial<TickValues>,
   medicine: LetterMedicine,
 ): TickState {
   const value = fields.medicines ?? field.isTickedByDefault;
@@ -73,7 +79,7 @@ function getTickState(
 /** The ticked ones of `medicines`, in their order. */
 export function listTickedMedicines(
   field: MedicinesField,
-  fields: FieldValues,
+  fields: Partial<TickValues>,
   medicines: LetterMedicine[],
 ): TickedMedicine[] {
   const amountRows = readRows(fields.medicineAmounts);
@@ -107,7 +113,7 @@ export function createMedicineValues(
 }
 
 /** True when `medicinesChecksum`, which the first release stored, is that of other current lines. */
-function hasOutdatedChecksum(fields: FieldValues, medicines: LetterMedicine[]): boolean {
+function hasOutdatedChecksum(fields: Partial<TickValues>, medicines: LetterMedicine[]): boolean {
   if (fields.medicinesChecksum === undefined) return false;
   const currentLines = medicines
     .flatMap((medicine) => medicine.firstReleaseLines)
@@ -119,7 +125,7 @@ function hasOutdatedChecksum(fields: FieldValues, medicines: LetterMedicine[]): 
 }
 
 /** The stored ticks and amounts that select none of `tickedMedicines`, even at another dose. */
-function listStaleTicks(fields: FieldValues, tickedMedicines: TickedMedicine[]): string[] {
+function listStaleTicks(fields: Partial<TickValues>, tickedMedicines: TickedMedicine[]): string[] {
   const draftTicks = readStrings(fields.draftMedicines);
   const amountTicks = readRows(fields.medicineAmounts).map((row) => row.medicine ?? "");
   return [...readStrings(fields.medicines), ...amountTicks].filter(
@@ -132,7 +138,7 @@ function listStaleTicks(fields: FieldValues, tickedMedicines: TickedMedicine[]):
 }
 
 /** True when the tick followed a change of dose, and the amount carried was for the earlier one. */
-function hasOutdatedAmount(fields: FieldValues, medicine: LetterMedicine): boolean {
+function hasOutdatedAmount(fields: Partial<TickValues>, medicine: LetterMedicine): boolean {
   const ticks = [...readStrings(fields.medicines), ...readStrings(fields.draftMedicines)];
   return (
     !ticks.includes(medicine.id) &&
@@ -149,7 +155,7 @@ function formatProblem(introduction: Localized, names: string[]): Localized | nu
 /** Says how the stored ticks differ from `medicines`, or returns null. */
 export function findStaleMedicinesProblem(
   field: MedicinesField,
-  fields: FieldValues,
+  fields: Partial<TickValues>,
   medicines: LetterMedicine[],
 ): Localized | null {
   const tickedMedicines = listTickedMedicines(field, fields, medicines);

@@ -6,6 +6,7 @@ import {
   type FieldOfType,
   type FieldValues,
   type TickedMedicine,
+  type TickValues,
 } from "@rubrica/clinical/generalDocuments";
 import type { LetterMedicine } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
@@ -28,7 +29,10 @@ type Props = {
   onFieldChange: FieldChangeHandler;
 };
 
-type ChecklistProps = Omit<Props, "patientId"> & { context: PatientContext };
+type ChecklistProps = Omit<Props, "fields" | "patientId"> & {
+  fields: TickValues;
+  context: PatientContext;
+};
 
 function MedicineChecklist({
   field,
@@ -100,11 +104,26 @@ function MedicineChecklist({
 }
 
 /** Waits for the medicines, because an empty checklist would read as "takes nothing". */
-export function MedicinesField({ patientId, ...checklistProps }: Props): ReactElement {
+export function MedicinesField({
+  field,
+  fields,
+  patientId,
+  errors,
+  onFieldChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { context, medicinesQuery } = usePatientContext(patientId);
+  // These alone, so that a keystroke in another field does not render the checklist.
+  const { medicines, draftMedicines, untickedMedicines, medicineAmounts, medicinesChecksum } =
+    fields;
   return context?.areMedicinesLoaded ? (
-    <MedicineChecklist {...checklistProps} context={context} />
+    <MedicineChecklist
+      field={field}
+      fields={{ medicines, draftMedicines, untickedMedicines, medicineAmounts, medicinesChecksum }}
+      context={context}
+      errors={errors}
+      onFieldChange={onFieldChange}
+    />
   ) : (
     <LoadStateCard subject={t("subjects.medicines")} query={medicinesQuery} />
   );

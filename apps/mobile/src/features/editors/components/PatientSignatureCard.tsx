@@ -25,6 +25,14 @@ import { SignatureSheet } from "./SignatureSheet";
 
 const NO_SIGNATURE = { patientSignature: null, signedWordingHash: null };
 
+/** Validation reads all of the text, so it waits for a pause in typing. */
+function useFirstProblem(body: DocumentBody, context: DocumentContext): string | undefined {
+  const language = useLanguage();
+  const debouncedBody = useDebouncedValue(body);
+  const errors = validateDocumentBody({ ...debouncedBody, ...NO_SIGNATURE }, context);
+  return Object.values(localizeFieldErrors(errors, language))[0];
+}
+
 type Props = {
   body: DocumentBody;
   context: DocumentContext;
@@ -35,14 +43,10 @@ type Props = {
 
 export function PatientSignatureCard({ body, context, hasError, onChange }: Props): ReactElement {
   const { t } = useTranslation("editors");
-  const language = useLanguage();
   // Fixed when the sheet opens, so that the wording cannot change under the signer.
   const [printoutToSign, setPrintoutToSign] = useState<Printout | null>(null);
-  // Validation reads all of the text, so it waits for a pause in typing.
-  const debouncedBody = useDebouncedValue(body);
   // Signing waits for a complete document, because correcting it would clear the signature.
-  const errors = validateDocumentBody({ ...debouncedBody, ...NO_SIGNATURE }, context);
-  const [problem] = Object.values(localizeFieldErrors(errors, language));
+  const problem = useFirstProblem(body, context);
   const printout = buildLocalPrintout(body, context);
   const signatureBlock = printout.blocks.find(({ type }) => type === "signatures");
 

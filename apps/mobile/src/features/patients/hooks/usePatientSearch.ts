@@ -18,6 +18,10 @@ type PatientSearchResult = {
   query: PagedQuery;
 };
 
+function toQueryText(searchText: string): string {
+  return searchText.trim().slice(0, MAX_FIELD_LENGTH);
+}
+
 function sortByName(patients: Patient[]): Patient[] {
   return patients
     .map((patient) => ({ patient, sortKey: foldName(patient.name) }))
@@ -40,7 +44,7 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
   const isOffline = useIsOffline();
   const professionalId = useProfessional().id;
   const unsyncedItems = useUnsyncedItems("patient");
-  const queryText = searchText.trim().slice(0, MAX_FIELD_LENGTH);
+  const queryText = toQueryText(searchText);
   const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : queryText, archived });
   const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
 
@@ -49,7 +53,8 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
 
   const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
   const unsyncedPatients = unsyncedItems.map((item) => toUnsyncedPatient(item, professionalId));
-  const search = parsePatientSearch(queryText);
+  // Reusing `queryText` from above the hooks would keep the React Compiler from memoising the merge.
+  const search = parsePatientSearch(toQueryText(searchText));
   const patients =
     isOffline || unsyncedPatients.length > 0
       ? mergePatients(listedPatients, recentPatients ?? [], unsyncedPatients).filter(

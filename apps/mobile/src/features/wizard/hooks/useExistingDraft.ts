@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { isRequestError } from "../../../api/errors";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import type { MainNavigation } from "../../../types/navigation";
@@ -9,15 +9,16 @@ import type { DraftActions } from "./useDraft";
 export function useExistingDraft(draftId: string | undefined, actions: DraftActions): LoadQuery {
   const navigation = useNavigation<MainNavigation>();
   const [error, setError] = useState<unknown>(null);
+  const openDraft = useEffectEvent((id: string) => actions.openDraft(id));
 
   useEffect(() => {
     if (!draftId) return;
     if (!error) {
-      actions.openDraft(draftId).catch(setError);
+      openDraft(draftId).catch(setError);
     } else if (isRequestError(error) && error.code === "not_a_draft") {
       navigation.replace("DocumentDetail", { documentId: draftId });
     }
-  }, [draftId, actions, error, navigation]);
+  }, [draftId, error, navigation]);
 
   return { error, isFetching: !error, refetch: () => setError(null) };
 }
