@@ -17,6 +17,7 @@ import { FormTextField } from "../../forms/FormTextField";
 import { useFormSubmission } from "../../forms/useFormSubmission";
 import { useLeaveGuard } from "../../forms/useLeaveGuard";
 import { useSchemaForm } from "../../forms/useSchemaForm";
+import { useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 const COMMON_REASON_KEYS = ["mistake", "wrongPatient", "treatmentChanged"] as const;
@@ -27,11 +28,15 @@ export function CancelDocumentScreen({
 }: MainScreenProps<"CancelDocument">): ReactElement {
   const { t } = useTranslation("documentDetail");
   const { documentId, type, label, patientName } = route.params;
+  const { documentLanguage } = useProfessional();
   const [cancelDocument] = useCancelDocumentMutation();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useSchemaForm(cancelDocumentSchema, { reason: "" });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
-  const commonReasons = COMMON_REASON_KEYS.map((key) => t(`cancelReasons.${key}`));
+  // The reason prints in an exported record, so it follows the document language.
+  const commonReasons = COMMON_REASON_KEYS.map((key) =>
+    t(`cancelReasons.${key}`, { lng: documentLanguage }),
+  );
 
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ reason }) => {
     await cancelDocument({ id: documentId, reason, idempotencyKey }).unwrap();

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { listUnusableDeliveries } from "@rubrica/clinical/deliveries";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { describeDocumentRow, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { Row } from "../../../components/primitives/Row";
+import { useLanguage } from "../../../i18n/language";
 import { useSharePdf } from "../../../services/useSharePdf";
 import { useAppDispatch } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
@@ -17,13 +18,15 @@ type Props = { document: ClinicalDocument };
 
 export function DocumentActionBar({ document }: Props): ReactElement {
   const { t } = useTranslation("documentDetail");
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const { sharePdf, isSharing, error } = useSharePdf();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { id: documentId, patientId, label, status, deliveries } = document;
+  const { id: documentId, patientId, status, deliveries } = document;
 
   function openSendScreen(): void {
+    const { label } = describeDocumentRow(document, language);
     const failedChannels = listUnusableDeliveries(deliveries).map(({ channel }) => channel);
     navigation.navigate("ResendDocument", { documentId, patientId, label, failedChannels });
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { describeDocumentRow, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { ListRow } from "../../../components/lists/ListRow";
 import { IconTile } from "../../../components/primitives/IconTile";
 import { Spinner } from "../../../components/primitives/Spinner";
 import { Sheet } from "../../../components/sheets/Sheet";
+import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
@@ -18,6 +19,7 @@ type Props = { document: ClinicalDocument; onClose: () => void };
 
 export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
   const { t } = useTranslation("documentDetail");
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const { patient } = usePatient(document.patientId);
   const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
@@ -37,7 +39,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
     navigation.navigate("CancelDocument", {
       documentId: document.id,
       type: document.type,
-      label: document.label,
+      label: describeDocumentRow(document, language).label,
       patientName: document.patientName,
     });
   }

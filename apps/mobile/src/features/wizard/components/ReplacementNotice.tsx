@@ -1,5 +1,5 @@
 import { formatShortDate } from "@rubrica/clinical/common";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { describeDocumentRow, type ClinicalDocument } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -16,7 +16,7 @@ export function ReplacementNotice({ original, onUnlink }: Props): ReactElement {
   const { t } = useTranslation("wizard");
   const language = useLanguage();
   const description = t("replacement.original", {
-    label: original.label,
+    label: describeDocumentRow(original, language).label,
     date: formatShortDate(original.date, language),
     code: original.verificationCode ?? "",
   });

@@ -1,6 +1,7 @@
 import type { DocumentPreview } from "@rubrica/clinical/documents";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isConnectionError } from "../../../api/errors";
+import { useLanguage } from "../../../i18n/language";
 import { useIsOffline } from "../../../store/hooks";
 import { useLoadPreviewsMutation } from "../../documents/api";
 
@@ -21,13 +22,15 @@ export type PreviewReview = {
 type LoadResult = { contentKey: string; reviews?: DocumentReview[]; error?: unknown };
 
 /**
- * Loads the previews afresh when `contentKey` changes, and retries on reconnection. `uploadDrafts`
- * resolves to the drafts' ids once the server has their latest content.
+ * Loads the previews afresh when `draftsKey` or the language changes, and retries on reconnection.
+ * `uploadDrafts` resolves to the drafts' ids once the server has their latest content.
  */
 export function usePreviewReview(
-  contentKey: string,
+  draftsKey: string,
   uploadDrafts: () => Promise<string[]>,
 ): PreviewReview {
+  const language = useLanguage();
+  const contentKey = `${language}/${draftsKey}`;
   const isOffline = useIsOffline();
   const [loadPreviews] = useLoadPreviewsMutation();
   const [attemptCount, setAttemptCount] = useState(0);
