@@ -13,6 +13,14 @@ const OPERATOR_FILES = [
 const CAPITALIZED_WORD = "/^[A-Z][a-z]+(?![a-zA-Z_\\u002F]|-[A-Z])/";
 const PHRASE = "/[A-Za-z]{2} | [A-Za-z]{2}/";
 
+const UNTRANSLATED_MESSAGE = "Text for users needs both languages.";
+
+/** A string that JSX shows or reads out, even a lone lower-case word. */
+const JSX_TEXTS = [
+  "JSXElement > JSXExpressionContainer > Literal[value=/[a-z]/]",
+  "JSXAttribute[name.name=/(label|title|^hint|message|placeholder|subject|accessibleName|itemName)$/i] > Literal[value=/[a-z]/]",
+];
+
 /** Strings that only programmers read, or that stand beside their translation. */
 const EXEMPT_PARENTS = [
   "TSLiteralType",
@@ -38,7 +46,7 @@ function forbidUntranslatedText(patterns, exemptParents, exemptNodes = []) {
   const descendants = [...EXEMPT_PARENTS, ...exemptParents].map((parent) => `${parent} *`);
   const exemptions = [...descendants, ...exemptNodes];
   const selector = `:matches(${texts.join(", ")}):not(${exemptions.join(", ")})`;
-  return ["error", { selector, message: "Text for users needs both languages." }];
+  return ["error", { selector, message: UNTRANSLATED_MESSAGE }];
 }
 
 export default defineConfig(
@@ -70,24 +78,27 @@ export default defineConfig(
       // Syntax for which the React Compiler would silently skip a component or hook.
       "react-hooks/todo": "error",
       "react/jsx-no-literals": "error",
-      "no-restricted-syntax": forbidUntranslatedText(
-        [CAPITALIZED_WORD, PHRASE],
-        [
-          // Cache tags.
-          "Property[key.name=/^(provides|invalidates|list)Tags$/]",
-          'CallExpression[callee.property.name="invalidateTags"]',
-          'FunctionDeclaration[id.name=/^list.*Tags$/]:has(TSTypeReference[typeName.name="CacheTag"])',
-          // Headers, styles and paths.
-          "Property[key.name=/^(Authorization|boxShadow)$/]",
-          "VariableDeclarator[id.name=/_(STYLESHEET|DIRECTORY_NAMES?)$/]",
-        ],
-        [
-          ...ROUTE_NAMES,
-          // Translation keys and markup.
-          'CallExpression[callee.name="t"] > TemplateLiteral > TemplateElement',
-          "TemplateLiteral[quasis.0.value.raw=/^<!doctype/] > TemplateElement",
-        ],
-      ),
+      "no-restricted-syntax": [
+        ...forbidUntranslatedText(
+          [CAPITALIZED_WORD, PHRASE],
+          [
+            // Cache tags.
+            "Property[key.name=/^(provides|invalidates|list)Tags$/]",
+            'CallExpression[callee.property.name="invalidateTags"]',
+            'FunctionDeclaration[id.name=/^list.*Tags$/]:has(TSTypeReference[typeName.name="CacheTag"])',
+            // Headers, styles and paths.
+            "Property[key.name=/^(Authorization|boxShadow)$/]",
+            "VariableDeclarator[id.name=/_(STYLESHEET|DIRECTORY_NAMES?)$/]",
+          ],
+          [
+            ...ROUTE_NAMES,
+            // Translation keys and markup.
+            'CallExpression[callee.name="t"] > TemplateLiteral > TemplateElement',
+            "TemplateLiteral[quasis.0.value.raw=/^<!doctype/] > TemplateElement",
+          ],
+        ),
+        { selector: JSX_TEXTS.join(", "), message: UNTRANSLATED_MESSAGE },
+      ],
     },
   },
   {
