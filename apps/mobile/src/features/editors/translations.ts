@@ -35,6 +35,7 @@ export const editorsTranslations = defineTranslations({
       notesLabel: "Notes to print",
       subtitle: "Optional. Empty sections do not print.",
       title: "Anything else",
+      titleHint: "Default: {{title}}",
       titleLabel: "Printed title",
     },
     fields: {
@@ -158,6 +159,7 @@ export const editorsTranslations = defineTranslations({
       notesLabel: "Observações a imprimir",
       subtitle: "Opcional. Seções vazias não são impressas.",
       title: "Complemento",
+      titleHint: "Padrão: {{title}}",
       titleLabel: "Título impresso",
     },
     fields: {

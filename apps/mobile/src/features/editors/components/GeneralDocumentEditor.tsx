@@ -103,7 +103,7 @@ export function GeneralDocumentEditor({
           <TextField
             {...titleProps}
             label={t("extras.titleLabel")}
-            placeholder={definition.title[documentLanguage]}
+            hint={t("extras.titleHint", { title: definition.title[documentLanguage] })}
           />
         </Card>
       )}

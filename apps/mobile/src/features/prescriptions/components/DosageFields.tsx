@@ -1,14 +1,16 @@
 import { ITEM_CHOICES, isAsNeeded } from "@rubrica/clinical/documents";
 import { useRef, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { DayCountField } from "../../../components/fields/DayCountField";
 import { SwitchField } from "../../../components/fields/SwitchField";
 import { TextField } from "../../../components/fields/TextField";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { useProfessional } from "../../../store/hooks";
+import { spacing } from "../../../theme";
 import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
 import { ChoiceTextField } from "./ChoiceTextField";
 
@@ -23,6 +25,8 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
   const { t } = useTranslation("prescriptions");
   const { item, errors, onChange } = fieldProps;
   const { documentLanguage } = useProfessional();
+  // Half of a narrow card would cut off a dose such as "2 comprimidos".
+  const isNarrow = useIsNarrowLayout();
   const doseInput = useRef<TextInput>(null);
   const frequencyInput = useRef<TextInput>(null);
   const frequencies = ITEM_CHOICES[documentLanguage].frequency.filter(
@@ -32,9 +36,9 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
 
   return (
     <>
-      <Row alignTop>
+      <View style={[styles.pair, !isNarrow && styles.sideBySide]}>
         <TextField
-          grow
+          grow={!isNarrow}
           ref={strengthRef}
           label={t("fields.strength")}
           placeholder={t("fields.strengthPlaceholder")}
@@ -45,7 +49,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
           onSubmitEditing={() => doseInput.current?.focus()}
         />
         <TextField
-          grow
+          grow={!isNarrow}
           ref={doseInput}
           label={t("fields.dose")}
           placeholder={t("fields.dosePlaceholder")}
@@ -55,7 +59,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
           {...NEXT_KEY_PROPS}
           onSubmitEditing={() => frequencyInput.current?.focus()}
         />
-      </Row>
+      </View>
       <ChoiceTextField
         ref={frequencyInput}
         label={t("fields.frequency")}
@@ -105,3 +109,8 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { gap: spacing.sm },
+  sideBySide: { flexDirection: "row" },
+});
