@@ -27,18 +27,20 @@ export async function signIn(page: Page, account: Credentials): Promise<void> {
 export async function submitCredentials(
   page: Page,
   { email, password }: Credentials,
-  buttonName = "Sign in",
+  buttonName: string | RegExp = /^(Sign in|Entrar)$/,
 ): Promise<void> {
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("textbox", { name: /^(Password|Senha)/ }).fill(password);
   await page.getByRole("button", { name: buttonName, exact: true }).click();
 }
 
 /** From the sign-in screen of a running app to Home. */
 export async function submitSignIn(page: Page, account: Credentials): Promise<void> {
   await submitCredentials(page, account);
-  await page.getByRole("textbox", { name: "Code" }).fill(await takeEmailedCode(account.email));
-  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+  await page
+    .getByRole("textbox", { name: /^(Code|Código)$/ })
+    .fill(await takeEmailedCode(account.email));
+  await expect(page.getByRole("tab", { name: /^(Home|Início)$/ })).toBeVisible();
 }
 
 /** From any tab to the sign-in screen. */
@@ -52,6 +54,6 @@ export async function signOut(page: Page): Promise<void> {
 
 /** Presses the digits on the PIN pad, which submits on the sixth. */
 export async function enterPin(page: Page, pin: string): Promise<void> {
-  const pinPad = page.getByRole("group", { name: "PIN pad" });
+  const pinPad = page.getByRole("group", { name: /^(PIN pad|Teclado do PIN)$/ });
   for (const digit of pin) await pinPad.getByRole("button", { name: digit, exact: true }).click();
 }

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 type InboxMessage = { id: string; text: string };
 
 /** Waits for the oldest message to `recipient` that matches `pattern`, deletes it and returns the match. */
-async function takeMatch(recipient: string, pattern: RegExp): Promise<string> {
+export async function takeMatch(recipient: string, pattern: RegExp): Promise<string> {
   const apiUrl = `${process.env.INBOX_URL}/api/email`;
   let message: InboxMessage | undefined;
   await expect

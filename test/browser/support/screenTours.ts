@@ -1,0 +1,286 @@
+import { expect, type Page } from "@playwright/test";
+import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
+import type { TestAccount } from "../../support/apiClient";
+import { generateEmail } from "../../support/credentials";
+import {
+  buildPortuguesePrescription,
+  createPortuguesePatient,
+  PORTUGUESE_EXAM_REQUEST,
+  PORTUGUESE_LETTER,
+} from "../../support/portugueseRecords";
+import { createDraft, createPatient } from "../../support/records";
+import { createProtocol, createTemplate } from "../../support/templateRecords";
+import { enterPin, signIn, signUpAccountWithoutPin, submitCredentials } from "./accounts";
+
+/** A string presses the button, tab or choice whose name starts so, in English or Portuguese. */
+export type Step = string | ((page: Page, account: TestAccount) => Promise<unknown>);
+
+/** The steps from each stop to the next. A stop is named "Route" or "Route, what it shows". */
+type Tour = Record<string, Step[]>;
+
+function fillField(labelPattern: string, getText: (account: TestAccount) => string): Step {
+  return (page, account) =>
+    page
+      .getByLabel(new RegExp(`^(${labelPattern})$`))
+      .and(page.locator("input:visible, textarea:visible"))
+      .fill(getText(account));
+}
+
+const openApp: Step = (page) => page.goto("/");
+const pressPin: Step = (page, { pin }) => enterPin(page, pin);
+const fillPassword = fillField("Password|Senha", ({ password }) => password);
+
+const signInToClinic: Step = async (page, account) => {
+  const { id } = await createPortuguesePatient(account);
+  const { type, ...body } = PORTUGUESE_LETTER;
+  await createDraft(account, id, PORTUGUESE_EXAM_REQUEST);
+  await createDraft(account, id, buildPortuguesePrescription({ drugName: "Amoxicilina" }));
+  await createTemplate(account, { name: "Retorno", type, body });
+  await createProtocol(account, {
+    name: "Exodontia",
+    indication: "Exodontia simples",
+    prescriptionItems: [{ drugName: "Dipirona", dose: "1 g", frequency: "A cada 6 horas" }],
+    examItems: PORTUGUESE_EXAM_REQUEST.examItems,
+    templateIds: ["extraction-aftercare"],
+  });
+  await signIn(page, account);
+};
+
+const signInWithoutPin: Step = async (page) =>
+  signIn(page, await signUpAccountWithoutPin({ specialty: null, documentLanguage: "pt-BR" }));
+
+const goOffline: Step = async (page) => {
+  await page.context().setOffline(true);
+  await expect(page.getByRole("status").getByText(/offline|Sem conexão/)).toBeVisible();
+};
+
+const BACK = "Back$|Voltar$";
+const CLOSE = "Close$|Fechar$";
+const HOME = "Home$|Início$";
+const PATIENTS = "Patients$|Pacientes$";
+const PATIENT = "Maria Aux[^,]*, \\d";
+const PATIENT_OPTIONS = "Patient options|Opções do paciente";
+const FILTER_HISTORY = "Filter history|Filtrar histórico";
+const NEW_DOCUMENT = "New document|Novo documento";
+const PREVIEW = "Preview|Ver prévia";
+const MORE_ACTIONS = "More actions|Mais ações";
+const SEND_CODE = "Send code|Enviar código";
+const ADD_PATIENT = "Add patient|Adicionar paciente";
+const SAVE_PATIENT = "Save patient|Salvar paciente";
+
+const FILL_PATIENT = [
+  fillField("Full name|Nome completo", () => "Ana Teste"),
+  fillField("Birth date|Data de nascimento", () => "1990-01-01"),
+  "Female|Feminino",
+];
+
+const SIGNED_OUT: Tour = {
+  SignIn: [openApp],
+  PasswordRecovery: ["Forgot password|Esqueceu a senha"],
+  PasswordReset: [fillField("E-mail", generateEmail), SEND_CODE],
+  "SignUp, errors": [openApp, "Create an account|Criar uma conta", "Continu"],
+  "SignUp, second step": [
+    fillField("Full name|Nome completo", () => "Marta Lima"),
+    "Doctor|Medicina",
+    fillField("Council number|Nº do conselho", () => "123456"),
+    fillField("Council state|UF do conselho", () => "SP"),
+    "Continu",
+  ],
+  EmailCode: [openApp, (page, account) => submitCredentials(page, account)],
+};
+
+const NEW_ACCOUNT: Tour = {
+  "Home, empty": [signInWithoutPin],
+  "Templates, empty": ["Templates|Modelos"],
+  "Protocols, empty": [BACK, "Protocol"],
+  "DecisionSupport, drug": [
+    BACK,
+    "Decision support|Apoio à decisão",
+    fillField("Drug name|Nome do fármaco", () => "Amoxicilina"),
+    "Look up$|Consultar$",
+  ],
+  "DecisionSupport, list": [
+    "Check a list|Verificar lista",
+    fillField("Drugs|Fármacos", () => "sinvastatina, claritromicina, zorbamina"),
+    "Add drug|Adicionar fármaco",
+  ],
+  "Documents, empty": [BACK, "Documents$|Documentos$"],
+  "Patients, empty": [PATIENTS],
+  "PatientForm, errors": [ADD_PATIENT, SAVE_PATIENT],
+  "PatientForm, leave sheet": [...FILL_PATIENT, BACK],
+  "PatientDetail, empty": ["Keep editing|Continuar editando", SAVE_PATIENT],
+  "PatientDetail, delete sheet": [PATIENT_OPTIONS, "Delete patient|Excluir paciente"],
+  "PatientForm, duplicate sheet": [CLOSE, BACK, ADD_PATIENT, ...FILL_PATIENT, SAVE_PATIENT],
+  "DocumentWizard, first PIN": [
+    "Open |Abrir ",
+    NEW_DOCUMENT,
+    "Attendance|Declaração de comparecimento",
+    PREVIEW,
+    "Issue|Emitir",
+  ],
+};
+
+const SETTINGS: Tour = {
+  More: [signIn, "More$|Mais$"],
+  "UnsyncedWork, empty": ["Waiting to sync|A sincronizar"],
+  Settings: [BACK, "Settings|Configurações"],
+  Profile: ["Profile|Perfil"],
+  Letterhead: [BACK, "Letterhead|Timbre"],
+  TimeZone: [BACK, "Time zone|Fuso"],
+  "Settings, app language sheet": [BACK, "App language|Idioma do aplicativo"],
+  "Settings, document language sheet": [CLOSE, "Document language|Idioma dos documentos"],
+  "Settings, sign-out sheet": [CLOSE, "Sign out|Sair"],
+  Pin: [CLOSE, "Change PIN|Alterar PIN"],
+  PinRecovery: ["Forgot PIN|Esqueceu o PIN"],
+  "PinRecovery, second step": [fillPassword, SEND_CODE],
+  ChangePassword: [BACK, "Change password|Alterar senha"],
+  SignedInPhones: [BACK, "Signed-in phones|Celulares conectados"],
+  "SignedInPhones, sign-out sheet": ["Sign out Unknown|Desconectar Modelo"],
+  DataDeletion: [CLOSE, BACK, "Request data deletion|Solicitar exclusão"],
+  "DataDeletion, sheet": [fillPassword, "Request deletion|Solicitar exclusão"],
+  ChangeEmail: [CLOSE, BACK, "Change e-mail|Alterar e-mail"],
+  ConfirmEmail: [fillField("New e-mail|Novo e-mail", generateEmail), fillPassword, SEND_CODE],
+  "Lock screen": [openApp, (page) => page.getByRole("group", { name: "PIN" }).waitFor()],
+};
+
+const PATIENT_RECORD: Tour = {
+  Home: [signInToClinic],
+  Patients: [PATIENTS],
+  PatientDetail: [PATIENT],
+  "PatientDetail, filter sheet": [FILTER_HISTORY],
+  "PatientDetail, selection": [CLOSE, "Select entries|Selecionar", "Certificate|Atestado"],
+  "PatientDetail, options sheet": ["Cancel selection|Cancelar seleção", PATIENT_OPTIONS],
+  PatientForm: ["Edit patient|Editar cadastro"],
+  RecordExport: [BACK, PATIENT_OPTIONS, "Export", "Choose dates|Escolher datas"],
+  NoteForm: [BACK, "Add note|Anotar"],
+  "PatientDetail, medicines": [BACK, "Medicines$|Medicamentos$"],
+  "PatientDetail, past medicine": [
+    "(Options for|Opções de) Sinvastatina",
+    "Show as text|Ver em texto",
+  ],
+  StopMedicine: [
+    "(Stop|Suspender) Valsartana",
+    "Adverse reaction|Reação adversa",
+    "Serious|Grave",
+    "Add to allergies|Incluir nas alergias",
+  ],
+  OutsideMedicine: [
+    "Stop medicine|Suspender medicamento",
+    "Add a medicine prescribed elsewhere|Adicionar prescrição externa",
+  ],
+  NoteDetail: [
+    BACK,
+    "Timeline|Linha do tempo",
+    FILTER_HISTORY,
+    "Note$|Anotação$",
+    "Apply filters|Aplicar filtros",
+    "Visit|Consulta",
+  ],
+  NoteAmendment: ["Add addendum|Incluir adendo"],
+  "NoteAmendment, error": [BACK, "Mark as error|Marcar engano"],
+};
+
+const DOCUMENTS: Tour = {
+  Documents: [signInToClinic, "Documents$|Documentos$"],
+  "Documents, filter sheet": ["Filt"],
+  "DocumentDetail, cancelled": [CLOSE, "Maria Aux.*Cancel"],
+  DocumentDetail: [BACK, "Maria Aux.*Valsartana"],
+  ResendDocument: ["Send|Enviar"],
+  "DocumentDetail, actions sheet": [BACK, MORE_ACTIONS],
+  CancelDocument: ["Cancel document|Cancelar documento"],
+  "TemplateEditor, review": [BACK, MORE_ACTIONS, "Save as template|Salvar como modelo"],
+  "DocumentWizard, correction": [
+    BACK,
+    "Discard$|Descartar$",
+    "Correct and replace|Corrigir e substituir",
+  ],
+  "DocumentWizard, medicine": ["Edit medicine 1|Editar o medicamento 1"],
+  "DocumentWizard, taper": ["Edit medicine 2|Editar o medicamento 2"],
+  "DocumentWizard, options sheet": ["Draft options|Opções do rascunho"],
+  "DocumentWizard, preview": [CLOSE, PREVIEW],
+};
+
+const TEMPLATES_AND_BATCHES: Tour = {
+  Templates: [signInToClinic, "Templates|Modelos"],
+  TemplateEditor: ["Retorno"],
+  "TemplateEditor, starter": [BACK, "Patient under my care|Paciente sob meus cuidados"],
+  "Templates, type sheet": [BACK, "New template|Novo modelo"],
+  "TemplateEditor, certificate": ["Certificate|Atestado"],
+  Protocols: [BACK, BACK, "Protocol"],
+  ProtocolEditor: ["Exodontia"],
+  "ProtocolEditor, empty": [BACK, "New protocol|Novo protocolo"],
+  ApplyProtocol: [BACK, BACK, PATIENTS, PATIENT, "Apply protocol|Aplicar protocolo"],
+  "ApplyProtocol, blanks": ["Exodontia"],
+  SignTogether: [BACK, BACK, "Sign together|Assinar juntos"],
+  "SignTogether, PIN sheet": ["Prescription|Receita", "Issue|Emitir"],
+  SendDocuments: [pressPin],
+};
+
+const FORMS: Tour = {
+  "DocumentWizard, types": [signInToClinic, NEW_DOCUMENT],
+  "DocumentWizard, patients": ["Certificate$|Atestado$"],
+  "DocumentWizard, certificate": [PATIENT],
+  "DocumentWizard, change of dose": [
+    BACK,
+    BACK,
+    "Prescription|Receita",
+    PATIENT,
+    "Add medicine|Adicionar medicamento",
+    fillField("Drug name|Nome do medicamento", () => "Metformina"),
+    fillField("Dose", () => "2 comprimidos"),
+    "Once a day|Uma vez ao dia",
+    "Replaces it|Substitui",
+  ],
+  "DocumentWizard, exam": [BACK, BACK, "Exam request|Pedido", PATIENT, "Add exam|Adicionar exame"],
+  ...Object.fromEntries(
+    KIND_CATALOG.map(({ kind, label }) => [
+      `DocumentWizard, ${kind}`,
+      [BACK, BACK, `${label.en}$|${label["pt-BR"]}$`, PATIENT],
+    ]),
+  ),
+  "DocumentWizard, tooth sheet": [BACK, BACK, "Dental|Plano", PATIENT, "Teeth|Dentes"],
+  "DocumentWizard, signature sheet": [
+    CLOSE,
+    BACK,
+    BACK,
+    "Informed consent|Consent|Termo",
+    PATIENT,
+    fillField("Procedure|Procedimento", () => "Biópsia de pele"),
+    fillField("Risks|Riscos", () => "Sangramento"),
+    "Sign on|Assinar na tela",
+  ],
+};
+
+const OFFLINE: Tour = {
+  "PatientForm, offline": [
+    (_page, account) => createPatient(account),
+    signIn,
+    goOffline,
+    PATIENTS,
+    ADD_PATIENT,
+    ...FILL_PATIENT,
+    fillField("E-mail", generateEmail),
+  ],
+  "PatientDetail, offline": [
+    SAVE_PATIENT,
+    "Add note|Anotar",
+    fillField("Note|Anotação", () => "Visita domiciliar."),
+    "Save note|Salvar anotação",
+  ],
+  "Home, offline": [BACK, HOME],
+  UnsyncedWork: [(page) => page.context().setOffline(false), "Some work|Falha ao sincronizar"],
+  MoveWork: ["Move to a patient|Mover para outro paciente"],
+  ComparePatients: [BACK, "Move to the existing|Unir ao cadastro"],
+  "ComparePatients, sheet": ["On this phone|Neste celular", "Continu"],
+};
+
+export const TOURS = {
+  "signed-out": SIGNED_OUT,
+  "new-account": NEW_ACCOUNT,
+  settings: SETTINGS,
+  "patient-record": PATIENT_RECORD,
+  document: DOCUMENTS,
+  "template and batch": TEMPLATES_AND_BATCHES,
+  form: FORMS,
+  offline: OFFLINE,
+};
