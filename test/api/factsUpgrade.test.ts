@@ -25,6 +25,21 @@ const COPY_ROWS_SQL = `
     FROM history_events event;
   DROP VIEW body_texts;`;
 
+/** Drafts with a pasted no-break space or isolates, and with a summary that their body does not give. */
+const ADD_DRAFTS_SQL = String.raw`
+  SET search_path = public;
+  INSERT INTO documents (professional_id, patient_id, id, sort_at, calendar_date, created_at,
+    type, kind, body, label, summary, search_text)
+  SELECT professional_id, patient_id, gen_random_uuid(), sort_at, calendar_date, created_at,
+    draft.type, draft.kind, body || jsonb_build_object('type', draft.type, 'kind', draft.kind) || changes::jsonb,
+    draft.label, draft.summary, lower(draft.label || ' ' || draft.summary)
+  FROM (SELECT * FROM documents WHERE label = 'Letter' AND summary = '' LIMIT 1) AS empty_letter, (VALUES
+    ('other', 'companion', '{"fields": {"date": "\u00a02027-01-05"}}', 'Companion declaration', '5 January 2027'),
+    ('other', 'companion', '{}', 'Companion declaration', '2027-01-06'),
+    ('other', 'travel-letter', '{}', 'Travel letter', '2027-01-07'),
+    ('exam', NULL, '{"examItems": [{"examName": "\u2068TSH\u2069"}]}', 'Exam request', 'TSH')
+  ) AS draft (type, kind, changes, label, summary);`;
+
 type EarlierRow = {
   id: string;
   patient_id: string;
@@ -34,8 +49,8 @@ type EarlierRow = {
   typed_text: string;
 };
 
-function setUpFixture(fixtureName: string) {
-  const server = setUpUpgradedServer(fixtureName, COPY_ROWS_SQL);
+function setUpFixture(fixtureName: string, extraSql = "") {
+  const server = setUpUpgradedServer(fixtureName, extraSql + COPY_ROWS_SQL);
   const accountsByPatientId = new Map<string, ApiClient>();
   const earlierRows = new Map<string, EarlierRow>();
 
@@ -132,7 +147,7 @@ describe.each(["sampleClinic", "medicineCases"])("the first release's %s", (fixt
 });
 
 describe("rows whose typed text looks like wording", () => {
-  const fixture = setUpFixture("../migration018/wordedRows");
+  const fixture = setUpFixture("../migration018/wordedRows", ADD_DRAFTS_SQL);
   defineUpgradeTests(fixture);
 
   test.each([

@@ -90,7 +90,7 @@ export type KindDefinition<Key extends string = string> = {
   ): Partial<Omit<GeneralFacts, "type" | "kind" | "codes">>;
   /** The date, time and choice fields that `formatSummary` reads from `printed`. */
   summaryKeys?: readonly NoInfer<Key>[];
-  /** The list row's summary. It defaults to `facts.text`. */
+  /** The list row's summary. It defaults to `facts.text`, and includes it: a migrated row may have nothing else. */
   formatSummary?(values: {
     facts: GeneralFacts;
     printed: Record<NoInfer<Key>, string>;

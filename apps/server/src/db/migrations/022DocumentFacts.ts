@@ -1,6 +1,9 @@
 // Replaces each document's English label, summary and generated cancel reason with facts, and adds
 // Portuguese to its search key. Bodies and printouts are not touched. Search words are folded.
 
+// A body may hold these, and a summary does not.
+const DIRECTION_ISOLATES = String.raw`E'\u2068\u2069'`;
+
 // Coded values come from the body. Typed text comes from the summary, which has the merge fields
 // as they were signed: it is what remains without the English wording of those values.
 const generalDocumentsScript = String.raw`
@@ -49,7 +52,9 @@ CREATE FUNCTION read_coded_field(
   field_key text, field_value jsonb, OUT code jsonb, OUT english text, OUT search_words text
 ) LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  field_text text := btrim(field_value #>> '{}', E' \t\n');
+  -- The characters that JavaScript's trim removes.
+  spaces CONSTANT text := '[\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]+';
+  field_text text := regexp_replace(field_value #>> '{}', '^' || spaces || '|' || spaces || '$', '', 'g');
   field_date date;
 BEGIN
   IF field_key ILIKE '%date' THEN
@@ -68,7 +73,6 @@ BEGIN
     field_text := regexp_replace(regexp_replace(field_text, '[hH]', ':'), '^[0-9]:', '0\&');
     english := substring(field_text FROM '^(?:[01][0-9]|2[0-3]):[0-5][0-9]$');
     code := to_jsonb(english);
-    search_words := 'das';
   ELSE
     SELECT CASE field_key WHEN 'questions' THEN jsonb_agg(value ORDER BY option_index) ELSE to_jsonb(min(value)) END,
       string_agg(field_options.english, ' ' ORDER BY option_index), string_agg(field_options.search_words, ' ')
@@ -127,7 +131,7 @@ BEGIN
     CONTINUE WHEN field.code IS NULL;
     codes := codes || jsonb_build_object(field_key, field.code);
     english := english || jsonb_build_object(field_key, field.english);
-    search_words := search_words || ' ' || field.search_words;
+    search_words := concat_ws(' ', search_words, field.search_words);
   END LOOP;
 
   CASE document_kind
@@ -137,6 +141,7 @@ BEGIN
     WHEN 'attendance', 'companion' THEN
       wording := concat_ws(', ', english ->> 'date',
         coalesce('from ' || (english ->> 'arrival') || ' to ' || (english ->> 'departure'), english ->> 'partOfDay'));
+      IF codes ?& '{arrival,departure}' THEN search_words := search_words || ' das'; END IF;
     WHEN 'travel-letter' THEN
       wording := concat_ws(' · ', 'Leaves ' || (english ->> 'departureDate'), 'Returns ' || (english ->> 'returnDate'));
     WHEN 'aftercare' THEN
@@ -207,7 +212,7 @@ UPDATE documents SET
       FROM names WHERE name <> '' GROUP BY name, CASE WHEN medicine_changes IS NULL THEN medicine_index END
     )
     SELECT json_strip_nulls(json_build_object('type', type, 'medicines', coalesce(json_agg(
-      json_build_object('name', name, 'regimenChange', CASE WHEN regimen_change IS NOT NULL THEN
+      json_build_object('name', translate(name, ${DIRECTION_ISOLATES}, ''), 'regimenChange', CASE WHEN regimen_change IS NOT NULL THEN
         json_build_object('en', regimen_change, 'pt-BR', replace(regimen_change, ', as needed', ', se necessário'))
       END) ORDER BY first_index), '[]')))
     FROM medicines)
@@ -227,12 +232,14 @@ ${prescriptionsScript}
 UPDATE documents SET
   search_text = search_text || ' pedido de exames',
   facts = json_build_object('type', type,
-    'examNames', jsonb_path_query_array(body, '$.examItems[*].examName ? (@ != "")'))
+    'examNames', translate(jsonb_path_query_array(body, '$.examItems[*].examName ? (@ != "")')::text,
+      ${DIRECTION_ISOLATES}, '')::json)
 WHERE type = 'exam';
 
 UPDATE documents SET
   search_text = concat_ws(' ', search_text, 'atestado', CASE WHEN body ->> 'certificateDays' IS NOT NULL THEN
-    concat_ws(' ', 'dias de afastamento', 'a partir ' || to_char((body ->> 'certificateStart')::date, 'DD/MM/YYYY'))
+    concat_ws(' ', CASE body ->> 'certificateDays' WHEN '1' THEN 'dia' ELSE 'dias' END, 'de afastamento',
+      'a partir ' || to_char((body ->> 'certificateStart')::date, 'DD/MM/YYYY'))
   END),
   facts = json_build_object('type', type,
     'dayCount', body -> 'certificateDays', 'startDate', body -> 'certificateStart')

@@ -1,3 +1,4 @@
+import { joinParts } from "../../common";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
@@ -67,7 +68,8 @@ export const companion = defineKind({
   validate: validateVisit,
   extractFacts: ({ printed }) => ({ subject: printed.companion }),
   summaryKeys: VISIT_KEYS,
-  formatSummary: ({ printed, language }) => formatVisit(printed, language),
+  formatSummary: ({ facts, printed, language }) =>
+    joinParts([formatVisit(printed, language), facts.text]),
   buildBlocks({ printed, language }, { patient, professional }) {
     const wording = WORDING[language];
     const appointment = APPOINTMENT_NAMES[language][professional.profession];

@@ -91,10 +91,11 @@ export const travelLetter = defineKind({
   ],
   extractFacts: ({ printed }) => ({ subject: printed.destination }),
   summaryKeys: ["departureDate", "returnDate"],
-  formatSummary: ({ printed: { departureDate, returnDate }, language }) =>
+  formatSummary: ({ facts, printed: { departureDate, returnDate }, language }) =>
     joinParts([
       departureDate && WORDING[language].formatDeparture(departureDate),
       returnDate && WORDING[language].formatReturn(returnDate),
+      facts.text,
     ]),
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
