@@ -189,8 +189,11 @@ describe("for an English reader whose documents are in Portuguese", () => {
     expect(findEnglishWords(text)).toEqual([]);
   });
 
-  test("the FHIR texts have no English", async () => {
-    const texts = listNestedTexts(await readAs("en", `/patients/${patientId}/fhir`))
+  test.each<[Language, string]>([
+    ["en", "language=pt-BR"],
+    ["pt-BR", ""],
+  ])("FHIR with Accept-Language %s and the query %j has no English", async (language, query) => {
+    const texts = listNestedTexts(await readAs(language, `/patients/${patientId}/fhir?${query}`))
       .filter(({ path }) => /\.(text|title|description|display|unit|data)$/.test(path))
       .map(({ path, text }) =>
         path.endsWith(".data") ? Buffer.from(text, "base64").toString() : text,
@@ -198,5 +201,25 @@ describe("for an English reader whose documents are in Portuguese", () => {
 
     expect(texts).toContain(CERTIFICATE_ROW.summary);
     expect(findEnglishWords(texts.join("\n"))).toEqual([]);
+  });
+
+  test("FHIR with no language is in English", async () => {
+    const texts = listNestedTexts(await account.get(`/patients/${patientId}/fhir`));
+
+    expect(texts.map(({ text }) => text)).toEqual(
+      expect.arrayContaining(["3 days of leave from 5 Feb 2027", "No known allergies", "doctor"]),
+    );
+  });
+
+  test("FHIR has the same ids in either language", async () => {
+    async function listIds(language: Language): Promise<string[]> {
+      return listNestedTexts(await readAs(language, `/patients/${patientId}/fhir`))
+        .filter(({ path }) => path.endsWith(".resource.id"))
+        .map(({ text }) => text);
+    }
+    const englishIds = await listIds("en");
+
+    expect(englishIds).toContain(patientId);
+    expect(await listIds("pt-BR")).toEqual(englishIds);
   });
 });

@@ -1,3 +1,4 @@
+import type { Language } from "@rubrica/clinical/common";
 import { isDocumentEntry, type EventHistoryEntry } from "@rubrica/clinical/history";
 import {
   listAllCourses,
@@ -40,7 +41,8 @@ import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "
 const ENTRY_PAGE_SIZE = 100;
 const PATIENT_BATCH_SIZE = 10;
 
-type ExportContext = { session: ExportSession; issuer: Issuer; publicUrl: string };
+type ExportRequest = { session: ExportSession; publicUrl: string; language: Language };
+type ExportContext = ExportRequest & { issuer: Issuer };
 
 type RecordPage = {
   documents: IssuedDocumentRow[];
@@ -102,13 +104,13 @@ function toPageResources(
 
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
-  { session, issuer, publicUrl }: ExportContext,
+  { session, issuer, publicUrl, language }: ExportContext,
   { patient, today, reactions, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const bundle = {
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
-    language: issuer.documentLanguage,
+    language,
   };
   const outcomesByItemId = new Map(
     medicines
@@ -130,7 +132,7 @@ async function* generateBundle(
   const header = `"resourceType":"Bundle","type":"collection","timestamp":"${readAt.toISOString()}"`;
   yield `{${header},"entry":[${serializeBundleEntry(toPatientResource(patient, bundle), publicUrl)}`;
   yield serializeNextEntries([
-    toPractitionerResource(patient.professionalId, issuer),
+    toPractitionerResource(patient.professionalId, issuer, language),
     ...toAllergyResources(patient, bundle),
     ...reactions.map((reaction) => toAdverseEvent(reaction, bundle)),
     ...toPatientNotesReferences(patient, bundle),
@@ -171,21 +173,17 @@ async function* generateAllBundles(context: ExportContext): AsyncGenerator<strin
 
 /** Rejects before the first chunk when the session or `patientId` is not valid. */
 export async function openPatientBundle(
-  session: ExportSession,
+  request: ExportRequest,
   patientId: string,
-  publicUrl: string,
 ): Promise<AsyncIterable<string>> {
-  const { issuer, record } = await session.runAsTenant(async (tenant) => ({
+  const { issuer, record } = await request.session.runAsTenant(async (tenant) => ({
     issuer: await getIssuer(tenant),
     record: await loadRecordStart(tenant, await getPatient(tenant, patientId)),
   }));
-  return generateBundle({ session, issuer, publicUrl }, record);
+  return generateBundle({ ...request, issuer }, record);
 }
 
 /** One Bundle on each line. Rejects before the first chunk when the session is not valid. */
-export async function openAccountBundles(
-  session: ExportSession,
-  publicUrl: string,
-): Promise<AsyncIterable<string>> {
-  return generateAllBundles({ session, publicUrl, issuer: await session.runAsTenant(getIssuer) });
+export async function openAccountBundles(request: ExportRequest): Promise<AsyncIterable<string>> {
+  return generateAllBundles({ ...request, issuer: await request.session.runAsTenant(getIssuer) });
 }

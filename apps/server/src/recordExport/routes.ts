@@ -5,9 +5,11 @@ import {
   exportQuerySchema,
   FHIR_JSON_TYPE,
   FHIR_NDJSON_TYPE,
+  fhirQuerySchema,
 } from "@rubrica/clinical/recordExport";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { getRequestLanguage } from "../http/language";
 import { startExport } from "./exportQueue";
 import { openAccountBundles, openPatientBundle } from "./fhirStreams";
 import { getHistoryPdfSource } from "./historyPdf";
@@ -46,13 +48,15 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: "Export a patient's whole record as a FHIR R4 Bundle",
         params: idParamsSchema,
+        querystring: fhirQuerySchema,
         produces: [FHIR_JSON_TYPE],
         response: { 200: z.unknown() },
       },
     },
     async (request, reply) => {
       const session = await startExport(context, reply);
-      const chunks = await openPatientBundle(session, request.params.id, publicUrl);
+      const language = request.query.language ?? getRequestLanguage(request);
+      const chunks = await openPatientBundle({ session, publicUrl, language }, request.params.id);
       return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );
@@ -63,13 +67,15 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
       exposeHeadRoute: false,
       schema: {
         summary: "Export every patient's record, as one FHIR R4 Bundle on each line",
+        querystring: fhirQuerySchema,
         produces: [FHIR_NDJSON_TYPE],
         response: { 200: z.unknown() },
       },
     },
     async (request, reply) => {
       const session = await startExport(context, reply);
-      const chunks = await openAccountBundles(session, publicUrl);
+      const language = request.query.language ?? getRequestLanguage(request);
+      const chunks = await openAccountBundles({ session, publicUrl, language });
       return reply.type(`${FHIR_NDJSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );

@@ -55,3 +55,6 @@ export const exportQuerySchema = z
     if (message) addSchemaIssue(context, message, ["to"]);
   });
 export type ExportOptions = z.output<typeof exportQuerySchema>;
+
+/** `language` defaults to that of `Accept-Language`. */
+export const fhirQuerySchema = z.object({ language: languageSchema.optional() });

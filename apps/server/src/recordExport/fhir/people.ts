@@ -1,4 +1,5 @@
 import type { ContactPoint } from "@medplum/fhirtypes";
+import type { Language } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatRegistration, type Issuer } from "@rubrica/clinical/printouts";
 import type { IdentifiedResource, BundleContext } from "./elements";
@@ -28,8 +29,12 @@ export function toPatientResource(patient: Patient, bundle: BundleContext): Iden
   };
 }
 
-export function toPractitionerResource(id: string, issuer: Issuer): IdentifiedResource {
-  const profession = FHIR_WORDING[issuer.documentLanguage].professions[issuer.profession];
+export function toPractitionerResource(
+  id: string,
+  issuer: Issuer,
+  language: Language,
+): IdentifiedResource {
+  const profession = FHIR_WORDING[language].professions[issuer.profession];
   return {
     resourceType: "Practitioner",
     id,
