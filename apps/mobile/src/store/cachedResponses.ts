@@ -3,7 +3,7 @@ import { createPageSchema } from "@rubrica/clinical/common";
 import { documentListItemSchema, documentSchema } from "@rubrica/clinical/documents";
 import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
-import { receivedHistoryPageSchema } from "@rubrica/clinical/history";
+import { historyPageSchema } from "@rubrica/clinical/history";
 import { medicineListSchema } from "@rubrica/clinical/medicines";
 import { patientSchema } from "@rubrica/clinical/patients";
 import { protocolSchema } from "@rubrica/clinical/protocols";
@@ -18,7 +18,7 @@ const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients": createPageSchema(patientSchema),
   "/patients/:id": patientSchema,
-  "/patients/:id/history": receivedHistoryPageSchema,
+  "/patients/:id/history": historyPageSchema,
   "/patients/:id/medications": medicineListSchema,
   "/documents": createPageSchema(documentListItemSchema),
   "/documents/:id": documentSchema,

@@ -4,11 +4,8 @@ import {
   buildRowSearchText,
   createReplacementReason,
   describeDocumentFacts,
-  documentFactsSchema,
   extractDocumentFacts,
   type DocumentBody,
-  type DocumentFacts,
-  type RowText,
 } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { sql } from "kysely";
@@ -28,15 +25,6 @@ export function toDescriptionColumns(
     facts: JSON.stringify(facts),
     search_text: foldText(`${rowText} ${buildBodySearchText(body, context)}`),
   };
-}
-
-export function readDescription(
-  row: { facts: unknown },
-  language: Language,
-): RowText & { facts: DocumentFacts } {
-  const facts = documentFactsSchema.parse(row.facts);
-  const { label, summary } = describeDocumentFacts(facts, language);
-  return { label, summary, facts };
 }
 
 export function readCancelReason(

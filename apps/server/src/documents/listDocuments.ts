@@ -1,5 +1,9 @@
 import { calendarDateSchema, idSchema, timestampSchema, type Page } from "@rubrica/clinical/common";
-import type { DocumentListItem, DocumentListQuery } from "@rubrica/clinical/documents";
+import {
+  describeStoredFacts,
+  type DocumentListItem,
+  type DocumentListQuery,
+} from "@rubrica/clinical/documents";
 import { parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
 import { sql, type RawBuilder } from "kysely";
@@ -8,7 +12,7 @@ import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import type { LocalizedReader } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
-import { LISTED_DOCUMENT_BYTE_COUNT, readDescription } from "./descriptionColumns";
+import { LISTED_DOCUMENT_BYTE_COUNT } from "./descriptionColumns";
 import { PATIENT_NAME_COLUMN } from "./queries";
 
 const sortKeySchema = z.tuple([
@@ -77,9 +81,9 @@ export async function listDocuments(
       type: row.type,
       kind: row.kind,
       status: row.status,
-      ...readDescription(row, tenant.language),
       date: row.calendar_date,
       conflictCopyAt: row.conflict_copy_at?.toISOString(),
+      ...describeStoredFacts(row.facts, tenant.language),
     }),
   });
 }

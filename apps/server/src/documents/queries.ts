@@ -1,5 +1,5 @@
 import type { Language } from "@rubrica/clinical/common";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import { describeStoredFacts, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
@@ -9,7 +9,7 @@ import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
 import type { LocalizedReader, Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
-import { readCancelReason, readDescription } from "./descriptionColumns";
+import { readCancelReason } from "./descriptionColumns";
 
 /** The current name, which may differ from the one in a frozen printout. */
 export const PATIENT_NAME_COLUMN = sql<string>`(
@@ -72,7 +72,7 @@ export function toDocument(
     patientName: row.patient_name,
     revision: row.revision,
     status: row.status,
-    ...readDescription(row, language),
+    ...describeStoredFacts(row.facts, language),
     date: row.calendar_date,
     conflictCopyAt: row.conflict_copy_at?.toISOString(),
     verificationCode: row.verification_code,

@@ -1,8 +1,11 @@
-import type { ClinicalDocument, PreviewNotice } from "@rubrica/clinical/documents";
+import {
+  describeStoredFacts,
+  type ClinicalDocument,
+  type PreviewNotice,
+} from "@rubrica/clinical/documents";
 import { usesMedicines } from "@rubrica/clinical/generalDocuments";
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
-import { readDescription } from "./descriptionColumns";
 
 const MAX_NOTICE_COUNT = 3;
 
@@ -41,7 +44,9 @@ export async function listWaitingPrescriptionNotices(
     .execute();
   return prescriptions.map((row) => ({
     title: WORDING[tenant.language].title,
-    message: WORDING[tenant.language].describeDraft(readDescription(row, tenant.language).summary),
+    message: WORDING[tenant.language].describeDraft(
+      describeStoredFacts(row.facts, tenant.language).summary,
+    ),
     waitingDraftId: row.id,
   }));
 }

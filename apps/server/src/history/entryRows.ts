@@ -1,17 +1,21 @@
 import type { Language } from "@rubrica/clinical/common";
+import { describeStoredFacts } from "@rubrica/clinical/documents";
 import {
   buildEventEntry,
+  buildUnknownEntry,
   EVENT_DEFINITIONS,
   type DocumentHistoryEntry,
   type EventHistoryEntry,
 } from "@rubrica/clinical/history";
 import type { Selectable } from "kysely";
 import type { Database } from "../db/database";
-import { readCancelReason, readDescription } from "../documents/descriptionColumns";
+import { readCancelReason } from "../documents/descriptionColumns";
 
 export const DOCUMENT_ENTRY_COLUMNS = [
   "id",
   "calendar_date",
+  "type",
+  "kind",
   "facts",
   "status",
   "cancel_reason",
@@ -38,12 +42,12 @@ export type EventEntryRow = Pick<
 >;
 
 export function toDocumentEntry(row: DocumentEntryRow, language: Language): DocumentHistoryEntry {
-  const { label, summary, facts } = readDescription(row, language);
+  const { label, summary, facts } = describeStoredFacts(row.facts, language);
   return {
     id: row.id,
     date: row.calendar_date,
-    type: facts.type,
-    kind: facts.type === "other" ? facts.kind : null,
+    type: row.type,
+    kind: row.kind,
     label,
     summary,
     facts,
@@ -55,6 +59,11 @@ export function toDocumentEntry(row: DocumentEntryRow, language: Language): Docu
 
 export function toEventEntry(row: EventEntryRow, language: Language): EventHistoryEntry {
   const { id, calendar_date: date, type, details, amendments } = row;
-  const facts = EVENT_DEFINITIONS[type].factsSchema.parse({ type, amendments, ...details });
-  return buildEventEntry(id, date, facts, language);
+  // During an upgrade, a server of a later release can store a type that has no definition here.
+  const facts = EVENT_DEFINITIONS[type]?.factsSchema.safeParse({
+    type,
+    amendments,
+    ...details,
+  }).data;
+  return facts ? buildEventEntry(id, date, facts, language) : buildUnknownEntry(id, date, language);
 }

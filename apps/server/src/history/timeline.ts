@@ -4,11 +4,7 @@ import {
   type CalendarDate,
   type Page,
 } from "@rubrica/clinical/common";
-import {
-  parseTextSearch,
-  type KnownHistoryEntry,
-  type HistoryQuery,
-} from "@rubrica/clinical/history";
+import { parseTextSearch, type HistoryEntry, type HistoryQuery } from "@rubrica/clinical/history";
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import {
@@ -85,16 +81,16 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
     const firstRows = sql`ORDER BY ${order} LIMIT ${bind("rowCount")}`;
     const rows = sql<Record<(typeof SELECTED_COLUMNS)[number], unknown>>`(
       SELECT *, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms FROM (
-        (SELECT id, calendar_date, sort_at, facts, status, cancel_reason, replacement_code,
-           conflict_copy_at, NULL AS type, NULL::jsonb AS details, NULL::jsonb AS amendments,
+        (SELECT id, calendar_date, sort_at, type, kind, facts, status, cancel_reason,
+           replacement_code, conflict_copy_at, NULL::jsonb AS details, NULL::jsonb AS amendments,
            ${documentBytes} AS byte_count
          FROM documents
          WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
            AND (${bind("status")}::text IS NULL OR status = ${bind("status")})
          ${firstRows})
         UNION ALL
-        (SELECT id, calendar_date, created_at AS sort_at, NULL, NULL, NULL, NULL,
-           NULL, type, details, amendments, byte_count
+        (SELECT id, calendar_date, created_at AS sort_at, type, NULL, NULL, NULL, NULL,
+           NULL, NULL, details, amendments, byte_count
          FROM history_events
          WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
            AND ${bind("status")}::text IS NULL
@@ -121,7 +117,7 @@ async function listEntries(
   tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<KnownHistoryEntry>> {
+): Promise<Page<HistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
   const { words, numberPatterns } = parseTextSearch(query.q ?? "");
   const rows = await queryPage(tenant, {
@@ -153,7 +149,7 @@ export function listHistory(
   tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<KnownHistoryEntry>> {
+): Promise<Page<HistoryEntry>> {
   return listEntries(queryTimelinePage, tenant, patientId, query);
 }
 
@@ -162,6 +158,6 @@ export function listHistoryForExport(
   tenant: LocalizedReader,
   patientId: string,
   query: HistoryQuery,
-): Promise<Page<KnownHistoryEntry>> {
+): Promise<Page<HistoryEntry>> {
   return listEntries(queryExportPage, tenant, patientId, query);
 }

@@ -1,7 +1,6 @@
 import type { Localized } from "@rubrica/clinical/common";
 import {
-  describeDocumentFacts,
-  documentFactsSchema,
+  describeStoredFacts,
   type CancellationPreview,
   type ClinicalDocument,
   type MedicineChange,
@@ -63,7 +62,7 @@ export async function previewCancellation(
   ]);
   const letters = letterRows.map((row) => ({
     id: row.id,
-    label: describeDocumentFacts(documentFactsSchema.parse(row.facts), tenant.language).label,
+    label: describeStoredFacts(row.facts, tenant.language).label,
   }));
   const medicineChanges = await computeThenYield(() =>
     listMedicineChanges(history, cancelRecords(history, [id]), tenant.today),

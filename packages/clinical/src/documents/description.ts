@@ -1,8 +1,16 @@
-import { languageSchema, mapNestedTexts, removeDirectionIsolates, type Language } from "../common";
+import {
+  languageSchema,
+  mapNestedTexts,
+  removeDirectionIsolates,
+  type Language,
+  type Localized,
+} from "../common";
 import type { DocumentContext } from "../printouts";
 import type { DocumentBody } from "./body";
 import { documentFactsSchema, type DocumentFacts, type RowText } from "./facts";
 import { TYPE_DEFINITIONS } from "./types";
+
+const FALLBACK_LABEL: Localized = { en: "Document", "pt-BR": "Documento" };
 
 // Merge fields are resolved only when a `context` is given. A line that was inserted from the
 // history has direction isolates, which would split a searched phrase.
@@ -26,6 +34,17 @@ export function describeDocument(
   context?: DocumentContext,
 ): RowText {
   return describeDocumentFacts(extractDocumentFacts(body, context), language);
+}
+
+/** A document whose facts cannot be parsed keeps a row, from which its body and printout open. */
+export function describeStoredFacts(
+  storedFacts: unknown,
+  language: Language,
+): RowText & { facts?: DocumentFacts } {
+  const facts = documentFactsSchema.safeParse(storedFacts).data;
+  if (!facts) return { label: FALLBACK_LABEL[language], summary: "" };
+  const { label, summary } = describeDocumentFacts(facts, language);
+  return { label, summary, facts };
 }
 
 /** A row that the first release cached, or that a later server sent, may keep its own text. */

@@ -33,7 +33,10 @@ export type EntryDefinition<Facts> = {
 type EventDefinition<Shape extends z.ZodRawShape> = EntryDefinition<
   z.output<z.ZodObject<Shape>>
 > & {
-  /** What is stored, with its literal `type`. It parses every stored event, so a new field is optional. */
+  /**
+   * What is stored, with its literal `type`. It parses every stored event, so a new field is optional.
+   * The entry's own `id`, `date` and `label` are reserved names.
+   */
   factsSchema: z.ZodObject<Shape>;
   /** Names the type in the timeline's filter. */
   filterLabel: Localized;

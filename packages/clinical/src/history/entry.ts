@@ -8,19 +8,21 @@ import {
   documentEntrySchema,
   type DocumentHistoryEntry,
 } from "./types/document";
-import { unknownDefinition, type UnknownHistoryEntry } from "./types/unknown";
+import { unknownDefinition, unknownEntrySchema, type UnknownHistoryEntry } from "./types/unknown";
 
 /** What is stored of an entry that is not a document. */
 export type EventFacts = z.output<(typeof EVENT_DEFINITIONS)[EventType]["factsSchema"]>;
-export type EventHistoryEntry = z.output<(typeof EVENT_DEFINITIONS)[EventType]["entrySchema"]>;
+export type EventHistoryEntry =
+  z.output<(typeof EVENT_DEFINITIONS)[EventType]["entrySchema"]> | UnknownHistoryEntry;
 
-export const knownEntrySchema = z.discriminatedUnion("type", [
-  documentEntrySchema,
-  ...Object.values(EVENT_DEFINITIONS).map(({ entrySchema }) => entrySchema),
-]);
-export type KnownHistoryEntry = DocumentHistoryEntry | EventHistoryEntry;
-
-export type HistoryEntry = KnownHistoryEntry | UnknownHistoryEntry;
+/** An entry that this release cannot parse has the type "unknown". */
+export const historyEntrySchema = z
+  .discriminatedUnion("type", [
+    documentEntrySchema,
+    ...Object.values(EVENT_DEFINITIONS).map(({ entrySchema }) => entrySchema),
+  ])
+  .or(unknownEntrySchema);
+export type HistoryEntry = DocumentHistoryEntry | EventHistoryEntry;
 
 type EntryFacts = HistoryEntry | EventFacts;
 

@@ -12,3 +12,4 @@ export type { AllergyHistoryEntry } from "./types/allergy";
 export type { DocumentHistoryEntry } from "./types/document";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";
+export { buildUnknownEntry } from "./types/unknown";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { describeHistoryEntry, isVoidEntry, type HistoryEntry } from "./entry";
-import { receivedHistoryPageSchema } from "./page";
+import { historyPageSchema } from "./page";
 
 const ROW = {
   id: "4c0f4f0e-6d0b-4f43-9d0c-2f6f1f0a7b11",
@@ -17,7 +17,7 @@ const STOP_ENTRY = {
 };
 
 function receiveEntry(entry: object): HistoryEntry {
-  return receivedHistoryPageSchema.parse({ items: [entry], nextCursor: null }).items[0]!;
+  return historyPageSchema.parse({ items: [entry], nextCursor: null }).items[0]!;
 }
 
 test.each([

@@ -3,9 +3,8 @@ import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
 import { documentStatusSchema, documentTypeSchema } from "../documents";
 import { patientSchema } from "../patients";
 import { EVENT_TYPES } from "./catalog";
-import { knownEntrySchema } from "./entry";
+import { historyEntrySchema } from "./entry";
 import { documentEntrySchema } from "./types/document";
-import { unknownEntrySchema } from "./types/unknown";
 
 const historyFiltersSchema = z
   .object({
@@ -38,15 +37,9 @@ const patientOverviewSchema = z.object({
 });
 export type PatientOverview = z.output<typeof patientOverviewSchema>;
 
-/** A page as the server sends it. */
 export const historyPageSchema = z.object({
-  items: z.array(knownEntrySchema),
+  items: z.array(historyEntrySchema),
   nextCursor: z.string().nullable(),
   overview: patientOverviewSchema.optional(),
 });
-
-/** A page as the app reads it. An entry that this release cannot parse has the type "unknown". */
-export const receivedHistoryPageSchema = historyPageSchema.extend({
-  items: z.array(knownEntrySchema.or(unknownEntrySchema)),
-});
-export type HistoryPage = z.output<typeof receivedHistoryPageSchema>;
+export type HistoryPage = z.output<typeof historyPageSchema>;

@@ -6,7 +6,7 @@ import {
   EVENT_DEFINITIONS,
   isDocumentEntry,
   type DocumentHistoryEntry,
-  type KnownHistoryEntry,
+  type HistoryEntry,
 } from "../history";
 import type { Printout, PrintoutBlock } from "../printouts";
 import type { ExportSection } from "./exportOptions";
@@ -30,10 +30,10 @@ export type ExportedDocument = {
   cancelReason: string | null;
 };
 
-/** A draft is unsigned work, and is never exported. */
-export function isExportedEntry(entry: KnownHistoryEntry, sections: ExportSection[]): boolean {
+/** A draft is unsigned work, and is never exported. An unknown entry may be of any section. */
+export function isExportedEntry(entry: HistoryEntry, sections: ExportSection[]): boolean {
   if (isDocumentEntry(entry)) return sections.includes("documents") && entry.status !== "draft";
-  return sections.includes(EVENT_DEFINITIONS[entry.type].section);
+  return entry.type === "unknown" || sections.includes(EVENT_DEFINITIONS[entry.type].section);
 }
 
 function toTextBlock(text: string): PrintoutBlock {
@@ -68,7 +68,7 @@ function describeCancelledDocument(
 
 /** `document` is undefined unless `entry` is a document. */
 export function buildExportedEntry(
-  entry: KnownHistoryEntry,
+  entry: HistoryEntry,
   document: ExportedDocument | undefined,
   language: Language,
 ): ExportedEntry {

@@ -1,5 +1,5 @@
 import {
-  receivedHistoryPageSchema,
+  historyPageSchema,
   type AmendNoteRequest,
   type HistoryFilters,
   type HistoryPage,
@@ -32,7 +32,7 @@ function parseHistoryPage(
   page: HistoryPage,
   meta: ResponseMeta | undefined,
 ): WithLoadTime<HistoryPage> {
-  const items = receivedHistoryPageSchema.shape.items.parse(page.items);
+  const items = historyPageSchema.shape.items.parse(page.items);
   return addLoadTime({ ...page, items }, meta);
 }
 

@@ -1,4 +1,6 @@
 import type { Language } from "@rubrica/clinical/common";
+import type { DocumentType } from "@rubrica/clinical/documents";
+import { isDocumentEntry } from "@rubrica/clinical/history";
 import type { RootState } from "../../store/createStore";
 import { getItemPatient, type OutboxItem } from "../../store/outboxItems";
 import type { RecentWrites, RecordRow } from "../../store/recentWritesSlice";
@@ -10,8 +12,8 @@ export type RecordRowChange = RowChange<RecordRow> & { patientId: string };
 
 export function isDocumentChange(
   change: RecordRowChange,
-): change is RecordRowChange & RowChange<Extract<RecordRow, { status: string }>> {
-  return change.row === null || "status" in change.row;
+): change is RecordRowChange & RowChange<Extract<RecordRow, { type: DocumentType }>> {
+  return change.row === null || isDocumentEntry(change.row);
 }
 
 /** The writes that a list requested at `loadedAt` may lack, without those of an open record. */

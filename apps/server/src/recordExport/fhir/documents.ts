@@ -1,10 +1,9 @@
 import type { DocumentReference } from "@medplum/fhirtypes";
 import type { Language } from "@rubrica/clinical/common";
-import { formatExportedCancellation } from "@rubrica/clinical/documents";
+import { describeStoredFacts, formatExportedCancellation } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
-import { readDescription } from "../../documents/descriptionColumns";
 import type { IssuedDocumentRow } from "../queries";
 import {
   createReference,
@@ -44,7 +43,7 @@ function buildDocumentText(document: IssuedDocumentRow, language: Language): Doc
     return { title: getBodyTypeLabel(body, language), text, summary: text };
   }
   if (!printout) throw new Error("Expected an issued document to have a printout");
-  const { label, summary } = readDescription(document, language);
+  const { label, summary } = describeStoredFacts(document.facts, language);
   return { title: label, text: formatPrintoutText(printout), summary };
 }
 

@@ -1,26 +1,23 @@
-import {
-  buildEntryLines,
-  isVoidEntry,
-  type EventHistoryEntry,
-  type EventType,
-} from "@rubrica/clinical/history";
+import { buildEntryLines, isVoidEntry, type EventHistoryEntry } from "@rubrica/clinical/history";
 import { createTextDocument } from "./documents";
 import type { BundleContext, IdentifiedResource } from "./elements";
 
-type EntryOfType<Type extends EventType> = Extract<EventHistoryEntry, { type: Type }>;
+type EntryType = EventHistoryEntry["type"];
+type EntryOfType<Type extends EntryType> = Extract<EventHistoryEntry, { type: Type }>;
 
 type EventMappers = {
-  [Type in EventType]: (entry: EntryOfType<Type>, bundle: BundleContext) => IdentifiedResource[];
+  [Type in EntryType]: (entry: EntryOfType<Type>, bundle: BundleContext) => IdentifiedResource[];
 };
 
 /** A DocumentReference with the entry's words. */
 function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): IdentifiedResource[] {
   const { title, details } = buildEntryLines(entry, bundle.language);
   const text = [title, ...details].join("\n\n");
+  const isWithdrawn = entry.type !== "unknown" && isVoidEntry(entry);
   return [
     {
       ...createTextDocument({ id: entry.id, title, text }, bundle),
-      status: isVoidEntry(entry) ? "entered-in-error" : "current",
+      status: isWithdrawn ? "entered-in-error" : "current",
       context: { period: { start: entry.date, end: entry.date } },
     },
   ];
@@ -30,9 +27,10 @@ const EVENT_MAPPERS: EventMappers = {
   note: toTextResources,
   allergy: toTextResources,
   medicine: toTextResources,
+  unknown: toTextResources,
 };
 
-export function toEventResources<Type extends EventType>(
+export function toEventResources<Type extends EntryType>(
   entry: EntryOfType<Type> & { type: Type },
   bundle: BundleContext,
 ): IdentifiedResource[] {

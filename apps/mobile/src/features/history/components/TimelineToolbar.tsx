@@ -1,5 +1,6 @@
 import type { Language } from "@rubrica/clinical/common";
-import { EVENT_DEFINITIONS, EVENT_TYPES, type KnownHistoryEntry } from "@rubrica/clinical/history";
+import type { DocumentType } from "@rubrica/clinical/documents";
+import { EVENT_DEFINITIONS, EVENT_TYPES, type EventType } from "@rubrica/clinical/history";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/buttons/IconButton";
@@ -16,7 +17,7 @@ import {
 } from "../../documents/components/DocumentFilterSheet";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 
-function listTypeOptions(language: Language): ChoiceOption<KnownHistoryEntry["type"]>[] {
+function listTypeOptions(language: Language): ChoiceOption<DocumentType | EventType>[] {
   return [
     ...listDocumentTypeOptions(language),
     ...EVENT_TYPES.map((value) => ({
