@@ -6,7 +6,7 @@ export * from "./dayCounts";
 export * from "./description";
 export * from "./document";
 export * from "./documentContent";
-export { documentFactsSchema, type DocumentFacts, type RowText } from "./facts";
+export { documentFactsSchema, type RowText } from "./facts";
 export * from "./ingredientKey";
 export * from "./itemChoices";
 export * from "./itemFrequency";
