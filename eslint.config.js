@@ -107,11 +107,12 @@ export default defineConfig(
     rules: {
       "no-restricted-syntax": forbidUntranslatedText(
         ["/^[A-Z][a-z]* [a-z]| [a-z]+\\.$/"],
-        // SQL, logs and the OpenAPI descriptions.
+        // SQL, logs, the OpenAPI descriptions and brand names.
         [
           "TaggedTemplateExpression",
           "CallExpression[callee.property.name=/^(info|warn|error)$/]",
           'Property[key.name="schema"]',
+          'VariableDeclarator[id.name="INGREDIENT_PHRASES"]',
         ],
       ),
     },

@@ -26,15 +26,13 @@ export const registrationSchema = z.object({
         "pt-BR": "O número do conselho tem de 4 a 10 dígitos.",
       }),
     ),
-  councilState: lineSchema
-    .toUpperCase()
-    .regex(
-      /^[A-Z]{2}$/,
-      defineSchemaMessage({
-        en: "Use two letters, such as SP.",
-        "pt-BR": "Use duas letras, como SP.",
-      }),
-    ),
+  councilState: lineSchema.toUpperCase().regex(
+    /^[A-Z]{2}$/,
+    defineSchemaMessage({
+      en: "Use two letters, such as SP.",
+      "pt-BR": "Use duas letras, como SP.",
+    }),
+  ),
   specialty: mapBlankToNull(lineSchema).optional(),
 });
 

@@ -21,15 +21,13 @@ export const deliveryActivitySchema = z.object({
 export type DeliveryActivity = z.infer<typeof deliveryActivitySchema>;
 
 export const pushTokenSchema = z.object({
-  token: z
-    .string()
-    .regex(
-      /^[!-~]{1,4096}$/,
-      defineSchemaMessage({
-        en: "Expected 1 to 4096 printable ASCII characters.",
-        "pt-BR": "Use de 1 a 4096 caracteres ASCII imprimíveis.",
-      }),
-    ),
+  token: z.string().regex(
+    /^[!-~]{1,4096}$/,
+    defineSchemaMessage({
+      en: "Expected 1 to 4096 printable ASCII characters.",
+      "pt-BR": "Use de 1 a 4096 caracteres ASCII imprimíveis.",
+    }),
+  ),
   platform: lineSchema.min(1),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
