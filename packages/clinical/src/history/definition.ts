@@ -2,7 +2,15 @@ import { z } from "zod";
 import type { Language, Localized } from "../common";
 import type { RowText } from "../documents";
 
-export const RECORD_SECTIONS = ["allergies", "medicines", "documents", "notes"] as const;
+export const RECORD_SECTIONS = [
+  "allergies",
+  "conditions",
+  "medicines",
+  "results",
+  "documents",
+  "notes",
+  "files",
+] as const;
 
 export const baseEntrySchema = z.object({
   id: z.uuid(),

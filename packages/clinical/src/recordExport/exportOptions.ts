@@ -16,8 +16,9 @@ const PERIOD_MESSAGE: Localized = {
 
 const exportSectionSchema = z.enum(RECORD_SECTIONS, {
   error: defineSchemaMessage({
-    en: "Choose among allergies, medicines, documents and notes.",
-    "pt-BR": "Escolha entre “allergies”, “medicines”, “documents” e “notes”.",
+    en: "Choose among allergies, conditions, medicines, results, documents, notes and files.",
+    "pt-BR":
+      "Escolha entre “allergies”, “conditions”, “medicines”, “results”, “documents”, “notes” e “files”.",
   }),
 });
 export type ExportSection = z.infer<typeof exportSectionSchema>;

@@ -10,9 +10,12 @@ const ENGLISH_WORDING = {
   includedSections: "Includes",
   sections: {
     allergies: "Allergies",
+    conditions: "Conditions",
     medicines: "Medicines",
+    results: "Results",
     documents: "Documents",
     notes: "Notes",
+    files: "Files",
   },
   documentDetails: {
     full: "In full, as record copies. A copy is not valid for dispensing or in place of the original.",
@@ -46,9 +49,12 @@ export const EXPORT_WORDING: Localized<typeof ENGLISH_WORDING> = {
     includedSections: "Inclui",
     sections: {
       allergies: "Alergias",
+      conditions: "Condições",
       medicines: "Medicamentos",
+      results: "Resultados",
       documents: "Documentos",
       notes: "Anotações",
+      files: "Arquivos",
     },
     documentDetails: {
       full: "Na íntegra, como cópias de prontuário. A cópia não vale para dispensação nem substitui o original.",

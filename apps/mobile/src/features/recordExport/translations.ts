@@ -45,9 +45,17 @@ export const recordExportTranslations = defineTranslations({
         label: "Allergies",
         hint: "As recorded today, and changes",
       },
+      conditions: {
+        label: "Conditions",
+        hint: "Active, resolved and past procedures",
+      },
       medicines: {
         label: "Medicines",
         hint: "Current, past and why they stopped",
+      },
+      results: {
+        label: "Results",
+        hint: "Measurements and laboratory values",
       },
       documents: {
         label: "Documents",
@@ -56,6 +64,10 @@ export const recordExportTranslations = defineTranslations({
       notes: {
         label: "Notes",
         hint: "The patient's notes field, and each note with its addenda",
+      },
+      files: {
+        label: "Files",
+        hint: "The title and date of each photo or PDF",
       },
     },
   },
@@ -104,9 +116,17 @@ export const recordExportTranslations = defineTranslations({
         label: "Alergias",
         hint: "As atuais e suas alterações",
       },
+      conditions: {
+        label: "Condições",
+        hint: "Ativas, resolvidas e procedimentos anteriores",
+      },
       medicines: {
         label: "Medicamentos",
         hint: "Em uso, anteriores e o motivo da suspensão",
+      },
+      results: {
+        label: "Resultados",
+        hint: "Medidas e resultados de laboratório",
       },
       documents: {
         label: "Documentos",
@@ -115,6 +135,10 @@ export const recordExportTranslations = defineTranslations({
       notes: {
         label: "Anotações",
         hint: "As observações do cadastro e cada anotação com seus adendos",
+      },
+      files: {
+        label: "Arquivos",
+        hint: "O título e a data de cada foto ou PDF",
       },
     },
   },
