@@ -14,6 +14,7 @@ const IMPORT_ORDERS = {
     "templates",
     "protocols",
     "medicines",
+    "attachments",
     "history",
     "recordExport",
   ],
@@ -37,6 +38,7 @@ const IMPORT_ORDERS = {
     "delivery",
     // The patient's record
     "patients",
+    "attachments",
     "medicines",
     // Documents
     "decisionSupport",
@@ -97,6 +99,7 @@ const IMPORT_ORDERS = {
     "settings",
     // The patient's record
     "patients",
+    "attachments",
     "documents",
     "delivery",
     "medicines",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineSchemaMessage } from "./fieldErrors";
+import type { Language, Localized } from "./language";
 
 /** FDI notation: quadrants 1–4 with teeth 1–8 (permanent), quadrants 5–8 with teeth 1–5 (primary). */
 export const toothSchema = z
@@ -12,3 +13,17 @@ export const toothSchema = z
       "pt-BR": "Use a numeração FDI do dente, como 36 ou 75.",
     }),
   );
+
+/** Sorted, with no tooth twice. */
+export const toothSetSchema = z.array(toothSchema).overwrite((teeth) => [...new Set(teeth)].sort());
+
+const TOOTH_LABELS: Localized<Record<"one" | "other", string>> = {
+  en: { one: "tooth", other: "teeth" },
+  "pt-BR": { one: "dente", other: "dentes" },
+};
+
+/** "tooth 36" or "teeth 36, 37". Empty when `teeth` is. */
+export function formatToothList(teeth: string[], language: Language): string {
+  if (teeth.length === 0) return "";
+  return `${TOOTH_LABELS[language][teeth.length === 1 ? "one" : "other"]} ${teeth.join(", ")}`;
+}

@@ -1,4 +1,5 @@
 import { allergyDefinition } from "./types/allergy";
+import { attachmentDefinition } from "./types/attachment";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
 
@@ -7,6 +8,7 @@ export const EVENT_DEFINITIONS = {
   note: noteDefinition,
   allergy: allergyDefinition,
   medicine: medicineDefinition,
+  attachment: attachmentDefinition,
 };
 
 export type EventType = keyof typeof EVENT_DEFINITIONS;

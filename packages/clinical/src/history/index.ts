@@ -9,6 +9,7 @@ export * from "./search";
 export { matchesTextSearch, parseTextSearch } from "./textSearch";
 export * from "./treatmentLines";
 export type { AllergyHistoryEntry } from "./types/allergy";
+export { attachmentEntrySchema, type AttachmentHistoryEntry } from "./types/attachment";
 export type { DocumentHistoryEntry } from "./types/document";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";

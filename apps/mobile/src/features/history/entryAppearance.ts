@@ -30,6 +30,7 @@ const ENTRY_ICONS = {
   "reaction-removed": { icon: "arrow-undo-outline", tone: "neutral" },
   outside: { icon: "medkit-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
+  attachment: { icon: "attach-outline", tone: "neutral" },
   unknown: { icon: "ellipse-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
 

@@ -27,6 +27,7 @@ const EVENT_MAPPERS: EventMappers = {
   note: toTextResources,
   allergy: toTextResources,
   medicine: toTextResources,
+  attachment: toTextResources,
   unknown: toTextResources,
 };
 

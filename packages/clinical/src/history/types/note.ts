@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   formatLongDate,
+  formatToothList,
   joinParts,
   timestampSchema,
   type CalendarDate,
@@ -16,9 +17,9 @@ import {
   type CreateNoteRequest,
 } from "../notes";
 
-const WORDING: Localized<Record<"tooth" | "teeth" | "addendum" | "withdrawn", string>> = {
-  en: { tooth: "tooth", teeth: "teeth", addendum: "Addendum", withdrawn: "Entry withdrawn" },
-  "pt-BR": { tooth: "dente", teeth: "dentes", addendum: "Adendo", withdrawn: "Registro retirado" },
+const WORDING: Localized<Record<"addendum" | "withdrawn", string>> = {
+  en: { addendum: "Addendum", withdrawn: "Entry withdrawn" },
+  "pt-BR": { addendum: "Adendo", withdrawn: "Registro retirado" },
 };
 
 const factsSchema = z.object({
@@ -48,8 +49,7 @@ function formatTitle(
   language: Language,
   separator: string,
 ): string {
-  const toothLabel = WORDING[language][teeth.length === 1 ? "tooth" : "teeth"];
-  const site = teeth.length > 0 && `${toothLabel} ${teeth.join(", ")}`;
+  const site = formatToothList(teeth, language);
   return joinParts([NOTE_CATEGORY_LABELS[category][language], site], separator);
 }
 
