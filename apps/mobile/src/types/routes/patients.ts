@@ -4,8 +4,15 @@ export type PatientRoutes = {
   /** `patientId` edits a patient; `newPatientId` fixes the id of a new one. */
   PatientForm: { patientId?: string; newPatientId?: string; returnOnSave?: boolean };
   PatientDetail: { patientId: string };
-  /** `unsyncedNoteId` edits a note that is still in the outbox. */
-  NoteForm: { patientId: string; unsyncedNoteId?: string };
+  NoteForm: {
+    patientId: string;
+    /** Edits a note that is still in the outbox. */
+    unsyncedNoteId?: string;
+    /** Puts the values above the text. */
+    startsWithValues?: boolean;
+    /** The teeth of a new note. */
+    teeth?: string[];
+  };
   NoteDetail: { patientId: string; noteId: string };
   NoteAmendment: { patientId: string; noteId: string; kind: NoteAmendment["kind"] };
 };

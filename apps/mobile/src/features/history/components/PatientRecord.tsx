@@ -67,7 +67,9 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     ) : (
       <TimelineEntryRow
         patientId={patient.id}
-        entry={item}
+        entry={item.entry}
+        isFirstOfDay={item.isFirstOfDay}
+        isLastOfDay={item.isLastOfDay}
         searchText={searchText}
         isSelected={selectedEntries?.some(({ id }) => id === item.id)}
         onToggle={toggleEntry}
@@ -127,7 +129,8 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
       subject={t("timeline.subject")}
       data={rows}
       stickyHeaderIndices={headingIndices}
-      getItemType={(row) => (row.type === "month" ? "month" : "entry")}
+      getItemType={(row) => row.type}
+      ItemSeparatorComponent={null}
       renderItem={renderRow}
       emptyState={emptyState}
       ListHeaderComponent={header}

@@ -4,9 +4,11 @@ import { describeHistoryEntry, type DocumentHistoryEntry } from "@rubrica/clinic
 import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { getErrorMessage } from "../../../api/errors";
-import { IconButton } from "../../../components/buttons/IconButton";
 import { showToast } from "../../../components/feedback/Toast";
+import { Icon } from "../../../components/primitives/Icon";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDuplicateDocumentMutation } from "../../documents/api";
@@ -28,15 +30,19 @@ export function RepeatButton({ entry }: Props): ReactElement {
   }
 
   return (
-    <IconButton
-      icon="repeat"
-      tone="neutral"
+    <Touchable
+      role="button"
       label={t("timeline.repeat", {
         label: describeHistoryEntry(entry, language).label,
         date: formatShortDate(entry.date, language),
       })}
       disabled={isLoading}
       onPress={repeatDocument}
-    />
+      style={styles.button}
+    >
+      <Icon name="repeat" color="primary" />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignItems: "center", justifyContent: "center" } });

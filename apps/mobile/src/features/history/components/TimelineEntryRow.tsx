@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { joinParts } from "@rubrica/clinical/common";
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
   describeHistoryEntry,
@@ -13,31 +13,38 @@ import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout"
 import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
 import { IconTile } from "../../../components/primitives/IconTile";
-import { Row } from "../../../components/primitives/Row";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch } from "../../../store/hooks";
-import { colors, radii, sizes, spacing } from "../../../theme";
+import { colors, radii, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useSyncBadge } from "../../sync/hooks/useSyncBadge";
-import { cacheNote } from "../api";
 import { buildRemarkExcerpt, getEntryBadge, getEntryIcon } from "../entryAppearance";
-import { useEntryDateLabel } from "../hooks/useEntryDateLabel";
+import { getEntryView } from "../entryViews";
+import { useEntryTimeLabel } from "../hooks/useEntryTimeLabel";
 import { ExcerptText, joinExcerpt } from "./ExcerptText";
 import { RepeatButton } from "./RepeatButton";
+
+const ICON_TILE_SIZE = 36;
 
 type Props = {
   patientId: string;
   entry: HistoryEntry;
-  searchText: string | undefined;
+  /** Both default to true, which draws a whole card. */
+  isFirstOfDay?: boolean;
+  isLastOfDay?: boolean;
+  searchText?: string;
   /** Undefined outside selection mode. */
-  isSelected: boolean | undefined;
-  onToggle: (entry: HistoryEntry) => void;
+  isSelected?: boolean;
+  onToggle?: (entry: HistoryEntry) => void;
 };
 
+/** One entry's part of its day's card. */
 export function TimelineEntryRow({
   patientId,
   entry,
+  isFirstOfDay = true,
+  isLastOfDay = true,
   searchText,
   isSelected,
   onToggle,
@@ -46,15 +53,16 @@ export function TimelineEntryRow({
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
+  const view = getEntryView(entry);
   const badge =
-    useSyncBadge(entry.type === "note" ? entry.id : null) ?? getEntryBadge(entry, language);
+    useSyncBadge(isDocumentEntry(entry) ? null : entry.id) ?? getEntryBadge(entry, language);
   const isSelecting = isSelected !== undefined;
   const isVoid = isVoidEntry(entry);
-  const hasScreen = isDocumentEntry(entry) || entry.type === "note";
-  const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft";
-  const date = useEntryDateLabel(entry);
+  const hasScreen = view.open !== undefined;
+  const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft" && !isSelecting;
+  const date = formatShortDate(entry.date, language);
+  const time = useEntryTimeLabel(entry);
   const { label, summary: wholeSummary } = describeHistoryEntry(entry, language);
-  // An entry with no screen of its own shows its whole text.
   const summaryParts = hasScreen
     ? buildExcerpt(wholeSummary, searchText)
     : [{ text: wholeSummary, isHit: false }];
@@ -62,29 +70,31 @@ export function TimelineEntryRow({
   const summary = joinExcerpt(summaryParts);
   const remark = joinExcerpt(remarkParts);
   const isWithdrawn = isVoid && remark !== "";
+  const contentStyle = [styles.content, isRepeatable && styles.besideRepeat];
 
-  function openEntry(): void {
-    if (entry.type === "note") {
-      dispatch(cacheNote(patientId, entry));
-      navigation.navigate("NoteDetail", { patientId, noteId: entry.id });
-    } else if (isRepeatable) navigation.navigate("DocumentDetail", { documentId: entry.id });
-    else navigation.navigate("DocumentWizard", { draftId: entry.id });
+  function handlePress(): void {
+    if (isSelecting) onToggle?.(entry);
+    else view.open?.(entry, { patientId, navigation, dispatch });
   }
 
   const content = (
     <>
-      <Row>
-        {isSelecting && <IconTile icon={isSelected ? "checkbox" : "square-outline"} size={40} />}
-        {!isSelecting && !isNarrow && <IconTile {...getEntryIcon(entry)} size={40} />}
+      {isSelecting && (
+        <IconTile icon={isSelected ? "checkbox" : "square-outline"} size={ICON_TILE_SIZE} />
+      )}
+      {!isSelecting && !isNarrow && <IconTile {...getEntryIcon(entry)} size={ICON_TILE_SIZE} />}
+      <View style={styles.text}>
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" numberOfLines={hasScreen ? 2 : undefined}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={hasScreen ? 2 : undefined}
+            style={styles.label}
+          >
             {label}
           </AppText>
-          <AppText variant="secondary">{date}</AppText>
+          {time ? <AppText variant="secondary">{time}</AppText> : null}
+          {badge && <Badge {...badge} />}
         </View>
-        {badge && <Badge {...badge} />}
-      </Row>
-      <View style={[styles.details, isRepeatable && styles.besideRepeat]}>
         {summary ? (
           <ExcerptText
             parts={summaryParts}
@@ -101,32 +111,39 @@ export function TimelineEntryRow({
           />
         ) : null}
       </View>
+      {view.Trailing && <view.Trailing patientId={patientId} entry={entry} />}
     </>
   );
 
   return (
-    <View role="article" style={[styles.card, isSelected && styles.selected]}>
-      {hasScreen || isSelecting ? (
-        <Touchable
-          role={isSelecting ? "checkbox" : "button"}
-          label={joinParts([label, date, badge?.label, summary, remark], ", ")}
-          aria-checked={isSelected}
-          disabled={isSelecting && isVoid}
-          onPress={isSelecting ? () => onToggle(entry) : openEntry}
-          style={styles.content}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.content}>
-          {content}
-        </View>
+    <View
+      role="article"
+      style={[styles.card, isFirstOfDay && styles.cardTop, isLastOfDay && styles.cardBottom]}
+    >
+      {isFirstOfDay && (
+        <AppText variant="label" color="primary" style={styles.date}>
+          {date}
+        </AppText>
       )}
-      {isRepeatable && !isSelecting && (
-        <View style={styles.repeat}>
-          <RepeatButton entry={entry} />
-        </View>
-      )}
+      <View style={styles.row}>
+        {hasScreen || isSelecting ? (
+          <Touchable
+            role={isSelecting ? "checkbox" : "button"}
+            label={joinParts([label, date, time, badge?.label, summary, remark], ", ")}
+            aria-checked={isSelected}
+            disabled={isSelecting && isVoid}
+            onPress={handlePress}
+            style={contentStyle}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View accessible style={contentStyle}>
+            {content}
+          </View>
+        )}
+        {isRepeatable && <RepeatButton entry={entry} />}
+      </View>
     </View>
   );
 }
@@ -135,17 +152,29 @@ const styles = StyleSheet.create({
   card: {
     backgroundColor: colors.card,
     borderWidth: 1,
+    borderBottomWidth: 0,
     borderColor: colors.cardBorder,
-    borderRadius: radii.card,
   },
-  selected: { borderColor: colors.primary },
-  content: { gap: spacing.xs, padding: 12 },
-  titles: { flex: 1 },
-  details: { gap: spacing.xxs, justifyContent: "center" },
-  besideRepeat: {
-    minHeight: sizes.touchTarget - spacing.sm,
-    paddingRight: sizes.touchTarget + spacing.xs,
+  cardTop: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  cardBottom: {
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
-  repeat: { position: "absolute", right: 8, bottom: 8 },
+  date: { paddingTop: 12, paddingHorizontal: 14 },
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  besideRepeat: { paddingRight: 0 },
+  text: { flex: 1, alignSelf: "center", gap: spacing.xxs },
+  titles: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs },
+  label: { flexGrow: 1, flexShrink: 1 },
   struck: { textDecorationLine: "line-through" },
 });

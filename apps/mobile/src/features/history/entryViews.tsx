@@ -1,0 +1,38 @@
+import type { DocumentHistoryEntry, HistoryEntry } from "@rubrica/clinical/history";
+import type { ReactNode } from "react";
+import type { AppDispatch } from "../../store/createStore";
+import type { MainNavigation } from "../../types/navigation";
+import { cacheNote } from "./api";
+
+type OpeningContext = { patientId: string; navigation: MainNavigation; dispatch: AppDispatch };
+
+type EntryView<Entry> = {
+  /** Opens the entry's screen. Without it, the row shows the entry's whole text. */
+  open?(entry: Entry, context: OpeningContext): void;
+  /** Drawn at the end of the row, inside its touch target. Rows are recycled. */
+  Trailing?(props: { patientId: string; entry: Entry }): ReactNode;
+};
+
+const DOCUMENT_VIEW: EntryView<DocumentHistoryEntry> = {
+  open({ id, status }, { navigation }) {
+    if (status === "draft") navigation.navigate("DocumentWizard", { draftId: id });
+    else navigation.navigate("DocumentDetail", { documentId: id });
+  },
+};
+
+const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & { type: Type }> } = {
+  prescription: DOCUMENT_VIEW,
+  exam: DOCUMENT_VIEW,
+  certificate: DOCUMENT_VIEW,
+  other: DOCUMENT_VIEW,
+  note: {
+    open(note, { patientId, navigation, dispatch }) {
+      dispatch(cacheNote(patientId, note));
+      navigation.navigate("NoteDetail", { patientId, noteId: note.id });
+    },
+  },
+};
+
+export function getEntryView({ type }: HistoryEntry): EntryView<HistoryEntry> {
+  return ENTRY_VIEWS[type] ?? {};
+}
