@@ -8,6 +8,7 @@ import { setUpTestServer } from "../support/testServer";
 const NO_SUGGESTIONS: Suggestions = {
   kinds: [],
   values: { specialties: [], colleagues: [], insurers: [], procedures: [] },
+  examNames: [],
 };
 const REFERRAL_FIELDS = {
   specialty: "Cardiology",

@@ -53,6 +53,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     body: { id: randomUUID(), kind: "addendum", text: "Added" },
   }),
 
+  "GET /patients/{id}/last-exam-request": (ids) => ({
+    url: `/patients/${ids.patient}/last-exam-request`,
+  }),
+
   "GET /patients/{id}/medications": (ids) => ({ url: `/patients/${ids.patient}/medications` }),
   "POST /patients/{id}/medications/actions": (ids) => ({
     url: `/patients/${ids.patient}/medications/actions`,

@@ -1,6 +1,10 @@
 import { drugRulesSchema } from "@rubrica/clinical/alerts";
 import { createPageSchema } from "@rubrica/clinical/common";
-import { documentListItemSchema, documentSchema } from "@rubrica/clinical/documents";
+import {
+  documentListItemSchema,
+  documentSchema,
+  lastExamRequestSchema,
+} from "@rubrica/clinical/documents";
 import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
 import { historyPageSchema } from "@rubrica/clinical/history";
@@ -20,6 +24,7 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients/:id": patientSchema,
   "/patients/:id/history": historyPageSchema,
   "/patients/:id/medications": medicineListSchema,
+  "/patients/:id/last-exam-request": lastExamRequestSchema,
   "/documents": createPageSchema(documentListItemSchema),
   "/documents/:id": documentSchema,
   "/templates": createPageSchema(templateSchema),

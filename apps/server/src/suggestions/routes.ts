@@ -1,5 +1,8 @@
+import { idParamsSchema } from "@rubrica/clinical/common";
+import { lastExamRequestSchema } from "@rubrica/clinical/documents";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
 import type { Routes } from "../context";
+import { getLastExamRequest } from "./examRequests";
 import { getSuggestions } from "./suggestions";
 
 export const suggestionRoutes: Routes = async (app) => {
@@ -7,10 +10,22 @@ export const suggestionRoutes: Routes = async (app) => {
     "/suggestions",
     {
       schema: {
-        summary: "List the kinds, recipients and procedures of the professional's recent documents",
+        summary: "List the kinds, recipients, procedures and exams of the recent documents",
         response: { 200: suggestionsSchema },
       },
     },
     (request) => request.runAsTenant(getSuggestions),
+  );
+
+  app.get(
+    "/patients/:id/last-exam-request",
+    {
+      schema: {
+        summary: "Read the exams of a patient's last request that is issued and not cancelled",
+        params: idParamsSchema,
+        response: { 200: lastExamRequestSchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => getLastExamRequest(tenant, request.params.id)),
   );
 };

@@ -8,11 +8,14 @@ import {
   type SuggestionGroup,
   type Suggestions,
 } from "@rubrica/clinical/generalDocuments";
-import { containsPatientName } from "@rubrica/clinical/patientDetails";
+import { containsPatientName, excludeToothTexts } from "@rubrica/clinical/patientDetails";
+import { getProfessionalRow } from "../account/professionals";
 import type { Tenant } from "../db/tenantScope";
+import { listRecentExamRequests } from "./examRequests";
 import { listRecentGeneralDocuments, type RecentGeneralDocument } from "./queries";
 
 const MAX_VALUES_PER_GROUP = 30;
+const MAX_EXAM_NAME_COUNT = 200;
 
 function getSuggestionGroup(field: FieldDefinition): SuggestionGroup | undefined {
   if (field.type === "planRows") return "procedures";
@@ -54,6 +57,18 @@ function listReusableValues(document: RecentGeneralDocument, group: SuggestionGr
     .filter((text) => text !== "" && !isPatientSpecific(text, document.patientName));
 }
 
+/** Digits are part of many names, such as "HbA1c", so only a tooth or the patient's name rules one out. */
+async function rankExamNames(tenant: Tenant): Promise<string[]> {
+  const [requests, { profession }] = await Promise.all([
+    listRecentExamRequests(tenant),
+    getProfessionalRow(tenant),
+  ]);
+  const names = requests.flatMap(({ examNames, patientName }) =>
+    examNames.filter((name) => !containsPatientName(name, patientName)),
+  );
+  return excludeToothTexts(rankByFrequency(names), profession).slice(0, MAX_EXAM_NAME_COUNT);
+}
+
 export async function getSuggestions(tenant: Tenant): Promise<Suggestions> {
   const documents = await listRecentGeneralDocuments(tenant, SUGGESTED_FIELD_KEYS);
 
@@ -70,5 +85,6 @@ export async function getSuggestions(tenant: Tenant): Promise<Suggestions> {
       insurers: rankGroup("insurers"),
       procedures: rankGroup("procedures"),
     },
+    examNames: await rankExamNames(tenant),
   };
 }

@@ -13,6 +13,7 @@ export * from "./itemFrequency";
 export * from "./itemNames";
 export * from "./items";
 export * from "./itemSchedule";
+export * from "./lastExamRequest";
 export * from "./limits";
 export * from "./medicineChange";
 export * from "./requests";

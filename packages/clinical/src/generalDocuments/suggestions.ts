@@ -9,5 +9,7 @@ export const suggestionsSchema = z.object({
   kinds: z.array(documentKindSchema),
   /** Earlier values of each group, most used first. */
   values: z.record(suggestionGroupSchema, z.array(z.string())),
+  /** The exams of the recent requests, most used first. */
+  examNames: z.array(z.string()).default([]),
 });
 export type Suggestions = z.infer<typeof suggestionsSchema>;

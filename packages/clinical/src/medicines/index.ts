@@ -6,6 +6,7 @@ export * from "./deriveMedicines";
 export * from "./itemAnswers";
 export * from "./itemComparison";
 export * from "./itemQuestions";
+export * from "./lastRegimen";
 export * from "./letterMedicines";
 export * from "./limitMedicineList";
 export * from "./medicine";

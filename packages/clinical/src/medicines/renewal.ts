@@ -6,7 +6,13 @@ import {
   type PrescriptionItem,
 } from "../documents";
 import { isSameMedicine, isSameRegimen } from "./itemComparison";
-import { isOutsideCourse, listActiveMedicines, type Course, type MedicineList } from "./medicine";
+import {
+  isActiveCourse,
+  isOutsideCourse,
+  listActiveMedicines,
+  type Course,
+  type MedicineList,
+} from "./medicine";
 
 export type RenewalOmission = { course: Course; reason: Localized };
 
@@ -46,9 +52,14 @@ export function listRenewableCourses(list: MedicineList): Course[] {
   return listActiveCourses(list).filter((course) => findOmissionReason(course) === null);
 }
 
-/** The items that prescribe `course` again. A taper starts over, unless it has become continuous. */
+/** True while a continuous course, or a taper's continuous step, is being taken. */
+export function isRunningContinuously(course: Course): boolean {
+  return course.continuousUse && isActiveCourse(course);
+}
+
+/** The items that prescribe `course` again. A taper starts over, unless its continuous step is running. */
 export function toRenewalItems(course: Course): PrescriptionItem[] {
-  const steps = course.steps.length > 0 && !course.continuousUse ? course.steps : [course];
+  const steps = course.steps.length > 0 && !isRunningContinuously(course) ? course.steps : [course];
   // The earlier answers concerned the medicines of that day.
   const answers = { relationToCurrent: null, replacedCourseId: null, takenTogether: false };
   return steps.map((step) =>

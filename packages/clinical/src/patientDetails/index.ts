@@ -3,3 +3,4 @@ export type { DetailType } from "./detailTypes";
 export * from "./findDetails";
 export { containsPatientName } from "./names";
 export * from "./sentences";
+export { excludeToothTexts } from "./toothPatterns";

@@ -1,6 +1,6 @@
 import type { Profession } from "../accounts";
 import { NO_UNIT_AFTER } from "./datePatterns";
-import { createWordPattern, OPTIONAL_SPACE, SPACE } from "./textPatterns";
+import { createWordPattern, foldCharacters, OPTIONAL_SPACE, SPACE } from "./textPatterns";
 
 const FDI_NUMBER = "(?:[1-4][1-8]|[5-8][1-5])";
 const LIST_SEPARATOR = `(?:[,;/–-]${OPTIONAL_SPACE}|,?${SPACE}(?:and|e|&|to|ao?)${SPACE})#?`;
@@ -38,4 +38,10 @@ export function createToothPattern(profession: Profession): string {
   if (profession === "dentist")
     patterns.push(`(?<![$£€]${OPTIONAL_SPACE}|\\d[.,:/])${createListPattern(FDI_NUMBER)}`);
   return patterns.join("|");
+}
+
+/** The `texts` that name no tooth. */
+export function excludeToothTexts(texts: string[], profession: Profession): string[] {
+  const expression = new RegExp(`\\b(?:${createToothPattern(profession)})\\b`);
+  return texts.filter((text) => !expression.test(foldCharacters(text)));
 }

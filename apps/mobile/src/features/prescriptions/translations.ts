@@ -39,6 +39,10 @@ export const prescriptionsTranslations = defineTranslations({
       strength: "Strength",
       strengthPlaceholder: "mg, mg/mL",
     },
+    lastRegimen: {
+      apply: "Use last regimen",
+      title: "Last regimen",
+    },
     omitted: {
       add: "Add",
       addName: "Add {{name}}",
@@ -114,6 +118,10 @@ export const prescriptionsTranslations = defineTranslations({
       route: "Via",
       strength: "Concentração",
       strengthPlaceholder: "mg, mg/mL",
+    },
+    lastRegimen: {
+      apply: "Usar última posologia",
+      title: "Última posologia",
     },
     omitted: {
       add: "Incluir",

@@ -1,3 +1,4 @@
+import type { LastExamRequest } from "@rubrica/clinical/documents";
 import type { Suggestions } from "@rubrica/clinical/generalDocuments";
 import { baseApi } from "../../store/baseApi";
 
@@ -5,7 +6,11 @@ export const suggestionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // It has no tag: it reloads when a picker or a form opens, not after each draft save.
     getSuggestions: build.query<Suggestions, void>({ query: () => ({ url: "/suggestions" }) }),
+    getLastExamRequest: build.query<LastExamRequest, string>({
+      query: (patientId) => ({ url: `/patients/${patientId}/last-exam-request` }),
+      providesTags: (_request, _error, id) => [{ type: "Documents", id }],
+    }),
   }),
 });
 
-export const { useGetSuggestionsQuery } = suggestionsApi;
+export const { useGetSuggestionsQuery, useGetLastExamRequestQuery } = suggestionsApi;

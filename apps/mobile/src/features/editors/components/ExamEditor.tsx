@@ -1,5 +1,9 @@
-import { hasVisibleText } from "@rubrica/clinical/common";
-import { MAX_EXAM_ITEM_COUNT, type ExamItem } from "@rubrica/clinical/documents";
+import {
+  isFilledExamItem,
+  listMissingExams,
+  MAX_EXAM_ITEM_COUNT,
+  type ExamItem,
+} from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -10,6 +14,9 @@ import { ItemControls } from "../../../components/lists/ItemControls";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { useGetSuggestionsQuery } from "../../suggestions/api";
+import { LastExamRequestCard } from "./LastExamRequestCard";
+import { SuggestionChips } from "./SuggestionChips";
 
 export function ExamEditor({
   body: { examItems },
@@ -19,6 +26,13 @@ export function ExamEditor({
 }: BodyEditorProps): ReactElement {
   const { t } = useTranslation("editors");
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
+  // A blur does not clear it, since a tap on a suggestion can blur the field before it lands.
+  const [suggestingIndex, setSuggestingIndex] = useState<number | null>(null);
+  const earlierNames = useGetSuggestionsQuery().currentData?.examNames ?? [];
+  const suggestedNames = listMissingExams(
+    examItems,
+    earlierNames.map((examName) => ({ examName, indication: "" })),
+  ).map((item) => item.examName);
 
   function addItem(): void {
     setAddedIndex(examItems.length);
@@ -33,12 +47,27 @@ export function ExamEditor({
     });
   }
 
+  function typeName(index: number, examName: string): void {
+    setSuggestingIndex(index);
+    updateItem(index, { examName });
+  }
+
+  function selectName(index: number, examName: string): void {
+    setSuggestingIndex(null);
+    updateItem(index, { examName });
+  }
+
+  function replaceItems(items: ExamItem[]): void {
+    setAddedIndex(null);
+    setSuggestingIndex(null);
+    onChange({ examItems: items });
+  }
+
   return (
     <>
       {examItems.map((item, index) => {
         const title = t("exams.itemTitle", { number: index + 1 });
         const itemName = item.examName.trim() || title;
-        const isFilled = hasVisibleText(item.examName + item.indication);
         const removalQuestion = {
           title: t("exams.removeTitle"),
           message: t("exams.removeMessage", { itemName }),
@@ -54,8 +83,8 @@ export function ExamEditor({
                 items={examItems}
                 index={index}
                 itemName={itemName}
-                removalQuestion={isFilled ? removalQuestion : undefined}
-                onChange={(items) => onChange({ examItems: items })}
+                removalQuestion={isFilledExamItem(item) ? removalQuestion : undefined}
+                onChange={replaceItems}
               />
             }
           >
@@ -65,8 +94,16 @@ export function ExamEditor({
               enterKeyHint="done"
               value={item.examName}
               error={errors[`examItems.${index}.examName`]}
-              onChangeText={(examName) => updateItem(index, { examName })}
+              onFocus={() => setSuggestingIndex(index)}
+              onChangeText={(examName) => typeName(index, examName)}
             />
+            {index === suggestingIndex && (
+              <SuggestionChips
+                text={item.examName}
+                presets={suggestedNames}
+                onSelect={(examName) => selectName(index, examName)}
+              />
+            )}
             <TextField
               label={t("exams.indication")}
               placeholder={t("exams.indicationPlaceholder")}
@@ -78,11 +115,20 @@ export function ExamEditor({
           </Card>
         );
       })}
-      {target && examItems.length === 0 && (
-        <StateCard
-          icon="flask-outline"
-          title={t("exams.emptyTitle")}
-          message={t("exams.emptyMessage")}
+      {target && !target.replacesId && (
+        <LastExamRequestCard
+          patientId={target.patientId}
+          items={examItems}
+          onChange={replaceItems}
+          fallback={
+            examItems.length === 0 && (
+              <StateCard
+                icon="flask-outline"
+                title={t("exams.emptyTitle")}
+                message={t("exams.emptyMessage")}
+              />
+            )
+          }
         />
       )}
       {examItems.length < MAX_EXAM_ITEM_COUNT && (

@@ -1,4 +1,5 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
+import type { LastRegimen } from "@rubrica/clinical/medicines";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -10,6 +11,7 @@ import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAler
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";
 import { ItemSummary } from "./ItemSummary";
+import { LastRegimenTile } from "./LastRegimenTile";
 import { bindStep, ScheduleFields, type StepsProps } from "./ScheduleFields";
 import { StepHeader } from "./StepHeader";
 
@@ -18,6 +20,7 @@ type Props = StepsProps & {
   alerts: ClinicalAlert[];
   isUnchecked: boolean;
   question: ReactNode;
+  lastRegimen: LastRegimen | null;
   isExpanded: boolean;
   onToggle: () => void;
   controls: ReactNode;
@@ -29,6 +32,7 @@ export function ItemCard({
   alerts,
   isUnchecked,
   question,
+  lastRegimen,
   isExpanded,
   onToggle,
   controls,
@@ -54,6 +58,7 @@ export function ItemCard({
           }
           alerts={alertCards}
           uncheckedNotice={uncheckedNotice}
+          regimenOffer={lastRegimen && <LastRegimenTile regimen={lastRegimen} onApply={onChange} />}
         >
           {question}
           <ScheduleFields {...stepsProps} />

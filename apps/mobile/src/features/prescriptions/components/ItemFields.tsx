@@ -13,6 +13,7 @@ type Props = ItemFieldProps & {
   stepHeader?: ReactElement;
   alerts?: ReactNode;
   uncheckedNotice?: ReactNode;
+  regimenOffer?: ReactNode;
   /** Shown after the dosage. */
   children: ReactNode;
 };
@@ -21,6 +22,7 @@ export function ItemFields({
   stepHeader,
   alerts,
   uncheckedNotice,
+  regimenOffer,
   children,
   ...fieldProps
 }: Props): ReactElement {
@@ -45,6 +47,7 @@ export function ItemFields({
       />
       {alerts}
       {!isNameIncomplete && uncheckedNotice}
+      {regimenOffer}
       {stepHeader}
       <DosageFields
         {...fieldProps}

@@ -15,7 +15,7 @@ import { buildPatientFields, buildProfessional } from "../../../../../../test/su
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { PrescriptionEditor } from "./PrescriptionEditor";
 
-const ALLERGIC_TARGET: BodyEditorProps["target"] = {
+const ALLERGIC_TARGET: NonNullable<BodyEditorProps["target"]> = {
   patientId: "6f1c1c1e-6b0a-4c55-9d0e-0c8f4f3f7a11",
   replacesId: null,
   context: {
@@ -85,9 +85,58 @@ async function renderOffline(drugName: string) {
   await screen.findByText("The full check runs when you are back online.");
 }
 
+async function typeEarlierDrugName(target: BodyEditorProps["target"]) {
+  const step = { drugName: "Prednisone", durationDays: 5 };
+  const taper = buildPrescription(
+    "2027-01-10",
+    { ...step, strength: "40 mg" },
+    { ...step, strength: "20 mg", followsPrevious: true },
+  );
+  const list = deriveList("2027-03-01", [taper]);
+  await renderInApp(<EditorHarness drugNames={[""]} target={target} />, {
+    httpClient: async ({ url }) => ({
+      data: url.endsWith("/medications") ? list : { alerts: [BLEEDING_ALERT], unchecked: [] },
+    }),
+  });
+  fireEvent.changeText(screen.getByLabelText("Drug name"), "Prednisone");
+  await screen.findByText(BLEEDING_ALERT.message);
+}
+
 // The debounce and the store's batched notifications then fire only while a test waits for them.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+describe("the patient's last regimen", () => {
+  it("is not filled in by default", async () => {
+    await typeEarlierDrugName(ALLERGIC_TARGET);
+    expect(screen.getByText("Prednisone 40 mg → 20 mg · Tablet")).toBeVisible();
+    expect(screen.getByLabelText("Strength")).toHaveDisplayValue("");
+  });
+
+  it("is filled in with all its steps by one tap", async () => {
+    await typeEarlierDrugName(ALLERGIC_TARGET);
+    pressButton("Use last regimen");
+    const strengths = screen.getAllByLabelText("Strength").map((input) => input.props.value);
+    expect(strengths).toEqual(["40 mg", "20 mg"]);
+  });
+
+  it("is not offered over a typed dose", async () => {
+    await typeEarlierDrugName(ALLERGIC_TARGET);
+    fireEvent.changeText(screen.getByLabelText("Dose"), "2 tablets");
+    expect(screen.queryByText("Use last regimen")).toBeNull();
+  });
+
+  it("is not offered in a template", async () => {
+    await typeEarlierDrugName(null);
+    expect(screen.queryByText("Use last regimen")).toBeNull();
+  });
+
+  it("is not offered in a correction", async () => {
+    const replacesId = "0b0f6c53-5a0e-4d0c-8a43-3f1f1d6f2c77";
+    await typeEarlierDrugName({ ...ALLERGIC_TARGET, replacesId });
+    expect(screen.queryByText("Use last regimen")).toBeNull();
+  });
+});
 
 describe("PrescriptionEditor", () => {
   it("fills in a suggested name and no dose", async () => {

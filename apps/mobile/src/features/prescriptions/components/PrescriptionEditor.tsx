@@ -27,6 +27,7 @@ import { useGetMedicinesQuery } from "../../medicines/api";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 import { dropStaleAnswers, dropUnpairedAnswers } from "../itemEdits";
 import { getQuestionErrorPath } from "../openQuestions";
+import { findRegimenOffer } from "../regimenOffer";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
 import { OmittedMedicines } from "./OmittedMedicines";
@@ -67,6 +68,8 @@ export function PrescriptionEditor({
     (name) => !allergyTags.includes(name) && !items.some((item) => hasDrugName(item, name)),
   );
   const isFull = items.length >= MAX_PRESCRIPTION_ITEM_COUNT;
+  // During a correction, the list still holds the mistake that is being corrected.
+  const repeatableList = target?.replacesId ? null : list;
 
   function setItems(editedItems: PrescriptionItem[]): void {
     const newItems = dropUnpairedAnswers(editedItems);
@@ -125,6 +128,7 @@ export function PrescriptionEditor({
         )}
         isUnchecked={unchecked.some((name) => hasDrugName(steps[0], name))}
         question={itemIndexes.map(renderQuestion)}
+        lastRegimen={repeatableList && findRegimenOffer(steps[0], items, repeatableList)}
         isUndated={target === null}
         canAddStep={!isFull}
         isExpanded={index === expandedIndex}
@@ -153,9 +157,9 @@ export function PrescriptionEditor({
       {medicines.map(renderMedicine)}
       {items.length === 0 && <AppText variant="secondary">{t("editor.empty")}</AppText>}
       <FieldError message={errors.prescriptionItems} />
-      {list && !target?.replacesId && (
+      {repeatableList && (
         <OmittedMedicines
-          omissions={listOmittedCourses(list, items)}
+          omissions={listOmittedCourses(repeatableList, items)}
           canAdd={!isFull}
           onAdd={(course) => setItems([...items, ...toRenewalItems(course)])}
         />
