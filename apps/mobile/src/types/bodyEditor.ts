@@ -10,4 +10,6 @@ export type BodyEditorProps = {
   errors: FieldErrors;
   /** Null in a template or protocol, which has no patient. */
   target: { patientId: string; replacesId: string | null; context: DocumentContext } | null;
+  /** Opens the fields of a prescription's first medicine. */
+  isDoseChange?: boolean;
 };

@@ -92,6 +92,14 @@ export function updateDraft(
   };
 }
 
+/** Stores a new draft even if it was never edited, such as a renewal. */
+export function keepDraft(editorKey: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const draft = selectOpenDraft(getState(), editorKey);
+    if (draft?.baseRevision === null) dispatch(writeItem(draft));
+  };
+}
+
 /** Uploads the draft and its patient now. Resolves to the draft's id, or throws the RequestError. */
 export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
@@ -101,8 +109,8 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
       return draft;
     }
 
-    const { content, baseRevision } = getDraft();
-    if (baseRevision === null) dispatch(writeItem(getDraft()));
+    const { content } = getDraft();
+    dispatch(keepDraft(editorKey));
     await dispatch(syncItem(content.patientId));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;

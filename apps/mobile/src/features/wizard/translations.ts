@@ -2,6 +2,12 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const wizardTranslations = defineTranslations({
   en: {
+    addAnother: {
+      label: "Add another document",
+      name: "Add another document",
+      signNow_one: "Review and sign {{count}} draft",
+      signNow_other: "Review and sign {{count}} drafts",
+    },
     checklist: {
       answer: "Answer",
       editDraft: "Edit {{label}}",
@@ -103,6 +109,12 @@ export const wizardTranslations = defineTranslations({
     },
   },
   "pt-BR": {
+    addAnother: {
+      label: "Outro documento",
+      name: "Adicionar outro documento",
+      signNow_one: "Revisar e assinar {{count}} rascunho",
+      signNow_other: "Revisar e assinar {{count}} rascunhos",
+    },
     checklist: {
       answer: "Responder",
       editDraft: "Editar {{label}}",

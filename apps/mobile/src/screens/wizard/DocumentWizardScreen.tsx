@@ -1,6 +1,7 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "../../components/buttons/Button";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { PatientPicker } from "../../features/patients/components/PatientPicker";
@@ -10,17 +11,32 @@ import { DraftSteps } from "../../features/wizard/components/DraftSteps";
 import { useWizardSteps } from "../../features/wizard/hooks/useWizardSteps";
 import type { MainScreenProps } from "../../types/navigation";
 
-export function DocumentWizardScreen({ route }: MainScreenProps<"DocumentWizard">): ReactElement {
+export function DocumentWizardScreen({
+  navigation,
+  route,
+}: MainScreenProps<"DocumentWizard">): ReactElement {
   const { t } = useTranslation("wizard");
   const { step, progressLabel, draftSource, completeStep, exitWizard } = useWizardSteps(
     route.params,
   );
-  const { patient } = usePatient(route.params.patientId ?? null);
+  const { patientId, earlierDraftIds = [] } = route.params;
+  const { patient } = usePatient(patientId ?? null);
+
+  const signButton = patientId !== undefined && earlierDraftIds.length > 0 && (
+    <Button
+      variant="tinted"
+      label={t("addAnother.signNow", { count: earlierDraftIds.length })}
+      onPress={() =>
+        navigation.replace("SignTogether", { patientId, documentIds: earlierDraftIds })
+      }
+    />
+  );
 
   return (
     <>
       {step === "type" && (
         <Screen
+          footer={signButton}
           header={
             <ScreenHeader
               title={t("steps.typeTitle")}

@@ -12,7 +12,11 @@ export type WizardRoutes = {
     choice?: DocumentTypeChoice;
     /** A prefilled body, such as a renewal, used as it is. */
     initialBody?: DocumentBody;
+    /** Opens the fields of the first medicine of `initialBody`. */
+    isDoseChange?: boolean;
     replacesId?: string;
+    /** The patient's drafts that were written before this one, to be signed together with it. */
+    earlierDraftIds?: string[];
     /** Ends at the body step, for a draft that is signed together with others. */
     returnOnDone?: boolean;
   };

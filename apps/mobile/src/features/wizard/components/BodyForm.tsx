@@ -11,9 +11,10 @@ type Props = {
   draft: WizardDraft;
   /** The body at the last submit. Once it is set, untouched fields show their errors too. */
   submittedBody: DocumentBody | null;
+  isDoseChange?: boolean;
 };
 
-export function BodyForm({ draft, submittedBody }: Props): ReactElement {
+export function BodyForm({ draft, submittedBody, isDoseChange }: Props): ReactElement {
   const { actions, context, replacesId } = draft;
   const body = useDraftBody(draft);
   // Validation reads all of the text, so it waits for a pause in typing or for a submit.
@@ -29,7 +30,13 @@ export function BodyForm({ draft, submittedBody }: Props): ReactElement {
 
   return (
     <DentitionProvider birthDate={context.patient.birthDate} today={context.today}>
-      <BodyEditor body={body} errors={errors} target={target} onChange={changeBody} />
+      <BodyEditor
+        body={body}
+        errors={errors}
+        target={target}
+        isDoseChange={isDoseChange}
+        onChange={changeBody}
+      />
     </DentitionProvider>
   );
 }

@@ -4,7 +4,6 @@ import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
@@ -16,6 +15,7 @@ import { localizeRejection } from "../../sync/uploadErrors";
 import { StartFromBar } from "../../templates/components/StartFromBar";
 import { findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "../hooks/useWizardDraft";
+import { AddAnotherActions } from "./AddAnotherActions";
 import { BodyForm } from "./BodyForm";
 import { DraftMenu } from "./DraftMenu";
 import { PatientHeader } from "./PatientHeader";
@@ -25,17 +25,22 @@ import { StaleRecordNotices } from "./StaleRecordNotices";
 type Props = {
   draft: WizardDraft;
   offersTemplates: boolean;
+  isDoseChange?: boolean;
   submitLabel: string;
   /** Called only for a body that can be issued. */
   onSubmit: () => void;
+  /** Likewise. Undefined hides "Add another document". */
+  onAddAnother: (() => void) | undefined;
   onDiscarded: () => void;
 };
 
 export function BodyStep({
   draft,
   offersTemplates,
+  isDoseChange,
   submitLabel,
   onSubmit,
+  onAddAnother,
   onDiscarded,
 }: Props): ReactElement {
   const { t } = useTranslation("wizard");
@@ -44,14 +49,14 @@ export function BodyStep({
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
-  function submitBody(): void {
+  function submitBody(onValid: () => void): void {
     const body = actions.readBody();
     Keyboard.dismiss();
     setSubmittedBody(body);
     const errors = localizeFieldErrors(findEditorErrors(body, draft), language);
     const [firstMessage] = Object.values(errors);
     if (firstMessage) scrollToFirstError(firstMessage);
-    else onSubmit();
+    else onValid();
   }
 
   return (
@@ -78,7 +83,11 @@ export function BodyStep({
               }
             />
           )}
-          <Button label={submitLabel} onPress={submitBody} />
+          <AddAnotherActions
+            submitLabel={submitLabel}
+            onSubmit={() => submitBody(onSubmit)}
+            onAddAnother={onAddAnother && (() => submitBody(onAddAnother))}
+          />
         </>
       }
     >
@@ -100,7 +109,7 @@ export function BodyStep({
           />
         )}
         <FieldErrorContext value={registerErrorView}>
-          <BodyForm draft={draft} submittedBody={submittedBody} />
+          <BodyForm draft={draft} submittedBody={submittedBody} isDoseChange={isDoseChange} />
         </FieldErrorContext>
       </View>
     </Screen>

@@ -8,6 +8,7 @@ import {
   closeDraft,
   discardDraft,
   flushDraft,
+  keepDraft,
   openDraft,
   selectOpenDraft,
   startDraft,
@@ -22,6 +23,8 @@ export type DraftActions = {
   /** Rejects with a RequestError; its code is "not_a_draft" for an issued document. */
   openDraft(id: string): Promise<void>;
   updateDraft(getChanges: (content: LocalDraftContent) => Partial<LocalDraftContent>): void;
+  /** Stores the draft even if it was never edited. */
+  keepDraft(): void;
   /** Resolves to the draft's id once the server has its latest content. */
   flushDraft(): Promise<string>;
   discardDraft(): void;
@@ -87,6 +90,7 @@ export function useDraft(): DraftEditor {
       return dispatch(openDraft(editorKey, id, pendingLoad.current.signal));
     },
     updateDraft: (getChanges) => dispatch(updateDraft(editorKey, getChanges)),
+    keepDraft: () => dispatch(keepDraft(editorKey)),
     flushDraft: () => dispatch(flushDraft(editorKey)),
     discardDraft: () => dispatch(discardDraft(editorKey)),
     readBody: () => selectBody(store.getState(), editorKey),
