@@ -4,6 +4,7 @@ const IMPORT_ORDERS = {
     "common",
     "accounts",
     "patients",
+    "conditions",
     "deliveries",
     "drugs",
     "alerts",
@@ -38,6 +39,7 @@ const IMPORT_ORDERS = {
     "delivery",
     // The patient's record
     "patients",
+    "conditions",
     "attachments",
     "medicines",
     // Documents
@@ -99,6 +101,7 @@ const IMPORT_ORDERS = {
     "settings",
     // The patient's record
     "patients",
+    "conditions",
     "attachments",
     "documents",
     "delivery",

@@ -10,6 +10,7 @@ import { authRoutes } from "./auth/routes";
 import { sessionRoutes } from "./auth/sessionRoutes";
 import { createCapacity } from "./capacity/capacity";
 import { createNotFoundError } from "./common/errors";
+import { conditionRoutes } from "./conditions/routes";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
 import { decisionSupportRoutes } from "./decisionSupport/routes";
@@ -41,6 +42,7 @@ const SIGNED_IN_ROUTES = [
   sessionRoutes,
   accountRoutes,
   patientRoutes,
+  conditionRoutes,
   historyRoutes,
   medicineRoutes,
   recordExportRoutes,

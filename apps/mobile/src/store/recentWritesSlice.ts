@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { documentListItemSchema } from "@rubrica/clinical/documents";
-import { noteEntrySchema } from "@rubrica/clinical/history";
+import { conditionEntrySchema, noteEntrySchema } from "@rubrica/clinical/history";
 import { z } from "zod";
 import { clearSession } from "./sessionSlice";
 
@@ -14,6 +14,7 @@ export const documentRowSchema = documentListItemSchema.extend({
 const recordRowSchema = z.union([
   documentRowSchema,
   noteEntrySchema.extend({ patientId: z.uuid() }),
+  conditionEntrySchema.extend({ patientId: z.uuid() }),
 ]);
 
 /** A record as the timeline shows it. A document's row serves the document lists too. */

@@ -14,6 +14,7 @@ const FULLY_PURGED_TABLES = [
   "templates",
   "protocols",
   "history_events",
+  "conditions",
   "medicine_actions",
   "outside_medicines",
 ] as const;

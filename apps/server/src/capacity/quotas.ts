@@ -32,6 +32,17 @@ export const PROTOCOL_QUOTA: Quota = {
   },
 };
 
+export function createConditionQuota(patientId: string): Quota {
+  return {
+    rows: sql`conditions WHERE patient_id = ${patientId} AND removed_at IS NULL`,
+    maxCount: 200,
+    message: {
+      en: "A patient's record holds at most 200 conditions and past procedures.",
+      "pt-BR": "Um prontuário comporta até 200 condições e procedimentos anteriores.",
+    },
+  };
+}
+
 export function createOutsideMedicineQuota(patientId: string): Quota {
   return {
     rows: sql`outside_medicines WHERE patient_id = ${patientId}`,

@@ -6,6 +6,7 @@ export const NOT_FOUND_MESSAGES = {
   address: { en: "This address was not found.", "pt-BR": "Este endereço não foi encontrado." },
   attempt: { en: "This attempt was not found.", "pt-BR": "Esta tentativa não foi encontrada." },
   change: { en: "This change was not found.", "pt-BR": "Esta alteração não foi encontrada." },
+  condition: { en: "This condition was not found.", "pt-BR": "Esta condição não foi encontrada." },
   document: { en: "This document was not found.", "pt-BR": "Este documento não foi encontrado." },
   image: { en: "This image was not found.", "pt-BR": "Esta imagem não foi encontrada." },
   link: { en: "This link was not found.", "pt-BR": "Este link não foi encontrado." },
@@ -20,6 +21,10 @@ export const NOT_FOUND_MESSAGES = {
 } satisfies Record<string, Localized>;
 
 export const STALE_REVISION_MESSAGES = {
+  condition: {
+    en: "This condition was changed on another device.",
+    "pt-BR": "Esta condição foi alterada em outro aparelho.",
+  },
   draft: {
     en: "This draft was changed on another device.",
     "pt-BR": "Este rascunho foi alterado em outro aparelho.",

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 import type { AccountTables } from "./tables/account";
+import type { ConditionTables } from "./tables/conditions";
 import type { DecisionSupportTables } from "./tables/decisionSupport";
 import type { DeliveryTables } from "./tables/delivery";
 import type { DocumentTables } from "./tables/documents";
@@ -21,6 +22,7 @@ type SystemTables = {
 };
 
 export type Database = AccountTables &
+  ConditionTables &
   DecisionSupportTables &
   DeliveryTables &
   DocumentTables &

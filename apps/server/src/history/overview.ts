@@ -7,6 +7,7 @@ import {
   type PatientOverview,
 } from "@rubrica/clinical/history";
 import { sql } from "kysely";
+import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
@@ -61,12 +62,13 @@ export async function getPatientOverview(
   tenant: Tenant,
   patientId: string,
 ): Promise<PatientOverview> {
-  const [patient, activity, leavePeriods, drafts] = await Promise.all([
+  const [patient, conditions, activity, leavePeriods, drafts] = await Promise.all([
     getPatient(tenant, patientId),
+    listConditions(tenant, patientId),
     getActivity(tenant, patientId),
     listRecentLeavePeriods(tenant, patientId),
     listDrafts(tenant, patientId),
   ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
-  return { patient, ...activity, leaveDayCount, drafts };
+  return { patient, conditions, ...activity, leaveDayCount, drafts };
 }

@@ -13,12 +13,14 @@ import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
 import { getIssuer } from "../account/issuer";
 import { computeThenYield } from "../capacity/computeThenYield";
+import { listConditionRows, type ConditionRow } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listHistoryForExport } from "../history/timeline";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import type { ExportSession } from "./exportQueue";
 import { toAllergyResources } from "./fhir/allergies";
+import { toConditionResource } from "./fhir/conditions";
 import { toDocumentReference, toPatientNotesReferences, toServiceRequests } from "./fhir/documents";
 import {
   createReference,
@@ -52,6 +54,7 @@ type RecordPage = {
 
 type RecordStart = Pick<MedicineList, "today" | "reactions"> & {
   patient: Patient;
+  conditions: ConditionRow[];
   medicines: Medicine[];
   firstPage: RecordPage;
   readAt: Date;
@@ -81,6 +84,7 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
     patient,
     today,
     reactions,
+    conditions: await listConditionRows(tenant, patient.id),
     medicines: listAllMedicines(list),
     firstPage,
     readAt: tenant.now,
@@ -105,7 +109,7 @@ function toPageResources(
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
   { session, issuer, publicUrl, language }: ExportContext,
-  { patient, today, reactions, medicines, firstPage, readAt }: RecordStart,
+  { patient, today, reactions, conditions, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const bundle = {
     patient: createReference("Patient", patient.id, patient.name),
@@ -134,6 +138,7 @@ async function* generateBundle(
   yield serializeNextEntries([
     toPractitionerResource(patient.professionalId, issuer, language),
     ...toAllergyResources(patient, bundle),
+    ...conditions.map((condition) => toConditionResource(condition, bundle)),
     ...reactions.map((reaction) => toAdverseEvent(reaction, bundle)),
     ...toPatientNotesReferences(patient, bundle),
   ]);

@@ -1,11 +1,13 @@
 import { allergyDefinition } from "./types/allergy";
 import { attachmentDefinition } from "./types/attachment";
+import { conditionDefinition } from "./types/condition";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
 
 /** Keyed by the `type` of each definition's facts. */
 export const EVENT_DEFINITIONS = {
   note: noteDefinition,
+  condition: conditionDefinition,
   allergy: allergyDefinition,
   medicine: medicineDefinition,
   attachment: attachmentDefinition,

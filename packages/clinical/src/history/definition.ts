@@ -35,6 +35,8 @@ export type EntryDefinition<Facts> = {
   listSearchTexts?(facts: Facts): string[];
   /** True keeps the entry out of letters. */
   isVoid?(facts: Facts): boolean;
+  /** True keeps the entry out of letters, although it stands in the record. */
+  isPrivate?(facts: Facts): boolean;
 };
 
 /** An event is any entry that is not a document. */

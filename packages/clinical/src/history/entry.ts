@@ -60,6 +60,16 @@ export function isVoidEntry(entry: HistoryEntry): boolean {
   return getEntryDefinition(entry).isVoid?.(entry) ?? false;
 }
 
+/** True for an entry of a condition that was private at the time, or at any time since. */
+export function isPrivateEntry(entry: HistoryEntry): boolean {
+  return getEntryDefinition(entry).isPrivate?.(entry) ?? false;
+}
+
+/** True for an entry that can be ticked for a letter. */
+export function canQuoteEntry(entry: HistoryEntry): boolean {
+  return !isVoidEntry(entry) && !isPrivateEntry(entry);
+}
+
 export function buildEventEntry<Facts extends EventFacts>(
   id: string,
   date: CalendarDate,

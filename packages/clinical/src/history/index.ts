@@ -10,6 +10,12 @@ export { matchesTextSearch, parseTextSearch } from "./textSearch";
 export * from "./treatmentLines";
 export type { AllergyHistoryEntry } from "./types/allergy";
 export { attachmentEntrySchema, type AttachmentHistoryEntry } from "./types/attachment";
+export {
+  buildConditionFacts,
+  conditionEntrySchema,
+  type ConditionAmendment,
+  type ConditionHistoryEntry,
+} from "./types/condition";
 export type { DocumentHistoryEntry } from "./types/document";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";

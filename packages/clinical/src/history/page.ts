@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
+import { conditionSchema } from "../conditions";
 import { documentStatusSchema, documentTypeSchema } from "../documents";
 import { patientSchema } from "../patients";
 import { EVENT_TYPES } from "./catalog";
@@ -26,6 +27,8 @@ export type HistoryQuery = z.output<typeof historyQuerySchema>;
 
 const patientOverviewSchema = z.object({
   patient: patientSchema,
+  /** In order of entry, with the resolved and the private ones. */
+  conditions: z.array(conditionSchema).default([]),
   /** Date of the newest entry that is not a draft. */
   lastEntryDate: z.iso.date().nullable(),
   /** See `countRecentLeaveDays`. */

@@ -8,7 +8,7 @@ import {
   type MedicineList,
   type TreatmentPeriod,
 } from "../medicines";
-import { buildEntryLines, isVoidEntry, type HistoryEntry } from "./entry";
+import { buildEntryLines, canQuoteEntry, type HistoryEntry } from "./entry";
 
 type DatedLine = { date: CalendarDate; text: string };
 
@@ -26,7 +26,7 @@ function toEntryLine(entry: HistoryEntry, language: Language): DatedLine {
 
 /**
  * Dated lines for a letter, oldest first. A prescription or medicine entry gives one line for each
- * treatment period that it belongs to. Drafts, cancelled documents and mistaken notes give none.
+ * treatment period that it belongs to. A void or private entry gives none.
  */
 export function buildTreatmentLines(
   entries: HistoryEntry[],
@@ -38,7 +38,7 @@ export function buildTreatmentLines(
   const otherEntries: HistoryEntry[] = [];
 
   for (const entry of entries) {
-    if (isVoidEntry(entry)) continue;
+    if (!canQuoteEntry(entry)) continue;
     const sourceId = entry.type === "medicine" ? entry.courseId : entry.id;
     const periods = allPeriods.filter((period) => period.sourceIds.includes(sourceId));
     for (const period of periods) selectedPeriods.add(period);

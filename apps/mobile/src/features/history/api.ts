@@ -1,18 +1,8 @@
-import {
-  historyPageSchema,
-  type AmendNoteRequest,
-  type HistoryFilters,
-  type HistoryPage,
-  type NoteHistoryEntry,
-} from "@rubrica/clinical/history";
+import type { AmendNoteRequest, NoteHistoryEntry } from "@rubrica/clinical/history";
 import type { CacheTag } from "../../api/cacheTags";
-import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
-import type { ResponseMeta } from "../../store/connectivitySlice";
+import { baseApi } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
 import { recordWrite } from "../../store/recentWritesSlice";
-
-/** Without `filters`, the first page also carries the patient's overview. */
-type HistoryArguments = { patientId: string; filters?: HistoryFilters };
 
 type NoteReference = { patientId: string; noteId: string };
 
@@ -28,27 +18,8 @@ function listHistoryTags(
   return [{ type: "History", id: patientId }];
 }
 
-function parseHistoryPage(
-  page: HistoryPage,
-  meta: ResponseMeta | undefined,
-): WithLoadTime<HistoryPage> {
-  const items = historyPageSchema.shape.items.parse(page.items);
-  return addLoadTime({ ...page, items }, meta);
-}
-
 const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listHistory: build.infiniteQuery<WithLoadTime<HistoryPage>, HistoryArguments, string>({
-      infiniteQueryOptions: cursorPagination,
-      query: ({ queryArg: { patientId, filters }, pageParam }) => ({
-        url: `/patients/${patientId}/history`,
-        params: pageParam
-          ? { ...filters, cursor: pageParam }
-          : (filters ?? { includeOverview: true }),
-      }),
-      transformResponse: parseHistoryPage,
-      providesTags: listHistoryTags,
-    }),
     getNote: build.query<NoteHistoryEntry, NoteReference>({
       query: (reference) => ({ url: getNoteUrl(reference), skipOfflineCache: true }),
       providesTags: listHistoryTags,
@@ -71,10 +42,7 @@ const historyApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListHistoryInfiniteQuery, useGetNoteQuery, useAmendNoteMutation } = historyApi;
-
-/** Reads the cached history without requesting it. */
-export const useHistoryQueryState = historyApi.endpoints.listHistory.useInfiniteQueryState;
+export const { useGetNoteQuery, useAmendNoteMutation } = historyApi;
 
 /** A timeline entry holds the whole note, so its screen opens at once, offline too. */
 export function cacheNote(patientId: string, note: NoteHistoryEntry): AppThunk<void> {

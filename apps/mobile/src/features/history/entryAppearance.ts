@@ -23,6 +23,7 @@ const ENTRY_ICONS = {
   visit: { icon: "clipboard-outline", tone: "neutral" },
   call: { icon: "call-outline", tone: "neutral" },
   procedure: { icon: "bandage-outline", tone: "neutral" },
+  condition: { icon: "fitness-outline", tone: "neutral" },
   allergy: { icon: "alert-circle-outline", tone: "danger" },
   stopped: { icon: "stop-circle-outline", tone: "warning" },
   resumed: { icon: "arrow-undo-outline", tone: "neutral" },

@@ -20,6 +20,7 @@ import { deliveryErrorsScript } from "./019DeliveryErrors";
 import { ruleTranslationsScript } from "./020RuleTranslations";
 import { eventFactsScript } from "./021EventFacts";
 import { documentFactsScript } from "./022DocumentFacts";
+import { conditionsScript } from "./023Conditions";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "020_rule_translations": ruleTranslationsScript,
   "021_event_facts": eventFactsScript,
   "022_document_facts": documentFactsScript,
+  "023_conditions": conditionsScript,
 };

@@ -1,5 +1,6 @@
 import type {
   Attachment,
+  Meta,
   Patient,
   Practitioner,
   Reference,
@@ -15,6 +16,11 @@ export type BundleContext = {
   patient: Reference<Patient>;
   practitioner: Reference<Practitioner>;
   language: Language;
+};
+
+/** Marks what concerns a private condition. */
+export const RESTRICTED_META: Meta = {
+  security: [{ system: "http://terminology.hl7.org/CodeSystem/v3-Confidentiality", code: "R" }],
 };
 
 // A FHIR string may hold no control character other than tab, line feed and carriage return.

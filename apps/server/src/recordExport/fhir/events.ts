@@ -1,6 +1,11 @@
-import { buildEntryLines, isVoidEntry, type EventHistoryEntry } from "@rubrica/clinical/history";
+import {
+  buildEntryLines,
+  isPrivateEntry,
+  isVoidEntry,
+  type EventHistoryEntry,
+} from "@rubrica/clinical/history";
 import { createTextDocument } from "./documents";
-import type { BundleContext, IdentifiedResource } from "./elements";
+import { RESTRICTED_META, type BundleContext, type IdentifiedResource } from "./elements";
 
 type EntryType = EventHistoryEntry["type"];
 type EntryOfType<Type extends EntryType> = Extract<EventHistoryEntry, { type: Type }>;
@@ -17,6 +22,7 @@ function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): Ident
   return [
     {
       ...createTextDocument({ id: entry.id, title, text }, bundle),
+      meta: isPrivateEntry(entry) && !isWithdrawn ? RESTRICTED_META : undefined,
       status: isWithdrawn ? "entered-in-error" : "current",
       context: { period: { start: entry.date, end: entry.date } },
     },
@@ -25,6 +31,7 @@ function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): Ident
 
 const EVENT_MAPPERS: EventMappers = {
   note: toTextResources,
+  condition: toTextResources,
   allergy: toTextResources,
   medicine: toTextResources,
   attachment: toTextResources,

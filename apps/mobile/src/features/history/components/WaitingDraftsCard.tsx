@@ -8,13 +8,13 @@ import { Button } from "../../../components/buttons/Button";
 import { ListRow } from "../../../components/lists/ListRow";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
+import { useHistoryQueryState } from "../../../store/historyQuery";
 import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useConflictCopyLabel } from "../../documents/hooks/useConflictCopyLabel";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
 import { isDocumentChange } from "../../sync/rowChanges";
-import { useHistoryQueryState } from "../api";
 
 const MAX_VISIBLE_DRAFT_COUNT = 3;
 

@@ -4,12 +4,12 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { useEffect } from "react";
 import { isNotFoundError } from "../../../api/errors";
 import type { PagedQuery } from "../../../components/lists/PagedList";
+import { useListHistoryInfiniteQuery } from "../../../store/historyQuery";
 import { useAppDispatch } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { cachePatient } from "../../../store/patientCache";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
-import { useListHistoryInfiniteQuery } from "../api";
 
 type PatientOverviewResult = {
   /** Available before `overview` when a loaded list holds the patient. */

@@ -5,11 +5,11 @@ import {
   type HistoryFilters,
 } from "@rubrica/clinical/history";
 import type { PagedQuery } from "../../../components/lists/PagedList";
+import { useListHistoryInfiniteQuery } from "../../../store/historyQuery";
 import { useIsOffline } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useRowChanges } from "../../sync/hooks/useRowChanges";
-import { useListHistoryInfiniteQuery } from "../api";
 
 /** For a patient who is not on the server yet, and so has nothing to load. */
 const EMPTY_QUERY: PagedQuery = {

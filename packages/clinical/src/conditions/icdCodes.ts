@@ -1,0 +1,11 @@
+const ICD_LABEL = /^(?:CID|ICD)(?:[\s-]*10)?[\s:-]*/;
+/** National editions add up to three characters to the subcategory's digit. */
+const ICD_CODE = /^([A-Z])[\s-]?(\d\d)[\s.,-]*(\d[A-Z\d]{0,3})?\.?$/;
+
+/** Reads one ICD-10 code, such as `i10`, `E119`, `e11,9` or `CID E11.9`. Null for other text. */
+export function parseIcdCode(text: string): string | null {
+  const match = ICD_CODE.exec(text.trim().toUpperCase().replace(ICD_LABEL, ""));
+  if (!match) return null;
+  const [, letter, category, subcategory] = match;
+  return subcategory ? `${letter}${category}.${subcategory}` : `${letter}${category}`;
+}
