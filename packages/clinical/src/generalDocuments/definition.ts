@@ -30,7 +30,7 @@ type FieldTypeOptions =
     }
   | { type: "prose" }
   /** Text with one item a line. */
-  | { type: "list" }
+  | { type: "list"; offersTreatments?: boolean }
   /** Text that needs `diagnosisConsent`. */
   | { type: "diagnosis" }
   | { type: "date"; limit?: "notFuture" | "notPast"; notBeforeKey?: string }

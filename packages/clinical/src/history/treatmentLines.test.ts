@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   buildAction,
   buildItem,
@@ -6,8 +6,10 @@ import {
   deriveList,
 } from "../../../../test/support/medicineHistory";
 import { formatCourseLine, listLetterMedicines, type MedicineRecord } from "../medicines";
-import { buildTreatmentLines } from "./treatmentLines";
+import { buildEventEntry, type HistoryEntry } from "./entry";
+import { buildTreatmentLines, listTreatmentOptions, toggleTreatmentLine } from "./treatmentLines";
 import type { DocumentHistoryEntry } from "./types/document";
+import { buildNoteFacts } from "./types/note";
 
 const ENALAPRIL = { drugName: "Enalapril", strength: "10 mg", continuousUse: true };
 const first = buildPrescription("2027-01-10", ENALAPRIL);
@@ -62,6 +64,43 @@ test("a prescription that the list omits falls back on its summary", () => {
   expect(buildTreatmentLines([toEntry(first)], deriveList("2027-03-02", []), "en")).toEqual([
     "10 January 2027 – Prescription: Enalapril 10 mg",
   ]);
+});
+
+describe("the options of a letter's editor", () => {
+  function buildNote(category: "visit" | "procedure", text: string): HistoryEntry {
+    const facts = buildNoteFacts({ category, text, teeth: ["36"] }, "2027-02-01");
+    return buildEventEntry(first.id, "2027-02-01", facts, "en");
+  }
+  const notes = [buildNote("procedure", "Root canal,\nfirst session"), buildNote("visit", "Pain")];
+  const options = listTreatmentOptions(notes, list, "en");
+  const [enalapril, rootCanal] = options;
+
+  test("are the treatment periods and procedures, oldest first", () => {
+    expect(options.map(({ text }) => /– (\w+)/.exec(text)?.[1])).toEqual([
+      "Enalapril",
+      "Procedure",
+      "Losartan",
+      "Omeprazole",
+    ]);
+  });
+
+  test("put a note on one line", () => {
+    expect(rootCanal?.text).toBe(
+      "1 February 2027 – Procedure, tooth 36: Root canal, first session",
+    );
+  });
+
+  test("are added in date order, after typed lines", () => {
+    expect(toggleTreatmentLine(`Rest\n${rootCanal!.text}\n`, enalapril!, options)).toBe(
+      `Rest\n${enalapril!.text}\n${rootCanal!.text}`,
+    );
+  });
+
+  test("are removed without the typed lines", () => {
+    expect(toggleTreatmentLine(`Rest\n${enalapril!.text}\nIce`, enalapril!, options)).toBe(
+      "Rest\nIce",
+    );
+  });
 });
 
 test("a letter's lines leave out stopped medicines", () => {

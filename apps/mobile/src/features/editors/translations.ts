@@ -122,6 +122,15 @@ export const editorsTranslations = defineTranslations({
         "{{courseName}} has no stated duration, and has not been confirmed for 30 days or more.",
       title: "Still taking?",
     },
+    treatments: {
+      empty: "No medicines or procedures are on record.",
+      loading: "Loading the history",
+      medicines: "Medicines",
+      pick: "Pick from the history",
+      procedures: "Procedures",
+      showOlder: "Show older",
+      subtitle: "Each tick adds a line that you can edit.",
+    },
     unknownFields: {
       error: "Remove it before issuing.",
       remove: "Remove from the draft",
@@ -248,6 +257,15 @@ export const editorsTranslations = defineTranslations({
       message:
         "{{courseName}} não tem duração definida, e o uso não é confirmado há 30 dias ou mais.",
       title: "Ainda em uso?",
+    },
+    treatments: {
+      empty: "Nenhum medicamento ou procedimento registrado.",
+      loading: "Carregando o histórico",
+      medicines: "Medicamentos",
+      pick: "Escolher do histórico",
+      procedures: "Procedimentos",
+      showOlder: "Ver mais antigos",
+      subtitle: "Cada item marcado vira uma linha editável.",
     },
     unknownFields: {
       error: "Remova antes de emitir.",

@@ -100,6 +100,7 @@ export const TREATMENTS_FIELD: FieldDefinition<"treatments"> = {
     "pt-BR": "Tratamento, dose, datas e motivo da suspensão",
   },
   scope: "patient",
+  offersTreatments: true,
 };
 
 type HistoryOptions = {

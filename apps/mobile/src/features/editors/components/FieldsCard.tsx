@@ -3,6 +3,7 @@ import {
   hasValue,
   isFieldApplicable,
   isTemplateField,
+  readText,
   type FieldDefinition,
   type FieldValues,
   type FormCard,
@@ -20,6 +21,7 @@ import { spacing } from "../../../theme";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { MedicinesField } from "./MedicinesField";
+import { TreatmentPicker } from "./TreatmentPicker";
 import { ValueField } from "./ValueField";
 
 /** A context, so that a keystroke reaches the fields without rendering the cards around them. */
@@ -81,6 +83,13 @@ function CardField({
           isTemplate={target === null}
           errors={errors}
           onFieldChange={onFieldChange}
+        />
+      )}
+      {field.type === "list" && field.offersTreatments && target && (
+        <TreatmentPicker
+          patientId={target.patientId}
+          text={readText(value)}
+          onChangeText={(text) => onFieldChange(field, { [field.key]: text })}
         />
       )}
       {field.type === "diagnosis" && hasValue(value) && (
