@@ -16,6 +16,7 @@ const IMPORT_ORDERS = {
     "protocols",
     "medicines",
     "attachments",
+    "dentistry",
     "history",
     "recordExport",
   ],
@@ -50,6 +51,7 @@ const IMPORT_ORDERS = {
     "print",
     // Across subjects
     "suggestions",
+    "dentistry",
     "history",
     "recordExport",
     "publicPages",
@@ -106,6 +108,7 @@ const IMPORT_ORDERS = {
     "documents",
     "delivery",
     "medicines",
+    "dentistry",
     // Writing a document
     "prescriptions",
     "editors",

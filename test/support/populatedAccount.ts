@@ -5,6 +5,7 @@ import sharp from "sharp";
 import { vi } from "vitest";
 import type { TestAccount } from "./apiClient";
 import { uploadPdf } from "./deliveries";
+import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
 import { buildPrescriptionBody, createDraft, createPatient, issueDocument } from "./records";
@@ -22,6 +23,9 @@ const CLIENT_ID_NAMES = [
   "protocol",
   "outsideMedicine",
   "medicineAction",
+  "treatmentPlan",
+  "planTick",
+  "toothMark",
 ] as const;
 
 type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
@@ -66,6 +70,11 @@ export async function createPopulatedAccount(
     kind: "referral",
     fields: { specialty: `${marker}ology`, question: marker },
   });
+
+  const planRows = [{ procedure: marker, teeth: "36" }, { procedure: "Scaling" }];
+  const plan = await issuePlan(account, ids.patient, planRows, { id: ids.treatmentPlan });
+  await tickRow(account, plan, 0, { id: ids.planTick });
+  await markTeeth(account, ids.patient, { id: ids.toothMark, teeth: ["48"] });
 
   const prescription = await issueDocument(account, ids.patient, {
     id: ids.document,

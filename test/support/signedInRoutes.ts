@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MINIMAL_PDF } from "./deliveries";
+import { buildTickRequest } from "./dentalRecords";
 import { buildNoteRequest } from "./historyRecords";
 import type { RecordIds } from "./populatedAccount";
 
@@ -79,6 +80,19 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   "POST /decision-support/check-prescription": (ids) => ({
     url: "/decision-support/check-prescription",
     body: { patientId: ids.patient, replacesId: ids.document, items: [{ drugName: "Aspirin" }] },
+  }),
+
+  "GET /patients/{id}/teeth": (ids) => ({ url: `/patients/${ids.patient}/teeth` }),
+  "POST /patients/{id}/plan-ticks": (ids) => ({
+    url: `/patients/${ids.patient}/plan-ticks`,
+    body: buildTickRequest(ids.treatmentPlan, 1),
+  }),
+  "DELETE /patients/{id}/plan-ticks/{noteId}": (ids) => ({
+    url: `/patients/${ids.patient}/plan-ticks/${ids.planTick}`,
+  }),
+  "POST /patients/{id}/tooth-marks": (ids) => ({
+    url: `/patients/${ids.patient}/tooth-marks`,
+    body: { id: randomUUID(), teeth: ["18"], isMissing: true },
   }),
 
   "GET /documents": (ids) => ({ url: `/documents?patientId=${ids.patient}` }),
@@ -178,6 +192,7 @@ export const ROUTES_WITHOUT_IDS = [
   "POST /templates",
   "GET /protocols",
   "GET /suggestions",
+  "GET /procedure-fees",
   "GET /deliveries/activity",
   "POST /decision-support/check",
   "GET /decision-support/rules",

@@ -15,8 +15,10 @@ import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
 import { decisionSupportRoutes } from "./decisionSupport/routes";
 import { deliveryRoutes } from "./delivery/routes";
+import { dentistryRoutes } from "./dentistry/routes";
 import { draftRoutes } from "./documents/draftRoutes";
 import { documentRoutes } from "./documents/routes";
+import { dentalEntryRoutes } from "./history/dentalEntryRoutes";
 import { historyRoutes } from "./history/routes";
 import { limitAnonymousBodies, requireAuthentication } from "./http/authentication";
 import { limitBodyComplexity } from "./http/bodyComplexity";
@@ -45,6 +47,8 @@ const SIGNED_IN_ROUTES = [
   conditionRoutes,
   historyRoutes,
   medicineRoutes,
+  dentistryRoutes,
+  dentalEntryRoutes,
   recordExportRoutes,
   draftRoutes,
   documentRoutes,

@@ -9,6 +9,7 @@ import {
 } from "@rubrica/clinical/history";
 import type { Selectable } from "kysely";
 import type { Database } from "../db/database";
+import type { Tenant } from "../db/tenantScope";
 import { readCancelReason } from "../documents/descriptionColumns";
 
 export const DOCUMENT_ENTRY_COLUMNS = [
@@ -66,4 +67,19 @@ export function toEventEntry(row: EventEntryRow, language: Language): EventHisto
     ...details,
   }).data;
   return facts ? buildEventEntry(id, date, facts, language) : buildUnknownEntry(id, date, language);
+}
+
+export async function findEventEntry(
+  tenant: Tenant,
+  patientId: string,
+  id: string,
+): Promise<EventHistoryEntry | undefined> {
+  const row = await tenant.db
+    .selectFrom("history_events")
+    .select(EVENT_ENTRY_COLUMNS)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .where("patient_id", "=", patientId)
+    .executeTakeFirst();
+  return row && toEventEntry(row, tenant.language);
 }

@@ -4,8 +4,8 @@ import {
   buildNoteFacts,
   findNoteDateError,
   isEnteredInError,
-  type AmendNoteRequest,
-  type CreateNoteRequest,
+  type NoteAmendment,
+  type NoteContent,
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
 import { sql } from "kysely";
@@ -14,7 +14,7 @@ import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
-import { EVENT_ENTRY_COLUMNS, toEventEntry } from "./entryRows";
+import { findEventEntry } from "./entryRows";
 import { createSavedAmendmentMessage, createSavedNoteMessage, NOTE_MESSAGES } from "./noteMessages";
 
 async function findNote(
@@ -22,14 +22,7 @@ async function findNote(
   patientId: string,
   noteId: string,
 ): Promise<NoteHistoryEntry | null> {
-  const row = await tenant.db
-    .selectFrom("history_events")
-    .select(EVENT_ENTRY_COLUMNS)
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", noteId)
-    .where("patient_id", "=", patientId)
-    .executeTakeFirst();
-  const entry = row && toEventEntry(row, tenant.language);
+  const entry = await findEventEntry(tenant, patientId, noteId);
   return entry?.type === "note" ? entry : null;
 }
 
@@ -43,10 +36,17 @@ export async function getNote(
   return note;
 }
 
-function isSameNote(note: NoteHistoryEntry, request: CreateNoteRequest): boolean {
+function isSameNote(note: NoteHistoryEntry, request: NoteContent): boolean {
   return isDeepStrictEqual(
-    [note.category, note.date, note.summary, note.teeth],
-    [request.category, request.date, request.text, request.teeth],
+    [note.category, note.date, note.summary, note.teeth, note.planRow, note.isExtraction],
+    [
+      request.category,
+      request.date,
+      request.text,
+      request.teeth,
+      request.planRow,
+      request.isExtraction,
+    ],
   );
 }
 
@@ -54,7 +54,7 @@ function isSameNote(note: NoteHistoryEntry, request: CreateNoteRequest): boolean
 export async function createNote(
   tenant: Tenant,
   patientId: string,
-  request: CreateNoteRequest,
+  request: NoteContent,
 ): Promise<NoteHistoryEntry> {
   const { birthDate } = await lockPatient(tenant, patientId);
   const storedNote = await findNote(tenant, patientId, request.id);
@@ -80,7 +80,7 @@ export async function amendNote(
   tenant: Tenant,
   patientId: string,
   noteId: string,
-  request: AmendNoteRequest,
+  request: Omit<NoteAmendment, "date">,
 ): Promise<NoteHistoryEntry> {
   await lockPatient(tenant, patientId);
   const note = await getNote(tenant, patientId, noteId);

@@ -9,6 +9,7 @@ import {
 import { sql } from "kysely";
 import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
+import { listTreatmentPlans } from "../dentistry/treatmentPlans";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
 
@@ -62,13 +63,14 @@ export async function getPatientOverview(
   tenant: Tenant,
   patientId: string,
 ): Promise<PatientOverview> {
-  const [patient, conditions, activity, leavePeriods, drafts] = await Promise.all([
+  const [patient, conditions, activity, leavePeriods, drafts, treatmentPlans] = await Promise.all([
     getPatient(tenant, patientId),
     listConditions(tenant, patientId),
     getActivity(tenant, patientId),
     listRecentLeavePeriods(tenant, patientId),
     listDrafts(tenant, patientId),
+    listTreatmentPlans(tenant, patientId),
   ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
-  return { patient, conditions, ...activity, leaveDayCount, drafts };
+  return { patient, conditions, ...activity, leaveDayCount, drafts, treatmentPlans };
 }

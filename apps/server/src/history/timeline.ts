@@ -17,6 +17,7 @@ import {
 import { toContainsPattern } from "../db/likePattern";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { LocalizedReader } from "../db/tenantScope";
+import { createToothFilters } from "../dentistry/entryConditions";
 import { LISTED_DOCUMENT_BYTE_COUNT } from "../documents/descriptionColumns";
 import { getPatient } from "../patients/queries";
 import {
@@ -59,6 +60,7 @@ type TimelineValues = {
   from: CalendarDate;
   type: string | null;
   status: string | null;
+  tooth: string | null;
   wordPatterns: string[];
   numberPatterns: string[];
   rowCount: number;
@@ -77,6 +79,7 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
       AND calendar_date >= ${bind("from")} AND (${bind("type")}::text IS NULL OR type = ${bind("type")})
       AND search_text LIKE ALL (${bind("wordPatterns")})
       AND search_text ~ ALL (${bind("numberPatterns")})`;
+    const hasTooth = createToothFilters(bind("tooth"));
     const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
     const firstRows = sql`ORDER BY ${order} LIMIT ${bind("rowCount")}`;
     const rows = sql<Record<(typeof SELECTED_COLUMNS)[number], unknown>>`(
@@ -86,14 +89,14 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
            ${documentBytes} AS byte_count
          FROM documents
          WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
-           AND (${bind("status")}::text IS NULL OR status = ${bind("status")})
+           AND (${bind("status")}::text IS NULL OR status = ${bind("status")}) AND ${hasTooth.document}
          ${firstRows})
         UNION ALL
         (SELECT id, calendar_date, created_at AS sort_at, type, NULL, NULL, NULL, NULL,
            NULL, NULL, details, amendments, byte_count
          FROM history_events
          WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
-           AND ${bind("status")}::text IS NULL
+           AND ${bind("status")}::text IS NULL AND ${hasTooth.event}
          ${firstRows})
       ) AS entries ${firstRows})`;
     return limitPageBytes(db, rows, { order, byteCount: sql`byte_count`, maxBytes })
@@ -128,6 +131,7 @@ async function listEntries(
     from: query.from ?? MIN_DATE,
     type: query.type ?? null,
     status: query.status ?? null,
+    tooth: query.tooth ?? null,
     wordPatterns: words.map(toContainsPattern),
     numberPatterns,
     rowCount: query.limit + 1,

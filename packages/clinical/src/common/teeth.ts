@@ -17,6 +17,12 @@ export const toothSchema = z
 /** Sorted, with no tooth twice. */
 export const toothSetSchema = z.array(toothSchema).overwrite((teeth) => [...new Set(teeth)].sort());
 
+const FIRST_PRIMARY_TOOTH = "51";
+
+export function isPrimaryTooth(tooth: string): boolean {
+  return tooth >= FIRST_PRIMARY_TOOTH;
+}
+
 const TOOTH_LABELS: Localized<Record<"one" | "other", string>> = {
   en: { one: "tooth", other: "teeth" },
   "pt-BR": { one: "dente", other: "dentes" },

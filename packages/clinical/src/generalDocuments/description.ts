@@ -4,6 +4,7 @@ import { getKindDefinition, listKindFields } from "./catalog";
 import { formatFieldCode, readFieldCode } from "./codedFields";
 import { documentKindSchema, type DocumentKind, type GeneralContent } from "./content";
 import type { FieldDefinition } from "./definition";
+import { listDocumentTeeth } from "./documentTeeth";
 import type { GeneralFacts } from "./facts";
 import { createPrintedValues } from "./printedValues";
 import { readPlanRows, readSections } from "./rows";
@@ -43,12 +44,14 @@ export function extractGeneralFacts(
   const codes = listSummaryFields(kind)
     .map((field) => [field.key, readFieldCode(field, content.fields[field.key])] as const)
     .filter(([, code]) => code.length > 0);
+  const teeth = listDocumentTeeth(content);
   return {
     type: "other",
     kind,
     subject: kind === "letter" ? subject : createExcerpt(subject),
     text: createExcerpt(text),
     codes: Object.fromEntries(codes),
+    ...(teeth.length > 0 && { teeth }),
     ...kindFacts,
   };
 }

@@ -11,6 +11,8 @@ export const generalFactsSchema = z.object({
   text: z.string(),
   /** The values of the kind's `summaryKeys`. */
   codes: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
+  /** See `listDocumentTeeth`. Absent when there are none. */
+  teeth: z.array(z.string()).optional(),
   /** A consent's. */
   isSignedOnScreen: z.boolean().optional(),
   /** A dental plan's, once every fee is valid. */

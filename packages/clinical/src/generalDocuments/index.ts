@@ -5,8 +5,9 @@ export * from "./copyContent";
 export { listDamageMessages } from "./damagedPlaceholders";
 export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
 export * from "./description";
+export { isToothBlankName } from "./documentTeeth";
 export { generalFactsSchema } from "./facts";
-export { formatFee, sumFees } from "./fees";
+export { formatFee, parseFee, sumFees } from "./fees";
 export { listUnknownFieldKeys } from "./fieldShapes";
 export {
   applyFieldChanges,

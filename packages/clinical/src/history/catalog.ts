@@ -3,6 +3,7 @@ import { attachmentDefinition } from "./types/attachment";
 import { conditionDefinition } from "./types/condition";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
+import { toothDefinition } from "./types/tooth";
 
 /** Keyed by the `type` of each definition's facts. */
 export const EVENT_DEFINITIONS = {
@@ -11,6 +12,7 @@ export const EVENT_DEFINITIONS = {
   allergy: allergyDefinition,
   medicine: medicineDefinition,
   attachment: attachmentDefinition,
+  tooth: toothDefinition,
 };
 
 export type EventType = keyof typeof EVENT_DEFINITIONS;

@@ -1,6 +1,7 @@
 export * from "./catalog";
 export { RECORD_SECTIONS } from "./definition";
 export * from "./entry";
+export * from "./entryTeeth";
 export * from "./excerpt";
 export * from "./leave";
 export * from "./notes";
@@ -19,4 +20,5 @@ export {
 export type { DocumentHistoryEntry } from "./types/document";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";
+export { toothEntrySchema, type ToothHistoryEntry } from "./types/tooth";
 export { buildUnknownEntry } from "./types/unknown";

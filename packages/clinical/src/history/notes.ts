@@ -7,8 +7,10 @@ import {
   timestampSchema,
   toothSchema,
   type CalendarDate,
+  type Language,
   type Localized,
 } from "../common";
+import type { PlanRowReference } from "../dentistry";
 
 const MESSAGES = {
   category: {
@@ -24,6 +26,10 @@ const MESSAGES = {
   dateBeforeBirth: {
     en: "This date is before the patient was born.",
     "pt-BR": "Esta data é anterior ao nascimento do paciente.",
+  },
+  untick: {
+    en: "Unticked in the treatment plan.",
+    "pt-BR": "Procedimento desmarcado no plano de tratamento.",
   },
 } satisfies Record<string, Localized>;
 
@@ -56,6 +62,12 @@ export const createNoteSchema = z.object({
 });
 export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 
+/** A tick of a treatment plan's row is a note with two more facts. */
+export type NoteContent = CreateNoteRequest & {
+  planRow?: PlanRowReference;
+  isExtraction?: boolean;
+};
+
 /** The only two ways to correct a saved note. For "error", `text` is the reason. */
 export const amendNoteSchema = z.object({
   id: idSchema,
@@ -65,8 +77,21 @@ export const amendNoteSchema = z.object({
 export type AmendNoteRequest = z.output<typeof amendNoteSchema>;
 
 /** Stored text is read as it is: an earlier release accepted text that `proseSchema` refuses. */
-export const noteAmendmentSchema = amendNoteSchema.extend({ text: z.string(), date: z.iso.date() });
+export const noteAmendmentSchema = amendNoteSchema.extend({
+  text: z.string(),
+  date: z.iso.date(),
+  /** True when undoing a plan's tick withdrew the note. `text` is then empty. */
+  isUntick: z.boolean().optional(),
+});
 export type NoteAmendment = z.output<typeof noteAmendmentSchema>;
+
+export function buildUntickAmendment(id: string): Omit<NoteAmendment, "date"> {
+  return { id, kind: "error", text: "", isUntick: true };
+}
+
+export function describeAmendment({ text, isUntick }: NoteAmendment, language: Language): string {
+  return isUntick ? MESSAGES.untick[language] : text;
+}
 
 export function isEnteredInError(note: { amendments: NoteAmendment[] }): boolean {
   return note.amendments.some((amendment) => amendment.kind === "error");

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { calendarDateSchema, lineSchema, pageQuerySchema } from "../common";
+import { calendarDateSchema, lineSchema, pageQuerySchema, toothSchema } from "../common";
 import { conditionSchema } from "../conditions";
+import { treatmentPlanSchema } from "../dentistry";
 import { documentStatusSchema, documentTypeSchema } from "../documents";
 import { patientSchema } from "../patients";
 import { EVENT_TYPES } from "./catalog";
@@ -15,6 +16,8 @@ const historyFiltersSchema = z
     status: documentStatusSchema,
     from: calendarDateSchema,
     to: calendarDateSchema,
+    /** See `listEntryTeeth`. */
+    tooth: toothSchema,
   })
   .partial();
 export type HistoryFilters = z.output<typeof historyFiltersSchema>;
@@ -37,6 +40,8 @@ const patientOverviewSchema = z.object({
   hasIssuedDocuments: z.boolean(),
   /** Newest first. */
   drafts: z.array(documentEntrySchema),
+  /** The latest valid dental plans, finished or not, newest first. */
+  treatmentPlans: z.array(treatmentPlanSchema).default([]),
 });
 export type PatientOverview = z.output<typeof patientOverviewSchema>;
 

@@ -1,4 +1,5 @@
 import { buildEntrySearchText, isDocumentEntry, type HistoryEntry } from "./entry";
+import { listEntryTeeth } from "./entryTeeth";
 import type { HistoryFilters } from "./page";
 import { matchesTextSearch, parseTextSearch } from "./textSearch";
 
@@ -7,7 +8,7 @@ export function filterHistoryEntries(
   entries: HistoryEntry[],
   filters: HistoryFilters,
 ): HistoryEntry[] {
-  const { q = "", type, status, from, to } = filters;
+  const { q = "", type, status, from, to, tooth } = filters;
   const search = parseTextSearch(q);
   return entries.filter(
     (entry) =>
@@ -15,6 +16,7 @@ export function filterHistoryEntries(
       (!status || (isDocumentEntry(entry) && entry.status === status)) &&
       (!from || entry.date >= from) &&
       (!to || entry.date <= to) &&
+      (!tooth || listEntryTeeth(entry).includes(tooth)) &&
       (q === "" || matchesTextSearch(buildEntrySearchText(entry), search)),
   );
 }

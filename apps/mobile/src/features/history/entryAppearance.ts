@@ -1,6 +1,7 @@
 import type { Language } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
+  describeAmendment,
   isDocumentEntry,
   isEnteredInError,
   matchesTextSearch,
@@ -32,6 +33,7 @@ const ENTRY_ICONS = {
   outside: { icon: "medkit-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
   attachment: { icon: "attach-outline", tone: "neutral" },
+  tooth: { icon: "close-circle-outline", tone: "neutral" },
   unknown: { icon: "ellipse-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
 
@@ -75,5 +77,6 @@ export function buildRemarkExcerpt(
       : undefined;
   const amendment = matchingAddendum ?? entry.amendments.at(-1);
   if (!amendment) return [];
-  return buildLabelledExcerpt(t(`remarks.${amendment.kind}`), amendment.text, searchText);
+  const text = describeAmendment(amendment, language);
+  return buildLabelledExcerpt(t(`remarks.${amendment.kind}`), text, searchText);
 }

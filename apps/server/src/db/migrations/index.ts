@@ -21,6 +21,7 @@ import { ruleTranslationsScript } from "./020RuleTranslations";
 import { eventFactsScript } from "./021EventFacts";
 import { documentFactsScript } from "./022DocumentFacts";
 import { conditionsScript } from "./023Conditions";
+import { dentistryScript } from "./026Dentistry";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -47,4 +48,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "021_event_facts": eventFactsScript,
   "022_document_facts": documentFactsScript,
   "023_conditions": conditionsScript,
+  "026_dentistry": dentistryScript,
 };

@@ -35,6 +35,7 @@ const EVENT_MAPPERS: EventMappers = {
   allergy: toTextResources,
   medicine: toTextResources,
   attachment: toTextResources,
+  tooth: toTextResources,
   unknown: toTextResources,
 };
 

@@ -8,18 +8,19 @@ import {
   type Language,
   type Localized,
 } from "../../common";
+import { planRowReferenceSchema } from "../../dentistry";
 import { defineEvent } from "../definition";
 import {
   isEnteredInError,
   NOTE_CATEGORY_LABELS,
   noteAmendmentSchema,
   noteCategorySchema,
-  type CreateNoteRequest,
+  type NoteContent,
 } from "../notes";
 
-const WORDING: Localized<Record<"addendum" | "withdrawn", string>> = {
-  en: { addendum: "Addendum", withdrawn: "Entry withdrawn" },
-  "pt-BR": { addendum: "Adendo", withdrawn: "Registro retirado" },
+const WORDING: Localized<Record<"addendum" | "extraction" | "withdrawn", string>> = {
+  en: { addendum: "Addendum", extraction: "Extraction", withdrawn: "Entry withdrawn" },
+  "pt-BR": { addendum: "Adendo", extraction: "Extração", withdrawn: "Registro retirado" },
 };
 
 const factsSchema = z.object({
@@ -32,25 +33,42 @@ const factsSchema = z.object({
   recordedDate: z.iso.date(),
   /** Absent from the notes of the first release. */
   writtenAt: timestampSchema.optional(),
+  /** Set when ticking a row of a treatment plan wrote the note. */
+  planRow: planRowReferenceSchema.optional(),
+  /** True when the dentist confirmed, at that tick, that `teeth` were extracted. */
+  isExtraction: z.boolean().optional(),
   /** Oldest first. */
   amendments: z.array(noteAmendmentSchema),
 });
 type NoteFacts = z.output<typeof factsSchema>;
 
 export function buildNoteFacts(
-  { category, text, teeth, writtenAt }: Omit<CreateNoteRequest, "id" | "date">,
+  { category, text, teeth, writtenAt, planRow, isExtraction }: Omit<NoteContent, "id" | "date">,
   recordedDate: CalendarDate,
 ): NoteFacts {
-  return { type: "note", category, summary: text, teeth, recordedDate, writtenAt, amendments: [] };
+  return {
+    type: "note",
+    category,
+    summary: text,
+    teeth,
+    recordedDate,
+    writtenAt,
+    planRow,
+    isExtraction,
+    amendments: [],
+  };
 }
 
 function formatTitle(
-  { category, teeth }: NoteFacts,
+  { category, teeth, isExtraction }: NoteFacts,
   language: Language,
   separator: string,
 ): string {
   const site = formatToothList(teeth, language);
-  return joinParts([NOTE_CATEGORY_LABELS[category][language], site], separator);
+  const name = isExtraction
+    ? WORDING[language].extraction
+    : NOTE_CATEGORY_LABELS[category][language];
+  return joinParts([name, site], separator);
 }
 
 export const noteDefinition = defineEvent({

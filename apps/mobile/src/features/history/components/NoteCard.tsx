@@ -1,5 +1,9 @@
 import { formatLongDate, formatShortDate, joinParts } from "@rubrica/clinical/common";
-import { describeHistoryEntry, type NoteHistoryEntry } from "@rubrica/clinical/history";
+import {
+  describeAmendment,
+  describeHistoryEntry,
+  type NoteHistoryEntry,
+} from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -40,7 +44,7 @@ export function NoteCard({ note }: Props): ReactElement {
         <AlertCard
           tone="danger"
           title={t("amendment.error.title")}
-          message={`${formatShortDate(errorMark.date, language)}: ${errorMark.text}`}
+          message={`${formatShortDate(errorMark.date, language)}: ${describeAmendment(errorMark, language)}`}
         />
       )}
       <AppText selectable style={textStyle}>

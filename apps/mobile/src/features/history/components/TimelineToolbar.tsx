@@ -9,7 +9,7 @@ import { SearchField } from "../../../components/fields/SearchField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
-import { useIsOffline } from "../../../store/hooks";
+import { useIsOffline, useProfessional } from "../../../store/hooks";
 import { ActiveFilterChips } from "../../documents/components/ActiveFilterChips";
 import {
   DocumentFilterSheet,
@@ -17,10 +17,13 @@ import {
 } from "../../documents/components/DocumentFilterSheet";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 
-function listTypeOptions(language: Language): ChoiceOption<DocumentType | EventType>[] {
+function listTypeOptions(
+  language: Language,
+  isDentist: boolean,
+): ChoiceOption<DocumentType | EventType>[] {
   return [
     ...listDocumentTypeOptions(language),
-    ...EVENT_TYPES.map((value) => ({
+    ...EVENT_TYPES.filter((type) => isDentist || type !== "tooth").map((value) => ({
       value,
       label: EVENT_DEFINITIONS[value].filterLabel[language],
     })),
@@ -37,9 +40,10 @@ export function TimelineToolbar({ search, onStartSelection }: Props): ReactEleme
   const { t } = useTranslation("history");
   const language = useLanguage();
   const isOffline = useIsOffline();
+  const { profession } = useProfessional();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { sheetFilters, applySheetFilters } = search;
-  const typeOptions = listTypeOptions(language);
+  const typeOptions = listTypeOptions(language, profession === "dentist");
   return (
     <>
       <Row>

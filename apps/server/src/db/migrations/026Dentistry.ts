@@ -1,0 +1,45 @@
+// Adds `teeth` to the facts of stored documents, by the rules that `listDocumentTeeth` had when this
+// was written. Bodies and printouts are not touched.
+export const dentistryScript = String.raw`
+CREATE INDEX treatment_plans_by_patient ON documents (professional_id, patient_id, sort_at)
+  WHERE kind = 'dental-plan';
+CREATE INDEX treatment_plans_by_time ON documents (professional_id, sort_at)
+  WHERE kind = 'dental-plan';
+CREATE INDEX plan_ticks_by_patient ON history_events (professional_id, patient_id)
+  WHERE details ? 'planRow';
+
+CREATE FUNCTION parse_tooth_list(list_text text) RETURNS text[] LANGUAGE sql AS $$
+  SELECT array_agg(token)
+  FROM regexp_split_to_table(list_text, '[\s\u00a0,;/#:&]+|\.$') AS token
+  WHERE token !~* '^(tooth|teeth|dentes?|elementos?|and|e|)$'
+  HAVING bool_and(token ~ '^([1-4][1-8]|[5-8][1-5])$')
+$$;
+
+CREATE FUNCTION list_document_teeth(body jsonb) RETURNS jsonb LANGUAGE sql AS $$
+  SELECT jsonb_agg(DISTINCT tooth ORDER BY tooth)
+  FROM (
+    SELECT jsonb_path_query(body, '$.fields.rows[*].teeth') #>> '{}'
+    UNION ALL
+    SELECT body #>> '{fields,site}'
+    UNION ALL
+    -- A value can outlive its blank. CASE keeps any other name out of the pattern.
+    SELECT value FROM jsonb_each_text(body -> 'blankValues')
+    WHERE CASE WHEN key ~* '^(tooth|teeth|dentes?)( [0-9]+)?$'
+      THEN (body - 'blankValues')::text ~* ('\[\[ *' || key || ' *\]\]') END
+  ) AS texts (list_text), unnest(parse_tooth_list(list_text)) AS tooth
+$$;
+
+ALTER TABLE documents DISABLE TRIGGER check_issued_document_update;
+
+WITH listed AS MATERIALIZED (
+  SELECT professional_id, id, list_document_teeth(body) AS teeth FROM documents
+  WHERE type = 'other' AND (body -> 'fields' ?| '{rows,site}' OR body -> 'blankValues' <> '{}'))
+UPDATE documents SET facts = facts::jsonb || jsonb_build_object('teeth', teeth)
+FROM listed
+WHERE (listed.professional_id, listed.id) = (documents.professional_id, documents.id)
+  AND teeth IS NOT NULL;
+
+ALTER TABLE documents ENABLE TRIGGER check_issued_document_update;
+
+DROP FUNCTION list_document_teeth, parse_tooth_list;
+`;

@@ -1,0 +1,5 @@
+export * from "./planTicks";
+export * from "./procedureFees";
+export * from "./toothNames";
+export * from "./toothStates";
+export * from "./treatmentPlan";
