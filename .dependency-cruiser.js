@@ -5,6 +5,7 @@ const IMPORT_ORDERS = {
     "accounts",
     "patients",
     "conditions",
+    "measurements",
     "deliveries",
     "drugs",
     "alerts",
@@ -41,6 +42,7 @@ const IMPORT_ORDERS = {
     // The patient's record
     "patients",
     "conditions",
+    "measurements",
     "attachments",
     "medicines",
     // Documents
@@ -104,6 +106,7 @@ const IMPORT_ORDERS = {
     // The patient's record
     "patients",
     "conditions",
+    "measurements",
     "attachments",
     "documents",
     "delivery",

@@ -27,6 +27,7 @@ import { ignoreEmptyInput } from "./http/emptyInput";
 import { handleError } from "./http/errorHandler";
 import { logResponse } from "./http/logging";
 import { systemRoutes } from "./http/systemRoutes";
+import { measurementRoutes } from "./measurements/routes";
 import { medicineRoutes } from "./medicines/routes";
 import { patientRoutes } from "./patients/routes";
 import { printRoutes } from "./print/routes";
@@ -45,6 +46,7 @@ const SIGNED_IN_ROUTES = [
   accountRoutes,
   patientRoutes,
   conditionRoutes,
+  measurementRoutes,
   historyRoutes,
   medicineRoutes,
   dentistryRoutes,

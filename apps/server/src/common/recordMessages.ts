@@ -18,6 +18,7 @@ export const NOT_FOUND_MESSAGES = {
   reaction: { en: "This reaction was not found.", "pt-BR": "Esta reação não foi encontrada." },
   session: { en: "This session was not found.", "pt-BR": "Esta sessão não foi encontrada." },
   template: { en: "This template was not found.", "pt-BR": "Este modelo não foi encontrado." },
+  value: { en: "This value was not found.", "pt-BR": "Este valor não foi encontrado." },
 } satisfies Record<string, Localized>;
 
 export const STALE_REVISION_MESSAGES = {
@@ -42,3 +43,11 @@ export const STALE_REVISION_MESSAGES = {
     "pt-BR": "Este modelo foi alterado em outro aparelho.",
   },
 } satisfies Record<string, Localized>;
+
+/** Followed by a colon and the stored content. */
+export const ALREADY_SAVED: Localized = { en: "Already saved as", "pt-BR": "Já foi salvo como" };
+
+export const SAVED_IN_OTHER_RECORD: Localized = {
+  en: "Already saved in another record.",
+  "pt-BR": "Já foi salvo em outro prontuário.",
+};

@@ -9,16 +9,12 @@ import {
   type NoteAmendment,
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
+import { ALREADY_SAVED, SAVED_IN_OTHER_RECORD } from "../common/recordMessages";
 
 const MAX_QUOTE_LENGTH = 200;
 
-const ALREADY_SAVED: Localized = { en: "Already saved as", "pt-BR": "Já foi salvo como" };
-
 export const NOTE_MESSAGES = {
-  otherRecord: {
-    en: "Already saved in another record.",
-    "pt-BR": "Já foi salvo em outro prontuário.",
-  },
+  otherRecord: SAVED_IN_OTHER_RECORD,
   enteredInError: {
     en: "This note is marked as entered in error.",
     "pt-BR": "Esta anotação está marcada como registrada por engano.",

@@ -6,10 +6,12 @@ import {
   type LeavePeriod,
   type PatientOverview,
 } from "@rubrica/clinical/history";
+import { listLatestValues } from "@rubrica/clinical/measurements";
 import { sql } from "kysely";
 import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listTreatmentPlans } from "../dentistry/treatmentPlans";
+import { listMeasurementSeries } from "../measurements/queries";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
 
@@ -63,14 +65,17 @@ export async function getPatientOverview(
   tenant: Tenant,
   patientId: string,
 ): Promise<PatientOverview> {
-  const [patient, conditions, activity, leavePeriods, drafts, treatmentPlans] = await Promise.all([
-    getPatient(tenant, patientId),
-    listConditions(tenant, patientId),
-    getActivity(tenant, patientId),
-    listRecentLeavePeriods(tenant, patientId),
-    listDrafts(tenant, patientId),
-    listTreatmentPlans(tenant, patientId),
-  ]);
+  const [patient, conditions, seriesList, activity, leavePeriods, drafts, treatmentPlans] =
+    await Promise.all([
+      getPatient(tenant, patientId),
+      listConditions(tenant, patientId),
+      listMeasurementSeries(tenant, patientId),
+      getActivity(tenant, patientId),
+      listRecentLeavePeriods(tenant, patientId),
+      listDrafts(tenant, patientId),
+      listTreatmentPlans(tenant, patientId),
+    ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
-  return { patient, conditions, ...activity, leaveDayCount, drafts, treatmentPlans };
+  const latestValues = listLatestValues(seriesList);
+  return { patient, conditions, latestValues, ...activity, leaveDayCount, drafts, treatmentPlans };
 }

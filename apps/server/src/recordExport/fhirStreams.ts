@@ -1,5 +1,6 @@
 import type { Language } from "@rubrica/clinical/common";
 import { isDocumentEntry, type EventHistoryEntry } from "@rubrica/clinical/history";
+import type { MeasurementSeries } from "@rubrica/clinical/measurements";
 import {
   listAllCourses,
   listAllMedicines,
@@ -16,6 +17,7 @@ import { computeThenYield } from "../capacity/computeThenYield";
 import { listConditionRows, type ConditionRow } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listHistoryForExport } from "../history/timeline";
+import { listMeasurementSeries } from "../measurements/queries";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import type { ExportSession } from "./exportQueue";
@@ -36,6 +38,7 @@ import {
   toMedicationStatement,
   type ItemOutcome,
 } from "./fhir/medications";
+import { toObservation } from "./fhir/observations";
 import { toPatientResource, toPractitionerResource } from "./fhir/people";
 import { listIssuedDocuments, listPatientsAfter, type IssuedDocumentRow } from "./queries";
 
@@ -55,6 +58,7 @@ type RecordPage = {
 type RecordStart = Pick<MedicineList, "today" | "reactions"> & {
   patient: Patient;
   conditions: ConditionRow[];
+  seriesList: MeasurementSeries[];
   medicines: Medicine[];
   firstPage: RecordPage;
   readAt: Date;
@@ -85,6 +89,7 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
     today,
     reactions,
     conditions: await listConditionRows(tenant, patient.id),
+    seriesList: await listMeasurementSeries(tenant, patient.id),
     medicines: listAllMedicines(list),
     firstPage,
     readAt: tenant.now,
@@ -109,7 +114,7 @@ function toPageResources(
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
   { session, issuer, publicUrl, language }: ExportContext,
-  { patient, today, reactions, conditions, medicines, firstPage, readAt }: RecordStart,
+  { patient, today, reactions, conditions, seriesList, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const bundle = {
     patient: createReference("Patient", patient.id, patient.name),
@@ -142,7 +147,15 @@ async function* generateBundle(
     ...reactions.map((reaction) => toAdverseEvent(reaction, bundle)),
     ...toPatientNotesReferences(patient, bundle),
   ]);
-  // Emptying the array frees the courses for the rest of a long download.
+  // Emptying the arrays frees the values and the courses for the rest of a long download.
+  for (const series of seriesList) {
+    while (series.points.length > 0) {
+      const points = series.points.splice(0, ENTRY_PAGE_SIZE);
+      yield await computeThenYield(() =>
+        serializeNextEntries(points.map((point) => toObservation(series, point, bundle))),
+      );
+    }
+  }
   for (const medicine of medicines.splice(0)) {
     const periods = listTreatmentPeriods(medicine).flatMap((period) =>
       splitIntoSteps(period, today),

@@ -58,7 +58,7 @@ export function toCalendarDate(date: Date): CalendarDate {
   return format(date, "yyyy-MM-dd");
 }
 
-function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
   return toCalendarDate(addMonths(parseISO(date), monthCount));
 }
 

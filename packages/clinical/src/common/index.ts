@@ -1,4 +1,5 @@
 export * from "./calendarDates";
+export * from "./compareText";
 export * from "./contacts";
 export * from "./dateFormatting";
 export * from "./direction";
@@ -8,6 +9,7 @@ export * from "./language";
 export * from "./limits";
 export * from "./lists";
 export * from "./nestedTexts";
+export * from "./numberFormatting";
 export * from "./pastedText";
 export * from "./teeth";
 export * from "./text";

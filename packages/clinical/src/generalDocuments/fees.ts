@@ -1,4 +1,4 @@
-import type { Language, Localized } from "../common";
+import { formatNumber, type Language, type Localized } from "../common";
 
 type ParsedFee = { cents: number; error?: never } | { cents?: never; error: Localized };
 
@@ -14,11 +14,6 @@ const FEE_PATTERNS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
   /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d{1,2}))?$/,
 ];
-
-const SEPARATORS: Localized<{ group: string; decimal: string }> = {
-  en: { group: ",", decimal: "." },
-  "pt-BR": { group: ".", decimal: "," },
-};
 
 const MESSAGES = {
   missing: {
@@ -57,10 +52,7 @@ export function parseFee(text: string): ParsedFee {
 }
 
 export function formatFee(cents: number, language: Language): string {
-  const { group, decimal } = SEPARATORS[language];
-  const digits = String(cents).padStart(3, "0");
-  const wholePart = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, group);
-  return `R$ ${wholePart}${decimal}${digits.slice(-2)}`;
+  return `R$ ${formatNumber(cents / 100, language, 2)}`;
 }
 
 /** The total in cents, or null when any of `fees` cannot be parsed. */

@@ -1,6 +1,7 @@
 import { allergyDefinition } from "./types/allergy";
 import { attachmentDefinition } from "./types/attachment";
 import { conditionDefinition } from "./types/condition";
+import { measurementDefinition } from "./types/measurement";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
 import { toothDefinition } from "./types/tooth";
@@ -8,6 +9,7 @@ import { toothDefinition } from "./types/tooth";
 /** Keyed by the `type` of each definition's facts. */
 export const EVENT_DEFINITIONS = {
   note: noteDefinition,
+  measurement: measurementDefinition,
   condition: conditionDefinition,
   allergy: allergyDefinition,
   medicine: medicineDefinition,

@@ -18,6 +18,7 @@ export {
   type ConditionHistoryEntry,
 } from "./types/condition";
 export type { DocumentHistoryEntry } from "./types/document";
+export { measurementEntrySchema, type MeasurementHistoryEntry } from "./types/measurement";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";
 export { toothEntrySchema, type ToothHistoryEntry } from "./types/tooth";

@@ -3,6 +3,7 @@ import { calendarDateSchema, lineSchema, pageQuerySchema, toothSchema } from "..
 import { conditionSchema } from "../conditions";
 import { treatmentPlanSchema } from "../dentistry";
 import { documentStatusSchema, documentTypeSchema } from "../documents";
+import { latestValueSchema } from "../measurements";
 import { patientSchema } from "../patients";
 import { EVENT_TYPES } from "./catalog";
 import { historyEntrySchema } from "./entry";
@@ -32,6 +33,8 @@ const patientOverviewSchema = z.object({
   patient: patientSchema,
   /** In order of entry, with the resolved and the private ones. */
   conditions: z.array(conditionSchema).default([]),
+  /** One for each series, BMI and eGFR included. */
+  latestValues: z.array(latestValueSchema).default([]),
   /** Date of the newest entry that is not a draft. */
   lastEntryDate: z.iso.date().nullable(),
   /** See `countRecentLeaveDays`. */

@@ -1,6 +1,5 @@
-import { foldText, type CalendarDate } from "../common";
+import { compareText, foldText, type CalendarDate } from "../common";
 import { findProtectedCourses } from "./backdatedCourses";
-import { compareText } from "./compareText";
 import { toCourse } from "./courseState";
 import { traceCourses, type TracedCourse } from "./lineage";
 import {

@@ -1,4 +1,4 @@
-import type { CalendarDate } from "../common";
+import { compareText, type CalendarDate } from "../common";
 import {
   applyMark,
   endsCourseBeforeStart,
@@ -7,7 +7,6 @@ import {
   selectStoppedCourses,
   type TargetedAction,
 } from "./actionEffects";
-import { compareText } from "./compareText";
 import { isRouteMatch } from "./courseMatching";
 import {
   closeCourse,

@@ -25,6 +25,7 @@ const ENTRY_ICONS = {
   call: { icon: "call-outline", tone: "neutral" },
   procedure: { icon: "bandage-outline", tone: "neutral" },
   condition: { icon: "fitness-outline", tone: "neutral" },
+  measurement: { icon: "pulse-outline", tone: "neutral" },
   allergy: { icon: "alert-circle-outline", tone: "danger" },
   stopped: { icon: "stop-circle-outline", tone: "warning" },
   resumed: { icon: "arrow-undo-outline", tone: "neutral" },

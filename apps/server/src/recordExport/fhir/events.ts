@@ -31,6 +31,8 @@ function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): Ident
 
 const EVENT_MAPPERS: EventMappers = {
   note: toTextResources,
+  // Observations are built from the series, which also hold BMI and eGFR.
+  measurement: () => [],
   condition: toTextResources,
   allergy: toTextResources,
   medicine: toTextResources,

@@ -1,0 +1,129 @@
+import { compareText, type CalendarDate } from "../common";
+import {
+  findMeasurementDefinition,
+  getCatalogMeasurement,
+  getSeriesKey,
+  isMeasurementCode,
+  MEASUREMENT_CODES,
+} from "./catalog";
+import { deriveBmiPoints, deriveEgfrPoints, type Demographics } from "./derivedValues";
+import type { LatestValue, MeasurementPoint, MeasurementSeries } from "./series";
+import { findStrikeDate, type Measurement, type StrikableValues } from "./values";
+
+export type ValuesEntry = StrikableValues & { id: string; date: CalendarDate };
+
+type Observation = Measurement & MeasurementPoint;
+
+function listObservations(entry: ValuesEntry): Observation[] {
+  const origin = { date: entry.date, entryId: entry.id };
+  return entry.values.flatMap((value, valueIndex) =>
+    findStrikeDate(entry, valueIndex) ? [] : { ...origin, valueIndex, ...value },
+  );
+}
+
+/** A custom series takes the spelling of its oldest value. */
+function groupIntoSeries(observations: Observation[]): MeasurementSeries[] {
+  const seriesByKey = new Map<string, MeasurementSeries>();
+  const sortedObservations = [...observations].sort((first, second) =>
+    compareText(first.date, second.date),
+  );
+  for (const { code, unit, isCustom, ...point } of sortedObservations) {
+    const key = getSeriesKey({ code, unit, isCustom });
+    const series = seriesByKey.get(key) ?? { key, code, unit, isCustom, points: [] };
+    series.points.push(point);
+    seriesByKey.set(key, series);
+  }
+  return [...seriesByKey.values()];
+}
+
+function deriveSeries(seriesList: MeasurementSeries[], patient: Demographics): MeasurementSeries[] {
+  function getPoints(key: string): MeasurementPoint[] {
+    return seriesList.find((series) => series.key === key)?.points ?? [];
+  }
+
+  const bmiPoints = deriveBmiPoints(getPoints("weight"), getPoints("height"), patient);
+  const egfrPoints = deriveEgfrPoints(getPoints("creatinine"), patient);
+  return [
+    { key: "bmi", ...getCatalogMeasurement("bmi"), points: bmiPoints },
+    { key: "egfr", ...getCatalogMeasurement("egfr"), points: egfrPoints },
+  ].filter(({ points }) => points.length > 0);
+}
+
+function getCatalogIndex(key: string): number {
+  return isMeasurementCode(key) ? MEASUREMENT_CODES.indexOf(key) : MEASUREMENT_CODES.length;
+}
+
+/** The catalogue's order, then custom measurements by name. */
+export function compareSeriesKeys(first: string, second: string): number {
+  return getCatalogIndex(first) - getCatalogIndex(second) || compareText(first, second);
+}
+
+function mergeObservations(
+  observations: Observation[],
+  entries: ValuesEntry[],
+  patient: Demographics,
+): MeasurementSeries[] {
+  const entryIds = new Set(entries.map(({ id }) => id));
+  const keptObservations = observations.filter(
+    (observation) =>
+      !entryIds.has(observation.entryId) && !findMeasurementDefinition(observation)?.isDerived,
+  );
+  const seriesList = groupIntoSeries([...keptObservations, ...entries.flatMap(listObservations)]);
+  return [...seriesList, ...deriveSeries(seriesList, patient)].sort((first, second) =>
+    compareSeriesKeys(first.key, second.key),
+  );
+}
+
+/** `entries` are in order of writing. BMI and eGFR are never stored, so they follow every correction. */
+export function buildMeasurementSeries(
+  entries: ValuesEntry[],
+  patient: Demographics,
+): MeasurementSeries[] {
+  return mergeObservations([], entries, patient);
+}
+
+/** Adds `entries` to loaded series, in place of any points that they already have there. */
+export function mergeIntoSeries(
+  seriesList: MeasurementSeries[],
+  entries: ValuesEntry[],
+  patient: Demographics,
+): MeasurementSeries[] {
+  const observations = seriesList.flatMap(({ code, unit, isCustom, points }) =>
+    points.map((point) => ({ code, unit, isCustom, ...point })),
+  );
+  return mergeObservations(observations, entries, patient);
+}
+
+export function listLatestValues(seriesList: MeasurementSeries[]): LatestValue[] {
+  return seriesList.flatMap(({ points, ...measurement }) => {
+    const latest = points.at(-1);
+    return latest ? { ...measurement, latest, previous: points.at(-2) ?? null } : [];
+  });
+}
+
+/** As `mergeIntoSeries`, where only the latest values are loaded. */
+export function mergeIntoLatestValues(
+  latestValues: LatestValue[],
+  entries: ValuesEntry[],
+  patient: Demographics,
+): LatestValue[] {
+  const observations: Observation[] = latestValues.flatMap(
+    ({ code, unit, isCustom, previous, latest }) =>
+      (previous ? [previous, latest] : [latest]).map((point) => ({
+        code,
+        unit,
+        isCustom,
+        ...point,
+      })),
+  );
+  // A BMI may come from a weight or a height that is older than the last two.
+  const olderInputs: Observation[] = [];
+  for (const input of observations.flatMap(({ derivation }) => derivation?.inputs ?? [])) {
+    const isListed = [...olderInputs, ...observations].some(
+      ({ code, entryId, valueIndex }) =>
+        code === input.code && entryId === input.entryId && valueIndex === input.valueIndex,
+    );
+    if (!isListed) olderInputs.push(input);
+  }
+  return listLatestValues(mergeObservations([...olderInputs, ...observations], entries, patient));
+}

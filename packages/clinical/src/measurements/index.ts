@@ -1,0 +1,10 @@
+export * from "./buildSeries";
+export * from "./catalog";
+export type { MeasurementDefinition } from "./definition";
+export type { Demographics } from "./derivedValues";
+export * from "./formatting";
+export * from "./parseQuantity";
+export * from "./requests";
+export * from "./series";
+export * from "./typedValues";
+export * from "./values";
