@@ -50,12 +50,13 @@ export function PrescriptionEditor({
   onChange,
   errors,
   target,
+  isDoseChange,
 }: BodyEditorProps): ReactElement {
   const { t } = useTranslation("prescriptions");
   const items = body.prescriptionItems;
   const medicines = groupSteps(items);
   const [expandedIndex, setExpandedIndex] = useState(() =>
-    medicines.findIndex(([firstStep]) => firstStep.drugName === ""),
+    isDoseChange ? 0 : medicines.findIndex(([firstStep]) => firstStep.drugName === ""),
   );
   const { currentData: list = null } = useGetMedicinesQuery(target?.patientId ?? skipToken);
   const questionOptions = { replacesId: target?.replacesId };
