@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { HistoryEntry, HistoryPage } from "@rubrica/clinical/history";
 import fc from "fast-check";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -165,6 +166,9 @@ describe("overview", () => {
   test("a new patient's overview has only their record", async () => {
     expect(await getOverview()).toEqual({
       patient,
+      conditions: [],
+      latestValues: [],
+      treatmentPlans: [],
       lastEntryDate: null,
       leaveDayCount: 0,
       hasIssuedDocuments: false,
@@ -178,6 +182,23 @@ describe("overview", () => {
     const { id } = await createDraft(account, patient.id);
 
     expect(await getOverview()).toMatchObject({ lastEntryDate: "2026-11-20", drafts: [{ id }] });
+  });
+
+  test("the last visit is the newest by date, and is not a call", async () => {
+    const { id } = await createNote(account, patient.id, { date: "2026-11-20" });
+    await createNote(account, patient.id, { date: "2026-10-01" });
+    await createNote(account, patient.id, { date: "2026-12-01", category: "call" });
+
+    expect((await getOverview()).lastVisit?.id).toBe(id);
+  });
+
+  test("a note entered in error is not the last visit", async () => {
+    const visit = await createNote(account, patient.id, { date: "2026-11-20" });
+    const mistake = await createNote(account, patient.id, { date: "2026-12-01" });
+    const errorMark = { id: randomUUID(), kind: "error", text: "Wrong patient" };
+    await account.post(`/patients/${patient.id}/notes/${mistake.id}/amendments`, errorMark);
+
+    expect((await getOverview()).lastVisit?.id).toBe(visit.id);
   });
 
   test("overlapping leave counts once", async () => {

@@ -14,7 +14,7 @@ import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
-import { findEventEntry } from "./entryRows";
+import { EVENT_ENTRY_COLUMNS, findEventEntry, toEventEntry } from "./entryRows";
 import { createSavedAmendmentMessage, createSavedNoteMessage, NOTE_MESSAGES } from "./noteMessages";
 
 async function findNote(
@@ -34,6 +34,27 @@ export async function getNote(
   const note = await findNote(tenant, patientId, noteId);
   if (!note) throw createNotFoundError("note");
   return note;
+}
+
+/** The note that `findLastVisit` would find in the whole history. */
+export async function findLastVisitNote(
+  tenant: Tenant,
+  patientId: string,
+): Promise<NoteHistoryEntry | undefined> {
+  const row = await tenant.db
+    .selectFrom("history_events")
+    .select(EVENT_ENTRY_COLUMNS)
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("type", "=", "note")
+    .where(sql<boolean>`details->>'category' <> 'call' AND NOT amendments @> '[{"kind":"error"}]'`)
+    .orderBy("calendar_date", "desc")
+    .orderBy("created_at", "desc")
+    .orderBy("id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  const entry = row && toEventEntry(row, tenant.language);
+  return entry?.type === "note" ? entry : undefined;
 }
 
 function isSameNote(note: NoteHistoryEntry, request: NoteContent): boolean {

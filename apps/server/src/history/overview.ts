@@ -14,6 +14,7 @@ import { listTreatmentPlans } from "../dentistry/treatmentPlans";
 import { listMeasurementSeries } from "../measurements/queries";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
+import { findLastVisitNote } from "./notes";
 
 type Activity = Pick<PatientOverview, "lastEntryDate" | "hasIssuedDocuments">;
 
@@ -65,17 +66,35 @@ export async function getPatientOverview(
   tenant: Tenant,
   patientId: string,
 ): Promise<PatientOverview> {
-  const [patient, conditions, seriesList, activity, leavePeriods, drafts, treatmentPlans] =
-    await Promise.all([
-      getPatient(tenant, patientId),
-      listConditions(tenant, patientId),
-      listMeasurementSeries(tenant, patientId),
-      getActivity(tenant, patientId),
-      listRecentLeavePeriods(tenant, patientId),
-      listDrafts(tenant, patientId),
-      listTreatmentPlans(tenant, patientId),
-    ]);
+  const [
+    patient,
+    conditions,
+    seriesList,
+    activity,
+    lastVisit,
+    leavePeriods,
+    drafts,
+    treatmentPlans,
+  ] = await Promise.all([
+    getPatient(tenant, patientId),
+    listConditions(tenant, patientId),
+    listMeasurementSeries(tenant, patientId),
+    getActivity(tenant, patientId),
+    findLastVisitNote(tenant, patientId),
+    listRecentLeavePeriods(tenant, patientId),
+    listDrafts(tenant, patientId),
+    listTreatmentPlans(tenant, patientId),
+  ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
   const latestValues = listLatestValues(seriesList);
-  return { patient, conditions, latestValues, ...activity, leaveDayCount, drafts, treatmentPlans };
+  return {
+    patient,
+    conditions,
+    latestValues,
+    ...activity,
+    lastVisit,
+    leaveDayCount,
+    drafts,
+    treatmentPlans,
+  };
 }

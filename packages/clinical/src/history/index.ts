@@ -3,6 +3,7 @@ export { RECORD_SECTIONS } from "./definition";
 export * from "./entry";
 export * from "./entryTeeth";
 export * from "./excerpt";
+export * from "./lastVisit";
 export * from "./leave";
 export * from "./notes";
 export * from "./page";

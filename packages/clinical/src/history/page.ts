@@ -8,6 +8,7 @@ import { patientSchema } from "../patients";
 import { EVENT_TYPES } from "./catalog";
 import { historyEntrySchema } from "./entry";
 import { documentEntrySchema } from "./types/document";
+import { noteEntrySchema } from "./types/note";
 
 const historyFiltersSchema = z
   .object({
@@ -37,6 +38,8 @@ const patientOverviewSchema = z.object({
   latestValues: z.array(latestValueSchema).default([]),
   /** Date of the newest entry that is not a draft. */
   lastEntryDate: z.iso.date().nullable(),
+  /** See `findLastVisit`. Absent when there is none. */
+  lastVisit: noteEntrySchema.optional(),
   /** See `countRecentLeaveDays`. */
   leaveDayCount: z.int(),
   /** True blocks deletion of the patient. */
