@@ -24,7 +24,7 @@ const JSX_TEXTS = [
 /** Strings that only programmers read, or that stand beside their translation. */
 const EXEMPT_PARENTS = [
   "TSLiteralType",
-  'NewExpression[callee.name="Error"]',
+  "NewExpression[callee.name=/^(Axios)?Error$/]",
   'Property:matches([key.name="en"], [key.value="pt-BR"])',
   // An English table whose type the Portuguese one must match.
   "VariableDeclarator[id.name=/^ENGLISH_/]",

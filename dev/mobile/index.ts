@@ -5,6 +5,7 @@ import type { DeviceServices } from "../../apps/mobile/src/services/deviceServic
 import { API_URL } from "./apiUrl";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserDeviceLock } from "./browserDeviceLock";
+import { browserFilePicker } from "./browserFilePicker";
 import { browserFileService } from "./browserFileService";
 import { browserSecretStore } from "./browserSecretStore";
 import { createPollingPushService } from "./pollingPushService";
@@ -13,6 +14,7 @@ const browserServices: DeviceServices = {
   secretStore: browserSecretStore,
   deviceLock: browserDeviceLock,
   files: browserFileService,
+  filePicker: browserFilePicker,
   deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   push: null,
   DateTimeInput: BrowserDateTimeInput,

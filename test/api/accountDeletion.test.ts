@@ -10,6 +10,7 @@ import {
 } from "../../apps/server/src/account/purge";
 import { deriveLinkToken } from "../../apps/server/src/delivery/links";
 import type { TestAccount } from "../support/apiClient";
+import { createAttachment } from "../support/attachments";
 import { uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
@@ -39,6 +40,7 @@ const KEPT_ROW_COUNTS = {
   deliveries: 1,
   files: 2,
   file_chunks: 2,
+  attachments: 0,
   challenges: 0,
   history_events: 0,
   idempotency_keys: 0,
@@ -101,6 +103,7 @@ async function createPopulatedAccount() {
   });
   await createDraft(account, (await createPatient(account, { name: `Rui ${MARKER}` })).id);
   await createNote(account, patient.id, { text: MARKER });
+  await createAttachment(account, patient.id, { title: MARKER });
   const courseId = randomUUID();
   const medicinesUrl = `/patients/${patient.id}/medications`;
   await account.post(`${medicinesUrl}/outside`, { id: courseId, drugName: MARKER });

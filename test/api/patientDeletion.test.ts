@@ -78,6 +78,7 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
     draftCount: 1,
     noteCount: 2,
     medicineCount: 1,
+    fileCount: 0,
   });
 });
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { basename } from "node:path/posix";
 import type { Professional } from "@rubrica/clinical/accounts";
-import sharp from "sharp";
 import { vi } from "vitest";
 import type { TestAccount } from "./apiClient";
+import { createAttachment, createPlainImage } from "./attachments";
 import { uploadPdf } from "./deliveries";
 import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
@@ -19,6 +19,7 @@ const CLIENT_ID_NAMES = [
   "draft",
   "document",
   "note",
+  "attachment",
   "template",
   "protocol",
   "outsideMedicine",
@@ -43,9 +44,7 @@ function generateClientIds(): ClientIds {
 }
 
 async function uploadLogo(account: TestAccount): Promise<string> {
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } })
-    .png()
-    .toBuffer();
+  const image = await createPlainImage().png().toBuffer();
   await account.request("PUT", "/me/logo", image, { "content-type": "image/png" });
   return basename((await account.get<Professional>("/me")).logoUrl!);
 }
@@ -59,6 +58,7 @@ export async function createPopulatedAccount(
   const account = await createAccount(server);
   await createPatient(account, { id: ids.patient, name: marker });
   await createNote(account, ids.patient, { id: ids.note, text: marker });
+  await createAttachment(account, ids.patient, { id: ids.attachment, title: marker });
   await createTemplate(account, { id: ids.template, name: marker });
   await createProtocol(account, { id: ids.protocol, name: marker });
   await createDraft(account, ids.patient, {

@@ -58,6 +58,18 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/patients/${ids.patient}/last-exam-request`,
   }),
 
+  "PUT /patients/{id}/attachments/{attachmentId}": (ids) => ({
+    url: `/patients/${ids.patient}/attachments/${randomUUID()}`,
+    body: MINIMAL_PDF,
+    headers: { "content-type": "application/pdf" },
+  }),
+  "GET /patients/{id}/attachments/{attachmentId}": (ids) => ({
+    url: `/patients/${ids.patient}/attachments/${ids.attachment}`,
+  }),
+  "DELETE /patients/{id}/attachments/{attachmentId}": (ids) => ({
+    url: `/patients/${ids.patient}/attachments/${ids.attachment}`,
+  }),
+
   "GET /patients/{id}/medications": (ids) => ({ url: `/patients/${ids.patient}/medications` }),
   "POST /patients/{id}/medications/actions": (ids) => ({
     url: `/patients/${ids.patient}/medications/actions`,

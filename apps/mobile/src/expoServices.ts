@@ -1,7 +1,7 @@
-import { File } from "expo-file-system";
 import { NativeDateTimeInput } from "./components/fields/NativeDateTimeInput";
 import { expoDeviceLock } from "./services/deviceLock";
 import type { DeviceServices } from "./services/deviceServices";
+import { deletePickedFile, expoFilePicker } from "./services/filePicker";
 import { expoFileService } from "./services/fileService";
 import { expoSecretStore } from "./services/secretStore";
 
@@ -9,7 +9,8 @@ export const expoServices: DeviceServices = {
   secretStore: expoSecretStore,
   deviceLock: expoDeviceLock,
   files: expoFileService,
-  deletePickedFile: (uri) => new File(uri).delete(),
+  filePicker: expoFilePicker,
+  deletePickedFile,
   push: null,
   DateTimeInput: NativeDateTimeInput,
 };

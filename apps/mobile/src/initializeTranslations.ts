@@ -3,6 +3,7 @@ import "intl-pluralrules";
 import { createLocalized, type Language } from "@rubrica/clinical/common";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { attachmentsTranslations } from "./features/attachments/translations";
 import { authTranslations } from "./features/auth/translations";
 import { decisionSupportTranslations } from "./features/decisionSupport/translations";
 import { deliveryTranslations } from "./features/delivery/translations";
@@ -27,6 +28,7 @@ import { commonTranslations } from "./i18n/commonTranslations";
 
 const NAMESPACES = {
   common: commonTranslations,
+  attachments: attachmentsTranslations,
   auth: authTranslations,
   decisionSupport: decisionSupportTranslations,
   delivery: deliveryTranslations,

@@ -5,6 +5,7 @@ import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./account/routes";
 import { verifyAppSecret } from "./appSecret";
+import { attachmentRoutes } from "./attachments/routes";
 import { credentialRoutes } from "./auth/credentialRoutes";
 import { authRoutes } from "./auth/routes";
 import { sessionRoutes } from "./auth/sessionRoutes";
@@ -47,6 +48,7 @@ const SIGNED_IN_ROUTES = [
   patientRoutes,
   conditionRoutes,
   measurementRoutes,
+  attachmentRoutes,
   historyRoutes,
   medicineRoutes,
   dentistryRoutes,

@@ -19,6 +19,7 @@ const environmentSchema = z.object({
   PUBCHEM_URL: z.url().default("https://pubchem.ncbi.nlm.nih.gov/rest/pug"),
   PHONE_REGION: phoneRegionSchema.default("BR"),
   RETENTION_YEARS: z.coerce.number().int().min(1).default(20),
+  FILE_ALLOWANCE_MB: z.coerce.number().int().min(1).default(5000),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default("loopback"),
 });
 
@@ -36,6 +37,8 @@ export type Settings = {
   pubChemUrl: string;
   phoneRegion: string;
   retentionYears: number;
+  /** What the files of one account's patients may take together. */
+  fileAllowanceMegabytes: number;
   trustProxy: boolean | string;
 };
 
@@ -66,6 +69,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     pubChemUrl: values.PUBCHEM_URL,
     phoneRegion: values.PHONE_REGION,
     retentionYears: values.RETENTION_YEARS,
+    fileAllowanceMegabytes: values.FILE_ALLOWANCE_MB,
     trustProxy: values.TRUST_PROXY,
   };
 }

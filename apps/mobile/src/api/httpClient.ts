@@ -1,5 +1,6 @@
 import { errorBodySchema } from "@rubrica/clinical/common";
-import { AxiosError, create, isAxiosError } from "axios";
+import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from "axios";
+import { fromByteArray } from "base64-js";
 import { t } from "i18next";
 import { getLanguage } from "../i18n/language";
 import type { RequestError } from "./errors";
@@ -14,11 +15,27 @@ export type HttpRequest = {
   body?: unknown;
   contentType?: string;
   idempotencyKey?: string;
+  timeoutMs?: number;
+  /** Receives the fraction of `body` that has been sent. */
+  onUploadProgress?: (fraction: number) => void;
+  /** The response is an image, and resolves to its data URI. */
+  expectsImage?: boolean;
 };
 
 export type HttpResult = { data: unknown; error?: undefined } | { error: RequestError };
 
 export type HttpClient = (request: HttpRequest, token: string | null) => Promise<HttpResult>;
+
+const IMAGE_RESPONSE_CONFIG: AxiosRequestConfig = {
+  responseType: "arraybuffer",
+  transformResponse(body: ArrayBuffer, headers): unknown {
+    const mediaType = String(headers["content-type"]);
+    if (mediaType.startsWith("image/"))
+      return `data:${mediaType};base64,${fromByteArray(new Uint8Array(body))}`;
+    if (mediaType.startsWith("application/json")) return JSON.parse(new TextDecoder().decode(body));
+    throw new AxiosError(`Expected an image or a JSON error, got ${mediaType}`);
+  },
+};
 
 function toRequestError({ response, code }: AxiosError): RequestError {
   const errorBody = errorBodySchema.safeParse(response?.data);
@@ -44,13 +61,17 @@ export function createHttpClient(apiUrl: string): HttpClient {
     transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
   });
 
-  return async ({ url, method, params, body, contentType, idempotencyKey }, token) => {
+  return async (request, token) => {
+    const { url, method, params, body, contentType, idempotencyKey, onUploadProgress } = request;
     try {
       const { data } = await axios.request<unknown>({
+        ...(request.expectsImage && IMAGE_RESPONSE_CONFIG),
         url,
         method,
         params,
         data: body,
+        timeout: request.timeoutMs,
+        onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
         headers: {
           "Accept-Language": getLanguage(),
           Authorization: token && `Bearer ${token}`,

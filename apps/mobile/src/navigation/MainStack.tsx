@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { accountScreens } from "./groups/accountScreens";
+import { attachmentScreens } from "./groups/attachmentScreens";
 import { decisionSupportScreens } from "./groups/decisionSupportScreens";
 import { documentScreens } from "./groups/documentScreens";
 import { medicineScreens } from "./groups/medicineScreens";
@@ -16,6 +17,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {syncScreens}
       {patientScreens}
+      {attachmentScreens}
       {medicineScreens}
       {wizardScreens}
       {documentScreens}

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from "react";
 import type { DeviceLock } from "./deviceLock";
+import type { FilePicker } from "./filePicker";
 import type { FileService } from "./fileService";
 import type { PushService } from "./pushService";
 import type { SecretStore } from "./secretStore";
@@ -16,7 +17,8 @@ export type DeviceServices = {
   secretStore: SecretStore;
   deviceLock: DeviceLock;
   files: FileService;
-  /** Deletes the copy that the photo picker made. */
+  filePicker: FilePicker;
+  /** Deletes the copy that a picker made. */
   deletePickedFile(uri: string): void;
   push: PushService | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;

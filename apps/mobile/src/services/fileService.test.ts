@@ -118,12 +118,15 @@ test("a failed download shares nothing", async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test("deleteLocalFiles removes a photo that the picker left", async () => {
-  const photo = new File(Paths.cache, "ImagePicker", "signature.png");
-  photo.create({ intermediates: true });
-  await expoFileService.deleteLocalFiles();
-  expect(photo.exists).toBe(false);
-});
+test.each(["ImagePicker", "ImageManipulator", "DocumentPicker"])(
+  "deleteLocalFiles removes a file that was left in %s",
+  async (directoryName) => {
+    const file = new File(Paths.cache, directoryName, "left.png");
+    file.create({ intermediates: true });
+    await expoFileService.deleteLocalFiles();
+    expect(file.exists).toBe(false);
+  },
+);
 
 test("deleteLocalFiles removes the shared files", async () => {
   await expoFileService.sharePdf(SOURCE);

@@ -14,8 +14,8 @@ export type FileService = {
   deleteLocalFiles(): Promise<void>;
 };
 
-/** Where expo-print and expo-image-picker write. A crash can leave a file there. */
-const LIBRARY_DIRECTORY_NAMES = ["Print", "ImagePicker"];
+/** Where printing, picking and scaling write. A crash or an unfinished form leaves a file there. */
+const LIBRARY_DIRECTORY_NAMES = ["Print", "ImagePicker", "ImageManipulator", "DocumentPicker"];
 /** A receiving app may read a file after the share sheet closes, so these stay until sign-out. */
 const SHARE_DIRECTORY_NAME = "Shared";
 

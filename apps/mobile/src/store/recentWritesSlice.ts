@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { documentListItemSchema } from "@rubrica/clinical/documents";
-import { conditionEntrySchema, noteEntrySchema } from "@rubrica/clinical/history";
+import {
+  attachmentEntrySchema,
+  conditionEntrySchema,
+  noteEntrySchema,
+} from "@rubrica/clinical/history";
 import { z } from "zod";
 import { clearSession } from "./sessionSlice";
 
@@ -15,6 +19,7 @@ const recordRowSchema = z.union([
   documentRowSchema,
   noteEntrySchema.extend({ patientId: z.uuid() }),
   conditionEntrySchema.extend({ patientId: z.uuid() }),
+  attachmentEntrySchema.extend({ patientId: z.uuid() }),
 ]);
 
 /** A record as the timeline shows it. A document's row serves the document lists too. */

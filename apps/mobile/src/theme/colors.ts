@@ -20,6 +20,7 @@ export const colors = {
   neutral: "#557078",
   neutralTint: "#E9F1F2",
   backdrop: "rgba(23, 35, 56, 0.45)",
+  photoBackdrop: "#0B1119",
 } as const;
 
 export type ColorName = keyof typeof colors;

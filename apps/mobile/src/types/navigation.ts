@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { AccountRoutes } from "./routes/account";
+import type { AttachmentRoutes } from "./routes/attachments";
 import type { DecisionSupportRoutes } from "./routes/decisionSupport";
 import type { DocumentRoutes } from "./routes/documents";
 import type { MedicineRoutes } from "./routes/medicines";
@@ -20,6 +21,7 @@ export type TabRoutes = {
 };
 
 export type MainRoutes = AccountRoutes &
+  AttachmentRoutes &
   DecisionSupportRoutes &
   DocumentRoutes &
   MedicineRoutes &

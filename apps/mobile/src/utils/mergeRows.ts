@@ -42,7 +42,8 @@ export function mergeDatedRows<Row extends DatedRow>(
 ): Row[] {
   return mergeRows(listedRows, changes, {
     chooseRow(listedRow, changedRow) {
-      if (!changedRow) return listedRow.status === "draft" ? null : listedRow;
+      // A draft that was discarded here may have been issued elsewhere.
+      if (!changedRow) return listedRow.status && listedRow.status !== "draft" ? listedRow : null;
       if (getStatusIndex(changedRow) < getStatusIndex(listedRow)) return listedRow;
       // An edited draft stays under the day on which it was started.
       return changedRow.status === "draft" ? { ...changedRow, date: listedRow.date } : changedRow;

@@ -2,7 +2,7 @@ import { professionalSchema, PROFILE_IMAGE_KINDS } from "@rubrica/clinical/accou
 import { idParamsSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { readWholeFile } from "../files/downloads";
+import { convertImageUpload } from "../files/images";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getImageDataUriById } from "./images";
 import { normalizeImage } from "./normalizeImage";
@@ -40,9 +40,7 @@ export const imageRoutes: Routes = async (app, { context }) => {
       },
       async (request, reply) => {
         const image = await receiveUpload(context, reply, (upload) =>
-          context.capacity.imageConversions.runInSlot(upload.professionalId, async () =>
-            normalizeImage(await readWholeFile(context, upload)),
-          ),
+          convertImageUpload(context, upload, normalizeImage),
         );
         const row = await request.runAsTenant((tenant) => replaceProfileImage(tenant, kind, image));
         return toProfessional(row, context);

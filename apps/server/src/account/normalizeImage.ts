@@ -1,98 +1,15 @@
-import { MAX_IMAGE_PIXELS, type Localized } from "@rubrica/clinical/common";
-import sharp, { type Metadata, type Sharp } from "sharp";
-import { createValidationError } from "../common/errors";
+import type { Metadata, Sharp } from "sharp";
 import type { FileContent } from "../files/queries";
 
 /** About 300 dpi at the largest printed size. */
 const STORED_SIDE_PIXELS = 800;
 
-const MAX_SIDE_PIXELS = 10_000;
-const MAX_DECODING_BYTES = 60_000_000;
-
-/** Rows that libvips holds while it scales down an image that it can stream. */
-const BUFFERED_ROW_COUNT = 2000;
-
-// Checked before libvips sees the file, so that its SVG, TIFF and HEIF parsers never run.
-const JPEG_PNG_OR_WEBP_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
-
-// Each upload is decoded once, so the operation cache would only hold memory.
-sharp.cache(false);
-
-function rejectImage(message: Localized): never {
-  throw createValidationError({ image: message });
-}
-
-function rejectMalformedImage(): never {
-  return rejectImage({
-    en: "This image is damaged and cannot be read. Choose another.",
-    "pt-BR": "Esta imagem está corrompida e não pode ser lida. Escolha outra.",
-  });
-}
-
-function estimateDecodingBytes({
-  format,
-  width,
-  height,
-  channels,
-  depth,
-  isProgressive,
-  chromaSubsampling,
-}: Metadata): number {
-  // libwebp holds a whole lossless frame, at four bytes a pixel.
-  if (format === "webp") return width * height * 4;
-
-  const rowBytes = width * channels * (depth === "ushort" ? 2 : 1);
-  if (!isProgressive) return rowBytes * Math.min(height, BUFFERED_ROW_COUNT);
-
-  // An interlaced image is held whole, at up to twice its size. Chroma subsampling halves that.
-  return rowBytes * height * (chromaSubsampling === "4:2:0" ? 1 : 2);
-}
-
-function validateDimensions(metadata: Metadata): void {
-  const { width, height } = metadata;
-  if (width * height > MAX_IMAGE_PIXELS) {
-    rejectImage({
-      en: `This image is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
-      "pt-BR": `Esta imagem é grande demais. O limite é de ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
-    });
-  }
-  if (Math.max(width, height) > MAX_SIDE_PIXELS) {
-    rejectImage({
-      en: "This image is too large. The limit is 10,000 pixels a side.",
-      "pt-BR": "Esta imagem é grande demais. O limite é de 10.000 pixels por lado.",
-    });
-  }
-  if (estimateDecodingBytes(metadata) > MAX_DECODING_BYTES) {
-    rejectImage({
-      en: "This image has too many pixels for its format. Choose a smaller one.",
-      "pt-BR": "Esta imagem tem pixels demais para o formato. Escolha uma menor.",
-    });
-  }
-}
-
-async function convertImage(image: Sharp, format: "png" | "jpeg"): Promise<FileContent> {
+/** Scales a logo or signature down, and keeps its transparency. */
+export async function normalizeImage(image: Sharp, { hasAlpha }: Metadata): Promise<FileContent> {
+  const format = hasAlpha ? "png" : "jpeg";
   const content = await image
-    .autoOrient()
     .resize(STORED_SIDE_PIXELS, STORED_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
     .toFormat(format)
-    .toBuffer()
-    .catch(rejectMalformedImage);
+    .toBuffer();
   return { mediaType: `image/${format}`, content };
-}
-
-/** Applies the EXIF orientation, scales down and re-encodes, which drops all metadata. */
-export async function normalizeImage(upload: Buffer): Promise<FileContent> {
-  if (!JPEG_PNG_OR_WEBP_SIGNATURE.test(upload.toString("hex", 0, 12))) {
-    rejectImage({
-      en: "Choose a JPEG, PNG or WebP image.",
-      "pt-BR": "Escolha uma imagem JPEG, PNG ou WebP.",
-    });
-  }
-
-  // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.
-  const image = sharp(upload, { limitInputPixels: false, failOn: "error" });
-  const metadata = await image.metadata().catch(rejectMalformedImage);
-  validateDimensions(metadata);
-
-  return convertImage(image, metadata.hasAlpha ? "png" : "jpeg");
 }

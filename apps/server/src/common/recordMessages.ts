@@ -8,6 +8,7 @@ export const NOT_FOUND_MESSAGES = {
   change: { en: "This change was not found.", "pt-BR": "Esta alteração não foi encontrada." },
   condition: { en: "This condition was not found.", "pt-BR": "Esta condição não foi encontrada." },
   document: { en: "This document was not found.", "pt-BR": "Este documento não foi encontrado." },
+  file: { en: "This file was not found.", "pt-BR": "Este arquivo não foi encontrado." },
   image: { en: "This image was not found.", "pt-BR": "Esta imagem não foi encontrada." },
   link: { en: "This link was not found.", "pt-BR": "Este link não foi encontrado." },
   medicine: { en: "This medicine was not found.", "pt-BR": "Este medicamento não foi encontrado." },

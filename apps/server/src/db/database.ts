@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 import type { AccountTables } from "./tables/account";
+import type { AttachmentTables } from "./tables/attachments";
 import type { ConditionTables } from "./tables/conditions";
 import type { DecisionSupportTables } from "./tables/decisionSupport";
 import type { DeliveryTables } from "./tables/delivery";
@@ -22,6 +23,7 @@ type SystemTables = {
 };
 
 export type Database = AccountTables &
+  AttachmentTables &
   ConditionTables &
   DecisionSupportTables &
   DeliveryTables &

@@ -1,8 +1,12 @@
 import type { FastifyReply } from "fastify";
+import { z } from "zod";
 import { holdSlot } from "../capacity/holdSlot";
 import type { ServerContext } from "../context";
 import { runAsProfessional, type TenantWork } from "../db/tenantScope";
 import { TRANSFER_TIMEOUT_MS } from "../http/deadlines";
+
+/** Describes a file in OpenAPI. */
+export const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
 
 /** Counts the request against the concurrent transfers of `key` until `reply` has been sent. */
 export function holdTransferSlot(

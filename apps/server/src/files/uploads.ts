@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import type { IncomingMessage } from "node:http";
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import { addHours } from "date-fns/addHours";
@@ -12,7 +13,12 @@ const UPLOAD_LIFETIME_HOURS = 1;
 const EDGE_BYTES = 1024;
 
 /** A request body in the file store. Its first and last kilobyte serve to check the format. */
-export type Upload = Omit<StoredFile, "mediaType"> & { firstBytes: Buffer; lastBytes: Buffer };
+export type Upload = Omit<StoredFile, "mediaType"> & {
+  firstBytes: Buffer;
+  lastBytes: Buffer;
+  /** SHA-256 of the whole body. */
+  hash: Buffer;
+};
 
 /** The options of a route that calls `receiveUpload`. */
 export const UPLOAD_ROUTE_OPTIONS = { bodyLimit: MAX_FILE_BYTES, config: { streamsBody: true } };
@@ -57,6 +63,7 @@ async function storeBody(
   let byteCount = 0;
   let firstBytes = Buffer.alloc(0);
   let lastBytes = Buffer.alloc(0);
+  const hash = createHash("sha256");
   for await (const chunk of splitIntoChunks(body)) {
     if (byteCount + chunk.length > MAX_FILE_BYTES)
       throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
@@ -65,9 +72,10 @@ async function storeBody(
     );
     if (byteCount === 0) firstBytes = Buffer.from(chunk.subarray(0, EDGE_BYTES));
     lastBytes = Buffer.concat([lastBytes, chunk.subarray(-EDGE_BYTES)]).subarray(-EDGE_BYTES);
+    hash.update(chunk);
     byteCount += chunk.length;
   }
-  return { professionalId, id, byteCount, firstBytes, lastBytes };
+  return { professionalId, id, byteCount, firstBytes, lastBytes, hash: hash.digest() };
 }
 
 async function deleteUnlessKept(tenant: Tenant, id: string): Promise<void> {
@@ -99,6 +107,10 @@ export async function receiveUpload<Result>(
   } finally {
     await runChunkTransaction(context, professionalId, (tenant) => deleteUnlessKept(tenant, id));
   }
+}
+
+export function isCompletePdf({ firstBytes, lastBytes }: Upload): boolean {
+  return firstBytes.toString("latin1", 0, 5) === "%PDF-" && lastBytes.includes("%%EOF");
 }
 
 /** Call this in the transaction that stores the reference to `upload.id`. */

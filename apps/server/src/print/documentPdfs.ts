@@ -4,7 +4,7 @@ import { createConflictError, createNotFoundError, createValidationError } from 
 import type { Tenant } from "../db/tenantScope";
 import { getDocument, lockDocument } from "../documents/queries";
 import type { Download } from "../files/downloads";
-import { keepUpload, type Upload } from "../files/uploads";
+import { isCompletePdf, keepUpload, type Upload } from "../files/uploads";
 
 export function getIssuedPrintout({ printout }: ClinicalDocument): Printout {
   if (!printout)
@@ -22,10 +22,6 @@ export function assertAcceptsPdf({ status }: ClinicalDocument): void {
       "pt-BR": "Um rascunho ou um documento cancelado não pode ter PDF.",
     });
   }
-}
-
-function isCompletePdf({ firstBytes, lastBytes }: Upload): boolean {
-  return firstBytes.toString("latin1", 0, 5) === "%PDF-" && lastBytes.includes("%%EOF");
 }
 
 /** The first upload is kept. A later one succeeds and changes nothing, so a retry is safe. */

@@ -1,11 +1,10 @@
 import { idParamsSchema } from "@rubrica/clinical/common";
 import { documentSchema } from "@rubrica/clinical/documents";
 import { pdfSourceSchema } from "@rubrica/clinical/printouts";
-import { z } from "zod";
 import type { Routes } from "../context";
 import { getDocument } from "../documents/queries";
 import { sendDownload } from "../files/downloads";
-import { holdTransferSlot } from "../files/transfers";
+import { binarySchema, holdTransferSlot } from "../files/transfers";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import {
   assertAcceptsPdf,
@@ -14,8 +13,6 @@ import {
   storeDocumentPdf,
 } from "./documentPdfs";
 import { renderPdfSource } from "./renderPrintoutHtml";
-
-const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
 
 export const printRoutes: Routes = async (app, { context }) => {
   acceptUploads(app);

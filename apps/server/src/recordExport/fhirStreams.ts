@@ -117,9 +117,11 @@ async function* generateBundle(
   { patient, today, reactions, conditions, seriesList, medicines, firstPage, readAt }: RecordStart,
 ): AsyncGenerator<string> {
   const bundle = {
+    patientId: patient.id,
     patient: createReference("Patient", patient.id, patient.name),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
     language,
+    publicUrl,
   };
   const outcomesByItemId = new Map(
     medicines

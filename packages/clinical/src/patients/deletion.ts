@@ -5,12 +5,13 @@ export const deletionCountsSchema = z.object({
   draftCount: z.int(),
   noteCount: z.int(),
   medicineCount: z.int(),
+  fileCount: z.int(),
 });
 export type DeletionCounts = z.infer<typeof deletionCountsSchema>;
 
 export const deletedPatientsSchema = z.object({ ids: z.array(z.uuid()) });
 export type DeletedPatients = z.infer<typeof deletedPatientsSchema>;
 
-export function erasesMoreThanDrafts({ noteCount, medicineCount }: DeletionCounts): boolean {
-  return noteCount + medicineCount > 0;
+export function erasesMoreThanDrafts(counts: DeletionCounts): boolean {
+  return Object.values({ ...counts, draftCount: 0 }).some((count) => count > 0);
 }

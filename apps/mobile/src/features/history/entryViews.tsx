@@ -2,6 +2,7 @@ import type { DocumentHistoryEntry, HistoryEntry } from "@rubrica/clinical/histo
 import type { ReactNode } from "react";
 import type { AppDispatch } from "../../store/createStore";
 import type { MainNavigation } from "../../types/navigation";
+import { AttachmentThumbnail } from "../attachments/components/AttachmentThumbnail";
 import { cacheNote } from "./api";
 
 type OpeningContext = { patientId: string; navigation: MainNavigation; dispatch: AppDispatch };
@@ -25,6 +26,11 @@ const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & {
   exam: DOCUMENT_VIEW,
   certificate: DOCUMENT_VIEW,
   other: DOCUMENT_VIEW,
+  attachment: {
+    open: (entry, { patientId, navigation }) =>
+      navigation.navigate("AttachmentViewer", { patientId, entry }),
+    Trailing: AttachmentThumbnail,
+  },
   note: {
     open(note, { patientId, navigation, dispatch }) {
       dispatch(cacheNote(patientId, note));

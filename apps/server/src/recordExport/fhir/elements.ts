@@ -13,9 +13,11 @@ export type IdentifiedResource = Resource & { id: string };
 
 /** Whom the resources of one bundle are about and by, and the language of their texts. */
 export type BundleContext = {
+  patientId: string;
   patient: Reference<Patient>;
   practitioner: Reference<Practitioner>;
   language: Language;
+  publicUrl: string;
 };
 
 /** Marks what concerns a private condition. */

@@ -4,6 +4,7 @@ import {
   isVoidEntry,
   type EventHistoryEntry,
 } from "@rubrica/clinical/history";
+import { toAttachmentResources } from "./attachments";
 import { createTextDocument } from "./documents";
 import { RESTRICTED_META, type BundleContext, type IdentifiedResource } from "./elements";
 
@@ -36,7 +37,7 @@ const EVENT_MAPPERS: EventMappers = {
   condition: toTextResources,
   allergy: toTextResources,
   medicine: toTextResources,
-  attachment: toTextResources,
+  attachment: toAttachmentResources,
   tooth: toTextResources,
   unknown: toTextResources,
 };

@@ -7,7 +7,7 @@ import { defineEvent } from "../definition";
 export const attachmentDefinition = defineEvent({
   factsSchema: z.object({ type: z.literal("attachment"), ...attachmentSchema.shape }),
   filterLabel: { en: "File", "pt-BR": "Arquivo" },
-  section: "notes",
+  section: "files",
 
   describe({ title, teeth, mediaType }, language) {
     const typeLabel = ATTACHMENT_TYPE_LABELS[mediaType][language];

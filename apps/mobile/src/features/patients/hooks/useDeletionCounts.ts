@@ -7,7 +7,7 @@ import { selectPatientWork } from "../../sync/patientWork";
 import { useGetDeletionCountsQuery } from "../api";
 import { selectIsLocalOnly } from "../deletePatient";
 
-const NO_RECORDS: DeletionCounts = { draftCount: 0, noteCount: 0, medicineCount: 0 };
+const NO_RECORDS: DeletionCounts = { draftCount: 0, noteCount: 0, medicineCount: 0, fileCount: 0 };
 
 type DeletionCountsResult = {
   counts?: DeletionCounts;

@@ -1,0 +1,42 @@
+import { MAX_PHOTO_SIDE_PIXELS } from "@rubrica/clinical/attachments";
+import sharp, { type Sharp } from "sharp";
+import { createValidationError } from "../common/errors";
+import type { ServerContext } from "../context";
+import { convertImageUpload, hasImageSignature } from "../files/images";
+import { isCompletePdf, type Upload } from "../files/uploads";
+
+const PHOTO_QUALITY = 88;
+const THUMBNAIL_SIDE_PIXELS = 320;
+
+/** A PDF is stored as it was uploaded, because any change would break its digital signature. */
+export type AttachmentContent =
+  { mediaType: "application/pdf" } | { mediaType: "image/jpeg"; photo: Buffer; thumbnail: Buffer };
+
+function scaleDown(image: Sharp, sidePixels: number): Sharp {
+  return image.resize(sidePixels, sidePixels, { fit: "inside", withoutEnlargement: true });
+}
+
+async function encodePhoto(image: Sharp): Promise<AttachmentContent> {
+  const photo = await scaleDown(image, MAX_PHOTO_SIDE_PIXELS)
+    .flatten({ background: "white" })
+    // Optimised coding would hold the whole image in memory.
+    .jpeg({ quality: PHOTO_QUALITY, optimiseCoding: false })
+    .toBuffer();
+  const thumbnail = await scaleDown(sharp(photo), THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer();
+  return { mediaType: "image/jpeg", photo, thumbnail };
+}
+
+/** Goes by the bytes of `upload`, never by its declared type. Throws a 422 for any other content. */
+export async function prepareContent(
+  context: ServerContext,
+  upload: Upload,
+): Promise<AttachmentContent> {
+  if (hasImageSignature(upload)) return convertImageUpload(context, upload, encodePhoto);
+  if (isCompletePdf(upload)) return { mediaType: "application/pdf" };
+  throw createValidationError({
+    body: {
+      en: "This file is not a JPEG, PNG or WebP image, or a complete PDF.",
+      "pt-BR": "Este arquivo não é uma imagem JPEG, PNG ou WebP, nem um PDF completo.",
+    },
+  });
+}
