@@ -7,6 +7,7 @@ import { attachmentsTranslations } from "./features/attachments/translations";
 import { authTranslations } from "./features/auth/translations";
 import { decisionSupportTranslations } from "./features/decisionSupport/translations";
 import { deliveryTranslations } from "./features/delivery/translations";
+import { dentistryTranslations } from "./features/dentistry/translations";
 import { documentDetailTranslations } from "./features/documentDetail/translations";
 import { documentsTranslations } from "./features/documents/translations";
 import { editorsTranslations } from "./features/editors/translations";
@@ -32,6 +33,7 @@ const NAMESPACES = {
   auth: authTranslations,
   decisionSupport: decisionSupportTranslations,
   delivery: deliveryTranslations,
+  dentistry: dentistryTranslations,
   documentDetail: documentDetailTranslations,
   documents: documentsTranslations,
   editors: editorsTranslations,

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { accountScreens } from "./groups/accountScreens";
 import { attachmentScreens } from "./groups/attachmentScreens";
 import { decisionSupportScreens } from "./groups/decisionSupportScreens";
+import { dentistryScreens } from "./groups/dentistryScreens";
 import { documentScreens } from "./groups/documentScreens";
 import { medicineScreens } from "./groups/medicineScreens";
 import { patientScreens } from "./groups/patientScreens";
@@ -19,6 +20,7 @@ export function MainStack(): ReactElement {
       {patientScreens}
       {attachmentScreens}
       {medicineScreens}
+      {dentistryScreens}
       {wizardScreens}
       {documentScreens}
       {templateScreens}

@@ -1,5 +1,6 @@
 import { drugRulesSchema } from "@rubrica/clinical/alerts";
 import { createPageSchema } from "@rubrica/clinical/common";
+import { dentalChartSchema, procedureFeeSchema } from "@rubrica/clinical/dentistry";
 import {
   documentListItemSchema,
   documentSchema,
@@ -25,11 +26,13 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients/:id/history": historyPageSchema,
   "/patients/:id/medications": medicineListSchema,
   "/patients/:id/last-exam-request": lastExamRequestSchema,
+  "/patients/:id/teeth": dentalChartSchema,
   "/documents": createPageSchema(documentListItemSchema),
   "/documents/:id": documentSchema,
   "/templates": createPageSchema(templateSchema),
   "/protocols": createPageSchema(protocolSchema),
   "/suggestions": suggestionsSchema,
+  "/procedure-fees": createPageSchema(procedureFeeSchema),
   "/decision-support/rules": drugRulesSchema,
   "/decision-support/facts": drugFactsReportSchema,
 };

@@ -4,6 +4,7 @@ import {
   attachmentEntrySchema,
   conditionEntrySchema,
   noteEntrySchema,
+  toothEntrySchema,
 } from "@rubrica/clinical/history";
 import { z } from "zod";
 import { clearSession } from "./sessionSlice";
@@ -20,6 +21,7 @@ const recordRowSchema = z.union([
   noteEntrySchema.extend({ patientId: z.uuid() }),
   conditionEntrySchema.extend({ patientId: z.uuid() }),
   attachmentEntrySchema.extend({ patientId: z.uuid() }),
+  toothEntrySchema.extend({ patientId: z.uuid() }),
 ]);
 
 /** A record as the timeline shows it. A document's row serves the document lists too. */

@@ -6,6 +6,7 @@ import type {
 import type { AccountRoutes } from "./routes/account";
 import type { AttachmentRoutes } from "./routes/attachments";
 import type { DecisionSupportRoutes } from "./routes/decisionSupport";
+import type { DentistryRoutes } from "./routes/dentistry";
 import type { DocumentRoutes } from "./routes/documents";
 import type { MedicineRoutes } from "./routes/medicines";
 import type { PatientRoutes } from "./routes/patients";
@@ -23,6 +24,7 @@ export type TabRoutes = {
 export type MainRoutes = AccountRoutes &
   AttachmentRoutes &
   DecisionSupportRoutes &
+  DentistryRoutes &
   DocumentRoutes &
   MedicineRoutes &
   PatientRoutes &

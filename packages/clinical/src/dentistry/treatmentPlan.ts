@@ -112,10 +112,8 @@ export function applyTickChanges(
   const listedTicks = plan.rows.flatMap(({ procedure, teeth, tick }, rowIndex) =>
     tick ? { procedure, teeth, ...tick, planRow: getPlanRowReference(plan, rowIndex) } : [],
   );
-  const listedIds = listedTicks.map(({ noteId }) => noteId);
-  const ticks = [...listedTicks, ...addedTicks.filter(({ noteId }) => !listedIds.includes(noteId))];
-  return deriveTreatmentPlan(
-    plan,
-    ticks.filter(({ noteId }) => !withdrawnNoteIds.includes(noteId)),
-  );
+  const ticksById = new Map<string, PlanTick>();
+  for (const tick of [...listedTicks, ...addedTicks]) ticksById.set(tick.noteId, tick);
+  for (const noteId of withdrawnNoteIds) ticksById.delete(noteId);
+  return deriveTreatmentPlan(plan, [...ticksById.values()]);
 }

@@ -1,4 +1,5 @@
 import type { Page } from "@rubrica/clinical/common";
+import type { MarkTeethRequest, TickPlanRowRequest } from "@rubrica/clinical/dentistry";
 import type {
   ClinicalDocument,
   CreateDocumentRequest,
@@ -8,6 +9,7 @@ import type {
   AllergyHistoryEntry,
   CreateNoteRequest,
   NoteHistoryEntry,
+  ToothHistoryEntry,
 } from "@rubrica/clinical/history";
 import type {
   CreatePatientRequest,
@@ -86,6 +88,32 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         url: `/patients/${patientId}/notes`,
         method: "POST",
         body: note,
+      }),
+    }),
+    uploadPlanTick: build.mutation<
+      NoteHistoryEntry,
+      { patientId: string; tick: TickPlanRowRequest }
+    >({
+      query: ({ patientId, tick }) => ({
+        url: `/patients/${patientId}/plan-ticks`,
+        method: "POST",
+        body: tick,
+      }),
+    }),
+    uploadPlanUntick: build.mutation<NoteHistoryEntry, { patientId: string; noteId: string }>({
+      query: ({ patientId, noteId }) => ({
+        url: `/patients/${patientId}/plan-ticks/${noteId}`,
+        method: "DELETE",
+      }),
+    }),
+    uploadToothMark: build.mutation<
+      ToothHistoryEntry,
+      { patientId: string; mark: MarkTeethRequest }
+    >({
+      query: ({ patientId, mark }) => ({
+        url: `/patients/${patientId}/tooth-marks`,
+        method: "POST",
+        body: mark,
       }),
     }),
     loadDocumentPdfSource: build.mutation<PdfSource, string>({

@@ -16,7 +16,7 @@ function createStorageError(): RequestError {
 }
 
 /** Throws the server's refusal for the open form to show, and then restores the earlier content. */
-function saveItem(item: OutboxItem): AppThunk<Promise<SaveOutcome>> {
+export function saveItem(item: OutboxItem): AppThunk<Promise<SaveOutcome>> {
   return async (dispatch, getState, { persistence }) => {
     const previousItem = getState().outbox.items[item.id];
     dispatch(writeItem(item));

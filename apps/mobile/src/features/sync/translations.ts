@@ -72,6 +72,7 @@ export const syncTranslations = defineTranslations({
       note: "Note: {{label}}, {{date}}",
       patientEdit: "Patient details",
       pdf: "PDF: {{label}}",
+      planUntick: "Undo: {{label}}, {{date}}",
       unfinishedNote: "Unfinished note: {{label}}, {{date}}",
     },
     move: {
@@ -199,6 +200,7 @@ export const syncTranslations = defineTranslations({
       note: "Anotação: {{label}}, {{date}}",
       patientEdit: "Cadastro do paciente",
       pdf: "PDF: {{label}}",
+      planUntick: "Desfazer: {{label}}, {{date}}",
       unfinishedNote: "Anotação não concluída: {{label}}, {{date}}",
     },
     move: {

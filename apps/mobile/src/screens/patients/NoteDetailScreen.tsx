@@ -23,7 +23,7 @@ export function NoteDetailScreen({
   const { patientId, noteId } = route.params;
   const { patient } = usePatient(patientId);
   const query = useGetNoteQuery({ patientId, noteId });
-  const isUnsynced = useUnsyncedItems("note").some((item) => item.id === noteId);
+  const isUnsynced = useUnsyncedItems().some((item) => item.id === noteId);
   const unfinishedAmendments = useUnsyncedItems("amendment").filter(
     ({ content }) => content.noteId === noteId,
   );

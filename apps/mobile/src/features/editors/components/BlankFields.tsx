@@ -1,12 +1,10 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
-import { splitTeeth } from "@rubrica/clinical/generalDocuments";
+import { isToothBlankName, splitTeeth } from "@rubrica/clinical/generalDocuments";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { ToothChartSheet } from "../../../components/clinical/ToothChartSheet";
 import { TextField } from "../../../components/fields/TextField";
-
-const TOOTH_BLANK_NAME = /^(tooth|teeth|dentes?)( \d+)?$/i;
 
 type Props = {
   names: readonly string[];
@@ -44,7 +42,7 @@ export function BlankFields({
           autoComplete="off"
           returnKeyType="done"
           trailing={
-            TOOTH_BLANK_NAME.test(name) && (
+            isToothBlankName(name) && (
               <Button
                 compact
                 variant="tinted"

@@ -19,6 +19,8 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
+import { useListProcedureFeesQuery } from "../../dentistry/api";
+import { LastFeeChip } from "../../dentistry/components/LastFeeChip";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import { RowFrame } from "./RowFrame";
 import { SuggestionChips } from "./SuggestionChips";
@@ -33,6 +35,7 @@ export function PlanRowsField({
   const { t } = useTranslation("editors");
   const language = useLanguage();
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
+  const lastFees = useListProcedureFeesQuery().currentData?.items ?? [];
   const rows = readPlanRows(value);
   const path = `fields.${field.key}`;
   const totalCents = sumFees(rows.map((row) => row.fee).filter(hasValue));
@@ -93,6 +96,7 @@ export function PlanRowsField({
               returnKeyType="done"
             />
           </Row>
+          <LastFeeChip row={row} fees={lastFees} onSelect={(fee) => changeRow(row, { fee })} />
         </RowFrame>
       ))}
       <FieldError message={errors[path]} />

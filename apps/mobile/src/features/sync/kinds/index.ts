@@ -6,6 +6,8 @@ import type { OutboxKindDefinition } from "./kindDefinition";
 import { noteKind } from "./note";
 import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
+import { planTickKind } from "./planTick";
+import { toothMarkKind } from "./toothMark";
 
 const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   amendment: amendmentKind,
@@ -14,6 +16,8 @@ const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   note: noteKind,
   patient: patientKind,
   pdf: pdfKind,
+  planTick: planTickKind,
+  toothMark: toothMarkKind,
 };
 
 export const OUTBOX_KINDS = Object.keys(KIND_DEFINITIONS) as OutboxKind[];

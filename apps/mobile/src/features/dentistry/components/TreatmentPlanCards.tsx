@@ -1,0 +1,33 @@
+import { isPlanFinished } from "@rubrica/clinical/dentistry";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/buttons/Button";
+import { useTreatmentPlans } from "../hooks/useTreatmentPlans";
+import { TreatmentPlanCard } from "./TreatmentPlanCard";
+
+const COLLAPSED_PLAN_COUNT = 2;
+
+/** The unfinished plans, newest first, as siblings for the parent to space. */
+export function TreatmentPlanCards({ patientId }: { patientId: string }): ReactElement {
+  const { t } = useTranslation("dentistry");
+  const { plans = [] } = useTreatmentPlans(patientId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const openPlans = plans.filter((plan) => !isPlanFinished(plan));
+  const shownPlans = isExpanded ? openPlans : openPlans.slice(0, COLLAPSED_PLAN_COUNT);
+  const hiddenCount = openPlans.length - shownPlans.length;
+  return (
+    <>
+      {shownPlans.map((plan) => (
+        <TreatmentPlanCard key={plan.id} patientId={patientId} plan={plan} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          compact
+          variant="link"
+          label={t("plan.showEarlier", { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
