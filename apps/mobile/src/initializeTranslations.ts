@@ -5,6 +5,7 @@ import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { attachmentsTranslations } from "./features/attachments/translations";
 import { authTranslations } from "./features/auth/translations";
+import { conditionsTranslations } from "./features/conditions/translations";
 import { decisionSupportTranslations } from "./features/decisionSupport/translations";
 import { deliveryTranslations } from "./features/delivery/translations";
 import { dentistryTranslations } from "./features/dentistry/translations";
@@ -31,6 +32,7 @@ const NAMESPACES = {
   common: commonTranslations,
   attachments: attachmentsTranslations,
   auth: authTranslations,
+  conditions: conditionsTranslations,
   decisionSupport: decisionSupportTranslations,
   delivery: deliveryTranslations,
   dentistry: dentistryTranslations,

@@ -1,4 +1,5 @@
 import type { Localized } from "@rubrica/clinical/common";
+import { MAX_CONDITION_COUNT } from "@rubrica/clinical/conditions";
 import { sql, type RawBuilder } from "kysely";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
@@ -35,7 +36,7 @@ export const PROTOCOL_QUOTA: Quota = {
 export function createConditionQuota(patientId: string): Quota {
   return {
     rows: sql`conditions WHERE patient_id = ${patientId} AND removed_at IS NULL`,
-    maxCount: 200,
+    maxCount: MAX_CONDITION_COUNT,
     message: {
       en: "A patient's record holds at most 200 conditions and past procedures.",
       "pt-BR": "Um prontuário comporta até 200 condições e procedimentos anteriores.",

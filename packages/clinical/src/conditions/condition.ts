@@ -13,6 +13,9 @@ import {
 import { parseIcdCode } from "./icdCodes";
 import { parsePartialDate, type PartialDate } from "./partialDates";
 
+/** For one patient. It is also the API's largest page, so one request lists them all. */
+export const MAX_CONDITION_COUNT = 200;
+
 const MESSAGES = {
   name: { en: "Enter the name.", "pt-BR": "Informe o nome." },
   kind: { en: "Choose condition or procedure.", "pt-BR": "Escolha condição ou procedimento." },
@@ -22,8 +25,8 @@ const MESSAGES = {
     "pt-BR": "Informe um código da CID-10, como E11.9.",
   },
   since: {
-    en: "Enter a year, month or date, such as 2012, 03/2012 or 31/03/2012.",
-    "pt-BR": "Informe ano, mês ou data, como 2012, 03/2012 ou 31/03/2012.",
+    en: "Enter a year, month or date, such as 03/2012.",
+    "pt-BR": "Informe ano, mês ou data, como 03/2012.",
   },
   futureSince: { en: "This date is in the future.", "pt-BR": "Esta data está no futuro." },
   sinceBeforeBirth: {

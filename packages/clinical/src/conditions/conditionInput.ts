@@ -1,8 +1,10 @@
 import { z } from "zod";
 import {
+  foldText,
   hasVisibleText,
   toFieldErrors,
   type CalendarDate,
+  type Language,
   type LocalizedFieldErrors,
 } from "../common";
 import {
@@ -10,8 +12,11 @@ import {
   DEFAULT_CONDITION_FIELDS,
   findSinceError,
   typedConditionSchema,
+  type ConditionFields,
 } from "./condition";
-import { parsePartialDate } from "./partialDates";
+import { parseIcdCode } from "./icdCodes";
+import { formatShortPartialDate, parsePartialDate } from "./partialDates";
+import { isUsuallyPrivate } from "./sensitivity";
 
 /** A form's unfinished condition, with its texts as typed. */
 export const conditionInputSchema = conditionFieldsSchema.extend({
@@ -41,4 +46,32 @@ export function validateConditionInput(
   const { error } = typedConditionSchema.omit({ isPrivate: true }).safeParse(input);
   const sinceError = findSinceError(parsePartialDate(input.since), limits);
   return { ...toFieldErrors(error?.issues ?? []), ...(sinceError && { since: sinceError }) };
+}
+
+export function isPrivateInput({ name, icdCode, isPrivate }: ConditionInput): boolean {
+  return isPrivate ?? isUsuallyPrivate({ name, icdCode: parseIcdCode(icdCode) });
+}
+
+/** Throws unless `input` is valid. */
+export function parseConditionInput(input: ConditionInput): ConditionFields {
+  return typedConditionSchema.parse({ ...input, isPrivate: isPrivateInput(input) });
+}
+
+export function toConditionInput(condition: ConditionFields, language: Language): ConditionInput {
+  const { name, kind, icdCode, since, status, isPrivate } = condition;
+  // Where privacy was never in question, a new name can still suggest it.
+  const isPrivacyChosen = isPrivate || isUsuallyPrivate(condition);
+  return {
+    name,
+    kind,
+    icdCode: icdCode ?? "",
+    since: since ? formatShortPartialDate(since, language) : "",
+    status,
+    isPrivate: isPrivacyChosen ? isPrivate : null,
+  };
+}
+
+/** Drops the code, which was given for the earlier name, unless only case or accents changed. */
+export function renameConditionInput(input: ConditionInput, name: string): ConditionInput {
+  return { ...input, name, icdCode: foldText(name) === foldText(input.name) ? input.icdCode : "" };
 }

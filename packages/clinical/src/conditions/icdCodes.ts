@@ -9,3 +9,14 @@ export function parseIcdCode(text: string): string | null {
   const [, letter, category, subcategory] = match;
   return subcategory ? `${letter}${category}.${subcategory}` : `${letter}${category}`;
 }
+
+/** Splits a list that is being typed, such as "J11.1, hipert", after its last finished code. */
+export function splitIcdCodeList(text: string): { finishedText: string; lastText: string } {
+  const finishedText = /^\s*(?:[A-Z]\d\d(?:\.?\d[A-Z\d]*)?[\s,;/+]+)*/i.exec(text)?.[0] ?? "";
+  return { finishedText, lastText: text.slice(finishedText.length) };
+}
+
+/** "E11,9" is one code, and "I10,E11" two. */
+export function replaceIcdCommas(text: string): string {
+  return text.replace(/\b([A-Z]\d\d),(?=\d\b)/gi, "$1.");
+}

@@ -2,6 +2,20 @@ import { joinParts, type Language, type Localized } from "../common";
 import type { ConditionFields } from "./condition";
 import { formatLongPartialDate, formatShortPartialDate } from "./partialDates";
 
+export const CONDITION_STATUS_LABELS: Record<
+  ConditionFields["kind"],
+  Record<ConditionFields["status"], Localized>
+> = {
+  condition: {
+    active: { en: "Active", "pt-BR": "Ativa" },
+    resolved: { en: "Resolved", "pt-BR": "Resolvida" },
+  },
+  procedure: {
+    active: { en: "Still relevant", "pt-BR": "Ainda relevante" },
+    resolved: { en: "No longer relevant", "pt-BR": "Sem relevância atual" },
+  },
+};
+
 const SINCE_WORDS: Localized = { en: "since", "pt-BR": "desde" };
 
 /** A procedure has a date, and a condition a start. */

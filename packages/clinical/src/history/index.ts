@@ -1,4 +1,5 @@
 export * from "./catalog";
+export * from "./conditionAmendments";
 export { RECORD_SECTIONS } from "./definition";
 export * from "./entry";
 export * from "./entryTeeth";
@@ -16,6 +17,7 @@ export {
   buildConditionFacts,
   conditionEntrySchema,
   type ConditionAmendment,
+  type ConditionFacts,
   type ConditionHistoryEntry,
 } from "./types/condition";
 export type { DocumentHistoryEntry } from "./types/document";

@@ -1,4 +1,10 @@
-import type { Language } from "@rubrica/clinical/common";
+import { joinParts, type Language } from "@rubrica/clinical/common";
+import {
+  CONDITION_STATUS_LABELS,
+  conditionFieldsSchema,
+  formatConditionLine,
+  type ConditionFields,
+} from "@rubrica/clinical/conditions";
 import type { PatientFields } from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 import { z } from "zod";
@@ -10,6 +16,11 @@ import { storedPatientFieldsSchema } from "./storedPatientFields";
 export const conflictSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("duplicateNote") }),
   z.object({ type: z.literal("mergedNotes") }),
+  z.object({
+    type: z.literal("unappliedCondition"),
+    edited: conditionFieldsSchema,
+    stored: conditionFieldsSchema,
+  }),
   z.object({ type: z.literal("keptAllergies"), allergies: z.array(z.string()) }),
   z.object({ type: z.literal("unappliedFields"), fields: storedPatientFieldsSchema.partial() }),
 ]);
@@ -45,6 +56,14 @@ function describeUnappliedFields(
   };
 }
 
+function formatConditionState(condition: ConditionFields, language: Language): string {
+  return joinParts([
+    formatConditionLine(condition, language),
+    CONDITION_STATUS_LABELS[condition.kind][condition.status][language],
+    condition.isPrivate && getFixedT(language, "conditions")("fields.private"),
+  ]);
+}
+
 export function describeConflict(conflict: Conflict, language: Language): ItemDescription {
   const t = getFixedT(language, "sync");
   switch (conflict.type) {
@@ -58,6 +77,14 @@ export function describeConflict(conflict: Conflict, language: Language): ItemDe
       return {
         title: t("conflictTitle.keptAllergies", { allergies: conflict.allergies.join(", ") }),
         text: t("conflictText.keptAllergies"),
+      };
+    case "unappliedCondition":
+      return {
+        title: t("conflictTitle.unappliedCondition"),
+        text: t("conflictText.unappliedCondition", {
+          stored: formatConditionState(conflict.stored, language),
+          edited: formatConditionState(conflict.edited, language),
+        }),
       };
     case "unappliedFields":
       return describeUnappliedFields(conflict.fields, language);

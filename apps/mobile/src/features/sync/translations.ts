@@ -25,6 +25,8 @@ export const syncTranslations = defineTranslations({
       keptAllergies:
         "Another device recorded it before your change arrived. Remove it again if it is wrong.",
       mergedNotes: "The text from both was kept. Edit the patient to check it.",
+      unappliedCondition:
+        "The record has: {{stored}}\nYou entered: {{edited}}\nEdit the condition if yours is right.",
       unappliedFields:
         "Another device's change arrived first, and stays. Edit the patient if yours is right:",
     },
@@ -32,6 +34,7 @@ export const syncTranslations = defineTranslations({
       duplicateNote: "A note was saved twice",
       keptAllergies: "Allergy kept: {{allergies}}",
       mergedNotes: "Patient's notes changed on two devices",
+      unappliedCondition: "Condition changed on two devices",
       unappliedFields: "Not changed: {{labels}}",
     },
     copy: {
@@ -152,6 +155,8 @@ export const syncTranslations = defineTranslations({
       keptAllergies:
         "Outro aparelho a registrou antes de sua alteração chegar. Remova de novo se estiver errada.",
       mergedNotes: "Os dois textos foram mantidos. Edite o cadastro para conferir.",
+      unappliedCondition:
+        "No prontuário: {{stored}}\nVocê informou: {{edited}}\nEdite a condição se a sua versão estiver certa.",
       unappliedFields:
         "A alteração de outro aparelho chegou antes e foi mantida. Edite o cadastro se a sua estiver certa:",
     },
@@ -159,6 +164,7 @@ export const syncTranslations = defineTranslations({
       duplicateNote: "Uma anotação foi salva duas vezes",
       keptAllergies: "Alergia mantida: {{allergies}}",
       mergedNotes: "Observações alteradas em dois aparelhos",
+      unappliedCondition: "Condição alterada em dois aparelhos",
       unappliedFields: "Alteração não aplicada: {{labels}}",
     },
     copy: {

@@ -1,3 +1,5 @@
+import { ConditionFormScreen } from "../../screens/conditions/ConditionFormScreen";
+import { ConditionsScreen } from "../../screens/conditions/ConditionsScreen";
 import { NoteAmendmentScreen } from "../../screens/patients/NoteAmendmentScreen";
 import { NoteDetailScreen } from "../../screens/patients/NoteDetailScreen";
 import { NoteFormScreen } from "../../screens/patients/NoteFormScreen";
@@ -9,6 +11,8 @@ export const patientScreens = (
   <Stack.Group>
     <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
     <Stack.Screen name="PatientForm" component={PatientFormScreen} />
+    <Stack.Screen name="Conditions" component={ConditionsScreen} />
+    <Stack.Screen name="ConditionForm" component={ConditionFormScreen} />
     <Stack.Screen name="NoteForm" component={NoteFormScreen} />
     <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
     <Stack.Screen name="NoteAmendment" component={NoteAmendmentScreen} />

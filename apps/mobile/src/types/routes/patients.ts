@@ -4,6 +4,9 @@ export type PatientRoutes = {
   /** `patientId` edits a patient; `newPatientId` fixes the id of a new one. */
   PatientForm: { patientId?: string; newPatientId?: string; returnOnSave?: boolean };
   PatientDetail: { patientId: string };
+  Conditions: { patientId: string };
+  /** `conditionId` edits a condition. */
+  ConditionForm: { patientId: string; conditionId?: string };
   NoteForm: {
     patientId: string;
     /** Edits a note that is still in the outbox. */

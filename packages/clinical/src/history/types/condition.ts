@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { joinParts, type Language, type Localized } from "../../common";
 import {
+  CONDITION_STATUS_LABELS,
   conditionFieldsSchema,
   formatConditionDetails,
   formatConditionLine,
@@ -31,7 +32,7 @@ const factsSchema = z.object({
   /** What later happened to the condition. Each kind is appended once, and stays. */
   amendments: z.array(z.object({ kind: z.enum(["private", "removed"]) })),
 });
-type ConditionFacts = z.output<typeof factsSchema>;
+export type ConditionFacts = z.output<typeof factsSchema>;
 type ConditionAction = ConditionFacts["action"];
 export type ConditionAmendment = ConditionFacts["amendments"][number];
 
@@ -48,21 +49,17 @@ const TITLES: Record<ConditionFields["kind"], Record<ConditionAction, Localized>
   procedure: {
     added: { en: "Past procedure added", "pt-BR": "Procedimento anterior incluído" },
     edited: { en: "Past procedure edited", "pt-BR": "Procedimento anterior alterado" },
-    resolved: { en: "Past procedure resolved", "pt-BR": "Procedimento anterior resolvido" },
-    reactivated: { en: "Past procedure active again", "pt-BR": "Procedimento anterior reativado" },
+    resolved: { en: "Procedure no longer relevant", "pt-BR": "Procedimento sem relevância atual" },
+    reactivated: { en: "Procedure relevant again", "pt-BR": "Procedimento relevante de novo" },
     "marked-private": { en: "Procedure marked private", "pt-BR": "Procedimento posto em sigilo" },
     "unmarked-private": { en: "Procedure no longer private", "pt-BR": "Procedimento sem sigilo" },
     removed: { en: "Past procedure removed", "pt-BR": "Procedimento anterior removido" },
   },
 };
 
-const WORDING: Localized<Record<"previous" | "addedResolved" | "withdrawn", string>> = {
-  en: { previous: "Before", addedResolved: "Status: resolved", withdrawn: "Entry withdrawn" },
-  "pt-BR": {
-    previous: "Antes",
-    addedResolved: "Situação: resolvida",
-    withdrawn: "Registro retirado",
-  },
+const WORDING: Localized<Record<"previous" | "withdrawn", string>> = {
+  en: { previous: "Before", withdrawn: "Entry withdrawn" },
+  "pt-BR": { previous: "Antes", withdrawn: "Registro retirado" },
 };
 
 function getAction(condition: ConditionFields, previous: ConditionFields | null): ConditionAction {
@@ -94,11 +91,12 @@ export function buildConditionFacts(
 
 /** What the title leaves unsaid: the wording that an edit replaced, or a resolved start. */
 function formatRemark({ action, condition, previous }: ConditionFacts, language: Language): string {
-  const wording = WORDING[language];
-  if (action === "added" && condition.status === "resolved") return wording.addedResolved;
+  if (action === "added" && condition.status === "resolved") {
+    return CONDITION_STATUS_LABELS[condition.kind].resolved[language];
+  }
   const previousLine = previous && formatConditionLine(previous, language);
   const isReworded = previousLine && previousLine !== formatConditionLine(condition, language);
-  return isReworded ? `${wording.previous}: ${previousLine}` : "";
+  return isReworded ? `${WORDING[language].previous}: ${previousLine}` : "";
 }
 
 function isRemoved({ action, amendments }: ConditionFacts): boolean {

@@ -1,4 +1,5 @@
 import type { Condition } from "@rubrica/clinical/conditions";
+import { useUnsyncedItems } from "../../../store/outboxHooks";
 import {
   useOverview,
   type OverviewOptions,
@@ -6,14 +7,24 @@ import {
 } from "../../sync/hooks/useOverview";
 import { applyConditionRows } from "../applyConditionRows";
 
+/** The refusals of a change to a condition that another phone removed. */
+const REMOVAL_CODES = ["not_found", "entered_in_error"];
+
 type Conditions = {
   /** In order of entry, with this phone's unsynced changes. Undefined until they have loaded. */
   conditions: Condition[] | undefined;
+  /** The same list once it has loaded. Until then, only those that this phone wrote. */
+  knownConditions: Condition[];
   query: OverviewQuery;
 };
 
 export function useConditions(patientId: string | null, options?: OverviewOptions): Conditions {
   const { overview, isLoaded, changedRows, query } = useOverview(patientId, options);
-  const conditions = applyConditionRows(overview?.conditions ?? [], changedRows);
-  return { conditions: isLoaded ? conditions : undefined, query };
+  const removedIds = useUnsyncedItems("condition")
+    .filter(({ rejection }) => rejection && REMOVAL_CODES.includes(rejection.code))
+    .map(({ id }) => id);
+  const knownConditions = applyConditionRows(overview?.conditions ?? [], changedRows).filter(
+    ({ id }) => !removedIds.includes(id),
+  );
+  return { conditions: isLoaded ? knownConditions : undefined, knownConditions, query };
 }

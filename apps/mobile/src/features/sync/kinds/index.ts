@@ -1,5 +1,6 @@
 import type { OutboxKind } from "../../../store/outboxItems";
 import { amendmentKind } from "./amendment";
+import { conditionKind } from "./condition";
 import { conflictNoticeKind } from "./conflictNotice";
 import { draftKind } from "./draft";
 import type { OutboxKindDefinition } from "./kindDefinition";
@@ -11,6 +12,7 @@ import { toothMarkKind } from "./toothMark";
 
 const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   amendment: amendmentKind,
+  condition: conditionKind,
   conflictNotice: conflictNoticeKind,
   draft: draftKind,
   note: noteKind,

@@ -1,0 +1,32 @@
+import type { CatalogRow } from "./catalogRow";
+
+// prettier-ignore
+export const REPRODUCTIVE: CatalogRow[] = [
+  ["Z33", { en: "Pregnancy, pregnant", "pt-BR": "Gestação, gravidez, gestante, grávida" }],
+  ["Z34", { en: "Routine antenatal care, prenatal care", "pt-BR": "Pré-natal de risco habitual" }],
+  ["Z35", { en: "High-risk pregnancy", "pt-BR": "Gestação de alto risco, pré-natal de alto risco, PNAR" }],
+  ["Z39.1", { en: "Breastfeeding, lactation", "pt-BR": "Amamentação, lactante, aleitamento" }],
+  ["O24.4", { en: "Gestational diabetes, GDM", "pt-BR": "Diabetes gestacional, DMG" }],
+  ["O13", { en: "Gestational hypertension", "pt-BR": "Hipertensão gestacional" }],
+  ["O14.9", { en: "Pre-eclampsia, preeclampsia", "pt-BR": "Pré-eclâmpsia, DHEG" }],
+  ["O21.9", { en: "Vomiting in pregnancy, morning sickness", "pt-BR": "Êmese gravídica, vômitos na gestação" }],
+  ["O20.0", { en: "Threatened miscarriage", "pt-BR": "Ameaça de abortamento" }],
+  ["O03", { en: "Miscarriage, spontaneous abortion", "pt-BR": "Abortamento espontâneo, aborto espontâneo, perda gestacional" }],
+  ["O06", { en: "Abortion", "pt-BR": "Abortamento, aborto" }],
+  ["O00", { en: "Ectopic pregnancy", "pt-BR": "Gestação ectópica" }],
+  ["E28.2", { en: "Polycystic ovary syndrome, PCOS", "pt-BR": "Síndrome dos ovários policísticos, SOP" }],
+  ["N80", { en: "Endometriosis", "pt-BR": "Endometriose" }],
+  ["N80.0", { en: "Adenomyosis", "pt-BR": "Adenomiose" }],
+  ["D25", { en: "Uterine fibroids, fibroids", "pt-BR": "Mioma uterino, miomatose" }],
+  ["N83.2", { en: "Ovarian cyst", "pt-BR": "Cisto de ovário" }],
+  ["N94.6", { en: "Painful periods, dysmenorrhoea, dysmenorrhea", "pt-BR": "Cólica menstrual, dismenorreia" }],
+  ["N93.9", { en: "Abnormal uterine bleeding", "pt-BR": "Sangramento uterino anormal, SUA" }],
+  ["N94.3", { en: "Premenstrual syndrome, PMS", "pt-BR": "Tensão pré-menstrual, TPM" }],
+  ["N95.1", { en: "Menopause symptoms, hot flushes", "pt-BR": "Climatério, menopausa, fogachos" }],
+  ["N97", { en: "Female infertility", "pt-BR": "Infertilidade feminina" }],
+  ["N76.0", { en: "Acute vaginitis, bacterial vaginosis", "pt-BR": "Vaginite aguda, vaginose bacteriana" }],
+  ["B37.3", { en: "Vaginal thrush, yeast infection, vaginal candidiasis", "pt-BR": "Candidíase vaginal" }],
+  ["N73.9", { en: "Pelvic inflammatory disease, PID", "pt-BR": "Doença inflamatória pélvica, DIP" }],
+  ["N87", { en: "Cervical dysplasia, CIN", "pt-BR": "Displasia de colo uterino, NIC" }],
+  ["N63", { en: "Breast lump", "pt-BR": "Nódulo de mama" }],
+];
