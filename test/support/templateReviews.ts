@@ -18,6 +18,7 @@ import { createLetterContext } from "./generalDocuments";
 export const REVIEW_CONTEXT: ReviewContext = {
   ...createLetterContext({ patient: { name: "João Pedro da Silva", allergies: ["ibuprofen"] } }),
   drugNames: ["Losartan", "Amoxicillin"],
+  conditions: [],
 };
 
 export function parseBody(values: object, type: DocumentType = "other"): DocumentBody {

@@ -18,7 +18,7 @@ export async function applyProtocol(
     getProtocol(tenant, protocolId),
     getPatient(tenant, patientId),
   ]);
-  const context = await loadDocumentContext(tenant, patient);
+  const context = await loadDocumentContext(tenant, patient, []);
   const language = context.professional.documentLanguage;
   const templates = await getProtocolTemplates(tenant, protocol.templateIds, language);
 

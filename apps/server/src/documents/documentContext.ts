@@ -1,5 +1,10 @@
 import type { ClinicalDocument, DocumentBody } from "@rubrica/clinical/documents";
-import { usesMedicines } from "@rubrica/clinical/generalDocuments";
+import {
+  usesConditions,
+  usesLatestValues,
+  usesMedicines,
+} from "@rubrica/clinical/generalDocuments";
+import { listLatestValues } from "@rubrica/clinical/measurements";
 import {
   addDrafts,
   listLetterMedicines,
@@ -10,7 +15,9 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { getIssuer } from "../account/issuer";
 import { getZonedTime } from "../common/timeZones";
+import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
+import { listMeasurementSeries } from "../measurements/queries";
 import {
   getPatientMedicines,
   listPrescriptionDrafts,
@@ -25,26 +32,33 @@ export type StoredDocumentContext = DocumentContext & {
 async function buildContext(
   tenant: Tenant,
   patient: Patient,
+  bodies: DocumentBody[],
   medicines: MedicineList | null,
 ): Promise<StoredDocumentContext> {
-  const professional = await getIssuer(tenant);
+  const [professional, conditions, seriesList] = await Promise.all([
+    getIssuer(tenant),
+    bodies.some(usesConditions) ? listConditions(tenant, patient.id) : undefined,
+    bodies.some(usesLatestValues) ? listMeasurementSeries(tenant, patient.id) : undefined,
+  ]);
   return {
     patient,
     professional,
     today: tenant.today,
     getCurrentDateTime: () => `${tenant.today}T${getZonedTime(tenant.now, tenant.timeZone)}`,
     medicines: medicines ? listLetterMedicines(medicines, professional.documentLanguage) : [],
+    conditions,
+    latestValues: seriesList && listLatestValues(seriesList),
   };
 }
 
-/** With `bodies`, the context serves only those, and omits the medicines unless one uses them. */
+/** It holds the medicines, the conditions and the values only where one of `bodies` uses them. */
 export async function loadDocumentContext(
   tenant: Tenant,
   patient: Patient,
-  bodies?: DocumentBody[],
+  bodies: DocumentBody[],
 ): Promise<StoredDocumentContext> {
-  if (bodies && !bodies.some(usesMedicines)) return buildContext(tenant, patient, null);
-  return buildContext(tenant, patient, await getPatientMedicines(tenant, patient));
+  const medicines = bodies.some(usesMedicines) ? await getPatientMedicines(tenant, patient) : null;
+  return buildContext(tenant, patient, bodies, medicines);
 }
 
 /** The context of `drafts`, with the medicines as they will stand once all of them are issued. */
@@ -54,7 +68,7 @@ export async function loadBatchContext(
   history: MedicineHistory,
   drafts: ClinicalDocument[],
 ): Promise<StoredDocumentContext> {
-  if (!drafts.some(usesMedicines)) return buildContext(tenant, patient, null);
+  if (!drafts.some(usesMedicines)) return buildContext(tenant, patient, drafts, null);
   const issuedHistory = addDrafts(history, listPrescriptionDrafts(drafts), tenant.today);
-  return buildContext(tenant, patient, await replayMedicineHistory(tenant, issuedHistory));
+  return buildContext(tenant, patient, drafts, await replayMedicineHistory(tenant, issuedHistory));
 }

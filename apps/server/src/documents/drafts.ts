@@ -14,7 +14,7 @@ import { getPatient, lockPatient } from "../patients/queries";
 import { loadDocumentContext } from "./documentContext";
 import { toContentColumns, toDraftContent } from "./draftContent";
 import { checkReferences } from "./draftReferences";
-import { bindSignature, clearOutdatedConsents } from "./patientConsents";
+import { bindConditionsAgreement, bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
 import { assertDraft, assertNotArchived } from "./stateChecks";
 
@@ -37,7 +37,8 @@ export async function createDraft(
 
   assertNotArchived(patient);
   await assertWithinQuota(tenant, DRAFT_QUOTA, request.id);
-  const content = await bindSignature(tenant, toDraftContent(request), request);
+  const agreedContent = await bindConditionsAgreement(tenant, toDraftContent(request), request);
+  const content = await bindSignature(tenant, agreedContent, request);
   await checkReferences(tenant, content);
 
   const writtenAt = getWritingTime(request.writtenAt, tenant.now);
@@ -70,7 +71,8 @@ export async function updateDraft(
   assertDraft(draft);
 
   const storedContent = toDraftContent(draft);
-  const content = toDraftContent({ ...draft, ...changes });
+  const changedContent = toDraftContent({ ...draft, ...changes });
+  const content = await bindConditionsAgreement(tenant, changedContent, changes);
   // Also covers a retry whose first response was lost, although its revision is stale.
   if (isDeepStrictEqual(content, storedContent)) return draft;
   if (revision !== draft.revision) throw createStaleRevisionError("draft");
@@ -114,6 +116,6 @@ export async function duplicateDocument(
 ): Promise<ClinicalDocument> {
   const source = await getDocument(tenant, sourceId);
   const { body, patientId } = toDraftContent(source);
-  const context = await loadDocumentContext(tenant, await getPatient(tenant, patientId));
+  const context = await loadDocumentContext(tenant, await getPatient(tenant, patientId), []);
   return createDraft(tenant, { ...copyBody(body, context, source.date), id: draftId, patientId });
 }

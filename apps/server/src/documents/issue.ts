@@ -1,9 +1,11 @@
 import { foldText } from "@rubrica/clinical/common";
 import {
   extractIssuedPrescriptionFacts,
+  normalizeBody,
   type ClinicalDocument,
   type IssueBatchRequest,
 } from "@rubrica/clinical/documents";
+import { pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
@@ -88,6 +90,8 @@ function freezeDraft(
     const facts = extractIssuedPrescriptionFacts(draft.prescriptionItems, medicineChanges);
     description.facts = JSON.stringify(facts);
   }
+  const pinnedBody =
+    draft.type === "other" && normalizeBody({ ...draft, fields: pinHistoryTicks(draft, context) });
   const time = getZonedTime(tenant.now, tenant.timeZone);
 
   return storeUniqueCode(tenant.db, async (code) => {
@@ -102,6 +106,7 @@ function freezeDraft(
       .updateTable("documents")
       .set({
         ...description,
+        ...(pinnedBody && { body: JSON.stringify(pinnedBody) }),
         search_text: `${description.search_text} ${foldText(code)}`,
         status: "issued",
         revision: draft.revision + 1,

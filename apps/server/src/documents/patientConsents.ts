@@ -2,28 +2,57 @@ import { isDeepStrictEqual } from "node:util";
 import {
   buildDocumentPrintout,
   clearOutdatedDiagnosisConsent,
+  normalizeBody,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
+import {
+  computeConditionsChecksum,
+  listConditionsToAgree,
+  usesConditions,
+} from "@rubrica/clinical/generalDocuments";
 import { hashSignedWording } from "@rubrica/clinical/printouts";
+import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 import { loadDocumentContext } from "./documentContext";
 import type { DraftContent } from "./draftContent";
 
-/** Clears what the patient gave for `storedContent` only: a signature, and a diagnosis consent. */
+/** Clears what was given for `storedContent` only: a signature, a consent and a confirmation. */
 export function clearOutdatedConsents(
   content: DraftContent,
   storedContent: DraftContent,
   request: Partial<DocumentBody>,
 ): DraftContent {
+  const isMoved = content.patientId !== storedContent.patientId;
   const isSignatureOutdated =
     content.body.patientSignature === storedContent.body.patientSignature &&
-    (content.patientId !== storedContent.patientId ||
-      !isDeepStrictEqual(content.body, storedContent.body));
+    (isMoved || !isDeepStrictEqual(content.body, storedContent.body));
   const body = request.diagnosisConsent
     ? content.body
     : clearOutdatedDiagnosisConsent(content.body, storedContent.body);
-  return { ...content, body: isSignatureOutdated ? { ...body, patientSignature: null } : body };
+  const clearedBody = normalizeBody({
+    ...body,
+    ...(isSignatureOutdated && { patientSignature: null }),
+    ...(isMoved && { confirmedMedicines: null }),
+  });
+  return { ...content, body: clearedBody };
+}
+
+/** A `diagnosisConsent` that `request` brings without a checksum applies to the conditions printed now. */
+export async function bindConditionsAgreement(
+  tenant: Tenant,
+  content: DraftContent,
+  { diagnosisConsent, agreedConditionsChecksum: sentChecksum }: Partial<DocumentBody>,
+): Promise<DraftContent> {
+  const { body, patientId } = content;
+  if (diagnosisConsent === undefined || sentChecksum !== undefined || !usesConditions(body))
+    return content;
+
+  const conditions = diagnosisConsent ? await listConditions(tenant, patientId) : [];
+  const agreedConditions = listConditionsToAgree(body, conditions);
+  const agreedConditionsChecksum =
+    agreedConditions.length > 0 ? computeConditionsChecksum(agreedConditions) : null;
+  return { ...content, body: normalizeBody({ ...body, agreedConditionsChecksum }) };
 }
 
 /** A signature that `request` brings without a hash is taken to be of the wording as it is now. */

@@ -1,5 +1,5 @@
 import type { Language, Localized } from "@rubrica/clinical/common";
-import { isDocumentEntry } from "@rubrica/clinical/history";
+import { isDocumentEntry, isPrivateEntry } from "@rubrica/clinical/history";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import {
   buildExportedEntry,
@@ -11,8 +11,10 @@ import {
 import { getImageDataUri } from "../account/images";
 import { getIssuer } from "../account/issuer";
 import { createValidationError } from "../common/errors";
+import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listHistoryForExport } from "../history/timeline";
+import { listMeasurementSeries } from "../measurements/queries";
 import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import { renderHistoryPdfSource } from "./historyPage";
@@ -31,7 +33,7 @@ const TOO_LONG_MESSAGE: Localized = {
 async function listExportedEntries(
   tenant: Tenant,
   patientId: string,
-  { from, to, sections, documentDetail }: ExportOptions,
+  { from, to, sections, documentDetail, includePrivate }: ExportOptions,
   language: Language,
 ): Promise<ExportedEntry[]> {
   const entries: ExportedEntry[] = [];
@@ -44,7 +46,9 @@ async function listExportedEntries(
       cursor,
       limit: ENTRY_PAGE_SIZE,
     });
-    const items = page.items.filter((entry) => isExportedEntry(entry, sections));
+    const items = page.items
+      .filter((entry) => isExportedEntry(entry, sections))
+      .filter((entry) => includePrivate || !isPrivateEntry(entry));
     const documentIds = items.filter(isDocumentEntry).map((entry) => entry.id);
     const documents = await getExportedDocuments(tenant, documentIds, documentDetail);
     const pageEntries = items.map((entry) =>
@@ -70,9 +74,17 @@ export async function getHistoryPdfSource(
     getIssuer(tenant),
   ]);
   const medicines = await getPatientMedicines(tenant, patient);
-  const context = { patient, professional, today: tenant.today };
-  const printout = buildHistoryPrintout(medicines, options, context);
-  const entries = await listExportedEntries(tenant, patientId, options, printout.language);
+  const [conditions, seriesList] = await Promise.all([
+    options.sections.includes("conditions") ? listConditions(tenant, patientId) : [],
+    options.sections.includes("results") ? listMeasurementSeries(tenant, patientId) : [],
+  ]);
+  const language = options.language ?? professional.documentLanguage;
+  const entries = await listExportedEntries(tenant, patientId, options, language);
+  const printout = buildHistoryPrintout({ medicines, conditions, seriesList, entries }, options, {
+    patient,
+    professional: { ...professional, documentLanguage: language },
+    today: tenant.today,
+  });
   const logo = professional.logoUrl && (await getImageDataUri(tenant, professional.logoUrl));
   return renderHistoryPdfSource({ printout, entries, logo });
 }

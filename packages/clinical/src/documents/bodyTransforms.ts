@@ -1,5 +1,11 @@
 import type { CalendarDate } from "../common";
-import { copyGeneralContent, createInitialContent, toTemplateContent } from "../generalDocuments";
+import {
+  copyGeneralContent,
+  createCorrectionFields,
+  createInitialContent,
+  NO_DISCLOSURE_APPROVALS,
+  toTemplateContent,
+} from "../generalDocuments";
 import type { DocumentContext } from "../printouts";
 import { createEmptyBody, documentBodySchema, type DocumentBody } from "./body";
 import type { ClinicalDocument } from "./document";
@@ -47,6 +53,7 @@ function clearRelationToCurrent(item: PrescriptionItem): PrescriptionItem {
 function clearOccasionFields(body: DocumentBody): DocumentBody {
   return normalizeBody({
     ...body,
+    ...NO_DISCLOSURE_APPROVALS,
     certificateStart: null,
     diagnosisConsent: false,
     patientSignature: null,
@@ -77,7 +84,9 @@ export function toTemplateBody(body: DocumentBody, sourceDate: CalendarDate): Do
   return copy.type === "other" ? { ...copy, ...toTemplateContent(copy) } : copy;
 }
 
-/** Unlike a duplicate, a replacement keeps the dates and wording. The patient signs again. */
+/** Unlike a duplicate, a replacement keeps the dates, wording and ticks. The patient signs again. */
 export function createReplacementBody(document: ClinicalDocument): DocumentBody {
-  return { ...documentBodySchema.parse(document), patientSignature: null, signedWordingHash: null };
+  const body = documentBodySchema.parse(document);
+  const fields = createCorrectionFields(body);
+  return { ...body, fields, patientSignature: null, signedWordingHash: null };
 }

@@ -47,6 +47,10 @@ export const generalContentSchema = z.object({
   /** Values of the named blanks, keyed by blank name. */
   blankValues: z.record(lineSchema, lineSchema),
   diagnosisConsent: z.boolean(),
+  /** Of the record's conditions that the patient agreed to have stated. */
+  agreedConditionsChecksum: lineSchema.nullish(),
+  /** Ticks of the medicines that may print although the patient has a private condition. */
+  confirmedMedicines: createListSchema(proseSchema).nullish(),
   /** SVG path data of the on-screen signature of the patient or guardian. */
   patientSignature: z
     .string()

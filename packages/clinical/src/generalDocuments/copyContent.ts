@@ -18,8 +18,7 @@ export function isTemplateField(field: FieldDefinition): boolean {
 }
 
 function getInitialValue(field: FieldDefinition, context: DocumentContext): FieldValue | undefined {
-  const isHistoryField = field.type === "medicines" || field.type === "allergies";
-  if (!isHistoryField) return field.getInitialValue?.(context);
+  if (!("isTickedByDefault" in field)) return field.getInitialValue?.(context);
   return field.isTickedByDefault ? true : undefined;
 }
 

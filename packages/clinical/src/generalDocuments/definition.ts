@@ -1,5 +1,6 @@
 import type { Profession } from "../accounts";
 import type { LocalizedFieldErrors, Language, Localized } from "../common";
+import type { Condition } from "../conditions";
 import type { DocumentContext, PrintoutBlock } from "../printouts";
 import type { FieldValue, GeneralContent } from "./content";
 import type { GeneralFacts } from "./facts";
@@ -37,6 +38,9 @@ type FieldTypeOptions =
   | { type: "time"; afterKey?: string }
   | { type: "choice"; options: readonly FieldOption[] }
   | { type: "multiChoice"; options: readonly FieldOption[] }
+  /** A colleague's letter starts with them ticked, and needs no agreement from the patient. */
+  | { type: "conditions"; isForColleague: boolean }
+  | { type: "latestValues" }
   | { type: "medicines"; isTickedByDefault: boolean; hasAmounts?: boolean }
   | { type: "allergies"; isTickedByDefault: boolean; isAlwaysPrinted?: boolean }
   | { type: "sections" }
@@ -60,6 +64,14 @@ export type FieldDefinition<Key extends string = string> = FieldTypeOptions & {
 export type FieldType = FieldDefinition["type"];
 export type FieldOfType<Type extends FieldType> = Extract<FieldDefinition, { type: Type }>;
 
+const HISTORY_FIELD_TYPES = ["conditions", "medicines", "allergies", "latestValues"] as const;
+export type HistoryFieldDefinition = FieldOfType<(typeof HISTORY_FIELD_TYPES)[number]>;
+
+/** True for a field that holds ticks on the patient's record, and no typed text. */
+export function isHistoryField(field: FieldDefinition): field is HistoryFieldDefinition {
+  return HISTORY_FIELD_TYPES.some((type) => type === field.type);
+}
+
 export type FormCard<Key extends string = string> = {
   title: Localized;
   subtitle?: Localized;
@@ -69,6 +81,7 @@ export type FormCard<Key extends string = string> = {
 export type PrintedValues<Key extends string = string> = {
   /** Each field as it prints: merged, formatted and translated. Empty when it has no value. */
   printed: Record<Key | "title" | "bodyText", string>;
+  tickedConditions: Condition[];
   content: GeneralContent;
   language: Language;
   mergeText: (text: string) => string;

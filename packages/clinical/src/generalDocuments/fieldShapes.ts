@@ -33,6 +33,7 @@ const REQUIREMENTS = {
 const textShape = z.string({ error: REQUIREMENTS.text });
 const lineShape = textShape.max(MAX_FIELD_LENGTH);
 const textListShape = z.array(textShape, { error: REQUIREMENTS.textList });
+const ticksShape = z.union([z.boolean(), textListShape], { error: REQUIREMENTS.booleanOrTextList });
 
 function createRowsShape(columns: z.ZodRawShape): z.ZodType {
   const columnNames = Object.keys(columns).join(", ");
@@ -65,7 +66,9 @@ const SHAPES: Record<FieldType, z.ZodType> = {
   time: textShape,
   choice: textShape,
   multiChoice: textListShape,
-  medicines: z.union([z.boolean(), textListShape], { error: REQUIREMENTS.booleanOrTextList }),
+  conditions: ticksShape,
+  latestValues: ticksShape,
+  medicines: ticksShape,
   allergies: z.boolean({ error: REQUIREMENTS.boolean }),
   sections: createRowsShape({
     heading: lineShape,
@@ -77,6 +80,8 @@ const SHAPES: Record<FieldType, z.ZodType> = {
 
 function listShapeEntries(field: FieldDefinition): [key: string, shape: z.ZodType][] {
   const entries: [string, z.ZodType][] = [[field.key, SHAPES[field.type]]];
+  if (field.type === "conditions")
+    entries.push(["privateConditions", textListShape], ["untickedConditions", textListShape]);
   if (field.type === "medicines") {
     entries.push(
       ["draftMedicines", textListShape],

@@ -1,12 +1,17 @@
-import type { Language, Localized } from "../common";
+import { MAX_LIST_LENGTH, type Language, type Localized } from "../common";
 import { formatAllergies } from "../patients";
 import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
+import { createConditionValues, followsRecord, listTickedConditions } from "./conditionTicks";
 import type { FieldValues, GeneralContent } from "./content";
 import type { FieldOfType } from "./definition";
+import { hasValue } from "./fieldValues";
 import { listTickedMedicines } from "./medicineTicks";
-import type { MergeContext } from "./mergeFields";
+import { VALUE_FIELD_PREFIX } from "./mergeFieldLabels";
+import { listMergeFieldNames } from "./mergeFields";
+import type { MergeContext } from "./mergeFieldValues";
 import { listTypedTexts } from "./typedTexts";
+import { createValueTick, listTickedValues } from "./valueTicks";
 
 const ALLERGIES_LEFT_OUT: Localized = {
   en: "Not included in this letter.",
@@ -17,12 +22,74 @@ export function findMedicinesField({ kind }: GeneralContent): FieldOfType<"medic
   return listKindFields(kind).find((field) => field.type === "medicines");
 }
 
+export function findConditionsField({
+  kind,
+}: GeneralContent): FieldOfType<"conditions"> | undefined {
+  return listKindFields(kind).find((field) => field.type === "conditions");
+}
+
+/** The names of the merge fields in the texts of `content`, in lower case. */
+export function listUsedMergeFields(content: GeneralContent): string[] {
+  return listTypedTexts(content).flatMap(({ text }) => listMergeFieldNames(text));
+}
+
 /** True for a kind with a medicines field, and for any text that names the merge field. */
 export function usesMedicines(content: GeneralContent): boolean {
   return (
     findMedicinesField(content) !== undefined ||
-    listTypedTexts(content).some(({ text }) => /patient\.medicines/i.test(text))
+    listUsedMergeFields(content).includes("patient.medicines")
   );
+}
+
+/** True for a letter that lists medicines too, since a private condition has them confirmed. */
+export function usesConditions(content: GeneralContent): boolean {
+  return (
+    findConditionsField(content) !== undefined ||
+    usesMedicines(content) ||
+    listUsedMergeFields(content).includes("patient.conditions")
+  );
+}
+
+/** True once a value is ticked or merged. */
+export function usesLatestValues(content: GeneralContent): boolean {
+  return (
+    hasValue(content.fields.latestValues) ||
+    listUsedMergeFields(content).some((name) => name.startsWith(VALUE_FIELD_PREFIX))
+  );
+}
+
+/** The fields of a document at issue. They name each condition and reading that it printed. */
+export function pinHistoryTicks(
+  content: GeneralContent,
+  { conditions = [], latestValues = [] }: DocumentContext,
+): FieldValues {
+  const { fields } = content;
+  const field = findConditionsField(content);
+  const tickedConditions = field ? listTickedConditions(field, fields, conditions) : [];
+  const valueTicks = listTickedValues(fields.latestValues, latestValues).map(createValueTick);
+  return {
+    ...fields,
+    ...(tickedConditions.length > 0 && createConditionValues(tickedConditions, conditions)),
+    ...(valueTicks.length > 0 && { latestValues: valueTicks.slice(0, MAX_LIST_LENGTH) }),
+  };
+}
+
+/** The fields of a correction. Ticks that were not pinned at issue printed nothing, and gain nothing. */
+export function createCorrectionFields(issuedContent: GeneralContent): FieldValues {
+  const { fields } = issuedContent;
+  const field = findConditionsField(issuedContent);
+  return {
+    ...fields,
+    ...(field && followsRecord(field, fields) && createConditionValues([], [])),
+    ...(fields.latestValues === true && { latestValues: [] }),
+  };
+}
+
+/** For a draft that moves to another patient, whose conditions and values start afresh. */
+export function removeRecordTicks(fields: FieldValues): FieldValues {
+  const { conditions, privateConditions, untickedConditions, latestValues, ...otherFields } =
+    fields;
+  return otherFields;
 }
 
 export function areAllergiesTicked(field: FieldOfType<"allergies">, fields: FieldValues): boolean {
@@ -51,6 +118,8 @@ export function createMergeContext(
   for (const field of listKindFields(kind)) {
     if (field.type === "allergies") {
       mergeContext.areAllergiesOmitted = !areAllergiesTicked(field, fields);
+    } else if (field.type === "conditions") {
+      mergeContext.tickedConditions = listTickedConditions(field, fields, context.conditions ?? []);
     } else if (field.type === "medicines") {
       const ticked = listTickedMedicines(field, fields, context.medicines);
       mergeContext.medicines = ticked.map(({ medicine }) => medicine);

@@ -1,10 +1,23 @@
 export { buildGeneralDocument } from "./build";
 export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
+export {
+  createConditionValues,
+  findStaleConditionsProblem,
+  listTickedConditions,
+  type ConditionTickValues,
+} from "./conditionTicks";
 export * from "./content";
 export * from "./copyContent";
 export { listDamageMessages } from "./damagedPlaceholders";
-export type { FieldDefinition, FieldOfType, FormCard } from "./definition";
+export {
+  isHistoryField,
+  type FieldDefinition,
+  type FieldOfType,
+  type FormCard,
+  type HistoryFieldDefinition,
+} from "./definition";
 export * from "./description";
+export * from "./disclosures";
 export { isToothBlankName } from "./documentTeeth";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";
@@ -18,7 +31,17 @@ export {
   readText,
   timeSchema,
 } from "./fieldValues";
-export { areAllergiesTicked, findMedicinesField, usesMedicines } from "./historyFields";
+export {
+  areAllergiesTicked,
+  createCorrectionFields,
+  findMedicinesField,
+  pinHistoryTicks,
+  removeRecordTicks,
+  usesConditions,
+  usesLatestValues,
+  usesMedicines,
+} from "./historyFields";
+export { createConditionBlocks, createLatestValuesBlock } from "./kinds/sharedBlocks";
 export {
   createMedicineValues,
   findStaleMedicinesProblem,
@@ -50,3 +73,10 @@ export * from "./suggestions";
 export { createTickId, describeTick } from "./tickIds";
 export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";
+export {
+  createValueTick,
+  describeLatestValue,
+  findStaleValuesProblem,
+  formatLatestValues,
+  listTickedValues,
+} from "./valueTicks";

@@ -47,7 +47,7 @@ const PROBLEM_INTRODUCTIONS = {
   },
 };
 
-function isSelectedBy(medicine: LetterMedicine, tick = ""): boolean {
+export function isSelectedBy(medicine: LetterMedicine, tick = ""): boolean {
   return (
     medicine.id === tick ||
     medicine.aliases.includes(tick) ||

@@ -8,6 +8,7 @@ export const MERGE_FIELD_LABELS = {
   "patient.birthDate": { en: "Birth date", "pt-BR": "Data de nascimento" },
   "patient.taxId": { en: "Tax ID", "pt-BR": "CPF" },
   "patient.allergies": { en: "Allergies", "pt-BR": "Alergias" },
+  "patient.conditions": { en: "Conditions", "pt-BR": "Condições" },
   "patient.medicines": { en: "Current medicines", "pt-BR": "Medicamentos em uso" },
   "patient.phone": { en: "Patient's phone", "pt-BR": "Telefone do paciente" },
   "patient.email": { en: "Patient's e-mail", "pt-BR": "E-mail do paciente" },
@@ -18,3 +19,6 @@ export const MERGE_FIELD_LABELS = {
 } satisfies Record<string, Localized>;
 
 export type MergeFieldName = keyof typeof MERGE_FIELD_LABELS;
+
+/** A latest value's merge field is this and the key of its series, as in "latest.hba1c". */
+export const VALUE_FIELD_PREFIX = "latest.";

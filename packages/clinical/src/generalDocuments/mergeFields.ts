@@ -1,88 +1,15 @@
-import {
-  foldText,
-  formatAge,
-  formatLongDate,
-  formatPhone,
-  isolateDirection,
-  MAX_PROSE_LENGTH,
-  removeDirectionIsolates,
-  type Language,
-  type Localized,
-} from "../common";
-import { formatAllergies } from "../patients";
-import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
+import { foldText, MAX_PROSE_LENGTH, type Localized } from "../common";
+import type { DocumentContext } from "../printouts";
 import { listDamageMessages } from "./damagedPlaceholders";
 import { joinMessages } from "./joinMessages";
-import { MERGE_FIELD_LABELS, type MergeFieldName } from "./mergeFieldLabels";
+import { findMergeField, type MergeContext } from "./mergeFieldValues";
 
 type BlankValues = Record<string, string>;
 
-/** The flags say that the professional unticked that part of the history. */
-export type MergeContext = DocumentContext & {
-  areAllergiesOmitted?: boolean;
-  areMedicinesOmitted?: boolean;
-};
-
-type MergeField = {
-  name: MergeFieldName;
-  /** Null when the record does not have the value. */
-  getValue: (context: MergeContext, language: Language) => string | null;
-};
-
-const NO_MEDICINES: Localized = { en: "none listed", "pt-BR": "nenhum listado" };
-const NOT_INCLUDED: Localized = {
-  en: "not included in this letter",
-  "pt-BR": "informação não incluída neste documento",
-};
 const MERGE_LIMIT_MESSAGE: Localized = {
   en: "The merge fields here add more than 20,000 characters.",
   "pt-BR": "Os campos automáticos deste texto somam mais de 20.000 caracteres.",
 };
-
-const MERGE_FIELDS: readonly MergeField[] = [
-  { name: "patient.name", getValue: ({ patient }) => patient.name },
-  {
-    name: "patient.age",
-    getValue: ({ patient, today }, language) => formatAge(patient.birthDate, today, language),
-  },
-  {
-    name: "patient.firstName",
-    getValue: ({ patient }) =>
-      isolateDirection(removeDirectionIsolates(patient.name).split(" ")[0] ?? ""),
-  },
-  {
-    name: "patient.birthDate",
-    getValue: ({ patient }, language) => formatLongDate(patient.birthDate, language),
-  },
-  {
-    name: "patient.taxId",
-    getValue: ({ patient }, language) => patient.taxId && formatTaxId(patient.taxId, language),
-  },
-  {
-    name: "patient.allergies",
-    getValue: ({ patient, areAllergiesOmitted }, language) =>
-      areAllergiesOmitted ? NOT_INCLUDED[language] : formatAllergies(patient, language),
-  },
-  {
-    name: "patient.medicines",
-    getValue: ({ medicines, areMedicinesOmitted }, language) => {
-      if (areMedicinesOmitted) return NOT_INCLUDED[language];
-      return medicines.map(({ line }) => line).join("; ") || NO_MEDICINES[language];
-    },
-  },
-  { name: "patient.phone", getValue: ({ patient }) => patient.phone && formatPhone(patient.phone) },
-  { name: "patient.email", getValue: ({ patient }) => patient.email },
-  { name: "today", getValue: ({ today }, language) => formatLongDate(today, language) },
-  { name: "professional.name", getValue: ({ professional }) => professional.name },
-  {
-    name: "professional.registration",
-    getValue: ({ professional }) => formatRegistration(professional),
-  },
-  {
-    name: "professional.phone",
-    getValue: ({ professional }) => professional.phone && formatPhone(professional.phone),
-  },
-];
 
 /** Matches a `{{merge field}}` or a `[[named blank]]`. */
 export const PLACEHOLDER_PATTERN = /\{\{[^{}]{0,200}\}\}|\[\[(?!\s*\])[^[\]\n]{1,200}\]\]/g;
@@ -107,9 +34,15 @@ function listPlaceholders(text: string): string[] {
   return text.match(PLACEHOLDER_PATTERN) ?? [];
 }
 
-function findMergeField(placeholder: string): MergeField | undefined {
-  const name = getPlaceholderName(placeholder).toLowerCase();
-  return MERGE_FIELDS.find((field) => field.name.toLowerCase() === name);
+function listMergePlaceholders(text: string): string[] {
+  return listPlaceholders(text).filter((placeholder) => !isBlank(placeholder));
+}
+
+/** In lower case, known or not. */
+export function listMergeFieldNames(text: string): string[] {
+  return listMergePlaceholders(text).map((placeholder) =>
+    getPlaceholderName(placeholder).toLowerCase(),
+  );
 }
 
 /** Names in order of first use. Names that differ only in case or accents are one blank. */
@@ -125,18 +58,10 @@ export function formatUnfilledBlankMessage(name: string): Localized {
   return { en: `Fill in the blank “${name}”.`, "pt-BR": `Preencha a lacuna “${name}”.` };
 }
 
-function formatUnresolvedFieldMessage(placeholder: string): Localized {
-  const field = findMergeField(placeholder);
-  if (!field) {
-    return {
-      en: `${placeholder} is not a merge field.`,
-      "pt-BR": `${placeholder} não é um campo automático.`,
-    };
-  }
-  // The stored name is English, so the Portuguese adds the field's label.
+function formatUnknownFieldMessage(placeholder: string): Localized {
   return {
-    en: `Nothing is on record for ${placeholder}.`,
-    "pt-BR": `Não há dado cadastrado para ${placeholder} (${MERGE_FIELD_LABELS[field.name]["pt-BR"]}).`,
+    en: `${placeholder} is not a merge field.`,
+    "pt-BR": `${placeholder} não é um campo automático.`,
   };
 }
 
@@ -152,16 +77,16 @@ export function createPlaceholderResolver(
       .filter(([, value]) => value.trim() !== "")
       .map(([name, value]) => [foldText(name), value.trim()]),
   );
-  const fieldValues = new Map<MergeField, string | null>();
+  const fieldValues = new Map<string, string | null>();
 
   return (placeholder) => {
-    if (isBlank(placeholder))
-      return filledBlanks.get(foldText(getPlaceholderName(placeholder))) ?? null;
-    const field = findMergeField(placeholder);
+    const name = getPlaceholderName(placeholder).toLowerCase();
+    if (isBlank(placeholder)) return filledBlanks.get(foldText(name)) ?? null;
+    const field = findMergeField(name);
     if (!field || !context) return null;
-    if (!fieldValues.has(field))
-      fieldValues.set(field, field.getValue(context, context.professional.documentLanguage));
-    return fieldValues.get(field) ?? null;
+    if (!fieldValues.has(name))
+      fieldValues.set(name, field.getValue(context, context.professional.documentLanguage));
+    return fieldValues.get(name) ?? null;
   };
 }
 
@@ -180,23 +105,29 @@ export function replacePlaceholders(text: string, resolve: PlaceholderResolver):
   return text.replace(PLACEHOLDER_PATTERN, (placeholder) => resolve(placeholder) ?? placeholder);
 }
 
-/** Names every merge field of `text` that cannot be filled. Blanks are not checked. */
+/**
+ * Names every merge field of `text` that cannot be filled. Blanks are not checked. A template has a
+ * null `context`, which names only misspelt and half-deleted ones.
+ */
 export function findMergeFieldProblem(
   text: string,
   resolve: PlaceholderResolver,
+  context: MergeContext | null,
 ): Localized | null {
-  const messages = listPlaceholders(text)
-    .filter((placeholder) => !isBlank(placeholder) && resolve(placeholder) === null)
-    .map(formatUnresolvedFieldMessage);
+  const messages = listMergePlaceholders(text).map((placeholder) => {
+    const field = findMergeField(getPlaceholderName(placeholder));
+    if (!field) return formatUnknownFieldMessage(placeholder);
+    const isAbsent = context !== null && resolve(placeholder) === null;
+    return isAbsent ? field.describeAbsence(placeholder, context) : null;
+  });
   messages.push(...listDamageMessages(text.replace(PLACEHOLDER_PATTERN, "…")));
 
   if (exceedsMergeLimit(text, resolve)) messages.push(MERGE_LIMIT_MESSAGE);
   return joinMessages(messages);
 }
 
-/** For a template, which has no patient: names only misspelt and half-deleted merge fields. */
 export function findUnknownFieldProblem(text: string): Localized | null {
-  return findMergeFieldProblem(text, (placeholder) => (findMergeField(placeholder) ? "" : null));
+  return findMergeFieldProblem(text, () => null, null);
 }
 
 /** A placeholder that has no value stays as typed. */
@@ -218,5 +149,5 @@ export function findMergeProblem(
   const blankMessages = listBlankNamesInTexts([text])
     .filter((name) => resolve(formatBlank(name)) === null)
     .map(formatUnfilledBlankMessage);
-  return joinMessages([findMergeFieldProblem(text, resolve), ...blankMessages]);
+  return joinMessages([findMergeFieldProblem(text, resolve, context), ...blankMessages]);
 }

@@ -2,12 +2,14 @@ import type { Language } from "../common";
 import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
 import { formatFieldCode, readFieldCode } from "./codedFields";
+import { formatStatedCondition } from "./conditionTicks";
 import type { GeneralContent } from "./content";
 import type { FieldDefinition, PrintedValues } from "./definition";
 import { isFieldApplicable, readText } from "./fieldValues";
 import { createMergeContext, formatTickedAllergies } from "./historyFields";
 import { formatTickedMedicines, listTickedMedicines } from "./medicineTicks";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
+import { formatLatestValues, listTickedValues } from "./valueTicks";
 
 /** Without `context`, merge fields stay as typed and history fields are empty. */
 export function createPrintedValues(
@@ -18,6 +20,7 @@ export function createPrintedValues(
   const { fields } = content;
   const mergeContext = context && createMergeContext(content, context);
   const resolve = createPlaceholderResolver(content.blankValues, mergeContext);
+  const tickedConditions = mergeContext?.tickedConditions ?? [];
 
   function mergeText(text: string): string {
     return replacePlaceholders(text, resolve).trimEnd();
@@ -38,6 +41,14 @@ export function createPrintedValues(
       case "choice":
       case "multiChoice":
         return formatFieldCode(field, readFieldCode(field, fields[field.key]), language);
+      case "conditions":
+        return tickedConditions
+          .map((condition) => formatStatedCondition(condition, language))
+          .join("\n");
+      case "latestValues": {
+        const tickedValues = listTickedValues(fields.latestValues, context?.latestValues ?? []);
+        return formatLatestValues(tickedValues, language);
+      }
       case "medicines": {
         const tickedMedicines = listTickedMedicines(field, fields, context?.medicines ?? []);
         return formatTickedMedicines(
@@ -60,5 +71,5 @@ export function createPrintedValues(
   };
   for (const field of listKindFields(content.kind))
     printed[field.key] = isFieldApplicable(field, fields) ? formatField(field) : "";
-  return { printed, content, language, mergeText };
+  return { printed, tickedConditions, content, language, mergeText };
 }

@@ -7,10 +7,13 @@ import {
 } from "../common";
 import type { DocumentContext } from "../printouts";
 import { getKindDefinition, listKindFields } from "./catalog";
+import { findStaleConditionsProblem } from "./conditionTicks";
 import type { FieldValues, GeneralContent } from "./content";
 import type { FieldDefinition, FieldOfType } from "./definition";
+import { validateDisclosures } from "./disclosures";
 import { validateFieldShapes } from "./fieldShapes";
 import { hasValue, isFieldApplicable, readStrings, readText, timeSchema } from "./fieldValues";
+import { createMergeContext } from "./historyFields";
 import { joinMessages } from "./joinMessages";
 import { findStaleMedicinesProblem } from "./medicineTicks";
 import {
@@ -23,6 +26,7 @@ import {
 import { readPlanRows, readSections, validatePlanRows, validateSections } from "./rows";
 import { listBlankNames, listTypedTexts } from "./typedTexts";
 import { MESSAGES } from "./validationMessages";
+import { findStaleValuesProblem } from "./valueTicks";
 
 function findDateProblem(
   field: FieldOfType<"date">,
@@ -73,7 +77,13 @@ function findValueProblem(
   context: DocumentContext,
 ): Localized | null {
   const { fields } = content;
+  const { conditions, latestValues } = context;
   const value = fields[field.key];
+  // The app may not have loaded these two. The server then checks their ticks alone.
+  if (field.type === "conditions")
+    return conditions ? findStaleConditionsProblem(field, fields, conditions) : null;
+  if (field.type === "latestValues")
+    return latestValues ? findStaleValuesProblem(value, latestValues) : null;
   if (field.type === "medicines")
     return findStaleMedicinesProblem(field, fields, context.medicines);
   if (!hasValue(value))
@@ -119,8 +129,11 @@ function validatePlaceholders(
   content: GeneralContent,
   context: DocumentContext,
 ): LocalizedFieldErrors {
-  const resolve = createPlaceholderResolver(content.blankValues, context);
-  const errors = collectTextErrors(content, (text) => findMergeFieldProblem(text, resolve));
+  const mergeContext = createMergeContext(content, context);
+  const resolve = createPlaceholderResolver(content.blankValues, mergeContext);
+  const errors = collectTextErrors(content, (text) =>
+    findMergeFieldProblem(text, resolve, mergeContext),
+  );
   const blankNames = listBlankNames(content);
   if (blankNames.length > MAX_LIST_LENGTH) return { ...errors, fields: MESSAGES.tooManyBlanks };
   for (const name of blankNames) {
@@ -144,6 +157,7 @@ export function validateGeneralDocument(
   context: DocumentContext,
 ): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {
+    ...validateDisclosures(content, context),
     ...getKindDefinition(content.kind).validate?.(content, context),
   };
   for (const field of listKindFields(content.kind))

@@ -1,5 +1,7 @@
 import type { Localized } from "../common";
+import type { Condition } from "../conditions";
 import type { PrintoutContext } from "../printouts";
+import { createConditionPattern } from "./conditionPatterns";
 import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
 import { getDetailType, type DetailType } from "./detailTypes";
 import { createAllergyPattern, createMedicinePattern } from "./drugPatterns";
@@ -20,6 +22,8 @@ export type DetailSource = PrintoutContext & {
   formerName?: string;
   /** Of every current and past medicine. */
   drugNames: readonly string[];
+  /** With the resolved and the private ones. */
+  conditions: readonly Condition[];
   /** The guardian or companion whom the document's fields name. */
   relativeNames: readonly string[];
   /** The document's other one-line values about the patient, such as the diagnosis. */
@@ -127,6 +131,7 @@ function listClinicalRules(source: DetailSource): DetailRule[] {
         blankName: label,
       }),
     ),
+    createRules(createConditionPattern(source.conditions), getDetailType("condition")),
     createRules(createAllergyPattern(patient.allergies), getDetailType("allergy")),
     createRules(createMedicinePattern(drugNames), getDetailType("medicine")),
     createRules(DATE_PATTERN, getDetailType("date")),

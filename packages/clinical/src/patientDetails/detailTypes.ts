@@ -26,6 +26,10 @@ const DETAIL_TYPES = {
   ),
   relative: defineAskedDetail({ en: "Guardian or relative", "pt-BR": "Responsável ou familiar" }),
   allergy: defineAskedDetail({ en: "Allergy", "pt-BR": "Alergia" }),
+  condition: defineAskedDetail(
+    { en: "Condition or past procedure", "pt-BR": "Condição ou procedimento anterior" },
+    { en: "Condition", "pt-BR": "Condição" },
+  ),
   medicine: defineAskedDetail(
     { en: "Current or past medicine", "pt-BR": "Medicamento em uso ou anterior" },
     { en: "Medicine", "pt-BR": "Medicamento" },

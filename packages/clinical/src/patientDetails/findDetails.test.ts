@@ -14,6 +14,7 @@ const source: DetailSource = {
     professional: { phone: "+551133334444" },
   }),
   drugNames: ["Losartan", "Amoxicillin + clavulanate", "Zzyxamab 5 mg", "Metformina"],
+  conditions: [],
   relativeNames: ["Rui Barbosa"],
   patientValues: [
     {

@@ -6,6 +6,8 @@ import {
   type CalendarDate,
   type Localized,
 } from "../common";
+import type { Condition } from "../conditions";
+import type { LatestValue } from "../measurements";
 import type { PatientFields } from "../patients";
 import { formatTaxId } from "./formatTaxId";
 import type { LetterMedicine } from "./letterMedicine";
@@ -38,6 +40,9 @@ export type DocumentContext = PrintoutContext & {
   getCurrentDateTime: () => string;
   /** What the patient takes now, or is due to start. */
   medicines: LetterMedicine[];
+  /** With the resolved and the private ones. Undefined, like `latestValues`, unless it is loaded. */
+  conditions?: Condition[];
+  latestValues?: LatestValue[];
 };
 
 const COUNCIL_NAMES: Record<Profession, string> = { doctor: "CRM", dentist: "CRO" };

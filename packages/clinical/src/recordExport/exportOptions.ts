@@ -48,6 +48,8 @@ export const exportQuerySchema = z
       .pipe(z.array(exportSectionSchema))
       .default(EXPORT_SECTIONS),
     documentDetail: documentDetailSchema.default("full"),
+    /** Adds the private conditions and their entries to the section "conditions". */
+    includePrivate: z.stringbool().default(false),
     /** Defaults to the professional's document language. */
     language: languageSchema.optional(),
   })

@@ -16,6 +16,8 @@ import { EXPORT_WORDING } from "./exportWording";
 export type ExportedEntry = {
   title: string;
   dateText: string;
+  /** Null for an entry that this release cannot parse, which may be of any section. */
+  section: ExportSection | null;
   /** True when `blocks` are the body of an issued document. */
   isRecordCopy: boolean;
   blocks: PrintoutBlock[];
@@ -30,10 +32,16 @@ export type ExportedDocument = {
   cancelReason: string | null;
 };
 
-/** A draft is unsigned work, and is never exported. An unknown entry may be of any section. */
+function findEntrySection(entry: HistoryEntry): ExportSection | null {
+  if (isDocumentEntry(entry)) return "documents";
+  return entry.type === "unknown" ? null : EVENT_DEFINITIONS[entry.type].section;
+}
+
+/** A draft is unsigned work, and is never exported. */
 export function isExportedEntry(entry: HistoryEntry, sections: ExportSection[]): boolean {
-  if (isDocumentEntry(entry)) return sections.includes("documents") && entry.status !== "draft";
-  return entry.type === "unknown" || sections.includes(EVENT_DEFINITIONS[entry.type].section);
+  if (isDocumentEntry(entry) && entry.status === "draft") return false;
+  const section = findEntrySection(entry);
+  return section === null || sections.includes(section);
 }
 
 function toTextBlock(text: string): PrintoutBlock {
@@ -73,15 +81,16 @@ export function buildExportedEntry(
   language: Language,
 ): ExportedEntry {
   const dateText = formatLongDate(entry.date, language);
+  const section = findEntrySection(entry);
   const { printout, cancelledDate, cancelReason = null } = document ?? {};
   if (printout && !cancelledDate) {
     const blocks = printout.blocks.flatMap((block) => toCopyBlocks(block, language));
-    return { title: printout.title, dateText, isRecordCopy: true, blocks };
+    return { title: printout.title, dateText, section, isRecordCopy: true, blocks };
   }
 
   const { title, details } =
     cancelledDate && isDocumentEntry(entry)
       ? describeCancelledDocument(entry, cancelledDate, cancelReason, language)
       : buildEntryLines(entry, language);
-  return { title, dateText, isRecordCopy: false, blocks: details.map(toTextBlock) };
+  return { title, dateText, section, isRecordCopy: false, blocks: details.map(toTextBlock) };
 }

@@ -6,6 +6,13 @@ import {
   type CalendarDate,
   type Language,
 } from "../common";
+import type { Condition } from "../conditions";
+import {
+  createConditionBlocks,
+  createLatestValuesBlock,
+  formatLatestValues,
+} from "../generalDocuments";
+import { listLatestValues, type MeasurementSeries } from "../measurements";
 import {
   compareByStart,
   formatCourseOutcome,
@@ -27,8 +34,17 @@ import {
   type PrintoutBlock,
   type PrintoutContext,
 } from "../printouts";
-import { EXPORT_SECTIONS, type ExportOptions } from "./exportOptions";
+import type { ExportedEntry } from "./exportedEntries";
+import { EXPORT_SECTIONS, type ExportOptions, type ExportSection } from "./exportOptions";
 import { EXPORT_WORDING } from "./exportWording";
+
+type ExportedRecord = {
+  medicines: MedicineList;
+  /** With the private ones. Empty, like `seriesList`, when its section is not chosen. */
+  conditions: Condition[];
+  seriesList: MeasurementSeries[];
+  entries: ExportedEntry[];
+};
 
 function formatExportPeriod(options: ExportOptions, language: Language): string {
   const wording = EXPORT_WORDING[language];
@@ -51,11 +67,13 @@ function buildScopeBlock(
   const fields = [
     { label: wording.period, value: formatExportPeriod(options, language) },
     { label: wording.includedSections, value: sectionNames.join(", ") },
-  ];
+  ].filter(({ value }) => value);
   if (options.sections.includes("documents")) {
     const value = wording.documentDetails[options.documentDetail];
     fields.push({ label: wording.sections.documents, value });
   }
+  if (options.sections.includes("files"))
+    fields.push({ label: wording.sections.files, value: wording.fileDetails });
   fields.push({ label: wording.exportDate, value: formatLongDate(today, language) });
   return { type: "fields", title: null, fields };
 }
@@ -123,29 +141,55 @@ function buildMedicineBlocks(
   ];
 }
 
+/** The last value of the period and the one before it. The timeline prints every one. */
+function buildResultBlocks(
+  seriesList: MeasurementSeries[],
+  { from, to }: ExportOptions,
+  language: Language,
+): PrintoutBlock[] {
+  const seriesInPeriod = seriesList.map((series) => ({
+    ...series,
+    points: series.points.filter(({ date }) => (!from || date >= from) && (!to || date <= to)),
+  }));
+  const lines = formatLatestValues(listLatestValues(seriesInPeriod), language);
+  const block = createLatestValuesBlock(lines, language);
+  return block ? [block] : [];
+}
+
 /** What the export prints above its timeline. */
 export function buildHistoryPrintout(
-  medicines: MedicineList,
+  { medicines, conditions, seriesList, entries }: ExportedRecord,
   options: ExportOptions,
   context: PrintoutContext,
 ): Printout {
-  const language = options.language ?? context.professional.documentLanguage;
+  const language = context.professional.documentLanguage;
   const wording = EXPORT_WORDING[language];
 
-  const blocks = [buildScopeBlock(options, context.today, language)];
+  const statedConditions = conditions.filter(
+    ({ isPrivate }) => options.includePrivate || !isPrivate,
+  );
+  const resultBlocks = buildResultBlocks(seriesList, options, language);
+  // These are named only when they print: an empty "Conditions" would say that there are none.
+  const isEmptySection: Partial<Record<ExportSection, boolean>> = {
+    conditions: statedConditions.length === 0,
+    results: resultBlocks.length === 0,
+    files: !entries.some(({ section }) => section === "files"),
+  };
+  const sections = options.sections.filter((section) => !isEmptySection[section]);
+
+  const blocks = [buildScopeBlock({ ...options, sections }, context.today, language)];
   if (options.sections.includes("allergies")) {
     const text = formatAllergies(mapNestedTexts(context.patient, isolateDirection), language);
     blocks.push({ type: "text", title: wording.sections.allergies, text, boxed: true });
   }
+  blocks.push(...createConditionBlocks(statedConditions, language));
   if (options.sections.includes("notes") && context.patient.notes) {
     blocks.push({ type: "text", title: wording.patientNotes, text: context.patient.notes });
   }
   if (options.sections.includes("medicines")) {
     blocks.push(...buildMedicineBlocks(medicines, options, language));
   }
+  blocks.push(...resultBlocks);
 
-  return createPrintout(wording.title, blocks, {
-    ...context,
-    professional: { ...context.professional, documentLanguage: language },
-  });
+  return createPrintout(wording.title, blocks, context);
 }

@@ -125,6 +125,8 @@ function listFieldValues(
       const text = options.map((option) => option.label[language]).join("\n");
       return [{ path, label, text, type: "fixed" }];
     }
+    case "conditions":
+    case "latestValues":
     case "medicines":
     case "allergies":
       return [{ path, label, text: hasValue(value) ? wording.fromRecord : "", type: "fixed" }];

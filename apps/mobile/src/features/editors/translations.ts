@@ -14,6 +14,25 @@ export const editorsTranslations = defineTranslations({
       statement: "Statement",
       statementPlaceholder: "Optional. It prints below the period of leave.",
     },
+    agreement: {
+      label_one: "The patient agreed to this condition being stated",
+      label_other: "The patient agreed to these conditions being stated",
+      subtitle: "The document prints a line that says so.",
+      title: "Patient's agreement",
+    },
+    conditions: {
+      confirmList: "Use the conditions as ticked",
+      empty: "No conditions are on record.",
+      private: "Private",
+      resolved: "Resolved",
+      subject: "the conditions and values",
+    },
+    confirmation: {
+      label_one: "This medicine can be listed",
+      label_other: "These medicines can be listed",
+      subtitle: "This patient has a private condition, which a medicine may reveal.",
+      title: "Check the medicines",
+    },
     exams: {
       add: "Add exam",
       emptyMessage: "Add each test or image that you are requesting.",
@@ -136,6 +155,16 @@ export const editorsTranslations = defineTranslations({
       remove: "Remove from the draft",
       title: "Not part of this form",
     },
+    values: {
+      confirmList: "Use the values as ticked",
+      showAll: "Show all {{total}} values",
+    },
+    valueSheet: {
+      empty: "No values are on record.",
+      subject: "the values",
+      subtitle: "It prints with its unit and date.",
+      title: "Latest value",
+    },
   },
   "pt-BR": {
     certificate: {
@@ -149,6 +178,25 @@ export const editorsTranslations = defineTranslations({
       startDate: "Data de início",
       statement: "Texto adicional",
       statementPlaceholder: "Opcional. É impresso abaixo do período de afastamento.",
+    },
+    agreement: {
+      label_one: "O paciente autorizou informar esta condição",
+      label_other: "O paciente autorizou informar estas condições",
+      subtitle: "O documento sai com uma linha que registra isso.",
+      title: "Autorização do paciente",
+    },
+    conditions: {
+      confirmList: "Usar as condições marcadas",
+      empty: "Nenhuma condição registrada.",
+      private: "Sigilosa",
+      resolved: "Resolvida",
+      subject: "as condições e medidas",
+    },
+    confirmation: {
+      label_one: "Este medicamento pode constar",
+      label_other: "Estes medicamentos podem constar",
+      subtitle: "Este paciente tem uma condição sigilosa, que um medicamento pode revelar.",
+      title: "Confira os medicamentos",
     },
     exams: {
       add: "Adicionar exame",
@@ -271,6 +319,16 @@ export const editorsTranslations = defineTranslations({
       error: "Remova antes de emitir.",
       remove: "Remover do rascunho",
       title: "Não faz parte deste formulário",
+    },
+    values: {
+      confirmList: "Usar os valores marcados",
+      showAll: "Ver os {{total}} valores",
+    },
+    valueSheet: {
+      empty: "Nenhuma medida ou resultado registrado.",
+      subject: "as medidas",
+      subtitle: "É impresso com a unidade e a data.",
+      title: "Último valor",
     },
   },
 });

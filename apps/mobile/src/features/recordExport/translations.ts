@@ -33,6 +33,12 @@ export const recordExportTranslations = defineTranslations({
       from: "From",
       to: "To",
     },
+    privacy: {
+      title: "Private conditions",
+      include: "Show them in the PDF",
+      warning:
+        "Medicines, results, documents, notes and files may still reveal them. The FHIR file always holds them.",
+    },
     screen: {
       title: "Export record",
       sharePdf: "Share PDF",
@@ -103,6 +109,12 @@ export const recordExportTranslations = defineTranslations({
       custom: "Escolher datas",
       from: "De",
       to: "Até",
+    },
+    privacy: {
+      title: "Condições sigilosas",
+      include: "Mostrar no PDF",
+      warning:
+        "Medicamentos, resultados, documentos, anotações e arquivos ainda podem revelá-las. O arquivo FHIR sempre as inclui.",
     },
     screen: {
       title: "Exportar prontuário",

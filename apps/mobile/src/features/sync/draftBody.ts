@@ -112,7 +112,9 @@ function listFieldLines(field: FieldDefinition, fields: FieldValues, language: L
       return readRows(fields.medicineAmounts).map(({ medicine = "", amount }) =>
         joinParts([describeTick(medicine), amount]),
       );
+    case "conditions":
     case "allergies":
+    case "latestValues":
       return [];
     default:
       return [readText(value)];

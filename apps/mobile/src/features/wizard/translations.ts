@@ -66,6 +66,10 @@ export const wizardTranslations = defineTranslations({
     },
     localPreview: {
       message: "This preview was made on this phone. It updates when you reconnect.",
+      messageWithoutConditions:
+        "This preview was made on this phone, without the patient's conditions and values. It updates when you reconnect.",
+      messageWithoutHistory:
+        "This preview was made on this phone, without the patient's current medicines, conditions and values. It updates when you reconnect.",
       messageWithoutMedicines:
         "This preview was made on this phone, without the patient's current medicines. It updates when you reconnect.",
       title: "Alerts have not been checked",
@@ -173,6 +177,10 @@ export const wizardTranslations = defineTranslations({
     },
     localPreview: {
       message: "Esta prévia foi gerada neste celular. Ela será atualizada quando a conexão voltar.",
+      messageWithoutConditions:
+        "Esta prévia foi gerada neste celular, sem as condições e medidas do paciente. Ela será atualizada quando a conexão voltar.",
+      messageWithoutHistory:
+        "Esta prévia foi gerada neste celular, sem os medicamentos em uso, as condições e as medidas do paciente. Ela será atualizada quando a conexão voltar.",
       messageWithoutMedicines:
         "Esta prévia foi gerada neste celular, sem os medicamentos em uso do paciente. Ela será atualizada quando a conexão voltar.",
       title: "Alertas não verificados",

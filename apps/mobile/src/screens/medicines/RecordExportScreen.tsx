@@ -11,10 +11,12 @@ import { ChoiceChips } from "../../components/fields/ChoiceChips";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Card } from "../../components/primitives/Card";
+import { useConditions } from "../../features/conditions/hooks/useConditions";
 import { usePatient } from "../../features/patients/hooks/usePatient";
 import { useLoadHistoryPdfSourceMutation } from "../../features/recordExport/api";
 import { ExportDetailCard } from "../../features/recordExport/components/ExportDetailCard";
 import { ExportPeriodCard } from "../../features/recordExport/components/ExportPeriodCard";
+import { ExportPrivacyCard } from "../../features/recordExport/components/ExportPrivacyCard";
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
 import { LANGUAGE_OPTIONS } from "../../features/settings/languageOptions";
@@ -26,12 +28,14 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
   const { t } = useTranslation("recordExport");
   const { patientId } = route.params;
   const { patient } = usePatient(patientId);
+  const { conditions } = useConditions(patientId);
   const { documentLanguage } = useProfessional();
   const [loadPdfSource] = useLoadHistoryPdfSourceMutation();
   const { sharePdf, isSharing, error } = useSharePdf();
   const [options, setOptions] = useState<ExportOptions>({
     sections: EXPORT_SECTIONS,
     documentDetail: "full",
+    includePrivate: false,
     language: documentLanguage,
   });
   const isValid = options.sections.length > 0 && !findPeriodError(options.from, options.to);
@@ -65,6 +69,9 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
         sections={options.sections}
         onChange={(sections) => changeOptions({ sections })}
       />
+      {conditions?.some(({ isPrivate }) => isPrivate) && (
+        <ExportPrivacyCard options={options} onChange={changeOptions} />
+      )}
       {options.sections.includes("documents") && (
         <ExportDetailCard
           detail={options.documentDetail}

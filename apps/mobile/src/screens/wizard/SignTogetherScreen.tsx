@@ -4,15 +4,16 @@ import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { usePatientDrafts } from "../../features/documents/hooks/usePatientDrafts";
-import { usePatientContext } from "../../features/editors/hooks/usePatientContext";
+import { usePatientContext, usesOverview } from "../../features/editors/hooks/usePatientContext";
 import { BatchReview } from "../../features/wizard/components/BatchReview";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function SignTogetherScreen({ route }: MainScreenProps<"SignTogether">): ReactElement {
   const { t } = useTranslation("wizard");
   const { patientId, documentIds } = route.params;
-  const { context, patientQuery } = usePatientContext(patientId);
   const { drafts, query, setSelected } = usePatientDrafts(patientId, documentIds);
+  const loadsOverview = drafts?.some(({ body }) => usesOverview(body));
+  const { context, patientQuery } = usePatientContext(patientId, { loadsOverview });
 
   if (context && drafts)
     return (

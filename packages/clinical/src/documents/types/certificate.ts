@@ -4,12 +4,13 @@ import {
   formatShortDate,
   getLastDay,
   joinParts,
-  type LocalizedFieldErrors,
   type Language,
 } from "../../common";
 import {
+  addAgreementLine,
   findMergeProblem,
   resolveMergeFields,
+  validateDisclosures,
   validateGeneralTemplate,
 } from "../../generalDocuments";
 import type { LabelledValue, PrintoutBlock } from "../../printouts";
@@ -119,6 +120,8 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     "certificateStart",
     "icdCode",
     "diagnosisConsent",
+    "agreedConditionsChecksum",
+    "confirmedMedicines",
     "bodyText",
     "blankValues",
   ],
@@ -136,7 +139,7 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
 
   validateIssue(body, context, original) {
     const { certificateDays, certificateStart } = body;
-    const errors: LocalizedFieldErrors = {};
+    const errors = validateDisclosures(body, context);
     if (certificateDays === null) errors.certificateDays = MESSAGES.invalidDayCount;
     if (!certificateStart) {
       errors.certificateStart = MESSAGES.missingStart;
@@ -177,7 +180,10 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
         { type: "text", title: null, text: wording.consent },
       );
     }
-    return { title: wording.titles[profession], blocks };
+    return {
+      title: wording.titles[profession],
+      blocks: addAgreementLine(blocks, wording.consent, body, context),
+    };
   },
 
   extractFacts: ({ certificateDays, certificateStart }) => ({

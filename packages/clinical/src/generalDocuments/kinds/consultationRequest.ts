@@ -2,7 +2,13 @@ import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../commo
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createConditionBlocks,
+  createLatestValuesBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import {
   createHistoryCard,
   PATIENT_CLINICIAN_FIELD,
@@ -129,7 +135,7 @@ export const consultationRequest = defineKind({
   summaryKeys: ["questions"],
   formatSummary: ({ facts, printed }) =>
     joinParts([facts.text, printed.questions.replaceAll("\n", " ")]),
-  buildBlocks({ printed, language }, { patient }) {
+  buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     const questions = joinParts([printed.questions, printed.otherQuestions], "\n");
     return [
@@ -140,6 +146,8 @@ export const consultationRequest = defineKind({
       ]),
       createTextBlock(null, wording.formatOpening(patient.name)),
       createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
+      ...createConditionBlocks(tickedConditions, language),
+      createLatestValuesBlock(printed.latestValues, language),
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),
       createListBlock(wording.questions, questions, { ordered: true }),

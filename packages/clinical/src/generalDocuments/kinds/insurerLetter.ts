@@ -4,7 +4,9 @@ import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
 import {
   createAllergiesBlock,
+  createConditionBlocks,
   createDiagnosisBlock,
+  createLatestValuesBlock,
   createMedicinesBlock,
   createNotesBlock,
 } from "./sharedBlocks";
@@ -106,7 +108,7 @@ export const insurerLetter = defineKind({
     subject: printed.item,
     text: joinParts([printed.insurer, printed.justification || printed.risk || printed.treatments]),
   }),
-  buildBlocks({ printed, language }, { patient }) {
+  buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     return [
       createFieldsBlock([
@@ -116,7 +118,9 @@ export const insurerLetter = defineKind({
       createTextBlock(null, wording.formatOpening(patient.name)),
       createTextBlock(wording.item, printed.item),
       createDiagnosisBlock(printed.diagnosis, language),
+      ...createConditionBlocks(tickedConditions, language),
       createTextBlock(wording.justification, printed.justification),
+      createLatestValuesBlock(printed.latestValues, language),
       createListBlock(wording.treatments, printed.treatments),
       createTextBlock(wording.risk, printed.risk),
       createMedicinesBlock(printed.medicines, language),

@@ -2,7 +2,13 @@ import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../commo
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
-import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createConditionBlocks,
+  createLatestValuesBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import {
   createHistoryCard,
   RECIPIENT_FIELD,
@@ -114,7 +120,7 @@ export const referral = defineKind({
   }),
   summaryKeys: ["urgency"],
   formatSummary: ({ facts, printed }) => joinParts([printed.urgency, facts.text]),
-  buildBlocks({ printed, language }, { patient }) {
+  buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     return [
       createFieldsBlock([
@@ -125,7 +131,9 @@ export const referral = defineKind({
       createTextBlock(null, wording.formatOpening(patient.name)),
       createTextBlock(wording.question, printed.question),
       createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
+      ...createConditionBlocks(tickedConditions, language),
       createListBlock(wording.treatments, printed.treatments),
+      createLatestValuesBlock(printed.latestValues, language),
       createTextBlock(wording.results, printed.results),
       createMedicinesBlock(printed.medicines, language),
       createAllergiesBlock(printed.allergies, language),

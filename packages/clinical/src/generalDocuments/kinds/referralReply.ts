@@ -1,7 +1,13 @@
 import { pickLocalized } from "../../common";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
-import { createAllergiesBlock, createMedicinesBlock, createNotesBlock } from "./sharedBlocks";
+import {
+  createAllergiesBlock,
+  createConditionBlocks,
+  createLatestValuesBlock,
+  createMedicinesBlock,
+  createNotesBlock,
+} from "./sharedBlocks";
 import { createHistoryCard, PATIENT_CLINICIAN_FIELD } from "./sharedFields";
 
 const WORDING = {
@@ -102,12 +108,14 @@ export const referralReply = defineKind({
     createHistoryCard({ isTickedByDefault: true, isForColleague: true }),
   ],
   extractFacts: ({ printed }) => ({ subject: printed.recipient, text: printed.findings }),
-  buildBlocks({ printed, language }, { patient }) {
+  buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     return [
       createFieldsBlock([[wording.recipient, printed.recipient]]),
       createTextBlock(null, wording.formatOpening(patient.name)),
       createTextBlock(wording.findings, printed.findings),
+      ...createConditionBlocks(tickedConditions, language),
+      createLatestValuesBlock(printed.latestValues, language),
       createTextBlock(wording.treatmentGiven, printed.treatmentGiven),
       createListBlock(wording.medicineChanges, printed.medicineChanges),
       createMedicinesBlock(printed.medicines, language),

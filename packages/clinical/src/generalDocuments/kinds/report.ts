@@ -4,7 +4,9 @@ import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
 import {
   createAllergiesBlock,
+  createConditionBlocks,
   createDiagnosisBlock,
+  createLatestValuesBlock,
   createMedicinesBlock,
   createNotesBlock,
 } from "./sharedBlocks";
@@ -114,12 +116,14 @@ export const report = defineKind({
     subject: printed.requester,
     text: printed.findings || printed.history || printed.treatments || printed.bodyText,
   }),
-  buildBlocks({ printed, language }) {
+  buildBlocks({ printed, tickedConditions, language }) {
     const wording = WORDING[language];
     return [
       createFieldsBlock([[wording.requester, printed.requester]]),
       createTextBlock(wording.history, printed.history),
+      ...createConditionBlocks(tickedConditions, language),
       createTextBlock(wording.findings, printed.findings),
+      createLatestValuesBlock(printed.latestValues, language),
       createDiagnosisBlock(printed.diagnosis, language),
       createListBlock(wording.treatments, printed.treatments),
       createTextBlock(wording.response, printed.response),

@@ -1,20 +1,34 @@
-import type { Language } from "../../common";
+import { pickLocalized, type Language } from "../../common";
+import type { Condition } from "../../conditions";
 import type { PrintoutBlock } from "../../printouts";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
-import { ALLERGIES_LABEL, MEDICINES_LABEL, PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
+import { formatStatedCondition } from "../conditionTicks";
+import {
+  ALLERGIES_LABEL,
+  LATEST_VALUES_LABEL,
+  MEDICINES_LABEL,
+  PROCEDURE_FIELD,
+  SITE_FIELD,
+} from "./sharedFields";
 
 const WORDING = {
   en: {
     notes: "Notes",
+    condition: "Conditions",
+    procedure: "Past procedures",
     diagnosis: "Diagnosis",
     agreement: "The patient agreed to the diagnosis being stated in this document.",
   },
   "pt-BR": {
     notes: "Observações",
+    condition: "Condições clínicas",
+    procedure: "Procedimentos anteriores",
     diagnosis: "Diagnóstico",
     agreement: "Diagnóstico informado com a autorização do(a) paciente.",
   },
 };
+
+export const AGREEMENT_LINE = pickLocalized(WORDING, "agreement");
 
 export function createProcedureBlock(
   printed: Record<"procedure" | "site", string>,
@@ -24,6 +38,23 @@ export function createProcedureBlock(
     [PROCEDURE_FIELD.label[language], printed.procedure],
     [SITE_FIELD.label[language], printed.site],
   ]);
+}
+
+/** One list of conditions and one of past procedures. */
+export function createConditionBlocks(
+  conditions: Condition[],
+  language: Language,
+): PrintoutBlock[] {
+  return (["condition", "procedure"] as const).flatMap((kind) => {
+    const lines = conditions
+      .filter((condition) => condition.kind === kind)
+      .map((condition) => formatStatedCondition(condition, language));
+    return createListBlock(WORDING[language][kind], lines.join("\n")) ?? [];
+  });
+}
+
+export function createLatestValuesBlock(lines: string, language: Language): PrintoutBlock | null {
+  return createListBlock(LATEST_VALUES_LABEL[language], lines);
 }
 
 export function createMedicinesBlock(medicines: string, language: Language): PrintoutBlock | null {

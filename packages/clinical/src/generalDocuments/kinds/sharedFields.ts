@@ -7,6 +7,10 @@ export const MEDICINES_LABEL: Localized = {
   en: "Current medicines",
   "pt-BR": "Medicamentos em uso",
 };
+export const LATEST_VALUES_LABEL: Localized = {
+  en: "Latest values",
+  "pt-BR": "Últimas medidas e resultados",
+};
 export const RELATIONSHIP_LABEL: Localized = {
   en: "Relationship to the patient",
   "pt-BR": "Parentesco ou vínculo",
@@ -134,9 +138,24 @@ export function createHistoryFields({
   ];
 }
 
-export function createHistoryCard(options: HistoryOptions): FormCard<"medicines" | "allergies"> {
+export function createHistoryCard(
+  options: HistoryOptions,
+): FormCard<"conditions" | "medicines" | "allergies" | "latestValues"> {
   return {
     title: { en: "From the history", "pt-BR": "Do histórico" },
-    fields: createHistoryFields(options),
+    fields: [
+      {
+        key: "conditions",
+        type: "conditions",
+        label: {
+          en: "Conditions and past procedures",
+          "pt-BR": "Condições e procedimentos anteriores",
+        },
+        scope: "document",
+        isForColleague: options.isForColleague ?? false,
+      },
+      ...createHistoryFields(options),
+      { key: "latestValues", type: "latestValues", label: LATEST_VALUES_LABEL, scope: "document" },
+    ],
   };
 }

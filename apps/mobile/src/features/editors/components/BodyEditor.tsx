@@ -5,6 +5,7 @@ import { PrescriptionEditor } from "../../prescriptions/components/PrescriptionE
 import { CertificateEditor } from "./CertificateEditor";
 import { ExamEditor } from "./ExamEditor";
 import { GeneralDocumentEditor } from "./GeneralDocumentEditor";
+import { MergePatientContext } from "./MergeToolbar";
 
 const EDITORS: Record<DocumentType, ComponentType<BodyEditorProps>> = {
   prescription: PrescriptionEditor,
@@ -15,5 +16,9 @@ const EDITORS: Record<DocumentType, ComponentType<BodyEditorProps>> = {
 
 export function BodyEditor(props: BodyEditorProps): ReactElement {
   const Editor = EDITORS[props.body.type];
-  return <Editor {...props} />;
+  return (
+    <MergePatientContext value={props.target?.patientId ?? null}>
+      <Editor {...props} />
+    </MergePatientContext>
+  );
 }

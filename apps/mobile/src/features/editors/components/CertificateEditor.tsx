@@ -13,6 +13,7 @@ import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { BlankFields } from "./BlankFields";
+import { DisclosureCards } from "./DisclosureCards";
 
 function formatLastDay(
   { certificateDays, certificateStart }: DocumentBody,
@@ -103,6 +104,9 @@ export function CertificateEditor({
             onChange={(blankValues) => onChange({ blankValues })}
           />
         </Card>
+      )}
+      {target && (
+        <DisclosureCards body={body} target={target} errors={errors} onChange={onChange} />
       )}
     </>
   );

@@ -1,26 +1,24 @@
 import {
-  areAllergiesTicked,
   hasValue,
   isFieldApplicable,
+  isHistoryField,
   isTemplateField,
   readText,
   type FieldDefinition,
   type FieldValues,
   type FormCard,
 } from "@rubrica/clinical/generalDocuments";
-import { formatAllergies } from "@rubrica/clinical/patients";
 import { createContext, use, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
-import { FieldFrame } from "../../../components/fields/FieldFrame";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
-import { MedicinesField } from "./MedicinesField";
+import { HistoryField } from "./HistoryField";
 import { TreatmentPicker } from "./TreatmentPicker";
 import { ValueField } from "./ValueField";
 
@@ -33,8 +31,16 @@ type SharedProps = Omit<BodyEditorProps, "body"> & {
 };
 
 /** A field that no longer applies stays while it has text, so that nothing typed is hidden. */
-function isFieldVisible(field: FieldDefinition, fields: FieldValues, isTemplate: boolean): boolean {
-  if (isTemplate && !isTemplateField(field)) return false;
+function isFieldVisible(
+  field: FieldDefinition,
+  fields: FieldValues,
+  target: BodyEditorProps["target"],
+): boolean {
+  if (!target && !isTemplateField(field)) return false;
+  if (field.type === "latestValues") {
+    const values = target?.context.latestValues;
+    return values !== undefined && (values.length > 0 || hasValue(fields.latestValues));
+  }
   return isFieldApplicable(field, fields) || hasValue(fields[field.key]);
 }
 
@@ -47,36 +53,23 @@ function CardField({
   target,
 }: SharedProps & { field: FieldDefinition }): ReactElement | null {
   const { t } = useTranslation("editors");
-  const language = useLanguage();
   const fields = use(FieldValuesContext);
-  if (!isFieldVisible(field, fields, target === null)) return null;
+  if (!isFieldVisible(field, fields, target)) return null;
 
   const value = fields[field.key];
-  const includesAllergies = field.type === "allergies" && areAllergiesTicked(field, fields);
-  const medicinesField = field.type === "medicines" && target && (
-    <MedicinesField
-      field={field}
-      fields={fields}
-      patientId={target.patientId}
-      errors={errors}
-      onFieldChange={onFieldChange}
-    />
-  );
 
   return (
     <View style={[styles.field, field.type === "time" && styles.narrowField]}>
-      {medicinesField}
-      {field.type === "allergies" && target && (
-        <FieldFrame label={field.label[language]} error={errors["fields.allergies"]}>
-          <Checkbox
-            label={t("fields.includeAllergies")}
-            hint={formatAllergies(target.context.patient, language)}
-            isChecked={includesAllergies}
-            onChange={(allergies) => onFieldChange(field, { allergies })}
-          />
-        </FieldFrame>
+      {isHistoryField(field) && target && (
+        <HistoryField
+          field={field}
+          fields={fields}
+          target={target}
+          errors={errors}
+          onFieldChange={onFieldChange}
+        />
       )}
-      {field.type !== "medicines" && field.type !== "allergies" && (
+      {!isHistoryField(field) && (
         <ValueField
           field={field}
           value={value}
@@ -117,7 +110,7 @@ export function FieldsCard({
 }: SharedProps & { card: FormCard }): ReactElement | null {
   const language = useLanguage();
   const fields = use(FieldValuesContext);
-  if (!card.fields.some((field) => isFieldVisible(field, fields, target === null))) return null;
+  if (!card.fields.some((field) => isFieldVisible(field, fields, target))) return null;
 
   // Rest props would be a new object at each keystroke, and would render the whole card.
   const sharedProps = { diagnosisConsent, onChange, onFieldChange, errors, target };

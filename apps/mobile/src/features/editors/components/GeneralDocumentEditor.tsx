@@ -15,6 +15,7 @@ import { useProfessional } from "../../../store/hooks";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { useFieldChanges } from "../hooks/useFieldChanges";
 import { BlankFields } from "./BlankFields";
+import { DisclosureCards } from "./DisclosureCards";
 import { FieldsCard, FieldValuesContext } from "./FieldsCard";
 import { LastFocusProvider } from "./LastFocusProvider";
 import { MergeTextField } from "./MergeTextField";
@@ -111,6 +112,9 @@ export function GeneralDocumentEditor({
         target?.context.medicines.map((medicine) => (
           <StillTakingQuestion key={medicine.id} patientId={target.patientId} medicine={medicine} />
         ))}
+      {target && (
+        <DisclosureCards body={body} target={target} errors={errors} onChange={onChange} />
+      )}
       {target && body.kind === "consent" && (
         <PatientSignatureCard
           body={body}

@@ -43,7 +43,7 @@ function MedicineChecklist({
 }: ChecklistProps): ReactElement {
   const { t } = useTranslation("editors");
   const language = useLanguage();
-  const offeredMedicines = useOfferedMedicines(context);
+  const offeredMedicines = useOfferedMedicines(context.patient.id, context);
   const draftMedicines = offeredMedicines.filter(({ isDraft }) => isDraft);
   const tickedMedicines = listTickedMedicines(field, fields, offeredMedicines);
   const staleProblem = findStaleMedicinesProblem(field, fields, offeredMedicines);

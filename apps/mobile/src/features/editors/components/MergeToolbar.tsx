@@ -3,17 +3,24 @@ import {
   formatMergeField,
   MERGE_FIELD_LABELS,
   TOOTH_BLANK_NAME,
+  VALUE_FIELD_PREFIX,
 } from "@rubrica/clinical/generalDocuments";
-import type { ReactElement } from "react";
+import { createContext, use, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "../../../components/buttons/Chip";
 import { ChipScroller } from "../../../components/buttons/ChipScroller";
 import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
+import { LatestValueSheet } from "./LatestValueSheet";
+
+/** The chips before "Latest value", which stands for every value's merge field. */
+const LEADING_FIELD_COUNT = 2;
+
+/** The patient whose values the toolbars offer. Null in a template. */
+export const MergePatientContext = createContext<string | null>(null);
 
 export type Insertion = {
-  label: string;
   text: string;
   /** The part of `text` to select after inserting, so that typing replaces it. */
   selectedText?: string;
@@ -29,6 +36,8 @@ export function MergeToolbar({ fieldLabel, offersBlanks, onInsert }: Props): Rea
   const { t } = useTranslation("editors");
   const language = useLanguage();
   const { profession, documentLanguage } = useProfessional();
+  const patientId = use(MergePatientContext);
+  const [isValueSheetOpen, setIsValueSheetOpen] = useState(false);
   // A blank's name becomes part of the text, so it follows the document language.
   const newBlankName = t("mergeToolbar.newBlankName", { lng: documentLanguage });
   const newBlank = {
@@ -45,21 +54,44 @@ export function MergeToolbar({ fieldLabel, offersBlanks, onInsert }: Props): Rea
     label: label[language],
     text: formatMergeField(name),
   }));
-  const insertions: Insertion[] = [...(offersBlanks ? blanks : []), ...mergeFields];
+
+  function insertValueField(seriesKey: string): void {
+    setIsValueSheetOpen(false);
+    onInsert({ text: formatMergeField(VALUE_FIELD_PREFIX + seriesKey) });
+  }
+
+  function renderChip({ label, ...insertion }: Insertion & { label: string }): ReactElement {
+    return (
+      <Chip
+        key={label}
+        icon="add"
+        label={label}
+        accessibleName={t("mergeToolbar.insert", { label })}
+        onPress={() => onInsert(insertion)}
+      />
+    );
+  }
 
   return (
     <View role="toolbar" aria-label={t("mergeToolbar.name", { fieldLabel })}>
       <ChipScroller>
-        {insertions.map((insertion) => (
-          <Chip
-            key={insertion.label}
-            icon="add"
-            label={insertion.label}
-            accessibleName={t("mergeToolbar.insert", { label: insertion.label })}
-            onPress={() => onInsert(insertion)}
-          />
-        ))}
+        {offersBlanks && blanks.map(renderChip)}
+        {mergeFields.slice(0, LEADING_FIELD_COUNT).map(renderChip)}
+        <Chip
+          icon="list"
+          label={t("valueSheet.title")}
+          accessibleName={t("mergeToolbar.insert", { label: t("valueSheet.title") })}
+          onPress={() => setIsValueSheetOpen(true)}
+        />
+        {mergeFields.slice(LEADING_FIELD_COUNT).map(renderChip)}
       </ChipScroller>
+      {isValueSheetOpen && (
+        <LatestValueSheet
+          patientId={patientId}
+          onSelect={insertValueField}
+          onClose={() => setIsValueSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,10 @@
 import { calendarDateSchema } from "@rubrica/clinical/common";
-import { readText, timeSchema, type FieldDefinition } from "@rubrica/clinical/generalDocuments";
+import {
+  readText,
+  timeSchema,
+  type FieldDefinition,
+  type HistoryFieldDefinition,
+} from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
@@ -14,7 +19,7 @@ import { MultiChoiceField } from "./MultiChoiceField";
 import { PlanRowsField } from "./PlanRowsField";
 import { SectionsField } from "./SectionsField";
 
-type StandaloneField = Exclude<FieldDefinition, { type: "medicines" | "allergies" }>;
+type StandaloneField = Exclude<FieldDefinition, HistoryFieldDefinition>;
 
 type Props = Omit<FieldEditorProps<StandaloneField>, "onChange"> & {
   onFieldChange: FieldChangeHandler;

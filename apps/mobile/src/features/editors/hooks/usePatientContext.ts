@@ -1,4 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
+import type { DocumentBody } from "@rubrica/clinical/documents";
+import { usesConditions, usesLatestValues } from "@rubrica/clinical/generalDocuments";
 import { listLetterMedicines, type MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
@@ -7,6 +9,8 @@ import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useProfessional, useToday } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { getZonedDateTime } from "../../../utils/zonedTime";
+import { useConditions } from "../../conditions/hooks/useConditions";
+import { useLatestValues } from "./useLatestValues";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { usePatient } from "../../patients/hooks/usePatient";
 
@@ -14,6 +18,8 @@ export type PatientContext = DocumentContext & {
   patient: Patient;
   /** While false, the medicine list is empty whatever the patient takes. */
   areMedicinesLoaded: boolean;
+  /** True while a draft uses the conditions or values, and they have not loaded. */
+  isOverviewMissing: boolean;
   /** Null until it has loaded, and for a patient who is only on this phone. */
   medicineList: MedicineList | null;
 };
@@ -26,8 +32,16 @@ type PatientContextResult = {
   medicinesQuery: LoadQuery;
 };
 
-/** The context does not wait for the medicines, so a slow connection never delays writing. */
-export function usePatientContext(patientId: string | null): PatientContextResult {
+/** True when `body` needs the conditions or the latest values, which come in the patient's overview. */
+export function usesOverview(body: DocumentBody): boolean {
+  return usesConditions(body) || usesLatestValues(body);
+}
+
+/** The context waits only for the patient, so a slow connection never delays writing. */
+export function usePatientContext(
+  patientId: string | null,
+  { loadsOverview = false } = {},
+): PatientContextResult {
   const professional = useProfessional();
   const today = useToday();
   const { patient, query: patientQuery } = usePatient(patientId);
@@ -37,6 +51,9 @@ export function usePatientContext(patientId: string | null): PatientContextResul
   );
   const medicines = medicinesQuery.currentData;
   const areMedicinesLoaded = isLocalOnly || medicines !== undefined;
+  const overviewPatientId = loadsOverview ? patientId : null;
+  const { conditions } = useConditions(overviewPatientId, { refetchesOnMount: true });
+  const { latestValues } = useLatestValues(overviewPatientId);
 
   const context = useMemo(() => {
     if (!patient) return null;
@@ -48,10 +65,22 @@ export function usePatientContext(patientId: string | null): PatientContextResul
       getCurrentDateTime: () =>
         getZonedDateTime(new Date().toISOString(), professional.utcOffsetMinutes),
       medicines: medicines ? listLetterMedicines(medicines, language) : [],
+      conditions,
+      latestValues,
       areMedicinesLoaded,
+      isOverviewMissing: loadsOverview && conditions === undefined,
       medicineList: medicines ?? null,
     };
-  }, [patient, professional, today, medicines, areMedicinesLoaded]);
+  }, [
+    patient,
+    professional,
+    today,
+    medicines,
+    areMedicinesLoaded,
+    conditions,
+    latestValues,
+    loadsOverview,
+  ]);
 
   return { context, patientQuery, medicinesQuery };
 }

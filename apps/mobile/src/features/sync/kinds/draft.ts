@@ -7,6 +7,7 @@ import {
   normalizeBody,
   type ClinicalDocument,
 } from "@rubrica/clinical/documents";
+import { NO_DISCLOSURE_APPROVALS, removeRecordTicks } from "@rubrica/clinical/generalDocuments";
 import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listDocumentTags } from "../../../api/cacheTags";
@@ -49,8 +50,14 @@ declare module "../../../store/outboxItems" {
 function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThunk<Promise<number>> {
   return async (dispatch) => {
     const { body, patientName, conflictCopyAt, ...references } = content;
-    // An edit keeps what it omits, and a body that a template replaced has no `signedWordingHash`.
-    const request = { signedWordingHash: null, ...body, ...references, id };
+    // An edit keeps what it omits, and a body that a template replaced lacks these keys.
+    const request = {
+      signedWordingHash: null,
+      ...NO_DISCLOSURE_APPROVALS,
+      ...body,
+      ...references,
+      id,
+    };
     if (baseRevision === null) {
       const createRequest = { ...request, writtenAt, conflictCopyAt };
       await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
@@ -140,6 +147,8 @@ export const draftKind: OutboxKindDefinition<"draft"> = {
   getMoveChanges: ({ body }) => ({
     body: {
       ...body,
+      ...NO_DISCLOSURE_APPROVALS,
+      fields: removeRecordTicks(body.fields),
       diagnosisConsent: false,
       patientSignature: null,
       signedWordingHash: null,

@@ -6,6 +6,14 @@ import type { PreviewReview } from "../hooks/usePreviewReview";
 
 type Props = { preview: PreviewReview; context: PatientContext };
 
+function getMessageKey({
+  areMedicinesLoaded,
+  isOverviewMissing,
+}: PatientContext): `message${"" | "WithoutMedicines" | "WithoutConditions" | "WithoutHistory"}` {
+  if (areMedicinesLoaded) return isOverviewMissing ? "messageWithoutConditions" : "message";
+  return isOverviewMissing ? "messageWithoutHistory" : "messageWithoutMedicines";
+}
+
 export function LocalPreviewNotice({ preview, context }: Props): ReactElement | null {
   const { t } = useTranslation("wizard");
   if (preview.reviews || !preview.isDisconnected) return null;
@@ -13,11 +21,7 @@ export function LocalPreviewNotice({ preview, context }: Props): ReactElement | 
     <AlertCard
       tone="warning"
       title={t("localPreview.title")}
-      message={
-        context.areMedicinesLoaded
-          ? t("localPreview.message")
-          : t("localPreview.messageWithoutMedicines")
-      }
+      message={t(`localPreview.${getMessageKey(context)}`)}
     />
   );
 }

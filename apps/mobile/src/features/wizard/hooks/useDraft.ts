@@ -4,6 +4,7 @@ import { shallowEqual, useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { isUnsynced, type DraftItem, type LocalDraftContent } from "../../../store/outboxItems";
+import { usesOverview } from "../../editors/hooks/usePatientContext";
 import {
   closeDraft,
   discardDraft,
@@ -35,7 +36,7 @@ export type DraftActions = {
 /** What typing in a draft's body leaves unchanged. */
 export type DraftSummary = Pick<DraftItem, "id" | "rejection"> &
   Pick<LocalDraftContent, "patientId" | "replacesId"> &
-  Pick<DocumentBody, "type" | "kind"> & { editorKey: string };
+  Pick<DocumentBody, "type" | "kind"> & { editorKey: string; usesOverview: boolean };
 
 type DraftEditor = {
   summary: DraftSummary | undefined;
@@ -48,7 +49,16 @@ function selectSummary(state: RootState, editorKey: string): DraftSummary | unde
   if (!draft) return undefined;
   const { id, rejection } = draft;
   const { patientId, replacesId, body } = draft.content;
-  return { editorKey, id, rejection, patientId, replacesId, type: body.type, kind: body.kind };
+  return {
+    editorKey,
+    id,
+    rejection,
+    patientId,
+    replacesId,
+    type: body.type,
+    kind: body.kind,
+    usesOverview: usesOverview(body),
+  };
 }
 
 function selectBody(state: RootState, editorKey: string): DocumentBody {

@@ -26,6 +26,7 @@ export function useWizardDraft(source: WizardParams): {
   const draftQuery = useExistingDraft(source.draftId, actions);
   const { context, patientQuery } = usePatientContext(
     summary?.patientId ?? source.patientId ?? null,
+    { loadsOverview: summary?.usesOverview },
   );
   const original = useGetDocumentQuery(summary?.replacesId ?? skipToken).currentData;
 
