@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { DentalChart, ToothState } from "@rubrica/clinical/dentistry";
 import { filterHistoryEntries, type HistoryPage } from "@rubrica/clinical/history";
 import { describe, expect, test } from "vitest";
+import { createAttachment } from "../support/attachments";
 import { buildPlanBody, issuePlan, markTeeth, tickRow } from "../support/dentalRecords";
 import { createCompleteContent } from "../support/generalDocuments";
 import { createNote } from "../support/historyRecords";
@@ -145,9 +146,10 @@ describe("a missing tooth", () => {
 });
 
 describe("a tooth's entries", () => {
-  test("are the notes and documents whose structured teeth name it", async () => {
+  test("are the notes, files and documents whose structured teeth name it", async () => {
     const expectedEntries = [
       await createNote(account, patient.id, { teeth: ["36", "37"] }),
+      await createAttachment(account, patient.id, { teeth: "35,36" }),
       await issuePlan(account, patient.id, [{ teeth: "11" }, { teeth: "36" }]),
       await issueAftercare("Dente [[Dente]]", { Dente: "36" }),
       await issueAftercare("Tooth 36"),
@@ -161,6 +163,7 @@ describe("a tooth's entries", () => {
 
   test("exclude a number in prose", async () => {
     await createNote(account, patient.id, { text: "Temp 36.5, pain in tooth 36" });
+    await createAttachment(account, patient.id, { title: "Result 36" });
     await issueDocument(account, patient.id, {
       type: "other",
       title: "Letter",

@@ -6,6 +6,7 @@ import { patientFieldsSchema, type Patient, type PatientFields } from "@rubrica/
 import { baseApi } from "../../apps/mobile/src/store/baseApi";
 import "../../apps/mobile/src/features/documents/api";
 import "../../apps/mobile/src/features/history/api";
+import "../../apps/mobile/src/store/historyQuery";
 import {
   closeDraft,
   openDraft,
@@ -110,21 +111,22 @@ export async function signTogether(
   return (await callEndpoint(phone, "issueBatch", { documents, pin }).unwrap()).documents;
 }
 
-/** The first page of a patient's timeline, as the phone shows it. */
-export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
-  const { items, loadedAt } = (await callEndpoint(phone, "listHistory", { patientId })).data
-    .pages[0];
+/** What the phone merges into a patient's list that was requested at `loadedAt`. */
+export function listChangesSince(phone: SimulatedPhone, patientId: string, loadedAt: number) {
   const state = phone.getState();
-  const changes = listRowChanges(
+  return listRowChanges(
     selectWritesSince(state, loadedAt),
     selectClosedItems(state),
     state.session.professional!.utcOffsetMinutes,
     "en",
-  );
-  return mergeDatedRows<HistoryEntry>(
-    items,
-    changes.filter((change) => change.patientId === patientId),
-  );
+  ).filter((change) => change.patientId === patientId);
+}
+
+/** The first page of a patient's timeline, as the phone shows it. */
+export async function loadTimeline(phone: SimulatedPhone, patientId: string) {
+  const { items, loadedAt } = (await callEndpoint(phone, "listHistory", { patientId })).data
+    .pages[0];
+  return mergeDatedRows<HistoryEntry>(items, listChangesSince(phone, patientId, loadedAt));
 }
 
 /** The title and text of each item in the outbox, oldest first. */

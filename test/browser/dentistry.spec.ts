@@ -1,0 +1,100 @@
+import type { Page } from "@playwright/test";
+import { issuePlan, tickRow } from "../support/dentalRecords";
+import { createNote } from "../support/historyRecords";
+import { createPatient } from "../support/records";
+import { signIn, signUpAccount } from "./support/accounts";
+import { expect, test } from "./support/fixtures";
+import { openPatient, pressButton } from "./support/patients";
+import { startTapCounter } from "./support/tapCounter";
+
+const PLAN_ROWS = [
+  { procedure: "Scaling", fee: "220" },
+  { procedure: "Root canal", teeth: "36", fee: "1.150,50" },
+  { procedure: "Surgical extraction", teeth: "38", fee: "650" },
+  { procedure: "Crown", teeth: "36", fee: "1900" },
+];
+
+async function createDentalPatient() {
+  const account = await signUpAccount({ profession: "dentist" });
+  const patient = await createPatient(account);
+  return { account, patient, plan: await issuePlan(account, patient.id, PLAN_ROWS) };
+}
+
+function getPlanCard(page: Page) {
+  return page.getByRole("button", { name: /^Plan of / });
+}
+
+async function pressRow(page: Page, procedure: string) {
+  await page.getByRole("checkbox", { name: new RegExp(`^${procedure},`) }).click();
+}
+
+test("three rows of a plan are done in 7 taps", async ({ page }) => {
+  await signIn(page, (await createDentalPatient()).account);
+  await openPatient(page);
+  const getTapCount = await startTapCounter(page);
+
+  await getPlanCard(page).click();
+  for (const { procedure } of PLAN_ROWS.slice(0, 3)) {
+    await pressRow(page, procedure);
+    await pressButton(page, "Mark as done");
+  }
+
+  expect(await getTapCount()).toBe(7);
+  await pressButton(page, "Back");
+  await expect(getPlanCard(page)).toHaveAccessibleName(
+    /3 of 4 done, Done R\$ 2,020\.50, Remaining R\$ 1,900\.00$/,
+  );
+});
+
+test("a finished plan leaves the summary, and returns when a tick is undone", async ({ page }) => {
+  const { account, plan } = await createDentalPatient();
+  for (const rowIndex of PLAN_ROWS.keys()) await tickRow(account, plan, rowIndex);
+  await signIn(page, account);
+  await openPatient(page);
+  await expect(page.getByRole("article").first()).toBeVisible();
+  await expect(getPlanCard(page)).toBeHidden();
+
+  await page.getByRole("tab", { name: "Teeth" }).click();
+  await getPlanCard(page).click();
+  await pressRow(page, "Crown");
+  await pressButton(page, "Undo");
+  await pressButton(page, "Back");
+  await page.getByRole("tab", { name: "Timeline" }).click();
+
+  await expect(getPlanCard(page)).toHaveAccessibleName(/3 of 4 done/);
+});
+
+test("a tooth on the chart opens its own entries", async ({ page }) => {
+  const { account, patient, plan } = await createDentalPatient();
+  await tickRow(account, plan, 1);
+  await createNote(account, patient.id, { text: "Temp 36.5" });
+  await signIn(page, account);
+  await openPatient(page);
+
+  await page.getByRole("tab", { name: "Teeth" }).click();
+  await pressButton(page, "Tooth 36, Treated, Planned");
+
+  await expect(page.getByRole("article")).toHaveText([
+    /Dental treatment plan/,
+    /Procedure: tooth 36.*Root canal/,
+  ]);
+});
+
+test("a procedure's last fee is offered, and is filled in only by a tap", async ({ page }) => {
+  await signIn(page, (await createDentalPatient()).account);
+  await openPatient(page);
+  await pressButton(page, "New document");
+  await page
+    .getByRole("button", { name: /^Dental treatment plan/ })
+    .first()
+    .click();
+  const feeField = page.getByRole("textbox", { name: "Fee" });
+  const lastFee = page.getByRole("button", { name: "Last fee: R$ 1,150.50" });
+
+  await page.getByRole("textbox", { name: "Procedure" }).fill("root canal");
+  await expect(lastFee).toBeVisible();
+  await expect(feeField).toHaveValue("");
+  await lastFee.click();
+
+  await expect(feeField).toHaveValue("1,150.50");
+});
