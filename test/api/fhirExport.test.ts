@@ -5,6 +5,7 @@ import type { Bundle, ExtractResource, ResourceType } from "@medplum/fhirtypes";
 import { Fhir } from "fhir";
 import { beforeAll, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
+import { createAttachment } from "../support/attachments";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -72,6 +73,7 @@ async function createFullRecord(): Promise<string> {
   const letter = await issueDocument(account, id);
   await issueDocument(account, id, { ...LETTER_BODY, bodyText: TYPED_TEXT, replacesId: letter.id });
   await createDraft(account, id, buildPrescriptionBody({ drugName: "Sertraline" }));
+  await createAttachment(account, id, { title: "Periapical", teeth: "36" });
   await addNote(account, id);
   return id;
 }

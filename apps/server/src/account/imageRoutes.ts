@@ -2,7 +2,6 @@ import { professionalSchema, PROFILE_IMAGE_KINDS } from "@rubrica/clinical/accou
 import { idParamsSchema } from "@rubrica/clinical/common";
 import { z } from "zod";
 import type { Routes } from "../context";
-import { convertImageUpload } from "../files/images";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getImageDataUriById } from "./images";
 import { normalizeImage } from "./normalizeImage";
@@ -40,7 +39,7 @@ export const imageRoutes: Routes = async (app, { context }) => {
       },
       async (request, reply) => {
         const image = await receiveUpload(context, reply, (upload) =>
-          convertImageUpload(context, upload, normalizeImage),
+          normalizeImage(context, upload),
         );
         const row = await request.runAsTenant((tenant) => replaceProfileImage(tenant, kind, image));
         return toProfessional(row, context);

@@ -1,15 +1,15 @@
-import type { Metadata, Sharp } from "sharp";
+import type { ServerContext } from "../context";
+import { convertImageUpload } from "../files/images";
 import type { FileContent } from "../files/queries";
+import type { Upload } from "../files/uploads";
 
 /** About 300 dpi at the largest printed size. */
 const STORED_SIDE_PIXELS = 800;
 
-/** Scales a logo or signature down, and keeps its transparency. */
-export async function normalizeImage(image: Sharp, { hasAlpha }: Metadata): Promise<FileContent> {
-  const format = hasAlpha ? "png" : "jpeg";
-  const content = await image
-    .resize(STORED_SIDE_PIXELS, STORED_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .toFormat(format)
-    .toBuffer();
-  return { mediaType: `image/${format}`, content };
+/** Converts a logo or signature, and keeps its transparency. */
+export function normalizeImage(context: ServerContext, upload: Upload): Promise<FileContent> {
+  return convertImageUpload(context, upload, STORED_SIDE_PIXELS, async (image, { hasAlpha }) => {
+    const format = hasAlpha ? "png" : "jpeg";
+    return { mediaType: `image/${format}`, content: await image.toFormat(format).toBuffer() };
+  });
 }

@@ -2,7 +2,7 @@ import { MAX_PHOTO_SIDE_PIXELS } from "@rubrica/clinical/attachments";
 import sharp, { type Sharp } from "sharp";
 import { createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { convertImageUpload, hasImageSignature } from "../files/images";
+import { convertImageUpload, hasImageSignature, scaleDown } from "../files/images";
 import { isCompletePdf, type Upload } from "../files/uploads";
 
 const PHOTO_QUALITY = 88;
@@ -12,12 +12,8 @@ const THUMBNAIL_SIDE_PIXELS = 320;
 export type AttachmentContent =
   { mediaType: "application/pdf" } | { mediaType: "image/jpeg"; photo: Buffer; thumbnail: Buffer };
 
-function scaleDown(image: Sharp, sidePixels: number): Sharp {
-  return image.resize(sidePixels, sidePixels, { fit: "inside", withoutEnlargement: true });
-}
-
 async function encodePhoto(image: Sharp): Promise<AttachmentContent> {
-  const photo = await scaleDown(image, MAX_PHOTO_SIDE_PIXELS)
+  const photo = await image
     .flatten({ background: "white" })
     // Optimised coding would hold the whole image in memory.
     .jpeg({ quality: PHOTO_QUALITY, optimiseCoding: false })
@@ -31,7 +27,8 @@ export async function prepareContent(
   context: ServerContext,
   upload: Upload,
 ): Promise<AttachmentContent> {
-  if (hasImageSignature(upload)) return convertImageUpload(context, upload, encodePhoto);
+  if (hasImageSignature(upload))
+    return convertImageUpload(context, upload, MAX_PHOTO_SIDE_PIXELS, encodePhoto);
   if (isCompletePdf(upload)) return { mediaType: "application/pdf" };
   throw createValidationError({
     body: {

@@ -7,6 +7,8 @@ import type { Upload } from "./uploads";
 
 const MAX_SIDE_PIXELS = 10_000;
 const MAX_DECODING_BYTES = 60_000_000;
+/** Decoding, and any whole copies of the scaled image. */
+const MAX_CONVERSION_BYTES = 70_000_000;
 
 /** Rows that libvips holds while it scales down an image that it can stream. */
 const BUFFERED_ROW_COUNT = 2000;
@@ -47,7 +49,17 @@ function estimateDecodingBytes({
   return rowBytes * height * (chromaSubsampling === "4:2:0" ? 1 : 2);
 }
 
-function validateDimensions(metadata: Metadata): void {
+/** libwebp scales into a whole copy, and turning an image upright takes another. */
+function estimateCopyBytes(
+  { format, width, height, orientation = 1 }: Metadata,
+  sidePixels: number,
+): number {
+  const scale = Math.min(1, sidePixels / Math.max(width, height));
+  const copyCount = Number(format === "webp") + Number(orientation > 1);
+  return copyCount * width * height * scale ** 2 * 3;
+}
+
+function validateDimensions(metadata: Metadata, sidePixels: number): void {
   const { width, height } = metadata;
   if (width * height > MAX_IMAGE_PIXELS) {
     rejectImage({
@@ -61,7 +73,9 @@ function validateDimensions(metadata: Metadata): void {
       "pt-BR": "Esta imagem é grande demais. O limite é de 10.000 pixels por lado.",
     });
   }
-  if (estimateDecodingBytes(metadata) > MAX_DECODING_BYTES) {
+  const decodingBytes = estimateDecodingBytes(metadata);
+  const conversionBytes = decodingBytes + estimateCopyBytes(metadata, sidePixels);
+  if (decodingBytes > MAX_DECODING_BYTES || conversionBytes > MAX_CONVERSION_BYTES) {
     rejectImage({
       en: "This image has too many pixels for its format. Choose a smaller one.",
       "pt-BR": "Esta imagem tem pixels demais para o formato. Escolha uma menor.",
@@ -73,13 +87,18 @@ export function hasImageSignature({ firstBytes }: Upload): boolean {
   return JPEG_PNG_OR_WEBP_SIGNATURE.test(firstBytes.toString("hex", 0, 12));
 }
 
+export function scaleDown(image: Sharp, sidePixels: number): Sharp {
+  return image.resize(sidePixels, sidePixels, { fit: "inside", withoutEnlargement: true });
+}
+
 /**
- * Checks `upload` and passes it, turned upright, to `encodeImage`, in the server's one conversion
- * slot. Encoding drops all metadata.
+ * Checks `upload` and passes it to `encodeImage`, upright and at most `sidePixels` a side, in the
+ * server's one conversion slot. Encoding drops all metadata.
  */
 export async function convertImageUpload<Result>(
   context: ServerContext,
   upload: Upload,
+  sidePixels: number,
   encodeImage: (image: Sharp, metadata: Metadata) => Promise<Result>,
 ): Promise<Result> {
   if (!hasImageSignature(upload)) {
@@ -94,7 +113,9 @@ export async function convertImageUpload<Result>(
     // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.
     const image = sharp(content, { limitInputPixels: false, failOn: "error" });
     const metadata = await image.metadata().catch(rejectMalformedImage);
-    validateDimensions(metadata);
-    return encodeImage(image.autoOrient(), metadata).catch(rejectMalformedImage);
+    validateDimensions(metadata, sidePixels);
+    return encodeImage(scaleDown(image.autoOrient(), sidePixels), metadata).catch(
+      rejectMalformedImage,
+    );
   });
 }
