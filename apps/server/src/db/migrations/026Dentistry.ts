@@ -10,7 +10,9 @@ CREATE INDEX plan_ticks_by_patient ON history_events (professional_id, patient_i
 
 CREATE FUNCTION parse_tooth_list(list_text text) RETURNS text[] LANGUAGE sql AS $$
   SELECT array_agg(token)
-  FROM regexp_split_to_table(list_text, '[\s\u00a0,;/#:&]+|\.$') AS token
+  FROM regexp_split_to_table(
+    coalesce(substring(list_text FROM '(?i)^[^0-9]*\y(?:tooth|dente|elemento):? #?([0-9]{2})[^0-9]*$'), list_text),
+    '[\s\u00a0,;/#:&]+|\.$') AS token
   WHERE token !~* '^(tooth|teeth|dentes?|elementos?|and|e|)$'
   HAVING bool_and(token ~ '^([1-4][1-8]|[5-8][1-5])$')
 $$;
