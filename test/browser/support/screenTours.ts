@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
 import type { TestAccount } from "../../support/apiClient";
 import { generateEmail } from "../../support/credentials";
+import { issuePlan, markTeeth, tickRow } from "../../support/dentalRecords";
 import {
   buildPortuguesePrescription,
   createPortuguesePatient,
@@ -10,7 +11,13 @@ import {
 } from "../../support/portugueseRecords";
 import { createDraft, createPatient } from "../../support/records";
 import { createProtocol, createTemplate } from "../../support/templateRecords";
-import { enterPin, signIn, signUpAccountWithoutPin, submitCredentials } from "./accounts";
+import {
+  enterPin,
+  signIn,
+  signUpAccount,
+  signUpAccountWithoutPin,
+  submitCredentials,
+} from "./accounts";
 
 /** A string presses the button, tab or choice whose name starts so, in English or Portuguese. */
 export type Step = string | ((page: Page, account: TestAccount) => Promise<unknown>);
@@ -48,6 +55,19 @@ const signInToClinic: Step = async (page, account) => {
 
 const signInWithoutPin: Step = async (page) =>
   signIn(page, await signUpAccountWithoutPin({ specialty: null, documentLanguage: "pt-BR" }));
+
+const signInAsDentist: Step = async (page) => {
+  const dentist = await signUpAccount({ profession: "dentist", documentLanguage: "pt-BR" });
+  const { id } = await createPatient(dentist, { name: "Maria Auxiliadora Vasconcelos" });
+  const plan = await issuePlan(dentist, id, [
+    { procedure: "Tratamento endodôntico", teeth: "36", fee: "1150" },
+    { procedure: "Exodontia de incluso", teeth: "38", fee: "650" },
+    { procedure: "Coroa de cerâmica sobre núcleo", teeth: "16, 26, 36", fee: "11.400,50" },
+  ]);
+  await tickRow(dentist, plan, 0);
+  await markTeeth(dentist, id, { teeth: ["18", "26"] });
+  await signIn(page, dentist);
+};
 
 const goOffline: Step = async (page) => {
   await page.context().setOffline(true);
@@ -251,6 +271,16 @@ const FORMS: Tour = {
   ],
 };
 
+const DENTISTRY: Tour = {
+  "PatientDetail, teeth": [signInAsDentist, PATIENTS, PATIENT, "Teeth$|Dentes$"],
+  "PatientDetail, missing teeth sheet": ["Missing teeth|Dentes ausentes"],
+  Tooth: [CLOSE, "Tooth 36|Dente 36"],
+  "Tooth, sheet": ["Mark as missing|Marcar como ausente"],
+  TreatmentPlan: [CLOSE, BACK, "Plan of|Plano de \\d"],
+  "TreatmentPlan, tick sheet": ["Exodontia"],
+  "TreatmentPlan, undo sheet": [CLOSE, "Tratamento"],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -282,5 +312,6 @@ export const TOURS = {
   document: DOCUMENTS,
   "template and batch": TEMPLATES_AND_BATCHES,
   form: FORMS,
+  dentistry: DENTISTRY,
   offline: OFFLINE,
 };
