@@ -42,6 +42,7 @@ const KEPT_ROW_COUNTS = {
   file_chunks: 2,
   attachments: 0,
   challenges: 0,
+  conditions: 0,
   history_events: 0,
   idempotency_keys: 0,
   medicine_actions: 0,

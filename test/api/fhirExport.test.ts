@@ -6,6 +6,7 @@ import { Fhir } from "fhir";
 import { beforeAll, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
+import { createCondition } from "../support/conditionRecords";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -74,6 +75,13 @@ async function createFullRecord(): Promise<string> {
   await issueDocument(account, id, { ...LETTER_BODY, bodyText: TYPED_TEXT, replacesId: letter.id });
   await createDraft(account, id, buildPrescriptionBody({ drugName: "Sertraline" }));
   await createAttachment(account, id, { title: "Periapical", teeth: "36" });
+  for (const condition of [
+    { name: "Hypertension", icdCode: "I10", since: "2012" },
+    { name: "Depression", status: "resolved", isPrivate: true },
+    { name: "Mitral prosthesis", kind: "procedure", since: "2015-03" },
+  ]) {
+    await createCondition(account, id, condition);
+  }
   await addNote(account, id);
   return id;
 }
@@ -115,18 +123,42 @@ test("every reference resolves to exactly one entry", () => {
   expect(new Set(matchCounts)).toEqual(new Set([1]));
 });
 
-test("the bundle holds the seven resource types", () => {
+test("the bundle holds each type of resource", () => {
   expect(new Set(bundle.entry?.map((entry) => entry.resource?.resourceType))).toEqual(
     new Set([
       "Patient",
       "Practitioner",
       "AllergyIntolerance",
+      "Condition",
+      "Procedure",
       "MedicationRequest",
       "MedicationStatement",
       "ServiceRequest",
       "DocumentReference",
     ]),
   );
+});
+
+test("a condition has its code and status, and a year stays a year", () => {
+  expect(listResources(bundle, "Condition")).toMatchObject([
+    {
+      code: { text: "Hypertension", coding: [{ code: "I10" }] },
+      clinicalStatus: { coding: [{ code: "active" }] },
+      onsetDateTime: "2012",
+    },
+    { code: { text: "Depression" }, clinicalStatus: { coding: [{ code: "resolved" }] } },
+  ]);
+});
+
+test("only the private condition is labelled as restricted", () => {
+  const labels = listResources(bundle, "Condition").map(({ meta }) => meta?.security?.[0]?.code);
+  expect(labels).toEqual([undefined, "R"]);
+});
+
+test("a past procedure is completed, and a month stays a month", () => {
+  expect(listResources(bundle, "Procedure")).toMatchObject([
+    { code: { text: "Mitral prosthesis" }, status: "completed", performedDateTime: "2015-03" },
+  ]);
 });
 
 test("each issued item is a request with its course's status", () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { createCondition } from "../support/conditionRecords";
 import { copyRow, generateLongText } from "../support/largeRecords";
 import { createDraft, issueDraft, LETTER_BODY } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
@@ -26,6 +27,11 @@ describe.each([
     table: "protocols",
     maxCount: 2000,
     createRow: (id: string) => createProtocol(account, { id }),
+  },
+  {
+    table: "conditions",
+    maxCount: 200,
+    createRow: (id: string) => createCondition(account, patient.id, { id }),
   },
   {
     table: "outside_medicines",

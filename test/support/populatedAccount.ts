@@ -4,6 +4,7 @@ import type { Professional } from "@rubrica/clinical/accounts";
 import { vi } from "vitest";
 import type { TestAccount } from "./apiClient";
 import { createAttachment, createPlainImage } from "./attachments";
+import { createCondition } from "./conditionRecords";
 import { uploadPdf } from "./deliveries";
 import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
@@ -19,6 +20,7 @@ const CLIENT_ID_NAMES = [
   "draft",
   "document",
   "note",
+  "condition",
   "attachment",
   "template",
   "protocol",
@@ -58,6 +60,7 @@ export async function createPopulatedAccount(
   const account = await createAccount(server);
   await createPatient(account, { id: ids.patient, name: marker });
   await createNote(account, ids.patient, { id: ids.note, text: marker });
+  await createCondition(account, ids.patient, { id: ids.condition, name: marker });
   await createAttachment(account, ids.patient, { id: ids.attachment, title: marker });
   await createTemplate(account, { id: ids.template, name: marker });
   await createProtocol(account, { id: ids.protocol, name: marker });

@@ -54,6 +54,19 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     body: { id: randomUUID(), kind: "addendum", text: "Added" },
   }),
 
+  "GET /patients/{id}/conditions": (ids) => ({ url: `/patients/${ids.patient}/conditions` }),
+  "POST /patients/{id}/conditions": (ids) => ({
+    url: `/patients/${ids.patient}/conditions`,
+    body: { id: randomUUID(), name: "Asthma" },
+  }),
+  "PATCH /patients/{id}/conditions/{conditionId}": (ids) => ({
+    url: `/patients/${ids.patient}/conditions/${ids.condition}`,
+    body: { revision: 1, status: "resolved" },
+  }),
+  "DELETE /patients/{id}/conditions/{conditionId}": (ids) => ({
+    url: `/patients/${ids.patient}/conditions/${ids.condition}`,
+  }),
+
   "GET /patients/{id}/last-exam-request": (ids) => ({
     url: `/patients/${ids.patient}/last-exam-request`,
   }),

@@ -42,6 +42,7 @@ export const conditionsTranslations = defineTranslations({
       done: "Condition removed",
       message:
         "Remove it only if it was entered by mistake. It leaves letters and exports, and stays struck out on the timeline. Issued documents do not change.",
+      remark: "Entered by mistake",
       title: "Remove {{name}}?",
     },
     saved: { savedOnPhone: "Condition saved on this phone", synced: "Condition saved" },
@@ -72,7 +73,7 @@ export const conditionsTranslations = defineTranslations({
       editTitle: "Editar condição",
       missingMessage: "Ela foi removida deste prontuário.",
       missingTitle: "Condição não encontrada",
-      newTitle: "Incluir condição",
+      newTitle: "Adicionar condição",
       save: "Salvar condição",
     },
     groups: { active: "Ativas", procedures: "Procedimentos anteriores", resolved: "Resolvidas" },
@@ -90,6 +91,7 @@ export const conditionsTranslations = defineTranslations({
       done: "Condição removida",
       message:
         "Remova só o que foi registrado por engano. O registro sai das cartas e exportações e fica riscado na linha do tempo. Documentos emitidos não mudam.",
+      remark: "Registro feito por engano",
       title: "Remover {{name}}?",
     },
     saved: { savedOnPhone: "Condição salva neste celular", synced: "Condição salva" },

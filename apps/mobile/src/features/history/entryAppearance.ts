@@ -4,6 +4,8 @@ import {
   describeAmendment,
   isDocumentEntry,
   isEnteredInError,
+  isPrivateEntry,
+  isVoidEntry,
   matchesTextSearch,
   parseTextSearch,
   type ExcerptPart,
@@ -48,6 +50,9 @@ export function getEntryBadge(
   language: Language,
 ): { label: string; tone: Tone } | null {
   if (isDocumentEntry(entry)) return getStatusAppearance(entry.status, language);
+  if (isPrivateEntry(entry)) {
+    return { label: getFixedT(language, "conditions")("fields.private"), tone: "warning" };
+  }
   return entry.type === "note" && isEnteredInError(entry)
     ? { label: getFixedT(language, "history")("timeline.inError"), tone: "danger" }
     : null;
@@ -69,6 +74,9 @@ export function buildRemarkExcerpt(
   const t = getFixedT(language, "history");
   if (isDocumentEntry(entry) && entry.cancelReason) {
     return buildLabelledExcerpt(t("remarks.cancellation"), entry.cancelReason, searchText);
+  }
+  if (entry.type === "condition" && isVoidEntry(entry)) {
+    return buildExcerpt(getFixedT(language, "conditions")("removal.remark"));
   }
   if (entry.type !== "note") return [];
 

@@ -31,6 +31,9 @@ const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & {
       navigation.navigate("AttachmentViewer", { patientId, entry }),
     Trailing: AttachmentThumbnail,
   },
+  condition: {
+    open: (_entry, { patientId, navigation }) => navigation.navigate("Conditions", { patientId }),
+  },
   note: {
     open(note, { patientId, navigation, dispatch }) {
       dispatch(cacheNote(patientId, note));

@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from "../../../components/fields/TextF
 import { spacing } from "../../../theme";
 import { ConditionSuggestions } from "./ConditionSuggestions";
 
-export type DiagnosisFieldProps = TextFieldProps & {
+export type DiagnosisFieldProps = Omit<TextFieldProps, "onFocus" | "onSubmitEditing"> & {
   value: string;
   onChangeText: (text: string) => void;
   /** This patient's own conditions come first. Null suggests from the catalogue alone. */

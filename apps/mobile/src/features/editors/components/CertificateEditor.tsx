@@ -12,6 +12,7 @@ import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { IcdCodesField } from "../../conditions/components/IcdCodesField";
 import { BlankFields } from "./BlankFields";
 import { DisclosureCards } from "./DisclosureCards";
 
@@ -74,12 +75,10 @@ export function CertificateEditor({
           error={errors.bodyText}
           onChangeText={(bodyText) => onChange({ bodyText })}
         />
-        <TextField
+        <IcdCodesField
           label={t("certificate.icdCode")}
           placeholder={t("certificate.icdPlaceholder")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
+          patientId={target?.patientId ?? null}
           value={body.icdCode}
           error={errors.icdCode}
           onChangeText={(icdCode) => onChange({ icdCode })}

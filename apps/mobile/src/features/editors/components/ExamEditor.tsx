@@ -14,6 +14,7 @@ import { ItemControls } from "../../../components/lists/ItemControls";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { DiagnosisField } from "../../conditions/components/DiagnosisField";
 import { useGetSuggestionsQuery } from "../../suggestions/api";
 import { LastExamRequestCard } from "./LastExamRequestCard";
 import { SuggestionChips } from "./SuggestionChips";
@@ -104,10 +105,10 @@ export function ExamEditor({
                 onSelect={(examName) => selectName(index, examName)}
               />
             )}
-            <TextField
+            <DiagnosisField
               label={t("exams.indication")}
               placeholder={t("exams.indicationPlaceholder")}
-              enterKeyHint="done"
+              patientId={target?.patientId ?? null}
               value={item.indication}
               error={errors[`examItems.${index}.indication`]}
               onChangeText={(indication) => updateItem(index, { indication })}

@@ -73,7 +73,7 @@ function CardField({
         <ValueField
           field={field}
           value={value}
-          isTemplate={target === null}
+          patientId={target?.patientId ?? null}
           errors={errors}
           onFieldChange={onFieldChange}
         />

@@ -9,8 +9,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
-import { TextField } from "../../../components/fields/TextField";
 import { useLanguage } from "../../../i18n/language";
+import { DiagnosisField } from "../../conditions/components/DiagnosisField";
 import type { FieldEditorProps } from "../fieldEditorProps";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
 import { LineField } from "./LineField";
@@ -21,7 +21,9 @@ import { SectionsField } from "./SectionsField";
 
 type StandaloneField = Exclude<FieldDefinition, HistoryFieldDefinition>;
 
-type Props = Omit<FieldEditorProps<StandaloneField>, "onChange"> & {
+type Props = Omit<FieldEditorProps<StandaloneField>, "onChange" | "isTemplate"> & {
+  /** Null in a template. */
+  patientId: string | null;
   onFieldChange: FieldChangeHandler;
 };
 
@@ -30,11 +32,12 @@ export function ValueField({
   field,
   value,
   errors,
-  isTemplate,
+  patientId,
   onFieldChange,
 }: Props): ReactElement {
   const { t } = useTranslation("editors");
   const language = useLanguage();
+  const isTemplate = patientId === null;
   const props = { field, value, errors, isTemplate };
   const text = readText(value);
   const frameProps = {
@@ -50,7 +53,7 @@ export function ValueField({
       return <LineField {...props} field={field} onChange={onChange} />;
     case "diagnosis":
       return (
-        <TextField {...frameProps} value={text} onChangeText={onChange} returnKeyType="done" />
+        <DiagnosisField {...frameProps} patientId={patientId} value={text} onChangeText={onChange} />
       );
     case "prose":
     case "list":

@@ -1,4 +1,4 @@
-import { isVoidEntry, type HistoryEntry } from "@rubrica/clinical/history";
+import { canQuoteEntry, type HistoryEntry } from "@rubrica/clinical/history";
 import { useCallback, useState } from "react";
 
 export type EntrySelection = {
@@ -7,7 +7,7 @@ export type EntrySelection = {
   startSelection: () => void;
   endSelection: () => void;
   toggleEntry: (entry: HistoryEntry) => void;
-  /** Deselects those of `listedEntries` that were cancelled or withdrawn after they were selected. */
+  /** Deselects those of `listedEntries` that were since cancelled, withdrawn or made private. */
   deselectVoidEntries: (listedEntries: HistoryEntry[]) => void;
 };
 
@@ -24,7 +24,7 @@ export function useEntrySelection(): EntrySelection {
 
   // An effect depends on this function.
   const deselectVoidEntries = useCallback((listedEntries: HistoryEntry[]) => {
-    const voidIds = new Set(listedEntries.filter(isVoidEntry).map(({ id }) => id));
+    const voidIds = new Set(listedEntries.filter((entry) => !canQuoteEntry(entry)).map(({ id }) => id));
     setSelectedEntries((entries) =>
       entries?.some(({ id }) => voidIds.has(id))
         ? entries.filter(({ id }) => !voidIds.has(id))

@@ -1,5 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import {
+  applyConditionAmendments,
   filterHistoryEntries,
   type HistoryEntry,
   type HistoryFilters,
@@ -47,7 +48,7 @@ export function useTimeline(patientId: string, filters: HistoryFilters | undefin
   const changes = useRowChanges(pages?.[0]?.loadedAt, patientId);
 
   const listedEntries = pages?.flatMap((page) => page.items) ?? [];
-  const mergedEntries = mergeDatedRows<HistoryEntry>(listedEntries, changes);
+  const mergedEntries = applyConditionAmendments(mergeDatedRows<HistoryEntry>(listedEntries, changes));
   const entries = filters
     ? filterMergedEntries(mergedEntries, filters, isOffline ? [] : listedEntries)
     : mergedEntries;

@@ -14,6 +14,7 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLanguage } from "../../../i18n/language";
+import { DiagnosisField } from "../../conditions/components/DiagnosisField";
 import { BodyEditor } from "../../editors/components/BodyEditor";
 import { useEditedValues } from "../hooks/useEditedValues";
 import { useRecordSave } from "../hooks/useRecordSave";
@@ -96,11 +97,11 @@ export function ProtocolForm({ protocol, onOpen }: Props): ReactElement {
           error={errors.name}
           onChangeText={(name) => changeValues({ name })}
         />
-        <TextField
+        <DiagnosisField
           label={t("protocol.indication")}
           placeholder={t("protocol.indicationPlaceholder")}
           hint={t("protocol.indicationHint")}
-          enterKeyHint="done"
+          patientId={null}
           value={values.indication}
           error={errors.indication}
           onChangeText={(indication) => changeValues({ indication })}
