@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { Badge } from "../../../components/primitives/Badge";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
@@ -35,6 +36,7 @@ export function PatientHeader({
 }: Props): ReactElement {
   const { t } = useTranslation("wizard");
   const language = useLanguage();
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       <ScreenHeader
@@ -45,7 +47,7 @@ export function PatientHeader({
         ])}
         action={action}
       />
-      <Row alignTop style={styles.strip}>
+      <Row alignTop style={[styles.strip, isNarrow && styles.narrowStrip]}>
         <ScrollView tabIndex={0} style={styles.allergies}>
           <AllergyBadges patient={patient} />
         </ScrollView>
@@ -68,8 +70,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.cardBorder,
   },
+  // Beside the pill, one long allergy would push the next out of sight.
+  narrowStrip: { flexDirection: "column-reverse", alignItems: "flex-end" },
   // Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
-  allergies: { flex: 1, maxHeight: 78 },
+  allergies: { alignSelf: "stretch", maxHeight: 78 },
   // Fits "Saving" and "Saved" in both languages, so that autosave does not rewrap the allergies.
   pill: { minWidth: 92, maxWidth: 108, justifyContent: "flex-end" },
 });
