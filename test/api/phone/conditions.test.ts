@@ -30,7 +30,9 @@ const phone = setUpPhone(server, account);
 
 function addOnPhone(fields: Partial<ConditionInput>, id: string = randomUUID()) {
   const input = { ...EMPTY_CONDITION_INPUT, ...fields };
-  return phone.dispatch(saveCondition({ id, patientId: patient.id, patientName: patient.name, input }));
+  return phone.dispatch(
+    saveCondition({ id, patientId: patient.id, patientName: patient.name, input }),
+  );
 }
 
 function editOnPhone(base: Condition, changes: Partial<ConditionInput>) {
@@ -49,7 +51,9 @@ test("a condition added offline survives a restart, and is uploaded", async () =
 
   await phone.reconnect();
 
-  expect(await listStoredConditions()).toMatchObject([{ name: "HIV", since: "2012", isPrivate: true }]);
+  expect(await listStoredConditions()).toMatchObject([
+    { name: "HIV", since: "2012", isPrivate: true },
+  ]);
 });
 
 test("a correction after a lost response changes the one stored condition", async () => {
@@ -90,10 +94,9 @@ test("an unsynced condition can be moved to another patient", async () => {
   phone.dispatch(moveItem(listWaitingItems(phone)[0]!.item, otherPatient));
   await phone.reconnect();
 
-  expect([await listStoredConditions(), await listStoredConditions(otherPatient.id)]).toMatchObject([
-    [],
-    [{ name: "Asthma" }],
-  ]);
+  expect([await listStoredConditions(), await listStoredConditions(otherPatient.id)]).toMatchObject(
+    [[], [{ name: "Asthma" }]],
+  );
 });
 
 describe("a stored condition", () => {

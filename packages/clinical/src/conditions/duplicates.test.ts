@@ -24,5 +24,7 @@ test.each([
 test("only the later of two active conditions counts as repeated", () => {
   const addedConditions = [buildCondition({ name: "HAS" }), buildCondition({ name: "Gout" })];
 
-  expect(listRepeatedConditions([...CONDITIONS, ...addedConditions])).toMatchObject([{ name: "HAS" }]);
+  expect(listRepeatedConditions([...CONDITIONS, ...addedConditions])).toMatchObject([
+    { name: "HAS" },
+  ]);
 });

@@ -23,10 +23,12 @@ test("changes to different fields are both kept", () => {
 });
 
 test("where both changed a field, the stored value stays and the conflict is reported", () => {
-  expect(mergeConditionEdits(BASE, { ...BASE, since: "2012" }, { ...BASE, since: "2015" })).toEqual({
-    fields: { ...BASE, since: "2015" },
-    hasConflict: true,
-  });
+  expect(mergeConditionEdits(BASE, { ...BASE, since: "2012" }, { ...BASE, since: "2015" })).toEqual(
+    {
+      fields: { ...BASE, since: "2015" },
+      hasConflict: true,
+    },
+  );
 });
 
 test("a name that was entered as private stays private when the other device lifted privacy", () => {
@@ -59,7 +61,10 @@ test("the name and the code come from the same device", () => {
 test("replaying an edit that was stored changes nothing", () => {
   fc.assert(
     fc.property(editsArbitrary, ([base, edited]) => {
-      expect(mergeConditionEdits(base, edited, edited)).toEqual({ fields: edited, hasConflict: false });
+      expect(mergeConditionEdits(base, edited, edited)).toEqual({
+        fields: edited,
+        hasConflict: false,
+      });
     }),
   );
 });

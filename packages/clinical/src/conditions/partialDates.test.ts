@@ -67,5 +67,7 @@ test.each([
   ["2027-02", "This date is in the future."],
   ["2027-01-10", "This date is in the future."],
 ])("since %s has the error %s", (since, expected) => {
-  expect(findSinceError(since, { birthDate: "1990-06-15", today: "2027-01-09" })?.en).toBe(expected);
+  expect(findSinceError(since, { birthDate: "1990-06-15", today: "2027-01-09" })?.en).toBe(
+    expected,
+  );
 });

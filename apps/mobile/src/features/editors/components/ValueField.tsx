@@ -53,7 +53,12 @@ export function ValueField({
       return <LineField {...props} field={field} onChange={onChange} />;
     case "diagnosis":
       return (
-        <DiagnosisField {...frameProps} patientId={patientId} value={text} onChangeText={onChange} />
+        <DiagnosisField
+          {...frameProps}
+          patientId={patientId}
+          value={text}
+          onChangeText={onChange}
+        />
       );
     case "prose":
     case "list":

@@ -24,7 +24,9 @@ export function useEntrySelection(): EntrySelection {
 
   // An effect depends on this function.
   const deselectVoidEntries = useCallback((listedEntries: HistoryEntry[]) => {
-    const voidIds = new Set(listedEntries.filter((entry) => !canQuoteEntry(entry)).map(({ id }) => id));
+    const voidIds = new Set(
+      listedEntries.filter((entry) => !canQuoteEntry(entry)).map(({ id }) => id),
+    );
     setSelectedEntries((entries) =>
       entries?.some(({ id }) => voidIds.has(id))
         ? entries.filter(({ id }) => !voidIds.has(id))

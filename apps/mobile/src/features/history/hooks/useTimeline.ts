@@ -48,7 +48,9 @@ export function useTimeline(patientId: string, filters: HistoryFilters | undefin
   const changes = useRowChanges(pages?.[0]?.loadedAt, patientId);
 
   const listedEntries = pages?.flatMap((page) => page.items) ?? [];
-  const mergedEntries = applyConditionAmendments(mergeDatedRows<HistoryEntry>(listedEntries, changes));
+  const mergedEntries = applyConditionAmendments(
+    mergeDatedRows<HistoryEntry>(listedEntries, changes),
+  );
   const entries = filters
     ? filterMergedEntries(mergedEntries, filters, isOffline ? [] : listedEntries)
     : mergedEntries;
