@@ -15,6 +15,7 @@ import { editorsTranslations } from "./features/editors/translations";
 import { historyTranslations } from "./features/history/translations";
 import { homeTranslations } from "./features/home/translations";
 import { lockTranslations } from "./features/lock/translations";
+import { measurementsTranslations } from "./features/measurements/translations";
 import { medicinesTranslations } from "./features/medicines/translations";
 import { patientsTranslations } from "./features/patients/translations";
 import { prescriptionsTranslations } from "./features/prescriptions/translations";
@@ -42,6 +43,7 @@ const NAMESPACES = {
   history: historyTranslations,
   home: homeTranslations,
   lock: lockTranslations,
+  measurements: measurementsTranslations,
   medicines: medicinesTranslations,
   patients: patientsTranslations,
   prescriptions: prescriptionsTranslations,

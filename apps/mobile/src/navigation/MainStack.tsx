@@ -4,6 +4,7 @@ import { attachmentScreens } from "./groups/attachmentScreens";
 import { decisionSupportScreens } from "./groups/decisionSupportScreens";
 import { dentistryScreens } from "./groups/dentistryScreens";
 import { documentScreens } from "./groups/documentScreens";
+import { measurementScreens } from "./groups/measurementScreens";
 import { medicineScreens } from "./groups/medicineScreens";
 import { patientScreens } from "./groups/patientScreens";
 import { syncScreens } from "./groups/syncScreens";
@@ -19,6 +20,7 @@ export function MainStack(): ReactElement {
       {syncScreens}
       {patientScreens}
       {attachmentScreens}
+      {measurementScreens}
       {medicineScreens}
       {dentistryScreens}
       {wizardScreens}

@@ -9,6 +9,7 @@ import {
 import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
 import { historyPageSchema } from "@rubrica/clinical/history";
+import { measurementSeriesSchema } from "@rubrica/clinical/measurements";
 import { medicineListSchema } from "@rubrica/clinical/medicines";
 import { patientSchema } from "@rubrica/clinical/patients";
 import { protocolSchema } from "@rubrica/clinical/protocols";
@@ -24,6 +25,7 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients": createPageSchema(patientSchema),
   "/patients/:id": patientSchema,
   "/patients/:id/history": historyPageSchema,
+  "/patients/:id/measurements": createPageSchema(measurementSeriesSchema),
   "/patients/:id/medications": medicineListSchema,
   "/patients/:id/last-exam-request": lastExamRequestSchema,
   "/patients/:id/teeth": dentalChartSchema,

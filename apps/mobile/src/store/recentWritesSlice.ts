@@ -3,6 +3,7 @@ import { documentListItemSchema } from "@rubrica/clinical/documents";
 import {
   attachmentEntrySchema,
   conditionEntrySchema,
+  measurementEntrySchema,
   noteEntrySchema,
   toothEntrySchema,
 } from "@rubrica/clinical/history";
@@ -19,6 +20,7 @@ export const documentRowSchema = documentListItemSchema.extend({
 const recordRowSchema = z.union([
   documentRowSchema,
   noteEntrySchema.extend({ patientId: z.uuid() }),
+  measurementEntrySchema.extend({ patientId: z.uuid() }),
   conditionEntrySchema.extend({ patientId: z.uuid() }),
   attachmentEntrySchema.extend({ patientId: z.uuid() }),
   toothEntrySchema.extend({ patientId: z.uuid() }),

@@ -8,6 +8,7 @@ import type { AttachmentRoutes } from "./routes/attachments";
 import type { DecisionSupportRoutes } from "./routes/decisionSupport";
 import type { DentistryRoutes } from "./routes/dentistry";
 import type { DocumentRoutes } from "./routes/documents";
+import type { MeasurementRoutes } from "./routes/measurements";
 import type { MedicineRoutes } from "./routes/medicines";
 import type { PatientRoutes } from "./routes/patients";
 import type { SyncRoutes } from "./routes/sync";
@@ -26,6 +27,7 @@ export type MainRoutes = AccountRoutes &
   DecisionSupportRoutes &
   DentistryRoutes &
   DocumentRoutes &
+  MeasurementRoutes &
   MedicineRoutes &
   PatientRoutes &
   SyncRoutes &

@@ -1,7 +1,7 @@
 import { foldText } from "../common";
 import { createTermMatchers, parseTextSearch } from "./textSearch";
 
-export type ExcerptPart = { text: string; isHit: boolean };
+export type ExcerptPart = { text: string; isHit: boolean; isStruck?: boolean };
 
 // More than a row's lines hold. Laying out a whole 20,000-character note would slow scrolling.
 const MAX_EXCERPT_LENGTH = 400;

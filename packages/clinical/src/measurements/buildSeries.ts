@@ -63,12 +63,13 @@ function mergeObservations(
   entries: ValuesEntry[],
   patient: Demographics,
 ): MeasurementSeries[] {
-  const entryIds = new Set(entries.map(({ id }) => id));
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   const keptObservations = observations.filter(
     (observation) =>
-      !entryIds.has(observation.entryId) && !findMeasurementDefinition(observation)?.isDerived,
+      !entriesById.has(observation.entryId) && !findMeasurementDefinition(observation)?.isDerived,
   );
-  const seriesList = groupIntoSeries([...keptObservations, ...entries.flatMap(listObservations)]);
+  const newObservations = [...entriesById.values()].flatMap(listObservations);
+  const seriesList = groupIntoSeries([...keptObservations, ...newObservations]);
   return [...seriesList, ...deriveSeries(seriesList, patient)].sort((first, second) =>
     compareSeriesKeys(first.key, second.key),
   );

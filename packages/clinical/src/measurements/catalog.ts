@@ -41,8 +41,10 @@ function listNames(code: MeasurementCode): string[] {
   return [code, ...Object.values(name), ...Object.values(shortName)];
 }
 
-function splitWords(text: string): string[] {
-  return foldText(text).split(/[\s/().-]+/);
+export function splitWords(text: string): string[] {
+  return foldText(text)
+    .split(/[\s/().-]+/)
+    .filter(Boolean);
 }
 
 function foldName(name: string): string {
@@ -58,27 +60,8 @@ export function findMeasurementCode(name: string): MeasurementCode | undefined {
   return CODES_BY_FOLDED_NAME.get(foldName(name));
 }
 
-export function getMeasurementSearchText(code: MeasurementCode): string {
+/** A custom measurement has only its name. */
+export function getMeasurementSearchText(code: string): string {
+  if (!isMeasurementCode(code)) return code;
   return [...listNames(code), MEASUREMENT_DEFINITIONS[code].searchTerms].join(" ");
-}
-
-/** True when each word of `searchText` starts a word of `text`. */
-export function matchesWordPrefixes(text: string, searchText: string): boolean {
-  const words = splitWords(text);
-  return splitWords(searchText).every((prefix) => words.some((word) => word.startsWith(prefix)));
-}
-
-/** A whole name comes first, then a whole word. Blank text matches every code. */
-export function searchMeasurementCodes(searchText: string): MeasurementCode[] {
-  const namedCode = findMeasurementCode(searchText);
-  const foldedText = foldText(searchText);
-
-  function getRank(code: MeasurementCode): number {
-    if (code === namedCode || foldedText === "") return 0;
-    return splitWords(getMeasurementSearchText(code)).includes(foldedText) ? 1 : 2;
-  }
-
-  return MEASUREMENT_CODES.filter((code) =>
-    matchesWordPrefixes(getMeasurementSearchText(code), searchText),
-  ).sort((first, second) => getRank(first) - getRank(second));
 }

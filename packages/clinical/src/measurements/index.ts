@@ -1,10 +1,9 @@
 export * from "./buildSeries";
 export * from "./catalog";
-export type { MeasurementDefinition } from "./definition";
-export type { Demographics } from "./derivedValues";
 export * from "./formatting";
 export * from "./parseQuantity";
 export * from "./requests";
 export * from "./series";
+export * from "./suggestions";
 export * from "./typedValues";
 export * from "./values";

@@ -18,7 +18,7 @@ import { findUnitExponent } from "./units";
 import { comparatorSchema, type MeasuredQuantity, type Measurement } from "./values";
 
 /** One meaning of an ambiguous text, with a `text` that has only that meaning. */
-type Alternative = { quantity: MeasuredQuantity; text: string };
+export type Alternative = { quantity: MeasuredQuantity; text: string };
 
 export type ParsedQuantity =
   | { quantity: MeasuredQuantity; error?: never; alternatives?: never }

@@ -6,6 +6,7 @@ import {
   hasVisibleText,
   idSchema,
   lineSchema,
+  mapNullToEmpty,
   pageQuerySchema,
   timestampSchema,
 } from "../common";
@@ -24,7 +25,7 @@ const requestedValueSchema = z.object({
     })
     .pipe(lineSchema.refine(hasVisibleText, missingValueMessage)),
   /** Required for a custom measurement. */
-  unit: lineSchema.nullish().transform((unit) => unit ?? undefined),
+  unit: mapNullToEmpty(lineSchema).optional(),
 });
 
 export const createMeasurementsSchema = z.object({

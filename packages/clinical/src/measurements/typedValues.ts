@@ -1,7 +1,9 @@
 import { z } from "zod";
 import {
+  addSchemaIssue,
   hasVisibleText,
   joinParts,
+  lineSchema,
   type CalendarDate,
   type Language,
   type Localized,
@@ -28,6 +30,10 @@ export function resolveMeasurement({ code, unit = "" }: TypedMeasurement): Measu
   return catalogCode ? getCatalogMeasurement(catalogCode) : { code, unit, isCustom: true };
 }
 
+export function toTypedValue({ code, unit, isCustom }: Measurement, value: string): TypedValue {
+  return isCustom ? { code, value, unit } : { code, value };
+}
+
 /** Keyed by `code` or `unit`. */
 export function validateMeasurement({ code, unit = "" }: TypedMeasurement): LocalizedFieldErrors {
   const catalogCode = findMeasurementCode(code);
@@ -42,6 +48,16 @@ export function validateMeasurement({ code, unit = "" }: TypedMeasurement): Loca
   if (!hasVisibleText(unit)) return { unit: MESSAGES.missingUnit };
   return unit.length > MAX_UNIT_LENGTH ? { unit: MESSAGES.longUnit } : {};
 }
+
+/** A measurement that a professional names, with its unit. */
+export const namedMeasurementSchema = z
+  .object({ code: lineSchema, unit: lineSchema })
+  .superRefine((measurement, context) => {
+    for (const [fieldName, message] of Object.entries(validateMeasurement(measurement))) {
+      addSchemaIssue(context, message, [fieldName]);
+    }
+  })
+  .transform(resolveMeasurement);
 
 type ParsedValues = {
   /** Only those that have no error. */

@@ -7,13 +7,20 @@ import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import { InputBox } from "./InputBox";
 
 export type TextFieldProps = FieldFrameProps &
-  TextInputProps & { icon?: IconName; trailing?: ReactNode; ref?: Ref<TextInput> };
+  TextInputProps & {
+    icon?: IconName;
+    trailing?: ReactNode;
+    /** For an error whose message is shown elsewhere. */
+    hasError?: boolean;
+    ref?: Ref<TextInput>;
+  };
 
 export function TextField({
   label,
   hideLabel,
   hint,
   error,
+  hasError,
   grow,
   icon,
   trailing,
@@ -28,7 +35,7 @@ export function TextField({
   const maxHeight = useWindowDimensions().height / 4;
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
-      <InputBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
+      <InputBox icon={icon} isFocused={isFocused} hasError={hasError ?? Boolean(error)}>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}

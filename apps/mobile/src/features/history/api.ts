@@ -1,21 +1,12 @@
 import type { AmendNoteRequest, NoteHistoryEntry } from "@rubrica/clinical/history";
-import type { CacheTag } from "../../api/cacheTags";
 import { baseApi } from "../../store/baseApi";
-import type { AppThunk, RootState } from "../../store/createStore";
-import { recordWrite } from "../../store/recentWritesSlice";
+import type { AppThunk } from "../../store/createStore";
+import { listHistoryTags, onEntryWrite } from "../../store/entryWrites";
 
 type NoteReference = { patientId: string; noteId: string };
 
 function getNoteUrl({ patientId, noteId }: NoteReference): string {
   return `/patients/${patientId}/notes/${noteId}`;
-}
-
-function listHistoryTags(
-  _result: unknown,
-  _error: unknown,
-  { patientId }: { patientId: string },
-): CacheTag[] {
-  return [{ type: "History", id: patientId }];
 }
 
 const historyApi = baseApi.injectEndpoints({
@@ -30,13 +21,7 @@ const historyApi = baseApi.injectEndpoints({
         method: "POST",
         body: amendment,
       }),
-      async onQueryStarted({ patientId }, { dispatch, getState, queryFulfilled }) {
-        const { token } = (getState() as RootState).session;
-        // The form shows the error.
-        const note = (await queryFulfilled.catch(() => null))?.data;
-        if (note && token === (getState() as RootState).session.token)
-          dispatch(recordWrite({ id: note.id, patientId, row: { ...note, patientId } }));
-      },
+      onQueryStarted: onEntryWrite,
       invalidatesTags: listHistoryTags,
     }),
   }),

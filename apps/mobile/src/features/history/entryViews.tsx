@@ -1,8 +1,11 @@
-import type { DocumentHistoryEntry, HistoryEntry } from "@rubrica/clinical/history";
+import type { Language } from "@rubrica/clinical/common";
+import type { DocumentHistoryEntry, ExcerptPart, HistoryEntry } from "@rubrica/clinical/history";
 import type { ReactNode } from "react";
 import type { AppDispatch } from "../../store/createStore";
 import type { MainNavigation } from "../../types/navigation";
 import { AttachmentThumbnail } from "../attachments/components/AttachmentThumbnail";
+import { cacheValuesEntry } from "../measurements/api";
+import { buildValuesExcerpt } from "../measurements/buildValuesExcerpt";
 import { cacheNote } from "./api";
 
 type OpeningContext = { patientId: string; navigation: MainNavigation; dispatch: AppDispatch };
@@ -10,6 +13,8 @@ type OpeningContext = { patientId: string; navigation: MainNavigation; dispatch:
 type EntryView<Entry> = {
   /** Opens the entry's screen. Without it, the row shows the entry's whole text. */
   open?(entry: Entry, context: OpeningContext): void;
+  /** Replaces the plain excerpt of the entry's summary. */
+  buildSummary?(entry: Entry, language: Language, searchText?: string): ExcerptPart[];
   /** Drawn at the end of the row, inside its touch target. Rows are recycled. */
   Trailing?(props: { patientId: string; entry: Entry }): ReactNode;
 };
@@ -33,6 +38,13 @@ const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & {
   },
   condition: {
     open: (_entry, { patientId, navigation }) => navigation.navigate("Conditions", { patientId }),
+  },
+  measurement: {
+    open(entry, { patientId, navigation, dispatch }) {
+      dispatch(cacheValuesEntry(patientId, entry));
+      navigation.navigate("ValuesDetail", { patientId, entryId: entry.id });
+    },
+    buildSummary: buildValuesExcerpt,
   },
   note: {
     open(note, { patientId, navigation, dispatch }) {

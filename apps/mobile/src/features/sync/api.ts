@@ -8,9 +8,11 @@ import type {
 import type {
   AllergyHistoryEntry,
   CreateNoteRequest,
+  MeasurementHistoryEntry,
   NoteHistoryEntry,
   ToothHistoryEntry,
 } from "@rubrica/clinical/history";
+import type { CreateMeasurementsRequest } from "@rubrica/clinical/measurements";
 import type {
   CreatePatientRequest,
   Patient,
@@ -114,6 +116,16 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
         url: `/patients/${patientId}/tooth-marks`,
         method: "POST",
         body: mark,
+      }),
+    }),
+    uploadValues: build.mutation<
+      MeasurementHistoryEntry,
+      CreateMeasurementsRequest & { patientId: string }
+    >({
+      query: ({ patientId, ...body }) => ({
+        url: `/patients/${patientId}/measurements`,
+        method: "POST",
+        body,
       }),
     }),
     loadDocumentPdfSource: build.mutation<PdfSource, string>({

@@ -15,6 +15,7 @@ import { storedPatientFieldsSchema } from "./storedPatientFields";
 
 export const conflictSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("duplicateNote") }),
+  z.object({ type: z.literal("duplicateValues") }),
   z.object({ type: z.literal("mergedNotes") }),
   z.object({
     type: z.literal("unappliedCondition"),
@@ -68,6 +69,7 @@ export function describeConflict(conflict: Conflict, language: Language): ItemDe
   const t = getFixedT(language, "sync");
   switch (conflict.type) {
     case "duplicateNote":
+    case "duplicateValues":
     case "mergedNotes":
       return {
         title: t(`conflictTitle.${conflict.type}`),

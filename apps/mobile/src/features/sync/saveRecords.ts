@@ -1,4 +1,5 @@
 import type { CreateNoteRequest } from "@rubrica/clinical/history";
+import { listFilledValues } from "@rubrica/clinical/measurements";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import { t } from "i18next";
 import type { RequestError } from "../../api/errors";
@@ -85,5 +86,20 @@ export function holdNote(values: NoteValues, editorKey: string): AppThunk<void> 
     if (values.note.text.trim() === "") return void dispatch(removeItem(values.note.id));
     const item = toNoteItem(getState(), values);
     dispatch(writeItem({ ...item, isHeld: true, editorKeys: [editorKey] }));
+  };
+}
+
+/** A repeat with the same `id` and values records them once. */
+export function saveValues(
+  id: string,
+  typedContent: OutboxItem<"measurement">["content"],
+): AppThunk<Promise<SaveOutcome>> {
+  const content = { ...typedContent, values: listFilledValues(typedContent.values) };
+  return (dispatch, getState) => {
+    const pendingItem = getState().outbox.items[id];
+    const isPending = pendingItem?.kind === "measurement";
+    return dispatch(
+      saveItem(isPending ? { ...pendingItem, content } : createItem("measurement", id, content)),
+    );
   };
 }

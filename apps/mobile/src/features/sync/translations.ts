@@ -22,6 +22,8 @@ export const syncTranslations = defineTranslations({
     conflictText: {
       duplicateNote:
         "Your first save went through, so the corrected text became a second note. Mark the first as entered in error.",
+      duplicateValues:
+        "Your first save went through, so the corrected values became a second entry. Strike out the first ones.",
       keptAllergies:
         "Another device recorded it before your change arrived. Remove it again if it is wrong.",
       mergedNotes: "The text from both was kept. Edit the patient to check it.",
@@ -32,6 +34,7 @@ export const syncTranslations = defineTranslations({
     },
     conflictTitle: {
       duplicateNote: "A note was saved twice",
+      duplicateValues: "Values were saved twice",
       keptAllergies: "Allergy kept: {{allergies}}",
       mergedNotes: "Patient's notes changed on two devices",
       unappliedCondition: "Condition changed on two devices",
@@ -77,6 +80,7 @@ export const syncTranslations = defineTranslations({
       pdf: "PDF: {{label}}",
       planUntick: "Undo: {{label}}, {{date}}",
       unfinishedNote: "Unfinished note: {{label}}, {{date}}",
+      values: "Values, {{date}}",
     },
     move: {
       confirm: "Move",
@@ -152,6 +156,8 @@ export const syncTranslations = defineTranslations({
     conflictText: {
       duplicateNote:
         "A primeira tentativa já tinha sido salva, e o texto corrigido virou uma segunda anotação. Marque a primeira como registrada por engano.",
+      duplicateValues:
+        "A primeira tentativa já tinha sido salva, e os valores corrigidos viraram um segundo registro. Anule os primeiros.",
       keptAllergies:
         "Outro aparelho a registrou antes de sua alteração chegar. Remova de novo se estiver errada.",
       mergedNotes: "Os dois textos foram mantidos. Edite o cadastro para conferir.",
@@ -162,6 +168,7 @@ export const syncTranslations = defineTranslations({
     },
     conflictTitle: {
       duplicateNote: "Uma anotação foi salva duas vezes",
+      duplicateValues: "Medidas foram salvas duas vezes",
       keptAllergies: "Alergia mantida: {{allergies}}",
       mergedNotes: "Observações alteradas em dois aparelhos",
       unappliedCondition: "Condição alterada em dois aparelhos",
@@ -208,6 +215,7 @@ export const syncTranslations = defineTranslations({
       pdf: "PDF: {{label}}",
       planUntick: "Desfazer: {{label}}, {{date}}",
       unfinishedNote: "Anotação não concluída: {{label}}, {{date}}",
+      values: "Medidas, {{date}}",
     },
     move: {
       confirm: "Mover",

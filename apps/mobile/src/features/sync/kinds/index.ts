@@ -4,6 +4,7 @@ import { conditionKind } from "./condition";
 import { conflictNoticeKind } from "./conflictNotice";
 import { draftKind } from "./draft";
 import type { OutboxKindDefinition } from "./kindDefinition";
+import { measurementKind } from "./measurement";
 import { noteKind } from "./note";
 import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
@@ -15,6 +16,7 @@ const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   condition: conditionKind,
   conflictNotice: conflictNoticeKind,
   draft: draftKind,
+  measurement: measurementKind,
   note: noteKind,
   patient: patientKind,
   pdf: pdfKind,

@@ -1,0 +1,78 @@
+import { formatShortDate, type CalendarDate, type Language } from "@rubrica/clinical/common";
+import { buildEventEntry, type MeasurementHistoryEntry } from "@rubrica/clinical/history";
+import {
+  buildMeasurementFacts,
+  formatTypedValues,
+  parseTypedValues,
+  typedValuesSchema,
+} from "@rubrica/clinical/measurements";
+import { getFixedT } from "i18next";
+import { z } from "zod";
+import { isUsedIdError } from "../../../api/errors";
+import { UNTRACKED } from "../../../store/baseApi";
+import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
+import { recordWrite } from "../../../store/recentWritesSlice";
+import { syncEndpoints } from "../api";
+import { addConflictNotice } from "./conflictNotice";
+import {
+  FIRST_REVISION,
+  patientReferenceSchema,
+  type OutboxKindDefinition,
+} from "./kindDefinition";
+
+const contentSchema = patientReferenceSchema.extend({
+  date: z.iso.date(),
+  values: typedValuesSchema,
+});
+
+declare module "../../../store/outboxItems" {
+  interface OutboxContents {
+    measurement: z.output<typeof contentSchema>;
+  }
+}
+
+export function buildValuesEntry(
+  { id, content: { patientId, date, values }, writtenAt }: OutboxItem<"measurement">,
+  recordedDate: CalendarDate,
+  language: Language,
+): MeasurementHistoryEntry & { patientId: string } {
+  const facts = buildMeasurementFacts(parseTypedValues(values).values, recordedDate, writtenAt);
+  return { ...buildEventEntry(id, date, facts, language), patientId };
+}
+
+/** Values that were saved together, as they were typed. */
+export const measurementKind: OutboxKindDefinition<"measurement"> = {
+  contentSchema,
+  isAppendOnly: true,
+
+  describeItem: ({ content: { date, values } }, language) => ({
+    title: getFixedT(language, "sync")("itemTitle.values", {
+      date: formatShortDate(date, language),
+    }),
+    text: formatTypedValues(values, language),
+  }),
+
+  uploadItem:
+    ({ id, content: { patientId, date, values }, writtenAt }) =>
+    async (dispatch) => {
+      const request = { patientId, id, date, values, writtenAt };
+      const row = await dispatch(syncEndpoints.uploadValues.initiate(request, UNTRACKED)).unwrap();
+      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      return FIRST_REVISION;
+    },
+
+  resolveConflict: (item, error) => async (dispatch) => {
+    if (!isUsedIdError(error)) throw error;
+    dispatch(addConflictNotice(getItemPatient(item), { type: "duplicateValues" }));
+    return { type: "copy", changes: {} };
+  },
+
+  listTags: ({ content }) => [{ type: "History", id: content.patientId }],
+
+  buildRow: buildValuesEntry,
+
+  getMoveChanges: () => ({}),
+
+  openEditor: ({ id, content }, navigation) =>
+    navigation.navigate("ValuesForm", { patientId: content.patientId, refusedItemId: id }),
+};
