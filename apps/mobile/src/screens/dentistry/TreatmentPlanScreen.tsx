@@ -57,20 +57,18 @@ export function TreatmentPlanScreen({
   }
 
   return (
-    <Screen
-      header={header}
-      footer={
+    // It has no footer, which a double tap on a sheet's button would reach.
+    <Screen header={header}>
+      <StaleDataNotice subject={t("plan.subject")} query={query} />
+      <Card>
+        <PlanProgress plan={plan} />
         <Button
+          compact
           variant="tinted"
           icon="document-text-outline"
           label={t("plan.openDocument")}
           onPress={() => navigation.navigate("DocumentDetail", { documentId: plan.id })}
         />
-      }
-    >
-      <StaleDataNotice subject={t("plan.subject")} query={query} />
-      <Card accessible role="status">
-        <PlanProgress plan={plan} />
       </Card>
       <RowGroup title={t("plan.rows")}>
         {plan.rows.map((row, rowIndex) => (

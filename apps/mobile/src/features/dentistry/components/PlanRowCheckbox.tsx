@@ -50,4 +50,4 @@ export function PlanRowCheckbox({ patient, target, onOpenNote }: Props): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

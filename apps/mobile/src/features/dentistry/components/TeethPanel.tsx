@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isPlanFinished } from "@rubrica/clinical/dentistry";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,7 +21,7 @@ import { MissingTeethSheet } from "./MissingTeethSheet";
 import { ToothLegend } from "./ToothLegend";
 import { TreatmentPlanCard } from "./TreatmentPlanCard";
 
-/** The chart, and under it every plan, because a finished one has left the summary. */
+/** The chart, and under it the finished plans, which have left the summary. */
 export function TeethPanel({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation("dentistry");
   const navigation = useNavigation<MainNavigation>();
@@ -66,7 +67,7 @@ export function TeethPanel({ patient }: { patient: Patient }): ReactElement {
       ) : (
         <LoadStateCard subject={t("chart.subject")} query={query} />
       )}
-      {plans?.map((plan) => (
+      {plans?.filter(isPlanFinished).map((plan) => (
         <TreatmentPlanCard key={plan.id} patientId={patient.id} plan={plan} />
       ))}
     </View>
