@@ -2,19 +2,20 @@ import { formatAllergies, type AllergyRecord } from "@rubrica/clinical/patients"
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../i18n/language";
+import type { TextVariant } from "../../theme";
 import { AppText } from "../primitives/AppText";
 import { Badge } from "../primitives/Badge";
 import { Row } from "../primitives/Row";
 
-type Props = { patient: AllergyRecord };
+type Props = { patient: AllergyRecord; labelVariant?: TextVariant };
 
-export function AllergyBadges({ patient }: Props): ReactElement {
+export function AllergyBadges({ patient, labelVariant = "label" }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { allergies, noKnownAllergies } = patient;
   return (
     <Row wrap role="group" aria-label={t("allergies")}>
-      <AppText variant="label">{t("allergies")}</AppText>
+      <AppText variant={labelVariant}>{t("allergies")}</AppText>
       {allergies.map((tag) => (
         <Badge key={tag} tone="danger" icon="alert-circle" label={tag} />
       ))}

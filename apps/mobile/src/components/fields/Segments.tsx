@@ -38,6 +38,7 @@ export function Segments<Value>({ options, value, onChange }: Props<Value>): Rea
 const styles = StyleSheet.create({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     padding: 3,
     backgroundColor: colors.neutralTint,
     borderRadius: radii.tile,
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.featureCard },

@@ -115,8 +115,10 @@ export const patientsTranslations = defineTranslations({
       editHint: "Identity, allergies and contacts",
       export: "Export record",
       exportHint: "As a PDF, or for another system",
+      noContact: "No phone or e-mail recorded",
       restore: "Restore patient",
       restoreHint: "Show in your list again",
+      taxId: "Tax ID {{taxId}}",
       title: "Patient options",
     },
     mergeSheet: {
@@ -248,8 +250,10 @@ export const patientsTranslations = defineTranslations({
       editHint: "Identificação, alergias e contatos",
       export: "Exportar prontuário",
       exportHint: "Em PDF ou para outro sistema",
+      noContact: "Sem telefone nem e-mail no cadastro",
       restore: "Restaurar paciente",
       restoreHint: "Volta a aparecer na sua lista",
+      taxId: "CPF {{taxId}}",
       title: "Opções do paciente",
     },
     mergeSheet: {

@@ -62,7 +62,7 @@ async function renderPatientScreen(entries: object[]) {
     <PatientDetailScreen {...(props as MainScreenProps<"PatientDetail">)} />,
     { httpClient, professional },
   );
-  await screen.findByText("8 days");
+  await screen.findByText("Leave in the last 60 days: 8 days");
   return { store, patient, disconnect: () => httpClient.mockResolvedValue(UNREACHABLE) };
 }
 

@@ -14,9 +14,13 @@ type Props = TextProps & { parts: ExcerptPart[]; color: ColorName };
 export function ExcerptText({ parts, ...textProps }: Props): ReactElement {
   return (
     <AppText variant="secondary" {...textProps}>
-      {parts.map(({ text, isHit }, index) =>
-        isHit ? (
-          <AppText key={index} variant="label" style={styles.hit}>
+      {parts.map(({ text, isHit, isStruck }, index) =>
+        isHit || isStruck ? (
+          <AppText
+            key={index}
+            variant={isHit ? "label" : "secondary"}
+            style={[isHit && styles.hit, isStruck && styles.struck]}
+          >
             {text}
           </AppText>
         ) : (
@@ -27,4 +31,7 @@ export function ExcerptText({ parts, ...textProps }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hit: { backgroundColor: colors.warningTint } });
+const styles = StyleSheet.create({
+  hit: { backgroundColor: colors.warningTint },
+  struck: { textDecorationLine: "line-through" },
+});

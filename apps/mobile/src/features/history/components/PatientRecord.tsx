@@ -10,17 +10,16 @@ import { PagedList } from "../../../components/lists/PagedList";
 import { useLanguage } from "../../../i18n/language";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { spacing } from "../../../theme";
-import { MedicinesPanel } from "../../medicines/components/MedicinesPanel";
 import type { EntrySelection } from "../hooks/useEntrySelection";
+import { useSegmentOptions, type Segment } from "../hooks/useSegmentOptions";
 import { useTimeline } from "../hooks/useTimeline";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 import { buildTimelineRows, type TimelineRow } from "../timelineRows";
 import { MonthHeading } from "./MonthHeading";
 import { PatientSummary } from "./PatientSummary";
+import { SegmentPanel } from "./SegmentPanel";
 import { TimelineEntryRow } from "./TimelineEntryRow";
 import { TimelineToolbar } from "./TimelineToolbar";
-
-const SEGMENTS = ["timeline", "medicines"] as const;
 
 type Props = {
   patient: Patient;
@@ -34,7 +33,8 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const { t } = useTranslation("history");
   const language = useLanguage();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [segment, setSegment] = useState<"timeline" | "medicines">("timeline");
+  const [segment, setSegment] = useState<Segment>("timeline");
+  const [seriesKey, setSeriesKey] = useState<string | null>(null);
   const summaryHeightRef = useRef(0);
   const isLocalOnly = useIsLocalOnlyPatient(patient.id);
   const { entries, query } = useTimeline(patient.id, search.filters);
@@ -42,7 +42,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const searchText = search.filters?.q;
   const showsTimeline = segment === "timeline" || search.isOpen;
   const { rows, headingIndices } = buildTimelineRows(showsTimeline ? entries : [], language);
-  const segmentOptions = SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }));
+  const segmentOptions = useSegmentOptions(patient.id);
 
   useEffect(() => deselectVoidEntries(entries), [entries, deselectVoidEntries]);
 
@@ -50,8 +50,8 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.isOpen]);
 
-  function showMedicines(): void {
-    setSegment("medicines");
+  function showSegment(chosenSegment: Segment): void {
+    setSegment(chosenSegment);
     // The list is tall enough to scroll only after the panel is laid out.
     requestAnimationFrame(() =>
       listRef.current?.scrollToOffset({
@@ -59,6 +59,11 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
         animated: true,
       }),
     );
+  }
+
+  function showSeries(chosenKey: string): void {
+    setSeriesKey(chosenKey);
+    showSegment("results");
   }
 
   function renderRow({ item, target }: ListRenderItemInfo<TimelineRow>): ReactElement {
@@ -104,13 +109,12 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
             <PatientSummary
               patient={patient}
               overview={overview}
-              onShowMedicines={showMedicines}
+              onShowMedicines={() => showSegment("medicines")}
+              onShowValue={showSeries}
               onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
             />
           </View>
-          {!isLocalOnly && (
-            <Segments options={segmentOptions} value={segment} onChange={setSegment} />
-          )}
+          <Segments options={segmentOptions} value={segment} onChange={showSegment} />
         </>
       )}
       {(search.isOpen || rows.length > 0) && (
@@ -135,7 +139,14 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
       emptyState={emptyState}
       ListHeaderComponent={header}
       {...(!showsTimeline && {
-        ListEmptyComponent: <MedicinesPanel patient={patient} />,
+        ListEmptyComponent: (
+          <SegmentPanel
+            segment={segment}
+            patient={patient}
+            seriesKey={seriesKey}
+            onSeriesChange={showSeries}
+          />
+        ),
         onEndReached: undefined,
       })}
     />

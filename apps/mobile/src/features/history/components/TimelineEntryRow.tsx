@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
+  canQuoteEntry,
   describeHistoryEntry,
   isDocumentEntry,
   isVoidEntry,
@@ -57,19 +58,18 @@ export function TimelineEntryRow({
   const badge =
     useSyncBadge(isDocumentEntry(entry) ? null : entry.id) ?? getEntryBadge(entry, language);
   const isSelecting = isSelected !== undefined;
-  const isVoid = isVoidEntry(entry);
   const hasScreen = view.open !== undefined;
   const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft" && !isSelecting;
   const date = formatShortDate(entry.date, language);
   const time = useEntryTimeLabel(entry);
   const { label, summary: wholeSummary } = describeHistoryEntry(entry, language);
   const summaryParts = hasScreen
-    ? buildExcerpt(wholeSummary, searchText)
+    ? (view.buildSummary?.(entry, language, searchText) ?? buildExcerpt(wholeSummary, searchText))
     : [{ text: wholeSummary, isHit: false }];
   const remarkParts = buildRemarkExcerpt(entry, language, searchText);
   const summary = joinExcerpt(summaryParts);
   const remark = joinExcerpt(remarkParts);
-  const isWithdrawn = isVoid && remark !== "";
+  const isWithdrawn = isVoidEntry(entry) && remark !== "";
   const contentStyle = [styles.content, isRepeatable && styles.besideRepeat];
 
   function handlePress(): void {
@@ -131,7 +131,7 @@ export function TimelineEntryRow({
             role={isSelecting ? "checkbox" : "button"}
             label={joinParts([label, date, time, badge?.label, summary, remark], ", ")}
             aria-checked={isSelected}
-            disabled={isSelecting && isVoid}
+            disabled={isSelecting && !canQuoteEntry(entry)}
             onPress={handlePress}
             style={contentStyle}
           >

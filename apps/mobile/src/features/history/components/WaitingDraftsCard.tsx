@@ -3,18 +3,18 @@ import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { describeHistoryEntry, type DocumentHistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
-import { ListRow } from "../../../components/lists/ListRow";
+import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
+import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
-import { useHistoryQueryState } from "../../../store/historyQuery";
 import { useToday } from "../../../store/hooks";
+import { colors, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
-import { mergeDatedRows } from "../../../utils/mergeRows";
 import { useConflictCopyLabel } from "../../documents/hooks/useConflictCopyLabel";
-import { useRowChanges } from "../../sync/hooks/useRowChanges";
-import { isDocumentChange } from "../../sync/rowChanges";
+import { useWaitingDrafts } from "../hooks/useWaitingDrafts";
 
 const MAX_VISIBLE_DRAFT_COUNT = 3;
 
@@ -26,48 +26,62 @@ export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
   const getCopyLabel = useConflictCopyLabel();
-  const firstPage = useHistoryQueryState({ patientId }).currentData?.pages[0];
-  const changes = useRowChanges(firstPage?.loadedAt, patientId).filter(isDocumentChange);
-  const drafts = mergeDatedRows<DocumentHistoryEntry>(firstPage?.overview?.drafts ?? [], changes);
+  const drafts = useWaitingDrafts(patientId);
   if (drafts.length === 0) return null;
 
   function renderDraft(draft: DocumentHistoryEntry): ReactElement {
     const { label, summary } = describeHistoryEntry(draft, language);
     const startLabel =
       draft.date < today && t("drafts.started", { date: formatShortDate(draft.date, language) });
+    const details = joinParts([getCopyLabel(draft) ?? startLabel, summary]);
     return (
-      <ListRow
+      <Touchable
         key={draft.id}
-        flat
-        title={label}
-        subtitle={joinParts([getCopyLabel(draft) ?? startLabel, summary])}
+        role="button"
+        label={joinParts([label, details], ", ")}
         onPress={() => navigation.navigate("DocumentWizard", { draftId: draft.id })}
-      />
+        style={styles.draft}
+      >
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {label}
+          <AppText variant="secondary">{`  ${details}`}</AppText>
+        </AppText>
+      </Touchable>
     );
   }
 
   return (
-    <Card
-      role="region"
-      aria-label={t("drafts.name")}
-      title={t("drafts.count", { count: drafts.length })}
-      action={
-        drafts.length > 1 && (
+    <Card role="region" aria-label={t("drafts.name")} style={styles.card}>
+      <Row style={styles.header}>
+        <AppText variant="overline" color="warning" role="heading" style={styles.title}>
+          {t("drafts.count", { count: drafts.length })}
+        </AppText>
+        {drafts.length > 1 && (
           <Button
             compact
-            variant="tinted"
+            variant="link"
+            icon="finger-print"
             label={t("drafts.signTogether")}
             onPress={() => navigation.navigate("SignTogether", { patientId })}
           />
-        )
-      }
-    >
-      <View>
-        {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map(renderDraft)}
-        {drafts.length > MAX_VISIBLE_DRAFT_COUNT && (
-          <Button compact variant="link" label={t("drafts.showAll")} onPress={onShowAll} />
         )}
-      </View>
+      </Row>
+      {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map(renderDraft)}
+      {drafts.length > MAX_VISIBLE_DRAFT_COUNT && (
+        <Button compact variant="link" label={t("drafts.showAll")} onPress={onShowAll} />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xxs },
+  header: { marginRight: -spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  draft: {
+    justifyContent: "center",
+    paddingVertical: 4,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

@@ -1,14 +1,15 @@
 import { listAllergyFlags, type Medicine } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLanguage } from "../../../i18n/language";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
-type Props = { patientId: string; medicine: Medicine };
+type Props = { patientId: string; medicine: Medicine; style?: StyleProp<ViewStyle> };
 
 /** Checked on the phone, so that an allergy counts before it has synced. */
-export function AllergyFlags({ patientId, medicine }: Props): ReactElement | null {
+export function AllergyFlags({ patientId, medicine, style }: Props): ReactElement | null {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
   const allergyTags = useLocalPatient(patientId)?.allergies;
@@ -18,10 +19,12 @@ export function AllergyFlags({ patientId, medicine }: Props): ReactElement | nul
   if (allergyAlerts.length === 0) return null;
   const isMajor = allergyAlerts.some((alert) => alert.severity === "major");
   return (
-    <AlertCard
-      tone={isMajor ? "danger" : "warning"}
-      title={isMajor ? t("allergyFlag.match") : t("allergyFlag.crossReaction")}
-      message={allergyAlerts.map((alert) => alert.message).join("\n")}
-    />
+    <View style={style}>
+      <AlertCard
+        tone={isMajor ? "danger" : "warning"}
+        title={isMajor ? t("allergyFlag.match") : t("allergyFlag.crossReaction")}
+        message={allergyAlerts.map((alert) => alert.message).join("\n")}
+      />
+    </View>
   );
 }

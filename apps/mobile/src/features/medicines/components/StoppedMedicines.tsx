@@ -8,10 +8,10 @@ import {
 } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { useLanguage } from "../../../i18n/language";
-import { colors, radii, spacing, type ColorName } from "../../../theme";
+import { spacing, type ColorName } from "../../../theme";
 import { isAdverseReaction } from "../describeCourse";
 
 /** Adverse reactions show even beyond this count. */
@@ -36,20 +36,18 @@ function renderLine(
   );
 }
 
-type Props = { list: MedicineList };
+type Props = { list: MedicineList; style: StyleProp<ViewStyle> };
 
-export function StoppedMedicines({ list: { reactions, past } }: Props): ReactElement | null {
+export function StoppedMedicines({ list: { reactions, past }, style }: Props): ReactElement {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
   const otherStops = past.filter(
     (medicine) => medicine.status === "stopped" && !isAdverseReaction(medicine),
   );
-  if (reactions.length === 0 && otherStops.length === 0) return null;
-
   const visibleStops = otherStops.slice(0, Math.max(0, MAX_VISIBLE_COUNT - reactions.length));
   const hiddenCount = otherStops.length - visibleStops.length;
   return (
-    <View role="group" aria-label={t("currentCard.stopped")} style={styles.tile}>
+    <View role="group" aria-label={t("currentCard.stopped")} style={[styles.group, style]}>
       <AppText variant="overline" role="heading">
         {t("currentCard.stopped")}
       </AppText>
@@ -66,6 +64,4 @@ export function StoppedMedicines({ list: { reactions, past } }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { gap: 4, padding: spacing.sm, backgroundColor: colors.page, borderRadius: radii.tile },
-});
+const styles = StyleSheet.create({ group: { gap: spacing.xxs } });

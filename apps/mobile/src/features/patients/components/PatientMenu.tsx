@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatPhone, joinParts } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/buttons/IconButton";
 import { ListRow } from "../../../components/lists/ListRow";
+import { AppText } from "../../../components/primitives/AppText";
 import { IconTile } from "../../../components/primitives/IconTile";
 import { Sheet } from "../../../components/sheets/Sheet";
 import type { MainNavigation } from "../../../types/navigation";
@@ -18,6 +20,8 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const { setArchived } = useArchivePatient();
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
+  const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email], "\n");
+  const taxId = patient.taxId && t("menu.taxId", { taxId: patient.taxId });
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -47,6 +51,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
       />
       {openSheet === "menu" && (
         <Sheet title={t("menu.title")} subtitle={patient.name} onClose={closeSheet}>
+          <AppText selectable>{joinParts([contacts || t("menu.noContact"), taxId], "\n")}</AppText>
           <View>
             <ListRow
               flat

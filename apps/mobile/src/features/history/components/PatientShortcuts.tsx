@@ -7,16 +7,22 @@ import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
-const SHORTCUT_COUNT = 4;
+const ENTRY_SHORTCUTS = [
+  { entry: "condition", route: "ConditionForm" },
+  { entry: "values", route: "ValuesForm" },
+  { entry: "file", route: "AttachmentForm" },
+] as const;
+
+const DOCUMENT_SHORTCUT_COUNT = 4;
 
 type Props = { patientId: string };
 
-export function DocumentShortcuts({ patientId }: Props): ReactElement {
+export function PatientShortcuts({ patientId }: Props): ReactElement {
   const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
   const choices = useDocumentChoices({ cachedOnly: true })
     .filter(({ kind }) => kind !== null)
-    .slice(0, SHORTCUT_COUNT);
+    .slice(0, DOCUMENT_SHORTCUT_COUNT);
   return (
     <ScrollView
       horizontal
@@ -24,6 +30,17 @@ export function DocumentShortcuts({ patientId }: Props): ReactElement {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
+      {ENTRY_SHORTCUTS.map(({ entry, route }) => (
+        <Button
+          key={entry}
+          compact
+          variant="outlined"
+          icon="add"
+          label={t(`shortcuts.${entry}`)}
+          accessibleName={t(`shortcuts.${entry}Name`)}
+          onPress={() => navigation.navigate(route, { patientId })}
+        />
+      ))}
       <Button
         compact
         variant="outlined"

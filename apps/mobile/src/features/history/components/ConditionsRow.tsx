@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { joinParts } from "@rubrica/clinical/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/primitives/AppText";
+import { Icon } from "../../../components/primitives/Icon";
+import { Touchable } from "../../../components/primitives/Touchable";
+import { colors, spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { useConditions } from "../../conditions/hooks/useConditions";
+
+const MAX_NAME_COUNT = 10;
+
+type Props = { patientId: string };
+
+/** Names the active conditions and past procedures, and opens the whole list. */
+export function ConditionsRow({ patientId }: Props): ReactElement | null {
+  const { t } = useTranslation("history");
+  const navigation = useNavigation<MainNavigation>();
+  const { conditions } = useConditions(patientId);
+  if (!conditions?.length) return null;
+
+  const names = conditions
+    .filter(({ status }) => status === "active")
+    .map(({ name, isPrivate }) => (isPrivate ? t("facts.privateCondition", { name }) : name));
+  const hiddenCount = names.length - MAX_NAME_COUNT;
+  const text =
+    joinParts([
+      ...names.slice(0, MAX_NAME_COUNT),
+      hiddenCount > 0 && t("facts.moreConditions", { hiddenCount }),
+    ]) || t("facts.resolvedConditions", { count: conditions.length });
+  return (
+    <Touchable
+      role="button"
+      label={joinParts([t("facts.conditions"), text], ", ")}
+      onPress={() => navigation.navigate("Conditions", { patientId })}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText variant="overline">{t("facts.conditions")}</AppText>
+        <AppText variant={names.length > 0 ? "bodyStrong" : "body"}>{text}</AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+});
