@@ -18,6 +18,7 @@ import {
   signUpAccountWithoutPin,
   submitCredentials,
 } from "./accounts";
+import { chooseFiles, createPhotoFile } from "./attachments";
 
 /** A string presses the button, tab or choice whose name starts so, in English or Portuguese. */
 export type Step = string | ((page: Page, account: TestAccount) => Promise<unknown>);
@@ -281,6 +282,15 @@ const DENTISTRY: Tour = {
   "TreatmentPlan, undo sheet": [CLOSE, "Tratamento"],
 };
 
+const takePhoto: Step = async (page) =>
+  chooseFiles(page, /^(Camera|Câmera)$/, [await createPhotoFile()]);
+
+const FILES: Tour = {
+  AttachmentForm: [signInAsDentist, PATIENTS, PATIENT, "Add photo|Adicionar foto", takePhoto],
+  AttachmentViewer: ["Save$|Salvar$", "Photo|Foto"],
+  "AttachmentViewer, withdrawal sheet": ["Withdraw|Retirar"],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -313,5 +323,6 @@ export const TOURS = {
   "template and batch": TEMPLATES_AND_BATCHES,
   form: FORMS,
   dentistry: DENTISTRY,
+  file: FILES,
   offline: OFFLINE,
 };
