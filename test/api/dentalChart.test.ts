@@ -130,6 +130,14 @@ describe("a missing tooth", () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  test("is counted before its patient is deleted", async () => {
+    await markTeeth(account, patient.id, { teeth: ["18"] });
+
+    const counts = await account.get(`/patients/${patient.id}/deletion`);
+
+    expect(counts).toMatchObject({ toothMarkCount: 1 });
+  });
+
   test.each(["missing 18", "ausente 18"])("is found by the search %j", async (searchText) => {
     await markTeeth(account, patient.id, { teeth: ["18"] });
 

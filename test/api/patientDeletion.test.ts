@@ -79,6 +79,7 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
     noteCount: 2,
     medicineCount: 1,
     fileCount: 0,
+    toothMarkCount: 0,
   });
 });
 

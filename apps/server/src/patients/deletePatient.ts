@@ -21,6 +21,7 @@ export function countErasedRecords(tenant: Tenant, id: string): Promise<Deletion
       countRows("history_events", sql`type = 'note'`).as("noteCount"),
       countRows("outside_medicines", sql`removed_at IS NULL`).as("medicineCount"),
       countRows("attachments", sql`withdrawn_at IS NULL`).as("fileCount"),
+      countRows("history_events", sql`type = 'tooth'`).as("toothMarkCount"),
     ])
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)

@@ -69,7 +69,7 @@ export function getToothEffect(facts: EffectFacts): ToothEffect {
   return facts.isExtraction ? "extracted" : "treated";
 }
 
-export function createToothState(tooth: string): ToothState {
+function createToothState(tooth: string): ToothState {
   return { tooth, isPlanned: false, isTreated: false, isMissing: false, hasRecords: false };
 }
 

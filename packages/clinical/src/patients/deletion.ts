@@ -6,6 +6,7 @@ export const deletionCountsSchema = z.object({
   noteCount: z.int(),
   medicineCount: z.int(),
   fileCount: z.int(),
+  toothMarkCount: z.int(),
 });
 export type DeletionCounts = z.infer<typeof deletionCountsSchema>;
 

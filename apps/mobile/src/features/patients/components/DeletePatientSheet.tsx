@@ -24,7 +24,13 @@ import { CredentialPrompt } from "../../signing/components/CredentialPrompt";
 import { deletePatient } from "../deletePatient";
 import { useDeletionCounts } from "../hooks/useDeletionCounts";
 
-const COUNT_NAMES = ["noteCount", "medicineCount", "fileCount", "draftCount"] as const;
+const COUNT_NAMES = [
+  "noteCount",
+  "medicineCount",
+  "fileCount",
+  "toothMarkCount",
+  "draftCount",
+] as const;
 
 type Props = {
   patient: Patient;

@@ -3,18 +3,25 @@ import { isNotFoundError } from "../../../api/errors";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import type { RootState } from "../../../store/createStore";
 import { useAppSelector } from "../../../store/hooks";
+import type { OutboxKind } from "../../../store/outboxItems";
 import { selectPatientWork } from "../../sync/patientWork";
 import { useGetDeletionCountsQuery } from "../api";
 import { selectIsLocalOnly } from "../deletePatient";
 
-const NO_RECORDS: DeletionCounts = { draftCount: 0, noteCount: 0, medicineCount: 0, fileCount: 0 };
+const NO_RECORDS: DeletionCounts = {
+  draftCount: 0,
+  noteCount: 0,
+  medicineCount: 0,
+  fileCount: 0,
+  toothMarkCount: 0,
+};
 
 type DeletionCountsResult = {
   counts?: DeletionCounts;
   query: LoadQuery;
 };
 
-function countUnsyncedRecords(state: RootState, patientId: string, kind: "draft" | "note"): number {
+function countUnsyncedRecords(state: RootState, patientId: string, kind: OutboxKind): number {
   return selectPatientWork(state, patientId).filter(
     (item) => item.kind === kind && item.baseRevision === null,
   ).length;
@@ -27,6 +34,9 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
     countUnsyncedRecords(state, patientId, "draft"),
   );
   const localNoteCount = useAppSelector((state) => countUnsyncedRecords(state, patientId, "note"));
+  const localMarkCount = useAppSelector((state) =>
+    countUnsyncedRecords(state, patientId, "toothMark"),
+  );
   const query = useGetDeletionCountsQuery(patientId, { skip: isLocalOnly });
 
   // The server has no patient that it refused, or that another phone deleted.
@@ -36,6 +46,7 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
     ...storedCounts,
     draftCount: storedCounts.draftCount + localDraftCount,
     noteCount: storedCounts.noteCount + localNoteCount,
+    toothMarkCount: storedCounts.toothMarkCount + localMarkCount,
   };
   return { counts, query };
 }
