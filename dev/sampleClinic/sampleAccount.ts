@@ -23,6 +23,8 @@ export type SampleAccount = {
   getDate(daysAgo: number): CalendarDate;
   /** Moves the server's clock to the morning of that day, and returns the day. */
   setDay(daysAgo: number): CalendarDate;
+  /** The day on the server's clock. */
+  getToday(): CalendarDate;
   /** Sends a signed-in request a minute after the previous one. */
   sendRequest<Body>(method: SeedRequest["method"], url: string, body?: object): Promise<Body>;
 };
@@ -68,6 +70,7 @@ export async function openSampleAccount(
       epochMs = Date.parse(date + OPENING_TIME);
       return date;
     },
+    getToday: () => getZonedDate(new Date(epochMs), TIME_ZONE),
     sendRequest(method, requestUrl, body) {
       server.setTime(new Date((epochMs += REQUEST_INTERVAL_MS)));
       const headers = { authorization: `Bearer ${token}` };

@@ -1,5 +1,9 @@
+import { getAttachmentPath } from "@rubrica/clinical/attachments";
+import { foldText } from "@rubrica/clinical/common";
+import type { Condition, CreateConditionRequest } from "@rubrica/clinical/conditions";
 import type { ClinicalDocument, DocumentBody, DocumentPreview } from "@rubrica/clinical/documents";
 import type { CreateNoteRequest } from "@rubrica/clinical/history";
+import type { MeasurementCode, TypedValue } from "@rubrica/clinical/measurements";
 import {
   listActiveMedicines,
   type CreateOutsideMedicineRequest,
@@ -13,9 +17,34 @@ export type SampleBody = Pick<DocumentBody, "type"> & Partial<DocumentBody>;
 
 type TargetStatus = "issued" | "sent" | "viewed";
 
+/** As typed, in the catalogue's units. */
+export type SampleValues = Partial<Record<MeasurementCode, string>>;
+
+type SampleCondition = Omit<CreateConditionRequest, "id">;
+
+type SampleVisit = Partial<Pick<CreateNoteRequest, "category" | "text" | "teeth">> & {
+  daysAgo: number;
+  conditions?: SampleCondition[];
+  values?: SampleValues;
+  customValues?: TypedValue[];
+  missingTeeth?: string[];
+  /** Issued, and not sent. */
+  documents?: SampleBody[];
+};
+
+/** `email` defaults to one made from the name, and no `allergies` means that none is known. */
+type PatientFields = Omit<CreatePatientRequest, "id">;
+
+export type SampleRecord = { patient: PatientFields; visits: SampleVisit[] };
+
 /** Each operation does nothing when an earlier run has already completed it. */
 type SamplePatient = {
-  addNote(note: Omit<CreateNoteRequest, "id" | "teeth"> & { teeth?: string[] }): Promise<void>;
+  /** Moves the clock to the visit's day, which dates the operations that follow. */
+  addVisit(visit: SampleVisit): Promise<void>;
+  addCondition(condition: SampleCondition): Promise<Condition>;
+  resolveCondition(condition: Condition): Promise<void>;
+  addFile(title: string, content: Buffer, teeth?: string[]): Promise<void>;
+  tickPlanRow(tick: { planId: string; rowIndex: number; isExtraction?: boolean }): Promise<void>;
   saveDraft(body: SampleBody): Promise<ClinicalDocument>;
   issueDocument(body: SampleBody, status?: TargetStatus): Promise<ClinicalDocument>;
   cancelDocument(document: ClinicalDocument, reason: string): Promise<void>;
@@ -49,13 +78,25 @@ async function sendByEmail(
   return linkPath;
 }
 
+function createEmailAddress(name: string): string {
+  const words = foldText(name).split(" ");
+  return `${words[0]}.${words.at(-1)}@example.test`;
+}
+
 export async function addSamplePatient(
   account: SampleAccount,
-  fields: Omit<CreatePatientRequest, "id"> & { email: string },
+  fields: PatientFields,
 ): Promise<SamplePatient> {
   const patientId = account.createId();
   const patientUrl = `/patients/${patientId}`;
-  await account.sendRequest("POST", "/patients", { id: patientId, ...fields });
+  const email = fields.email ?? createEmailAddress(fields.name);
+  const noKnownAllergies = !fields.allergies;
+  await account.sendRequest("POST", "/patients", {
+    ...fields,
+    id: patientId,
+    email,
+    noKnownAllergies,
+  });
 
   function createRecord<Body>(url: string, body: object): Promise<Body> {
     return account.sendRequest("POST", url, { id: account.createId(), ...body });
@@ -65,17 +106,49 @@ export async function addSamplePatient(
     return createRecord("/documents", { patientId, ...body });
   }
 
-  return {
+  function addCondition(condition: SampleCondition): Promise<Condition> {
+    return createRecord(`${patientUrl}/conditions`, condition);
+  }
+
+  const patient: SamplePatient = {
     saveDraft,
-    addNote: (note) => createRecord(`${patientUrl}/notes`, note),
+    addCondition,
+    tickPlanRow: (tick) =>
+      createRecord(`${patientUrl}/plan-ticks`, { ...tick, date: account.getToday() }),
     addOutsideMedicine: (medicine) => createRecord(`${patientUrl}/medications/outside`, medicine),
+
+    async addVisit({ daysAgo, category = "visit", text, teeth, missingTeeth, ...visit }) {
+      const date = account.setDay(daysAgo);
+      for (const condition of visit.conditions ?? []) await addCondition(condition);
+      if (missingTeeth) {
+        await createRecord(`${patientUrl}/tooth-marks`, { teeth: missingTeeth, isMissing: true });
+      }
+      const values = [
+        ...Object.entries(visit.values ?? {}).map(([code, value]) => ({ code, value })),
+        ...(visit.customValues ?? []),
+      ];
+      if (values.length > 0) await createRecord(`${patientUrl}/measurements`, { date, values });
+      if (text) await createRecord(`${patientUrl}/notes`, { category, date, text, teeth });
+      for (const body of visit.documents ?? []) await patient.issueDocument(body);
+    },
+
+    async resolveCondition({ id, revision }) {
+      const changes = { revision, status: "resolved" };
+      await account.sendRequest("PATCH", `${patientUrl}/conditions/${id}`, changes);
+    },
+
+    async addFile(title, content, teeth = []) {
+      const path = getAttachmentPath(patientId, account.createId());
+      const query = new URLSearchParams({ title, teeth: teeth.join() });
+      await account.sendRequest("PUT", `${path}?${query}`, content);
+    },
 
     async issueDocument(body, status = "issued") {
       const document = await saveDraft(body);
       if (document.status === "draft") await signDraft(account, document.id);
       if (status === "issued" || document.deliveries.length > 0) return document;
 
-      const linkPath = await sendByEmail(account, document.id, fields.email);
+      const linkPath = await sendByEmail(account, document.id, email);
       if (status === "viewed") {
         await account.server.sendRequest({
           method: "POST",
@@ -106,4 +179,14 @@ export async function addSamplePatient(
       await account.sendRequest("PATCH", patientUrl, { revision, allergies });
     },
   };
+  return patient;
+}
+
+export async function seedSampleRecord(
+  account: SampleAccount,
+  { patient: fields, visits }: SampleRecord,
+): Promise<void> {
+  account.setDay(visits[0]?.daysAgo ?? 1);
+  const patient = await addSamplePatient(account, fields);
+  for (const visit of visits) await patient.addVisit(visit);
 }

@@ -1,8 +1,8 @@
 import type pg from "pg";
 import { createPool } from "../../apps/server/src/db/pool";
 import type { Settings } from "../../apps/server/src/settings";
-import { DENTIST_PROFILE, seedDentistClinic } from "./dentistClinic";
-import { DOCTOR_PROFILE, seedDoctorClinic } from "./doctorClinic";
+import { DENTIST_PROFILE, seedDentistClinic } from "./dentist/clinic";
+import { DOCTOR_PROFILE, seedDoctorClinic } from "./doctor/clinic";
 import { DENTIST_LOGIN, DOCTOR_LOGIN, type SampleLogin } from "./logins";
 import { openSampleAccount } from "./sampleAccount";
 import { startSeedServer } from "./seedServer";

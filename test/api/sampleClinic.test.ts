@@ -1,9 +1,14 @@
 import { randomBytes } from "node:crypto";
+import type { Patient } from "@rubrica/clinical/patients";
 import type pg from "pg";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createPool } from "../../apps/server/src/db/pool";
-import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
+import { runAsProfessional, type Tenant } from "../../apps/server/src/db/tenantScope";
+import { getDentalChart } from "../../apps/server/src/dentistry/dentalChart";
+import { listTreatmentPlans } from "../../apps/server/src/dentistry/treatmentPlans";
+import { listMeasurementSeries } from "../../apps/server/src/measurements/queries";
 import { getPatientMedicines } from "../../apps/server/src/medicines/patientMedicines";
+import { getPatient } from "../../apps/server/src/patients/queries";
 import { readSettings, type Settings } from "../../apps/server/src/settings";
 import type { SampleLogin } from "../../dev/sampleClinic/logins";
 import { seedSampleClinic } from "../../dev/sampleClinic/seedSampleClinic";
@@ -28,7 +33,9 @@ async function createSeedTarget(): Promise<SeedTarget> {
 async function listTimelineFacts({ pool }: SeedTarget): Promise<unknown[]> {
   const { rows } = await pool.query(`
     SELECT facts::jsonb, issued_at IS NULL AS is_draft, cancel_reason FROM documents
-    UNION ALL SELECT details - 'courseId' - 'writtenAt', false, NULL FROM history_events ORDER BY 1, 2, 3`);
+    UNION ALL
+    SELECT details - '{courseId,conditionId,writtenAt}'::text[] #- '{planRow,firstPlanId}', false, NULL
+    FROM history_events ORDER BY 1, 2, 3`);
   return rows;
 }
 
@@ -42,6 +49,18 @@ beforeAll(async () => {
 
 afterAll(() => target.close());
 
+async function readRecord<Result>(
+  firstName: string,
+  read: (tenant: Tenant, patient: Patient) => Promise<Result>,
+): Promise<Result> {
+  const { pool } = target;
+  const { rows } = await pool.query("SELECT * FROM patients WHERE name ^@ $1", [firstName]);
+  const context = { pool, clock: { now: () => new Date() } };
+  return runAsProfessional(context, rows[0].professional_id, async (tenant) =>
+    read(tenant, await getPatient(tenant, rows[0].id)),
+  );
+}
+
 test("the logins name the doctor and the dentist that were created", async () => {
   const { rows } = await target.pool.query(
     "SELECT profession, email FROM professionals ORDER BY profession DESC",
@@ -49,18 +68,59 @@ test("the logins name the doctor and the dentist that were created", async () =>
   expect(logins).toMatchObject(rows);
 });
 
-test("the chronic patient takes the latest dose of three medicines", async () => {
-  const { pool } = target;
-  const { rows } = await pool.query("SELECT * FROM patients WHERE name LIKE 'Maria%'");
-  const context = { pool, clock: { now: () => new Date() } };
-  const list = await runAsProfessional(context, rows[0].professional_id, (tenant) =>
-    getPatientMedicines(tenant, rows[0]),
+test("each professional has twelve patients", async () => {
+  const { rows } = await target.pool.query(
+    "SELECT count(*)::integer FROM patients GROUP BY professional_id",
   );
+  expect(rows).toEqual([{ count: 12 }, { count: 12 }]);
+});
+
+test("the diabetic patient takes the latest dose of three medicines", async () => {
+  const list = await readRecord("Maria", getPatientMedicines);
   expect(list.current.flatMap((medicine) => medicine.courses)).toMatchObject([
     { drugName: "Atorvastatin", strength: "40 mg" },
     { drugName: "Losartan", strength: "100 mg" },
     { drugName: "Metformin", strength: "850 mg" },
   ]);
+});
+
+test.each([
+  ["Juliana", "100 mg"],
+  ["Lúcia", "75 mcg"],
+  ["Jorge", "300 mg"],
+])("%s takes only the raised dose, %s", async (firstName, strength) => {
+  const list = await readRecord(firstName, getPatientMedicines);
+  expect(list.current.flatMap((medicine) => medicine.courses)).toMatchObject([{ strength }]);
+});
+
+test("the diabetic patient's HbA1c falls after her metformin goes up", async () => {
+  const { rows } = await target.pool.query(`
+    SELECT min(calendar_date) AS date FROM documents
+    WHERE body -> 'prescriptionItems' @> '[{"drugName": "Metformin", "strength": "850 mg"}]'`);
+  const seriesList = await readRecord("Maria", (tenant, { id }) =>
+    listMeasurementSeries(tenant, id),
+  );
+  const { points } = seriesList.find(({ code }) => code === "hba1c")!;
+  const laterPoints = points.filter(({ date }) => date >= rows[0].date);
+  expect(laterPoints.map(({ value }) => value)).toEqual([8.6, 7.6, 7, 6.9, 6.8, 6.7]);
+});
+
+test("the clearance request prints the mitral prosthesis from the record", async () => {
+  const { rows } = await target.pool.query(
+    "SELECT printout::text FROM documents WHERE kind = 'consultation-request'",
+  );
+  expect(rows).toEqual([{ printout: expect.stringContaining("Mechanical mitral prosthesis") }]);
+});
+
+test("a dental plan has 4 of 6 rows done", async () => {
+  const plans = await readRecord("Beatriz", (tenant, { id }) => listTreatmentPlans(tenant, id));
+  expect(plans.map(({ doneCount, rows }) => [doneCount, rows.length])).toEqual([[4, 6]]);
+});
+
+test("an extracted tooth is missing, beside those that were marked", async () => {
+  const { teeth } = await readRecord("Beatriz", (tenant, { id }) => getDentalChart(tenant, id));
+  const missingTeeth = teeth.filter(({ isMissing }) => isMissing).map(({ tooth }) => tooth);
+  expect(missingTeeth).toEqual(["18", "28", "38"]);
 });
 
 test("the documents cover every status", async () => {
@@ -74,14 +134,17 @@ test("a second run returns the same logins and adds nothing", async () => {
   expect(await listTimelineFacts(target)).toEqual(expectedLabels);
 });
 
-test("a run that failed partway is completed by the next", async ({ onTestFinished }) => {
+test("runs that failed partway are completed by the next", async ({ onTestFinished }) => {
   const interrupted = await createSeedTarget();
   onTestFinished(interrupted.close);
-  await interrupted.pool.query(
-    "ALTER TABLE documents ADD CONSTRAINT injected_fault CHECK (type <> 'certificate')",
-  );
-  await expect(seedSampleClinic(interrupted.settings)).rejects.toThrow("POST /documents");
-  await interrupted.pool.query("ALTER TABLE documents DROP CONSTRAINT injected_fault");
+  // The first fault stops the doctor's records, and the second the dentist's.
+  for (const check of ["type <> 'certificate'", "kind <> 'consultation-request'"]) {
+    await interrupted.pool.query(
+      `ALTER TABLE documents ADD CONSTRAINT injected_fault CHECK (${check})`,
+    );
+    await expect(seedSampleClinic(interrupted.settings)).rejects.toThrow("POST /documents");
+    await interrupted.pool.query("ALTER TABLE documents DROP CONSTRAINT injected_fault");
+  }
 
   await seedSampleClinic(interrupted.settings);
   expect(await listTimelineFacts(interrupted)).toEqual(await listTimelineFacts(target));

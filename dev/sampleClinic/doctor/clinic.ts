@@ -1,9 +1,10 @@
 import sharp from "sharp";
-import { createContinuousItem, createOralItem, createPrescription } from "./bodies";
-import { DIABETES_EXAMS, seedChronicPatient } from "./chronicPatient";
-import { seedChildPatient, seedTaperPatient, seedWarfarinPatient } from "./doctorPatients";
-import type { SampleAccount, SampleProfile } from "./sampleAccount";
-import type { SampleBody } from "./samplePatient";
+import { createContinuousItem, createOralItem, createPrescription } from "../bodies";
+import type { SampleAccount, SampleProfile } from "../sampleAccount";
+import { seedSampleRecord, type SampleBody } from "../samplePatient";
+import { DIABETES_EXAMS, seedDiabeticPatient } from "./diabeticPatient";
+import { FOLLOW_UP_RECORDS } from "./followUpPatients";
+import { seedChildPatient, seedTaperPatient, seedWarfarinPatient } from "./recentPatients";
 
 export const DOCTOR_PROFILE: SampleProfile = {
   name: "Helena Prado",
@@ -71,8 +72,9 @@ export async function seedDoctorClinic(account: SampleAccount): Promise<void> {
     ...URINARY_INFECTION_PROTOCOL,
   });
 
-  await seedChronicPatient(account);
+  await seedDiabeticPatient(account);
   await seedWarfarinPatient(account);
   await seedTaperPatient(account);
   await seedChildPatient(account);
+  for (const record of FOLLOW_UP_RECORDS) await seedSampleRecord(account, record);
 }

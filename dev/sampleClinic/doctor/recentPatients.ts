@@ -5,26 +5,38 @@ import {
   createOralItem,
   createPrescription,
   PARACETAMOL,
-} from "./bodies";
-import type { SampleAccount } from "./sampleAccount";
-import { addSamplePatient } from "./samplePatient";
+} from "../bodies";
+import { drawEcgStrip } from "../pictures/ecgStrip";
+import type { SampleAccount } from "../sampleAccount";
+import { addSamplePatient } from "../samplePatient";
+
+const GROWTH_CHECKS = [
+  { daysAgo: 500, values: { weight: "5.6", height: "58" } },
+  { daysAgo: 378, values: { weight: "7.9", height: "67.5" } },
+  { daysAgo: 286, values: { weight: "8.9", height: "72" } },
+  { daysAgo: 195, values: { weight: "9.7", height: "76" } },
+  { daysAgo: 104, values: { weight: "10.3", height: "79" } },
+];
 
 export async function seedChildPatient(account: SampleAccount): Promise<void> {
-  const date = account.setDay(2);
+  account.setDay(500);
   const patient = await addSamplePatient(account, {
     name: "Theo Barros Amaral",
     birthDate: account.getDate(560),
     sex: "male",
     email: "camila.barros@example.test",
-    noKnownAllergies: true,
     notes: "The e-mail address is his mother's, Camila Barros.",
   });
 
-  await patient.addNote({
-    category: "visit",
-    date,
-    text: "Two days of fever, pulling at the right ear. Weight 11 kg. Right drum red and bulging. Acute otitis media.",
+  for (const visit of GROWTH_CHECKS) await patient.addVisit(visit);
+
+  await patient.addVisit({
+    daysAgo: 2,
+    text: "Two days of fever, pulling at the right ear. Right drum red and bulging.",
+    conditions: [{ name: "Acute otitis media", icdCode: "H66.9", since: account.getDate(4) }],
+    values: { weight: "11", temperature: "38.7" },
   });
+  const date = account.getToday();
   const amoxicillin = createOralItem({
     drugName: "Amoxicillin",
     strength: "400 mg/5 mL",
@@ -48,15 +60,14 @@ export async function seedChildPatient(account: SampleAccount): Promise<void> {
 
 /** Prescribing an anti-inflammatory for him raises an alert from the history. */
 export async function seedWarfarinPatient(account: SampleAccount): Promise<void> {
-  const firstVisitDate = account.setDay(96);
+  account.setDay(96);
   const patient = await addSamplePatient(account, {
     name: "Álvaro Siqueira Reis",
     birthDate: "1958-09-02",
     sex: "male",
-    email: "alvaro.reis@example.test",
     phone: "(11) 95555-0177",
     allergies: ["Dipyrone"],
-    notes: "Atrial fibrillation. Target INR 2 to 3.",
+    notes: "Target INR 2 to 3.",
   });
   const warfarin = createPrescription({
     ...createContinuousItem("Warfarin", "5 mg"),
@@ -66,11 +77,13 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
   });
   const inrRequest = createExamRequest("Warfarin monitoring", "Prothrombin time and INR");
 
-  await patient.addNote({
-    category: "visit",
-    date: firstVisitDate,
-    text: "Permanent atrial fibrillation. Taking over his anticoagulation from the hospital clinic. INR 2.4, no bleeding.",
+  await patient.addVisit({
+    daysAgo: 96,
+    text: "Taking over his anticoagulation from the hospital clinic. No bleeding.",
+    conditions: [{ name: "Atrial fibrillation", icdCode: "I48", since: "2020-11" }],
+    values: { "blood-pressure": "126/78", pulse: "80", inr: "2.4" },
   });
+  await patient.addFile("ECG rhythm strip", await drawEcgStrip("fibrillation"));
   await patient.addOutsideMedicine({
     ...createOralItem({
       drugName: "Bisoprolol",
@@ -84,16 +97,18 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
   await patient.issueDocument(warfarin, "viewed");
   await patient.issueDocument(inrRequest, "viewed");
 
-  const lastVisitDate = account.setDay(8);
-  await patient.addNote({
-    category: "visit",
-    date: lastVisitDate,
-    text: "INR 2.6. Low back strain after lifting at work, with no red flags. Reminded to avoid anti-inflammatories.",
+  await patient.addVisit({ daysAgo: 67, values: { inr: "2.1" } });
+  await patient.addVisit({ daysAgo: 38, values: { inr: "2.8" } });
+
+  await patient.addVisit({
+    daysAgo: 8,
+    text: "Low back strain after lifting at work, with no red flags. Reminded to avoid anti-inflammatories.",
+    values: { inr: "2.6", pain: "5" },
   });
   await patient.issueDocument(warfarin, "viewed");
   await patient.issueDocument(createPrescription(PARACETAMOL), "sent");
   await patient.issueDocument(
-    { type: "certificate", certificateDays: 3, certificateStart: lastVisitDate },
+    { type: "certificate", certificateDays: 3, certificateStart: account.getToday() },
     "viewed",
   );
 
@@ -108,14 +123,12 @@ export async function seedTaperPatient(account: SampleAccount): Promise<void> {
     name: "Renata Quintela Lobo",
     birthDate: "1981-11-23",
     sex: "female",
-    email: "renata.lobo@example.test",
-    noKnownAllergies: true,
   });
 
-  await patient.addNote({
-    category: "visit",
-    date,
-    text: "Widespread itchy, blistering rash on both arms and the neck after gardening. Allergic contact dermatitis.",
+  await patient.addVisit({
+    daysAgo: 6,
+    text: "Widespread itchy, blistering rash on both arms and the neck after gardening.",
+    conditions: [{ name: "Allergic contact dermatitis", icdCode: "L23.7" }],
   });
   const steps = ["2 tablets", "1 tablet", "½ tablet"].map((dose, index) =>
     createOralItem({

@@ -5,9 +5,11 @@ import {
   createOralItem,
   createPrescription,
   PARACETAMOL,
-} from "./bodies";
-import type { SampleAccount } from "./sampleAccount";
-import { addSamplePatient } from "./samplePatient";
+} from "../bodies";
+import { drawEcgStrip } from "../pictures/ecgStrip";
+import { drawReportPdf, drawReportPhoto } from "../pictures/laboratoryReport";
+import type { SampleAccount } from "../sampleAccount";
+import { addSamplePatient, type SampleValues } from "../samplePatient";
 
 const ENALAPRIL = createContinuousItem("Enalapril", "10 mg");
 const LOSARTAN_50 = createContinuousItem("Losartan", "50 mg");
@@ -38,53 +40,73 @@ const OMEPRAZOLE = createOralItem({
 export const DIABETES_EXAMS = createExamRequest(
   "Diabetes follow-up",
   "HbA1c",
+  "Fasting glucose",
+  "Full blood count",
   "Creatinine",
   "Potassium",
   "Lipid profile",
   "Urine albumin-creatinine ratio",
+  "Vitamin B12",
 );
 
+const EARLIER_RESULTS: SampleValues = { hba1c: "6.8", creatinine: "0.9", potassium: "4.4" };
+
+const LATEST_RESULTS: SampleValues = {
+  hba1c: "6.7",
+  "fasting-glucose": "118",
+  creatinine: "0.92",
+  "albumin-creatinine-ratio": "14",
+  "total-cholesterol": "152",
+  ldl: "74",
+  hdl: "51",
+  triglycerides: "135",
+  potassium: "4.5",
+};
+
 /** Three years of hypertension and type 2 diabetes, with dose changes, stops and a new allergy. */
-export async function seedChronicPatient(account: SampleAccount): Promise<void> {
-  const { setDay } = account;
-  const firstVisitDate = setDay(1095);
+export async function seedDiabeticPatient(account: SampleAccount): Promise<void> {
+  const name = "Maria Conceição Duarte";
+  const firstVisitDate = account.setDay(1095);
   const patient = await addSamplePatient(account, {
-    name: "Maria Conceição Duarte",
+    name,
     birthDate: "1961-04-18",
     sex: "female",
-    email: "maria.duarte@example.test",
     phone: "(11) 95555-0142",
-    noKnownAllergies: true,
-    notes: "Hypertension and type 2 diabetes.",
   });
 
-  await patient.addNote({
-    category: "visit",
-    date: firstVisitDate,
-    text: "First visit. BP 158/96 on two readings, BMI 31. Brings HbA1c 7.6% and a normal creatinine.\nHypertension and type 2 diabetes. Starting treatment; talked about diet and walking.",
+  await patient.addVisit({
+    daysAgo: 1095,
+    text: "First visit. Has known of high blood pressure for years, untreated. Brings two raised glucose results.\nStarting treatment; talked about diet and walking.",
+    conditions: [
+      { name: "Hypertension", icdCode: "I10", since: "2012" },
+      { name: "Type 2 diabetes", icdCode: "E11.9", since: firstVisitDate },
+      { name: "Cholecystectomy", kind: "procedure", since: "2003", status: "resolved" },
+    ],
+    values: { "blood-pressure": "158/96", weight: "81", height: "161", hba1c: "7.9" },
   });
   await patient.issueDocument(createPrescription(ENALAPRIL, METFORMIN_500), "viewed");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(1040),
-    text: "Dry cough for a month, worse at night. Chest clear. BP 138/86. Changing enalapril to losartan.",
+  await patient.addVisit({
+    daysAgo: 1040,
+    text: "Dry cough for a month, worse at night. Chest clear. Changing enalapril to losartan.",
+    values: { "blood-pressure": "138/86" },
   });
   await patient.stopMedicine("Enalapril", "adverse-reaction", "persistent dry cough");
   await patient.issueDocument(createPrescription(LOSARTAN_50, METFORMIN_500), "viewed");
   await patient.issueDocument(DIABETES_EXAMS, "viewed");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(868),
-    text: "The cough has gone. BP 134/84. HbA1c 7.0%, LDL 148 mg/dL. Adding a statin.",
+  await patient.addVisit({
+    daysAgo: 868,
+    text: "The cough has gone. Adding a statin.",
+    conditions: [{ name: "Dyslipidaemia", icdCode: "E78.5" }],
+    values: { "blood-pressure": "134/84", weight: "80", hba1c: "7.4", ldl: "148" },
   });
   await patient.issueDocument(createPrescription(LOSARTAN_50, METFORMIN_500, SIMVASTATIN), "sent");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(694),
-    text: "BP 136/84. HbA1c up to 7.8%; walking less since her knee began to hurt. Raising metformin.",
+  await patient.addVisit({
+    daysAgo: 694,
+    text: "HbA1c is up; walking less since her knee began to hurt. Raising metformin.",
+    values: { "blood-pressure": "136/84", weight: "82.5", hba1c: "8.6", creatinine: "0.85" },
   });
   await patient.issueDocument(
     createPrescription(LOSARTAN_50, METFORMIN_850, SIMVASTATIN, PARACETAMOL),
@@ -92,10 +114,12 @@ export async function seedChronicPatient(account: SampleAccount): Promise<void> 
   );
   await patient.issueDocument(DIABETES_EXAMS, "viewed");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(520),
-    text: "BP 132/82. HbA1c 6.9%. LDL still 126 mg/dL with good adherence. Changing the statin.",
+  await patient.addVisit({ daysAgo: 604, values: { hba1c: "7.6" } });
+
+  await patient.addVisit({
+    daysAgo: 520,
+    text: "LDL is still above target with good adherence. Changing the statin.",
+    values: { "blood-pressure": "132/82", weight: "79", hba1c: "7.0", ldl: "126" },
   });
   await patient.stopMedicine("Simvastatin", "ineffective", "LDL stayed above target");
   await patient.issueDocument(
@@ -103,27 +127,29 @@ export async function seedChronicPatient(account: SampleAccount): Promise<void> 
     "viewed",
   );
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(430),
+  await patient.addVisit({
+    daysAgo: 430,
     text: "Twelve days of facial pain and purulent discharge, now with fever. Acute bacterial sinusitis.",
+    values: { temperature: "38.4" },
   });
+  const sinusitis = await patient.addCondition({ name: "Acute sinusitis", icdCode: "J01.9" });
   await patient.issueDocument(createPrescription(AMOXICILLIN, PARACETAMOL), "viewed");
 
-  await patient.addNote({
+  await patient.addVisit({
+    daysAgo: 428,
     category: "call",
-    date: setDay(428),
     text: "Her daughter rang: itchy weals on the trunk since last night. No swelling or breathlessness. Told to stop amoxicillin, and when to go to an emergency department.",
   });
   await patient.stopMedicine("Amoxicillin", "adverse-reaction", "urticaria on day 2");
   await patient.setAllergies(["Penicillin"]);
   await patient.issueDocument(createPrescription(DOXYCYCLINE), "viewed");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(345),
-    text: "Home readings average 148/92. LDL 78 mg/dL. Doubling losartan; potassium and creatinine in two weeks.",
+  await patient.addVisit({
+    daysAgo: 345,
+    text: "Home readings average 148/92. Doubling losartan; potassium and creatinine in two weeks.",
+    values: { "blood-pressure": "150/92", hba1c: "6.9", ldl: "78" },
   });
+  await patient.resolveCondition(sinusitis);
   const mistakenPrescription = await patient.issueDocument(
     createPrescription(LOSARTAN_50, METFORMIN_850, ATORVASTATIN),
   );
@@ -138,28 +164,39 @@ export async function seedChronicPatient(account: SampleAccount): Promise<void> 
   );
   await patient.issueDocument(DIABETES_EXAMS, "sent");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(171),
-    text: "Well. BP 128/80. HbA1c 6.8%, potassium 4.4. Feet examined: normal. No changes.",
+  await patient.addVisit({
+    daysAgo: 171,
+    text: "Well. Feet examined: normal. No changes.",
+    values: { "blood-pressure": "128/80", weight: "77.5", ...EARLIER_RESULTS },
   });
+  await patient.addFile(
+    "Laboratory report",
+    await drawReportPdf({ patientName: name, date: account.getToday(), values: EARLIER_RESULTS }),
+  );
   await patient.issueDocument(
     createPrescription(LOSARTAN_100, METFORMIN_850, ATORVASTATIN),
     "viewed",
   );
 
-  await patient.addNote({
+  await patient.addVisit({
+    daysAgo: 62,
     category: "call",
-    date: setDay(62),
     text: "Heartburn after late meals for three weeks. No weight loss or trouble swallowing.",
   });
   await patient.issueDocument(createPrescription(OMEPRAZOLE), "viewed");
 
-  await patient.addNote({
-    category: "visit",
-    date: setDay(3),
-    text: "Breathless on two flights of stairs for a month. No chest pain or oedema. BP 130/82. New systolic murmur at the right upper sternal edge.",
+  await patient.addVisit({ daysAgo: 10, values: LATEST_RESULTS });
+  await patient.addFile(
+    "Blood and urine tests",
+    await drawReportPhoto({ patientName: name, date: account.getToday(), values: LATEST_RESULTS }),
+  );
+
+  await patient.addVisit({
+    daysAgo: 3,
+    text: "Breathless on two flights of stairs for a month. No chest pain or oedema. New systolic murmur at the right upper sternal edge.",
+    values: { "blood-pressure": "130/82", weight: "77", pulse: "72" },
   });
+  await patient.addFile("ECG rhythm strip", await drawEcgStrip("sinus"));
   await patient.issueDocument(
     createExamRequest("New systolic murmur", "Electrocardiogram", "Transthoracic echocardiogram"),
     "viewed",
@@ -171,9 +208,9 @@ export async function seedChronicPatient(account: SampleAccount): Promise<void> 
       fields: {
         specialty: "Cardiology",
         question: "Please assess a new systolic murmur with breathlessness on exertion.",
-        summary:
-          "Hypertension and type 2 diabetes for three years, both controlled. Breathless on two flights of stairs for a month, with no chest pain or syncope.",
-        results: "HbA1c 6.8%, LDL 78 mg/dL. ECG and echocardiogram requested.",
+        summary: "Breathless on two flights of stairs for a month, with no chest pain or syncope.",
+        latestValues: ["blood-pressure", "hba1c", "ldl"],
+        results: "Sinus rhythm on a strip. Full ECG and echocardiogram requested.",
       },
     },
     "sent",
