@@ -1,12 +1,17 @@
 // What the app's screens do and show, for a simulated phone.
 import { randomUUID } from "node:crypto";
 import { createEmptyBody, type ClinicalDocument } from "@rubrica/clinical/documents";
-import type { HistoryEntry } from "@rubrica/clinical/history";
+import type { HistoryEntry, VisitInput } from "@rubrica/clinical/history";
 import { patientFieldsSchema, type Patient, type PatientFields } from "@rubrica/clinical/patients";
 import { baseApi } from "../../apps/mobile/src/store/baseApi";
 import "../../apps/mobile/src/features/documents/api";
 import "../../apps/mobile/src/features/history/api";
 import "../../apps/mobile/src/store/historyQuery";
+import {
+  createVisitItem,
+  openVisit,
+  updateVisit,
+} from "../../apps/mobile/src/features/history/visitThunks";
 import {
   closeDraft,
   openDraft,
@@ -16,7 +21,7 @@ import {
 } from "../../apps/mobile/src/features/sync/draftThunks";
 import { getOutboxKindDefinition } from "../../apps/mobile/src/features/sync/kinds";
 import { listRowChanges, selectWritesSince } from "../../apps/mobile/src/features/sync/rowChanges";
-import { holdNote, saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
+import { saveNote, savePatient } from "../../apps/mobile/src/features/sync/saveRecords";
 import { getLanguage } from "../../apps/mobile/src/i18n/language";
 import { selectClosedItems } from "../../apps/mobile/src/store/outboxSelectors";
 import { closeEditor } from "../../apps/mobile/src/store/outboxSlice";
@@ -33,9 +38,16 @@ function buildNoteValues({ id, name }: NamedPatient, text: string, noteId: strin
   return { patientId: id, patientName: name, note };
 }
 
-/** Types a note and leaves the form without saving. */
-export function typeNote(phone: SimulatedPhone, patient: NamedPatient, text: string): void {
-  phone.dispatch(holdNote(buildNoteValues(patient, text, randomUUID()), "note form"));
+/** Types a note, with any `otherParts` of a visit, and leaves the form without saving. */
+export function typeNote(
+  phone: SimulatedPhone,
+  { id, name }: NamedPatient,
+  text: string,
+  otherParts: Partial<VisitInput> = {},
+): void {
+  const item = createVisitItem({ patientId: id, patientName: name }, { date: "2025-03-10" });
+  phone.dispatch(openVisit(item, "note form"));
+  phone.dispatch(updateVisit(item.id, { text, ...otherParts }));
   phone.dispatch(closeEditor("note form"));
 }
 

@@ -96,7 +96,7 @@ describe("a note that was typed but not saved", () => {
   beforeEach(() => typeNote(phone, patient, "Half a sen"));
 
   function getUnfinishedText() {
-    return selectUnfinishedNote(phone.getState(), patient.id)?.content.note.text;
+    return selectUnfinishedNote(phone.getState(), patient.id)?.content.visit.text;
   }
 
   test("reopens after a restart", async () => {

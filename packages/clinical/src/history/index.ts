@@ -26,3 +26,4 @@ export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";
 export { toothEntrySchema, type ToothHistoryEntry } from "./types/tooth";
 export { buildUnknownEntry } from "./types/unknown";
+export * from "./visit";

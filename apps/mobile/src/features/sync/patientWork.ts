@@ -20,12 +20,16 @@ export function selectPatientWork({ outbox }: RootState, patientId: string): Out
 }
 
 /** The work of a patient who never reached the server is discarded with the patient. */
-export function discardItem({ id, kind, baseRevision }: OutboxItem): AppThunk<void> {
-  return (dispatch, getState) => {
-    if (kind === "patient" && baseRevision === null) {
-      for (const item of selectPatientWork(getState(), id)) dispatch(removeItem(item.id));
+export function discardItem(item: OutboxItem): AppThunk<void> {
+  return (dispatch, getState, { services }) => {
+    if (item.kind === "patient" && item.baseRevision === null) {
+      for (const workItem of selectPatientWork(getState(), item.id))
+        dispatch(discardItem(workItem));
     }
-    dispatch(removeItem(id));
+    if (item.kind === "visit") {
+      for (const { uri } of item.content.visit.files) services.deletePickedFile(uri);
+    }
+    dispatch(removeItem(item.id));
   };
 }
 

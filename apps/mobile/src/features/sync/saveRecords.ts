@@ -3,7 +3,7 @@ import { listFilledValues } from "@rubrica/clinical/measurements";
 import type { Patient, PatientFields } from "@rubrica/clinical/patients";
 import { t } from "i18next";
 import type { RequestError } from "../../api/errors";
-import type { AppThunk, RootState } from "../../store/createStore";
+import type { AppThunk } from "../../store/createStore";
 import { createItem, type OutboxItem, type PatientReference } from "../../store/outboxItems";
 import { putItem, removeItem } from "../../store/outboxSlice";
 import { writeItem } from "../../store/writeItem";
@@ -64,28 +64,18 @@ export function savePatient(
 
 type NoteValues = PatientReference & { note: Omit<CreateNoteRequest, "writtenAt"> };
 
-function toNoteItem(
-  state: RootState,
-  { note: { id, ...note }, ...patient }: NoteValues,
-): OutboxItem<"note"> {
+/** A repeat with the same id and text records the note once. */
+export function saveNote({
+  note: { id, ...note },
+  ...patient
+}: NoteValues): AppThunk<Promise<SaveOutcome>> {
   const content = { ...patient, note };
-  const pendingItem = state.outbox.items[id];
-  return pendingItem?.kind === "note"
-    ? { ...pendingItem, content }
-    : createItem("note", id, content);
-}
-
-export function saveNote(values: NoteValues): AppThunk<Promise<SaveOutcome>> {
-  return (dispatch, getState) =>
-    dispatch(saveItem({ ...toNoteItem(getState(), values), isHeld: false, editorKeys: [] }));
-}
-
-/** Keeps a note on this phone as it is typed. Only `saveNote` uploads it. */
-export function holdNote(values: NoteValues, editorKey: string): AppThunk<void> {
   return (dispatch, getState) => {
-    if (values.note.text.trim() === "") return void dispatch(removeItem(values.note.id));
-    const item = toNoteItem(getState(), values);
-    dispatch(writeItem({ ...item, isHeld: true, editorKeys: [editorKey] }));
+    const pendingItem = getState().outbox.items[id];
+    const isPending = pendingItem?.kind === "note";
+    return dispatch(
+      saveItem(isPending ? { ...pendingItem, content } : createItem("note", id, content)),
+    );
   };
 }
 

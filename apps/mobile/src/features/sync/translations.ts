@@ -128,6 +128,11 @@ export const syncTranslations = defineTranslations({
       withoutText:
         "It may be damaged, or restored from another phone's backup. It stays here until you discard it.",
     },
+    visit: {
+      fileCount_one: "{{count}} file",
+      fileCount_other: "{{count}} files",
+      noDate: "no date",
+    },
     waitingWork: {
       emptyMessage: "Drafts, patients and notes that you save without a connection wait here.",
       emptyTitle: "Everything is synced",
@@ -263,6 +268,11 @@ export const syncTranslations = defineTranslations({
       withText: "Ele fica neste celular até ser descartado. Este é o texto que ele contém.",
       withoutText:
         "Pode estar danificado ou ter vindo da cópia de segurança de outro celular. Ele fica aqui até ser descartado.",
+    },
+    visit: {
+      fileCount_one: "{{count}} arquivo",
+      fileCount_other: "{{count}} arquivos",
+      noDate: "sem data",
     },
     waitingWork: {
       emptyMessage: "Rascunhos, pacientes e anotações salvos sem conexão aguardam aqui.",

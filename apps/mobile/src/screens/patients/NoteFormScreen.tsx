@@ -6,10 +6,10 @@ import type { MainScreenProps } from "../../types/navigation";
 
 export function NoteFormScreen({ route }: MainScreenProps<"NoteForm">): ReactElement {
   const { t } = useTranslation("history");
-  const { patientId, unsyncedNoteId } = route.params;
+  const { patientId, unsyncedNoteId, teeth } = route.params;
   return (
     <PatientLoader patientId={patientId} title={t("noteForm.title")}>
-      {(patient) => <NoteForm patient={patient} unsyncedNoteId={unsyncedNoteId} />}
+      {(patient) => <NoteForm patient={patient} unsyncedNoteId={unsyncedNoteId} teeth={teeth} />}
     </PatientLoader>
   );
 }

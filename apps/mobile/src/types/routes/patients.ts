@@ -9,10 +9,8 @@ export type PatientRoutes = {
   ConditionForm: { patientId: string; conditionId?: string };
   NoteForm: {
     patientId: string;
-    /** Edits a note that is still in the outbox. */
+    /** Edits a note or a visit that is still in the outbox. */
     unsyncedNoteId?: string;
-    /** Puts the values above the text. */
-    startsWithValues?: boolean;
     /** The teeth of a new note. */
     teeth?: string[];
   };

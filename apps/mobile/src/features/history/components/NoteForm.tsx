@@ -1,59 +1,72 @@
 import { useNavigation } from "@react-navigation/native";
-import { NOTE_CATEGORY_LABELS, noteCategorySchema } from "@rubrica/clinical/history";
-import type { Patient } from "@rubrica/clinical/patients";
+import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
+import { isEmptyVisit } from "@rubrica/clinical/history";
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/buttons/IconButton";
-import { ToothField } from "../../../components/clinical/ToothField";
+import { AlertCard } from "../../../components/feedback/AlertCard";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { showToast } from "../../../components/feedback/Toast";
-import { DateTimeField } from "../../../components/fields/DateTimeField";
-import { Segments } from "../../../components/fields/Segments";
+import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
-import { Card } from "../../../components/primitives/Card";
+import { AppText } from "../../../components/primitives/AppText";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
-import { FormTextField } from "../../../forms/FormTextField";
-import { SubmitButton } from "../../../forms/SubmitButton";
+import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLanguage } from "../../../i18n/language";
-import { useAppSelector, useProfessional } from "../../../store/hooks";
-import { useNoteForm } from "../hooks/useNoteForm";
+import { useToday } from "../../../store/hooks";
+import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
+import { AddAnotherActions } from "../../wizard/components/AddAnotherActions";
+import { useVisitForm, type VisitSource } from "../hooks/useVisitForm";
+import { useWaitingDrafts } from "../hooks/useWaitingDrafts";
+import { LastVisitCard } from "./LastVisitCard";
 import { StorageFailureNotice } from "./StorageFailureNotice";
+import { VisitFields } from "./VisitFields";
 
-type Props = { patient: Patient; unsyncedNoteId?: string };
-
-export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
+/** One visit: a note's text, values, a condition and files, of which any one is enough. */
+export function NoteForm(source: VisitSource): ReactElement {
   const { t } = useTranslation(["history", "common"]);
   const language = useLanguage();
-  const navigation = useNavigation();
-  const isDentist = useProfessional().profession === "dentist";
+  const navigation = useNavigation<MainNavigation>();
+  const today = useToday();
+  const { patient } = source;
+  const waitingDrafts = useWaitingDrafts(patient.id);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { form, noteId, submission, discardNote } = useNoteForm({
-    patient,
-    unsyncedNoteId,
-    onSaved(outcome) {
-      showToast(outcome === "synced" ? t("noteForm.saved") : t("noteForm.savedOnPhone"));
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
-  const hasText = useAppSelector(({ outbox }) => noteId in outbox.items);
-  const { control } = form;
-  const category = useController({ control, name: "category" }).field;
-  const { field: date, fieldState: dateState } = useController({ control, name: "date" });
-  const teeth = useController({ control, name: "teeth" }).field;
-  const categoryOptions = noteCategorySchema.options.map((value) => ({
-    value,
-    label: NOTE_CATEGORY_LABELS[value][language],
-  }));
+  const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
+  const form = useVisitForm(source, scrollToFirstError);
+  const { visit, uploads, isSaving } = form;
+  const isEmpty = isEmptyVisit(visit);
+  const hasFailedFile = !isSaving && visit.files.some(({ id }) => id in uploads.errors);
+
+  async function saveAndLeave(leaveForm: () => void): Promise<void> {
+    Keyboard.dismiss();
+    const outcome = await form.saveVisit();
+    if (!outcome) return;
+    showToast(outcome === "synced" ? t("noteForm.saved") : t("noteForm.savedOnPhone"));
+    if (navigation.isFocused()) leaveForm();
+  }
+
+  function submitVisit(): void {
+    // Nothing is left once the file that failed has been removed.
+    if (isEmpty && (form.hasSavedRecords || uploads.storedCount > 0)) navigation.goBack();
+    else void saveAndLeave(navigation.goBack);
+  }
+
+  function startDocument(): void {
+    const todaysDrafts = waitingDrafts.filter(({ date }) => date === today);
+    const earlierDraftIds = todaysDrafts.map(({ id }) => id).reverse();
+    navigation.replace("DocumentWizard", { patientId: patient.id, earlierDraftIds });
+  }
 
   function discardAndLeave(): void {
     setIsConfirmingDiscard(false);
-    discardNote();
+    form.discardVisit();
     navigation.goBack();
   }
 
-  const discardButton = hasText && !submission.isSubmitting && (
+  const discardButton = !isEmpty && !isSaving && (
     <IconButton
       icon="trash-outline"
       tone="danger"
@@ -61,42 +74,49 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
       onPress={() => setIsConfirmingDiscard(true)}
     />
   );
+  // The date field is at the end, and an unfinished visit may be days old.
+  const otherDate = visit.date && visit.date !== today && formatShortDate(visit.date, language);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
-        <ScreenHeader title={t("noteForm.title")} subtitle={patient.name} action={discardButton} />
+        <ScreenHeader
+          title={t("noteForm.title")}
+          subtitle={joinParts([otherDate, isolateDirection(patient.name)])}
+          action={discardButton}
+        />
       }
-      footer={<SubmitButton label={t("noteForm.save")} submission={submission} />}
-    >
-      <StorageFailureNotice />
-      <Segments options={categoryOptions} value={category.value} onChange={category.onChange} />
-      <Card>
-        <FormTextField
-          multiline
-          control={control}
-          name="text"
-          label={t("note.title")}
-          placeholder={t("noteForm.placeholder")}
-          hint={t("noteForm.hint")}
-          readOnly={submission.isSubmitting}
-          style={styles.text}
-        />
-        <DateTimeField
-          mode="date"
-          label={t("noteForm.date")}
-          value={date.value}
-          error={dateState.error?.message}
-          onChange={date.onChange}
-        />
-        {isDentist && (
-          <ToothField
-            label={t("noteForm.teeth")}
-            teeth={teeth.value ?? []}
-            onChange={teeth.onChange}
+      footer={
+        <>
+          <RequestErrorCard error={form.saveError} onRetry={submitVisit} />
+          {hasFailedFile && (
+            <AlertCard
+              tone="danger"
+              title={t("noteForm.unsentFiles", { count: visit.files.length })}
+            />
+          )}
+          {form.hasSavedRecords && !isEmpty && (
+            <AppText variant="label" color="success" role="status">
+              {t("noteForm.partlySaved")}
+            </AppText>
+          )}
+          <AddAnotherActions
+            submitLabel={t("noteForm.save")}
+            isSubmitting={isSaving || uploads.isPicking}
+            onSubmit={submitVisit}
+            onAddAnother={isEmpty ? startDocument : () => void saveAndLeave(startDocument)}
           />
-        )}
-      </Card>
+        </>
+      }
+    >
+      <View ref={formRef} collapsable={false} style={[styles.form, isSaving && styles.locked]}>
+        <StorageFailureNotice />
+        <LastVisitCard patientId={patient.id} lineCount={4} />
+        <FieldErrorContext value={registerErrorView}>
+          <VisitFields patient={patient} form={form} onRetry={submitVisit} />
+        </FieldErrorContext>
+      </View>
       {isConfirmingDiscard && (
         <ConfirmSheet
           isDestructive
@@ -111,4 +131,4 @@ export function NoteForm({ patient, unsyncedNoteId }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ text: { minHeight: 180 } });
+const styles = StyleSheet.create({ form: { gap: spacing.sm }, locked: { pointerEvents: "none" } });

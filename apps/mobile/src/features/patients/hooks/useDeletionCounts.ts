@@ -33,7 +33,11 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
   const localDraftCount = useAppSelector((state) =>
     countUnsyncedRecords(state, patientId, "draft"),
   );
-  const localNoteCount = useAppSelector((state) => countUnsyncedRecords(state, patientId, "note"));
+  const localNoteCount = useAppSelector(
+    (state) =>
+      countUnsyncedRecords(state, patientId, "note") +
+      countUnsyncedRecords(state, patientId, "visit"),
+  );
   const localMarkCount = useAppSelector((state) =>
     countUnsyncedRecords(state, patientId, "toothMark"),
   );

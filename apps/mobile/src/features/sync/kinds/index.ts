@@ -10,6 +10,7 @@ import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
 import { planTickKind } from "./planTick";
 import { toothMarkKind } from "./toothMark";
+import { visitKind } from "./visit";
 
 const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   amendment: amendmentKind,
@@ -22,6 +23,7 @@ const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   pdf: pdfKind,
   planTick: planTickKind,
   toothMark: toothMarkKind,
+  visit: visitKind,
 };
 
 export const OUTBOX_KINDS = Object.keys(KIND_DEFINITIONS) as OutboxKind[];

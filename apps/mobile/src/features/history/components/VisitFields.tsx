@@ -1,0 +1,103 @@
+import { NOTE_CATEGORY_LABELS, noteCategorySchema } from "@rubrica/clinical/history";
+import type { Patient } from "@rubrica/clinical/patients";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ToothField } from "../../../components/clinical/ToothField";
+import { DateTimeField } from "../../../components/fields/DateTimeField";
+import { Segments } from "../../../components/fields/Segments";
+import { TextField } from "../../../components/fields/TextField";
+import { AppText } from "../../../components/primitives/AppText";
+import { Card } from "../../../components/primitives/Card";
+import { useLanguage } from "../../../i18n/language";
+import { useProfessional } from "../../../store/hooks";
+import { AttachmentPicker } from "../../attachments/components/AttachmentPicker";
+import { ConditionField } from "../../conditions/components/ConditionField";
+import { MeasurementFields } from "../../measurements/components/MeasurementFields";
+import type { VisitFormState } from "../hooks/useVisitForm";
+
+type Props = { patient: Patient; form: VisitFormState; onRetry: () => void };
+
+export function VisitFields({ patient, form, onRetry }: Props): ReactElement {
+  const { t } = useTranslation("history");
+  const language = useLanguage();
+  const isDentist = useProfessional().profession === "dentist";
+  const { visit, changeVisit, errors, isSaving, uploads } = form;
+  const categoryOptions = noteCategorySchema.options.map((value) => ({
+    value,
+    label: NOTE_CATEGORY_LABELS[value][language],
+  }));
+
+  return (
+    <>
+      <Card>
+        <Segments
+          options={categoryOptions}
+          value={visit.category}
+          onChange={(category) => changeVisit({ category })}
+        />
+        <TextField
+          multiline
+          label={t("note.title")}
+          placeholder={t("noteForm.placeholder")}
+          hint={t("noteForm.hint")}
+          value={visit.text}
+          error={errors.text}
+          readOnly={isSaving}
+          onChangeText={(text) => changeVisit({ text })}
+          style={styles.text}
+        />
+        {isDentist && (
+          <ToothField
+            label={t("noteForm.teeth")}
+            teeth={visit.teeth}
+            onChange={(teeth) => changeVisit({ teeth })}
+          />
+        )}
+      </Card>
+      <Card>
+        <AppText variant="overline" role="heading">
+          {t("noteForm.values")}
+        </AppText>
+        <MeasurementFields
+          patient={patient}
+          value={visit.values}
+          showsErrors={Object.keys(errors).length > 0}
+          readOnly={isSaving}
+          omitsDefaults={isDentist}
+          onChange={(values) => changeVisit({ values })}
+        />
+      </Card>
+      <Card>
+        <AppText variant="overline" role="heading">
+          {t("noteForm.condition")}
+        </AppText>
+        <ConditionField
+          patientId={patient.id}
+          conditionId={visit.conditionId}
+          value={visit.condition}
+          errors={errors}
+          onChange={(condition) => changeVisit({ condition })}
+        />
+      </Card>
+      <Card>
+        <AppText variant="overline" role="heading">
+          {t("noteForm.files")}
+        </AppText>
+        <AttachmentPicker uploads={uploads} onRetry={onRetry} />
+      </Card>
+      <Card>
+        <DateTimeField
+          mode="date"
+          label={t("noteForm.date")}
+          hint={t("noteForm.dateHint")}
+          value={visit.date}
+          error={errors.date}
+          onChange={(date) => changeVisit({ date })}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 120 } });

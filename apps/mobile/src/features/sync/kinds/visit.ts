@@ -1,0 +1,45 @@
+import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { NOTE_CATEGORY_LABELS, visitInputSchema } from "@rubrica/clinical/history";
+import { formatTypedValues } from "@rubrica/clinical/measurements";
+import { getFixedT } from "i18next";
+import type { z } from "zod";
+import { patientReferenceSchema, type OutboxKindDefinition } from "./kindDefinition";
+
+const contentSchema = patientReferenceSchema.extend({ visit: visitInputSchema });
+
+declare module "../../../store/outboxItems" {
+  interface OutboxContents {
+    visit: z.output<typeof contentSchema>;
+  }
+}
+
+/** The visit form as it is typed. It stays held: its form saves each part as a record. */
+export const visitKind: OutboxKindDefinition<"visit"> = {
+  contentSchema,
+
+  describeItem({ content }, language) {
+    const t = getFixedT(language, "sync");
+    const { category, date, text, values, condition, files } = content.visit;
+    const fileCount = files.length > 0 && t("visit.fileCount", { count: files.length });
+    return {
+      title: t("itemTitle.unfinishedNote", {
+        label: NOTE_CATEGORY_LABELS[category][language],
+        date: date ? formatShortDate(date, language) : t("visit.noDate"),
+      }),
+      text: joinParts(
+        [
+          text,
+          formatTypedValues(values, language),
+          joinParts([condition.name, condition.icdCode, condition.since]),
+          joinParts([fileCount, ...files.map(({ title }) => title)]),
+        ],
+        "\n",
+      ),
+    };
+  },
+
+  getMoveChanges: () => ({}),
+
+  openEditor: ({ id, content }, navigation) =>
+    navigation.navigate("NoteForm", { patientId: content.patientId, unsyncedNoteId: id }),
+};
