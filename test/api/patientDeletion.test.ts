@@ -4,6 +4,7 @@ import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
 import { lockPatientForDeletion } from "../../apps/server/src/patients/queries";
 import type { ApiResponse } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
+import { createCondition } from "../support/conditionRecords";
 import { createNote } from "../support/historyRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
@@ -77,6 +78,7 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
   expect(await account.get(`/patients/${patient.id}/deletion`)).toEqual({
     draftCount: 1,
     noteCount: 2,
+    conditionCount: 0,
     medicineCount: 1,
     fileCount: 0,
     toothMarkCount: 0,
@@ -85,6 +87,7 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
 
 test.each([
   { record: "note", addRecord: () => createNote(account, patient.id), status: 403 },
+  { record: "condition", addRecord: () => createCondition(account, patient.id), status: 403 },
   { record: "medicine", addRecord: recordMedicine, status: 403 },
   { record: "draft", addRecord: () => createDraft(account, patient.id), status: 204 },
 ])(

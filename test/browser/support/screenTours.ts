@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
 import type { TestAccount } from "../../support/apiClient";
+import { createCondition } from "../../support/conditionRecords";
 import { generateEmail } from "../../support/credentials";
 import { issuePlan, markTeeth, tickRow } from "../../support/dentalRecords";
 import {
@@ -201,6 +202,41 @@ const PATIENT_RECORD: Tour = {
   "NoteAmendment, error": [BACK, "Mark as error|Marcar engano"],
 };
 
+const createPatientWithConditions: Step = async (_page, account) => {
+  const { id } = await createPatient(account);
+  for (const condition of [
+    { name: "Hipertensão arterial", icdCode: "I10", since: "2012" },
+    { name: "Transtorno de ansiedade generalizada", since: "2019-03-21", isPrivate: true },
+    { name: "HAS" },
+    { name: "Prótese valvar mitral", kind: "procedure", icdCode: "Z95.2", since: "2015-03" },
+    { name: "Pneumonia", icdCode: "J18.9", status: "resolved" },
+  ]) {
+    await createCondition(account, id, condition);
+  }
+};
+
+const CONDITION_NAME = "Condition or past procedure|Condição ou procedimento anterior";
+
+const CONDITIONS: Tour = {
+  Conditions: [createPatientWithConditions, signIn, PATIENTS, "Ana Teste", "Conditions|Condições"],
+  "ConditionForm, suggestions": [
+    "Add condition|Adicionar condição",
+    fillField(CONDITION_NAME, () => "hipert"),
+  ],
+  "ConditionForm, duplicate and error": [
+    "Hypertension, I10|Hipertensão arterial, I10",
+    fillField("Since|Desde", () => "03/12"),
+    "Save condition|Salvar condição",
+  ],
+  "ConditionForm, cleared code": [
+    BACK,
+    "Discard$|Descartar$",
+    "Prótese",
+    fillField(CONDITION_NAME, () => "Prótese mitral metálica"),
+  ],
+  "ConditionForm, removal sheet": ["Remove"],
+};
+
 const DOCUMENTS: Tour = {
   Documents: [signInToClinic, "Documents$|Documentos$"],
   "Documents, filter sheet": ["Filt"],
@@ -319,6 +355,7 @@ export const TOURS = {
   "new-account": NEW_ACCOUNT,
   settings: SETTINGS,
   "patient-record": PATIENT_RECORD,
+  condition: CONDITIONS,
   document: DOCUMENTS,
   "template and batch": TEMPLATES_AND_BATCHES,
   form: FORMS,

@@ -4,6 +4,7 @@ import { z } from "zod";
 export const deletionCountsSchema = z.object({
   draftCount: z.int(),
   noteCount: z.int(),
+  conditionCount: z.int(),
   medicineCount: z.int(),
   fileCount: z.int(),
   toothMarkCount: z.int(),

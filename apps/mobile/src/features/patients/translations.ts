@@ -30,6 +30,8 @@ export const patientsTranslations = defineTranslations({
     deleteSheet: {
       archive: "Archive",
       archiveHint: "Archiving hides them from your list and keeps everything.",
+      conditionCount_one: "{{count}} condition",
+      conditionCount_other: "{{count}} conditions",
       done: "Patient deleted",
       draftCount_one: "{{count}} draft",
       draftCount_other: "{{count}} drafts",
@@ -167,6 +169,8 @@ export const patientsTranslations = defineTranslations({
     deleteSheet: {
       archive: "Arquivar",
       archiveHint: "Arquivar tira o paciente da sua lista e mantém tudo.",
+      conditionCount_one: "{{count}} condição",
+      conditionCount_other: "{{count}} condições",
       done: "Cadastro excluído",
       draftCount_one: "{{count}} rascunho",
       draftCount_other: "{{count}} rascunhos",

@@ -26,6 +26,7 @@ import { useDeletionCounts } from "../hooks/useDeletionCounts";
 
 const COUNT_NAMES = [
   "noteCount",
+  "conditionCount",
   "medicineCount",
   "fileCount",
   "toothMarkCount",

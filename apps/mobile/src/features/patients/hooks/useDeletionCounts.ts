@@ -11,6 +11,7 @@ import { selectIsLocalOnly } from "../deletePatient";
 const NO_RECORDS: DeletionCounts = {
   draftCount: 0,
   noteCount: 0,
+  conditionCount: 0,
   medicineCount: 0,
   fileCount: 0,
   toothMarkCount: 0,
@@ -41,6 +42,9 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
   const localMarkCount = useAppSelector((state) =>
     countUnsyncedRecords(state, patientId, "toothMark"),
   );
+  const localConditionCount = useAppSelector((state) =>
+    countUnsyncedRecords(state, patientId, "condition"),
+  );
   const query = useGetDeletionCountsQuery(patientId, { skip: isLocalOnly });
 
   // The server has no patient that it refused, or that another phone deleted.
@@ -50,6 +54,7 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
     ...storedCounts,
     draftCount: storedCounts.draftCount + localDraftCount,
     noteCount: storedCounts.noteCount + localNoteCount,
+    conditionCount: storedCounts.conditionCount + localConditionCount,
     toothMarkCount: storedCounts.toothMarkCount + localMarkCount,
   };
   return { counts, query };
