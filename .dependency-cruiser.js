@@ -16,6 +16,7 @@ const IMPORT_ORDERS = {
     "templates",
     "protocols",
     "medicines",
+    "results",
     "attachments",
     "dentistry",
     "history",
@@ -111,6 +112,7 @@ const IMPORT_ORDERS = {
     "documents",
     "delivery",
     "medicines",
+    "results",
     "dentistry",
     // Writing a document
     "prescriptions",

@@ -21,6 +21,7 @@ import { patientsTranslations } from "./features/patients/translations";
 import { prescriptionsTranslations } from "./features/prescriptions/translations";
 import { printoutTranslations } from "./features/printout/translations";
 import { recordExportTranslations } from "./features/recordExport/translations";
+import { resultsTranslations } from "./features/results/translations";
 import { settingsTranslations } from "./features/settings/translations";
 import { signingTranslations } from "./features/signing/translations";
 import { suggestionsTranslations } from "./features/suggestions/translations";
@@ -49,6 +50,7 @@ const NAMESPACES = {
   prescriptions: prescriptionsTranslations,
   printout: printoutTranslations,
   recordExport: recordExportTranslations,
+  results: resultsTranslations,
   settings: settingsTranslations,
   signing: signingTranslations,
   suggestions: suggestionsTranslations,

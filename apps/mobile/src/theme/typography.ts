@@ -36,3 +36,6 @@ export type TextVariant = keyof typeof typography;
 
 /** Headers do not scroll, so larger text there would crowd out the content. */
 export const MAX_HEADER_FONT_SCALE = 1.2;
+
+/** Text inside a chart must fit its marks. The text equivalent scales fully. */
+export const MAX_CHART_FONT_SCALE = 1.2;

@@ -1,10 +1,11 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   buildAction,
   buildPrescription,
   deriveList,
 } from "../../../../test/support/medicineHistory";
-import { layOutChart } from "./chartLayout";
+import type { PrescriptionItem } from "../documents";
+import { chooseChartDayCount, layOutChart, type ChartRow } from "./chartLayout";
 import { listAxisTicks } from "./chartTicks";
 
 const IBUPROFEN = { drugName: "Ibuprofen", strength: "400 mg", durationDays: 5 };
@@ -78,6 +79,67 @@ test("the last 90 days look at most 30 days ahead", () => {
     todayPosition: 0.75,
     rows: [],
   });
+});
+
+describe("doses", () => {
+  const METFORMIN = { drugName: "Metformin", strength: "500 mg", continuousUse: true };
+
+  /** One prescription of metformin a month, from January on. */
+  function layOutMetformin(...changes: Partial<PrescriptionItem>[]): ChartRow[] {
+    const prescriptions = changes.map((change, index) =>
+      buildPrescription(`2027-0${index + 1}-01`, { ...METFORMIN, ...change }),
+    );
+    const statin = buildPrescription("2027-01-01", {
+      drugName: "Atorvastatin",
+      continuousUse: true,
+    });
+    return layOutChart(deriveList("2027-12-01", [statin, ...prescriptions]), null, "en").rows;
+  }
+
+  test.each([
+    [{ strength: "850 mg" }, ["500 mg", "850 mg"]],
+    [{ dose: "2 tablets" }, ["500 mg, 1 tablet", "500 mg, 2 tablets"]],
+    [{ frequency: "duas vezes ao dia" }, ["500 mg, 1×/d", "500 mg, 2×/d"]],
+    [{ frequency: "Every 8 hours" }, ["500 mg, 1×/d", "500 mg, 8/8 h"]],
+    [{ frequency: "With meals" }, ["500 mg, 1×/d", "500 mg, With meals"]],
+  ])("after the change %j, the bars read %j", (change, expectedLabels) => {
+    const [metformin] = layOutMetformin({}, change);
+    expect(metformin?.segments.map((segment) => segment.doseLabel)).toEqual(expectedLabels);
+  });
+
+  test("a medicine whose dose changed comes first", () => {
+    const rows = layOutMetformin({}, { strength: "850 mg" });
+    expect(rows.map(({ name }) => name)).toEqual(["Metformin", "Atorvastatin"]);
+  });
+
+  test("two doses that are taken together have a lane each", () => {
+    const [, metformin] = layOutMetformin({}, { strength: "850 mg", relationToCurrent: "adds" });
+    expect(metformin).toMatchObject({
+      doses: "500 mg + 850 mg",
+      segments: [{ laneIndex: 0 }, { laneIndex: 1 }],
+    });
+  });
+
+  test("a long sequence keeps its latest doses", () => {
+    const changes = [1, 2, 3, 4, 5].map((gramCount) => ({ strength: `${gramCount} g` }));
+    expect(layOutMetformin(...changes)[0]?.doses).toBe("… → 2 g → 3 g → 4 g → 5 g");
+  });
+});
+
+test("the whole history reaches back past a value that is older than every medicine", () => {
+  const { axis } = layOutChart(deriveList("2027-03-20", events), null, "en", "2026-03-21");
+  expect(axis).toEqual({ startDate: "2026-01-15", endDate: "2027-03-20" });
+});
+
+test.each([
+  ["2027-03-20", 365],
+  ["2025-06-01", 1096],
+  ["2020-01-01", null],
+])("beside a medicine of 2010, values from %s open on %s days", (firstValueDate, expectedCount) => {
+  const losartan = buildPrescription("2010-01-01", { drugName: "Losartan", continuousUse: true });
+  expect(chooseChartDayCount(deriveList("2027-03-20", [losartan]), firstValueDate)).toBe(
+    expectedCount,
+  );
 });
 
 test.each([

@@ -3,7 +3,8 @@ import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { ptBR } from "date-fns/locale/pt-BR";
 import { parseISO } from "date-fns/parseISO";
-import { countDaysBetween, toCalendarDate, type Language } from "../common";
+import { toCalendarDate, type Language } from "../common";
+import { getAxisPosition } from "./chartLayout";
 import type { DateRange } from "./treatmentPeriods";
 
 const DATE_LOCALES = { en: enUS, "pt-BR": ptBR };
@@ -23,8 +24,8 @@ function getMonthStep(monthCount: number): number {
 }
 
 /** Ticks on the first day of evenly spaced months. January is labelled with its year. */
-export function listAxisTicks({ startDate, endDate }: DateRange, language: Language): AxisTick[] {
-  const axisDayCount = countDaysBetween(startDate, endDate) + 1;
+export function listAxisTicks(axis: DateRange, language: Language): AxisTick[] {
+  const { startDate, endDate } = axis;
   const months = eachMonthOfInterval({ start: parseISO(startDate), end: parseISO(endDate) });
   const step = getMonthStep(months.length - 1);
   return months
@@ -33,7 +34,7 @@ export function listAxisTicks({ startDate, endDate }: DateRange, language: Langu
       label: format(month, month.getMonth() === 0 ? "yyyy" : "MMM", {
         locale: DATE_LOCALES[language],
       }),
-      position: countDaysBetween(startDate, toCalendarDate(month)) / axisDayCount,
+      position: getAxisPosition(axis, toCalendarDate(month), 0),
     }))
     .filter(({ position }) => position >= EDGE_MARGIN && position <= 1 - EDGE_MARGIN);
 }

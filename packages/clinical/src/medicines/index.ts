@@ -1,5 +1,6 @@
 export * from "./allergyFlags";
 export * from "./chartLayout";
+export type { SegmentKind } from "./chartSegments";
 export * from "./chartTicks";
 export { getStepIndex, splitIntoSteps } from "./courseSteps";
 export * from "./deriveMedicines";
@@ -17,5 +18,6 @@ export * from "./renewal";
 export * from "./requests";
 export * from "./stoppedDrugs";
 export * from "./stops";
+export * from "./takenDoses";
 export * from "./treatmentPeriods";
 export { REACTION_GRADE_LABELS, STOP_REASON_LABELS } from "./wording";

@@ -1,10 +1,12 @@
-import type { SegmentKind } from "@rubrica/clinical/medicines";
+import type { ChartRow, SegmentKind } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
+
+const SAMPLE_HEIGHT = 14;
 
 const LEGEND_ENTRIES: { kind: SegmentKind; isStopped?: boolean }[] = [
   { kind: "current" },
@@ -24,21 +26,31 @@ function renderEntry(label: string, sample: ReactElement): ReactElement {
   );
 }
 
-type Props = { showsFuture: boolean };
+type Props = { rows: ChartRow[]; showsFuture: boolean };
 
-export function ChartLegend({ showsFuture }: Props): ReactElement {
+/** Explains only the marks that `rows` have. */
+export function ChartLegend({ rows, showsFuture }: Props): ReactElement {
   const { t } = useTranslation("medicines");
-  const entries = LEGEND_ENTRIES.filter(({ kind }) => showsFuture || kind !== "upcoming");
+  const segments = rows.flatMap((row) => row.segments);
+  const entries = LEGEND_ENTRIES.filter(({ kind, isStopped = false }) =>
+    segments.some((segment) => segment.kind === kind && segment.isStopped === isStopped),
+  );
   return (
     <View aria-hidden style={styles.legend}>
       {entries.map(({ kind, isStopped = false }) =>
         renderEntry(
           isStopped ? t("legend.stopped") : t(`legend.${kind}`),
-          <ChartTrack segments={[{ kind, isStopped, start: 0, end: 1 }]} />,
+          <ChartTrack
+            height={SAMPLE_HEIGHT}
+            segments={[{ kind, isStopped, start: 0, end: 1, doseLabel: "" }]}
+          />,
         ),
       )}
       {showsFuture &&
-        renderEntry(t("legend.today"), <ChartTrack segments={[]} todayPosition={0.5} />)}
+        renderEntry(
+          t("legend.today"),
+          <ChartTrack height={SAMPLE_HEIGHT} segments={[]} todayPosition={0.5} />,
+        )}
     </View>
   );
 }

@@ -1,55 +1,68 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import { listAxisTicks, type ChartLayout } from "@rubrica/clinical/medicines";
-import type { ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { useLanguage } from "../../../i18n/language";
-import { colors, spacing } from "../../../theme";
-import { ChartTrack } from "./ChartTrack";
+import { colors, MAX_CHART_FONT_SCALE, spacing } from "../../../theme";
+import { ChartBars } from "./ChartBars";
 
 const TICK_LABEL_WIDTH = 80;
 
-/** Names sit above their bars, so that the bars have the card's full width on a small phone. */
-export function ChartPlot({ axis, todayPosition, rows }: ChartLayout): ReactElement {
+/** What a value adds to the chart. */
+export type ValueSlots = {
+  /** Above the time axis. */
+  valuePlot?: ReactNode;
+  /** Between the time axis and the bars. */
+  pointDetail?: ReactNode;
+  /** The chosen point's day, as a fraction of the axis. */
+  cursorPosition?: number;
+};
+
+export function ChartPlot({
+  axis,
+  todayPosition,
+  rows,
+  valuePlot,
+  pointDetail,
+  cursorPosition,
+}: ChartLayout & ValueSlots): ReactElement {
   const language = useLanguage();
+  const [width, setWidth] = useState(0);
   const ticks = listAxisTicks(axis, language);
   return (
-    <View style={styles.plot}>
+    <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {valuePlot}
       <View aria-hidden style={styles.axis}>
         {ticks.map(({ label, position }) => (
           <AppText
             key={position}
             variant="badge"
             color="textSecondary"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
             style={[styles.tickLabel, { left: `${position * 100}%` }]}
           >
             {label}
           </AppText>
         ))}
       </View>
-      {rows.map(({ key, name, doses, segments }) => (
-        <View
-          key={key}
-          accessible
-          role="img"
-          aria-label={[name, ...segments.map((segment) => segment.description)].join(". ")}
-          style={styles.row}
-        >
-          <AppText variant="label" numberOfLines={2}>
-            {name} <AppText variant="secondary">{doses}</AppText>
-          </AppText>
-          <View style={styles.lane}>
-            {ticks.map(({ position }) => (
-              <View key={position} style={[styles.gridLine, { left: `${position * 100}%` }]} />
-            ))}
-            <ChartTrack segments={segments} todayPosition={todayPosition} />
-          </View>
-        </View>
+      {pointDetail}
+      {rows.map((row) => (
+        <ChartBars
+          key={row.key}
+          row={row}
+          width={width}
+          tickPositions={ticks.map((tick) => tick.position)}
+          todayPosition={todayPosition}
+          cursorPosition={cursorPosition}
+        />
       ))}
       <View style={styles.axisEnds}>
-        <AppText variant="secondary">{formatShortDate(axis.startDate, language)}</AppText>
-        <AppText variant="secondary">{formatShortDate(axis.endDate, language)}</AppText>
+        {[axis.startDate, axis.endDate].map((date) => (
+          <AppText key={date} variant="secondary" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
+            {formatShortDate(date, language)}
+          </AppText>
+        ))}
       </View>
     </View>
   );
@@ -63,15 +76,6 @@ const styles = StyleSheet.create({
     width: TICK_LABEL_WIDTH,
     marginLeft: -TICK_LABEL_WIDTH / 2,
     textAlign: "center",
-  },
-  row: { gap: spacing.xxs },
-  lane: { backgroundColor: colors.page, borderRadius: 4 },
-  gridLine: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    width: 1,
-    backgroundColor: colors.cardBorder,
   },
   axisEnds: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -1,4 +1,5 @@
 import { isTruncatedList, type MedicineList } from "@rubrica/clinical/medicines";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useGetCompleteMedicinesQuery, useGetMedicinesQuery } from "../api";
 
 type Medicines = {
@@ -8,7 +9,8 @@ type Medicines = {
 
 /** Shares the request that the patient's screen makes when it opens. */
 export function useMedicines(patientId: string): Medicines {
-  const query = useGetMedicinesQuery(patientId, { refetchOnMountOrArgChange: false });
+  const skip = useIsLocalOnlyPatient(patientId);
+  const query = useGetMedicinesQuery(patientId, { skip, refetchOnMountOrArgChange: false });
   return { list: query.currentData, query };
 }
 

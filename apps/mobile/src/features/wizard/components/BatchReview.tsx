@@ -36,7 +36,13 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
 
   return (
     <Screen
-      header={<PatientHeader title={t("batch.title")} context={context} />}
+      header={
+        <PatientHeader
+          title={t("batch.title")}
+          context={context}
+          isPrescribing={prescriptions.length > 0}
+        />
+      }
       footer={
         <>
           <RequestErrorCard error={preview.error} onRetry={preview.reloadPreviews} />

@@ -66,6 +66,7 @@ export function BodyStep({
         <PatientHeader
           title={getBodyTypeLabel({ type, kind }, language)}
           context={context}
+          isPrescribing={type === "prescription"}
           saveStatus={saveStatus}
           action={<DraftMenu draft={draft} onDiscarded={onDiscarded} />}
         />

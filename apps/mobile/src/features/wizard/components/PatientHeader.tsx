@@ -1,8 +1,7 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
-import type { DocumentContext } from "@rubrica/clinical/printouts";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
@@ -10,6 +9,8 @@ import { Badge } from "../../../components/primitives/Badge";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
+import type { PatientContext } from "../../editors/hooks/usePatientContext";
+import { DosingValues } from "../../results/components/DosingValues";
 import type { DraftSaveStatus } from "../hooks/useDraft";
 
 const DRAFT_PILLS: Record<DraftSaveStatus, Omit<ComponentProps<typeof Badge>, "label">> = {
@@ -22,7 +23,9 @@ const DRAFT_PILLS: Record<DraftSaveStatus, Omit<ComponentProps<typeof Badge>, "l
 
 type Props = {
   title: string;
-  context: DocumentContext;
+  context: PatientContext;
+  /** Adds the weight or eGFR below the allergies. */
+  isPrescribing: boolean;
   saveStatus?: DraftSaveStatus;
   action?: ReactNode;
 };
@@ -31,6 +34,7 @@ type Props = {
 export function PatientHeader({
   title,
   context: { patient, today },
+  isPrescribing,
   saveStatus,
   action,
 }: Props): ReactElement {
@@ -47,16 +51,19 @@ export function PatientHeader({
         ])}
         action={action}
       />
-      <Row alignTop style={[styles.strip, isNarrow && styles.narrowStrip]}>
-        <ScrollView tabIndex={0} style={styles.allergies}>
-          <AllergyBadges patient={patient} />
-        </ScrollView>
-        {saveStatus && (
-          <Row style={styles.pill}>
-            <Badge {...DRAFT_PILLS[saveStatus]} label={t(`saveStatus.${saveStatus}`)} />
-          </Row>
-        )}
-      </Row>
+      <View style={styles.strip}>
+        <Row alignTop style={[styles.badges, isNarrow && styles.narrowBadges]}>
+          <ScrollView tabIndex={0} style={styles.allergies}>
+            <AllergyBadges patient={patient} />
+          </ScrollView>
+          {saveStatus && (
+            <Row style={styles.pill}>
+              <Badge {...DRAFT_PILLS[saveStatus]} label={t(`saveStatus.${saveStatus}`)} />
+            </Row>
+          )}
+        </Row>
+        {isPrescribing && <DosingValues patient={patient} />}
+      </View>
     </>
   );
 }
@@ -70,8 +77,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.cardBorder,
   },
+  badges: { gap: spacing.xs },
   // Beside the pill, one long allergy would push the next out of sight.
-  narrowStrip: { flexDirection: "column-reverse", alignItems: "flex-end" },
+  narrowBadges: { flexDirection: "column-reverse", alignItems: "flex-end" },
   // Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
   allergies: { alignSelf: "stretch", maxHeight: 78 },
   // Fits "Saving" and "Saved" in both languages, so that autosave does not rewrap the allergies.

@@ -30,7 +30,13 @@ export function PreviewStep({ draft }: Props): ReactElement {
 
   return (
     <Screen
-      header={<PatientHeader title={t("preview.title")} context={context} />}
+      header={
+        <PatientHeader
+          title={t("preview.title")}
+          context={context}
+          isPrescribing={body.type === "prescription"}
+        />
+      }
       footer={
         <IssueFooter
           label={t("issue.submit")}

@@ -1,0 +1,124 @@
+import { formatNumber } from "@rubrica/clinical/common";
+import type { MeasurementPoint } from "@rubrica/clinical/measurements";
+import { listAxisTicks, type DateRange } from "@rubrica/clinical/medicines";
+import {
+  findNearestPoint,
+  layOutValueLine,
+  type PlotLocation,
+  type ValueLine,
+} from "@rubrica/clinical/results";
+import { useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import Svg, { Circle, G, Line } from "react-native-svg";
+import { AppText } from "../../../components/primitives/AppText";
+import { Touchable } from "../../../components/primitives/Touchable";
+import { useLanguage } from "../../../i18n/language";
+import { colors, MAX_CHART_FONT_SCALE, spacing } from "../../../theme";
+import { ValueMarks } from "./ValueMarks";
+
+const HEIGHT = 128;
+const RING_RADIUS = 8;
+/** The drawing extends this far past the plot, so that a point on its edge is whole. */
+const OVERHANG = RING_RADIUS + 2;
+
+type Props = {
+  accessibleName: string;
+  /** Not empty. */
+  points: MeasurementPoint[];
+  axis: DateRange;
+  selectedPoint: MeasurementPoint | undefined;
+  onSelect: (point: MeasurementPoint | undefined) => void;
+};
+
+/** A hook of its own, so that choosing a point does not lay out the line again. */
+function useValueLine(
+  points: MeasurementPoint[],
+  axis: DateRange,
+): { line: ValueLine; width: number; setWidth: (width: number) => void } {
+  const [width, setWidth] = useState(0);
+  return { line: layOutValueLine(points, axis, { width, height: HEIGHT }), width, setWidth };
+}
+
+export function ValuePlot({
+  accessibleName,
+  points,
+  axis,
+  selectedPoint,
+  onSelect,
+}: Props): ReactElement {
+  const language = useLanguage();
+  const { line, width, setWidth } = useValueLine(points, axis);
+  const touchLocation = useRef<PlotLocation | null>(null);
+  const selection = line.points.find(({ point }) => point === selectedPoint);
+
+  function recordTouch({ nativeEvent }: GestureResponderEvent): void {
+    touchLocation.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+  }
+
+  /** A screen reader presses without a touch, and gets the latest point. */
+  function selectTouchedPoint(): void {
+    onSelect(touchLocation.current ? findNearestPoint(line, touchLocation.current) : points.at(-1));
+    touchLocation.current = null;
+  }
+
+  return (
+    <Touchable
+      role="button"
+      label={accessibleName}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onPressIn={recordTouch}
+      onPress={selectTouchedPoint}
+      hitSlop={spacing.sm}
+      style={styles.plot}
+    >
+      <View aria-hidden style={styles.drawing}>
+        {line.ticks.map(({ value, y }) => (
+          <AppText
+            key={value}
+            variant="badge"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+            style={[styles.tickLabel, { bottom: OVERHANG + HEIGHT - y }]}
+          >
+            {formatNumber(value, language)}
+          </AppText>
+        ))}
+        <Svg width={width + 2 * OVERHANG} height={HEIGHT + 2 * OVERHANG}>
+          <G transform={`translate(${OVERHANG} ${OVERHANG})`}>
+            <G stroke={colors.cardBorder}>
+              {line.ticks.map(({ value, y }) => (
+                <Line key={value} x1={0} x2={width} y1={y} y2={y} />
+              ))}
+              {listAxisTicks(axis, language).map(({ position }) => (
+                <Line
+                  key={position}
+                  x1={position * width}
+                  x2={position * width}
+                  y1={0}
+                  y2={HEIGHT}
+                />
+              ))}
+            </G>
+            {selection && (
+              <G stroke={colors.featureCard} fill={colors.primaryTint}>
+                <Line x1={selection.x} x2={selection.x} y1={0} y2={HEIGHT} />
+                {selection.ys.map((y, lineIndex) => (
+                  <Circle key={lineIndex} cx={selection.x} cy={y} r={RING_RADIUS} />
+                ))}
+              </G>
+            )}
+            {width > 0 && <ValueMarks points={line.points} />}
+          </G>
+        </Svg>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin holds the top tick's label.
+  plot: { height: HEIGHT, marginTop: spacing.md },
+  // A touch's location is relative to the view that it hits, which must be the plot itself.
+  drawing: { position: "absolute", top: -OVERHANG, left: -OVERHANG, pointerEvents: "none" },
+  tickLabel: { position: "absolute", left: OVERHANG },
+});
