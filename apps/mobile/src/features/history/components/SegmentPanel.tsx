@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { TeethPanel } from "../../dentistry/components/TeethPanel";
 import { MedicinesPanel } from "../../medicines/components/MedicinesPanel";
+import { ResultsPanel } from "../../results/components/ResultsPanel";
 import type { Segment } from "../hooks/useSegmentOptions";
 
 /** Of the window's height. It lets the segments scroll to the top while their panel still loads. */
@@ -17,11 +18,12 @@ type Props = {
 };
 
 /** The content of every segment but the timeline. */
-export function SegmentPanel({ segment, patient }: Props): ReactElement {
+export function SegmentPanel({ segment, patient, ...seriesProps }: Props): ReactElement {
   const minHeight = useWindowDimensions().height * MIN_HEIGHT_RATIO;
   return (
     <View style={{ minHeight }}>
       {segment === "medicines" && <MedicinesPanel patient={patient} />}
+      {segment === "results" && <ResultsPanel patient={patient} {...seriesProps} />}
       {segment === "teeth" && <TeethPanel patient={patient} />}
     </View>
   );
