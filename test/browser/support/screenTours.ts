@@ -175,7 +175,7 @@ const PATIENT_RECORD: Tour = {
   PatientForm: ["Edit patient|Editar cadastro"],
   RecordExport: [BACK, PATIENT_OPTIONS, "Export", "Choose dates|Escolher datas"],
   NoteForm: [BACK, "Add note|Anotar"],
-  "PatientDetail, medicines": [BACK, "Medicines$|Medicamentos$"],
+  "PatientDetail, medicines": [BACK, "Medicines$|Medicação$"],
   "PatientDetail, past medicine": [
     "(Options for|Opções de) Sinvastatina",
     "Show as text|Ver em texto",
@@ -192,7 +192,7 @@ const PATIENT_RECORD: Tour = {
   ],
   NoteDetail: [
     BACK,
-    "Timeline|Linha do tempo",
+    "Timeline|Histórico",
     FILTER_HISTORY,
     "Note$|Anotação$",
     "Apply filters|Aplicar filtros",
