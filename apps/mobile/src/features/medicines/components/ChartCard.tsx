@@ -57,6 +57,7 @@ export function ChartCard({
   const dayCountOptions = [
     { label: t("chart.quarter"), value: CHART_DAY_COUNTS.quarter },
     { label: t("chart.year"), value: CHART_DAY_COUNTS.year },
+    { label: t("chart.threeYears"), value: CHART_DAY_COUNTS.threeYears },
     { label: t("chart.allTime"), value: null },
   ];
 
