@@ -1,3 +1,4 @@
+export { findCatalogEntries } from "./catalog";
 export * from "./condition";
 export * from "./conditionInput";
 export * from "./duplicates";

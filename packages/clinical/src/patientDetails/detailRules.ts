@@ -1,7 +1,7 @@
 import type { Localized } from "../common";
 import type { Condition } from "../conditions";
 import type { PrintoutContext } from "../printouts";
-import { createConditionPattern } from "./conditionPatterns";
+import { listConditionTerms, requireAbbreviation } from "./conditionTerms";
 import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
 import { getDetailType, type DetailType } from "./detailTypes";
 import { createAllergyPattern, createMedicinePattern } from "./drugPatterns";
@@ -117,6 +117,7 @@ function listNameRules(source: DetailSource): DetailRule[] {
 
 function listClinicalRules(source: DetailSource): DetailRule[] {
   const { patient, professional, today, drugNames, patientValues } = source;
+  const { words, abbreviations } = listConditionTerms(source.conditions);
   // An age may run into its unit, as in "58yo", so its match need not end a word.
   const ageExpression = new RegExp(
     `(?<![a-z\\d])(?:${createAgePattern(patient.birthDate, today)})`,
@@ -131,7 +132,12 @@ function listClinicalRules(source: DetailSource): DetailRule[] {
         blankName: label,
       }),
     ),
-    createRules(createConditionPattern(source.conditions), getDetailType("condition")),
+    createRules(createLiteralPattern(words), getDetailType("condition")),
+    createRules(
+      createLiteralPattern(abbreviations),
+      getDetailType("condition"),
+      requireAbbreviation,
+    ),
     createRules(createAllergyPattern(patient.allergies), getDetailType("allergy")),
     createRules(createMedicinePattern(drugNames), getDetailType("medicine")),
     createRules(DATE_PATTERN, getDetailType("date")),

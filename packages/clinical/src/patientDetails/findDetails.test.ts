@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
+import { HYPERTENSION, PRIVATE_DEPRESSION } from "../../../../test/support/letterHistory";
 import type { DetailSource } from "./detailRules";
 import { createDetailFinder, replaceRanges } from "./findDetails";
 import { getSentenceAround } from "./sentences";
@@ -204,4 +205,12 @@ describe("getSentenceAround", () => {
     const { before, after } = getSentenceAround(text, { startIndex: 700, endIndex: 705 });
     expect(`${before}|${after}`).toMatch(/^… (before ){17}\|( after){19} …$/);
   });
+});
+
+test.each([
+  "Has «condition:hypertension» («condition:I10») and «condition:depression».",
+  "«condition:HAS» e «condition:pressao alta», sem diabetes.",
+  "She has «condition:high blood pressure».",
+])("finds the patient's conditions in %s", (markedText) => {
+  expectDetails(markedText, { ...source, conditions: [HYPERTENSION, PRIVATE_DEPRESSION] });
 });

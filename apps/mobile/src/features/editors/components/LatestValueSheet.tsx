@@ -12,7 +12,7 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Icon } from "../../../components/primitives/Icon";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useLanguage } from "../../../i18n/language";
-import { useLatestValues } from "../hooks/useLatestValues";
+import { useLatestValues } from "../../measurements/hooks/useLatestValues";
 
 type Props = {
   /** Null in a template, which is offered the whole catalogue. */

@@ -23,3 +23,16 @@ test.each([
     expect(onInsert).toHaveBeenCalledWith(expect.objectContaining({ text: expectedText }));
   },
 );
+
+test("a template's toolbar inserts any value of the catalogue from one chip", async () => {
+  const onInsert = jest.fn();
+  await changeLanguage("en");
+  await renderInApp(<MergeToolbar offersBlanks fieldLabel="Text" onInsert={onInsert} />, {
+    professional: buildProfessional(),
+  });
+
+  fireEvent.press(screen.getByRole("button", { name: "Insert Latest value" }));
+  fireEvent.press(screen.getByRole("button", { name: "Blood pressure" }));
+
+  expect(onInsert).toHaveBeenCalledWith({ text: "{{latest.blood-pressure}}" });
+});

@@ -10,7 +10,7 @@ import { useProfessional, useToday } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { getZonedDateTime } from "../../../utils/zonedTime";
 import { useConditions } from "../../conditions/hooks/useConditions";
-import { useLatestValues } from "./useLatestValues";
+import { useLatestValues } from "../../measurements/hooks/useLatestValues";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { usePatient } from "../../patients/hooks/usePatient";
 

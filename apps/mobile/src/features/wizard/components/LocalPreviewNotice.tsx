@@ -6,10 +6,10 @@ import type { PreviewReview } from "../hooks/usePreviewReview";
 
 type Props = { preview: PreviewReview; context: PatientContext };
 
-function getMessageKey({
-  areMedicinesLoaded,
-  isOverviewMissing,
-}: PatientContext): `message${"" | "WithoutMedicines" | "WithoutConditions" | "WithoutHistory"}` {
+type MessageKey =
+  "message" | "messageWithoutMedicines" | "messageWithoutConditions" | "messageWithoutHistory";
+
+function getMessageKey({ areMedicinesLoaded, isOverviewMissing }: PatientContext): MessageKey {
   if (areMedicinesLoaded) return isOverviewMissing ? "messageWithoutConditions" : "message";
   return isOverviewMissing ? "messageWithoutHistory" : "messageWithoutMedicines";
 }

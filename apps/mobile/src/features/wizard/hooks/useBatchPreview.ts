@@ -12,7 +12,7 @@ import {
   type OpenQuestion,
 } from "../../prescriptions/openQuestions";
 import { validateDraftBody } from "../draftValidation";
-import { uploadPatientDrafts } from "../uploadPatientDrafts";
+import { uploadLetterSources, uploadPatientDrafts } from "../uploadPatientDrafts";
 import { usePreviewReview, type PreviewReview } from "./usePreviewReview";
 
 export type BatchItem = PatientDraft & { errorMessages: string[]; openQuestions: OpenQuestion[] };
@@ -57,8 +57,11 @@ export function useBatchPreview(
 
   const contentKey = selectedItems.map(({ id, revision }) => `${id}@${revision}`).join();
   const preview = usePreviewReview(contentKey, async () => {
-    const ids = selectedItems.slice(0, MAX_BATCH_DOCUMENT_COUNT).map(({ id }) => id);
+    const batchItems = selectedItems.slice(0, MAX_BATCH_DOCUMENT_COUNT);
+    const ids = batchItems.map(({ id }) => id);
+    const bodies = batchItems.map(({ body }) => body);
     await dispatch(uploadPatientDrafts(context.patient.id, ids));
+    await dispatch(uploadLetterSources(context.patient.id, bodies));
     return ids;
   });
 
