@@ -207,7 +207,7 @@ const createPatientWithConditions: Step = async (_page, account) => {
   for (const condition of [
     { name: "Hipertensão arterial", icdCode: "I10", since: "2012" },
     { name: "Transtorno de ansiedade generalizada", since: "2019-03-21", isPrivate: true },
-    { name: "HAS" },
+    { name: "Pressão alta" },
     { name: "Prótese valvar mitral", kind: "procedure", icdCode: "Z95.2", since: "2015-03" },
     { name: "Pneumonia", icdCode: "J18.9", status: "resolved" },
   ]) {

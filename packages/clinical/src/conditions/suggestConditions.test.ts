@@ -38,6 +38,10 @@ test.each(["", "h", "Erdheim-Chester", "(*"])("%j has no suggestion", (text) => 
   expect(suggestConditions(text, { language: "en" })).toEqual([]);
 });
 
+test("a matching name comes before a matching synonym", () => {
+  expect(suggestConditions("hipert", { language: "pt-BR" })[1]?.name).toBe("Hipertireoidismo");
+});
+
 test("a suggestion names the abbreviation that matched", () => {
   expect(suggestConditions("has", { language: "pt-BR" })[0]?.matchedTerm).toBe("HAS");
 });

@@ -59,15 +59,25 @@ function matchEntry(entry: CatalogEntry, query: Query, language: Language): Matc
   return { suggestion, rank, isFrequent };
 }
 
+function isNameMatch({ suggestion }: Match): boolean {
+  return suggestion.matchedTerm === suggestion.name;
+}
+
+/** Within a rank, a frequent condition leads, and then a name before a synonym. */
+function compareMatches(first: Match, second: Match): number {
+  return (
+    first.rank - second.rank ||
+    Number(second.isFrequent) - Number(first.isFrequent) ||
+    Number(isNameMatch(second)) - Number(isNameMatch(first))
+  );
+}
+
 function searchCatalog(query: Query, language: Language): ConditionSuggestion[] {
   if (query.key.length < MIN_QUERY_LENGTH) return [];
   return getConditionCatalog()
     .map((entry) => matchEntry(entry, query, language))
     .filter(({ rank }) => rank !== RANKS.none)
-    .sort(
-      (first, second) =>
-        first.rank - second.rank || Number(second.isFrequent) - Number(first.isFrequent),
-    )
+    .sort(compareMatches)
     .map(({ suggestion }) => suggestion);
 }
 
@@ -106,7 +116,7 @@ export function suggestConditions(
     .filter(({ icdCode }) => !requiresCode || icdCode !== null)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((suggestion) => {
-      const isNameMatch = rankTerm(toTermKey(suggestion.name), query) !== RANKS.none;
-      return isNameMatch ? { ...suggestion, matchedTerm: undefined } : suggestion;
+      const isTermRedundant = rankTerm(toTermKey(suggestion.name), query) !== RANKS.none;
+      return isTermRedundant ? { ...suggestion, matchedTerm: undefined } : suggestion;
     });
 }

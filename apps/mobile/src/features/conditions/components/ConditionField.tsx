@@ -3,6 +3,7 @@ import {
   isEmptyConditionInput,
   renameConditionInput,
   type ConditionInput,
+  type ConditionSuggestion,
 } from "@rubrica/clinical/conditions";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -51,6 +52,11 @@ export function ConditionField({
     onChange(renamedValue);
   }
 
+  function selectSuggestion({ name, kind, icdCode }: ConditionSuggestion): void {
+    // Privacy that was declined for the earlier diagnosis can be suggested for this one.
+    changeValue({ name, kind, icdCode: icdCode ?? "", isPrivate: value.isPrivate || null });
+  }
+
   return (
     <View style={styles.fields}>
       <DiagnosisField
@@ -61,9 +67,7 @@ export function ConditionField({
         value={value.name}
         error={errors.name}
         onChangeText={changeName}
-        onSelectSuggestion={({ name, kind, icdCode }) =>
-          changeValue({ name, kind, icdCode: icdCode ?? "" })
-        }
+        onSelectSuggestion={selectSuggestion}
       />
       {clearedCode !== "" && (
         <Row role="status">
