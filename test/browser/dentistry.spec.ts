@@ -14,10 +14,10 @@ const PLAN_ROWS = [
   { procedure: "Crown", teeth: "36", fee: "1900" },
 ];
 
-async function createDentalPatient() {
+async function createDentalPatient(rows = PLAN_ROWS) {
   const account = await signUpAccount({ profession: "dentist" });
   const patient = await createPatient(account);
-  return { account, patient, plan: await issuePlan(account, patient.id, PLAN_ROWS) };
+  return { account, patient, plan: await issuePlan(account, patient.id, rows) };
 }
 
 function getPlanCard(page: Page) {
@@ -44,6 +44,23 @@ test("three rows of a plan are done in 7 taps", async ({ page }) => {
   await expect(getPlanCard(page)).toHaveAccessibleName(
     /3 of 4 done, Done R\$ 2,020\.50, Remaining R\$ 1,900\.00$/,
   );
+});
+
+test("a double tap ticks one row, and does not open the row beneath the button", async ({
+  page,
+}) => {
+  await signIn(
+    page,
+    (await createDentalPatient([...PLAN_ROWS, ...PLAN_ROWS, ...PLAN_ROWS])).account,
+  );
+  await openPatient(page);
+  await getPlanCard(page).click();
+  await page.getByRole("checkbox").first().click();
+
+  await page.getByRole("button", { name: "Mark as done" }).dblclick();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(1);
 });
 
 test("a finished plan leaves the summary, and returns when a tick is undone", async ({ page }) => {

@@ -57,7 +57,6 @@ export function TreatmentPlanScreen({
   }
 
   return (
-    // It has no footer, which a double tap on a sheet's button would reach.
     <Screen header={header}>
       <StaleDataNotice subject={t("plan.subject")} query={query} />
       <Card>

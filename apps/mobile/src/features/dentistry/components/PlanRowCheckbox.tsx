@@ -1,4 +1,5 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import type { TreatmentPlanRow } from "@rubrica/clinical/dentistry";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,8 +18,8 @@ type Props = { patient: Patient; target: PlanRowTarget; onOpenNote?: (noteId: st
 export function PlanRowCheckbox({ patient, target, onOpenNote }: Props): ReactElement {
   const { t } = useTranslation("dentistry");
   const language = useLanguage();
-  // Fixed at the tap, so that another phone's tick cannot turn the sheet's button into Undo.
-  const [sheet, setSheet] = useState<"tick" | "untick" | null>(null);
+  // The row as it was at the tap, so that a later tick cannot turn the open sheet into Undo.
+  const [tappedRow, setTappedRow] = useState<TreatmentPlanRow | null>(null);
   const { row } = target;
   const syncBadge = useSyncBadge(row.tick?.noteId ?? null);
   const doneText = row.tick && t("row.doneOn", { date: formatShortDate(row.tick.date, language) });
@@ -32,18 +33,18 @@ export function PlanRowCheckbox({ patient, target, onOpenNote }: Props): ReactEl
           "\n",
         )}
         isChecked={row.tick !== null}
-        onChange={(isChecked) => setSheet(isChecked ? "tick" : "untick")}
+        onChange={() => setTappedRow(row)}
       />
-      {sheet === "tick" && (
-        <TickSheet patient={patient} target={target} onClose={() => setSheet(null)} />
+      {tappedRow?.tick === null && (
+        <TickSheet patient={patient} target={target} onClose={() => setTappedRow(null)} />
       )}
-      {sheet === "untick" && row.tick && (
+      {tappedRow?.tick && (
         <UntickSheet
           patient={patient}
           target={target}
-          tick={row.tick}
+          tick={tappedRow.tick}
           onOpenNote={onOpenNote}
-          onClose={() => setSheet(null)}
+          onClose={() => setTappedRow(null)}
         />
       )}
     </View>

@@ -12,6 +12,7 @@ import { Sheet } from "../../../components/sheets/Sheet";
 import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch, useToday } from "../../../store/hooks";
 import { describePlanRow } from "../describePlan";
+import { useDelayedClose } from "../hooks/useDelayedClose";
 import { tickPlanRow, type PlanRowTarget } from "../saveDentalWork";
 
 type Props = { patient: Patient; target: PlanRowTarget; onClose: () => void };
@@ -25,6 +26,7 @@ export function TickSheet({ patient, target, onClose }: Props): ReactElement {
   const [noteId] = useState(randomUUID);
   const [dateValue, setDateValue] = useState<string | null>(today);
   const [isExtraction, setIsExtraction] = useState(false);
+  const { isClosing, startClosing } = useDelayedClose(onClose);
   const { row } = target;
   const date = calendarDateSchema.safeParse(dateValue).data;
   const dateError = date
@@ -34,7 +36,7 @@ export function TickSheet({ patient, target, onClose }: Props): ReactElement {
   function saveTick(): void {
     if (!date || dateError) return;
     dispatch(tickPlanRow(patient, target, { noteId, date, isExtraction }));
-    onClose();
+    startClosing();
   }
 
   return (
@@ -55,7 +57,12 @@ export function TickSheet({ patient, target, onClose }: Props): ReactElement {
           onChange={setIsExtraction}
         />
       )}
-      <Button icon="checkmark" label={t("tickSheet.confirm")} onPress={saveTick} />
+      <Button
+        icon="checkmark"
+        label={t("tickSheet.confirm")}
+        isLoading={isClosing}
+        onPress={saveTick}
+      />
     </Sheet>
   );
 }

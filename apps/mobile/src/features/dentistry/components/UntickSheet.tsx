@@ -10,6 +10,7 @@ import { Sheet } from "../../../components/sheets/Sheet";
 import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch } from "../../../store/hooks";
 import { describePlanRow } from "../describePlan";
+import { useDelayedClose } from "../hooks/useDelayedClose";
 import { undoPlanTick, type PlanRowTarget } from "../saveDentalWork";
 
 type Props = {
@@ -24,6 +25,7 @@ export function UntickSheet({ patient, target, tick, onOpenNote, onClose }: Prop
   const { t } = useTranslation(["dentistry", "common"]);
   const language = useLanguage();
   const dispatch = useAppDispatch();
+  const { isClosing, startClosing } = useDelayedClose(onClose);
   const { row } = target;
 
   function openNote(): void {
@@ -33,7 +35,7 @@ export function UntickSheet({ patient, target, tick, onOpenNote, onClose }: Prop
 
   function undoTick(): void {
     dispatch(undoPlanTick(patient, target, tick));
-    onClose();
+    startClosing();
   }
 
   return (
@@ -41,9 +43,21 @@ export function UntickSheet({ patient, target, tick, onOpenNote, onClose }: Prop
       <AppText>{t("untickSheet.message", { date: formatLongDate(tick.date, language) })}</AppText>
       <Row>
         {onOpenNote && (
-          <Button grow variant="outlined" label={t("untickSheet.openNote")} onPress={openNote} />
+          <Button
+            grow
+            variant="outlined"
+            label={t("untickSheet.openNote")}
+            disabled={isClosing}
+            onPress={openNote}
+          />
         )}
-        <Button grow variant="dangerTinted" label={t("common:actions.undo")} onPress={undoTick} />
+        <Button
+          grow
+          variant="dangerTinted"
+          label={t("common:actions.undo")}
+          isLoading={isClosing}
+          onPress={undoTick}
+        />
       </Row>
     </Sheet>
   );
