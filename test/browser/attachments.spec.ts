@@ -30,7 +30,9 @@ test("a photo is added, zoomed at its stored size, and withdrawn", async ({ page
   await page.getByRole("textbox", { name: "Title of file 1" }).fill("Lipid panel");
   await pressButton(page, "Save");
 
-  await pressButton(page, /^Lipid panel/);
+  const row = page.getByRole("button", { name: /^Lipid panel/ });
+  await expect(row.locator("img")).toHaveJSProperty("naturalHeight", 320);
+  await row.click();
   const photo = page.getByAltText("Lipid panel");
   await expect(photo).toHaveJSProperty("naturalHeight", 3000);
   await pressButton(page, "Zoom in");
@@ -39,7 +41,7 @@ test("a photo is added, zoomed at its stored size, and withdrawn", async ({ page
   await pressButton(page, "Withdraw");
   await pressButton(page, "Withdraw file");
   await expect(page.getByText("File withdrawn")).toBeVisible();
-  await expect(page.getByRole("button", { name: /^Lipid panel/ })).toBeHidden();
+  await expect(row).toBeHidden();
   expect(await listLabels(account, id)).toEqual([]);
 });
 

@@ -8,6 +8,7 @@ import { RequestErrorCard } from "../feedback/RequestErrorCard";
 import { StaleDataNotice } from "../feedback/StaleDataNotice";
 import { useContentPadding } from "../layout/useContentPadding";
 import { Spinner } from "../primitives/Spinner";
+import { VisibleRowIdsContext } from "./visibleRows";
 
 /** Points drawn beyond the viewport. */
 const DRAW_DISTANCE = 250;
@@ -48,6 +49,9 @@ export function PagedList<Item extends { id: string }>({
   const contentPadding = useContentPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [drawDistance, setDrawDistance] = useState(0);
+  // FlashList reports a change of indices, but not other data at the same indices.
+  const [visibleIndices, setVisibleIndices] = useState<number[]>([]);
+  const visibleIds = visibleIndices.flatMap((index) => listProps.data?.[index]?.id ?? []);
 
   // Rows beyond the viewport would delay the first paint, so they mount after the screen opens.
   useEffect(() => {
@@ -78,7 +82,7 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  return (
+  const list = (
     <FlashList
       keyExtractor={(item) => item.id}
       drawDistance={drawDistance}
@@ -106,9 +110,13 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={refreshList}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? []))
+      }
       {...listProps}
     />
   );
+  return <VisibleRowIdsContext value={visibleIds}>{list}</VisibleRowIdsContext>;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ function PhotoThumbnail({ patientId, entry: { id, mediaType } }: Props): ReactEl
   return <FileTile id={id} mediaType={mediaType} imageUri={imageUri} />;
 }
 
-/** Loads when it mounts, so it belongs in a row of a virtualised list. A PDF has none. */
+/** For the row of a PagedList that has the entry's id. A PDF has none. */
 export function AttachmentThumbnail(props: Props): ReactElement | null {
   return props.entry.mediaType === "image/jpeg" ? <PhotoThumbnail {...props} /> : null;
 }

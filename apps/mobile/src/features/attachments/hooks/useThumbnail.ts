@@ -1,17 +1,14 @@
+import { useIsRowVisible } from "../../../components/lists/visibleRows";
 import { useIsOffline } from "../../../store/hooks";
-import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { useThumbnailQueryState, useThumbnailSubscription } from "../api";
 
-const SCROLL_SETTLING_MS = 150;
-
-/** The data URI of a photo's thumbnail. One that failed is requested again on reconnection. */
+/** The thumbnail's data URI. Until it has loaded, it is requested whenever its row comes into sight. */
 export function useThumbnail(patientId: string, id: string): string | undefined {
   const isOffline = useIsOffline();
-  // A recycled row passes through many ids during a fast scroll, and requests only the last.
-  const isScrolling = useDebouncedValue(id, SCROLL_SETTLING_MS) !== id;
+  const isVisible = useIsRowVisible(id);
   useThumbnailSubscription(
     { patientId, id },
-    { skip: isOffline || isScrolling, refetchOnMountOrArgChange: false },
+    { skip: isOffline || !isVisible, refetchOnMountOrArgChange: false },
   );
   return useThumbnailQueryState({ patientId, id }).currentData;
 }
