@@ -24,7 +24,7 @@ test("a rash reaches the summary, a referral and the next prescription", async (
   await openPatient(page);
 
   await test.step("stop the medicine", async () => {
-    await pressButton(page, "All medicines");
+    await page.getByRole("tab", { name: "Medicines" }).click();
     await pressButton(page, "Stop Amoxicillin 500 mg");
     await page.getByRole("radio", { name: "Adverse reaction" }).click();
     await page.getByRole("radio", { name: "Serious or allergic" }).click();

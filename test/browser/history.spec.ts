@@ -45,6 +45,11 @@ test("5,000 entries open on two parallel requests and keep under 60 rows mounted
   account,
 }) => {
   const patient = await createPatientWithEntries(account, 5000);
+  await issueDocument(
+    account,
+    patient.id,
+    buildPrescriptionBody({ drugName: "Losartan", continuousUse: true }),
+  );
   await signIn(page, account);
   await page.getByRole("tab", { name: "Patients" }).click();
   await page.getByRole("button", { name: /^Ana Teste, \d/ }).waitFor();

@@ -152,7 +152,7 @@ test("a note and a stop reach a referral, the renewal and the export", async ({
   });
 
   await test.step("stop a medicine", async () => {
-    await pressButton(page, "Todos os medicamentos");
+    await page.getByRole("tab", { name: "Medicamentos" }).click();
     await pressButton(page, "Suspender Enalapril");
     await chooseOption(page, "Reação adversa");
     await chooseOption(page, "Efeito colateral");
