@@ -4,7 +4,7 @@ import { formatMedicineName, listTakenDoses } from "@rubrica/clinical/medicines"
 import { getFixedT } from "i18next";
 import type { Treatment } from "./hooks/useTreatment";
 
-type TakenDosesText = {
+export type TakenDosesText = {
   lines: { key: string; name: string; details: string }[];
   /** Why `lines` is empty, or may be incomplete. Empty otherwise. */
   notice: string;

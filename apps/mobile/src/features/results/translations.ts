@@ -17,6 +17,7 @@ export const resultsTranslations = defineTranslations({
       weightNotLoaded: "Weight not loaded",
     },
     list: {
+      sameMedicines: "Same medicines as above",
       showMore: "Show earlier values",
       title: "Values",
     },
@@ -60,6 +61,7 @@ export const resultsTranslations = defineTranslations({
       weightNotLoaded: "Peso não carregado",
     },
     list: {
+      sameMedicines: "Mesmos medicamentos acima",
       showMore: "Ver medidas anteriores",
       title: "Medidas",
     },

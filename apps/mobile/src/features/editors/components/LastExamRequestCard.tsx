@@ -47,7 +47,7 @@ export function LastExamRequestCard({ patientId, items, onChange, fallback }: Pr
       <AppText variant="overline">
         {t("exams.lastRequest", { date: formatShortDate(request.date, language) })}
       </AppText>
-      <AppText numberOfLines={4}>{missingItems.map((item) => item.examName).join(", ")}</AppText>
+      <AppText>{missingItems.map((item) => item.examName).join(", ")}</AppText>
       <Button
         variant="tinted"
         icon="repeat"

@@ -5,9 +5,15 @@ import { AppText } from "../../../components/primitives/AppText";
 import { colors, MAX_CHART_FONT_SCALE, spacing } from "../../../theme";
 import { ChartTrack } from "./ChartTrack";
 
-/** Above the average for the "badge" type, so that a dose is never cut short. */
-const CHARACTER_WIDTH = 7;
-const LABEL_MARGIN = 12;
+const CHARACTER_WIDTH = 8;
+const NARROW_CHARACTERS = /[ ,./il]/g;
+const LABEL_MARGIN = 10;
+
+/** In the "badge" type. It errs on the wide side, so that a dose is never cut short. */
+function estimateTextWidth(text: string): number {
+  const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0;
+  return (text.length - narrowCount / 2) * CHARACTER_WIDTH;
+}
 
 type Props = {
   row: ChartRow;
@@ -30,12 +36,10 @@ export function ChartBars({
 }: Props): ReactElement {
   const { name, doses, segments } = row;
   const { fontScale } = useWindowDimensions();
-  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_CHART_FONT_SCALE);
 
   function fitsLabel({ doseLabel, start, end }: ChartSegment): boolean {
-    return (
-      doseLabel === "" || doseLabel.length * characterWidth + LABEL_MARGIN <= (end - start) * width
-    );
+    const labelWidth = estimateTextWidth(doseLabel) * Math.min(fontScale, MAX_CHART_FONT_SCALE);
+    return doseLabel === "" || labelWidth + LABEL_MARGIN <= (end - start) * width;
   }
 
   const lanes = splitIntoLanes(

@@ -6,7 +6,6 @@ import { Button } from "../../../components/buttons/Button";
 import { Segments } from "../../../components/fields/Segments";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
-import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
 import type { Chart } from "../hooks/useChart";
 import { ChartLegend } from "./ChartLegend";
@@ -31,8 +30,7 @@ type Props = ValueSlots & {
   chart: Chart;
   accessibleName: string;
   title: string;
-  /** Follows the title. */
-  unit?: string;
+  subtitle?: string;
   showTextLabel: string;
   noRowsMessage: string;
   /** The text equivalent of `valuePlot`. */
@@ -43,7 +41,7 @@ export function ChartCard({
   chart: { layout, dayCount, setDayCount, isTruncated },
   accessibleName,
   title,
-  unit,
+  subtitle,
   showTextLabel,
   noRowsMessage,
   valueText,
@@ -62,19 +60,20 @@ export function ChartCard({
   ];
 
   return (
-    <Card role="region" aria-label={accessibleName} style={styles.card}>
-      <Row wrap style={styles.header}>
-        <AppText variant="cardTitle" role="heading" style={styles.title}>
-          {title}
-          {unit ? <AppText variant="secondary"> {unit}</AppText> : null}
-        </AppText>
+    <Card
+      role="region"
+      aria-label={accessibleName}
+      title={title}
+      subtitle={subtitle}
+      action={
         <Button
           compact
           variant="link"
           label={isText ? t("chart.showChart") : showTextLabel}
           onPress={() => setIsText(!isText)}
         />
-      </Row>
+      }
+    >
       <Segments options={dayCountOptions} value={dayCount} onChange={setDayCount} />
       {isText && valueText}
       {isText && rows.map(renderRowText)}
@@ -96,9 +95,4 @@ export function ChartCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
-  header: { justifyContent: "space-between", marginBottom: -spacing.xs },
-  title: { flexShrink: 1 },
-  textRow: { gap: spacing.xxs },
-});
+const styles = StyleSheet.create({ textRow: { gap: spacing.xxs } });

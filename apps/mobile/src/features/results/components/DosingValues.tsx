@@ -18,7 +18,7 @@ export function DosingValues({ patient }: Props): ReactElement | null {
   const { t } = useTranslation("results");
   const language = useLanguage();
   const isChild = isYoungerThan(ADULT_AGE, patient.birthDate, useToday());
-  const { latestValues, query } = useLatestValues(patient.id, { refetchesOnMount: true });
+  const { latestValues, query } = useLatestValues(patient.id);
 
   function formatLatestValue(seriesKey: string): string | undefined {
     const value = latestValues?.find(({ key }) => key === seriesKey);

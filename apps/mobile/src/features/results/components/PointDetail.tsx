@@ -16,6 +16,7 @@ import { useLanguage } from "../../../i18n/language";
 import { colors, radii, spacing } from "../../../theme";
 import { describeTakenDoses } from "../describeTakenDoses";
 import type { Treatment } from "../hooks/useTreatment";
+import { TakenDoses } from "./TakenDoses";
 
 type Props = {
   measurement: Measurement;
@@ -40,7 +41,7 @@ export function PointDetail({
   const language = useLanguage();
   const index = points.indexOf(point);
   const derivation = formatDerivation(point, language, "short");
-  const { lines, notice } = describeTakenDoses(treatment, point.date, language);
+  const takenDoses = describeTakenDoses(treatment, point.date, language);
 
   return (
     <View role="group" aria-label={t("point.title")} style={styles.tile}>
@@ -67,13 +68,8 @@ export function PointDetail({
         />
       </Row>
       {derivation ? <AppText variant="secondary">{derivation}</AppText> : null}
-      {lines.length > 0 && <AppText variant="overline">{t("taken.title")}</AppText>}
-      {lines.map(({ key, name, details }) => (
-        <AppText key={key} variant="label">
-          {name} <AppText variant="secondary">{details}</AppText>
-        </AppText>
-      ))}
-      {notice ? <AppText variant="secondary">{notice}</AppText> : null}
+      {takenDoses.lines.length > 0 && <AppText variant="overline">{t("taken.title")}</AppText>}
+      <TakenDoses {...takenDoses} />
       <Row wrap style={styles.actions}>
         <Button compact variant="link" label={t("point.open")} onPress={() => onOpen(point)} />
         <Button

@@ -45,7 +45,7 @@ test("a tap gives the nearest value with the dose of its day", async () => {
   await renderChart();
   fireEvent(getPlot(), "pressIn", { nativeEvent: { locationX: 90, locationY: 120 } });
   await fireEventAsync.press(getPlot());
-  expect(getDetail()).toHaveTextContent(/8\.9%1 Feb 2027.*Metformin 500 mg 1 tablet · Once a day/);
+  expect(getDetail()).toHaveTextContent(/8\.9%1 Feb 2027.*Metformin 500 mg1 tablet · Once a day/);
 });
 
 test("a screen reader's press gives the latest value", async () => {

@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import {
   formatDatedValue,
   formatMeasurementName,
-  formatMeasurementUnit,
+  formatMeasurementShortName,
   type MeasurementPoint,
   type MeasurementSeries,
 } from "@rubrica/clinical/measurements";
 import { getPointId, getPointPosition, listPointsInRange } from "@rubrica/clinical/results";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
@@ -26,6 +27,7 @@ export function ResponseChart({ patientId, series, treatment }: Props): ReactEle
   const { t } = useTranslation("results");
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
+  const isNarrow = useIsNarrowLayout();
   const chart = useChart(treatment.list, series.points[0]?.date);
   const { axis } = chart.layout;
   const points = listPointsInRange(series.points, axis);
@@ -34,17 +36,8 @@ export function ResponseChart({ patientId, series, treatment }: Props): ReactEle
   const name = formatMeasurementName(series, language);
   const noValuesNotice = <AppText variant="secondary">{t("chart.noValues")}</AppText>;
 
-  function describePlot(): string {
-    function formatPoint(index: number): string {
-      const point = points.at(index);
-      return point ? formatDatedValue(series, point, language, "short") : "";
-    }
-    return t("chart.plot", {
-      name,
-      count: points.length,
-      first: formatPoint(0),
-      last: formatPoint(-1),
-    });
+  function formatPoint(point: MeasurementPoint | undefined): string {
+    return point ? formatDatedValue(series, point, language, "short") : "";
   }
 
   function selectPoint(point: MeasurementPoint | undefined): void {
@@ -60,8 +53,8 @@ export function ResponseChart({ patientId, series, treatment }: Props): ReactEle
     <ChartCard
       chart={chart}
       accessibleName={t("chart.name")}
-      title={name}
-      unit={formatMeasurementUnit(series, language)}
+      title={isNarrow ? formatMeasurementShortName(series, language) : name}
+      subtitle={formatPoint(series.points.at(-1))}
       showTextLabel={t("chart.showList")}
       noRowsMessage={t(treatment.status === "notLoaded" ? "taken.notLoaded" : "chart.noMedicines")}
       valueText={points.length === 0 ? noValuesNotice : <ValueList {...valueProps} />}
@@ -70,7 +63,12 @@ export function ResponseChart({ patientId, series, treatment }: Props): ReactEle
           noValuesNotice
         ) : (
           <ValuePlot
-            accessibleName={describePlot()}
+            accessibleName={t("chart.plot", {
+              name,
+              count: points.length,
+              first: formatPoint(points[0]),
+              last: formatPoint(points.at(-1)),
+            })}
             points={points}
             axis={axis}
             selectedPoint={selectedPoint}

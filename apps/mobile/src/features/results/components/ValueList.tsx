@@ -15,11 +15,18 @@ import { Icon } from "../../../components/primitives/Icon";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
-import { describeTakenDoses } from "../describeTakenDoses";
+import { describeTakenDoses, type TakenDosesText } from "../describeTakenDoses";
 import type { Treatment } from "../hooks/useTreatment";
 import { DatedQuantity } from "./DatedQuantity";
+import { TakenDoses } from "./TakenDoses";
 
 const PAGE_SIZE = 20;
+
+type ValueRow = { point: MeasurementPoint; doses: TakenDosesText };
+
+function joinDoses({ lines, notice }: TakenDosesText): string {
+  return joinParts([...lines.map(({ name, details }) => joinParts([name, details])), notice], "; ");
+}
 
 type Props = {
   measurement: Measurement;
@@ -33,24 +40,34 @@ export function ValueList({ measurement, points, treatment, onOpen }: Props): Re
   const { t } = useTranslation("results");
   const language = useLanguage();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const rows = points
+    .slice(-visibleCount)
+    .reverse()
+    .map((point) => ({ point, doses: describeTakenDoses(treatment, point.date, language) }));
 
-  function renderRow(point: MeasurementPoint): ReactElement {
+  function renderRow({ point, doses }: ValueRow, index: number): ReactElement {
     const quantity = formatMeasuredQuantity(measurement, point, language);
     const date = formatShortDate(point.date, language);
-    const { lines, notice } = describeTakenDoses(treatment, point.date, language);
-    const doses = lines.map(({ name, details }) => joinParts([name, details]));
-    const remarks = joinParts([formatDerivation(point, language, "short"), ...doses, notice], "\n");
+    const derivation = formatDerivation(point, language, "short");
+    const dosesAbove = rows[index - 1]?.doses;
+    const isRepeated =
+      doses.lines.length > 0 && dosesAbove && joinDoses(dosesAbove) === joinDoses(doses);
     return (
       <Touchable
         key={getPointId(point)}
         role="button"
-        label={joinParts([quantity, date, remarks], ", ")}
+        label={joinParts([quantity, date, derivation, joinDoses(doses)], ", ")}
         onPress={() => onOpen(point)}
         style={styles.row}
       >
         <View style={styles.text}>
           <DatedQuantity quantity={quantity} date={date} />
-          <AppText variant="secondary">{remarks}</AppText>
+          {derivation ? <AppText variant="secondary">{derivation}</AppText> : null}
+          {isRepeated ? (
+            <AppText variant="secondary">{t("list.sameMedicines")}</AppText>
+          ) : (
+            <TakenDoses {...doses} />
+          )}
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
@@ -59,7 +76,7 @@ export function ValueList({ measurement, points, treatment, onOpen }: Props): Re
 
   return (
     <View role="group" aria-label={t("list.title")}>
-      {points.slice(-visibleCount).reverse().map(renderRow)}
+      {rows.map(renderRow)}
       {visibleCount < points.length && (
         <Button
           compact

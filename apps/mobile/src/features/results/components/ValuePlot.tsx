@@ -9,15 +9,18 @@ import {
 } from "@rubrica/clinical/results";
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
-import Svg, { Circle, G, Line } from "react-native-svg";
+import Svg, { G, Line } from "react-native-svg";
 import { AppText } from "../../../components/primitives/AppText";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import { colors, MAX_CHART_FONT_SCALE, spacing } from "../../../theme";
+import { RING_RADIUS, SelectionMark } from "./SelectionMark";
 import { ValueMarks } from "./ValueMarks";
 
 const HEIGHT = 128;
-const RING_RADIUS = 8;
+const TICK_LABEL_HEIGHT = 20;
+/** Of a scale label at its largest, with room to spare. */
+const DIGIT_WIDTH = 9;
 /** The drawing extends this far past the plot, so that a point on its edge is whole. */
 const OVERHANG = RING_RADIUS + 2;
 
@@ -50,6 +53,9 @@ export function ValuePlot({
   const { line, width, setWidth } = useValueLine(points, axis);
   const touchLocation = useRef<PlotLocation | null>(null);
   const selection = line.points.find(({ point }) => point === selectedPoint);
+  const scaleWidth =
+    DIGIT_WIDTH * Math.max(...line.ticks.map(({ value }) => formatNumber(value, language).length));
+  const dateTickXs = listAxisTicks(axis, language).map(({ position }) => position * width);
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): void {
     touchLocation.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
@@ -73,41 +79,30 @@ export function ValuePlot({
     >
       <View aria-hidden style={styles.drawing}>
         {line.ticks.map(({ value, y }) => (
-          <AppText
-            key={value}
-            variant="badge"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
-            style={[styles.tickLabel, { bottom: OVERHANG + HEIGHT - y }]}
-          >
-            {formatNumber(value, language)}
-          </AppText>
+          <View key={value} style={[styles.tickLabel, { top: OVERHANG + y }]}>
+            <AppText
+              variant="badge"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+            >
+              {formatNumber(value, language)}
+            </AppText>
+          </View>
         ))}
         <Svg width={width + 2 * OVERHANG} height={HEIGHT + 2 * OVERHANG}>
           <G transform={`translate(${OVERHANG} ${OVERHANG})`}>
             <G stroke={colors.cardBorder}>
               {line.ticks.map(({ value, y }) => (
-                <Line key={value} x1={0} x2={width} y1={y} y2={y} />
+                <Line key={value} x1={scaleWidth} x2={width} y1={y} y2={y} />
               ))}
-              {listAxisTicks(axis, language).map(({ position }) => (
-                <Line
-                  key={position}
-                  x1={position * width}
-                  x2={position * width}
-                  y1={0}
-                  y2={HEIGHT}
-                />
-              ))}
-            </G>
-            {selection && (
-              <G stroke={colors.featureCard} fill={colors.primaryTint}>
-                <Line x1={selection.x} x2={selection.x} y1={0} y2={HEIGHT} />
-                {selection.ys.map((y, lineIndex) => (
-                  <Circle key={lineIndex} cx={selection.x} cy={y} r={RING_RADIUS} />
+              {dateTickXs
+                .filter((x) => x >= scaleWidth)
+                .map((x) => (
+                  <Line key={x} x1={x} x2={x} y1={0} y2={HEIGHT} />
                 ))}
-              </G>
-            )}
+            </G>
             {width > 0 && <ValueMarks points={line.points} />}
+            {selection && <SelectionMark point={selection} plotHeight={HEIGHT} />}
           </G>
         </Svg>
       </View>
@@ -116,9 +111,14 @@ export function ValuePlot({
 }
 
 const styles = StyleSheet.create({
-  // The margin holds the top tick's label.
-  plot: { height: HEIGHT, marginTop: spacing.md },
+  plot: { height: HEIGHT, marginTop: spacing.xs, marginBottom: spacing.xxs },
   // A touch's location is relative to the view that it hits, which must be the plot itself.
   drawing: { position: "absolute", top: -OVERHANG, left: -OVERHANG, pointerEvents: "none" },
-  tickLabel: { position: "absolute", left: OVERHANG },
+  tickLabel: {
+    position: "absolute",
+    left: OVERHANG,
+    height: TICK_LABEL_HEIGHT,
+    marginTop: -TICK_LABEL_HEIGHT / 2,
+    justifyContent: "center",
+  },
 });
