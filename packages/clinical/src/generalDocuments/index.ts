@@ -75,8 +75,8 @@ export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";
 export {
   createValueTick,
-  describeLatestValue,
   findStaleValuesProblem,
   formatLatestValues,
+  formatPreviousValue,
   listTickedValues,
 } from "./valueTicks";

@@ -89,27 +89,28 @@ export function findStaleValuesProblem(
   ]);
 }
 
-/** "HbA1c: 7.2% (5 January 2027)", then what it was worked out from and the value before it. */
-export function describeLatestValue(
+/** "Before: 8.9% (3 August 2026)". Empty for the first reading of a series. */
+export function formatPreviousValue(
   value: LatestValue,
   language: Language,
   dateStyle: "short" | "long",
-): { text: string; details: string } {
-  const { latest, previous } = value;
+): string {
+  if (!value.previous) return "";
+  const previousText = formatDatedValue(value, value.previous, language, dateStyle);
+  return `${PREVIOUS_LABEL[language]}: ${previousText}`;
+}
+
+function formatValueLine(value: LatestValue, language: Language): string {
   const name = isolateDirection(formatMeasurementName(value, language));
-  const previousText =
-    previous &&
-    `${PREVIOUS_LABEL[language]}: ${formatDatedValue(value, previous, language, dateStyle)}`;
-  return {
-    text: `${name}: ${formatDatedValue(value, latest, language, dateStyle)}`,
-    details: joinParts([formatDerivation(latest, language, dateStyle), previousText], ". "),
-  };
+  const parts = [
+    `${name}: ${formatDatedValue(value, value.latest, language, "long")}`,
+    formatDerivation(value.latest, language, "long"),
+    formatPreviousValue(value, language, "long"),
+  ];
+  return joinParts(parts, ". ");
 }
 
 /** One printed line for each of `values`. */
 export function formatLatestValues(values: LatestValue[], language: Language): string {
-  return values
-    .map((value) => describeLatestValue(value, language, "long"))
-    .map(({ text, details }) => joinParts([text, details], ". "))
-    .join("\n");
+  return values.map((value) => formatValueLine(value, language)).join("\n");
 }

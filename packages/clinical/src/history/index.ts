@@ -6,6 +6,7 @@ export * from "./entryTeeth";
 export * from "./excerpt";
 export * from "./lastVisit";
 export * from "./leave";
+export * from "./letterFromEntries";
 export * from "./notes";
 export * from "./page";
 export * from "./search";

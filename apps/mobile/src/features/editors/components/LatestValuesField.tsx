@@ -1,13 +1,18 @@
-import { compareText } from "@rubrica/clinical/common";
+import { compareText, formatShortDate, joinParts, type Language } from "@rubrica/clinical/common";
 import {
   createValueTick,
-  describeLatestValue,
   findStaleValuesProblem,
+  formatPreviousValue,
   listTickedValues,
   type FieldOfType,
   type FieldValue,
 } from "@rubrica/clinical/generalDocuments";
-import type { LatestValue } from "@rubrica/clinical/measurements";
+import {
+  formatDerivation,
+  formatMeasuredQuantity,
+  formatMeasurementName,
+  type LatestValue,
+} from "@rubrica/clinical/measurements";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -22,6 +27,16 @@ function listNewestValues(values: LatestValue[]): LatestValue[] {
   return [...values]
     .sort((first, second) => compareText(second.latest.date, first.latest.date))
     .slice(0, COLLAPSED_VALUE_COUNT);
+}
+
+/** What a BMI or eGFR came from is long, so it shows only once the value is ticked. */
+function formatValueHint(value: LatestValue, isTicked: boolean, language: Language): string {
+  const { latest } = value;
+  const dates = joinParts([
+    formatShortDate(latest.date, language),
+    formatPreviousValue(value, language, "short"),
+  ]);
+  return joinParts([dates, isTicked && formatDerivation(latest, language, "short")], "\n");
 }
 
 type Props = {
@@ -55,14 +70,15 @@ export function LatestValuesField({
   }
 
   function renderTick(value: LatestValue): ReactElement {
-    const { text, details } = describeLatestValue(value, language, "short");
+    const isTicked = tickedValues.includes(value);
+    const quantity = formatMeasuredQuantity(value, value.latest, language);
     const otherValues = tickedValues.filter((other) => other !== value);
     return (
       <Checkbox
         key={value.key}
-        label={text}
-        hint={details}
-        isChecked={tickedValues.includes(value)}
+        label={`${formatMeasurementName(value, language)}: ${quantity}`}
+        hint={formatValueHint(value, isTicked, language)}
+        isChecked={isTicked}
         onChange={(isChecked) => saveTicks(isChecked ? [...otherValues, value] : otherValues)}
       />
     );

@@ -12,7 +12,6 @@ import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard"
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldFrame } from "../../../components/fields/FieldFrame";
 import { AppText } from "../../../components/primitives/AppText";
-import { Spinner } from "../../../components/primitives/Spinner";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useProfessional } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
@@ -62,7 +61,11 @@ function TreatmentSheet({
   }
 
   return (
-    <Sheet title={t("treatments.pick")} subtitle={t("treatments.subtitle")} onClose={onClose}>
+    <Sheet
+      title={t("treatments.pick")}
+      subtitle={isLoading ? t("treatments.loading") : t("treatments.subtitle")}
+      onClose={onClose}
+    >
       {groups.map(({ source, newestFirst }) => (
         <FieldFrame key={source} label={t(`treatments.${source}`)}>
           {newestFirst.slice(0, maxOptionCount).map((option) => (
@@ -76,7 +79,6 @@ function TreatmentSheet({
           ))}
         </FieldFrame>
       ))}
-      {isLoading && <Spinner label={t("treatments.loading")} />}
       {failedQuery && <RequestErrorCard error={failedQuery.error} onRetry={failedQuery.refetch} />}
       {options.length === 0 && !isLoading && !failedQuery && !hasOlderOptions && (
         <AppText variant="secondary">{t("treatments.empty")}</AppText>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { createEmptyBody } from "@rubrica/clinical/documents";
-import { createHistoryLetterContent } from "@rubrica/clinical/generalDocuments";
-import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/history";
+import { createLetterFromEntries, type HistoryEntry } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -36,8 +35,7 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
 
   function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {
     if (!context || !medicines) return;
-    const lines = buildTreatmentLines(entries, medicines, context.professional.documentLanguage);
-    const content = createHistoryLetterContent(kind, lines, context);
+    const content = createLetterFromEntries(kind, entries, medicines, context);
     const initialBody = { ...createEmptyBody("other", kind), ...content };
     navigation.navigate("DocumentWizard", { patientId, initialBody });
   }
