@@ -13,6 +13,7 @@ import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
 import { uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
+import { recordValues } from "../support/measurementRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { isSignedIn, signIn, startSignIn } from "../support/signIns";
 import { createAccount, createClient } from "../support/testAccounts";
@@ -45,6 +46,7 @@ const KEPT_ROW_COUNTS = {
   conditions: 0,
   history_events: 0,
   idempotency_keys: 0,
+  latest_values: 0,
   medicine_actions: 0,
   outside_medicines: 0,
   protocols: 0,
@@ -105,6 +107,7 @@ async function createPopulatedAccount() {
   await createDraft(account, (await createPatient(account, { name: `Rui ${MARKER}` })).id);
   await createNote(account, patient.id, { text: MARKER });
   await createAttachment(account, patient.id, { title: MARKER });
+  await recordValues(account, patient.id, {}, { values: [{ code: MARKER, value: 1, unit: "g" }] });
   const courseId = randomUUID();
   const medicinesUrl = `/patients/${patient.id}/medications`;
   await account.post(`${medicinesUrl}/outside`, { id: courseId, drugName: MARKER });

@@ -7,6 +7,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
 import { createCondition } from "../support/conditionRecords";
+import { recordValues } from "../support/measurementRecords";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -83,6 +84,15 @@ async function createFullRecord(): Promise<string> {
     await createCondition(account, id, condition);
   }
   await addNote(account, id);
+  await recordValues(account, id, {
+    "blood-pressure": "13x8",
+    weight: "72",
+    height: "172",
+    creatinine: "<0,2",
+    inr: "2,5",
+    pain: "3",
+  });
+  await recordValues(account, id, {}, { values: [{ code: "Waist", value: "88", unit: "cm" }] });
   return id;
 }
 
@@ -137,6 +147,7 @@ test("the bundle holds each type of resource", () => {
       "MedicationRequest",
       "MedicationStatement",
       "ServiceRequest",
+      "Observation",
       "DocumentReference",
     ]),
   );

@@ -9,6 +9,7 @@ import { uploadPdf } from "./deliveries";
 import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
+import { recordValues } from "./measurementRecords";
 import { buildPrescriptionBody, createDraft, createPatient, issueDocument } from "./records";
 import { getSessionId } from "./signIns";
 import { createProtocol, createTemplate } from "./templateRecords";
@@ -20,6 +21,7 @@ const CLIENT_ID_NAMES = [
   "draft",
   "document",
   "note",
+  "measurement",
   "condition",
   "attachment",
   "template",
@@ -62,6 +64,8 @@ export async function createPopulatedAccount(
   await createNote(account, ids.patient, { id: ids.note, text: marker });
   await createCondition(account, ids.patient, { id: ids.condition, name: marker });
   await createAttachment(account, ids.patient, { id: ids.attachment, title: marker });
+  const values = [{ code: marker, value: "1", unit: "cm" }];
+  await recordValues(account, ids.patient, {}, { id: ids.measurement, values });
   await createTemplate(account, { id: ids.template, name: marker });
   await createProtocol(account, { id: ids.protocol, name: marker });
   await createDraft(account, ids.patient, {

@@ -5,6 +5,7 @@ import type { MedicineList } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { TestAccount } from "./apiClient";
 import { createNote } from "./historyRecords";
+import { recordValues, strikeValue } from "./measurementRecords";
 import { buildPrescriptionBody, createPatient, issueDocument } from "./records";
 
 const REGIMEN = { dose: "1 comprimido", frequency: "Uma vez ao dia" };
@@ -97,6 +98,15 @@ const NOTES = [
   { category: "procedure", text: "Restauração em resina.", teeth: ["36", "37"] },
 ];
 
+const VALUES = {
+  pulse: "27",
+  "blood-pressure": "13x8",
+  weight: "72,5",
+  height: "1,62",
+  creatinine: "1,1",
+  "albumin-creatinine-ratio": "<5",
+};
+
 async function writeNotes(account: TestAccount, patientId: string): Promise<void> {
   for (const { amendment, ...fields } of NOTES) {
     const note = await createNote(account, patientId, fields);
@@ -120,6 +130,7 @@ export async function createPortuguesePatient(account: TestAccount): Promise<Pat
   });
   await recordOutsideMedicines(account, id);
   await writeNotes(account, id);
+  await strikeValue(account, id, (await recordValues(account, id, VALUES)).id, 0);
 
   const { today } = await account.get<MedicineList>(`/patients/${id}/medications`);
   const letter = await issueDocument(account, id, PORTUGUESE_LETTER);

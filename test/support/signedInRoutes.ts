@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { MINIMAL_PDF } from "./deliveries";
 import { buildTickRequest } from "./dentalRecords";
 import { buildNoteRequest } from "./historyRecords";
+import { buildValuesRequest } from "./measurementRecords";
 import type { RecordIds } from "./populatedAccount";
 
 type RequestBuilder = (
@@ -65,6 +66,19 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   }),
   "DELETE /patients/{id}/conditions/{conditionId}": (ids) => ({
     url: `/patients/${ids.patient}/conditions/${ids.condition}`,
+  }),
+
+  "GET /patients/{id}/measurements": (ids) => ({ url: `/patients/${ids.patient}/measurements` }),
+  "POST /patients/{id}/measurements": (ids) => ({
+    url: `/patients/${ids.patient}/measurements`,
+    body: buildValuesRequest({ weight: "72" }),
+  }),
+  "GET /patients/{id}/measurements/{entryId}": (ids) => ({
+    url: `/patients/${ids.patient}/measurements/${ids.measurement}`,
+  }),
+  "POST /patients/{id}/measurements/{entryId}/strikes": (ids) => ({
+    url: `/patients/${ids.patient}/measurements/${ids.measurement}/strikes`,
+    body: { valueIndex: 0 },
   }),
 
   "GET /patients/{id}/last-exam-request": (ids) => ({

@@ -15,6 +15,7 @@ const FULLY_PURGED_TABLES = [
   "protocols",
   "history_events",
   "conditions",
+  "latest_values",
   "attachments",
   "medicine_actions",
   "outside_medicines",

@@ -7,6 +7,7 @@ import type { DeliveryTables } from "./tables/delivery";
 import type { DocumentTables } from "./tables/documents";
 import type { FileTables } from "./tables/files";
 import type { HistoryTables } from "./tables/history";
+import type { MeasurementTables } from "./tables/measurements";
 import type { MedicineTables } from "./tables/medicines";
 import type { PatientTables } from "./tables/patients";
 import type { TemplateTables } from "./tables/templates";
@@ -30,6 +31,7 @@ export type Database = AccountTables &
   DocumentTables &
   FileTables &
   HistoryTables &
+  MeasurementTables &
   MedicineTables &
   PatientTables &
   SystemTables &

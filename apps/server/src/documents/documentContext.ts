@@ -4,7 +4,6 @@ import {
   usesLatestValues,
   usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
-import { listLatestValues } from "@rubrica/clinical/measurements";
 import {
   addDrafts,
   listLetterMedicines,
@@ -17,7 +16,7 @@ import { getIssuer } from "../account/issuer";
 import { getZonedTime } from "../common/timeZones";
 import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
-import { listMeasurementSeries } from "../measurements/queries";
+import { getLatestValues } from "../measurements/latestValues";
 import {
   getPatientMedicines,
   listPrescriptionDrafts,
@@ -35,10 +34,10 @@ async function buildContext(
   bodies: DocumentBody[],
   medicines: MedicineList | null,
 ): Promise<StoredDocumentContext> {
-  const [professional, conditions, seriesList] = await Promise.all([
+  const [professional, conditions, latestValues] = await Promise.all([
     getIssuer(tenant),
     bodies.some(usesConditions) ? listConditions(tenant, patient.id) : undefined,
-    bodies.some(usesLatestValues) ? listMeasurementSeries(tenant, patient.id) : undefined,
+    bodies.some(usesLatestValues) ? getLatestValues(tenant, patient.id) : undefined,
   ]);
   return {
     patient,
@@ -47,7 +46,7 @@ async function buildContext(
     getCurrentDateTime: () => `${tenant.today}T${getZonedTime(tenant.now, tenant.timeZone)}`,
     medicines: medicines ? listLetterMedicines(medicines, professional.documentLanguage) : [],
     conditions,
-    latestValues: seriesList && listLatestValues(seriesList),
+    latestValues,
   };
 }
 

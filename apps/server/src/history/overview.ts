@@ -6,12 +6,11 @@ import {
   type LeavePeriod,
   type PatientOverview,
 } from "@rubrica/clinical/history";
-import { listLatestValues } from "@rubrica/clinical/measurements";
 import { sql } from "kysely";
 import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listTreatmentPlans } from "../dentistry/treatmentPlans";
-import { listMeasurementSeries } from "../measurements/queries";
+import { getLatestValues } from "../measurements/latestValues";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
 import { findLastVisitNote } from "./notes";
@@ -69,7 +68,7 @@ export async function getPatientOverview(
   const [
     patient,
     conditions,
-    seriesList,
+    latestValues,
     activity,
     lastVisit,
     leavePeriods,
@@ -78,7 +77,7 @@ export async function getPatientOverview(
   ] = await Promise.all([
     getPatient(tenant, patientId),
     listConditions(tenant, patientId),
-    listMeasurementSeries(tenant, patientId),
+    getLatestValues(tenant, patientId),
     getActivity(tenant, patientId),
     findLastVisitNote(tenant, patientId),
     listRecentLeavePeriods(tenant, patientId),
@@ -86,7 +85,6 @@ export async function getPatientOverview(
     listTreatmentPlans(tenant, patientId),
   ]);
   const leaveDayCount = countRecentLeaveDays(leavePeriods, tenant.today);
-  const latestValues = listLatestValues(seriesList);
   return {
     patient,
     conditions,

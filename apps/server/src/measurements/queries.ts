@@ -8,6 +8,7 @@ import {
   type MeasurementSeries,
   type ValuesEntry,
 } from "@rubrica/clinical/measurements";
+import { sql } from "kysely";
 import { z } from "zod";
 import { createNotFoundError } from "../common/errors";
 import { createPage, decodeCursor } from "../db/keyset";
@@ -17,7 +18,7 @@ import { getPatient } from "../patients/queries";
 type StoredEntry = ValuesEntry & MeasurementFacts;
 
 /** In order of writing. An entry that cannot be parsed is left out; the timeline reports it. */
-async function listStoredEntries(
+export async function listStoredEntries(
   tenant: Tenant,
   patientId: string,
   entryId?: string,
@@ -27,7 +28,8 @@ async function listStoredEntries(
     .select(["id", "calendar_date", "details", "amendments"])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
-    .where("type", "=", "measurement")
+    // A literal, because a parameter cannot match a partial index.
+    .where("type", "=", sql.lit("measurement"))
     .orderBy("calendar_date")
     .orderBy("created_at")
     .orderBy("id");

@@ -16,6 +16,7 @@ export const measurementRoutes: Routes = async (app) => {
   app.get(
     "/patients/:id/measurements",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "List a patient's measurements and results as series, with BMI and eGFR",
         params: idParamsSchema,

@@ -14,7 +14,8 @@ import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
-import { findMeasurementEntry, getMeasurementEntry } from "./queries";
+import { cacheLatestValues } from "./latestValues";
+import { findMeasurementEntry, getMeasurementEntry, listStoredEntries } from "./queries";
 import { assertWithinValueLimits } from "./valueLimits";
 
 function createSavedValuesMessage(entry: MeasurementHistoryEntry): Localized {
@@ -31,7 +32,7 @@ export async function createMeasurements(
   request: CreateMeasurementsRequest,
 ): Promise<MeasurementHistoryEntry> {
   const { id, date } = request;
-  const { birthDate } = await lockPatient(tenant, patientId);
+  const patient = await lockPatient(tenant, patientId);
   const { values, errors } = parseTypedValues(request.values);
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
 
@@ -42,15 +43,18 @@ export async function createMeasurements(
     throw createConflictError("id_in_use", createSavedValuesMessage(storedEntry));
   }
 
-  const dateError = findValuesDateError(date, { birthDate, today: tenant.today });
+  const dateError = findValuesDateError(date, { ...patient, today: tenant.today });
   if (dateError) throw createValidationError({ date: dateError });
-  await assertWithinValueLimits(tenant, patientId, values);
 
   const createdAt = getWritingTime(request.writtenAt, tenant.now);
   const facts = buildMeasurementFacts(values, tenant.today, createdAt.toISOString());
   await appendHistoryEvent(tenant, patientId, facts, { id, date, createdAt });
   const entry = await findMeasurementEntry(tenant, patientId, id);
   if (!entry) throw createConflictError("id_in_use", SAVED_IN_OTHER_RECORD);
+
+  const entries = await listStoredEntries(tenant, patientId);
+  assertWithinValueLimits(entries);
+  await cacheLatestValues(tenant, patient, entries);
   return entry;
 }
 
@@ -61,7 +65,7 @@ export async function strikeValue(
   entryId: string,
   valueIndex: number,
 ): Promise<MeasurementHistoryEntry> {
-  await lockPatient(tenant, patientId);
+  const patient = await lockPatient(tenant, patientId);
   const entry = await getMeasurementEntry(tenant, patientId, entryId);
   if (valueIndex >= entry.values.length) throw createNotFoundError("value");
   if (findStrikeDate(entry, valueIndex)) return entry;
@@ -72,5 +76,6 @@ export async function strikeValue(
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", entryId)
     .execute();
+  await cacheLatestValues(tenant, patient, await listStoredEntries(tenant, patientId));
   return getMeasurementEntry(tenant, patientId, entryId);
 }

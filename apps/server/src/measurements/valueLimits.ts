@@ -1,8 +1,6 @@
 import type { Localized } from "@rubrica/clinical/common";
-import { getSeriesKey, type MeasuredValue, type Measurement } from "@rubrica/clinical/measurements";
-import { sql } from "kysely";
+import { getSeriesKey, type ValuesEntry } from "@rubrica/clinical/measurements";
 import { createConflictError } from "../common/errors";
-import type { Tenant } from "../db/tenantScope";
 
 const MAX_VALUE_COUNT = 10_000;
 /** With BMI and eGFR, every series of a patient fits one page. */
@@ -19,25 +17,13 @@ const MESSAGES = {
   },
 } satisfies Record<string, Localized>;
 
-/** Throws a 409 when `newValues` do not fit. Struck values count, because each read loads them. */
-export async function assertWithinValueLimits(
-  tenant: Tenant,
-  patientId: string,
-  newValues: MeasuredValue[],
-): Promise<void> {
-  const { rows } = await sql<Measurement & { count: number }>`
-    SELECT code, unit, "isCustom" IS TRUE AS "isCustom", count(*)::integer
-    FROM history_events,
-      jsonb_to_recordset(details -> 'values') AS stored (code text, unit text, "isCustom" boolean)
-    WHERE professional_id = ${tenant.professionalId} AND patient_id = ${patientId}
-      AND type = 'measurement'
-    GROUP BY code, unit, stored."isCustom"`.execute(tenant.db);
-
-  const valueCount = rows.reduce((total, { count }) => total + count, newValues.length);
-  if (valueCount > MAX_VALUE_COUNT) {
+/** Throws a 409 when one patient's `entries` exceed a limit. Struck values count too. */
+export function assertWithinValueLimits(entries: ValuesEntry[]): void {
+  const values = entries.flatMap((entry) => entry.values);
+  if (values.length > MAX_VALUE_COUNT) {
     throw createConflictError("limit_reached", MESSAGES.tooManyValues);
   }
-  if (new Set([...rows, ...newValues].map(getSeriesKey)).size > MAX_SERIES_COUNT) {
+  if (new Set(values.map(getSeriesKey)).size > MAX_SERIES_COUNT) {
     throw createConflictError("limit_reached", MESSAGES.tooManySeries);
   }
 }

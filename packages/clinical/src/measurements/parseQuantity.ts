@@ -57,6 +57,7 @@ function isPossible(value: number, rules: ValueRules): boolean {
   return isInRange(value, rules) && (!rules.isInteger || Number.isInteger(value));
 }
 
+/** False for what is left of a mistyped number, such as the "5" of "72 5". */
 function hasUnitSymbol(text: string): boolean {
   return /[\p{L}%°]/u.test(text);
 }
@@ -97,7 +98,9 @@ function parseNumber(text: string, rules: ValueRules, defaultUnit: string): Pars
   const unit = typedUnit || defaultUnit;
   const exponents = listExponents(rules, unit);
   if (exponents.length === 0) {
-    return { error: hasUnitSymbol(unit) ? createUnitMessage(unit, rules) : MESSAGES.invalidNumber };
+    // A score out of another maximum, such as "3/5", is in another unit too.
+    const isUnit = hasUnitSymbol(unit) || (unit.startsWith("/") && rules.unit.startsWith("/"));
+    return { error: isUnit ? createUnitMessage(unit, rules) : MESSAGES.invalidNumber };
   }
 
   const comparator = comparatorSchema.safeParse(comparatorText).data;

@@ -21,6 +21,7 @@ import { ruleTranslationsScript } from "./020RuleTranslations";
 import { eventFactsScript } from "./021EventFacts";
 import { documentFactsScript } from "./022DocumentFacts";
 import { conditionsScript } from "./023Conditions";
+import { measurementsScript } from "./024Measurements";
 import { attachmentsScript } from "./025Attachments";
 import { dentistryScript } from "./026Dentistry";
 
@@ -49,6 +50,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "021_event_facts": eventFactsScript,
   "022_document_facts": documentFactsScript,
   "023_conditions": conditionsScript,
+  "024_measurements": measurementsScript,
   "025_attachments": attachmentsScript,
   "026_dentistry": dentistryScript,
 };
