@@ -11,6 +11,7 @@ import {
 import { deriveLinkToken } from "../../apps/server/src/delivery/links";
 import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
+import { createCondition } from "../support/conditionRecords";
 import { uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
@@ -107,6 +108,7 @@ async function createPopulatedAccount() {
   await createDraft(account, (await createPatient(account, { name: `Rui ${MARKER}` })).id);
   await createNote(account, patient.id, { text: MARKER });
   await createAttachment(account, patient.id, { title: MARKER });
+  await createCondition(account, patient.id, { name: MARKER });
   await recordValues(account, patient.id, {}, { values: [{ code: MARKER, value: 1, unit: "g" }] });
   const courseId = randomUUID();
   const medicinesUrl = `/patients/${patient.id}/medications`;

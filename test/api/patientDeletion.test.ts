@@ -6,6 +6,7 @@ import type { ApiResponse } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
 import { createCondition } from "../support/conditionRecords";
 import { createNote } from "../support/historyRecords";
+import { recordValues } from "../support/measurementRecords";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { signIn } from "../support/signIns";
@@ -79,6 +80,7 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
     draftCount: 1,
     noteCount: 2,
     conditionCount: 0,
+    measurementCount: 0,
     medicineCount: 1,
     fileCount: 0,
     toothMarkCount: 0,
@@ -88,6 +90,11 @@ test("the counts cover this patient's drafts, notes and medicines", async () => 
 test.each([
   { record: "note", addRecord: () => createNote(account, patient.id), status: 403 },
   { record: "condition", addRecord: () => createCondition(account, patient.id), status: 403 },
+  {
+    record: "value",
+    addRecord: () => recordValues(account, patient.id, { pain: "3" }),
+    status: 403,
+  },
   { record: "medicine", addRecord: recordMedicine, status: 403 },
   { record: "draft", addRecord: () => createDraft(account, patient.id), status: 204 },
 ])(

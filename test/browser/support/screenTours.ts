@@ -327,6 +327,30 @@ const FILES: Tour = {
   "AttachmentViewer, withdrawal sheet": ["Withdraw|Retirar"],
 };
 
+const OTHER_VALUE = "Other value|Outra medida";
+
+const MEASUREMENTS: Tour = {
+  ValuesForm: [signInToClinic, PATIENTS, PATIENT, "Add values|Adicionar medidas"],
+  "ValuesForm, search": [OTHER_VALUE, fillField("Find a value|Medida ou exame", () => "hemo")],
+  "ValuesForm, errors": [
+    "White cells|Leucócitos",
+    fillField("(White cells|Leucócitos) .*", () => "250.000"),
+    fillField("(Blood pressure|Pressão arterial) .*", () => "13x8"),
+    fillField("(Weight|Peso) .*", () => "725"),
+    "Save values|Salvar medidas",
+  ],
+  "ValuesForm, custom": [OTHER_VALUE, "Not listed|Não está na lista"],
+  ValuesDetail: [
+    BACK,
+    "Discard$|Descartar$",
+    FILTER_HISTORY,
+    "Values$|Medidas e resultados$",
+    "Apply filters|Aplicar filtros",
+    "(Measurements and results|Medidas e resultados), ",
+  ],
+  "ValuesDetail, sheet": ["Strike out|Anular"],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -356,6 +380,7 @@ export const TOURS = {
   settings: SETTINGS,
   "patient-record": PATIENT_RECORD,
   condition: CONDITIONS,
+  measurement: MEASUREMENTS,
   document: DOCUMENTS,
   "template and batch": TEMPLATES_AND_BATCHES,
   form: FORMS,

@@ -20,6 +20,7 @@ export function countErasedRecords(tenant: Tenant, id: string): Promise<Deletion
       countRows("documents", sql`issued_at IS NULL`).as("draftCount"),
       countRows("history_events", sql`type = 'note'`).as("noteCount"),
       countRows("conditions", sql`removed_at IS NULL`).as("conditionCount"),
+      countRows("history_events", sql`type = 'measurement'`).as("measurementCount"),
       countRows("outside_medicines", sql`removed_at IS NULL`).as("medicineCount"),
       countRows("attachments", sql`withdrawn_at IS NULL`).as("fileCount"),
       countRows("history_events", sql`type = 'tooth'`).as("toothMarkCount"),

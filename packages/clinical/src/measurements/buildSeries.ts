@@ -1,6 +1,5 @@
 import { compareText, type CalendarDate } from "../common";
 import {
-  findMeasurementDefinition,
   getCatalogMeasurement,
   getSeriesKey,
   isMeasurementCode,
@@ -12,23 +11,27 @@ import { findStrikeDate, type Measurement, type StrikableValues } from "./values
 
 export type ValuesEntry = StrikableValues & { id: string; date: CalendarDate };
 
-type Observation = Measurement & MeasurementPoint;
+type Observation = { measurement: Measurement; point: MeasurementPoint };
 
 function listObservations(entry: ValuesEntry): Observation[] {
-  const origin = { date: entry.date, entryId: entry.id };
-  return entry.values.flatMap((value, valueIndex) =>
-    findStrikeDate(entry, valueIndex) ? [] : { ...origin, valueIndex, ...value },
-  );
+  const { id: entryId, date } = entry;
+  return entry.values
+    .map((measurement, valueIndex) => {
+      const { value, secondValue, comparator } = measurement;
+      return { measurement, point: { date, value, secondValue, comparator, entryId, valueIndex } };
+    })
+    .filter(({ point }) => !findStrikeDate(entry, point.valueIndex));
 }
 
 /** A custom series takes the spelling of its oldest value. */
 function groupIntoSeries(observations: Observation[]): MeasurementSeries[] {
   const seriesByKey = new Map<string, MeasurementSeries>();
   const sortedObservations = [...observations].sort((first, second) =>
-    compareText(first.date, second.date),
+    compareText(first.point.date, second.point.date),
   );
-  for (const { code, unit, isCustom, ...point } of sortedObservations) {
-    const key = getSeriesKey({ code, unit, isCustom });
+  for (const { measurement, point } of sortedObservations) {
+    const { code, unit, isCustom } = measurement;
+    const key = getSeriesKey(measurement);
     const series = seriesByKey.get(key) ?? { key, code, unit, isCustom, points: [] };
     series.points.push(point);
     seriesByKey.set(key, series);
@@ -65,8 +68,7 @@ function mergeObservations(
 ): MeasurementSeries[] {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   const keptObservations = observations.filter(
-    (observation) =>
-      !entriesById.has(observation.entryId) && !findMeasurementDefinition(observation)?.isDerived,
+    ({ point }) => !entriesById.has(point.entryId) && !point.derivation,
   );
   const newObservations = [...entriesById.values()].flatMap(listObservations);
   const seriesList = groupIntoSeries([...keptObservations, ...newObservations]);
@@ -89,8 +91,8 @@ export function mergeIntoSeries(
   entries: ValuesEntry[],
   patient: Demographics,
 ): MeasurementSeries[] {
-  const observations = seriesList.flatMap(({ code, unit, isCustom, points }) =>
-    points.map((point) => ({ code, unit, isCustom, ...point })),
+  const observations = seriesList.flatMap((measurement) =>
+    measurement.points.map((point) => ({ measurement, point })),
   );
   return mergeObservations(observations, entries, patient);
 }
@@ -108,23 +110,20 @@ export function mergeIntoLatestValues(
   entries: ValuesEntry[],
   patient: Demographics,
 ): LatestValue[] {
-  const observations: Observation[] = latestValues.flatMap(
-    ({ code, unit, isCustom, previous, latest }) =>
-      (previous ? [previous, latest] : [latest]).map((point) => ({
-        code,
-        unit,
-        isCustom,
-        ...point,
-      })),
+  const observations: Observation[] = latestValues.flatMap(({ previous, latest, ...measurement }) =>
+    (previous ? [previous, latest] : [latest]).map((point) => ({ measurement, point })),
   );
   // A BMI may come from a weight or a height that is older than the last two.
   const olderInputs: Observation[] = [];
-  for (const input of observations.flatMap(({ derivation }) => derivation?.inputs ?? [])) {
+  const inputs = observations.flatMap(({ point }) => point.derivation?.inputs ?? []);
+  for (const { code, unit, ...input } of inputs) {
     const isListed = [...olderInputs, ...observations].some(
-      ({ code, entryId, valueIndex }) =>
-        code === input.code && entryId === input.entryId && valueIndex === input.valueIndex,
+      ({ point }) =>
+        !point.derivation &&
+        point.entryId === input.entryId &&
+        point.valueIndex === input.valueIndex,
     );
-    if (!isListed) olderInputs.push(input);
+    if (!isListed) olderInputs.push({ measurement: { code, unit }, point: input });
   }
   return listLatestValues(mergeObservations([...olderInputs, ...observations], entries, patient));
 }

@@ -1,8 +1,8 @@
 import { addCalendarMonths, countDaysBetween, isYoungerThan, type CalendarDate } from "../common";
 import type { Patient } from "../patients";
-import { getCatalogMeasurement } from "./catalog";
+import { MEASUREMENT_DEFINITIONS, type MeasurementCode } from "./catalog";
 import type { MeasurementPoint } from "./series";
-import type { Comparator } from "./values";
+import type { Comparator, Measurement } from "./values";
 
 export type Demographics = Pick<Patient, "birthDate" | "sex">;
 
@@ -23,13 +23,15 @@ const OPPOSITE_COMPARATORS: Record<Comparator, Comparator> = {
   ">": "<",
 };
 
+function toInput(code: MeasurementCode, point: MeasurementPoint): Measurement & MeasurementPoint {
+  return { code, unit: MEASUREMENT_DEFINITIONS[code].unit, ...point };
+}
+
 function buildBmiPoint(weight: MeasurementPoint, height: MeasurementPoint): MeasurementPoint {
-  const inputs = [
-    { ...getCatalogMeasurement("weight"), ...weight },
-    { ...getCatalogMeasurement("height"), ...height },
-  ];
+  const { date, entryId, valueIndex } = weight;
+  const inputs = [toInput("weight", weight), toInput("height", height)];
   const value = Math.round((weight.value * 100_000) / height.value ** 2) / 10;
-  return { ...weight, value, derivation: { inputs } };
+  return { date, value, entryId, valueIndex, derivation: { inputs } };
 }
 
 /**
@@ -86,17 +88,18 @@ export function deriveEgfrPoints(
 ): MeasurementPoint[] {
   if (sex === "other") return [];
   return creatinines.flatMap((creatinine) => {
-    const { date, value, comparator } = creatinine;
+    const { date, value, comparator, entryId, valueIndex } = creatinine;
     const age = countWholeYears(birthDate, date);
     if (age < ADULT_AGE) return [];
 
-    const inputs = [{ ...getCatalogMeasurement("creatinine"), ...creatinine }];
     return {
-      ...creatinine,
+      date,
       value: calculateEgfr(value, age, sex),
       // eGFR falls as creatinine rises, so an upper limit of one is a lower limit of the other.
       comparator: comparator && OPPOSITE_COMPARATORS[comparator],
-      derivation: { inputs, age, sex },
+      entryId,
+      valueIndex,
+      derivation: { inputs: [toInput("creatinine", creatinine)], age, sex },
     };
   });
 }

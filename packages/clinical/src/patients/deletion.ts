@@ -5,6 +5,8 @@ export const deletionCountsSchema = z.object({
   draftCount: z.int(),
   noteCount: z.int(),
   conditionCount: z.int(),
+  /** Entries, each of which may hold several values. */
+  measurementCount: z.int(),
   medicineCount: z.int(),
   fileCount: z.int(),
   toothMarkCount: z.int(),

@@ -62,7 +62,7 @@ export const measurementsTranslations = defineTranslations({
       save: "Salvar medidas",
       saved: "Medidas salvas",
       savedOnPhone: "Medidas salvas neste celular",
-      title: "Incluir medidas",
+      title: "Adicionar medidas",
     },
     search: {
       close: "Fechar busca",

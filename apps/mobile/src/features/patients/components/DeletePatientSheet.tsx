@@ -27,6 +27,7 @@ import { useDeletionCounts } from "../hooks/useDeletionCounts";
 const COUNT_NAMES = [
   "noteCount",
   "conditionCount",
+  "measurementCount",
   "medicineCount",
   "fileCount",
   "toothMarkCount",

@@ -12,6 +12,7 @@ const NO_RECORDS: DeletionCounts = {
   draftCount: 0,
   noteCount: 0,
   conditionCount: 0,
+  measurementCount: 0,
   medicineCount: 0,
   fileCount: 0,
   toothMarkCount: 0,
@@ -45,6 +46,9 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
   const localConditionCount = useAppSelector((state) =>
     countUnsyncedRecords(state, patientId, "condition"),
   );
+  const localMeasurementCount = useAppSelector((state) =>
+    countUnsyncedRecords(state, patientId, "measurement"),
+  );
   const query = useGetDeletionCountsQuery(patientId, { skip: isLocalOnly });
 
   // The server has no patient that it refused, or that another phone deleted.
@@ -55,6 +59,7 @@ export function useDeletionCounts(patientId: string): DeletionCountsResult {
     draftCount: storedCounts.draftCount + localDraftCount,
     noteCount: storedCounts.noteCount + localNoteCount,
     conditionCount: storedCounts.conditionCount + localConditionCount,
+    measurementCount: storedCounts.measurementCount + localMeasurementCount,
     toothMarkCount: storedCounts.toothMarkCount + localMarkCount,
   };
   return { counts, query };
