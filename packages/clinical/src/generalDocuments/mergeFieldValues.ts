@@ -23,7 +23,7 @@ export type MergeContext = DocumentContext & {
   tickedConditions?: Condition[];
 };
 
-export type MergeField = {
+type MergeField = {
   /** Null when there is nothing to print. */
   getValue: (context: MergeContext, language: Language) => string | null;
   /** Says why `getValue` gave null. */
