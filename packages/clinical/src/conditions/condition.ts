@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   type Localized,
 } from "../common";
+import { findLifetimeDateError } from "../patients";
 import { parseIcdCode } from "./icdCodes";
 import { parsePartialDate, type PartialDate } from "./partialDates";
 
@@ -27,11 +28,6 @@ const MESSAGES = {
   since: {
     en: "Enter a year, month or date, such as 03/2012.",
     "pt-BR": "Informe ano, mês ou data, como 03/2012.",
-  },
-  futureSince: { en: "This date is in the future.", "pt-BR": "Esta data está no futuro." },
-  sinceBeforeBirth: {
-    en: "This date is before the patient was born.",
-    "pt-BR": "Esta data é anterior ao nascimento do paciente.",
   },
 } satisfies Record<string, Localized>;
 
@@ -99,14 +95,11 @@ export type CreateConditionRequest = z.output<typeof createConditionSchema>;
 export const updateConditionSchema = requestSchema.extend({ revision: revisionSchema });
 export type UpdateConditionRequest = z.output<typeof updateConditionSchema>;
 
-/** Compares at the precision of `since`, so the year of birth and the current month both pass. */
 export function findSinceError(
   since: PartialDate | null | undefined,
   limits: { birthDate: CalendarDate; today: CalendarDate },
 ): Localized | null {
-  if (!since) return null;
-  if (since > limits.today.slice(0, since.length)) return MESSAGES.futureSince;
-  return since < limits.birthDate.slice(0, since.length) ? MESSAGES.sinceBeforeBirth : null;
+  return since ? findLifetimeDateError(since, limits) : null;
 }
 
 /** Without the id, revision and any other property of `source`. */

@@ -11,6 +11,7 @@ import {
   type Localized,
 } from "../common";
 import type { PlanRowReference } from "../dentistry";
+import { findLifetimeDateError } from "../patients";
 
 const MESSAGES = {
   category: {
@@ -22,10 +23,6 @@ const MESSAGES = {
   futureDate: {
     en: "A note cannot be dated in the future.",
     "pt-BR": "A anotação não pode ter data futura.",
-  },
-  dateBeforeBirth: {
-    en: "This date is before the patient was born.",
-    "pt-BR": "Esta data é anterior ao nascimento do paciente.",
   },
   untick: {
     en: "Unticked in the treatment plan.",
@@ -101,6 +98,5 @@ export function findNoteDateError(
   date: CalendarDate,
   limits: { birthDate: CalendarDate; today: CalendarDate },
 ): Localized | null {
-  if (date > limits.today) return MESSAGES.futureDate;
-  return date < limits.birthDate ? MESSAGES.dateBeforeBirth : null;
+  return findLifetimeDateError(date, limits, MESSAGES.futureDate);
 }

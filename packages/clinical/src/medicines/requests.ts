@@ -16,6 +16,7 @@ import {
   prescriptionItemSchema,
   WHOLE_DAYS_MESSAGE,
 } from "../documents";
+import { findLifetimeDateError } from "../patients";
 import { reactionGradeSchema, stopReasonSchema } from "./medicine";
 
 const MESSAGES = {
@@ -103,17 +104,8 @@ export function findStartDateError(
   date: CalendarDate,
   limits: { birthDate: CalendarDate; today: CalendarDate },
 ): Localized | null {
-  if (date > limits.today) {
-    return {
-      en: "The start date cannot be in the future.",
-      "pt-BR": "A data de início não pode estar no futuro.",
-    };
-  }
-  if (date < limits.birthDate) {
-    return {
-      en: "This date is before the patient was born.",
-      "pt-BR": "Esta data é anterior ao nascimento do paciente.",
-    };
-  }
-  return null;
+  return findLifetimeDateError(date, limits, {
+    en: "The start date cannot be in the future.",
+    "pt-BR": "A data de início não pode estar no futuro.",
+  });
 }
