@@ -1,7 +1,7 @@
 import { countDaysBetween } from "@rubrica/clinical/common";
 import type { LatestValue } from "@rubrica/clinical/measurements";
 
-const MAX_VALUE_COUNT = 6;
+const MAX_VALUE_COUNT = 3;
 const LEADING_KEYS = ["blood-pressure", "weight"];
 /** These say little beyond their own day, or show through BMI and eGFR. */
 const TRAILING_KEYS = ["pulse", "temperature", "oxygen-saturation", "height", "creatinine"];

@@ -1,5 +1,9 @@
 import { getIngredientKey, type PrescriptionItem, type Steps } from "@rubrica/clinical/documents";
-import { dropUnaskedAnswers, type ItemQuestion } from "@rubrica/clinical/medicines";
+import {
+  applyItemAnswer,
+  dropUnaskedAnswers,
+  type ItemQuestion,
+} from "@rubrica/clinical/medicines";
 
 const NO_ANSWER = { relationToCurrent: null, replacedCourseId: null, takenTogether: false };
 const LATER_STEP = { ...NO_ANSWER, followsPrevious: true, startDate: null, startDelayDays: null };
@@ -85,4 +89,15 @@ export function dropStaleAnswers(
     question && previousKeys.includes(getQuestionKey(question)) ? question : null,
   );
   return dropUnaskedAnswers(items, unchangedQuestions);
+}
+
+/** "Change dose" has said "Replaces it", unless the first item concerns more than one other dose. */
+export function answerDoseChange(
+  items: PrescriptionItem[],
+  [question]: (ItemQuestion | null)[],
+): PrescriptionItem[] {
+  if (question?.type !== "relation" || question.answer !== null) return items;
+  const hasOneOtherDose = question.courses.length === 1 && question.itemIndex === null;
+  const isOffered = question.options.some(({ value }) => value === "replaces");
+  return hasOneOtherDose && isOffered ? applyItemAnswer(items, 0, question, "replaces") : items;
 }

@@ -14,6 +14,7 @@ import { patientsApi } from "../../features/patients/api";
 import { deletePatient } from "../../features/patients/deletePatient";
 import { saveNote } from "../../features/sync/saveRecords";
 import type { AppStore } from "../../store/createStore";
+import { recordWrite } from "../../store/recentWritesSlice";
 import type { MainScreenProps } from "../../types/navigation";
 import { PatientDetailScreen } from "./PatientDetailScreen";
 
@@ -85,6 +86,32 @@ test("the screen shows the allergies and the timeline", async () => {
   expect(
     screen.getByRole("button", { name: /^Referral: Cardiology, 20 May 2025, Issued/ }),
   ).toBeOnTheScreen();
+});
+
+test("empty sections are left out", async () => {
+  await renderPatientScreen([]);
+
+  expect(screen.queryByText(/^(Conditions|Current medicines|Last visit)/)).not.toBeOnTheScreen();
+  expect(screen.getByText("No history yet")).toBeOnTheScreen();
+});
+
+test("a note that is not synced yet is the last visit", async () => {
+  const { store, patient, disconnect } = await renderPatientScreen([]);
+  disconnect();
+
+  await addNote(store, patient, "2025-06-01", "Home visit");
+
+  expect(screen.getByLabelText("Last visit · 1 Jun 2025, Home visit")).toBeOnTheScreen();
+});
+
+test("a document that this phone has just issued is not a waiting draft", async () => {
+  const { store, patient } = await renderPatientScreen([]);
+  const row = { ...ISSUED_LETTER, patientId: patient.id, patientName: patient.name };
+
+  await act(async () => store.dispatch(recordWrite({ id: row.id, patientId: patient.id, row })));
+
+  expect(screen.getByRole("button", { name: /^Referral.*Issued/ })).toBeOnTheScreen();
+  expect(screen.queryByText("1 draft")).not.toBeOnTheScreen();
 });
 
 test("an entry of a type that the app does not know shows its label beside the others", async () => {

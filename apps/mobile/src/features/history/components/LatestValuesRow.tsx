@@ -9,7 +9,7 @@ import {
 } from "@rubrica/clinical/measurements";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
@@ -35,6 +35,7 @@ export function LatestValuesRow({ patientId, onShowValue }: Props): ReactElement
         label={joinParts([name, formatDatedValue(value, value.latest, language, "short")], ", ")}
         accessibilityHint={t("facts.valueHint")}
         onPress={() => onShowValue(value.key)}
+        style={styles.value}
       >
         <AppText variant="badge" color="textSecondary">
           {formatMeasurementShortName(value, language)}
@@ -49,21 +50,21 @@ export function LatestValuesRow({ patientId, onShowValue }: Props): ReactElement
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t("facts.values")}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <View role="group" aria-label={t("facts.values")} style={styles.row}>
       {listSummaryValues(latestValues).map(renderValue)}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Scrolls to the card's edge, past its padding.
-  scrollView: { marginRight: -spacing.md, borderTopWidth: 1, borderTopColor: colors.cardBorder },
-  content: { gap: spacing.lg, paddingVertical: spacing.sm, paddingRight: spacing.md },
+  // It wraps and does not scroll, because a clipped number or date reads as another.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  value: { flexGrow: 1, maxWidth: "37%" },
 });

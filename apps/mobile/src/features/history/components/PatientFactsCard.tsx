@@ -40,6 +40,6 @@ export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props)
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xxs, overflow: "hidden" },
+  card: { gap: 0, paddingVertical: spacing.xxs },
   section: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

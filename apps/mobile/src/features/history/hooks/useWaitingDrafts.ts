@@ -8,5 +8,10 @@ import { isDocumentChange } from "../../sync/rowChanges";
 export function useWaitingDrafts(patientId: string): DocumentHistoryEntry[] {
   const firstPage = useHistoryQueryState({ patientId }).currentData?.pages[0];
   const changes = useRowChanges(firstPage?.loadedAt, patientId).filter(isDocumentChange);
-  return mergeDatedRows<DocumentHistoryEntry>(firstPage?.overview?.drafts ?? [], changes);
+  const documents = mergeDatedRows<DocumentHistoryEntry>(
+    firstPage?.overview?.drafts ?? [],
+    changes,
+  );
+  // The changes include what this phone has just issued.
+  return documents.filter(({ status }) => status === "draft");
 }

@@ -38,9 +38,10 @@ type HarnessProps = {
   drugNames: string[];
   errors?: FieldErrors;
   target?: BodyEditorProps["target"];
+  isDoseChange?: boolean;
 };
 
-function EditorHarness({ drugNames, errors = {}, target = null }: HarnessProps) {
+function EditorHarness({ drugNames, errors = {}, target = null, isDoseChange }: HarnessProps) {
   const [body, setBody] = useState({
     ...createEmptyBody("prescription"),
     prescriptionItems: drugNames.map((drugName) => prescriptionItemSchema.parse({ drugName })),
@@ -50,6 +51,7 @@ function EditorHarness({ drugNames, errors = {}, target = null }: HarnessProps) 
       body={body}
       errors={errors}
       target={target}
+      isDoseChange={isDoseChange}
       onChange={(changes) => setBody({ ...body, ...changes })}
     />
   );
@@ -105,6 +107,41 @@ async function typeEarlierDrugName(target: BodyEditorProps["target"]) {
 // The debounce and the store's batched notifications then fire only while a test waits for them.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+describe("a change of dose", () => {
+  async function changeMetforminDose() {
+    const items = ["Metformin", "Losartan"].map((drugName) => ({ drugName, continuousUse: true }));
+    const list = deriveList("2027-03-01", [buildPrescription("2027-01-10", ...items)]);
+    await renderInApp(
+      <EditorHarness isDoseChange drugNames={["Metformin"]} target={ALLERGIC_TARGET} />,
+      {
+        httpClient: async ({ url }) => ({
+          data: url.endsWith("/medications") ? list : { alerts: [BLEEDING_ALERT], unchecked: [] },
+        }),
+      },
+    );
+    await screen.findByText(BLEEDING_ALERT.message);
+    fireEvent.changeText(screen.getByLabelText("Dose"), "2 tablets");
+  }
+
+  it("replaces the running dose", async () => {
+    await changeMetforminDose();
+    expect(screen.getByRole("radio", { name: "Replaces it" })).toBeChecked();
+  });
+
+  it("keeps another answer through a further edit", async () => {
+    await changeMetforminDose();
+    fireEvent.press(screen.getByRole("radio", { name: "Adds to it" }));
+    fireEvent.changeText(screen.getByLabelText("Dose"), "3 tablets");
+    expect(screen.getByRole("radio", { name: "Adds to it" })).toBeChecked();
+  });
+
+  it("answers nothing for another medicine", async () => {
+    await changeMetforminDose();
+    fireEvent.changeText(screen.getByLabelText("Drug name"), "Losartan");
+    expect(screen.getByRole("radio", { name: "Replaces it" })).not.toBeChecked();
+  });
+});
 
 describe("the patient's last regimen", () => {
   it("is not filled in by default", async () => {

@@ -1,6 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { FieldErrors } from "@rubrica/clinical/common";
 import {
+  getIngredientKey,
   groupSteps,
   MAX_PRESCRIPTION_ITEM_COUNT,
   prescriptionItemSchema,
@@ -13,6 +14,7 @@ import {
   listItemQuestions,
   listOmittedCourses,
   toRenewalItems,
+  type ItemQuestion,
 } from "@rubrica/clinical/medicines";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +27,7 @@ import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
-import { dropStaleAnswers, dropUnpairedAnswers } from "../itemEdits";
+import { answerDoseChange, dropStaleAnswers, dropUnpairedAnswers } from "../itemEdits";
 import { getQuestionErrorPath } from "../openQuestions";
 import { findRegimenOffer } from "../regimenOffer";
 import { CheckStatus } from "./CheckStatus";
@@ -58,9 +60,11 @@ export function PrescriptionEditor({
   const [expandedIndex, setExpandedIndex] = useState(() =>
     isDoseChange ? 0 : medicines.findIndex(([firstStep]) => firstStep.drugName === ""),
   );
+  const [changedIngredientKey] = useState(isDoseChange && items[0] && getIngredientKey(items[0]));
   const { currentData: list = null } = useGetMedicinesQuery(target?.patientId ?? skipToken);
-  const questionOptions = { replacesId: target?.replacesId };
-  const questions = listItemQuestions(items, list, questionOptions);
+  const listQuestions = (askedItems: PrescriptionItem[]): (ItemQuestion | null)[] =>
+    listItemQuestions(askedItems, list, { replacesId: target?.replacesId });
+  const questions = listQuestions(items);
   const prescriptionAlerts = usePrescriptionAlerts(items, target);
   const { alerts, unchecked } = prescriptionAlerts.report;
   const allergyTags = target?.context.patient.allergies ?? [];
@@ -75,10 +79,16 @@ export function PrescriptionEditor({
   function setItems(editedItems: PrescriptionItem[]): void {
     const newItems = dropUnpairedAnswers(editedItems);
     // Without the list, an answer's question is unknown rather than gone.
-    const prescriptionItems = list
-      ? dropStaleAnswers(newItems, listItemQuestions(newItems, list, questionOptions), questions)
-      : newItems;
-    onChange({ prescriptionItems });
+    if (!list) return onChange({ prescriptionItems: newItems });
+
+    const keptItems = dropStaleAnswers(newItems, listQuestions(newItems), questions);
+    const isChangedMedicine =
+      keptItems[0] && getIngredientKey(keptItems[0]) === changedIngredientKey;
+    onChange({
+      prescriptionItems: isChangedMedicine
+        ? answerDoseChange(keptItems, listQuestions(keptItems))
+        : keptItems,
+    });
   }
 
   function rearrangeMedicines(newMedicines: Steps<PrescriptionItem>[]): void {
