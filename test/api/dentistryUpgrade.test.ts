@@ -10,8 +10,10 @@ const DRAFT_CASES = [
     { fields: { site: text }, blankValues: {}, teeth },
     { fields: { site: "Near [[ dente 2 ]]" }, blankValues: { "Dente 2": text }, teeth },
   ]),
+  { fields: { procedure: "Exodontia do dente 38" }, blankValues: {}, teeth: ["38"] },
+  { fields: { site: "[[ local ]]" }, blankValues: { Local: "Dente 38" }, teeth: ["38"] },
   { fields: { site: "Lip" }, blankValues: { Tooth: "36" }, teeth: undefined },
-  { fields: { site: "[[Temp (]]" }, blankValues: { "Temp (": "36" }, teeth: undefined },
+  { fields: { instructions: "[[Temp (]]" }, blankValues: { "Temp (": "36" }, teeth: undefined },
 ].map((draft, index) => ({ ...draft, title: `Case ${index}` }));
 
 /** One aftercare draft for each case, as the first release stored it. */

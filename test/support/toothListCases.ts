@@ -1,4 +1,4 @@
-/** Texts of a site or a tooth blank, each with the teeth that it names. */
+/** Texts of a site, a procedure or a tooth blank, each with the teeth that it names. */
 export const TOOTH_LIST_CASES: [text: string, teeth: string[] | undefined][] = [
   ["36", ["36"]],
   ["37,36", ["36", "37"]],
@@ -7,6 +7,12 @@ export const TOOTH_LIST_CASES: [text: string, teeth: string[] | undefined][] = [
   ["Elemento:\u00a011/21", ["11", "21"]],
   ["Tooth 36, distal root", ["36"]],
   ["Região do dente 38 (incluso)", ["38"]],
+  ["Dentes 38 e 48 inclusos", ["38", "48"]],
+  ["Exodontia dos elementos 18, 28", ["18", "28"]],
+  ["Wisdom teeth 18, 28, and 38", ["18", "28", "38"]],
+  ["Dentes 36, 37 (face oclusal)", ["36", "37"]],
+  ["Teeth 36, 37, 12 mm", undefined],
+  ["Dente 36, 25%", undefined],
   ["Acidente 15 dias antes", undefined],
   ["Tooth 36.5", undefined],
   ["36.5", undefined],

@@ -17,6 +17,16 @@ test.each(TOOTH_LIST_CASES)("a tooth blank with %j names the teeth %j", (value, 
   expect(extractTeeth(content)).toEqual(expectedTeeth);
 });
 
+test("a procedure names its tooth", () => {
+  expect(extractTeeth({ fields: { procedure: "Exodontia do dente 38" } })).toEqual(["38"]);
+});
+
+test("a site is read with its blanks filled", () => {
+  const content = { fields: { site: "[[Local]]" }, blankValues: { Local: "Dente 38" } };
+
+  expect(extractTeeth(content)).toEqual(["38"]);
+});
+
 test("a blank with another name is not a tooth", () => {
   expect(extractTeeth({ bodyText: "[[Temp]]", blankValues: { Temp: "36" } })).toBeUndefined();
 });
