@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { PlanRow } from "@rubrica/clinical/generalDocuments";
-import type { NoteHistoryEntry, ToothHistoryEntry } from "@rubrica/clinical/history";
+import type {
+  NoteHistoryEntry,
+  PlanHistoryEntry,
+  ToothHistoryEntry,
+} from "@rubrica/clinical/history";
 import type { ApiClient, TestAccount } from "./apiClient";
 import { issueDocument } from "./records";
 
@@ -31,6 +35,15 @@ export function tickRow(
 ): Promise<NoteHistoryEntry> {
   const url = `/patients/${plan.patientId}/plan-ticks`;
   return account.post(url, buildTickRequest(plan.id, rowIndex, fields));
+}
+
+export function markPlan(
+  account: ApiClient,
+  plan: { id: string; patientId: string },
+  fields: object = {},
+): Promise<PlanHistoryEntry> {
+  const body = { id: randomUUID(), planId: plan.id, isArchived: true, ...fields };
+  return account.post(`/patients/${plan.patientId}/plan-marks`, body);
 }
 
 export function markTeeth(

@@ -129,6 +129,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   "DELETE /patients/{id}/plan-ticks/{noteId}": (ids) => ({
     url: `/patients/${ids.patient}/plan-ticks/${ids.planTick}`,
   }),
+  "POST /patients/{id}/plan-marks": (ids) => ({
+    url: `/patients/${ids.patient}/plan-marks`,
+    body: { id: randomUUID(), planId: ids.treatmentPlan, isArchived: true },
+  }),
   "POST /patients/{id}/tooth-marks": (ids) => ({
     url: `/patients/${ids.patient}/tooth-marks`,
     body: { id: randomUUID(), teeth: ["18"], isMissing: true },

@@ -9,6 +9,7 @@ import {
   mergeTreatmentPlans,
 } from "../../../apps/mobile/src/features/dentistry/mergeDentalWork";
 import {
+  markPlan,
   markTeeth,
   tickPlanRow,
   undoPlanTick,
@@ -162,6 +163,27 @@ test("a new tick stands when the earlier one's undoing is delayed by a server er
 
   expect(listWaitingItems(phone)).toEqual([]);
   expect((await loadPlan()).rows[0]?.tick?.noteId).toBe(noteId);
+});
+
+test("a plan that is archived offline shows so, after a restart too", async () => {
+  phone.dispatch(markPlan(patient, await loadPlan(), true));
+
+  await phone.restart();
+
+  expect((await loadPlan()).isArchived).toBe(true);
+});
+
+test("a plan that is archived and restored offline is active on the server", async () => {
+  phone.dispatch(markPlan(patient, await loadPlan(), true));
+  phone.dispatch(markPlan(patient, await loadPlan(), false));
+
+  await phone.reconnect();
+
+  expect(await listStoredEntries("plan")).toMatchObject([
+    { isArchived: false },
+    { isArchived: true },
+  ]);
+  expect((await loadPlan()).isArchived).toBe(false);
 });
 
 test("offline marks apply in order, on the phone and then on the server", async () => {

@@ -5,6 +5,7 @@ import {
   conditionEntrySchema,
   measurementEntrySchema,
   noteEntrySchema,
+  planEntrySchema,
   toothEntrySchema,
 } from "@rubrica/clinical/history";
 import { z } from "zod";
@@ -24,6 +25,7 @@ const recordRowSchema = z.union([
   conditionEntrySchema.extend({ patientId: z.uuid() }),
   attachmentEntrySchema.extend({ patientId: z.uuid() }),
   toothEntrySchema.extend({ patientId: z.uuid() }),
+  planEntrySchema.extend({ patientId: z.uuid() }),
 ]);
 
 /** A record as the timeline shows it. A document's row serves the document lists too. */

@@ -32,6 +32,12 @@ const FIRST_PLAN_ID = sql<string>`(
       ON original.professional_id = plan.professional_id AND original.id = chain.replaces_id)
   SELECT id FROM chain WHERE replaces_id IS NULL)`;
 
+const IS_ARCHIVED = sql<boolean>`coalesce((
+  SELECT (mark.details -> 'isArchived')::boolean FROM history_events mark
+  WHERE mark.professional_id = plan.professional_id AND mark.patient_id = plan.patient_id
+    AND mark.type = 'plan' AND mark.details ->> 'planId' = plan.id::text
+  ORDER BY mark.created_at DESC, mark.id DESC LIMIT 1), false)`;
+
 /** The printed table has each procedure with its blanks and merge fields as they were signed. */
 const PRINTED_PROCEDURES = sql<string[]>`
   jsonb_path_query_array(printout, '$.blocks[*] ? (@.type == "table").rows[*][1]')`;
@@ -59,6 +65,7 @@ async function listSignedPlans(
       "id",
       "calendar_date as date",
       FIRST_PLAN_ID.as("firstPlanId"),
+      IS_ARCHIVED.as("isArchived"),
       sql<FieldValue>`body #> '{fields,rows}'`.as("typedRows"),
       PRINTED_PROCEDURES.as("printedProcedures"),
     ])
@@ -110,7 +117,7 @@ async function listPlansWithProgress(
   return plans.map((plan) => deriveTreatmentPlan(plan, ticks));
 }
 
-/** The patient's latest valid plans, finished or not, newest first. */
+/** The patient's latest valid plans, active or not, newest first. */
 export function listTreatmentPlans(tenant: Tenant, patientId: string): Promise<TreatmentPlan[]> {
   return listPlansWithProgress(tenant, patientId, IS_VALID_DOCUMENT);
 }

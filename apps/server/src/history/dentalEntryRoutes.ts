@@ -1,9 +1,9 @@
 import { idParamsSchema, idSchema } from "@rubrica/clinical/common";
-import { markTeethSchema, tickPlanRowSchema } from "@rubrica/clinical/dentistry";
-import { noteEntrySchema, toothEntrySchema } from "@rubrica/clinical/history";
+import { markPlanSchema, markTeethSchema, tickPlanRowSchema } from "@rubrica/clinical/dentistry";
+import { noteEntrySchema, planEntrySchema, toothEntrySchema } from "@rubrica/clinical/history";
 import type { Routes } from "../context";
+import { markPlan, markTeeth } from "./dentalMarks";
 import { tickPlanRow, undoPlanTick } from "./planTicks";
-import { markTeeth } from "./toothMarks";
 
 export const dentalEntryRoutes: Routes = async (app) => {
   app.post(
@@ -33,6 +33,19 @@ export const dentalEntryRoutes: Routes = async (app) => {
       request.runAsTenant((tenant) =>
         undoPlanTick(tenant, request.params.id, request.params.noteId),
       ),
+  );
+
+  app.post(
+    "/patients/:id/plan-marks",
+    {
+      schema: {
+        summary: "Archive a treatment plan, or restore it",
+        params: idParamsSchema,
+        body: markPlanSchema,
+        response: { 200: planEntrySchema },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => markPlan(tenant, request.params.id, request.body)),
   );
 
   app.post(

@@ -10,9 +10,9 @@ import type { Tenant } from "../db/tenantScope";
 import { getDentalChart } from "../dentistry/dentalChart";
 import { getIssuedPlan } from "../dentistry/treatmentPlans";
 import { lockPatient } from "../patients/queries";
+import { markTeeth } from "./dentalMarks";
 import { findEventEntry } from "./entryRows";
 import { amendNote, createNote, getNote } from "./notes";
-import { markTeeth } from "./toothMarks";
 
 const UNKNOWN_ROW_MESSAGE = {
   en: "The plan has no such row.",

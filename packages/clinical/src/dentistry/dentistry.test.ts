@@ -15,7 +15,7 @@ import {
 const SCALING: SignedRow = { procedure: "Scaling", teeth: [], feeCents: 100 };
 
 function buildPlan(rows: SignedRow[]): SignedPlan {
-  return { id: "plan", firstPlanId: "first", date: "2027-01-07", rows };
+  return { id: "plan", firstPlanId: "first", date: "2027-01-07", isArchived: false, rows };
 }
 
 function buildTick(plan: SignedPlan, rowIndex: number, noteId = `note-${rowIndex}`): PlanTick {

@@ -1,3 +1,4 @@
+export * from "./planMarks";
 export * from "./planTicks";
 export * from "./procedureFees";
 export * from "./toothNames";

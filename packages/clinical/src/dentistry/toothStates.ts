@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineSchemaMessage, idSchema, timestampSchema, toothSetSchema } from "../common";
-import type { TreatmentPlan } from "./treatmentPlan";
+import { isPlanActive, type TreatmentPlan } from "./treatmentPlan";
 
 export const markTeethSchema = z.object({
   id: idSchema,
@@ -30,7 +30,7 @@ type ToothEffect = ToothReference["effect"];
 
 const toothStateSchema = z.object({
   tooth: z.string(),
-  /** A valid plan has an open row for it. */
+  /** An active plan has an open row for it. */
   isPlanned: z.boolean(),
   /** It has a procedure note. */
   isTreated: z.boolean(),
@@ -87,7 +87,7 @@ export function deriveToothStates(
   }
 
   for (const { teeth, effect } of references) updateStates(teeth, STATE_CHANGES[effect]);
-  for (const { teeth, tick } of plans.flatMap(({ rows }) => rows))
+  for (const { teeth, tick } of plans.filter(isPlanActive).flatMap(({ rows }) => rows))
     if (!tick) updateStates(teeth, { isPlanned: true });
   return [...statesByTooth.values()].sort(
     (first, second) => Number(first.tooth) - Number(second.tooth),

@@ -31,6 +31,8 @@ export const treatmentPlanSchema = z.object({
   firstPlanId: z.uuid(),
   /** The day of issue. */
   date: z.iso.date(),
+  /** True for a plan that is still a valid document, and is not being carried out. */
+  isArchived: z.boolean(),
   rows: z.array(treatmentPlanRowSchema),
   doneCount: z.int(),
   doneCents: z.int(),
@@ -38,7 +40,9 @@ export const treatmentPlanSchema = z.object({
 });
 export type TreatmentPlan = z.output<typeof treatmentPlanSchema>;
 
-export type SignedPlan = Pick<TreatmentPlan, "id" | "firstPlanId" | "date"> & { rows: SignedRow[] };
+export type SignedPlan = Pick<TreatmentPlan, "id" | "firstPlanId" | "date" | "isArchived"> & {
+  rows: SignedRow[];
+};
 
 /** A procedure note that ticks a row, and is not withdrawn. */
 export type PlanTick = Pick<SignedRow, "procedure" | "teeth"> &
@@ -93,8 +97,8 @@ export function deriveTreatmentPlan(plan: SignedPlan, ticks: PlanTick[]): Treatm
   return { ...plan, rows, doneCount: doneRows.length, doneCents, remainingCents };
 }
 
-export function isPlanFinished({ rows, doneCount }: TreatmentPlan): boolean {
-  return doneCount === rows.length;
+export function isPlanActive({ rows, doneCount, isArchived }: TreatmentPlan): boolean {
+  return !isArchived && doneCount < rows.length;
 }
 
 export function getPlanRowReference(plan: SignedPlan, rowIndex: number): PlanRowReference {

@@ -4,6 +4,7 @@ import { conditionDefinition } from "./types/condition";
 import { measurementDefinition } from "./types/measurement";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
+import { planDefinition } from "./types/plan";
 import { toothDefinition } from "./types/tooth";
 
 /** Keyed by the `type` of each definition's facts. */
@@ -15,6 +16,7 @@ export const EVENT_DEFINITIONS = {
   medicine: medicineDefinition,
   attachment: attachmentDefinition,
   tooth: toothDefinition,
+  plan: planDefinition,
 };
 
 export type EventType = keyof typeof EVENT_DEFINITIONS;

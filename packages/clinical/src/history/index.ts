@@ -25,6 +25,12 @@ export type { DocumentHistoryEntry } from "./types/document";
 export { measurementEntrySchema, type MeasurementHistoryEntry } from "./types/measurement";
 export { extractOutsideMedicineFacts } from "./types/medicine";
 export { buildNoteFacts, noteEntrySchema, type NoteHistoryEntry } from "./types/note";
+export {
+  buildPlanFacts,
+  planEntrySchema,
+  planFactsSchema,
+  type PlanHistoryEntry,
+} from "./types/plan";
 export { toothEntrySchema, type ToothHistoryEntry } from "./types/tooth";
 export { buildUnknownEntry } from "./types/unknown";
 export * from "./visit";

@@ -8,7 +8,9 @@ type PlanDescription = Record<"title" | "progress" | "doneValue" | "remainingVal
 export function describePlan(plan: TreatmentPlan, language: Language): PlanDescription {
   const t = getFixedT(language, "dentistry");
   return {
-    title: t("plan.datedTitle", { date: formatShortDate(plan.date, language) }),
+    title: t(plan.isArchived ? "plan.archivedTitle" : "plan.datedTitle", {
+      date: formatShortDate(plan.date, language),
+    }),
     progress: t("plan.progress", { doneCount: plan.doneCount, count: plan.rows.length }),
     doneValue: t("plan.doneValue", { value: formatFee(plan.doneCents, language) }),
     remainingValue: t("plan.remainingValue", { value: formatFee(plan.remainingCents, language) }),

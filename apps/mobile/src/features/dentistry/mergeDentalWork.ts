@@ -17,6 +17,14 @@ function listPlanTicks(entries: HistoryEntry[]): PlanTick[] {
   });
 }
 
+function applyPlanMarks(plan: TreatmentPlan, changedRows: HistoryEntry[]): TreatmentPlan {
+  const lastMark = changedRows
+    .filter((row) => row.type === "plan")
+    .filter(({ planId }) => planId === plan.id)
+    .at(-1);
+  return lastMark ? { ...plan, isArchived: lastMark.isArchived } : plan;
+}
+
 export function mergeTreatmentPlans(
   plans: TreatmentPlan[],
   changedRows: HistoryEntry[],
@@ -28,7 +36,7 @@ export function mergeTreatmentPlans(
   const ticks = listPlanTicks(changedRows);
   return plans
     .filter(({ id }) => !cancelledIds.includes(id))
-    .map((plan) => applyTickChanges(plan, ticks, voidIds));
+    .map((plan) => applyTickChanges(applyPlanMarks(plan, changedRows), ticks, voidIds));
 }
 
 export function mergeToothReferences(

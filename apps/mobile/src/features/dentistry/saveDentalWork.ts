@@ -4,6 +4,7 @@ import {
   type TreatmentPlan,
   type TreatmentPlanRow,
 } from "@rubrica/clinical/dentistry";
+import { buildPlanFacts } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { getErrorMessage } from "../../api/errors";
@@ -76,6 +77,16 @@ export function undoPlanTick(
       dispatch(removeItem(tick.noteId));
     }
   };
+}
+
+export function markPlan(
+  patient: NamedPatient,
+  plan: TreatmentPlan,
+  isArchived: boolean,
+): AppThunk<void> {
+  const facts = buildPlanFacts(plan, isArchived);
+  const content = { patientId: patient.id, patientName: patient.name, facts };
+  return queueItem(createItem("planMark", randomUUID(), content));
 }
 
 /** Does nothing when `teeth` is empty. */

@@ -2,6 +2,13 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const dentistryTranslations = defineTranslations({
   en: {
+    archive: {
+      action: "Archive plan",
+      confirm: "Archive",
+      message:
+        "Its card moves to Teeth, where you can restore it, and its teeth are no longer marked as planned. The signed plan stays valid.",
+      title: "Archive this plan?",
+    },
     chart: {
       empty: "Treatment plans and procedure notes mark their teeth here. Tap a tooth to open it.",
       missingTeeth: "Missing teeth",
@@ -33,6 +40,7 @@ export const dentistryTranslations = defineTranslations({
       title: "Is tooth {{tooth}} present?",
     },
     plan: {
+      archivedTitle: "Plan of {{date}} (archived)",
       cancelledMessage: "The notes of what was done stay in the history.",
       cancelledTitle: "This plan was cancelled",
       datedTitle: "Plan of {{date}}",
@@ -46,6 +54,12 @@ export const dentistryTranslations = defineTranslations({
       showEarlier_other: "Show {{count}} earlier plans",
       subject: "the plan",
       title: "Treatment plan",
+    },
+    restore: {
+      action: "Restore plan",
+      confirm: "Restore",
+      message: "Its card returns to the patient's screen, with the same progress and fees.",
+      title: "Restore this plan?",
     },
     row: {
       doneOn: "Done on {{date}}",
@@ -79,6 +93,13 @@ export const dentistryTranslations = defineTranslations({
     },
   },
   "pt-BR": {
+    archive: {
+      action: "Arquivar plano",
+      confirm: "Arquivar",
+      message:
+        "Ele passa para a aba Dentes, onde você pode restaurá-lo, e deixa de marcar dentes como planejados. O plano assinado continua válido.",
+      title: "Arquivar este plano?",
+    },
     chart: {
       empty:
         "Planos de tratamento e anotações de procedimento marcam os dentes aqui. Toque em um dente para abri-lo.",
@@ -111,6 +132,7 @@ export const dentistryTranslations = defineTranslations({
       title: "O dente {{tooth}} está presente?",
     },
     plan: {
+      archivedTitle: "Plano de {{date}} (arquivado)",
       cancelledMessage: "As anotações do que foi feito continuam no histórico.",
       cancelledTitle: "Este plano foi cancelado",
       datedTitle: "Plano de {{date}}",
@@ -124,6 +146,12 @@ export const dentistryTranslations = defineTranslations({
       showEarlier_other: "Mostrar {{count}} planos anteriores",
       subject: "o plano",
       title: "Plano de tratamento",
+    },
+    restore: {
+      action: "Restaurar plano",
+      confirm: "Restaurar",
+      message: "Ele volta à tela do paciente, com o mesmo andamento e os mesmos valores.",
+      title: "Restaurar este plano?",
     },
     row: {
       doneOn: "Feito em {{date}}",

@@ -37,6 +37,7 @@ const ENTRY_ICONS = {
   removed: { icon: "remove-circle-outline", tone: "neutral" },
   attachment: { icon: "attach-outline", tone: "neutral" },
   tooth: { icon: "close-circle-outline", tone: "neutral" },
+  plan: { icon: "archive-outline", tone: "neutral" },
   unknown: { icon: "ellipse-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
 

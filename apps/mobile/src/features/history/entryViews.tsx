@@ -52,6 +52,10 @@ const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & {
       navigation.navigate("NoteDetail", { patientId, noteId: note.id });
     },
   },
+  plan: {
+    open: ({ firstPlanId }, { patientId, navigation }) =>
+      navigation.navigate("TreatmentPlan", { patientId, firstPlanId }),
+  },
 };
 
 export function getEntryView({ type }: HistoryEntry): EntryView<HistoryEntry> {

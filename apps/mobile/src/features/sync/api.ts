@@ -1,5 +1,9 @@
 import type { Page } from "@rubrica/clinical/common";
-import type { MarkTeethRequest, TickPlanRowRequest } from "@rubrica/clinical/dentistry";
+import type {
+  MarkPlanRequest,
+  MarkTeethRequest,
+  TickPlanRowRequest,
+} from "@rubrica/clinical/dentistry";
 import type {
   ClinicalDocument,
   CreateDocumentRequest,
@@ -10,6 +14,7 @@ import type {
   CreateNoteRequest,
   MeasurementHistoryEntry,
   NoteHistoryEntry,
+  PlanHistoryEntry,
   ToothHistoryEntry,
 } from "@rubrica/clinical/history";
 import type { CreateMeasurementsRequest } from "@rubrica/clinical/measurements";
@@ -106,6 +111,13 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
       query: ({ patientId, noteId }) => ({
         url: `/patients/${patientId}/plan-ticks/${noteId}`,
         method: "DELETE",
+      }),
+    }),
+    uploadPlanMark: build.mutation<PlanHistoryEntry, { patientId: string; mark: MarkPlanRequest }>({
+      query: ({ patientId, mark }) => ({
+        url: `/patients/${patientId}/plan-marks`,
+        method: "POST",
+        body: mark,
       }),
     }),
     uploadToothMark: build.mutation<

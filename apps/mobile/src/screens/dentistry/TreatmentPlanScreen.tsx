@@ -1,3 +1,4 @@
+import { isPlanActive } from "@rubrica/clinical/dentistry";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -8,6 +9,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { RowGroup } from "../../components/lists/RowGroup";
 import { Card } from "../../components/primitives/Card";
+import { ArchivePlanButton } from "../../features/dentistry/components/ArchivePlanButton";
 import { PlanProgress } from "../../features/dentistry/components/PlanProgress";
 import { PlanRowCheckbox } from "../../features/dentistry/components/PlanRowCheckbox";
 import { useTreatmentPlans } from "../../features/dentistry/hooks/useTreatmentPlans";
@@ -68,6 +70,9 @@ export function TreatmentPlanScreen({
           label={t("plan.openDocument")}
           onPress={() => navigation.navigate("DocumentDetail", { documentId: plan.id })}
         />
+        {(isPlanActive(plan) || plan.isArchived) && (
+          <ArchivePlanButton patient={patient} plan={plan} />
+        )}
       </Card>
       <RowGroup title={t("plan.rows")}>
         {plan.rows.map((row, rowIndex) => (

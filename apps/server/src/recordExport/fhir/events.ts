@@ -7,6 +7,7 @@ import {
 import { toAttachmentResources } from "./attachments";
 import { createTextDocument } from "./documents";
 import { RESTRICTED_META, type BundleContext, type IdentifiedResource } from "./elements";
+import { toProcedureResources } from "./procedures";
 
 type EntryType = EventHistoryEntry["type"];
 type EntryOfType<Type extends EntryType> = Extract<EventHistoryEntry, { type: Type }>;
@@ -31,7 +32,7 @@ function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): Ident
 }
 
 const EVENT_MAPPERS: EventMappers = {
-  note: toTextResources,
+  note: (note, bundle) => [...toTextResources(note, bundle), ...toProcedureResources(note, bundle)],
   // Observations are built from the series, which also hold BMI and eGFR.
   measurement: () => [],
   condition: toTextResources,
@@ -39,6 +40,7 @@ const EVENT_MAPPERS: EventMappers = {
   medicine: toTextResources,
   attachment: toAttachmentResources,
   tooth: toTextResources,
+  plan: toTextResources,
   unknown: toTextResources,
 };
 

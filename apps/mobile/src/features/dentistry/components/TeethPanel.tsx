@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isPlanFinished } from "@rubrica/clinical/dentistry";
+import { isPlanActive } from "@rubrica/clinical/dentistry";
 import type { Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,14 +21,15 @@ import { MissingTeethSheet } from "./MissingTeethSheet";
 import { ToothLegend } from "./ToothLegend";
 import { TreatmentPlanCard } from "./TreatmentPlanCard";
 
-/** The chart, and under it the finished plans, which have left the summary. */
+/** The chart, and under it the finished and archived plans, which have left the summary. */
 export function TeethPanel({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation("dentistry");
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
   const { states, query } = useToothStates(patient.id);
-  const { plans } = useTreatmentPlans(patient.id);
+  const { plans = [] } = useTreatmentPlans(patient.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const inactivePlans = plans.filter((plan) => !isPlanActive(plan));
 
   function renderTooth(tooth: string): ReactElement {
     return (
@@ -67,7 +68,7 @@ export function TeethPanel({ patient }: { patient: Patient }): ReactElement {
       ) : (
         <LoadStateCard subject={t("chart.subject")} query={query} />
       )}
-      {plans?.filter(isPlanFinished).map((plan) => (
+      {inactivePlans.map((plan) => (
         <TreatmentPlanCard key={plan.id} patientId={patient.id} plan={plan} />
       ))}
     </View>

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
-import { RowGroup } from "../../../components/lists/RowGroup";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
@@ -17,7 +16,7 @@ import { useToothStates } from "../hooks/useToothStates";
 import { useTreatmentPlans } from "../hooks/useTreatmentPlans";
 import { markTeeth } from "../saveDentalWork";
 import { listToothStatuses, STATUS_APPEARANCES } from "../toothStatuses";
-import { PlanRowCheckbox } from "./PlanRowCheckbox";
+import { ToothPlanRows } from "./ToothPlanRows";
 
 type Props = { patient: Patient; tooth: string };
 
@@ -34,9 +33,6 @@ export function ToothSummary({ patient, tooth }: Props): ReactElement {
   const state = states.find((candidate) => candidate.tooth === tooth);
   const statuses = listToothStatuses(state).filter((status) => status !== "recorded");
   const action = state?.isMissing ? "markPresent" : "markMissing";
-  const openRows = plans
-    .flatMap((plan) => plan.rows.map((row, rowIndex) => ({ plan, row, rowIndex })))
-    .filter(({ row }) => !row.tick && row.teeth.includes(tooth));
 
   function saveMark(): void {
     dispatch(markTeeth(patient, [tooth], pendingAction === "markMissing"));
@@ -62,17 +58,7 @@ export function ToothSummary({ patient, tooth }: Props): ReactElement {
           />
         </Row>
       </Card>
-      {openRows.length > 0 && (
-        <RowGroup title={t("tooth.openRows")}>
-          {openRows.map((target) => (
-            <PlanRowCheckbox
-              key={`${target.plan.id}.${target.rowIndex}`}
-              patient={patient}
-              target={target}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <ToothPlanRows patient={patient} tooth={tooth} plans={plans} />
       {pendingAction && (
         <ConfirmSheet
           title={t(`${pendingAction}.title`, { tooth })}

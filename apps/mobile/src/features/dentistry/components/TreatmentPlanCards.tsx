@@ -1,4 +1,4 @@
-import { isPlanFinished } from "@rubrica/clinical/dentistry";
+import { isPlanActive } from "@rubrica/clinical/dentistry";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -7,14 +7,14 @@ import { TreatmentPlanCard } from "./TreatmentPlanCard";
 
 const COLLAPSED_PLAN_COUNT = 2;
 
-/** The unfinished plans, newest first, as siblings for the parent to space. */
+/** The active plans, newest first, as siblings for the parent to space. */
 export function TreatmentPlanCards({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation("dentistry");
   const { plans = [] } = useTreatmentPlans(patientId);
   const [isExpanded, setIsExpanded] = useState(false);
-  const openPlans = plans.filter((plan) => !isPlanFinished(plan));
-  const shownPlans = isExpanded ? openPlans : openPlans.slice(0, COLLAPSED_PLAN_COUNT);
-  const hiddenCount = openPlans.length - shownPlans.length;
+  const activePlans = plans.filter(isPlanActive);
+  const shownPlans = isExpanded ? activePlans : activePlans.slice(0, COLLAPSED_PLAN_COUNT);
+  const hiddenCount = activePlans.length - shownPlans.length;
   return (
     <>
       {shownPlans.map((plan) => (

@@ -17,16 +17,20 @@ import {
 } from "../../documents/components/DocumentFilterSheet";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 
+const DENTAL_EVENT_TYPES: EventType[] = ["tooth", "plan"];
+
 function listTypeOptions(
   language: Language,
   isDentist: boolean,
 ): ChoiceOption<DocumentType | EventType>[] {
   return [
     ...listDocumentTypeOptions(language),
-    ...EVENT_TYPES.filter((type) => isDentist || type !== "tooth").map((value) => ({
-      value,
-      label: EVENT_DEFINITIONS[value].filterLabel[language],
-    })),
+    ...EVENT_TYPES.filter((type) => isDentist || !DENTAL_EVENT_TYPES.includes(type)).map(
+      (value) => ({
+        value,
+        label: EVENT_DEFINITIONS[value].filterLabel[language],
+      }),
+    ),
   ];
 }
 

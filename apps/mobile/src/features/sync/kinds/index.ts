@@ -8,6 +8,7 @@ import { measurementKind } from "./measurement";
 import { noteKind } from "./note";
 import { patientKind } from "./patient";
 import { pdfKind } from "./pdf";
+import { planMarkKind } from "./planMark";
 import { planTickKind } from "./planTick";
 import { toothMarkKind } from "./toothMark";
 import { visitKind } from "./visit";
@@ -21,6 +22,7 @@ const KIND_DEFINITIONS: { [Kind in OutboxKind]: OutboxKindDefinition<Kind> } = {
   note: noteKind,
   patient: patientKind,
   pdf: pdfKind,
+  planMark: planMarkKind,
   planTick: planTickKind,
   toothMark: toothMarkKind,
   visit: visitKind,
