@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useEffect, useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,7 @@ import { RequestErrorCard } from "../feedback/RequestErrorCard";
 import { StaleDataNotice } from "../feedback/StaleDataNotice";
 import { useContentPadding } from "../layout/useContentPadding";
 import { Spinner } from "../primitives/Spinner";
-import { VisibleRowIdsContext } from "./visibleRows";
+import { VisibilityTrackingList } from "./VisibilityTrackingList";
 
 /** Points drawn beyond the viewport. */
 const DRAW_DISTANCE = 250;
@@ -49,9 +49,6 @@ export function PagedList<Item extends { id: string }>({
   const contentPadding = useContentPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [drawDistance, setDrawDistance] = useState(0);
-  // FlashList reports a change of indices, but not other data at the same indices.
-  const [visibleIndices, setVisibleIndices] = useState<number[]>([]);
-  const visibleIds = visibleIndices.flatMap((index) => listProps.data?.[index]?.id ?? []);
 
   // Rows beyond the viewport would delay the first paint, so they mount after the screen opens.
   useEffect(() => {
@@ -82,8 +79,8 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  const list = (
-    <FlashList
+  return (
+    <VisibilityTrackingList
       keyExtractor={(item) => item.id}
       drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
@@ -110,13 +107,9 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={refreshList}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? []))
-      }
       {...listProps}
     />
   );
-  return <VisibleRowIdsContext value={visibleIds}>{list}</VisibleRowIdsContext>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useIsRowVisible } from "../../../components/lists/visibleRows";
+import { useIsRowVisible } from "../../../components/lists/VisibilityTrackingList";
 import { useIsOffline } from "../../../store/hooks";
 import { useThumbnailQueryState, useThumbnailSubscription } from "../api";
 
