@@ -128,6 +128,10 @@ describe("the entry", () => {
 });
 
 describe("a photo", () => {
+  function createGreyImage() {
+    return sharp({ create: { width: 8, height: 8, channels: 4, background: "#808080" } });
+  }
+
   test.each(["", "?size=thumbnail"])("loses its location and other metadata %s", async (query) => {
     const photo = await createPlainImage()
       .withExif({ IFD0: { Artist: "Ana" }, IFD3: { GPSLatitude: "23/1 33/1 0/1" } })
@@ -185,6 +189,17 @@ describe("a photo", () => {
     expect((await sharp(stored).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
   });
 
+  test.each([
+    ["a grey x-ray", createGreyImage().toColourspace("b-w").jpeg()],
+    ["a 16-bit x-ray", createGreyImage().toColourspace("grey16").png()],
+    ["a 16-bit screenshot", createGreyImage().toColourspace("rgb16").withIccProfile("p3").png()],
+    ["a progressive JPEG", createGreyImage().jpeg({ progressive: true })],
+  ])("%s keeps its brightness", async (_name, image) => {
+    const stored = await storeAndDownload(await image.toBuffer());
+
+    expect((await sharp(stored).stats()).channels[0]?.mean).toBeCloseTo(128, -1);
+  });
+
   test("has a thumbnail of 320 pixels", async () => {
     const screenshot = await createPlainImage(1200, 2400).png().toBuffer();
 
@@ -211,6 +226,17 @@ describe("content", () => {
     expect((await storeAndDownload(content)).equals(content)).toBe(true);
   });
 
+  test.each([
+    ["a byte order mark before it", "\uFEFF", ""],
+    ["blank lines before it", "\r\n\r\n", ""],
+    ["zeros after it", "", "\0".repeat(200_000)],
+    ["a web page after it", "", "<p>Resultados</p>".repeat(500)],
+  ])("a PDF with %s is stored unchanged", async (_name, prefix, suffix) => {
+    const content = Buffer.concat([Buffer.from(prefix), PDF, Buffer.from(suffix)]);
+
+    expect((await storeAndDownload(content)).equals(content)).toBe(true);
+  });
+
   test("a file is served as a download that is never cached", async () => {
     const entry = await addFile({ content: PDF, title: 'a"b', date: "2020-05-01" });
 
@@ -228,11 +254,18 @@ describe("content", () => {
     expect((await createClient(server).request("GET", url)).status).toBe(401);
   });
 
-  test("a file is not served under another patient", async () => {
+  test.each([
+    ["GET", ""],
+    ["GET", "?size=thumbnail"],
+    ["DELETE", ""],
+  ] as const)("%s does not find a file under another patient %s", async (method, query) => {
     const { id } = await addFile();
     const otherPatient = await createPatient(account);
 
-    const { status } = await account.request("GET", getAttachmentPath(otherPatient.id, id));
+    const { status } = await account.request(
+      method,
+      getAttachmentPath(otherPatient.id, id) + query,
+    );
 
     expect(status).toBe(404);
   });
@@ -248,6 +281,11 @@ describe("content", () => {
     ["HTML", async () => Buffer.from("<script>alert(1)</script>%PDF-1.4 %%EOF"), 422],
     ["SVG", async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 422],
     ["half a PDF", async () => PDF.subarray(0, 1000), 422],
+    [
+      "half a linearised PDF, which has an early marker",
+      async () => Buffer.concat([PDF, Buffer.from("1 0 obj null endobj\n".repeat(100))]),
+      422,
+    ],
     [
       "half a JPEG",
       async () => (await createPlainImage(800, 800).jpeg().toBuffer()).subarray(0, 2000),

@@ -2,11 +2,15 @@ import { MAX_PHOTO_SIDE_PIXELS } from "@rubrica/clinical/attachments";
 import sharp, { type Sharp } from "sharp";
 import { createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
+import { readWholeFile } from "../files/downloads";
 import { convertImageUpload, hasImageSignature, scaleDown } from "../files/images";
 import { isCompletePdf, type Upload } from "../files/uploads";
 
 const PHOTO_QUALITY = 88;
 const THUMBNAIL_SIDE_PIXELS = 320;
+
+/** `\s` matches a byte order mark too. */
+const PADDED_PDF_HEADER = /^\s*%PDF-/;
 
 /** A PDF is stored as it was uploaded, because any change would break its digital signature. */
 export type AttachmentContent =
@@ -22,6 +26,19 @@ async function encodePhoto(image: Sharp): Promise<AttachmentContent> {
   return { mediaType: "image/jpeg", photo, thumbnail };
 }
 
+/**
+ * Web portals add blank lines before a PDF, and zeros or their own page after it, which readers
+ * skip. An object after the last end-of-file marker means that the PDF was truncated.
+ */
+async function isPaddedPdf(context: ServerContext, upload: Upload): Promise<boolean> {
+  if (!PADDED_PDF_HEADER.test(upload.firstBytes.toString())) return false;
+  // This slot limits how many whole files are in memory.
+  return context.capacity.imageConversions.runInSlot(upload.professionalId, async () => {
+    const content = await readWholeFile(context, upload);
+    return content.lastIndexOf("%%EOF") > content.lastIndexOf("endobj");
+  });
+}
+
 /** Goes by the bytes of `upload`, never by its declared type. Throws a 422 for any other content. */
 export async function prepareContent(
   context: ServerContext,
@@ -29,7 +46,8 @@ export async function prepareContent(
 ): Promise<AttachmentContent> {
   if (hasImageSignature(upload))
     return convertImageUpload(context, upload, MAX_PHOTO_SIDE_PIXELS, encodePhoto);
-  if (isCompletePdf(upload)) return { mediaType: "application/pdf" };
+  if (isCompletePdf(upload) || (await isPaddedPdf(context, upload)))
+    return { mediaType: "application/pdf" };
   throw createValidationError({
     body: {
       en: "This file is not a JPEG, PNG or WebP image, or a complete PDF.",
