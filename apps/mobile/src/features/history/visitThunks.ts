@@ -1,3 +1,4 @@
+import type { PendingAttachment } from "@rubrica/clinical/attachments";
 import type { CalendarDate } from "@rubrica/clinical/common";
 import { EMPTY_CONDITION_INPUT } from "@rubrica/clinical/conditions";
 import {
@@ -62,6 +63,17 @@ export function updateVisit(itemId: string, changes: Partial<VisitInput>): AppTh
     if (!isEmptyVisit(visit)) dispatch(writeItem(changedItem));
     else if (item.editorKeys.length > 0) dispatch(putItem({ ...changedItem, isDirty: false }));
     else dispatch(removeItem(itemId));
+  };
+}
+
+export function updateVisitFiles(
+  itemId: string,
+  update: (files: PendingAttachment[]) => PendingAttachment[],
+): AppThunk<void> {
+  return (dispatch, getState) => {
+    const item = getState().outbox.items[itemId];
+    if (item?.kind === "visit")
+      dispatch(updateVisit(itemId, { files: update(item.content.visit.files) }));
   };
 }
 

@@ -27,11 +27,14 @@ export type AttachmentUploads = {
   uploadAll: (date: CalendarDate, teeth?: string[]) => Promise<boolean>;
 };
 
-/** Picks and uploads the files of a form, which owns `files`. */
+/**
+ * Picks and uploads the files of a form, which owns `files`. `updateFiles` must apply `update` to
+ * the current files, because a form can be reopened and changed during an upload.
+ */
 export function useAttachmentUploads(
   patientId: string,
   files: PendingAttachment[],
-  setFiles: (files: PendingAttachment[]) => void,
+  updateFiles: (update: (files: PendingAttachment[]) => PendingAttachment[]) => void,
 ): AttachmentUploads {
   const dispatch = useAppDispatch();
   const [storedCount, setStoredCount] = useState(0);
@@ -54,14 +57,14 @@ export function useAttachmentUploads(
     const picked = await dispatch(pickAttachments(source));
     // The form can close while photos are scaled, as it does when the session expires.
     if (!isMounted.current) return dispatch(deletePendingAttachments(picked.files));
-    if (picked.files.length > 0) setFiles([...files, ...picked.files]);
+    if (picked.files.length > 0) updateFiles((current) => [...current, ...picked.files]);
     setProblems(picked.problems);
     setIsPicking(false);
   }
 
   function removeFile(id: string): void {
     dispatch(deletePendingAttachments(files.filter((file) => file.id === id)));
-    setFiles(files.filter((file) => file.id !== id));
+    updateFiles((current) => current.filter((file) => file.id !== id));
   }
 
   /** Resolves to the failure, or to null. */
@@ -84,21 +87,21 @@ export function useAttachmentUploads(
     if (isPicking || progress || files.some(({ title }) => findTitleError(title))) return false;
     setErrors({});
     setProblems([]);
-    let remainingFiles = files;
+    let hasFailed = false;
     for (const file of files) {
       const error = await uploadFile(file, date, teeth);
       if (error) {
+        hasFailed = true;
         setErrors((current) => ({ ...current, [file.id]: error }));
         // The files after it would fail in the same way.
         if (isRetryableError(error)) break;
       } else {
-        remainingFiles = remainingFiles.filter(({ id }) => id !== file.id);
-        setFiles(remainingFiles);
+        updateFiles((current) => current.filter(({ id }) => id !== file.id));
         setStoredCount((count) => count + 1);
       }
     }
     setProgress(null);
-    return remainingFiles.length === 0;
+    return !hasFailed;
   }
 
   return {
@@ -111,7 +114,7 @@ export function useAttachmentUploads(
     errors,
     addFiles,
     renameFile: (id, title) =>
-      setFiles(files.map((file) => (file.id === id ? { ...file, title } : file))),
+      updateFiles((current) => current.map((file) => (file.id === id ? { ...file, title } : file))),
     removeFile,
     uploadAll,
   };

@@ -20,6 +20,7 @@ import {
   saveVisitRecords,
   toVisitItem,
   updateVisit,
+  updateVisitFiles,
   type VisitItem,
 } from "../visitThunks";
 
@@ -91,7 +92,9 @@ export function useVisitForm(
     dispatch(updateVisit(item.id, changes));
   }
 
-  const uploads = useAttachmentUploads(patientId, visit.files, (files) => changeVisit({ files }));
+  const uploads = useAttachmentUploads(patientId, visit.files, (update) =>
+    dispatch(updateVisitFiles(item.id, update)),
+  );
 
   function findErrors(): FieldErrors {
     const limits = { birthDate: source.patient.birthDate, today };
