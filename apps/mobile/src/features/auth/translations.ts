@@ -52,6 +52,10 @@ export const authTranslations = defineTranslations({
       title: "Sign out?",
       message:
         "Signing in again takes a connection, your password and an e-mailed code. Work that has not synced stays on this phone until you return.",
+      fileWarning_one:
+        "Signing out deletes {{count}} file from an unfinished note. Save the note first to keep it. Other work that has not synced stays on this phone. Signing in again takes a connection, your password and an e-mailed code.",
+      fileWarning_other:
+        "Signing out deletes {{count}} files from unfinished notes. Save the notes first to keep them. Other work that has not synced stays on this phone. Signing in again takes a connection, your password and an e-mailed code.",
       confirm: "Sign out",
     },
     session: {
@@ -110,6 +114,10 @@ export const authTranslations = defineTranslations({
       title: "Sair da conta?",
       message:
         "Para entrar de novo, você precisa de conexão, da senha e de um código enviado por e-mail. O que não foi sincronizado fica neste celular até você voltar.",
+      fileWarning_one:
+        "Sair apaga {{count}} arquivo de uma anotação não concluída. Salve a anotação antes para mantê-lo. O restante do que não foi sincronizado fica neste celular. Para entrar de novo, você precisa de conexão, da senha e de um código enviado por e-mail.",
+      fileWarning_other:
+        "Sair apaga {{count}} arquivos de anotações não concluídas. Salve as anotações antes para mantê-los. O restante do que não foi sincronizado fica neste celular. Para entrar de novo, você precisa de conexão, da senha e de um código enviado por e-mail.",
       confirm: "Sair",
     },
     session: {

@@ -3,7 +3,7 @@ import { removeItem } from "../../store/outboxSlice";
 import { writeRecentPatient } from "../../store/persistence/recentPatients";
 import { updatePreferences } from "../../store/preferencesSlice";
 import { removePatientWrites } from "../../store/recentWritesSlice";
-import { selectPatientWork } from "../sync/patientWork";
+import { discardItem, selectPatientWork } from "../sync/patientWork";
 import { patientsApi } from "./api";
 
 function evictPatient(patientId: string): AppThunk {
@@ -21,7 +21,7 @@ function evictPatient(patientId: string): AppThunk {
 /** Erases what this phone stores about a patient that it deleted: unsynced work and cached responses. */
 export function forgetPatient(patientId: string): AppThunk {
   return (dispatch, getState) => {
-    for (const { id } of selectPatientWork(getState(), patientId)) dispatch(removeItem(id));
+    for (const item of selectPatientWork(getState(), patientId)) dispatch(discardItem(item));
     dispatch(removeItem(patientId));
     return dispatch(evictPatient(patientId));
   };

@@ -20,7 +20,8 @@ export const recordExportTranslations = defineTranslations({
     downloadFailed: "The file could not be downloaded. Check your connection.",
     fhir: {
       title: "For another system",
-      subtitle: "The whole record as a FHIR R4 file, whatever you choose above.",
+      subtitle:
+        "The whole record as a FHIR R4 file, whatever you choose above. Photos and PDFs are only listed.",
       share: "Share FHIR file",
       fileName: "patient-record",
     },
@@ -97,7 +98,7 @@ export const recordExportTranslations = defineTranslations({
     fhir: {
       title: "Para outro sistema",
       subtitle:
-        "O prontuário inteiro em um arquivo FHIR R4, quaisquer que sejam as escolhas acima.",
+        "O prontuário inteiro em um arquivo FHIR R4, quaisquer que sejam as escolhas acima. Fotos e PDFs são apenas listados.",
       share: "Compartilhar FHIR",
       fileName: "prontuario",
     },

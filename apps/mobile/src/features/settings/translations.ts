@@ -154,11 +154,11 @@ export const settingsTranslations = defineTranslations({
       title: "Request data deletion",
       exportTitle: "Export your records first",
       exportMessage:
-        "The request locks your account at once, so this is your last chance to take a copy.",
+        "The request locks your account at once, so this is your last chance to take a copy. The export only lists photos and PDFs: to keep one, share it from its patient's timeline.",
       outcomeTitle: "What happens to your data",
       deletedTitle: "Deleted after {{days}} days",
       deletedMessage:
-        "Your profile and sign-in, patient records, notes, medicine lists, drafts, templates and protocols. This phone is cleared now, including work that has not synced.",
+        "Your profile and sign-in, patient records, notes, files, medicine lists, drafts, templates and protocols. This phone is cleared now, including work that has not synced.",
       keptTitle: "Kept for the legal retention period",
       keptMessage:
         "Issued documents, exactly as signed, with what is needed for patients to open their links and for pharmacies to check their codes.",
@@ -324,11 +324,11 @@ export const settingsTranslations = defineTranslations({
       title: "Solicitar exclusão dos dados",
       exportTitle: "Exporte seus prontuários antes",
       exportMessage:
-        "A solicitação bloqueia sua conta na hora. Esta é a última chance de guardar uma cópia.",
+        "A solicitação bloqueia sua conta na hora. Esta é a última chance de guardar uma cópia. A exportação apenas lista as fotos e os PDFs: para guardar um arquivo, compartilhe-o pela linha do tempo do paciente.",
       outcomeTitle: "O que acontece com seus dados",
       deletedTitle: "Excluídos após {{days}} dias",
       deletedMessage:
-        "Seu perfil e acesso, prontuários, anotações, listas de medicamentos, rascunhos, modelos e protocolos. Os dados do Rubrica neste celular são apagados agora, inclusive os não sincronizados.",
+        "Seu perfil e acesso, prontuários, anotações, arquivos, listas de medicamentos, rascunhos, modelos e protocolos. Os dados do Rubrica neste celular são apagados agora, inclusive os não sincronizados.",
       keptTitle: "Mantidos pelo prazo legal de guarda",
       keptMessage:
         "Os documentos emitidos, exatamente como assinados, com o necessário para que os pacientes abram seus links e as farmácias verifiquem os códigos.",
