@@ -37,6 +37,8 @@ const OMEPRAZOLE = createOralItem({
   quantity: "28 capsules",
 });
 
+const CURRENT_PRESCRIPTION = createPrescription(LOSARTAN_100, METFORMIN_850, ATORVASTATIN);
+
 export const DIABETES_EXAMS = createExamRequest(
   "Diabetes follow-up",
   "HbA1c",
@@ -79,7 +81,7 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     text: "First visit. Has known of high blood pressure for years, untreated. Brings two raised glucose results.\nStarting treatment; talked about diet and walking.",
     conditions: [
       { name: "Hypertension", icdCode: "I10", since: "2012" },
-      { name: "Type 2 diabetes", icdCode: "E11.9", since: firstVisitDate },
+      { name: "Type 2 diabetes", icdCode: "E11.9", since: firstVisitDate.slice(0, 7) },
       { name: "Cholecystectomy", kind: "procedure", since: "2003", status: "resolved" },
     ],
     values: { "blood-pressure": "158/96", weight: "81", height: "161", hba1c: "7.9" },
@@ -173,10 +175,7 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     "Laboratory report",
     await drawReportPdf({ patientName: name, date: account.getToday(), values: EARLIER_RESULTS }),
   );
-  await patient.issueDocument(
-    createPrescription(LOSARTAN_100, METFORMIN_850, ATORVASTATIN),
-    "viewed",
-  );
+  await patient.issueDocument(CURRENT_PRESCRIPTION, "viewed");
 
   await patient.addVisit({
     daysAgo: 62,
@@ -190,6 +189,7 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     "Blood and urine tests",
     await drawReportPhoto({ patientName: name, date: account.getToday(), values: LATEST_RESULTS }),
   );
+  await patient.issueDocument(CURRENT_PRESCRIPTION, "viewed");
 
   await patient.addVisit({
     daysAgo: 3,

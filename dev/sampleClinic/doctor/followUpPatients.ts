@@ -54,7 +54,7 @@ const KIDNEY_DISEASE: SampleRecord = {
     },
     { daysAgo: 314, values: { creatinine: "1.7", potassium: "4.9" } },
     {
-      daysAgo: 155,
+      daysAgo: 171,
       text: "No oedema. Kidney function is stable.",
       values: { "blood-pressure": "134/78", creatinine: "1.5", "albumin-creatinine-ratio": "64" },
       documents: [createDailyPrescription("Losartan", "50 mg")],
