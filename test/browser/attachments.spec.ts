@@ -9,6 +9,7 @@ import { signIn } from "./support/accounts";
 import { chooseFiles, createPhotoFile } from "./support/attachments";
 import { expect, test } from "./support/fixtures";
 import { openPatient, pressButton } from "./support/patients";
+import { startTapCounter } from "./support/tapCounter";
 
 const PDF_FILE = { name: "Blood_count.pdf", mimeType: "application/pdf", buffer: buildPdf(2000) };
 
@@ -22,13 +23,20 @@ async function openRecord(page: Page, account: TestAccount): Promise<void> {
   await openPatient(page);
 }
 
-test("a photo is added, zoomed at its stored size, and withdrawn", async ({ page, account }) => {
+test("a photo is added within 4 taps, zoomed at its stored size, and withdrawn", async ({
+  page,
+  account,
+}) => {
   const { id } = await createPatient(account);
   await openRecord(page, account);
+  const getTapCount = await startTapCounter(page);
+
   await pressButton(page, "Add photo or PDF");
   await chooseFiles(page, "Camera", [await createPhotoFile(createPlainImage(3024, 4032))]);
   await page.getByRole("textbox", { name: "Title of file 1" }).fill("Lipid panel");
   await pressButton(page, "Save");
+  await expect.poll(() => listLabels(account, id)).toEqual(["Lipid panel"]);
+  expect(await getTapCount()).toBeLessThanOrEqual(4);
 
   const row = page.getByRole("button", { name: /^Lipid panel/ });
   await expect(row.locator("img")).toHaveJSProperty("naturalHeight", 320);

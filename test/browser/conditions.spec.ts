@@ -4,13 +4,14 @@ import { createPatient } from "../support/records";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { openPatient, pressButton } from "./support/patients";
+import { startTapCounter } from "./support/tapCounter";
 import { startDocument } from "./support/wizard";
 
 function getSuggestions(page: Page) {
   return page.getByRole("group", { name: "Suggested conditions" }).getByRole("button");
 }
 
-test("a condition is suggested, added and resolved offline, and then syncs", async ({
+test("a condition is added within 4 taps and resolved offline, and then syncs", async ({
   page,
   account,
 }) => {
@@ -20,12 +21,15 @@ test("a condition is suggested, added and resolved offline, and then syncs", asy
   await openPatient(page);
   await (await historyResponse).finished();
   await page.context().setOffline(true);
+  const getTapCount = await startTapCounter(page);
 
   await pressButton(page, "Add condition");
   await page.getByRole("textbox", { name: "Condition or past procedure" }).fill("HAS");
   await getSuggestions(page).first().click();
   await page.getByRole("textbox", { name: "Since" }).fill("2012");
   await pressButton(page, "Save condition");
+  expect(await getTapCount()).toBeLessThanOrEqual(4);
+
   await pressButton(page, "Conditions, Hypertension");
   await pressButton(page, "Hypertension, I10 · since 2012, On this phone");
   await page.getByRole("radio", { name: "Resolved" }).click();

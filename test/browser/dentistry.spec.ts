@@ -29,7 +29,8 @@ async function pressRow(page: Page, procedure: string) {
 }
 
 test("three rows of a plan are done in 7 taps", async ({ page }) => {
-  await signIn(page, (await createDentalPatient()).account);
+  const { account, patient } = await createDentalPatient();
+  await signIn(page, account);
   await openPatient(page);
   const getTapCount = await startTapCounter(page);
 
@@ -40,6 +41,15 @@ test("three rows of a plan are done in 7 taps", async ({ page }) => {
   }
 
   expect(await getTapCount()).toBe(7);
+  await expect
+    .poll(() => account.get(`/patients/${patient.id}/history?type=note`))
+    .toMatchObject({
+      items: [
+        { summary: "Surgical extraction", teeth: ["38"] },
+        { summary: "Root canal", teeth: ["36"] },
+        { summary: "Scaling", teeth: [] },
+      ],
+    });
   await pressButton(page, "Back");
   await expect(getPlanCard(page)).toHaveAccessibleName(
     /3 of 4 done, Done R\$ 2,020\.50, Remaining R\$ 1,900\.00$/,
