@@ -120,7 +120,7 @@ test("the bundle passes Medplum's validator", () => {
 
 test("the bundle passes the fhir package's validator", () => {
   const { messages } = new Fhir().validate(bundle, { errorOnUnexpected: true });
-  // It ships an empty list of LOINC codes, and so warns of every one.
+  // It ships no list of LOINC codes, and so warns of every one.
   const problems = messages.filter(
     ({ severity, message }) =>
       severity !== "info" && !message?.endsWith("(http://loinc.org) not found in value set"),

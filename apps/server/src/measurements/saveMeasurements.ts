@@ -4,10 +4,10 @@ import { describeHistoryEntry, type MeasurementHistoryEntry } from "@rubrica/cli
 import {
   buildMeasurementFacts,
   findStrikeDate,
-  findValuesDateError,
   parseTypedValues,
   type CreateMeasurementsRequest,
 } from "@rubrica/clinical/measurements";
+import { findLifetimeDateError } from "@rubrica/clinical/patients";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import { ALREADY_SAVED, SAVED_IN_OTHER_RECORD } from "../common/recordMessages";
 import { getWritingTime } from "../common/writingTime";
@@ -43,7 +43,7 @@ export async function createMeasurements(
     throw createConflictError("id_in_use", createSavedValuesMessage(storedEntry));
   }
 
-  const dateError = findValuesDateError(date, { ...patient, today: tenant.today });
+  const dateError = findLifetimeDateError(date, { ...patient, today: tenant.today });
   if (dateError) throw createValidationError({ date: dateError });
 
   const createdAt = getWritingTime(request.writtenAt, tenant.now);

@@ -15,7 +15,7 @@ type DateStyle = "short" | "long";
 
 const DATE_FORMATTERS = { short: formatShortDate, long: formatLongDate };
 
-export const COMPARATOR_SIGNS: Record<Comparator, string> = {
+const COMPARATOR_SIGNS: Record<Comparator, string> = {
   "<": "<",
   "<=": "≤",
   ">=": "≥",
@@ -78,6 +78,17 @@ export function formatMeasuredQuantity(
   const unit = formatMeasurementUnit(measurement, language);
   const separator = /^[%/]/.test(unit) ? "" : " ";
   return joinParts([formatMeasuredNumber(measurement, quantity, language), unit], separator);
+}
+
+/** "3 250 ng/mL", for confirming typed text, in which a point or a comma may mean either thing. */
+export function formatUnambiguousQuantity(
+  measurement: Measurement,
+  quantity: MeasuredQuantity,
+  language: Language,
+): string {
+  const wholePart = formatNumber(Math.trunc(quantity.value), language);
+  const text = formatMeasuredQuantity(measurement, quantity, language);
+  return text.replace(wholePart, wholePart.replace(/[.,]/g, " "));
 }
 
 /** "Weight 72 kg", for a list under one date. */

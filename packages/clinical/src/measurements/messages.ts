@@ -5,11 +5,6 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 20;
 
 export const MESSAGES = {
-  futureDate: { en: "This date is in the future.", "pt-BR": "Esta data está no futuro." },
-  dateBeforeBirth: {
-    en: "This date is before the patient was born.",
-    "pt-BR": "Esta data é anterior ao nascimento do paciente.",
-  },
   missingValue: { en: "Enter the value.", "pt-BR": "Informe o valor." },
   missingName: { en: "Enter the name.", "pt-BR": "Informe o nome." },
   missingUnit: {
@@ -73,6 +68,13 @@ export function createUnitMessage(typedUnit: string, rules: ValueRules): Localiz
   return {
     en: `“${typedUnit}” is not converted. Enter the value in ${unit}.`,
     "pt-BR": `Não há conversão de “${typedUnit}”. Informe o valor em ${unit}.`,
+  };
+}
+
+export function createListedNameMessage(unit: string): Localized {
+  return {
+    en: `The list has this name in another unit. To record it in “${unit}”, change the name.`,
+    "pt-BR": `A lista tem este nome em outra unidade. Para registrar em “${unit}”, mude o nome.`,
   };
 }
 

@@ -7,7 +7,7 @@ import {
   MEASUREMENT_DEFINITIONS,
   type MeasurementCode,
 } from "./catalog";
-import { formatMeasuredQuantity } from "./formatting";
+import { formatMeasuredQuantity, formatUnambiguousQuantity } from "./formatting";
 import { parseQuantity } from "./parseQuantity";
 
 const WAIST = { code: "Waist", unit: "cm", isCustom: true };
@@ -151,6 +151,15 @@ test.each<[MeasurementCode, string, number[]]>([
 ])("%s %j is ambiguous", (code, text, expected) => {
   const { alternatives } = parseText(code, text);
   expect(alternatives?.map(({ quantity }) => quantity.value)).toEqual(expected);
+});
+
+test.each([
+  [3250, "3 250 cm"],
+  [3.25, "3,25 cm"],
+  [-1_234_567.5, "-1 234 567,5 cm"],
+  [-0.5, "-0,5 cm"],
+])("%d is confirmed as %j", (value, expected) => {
+  expect(formatUnambiguousQuantity(WAIST, { value }, "pt-BR")).toBe(expected);
 });
 
 test("the default unit applies to a text without one", () => {

@@ -20,7 +20,7 @@ import { comparatorSchema, type MeasuredQuantity, type Measurement } from "./val
 /** One meaning of an ambiguous text, with a `text` that has only that meaning. */
 export type Alternative = { quantity: MeasuredQuantity; text: string };
 
-export type ParsedQuantity =
+type ParsedQuantity =
   | { quantity: MeasuredQuantity; error?: never; alternatives?: never }
   | { quantity?: never; error: Localized; alternatives?: Alternative[] };
 

@@ -4,14 +4,23 @@ import {
   hasVisibleText,
   joinParts,
   lineSchema,
-  type CalendarDate,
   type Language,
-  type Localized,
   type LocalizedFieldErrors,
 } from "../common";
-import { findMeasurementCode, getCatalogMeasurement, MEASUREMENT_DEFINITIONS } from "./catalog";
+import {
+  findMeasurementCode,
+  findMeasurementDefinition,
+  getCatalogMeasurement,
+  MEASUREMENT_DEFINITIONS,
+} from "./catalog";
 import { formatMeasurementName } from "./formatting";
-import { createUnitMessage, MAX_NAME_LENGTH, MAX_UNIT_LENGTH, MESSAGES } from "./messages";
+import {
+  createListedNameMessage,
+  createUnitMessage,
+  MAX_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+  MESSAGES,
+} from "./messages";
 import { parseQuantity } from "./parseQuantity";
 import { findUnitExponent } from "./units";
 import type { MeasuredValue, Measurement } from "./values";
@@ -49,11 +58,20 @@ export function validateMeasurement({ code, unit = "" }: TypedMeasurement): Loca
   return unit.length > MAX_UNIT_LENGTH ? { unit: MESSAGES.longUnit } : {};
 }
 
+/** A field takes numbers in its measurement's unit, so a listed name cannot have another. */
+function validateFieldName({ code, unit }: Required<TypedMeasurement>): LocalizedFieldErrors {
+  const definition = findMeasurementDefinition(resolveMeasurement({ code }));
+  const hasOtherUnit = definition && unit !== "" && findUnitExponent(definition, unit) !== 0;
+  return hasOtherUnit
+    ? { code: createListedNameMessage(unit) }
+    : validateMeasurement({ code, unit });
+}
+
 /** A measurement that a professional names, with its unit. */
 export const namedMeasurementSchema = z
   .object({ code: lineSchema, unit: lineSchema })
   .superRefine((measurement, context) => {
-    for (const [fieldName, message] of Object.entries(validateMeasurement(measurement))) {
+    for (const [fieldName, message] of Object.entries(validateFieldName(measurement))) {
       addSchemaIssue(context, message, [fieldName]);
     }
   })
@@ -96,12 +114,4 @@ export function formatTypedValues(typedValues: TypedValue[], language: Language)
     joinParts([formatMeasurementName({ code }, language), value.trim(), unit], " "),
   );
   return joinParts(texts);
-}
-
-export function findValuesDateError(
-  date: CalendarDate,
-  { birthDate, today }: Record<"birthDate" | "today", CalendarDate>,
-): Localized | null {
-  if (date > today) return MESSAGES.futureDate;
-  return date < birthDate ? MESSAGES.dateBeforeBirth : null;
 }

@@ -12,9 +12,8 @@ export const measurementsTranslations = defineTranslations({
       unsyncedTitle: "Saved on this phone",
     },
     field: {
-      chooseReading: "Choose one of the two.",
       lastValue: "{{value}} on {{date}}",
-      question: "Which is it?",
+      question: "This can be read in two ways. Which is it?",
     },
     form: {
       date: "Measured or sampled on",
@@ -52,9 +51,8 @@ export const measurementsTranslations = defineTranslations({
       unsyncedTitle: "Salvo neste celular",
     },
     field: {
-      chooseReading: "Escolha uma das duas opções.",
       lastValue: "{{value}} em {{date}}",
-      question: "Qual é o valor?",
+      question: "Há duas leituras. Qual é a certa?",
     },
     form: {
       date: "Data da medida ou da coleta",

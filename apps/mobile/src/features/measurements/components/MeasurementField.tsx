@@ -2,19 +2,20 @@ import { formatShortDate, hasVisibleText, type Language } from "@rubrica/clinica
 import {
   findMeasurementDefinition,
   formatMeasuredNumber,
-  formatMeasuredQuantity,
   formatMeasurementName,
   formatMeasurementUnit,
+  formatUnambiguousQuantity,
   parseQuantity,
   type Measurement,
   type MeasurementPoint,
 } from "@rubrica/clinical/measurements";
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type KeyboardTypeOptions } from "react-native";
+import { StyleSheet, View, type KeyboardTypeOptions, type TextInput } from "react-native";
 import { FieldError } from "../../../components/fields/FieldError";
 import { TextField } from "../../../components/fields/TextField";
 import { AppText } from "../../../components/primitives/AppText";
+import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
@@ -26,7 +27,8 @@ type Props = {
   text: string;
   onChangeText: (text: string) => void;
   isInfant: boolean;
-  autoFocus: boolean;
+  /** Turning true focuses the field. */
+  isChosen: boolean;
   readOnly?: boolean;
   showsErrors: boolean;
 };
@@ -59,18 +61,23 @@ export function MeasurementField({
   text,
   onChangeText,
   isInfant,
-  autoFocus,
+  isChosen,
   readOnly,
   showsErrors,
 }: Props): ReactElement {
   const { t } = useTranslation("measurements");
   const language = useLanguage();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const name = formatMeasurementName(measurement, language);
   const unit = formatUnitHint(measurement, language);
   const { quantity, error, alternatives } = parseQuantity(measurement, text);
   // "13" is not yet a mistake on the way to "130/80".
   const hasError = hasVisibleText(text) && !quantity && (showsErrors || !isFocused);
+
+  useEffect(() => {
+    if (isChosen) inputRef.current?.focus();
+  }, [isChosen]);
 
   return (
     <View style={styles.field}>
@@ -87,6 +94,7 @@ export function MeasurementField({
           )}
         </View>
         <TextField
+          ref={inputRef}
           grow
           hideLabel
           label={unit ? `${name} (${unit})` : name}
@@ -95,7 +103,6 @@ export function MeasurementField({
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          autoFocus={autoFocus}
           readOnly={readOnly}
           hasError={hasError}
           value={text}
@@ -105,20 +112,22 @@ export function MeasurementField({
         />
       </Row>
       {quantity && (
-        <AppText variant="label" color="primary" aria-live="polite" style={styles.understood}>
-          {`= ${formatMeasuredQuantity(measurement, quantity, language)}`}
-        </AppText>
+        <Row aria-live="polite" style={styles.parsedValue}>
+          <Icon name="return-down-forward" color="primary" size={16} />
+          <AppText variant="label" color="primary">
+            {formatUnambiguousQuantity(measurement, quantity, language)}
+          </AppText>
+        </Row>
       )}
       {alternatives && (
         <AmbiguityQuestion
           measurement={measurement}
           alternatives={alternatives}
+          isError={hasError}
           onAnswer={onChangeText}
         />
       )}
-      {hasError && (
-        <FieldError message={alternatives ? t("field.chooseReading") : error?.[language]} />
-      )}
+      {hasError && !alternatives && <FieldError message={error?.[language]} />}
     </View>
   );
 }
@@ -126,5 +135,5 @@ export function MeasurementField({
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   names: { flex: 1.4 },
-  understood: { textAlign: "right" },
+  parsedValue: { justifyContent: "flex-end", gap: spacing.xs },
 });

@@ -45,7 +45,7 @@ export function MeasurementFields({
   const isInfant = isYoungerThan(INFANT_AGE, patient.birthDate, useToday());
   const { latestValues = [] } = useLatestValues(patient.id);
   const [isSearching, setIsSearching] = useState(false);
-  const [addedKey, setAddedKey] = useState<string | null>(null);
+  const [chosenKey, setChosenKey] = useState<string | null>(null);
 
   const typedMeasurements = typedValues.map(resolveMeasurement);
   const typedKeys = typedMeasurements.map(getSeriesKey);
@@ -68,7 +68,7 @@ export function MeasurementFields({
   function addField(measurement: Measurement): void {
     const key = getSeriesKey(measurement);
     if (!typedKeys.includes(key)) setText(measurement, "");
-    setAddedKey(key);
+    setChosenKey(key);
     setIsSearching(false);
   }
 
@@ -85,7 +85,7 @@ export function MeasurementFields({
             text={typedValues[typedKeys.indexOf(key)]?.value ?? ""}
             onChangeText={(text) => setText(measurement, text)}
             isInfant={isInfant}
-            autoFocus={key === addedKey}
+            isChosen={key === chosenKey && !isSearching}
           />
         );
       })}

@@ -21,7 +21,7 @@ const MAX_SUGGESTION_COUNT = 6;
 
 type Props = {
   latestValues: LatestValue[];
-  /** The series that already have a field. */
+  /** The series that already have a field. Only a search offers them. */
   shownKeys: string[];
   onSelect: (measurement: Measurement) => void;
   onClose: () => void;
@@ -42,7 +42,7 @@ export function MeasurementSearch({
   }
 
   const suggestions = searchMeasurements(searchText, latestValues)
-    .filter((measurement) => !shownKeys.includes(getSeriesKey(measurement)))
+    .filter((measurement) => searchText !== "" || !shownKeys.includes(getSeriesKey(measurement)))
     .slice(0, MAX_SUGGESTION_COUNT);
   const namedCode = findMeasurementCode(searchText);
   // BMI and eGFR have no field, and the hint says why.

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { calendarDateSchema } from "@rubrica/clinical/common";
 import {
-  findValuesDateError,
   listFilledValues,
   parseTypedValues,
   typedValuesSchema,
 } from "@rubrica/clinical/measurements";
-import type { Patient } from "@rubrica/clinical/patients";
+import { findLifetimeDateError, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
@@ -53,7 +52,7 @@ export function ValuesForm({ patient, refusedItemId }: Props): ReactElement {
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
   const submission = useFormSubmission(form, async (entry) => {
-    const dateError = findValuesDateError(entry.date, { birthDate: patient.birthDate, today });
+    const dateError = findLifetimeDateError(entry.date, { birthDate: patient.birthDate, today });
     if (dateError) form.setError("date", { message: dateError[getLanguage()] });
     if (dateError || !hasValues || Object.keys(parseTypedValues(entry.values).errors).length > 0) {
       return scrollToFirstError(t("form.empty"));
