@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { TestAccount } from "../support/apiClient";
+import { recordValues } from "../support/measurementRecords";
 import { createPatient } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
@@ -9,20 +9,6 @@ import { openPatient, pressButton } from "./support/patients";
 import { chooseDocumentType, startDocument } from "./support/wizard";
 
 const CHILD = { birthDate: `${new Date().getFullYear() - 5}-01-01` };
-
-async function addValue(
-  account: TestAccount,
-  patientId: string,
-  date: string,
-  code: string,
-  value: string,
-): Promise<void> {
-  await account.post(`/patients/${patientId}/measurements`, {
-    id: randomUUID(),
-    date,
-    values: [{ code, value }],
-  });
-}
 
 test("a point tapped above a dose's bar was measured on that dose", async ({ page, account }) => {
   const { id } = await createPatient(account);
@@ -37,8 +23,8 @@ test("a point tapped above a dose's bar was measured on that dose", async ({ pag
       ...dose,
     });
   }
-  await addValue(account, id, "2024-09-01", "hba1c", "8,9");
-  await addValue(account, id, "2026-03-01", "hba1c", "7,1");
+  await recordValues(account, id, { hba1c: "8,9" }, { date: "2024-09-01" });
+  await recordValues(account, id, { hba1c: "7,1" }, { date: "2026-03-01" });
   await signIn(page, account);
   await openPatient(page);
   await page.getByRole("tab", { name: "Results" }).click();
@@ -55,6 +41,24 @@ test("a point tapped above a dose's bar was measured on that dose", async ({ pag
   await expectAccessible(page);
 });
 
+test("a value struck out from the chart's list leaves the line", async ({ page, account }) => {
+  const { id } = await createPatient(account);
+  await recordValues(account, id, { weight: "72" });
+  await recordValues(account, id, { weight: "27" });
+  await signIn(page, account);
+  await openPatient(page);
+  await page.getByRole("tab", { name: "Results" }).click();
+  await pressButton(page, "Show as list");
+  await pressButton(page, /^27 kg/);
+  await pressButton(page, "Strike out Weight 27 kg");
+  await pressButton(page, "Strike out");
+  await expect(page.getByText(/^Struck out on/)).toBeVisible();
+  await pressButton(page, "Back");
+  await pressButton(page, "Show as chart");
+
+  await expect(page.getByRole("button", { name: /^Weight: 72 kg/ })).toBeVisible();
+});
+
 test("a child's weight is in sight while prescribing offline", async ({
   page,
   context,
@@ -62,7 +66,7 @@ test("a child's weight is in sight while prescribing offline", async ({
 }) => {
   const { id } = await createPatient(account, CHILD);
   const lastYear = new Date().getFullYear() - 1;
-  await addValue(account, id, `${lastYear}-03-01`, "weight", "18,4");
+  await recordValues(account, id, { weight: "18,4" }, { date: `${lastYear}-03-01` });
   await signIn(page, account);
   await openPatient(page);
   await expect(page.getByText("18.4").first()).toBeVisible();
@@ -83,8 +87,8 @@ test("a prescription says that a child has no weight", async ({ page, account })
 
 test("an adult's prescription shows the eGFR and not the weight", async ({ page, account }) => {
   const { id } = await createPatient(account);
-  await addValue(account, id, "2026-03-01", "creatinine", "1,4");
-  await addValue(account, id, "2026-03-01", "weight", "70");
+  await recordValues(account, id, { creatinine: "1,4" }, { date: "2026-03-01" });
+  await recordValues(account, id, { weight: "70" }, { date: "2026-03-01" });
   await signIn(page, account);
   await startDocument(page, "Prescription");
 

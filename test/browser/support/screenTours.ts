@@ -349,6 +349,14 @@ const MEASUREMENTS: Tour = {
     "(Measurements and results|Medidas e resultados), ",
   ],
   "ValuesDetail, sheet": ["Strike out|Anular"],
+  "PatientDetail, results": [
+    CLOSE,
+    BACK,
+    BACK,
+    "Results$|Resultados$",
+    ".*(Show what was|Ver o que estava)",
+  ],
+  "PatientDetail, value list": ["Show as list|Ver lista"],
 };
 
 const OFFLINE: Tour = {

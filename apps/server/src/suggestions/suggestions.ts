@@ -64,7 +64,10 @@ async function rankExamNames(tenant: Tenant): Promise<string[]> {
     getProfessionalRow(tenant),
   ]);
   const names = requests.flatMap(({ examNames, patientName }) =>
-    examNames.filter((name) => !containsPatientName(name, patientName)),
+    // One check of the whole request is much faster than one for each exam.
+    containsPatientName(examNames.join(" "), patientName)
+      ? examNames.filter((name) => !containsPatientName(name, patientName))
+      : examNames,
   );
   return excludeToothTexts(rankByFrequency(names), profession).slice(0, MAX_EXAM_NAME_COUNT);
 }

@@ -4,7 +4,7 @@ import { getStepIndex } from "./courseSteps";
 import { listAllMedicines, type MedicineList } from "./medicine";
 import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
 
-export type TakenDose = {
+type TakenDose = {
   courseId: string;
   /** Of a taper, the step of that day. */
   item: PrescriptionItem;

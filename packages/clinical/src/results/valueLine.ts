@@ -6,7 +6,7 @@ const MIDDAY = 0.5;
 /** A tap chooses mostly by date. Its height tells apart points that are close in time. */
 const VERTICAL_DISTANCE_WEIGHT = 0.25;
 
-export type PlotSize = { width: number; height: number };
+type PlotSize = { width: number; height: number };
 export type PlotLocation = { x: number; y: number };
 
 export type PlottedPoint = {

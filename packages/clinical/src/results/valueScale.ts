@@ -4,7 +4,7 @@ const MIN_RELATIVE_SPAN = 0.05;
 /** JavaScript writes a smaller number with an exponent. */
 const MIN_STEP = 0.000001;
 
-export type ValueScale = { min: number; max: number; ticks: number[] };
+type ValueScale = { min: number; max: number; ticks: number[] };
 
 /** The smallest of 1, 2, 3 and 5 times a power of ten that is at least `minStep`. */
 function roundStepUp(minStep: number): number {
