@@ -3,7 +3,7 @@ import { buildCondition } from "../../../../test/support/conditionRecords";
 import { languageSchema, type Language } from "../common";
 import { getConditionCatalog } from "./catalog";
 import { parseIcdCode } from "./icdCodes";
-import { suggestConditions } from "./suggestConditions";
+import { splitDiagnosisList, suggestConditions } from "./suggestConditions";
 import { formatDiagnosis } from "./wording";
 
 function getFirstSuggestion(text: string, language: Language) {
@@ -28,6 +28,11 @@ test.each([
   ["FA", "Fibrilação atrial (I48)"],
   ["protese mitral", "Prótese valvar mitral (Z95.2)"],
   ["joelho artrose", "Artrose de joelho (M17)"],
+  ["artrose no joelho", "Artrose de joelho (M17)"],
+  ["vitamina d", "Hipovitaminose D (E55)"],
+  ["chagas", "Doença de Chagas (B57)"],
+  ["HPV", "Infecção por HPV (B97.7)"],
+  ["etilista", "Etilismo (F10)"],
   ["carie", "Cárie (K02)"],
   ["pre eclampsia", "Pré-eclâmpsia (O14.9)"],
 ])("%j suggests %s first", (text, expected) => {
@@ -48,6 +53,17 @@ test("a suggestion names the abbreviation that matched", () => {
 
 test("a field of codes is offered no procedure without one", () => {
   expect(suggestConditions("vasectomy", { language: "en", requiresCode: true })).toEqual([]);
+});
+
+test.each([
+  ["pressão alta", "", "pressão alta"],
+  ["e11,9", "", "e11,9"],
+  ["ansiedade e dep", "", "ansiedade e dep"],
+  ["HAS; DM2, dlp", "HAS; DM2, ", "dlp"],
+  ["Asma (J45) e hipert", "Asma (J45) e ", "hipert"],
+  ["Asthma (J45) + ", "Asthma (J45) + ", ""],
+])("the diagnoses %j are %j, and then %j is being typed", (text, finishedText, lastText) => {
+  expect(splitDiagnosisList(text)).toEqual({ finishedText, lastText });
 });
 
 describe("the patient's own conditions", () => {

@@ -5,9 +5,11 @@ import { parseIcdCode } from "./icdCodes";
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 5;
+/** Ignored after a query's first word, so that "artrose no joelho" finds "Artrose de joelho". */
+const STOP_WORD_PATTERN = /^(?:de|em|[dn][ao]s?|of|in|the)$/;
 
 /** A lower rank comes first. */
-const RANKS = { whole: 0, start: 1, words: 2, none: Infinity };
+const RANKS = { whole: 0, start: 1, phrase: 2, words: 3, none: Infinity };
 /** Puts a term of the other language behind the equal matches of the document's. */
 const OTHER_LANGUAGE_PENALTY = 0.5;
 
@@ -32,6 +34,7 @@ type Match = { suggestion: ConditionSuggestion; rank: number; isFrequent: boolea
 function rankTerm(termKey: string, { key, words }: Query): number {
   if (termKey === key) return RANKS.whole;
   if (termKey.startsWith(key)) return RANKS.start;
+  if (termKey.includes(` ${key}`)) return RANKS.phrase;
   return words.every((word) => ` ${termKey}`.includes(` ${word}`)) ? RANKS.words : RANKS.none;
 }
 
@@ -100,13 +103,23 @@ function searchOwnConditions(conditions: Condition[], query: Query): ConditionSu
     });
 }
 
+/** Splits a list that is being typed, such as "Asthma (J45), hipert", after its last separator. */
+export function splitDiagnosisList(text: string): { finishedText: string; lastText: string } {
+  // The comma of "e11,9" is part of a code.
+  const finishedText = /^.*(?:,(?!\d)|[;+]|\) (?:e|and) )\s*/.exec(text)?.[0] ?? "";
+  return { finishedText, lastText: text.slice(finishedText.length) };
+}
+
 /** The patient's own matching conditions, then the catalogue's. `text` is a name or a code. */
 export function suggestConditions(
   text: string,
   { language, ownConditions = [], requiresCode = false }: SuggestionOptions,
 ): ConditionSuggestion[] {
   const key = toTermKey(text);
-  const query = { key, words: key.split(" "), icdCode: parseIcdCode(text) };
+  const words = key
+    .split(" ")
+    .filter((word, index) => index === 0 || !STOP_WORD_PATTERN.test(word));
+  const query = { key, words, icdCode: parseIcdCode(text) };
   const ownSuggestions = searchOwnConditions(ownConditions, query);
   const otherSuggestions = searchCatalog(query, language).filter(
     ({ name, icdCode }) =>

@@ -38,7 +38,7 @@ export const DENTAL: CatalogRow[] = [
   ["K08.2", { en: "Alveolar ridge atrophy", "pt-BR": "Reabsorção do rebordo alveolar" }],
   ["K08.3", { en: "Retained root", "pt-BR": "Raiz residual, resto radicular" }],
   ["K08.8", { en: "Toothache", "pt-BR": "Dor de dente, odontalgia" }],
-  ["S02.5", { en: "Broken tooth, tooth fracture", "pt-BR": "Fratura dentária, dente quebrado" }],
+  ["S02.5", { en: "Broken tooth, tooth fracture", "pt-BR": "Fratura dentária, dente quebrado, dente fraturado" }],
   ["S03.2", { en: "Dislodged tooth, tooth luxation, tooth avulsion", "pt-BR": "Luxação de dente, avulsão dentária" }],
   ["K07.4", { en: "Malocclusion", "pt-BR": "Má oclusão, maloclusão" }],
   ["K07.2", { en: "Crossbite", "pt-BR": "Mordida cruzada" }],

@@ -8,7 +8,8 @@ export const INFECTIONS: CatalogRow[] = [
   ["A90", { en: "Dengue", "pt-BR": "Dengue" }],
   ["A92.0", { en: "Chikungunya", "pt-BR": "Chikungunya" }],
   ["B54", { en: "Malaria", "pt-BR": "Malária" }],
-  ["B57.2", { en: "Chronic Chagas heart disease", "pt-BR": "Cardiopatia chagásica crônica, doença de Chagas" }],
+  ["B57", { en: "Chagas disease", "pt-BR": "Doença de Chagas, Chagas" }],
+  ["B57.2", { en: "Chronic Chagas heart disease", "pt-BR": "Cardiopatia chagásica crônica" }],
   ["B55", { en: "Leishmaniasis", "pt-BR": "Leishmaniose" }],
   ["B65", { en: "Schistosomiasis", "pt-BR": "Esquistossomose" }],
   ["B58", { en: "Toxoplasmosis", "pt-BR": "Toxoplasmose" }],
@@ -34,6 +35,7 @@ export const INFECTIONS: CatalogRow[] = [
   ["A56", { en: "Sexually transmitted chlamydia, chlamydia", "pt-BR": "Clamídia de transmissão sexual, clamídia" }],
   ["A59", { en: "Trichomoniasis", "pt-BR": "Tricomoníase" }],
   ["A60.0", { en: "Genital herpes", "pt-BR": "Herpes genital" }],
-  ["A63.0", { en: "Genital warts, HPV, condyloma", "pt-BR": "Condiloma genital, condiloma, HPV, verruga genital" }],
+  ["A63.0", { en: "Genital warts, HPV warts, condyloma", "pt-BR": "Condiloma genital, condiloma, verruga genital, verruga por HPV" }],
+  ["B97.7", { en: "HPV infection, HPV", "pt-BR": "Infecção por HPV, HPV" }],
   ["A64", { en: "Sexually transmitted infection, STI, STD", "pt-BR": "Infecção sexualmente transmissível, IST, DST" }],
 ];

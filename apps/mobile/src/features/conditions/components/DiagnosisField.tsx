@@ -1,4 +1,8 @@
-import { formatDiagnosis, type ConditionSuggestion } from "@rubrica/clinical/conditions";
+import {
+  formatDiagnosis,
+  splitDiagnosisList,
+  type ConditionSuggestion,
+} from "@rubrica/clinical/conditions";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
@@ -13,10 +17,10 @@ export type DiagnosisFieldProps = Omit<TextFieldProps, "onFocus" | "onSubmitEdit
 };
 
 type Props = DiagnosisFieldProps & {
-  /** The part of `value` to find suggestions for. */
+  /** The part of `value` to find suggestions for. Defaults to its last diagnosis. */
   searchText?: string;
   requiresCode?: boolean;
-  /** Replaces the default, which enters the suggestion's name and code. */
+  /** Replaces the default, which enters the suggestion's name and code as the last diagnosis. */
   onSelectSuggestion?: (suggestion: ConditionSuggestion) => void;
 };
 
@@ -32,11 +36,12 @@ export function DiagnosisField({
 }: Props): ReactElement {
   // A blur does not clear it, because a blur can come before the tap on a suggestion lands.
   const [isSuggesting, setIsSuggesting] = useState(false);
+  const { finishedText, lastText } = splitDiagnosisList(value);
 
   function selectSuggestion(suggestion: ConditionSuggestion): void {
     setIsSuggesting(false);
     if (onSelectSuggestion) onSelectSuggestion(suggestion);
-    else onChangeText(formatDiagnosis(suggestion));
+    else onChangeText(finishedText + formatDiagnosis(suggestion));
   }
 
   return (
@@ -58,7 +63,7 @@ export function DiagnosisField({
       />
       {isSuggesting && (
         <ConditionSuggestions
-          text={searchText ?? value}
+          text={searchText ?? lastText}
           patientId={patientId}
           requiresCode={requiresCode}
           onSelect={selectSuggestion}
