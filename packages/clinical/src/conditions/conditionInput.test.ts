@@ -3,6 +3,7 @@ import { buildCondition } from "../../../../test/support/conditionRecords";
 import { pickConditionFields } from "./condition";
 import {
   EMPTY_CONDITION_INPUT,
+  inheritPrivacy,
   isPrivateInput,
   parseConditionInput,
   renameConditionInput,
@@ -18,7 +19,17 @@ test.each([
   { name: "Depressão grave" },
   { name: "etilismo" },
   { name: "Aborto em 2019" },
+  { name: "Episódio depressivo" },
+  { name: "Ideação suicida" },
+  { name: "Neurossífilis" },
+  { name: "Disfunção erétil" },
+  { name: "Violência doméstica" },
+  { name: "Cirrose alcoólica" },
+  { name: "Dependente químico" },
+  { name: "Schizoaffective disorder" },
   { name: "B24" },
+  { name: "B24 em TARV" },
+  { name: "Acompanhamento (f32,1)" },
   { name: "Follow-up", icdCode: "f200" },
   { name: "Follow-up", icdCode: "B20.1" },
 ])("%j is suggested as private", (fields) => {
@@ -27,6 +38,10 @@ test.each([
 
 test.each([
   { name: "Hives" },
+  { name: "Deficiência de B12" },
+  { name: "Esteatose hepática não alcoólica" },
+  { name: "Nonalcoholic fatty liver" },
+  { name: "Bruxismo (F45.8)" },
   { name: "Hypertension", icdCode: "I10" },
   { name: "Bruxismo", icdCode: "F45.8" },
   { name: "Tabagismo", icdCode: "F17.2" },
@@ -54,6 +69,30 @@ test("an untouched form gives back the stored fields, with a declined suggestion
     pickConditionFields(condition),
   );
 });
+
+test("privacy that was declined for one name is suggested for the next", () => {
+  const input = toConditionInput(buildCondition({ name: "Ansiedade" }), "pt-BR");
+
+  expect(isPrivateInput(renameConditionInput(input, "HIV"))).toBe(true);
+});
+
+test.each([
+  { name: "epilepsy", isPrivate: null, expected: true },
+  { name: "epilepsy", isPrivate: false, expected: false },
+  { name: "Asma", isPrivate: null, expected: false },
+])(
+  "beside a private epilepsy, $name with isPrivate $isPrivate is private: $expected",
+  ({ expected, ...fields }) => {
+    const otherConditions = [
+      buildCondition({ name: "Epilepsia", isPrivate: true, status: "resolved" }),
+      buildCondition({ name: "Asma" }),
+    ];
+
+    const input = inheritPrivacy({ ...EMPTY_CONDITION_INPUT, ...fields }, otherConditions);
+
+    expect(isPrivateInput(input)).toBe(expected);
+  },
+);
 
 test("a new name clears the code", () => {
   expect(renameConditionInput(CODED_INPUT, "Hipertensão pulmonar").icdCode).toBe("");

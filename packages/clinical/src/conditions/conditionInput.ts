@@ -12,8 +12,10 @@ import {
   DEFAULT_CONDITION_FIELDS,
   findSinceError,
   typedConditionSchema,
+  type Condition,
   type ConditionFields,
 } from "./condition";
+import { findDuplicateCondition } from "./duplicates";
 import { parseIcdCode } from "./icdCodes";
 import { formatShortPartialDate, parsePartialDate } from "./partialDates";
 import { isUsuallyPrivate } from "./sensitivity";
@@ -71,7 +73,20 @@ export function toConditionInput(condition: ConditionFields, language: Language)
   };
 }
 
-/** Drops the code, which was given for the earlier name, unless only case or accents changed. */
+/** The code, and a declined privacy, were for the earlier name. Case and accents do not count. */
 export function renameConditionInput(input: ConditionInput, name: string): ConditionInput {
-  return { ...input, name, icdCode: foldText(name) === foldText(input.name) ? input.icdCode : "" };
+  if (foldText(name) === foldText(input.name)) return { ...input, name };
+  return { ...input, name, icdCode: "", isPrivate: input.isPrivate || null };
+}
+
+/** A repeat of a private condition would reveal it, so it is private unless that was declined. */
+export function inheritPrivacy(
+  input: ConditionInput,
+  otherConditions: Condition[],
+): ConditionInput {
+  const privateDuplicate = findDuplicateCondition(
+    { name: input.name, icdCode: parseIcdCode(input.icdCode) },
+    otherConditions.filter(({ isPrivate }) => isPrivate),
+  );
+  return privateDuplicate && input.isPrivate === null ? { ...input, isPrivate: true } : input;
 }

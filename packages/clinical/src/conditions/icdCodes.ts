@@ -10,6 +10,12 @@ export function parseIcdCode(text: string): string | null {
   return subcategory ? `${letter}${category}.${subcategory}` : `${letter}${category}`;
 }
 
+/** The codes within other text, such as "B24 em TARV". */
+export function listIcdCodes(text: string): string[] {
+  const matches = text.match(/(?<![\p{L}\d])[A-Z][ -]?\d\d(?:[.,]?\d)?(?![\p{L}\d])/giu) ?? [];
+  return matches.flatMap((match) => parseIcdCode(match) ?? []);
+}
+
 /** Splits a list that is being typed, such as "J11.1, hipert", after its last finished code. */
 export function splitIcdCodeList(text: string): { finishedText: string; lastText: string } {
   const finishedText = /^\s*(?:[A-Z]\d\d(?:\.?\d[A-Z\d]*)?[\s,;/+]+)*/i.exec(text)?.[0] ?? "";

@@ -1,6 +1,6 @@
 import { getConditionCatalog, toTermKey } from "./catalog";
 import type { ConditionFields } from "./condition";
-import { parseIcdCode } from "./icdCodes";
+import { listIcdCodes } from "./icdCodes";
 
 /** Both ends are included, with their subcategories. */
 type CodeRange = [first: string, last?: string];
@@ -9,7 +9,7 @@ const SENSITIVE_RANGES: Record<string, CodeRange[]> = {
   hiv: [["B20", "B24"], ["O98.7"], ["R75"], ["Z20.6"], ["Z21"]],
   sexuallyTransmitted: [["A50", "A64"], ["B97.7"], ["O98.1", "O98.3"], ["Z20.2"]],
   hepatitisTuberculosisAndLeprosy: [["A15", "A19"], ["A30"], ["B16", "B19"]],
-  psychiatricAndSubstanceUse: [["F10", "F99"], ["K70"], ["Z72.1", "Z72.2"]],
+  psychiatricAndSubstanceUse: [["F10", "F99"], ["K70"], ["Z72.1", "Z72.2"], ["Z73.0"]],
   selfHarmAndAbuse: [["T74"], ["X60", "X84"], ["Y05"], ["Z91.5"]],
   abortion: [["O02", "O08"]],
   sexualFunction: [["N48.4"]],
@@ -17,6 +17,19 @@ const SENSITIVE_RANGES: Record<string, CodeRange[]> = {
 
 /** Smoking, bruxism, sleep and learning disorders are coded as psychiatric, and seldom withheld. */
 const EXEMPT_RANGES: CodeRange[] = [["F17"], ["F45.8"], ["F51"], ["F80", "F83"]];
+
+/** Parts of folded words, for the forms that no catalogue term has: "depressivo", "neurossífilis". */
+// prettier-ignore
+const SENSITIVE_WORD_STEMS = [
+  "soropositiv", "htlv", "sifil", "syphil", "gonoc",
+  "depressiv", "ansios", "esquizo", "schizo", "psicot", "psychot", "psiquiatr", "psychiatr",
+  "autis", "personalidade", "personality", "afetivo", "affective",
+  "alcool", "alcohol", "etilis", "maconha", "cannabis", "dependente quimic",
+  "suicid", "automutil", "violenc", "estupro", "abus", "abort",
+  "sexual", "eretil", "ejacul",
+];
+/** As in "non-alcoholic fatty liver". */
+const NEGATED_STEM_PATTERN = /\b(?:nao |non ?)alcoh?ol/g;
 
 function isInRanges(icdCode: string, ranges: CodeRange[]): boolean {
   return ranges.some(
@@ -38,15 +51,15 @@ function listSensitiveTermKeys(): string[] {
   return sensitiveTermKeys;
 }
 
-/** True when the code, or whole words of the name, tell of a condition that is usually private. */
+/** True when the code, or the words of the name, tell of a condition that is usually private. */
 export function isUsuallyPrivate({
   name,
   icdCode,
 }: Pick<ConditionFields, "name" | "icdCode">): boolean {
-  const paddedKey = ` ${toTermKey(name)} `;
+  const paddedKey = ` ${toTermKey(name).replace(NEGATED_STEM_PATTERN, "")} `;
   return (
-    isSensitiveCode(icdCode) ||
-    isSensitiveCode(parseIcdCode(name)) ||
+    [icdCode, ...listIcdCodes(name)].some(isSensitiveCode) ||
+    SENSITIVE_WORD_STEMS.some((stem) => paddedKey.includes(stem)) ||
     listSensitiveTermKeys().some((key) => paddedKey.includes(` ${key} `))
   );
 }

@@ -7,8 +7,12 @@ export function applyConditionRows(loadedConditions: Condition[], rows: RecordRo
   for (const row of rows) {
     if (row.type !== "condition") continue;
     const { conditionId: id, patientId, revision, condition } = row;
+    const loaded = conditionsById.get(id);
+    // As the upload's merge will: a change does not lift the privacy of a revision that it never saw.
+    const isPrivate =
+      condition.isPrivate || (loaded?.isPrivate === true && loaded.revision > revision);
     if (row.action === "removed") conditionsById.delete(id);
-    else conditionsById.set(id, { id, patientId, revision, ...condition });
+    else conditionsById.set(id, { id, patientId, revision, ...condition, isPrivate });
   }
   return [...conditionsById.values()];
 }

@@ -1,5 +1,6 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import {
+  inheritPrivacy,
   isEmptyConditionInput,
   renameConditionInput,
   type ConditionInput,
@@ -12,6 +13,7 @@ import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { spacing } from "../../../theme";
+import { useConditions } from "../hooks/useConditions";
 import { ConditionDetailFields } from "./ConditionDetailFields";
 import { DiagnosisField } from "./DiagnosisField";
 import { DuplicateNotice } from "./DuplicateNotice";
@@ -39,17 +41,22 @@ export function ConditionField({
   const { t } = useTranslation("conditions");
   const [clearedCode, setClearedCode] = useState("");
   const isEmpty = isEmptyConditionInput(value);
+  // A form that saves and stays open empties `value`, and the code is not the next condition's.
+  if (isEmpty && clearedCode !== "") setClearedCode("");
+  const otherConditions = useConditions(patientId).knownConditions.filter(
+    ({ id }) => id !== conditionId,
+  );
 
   function changeValue(changes: Partial<ConditionInput>): void {
     if (changes.icdCode !== undefined) setClearedCode("");
-    onChange({ ...value, ...changes });
+    onChange(inheritPrivacy({ ...value, ...changes }, otherConditions));
   }
 
   function changeName(name: string): void {
     const renamedValue = renameConditionInput(value, name);
     if (renamedValue.icdCode !== value.icdCode) setClearedCode(value.icdCode.trim());
     if (name === "") setClearedCode("");
-    onChange(renamedValue);
+    onChange(inheritPrivacy(renamedValue, otherConditions));
   }
 
   function selectSuggestion({ name, kind, icdCode }: ConditionSuggestion): void {
@@ -65,6 +72,7 @@ export function ConditionField({
         autoFocus={autoFocus}
         patientId={null}
         value={value.name}
+        searchText={value.name}
         error={errors.name}
         onChangeText={changeName}
         onSelectSuggestion={selectSuggestion}
@@ -84,7 +92,7 @@ export function ConditionField({
       )}
       {!isEmpty && (
         <>
-          <DuplicateNotice patientId={patientId} conditionId={conditionId} input={value} />
+          <DuplicateNotice input={value} otherConditions={otherConditions} />
           <ConditionDetailFields value={value} errors={errors} onChange={changeValue} />
         </>
       )}

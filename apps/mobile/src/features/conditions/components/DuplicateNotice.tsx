@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
   findDuplicateCondition,
   parseIcdCode,
+  type Condition,
   type ConditionInput,
 } from "@rubrica/clinical/conditions";
 import type { ReactElement } from "react";
@@ -10,19 +11,17 @@ import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { Row } from "../../../components/primitives/Row";
 import type { MainNavigation } from "../../../types/navigation";
-import { useConditions } from "../hooks/useConditions";
 import { PrivateBadge } from "./PrivateBadge";
 
-type Props = { patientId: string; conditionId: string; input: ConditionInput };
+type Props = { input: ConditionInput; otherConditions: Condition[] };
 
 /** Names the patient's other condition that `input` repeats. Saving stays possible. */
-export function DuplicateNotice({ patientId, conditionId, input }: Props): ReactElement | null {
+export function DuplicateNotice({ input, otherConditions }: Props): ReactElement | null {
   const { t } = useTranslation("conditions");
   const navigation = useNavigation<MainNavigation>();
-  const { conditions = [] } = useConditions(patientId);
   const duplicate = findDuplicateCondition(
     { name: input.name, icdCode: parseIcdCode(input.icdCode) },
-    conditions.filter(({ id }) => id !== conditionId),
+    otherConditions,
   );
   if (!duplicate) return null;
 
@@ -35,7 +34,10 @@ export function DuplicateNotice({ patientId, conditionId, input }: Props): React
           variant="outlined"
           label={t("duplicate.open")}
           onPress={() =>
-            navigation.navigate("ConditionForm", { patientId, conditionId: duplicate.id })
+            navigation.navigate("ConditionForm", {
+              patientId: duplicate.patientId,
+              conditionId: duplicate.id,
+            })
           }
         />
         {duplicate.isPrivate && <PrivateBadge />}
