@@ -64,6 +64,7 @@ test.each([
   { since: "2027-02" },
   { since: "1989" },
   { status: "cured" },
+  { date: "2027-02-01" },
 ])("%j is refused by its field", async (fields) => {
   const { status, body } = await requestCreation(fields);
 
@@ -102,6 +103,12 @@ test("a condition written offline is dated by the professional's day of writing"
   await createCondition(account, patient.id, { writtenAt: "2027-01-29T01:00:00Z" });
 
   expect((await getHistory()).items).toMatchObject([{ date: "2027-01-28" }]);
+});
+
+test("a condition from an earlier visit is dated by that visit", async () => {
+  await createCondition(account, patient.id, { date: "2026-12-03" });
+
+  expect((await getHistory()).items).toMatchObject([{ date: "2026-12-03" }]);
 });
 
 describe("a stored condition", () => {
@@ -151,6 +158,17 @@ describe("a stored condition", () => {
 
   test("gets no revision from a request that changes nothing", async () => {
     expect(await updateCondition(account, condition, { since: " 2012" })).toEqual(condition);
+  });
+
+  test("keeps the fields that an edit omits", async () => {
+    const storedFields = { kind: "procedure", status: "resolved", isPrivate: true };
+    const stored = await updateCondition(account, condition, storedFields);
+
+    expect(await updateCondition(account, stored, { name: "Lues" })).toEqual({
+      ...stored,
+      name: "Lues",
+      revision: 3,
+    });
   });
 
   test("refuses a stale revision", async () => {

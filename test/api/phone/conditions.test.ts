@@ -9,8 +9,10 @@ import {
 } from "@rubrica/clinical/conditions";
 import { applyConditionAmendments, canQuoteEntry } from "@rubrica/clinical/history";
 import { describe, expect, test } from "vitest";
+import { applyConditionRows } from "../../../apps/mobile/src/features/conditions/applyConditionRows";
 import { removeCondition } from "../../../apps/mobile/src/features/conditions/removeCondition";
 import { saveCondition } from "../../../apps/mobile/src/features/conditions/saveCondition";
+import { conditionKind } from "../../../apps/mobile/src/features/sync/kinds/condition";
 import { moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
 import {
   buildCondition,
@@ -81,9 +83,29 @@ test("a condition that never left the phone is removed offline", async () => {
   await phone.disconnect();
   await addOnPhone({ name: "Asthma" }, condition.id);
 
-  await phone.dispatch(removeCondition(condition));
+  await phone.dispatch(removeCondition(condition, patient.name));
 
   expect(listWaitingItems(phone)).toEqual([]);
+});
+
+test("a condition removed after a lost response does not stay on the server", async () => {
+  const condition = buildCondition({ patientId: patient.id, name: "Asthma" });
+  loseNextResponse(phone);
+  await addOnPhone({ name: "Asthma" }, condition.id);
+  await phone.dispatch(removeCondition(condition, patient.name));
+
+  await phone.reconnect();
+
+  expect([await listStoredConditions(), listWaitingItems(phone)]).toEqual([[], []]);
+});
+
+test("the timeline shows a condition once while its response is lost", async () => {
+  loseNextResponse(phone);
+  await addOnPhone({ name: "Asthma" });
+
+  const mergedEntries = await loadTimeline(phone, patient.id);
+
+  expect([mergedEntries.length, applyConditionAmendments(mergedEntries).length]).toEqual([2, 1]);
 });
 
 test("an unsynced condition can be moved to another patient", async () => {
@@ -119,6 +141,47 @@ describe("a stored condition", () => {
     await editOnBothPhones({ isPrivate: true }, { name: "Asthma" });
 
     expect(await listStoredConditions()).toMatchObject([{ name: "Asthma", isPrivate: true }]);
+  });
+
+  test("is private on this phone too while an edit of an older revision waits", async () => {
+    await phone.disconnect();
+    await editOnPhone(condition, { since: "2012" });
+    const latest = await updateCondition(account, condition, { isPrivate: true });
+
+    const rows = listWaitingItems(phone).flatMap(({ item }) =>
+      item.kind === "condition" ? conditionKind.buildRow!(item, "2027-01-31", "en") : [],
+    );
+
+    expect(applyConditionRows([latest], rows)).toMatchObject([{ since: "2012", isPrivate: true }]);
+  });
+
+  test("has a merged edit after the other phone's on the timeline", async () => {
+    await editOnBothPhones({ status: "resolved" }, { name: "Asthma" });
+
+    expect((await loadTimeline(phone, patient.id))[0]).toMatchObject({
+      condition: { name: "Asthma", status: "resolved" },
+    });
+  });
+
+  test("is removed offline, also after an edit and a restart", async () => {
+    await phone.disconnect();
+    await editOnPhone(condition, { since: "2012" });
+    await phone.dispatch(removeCondition(condition, patient.name));
+    await phone.restart();
+
+    await phone.reconnect();
+
+    expect([await listStoredConditions(), listWaitingItems(phone)]).toEqual([[], []]);
+  });
+
+  test("has no quotable entry in the cached timeline once it is removed offline", async () => {
+    await loadTimeline(phone, patient.id);
+    await phone.disconnect();
+    await phone.dispatch(removeCondition(condition, patient.name));
+
+    const entries = applyConditionAmendments(await loadTimeline(phone, patient.id));
+
+    expect(entries.map(canQuoteEntry)).toEqual([false, false]);
   });
 
   test("leaves a notice with the code that did not fit the other phone's name", async () => {

@@ -1,7 +1,6 @@
 import type { CalendarDate, Localized } from "@rubrica/clinical/common";
 import {
   DEFAULT_CONDITION_FIELDS,
-  findSinceError,
   listChangedFieldNames,
   type Condition,
   type ConditionFields,
@@ -9,7 +8,7 @@ import {
   type UpdateConditionRequest,
 } from "@rubrica/clinical/conditions";
 import { buildConditionFacts, type ConditionAmendment } from "@rubrica/clinical/history";
-import type { Patient } from "@rubrica/clinical/patients";
+import { findLifetimeDateError, type Patient } from "@rubrica/clinical/patients";
 import { sql, type Updateable } from "kysely";
 import { assertWithinQuota, createConditionQuota } from "../capacity/quotas";
 import {
@@ -53,9 +52,14 @@ function toColumns({
   return { name, kind, icd_code: icdCode, since, status, is_private: isPrivate };
 }
 
-function assertValidSince(tenant: Tenant, { birthDate }: Patient, since: string | null): void {
-  const sinceError = findSinceError(since, { birthDate, today: tenant.today });
-  if (sinceError) throw createValidationError({ since: sinceError });
+function assertWithinLifetime(
+  { today }: Tenant,
+  { birthDate }: Patient,
+  fieldName: "since" | "date",
+  date: string | null | undefined,
+): void {
+  const dateError = date && findLifetimeDateError(date, { birthDate, today });
+  if (dateError) throw createValidationError({ [fieldName]: dateError });
 }
 
 function getEventTime(
@@ -102,7 +106,7 @@ async function writeNextRevision(
 export async function createCondition(
   tenant: Tenant,
   patientId: string,
-  { id, writtenAt, ...givenFields }: CreateConditionRequest,
+  { id, writtenAt, date, ...givenFields }: CreateConditionRequest,
 ): Promise<Condition> {
   const patient = await lockPatient(tenant, patientId);
   const storedRow = await findConditionRow(tenant, id);
@@ -112,10 +116,11 @@ export async function createCondition(
   }
 
   const fields = { ...DEFAULT_CONDITION_FIELDS, ...givenFields };
-  assertValidSince(tenant, patient, fields.since);
+  assertWithinLifetime(tenant, patient, "since", fields.since);
+  assertWithinLifetime(tenant, patient, "date", date);
   await assertWithinQuota(tenant, createConditionQuota(patientId), id);
 
-  const eventTime = getEventTime(tenant, writtenAt);
+  const eventTime = { ...getEventTime(tenant, writtenAt), ...(date && { date }) };
   const row = await tenant.db
     .insertInto("conditions")
     .values({
@@ -149,7 +154,7 @@ export async function updateCondition(
   const before = toCondition(row);
   const fields = { ...before, ...changes };
   if (listChangedFieldNames(before, fields).length === 0) return before;
-  if (fields.since !== before.since) assertValidSince(tenant, patient, fields.since);
+  if (fields.since !== before.since) assertWithinLifetime(tenant, patient, "since", fields.since);
 
   const after = await writeNextRevision(tenant, row, toColumns(fields));
   if (after.isPrivate && !before.isPrivate) await amendEntries(tenant, after, { kind: "private" });

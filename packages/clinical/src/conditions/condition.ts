@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  calendarDateSchema,
   defineSchemaMessage,
   hasVisibleText,
   idSchema,
@@ -89,6 +90,8 @@ const requestSchema = typedConditionSchema.partial().extend({
 export const createConditionSchema = requestSchema.extend({
   id: idSchema,
   name: typedConditionSchema.shape.name,
+  /** The day of the visit that found it, on the timeline. Defaults to the day of `writtenAt`. */
+  date: calendarDateSchema.optional(),
 });
 export type CreateConditionRequest = z.output<typeof createConditionSchema>;
 

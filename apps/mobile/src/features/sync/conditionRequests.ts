@@ -1,4 +1,4 @@
-import type { Page } from "@rubrica/clinical/common";
+import type { CalendarDate, Page } from "@rubrica/clinical/common";
 import {
   MAX_CONDITION_COUNT,
   type Condition,
@@ -56,13 +56,17 @@ export function listConditionTags(patientId: string): CacheTag[] {
 }
 
 /** Keeps a change that the server has stored, for the timeline and overview cached before it. */
-export function recordConditionWrite(patientId: string, facts: ConditionFacts): AppThunk<void> {
+export function recordConditionWrite(
+  patientId: string,
+  facts: ConditionFacts,
+  date?: CalendarDate,
+): AppThunk<void> {
   return (dispatch, getState) => {
     const { professional } = getState().session;
     if (!professional) return;
     const id = facts.conditionId;
     const today = getZonedDate(new Date().toISOString(), professional.utcOffsetMinutes);
-    const entry = buildEventEntry(id, today, facts, getLanguage());
+    const entry = buildEventEntry(id, date ?? today, facts, getLanguage());
     dispatch(recordWrite({ id, patientId, row: { ...entry, patientId } }));
   };
 }

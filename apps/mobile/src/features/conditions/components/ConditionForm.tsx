@@ -75,6 +75,7 @@ export function ConditionForm({ patient, base }: Props): ReactElement {
             base && (
               <RemoveConditionButton
                 condition={base}
+                patientName={patient.name}
                 onRemoved={() => closeForm(t("removal.done"))}
               />
             )

@@ -7,14 +7,14 @@ import { useAppDispatch } from "../../../store/hooks";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { removeCondition } from "../removeCondition";
 
-type Props = { condition: Condition; onRemoved: () => void };
+type Props = { condition: Condition; patientName: string; onRemoved: () => void };
 
-export function RemoveConditionButton({ condition, onRemoved }: Props): ReactElement {
+export function RemoveConditionButton({ condition, patientName, onRemoved }: Props): ReactElement {
   const { t } = useTranslation(["conditions", "common"]);
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useRetryableTask(async (removedCondition: Condition) => {
-    await dispatch(removeCondition(removedCondition));
+    await dispatch(removeCondition(removedCondition, patientName));
     setIsConfirming(false);
     onRemoved();
   });

@@ -11,7 +11,8 @@ import {
   describeHistoryEntry,
   type ConditionFacts,
 } from "@rubrica/clinical/history";
-import type { z } from "zod";
+import { z } from "zod";
+import { isNotFoundError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
 import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
@@ -23,9 +24,16 @@ import {
   type OutboxKindDefinition,
 } from "./kindDefinition";
 
-const { loadLatestConditions, uploadConditionEdit, uploadNewCondition } = conditionEndpoints;
+const { deleteCondition, loadLatestConditions, uploadConditionEdit, uploadNewCondition } =
+  conditionEndpoints;
 
-const contentSchema = patientReferenceSchema.extend({ fields: conditionFieldsSchema });
+const contentSchema = patientReferenceSchema.extend({
+  fields: conditionFieldsSchema,
+  /** Of the visit that added the condition. */
+  date: z.iso.date().optional(),
+  /** True when the upload removes the condition. */
+  isRemoved: z.boolean().optional(),
+});
 
 declare module "../../../store/outboxItems" {
   interface OutboxContents {
@@ -38,20 +46,33 @@ type ConditionItem = OutboxItem<"condition">;
 function buildItemFacts({ id, content, baseContent, baseRevision }: ConditionItem): ConditionFacts {
   const { patientId, fields } = content;
   const condition = { id, patientId, revision: baseRevision ?? FIRST_REVISION, ...fields };
+  if (content.isRemoved) return buildConditionFacts(condition, null, "removed");
   return buildConditionFacts(condition, baseContent?.fields ?? null);
 }
 
 /** Replaces the fields of `base`, a revision that the server must still have. */
 function sendEdit(
-  { id, content: { patientId }, writtenAt }: ConditionItem,
+  { id, content: { patientId } }: ConditionItem,
   base: ConditionFields & Pick<Condition, "revision">,
-  fields: ConditionFields,
+  changes: ConditionFields & { writtenAt?: string },
 ): AppThunk<Promise<Condition>> {
   return async (dispatch) => {
-    const request = { ...fields, id, patientId, revision: base.revision, writtenAt };
+    const request = { ...changes, id, patientId, revision: base.revision };
     const stored = await dispatch(uploadConditionEdit.initiate(request, UNTRACKED)).unwrap();
     dispatch(recordConditionWrite(patientId, buildConditionFacts(stored, base)));
     return stored;
+  };
+}
+
+function sendRemoval(item: ConditionItem): AppThunk {
+  const { patientId } = item.content;
+  return async (dispatch) => {
+    const { error } = await dispatch(
+      deleteCondition.initiate({ id: item.id, patientId }, UNTRACKED),
+    );
+    // Its create may have been refused, or its patient deleted.
+    if (error && !isNotFoundError(error)) throw error;
+    dispatch(recordConditionWrite(patientId, buildItemFacts(item)));
   };
 }
 
@@ -66,14 +87,18 @@ export const conditionKind: OutboxKindDefinition<"condition"> = {
 
   uploadItem: (item) => async (dispatch) => {
     const { id, baseContent, baseRevision, writtenAt } = item;
-    const { patientId, fields } = item.content;
+    const { patientId, fields, date, isRemoved } = item.content;
+    if (isRemoved) {
+      await dispatch(sendRemoval(item));
+      return FIRST_REVISION;
+    }
     if (baseContent !== null && baseRevision !== null) {
       const base = { ...baseContent.fields, revision: baseRevision };
-      return (await dispatch(sendEdit(item, base, fields))).revision;
+      return (await dispatch(sendEdit(item, base, { ...fields, writtenAt }))).revision;
     }
-    const request = { ...fields, id, patientId, writtenAt };
+    const request = { ...fields, id, patientId, writtenAt, date };
     const stored = await dispatch(uploadNewCondition.initiate(request, UNTRACKED)).unwrap();
-    dispatch(recordConditionWrite(patientId, buildConditionFacts(stored, null)));
+    dispatch(recordConditionWrite(patientId, buildConditionFacts(stored, null), date));
     return FIRST_REVISION;
   },
 
@@ -89,6 +114,7 @@ export const conditionKind: OutboxKindDefinition<"condition"> = {
     if (!latest) throw error;
 
     const { fields, hasConflict } = mergeConditionEdits(baseContent.fields, content.fields, latest);
+    // Without `writtenAt`: the entry holds the other device's changes, so it must follow them.
     const stored = await dispatch(sendEdit(item, latest, fields));
     if (hasConflict) {
       const conflict = {
@@ -105,10 +131,12 @@ export const conditionKind: OutboxKindDefinition<"condition"> = {
 
   listTags: ({ content }) => listConditionTags(content.patientId),
 
-  buildRow: (item, writtenDate, language) => ({
-    ...buildEventEntry(item.id, writtenDate, buildItemFacts(item), language),
-    patientId: item.content.patientId,
-  }),
+  buildRow(item, writtenDate, language) {
+    const { patientId, date: visitDate = writtenDate } = item.content;
+    const facts = buildItemFacts(item);
+    const date = facts.action === "added" ? visitDate : writtenDate;
+    return { ...buildEventEntry(item.id, date, facts, language), patientId };
+  },
 
   getMoveChanges: () => ({}),
 
