@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
@@ -20,9 +20,11 @@ type Props = { patientId: string };
 export function PatientShortcuts({ patientId }: Props): ReactElement {
   const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
+  // These start beyond the screen's edge, so they mount after the first paint.
+  const choiceCount = useDeferredValue(DOCUMENT_SHORTCUT_COUNT, 0);
   const choices = useDocumentChoices({ cachedOnly: true })
     .filter(({ kind }) => kind !== null)
-    .slice(0, DOCUMENT_SHORTCUT_COUNT);
+    .slice(0, choiceCount);
   return (
     <ScrollView
       horizontal
