@@ -52,6 +52,17 @@ test.each([
   expect(await listStoredTypes()).toEqual([type]);
 });
 
+test("a back-dated visit has all its parts on its own day", async () => {
+  const date = "2025-03-10";
+  typeNote(phone, patient, "Feels well.", { values, condition, date });
+
+  await saveUnfinishedVisit();
+
+  expect(await account.get(`/patients/${patient.id}/history`)).toMatchObject({
+    items: [{ date }, { date }, { date }],
+  });
+});
+
 test("a visit with only blank fields is not kept", () => {
   typeNote(phone, patient, " ", { values: [{ code: "weight", value: "" }] });
 

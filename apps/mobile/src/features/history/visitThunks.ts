@@ -94,7 +94,7 @@ export function saveVisitRecords(
     const emptiedParts: Partial<VisitInput> = {};
     try {
       if (hasCondition) {
-        const condition = { ...patient, id: visit.conditionId, input: visit.condition };
+        const condition = { ...patient, id: visit.conditionId, input: visit.condition, date };
         outcomes.push(await dispatch(saveCondition(condition)));
         emptiedParts.conditionId = randomUUID();
         emptiedParts.condition = EMPTY_CONDITION_INPUT;
