@@ -226,6 +226,14 @@ test("Retry sends only the file that failed, under the same id", async () => {
   expect(retriedUrls).toEqual([failedUrl]);
 });
 
+test("the saved files are still counted after a refused one is removed", async () => {
+  mockPhotos({ count: 2 });
+  sendUpload.mockResolvedValueOnce({ error: { status: 422, code: "invalid", message: "Damaged" } });
+  await renderForm();
+  await pressButtons("Library", "Save", "Remove file 1");
+  expect(screen.getByText("1 file saved")).toBeVisible();
+});
+
 test("a photo reaches the form when the app locked while the camera was open", async () => {
   const getTime = jest.spyOn(Date, "now");
   function changeAppState(appState: "background" | "active", epochMs: number) {

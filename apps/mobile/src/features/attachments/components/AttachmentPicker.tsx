@@ -32,10 +32,11 @@ export function AttachmentPicker({ uploads, onRetry }: Props): ReactElement {
   const isLocalOnly = useIsLocalOnlyPatient(uploads.patientId);
   const { files, storedCount, problems, isPicking, progress } = uploads;
   const isUnavailable = isOffline || isLocalOnly;
+  const hasFailed = Object.keys(uploads.errors).length > 0;
 
   return (
     <View style={styles.picker}>
-      {storedCount > 0 && files.length > 0 && (
+      {storedCount > 0 && (files.length > 0 || hasFailed) && (
         <AlertCard tone="success" title={t("picker.saved", { count: storedCount })} />
       )}
       {files.length > 0 && (
