@@ -17,9 +17,9 @@ export function describePlan(plan: TreatmentPlan, language: Language): PlanDescr
   };
 }
 
-/** "Teeth 36, 37 · R$ 450.00". */
+/** "Teeth 36, 37 · R$ 450.00", with no line break inside the fee. */
 export function describePlanRow({ teeth, feeCents }: SignedRow, language: Language): string {
   const t = getFixedT(language, "dentistry");
   const site = teeth.length > 0 && t("row.teeth", { count: teeth.length, teeth: teeth.join(", ") });
-  return joinParts([site, formatFee(feeCents, language)]);
+  return joinParts([site, formatFee(feeCents, language).replace(" ", "\u00a0")]);
 }

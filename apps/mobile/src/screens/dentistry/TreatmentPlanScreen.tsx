@@ -70,9 +70,7 @@ export function TreatmentPlanScreen({
           label={t("plan.openDocument")}
           onPress={() => navigation.navigate("DocumentDetail", { documentId: plan.id })}
         />
-        {(isPlanActive(plan) || plan.isArchived) && (
-          <ArchivePlanButton patient={patient} plan={plan} />
-        )}
+        {plan.isArchived && <ArchivePlanButton patient={patient} plan={plan} />}
       </Card>
       <RowGroup title={t("plan.rows")}>
         {plan.rows.map((row, rowIndex) => (
@@ -84,6 +82,7 @@ export function TreatmentPlanScreen({
           />
         ))}
       </RowGroup>
+      {isPlanActive(plan) && <ArchivePlanButton patient={patient} plan={plan} />}
       <UnsyncedWorkNotice />
     </Screen>
   );

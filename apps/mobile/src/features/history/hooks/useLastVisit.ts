@@ -8,7 +8,9 @@ export function useLastVisit(patientId: string): NoteHistoryEntry | undefined {
   const firstPage = useHistoryQueryState({ patientId }).currentData?.pages[0];
   const changes = useRowChanges(firstPage?.loadedAt, patientId);
   const storedVisit = firstPage?.overview?.lastVisit;
-  // An overview that an earlier release cached has no `lastVisit`.
-  const storedEntries = storedVisit ? [storedVisit] : (firstPage?.items ?? []);
+  // The page has the visit before `storedVisit`, which an undone tick can withdraw offline.
+  const pageEntries = firstPage?.items ?? [];
+  const isOnLaterPage = storedVisit && !pageEntries.some(({ id }) => id === storedVisit.id);
+  const storedEntries = isOnLaterPage ? [...pageEntries, storedVisit] : pageEntries;
   return findLastVisit(mergeDatedRows<HistoryEntry>(storedEntries, changes));
 }
