@@ -29,6 +29,7 @@ export const historyTranslations = defineTranslations({
     facts: {
       name: "Patient summary",
       leave: "Leave in the last {{windowDays}} days: {{duration}}",
+      notes: "Notes",
       conditions: "Conditions",
       privateCondition: "{{name}} (private)",
       moreConditions: "and {{hiddenCount}} more",
@@ -165,6 +166,7 @@ export const historyTranslations = defineTranslations({
     facts: {
       name: "Resumo do paciente",
       leave: "Afastamento nos últimos {{windowDays}} dias: {{duration}}",
+      notes: "Obs.",
       conditions: "Condições",
       privateCondition: "{{name}} (sigilo)",
       moreConditions: "e mais {{hiddenCount}}",

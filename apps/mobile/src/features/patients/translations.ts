@@ -84,7 +84,7 @@ export const patientsTranslations = defineTranslations({
       name: "Full name",
       newTitle: "New patient",
       notes: "Notes (optional)",
-      notesHint: "Shown on the patient's summary, such as chronic conditions.",
+      notesHint: "Shown on the summary. For a diagnosis to reach letters, add it as a condition.",
       phone: "Phone",
       phonePlaceholder: "With the area code",
       save: "Save patient",
@@ -225,7 +225,8 @@ export const patientsTranslations = defineTranslations({
       name: "Nome completo",
       newTitle: "Novo paciente",
       notes: "Observações (opcional)",
-      notesHint: "Aparecem no resumo do paciente. Ex.: doenças crônicas.",
+      notesHint:
+        "Aparecem no resumo. Para um diagnóstico sair nas cartas, registre-o como condição.",
       phone: "Telefone",
       phonePlaceholder: "Com DDD",
       save: "Salvar paciente",

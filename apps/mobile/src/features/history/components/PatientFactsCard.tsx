@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
+import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import { ConditionsRow } from "./ConditionsRow";
@@ -23,7 +24,14 @@ export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props)
     <Card role="region" aria-label={t("facts.name")} style={styles.card}>
       <View style={styles.section}>
         <AllergyBadges patient={patient} labelVariant="overline" />
-        {patient.notes ? <PatientNotes notes={patient.notes.trim()} /> : null}
+        {patient.notes ? (
+          <Row>
+            <AppText variant="overline">{t("facts.notes")}</AppText>
+            <View style={styles.notes}>
+              <PatientNotes notes={patient.notes.trim()} />
+            </View>
+          </Row>
+        ) : null}
         {leaveDayCount > 0 && (
           <AppText variant="secondary" color="warning">
             {t("facts.leave", {
@@ -42,4 +50,5 @@ export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props)
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
   section: { gap: spacing.xs, paddingVertical: spacing.sm },
+  notes: { flex: 1 },
 });

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignContent: "center",
     columnGap: spacing.sm,
-    paddingVertical: 4,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
