@@ -34,6 +34,7 @@ export {
 export {
   areAllergiesTicked,
   createCorrectionFields,
+  findConditionsField,
   findMedicinesField,
   pinHistoryTicks,
   removeRecordTicks,

@@ -35,6 +35,8 @@ function listPlaceholders(text: string): string[] {
 }
 
 function listMergePlaceholders(text: string): string[] {
+  // The editor asks at each keystroke, and this test is much faster than the pattern.
+  if (!text.includes("{{")) return [];
   return listPlaceholders(text).filter((placeholder) => !isBlank(placeholder));
 }
 

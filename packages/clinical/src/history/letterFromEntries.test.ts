@@ -1,21 +1,46 @@
-import { expect, test } from "vitest";
-import { createLetterContext } from "../../../../test/support/generalDocuments";
-import { ASTHMA } from "../../../../test/support/letterHistory";
+import { describe, expect, test } from "vitest";
+import { createLetterContext, printContent } from "../../../../test/support/generalDocuments";
+import { ASTHMA, HYPERTENSION, RESOLVED_PNEUMONIA } from "../../../../test/support/letterHistory";
 import { deriveList } from "../../../../test/support/medicineHistory";
+import type { Condition } from "../conditions";
+import type { GeneralContent } from "../generalDocuments";
 import { buildEventEntry } from "./entry";
 import { createLetterFromEntries } from "./letterFromEntries";
 import { buildConditionFacts } from "./types/condition";
 
-const context = createLetterContext();
-const medicines = deriveList(context.today, []);
-const entry = buildEventEntry(ASTHMA.id, context.today, buildConditionFacts(ASTHMA, null), "en");
+const KINDS = ["referral", "report", "insurer-letter"] as const;
+const CONDITIONS = [ASTHMA, RESOLVED_PNEUMONIA];
 
-test("a referral quotes a condition's entry", () => {
-  const { fields } = createLetterFromEntries("referral", [entry], medicines, context);
-  expect(fields.treatments).toContain("Asthma");
+function createLetter(kind: (typeof KINDS)[number], condition: Condition): GeneralContent {
+  const context = { ...createLetterContext(), conditions: CONDITIONS };
+  const { today } = context;
+  const entry = buildEventEntry(condition.id, today, buildConditionFacts(condition, null), "en");
+  return createLetterFromEntries(kind, [entry], deriveList(today, []), context);
+}
+
+function listPrintedNames(letter: GeneralContent, conditions = CONDITIONS): string[] {
+  const text = printContent(letter, createLetterContext({ conditions }));
+  return text.match(/Asthma|Pneumonia|Hypertension/g) ?? [];
+}
+
+describe.each(KINDS)("a %s from a condition's entry", (kind) => {
+  const letter = createLetter(kind, ASTHMA);
+
+  test("prints the condition once", () => {
+    expect(listPrintedNames(letter)).toEqual(["Asthma"]);
+  });
+
+  test("drops it once it is private", () => {
+    expect(listPrintedNames(letter, [{ ...ASTHMA, isPrivate: true }])).toEqual([]);
+  });
 });
 
-test.each(["report", "insurer-letter"] as const)("a %s ticks the condition instead", (kind) => {
-  const { fields } = createLetterFromEntries(kind, [entry], medicines, context);
-  expect(fields).toEqual({ treatments: "", conditions: [ASTHMA.id] });
+test("a referral from a resolved condition's entry keeps the active ones", () => {
+  const letter = createLetter("referral", RESOLVED_PNEUMONIA);
+  expect(listPrintedNames(letter)).toEqual(["Asthma", "Pneumonia"]);
+});
+
+test("a referral from an active condition's entry gains a later one", () => {
+  const letter = createLetter("referral", ASTHMA);
+  expect(listPrintedNames(letter, [ASTHMA, HYPERTENSION])).toEqual(["Asthma", "Hypertension"]);
 });

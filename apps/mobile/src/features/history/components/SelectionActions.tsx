@@ -10,6 +10,7 @@ import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout"
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import type { MainNavigation } from "../../../types/navigation";
+import { useConditions } from "../../conditions/hooks/useConditions";
 import { usePatientContext } from "../../editors/hooks/usePatientContext";
 import { useCompleteMedicines } from "../../medicines/hooks/useMedicines";
 
@@ -31,11 +32,12 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
   const navigation = useNavigation<MainNavigation>();
   const isNarrow = useIsNarrowLayout();
   const { context } = usePatientContext(patientId);
+  const { conditions } = useConditions(patientId);
   const { list: medicines, query } = useCompleteMedicines(patientId);
 
   function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {
-    if (!context || !medicines) return;
-    const content = createLetterFromEntries(kind, entries, medicines, context);
+    if (!context || !medicines || !conditions) return;
+    const content = createLetterFromEntries(kind, entries, medicines, { ...context, conditions });
     const initialBody = { ...createEmptyBody("other", kind), ...content };
     navigation.navigate("DocumentWizard", { patientId, initialBody });
   }
@@ -65,7 +67,7 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
             compact={isNarrow}
             variant={variant}
             label={t(`letters.${kind}`)}
-            disabled={entries.length === 0 || !context || !medicines}
+            disabled={entries.length === 0 || !context || !medicines || !conditions}
             onPress={() => startLetter(kind)}
           />
         ))}
