@@ -7,6 +7,7 @@ import { expect, test } from "./support/fixtures";
 import { pressButton } from "./support/patients";
 import {
   getPreview,
+  goBack,
   openPreview,
   signDocument,
   startDocument,
@@ -59,6 +60,51 @@ test("a referral takes the history, and waits for its medicines to be confirmed"
     previewText.match(/Mitral prosthesis|Depression|Knee injection|\d\.\d%|Losartan/g),
   ).toEqual(["Mitral prosthesis", "Knee injection", "7.2%", "8.9%", "Losartan"]);
   await signDocument(page, account.pin);
+});
+
+test("a medicine picked for a report brings a reminder of the private condition", async ({
+  page,
+}) => {
+  await startDocument(page, "Report");
+  await pressButton(page, "Pick from the history");
+  await page.getByRole("dialog").getByRole("checkbox", { name: "Losartan" }).click();
+  await pressButton(page, "Done");
+
+  await expect(page.getByText("This patient has a private condition")).toBeVisible();
+});
+
+test("the form offers the confirmation that its preview asked for", async ({ page, account }) => {
+  const { id } = await createPatient(account, { name: "Rui Prado" });
+  await issueDocument(
+    account,
+    id,
+    buildPrescriptionBody({ drugName: "Sertraline", continuousUse: true }),
+  );
+  await startDocument(page, "Letter", "Rui Prado");
+  await Promise.all([
+    page.waitForResponse("**/history?*"),
+    writeLetter(page, "To the gym", "Takes {{patient.medicines}}."),
+  ]);
+  const condition = { id: randomUUID(), name: "Depression", isPrivate: true };
+  await account.post(`/patients/${id}/conditions`, condition);
+  await openPreview(page);
+  await expect(page.getByText("Confirm or leave out")).toBeVisible();
+
+  await goBack(page);
+
+  await expect(page.getByRole("checkbox", { name: "This medicine can be listed" })).toBeVisible();
+});
+
+test("a letter whose conditions failed to load offers Retry", async ({ page }) => {
+  await page.route("**/history?*", (route) => route.fulfill({ status: 500, body: "Proxy error" }));
+  await startDocument(page, "Letter");
+  await writeLetter(page, "To the gym", "Has {{patient.conditions}}.");
+  await expect(page.getByText("Could not load the conditions and values")).toBeVisible();
+
+  await page.unroute("**/history?*");
+  await pressButton(page, "Retry");
+
+  await expect(page.getByRole("checkbox", { name: "The patient agreed" })).toBeVisible();
 });
 
 test("a letter's merge fields and the patient's agreement print in the offline preview", async ({

@@ -89,7 +89,7 @@ export function ConditionsField({
   onFieldChange,
 }: Props): ReactElement {
   const { t } = useTranslation("editors");
-  const record = useConditions(patientId, { refetchesOnMount: true });
+  const record = useConditions(patientId);
   // These alone, so that a keystroke in another field does not render the checklist.
   const { conditions, privateConditions, untickedConditions } = fields;
   return record.conditions ? (

@@ -1,7 +1,9 @@
+import { formatDiagnosis } from "@rubrica/clinical/conditions";
 import {
   areConditionsAgreed,
   computeConditionsChecksum,
   createMedicineConfirmation,
+  findConditionsField,
   hasPrivateCondition,
   isMedicineConfirmed,
   joinNames,
@@ -11,11 +13,14 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
 import { Card } from "../../../components/primitives/Card";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { useConditions } from "../../conditions/hooks/useConditions";
 import { useOfferedMedicines } from "../hooks/useOfferedMedicines";
+import { usesOverview } from "../hooks/usePatientContext";
 
 type Props = Pick<BodyEditorProps, "body" | "errors" | "onChange"> & {
   target: NonNullable<BodyEditorProps["target"]>;
@@ -31,7 +36,7 @@ function ConditionsAgreementCard({ body, target, errors, onChange }: Props): Rea
     <Card title={t("agreement.title")} subtitle={t("agreement.subtitle")}>
       <Checkbox
         label={t("agreement.label", { count: conditions.length })}
-        hint={joinNames(conditions)}
+        hint={conditions.map(formatDiagnosis).join("; ")}
         isChecked={isAgreed}
         onChange={(isChecked) =>
           onChange({
@@ -67,9 +72,20 @@ function MedicinesConfirmationCard({ body, target, errors, onChange }: Props): R
   );
 }
 
+function ConditionsLoadState({ patientId }: { patientId: string }): ReactElement {
+  const { t } = useTranslation("editors");
+  const { query } = useConditions(patientId);
+  return <LoadStateCard subject={t("conditions.subject")} query={query} />;
+}
+
 /** Asks for the approvals that the ticks and merge fields of `body` need, if any. */
 export function DisclosureCards(props: Props): ReactElement {
-  const needsConfirmation = hasPrivateCondition(props.target.context) && usesMedicines(props.body);
+  const { body, target } = props;
+  // A form with boxes for the conditions shows their load state there.
+  if (!target.context.conditions && !findConditionsField(body) && usesOverview(body))
+    return <ConditionsLoadState patientId={target.patientId} />;
+
+  const needsConfirmation = hasPrivateCondition(target.context) && usesMedicines(body);
   return (
     <>
       <ConditionsAgreementCard {...props} />

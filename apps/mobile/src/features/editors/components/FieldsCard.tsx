@@ -1,4 +1,5 @@
 import {
+  hasPrivateCondition,
   hasValue,
   isFieldApplicable,
   isHistoryField,
@@ -13,6 +14,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { FieldError } from "../../../components/fields/FieldError";
+import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
@@ -57,6 +59,7 @@ function CardField({
   if (!isFieldVisible(field, fields, target)) return null;
 
   const value = fields[field.key];
+  const offersTreatments = field.type === "list" && field.offersTreatments && target !== null;
 
   return (
     <View style={[styles.field, field.type === "time" && styles.narrowField]}>
@@ -78,7 +81,12 @@ function CardField({
           onFieldChange={onFieldChange}
         />
       )}
-      {field.type === "list" && field.offersTreatments && target && (
+      {offersTreatments && hasValue(value) && hasPrivateCondition(target.context) && (
+        <AppText variant="label" color="warning">
+          {t("confirmation.subtitle")}
+        </AppText>
+      )}
+      {offersTreatments && (
         <TreatmentPicker
           patientId={target.patientId}
           text={readText(value)}

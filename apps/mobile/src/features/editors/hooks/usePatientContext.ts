@@ -18,8 +18,8 @@ export type PatientContext = DocumentContext & {
   patient: Patient;
   /** While false, the medicine list is empty whatever the patient takes. */
   areMedicinesLoaded: boolean;
-  /** True while a draft uses the conditions or values, and they have not loaded. */
-  isOverviewMissing: boolean;
+  /** While false, the conditions and values are not requested. */
+  loadsOverview: boolean;
   /** Null until it has loaded, and for a patient who is only on this phone. */
   medicineList: MedicineList | null;
 };
@@ -52,7 +52,7 @@ export function usePatientContext(
   const medicines = medicinesQuery.currentData;
   const areMedicinesLoaded = isLocalOnly || medicines !== undefined;
   const overviewPatientId = loadsOverview ? patientId : null;
-  const { conditions } = useConditions(overviewPatientId, { refetchesOnMount: true });
+  const { conditions } = useConditions(overviewPatientId);
   const { latestValues } = useLatestValues(overviewPatientId);
 
   const context = useMemo(() => {
@@ -68,7 +68,7 @@ export function usePatientContext(
       conditions,
       latestValues,
       areMedicinesLoaded,
-      isOverviewMissing: loadsOverview && conditions === undefined,
+      loadsOverview,
       medicineList: medicines ?? null,
     };
   }, [

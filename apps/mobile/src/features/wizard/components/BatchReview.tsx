@@ -57,7 +57,7 @@ export function BatchReview({ drafts, context, query, onSelectionChange }: Props
       }
     >
       <StaleDataNotice subject={t("batch.subject")} query={query} />
-      <StaleRecordNotices patientId={context.patient.id} />
+      <StaleRecordNotices context={context} />
       <ArchivedPatientNotice patient={context.patient} />
       {items.length > 0 ? (
         <BatchChecklist

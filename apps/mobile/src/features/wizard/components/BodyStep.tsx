@@ -93,7 +93,7 @@ export function BodyStep({
       }
     >
       <View ref={formRef} collapsable={false} style={styles.form}>
-        <StaleRecordNotices patientId={context.patient.id} />
+        <StaleRecordNotices context={context} />
         <ArchivedPatientNotice patient={context.patient} />
         {original && (
           <ReplacementNotice

@@ -9,8 +9,9 @@ type Props = { preview: PreviewReview; context: PatientContext };
 type MessageKey =
   "message" | "messageWithoutMedicines" | "messageWithoutConditions" | "messageWithoutHistory";
 
-function getMessageKey({ areMedicinesLoaded, isOverviewMissing }: PatientContext): MessageKey {
-  if (areMedicinesLoaded) return isOverviewMissing ? "messageWithoutConditions" : "message";
+function getMessageKey(context: PatientContext): MessageKey {
+  const isOverviewMissing = context.loadsOverview && !context.conditions;
+  if (context.areMedicinesLoaded) return isOverviewMissing ? "messageWithoutConditions" : "message";
   return isOverviewMissing ? "messageWithoutHistory" : "messageWithoutMedicines";
 }
 

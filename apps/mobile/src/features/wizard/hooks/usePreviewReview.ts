@@ -2,7 +2,7 @@ import type { DocumentPreview } from "@rubrica/clinical/documents";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isConnectionError } from "../../../api/errors";
 import { useLanguage } from "../../../i18n/language";
-import { useIsOffline } from "../../../store/hooks";
+import { useAppSelector, useIsOffline } from "../../../store/hooks";
 import { useLoadPreviewsMutation } from "../../documents/api";
 
 /** The server's preview of one draft, with the alerts that have been ticked on it. */
@@ -22,8 +22,9 @@ export type PreviewReview = {
 type LoadResult = { contentKey: string; reviews?: DocumentReview[]; error?: unknown };
 
 /**
- * Loads the previews afresh when `draftsKey` or the language changes, and retries on reconnection.
- * `uploadDrafts` resolves to the drafts' ids once the server has their latest content.
+ * Loads the previews afresh when `draftsKey` or the language changes. Retries on reconnection, and
+ * once a refused upload is resolved. `uploadDrafts` resolves to the drafts' ids once the server has
+ * their latest content.
  */
 export function usePreviewReview(
   draftsKey: string,
@@ -32,6 +33,9 @@ export function usePreviewReview(
   const language = useLanguage();
   const contentKey = `${language}/${draftsKey}`;
   const isOffline = useIsOffline();
+  const rejectionCount = useAppSelector(
+    ({ outbox }) => Object.values(outbox.items).filter(({ rejection }) => rejection).length,
+  );
   const [loadPreviews] = useLoadPreviewsMutation();
   const [attemptCount, setAttemptCount] = useState(0);
   const [lastResult, setLastResult] = useState<LoadResult | null>(null);
@@ -58,7 +62,7 @@ export function usePreviewReview(
     return () => {
       isCurrent = false;
     };
-  }, [contentKey, isLoaded, isOffline, attemptCount]);
+  }, [contentKey, isLoaded, isOffline, rejectionCount, attemptCount]);
 
   const hasConnectionError = isConnectionError(result?.error);
   return {
