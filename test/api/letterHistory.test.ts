@@ -146,6 +146,12 @@ describe("with a mitral prosthesis on record", () => {
       expect((await getPreviewText(draft)).match(/patient agreed/g)).toHaveLength(1);
     });
 
+    test("moves to another patient without the agreement to its ICD code", async () => {
+      const draft = await createDraft(account, patient.id, { ...body, icdCode: "J11" });
+      const { id: patientId } = await createPatient(account, { name: "Lia Prado" });
+      expect((await editDraft(draft, { patientId })).diagnosisConsent).toBe(false);
+    });
+
     test("is duplicated without the agreement", async () => {
       const { id } = await issueDocument(account, patient.id, body);
       const duplicate = await account.post(`/documents/${id}/duplicate`, { id: randomUUID() });

@@ -33,7 +33,10 @@ export function clearOutdatedConsents(
   const clearedBody = normalizeBody({
     ...body,
     ...(isSignatureOutdated && { patientSignature: null }),
-    ...(isMoved && { confirmedMedicines: null }),
+    ...(isMoved && {
+      confirmedMedicines: null,
+      diagnosisConsent: request.diagnosisConsent ?? false,
+    }),
   });
   return { ...content, body: clearedBody };
 }
