@@ -94,6 +94,15 @@ test.each([
   },
 );
 
+test("privacy that a repeat inherited does not pass to the next name", () => {
+  const otherConditions = [buildCondition({ name: "Epilepsia", isPrivate: true })];
+  const repeat = inheritPrivacy({ ...EMPTY_CONDITION_INPUT, name: "Epilepsia" }, otherConditions);
+
+  const input = inheritPrivacy(renameConditionInput(repeat, "Diabetes"), otherConditions);
+
+  expect(isPrivateInput(input)).toBe(false);
+});
+
 test("a new name clears the code", () => {
   expect(renameConditionInput(CODED_INPUT, "Hipertensão pulmonar").icdCode).toBe("");
 });

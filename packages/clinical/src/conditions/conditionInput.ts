@@ -26,6 +26,8 @@ export const conditionInputSchema = conditionFieldsSchema.extend({
   since: z.string(),
   /** Null until the professional chooses. It then follows the name and the code. */
   isPrivate: z.boolean().nullable(),
+  /** A repeat of a private condition would reveal it, so this suggests privacy too. */
+  hasPrivateDuplicate: z.boolean().default(false),
 });
 export type ConditionInput = z.output<typeof conditionInputSchema>;
 
@@ -34,6 +36,7 @@ export const EMPTY_CONDITION_INPUT: ConditionInput = {
   icdCode: "",
   since: "",
   isPrivate: null,
+  hasPrivateDuplicate: false,
 };
 
 export function isEmptyConditionInput({ name, icdCode, since }: ConditionInput): boolean {
@@ -50,8 +53,9 @@ export function validateConditionInput(
   return { ...toFieldErrors(error?.issues ?? []), ...(sinceError && { since: sinceError }) };
 }
 
-export function isPrivateInput({ name, icdCode, isPrivate }: ConditionInput): boolean {
-  return isPrivate ?? isUsuallyPrivate({ name, icdCode: parseIcdCode(icdCode) });
+export function isPrivateInput(input: ConditionInput): boolean {
+  const diagnosis = { name: input.name, icdCode: parseIcdCode(input.icdCode) };
+  return input.isPrivate ?? (input.hasPrivateDuplicate || isUsuallyPrivate(diagnosis));
 }
 
 /** Throws unless `input` is valid. */
@@ -70,6 +74,7 @@ export function toConditionInput(condition: ConditionFields, language: Language)
     since: since ? formatShortPartialDate(since, language) : "",
     status,
     isPrivate: isPrivacyChosen ? isPrivate : null,
+    hasPrivateDuplicate: false,
   };
 }
 
@@ -79,7 +84,6 @@ export function renameConditionInput(input: ConditionInput, name: string): Condi
   return { ...input, name, icdCode: "", isPrivate: input.isPrivate || null };
 }
 
-/** A repeat of a private condition would reveal it, so it is private unless that was declined. */
 export function inheritPrivacy(
   input: ConditionInput,
   otherConditions: Condition[],
@@ -88,5 +92,5 @@ export function inheritPrivacy(
     { name: input.name, icdCode: parseIcdCode(input.icdCode) },
     otherConditions.filter(({ isPrivate }) => isPrivate),
   );
-  return privateDuplicate && input.isPrivate === null ? { ...input, isPrivate: true } : input;
+  return { ...input, hasPrivateDuplicate: privateDuplicate !== undefined };
 }
