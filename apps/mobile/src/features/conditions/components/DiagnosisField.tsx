@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from "../../../components/fields/TextF
 import { spacing } from "../../../theme";
 import { ConditionSuggestions } from "./ConditionSuggestions";
 
-export type DiagnosisFieldProps = Omit<TextFieldProps, "onFocus" | "onSubmitEditing"> & {
+export type DiagnosisFieldProps = Omit<TextFieldProps, "onSubmitEditing"> & {
   value: string;
   onChangeText: (text: string) => void;
   /** This patient's own conditions come first. Null suggests from the catalogue alone. */
@@ -20,6 +20,8 @@ type Props = DiagnosisFieldProps & {
   /** The part of `value` to find suggestions for. Defaults to its last diagnosis. */
   searchText?: string;
   requiresCode?: boolean;
+  /** For a form with several of these fields, which shows the suggestions of one at a time. */
+  hidesSuggestions?: boolean;
   /** Replaces the default, which enters the suggestion's name and code as the last diagnosis. */
   onSelectSuggestion?: (suggestion: ConditionSuggestion) => void;
 };
@@ -31,7 +33,9 @@ export function DiagnosisField({
   patientId,
   searchText,
   requiresCode,
+  hidesSuggestions,
   onSelectSuggestion,
+  onFocus,
   ...fieldProps
 }: Props): ReactElement {
   // A blur does not clear it, because a blur can come before the tap on a suggestion lands.
@@ -52,7 +56,8 @@ export function DiagnosisField({
         enterKeyHint="done"
         {...fieldProps}
         value={value}
-        onFocus={() => {
+        onFocus={(event) => {
+          onFocus?.(event);
           if (value === "") setIsSuggesting(true);
         }}
         onChangeText={(text) => {
@@ -61,7 +66,7 @@ export function DiagnosisField({
         }}
         onSubmitEditing={() => setIsSuggesting(false)}
       />
-      {isSuggesting && (
+      {isSuggesting && !hidesSuggestions && (
         <ConditionSuggestions
           text={searchText ?? lastText}
           patientId={patientId}

@@ -19,6 +19,8 @@ import { useGetSuggestionsQuery } from "../../suggestions/api";
 import { LastExamRequestCard } from "./LastExamRequestCard";
 import { SuggestionChips } from "./SuggestionChips";
 
+type ItemFieldPath = `${number}.${keyof ExamItem}`;
+
 export function ExamEditor({
   body: { examItems },
   onChange,
@@ -28,7 +30,7 @@ export function ExamEditor({
   const { t } = useTranslation("editors");
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
   // A blur does not clear it, since a tap on a suggestion can blur the field before it lands.
-  const [suggestingIndex, setSuggestingIndex] = useState<number | null>(null);
+  const [suggestingPath, setSuggestingPath] = useState<ItemFieldPath | null>(null);
   const earlierNames = useGetSuggestionsQuery().currentData?.examNames ?? [];
   const suggestedNames = listMissingExams(
     examItems,
@@ -48,19 +50,19 @@ export function ExamEditor({
     });
   }
 
-  function typeName(index: number, examName: string): void {
-    setSuggestingIndex(index);
-    updateItem(index, { examName });
+  function typeText(index: number, fieldName: keyof ExamItem, text: string): void {
+    setSuggestingPath(`${index}.${fieldName}`);
+    updateItem(index, { [fieldName]: text });
   }
 
   function selectName(index: number, examName: string): void {
-    setSuggestingIndex(null);
+    setSuggestingPath(null);
     updateItem(index, { examName });
   }
 
   function replaceItems(items: ExamItem[]): void {
     setAddedIndex(null);
-    setSuggestingIndex(null);
+    setSuggestingPath(null);
     onChange({ examItems: items });
   }
 
@@ -95,10 +97,10 @@ export function ExamEditor({
               enterKeyHint="done"
               value={item.examName}
               error={errors[`examItems.${index}.examName`]}
-              onFocus={() => setSuggestingIndex(index)}
-              onChangeText={(examName) => typeName(index, examName)}
+              onFocus={() => setSuggestingPath(`${index}.examName`)}
+              onChangeText={(text) => typeText(index, "examName", text)}
             />
-            {index === suggestingIndex && (
+            {suggestingPath === `${index}.examName` && (
               <SuggestionChips
                 text={item.examName}
                 presets={suggestedNames}
@@ -111,7 +113,9 @@ export function ExamEditor({
               patientId={target?.patientId ?? null}
               value={item.indication}
               error={errors[`examItems.${index}.indication`]}
-              onChangeText={(indication) => updateItem(index, { indication })}
+              hidesSuggestions={suggestingPath !== `${index}.indication`}
+              onFocus={() => setSuggestingPath(`${index}.indication`)}
+              onChangeText={(text) => typeText(index, "indication", text)}
             />
           </Card>
         );
