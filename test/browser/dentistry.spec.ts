@@ -91,6 +91,57 @@ test("a finished plan leaves the summary, and returns when a tick is undone", as
   await expect(getPlanCard(page)).toHaveAccessibleName(/3 of 4 done/);
 });
 
+test("an archived plan leaves the summary, and is restored from the timeline", async ({ page }) => {
+  await signIn(page, (await createDentalPatient()).account);
+  await openPatient(page);
+  await getPlanCard(page).click();
+  await pressButton(page, "Archive plan");
+  await pressButton(page, "Archive");
+  await pressButton(page, "Back");
+  const archivingRow = page.getByRole("button", { name: /^Treatment plan archived/ });
+  await expect(archivingRow).toBeVisible();
+  await expect(getPlanCard(page)).toBeHidden();
+
+  await archivingRow.click();
+  await pressButton(page, "Restore plan");
+  await pressButton(page, "Restore");
+  await pressButton(page, "Back");
+
+  await expect(getPlanCard(page)).toBeVisible();
+});
+
+test("a tick that is undone offline gives way to the visit before it", async ({
+  page,
+  context,
+}) => {
+  const { account, patient, plan } = await createDentalPatient();
+  await createNote(account, patient.id, { text: "First assessment" });
+  await tickRow(account, plan, 0);
+  await signIn(page, account);
+  await openPatient(page);
+  await getPlanCard(page).click();
+  await pressRow(page, "Scaling");
+  await context.setOffline(true);
+
+  await pressButton(page, "Undo");
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("button", { name: /^Last visit.*First assessment/ })).toBeVisible();
+});
+
+test("a row that is ticked on its tooth stays there", async ({ page }) => {
+  await signIn(page, (await createDentalPatient()).account);
+  await openPatient(page);
+  await page.getByRole("tab", { name: "Teeth" }).click();
+  await pressButton(page, "Tooth 38, Planned");
+  await pressRow(page, "Surgical extraction");
+
+  await page.getByRole("button", { name: "Mark as done" }).dblclick();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("checkbox")).toBeChecked();
+});
+
 test("a tooth on the chart opens its own entries", async ({ page }) => {
   const { account, patient, plan } = await createDentalPatient();
   await tickRow(account, plan, 1);
