@@ -8,7 +8,12 @@ import {
   type Localized,
 } from "../common";
 import type { Condition } from "../conditions";
-import { formatDatedValue, formatMeasurementName, isMeasurementCode } from "../measurements";
+import {
+  formatDatedValue,
+  formatDerivation,
+  formatMeasurementName,
+  isMeasurementCode,
+} from "../measurements";
 import { formatAllergies } from "../patients";
 import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
 import { formatStatedCondition, isStatedByDefault } from "./conditionTicks";
@@ -130,7 +135,10 @@ function findValueField(key: string): MergeField | undefined {
   return {
     getValue({ latestValues = [] }, language) {
       const value = findLatestValue(latestValues, key);
-      return value ? formatDatedValue(value, value.latest, language, "long") : null;
+      if (!value) return null;
+      const datedValue = formatDatedValue(value, value.latest, language, "long");
+      const derivation = formatDerivation(value.latest, language, "long");
+      return derivation ? `${datedValue} [${derivation}]` : datedValue;
     },
     describeAbsence(placeholder, { latestValues }) {
       if (!latestValues) return formatNotLoadedMessage(placeholder);

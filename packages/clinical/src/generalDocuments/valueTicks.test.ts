@@ -72,6 +72,12 @@ describe("a value's merge field", () => {
     expect(resolveMergeFields(text, {}, context)).toBe(expectedText);
   });
 
+  it("says what an eGFR was worked out from", () => {
+    expect(resolveMergeFields("{{latest.egfr}}", {}, context)).toMatch(
+      /\(5 January 2027\) \[From creatinine 1\.10? mg\/dL .*CKD-EPI 2021\]$/,
+    );
+  });
+
   it("blocks issue when it has no value", () => {
     expect(findMergeProblem("{{latest.weight}}", {}, context)?.en).toBe(
       "Weight has no value on record. Add one, or remove {{latest.weight}}.",
