@@ -21,10 +21,10 @@ const EXEMPT_RANGES: CodeRange[] = [["F17"], ["F45.8"], ["F51"], ["F80", "F83"]]
 /** Parts of folded words, for the forms that no catalogue term has: "depressivo", "neurossífilis". */
 // prettier-ignore
 const SENSITIVE_WORD_STEMS = [
-  "soropositiv", "htlv", "sifil", "syphil", "gonoc",
+  "soropositiv", "htlv", " prep ", " tarv ", "sifil", "syphil", "gonoc",
   "depressiv", "ansios", "esquizo", "schizo", "psicot", "psychot", "psiquiatr", "psychiatr",
-  "autis", "personalidade", "personality", "afetivo", "affective",
-  "alcool", "alcohol", "etilis", "maconha", "cannabis", "dependente quimic",
+  "autis", "personalidade", "personality", "afetivo", "affective", "borderline", "anorex",
+  "alcool", "alcohol", "etilis", "maconha", "cannabis", " crack ", "dependente quimic",
   "suicid", "automutil", "violenc", "estupro", "abus", "abort",
   "sexual", "eretil", "ejacul",
 ];
