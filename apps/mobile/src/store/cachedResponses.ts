@@ -1,11 +1,7 @@
 import { drugRulesSchema } from "@rubrica/clinical/alerts";
 import { createPageSchema } from "@rubrica/clinical/common";
 import { dentalChartSchema, procedureFeeSchema } from "@rubrica/clinical/dentistry";
-import {
-  documentListItemSchema,
-  documentSchema,
-  lastExamRequestSchema,
-} from "@rubrica/clinical/documents";
+import { documentListItemSchema, documentSchema } from "@rubrica/clinical/documents";
 import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
 import { historyPageSchema } from "@rubrica/clinical/history";
@@ -27,7 +23,6 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients/:id/history": historyPageSchema,
   "/patients/:id/measurements": createPageSchema(measurementSeriesSchema),
   "/patients/:id/medications": medicineListSchema,
-  "/patients/:id/last-exam-request": lastExamRequestSchema,
   "/patients/:id/teeth": dentalChartSchema,
   "/documents": createPageSchema(documentListItemSchema),
   "/documents/:id": documentSchema,

@@ -86,6 +86,9 @@ export function formatAge(
   return `${formatCount(monthCount, "month")} ${formatCount(dayCount, "day")}`;
 }
 
+/** From this age, doses and the eGFR equation are an adult's. */
+export const ADULT_AGE = 18;
+
 export function isYoungerThan(
   yearCount: number,
   birthDate: CalendarDate,

@@ -49,6 +49,14 @@ export function resolveIngredients(text: string): Ingredient[] {
   return resolveDrug(text).ingredients;
 }
 
+/** The listed names in `text` other than brands. */
+export function listGenericNames(text: string): string[] {
+  return parseDrugName(text)
+    .flatMap((part) => part.values)
+    .filter(({ kind }) => kind !== "brand")
+    .map(({ name }) => name);
+}
+
 /**
  * The leading name of each unrecognised component, without strength, form or trailing free text.
  * No other typed text may be sent to an outside service.

@@ -1,4 +1,10 @@
-import { addCalendarMonths, countDaysBetween, isYoungerThan, type CalendarDate } from "../common";
+import {
+  addCalendarMonths,
+  ADULT_AGE,
+  countDaysBetween,
+  isYoungerThan,
+  type CalendarDate,
+} from "../common";
 import type { Patient } from "../patients";
 import { MEASUREMENT_DEFINITIONS, type MeasurementCode } from "./catalog";
 import type { MeasurementPoint } from "./series";
@@ -6,7 +12,6 @@ import type { Comparator, Measurement } from "./values";
 
 export type Demographics = Pick<Patient, "birthDate" | "sex">;
 
-const ADULT_AGE = 18;
 const ADULT_BMI_AGE = 20;
 const RECENT_HEIGHT_DAYS = 30;
 

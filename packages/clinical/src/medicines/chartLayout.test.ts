@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import {
   buildAction,
+  buildOutsideMedicine,
   buildPrescription,
   deriveList,
 } from "../../../../test/support/medicineHistory";
@@ -101,6 +102,7 @@ describe("doses", () => {
     [{ dose: "2 tablets" }, ["500 mg, 1 tablet", "500 mg, 2 tablets"]],
     [{ frequency: "duas vezes ao dia" }, ["500 mg, 1×/d", "500 mg, 2×/d"]],
     [{ frequency: "Every 8 hours" }, ["500 mg, 1×/d", "500 mg, 8/8 h"]],
+    [{ drugName: "Metformin XR" }, ["Metformin 500 mg", "Metformin XR 500 mg"]],
     [{ frequency: "With meals" }, ["500 mg, 1×/d", "500 mg, With meals"]],
   ])("after the change %j, the bars read %j", (change, expectedLabels) => {
     const [metformin] = layOutMetformin({}, change);
@@ -118,6 +120,15 @@ describe("doses", () => {
       doses: "500 mg + 850 mg",
       segments: [{ laneIndex: 0 }, { laneIndex: 1 }],
     });
+  });
+
+  test("a supply of another prescriber's dose is no second dose", () => {
+    const supply = { ...METFORMIN, continuousUse: false, durationDays: 30 };
+    const list = deriveList("2027-12-01", [
+      buildOutsideMedicine("2027-01-01", METFORMIN),
+      buildPrescription("2027-03-01", { ...supply, relationToCurrent: "adds" }),
+    ]);
+    expect(layOutChart(list, null, "en").rows[0]?.doses).toBe("500 mg");
   });
 
   test("a long sequence keeps its latest doses", () => {

@@ -5,10 +5,12 @@ import {
   type CalendarDate,
   type Language,
 } from "../common";
+import { isBridgingSupply } from "./bridgingSupply";
 import { splitIntoSteps } from "./courseSteps";
 import { listDoseLabels } from "./doseLabels";
-import { listAllMedicines, type Medicine, type MedicineList } from "./medicine";
-import { formatCourseOutcome, formatStrengthAndDose } from "./medicineLines";
+import { isOutsideCourse, listAllMedicines, type Medicine, type MedicineList } from "./medicine";
+import { getNameVariantKey } from "./medicineKeys";
+import { formatCourseOutcome, formatMedicineName, formatStrengthAndDose } from "./medicineLines";
 import {
   findGaps,
   listTreatmentPeriods,
@@ -76,16 +78,36 @@ function toGapSegment(gap: DateRange, language: Language): DatedSegment {
   return { ...gap, kind: "gap", doseLabel: "", isChanged: false, isStopped: false, description };
 }
 
+/** A supply in a lane of its own would read as a second dose. */
+function dropBridgingSupplies(periods: TreatmentPeriod[]): TreatmentPeriod[] {
+  const bridgedPeriods = periods.filter((period) => isOutsideCourse(period) || !period.endDate);
+  return periods.filter(
+    (period) =>
+      !bridgedPeriods.some(
+        (other) => other.startDate <= period.startDate && isBridgingSupply(period, other),
+      ),
+  );
+}
+
+/** A row has one name, so each dose carries its own where the names state different products. */
+function addProductNames(steps: TreatmentPeriod[]): TreatmentPeriod[] {
+  const drugNames = [...new Set(steps.map((step) => step.drugName))];
+  if (new Set(drugNames.map(getNameVariantKey)).size <= 1) return steps;
+  return steps.map((step) => ({ ...step, strength: formatMedicineName(step) }));
+}
+
 function listSegments(
   medicines: Medicine[],
   today: CalendarDate,
   language: Language,
 ): DatedSegment[] {
   const periodLists = medicines.map(listTreatmentPeriods);
-  const steps = periodLists
-    .flat()
-    .flatMap((period) => splitIntoSteps(period, today))
-    .filter(({ status }) => status !== "not-started");
+  const steps = addProductNames(
+    periodLists
+      .flatMap(dropBridgingSupplies)
+      .flatMap((period) => splitIntoSteps(period, today))
+      .filter(({ status }) => status !== "not-started"),
+  );
   const doseLabels = listDoseLabels(steps, language);
   return [
     ...steps.map((step, index) => toPeriodSegment(step, doseLabels[index] ?? "", language)),

@@ -70,6 +70,48 @@ describe("the last regimen", () => {
   });
 });
 
+describe("a name that says more than the ingredient", () => {
+  const events = [buildPrescription("2027-01-01", { drugName: "Glifage", strength: "500 mg" })];
+
+  test.each(["Metformina", "glifage", "Metformin 500mg", "Metformina 500 comprimidos"])(
+    "%j gets the regimen of that product",
+    (drugName) => expect(findStrengths(drugName, events)).toEqual(["500 mg"]),
+  );
+
+  test.each(["Metformina 850", "Glifage XR", "Metformina solução oral", "Glucophage"])(
+    "%j gets no regimen of another product",
+    (drugName) => expect(findItems(drugName, events)).toBeUndefined(),
+  );
+
+  test("gets no regimen of another salt", () => {
+    const tartrate = buildPrescription("2027-01-01", { drugName: "Metoprolol tartarato" });
+    expect(findItems("Metoprolol succinato", [tartrate])).toBeUndefined();
+  });
+});
+
+describe("no regimen is offered", () => {
+  const first = buildPrescription("2027-01-01", LOSARTAN);
+  const plannedIncrease = buildPrescription("2027-05-20", {
+    ...HIGHER_LOSARTAN,
+    startDate: "2027-07-01",
+    relationToCurrent: "replaces",
+  });
+
+  test("while a dose has yet to start", () => {
+    expect(findItems("Losartan", [first, plannedIncrease])).toBeUndefined();
+  });
+
+  test("for a dose that was stopped before its start", () => {
+    const stop = buildAction("2027-05-21", plannedIncrease, { reason: "no-longer-needed" });
+    expect(findItems("Losartan", [plannedIncrease, stop])).toBeUndefined();
+  });
+
+  test("while the records disagree on the dose", () => {
+    const events = [first, buildOutsideMedicine("2027-02-01", HIGHER_LOSARTAN)];
+    expect(findItems("Losartan", events)).toBeUndefined();
+  });
+});
+
 describe("a regimen of several parts", () => {
   const titration = buildPrescription("2027-01-01", ...TITRATION);
   const morningDose = buildPrescription("2027-01-01", HIGHER_LOSARTAN);
@@ -95,6 +137,28 @@ describe("a regimen of several parts", () => {
 
   test("has both doses that are taken together", () => {
     expect(findStrengths("Losartan", [morningDose, eveningDose])).toEqual(["100 mg", "50 mg"]);
+  });
+
+  test("starts both doses at once if they were stopped together", () => {
+    const stop = buildAction("2027-03-01", eveningDose, { reason: "patient-choice" });
+    expect(findItems("Losartan", [morningDose, eveningDose, stop])).toMatchObject([
+      { strength: "100 mg", startDate: null },
+      { strength: "50 mg", startDate: null },
+    ]);
+  });
+
+  test("has the as-needed dose that is taken beside a continuous one", () => {
+    const prescription = buildPrescription(
+      "2027-01-01",
+      { drugName: "Clonazepam", strength: "2 mg", continuousUse: true },
+      { drugName: "Clonazepam", strength: "0.5 mg", asNeeded: true, takenTogether: true },
+    );
+    expect(findStrengths("Clonazepam", [prescription])).toEqual(["2 mg", "0.5 mg"]);
+  });
+
+  test("has a dose once though another prescriber supplies it too", () => {
+    const outside = buildOutsideMedicine("2027-02-01", HIGHER_LOSARTAN);
+    expect(findStrengths("Losartan", [morningDose, outside])).toEqual(["100 mg"]);
   });
 
   test("lacks an added dose that was stopped", () => {

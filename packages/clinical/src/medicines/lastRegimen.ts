@@ -1,14 +1,16 @@
 import { hasVisibleText, type CalendarDate } from "../common";
 import { getIngredientKey, shiftStartDate, type PrescriptionItem } from "../documents";
-import { hasSameIngredients, isSameMedicine } from "./itemComparison";
+import { isBridgingSupply } from "./bridgingSupply";
+import { hasSameIngredients, isSameRegimen } from "./itemComparison";
 import {
+  isActiveCourse,
   isOutsideCourse,
   listAllCourses,
   listAllMedicines,
   type Course,
   type MedicineList,
 } from "./medicine";
-import { getMedicineKeys } from "./medicineKeys";
+import { hasProductWords, listProductWords } from "./productWords";
 import { isRunningContinuously, toRenewalItems } from "./renewal";
 import { compareByStart } from "./treatmentPeriods";
 
@@ -17,13 +19,6 @@ export type LastRegimen = {
   course: Course;
   items: PrescriptionItem[];
 };
-
-/** "Diclofenac" names the tablets and the gel, and "Diclofenac gel" only the gel. */
-function namesMedicine(item: PrescriptionItem, medicine: Course): boolean {
-  if (!hasSameIngredients(item, medicine)) return false;
-  const { routeKind } = getMedicineKeys(item);
-  return routeKind === null || routeKind === getMedicineKeys(medicine).routeKind;
-}
 
 /** A reaction counts even if its own prescription was cancelled, unless the drug was restarted since. */
 function isFollowedByReaction(course: Course, { reactions }: MedicineList): boolean {
@@ -37,48 +32,69 @@ function isFollowedByReaction(course: Course, { reactions }: MedicineList): bool
   );
 }
 
-/** True for a dose that is taken beside `lastCourse`, or that was signed with it and not withdrawn alone. */
-function belongsToRegimen(course: Course, lastCourse: Course): boolean {
-  if (course.id === lastCourse.id) return true;
-  if (isRunningContinuously(lastCourse))
-    return isRunningContinuously(course) && !course.needsReview;
-  return (
-    !isOutsideCourse(course) &&
-    course.documentId === lastCourse.documentId &&
-    course.status !== "not-started" &&
-    (course.stopDate === null || course.stopDate === lastCourse.stopDate)
-  );
+function isSignedWith(course: Course, other: Course): boolean {
+  return !isOutsideCourse(course) && course.documentId === other.documentId;
 }
 
-/** Courses of one prescription keep the days between their starts. */
+/** True for a dose that is taken or was stopped with `lastCourse`, or was signed with it and not withdrawn. */
+function belongsToRegimen(course: Course, lastCourse: Course): boolean {
+  if (course.id === lastCourse.id || isActiveCourse(course)) return true;
+  if (isRunningContinuously(lastCourse) || course.status === "not-started") return false;
+  if (course.status === "stopped") {
+    const isSameDay = course.stopDate === lastCourse.stopDate;
+    return (
+      course.actionId === lastCourse.actionId || (isSameDay && isSignedWith(course, lastCourse))
+    );
+  }
+  const isReplaced = course.supersededBy && course.supersededBy.documentId !== course.documentId;
+  return isSignedWith(course, lastCourse) && !isReplaced;
+}
+
+/** True when `ownCourse` prescribes the dose that `course` records, and is no second dose. */
+function isSuppliedBy(course: Course, ownCourse: Course): boolean {
+  if (isOutsideCourse(ownCourse)) return false;
+  return isOutsideCourse(course)
+    ? isSameRegimen(course, ownCourse)
+    : isBridgingSupply(ownCourse, course);
+}
+
+/** Courses of one prescription keep the days between their starts. `courses` are oldest first. */
 function repeatCourses(courses: Course[], today: CalendarDate): PrescriptionItem[] {
-  if (courses.every(isRunningContinuously)) return courses.flatMap(toRenewalItems);
-  const firstDate = courses[0]?.startDate ?? today;
-  return courses.flatMap((course) =>
-    toRenewalItems(course).map((item) =>
+  return courses.flatMap((course) => {
+    const items = toRenewalItems(course);
+    if (isRunningContinuously(course)) return items;
+    const firstCourse = courses.find((other) => isSignedWith(course, other)) ?? course;
+    return items.map((item) =>
       item.followsPrevious
         ? item
-        : shiftStartDate({ ...item, startDate: course.startDate }, firstDate, today),
-    ),
-  );
+        : shiftStartDate({ ...item, startDate: course.startDate }, firstCourse.startDate, today),
+    );
+  });
 }
 
 /**
- * The patient's latest regimen of the medicine that `item` names, with every dose and step.
- * Null if there is none, or if an adverse reaction followed it.
+ * The patient's latest regimen of the product that `item` names, with every dose and step. Null if
+ * there is none, an adverse reaction followed it, or one of its doses is upcoming or awaits review.
  */
 export function findLastRegimen(item: PrescriptionItem, list: MedicineList): LastRegimen | null {
-  const medicines = listAllMedicines(list).filter((medicine) => namesMedicine(item, medicine));
+  const medicines = listAllMedicines(list).filter((medicine) => hasSameIngredients(item, medicine));
+  const productWords = listProductWords(item.drugName);
   // `courses` holds what stands, so a dose that was added and withdrawn since is no candidate.
   const [lastCourse] = medicines
     .flatMap((medicine) => medicine.courses)
+    .filter((course) => course.status !== "not-started" && hasProductWords(course, productWords))
     .sort((first, second) => compareByStart(second, first));
   if (!lastCourse || isFollowedByReaction(lastCourse, list)) return null;
   if (!hasVisibleText(lastCourse.strength + lastCourse.dose + lastCourse.frequency)) return null;
 
-  const courses = medicines
-    .flatMap(listAllCourses)
-    .filter((course) => belongsToRegimen(course, lastCourse) && isSameMedicine(course, lastCourse))
+  const rowKey = medicines.find((medicine) => medicine.courses.includes(lastCourse))?.key;
+  const rowCourses = medicines.filter(({ key }) => key === rowKey).flatMap(listAllCourses);
+  if (rowCourses.some(({ status, needsReview }) => status === "upcoming" || needsReview))
+    return null;
+
+  const regimenCourses = rowCourses.filter((course) => belongsToRegimen(course, lastCourse));
+  const courses = regimenCourses
+    .filter((course) => !regimenCourses.some((other) => isSuppliedBy(course, other)))
     .sort(compareByStart);
-  return { course: lastCourse, items: repeatCourses(courses, list.today) };
+  return { course: courses.at(-1) ?? lastCourse, items: repeatCourses(courses, list.today) };
 }

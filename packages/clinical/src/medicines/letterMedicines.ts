@@ -2,7 +2,7 @@ import { joinParts, type CalendarDate, type Language } from "../common";
 import { formatStepsName, groupSteps, type PrescriptionItem } from "../documents";
 import { createTickId } from "../generalDocuments";
 import type { LetterMedicine } from "../printouts";
-import { isSameRegimen } from "./itemComparison";
+import { isBridgingSupply } from "./bridgingSupply";
 import { formatFirstReleaseLine, formatLetterLine } from "./letterLines";
 import {
   isActiveCourse,
@@ -13,7 +13,6 @@ import {
 } from "./medicine";
 import { getMedicineKeys } from "./medicineKeys";
 import { formatMedicineName, formatRegimen } from "./medicineLines";
-import { normalizeInstructions } from "./regimenSpelling";
 
 /** Derived from the content, because a renewal, a correction and each save of a draft change item ids. */
 function getTickId(firstStep: PrescriptionItem): string {
@@ -31,23 +30,8 @@ function makeIdsUnique(medicines: LetterMedicine[]): LetterMedicine[] {
   });
 }
 
-function outlasts(course: Course, supply: Course): boolean {
-  if (course.endDate === supply.endDate) return course.documentId === null;
-  return course.endDate === null || (supply.endDate !== null && course.endDate > supply.endDate);
-}
-
-/** True when `supply` only provides more of what the patient already takes under `course`. */
-function isBridgingSupply(supply: Course, course: Course): boolean {
-  return (
-    supply.documentId !== null &&
-    supply.documentId !== course.documentId &&
-    [supply, course].every((each) => isActiveCourse(each) && each.steps.length === 0) &&
-    outlasts(course, supply) &&
-    ["", normalizeInstructions(course.instructions)].includes(
-      normalizeInstructions(supply.instructions),
-    ) &&
-    isSameRegimen(supply, course)
-  );
+function isRunningSupply(supply: Course, course: Course): boolean {
+  return isActiveCourse(supply) && isActiveCourse(course) && isBridgingSupply(supply, course);
 }
 
 function toLetterMedicine(
@@ -80,9 +64,9 @@ function toLetterMedicine(
 export function listLetterMedicines(list: MedicineList, language: Language): LetterMedicine[] {
   const medicines = [...listActiveMedicines(list), ...list.upcoming].flatMap(({ courses }) =>
     courses
-      .filter((course) => !courses.some((other) => isBridgingSupply(course, other)))
+      .filter((course) => !courses.some((other) => isRunningSupply(course, other)))
       .map((course) => {
-        const supplies = courses.filter((other) => isBridgingSupply(other, course));
+        const supplies = courses.filter((other) => isRunningSupply(other, course));
         return toLetterMedicine(course, supplies, language, list.today);
       }),
   );

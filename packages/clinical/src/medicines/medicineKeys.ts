@@ -50,6 +50,13 @@ function getRouteKind({ route, form, drugName }: PrescriptionItem): string | nul
   return FORM_PATTERNS_BY_ROUTE_KIND.find(([, pattern]) => pattern.test(formText))?.[0] ?? null;
 }
 
+/** Differs between names of one drug that state another strength or release, such as "Metformin XR". */
+export function getNameVariantKey(drugName: string): string {
+  const foldedName = foldText(drugName);
+  const strength = (foldedName.match(STRENGTH_IN_NAME) ?? []).join("+");
+  return [normalizeSpelling(strength), MODIFIED_RELEASE.test(foldedName)].join("|");
+}
+
 export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
   const foldedName = foldText(item.drugName);
   const strength = item.strength || (foldedName.match(STRENGTH_IN_NAME) ?? []).join("+");

@@ -6,7 +6,7 @@ import {
   buildPrescription,
   deriveList,
 } from "../../../../test/support/medicineHistory";
-import { createRenewalBody, listRenewableCourses } from "./renewal";
+import { createDoseChangeBody, createRenewalBody, listRenewableCourses } from "./renewal";
 
 const TODAY = "2027-03-01";
 const LOSARTAN = buildItem({
@@ -24,6 +24,20 @@ test("a renewal carries every field except the earlier relation", () => {
     buildPrescription(TODAY, { ...LOSARTAN, relationToCurrent: "replaces" }),
   ]);
   expect(createRenewalBody(listRenewableCourses(list)).prescriptionItems).toEqual([LOSARTAN]);
+});
+
+test("a dose change continues a taper from today's step", () => {
+  const steps = ["60 mg", "40 mg", "20 mg"].map((strength, index) => ({
+    drugName: "Prednisone",
+    strength,
+    durationDays: 5,
+    followsPrevious: index > 0,
+  }));
+  const [course] = deriveList(TODAY, [buildPrescription("2027-02-22", ...steps)]).current;
+  expect(createDoseChangeBody(course!, TODAY).prescriptionItems).toMatchObject([
+    { strength: "40 mg", followsPrevious: false, startDate: null },
+    { strength: "20 mg", followsPrevious: true },
+  ]);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import {
   type DocumentBody,
   type PrescriptionItem,
 } from "../documents";
+import { getStepIndex } from "./courseSteps";
 import { isSameMedicine, isSameRegimen } from "./itemComparison";
 import {
   isActiveCourse,
@@ -69,6 +70,14 @@ export function toRenewalItems(course: Course): PrescriptionItem[] {
 
 export function createRenewalBody(courses: Course[]): DocumentBody {
   return { ...createEmptyBody("prescription"), prescriptionItems: courses.flatMap(toRenewalItems) };
+}
+
+/** As a renewal, but a taper continues from the step of `today` and does not start over. */
+export function createDoseChangeBody(course: Course, today: CalendarDate): DocumentBody {
+  const steps = course.steps
+    .slice(getStepIndex(course, today))
+    .map((step, index) => ({ ...step, followsPrevious: index > 0 }));
+  return createRenewalBody([{ ...course, steps }]);
 }
 
 function renewsOrReplaces(item: PrescriptionItem, course: Course, isOnlyDose: boolean): boolean {

@@ -1,48 +1,68 @@
-import type { CalendarDate } from "../common";
-import type { PrescriptionItem } from "../documents";
+import { addCalendarDays, type CalendarDate } from "../common";
+import { getLastCoveredDay, type PrescriptionItem } from "../documents";
+import { isBridgingSupply } from "./bridgingSupply";
 import { getStepIndex } from "./courseSteps";
-import { listAllMedicines, type MedicineList } from "./medicine";
-import { listTreatmentPeriods, type TreatmentPeriod } from "./treatmentPeriods";
+import { isSameRegimen } from "./itemComparison";
+import { listAllCourses, listAllMedicines, type Course, type MedicineList } from "./medicine";
+import { compareByStart } from "./treatmentPeriods";
 
 type TakenDose = {
   courseId: string;
-  /** Of a taper, the step of that day. */
+  /** As it was prescribed for that day. Of a taper, that day's step. */
   item: PrescriptionItem;
   /** Whether it started or ended on that day, or else has no duration to say that it was still taken. */
   remark: "started" | "ended" | "unstated" | null;
 };
 
-export function listAllTreatmentPeriods(list: MedicineList): TreatmentPeriod[] {
-  return listAllMedicines(list).flatMap(listTreatmentPeriods);
+function isWithdrawnOn(course: Course, date: CalendarDate): boolean {
+  return course.status === "stopped"
+    ? course.stopDate === date
+    : course.supersededBy?.date === date;
 }
 
-function isWithdrawnOn(period: TreatmentPeriod, date: CalendarDate): boolean {
-  return period.status === "stopped"
-    ? period.stopDate === date
-    : period.supersededBy?.date === date;
+function isTakenOn(course: Course, date: CalendarDate): boolean {
+  if (course.status === "not-started" || course.startDate > date) return false;
+  if (isWithdrawnOn(course, date)) return course.status !== "renewed";
+  return course.endDate === null || course.endDate >= date;
 }
 
-function isTakenOn(period: TreatmentPeriod, date: CalendarDate): boolean {
-  if (period.startDate > date) return false;
-  return period.endDate === null || period.endDate >= date || isWithdrawnOn(period, date);
+/** True when one of `courses` had the regimen of `item` until the day before `date`. */
+function isRenewedOn(item: PrescriptionItem, date: CalendarDate, courses: Course[]): boolean {
+  const previousDate = addCalendarDays(date, -1);
+  return courses.some(
+    (course) =>
+      course.endDate === previousDate &&
+      (course.status === "renewed" || course.status === "ended") &&
+      isSameRegimen(course, item),
+  );
 }
 
-function getRemark(period: TreatmentPeriod, date: CalendarDate): TakenDose["remark"] {
-  if (isWithdrawnOn(period, date)) return "ended";
-  if (period.startDate === date) return "started";
-  return period.status === "unstated" || period.status === "finished" ? "unstated" : null;
+function toTakenDose(course: Course, date: CalendarDate, rowCourses: Course[]): TakenDose {
+  const { id: courseId, startDate, endDate, steps } = course;
+  // A taper that is replaced on the first day of a step never reaches that step.
+  const item = steps[getStepIndex(course, endDate && endDate < date ? endDate : date)] ?? course;
+
+  function getRemark(): TakenDose["remark"] {
+    if (isWithdrawnOn(course, date)) return "ended";
+    if (startDate === date && !isRenewedOn(item, date, rowCourses)) return "started";
+    const isContinuous = course.continuousUse || item.continuousUse;
+    return isContinuous || getLastCoveredDay(item, item.startDate) ? null : "unstated";
+  }
+
+  return { courseId, item, remark: getRemark() };
 }
 
 /**
  * On the day of a dose change both doses are listed, because a value from that day is usually
  * the response to the earlier one.
  */
-export function listTakenDoses(periods: TreatmentPeriod[], date: CalendarDate): TakenDose[] {
-  return periods
-    .filter((period) => isTakenOn(period, date))
-    .map((period) => ({
-      courseId: period.id,
-      item: period.steps[getStepIndex(period, date)] ?? period,
-      remark: getRemark(period, date),
-    }));
+export function listTakenDoses(list: MedicineList, date: CalendarDate): TakenDose[] {
+  return listAllMedicines(list).flatMap((medicine) => {
+    const rowCourses = listAllCourses(medicine);
+    const takenCourses = rowCourses.filter((course) => isTakenOn(course, date));
+    return takenCourses
+      .filter((course) => !takenCourses.some((other) => isBridgingSupply(course, other)))
+      .sort(compareByStart)
+      .map((course) => toTakenDose(course, date, rowCourses));
+  });
 }

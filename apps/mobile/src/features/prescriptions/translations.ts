@@ -41,6 +41,8 @@ export const prescriptionsTranslations = defineTranslations({
     },
     lastRegimen: {
       apply: "Use last regimen",
+      childDose: "Age at the time: {{age}}. Check the dose against today's weight.",
+      offline: "You are offline, so this may have changed since.",
       title: "Last regimen",
     },
     omitted: {
@@ -121,6 +123,8 @@ export const prescriptionsTranslations = defineTranslations({
     },
     lastRegimen: {
       apply: "Usar última posologia",
+      childDose: "Idade na época: {{age}}. Confira a dose com o peso atual.",
+      offline: "Sem conexão: a posologia pode ter mudado.",
       title: "Última posologia",
     },
     omitted: {

@@ -12,6 +12,7 @@ export const resultsTranslations = defineTranslations({
       showList: "Show as list",
     },
     dosing: {
+      egfrNotLoaded: "eGFR not loaded",
       loadingWeight: "Loading the weight…",
       noWeight: "No weight recorded",
       weightNotLoaded: "Weight not loaded",
@@ -56,6 +57,7 @@ export const resultsTranslations = defineTranslations({
       showList: "Ver lista",
     },
     dosing: {
+      egfrNotLoaded: "TFGe não carregada",
       loadingWeight: "Carregando o peso…",
       noWeight: "Peso não registrado",
       weightNotLoaded: "Peso não carregado",

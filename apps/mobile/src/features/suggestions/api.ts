@@ -7,7 +7,11 @@ export const suggestionsApi = baseApi.injectEndpoints({
     // It has no tag: it reloads when a picker or a form opens, not after each draft save.
     getSuggestions: build.query<Suggestions, void>({ query: () => ({ url: "/suggestions" }) }),
     getLastExamRequest: build.query<LastExamRequest, string>({
-      query: (patientId) => ({ url: `/patients/${patientId}/last-exam-request` }),
+      // It loads before the next request is signed, so a stored copy is outdated or even cancelled.
+      query: (patientId) => ({
+        url: `/patients/${patientId}/last-exam-request`,
+        skipOfflineCache: true,
+      }),
       providesTags: (_request, _error, id) => [{ type: "Documents", id }],
     }),
   }),

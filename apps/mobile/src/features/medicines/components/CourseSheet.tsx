@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { CalendarDate } from "@rubrica/clinical/common";
-import { createRenewalBody, type Course } from "@rubrica/clinical/medicines";
+import { createDoseChangeBody, createRenewalBody, type Course } from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -20,7 +20,9 @@ export function CourseSheet({ patientId, course, today, onClose }: Props): React
 
   function prescribeCourse({ isDoseChange }: { isDoseChange: boolean }): void {
     onClose();
-    const initialBody = createRenewalBody([course]);
+    const initialBody = isDoseChange
+      ? createDoseChangeBody(course, today)
+      : createRenewalBody([course]);
     navigation.navigate("DocumentWizard", { patientId, initialBody, isDoseChange });
   }
 

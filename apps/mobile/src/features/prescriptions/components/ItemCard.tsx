@@ -1,5 +1,4 @@
 import type { ClinicalAlert } from "@rubrica/clinical/alerts";
-import type { LastRegimen } from "@rubrica/clinical/medicines";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -11,7 +10,6 @@ import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAler
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";
 import { ItemSummary } from "./ItemSummary";
-import { LastRegimenTile } from "./LastRegimenTile";
 import { bindStep, ScheduleFields, type StepsProps } from "./ScheduleFields";
 import { StepHeader } from "./StepHeader";
 
@@ -20,7 +18,7 @@ type Props = StepsProps & {
   alerts: ClinicalAlert[];
   isUnchecked: boolean;
   question: ReactNode;
-  lastRegimen: LastRegimen | null;
+  regimenOffer: ReactNode;
   isExpanded: boolean;
   onToggle: () => void;
   controls: ReactNode;
@@ -32,7 +30,7 @@ export function ItemCard({
   alerts,
   isUnchecked,
   question,
-  lastRegimen,
+  regimenOffer,
   isExpanded,
   onToggle,
   controls,
@@ -58,7 +56,7 @@ export function ItemCard({
           }
           alerts={alertCards}
           uncheckedNotice={uncheckedNotice}
-          regimenOffer={lastRegimen && <LastRegimenTile regimen={lastRegimen} onApply={onChange} />}
+          regimenOffer={regimenOffer}
         >
           {question}
           <ScheduleFields {...stepsProps} />

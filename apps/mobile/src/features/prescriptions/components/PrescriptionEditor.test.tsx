@@ -157,6 +157,13 @@ describe("the patient's last regimen", () => {
     expect(strengths).toEqual(["40 mg", "20 mg"]);
   });
 
+  it("gives the age at which a child had it", async () => {
+    const { context } = ALLERGIC_TARGET;
+    const patient = { ...context.patient, birthDate: "2022-01-01" };
+    await typeEarlierDrugName({ ...ALLERGIC_TARGET, context: { ...context, patient } });
+    expect(screen.getByText(/^Age at the time: 5 years\./)).toBeVisible();
+  });
+
   it("is not offered over a typed dose", async () => {
     await typeEarlierDrugName(ALLERGIC_TARGET);
     fireEvent.changeText(screen.getByLabelText("Dose"), "2 tablets");

@@ -32,6 +32,7 @@ import { getQuestionErrorPath } from "../openQuestions";
 import { findRegimenOffer } from "../regimenOffer";
 import { CheckStatus } from "./CheckStatus";
 import { ItemCard } from "./ItemCard";
+import { LastRegimenTile } from "./LastRegimenTile";
 import { OmittedMedicines } from "./OmittedMedicines";
 import { QuestionTile } from "./QuestionTile";
 
@@ -91,6 +92,10 @@ export function PrescriptionEditor({
     });
   }
 
+  function replaceSteps(steps: Steps<PrescriptionItem>, newSteps: PrescriptionItem[]): void {
+    setItems(medicines.flatMap((otherSteps) => (otherSteps === steps ? newSteps : otherSteps)));
+  }
+
   function rearrangeMedicines(newMedicines: Steps<PrescriptionItem>[]): void {
     setExpandedIndex(newMedicines.findIndex((steps) => steps === medicines[expandedIndex]));
     setItems(newMedicines.flat());
@@ -126,6 +131,18 @@ export function PrescriptionEditor({
     );
   }
 
+  function renderRegimenOffer(steps: Steps<PrescriptionItem>): ReactElement | null {
+    const regimen = repeatableList && findRegimenOffer(steps[0], items, repeatableList);
+    if (!regimen || !target) return null;
+    return (
+      <LastRegimenTile
+        regimen={regimen}
+        birthDate={target.context.patient.birthDate}
+        onApply={(newSteps) => replaceSteps(steps, newSteps)}
+      />
+    );
+  }
+
   function renderMedicine(steps: Steps<PrescriptionItem>, index: number): ReactElement {
     const itemIndexes = steps.map((step) => items.indexOf(step));
     return (
@@ -139,16 +156,12 @@ export function PrescriptionEditor({
         )}
         isUnchecked={unchecked.some((name) => hasDrugName(steps[0], name))}
         question={itemIndexes.map(renderQuestion)}
-        lastRegimen={repeatableList && findRegimenOffer(steps[0], items, repeatableList)}
+        regimenOffer={index === expandedIndex && renderRegimenOffer(steps)}
         isUndated={target === null}
         canAddStep={!isFull}
         isExpanded={index === expandedIndex}
         onToggle={() => setExpandedIndex(index === expandedIndex ? NO_INDEX : index)}
-        onChange={(newSteps) =>
-          setItems(
-            medicines.flatMap((otherSteps) => (otherSteps === steps ? newSteps : otherSteps)),
-          )
-        }
+        onChange={(newSteps) => replaceSteps(steps, newSteps)}
         controls={
           <ItemControls
             items={medicines}

@@ -1,4 +1,4 @@
-import { isYoungerThan, joinParts } from "@rubrica/clinical/common";
+import { ADULT_AGE, isYoungerThan, joinParts } from "@rubrica/clinical/common";
 import { formatDatedValue, formatMeasurementName } from "@rubrica/clinical/measurements";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
@@ -8,8 +8,6 @@ import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import { MAX_HEADER_FONT_SCALE } from "../../../theme";
 import { useLatestValues } from "../../measurements/hooks/useLatestValues";
-
-const ADULT_AGE = 18;
 
 type Props = { patient: Pick<Patient, "id" | "birthDate"> };
 
@@ -32,9 +30,11 @@ export function DosingValues({ patient }: Props): ReactElement | null {
     return query.error ? t("dosing.weightNotLoaded") : t("dosing.loadingWeight");
   }
 
+  const hasLoadFailed = !latestValues && Boolean(query.error);
   const text = joinParts([
     isChild && (formatLatestValue("weight") ?? describeMissingWeight()),
     formatLatestValue("egfr"),
+    !isChild && hasLoadFailed && t("dosing.egfrNotLoaded"),
   ]);
   if (!text) return null;
 

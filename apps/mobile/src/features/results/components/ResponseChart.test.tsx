@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { listAllTreatmentPeriods } from "@rubrica/clinical/medicines";
 import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { buildPrescription, deriveList } from "../../../../../../test/support/medicineHistory";
@@ -20,11 +19,7 @@ const points = [
   { date: TODAY, value: 7.2 },
 ].map((point) => ({ ...point, entryId: randomUUID(), valueIndex: 0 }));
 const series = { key: "hba1c", code: "hba1c", unit: "%", points };
-const loadedTreatment: Treatment = {
-  list,
-  periods: listAllTreatmentPeriods(list),
-  status: "complete",
-};
+const loadedTreatment: Treatment = { list, status: "complete" };
 
 async function renderChart(treatment = loadedTreatment): Promise<void> {
   await renderInApp(
@@ -54,6 +49,24 @@ test("a screen reader's press gives the latest value", async () => {
   expect(getDetail()).toHaveTextContent(/7\.2%1 Jun 2027/);
 });
 
+test("VoiceOver's double tap gives the latest value", async () => {
+  await renderChart();
+  await fireEventAsync(getPlot(), "accessibilityTap");
+  expect(getDetail()).toHaveTextContent(/7\.2%1 Jun 2027/);
+});
+
+test("a dose comes with its instructions", async () => {
+  const methotrexate = {
+    drugName: "Methotrexate",
+    continuousUse: true,
+    instructions: "Saturdays only",
+  };
+  const weeklyList = deriveList(TODAY, [buildPrescription("2027-01-01", methotrexate)]);
+  await renderChart({ list: weeklyList, status: "complete" });
+  await fireEventAsync.press(getPlot());
+  expect(getDetail()).toHaveTextContent(/Saturdays only/);
+});
+
 test("the arrow reaches another value of the same day", async () => {
   await renderChart();
   await fireEventAsync.press(getPlot());
@@ -62,7 +75,7 @@ test("the arrow reaches another value of the same day", async () => {
 });
 
 test("medicines that are not loaded are not reported as none", async () => {
-  await renderChart({ list: deriveList(TODAY, []), periods: [], status: "notLoaded" });
+  await renderChart({ list: deriveList(TODAY, []), status: "notLoaded" });
   await fireEventAsync.press(getPlot());
   expect(getDetail()).toHaveTextContent(/The medicines are not loaded/);
 });

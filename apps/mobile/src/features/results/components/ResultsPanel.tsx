@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { listLatestValues, type MeasurementSeries } from "@rubrica/clinical/measurements";
+import { listAllMedicines } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -79,7 +80,7 @@ export function ResultsPanel({
             message={t("panel.emptyMessage")}
             action={addAction}
           />
-          {treatment.periods.length > 0 && <CourseChart list={treatment.list} />}
+          {listAllMedicines(treatment.list).length > 0 && <CourseChart list={treatment.list} />}
         </>
       )}
     </View>

@@ -7,7 +7,7 @@ import type { TakenDosesText } from "../describeTakenDoses";
 export function TakenDoses({ lines, notice }: TakenDosesText): ReactElement {
   return (
     <>
-      {lines.map(({ key, name, details }) => (
+      {lines.map(({ key, name, details, instructions }) => (
         <Row key={key} wrap style={styles.line}>
           <AppText variant="label" style={styles.part}>
             {name}
@@ -15,6 +15,11 @@ export function TakenDoses({ lines, notice }: TakenDosesText): ReactElement {
           <AppText variant="secondary" style={styles.part}>
             {details}
           </AppText>
+          {instructions ? (
+            <AppText variant="secondary" style={styles.instructions}>
+              {instructions}
+            </AppText>
+          ) : null}
         </Row>
       ))}
       {notice ? <AppText variant="secondary">{notice}</AppText> : null}
@@ -22,4 +27,8 @@ export function TakenDoses({ lines, notice }: TakenDosesText): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, part: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  part: { flexShrink: 1 },
+  instructions: { width: "100%" },
+});

@@ -25,7 +25,8 @@ const PAGE_SIZE = 20;
 type ValueRow = { point: MeasurementPoint; doses: TakenDosesText };
 
 function joinDoses({ lines, notice }: TakenDosesText): string {
-  return joinParts([...lines.map(({ name, details }) => joinParts([name, details])), notice], "; ");
+  const doses = lines.map((line) => joinParts([line.name, line.details, line.instructions]));
+  return joinParts([...doses, notice], "; ");
 }
 
 type Props = {

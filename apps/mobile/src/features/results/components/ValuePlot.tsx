@@ -74,6 +74,8 @@ export function ValuePlot({
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       onPressIn={recordTouch}
       onPress={selectTouchedPoint}
+      // Without it, VoiceOver touches the centre of the plot.
+      onAccessibilityTap={() => onSelect(points.at(-1))}
       hitSlop={spacing.sm}
       style={styles.plot}
     >

@@ -1,10 +1,4 @@
-import {
-  deriveMedicines,
-  isTruncatedList,
-  listAllTreatmentPeriods,
-  type MedicineList,
-  type TreatmentPeriod,
-} from "@rubrica/clinical/medicines";
+import { deriveMedicines, isTruncatedList, type MedicineList } from "@rubrica/clinical/medicines";
 import { useToday } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { useCompleteMedicines, useMedicines } from "../../medicines/hooks/useMedicines";
@@ -12,7 +6,6 @@ import { useCompleteMedicines, useMedicines } from "../../medicines/hooks/useMed
 export type Treatment = {
   /** Empty while `status` is "notLoaded". */
   list: MedicineList;
-  periods: TreatmentPeriod[];
   status: "complete" | "truncated" | "notLoaded";
 };
 
@@ -24,13 +17,12 @@ export function useTreatment(patientId: string): Treatment {
   const list = useCompleteMedicines(patientId).list ?? recentList;
   if (!list) {
     const emptyList = deriveMedicines({ records: [], actions: [] }, { today });
-    return { list: emptyList, periods: [], status: isLocalOnly ? "complete" : "notLoaded" };
+    return { list: emptyList, status: isLocalOnly ? "complete" : "notLoaded" };
   }
 
   return {
     // A list that was cached on an earlier day would end the axis before today's values.
     list: list.today < today ? { ...list, today } : list,
-    periods: listAllTreatmentPeriods(list),
     status: isTruncatedList(list) ? "truncated" : "complete",
   };
 }
