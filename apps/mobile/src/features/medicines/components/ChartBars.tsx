@@ -46,6 +46,7 @@ export function ChartBars({
     segments.map((segment) => (fitsLabel(segment) ? segment : { ...segment, doseLabel: "" })),
   );
   const listsDoses = fontScale > MAX_CHART_FONT_SCALE || !segments.every(fitsLabel);
+  const isNameInDoses = listsDoses && doses.includes(name);
 
   return (
     <View
@@ -55,7 +56,8 @@ export function ChartBars({
       style={styles.row}
     >
       <AppText variant="label">
-        {name} {listsDoses && <AppText variant="secondary">{doses}</AppText>}
+        {isNameInDoses ? doses : name}{" "}
+        {listsDoses && !isNameInDoses && <AppText variant="secondary">{doses}</AppText>}
       </AppText>
       <View style={styles.lanes}>
         {tickPositions.map((position) => (
