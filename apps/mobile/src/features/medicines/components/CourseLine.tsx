@@ -12,7 +12,7 @@ import { describeCourseStatus } from "../describeCourse";
 
 type Props = { course: Course; today: CalendarDate; onPress: () => void };
 
-/** One line, and a second for anything but the professional's own continuous medicine. */
+/** One line, and more for instructions, or for anything but the professional's own continuous medicine. */
 export function CourseLine({ course, today, onPress }: Props): ReactElement {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
@@ -28,7 +28,7 @@ export function CourseLine({ course, today, onPress }: Props): ReactElement {
   return (
     <Touchable
       role="button"
-      label={joinParts([name, dosage, remark], ", ")}
+      label={joinParts([name, dosage, course.instructions, remark], ", ")}
       accessibilityHint={t("courseSheet.hint")}
       onPress={onPress}
       style={styles.line}
@@ -39,6 +39,11 @@ export function CourseLine({ course, today, onPress }: Props): ReactElement {
       <AppText variant="secondary" style={styles.dosage}>
         {dosage}
       </AppText>
+      {course.instructions ? (
+        <AppText variant="secondary" numberOfLines={2} style={styles.remark}>
+          {course.instructions}
+        </AppText>
+      ) : null}
       {remark ? (
         <AppText
           variant="secondary"
