@@ -13,7 +13,7 @@ type OpeningContext = { patientId: string; navigation: MainNavigation; dispatch:
 type EntryView<Entry> = {
   /** Opens the entry's screen. Without it, the row shows the entry's whole text. */
   open?(entry: Entry, context: OpeningContext): void;
-  /** Replaces the plain excerpt of the entry's summary. */
+  /** Replaces the plain excerpt of the entry's summary, and shows whole. */
   buildSummary?(entry: Entry, language: Language, searchText?: string): ExcerptPart[];
   /** Drawn at the end of the row, inside its touch target. Rows are recycled. */
   Trailing?(props: { patientId: string; entry: Entry }): ReactNode;

@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
@@ -23,6 +24,7 @@ type Props = { patientId: string; onShowValue: (seriesKey: string) => void };
 export function LatestValuesRow({ patientId, onShowValue }: Props): ReactElement | null {
   const { t } = useTranslation("history");
   const language = useLanguage();
+  const isNarrow = useIsNarrowLayout();
   const { latestValues } = useLatestValues(patientId);
   if (!latestValues?.length) return null;
 
@@ -35,22 +37,30 @@ export function LatestValuesRow({ patientId, onShowValue }: Props): ReactElement
         label={joinParts([name, formatDatedValue(value, value.latest, language, "short")], ", ")}
         accessibilityHint={t("facts.valueHint")}
         onPress={() => onShowValue(value.key)}
-        style={styles.value}
+        style={isNarrow ? styles.line : styles.tile}
       >
         <AppText variant="badge" color="textSecondary">
           {formatMeasurementShortName(value, language)}
         </AppText>
-        <AppText variant="cardTitle">
-          {formatMeasuredNumber(value, value.latest, language)}
-          <AppText variant="secondary">{` ${formatMeasurementUnit(value, language)}`}</AppText>
-        </AppText>
+        <View style={styles.quantity}>
+          <AppText variant="cardTitle">
+            {formatMeasuredNumber(value, value.latest, language)}
+          </AppText>
+          <AppText variant="secondary" style={styles.unit}>
+            {formatMeasurementUnit(value, language)}
+          </AppText>
+        </View>
         <AppText variant="secondary">{formatShortDate(value.latest.date, language)}</AppText>
       </Touchable>
     );
   }
 
   return (
-    <View role="group" aria-label={t("facts.values")} style={styles.row}>
+    <View
+      role="group"
+      aria-label={t("facts.values")}
+      style={[styles.row, isNarrow && styles.lines]}
+    >
       {listSummaryValues(latestValues).map(renderValue)}
     </View>
   );
@@ -66,5 +76,22 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
-  value: { flexGrow: 1, maxWidth: "37%" },
+  lines: { gap: 0, paddingVertical: 0 },
+  tile: { flexGrow: 1, flexShrink: 1 },
+  line: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.xs,
+  },
+  quantity: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 3,
+  },
+  unit: { flexShrink: 1 },
 });

@@ -99,7 +99,7 @@ export function TimelineEntryRow({
           <ExcerptText
             parts={summaryParts}
             color="text"
-            numberOfLines={hasScreen ? 4 : undefined}
+            numberOfLines={hasScreen && !view.buildSummary ? 4 : undefined}
             style={isWithdrawn && styles.struck}
           />
         ) : null}
