@@ -200,6 +200,27 @@ describe("merging a phone's entries", () => {
     );
   });
 
+  test("leaves the server's latest values unchanged when there are none", () => {
+    fc.assert(
+      fc.property(entriesArbitrary, patientArbitrary, (stored, patient) => {
+        const storedValues = listLatestValues(buildMeasurementSeries(stored, patient));
+        expect(mergeIntoLatestValues(storedValues, [], patient)).toEqual(storedValues);
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test("keeps a repeated pressure as the latest after a strike in the day's first entry", () => {
+    const firstEntry = buildEntry("2026-01-01", { "blood-pressure": "17x10", weight: "27" });
+    const entries = [firstEntry, buildEntry("2026-01-01", { "blood-pressure": "14x9" })];
+    const storedValues = listLatestValues(buildMeasurementSeries(entries, ADULT));
+    const struckEntry = { ...firstEntry, amendments: [{ valueIndex: 1, date: "2026-01-01" }] };
+
+    expect(mergeIntoLatestValues(storedValues, [struckEntry], ADULT)).toMatchObject([
+      { code: "blood-pressure", latest: { value: 140 }, previous: { value: 170 } },
+    ]);
+  });
+
   test("counts an entry once when the series already holds it", () => {
     const entry = buildEntry("2026-01-01", { weight: "72" });
     const seriesList = buildMeasurementSeries([entry], ADULT);

@@ -13,6 +13,11 @@ export type ValuesEntry = StrikableValues & { id: string; date: CalendarDate };
 
 type Observation = { measurement: Measurement; point: MeasurementPoint };
 
+/** The same for a BMI or an eGFR as for the value that it comes from. */
+export function getValueId({ entryId, valueIndex }: MeasurementPoint): string {
+  return `${entryId}.${valueIndex}`;
+}
+
 function listObservations(entry: ValuesEntry): Observation[] {
   const { id: entryId, date } = entry;
   return entry.values
@@ -67,10 +72,15 @@ function mergeObservations(
   patient: Demographics,
 ): MeasurementSeries[] {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  const keptObservations = observations.filter(
-    ({ point }) => !entriesById.has(point.entryId) && !point.derivation,
-  );
-  const newObservations = [...entriesById.values()].flatMap(listObservations);
+  // A loaded point keeps its index, which is all that orders the points of one day.
+  const keptObservations = observations.filter(({ point }) => {
+    const entry = entriesById.get(point.entryId);
+    return !point.derivation && !(entry && findStrikeDate(entry, point.valueIndex));
+  });
+  const keptIds = new Set(keptObservations.map(({ point }) => getValueId(point)));
+  const newObservations = [...entriesById.values()]
+    .flatMap(listObservations)
+    .filter(({ point }) => !keptIds.has(getValueId(point)));
   const seriesList = groupIntoSeries([...keptObservations, ...newObservations]);
   return [...seriesList, ...deriveSeries(seriesList, patient)].sort((first, second) =>
     compareSeriesKeys(first.key, second.key),
@@ -85,7 +95,7 @@ export function buildMeasurementSeries(
   return mergeObservations([], entries, patient);
 }
 
-/** Adds `entries` to loaded series, in place of any points that they already have there. */
+/** Adds the new values of `entries` to loaded series, and removes their struck ones. */
 export function mergeIntoSeries(
   seriesList: MeasurementSeries[],
   entries: ValuesEntry[],
@@ -118,10 +128,7 @@ export function mergeIntoLatestValues(
   const inputs = observations.flatMap(({ point }) => point.derivation?.inputs ?? []);
   for (const { code, unit, ...input } of inputs) {
     const isListed = [...olderInputs, ...observations].some(
-      ({ point }) =>
-        !point.derivation &&
-        point.entryId === input.entryId &&
-        point.valueIndex === input.valueIndex,
+      ({ point }) => !point.derivation && getValueId(point) === getValueId(input),
     );
     if (!isListed) olderInputs.push({ measurement: { code, unit }, point: input });
   }

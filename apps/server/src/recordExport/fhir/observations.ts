@@ -4,6 +4,7 @@ import {
   findMeasurementDefinition,
   formatDerivation,
   formatMeasurementName,
+  getValueId,
   type MeasuredQuantity,
   type Measurement,
   type MeasurementPoint,
@@ -45,10 +46,6 @@ function toResult(
       },
     ],
   };
-}
-
-function getValueId({ entryId, valueIndex }: MeasurementPoint): string {
-  return `${entryId}.${valueIndex}`;
 }
 
 export function toObservation(
