@@ -1,6 +1,6 @@
 import type { ErrorBody, Page } from "@rubrica/clinical/common";
 import type { HistoryPage } from "@rubrica/clinical/history";
-import type { MeasurementSeries } from "@rubrica/clinical/measurements";
+import { listLatestValues, type MeasurementSeries } from "@rubrica/clinical/measurements";
 import { beforeEach, describe, expect, test } from "vitest";
 import { addAcceptLanguage } from "../support/apiClient";
 import { createNote } from "../support/historyRecords";
@@ -72,6 +72,10 @@ test("the series page by cursor", async () => {
 test.each([
   [{ code: "ferritin", value: 3.125 }, { ferritin: [3.125] }],
   [{ code: "weight", value: "3.250", unit: "g" }, { weight: [3.25] }],
+  [
+    { code: "creatinine", value: 40, unit: "mg/dL" },
+    { creatinine: [40], egfr: [1] },
+  ],
   [{ code: " Weight ", value: "72", unit: null }, { weight: [72] }],
   [{ code: "Cintura", value: "88,5", unit: "cm" }, { "cintura [cm]": [88.5] }],
   [{ code: "constructor", value: "1", unit: "__proto__" }, { "constructor [__proto__]": [1] }],
@@ -84,6 +88,7 @@ test.each([
 test.each([
   ["values.1.value", { code: "blood-pressure", value: "80/130" }],
   ["values.1.value", { code: "leukocytes", value: "250.000" }],
+  ["values.1.value", { code: "creatinine", value: 62 }],
   ["values.1.value", { code: "height", value: " " }],
   ["values.1.unit", { code: "creatinine", value: "62", unit: "µmol/L" }],
   ["values.1.unit", { code: "wieght", value: "72" }],
@@ -181,6 +186,21 @@ test("the overview has each latest value with the one before", async () => {
   ]);
 });
 
+test("the overview agrees with the series after simultaneous changes", async () => {
+  const entry = await recordValues(account, patient.id, { height: "127", creatinine: "1" });
+
+  await Promise.all([
+    recordValues(account, patient.id, { weight: "72", height: "172" }),
+    strikeValue(account, patient.id, entry.id, 0),
+    account.patch(`/patients/${patient.id}`, { revision: patient.revision, sex: "male" }),
+    recordValues(account, patient.id, { weight: "71", creatinine: "2" }),
+    strikeValue(account, patient.id, entry.id, 1),
+  ]);
+
+  const { items } = await getSeriesPage();
+  expect((await getHistory()).overview?.latestValues).toEqual(listLatestValues(items));
+});
+
 describe("derived values", () => {
   beforeEach(() => recordValues(account, patient.id, { weight: "72", creatinine: "1,0" }));
 
@@ -188,6 +208,17 @@ describe("derived values", () => {
     const { overview } = await getHistory();
     return overview?.latestValues.find((value) => value.key === key)?.latest.value;
   }
+
+  test.each(["BMI", "IMC", "eGFR", "TFG"])(
+    "a search for %s finds their entry",
+    async (searchText) => {
+      await recordValues(account, patient.id, { pulse: "70" });
+
+      expect((await getHistory(`q=${searchText}`)).items).toMatchObject([
+        { summary: "Weight 72 kg · Creatinine 1.0 mg/dL" },
+      ]);
+    },
+  );
 
   test("a backdated height gives an earlier weight its BMI", async () => {
     await recordValues(account, patient.id, { height: "1,72" }, { date: "2020-01-01" });
@@ -228,6 +259,12 @@ describe("a struck value", () => {
         summary: "Height 172 cm · Weight 27 kg (struck out)",
         amendments: [{ valueIndex: 1, date: "2027-01-31" }],
       },
+    ]);
+  });
+
+  test("is marked when a search finds it", async () => {
+    expect((await getHistory("q=weight 27")).items).toMatchObject([
+      { summary: "Height 172 cm · Weight 27 kg (struck out)" },
     ]);
   });
 

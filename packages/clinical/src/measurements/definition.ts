@@ -6,10 +6,12 @@ export type ValueRules = {
   unit: string;
   /** Other accepted units, each with the power of ten that converts it to `unit`. */
   unitExponents?: Record<string, number>;
-  /** Also tried for a number with no unit. It must convert no number that is itself in `range`. */
+  /** Also tried for a number in `unit`, or with none. It must convert no number that is itself in `range`. */
   impliedExponent?: number;
   /** What is physically possible, with room for extreme cases. It is not a reference range. */
   range: readonly [min: number, max: number];
+  /** A number outside this needs its unit, because it is more often an SI value than an extreme. */
+  unitlessRange?: readonly [min: number, max: number];
   /** True accepts zero, although `range` starts above it. */
   allowsZero?: boolean;
   isInteger?: boolean;

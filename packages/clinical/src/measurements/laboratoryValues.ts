@@ -67,6 +67,7 @@ export const LABORATORY_VALUES = {
     name: { en: "Fasting glucose", "pt-BR": "Glicemia de jejum" },
     searchTerms: "blood sugar glicose GJ",
     range: [3, 3000],
+    unitlessRange: [20, Infinity],
     loincCode: "1558-6",
   },
   glucose: {
@@ -74,12 +75,14 @@ export const LABORATORY_VALUES = {
     name: { en: "Glucose", "pt-BR": "Glicemia" },
     searchTerms: "random blood sugar glicose casual capilar HGT dextro",
     range: [3, 3000],
+    unitlessRange: [20, Infinity],
     loincCode: "2339-0",
   },
   creatinine: {
     ...MILLIGRAMS_PER_DECILITRE,
     name: { en: "Creatinine", "pt-BR": "Creatinina" },
     range: [0.05, 75],
+    unitlessRange: [0, 35],
     minDecimalCount: 1,
     loincCode: "2160-0",
   },
@@ -98,6 +101,7 @@ export const LABORATORY_VALUES = {
     ...MILLIGRAMS_PER_DECILITRE,
     name: { en: "Urea", "pt-BR": "Ureia" },
     range: [1, 999],
+    unitlessRange: [8, Infinity],
     loincCode: "3091-6",
   },
   "albumin-creatinine-ratio": {
@@ -106,7 +110,7 @@ export const LABORATORY_VALUES = {
     shortName: { en: "ACR", "pt-BR": "RAC" },
     searchTerms: "UACR ratio relação albuminúria microalbuminúria",
     unit: "mg/g",
-    unitExponents: { "µg/mg": 0 },
+    unitExponents: { "µg/mg": 0, "mg/g creatinine": 0, "mg/g de creatinina": 0 },
     range: [0, 100_000],
     loincCode: "9318-7",
     ucumCode: "mg/g",
@@ -116,6 +120,7 @@ export const LABORATORY_VALUES = {
     name: { en: "Total cholesterol", "pt-BR": "Colesterol total" },
     searchTerms: "lipids lipídios CT",
     range: [5, 4000],
+    unitlessRange: [20, Infinity],
     loincCode: "2093-3",
   },
   ldl: {
@@ -124,6 +129,7 @@ export const LABORATORY_VALUES = {
     shortName: { en: "LDL", "pt-BR": "LDL" },
     searchTerms: "lipids lipídios",
     range: [0, 3000],
+    unitlessRange: [10, Infinity],
     loincCode: "2089-1",
   },
   hdl: {
@@ -132,6 +138,7 @@ export const LABORATORY_VALUES = {
     shortName: { en: "HDL", "pt-BR": "HDL" },
     searchTerms: "lipids lipídios",
     range: [0, 400],
+    unitlessRange: [4, Infinity],
     loincCode: "2085-9",
   },
   triglycerides: {
@@ -139,6 +146,7 @@ export const LABORATORY_VALUES = {
     name: { en: "Triglycerides", "pt-BR": "Triglicerídeos" },
     searchTerms: "lipids lipídios triglicérides TG",
     range: [1, 40_000],
+    unitlessRange: [15, Infinity],
     loincCode: "2571-8",
   },
   sodium: {
@@ -161,6 +169,7 @@ export const LABORATORY_VALUES = {
     name: { en: "Uric acid", "pt-BR": "Ácido úrico" },
     searchTerms: "urate urato",
     range: [0, 100],
+    unitlessRange: [1, Infinity],
     minDecimalCount: 1,
     loincCode: "3084-1",
   },
@@ -218,6 +227,7 @@ export const LABORATORY_VALUES = {
     unit: "ng/dL",
     unitExponents: { "ng/L": -1, "pg/mL": -1 },
     range: [0, 50],
+    unitlessRange: [0, 8],
     loincCode: "3024-7",
     ucumCode: "ng/dL",
   },

@@ -35,6 +35,10 @@ export const MESSAGES = {
     en: "Write it like 130/80 or 13x8.",
     "pt-BR": "Escreva como 130/80 ou 13x8.",
   },
+  mixedPressure: {
+    en: "A digit seems to be missing. Write it like 160/100 or 16x10.",
+    "pt-BR": "Parece faltar um dígito. Escreva como 160/100 ou 16x10.",
+  },
   reversedPressure: {
     en: "The first number must be higher than the second.",
     "pt-BR": "O primeiro número deve ser maior que o segundo.",
@@ -68,6 +72,13 @@ export function createUnitMessage(typedUnit: string, rules: ValueRules): Localiz
   return {
     en: `“${typedUnit}” is not converted. Enter the value in ${unit}.`,
     "pt-BR": `Não há conversão de “${typedUnit}”. Informe o valor em ${unit}.`,
+  };
+}
+
+export function createRequiredUnitMessage(text: string, unit: string): Localized {
+  return {
+    en: `This looks like another unit. Convert it, or write “${text} ${unit}” to confirm.`,
+    "pt-BR": `Parece estar em outra unidade. Converta, ou escreva “${text} ${unit}” para confirmar.`,
   };
 }
 

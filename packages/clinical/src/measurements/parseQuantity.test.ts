@@ -35,6 +35,8 @@ describe("a blood pressure", () => {
     ["31/20", 31, 20],
     ["60/30", 60, 30],
     ["160/0", 160, 0],
+    ["180/20", 180, 20],
+    ["PA: 140x90mmHg", 140, 90],
   ])("%j is %i/%i", (text, value, secondValue) => {
     expect(parseText("blood-pressure", text)).toEqual({ quantity: { value, secondValue } });
   });
@@ -43,7 +45,10 @@ describe("a blood pressure", () => {
     ["80/130", "The first number must be higher than the second."],
     ["13/80", "The first number must be higher than the second."],
     ["120/120", "The first number must be higher than the second."],
-    ["130/8", "130/8 mmHg is not possible."],
+    ["130/8", "A digit seems to be missing. Write it like 160/100 or 16x10."],
+    ["160/10", "A digit seems to be missing. Write it like 160/100 or 16x10."],
+    ["180x11", "A digit seems to be missing. Write it like 160/100 or 16x10."],
+    ["60/8", "60/8 mmHg is not possible."],
     ["1300/80", "1300/80 mmHg is not possible."],
     ["130/80 cmHg", "1300/800 mmHg is not possible."],
     ["17/11 kPa", "“kPa” is not converted. Enter the value in mmHg."],
@@ -64,9 +69,15 @@ test.each<[MeasurementCode, string, number]>([
   ["weight", "3250 g", 3.25],
   ["weight", "3.250", 3.25],
   ["weight", "3.250g", 3.25],
+  ["weight", "3kg250", 3.25],
+  ["weight", "3 kg e 050 g", 3.05],
+  ["weight", "Peso: 81,3 kg", 81.3],
+  ["hba1c", "HbA1c 6,8%", 6.8],
+  ["phq-9", "PHQ-9: 14", 14],
   ["height", "172", 172],
   ["height", "1,72", 172],
   ["height", "1.72 m", 172],
+  ["height", "1,72 cm", 172],
   ["height", "1m72", 172],
   ["height", "1m05", 105],
   ["height", "1,1", 110],
@@ -83,11 +94,13 @@ test.each<[MeasurementCode, string, number]>([
   ["platelets", "250 mil", 250_000],
   ["platelets", "250 x10^3/uL", 250_000],
   ["platelets", "1.250.000/mm3", 1_250_000],
+  ["platelets", "250 103/µL", 250_000],
   ["leukocytes", "3.250", 3250],
   ["leukocytes", "7,3 ×10⁹/L", 7300],
   ["tsh", "0,250 µUI/mL", 0.25],
   ["crp", "0,57 mg/dl", 5.7],
   ["pain", "7/10", 7],
+  ["pain", "7 de 10", 7],
   ["phq-9", "0", 0],
 ])("%s %j is %d", (code, text, value) => {
   expect(parseText(code, text)).toEqual({ quantity: { value } });
@@ -121,8 +134,11 @@ test.each<[MeasurementCode, string, string]>([
   ["weight", "72½", "Enter one number."],
   ["weight", "1.2.3", "Enter one number."],
   ["weight", "heavy", "Enter one number."],
+  ["weight", "3kg25", "“kg25” is not converted. Enter the value in kg."],
+  ["ldl", "HDL 45", "Enter one number."],
+  ["phq-9", "PHQ 9", "Enter one number."],
   ["weight", ">150", "Enter the exact value, without < or >."],
-  ["height", "1,72 cm", "Not possible. Enter 20 to 275 cm."],
+  ["height", "172 m", "Not possible. Enter 20 to 275 cm."],
   ["height", "17,2", "Not possible. Enter 20 to 275 cm."],
   ["temperature", "98.6 °F", "“°F” is not converted. Enter the value in °C."],
   ["oxygen-saturation", "101", "Not possible. Enter 10 to 100 %."],
@@ -136,7 +152,32 @@ test.each<[MeasurementCode, string, string]>([
   expect(parseText(code, text).error?.en).toBe(expected);
 });
 
+describe.each<[MeasurementCode, number, string]>([
+  ["fasting-glucose", 5.5, "mg/dL"],
+  ["glucose", 12.4, "mg/dL"],
+  ["creatinine", 62, "mg/dL"],
+  ["urea", 5.2, "mg/dL"],
+  ["total-cholesterol", 5.2, "mg/dL"],
+  ["ldl", 3.4, "mg/dL"],
+  ["hdl", 1.2, "mg/dL"],
+  ["triglycerides", 1.7, "mg/dL"],
+  ["uric-acid", 0.36, "mg/dL"],
+  ["free-t4", 15, "ng/dL"],
+])("%s %d, which is usual in SI units,", (code, value, unit) => {
+  test("is refused without a unit", () => {
+    expect(parseText(code, String(value)).error?.en).toBe(
+      `This looks like another unit. Convert it, or write “${value} ${unit}” to confirm.`,
+    );
+  });
+
+  test("is accepted with its unit", () => {
+    expect(parseText(code, `${value} ${unit}`)).toEqual({ quantity: { value } });
+  });
+});
+
 test.each([
+  ["Inferior a 0,008", { comparator: "<", value: 0.008 }],
+  ["TSH: greater than 100", { comparator: ">", value: 100 }],
   ["<0,01", { comparator: "<", value: 0.01 }],
   ["> 100", { comparator: ">", value: 100 }],
   ["≤0.005 mUI/L", { comparator: "<=", value: 0.005 }],

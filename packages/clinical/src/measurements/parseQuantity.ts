@@ -5,9 +5,11 @@ import {
   createAmbiguityMessage,
   createImpossiblePressureMessage,
   createRangeMessage,
+  createRequiredUnitMessage,
   createUnitMessage,
   MESSAGES,
 } from "./messages";
+import { normalizeValueText } from "./normalizeValueText";
 import {
   formatUnambiguousNumber,
   isStorableNumber,
@@ -24,11 +26,10 @@ type ParsedQuantity =
   | { quantity: MeasuredQuantity; error?: never; alternatives?: never }
   | { quantity?: never; error: Localized; alternatives?: Alternative[] };
 
-/** Captures the comparator, the number and the unit. */
-const QUANTITY = /^([<>]=?)? ?(-?(?:\d+(?:[.,]\d+| \d{3}(?!\d))*[.,]?|[.,]\d+)) ?(.*)$/;
+/** Captures the comparator, the number and the unit. Text copied from a PDF has "103/µL" for "10³/µL". */
+const QUANTITY = /^([<>]=?)? ?(-?(?:\d+(?:[.,]\d+| (?!10[39]\/)\d{3}(?!\d))*[.,]?|[.,]\d+)) ?(.*)$/;
 /** Captures the systolic, the diastolic and the unit. */
 const PRESSURE = /^(\d+(?:[.,]\d+)?)(?: ?(?:[/\\x×*-]|por|over) ?| )(\d+(?:[.,]\d+)?) ?(.*)$/i;
-const METRES_AND_CENTIMETRES = /^(\d) ?m ?(\d\d)(?: ?cm)?$/i;
 
 /** Up to this, both numbers of a pressure are in cmHg, as in "13x8". */
 const MAX_ABBREVIATED_PRESSURE = 30;
@@ -39,22 +40,16 @@ const DIASTOLIC_RULES: ValueRules = {
   isInteger: true,
 };
 
-function normalizeText(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, "")
-    .replace(/\s+/g, " ")
-    .replace(/[−–]/g, "-")
-    .replace("≤", "<=")
-    .replace("≥", ">=")
-    .trim();
-}
-
 function isInRange(value: number, { range: [min, max], allowsZero = false }: ValueRules): boolean {
   return (value >= min && value <= max) || (allowsZero && value === 0);
 }
 
 function isPossible(value: number, rules: ValueRules): boolean {
   return isInRange(value, rules) && (!rules.isInteger || Number.isInteger(value));
+}
+
+function requiresUnit(value: number, { unitlessRange }: ValueRules): boolean {
+  return unitlessRange !== undefined && (value < unitlessRange[0] || value > unitlessRange[1]);
 }
 
 /** False for what is left of a mistyped number, such as the "5" of "72 5". */
@@ -80,6 +75,10 @@ function parsePressure(text: string, rules: ValueRules, defaultUnit: string): Pa
   const value = shiftDecimal(systolic, exponent);
   const secondValue = shiftDecimal(diastolic, exponent);
   if (secondValue >= value) return { error: MESSAGES.reversedPressure };
+  // "160/10" is 160/100 with only its diastolic abbreviated.
+  if (secondValue > 0 && secondValue * 10 < value && isPossible(value, rules)) {
+    return { error: MESSAGES.mixedPressure };
+  }
   return isPossible(value, rules) && isPossible(secondValue, DIASTOLIC_RULES)
     ? { quantity: { value, secondValue } }
     : { error: createImpossiblePressureMessage(value, secondValue) };
@@ -87,7 +86,8 @@ function parsePressure(text: string, rules: ValueRules, defaultUnit: string): Pa
 
 /** The powers of ten by which a number in `unit` may convert. Empty when the unit is not accepted. */
 function listExponents(rules: ValueRules, unit: string): number[] {
-  const exponents = unit ? [findUnitExponent(rules, unit)] : [0, rules.impliedExponent];
+  const unitExponent = unit ? findUnitExponent(rules, unit) : 0;
+  const exponents = unitExponent === 0 ? [0, rules.impliedExponent] : [unitExponent];
   return exponents.filter((exponent) => exponent !== undefined);
 }
 
@@ -121,6 +121,9 @@ function parseNumber(text: string, rules: ValueRules, defaultUnit: string): Pars
   }
 
   const quantity = alternatives[0]?.quantity;
+  if (quantity && !unit && requiresUnit(quantity.value, rules)) {
+    return { error: createRequiredUnitMessage(text, rules.unit) };
+  }
   if (quantity) {
     return isStorableNumber(quantity.value) ? { quantity } : { error: MESSAGES.tooManyDigits };
   }
@@ -137,7 +140,7 @@ export function parseQuantity(
   typedText: string,
   defaultUnit = "",
 ): ParsedQuantity {
-  const text = normalizeText(typedText).replace(METRES_AND_CENTIMETRES, "$1.$2 m");
+  const text = normalizeValueText(typedText, measurement.code);
   if (text === "") return { error: MESSAGES.missingValue };
 
   const definition = findMeasurementDefinition(measurement);

@@ -4,7 +4,14 @@ function defineScale(maxScore: number): Omit<MeasurementDefinition, "name" | "lo
   return {
     category: "survey",
     unit: `/${maxScore}`,
-    unitExponents: { points: 0, pontos: 0, pts: 0, score: 0 },
+    unitExponents: {
+      points: 0,
+      pontos: 0,
+      pts: 0,
+      score: 0,
+      [`out of ${maxScore}`]: 0,
+      [`de ${maxScore}`]: 0,
+    },
     range: [0, maxScore],
     isInteger: true,
     ucumCode: "{score}",

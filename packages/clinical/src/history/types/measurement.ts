@@ -7,8 +7,10 @@ import {
   getMeasurementSearchText,
   isMeasurementCode,
   listUnstruckValues,
+  MEASUREMENT_DEFINITIONS,
   measurementFactsSchema,
   type MeasuredValue,
+  type MeasurementCode,
 } from "../../measurements";
 import { defineEvent } from "../definition";
 
@@ -30,6 +32,18 @@ const WORDING: Localized<typeof ENGLISH_WORDING> = {
     allStruck: "Valores anulados",
   },
 };
+
+/** An entry shows what is calculated from its values, so those names find it too. */
+const DERIVED_CODES: Partial<Record<MeasurementCode, MeasurementCode>> = {
+  weight: "bmi",
+  creatinine: "egfr",
+};
+
+function listCatalogSearchTexts(code: MeasurementCode): string[] {
+  const derivedCode = DERIVED_CODES[code];
+  const derivedNames = derivedCode ? Object.values(MEASUREMENT_DEFINITIONS[derivedCode].name) : [];
+  return [getMeasurementSearchText(code), ...derivedNames];
+}
 
 function formatTitle(values: MeasuredValue[], language: Language): string {
   const wording = WORDING[language];
@@ -64,7 +78,7 @@ export const measurementDefinition = defineEvent({
   listSearchTexts: ({ values }) =>
     values.flatMap(({ code, value }) => [
       String(value),
-      isMeasurementCode(code) ? getMeasurementSearchText(code) : "",
+      ...(isMeasurementCode(code) ? listCatalogSearchTexts(code) : []),
     ]),
 
   isVoid: (facts) => listUnstruckValues(facts).length === 0,
