@@ -106,6 +106,15 @@ test.each([
   },
 );
 
+test("the request for the PIN names no notes or medicines when there are none", async () => {
+  await createCondition(account, patient.id);
+
+  expect((await requestDeletion()).body).toMatchObject({
+    code: "pin_required",
+    message: "This patient has entries in their history. Enter your PIN to delete them.",
+  });
+});
+
 test("a wrong PIN deletes nothing", async () => {
   await createNote(account, patient.id);
 

@@ -7,6 +7,17 @@ import { lockPatientForDeletion } from "./queries";
 
 const MAX_DELETED_ID_COUNT = 1000;
 
+const PIN_MESSAGES = {
+  notesOrMedicines: {
+    en: "This patient has notes or medicines. Enter your PIN to delete them.",
+    "pt-BR": "Este paciente tem anotações ou medicamentos. Digite seu PIN para excluí-lo.",
+  },
+  otherEntries: {
+    en: "This patient has entries in their history. Enter your PIN to delete them.",
+    "pt-BR": "Este paciente tem registros no histórico. Digite seu PIN para excluí-lo.",
+  },
+};
+
 export function countErasedRecords(tenant: Tenant, id: string): Promise<DeletionCounts> {
   function countRows(tableName: string, condition: RawBuilder<unknown>): RawBuilder<number> {
     return sql`(
@@ -32,13 +43,13 @@ export function countErasedRecords(tenant: Tenant, id: string): Promise<Deletion
 
 async function assertNoPinRequired(tenant: Tenant, id: string): Promise<void> {
   const { pin_hash: pinHash } = await getProfessionalRow(tenant);
-  if (pinHash && erasesMoreThanDrafts(await countErasedRecords(tenant, id))) {
-    const message = {
-      en: "This patient has notes or medicines. Enter your PIN to delete them.",
-      "pt-BR": "Este paciente tem anotações ou medicamentos. Digite seu PIN para excluí-lo.",
-    };
-    throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
-  }
+  if (!pinHash) return;
+  const counts = await countErasedRecords(tenant, id);
+  if (!erasesMoreThanDrafts(counts)) return;
+
+  const hasNotesOrMedicines = counts.noteCount + counts.medicineCount > 0;
+  const message = hasNotesOrMedicines ? PIN_MESSAGES.notesOrMedicines : PIN_MESSAGES.otherEntries;
+  throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
 }
 
 async function recordDeletionInSessions({ db, professionalId }: Tenant, id: string): Promise<void> {

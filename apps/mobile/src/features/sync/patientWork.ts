@@ -40,18 +40,20 @@ export function canMoveItem(item: OutboxItem): boolean {
   return isMovableKind && (item.rejection !== null || !mayExistOnServer(item));
 }
 
-function reassignItem(id: string, patient: Patient, changes: object = {}): AppThunk<void> {
+function reassignItem(
+  ids: { id: string; copyId: string },
+  patient: Patient,
+  changes: object = {},
+): AppThunk<void> {
   const reference = { patientId: patient.id, patientName: patient.name };
   return (dispatch) =>
-    void dispatch(
-      convertToCopy({ id, copyId: randomUUID(), changes: { ...changes, ...reference } }),
-    );
+    void dispatch(convertToCopy({ ...ids, changes: { ...changes, ...reference } }));
 }
 
 /** Makes `item` a new record of another person. It keeps its time of writing. */
 export function moveItem(item: OutboxItem, patient: Patient): AppThunk<void> {
   const changes = getOutboxKindDefinition(item.kind).getMoveChanges?.(item.content);
-  return reassignItem(item.id, patient, changes);
+  return reassignItem({ id: item.id, copyId: randomUUID() }, patient, changes);
 }
 
 /** Saves `fields` to `existing`, which is the same person as `duplicate`, and moves the work there. */
@@ -62,8 +64,11 @@ export function mergeIntoPatient(
 ): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(savePatient(existing.id, fields, existing));
-    for (const { id } of selectPatientWork(getState(), duplicate.id))
-      dispatch(reassignItem(id, { ...existing, ...fields }));
+    for (const { id } of selectPatientWork(getState(), duplicate.id)) {
+      // Work that waited for its patient keeps its id, by which a letter ticks a condition.
+      const copyId = duplicate.baseRevision === null ? id : randomUUID();
+      dispatch(reassignItem({ id, copyId }, { ...existing, ...fields }));
+    }
     dispatch(removeItem(duplicate.id));
   };
 }

@@ -20,13 +20,15 @@ import { ExportPrivacyCard } from "../../features/recordExport/components/Export
 import { ExportSectionsCard } from "../../features/recordExport/components/ExportSectionsCard";
 import { FhirExportCard } from "../../features/recordExport/components/FhirExportCard";
 import { LANGUAGE_OPTIONS } from "../../features/settings/languageOptions";
+import { uploadPatientWork } from "../../features/sync/uploadItems";
 import { useSharePdf } from "../../services/useSharePdf";
-import { useProfessional } from "../../store/hooks";
+import { useAppDispatch, useProfessional } from "../../store/hooks";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): ReactElement {
   const { t } = useTranslation("recordExport");
   const { patientId } = route.params;
+  const dispatch = useAppDispatch();
   const { patient } = usePatient(patientId);
   const { conditions } = useConditions(patientId);
   const { documentLanguage } = useProfessional();
@@ -45,7 +47,11 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
   }
 
   function shareHistory(): void {
-    void sharePdf(() => loadPdfSource({ patientId, ...options }).unwrap());
+    void sharePdf(async () => {
+      if (options.sections.includes("conditions"))
+        await dispatch(uploadPatientWork(patientId, "condition"));
+      return loadPdfSource({ patientId, ...options }).unwrap();
+    });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { NOTE_CATEGORY_LABELS, visitInputSchema } from "@rubrica/clinical/history";
 import { formatTypedValues } from "@rubrica/clinical/measurements";
+import { randomUUID } from "expo-crypto";
 import { getFixedT } from "i18next";
 import type { z } from "zod";
 import { patientReferenceSchema, type OutboxKindDefinition } from "./kindDefinition";
@@ -38,7 +39,16 @@ export const visitKind: OutboxKindDefinition<"visit"> = {
     };
   },
 
-  getMoveChanges: () => ({}),
+  // An interrupted save may have stored a part under its id, for the first patient.
+  getMoveChanges: ({ visit }) => ({
+    visit: {
+      ...visit,
+      noteId: randomUUID(),
+      valuesId: randomUUID(),
+      conditionId: randomUUID(),
+      files: visit.files.map((file) => ({ ...file, id: randomUUID() })),
+    },
+  }),
 
   openEditor: ({ id, content }, navigation) =>
     navigation.navigate("NoteForm", { patientId: content.patientId, unsyncedNoteId: id }),
