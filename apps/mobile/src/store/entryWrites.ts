@@ -1,13 +1,15 @@
-import type { MeasurementHistoryEntry, NoteHistoryEntry } from "@rubrica/clinical/history";
+import type { EventHistoryEntry } from "@rubrica/clinical/history";
 import type { CacheTag } from "../api/cacheTags";
 import type { AppDispatch } from "./createStore";
-import { recordWrite } from "./recentWritesSlice";
+import { recordWrite, type RecordRow } from "./recentWritesSlice";
 
 type PatientArgument = { patientId: string };
 
+type WrittenEntry = Extract<EventHistoryEntry, Pick<RecordRow, "type">>;
+
 type WriteLifecycle = {
   dispatch: AppDispatch;
-  queryFulfilled: Promise<{ data: MeasurementHistoryEntry | NoteHistoryEntry }>;
+  queryFulfilled: Promise<{ data: WrittenEntry }>;
 };
 
 export function listHistoryTags(
@@ -16,6 +18,14 @@ export function listHistoryTags(
   { patientId }: PatientArgument,
 ): CacheTag[] {
   return [{ type: "History", id: patientId }];
+}
+
+/** Keeps an entry that the server has stored, for the lists that were cached before it. */
+export function recordEntryWrite(
+  patientId: string,
+  entry: WrittenEntry,
+): ReturnType<typeof recordWrite> {
+  return recordWrite({ id: entry.id, patientId, row: { ...entry, patientId } });
 }
 
 /** For the `onQueryStarted` of a mutation that returns an entry: keeps the change visible offline. */
@@ -27,7 +37,6 @@ export function onEntryWrite(
     const { token } = getState().session;
     // The caller of the mutation shows the error.
     const entry = (await lifecycle.queryFulfilled.catch(() => null))?.data;
-    if (entry && token === getState().session.token)
-      dispatch(recordWrite({ id: entry.id, patientId, row: { ...entry, patientId } }));
+    if (entry && token === getState().session.token) dispatch(recordEntryWrite(patientId, entry));
   });
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate, Localized } from "@rubrica/clinical/common";
+import type { Localized } from "@rubrica/clinical/common";
 import {
   DEFAULT_CONDITION_FIELDS,
   listChangedFieldNames,
@@ -17,11 +17,9 @@ import {
   createStaleRevisionError,
   createValidationError,
 } from "../common/errors";
-import { getZonedDate } from "../common/timeZones";
-import { getWritingTime } from "../common/writingTime";
 import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
-import { appendHistoryEvent } from "../historyEvents/events";
+import { appendHistoryEvent, getEventTime } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { findConditionRow, toCondition, type ConditionRow } from "./queries";
 
@@ -60,14 +58,6 @@ function assertWithinLifetime(
 ): void {
   const dateError = date && findLifetimeDateError(date, { birthDate, today });
   if (dateError) throw createValidationError({ [fieldName]: dateError });
-}
-
-function getEventTime(
-  tenant: Tenant,
-  writtenAt: string | undefined,
-): { date: CalendarDate; createdAt: Date } {
-  const createdAt = getWritingTime(writtenAt, tenant.now);
-  return { date: getZonedDate(createdAt, tenant.timeZone), createdAt };
 }
 
 /** Gives each entry of the condition `amendment`, unless it has it already. */

@@ -8,11 +8,9 @@ import {
   type ToothHistoryEntry,
 } from "@rubrica/clinical/history";
 import { createConflictError } from "../common/errors";
-import { getZonedDate } from "../common/timeZones";
-import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 import { getIssuedPlan } from "../dentistry/treatmentPlans";
-import { appendHistoryEvent } from "../historyEvents/events";
+import { appendHistoryEvent, getEventTime } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { findEventEntry } from "./entryRows";
 
@@ -24,9 +22,7 @@ async function appendMark<Facts extends EventFacts>(
   { id, writtenAt }: { id: string; writtenAt?: string },
 ): Promise<ReturnType<typeof buildEventEntry<Facts>>> {
   await lockPatient(tenant, patientId);
-  const createdAt = getWritingTime(writtenAt, tenant.now);
-  const options = { id, createdAt, date: getZonedDate(createdAt, tenant.timeZone) };
-  await appendHistoryEvent(tenant, patientId, facts, options);
+  await appendHistoryEvent(tenant, patientId, facts, { id, ...getEventTime(tenant, writtenAt) });
 
   const storedEntry = await findEventEntry(tenant, patientId, id);
   const mark = storedEntry && buildEventEntry(id, storedEntry.date, facts, tenant.language);

@@ -12,6 +12,7 @@ import { sql } from "kysely";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
+import { IS_VALID_EVENT } from "../dentistry/entryConditions";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { EVENT_ENTRY_COLUMNS, findEventEntry, toEventEntry } from "./entryRows";
@@ -47,7 +48,8 @@ export async function findLastVisitNote(
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "note")
-    .where(sql<boolean>`details->>'category' <> 'call' AND NOT amendments @> '[{"kind":"error"}]'`)
+    .where(sql<boolean>`details->>'category' <> 'call'`)
+    .where(IS_VALID_EVENT)
     .orderBy("calendar_date", "desc")
     .orderBy("created_at", "desc")
     .orderBy("id", "desc")

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { foldText, type CalendarDate } from "@rubrica/clinical/common";
 import { buildEntrySearchText, type EventFacts } from "@rubrica/clinical/history";
+import { getZonedDate } from "../common/timeZones";
+import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 
 type EventOptions = {
@@ -9,6 +11,15 @@ type EventOptions = {
   /** Orders the events of one day. */
   createdAt?: Date;
 };
+
+/** For an event that belongs to the day on which a client wrote it. */
+export function getEventTime(
+  tenant: Tenant,
+  writtenAt: string | undefined,
+): { date: CalendarDate; createdAt: Date } {
+  const createdAt = getWritingTime(writtenAt, tenant.now);
+  return { date: getZonedDate(createdAt, tenant.timeZone), createdAt };
+}
 
 /** Does nothing when an event with `id` exists. The caller holds the patient's lock. */
 export async function appendHistoryEvent(

@@ -19,7 +19,6 @@ export {
   conditionEntrySchema,
   type ConditionAmendment,
   type ConditionFacts,
-  type ConditionHistoryEntry,
 } from "./types/condition";
 export type { DocumentHistoryEntry } from "./types/document";
 export { measurementEntrySchema, type MeasurementHistoryEntry } from "./types/measurement";

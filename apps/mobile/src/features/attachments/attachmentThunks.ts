@@ -3,6 +3,7 @@ import { t } from "i18next";
 import type { RequestError } from "../../api/errors";
 import { baseApi, UNTRACKED } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
+import { recordEntryWrite } from "../../store/entryWrites";
 import { recordWrite } from "../../store/recentWritesSlice";
 import { attachmentEndpoints, type AttachmentDetails, type AttachmentKey } from "./api";
 
@@ -33,7 +34,7 @@ export function uploadAttachment(
 
     // An upload can outlast the session, and another account may have signed in.
     if (token !== getState().session.token) return;
-    dispatch(recordWrite({ id, patientId, row: { ...entry, patientId } }));
+    dispatch(recordEntryWrite(patientId, entry));
     dispatch(baseApi.util.invalidateTags([{ type: "History", id: patientId }]));
   };
 }

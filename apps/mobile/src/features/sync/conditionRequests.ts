@@ -6,11 +6,10 @@ import {
   type UpdateConditionRequest,
 } from "@rubrica/clinical/conditions";
 import { buildEventEntry, type ConditionFacts } from "@rubrica/clinical/history";
-import type { CacheTag } from "../../api/cacheTags";
 import { getLanguage } from "../../i18n/language";
 import { baseApi } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
-import { recordWrite } from "../../store/recentWritesSlice";
+import { recordEntryWrite } from "../../store/entryWrites";
 import { getZonedDate } from "../../utils/zonedTime";
 
 type ConditionReference = Pick<Condition, "id" | "patientId">;
@@ -47,14 +46,6 @@ export const { endpoints: conditionEndpoints } = baseApi.injectEndpoints({
   }),
 });
 
-/** The timeline with its overview, and the previews of the patient's drafts. */
-export function listConditionTags(patientId: string): CacheTag[] {
-  return [
-    { type: "History", id: patientId },
-    { type: "Documents", id: patientId },
-  ];
-}
-
 /** Keeps a change that the server has stored, for the timeline and overview cached before it. */
 export function recordConditionWrite(
   patientId: string,
@@ -67,6 +58,6 @@ export function recordConditionWrite(
     const id = facts.conditionId;
     const today = getZonedDate(new Date().toISOString(), professional.utcOffsetMinutes);
     const entry = buildEventEntry(id, date ?? today, facts, getLanguage());
-    dispatch(recordWrite({ id, patientId, row: { ...entry, patientId } }));
+    dispatch(recordEntryWrite(patientId, entry));
   };
 }

@@ -1,21 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LoadStateCard } from "../../components/feedback/LoadStateCard";
-import { Screen } from "../../components/layout/Screen";
-import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { ValuesForm } from "../../features/measurements/components/ValuesForm";
-import { usePatient } from "../../features/patients/hooks/usePatient";
+import { PatientLoader } from "../../features/patients/components/PatientLoader";
 import type { MainScreenProps } from "../../types/navigation";
 
 export function ValuesFormScreen({ route }: MainScreenProps<"ValuesForm">): ReactElement {
-  const { t } = useTranslation(["measurements", "common"]);
+  const { t } = useTranslation("measurements");
   const { patientId, refusedItemId } = route.params;
-  const { patient, query } = usePatient(patientId);
-
-  if (patient) return <ValuesForm patient={patient} refusedItemId={refusedItemId} />;
   return (
-    <Screen header={<ScreenHeader title={t("form.title")} />}>
-      <LoadStateCard subject={t("common:subjects.patient")} query={query} />
-    </Screen>
+    <PatientLoader patientId={patientId} title={t("form.title")}>
+      {(patient) => <ValuesForm patient={patient} refusedItemId={refusedItemId} />}
+    </PatientLoader>
   );
 }

@@ -141,4 +141,3 @@ export const conditionDefinition = defineEvent({
 });
 
 export const conditionEntrySchema = conditionDefinition.entrySchema;
-export type ConditionHistoryEntry = z.output<typeof conditionEntrySchema>;

@@ -16,7 +16,7 @@ import { isNotFoundError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
 import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
-import { conditionEndpoints, listConditionTags, recordConditionWrite } from "../conditionRequests";
+import { conditionEndpoints, recordConditionWrite } from "../conditionRequests";
 import { addConflictNotice } from "./conflictNotice";
 import {
   FIRST_REVISION,
@@ -129,7 +129,7 @@ export const conditionKind: OutboxKindDefinition<"condition"> = {
     return { type: "stored", revision: isUpToDate ? stored.revision : baseRevision };
   },
 
-  listTags: ({ content }) => listConditionTags(content.patientId),
+  listTags: ({ content }) => [{ type: "History", id: content.patientId }],
 
   buildRow(item, writtenDate, language) {
     const { patientId, date: visitDate = writtenDate } = item.content;

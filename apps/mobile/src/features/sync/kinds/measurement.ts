@@ -10,8 +10,8 @@ import { getFixedT } from "i18next";
 import { z } from "zod";
 import { isUsedIdError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
+import { recordEntryWrite } from "../../../store/entryWrites";
 import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
-import { recordWrite } from "../../../store/recentWritesSlice";
 import { syncEndpoints } from "../api";
 import { addConflictNotice } from "./conflictNotice";
 import {
@@ -57,7 +57,7 @@ export const measurementKind: OutboxKindDefinition<"measurement"> = {
     async (dispatch) => {
       const request = { patientId, id, date, values, writtenAt };
       const row = await dispatch(syncEndpoints.uploadValues.initiate(request, UNTRACKED)).unwrap();
-      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      dispatch(recordEntryWrite(patientId, row));
       return FIRST_REVISION;
     },
 

@@ -9,8 +9,8 @@ import { getFixedT } from "i18next";
 import { z } from "zod";
 import { isUsedIdError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
+import { recordEntryWrite } from "../../../store/entryWrites";
 import { getItemPatient, type OutboxItem } from "../../../store/outboxItems";
-import { recordWrite } from "../../../store/recentWritesSlice";
 import { syncEndpoints } from "../api";
 import { addConflictNotice } from "./conflictNotice";
 import {
@@ -59,7 +59,7 @@ export const noteKind: OutboxKindDefinition<"note"> = {
     async (dispatch) => {
       const request = { patientId, note: { ...note, id, writtenAt } };
       const row = await dispatch(syncEndpoints.uploadNote.initiate(request, UNTRACKED)).unwrap();
-      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      dispatch(recordEntryWrite(patientId, row));
       return FIRST_REVISION;
     },
 

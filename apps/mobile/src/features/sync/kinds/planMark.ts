@@ -1,7 +1,7 @@
 import { buildEventEntry, describeHistoryEntry, planFactsSchema } from "@rubrica/clinical/history";
 import type { z } from "zod";
 import { UNTRACKED } from "../../../store/baseApi";
-import { recordWrite } from "../../../store/recentWritesSlice";
+import { recordEntryWrite } from "../../../store/entryWrites";
 import { syncEndpoints } from "../api";
 import {
   FIRST_REVISION,
@@ -33,7 +33,7 @@ export const planMarkKind: OutboxKindDefinition<"planMark"> = {
       const row = await dispatch(
         syncEndpoints.uploadPlanMark.initiate({ patientId, mark }, UNTRACKED),
       ).unwrap();
-      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      dispatch(recordEntryWrite(patientId, row));
       return FIRST_REVISION;
     },
 

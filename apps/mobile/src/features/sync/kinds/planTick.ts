@@ -11,8 +11,8 @@ import { z } from "zod";
 import { isNotFoundError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
 import type { AppThunk } from "../../../store/createStore";
+import { recordEntryWrite } from "../../../store/entryWrites";
 import type { OutboxItem } from "../../../store/outboxItems";
-import { recordWrite } from "../../../store/recentWritesSlice";
 import { syncEndpoints } from "../api";
 import {
   FIRST_REVISION,
@@ -65,7 +65,7 @@ function sendTick({ id, content, writtenAt }: PlanTickItem): AppThunk<Promise<st
           uploadPlanTick.initiate({ patientId, tick: { ...tick, id, writtenAt } }, UNTRACKED),
         );
     const note = await request.unwrap();
-    dispatch(recordWrite({ id: note.id, patientId, row: { ...note, patientId } }));
+    dispatch(recordEntryWrite(patientId, note));
     return note.id;
   };
 }

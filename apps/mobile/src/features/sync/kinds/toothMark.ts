@@ -1,7 +1,7 @@
 import { buildEventEntry, describeHistoryEntry } from "@rubrica/clinical/history";
 import { z } from "zod";
 import { UNTRACKED } from "../../../store/baseApi";
-import { recordWrite } from "../../../store/recentWritesSlice";
+import { recordEntryWrite } from "../../../store/entryWrites";
 import { syncEndpoints } from "../api";
 import {
   FIRST_REVISION,
@@ -35,7 +35,7 @@ export const toothMarkKind: OutboxKindDefinition<"toothMark"> = {
       const row = await dispatch(
         syncEndpoints.uploadToothMark.initiate(request, UNTRACKED),
       ).unwrap();
-      dispatch(recordWrite({ id, patientId, row: { ...row, patientId } }));
+      dispatch(recordEntryWrite(patientId, row));
       return FIRST_REVISION;
     },
 
