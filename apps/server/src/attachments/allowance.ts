@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { createConflictError } from "../common/errors";
+import { acquireAdvisoryLock } from "../db/advisoryLock";
 import type { Tenant } from "../db/tenantScope";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -7,7 +8,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Held until the transaction ends, so that parallel uploads cannot pass the allowance together. */
 export async function lockAccountAttachments({ db, professionalId }: Tenant): Promise<void> {
   const lockName = `attachments:${professionalId}`;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
+  await acquireAdvisoryLock(db, lockName);
 }
 
 /** Throws a 409 unless `addedByteCount` fits beside the account's stored attachments. */

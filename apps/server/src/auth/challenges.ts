@@ -13,6 +13,7 @@ import { sql, type Expression, type Selectable } from "kysely";
 import { ApiError, createConflictError } from "../common/errors";
 import { generateToken, hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
+import { acquireAdvisoryLock } from "../db/advisoryLock";
 import type { Db } from "../db/database";
 import type { AccountTables, ChallengePurpose, SignUpDetails } from "../db/tables/account";
 import { createRateLimit } from "../http/rateLimit";
@@ -210,12 +211,15 @@ export function completeChallenge<Result>(
   work: (transaction: Db, lockedChallenge: ChallengeRow) => Promise<Result>,
 ): Promise<Result> {
   return context.ownerDb.transaction().execute(async (transaction) => {
+    // Retries take turns, so that each sees the professional whom an earlier one signed up.
+    await acquireAdvisoryLock(transaction, challenge.id);
     // Locking the professional first keeps parallel resets from deadlocking on each other's rows.
     await transaction
       .selectFrom("professionals")
-      .select("id")
-      .where("id", "=", challenge.professional_id)
-      .forNoKeyUpdate()
+      .innerJoin("challenges", "challenges.professional_id", "professionals.id")
+      .select("professionals.id")
+      .where("challenges.id", "=", challenge.id)
+      .forNoKeyUpdate("professionals")
       .execute();
     const lockedChallenge = await transaction
       .updateTable("challenges")

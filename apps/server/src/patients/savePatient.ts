@@ -10,8 +10,9 @@ import {
   type PatientFields,
   type UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
-import { sql, type Insertable } from "kysely";
+import { type Insertable } from "kysely";
 import { ApiError, createStaleRevisionError, createValidationError } from "../common/errors";
+import { acquireAdvisoryLock } from "../db/advisoryLock";
 import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { revokeLinks } from "../delivery/queries";
@@ -67,7 +68,7 @@ async function reserveTaxId(tenant: Tenant, patientId: string, taxId: string): P
 
   // A concurrent save waits here and gets the 409, instead of violating the unique index.
   const lockName = `tax-id ${tenant.professionalId} ${taxIdKey}`;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(tenant.db);
+  await acquireAdvisoryLock(tenant.db, lockName);
 
   const existing = await findPatientByTaxIdKey(tenant, taxIdKey);
   if (!existing || existing.id === patientId) return;
