@@ -16,14 +16,18 @@ import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/histor
 import type { PdfSource, Printout } from "@rubrica/clinical/printouts";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
+import { createAttachment } from "../support/attachments";
+import { createCondition, updateCondition } from "../support/conditionRecords";
 import {
   deliverDocument,
   getLatestLinkPath,
   submitLinkForm,
   uploadPdf,
 } from "../support/deliveries";
+import { issuePlan, markPlan, markTeeth, tickRow } from "../support/dentalRecords";
 import { getPreview } from "../support/documentRequests";
 import { findEnglishWords } from "../support/findEnglishWords";
+import { recordValues, strikeValue } from "../support/measurementRecords";
 import { listAllItems } from "../support/pages";
 import {
   buildFullCertificate,
@@ -54,10 +58,38 @@ async function buildHistoryLines(): Promise<string[]> {
   );
 }
 
+/** Conditions, values, a file and dental work, with a change to each that has one. */
+async function recordFindings(): Promise<void> {
+  await createCondition(account, patientId, {
+    name: "Hipertensão",
+    icdCode: "I10",
+    since: "2012-03",
+  });
+  await createCondition(account, patientId, {
+    name: "Prótese mitral",
+    kind: "procedure",
+    since: "2015",
+  });
+  const gastritis = await createCondition(account, patientId, { name: "Gastrite" });
+  await updateCondition(account, gastritis, { status: "resolved" });
+
+  const values = { "blood-pressure": "13x8", weight: "72", height: "1,72", creatinine: "1,1" };
+  const earlierValues = await recordValues(account, patientId, values);
+  await strikeValue(account, patientId, earlierValues.id, 0);
+  await recordValues(account, patientId, values, { date: TODAY });
+  await createAttachment(account, patientId, { title: "Radiografia" });
+
+  const plan = await issuePlan(account, patientId, [{ procedure: "Restauração", teeth: "36" }]);
+  await tickRow(account, plan, 0);
+  await markPlan(account, plan);
+  await markTeeth(account, patientId, { teeth: ["18"] });
+}
+
 beforeAll(async () => {
   server.setTime(NOW);
   account = await createAccount(server, { document_language: "pt-BR", phone: "+551134567890" });
   patientId = (await createPortuguesePatient(account)).id;
+  await recordFindings();
   historyLines = await buildHistoryLines();
 });
 
@@ -79,6 +111,8 @@ function buildFieldValue(field: FieldDefinition): FieldValue {
       return field.options[0]!.value;
     case "multiChoice":
       return field.options.map(({ value }) => value);
+    case "conditions":
+    case "latestValues":
     case "medicines":
     case "allergies":
       return true;
