@@ -45,7 +45,7 @@ async function createDiabeticPatient(account: TestAccount): Promise<string> {
   await recordValues(account, id, { "blood-pressure": "138/86", hba1c: "7.9" });
   const prescription = buildPrescriptionBody(
     { drugName: "Losartan", strength: "50 mg", continuousUse: true },
-    { drugName: "Metformin", strength: "500 mg", continuousUse: true },
+    { drugName: "Metformin", strength: "500 mg", quantity: "60 tablets", continuousUse: true },
   );
   await issueDocument(account, id, prescription);
   await issueDocument(account, id, { type: "exam", examItems: EXAM_ITEMS });
@@ -90,7 +90,8 @@ test("a diabetic follow-up is recorded, signed and sent within 22 taps from Home
     .click();
   await pressButton(page, /^Change dose/);
   await fillFields(page, { Strength: "850 mg" });
-  await page.getByRole("radio", { name: "Replaces it" }).click();
+  await expect(page.getByRole("textbox", { name: "Quantity" })).toBeEmpty();
+  await fillFields(page, { Quantity: "90 tablets" });
 
   await pressButton(page, "Add another document");
   await chooseDocumentType(page, "Exam request");

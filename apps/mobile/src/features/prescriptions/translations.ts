@@ -18,6 +18,7 @@ export const prescriptionsTranslations = defineTranslations({
       retry: "Check again",
     },
     editor: {
+      quantityCleared: "The dosage changed. Enter the new quantity.",
       add: "Add medicine",
       empty: "No medicines yet. Alerts appear as you add them.",
       full: "A prescription holds at most {{maxCount}} medicines, counting each step.",
@@ -100,6 +101,7 @@ export const prescriptionsTranslations = defineTranslations({
       retry: "Verificar de novo",
     },
     editor: {
+      quantityCleared: "A posologia mudou. Informe a nova quantidade.",
       add: "Adicionar medicamento",
       empty: "Nenhum medicamento ainda. Os alertas aparecem conforme você adiciona.",
       full: "Uma receita comporta no máximo {{maxCount}} medicamentos, contando cada etapa.",

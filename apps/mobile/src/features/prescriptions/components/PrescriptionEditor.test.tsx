@@ -91,7 +91,7 @@ async function typeEarlierDrugName(target: BodyEditorProps["target"]) {
   const step = { drugName: "Prednisone", durationDays: 5 };
   const taper = buildPrescription(
     "2027-01-10",
-    { ...step, strength: "40 mg" },
+    { ...step, strength: "40 mg", quantity: "5 tablets" },
     { ...step, strength: "20 mg", followsPrevious: true },
   );
   const list = deriveList("2027-03-01", [taper]);
@@ -155,6 +155,15 @@ describe("the patient's last regimen", () => {
     pressButton("Use last regimen");
     const strengths = screen.getAllByLabelText("Strength").map((input) => input.props.value);
     expect(strengths).toEqual(["40 mg", "20 mg"]);
+  });
+
+  it("loses its quantity when the dose is then changed", async () => {
+    await typeEarlierDrugName(ALLERGIC_TARGET);
+    pressButton("Use last regimen");
+    const quantityInput = screen.getByDisplayValue("5 tablets");
+    fireEvent.changeText(screen.getAllByLabelText("Dose")[0]!, "2 tablets");
+    expect(quantityInput).toHaveDisplayValue("");
+    expect(screen.getByText("The dosage changed. Enter the new quantity.")).toBeVisible();
   });
 
   it("gives the age at which a child had it", async () => {

@@ -26,6 +26,7 @@ import { AppText } from "../../../components/primitives/AppText";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { useGetMedicinesQuery } from "../../medicines/api";
+import { outdatesCopiedQuantity } from "../copiedQuantities";
 import { hasDrugName, usePrescriptionAlerts } from "../hooks/usePrescriptionAlerts";
 import { answerDoseChange, dropStaleAnswers, dropUnpairedAnswers } from "../itemEdits";
 import { getQuestionErrorPath } from "../openQuestions";
@@ -62,6 +63,7 @@ export function PrescriptionEditor({
     isDoseChange ? 0 : medicines.findIndex(([firstStep]) => firstStep.drugName === ""),
   );
   const [changedIngredientKey] = useState(isDoseChange && items[0] && getIngredientKey(items[0]));
+  const [clearedIngredientKeys, setClearedIngredientKeys] = useState<string[]>([]);
   const { currentData: list = null } = useGetMedicinesQuery(target?.patientId ?? skipToken);
   const listQuestions = (askedItems: PrescriptionItem[]): (ItemQuestion | null)[] =>
     listItemQuestions(askedItems, list, { replacesId: target?.replacesId });
@@ -94,6 +96,15 @@ export function PrescriptionEditor({
 
   function replaceSteps(steps: Steps<PrescriptionItem>, newSteps: PrescriptionItem[]): void {
     setItems(medicines.flatMap((otherSteps) => (otherSteps === steps ? newSteps : otherSteps)));
+  }
+
+  function editSteps(steps: Steps<PrescriptionItem>, editedSteps: PrescriptionItem[]): void {
+    if (!repeatableList || !outdatesCopiedQuantity(steps, editedSteps, repeatableList))
+      return replaceSteps(steps, editedSteps);
+
+    const clearedSteps = editedSteps.map((step) => ({ ...step, quantity: "" }));
+    replaceSteps(steps, clearedSteps);
+    setClearedIngredientKeys([...clearedIngredientKeys, getIngredientKey(steps[0])]);
   }
 
   function rearrangeMedicines(newMedicines: Steps<PrescriptionItem>[]): void {
@@ -131,6 +142,16 @@ export function PrescriptionEditor({
     );
   }
 
+  function renderQuantityNotice(steps: Steps<PrescriptionItem>): ReactElement | null {
+    const wasCleared = clearedIngredientKeys.includes(getIngredientKey(steps[0]));
+    if (!wasCleared || steps.some(({ quantity }) => quantity !== "")) return null;
+    return (
+      <AppText variant="label" color="warning" role="status">
+        {t("editor.quantityCleared")}
+      </AppText>
+    );
+  }
+
   function renderRegimenOffer(steps: Steps<PrescriptionItem>): ReactElement | null {
     const regimen = repeatableList && findRegimenOffer(steps[0], items, repeatableList);
     if (!regimen || !target) return null;
@@ -155,13 +176,18 @@ export function PrescriptionEditor({
           alert.itemIndexes.some((itemIndex) => itemIndexes.includes(itemIndex)),
         )}
         isUnchecked={unchecked.some((name) => hasDrugName(steps[0], name))}
-        question={itemIndexes.map(renderQuestion)}
+        question={
+          <>
+            {renderQuantityNotice(steps)}
+            {itemIndexes.map(renderQuestion)}
+          </>
+        }
         regimenOffer={index === expandedIndex && renderRegimenOffer(steps)}
         isUndated={target === null}
         canAddStep={!isFull}
         isExpanded={index === expandedIndex}
         onToggle={() => setExpandedIndex(index === expandedIndex ? NO_INDEX : index)}
-        onChange={(newSteps) => replaceSteps(steps, newSteps)}
+        onChange={(newSteps) => editSteps(steps, newSteps)}
         controls={
           <ItemControls
             items={medicines}
