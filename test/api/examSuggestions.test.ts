@@ -64,8 +64,31 @@ describe("suggested exam names", () => {
 });
 
 describe("the last exam request", () => {
-  test("has every exam of the latest one, with its indication", async () => {
+  async function listLastExamNames(): Promise<string[] | undefined> {
+    return (await getLastRequest())?.examItems.map(({ examName }) => examName);
+  }
+
+  test("joins the requests of one day, with each exam once", async () => {
+    server.setTime("2027-01-31T09:00:00-03:00");
+    await requestExams("HbA1c", "TSH");
+    server.setTime("2027-01-31T09:05:00-03:00");
+    await requestExams("tsh", "Echocardiogram");
+    expect(await listLastExamNames()).toEqual(["HbA1c", "TSH", "Echocardiogram"]);
+  });
+
+  test("keeps a day's requests together after one is corrected on a later day", async () => {
+    server.setTime("2027-01-31T09:00:00-03:00");
+    await requestExams("Echocardiogram");
+    const { id: replacesId } = await requestExams("THS");
+    server.setTime("2027-02-01T09:00:00-03:00");
+    await issueDocument(account, patient.id, { ...buildRequest("TSH"), replacesId });
+    expect(await listLastExamNames()).toEqual(["Echocardiogram", "TSH"]);
+  });
+
+  test("has every exam of the latest day, with its indication", async () => {
+    server.setTime("2027-01-31T09:00:00-03:00");
     await requestExams("TSH");
+    server.setTime("2027-02-01T09:00:00-03:00");
     await requestExams("HbA1c", "Creatinine");
     expect((await getLastRequest())?.examItems).toEqual(
       buildRequest("HbA1c", "Creatinine").examItems,

@@ -1,9 +1,16 @@
-import { examItemSchema, type LastExamRequest } from "@rubrica/clinical/documents";
+import type { CalendarDate } from "@rubrica/clinical/common";
+import {
+  examItemSchema,
+  listMissingExams,
+  type ExamItem,
+  type LastExamRequest,
+} from "@rubrica/clinical/documents";
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 
 const RECENT_REQUEST_COUNT = 300;
+const PATIENT_REQUEST_COUNT = 30;
 
 type RecentExamRequest = { patientName: string; examNames: string[] };
 
@@ -33,25 +40,42 @@ export function listRecentExamRequests(tenant: Tenant): Promise<RecentExamReques
     .execute();
 }
 
+/** The exams of the last day on which any were requested. A correction counts on its original's day. */
 export async function getLastExamRequest(
   tenant: Tenant,
   patientId: string,
 ): Promise<LastExamRequest> {
   await getPatient(tenant, patientId);
-  const row = await tenant.db
+  const rows = await tenant.db
     .selectFrom("documents")
-    .select(["id", "calendar_date", "body"])
+    .select(["id", "calendar_date", "status", "replaces_id", "body"])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "exam")
-    .where("status", "not in", ["draft", "cancelled"])
+    .where("status", "!=", "draft")
     .orderBy("calendar_date", "desc")
     .orderBy("sort_at", "desc")
     .orderBy("id", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  if (!row) return { request: null };
+    .limit(PATIENT_REQUEST_COUNT)
+    .execute();
 
-  const examItems = row.body.examItems.map((item) => examItemSchema.parse(item));
-  return { request: { documentId: row.id, date: row.calendar_date, examItems } };
+  function getOriginalDate(row: (typeof rows)[number]): CalendarDate {
+    const original = rows.find(({ id }) => id === row.replaces_id);
+    return original ? getOriginalDate(original) : row.calendar_date;
+  }
+
+  const requests = rows
+    .filter(({ status }) => status !== "cancelled")
+    .map((row) => ({ ...row, date: getOriginalDate(row) }))
+    .reverse()
+    .sort((first, second) => first.date.localeCompare(second.date));
+  const lastRequest = requests.at(-1);
+  if (!lastRequest) return { request: null };
+
+  const examItems: ExamItem[] = [];
+  for (const { body } of requests.filter(({ date }) => date === lastRequest.date)) {
+    const items = body.examItems.map((item) => examItemSchema.parse(item));
+    examItems.push(...listMissingExams(examItems, items));
+  }
+  return { request: { documentId: lastRequest.id, date: lastRequest.date, examItems } };
 }

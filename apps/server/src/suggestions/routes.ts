@@ -21,7 +21,7 @@ export const suggestionRoutes: Routes = async (app) => {
     "/patients/:id/last-exam-request",
     {
       schema: {
-        summary: "Read the exams of a patient's last request that is issued and not cancelled",
+        summary: "Read the exams of the last day on which any were requested for a patient",
         params: idParamsSchema,
         response: { 200: lastExamRequestSchema },
       },
