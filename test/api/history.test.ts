@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import type { HistoryEntry, HistoryPage } from "@rubrica/clinical/history";
+import { findLastVisit, type HistoryEntry, type HistoryPage } from "@rubrica/clinical/history";
 import fc from "fast-check";
 import { beforeEach, describe, expect, test } from "vitest";
+import { issuePlan, tickRow } from "../support/dentalRecords";
 import { createNote, insertTimelineEntries } from "../support/historyRecords";
 import { listAllItems } from "../support/pages";
 import { createDraft, createPatient, issueDocument } from "../support/records";
@@ -200,6 +201,26 @@ describe("overview", () => {
 
     expect((await getOverview()).lastVisit?.id).toBe(visit.id);
   });
+
+  test.each([
+    { tickDate: "2026-11-20", expected: "Tolerated well." },
+    { tickDate: "2026-11-21", expected: "Scaling" },
+  ])(
+    "after a note of 2026-11-20 and a tick of $tickDate, the last visit is $expected",
+    async ({ tickDate, expected }) => {
+      const dentist = await createAccount(server, { profession: "dentist" });
+      const { id } = await createPatient(dentist);
+      await createNote(dentist, id, { date: "2026-11-20", text: "Tolerated well." });
+      const plan = await issuePlan(dentist, id, [{ procedure: "Scaling" }]);
+      addHours(1);
+      await tickRow(dentist, plan, 0, { date: tickDate });
+
+      const page = await dentist.get<HistoryPage>(`/patients/${id}/history?includeOverview=true`);
+
+      expect(page.overview?.lastVisit?.summary).toBe(expected);
+      expect(findLastVisit(page.items)?.summary).toBe(expected);
+    },
+  );
 
   test("overlapping leave counts once", async () => {
     await issueDocument(account, patient.id, buildCertificate("2027-01-10", 5));

@@ -51,6 +51,7 @@ export async function findLastVisitNote(
     .where(sql<boolean>`details->>'category' <> 'call'`)
     .where(IS_VALID_EVENT)
     .orderBy("calendar_date", "desc")
+    .orderBy(sql`details->'planRow' IS NULL`, "desc")
     .orderBy("created_at", "desc")
     .orderBy("id", "desc")
     .limit(1)

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { formatShortDate, formatToothList, joinParts } from "@rubrica/clinical/common";
 import { buildExcerpt } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,8 @@ export function LastVisitCard({ patientId, lineCount }: Props): ReactElement | n
   if (!note) return null;
 
   const title = joinParts([t("lastVisit.title"), formatShortDate(note.date, language)]);
-  const text = joinExcerpt(buildExcerpt(note.summary));
+  const site = formatToothList(note.teeth, language);
+  const text = joinParts([joinExcerpt(buildExcerpt(note.summary)), site]);
   // An addendum may correct the text above it.
   const addendum = joinExcerpt(buildRemarkExcerpt(note, language));
   return (
