@@ -181,11 +181,11 @@ test("the preview of a renewal names what it leaves out", async ({ page, account
   );
 });
 
-test("with nothing continuous, Renew all opens the list to tick", async ({ page, account }) => {
+test("with nothing continuous, Renew… opens the list to tick", async ({ page, account }) => {
   await signInWithPrescription(page, account, [AMOXICILLIN]);
   await openPatient(page);
 
-  await pressButton(page, "Renew all");
+  await pressButton(page, "Renew…");
 
   await expect(page.getByRole("checkbox", { name: "Renew Amoxicillin" })).toBeInViewport();
 });

@@ -145,6 +145,7 @@ export const medicinesTranslations = defineTranslations({
     },
     renewal: {
       all: "Renew all",
+      choose: "Renew…",
       noneSelected: "Tick medicines to renew",
       select: "Renew {{name}}",
       selected_one: "Renew {{count}} ticked",
@@ -386,6 +387,7 @@ export const medicinesTranslations = defineTranslations({
     },
     renewal: {
       all: "Renovar todos",
+      choose: "Renovar…",
       noneSelected: "Marque o que renovar",
       select: "Renovar {{name}}",
       selected_one: "Renovar {{count}} marcado",

@@ -10,6 +10,7 @@ import { colors, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useConditions } from "../../conditions/hooks/useConditions";
 
+/** Past procedures, such as a valve prosthesis, show even beyond this count. */
 const MAX_NAME_COUNT = 10;
 
 type Props = { patientId: string };
@@ -21,15 +22,14 @@ export function ConditionsRow({ patientId }: Props): ReactElement | null {
   const { conditions } = useConditions(patientId);
   if (!conditions?.length) return null;
 
-  const names = conditions
-    .filter(({ status }) => status === "active")
+  const activeConditions = conditions.filter(({ status }) => status === "active");
+  const names = activeConditions
+    .filter(({ kind }, index) => index < MAX_NAME_COUNT || kind === "procedure")
     .map(({ name, isPrivate }) => (isPrivate ? t("facts.privateCondition", { name }) : name));
-  const hiddenCount = names.length - MAX_NAME_COUNT;
+  const hiddenCount = activeConditions.length - names.length;
   const text =
-    joinParts([
-      ...names.slice(0, MAX_NAME_COUNT),
-      hiddenCount > 0 && t("facts.moreConditions", { hiddenCount }),
-    ]) || t("facts.resolvedConditions", { count: conditions.length });
+    joinParts([...names, hiddenCount > 0 && t("facts.moreConditions", { hiddenCount })]) ||
+    t("facts.resolvedConditions", { count: conditions.length });
   return (
     <Touchable
       role="button"
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignContent: "center",
     columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 4,
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },

@@ -44,6 +44,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
   if (!hasMedicines && !hasStops) return staleNotice;
 
   const renewableCourses = listRenewableCourses(list);
+  const canRenewAll = renewableCourses.length > 0;
   const openCourse = listedMedicines
     .flatMap(({ courses }) => courses)
     .find(({ id }) => id === openCourseId);
@@ -69,10 +70,8 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
               compact
               variant="link"
               icon="repeat"
-              label={t("renewal.all")}
-              onPress={
-                renewableCourses.length > 0 ? () => renewCourses(renewableCourses) : onShowAll
-              }
+              label={canRenewAll ? t("renewal.all") : t("renewal.choose")}
+              onPress={canRenewAll ? () => renewCourses(renewableCourses) : onShowAll}
             />
           )}
         </Row>
@@ -117,10 +116,10 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xxs },
+  card: { gap: 0, paddingTop: spacing.xxs, paddingBottom: spacing.xs },
   // The button's own padding would indent its label.
   header: { marginRight: -spacing.sm },
   titles: { flex: 1, paddingVertical: spacing.sm },
   flag: { paddingBottom: spacing.sm },
-  section: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  section: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.cardBorder },
 });
