@@ -27,7 +27,10 @@ type PatientDrafts = {
   setSelected: (id: string, isSelected: boolean) => void;
 };
 
-/** A patient's drafts with their unsynced edits: those in `documentIds`, or all of `type`. Each starts selected. */
+/**
+ * A patient's drafts of `type`, with their unsynced edits. Those in `documentIds`, or all without
+ * it, come first and start selected.
+ */
 export function usePatientDrafts(
   patientId: string,
   documentIds: string[] | undefined,
@@ -36,25 +39,27 @@ export function usePatientDrafts(
   const list = useDocumentList({ patientId, type, status: "draft" });
   const ids = documentIds ?? list.documents.map(({ id }) => id);
   const storedQuery = useGetDocumentsByIdQuery([...ids].sort());
+  const otherIds = list.documents.map(({ id }) => id).filter((id) => !ids.includes(id));
+  // A query of their own, so that one that cannot load offline does not hold up the selected ones.
+  const otherQuery = useGetDocumentsByIdQuery([...otherIds].sort());
   const unsyncedItems = useUnsyncedItems("draft");
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
+  const storedDocuments = [...(storedQuery.currentData ?? []), ...(otherQuery.data ?? [])];
 
   function setSelected(id: string, isSelected: boolean): void {
-    setExcludedIds(
-      isSelected ? excludedIds.filter((excludedId) => excludedId !== id) : [...excludedIds, id],
-    );
+    setSelectionById({ ...selectionById, [id]: isSelected });
   }
 
   function findDraft(id: string): DraftVersion | null {
     const item = unsyncedItems.find((candidate) => candidate.id === id);
     if (item) return { ...item.content, id, revision: null };
-    const document = storedQuery.currentData?.find((candidate) => candidate.id === id);
+    const document = storedDocuments.find((candidate) => candidate.id === id);
     if (document?.status !== "draft") return null;
     const { revision, replacesId } = document;
     return { id, revision, replacesId, body: documentBodySchema.parse(document) };
   }
 
-  const drafts = ids.flatMap((id) => findDraft(id) ?? []);
+  const drafts = [...ids, ...otherIds].flatMap((id) => findDraft(id) ?? []);
   const originals = useGetDocumentsByIdQuery(
     drafts.flatMap(({ replacesId }) => replacesId ?? []),
   ).currentData;
@@ -65,10 +70,10 @@ export function usePatientDrafts(
   return {
     drafts: drafts.map((draft) => ({
       ...draft,
-      isSelected: !excludedIds.includes(draft.id),
+      isSelected: selectionById[draft.id] ?? ids.includes(draft.id),
       original: originals?.find(({ id }) => id === draft.replacesId),
     })),
-    query: storedQuery,
+    query: { ...storedQuery, isFetching: storedQuery.isFetching || otherQuery.isFetching },
     setSelected,
   };
 }

@@ -55,7 +55,10 @@ export function NoteForm(source: VisitSource): ReactElement {
   }
 
   function startDocument(): void {
-    const todaysDrafts = waitingDrafts.filter(({ date }) => date === today);
+    // A conflict copy beside its original would be one document signed twice.
+    const todaysDrafts = waitingDrafts.filter(
+      (draft) => draft.date === today && !draft.conflictCopyAt,
+    );
     const earlierDraftIds = todaysDrafts.map(({ id }) => id).reverse();
     navigation.replace("DocumentWizard", { patientId: patient.id, earlierDraftIds });
   }
