@@ -8,6 +8,7 @@ import {
   openVisit,
   saveVisitRecords,
   toVisitItem,
+  updateVisit,
 } from "../../../apps/mobile/src/features/history/visitThunks";
 import { createItem } from "../../../apps/mobile/src/store/outboxItems";
 import { closeEditor, putItem } from "../../../apps/mobile/src/store/outboxSlice";
@@ -129,6 +130,16 @@ describe("a visit with text, values and a condition", () => {
 
     expect(await listStoredTypes()).toEqual(ALL_TYPES);
     expect(phone.getState().outbox.items).toEqual({});
+  });
+
+  test("keeps only the part that was edited during a slow save", async () => {
+    const { id } = selectUnfinishedNote(phone.getState(), patient.id)!;
+    const pendingSave = saveUnfinishedVisit();
+
+    phone.dispatch(updateVisit(id, { text: "Sleeps badly." }));
+    await pendingSave;
+
+    expect(listWaitingItems(phone)).toMatchObject([{ text: "Sleeps badly." }]);
   });
 
   test("keeps only its text when the server refuses the note", async () => {

@@ -77,6 +77,25 @@ export function updateVisitFiles(
   };
 }
 
+/** `changes` take the part out of its visit. `fieldNames` are what its record was made from. */
+type SavedPart = { fieldNames: (keyof VisitInput)[]; changes: Partial<VisitInput> };
+
+/** The form can be left, reopened and edited during a slow save. A part that was edited stays. */
+function removeSavedParts(
+  itemId: string,
+  savedVisit: VisitInput,
+  parts: SavedPart[],
+): AppThunk<void> {
+  return (dispatch, getState) => {
+    const item = getState().outbox.items[itemId];
+    if (item?.kind !== "visit") return;
+    for (const { fieldNames, changes } of parts) {
+      const isUnchanged = fieldNames.every((name) => item.content.visit[name] === savedVisit[name]);
+      if (isUnchanged) dispatch(updateVisit(itemId, changes));
+    }
+  };
+}
+
 /**
  * Saves the condition, values and text of a valid visit, and resolves to the outcome of each. Saved
  * parts leave the visit, also when a later one is refused. Its files stay.
@@ -91,31 +110,28 @@ export function saveVisitRecords(
     // After a sign-out the outbox may be another account's. The stored visit keeps the rest.
     const isSameSession = (): boolean => getState().session.token === token;
     const outcomes: SaveOutcome[] = [];
-    const emptiedParts: Partial<VisitInput> = {};
+    const savedParts: SavedPart[] = [];
     try {
       if (hasCondition) {
         const condition = { ...patient, id: visit.conditionId, input: visit.condition, date };
         outcomes.push(await dispatch(saveCondition(condition)));
-        emptiedParts.conditionId = randomUUID();
-        emptiedParts.condition = EMPTY_CONDITION_INPUT;
+        const changes = { conditionId: randomUUID(), condition: EMPTY_CONDITION_INPUT };
+        savedParts.push({ fieldNames: ["condition"], changes });
       }
       if (hasValues && isSameSession()) {
         const content = { ...patient, date, values: visit.values };
         outcomes.push(await dispatch(saveValues(visit.valuesId, content)));
-        emptiedParts.valuesId = randomUUID();
-        emptiedParts.values = [];
+        const changes = { valuesId: randomUUID(), values: [] };
+        savedParts.push({ fieldNames: ["values", "date"], changes });
       }
       if (hasText && isSameSession()) {
         const note = createNoteSchema.parse({ ...visit, id: visit.noteId });
         outcomes.push(await dispatch(saveNote({ ...patient, note })));
-        emptiedParts.noteId = randomUUID();
-        emptiedParts.text = "";
+        const changes = { noteId: randomUUID(), text: "" };
+        savedParts.push({ fieldNames: ["text", "category", "teeth", "date"], changes });
       }
     } finally {
-      // The form can be left, reopened and edited during a slow save.
-      const item = getState().outbox.items[id];
-      const isUnchanged = item?.kind === "visit" && item.content.visit === visit;
-      if (isUnchanged) dispatch(updateVisit(id, emptiedParts));
+      dispatch(removeSavedParts(id, visit, savedParts));
     }
     return outcomes;
   };
