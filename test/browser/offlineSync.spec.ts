@@ -330,7 +330,8 @@ test("a route that answers 500 shows its error over the cached rows", async ({ p
   await createNote(account, (await createPatient(account)).id, { text: "Sore throat" });
   await signIn(page, account);
   await openPatient(page);
-  await expect(page.getByText("Sore throat")).toBeVisible();
+  const noteRow = page.getByRole("button", { name: /^Visit, .*Sore throat/ });
+  await expect(noteRow).toBeVisible();
   const json = { code: "internal", message: "Something went wrong." };
   await page.route("**/history?*", (route) => route.fulfill({ status: 500, json }), { times: 1 });
 
@@ -338,7 +339,7 @@ test("a route that answers 500 shows its error over the cached rows", async ({ p
   await openPatient(page);
 
   await expect(page.getByText("Could not refresh the history")).toBeVisible();
-  await expect(page.getByText("Sore throat")).toBeVisible();
+  await expect(noteRow).toBeVisible();
   await expect(page.getByText("You are offline")).toHaveCount(0);
   await pressButton(page, "Retry");
   await expect(page.getByText("Could not refresh the history")).toBeHidden();
