@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { Button } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { buildPatient } from "../../../../../../test/support/people";
 import type { HttpResult } from "../../../api/httpClient";
+import { Button } from "../../../components/buttons/Button";
 import { expoFilePicker } from "../../../services/filePicker";
 import { AttachmentPicker } from "../../attachments/components/AttachmentPicker";
 import { useVisitForm } from "./useVisitForm";
@@ -15,7 +15,7 @@ function VisitFiles() {
   return (
     <>
       <AttachmentPicker uploads={uploads} onRetry={saveVisit} />
-      <Button title="Save" onPress={saveVisit} />
+      <Button label="Save" onPress={saveVisit} />
     </>
   );
 }
@@ -25,7 +25,7 @@ function ReopenableForm() {
   return (
     <>
       {isOpen && <VisitFiles />}
-      <Button title={isOpen ? "Close" : "Open"} onPress={() => setIsOpen(!isOpen)} />
+      <Button label={isOpen ? "Close" : "Open"} onPress={() => setIsOpen(!isOpen)} />
     </>
   );
 }
