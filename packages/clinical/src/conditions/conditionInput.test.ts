@@ -34,6 +34,7 @@ test.each([
   { name: "B24" },
   { name: "B24 em TARV" },
   { name: "Acompanhamento (f32,1)" },
+  { name: "Em tratamento, CID 10 A 15" },
   { name: "Follow-up", icdCode: "f200" },
   { name: "Follow-up", icdCode: "B20.1" },
 ])("%j is suggested as private", (fields) => {
@@ -46,6 +47,8 @@ test.each([
   { name: "Esteatose hepática não alcoólica" },
   { name: "Nonalcoholic fatty liver" },
   { name: "Bruxismo (F45.8)" },
+  { name: "Prótese mitral a 15 anos" },
+  { name: "Ponte fixa de 14 a 16" },
   { name: "Hypertension", icdCode: "I10" },
   { name: "Bruxismo", icdCode: "F45.8" },
   { name: "Tabagismo", icdCode: "F17.2" },

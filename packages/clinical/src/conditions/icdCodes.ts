@@ -1,6 +1,8 @@
 const ICD_LABEL = /^(?:CID|ICD)(?:[\s-]*10)?[\s:-]*/;
 /** National editions add up to three characters to the subcategory's digit. */
 const ICD_CODE = /^([A-Z])[\s-]?(\d\d)[\s.,-]*(\d[A-Z\d]{0,3})?\.?$/;
+/** The Portuguese "a" of a range of teeth or a duration: "14 a 16" and "a 16 anos" are not A16. */
+const PREPOSITION_BEFORE_NUMBER = /(?<=\b[1-8][1-8] )a |\ba (?=\d+ (?:anos|meses|semanas|dias))/gi;
 
 /** Reads one ICD-10 code, such as `i10`, `E119`, `e11,9` or `CID E11.9`. Null for other text. */
 export function parseIcdCode(text: string): string | null {
@@ -12,7 +14,8 @@ export function parseIcdCode(text: string): string | null {
 
 /** The codes within other text, such as "B24 em TARV". */
 export function listIcdCodes(text: string): string[] {
-  const matches = text.match(/(?<![\p{L}\d])[A-Z][ -]?\d\d(?:[.,]?\d)?(?![\p{L}\d])/giu) ?? [];
+  const codeText = text.replace(PREPOSITION_BEFORE_NUMBER, "");
+  const matches = codeText.match(/(?<![\p{L}\d])[A-Z][ -]?\d\d(?:[.,]?\d)?(?![\p{L}\d])/giu) ?? [];
   return matches.flatMap((match) => parseIcdCode(match) ?? []);
 }
 
