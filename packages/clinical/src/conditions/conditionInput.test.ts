@@ -49,6 +49,8 @@ test.each([
   { name: "Bruxismo (F45.8)" },
   { name: "Prótese mitral a 15 anos" },
   { name: "Ponte fixa de 14 a 16" },
+  { name: "Borderline hypertension" },
+  { name: "Tooth crack" },
   { name: "Hypertension", icdCode: "I10" },
   { name: "Bruxismo", icdCode: "F45.8" },
   { name: "Tabagismo", icdCode: "F17.2" },

@@ -21,13 +21,15 @@ const EXEMPT_RANGES: CodeRange[] = [["F17"], ["F45.8"], ["F51"], ["F80", "F83"]]
 /** Parts of folded words, for the forms that no catalogue term has: "depressivo", "neurossífilis". */
 // prettier-ignore
 const SENSITIVE_WORD_STEMS = [
-  "soropositiv", "htlv", " prep ", " tarv ", "sifil", "syphil", "gonoc",
+  "soropositiv", "htlv", "de prep ", "on prep ", " tarv ", "sifil", "syphil", "gonoc",
   "depressiv", "ansios", "esquizo", "schizo", "psicot", "psychot", "psiquiatr", "psychiatr",
-  "autis", "personalidade", "personality", "afetivo", "affective", "borderline", "anorex",
-  "alcool", "alcohol", "etilis", "maconha", "cannabis", " crack ", "dependente quimic",
+  "autis", "personalidade", "personality", "afetivo", "affective", "transtorno borderline", "anorex",
+  "alcool", "alcohol", "etilis", "maconha", "cannabis", "de crack", "crack use", "dependente quimic",
   "suicid", "automutil", "violenc", "estupro", "abus", "abort",
   "sexual", "eretil", "ejacul",
 ];
+/** Harmless among other words, as in "borderline hypertension" or "tooth crack". */
+const SENSITIVE_WHOLE_NAMES = ["borderline", "crack", "prep"];
 /** As in "non-alcoholic fatty liver". */
 const NEGATED_STEM_PATTERN = /\b(?:nao |non ?)alcoh?ol/g;
 
@@ -59,6 +61,7 @@ export function isUsuallyPrivate({
   const paddedKey = ` ${toTermKey(name).replace(NEGATED_STEM_PATTERN, "")} `;
   return (
     [icdCode, ...listIcdCodes(name)].some(isSensitiveCode) ||
+    SENSITIVE_WHOLE_NAMES.includes(paddedKey.trim()) ||
     SENSITIVE_WORD_STEMS.some((stem) => paddedKey.includes(stem)) ||
     listSensitiveTermKeys().some((key) => paddedKey.includes(` ${key} `))
   );
