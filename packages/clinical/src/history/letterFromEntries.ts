@@ -2,11 +2,13 @@ import type { Condition } from "../conditions";
 import {
   createConditionValues,
   createHistoryLetterContent,
+  createValueTick,
   findConditionsField,
   listTickedConditions,
   type FieldValues,
   type GeneralContent,
 } from "../generalDocuments";
+import { getSeriesKey, listUnstruckValues, type LatestValue } from "../measurements";
 import type { MedicineList } from "../medicines";
 import type { DocumentContext } from "../printouts";
 import type { HistoryEntry } from "./entry";
@@ -30,22 +32,33 @@ function tickEntryConditions(
   return createConditionValues([...tickedConditions, ...addedConditions], conditions);
 }
 
+function tickEntryValues(entries: HistoryEntry[], latestValues: LatestValue[]): FieldValues {
+  const keys = entries
+    .flatMap((entry) => (entry.type === "measurement" ? listUnstruckValues(entry) : []))
+    .map(getSeriesKey);
+  const ticks = latestValues.filter(({ key }) => keys.includes(key)).map(createValueTick);
+  return ticks.length > 0 ? { latestValues: ticks } : {};
+}
+
 /**
- * A letter that quotes `entries`. A condition's entry ticks that condition instead: quoted text would
- * print without the patient's agreement, and after the condition is made private or removed.
+ * A letter that quotes `entries`. Conditions and values are ticked instead: quoted text would print
+ * without the patient's agreement, and after they are made private, removed or struck out.
  */
 export function createLetterFromEntries(
   kind: "referral" | "report" | "insurer-letter",
   entries: HistoryEntry[],
   medicines: MedicineList,
-  context: DocumentContext & { conditions: Condition[] },
+  context: DocumentContext & { conditions: Condition[]; latestValues: LatestValue[] },
 ): GeneralContent {
   const lines = buildTreatmentLines(
-    entries.filter(({ type }) => type !== "condition"),
+    entries.filter(({ type }) => type !== "condition" && type !== "measurement"),
     medicines,
     context.professional.documentLanguage,
   );
   const content = createHistoryLetterContent(kind, lines, context);
-  const ticks = tickEntryConditions(content, entries, context.conditions);
+  const ticks = {
+    ...tickEntryConditions(content, entries, context.conditions),
+    ...tickEntryValues(entries, context.latestValues),
+  };
   return { ...content, fields: { ...content.fields, ...ticks } };
 }

@@ -12,6 +12,7 @@ import { Row } from "../../../components/primitives/Row";
 import type { MainNavigation } from "../../../types/navigation";
 import { useConditions } from "../../conditions/hooks/useConditions";
 import { usePatientContext } from "../../editors/hooks/usePatientContext";
+import { useLatestValues } from "../../measurements/hooks/useLatestValues";
 import { useCompleteMedicines } from "../../medicines/hooks/useMedicines";
 
 const LETTERS = [
@@ -33,11 +34,15 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
   const isNarrow = useIsNarrowLayout();
   const { context } = usePatientContext(patientId);
   const { conditions } = useConditions(patientId);
+  const { latestValues } = useLatestValues(patientId);
+  const letterContext = context &&
+    conditions &&
+    latestValues && { ...context, conditions, latestValues };
   const { list: medicines, query } = useCompleteMedicines(patientId);
 
   function startLetter(kind: (typeof LETTERS)[number]["kind"]): void {
-    if (!context || !medicines || !conditions) return;
-    const content = createLetterFromEntries(kind, entries, medicines, { ...context, conditions });
+    if (!letterContext || !medicines) return;
+    const content = createLetterFromEntries(kind, entries, medicines, letterContext);
     const initialBody = { ...createEmptyBody("other", kind), ...content };
     navigation.navigate("DocumentWizard", { patientId, initialBody });
   }
@@ -67,7 +72,7 @@ export function SelectionActions({ patientId, entries, onCancel }: Props): React
             compact={isNarrow}
             variant={variant}
             label={t(`letters.${kind}`)}
-            disabled={entries.length === 0 || !context || !medicines || !conditions}
+            disabled={entries.length === 0 || !letterContext || !medicines}
             onPress={() => startLetter(kind)}
           />
         ))}
