@@ -181,6 +181,17 @@ describe("a tooth's entries", () => {
     expect(await listEntries("tooth=36")).toEqual([]);
   });
 
+  test.each([
+    [{ examName: "Radiografia periapical do dente 36" }, 1],
+    [{ examName: "Periapical x-ray", indication: "Pain in tooth 36" }, 1],
+    [{ examName: "Blood count", indication: "Temp 36.5" }, 0],
+    [{ examName: "Ultrasound", indication: "36" }, 0],
+  ])("list an exam request for %j %i times", async (examItem, expectedCount) => {
+    await issueDocument(account, patient.id, { type: "exam", examItems: [examItem] });
+
+    expect(await listEntries("tooth=36")).toHaveLength(expectedCount);
+  });
+
   test("exclude withdrawn notes, cancelled documents and drafts", async () => {
     await createVoidEntries();
 

@@ -26,7 +26,15 @@ const ADD_DRAFTS_SQL = `
   FROM (SELECT * FROM documents WHERE kind = 'aftercare' LIMIT 1) AS aftercare,
     jsonb_array_elements($json$${JSON.stringify(DRAFT_CASES)}$json$) AS draft;`;
 
-const server = setUpUpgradedServer("sampleClinic", ADD_DRAFTS_SQL);
+const ADD_EXAM_DRAFT_SQL = `
+  INSERT INTO documents (professional_id, patient_id, id, sort_at, calendar_date, created_at,
+    type, body, label, summary, search_text)
+  SELECT professional_id, patient_id, gen_random_uuid(), sort_at, calendar_date, created_at, type,
+    body || '{"examItems": [{"examName": "Periapical do dente 21", "indication": "36"}]}',
+    label, summary, search_text
+  FROM documents WHERE type = 'exam' LIMIT 1;`;
+
+const server = setUpUpgradedServer("sampleClinic", ADD_DRAFTS_SQL + ADD_EXAM_DRAFT_SQL);
 let dentist: ApiClient;
 let plan: { id: string; patientId: string };
 
@@ -55,6 +63,14 @@ test("a tooth lists the first release's documents", async () => {
   const { items } = await getHistory("tooth=38&type=other");
 
   expect(items).toMatchObject([{ kind: "aftercare" }, { kind: "dental-plan" }]);
+});
+
+test("a stored exam request gets the teeth that it names", async () => {
+  const { rows } = await server.context.pool.query(
+    "SELECT facts FROM documents WHERE body #>> '{examItems,0,examName}' = 'Periapical do dente 21'",
+  );
+
+  expect(rows[0].facts.teeth).toEqual(["21"]);
 });
 
 test.each(DRAFT_CASES)(

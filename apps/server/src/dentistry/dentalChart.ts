@@ -18,7 +18,7 @@ async function listToothReferences(tenant: Tenant, patientId: string): Promise<T
       .select(["id", "type", sql<string[]>`facts -> 'teeth'`.as("teeth")])
       .where("professional_id", "=", tenant.professionalId)
       .where("patient_id", "=", patientId)
-      .where("type", "=", "other")
+      .where("type", "in", ["other", "exam"])
       .where(IS_VALID_DOCUMENT)
       .where(sql<boolean>`facts -> 'teeth' IS NOT NULL`)
       .orderBy("sort_at")

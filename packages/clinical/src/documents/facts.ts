@@ -14,7 +14,11 @@ const prescribedMedicineSchema = z.object({
  */
 export const documentFactsSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("prescription"), medicines: z.array(prescribedMedicineSchema) }),
-  z.object({ type: z.literal("exam"), examNames: z.array(z.string()) }),
+  z.object({
+    type: z.literal("exam"),
+    examNames: z.array(z.string()),
+    teeth: z.array(z.string()).optional(),
+  }),
   z.object({
     type: z.literal("certificate"),
     dayCount: z.int().nullable(),

@@ -26,15 +26,19 @@ function parseToothList(text: string): string[] {
   return tokens.every((token) => toothSchema.safeParse(token).success) ? tokens : [];
 }
 
+/** The sorted teeth of those `texts` that are a list of teeth, or plainly name one. */
+export function listNamedTeeth(texts: string[]): string[] {
+  return [...new Set(texts.flatMap(parseToothList))].sort();
+}
+
 /** The sorted teeth of the plan's rows, the procedure, the site and the tooth blanks, never prose. */
 export function listDocumentTeeth(content: GeneralContent): string[] {
   const resolve = createPlaceholderResolver(content.blankValues, null);
   const blankNames = listBlankNames(content).filter(isToothBlankName);
-  const texts = [
+  return listNamedTeeth([
     ...readPlanRows(content.fields.rows).map(({ teeth }) => teeth),
     replacePlaceholders(readText(content.fields.procedure), resolve),
     replacePlaceholders(readText(content.fields.site), resolve),
     ...blankNames.map((name) => resolve(formatBlank(name)) ?? ""),
-  ];
-  return [...new Set(texts.flatMap(parseToothList))].sort();
+  ]);
 }

@@ -18,7 +18,7 @@ export {
 } from "./definition";
 export * from "./description";
 export * from "./disclosures";
-export { isToothBlankName } from "./documentTeeth";
+export { isToothBlankName, listNamedTeeth } from "./documentTeeth";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";
 export { listUnknownFieldKeys } from "./fieldShapes";

@@ -1,4 +1,4 @@
-// Adds `teeth` to the facts of stored documents, by the rules that `listDocumentTeeth` had when this
+// Adds `teeth` to the facts of stored documents, by the rules that their types had when this
 // was written. Bodies and printouts are not touched.
 export const dentistryScript = String.raw`
 CREATE INDEX treatment_plans_by_patient ON documents (professional_id, patient_id, sort_at)
@@ -36,6 +36,8 @@ CREATE FUNCTION list_document_teeth(body jsonb) RETURNS jsonb LANGUAGE sql AS $$
     SELECT fill_blanks(body -> 'fields' ->> field_key, body -> 'blankValues')
     FROM unnest(ARRAY['procedure', 'site']) AS field_key
     UNION ALL
+    SELECT jsonb_path_query(body, '$.examItems[*].* ? (@ like_regex "[a-z]{4}" flag "i")') #>> '{}'
+    UNION ALL
     -- A value can outlive its blank. CASE keeps any other name out of the pattern.
     SELECT value FROM jsonb_each_text(body -> 'blankValues')
     WHERE CASE WHEN key ~* '^(tooth|teeth|dentes?)( [0-9]+)?$'
@@ -47,7 +49,8 @@ ALTER TABLE documents DISABLE TRIGGER check_issued_document_update;
 
 WITH listed AS MATERIALIZED (
   SELECT professional_id, id, list_document_teeth(body) AS teeth FROM documents
-  WHERE type = 'other' AND (body -> 'fields' ?| '{rows,procedure,site}' OR body -> 'blankValues' <> '{}'))
+  WHERE type = 'exam'
+    OR type = 'other' AND (body -> 'fields' ?| '{rows,procedure,site}' OR body -> 'blankValues' <> '{}'))
 UPDATE documents SET facts = facts::jsonb || jsonb_build_object('teeth', teeth)
 FROM listed
 WHERE (listed.professional_id, listed.id) = (documents.professional_id, documents.id)

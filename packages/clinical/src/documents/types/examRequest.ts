@@ -1,4 +1,5 @@
 import type { LocalizedFieldErrors } from "../../common";
+import { listNamedTeeth } from "../../generalDocuments";
 import { DOCUMENT_TYPE_LABELS } from "../body";
 import type { FactsOfType } from "../facts";
 import type { ExamItem } from "../items";
@@ -19,6 +20,9 @@ const MESSAGES = {
     "pt-BR": `Um pedido comporta no máximo ${MAX_EXAM_ITEM_COUNT} exames.`,
   },
 };
+
+/** In an exam, numbers with no word such as "tooth" are not known to be teeth. */
+const WORD_PATTERN = /[a-z]{4}/i;
 
 function validateItem(item: ExamItem): LocalizedFieldErrors {
   return item.examName.trim() ? findMergeFieldErrors(item) : { examName: MESSAGES.missingName };
@@ -48,10 +52,15 @@ export const examRequestDefinition: TypeDefinition<FactsOfType<"exam">> = {
     return { title: wording.title, blocks: [{ type: "list", title: null, ordered: true, items }] };
   },
 
-  extractFacts: ({ examItems }) => ({
-    type: "exam",
-    examNames: examItems.map((item) => item.examName).filter(Boolean),
-  }),
+  extractFacts({ examItems }) {
+    const examNames = examItems.map((item) => item.examName).filter(Boolean);
+    const teeth = listNamedTeeth(
+      examItems
+        .flatMap((item) => [item.examName, item.indication])
+        .filter((text) => WORD_PATTERN.test(text)),
+    );
+    return { type: "exam", examNames, ...(teeth.length > 0 && { teeth }) };
+  },
 
   describe: ({ examNames }, language) => ({
     label: DOCUMENT_TYPE_LABELS.exam[language],
