@@ -1,5 +1,5 @@
-import { sql } from "kysely";
 import { createNotFoundError } from "../common/errors";
+import { acquireAdvisoryLock, type LockMode } from "../db/advisoryLock";
 import type { Tenant } from "../db/tenantScope";
 import { findSmallFile } from "../files/queries";
 
@@ -14,14 +14,8 @@ export function toImageUrl(imageId: string | null): string | null {
  * Held until the transaction ends. Issuing takes it shared and replacing an image exclusive, so an
  * image cannot be deleted between being read from the profile and being referenced by a document.
  */
-export async function lockProfileImages(
-  tenant: Tenant,
-  mode: "shared" | "exclusive",
-): Promise<void> {
-  const lockFunction =
-    mode === "shared" ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  const lockName = `profile_images:${tenant.professionalId}`;
-  await sql`SELECT ${lockFunction}(hashtextextended(${lockName}, 0))`.execute(tenant.db);
+export function lockProfileImages(tenant: Tenant, mode: LockMode): Promise<void> {
+  return acquireAdvisoryLock(tenant.db, `profile_images:${tenant.professionalId}`, mode);
 }
 
 export async function getImageDataUriById(tenant: Tenant, imageId: string): Promise<string> {

@@ -1,7 +1,15 @@
 import { sql } from "kysely";
 import type { Db } from "./database";
 
-/** Waits for every other transaction that holds `lockName`, and holds it until this one ends. */
-export async function acquireAdvisoryLock(db: Db, lockName: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
+export type LockMode = "shared" | "exclusive";
+
+/** Waits for every conflicting holder of `lockName`, and holds it until the transaction ends. */
+export async function acquireAdvisoryLock(
+  db: Db,
+  lockName: string,
+  mode: LockMode = "exclusive",
+): Promise<void> {
+  const lockFunction =
+    mode === "shared" ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
+  await sql`SELECT ${lockFunction}(hashtextextended(${lockName}, 0))`.execute(db);
 }
