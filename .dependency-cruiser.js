@@ -18,6 +18,7 @@ const IMPORT_ORDERS = {
     "medicines",
     "results",
     "attachments",
+    "replies",
     "dentistry",
     "history",
     "recordExport",
@@ -52,6 +53,7 @@ const IMPORT_ORDERS = {
     "protocols",
     "documents",
     "print",
+    "replies",
     // Across subjects
     "suggestions",
     "dentistry",
@@ -114,6 +116,7 @@ const IMPORT_ORDERS = {
     "medicines",
     "results",
     "dentistry",
+    "replies",
     // Writing a document
     "prescriptions",
     "editors",

@@ -11,6 +11,7 @@ import type { DocumentRoutes } from "./routes/documents";
 import type { MeasurementRoutes } from "./routes/measurements";
 import type { MedicineRoutes } from "./routes/medicines";
 import type { PatientRoutes } from "./routes/patients";
+import type { ReplyRoutes } from "./routes/replies";
 import type { SyncRoutes } from "./routes/sync";
 import type { TemplateRoutes } from "./routes/templates";
 import type { WizardRoutes } from "./routes/wizard";
@@ -30,6 +31,7 @@ export type MainRoutes = AccountRoutes &
   MeasurementRoutes &
   MedicineRoutes &
   PatientRoutes &
+  ReplyRoutes &
   SyncRoutes &
   TemplateRoutes &
   WizardRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };

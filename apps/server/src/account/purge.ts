@@ -17,6 +17,7 @@ const FULLY_PURGED_TABLES = [
   "conditions",
   "latest_values",
   "attachments",
+  "replies",
   "medicine_actions",
   "outside_medicines",
 ] as const;

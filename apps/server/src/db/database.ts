@@ -10,6 +10,7 @@ import type { HistoryTables } from "./tables/history";
 import type { MeasurementTables } from "./tables/measurements";
 import type { MedicineTables } from "./tables/medicines";
 import type { PatientTables } from "./tables/patients";
+import type { ReplyTables } from "./tables/replies";
 import type { TemplateTables } from "./tables/templates";
 
 type SystemTables = {
@@ -34,6 +35,7 @@ export type Database = AccountTables &
   MeasurementTables &
   MedicineTables &
   PatientTables &
+  ReplyTables &
   SystemTables &
   TemplateTables;
 

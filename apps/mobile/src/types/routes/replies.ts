@@ -1,0 +1,3 @@
+export type ReplyRoutes = {
+  ReplyDetail: { replyId: string };
+};
