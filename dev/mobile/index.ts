@@ -8,6 +8,7 @@ import { browserDeviceLock } from "./browserDeviceLock";
 import { browserFilePicker } from "./browserFilePicker";
 import { browserFileService } from "./browserFileService";
 import { browserSecretStore } from "./browserSecretStore";
+import { browserShareText } from "./browserShareText";
 import { createPollingPushService } from "./pollingPushService";
 
 const browserServices: DeviceServices = {
@@ -16,6 +17,7 @@ const browserServices: DeviceServices = {
   files: browserFileService,
   filePicker: browserFilePicker,
   deletePickedFile: (uri) => URL.revokeObjectURL(uri),
+  shareText: browserShareText,
   push: null,
   DateTimeInput: BrowserDateTimeInput,
 };

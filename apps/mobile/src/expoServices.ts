@@ -4,6 +4,7 @@ import type { DeviceServices } from "./services/deviceServices";
 import { deletePickedFile, expoFilePicker } from "./services/filePicker";
 import { expoFileService } from "./services/fileService";
 import { expoSecretStore } from "./services/secretStore";
+import { shareText } from "./services/shareText";
 
 export const expoServices: DeviceServices = {
   secretStore: expoSecretStore,
@@ -11,6 +12,7 @@ export const expoServices: DeviceServices = {
   files: expoFileService,
   filePicker: expoFilePicker,
   deletePickedFile,
+  shareText,
   push: null,
   DateTimeInput: NativeDateTimeInput,
 };

@@ -20,6 +20,8 @@ export type DeviceServices = {
   filePicker: FilePicker;
   /** Deletes the copy that a picker made. */
   deletePickedFile(uri: string): void;
+  /** Opens the share sheet. Resolves to false when the phone reports that it was dismissed. */
+  shareText(message: string): Promise<boolean>;
   push: PushService | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 };

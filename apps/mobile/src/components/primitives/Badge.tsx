@@ -1,13 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { radii, spacing, tones, type Tone } from "../../theme";
+import { colors, radii, spacing, tones, type Tone } from "../../theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-type Props = { label: string; tone?: Tone; icon?: IconName };
+export type BadgeProps = {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** White on the tone's dark colour, in place of its tint. */
+  isSolid?: boolean;
+};
 
-export function Badge({ label, tone = "neutral", icon }: Props): ReactElement {
-  const { foreground, background } = tones[tone];
+export function Badge({ label, tone = "neutral", icon, isSolid }: BadgeProps): ReactElement {
+  const foreground = isSolid ? "textOnDark" : tones[tone].foreground;
+  const background = isSolid ? colors[tones[tone].foreground] : tones[tone].background;
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon name={icon} color={foreground} size={14} />}

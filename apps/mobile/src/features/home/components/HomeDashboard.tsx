@@ -11,7 +11,6 @@ import { useDocumentList } from "../../documents/hooks/useDocumentList";
 import { usePatientSearch } from "../../patients/hooks/usePatientSearch";
 import { ConflictNotices } from "../../sync/components/ConflictNotices";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
-import { HomeShortcuts } from "./HomeShortcuts";
 import { NewDocumentCard } from "./NewDocumentCard";
 import { NoDocumentsCard } from "./NoDocumentsCard";
 
@@ -43,7 +42,6 @@ export function HomeDashboard(): ReactElement {
       <ConflictNotices />
       <UnsyncedWorkNotice remindsOfUnfinished />
       <NewDocumentCard />
-      <HomeShortcuts />
       <View role="group" aria-label={t("recentDocuments.title")} style={styles.documents}>
         <AppText variant="cardTitle" role="heading">
           {t("recentDocuments.title")}

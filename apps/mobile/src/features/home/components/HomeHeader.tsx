@@ -1,12 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
+import { IconButton } from "../../../components/buttons/IconButton";
 import { HeroHeader } from "../../../components/layout/HeroHeader";
-import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
-import { Avatar } from "../../../components/primitives/Avatar";
 import { useProfessional } from "../../../store/hooks";
+import type { MainNavigation } from "../../../types/navigation";
 
 function getDayPeriod(): "morning" | "afternoon" | "evening" {
   const hour = new Date().getHours();
@@ -17,7 +18,7 @@ function getDayPeriod(): "morning" | "afternoon" | "evening" {
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation("home");
   const professional = useProfessional();
-  const isNarrow = useIsNarrowLayout();
+  const navigation = useNavigation<MainNavigation>();
   const [dayPeriod, setDayPeriod] = useState(getDayPeriod);
 
   useEffect(() => {
@@ -30,7 +31,13 @@ export function HomeHeader(): ReactElement {
       eyebrow={t(`greeting.${dayPeriod}`)}
       title={professional.name}
       subtitle={joinParts([professional.specialty, formatRegistration(professional)])}
-      trailing={!isNarrow && <Avatar name={professional.name} size={52} />}
+      trailing={
+        <IconButton
+          icon="settings-outline"
+          label={t("shortcuts.Settings")}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
     />
   );
 }

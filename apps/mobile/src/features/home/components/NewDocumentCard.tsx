@@ -9,6 +9,7 @@ import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+import { HomeShortcuts } from "./HomeShortcuts";
 
 export function NewDocumentCard(): ReactElement {
   const { t } = useTranslation("home");
@@ -41,6 +42,7 @@ export function NewDocumentCard(): ReactElement {
         label={t("newDocument.other")}
         onPress={() => navigation.navigate("DocumentWizard", {})}
       />
+      <HomeShortcuts />
     </View>
   );
 }
