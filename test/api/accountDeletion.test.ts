@@ -39,6 +39,7 @@ const KEPT_ROW_COUNTS = {
   patients: 1,
   documents: 1,
   document_pdfs: 1,
+  verification_keys: 1,
   deliveries: 1,
   files: 2,
   file_chunks: 2,

@@ -74,6 +74,8 @@ export const SAMPLE_PRINTOUT: Printout = {
   },
   issuance: createIssuance({
     code: "K7M2QX9P",
+    key: "4TQ8WZ3NB6XH2RD9F",
+    offersReply: true,
     date: "2027-01-31",
     time: "22:30",
     publicUrl: "https://rubrica.example",
@@ -98,11 +100,13 @@ const EXPECTED_TEXTS = [
   "Marta Lima",
   "Endodontia",
   "CRO-SP 123456",
+  "Responder on-line",
+  "Leia o código QR. Não é preciso ter conta.",
   "Código de verificação",
   "K7M2QX9P",
   "Emitido em 31 de janeiro de 2027 às 22:30",
   "Assinado eletronicamente no Rubrica, sem certificado digital.",
-  "Confira este documento em https://rubrica.example/verify/K7M2QX9P",
+  "Confira este documento em https://rubrica.example/verify/K7M2QX9P/4TQ8WZ3NB6XH2RD9F",
   ...ruledLines.texts,
 ];
 

@@ -5,7 +5,7 @@ import {
   type ClinicalDocument,
   type IssueBatchRequest,
 } from "@rubrica/clinical/documents";
-import { pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
+import { getKindDefinition, pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
@@ -23,7 +23,8 @@ import {
 import { DOCUMENT_COLUMNS, getDocument, lockDocument, toDocument } from "./queries";
 import { findReplacementConflict } from "./replacement";
 import { assertDraft, assertNotArchived } from "./stateChecks";
-import { storeUniqueCode } from "./verificationCode";
+import { generateVerificationKey, storeUniqueCode } from "./verificationCode";
+import { insertVerificationKey } from "./verificationKeys";
 
 type Review = IssueBatchRequest["documents"][number];
 type ReviewedDocument = { document: ClinicalDocument; review: Review };
@@ -95,8 +96,11 @@ function freezeDraft(
   const time = getZonedTime(tenant.now, tenant.timeZone);
 
   return storeUniqueCode(tenant.db, async (code) => {
+    const key = generateVerificationKey();
     const issuance = createIssuance({
       code,
+      key,
+      offersReply: getKindDefinition(draft.kind).offersReply ?? false,
       date: tenant.today,
       time,
       publicUrl,
@@ -130,6 +134,7 @@ function freezeDraft(
       .where("id", "=", draft.id)
       .returning(DOCUMENT_COLUMNS)
       .executeTakeFirstOrThrow();
+    await insertVerificationKey(tenant, { document: draft, context, key });
     return toDocument(row, tenant.language);
   });
 }

@@ -6,13 +6,16 @@ import type { Db } from "../db/database";
 // Omits 0, 1, I, L and O, which are misread on paper.
 const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const CODE_LENGTH = 8;
+/** 84 bits. */
+const KEY_LENGTH = 17;
 const MAX_ATTEMPT_COUNT = 5;
 
-function generateVerificationCode(): string {
-  return Array.from(
-    { length: CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  ).join("");
+function generateCharacters(length: number): string {
+  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+}
+
+export function generateVerificationKey(): string {
+  return generateCharacters(KEY_LENGTH);
 }
 
 function isCodeCollision(error: unknown): boolean {
@@ -32,7 +35,7 @@ export async function storeUniqueCode<Result>(
   await sql`SAVEPOINT verification_code`.execute(db);
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await storeCode(generateVerificationCode());
+      return await storeCode(generateCharacters(CODE_LENGTH));
     } catch (error) {
       if (!isCodeCollision(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
       await sql`ROLLBACK TO SAVEPOINT verification_code`.execute(db);

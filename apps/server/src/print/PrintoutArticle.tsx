@@ -32,6 +32,11 @@ function Closing({ printout: { title, issuer, issuance, language }, images }: Pr
           {images.qrCode && <img src={images.qrCode} alt={labels.qrCode} />}
           {/* In print, the title is repeated here, because this may be a later page. */}
           <div data-title={title}>
+            {issuance.replyPrompt && (
+              <p class="reply-prompt">
+                <strong>{issuance.replyPrompt.title}</strong> · {issuance.replyPrompt.instructions}
+              </p>
+            )}
             <p>
               {labels.verificationCode} <span class="code">{issuance.code}</span>
             </p>

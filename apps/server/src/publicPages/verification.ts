@@ -26,12 +26,16 @@ function formatInitials(name: string): string {
     .join(" ");
 }
 
-/** Ignores letter case, spaces and punctuation in `typedCode`. */
-export async function findVerification(db: Db, typedCode: string): Promise<Verification | null> {
-  const code = typedCode
+/** Ignores letter case, spaces and punctuation in a typed code or key. */
+export function normalizeCode(typedCode: string): string {
+  return typedCode
     .normalize("NFKC")
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, "");
+}
+
+export async function findVerification(db: Db, typedCode: string): Promise<Verification | null> {
+  const code = normalizeCode(typedCode);
   const row = await db
     .selectFrom("documents")
     .select(["type", "printout", "calendar_date", "cancelled_date", "replaced_by_id"])

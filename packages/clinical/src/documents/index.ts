@@ -6,6 +6,7 @@ export * from "./dayCounts";
 export * from "./description";
 export * from "./document";
 export * from "./documentContent";
+export * from "./excerpt";
 export { documentFactsSchema, type RowText } from "./facts";
 export * from "./ingredientKey";
 export * from "./itemChoices";

@@ -109,6 +109,13 @@ export type KindDefinition<Key extends string = string> = {
     printed: Record<NoInfer<Key>, string>;
     language: Language;
   }): string;
+  /**
+   * The only fields that the check page shows, for a kind that an employer checks. None may be
+   * able to hold a diagnosis. Without them, the page shows the whole document.
+   */
+  excerptKeys?: readonly NoInfer<Key>[];
+  /** True when the printed QR code also leads a colleague to the reply form. */
+  offersReply?: boolean;
   /** Null entries are empty sections, which do not print. */
   buildBlocks(
     values: PrintedValues<NoInfer<Key>>,

@@ -19,6 +19,7 @@ export {
 export * from "./description";
 export * from "./disclosures";
 export { isToothBlankName, listNamedTeeth } from "./documentTeeth";
+export { buildGeneralExcerpt } from "./excerpt";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";
 export { listUnknownFieldKeys } from "./fieldShapes";

@@ -6,6 +6,8 @@ export type Issuance = NonNullable<Printout["issuance"]>;
 
 type IssuanceOptions = {
   code: string;
+  key: string;
+  offersReply: boolean;
   /** `date` and `time` (`HH:mm`) are in the professional's time zone. */
   date: CalendarDate;
   time: string;
@@ -13,8 +15,14 @@ type IssuanceOptions = {
   language: Language;
 };
 
+export function formatVerificationPath({ code, key }: { code: string; key: string }): string {
+  return `/verify/${code}/${key}`;
+}
+
 export function createIssuance({
   code,
+  key,
+  offersReply,
   date,
   time,
   publicUrl,
@@ -24,8 +32,11 @@ export function createIssuance({
   return {
     code,
     issuedAtText: `${labels.issuedOn} ${formatLongDate(date, language)} ${labels.atTime} ${time}`,
-    verificationUrl: `${publicUrl}/verify/${code}`,
+    verificationUrl: publicUrl + formatVerificationPath({ code, key }),
     signingStatement: labels.signingStatement,
+    ...(offersReply && {
+      replyPrompt: { title: labels.replyTitle, instructions: labels.replyInstructions },
+    }),
   };
 }
 

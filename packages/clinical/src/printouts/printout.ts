@@ -77,9 +77,14 @@ export const printoutSchema = z.object({
       issuedAtText: z.string(),
       verificationUrl: z.string(),
       signingStatement: z.string(),
+      /** On a letter that a colleague can answer at `verificationUrl`. */
+      replyPrompt: z.object({ title: z.string(), instructions: z.string() }).optional(),
     })
     .nullable(),
   /** "Cancelled on <date>" in `language`, added when a cancelled document is read. */
   cancellationNotice: z.string().nullable(),
 });
 export type Printout = z.infer<typeof printoutSchema>;
+
+/** What an employer may confirm of a document. Neither its title nor its fields hold a diagnosis. */
+export type PrintoutExcerpt = { title: string; fields: LabelledValue[] };

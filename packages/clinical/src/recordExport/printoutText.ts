@@ -50,6 +50,8 @@ export function formatPrintoutText(printout: Printout): string {
     ...signedBlocks.map(listTitledLines),
     [issuer.name, joinParts([issuer.specialty, issuer.registration])],
     [
+      issuance?.replyPrompt?.title,
+      issuance?.replyPrompt?.instructions,
       issuance && formatField({ label: labels.verificationCode, value: issuance.code }),
       issuance?.issuedAtText,
       issuance?.signingStatement,

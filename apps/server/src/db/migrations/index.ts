@@ -24,6 +24,7 @@ import { conditionsScript } from "./023Conditions";
 import { measurementsScript } from "./024Measurements";
 import { attachmentsScript } from "./025Attachments";
 import { dentistryScript } from "./026Dentistry";
+import { verificationKeysScript } from "./028VerificationKeys";
 import { repliesScript } from "./029Replies";
 
 /** Applied in key order. A released script never changes; add a new one. */
@@ -54,5 +55,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "024_measurements": measurementsScript,
   "025_attachments": attachmentsScript,
   "026_dentistry": dentistryScript,
+  "028_verification_keys": verificationKeysScript,
   "029_replies": repliesScript,
 };

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { DocumentStatus, DocumentType, StoredDocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
-import type { Printout } from "@rubrica/clinical/printouts";
+import type { Printout, PrintoutExcerpt } from "@rubrica/clinical/printouts";
 import type { ColumnType, Generated, JSONColumnType } from "kysely";
 
 export type DocumentTables = {
@@ -50,5 +50,18 @@ export type DocumentTables = {
     /** The verification code of the correction that cancelled the document. */
     replacement_code: string | null;
     created_at: Date;
+  };
+  /** One row for each document whose printed address has a key. */
+  verification_keys: {
+    professional_id: string;
+    document_id: string;
+    /** Not hashed, because the document's printout holds it too. */
+    key: string;
+    /** As printed. A later correction of the patient's details does not change the paper. */
+    birth_year: number;
+    /** What the check page shows instead of the printout. Null when it shows the whole printout. */
+    excerpt: JSONColumnType<PrintoutExcerpt | null, string | null, never>;
+    wrong_answer_count: Generated<number>;
+    last_wrong_answer_at: Date | null;
   };
 };

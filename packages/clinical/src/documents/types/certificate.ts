@@ -13,7 +13,12 @@ import {
   validateDisclosures,
   validateGeneralTemplate,
 } from "../../generalDocuments";
-import type { LabelledValue, PrintoutBlock } from "../../printouts";
+import type {
+  DocumentContext,
+  LabelledValue,
+  PrintoutBlock,
+  PrintoutExcerpt,
+} from "../../printouts";
 import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
 import type { FactsOfType } from "../facts";
 import {
@@ -101,6 +106,14 @@ function listLeaveFields(body: DocumentBody, language: Language): LabelledValue[
     { label: wording.firstDay, value: formatLongDate(certificateStart, language) },
     { label: wording.lastDay, value: formatLongDate(lastDay, language) },
   ];
+}
+
+export function buildCertificateExcerpt(
+  body: DocumentBody,
+  { professional }: DocumentContext,
+): PrintoutExcerpt {
+  const { documentLanguage: language, profession } = professional;
+  return { title: WORDING[language].titles[profession], fields: listLeaveFields(body, language) };
 }
 
 function formatLeaveSummary(

@@ -48,6 +48,7 @@ export const attendance = defineKind({
   ],
   validate: validateVisit,
   extractFacts: ({ printed }) => ({ text: printed.purpose }),
+  excerptKeys: VISIT_KEYS,
   summaryKeys: VISIT_KEYS,
   formatSummary: ({ facts, printed, language }) =>
     joinParts([formatVisit(printed, language), facts.text]),

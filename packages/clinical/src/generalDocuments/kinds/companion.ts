@@ -67,6 +67,7 @@ export const companion = defineKind({
   ],
   validate: validateVisit,
   extractFacts: ({ printed }) => ({ subject: printed.companion }),
+  excerptKeys: ["companion", ...VISIT_KEYS],
   summaryKeys: VISIT_KEYS,
   formatSummary: ({ facts, printed, language }) =>
     joinParts([formatVisit(printed, language), facts.text]),

@@ -117,6 +117,7 @@ export const fitness = defineKind({
     },
   ],
   extractFacts: ({ printed }) => ({ subject: printed.activity, text: printed.restrictions }),
+  excerptKeys: ["date", "outcome", "validUntil"],
   summaryKeys: ["outcome"],
   formatSummary: ({ facts, printed }) => joinParts([printed.outcome, facts.text]),
   buildBlocks({ printed, language }, { patient }) {

@@ -20,6 +20,12 @@ export function IssuanceView({ issuance, language }: Props): ReactElement {
           <QRCode value={issuance.verificationUrl} size={QR_CODE_SIZE} color={colors.text} />
         </View>
         <View style={styles.text}>
+          {issuance.replyPrompt ? (
+            <>
+              <AppText variant="item">{issuance.replyPrompt.title}</AppText>
+              <AppText variant="secondary">{issuance.replyPrompt.instructions}</AppText>
+            </>
+          ) : null}
           <AppText variant="secondary">{labels.verificationCode}</AppText>
           <AppText variant="item" selectable style={styles.code}>
             {issuance.code}
