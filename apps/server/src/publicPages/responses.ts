@@ -1,10 +1,17 @@
 import { hash } from "node:crypto";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
 import { getRequestLanguage } from "../http/language";
 import { describeErrorForLog } from "../http/logging";
 import { renderHtmlPage } from "../print/htmlPage";
 import { buildNoticePage, type PublicPage } from "./cardPage";
 import type { NoticeName } from "./labels";
+
+/** The part of a route's schema that describes a page. */
+export const HTML_RESPONSE = {
+  produces: ["text/html"],
+  response: { default: z.unknown().meta({ type: "string" }) },
+};
 
 const NOTICES_BY_STATUS_CODE: Record<number, NoticeName> = {
   404: "unavailable",

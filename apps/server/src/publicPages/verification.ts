@@ -1,5 +1,6 @@
 import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import type { DocumentType } from "@rubrica/clinical/documents";
+import { createNotFoundError } from "../common/errors";
 import type { Db } from "../db/database";
 
 const NAME_PARTICLES = new Set(["da", "das", "de", "do", "dos", "e"]);
@@ -15,6 +16,9 @@ export type Verification = {
   cancelledDate: CalendarDate | null;
   isReplaced: boolean;
   patientInitials: string;
+  issuedAt: Date;
+  /** False for a document that was issued before addresses had keys. */
+  hasKey: boolean;
 };
 
 function formatInitials(name: string): string {
@@ -38,10 +42,16 @@ export async function findVerification(db: Db, typedCode: string): Promise<Verif
   const code = normalizeCode(typedCode);
   const row = await db
     .selectFrom("documents")
-    .select(["type", "printout", "calendar_date", "cancelled_date", "replaced_by_id"])
+    .leftJoin("verification_keys", (join) =>
+      join
+        .onRef("verification_keys.professional_id", "=", "documents.professional_id")
+        .onRef("verification_keys.document_id", "=", "documents.id"),
+    )
+    .select(["type", "printout", "calendar_date", "issued_at", "cancelled_date", "replaced_by_id"])
+    .select("document_id as keyed_document_id")
     .where("verification_code", "=", code)
     .executeTakeFirst();
-  if (!row?.printout) return null;
+  if (!row?.printout || !row.issued_at) return null;
 
   const { language, issuer, patient } = row.printout;
   return {
@@ -54,5 +64,13 @@ export async function findVerification(db: Db, typedCode: string): Promise<Verif
     cancelledDate: row.cancelled_date,
     isReplaced: row.replaced_by_id !== null,
     patientInitials: formatInitials(patient.name),
+    issuedAt: row.issued_at,
+    hasKey: row.keyed_document_id !== null,
   };
+}
+
+export async function getVerification(db: Db, code: string): Promise<Verification> {
+  const verification = await findVerification(db, code);
+  if (!verification) throw createNotFoundError("document");
+  return verification;
 }
