@@ -10,6 +10,7 @@ import {
   toTemplateBody,
   validateTemplateBody,
   type DocumentBody,
+  type DocumentType,
   type PartialDocumentBody,
 } from "@rubrica/clinical/documents";
 import {
@@ -36,6 +37,7 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
     type: row.body.type,
     name: row.name,
     body: row.body,
+    isPinned: row.is_pinned,
     revision: row.revision,
     updatedAt: row.updated_at.toISOString(),
   };
@@ -43,6 +45,16 @@ function toTemplate(row: Selectable<TemplateTables["templates"]>): Template {
 
 function assertNoErrors(fieldErrors: LocalizedFieldErrors): void {
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
+}
+
+function assertPinnable(type: DocumentType): void {
+  if (type === "other") return;
+  throw createValidationError({
+    isPinned: {
+      en: "Only a general document's template can be pinned.",
+      "pt-BR": "Só o modelo de um documento geral pode ser fixado.",
+    },
+  });
 }
 
 function toStoredBody(tenant: Tenant, values: PartialDocumentBody): DocumentBody {
@@ -86,8 +98,9 @@ export async function getTemplate(
 /** Returns the existing template when `id` is already in use. */
 export async function createTemplate(
   tenant: Tenant,
-  { id, type, name, body }: CreateTemplateRequest,
+  { id, type, name, body, isPinned = false }: CreateTemplateRequest,
 ): Promise<Template> {
+  if (isPinned) assertPinnable(type);
   await assertWithinQuota(tenant, TEMPLATE_QUOTA, id);
   await tenant.db
     .insertInto("templates")
@@ -97,6 +110,7 @@ export async function createTemplate(
       name,
       folded_name: foldText(name),
       body: JSON.stringify(toStoredBody(tenant, { ...body, type })),
+      is_pinned: isPinned,
       updated_at: tenant.now,
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -111,11 +125,13 @@ export async function updateTemplate(
 ): Promise<Template> {
   const template = await getTemplate(tenant, id, { forUpdate: true });
   const name = changes.name ?? template.name;
+  const isPinned = changes.isPinned ?? template.isPinned;
+  if (isPinned) assertPinnable(template.type);
   const body = changes.body
     ? toStoredBody(tenant, mergeBody(template.body, changes.body))
     : template.body;
   // Also covers a retry whose first response was lost, although its revision is stale.
-  if (name === template.name && isDeepStrictEqual(body, template.body)) return template;
+  if (isDeepStrictEqual({ ...template, name, body, isPinned }, template)) return template;
   if (revision !== undefined && revision !== template.revision)
     throw createStaleRevisionError("template");
 
@@ -125,6 +141,7 @@ export async function updateTemplate(
       name,
       folded_name: foldText(name),
       body: JSON.stringify(body),
+      is_pinned: isPinned,
       revision: template.revision + 1,
       updated_at: tenant.now,
     })

@@ -5,6 +5,7 @@ import { defineSchemaMessage } from "./fieldErrors";
 export type CalendarDate = string;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const DAY_COUNT_PATTERN = /^\s*(\d{1,6})\s*(d|days?|dias?)?\s*$/i;
 
 export const calendarDateSchema = z
   .string({ error: defineSchemaMessage({ en: "Choose a date.", "pt-BR": "Escolha uma data." }) })
@@ -40,4 +41,10 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
 /** Last day of a leave period or a course; `start` counts as day one. */
 export function getLastDay(start: CalendarDate, dayCount: number): CalendarDate {
   return addCalendarDays(start, dayCount - 1);
+}
+
+/** Reads "3", " 03 ", "3d", "3 days" or "3 dias". Any other text is null. */
+export function parseDayCount(text: string): number | null {
+  const match = DAY_COUNT_PATTERN.exec(text);
+  return match && Number(match[1]);
 }

@@ -3,7 +3,9 @@ import {
   copyGeneralContent,
   createCorrectionFields,
   createInitialContent,
+  listUsedDefinitions,
   NO_DISCLOSURE_APPROVALS,
+  removeDateValues,
   toTemplateContent,
 } from "../generalDocuments";
 import type { DocumentContext } from "../printouts";
@@ -49,12 +51,13 @@ function clearRelationToCurrent(item: PrescriptionItem): PrescriptionItem {
   return { ...item, relationToCurrent: null, replacedCourseId: null };
 }
 
-/** Drops the answers that belong to one occasion: start date, consent, signature, dose relations. */
+/** Drops the answers that belong to one occasion: dates, consent, signature, dose relations. */
 function clearOccasionFields(body: DocumentBody): DocumentBody {
   return normalizeBody({
     ...body,
     ...NO_DISCLOSURE_APPROVALS,
     certificateStart: null,
+    blankValues: removeDateValues(body),
     diagnosisConsent: false,
     patientSignature: null,
     signedWordingHash: null,
@@ -75,13 +78,25 @@ export function copyBody(
   return copy.type === "other" ? { ...copy, ...copyGeneralContent(copy, context) } : copy;
 }
 
+function removeUnusedDefinitions({ blanks, ...body }: DocumentBody): DocumentBody {
+  const usedBlanks = listUsedDefinitions({ ...body, blanks });
+  return usedBlanks.length > 0 ? { ...body, blanks: usedBlanks } : body;
+}
+
 /** What a template can hold of `body`. A later start becomes a delay in days from `sourceDate`. */
 export function toTemplateBody(body: DocumentBody, sourceDate: CalendarDate): DocumentBody {
   const prescriptionItems = body.prescriptionItems.map((item) =>
     convertStartToDelay(item, sourceDate),
   );
-  const copy = clearOccasionFields({ ...body, prescriptionItems, blankValues: {} });
-  return copy.type === "other" ? { ...copy, ...toTemplateContent(copy) } : copy;
+  const copy = clearOccasionFields({
+    ...body,
+    prescriptionItems,
+    blankValues: {},
+    templateName: null,
+  });
+  return removeUnusedDefinitions(
+    copy.type === "other" ? { ...copy, ...toTemplateContent(copy) } : copy,
+  );
 }
 
 /** Unlike a duplicate, a replacement keeps the dates, wording and ticks. The patient signs again. */

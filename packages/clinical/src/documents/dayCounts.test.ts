@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createOutsideMedicineSchema } from "../medicines";
 import { validateProtocol } from "../protocols";
 import { normalizeBody } from "./bodyTransforms";
-import { parseDayCount } from "./dayCounts";
+import { parseDayCount } from "../common";
 import { validateTemplateBody } from "./documentContent";
 import { prescriptionItemSchema } from "./items";
 

@@ -5,7 +5,8 @@ import type { DocumentBody } from "./body";
 
 // Only values that print inside a longer line need isolates. A paragraph has its own direction.
 
-const INLINE_VALUE_PATH = /^(prescriptionItems|examItems|blankValues)\.|\.amount$/;
+const INLINE_VALUE_PATH =
+  /^(prescriptionItems|examItems|blankValues)\.|\.amount$|^blanks\.\d+\.options\./;
 
 export function isolateBodyValues(body: DocumentBody): DocumentBody {
   const linePaths = listKindFields(body.kind)

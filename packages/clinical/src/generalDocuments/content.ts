@@ -6,6 +6,7 @@ import {
   mapNullToEmpty,
   proseSchema,
 } from "../common";
+import { blankDefinitionSchema } from "./blankDefinition";
 
 export const documentKindSchema = z.enum([
   "letter",
@@ -44,8 +45,12 @@ export const generalContentSchema = z.object({
   bodyText: mapNullToEmpty(proseSchema),
   /** Values of the fields that the kind's definition declares. */
   fields: z.record(lineSchema, fieldValueSchema),
+  /** A blank with no definition is required text. A definition with no blank is ignored. */
+  blanks: createListSchema(blankDefinitionSchema).nullish(),
   /** Values of the named blanks, keyed by blank name. */
-  blankValues: z.record(lineSchema, lineSchema),
+  blankValues: z.record(lineSchema, proseSchema),
+  /** What lists call the document. It never prints. */
+  templateName: lineSchema.nullish(),
   diagnosisConsent: z.boolean(),
   /** Of the record's conditions that the patient agreed to have stated. */
   agreedConditionsChecksum: lineSchema.nullish(),

@@ -9,7 +9,7 @@ const DAMAGED_BLANK =
 
 /** The same with braces, or a known field in single braces, such as `{today}`. */
 const DAMAGED_MERGE_FIELD =
-  /\{ ?\{(?:[^{}\n]{0,40}\}(?: ?\})?|[^{\s,;]{0,40})|(?:\{[^{}\n]{0,40}|[^{}\s]{0,40})\}\}|\{(?:(?:patient|professional)\.\w{1,40}|latest\.[\w-]{1,40}|today\b)\}?/gi;
+  /\{ ?\{(?:[^{}\n]{0,40}\}(?: ?\})?|[^{\s,;]{0,40})|(?:\{[^{}\n]{0,40}|[^{}\s]{0,40})\}\}|\{(?:(?:patient|professional|leave)\.\w{1,40}|latest\.[\w-]{1,40}|today\b)\}?/gi;
 
 /** One message for each damaged blank or merge field. `text` must hold no whole one. */
 export function listDamageMessages(text: string): Localized[] {

@@ -1,4 +1,4 @@
-import { joinParts, languageSchema, type Language } from "../common";
+import { foldText, joinParts, languageSchema, type Language } from "../common";
 import type { DocumentContext } from "../printouts";
 import { getKindDefinition, listKindFields } from "./catalog";
 import { formatFieldCode, readFieldCode } from "./codedFields";
@@ -38,8 +38,9 @@ export function extractGeneralFacts(
   context: DocumentContext | null = null,
 ): GeneralFacts {
   const kind = content.kind ?? "letter";
-  // Typed text prints the same in either language.
-  const values = createPrintedValues(content, context, "en");
+  // Without a context, typed text prints the same in either language.
+  const language = context?.professional.documentLanguage ?? "en";
+  const values = createPrintedValues(content, context, language);
   const { subject = "", text = "", ...kindFacts } = getKindDefinition(kind).extractFacts(values);
   const codes = listSummaryFields(kind)
     .map((field) => [field.key, readFieldCode(field, content.fields[field.key])] as const)
@@ -49,6 +50,7 @@ export function extractGeneralFacts(
     type: "other",
     kind,
     subject: kind === "letter" ? subject : createExcerpt(subject),
+    ...(content.templateName && { templateName: content.templateName }),
     text: createExcerpt(text),
     codes: Object.fromEntries(codes),
     ...(teeth.length > 0 && { teeth }),
@@ -60,15 +62,31 @@ export function describeGeneralFacts(
   facts: GeneralFacts,
   language: Language,
 ): { label: string; summary: string } {
-  const { kind, subject, text, codes } = facts;
+  const { kind, subject, templateName, text, codes } = facts;
   const definition = getKindDefinition(kind);
   const printed: Record<string, string> = {};
   for (const field of listSummaryFields(kind))
     printed[field.key] = formatFieldCode(field, codes[field.key] ?? "", language);
+  const summary = definition.formatSummary?.({ facts, printed, language }) ?? text;
+  if (templateName) {
+    // The subject tells two documents of one template apart, so it moves to the summary.
+    const isSubjectNamed = foldText(templateName).includes(foldText(subject));
+    return {
+      label: templateName,
+      summary: truncateText(joinParts([!isSubjectNamed && subject, summary])),
+    };
+  }
   return {
     label: (kind === "letter" && subject) || joinParts([definition.label[language], subject], ": "),
-    summary: truncateText(definition.formatSummary?.({ facts, printed, language }) ?? text),
+    summary: truncateText(summary),
   };
+}
+
+function listRowTexts({ fields }: GeneralContent): string[] {
+  return [
+    ...readSections(fields.sections).flatMap(({ heading, text }) => [heading, text]),
+    ...readPlanRows(fields.rows).flatMap(({ teeth, procedure }) => [teeth, procedure]),
+  ];
 }
 
 /** Every printed value, in both languages. */
@@ -76,13 +94,15 @@ export function buildGeneralSearchText(
   content: GeneralContent,
   context: DocumentContext | null = null,
 ): string {
-  const rowTexts = [
-    ...readSections(content.fields.sections).flatMap(({ heading, text }) => [heading, text]),
-    ...readPlanRows(content.fields.rows).flatMap(({ teeth, procedure }) => [teeth, procedure]),
-  ];
   const texts = languageSchema.options.flatMap((language) => {
-    const { printed, mergeText } = createPrintedValues(content, context, language);
-    return [...Object.values(printed), ...rowTexts.map(mergeText)];
+    const {
+      printed,
+      content: printedContent,
+      mergeText,
+    } = createPrintedValues(content, context, language);
+    // A template's name replaces the label, through which a search finds the kind.
+    const kindLabel = content.templateName && getKindDefinition(content.kind).label[language];
+    return [kindLabel, ...Object.values(printed), ...listRowTexts(printedContent).map(mergeText)];
   });
   return joinParts([...new Set(texts)], "\n");
 }

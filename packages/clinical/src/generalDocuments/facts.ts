@@ -7,6 +7,8 @@ export const generalFactsSchema = z.object({
   kind: documentKindSchema,
   /** Completes the label, as in "Referral: Cardiology". A letter's title is its whole label. */
   subject: z.string(),
+  /** The name of the own template that it was made from, which replaces the label. */
+  templateName: z.string().optional(),
   /** The summary's typed text, as an excerpt. Merge fields are resolved at issue. */
   text: z.string(),
   /** The values of the kind's `summaryKeys`. */

@@ -1,3 +1,12 @@
+export * from "./blankDefinition";
+export { getBlankLeave, listBlanks, listUsedDefinitions, removeDateValues } from "./blanks";
+export { validateBlankValues } from "./blankValidation";
+export {
+  findBlankValueProblem,
+  formatBlankValue,
+  getBlankValue,
+  parseBlankDate,
+} from "./blankValues";
 export { buildGeneralDocument } from "./build";
 export { getKindDefinition, KIND_CATALOG, listKindFields } from "./catalog";
 export {
@@ -18,7 +27,7 @@ export {
 } from "./definition";
 export * from "./description";
 export * from "./disclosures";
-export { isToothBlankName, listNamedTeeth } from "./documentTeeth";
+export { isToothBlankName } from "./documentTeeth";
 export { buildGeneralExcerpt } from "./excerpt";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";
@@ -44,6 +53,7 @@ export {
   usesMedicines,
 } from "./historyFields";
 export { createConditionBlocks, createLatestValuesBlock } from "./kinds/sharedBlocks";
+export * from "./leave";
 export {
   createMedicineValues,
   findStaleMedicinesProblem,
@@ -60,6 +70,8 @@ export {
   PLACEHOLDER_PATTERN,
   resolveMergeFields,
 } from "./mergeFields";
+export { canBeOptional, listInlineBlankNames } from "./optionalLines";
+export { toPrintedContent } from "./printedContent";
 export {
   isPlanRowFilled,
   readPlanRows,
@@ -73,6 +85,7 @@ export {
 export * from "./starterTemplates";
 export * from "./suggestions";
 export { createTickId, describeTick } from "./tickIds";
+export { listNamedTeeth } from "./toothLists";
 export { listBlankNames, listTypedTexts, mapTypedTexts } from "./typedTexts";
 export { validateGeneralDocument, validateGeneralTemplate } from "./validate";
 export {

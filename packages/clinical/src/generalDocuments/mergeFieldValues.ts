@@ -17,6 +17,7 @@ import {
 import { formatAllergies } from "../patients";
 import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
 import { formatStatedCondition, isStatedByDefault } from "./conditionTicks";
+import type { Leave } from "./leave";
 import { MERGE_FIELD_LABELS, VALUE_FIELD_PREFIX, type MergeFieldName } from "./mergeFieldLabels";
 import { findLatestValue } from "./valueTicks";
 
@@ -26,6 +27,8 @@ export type MergeContext = DocumentContext & {
   areMedicinesOmitted?: boolean;
   /** Undefined for a document that has no boxes for them. */
   tickedConditions?: Condition[];
+  /** The period that the document's blanks state. */
+  leave?: Leave | null;
 };
 
 type MergeField = {
@@ -69,6 +72,14 @@ const CONDITIONS_FIELD: FixedField = {
       "pt-BR": `${placeholder} não tem condição a imprimir. As sigilosas e as desmarcadas ficam de fora.`,
     };
   },
+};
+
+const LEAVE_LAST_DAY_FIELD: MergeField = {
+  getValue: ({ leave }, language) => (leave ? formatLongDate(leave.lastDay, language) : null),
+  describeAbsence: (placeholder) => ({
+    en: `${placeholder} needs the first day of leave and its number of days.`,
+    "pt-BR": `${placeholder} precisa do primeiro dia do afastamento e do número de dias.`,
+  }),
 };
 
 const FIXED_FIELDS: readonly FixedField[] = [
@@ -153,6 +164,7 @@ function findValueField(key: string): MergeField | undefined {
 /** `name` may be in any letter case. */
 export function findMergeField(name: string): MergeField | undefined {
   const lowerCaseName = name.toLowerCase();
+  if (lowerCaseName === "leave.lastday") return LEAVE_LAST_DAY_FIELD;
   return lowerCaseName.startsWith(VALUE_FIELD_PREFIX)
     ? findValueField(lowerCaseName.slice(VALUE_FIELD_PREFIX.length))
     : findFixedField(lowerCaseName);

@@ -9,21 +9,31 @@ import { isFieldApplicable, readText } from "./fieldValues";
 import { createMergeContext, formatTickedAllergies } from "./historyFields";
 import { formatTickedMedicines, listTickedMedicines } from "./medicineTicks";
 import { createPlaceholderResolver, replacePlaceholders } from "./mergeFields";
+import { toPrintedContent } from "./printedContent";
 import { formatLatestValues, listTickedValues } from "./valueTicks";
 
-/** Without `context`, merge fields stay as typed and history fields are empty. */
+/** Without `context`, merge fields stay as typed, history fields are empty and blanks get no words. */
 export function createPrintedValues(
-  content: GeneralContent,
+  typedContent: GeneralContent,
   context: DocumentContext | null,
   language: Language,
 ): PrintedValues {
+  const content = toPrintedContent(typedContent, context && language);
   const { fields } = content;
-  const mergeContext = context && createMergeContext(content, context);
+  const mergeContext = context && createMergeContext(typedContent, context);
   const resolve = createPlaceholderResolver(content.blankValues, mergeContext);
   const tickedConditions = mergeContext?.tickedConditions ?? [];
 
   function mergeText(text: string): string {
     return replacePlaceholders(text, resolve).trimEnd();
+  }
+
+  /** A paragraph's value may hold line breaks. */
+  function mergeLine(text: string): string {
+    return replacePlaceholders(
+      text.trim(),
+      (placeholder) => resolve(placeholder)?.replace(/\s+/g, " ") ?? null,
+    ).trimEnd();
   }
 
   function formatField(field: FieldDefinition): string {
@@ -33,7 +43,7 @@ export function createPrintedValues(
       case "list":
         return mergeText(text);
       case "line":
-        return mergeText(text.trim());
+        return mergeLine(text);
       case "diagnosis":
         return content.diagnosisConsent ? mergeText(text.trim()) : "";
       case "date":
@@ -66,7 +76,7 @@ export function createPrintedValues(
   }
 
   const printed: Record<string, string> = {
-    title: mergeText(content.title.trim()),
+    title: mergeLine(content.title),
     bodyText: mergeText(content.bodyText),
   };
   for (const field of listKindFields(content.kind))

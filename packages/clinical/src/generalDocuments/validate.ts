@@ -6,6 +6,7 @@ import {
   type LocalizedFieldErrors,
 } from "../common";
 import type { DocumentContext } from "../printouts";
+import { validateBlankDefinitions, validateBlankValues } from "./blankValidation";
 import { getKindDefinition, listKindFields } from "./catalog";
 import { findStaleConditionsProblem } from "./conditionTicks";
 import type { FieldValues, GeneralContent } from "./content";
@@ -23,6 +24,8 @@ import {
   formatBlank,
   formatUnfilledBlankMessage,
 } from "./mergeFields";
+import { removeEmptyOptionalLines } from "./optionalLines";
+import { toPrintedContent } from "./printedContent";
 import { readPlanRows, readSections, validatePlanRows, validateSections } from "./rows";
 import { listBlankNames, listTypedTexts } from "./typedTexts";
 import { MESSAGES } from "./validationMessages";
@@ -130,7 +133,8 @@ function validatePlaceholders(
   context: DocumentContext,
 ): LocalizedFieldErrors {
   const mergeContext = createMergeContext(content, context);
-  const resolve = createPlaceholderResolver(content.blankValues, mergeContext);
+  const { blankValues } = toPrintedContent(content, context.professional.documentLanguage);
+  const resolve = createPlaceholderResolver(blankValues, mergeContext);
   const errors = collectTextErrors(content, (text) =>
     findMergeFieldProblem(text, resolve, mergeContext),
   );
@@ -146,6 +150,7 @@ function validatePlaceholders(
 /** The rules for saving a template, which may be incomplete but must hold nothing misspelt. */
 export function validateGeneralTemplate(content: GeneralContent): LocalizedFieldErrors {
   return {
+    ...validateBlankDefinitions(content),
     ...collectTextErrors(content, findUnknownFieldProblem),
     ...validateFieldShapes(content),
   };
@@ -153,10 +158,14 @@ export function validateGeneralTemplate(content: GeneralContent): LocalizedField
 
 /** The rules for issuing a general document. An empty result means that it can be issued. */
 export function validateGeneralDocument(
-  content: GeneralContent,
+  typedContent: GeneralContent,
   context: DocumentContext,
+  original: GeneralContent | null = null,
 ): LocalizedFieldErrors {
+  // A required field is empty if its only line will not print.
+  const content = removeEmptyOptionalLines(typedContent);
   const errors: LocalizedFieldErrors = {
+    ...validateBlankValues(content, context.today, original),
     ...validateDisclosures(content, context),
     ...getKindDefinition(content.kind).validate?.(content, context),
   };

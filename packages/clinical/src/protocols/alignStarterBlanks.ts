@@ -2,6 +2,7 @@ import { foldText } from "../common";
 import {
   formatBlank,
   listBlankNames,
+  listBlankNamesInTexts,
   mapTypedTexts,
   PLACEHOLDER_PATTERN,
   STARTER_BLANK_NAMES,
@@ -22,20 +23,27 @@ export function alignStarterBlanks(
   const ownKeys = new Set(ownNames.map(foldText));
   const answeredKeys = new Set(answeredNames.map(foldText));
 
-  function renameBlank(placeholder: string): string {
+  function alignName(starterName: string): string {
     const translations = STARTER_BLANK_NAMES.map((name) => Object.values(name)).find((names) =>
-      names.map(formatBlank).includes(placeholder),
+      names.includes(starterName),
     );
-    const usedName =
+    return (
       translations?.find((name) => answeredKeys.has(foldText(name))) ??
-      translations?.find((name) => ownKeys.has(foldText(name)));
-    return usedName ? formatBlank(usedName) : placeholder;
+      translations?.find((name) => ownKeys.has(foldText(name))) ??
+      starterName
+    );
+  }
+
+  function renameBlank(placeholder: string): string {
+    const [name] = listBlankNamesInTexts([placeholder]);
+    return name ? formatBlank(alignName(name)) : placeholder;
   }
 
   return templates.map((template) => {
     const { id, body } = template;
     if (!isStarterTemplateId(id)) return template;
     const content = mapTypedTexts(body, (text) => text.replace(PLACEHOLDER_PATTERN, renameBlank));
-    return { ...template, body: { ...body, ...content } };
+    const blanks = body.blanks?.map((blank) => ({ ...blank, name: alignName(blank.name) }));
+    return { ...template, body: { ...body, ...content, ...(blanks && { blanks }) } };
   });
 }

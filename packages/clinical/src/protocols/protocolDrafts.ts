@@ -1,19 +1,42 @@
-import { foldText } from "../common";
+import { foldText, type Language } from "../common";
 import { copyBody, type DocumentBody } from "../documents";
-import { listBlankNames, listBlankNamesInTexts, listTypedTexts } from "../generalDocuments";
+import {
+  formatBlankValue,
+  listBlankNamesInTexts,
+  listBlanks,
+  listTypedTexts,
+  type BlankDefinition,
+} from "../generalDocuments";
 import { getSentenceAround, listPlaceholderRanges } from "../patientDetails";
 import type { DocumentContext } from "../printouts";
-import { isStarterTemplateId, type TemplateChoice } from "../templates";
+import { applyTemplate, isStarterTemplateId, type TemplateChoice } from "../templates";
 import { alignStarterBlanks } from "./alignStarterBlanks";
 import { listProtocolBodies, type ProtocolFields } from "./protocol";
 
 type ProtocolDraft = { body: DocumentBody; templateId: string | null };
 
+/** The first type that is not plain text asks the question. It is optional only if both blanks are. */
+function mergeBlanks(first: BlankDefinition, second: BlankDefinition): BlankDefinition {
+  const blank = first.type === "text" ? second : first;
+  return { ...blank, name: first.name, isOptional: first.isOptional && second.isOptional };
+}
+
+function indexSharedBlanks(templates: TemplateChoice[]): Map<string, BlankDefinition> {
+  const blanksByKey = new Map<string, BlankDefinition>();
+  for (const blank of templates.flatMap(({ body }) => listBlanks(body))) {
+    const earlierBlank = blanksByKey.get(foldText(blank.name));
+    blanksByKey.set(foldText(blank.name), earlierBlank ? mergeBlanks(earlierBlank, blank) : blank);
+  }
+  return blanksByKey;
+}
+
 /** Each blank once, however its name is capitalised or accented in each template. */
+export function listSharedBlanks(templates: TemplateChoice[]): BlankDefinition[] {
+  return [...indexSharedBlanks(alignStarterBlanks(templates)).values()];
+}
+
 export function listSharedBlankNames(templates: TemplateChoice[]): string[] {
-  const names = alignStarterBlanks(templates).flatMap(({ body }) => listBlankNames(body));
-  const foldedNames = names.map(foldText);
-  return names.filter((name, index) => foldedNames.indexOf(foldText(name)) === index);
+  return listSharedBlanks(templates).map(({ name }) => name);
 }
 
 /** The first sentence of `body` that has each blank, keyed by the blank's folded name. */
@@ -43,13 +66,22 @@ export function getBlankUses(templates: TemplateChoice[]): Map<string, string[]>
   return uses;
 }
 
-function fillBlanks(body: DocumentBody, blankValues: Record<string, string>): DocumentBody {
+function fillBlanks(
+  body: DocumentBody,
+  blankValues: Record<string, string>,
+  sharedBlanks: Map<string, BlankDefinition>,
+  language: Language,
+): DocumentBody {
   const values = new Map(
     Object.entries(blankValues).map(([name, value]) => [foldText(name), value]),
   );
-  const entries = listBlankNames(body).map(
-    (name) => [name, values.get(foldText(name)) ?? ""] as const,
-  );
+  const entries = listBlanks(body).map((blank) => {
+    const value = values.get(foldText(blank.name)) ?? "";
+    const sharedBlank = sharedBlanks.get(foldText(blank.name)) ?? blank;
+    // Text prints as it is stored, so an answer that was asked as a date is worded first.
+    const isText = blank.type === "text" || blank.type === "paragraph";
+    return [blank.name, isText ? formatBlankValue(sharedBlank, value, language) : value] as const;
+  });
   return { ...body, blankValues: Object.fromEntries(entries) };
 }
 
@@ -60,15 +92,17 @@ export function buildProtocolDrafts(
   blankValues: Record<string, string>,
   context: DocumentContext,
 ): ProtocolDraft[] {
-  const parts: ProtocolDraft[] = [
-    ...listProtocolBodies(protocol).map((body) => ({ body, templateId: null })),
-    ...alignStarterBlanks(templates, Object.keys(blankValues)).map(({ id, body }) => ({
-      body,
-      templateId: isStarterTemplateId(id) ? null : id,
+  const alignedTemplates = alignStarterBlanks(templates, Object.keys(blankValues));
+  const sharedBlanks = indexSharedBlanks(alignedTemplates);
+  const language = context.professional.documentLanguage;
+  return [
+    ...listProtocolBodies(protocol).map((body) => ({
+      body: copyBody(body, context),
+      templateId: null,
+    })),
+    ...alignedTemplates.map((template) => ({
+      body: fillBlanks(applyTemplate(template, context), blankValues, sharedBlanks, language),
+      templateId: isStarterTemplateId(template.id) ? null : template.id,
     })),
   ];
-  return parts.map((part) => ({
-    ...part,
-    body: fillBlanks(copyBody(part.body, context), blankValues),
-  }));
 }

@@ -36,6 +36,8 @@ export const BODY_VALUE_WORDING = {
     exam: "Exam",
     examName: "Exam name",
     indication: "Clinical indication",
+    optional: "optional",
+    formatBlankLabel: (blankName: string): string => `Blank “${blankName}”`,
     formatAnswer: (blankName: string): string => `Answer to “${blankName}”`,
   },
   "pt-BR": {
@@ -75,6 +77,8 @@ export const BODY_VALUE_WORDING = {
     exam: "Exame",
     examName: "Nome",
     indication: "Indicação clínica",
+    optional: "opcional",
+    formatBlankLabel: (blankName: string): string => `Lacuna “${blankName}”`,
     formatAnswer: (blankName: string): string => `Resposta para “${blankName}”`,
   },
 };

@@ -1,5 +1,6 @@
 import {
   calendarDateSchema,
+  foldText,
   formatLongDate,
   hasVisibleText,
   joinParts,
@@ -7,9 +8,12 @@ import {
 } from "../common";
 import type { DocumentBody, ExamItem, PrescriptionItem } from "../documents";
 import {
+  BLANK_TYPE_LABELS,
+  formatBlankValue,
   hasValue,
   isFieldApplicable,
   listKindFields,
+  listUsedDefinitions,
   readPlanRows,
   readSections,
   readStrings,
@@ -150,6 +154,24 @@ function listFieldValues(
   }
 }
 
+/** The blanks' definitions, then their answers. */
+function listBlankValues(body: DocumentBody, language: Language): BodyValue[] {
+  const wording = BODY_VALUE_WORDING[language];
+  const blanks = listUsedDefinitions(body);
+  const definitions = blanks.map(({ name, type, options = [], isOptional }): Column => {
+    const heading = joinParts([BLANK_TYPE_LABELS[type][language], isOptional && wording.optional]);
+    const lines = type === "choice" ? [heading, ...options] : [heading];
+    return [name, wording.formatBlankLabel(name), lines.join("\n"), "fixed"];
+  });
+  const blanksByKey = new Map(blanks.map((blank) => [foldText(blank.name), blank]));
+  const answers = Object.entries(body.blankValues).map(([name, value]): Column => {
+    const blank = blanksByKey.get(foldText(name));
+    const text = blank ? formatBlankValue(blank, value, language) : value;
+    return [name, wording.formatAnswer(name), text, "fixed"];
+  });
+  return [...toValues(definitions, "blanks"), ...toValues(answers, "blankValues")];
+}
+
 function getBodyTextLabel({ type, kind }: DocumentBody, language: Language): string {
   const wording = BODY_VALUE_WORDING[language];
   if (type === "certificate") return wording.statement;
@@ -164,12 +186,6 @@ export function listBodyValues(body: DocumentBody, language: Language): BodyValu
     .flatMap((field) => listFieldValues(field, body.fields[field.key], language));
   const textValues = toValues([
     ["bodyText", getBodyTextLabel(body, language), body.bodyText, "text"],
-  ]);
-  const answers = Object.entries(body.blankValues).map(([name, text]): Column => [
-    name,
-    wording.formatAnswer(name),
-    text,
-    "fixed",
   ]);
 
   return [
@@ -201,6 +217,6 @@ export function listBodyValues(body: DocumentBody, language: Language): BodyValu
         "fixed",
       ],
     ]),
-    ...toValues(answers, "blankValues"),
+    ...listBlankValues(body, language),
   ].filter(({ text }) => hasVisibleText(text));
 }

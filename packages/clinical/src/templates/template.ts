@@ -43,12 +43,13 @@ export const createTemplateSchema = z.object({
   type: documentTypeSchema,
   name: templateNameSchema,
   body: templateBodySchema,
+  isPinned: z.boolean().optional(),
 });
 export type CreateTemplateRequest = z.output<typeof createTemplateSchema>;
 
 /** What `body` and `body.fields` omit is kept. */
 export const updateTemplateSchema = createTemplateSchema
-  .pick({ name: true, body: true })
+  .pick({ name: true, body: true, isPinned: true })
   .partial()
   .extend({ revision: baseRevisionSchema });
 export type UpdateTemplateRequest = z.output<typeof updateTemplateSchema>;
@@ -59,6 +60,8 @@ export const templateSchema = z.object({
   type: documentTypeSchema,
   name: z.string(),
   body: documentBodySchema,
+  /** Offered in the picker under “My documents”. Absent from an older cached reply. */
+  isPinned: z.boolean().default(false),
   revision: storedRevisionSchema,
   updatedAt: timestampSchema,
 });
@@ -85,11 +88,12 @@ export function validateTemplate({ name, body }: TemplateFields): LocalizedField
 
 /** Spells out the empty fields, so that an update replaces the whole stored body. */
 export function addEmptyFields(body: DocumentBody): DocumentBody {
-  if (body.type !== "other") return body;
+  const blanks = body.blanks ?? null;
+  if (body.type !== "other") return { ...body, blanks };
   const fields: FieldValues = {};
   for (const { key, type } of listKindFields(body.kind).filter(isTemplateField))
     fields[key] = ["multiChoice", "sections", "planRows"].includes(type) ? [] : "";
-  return { ...body, fields: { ...fields, ...body.fields } };
+  return { ...body, blanks, fields: { ...fields, ...body.fields } };
 }
 
 export function listTemplateValues(

@@ -1,7 +1,8 @@
 import type { Profession } from "../accounts";
 import type { Language } from "../common";
-import { DOCUMENT_TYPE_LABELS, normalizeBody, type DocumentBody } from "../documents";
+import { copyBody, DOCUMENT_TYPE_LABELS, normalizeBody, type DocumentBody } from "../documents";
 import { getKindDefinition, STARTER_TEMPLATES } from "../generalDocuments";
+import type { DocumentContext } from "../printouts";
 
 /** A professional's own template or a starter template. */
 export type TemplateChoice = { id: string; name: string; body: DocumentBody };
@@ -20,6 +21,15 @@ export function listStarterTemplates(
     professions,
     body: normalizeBody({ ...content[documentLanguage], type: "other" }),
   }));
+}
+
+/** The body of a new draft. A general document takes the name of an own template. */
+export function applyTemplate(
+  { id, name, body }: TemplateChoice,
+  context: DocumentContext,
+): DocumentBody {
+  const copy = copyBody(body, context);
+  return body.type === "other" && !isStarterTemplateId(id) ? { ...copy, templateName: name } : copy;
 }
 
 /** "Prescription", or the name of a general document's kind. */

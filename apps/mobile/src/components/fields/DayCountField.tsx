@@ -1,5 +1,6 @@
 import { localizeFieldErrors } from "@rubrica/clinical/common";
-import { findRejectedDaysErrors, parseDayCount } from "@rubrica/clinical/documents";
+import { parseDayCount } from "@rubrica/clinical/common";
+import { findRejectedDaysErrors } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { useLanguage } from "../../i18n/language";
 import { TextField, type TextFieldProps } from "./TextField";

@@ -26,6 +26,7 @@ import { attachmentsScript } from "./025Attachments";
 import { dentistryScript } from "./026Dentistry";
 import { verificationKeysScript } from "./028VerificationKeys";
 import { repliesScript } from "./029Replies";
+import { pinnedTemplatesScript } from "./033PinnedTemplates";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -57,4 +58,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "026_dentistry": dentistryScript,
   "028_verification_keys": verificationKeysScript,
   "029_replies": repliesScript,
+  "033_pinned_templates": pinnedTemplatesScript,
 };

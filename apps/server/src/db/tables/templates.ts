@@ -11,7 +11,10 @@ type NamedRecordColumns = {
 };
 
 export type TemplateTables = {
-  templates: NamedRecordColumns & { body: JSONColumnType<DocumentBody> };
+  templates: NamedRecordColumns & {
+    body: JSONColumnType<DocumentBody>;
+    is_pinned: Generated<boolean>;
+  };
   protocols: NamedRecordColumns & {
     indication: string;
     prescription_items: JSONColumnType<PrescriptionItem[]>;

@@ -1,5 +1,4 @@
 import {
-  countDaysBetween,
   formatLongDate,
   formatShortDate,
   getLastDay,
@@ -8,8 +7,13 @@ import {
 } from "../../common";
 import {
   addAgreementLine,
+  findLeaveStartProblem,
   findMergeProblem,
+  INVALID_LEAVE_DAYS_MESSAGE,
+  isValidLeaveDayCount,
   resolveMergeFields,
+  toPrintedContent,
+  validateBlankValues,
   validateDisclosures,
   validateGeneralTemplate,
 } from "../../generalDocuments";
@@ -21,11 +25,6 @@ import type {
 } from "../../printouts";
 import { DOCUMENT_TYPE_LABELS, type DocumentBody } from "../body";
 import type { FactsOfType } from "../facts";
-import {
-  MAX_CERTIFICATE_ADVANCE_DAYS,
-  MAX_CERTIFICATE_BACKDATE_DAYS,
-  MAX_CERTIFICATE_DAYS,
-} from "../limits";
 import { formatDayCount } from "./formatDayCount";
 import type { TypeDefinition } from "./typeDefinition";
 
@@ -34,10 +33,6 @@ const ICD_CODE = /^([A-Z]\d[A-Z\d]|[A-Z\d][A-Z]\d[A-Z\d])(\.?[A-Z\d]{1,4})?$/i;
 const ICD_CODE_SEPARATOR = /[\s,;/+]+/;
 
 const MESSAGES = {
-  invalidDayCount: {
-    en: `Days of leave must be between 1 and ${MAX_CERTIFICATE_DAYS}.`,
-    "pt-BR": `O afastamento deve ter de 1 a ${MAX_CERTIFICATE_DAYS} dias.`,
-  },
   invalidIcdCode: {
     en: "Enter only the ICD code, such as J11.1.",
     "pt-BR": "Informe apenas o código CID, como J11.1.",
@@ -45,14 +40,6 @@ const MESSAGES = {
   missingStart: {
     en: "Choose the first day of leave.",
     "pt-BR": "Escolha o primeiro dia do afastamento.",
-  },
-  startTooEarly: {
-    en: `Leave cannot start more than ${MAX_CERTIFICATE_BACKDATE_DAYS} days in the past.`,
-    "pt-BR": `O afastamento não pode ter começado há mais de ${MAX_CERTIFICATE_BACKDATE_DAYS} dias.`,
-  },
-  startTooLate: {
-    en: "Leave must start within a year. Check the year of this date.",
-    "pt-BR": "O afastamento deve começar em até um ano. Confira o ano desta data.",
   },
   missingDiagnosisConsent: {
     en: "Confirm that the patient agreed, or remove the ICD code.",
@@ -87,10 +74,6 @@ const WORDING = {
   },
 };
 
-function isValidDayCount(dayCount: number | null): dayCount is number {
-  return dayCount !== null && dayCount >= 1 && dayCount <= MAX_CERTIFICATE_DAYS;
-}
-
 function isIcdCodeList(text: string): boolean {
   const codes = text.split(ICD_CODE_SEPARATOR).filter(Boolean);
   return codes.length > 0 && codes.every((code) => ICD_CODE.test(code));
@@ -98,7 +81,7 @@ function isIcdCodeList(text: string): boolean {
 
 function listLeaveFields(body: DocumentBody, language: Language): LabelledValue[] {
   const { certificateDays, certificateStart } = body;
-  if (!isValidDayCount(certificateDays) || !certificateStart) return [];
+  if (!isValidLeaveDayCount(certificateDays) || !certificateStart) return [];
   const wording = WORDING[language];
   const lastDay = getLastDay(certificateStart, certificateDays);
   return [
@@ -114,6 +97,11 @@ export function buildCertificateExcerpt(
 ): PrintoutExcerpt {
   const { documentLanguage: language, profession } = professional;
   return { title: WORDING[language].titles[profession], fields: listLeaveFields(body, language) };
+}
+
+function formatStatement(body: DocumentBody, context: DocumentContext): string {
+  const { bodyText, blankValues } = toPrintedContent(body, context.professional.documentLanguage);
+  return resolveMergeFields(bodyText, blankValues, context);
 }
 
 function formatLeaveSummary(
@@ -136,6 +124,7 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     "agreedConditionsChecksum",
     "confirmedMedicines",
     "bodyText",
+    "blanks",
     "blankValues",
   ],
 
@@ -143,8 +132,8 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     const { certificateDays, icdCode } = body;
     // Finds misspelt merge fields in `bodyText`.
     const errors = validateGeneralTemplate(body);
-    if (certificateDays !== null && !isValidDayCount(certificateDays)) {
-      errors.certificateDays = MESSAGES.invalidDayCount;
+    if (certificateDays !== null && !isValidLeaveDayCount(certificateDays)) {
+      errors.certificateDays = INVALID_LEAVE_DAYS_MESSAGE;
     }
     if (icdCode.trim() && !isIcdCodeList(icdCode)) errors.icdCode = MESSAGES.invalidIcdCode;
     return errors;
@@ -153,23 +142,18 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
   validateIssue(body, context, original) {
     const { certificateDays, certificateStart } = body;
     const errors = validateDisclosures(body, context);
-    if (certificateDays === null) errors.certificateDays = MESSAGES.invalidDayCount;
-    if (!certificateStart) {
-      errors.certificateStart = MESSAGES.missingStart;
-    } else if (
-      countDaysBetween(certificateStart, context.today) > MAX_CERTIFICATE_BACKDATE_DAYS &&
-      certificateStart !== original?.certificateStart
-    ) {
-      errors.certificateStart = MESSAGES.startTooEarly;
-    } else if (countDaysBetween(context.today, certificateStart) > MAX_CERTIFICATE_ADVANCE_DAYS) {
-      errors.certificateStart = MESSAGES.startTooLate;
-    }
+    if (certificateDays === null) errors.certificateDays = INVALID_LEAVE_DAYS_MESSAGE;
+    const startProblem = certificateStart
+      ? findLeaveStartProblem(certificateStart, context.today, original?.certificateStart ?? null)
+      : MESSAGES.missingStart;
+    if (startProblem) errors.certificateStart = startProblem;
     if (body.icdCode.trim() && !body.diagnosisConsent) {
       errors.diagnosisConsent = MESSAGES.missingDiagnosisConsent;
     }
-    const mergeProblem = findMergeProblem(body.bodyText, body.blankValues, context);
+    const { bodyText, blankValues } = toPrintedContent(body, context.professional.documentLanguage);
+    const mergeProblem = findMergeProblem(bodyText, blankValues, context);
     if (mergeProblem) errors.bodyText = mergeProblem;
-    return errors;
+    return { ...errors, ...validateBlankValues(body, context.today, original) };
   },
 
   build(body, context) {
@@ -177,16 +161,14 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     const wording = WORDING[language];
     const blocks: PrintoutBlock[] = [];
 
-    if (isValidDayCount(body.certificateDays)) {
+    if (isValidLeaveDayCount(body.certificateDays)) {
       const days = formatDayCount(body.certificateDays, language);
       blocks.push({ type: "text", title: null, text: wording.certify(context.patient.name, days) });
     }
     const leaveFields = listLeaveFields(body, language);
     if (leaveFields.length > 0) blocks.push({ type: "fields", title: null, fields: leaveFields });
-    if (body.bodyText.trim()) {
-      const text = resolveMergeFields(body.bodyText, body.blankValues, context);
-      blocks.push({ type: "text", title: null, text });
-    }
+    const statement = formatStatement(body, context);
+    if (statement.trim()) blocks.push({ type: "text", title: null, text: statement });
     if (body.icdCode && body.diagnosisConsent) {
       blocks.push(
         { type: "fields", title: null, fields: [{ label: wording.icdCode, value: body.icdCode }] },
@@ -210,8 +192,8 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     summary: formatLeaveSummary(facts, language),
   }),
 
-  buildSearchText({ icdCode, bodyText, blankValues }, context) {
-    const statement = context ? resolveMergeFields(bodyText, blankValues, context) : bodyText;
-    return joinParts([icdCode, statement], " ");
+  buildSearchText(body, context) {
+    const statement = context ? formatStatement(body, context) : body.bodyText;
+    return joinParts([body.icdCode, statement], " ");
   },
 };

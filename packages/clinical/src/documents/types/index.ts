@@ -20,7 +20,7 @@ export const TYPE_DEFINITIONS: Record<DocumentType, TypeDefinition> = {
   other: {
     fieldNames: generalContentSchema.keyof().options,
     validateTemplate: validateGeneralTemplate,
-    validateIssue: (body, context) => validateGeneralDocument(body, context),
+    validateIssue: validateGeneralDocument,
     build: buildGeneralDocument,
     extractFacts: extractGeneralFacts,
     describe: describeGeneralFacts,

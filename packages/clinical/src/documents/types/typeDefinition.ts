@@ -1,14 +1,13 @@
 import type { Language, LocalizedFieldErrors } from "../../common";
+import type { GeneralContent } from "../../generalDocuments";
 import type { DocumentContext, PrintoutBlock } from "../../printouts";
 import type { DocumentBody } from "../body";
 import type { ClinicalDocument } from "../document";
 import type { DocumentFacts, RowText } from "../facts";
 
 /** The issued document that a draft corrects and replaces. */
-export type OriginalDocument = Pick<
-  ClinicalDocument,
-  "certificateStart" | "prescriptionItems" | "verificationCode" | "date"
->;
+export type OriginalDocument = GeneralContent &
+  Pick<ClinicalDocument, "certificateStart" | "prescriptionItems" | "verificationCode" | "date">;
 
 export type TypeDefinition<Facts = DocumentFacts> = {
   /** The body fields that this type uses. All others stay empty. */

@@ -53,6 +53,8 @@ function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThun
     // An edit keeps what it omits, and a body that a template replaced lacks these keys.
     const request = {
       signedWordingHash: null,
+      blanks: null,
+      templateName: null,
       ...NO_DISCLOSURE_APPROVALS,
       ...body,
       ...references,

@@ -1,0 +1,3 @@
+export const pinnedTemplatesScript = `
+ALTER TABLE templates ADD COLUMN is_pinned boolean NOT NULL DEFAULT false;
+`;
