@@ -49,7 +49,7 @@ export function claimNextDelivery(db: Db, channel: Channel): Promise<ClaimedDeli
       "deliveries.id",
       "deliveries.professional_id as professionalId",
       "document_id as documentId",
-      "channel",
+      sql<Channel>`channel`.as("channel"),
       "destination",
       sql<Date>`claimed_at`.as("claimedAt"),
       sql<string>`printout -> 'issuer' ->> 'name'`.as("professionalName"),

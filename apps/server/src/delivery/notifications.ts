@@ -17,7 +17,7 @@ type DeliveryState = Pick<
 function getEventType(delivery: DeliveryState): DeliveryEvent["type"] | null {
   if (delivery.link_status === "locked") return "locked";
   if (delivery.opened_at) return "viewed";
-  return delivery.status === "queued" ? null : delivery.status;
+  return delivery.status === "queued" || delivery.status === "shared" ? null : delivery.status;
 }
 
 /** The latest event of each recent delivery. It has no cursor, which a late commit could slip behind. */

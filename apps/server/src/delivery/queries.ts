@@ -8,6 +8,7 @@ import type { Tenant, TenantReader } from "../db/tenantScope";
 const DELIVERY_COLUMNS = [
   "id",
   "document_id",
+  "document_count",
   "channel",
   "destination",
   "status",
@@ -43,6 +44,7 @@ export function toDelivery(
   return {
     id: row.id,
     documentId: row.document_id,
+    documentCount: row.document_count,
     channel: row.channel,
     destination: row.destination,
     status: row.status,

@@ -11,6 +11,7 @@ import { z } from "zod";
 import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import type { LocalizedReader } from "../db/tenantScope";
+import { SEND_PROBLEM_COLUMN } from "../delivery/sendProblems";
 import { getPatient } from "../patients/queries";
 import { LISTED_DOCUMENT_BYTE_COUNT } from "./descriptionColumns";
 import { PATIENT_NAME_COLUMN } from "./queries";
@@ -55,6 +56,7 @@ export async function listDocuments(
       "sort_at",
       "conflict_copy_at",
       PATIENT_NAME_COLUMN,
+      SEND_PROBLEM_COLUMN,
     ])
     .where("professional_id", "=", tenant.professionalId)
     .orderBy(order)
@@ -83,6 +85,7 @@ export async function listDocuments(
       status: row.status,
       date: row.calendar_date,
       conflictCopyAt: row.conflict_copy_at?.toISOString(),
+      sendProblem: row.send_problem ?? undefined,
       ...describeStoredFacts(row.facts, tenant.language),
     }),
   });

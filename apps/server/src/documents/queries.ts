@@ -1,4 +1,5 @@
 import type { Language } from "@rubrica/clinical/common";
+import type { SendProblem } from "@rubrica/clinical/deliveries";
 import { describeStoredFacts, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
@@ -9,6 +10,7 @@ import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
 import type { LocalizedReader, Tenant, TenantReader } from "../db/tenantScope";
 import { listDeliveries, selectDeliveries, toDelivery } from "../delivery/queries";
+import { SEND_PROBLEM_COLUMN } from "../delivery/sendProblems";
 import { readCancelReason } from "./descriptionColumns";
 
 /** The current name, which may differ from the one in a frozen printout. */
@@ -43,13 +45,18 @@ const STORED_COLUMNS = [
 ] as const;
 
 /** The selection that `toDocument` reads. */
-export const DOCUMENT_COLUMNS = [...STORED_COLUMNS, PATIENT_NAME_COLUMN] as const;
+export const DOCUMENT_COLUMNS = [
+  ...STORED_COLUMNS,
+  PATIENT_NAME_COLUMN,
+  SEND_PROBLEM_COLUMN,
+] as const;
 
 type DocumentRow = Pick<
   Selectable<DocumentTables["documents"]>,
   (typeof STORED_COLUMNS)[number]
 > & {
   patient_name: string;
+  send_problem: SendProblem | null;
 };
 
 function toPrintout({ printout, cancelled_date }: DocumentRow): Printout | null {
@@ -75,6 +82,7 @@ export function toDocument(
     ...describeStoredFacts(row.facts, language),
     date: row.calendar_date,
     conflictCopyAt: row.conflict_copy_at?.toISOString(),
+    sendProblem: row.send_problem ?? undefined,
     verificationCode: row.verification_code,
     pdfUrl: row.has_pdf && row.status !== "cancelled" ? `/documents/${row.id}/pdf` : null,
     templateId: row.template_id,

@@ -86,6 +86,7 @@ export async function sendDocument(
         professional_id: tenant.professionalId,
         id,
         document_id: documentId,
+        message_id: id,
         send_index: sendIndex,
         channel,
         destination,

@@ -1,4 +1,5 @@
 import type { Language } from "@rubrica/clinical/common";
+import type { SendProblem } from "@rubrica/clinical/deliveries";
 import { describeStoredFacts } from "@rubrica/clinical/documents";
 import {
   buildEventEntry,
@@ -35,7 +36,7 @@ export const EVENT_ENTRY_COLUMNS = [
 export type DocumentEntryRow = Pick<
   Selectable<Database["documents"]>,
   (typeof DOCUMENT_ENTRY_COLUMNS)[number]
->;
+> & { send_problem?: SendProblem | null };
 
 export type EventEntryRow = Pick<
   Selectable<Database["history_events"]>,
@@ -55,6 +56,7 @@ export function toDocumentEntry(row: DocumentEntryRow, language: Language): Docu
     status: row.status,
     cancelReason: readCancelReason(row, language),
     conflictCopyAt: row.conflict_copy_at?.toISOString(),
+    sendProblem: row.send_problem ?? undefined,
   };
 }
 

@@ -17,6 +17,7 @@ import {
 import { toContainsPattern } from "../db/likePattern";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { LocalizedReader } from "../db/tenantScope";
+import { SEND_PROBLEM_COLUMN } from "../delivery/sendProblems";
 import { createToothFilters } from "../dentistry/entryConditions";
 import { LISTED_DOCUMENT_BYTE_COUNT } from "../documents/descriptionColumns";
 import { getPatient } from "../patients/queries";
@@ -48,6 +49,7 @@ type TimelineRow = ((DocumentEntryRow & { details: null }) | EventEntryRow) & {
 /** Omits `sort_at`, because parsing a timestamp for each row is slow. */
 const SELECTED_COLUMNS = [
   ...new Set([...DOCUMENT_ENTRY_COLUMNS, ...EVENT_ENTRY_COLUMNS]),
+  "send_problem",
   "sort_epoch_ms",
   "remaining_bytes",
 ] as const;
@@ -86,14 +88,14 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
       SELECT *, (date_part('epoch', sort_at) * 1000)::bigint AS sort_epoch_ms FROM (
         (SELECT id, calendar_date, sort_at, type, kind, facts, status, cancel_reason,
            replacement_code, conflict_copy_at, NULL::jsonb AS details, NULL::jsonb AS amendments,
-           ${documentBytes} AS byte_count
+           ${SEND_PROBLEM_COLUMN}, ${documentBytes} AS byte_count
          FROM documents
          WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
            AND (${bind("status")}::text IS NULL OR status = ${bind("status")}) AND ${hasTooth.document}
          ${firstRows})
         UNION ALL
         (SELECT id, calendar_date, created_at AS sort_at, type, NULL, NULL, NULL, NULL,
-           NULL, NULL, details, amendments, byte_count
+           NULL, NULL, details, amendments, NULL, byte_count
          FROM history_events
          WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
            AND ${bind("status")}::text IS NULL AND ${hasTooth.event}

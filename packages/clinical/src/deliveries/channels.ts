@@ -4,7 +4,11 @@ import type { Channel, Delivery } from "./delivery";
 export const MAX_RESENDS_PER_DAY = 5;
 export const MAX_WRONG_ANSWER_COUNT = 5;
 
-export const CHANNEL_LABELS: Record<Channel, string> = { email: "E-mail", sms: "SMS" };
+export const CHANNEL_LABELS: Record<Delivery["channel"], string> = {
+  email: "E-mail",
+  sms: "SMS",
+  share: "Link",
+};
 
 const PROBLEM_MESSAGES = {
   missing_email: {
@@ -56,15 +60,21 @@ export function getDefaultChannels(
   return rememberedChannels.length > 0 ? rememberedChannels : usableChannels.slice(0, 1);
 }
 
-export function formatDestination(channel: Channel, destination: string): string {
+export function formatDestination(channel: Delivery["channel"], destination: string): string {
   return channel === "sms" ? formatPhone(destination) : destination;
 }
 
-/** The deliveries of the latest send that the patient cannot open. `deliveries` is oldest first. */
+/**
+ * The deliveries of the latest send that the patient cannot open. `deliveries` is oldest first.
+ * A shared link is revoked on purpose, so that is no problem.
+ */
 export function listUnusableDeliveries(deliveries: Delivery[]): Delivery[] {
   const latestSendTime = deliveries.at(-1)?.createdAt;
   return deliveries.filter(
     ({ createdAt, status, linkStatus }) =>
-      createdAt === latestSendTime && (status === "failed" || linkStatus !== "active"),
+      createdAt === latestSendTime &&
+      (status === "shared"
+        ? linkStatus === "locked"
+        : status === "failed" || linkStatus !== "active"),
   );
 }

@@ -4,6 +4,16 @@ import { defineSchemaMessage, timestampSchema } from "../common";
 export const channelSchema = z.enum(["email", "sms"]);
 export type Channel = z.infer<typeof channelSchema>;
 
+/** "share" is a link that the professional passed on through the share sheet. */
+const deliveryChannelSchema = z.enum([...channelSchema.options, "share"]);
+
+/** The latest send failed, or its link is locked, and no later send or view has resolved that. */
+export const sendProblemSchema = z.enum(["failed", "locked"]);
+export type SendProblem = z.infer<typeof sendProblemSchema>;
+
+/** All that a message says of a document that the patient hands to a third party. */
+export type ThirdPartyLabel = "certificate" | "declaration" | "letter";
+
 const failureReasonSchema = z.enum([
   /** The provider gave a permanent error. */
   "refused",
@@ -17,9 +27,12 @@ export type FailureReason = z.infer<typeof failureReasonSchema>;
 export const deliverySchema = z.object({
   id: z.uuid(),
   documentId: z.uuid(),
-  channel: channelSchema,
+  /** How many documents the message holds, this one included. */
+  documentCount: z.int().default(1),
+  channel: deliveryChannelSchema,
+  /** Empty for a shared link. */
   destination: z.string(),
-  status: z.enum(["queued", "delivered", "failed"]),
+  status: z.enum(["queued", "delivered", "failed", "shared"]),
   /** Null when the cause is not a provider, or was not recorded. */
   failureReason: failureReasonSchema.nullable().default(null),
   error: z.string().nullable(),

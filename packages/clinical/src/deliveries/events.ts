@@ -1,13 +1,14 @@
 import { z } from "zod";
 import { defineSchemaMessage, lineSchema } from "../common";
-import { channelSchema, deliverySchema } from "./delivery";
+import { deliverySchema } from "./delivery";
 
 const deliveryEventSchema = z.object({
   /** The same through polling and through push, so that the app reports an event once. */
   id: z.string(),
   type: z.enum(["delivered", "failed", "viewed", "locked"]),
+  /** The first document of the message that the event concerns. */
   documentId: z.uuid(),
-  channel: channelSchema,
+  channel: deliverySchema.shape.channel,
   failureReason: deliverySchema.shape.failureReason,
   patientName: z.string(),
 });

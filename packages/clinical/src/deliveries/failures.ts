@@ -39,5 +39,6 @@ const NOT_SENT_MESSAGE: Localized = {
 
 /** Says in one plain sentence why a delivery failed. Its `error` is the detail. */
 export function describeFailure({ channel, failureReason }: Delivery, language: Language): string {
-  return (failureReason ? FAILURE_MESSAGES[channel][failureReason] : NOT_SENT_MESSAGE)[language];
+  if (!failureReason || channel === "share") return NOT_SENT_MESSAGE[language];
+  return FAILURE_MESSAGES[channel][failureReason][language];
 }

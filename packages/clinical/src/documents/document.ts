@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { alertReportSchema } from "../alerts";
 import { timestampSchema } from "../common";
-import { deliverySchema } from "../deliveries";
+import { deliverySchema, sendProblemSchema } from "../deliveries";
 import { documentKindSchema } from "../generalDocuments";
 import { printoutSchema } from "../printouts";
 import { documentTypeSchema, storedDocumentBodySchema } from "./body";
@@ -27,6 +27,7 @@ export const documentListItemSchema = z.object({
   date: z.iso.date(),
   /** Only on a draft that keeps one device's version after a conflict: when that was written. */
   conflictCopyAt: timestampSchema.optional(),
+  sendProblem: sendProblemSchema.optional(),
 });
 export type DocumentListItem = z.infer<typeof documentListItemSchema>;
 

@@ -18,6 +18,7 @@ export * from "./lastExamRequest";
 export * from "./limits";
 export * from "./medicineChange";
 export * from "./requests";
+export * from "./sending";
 export * from "./validateWithSchema";
 export * from "./types/formatDayCount";
 export { extractIssuedPrescriptionFacts } from "./types/prescription";

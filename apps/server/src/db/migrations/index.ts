@@ -24,6 +24,7 @@ import { conditionsScript } from "./023Conditions";
 import { measurementsScript } from "./024Measurements";
 import { attachmentsScript } from "./025Attachments";
 import { dentistryScript } from "./026Dentistry";
+import { messagesScript } from "./027Messages";
 import { verificationKeysScript } from "./028VerificationKeys";
 import { repliesScript } from "./029Replies";
 import { pinnedTemplatesScript } from "./033PinnedTemplates";
@@ -56,6 +57,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "024_measurements": measurementsScript,
   "025_attachments": attachmentsScript,
   "026_dentistry": dentistryScript,
+  "027_messages": messagesScript,
   "028_verification_keys": verificationKeysScript,
   "029_replies": repliesScript,
   "033_pinned_templates": pinnedTemplatesScript,

@@ -3,7 +3,14 @@ import { describeDocumentRow, documentListItemSchema } from "../../documents";
 import { baseEntrySchema, type EntryDefinition } from "../definition";
 
 export const documentEntrySchema = documentListItemSchema
-  .pick({ type: true, kind: true, status: true, facts: true, conflictCopyAt: true })
+  .pick({
+    type: true,
+    kind: true,
+    status: true,
+    facts: true,
+    conflictCopyAt: true,
+    sendProblem: true,
+  })
   .extend({ ...baseEntrySchema.shape, cancelReason: z.string().nullable() });
 export type DocumentHistoryEntry = z.output<typeof documentEntrySchema>;
 

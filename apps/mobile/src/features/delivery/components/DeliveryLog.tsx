@@ -3,7 +3,6 @@ import {
   describeFailure,
   formatDestination,
   MAX_WRONG_ANSWER_COUNT,
-  type Channel,
   type Delivery,
 } from "@rubrica/clinical/deliveries";
 import type { ReactElement } from "react";
@@ -20,15 +19,17 @@ import { useProfessional } from "../../../store/hooks";
 import { spacing, type Tone } from "../../../theme";
 import { formatTimestamp } from "../../../utils/zonedTime";
 
-const CHANNEL_ICONS: Record<Channel, IconName> = {
+const CHANNEL_ICONS: Record<Delivery["channel"], IconName> = {
   email: "mail-outline",
   sms: "chatbubble-outline",
+  share: "share-outline",
 };
 
 const STATUS_TONES: Record<Delivery["status"] | "unconfirmed", Tone> = {
   queued: "warning",
   delivered: "success",
   failed: "danger",
+  shared: "neutral",
   unconfirmed: "warning",
 };
 
@@ -54,7 +55,7 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
         <AppText variant="secondary">
           {formatTimestamp(createdAt, utcOffsetMinutes, language)}
         </AppText>
-        {status === "delivered" && (
+        {status === "delivered" && channel !== "share" && (
           <AppText variant="secondary">{t(`acceptance.${channel}`)}</AppText>
         )}
         {status === "failed" && (

@@ -27,7 +27,9 @@ export function DocumentActionBar({ document }: Props): ReactElement {
 
   function openSendScreen(): void {
     const { label } = describeDocumentRow(document, language);
-    const failedChannels = listUnusableDeliveries(deliveries).map(({ channel }) => channel);
+    const failedChannels = listUnusableDeliveries(deliveries)
+      .map(({ channel }) => channel)
+      .filter((channel) => channel !== "share");
     navigation.navigate("ResendDocument", { documentId, patientId, label, failedChannels });
   }
 
