@@ -38,6 +38,8 @@ export function buildPatientFields(overrides: Partial<PatientFields> = {}): Pati
     taxId: null,
     email: null,
     phone: null,
+    guardianName: null,
+    guardianRelationship: null,
     allergies: [],
     noKnownAllergies: false,
     notes: null,

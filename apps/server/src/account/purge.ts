@@ -68,6 +68,8 @@ async function anonymizeRetainedRows(db: Db, professionalId: string, now: Date):
       tax_id: null,
       tax_id_key: null,
       email: null,
+      guardian_name: null,
+      guardian_relationship: null,
       allergies: [],
       no_known_allergies: false,
       notes: null,

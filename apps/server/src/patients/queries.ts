@@ -43,6 +43,8 @@ export function toPatient(row: PatientRow): Patient {
     taxId: row.tax_id,
     email: row.email,
     phone: row.phone,
+    guardianName: row.guardian_name,
+    guardianRelationship: row.guardian_relationship,
     allergies: row.allergies,
     noKnownAllergies: row.no_known_allergies,
     notes: row.notes,

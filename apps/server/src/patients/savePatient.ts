@@ -28,6 +28,8 @@ const OPTIONAL_FIELD_DEFAULTS = {
   taxId: null,
   email: null,
   phone: null,
+  guardianName: null,
+  guardianRelationship: null,
   allergies: [],
   noKnownAllergies: false,
   notes: null,
@@ -54,6 +56,8 @@ function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns 
     tax_id_key: getTaxIdKey(fields.taxId),
     email: fields.email,
     phone: fields.phone && normalizePhone(fields.phone, phoneRegion),
+    guardian_name: fields.guardianName,
+    guardian_relationship: fields.guardianName && fields.guardianRelationship,
     allergies,
     no_known_allergies: noKnownAllergies,
     notes: fields.notes,
@@ -116,7 +120,7 @@ export async function updatePatient(
 ): Promise<Patient> {
   const before = await lockPatient(tenant, id);
   if (revision !== before.revision) throw createStaleRevisionError("patient");
-  assertValidFields(tenant, changes, phoneRegion);
+  assertValidFields(tenant, { guardianName: before.guardianName, ...changes }, phoneRegion);
   if (changes.noKnownAllergies && !changes.allergies && before.allergies.length > 0) {
     throw createValidationError({
       allergies: {

@@ -86,7 +86,8 @@ function listIdentifierRules({ patient, professional }: DetailSource): DetailRul
 }
 
 function listNameRules(source: DetailSource): DetailRule[] {
-  const { patient, professional, formerName = "", relativeNames } = source;
+  const { patient, professional, formerName = "" } = source;
+  const relativeNames = [...source.relativeNames, patient.guardianName ?? ""];
   const relative = getDetailType("relative");
   // A name of one word cannot be told from a namesake's.
   const fullName = hasSeveralNameParts(patient.name) ? patient.name : "";

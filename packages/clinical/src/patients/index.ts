@@ -1,5 +1,6 @@
 export * from "./allergies";
 export * from "./deletion";
+export * from "./guardian";
 export * from "./patient";
 export * from "./search";
 export * from "./validation";

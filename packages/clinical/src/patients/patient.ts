@@ -31,6 +31,9 @@ export const patientFieldsSchema = z.object({
   taxId: mapBlankToNull(lineSchema),
   email: mapBlankToNull(emailSchema),
   phone: mapBlankToNull(lineSchema),
+  guardianName: mapBlankToNull(lineSchema),
+  /** Null unless there is a `guardianName`. */
+  guardianRelationship: mapBlankToNull(lineSchema),
   allergies: createListSchema(lineSchema),
   /** With an empty `allergies` array, true means "none known" and false "not recorded". */
   noKnownAllergies: z.boolean(),
@@ -54,6 +57,9 @@ export type UpdatePatientRequest = z.output<typeof updatePatientSchema>;
 export const patientSchema = patientFieldsSchema.extend({
   id: z.uuid(),
   professionalId: z.uuid(),
+  // The defaults are for a patient that an earlier release cached.
+  guardianName: z.string().nullable().default(null),
+  guardianRelationship: z.string().nullable().default(null),
   revision: z.int(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -13,13 +13,17 @@ const MESSAGES = {
     en: "This date is before the patient was born.",
     "pt-BR": "Esta data é anterior ao nascimento do paciente.",
   },
+  missingGuardianName: {
+    en: "Enter the guardian's name, or clear the relationship.",
+    "pt-BR": "Informe o nome do responsável ou apague o parentesco.",
+  },
 } satisfies Record<string, Localized>;
 
 export type PatientValidationContext = { today: CalendarDate; phoneRegion: string };
 
-/** The rules that `patientFieldsSchema` cannot express, because they depend on `context`. */
+/** The rules that `patientFieldsSchema` cannot express, as they need `context` or two fields. */
 export function validatePatientFields(
-  { birthDate, phone }: Partial<PatientFields>,
+  { birthDate, phone, guardianName, guardianRelationship }: Partial<PatientFields>,
   context: PatientValidationContext,
 ): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
@@ -30,6 +34,7 @@ export function validatePatientFields(
     };
   }
   if (phone && !normalizePhone(phone, context.phoneRegion)) errors.phone = INVALID_PHONE_MESSAGE;
+  if (guardianRelationship && !guardianName) errors.guardianName = MESSAGES.missingGuardianName;
   return errors;
 }
 

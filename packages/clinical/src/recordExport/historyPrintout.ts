@@ -27,7 +27,7 @@ import {
   type MedicineList,
   type TreatmentPeriod,
 } from "../medicines";
-import { formatAllergies } from "../patients";
+import { formatAllergies, formatGuardian } from "../patients";
 import {
   createPrintout,
   type Printout,
@@ -191,5 +191,8 @@ export function buildHistoryPrintout(
   }
   blocks.push(...resultBlocks);
 
-  return createPrintout(wording.title, blocks, context);
+  const printout = createPrintout(wording.title, blocks, context);
+  const guardian = formatGuardian(mapNestedTexts(context.patient, isolateDirection));
+  if (guardian) printout.patient.details.push({ label: wording.guardian, value: guardian });
+  return printout;
 }

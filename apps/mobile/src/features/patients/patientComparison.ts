@@ -65,6 +65,7 @@ export function applyChoices(
   for (const { name, choice = "existing" } of details) {
     Object.assign(fields, { [name]: sources[choice][name] });
     if (name === "allergies") fields.noKnownAllergies = sources[choice].noKnownAllergies;
+    if (name === "guardianName") fields.guardianRelationship = sources[choice].guardianRelationship;
   }
   return fields;
 }

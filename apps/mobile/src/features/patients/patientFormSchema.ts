@@ -32,6 +32,10 @@ export function createPatientFormSchema(
       phone: phone.superRefine(createFieldCheck("phone")),
       typedAllergy: lineSchema,
     })
+    .superRefine((fields, issues) => {
+      const message = validatePatientFields(fields, context).guardianName;
+      if (message) addSchemaIssue(issues, message, ["guardianName"]);
+    })
     .transform(({ typedAllergy, ...fields }) => ({
       ...fields,
       ...addTypedAllergies(fields, typedAllergy),
@@ -47,6 +51,8 @@ export function toFormValues(patient: PatientFields | null): DefaultValues<Patie
     taxId: patient?.taxId ?? "",
     email: patient?.email ?? "",
     phone: patient?.phone ? formatPhone(patient.phone) : "",
+    guardianName: patient?.guardianName ?? "",
+    guardianRelationship: patient?.guardianRelationship ?? "",
     allergies: patient?.allergies ?? [],
     noKnownAllergies: patient?.noKnownAllergies ?? false,
     typedAllergy: "",

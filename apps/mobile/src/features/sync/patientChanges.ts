@@ -9,6 +9,7 @@ import {
 const FIELD_NAMES = patientFieldsSchema.keyof().options;
 /** These cannot hold the values of two devices. */
 const SCALAR_FIELD_NAMES = ["name", "birthDate", "sex", "taxId", "email", "phone"] as const;
+const GUARDIAN_FIELD_NAMES = ["guardianName", "guardianRelationship"] as const;
 
 export function getChangedFields(
   base: PatientFields,
@@ -104,7 +105,18 @@ export function rebaseChanges(
     return name in changes && ![null, base[name], edited[name]].includes(latest[name]);
   }
 
-  const keptFieldNames = SCALAR_FIELD_NAMES.filter(hasConflict);
+  const keptFieldNames: (keyof PatientFields)[] = SCALAR_FIELD_NAMES.filter(hasConflict);
+  // These two merge as one, so that no guardian gets another person's relationship.
+  if (GUARDIAN_FIELD_NAMES.some((name) => name in changes)) {
+    const hasOtherGuardian =
+      latest.guardianName !== edited.guardianName &&
+      GUARDIAN_FIELD_NAMES.some((name) => latest[name] !== base[name]);
+    if (latest.guardianName === null) {
+      for (const name of GUARDIAN_FIELD_NAMES) changes[name] = edited[name];
+    } else if (hasOtherGuardian || hasConflict("guardianRelationship")) {
+      keptFieldNames.push(...GUARDIAN_FIELD_NAMES);
+    }
+  }
   for (const name of keptFieldNames) delete changes[name];
 
   const hasMergedNotes = hasConflict("notes");

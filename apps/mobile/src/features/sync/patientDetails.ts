@@ -1,5 +1,5 @@
 import { formatPhone, formatShortDate, type Language } from "@rubrica/clinical/common";
-import { formatAllergies, type PatientFields } from "@rubrica/clinical/patients";
+import { formatAllergies, formatGuardian, type PatientFields } from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 
 /** In the order of the form. */
@@ -10,12 +10,13 @@ const DETAIL_NAMES = [
   "taxId",
   "email",
   "phone",
+  "guardianName",
   "allergies",
   "notes",
 ] as const;
 
 export type PatientDetailLine = {
-  name: Exclude<keyof PatientFields, "archived" | "noKnownAllergies">;
+  name: Exclude<keyof PatientFields, "archived" | "noKnownAllergies" | "guardianRelationship">;
   label: string;
   /** Empty when the detail is not recorded. */
   text: string;
@@ -33,6 +34,7 @@ export function listPatientDetails(
     birthDate: birthDate && formatShortDate(birthDate, language),
     sex: sex && t(`common:sex.${sex}`),
     phone: phone && formatPhone(phone),
+    guardianName: formatGuardian(patient),
     allergies: hasAllergyRecord ? formatAllergies({ allergies, noKnownAllergies }, language) : "",
   };
   return DETAIL_NAMES.map((name) => ({

@@ -9,6 +9,8 @@ export const storedPatientFieldsSchema = z.object({
   taxId: z.string().nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  guardianName: z.string().nullable(),
+  guardianRelationship: z.string().nullable(),
   allergies: z.array(z.string()),
   noKnownAllergies: z.boolean(),
   notes: z.string().nullable(),

@@ -17,6 +17,8 @@ export type PatientTables = {
     tax_id_key: string | null;
     email: string | null;
     phone: string | null;
+    guardian_name: string | null;
+    guardian_relationship: string | null;
     allergies: Generated<string[]>;
     no_known_allergies: Generated<boolean>;
     notes: string | null;

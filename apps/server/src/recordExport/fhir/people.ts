@@ -1,4 +1,4 @@
-import type { ContactPoint } from "@medplum/fhirtypes";
+import type { ContactPoint, PatientContact } from "@medplum/fhirtypes";
 import type { Language } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatRegistration, type Issuer } from "@rubrica/clinical/printouts";
@@ -7,6 +7,13 @@ import { FHIR_WORDING } from "./wording";
 
 function toContactPoints(system: "phone" | "email", value: string | null): ContactPoint[] {
   return value ? [{ system, value }] : [];
+}
+
+function toGuardianContacts({ guardianName, guardianRelationship }: Patient): PatientContact[] {
+  if (!guardianName) return [];
+  const coding = [{ system: "http://terminology.hl7.org/CodeSystem/v3-RoleCode", code: "GUARD" }];
+  const relationship = [{ coding, text: guardianRelationship ?? undefined }];
+  return [{ relationship, name: { text: guardianName } }];
 }
 
 export function toPatientResource(patient: Patient, bundle: BundleContext): IdentifiedResource {
@@ -25,6 +32,7 @@ export function toPatientResource(patient: Patient, bundle: BundleContext): Iden
     ],
     gender: patient.sex,
     birthDate: patient.birthDate,
+    contact: toGuardianContacts(patient),
     generalPractitioner: [bundle.practitioner],
   };
 }

@@ -115,6 +115,27 @@ export function PatientFormFields({ form }: Props): ReactElement {
           enterKeyHint="done"
         />
       </Card>
+      <Card title={t("form.guardian")} subtitle={t("form.guardianHint")}>
+        <FormTextField
+          {...NO_AUTOFILL}
+          control={control}
+          name="guardianName"
+          label={t("form.guardianName")}
+          icon="people-outline"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus("guardianRelationship")}
+        />
+        <FormTextField
+          control={control}
+          name="guardianRelationship"
+          label={t("form.guardianRelationship")}
+          placeholder={t("form.guardianRelationshipPlaceholder")}
+          autoComplete="off"
+          enterKeyHint="done"
+        />
+      </Card>
       <Card>
         <FormTextField
           multiline

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatPhone, joinParts } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import { formatGuardian, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,6 +22,8 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
   const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email], "\n");
   const taxId = patient.taxId && t("menu.taxId", { taxId: patient.taxId });
+  const guardian =
+    patient.guardianName && t("menu.guardian", { guardian: formatGuardian(patient) });
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -51,7 +53,9 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
       />
       {openSheet === "menu" && (
         <Sheet title={t("menu.title")} subtitle={patient.name} onClose={closeSheet}>
-          <AppText selectable>{joinParts([contacts || t("menu.noContact"), taxId], "\n")}</AppText>
+          <AppText selectable>
+            {joinParts([contacts || t("menu.noContact"), taxId, guardian], "\n")}
+          </AppText>
           <View>
             <ListRow
               flat

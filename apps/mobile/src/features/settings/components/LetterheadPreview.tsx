@@ -34,6 +34,8 @@ export function LetterheadPreview({ letterheadName, letterheadLine }: Props): Re
       taxId: null,
       email: null,
       phone: null,
+      guardianName: null,
+      guardianRelationship: null,
       allergies: [],
       noKnownAllergies: false,
       notes: null,

@@ -31,6 +31,9 @@ export const POSSIBLE_DUPLICATE_CODE = "possible_duplicate";
 const MAX_EVENT_COUNT = 200;
 
 const contentSchema = storedPatientFieldsSchema.extend({
+  // For an item that an earlier release stored.
+  guardianName: z.string().nullable().default(null),
+  guardianRelationship: z.string().nullable().default(null),
   /** True for a patient added offline, whose form could not look for an existing record. */
   needsDuplicateCheck: z.boolean().optional(),
 });
