@@ -67,9 +67,9 @@ test("an edited consent says in the editor and the preview that it must be signe
 
   await page.getByRole("textbox", { name: "Risks" }).fill("Pain\nNumbness");
 
-  await expect(page.getByText("This consent must be signed again")).toBeVisible();
+  await expect(page.getByText("This document must be signed again")).toBeVisible();
   await openPreview(page);
-  await expect(getPreview(page)).toContainText("This consent must be signed again");
+  await expect(getPreview(page)).toContainText("This document must be signed again");
 });
 
 test("a consent whose allergies changed elsewhere is issued only after a new signature", async ({
@@ -84,7 +84,7 @@ test("a consent whose allergies changed elsewhere is issued only after a new sig
   await account.patch(`/patients/${patient.id}`, { revision: 1, allergies: ["latex"] });
 
   await openPreview(page);
-  await expect(getPreview(page)).toContainText("This consent must be signed again");
+  await expect(getPreview(page)).toContainText("This document must be signed again");
   await expect(getButton(page, "Issue")).toBeDisabled();
 
   await goBack(page);

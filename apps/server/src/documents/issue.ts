@@ -5,8 +5,9 @@ import {
   type ClinicalDocument,
   type IssueBatchRequest,
 } from "@rubrica/clinical/documents";
-import { getKindDefinition, pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
+import { pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
 import { createIssuance } from "@rubrica/clinical/printouts";
+import { isReplyKind } from "@rubrica/clinical/replies";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
 import type { Tenant } from "../db/tenantScope";
@@ -100,7 +101,7 @@ function freezeDraft(
     const issuance = createIssuance({
       code,
       key,
-      offersReply: getKindDefinition(draft.kind).offersReply ?? false,
+      offersReply: isReplyKind(draft.kind),
       date: tenant.today,
       time,
       publicUrl,

@@ -25,8 +25,8 @@ import type { OriginalDocument } from "./types/typeDefinition";
 import { findUnprintableCharacterErrors } from "./unprintableCharacters";
 
 const OUTDATED_SIGNATURE_MESSAGE = {
-  en: "The wording changed after this consent was signed, so it must be signed again.",
-  "pt-BR": "O texto mudou depois da assinatura, por isso o termo precisa ser assinado de novo.",
+  en: "The wording changed after this document was signed, so it must be signed again.",
+  "pt-BR": "O texto mudou depois da assinatura, por isso o documento precisa ser assinado de novo.",
 };
 
 /** The errors that block issue, keyed by field path. Empty when `body` can be issued. */

@@ -59,6 +59,8 @@ export type FieldDefinition<Key extends string = string> = FieldTypeOptions & {
   /** Keys that cannot hold a value together with this field. */
   excludedKeys?: readonly string[];
   getInitialValue?: (context: DocumentContext) => FieldValue;
+  /** Offers the patient's guardian below the field. Choosing them sets these values. */
+  getGuardianValues?: (name: string, relationship: string) => Record<string, string>;
 };
 
 export type FieldType = FieldDefinition["type"];
@@ -114,8 +116,8 @@ export type KindDefinition<Key extends string = string> = {
    * able to hold a diagnosis. Without them, the page shows the whole document.
    */
   excerptKeys?: readonly NoInfer<Key>[];
-  /** True when the printed QR code also leads a colleague to the reply form. */
-  offersReply?: boolean;
+  /** True when the patient or their guardian signs it too. */
+  takesPatientSignature?: boolean;
   /** Null entries are empty sections, which do not print. */
   buildBlocks(
     values: PrintedValues<NoInfer<Key>>,

@@ -15,7 +15,7 @@ export const generalFactsSchema = z.object({
   codes: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
   /** See `listDocumentTeeth`. Absent when there are none. */
   teeth: z.array(z.string()).optional(),
-  /** A consent's. */
+  /** A consent's, or a dental plan's. */
   isSignedOnScreen: z.boolean().optional(),
   /** A dental plan's, once every fee is valid. */
   totalCents: z.int().optional(),

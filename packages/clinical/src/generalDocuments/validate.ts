@@ -171,7 +171,7 @@ export function validateGeneralDocument(
   };
   for (const field of listKindFields(content.kind))
     Object.assign(errors, validateField(field, content, context));
-  if (content.patientSignature !== null && content.kind !== "consent")
+  if (content.patientSignature !== null && !getKindDefinition(content.kind).takesPatientSignature)
     errors.patientSignature = MESSAGES.unexpectedSignature;
   return { ...errors, ...validatePlaceholders(content, context), ...validateFieldShapes(content) };
 }

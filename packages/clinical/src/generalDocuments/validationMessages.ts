@@ -35,7 +35,7 @@ export const MESSAGES = {
     "pt-BR": `Use no máximo ${MAX_LIST_LENGTH} lacunas diferentes.`,
   },
   unexpectedSignature: {
-    en: "Only an informed consent takes the patient's signature.",
-    "pt-BR": "Só o termo de consentimento leva a assinatura do paciente.",
+    en: "Only an informed consent or a dental plan takes the patient's signature.",
+    "pt-BR": "Só o termo de consentimento e o plano de tratamento levam a assinatura do paciente.",
   },
 };

@@ -113,14 +113,15 @@ export const editorsTranslations = defineTranslations({
       rowName: "Section {{number}}",
       style: "Layout",
     },
+    guardian: { use: "Use {{guardian}}" },
     signAgain: {
       message:
         "Its wording changed after it was signed, so that signature does not print. Have it signed again, on the screen or in ink.",
-      title: "This consent must be signed again",
+      title: "This document must be signed again",
     },
     signature: {
-      hint: "Left unsigned, the consent prints a line for ink.",
-      incomplete: "Finish the consent before it is signed. {{problem}}",
+      hint: "Left unsigned, the document prints a line for ink.",
+      incomplete: "Finish the document before it is signed. {{problem}}",
       missingChoice: "Choose how it will be signed.",
       remove: "Remove signature",
       sign: "Sign on the screen",
@@ -278,15 +279,16 @@ export const editorsTranslations = defineTranslations({
       rowName: "Seção {{number}}",
       style: "Formato",
     },
+    guardian: { use: "Usar {{guardian}}" },
     signAgain: {
       message:
         "O texto mudou depois da assinatura, que por isso não será impressa. Colha outra, na tela ou à caneta.",
-      title: "Este termo precisa ser assinado de novo",
+      title: "Este documento precisa ser assinado de novo",
     },
     signature: {
-      hint: "Sem assinatura na tela, o termo sai com uma linha para assinar à caneta.",
-      incomplete: "Conclua o termo antes de colher a assinatura. {{problem}}",
-      missingChoice: "Escolha como o termo será assinado.",
+      hint: "Sem assinatura na tela, o documento sai com uma linha para assinar à caneta.",
+      incomplete: "Conclua o documento antes de colher a assinatura. {{problem}}",
+      missingChoice: "Escolha como o documento será assinado.",
       remove: "Remover assinatura",
       sign: "Assinar na tela",
       signedHint: "Se o texto mudar, será preciso assinar de novo.",

@@ -41,6 +41,7 @@ export const companion = defineKind({
           label: { en: "Companion's name", "pt-BR": "Nome do acompanhante" },
           scope: "patient",
           inputKind: "name",
+          getGuardianValues: (companion, relationship) => ({ companion, relationship }),
           requiredMessage: {
             en: "Enter the companion's name.",
             "pt-BR": "Informe o nome do acompanhante.",

@@ -1,18 +1,16 @@
-import { isYoungerThan, joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
-import type { DocumentContext } from "../../printouts";
+import { joinParts, pickLocalized } from "../../common";
 import { createListBlock, createTextBlock } from "../blocks";
-import type { GeneralContent } from "../content";
 import { defineKind } from "../definition";
 import { createNotesBlock, createProcedureBlock } from "./sharedBlocks";
-import { PROCEDURE_FIELD, RELATIONSHIP_LABEL, SITE_FIELD } from "./sharedFields";
+import { PROCEDURE_FIELD, SITE_FIELD } from "./sharedFields";
+import {
+  createSignatureBlock,
+  createSignerFields,
+  formatDeclarant,
+  validateSignerAge,
+} from "./signer";
 
-const AGE_OF_MAJORITY = 18;
 const MINIMUM_SIGNING_AGE = 12;
-
-const GUARDIAN_REQUIRED_MESSAGE = {
-  en: `A guardian must sign for a patient under ${MINIMUM_SIGNING_AGE}.`,
-  "pt-BR": `Para menores de ${MINIMUM_SIGNING_AGE} anos, quem assina é o responsável.`,
-};
 
 const WORDING = {
   en: {
@@ -24,8 +22,6 @@ const WORDING = {
     declaration: "Declaration",
     formatDeclaration: (signer: string, professional: string, procedure: string) =>
       `I, ${signer}, confirm that ${professional} explained the above in words that I understand, and that my questions were answered. I understand that no result can be guaranteed. I may withdraw this consent at any time, without giving a reason and without any effect on future care.\n\nI freely consent to the procedure: ${procedure}.`,
-    formatGuardian: (guardian: string, patient: string) =>
-      `${guardian}, as legal guardian of ${patient}`,
     signedOnScreen: "Signed on the screen",
     signedInInk: "To be signed in ink",
   },
@@ -38,28 +34,10 @@ const WORDING = {
     declaration: "Declaração",
     formatDeclaration: (signer: string, professional: string, procedure: string) =>
       `Eu, ${signer}, declaro que recebi de ${professional} as informações acima, em linguagem clara, e que minhas dúvidas foram esclarecidas. Estou ciente de que não há garantia de resultado. Posso revogar este consentimento a qualquer momento, sem justificativa e sem prejuízo do atendimento.\n\nAutorizo, de livre vontade, a realização do procedimento: ${procedure}.`,
-    formatGuardian: (guardian: string, patient: string) =>
-      `${guardian}, responsável legal por ${patient}`,
     signedOnScreen: "Assinado na tela",
     signedInInk: "A assinar em papel",
   },
 };
-
-function isMinor({ patient, today }: DocumentContext): boolean {
-  return isYoungerThan(AGE_OF_MAJORITY, patient.birthDate, today);
-}
-
-function validateSigner(
-  { fields }: GeneralContent,
-  { patient, today }: DocumentContext,
-): LocalizedFieldErrors {
-  const needsGuardian = isYoungerThan(MINIMUM_SIGNING_AGE, patient.birthDate, today);
-  return needsGuardian && fields.signer === "patient"
-    ? { "fields.signer": GUARDIAN_REQUIRED_MESSAGE }
-    : {};
-}
-
-const GUARDIAN_CONDITION = { key: "signer", values: ["guardian"] };
 
 export const consent = defineKind({
   label: { en: "Informed consent", "pt-BR": "Termo de consentimento" },
@@ -114,46 +92,11 @@ export const consent = defineKind({
     },
     {
       title: { en: "Who consents", "pt-BR": "Quem consente" },
-      fields: [
-        {
-          key: "signer",
-          type: "choice",
-          label: { en: "Signed by", "pt-BR": "Quem assina" },
-          scope: "patient",
-          requiredMessage: { en: "Choose who signs.", "pt-BR": "Escolha quem assina." },
-          getInitialValue: (context) => (isMinor(context) ? "guardian" : "patient"),
-          options: [
-            { value: "patient", label: { en: "Patient", "pt-BR": "Paciente" } },
-            {
-              value: "guardian",
-              label: { en: "Guardian", "pt-BR": "Responsável" },
-              wording: { en: "Legal guardian", "pt-BR": "Responsável legal" },
-            },
-          ],
-        },
-        {
-          key: "guardianName",
-          type: "line",
-          label: { en: "Guardian's name", "pt-BR": "Nome do responsável" },
-          scope: "patient",
-          inputKind: "name",
-          condition: GUARDIAN_CONDITION,
-          requiredMessage: {
-            en: "Enter the guardian's name.",
-            "pt-BR": "Informe o nome do responsável.",
-          },
-        },
-        {
-          key: "guardianRelationship",
-          type: "line",
-          label: RELATIONSHIP_LABEL,
-          scope: "patient",
-          condition: GUARDIAN_CONDITION,
-        },
-      ],
+      fields: createSignerFields({ isRequired: true }),
     },
   ],
-  validate: validateSigner,
+  takesPatientSignature: true,
+  validate: (content, context) => validateSignerAge(content, context, MINIMUM_SIGNING_AGE),
   extractFacts: ({ printed, content }) => ({
     subject: printed.procedure,
     text: printed.site,
@@ -163,19 +106,13 @@ export const consent = defineKind({
     const { signedOnScreen, signedInInk } = WORDING[language];
     return joinParts([facts.text, facts.isSignedOnScreen ? signedOnScreen : signedInInk]);
   },
-  buildBlocks({ printed, language, content }, { patient, professional }) {
+  buildBlocks(values, context) {
+    const { printed, language } = values;
+    const { patient, professional } = context;
     const wording = WORDING[language];
-    const { guardianName } = printed;
-    const declarant = guardianName
-      ? wording.formatGuardian(guardianName, patient.name)
-      : patient.name;
+    const declarant = formatDeclarant(printed.guardianName, patient.name, language);
     // The declaration shares a page with the signature, so it names what is signed.
     const procedure = joinParts([printed.procedure, printed.site && `(${printed.site})`], " ");
-    const signer = {
-      name: guardianName || patient.name,
-      role: joinParts([printed.signer, printed.guardianRelationship]),
-      path: content.patientSignature,
-    };
     return [
       createProcedureBlock(printed, language),
       createTextBlock(wording.aim, printed.aim),
@@ -188,7 +125,7 @@ export const consent = defineKind({
         wording.declaration,
         wording.formatDeclaration(declarant, professional.name, procedure),
       ),
-      { type: "signatures", title: null, signers: [signer] },
+      createSignatureBlock(values, context),
     ];
   },
 });

@@ -135,7 +135,6 @@ export const consultationRequest = defineKind({
   summaryKeys: ["questions"],
   formatSummary: ({ facts, printed }) =>
     joinParts([facts.text, printed.questions.replaceAll("\n", " ")]),
-  offersReply: true,
   buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     const questions = joinParts([printed.questions, printed.otherQuestions], "\n");

@@ -1,9 +1,20 @@
-import { joinParts, pickLocalized, type Language } from "../../common";
+import { joinParts, pickLocalized, type Language, type LocalizedFieldErrors } from "../../common";
+import type { DocumentContext } from "../../printouts";
 import { createFieldsBlock, createTextBlock } from "../blocks";
+import type { GeneralContent } from "../content";
 import { defineKind } from "../definition";
 import { formatFee, sumFees } from "../fees";
+import { hasValue } from "../fieldValues";
 import { isPlanRowFilled, readPlanRows, splitTeeth, type PlanRow } from "../rows";
 import { createNotesBlock } from "./sharedBlocks";
+import {
+  AGE_OF_MAJORITY,
+  createSignatureBlock,
+  createSignerFields,
+  isMinor,
+  MISSING_SIGNER_MESSAGE,
+  validateSignerAge,
+} from "./signer";
 
 const WORDING = {
   en: {
@@ -11,20 +22,30 @@ const WORDING = {
     procedure: "Procedure",
     fee: "Fee",
     total: "Total",
+    paymentTerms: "Payment terms",
     alternatives: "Alternatives",
     validUntil: "Fees valid until",
     closing:
       "Findings during treatment may change this plan. Any change, and its cost, will be agreed with you first.",
+    acceptance: "Acceptance",
+    formatAcceptance: (patientName: string, total: string) =>
+      `I understand and accept this treatment plan for ${patientName}, and its total of ${total} on the terms above.`,
+    acceptedOnScreen: "Accepted on the screen",
   },
   "pt-BR": {
     teeth: "Dente (FDI)",
     procedure: "Procedimento",
     fee: "Valor",
     total: "Total",
+    paymentTerms: "Condições de pagamento",
     alternatives: "Alternativas de tratamento",
     validUntil: "Valores válidos até",
     closing:
       "Este plano pode mudar conforme os achados durante o tratamento. Qualquer alteração, assim como seu custo, será combinada previamente.",
+    acceptance: "Aceite",
+    formatAcceptance: (patientName: string, total: string) =>
+      `Compreendo e aceito este plano de tratamento de ${patientName} e seu valor total de ${total}, nas condições acima.`,
+    acceptedOnScreen: "Aceito na tela",
   },
 };
 
@@ -39,6 +60,14 @@ function findTotalCents(rows: readonly PlanRow[]): number | undefined {
 function formatTotal(rows: readonly PlanRow[], language: Language): string {
   const cents = findTotalCents(rows);
   return cents === undefined ? "" : formatFee(cents, language);
+}
+
+/** The plan is a contract, so no minor accepts it. A plan with no signer prints a line for ink. */
+function validateSigner(content: GeneralContent, context: DocumentContext): LocalizedFieldErrors {
+  const isSignerUnknown = !hasValue(content.fields.signer) && isMinor(context);
+  return isSignerUnknown && content.patientSignature !== null
+    ? { "fields.signer": MISSING_SIGNER_MESSAGE }
+    : validateSignerAge(content, context, AGE_OF_MAJORITY);
 }
 
 export const dentalPlan = defineKind({
@@ -66,6 +95,16 @@ export const dentalPlan = defineKind({
       title: { en: "Terms", "pt-BR": "Condições" },
       fields: [
         {
+          key: "paymentTerms",
+          type: "prose",
+          label: pickLocalized(WORDING, "paymentTerms"),
+          placeholder: {
+            en: "Deposit, instalments, means of payment",
+            "pt-BR": "Entrada, parcelas, forma de pagamento",
+          },
+          scope: "narrative",
+        },
+        {
           key: "alternatives",
           type: "prose",
           label: pickLocalized(WORDING, "alternatives"),
@@ -80,17 +119,33 @@ export const dentalPlan = defineKind({
         },
       ],
     },
+    {
+      title: { en: "Who accepts", "pt-BR": "Quem aceita" },
+      fields: createSignerFields({ isRequired: false }),
+    },
   ],
+  takesPatientSignature: true,
+  validate: validateSigner,
   extractFacts({ content, mergeText }) {
     const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);
     const procedures = rows.map((row) => joinParts([mergeText(row.procedure), row.teeth], " "));
-    return { text: joinParts(procedures, "; "), totalCents: findTotalCents(rows) };
+    return {
+      text: joinParts(procedures, "; "),
+      totalCents: findTotalCents(rows),
+      ...(content.patientSignature !== null && { isSignedOnScreen: true }),
+    };
   },
-  formatSummary: ({ facts: { totalCents, text }, language }) =>
-    joinParts([totalCents !== undefined && formatFee(totalCents, language), text]),
-  buildBlocks({ printed, content, language, mergeText }) {
+  formatSummary: ({ facts: { totalCents, isSignedOnScreen, text }, language }) =>
+    joinParts([
+      totalCents !== undefined && formatFee(totalCents, language),
+      isSignedOnScreen && WORDING[language].acceptedOnScreen,
+      text,
+    ]),
+  buildBlocks(values, context) {
+    const { printed, content, language, mergeText } = values;
     const wording = WORDING[language];
     const rows = readPlanRows(content.fields.rows).filter(isPlanRowFilled);
+    const total = formatTotal(rows, language);
     return [
       {
         type: "table",
@@ -105,12 +160,16 @@ export const dentalPlan = defineKind({
           mergeText(row.procedure.trim()),
           formatTotal([row], language),
         ]),
-        footer: [wording.total, "", formatTotal(rows, language)],
+        footer: [wording.total, "", total],
       },
+      createTextBlock(wording.paymentTerms, printed.paymentTerms),
       createTextBlock(wording.alternatives, printed.alternatives),
       createFieldsBlock([[wording.validUntil, printed.validUntil]]),
       createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
+      // This shares a page with the signature, so it repeats the total.
+      createTextBlock(wording.acceptance, wording.formatAcceptance(context.patient.name, total)),
+      createSignatureBlock(values, context),
     ];
   },
 });

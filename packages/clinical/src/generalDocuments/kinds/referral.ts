@@ -120,7 +120,6 @@ export const referral = defineKind({
   }),
   summaryKeys: ["urgency"],
   formatSummary: ({ facts, printed }) => joinParts([printed.urgency, facts.text]),
-  offersReply: true,
   buildBlocks({ printed, tickedConditions, language }, { patient }) {
     const wording = WORDING[language];
     return [

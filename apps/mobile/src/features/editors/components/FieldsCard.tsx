@@ -20,6 +20,7 @@ import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import type { FieldChangeHandler } from "../hooks/useFieldChanges";
+import { GuardianChip } from "./GuardianChip";
 import { HistoryField } from "./HistoryField";
 import { TreatmentPicker } from "./TreatmentPicker";
 import { ValueField } from "./ValueField";
@@ -78,6 +79,14 @@ function CardField({
           value={value}
           patientId={target?.patientId ?? null}
           errors={errors}
+          onFieldChange={onFieldChange}
+        />
+      )}
+      {field.getGuardianValues && target && (
+        <GuardianChip
+          field={field}
+          fields={fields}
+          guardian={target.context.patient}
           onFieldChange={onFieldChange}
         />
       )}

@@ -115,7 +115,7 @@ export function GeneralDocumentEditor({
       {target && (
         <DisclosureCards body={body} target={target} errors={errors} onChange={onChange} />
       )}
-      {target && body.kind === "consent" && (
+      {target && definition.takesPatientSignature && (
         <PatientSignatureCard
           body={body}
           context={target.context}

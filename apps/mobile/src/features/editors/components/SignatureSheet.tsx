@@ -15,7 +15,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** What the signer is handed: the consent as it prints and the pad, all in its language. */
+/** What the signer is handed: the document as it prints and the pad, all in its language. */
 export function SignatureSheet({ printout, onSign, onClose }: Props): ReactElement {
   const { language, title, blocks } = printout;
   const [signer] = blocks.flatMap((block) => (block.type === "signatures" ? block.signers : []));
