@@ -9,6 +9,7 @@ import { AppLockGate } from "../features/lock/components/AppLockGate";
 import { DeletedPatientEviction } from "../features/patients/components/DeletedPatientEviction";
 import { useAppLanguage } from "../features/settings/hooks/useAppLanguage";
 import { BackgroundSync } from "../features/sync/components/BackgroundSync";
+import { TemplatePreloader } from "../features/templates/components/TemplatePreloader";
 import { colors, fontSources } from "../theme";
 import { AuthStack } from "./AuthStack";
 import { MainStack } from "./MainStack";
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
           <BackgroundSync />
           <DeletedPatientEviction />
           <DeliveryNotifier />
+          <TemplatePreloader />
         </AppLockGate>
       ) : (
         <AuthStack />

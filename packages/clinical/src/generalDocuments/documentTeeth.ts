@@ -8,12 +8,8 @@ import { listNamedTeeth } from "./toothLists";
 
 const TOOTH_BLANK_PATTERN = /^(tooth|teeth|dentes?)( \d+)?$/i;
 
-export function isToothBlankName(name: string): boolean {
-  return TOOTH_BLANK_PATTERN.test(name);
-}
-
-function isToothBlank({ name, type }: BlankDefinition): boolean {
-  return type === "teeth" || (type === "text" && isToothBlankName(name));
+export function isToothBlank({ name, type }: BlankDefinition): boolean {
+  return type === "teeth" || (type === "text" && TOOTH_BLANK_PATTERN.test(name));
 }
 
 /** The sorted teeth of the plan's rows, the procedure, the site and the tooth blanks, never prose. */

@@ -1,4 +1,6 @@
 export * from "./blankDefinition";
+export * from "./blankEdits";
+export * from "./blankForm";
 export { getBlankLeave, listBlanks, listUsedDefinitions, removeDateValues } from "./blanks";
 export { validateBlankValues } from "./blankValidation";
 export {
@@ -27,7 +29,7 @@ export {
 } from "./definition";
 export * from "./description";
 export * from "./disclosures";
-export { isToothBlankName } from "./documentTeeth";
+export { isToothBlank } from "./documentTeeth";
 export { buildGeneralExcerpt } from "./excerpt";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";
@@ -70,7 +72,7 @@ export {
   PLACEHOLDER_PATTERN,
   resolveMergeFields,
 } from "./mergeFields";
-export { canBeOptional, listInlineBlankNames } from "./optionalLines";
+export { canBeOptional } from "./optionalLines";
 export { toPrintedContent } from "./printedContent";
 export {
   isPlanRowFilled,

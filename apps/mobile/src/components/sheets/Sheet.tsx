@@ -4,7 +4,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "../../theme";
@@ -32,7 +32,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Open while mounted. It holds choices and the PIN pad; a typed form gets a screen. */
+/** Open while mounted. It holds choices, the PIN pad or a few fields; a longer form gets a screen. */
 export function Sheet({
   title,
   subtitle,
@@ -49,48 +49,52 @@ export function Sheet({
 
   return (
     <Overlay label={title} onRequestClose={onClose}>
-      {/* An overlay is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={SheetBackground}
-          animationConfigs={OPEN_ANIMATION}
-          topInset={insets.top + sizes.touchTarget}
-          enablePanDownToClose
-          enableContentPanningGesture={!disableContentDrag}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              <Row>
-                <View style={styles.titles}>
-                  <AppText variant="screenTitle" role="heading">
-                    {title}
-                  </AppText>
-                  {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-                </View>
-                <IconButton
-                  icon="close"
-                  tone="neutral"
-                  label={closeLabel ?? t("actions.close")}
-                  onPress={onClose}
-                />
-              </Row>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      {/* The sheet fits itself to its container, which the keyboard shortens. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        {/* An overlay is outside the app's gesture root. */}
+        <GestureHandlerRootView style={styles.container}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={null}
+            backgroundComponent={SheetBackground}
+            animationConfigs={OPEN_ANIMATION}
+            topInset={insets.top + sizes.touchTarget}
+            enablePanDownToClose
+            enableContentPanningGesture={!disableContentDrag}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                <Row>
+                  <View style={styles.titles}>
+                    <AppText variant="screenTitle" role="heading">
+                      {title}
+                    </AppText>
+                    {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+                  </View>
+                  <IconButton
+                    icon="close"
+                    tone="neutral"
+                    label={closeLabel ?? t("actions.close")}
+                    onPress={onClose}
+                  />
+                </Row>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  container: { flex: 1 },
   background: {
     ...shadows.floating,
     backgroundColor: colors.card,

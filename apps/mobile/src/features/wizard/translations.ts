@@ -109,7 +109,9 @@ export const wizardTranslations = defineTranslations({
     },
     typePicker: {
       clinical: "Prescribe, request, certify",
+      createOwn: "Create a document of your own",
       general: "General documents",
+      pinned: "My documents",
     },
   },
   "pt-BR": {
@@ -220,7 +222,9 @@ export const wizardTranslations = defineTranslations({
     },
     typePicker: {
       clinical: "Prescrever, solicitar, atestar",
+      createOwn: "Criar um documento próprio",
       general: "Documentos gerais",
+      pinned: "Meus documentos",
     },
   },
 });

@@ -7,18 +7,24 @@ export function TemplateEditorScreen({
   route: { params },
 }: MainScreenProps<"TemplateEditor">): ReactElement {
   if ("choice" in params) {
-    const body = createEmptyBody(params.choice.type, params.choice.kind);
-    return <TemplateForm initialValues={{ name: "", body }} />;
+    const { choice, isPinned = false } = params;
+    const body = createEmptyBody(choice.type, choice.kind);
+    return <TemplateForm initialValues={{ name: "", isPinned, body }} />;
   }
   if ("review" in params) {
     const { review } = params;
-    return <TemplateForm review={review} initialValues={{ name: "", body: review.body }} />;
+    return (
+      <TemplateForm
+        review={review}
+        initialValues={{ name: "", isPinned: false, body: review.body }}
+      />
+    );
   }
   const { template } = params;
   // The key restarts the form when a save conflict opens the newer revision.
   return "revision" in template ? (
     <TemplateForm key={template.revision} version={template} initialValues={template} />
   ) : (
-    <TemplateForm isStarterCopy initialValues={template} />
+    <TemplateForm isStarterCopy initialValues={{ ...template, isPinned: false }} />
   );
 }

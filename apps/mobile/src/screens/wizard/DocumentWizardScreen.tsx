@@ -44,7 +44,7 @@ export function DocumentWizardScreen({
             />
           }
         >
-          <DocumentTypePicker onSelect={(choice) => completeStep({ choice })} />
+          <DocumentTypePicker onSelect={(choice, template) => completeStep({ choice, template })} />
         </Screen>
       )}
       {step === "patient" && (
@@ -56,9 +56,14 @@ export function DocumentWizardScreen({
         </Screen>
       )}
       {draftSource && (
-        // Another patient or type starts another draft. The earlier one stays saved under its own patient.
+        // Another patient, type or template starts another draft. The earlier one stays saved under its own patient.
         <DraftSteps
-          key={[draftSource.patientId, draftSource.choice?.type, draftSource.choice?.kind].join()}
+          key={[
+            draftSource.patientId,
+            draftSource.choice?.type,
+            draftSource.choice?.kind,
+            draftSource.template?.id,
+          ].join()}
           source={draftSource}
           step={step}
           onPreview={completeStep}

@@ -8,7 +8,7 @@ export type TemplateRoutes = {
     /** Edits an own template, or copies a starter template. */
     | { template: Template | TemplateChoice }
     /** Starts an empty template. */
-    | { choice: Pick<DocumentBody, "type" | "kind"> }
+    | { choice: Pick<DocumentBody, "type" | "kind">; isPinned?: boolean }
     /** Makes a template from a patient's document. */
     | { review: TemplateReview };
   Protocols: undefined;

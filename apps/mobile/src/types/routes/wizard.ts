@@ -1,4 +1,5 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
+import type { Template } from "@rubrica/clinical/templates";
 
 export type DocumentTypeChoice = Pick<DocumentBody, "type" | "kind">;
 
@@ -10,6 +11,8 @@ export type WizardRoutes = {
     patientId?: string;
     /** A chosen type and kind; the wizard adds the kind's initial values. */
     choice?: DocumentTypeChoice;
+    /** One of My documents, of the type and kind of `choice`. The draft starts from it. */
+    template?: Template;
     /** A prefilled body, such as a renewal, used as it is. */
     initialBody?: DocumentBody;
     /** Opens the fields of the first medicine of `initialBody`. */

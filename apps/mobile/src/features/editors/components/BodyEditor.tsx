@@ -6,6 +6,7 @@ import { CertificateEditor } from "./CertificateEditor";
 import { ExamEditor } from "./ExamEditor";
 import { GeneralDocumentEditor } from "./GeneralDocumentEditor";
 import { MergePatientContext } from "./MergeToolbar";
+import { EditedBodyContext } from "./NewBlankSheet";
 
 const EDITORS: Record<DocumentType, ComponentType<BodyEditorProps>> = {
   prescription: PrescriptionEditor,
@@ -18,7 +19,9 @@ export function BodyEditor(props: BodyEditorProps): ReactElement {
   const Editor = EDITORS[props.body.type];
   return (
     <MergePatientContext value={props.target?.patientId ?? null}>
-      <Editor {...props} />
+      <EditedBodyContext value={props}>
+        <Editor {...props} />
+      </EditedBodyContext>
     </MergePatientContext>
   );
 }

@@ -1,6 +1,5 @@
 import { formatLongDate, getLastDay, type Language } from "@rubrica/clinical/common";
 import { MAX_CERTIFICATE_DAYS, type DocumentBody } from "@rubrica/clinical/documents";
-import { listBlankNames } from "@rubrica/clinical/generalDocuments";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Checkbox } from "../../../components/fields/Checkbox";
@@ -13,8 +12,10 @@ import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { IcdCodesField } from "../../conditions/components/IcdCodesField";
-import { BlankFields } from "./BlankFields";
+import { DraftBlanksCard, TemplateBlanksCard } from "./BlankCards";
 import { DisclosureCards } from "./DisclosureCards";
+import { LastFocusProvider } from "./LastFocusProvider";
+import { MergeTextField } from "./MergeTextField";
 
 function formatLastDay(
   { certificateDays, certificateStart }: DocumentBody,
@@ -34,7 +35,14 @@ export function CertificateEditor({
   const { t } = useTranslation("editors");
   const language = useLanguage();
   const lastDay = formatLastDay(body, language);
-  const blankNames = target ? listBlankNames(body) : [];
+  const statementProps = {
+    multiline: true,
+    label: t("certificate.statement"),
+    placeholder: t("certificate.statementPlaceholder"),
+    value: body.bodyText,
+    error: errors.bodyText,
+    onChangeText: (bodyText: string) => onChange({ bodyText }),
+  };
 
   return (
     <>
@@ -67,14 +75,13 @@ export function CertificateEditor({
         )}
       </Card>
       <Card title={t("certificate.detailsTitle")}>
-        <TextField
-          multiline
-          label={t("certificate.statement")}
-          placeholder={t("certificate.statementPlaceholder")}
-          value={body.bodyText}
-          error={errors.bodyText}
-          onChangeText={(bodyText) => onChange({ bodyText })}
-        />
+        {target ? (
+          <TextField {...statementProps} />
+        ) : (
+          <LastFocusProvider>
+            <MergeTextField {...statementProps} isTemplate showChipsAtOnce />
+          </LastFocusProvider>
+        )}
         <IcdCodesField
           label={t("certificate.icdCode")}
           placeholder={t("certificate.icdPlaceholder")}
@@ -94,15 +101,10 @@ export function CertificateEditor({
           </>
         )}
       </Card>
-      {blankNames.length > 0 && (
-        <Card title={t("blanks.title")}>
-          <BlankFields
-            names={blankNames}
-            values={body.blankValues}
-            errors={errors}
-            onChange={(blankValues) => onChange({ blankValues })}
-          />
-        </Card>
+      {target ? (
+        <DraftBlanksCard body={body} errors={errors} onChange={onChange} />
+      ) : (
+        <TemplateBlanksCard body={body} errors={errors} onChange={onChange} />
       )}
       {target && (
         <DisclosureCards body={body} target={target} errors={errors} onChange={onChange} />

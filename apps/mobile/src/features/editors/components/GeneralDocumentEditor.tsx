@@ -1,7 +1,6 @@
 import {
   findMedicinesField,
   getKindDefinition,
-  listBlankNames,
   listUnknownFieldKeys,
   usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
@@ -14,7 +13,7 @@ import { Card } from "../../../components/primitives/Card";
 import { useProfessional } from "../../../store/hooks";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { useFieldChanges } from "../hooks/useFieldChanges";
-import { BlankFields } from "./BlankFields";
+import { DraftBlanksCard, TemplateBlanksCard } from "./BlankCards";
 import { DisclosureCards } from "./DisclosureCards";
 import { FieldsCard, FieldValuesContext } from "./FieldsCard";
 import { LastFocusProvider } from "./LastFocusProvider";
@@ -35,7 +34,6 @@ export function GeneralDocumentEditor({
   const changeField = useFieldChanges(body.fields, onChange);
   const definition = getKindDefinition(body.kind);
   const isLetter = (body.kind ?? "letter") === "letter";
-  const blankNames = target ? listBlankNames(body) : [];
   const unknownKeys = listUnknownFieldKeys(body);
   const hasOnlyMergedMedicines = !findMedicinesField(body) && usesMedicines(body);
 
@@ -64,16 +62,7 @@ export function GeneralDocumentEditor({
       ) : (
         <FieldError message={errors.fields} />
       )}
-      {blankNames.length > 0 && (
-        <Card title={t("blanks.title")} subtitle={t("blanks.subtitle")}>
-          <BlankFields
-            names={blankNames}
-            values={body.blankValues}
-            onChange={(blankValues) => onChange({ blankValues })}
-            errors={errors}
-          />
-        </Card>
-      )}
+      {target && <DraftBlanksCard body={body} errors={errors} onChange={onChange} />}
       {isLetter && (
         <Card title={t("letter.title")} subtitle={t("letter.subtitle")}>
           <TextField {...titleProps} label={t("letter.titleLabel")} />
@@ -108,6 +97,7 @@ export function GeneralDocumentEditor({
           />
         </Card>
       )}
+      {!target && <TemplateBlanksCard body={body} errors={errors} onChange={onChange} />}
       {hasOnlyMergedMedicines &&
         target?.context.medicines.map((medicine) => (
           <StillTakingQuestion key={medicine.id} patientId={target.patientId} medicine={medicine} />

@@ -1,9 +1,11 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
+import type { TextAround } from "@rubrica/clinical/generalDocuments";
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
 import { spacing } from "../../../theme";
 import { useLastFocus } from "./LastFocusProvider";
-import { MergeToolbar, type Insertion } from "./MergeToolbar";
+import { MergeToolbar } from "./MergeToolbar";
+import { NewBlankSheet } from "./NewBlankSheet";
 
 type Selection = { start: number; end: number };
 
@@ -26,6 +28,8 @@ export function MergeTextField({
   const selectionRef = useRef<Selection>(null);
   // The selection is controlled only just after an insertion: doing so always makes the caret jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
+  // Set while the sheet of a new blank is open.
+  const [textAroundNewBlank, setTextAroundNewBlank] = useState<TextAround | null>(null);
   // The chips stay after a blur, so that the form does not shift under the next tap.
   const { hadFocusLast, recordFocus } = useLastFocus(showChipsAtOnce);
 
@@ -35,16 +39,24 @@ export function MergeTextField({
     latestPropsRef.current = fieldProps;
   });
 
-  function insertAtCaret({ text, selectedText }: Insertion): void {
-    const { value, onChangeText } = latestPropsRef.current;
+  // After the render, because a sheet that made the insertion holds the focus until it closes.
+  useEffect(() => {
+    if (forcedSelection) inputRef.current?.focus();
+  }, [forcedSelection]);
+
+  function readTextAround(): TextAround {
+    const { value } = latestPropsRef.current;
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };
-    const textBefore = value.slice(0, start) + text;
-    const nextStart = selectedText ? textBefore.lastIndexOf(selectedText) : textBefore.length;
-    const nextSelection = { start: nextStart, end: nextStart + (selectedText?.length ?? 0) };
-    inputRef.current?.focus();
-    onChangeText(textBefore + value.slice(end));
+    return { before: value.slice(0, start), after: value.slice(end) };
+  }
+
+  function insertText(text: string, { before, after }: TextAround): void {
+    const caretIndex = before.length + text.length;
+    const nextSelection = { start: caretIndex, end: caretIndex };
+    latestPropsRef.current.onChangeText(before + text + after);
     selectionRef.current = nextSelection;
     setForcedSelection(nextSelection);
+    setTextAroundNewBlank(null);
   }
 
   return (
@@ -66,8 +78,15 @@ export function MergeTextField({
       {hadFocusLast && (
         <MergeToolbar
           fieldLabel={fieldProps.label}
-          offersBlanks={isTemplate}
-          onInsert={insertAtCaret}
+          onInsert={(text) => insertText(text, readTextAround())}
+          onNewBlank={isTemplate ? () => setTextAroundNewBlank(readTextAround()) : undefined}
+        />
+      )}
+      {textAroundNewBlank && (
+        <NewBlankSheet
+          textAround={textAroundNewBlank}
+          onInsert={(text) => insertText(text, textAroundNewBlank)}
+          onClose={() => setTextAroundNewBlank(null)}
         />
       )}
     </View>

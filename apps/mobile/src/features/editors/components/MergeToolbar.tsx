@@ -20,36 +20,26 @@ const LEADING_FIELD_COUNT = 2;
 /** The patient whose values the toolbars offer. Null in a template. */
 export const MergePatientContext = createContext<string | null>(null);
 
-export type Insertion = {
-  text: string;
-  /** The part of `text` to select after inserting, so that typing replaces it. */
-  selectedText?: string;
-};
+type Insertion = { label: string; text: string };
 
 type Props = {
   fieldLabel: string;
-  offersBlanks: boolean;
-  onInsert: (insertion: Insertion) => void;
+  onInsert: (text: string) => void;
+  /** Undefined where no blanks are offered. */
+  onNewBlank: (() => void) | undefined;
 };
 
-export function MergeToolbar({ fieldLabel, offersBlanks, onInsert }: Props): ReactElement {
+export function MergeToolbar({ fieldLabel, onInsert, onNewBlank }: Props): ReactElement {
   const { t } = useTranslation("editors");
   const language = useLanguage();
   const { profession, documentLanguage } = useProfessional();
   const patientId = use(MergePatientContext);
   const [isValueSheetOpen, setIsValueSheetOpen] = useState(false);
   // A blank's name becomes part of the text, so it follows the document language.
-  const newBlankName = t("mergeToolbar.newBlankName", { lng: documentLanguage });
-  const newBlank = {
-    label: t("mergeToolbar.newBlank"),
-    text: formatBlank(newBlankName),
-    selectedText: newBlankName,
-  };
   const toothBlank = {
     label: TOOTH_BLANK_NAME[language],
     text: formatBlank(TOOTH_BLANK_NAME[documentLanguage]),
   };
-  const blanks = profession === "dentist" ? [newBlank, toothBlank] : [newBlank];
   const mergeFields = Object.entries(MERGE_FIELD_LABELS).map(([name, label]) => ({
     label: label[language],
     text: formatMergeField(name),
@@ -57,17 +47,17 @@ export function MergeToolbar({ fieldLabel, offersBlanks, onInsert }: Props): Rea
 
   function insertValueField(seriesKey: string): void {
     setIsValueSheetOpen(false);
-    onInsert({ text: formatMergeField(VALUE_FIELD_PREFIX + seriesKey) });
+    onInsert(formatMergeField(VALUE_FIELD_PREFIX + seriesKey));
   }
 
-  function renderChip({ label, ...insertion }: Insertion & { label: string }): ReactElement {
+  function renderChip({ label, text }: Insertion): ReactElement {
     return (
       <Chip
         key={label}
         icon="add"
         label={label}
         accessibleName={t("mergeToolbar.insert", { label })}
-        onPress={() => onInsert(insertion)}
+        onPress={() => onInsert(text)}
       />
     );
   }
@@ -75,7 +65,15 @@ export function MergeToolbar({ fieldLabel, offersBlanks, onInsert }: Props): Rea
   return (
     <View role="toolbar" aria-label={t("mergeToolbar.name", { fieldLabel })}>
       <ChipScroller>
-        {offersBlanks && blanks.map(renderChip)}
+        {onNewBlank && (
+          <Chip
+            icon="add"
+            label={t("mergeToolbar.newBlank")}
+            accessibleName={t("mergeToolbar.insert", { label: t("mergeToolbar.newBlank") })}
+            onPress={onNewBlank}
+          />
+        )}
+        {onNewBlank && profession === "dentist" && renderChip(toothBlank)}
         {mergeFields.slice(0, LEADING_FIELD_COUNT).map(renderChip)}
         <Chip
           icon="list"

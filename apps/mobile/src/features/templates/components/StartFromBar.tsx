@@ -1,5 +1,6 @@
 import { copyBody, hasTypedContent, type DocumentBody } from "@rubrica/clinical/documents";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
+import { applyTemplate } from "@rubrica/clinical/templates";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -46,7 +47,9 @@ export function StartFromBar({ choice, readBody, context, onApply }: Props): Rea
 
   function applyOption(option: StartOption): void {
     const appliedBody = {
-      ...copyBody(option.body, context),
+      ...(option.source === "protocol"
+        ? copyBody(option.body, context)
+        : applyTemplate(option, context)),
       certificateStart: readBody().certificateStart,
     };
     setUnconfirmedOption(null);

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
+import { listUsedDefinitions } from "@rubrica/clinical/generalDocuments";
 import {
   addEmptyFields,
   getBodyTypeLabel,
   listTemplateValues,
   type Template,
-  type TemplateFields,
   type TemplateReview,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
@@ -17,9 +17,10 @@ import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLanguage } from "../../../i18n/language";
 import type { MainScreenProps } from "../../../types/navigation";
 import { BodyEditor } from "../../editors/components/BodyEditor";
+import { SwitchRow } from "../../settings/components/SwitchRow";
 import { useProtocols } from "../hooks/useProtocols";
 import { useRecordSave, type RecordVersion } from "../hooks/useRecordSave";
-import { useTemplateValues } from "../hooks/useTemplateValues";
+import { useTemplateValues, type TemplateFormValues } from "../hooks/useTemplateValues";
 import {
   useCreateTemplateMutation,
   useDeleteTemplateMutation,
@@ -30,10 +31,12 @@ import { RecordEditorFrame } from "./RecordEditorFrame";
 import { StarterNotice } from "./StarterNotice";
 import { TemplateReviewPanel } from "./TemplateReviewPanel";
 
+type SavedFields = TemplateFormValues & Pick<Template, "type">;
+
 type Props = {
   /** Absent for a new template. */
   version?: RecordVersion;
-  initialValues: TemplateFields;
+  initialValues: TemplateFormValues;
   isStarterCopy?: boolean;
   /** For a template made from a patient's document. It takes the place of the editor at first. */
   review?: TemplateReview;
@@ -52,24 +55,37 @@ export function TemplateForm({
   const [updateRecord] = useUpdateTemplateMutation();
   const [loadRecord] = useLoadTemplateMutation();
   const [deleteTemplate] = useDeleteTemplateMutation();
-  const saveTemplate = useRecordSave<Pick<Template, "name" | "type" | "body">, Template>({
+  const saveTemplate = useRecordSave<SavedFields, Template>({
     version,
     createRecord,
     updateRecord,
     loadRecord,
-    listValues: (fields) => listTemplateValues(fields, language),
+    listValues: (fields) => [
+      ...listTemplateValues(fields, language),
+      {
+        path: "isPinned",
+        label: t("template.pin"),
+        text: fields.isPinned ? t("template.pinned") : t("template.unpinned"),
+      },
+    ],
     openRecord: (template) => navigation.replaceParams({ template }),
   });
   const form = useTemplateValues(initialValues, review);
   const errorScrolling = useErrorScrolling();
   const { protocols } = useProtocols();
-  const { name, body, answers, openChoiceCount } = form;
+  const { name, isPinned, body, answers, openChoiceCount } = form;
   const { name: nameError, ...bodyErrors } = form.errors;
   const openChoicesText = t("review.openChoices", { count: openChoiceCount });
 
   function openEditor(): void {
     if (form.finishReview()) errorScrolling.scrollRef.current?.scrollTo({ y: 0, animated: false });
     else errorScrolling.scrollToFirstError(openChoicesText);
+  }
+
+  function getSavedFields(): SavedFields {
+    // Until now a deleted blank kept its definition, so that it could be cut and pasted.
+    const blanks = listUsedDefinitions(body);
+    return { name, isPinned, type: body.type, body: addEmptyFields({ ...body, blanks }) };
   }
 
   function describeDeletion(id: string): string {
@@ -94,9 +110,7 @@ export function TemplateForm({
       errorScrolling={errorScrolling}
       isDirty={form.isDirty}
       revealErrors={form.revealErrors}
-      onSave={(conflict) =>
-        saveTemplate({ name, body: addEmptyFields(body), type: body.type }, conflict)
-      }
+      onSave={(conflict) => saveTemplate(getSavedFields(), conflict)}
       deletion={
         version
           ? { message: describeDeletion(version.id), sendRequest: () => deleteTemplate(version.id) }
@@ -113,6 +127,15 @@ export function TemplateForm({
           error={nameError}
           onChangeText={form.changeName}
         />
+        {body.type === "other" && (
+          <SwitchRow
+            icon="pin-outline"
+            title={t("template.pin")}
+            subtitle={t("template.pinHint")}
+            isOn={isPinned}
+            onChange={form.changeIsPinned}
+          />
+        )}
       </Card>
       {review && answers ? (
         <TemplateReviewPanel

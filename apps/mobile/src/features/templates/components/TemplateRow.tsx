@@ -3,6 +3,7 @@ import { describeDocument } from "@rubrica/clinical/documents";
 import {
   getBodyTypeLabel,
   isStarterTemplateId,
+  type Template,
   type TemplateChoice,
 } from "@rubrica/clinical/templates";
 import type { ReactElement } from "react";
@@ -12,7 +13,7 @@ import { IconTile } from "../../../components/primitives/IconTile";
 import { useLanguage } from "../../../i18n/language";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
 
-type Props = { template: TemplateChoice; onPress: () => void; flat?: boolean };
+type Props = { template: Template | TemplateChoice; onPress: () => void; flat?: boolean };
 
 export function TemplateRow({ template, onPress, flat }: Props): ReactElement {
   const { t } = useTranslation("templates");
@@ -26,6 +27,7 @@ export function TemplateRow({ template, onPress, flat }: Props): ReactElement {
     getBodyTypeLabel(body, language),
     body.type !== "other" && describeDocument(body, language).summary,
     isStarter && t("starter.badge"),
+    "isPinned" in template && template.isPinned && t("template.pinned"),
   ]);
   return (
     <ListRow

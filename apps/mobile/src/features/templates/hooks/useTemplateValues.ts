@@ -6,6 +6,7 @@ import {
   validateReviewAnswers,
   validateTemplate,
   type ReviewAnswers,
+  type Template,
   type TemplateFields,
   type TemplateReview,
 } from "@rubrica/clinical/templates";
@@ -13,8 +14,10 @@ import { useState } from "react";
 import { useLanguage } from "../../../i18n/language";
 import { useEditedValues, type EditStatus } from "./useEditedValues";
 
+export type TemplateFormValues = TemplateFields & Pick<Template, "isPinned">;
+
 /** While `answers` is set, the review decides the body. */
-type FormValues = TemplateFields & { answers: ReviewAnswers | null };
+type FormValues = TemplateFormValues & { answers: ReviewAnswers | null };
 
 type TemplateValues = FormValues &
   EditStatus & {
@@ -23,6 +26,7 @@ type TemplateValues = FormValues &
     openChoiceCount: number;
     choiceErrors: FieldErrors;
     changeName: (name: string) => void;
+    changeIsPinned: (isPinned: boolean) => void;
     changeBody: (changes: Partial<DocumentBody>) => void;
     changeAnswers: (update: (answers: ReviewAnswers) => ReviewAnswers) => void;
     /** Hands the review's result to the editor. False while a choice is open. */
@@ -30,7 +34,7 @@ type TemplateValues = FormValues &
   };
 
 export function useTemplateValues(
-  initialValues: TemplateFields,
+  initialValues: TemplateFormValues,
   review?: TemplateReview,
 ): TemplateValues {
   function getBody({ body, answers }: FormValues): DocumentBody {
@@ -42,7 +46,7 @@ export function useTemplateValues(
     (current) => validateTemplate({ name: current.name, body: getBody(current) }),
   );
   const [showsChoiceErrors, setShowsChoiceErrors] = useState(false);
-  const { name, answers } = values;
+  const { name, isPinned, answers } = values;
   const body = getBody(values);
   const choiceErrors = localizeFieldErrors(
     review && answers ? validateReviewAnswers(review, answers) : {},
@@ -60,12 +64,13 @@ export function useTemplateValues(
 
   function finishReview(): boolean {
     setShowsChoiceErrors(true);
-    if (openChoiceCount === 0) setValues({ name, body, answers: null });
+    if (openChoiceCount === 0) setValues({ name, isPinned, body, answers: null });
     return openChoiceCount === 0;
   }
 
   return {
     name,
+    isPinned,
     body,
     answers,
     errors,
@@ -77,6 +82,7 @@ export function useTemplateValues(
       return { ...revealErrors(), ...choiceErrors };
     },
     changeName: (text) => setValues((current) => ({ ...current, name: text })),
+    changeIsPinned: (isOn) => setValues((current) => ({ ...current, isPinned: isOn })),
     changeBody,
     changeAnswers,
     finishReview,

@@ -64,7 +64,7 @@ export function BodyStep({
       scrollRef={scrollRef}
       header={
         <PatientHeader
-          title={getBodyTypeLabel({ type, kind }, language)}
+          title={draft.templateName || getBodyTypeLabel({ type, kind }, language)}
           context={context}
           isPrescribing={type === "prescription"}
           saveStatus={saveStatus}

@@ -1,40 +1,85 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { Template } from "@rubrica/clinical/templates";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/buttons/Button";
 import { AppText } from "../../../components/primitives/AppText";
 import { spacing } from "../../../theme";
+import type { MainNavigation } from "../../../types/navigation";
 import type { DocumentTypeChoice } from "../../../types/routes/wizard";
 import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+import { useTemplates } from "../../templates/hooks/useTemplates";
 import { ChoiceCard } from "./ChoiceCard";
 
-type Props = { onSelect: (choice: DocumentTypeChoice) => void };
+type Props = {
+  /** `template` is set for one of My documents. */
+  onSelect: (choice: DocumentTypeChoice, template?: Template) => void;
+};
+
+function ChoiceGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View role="group" aria-label={title} style={styles.group}>
+      <AppText variant="overline" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
 
 export function DocumentTypePicker({ onSelect }: Props): ReactElement {
   const { t } = useTranslation("wizard");
+  const navigation = useNavigation<MainNavigation>();
   const choices = useDocumentChoices();
-  const groups = [
-    { title: t("typePicker.clinical"), items: choices.filter(({ type }) => type !== "other") },
-    { title: t("typePicker.general"), items: choices.filter(({ type }) => type === "other") },
-  ];
+  const pinnedTemplates = useTemplates().ownTemplates.filter(({ isPinned }) => isPinned);
+
+  function renderChoice({ type, kind, ...card }: (typeof choices)[number]): ReactElement {
+    return <ChoiceCard key={kind ?? type} {...card} onPress={() => onSelect({ type, kind })} />;
+  }
+
+  function renderTemplate(template: Template): ReactElement | undefined {
+    const { type, kind } = template.body;
+    const choice = choices.find((other) => other.type === type && other.kind === kind);
+    return (
+      choice && (
+        <ChoiceCard
+          key={template.id}
+          label={template.name}
+          description={choice.label}
+          icon={choice.icon}
+          onPress={() => onSelect({ type, kind }, template)}
+        />
+      )
+    );
+  }
+
+  function startOwnDocument(): void {
+    navigation.navigate("TemplateEditor", {
+      choice: { type: "other", kind: "letter" },
+      isPinned: true,
+    });
+  }
 
   return (
     <>
-      {groups.map(({ title, items }) => (
-        <View key={title} style={styles.group}>
-          <AppText variant="overline" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          {items.map(({ type, kind, label, description, icon }) => (
-            <ChoiceCard
-              key={kind ?? type}
-              label={label}
-              description={description}
-              icon={icon}
-              onPress={() => onSelect({ type, kind })}
-            />
-          ))}
-        </View>
-      ))}
+      <ChoiceGroup title={t("typePicker.clinical")}>
+        {choices.filter(({ type }) => type !== "other").map(renderChoice)}
+      </ChoiceGroup>
+      {pinnedTemplates.length > 0 && (
+        <ChoiceGroup title={t("typePicker.pinned")}>
+          {pinnedTemplates.map(renderTemplate)}
+        </ChoiceGroup>
+      )}
+      <ChoiceGroup title={t("typePicker.general")}>
+        {choices.filter(({ type }) => type === "other").map(renderChoice)}
+      </ChoiceGroup>
+      <Button
+        variant="tinted"
+        icon="add"
+        label={t("typePicker.createOwn")}
+        onPress={startOwnDocument}
+      />
     </>
   );
 }

@@ -65,7 +65,7 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
   return (
     <BodyStep
       draft={draft}
-      offersTemplates={!source.initialBody && !draft.replacesId}
+      offersTemplates={!source.initialBody && !source.template && !draft.replacesId}
       isDoseChange={source.isDoseChange}
       {...getSubmitAction()}
       onAddAnother={source.returnOnDone ? undefined : addAnotherDocument}

@@ -36,7 +36,10 @@ export type DraftActions = {
 /** What typing in a draft's body leaves unchanged. */
 export type DraftSummary = Pick<DraftItem, "id" | "rejection"> &
   Pick<LocalDraftContent, "patientId" | "replacesId"> &
-  Pick<DocumentBody, "type" | "kind"> & { editorKey: string; usesOverview: boolean };
+  Pick<DocumentBody, "type" | "kind" | "templateName"> & {
+    editorKey: string;
+    usesOverview: boolean;
+  };
 
 type DraftEditor = {
   summary: DraftSummary | undefined;
@@ -57,6 +60,7 @@ function selectSummary(state: RootState, editorKey: string): DraftSummary | unde
     replacesId,
     type: body.type,
     kind: body.kind,
+    templateName: body.templateName,
     usesOverview: usesOverview(body),
   };
 }

@@ -1,5 +1,10 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { createInitialBody, type ClinicalDocument } from "@rubrica/clinical/documents";
+import {
+  createInitialBody,
+  type ClinicalDocument,
+  type DocumentBody,
+} from "@rubrica/clinical/documents";
+import { applyTemplate } from "@rubrica/clinical/templates";
 import { useEffect, useEffectEvent } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useGetDocumentQuery } from "../../documents/api";
@@ -17,6 +22,14 @@ export type WizardDraft = DraftSummary & {
   original: ClinicalDocument | undefined;
 };
 
+function createStartingBody(
+  { initialBody, template, choice }: WizardParams,
+  context: PatientContext,
+): DocumentBody | undefined {
+  if (template) return applyTemplate(template, context);
+  return initialBody ?? (choice && createInitialBody(choice, context));
+}
+
 /** Opens or starts the draft that `source` describes. `draft` is null while `query` is pending. */
 export function useWizardDraft(source: WizardParams): {
   draft: WizardDraft | null;
@@ -32,13 +45,13 @@ export function useWizardDraft(source: WizardParams): {
 
   const startNewDraft = useEffectEvent(() => {
     if (source.draftId || summary || !context) return;
-    const body = source.initialBody ?? (source.choice && createInitialBody(source.choice, context));
+    const body = createStartingBody(source, context);
     if (!body) return;
     actions.startDraft({
       body,
       patientId: context.patient.id,
       patientName: context.patient.name,
-      templateId: null,
+      templateId: source.template?.id ?? null,
       protocolId: null,
       replacesId: source.replacesId ?? null,
     });

@@ -1,0 +1,92 @@
+import { joinParts } from "@rubrica/clinical/common";
+import {
+  BLANK_TYPE_LABELS,
+  canBeOptional,
+  removeBlank,
+  replaceBlank,
+  type BlankDefinition,
+  type BlankType,
+} from "@rubrica/clinical/generalDocuments";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../../components/buttons/Button";
+import { ListRow } from "../../../components/lists/ListRow";
+import type { IconName } from "../../../components/primitives/Icon";
+import { IconTile } from "../../../components/primitives/IconTile";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { useLanguage } from "../../../i18n/language";
+import type { BodyEditorProps } from "../../../types/bodyEditor";
+import { BlankSheet } from "./BlankSheet";
+
+const TYPE_ICONS: Record<BlankType, IconName> = {
+  text: "text-outline",
+  paragraph: "reorder-four-outline",
+  number: "calculator-outline",
+  date: "calendar-outline",
+  choice: "radio-button-on-outline",
+  teeth: "grid-outline",
+};
+
+type Props = Pick<BodyEditorProps, "body" | "onChange"> & { blanks: BlankDefinition[] };
+
+/** One row for each of `blanks`, which opens its sheet. */
+export function BlankList({ blanks, body, onChange }: Props): ReactElement {
+  const { t } = useTranslation(["editors", "common"]);
+  const language = useLanguage();
+  const [editedBlank, setEditedBlank] = useState<BlankDefinition | null>(null);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+
+  function applyChanges(changes: Parameters<Props["onChange"]>[0]): void {
+    onChange(changes);
+    setEditedBlank(null);
+    setIsConfirmingRemoval(false);
+  }
+
+  return (
+    <View>
+      {blanks.map((blank) => (
+        <ListRow
+          flat
+          key={blank.name}
+          title={blank.name}
+          subtitle={joinParts([
+            BLANK_TYPE_LABELS[blank.type][language],
+            blank.isOptional && t("blanks.optional"),
+          ])}
+          detail={blank.type === "choice" ? blank.options?.join(" / ") : undefined}
+          leading={<IconTile icon={TYPE_ICONS[blank.type]} />}
+          onPress={() => setEditedBlank(blank)}
+        />
+      ))}
+      {editedBlank && !isConfirmingRemoval && (
+        <BlankSheet
+          title={t("blankSheet.editTitle")}
+          submitLabel={t("blankSheet.save")}
+          initialBlank={editedBlank}
+          takenNames={blanks.map(({ name }) => name).filter((name) => name !== editedBlank.name)}
+          canBeOptional={canBeOptional(body, editedBlank.name)}
+          onSubmit={(blank) => applyChanges(replaceBlank(body, editedBlank.name, blank))}
+          onClose={() => setEditedBlank(null)}
+        >
+          <Button
+            variant="dangerTinted"
+            label={t("blankSheet.remove")}
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        </BlankSheet>
+      )}
+      {editedBlank && isConfirmingRemoval && (
+        <ConfirmSheet
+          isDestructive
+          title={t("blankSheet.removeTitle", { name: editedBlank.name })}
+          message={t("blankSheet.removeMessage")}
+          confirmLabel={t("common:actions.remove")}
+          cancelLabel={t("common:actions.keep")}
+          onConfirm={() => applyChanges(removeBlank(body, editedBlank.name))}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </View>
+  );
+}
