@@ -89,6 +89,8 @@ async function createPopulatedAccount() {
     phone: "(11) 98765-4321",
     email: `${MARKER}@example.test`,
     notes: MARKER,
+    guardianName: MARKER,
+    guardianRelationship: MARKER,
   });
   await uploadImage(account, "/me/logo");
   const urls = await createSentDocument(account, patient.id);

@@ -40,6 +40,7 @@ async function createFullRecord(): Promise<string> {
     phone: "(11) 98765-4321",
     allergies: ["latex", "sulfa"],
     notes: "Hard of hearing.",
+    guardianName: "Rita Teste",
   });
   const prescription = await issueDocument(
     account,

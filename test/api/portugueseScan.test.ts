@@ -182,6 +182,7 @@ async function collectPatientTexts({ id, printout, verificationCode }: ClinicalD
   await deliverDocument(account, id, ["email", "sms"]);
   const linkPath = getLatestLinkPath(server);
   const { subject, text } = server.smtp.messages.at(-1)!;
+  const printedPath = new URL(printout!.issuance!.verificationUrl).pathname;
   return {
     printout: readPrintoutText(printout),
     html: readHtmlText((await account.get<PdfSource>(`/documents/${id}/html`)).html),
@@ -191,6 +192,8 @@ async function collectPatientTexts({ id, printout, verificationCode }: ClinicalD
     wrongAnswerPage: await answerLink(linkPath, "1989"),
     documentPage: await answerLink(linkPath, "1990"),
     checkPage: await readPublicPage(`/verify/${verificationCode}`),
+    wrongYearPage: await answerLink(printedPath, "1989"),
+    signedContentPage: await answerLink(printedPath, "1990"),
   };
 }
 

@@ -122,6 +122,8 @@ export async function createPortuguesePatient(account: TestAccount): Promise<Pat
     taxId: "111.444.777-35",
     phone: "(11) 98765-4321",
     notes: "Hipertensão arterial.",
+    guardianName: "Rita Albuquerque",
+    guardianRelationship: "Filha",
     allergies: ["látex"],
   });
   const patient = await account.patch<Patient>(`/patients/${id}`, {

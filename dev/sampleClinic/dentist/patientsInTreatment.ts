@@ -38,6 +38,7 @@ export async function seedPatientWithPlan(account: SampleAccount): Promise<void>
         { teeth: "36", procedure: "Ceramic crown", fee: "1900" },
       ],
       {
+        paymentTerms: "R$ 880 at the first visit, then four monthly instalments of R$ 900.",
         alternatives:
           "Extraction of tooth 36 and an implant, in place of the root canal and crown.",
         validUntil: account.getDate(-54),

@@ -25,7 +25,9 @@ export async function seedChildPatient(account: SampleAccount): Promise<void> {
     birthDate: account.getDate(560),
     sex: "male",
     email: "camila.barros@example.test",
-    notes: "The e-mail address is his mother's, Camila Barros.",
+    guardianName: "Camila Barros",
+    guardianRelationship: "Mother",
+    notes: "The e-mail address is his mother's.",
   });
 
   for (const visit of GROWTH_CHECKS) await patient.addVisit(visit);

@@ -1,6 +1,11 @@
 import { readFile } from "node:fs/promises";
 import type { Locator } from "@playwright/test";
-import { extractText, getDocumentProxy } from "unpdf";
+import jsQR from "jsqr";
+import sharp from "sharp";
+import { extractText, getDocumentProxy, renderPageAsImage } from "unpdf";
+
+/** 144 dots an inch, which is coarser than any printer. */
+const QR_RENDER_SCALE = 2;
 
 /** The text of each page, with a line feed between lines. */
 export async function extractPageTexts(pdf: Uint8Array): Promise<string[]> {
@@ -14,6 +19,24 @@ export async function findBaselines(pdf: Uint8Array, texts: string[]): Promise<n
   const firstPage = await (await getDocumentProxy(new Uint8Array(pdf))).getPage(1);
   const items = (await firstPage.getTextContent()).items.filter((item) => "str" in item);
   return texts.map((text) => Number(items.find((item) => item.str.includes(text))?.transform[5]));
+}
+
+/** The text of the first QR code in `pdf`, read from its pages' pixels. */
+export async function decodePdfQr(pdf: Uint8Array): Promise<string> {
+  const { numPages } = await getDocumentProxy(new Uint8Array(pdf));
+  for (let pageNumber = 1; pageNumber <= numPages; pageNumber += 1) {
+    const png = await renderPageAsImage(new Uint8Array(pdf), pageNumber, {
+      canvasImport: () => import("@napi-rs/canvas"),
+      scale: QR_RENDER_SCALE,
+    });
+    const { data, info } = await sharp(png)
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const qrCode = jsQR(new Uint8ClampedArray(data), info.width, info.height);
+    if (qrCode) return qrCode.data;
+  }
+  throw new Error(`No QR code was decoded from the PDF's ${numPages} pages`);
 }
 
 /** Clicks `button` and returns the content of the download that it starts. */

@@ -54,3 +54,13 @@ test("each choice takes its own record's value", () => {
 
   expect(fields).toMatchObject({ name: "Ana Teste", email: "new@example.test" });
 });
+
+test("a chosen guardian comes with their own relationship", () => {
+  const { fields } = mergeRecords(
+    { guardianName: "Rita" },
+    { guardianName: "Rui", guardianRelationship: "Father" },
+    { guardianName: "local" },
+  );
+
+  expect(fields).toMatchObject({ guardianName: "Rita", guardianRelationship: null });
+});

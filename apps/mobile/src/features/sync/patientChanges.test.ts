@@ -142,3 +142,47 @@ test("a merge holds what either side added, and what neither side removed", () =
     }),
   );
 });
+
+describe("a guardian", () => {
+  const NONE = { guardianName: null, guardianRelationship: null };
+  const MOTHER = { guardianName: "Rita", guardianRelationship: "Mother" };
+  const GUARDIANS = [
+    NONE,
+    MOTHER,
+    { guardianName: "Rita", guardianRelationship: null },
+    { guardianName: "Rita", guardianRelationship: "Aunt" },
+    { guardianName: "Rui", guardianRelationship: "Mother" },
+    { guardianName: "Rui", guardianRelationship: "Father" },
+    { guardianName: "Rui", guardianRelationship: null },
+  ];
+  const recordArbitrary = fc.constantFrom(...GUARDIANS).map((fields) => ({ ...BASE, ...fields }));
+
+  test("that another device named stays, with no relationship of this device's guardian", () => {
+    const latest = { ...BASE, guardianName: "Rui", guardianRelationship: null };
+
+    expect(rebaseChanges({ ...BASE, ...NONE }, { ...BASE, ...MOTHER }, latest)).toEqual({
+      changes: {},
+      keptFieldNames: ["guardianName", "guardianRelationship"],
+      keptAllergies: [],
+      hasMergedNotes: false,
+    });
+  });
+
+  test("ends as one that a device entered, and an edit that is dropped is reported", () => {
+    const property = fc.property(
+      recordArbitrary,
+      recordArbitrary,
+      recordArbitrary,
+      (base, edited, latest) => {
+        const { changes, keptFieldNames } = rebaseChanges(base, edited, latest);
+        const merged = { ...latest, ...changes };
+
+        expect([edited, latest]).toContainEqual(merged);
+        const isEditDropped =
+          edited.guardianName !== base.guardianName && merged.guardianName !== edited.guardianName;
+        if (isEditDropped) expect(keptFieldNames).toContain("guardianName");
+      },
+    );
+    fc.assert(property, { numRuns: 1000 });
+  });
+});

@@ -1,0 +1,79 @@
+import type { Page } from "@playwright/test";
+import type { PdfSource } from "@rubrica/clinical/printouts";
+import type { TestAccount } from "../support/apiClient";
+import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+import { decodePdfQr, extractPageTexts } from "./support/pdf";
+
+const REFERRAL_BODY = {
+  type: "other",
+  kind: "referral",
+  fields: { specialty: "Cardiology", question: "Is a stress test indicated?" },
+};
+
+async function printDocument(account: TestAccount, body: object) {
+  const { id } = await issueDocument(account, (await createPatient(account)).id, body);
+  const { html } = await account.get<PdfSource>(`/documents/${id}/html`);
+  return account.post<Buffer>("/dev/pdf", { html });
+}
+
+async function submitBirthYear(page: Page, year: string) {
+  await page.getByRole("textbox", { name: "The patient's year of birth" }).fill(year);
+  await page.getByRole("button", { name: "Show what was signed" }).click();
+}
+
+test("an employer scans a certificate and sees its days, and no diagnosis", async ({
+  page,
+  account,
+}) => {
+  const pdf = await printDocument(account, {
+    type: "certificate",
+    certificateDays: 3,
+    certificateStart: new Date().toISOString().slice(0, 10),
+    icdCode: "J11.1",
+    diagnosisConsent: true,
+  });
+
+  await page.goto(await decodePdfQr(pdf));
+  await submitBirthYear(page, "1989");
+  await expect(page.getByRole("alert")).toHaveText("That does not match. Tries left: 4.");
+  await expectAccessible(page);
+  await submitBirthYear(page, "1990");
+
+  await expect(page.getByRole("main")).toContainText(/Ana Teste.*3 .*days/);
+  await expect(page.getByRole("main")).not.toContainText("J11");
+  await expectAccessible(page);
+});
+
+test("a pharmacist with no JavaScript sees the whole prescription", async ({
+  browser,
+  account,
+}) => {
+  const pdf = await printDocument(account, buildPrescriptionBody({ drugName: "Losartan" }));
+  const page = await browser.newPage({ javaScriptEnabled: false });
+
+  await page.goto(await decodePdfQr(pdf));
+  await submitBirthYear(page, "1990");
+
+  await expect(page.getByRole("article")).toContainText("Losartan");
+  await page.close();
+});
+
+test("a referral prints Reply online, and its pages lead to the form", async ({
+  page,
+  account,
+}) => {
+  const pdf = await printDocument(account, REFERRAL_BODY);
+  expect(await extractPageTexts(pdf)).toEqual([expect.stringContaining("Reply online")]);
+  const replyLink = page.getByRole("link", { name: "Reply online" });
+
+  await page.goto(await decodePdfQr(pdf));
+  await expect(replyLink).toBeInViewport();
+  await expectAccessible(page);
+  await submitBirthYear(page, "1990");
+
+  await expect(page.getByRole("article")).toContainText("Is a stress test indicated?");
+  await expect(replyLink).toBeInViewport();
+  await expectAccessible(page);
+});
