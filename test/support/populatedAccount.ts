@@ -20,6 +20,7 @@ const CLIENT_ID_NAMES = [
   "patient",
   "draft",
   "document",
+  "referral",
   "note",
   "measurement",
   "condition",
@@ -73,6 +74,7 @@ export async function createPopulatedAccount(
     ...buildPrescriptionBody({ drugName: marker }),
   });
   await issueDocument(account, ids.patient, {
+    id: ids.referral,
     type: "other",
     kind: "referral",
     fields: { specialty: `${marker}ology`, question: marker },

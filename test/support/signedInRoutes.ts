@@ -176,6 +176,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/documents/${ids.document}/send`,
     body: { channels: ["email"] },
   }),
+  "PUT /documents/{id}/answer-expectation": (ids) => ({
+    url: `/documents/${ids.referral}/answer-expectation`,
+    body: { isExpected: false },
+  }),
   "GET /documents/{id}/html": (ids) => ({ url: `/documents/${ids.document}/html` }),
   "GET /documents/{id}/pdf": (ids) => ({ url: `/documents/${ids.document}/pdf` }),
   "PUT /documents/{id}/pdf": (ids) => ({

@@ -19,6 +19,7 @@ import { deliveryRoutes } from "./delivery/routes";
 import { dentistryRoutes } from "./dentistry/routes";
 import { draftRoutes } from "./documents/draftRoutes";
 import { documentRoutes } from "./documents/routes";
+import { answerRoutes } from "./history/answerRoutes";
 import { dentalEntryRoutes } from "./history/dentalEntryRoutes";
 import { historyRoutes } from "./history/routes";
 import { limitAnonymousBodies, requireAuthentication } from "./http/authentication";
@@ -50,6 +51,7 @@ const SIGNED_IN_ROUTES = [
   measurementRoutes,
   attachmentRoutes,
   historyRoutes,
+  answerRoutes,
   medicineRoutes,
   dentistryRoutes,
   dentalEntryRoutes,

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { AccountRoutes } from "./routes/account";
+import type { AnswerRoutes } from "./routes/answers";
 import type { AttachmentRoutes } from "./routes/attachments";
 import type { DecisionSupportRoutes } from "./routes/decisionSupport";
 import type { DentistryRoutes } from "./routes/dentistry";
@@ -24,6 +25,7 @@ export type TabRoutes = {
 };
 
 export type MainRoutes = AccountRoutes &
+  AnswerRoutes &
   AttachmentRoutes &
   DecisionSupportRoutes &
   DentistryRoutes &

@@ -14,6 +14,7 @@ const FULLY_PURGED_TABLES = [
   "templates",
   "protocols",
   "history_events",
+  "answer_requests",
   "conditions",
   "latest_values",
   "attachments",

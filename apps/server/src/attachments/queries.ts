@@ -1,6 +1,11 @@
-import { attachmentSchema, getAttachmentFileName } from "@rubrica/clinical/attachments";
-import { buildEventEntry, type AttachmentHistoryEntry } from "@rubrica/clinical/history";
+import { getAttachmentFileName } from "@rubrica/clinical/attachments";
+import {
+  buildEventEntry,
+  EVENT_DEFINITIONS,
+  type AttachmentHistoryEntry,
+} from "@rubrica/clinical/history";
 import { sql } from "kysely";
+import { refreshAnsweredRequest } from "../answers/requestTracking";
 import { createNotFoundError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import type { Download } from "../files/downloads";
@@ -35,7 +40,7 @@ export async function findAttachment(
   if (!row) return null;
 
   const { calendar_date: date, details, ...files } = row;
-  const facts = { type: "attachment" as const, ...attachmentSchema.parse(details) };
+  const facts = EVENT_DEFINITIONS.attachment.factsSchema.parse({ type: "attachment", ...details });
   return { ...files, entry: buildEventEntry(id, date, facts, tenant.language) };
 }
 
@@ -66,6 +71,7 @@ export async function withdrawAttachment(
   { patientId, id }: AttachmentKey,
 ): Promise<void> {
   await lockPatient(tenant, patientId);
+  const attachment = await findAttachment(tenant, { patientId, id });
   await tenant.db
     .updateTable("attachments")
     .set({
@@ -80,4 +86,5 @@ export async function withdrawAttachment(
     .where("patient_id", "=", patientId)
     .returning("id")
     .executeTakeFirstOrThrow(() => createNotFoundError("file"));
+  await refreshAnsweredRequest(tenant, patientId, attachment?.entry.answersId);
 }

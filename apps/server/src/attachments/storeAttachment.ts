@@ -6,11 +6,11 @@ import {
   describeHistoryEntry,
   type AttachmentHistoryEntry,
 } from "@rubrica/clinical/history";
+import { appendAnswerEvent, getAnswerLink } from "../answers/appendAnswer";
 import { createConflictError, createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { insertSmallFile } from "../files/queries";
 import { keepUpload, type Upload } from "../files/uploads";
-import { appendHistoryEvent } from "../historyEvents/events";
 import { getPatient, lockPatient } from "../patients/queries";
 import { assertWithinAllowance, lockAccountAttachments } from "./allowance";
 import type { AttachmentContent } from "./content";
@@ -35,17 +35,18 @@ function createSavedMessage(entry: AttachmentHistoryEntry): Localized {
 /** The checks that need no body, so that a refusal does not wait for the upload. */
 export async function validateAttachmentRequest(
   tenant: Tenant,
-  { patientId, date }: AttachmentRequest,
+  { patientId, date, answersId }: AttachmentRequest,
 ): Promise<void> {
   await getPatient(tenant, patientId);
+  await getAnswerLink(tenant, patientId, answersId);
   const dateError = date && findAttachmentDateError(date, tenant.today);
   if (dateError) throw createValidationError({ date: dateError });
 }
 
 function hasSameDetails(entry: AttachmentHistoryEntry, request: AttachmentRequest): boolean {
   return isDeepStrictEqual(
-    [entry.title, entry.date, entry.teeth],
-    [request.title, request.date ?? entry.date, request.teeth],
+    [entry.title, entry.date, entry.teeth, entry.answersId],
+    [request.title, request.date ?? entry.date, request.teeth, request.answersId],
   );
 }
 
@@ -83,7 +84,7 @@ export async function storeAttachment(
   file: ReceivedFile,
   allowanceMegabytes: number,
 ): Promise<AttachmentHistoryEntry> {
-  const { patientId, id, title, teeth } = request;
+  const { patientId, id, title, teeth, answersId } = request;
   const { upload, content } = file;
   await lockPatient(tenant, patientId);
   await lockAccountAttachments(tenant);
@@ -118,6 +119,6 @@ export async function storeAttachment(
 
   const date = request.date ?? tenant.today;
   const facts = { type: "attachment" as const, title, teeth, mediaType, byteCount };
-  await appendHistoryEvent(tenant, patientId, facts, { id, date });
-  return buildEventEntry(id, date, facts, tenant.language);
+  const storedFacts = await appendAnswerEvent(tenant, patientId, facts, { id, date, answersId });
+  return buildEventEntry(id, date, storedFacts, tenant.language);
 }

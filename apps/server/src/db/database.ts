@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 import type { AccountTables } from "./tables/account";
+import type { AnswerTables } from "./tables/answers";
 import type { AttachmentTables } from "./tables/attachments";
 import type { ConditionTables } from "./tables/conditions";
 import type { DecisionSupportTables } from "./tables/decisionSupport";
@@ -25,6 +26,7 @@ type SystemTables = {
 };
 
 export type Database = AccountTables &
+  AnswerTables &
   AttachmentTables &
   ConditionTables &
   DecisionSupportTables &

@@ -1,6 +1,7 @@
 import { foldText } from "@rubrica/clinical/common";
 import { createReplacementReason, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { sql } from "kysely";
+import { untrackDocument } from "../answers/requestTracking";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { failQueuedDeliveries } from "../delivery/queries";
@@ -25,6 +26,7 @@ async function markCancelled(tenant: Tenant, id: string, reason: ReasonColumns):
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", id)
     .execute();
+  await untrackDocument(tenant, id);
   await failQueuedDeliveries(tenant, id);
 }
 

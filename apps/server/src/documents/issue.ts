@@ -8,6 +8,7 @@ import {
 import { pinHistoryTicks } from "@rubrica/clinical/generalDocuments";
 import { createIssuance } from "@rubrica/clinical/printouts";
 import { isReplyKind } from "@rubrica/clinical/replies";
+import { trackIssuedDocument } from "../answers/requestTracking";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
 import type { Tenant } from "../db/tenantScope";
@@ -172,6 +173,7 @@ export async function issueDocuments(
   const issuedDocuments: ClinicalDocument[] = [];
   for (const draft of verifiedDrafts) {
     const issuedDocument = await freezeDraft(tenant, draft, publicUrl);
+    await trackIssuedDocument(tenant, issuedDocument);
     if (draft.original) await markReplaced(tenant, draft.original, issuedDocument);
     issuedDocuments.push(issuedDocument);
   }

@@ -9,11 +9,12 @@ import {
   type NoteHistoryEntry,
 } from "@rubrica/clinical/history";
 import { sql } from "kysely";
+import { appendAnswerEvent } from "../answers/appendAnswer";
+import { refreshAnsweredRequest } from "../answers/requestTracking";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 import { IS_VALID_EVENT } from "../dentistry/entryConditions";
-import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { EVENT_ENTRY_COLUMNS, findEventEntry, toEventEntry } from "./entryRows";
 import { createSavedAmendmentMessage, createSavedNoteMessage, NOTE_MESSAGES } from "./noteMessages";
@@ -48,7 +49,7 @@ export async function findLastVisitNote(
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "note")
-    .where(sql<boolean>`details->>'category' <> 'call'`)
+    .where(sql<boolean>`details->>'category' IN ('visit', 'procedure')`)
     .where(IS_VALID_EVENT)
     .orderBy("calendar_date", "desc")
     .orderBy(sql`details->'planRow' IS NULL`, "desc")
@@ -62,7 +63,15 @@ export async function findLastVisitNote(
 
 function isSameNote(note: NoteHistoryEntry, request: NoteContent): boolean {
   return isDeepStrictEqual(
-    [note.category, note.date, note.summary, note.teeth, note.planRow, note.isExtraction],
+    [
+      note.category,
+      note.date,
+      note.summary,
+      note.teeth,
+      note.planRow,
+      note.isExtraction,
+      note.answersId,
+    ],
     [
       request.category,
       request.date,
@@ -70,6 +79,7 @@ function isSameNote(note: NoteHistoryEntry, request: NoteContent): boolean {
       request.teeth,
       request.planRow,
       request.isExtraction,
+      request.answersId,
     ],
   );
 }
@@ -92,9 +102,9 @@ export async function createNote(
 
   const writtenAt = getWritingTime(request.writtenAt, tenant.now);
   const facts = buildNoteFacts({ ...request, writtenAt: writtenAt.toISOString() }, tenant.today);
-  const options = { id: request.id, date: request.date, createdAt: writtenAt };
-  await appendHistoryEvent(tenant, patientId, facts, options);
-  const note = await findNote(tenant, patientId, request.id);
+  const { id, date, answersId } = request;
+  await appendAnswerEvent(tenant, patientId, facts, { id, date, createdAt: writtenAt, answersId });
+  const note = await findNote(tenant, patientId, id);
   if (!note) throw createConflictError("id_in_use", NOTE_MESSAGES.otherRecord);
   return note;
 }
@@ -130,5 +140,6 @@ export async function amendNote(
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", noteId)
     .execute();
+  await refreshAnsweredRequest(tenant, patientId, note.answersId);
   return { ...note, amendments };
 }

@@ -5,7 +5,7 @@ import { getZonedDate } from "../common/timeZones";
 import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
 
-type EventOptions = {
+export type EventOptions = {
   id?: string;
   date?: CalendarDate;
   /** Orders the events of one day. */

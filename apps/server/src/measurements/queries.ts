@@ -1,9 +1,12 @@
 import type { Page, PageQuery } from "@rubrica/clinical/common";
-import { buildEventEntry, type MeasurementHistoryEntry } from "@rubrica/clinical/history";
+import {
+  buildEventEntry,
+  EVENT_DEFINITIONS,
+  type MeasurementHistoryEntry,
+} from "@rubrica/clinical/history";
 import {
   buildMeasurementSeries,
   compareSeriesKeys,
-  measurementFactsSchema,
   type MeasurementFacts,
   type MeasurementSeries,
   type ValuesEntry,
@@ -35,7 +38,11 @@ export async function listStoredEntries(
     .orderBy("id");
   const rows = await (entryId ? select.where("id", "=", entryId) : select).execute();
   return rows.flatMap(({ id, calendar_date: date, details, amendments }) => {
-    const facts = measurementFactsSchema.safeParse({ type: "measurement", amendments, ...details });
+    const facts = EVENT_DEFINITIONS.measurement.factsSchema.safeParse({
+      type: "measurement",
+      amendments,
+      ...details,
+    });
     return facts.success ? { id, date, ...facts.data } : [];
   });
 }

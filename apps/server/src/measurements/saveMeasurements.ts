@@ -8,11 +8,12 @@ import {
   type CreateMeasurementsRequest,
 } from "@rubrica/clinical/measurements";
 import { findLifetimeDateError } from "@rubrica/clinical/patients";
+import { appendAnswerEvent } from "../answers/appendAnswer";
+import { refreshAnsweredRequest } from "../answers/requestTracking";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import { ALREADY_SAVED, SAVED_IN_OTHER_RECORD } from "../common/recordMessages";
 import { getWritingTime } from "../common/writingTime";
 import type { Tenant } from "../db/tenantScope";
-import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { cacheLatestValues } from "./latestValues";
 import { findMeasurementEntry, getMeasurementEntry, listStoredEntries } from "./queries";
@@ -31,14 +32,17 @@ export async function createMeasurements(
   patientId: string,
   request: CreateMeasurementsRequest,
 ): Promise<MeasurementHistoryEntry> {
-  const { id, date } = request;
+  const { id, date, answersId } = request;
   const patient = await lockPatient(tenant, patientId);
   const { values, errors } = parseTypedValues(request.values);
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
 
   const storedEntry = await findMeasurementEntry(tenant, patientId, id);
   if (storedEntry) {
-    const isRepeat = storedEntry.date === date && isDeepStrictEqual(storedEntry.values, values);
+    const isRepeat = isDeepStrictEqual(
+      [storedEntry.date, storedEntry.values, storedEntry.answersId],
+      [date, values, answersId],
+    );
     if (isRepeat) return storedEntry;
     throw createConflictError("id_in_use", createSavedValuesMessage(storedEntry));
   }
@@ -48,7 +52,7 @@ export async function createMeasurements(
 
   const createdAt = getWritingTime(request.writtenAt, tenant.now);
   const facts = buildMeasurementFacts(values, tenant.today, createdAt.toISOString());
-  await appendHistoryEvent(tenant, patientId, facts, { id, date, createdAt });
+  await appendAnswerEvent(tenant, patientId, facts, { id, date, createdAt, answersId });
   const entry = await findMeasurementEntry(tenant, patientId, id);
   if (!entry) throw createConflictError("id_in_use", SAVED_IN_OTHER_RECORD);
 
@@ -77,5 +81,6 @@ export async function strikeValue(
     .where("id", "=", entryId)
     .execute();
   await cacheLatestValues(tenant, patient, await listStoredEntries(tenant, patientId));
+  await refreshAnsweredRequest(tenant, patientId, entry.answersId);
   return getMeasurementEntry(tenant, patientId, entryId);
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  answersIdSchema,
   calendarDateSchema,
   lineSchema,
   mapBlankToNull,
@@ -48,6 +49,7 @@ export const attachmentQuerySchema = z.object({
     .transform((text) => text.split(",").filter(Boolean))
     .pipe(toothSetSchema)
     .default([]),
+  answersId: answersIdSchema,
 });
 export type AttachmentQuery = z.output<typeof attachmentQuerySchema>;
 

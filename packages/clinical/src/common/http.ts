@@ -5,6 +5,13 @@ export const idSchema = z
   .uuid({ error: defineSchemaMessage({ en: "Expected a UUID.", "pt-BR": "Informe um UUID." }) })
   .toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+/** The request that a note, values or a file answers. Null and "" mean none. */
+export const answersIdSchema = z
+  .string()
+  .nullable()
+  .transform((id) => id || undefined)
+  .pipe(idSchema.optional())
+  .optional();
 export const revisionSchema = z.int32().min(1);
 
 export const pageQuerySchema = z.object({

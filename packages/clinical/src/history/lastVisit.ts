@@ -9,7 +9,7 @@ import type { NoteHistoryEntry } from "./types/note";
 export function findLastVisit(entries: HistoryEntry[]): NoteHistoryEntry | undefined {
   const notes = entries
     .filter((entry) => entry.type === "note")
-    .filter((note) => note.category !== "call" && !isEnteredInError(note));
+    .filter((note) => ["visit", "procedure"].includes(note.category) && !isEnteredInError(note));
   const [newestNote] = notes;
   return notes.find(({ date, planRow }) => date === newestNote?.date && !planRow) ?? newestNote;
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  answersIdSchema,
   calendarDateSchema,
   defineSchemaMessage,
   idSchema,
@@ -15,8 +16,8 @@ import { findLifetimeDateError } from "../patients";
 
 const MESSAGES = {
   category: {
-    en: "Choose visit, call or procedure.",
-    "pt-BR": "Escolha consulta, ligação ou procedimento.",
+    en: "Choose visit, call, procedure or answer.",
+    "pt-BR": "Escolha consulta, ligação, procedimento ou resposta.",
   },
   emptyNote: { en: "Write the note.", "pt-BR": "Escreva a anotação." },
   emptyAmendment: { en: "Fill in this field.", "pt-BR": "Preencha este campo." },
@@ -30,7 +31,7 @@ const MESSAGES = {
   },
 } satisfies Record<string, Localized>;
 
-export const noteCategorySchema = z.enum(["visit", "call", "procedure"], {
+export const noteCategorySchema = z.enum(["visit", "call", "procedure", "answer"], {
   error: defineSchemaMessage(MESSAGES.category),
 });
 type NoteCategory = z.infer<typeof noteCategorySchema>;
@@ -39,6 +40,7 @@ export const NOTE_CATEGORY_LABELS: Record<NoteCategory, Localized> = {
   visit: { en: "Visit", "pt-BR": "Consulta" },
   call: { en: "Call", "pt-BR": "Ligação" },
   procedure: { en: "Procedure", "pt-BR": "Procedimento" },
+  answer: { en: "Answer", "pt-BR": "Resposta" },
 };
 
 function isFilled(text: string): boolean {
@@ -56,6 +58,7 @@ export const createNoteSchema = z.object({
     .default([]),
   /** For a note written offline. It orders the notes of one day, and defaults to the present. */
   writtenAt: timestampSchema.optional(),
+  answersId: answersIdSchema,
 });
 export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  answersIdSchema,
   calendarDateSchema,
   createListSchema,
   defineSchemaMessage,
@@ -37,6 +38,7 @@ export const createMeasurementsSchema = z.object({
   ),
   /** For values entered offline. It orders the entries of one day, and defaults to the present. */
   writtenAt: timestampSchema.optional(),
+  answersId: answersIdSchema,
 });
 export type CreateMeasurementsRequest = z.output<typeof createMeasurementsSchema>;
 

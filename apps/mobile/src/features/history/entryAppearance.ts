@@ -26,6 +26,7 @@ const ENTRY_ICONS = {
   visit: { icon: "clipboard-outline", tone: "neutral" },
   call: { icon: "call-outline", tone: "neutral" },
   procedure: { icon: "bandage-outline", tone: "neutral" },
+  answer: { icon: "return-down-back-outline", tone: "neutral" },
   condition: { icon: "fitness-outline", tone: "neutral" },
   measurement: { icon: "pulse-outline", tone: "neutral" },
   allergy: { icon: "alert-circle-outline", tone: "danger" },

@@ -27,6 +27,7 @@ import { dentistryScript } from "./026Dentistry";
 import { messagesScript } from "./027Messages";
 import { verificationKeysScript } from "./028VerificationKeys";
 import { repliesScript } from "./029Replies";
+import { answersScript } from "./030Answers";
 import { pinnedTemplatesScript } from "./033PinnedTemplates";
 
 /** Applied in key order. A released script never changes; add a new one. */
@@ -60,5 +61,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "027_messages": messagesScript,
   "028_verification_keys": verificationKeysScript,
   "029_replies": repliesScript,
+  "030_answers": answersScript,
   "033_pinned_templates": pinnedTemplatesScript,
 };

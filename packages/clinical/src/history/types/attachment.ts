@@ -1,11 +1,16 @@
 import { z } from "zod";
+import { answerLinkSchema } from "../../answers";
 import { ATTACHMENT_TYPE_LABELS, attachmentSchema } from "../../attachments";
 import { formatToothList, joinParts } from "../../common";
 import { defineEvent } from "../definition";
 
 /** Withdrawing a file deletes its event, so no reader has to hide one. */
 export const attachmentDefinition = defineEvent({
-  factsSchema: z.object({ type: z.literal("attachment"), ...attachmentSchema.shape }),
+  factsSchema: z.object({
+    type: z.literal("attachment"),
+    ...attachmentSchema.shape,
+    ...answerLinkSchema.shape,
+  }),
   filterLabel: { en: "File", "pt-BR": "Arquivo" },
   section: "files",
 

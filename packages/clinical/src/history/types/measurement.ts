@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { answerLinkSchema } from "../../answers";
 import { joinParts, type Language, type Localized } from "../../common";
 import {
   findMeasurementDefinition,
@@ -55,7 +56,7 @@ function formatTitle(values: MeasuredValue[], language: Language): string {
 }
 
 export const measurementDefinition = defineEvent({
-  factsSchema: measurementFactsSchema,
+  factsSchema: measurementFactsSchema.extend(answerLinkSchema.shape),
   filterLabel: { en: "Values", "pt-BR": "Medidas e resultados" },
   section: "results",
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { answerLinkSchema } from "../../answers";
 import {
   formatLongDate,
   formatToothList,
@@ -39,6 +40,7 @@ const factsSchema = z.object({
   isExtraction: z.boolean().optional(),
   /** Oldest first. */
   amendments: z.array(noteAmendmentSchema),
+  ...answerLinkSchema.shape,
 });
 type NoteFacts = z.output<typeof factsSchema>;
 

@@ -1,4 +1,8 @@
-import { NOTE_CATEGORY_LABELS, noteCategorySchema } from "@rubrica/clinical/history";
+import {
+  NOTE_CATEGORY_LABELS,
+  noteCategorySchema,
+  type VisitInput,
+} from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +27,7 @@ export function VisitFields({ patient, form, onRetry }: Props): ReactElement {
   const language = useLanguage();
   const isDentist = useProfessional().profession === "dentist";
   const { visit, changeVisit, errors, isSaving, uploads } = form;
-  const categoryOptions = noteCategorySchema.options.map((value) => ({
+  const categoryOptions = noteCategorySchema.exclude(["answer"]).options.map((value) => ({
     value,
     label: NOTE_CATEGORY_LABELS[value][language],
   }));
@@ -31,7 +35,7 @@ export function VisitFields({ patient, form, onRetry }: Props): ReactElement {
   return (
     <>
       <Card>
-        <Segments
+        <Segments<VisitInput["category"]>
           options={categoryOptions}
           value={visit.category}
           onChange={(category) => changeVisit({ category })}

@@ -1,0 +1,4 @@
+export type AnswerRoutes = {
+  /** `documentId` is the request. */
+  RecordAnswer: { documentId: string; patientId: string };
+};

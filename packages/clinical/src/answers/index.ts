@@ -1,0 +1,2 @@
+export * from "./answerLink";
+export * from "./request";
