@@ -55,6 +55,29 @@ const signInToClinic: Step = async (page, account) => {
   await signIn(page, account);
 };
 
+const signInWithOwnDocument: Step = async (page, account) => {
+  const blanks = [
+    {
+      name: "Liberação",
+      type: "choice",
+      options: ["Total", "Apenas atividades sem contato físico"],
+    },
+    { name: "Modalidade", type: "text" },
+    { name: "Peso (kg)", type: "number" },
+    { name: "Reavaliação", type: "date", isOptional: true },
+    { name: "Dentes traumatizados", type: "teeth", isOptional: true },
+    { name: "Recomendações", type: "paragraph", isOptional: true },
+  ];
+  const bodyText = blanks.map(({ name }) => `${name}: [[${name}]]`).join("\n");
+  await createPatient(account, { name: "Maria Auxiliadora Vasconcelos" });
+  await createTemplate(account, {
+    name: "Retorno ao esporte após traumatismo craniofacial",
+    isPinned: true,
+    body: { title: "Retorno ao esporte", bodyText, blanks },
+  });
+  await signIn(page, account);
+};
+
 const signInWithoutPin: Step = async (page) =>
   signIn(page, await signUpAccountWithoutPin({ specialty: null, documentLanguage: "pt-BR" }));
 
@@ -275,6 +298,26 @@ const TEMPLATES_AND_BATCHES: Tour = {
   SendDocuments: [pressPin],
 };
 
+const OWN_DOCUMENTS: Tour = {
+  "DocumentWizard, My documents": [signInWithOwnDocument, NEW_DOCUMENT],
+  "DocumentWizard, typed blanks": ["Retorno ao esporte", PATIENT],
+  "DocumentWizard, list of blanks": ["Change these blanks|Alterar estas lacunas"],
+  "DocumentWizard, blank sheet": ["Liberação"],
+  "DocumentWizard, blank removal sheet": ["Remove blank|Remover lacuna"],
+  "TemplateEditor, own document": [
+    "Keep$|Manter$",
+    CLOSE,
+    BACK,
+    BACK,
+    "Create a document|Criar um documento",
+  ],
+  "TemplateEditor, new blank sheet": [
+    fillField("Text|Texto", () => "Repouso por [[Dias]] e "),
+    "Insert Blank|Inserir Lacuna",
+    "Add blank|Adicionar lacuna",
+  ],
+};
+
 const FORMS: Tour = {
   "DocumentWizard, types": [signInToClinic, NEW_DOCUMENT],
   "DocumentWizard, patients": ["Certificate$|Atestado$"],
@@ -394,6 +437,7 @@ export const TOURS = {
   document: DOCUMENTS,
   "template and batch": TEMPLATES_AND_BATCHES,
   form: FORMS,
+  "own document": OWN_DOCUMENTS,
   dentistry: DENTISTRY,
   file: FILES,
   offline: OFFLINE,
