@@ -17,6 +17,7 @@ import { checkReferences } from "./draftReferences";
 import { bindConditionsAgreement, bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
 import { assertDraft, assertNotArchived } from "./stateChecks";
+import { copyTemplateFields } from "./templateFields";
 
 function requireSamePatient(document: ClinicalDocument, patientId: string): ClinicalDocument {
   if (document.patientId === patientId) return document;
@@ -37,7 +38,8 @@ export async function createDraft(
 
   assertNotArchived(patient);
   await assertWithinQuota(tenant, DRAFT_QUOTA, request.id);
-  const agreedContent = await bindConditionsAgreement(tenant, toDraftContent(request), request);
+  const sentContent = await copyTemplateFields(tenant, toDraftContent(request), request);
+  const agreedContent = await bindConditionsAgreement(tenant, sentContent, request);
   const content = await bindSignature(tenant, agreedContent, request);
   await checkReferences(tenant, content);
 
@@ -79,7 +81,8 @@ export async function updateDraft(
 
   if (content.patientId !== draft.patientId) await lockPatient(tenant, content.patientId);
   await checkReferences(tenant, content, storedContent);
-  const clearedContent = clearOutdatedConsents(content, storedContent, changes);
+  const namedContent = await copyTemplateFields(tenant, content, changes, storedContent);
+  const clearedContent = clearOutdatedConsents(namedContent, storedContent, changes);
   const boundContent = await bindSignature(tenant, clearedContent, changes, storedContent);
 
   const row = await tenant.db

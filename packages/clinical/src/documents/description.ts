@@ -56,6 +56,15 @@ export function describeDocumentRow(
   return knownFacts ? describeDocumentFacts(knownFacts, language) : { label, summary };
 }
 
+/** For what others read, such as letters and exports. A template's name is the professional's own. */
+export function describeRowForOthers(
+  row: RowText & { facts?: DocumentFacts },
+  language: Language,
+): RowText {
+  const facts = row.facts?.type === "other" ? { ...row.facts, templateName: undefined } : row.facts;
+  return describeDocumentRow({ ...row, facts }, language);
+}
+
 /** A row's label and summary in both languages. */
 export function buildRowSearchText(describeRow: (language: Language) => RowText): string {
   const texts = languageSchema.options

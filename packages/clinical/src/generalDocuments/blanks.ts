@@ -41,9 +41,14 @@ export function getBlankLeaveStart(content: GeneralContent): CalendarDate | null
   return parseBlankDate(getRoleValue(content, "leaveStart"));
 }
 
+export function hasLeaveBlanks(content: GeneralContent): boolean {
+  const roles = listUsedDefinitions(content).map(({ role }) => role);
+  return roles.includes("leaveStart") && roles.includes("leaveDays");
+}
+
 /** Null until the blanks hold a first day and a valid number of days. */
 export function getBlankLeave(content: GeneralContent): Leave | null {
-  if (!content.blanks?.some(({ role }) => role)) return null;
+  if (!hasLeaveBlanks(content)) return null;
   const firstDay = getBlankLeaveStart(content);
   const dayCount = parseDayCount(getRoleValue(content, "leaveDays"));
   if (!firstDay || !isValidLeaveDayCount(dayCount)) return null;

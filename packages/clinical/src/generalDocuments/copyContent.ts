@@ -36,10 +36,11 @@ export function createInitialContent(
   return content;
 }
 
-/** The title, the text and the filled fields in `scopes`; no blank values, consent or signature. */
+/** The title, text, blanks and filled fields in `scopes`; no blank values, consent or signature. */
 function pickContent(source: GeneralContent, scopes: readonly FieldScope[]): GeneralContent {
   const { kind, title, bodyText } = source;
   const content = { ...createEmptyContent(kind ?? "letter"), title, bodyText };
+  if (source.blanks) content.blanks = source.blanks;
   for (const field of listKindFields(kind)) {
     const value = source.fields[field.key];
     const isCopied = scopes.includes(field.scope) && isFieldApplicable(field, source.fields);

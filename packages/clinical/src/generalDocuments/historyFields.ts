@@ -1,7 +1,7 @@
 import { MAX_LIST_LENGTH, type Language, type Localized } from "../common";
 import { formatAllergies } from "../patients";
 import type { DocumentContext } from "../printouts";
-import { getBlankLeave } from "./blanks";
+import { getBlankLeave, hasLeaveBlanks } from "./blanks";
 import { listKindFields } from "./catalog";
 import { createConditionValues, followsRecord, listTickedConditions } from "./conditionTicks";
 import type { FieldValues, GeneralContent } from "./content";
@@ -115,7 +115,8 @@ export function createMergeContext(
   context: DocumentContext,
 ): MergeContext {
   const { kind, fields } = content;
-  const mergeContext: MergeContext = { ...context, leave: getBlankLeave(content) };
+  const mergeContext: MergeContext = { ...context };
+  if (hasLeaveBlanks(content)) mergeContext.leave = getBlankLeave(content);
   for (const field of listKindFields(kind)) {
     if (field.type === "allergies") {
       mergeContext.areAllergiesOmitted = !areAllergiesTicked(field, fields);

@@ -27,15 +27,15 @@ export type MergeContext = DocumentContext & {
   areMedicinesOmitted?: boolean;
   /** Undefined for a document that has no boxes for them. */
   tickedConditions?: Condition[];
-  /** The period that the document's blanks state. */
+  /** Undefined for a document that has no blanks for it, and null until they are filled. */
   leave?: Leave | null;
 };
 
 type MergeField = {
   /** Null when there is nothing to print. */
   getValue: (context: MergeContext, language: Language) => string | null;
-  /** Says why `getValue` gave null. */
-  describeAbsence: (placeholder: string, context: MergeContext) => Localized;
+  /** Says why `getValue` gave null, unless another field's error does. */
+  describeAbsence: (placeholder: string, context: MergeContext) => Localized | null;
 };
 
 type FixedField = Pick<MergeField, "getValue"> & Partial<MergeField> & { name: MergeFieldName };
@@ -76,10 +76,13 @@ const CONDITIONS_FIELD: FixedField = {
 
 const LEAVE_LAST_DAY_FIELD: MergeField = {
   getValue: ({ leave }, language) => (leave ? formatLongDate(leave.lastDay, language) : null),
-  describeAbsence: (placeholder) => ({
-    en: `${placeholder} needs the first day of leave and its number of days.`,
-    "pt-BR": `${placeholder} precisa do primeiro dia do afastamento e do número de dias.`,
-  }),
+  describeAbsence(placeholder, { leave }) {
+    if (leave !== undefined) return null;
+    return {
+      en: `${placeholder} needs the blanks for the first day and the days of leave.`,
+      "pt-BR": `${placeholder} precisa das lacunas do primeiro dia e dos dias de afastamento.`,
+    };
+  },
 };
 
 const FIXED_FIELDS: readonly FixedField[] = [

@@ -6,7 +6,7 @@ import { listBlankNamesInTexts } from "./mergeFields";
 import { listTypedTexts, mapTypedTexts } from "./typedTexts";
 
 /** Of a trimmed line: a bullet, a label with its colon, the blank and a full stop. Only the blank is required. */
-const OWN_LINE = /^(?:[-*•–] )?([^[\]{}]{1,100}:)?\s*(\[\[[^[\]]+\]\])\.?$/;
+const OWN_LINE = /^(?:[-*•–] )?([^[\]{}:]{1,100}:)?\s*(\[\[[^[\]]+\]\])\.?$/;
 
 /** A label that holds the end of a sentence would take that sentence out with it. */
 const SENTENCE_END = /[.!?]\s+\p{Lu}/u;

@@ -1,6 +1,10 @@
 import type { DocumentReference } from "@medplum/fhirtypes";
 import type { Language } from "@rubrica/clinical/common";
-import { describeStoredFacts, formatExportedCancellation } from "@rubrica/clinical/documents";
+import {
+  describeRowForOthers,
+  describeStoredFacts,
+  formatExportedCancellation,
+} from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
@@ -43,7 +47,8 @@ function buildDocumentText(document: IssuedDocumentRow, language: Language): Doc
     return { title: getBodyTypeLabel(body, language), text, summary: text };
   }
   if (!printout) throw new Error("Expected an issued document to have a printout");
-  const { label, summary } = describeStoredFacts(document.facts, language);
+  const row = describeStoredFacts(document.facts, language);
+  const { label, summary } = describeRowForOthers(row, language);
   return { title: label, text: formatPrintoutText(printout), summary };
 }
 

@@ -1,4 +1,7 @@
 import type { Localized } from "../../common";
+import { SCHOOL_BLANKS } from "./medicineAtSchool";
+import { SOCIAL_SECURITY_BLANKS } from "./socialSecurityReport";
+import { SURGICAL_RISK_BLANKS } from "./surgicalRisk";
 
 export const TOOTH_BLANK_NAME: Localized = { en: "Tooth", "pt-BR": "Dente" };
 
@@ -9,11 +12,9 @@ export const STARTER_BLANK_NAMES: readonly Localized[] = [
   { en: "Days until removal", "pt-BR": "Dias até a retirada" },
   { en: "Duration", "pt-BR": "Tempo de evolução" },
   { en: "Imaging study", "pt-BR": "Exame de imagem" },
-  { en: "Last day", "pt-BR": "Último dia de uso" },
   { en: "Main problem", "pt-BR": "Queixa principal" },
-  { en: "Medicine and dose", "pt-BR": "Medicamento e dose" },
   { en: "Purpose of the study", "pt-BR": "Finalidade do exame" },
   { en: "Site", "pt-BR": "Local da sutura" },
-  { en: "Time of day", "pt-BR": "Horário da dose" },
   { en: "Under care since", "pt-BR": "Em acompanhamento desde" },
+  ...[...SCHOOL_BLANKS, ...SOCIAL_SECURITY_BLANKS, ...SURGICAL_RISK_BLANKS].map(({ name }) => name),
 ];

@@ -1,4 +1,7 @@
+import { MEDICINE_AT_SCHOOL } from "./medicineAtSchool";
+import { SOCIAL_SECURITY_REPORT } from "./socialSecurityReport";
 import { defineStarter, joinLines } from "./starterTemplate";
+import { SURGICAL_RISK } from "./surgicalRisk";
 
 export const GENERAL_STARTERS = [
   defineStarter({
@@ -29,30 +32,7 @@ export const GENERAL_STARTERS = [
       },
     },
   }),
-  defineStarter({
-    id: "medicine-at-school",
-    name: { en: "Medicine at school", "pt-BR": "Medicação na escola" },
-    professions: ["doctor", "dentist"],
-    kind: "letter",
-    wording: {
-      en: {
-        title: "Medicine during school hours",
-        bodyText:
-          "To the school,\n\n{{patient.name}}, aged {{patient.age}}, needs [[Medicine and dose]] at [[Time of day]] until [[Last day]]. Please keep it in its original packaging, and contact the family at once if there is any reaction.",
-        fields: {
-          sections: [{ heading: "Allergies", style: "text", text: "{{patient.allergies}}" }],
-        },
-      },
-      "pt-BR": {
-        title: "Medicação em horário escolar",
-        bodyText:
-          "À escola,\n\n{{patient.name}}, {{patient.age}}, necessita receber [[Medicamento e dose]] às [[Horário da dose]], até [[Último dia de uso]]. Solicito manter o medicamento na embalagem original e avisar a família imediatamente em caso de qualquer reação.",
-        fields: {
-          sections: [{ heading: "Alergias", style: "text", text: "{{patient.allergies}}" }],
-        },
-      },
-    },
-  }),
+  MEDICINE_AT_SCHOOL,
   defineStarter({
     id: "wound-aftercare",
     name: { en: "Stitches aftercare", "pt-BR": "Cuidados após sutura" },
@@ -169,4 +149,6 @@ export const GENERAL_STARTERS = [
       },
     },
   }),
+  SURGICAL_RISK,
+  SOCIAL_SECURITY_REPORT,
 ];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { describeDocumentRow, documentListItemSchema } from "../../documents";
+import { describeDocumentRow, describeRowForOthers, documentListItemSchema } from "../../documents";
 import { baseEntrySchema, type EntryDefinition } from "../definition";
 
 export const documentEntrySchema = documentListItemSchema
@@ -18,7 +18,7 @@ export const documentDefinition: EntryDefinition<DocumentHistoryEntry> = {
   describe: describeDocumentRow,
 
   buildLines(entry, language) {
-    const { label, summary } = describeDocumentRow(entry, language);
+    const { label, summary } = describeRowForOthers(entry, language);
     return { title: label, details: [summary] };
   },
 
