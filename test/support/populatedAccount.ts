@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { basename } from "node:path/posix";
 import type { Professional } from "@rubrica/clinical/accounts";
+import type { SharedLink } from "@rubrica/clinical/documents";
 import { vi } from "vitest";
 import type { TestAccount } from "./apiClient";
 import { createAttachment, createPlainImage } from "./attachments";
@@ -41,6 +42,7 @@ export type RecordIds = ClientIds & {
   image: string;
   challenge: string;
   session: string;
+  sharedDelivery: string;
 };
 export type PopulatedAccount = { account: TestAccount; ids: RecordIds };
 
@@ -96,6 +98,11 @@ export async function createPopulatedAccount(
     timeout: 30_000,
   });
 
+  const { documents } = await account.post<SharedLink>("/documents/link", {
+    documentIds: [ids.referral],
+  });
+  const sharedDelivery = documents[0]!.deliveries[0]!.id;
+
   const [currentItem, stoppedItem] = prescription.prescriptionItems;
   const medicinesUrl = `/patients/${ids.patient}/medications`;
   await account.post(`${medicinesUrl}/outside`, { id: ids.outsideMedicine, drugName: "Metformin" });
@@ -113,6 +120,13 @@ export async function createPopulatedAccount(
   const session = await getSessionId(account);
   return {
     account,
-    ids: { ...ids, course: currentItem!.id, image, challenge: challengeId, session },
+    ids: {
+      ...ids,
+      course: currentItem!.id,
+      image,
+      challenge: challengeId,
+      session,
+      sharedDelivery,
+    },
   };
 }

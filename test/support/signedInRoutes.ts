@@ -180,6 +180,15 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/documents/${ids.referral}/answer-expectation`,
     body: { isExpected: false },
   }),
+  "POST /documents/send": (ids) => ({
+    url: "/documents/send",
+    body: { documentIds: [ids.document], channels: ["email"] },
+  }),
+  "POST /documents/link": (ids) => ({
+    url: "/documents/link",
+    body: { documentIds: [ids.document] },
+  }),
+  "POST /deliveries/{id}/revoke": (ids) => ({ url: `/deliveries/${ids.sharedDelivery}/revoke` }),
   "GET /documents/{id}/html": (ids) => ({ url: `/documents/${ids.document}/html` }),
   "GET /documents/{id}/pdf": (ids) => ({ url: `/documents/${ids.document}/pdf` }),
   "PUT /documents/{id}/pdf": (ids) => ({

@@ -1,6 +1,6 @@
 import { createHmac } from "node:crypto";
 import type { Db } from "./db/database";
-import { deriveLinkHash } from "./delivery/links";
+import { deriveLinkHash, deriveOwnLinkHash } from "./delivery/links";
 
 function deriveFingerprint(appSecret: string): Buffer {
   return createHmac("sha256", appSecret).update("app-secret-fingerprint").digest();
@@ -10,11 +10,11 @@ function deriveFingerprint(appSecret: string): Buffer {
 async function matchesLatestLink(db: Db, appSecret: string): Promise<boolean> {
   const delivery = await db
     .selectFrom("deliveries")
-    .select(["id", "link_hash"])
+    .select(["message_id", "link_hash"])
     .orderBy("created_at", "desc")
     .limit(1)
     .executeTakeFirst();
-  return delivery?.link_hash.equals(deriveLinkHash(delivery.id, appSecret)) ?? true;
+  return delivery?.link_hash.equals(deriveLinkHash(delivery.message_id, appSecret)) ?? true;
 }
 
 /** Records the first secret that a database is used with, and throws for any other. */
@@ -44,16 +44,24 @@ export function changeAppSecret(db: Db, appSecret: string): Promise<void> {
       .values({ fingerprint: deriveFingerprint(appSecret) })
       .execute();
 
-    const queuedDeliveries = await transaction
+    const queuedMessageIds = transaction
       .selectFrom("deliveries")
-      .select(["professional_id", "id"])
-      .where("status", "=", "queued")
+      .select("message_id")
+      .where("status", "=", "queued");
+    const rows = await transaction
+      .selectFrom("deliveries")
+      .select(["professional_id", "id", "message_id", "own_link_label"])
+      .where("message_id", "in", queuedMessageIds)
       .execute();
-    for (const key of queuedDeliveries) {
+    for (const row of rows) {
       await transaction
         .updateTable("deliveries")
-        .set({ link_hash: deriveLinkHash(key.id, appSecret) })
-        .where((expression) => expression.and(key))
+        .set({
+          link_hash: deriveLinkHash(row.message_id, appSecret),
+          own_link_hash: row.own_link_label && deriveOwnLinkHash(row.id, appSecret),
+        })
+        .where("professional_id", "=", row.professional_id)
+        .where("id", "=", row.id)
         .execute();
     }
   });

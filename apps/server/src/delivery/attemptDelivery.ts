@@ -1,8 +1,8 @@
 import type { ServerContext } from "../context";
 import { SendError } from "../messaging/sendError";
-import type { ClaimedDelivery } from "./claims";
-import { deriveLinkToken } from "./links";
-import { buildDeliveryMessage } from "./messages";
+import type { ClaimedMessage } from "./claims";
+import { deriveLinkToken, deriveOwnLinkToken } from "./links";
+import { buildMessageTexts, type Message } from "./messages";
 import type { AttemptOutcome } from "./outcomes";
 import { getRetryDelaySeconds } from "./retryDelay";
 
@@ -10,22 +10,23 @@ const MAX_ERROR_LENGTH = 500;
 
 async function sendMessage(
   { settings, mailer, sms }: ServerContext,
-  delivery: ClaimedDelivery,
-  linkToken: string,
+  message: ClaimedMessage,
 ): Promise<void> {
-  const { channel, destination } = delivery;
-  const message = buildDeliveryMessage(delivery, `${settings.publicUrl}/d/${linkToken}`);
-  if (channel === "email") {
-    return mailer.send({ to: destination, subject: message.subject, text: message.emailText });
-  }
+  const { subject, emailText, smsText } = buildMessageTexts(message, settings);
+  const to = message.destination;
+  if (message.channel === "email") return mailer.send({ to, subject, text: emailText });
   if (!sms) throw new SendError("", { reason: "unavailable", errorType: "sms_off" });
-  return sms.send({ to: destination, text: message.smsText });
+  return sms.send({ to, text: smsText });
 }
 
-/** A provider may echo the message, so `linkToken` is removed before the error is stored. */
-function formatProviderError({ message }: SendError, linkToken: string): string {
-  return message
-    .replaceAll(linkToken, "…")
+/** A provider may echo the message, so its link tokens are removed before the error is stored. */
+function formatProviderError(error: SendError, message: Message, appSecret: string): string {
+  const tokens = [
+    deriveLinkToken(message.id, appSecret),
+    ...message.documents.map(({ deliveryId }) => deriveOwnLinkToken(deliveryId, appSecret)),
+  ];
+  return error.message
+    .replace(new RegExp(tokens.join("|"), "g"), "…")
     .replace(/\p{Cc}+/gu, " ")
     .slice(0, MAX_ERROR_LENGTH);
 }
@@ -33,11 +34,10 @@ function formatProviderError({ message }: SendError, linkToken: string): string 
 /** Hands the message to its provider once. Only a message that is known not to have left is retried. */
 export async function attemptDelivery(
   context: ServerContext,
-  delivery: ClaimedDelivery,
+  message: ClaimedMessage,
 ): Promise<AttemptOutcome> {
-  const linkToken = deriveLinkToken(delivery.id, context.settings.appSecret);
   try {
-    await sendMessage(context, delivery, linkToken);
+    await sendMessage(context, message);
     return { status: "delivered" };
   } catch (error) {
     if (!(error instanceof SendError)) throw error;
@@ -45,13 +45,18 @@ export async function attemptDelivery(
     const { reason, errorType = null, code, retryAfterSeconds } = error.details;
     const retryDelaySeconds =
       reason === "unavailable"
-        ? getRetryDelaySeconds(delivery.secondsSinceFirstAttempt, retryAfterSeconds)
+        ? getRetryDelaySeconds(message.secondsSinceFirstAttempt, retryAfterSeconds)
         : null;
     context.logger.warn(
-      { deliveryId: delivery.id, channel: delivery.channel, reason, code, retryDelaySeconds },
+      { messageId: message.id, channel: message.channel, reason, code, retryDelaySeconds },
       "Delivery attempt failed",
     );
     if (retryDelaySeconds !== null) return { status: "queued", retryDelaySeconds };
-    return { status: "failed", reason, errorType, error: formatProviderError(error, linkToken) };
+    return {
+      status: "failed",
+      reason,
+      errorType,
+      error: formatProviderError(error, message, context.settings.appSecret),
+    };
   }
 }

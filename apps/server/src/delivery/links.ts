@@ -7,15 +7,26 @@ const LINK_TOKEN_LENGTH = 32;
 const LINK_LIFETIME_YEARS = 1;
 
 /** Derived and never stored, so a repeated attempt sends the same link. */
-export function deriveLinkToken(deliveryId: string, appSecret: string): string {
-  return createHmac("sha256", appSecret)
-    .update(`delivery-link:${deliveryId}`)
-    .digest("hex")
-    .slice(0, LINK_TOKEN_LENGTH);
+function deriveToken(subject: string, appSecret: string): string {
+  return createHmac("sha256", appSecret).update(subject).digest("hex").slice(0, LINK_TOKEN_LENGTH);
 }
 
-export function deriveLinkHash(deliveryId: string, appSecret: string): Buffer {
-  return hashToken(deriveLinkToken(deliveryId, appSecret));
+/** For the link that shows every document of a message. */
+export function deriveLinkToken(messageId: string, appSecret: string): string {
+  return deriveToken(`delivery-link:${messageId}`, appSecret);
+}
+
+/** For the link that shows one document of a message alone. */
+export function deriveOwnLinkToken(deliveryId: string, appSecret: string): string {
+  return deriveToken(`document-link:${deliveryId}`, appSecret);
+}
+
+export function deriveLinkHash(messageId: string, appSecret: string): Buffer {
+  return hashToken(deriveLinkToken(messageId, appSecret));
+}
+
+export function deriveOwnLinkHash(deliveryId: string, appSecret: string): Buffer {
+  return hashToken(deriveOwnLinkToken(deliveryId, appSecret));
 }
 
 /** A link that was created before this time has expired. */

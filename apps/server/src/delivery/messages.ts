@@ -1,17 +1,46 @@
 import { isolateDirection, joinParts, type Language } from "@rubrica/clinical/common";
+import type { ThirdPartyLabel } from "@rubrica/clinical/deliveries";
+import type { ServerContext } from "../context";
+import { deriveLinkToken, deriveOwnLinkToken } from "./links";
 
-type DeliveryMessage = { subject: string; emailText: string; smsText: string };
+export type MessageDocument = {
+  deliveryId: string;
+  isCorrection: boolean;
+  /** Null when the document has no link of its own. */
+  ownLinkLabel: ThirdPartyLabel | null;
+};
 
-type MessageOptions = { language: Language; professionalName: string; isCorrection: boolean };
+export type Message = {
+  id: string;
+  language: Language;
+  professionalName: string;
+  documents: MessageDocument[];
+};
+
+type MessageTexts = {
+  url: string;
+  subject: string;
+  emailText: string;
+  smsText: string;
+  shareText: string;
+};
 
 const WORDING = {
   en: {
     document: "a document",
     correctedDocument: "a corrected document",
+    documents: "documents",
     formatSubject: (sender: string, document: string) => `${sender} sent you ${document}`,
     formatSms: (sender: string, document: string) => `${sender} sent you ${document}`,
-    openHere: "through Rubrica. Open it here:",
-    correction: "This correction replaces the earlier version, which is no longer valid.",
+    openOne: "through Rubrica. Open it here:",
+    openMany: "through Rubrica. Open them here:",
+    correctionOfOne: "This correction replaces the earlier version, which is no longer valid.",
+    correctionAmongMany:
+      "They include a correction. The earlier version that it replaces is no longer valid.",
+    ownLinks:
+      "That link shows everything, so do not forward it or this message. To pass on one document, copy only its own link, which shows nothing else:",
+    ownLinksInSms: "To pass on one document, copy only its own link:",
+    labels: { certificate: "Certificate", declaration: "Declaration", letter: "Letter" },
     question:
       "You will be asked one question to confirm that it is you. This link is personal and works for one year.",
     unexpected: "If you were not expecting this message, you can ignore it.",
@@ -19,37 +48,81 @@ const WORDING = {
   "pt-BR": {
     document: "um documento",
     correctedDocument: "um documento corrigido",
+    documents: "documentos",
     formatSubject: (sender: string, document: string) => `${sender} enviou ${document} para você`,
     formatSms: (sender: string, document: string) => `${sender} enviou ${document}`,
-    openHere: "pelo Rubrica. Abra aqui:",
-    correction: "Esta correção substitui a versão anterior, que não é mais válida.",
+    openOne: "pelo Rubrica. Abra aqui:",
+    openMany: "pelo Rubrica. Abra aqui:",
+    correctionOfOne: "Esta correção substitui a versão anterior, que não é mais válida.",
+    correctionAmongMany:
+      "Há uma correção entre eles. A versão anterior, que ela substitui, não é mais válida.",
+    ownLinks:
+      "Esse link mostra tudo, então não o encaminhe, nem esta mensagem. Para repassar um documento, copie só o link dele, que não mostra mais nada:",
+    ownLinksInSms: "Para repassar um documento, copie apenas o link dele:",
+    labels: { certificate: "Atestado", declaration: "Declaração", letter: "Carta" },
     question:
       "Faremos uma pergunta para confirmar que é você. Este link é pessoal e vale por um ano.",
     unexpected: "Se você não esperava esta mensagem, pode ignorá-la.",
   },
 };
 
-/** A message may reach the wrong person, so it names only the professional. */
-export function buildDeliveryMessage(
-  { language, professionalName, isCorrection }: MessageOptions,
-  link: string,
-): DeliveryMessage {
+function describeContents({ language, documents }: Message): {
+  contents: string;
+  invitation: string;
+  correctionNote: string | null;
+} {
   const wording = WORDING[language];
-  const document = isCorrection ? wording.correctedDocument : wording.document;
-  const sender = isolateDirection(professionalName);
-  const subject = wording.formatSubject(sender, document);
+  const hasCorrection = documents.some(({ isCorrection }) => isCorrection);
+  if (documents.length > 1) {
+    return {
+      contents: `${documents.length} ${wording.documents}`,
+      invitation: wording.openMany,
+      correctionNote: hasCorrection ? wording.correctionAmongMany : null,
+    };
+  }
   return {
-    subject,
-    emailText: joinParts(
-      [
-        `${subject} ${wording.openHere}`,
-        link,
-        isCorrection && wording.correction,
-        wording.question,
-        wording.unexpected,
-      ],
-      "\n\n",
-    ),
-    smsText: `${wording.formatSms(sender, document)}: ${link}`,
+    contents: hasCorrection ? wording.correctedDocument : wording.document,
+    invitation: wording.openOne,
+    correctionNote: hasCorrection ? wording.correctionOfOne : null,
   };
+}
+
+/** A message may reach the wrong person, so it names only the professional. */
+export function buildMessageTexts(
+  message: Message,
+  { publicUrl, appSecret }: ServerContext["settings"],
+): MessageTexts {
+  const wording = WORDING[message.language];
+  const { contents, invitation, correctionNote } = describeContents(message);
+  const sender = isolateDirection(message.professionalName);
+  const subject = wording.formatSubject(sender, contents);
+
+  const url = `${publicUrl}/d/${deriveLinkToken(message.id, appSecret)}`;
+  const ownLinkLines = message.documents.flatMap(({ deliveryId, ownLinkLabel }) =>
+    ownLinkLabel
+      ? `${wording.labels[ownLinkLabel]}: ${publicUrl}/d/${deriveOwnLinkToken(deliveryId, appSecret)}`
+      : [],
+  );
+  const hasOwnLinks = ownLinkLines.length > 0;
+
+  const shareText = joinParts(
+    [
+      `${subject} ${invitation}`,
+      url,
+      correctionNote,
+      wording.question,
+      hasOwnLinks && wording.ownLinks,
+      ...ownLinkLines,
+    ],
+    "\n\n",
+  );
+  const smsText = joinParts(
+    [
+      `${wording.formatSms(sender, contents)}: ${url}`,
+      hasOwnLinks && wording.ownLinksInSms,
+      ...ownLinkLines,
+    ],
+    "\n",
+  );
+  return { url, subject, emailText: `${shareText}\n\n${wording.unexpected}`, smsText, shareText };
 }

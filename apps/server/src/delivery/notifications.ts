@@ -6,7 +6,7 @@ import type { DeliveryTables } from "../db/tables/delivery";
 import type { Tenant } from "../db/tenantScope";
 
 /** Covers the largest batch: 20 documents on two channels. */
-const MAX_EVENT_COUNT = 40;
+const MAX_ROW_COUNT = 40;
 const ACTIVITY_WINDOW_HOURS = 24;
 
 type DeliveryState = Pick<
@@ -20,7 +20,7 @@ function getEventType(delivery: DeliveryState): DeliveryEvent["type"] | null {
   return delivery.status === "queued" || delivery.status === "shared" ? null : delivery.status;
 }
 
-/** The latest event of each recent delivery. It has no cursor, which a late commit could slip behind. */
+/** The latest event of each recent message. It has no cursor, which a late commit could slip behind. */
 export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActivity> {
   const rows = await tenant.db
     .selectFrom("deliveries")
@@ -29,6 +29,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
     .select([
       "deliveries.id",
       "deliveries.status",
+      "message_id",
       "document_id",
       "channel",
       "failure_reason",
@@ -40,12 +41,18 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
     .where("documents.professional_id", "=", tenant.professionalId)
     .where("patients.professional_id", "=", tenant.professionalId)
     .where("last_event_at", ">", subHours(tenant.now, ACTIVITY_WINDOW_HOURS))
+    // A cancellation is the professional's own act, and the rest of its message still leaves.
+    .where("error_type", "is distinct from", "document_cancelled")
     .orderBy("last_event_at", "desc")
-    .orderBy("deliveries.id", "desc")
-    .limit(MAX_EVENT_COUNT)
+    .orderBy("message_id", "desc")
+    .orderBy("document_index")
+    .limit(MAX_ROW_COUNT)
     .execute();
 
-  const events = rows.flatMap((row) => {
+  const latestRows = rows.filter(
+    (row, index) => rows.findIndex((other) => other.message_id === row.message_id) === index,
+  );
+  const events = latestRows.flatMap((row) => {
     const type = getEventType(row);
     if (!type) return [];
     return {

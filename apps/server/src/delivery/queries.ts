@@ -4,6 +4,7 @@ import type { Expression, Selectable, SelectQueryBuilder, ShallowDehydrateObject
 import { formatDeliveryError } from "../common/deliveryErrors";
 import type { Database } from "../db/database";
 import type { Tenant, TenantReader } from "../db/tenantScope";
+import { clearSendProblems, recordFailedSends } from "./sendProblems";
 
 const DELIVERY_COLUMNS = [
   "id",
@@ -61,8 +62,9 @@ export async function listDeliveries(tenant: Tenant, documentId: string): Promis
   return rows.map((row) => toDelivery(row, tenant.language));
 }
 
-/** The caller holds the document's lock. */
-export async function failQueuedDeliveries(tenant: Tenant, documentId: string): Promise<void> {
+/** For a cancelled document. The others of its message still leave. The caller holds the patient's lock. */
+export async function withdrawDeliveries(tenant: Tenant, documentId: string): Promise<void> {
+  await clearSendProblems(tenant, [documentId]);
   await tenant.db
     .updateTable("deliveries")
     .set({
@@ -93,7 +95,7 @@ export async function revokeLinks(
     .where("document_id", "in", documentIds)
     .where("destination", "=", oldDestination);
 
-  await Promise.all([
+  const [, failedRows] = await Promise.all([
     update.set({ link_status: "revoked" }).where("link_status", "=", "active").execute(),
     update
       .set({
@@ -102,6 +104,11 @@ export async function revokeLinks(
         last_event_at: tenant.now,
       })
       .where("status", "=", "queued")
+      .returning("id")
       .execute(),
   ]);
+  await recordFailedSends(
+    tenant,
+    failedRows.map(({ id }) => id),
+  );
 }

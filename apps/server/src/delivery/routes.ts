@@ -8,7 +8,7 @@ export const deliveryRoutes: Routes = async (app) => {
     "/deliveries/activity",
     {
       schema: {
-        summary: "List the latest event of each recent delivery",
+        summary: "List the latest event of each recent message",
         response: { 200: deliveryActivitySchema },
       },
     },

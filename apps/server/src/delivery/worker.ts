@@ -9,7 +9,7 @@ import {
   claimNextDelivery,
   listExpiredClaims,
   releaseExpiredClaims,
-  type ClaimedDelivery,
+  type ClaimedMessage,
 } from "./claims";
 import { recordOutcome } from "./outcomes";
 
@@ -23,26 +23,26 @@ const CLAIM_GRACE_PERIOD_MS = 20_000;
 /** Holds the outcome through a database outage, so that an accepted message is not sent again. */
 async function runDelivery(
   context: ServerContext,
-  delivery: ClaimedDelivery,
+  message: ClaimedMessage,
   signal: AbortSignal,
 ): Promise<void> {
-  const outcome = await attemptDelivery(context, delivery);
+  const outcome = await attemptDelivery(context, message);
   for (;;) {
     try {
-      return await runAsProfessional(context, delivery.professionalId, (tenant) =>
-        recordOutcome(tenant, delivery, outcome),
+      return await runAsProfessional(context, message.professionalId, (tenant) =>
+        recordOutcome(tenant, message, outcome),
       );
     } catch (error) {
       if (signal.aborted) throw error;
-      logDeliveryError(context, delivery, error);
+      logDeliveryError(context, message, error);
       await sleepUnlessAborted(RECORD_RETRY_DELAY_MS, signal);
     }
   }
 }
 
-function logDeliveryError(context: ServerContext, delivery: ClaimedDelivery, error: unknown): void {
+function logDeliveryError(context: ServerContext, message: ClaimedMessage, error: unknown): void {
   context.logger.error(
-    { deliveryId: delivery.id, error: describeErrorForLog(error) },
+    { messageId: message.id, error: describeErrorForLog(error) },
     "Delivery outcome was not recorded",
   );
 }
@@ -60,11 +60,11 @@ async function runChannel(
     async () => {
       if (runningSends.size >= MAX_CONCURRENT_SENDS_PER_CHANNEL) return Promise.race(runningSends);
 
-      const delivery = await claimNextDelivery(context.ownerDb, channel);
-      if (!delivery) return waitForQueuedDelivery(context, signal);
+      const message = await claimNextDelivery(context.ownerDb, channel);
+      if (!message) return waitForQueuedDelivery(context, signal);
 
-      const send = runDelivery(context, delivery, signal)
-        .catch((error: unknown) => logDeliveryError(context, delivery, error))
+      const send = runDelivery(context, message, signal)
+        .catch((error: unknown) => logDeliveryError(context, message, error))
         .finally(() => runningSends.delete(send));
       runningSends.add(send);
     },
@@ -89,9 +89,9 @@ async function recoverAbandonedDeliveries(
   { ownerDb }: ServerContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const deliveryIds = await listExpiredClaims(ownerDb);
+  const messageIds = await listExpiredClaims(ownerDb);
   await sleepUnlessAborted(CLAIM_GRACE_PERIOD_MS, signal);
-  if (!signal.aborted) await releaseExpiredClaims(ownerDb, deliveryIds);
+  if (!signal.aborted) await releaseExpiredClaims(ownerDb, messageIds);
 }
 
 /** Sends the queued deliveries until `signal` aborts, then finishes those in progress. */

@@ -2,6 +2,7 @@ import { MAX_WRONG_ANSWER_COUNT } from "@rubrica/clinical/deliveries";
 import { sql, type RawBuilder } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { getLinkCutoff } from "./links";
+import { recordLockedSends } from "./sendProblems";
 
 // All of a patient's links take the same answer, so they share one limit: the sum of their counts.
 // Each function expects the caller to hold the patient's lock.
@@ -34,8 +35,16 @@ export async function recordWrongAnswer(
     .where("id", "=", deliveryId)
     .execute();
   const remainingCount = await countRemainingAnswers(tenant, patientId);
-  if (remainingCount === 0)
-    await update.set({ link_status: "locked", last_event_at: tenant.now }).execute();
+  if (remainingCount === 0) {
+    const lockedRows = await update
+      .set({ link_status: "locked", last_event_at: tenant.now })
+      .returning("id")
+      .execute();
+    await recordLockedSends(
+      tenant,
+      lockedRows.map(({ id }) => id),
+    );
+  }
   return remainingCount;
 }
 

@@ -4,7 +4,8 @@ import { sql } from "kysely";
 import { untrackDocument } from "../answers/requestTracking";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { failQueuedDeliveries } from "../delivery/queries";
+import { withdrawDeliveries } from "../delivery/queries";
+import { lockPatient } from "../patients/queries";
 import { getDocument, lockDocument } from "./queries";
 
 type ReasonColumns = { cancel_reason: string } | { replacement_code: string };
@@ -27,7 +28,7 @@ async function markCancelled(tenant: Tenant, id: string, reason: ReasonColumns):
     .where("id", "=", id)
     .execute();
   await untrackDocument(tenant, id);
-  await failQueuedDeliveries(tenant, id);
+  await withdrawDeliveries(tenant, id);
 }
 
 /** A repeat with the same `reason` is a retry, and returns the cancelled document. */
@@ -36,6 +37,7 @@ export async function cancelDocument(
   id: string,
   reason: string,
 ): Promise<ClinicalDocument> {
+  await lockPatient(tenant, (await getDocument(tenant, id)).patientId);
   const document = await lockDocument(tenant, id);
   if (document.cancelReason === reason) return document;
   if (document.status === "cancelled") {

@@ -1,5 +1,4 @@
 import { createPageSchema, idParamsSchema } from "@rubrica/clinical/common";
-import { sendDocumentSchema } from "@rubrica/clinical/deliveries";
 import {
   batchPreviewQuerySchema,
   batchPreviewSchema,
@@ -22,12 +21,13 @@ import { issueDocuments } from "./issue";
 import { listDocuments } from "./listDocuments";
 import { previewDocuments } from "./preview";
 import { getDocument } from "./queries";
-import { sendDocument } from "./send";
+import { sendRoutes } from "./sendRoutes";
 import { rewordDocument, rewordDocuments } from "./storedReplies";
 
 export const documentRoutes: Routes = async (app, { context }) => {
   const { publicUrl } = context.settings;
   const response = { 200: documentSchema };
+  await app.register(sendRoutes, { context });
 
   app.get(
     "/documents",
@@ -124,26 +124,6 @@ export const documentRoutes: Routes = async (app, { context }) => {
           rewordDocuments,
         ),
       };
-    },
-  );
-
-  app.post(
-    "/documents/:id/send",
-    {
-      schema: {
-        summary: "Send or resend a document's link to its patient",
-        params: idParamsSchema,
-        body: sendDocumentSchema,
-        response: { 200: documentSchema },
-      },
-    },
-    async (request) => {
-      const document = await request.runOnceAsTenant(
-        (tenant) => sendDocument(tenant, context, request.params.id, request.body.channels),
-        rewordDocument,
-      );
-      context.events.emit("deliveryQueued");
-      return document;
     },
   );
 

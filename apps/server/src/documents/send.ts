@@ -1,76 +1,50 @@
-import { randomUUID } from "node:crypto";
 import { createLocalized } from "@rubrica/clinical/common";
 import {
   describeChannelProblem,
   MAX_RESENDS_PER_DAY,
   resolveChannelTarget,
-  type Channel,
 } from "@rubrica/clinical/deliveries";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { ClinicalDocument, SendBatchRequest } from "@rubrica/clinical/documents";
 import { subHours } from "date-fns/subHours";
-import { ApiError, createConflictError, createValidationError } from "../common/errors";
+import { ApiError, createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
 import type { Tenant } from "../db/tenantScope";
-import { deriveLinkHash } from "../delivery/links";
-import { listDeliveries } from "../delivery/queries";
+import { insertMessage, listSendRows, type SendRow } from "../delivery/insertMessage";
+import { clearSendProblems } from "../delivery/sendProblems";
 import { resetWrongAnswers } from "../delivery/wrongAnswers";
-import { lockPatient } from "../patients/queries";
-import { getDocument, lockDocument } from "./queries";
+import { getDocuments, lockSendableDocuments } from "./sendableDocuments";
 
-function assertSendable({ status }: ClinicalDocument): void {
-  if (status === "draft")
-    throw createConflictError("not_issued", {
-      en: "Issue this document before sending it.",
-      "pt-BR": "Emita este documento antes de enviá-lo.",
-    });
-  if (status === "cancelled")
-    throw createConflictError("cancelled", {
-      en: "A cancelled document cannot be sent.",
-      "pt-BR": "Um documento cancelado não pode ser enviado.",
-    });
-}
-
-/** Throws a 429 past the resend limit. The document's lock serialises concurrent callers. */
-async function allocateSendIndex(tenant: Tenant, documentId: string): Promise<number> {
-  const sends = await tenant.db
-    .selectFrom("deliveries")
-    .select(["send_index", "created_at"])
-    .distinctOn("send_index")
-    .where("professional_id", "=", tenant.professionalId)
-    .where("document_id", "=", documentId)
-    .execute();
-
-  const windowStart = subHours(tenant.now, 24);
-  const recentResends = sends.filter(
-    (send) => send.send_index > 0 && send.created_at > windowStart,
+/** The first send is no resend, and neither is a shared link. Both channels count once. */
+function assertWithinResendLimit(documentRows: SendRow[], now: Date): void {
+  const sentRows = documentRows.filter(({ channel }) => channel !== "share");
+  const firstSendIndex = Math.min(...sentRows.map((row) => row.send_index));
+  const recentRows = sentRows.filter(
+    (row) => row.send_index > firstSendIndex && row.created_at > subHours(now, 24),
   );
-  if (recentResends.length >= MAX_RESENDS_PER_DAY) {
+  if (new Set(recentRows.map((row) => row.send_index)).size >= MAX_RESENDS_PER_DAY) {
     throw new ApiError(429, {
       code: "resend_limit",
       message: {
-        en: `A document can be resent ${MAX_RESENDS_PER_DAY} times in 24 hours. Try again later, or share the PDF.`,
-        "pt-BR": `Um documento pode ser reenviado ${MAX_RESENDS_PER_DAY} vezes em 24 horas. Tente mais tarde ou compartilhe o PDF.`,
+        en: `A document can be resent ${MAX_RESENDS_PER_DAY} times in 24 hours. Try again later, or share its link or PDF.`,
+        "pt-BR": `Um documento pode ser reenviado ${MAX_RESENDS_PER_DAY} vezes em 24 horas. Tente mais tarde ou compartilhe o link ou o PDF.`,
       },
     });
   }
-  return sends.length;
 }
 
-/** Queues one delivery for each channel. */
-export async function sendDocument(
+/** Queues one message for each channel, with all the documents or none. */
+export async function sendDocuments(
   tenant: Tenant,
   { settings, sms }: ServerContext,
-  documentId: string,
-  channels: Channel[],
-): Promise<ClinicalDocument> {
-  // The patient is locked before the document, and only an issued document's patient is fixed.
-  const unlockedDocument = await getDocument(tenant, documentId);
-  assertSendable(unlockedDocument);
-  const patient = await lockPatient(tenant, unlockedDocument.patientId);
-  const document = await lockDocument(tenant, documentId);
-  assertSendable(document);
-  const sendIndex = await allocateSendIndex(tenant, documentId);
-  await resetWrongAnswers(tenant, patient.id);
+  { documentIds, channels }: SendBatchRequest,
+): Promise<ClinicalDocument[]> {
+  const { patient, documents } = await lockSendableDocuments(tenant, documentIds);
+  const ids = documents.map(({ id }) => id);
+  const earlierRows = await listSendRows(tenant, documents);
+  for (const id of ids) {
+    const documentRows = earlierRows.filter((row) => row.document_id === id);
+    assertWithinResendLimit(documentRows, tenant.now);
+  }
 
   for (const channel of new Set(channels)) {
     const { destination, problem } = resolveChannelTarget(channel, patient, sms !== null);
@@ -78,23 +52,14 @@ export async function sendDocument(
       const message = createLocalized((language) => describeChannelProblem(problem, language));
       throw createValidationError({ channels: message });
     }
-
-    const id = randomUUID();
-    await tenant.db
-      .insertInto("deliveries")
-      .values({
-        professional_id: tenant.professionalId,
-        id,
-        document_id: documentId,
-        message_id: id,
-        send_index: sendIndex,
-        channel,
-        destination,
-        link_hash: deriveLinkHash(id, settings.appSecret),
-        created_at: tenant.now,
-        last_event_at: tenant.now,
-      })
-      .execute();
+    await insertMessage(tenant, settings.appSecret, {
+      channel,
+      destination,
+      documents,
+      earlierRows,
+    });
   }
-  return { ...document, deliveries: await listDeliveries(tenant, documentId) };
+  await resetWrongAnswers(tenant, patient.id);
+  await clearSendProblems(tenant, ids);
+  return getDocuments(tenant, ids);
 }

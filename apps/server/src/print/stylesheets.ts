@@ -134,3 +134,11 @@ export function createPrintoutStylesheet(language: Language, footerText: string)
 }
 `;
 }
+
+/** Gives the element `elementId` printed pages of its own, with `footerText` in their footer. */
+export function createFooterRule(elementId: string, footerText: string): string {
+  return `
+#${elementId} { page: ${elementId}; }
+@page ${elementId} { @bottom-left { content: ${toCssString(footerText)}; } }
+`;
+}

@@ -3,6 +3,8 @@ import type { Localized } from "@rubrica/clinical/common";
 const ENGLISH_LABELS = {
   identityTitle: "Confirm that it is you",
   sentYouADocument: "sent you a document. Answer one question to open it.",
+  formatSentYouDocuments: (count: number) =>
+    `sent you ${count} documents. Answer one question to open them.`,
   questions: {
     birthYearOrPhone: "The patient's year of birth, or the last 4 digits of their phone number",
     birthYear: "The patient's year of birth",
@@ -14,9 +16,14 @@ const ENGLISH_LABELS = {
   },
   remainingAttempts: "Tries left",
   openDocument: "Open document",
+  openDocuments: "Open documents",
+  openAlone: "Open on its own",
+  yourDocuments: "Your documents",
+  formatPosition: (position: number, count: number) => `Document ${position} of ${count}`,
   downloadPdf: "Download PDF",
   printHint: "You can print this page from your browser's menu.",
   cancelledLink: {
+    allTitle: "These documents were cancelled",
     issuedBy: "This document was issued by",
     withdrawn: {
       explanation: "It was cancelled and is no longer valid.",
@@ -76,6 +83,8 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
   "pt-BR": {
     identityTitle: "Confirme que é você",
     sentYouADocument: "enviou um documento para você. Responda a uma pergunta para abri-lo.",
+    formatSentYouDocuments: (count) =>
+      `enviou ${count} documentos para você. Responda a uma pergunta para abri-los.`,
     questions: {
       birthYearOrPhone:
         "Ano de nascimento do paciente ou os 4 últimos dígitos do telefone cadastrado",
@@ -88,9 +97,14 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     },
     remainingAttempts: "Tentativas restantes",
     openDocument: "Abrir documento",
+    openDocuments: "Abrir documentos",
+    openAlone: "Abrir só este",
+    yourDocuments: "Seus documentos",
+    formatPosition: (position, count) => `Documento ${position} de ${count}`,
     downloadPdf: "Baixar PDF",
     printHint: "Você pode imprimir esta página pelo menu do navegador.",
     cancelledLink: {
+      allTitle: "Estes documentos foram cancelados",
       issuedBy: "Este documento foi emitido por",
       withdrawn: {
         explanation: "Ele foi cancelado e não é mais válido.",

@@ -1,44 +1,53 @@
 import type { CalendarDate, Language } from "@rubrica/clinical/common";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { DocumentType } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
 import { createNotFoundError } from "../common/errors";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { getLinkCutoff } from "../delivery/links";
+import { clearSendProblems } from "../delivery/sendProblems";
 import {
   countRemainingAnswers,
   recordWrongAnswer,
   resetWrongAnswers,
 } from "../delivery/wrongAnswers";
-import { lockDocument } from "../documents/queries";
 import { lockPatient } from "../patients/queries";
 
-export type Link = {
-  linkHash: Buffer;
+export type LinkedDocument = {
   deliveryId: string;
-  professionalId: string;
   documentId: string;
-  patientId: string;
-  /** False for an SMS link, because whoever receives a misdirected SMS knows that number. */
-  acceptsPhoneDigits: boolean;
-  status: "active" | "locked" | "revoked" | "expired";
-  openedAt: Date | null;
+  type: DocumentType;
   cancelledDate: CalendarDate | null;
   /** True when a corrected version was issued in place of the document. */
   isReplaced: boolean;
+};
+
+export type Link = {
+  linkHash: Buffer;
+  professionalId: string;
+  patientId: string;
+  /** The delivery that counts this link's wrong answers. */
+  deliveryId: string;
+  /** Only for an e-mailed link: whoever receives a misdirected SMS or chat message knows that number. */
+  acceptsPhoneDigits: boolean;
+  status: "active" | "locked" | "revoked" | "expired";
   professionalName: string;
   language: Language;
+  /** In their message's order. A document's own link has that one alone. */
+  documents: LinkedDocument[];
 };
 
 export type AnswerProblem = { type: "malformed" | "wrong"; remainingCount: number };
 
-type AnswerResult =
-  | { isAdmitted: true; document: ClinicalDocument }
-  | { isAdmitted: false; link: Link; problem: AnswerProblem | null };
+type AnswerResult = { isAdmitted: boolean; link: Link; problem: AnswerProblem | null };
+
+export function listValidDocuments({ documents }: Link): LinkedDocument[] {
+  return documents.filter(({ cancelledDate }) => !cancelledDate);
+}
 
 export async function getLink(db: Db, linkHash: Buffer, now: Date): Promise<Link> {
-  const row = await db
+  const rows = await db
     .selectFrom("deliveries")
     .innerJoin("documents", "documents.id", "deliveries.document_id")
     .whereRef("documents.professional_id", "=", "deliveries.professional_id")
@@ -49,22 +58,24 @@ export async function getLink(db: Db, linkHash: Buffer, now: Date): Promise<Link
       "deliveries.professional_id as professionalId",
       "deliveries.created_at as createdAt",
       "document_id as documentId",
+      "documents.type",
       "patient_id as patientId",
       sql<boolean>`channel = 'email' AND phone IS NOT NULL`.as("acceptsPhoneDigits"),
       "link_status as status",
-      "opened_at as openedAt",
       "cancelled_date as cancelledDate",
       sql<boolean>`replaced_by_id IS NOT NULL`.as("isReplaced"),
       sql<string>`printout -> 'issuer' ->> 'name'`.as("professionalName"),
       sql<Language>`printout ->> 'language'`.as("language"),
     ])
-    .where("link_hash", "=", linkHash)
-    .executeTakeFirst();
-  if (!row) throw createNotFoundError("link");
+    .where(({ or, eb }) => or([eb("link_hash", "=", linkHash), eb("own_link_hash", "=", linkHash)]))
+    .orderBy("document_index")
+    .execute();
+  // A cancelled document's row counts no wrong answers and is not locked, so another one leads.
+  const leadingRow = rows.find(({ cancelledDate }) => !cancelledDate) ?? rows[0];
+  if (!leadingRow) throw createNotFoundError("link");
 
-  const { createdAt, ...link } = row;
-  const isExpired = createdAt < getLinkCutoff(now);
-  return { ...link, linkHash, status: isExpired ? "expired" : link.status };
+  const status = leadingRow.createdAt < getLinkCutoff(now) ? "expired" : leadingRow.status;
+  return { ...leadingRow, linkHash, status, documents: rows };
 }
 
 function isCorrectAnswer(answer: string, link: Link, patient: Patient): boolean {
@@ -72,33 +83,40 @@ function isCorrectAnswer(answer: string, link: Link, patient: Patient): boolean 
   return link.acceptsPhoneDigits && answer === patient.phone?.slice(-4);
 }
 
-async function recordFirstView(tenant: Tenant, link: Link): Promise<void> {
-  await tenant.db
-    .updateTable("deliveries")
-    .set({ opened_at: tenant.now, last_event_at: tenant.now })
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", link.deliveryId)
-    .execute();
+async function recordView(tenant: Tenant, documents: LinkedDocument[]): Promise<void> {
+  const documentIds = documents.map(({ documentId }) => documentId);
   await tenant.db
     .updateTable("documents")
     .set({ status: "viewed" })
     .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", link.documentId)
+    .where("id", "in", documentIds)
     .where("status", "in", ["issued", "sent"])
     .execute();
+  await tenant.db
+    .updateTable("deliveries")
+    .set({ opened_at: tenant.now, last_event_at: tenant.now })
+    .where("professional_id", "=", tenant.professionalId)
+    .where(
+      "id",
+      "in",
+      documents.map(({ deliveryId }) => deliveryId),
+    )
+    .where("opened_at", "is", null)
+    .execute();
+  await clearSendProblems(tenant, documentIds);
 }
 
 /** A refusal is returned and not thrown, because the wrong-answer count must commit. */
 export async function checkAnswer(
   tenant: Tenant,
-  { patientId, documentId, linkHash }: Link,
+  { patientId, linkHash }: Link,
   typedAnswer: string,
 ): Promise<AnswerResult> {
-  // The link is read again under these locks, which serialise the patient's answers and a cancel.
+  // The link is read again under this lock, which serialises the patient's answers and a cancel.
   const patient = await lockPatient(tenant, patientId);
-  const document = await lockDocument(tenant, documentId);
   const link = await getLink(tenant.db, linkHash, tenant.now);
-  if (link.status !== "active" || link.cancelledDate)
+  const validDocuments = listValidDocuments(link);
+  if (link.status !== "active" || validDocuments.length === 0)
     return { isAdmitted: false, link, problem: null };
 
   const answer = typedAnswer.normalize("NFKC").replace(/[\s.-]/g, "");
@@ -114,6 +132,6 @@ export async function checkAnswer(
   }
 
   await resetWrongAnswers(tenant, patientId);
-  if (!link.openedAt) await recordFirstView(tenant, link);
-  return { isAdmitted: true, document };
+  await recordView(tenant, validDocuments);
+  return { isAdmitted: true, link, problem: null };
 }

@@ -4,9 +4,9 @@ import { z } from "zod";
 import { hashToken } from "../common/tokens";
 import type { Routes } from "../context";
 import { sendDownload } from "../files/downloads";
-import { getDocumentPdf } from "../print/documentPdfs";
 import { checkAnswer, getLink } from "./linkAccess";
-import { buildDocumentPage, buildLinkPage } from "./linkPages";
+import { getLinkContents, type LinkResponse } from "./linkContents";
+import { buildLinkPage } from "./linkPages";
 import { HTML_RESPONSE, sendErrorPage, sendPage } from "./responses";
 import { runForVisitor } from "./runForVisitor";
 import { verificationRoutes } from "./verificationRoutes";
@@ -15,6 +15,8 @@ const tokenParamsSchema = z.object({ token: z.string() });
 const answerFormSchema = z.object({
   answer: z.string().default(""),
   format: z.enum(["html", "pdf"]).default("html"),
+  /** Chooses one of the link's documents, from 0. */
+  documentIndex: z.coerce.number().int().min(0).optional(),
 });
 
 export const publicPageRoutes: Routes = async (app, { context }) => {
@@ -46,23 +48,21 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
     {
       schema: {
         ...HTML_RESPONSE,
-        summary: "Check the patient's answer and return the document, as a page or a PDF",
+        summary: "Check the patient's answer and return the documents as a page, or one as a PDF",
         consumes: ["application/x-www-form-urlencoded"],
         params: tokenParamsSchema,
         body: answerFormSchema,
       },
     },
     async (request, reply) => {
-      const { answer, format } = request.body;
       const link = await getLink(ownerDb, hashToken(request.params.token), clock.now());
       const visit = { context, reply, professionalId: link.professionalId };
-      const response = await runForVisitor(visit, async (tenant) => {
-        const result = await checkAnswer(tenant, link, answer);
+      const response = await runForVisitor<LinkResponse>(visit, async (tenant) => {
+        const result = await checkAnswer(tenant, link, request.body.answer);
         if (!result.isAdmitted) return { page: buildLinkPage(result.link, result.problem) };
-        if (format === "pdf") return { pdf: await getDocumentPdf(tenant, result.document) };
-        return { page: await buildDocumentPage(tenant, result.document, answer) };
+        return getLinkContents(tenant, result.link, request.body);
       });
-      return response.pdf
+      return "pdf" in response
         ? sendDownload(context, reply, response.pdf)
         : sendPage(reply, response.page);
     },

@@ -15,6 +15,7 @@ main { max-width: 440px; margin: 5vh auto 0; }
 .card, form { display: grid; gap: 14px; }
 .card { padding: 24px 20px; border: 1px solid var(--border); border-radius: 22px; background: white; }
 h1 { font-size: 1.4em; line-height: 1.25; }
+.card > h2 { font-size: 1.1em; }
 label, dd, .error { font-weight: 700; }
 input {
   width: 100%; min-height: 54px; padding: 0 16px; border: 1px solid var(--secondary); border-radius: 14px;
@@ -36,4 +37,20 @@ export const DOCUMENT_PAGE_STYLESHEET = `${CONTROL_STYLESHEET}
   .printout { padding: clamp(16px, 5vw, 60px); border: 1px solid var(--border); border-radius: 14px; background: white; }
 }
 @media print { .toolbar { display: none; } }
+`;
+
+/** Added to the printouts' stylesheet, on the page of a link with several documents. */
+export const DOCUMENT_LIST_STYLESHEET = `${DOCUMENT_PAGE_STYLESHEET}
+nav, .withdrawn { padding: 20px 16px; border: 1px solid var(--border); border-radius: 14px; background: white; }
+nav h1 { font-size: 1.4em; line-height: 1.25; }
+nav ol { margin-top: 8px; padding-left: 1.9em; }
+nav a { display: block; padding: 10px 0; color: var(--primary); font-weight: 700; }
+.position { margin-bottom: 8px; padding-top: 28px; }
+.toolbar form { display: flex; flex-wrap: wrap; gap: 8px; }
+.toolbar button { padding: 0 16px; }
+.toolbar h2, .withdrawn h2 { width: 100%; font-size: 1.1em; }
+.outlined { border: 1px solid var(--primary); background: white; color: var(--primary); }
+.withdrawn { display: grid; gap: 12px; border-color: var(--danger); }
+.withdrawn h2 { color: var(--danger); }
+@media print { nav, .position { display: none; } .document + .document { break-before: page; } }
 `;

@@ -19,6 +19,7 @@ export * from "./limits";
 export * from "./medicineChange";
 export * from "./requests";
 export * from "./sending";
+export * from "./thirdParties";
 export * from "./validateWithSchema";
 export * from "./types/formatDayCount";
 export { extractIssuedPrescriptionFacts } from "./types/prescription";

@@ -1,6 +1,7 @@
 import type { Profession } from "../accounts";
 import type { LocalizedFieldErrors, Language, Localized } from "../common";
 import type { Condition } from "../conditions";
+import type { ThirdPartyLabel } from "../deliveries";
 import type { DocumentContext, PrintoutBlock } from "../printouts";
 import type { FieldValue, GeneralContent } from "./content";
 import type { GeneralFacts } from "./facts";
@@ -118,6 +119,8 @@ export type KindDefinition<Key extends string = string> = {
   excerptKeys?: readonly NoInfer<Key>[];
   /** True when the patient or their guardian signs it too. */
   takesPatientSignature?: boolean;
+  /** For a kind that the patient hands to a third party. It gets a link of its own, labelled so. */
+  getThirdPartyLabel?(content: GeneralContent): ThirdPartyLabel | null;
   /** Null entries are empty sections, which do not print. */
   buildBlocks(
     values: PrintedValues<NoInfer<Key>>,

@@ -115,6 +115,7 @@ function formatLeaveSummary(
 }
 
 export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> = {
+  getThirdPartyLabel: () => "certificate",
   fieldNames: [
     "certificateDays",
     "rejectedDaysText",

@@ -4,6 +4,7 @@ import {
   describeGeneralFacts,
   extractGeneralFacts,
   generalContentSchema,
+  getKindDefinition,
   validateGeneralDocument,
   validateGeneralTemplate,
 } from "../../generalDocuments";
@@ -24,6 +25,7 @@ export const TYPE_DEFINITIONS: Record<DocumentType, TypeDefinition> = {
     build: buildGeneralDocument,
     extractFacts: extractGeneralFacts,
     describe: describeGeneralFacts,
+    getThirdPartyLabel: (body) => getKindDefinition(body.kind).getThirdPartyLabel?.(body) ?? null,
     buildSearchText: buildGeneralSearchText,
   },
 };

@@ -1,4 +1,5 @@
 import type { Language, LocalizedFieldErrors } from "../../common";
+import type { ThirdPartyLabel } from "../../deliveries";
 import type { GeneralContent } from "../../generalDocuments";
 import type { DocumentContext, PrintoutBlock } from "../../printouts";
 import type { DocumentBody } from "../body";
@@ -23,6 +24,8 @@ export type TypeDefinition<Facts = DocumentFacts> = {
   build(body: DocumentBody, context: DocumentContext): { title: string; blocks: PrintoutBlock[] };
   extractFacts(body: DocumentBody, context?: DocumentContext): Facts;
   describe(facts: Facts, language: Language): RowText;
+  /** Gives the document a link of its own in a message that holds several. */
+  getThirdPartyLabel?(body: DocumentBody): ThirdPartyLabel | null;
   /** What a search finds, besides the label and summary. */
   buildSearchText(body: DocumentBody, context?: DocumentContext): string;
 };

@@ -23,6 +23,7 @@ export const attendance = defineKind({
     "pt-BR": "Comprova a presença, sem afastamento",
   },
   professions: ["doctor", "dentist"],
+  getThirdPartyLabel: () => "declaration",
   cards: [
     VISIT_CARD,
     {

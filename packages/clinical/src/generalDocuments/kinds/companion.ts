@@ -31,6 +31,7 @@ export const companion = defineKind({
     "pt-BR": "Para quem veio com o paciente",
   },
   professions: ["doctor"],
+  getThirdPartyLabel: () => "declaration",
   cards: [
     {
       title: { en: "Companion", "pt-BR": "Acompanhante" },

@@ -34,6 +34,7 @@ export const fitness = defineKind({
     "pt-BR": "Apto, com restrições ou inapto",
   },
   professions: ["doctor"],
+  getThirdPartyLabel: () => "certificate",
   title: { en: "Fitness statement", "pt-BR": "Atestado de avaliação de aptidão" },
   cards: [
     {

@@ -49,6 +49,7 @@ export const insurerLetter = defineKind({
     "pt-BR": "Justifique um tratamento ou exame",
   },
   professions: ["doctor"],
+  getThirdPartyLabel: () => "letter",
   title: { en: "Letter of clinical necessity", "pt-BR": "Justificativa ao plano de saúde" },
   cards: [
     {

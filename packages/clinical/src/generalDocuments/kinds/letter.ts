@@ -13,6 +13,8 @@ export const letter = defineKind({
   label: { en: "Letter", "pt-BR": "Carta" },
   description: { en: "A title and your own text", "pt-BR": "Um título e texto livre" },
   professions: ["doctor", "dentist"],
+  // With typed blanks it is a form, such as one for a school.
+  getThirdPartyLabel: ({ blanks }) => (blanks?.length ? "letter" : null),
   cards: [
     {
       title: { en: "Sections and lists", "pt-BR": "Seções e listas" },

@@ -47,6 +47,7 @@ export const report = defineKind({
     "pt-BR": "História, achados e prognóstico",
   },
   professions: ["doctor"],
+  getThirdPartyLabel: () => "letter",
   title: { en: "Clinical report", "pt-BR": "Relatório clínico" },
   cards: [
     {

@@ -43,6 +43,7 @@ export const travelLetter = defineKind({
     "pt-BR": "Medicamentos e dispositivos a levar",
   },
   professions: ["doctor"],
+  getThirdPartyLabel: () => "letter",
   cards: [
     {
       title: { en: "Journey", "pt-BR": "Viagem" },

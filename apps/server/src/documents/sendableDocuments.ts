@@ -1,0 +1,54 @@
+import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { Patient } from "@rubrica/clinical/patients";
+import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
+import type { Tenant } from "../db/tenantScope";
+import { lockPatient } from "../patients/queries";
+import { getDocument } from "./queries";
+
+function assertSendable({ status }: Pick<ClinicalDocument, "status">): void {
+  if (status === "draft")
+    throw createConflictError("not_issued", {
+      en: "Issue this document before sending it.",
+      "pt-BR": "Emita este documento antes de enviá-lo.",
+    });
+  if (status === "cancelled")
+    throw createConflictError("cancelled", {
+      en: "A cancelled document cannot be sent.",
+      "pt-BR": "Um documento cancelado não pode ser enviado.",
+    });
+}
+
+export function getDocuments(tenant: Tenant, ids: string[]): Promise<ClinicalDocument[]> {
+  return Promise.all(ids.map((id) => getDocument(tenant, id)));
+}
+
+/** Locks their one patient, which holds back a cancellation and every other change to their deliveries. */
+export async function lockSendableDocuments(
+  tenant: Tenant,
+  documentIds: string[],
+): Promise<{ patient: Patient; documents: ClinicalDocument[] }> {
+  const ids = [...new Set(documentIds)];
+  const rows = await tenant.db
+    .selectFrom("documents")
+    .select(["patient_id", "status"])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "in", ids)
+    .execute();
+  const [patientId, otherPatientId] = new Set(rows.map((row) => row.patient_id));
+  if (!patientId || rows.length < ids.length) throw createNotFoundError("document");
+  // Before the lock too, because only an issued document's patient is fixed.
+  rows.forEach(assertSendable);
+  if (otherPatientId) {
+    throw createValidationError({
+      documentIds: {
+        en: "Only one patient's documents can be sent together.",
+        "pt-BR": "Só documentos do mesmo paciente podem ser enviados juntos.",
+      },
+    });
+  }
+
+  const patient = await lockPatient(tenant, patientId);
+  const documents = await getDocuments(tenant, ids);
+  documents.forEach(assertSendable);
+  return { patient, documents };
+}
