@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { PdfSource } from "@rubrica/clinical/printouts";
+import { extractLinks } from "unpdf";
 import type { TestAccount } from "../support/apiClient";
 import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
@@ -58,6 +59,14 @@ test("a pharmacist with no JavaScript sees the whole prescription", async ({
 
   await expect(page.getByRole("article")).toContainText("Losartan");
   await page.close();
+});
+
+test("the printed address is a link in the PDF", async ({ account }) => {
+  const pdf = await printDocument(account, REFERRAL_BODY);
+
+  const { links } = await extractLinks(new Uint8Array(pdf));
+
+  expect(links).toContain(await decodePdfQr(pdf));
 });
 
 test("a referral prints Reply online, and its pages lead to the form", async ({

@@ -1,8 +1,8 @@
 import { ENGLISH_WORDS } from "./englishWords";
 
-/** URLs, e-mail addresses, UUIDs, verification codes and mmHg, which belong to no language. */
+/** URLs, e-mail addresses, UUIDs, verification codes, mmHg and the loanword “on-line”. */
 const IDENTIFIER_PATTERN =
-  /\b[a-z]+:\/\/\S+|\S+@\S+|\b[\da-f]{8}(?:-[\da-f]{4,12}){4}\b|\b[A-Z\d]{4}(?:-[A-Z\d]{4})+\b|mmHg/g;
+  /\b[a-z]+:\/\/\S+|\S+@\S+|\b[\da-f]{8}(?:-[\da-f]{4,12}){4}\b|\b[A-Z\d]{4}(?:-[A-Z\d]{4})+\b|mmHg|on-line/g;
 
 /** An unfilled placeholder, a stringified value, or a catalogue key such as `deleteSheet.title`. */
 const RAW_VALUE_PATTERN =

@@ -7,6 +7,11 @@ import { extractText, getDocumentProxy, renderPageAsImage } from "unpdf";
 /** 144 dots an inch, which is coarser than any printer. */
 const QR_RENDER_SCALE = 2;
 
+// PDF.js calls this to draw a font, and Node has it only from version 21.
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, byteLength) {
+  return this.slice(0, byteLength);
+};
+
 /** The text of each page, with a line feed between lines. */
 export async function extractPageTexts(pdf: Uint8Array): Promise<string[]> {
   // PDF.js detaches the buffer that it is given, so it gets a copy.

@@ -43,7 +43,8 @@ function Closing({ printout: { title, issuer, issuance, language }, images }: Pr
             <p>{issuance.issuedAtText}</p>
             <p class="secondary">{issuance.signingStatement}</p>
             <p class="secondary">
-              {labels.verifyAt} {issuance.verificationUrl}
+              {/* A link, because nobody can scan the screen on which they read the document. */}
+              {labels.verifyAt} <a href={issuance.verificationUrl}>{issuance.verificationUrl}</a>
             </p>
           </div>
         </div>

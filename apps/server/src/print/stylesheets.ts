@@ -76,6 +76,7 @@ const PRINTOUT_STYLESHEET = `
 .ending + .block { margin-top: 1.6em; padding-top: 1.1em; border-top: 0.75pt dashed var(--secondary); }
 .verification { display: flex; flex: 1; align-items: center; gap: 1.1em; font-size: 0.88em; }
 .verification img { flex: none; width: 6.8em; height: 6.8em; }
+.verification a { color: inherit; }
 .reply-prompt strong { color: var(--primary); font-size: 1.15em; }
 .code { font: 700 1.15em Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; white-space: nowrap; }
 

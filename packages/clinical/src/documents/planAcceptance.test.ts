@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { createLetterContext } from "../../../../test/support/generalDocuments";
 import { hashSignedWording, type DocumentContext } from "../printouts";
-import { normalizeBody, type DocumentBody } from "./body";
+import type { DocumentBody } from "./body";
+import { normalizeBody } from "./bodyTransforms";
 import { buildDocumentPrintout, validateDocumentBody } from "./documentContent";
 
 const ADULT = createLetterContext({ patient: { name: "Ana Teste", birthDate: "1990-01-01" } });
