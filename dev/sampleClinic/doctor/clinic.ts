@@ -1,3 +1,4 @@
+import { listStarterTemplates } from "@rubrica/clinical/templates";
 import sharp from "sharp";
 import { createContinuousItem, createOralItem, createPrescription } from "../bodies";
 import type { SampleAccount, SampleProfile } from "../sampleAccount";
@@ -38,6 +39,9 @@ const TEMPLATES: Record<string, SampleBody> = {
   },
 };
 
+/** Saved as own templates, under “My documents”. */
+const PINNED_STARTER_IDS = ["surgical-risk", "social-security-report"];
+
 const URINARY_INFECTION_PROTOCOL = {
   name: "Cystitis",
   indication: "Uncomplicated UTI",
@@ -66,6 +70,13 @@ export async function seedDoctorClinic(account: SampleAccount): Promise<void> {
   }
   for (const [name, { type, ...body }] of Object.entries(TEMPLATES)) {
     await account.sendRequest("POST", "/templates", { id: account.createId(), name, type, body });
+  }
+  const pinnedStarters = listStarterTemplates("en").filter(({ id }) =>
+    PINNED_STARTER_IDS.includes(id),
+  );
+  for (const { name, body } of pinnedStarters) {
+    const template = { id: account.createId(), name, type: body.type, body, isPinned: true };
+    await account.sendRequest("POST", "/templates", template);
   }
   await account.sendRequest("POST", "/protocols", {
     id: account.createId(),

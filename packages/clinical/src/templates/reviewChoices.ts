@@ -1,6 +1,13 @@
 import { foldText, type Localized, type LocalizedFieldErrors } from "../common";
 import type { DocumentBody } from "../documents";
-import { formatBlank, formatMergeField, listBlankNames, mapTypedTexts } from "../generalDocuments";
+import {
+  canBeOptional,
+  formatBlank,
+  formatMergeField,
+  listBlankNames,
+  mapTypedTexts,
+  type BlankDefinition,
+} from "../generalDocuments";
 import { replaceRanges, type PatientDetail } from "../patientDetails";
 import type { ReviewedValue, TemplateReview } from "./templateReview";
 
@@ -159,10 +166,18 @@ export function applyReviewAnswers(review: TemplateReview, answers: ReviewAnswer
 
   const { body } = review;
   const content = mapTypedTexts(body, replaceDetails);
+
+  /** A label that gained a placeholder makes its line a sentence. */
+  function requireInlineBlank(blank: BlankDefinition): BlankDefinition {
+    const isInline = blank.isOptional && !canBeOptional(content, blank.name);
+    return isInline ? { ...blank, isOptional: false } : blank;
+  }
+
   const keptFields = Object.entries(content.fields).filter(([key]) => !isChanged(`fields.${key}`));
   return {
     ...body,
     ...content,
+    ...(body.blanks && { blanks: body.blanks.map(requireInlineBlank) }),
     fields: Object.fromEntries(keptFields),
     icdCode: isChanged("icdCode") ? "" : body.icdCode,
     prescriptionItems: editItems("prescriptionItems", body.prescriptionItems),
