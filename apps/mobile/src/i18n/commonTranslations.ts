@@ -70,6 +70,10 @@ export const commonTranslations = defineTranslations({
       male: "Male",
       other: "Other",
     },
+    sendProblem: {
+      failed: "Send failed",
+      locked: "Link locked",
+    },
     status: {
       cancelled: "Cancelled",
       draft: "Draft",
@@ -171,6 +175,10 @@ export const commonTranslations = defineTranslations({
       female: "Feminino",
       male: "Masculino",
       other: "Outro",
+    },
+    sendProblem: {
+      failed: "Envio falhou",
+      locked: "Link bloqueado",
     },
     status: {
       cancelled: "Cancelado",

@@ -1,31 +1,43 @@
+import type { DeliveryActivity, PushToken } from "@rubrica/clinical/deliveries";
 import type {
-  DeliveryActivity,
-  PushToken,
-  SendDocumentRequest,
-} from "@rubrica/clinical/deliveries";
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import { listDocumentTags } from "../../api/cacheTags";
+  DocumentBatch,
+  SendBatchRequest,
+  SharedLink,
+  ShareLinkRequest,
+} from "@rubrica/clinical/documents";
+import { listDocumentTags, type CacheTag } from "../../api/cacheTags";
+import type { WithIdempotencyKey } from "../../api/useIdempotencyKey";
 import { baseApi } from "../../store/baseApi";
 import { onDocumentWrite } from "../../store/storeWrittenDocuments";
 
-type SendArguments = SendDocumentRequest & { documentId: string; idempotencyKey: string };
+/** After a failure the documents are unknown, and a lost response may hide a write. */
+function listSentDocumentTags(batch: DocumentBatch | undefined): (CacheTag | CacheTag["type"])[] {
+  return batch ? batch.documents.flatMap(listDocumentTags) : ["Documents"];
+}
 
 const deliveryApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["DeliveryActivity"] })
   .injectEndpoints({
     endpoints: (build) => ({
-      sendDocument: build.mutation<ClinicalDocument, SendArguments>({
-        query: ({ documentId, channels, idempotencyKey }) => ({
-          url: `/documents/${documentId}/send`,
+      sendDocuments: build.mutation<DocumentBatch, WithIdempotencyKey<SendBatchRequest>>({
+        query: ({ idempotencyKey, ...body }) => ({
+          url: "/documents/send",
           method: "POST",
-          body: { channels },
+          body,
           idempotencyKey,
         }),
         onQueryStarted: onDocumentWrite,
-        invalidatesTags: (document) =>
-          document
-            ? ["DeliveryActivity", ...listDocumentTags(document)]
-            : ["DeliveryActivity", "Documents"],
+        invalidatesTags: (batch) => ["DeliveryActivity", ...listSentDocumentTags(batch)],
+      }),
+      createSharedLink: build.mutation<SharedLink, ShareLinkRequest>({
+        query: (body) => ({ url: "/documents/link", method: "POST", body }),
+        onQueryStarted: onDocumentWrite,
+        invalidatesTags: listSentDocumentTags,
+      }),
+      revokeSharedLink: build.mutation<DocumentBatch, string>({
+        query: (deliveryId) => ({ url: `/deliveries/${deliveryId}/revoke`, method: "POST" }),
+        onQueryStarted: onDocumentWrite,
+        invalidatesTags: listSentDocumentTags,
       }),
       getDeliveryActivity: build.query<DeliveryActivity, void>({
         query: () => ({ url: "/deliveries/activity", skipOfflineCache: true }),
@@ -37,5 +49,10 @@ const deliveryApi = baseApi
     }),
   });
 
-export const { useSendDocumentMutation, useGetDeliveryActivityQuery, useSavePushTokenMutation } =
-  deliveryApi;
+export const {
+  useSendDocumentsMutation,
+  useCreateSharedLinkMutation,
+  useRevokeSharedLinkMutation,
+  useGetDeliveryActivityQuery,
+  useSavePushTokenMutation,
+} = deliveryApi;

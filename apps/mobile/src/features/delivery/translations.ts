@@ -30,12 +30,27 @@ export const deliveryTranslations = defineTranslations({
     log: {
       empty: "No messages to the patient yet.",
       opened: "Opened on {{time}}",
+      otherDocuments_one: "Together with {{count}} other document.",
+      otherDocuments_other: "Together with {{count}} other documents.",
+      shared: "Handed to the share sheet. Rubrica cannot tell whether it arrived.",
       title: "Delivery log",
     },
     resendScreen: {
       title: "Send document",
     },
+    revocation: {
+      action: "Revoke",
+      confirm: "Revoke link",
+      done: "Link revoked.",
+      message_one:
+        "Whoever holds this link can no longer open the document. The document stays valid, and you can share a new link.",
+      message_other:
+        "Whoever holds this link can no longer open any of its {{count}} documents. They stay valid, and you can share a new link.",
+      title: "Revoke this link?",
+    },
     sendForm: {
+      done: "Done",
+      editContacts: "Change contacts",
       offline: "Connect to issue and send",
       send: "Send",
       skip: "Don't send",
@@ -44,6 +59,11 @@ export const deliveryTranslations = defineTranslations({
       title: "Send to {{patientName}}",
       unsyncedMessage: "You can send as soon as they do.",
       unsyncedTitle: "This patient's changes have not synced yet",
+    },
+    shareLink: {
+      action: "Share link",
+      failed: "The share sheet could not be opened on this phone.",
+      hint: "For WhatsApp or another app. The link asks for the patient's year of birth.",
     },
     status: {
       delivered: "Delivered",
@@ -82,12 +102,27 @@ export const deliveryTranslations = defineTranslations({
     log: {
       empty: "Nenhuma mensagem enviada ao paciente ainda.",
       opened: "Aberto em {{time}}",
+      otherDocuments_one: "Junto com mais {{count}} documento.",
+      otherDocuments_other: "Junto com mais {{count}} documentos.",
+      shared: "Repassado a outro aplicativo. O Rubrica não sabe se chegou.",
       title: "Envios",
     },
     resendScreen: {
       title: "Enviar documento",
     },
+    revocation: {
+      action: "Revogar",
+      confirm: "Revogar link",
+      done: "Link revogado.",
+      message_one:
+        "Quem tiver este link não poderá mais abrir o documento. O documento continua válido, e você pode compartilhar um novo link.",
+      message_other:
+        "Quem tiver este link não poderá mais abrir nenhum dos {{count}} documentos. Eles continuam válidos, e você pode compartilhar um novo link.",
+      title: "Revogar este link?",
+    },
     sendForm: {
+      done: "Concluir",
+      editContacts: "Alterar contatos",
       offline: "Conecte-se para emitir e enviar",
       send: "Enviar",
       skip: "Não enviar",
@@ -96,6 +131,11 @@ export const deliveryTranslations = defineTranslations({
       title: "Enviar para {{patientName}}",
       unsyncedMessage: "Você poderá enviar após a sincronização.",
       unsyncedTitle: "As alterações deste paciente ainda não foram sincronizadas",
+    },
+    shareLink: {
+      action: "Compartilhar link",
+      failed: "Não foi possível abrir o compartilhamento neste celular.",
+      hint: "Pelo WhatsApp ou outro aplicativo. O link pede o ano de nascimento do paciente.",
     },
     status: {
       delivered: "Entregue",

@@ -5,8 +5,10 @@ export const documentDetailTranslations = defineTranslations({
     actionBar: {
       resend: "Resend",
       send: "Send",
+      shareLink: "Share link",
+      shareLinkShort: "Link",
       sharePdf: "Share PDF",
-      sharePdfShort: "Share PDF",
+      sharePdfShort: "PDF",
     },
     cancelReasons: {
       mistake: "Issued by mistake",
@@ -78,8 +80,10 @@ export const documentDetailTranslations = defineTranslations({
     actionBar: {
       resend: "Reenviar",
       send: "Enviar",
+      shareLink: "Compartilhar link",
+      shareLinkShort: "Link",
       sharePdf: "Compartilhar PDF",
-      sharePdfShort: "Compartilhar",
+      sharePdfShort: "PDF",
     },
     cancelReasons: {
       mistake: "Emitido por engano",

@@ -12,7 +12,8 @@ import {
   type HistoryEntry,
 } from "@rubrica/clinical/history";
 import { getFixedT } from "i18next";
-import { getStatusAppearance } from "../../components/clinical/StatusBadge";
+import { getRowBadge } from "../../components/clinical/StatusBadge";
+import type { BadgeProps } from "../../components/primitives/Badge";
 import type { IconName } from "../../components/primitives/Icon";
 import type { Tone } from "../../theme";
 
@@ -47,11 +48,8 @@ export function getEntryIcon(entry: HistoryEntry): EntryIcon {
   return ENTRY_ICONS[entry.type === "medicine" ? entry.action : entry.type];
 }
 
-export function getEntryBadge(
-  entry: HistoryEntry,
-  language: Language,
-): { label: string; tone: Tone } | null {
-  if (isDocumentEntry(entry)) return getStatusAppearance(entry.status, language);
+export function getEntryBadge(entry: HistoryEntry, language: Language): BadgeProps | null {
+  if (isDocumentEntry(entry)) return getRowBadge(entry, language);
   if (isPrivateEntry(entry)) {
     return { label: getFixedT(language, "conditions")("fields.private"), tone: "warning" };
   }

@@ -9,11 +9,11 @@ export function ResendDocumentScreen({
   navigation,
 }: MainScreenProps<"ResendDocument">): ReactElement {
   const { t } = useTranslation("delivery");
-  const { documentId, patientId, label, failedChannels } = route.params;
+  const { documentIds, patientId, label, failedChannels } = route.params;
   return (
     <SendForm
       header={<ScreenHeader title={t("resendScreen.title")} subtitle={label} />}
-      documentIds={[documentId]}
+      documentIds={documentIds}
       patientId={patientId}
       preferredChannels={failedChannels.length > 0 ? failedChannels : undefined}
       onDone={navigation.goBack}

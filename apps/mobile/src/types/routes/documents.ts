@@ -4,7 +4,7 @@ import type { DocumentType } from "@rubrica/clinical/documents";
 export type DocumentRoutes = {
   DocumentDetail: { documentId: string };
   ResendDocument: {
-    documentId: string;
+    documentIds: string[];
     patientId: string;
     label: string;
     failedChannels: Channel[];

@@ -18,6 +18,7 @@ import { useLanguage } from "../../../i18n/language";
 import { useProfessional } from "../../../store/hooks";
 import { spacing, type Tone } from "../../../theme";
 import { formatTimestamp } from "../../../utils/zonedTime";
+import { RevokeLinkButton } from "./RevokeLinkButton";
 
 const CHANNEL_ICONS: Record<Delivery["channel"], IconName> = {
   email: "mail-outline",
@@ -37,7 +38,9 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation("delivery");
   const language = useLanguage();
   const { utcOffsetMinutes } = useProfessional();
-  const { channel, destination, status, error, linkStatus, createdAt, openedAt } = delivery;
+  const { channel, destination, status, error, linkStatus, createdAt, openedAt, documentCount } =
+    delivery;
+  const isShared = channel === "share";
   const isUnconfirmed = delivery.failureReason === "unconfirmed";
   const displayedStatus = isUnconfirmed ? "unconfirmed" : status;
   const tone = STATUS_TONES[displayedStatus];
@@ -50,12 +53,17 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
           <Badge label={t(`status.${displayedStatus}`)} tone={tone} />
         </Row>
         <AppText variant="secondary" color="text">
-          {formatDestination(channel, destination)}
+          {isShared ? t("log.shared") : formatDestination(channel, destination)}
         </AppText>
         <AppText variant="secondary">
           {formatTimestamp(createdAt, utcOffsetMinutes, language)}
         </AppText>
-        {status === "delivered" && channel !== "share" && (
+        {documentCount > 1 && (
+          <AppText variant="secondary">
+            {t("log.otherDocuments", { count: documentCount - 1 })}
+          </AppText>
+        )}
+        {status === "delivered" && !isShared && (
           <AppText variant="secondary">{t(`acceptance.${channel}`)}</AppText>
         )}
         {status === "failed" && (
@@ -73,8 +81,15 @@ function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement {
         ) : null}
         {linkStatus !== "active" && (
           <AppText variant="label" color="warning">
-            {t(`linkStatus.${linkStatus}`, { answerCount: MAX_WRONG_ANSWER_COUNT })}
+            {isShared && linkStatus === "revoked"
+              ? t("revocation.done")
+              : t(`linkStatus.${linkStatus}`, { answerCount: MAX_WRONG_ANSWER_COUNT })}
           </AppText>
+        )}
+        {isShared && linkStatus === "active" && (
+          <Row>
+            <RevokeLinkButton delivery={delivery} />
+          </Row>
         )}
       </View>
     </Row>

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
+import { IconButton } from "../../../components/buttons/IconButton";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
@@ -28,7 +29,9 @@ import { StalePatientNotice } from "../../patients/components/StalePatientNotice
 import { usePatient } from "../../patients/hooks/usePatient";
 import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
 import { useSendDocuments } from "../hooks/useSendDocuments";
+import { useShareLink } from "../hooks/useShareLink";
 import { ChannelOption } from "./ChannelOption";
+import { ShareLinkCard } from "./ShareLinkCard";
 
 type Props = {
   header: ReactNode;
@@ -63,6 +66,7 @@ export function SendForm({
   // Until an edit syncs, the server would send to the old contact and not to the one shown.
   const isPatientUnsynced = useUnsyncedItems("patient").some(({ id }) => id === patientId);
   const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
+  const sharing = useShareLink(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
   const hasDeadLink = useReplacesSentDocument(isOptional ? documentIds : []);
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
@@ -77,6 +81,11 @@ export function SendForm({
   );
   // A remembered "none" makes "Don't send" the main action. A channel stays ticked, so Send is one tap.
   const isSkipPreferred = isOptional && !hasDeadLink && lastChannels?.length === 0;
+  const isSendSecondary = isSkipPreferred || sharing.hasShared;
+
+  function editContacts(): void {
+    navigation.navigate("PatientForm", { patientId, returnOnSave: true });
+  }
 
   function skipSending(): void {
     // It counts as a choice only when sending was possible.
@@ -108,7 +117,10 @@ export function SendForm({
       )}
       {!isOffline && !isPatientUnsynced && <RequestErrorCard error={error} onRetry={handleSend} />}
       <Row>
-        {isOptional && (
+        {sharing.hasShared && (
+          <Button grow label={t("sendForm.done")} disabled={isSending} onPress={onDone} />
+        )}
+        {isOptional && !sharing.hasShared && (
           <Button
             grow
             variant={isSkipPreferred ? "solid" : "outlined"}
@@ -119,7 +131,7 @@ export function SendForm({
         )}
         <Button
           grow
-          variant={isSkipPreferred ? "tinted" : "solid"}
+          variant={isSendSecondary ? "tinted" : "solid"}
           icon="paper-plane-outline"
           label={t("sendForm.send")}
           isLoading={isSending}
@@ -137,6 +149,14 @@ export function SendForm({
         <Card
           title={t("sendForm.title", { patientName: patient.name })}
           subtitle={t("sendForm.subtitle")}
+          action={
+            <IconButton
+              icon="create-outline"
+              tone="neutral"
+              label={t("sendForm.editContacts")}
+              onPress={editContacts}
+            />
+          }
         >
           {targets.map((target) => (
             <ChannelOption
@@ -146,15 +166,14 @@ export function SendForm({
               onChange={(isSelected) =>
                 setOverrides({ ...overrides, [target.channel]: isSelected })
               }
-              onAddContact={() =>
-                navigation.navigate("PatientForm", { patientId, returnOnSave: true })
-              }
+              onAddContact={editContacts}
             />
           ))}
         </Card>
       ) : (
         <LoadStateCard subject={t("sendForm.subject")} query={query} />
       )}
+      <ShareLinkCard sharing={sharing} />
       {children}
       {isConfirmingSkip && (
         <ConfirmSheet

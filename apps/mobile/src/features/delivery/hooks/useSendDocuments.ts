@@ -1,37 +1,24 @@
 import type { Channel } from "@rubrica/clinical/deliveries";
-import { useState } from "react";
 import { useIdempotencyKey } from "../../../api/useIdempotencyKey";
-import { useSendDocumentMutation } from "../api";
+import { useSendDocumentsMutation } from "../api";
 
-type SendState = { isSending: boolean; error: unknown };
-
-type DocumentSending = SendState & {
-  /** Resolves to true once every document is queued. A retry sends only the remaining ones. */
+type DocumentSending = {
+  /** Resolves to true once the documents are queued, as one message for each channel. */
   sendDocuments(channels: Channel[]): Promise<boolean>;
+  isSending: boolean;
+  error: unknown;
 };
 
 export function useSendDocuments(documentIds: string[]): DocumentSending {
-  const [sendDocument] = useSendDocumentMutation();
+  const [requestSend, { isLoading, error }] = useSendDocumentsMutation();
   const { idempotencyKey: keyPrefix } = useIdempotencyKey();
-  const [state, setState] = useState<SendState>({ isSending: false, error: null });
 
   async function sendDocuments(channels: Channel[]): Promise<boolean> {
     // A different choice of channels is a new request, not a retry.
     const idempotencyKey = [keyPrefix, ...channels].join("-");
-    setState({ isSending: true, error: null });
-    try {
-      await Promise.all(
-        documentIds.map((documentId) =>
-          sendDocument({ documentId, channels, idempotencyKey }).unwrap(),
-        ),
-      );
-    } catch (error) {
-      setState({ isSending: false, error });
-      return false;
-    }
-    setState({ isSending: false, error: null });
-    return true;
+    const result = await requestSend({ documentIds, channels, idempotencyKey });
+    return !result.error;
   }
 
-  return { ...state, sendDocuments };
+  return { sendDocuments, isSending: isLoading, error };
 }

@@ -11,6 +11,7 @@ import { useLanguage } from "../../../i18n/language";
 import { useSharePdf } from "../../../services/useSharePdf";
 import { useAppDispatch } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
+import { useShareLink } from "../../delivery/hooks/useShareLink";
 import { loadDocumentPdfSource } from "../../sync/loadDocumentPdfSource";
 import { MoreActionsSheet } from "./MoreActionsSheet";
 
@@ -24,13 +25,20 @@ export function DocumentActionBar({ document }: Props): ReactElement {
   const { sharePdf, isSharing, error } = useSharePdf();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: documentId, patientId, status, deliveries } = document;
+  const linkSharing = useShareLink([documentId]);
+  const wasSent = deliveries.some(({ channel }) => channel !== "share");
 
   function openSendScreen(): void {
     const { label } = describeDocumentRow(document, language);
     const failedChannels = listUnusableDeliveries(deliveries)
       .map(({ channel }) => channel)
       .filter((channel) => channel !== "share");
-    navigation.navigate("ResendDocument", { documentId, patientId, label, failedChannels });
+    navigation.navigate("ResendDocument", {
+      documentIds: [documentId],
+      patientId,
+      label,
+      failedChannels,
+    });
   }
 
   function shareDocument(): void {
@@ -40,16 +48,32 @@ export function DocumentActionBar({ document }: Props): ReactElement {
   return (
     <>
       <RequestErrorCard error={error} onRetry={shareDocument} />
-      <Row>
+      <RequestErrorCard error={linkSharing.error} onRetry={linkSharing.shareLink} />
+      <Row wrap>
         {status !== "cancelled" && (
-          <Button
-            grow
-            label={deliveries.length > 0 ? t("actionBar.resend") : t("actionBar.send")}
-            onPress={openSendScreen}
-          />
+          <>
+            <Button
+              grow
+              compact
+              label={wasSent ? t("actionBar.resend") : t("actionBar.send")}
+              onPress={openSendScreen}
+            />
+            <Button
+              grow
+              compact
+              variant="tinted"
+              icon="share-outline"
+              label={t("actionBar.shareLinkShort")}
+              accessibleName={t("actionBar.shareLink")}
+              isLoading={linkSharing.isSharing}
+              onPress={linkSharing.shareLink}
+            />
+          </>
         )}
         <Button
           grow
+          compact
+          icon="share-outline"
           variant="tinted"
           label={t("actionBar.sharePdfShort")}
           accessibleName={t("actionBar.sharePdf")}

@@ -3,11 +3,12 @@ import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { describeDocumentRow, type DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { getStatusAppearance, StatusBadge } from "../../../components/clinical/StatusBadge";
+import { getRowBadge } from "../../../components/clinical/StatusBadge";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { ListRow } from "../../../components/lists/ListRow";
 import { AppText } from "../../../components/primitives/AppText";
 import { Avatar } from "../../../components/primitives/Avatar";
+import { Badge } from "../../../components/primitives/Badge";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
@@ -22,6 +23,7 @@ export function DocumentRow({ document }: Props): ReactElement {
   const getCopyLabel = useConflictCopyLabel();
   const { id, patientName, date, status } = document;
   const { label, summary } = describeDocumentRow(document, language);
+  const badge = getRowBadge(document, language);
   const dateText = formatShortDate(date, language);
 
   function openDocument(): void {
@@ -37,11 +39,11 @@ export function DocumentRow({ document }: Props): ReactElement {
       leading={!isNarrow && <Avatar name={patientName} />}
       trailing={
         <View style={styles.trailing}>
-          <StatusBadge status={status} />
+          <Badge {...badge} />
           <AppText variant="secondary">{dateText}</AppText>
         </View>
       }
-      trailingLabel={`${dateText}, ${getStatusAppearance(status, language).label}`}
+      trailingLabel={`${dateText}, ${badge.label}`}
       onPress={openDocument}
     />
   );
