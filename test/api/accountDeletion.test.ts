@@ -15,7 +15,13 @@ import { createCondition } from "../support/conditionRecords";
 import { uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
-import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+  LETTER_BODY,
+} from "../support/records";
 import { isSignedIn, signIn, startSignIn } from "../support/signIns";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
@@ -37,9 +43,9 @@ const SHARED_TABLES = [
 const KEPT_ROW_COUNTS = {
   professionals: 1,
   patients: 1,
-  documents: 1,
+  documents: 2,
   document_pdfs: 1,
-  verification_keys: 1,
+  verification_keys: 2,
   deliveries: 1,
   files: 2,
   file_chunks: 2,
@@ -51,9 +57,12 @@ const KEPT_ROW_COUNTS = {
   latest_values: 0,
   medicine_actions: 0,
   outside_medicines: 0,
+  patient_renewals: 0,
   protocols: 0,
   push_tokens: 0,
+  renewal_dismissals: 0,
   sessions: 0,
+  stale_patients: 0,
   templates: 0,
 };
 
@@ -81,6 +90,20 @@ async function createSentDocument(account: TestAccount, patientId: string) {
   return { linkUrl: `/d/${linkToken}`, verificationUrl: `/verify/${verificationCode}` };
 }
 
+/** One prescription, with a renewal that is dismissed and one that is not yet due. */
+async function createRenewalRows(account: TestAccount, patientId: string) {
+  const body = buildPrescriptionBody(
+    { drugName: "Losartan", continuousUse: true, durationDays: 7 },
+    { drugName: "Metformin", continuousUse: true, durationDays: 90 },
+  );
+  const { prescriptionItems } = await issueDocument(account, patientId, body);
+  await account.post(`/worklist/renewals/${prescriptionItems[0]!.id}/dismiss`);
+  await server.context.ownerDb
+    .insertInto("stale_patients")
+    .values({ professional_id: account.id, patient_id: patientId })
+    .execute();
+}
+
 /** An account with a row in every table. */
 async function createPopulatedAccount() {
   const account = await createAccount(server);
@@ -94,6 +117,7 @@ async function createPopulatedAccount() {
   });
   await uploadImage(account, "/me/logo");
   const urls = await createSentDocument(account, patient.id);
+  await createRenewalRows(account, patient.id);
 
   await uploadImage(account, "/me/signature");
   await account.patch("/me", {

@@ -22,6 +22,10 @@ const LIST_URLS = [
   "/protocols",
   "/suggestions",
   "/deliveries/activity",
+  "/worklist/drafts",
+  "/worklist/failedDeliveries",
+  "/worklist/awaiting",
+  "/worklist/renewals",
   "/me",
   "/me/export",
 ];

@@ -11,7 +11,13 @@ import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
 import { recordValues } from "./measurementRecords";
-import { buildPrescriptionBody, createDraft, createPatient, issueDocument } from "./records";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+  LETTER_BODY,
+} from "./records";
 import { getSessionId } from "./signIns";
 import { createProtocol, createTemplate } from "./templateRecords";
 import { createAccount } from "./testAccounts";
@@ -22,6 +28,7 @@ const CLIENT_ID_NAMES = [
   "draft",
   "document",
   "referral",
+  "failedDocument",
   "note",
   "measurement",
   "condition",
@@ -39,6 +46,7 @@ type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
 
 export type RecordIds = ClientIds & {
   course: string;
+  renewal: string;
   image: string;
   challenge: string;
   session: string;
@@ -54,6 +62,13 @@ async function uploadLogo(account: TestAccount): Promise<string> {
   const image = await createPlainImage().png().toBuffer();
   await account.request("PUT", "/me/logo", image, { "content-type": "image/png" });
   return basename((await account.get<Professional>("/me")).logoUrl!);
+}
+
+async function failSend(server: TestServer, account: TestAccount, id: string): Promise<void> {
+  server.smtp.mode = "refuse";
+  await account.post(`/documents/${id}/send`, { channels: ["email"] });
+  await vi.waitUntil(async () => (await getDocument(account, id)).sendProblem, { timeout: 30_000 });
+  server.smtp.mode = "accept";
 }
 
 /** An account with one record of every kind. `marker` appears in their text. */
@@ -89,7 +104,11 @@ export async function createPopulatedAccount(
 
   const prescription = await issueDocument(account, ids.patient, {
     id: ids.document,
-    ...buildPrescriptionBody({ drugName: marker }, { drugName: "Losartan" }),
+    ...buildPrescriptionBody(
+      { drugName: marker },
+      { drugName: "Losartan" },
+      { drugName: `${marker}ine`, continuousUse: true, durationDays: 7 },
+    ),
   });
   await uploadPdf(account, ids.document);
   await account.post(`/documents/${ids.document}/send`, { channels: ["email"] });
@@ -98,12 +117,15 @@ export async function createPopulatedAccount(
     timeout: 30_000,
   });
 
+  await issueDocument(account, ids.patient, { id: ids.failedDocument, ...LETTER_BODY });
+  await failSend(server, account, ids.failedDocument);
+
   const { documents } = await account.post<SharedLink>("/documents/link", {
     documentIds: [ids.referral],
   });
   const sharedDelivery = documents[0]!.deliveries[0]!.id;
 
-  const [currentItem, stoppedItem] = prescription.prescriptionItems;
+  const [currentItem, stoppedItem, dueItem] = prescription.prescriptionItems;
   const medicinesUrl = `/patients/${ids.patient}/medications`;
   await account.post(`${medicinesUrl}/outside`, { id: ids.outsideMedicine, drugName: "Metformin" });
   await account.post(`${medicinesUrl}/actions`, {
@@ -123,6 +145,7 @@ export async function createPopulatedAccount(
     ids: {
       ...ids,
       course: currentItem!.id,
+      renewal: dueItem!.id,
       image,
       challenge: challengeId,
       session,

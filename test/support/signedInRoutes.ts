@@ -197,6 +197,19 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     headers: { "content-type": "application/pdf" },
   }),
 
+  "POST /worklist/failedDeliveries/{id}/dismiss": (ids) => ({
+    url: `/worklist/failedDeliveries/${ids.failedDocument}/dismiss`,
+  }),
+  "POST /worklist/failedDeliveries/{id}/restore": (ids) => ({
+    url: `/worklist/failedDeliveries/${ids.failedDocument}/restore`,
+  }),
+  "POST /worklist/renewals/{id}/dismiss": (ids) => ({
+    url: `/worklist/renewals/${ids.renewal}/dismiss`,
+  }),
+  "POST /worklist/renewals/{id}/restore": (ids) => ({
+    url: `/worklist/renewals/${ids.renewal}/restore`,
+  }),
+
   "GET /templates/{id}": (ids) => ({ url: `/templates/${ids.template}` }),
   "PATCH /templates/{id}": (ids) => ({
     url: `/templates/${ids.template}`,
@@ -250,6 +263,12 @@ export const ROUTES_WITHOUT_IDS = [
   "GET /suggestions",
   "GET /procedure-fees",
   "GET /deliveries/activity",
+  "GET /worklist",
+  "GET /worklist/drafts",
+  "GET /worklist/failedDeliveries",
+  "GET /worklist/replies",
+  "GET /worklist/awaiting",
+  "GET /worklist/renewals",
   "POST /decision-support/check",
   "GET /decision-support/rules",
   "GET /decision-support/facts",

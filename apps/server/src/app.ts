@@ -31,6 +31,7 @@ import { logResponse } from "./http/logging";
 import { systemRoutes } from "./http/systemRoutes";
 import { measurementRoutes } from "./measurements/routes";
 import { medicineRoutes } from "./medicines/routes";
+import { refreshStalePatients } from "./medicines/stalePatients";
 import { patientRoutes } from "./patients/routes";
 import { printRoutes } from "./print/routes";
 import { protocolRoutes } from "./protocols/routes";
@@ -39,6 +40,7 @@ import { recordExportRoutes } from "./recordExport/routes";
 import { suggestionRoutes } from "./suggestions/routes";
 import { templateRoutes } from "./templates/routes";
 import { startWorker, type Worker } from "./worker";
+import { worklistRoutes } from "./worklist/routes";
 
 const PUBLIC_ROUTES = [systemRoutes, authRoutes, publicPageRoutes];
 
@@ -64,6 +66,7 @@ const SIGNED_IN_ROUTES = [
   templateRoutes,
   protocolRoutes,
   decisionSupportRoutes,
+  worklistRoutes,
 ];
 
 export type Server = { app: FastifyInstance; context: ServerContext };
@@ -86,6 +89,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     events: new EventEmitter(),
   };
   await verifyAppSecret(context.ownerDb, context.settings.appSecret);
+  await refreshStalePatients(context);
 
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and generate OpenAPI. The API tests enforce them.

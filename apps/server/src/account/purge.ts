@@ -21,6 +21,9 @@ const FULLY_PURGED_TABLES = [
   "replies",
   "medicine_actions",
   "outside_medicines",
+  "patient_renewals",
+  "renewal_dismissals",
+  "stale_patients",
 ] as const;
 
 /** Deletes the patients and files that no document refers to, and the account once it is empty. */

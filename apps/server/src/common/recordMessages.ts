@@ -20,6 +20,7 @@ export const NOT_FOUND_MESSAGES = {
   session: { en: "This session was not found.", "pt-BR": "Esta sessão não foi encontrada." },
   template: { en: "This template was not found.", "pt-BR": "Este modelo não foi encontrado." },
   value: { en: "This value was not found.", "pt-BR": "Este valor não foi encontrado." },
+  worklistRow: { en: "This item was not found.", "pt-BR": "Este item não foi encontrado." },
 } satisfies Record<string, Localized>;
 
 export const STALE_REVISION_MESSAGES = {

@@ -11,6 +11,7 @@ import type { HistoryTables } from "./tables/history";
 import type { MeasurementTables } from "./tables/measurements";
 import type { MedicineTables } from "./tables/medicines";
 import type { PatientTables } from "./tables/patients";
+import type { RenewalTables } from "./tables/renewals";
 import type { ReplyTables } from "./tables/replies";
 import type { TemplateTables } from "./tables/templates";
 
@@ -37,6 +38,7 @@ export type Database = AccountTables &
   MeasurementTables &
   MedicineTables &
   PatientTables &
+  RenewalTables &
   ReplyTables &
   SystemTables &
   TemplateTables;

@@ -5,6 +5,7 @@ import { untrackDocument } from "../answers/requestTracking";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { withdrawDeliveries } from "../delivery/queries";
+import { refreshDerivedMedicineRows } from "../medicines/renewals";
 import { lockPatient } from "../patients/queries";
 import { getDocument, lockDocument } from "./queries";
 
@@ -54,6 +55,9 @@ export async function cancelDocument(
   }
 
   await markCancelled(tenant, id, { cancel_reason: reason });
+  if (document.type === "prescription") {
+    await refreshDerivedMedicineRows(tenant, document.patientId);
+  }
   return getDocument(tenant, id);
 }
 

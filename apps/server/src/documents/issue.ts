@@ -12,6 +12,7 @@ import { trackIssuedDocument } from "../answers/requestTracking";
 import { ApiError, createConflictError, createValidationError } from "../common/errors";
 import { getZonedTime } from "../common/timeZones";
 import type { Tenant } from "../db/tenantScope";
+import { refreshDerivedMedicineRows } from "../medicines/renewals";
 import { lockPatient } from "../patients/queries";
 import { markReplaced } from "./cancel";
 import { toDescriptionColumns } from "./descriptionColumns";
@@ -176,6 +177,9 @@ export async function issueDocuments(
     await trackIssuedDocument(tenant, issuedDocument);
     if (draft.original) await markReplaced(tenant, draft.original, issuedDocument);
     issuedDocuments.push(issuedDocument);
+  }
+  if (documents.some(({ type }) => type === "prescription")) {
+    await refreshDerivedMedicineRows(tenant, patient.id);
   }
   return issuedDocuments;
 }

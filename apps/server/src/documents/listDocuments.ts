@@ -1,4 +1,10 @@
-import { calendarDateSchema, idSchema, timestampSchema, type Page } from "@rubrica/clinical/common";
+import {
+  calendarDateSchema,
+  idSchema,
+  timestampSchema,
+  type Language,
+  type Page,
+} from "@rubrica/clinical/common";
 import {
   describeStoredFacts,
   type DocumentListItem,
@@ -6,8 +12,9 @@ import {
 } from "@rubrica/clinical/documents";
 import { parseTextSearch } from "@rubrica/clinical/history";
 import { foldName } from "@rubrica/clinical/patients";
-import { sql, type RawBuilder } from "kysely";
+import { sql, type RawBuilder, type Selection } from "kysely";
 import { z } from "zod";
+import type { Database } from "../db/database";
 import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
 import type { LocalizedReader } from "../db/tenantScope";
@@ -21,6 +28,38 @@ const sortKeySchema = z.tuple([
   timestampSchema.transform((text) => new Date(text)),
   idSchema,
 ]);
+
+/** The selection that `toDocumentListItem` reads. */
+export const DOCUMENT_LIST_COLUMNS = [
+  "documents.id",
+  "documents.patient_id",
+  "documents.type",
+  "documents.kind",
+  "documents.status",
+  "documents.facts",
+  "documents.calendar_date",
+  "documents.sort_at",
+  "documents.conflict_copy_at",
+  PATIENT_NAME_COLUMN,
+  SEND_PROBLEM_COLUMN,
+] as const;
+
+type DocumentListRow = Selection<Database, "documents", (typeof DOCUMENT_LIST_COLUMNS)[number]>;
+
+export function toDocumentListItem(row: DocumentListRow, language: Language): DocumentListItem {
+  return {
+    id: row.id,
+    patientId: row.patient_id,
+    patientName: row.patient_name,
+    type: row.type,
+    kind: row.kind,
+    status: row.status,
+    date: row.calendar_date,
+    conflictCopyAt: row.conflict_copy_at?.toISOString(),
+    sendProblem: row.send_problem ?? undefined,
+    ...describeStoredFacts(row.facts, language),
+  };
+}
 
 /** Each word of `searchText` must be in the document's text or in its patient's name. */
 function buildSearchCondition(searchText: string): RawBuilder<boolean> {
@@ -40,28 +79,18 @@ function buildSearchCondition(searchText: string): RawBuilder<boolean> {
 export async function listDocuments(
   tenant: LocalizedReader,
   { q, status, type, patientId, from, to, cursor, limit }: DocumentListQuery,
+  condition?: RawBuilder<boolean>,
 ): Promise<Page<DocumentListItem>> {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
   let query = tenant.db
     .selectFrom("documents")
-    .select([
-      "id",
-      "patient_id",
-      "type",
-      "kind",
-      "status",
-      "facts",
-      "calendar_date",
-      "sort_at",
-      "conflict_copy_at",
-      PATIENT_NAME_COLUMN,
-      SEND_PROBLEM_COLUMN,
-    ])
+    .select(DOCUMENT_LIST_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .orderBy(order)
     .limit(limit + 1);
 
+  if (condition) query = query.where(condition);
   if (q) query = query.where(buildSearchCondition(q));
   if (status) query = query.where("status", "=", status);
   if (type) query = query.where("type", "=", type);
@@ -76,17 +105,6 @@ export async function listDocuments(
   if (patientId && rows.length === 0) await getPatient(tenant, patientId);
   return createPage(rows, limit, {
     getSortKey: (row) => [row.calendar_date, row.sort_at, row.id],
-    toItem: (row) => ({
-      id: row.id,
-      patientId: row.patient_id,
-      patientName: row.patient_name,
-      type: row.type,
-      kind: row.kind,
-      status: row.status,
-      date: row.calendar_date,
-      conflictCopyAt: row.conflict_copy_at?.toISOString(),
-      sendProblem: row.send_problem ?? undefined,
-      ...describeStoredFacts(row.facts, tenant.language),
-    }),
+    toItem: (row) => toDocumentListItem(row, tenant.language),
   });
 }

@@ -146,6 +146,7 @@ export const documentRoutes: Routes = async (app, { context }) => {
   app.post(
     "/documents/:id/cancel",
     {
+      config: { isExpensive: true },
       schema: {
         summary: "Cancel an issued document",
         params: idParamsSchema,

@@ -24,6 +24,7 @@ import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { CONFLICT_MESSAGES, describeStoredAction } from "./conflictMessages";
 import { getPatientMedicines } from "./patientMedicines";
+import { refreshDerivedMedicineRows } from "./renewals";
 
 type ActionRow = Selectable<MedicineTables["medicine_actions"]>;
 
@@ -154,6 +155,7 @@ export async function recordMedicineAction(
     };
     await appendHistoryEvent(tenant, patientId, facts, { date: columns.calendar_date });
   }
+  await refreshDerivedMedicineRows(tenant, patientId);
   return updatedList;
 }
 
@@ -205,6 +207,7 @@ export async function undoMedicineAction(
       action: hasEndedCourse(list, actionId) ? "resumed" : "reaction-removed",
     });
   }
+  await refreshDerivedMedicineRows(tenant, patientId);
   return getPatientMedicines(tenant, patient);
 }
 

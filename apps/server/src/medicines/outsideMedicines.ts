@@ -16,6 +16,7 @@ import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { CONFLICT_MESSAGES, describeStoredMedicine } from "./conflictMessages";
 import { getPatientMedicines } from "./patientMedicines";
+import { refreshDerivedMedicineRows } from "./renewals";
 
 type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
 
@@ -98,6 +99,7 @@ export async function recordOutsideMedicine(
       prescriber,
       ...extractOutsideMedicineFacts(item, startDate),
     });
+    await refreshDerivedMedicineRows(tenant, patientId);
   } else {
     assertSameMedicine(await findOutsideMedicineRow(tenant, id), patientId, medicine);
   }
@@ -127,6 +129,7 @@ export async function removeOutsideMedicine(
       courseId: medicineId,
       medicineName: formatMedicineName(row.item),
     });
+    await refreshDerivedMedicineRows(tenant, patientId);
   }
   return getPatientMedicines(tenant, patient);
 }

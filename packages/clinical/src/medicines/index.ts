@@ -13,6 +13,7 @@ export * from "./limitMedicineList";
 export * from "./medicine";
 export * from "./medicineChanges";
 export * from "./medicineLines";
+export * from "./plannedRenewals";
 export * from "./records";
 export * from "./renewal";
 export * from "./requests";

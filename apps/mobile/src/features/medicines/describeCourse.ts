@@ -10,13 +10,12 @@ import {
   formatStopReason,
   getStepIndex,
   listTreatmentPeriods,
+  RENEWAL_NOTICE_DAYS,
   type Course,
   type Medicine,
 } from "@rubrica/clinical/medicines";
 import { getFixedT } from "i18next";
 import type { ColorName } from "../../theme";
-
-const RENEWAL_NOTICE_DAYS = 14;
 
 type StatusLine = { text: string; color: ColorName };
 

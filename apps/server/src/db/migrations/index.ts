@@ -28,6 +28,7 @@ import { messagesScript } from "./027Messages";
 import { verificationKeysScript } from "./028VerificationKeys";
 import { repliesScript } from "./029Replies";
 import { answersScript } from "./030Answers";
+import { renewalsScript } from "./031Renewals";
 import { pinnedTemplatesScript } from "./033PinnedTemplates";
 
 /** Applied in key order. A released script never changes; add a new one. */
@@ -62,5 +63,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "028_verification_keys": verificationKeysScript,
   "029_replies": repliesScript,
   "030_answers": answersScript,
+  "031_renewals": renewalsScript,
   "033_pinned_templates": pinnedTemplatesScript,
 };

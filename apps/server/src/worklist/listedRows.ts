@@ -1,0 +1,62 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import type { Database } from "../db/database";
+import type { TenantReader } from "../db/tenantScope";
+
+// Each function selects the rows of one list, for both its count and its pages.
+
+type ListedRows<Table extends keyof Database> = SelectQueryBuilder<Database, Table, object>;
+
+export function excludeArchivedPatients(table: keyof Database): RawBuilder<boolean> {
+  return sql`NOT EXISTS (
+    SELECT FROM patients
+    WHERE professional_id = ${sql.table(table)}.professional_id
+      AND id = ${sql.table(table)}.patient_id AND archived)`;
+}
+
+export function selectDrafts({ db, professionalId }: TenantReader): ListedRows<"documents"> {
+  return db
+    .selectFrom("documents")
+    .where("documents.professional_id", "=", professionalId)
+    .where("documents.status", "=", sql.lit("draft"))
+    .where(excludeArchivedPatients("documents"));
+}
+
+export function selectSendProblems({
+  db,
+  professionalId,
+}: TenantReader): ListedRows<"send_problems"> {
+  return db
+    .selectFrom("send_problems")
+    .where("send_problems.professional_id", "=", professionalId)
+    .where("send_problems.dismissed_at", "is", null);
+}
+
+export function selectNewReplies({ db, professionalId }: TenantReader): ListedRows<"replies"> {
+  return db
+    .selectFrom("replies")
+    .where("replies.professional_id", "=", professionalId)
+    .where("replies.status", "=", sql.lit("new"));
+}
+
+export function selectAwaitedRequests({
+  db,
+  professionalId,
+}: TenantReader): ListedRows<"answer_requests"> {
+  return db
+    .selectFrom("answer_requests")
+    .where("answer_requests.professional_id", "=", professionalId)
+    .where(sql<boolean>`answer_requests.is_awaited`)
+    .where(excludeArchivedPatients("answer_requests"));
+}
+
+export function selectDueRenewals(
+  { db, professionalId }: TenantReader,
+  today: CalendarDate | Expression<CalendarDate>,
+): ListedRows<"patient_renewals"> {
+  return db
+    .selectFrom("patient_renewals")
+    .where("patient_renewals.professional_id", "=", professionalId)
+    .where("patient_renewals.notice_date", "<=", today)
+    .where(excludeArchivedPatients("patient_renewals"));
+}
