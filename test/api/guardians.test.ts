@@ -53,7 +53,7 @@ test("the FHIR Patient has the guardian as a contact", async () => {
     contact: [
       {
         name: { text: "Rita Albuquerque" },
-        relationship: [{ coding: [{ code: "GUARD" }], text: "Mother" }],
+        relationship: [{ text: "Guardian" }, { text: "Mother" }],
       },
     ],
   });

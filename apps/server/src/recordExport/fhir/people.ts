@@ -9,11 +9,11 @@ function toContactPoints(system: "phone" | "email", value: string | null): Conta
   return value ? [{ system, value }] : [];
 }
 
-function toGuardianContacts({ guardianName, guardianRelationship }: Patient): PatientContact[] {
-  if (!guardianName) return [];
-  const coding = [{ system: "http://terminology.hl7.org/CodeSystem/v3-RoleCode", code: "GUARD" }];
-  const relationship = [{ coding, text: guardianRelationship ?? undefined }];
-  return [{ relationship, name: { text: guardianName } }];
+/** The relationship is text, because its R4 value set has no code for a guardian. */
+function toGuardianContacts(patient: Patient, language: Language): PatientContact[] {
+  if (!patient.guardianName) return [];
+  const texts = [FHIR_WORDING[language].guardian, patient.guardianRelationship ?? ""];
+  return [{ relationship: texts.map((text) => ({ text })), name: { text: patient.guardianName } }];
 }
 
 export function toPatientResource(patient: Patient, bundle: BundleContext): IdentifiedResource {
@@ -32,7 +32,7 @@ export function toPatientResource(patient: Patient, bundle: BundleContext): Iden
     ],
     gender: patient.sex,
     birthDate: patient.birthDate,
-    contact: toGuardianContacts(patient),
+    contact: toGuardianContacts(patient, bundle.language),
     generalPractitioner: [bundle.practitioner],
   };
 }
