@@ -8,6 +8,9 @@ import { lockPatient } from "../patients/queries";
 import { refreshDerivedMedicineRows } from "./renewals";
 
 type StalePatient = RenewalTables["stale_patients"];
+type RefreshContext = Pick<ServerContext, "pool" | "clock" | "ownerDb"> & {
+  logger: Pick<ServerContext["logger"], "info" | "error">;
+};
 
 /** Each patient of a batch takes one connection of the pool. */
 const BATCH_SIZE = 8;
@@ -27,7 +30,7 @@ function listStalePatients(ownerDb: Db, after?: StalePatient): Promise<StalePati
   return query.execute();
 }
 
-async function refreshStalePatient(context: ServerContext, key: StalePatient): Promise<void> {
+async function refreshStalePatient(context: RefreshContext, key: StalePatient): Promise<void> {
   try {
     await runAsProfessional(context, key.professional_id, async (tenant) => {
       await lockPatient(tenant, key.patient_id);
@@ -48,7 +51,7 @@ async function refreshStalePatient(context: ServerContext, key: StalePatient): P
 }
 
 /** One transaction for each patient, so that an interrupted start resumes with the remaining ones. */
-export async function refreshStalePatients(context: ServerContext): Promise<void> {
+export async function refreshStalePatients(context: RefreshContext): Promise<void> {
   let batch = await listStalePatients(context.ownerDb);
   if (batch.length > 0) context.logger.info("Refreshing the derived rows of stale patients");
   while (batch.length > 0) {

@@ -1,18 +1,9 @@
-import {
-  createPageSchema,
-  idParamsSchema,
-  pageQuerySchema,
-  type Page,
-  type PageQuery,
-} from "@rubrica/clinical/common";
+import { createPageSchema, idParamsSchema, pageQuerySchema } from "@rubrica/clinical/common";
 import {
   dismissibleWorklistNameSchema,
   WORKLIST_ITEM_SCHEMAS,
   worklistCountsSchema,
-  worklistNameSchema,
   type DismissibleWorklistName,
-  type WorklistItem,
-  type WorklistName,
 } from "@rubrica/clinical/worklist";
 import { z } from "zod";
 import type { Routes } from "../context";
@@ -26,36 +17,15 @@ import {
 } from "./failedDeliveries";
 import { dismissRenewals, listDueRenewals, restoreRenewals } from "./renewals";
 
-type ListDefinition<Name extends WorklistName> = {
-  summary: string;
-  listRows(tenant: Tenant, page: PageQuery): Promise<Page<WorklistItem<Name>>>;
-};
-
-const LISTS: { [Name in WorklistName]: ListDefinition<Name> } = {
-  drafts: { summary: "List unsigned drafts, newest first", listRows: listDrafts },
-  failedDeliveries: {
-    summary: "List the documents whose send failed or is locked, newest first",
-    listRows: listFailedDeliveries,
-  },
-  replies: { summary: "List new replies, newest first", listRows: listNewReplies },
-  awaiting: {
-    summary: "List the requests that await an answer, oldest first",
-    listRows: listAwaitedRequests,
-  },
-  renewals: {
-    summary: "List the patients with a renewal that is due, earliest first",
-    listRows: listDueRenewals,
-  },
-};
-
 type RowAction = (tenant: Tenant, rowId: string) => Promise<void>;
 
-const ROW_ACTIONS: Record<DismissibleWorklistName, Record<"dismiss" | "restore", RowAction>> = {
-  failedDeliveries: { dismiss: dismissFailedDelivery, restore: restoreFailedDelivery },
-  renewals: { dismiss: dismissRenewals, restore: restoreRenewals },
+const ROW_ACTIONS: Record<
+  DismissibleWorklistName,
+  { dismissRow: RowAction; restoreRow: RowAction }
+> = {
+  failedDeliveries: { dismissRow: dismissFailedDelivery, restoreRow: restoreFailedDelivery },
+  renewals: { dismissRow: dismissRenewals, restoreRow: restoreRenewals },
 };
-
-const ACTION_SUMMARIES = { dismiss: "Dismiss a row", restore: "Undo the dismissal of a row" };
 
 export const worklistRoutes: Routes = async (app, { context }) => {
   app.get(
@@ -66,42 +36,88 @@ export const worklistRoutes: Routes = async (app, { context }) => {
     (request) => request.readAsTenant((tenant) => countWorklistRows(tenant, context.clock.now())),
   );
 
-  for (const name of worklistNameSchema.options) {
-    const list: ListDefinition<WorklistName> = LISTS[name];
-    const pageSchema = createPageSchema<WorklistItem<WorklistName>>(WORKLIST_ITEM_SCHEMAS[name]);
-    app.get(
-      `/worklist/${name}`,
-      {
-        schema: {
-          summary: list.summary,
-          querystring: pageQuerySchema,
-          response: { 200: pageSchema },
-        },
+  app.get(
+    "/worklist/drafts",
+    {
+      schema: {
+        summary: "List unsigned drafts, newest first",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(WORKLIST_ITEM_SCHEMAS.drafts) },
       },
-      (request) => request.runAsTenant((tenant) => list.listRows(tenant, request.query)),
-    );
-  }
+    },
+    (request) => request.readAsTenant((tenant) => listDrafts(tenant, request.query)),
+  );
+
+  app.get(
+    "/worklist/failedDeliveries",
+    {
+      schema: {
+        summary: "List the documents whose send failed or is locked, newest first",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(WORKLIST_ITEM_SCHEMAS.failedDeliveries) },
+      },
+    },
+    (request) => request.readAsTenant((tenant) => listFailedDeliveries(tenant, request.query)),
+  );
+
+  app.get(
+    "/worklist/replies",
+    {
+      schema: {
+        summary: "List new replies, newest first",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(WORKLIST_ITEM_SCHEMAS.replies) },
+      },
+    },
+    (request) => request.readAsTenant((tenant) => listNewReplies(tenant, request.query)),
+  );
+
+  app.get(
+    "/worklist/awaiting",
+    {
+      schema: {
+        summary: "List the requests that await an answer, oldest first",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(WORKLIST_ITEM_SCHEMAS.awaiting) },
+      },
+    },
+    (request) => request.readAsTenant((tenant) => listAwaitedRequests(tenant, request.query)),
+  );
+
+  app.get(
+    "/worklist/renewals",
+    {
+      schema: {
+        summary: "List the patients with a renewal that is due, earliest first",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(WORKLIST_ITEM_SCHEMAS.renewals) },
+      },
+    },
+    (request) => request.runAsTenant((tenant) => listDueRenewals(tenant, request.query)),
+  );
 
   for (const name of dismissibleWorklistNameSchema.options) {
-    for (const action of ["dismiss", "restore"] as const) {
-      app.post(
-        `/worklist/${name}/:id/${action}`,
-        {
-          // Dismissing or restoring a renewal replays the patient's medicines.
-          config: { isExpensive: name === "renewals" },
-          schema: {
-            summary: ACTION_SUMMARIES[action],
-            params: idParamsSchema,
-            response: { 204: z.undefined() },
-          },
-        },
-        async (request, reply) => {
-          await request.runAsTenant((tenant) =>
-            ROW_ACTIONS[name][action](tenant, request.params.id),
-          );
-          return reply.status(204).send();
-        },
-      );
-    }
+    const { dismissRow, restoreRow } = ROW_ACTIONS[name];
+    // Dismissing or restoring a renewal replays the patient's medicines.
+    const config = { isExpensive: name === "renewals" };
+    const schema = { params: idParamsSchema, response: { 204: z.undefined() } };
+
+    app.post(
+      `/worklist/${name}/:id/dismiss`,
+      { config, schema: { summary: "Dismiss a row", ...schema } },
+      async (request, reply) => {
+        await request.runAsTenant((tenant) => dismissRow(tenant, request.params.id));
+        return reply.status(204).send();
+      },
+    );
+
+    app.post(
+      `/worklist/${name}/:id/restore`,
+      { config, schema: { summary: "Undo the dismissal of a row", ...schema } },
+      async (request, reply) => {
+        await request.runAsTenant((tenant) => restoreRow(tenant, request.params.id));
+        return reply.status(204).send();
+      },
+    );
   }
 };
