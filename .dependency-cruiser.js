@@ -13,6 +13,7 @@ const IMPORT_ORDERS = {
     "generalDocuments",
     "patientDetails",
     "documents",
+    "answers",
     "templates",
     "protocols",
     "medicines",
@@ -22,6 +23,7 @@ const IMPORT_ORDERS = {
     "dentistry",
     "history",
     "recordExport",
+    "worklist",
   ],
   "apps/server/src": [
     // Platform
@@ -40,6 +42,7 @@ const IMPORT_ORDERS = {
     "auth",
     // Events and messages
     "historyEvents",
+    "answers",
     "delivery",
     // The patient's record
     "patients",
@@ -59,6 +62,7 @@ const IMPORT_ORDERS = {
     "dentistry",
     "history",
     "recordExport",
+    "worklist",
     "publicPages",
     // Processes
     "appSecret",
@@ -125,6 +129,8 @@ const IMPORT_ORDERS = {
     // Across subjects
     "documentDetail",
     "history",
+    "answers",
+    "worklist",
     "home",
   ],
 };

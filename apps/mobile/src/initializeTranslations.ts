@@ -21,6 +21,7 @@ import { patientsTranslations } from "./features/patients/translations";
 import { prescriptionsTranslations } from "./features/prescriptions/translations";
 import { printoutTranslations } from "./features/printout/translations";
 import { recordExportTranslations } from "./features/recordExport/translations";
+import { repliesTranslations } from "./features/replies/translations";
 import { resultsTranslations } from "./features/results/translations";
 import { settingsTranslations } from "./features/settings/translations";
 import { signingTranslations } from "./features/signing/translations";
@@ -50,6 +51,7 @@ const NAMESPACES = {
   prescriptions: prescriptionsTranslations,
   printout: printoutTranslations,
   recordExport: recordExportTranslations,
+  replies: repliesTranslations,
   results: resultsTranslations,
   settings: settingsTranslations,
   signing: signingTranslations,

@@ -37,6 +37,7 @@ import { printRoutes } from "./print/routes";
 import { protocolRoutes } from "./protocols/routes";
 import { publicPageRoutes } from "./publicPages/routes";
 import { recordExportRoutes } from "./recordExport/routes";
+import { replyRoutes } from "./replies/routes";
 import { suggestionRoutes } from "./suggestions/routes";
 import { templateRoutes } from "./templates/routes";
 import { startWorker, type Worker } from "./worker";
@@ -62,6 +63,7 @@ const SIGNED_IN_ROUTES = [
   documentRoutes,
   printRoutes,
   deliveryRoutes,
+  replyRoutes,
   suggestionRoutes,
   templateRoutes,
   protocolRoutes,

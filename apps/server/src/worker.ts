@@ -4,8 +4,9 @@ import type { ServerContext } from "./context";
 import { runDeliveryWorker } from "./delivery/worker";
 import { deleteExpiredRequestStateJob } from "./jobs/deleteExpiredRequestState";
 import { runScheduledJobs } from "./jobs/scheduledJobs";
+import { deleteDismissedRepliesJob } from "./replies/jobs";
 
-const SCHEDULED_JOBS = [...accountJobs, deleteExpiredRequestStateJob];
+const SCHEDULED_JOBS = [...accountJobs, deleteExpiredRequestStateJob, deleteDismissedRepliesJob];
 
 export type Worker = { stop(): Promise<void> };
 

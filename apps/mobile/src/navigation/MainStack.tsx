@@ -7,6 +7,7 @@ import { documentScreens } from "./groups/documentScreens";
 import { measurementScreens } from "./groups/measurementScreens";
 import { medicineScreens } from "./groups/medicineScreens";
 import { patientScreens } from "./groups/patientScreens";
+import { replyScreens } from "./groups/replyScreens";
 import { syncScreens } from "./groups/syncScreens";
 import { templateScreens } from "./groups/templateScreens";
 import { wizardScreens } from "./groups/wizardScreens";
@@ -25,6 +26,7 @@ export function MainStack(): ReactElement {
       {dentistryScreens}
       {wizardScreens}
       {documentScreens}
+      {replyScreens}
       {templateScreens}
       {decisionSupportScreens}
       {accountScreens}

@@ -9,6 +9,7 @@ import { measurementSeriesSchema } from "@rubrica/clinical/measurements";
 import { medicineListSchema } from "@rubrica/clinical/medicines";
 import { patientSchema } from "@rubrica/clinical/patients";
 import { protocolSchema } from "@rubrica/clinical/protocols";
+import { replySchema, replySummarySchema } from "@rubrica/clinical/replies";
 import { templateSchema } from "@rubrica/clinical/templates";
 import { z } from "zod";
 import type { HttpRequest } from "../api/httpClient";
@@ -26,6 +27,8 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/patients/:id/teeth": dentalChartSchema,
   "/documents": createPageSchema(documentListItemSchema),
   "/documents/:id": documentSchema,
+  "/documents/:id/replies": createPageSchema(replySummarySchema),
+  "/replies/:id": replySchema,
   "/templates": createPageSchema(templateSchema),
   "/protocols": createPageSchema(protocolSchema),
   "/suggestions": suggestionsSchema,

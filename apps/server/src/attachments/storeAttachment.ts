@@ -18,7 +18,7 @@ import { findAttachment, type AttachmentKey } from "./queries";
 
 type AttachmentRequest = AttachmentKey & AttachmentQuery;
 
-type ReceivedFile = { upload: Upload; content: AttachmentContent };
+export type ReceivedFile = { upload: Upload; content: AttachmentContent };
 
 const USED_ID_MESSAGE: Localized = {
   en: "This id belongs to another record, or to a file that was withdrawn.",
@@ -62,7 +62,17 @@ async function assertIdIsUnused({ db, professionalId }: Tenant, id: string): Pro
   }
 }
 
-async function insertFiles(
+/** `totalByteCount` adds a photo's thumbnail. */
+export function countStoredBytes({ upload, content }: ReceivedFile): {
+  byteCount: number;
+  totalByteCount: number;
+} {
+  const isPhoto = content.mediaType === "image/jpeg";
+  const byteCount = isPhoto ? content.photo.length : upload.byteCount;
+  return { byteCount, totalByteCount: byteCount + (isPhoto ? content.thumbnail.length : 0) };
+}
+
+export async function insertFiles(
   tenant: Tenant,
   { upload, content }: ReceivedFile,
 ): Promise<{ fileId: string; thumbnailId: string | null }> {
@@ -98,9 +108,7 @@ export async function storeAttachment(
   await assertIdIsUnused(tenant, id);
 
   const { mediaType } = content;
-  const isPhoto = mediaType === "image/jpeg";
-  const byteCount = isPhoto ? content.photo.length : upload.byteCount;
-  const totalByteCount = byteCount + (isPhoto ? content.thumbnail.length : 0);
+  const { byteCount, totalByteCount } = countStoredBytes(file);
   await assertWithinAllowance(tenant, totalByteCount, allowanceMegabytes);
 
   const { fileId, thumbnailId } = await insertFiles(tenant, file);

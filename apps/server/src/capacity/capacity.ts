@@ -11,6 +11,7 @@ const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
 /** Above the 20 PDFs of a full batch. */
 const MAX_TRANSFER_COUNT = 24;
+const MAX_REPLY_FORM_COUNT = 4;
 export const MAX_EXPORT_COUNT = 4;
 
 /** How one process shares its pool connections, memory and CPU between accounts. */
@@ -19,6 +20,7 @@ export type Capacity = Record<
   | "expensiveRequests"
   | "largeBodies"
   | "fileTransfers"
+  | "replyForms"
   | "fileChunks"
   | "imageConversions"
   | "exportDownloads"
@@ -60,6 +62,15 @@ export function createCapacity(): Capacity {
       message: {
         en: `Too many files are being transferred. The limit is ${MAX_TRANSFER_COUNT} at a time.`,
         "pt-BR": `Há muitos arquivos em transferência. O limite é de ${MAX_TRANSFER_COUNT} por vez.`,
+      },
+    }),
+    replyForms: createConcurrencyLimit({
+      maxPerKey: MAX_REPLY_FORM_COUNT,
+      maxTotal: 8 * MAX_REPLY_FORM_COUNT,
+      maxWaitMs: QUEUE_TIMEOUT_MS,
+      message: {
+        en: `Too many replies are being sent. The limit is ${MAX_REPLY_FORM_COUNT} at a time.`,
+        "pt-BR": `Há muitas respostas sendo enviadas. O limite é de ${MAX_REPLY_FORM_COUNT} por vez.`,
       },
     }),
     fileChunks: createConcurrencyLimit({

@@ -17,6 +17,7 @@ export const NOT_FOUND_MESSAGES = {
   PDF: { en: "This PDF was not found.", "pt-BR": "Este PDF não foi encontrado." },
   protocol: { en: "This protocol was not found.", "pt-BR": "Este protocolo não foi encontrado." },
   reaction: { en: "This reaction was not found.", "pt-BR": "Esta reação não foi encontrada." },
+  reply: { en: "This reply was not found.", "pt-BR": "Esta resposta não foi encontrada." },
   session: { en: "This session was not found.", "pt-BR": "Esta sessão não foi encontrada." },
   template: { en: "This template was not found.", "pt-BR": "Este modelo não foi encontrado." },
   value: { en: "This value was not found.", "pt-BR": "Este valor não foi encontrado." },

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import type { IncomingMessage } from "node:http";
+import type { Readable } from "node:stream";
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import { addHours } from "date-fns/addHours";
 import { errorCodes, type FastifyInstance, type FastifyReply } from "fastify";
@@ -33,7 +33,7 @@ export function acceptUploads(app: FastifyInstance): void {
 }
 
 /** Each chunk is a view of one buffer, and is valid only until the next is requested. */
-async function* splitIntoChunks(body: IncomingMessage): AsyncGenerator<Buffer> {
+async function* splitIntoChunks(body: Readable): AsyncGenerator<Buffer> {
   const chunk = Buffer.alloc(CHUNK_BYTES);
   let chunkLength = 0;
   try {
@@ -58,7 +58,7 @@ async function* splitIntoChunks(body: IncomingMessage): AsyncGenerator<Buffer> {
 async function storeBody(
   context: ServerContext,
   { professionalId, id }: Pick<Upload, "professionalId" | "id">,
-  body: IncomingMessage,
+  body: Readable,
 ): Promise<Upload> {
   let byteCount = 0;
   let firstBytes = Buffer.alloc(0);
@@ -78,13 +78,40 @@ async function storeBody(
   return { professionalId, id, byteCount, firstBytes, lastBytes, hash: hash.digest() };
 }
 
-async function deleteUnlessKept(tenant: Tenant, id: string): Promise<void> {
-  await tenant.db
-    .deleteFrom("files")
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", id)
-    .where("expires_at", "is not", null)
-    .execute();
+/** Deletes an upload, unless `keepUpload` kept it. */
+export async function discardUpload(
+  context: ServerContext,
+  { professionalId, id }: Pick<Upload, "professionalId" | "id">,
+): Promise<void> {
+  await runChunkTransaction(context, professionalId, ({ db }) =>
+    db
+      .deleteFrom("files")
+      .where("professional_id", "=", professionalId)
+      .where("id", "=", id)
+      .where("expires_at", "is not", null)
+      .execute(),
+  );
+}
+
+/** Streams `body` into the store. The caller holds a slot, and calls `discardUpload` when done. */
+export async function storeUpload(
+  context: ServerContext,
+  professionalId: string,
+  body: Readable,
+): Promise<Upload> {
+  const id = await runChunkTransaction(context, professionalId, (tenant) =>
+    insertFileRow(tenant, {
+      media_type: "application/octet-stream",
+      byte_count: 0,
+      expires_at: addHours(tenant.now, UPLOAD_LIFETIME_HOURS),
+    }),
+  );
+  try {
+    return await storeBody(context, { professionalId, id }, body);
+  } catch (error) {
+    await discardUpload(context, { professionalId, id });
+    throw error;
+  }
 }
 
 /** Streams the request's body into the store, and deletes it unless `handleUpload` keeps it. */
@@ -95,17 +122,11 @@ export async function receiveUpload<Result>(
 ): Promise<Result> {
   const professionalId = await reply.request.getProfessionalId();
   await holdTransferSlot(context, reply, professionalId);
-  const id = await runChunkTransaction(context, professionalId, (tenant) =>
-    insertFileRow(tenant, {
-      media_type: "application/octet-stream",
-      byte_count: 0,
-      expires_at: addHours(tenant.now, UPLOAD_LIFETIME_HOURS),
-    }),
-  );
+  const upload = await storeUpload(context, professionalId, reply.request.raw);
   try {
-    return await handleUpload(await storeBody(context, { professionalId, id }, reply.request.raw));
+    return await handleUpload(upload);
   } finally {
-    await runChunkTransaction(context, professionalId, (tenant) => deleteUnlessKept(tenant, id));
+    await discardUpload(context, upload);
   }
 }
 

@@ -57,10 +57,13 @@ function buffersLargeBody({ headers, routeOptions }: FastifyRequest): boolean {
   return "transfer-encoding" in headers || Number(headers["content-length"]) > MAX_SMALL_BODY_BYTES;
 }
 
-/** Routes without a token must read a body from anyone, so they accept only a small one. */
+/**
+ * Routes without a token must read a body from anyone, so they accept only a small one. A route that
+ * sets its own limit authorises each request, and holds a slot, before its body is read.
+ */
 export function limitAnonymousBodies(app: FastifyInstance): void {
   app.addHook("onRoute", (route) => {
-    route.bodyLimit = MAX_ANONYMOUS_BODY_BYTES;
+    route.bodyLimit ??= MAX_ANONYMOUS_BODY_BYTES;
   });
 }
 

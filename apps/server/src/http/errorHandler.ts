@@ -58,7 +58,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
  * Many clients read a refusal only once they have sent their whole body. Node would discard it at
  * full speed, which starves other requests, so this takes one chunk for each turn of the event loop.
  */
-function discardBody({ raw }: FastifyRequest): void {
+export function discardBody({ raw }: FastifyRequest): void {
   if (!raw.complete)
     raw.pipe(new Writable({ write: (_chunk, _encoding, done) => setImmediate(done) }));
 }

@@ -7,6 +7,7 @@ import { sendDownload } from "../files/downloads";
 import { checkAnswer, getLink } from "./linkAccess";
 import { getLinkContents, type LinkResponse } from "./linkContents";
 import { buildLinkPage } from "./linkPages";
+import { replyFormRoutes } from "./replyRoutes";
 import { HTML_RESPONSE, sendErrorPage, sendPage } from "./responses";
 import { runForVisitor } from "./runForVisitor";
 import { verificationRoutes } from "./verificationRoutes";
@@ -27,6 +28,7 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
   await app.register(formBody);
   app.setErrorHandler(sendErrorPage);
   await app.register(verificationRoutes, { context });
+  await app.register(replyFormRoutes, { context });
 
   app.get(
     "/d/:token",

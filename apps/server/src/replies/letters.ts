@@ -6,10 +6,7 @@ import type { DocumentTables } from "../db/tables/documents";
 
 export type LetterKey = { professionalId: string; documentId: string };
 
-export type OpenLetter = Pick<
-  Selectable<DocumentTables["documents"]>,
-  "id" | "patient_id" | "kind" | "body"
->;
+export type OpenLetter = Pick<Selectable<DocumentTables["documents"]>, "id" | "body">;
 
 /** The latest version of the document, or null unless its reply form is open. */
 export async function findOpenLetter(
@@ -20,7 +17,7 @@ export async function findOpenLetter(
   const row = await db
     .selectFrom("documents")
     .innerJoin("professionals", "professionals.id", "documents.professional_id")
-    .select(["documents.id", "patient_id", "kind", "body", "status", "issued_at", "replaced_by_id"])
+    .select(["documents.id", "kind", "body", "status", "issued_at", "replaced_by_id"])
     .where("professional_id", "=", professionalId)
     .where("documents.id", "=", documentId)
     .where("deletion_requested_at", "is", null)

@@ -5,6 +5,7 @@ import { measurementDefinition } from "./types/measurement";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
 import { planDefinition } from "./types/plan";
+import { replyDefinition } from "./types/reply";
 import { toothDefinition } from "./types/tooth";
 
 /** Keyed by the `type` of each definition's facts. */
@@ -15,6 +16,7 @@ export const EVENT_DEFINITIONS = {
   allergy: allergyDefinition,
   medicine: medicineDefinition,
   attachment: attachmentDefinition,
+  reply: replyDefinition,
   tooth: toothDefinition,
   plan: planDefinition,
 };

@@ -1,2 +1,3 @@
-export * from "./letters";
+export * from "./form";
+export * from "./questions";
 export * from "./reply";

@@ -18,7 +18,7 @@ type UploadRequest = AttachmentKey &
   };
 
 /** Images stay in memory, so that nothing is left on the phone, and a sign-out drops them. */
-const IMAGE_REQUEST = {
+export const IMAGE_REQUEST = {
   expectsImage: true,
   skipOfflineCache: true,
   timeoutMs: TRANSFER_TIMEOUT_MS,

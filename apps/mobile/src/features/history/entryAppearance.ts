@@ -38,6 +38,7 @@ const ENTRY_ICONS = {
   outside: { icon: "medkit-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
   attachment: { icon: "attach-outline", tone: "neutral" },
+  reply: { icon: "chatbubble-ellipses-outline", tone: "neutral" },
   tooth: { icon: "close-circle-outline", tone: "neutral" },
   plan: { icon: "archive-outline", tone: "neutral" },
   unknown: { icon: "ellipse-outline", tone: "neutral" },
@@ -53,7 +54,10 @@ export function getEntryBadge(entry: HistoryEntry, language: Language): BadgePro
   if (isPrivateEntry(entry)) {
     return { label: getFixedT(language, "conditions")("fields.private"), tone: "warning" };
   }
-  return entry.type === "note" && isEnteredInError(entry)
+  if (entry.type === "reply" && !isVoidEntry(entry)) {
+    return { label: getFixedT(language, "replies")("sender.unconfirmed"), tone: "warning" };
+  }
+  return (entry.type === "note" || entry.type === "reply") && isVoidEntry(entry)
     ? { label: getFixedT(language, "history")("timeline.inError"), tone: "danger" }
     : null;
 }
@@ -77,6 +81,9 @@ export function buildRemarkExcerpt(
   }
   if (entry.type === "condition" && isVoidEntry(entry)) {
     return buildExcerpt(getFixedT(language, "conditions")("removal.remark"));
+  }
+  if (entry.type === "reply" && isVoidEntry(entry)) {
+    return buildExcerpt(getFixedT(language, "replies")("notices.struckRemark"));
   }
   if (entry.type !== "note") return [];
 

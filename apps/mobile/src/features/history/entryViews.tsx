@@ -52,6 +52,9 @@ const ENTRY_VIEWS: { [Type in HistoryEntry["type"]]?: EntryView<HistoryEntry & {
       navigation.navigate("NoteDetail", { patientId, noteId: note.id });
     },
   },
+  reply: {
+    open: ({ id }, { navigation }) => navigation.navigate("ReplyDetail", { replyId: id }),
+  },
   plan: {
     open: ({ firstPlanId }, { patientId, navigation }) =>
       navigation.navigate("TreatmentPlan", { patientId, firstPlanId }),

@@ -16,6 +16,7 @@ import { SignedAlertsCard } from "../../features/documentDetail/components/Signe
 import { usePdfUpload } from "../../features/documentDetail/hooks/usePdfUpload";
 import { useGetDocumentQuery } from "../../features/documents/api";
 import { PrintoutView } from "../../features/printout/components/PrintoutView";
+import { DocumentReplies } from "../../features/replies/components/DocumentReplies";
 import { useLanguage } from "../../i18n/language";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -68,6 +69,7 @@ export function DocumentDetailScreen({
       <StaleDataNotice subject={t("screen.subject")} query={query} />
       <DocumentStatusBar document={document} />
       <DocumentNotices document={document} />
+      {document.printout.issuance?.replyPrompt && <DocumentReplies documentId={documentId} />}
       <PrintoutView printout={document.printout} />
       {document.type === "prescription" && <SignedAlertsCard documentId={documentId} />}
       <DeliveryLog deliveries={document.deliveries} />

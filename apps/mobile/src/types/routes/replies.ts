@@ -1,3 +1,4 @@
 export type ReplyRoutes = {
   ReplyDetail: { replyId: string };
+  ReplyPhoto: { replyId: string; fileId: string; title: string };
 };

@@ -22,7 +22,8 @@ CREATE INDEX new_replies ON replies (professional_id, received_at, id) WHERE sta
 CREATE INDEX dismissed_replies ON replies (dismissed_at) WHERE dismissed_at IS NOT NULL;
 CALL isolate_tenant_table('replies');
 
--- The files of a reply that is not accepted. Accepting it makes each an attachment with the same id.
+-- Accepting a reply makes each of its files an attachment with the same id. Withdrawing that
+-- attachment deletes the file, and so this row.
 CREATE TABLE reply_files (
   professional_id uuid NOT NULL,
   id uuid NOT NULL,

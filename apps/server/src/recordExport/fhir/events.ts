@@ -1,3 +1,5 @@
+import type { DocumentReference } from "@medplum/fhirtypes";
+import { joinParts } from "@rubrica/clinical/common";
 import {
   buildEntryLines,
   isPrivateEntry,
@@ -17,7 +19,10 @@ type EventMappers = {
 };
 
 /** A DocumentReference with the entry's words. */
-function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): IdentifiedResource[] {
+function toTextResources(
+  entry: EventHistoryEntry,
+  bundle: BundleContext,
+): (DocumentReference & IdentifiedResource)[] {
   const { title, details } = buildEntryLines(entry, bundle.language);
   const text = [title, ...details].join("\n\n");
   const isWithdrawn = entry.type !== "unknown" && isVoidEntry(entry);
@@ -31,6 +36,16 @@ function toTextResources(entry: EventHistoryEntry, bundle: BundleContext): Ident
   ];
 }
 
+/** The author is only a name, because nothing confirms who the sender is. */
+function toReplyResources(
+  reply: EntryOfType<"reply">,
+  bundle: BundleContext,
+): IdentifiedResource[] {
+  const display = joinParts([reply.senderName, reply.senderRegistration], ", ");
+  const author = isVoidEntry(reply) ? [] : [{ display }];
+  return toTextResources(reply, bundle).map((resource) => ({ ...resource, author }));
+}
+
 const EVENT_MAPPERS: EventMappers = {
   note: (note, bundle) => [...toTextResources(note, bundle), ...toProcedureResources(note, bundle)],
   // Observations are built from the series, which also hold BMI and eGFR.
@@ -39,6 +54,7 @@ const EVENT_MAPPERS: EventMappers = {
   allergy: toTextResources,
   medicine: toTextResources,
   attachment: toAttachmentResources,
+  reply: toReplyResources,
   tooth: toTextResources,
   plan: toTextResources,
   unknown: toTextResources,
