@@ -5,8 +5,7 @@ import { findBlankValueProblem, indexBlankValues, parseBlankDate } from "./blank
 import type { GeneralContent } from "./content";
 import { joinMessages } from "./joinMessages";
 import { findLeaveStartProblem } from "./leave";
-import { listInlineBlankNames } from "./optionalLines";
-import { listTypedTexts } from "./typedTexts";
+import { listInlineBlanks } from "./optionalLines";
 
 const MESSAGES = {
   formatRepeatedName: (name: string): Localized => ({
@@ -50,11 +49,9 @@ export function validateBlankDefinitions(content: GeneralContent): LocalizedFiel
     .filter(({ isOptional }) => isOptional)
     .map(({ name }) => foldText(name));
   if (optionalKeys.length === 0) return errors;
-  for (const { path, text } of listTypedTexts(content)) {
-    const names = listInlineBlankNames(text).filter((name) =>
-      optionalKeys.includes(foldText(name)),
-    );
-    const problem = joinMessages(names.map(MESSAGES.formatInlineOptional));
+  for (const { path, names } of listInlineBlanks(content)) {
+    const optionalNames = names.filter((name) => optionalKeys.includes(foldText(name)));
+    const problem = joinMessages(optionalNames.map(MESSAGES.formatInlineOptional));
     if (problem) errors[path] = problem;
   }
   return errors;

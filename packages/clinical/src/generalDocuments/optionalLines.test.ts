@@ -56,6 +56,11 @@ test.each([
   expect(buildGeneralDocument(content, context).blocks).toMatchObject([{ text }]);
 });
 
+test("a plan's procedure cannot be optional", () => {
+  const fields = { rows: [{ teeth: "", procedure: "[[Diet]]", fee: "" }] };
+  expect(canBeOptional(buildLetter("", { kind: "dental-plan", fields }), "Diet")).toBe(false);
+});
+
 test("a filled optional blank prints with its label", () => {
   const content = buildLetter("Diet: [[Diet]]", { blankValues: { diet: "soft" } });
   expect(buildGeneralDocument(content, context).blocks).toMatchObject([{ text: "Diet: soft" }]);

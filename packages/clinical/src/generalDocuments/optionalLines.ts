@@ -24,10 +24,19 @@ export function listInlineBlankNames(text: string): string[] {
   return listBlankNamesInTexts(lines);
 }
 
+/** For each text, the names of the blanks that it keeps from being optional. */
+export function listInlineBlanks(content: GeneralContent): { path: string; names: string[] }[] {
+  return listTypedTexts(content).map(({ path, text }) => {
+    // A plan's procedure shares its line with teeth and a fee, and is tracked by its index.
+    const isPlanRow = path.startsWith("fields.rows.");
+    return { path, names: isPlanRow ? listBlankNamesInTexts([text]) : listInlineBlankNames(text) };
+  });
+}
+
 /** False when any use of the blank is inside a sentence. */
 export function canBeOptional(content: GeneralContent, name: string): boolean {
-  return !listTypedTexts(content)
-    .flatMap(({ text }) => listInlineBlankNames(text))
+  return !listInlineBlanks(content)
+    .flatMap(({ names }) => names)
     .map(foldText)
     .includes(foldText(name));
 }
