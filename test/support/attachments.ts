@@ -4,7 +4,13 @@ import type { AttachmentHistoryEntry } from "@rubrica/clinical/history";
 import sharp, { type Sharp } from "sharp";
 import type { ApiClient, ApiResponse } from "./apiClient";
 
-type UploadOptions = { id?: string; title?: string; date?: string; teeth?: string };
+type UploadOptions = {
+  id?: string;
+  title?: string;
+  date?: string;
+  teeth?: string;
+  answersId?: string;
+};
 
 export function createPlainImage(width = 40, height = 30): Sharp {
   return sharp({ create: { width, height, channels: 3, background: "teal" } });

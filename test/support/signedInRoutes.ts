@@ -176,6 +176,7 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/documents/${ids.document}/send`,
     body: { channels: ["email"] },
   }),
+  "GET /documents/{id}/answers": (ids) => ({ url: `/documents/${ids.referral}/answers` }),
   "PUT /documents/{id}/answer-expectation": (ids) => ({
     url: `/documents/${ids.referral}/answer-expectation`,
     body: { isExpected: false },

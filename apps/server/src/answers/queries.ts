@@ -22,7 +22,7 @@ export async function listVersionIds(tenant: Tenant, documentId: string): Promis
   return rows.map(({ id }) => id);
 }
 
-export type RequestVersions = { patientId: string; versionIds: string[] };
+type RequestVersions = { patientId: string; versionIds: string[] };
 
 /** For a row of `history_events`: it answers one of `versionIds`, and is not void. */
 export function createAnswerFilter(
@@ -32,4 +32,19 @@ export function createAnswerFilter(
   return sql`history_events.professional_id = ${tenant.professionalId}
     AND history_events.patient_id = ${patientId} AND details ? 'answersId'
     AND details ->> 'answersId' = ANY (${versionIds}) AND ${IS_STANDING_ANSWER}`;
+}
+
+/** The `answersId` of each of the patient's entries that has one and is not void, by entry id. */
+export async function getRequestIdsByEntryId(
+  tenant: Tenant,
+  patientId: string,
+): Promise<Map<string, string>> {
+  const rows = await tenant.db
+    .selectFrom("history_events")
+    .select(["id", sql<string>`details ->> 'answersId'`.as("request_id")])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where(sql<boolean>`details ? 'answersId' AND ${IS_STANDING_ANSWER}`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row.request_id]));
 }

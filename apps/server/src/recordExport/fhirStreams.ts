@@ -13,6 +13,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
 import { getIssuer } from "../account/issuer";
+import { getRequestIdsByEntryId } from "../answers/queries";
 import { computeThenYield } from "../capacity/computeThenYield";
 import { listConditionRows, type ConditionRow } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
@@ -22,6 +23,7 @@ import { getPatientMedicines } from "../medicines/patientMedicines";
 import { getPatient } from "../patients/queries";
 import type { ExportSession } from "./exportQueue";
 import { toAllergyResources } from "./fhir/allergies";
+import { linkToAnsweredRequest, toAnsweredServiceRequest } from "./fhir/answers";
 import { toConditionResource } from "./fhir/conditions";
 import { toDocumentReference, toPatientNotesReferences, toServiceRequests } from "./fhir/documents";
 import {
@@ -60,6 +62,7 @@ type RecordStart = Pick<MedicineList, "today" | "reactions"> & {
   conditions: ConditionRow[];
   seriesList: MeasurementSeries[];
   medicines: Medicine[];
+  requestIdsByEntryId: Map<string, string>;
   firstPage: RecordPage;
   readAt: Date;
 };
@@ -80,8 +83,11 @@ async function loadRecordPage(
 }
 
 async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<RecordStart> {
-  // Medicines are read first, so that every prescription they refer to is in the pages.
-  const list = await getPatientMedicines(tenant, patient);
+  // Medicines and answers are read first, so that every document they refer to is in the pages.
+  const [list, requestIdsByEntryId] = await Promise.all([
+    getPatientMedicines(tenant, patient),
+    getRequestIdsByEntryId(tenant, patient.id),
+  ]);
   const firstPage = await loadRecordPage(tenant, patient.id);
   const { today, reactions } = list;
   return {
@@ -91,6 +97,7 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
     conditions: await listConditionRows(tenant, patient.id),
     seriesList: await listMeasurementSeries(tenant, patient.id),
     medicines: listAllMedicines(list),
+    requestIdsByEntryId,
     firstPage,
     readAt: tenant.now,
   };
@@ -101,20 +108,34 @@ function toPageResources(
   outcomesByItemId: Map<string, ItemOutcome>,
   bundle: BundleContext,
 ): IdentifiedResource[] {
+  const answeredIds = new Set(bundle.requestIdsByEntryId.values());
   return [
     ...page.documents.flatMap((document) => [
       toDocumentReference(document, bundle),
       ...toMedicationRequests(document, outcomesByItemId, bundle),
       ...toServiceRequests(document, bundle),
+      ...(answeredIds.has(document.id) ? [toAnsweredServiceRequest(document, bundle)] : []),
     ]),
-    ...page.events.flatMap((event) => toEventResources(event, bundle)),
+    ...page.events
+      .flatMap((event) => toEventResources(event, bundle))
+      .map((resource) => linkToAnsweredRequest(resource, bundle)),
   ];
 }
 
 /** One Bundle as chunks of JSON on a single line. */
 async function* generateBundle(
   { session, issuer, publicUrl, language }: ExportContext,
-  { patient, today, reactions, conditions, seriesList, medicines, firstPage, readAt }: RecordStart,
+  {
+    patient,
+    today,
+    reactions,
+    conditions,
+    seriesList,
+    medicines,
+    requestIdsByEntryId,
+    firstPage,
+    readAt,
+  }: RecordStart,
 ): AsyncGenerator<string> {
   const bundle = {
     patientId: patient.id,
@@ -122,6 +143,7 @@ async function* generateBundle(
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
     language,
     publicUrl,
+    requestIdsByEntryId,
   };
   const outcomesByItemId = new Map(
     medicines

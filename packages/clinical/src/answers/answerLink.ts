@@ -2,20 +2,30 @@ import { z } from "zod";
 import { formatLongDate, type Language, type Localized } from "../common";
 import { describeDocumentFacts, documentFactsSchema } from "../documents";
 
-const WORDING: Localized<{ request: string; formatLink: (label: string, date: string) => string }> =
-  {
-    en: { request: "Request", formatLink: (label, date) => `In answer to: ${label}, ${date}` },
-    "pt-BR": {
-      request: "Pedido",
-      formatLink: (label, date) => `Em resposta a: ${label}, ${date}`,
-    },
-  };
+const ENGLISH_WORDING = {
+  request: "Request",
+  exam: "In answer to the exam request of",
+  referral: "In answer to the referral of",
+  consultation: "In answer to the consultation request of",
+  unknown: "In answer to the request of",
+};
+
+const WORDING: Localized<typeof ENGLISH_WORDING> = {
+  en: ENGLISH_WORDING,
+  "pt-BR": {
+    request: "Pedido",
+    exam: "Em resposta ao pedido de exames de",
+    referral: "Em resposta ao encaminhamento de",
+    consultation: "Em resposta à solicitação de parecer de",
+    unknown: "Em resposta ao pedido de",
+  },
+};
 
 const answeredRequestSchema = z.object({
   date: z.iso.date(),
   facts: documentFactsSchema.optional(),
 });
-export type AnsweredRequest = z.output<typeof answeredRequestSchema>;
+type AnsweredRequest = z.output<typeof answeredRequestSchema>;
 
 /** The facts that make a history entry the answer to a request. Spread `shape` into its facts. */
 export const answerLinkSchema = z.object({
@@ -26,13 +36,21 @@ export const answerLinkSchema = z.object({
 });
 export type AnswerLink = z.output<typeof answerLinkSchema>;
 
-/** Such as "Referral: Cardiology". */
+/** The request's label in a list, such as "Referral: Cardiology". */
 export function formatRequestLabel({ facts }: AnsweredRequest, language: Language): string {
   return facts ? describeDocumentFacts(facts, language).label : WORDING[language].request;
 }
 
-/** Such as "In answer to: Referral: Cardiology, 3 March 2027". */
+function getWordingKey({ facts }: AnsweredRequest): keyof typeof ENGLISH_WORDING {
+  if (facts?.type === "exam") return "exam";
+  if (facts?.type !== "other") return "unknown";
+  return facts.kind === "referral" ? "referral" : "consultation";
+}
+
+/**
+ * For an export, such as "In answer to the referral of 3 March 2027". It holds no typed
+ * text, because an export withholds that of a request that was cancelled later.
+ */
 export function formatAnswerLink(request: AnsweredRequest, language: Language): string {
-  const label = formatRequestLabel(request, language);
-  return WORDING[language].formatLink(label, formatLongDate(request.date, language));
+  return `${WORDING[language][getWordingKey(request)]} ${formatLongDate(request.date, language)}`;
 }

@@ -13,8 +13,4 @@ export function isRequestDocument(document: {
   return REQUEST_KINDS.some((kind) => kind === document.kind);
 }
 
-/** A cancelled request is `notExpected`, unless it has an answer. */
-export const answerStatusSchema = z.enum(["awaited", "answered", "notExpected"]);
-export type AnswerStatus = z.output<typeof answerStatusSchema>;
-
 export const answerExpectationSchema = z.object({ isExpected: z.boolean() });

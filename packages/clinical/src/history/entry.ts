@@ -1,5 +1,6 @@
 import { z } from "zod";
-import type { CalendarDate, Language } from "../common";
+import { formatRequestLabel, type AnswerLink } from "../answers";
+import { languageSchema, type CalendarDate, type Language } from "../common";
 import { buildRowSearchText, documentTypeSchema, type RowText } from "../documents";
 import { EVENT_DEFINITIONS, type EventType } from "./catalog";
 import type { EntryDefinition, EntryLines } from "./definition";
@@ -42,6 +43,11 @@ export function describeHistoryEntry(entry: EntryFacts, language: Language): Row
   return getEntryDefinition(entry).describe(entry, language);
 }
 
+/** Empty unless the entry answers a request. */
+export function getEntryAnswerLink(entry: EntryFacts): AnswerLink {
+  return "answersId" in entry ? entry : {};
+}
+
 /** The entry as a letter or an export prints it. */
 export function buildEntryLines(entry: HistoryEntry, language: Language): EntryLines {
   const { title, details } = getEntryDefinition(entry).buildLines(entry, language);
@@ -52,7 +58,11 @@ export function buildEntryLines(entry: HistoryEntry, language: Language): EntryL
 export function buildEntrySearchText(entry: EntryFacts): string {
   const definition = getEntryDefinition(entry);
   const rowText = buildRowSearchText((language) => definition.describe(entry, language));
-  return [rowText, ...(definition.listSearchTexts?.(entry) ?? [])].join(" ");
+  const { answeredRequest } = getEntryAnswerLink(entry);
+  const requestLabels = answeredRequest
+    ? languageSchema.options.map((language) => formatRequestLabel(answeredRequest, language))
+    : [];
+  return [rowText, ...requestLabels, ...(definition.listSearchTexts?.(entry) ?? [])].join(" ");
 }
 
 /** True for an entry that is not treatment, such as a draft or a note entered in error. */

@@ -9,6 +9,7 @@ export * from "./leave";
 export * from "./letterFromEntries";
 export * from "./notes";
 export * from "./page";
+export * from "./requestAnswers";
 export * from "./search";
 export { matchesTextSearch, parseTextSearch } from "./textSearch";
 export * from "./treatmentLines";

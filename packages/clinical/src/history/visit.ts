@@ -15,6 +15,11 @@ const EMPTY_VISIT_MESSAGE: Localized = {
   "pt-BR": "Escreva a anotação ou inclua uma medida, condição ou arquivo.",
 };
 
+const EMPTY_ANSWER_MESSAGE: Localized = {
+  en: "Write the answer, or add a value or a file.",
+  "pt-BR": "Escreva a resposta ou inclua um valor ou arquivo.",
+};
+
 /** The visit form as it is typed. Each part becomes a record of its own, under the id beside it. */
 export const visitInputSchema = z.object({
   /** Null while the picker is cleared. */
@@ -29,6 +34,8 @@ export const visitInputSchema = z.object({
   conditionId: z.uuid(),
   condition: conditionInputSchema,
   files: z.array(pendingAttachmentSchema),
+  /** The request that the note, the values and the files answer. */
+  answersId: z.uuid().optional(),
 });
 export type VisitInput = z.output<typeof visitInputSchema>;
 
@@ -52,7 +59,9 @@ export function validateVisit(
   visit: VisitInput,
   limits: { birthDate: CalendarDate; today: CalendarDate },
 ): LocalizedFieldErrors {
-  if (isEmptyVisit(visit)) return { text: EMPTY_VISIT_MESSAGE };
+  if (isEmptyVisit(visit)) {
+    return { text: visit.answersId ? EMPTY_ANSWER_MESSAGE : EMPTY_VISIT_MESSAGE };
+  }
 
   const { hasText, hasCondition } = getFilledParts(visit);
   const noteSchema = createNoteSchema.omit(hasText ? { id: true } : { id: true, text: true });

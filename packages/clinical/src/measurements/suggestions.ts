@@ -7,11 +7,17 @@ import {
   getSeriesKey,
   MEASUREMENT_CODES,
   splitWords,
+  type MeasurementCode,
 } from "./catalog";
 import type { LatestValue } from "./series";
 import type { Measurement } from "./values";
 
 const MAX_LEADING_COUNT = 6;
+
+/** Folded words that do not tell one exam from another, as in "Hemograma completo". */
+const EXAM_FILLER_WORDS = new Set(
+  splitWords("complete full serum level panel completo sérica sérico dosagem de"),
+);
 
 export const DEFAULT_MEASUREMENTS = [
   getCatalogMeasurement("blood-pressure"),
@@ -29,6 +35,21 @@ export function listDistinctMeasurements(measurements: Measurement[]): Measureme
   return measurements.filter(
     (measurement, index) => keys.indexOf(getSeriesKey(measurement)) === index,
   );
+}
+
+function listExamCodes(examName: string): MeasurementCode[] {
+  const namedCode = findMeasurementCode(examName);
+  if (namedCode) return [namedCode];
+  const examWords = splitWords(examName).filter((word) => !EXAM_FILLER_WORDS.has(word));
+  return MEASUREMENT_CODES.filter((code) => {
+    const words = splitWords(getMeasurementSearchText(code));
+    return examWords.length > 0 && examWords.every((word) => words.includes(word));
+  });
+}
+
+/** The catalogue's measurements whose whole name, or else whose words, are those of an exam. */
+export function listRequestedMeasurements(examNames: string[]): Measurement[] {
+  return examNames.flatMap(listExamCodes).map(getCatalogMeasurement).filter(canBeTyped);
 }
 
 /** What a form starts with: the patient's most recent measurements, in their usual order. */

@@ -1,10 +1,13 @@
+import { formatAnswerLink } from "../answers";
 import { formatLongDate, joinParts, type CalendarDate, type Language } from "../common";
 import { DOCUMENT_TYPE_LABELS, formatExportedCancellation } from "../documents";
 import { getKindDefinition } from "../generalDocuments";
 import {
   buildEntryLines,
   EVENT_DEFINITIONS,
+  getEntryAnswerLink,
   isDocumentEntry,
+  isVoidEntry,
   type DocumentHistoryEntry,
   type HistoryEntry,
 } from "../history";
@@ -74,6 +77,13 @@ function describeCancelledDocument(
   };
 }
 
+function listAnswerLines(entry: HistoryEntry, language: Language): string[] {
+  const { answeredRequest } = getEntryAnswerLink(entry);
+  return answeredRequest && !isVoidEntry(entry)
+    ? [formatAnswerLink(answeredRequest, language)]
+    : [];
+}
+
 /** `document` is undefined unless `entry` is a document. */
 export function buildExportedEntry(
   entry: HistoryEntry,
@@ -92,5 +102,6 @@ export function buildExportedEntry(
     cancelledDate && isDocumentEntry(entry)
       ? describeCancelledDocument(entry, cancelledDate, cancelReason, language)
       : buildEntryLines(entry, language);
-  return { title, dateText, section, isRecordCopy: false, blocks: details.map(toTextBlock) };
+  const blocks = [...listAnswerLines(entry, language), ...details].map(toTextBlock);
+  return { title, dateText, section, isRecordCopy: false, blocks };
 }

@@ -18,6 +18,8 @@ export type BundleContext = {
   practitioner: Reference<Practitioner>;
   language: Language;
   publicUrl: string;
+  /** The request that each of the patient's answers refers to. */
+  requestIdsByEntryId: Map<string, string>;
 };
 
 /** Marks what concerns a private condition. */

@@ -9,6 +9,7 @@ import {
   type Measurement,
   type MeasurementPoint,
 } from "@rubrica/clinical/measurements";
+import { listAnsweredRequests } from "./answers";
 import { createReference, type BundleContext, type IdentifiedResource } from "./elements";
 
 const LOINC_SYSTEM = "http://loinc.org";
@@ -58,6 +59,7 @@ export function toObservation(
   return {
     resourceType: "Observation",
     id: point.derivation ? `${getValueId(point)}.${measurement.code}` : getValueId(point),
+    basedOn: listAnsweredRequests(point.entryId, bundle),
     status: "final",
     category: definition && [{ coding: [{ system: CATEGORY_SYSTEM, code: definition.category }] }],
     code: toConcept(definition?.loincCode, formatMeasurementName(measurement, language)),
