@@ -29,6 +29,7 @@ import { suggestionsTranslations } from "./features/suggestions/translations";
 import { syncTranslations } from "./features/sync/translations";
 import { templatesTranslations } from "./features/templates/translations";
 import { wizardTranslations } from "./features/wizard/translations";
+import { worklistTranslations } from "./features/worklist/translations";
 import { commonTranslations } from "./i18n/commonTranslations";
 
 const NAMESPACES = {
@@ -59,6 +60,7 @@ const NAMESPACES = {
   sync: syncTranslations,
   templates: templatesTranslations,
   wizard: wizardTranslations,
+  worklist: worklistTranslations,
 };
 
 declare module "i18next" {

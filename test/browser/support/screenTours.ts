@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import type { SharedLink } from "@rubrica/clinical/documents";
 import { KIND_CATALOG } from "@rubrica/clinical/generalDocuments";
 import type { TestAccount } from "../../support/apiClient";
 import { createCondition } from "../../support/conditionRecords";
@@ -10,7 +11,7 @@ import {
   PORTUGUESE_EXAM_REQUEST,
   PORTUGUESE_LETTER,
 } from "../../support/portugueseRecords";
-import { createDraft, createPatient } from "../../support/records";
+import { createDraft, createPatient, issueDocument } from "../../support/records";
 import { createProtocol, createTemplate } from "../../support/templateRecords";
 import {
   enterPin,
@@ -20,6 +21,7 @@ import {
   submitCredentials,
 } from "./accounts";
 import { chooseFiles, createPhotoFile } from "./attachments";
+import { DUE_COURSE, failSend, REFUSED_PHONE, submitReply } from "./worklist";
 
 /** A string presses the button, tab or choice whose name starts so, in English or Portuguese. */
 export type Step = string | ((page: Page, account: TestAccount) => Promise<unknown>);
@@ -404,6 +406,37 @@ const MEASUREMENTS: Tour = {
   "PatientDetail, value list": ["Show as list|Ver lista"],
 };
 
+const signInWithFullWorklist: Step = async (page, account) => {
+  const { id } = await createPatient(account, {
+    name: "Maria Auxiliadora Vasconcelos de Albuquerque",
+    phone: REFUSED_PHONE,
+  });
+  const prescription = buildPortuguesePrescription({ drugName: "Valsartana", ...DUE_COURSE });
+  const fields = { specialty: "Cardiologia", question: "O sopro é inocente?" };
+  const referral = await issueDocument(account, id, { type: "other", kind: "referral", fields });
+  await failSend(account, [referral.id, (await issueDocument(account, id, prescription)).id]);
+  await submitReply(referral, "Sopro inocente.");
+  const letter = await issueDocument(account, id, PORTUGUESE_LETTER);
+  const { url } = await account.post<SharedLink>("/documents/link", { documentIds: [letter.id] });
+  await page.request.post(url, { form: { answer: "1990" } });
+  await createDraft(account, id, PORTUGUESE_EXAM_REQUEST);
+  await signIn(page, account);
+};
+
+const WORKLIST: Tour = {
+  "Home, counts": [signInWithFullWorklist],
+  "DocumentDetail, shared link": ["Maria Aux.*(Viewed|Visualizado)"],
+  "DocumentDetail, revocation sheet": ["Revoke|Revogar"],
+  "Worklist, failed sends": [CLOSE, BACK, "Failed sends|Envios com falha"],
+  "Worklist, dismissed row": ["Dismiss|Dispensar"],
+  "Worklist, replies": [BACK, "New replies|Novas respostas"],
+  "Worklist, renewals": [BACK, "Renewals due|Renovações pendentes"],
+  "Worklist, awaited answers": [BACK, "Answers awaited|Aguardando resposta"],
+  "Worklist, drafts": [BACK, "Unsigned drafts|Rascunhos a assinar"],
+  "Worklist, discard sheet": ["Discard|Descartar"],
+  "Worklist, empty": ["Discard$|Descartar$"],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -440,5 +473,6 @@ export const TOURS = {
   "own document": OWN_DOCUMENTS,
   dentistry: DENTISTRY,
   file: FILES,
+  worklist: WORKLIST,
   offline: OFFLINE,
 };

@@ -16,13 +16,12 @@ export type CacheTag = { type: (typeof CACHE_TAGS)[number]; id: string };
 
 export const PATIENT_LIST_TAG: CacheTag = { type: "Patients", id: "list" };
 export const DOCUMENT_LIST_TAG: CacheTag = { type: "Documents", id: "list" };
+/** Home's counts and lists, which also provide `DOCUMENT_LIST_TAG`. */
+export const WORKLIST_TAG: CacheTag = { type: "Documents", id: "worklist" };
 
 /** What a change to a patient's medicines outdates. */
 export function listMedicineTags(patientId: string): CacheTag[] {
-  return [
-    { type: "History", id: patientId },
-    { type: "Medicines", id: patientId },
-  ];
+  return [{ type: "History", id: patientId }, { type: "Medicines", id: patientId }, WORKLIST_TAG];
 }
 
 /** What issuing or cancelling one of a patient's documents outdates. */

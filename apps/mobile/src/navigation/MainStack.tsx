@@ -11,6 +11,7 @@ import { replyScreens } from "./groups/replyScreens";
 import { syncScreens } from "./groups/syncScreens";
 import { templateScreens } from "./groups/templateScreens";
 import { wizardScreens } from "./groups/wizardScreens";
+import { worklistScreens } from "./groups/worklistScreens";
 import { MainTabs } from "./MainTabs";
 import { Stack } from "./stack";
 
@@ -18,6 +19,7 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      {worklistScreens}
       {syncScreens}
       {patientScreens}
       {attachmentScreens}

@@ -11,6 +11,7 @@ import { patientSchema } from "@rubrica/clinical/patients";
 import { protocolSchema } from "@rubrica/clinical/protocols";
 import { replySchema, replySummarySchema } from "@rubrica/clinical/replies";
 import { templateSchema } from "@rubrica/clinical/templates";
+import { WORKLIST_ITEM_SCHEMAS, worklistCountsSchema } from "@rubrica/clinical/worklist";
 import { z } from "zod";
 import type { HttpRequest } from "../api/httpClient";
 import type { CachedResponse, ResponseCache } from "./persistence/responseCache";
@@ -35,6 +36,13 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/procedure-fees": createPageSchema(procedureFeeSchema),
   "/decision-support/rules": drugRulesSchema,
   "/decision-support/facts": drugFactsReportSchema,
+  "/worklist": worklistCountsSchema,
+  ...Object.fromEntries(
+    Object.entries<z.ZodType>(WORKLIST_ITEM_SCHEMAS).map(([name, itemSchema]) => [
+      `/worklist/${name}`,
+      createPageSchema(itemSchema),
+    ]),
+  ),
 };
 
 export function getCacheKey(url: string, params: HttpRequest["params"] = {}): string {

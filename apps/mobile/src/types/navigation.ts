@@ -16,6 +16,7 @@ import type { ReplyRoutes } from "./routes/replies";
 import type { SyncRoutes } from "./routes/sync";
 import type { TemplateRoutes } from "./routes/templates";
 import type { WizardRoutes } from "./routes/wizard";
+import type { WorklistRoutes } from "./routes/worklist";
 
 export type TabRoutes = {
   Home: undefined;
@@ -36,7 +37,8 @@ export type MainRoutes = AccountRoutes &
   ReplyRoutes &
   SyncRoutes &
   TemplateRoutes &
-  WizardRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+  WizardRoutes &
+  WorklistRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
 export type MainNavigation = NativeStackNavigationProp<MainRoutes>;
 export type MainScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<

@@ -37,7 +37,8 @@ const medicineListApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetMedicinesQuery, useGetCompleteMedicinesQuery } = medicineListApi;
+export const { useGetMedicinesQuery, useLazyGetMedicinesQuery, useGetCompleteMedicinesQuery } =
+  medicineListApi;
 
 // Each write replies with the new list. It goes into both caches, so that a stopped medicine is
 // not left as current when the refetch fails.

@@ -70,14 +70,14 @@ export function startDraft(editorKey: string, content: LocalDraftContent): AppTh
 }
 
 /** Unsynced content on this phone takes precedence over the server's. */
-export function openDraft(editorKey: string, id: string, signal: AbortSignal): AppThunk {
+export function openDraft(editorKey: string, id: string, signal?: AbortSignal): AppThunk {
   return async (dispatch, getState) => {
     const localItem = getState().outbox.items[id];
     const item =
       localItem?.kind === "draft"
         ? { ...localItem, isDiscarded: false }
         : toDraftItem(await dispatch(syncEndpoints.loadDraft.initiate(id, UNTRACKED)).unwrap());
-    if (!signal.aborted) dispatch(attachEditor(editorKey, item));
+    if (!signal?.aborted) dispatch(attachEditor(editorKey, item));
   };
 }
 
@@ -131,6 +131,16 @@ export function discardDraft(editorKey: string): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectOpenDraft(getState(), editorKey);
     if (draft) dispatch(markDiscarded(draft.id));
+  };
+}
+
+/** Discards a draft from a list. Throws the RequestError when it cannot be loaded. */
+export function discardClosedDraft(id: string): AppThunk {
+  return async (dispatch) => {
+    const editorKey = randomUUID();
+    await dispatch(openDraft(editorKey, id));
+    dispatch(discardDraft(editorKey));
+    dispatch(closeDraft(editorKey));
   };
 }
 

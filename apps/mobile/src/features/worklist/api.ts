@@ -1,0 +1,40 @@
+import type { Page } from "@rubrica/clinical/common";
+import type {
+  DismissibleWorklistName,
+  WorklistCounts,
+  WorklistItem,
+  WorklistName,
+} from "@rubrica/clinical/worklist";
+import { DOCUMENT_LIST_TAG, WORKLIST_TAG } from "../../api/cacheTags";
+import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
+
+type WorklistPage = Page<WorklistItem<WorklistName>>;
+type DismissalChange = { name: DismissibleWorklistName; id: string; isDismissed: boolean };
+
+export const { useGetWorklistCountsQuery, useListWorklistInfiniteQuery, useSetDismissedMutation } =
+  baseApi.injectEndpoints({
+    endpoints: (build) => ({
+      getWorklistCounts: build.query<WorklistCounts, void>({
+        query: () => ({ url: "/worklist" }),
+        providesTags: [WORKLIST_TAG, DOCUMENT_LIST_TAG],
+      }),
+      listWorklist: build.infiniteQuery<WithLoadTime<WorklistPage>, WorklistName, string>({
+        infiniteQueryOptions: cursorPagination,
+        query: ({ queryArg: name, pageParam }) => ({
+          url: `/worklist/${name}`,
+          params: { cursor: pageParam || undefined },
+        }),
+        transformResponse: addLoadTime<WorklistPage>,
+        providesTags: [WORKLIST_TAG, DOCUMENT_LIST_TAG],
+      }),
+      setDismissed: build.mutation<void, DismissalChange>({
+        query: ({ name, id, isDismissed }) => ({
+          url: `/worklist/${name}/${id}/${isDismissed ? "dismiss" : "restore"}`,
+          method: "POST",
+        }),
+        // A dismissed send also loses its mark in the document lists and the timeline.
+        invalidatesTags: (_result, _error, { name }) =>
+          name === "failedDeliveries" ? ["Documents", "History"] : [WORKLIST_TAG],
+      }),
+    }),
+  });

@@ -1,0 +1,123 @@
+import { defineTranslations } from "../../i18n/defineTranslations";
+
+export const worklistTranslations = defineTranslations({
+  en: {
+    awaiting: {
+      age_one: "{{count}} day ago",
+      age_other: "{{count}} days ago",
+      empty: "No request awaits an answer",
+      notExpected: "No answer expected",
+      record: "Record answer",
+      subject: "the requests",
+      subtitle: "Oldest request first",
+      title: "Answers awaited",
+    },
+    drafts: {
+      discardMessage: "“{{label}}” for {{patientName}} will be deleted. This cannot be undone.",
+      empty: "No draft is waiting to be signed",
+      subject: "the drafts",
+      subtitle: "Newest first",
+      title: "Unsigned drafts",
+    },
+    failedDeliveries: {
+      documentCount_one: "{{count}} document",
+      documentCount_other: "{{count}} documents",
+      empty: "No send needs attention",
+      resend_one: "Resend",
+      resend_other: "Resend all {{count}}",
+      subject: "the failed sends",
+      subtitle: "And links that are locked",
+      title: "Failed sends",
+    },
+    list: {
+      leave: "Back to Home",
+    },
+    renewals: {
+      changed: "This patient's medicines have changed. Renew them from the record.",
+      due: "Renew by {{date}}",
+      empty: "No renewal is due",
+      overdue: "Overdue since {{date}}",
+      renew: "Renew",
+      subject: "the renewals",
+      subtitle: "Within {{dayCount}} days, or overdue",
+      title: "Renewals due",
+    },
+    replies: {
+      empty: "No reply is waiting to be read",
+      read: "Read",
+      received: "Unconfirmed sender · {{time}}",
+      subject: "the replies",
+      subtitle: "Not yet in the history",
+      title: "New replies",
+    },
+    row: {
+      dismiss: "Dismiss",
+      dismissed: "Dismissed",
+      undo: "Undo",
+    },
+    tiles: {
+      subject: "what needs attention",
+      title: "Needs attention",
+    },
+  },
+  "pt-BR": {
+    awaiting: {
+      age_one: "há {{count}} dia",
+      age_other: "há {{count}} dias",
+      empty: "Nenhum pedido aguarda resposta",
+      notExpected: "Sem resposta esperada",
+      record: "Registrar resposta",
+      subject: "os pedidos",
+      subtitle: "Pedidos mais antigos primeiro",
+      title: "Aguardando resposta",
+    },
+    drafts: {
+      discardMessage:
+        "O rascunho “{{label}}”, de {{patientName}}, será excluído. Não é possível desfazer.",
+      empty: "Nenhum rascunho aguarda assinatura",
+      subject: "os rascunhos",
+      subtitle: "Mais recentes primeiro",
+      title: "Rascunhos a assinar",
+    },
+    failedDeliveries: {
+      documentCount_one: "{{count}} documento",
+      documentCount_other: "{{count}} documentos",
+      empty: "Nenhum envio precisa de atenção",
+      resend_one: "Reenviar",
+      resend_other: "Reenviar os {{count}}",
+      subject: "os envios com falha",
+      subtitle: "E links bloqueados",
+      title: "Envios com falha",
+    },
+    list: {
+      leave: "Voltar ao início",
+    },
+    renewals: {
+      changed: "Os medicamentos deste paciente mudaram. Renove pelo prontuário.",
+      due: "Renovar até {{date}}",
+      empty: "Nenhuma renovação pendente",
+      overdue: "Vencida desde {{date}}",
+      renew: "Renovar",
+      subject: "as renovações",
+      subtitle: "Em até {{dayCount}} dias, ou vencidas",
+      title: "Renovações pendentes",
+    },
+    replies: {
+      empty: "Nenhuma resposta aguarda leitura",
+      read: "Ler",
+      received: "Remetente não confirmado · {{time}}",
+      subject: "as respostas",
+      subtitle: "Ainda fora do histórico",
+      title: "Novas respostas",
+    },
+    row: {
+      dismiss: "Dispensar",
+      dismissed: "Item dispensado",
+      undo: "Desfazer",
+    },
+    tiles: {
+      subject: "as pendências",
+      title: "Pendências",
+    },
+  },
+});

@@ -1,0 +1,4 @@
+import { WorklistScreen } from "../../screens/worklist/WorklistScreen";
+import { Stack } from "../stack";
+
+export const worklistScreens = <Stack.Screen name="Worklist" component={WorklistScreen} />;
