@@ -38,7 +38,7 @@ export function recordFailedSends(tenant: Tenant, deliveryIds: string[]): Promis
       AND other.document_id = deliveries.document_id
       AND (other.opened_at > deliveries.created_at
         OR other.send_index >= deliveries.send_index AND other.link_status = 'active'
-          AND other.status <> 'failed'))`;
+          AND other.status IN ('queued', 'delivered')))`;
   return upsertSendProblems(tenant, "failed", deliveryIds, isUnresolved);
 }
 

@@ -6,7 +6,6 @@ import type { Tenant } from "../db/tenantScope";
 import { insertMessage, listSendRows, type SendRow } from "../delivery/insertMessage";
 import { deriveLinkHash } from "../delivery/links";
 import { buildMessageTexts, type Message } from "../delivery/messages";
-import { clearSendProblems } from "../delivery/sendProblems";
 import { resetWrongAnswers } from "../delivery/wrongAnswers";
 import { lockPatient } from "../patients/queries";
 import { getDocument } from "./queries";
@@ -19,26 +18,18 @@ function listRecentShares(rows: SendRow[], now: Date): SendRow[] {
   return rows.filter((row) => row.channel === "share" && row.created_at > subHours(now, 24));
 }
 
-/** The rows of a recent link to exactly these documents that still works, and that no send followed. */
+/** The rows of a recent link to exactly these documents that still works. */
 function findReusableRows(
   earlierRows: SendRow[],
   documentCount: number,
   { now, appSecret }: { now: Date; appSecret: string },
 ): SendRow[] | undefined {
-  const isSuperseded = (share: SendRow): boolean =>
-    earlierRows.some(
-      (row) =>
-        row.document_id === share.document_id &&
-        row.channel !== "share" &&
-        row.send_index > share.send_index,
-    );
   const candidates = listRecentShares(earlierRows, now).filter(
     (row) =>
       row.link_status === "active" &&
       row.document_count === documentCount &&
       // False after APP_SECRET was changed, when the token can no longer be derived.
-      row.link_hash.equals(deriveLinkHash(row.message_id, appSecret)) &&
-      !isSuperseded(row),
+      row.link_hash.equals(deriveLinkHash(row.message_id, appSecret)),
   );
   return candidates
     .map(({ message_id }) => candidates.filter((row) => row.message_id === message_id))
@@ -75,7 +66,10 @@ function toMessage(rows: SendRow[], documents: ClinicalDocument[]): Message {
   };
 }
 
-/** A repeat returns the same link. So it needs no stored reply, which would hold the tokens. */
+/**
+ * A repeat returns the same link, so it needs no stored reply, which would hold the tokens.
+ * It resolves no send problem, because the share sheet may be closed without sending.
+ */
 export async function shareLink(
   tenant: Tenant,
   { settings }: ServerContext,
@@ -98,7 +92,6 @@ export async function shareLink(
       earlierRows,
     });
   }
-  await clearSendProblems(tenant, ids);
 
   const { url, shareText } = buildMessageTexts(toMessage(rows, documents), settings);
   return { url, message: shareText, documents: await getDocuments(tenant, ids) };

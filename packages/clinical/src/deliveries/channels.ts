@@ -66,15 +66,22 @@ export function formatDestination(channel: Delivery["channel"], destination: str
 
 /**
  * The deliveries of the latest send that the patient cannot open. `deliveries` is oldest first.
- * A shared link is revoked on purpose, so that is no problem.
+ * A shared link makes up for them only once it is opened, and is itself listed only when locked.
  */
 export function listUnusableDeliveries(deliveries: Delivery[]): Delivery[] {
-  const latestSendTime = deliveries.at(-1)?.createdAt;
-  return deliveries.filter(
+  const latestDelivery = deliveries.at(-1);
+  if (latestDelivery?.channel === "share" && latestDelivery.linkStatus === "locked")
+    return [latestDelivery];
+
+  const sentDeliveries = deliveries.filter(({ channel }) => channel !== "share");
+  const latestSendTime = sentDeliveries.at(-1)?.createdAt ?? "";
+  const isSharedLinkOpened = deliveries.some(
+    ({ channel, linkStatus, openedAt }) =>
+      channel === "share" && linkStatus === "active" && openedAt && openedAt >= latestSendTime,
+  );
+  if (isSharedLinkOpened) return [];
+  return sentDeliveries.filter(
     ({ createdAt, status, linkStatus }) =>
-      createdAt === latestSendTime &&
-      (status === "shared"
-        ? linkStatus === "locked"
-        : status === "failed" || linkStatus !== "active"),
+      createdAt === latestSendTime && (status === "failed" || linkStatus !== "active"),
   );
 }
