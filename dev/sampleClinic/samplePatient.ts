@@ -47,6 +47,8 @@ type SamplePatient = {
   tickPlanRow(tick: { planId: string; rowIndex: number; isExtraction?: boolean }): Promise<void>;
   saveDraft(body: SampleBody): Promise<ClinicalDocument>;
   issueDocument(body: SampleBody, status?: TargetStatus): Promise<ClinicalDocument>;
+  sendTogether(documents: ClinicalDocument[]): Promise<void>;
+  shareLink(document: ClinicalDocument): Promise<void>;
   cancelDocument(document: ClinicalDocument, reason: string): Promise<void>;
   stopMedicine(drugName: string, reason: StopReason, note: string): Promise<void>;
   addOutsideMedicine(medicine: Partial<CreateOutsideMedicineRequest>): Promise<void>;
@@ -66,12 +68,12 @@ async function signDraft(account: SampleAccount, documentId: string): Promise<vo
 /** Returns the path of the patient's link. */
 async function sendByEmail(
   account: SampleAccount,
-  documentId: string,
+  documentIds: string[],
   email: string,
 ): Promise<string> {
   const [mailText] = await Promise.all([
     account.server.waitForMail(email),
-    account.sendRequest("POST", `/documents/${documentId}/send`, { channels: ["email"] }),
+    account.sendRequest("POST", "/documents/send", { documentIds, channels: ["email"] }),
   ]);
   const linkPath = /\/d\/\S+/.exec(mailText)?.[0];
   if (!linkPath) throw new Error(`Expected a /d/ link in the message to ${email}`);
@@ -148,7 +150,7 @@ export async function addSamplePatient(
       if (document.status === "draft") await signDraft(account, document.id);
       if (status === "issued" || document.deliveries.length > 0) return document;
 
-      const linkPath = await sendByEmail(account, document.id, email);
+      const linkPath = await sendByEmail(account, [document.id], email);
       if (status === "viewed") {
         await account.server.sendRequest({
           method: "POST",
@@ -158,6 +160,20 @@ export async function addSamplePatient(
         });
       }
       return document;
+    },
+
+    async sendTogether(documents) {
+      if (documents.some(({ deliveries }) => deliveries.length > 0)) return;
+      await sendByEmail(
+        account,
+        documents.map(({ id }) => id),
+        email,
+      );
+    },
+
+    async shareLink({ id, deliveries }) {
+      if (deliveries.length > 0) return;
+      await account.sendRequest("POST", "/documents/link", { documentIds: [id] });
     },
 
     async cancelDocument({ id, status }, reason) {

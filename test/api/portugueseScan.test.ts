@@ -39,6 +39,7 @@ import {
 import { createDraft, issueDocument } from "../support/records";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
+import { deliverDocuments, shareDocuments } from "../support/visitMessages";
 
 const TODAY = "2027-02-05";
 const NOW = `${TODAY}T21:00:00-03:00`;
@@ -236,6 +237,36 @@ describe("in Portuguese, there is no English in", () => {
       originalHtml: readHtmlText((await account.get<PdfSource>(`/documents/${id}/html`)).html),
       originalLinkPage: await readPublicPage(linkPath),
       originalCheckPage: await readPublicPage(`/verify/${verificationCode}`),
+    });
+  });
+
+  test("the messages and pages of several documents", async () => {
+    const original = await issueDocument(account, patientId, PORTUGUESE_LETTER);
+    const documentIds: string[] = [];
+    for (const body of [
+      { ...PORTUGUESE_LETTER, replacesId: original.id },
+      buildFullCertificate(TODAY),
+      buildFullBody("attendance"),
+      buildFullBody("report"),
+    ])
+      documentIds.push((await issueDocument(account, patientId, body)).id);
+    const cancelDocument = (id: string) =>
+      account.post(`/documents/${id}/cancel`, { reason: TYPED_TEXT });
+
+    await deliverDocuments(account, documentIds, ["email", "sms"]);
+    const { message, linkPath } = await shareDocuments(account, documentIds);
+    await cancelDocument(documentIds[0]!);
+    const questionPage = await readPublicPage(linkPath);
+    const documentsPage = await answerLink(linkPath, "1990");
+    for (const id of documentIds) await cancelDocument(id);
+
+    expectNoEnglish({
+      email: server.smtp.messages.at(-1)!.text,
+      sms: JSON.parse(server.smsGateway.requests.at(-1)!.body).text,
+      message,
+      questionPage,
+      documentsPage,
+      cancelledPage: await readPublicPage(linkPath),
     });
   });
 

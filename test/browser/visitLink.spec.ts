@@ -74,6 +74,7 @@ test("in print, each document has a sheet with its own code in the footer", asyn
 
   const pdf = await page.pdf({ preferCSSPageSize: true, path: testInfo.outputPath("visit.pdf") });
 
+  expect((await extractPageTexts(pdf)).join()).not.toContain("of 3");
   const codePattern = new RegExp(
     documents.map(({ verificationCode }) => verificationCode).join("|"),
     "g",

@@ -49,15 +49,13 @@ export async function seedChildPatient(account: SampleAccount): Promise<void> {
     quantity: "2 bottles",
     instructions: "Shake well. Give every dose, even when he is better.",
   });
-  await patient.issueDocument(createPrescription(amoxicillin), "viewed");
-  await patient.issueDocument(
-    {
-      type: "other",
-      kind: "companion",
-      fields: { companion: "Camila Barros", relationship: "Mother", date, partOfDay: "morning" },
-    },
-    "sent",
-  );
+  const prescription = await patient.issueDocument(createPrescription(amoxicillin));
+  const declaration = await patient.issueDocument({
+    type: "other",
+    kind: "companion",
+    fields: { companion: "Camila Barros", relationship: "Mother", date, partOfDay: "morning" },
+  });
+  await patient.sendTogether([prescription, declaration]);
 }
 
 /** Prescribing an anti-inflammatory for him raises an alert from the history. */
@@ -109,10 +107,12 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
   });
   await patient.issueDocument(warfarin, "viewed");
   await patient.issueDocument(createPrescription(PARACETAMOL), "sent");
-  await patient.issueDocument(
-    { type: "certificate", certificateDays: 3, certificateStart: account.getToday() },
-    "viewed",
-  );
+  const certificate = await patient.issueDocument({
+    type: "certificate",
+    certificateDays: 3,
+    certificateStart: account.getToday(),
+  });
+  await patient.shareLink(certificate);
 
   account.setDay(1);
   await patient.saveDraft(inrRequest);

@@ -136,10 +136,13 @@ export function createPrintoutStylesheet(language: Language, footerText: string)
 `;
 }
 
-/** Gives the element `elementId` printed pages of its own, with `footerText` in their footer. */
+/**
+ * Gives the element `elementId` printed pages of its own, with `footerText` in their footer.
+ * They have no page numbers, which would count the other elements' pages too.
+ */
 export function createFooterRule(elementId: string, footerText: string): string {
   return `
 #${elementId} { page: ${elementId}; }
-@page ${elementId} { @bottom-left { content: ${toCssString(footerText)}; } }
+@page ${elementId} { @bottom-left { content: ${toCssString(footerText)}; } @bottom-right { content: none; } }
 `;
 }

@@ -51,6 +51,7 @@ export function CancellationAdvice({ link, isReplaced }: CancellationProps): VNo
 /** For a link whose documents are all cancelled. */
 function buildCancelledPage(link: Link): PublicPage {
   const { language } = link;
+  const labels = PAGE_LABELS[language];
   const notices = link.documents.flatMap(({ cancelledDate, isReplaced }) =>
     cancelledDate
       ? {
@@ -65,9 +66,10 @@ function buildCancelledPage(link: Link): PublicPage {
     return buildCardPage({ ...options, title: firstNotice.title }, firstNotice.advice);
 
   return buildCardPage(
-    { ...options, title: PAGE_LABELS[language].cancelledLink.allTitle },
-    notices.map(({ title, advice }) => (
+    { ...options, title: labels.cancelledLink.allTitle },
+    notices.map(({ title, advice }, index) => (
       <>
+        <p class="overline">{labels.formatPosition(index + 1, notices.length)}</p>
         <h2>{title}</h2>
         {advice}
       </>

@@ -47,7 +47,7 @@ nav ol { margin-top: 8px; padding-left: 1.9em; }
 nav a { display: block; padding: 10px 0; color: var(--primary); font-weight: 700; }
 .position { margin-bottom: 8px; padding-top: 28px; }
 .toolbar form { display: flex; flex-wrap: wrap; gap: 8px; }
-.toolbar button { padding: 0 16px; }
+.toolbar button { flex: 1 1 auto; padding: 0 16px; }
 .toolbar h2, .withdrawn h2 { width: 100%; font-size: 1.1em; }
 .outlined { border: 1px solid var(--primary); background: white; color: var(--primary); }
 .withdrawn { display: grid; gap: 12px; border-color: var(--danger); }
