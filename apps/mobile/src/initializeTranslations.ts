@@ -3,6 +3,7 @@ import "intl-pluralrules";
 import { createLocalized, type Language } from "@rubrica/clinical/common";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { answersTranslations } from "./features/answers/translations";
 import { attachmentsTranslations } from "./features/attachments/translations";
 import { authTranslations } from "./features/auth/translations";
 import { conditionsTranslations } from "./features/conditions/translations";
@@ -34,6 +35,7 @@ import { commonTranslations } from "./i18n/commonTranslations";
 
 const NAMESPACES = {
   common: commonTranslations,
+  answers: answersTranslations,
   attachments: attachmentsTranslations,
   auth: authTranslations,
   conditions: conditionsTranslations,

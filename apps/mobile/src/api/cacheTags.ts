@@ -24,6 +24,12 @@ export function listMedicineTags(patientId: string): CacheTag[] {
   return [{ type: "History", id: patientId }, { type: "Medicines", id: patientId }, WORKLIST_TAG];
 }
 
+/** What adding or voiding a history entry outdates. An answer also closes or reopens its request. */
+export function listEntryTags(patientId: string, answersId: string | undefined): CacheTag[] {
+  const historyTag: CacheTag = { type: "History", id: patientId };
+  return answersId ? [historyTag, DOCUMENT_LIST_TAG] : [historyTag];
+}
+
 /** What issuing or cancelling one of a patient's documents outdates. */
 export function listPatientRecordTags(patientId: string): CacheTag[] {
   return [DOCUMENT_LIST_TAG, { type: "Documents", id: patientId }, ...listMedicineTags(patientId)];

@@ -4,7 +4,7 @@ import { dentalChartSchema, procedureFeeSchema } from "@rubrica/clinical/dentist
 import { documentListItemSchema, documentSchema } from "@rubrica/clinical/documents";
 import { drugFactsReportSchema } from "@rubrica/clinical/drugs";
 import { suggestionsSchema } from "@rubrica/clinical/generalDocuments";
-import { historyPageSchema } from "@rubrica/clinical/history";
+import { historyPageSchema, requestAnswersSchema } from "@rubrica/clinical/history";
 import { measurementSeriesSchema } from "@rubrica/clinical/measurements";
 import { medicineListSchema } from "@rubrica/clinical/medicines";
 import { patientSchema } from "@rubrica/clinical/patients";
@@ -30,6 +30,7 @@ const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {
   "/documents/:id": documentSchema,
   "/documents/:id/replies": createPageSchema(replySummarySchema),
   "/replies/:id": replySchema,
+  "/documents/:id/answers": requestAnswersSchema,
   "/templates": createPageSchema(templateSchema),
   "/protocols": createPageSchema(protocolSchema),
   "/suggestions": suggestionsSchema,

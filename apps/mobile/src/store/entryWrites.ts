@@ -1,5 +1,5 @@
 import type { EventHistoryEntry } from "@rubrica/clinical/history";
-import type { CacheTag } from "../api/cacheTags";
+import { listEntryTags, type CacheTag } from "../api/cacheTags";
 import type { AppDispatch } from "./createStore";
 import { recordWrite, type RecordRow } from "./recentWritesSlice";
 
@@ -18,6 +18,15 @@ export function listHistoryTags(
   { patientId }: PatientArgument,
 ): CacheTag[] {
   return [{ type: "History", id: patientId }];
+}
+
+/** For the `invalidatesTags` of a mutation that returns an entry which may be an answer. */
+export function listEntryWriteTags(
+  entry: { answersId?: string } | undefined,
+  _error: unknown,
+  { patientId }: PatientArgument,
+): CacheTag[] {
+  return listEntryTags(patientId, entry?.answersId);
 }
 
 /** Keeps an entry that the server has stored, for the lists that were cached before it. */

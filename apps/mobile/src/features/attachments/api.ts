@@ -8,7 +8,7 @@ const TRANSFER_TIMEOUT_MS = 150_000;
 
 export type AttachmentKey = { patientId: string; id: string };
 
-export type AttachmentDetails = { date: CalendarDate; teeth: string[] };
+export type AttachmentDetails = { date: CalendarDate; teeth: string[]; answersId?: string };
 
 type UploadRequest = AttachmentKey &
   AttachmentDetails & {
@@ -38,10 +38,10 @@ export const { endpoints: attachmentEndpoints } = baseApi.injectEndpoints({
       keepUnusedDataFor: 30,
     }),
     uploadAttachment: build.mutation<AttachmentHistoryEntry, UploadRequest>({
-      query: ({ patientId, id, title, date, teeth, content, onUploadProgress }) => ({
+      query: ({ patientId, id, title, date, teeth, answersId, content, onUploadProgress }) => ({
         url: getAttachmentPath(patientId, id),
         method: "PUT",
-        params: { title, date, teeth: teeth.join(",") },
+        params: { title, date, teeth: teeth.join(","), answersId },
         body: content,
         contentType: "application/octet-stream",
         timeoutMs: TRANSFER_TIMEOUT_MS,

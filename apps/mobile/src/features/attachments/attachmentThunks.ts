@@ -1,5 +1,6 @@
 import type { PendingAttachment } from "@rubrica/clinical/attachments";
 import { t } from "i18next";
+import { DOCUMENT_LIST_TAG, listEntryTags } from "../../api/cacheTags";
 import type { RequestError } from "../../api/errors";
 import { baseApi, UNTRACKED } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
@@ -35,7 +36,7 @@ export function uploadAttachment(
     // An upload can outlast the session, and another account may have signed in.
     if (token !== getState().session.token) return;
     dispatch(recordEntryWrite(patientId, entry));
-    dispatch(baseApi.util.invalidateTags([{ type: "History", id: patientId }]));
+    dispatch(baseApi.util.invalidateTags(listEntryTags(patientId, entry.answersId)));
   };
 }
 
@@ -45,6 +46,9 @@ export function withdrawAttachment(key: AttachmentKey): AppThunk {
     await dispatch(attachmentEndpoints.withdrawAttachment.initiate(key, UNTRACKED)).unwrap();
     dispatch(recordWrite({ ...key, row: null }));
     await persistence.getResponseCache()?.deleteResponses(key.id);
-    dispatch(baseApi.util.invalidateTags([{ type: "History", id: key.patientId }]));
+    // The file may have been the only answer to a request.
+    dispatch(
+      baseApi.util.invalidateTags([{ type: "History", id: key.patientId }, DOCUMENT_LIST_TAG]),
+    );
   };
 }

@@ -1,7 +1,7 @@
 import type { AmendNoteRequest, NoteHistoryEntry } from "@rubrica/clinical/history";
 import { baseApi } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
-import { listHistoryTags, onEntryWrite } from "../../store/entryWrites";
+import { listEntryWriteTags, listHistoryTags, onEntryWrite } from "../../store/entryWrites";
 
 type NoteReference = { patientId: string; noteId: string };
 
@@ -22,7 +22,7 @@ const historyApi = baseApi.injectEndpoints({
         body: amendment,
       }),
       onQueryStarted: onEntryWrite,
-      invalidatesTags: listHistoryTags,
+      invalidatesTags: listEntryWriteTags,
     }),
   }),
 });

@@ -119,7 +119,7 @@ export function saveVisitRecords(
         savedParts.push({ fieldNames: ["condition"], changes });
       }
       if (hasValues && isSameSession()) {
-        const content = { ...patient, date, values: visit.values };
+        const content = { ...patient, date, values: visit.values, answersId: visit.answersId };
         outcomes.push(await dispatch(saveValues(visit.valuesId, content)));
         const changes = { valuesId: randomUUID(), values: [] };
         savedParts.push({ fieldNames: ["values", "date"], changes });

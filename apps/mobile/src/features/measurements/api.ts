@@ -3,7 +3,7 @@ import type { MeasurementHistoryEntry } from "@rubrica/clinical/history";
 import type { MeasurementSeries } from "@rubrica/clinical/measurements";
 import { addLoadTime, baseApi, type WithLoadTime } from "../../store/baseApi";
 import type { AppThunk } from "../../store/createStore";
-import { listHistoryTags, onEntryWrite } from "../../store/entryWrites";
+import { listEntryWriteTags, listHistoryTags, onEntryWrite } from "../../store/entryWrites";
 
 type EntryReference = { patientId: string; entryId: string };
 
@@ -30,7 +30,7 @@ const measurementsApi = baseApi.injectEndpoints({
         body: { valueIndex },
       }),
       onQueryStarted: onEntryWrite,
-      invalidatesTags: listHistoryTags,
+      invalidatesTags: listEntryWriteTags,
     }),
   }),
 });

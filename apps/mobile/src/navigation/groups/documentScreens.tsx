@@ -1,3 +1,4 @@
+import { RecordAnswerScreen } from "../../screens/answers/RecordAnswerScreen";
 import { CancelDocumentScreen } from "../../screens/documents/CancelDocumentScreen";
 import { DocumentDetailScreen } from "../../screens/documents/DocumentDetailScreen";
 import { ResendDocumentScreen } from "../../screens/documents/ResendDocumentScreen";
@@ -8,5 +9,6 @@ export const documentScreens = (
     <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
     <Stack.Screen name="ResendDocument" component={ResendDocumentScreen} />
     <Stack.Screen name="CancelDocument" component={CancelDocumentScreen} />
+    <Stack.Screen name="RecordAnswer" component={RecordAnswerScreen} />
   </Stack.Group>
 );

@@ -10,6 +10,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { AppText } from "../../components/primitives/AppText";
 import { Row } from "../../components/primitives/Row";
+import { AnsweredRequestRow } from "../../features/answers/components/AnsweredRequestRow";
 import { PhotoView } from "../../features/attachments/components/PhotoView";
 import { WithdrawFileButton } from "../../features/attachments/components/WithdrawFileButton";
 import { usePatient } from "../../features/patients/hooks/usePatient";
@@ -48,6 +49,7 @@ export function AttachmentViewerScreen({
       footer={
         <>
           <RequestErrorCard error={error} onRetry={shareFile} />
+          <AnsweredRequestRow entry={entry} />
           <AppText variant="secondary">
             {joinParts([formatLongDate(entry.date, language), summary])}
           </AppText>

@@ -1,3 +1,4 @@
+import { isRequestDocument } from "@rubrica/clinical/answers";
 import { formatShortDate, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { describeDocumentRow } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
@@ -7,6 +8,7 @@ import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
 import { StateCard } from "../../components/feedback/StateCard";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AnswersCard } from "../../features/answers/components/AnswersCard";
 import { DeliveryLog } from "../../features/delivery/components/DeliveryLog";
 import { DocumentActionBar } from "../../features/documentDetail/components/DocumentActionBar";
 import { DocumentLinks } from "../../features/documentDetail/components/DocumentLinks";
@@ -70,6 +72,7 @@ export function DocumentDetailScreen({
       <DocumentStatusBar document={document} />
       <DocumentNotices document={document} />
       {document.printout.issuance?.replyPrompt && <DocumentReplies documentId={documentId} />}
+      {isRequestDocument(document) && <AnswersCard request={document} />}
       <PrintoutView printout={document.printout} />
       {document.type === "prescription" && <SignedAlertsCard documentId={documentId} />}
       <DeliveryLog deliveries={document.deliveries} />

@@ -5,6 +5,7 @@ import { LoadStateCard } from "../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { AnsweredRequestRow } from "../../features/answers/components/AnsweredRequestRow";
 import { useGetValuesEntryQuery } from "../../features/measurements/api";
 import { ValuesCard } from "../../features/measurements/components/ValuesCard";
 import { usePatient } from "../../features/patients/hooks/usePatient";
@@ -30,6 +31,7 @@ export function ValuesDetailScreen({ route }: MainScreenProps<"ValuesDetail">): 
       ) : (
         <LoadStateCard subject={t("detail.subject")} query={query} />
       )}
+      <AnsweredRequestRow entry={entry} />
       {item && (
         <AlertCard
           tone="neutral"

@@ -8,6 +8,7 @@ import { StaleDataNotice } from "../../components/feedback/StaleDataNotice";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Row } from "../../components/primitives/Row";
+import { AnsweredRequestRow } from "../../features/answers/components/AnsweredRequestRow";
 import { useGetNoteQuery } from "../../features/history/api";
 import { NoteCard } from "../../features/history/components/NoteCard";
 import { UnfinishedItemRow } from "../../features/history/components/UnfinishedItemRow";
@@ -65,6 +66,7 @@ export function NoteDetailScreen({
       ) : (
         <LoadStateCard subject={t("note.subject")} query={query} />
       )}
+      <AnsweredRequestRow entry={note} />
       {isUnsynced && (
         <AlertCard
           tone="neutral"

@@ -1,5 +1,5 @@
 import type { Reference, ServiceRequest } from "@medplum/fhirtypes";
-import { describeStoredFacts } from "@rubrica/clinical/documents";
+import { describeRowForOthers, describeStoredFacts } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import type { IssuedDocumentRow } from "../queries";
 import { createReference, type BundleContext, type IdentifiedResource } from "./elements";
@@ -38,7 +38,7 @@ export function toAnsweredServiceRequest(
   // As in `toDocumentReference`, a cancelled document's own label is withheld.
   const text = isCancelled
     ? getBodyTypeLabel(document.body, language)
-    : describeStoredFacts(document.facts, language).label;
+    : describeRowForOthers(describeStoredFacts(document.facts, language), language).label;
   return {
     resourceType: "ServiceRequest",
     id: document.id,

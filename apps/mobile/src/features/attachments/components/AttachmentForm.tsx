@@ -45,7 +45,7 @@ export function AttachmentForm({ patient, initialTeeth, onSaved }: Props): React
   const { submitForm, isSubmitting } = useFormSubmission(form, async (details) => {
     const dateError = findAttachmentDateError(details.date, today);
     if (dateError) return form.setError("date", { message: dateError[getLanguage()] });
-    if (!(await uploads.uploadAll(details.date, details.teeth))) return;
+    if (!(await uploads.uploadAll(details))) return;
     showToast(t("picker.saved", { count: uploads.storedCount + files.length }));
     allowLeaving();
     onSaved();

@@ -1,9 +1,9 @@
 import { findTitleError, type PendingAttachment } from "@rubrica/clinical/attachments";
-import type { CalendarDate } from "@rubrica/clinical/common";
 import { useEffect, useRef, useState } from "react";
 import { isRetryableError } from "../../../api/errors";
 import type { FileSource } from "../../../services/filePicker";
 import { useAppDispatch } from "../../../store/hooks";
+import type { AttachmentDetails } from "../api";
 import { uploadAttachment } from "../attachmentThunks";
 import { deletePendingAttachments, pickAttachments, type PickingProblem } from "../pickAttachments";
 
@@ -24,7 +24,7 @@ export type AttachmentUploads = {
   renameFile: (id: string, title: string) => void;
   removeFile: (id: string) => void;
   /** Resolves to true once every file is stored. Never rejects: a failed file stays in `files`. */
-  uploadAll: (date: CalendarDate, teeth?: string[]) => Promise<boolean>;
+  uploadAll: (details: AttachmentDetails) => Promise<boolean>;
 };
 
 /**
@@ -68,28 +68,24 @@ export function useAttachmentUploads(
   }
 
   /** Resolves to the failure, or to null. */
-  function uploadFile(
-    file: PendingAttachment,
-    date: CalendarDate,
-    teeth: string[],
-  ): Promise<unknown> {
+  function uploadFile(file: PendingAttachment, details: AttachmentDetails): Promise<unknown> {
     const onUploadProgress = (fraction: number): void =>
       // Axios throttles these events, so the last one can follow the response.
       setProgress((current) => (current?.id === file.id ? { ...current, fraction } : current));
     setProgress({ id: file.id, fraction: 0 });
-    return dispatch(uploadAttachment(file, { patientId, date, teeth, onUploadProgress })).then(
+    return dispatch(uploadAttachment(file, { ...details, patientId, onUploadProgress })).then(
       () => null,
       (error: unknown) => error,
     );
   }
 
-  async function uploadAll(date: CalendarDate, teeth: string[] = []): Promise<boolean> {
+  async function uploadAll(details: AttachmentDetails): Promise<boolean> {
     if (isPicking || progress || files.some(({ title }) => findTitleError(title))) return false;
     setErrors({});
     setProblems([]);
     let hasFailed = false;
     for (const file of files) {
-      const error = await uploadFile(file, date, teeth);
+      const error = await uploadFile(file, details);
       if (error) {
         hasFailed = true;
         setErrors((current) => ({ ...current, [file.id]: error }));

@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatRequestLabel } from "@rubrica/clinical/answers";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import {
   buildExcerpt,
   canQuoteEntry,
   describeHistoryEntry,
+  getEntryAnswerLink,
   isDocumentEntry,
   isVoidEntry,
   type HistoryEntry,
 } from "@rubrica/clinical/history";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
@@ -50,6 +53,7 @@ export function TimelineEntryRow({
   isSelected,
   onToggle,
 }: Props): ReactElement {
+  const { t } = useTranslation("answers");
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const dispatch = useAppDispatch();
@@ -69,6 +73,9 @@ export function TimelineEntryRow({
   const remarkParts = buildRemarkExcerpt(entry, language, searchText);
   const summary = joinExcerpt(summaryParts);
   const remark = joinExcerpt(remarkParts);
+  const { answeredRequest } = getEntryAnswerLink(entry);
+  const answerText =
+    answeredRequest && t("link.row", { label: formatRequestLabel(answeredRequest, language) });
   const isWithdrawn = isVoidEntry(entry) && remark !== "";
   const contentStyle = [styles.content, isRepeatable && styles.besideRepeat];
 
@@ -95,6 +102,11 @@ export function TimelineEntryRow({
           {time ? <AppText variant="secondary">{time}</AppText> : null}
           {badge && <Badge {...badge} />}
         </View>
+        {answerText ? (
+          <AppText variant="secondary" numberOfLines={2}>
+            {answerText}
+          </AppText>
+        ) : null}
         {summary ? (
           <ExcerptText
             parts={summaryParts}
@@ -129,7 +141,7 @@ export function TimelineEntryRow({
         {hasScreen || isSelecting ? (
           <Touchable
             role={isSelecting ? "checkbox" : "button"}
-            label={joinParts([label, date, time, badge?.label, summary, remark], ", ")}
+            label={joinParts([label, date, time, badge?.label, answerText, summary, remark], ", ")}
             aria-checked={isSelected}
             disabled={isSelecting && !canQuoteEntry(entry)}
             onPress={handlePress}

@@ -1,13 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { shallowEqual } from "react-redux";
 import { useAppSelector } from "../../../store/hooks";
-import { selectUnfinishedNote } from "../unfinishedNote";
+import { getItemAnswersId, selectUnfinishedNotes } from "../unfinishedNote";
 import { UnfinishedItemRow } from "./UnfinishedItemRow";
 
 type Props = { patientId: string };
 
-export function UnfinishedNoteRow({ patientId }: Props): ReactElement | null {
-  const { t } = useTranslation("history");
-  const item = useAppSelector((state) => selectUnfinishedNote(state, patientId));
-  return item ? <UnfinishedItemRow item={item} title={t("note.unfinished")} /> : null;
+/** A row for the patient's unfinished visit, and one for each unfinished answer. */
+export function UnfinishedNoteRow({ patientId }: Props): ReactElement[] {
+  const { t } = useTranslation(["history", "answers"]);
+  const items = useAppSelector((state) => selectUnfinishedNotes(state, patientId), shallowEqual);
+  return items.map((item) => (
+    <UnfinishedItemRow
+      key={item.id}
+      item={item}
+      title={getItemAnswersId(item) ? t("answers:card.unfinished") : t("note.unfinished")}
+    />
+  ));
 }

@@ -30,6 +30,8 @@ export type VisitSource = {
   unsyncedNoteId?: string;
   /** The teeth of a new visit. */
   teeth?: string[];
+  /** Makes the form that of the answer to this request. */
+  answersId?: string;
 };
 
 export type VisitFormState = {
@@ -48,7 +50,7 @@ export type VisitFormState = {
   discardVisit: () => void;
 };
 
-function useOpenVisit({ patient, unsyncedNoteId, teeth = [] }: VisitSource): VisitItem {
+function useOpenVisit({ patient, unsyncedNoteId, teeth = [], answersId }: VisitSource): VisitItem {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const today = useToday();
@@ -58,10 +60,11 @@ function useOpenVisit({ patient, unsyncedNoteId, teeth = [] }: VisitSource): Vis
     const state = store.getState();
     const item = unsyncedNoteId
       ? state.outbox.items[unsyncedNoteId]
-      : selectUnfinishedNote(state, patient.id);
+      : selectUnfinishedNote(state, patient.id, answersId);
     if (item?.kind === "visit" || item?.kind === "note") return toVisitItem(item);
     const patientReference = { patientId: patient.id, patientName: patient.name };
-    return createVisitItem(patientReference, { date: today, teeth });
+    const category = answersId ? "answer" : "visit";
+    return createVisitItem(patientReference, { date: today, teeth, category, answersId });
   });
 
   useEffect(() => {
@@ -104,7 +107,8 @@ export function useVisitForm(
   /** Files go last, so that their failure holds up nothing else. */
   async function saveParts(date: string): Promise<SaveOutcome | null> {
     const outcomes = await dispatch(saveVisitRecords(item, date));
-    if (!(await uploads.uploadAll(date, visit.teeth))) return null;
+    const { teeth, answersId } = visit;
+    if (!(await uploads.uploadAll({ date, teeth, answersId }))) return null;
     return outcomes.includes("savedOnPhone") ? "savedOnPhone" : "synced";
   }
 

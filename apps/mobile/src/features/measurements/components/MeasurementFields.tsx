@@ -32,6 +32,8 @@ type Props = {
   readOnly?: boolean;
   /** Shows pressure and weight only if the patient had them before. */
   omitsDefaults?: boolean;
+  /** The fields to start with, in place of the patient's usual ones. */
+  initialMeasurements?: Measurement[];
 };
 
 export function MeasurementFields({
@@ -39,6 +41,7 @@ export function MeasurementFields({
   value: typedValues,
   onChange,
   omitsDefaults,
+  initialMeasurements,
   ...fieldProps
 }: Props): ReactElement {
   const { t } = useTranslation("measurements");
@@ -49,9 +52,12 @@ export function MeasurementFields({
 
   const typedMeasurements = typedValues.map(resolveMeasurement);
   const typedKeys = typedMeasurements.map(getSeriesKey);
-  const measurements = listDistinctMeasurements([
+  const usualMeasurements = [
     ...listLeadingMeasurements(latestValues),
     ...(omitsDefaults ? [] : DEFAULT_MEASUREMENTS),
+  ];
+  const measurements = listDistinctMeasurements([
+    ...(initialMeasurements ?? usualMeasurements),
     ...typedMeasurements,
   ]);
 

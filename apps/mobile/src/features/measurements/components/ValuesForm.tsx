@@ -40,7 +40,7 @@ export function ValuesForm({ patient, refusedItemId }: Props): ReactElement {
   const today = useToday();
   const [id] = useState(() => refusedItemId ?? randomUUID());
   const item = useAppSelector(({ outbox }) => outbox.items[id]);
-  const { date = today, values = [] } = item?.kind === "measurement" ? item.content : {};
+  const { date = today, values = [], answersId } = item?.kind === "measurement" ? item.content : {};
   const form = useSchemaForm(formSchema, { date, values });
   const dateController = useController({ control: form.control, name: "date" });
   const { field: valuesField, formState } = useController({
@@ -58,7 +58,7 @@ export function ValuesForm({ patient, refusedItemId }: Props): ReactElement {
       return scrollToFirstError(t("form.empty"));
     }
 
-    const content = { patientId: patient.id, patientName: patient.name, ...entry };
+    const content = { patientId: patient.id, patientName: patient.name, ...entry, answersId };
     const outcome = await dispatch(saveValues(id, content));
     showToast(outcome === "synced" ? t("form.saved") : t("form.savedOnPhone"));
     allowLeaving();

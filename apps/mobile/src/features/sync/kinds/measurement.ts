@@ -8,6 +8,7 @@ import {
 } from "@rubrica/clinical/measurements";
 import { getFixedT } from "i18next";
 import { z } from "zod";
+import { listEntryTags } from "../../../api/cacheTags";
 import { isUsedIdError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
 import { recordEntryWrite } from "../../../store/entryWrites";
@@ -23,6 +24,7 @@ import {
 const contentSchema = patientReferenceSchema.extend({
   date: z.iso.date(),
   values: typedValuesSchema,
+  answersId: z.uuid().optional(),
 });
 
 declare module "../../../store/outboxItems" {
@@ -32,12 +34,12 @@ declare module "../../../store/outboxItems" {
 }
 
 export function buildValuesEntry(
-  { id, content: { patientId, date, values }, writtenAt }: OutboxItem<"measurement">,
+  { id, content: { patientId, date, values, answersId }, writtenAt }: OutboxItem<"measurement">,
   recordedDate: CalendarDate,
   language: Language,
 ): MeasurementHistoryEntry & { patientId: string } {
   const facts = buildMeasurementFacts(parseTypedValues(values).values, recordedDate, writtenAt);
-  return { ...buildEventEntry(id, date, facts, language), patientId };
+  return { ...buildEventEntry(id, date, facts, language), patientId, answersId };
 }
 
 /** Values that were saved together, as they were typed. */
@@ -53,9 +55,9 @@ export const measurementKind: OutboxKindDefinition<"measurement"> = {
   }),
 
   uploadItem:
-    ({ id, content: { patientId, date, values }, writtenAt }) =>
+    ({ id, content: { patientId, date, values, answersId }, writtenAt }) =>
     async (dispatch) => {
-      const request = { patientId, id, date, values, writtenAt };
+      const request = { patientId, id, date, values, writtenAt, answersId };
       const row = await dispatch(syncEndpoints.uploadValues.initiate(request, UNTRACKED)).unwrap();
       dispatch(recordEntryWrite(patientId, row));
       return FIRST_REVISION;
@@ -67,11 +69,11 @@ export const measurementKind: OutboxKindDefinition<"measurement"> = {
     return { type: "copy", changes: {} };
   },
 
-  listTags: ({ content }) => [{ type: "History", id: content.patientId }],
+  listTags: ({ content }) => listEntryTags(content.patientId, content.answersId),
 
   buildRow: buildValuesEntry,
 
-  getMoveChanges: () => ({}),
+  getMoveChanges: () => ({ answersId: undefined }),
 
   openEditor: ({ id, content }, navigation) =>
     navigation.navigate("ValuesForm", { patientId: content.patientId, refusedItemId: id }),

@@ -7,6 +7,7 @@ import {
 } from "@rubrica/clinical/history";
 import { getFixedT } from "i18next";
 import { z } from "zod";
+import { listEntryTags } from "../../../api/cacheTags";
 import { isUsedIdError } from "../../../api/errors";
 import { UNTRACKED } from "../../../store/baseApi";
 import { recordEntryWrite } from "../../../store/entryWrites";
@@ -18,6 +19,7 @@ import {
   patientReferenceSchema,
   type OutboxKindDefinition,
 } from "./kindDefinition";
+import { openVisitEditor } from "./visit";
 
 const contentSchema = patientReferenceSchema.extend({
   note: z.object({
@@ -25,6 +27,7 @@ const contentSchema = patientReferenceSchema.extend({
     date: z.iso.date(),
     text: z.string(),
     teeth: z.array(z.string()),
+    answersId: z.uuid().optional(),
   }),
 });
 
@@ -40,7 +43,8 @@ function buildNote(
   recordedDate = content.note.date,
 ): NoteHistoryEntry {
   const facts = buildNoteFacts({ ...content.note, writtenAt }, recordedDate);
-  return buildEventEntry(id, content.note.date, facts, language);
+  const { date, answersId } = content.note;
+  return buildEventEntry(id, date, { ...facts, answersId }, language);
 }
 
 export const noteKind: OutboxKindDefinition<"note"> = {
@@ -69,15 +73,14 @@ export const noteKind: OutboxKindDefinition<"note"> = {
     return { type: "copy", changes: {} };
   },
 
-  listTags: ({ content }) => [{ type: "History", id: content.patientId }],
+  listTags: ({ content }) => listEntryTags(content.patientId, content.note.answersId),
 
   buildRow: (item, writtenDate, language) => ({
     ...buildNote(item, language, writtenDate),
     patientId: item.content.patientId,
   }),
 
-  getMoveChanges: () => ({}),
+  getMoveChanges: ({ note }) => ({ note: { ...note, answersId: undefined } }),
 
-  openEditor: ({ id, content }, navigation) =>
-    navigation.navigate("NoteForm", { patientId: content.patientId, unsyncedNoteId: id }),
+  openEditor: (item, navigation) => openVisitEditor(item, item.content.note.answersId, navigation),
 };

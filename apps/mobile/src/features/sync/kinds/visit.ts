@@ -4,6 +4,8 @@ import { formatTypedValues } from "@rubrica/clinical/measurements";
 import { randomUUID } from "expo-crypto";
 import { getFixedT } from "i18next";
 import type { z } from "zod";
+import type { OutboxItem } from "../../../store/outboxItems";
+import type { MainNavigation } from "../../../types/navigation";
 import { patientReferenceSchema, type OutboxKindDefinition } from "./kindDefinition";
 
 const contentSchema = patientReferenceSchema.extend({ visit: visitInputSchema });
@@ -14,7 +16,17 @@ declare module "../../../store/outboxItems" {
   }
 }
 
-/** The visit form as it is typed. It stays held: its form saves each part as a record. */
+export function openVisitEditor(
+  { id, content: { patientId } }: OutboxItem<"visit" | "note">,
+  answersId: string | undefined,
+  navigation: MainNavigation,
+): void {
+  const params = { patientId, unsyncedNoteId: id };
+  if (answersId) navigation.navigate("RecordAnswer", { ...params, documentId: answersId });
+  else navigation.navigate("NoteForm", params);
+}
+
+/** The visit or answer form as it is typed. It stays held: its form saves each part as a record. */
 export const visitKind: OutboxKindDefinition<"visit"> = {
   contentSchema,
 
@@ -43,6 +55,7 @@ export const visitKind: OutboxKindDefinition<"visit"> = {
   getMoveChanges: ({ visit }) => ({
     visit: {
       ...visit,
+      answersId: undefined,
       noteId: randomUUID(),
       valuesId: randomUUID(),
       conditionId: randomUUID(),
@@ -50,6 +63,5 @@ export const visitKind: OutboxKindDefinition<"visit"> = {
     },
   }),
 
-  openEditor: ({ id, content }, navigation) =>
-    navigation.navigate("NoteForm", { patientId: content.patientId, unsyncedNoteId: id }),
+  openEditor: (item, navigation) => openVisitEditor(item, item.content.visit.answersId, navigation),
 };

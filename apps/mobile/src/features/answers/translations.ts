@@ -1,0 +1,58 @@
+import { defineTranslations } from "../../i18n/defineTranslations";
+
+export const answersTranslations = defineTranslations({
+  en: {
+    card: {
+      title: "Answer",
+      awaited: "Awaited",
+      answered: "Answered",
+      notExpected: "Not expected",
+      record: "Record answer",
+      recordAnother: "Add to the answer",
+      dismiss: "No answer expected",
+      restore: "Await an answer",
+      unfinished: "Unfinished answer",
+    },
+    link: { row: "In answer to “{{label}}”", open: "Open the request" },
+    form: {
+      title: "Record answer",
+      save: "Save answer",
+      saved: "Answer saved",
+      savedOnPhone: "Answer saved on this phone",
+      text: "Answer",
+      placeholder: "Who answered, and what they found or advise",
+      hint: "Text, values or a photo: any one is enough.",
+      files: "Photo or PDF",
+      dateHint: "The date on the reply or the result.",
+      discard: "Discard answer",
+      discardTitle: "Discard this answer?",
+    },
+  },
+  "pt-BR": {
+    card: {
+      title: "Resposta",
+      awaited: "Aguardando",
+      answered: "Recebida",
+      notExpected: "Não esperada",
+      record: "Registrar resposta",
+      recordAnother: "Complementar a resposta",
+      dismiss: "Sem resposta esperada",
+      restore: "Aguardar resposta",
+      unfinished: "Resposta não concluída",
+    },
+    link: { row: "Em resposta a “{{label}}”", open: "Abrir o pedido" },
+    form: {
+      title: "Registrar resposta",
+      save: "Salvar resposta",
+      saved: "Resposta salva",
+      savedOnPhone: "Resposta salva neste celular",
+      text: "Resposta",
+      placeholder: "Quem respondeu, os achados e a conduta sugerida",
+      hint: "Texto, valores ou foto: basta um deles.",
+      files: "Foto ou PDF",
+      dateHint: "A data que consta na resposta ou no resultado.",
+      discard: "Descartar resposta",
+      discardTitle: "Descartar esta resposta?",
+    },
+  },
+});
