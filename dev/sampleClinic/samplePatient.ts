@@ -49,6 +49,8 @@ type SamplePatient = {
   issueDocument(body: SampleBody, status?: TargetStatus): Promise<ClinicalDocument>;
   sendTogether(documents: ClinicalDocument[]): Promise<void>;
   shareLink(document: ClinicalDocument): Promise<void>;
+  /** `fields` are those of the letter's public form. */
+  receiveReply(letter: ClinicalDocument, fields: Record<string, string>): Promise<void>;
   cancelDocument(document: ClinicalDocument, reason: string): Promise<void>;
   stopMedicine(drugName: string, reason: StopReason, note: string): Promise<void>;
   addOutsideMedicine(medicine: Partial<CreateOutsideMedicineRequest>): Promise<void>;
@@ -174,6 +176,17 @@ export async function addSamplePatient(
     async shareLink({ id, deliveries }) {
       if (deliveries.length > 0) return;
       await account.sendRequest("POST", "/documents/link", { documentIds: [id] });
+    },
+
+    async receiveReply({ id }, fields) {
+      const { printout } = await account.sendRequest<ClinicalDocument>("GET", `/documents/${id}`);
+      if (!printout?.issuance) throw new Error(`Expected document ${id} to be issued`);
+      await account.server.sendRequest({
+        method: "POST",
+        url: `${new URL(printout.issuance.verificationUrl).pathname}/reply`,
+        headers: { "content-type": "application/x-www-form-urlencoded" },
+        body: new URLSearchParams(fields).toString(),
+      });
     },
 
     async cancelDocument({ id, status }, reason) {

@@ -12,7 +12,7 @@ import { deriveLinkToken } from "../../apps/server/src/delivery/links";
 import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
 import { createCondition } from "../support/conditionRecords";
-import { uploadPdf } from "../support/deliveries";
+import { MINIMAL_PDF, uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
 import {
@@ -22,6 +22,7 @@ import {
   issueDocument,
   LETTER_BODY,
 } from "../support/records";
+import { createFile, createReply, REFERRAL_BODY } from "../support/replies";
 import { isSignedIn, signIn, startSignIn } from "../support/signIns";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
@@ -43,12 +44,13 @@ const SHARED_TABLES = [
 const KEPT_ROW_COUNTS = {
   professionals: 1,
   patients: 1,
-  documents: 2,
+  documents: 3,
   document_pdfs: 1,
-  verification_keys: 2,
+  verification_keys: 3,
   deliveries: 1,
   files: 2,
   file_chunks: 2,
+  answer_requests: 0,
   attachments: 0,
   challenges: 0,
   conditions: 0,
@@ -61,6 +63,9 @@ const KEPT_ROW_COUNTS = {
   protocols: 0,
   push_tokens: 0,
   renewal_dismissals: 0,
+  replies: 0,
+  reply_files: 0,
+  send_problems: 0,
   sessions: 0,
   stale_patients: 0,
   templates: 0,
@@ -104,6 +109,18 @@ async function createRenewalRows(account: TestAccount, patientId: string) {
     .execute();
 }
 
+/** An awaited referral with a new reply, and a problem on the account's one delivery. */
+async function createReplyAndProblemRows(account: TestAccount, patientId: string) {
+  const referral = await issueDocument(account, patientId, REFERRAL_BODY);
+  const files = [createFile("report.pdf", MINIMAL_PDF)];
+  await createReply(account, referral, { fields: { name: MARKER }, files });
+  await server.context.pool.query(
+    `INSERT INTO send_problems (professional_id, document_id, delivery_id, type, occurred_at)
+    SELECT professional_id, document_id, id, 'locked', now() FROM deliveries WHERE professional_id = $1`,
+    [account.id],
+  );
+}
+
 /** An account with a row in every table. */
 async function createPopulatedAccount() {
   const account = await createAccount(server);
@@ -118,6 +135,7 @@ async function createPopulatedAccount() {
   await uploadImage(account, "/me/logo");
   const urls = await createSentDocument(account, patient.id);
   await createRenewalRows(account, patient.id);
+  await createReplyAndProblemRows(account, patient.id);
 
   await uploadImage(account, "/me/signature");
   await account.patch("/me", {

@@ -24,6 +24,7 @@ const LIST_URLS = [
   "/deliveries/activity",
   "/worklist/drafts",
   "/worklist/failedDeliveries",
+  "/worklist/replies",
   "/worklist/awaiting",
   "/worklist/renewals",
   "/me",

@@ -21,6 +21,7 @@ import { createCondition, updateCondition } from "../support/conditionRecords";
 import {
   deliverDocument,
   getLatestLinkPath,
+  MINIMAL_PDF,
   submitLinkForm,
   uploadPdf,
 } from "../support/deliveries";
@@ -37,6 +38,7 @@ import {
   PORTUGUESE_LETTER,
 } from "../support/portugueseRecords";
 import { createDraft, issueDocument } from "../support/records";
+import { createFile, createReply, getReplyPath, submitReply } from "../support/replies";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 import { deliverDocuments, shareDocuments } from "../support/visitMessages";
@@ -44,6 +46,11 @@ import { deliverDocuments, shareDocuments } from "../support/visitMessages";
 const TODAY = "2027-02-05";
 const NOW = `${TODAY}T21:00:00-03:00`;
 const TYPED_TEXT = "Texto digitado";
+
+const REPLY_FORM = {
+  fields: { name: "Lia Campos", text: TYPED_TEXT, "answer-stability": TYPED_TEXT },
+  files: [createFile("laudo.pdf", MINIMAL_PDF)],
+};
 
 const server = setUpTestServer();
 // It sends no Accept-Language: what is printed follows the document language alone.
@@ -270,17 +277,39 @@ describe("in Portuguese, there is no English in", () => {
     });
   });
 
-  test.each(["/verify", "/verify/22222222", "/d/unknown"])("the page %s", async (path) => {
-    const visitor = addAcceptLanguage(createClient(server), "pt-BR");
+  test("the pages of the reply form", async () => {
+    const letter = await issueDocument(account, patientId, buildFullBody("consultation-request"));
+    async function readSubmittedPage(form: object): Promise<string> {
+      const { body } = await submitReply(createClient(server), letter, { ...REPLY_FORM, ...form });
+      return readHtmlText(body);
+    }
 
-    expectNoEnglish({ page: readHtmlText((await visitor.request<string>("GET", path)).body) });
+    const openPages = {
+      form: await readPublicPage(getReplyPath(letter)),
+      refusal: await readSubmittedPage({ fields: { name: "", registration: "", text: "" } }),
+      receipt: await readSubmittedPage({}),
+    };
+    await account.post(`/documents/${letter.id}/cancel`, { reason: TYPED_TEXT });
+
+    expectNoEnglish({ ...openPages, closed: await readSubmittedPage({}) });
   });
+
+  test.each(["/verify", "/verify/22222222", "/verify/22222222/A/reply", "/d/unknown"])(
+    "the page %s",
+    async (path) => {
+      const visitor = addAcceptLanguage(createClient(server), "pt-BR");
+
+      expectNoEnglish({ page: readHtmlText((await visitor.request<string>("GET", path)).body) });
+    },
+  );
 });
 
 describe("with every type and kind issued in Portuguese, there is no English in", () => {
   beforeAll(async () => {
     server.setTime(NOW);
     for (const [, buildBody] of FULL_BODIES) await issueDocument(account, patientId, buildBody());
+    const referral = await issueDocument(account, patientId, buildFullBody("referral"));
+    await account.post(`/replies/${await createReply(account, referral, REPLY_FORM)}/accept`);
   });
 
   test.each(["/documents", "/patients/:id/history"])("the rows of %s", async (path) => {

@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import { basename } from "node:path/posix";
 import type { Professional } from "@rubrica/clinical/accounts";
 import type { SharedLink } from "@rubrica/clinical/documents";
+import type { Reply } from "@rubrica/clinical/replies";
 import { vi } from "vitest";
 import type { TestAccount } from "./apiClient";
 import { createAttachment, createPlainImage } from "./attachments";
 import { createCondition } from "./conditionRecords";
-import { uploadPdf } from "./deliveries";
+import { MINIMAL_PDF, uploadPdf } from "./deliveries";
 import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
@@ -18,6 +19,7 @@ import {
   issueDocument,
   LETTER_BODY,
 } from "./records";
+import { createFile, createReply } from "./replies";
 import { getSessionId } from "./signIns";
 import { createProtocol, createTemplate } from "./templateRecords";
 import { createAccount } from "./testAccounts";
@@ -51,6 +53,8 @@ export type RecordIds = ClientIds & {
   challenge: string;
   session: string;
   sharedDelivery: string;
+  reply: string;
+  replyFile: string;
 };
 export type PopulatedAccount = { account: TestAccount; ids: RecordIds };
 
@@ -90,12 +94,17 @@ export async function createPopulatedAccount(
     id: ids.draft,
     ...buildPrescriptionBody({ drugName: marker }),
   });
-  await issueDocument(account, ids.patient, {
+  const referral = await issueDocument(account, ids.patient, {
     id: ids.referral,
     type: "other",
     kind: "referral",
     fields: { specialty: `${marker}ology`, question: marker },
   });
+  const reply = await createReply(account, referral, {
+    fields: { name: marker },
+    files: [createFile("report.pdf", MINIMAL_PDF)],
+  });
+  const { files: replyFiles } = await account.get<Reply>(`/replies/${reply}`);
 
   const planRows = [{ procedure: marker, teeth: "36" }, { procedure: "Scaling" }];
   const plan = await issuePlan(account, ids.patient, planRows, { id: ids.treatmentPlan });
@@ -150,6 +159,8 @@ export async function createPopulatedAccount(
       challenge: challengeId,
       session,
       sharedDelivery,
+      reply,
+      replyFile: replyFiles[0]!.id,
     },
   };
 }

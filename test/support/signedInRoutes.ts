@@ -211,6 +211,16 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/worklist/renewals/${ids.renewal}/restore`,
   }),
 
+  "GET /documents/{id}/replies": (ids) => ({ url: `/documents/${ids.referral}/replies` }),
+  "GET /replies/{id}": (ids) => ({ url: `/replies/${ids.reply}` }),
+  "GET /replies/{id}/files/{fileId}": (ids) => ({
+    url: `/replies/${ids.reply}/files/${ids.replyFile}`,
+  }),
+  "POST /replies/{id}/dismiss": (ids) => ({ url: `/replies/${ids.reply}/dismiss` }),
+  "POST /replies/{id}/restore": (ids) => ({ url: `/replies/${ids.reply}/restore` }),
+  "POST /replies/{id}/accept": (ids) => ({ url: `/replies/${ids.reply}/accept` }),
+  "POST /replies/{id}/strike": (ids) => ({ url: `/replies/${ids.reply}/strike` }),
+
   "GET /templates/{id}": (ids) => ({ url: `/templates/${ids.template}` }),
   "PATCH /templates/{id}": (ids) => ({
     url: `/templates/${ids.template}`,

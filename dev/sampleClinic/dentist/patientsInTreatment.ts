@@ -106,7 +106,7 @@ export async function seedValvePatient(account: SampleAccount): Promise<void> {
     missingTeeth,
   });
   await patient.addFile("Panoramic radiograph", await drawPanoramicRadiograph(missingTeeth));
-  await patient.issueDocument(
+  const request = await patient.issueDocument(
     {
       type: "other",
       kind: "consultation-request",
@@ -119,4 +119,16 @@ export async function seedValvePatient(account: SampleAccount): Promise<void> {
     },
     "sent",
   );
+
+  account.setDay(1);
+  await patient.receiveReply(request, {
+    name: "Dr Marta Vilela",
+    registration: "CRM 54321/SP",
+    "answer-anticoagulants":
+      "Continue the warfarin. Check the INR the day before, and proceed if it is 3.5 or less.",
+    "answer-antibiotic-cover":
+      "Yes. He is allergic to penicillin, so give azithromycin 500 mg an hour before.",
+    "answer-stability": "Yes.",
+    text: "Please suture the socket, and avoid anti-inflammatories afterwards.",
+  });
 }

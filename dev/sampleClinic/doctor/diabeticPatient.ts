@@ -201,7 +201,7 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     createExamRequest("New systolic murmur", "Electrocardiogram", "Transthoracic echocardiogram"),
     "viewed",
   );
-  await patient.issueDocument(
+  const referral = await patient.issueDocument(
     {
       type: "other",
       kind: "referral",
@@ -215,4 +215,11 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     },
     "sent",
   );
+
+  account.setDay(1);
+  await patient.receiveReply(referral, {
+    name: "Dr Henrique Sales",
+    registration: "CRM 98765/SP",
+    text: "The echocardiogram shows mild aortic stenosis, with a preserved ejection fraction. It does not explain her breathlessness, so I have booked a stress test.\n\nI started aspirin 100 mg once a day until then.",
+  });
 }

@@ -21,6 +21,7 @@ import {
   submitCredentials,
 } from "./accounts";
 import { chooseFiles, createPhotoFile } from "./attachments";
+import { submitReplyWithFiles } from "./replies";
 import { DUE_COURSE, failSend, REFUSED_PHONE, submitReply } from "./worklist";
 
 /** A string presses the button, tab or choice whose name starts so, in English or Portuguese. */
@@ -437,6 +438,35 @@ const WORKLIST: Tour = {
   "Worklist, empty": ["Discard$|Descartar$"],
 };
 
+const signInWithReply: Step = async (page, account) => {
+  const { id } = await createPortuguesePatient(account);
+  const fields = { procedure: "Exodontia", questions: ["anticoagulants"] };
+  const letter = await issueDocument(account, id, {
+    type: "other",
+    kind: "consultation-request",
+    fields,
+  });
+  await submitReplyWithFiles(letter, {
+    name: "Maximiliano Teixeira de Vasconcelos Sobrinho",
+    "answer-anticoagulants": "Manter a varfarina se o RNI estiver abaixo de 3,5.",
+    text: "Paciente estável. Suspendi a metformina e iniciei bisoprolol 2,5 mg.",
+  });
+  await signIn(page, account);
+};
+
+const REPLIES: Tour = {
+  ReplyDetail: [signInWithReply, "New replies|Novas respostas", "Read|Ler"],
+  ReplyPhoto: ["Photo 1|Foto 1"],
+  "DocumentDetail, new reply": [BACK, "Open the letter|Abrir a carta"],
+  "ReplyDetail, accepted": [
+    BACK,
+    "Accept|Aceitar",
+    (page) => page.getByText(/^(In the history|No histórico)$/).waitFor(),
+  ],
+  "PatientDetail, reply": ["Patient history|Histórico do paciente"],
+  "ReplyDetail, error sheet": [BACK, "Entered in error|Registrada por engano"],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -474,5 +504,6 @@ export const TOURS = {
   dentistry: DENTISTRY,
   file: FILES,
   worklist: WORKLIST,
+  reply: REPLIES,
   offline: OFFLINE,
 };

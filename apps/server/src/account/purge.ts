@@ -19,6 +19,7 @@ const FULLY_PURGED_TABLES = [
   "latest_values",
   "attachments",
   "replies",
+  "send_problems",
   "medicine_actions",
   "outside_medicines",
   "patient_renewals",
