@@ -177,6 +177,7 @@ test.describe("a saved template", () => {
     await page.getByRole("switch", { name: "Pin to My documents" }).click();
     await saveTemplate(page);
     await goBack(page);
+    await page.getByRole("tab", { name: "Home" }).click();
     await getButton(page, "New document").click();
 
     await expect(page.getByRole("group", { name: "General documents" })).toBeVisible();

@@ -29,7 +29,14 @@ const LONG_PROFILE = {
 };
 
 // A name, a row's summary or a document's default title may be shortened. A label may not.
-const RECORD_TEXTS = ["Maria Auxiliadora", "Maximiliano", "Valsartana", "3 dias de afastamento"];
+const RECORD_TEXTS = [
+  "Retorno ao esporte",
+  "Total / Apenas",
+  "Maria Auxiliadora",
+  "Maximiliano",
+  "Valsartana",
+  "3 dias de afastamento",
+];
 const PRINTED_TITLES = KIND_CATALOG.map(({ kind }) => getKindDefinition(kind).title["pt-BR"]);
 
 /** Alike in both languages: a language's name, PubChem's IUPAC name, and a typed merge field. */

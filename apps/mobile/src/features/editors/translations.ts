@@ -71,7 +71,8 @@ export const editorsTranslations = defineTranslations({
       optionalHint: "Left empty, its line does not print.",
       options: "Options, one on each line",
       remove: "Remove blank",
-      removeMessage: "It leaves the text wherever it appears. A line of its own leaves with it.",
+      removeMessage:
+        "It is removed wherever it appears. If it has a line of its own, so is that line.",
       removeTitle: "Remove “{{name}}”?",
       repeat: "Or repeat a blank",
       repeatOne: "Repeat {{name}}",

@@ -1,6 +1,6 @@
 import { createEmptyBody, type DocumentBody } from "@rubrica/clinical/documents";
 import { formatBlank, type BlankDefinition } from "@rubrica/clinical/generalDocuments";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import { DraftBlanksCard, TemplateBlanksCard } from "./BlankCards";
@@ -40,8 +40,8 @@ test("teeth are chosen on the chart, whatever the blank is named", async () => {
     Site: "36",
   });
 
-  fireEvent.press(screen.getByRole("button", { name: "Chart" }));
-  fireEvent.press(screen.getByRole("checkbox", { name: /^Tooth 37/ }));
+  await userEvent.press(screen.getByRole("button", { name: "Chart" }));
+  await userEvent.press(screen.getByRole("checkbox", { name: /^Tooth 37/ }));
 
   expect(onChange).toHaveBeenCalledWith({ blankValues: { Site: "36, 37" } });
 });
@@ -50,7 +50,7 @@ test("a second tap clears a choice", async () => {
   const side: BlankDefinition = { name: "Side", type: "choice", options: ["Left", "Right"] };
   const onChange = await renderCard(DraftBlanksCard, [side], { Side: "Left" });
 
-  fireEvent.press(screen.getByRole("radio", { name: "Left" }));
+  await userEvent.press(screen.getByRole("radio", { name: "Left" }));
 
   expect(onChange).toHaveBeenCalledWith({ blankValues: { Side: "" } });
 });
@@ -64,7 +64,7 @@ test("a period of leave shows its last day", async () => {
 test("the sheet of a leave's blank offers no other type", async () => {
   await renderCard(TemplateBlanksCard, LEAVE_BLANKS);
 
-  fireEvent.press(screen.getByRole("button", { name: "Days, Number" }));
+  await userEvent.press(screen.getByRole("button", { name: "Days, Number" }));
 
   expect(screen.getByLabelText("Name of the blank")).toHaveDisplayValue("Days");
   expect(screen.queryByRole("radio")).toBeNull();
@@ -73,8 +73,8 @@ test("the sheet of a leave's blank offers no other type", async () => {
 test("an edit passes no signature, so that the patient signs the new wording again", async () => {
   const onChange = await renderCard(TemplateBlanksCard, [{ name: "Side", type: "text" }]);
 
-  fireEvent.press(screen.getByRole("button", { name: "Side, Text" }));
-  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Save blank" })));
+  await userEvent.press(screen.getByRole("button", { name: "Side, Text" }));
+  await userEvent.press(screen.getByRole("button", { name: "Save blank" }));
 
   expect(onChange).toHaveBeenCalledWith(expect.objectContaining({ bodyText: "[[Side]]" }));
   expect(onChange.mock.calls[0][0]).not.toHaveProperty("patientSignature");

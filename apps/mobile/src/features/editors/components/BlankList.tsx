@@ -1,4 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
+import type { DocumentBody } from "@rubrica/clinical/documents";
 import {
   BLANK_TYPE_LABELS,
   canBeOptional,
@@ -10,11 +11,9 @@ import {
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "../../../components/buttons/Button";
 import { ListRow } from "../../../components/lists/ListRow";
 import type { IconName } from "../../../components/primitives/Icon";
 import { IconTile } from "../../../components/primitives/IconTile";
-import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useLanguage } from "../../../i18n/language";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { BlankSheet } from "./BlankSheet";
@@ -32,15 +31,13 @@ type Props = Pick<BodyEditorProps, "body" | "onChange"> & { blanks: BlankDefinit
 
 /** One row for each of `blanks`, which opens its sheet. */
 export function BlankList({ blanks, body, onChange }: Props): ReactElement {
-  const { t } = useTranslation(["editors", "common"]);
+  const { t } = useTranslation("editors");
   const language = useLanguage();
   const [editedBlank, setEditedBlank] = useState<BlankDefinition | null>(null);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
-  function applyChanges(changes: Parameters<Props["onChange"]>[0]): void {
+  function applyChanges(changes: Partial<DocumentBody>): void {
     onChange(changes);
     setEditedBlank(null);
-    setIsConfirmingRemoval(false);
   }
 
   return (
@@ -59,7 +56,7 @@ export function BlankList({ blanks, body, onChange }: Props): ReactElement {
           onPress={() => setEditedBlank(blank)}
         />
       ))}
-      {editedBlank && !isConfirmingRemoval && (
+      {editedBlank && (
         <BlankSheet
           title={t("blankSheet.editTitle")}
           submitLabel={t("blankSheet.save")}
@@ -68,23 +65,7 @@ export function BlankList({ blanks, body, onChange }: Props): ReactElement {
           canBeOptional={canBeOptional(body, editedBlank.name)}
           onSubmit={(blank) => applyChanges(replaceBlank(body, editedBlank.name, blank))}
           onClose={() => setEditedBlank(null)}
-        >
-          <Button
-            variant="dangerTinted"
-            label={t("blankSheet.remove")}
-            onPress={() => setIsConfirmingRemoval(true)}
-          />
-        </BlankSheet>
-      )}
-      {editedBlank && isConfirmingRemoval && (
-        <ConfirmSheet
-          isDestructive
-          title={t("blankSheet.removeTitle", { name: editedBlank.name })}
-          message={t("blankSheet.removeMessage")}
-          confirmLabel={t("common:actions.remove")}
-          cancelLabel={t("common:actions.keep")}
-          onConfirm={() => applyChanges(removeBlank(body, editedBlank.name))}
-          onClose={() => setIsConfirmingRemoval(false)}
+          onRemove={() => applyChanges(removeBlank(body, editedBlank.name))}
         />
       )}
     </View>

@@ -28,8 +28,10 @@ type Props = {
   canBeOptional: boolean;
   onSubmit: (blank: BlankDefinition) => void;
   onClose: () => void;
-  /** Shown below the submit button. */
-  children: ReactNode;
+  /** Undefined for a blank that is not in the text yet. */
+  onRemove?: () => void;
+  /** Shown below the buttons. */
+  children?: ReactNode;
 };
 
 /** The form of one blank. Closing it with unsaved input asks first. */
@@ -41,6 +43,7 @@ export function BlankSheet({
   canBeOptional,
   onSubmit,
   onClose,
+  onRemove,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation(["editors", "common"]);
@@ -52,9 +55,9 @@ export function BlankSheet({
   const { isDirty } = useFormState({ control });
   const { field: typeField } = useController({ control, name: "type" });
   const { field: optionalField } = useController({ control, name: "isOptional" });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [unconfirmedAction, setUnconfirmedAction] = useState<"discard" | "remove" | null>(null);
 
-  if (isConfirmingDiscard) {
+  if (unconfirmedAction === "discard") {
     return (
       <ConfirmSheet
         isDestructive
@@ -63,13 +66,27 @@ export function BlankSheet({
         confirmLabel={t("common:actions.discard")}
         cancelLabel={t("common:actions.keepEditing")}
         onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
+        onClose={() => setUnconfirmedAction(null)}
+      />
+    );
+  }
+
+  if (unconfirmedAction === "remove" && onRemove) {
+    return (
+      <ConfirmSheet
+        isDestructive
+        title={t("blankSheet.removeTitle", { name: initialBlank.name })}
+        message={t("blankSheet.removeMessage")}
+        confirmLabel={t("common:actions.remove")}
+        cancelLabel={t("common:actions.keep")}
+        onConfirm={onRemove}
+        onClose={() => setUnconfirmedAction(null)}
       />
     );
   }
 
   return (
-    <Sheet title={title} onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}>
+    <Sheet title={title} onClose={() => (isDirty ? setUnconfirmedAction("discard") : onClose())}>
       <FormTextField
         control={control}
         name="name"
@@ -116,6 +133,13 @@ export function BlankSheet({
         </>
       )}
       <Button label={submitLabel} onPress={handleSubmit((blank) => onSubmit(blank))} />
+      {onRemove && (
+        <Button
+          variant="dangerTinted"
+          label={t("blankSheet.remove")}
+          onPress={() => setUnconfirmedAction("remove")}
+        />
+      )}
       {children}
     </Sheet>
   );

@@ -83,7 +83,7 @@ export function TemplateForm({
   }
 
   function getSavedFields(): SavedFields {
-    // Until now a deleted blank kept its definition, so that it could be cut and pasted.
+    // While editing, a deleted blank keeps its definition, so that it can be cut and pasted.
     const blanks = listUsedDefinitions(body);
     return { name, isPinned, type: body.type, body: addEmptyFields({ ...body, blanks }) };
   }
@@ -129,7 +129,7 @@ export function TemplateForm({
         />
         {body.type === "other" && (
           <SwitchRow
-            icon="pin-outline"
+            icon="star-outline"
             title={t("template.pin")}
             subtitle={t("template.pinHint")}
             isOn={isPinned}
