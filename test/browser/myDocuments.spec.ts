@@ -8,6 +8,7 @@ import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
 import { disconnectApi, restartAppOffline } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
+import { waitUntilSettled } from "./support/layout";
 import { startTapCounter } from "./support/tapCounter";
 import {
   chooseDocumentType,
@@ -103,6 +104,17 @@ test.describe("a new document of one's own", () => {
     await page.keyboard.type(" days");
 
     await expect(getLetterText(page)).toHaveValue("Rest for [[Days]] days.");
+  });
+
+  test("keeps a choice's options in sight in the height that a keyboard leaves", async ({
+    page,
+  }) => {
+    await openNewBlank(page, "Side: ");
+    await page.getByRole("radio", { name: "Choice" }).click();
+    await waitUntilSettled(page);
+    await page.setViewportSize({ width: 390, height: 510 });
+
+    await expect(getTextBox(page, "Options, one on each line")).toBeInViewport({ ratio: 1 });
   });
 
   test("offers no optional blank inside a sentence", async ({ page }) => {

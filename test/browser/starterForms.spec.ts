@@ -1,6 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
-import { toCalendarDate } from "@rubrica/clinical/common";
-import { addDays } from "date-fns";
+import { addCalendarDays, toCalendarDate } from "@rubrica/clinical/common";
 import type { TestAccount } from "../support/apiClient";
 import { createPatient } from "../support/records";
 import { signIn } from "./support/accounts";
@@ -13,7 +12,7 @@ function getButton(page: Page, name: string): Locator {
 }
 
 function getDateFromToday(dayCount: number): string {
-  return toCalendarDate(addDays(new Date(), dayCount));
+  return addCalendarDays(toCalendarDate(new Date()), dayCount);
 }
 
 async function fillBlanks(page: Page, values: Record<string, string>): Promise<void> {

@@ -2,9 +2,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { createContext, use, useEffect, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "../../theme";
@@ -44,6 +51,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isHidden = use(SheetsHiddenContext);
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   useEffect(() => Keyboard.dismiss(), []);
   if (isHidden) return null;
 
@@ -52,7 +60,10 @@ export function Sheet({
       {/* The sheet fits itself to its container, which the keyboard shortens. */}
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         {/* An overlay is outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.container}>
+        <GestureHandlerRootView
+          style={styles.container}
+          onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <BottomSheet
             accessible={false}
@@ -61,7 +72,9 @@ export function Sheet({
             handleComponent={null}
             backgroundComponent={SheetBackground}
             animationConfigs={OPEN_ANIMATION}
-            topInset={insets.top + sizes.touchTarget}
+            topInset={insets.top}
+            // The library ignores a resize that would put the sheet at its container's very top.
+            maxDynamicContentSize={containerHeight - insets.top - sizes.touchTarget}
             enablePanDownToClose
             enableContentPanningGesture={!disableContentDrag}
             onClose={onClose}
