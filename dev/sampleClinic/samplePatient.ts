@@ -22,7 +22,7 @@ export type SampleValues = Partial<Record<MeasurementCode, string>>;
 
 type SampleCondition = Omit<CreateConditionRequest, "id">;
 
-type SampleVisit = Partial<Pick<CreateNoteRequest, "category" | "text" | "teeth">> & {
+type SampleVisit = Partial<Pick<CreateNoteRequest, "category" | "text" | "teeth" | "answersId">> & {
   daysAgo: number;
   conditions?: SampleCondition[];
   values?: SampleValues;
@@ -44,6 +44,7 @@ type SamplePatient = {
   addCondition(condition: SampleCondition): Promise<Condition>;
   resolveCondition(condition: Condition): Promise<void>;
   addFile(title: string, content: Buffer, teeth?: string[]): Promise<void>;
+  addAnswerFile(title: string, content: Buffer, request: ClinicalDocument): Promise<void>;
   tickPlanRow(tick: { planId: string; rowIndex: number; isExtraction?: boolean }): Promise<void>;
   saveDraft(body: SampleBody): Promise<ClinicalDocument>;
   issueDocument(body: SampleBody, status?: TargetStatus): Promise<ClinicalDocument>;
@@ -114,6 +115,11 @@ export async function addSamplePatient(
     return createRecord(`${patientUrl}/conditions`, condition);
   }
 
+  async function uploadFile(content: Buffer, query: Record<string, string>): Promise<void> {
+    const path = getAttachmentPath(patientId, account.createId());
+    await account.sendRequest("PUT", `${path}?${new URLSearchParams(query)}`, content);
+  }
+
   const patient: SamplePatient = {
     saveDraft,
     addCondition,
@@ -121,7 +127,15 @@ export async function addSamplePatient(
       createRecord(`${patientUrl}/plan-ticks`, { ...tick, date: account.getToday() }),
     addOutsideMedicine: (medicine) => createRecord(`${patientUrl}/medications/outside`, medicine),
 
-    async addVisit({ daysAgo, category = "visit", text, teeth, missingTeeth, ...visit }) {
+    async addVisit({
+      daysAgo,
+      category = "visit",
+      text,
+      teeth,
+      missingTeeth,
+      answersId,
+      ...visit
+    }) {
       const date = account.setDay(daysAgo);
       for (const condition of visit.conditions ?? []) await addCondition(condition);
       if (missingTeeth) {
@@ -131,8 +145,10 @@ export async function addSamplePatient(
         ...Object.entries(visit.values ?? {}).map(([code, value]) => ({ code, value })),
         ...(visit.customValues ?? []),
       ];
-      if (values.length > 0) await createRecord(`${patientUrl}/measurements`, { date, values });
-      if (text) await createRecord(`${patientUrl}/notes`, { category, date, text, teeth });
+      if (values.length > 0)
+        await createRecord(`${patientUrl}/measurements`, { date, values, answersId });
+      if (text)
+        await createRecord(`${patientUrl}/notes`, { category, date, text, teeth, answersId });
       for (const body of visit.documents ?? []) await patient.issueDocument(body);
     },
 
@@ -141,11 +157,8 @@ export async function addSamplePatient(
       await account.sendRequest("PATCH", `${patientUrl}/conditions/${id}`, changes);
     },
 
-    async addFile(title, content, teeth = []) {
-      const path = getAttachmentPath(patientId, account.createId());
-      const query = new URLSearchParams({ title, teeth: teeth.join() });
-      await account.sendRequest("PUT", `${path}?${query}`, content);
-    },
+    addFile: (title, content, teeth = []) => uploadFile(content, { title, teeth: teeth.join() }),
+    addAnswerFile: (title, content, { id }) => uploadFile(content, { title, answersId: id }),
 
     async issueDocument(body, status = "issued") {
       const document = await saveDraft(body);

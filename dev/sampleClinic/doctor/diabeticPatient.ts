@@ -95,13 +95,14 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
   });
   await patient.stopMedicine("Enalapril", "adverse-reaction", "persistent dry cough");
   await patient.issueDocument(createPrescription(LOSARTAN_50, METFORMIN_500), "viewed");
-  await patient.issueDocument(DIABETES_EXAMS, "viewed");
+  const firstExams = await patient.issueDocument(DIABETES_EXAMS, "viewed");
 
   await patient.addVisit({
     daysAgo: 868,
     text: "The cough has gone. Adding a statin.",
     conditions: [{ name: "Dyslipidaemia", icdCode: "E78.5" }],
     values: { "blood-pressure": "134/84", weight: "80", hba1c: "7.4", ldl: "148" },
+    answersId: firstExams.id,
   });
   await patient.issueDocument(createPrescription(LOSARTAN_50, METFORMIN_500, SIMVASTATIN), "sent");
 
@@ -114,9 +115,9 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     createPrescription(LOSARTAN_50, METFORMIN_850, SIMVASTATIN, PARACETAMOL),
     "viewed",
   );
-  await patient.issueDocument(DIABETES_EXAMS, "viewed");
+  const secondExams = await patient.issueDocument(DIABETES_EXAMS, "viewed");
 
-  await patient.addVisit({ daysAgo: 604, values: { hba1c: "7.6" } });
+  await patient.addVisit({ daysAgo: 604, values: { hba1c: "7.6" }, answersId: secondExams.id });
 
   await patient.addVisit({
     daysAgo: 520,
@@ -164,16 +165,17 @@ export async function seedDiabeticPatient(account: SampleAccount): Promise<void>
     ),
     "viewed",
   );
-  await patient.issueDocument(DIABETES_EXAMS, "sent");
+  const thirdExams = await patient.issueDocument(DIABETES_EXAMS, "sent");
 
   await patient.addVisit({
     daysAgo: 171,
     text: "Well. Feet examined: normal. No changes.",
     values: { "blood-pressure": "128/80", weight: "77.5", ...EARLIER_RESULTS },
   });
-  await patient.addFile(
+  await patient.addAnswerFile(
     "Laboratory report",
     await drawReportPdf({ patientName: name, date: account.getToday(), values: EARLIER_RESULTS }),
+    thirdExams,
   );
   await patient.issueDocument(CURRENT_PRESCRIPTION, "viewed");
 

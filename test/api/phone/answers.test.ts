@@ -30,7 +30,7 @@ function typeAnswer(): void {
 }
 
 async function saveAnswerOffline(): Promise<void> {
-  phone.goOffline();
+  await phone.disconnect();
   typeAnswer();
   const item = toVisitItem(selectUnfinishedNote(phone.getState(), patient.id, referral.id)!);
   await phone.dispatch(saveVisitRecords(item, "2025-03-10"));
@@ -58,7 +58,7 @@ test("an offline answer keeps its request through a restart", async () => {
   await saveAnswerOffline();
   await phone.restart();
 
-  await phone.goOnline();
+  await phone.reconnect();
 
   expect(await listAnswerTypes(referral.id)).toEqual(["measurement", "note"]);
 });
@@ -68,7 +68,7 @@ test("an offline answer reaches a request that was corrected meanwhile", async (
   const body = { ...REFERRAL_BODY, replacesId: referral.id };
   const correction = await issueDocument(account, patient.id, body);
 
-  await phone.goOnline();
+  await phone.reconnect();
 
   expect(await listAnswerTypes(correction.id)).toEqual(["measurement", "note"]);
 });
@@ -79,7 +79,7 @@ test("an answer that is moved to another patient syncs without its request", asy
 
   for (const item of Object.values(phone.getState().outbox.items))
     phone.dispatch(moveItem(item, other));
-  await phone.goOnline();
+  await phone.reconnect();
 
   expect(listWaitingItems(phone)).toEqual([]);
   expect(await loadTimeline(phone, other.id)).toHaveLength(2);

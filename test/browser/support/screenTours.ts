@@ -467,6 +467,27 @@ const REPLIES: Tour = {
   "ReplyDetail, error sheet": [BACK, "Entered in error|Registrada por engano"],
 };
 
+const createExamRequest: Step = async (_page, account) => {
+  const { id } = await createPatient(account, { name: "Maria Auxiliadora Vasconcelos" });
+  const examItems = [{ examName: "Hemoglobina glicada" }, { examName: "Radiografia de tórax" }];
+  await issueDocument(account, id, { type: "exam", examItems });
+};
+
+const ANSWERS: Tour = {
+  "DocumentDetail, awaited": [createExamRequest, signIn, "Documents$|Documentos$", "Maria Aux"],
+  "DocumentDetail, no answer expected": ["No answer expected|Sem resposta esperada"],
+  "RecordAnswer, empty": ["Record answer|Registrar resposta", "Save answer|Salvar resposta"],
+  RecordAnswer: [
+    fillField("Answer|Resposta", () => "Radiografia sem alterações."),
+    fillField("HbA1c.*", () => "7,1"),
+    takePhoto,
+  ],
+  "DocumentDetail, answered": ["Save answer|Salvar resposta"],
+  "AttachmentViewer, answer": ["Photo,|Foto,"],
+  "NoteDetail, answer": [BACK, "Answer,|Resposta,"],
+  "PatientDetail, answers": [BACK, BACK, PATIENTS, PATIENT],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -505,5 +526,6 @@ export const TOURS = {
   file: FILES,
   worklist: WORKLIST,
   reply: REPLIES,
+  answer: ANSWERS,
   offline: OFFLINE,
 };
