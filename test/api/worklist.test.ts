@@ -8,15 +8,10 @@ import {
   waitForDeliveries,
 } from "../support/deliveries";
 import { createDraft, createPatient, issueDocument, issueDraft } from "../support/records";
+import { createReply, REFERRAL_BODY } from "../support/replies";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 import { listWorklistIds, listWorklistRows } from "../support/worklist";
-
-const REFERRAL_BODY = {
-  type: "other",
-  kind: "referral",
-  fields: { specialty: "Cardiology", question: "Is the murmur innocent?" },
-};
 
 const server = setUpTestServer();
 const account = setUpAccount(server);
@@ -193,10 +188,8 @@ describe("awaited answers", () => {
 describe("replies", () => {
   let referral: ClinicalDocument;
 
-  async function sendReply(name: string): Promise<void> {
-    const { pathname } = new URL(referral.printout!.issuance!.verificationUrl);
-    const fields = { name, registration: "CRM-SP 654321", text: "The murmur is innocent." };
-    await submitLinkForm(server, `${pathname}/reply`, fields);
+  function sendReply(name: string): Promise<string> {
+    return createReply(account, referral, { fields: { name } });
   }
 
   beforeEach(async () => {
@@ -228,16 +221,15 @@ describe("replies", () => {
 
   test("include an archived patient's", async () => {
     await archivePatient();
-    await sendReply("Caio Nunes");
-    expect(await listWorklistIds(account, "replies")).toHaveLength(1);
+    const replyId = await sendReply("Caio Nunes");
+    expect(await listWorklistIds(account, "replies")).toEqual([replyId]);
   });
 
   test.each([
     ["accept", 0],
     ["dismiss", 1],
   ])("%s removes the reply, and leaves %i requests awaited", async (action, awaiting) => {
-    await sendReply("Caio Nunes");
-    const [replyId] = await listWorklistIds(account, "replies");
+    const replyId = await sendReply("Caio Nunes");
     await account.post(`/replies/${replyId}/${action}`);
     expect(await account.get("/worklist")).toMatchObject({ replies: 0, awaiting });
   });

@@ -23,7 +23,8 @@ export function listDrafts(
   tenant: LocalizedReader,
   page: PageQuery,
 ): Promise<Page<DocumentListItem>> {
-  return listDocuments(tenant, { ...page, status: "draft" }, excludeArchivedPatients("documents"));
+  const condition = excludeArchivedPatients("documents", tenant.professionalId);
+  return listDocuments(tenant, { ...page, status: "draft" }, condition);
 }
 
 /** Oldest first. */

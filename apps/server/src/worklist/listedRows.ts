@@ -7,11 +7,13 @@ import type { TenantReader } from "../db/tenantScope";
 
 type ListedRows<Table extends keyof Database> = SelectQueryBuilder<Database, Table, object>;
 
-export function excludeArchivedPatients(table: keyof Database): RawBuilder<boolean> {
-  return sql`NOT EXISTS (
-    SELECT FROM patients
-    WHERE professional_id = ${sql.table(table)}.professional_id
-      AND id = ${sql.table(table)}.patient_id AND archived)`;
+/** PostgreSQL hashes a NOT IN. With NOT EXISTS, a cached plan may look up each row's patient. */
+export function excludeArchivedPatients(
+  table: keyof Database,
+  professionalId: TenantReader["professionalId"],
+): RawBuilder<boolean> {
+  return sql`${sql.table(table)}.patient_id NOT IN (
+    SELECT id FROM patients WHERE professional_id = ${professionalId} AND archived)`;
 }
 
 export function selectDrafts({ db, professionalId }: TenantReader): ListedRows<"documents"> {
@@ -19,7 +21,7 @@ export function selectDrafts({ db, professionalId }: TenantReader): ListedRows<"
     .selectFrom("documents")
     .where("documents.professional_id", "=", professionalId)
     .where("documents.status", "=", sql.lit("draft"))
-    .where(excludeArchivedPatients("documents"));
+    .where(excludeArchivedPatients("documents", professionalId));
 }
 
 export function selectSendProblems({
@@ -47,7 +49,7 @@ export function selectAwaitedRequests({
     .selectFrom("answer_requests")
     .where("answer_requests.professional_id", "=", professionalId)
     .where(sql<boolean>`answer_requests.is_awaited`)
-    .where(excludeArchivedPatients("answer_requests"));
+    .where(excludeArchivedPatients("answer_requests", professionalId));
 }
 
 export function selectDueRenewals(
@@ -58,5 +60,5 @@ export function selectDueRenewals(
     .selectFrom("patient_renewals")
     .where("patient_renewals.professional_id", "=", professionalId)
     .where("patient_renewals.notice_date", "<=", today)
-    .where(excludeArchivedPatients("patient_renewals"));
+    .where(excludeArchivedPatients("patient_renewals", professionalId));
 }
