@@ -11,6 +11,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { ListRow } from "../../../components/lists/ListRow";
 import type { IconName } from "../../../components/primitives/Icon";
 import { IconTile } from "../../../components/primitives/IconTile";
@@ -33,6 +34,7 @@ type Props = Pick<BodyEditorProps, "body" | "onChange"> & { blanks: BlankDefinit
 export function BlankList({ blanks, body, onChange }: Props): ReactElement {
   const { t } = useTranslation("editors");
   const language = useLanguage();
+  const isNarrow = useIsNarrowLayout();
   const [editedBlank, setEditedBlank] = useState<BlankDefinition | null>(null);
 
   function applyChanges(changes: Partial<DocumentBody>): void {
@@ -52,7 +54,7 @@ export function BlankList({ blanks, body, onChange }: Props): ReactElement {
             blank.isOptional && t("blanks.optional"),
           ])}
           detail={blank.type === "choice" ? blank.options?.join(" / ") : undefined}
-          leading={<IconTile icon={TYPE_ICONS[blank.type]} />}
+          leading={!isNarrow && <IconTile icon={TYPE_ICONS[blank.type]} />}
           onPress={() => setEditedBlank(blank)}
         />
       ))}
