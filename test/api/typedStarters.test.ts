@@ -1,8 +1,9 @@
 import type { Language } from "@rubrica/clinical/common";
 import { createReplacementBody, type DocumentBody } from "@rubrica/clinical/documents";
+import type { HistoryPage } from "@rubrica/clinical/history";
 import { listStarterTemplates } from "@rubrica/clinical/templates";
 import { beforeEach, describe, expect, test } from "vitest";
-import { getPreview } from "../support/documentRequests";
+import { buildCertificateBody, getPreview } from "../support/documentRequests";
 import { findEnglishWords } from "../support/findEnglishWords";
 import { createDraft, issueDocument } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
@@ -79,6 +80,59 @@ describe("the social-security report", () => {
     const { body } = await createTemplate(account, { body: report });
 
     expect(await listIssueErrors(fillBody(body, blankValues))).toEqual(expectedErrors);
+  });
+
+  describe("with leave from 5 to 14 January", () => {
+    const body = fillBody(report, { "Days of leave": "10 dias", "First day of leave": "5/1/2027" });
+
+    async function listNotices(draftBody: object, signedWith: string[] = []): Promise<unknown[]> {
+      const draft = await createDraft(account, patient.id, draftBody);
+      return (await getPreview(account, draft.id, signedWith)).notices;
+    }
+
+    test("counts in the patient's recent leave, once for a day that a certificate shares", async () => {
+      await issueDocument(account, patient.id, body);
+      await issueDocument(account, patient.id, buildCertificateBody("2027-01-04"));
+
+      const { overview } = await account.get<HistoryPage>(
+        `/patients/${patient.id}/history?includeOverview=true`,
+      );
+
+      expect(overview?.leaveDayCount).toBe(7);
+    });
+
+    test("is named in the notice of a certificate that overlaps it", async () => {
+      const { verificationCode } = await issueDocument(account, patient.id, body);
+
+      expect(await listNotices(buildCertificateBody("2027-01-14"))).toEqual([
+        {
+          title: "This leave overlaps that of an earlier document",
+          message: `Document ${verificationCode} already covers 5 Jan 2027 to 14 Jan 2027.`,
+        },
+      ]);
+    });
+
+    test("gets a notice of an earlier certificate", async () => {
+      await issueDocument(account, patient.id, buildCertificateBody("2027-01-03"));
+
+      expect(await listNotices(body)).toMatchObject([
+        { title: "This leave overlaps an earlier certificate" },
+      ]);
+    });
+
+    test("is compared with a certificate that is signed with it", async () => {
+      const { id } = await createDraft(account, patient.id, body);
+
+      expect(await listNotices(buildCertificateBody(TODAY), [id])).toMatchObject([
+        { title: "This leave overlaps that of another document" },
+      ]);
+    });
+
+    test("gives its own correction no notice", async () => {
+      const original = await issueDocument(account, patient.id, body);
+
+      expect(await listNotices({ ...body, replacesId: original.id })).toEqual([]);
+    });
   });
 
   test("keeps its first day in a correction 60 days later", async () => {

@@ -10,6 +10,7 @@ import { sql } from "kysely";
 import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { listTreatmentPlans } from "../dentistry/treatmentPlans";
+import { LEAVE_FIRST_DAY } from "../documents/leaveNotices";
 import { getLatestValues } from "../measurements/latestValues";
 import { getPatient } from "../patients/queries";
 import { DOCUMENT_ENTRY_COLUMNS, toDocumentEntry } from "./entryRows";
@@ -34,11 +35,10 @@ function getActivity(tenant: Tenant, patientId: string): Promise<Activity> {
 }
 
 function listRecentLeavePeriods(tenant: Tenant, patientId: string): Promise<LeavePeriod[]> {
-  const start = sql<CalendarDate>`(body->>'certificateStart')::date`;
-  const dayCount = sql<number>`(body->>'certificateDays')::integer`;
+  const dayCount = sql<number>`leave_last_day - ${LEAVE_FIRST_DAY} + 1`;
   return tenant.db
     .selectFrom("documents")
-    .select([start.as("start"), dayCount.as("dayCount")])
+    .select([LEAVE_FIRST_DAY.as("start"), dayCount.as("dayCount")])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("leave_last_day", ">", addCalendarDays(tenant.today, -LEAVE_WINDOW_DAYS))

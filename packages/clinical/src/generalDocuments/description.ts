@@ -1,5 +1,6 @@
 import { foldText, joinParts, languageSchema, type Language } from "../common";
 import type { DocumentContext } from "../printouts";
+import { getBlankLeave } from "./blanks";
 import { getKindDefinition, listKindFields } from "./catalog";
 import { formatFieldCode, readFieldCode } from "./codedFields";
 import { documentKindSchema, type DocumentKind, type GeneralContent } from "./content";
@@ -46,6 +47,7 @@ export function extractGeneralFacts(
     .map((field) => [field.key, readFieldCode(field, content.fields[field.key])] as const)
     .filter(([, code]) => code.length > 0);
   const teeth = listDocumentTeeth(content);
+  const leave = getBlankLeave(content);
   return {
     type: "other",
     kind,
@@ -54,6 +56,7 @@ export function extractGeneralFacts(
     text: createExcerpt(text),
     codes: Object.fromEntries(codes),
     ...(teeth.length > 0 && { teeth }),
+    ...(leave && { leaveStart: leave.firstDay }),
     ...kindFacts,
   };
 }

@@ -15,6 +15,8 @@ export const generalFactsSchema = z.object({
   codes: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
   /** See `listDocumentTeeth`. Absent when there are none. */
   teeth: z.array(z.string()).optional(),
+  /** The first day of the leave that its blanks state. */
+  leaveStart: z.iso.date().optional(),
   /** A consent's, or a dental plan's. */
   isSignedOnScreen: z.boolean().optional(),
   /** A dental plan's, once every fee is valid. */
