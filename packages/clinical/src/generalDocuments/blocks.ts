@@ -2,7 +2,7 @@ import type { PrintoutBlock } from "../printouts";
 
 // Each function returns null for an empty section, which then does not print.
 
-const TYPED_LIST_MARKER = /^[ \t]*([-*•–]|\d+[.)])\s/m;
+export const TYPED_LIST_MARKER = /^[ \t]*([-*•–]|\d+[.)])\s/m;
 
 export function createTextBlock(
   title: string | null,

@@ -35,6 +35,9 @@ test.each([
   "[[Diet]] for a week",
   "Diet: [[Diet]] for a week",
   "Stop aspirin. Diet: [[Diet]]",
+  "Stop aspirin. diet: [[Diet]]",
+  "Stop aspirin; diet: [[Diet]]",
+  "Take it at noon. 2nd dose: [[Diet]]",
   "Dose: 5 mg, diet: [[Diet]]",
   "[[Dose]]: [[Diet]]",
   "{{patient.allergies}}: [[Diet]]",
@@ -51,6 +54,12 @@ test.each([
   ["Rest.\n[[Diet]]\n\nReturn.", "Rest.\n\nReturn."],
   ["[[Diet]]\n\nReturn.", "Return."],
   ["Rest.\n\n[[Diet]]", "Rest."],
+  ["Rest.\n\nFood:\n[[Diet]]\n\nReturn.", "Rest.\n\nReturn."],
+  ["Rest.\nFood:\n- Lunch: [[Diet]]\n- Dinner: [[Diet]]", "Rest."],
+  ["Food:\n[[Diet]]\nSport:\nWalk.", "Sport:\nWalk."],
+  ["Avoid:\n[[Diet]]\nAlcohol", "Avoid:\nAlcohol"],
+  ["Avoid:\n[[Diet]]\n\n- Alcohol", "Avoid:\n\n- Alcohol"],
+  ["Stop aspirin. Food:\n[[Diet]]", "Stop aspirin. Food:"],
 ])("%j prints as %j while its blank is empty", (bodyText, text) => {
   const content = buildLetter(bodyText, { blankValues: { Diet: " \n" } });
   expect(buildGeneralDocument(content, context).blocks).toMatchObject([{ text }]);
@@ -64,6 +73,11 @@ test("a plan's procedure cannot be optional", () => {
 test("a filled optional blank prints with its label", () => {
   const content = buildLetter("Diet: [[Diet]]", { blankValues: { diet: "soft" } });
   expect(buildGeneralDocument(content, context).blocks).toMatchObject([{ text: "Diet: soft" }]);
+});
+
+test("a letter is not satisfied by a heading whose only line will not print", () => {
+  const content = buildLetter("Food:\n[[Diet]]");
+  expect(Object.keys(validateGeneralDocument(content, context))).toEqual(["bodyText"]);
 });
 
 const SECTION_FIELDS = { sections: [{ heading: "Food", style: "bullets", text: "[[Diet]]" }] };
@@ -86,9 +100,9 @@ test("a required field is not satisfied by a line that will not print", () => {
   expect(Object.keys(validateGeneralDocument(content, context))).toEqual(["fields.instructions"]);
 });
 
-test("no other line is ever removed", () => {
+test("no line but a heading is ever removed with an optional one", () => {
   const optionalLines = ["[[Diet]]", "Diet: [[Diet]]"];
-  const otherLines = ["Rest.", "Dose: [[Dose]]", "Eat [[Diet]] now", "Diet:"];
+  const otherLines = ["Rest.", "Dose: [[Dose]]", "Eat [[Diet]] now", "Diet: soft", "Rest. Diet:"];
   fc.assert(
     fc.property(fc.array(fc.constantFrom("", ...optionalLines, ...otherLines)), (lines) => {
       const { bodyText } = removeEmptyOptionalLines(buildLetter(lines.join("\n")));

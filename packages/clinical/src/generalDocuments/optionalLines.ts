@@ -1,5 +1,6 @@
 import { foldText } from "../common";
 import { indexBlankValues } from "./blankValues";
+import { TYPED_LIST_MARKER } from "./blocks";
 import type { GeneralContent } from "./content";
 import { hasValue, readRows } from "./fieldValues";
 import { listBlankNamesInTexts } from "./mergeFields";
@@ -8,8 +9,14 @@ import { listTypedTexts, mapTypedTexts } from "./typedTexts";
 /** Of a trimmed line: a bullet, a label with its colon, the blank and a full stop. Only the blank is required. */
 const OWN_LINE = /^(?:[-*•–] )?([^[\]{}:]{1,100}:)?\s*(\[\[[^[\]]+\]\])\.?$/;
 
-/** A label that holds the end of a sentence would take that sentence out with it. */
-const SENTENCE_END = /[.!?]\s+\p{Lu}/u;
+/**
+ * A label that holds the end of a sentence would take that sentence out with it. A first word with
+ * a full stop and no capital after it is an abbreviation, as in "No. of meals:".
+ */
+const SENTENCE_END = /[.!?]\s+\p{Lu}|\s\S+[.!?;]\s/u;
+
+/** Of a trimmed line: only a label and its colon, which head the lines below. */
+const HEADING_LINE = /^[^[\]{}:]{1,100}:$/;
 
 /** The folded name of the blank that has `line` to itself, or null. */
 function findOwnLineKey(line: string): string | null {
@@ -41,24 +48,46 @@ export function canBeOptional(content: GeneralContent, name: string): boolean {
     .includes(foldText(name));
 }
 
-function removeLines(text: string, emptyKeys: Set<string>): string {
-  const keptLines: string[] = [];
-  let followsRemovedLine = false;
-  for (const line of text.split("\n")) {
+function isHeadingLine(line: string): boolean {
+  return HEADING_LINE.test(line.trim()) && !SENTENCE_END.test(line.trim());
+}
+
+/** A list after a gap may still belong to the heading above, such as "Avoid:". */
+function isEndOfHeadedLines(lines: string[], index: number): boolean {
+  const line = lines[index] ?? "";
+  return hasValue(line) ? isHeadingLine(line) : !TYPED_LIST_MARKER.test(lines[index + 1] ?? "");
+}
+
+/** The indexes of the empty optional lines, and of each heading that has no other line. */
+function findRemovedIndexes(lines: string[], emptyKeys: Set<string>): Set<number> {
+  const removedIndexes = new Set<number>();
+  lines.forEach((line, index) => {
     const key = findOwnLineKey(line);
-    if (key !== null && emptyKeys.has(key)) {
-      followsRemovedLine = true;
-      continue;
-    }
+    if (key !== null && emptyKeys.has(key)) removedIndexes.add(index);
+  });
+  lines.forEach((line, index) => {
+    if (!removedIndexes.has(index + 1) || !isHeadingLine(line)) return;
+    let nextIndex = index + 1;
+    while (removedIndexes.has(nextIndex)) nextIndex += 1;
+    if (isEndOfHeadedLines(lines, nextIndex)) removedIndexes.add(index);
+  });
+  return removedIndexes;
+}
+
+function removeLines(text: string, emptyKeys: Set<string>): string {
+  const lines = text.split("\n");
+  const removedIndexes = findRemovedIndexes(lines, emptyKeys);
+  const keptLines: string[] = [];
+  lines.forEach((line, index) => {
     // A removed paragraph takes one of the two gaps around it.
-    const isExtraGap = followsRemovedLine && !hasValue(line) && !hasValue(keptLines.at(-1));
-    if (!isExtraGap) keptLines.push(line);
-    followsRemovedLine = false;
-  }
+    const isExtraGap =
+      removedIndexes.has(index - 1) && !hasValue(line) && !hasValue(keptLines.at(-1));
+    if (!removedIndexes.has(index) && !isExtraGap) keptLines.push(line);
+  });
   return keptLines.join("\n");
 }
 
-/** Removes the line of each empty optional blank, and the heading of a section that had no other. */
+/** Removes the line of each empty optional blank, and a heading that had no other line. */
 export function removeEmptyOptionalLines(content: GeneralContent): GeneralContent {
   const values = indexBlankValues(content.blankValues);
   const emptyKeys = new Set(
