@@ -50,6 +50,18 @@ test.each<[BlankType, string, string]>([
   expect(findBlankValueProblem(defineBlank(type), value)?.en).toContain(expectedMessage);
 });
 
+describe("a choice whose options differ by an accent", () => {
+  const blank: BlankDefinition = { name: "Parentesco", type: "choice", options: ["Avó", "Avô"] };
+
+  test("prints the option with the same accent", () => {
+    expect(formatBlankValue(blank, "avô", "pt-BR")).toBe("Avô");
+  });
+
+  test("refuses a value with no accent", () => {
+    expect(findBlankValueProblem(blank, "avo")?.en).toContain("Choose one of: Avó; Avô");
+  });
+});
+
 describe("days of leave", () => {
   const blank: BlankDefinition = { name: "Days", type: "number", role: "leaveDays" };
 

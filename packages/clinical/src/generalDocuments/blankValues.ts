@@ -77,9 +77,19 @@ function parseLeaveDays(text: string): ParsedValue {
     : { error: INVALID_LEAVE_DAYS_MESSAGE };
 }
 
+/** Accents are ignored unless they tell two options apart, as in "Avó" and "Avô". */
+export function findBlankOption(options: string[], value: string): string | undefined {
+  const text = removeDirectionIsolates(value);
+  const matches = options.filter(
+    (option) => foldText(removeDirectionIsolates(option)) === foldText(text),
+  );
+  return matches.length > 1
+    ? matches.find((option) => removeDirectionIsolates(option).toLowerCase() === text.toLowerCase())
+    : matches[0];
+}
+
 function parseChoice(text: string, options: string[]): ParsedValue {
-  const key = foldText(removeDirectionIsolates(text));
-  const option = options.find((candidate) => foldText(removeDirectionIsolates(candidate)) === key);
+  const option = findBlankOption(options, text);
   return option === undefined
     ? { error: MESSAGES.formatUnknownOption(text, options) }
     : { text: option };

@@ -4,6 +4,7 @@ export * from "./blankForm";
 export { getBlankLeave, listBlanks, listUsedDefinitions, removeDateValues } from "./blanks";
 export { validateBlankValues } from "./blankValidation";
 export {
+  findBlankOption,
   findBlankValueProblem,
   formatBlankValue,
   getBlankValue,
