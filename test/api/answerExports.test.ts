@@ -41,6 +41,16 @@ test("an answered request is a ServiceRequest", async () => {
   ]);
 });
 
+test("that ServiceRequest is not named after the request's template", async () => {
+  const body = { ...REFERRAL_BODY, templateName: "Suspected angina" };
+  const { id } = await issueDocument(account, patient.id, body);
+  await createNote(account, patient.id, { category: "answer", answersId: id });
+
+  expect(await listResources("ServiceRequest")).toMatchObject([
+    { code: { text: "Referral: Cardiology" } },
+  ]);
+});
+
 test("that ServiceRequest passes the fhir package's validator", async () => {
   await writeAnswer();
   const [request] = await listResources("ServiceRequest");
