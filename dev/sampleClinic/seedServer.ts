@@ -1,6 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { createServer } from "../../apps/server/src/app";
 import { createPool } from "../../apps/server/src/db/pool";
+import { SendError } from "../../apps/server/src/messaging/sendError";
 import type { Settings } from "../../apps/server/src/settings";
 import { recordedDrugFacts } from "../recordedDrugFacts";
 
@@ -23,14 +24,24 @@ export type SeedServer = {
   close(): Promise<void>;
 };
 
-/** The real API in this process, with a movable clock and a mailer that sends nothing. */
+/**
+ * The real API in this process, with a movable clock and a mailer that sends nothing. It refuses
+ * an address that ends in `.invalid`.
+ */
 export async function startSeedServer(settings: Settings): Promise<SeedServer> {
   const mailbox = new EventEmitter();
   let fixedTime: Date | null = null;
   const { app } = await createServer({
     settings,
     pool: createPool(settings.databaseUrl),
-    mailer: { send: async ({ to, text }) => void mailbox.emit(to, text) },
+    mailer: {
+      async send({ to, text }) {
+        mailbox.emit(to, text);
+        if (to.endsWith(".invalid")) {
+          throw new SendError("550 5.1.2 Domain not found", { reason: "refused" });
+        }
+      },
+    },
     sms: null,
     drugFacts: recordedDrugFacts,
     clock: { now: () => fixedTime ?? new Date() },

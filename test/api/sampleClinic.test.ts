@@ -10,6 +10,7 @@ import { listMeasurementSeries } from "../../apps/server/src/measurements/querie
 import { getPatientMedicines } from "../../apps/server/src/medicines/patientMedicines";
 import { getPatient } from "../../apps/server/src/patients/queries";
 import { readSettings, type Settings } from "../../apps/server/src/settings";
+import { countWorklistRows } from "../../apps/server/src/worklist/counts";
 import type { SampleLogin } from "../../dev/sampleClinic/logins";
 import { seedSampleClinic } from "../../dev/sampleClinic/seedSampleClinic";
 import { createTestDatabase } from "../support/database";
@@ -121,6 +122,11 @@ test("an extracted tooth is missing, beside those that were marked", async () =>
   const { teeth } = await readRecord("Beatriz", (tenant, { id }) => getDentalChart(tenant, id));
   const missingTeeth = teeth.filter(({ isMissing }) => isMissing).map(({ tooth }) => tooth);
   expect(missingTeeth).toEqual(["18", "28", "38"]);
+});
+
+test("the doctor has a row in every worklist", async () => {
+  const counts = await readRecord("Maria", (tenant) => countWorklistRows(tenant, tenant.now));
+  expect(Object.values(counts)).not.toContain(0);
 });
 
 test("the documents cover every status", async () => {

@@ -125,6 +125,7 @@ export async function seedTaperPatient(account: SampleAccount): Promise<void> {
     name: "Renata Quintela Lobo",
     birthDate: "1981-11-23",
     sex: "female",
+    email: "renata.lobo@example.invalid",
   });
 
   await patient.addVisit({
@@ -164,5 +165,7 @@ export async function seedTaperPatient(account: SampleAccount): Promise<void> {
     quantity: "1 tube",
     startDate: addCalendarDays(date, 15),
   });
-  await patient.issueDocument(createPrescription(...steps, loratadine, cream), "viewed");
+  const prescription = await patient.issueDocument(createPrescription(...steps, loratadine, cream));
+  // Her address is refused, so this is Home's failed send.
+  await patient.sendTogether([prescription]);
 }
