@@ -38,7 +38,7 @@ const WORDING = {
     correctionAmongMany:
       "They include a correction. The earlier version that it replaces is no longer valid.",
     ownLinks:
-      "That link shows everything, so do not forward it or this message. To pass on one document, copy only its own link, which shows nothing else:",
+      "The link above shows everything, so do not forward it or this message. To pass on one document, copy only its own link, which shows nothing else:",
     ownLinksInSms: "To pass on one document, copy only its own link:",
     labels: { certificate: "Certificate", declaration: "Declaration", letter: "Letter" },
     question:
@@ -57,7 +57,7 @@ const WORDING = {
     correctionAmongMany:
       "Há uma correção entre eles. A versão anterior, que ela substitui, não é mais válida.",
     ownLinks:
-      "Esse link mostra tudo, então não o encaminhe, nem esta mensagem. Para repassar um documento, copie só o link dele, que não mostra mais nada:",
+      "O link acima mostra tudo, então não o encaminhe, nem esta mensagem. Para repassar um documento, copie só o link dele, que não mostra mais nada:",
     ownLinksInSms: "Para repassar um documento, copie apenas o link dele:",
     labels: { certificate: "Atestado", declaration: "Declaração", letter: "Carta" },
     question:

@@ -54,4 +54,3 @@ export const sendDocumentSchema = z.object({
     )
     .max(2),
 });
-export type SendDocumentRequest = z.infer<typeof sendDocumentSchema>;
