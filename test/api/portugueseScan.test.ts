@@ -49,7 +49,7 @@ const TYPED_TEXT = "Texto digitado";
 
 const REPLY_FORM = {
   fields: { name: "Lia Campos", text: TYPED_TEXT, "answer-stability": TYPED_TEXT },
-  files: [createFile("laudo.pdf", MINIMAL_PDF)],
+  files: [createFile("Laudo", MINIMAL_PDF)],
 };
 
 const server = setUpTestServer();

@@ -9,7 +9,7 @@ import { deleteDismissedReplies } from "../../apps/server/src/replies/jobs";
 import { createPlainImage, requestUpload } from "../support/attachments";
 import { buildPdf } from "../support/files";
 import { listAllItems } from "../support/pages";
-import { issueDocument } from "../support/records";
+import { issueDocument, LETTER_BODY } from "../support/records";
 import {
   CONSULTATION_BODY,
   createFile,
@@ -98,7 +98,7 @@ describe("accepting", () => {
 
     expect(await listEntries()).toMatchObject([
       { type: "reply", id: reply.id, label: "Reply from Dr. Lia Campos", answersId: letter.id },
-      { type: "attachment", label: "Reply from Dr. Lia Campos" },
+      { type: "attachment", label: "Dr. Lia Campos" },
       { type: "attachment" },
       { id: letter.id },
     ]);
@@ -147,6 +147,15 @@ describe("accepting", () => {
     await account.post(`/documents/${letter.id}/cancel`, { reason: "Not needed" });
 
     expect((await updateReply("accept")).body.status).toBe("accepted");
+  });
+
+  test("works after the letter is corrected into a kind that takes no reply", async () => {
+    await issueDocument(account, patient.id, { ...LETTER_BODY, replacesId: letter.id });
+
+    expect((await updateReply("accept")).body).toMatchObject({
+      status: "accepted",
+      documentId: letter.id,
+    });
   });
 
   test("is refused while its files do not fit the allowance, and loses nothing", async () => {

@@ -103,7 +103,7 @@ test("a referral goes the whole way, and its reply is accepted from Home in 3 ta
   });
 
   await test.step("the doctor accepts it", async () => {
-    await page.getByRole("tab", { name: "Home" }).click();
+    await pressButton(page, "Back");
     await expect(page.getByRole("button", { name: /^New replies/ })).toBeVisible({
       timeout: 45_000,
     });
@@ -120,9 +120,7 @@ test("a referral goes the whole way, and its reply is accepted from Home in 3 ta
     await expect(
       page.getByRole("button", { name: /Reply from Dr. Lia Campos.*fibrillation/ }),
     ).toBeVisible();
-    await expect(
-      page.getByRole("button", { name: /Reply from Dr. Lia Campos.*Photo/ }),
-    ).toBeVisible();
+    await expect(page.getByRole("button", { name: /Dr. Lia Campos.*Photo/ })).toBeVisible();
   });
 
   await test.step("it is in both exports", async () => {

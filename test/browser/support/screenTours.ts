@@ -440,10 +440,10 @@ const WORKLIST: Tour = {
 
 const signInWithReply: Step = async (page, account) => {
   const { id } = await createPortuguesePatient(account);
-  const fields = { procedure: "Exodontia", questions: ["anticoagulants"] };
+  const fields = { specialty: "Cardiologia", question: "Há risco?" };
   const letter = await issueDocument(account, id, {
     type: "other",
-    kind: "consultation-request",
+    kind: "referral",
     fields,
   });
   await submitReplyWithFiles(letter, {

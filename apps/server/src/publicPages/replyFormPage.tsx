@@ -4,6 +4,7 @@ import {
   type Localized,
   type LocalizedFieldErrors,
 } from "@rubrica/clinical/common";
+import { formatVerificationPath } from "@rubrica/clinical/printouts";
 import {
   describeQuestion,
   getAnswerFieldName,
@@ -136,7 +137,12 @@ export function buildReplyFormPage(
         <LetterDetails document={document} />
       </dl>
       {document.replacedById && <p class="notice">{labels.correctedNotice}</p>}
-      <form method="post" enctype="multipart/form-data">
+      {/* With no action, a link of the summary would leave its fragment on the next page. */}
+      <form
+        method="post"
+        action={`${formatVerificationPath(document)}/reply`}
+        enctype="multipart/form-data"
+      >
         <TextField {...getFieldState("name")} label={labels.name} />
         <TextField
           {...getFieldState("registration")}

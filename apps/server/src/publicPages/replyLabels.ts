@@ -29,7 +29,8 @@ const ENGLISH_LABELS = {
   receivedFiles: "Files",
   closedTitle: "This letter takes no replies online",
   closedMessage: `The form closes ${REPLY_FORM_OPEN_DAYS} days after a letter is issued, or when the letter is cancelled or its issuer leaves Rubrica. Contact the clinic, or give your reply to the patient on paper.`,
-  unsentText: "This was not sent. You can copy or print it.",
+  unsentText:
+    "Unless you already have its receipt, this was not received. You can copy or print it.",
   unknownTitle: "This address does not work",
   unknownMessage: "Scan the QR code on the letter again, or check each character of its address.",
   busyTitle: "Too many requests",
@@ -66,7 +67,8 @@ export const REPLY_LABELS: Localized<typeof ENGLISH_LABELS> = {
     receivedFiles: "Arquivos",
     closedTitle: "Esta carta não recebe respostas on-line",
     closedMessage: `O formulário fecha ${REPLY_FORM_OPEN_DAYS} dias após a emissão da carta, ou quando ela é cancelada ou o emissor deixa o Rubrica. Fale com a clínica ou entregue sua resposta ao paciente em papel.`,
-    unsentText: "Isto não foi enviado. Você pode copiar ou imprimir o texto.",
+    unsentText:
+      "Se você não tem o comprovante, este texto não foi recebido. Você pode copiá-lo ou imprimi-lo.",
     unknownTitle: "Este endereço não funciona",
     unknownMessage: "Leia de novo o código QR da carta ou confira cada caractere do endereço.",
     busyTitle: "Muitas solicitações",

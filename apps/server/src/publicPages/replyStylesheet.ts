@@ -17,7 +17,8 @@ input[type="file"] { padding: 3px; border-color: var(--border); font-size: 0.9em
   min-height: 44px; margin-right: 10px; padding: 0 12px; border: 0; border-radius: 11px;
   background: var(--page); color: var(--text); font: inherit; font-weight: 700;
 }
-.notice, .problem { padding: 12px 14px; border: 1px solid var(--secondary); border-radius: 14px; }
+.notice, .problem { padding: 12px 14px; border-radius: 14px; }
+.notice { background: var(--page); font-weight: 700; }
 .problem { border: 2px solid var(--danger); }
 .problem h2 { color: var(--danger); font-size: 1em; }
 .problem a { display: block; color: var(--danger); text-align: left; }

@@ -1,5 +1,5 @@
 import type { Localized } from "@rubrica/clinical/common";
-import { formatReplyTitle, type Reply, type ReplyStatus } from "@rubrica/clinical/replies";
+import type { Reply, ReplyStatus } from "@rubrica/clinical/replies";
 import { appendAnswerEvent } from "../answers/appendAnswer";
 import { refreshAnsweredRequest } from "../answers/requestTracking";
 import { assertWithinAllowance, lockAccountAttachments } from "../attachments/allowance";
@@ -49,7 +49,8 @@ async function attachFiles(
   const totalByteCount = files.reduce((total, file) => total + file.byte_count, 0);
   await assertWithinAllowance(tenant, totalByteCount, allowanceMegabytes);
 
-  const title = formatReplyTitle(reply, tenant.language);
+  // The name alone, because stored wording would stay in one language.
+  const title = reply.senderName;
   for (const { mediaType, byteCount, ...columns } of files) {
     await tenant.db
       .insertInto("attachments")

@@ -1,11 +1,9 @@
 import { z } from "zod";
 import { attachmentMediaTypeSchema } from "../attachments";
-import { isolateDirection, timestampSchema, type Language, type Localized } from "../common";
+import { timestampSchema } from "../common";
 
 /** Until then, a dismissed reply can be restored or accepted. */
 export const DISMISSED_REPLY_RETENTION_DAYS = 30;
-
-const TITLE_PREFIX: Localized = { en: "Reply from", "pt-BR": "Resposta de" };
 
 export const replyStatusSchema = z.enum(["new", "accepted", "dismissed"]);
 export type ReplyStatus = z.infer<typeof replyStatusSchema>;
@@ -59,11 +57,4 @@ export type Reply = z.infer<typeof replySchema>;
 
 export function getReplyFilePath(replyId: string, fileId: string): string {
   return `/replies/${replyId}/files/${fileId}`;
-}
-
-export function formatReplyTitle(
-  { senderName }: Pick<Reply, "senderName">,
-  language: Language,
-): string {
-  return `${TITLE_PREFIX[language]} ${isolateDirection(senderName)}`;
 }

@@ -44,10 +44,14 @@ CREATE TABLE reply_files (
 );
 CALL isolate_tenant_table('reply_files');
 
+-- A correction of another kind cannot have an answer, so the replies stay with its original.
 CREATE FUNCTION move_replies_to_correction() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE replies SET document_id = NEW.replaced_by_id
-    WHERE professional_id = NEW.professional_id AND document_id = NEW.id;
+    WHERE professional_id = NEW.professional_id AND document_id = NEW.id
+      AND EXISTS (
+        SELECT FROM documents WHERE professional_id = NEW.professional_id AND id = NEW.replaced_by_id
+          AND kind IN ('referral', 'consultation-request'));
   RETURN NULL;
 END $$;
 CREATE TRIGGER move_replies_to_correction AFTER UPDATE OF replaced_by_id ON documents

@@ -7,7 +7,7 @@ export type ReplyTables = {
     professional_id: string;
     /** Also the id of its history event, once it is accepted. */
     id: string;
-    /** The latest version of the letter. A correction moves the reply, through a trigger. */
+    /** A trigger moves the reply to the letter's correction, if that takes replies too. */
     document_id: string;
     status: Generated<ReplyStatus>;
     sender_name: string;

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { answerLinkSchema } from "../../answers";
-import { joinParts, type Language, type Localized } from "../../common";
-import { describeQuestion, formatReplyTitle, replyContentSchema } from "../../replies";
+import { isolateDirection, joinParts, type Language, type Localized } from "../../common";
+import { describeQuestion, replyContentSchema } from "../../replies";
 import { defineEvent } from "../definition";
 
 const ENGLISH_WORDING = {
+  formatTitle: (name: string) => `Reply from ${name}`,
   formatSender: (registration: string) =>
     `Unconfirmed sender, who gave the council number ${registration}.`,
   formatFileCount: (count: number) => (count === 1 ? "1 file" : `${count} files`),
@@ -14,6 +15,7 @@ const ENGLISH_WORDING = {
 const WORDING: Localized<typeof ENGLISH_WORDING> = {
   en: ENGLISH_WORDING,
   "pt-BR": {
+    formatTitle: (name) => `Resposta de ${name}`,
     formatSender: (registration) =>
       `Remetente não confirmado, que informou o registro ${registration}.`,
     formatFileCount: (count) => (count === 1 ? "1 arquivo" : `${count} arquivos`),
@@ -31,6 +33,10 @@ const factsSchema = z.object({
   amendments: z.array(z.object({ kind: z.literal("error"), date: z.iso.date() })),
 });
 type ReplyFacts = z.output<typeof factsSchema>;
+
+function formatTitle({ senderName }: ReplyFacts, language: Language): string {
+  return WORDING[language].formatTitle(isolateDirection(senderName));
+}
 
 function listContentLines(reply: ReplyFacts, language: Language): string[] {
   const answerLines = reply.questionAnswers.map(
@@ -51,7 +57,7 @@ export const replyDefinition = defineEvent({
   section: "notes",
 
   describe: (reply, language) => ({
-    label: formatReplyTitle(reply, language),
+    label: formatTitle(reply, language),
     summary: joinParts(listContentLines(reply, language)),
   }),
 
@@ -60,7 +66,7 @@ export const replyDefinition = defineEvent({
     // The reply may be forged, or about another patient.
     if (isMarkedAsError(reply)) return { title: wording.withdrawn, details: [] };
     return {
-      title: formatReplyTitle(reply, language),
+      title: formatTitle(reply, language),
       details: [
         wording.formatSender(reply.senderRegistration),
         ...listContentLines(reply, language),
