@@ -417,7 +417,7 @@ const signInWithFullWorklist: Step = async (page, account) => {
   const referral = await issueDocument(account, id, { type: "other", kind: "referral", fields });
   await failSend(account, [referral.id, (await issueDocument(account, id, prescription)).id]);
   await submitReply(referral, "Sopro inocente.");
-  const letter = await issueDocument(account, id, PORTUGUESE_LETTER);
+  const letter = await issueDocument(account, id, { ...PORTUGUESE_LETTER, bodyText: "Retorne." });
   const { url } = await account.post<SharedLink>("/documents/link", { documentIds: [letter.id] });
   await page.request.post(url, { form: { answer: "1990" } });
   await createDraft(account, id, PORTUGUESE_EXAM_REQUEST);

@@ -32,9 +32,7 @@ export const { useGetWorklistCountsQuery, useListWorklistInfiniteQuery, useSetDi
           url: `/worklist/${name}/${id}/${isDismissed ? "dismiss" : "restore"}`,
           method: "POST",
         }),
-        // A dismissed send also loses its mark in the document lists and the timeline.
-        invalidatesTags: (_result, _error, { name }) =>
-          name === "failedDeliveries" ? ["Documents", "History"] : [WORKLIST_TAG],
+        invalidatesTags: [WORKLIST_TAG],
       }),
     }),
   });

@@ -24,9 +24,9 @@ export const worklistTranslations = defineTranslations({
       documentCount_other: "{{count}} documents",
       empty: "No send needs attention",
       resend_one: "Resend",
-      resend_other: "Resend all {{count}}",
+      resend_other: "Resend {{count}} together",
       subject: "the failed sends",
-      subtitle: "And links that are locked",
+      subtitle: "Including locked links",
       title: "Failed sends",
     },
     list: {
@@ -84,9 +84,9 @@ export const worklistTranslations = defineTranslations({
       documentCount_other: "{{count}} documentos",
       empty: "Nenhum envio precisa de atenção",
       resend_one: "Reenviar",
-      resend_other: "Reenviar os {{count}}",
+      resend_other: "Reenviar {{count}} juntos",
       subject: "os envios com falha",
-      subtitle: "E links bloqueados",
+      subtitle: "Inclui links bloqueados",
       title: "Envios com falha",
     },
     list: {

@@ -68,7 +68,9 @@ export function SendForm({
   const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
   const sharing = useShareLink(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
-  const hasDeadLink = useReplacesSentDocument(isOptional ? documentIds : []);
+  const { hasDeadLink, isLoading: isCheckingLinks } = useReplacesSentDocument(
+    isOptional ? documentIds : [],
+  );
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
 
   const targets = patient
@@ -125,7 +127,7 @@ export function SendForm({
             grow
             variant={isSkipPreferred ? "solid" : "outlined"}
             label={t("sendForm.skip")}
-            disabled={isSending}
+            disabled={isSending || isCheckingLinks}
             onPress={hasDeadLink ? () => setIsConfirmingSkip(true) : skipSending}
           />
         )}

@@ -1,11 +1,20 @@
 import { useGetDocumentsByIdQuery } from "../../documents/api";
 
-/** True when one of the documents cancelled an original whose link was sent or shared. */
-export function useReplacesSentDocument(documentIds: string[]): boolean {
-  const documents = useGetDocumentsByIdQuery(documentIds).currentData ?? [];
-  const originalIds = documents.flatMap(({ replacesId }) => replacesId ?? []);
-  const originals = useGetDocumentsByIdQuery(originalIds).currentData ?? [];
-  return originals.some(({ deliveries }) =>
-    deliveries.some(({ status }) => status === "delivered" || status === "shared"),
-  );
+type Replacement = {
+  /** True when one of the documents cancelled an original whose link was sent or shared. */
+  hasDeadLink: boolean;
+  isLoading: boolean;
+};
+
+export function useReplacesSentDocument(documentIds: string[]): Replacement {
+  const documentsQuery = useGetDocumentsByIdQuery(documentIds);
+  const originalIds = documentsQuery.currentData?.flatMap(({ replacesId }) => replacesId ?? []);
+  const originalsQuery = useGetDocumentsByIdQuery(originalIds ?? []);
+  const deliveries = originalsQuery.currentData?.flatMap((original) => original.deliveries) ?? [];
+  return {
+    hasDeadLink: deliveries.some(({ status }) => status === "delivered" || status === "shared"),
+    isLoading: [documentsQuery, originalsQuery].some(
+      ({ isFetching, currentData }) => isFetching && !currentData,
+    ),
+  };
 }
