@@ -137,7 +137,8 @@ export async function createPortuguesePatient(account: TestAccount): Promise<Pat
   const { today } = await account.get<MedicineList>(`/patients/${id}/medications`);
   const letter = await issueDocument(account, id, PORTUGUESE_LETTER);
   await issueDocument(account, id, { ...PORTUGUESE_LETTER, replacesId: letter.id });
-  await issueDocument(account, id, PORTUGUESE_EXAM_REQUEST);
+  const { id: answersId } = await issueDocument(account, id, PORTUGUESE_EXAM_REQUEST);
+  await createNote(account, id, { category: "answer", text: "Exames normais.", answersId });
   await issueDocument(account, id, buildFullCertificate(today));
   await issueDocument(account, id, buildFullPrescription(today));
   return patient;

@@ -22,7 +22,7 @@ export async function seedPatientWithPlan(account: SampleAccount): Promise<void>
     conditions: [{ name: "Migraine without aura", icdCode: "G43.0", since: "2014" }],
     missingTeeth: ["18", "28"],
   });
-  await patient.issueDocument(
+  const radiographRequest = await patient.issueDocument(
     createExamRequest("Assessment of tooth 38", "Panoramic radiograph"),
     "viewed",
   );
@@ -48,7 +48,11 @@ export async function seedPatientWithPlan(account: SampleAccount): Promise<void>
   );
 
   account.setDay(29);
-  await patient.addFile("Panoramic radiograph", await drawPanoramicRadiograph(["18", "28"]));
+  await patient.addAnswerFile(
+    "Panoramic radiograph",
+    await drawPanoramicRadiograph(["18", "28"]),
+    radiographRequest,
+  );
   await patient.tickPlanRow({ planId: plan.id, rowIndex: 0 });
 
   await patient.addVisit({

@@ -95,9 +95,9 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
     prescriber: "Hospital cardiology clinic",
   });
   await patient.issueDocument(warfarin, "viewed");
-  await patient.issueDocument(inrRequest, "viewed");
+  const { id: answersId } = await patient.issueDocument(inrRequest, "viewed");
 
-  await patient.addVisit({ daysAgo: 67, values: { inr: "2.1" } });
+  await patient.addVisit({ daysAgo: 67, values: { inr: "2.1" }, answersId });
   await patient.addVisit({ daysAgo: 38, values: { inr: "2.8" } });
 
   await patient.addVisit({

@@ -7,6 +7,7 @@ test.each([
   ["Creatinina", ["creatinine"]],
   ["Dosagem de ferritina sérica", ["ferritin"]],
   ["Full blood count", ["hemoglobin", "leukocytes", "platelets"]],
+  ["Perfil lipídico", ["total-cholesterol", "ldl", "hdl", "triglycerides"]],
   ["Chest x-ray", []],
   ["eGFR", []],
   ["Panel", []],

@@ -16,7 +16,7 @@ const MAX_LEADING_COUNT = 6;
 
 /** Folded words that do not tell one exam from another, as in "Hemograma completo". */
 const EXAM_FILLER_WORDS = new Set(
-  splitWords("complete full serum level panel completo sérica sérico dosagem de"),
+  splitWords("complete full serum level panel profile completo perfil sérica sérico dosagem de"),
 );
 
 export const DEFAULT_MEASUREMENTS = [
