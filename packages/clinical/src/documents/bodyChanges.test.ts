@@ -1,5 +1,8 @@
 import { describe, expect, test } from "vitest";
-import { createLetterContext } from "../../../../test/support/generalDocuments";
+import {
+  createCompleteContent,
+  createLetterContext,
+} from "../../../../test/support/generalDocuments";
 import { hashSignedWording } from "../printouts";
 import type { DocumentBody } from "./body";
 import { applyBodyChanges } from "./bodyChanges";
@@ -24,6 +27,20 @@ describe("a signed consent", () => {
 
   test("must be signed again after an edit", () => {
     expect(mustBeSignedAgain(applyBodyChanges(signedConsent, { bodyText: "More" }))).toBe(true);
+  });
+
+  // Stored drafts hold such hashes, so a change of wording voids their signatures.
+  test.each([
+    ["en", "patient", "28d716e1465c73fff7418eae6e6221ba139b5d95bd5fd7e02ec0411e54535e05"],
+    ["en", "guardian", "5466d6b1739dfa7c6697b74e8866a12c3c95ed296cf1865dcc6b0077f231b794"],
+    ["pt-BR", "patient", "aeeb80788978edc1d3ade792c8cd7ad63cac15f1da6ce616432033924ea86fdf"],
+    ["pt-BR", "guardian", "92a60bdc762f392bd0fea38fe1a14e347cd414bcb989cf03ee1374f509973255"],
+  ] as const)("keeps its stored hash in %s, signed by the %s", (documentLanguage, signer, hash) => {
+    const { fields } = createCompleteContent("consent", { signer });
+    const body = normalizeBody({ type: "other", kind: "consent", fields });
+    const languageContext = createLetterContext({ professional: { documentLanguage } });
+
+    expect(hashSignedWording(buildDocumentPrintout(body, languageContext))).toBe(hash);
   });
 
   test("stays signed after a birthday and a new letterhead", () => {
