@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.primaryTint,
     borderWidth: 1,
     borderColor: colors.accent,
