@@ -1,3 +1,4 @@
+import type { Bundle, DocumentReference } from "@medplum/fhirtypes";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import { describe, expect, test } from "vitest";
 import {
@@ -80,6 +81,15 @@ describe("the printed address", () => {
     expect(body).toContain("two weeks");
   });
 
+  test("opens from the code's form, also with the line break of a PDF", async () => {
+    const { path } = await setUpAddress();
+    const code = `rubrica.example${path.slice(0, -4)} ${path.slice(-4)}`;
+
+    const { status, headers } = await getPage(`/verify?${new URLSearchParams({ code })}`);
+
+    expect({ status, location: headers.location }).toEqual({ status: 303, location: path });
+  });
+
   test("does not mark the document as viewed", async () => {
     const { account, document, submitAnswer } = await setUpAddress();
     await deliverDocument(account, document.id);
@@ -149,6 +159,17 @@ describe("the key", () => {
 
     expect(status).toBe(200);
     expect(body).not.toContain("two weeks");
+  });
+
+  test("is not in the FHIR copy, whose address ends at the code", async () => {
+    const { account, patient, document, key } = await setUpAddress(REFERRAL_BODY);
+
+    const { entry } = await account.get<Bundle<DocumentReference>>(`/patients/${patient.id}/fhir`);
+
+    const { content } = entry!.find(({ resource }) => resource!.id === document.id)!.resource!;
+    const text = Buffer.from(content[0]!.attachment.data!, "base64").toString();
+    expect(text).toMatch(new RegExp(`/verify/${document.verificationCode}$`));
+    expect(text).not.toMatch(new RegExp(`${key}|Reply online`));
   });
 
   test("finds nothing in a search", async () => {
@@ -234,6 +255,12 @@ describe("what an employer sees", () => {
       expect(page.body).not.toMatch(/Secret|J11|111\.444/);
     },
   );
+
+  test("says that the rest of the document is not confirmed", async () => {
+    const { submitAnswer } = await setUpAddress(EXAMPLES.fitness.body);
+
+    expect((await submitAnswer("1990")).body).toContain("confirms only these details");
+  });
 
   test("keeps a name as text", async () => {
     const { submitAnswer } = await setUpAddress(EXAMPLES.certificate.body, { name: "<b>Ana</b>" });

@@ -15,7 +15,10 @@ const ENGLISH_LABELS = {
   signedTitle: "This is what was signed",
   compareHint:
     "Compare it with the document that you were given. If they differ, do not accept it.",
-  excerptLimits: "This page never shows a diagnosis or the issuer's notes.",
+  excerptCompareHint:
+    "Compare these details with the document that you were given. If one differs, do not accept it.",
+  excerptLimits:
+    "This page confirms only these details. It never shows the rest of the document, such as a diagnosis or notes.",
   issuerLimits:
     "The issuer stated their own name and council registration; Rubrica has not checked them.",
 };
@@ -37,7 +40,10 @@ export const CONTENT_LABELS: Localized<typeof ENGLISH_LABELS> = {
     expired: "O conteúdo não é mais exibido, porque o documento tem mais de um ano.",
     signedTitle: "Isto é o que foi assinado",
     compareHint: "Compare com o documento que você recebeu. Se houver diferença, não o aceite.",
-    excerptLimits: "Esta página nunca mostra diagnóstico nem observações do emissor.",
+    excerptCompareHint:
+      "Compare estes dados com o documento que você recebeu. Se algum for diferente, não o aceite.",
+    excerptLimits:
+      "Esta página confirma apenas estes dados. Ela nunca mostra o restante do documento, como diagnóstico ou observações.",
     issuerLimits:
       "O nome e o registro no conselho foram informados pelo emissor; o Rubrica não os conferiu.",
   },

@@ -33,7 +33,7 @@ function buildExcerptPage(
   return buildCardPage(
     { statusCode: 200, language, title: labels.signedTitle, tone: "success" },
     <>
-      <p>{labels.compareHint}</p>
+      <p>{labels.excerptCompareHint}</p>
       <DetailList details={details} />
       <p>{joinParts([issuance?.code, issuance?.issuedAtText])}</p>
       <p class="secondary">

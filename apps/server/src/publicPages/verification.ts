@@ -38,6 +38,12 @@ export function normalizeCode(typedCode: string): string {
     .replace(/[^A-Z0-9]/g, "");
 }
 
+/** The path of a printed address that was typed or pasted in place of a code. */
+export function findPrintedPath(typedText: string): string | null {
+  const match = /\/verify((?:\/[a-z\d]+){1,2})/i.exec(typedText.replace(/\s/g, ""));
+  return match && `/verify${match[1]}`;
+}
+
 export async function findVerification(db: Db, typedCode: string): Promise<Verification | null> {
   const code = normalizeCode(typedCode);
   const row = await db

@@ -11,7 +11,7 @@ import { buildContentPage } from "./contentPages";
 import { findKeyedDocument, type KeyedDocument } from "./keyedDocument";
 import { HTML_RESPONSE, sendPage } from "./responses";
 import { runForVisitor } from "./runForVisitor";
-import { findVerification, getVerification } from "./verification";
+import { findPrintedPath, findVerification, getVerification } from "./verification";
 import { buildCodeFormPage, buildKeyedPage, buildVerificationPage } from "./verificationPages";
 
 const addressSchema = z.object({ code: z.string(), key: z.string() });
@@ -36,7 +36,7 @@ export const verificationRoutes: Routes = async (app, { context }) => {
       : buildCodeFormPage(getRequestLanguage(request), code);
   }
 
-  async function checkCode(request: FastifyRequest, code: string | undefined): Promise<PublicPage> {
+  async function checkCode(request: FastifyRequest, code: string): Promise<PublicPage> {
     if (!code) return buildCodeFormPage(getRequestLanguage(request));
     await verificationLimit.consume(request.ip);
     return loadCodePage(request, code);
@@ -94,7 +94,12 @@ export const verificationRoutes: Routes = async (app, { context }) => {
         querystring: z.object({ code: z.string().optional() }),
       },
     },
-    async (request, reply) => sendPage(reply, await checkCode(request, request.query.code)),
+    async (request, reply) => {
+      const { code = "" } = request.query;
+      const printedPath = findPrintedPath(code);
+      if (printedPath) return reply.redirect(printedPath, 303);
+      return sendPage(reply, await checkCode(request, code));
+    },
   );
 
   app.get(

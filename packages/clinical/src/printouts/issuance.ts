@@ -40,6 +40,16 @@ export function createIssuance({
   };
 }
 
+/** For a copy that leaves the clinic. The key opens the signed page and the reply form. */
+export function removeVerificationKey(printout: Printout): Printout {
+  const { issuance } = printout;
+  if (!issuance) return printout;
+  const codePath = `/verify/${issuance.code}`;
+  const [publicUrl] = issuance.verificationUrl.split(codePath);
+  const verificationUrl = `${publicUrl}${codePath}`;
+  return { ...printout, issuance: { ...issuance, verificationUrl, replyPrompt: undefined } };
+}
+
 export function formatCancellationNotice(date: CalendarDate, language: Language): string {
   return `${PRINTOUT_LABELS[language].cancelledOn} ${formatLongDate(date, language)}`;
 }

@@ -6,6 +6,7 @@ import {
   formatExportedCancellation,
 } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
+import { removeVerificationKey } from "@rubrica/clinical/printouts";
 import { formatPrintoutText } from "@rubrica/clinical/recordExport";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
 import type { IssuedDocumentRow } from "../queries";
@@ -49,7 +50,7 @@ function buildDocumentText(document: IssuedDocumentRow, language: Language): Doc
   if (!printout) throw new Error("Expected an issued document to have a printout");
   const row = describeStoredFacts(document.facts, language);
   const { label, summary } = describeRowForOthers(row, language);
-  return { title: label, text: formatPrintoutText(printout), summary };
+  return { title: label, text: formatPrintoutText(removeVerificationKey(printout)), summary };
 }
 
 export function toDocumentReference(
