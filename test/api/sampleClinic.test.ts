@@ -35,7 +35,7 @@ async function listTimelineFacts({ pool }: SeedTarget): Promise<unknown[]> {
   const { rows } = await pool.query(`
     SELECT facts::jsonb, issued_at IS NULL AS is_draft, cancel_reason FROM documents
     UNION ALL
-    SELECT details - '{courseId,conditionId,writtenAt}'::text[] #- '{planRow,firstPlanId}', false, NULL
+    SELECT details - '{courseId,conditionId,answersId,writtenAt}'::text[] #- '{planRow,firstPlanId}', false, NULL
     FROM history_events ORDER BY 1, 2, 3`);
   return rows;
 }
