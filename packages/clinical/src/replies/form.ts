@@ -15,7 +15,7 @@ import { QUESTION_KEYS } from "./questions";
 import type { ReplyContent } from "./reply";
 
 export const MAX_REPLY_FILE_COUNT = 3;
-export const MAX_QUESTION_ANSWER_LENGTH = 2000;
+const MAX_QUESTION_ANSWER_LENGTH = 2000;
 
 /** Counted from the issue of the letter's latest version. */
 export const REPLY_FORM_OPEN_DAYS = 180;
