@@ -24,6 +24,7 @@ const IMPORT_ORDERS = {
     "history",
     "recordExport",
     "worklist",
+    "patientImport",
   ],
   "apps/server/src": [
     // Platform
@@ -63,6 +64,7 @@ const IMPORT_ORDERS = {
     "history",
     "recordExport",
     "worklist",
+    "patientImport",
     "publicPages",
     // Processes
     "appSecret",

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import type { Localized } from "../common";
+
+/** What a column can hold. */
+export const importFieldSchema = z.enum([
+  "name",
+  "firstName",
+  "middleName",
+  "lastName",
+  "socialName",
+  "birthDate",
+  "sex",
+  "taxId",
+  "email",
+  "phone",
+  "guardianName",
+  "guardianRelationship",
+  "allergies",
+  "conditions",
+  "privateConditions",
+  "notes",
+]);
+export type ImportField = z.infer<typeof importFieldSchema>;
+
+/** Each label is also recognised as a heading. */
+export const IMPORT_FIELD_LABELS: Record<ImportField, Localized> = {
+  name: { en: "Full name", "pt-BR": "Nome completo" },
+  firstName: { en: "First name", "pt-BR": "Primeiro nome" },
+  middleName: { en: "Middle name", "pt-BR": "Nome do meio" },
+  lastName: { en: "Last name", "pt-BR": "Sobrenome" },
+  socialName: { en: "Social name", "pt-BR": "Nome social" },
+  birthDate: { en: "Birth date", "pt-BR": "Data de nascimento" },
+  sex: { en: "Sex", "pt-BR": "Sexo" },
+  taxId: { en: "Tax ID", "pt-BR": "CPF" },
+  email: { en: "E-mail", "pt-BR": "E-mail" },
+  phone: { en: "Phone", "pt-BR": "Telefone" },
+  guardianName: { en: "Guardian", "pt-BR": "Responsável" },
+  guardianRelationship: { en: "Guardian's relationship", "pt-BR": "Parentesco do responsável" },
+  allergies: { en: "Allergies", "pt-BR": "Alergias" },
+  conditions: { en: "Conditions", "pt-BR": "Condições" },
+  privateConditions: { en: "Private conditions", "pt-BR": "Condições privadas" },
+  notes: { en: "Notes", "pt-BR": "Observações" },
+};
+
+/** The fields that several columns can fill. Any other field takes one column. */
+export const REPEATABLE_IMPORT_FIELDS: readonly ImportField[] = [
+  "email",
+  "phone",
+  "allergies",
+  "conditions",
+  "privateConditions",
+  "notes",
+];
