@@ -4,7 +4,7 @@ import type { Expression, Selectable, SelectQueryBuilder, ShallowDehydrateObject
 import { formatDeliveryError } from "../common/deliveryErrors";
 import type { Database } from "../db/database";
 import type { Tenant, TenantReader } from "../db/tenantScope";
-import { clearSendProblems, recordFailedSends } from "./sendProblems";
+import { clearSendProblems, recordFailedSends, restoreSendProblems } from "./sendProblems";
 
 const DELIVERY_COLUMNS = [
   "id",
@@ -95,8 +95,12 @@ export async function revokeLinks(
     .where("document_id", "in", documentIds)
     .where("destination", "=", oldDestination);
 
-  const [, failedRows] = await Promise.all([
-    update.set({ link_status: "revoked" }).where("link_status", "=", "active").execute(),
+  const [revokedRows, failedRows] = await Promise.all([
+    update
+      .set({ link_status: "revoked" })
+      .where("link_status", "=", "active")
+      .returning(["document_id", "status"])
+      .execute(),
     update
       .set({
         status: "failed",
@@ -110,5 +114,9 @@ export async function revokeLinks(
   await recordFailedSends(
     tenant,
     failedRows.map(({ id }) => id),
+  );
+  await restoreSendProblems(
+    tenant,
+    revokedRows.filter((row) => row.status === "delivered").map((row) => row.document_id),
   );
 }

@@ -1,6 +1,7 @@
 import type { SendProblem } from "@rubrica/clinical/deliveries";
 import { sql, type RawBuilder } from "kysely";
 import type { Tenant } from "../db/tenantScope";
+import { getLinkCutoff } from "./links";
 
 // Each function expects the caller to hold the patient's lock.
 
@@ -53,6 +54,35 @@ export function recordLockedSends(tenant: Tenant, deliveryIds: string[]): Promis
   const isUnread = sql`status <> 'failed' AND (SELECT status <> 'viewed' FROM documents
     WHERE professional_id = deliveries.professional_id AND id = deliveries.document_id)`;
   return upsertSendProblems(tenant, "locked", deliveryIds, sql`${wasTried} OR ${isUnread}`);
+}
+
+/**
+ * For documents that lost a link. That link may have hidden a failure or lock of their latest
+ * e-mail or SMS, or the lock of a link shared since.
+ */
+export async function restoreSendProblems(tenant: Tenant, documentIds: string[]): Promise<void> {
+  if (documentIds.length === 0) return;
+  const isUnresolved = sql<boolean>`NOT EXISTS (
+    SELECT FROM deliveries AS other
+    WHERE other.professional_id = deliveries.professional_id
+      AND other.document_id = deliveries.document_id
+      AND (other.opened_at > deliveries.last_event_at
+        OR other.send_index > deliveries.send_index AND other.channel <> 'share'))`;
+  const rows = await tenant.db
+    .selectFrom("deliveries")
+    .innerJoin("documents", "documents.id", "deliveries.document_id")
+    .select(["deliveries.id", "deliveries.status", "link_status"])
+    .where("deliveries.professional_id", "=", tenant.professionalId)
+    .where("documents.professional_id", "=", tenant.professionalId)
+    .where("document_id", "in", documentIds)
+    .where("documents.status", "<>", "cancelled")
+    .where("deliveries.created_at", ">=", getLinkCutoff(tenant.now))
+    .where(isUnresolved)
+    .execute();
+  const failedIds = rows.filter((row) => row.status === "failed").map(({ id }) => id);
+  const lockedIds = rows.filter((row) => row.link_status === "locked").map(({ id }) => id);
+  await recordFailedSends(tenant, failedIds);
+  await recordLockedSends(tenant, lockedIds);
 }
 
 export async function clearSendProblems(tenant: Tenant, documentIds: string[]): Promise<void> {

@@ -6,6 +6,7 @@ import type { Tenant } from "../db/tenantScope";
 import { insertMessage, listSendRows, type SendRow } from "../delivery/insertMessage";
 import { deriveLinkHash } from "../delivery/links";
 import { buildMessageTexts, type Message } from "../delivery/messages";
+import { restoreSendProblems } from "../delivery/sendProblems";
 import { resetWrongAnswers } from "../delivery/wrongAnswers";
 import { lockPatient } from "../patients/queries";
 import { getDocument } from "./queries";
@@ -127,7 +128,7 @@ export async function revokeSharedLink(
     .returning(["id", "document_id", "document_index"])
     .execute();
   // A locked link that is then revoked needs no more attention.
-  await tenant.db
+  const resolvedProblems = await tenant.db
     .deleteFrom("send_problems")
     .where("professional_id", "=", tenant.professionalId)
     .where(
@@ -135,7 +136,12 @@ export async function revokeSharedLink(
       "in",
       rows.map(({ id }) => id),
     )
+    .returning("document_id")
     .execute();
+  await restoreSendProblems(
+    tenant,
+    resolvedProblems.map((problem) => problem.document_id),
+  );
 
   const orderedRows = rows.toSorted((a, b) => a.document_index - b.document_index);
   return getDocuments(
