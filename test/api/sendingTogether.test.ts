@@ -100,6 +100,32 @@ describe("documents sent together", () => {
     expect(listEmails(patient)[0]!.text).toContain("They include a correction.");
   });
 
+  test("say in an SMS too that one of them is a correction", async () => {
+    const { account, patient, prescription, letter } = await setUpVisit();
+    const body = { ...LETTER_BODY, replacesId: letter.id };
+    const correction = await issueDocument(account, patient.id, body);
+    await deliverDocuments(account, [prescription.id, correction.id], ["sms"]);
+    expect(server.smsGateway.requests.at(-1)!.body).toContain(
+      "2 documents, including a correction: ",
+    );
+  });
+
+  test("warn in an SMS that its first link shows everything", async () => {
+    const { account, documentIds } = await setUpVisit();
+    await deliverDocuments(account, documentIds, ["sms"]);
+    expect(server.smsGateway.requests.at(-1)!.body).toContain(
+      "That link shows everything, so do not forward this message.",
+    );
+  });
+
+  test("say in an e-mail what a third party needs to open the certificate", async () => {
+    const { account, patient, documentIds } = await setUpVisit();
+    await deliverDocuments(account, documentIds);
+    expect(listEmails(patient)[0]!.text).toMatch(
+      /needs the patient's year of birth:\s+Certificate: /,
+    );
+  });
+
   test("leave a resend of one with a link to that one alone", async () => {
     const { account, patient, letter, documentIds } = await setUpVisit();
     await deliverDocuments(account, documentIds);

@@ -30,6 +30,7 @@ const WORDING = {
     document: "a document",
     correctedDocument: "a corrected document",
     documents: "documents",
+    withCorrection: "including a correction",
     formatSubject: (sender: string, document: string) => `${sender} sent you ${document}`,
     formatSms: (sender: string, document: string) => `${sender} sent you ${document}`,
     openOne: "through Rubrica. Open it here:",
@@ -38,8 +39,9 @@ const WORDING = {
     correctionAmongMany:
       "They include a correction. The earlier version that it replaces is no longer valid.",
     ownLinks:
-      "The link above shows everything, so do not forward it or this message. To pass on one document, copy only its own link, which shows nothing else:",
-    ownLinksInSms: "To pass on one document, copy only its own link:",
+      "The link above shows everything, so do not forward it or this message. To pass on one document, copy only its own link. It shows nothing else, and whoever opens it needs the patient's year of birth:",
+    ownLinksInSms:
+      "That link shows everything, so do not forward this message. To pass on one document, copy only its own link:",
     labels: { certificate: "Certificate", declaration: "Declaration", letter: "Letter" },
     question:
       "You will be asked one question to confirm that it is you. This link is personal and works for one year.",
@@ -49,6 +51,7 @@ const WORDING = {
     document: "um documento",
     correctedDocument: "um documento corrigido",
     documents: "documentos",
+    withCorrection: "incluindo um corrigido",
     formatSubject: (sender: string, document: string) => `${sender} enviou ${document} para você`,
     formatSms: (sender: string, document: string) => `${sender} enviou ${document}`,
     openOne: "pelo Rubrica. Abra aqui:",
@@ -57,8 +60,9 @@ const WORDING = {
     correctionAmongMany:
       "Há uma correção entre eles. A versão anterior, que ela substitui, não é mais válida.",
     ownLinks:
-      "O link acima mostra tudo, então não o encaminhe, nem esta mensagem. Para repassar um documento, copie só o link dele, que não mostra mais nada:",
-    ownLinksInSms: "Para repassar um documento, copie apenas o link dele:",
+      "O link acima mostra tudo, então não o encaminhe, nem esta mensagem. Para repassar um documento, copie só o link dele. Esse link não mostra mais nada, e quem o abrir precisará do ano de nascimento do paciente:",
+    ownLinksInSms:
+      "Esse link mostra tudo: evite encaminhar esta mensagem. Para repassar um documento, copie apenas o link dele:",
     labels: { certificate: "Atestado", declaration: "Declaração", letter: "Carta" },
     question:
       "Faremos uma pergunta para confirmar que é você. Este link é pessoal e vale por um ano.",
@@ -68,20 +72,26 @@ const WORDING = {
 
 function describeContents({ language, documents }: Message): {
   contents: string;
+  /** An SMS has no room for `correctionNote`. */
+  smsContents: string;
   invitation: string;
   correctionNote: string | null;
 } {
   const wording = WORDING[language];
   const hasCorrection = documents.some(({ isCorrection }) => isCorrection);
   if (documents.length > 1) {
+    const contents = `${documents.length} ${wording.documents}`;
     return {
-      contents: `${documents.length} ${wording.documents}`,
+      contents,
+      smsContents: hasCorrection ? `${contents}, ${wording.withCorrection}` : contents,
       invitation: wording.openMany,
       correctionNote: hasCorrection ? wording.correctionAmongMany : null,
     };
   }
+  const contents = hasCorrection ? wording.correctedDocument : wording.document;
   return {
-    contents: hasCorrection ? wording.correctedDocument : wording.document,
+    contents,
+    smsContents: contents,
     invitation: wording.openOne,
     correctionNote: hasCorrection ? wording.correctionOfOne : null,
   };
@@ -93,7 +103,7 @@ export function buildMessageTexts(
   { publicUrl, appSecret }: ServerContext["settings"],
 ): MessageTexts {
   const wording = WORDING[message.language];
-  const { contents, invitation, correctionNote } = describeContents(message);
+  const { contents, smsContents, invitation, correctionNote } = describeContents(message);
   const sender = isolateDirection(message.professionalName);
   const subject = wording.formatSubject(sender, contents);
 
@@ -118,7 +128,7 @@ export function buildMessageTexts(
   );
   const smsText = joinParts(
     [
-      `${wording.formatSms(sender, contents)}: ${url}`,
+      `${wording.formatSms(sender, smsContents)}: ${url}`,
       hasOwnLinks && wording.ownLinksInSms,
       ...ownLinkLines,
     ],
