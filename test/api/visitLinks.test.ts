@@ -69,6 +69,12 @@ describe("the link of a visit", () => {
     expect(listShownCodes(body)).toEqual([letter.verificationCode]);
   });
 
+  test("warns beside a single document that its address opens them all", async () => {
+    const { mainLink } = await setUpSentVisit();
+    const { body } = await submitAnswer(mainLink, { documentIndex: "1" });
+    expect(body).toContain("address opens all your documents");
+  });
+
   test("shows a cancellation in its document's place, without the content or the reason", async () => {
     const { account, prescription, mainLink } = await setUpSentVisit();
     await cancelDocument(account, prescription);
@@ -137,6 +143,7 @@ describe("the link of a visit", () => {
     const { body } = await submitAnswer(listLinkPaths(server.smtp.messages.at(-1)!.text)[0]!);
     expect(listShownCodes(body)).toHaveLength(5);
     expect(body.match(/name="documentIndex"/g)).toHaveLength(7);
+    expect(body.match(/Open it on its own to read or print it/g)).toHaveLength(2);
   });
 });
 
@@ -147,6 +154,14 @@ describe("a certificate's own link", () => {
     const { body } = await submitAnswer(ownLink);
     expect(listShownCodes(body)).toEqual([certificate.verificationCode]);
     expect(questionPage + body).not.toMatch(/Sertraline|Follow-up|documents|documentIndex|\/d\/\w/);
+  });
+
+  test("serves its own PDF at index 0, which is another document's in the visit", async () => {
+    const { account, certificate, documentIds, ownLink } = await setUpSentVisit();
+    for (const id of documentIds)
+      await uploadPdf(account, id, Buffer.from(`%PDF-1.4 ${id}\n%%EOF\n`));
+    const { body } = await submitAnswer(ownLink, { format: "pdf", documentIndex: "0" });
+    expect(String(body)).toContain(certificate.id);
   });
 
   test("marks only it viewed", async () => {

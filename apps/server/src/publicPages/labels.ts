@@ -18,6 +18,8 @@ const ENGLISH_LABELS = {
   openDocument: "Open document",
   openDocuments: "Open documents",
   openAlone: "Open on its own",
+  notInline: "This document does not fit on this page. Open it on its own to read or print it.",
+  addressWarning: "This page's address opens all your documents. To pass on just one, use its PDF.",
   yourDocuments: "Your documents",
   formatPosition: (position: number, count: number) => `Document ${position} of ${count}`,
   downloadPdf: "Download PDF",
@@ -99,6 +101,9 @@ export const PAGE_LABELS: Localized<typeof ENGLISH_LABELS> = {
     openDocument: "Abrir documento",
     openDocuments: "Abrir documentos",
     openAlone: "Abrir só este",
+    notInline: "Este documento não cabe nesta página. Abra só ele para ler ou imprimir.",
+    addressWarning:
+      "O endereço desta página abre todos os seus documentos. Para repassar só um, use o PDF dele.",
     yourDocuments: "Seus documentos",
     formatPosition: (position, count) => `Documento ${position} de ${count}`,
     downloadPdf: "Baixar PDF",

@@ -18,7 +18,8 @@ export async function getLinkContents(
   link: Link,
   { answer, format, documentIndex }: ContentsRequest,
 ): Promise<LinkResponse> {
-  if (format === "html" && documentIndex === undefined && link.documents.length > 1)
+  const hasOtherDocuments = link.documents.length > 1;
+  if (format === "html" && documentIndex === undefined && hasOtherDocuments)
     return { page: await buildDocumentListPage(tenant, link, answer) };
 
   const linkedDocument = link.documents[documentIndex ?? 0];
@@ -28,5 +29,7 @@ export async function getLinkContents(
 
   const document = await getDocument(tenant, linkedDocument.documentId);
   if (format === "pdf") return { pdf: await getDocumentPdf(tenant, document) };
-  return { page: await buildDocumentPage(tenant, document, { answer, documentIndex }) };
+  return {
+    page: await buildDocumentPage(tenant, document, { answer, documentIndex, hasOtherDocuments }),
+  };
 }

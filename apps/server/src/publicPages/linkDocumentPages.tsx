@@ -37,10 +37,11 @@ function DocumentForm(props: FormValues & { children: ComponentChildren }): VNod
   );
 }
 
+/** `hasOtherDocuments` is true when the page's address also opens other documents. */
 export async function buildDocumentPage(
   tenant: Tenant,
   document: ClinicalDocument,
-  formValues: FormValues,
+  { hasOtherDocuments, ...formValues }: FormValues & { hasOtherDocuments: boolean },
 ): Promise<PublicPage> {
   const page = await buildPrintoutPage(tenant, getIssuedPrintout(document));
   const labels = PAGE_LABELS[page.language];
@@ -60,6 +61,7 @@ export async function buildDocumentPage(
             </DocumentForm>
           )}
           <p class="secondary">{labels.printHint}</p>
+          {hasOtherDocuments && <strong class="address-warning">{labels.addressWarning}</strong>}
         </div>
         {page.content}
       </main>
@@ -96,8 +98,13 @@ async function buildDocumentSection(
   const page = isInline ? await buildPrintoutPage(tenant, printout) : null;
   const content = (
     <>
+      {!page && (
+        <div class="omitted">
+          <h2>{title}</h2>
+          <p>{labels.notInline}</p>
+        </div>
+      )}
       <div class="toolbar">
-        {!page && <h2>{title}</h2>}
         <DocumentForm {...formValues}>
           {document.pdfUrl && (
             <button name="format" value="pdf" aria-label={`${labels.downloadPdf}: ${title}`}>
@@ -168,6 +175,7 @@ export async function buildDocumentListPage(
               </li>
             ))}
           </ol>
+          <p class="secondary">{labels.addressWarning}</p>
         </nav>
         {sections.map(({ content }, index) => (
           <section id={getSectionId(index)} class="document">

@@ -34,6 +34,7 @@ export const DOCUMENT_PAGE_STYLESHEET = `${CONTROL_STYLESHEET}
   main { max-width: 820px; margin: 0 auto; }
   .toolbar { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 16px; margin-bottom: 16px; }
   .toolbar p { flex: 1 1 10em; }
+  .address-warning { width: 100%; }
   .printout { padding: clamp(16px, 5vw, 60px); border: 1px solid var(--border); border-radius: 14px; background: white; }
 }
 @media print { .toolbar { display: none; } }
@@ -48,7 +49,8 @@ nav a { display: block; padding: 10px 0; color: var(--primary); font-weight: 700
 .position { margin-bottom: 8px; padding-top: 28px; }
 .toolbar form { display: flex; flex-wrap: wrap; gap: 8px; }
 .toolbar button { flex: 1 1 auto; padding: 0 16px; }
-.toolbar h2, .withdrawn h2 { width: 100%; font-size: 1.1em; }
+.omitted { margin-bottom: 8px; }
+.omitted h2, .withdrawn h2 { font-size: 1.1em; }
 .outlined { border: 1px solid var(--primary); background: white; color: var(--primary); }
 .withdrawn { display: grid; gap: 12px; border-color: var(--danger); }
 .withdrawn h2 { color: var(--danger); }
