@@ -24,6 +24,7 @@ const IMPORT_ORDERS = {
     "history",
     "recordExport",
     "worklist",
+    "patientMerge",
     "patientImport",
   ],
   "apps/server/src": [
@@ -65,6 +66,7 @@ const IMPORT_ORDERS = {
     "recordExport",
     "worklist",
     "patientImport",
+    "patientMerge",
     "publicPages",
     // Processes
     "appSecret",

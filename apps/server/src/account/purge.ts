@@ -25,6 +25,7 @@ const FULLY_PURGED_TABLES = [
   "patient_renewals",
   "renewal_dismissals",
   "stale_patients",
+  "patient_merges",
 ] as const;
 
 /** Deletes the patients and files that no document refers to, and the account once it is empty. */

@@ -10,6 +10,7 @@ import type { FileTables } from "./tables/files";
 import type { HistoryTables } from "./tables/history";
 import type { MeasurementTables } from "./tables/measurements";
 import type { MedicineTables } from "./tables/medicines";
+import type { PatientMergeTables } from "./tables/patientMerges";
 import type { PatientTables } from "./tables/patients";
 import type { RenewalTables } from "./tables/renewals";
 import type { ReplyTables } from "./tables/replies";
@@ -37,6 +38,7 @@ export type Database = AccountTables &
   HistoryTables &
   MeasurementTables &
   MedicineTables &
+  PatientMergeTables &
   PatientTables &
   RenewalTables &
   ReplyTables &
