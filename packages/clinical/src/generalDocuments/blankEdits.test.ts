@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import {
   canInsertOptionalBlank,
+  formatInsertedBlank,
   removeBlank,
   replaceBlank,
   setBlankValue,
@@ -39,6 +40,21 @@ describe("replaceBlank", () => {
     const letter = buildLetter({ bodyText: "[[Days]]", blankValues: { days: "3", Side: "left" } });
     const { blankValues } = replaceBlank(letter, "Days", { name: "Weeks", type: "number" });
     expect(blankValues).toEqual({ Weeks: "3", Side: "left" });
+  });
+
+  it.each([
+    ["text", "01/03/2027"],
+    ["date", "2027-03-01"],
+  ] as const)("passes a picked date to a %s blank as %s", (type, expectedValue) => {
+    const letter = buildLetter({
+      bodyText: "[[Return]]",
+      blanks: [{ name: "Return", type: "date" }],
+      blankValues: { Return: "2027-03-01" },
+    });
+
+    const { blankValues } = replaceBlank(letter, "Return", { name: "Return", type });
+
+    expect(blankValues).toEqual({ Return: expectedValue });
   });
 
   it("takes neither the definition nor the value of a deleted blank with the new name", () => {
@@ -97,6 +113,18 @@ it("offers Optional at the caret exactly when the inserted blank can be optional
       expect(canInsertOptionalBlank({ before, after })).toBe(canBeOptional(letter, "New"));
     }),
   );
+});
+
+it.each([
+  ["Weight (kg):", " [[New]]"],
+  ["Repouso até", " [[New]]"],
+  ["Weight: ", "[[New]]"],
+  ["At 14:", "[[New]]"],
+  ["Fee (", "[[New]]"],
+  ["Weight:\n", "[[New]]"],
+  ["", "[[New]]"],
+])("after %j, a blank is inserted as %j", (before, expectedText) => {
+  expect(formatInsertedBlank("New", { before, after: "" })).toBe(expectedText);
 });
 
 it.each([

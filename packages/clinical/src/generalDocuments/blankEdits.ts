@@ -1,6 +1,7 @@
 import { foldText } from "../common";
-import type { BlankDefinition } from "./blankDefinition";
-import { getBlankValue } from "./blankValues";
+import type { BlankDefinition, BlankType } from "./blankDefinition";
+import { listBlanks } from "./blanks";
+import { formatBlankValue, getBlankValue } from "./blankValues";
 import type { GeneralContent } from "./content";
 import { formatBlank, listBlankNamesInTexts, PLACEHOLDER_PATTERN } from "./mergeFields";
 import { listInlineBlankNames, removeEmptyOptionalLines } from "./optionalLines";
@@ -19,6 +20,9 @@ export type TextAround = { before: string; after: string };
 const SPACED_PLACEHOLDER_PATTERN = new RegExp(` ?(?:${PLACEHOLDER_PATTERN.source})`, "g");
 
 const TRAILING_LABEL_PATTERN = /^(?:[-*•–] )?([^[\]{}:]{1,60}):$/;
+
+/** A word, or a colon that is not part of a time such as "14:". */
+const UNSPACED_END_PATTERN = /(\p{L}|\D:)$/u;
 
 function isSameName(name: string, otherName: string): boolean {
   return foldText(name) === foldText(otherName);
@@ -53,6 +57,15 @@ export function setBlankDefinition(
   return [...removeDefinition(blanks, blank.name), blank];
 }
 
+/** A date is stored as `YYYY-MM-DD`, which another type would print as it is. */
+function convertValue(content: GeneralContent, previousName: string, type: BlankType): string {
+  const value = getBlankValue(content.blankValues, previousName);
+  const previousBlank = listBlanks(content).find(({ name }) => isSameName(name, previousName));
+  return previousBlank?.type === "date" && type !== "date"
+    ? formatBlankValue(previousBlank, value, null)
+    : value;
+}
+
 /** Puts `blank` in the place of `previousName`, in every text. Its value follows it. */
 export function replaceBlank(
   content: GeneralContent,
@@ -64,7 +77,7 @@ export function replaceBlank(
       hasBlank(placeholder, previousName) ? formatBlank(blank.name) : placeholder,
     ),
   );
-  const value = getBlankValue(content.blankValues, previousName);
+  const value = convertValue(content, previousName, blank.type);
   const otherValues = removeValue(removeValue(content.blankValues, previousName), blank.name);
   return {
     title,
@@ -92,6 +105,11 @@ export function removeBlank(content: GeneralContent, name: string): BlankChanges
     blanks: removeDefinition(content.blanks, name),
     blankValues: removeValue(content.blankValues, name),
   };
+}
+
+/** Starts with a space where the value would otherwise print joined to the word or label before it. */
+export function formatInsertedBlank(name: string, { before }: TextAround): string {
+  return `${UNSPACED_END_PATTERN.test(before) ? " " : ""}${formatBlank(name)}`;
 }
 
 function getLastLine(text: string): string {

@@ -1,6 +1,6 @@
 import {
   canInsertOptionalBlank,
-  formatBlank,
+  formatInsertedBlank,
   listBlankNames,
   setBlankDefinition,
   suggestBlankName,
@@ -32,7 +32,7 @@ export function NewBlankSheet({ textAround, onInsert, onClose }: Props): ReactEl
 
   function addBlank(blank: BlankDefinition): void {
     onChange({ blanks: setBlankDefinition(body.blanks, blank) });
-    onInsert(formatBlank(blank.name));
+    onInsert(formatInsertedBlank(blank.name, textAround));
   }
 
   return (
@@ -53,7 +53,7 @@ export function NewBlankSheet({ textAround, onInsert, onClose }: Props): ReactEl
                 key={name}
                 label={name}
                 accessibleName={t("blankSheet.repeatOne", { name })}
-                onPress={() => onInsert(formatBlank(name))}
+                onPress={() => onInsert(formatInsertedBlank(name, textAround))}
               />
             ))}
           </ChipScroller>
