@@ -6,7 +6,7 @@ import { createPatient } from "../support/records";
 import { createProtocol, createTemplate } from "../support/templateRecords";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
-import { disconnectApi, restartAppOffline } from "./support/appLock";
+import { disconnectApi, reconnectApi, restartAppOffline } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { waitUntilSettled } from "./support/layout";
 import { startTapCounter } from "./support/tapCounter";
@@ -132,7 +132,7 @@ test.describe("a new document of one's own", () => {
   });
 
   test("repeats a blank with one tap", async ({ page }) => {
-    await openNewBlank(page, "[[Side]] and ");
+    await openNewBlank(page, "[[Side]] and");
     await getButton(page, "Repeat Side").click();
 
     await expect(getLetterText(page)).toHaveValue("[[Side]] and [[Side]]");
@@ -243,6 +243,35 @@ test.describe("one of My documents", () => {
     await goBack(page, 3);
 
     await expect(getRecentDocuments(page)).toContainText(["Sports clearance"]);
+  });
+
+  test("syncs from offline after another phone deleted the template", async ({ page, account }) => {
+    await disconnectApi(page);
+    const [template] = await listTemplates(account);
+    await account.delete(`/templates/${template?.id}`);
+    await fillSportsForm(page);
+    await reconnectApi(page);
+
+    await expect
+      .poll(() => listStoredDocuments(account), { timeout: 20_000 })
+      .toMatchObject([{ label: "Sports clearance" }]);
+  });
+
+  test("previews once a value that a blank's new type cannot hold is cleared", async ({ page }) => {
+    await fillSportsForm(page);
+    await getTextBox(page, "Remarks").fill("next week");
+    await getButton(page, "Change these blanks").click();
+    await getButton(page, /^Remarks, Paragraph/).click();
+    await getTextBox(page, "Name of the blank").fill("Return");
+    await page.getByRole("radio", { name: "Date" }).click();
+    await getButton(page, "Save blank").click();
+    await getButton(page, "Back to filling in").click();
+    await expect(page.getByRole("alert")).toContainText("“next week”");
+    await getButton(page, "Clear the earlier answer").click();
+    await openPreview(page);
+
+    await expect(getPreview(page)).toContainText("Cleared for judo.");
+    await expect(getPreview(page)).not.toContainText("Remarks");
   });
 
   test("gives way to an empty letter after stepping back", async ({ page }) => {

@@ -51,6 +51,7 @@ export const editorsTranslations = defineTranslations({
     blanks: {
       change: "Change these blanks",
       chart: "Chart",
+      clear: "Clear the earlier answer",
       draftHint: "A change here is for this draft only.",
       emptyHint: "A blank is asked for in each document. Tap in a text, then tap Blank below it.",
       fill: "Back to filling in",
@@ -59,6 +60,7 @@ export const editorsTranslations = defineTranslations({
       optional: "Optional",
       subtitle: "Each answer prints wherever its blank appears.",
       title: "Fill in the blanks",
+      unfitAnswer: "The earlier answer, “{{value}}”, does not fit. Choose another, or clear it.",
     },
     blankSheet: {
       add: "Add blank",
@@ -242,6 +244,7 @@ export const editorsTranslations = defineTranslations({
     blanks: {
       change: "Alterar estas lacunas",
       chart: "Odontograma",
+      clear: "Apagar a resposta anterior",
       draftHint: "A alteração vale só para este rascunho.",
       emptyHint:
         "Uma lacuna é preenchida a cada documento. Toque em um texto e depois em Lacuna, logo abaixo.",
@@ -251,6 +254,7 @@ export const editorsTranslations = defineTranslations({
       optional: "Opcional",
       subtitle: "Cada resposta é impressa onde sua lacuna aparece.",
       title: "Preencha as lacunas",
+      unfitAnswer: "A resposta anterior, “{{value}}”, não serve. Escolha outra ou apague.",
     },
     blankSheet: {
       add: "Adicionar lacuna",

@@ -55,6 +55,32 @@ test("a second tap clears a choice", async () => {
   expect(onChange).toHaveBeenCalledWith({ blankValues: { Side: "" } });
 });
 
+describe.each<BlankDefinition>([
+  { name: "Return", type: "date", isOptional: true },
+  { name: "Return", type: "choice", options: ["In a month", "In a year"], isOptional: true },
+])("a value that a $type cannot hold", (blank) => {
+  test("is shown", async () => {
+    await renderCard(DraftBlanksCard, [blank], { Return: "next week" });
+
+    expect(screen.getByText(/^The earlier answer, “next week”/)).toBeOnTheScreen();
+  });
+
+  test("can be cleared", async () => {
+    const onChange = await renderCard(DraftBlanksCard, [blank], { Return: "next week" });
+
+    await userEvent.press(screen.getByRole("button", { name: "Clear the earlier answer" }));
+
+    expect(onChange).toHaveBeenCalledWith({ blankValues: { Return: "" } });
+  });
+});
+
+test("a choice tells apart two options that differ only in an accent", async () => {
+  const relative: BlankDefinition = { name: "Relative", type: "choice", options: ["Avó", "Avô"] };
+  await renderCard(DraftBlanksCard, [relative], { Relative: "Avô" });
+
+  expect(screen.getByRole("radio", { name: "Avô" })).toBeChecked();
+});
+
 test("a period of leave shows its last day", async () => {
   await renderCard(DraftBlanksCard, LEAVE_BLANKS, { "First day": "2027-03-01", Days: "30" });
 
@@ -68,6 +94,16 @@ test("the sheet of a leave's blank offers no other type", async () => {
 
   expect(screen.getByLabelText("Name of the blank")).toHaveDisplayValue("Days");
   expect(screen.queryByRole("radio")).toBeNull();
+});
+
+test("the sheet of a leave's blank offers no removal", async () => {
+  await renderCard(DraftBlanksCard, LEAVE_BLANKS);
+
+  await userEvent.press(screen.getByRole("button", { name: "Change these blanks" }));
+  await userEvent.press(screen.getByRole("button", { name: "Days, Number" }));
+
+  expect(screen.getByRole("button", { name: "Save blank" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Remove blank" })).toBeNull();
 });
 
 test("an edit passes no signature, so that the patient signs the new wording again", async () => {

@@ -1,5 +1,6 @@
-import { foldText } from "@rubrica/clinical/common";
 import {
+  findBlankOption,
+  findBlankValueProblem,
   isToothBlank,
   parseBlankDate,
   splitTeeth,
@@ -54,8 +55,7 @@ type Props = {
   onChange: (value: string) => void;
 };
 
-/** The control of the blank's type. */
-export function BlankField({ blank, value, hint, error, onChange }: Props): ReactElement {
+function BlankControl({ blank, value, hint, error, onChange }: Props): ReactElement {
   const frameProps = { label: blank.name, hint, error };
   const inputProps = { ...frameProps, value, onChangeText: onChange, autoComplete: "off" } as const;
   // A line may go in the middle of a sentence, so it does not start with a capital.
@@ -86,7 +86,7 @@ export function BlankField({ blank, value, hint, error, onChange }: Props): Reac
       );
     case "choice": {
       const options = blank.options ?? [];
-      const chosenOption = options.find((option) => foldText(option) === foldText(value));
+      const chosenOption = findBlankOption(options, value);
       return (
         <ChoiceChips
           {...frameProps}
@@ -98,4 +98,24 @@ export function BlankField({ blank, value, hint, error, onChange }: Props): Reac
       );
     }
   }
+}
+
+/** The control of the blank's type. */
+export function BlankField(props: Props): ReactElement {
+  const { t } = useTranslation("editors");
+  const { blank, value, onChange } = props;
+  // After a change of type or options, a picker can neither show nor clear the earlier value.
+  const isPicker = blank.type === "date" || blank.type === "choice";
+  const hasHiddenValue = isPicker && findBlankValueProblem(blank, value) !== null;
+  return (
+    <>
+      <BlankControl
+        {...props}
+        error={hasHiddenValue ? t("blanks.unfitAnswer", { value }) : props.error}
+      />
+      {hasHiddenValue && (
+        <Button compact variant="tinted" label={t("blanks.clear")} onPress={() => onChange("")} />
+      )}
+    </>
+  );
 }

@@ -67,7 +67,10 @@ export function BlankList({ blanks, body, onChange }: Props): ReactElement {
           canBeOptional={canBeOptional(body, editedBlank.name)}
           onSubmit={(blank) => applyChanges(replaceBlank(body, editedBlank.name, blank))}
           onClose={() => setEditedBlank(null)}
-          onRemove={() => applyChanges(removeBlank(body, editedBlank.name))}
+          // The leave's last day needs both of its blanks, and the sheet cannot make one again.
+          onRemove={
+            editedBlank.role ? undefined : () => applyChanges(removeBlank(body, editedBlank.name))
+          }
         />
       )}
     </View>

@@ -28,7 +28,7 @@ type Props = {
   canBeOptional: boolean;
   onSubmit: (blank: BlankDefinition) => void;
   onClose: () => void;
-  /** Undefined for a blank that is not in the text yet. */
+  /** Undefined for a blank that cannot be removed. */
   onRemove?: () => void;
   /** Shown below the buttons. */
   children?: ReactNode;
