@@ -2,7 +2,6 @@ import { z } from "zod";
 import {
   createListSchema,
   defineSchemaMessage,
-  foldText,
   hasVisibleText,
   lineSchema,
   type Localized,
@@ -80,8 +79,9 @@ export type BlankDefinition = z.output<typeof blankDefinitionSchema>;
 function findOptionsProblem({ name, options = [] }: BlankDefinition): Localized | null {
   if (!options.every(hasVisibleText)) return MESSAGES.emptyOption;
   if (options.length < MIN_OPTION_COUNT) return MESSAGES.formatTooFewOptions(name);
-  const keys = options.map(foldText);
-  const repeatedOption = options.find((option, index) => keys.indexOf(foldText(option)) < index);
+  // Accents count, as in "Avó" and "Avô".
+  const keys = options.map((option) => option.toLowerCase());
+  const repeatedOption = options.find((option, index) => keys.indexOf(option.toLowerCase()) < index);
   return repeatedOption === undefined ? null : MESSAGES.formatRepeatedOption(repeatedOption);
 }
 

@@ -12,6 +12,10 @@ it("reads one option from each line that has text", () => {
   expect(data).toEqual({ name: "Side", type: "choice", options: ["Left", "Right"] });
 });
 
+it("accepts two options that differ only in an accent", () => {
+  expect(parseForm({ type: "choice", options: "Avó\nAvô" }).data?.options).toEqual(["Avó", "Avô"]);
+});
+
 it("drops the options of a blank that is no longer a choice", () => {
   expect(parseForm({ options: "Left\nRight" }).data).toEqual({ name: "Side", type: "text" });
 });
