@@ -81,7 +81,9 @@ function findOptionsProblem({ name, options = [] }: BlankDefinition): Localized 
   if (options.length < MIN_OPTION_COUNT) return MESSAGES.formatTooFewOptions(name);
   // Accents count, as in "Avó" and "Avô".
   const keys = options.map((option) => option.toLowerCase());
-  const repeatedOption = options.find((option, index) => keys.indexOf(option.toLowerCase()) < index);
+  const repeatedOption = options.find(
+    (option, index) => keys.indexOf(option.toLowerCase()) < index,
+  );
   return repeatedOption === undefined ? null : MESSAGES.formatRepeatedOption(repeatedOption);
 }
 

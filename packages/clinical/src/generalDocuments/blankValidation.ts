@@ -17,8 +17,8 @@ const MESSAGES = {
     "pt-BR": "Um documento tem um só afastamento, com um primeiro dia e um número de dias.",
   },
   formatInlineOptional: (name: string): Localized => ({
-    en: `“${name}” is optional, so it needs a line of its own, alone or after a label and a colon.`,
-    "pt-BR": `“${name}” é opcional, por isso precisa de uma linha própria, sem mais nada ou após um rótulo e dois-pontos.`,
+    en: `“${name}” is optional, so it needs a line of its own, alone or after a label and a colon, with no numbering.`,
+    "pt-BR": `“${name}” é opcional, por isso precisa de uma linha própria, sem mais nada ou após um rótulo e dois-pontos, sem numeração.`,
   }),
 };
 

@@ -39,6 +39,8 @@ test.each([
   "Stop aspirin; diet: [[Diet]]",
   "Take it at noon. 2nd dose: [[Diet]]",
   "Dose: 5 mg, diet: [[Diet]]",
+  "2) Diet: [[Diet]]",
+  "2. diet: [[Diet]]",
   "[[Dose]]: [[Diet]]",
   "{{patient.allergies}}: [[Diet]]",
   "[[Diet]]\nKeep to [[Diet]].",

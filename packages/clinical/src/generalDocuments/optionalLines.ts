@@ -15,6 +15,9 @@ const OWN_LINE = /^(?:[-*•–] )?([^[\]{}:]{1,100}:)?\s*(\[\[[^[\]]+\]\])\.?$/
  */
 const SENTENCE_END = /[.!?]\s+\p{Lu}|\s\S+[.!?;]\s/u;
 
+/** Removing such a line would leave a gap in the numbering. */
+const NUMBERED_LABEL = /^\d+[.)]\s/;
+
 /** Of a trimmed line: only a label and its colon, which head the lines below. */
 const HEADING_LINE = /^[^[\]{}:]{1,100}:$/;
 
@@ -22,7 +25,7 @@ const HEADING_LINE = /^[^[\]{}:]{1,100}:$/;
 function findOwnLineKey(line: string): string | null {
   const [, label = "", placeholder = ""] = OWN_LINE.exec(line.trim()) ?? [];
   const [name] = listBlankNamesInTexts([placeholder]);
-  return name && !SENTENCE_END.test(label) ? foldText(name) : null;
+  return name && !SENTENCE_END.test(label) && !NUMBERED_LABEL.test(label) ? foldText(name) : null;
 }
 
 /** The names of the blanks that share a line of `text` with more than a label. */

@@ -65,7 +65,8 @@ export const editorsTranslations = defineTranslations({
     blankSheet: {
       add: "Add blank",
       editTitle: "Edit blank",
-      inlineHint: "Only for a blank on a line of its own, alone or after a label and a colon.",
+      inlineHint:
+        "Only for a blank on a line of its own, alone or after a label and a colon, with no numbering.",
       leaveHint: "It is part of the period of leave, which has a certificate's limits.",
       name: "Name of the blank",
       namePlaceholder: "Such as Weight",
@@ -259,7 +260,8 @@ export const editorsTranslations = defineTranslations({
     blankSheet: {
       add: "Adicionar lacuna",
       editTitle: "Editar lacuna",
-      inlineHint: "Só para lacuna em linha própria, sozinha ou após um rótulo e dois-pontos.",
+      inlineHint:
+        "Só para lacuna em linha própria, sozinha ou após um rótulo e dois-pontos, sem numeração.",
       leaveHint: "Faz parte do período de afastamento, que tem os limites de um atestado.",
       name: "Nome da lacuna",
       namePlaceholder: "Ex.: Peso",
