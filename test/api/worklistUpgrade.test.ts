@@ -1,6 +1,7 @@
 import type { Page } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
-import { describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { createPool } from "../../apps/server/src/db/pool";
 import { refreshStalePatients } from "../../apps/server/src/medicines/stalePatients";
 import { listDueCourses } from "../support/dueCourses";
 import { openStoredAccount, setUpUpgradedServer } from "../support/firstRelease";
@@ -35,15 +36,31 @@ describe.each(["sampleClinic", "medicineCases"])("the first release's %s", (fixt
   });
 });
 
-describe("a patient whose refresh fails", () => {
+describe("the refresh at start", () => {
   const server = setUpUpgradedServer("sampleClinic");
+  let patientIds: string[];
 
-  test("stays stale until the next start, and holds back no other", async () => {
-    const { pool } = server.context;
-    const { rows } = await pool.query<{ patient_id: string }>(`
+  async function countRenewalRows(): Promise<number | null> {
+    return (await server.context.pool.query("SELECT FROM patient_renewals")).rowCount;
+  }
+
+  beforeEach(async () => {
+    await refreshStalePatients(server.context);
+    const { rows } = await server.context.pool.query<{ patient_id: string }>(`
       WITH deleted AS (DELETE FROM patient_renewals RETURNING professional_id, patient_id)
       INSERT INTO stale_patients SELECT * FROM deleted RETURNING patient_id`);
-    const failingId = rows[0]!.patient_id;
+    patientIds = rows.map((row) => row.patient_id);
+    expect(patientIds.length).toBeGreaterThan(1);
+  });
+
+  test("derives every patient when two servers run it at once", async () => {
+    await Promise.all([refreshStalePatients(server.context), refreshStalePatients(server.context)]);
+    expect(await countRenewalRows()).toBe(patientIds.length);
+  });
+
+  test("leaves a patient whose refresh fails to the next start, and holds back no other", async () => {
+    const { pool } = server.context;
+    const [failingId] = patientIds;
     await pool.query(
       `ALTER TABLE patient_renewals ADD CONSTRAINT injected_fault CHECK (patient_id <> '${failingId}')`,
     );
@@ -53,6 +70,19 @@ describe("a patient whose refresh fails", () => {
 
     await pool.query("ALTER TABLE patient_renewals DROP CONSTRAINT injected_fault");
     await refreshStalePatients(server.context);
-    expect((await pool.query("SELECT FROM patient_renewals")).rowCount).toBe(rows.length);
+    expect(await countRenewalRows()).toBe(patientIds.length);
+  });
+
+  test("skips a patient who stays locked past the statement timeout", async () => {
+    const [lockedId] = patientIds;
+    const pool = createPool(server.context.settings.databaseUrl, { statement_timeout: 3000 });
+    onTestFinished(() => pool.end());
+
+    await server.context.ownerDb.transaction().execute(async (db) => {
+      await db.selectFrom("patients").where("id", "=", lockedId!).forUpdate().execute();
+      await refreshStalePatients({ ...server.context, pool });
+    });
+
+    expect(await listStalePatientIds(server)).toEqual([lockedId]);
   });
 });
