@@ -149,9 +149,27 @@ describe("a listed renewal", () => {
     expect(await listRows()).toEqual([]);
   });
 
+  test("leaves when the stop is dated in the past", async () => {
+    await stopCourse(courseId, { date: "2027-03-05" });
+    expect(await listRows()).toEqual([]);
+  });
+
+  test("is replaced by a change of dose", async () => {
+    await prescribeItems([
+      { ...LOSARTAN, strength: "100 mg", durationDays: 10, relationToCurrent: "replaces" },
+    ]);
+    expect(await listMedicineNames()).toEqual(["Losartan 100 mg"]);
+  });
+
   test("leaves when its patient is archived", async () => {
     await account.patch(`/patients/${patient.id}`, { revision: 1, archived: true });
     expect(await listRows()).toEqual([]);
+  });
+
+  test("returns when its patient is restored from the archive", async () => {
+    await account.patch(`/patients/${patient.id}`, { revision: 1, archived: true });
+    await account.patch(`/patients/${patient.id}`, { revision: 2, archived: false });
+    expect(await listMedicineNames()).toEqual(["Losartan 50 mg"]);
   });
 
   test("returns when the stop is undone", async () => {
@@ -212,8 +230,20 @@ describe("a dismissal", () => {
     expect(await listMedicineNames()).toEqual(["Metformin 500 mg"]);
   });
 
-  test("holds through a correction", async () => {
+  test("holds through a correction that keeps the due date", async () => {
     await prescribeItems([{ ...LOSARTAN, quantity: "30" }], { replacesId: prescription.id });
+    expect(await listRows()).toEqual([]);
+  });
+
+  test("ends when a correction changes the due date", async () => {
+    await prescribeItems([{ ...LOSARTAN, durationDays: 90 }], { replacesId: prescription.id });
+    setDate("2027-05-20");
+    expect(await listRows()).toMatchObject([{ dueDate: "2027-05-29" }]);
+  });
+
+  test("can be made again for a corrected due date", async () => {
+    await prescribeItems([{ ...LOSARTAN, durationDays: 25 }], { replacesId: prescription.id });
+    await dismissRow();
     expect(await listRows()).toEqual([]);
   });
 

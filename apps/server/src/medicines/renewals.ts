@@ -1,17 +1,21 @@
-import { compareText } from "@rubrica/clinical/common";
+import { compareText, type CalendarDate } from "@rubrica/clinical/common";
 import { listPlannedRenewals, type PlannedRenewal } from "@rubrica/clinical/medicines";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
 import { loadMedicineHistory } from "./queries";
 
-async function listDismissedOriginIds(tenant: Tenant, patientId: string): Promise<Set<string>> {
+/** Keyed by the `originId` of the course. */
+async function loadDismissedDueDates(
+  tenant: Tenant,
+  patientId: string,
+): Promise<Map<string, CalendarDate>> {
   const rows = await tenant.db
     .selectFrom("renewal_dismissals")
-    .select("course_origin_id")
+    .select(["course_origin_id", "due_date"])
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .execute();
-  return new Set(rows.map((row) => row.course_origin_id));
+  return new Map(rows.map((row) => [row.course_origin_id, row.due_date]));
 }
 
 export function sortByDueDate(renewals: PlannedRenewal[]): PlannedRenewal[] {
@@ -54,11 +58,13 @@ async function storeRenewals(
  * changes the history calls it after its last change, with the patient locked.
  */
 export async function refreshDerivedMedicineRows(tenant: Tenant, patientId: string): Promise<void> {
-  const [history, dismissedOriginIds] = await Promise.all([
+  const [history, dismissedDueDates] = await Promise.all([
     loadMedicineHistory(tenant, patientId),
-    listDismissedOriginIds(tenant, patientId),
+    loadDismissedDueDates(tenant, patientId),
   ]);
   const plannedRenewals = await computeThenYield(() => listPlannedRenewals(history));
-  const renewals = plannedRenewals.filter(({ originId }) => !dismissedOriginIds.has(originId));
+  const renewals = plannedRenewals.filter(
+    ({ originId, dueDate }) => dismissedDueDates.get(originId) !== dueDate,
+  );
   await storeRenewals(tenant, patientId, renewals);
 }

@@ -76,13 +76,22 @@ export async function dismissRenewals(tenant: Tenant, rowId: string): Promise<vo
     .executeTakeFirst();
   if (!row) return;
 
-  const dismissals = filterDueRenewals(tenant, row.renewals).map(({ originId }) => ({
+  const dismissals = filterDueRenewals(tenant, row.renewals).map(({ originId, dueDate }) => ({
     professional_id: tenant.professionalId,
     course_origin_id: originId,
     patient_id: patientId,
     row_id: rowId,
+    due_date: dueDate,
   }));
-  await tenant.db.insertInto("renewal_dismissals").values(dismissals).execute();
+  await tenant.db
+    .insertInto("renewal_dismissals")
+    .values(dismissals)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["professional_id", "course_origin_id"])
+        .doUpdateSet({ row_id: rowId, due_date: sql`excluded.due_date` }),
+    )
+    .execute();
   await refreshDerivedMedicineRows(tenant, patientId);
 }
 

@@ -20,6 +20,7 @@ CREATE TABLE renewal_dismissals (
   course_origin_id uuid NOT NULL,
   patient_id uuid NOT NULL,
   row_id uuid NOT NULL,
+  due_date date NOT NULL,
   PRIMARY KEY (professional_id, course_origin_id),
   FOREIGN KEY (professional_id, patient_id) REFERENCES patients ON DELETE CASCADE
 );

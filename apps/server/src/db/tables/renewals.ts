@@ -20,6 +20,8 @@ export type RenewalTables = {
     patient_id: string;
     /** The `patient_renewals.id` that was dismissed. Restoring it restores all of its courses. */
     row_id: string;
+    /** The dismissal does not apply once a correction has changed the course's due date. */
+    due_date: CalendarDate;
   };
   /** The patients whose derived rows a migration left to be rebuilt. */
   stale_patients: { professional_id: string; patient_id: string };
