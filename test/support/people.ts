@@ -33,6 +33,7 @@ export function buildProfessional(overrides: Partial<Professional> = {}): Profes
 export function buildPatientFields(overrides: Partial<PatientFields> = {}): PatientFields {
   return {
     name: "Ana Teste",
+    socialName: null,
     birthDate: "1990-01-01",
     sex: "female",
     taxId: null,

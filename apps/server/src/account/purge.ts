@@ -69,6 +69,7 @@ async function anonymizeRetainedRows(db: Db, professionalId: string, now: Date):
       birth_date: sql`make_date(extract(year FROM birth_date)::integer, 1, 1)`,
       phone: sql`right(phone, 4)`,
       name: "",
+      social_name: null,
       folded_name: "",
       sex: "other",
       tax_id: null,

@@ -1,13 +1,15 @@
 import { idSchema, MAX_LIST_LENGTH, type Page } from "@rubrica/clinical/common";
 import {
+  FOLDED_NAME_SEPARATOR,
   listMainNameWords,
+  listPatientNames,
   NAME_PARTICLES,
   parsePatientSearch,
   type Patient,
   type PatientListQuery,
   type PatientMatchQuery,
 } from "@rubrica/clinical/patients";
-import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
@@ -38,6 +40,7 @@ export function toPatient(row: PatientRow): Patient {
     professionalId: row.professional_id,
     revision: row.revision,
     name: row.name,
+    socialName: row.social_name,
     birthDate: row.birth_date,
     sex: row.sex,
     taxId: row.tax_id,
@@ -131,19 +134,27 @@ export async function listPatients(
 }
 
 /**
- * Patients, archived or not, with the same birth date, where one name holds every main word of the
- * other: "José Silva" matches "José da Silva" and "José Carlos Silva".
+ * True where `name` holds every main word of the row's civil or social name, or the reverse:
+ * "José Silva" matches "José da Silva" and "José Carlos Silva".
  */
+function buildNameMatchCondition(name: string): RawBuilder<boolean> {
+  const words = listMainNameWords(name);
+  const storedWords = sql`string_to_array(stored_name, ' ')`;
+  return sql<boolean>`EXISTS (
+    SELECT FROM unnest(string_to_array(folded_name, ${FOLDED_NAME_SEPARATOR})) AS stored_name
+    WHERE ${storedWords} @> ${words} OR ${storedWords} <@ ${[...words, ...NAME_PARTICLES]}
+  )`;
+}
+
+/** Patients, archived or not, with the same birth date and a matching civil or social name. */
 export async function listMatchingPatients(
   tenant: Tenant,
-  { name, birthDate }: PatientMatchQuery,
+  { name, socialName = null, birthDate }: PatientMatchQuery,
 ): Promise<Page<Patient>> {
-  const words = listMainNameWords(name);
-  const storedWords = sql`string_to_array(folded_name, ' ')`;
   const rows = await selectPatients(tenant)
     .where("birth_date", "=", birthDate)
-    .where(
-      sql<boolean>`(${storedWords} @> ${words} OR ${storedWords} <@ ${[...words, ...NAME_PARTICLES]})`,
+    .where((builder) =>
+      builder.or(listPatientNames({ name, socialName }).map(buildNameMatchCondition)),
     )
     .orderBy("created_at")
     .limit(MAX_LIST_LENGTH)

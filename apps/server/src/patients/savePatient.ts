@@ -1,7 +1,8 @@
 import { normalizePhone } from "@rubrica/clinical/common";
 import {
   findAllergyChange,
-  foldName,
+  foldPatientNames,
+  getDisplayName,
   getTaxIdKey,
   normalizeAllergies,
   validatePatientFields,
@@ -25,6 +26,7 @@ type EditableColumns = Omit<
 >;
 
 const OPTIONAL_FIELD_DEFAULTS = {
+  socialName: null,
   taxId: null,
   email: null,
   phone: null,
@@ -49,7 +51,8 @@ function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns 
   const { allergies, noKnownAllergies } = normalizeAllergies(fields);
   return {
     name: fields.name,
-    folded_name: foldName(fields.name),
+    social_name: fields.socialName,
+    folded_name: foldPatientNames(fields),
     birth_date: fields.birthDate,
     sex: fields.sex,
     tax_id: fields.taxId,
@@ -76,9 +79,10 @@ async function reserveTaxId(tenant: Tenant, patientId: string, taxId: string): P
 
   const existing = await findPatientByTaxIdKey(tenant, taxIdKey);
   if (!existing || existing.id === patientId) return;
+  const name = getDisplayName(existing);
   const message = {
-    en: `${existing.name}${existing.archived ? " (archived)" : ""} already has this tax ID.`,
-    "pt-BR": `${existing.name}${existing.archived ? " (cadastro arquivado)" : ""} já tem este CPF.`,
+    en: `${name}${existing.archived ? " (archived)" : ""} already has this tax ID.`,
+    "pt-BR": `${name}${existing.archived ? " (cadastro arquivado)" : ""} já tem este CPF.`,
   };
   throw new ApiError(409, {
     code: "duplicate_tax_id",

@@ -1,6 +1,7 @@
 export * from "./allergies";
 export * from "./deletion";
 export * from "./guardian";
+export * from "./names";
 export * from "./patient";
 export * from "./search";
 export * from "./validation";

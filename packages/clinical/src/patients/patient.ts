@@ -18,7 +18,16 @@ export const sexSchema = z.enum(["female", "male", "other"], {
 });
 export type Sex = z.infer<typeof sexSchema>;
 
+const socialNameSchema = lineSchema.refine(
+  (text) => /\p{L}/u.test(text),
+  defineSchemaMessage({
+    en: "Enter a name, or leave this blank.",
+    "pt-BR": "Informe um nome ou deixe em branco.",
+  }),
+);
+
 export const patientFieldsSchema = z.object({
+  /** The civil name. Show `getDisplayName(patient)` instead. */
   name: lineSchema.refine(
     hasVisibleText,
     defineSchemaMessage({
@@ -26,6 +35,7 @@ export const patientFieldsSchema = z.object({
       "pt-BR": "Informe o nome do paciente.",
     }),
   ),
+  socialName: mapBlankToNull(socialNameSchema),
   birthDate: calendarDateSchema,
   sex: sexSchema,
   taxId: mapBlankToNull(lineSchema),
@@ -58,6 +68,7 @@ export const patientSchema = patientFieldsSchema.extend({
   id: z.uuid(),
   professionalId: z.uuid(),
   // The defaults are for a patient that an earlier release cached.
+  socialName: z.string().nullable().default(null),
   guardianName: z.string().nullable().default(null),
   guardianRelationship: z.string().nullable().default(null),
   revision: z.int(),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { foldText, lineSchema, pageQuerySchema } from "../common";
+import { listPatientNames, type PatientNames } from "./names";
 import { patientFieldsSchema, type PatientFields } from "./patient";
 
 export const patientListQuerySchema = pageQuerySchema.extend({
@@ -8,10 +9,12 @@ export const patientListQuerySchema = pageQuerySchema.extend({
 });
 export type PatientListQuery = z.output<typeof patientListQuerySchema>;
 
-export const patientMatchQuerySchema = patientFieldsSchema.pick({ name: true, birthDate: true });
+export const patientMatchQuerySchema = patientFieldsSchema
+  .pick({ name: true, socialName: true, birthDate: true })
+  .partial({ socialName: true });
 export type PatientMatchQuery = z.output<typeof patientMatchQuerySchema>;
 
-/** A patient matches when the name holds every word, or the tax ID holds `taxIdKey`. */
+/** A patient matches when their names hold every word, or the tax ID holds `taxIdKey`. */
 type PatientSearch = { nameWords: string[]; taxIdKey: string | null };
 
 /** Sort and search key of a name. "D'Ávila-Reis" and "davila reis" have the same key. */
@@ -20,6 +23,14 @@ export function foldName(name: string): string {
     .replaceAll("'", "")
     .replace(/[\s.,-]+/g, " ")
     .trim();
+}
+
+/** Never in a folded name, and sorts before a space: "Ana" stays ahead of "Ana Beatriz". */
+export const FOLDED_NAME_SEPARATOR = "\t";
+
+/** Sort and search key of a patient: each of `listPatientNames`, folded. */
+export function foldPatientNames(patient: PatientNames): string {
+  return listPatientNames(patient).map(foldName).join(FOLDED_NAME_SEPARATOR);
 }
 
 /** Connecting words that people leave out of a name. */
@@ -47,10 +58,10 @@ export function parsePatientSearch(searchText: string): PatientSearch {
 
 /** In-memory equivalent of the server's search, for unsynced and cached patients. */
 export function matchesPatientSearch(
-  patient: Pick<PatientFields, "name" | "taxId">,
+  patient: Pick<PatientFields, "name" | "socialName" | "taxId">,
   { nameWords, taxIdKey }: PatientSearch,
 ): boolean {
   if (taxIdKey !== null && getTaxIdKey(patient.taxId)?.includes(taxIdKey)) return true;
-  const foldedName = foldName(patient.name);
-  return nameWords.every((word) => foldedName.includes(word));
+  const foldedNames = foldPatientNames(patient);
+  return nameWords.every((word) => foldedNames.includes(word));
 }

@@ -46,6 +46,7 @@ export function createPatientFormSchema(
 export function toFormValues(patient: PatientFields | null): DefaultValues<PatientFormValues> {
   return {
     name: patient?.name ?? "",
+    socialName: patient?.socialName ?? "",
     birthDate: patient?.birthDate,
     sex: patient?.sex,
     taxId: patient?.taxId ?? "",

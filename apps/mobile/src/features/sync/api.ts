@@ -21,6 +21,7 @@ import type { CreateMeasurementsRequest } from "@rubrica/clinical/measurements";
 import type {
   CreatePatientRequest,
   Patient,
+  PatientMatchQuery,
   UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
 import type { PdfSource } from "@rubrica/clinical/printouts";
@@ -57,10 +58,10 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
     loadLatestPatient: build.mutation<Patient, string>({
       query: (id) => ({ url: `/patients/${id}`, skipOfflineCache: true }),
     }),
-    loadMatchingPatients: build.mutation<Page<Patient>, Pick<Patient, "name" | "birthDate">>({
-      query: ({ name, birthDate }) => ({
+    loadMatchingPatients: build.mutation<Page<Patient>, PatientMatchQuery>({
+      query: ({ name, socialName, birthDate }) => ({
         url: "/patients/matches",
-        params: { name, birthDate },
+        params: { name, birthDate, ...(socialName && { socialName }) },
         skipOfflineCache: true,
       }),
     }),

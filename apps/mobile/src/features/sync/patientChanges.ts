@@ -8,7 +8,15 @@ import {
 
 const FIELD_NAMES = patientFieldsSchema.keyof().options;
 /** These cannot hold the values of two devices. */
-const SCALAR_FIELD_NAMES = ["name", "birthDate", "sex", "taxId", "email", "phone"] as const;
+const SCALAR_FIELD_NAMES = [
+  "name",
+  "socialName",
+  "birthDate",
+  "sex",
+  "taxId",
+  "email",
+  "phone",
+] as const;
 const GUARDIAN_FIELD_NAMES = ["guardianName", "guardianRelationship"] as const;
 
 export function getChangedFields(

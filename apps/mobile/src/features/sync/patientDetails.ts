@@ -5,6 +5,7 @@ import { getFixedT } from "i18next";
 /** In the order of the form. */
 const DETAIL_NAMES = [
   "name",
+  "socialName",
   "birthDate",
   "sex",
   "taxId",

@@ -4,6 +4,7 @@ import { z } from "zod";
 /** A patient's fields as the outbox holds them. Unlike `patientFieldsSchema`, it changes no text. */
 export const storedPatientFieldsSchema = z.object({
   name: z.string(),
+  socialName: z.string().nullable(),
   birthDate: z.iso.date(),
   sex: sexSchema,
   taxId: z.string().nullable(),

@@ -104,6 +104,7 @@ export const syncTranslations = defineTranslations({
       notes: "Notes",
       phone: "Phone",
       sex: "Sex",
+      socialName: "Social name",
       taxId: "Tax ID",
     },
     rejection: {
@@ -246,6 +247,7 @@ export const syncTranslations = defineTranslations({
       notes: "Observações",
       phone: "Telefone",
       sex: "Sexo",
+      socialName: "Nome social",
       taxId: "CPF",
     },
     rejection: {

@@ -30,6 +30,7 @@ import { repliesScript } from "./029Replies";
 import { answersScript } from "./030Answers";
 import { renewalsScript } from "./031Renewals";
 import { pinnedTemplatesScript } from "./033PinnedTemplates";
+import { socialNamesScript } from "./034SocialNames";
 import { patientMergesScript } from "./037PatientMerges";
 
 /** Applied in key order. A released script never changes; add a new one. */
@@ -66,5 +67,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "030_answers": answersScript,
   "031_renewals": renewalsScript,
   "033_pinned_templates": pinnedTemplatesScript,
+  "034_social_names": socialNamesScript,
   "037_patient_merges": patientMergesScript,
 };

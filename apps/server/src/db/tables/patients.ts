@@ -8,7 +8,8 @@ export type PatientTables = {
     id: string;
     revision: Generated<number>;
     name: string;
-    /** `foldName(name)`. */
+    social_name: string | null;
+    /** `foldPatientNames(patient)`. */
     folded_name: string;
     birth_date: CalendarDate;
     sex: Sex;

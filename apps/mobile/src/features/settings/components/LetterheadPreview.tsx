@@ -29,6 +29,7 @@ export function LetterheadPreview({ letterheadName, letterheadLine }: Props): Re
     },
     patient: {
       name: patientName,
+      socialName: null,
       birthDate: "1990-01-01",
       sex: "other",
       taxId: null,

@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, type Patient } from "@rubrica/clinical/patients";
+import { findAllergyChange, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
@@ -32,6 +32,7 @@ const MAX_EVENT_COUNT = 200;
 
 const contentSchema = storedPatientFieldsSchema.extend({
   // For an item that an earlier release stored.
+  socialName: z.string().nullable().default(null),
   guardianName: z.string().nullable().default(null),
   guardianRelationship: z.string().nullable().default(null),
   /** True for a patient added offline, whose form could not look for an existing record. */
@@ -128,7 +129,7 @@ export const patientKind: OutboxKindDefinition<"patient"> = {
     await dispatch(sendPatientEdit({ ...changes, id, revision: latest.revision }));
 
     for (const conflict of listPatientConflicts(conflicts, content))
-      dispatch(addConflictNotice({ patientId: id, patientName: latest.name }, conflict));
+      dispatch(addConflictNotice({ patientId: id, patientName: getDisplayName(latest) }, conflict));
     // The local fields still lack the other device's changes, so a further edit must merge too.
     return { type: "stored", revision: baseRevision };
   },

@@ -1,0 +1,3 @@
+export const socialNamesScript = `
+ALTER TABLE patients ADD social_name text;
+`;
