@@ -3,18 +3,15 @@ import { describeDocumentRow } from "@rubrica/clinical/documents";
 import { listRequestedMeasurements } from "@rubrica/clinical/measurements";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
-import { ToothField } from "../../../components/clinical/ToothField";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
-import { TextField } from "../../../components/fields/TextField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
-import { useProfessional } from "../../../store/hooks";
 import { AttachmentPicker } from "../../attachments/components/AttachmentPicker";
 import { useGetDocumentQuery } from "../../documents/api";
 import { VisitScreen } from "../../history/components/VisitScreen";
+import { VisitTextFields } from "../../history/components/VisitTextFields";
 import type { VisitSource } from "../../history/hooks/useVisitForm";
 import { useVisitScreen } from "../../history/hooks/useVisitScreen";
 import { MeasurementFields } from "../../measurements/components/MeasurementFields";
@@ -23,7 +20,6 @@ import { MeasurementFields } from "../../measurements/components/MeasurementFiel
 export function AnswerForm(source: VisitSource & { answersId: string }): ReactElement {
   const { t } = useTranslation(["answers", "history"]);
   const language = useLanguage();
-  const isDentist = useProfessional().profession === "dentist";
   const request = useGetDocumentQuery(source.answersId).currentData;
   const screen = useVisitScreen(source, {
     synced: t("form.saved"),
@@ -54,24 +50,12 @@ export function AnswerForm(source: VisitSource & { answersId: string }): ReactEl
           request && joinParts([formatShortDate(request.date, language), requestRow?.summary])
         }
       >
-        <TextField
-          multiline
+        <VisitTextFields
+          form={screen.form}
           label={t("form.text")}
           placeholder={t("form.placeholder")}
           hint={t("form.hint")}
-          value={visit.text}
-          error={errors.text}
-          readOnly={isSaving}
-          onChangeText={(text) => changeVisit({ text })}
-          style={styles.text}
         />
-        {isDentist && (
-          <ToothField
-            label={t("history:noteForm.teeth")}
-            teeth={visit.teeth}
-            onChange={(teeth) => changeVisit({ teeth })}
-          />
-        )}
       </Card>
       <Card>
         <AppText variant="overline" role="heading">
@@ -105,5 +89,3 @@ export function AnswerForm(source: VisitSource & { answersId: string }): ReactEl
     </VisitScreen>
   );
 }
-
-const styles = StyleSheet.create({ text: { minHeight: 100 } });

@@ -6,11 +6,8 @@ import {
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { ToothField } from "../../../components/clinical/ToothField";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { Segments } from "../../../components/fields/Segments";
-import { TextField } from "../../../components/fields/TextField";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { useLanguage } from "../../../i18n/language";
@@ -19,6 +16,7 @@ import { AttachmentPicker } from "../../attachments/components/AttachmentPicker"
 import { ConditionField } from "../../conditions/components/ConditionField";
 import { MeasurementFields } from "../../measurements/components/MeasurementFields";
 import type { VisitFormState } from "../hooks/useVisitForm";
+import { VisitTextFields } from "./VisitTextFields";
 
 type Props = { patient: Patient; form: VisitFormState; onRetry: () => void };
 
@@ -40,24 +38,12 @@ export function VisitFields({ patient, form, onRetry }: Props): ReactElement {
           value={visit.category}
           onChange={(category) => changeVisit({ category })}
         />
-        <TextField
-          multiline
+        <VisitTextFields
+          form={form}
           label={t("note.title")}
           placeholder={t("noteForm.placeholder")}
           hint={t("noteForm.hint")}
-          value={visit.text}
-          error={errors.text}
-          readOnly={isSaving}
-          onChangeText={(text) => changeVisit({ text })}
-          style={styles.text}
         />
-        {isDentist && (
-          <ToothField
-            label={t("noteForm.teeth")}
-            teeth={visit.teeth}
-            onChange={(teeth) => changeVisit({ teeth })}
-          />
-        )}
       </Card>
       <Card>
         <AppText variant="overline" role="heading">
@@ -103,5 +89,3 @@ export function VisitFields({ patient, form, onRetry }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ text: { minHeight: 120 } });
