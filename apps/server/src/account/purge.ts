@@ -25,6 +25,7 @@ const FULLY_PURGED_TABLES = [
   "patient_renewals",
   "renewal_dismissals",
   "stale_patients",
+  "patient_imports",
   "patient_merges",
 ] as const;
 

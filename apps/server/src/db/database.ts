@@ -10,6 +10,7 @@ import type { FileTables } from "./tables/files";
 import type { HistoryTables } from "./tables/history";
 import type { MeasurementTables } from "./tables/measurements";
 import type { MedicineTables } from "./tables/medicines";
+import type { PatientImportTables } from "./tables/patientImports";
 import type { PatientMergeTables } from "./tables/patientMerges";
 import type { PatientTables } from "./tables/patients";
 import type { RenewalTables } from "./tables/renewals";
@@ -38,6 +39,7 @@ export type Database = AccountTables &
   HistoryTables &
   MeasurementTables &
   MedicineTables &
+  PatientImportTables &
   PatientMergeTables &
   PatientTables &
   RenewalTables &
