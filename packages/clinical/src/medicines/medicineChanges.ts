@@ -35,7 +35,7 @@ function getScheduleKey(course: Course): string {
   ].join();
 }
 
-function createChange(
+export function createChange(
   type: ChangeType,
   course: Course,
   earlierCourses: Course[] = [],
@@ -51,7 +51,7 @@ function createChange(
   };
 }
 
-function classifyNewCourse(
+export function classifyNewCourse(
   course: Course,
   rowCourses: Course[],
   allCourses: Course[],
@@ -74,7 +74,7 @@ function classifyNewCourse(
 }
 
 /** How a course that is in both lists differs, or null if it does not. */
-function getUpdateType(before: Course, after: Course): ChangeType | null {
+export function getUpdateType(before: Course, after: Course): ChangeType | null {
   if (before.id !== after.id) {
     const isSame =
       formatWholeCourseName(before) === formatWholeCourseName(after) &&

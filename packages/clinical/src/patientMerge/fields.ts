@@ -5,6 +5,7 @@ import { getTaxIdKey, normalizeAllergies, type PatientFields } from "../patients
 /** What the professional chooses between. `guardian` is the name with its relationship. */
 export const mergeFieldNameSchema = z.enum([
   "name",
+  "socialName",
   "birthDate",
   "sex",
   "taxId",
@@ -23,6 +24,7 @@ export type MergeSide = z.infer<typeof mergeSideSchema>;
 export const mergeChoicesSchema = z
   .strictObject({
     name: mergeSideSchema,
+    socialName: mergeSideSchema,
     birthDate: mergeSideSchema,
     sex: mergeSideSchema,
     taxId: mergeSideSchema,

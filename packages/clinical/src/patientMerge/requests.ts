@@ -6,7 +6,7 @@ import { medicineChangeSchema } from "../documents";
 import { patientSchema } from "../patients";
 import { mergeChoicesSchema, mergeFieldNameSchema, mergeSideSchema } from "./fields";
 
-/** A current or upcoming medicine of one record that an allergy of the other flags. */
+/** A current or upcoming medicine of one record that an allergy or reaction of the other flags. */
 const allergyFlagSchema = alertSchema
   .pick({ severity: true, message: true })
   .extend({ medicineName: z.string() });
@@ -56,7 +56,7 @@ const patientMergeSchema = z.object({
   id: z.uuid(),
   mergedAt: timestampSchema,
   /** As it stood before the merge. */
-  duplicate: patientSchema.pick({ id: true, name: true, birthDate: true }),
+  duplicate: patientSchema.pick({ id: true, name: true, socialName: true, birthDate: true }),
 });
 export type PatientMerge = z.output<typeof patientMergeSchema>;
 
