@@ -54,6 +54,7 @@ export function buildPatient(overrides: Partial<Patient> = {}): Patient {
     ...buildPatientFields(),
     id: randomUUID(),
     professionalId: randomUUID(),
+    deathDate: null,
     revision: 1,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,

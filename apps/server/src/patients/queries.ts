@@ -52,6 +52,7 @@ export function toPatient(row: PatientRow): Patient {
     noKnownAllergies: row.no_known_allergies,
     notes: row.notes,
     archived: row.archived,
+    deathDate: row.death_date,
     createdAt: row.created_at.toISOString(),
     updatedAt: row.updated_at.toISOString(),
   };

@@ -1,4 +1,5 @@
 export * from "./allergies";
+export * from "./death";
 export * from "./deletion";
 export * from "./guardian";
 export * from "./names";

@@ -71,6 +71,8 @@ export const patientSchema = patientFieldsSchema.extend({
   socialName: z.string().nullable().default(null),
   guardianName: z.string().nullable().default(null),
   guardianRelationship: z.string().nullable().default(null),
+  /** No edit changes it: it has its own routes. A deceased patient is always archived. */
+  deathDate: z.iso.date().nullable().default(null),
   revision: z.int(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

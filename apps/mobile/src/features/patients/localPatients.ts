@@ -31,6 +31,7 @@ export function toUnsyncedPatient(item: PatientItem, professionalId: string): Pa
     ...fields,
     id: item.id,
     professionalId,
+    deathDate: null,
     revision: item.baseRevision ?? 0,
     createdAt: UNASSIGNED_TIMESTAMP,
     updatedAt: UNASSIGNED_TIMESTAMP,

@@ -31,6 +31,7 @@ import { answersScript } from "./030Answers";
 import { renewalsScript } from "./031Renewals";
 import { pinnedTemplatesScript } from "./033PinnedTemplates";
 import { socialNamesScript } from "./034SocialNames";
+import { deathsScript } from "./035Deaths";
 import { patientImportsScript } from "./036PatientImports";
 import { patientMergesScript } from "./037PatientMerges";
 
@@ -69,6 +70,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "031_renewals": renewalsScript,
   "033_pinned_templates": pinnedTemplatesScript,
   "034_social_names": socialNamesScript,
+  "035_deaths": deathsScript,
   "036_patient_imports": patientImportsScript,
   "037_patient_merges": patientMergesScript,
 };

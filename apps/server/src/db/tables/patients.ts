@@ -24,6 +24,9 @@ export type PatientTables = {
     no_known_allergies: Generated<boolean>;
     notes: string | null;
     archived: Generated<boolean>;
+    death_date: CalendarDate | null;
+    /** What `archived` returns to when the death is undone. */
+    archived_before_death: Generated<boolean>;
     created_at: Date;
     updated_at: Date;
   };
