@@ -2,6 +2,7 @@ import type { DeliveryActivity, DeliveryEvent, PushToken } from "@rubrica/clinic
 import { subHours } from "date-fns/subHours";
 import type { Selectable } from "kysely";
 import { createSignedOutError } from "../common/errors";
+import { DISPLAY_NAME_SQL } from "../db/patientNames";
 import type { DeliveryTables } from "../db/tables/delivery";
 import type { Tenant } from "../db/tenantScope";
 
@@ -35,7 +36,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
       "failure_reason",
       "link_status",
       "opened_at",
-      "patients.name",
+      DISPLAY_NAME_SQL.as("patient_name"),
     ])
     .where("deliveries.professional_id", "=", tenant.professionalId)
     .where("documents.professional_id", "=", tenant.professionalId)
@@ -61,7 +62,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
       documentId: row.document_id,
       channel: row.channel,
       failureReason: row.failure_reason,
-      patientName: row.name,
+      patientName: row.patient_name,
     };
   });
   return { events, hasQueuedDeliveries: rows.some(({ status }) => status === "queued") };

@@ -2,10 +2,11 @@ import type { Language } from "@rubrica/clinical/common";
 import type { SendProblem } from "@rubrica/clinical/deliveries";
 import { describeStoredFacts, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
-import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
+import { type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
+import { DISPLAY_NAME_SQL, selectFromPatient } from "../db/patientNames";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
 import type { LocalizedReader, Tenant, TenantReader } from "../db/tenantScope";
@@ -14,10 +15,9 @@ import { SEND_PROBLEM_COLUMN } from "../delivery/sendProblems";
 import { readCancelReason } from "./descriptionColumns";
 
 /** The current name, which may differ from the one in a frozen printout. */
-export const PATIENT_NAME_COLUMN = sql<string>`(
-  SELECT name FROM patients
-  WHERE patients.professional_id = documents.professional_id AND patients.id = documents.patient_id
-)`.as("patient_name");
+export const PATIENT_NAME_COLUMN = selectFromPatient(DISPLAY_NAME_SQL, "documents").as(
+  "patient_name",
+);
 
 const STORED_COLUMNS = [
   "professional_id",

@@ -1,5 +1,9 @@
 import { isolateDirection, joinParts } from "@rubrica/clinical/common";
-import { PRINTOUT_LABELS, type Printout } from "@rubrica/clinical/printouts";
+import {
+  listPrintedPatientDetails,
+  PRINTOUT_LABELS,
+  type Printout,
+} from "@rubrica/clinical/printouts";
 import type { VNode } from "preact";
 
 /** `logo` is a data URI. */
@@ -42,7 +46,7 @@ export function PrintoutHeader({ printout, logo }: Props): VNode {
         <p class="overline">{PRINTOUT_LABELS[language].patient}</p>
         <p class="patient-name">{patient.name}</p>
         <dl>
-          {patient.details.map(({ label, value }) => (
+          {listPrintedPatientDetails(printout).map(({ label, value }) => (
             <div>
               <dt>{label}</dt> <dd>{value}</dd>
             </div>

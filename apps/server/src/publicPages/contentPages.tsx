@@ -1,5 +1,10 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { PRINTOUT_LABELS, type Printout, type PrintoutExcerpt } from "@rubrica/clinical/printouts";
+import {
+  listCivilNameFields,
+  PRINTOUT_LABELS,
+  type Printout,
+  type PrintoutExcerpt,
+} from "@rubrica/clinical/printouts";
 import type { Tenant } from "../db/tenantScope";
 import { buildPrintoutPage } from "../print/renderPrintoutHtml";
 import { buildCardPage, type PublicPage } from "./cardPage";
@@ -16,16 +21,15 @@ const SUMMARY_STYLESHEET = `
 @media print { .reply-link { display: none; } }
 `;
 
-function buildExcerptPage(
-  { language, patient, issuer, issuance }: Printout,
-  excerpt: PrintoutExcerpt,
-): PublicPage {
+function buildExcerptPage(printout: Printout, excerpt: PrintoutExcerpt): PublicPage {
+  const { language, patient, issuer, issuance } = printout;
   const labels = CONTENT_LABELS[language];
   const pageLabels = PAGE_LABELS[language];
   const printoutLabels = PRINTOUT_LABELS[language];
   const details = [
     { label: pageLabels.documentType, value: excerpt.title },
     { label: printoutLabels.patient, value: patient.name },
+    ...listCivilNameFields(printout),
     ...excerpt.fields,
     { label: pageLabels.issuer, value: issuer.name },
     { label: pageLabels.registration, value: issuer.registration },

@@ -9,7 +9,7 @@ import {
   type Medicine,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import type { Issuer } from "@rubrica/clinical/printouts";
 import { EXPORT_SECTIONS, isExportedEntry } from "@rubrica/clinical/recordExport";
 import { getIssuer } from "../account/issuer";
@@ -139,7 +139,7 @@ async function* generateBundle(
 ): AsyncGenerator<string> {
   const bundle = {
     patientId: patient.id,
-    patient: createReference("Patient", patient.id, patient.name),
+    patient: createReference("Patient", patient.id, getDisplayName(patient)),
     practitioner: createReference("Practitioner", patient.professionalId, issuer.name),
     language,
     publicUrl,

@@ -6,13 +6,14 @@ import {
   type LastExamRequest,
 } from "@rubrica/clinical/documents";
 import { sql } from "kysely";
+import { ALL_NAMES_SQL, selectFromPatient } from "../db/patientNames";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient } from "../patients/queries";
 
 const RECENT_REQUEST_COUNT = 300;
 const PATIENT_REQUEST_COUNT = 30;
 
-type RecentExamRequest = { patientName: string; examNames: string[] };
+type RecentExamRequest = { patientNames: string; examNames: string[] };
 
 /** The valid exam requests among the latest ones, newest first. */
 export function listRecentExamRequests(tenant: Tenant): Promise<RecentExamRequest[]> {
@@ -29,10 +30,7 @@ export function listRecentExamRequests(tenant: Tenant): Promise<RecentExamReques
   return tenant.db
     .selectFrom(latestRequests.as("latest"))
     .select([
-      sql<string>`(SELECT name FROM patients
-        WHERE professional_id = latest.professional_id AND id = latest.patient_id)`.as(
-        "patientName",
-      ),
+      selectFromPatient(ALL_NAMES_SQL, "latest").as("patientNames"),
       sql<string[]>`jsonb_path_query_array(latest.body, '$.examItems[*].examName')`.as("examNames"),
     ])
     .where("latest.status", "not in", ["draft", "cancelled"])

@@ -1,12 +1,13 @@
 import type { DocumentKind, FieldValues } from "@rubrica/clinical/generalDocuments";
 import { sql } from "kysely";
+import { ALL_NAMES_SQL, selectFromPatient } from "../db/patientNames";
 import type { Tenant } from "../db/tenantScope";
 
 const RECENT_DOCUMENT_COUNT = 300;
 
 export type RecentGeneralDocument = {
   kind: DocumentKind;
-  patientName: string;
+  patientNames: string;
   fields: FieldValues;
 };
 
@@ -26,14 +27,9 @@ export async function listRecentGeneralDocuments(
 
   return tenant.db
     .selectFrom(latestDocuments.as("latest"))
-    .select((builder) => [
+    .select([
       "latest.kind",
-      builder
-        .selectFrom("patients")
-        .select("name")
-        .whereRef("patients.professional_id", "=", "latest.professional_id")
-        .whereRef("patients.id", "=", "latest.patient_id")
-        .as("patientName"),
+      selectFromPatient(ALL_NAMES_SQL, "latest").as("patientNames"),
       sql<FieldValues>`(
         SELECT coalesce(jsonb_object_agg(key, value), '{}')
         FROM jsonb_each(latest.body -> 'fields')
@@ -43,6 +39,6 @@ export async function listRecentGeneralDocuments(
     .where("latest.kind", "is not", null)
     .where("latest.status", "not in", ["draft", "cancelled"])
     .orderBy("latest.sort_at", "desc")
-    .$narrowType<{ kind: DocumentKind; patientName: string }>()
+    .$narrowType<{ kind: DocumentKind }>()
     .execute();
 }

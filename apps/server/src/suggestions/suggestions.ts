@@ -41,8 +41,8 @@ function rankByFrequency<Value extends string>(values: Value[]): Value[] {
 }
 
 /** A number is likely a tooth, a date or a policy, and brackets are a merge field or a blank. */
-function isPatientSpecific(text: string, patientName: string): boolean {
-  return /[\d{[]/.test(text) || containsPatientName(text, patientName);
+function isPatientSpecific(text: string, patientNames: string): boolean {
+  return /[\d{[]/.test(text) || containsPatientName(text, patientNames);
 }
 
 function listReusableValues(document: RecentGeneralDocument, group: SuggestionGroup): string[] {
@@ -54,7 +54,7 @@ function listReusableValues(document: RecentGeneralDocument, group: SuggestionGr
         : readText(document.fields[key]),
     )
     .map((text) => text.replace(/\s+/g, " ").trim())
-    .filter((text) => text !== "" && !isPatientSpecific(text, document.patientName));
+    .filter((text) => text !== "" && !isPatientSpecific(text, document.patientNames));
 }
 
 /** Digits are part of many names, such as "HbA1c", so only a tooth or the patient's name rules one out. */
@@ -63,10 +63,10 @@ async function rankExamNames(tenant: Tenant): Promise<string[]> {
     listRecentExamRequests(tenant),
     getProfessionalRow(tenant),
   ]);
-  const names = requests.flatMap(({ examNames, patientName }) =>
+  const names = requests.flatMap(({ examNames, patientNames }) =>
     // One check of the whole request is much faster than one for each exam.
-    containsPatientName(examNames.join(" "), patientName)
-      ? examNames.filter((name) => !containsPatientName(name, patientName))
+    containsPatientName(examNames.join(" "), patientNames)
+      ? examNames.filter((name) => !containsPatientName(name, patientNames))
       : examNames,
   );
   return excludeToothTexts(rankByFrequency(names), profession).slice(0, MAX_EXAM_NAME_COUNT);

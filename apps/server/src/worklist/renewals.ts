@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { z } from "zod";
 import { createNotFoundError } from "../common/errors";
 import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
+import { DISPLAY_NAME_SQL, selectFromPatient } from "../db/patientNames";
 import type { Tenant } from "../db/tenantScope";
 import { refreshDerivedMedicineRows, sortByDueDate } from "../medicines/renewals";
 import { lockPatient } from "../patients/queries";
@@ -12,10 +13,9 @@ import { selectDueRenewals } from "./listedRows";
 
 const sortKeySchema = z.tuple([calendarDateSchema, idSchema]);
 
-const PATIENT_NAME_COLUMN = sql<string>`(
-  SELECT name FROM patients
-  WHERE professional_id = patient_renewals.professional_id AND id = patient_renewals.patient_id
-)`.as("patient_name");
+const PATIENT_NAME_COLUMN = selectFromPatient(DISPLAY_NAME_SQL, "patient_renewals").as(
+  "patient_name",
+);
 
 function filterDueRenewals({ today }: Tenant, renewals: PlannedRenewal[]): PlannedRenewal[] {
   return renewals.filter(({ noticeDate }) => noticeDate <= today);

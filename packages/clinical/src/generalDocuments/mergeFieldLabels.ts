@@ -12,6 +12,7 @@ export const MERGE_FIELD_LABELS = {
   "patient.medicines": { en: "Current medicines", "pt-BR": "Medicamentos em uso" },
   "patient.phone": { en: "Patient's phone", "pt-BR": "Telefone do paciente" },
   "patient.email": { en: "Patient's e-mail", "pt-BR": "E-mail do paciente" },
+  "patient.civilName": { en: "Civil name", "pt-BR": "Nome civil" },
   today: { en: "Today", "pt-BR": "Data de hoje" },
   "professional.name": { en: "My name", "pt-BR": "Meu nome" },
   "professional.registration": { en: "My council number", "pt-BR": "Meu número no conselho" },

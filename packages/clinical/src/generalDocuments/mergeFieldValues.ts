@@ -14,7 +14,7 @@ import {
   formatMeasurementName,
   isMeasurementCode,
 } from "../measurements";
-import { formatAllergies } from "../patients";
+import { formatAllergies, getDisplayName } from "../patients";
 import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
 import { formatStatedCondition, isStatedByDefault } from "./conditionTicks";
 import type { Leave } from "./leave";
@@ -86,7 +86,7 @@ const LEAVE_LAST_DAY_FIELD: MergeField = {
 };
 
 const FIXED_FIELDS: readonly FixedField[] = [
-  { name: "patient.name", getValue: ({ patient }) => patient.name },
+  { name: "patient.name", getValue: ({ patient }) => getDisplayName(patient) },
   {
     name: "patient.age",
     getValue: ({ patient, today }, language) => formatAge(patient.birthDate, today, language),
@@ -94,7 +94,7 @@ const FIXED_FIELDS: readonly FixedField[] = [
   {
     name: "patient.firstName",
     getValue: ({ patient }) =>
-      isolateDirection(removeDirectionIsolates(patient.name).split(" ")[0] ?? ""),
+      isolateDirection(removeDirectionIsolates(getDisplayName(patient)).split(" ")[0] ?? ""),
   },
   {
     name: "patient.birthDate",
@@ -119,6 +119,7 @@ const FIXED_FIELDS: readonly FixedField[] = [
   },
   { name: "patient.phone", getValue: ({ patient }) => patient.phone && formatPhone(patient.phone) },
   { name: "patient.email", getValue: ({ patient }) => patient.email },
+  { name: "patient.civilName", getValue: ({ patient }) => patient.name },
   { name: "today", getValue: ({ today }, language) => formatLongDate(today, language) },
   { name: "professional.name", getValue: ({ professional }) => professional.name },
   {

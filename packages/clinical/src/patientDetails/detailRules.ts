@@ -1,5 +1,6 @@
 import type { Localized } from "../common";
 import type { Condition } from "../conditions";
+import { listPatientNames } from "../patients";
 import type { PrintoutContext } from "../printouts";
 import { listConditionTerms, requireAbbreviation } from "./conditionTerms";
 import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
@@ -18,8 +19,8 @@ import { createToothPattern } from "./toothPatterns";
 
 /** What is known of the patient whom a text was written for. */
 export type DetailSource = PrintoutContext & {
-  /** The name on an issued document, which may have changed since. */
-  formerName?: string;
+  /** The names on an issued document, which may have changed since. */
+  formerNames?: readonly string[];
   /** Of every current and past medicine. */
   drugNames: readonly string[];
   /** With the resolved and the private ones. */
@@ -86,21 +87,27 @@ function listIdentifierRules({ patient, professional }: DetailSource): DetailRul
 }
 
 function listNameRules(source: DetailSource): DetailRule[] {
-  const { patient, professional, formerName = "" } = source;
+  const { patient, professional, formerNames = [] } = source;
   const relativeNames = [...source.relativeNames, patient.guardianName ?? ""];
   const relative = getDetailType("relative");
+  const patientNames = listPatientNames(patient);
   // A name of one word cannot be told from a namesake's.
-  const fullName = hasSeveralNameParts(patient.name) ? patient.name : "";
+  const fullNames = patientNames.filter(hasSeveralNameParts);
   return [
     createRules(createLiteralPattern(relativeNames.filter(hasSeveralNameParts)), relative),
     // A street is often named after a person, and a father or son may differ by one last word.
     createRules(ADDRESS_PATTERN, getDetailType("address")),
-    createRules(
-      createLongerNamePattern(fullName),
-      getDetailType("namePart"),
-      requireCapitalizedLastWord,
-    ),
-    createRules(createLiteralPattern([fullName]), getDetailType("fullName")),
+    // Longest first, because one of the patient's names may begin with the other.
+    ...fullNames
+      .sort((first, second) => second.length - first.length)
+      .flatMap((fullName) => [
+        createRules(
+          createLongerNamePattern(fullName),
+          getDetailType("namePart"),
+          requireCapitalizedLastWord,
+        ),
+        createRules(createLiteralPattern([fullName]), getDetailType("fullName")),
+      ]),
     createRules(createLiteralPattern([professional.name]), null),
     createRules(
       `(?<=\\b${RELATIVE_INTRODUCTION_PATTERN})[a-z][a-z.' -]{1,80}`,
@@ -108,7 +115,7 @@ function listNameRules(source: DetailSource): DetailRule[] {
       getLeadingName,
     ),
     createRules(
-      createNamePartsPattern(`${patient.name} ${formerName}`),
+      createNamePartsPattern([...patientNames, ...formerNames].join(" ")),
       getDetailType("namePart"),
       rejectCommonWord,
     ),

@@ -72,7 +72,7 @@ describe("names", () => {
 });
 
 test("a name that has changed since issue is found", () => {
-  expectDetails("Mrs «namePart:Zélia Prado» came.", { ...source, formerName: "Zélia Prado" });
+  expectDetails("Mrs «namePart:Zélia Prado» came.", { ...source, formerNames: ["Zélia Prado"] });
 });
 
 describe("identifiers", () => {

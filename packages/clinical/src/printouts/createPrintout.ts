@@ -8,7 +8,7 @@ import {
 } from "../common";
 import type { Condition } from "../conditions";
 import type { LatestValue } from "../measurements";
-import type { PatientFields } from "../patients";
+import { getDisplayName, getSecondaryName, type PatientFields } from "../patients";
 import { formatTaxId } from "./formatTaxId";
 import type { LetterMedicine } from "./letterMedicine";
 import type { Printout, PrintoutBlock } from "./printout";
@@ -67,6 +67,7 @@ export function createPrintout(
 ): Printout {
   const language = professional.documentLanguage;
   const labels = PATIENT_LABELS[language];
+  const civilName = getSecondaryName(patient);
   const details = [
     { label: labels.birthDate, value: formatLongDate(patient.birthDate, language) },
     { label: labels.age, value: formatAge(patient.birthDate, today, language) },
@@ -83,7 +84,7 @@ export function createPrintout(
       logoUrl: professional.logoUrl,
     },
     title,
-    patient: { name: patient.name, details },
+    patient: { name: getDisplayName(patient), ...(civilName && { civilName }), details },
     blocks,
     issuer: {
       name: professional.name,

@@ -1,7 +1,9 @@
 import type { Localized } from "../common";
+import type { LabelledValue, Printout } from "./printout";
 
 const ENGLISH_LABELS = {
   patient: "Patient",
+  civilName: "Civil name",
   verificationCode: "Verification code",
   verifyAt: "Check this document at",
   replyTitle: "Reply online",
@@ -20,6 +22,7 @@ export const PRINTOUT_LABELS: Localized<typeof ENGLISH_LABELS> = {
   en: ENGLISH_LABELS,
   "pt-BR": {
     patient: "Paciente",
+    civilName: "Nome civil",
     verificationCode: "Código de verificação",
     verifyAt: "Confira este documento em",
     replyTitle: "Responder on-line",
@@ -34,3 +37,14 @@ export const PRINTOUT_LABELS: Localized<typeof ENGLISH_LABELS> = {
     ofPageCount: "de",
   },
 };
+
+/** Empty unless the printout leads with a social name. */
+export function listCivilNameFields({ patient, language }: Printout): LabelledValue[] {
+  const label = PRINTOUT_LABELS[language].civilName;
+  return patient.civilName ? [{ label, value: patient.civilName }] : [];
+}
+
+/** What prints in small type under the patient's name. */
+export function listPrintedPatientDetails(printout: Printout): LabelledValue[] {
+  return [...printout.patient.details, ...listCivilNameFields(printout)];
+}

@@ -60,7 +60,12 @@ export const printoutSchema = z.object({
     logoUrl: z.string().nullable(),
   }),
   title: z.string(),
-  patient: z.object({ name: z.string(), details: z.array(labelledValueSchema) }),
+  patient: z.object({
+    name: z.string(),
+    /** Present where `name` is a social name. */
+    civilName: z.string().optional(),
+    details: z.array(labelledValueSchema),
+  }),
   blocks: z.array(printoutBlockSchema),
   issuer: z.object({
     name: z.string(),

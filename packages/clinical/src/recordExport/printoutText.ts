@@ -1,5 +1,6 @@
 import { joinParts, removeDirectionIsolates } from "../common";
 import {
+  listPrintedPatientDetails,
   PRINTOUT_LABELS,
   splitReplyBlocks,
   type LabelledValue,
@@ -46,7 +47,9 @@ export function formatPrintoutText(printout: Printout): string {
     [letterhead.name ?? issuer.name, letterhead.line, issuer.phone],
     [printout.cancellationNotice],
     [printout.title],
-    [{ label: labels.patient, value: patient.name }, ...patient.details].map(formatField),
+    [{ label: labels.patient, value: patient.name }, ...listPrintedPatientDetails(printout)].map(
+      formatField,
+    ),
     ...signedBlocks.map(listTitledLines),
     [issuer.name, joinParts([issuer.specialty, issuer.registration])],
     [

@@ -1,4 +1,4 @@
-import type { ContactPoint, PatientContact } from "@medplum/fhirtypes";
+import type { ContactPoint, HumanName, PatientContact } from "@medplum/fhirtypes";
 import type { Language } from "@rubrica/clinical/common";
 import type { Patient } from "@rubrica/clinical/patients";
 import { formatRegistration, type Issuer } from "@rubrica/clinical/printouts";
@@ -7,6 +7,14 @@ import { FHIR_WORDING } from "./wording";
 
 function toContactPoints(system: "phone" | "email", value: string | null): ContactPoint[] {
   return value ? [{ system, value }] : [];
+}
+
+function toHumanNames({ name, socialName }: Patient): HumanName[] {
+  if (!socialName) return [{ text: name }];
+  return [
+    { use: "usual", text: socialName },
+    { use: "official", text: name },
+  ];
 }
 
 /** The relationship is text, because its R4 value set has no code for a guardian. */
@@ -25,7 +33,7 @@ export function toPatientResource(patient: Patient, bundle: BundleContext): Iden
     id: patient.id,
     identifier: patient.taxId ? [{ type: taxIdType, value: patient.taxId }] : [],
     active: !patient.archived,
-    name: [{ text: patient.name }],
+    name: toHumanNames(patient),
     telecom: [
       ...toContactPoints("phone", patient.phone),
       ...toContactPoints("email", patient.email),

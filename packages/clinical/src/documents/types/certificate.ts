@@ -17,6 +17,7 @@ import {
   validateDisclosures,
   validateGeneralTemplate,
 } from "../../generalDocuments";
+import { getDisplayName } from "../../patients";
 import type {
   DocumentContext,
   LabelledValue,
@@ -164,7 +165,11 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
 
     if (isValidLeaveDayCount(body.certificateDays)) {
       const days = formatDayCount(body.certificateDays, language);
-      blocks.push({ type: "text", title: null, text: wording.certify(context.patient.name, days) });
+      blocks.push({
+        type: "text",
+        title: null,
+        text: wording.certify(getDisplayName(context.patient), days),
+      });
     }
     const leaveFields = listLeaveFields(body, language);
     if (leaveFields.length > 0) blocks.push({ type: "fields", title: null, fields: leaveFields });

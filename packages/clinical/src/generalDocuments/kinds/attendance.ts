@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
@@ -58,8 +59,8 @@ export const attendance = defineKind({
     const appointment = APPOINTMENT_NAMES[language][professional.profession];
     const visit = formatVisit(printed, language);
     const statement = {
-      en: `I declare that ${patient.name} attended ${appointment} on ${visit}.`,
-      "pt-BR": `Declaro, para os devidos fins, que ${patient.name} compareceu a ${appointment} no dia ${visit}.`,
+      en: `I declare that ${getDisplayName(patient)} attended ${appointment} on ${visit}.`,
+      "pt-BR": `Declaro, para os devidos fins, que ${getDisplayName(patient)} compareceu a ${appointment} no dia ${visit}.`,
     };
     return [
       createTextBlock(null, statement[language]),

@@ -1,4 +1,5 @@
 import { joinParts } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
@@ -78,8 +79,8 @@ export const companion = defineKind({
     const appointment = APPOINTMENT_NAMES[language][professional.profession];
     const visit = formatVisit(printed, language);
     const statement = {
-      en: `I declare that ${printed.companion} accompanied ${patient.name} to ${appointment} on ${visit}.`,
-      "pt-BR": `Declaro, para os devidos fins, que ${printed.companion} acompanhou ${patient.name} em ${appointment} no dia ${visit}.`,
+      en: `I declare that ${printed.companion} accompanied ${getDisplayName(patient)} to ${appointment} on ${visit}.`,
+      "pt-BR": `Declaro, para os devidos fins, que ${printed.companion} acompanhou ${getDisplayName(patient)} em ${appointment} no dia ${visit}.`,
     };
     return [
       createTextBlock(null, statement[language]),

@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createNotesBlock, createProcedureBlock } from "./sharedBlocks";
@@ -110,7 +111,7 @@ export const consent = defineKind({
     const { printed, language } = values;
     const { patient, professional } = context;
     const wording = WORDING[language];
-    const declarant = formatDeclarant(printed.guardianName, patient.name, language);
+    const declarant = formatDeclarant(printed.guardianName, getDisplayName(patient), language);
     // The declaration shares a page with the signature, so it names what is signed.
     const procedure = joinParts([printed.procedure, printed.site && `(${printed.site})`], " ");
     return [

@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind, type FieldOption } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -144,7 +145,7 @@ export const consultationRequest = defineKind({
         [wording.procedure, printed.procedure],
         [wording.plannedDate, printed.plannedDate],
       ]),
-      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient))),
       createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
       ...createConditionBlocks(tickedConditions, language),
       createLatestValuesBlock(printed.latestValues, language),

@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized, type Language, type LocalizedFieldErrors } from "../../common";
+import { getDisplayName } from "../../patients";
 import type { DocumentContext } from "../../printouts";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import type { GeneralContent } from "../content";
@@ -168,7 +169,10 @@ export const dentalPlan = defineKind({
       createNotesBlock(printed.bodyText, language),
       createTextBlock(null, wording.closing),
       // This shares a page with the signature, so it repeats the total.
-      createTextBlock(wording.acceptance, wording.formatAcceptance(context.patient.name, total)),
+      createTextBlock(
+        wording.acceptance,
+        wording.formatAcceptance(getDisplayName(context.patient), total),
+      ),
       createSignatureBlock(values, context),
     ];
   },

@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { createDiagnosisBlock, createNotesBlock } from "./sharedBlocks";
@@ -124,7 +125,7 @@ export const fitness = defineKind({
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [
-      createTextBlock(null, wording.formatOpening(patient.name, printed.date)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient), printed.date)),
       createFieldsBlock([
         [wording.activity, printed.activity],
         [wording.outcome, printed.outcome],

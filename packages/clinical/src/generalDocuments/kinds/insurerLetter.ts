@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -116,7 +117,7 @@ export const insurerLetter = defineKind({
         [wording.insurer, printed.insurer],
         [wording.memberNumber, printed.memberNumber],
       ]),
-      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient))),
       createTextBlock(wording.item, printed.item),
       createDiagnosisBlock(printed.diagnosis, language),
       ...createConditionBlocks(tickedConditions, language),

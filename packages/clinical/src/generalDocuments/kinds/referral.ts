@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized, type LocalizedFieldErrors } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import { hasValue } from "../fieldValues";
@@ -128,7 +129,7 @@ export const referral = defineKind({
         [SPECIALTY_FIELD.label[language], printed.specialty],
         [wording.urgency, printed.urgency],
       ]),
-      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient))),
       createTextBlock(wording.question, printed.question),
       createTextBlock(SUMMARY_FIELD.label[language], printed.summary),
       ...createConditionBlocks(tickedConditions, language),

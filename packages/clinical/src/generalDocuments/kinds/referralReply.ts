@@ -1,4 +1,5 @@
 import { pickLocalized } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import {
@@ -112,7 +113,7 @@ export const referralReply = defineKind({
     const wording = WORDING[language];
     return [
       createFieldsBlock([[wording.recipient, printed.recipient]]),
-      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient))),
       createTextBlock(wording.findings, printed.findings),
       ...createConditionBlocks(tickedConditions, language),
       createLatestValuesBlock(printed.latestValues, language),

@@ -5,6 +5,7 @@ import {
   type Localized,
   type LocalizedFieldErrors,
 } from "../../common";
+import { getDisplayName } from "../../patients";
 import type { DocumentContext, PrintoutBlock } from "../../printouts";
 import type { GeneralContent } from "../content";
 import type { FieldDefinition, PrintedValues } from "../definition";
@@ -115,7 +116,7 @@ export function createSignatureBlock(
         name: printed.guardianName,
         role: joinParts([GUARDIAN_ROLE[language], printed.guardianRelationship]),
       }
-    : { name: context.patient.name, role: PATIENT_ROLE[language] };
+    : { name: getDisplayName(context.patient), role: PATIENT_ROLE[language] };
   return {
     type: "signatures",
     title: null,

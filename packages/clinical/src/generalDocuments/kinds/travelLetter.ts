@@ -1,4 +1,5 @@
 import { joinParts, pickLocalized } from "../../common";
+import { getDisplayName } from "../../patients";
 import { createFieldsBlock, createListBlock, createTextBlock } from "../blocks";
 import { defineKind } from "../definition";
 import {
@@ -101,7 +102,7 @@ export const travelLetter = defineKind({
   buildBlocks({ printed, language }, { patient }) {
     const wording = WORDING[language];
     return [
-      createTextBlock(null, wording.formatOpening(patient.name)),
+      createTextBlock(null, wording.formatOpening(getDisplayName(patient))),
       createFieldsBlock([
         [wording.destination, printed.destination],
         [wording.departureDate, printed.departureDate],

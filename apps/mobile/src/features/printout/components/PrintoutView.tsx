@@ -1,5 +1,10 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clinical/printouts";
+import {
+  listPrintedPatientDetails,
+  PRINTOUT_LABELS,
+  splitReplyBlocks,
+  type Printout,
+} from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -47,7 +52,7 @@ export function PrintoutView({ printout }: Props): ReactElement {
       <View style={styles.patient}>
         <AppText variant="overline">{PRINTOUT_LABELS[language].patient}</AppText>
         <AppText variant="item">{patient.name}</AppText>
-        {patient.details.map(({ label, value }) => (
+        {listPrintedPatientDetails(printout).map(({ label, value }) => (
           <AppText key={label} variant="secondary">
             {label}{" "}
             <AppText variant="secondary" color="text">

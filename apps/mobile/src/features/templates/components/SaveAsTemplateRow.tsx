@@ -26,7 +26,10 @@ export function SaveAsTemplateRow({ body, patientId, onOpen }: Props): ReactElem
   useEffect(() => {
     if (!isRequested || !context) return;
     const asIssued = "printout" in body &&
-      body.printout && { today: body.date, formerName: body.printout.patient.name };
+      body.printout && {
+        today: body.date,
+        formerNames: [body.printout.patient.name, body.printout.patient.civilName ?? ""],
+      };
     onOpen();
     navigation.navigate("TemplateEditor", {
       review: createTemplateReview(body, { ...context, ...asIssued }, language),
