@@ -1,4 +1,5 @@
 import type { Language } from "@rubrica/clinical/common";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { RequestError } from "../api/errors";
 
 /** The content of each kind of item, by kind. A kind's definition declares its own member. */
@@ -83,7 +84,8 @@ export function mayExistOnServer(item: OutboxItem): boolean {
 }
 
 export function getItemPatient(item: OutboxItem): PatientReference {
-  if (item.kind === "patient") return { patientId: item.id, patientName: item.content.name };
+  if (item.kind === "patient")
+    return { patientId: item.id, patientName: getDisplayName(item.content) };
   return { patientId: item.content.patientId, patientName: item.content.patientName };
 }
 

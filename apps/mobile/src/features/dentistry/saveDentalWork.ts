@@ -5,7 +5,7 @@ import {
   type TreatmentPlanRow,
 } from "@rubrica/clinical/dentistry";
 import { buildPlanFacts } from "@rubrica/clinical/history";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { getErrorMessage } from "../../api/errors";
 import { showToast } from "../../components/feedback/Toast";
@@ -19,7 +19,7 @@ import {
 import { removeItem } from "../../store/outboxSlice";
 import { saveItem } from "../sync/saveRecords";
 
-type NamedPatient = Pick<Patient, "id" | "name">;
+type NamedPatient = Pick<Patient, "id" | "name" | "socialName">;
 
 export type PlanRowTarget = { plan: TreatmentPlan; row: TreatmentPlanRow; rowIndex: number };
 
@@ -39,7 +39,7 @@ function buildTickContent(
 ): OutboxContents["planTick"] {
   return {
     patientId: patient.id,
-    patientName: patient.name,
+    patientName: getDisplayName(patient),
     tick: { planId: plan.id, rowIndex, date, isExtraction },
     note: { text: row.procedure, teeth: row.teeth, planRow: getPlanRowReference(plan, rowIndex) },
     isUndone: false,
@@ -85,7 +85,7 @@ export function markPlan(
   isArchived: boolean,
 ): AppThunk<void> {
   const facts = buildPlanFacts(plan, isArchived);
-  const content = { patientId: patient.id, patientName: patient.name, facts };
+  const content = { patientId: patient.id, patientName: getDisplayName(patient), facts };
   return queueItem(createItem("planMark", randomUUID(), content));
 }
 
@@ -95,7 +95,11 @@ export function markTeeth(
   teeth: string[],
   isMissing: boolean,
 ): AppThunk<void> {
-  const content = { patientId: patient.id, patientName: patient.name, mark: { teeth, isMissing } };
+  const content = {
+    patientId: patient.id,
+    patientName: getDisplayName(patient),
+    mark: { teeth, isMissing },
+  };
   return (dispatch) => {
     if (teeth.length > 0) dispatch(queueItem(createItem("toothMark", randomUUID(), content)));
   };

@@ -1,5 +1,5 @@
 import {
-  foldName,
+  foldPatientNames,
   getTaxIdKey,
   type Patient,
   type PatientFields,
@@ -20,7 +20,7 @@ export function findDuplicatePatient(
 ): AppThunk<Promise<DuplicatePatient | null>> {
   return async (dispatch, getState) => {
     const isSameIdentity =
-      base?.birthDate === fields.birthDate && foldName(base.name) === foldName(fields.name);
+      base?.birthDate === fields.birthDate && foldPatientNames(base) === foldPatientNames(fields);
     if (isSameIdentity || getState().connectivity.isOffline) return null;
 
     const result = await dispatch(syncEndpoints.loadMatchingPatients.initiate(fields, UNTRACKED));

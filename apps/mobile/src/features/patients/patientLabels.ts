@@ -5,7 +5,7 @@ import {
   type CalendarDate,
   type Language,
 } from "@rubrica/clinical/common";
-import type { PatientFields } from "@rubrica/clinical/patients";
+import { getSecondaryName, type PatientFields } from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 
 /** A short date with no-break spaces, so that it wraps as a whole. */
@@ -21,4 +21,10 @@ export function formatAgeAndSex(
 ): string {
   const t = getFixedT(language, "common");
   return joinParts([formatAge(patient.birthDate, today, language), t(`sex.${patient.sex}`)]);
+}
+
+/** "Civil name: João Lima". Null unless the patient goes by a social name. */
+export function formatCivilName(patient: PatientFields, language: Language): string | null {
+  const name = getSecondaryName(patient);
+  return name && getFixedT(language, "patients")("list.civilName", { name });
 }

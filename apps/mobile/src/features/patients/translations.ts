@@ -96,6 +96,9 @@ export const patientsTranslations = defineTranslations({
       saved: "Patient saved",
       savedOnPhone: "Patient saved on this phone",
       sex: "Sex",
+      socialName: "Social name (optional)",
+      socialNameHint:
+        "The name they go by. Documents lead with it, and add the civil name in small type.",
       taxId: "Tax ID (optional)",
     },
     list: {
@@ -103,6 +106,7 @@ export const patientsTranslations = defineTranslations({
       add: "Add patient",
       addFirst: "Add your first patient",
       archived: "Archived",
+      civilName: "Civil name: {{name}}",
       emptyMessage: "A name, birth date and sex are enough to start.",
       emptyTitle: "No patients yet",
       filter: "Patients to show",
@@ -244,6 +248,8 @@ export const patientsTranslations = defineTranslations({
       saved: "Cadastro salvo",
       savedOnPhone: "Cadastro salvo neste celular",
       sex: "Sexo",
+      socialName: "Nome social (opcional)",
+      socialNameHint: "Sai em destaque nos documentos, com o nome civil em letras menores.",
       taxId: "CPF (opcional)",
     },
     list: {
@@ -251,6 +257,7 @@ export const patientsTranslations = defineTranslations({
       add: "Adicionar paciente",
       addFirst: "Cadastrar paciente",
       archived: "Arquivados",
+      civilName: "Nome civil: {{name}}",
       emptyMessage: "Nome, data de nascimento e sexo bastam para começar.",
       emptyTitle: "Nenhum paciente ainda",
       filter: "Pacientes a exibir",

@@ -1,4 +1,4 @@
-import type { Patient, PatientFields } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient, type PatientFields } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import type { AppThunk, RootState } from "../../store/createStore";
 import {
@@ -45,7 +45,7 @@ function reassignItem(
   patient: Patient,
   changes: object = {},
 ): AppThunk<void> {
-  const reference = { patientId: patient.id, patientName: patient.name };
+  const reference = { patientId: patient.id, patientName: getDisplayName(patient) };
   return (dispatch) =>
     void dispatch(convertToCopy({ ...ids, changes: { ...changes, ...reference } }));
 }

@@ -1,6 +1,7 @@
 import { getAttachmentFileName, getAttachmentPath } from "@rubrica/clinical/attachments";
 import { formatLongDate, joinParts } from "@rubrica/clinical/common";
 import { describeHistoryEntry } from "@rubrica/clinical/history";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -45,7 +46,7 @@ export function AttachmentViewerScreen({
   return (
     <Screen
       disableScroll={isPhoto}
-      header={<ScreenHeader title={label} subtitle={patient?.name} />}
+      header={<ScreenHeader title={label} subtitle={patient && getDisplayName(patient)} />}
       footer={
         <>
           <RequestErrorCard error={error} onRetry={shareFile} />

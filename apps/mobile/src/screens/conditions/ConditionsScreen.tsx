@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -22,7 +23,9 @@ export function ConditionsScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title={t("list.title")} subtitle={patient?.name} />}
+      header={
+        <ScreenHeader title={t("list.title")} subtitle={patient && getDisplayName(patient)} />
+      }
       footer={
         <Button
           icon="add"

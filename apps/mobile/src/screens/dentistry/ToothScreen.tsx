@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,7 +38,12 @@ export function ToothScreen({ navigation, route }: MainScreenProps<"Tooth">): Re
   return (
     <Screen
       disableScroll
-      header={<ScreenHeader title={t("common:teeth.tooth", { tooth })} subtitle={patient?.name} />}
+      header={
+        <ScreenHeader
+          title={t("common:teeth.tooth", { tooth })}
+          subtitle={patient && getDisplayName(patient)}
+        />
+      }
       footer={
         <Row>
           <Button

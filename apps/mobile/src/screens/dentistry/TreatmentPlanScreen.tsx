@@ -1,4 +1,5 @@
 import { isPlanActive } from "@rubrica/clinical/dentistry";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -31,7 +32,9 @@ export function TreatmentPlanScreen({
   const { plans, query } = useTreatmentPlans(patientId);
   const { entries } = useTimeline(patientId, undefined);
   const plan = plans?.find((candidate) => candidate.firstPlanId === firstPlanId);
-  const header = <ScreenHeader title={t("plan.title")} subtitle={patient?.name} />;
+  const header = (
+    <ScreenHeader title={t("plan.title")} subtitle={patient && getDisplayName(patient)} />
+  );
 
   function openNote(noteId: string): void {
     const note = entries.find(({ id }) => id === noteId);

@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../components/feedback/AlertCard";
@@ -24,7 +25,11 @@ export function ValuesDetailScreen({ route }: MainScreenProps<"ValuesDetail">): 
   const entry = item ? buildValuesEntry(item, item.content.date, language) : query.currentData;
 
   return (
-    <Screen header={<ScreenHeader title={t("detail.title")} subtitle={patient?.name} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t("detail.title")} subtitle={patient && getDisplayName(patient)} />
+      }
+    >
       <StaleDataNotice subject={t("detail.subject")} query={query} />
       {entry ? (
         <ValuesCard patientId={patientId} entry={entry} canStrike={!item} />

@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -38,7 +39,9 @@ export function OutsideMedicineScreen({
 
   return (
     <MedicineFormScreen
-      header={<ScreenHeader title={t("course.outside")} subtitle={patient?.name} />}
+      header={
+        <ScreenHeader title={t("course.outside")} subtitle={patient && getDisplayName(patient)} />
+      }
       formState={formState}
       submission={submission}
       submitButton={

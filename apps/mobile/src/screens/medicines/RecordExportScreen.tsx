@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import {
   EXPORT_SECTIONS,
   findPeriodError,
@@ -56,7 +57,9 @@ export function RecordExportScreen({ route }: MainScreenProps<"RecordExport">): 
 
   return (
     <Screen
-      header={<ScreenHeader title={t("screen.title")} subtitle={patient?.name} />}
+      header={
+        <ScreenHeader title={t("screen.title")} subtitle={patient && getDisplayName(patient)} />
+      }
       footer={
         <>
           <RequestErrorCard error={error} onRetry={shareHistory} />

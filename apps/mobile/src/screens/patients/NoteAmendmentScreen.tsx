@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { isUsedIdError } from "../../api/errors";
@@ -27,7 +28,7 @@ export function NoteAmendmentScreen({
   const note = useGetNoteQuery({ patientId, noteId }).currentData;
   const { form, itemId, submission, submitWithNewId, closeAmendment } = useAmendmentForm({
     ...route.params,
-    patientName: patient?.name,
+    patientName: patient && getDisplayName(patient),
     onClose() {
       if (navigation.isFocused()) navigation.goBack();
     },
@@ -45,7 +46,7 @@ export function NoteAmendmentScreen({
       header={
         <ScreenHeader
           title={t(`amendment.${kind}.title`)}
-          subtitle={patient?.name}
+          subtitle={patient && getDisplayName(patient)}
           action={discardButton}
         />
       }

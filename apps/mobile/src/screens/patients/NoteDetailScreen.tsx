@@ -1,4 +1,5 @@
 import { isEnteredInError, type NoteAmendment } from "@rubrica/clinical/history";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -37,7 +38,9 @@ export function NoteDetailScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title={t("note.title")} subtitle={patient?.name} />}
+      header={
+        <ScreenHeader title={t("note.title")} subtitle={patient && getDisplayName(patient)} />
+      }
       footer={
         canAmend && (
           <Row>

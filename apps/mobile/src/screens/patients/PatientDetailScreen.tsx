@@ -1,5 +1,6 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -86,7 +87,7 @@ export function PatientDetailScreen({
       footer={footer}
       header={
         <HeroHeader
-          title={patient.name}
+          title={getDisplayName(patient)}
           subtitle={joinParts([
             formatAgeAndSex(patient, today, language),
             formatBirthDate(patient.birthDate, language),

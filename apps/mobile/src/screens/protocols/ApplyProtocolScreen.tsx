@@ -1,3 +1,4 @@
+import { getDisplayName } from "@rubrica/clinical/patients";
 import { listSharedBlankNames, type Protocol } from "@rubrica/clinical/protocols";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +24,9 @@ export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">)
   const { findTemplates, isComplete: areTemplatesLoaded, query: templatesQuery } = useTemplates();
   const { applyProtocol, retryRequest, pendingProtocolId, error } = useApplyProtocol(patientId);
   const [protocolWithBlanks, setProtocolWithBlanks] = useState<Protocol | null>(null);
-  const header = <ScreenHeader title={t("applyProtocol.title")} subtitle={patient?.name} />;
+  const header = (
+    <ScreenHeader title={t("applyProtocol.title")} subtitle={patient && getDisplayName(patient)} />
+  );
 
   function selectProtocol(protocol: Protocol): void {
     const blankNames = listSharedBlankNames(findTemplates(protocol.templateIds));
@@ -56,7 +59,7 @@ export function ApplyProtocolScreen({ route }: MainScreenProps<"ApplyProtocol">)
         <ProtocolBlanksForm
           protocol={protocolWithBlanks}
           templates={findTemplates(protocolWithBlanks.templateIds)}
-          patientName={patient.name}
+          patientName={getDisplayName(patient)}
           isLoading={pendingProtocolId !== null}
           error={error}
           onSubmit={(blankValues) =>

@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/Toast";
@@ -44,7 +44,7 @@ export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork"
 
   const confirmMove = (patient: Patient): void => {
     dispatch(moveItem(item, patient));
-    showToast(t("move.done", { name: patient.name }));
+    showToast(t("move.done", { name: getDisplayName(patient) }));
     navigation.goBack();
   };
 

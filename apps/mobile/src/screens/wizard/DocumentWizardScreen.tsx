@@ -1,4 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -40,7 +41,7 @@ export function DocumentWizardScreen({
           header={
             <ScreenHeader
               title={t("steps.typeTitle")}
-              subtitle={joinParts([progressLabel, patient?.name])}
+              subtitle={joinParts([progressLabel, patient && getDisplayName(patient)])}
             />
           }
         >

@@ -1,6 +1,7 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { describeDocumentRow } from "@rubrica/clinical/documents";
 import { listRequestedMeasurements } from "@rubrica/clinical/measurements";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -32,7 +33,7 @@ export function AnswerForm(source: VisitSource & { answersId: string }): ReactEl
   return (
     <VisitScreen
       screen={screen}
-      patientName={source.patient.name}
+      patientName={getDisplayName(source.patient)}
       title={t("form.title")}
       discardLabel={t("form.discard")}
       discardTitle={t("form.discardTitle")}

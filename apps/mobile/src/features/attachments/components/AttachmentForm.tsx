@@ -1,6 +1,6 @@
 import { findAttachmentDateError, type PendingAttachment } from "@rubrica/clinical/attachments";
 import { calendarDateSchema, toothSetSchema } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -56,7 +56,7 @@ export function AttachmentForm({ patient, initialTeeth, onSaved }: Props): React
 
   return (
     <Screen
-      header={<ScreenHeader title={t("form.title")} subtitle={patient.name} />}
+      header={<ScreenHeader title={t("form.title")} subtitle={getDisplayName(patient)} />}
       footer={
         <Button
           label={t("common:actions.save")}

@@ -10,7 +10,7 @@ import {
   type Condition,
   type ConditionInput,
 } from "@rubrica/clinical/conditions";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,7 +55,12 @@ export function ConditionForm({ patient, base }: Props): ReactElement {
   }
 
   const saving = useRetryableTask(async (validInput: ConditionInput) => {
-    const values = { id, patientId: patient.id, patientName: patient.name, input: validInput };
+    const values = {
+      id,
+      patientId: patient.id,
+      patientName: getDisplayName(patient),
+      input: validInput,
+    };
     const outcome = await dispatch(saveCondition(values, base));
     closeForm(t(`saved.${outcome}`));
   });
@@ -70,12 +75,12 @@ export function ConditionForm({ patient, base }: Props): ReactElement {
       header={
         <ScreenHeader
           title={base ? t("form.editTitle") : t("form.newTitle")}
-          subtitle={patient.name}
+          subtitle={getDisplayName(patient)}
           action={
             base && (
               <RemoveConditionButton
                 condition={base}
-                patientName={patient.name}
+                patientName={getDisplayName(patient)}
                 onRemoved={() => closeForm(t("removal.done"))}
               />
             )

@@ -5,6 +5,7 @@ import {
   resolveChannelTarget,
   type Channel,
 } from "@rubrica/clinical/deliveries";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -149,7 +150,7 @@ export function SendForm({
       <StalePatientNotice patientId={patientId} />
       {patient ? (
         <Card
-          title={t("sendForm.title", { patientName: patient.name })}
+          title={t("sendForm.title", { patientName: getDisplayName(patient) })}
           subtitle={t("sendForm.subtitle")}
           action={
             <IconButton

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { isEmptyVisit } from "@rubrica/clinical/history";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../../store/hooks";
@@ -37,7 +38,7 @@ export function NoteForm(source: VisitSource): ReactElement {
   return (
     <VisitScreen
       screen={screen}
-      patientName={patient.name}
+      patientName={getDisplayName(patient)}
       title={t("noteForm.title")}
       discardLabel={t("noteForm.discard")}
       discardTitle={t("noteForm.discardTitle")}

@@ -1,6 +1,6 @@
 import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common";
 import { validateVisit, type VisitInput } from "@rubrica/clinical/history";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useEffect, useId, useState } from "react";
 import { useStore } from "react-redux";
 import { useLanguage } from "../../../i18n/language";
@@ -62,7 +62,7 @@ function useOpenVisit({ patient, unsyncedNoteId, teeth = [], answersId }: VisitS
       ? state.outbox.items[unsyncedNoteId]
       : selectUnfinishedNote(state, patient.id, answersId);
     if (item?.kind === "visit" || item?.kind === "note") return toVisitItem(item);
-    const patientReference = { patientId: patient.id, patientName: patient.name };
+    const patientReference = { patientId: patient.id, patientName: getDisplayName(patient) };
     const category = answersId ? "answer" : "visit";
     return createVisitItem(patientReference, { date: today, teeth, category, answersId });
   });

@@ -5,7 +5,7 @@ import {
   parseTypedValues,
   typedValuesSchema,
 } from "@rubrica/clinical/measurements";
-import { findLifetimeDateError, type Patient } from "@rubrica/clinical/patients";
+import { findLifetimeDateError, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
@@ -58,7 +58,12 @@ export function ValuesForm({ patient, refusedItemId }: Props): ReactElement {
       return scrollToFirstError(t("form.empty"));
     }
 
-    const content = { patientId: patient.id, patientName: patient.name, ...entry, answersId };
+    const content = {
+      patientId: patient.id,
+      patientName: getDisplayName(patient),
+      ...entry,
+      answersId,
+    };
     const outcome = await dispatch(saveValues(id, content));
     showToast(outcome === "synced" ? t("form.saved") : t("form.savedOnPhone"));
     allowLeaving();
@@ -68,7 +73,7 @@ export function ValuesForm({ patient, refusedItemId }: Props): ReactElement {
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title={t("form.title")} subtitle={patient.name} />}
+      header={<ScreenHeader title={t("form.title")} subtitle={getDisplayName(patient)} />}
       footer={<SubmitButton label={t("form.save")} submission={submission} />}
     >
       <FieldErrorContext value={registerErrorView}>

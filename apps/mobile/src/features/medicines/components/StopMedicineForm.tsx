@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDate } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -56,7 +56,7 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
 
   return (
     <MedicineFormScreen
-      header={<ScreenHeader title={t(`${wording}.title`)} subtitle={patient.name} />}
+      header={<ScreenHeader title={t(`${wording}.title`)} subtitle={getDisplayName(patient)} />}
       formState={formState}
       submission={submission}
       submitButton={

@@ -2,6 +2,7 @@ import type { SigningCredential } from "@rubrica/clinical/accounts";
 import type { Language } from "@rubrica/clinical/common";
 import {
   erasesMoreThanDrafts,
+  getDisplayName,
   type DeletionCounts,
   type Patient,
 } from "@rubrica/clinical/patients";
@@ -61,7 +62,7 @@ export function DeletePatientSheet({
   const { hasPin } = useProfessional();
   const { counts, query } = useDeletionCounts(patient.id);
   const [isAskingForPin, setIsAskingForPin] = useState(false);
-  const title = t("deleteSheet.title", { name: patient.name });
+  const title = t("deleteSheet.title", { name: getDisplayName(patient) });
 
   async function deleteWithCredential(credential?: SigningCredential): Promise<void> {
     await dispatch(deletePatient(patient.id, credential));

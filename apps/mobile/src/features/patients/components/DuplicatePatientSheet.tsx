@@ -1,5 +1,5 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, type AllergyRecord } from "@rubrica/clinical/patients";
+import { findAllergyChange, getDisplayName, type AllergyRecord } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -13,6 +13,7 @@ import { useLanguage } from "../../../i18n/language";
 import type { DuplicatePatient } from "../findDuplicatePatient";
 import { useArchivePatient } from "../hooks/useArchivePatient";
 import { usePatient } from "../hooks/usePatient";
+import { formatCivilName } from "../patientLabels";
 
 type Props = {
   duplicate: DuplicatePatient;
@@ -48,9 +49,10 @@ export function DuplicatePatientSheet({
     >
       {patient ? (
         <Card
-          title={patient.name}
+          title={getDisplayName(patient)}
           subtitle={joinParts(
             [
+              formatCivilName(patient, language),
               t("duplicateSheet.born", { date: formatShortDate(patient.birthDate, language) }),
               patient.taxId,
             ],

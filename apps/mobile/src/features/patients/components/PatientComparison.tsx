@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, type Patient } from "@rubrica/clinical/patients";
+import { findAllergyChange, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -47,13 +47,13 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
   const identityWarning =
     (local.birthDate !== existing.birthDate || local.sex !== existing.sex) &&
     [local, existing]
-      .map((patient) => `${patient.name}: ${formatAgeAndSex(patient, today, language)}`)
+      .map((patient) => `${getDisplayName(patient)}: ${formatAgeAndSex(patient, today, language)}`)
       .join("\n");
 
   const merge = useRetryableTask<void>(async () => {
     await dispatch(mergeIntoPatient(item, existing, fields));
     setIsConfirming(false);
-    showToast(t("mergeSheet.done", { name: fields.name }));
+    showToast(t("mergeSheet.done", { name: getDisplayName(fields) }));
     navigation.popTo("UnsyncedWork");
   });
 
@@ -124,7 +124,7 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
       </Card>
       {isConfirming && (
         <ConfirmSheet
-          title={t("mergeSheet.title", { name: existing.name })}
+          title={t("mergeSheet.title", { name: getDisplayName(existing) })}
           message={describeMove()}
           confirmLabel={t("mergeSheet.confirm")}
           isDestructive={identityWarning !== false}

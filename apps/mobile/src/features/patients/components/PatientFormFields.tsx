@@ -44,6 +44,15 @@ export function PatientFormFields({ form }: Props): ReactElement {
           autoCapitalize="words"
           enterKeyHint="done"
         />
+        <FormTextField
+          {...NO_AUTOFILL}
+          control={control}
+          name="socialName"
+          label={t("form.socialName")}
+          hint={t("form.socialNameHint")}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
         <Controller
           control={control}
           name="birthDate"

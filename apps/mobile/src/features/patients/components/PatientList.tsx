@@ -64,7 +64,9 @@ export function PatientList({
       subject={t("list.subject")}
       data={patients}
       emptyState={renderEmptyState()}
-      renderItem={({ item }) => <PatientRow patient={item} onPress={() => onSelect(item)} />}
+      renderItem={({ item }) => (
+        <PatientRow patient={item} searchText={searchText} onPress={() => onSelect(item)} />
+      )}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatPhone, joinParts } from "@rubrica/clinical/common";
-import { formatGuardian, type Patient } from "@rubrica/clinical/patients";
+import { formatGuardian, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -52,7 +52,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
         onPress={() => setOpenSheet("menu")}
       />
       {openSheet === "menu" && (
-        <Sheet title={t("menu.title")} subtitle={patient.name} onClose={closeSheet}>
+        <Sheet title={t("menu.title")} subtitle={getDisplayName(patient)} onClose={closeSheet}>
           <AppText selectable>
             {joinParts([contacts || t("menu.noContact"), taxId, guardian], "\n")}
           </AppText>

@@ -1,5 +1,10 @@
 import { formatAge, joinParts } from "@rubrica/clinical/common";
-import type { Patient } from "@rubrica/clinical/patients";
+import {
+  getDisplayName,
+  matchesPatientSearch,
+  parsePatientSearch,
+  type Patient,
+} from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
@@ -9,11 +14,18 @@ import { Badge } from "../../../components/primitives/Badge";
 import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import { useSyncBadge } from "../../sync/hooks/useSyncBadge";
-import { formatBirthDate } from "../patientLabels";
+import { formatBirthDate, formatCivilName } from "../patientLabels";
 
-type Props = { patient: Patient; onPress: () => void };
+type Props = { patient: Patient; searchText?: string; onPress: () => void };
 
-export function PatientRow({ patient, onPress }: Props): ReactElement {
+/** True when the search finds `patient` only through the civil name. */
+function needsCivilName(patient: Patient, searchText: string): boolean {
+  if (!patient.socialName) return false;
+  const withoutCivilName = { ...patient, name: getDisplayName(patient) };
+  return !matchesPatientSearch(withoutCivilName, parsePatientSearch(searchText));
+}
+
+export function PatientRow({ patient, searchText = "", onPress }: Props): ReactElement {
   const { t } = useTranslation(["patients", "common"]);
   const language = useLanguage();
   const today = useToday();
@@ -22,7 +34,9 @@ export function PatientRow({ patient, onPress }: Props): ReactElement {
   const hasAllergies = patient.allergies.length > 0;
   const allergyBadge = { label: t("common:allergies"), tone: "danger" } as const;
   const badge = syncBadge ?? (hasAllergies ? allergyBadge : undefined);
-  const { name, birthDate, taxId } = patient;
+  const { birthDate, taxId } = patient;
+  const name = getDisplayName(patient);
+  const civilNameLine = needsCivilName(patient, searchText) && formatCivilName(patient, language);
   const ageLine = joinParts([
     formatAge(birthDate, today, language),
     formatBirthDate(birthDate, language),
@@ -30,7 +44,7 @@ export function PatientRow({ patient, onPress }: Props): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={joinParts([ageLine, taxId], "\n")}
+      subtitle={joinParts([ageLine, taxId, civilNameLine], "\n")}
       leading={!isNarrow && <Avatar name={name} />}
       trailing={badge && <Badge {...badge} />}
       trailingLabel={joinParts([syncBadge?.label, hasAllergies && t("list.hasAllergies")], ", ")}

@@ -1,6 +1,6 @@
 import { MAX_FIELD_LENGTH } from "@rubrica/clinical/common";
 import {
-  foldName,
+  foldPatientNames,
   matchesPatientSearch,
   parsePatientSearch,
   type Patient,
@@ -24,7 +24,7 @@ function toQueryText(searchText: string): string {
 
 function sortByName(patients: Patient[]): Patient[] {
   return patients
-    .map((patient) => ({ patient, sortKey: foldName(patient.name) }))
+    .map((patient) => ({ patient, sortKey: foldPatientNames(patient) }))
     .sort((first, second) => first.sortKey.localeCompare(second.sortKey))
     .map(({ patient }) => patient);
 }

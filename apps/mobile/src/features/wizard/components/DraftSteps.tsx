@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
@@ -27,7 +28,7 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
 
   const announceKeptDraft = useEffectEvent(() => {
     if (!draft || draft.saveStatus === "untouched" || draft.saveStatus === "failed") return;
-    showToast(t("draft.kept", { patientName: draft.context.patient.name }));
+    showToast(t("draft.kept", { patientName: getDisplayName(draft.context.patient) }));
   });
   useEffect(() => {
     if (!isVisible) announceKeptDraft();

@@ -1,4 +1,5 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -46,7 +47,7 @@ export function PatientHeader({
       <ScreenHeader
         title={title}
         subtitle={joinParts([
-          isolateDirection(patient.name),
+          isolateDirection(getDisplayName(patient)),
           formatAge(patient.birthDate, today, language),
         ])}
         action={action}

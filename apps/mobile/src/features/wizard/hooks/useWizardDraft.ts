@@ -4,6 +4,7 @@ import {
   type ClinicalDocument,
   type DocumentBody,
 } from "@rubrica/clinical/documents";
+import { getDisplayName } from "@rubrica/clinical/patients";
 import { applyTemplate } from "@rubrica/clinical/templates";
 import { useEffect, useEffectEvent } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
@@ -50,7 +51,7 @@ export function useWizardDraft(source: WizardParams): {
     actions.startDraft({
       body,
       patientId: context.patient.id,
-      patientName: context.patient.name,
+      patientName: getDisplayName(context.patient),
       templateId: source.template?.id ?? null,
       protocolId: null,
       replacesId: source.replacesId ?? null,
