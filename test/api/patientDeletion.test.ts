@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { runAsProfessional } from "../../apps/server/src/db/tenantScope";
 import { lockPatientForDeletion } from "../../apps/server/src/patients/queries";
 import type { ApiResponse } from "../support/apiClient";
 import { changeDigits } from "../support/changeDigits";
 import { createCondition } from "../support/conditionRecords";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
+import { raceBehindLock } from "../support/lockRaces";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { signIn } from "../support/signIns";
@@ -34,24 +34,17 @@ async function prepareIssueRequest() {
   return () => account.request("POST", `/documents/${id}/issue`, { pin: account.pin, fingerprint });
 }
 
-async function countBlockedQueries() {
-  const { rowCount } = await server.context.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
-
 /** Queues the requests, in order, behind a held patient lock, then releases it. Returns their statuses. */
 async function raceRequests(...senders: (() => Promise<ApiResponse<unknown>>)[]) {
-  const responses: Promise<ApiResponse<unknown>>[] = [];
-  await runAsProfessional(server.context, account.id, async (tenant) => {
-    await lockPatientForDeletion(tenant, patient.id);
-    for (const sendRequest of senders) {
-      responses.push(sendRequest());
-      await expect.poll(countBlockedQueries, { timeout: 5000 }).toBe(responses.length);
-    }
-  });
-  return (await Promise.all(responses)).map(({ status }) => status);
+  const responses = await raceBehindLock(
+    server,
+    {
+      professionalId: account.id,
+      acquireLock: (tenant) => lockPatientForDeletion(tenant, patient.id),
+    },
+    senders,
+  );
+  return responses.map(({ status }) => status);
 }
 
 test("deleting a patient removes their drafts and notes", async () => {

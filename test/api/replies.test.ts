@@ -71,6 +71,22 @@ describe("a new reply", () => {
     expect(await listEntryTypes()).toEqual(["other"]);
   });
 
+  test.each(["history?q=fibrillation", "export", "fhir"])(
+    "is not in the patient's %s, and neither are its files",
+    async (path) => {
+      const body = JSON.stringify(await account.get(`/patients/${patient.id}/${path}`));
+
+      expect(body).not.toMatch(/Campos|fibrillation/);
+      for (const { id } of [reply, ...reply.files]) expect(body).not.toContain(id);
+    },
+  );
+
+  test("has no file among the patient's attachments", async () => {
+    const url = `/patients/${patient.id}/attachments/${reply.files[0].id}`;
+
+    expect((await account.request("GET", url)).status).toBe(404);
+  });
+
   test("leaves its request awaited", async () => {
     expect(await isAnswerAwaited()).toBe(true);
   });
@@ -284,7 +300,7 @@ describe("marking as entered in error", () => {
   });
 });
 
-test.each(["accept", "restore"])(
+test.each(["accept", "dismiss", "restore"])(
   "the purge deletes a reply and its files after %s",
   async (action) => {
     await updateReply(action);

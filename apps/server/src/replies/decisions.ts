@@ -21,10 +21,17 @@ const MESSAGES = {
   },
 } satisfies Record<string, Localized>;
 
-/** Every writer of a reply holds its patient's lock. */
+/** Requests hold the patient's lock. The row's own lock holds back `deleteDismissedReplies`. */
 async function lockReply(tenant: Tenant, id: string): Promise<Reply> {
   const { patientId } = await getReply(tenant, id);
   await lockPatient(tenant, patientId);
+  await tenant.db
+    .selectFrom("replies")
+    .select("id")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .execute();
   return getReply(tenant, id);
 }
 
