@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Reply } from "@rubrica/clinical/replies";
 import { addDays } from "date-fns/addDays";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { createPlainImage } from "../support/attachments";
 import { buildPdf } from "../support/files";
 import { createPatient, issueDocument } from "../support/records";
@@ -27,7 +27,30 @@ const patient = setUpPatient(account, { name: "Zuleica Prado" });
 const letter = createBeforeEach(() => issueDocument(account, patient.id, REFERRAL_BODY));
 const colleague = createBeforeEach(async () => createClient(server));
 
+const MAX_ACCOUNT_BYTES = 600 * 1024 * 1024;
 const SMALL_PDF = createFile("report.pdf", buildPdf(1000));
+
+/** The `ftyp` box that starts an iPhone's photo. */
+const HEIC_HEADER = Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic", "latin1");
+
+/** `parameters` follow the field's name in the file's Content-Disposition. */
+function submitFilePart(parameters: string, content: string) {
+  const parts = [
+    ...Object.entries(REPLY_FIELDS).map(([name, value]) => `name="${name}"\r\n\r\n${value}`),
+    `name="files"${parameters}\r\nContent-Type: application/octet-stream\r\n\r\n${content}`,
+  ].map((part) => `--boundary\r\nContent-Disposition: form-data; ${part}\r\n`);
+  const body = Buffer.from(`${parts.join("")}--boundary--\r\n`);
+  return colleague.request<string>("POST", getReplyPath(letter), body, {
+    "content-type": "multipart/form-data; boundary=boundary",
+  });
+}
+
+function submitPlainForm(fields: Record<string, string>) {
+  const content = Buffer.from(new URLSearchParams({ ...REPLY_FIELDS, ...fields }).toString());
+  return colleague.request<string>("POST", getReplyPath(letter), content, {
+    "content-type": "application/x-www-form-urlencoded",
+  });
+}
 
 function openForm(document: ClinicalDocument) {
   return colleague.request<string>("GET", getReplyPath(document));
@@ -108,15 +131,42 @@ describe("a submitted reply", () => {
 
   test("may be a plain form with the longest text", async () => {
     const text = "ç".repeat(20_000);
-    const content = Buffer.from(new URLSearchParams({ ...REPLY_FIELDS, text }).toString());
 
-    const response = await colleague.request("POST", getReplyPath(letter), content, {
-      "content-type": "application/x-www-form-urlencoded",
-    });
+    const response = await submitPlainForm({ text });
 
     expect(response.body).toContain(text);
     expect(await listReplies(account, letter.id)).toHaveLength(1);
   });
+
+  test("counts a browser's CRLF as one character", async () => {
+    const id = await createReply(account, letter, { fields: { text: "a\r\n".repeat(10_000) } });
+
+    expect((await account.get<Reply>(`/replies/${id}`)).text).toBe("a\n".repeat(10_000).trim());
+  });
+
+  test.each(['; filename=""', ""])(
+    "may have a file input that was left empty, with the parameters %j",
+    async (parameters) => {
+      expect((await submitFilePart(parameters, "")).status).toBe(200);
+      expect(await countStoredFiles()).toBe(0);
+    },
+  );
+
+  test.each([
+    ["", "#1"],
+    ['; filename=""', "#1"],
+    ['; filename="C:\\\\Scans\\\\holter.pdf"', "holter.pdf"],
+    ['; filename="Laudo; nº 1 (João) 100%"', "Laudo; nº 1 (João) 100%"],
+    ['; filename="Laudo %22final%22.pdf"', "Laudo &quot;final&quot;.pdf"],
+  ])(
+    "keeps a file with the parameters %j, and lists it as %s",
+    async (parameters, expectedName) => {
+      const { body } = await submitFilePart(parameters, "%PDF-1.4\n%%EOF");
+
+      expect(body).toContain(`>${expectedName}</dd>`);
+      expect(await countStoredFiles()).toBe(1);
+    },
+  );
 
   test("may be a file alone", async () => {
     const response = await submitReply(colleague, letter, {
@@ -183,6 +233,7 @@ describe("a refused reply keeps its text and stores nothing", () => {
       { files: [SMALL_PDF, createFile("a.docx", "PK")] },
       "“a.docx”: This file is not",
     ],
+    ["a HEIC photo", { files: [createFile("a.heic", HEIC_HEADER)] }, "“a.heic”: HEIC photos"],
     ["an empty file", { files: [createFile("a.pdf", "")] }, "“a.pdf”: This file is not"],
     ["a fourth file", { files: Array<File>(4).fill(SMALL_PDF) }, "at most 3 files"],
     [
@@ -198,6 +249,22 @@ describe("a refused reply keeps its text and stores nothing", () => {
     expect(body).toContain(`${REPLY_FIELDS.text}</textarea>`);
     expect(await listReplies(account, letter.id)).toEqual([]);
     expect(await countStoredFiles()).toBe(0);
+  });
+
+  test("with a plain form that has no name", async () => {
+    const { status, body } = await submitPlainForm({ name: "" });
+
+    expect(status).toBe(422);
+    expect(body).toContain(`${REPLY_FIELDS.text}</textarea>`);
+  });
+
+  test("with a database failure while it is stored", async () => {
+    vi.spyOn(server.context.capacity.fileChunks, "runInSlot").mockRejectedValueOnce(new Error());
+
+    const { status, body } = await submitReply(colleague, letter, { files: [SMALL_PDF] });
+
+    expect(status).toBe(500);
+    expect(body).toContain(`${REPLY_FIELDS.text}</textarea>`);
   });
 
   test("with a body that ends inside a file", async () => {
@@ -231,6 +298,15 @@ describe("a refusal", () => {
     });
 
     expect(body).toContain("Use at most 20,000 characters.");
+  });
+
+  test("before the body is read says that reloading sends the reply again", async () => {
+    vi.spyOn(server.context.capacity.replyForms, "acquireSlot").mockRejectedValueOnce(new Error());
+
+    const { status, body } = await submitReply(colleague, letter);
+
+    expect(status).toBe(500);
+    expect(body).toContain("reload this page and agree to send the form again");
   });
 
   test("says that files must be chosen again", async () => {
@@ -288,6 +364,45 @@ describe("limits", () => {
     expect(await countStoredFiles()).toBe(6);
     expect((await submitReply(colleague, letter)).status).toBe(200);
   });
+
+  test("an address makes 60 requests a minute", async () => {
+    for (let index = 0; index < 59; index += 1) await openForm(letter);
+
+    expect([(await openForm(letter)).status, (await openForm(letter)).status]).toEqual([200, 429]);
+  });
+
+  /** Returns the id of a reply to another letter, whose file counts as `byteCount`. */
+  async function createReplyOfSize(byteCount: number): Promise<string> {
+    const otherLetter = await issueDocument(account, patient.id, REFERRAL_BODY);
+    const id = await createReply(account, otherLetter, { files: [SMALL_PDF] });
+    const sql = "UPDATE reply_files SET byte_count = $1 WHERE reply_id = $2";
+    await server.context.pool.query(sql, [byteCount, id]);
+    return id;
+  }
+
+  test.each([
+    [1000, 200],
+    [999, 429],
+  ])(
+    "with %i of an account's 600 MB free, a file of 1,000 bytes gets a %i",
+    async (freeByteCount, status) => {
+      await createReplyOfSize(MAX_ACCOUNT_BYTES - freeByteCount);
+
+      expect((await submitReply(colleague, letter, { files: [SMALL_PDF] })).status).toBe(status);
+    },
+  );
+
+  test.each([
+    ["accept", 200],
+    ["dismiss", 429],
+  ])(
+    "after %s of the files that fill an account's limit, a file gets a %i",
+    async (action, status) => {
+      await account.post(`/replies/${await createReplyOfSize(MAX_ACCOUNT_BYTES)}/${action}`);
+
+      expect((await submitReply(colleague, letter, { files: [SMALL_PDF] })).status).toBe(status);
+    },
+  );
 });
 
 describe("closing", () => {

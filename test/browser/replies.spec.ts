@@ -174,6 +174,23 @@ test("a browser that is still sending a file of 30 MB gets its text back", async
   await expect(page.getByLabel("Your reply")).toHaveValue(REPLY_FIELDS.text);
 });
 
+test("reloading sends the text of a reply that was refused unread", async ({ page, account }) => {
+  const letter = await issueDocument(account, (await createPatient(account)).id, REFERRAL_BODY);
+  await page.goto(getReplyPath(letter));
+  await fillReplyForm(page);
+  for (let index = 0; index < 60; index += 1) await page.request.get(getReplyPath(letter));
+  await pressButton(page, "Send reply");
+  await expect(page.getByText(/reload this page/)).toBeVisible();
+  await expectAccessible(page);
+
+  // Another address stands in for the minute's wait.
+  await page.context().setExtraHTTPHeaders({ "x-forwarded-for": generateClientAddress() });
+  await page.reload();
+
+  const [{ id }] = await listReplies(account, letter.id);
+  expect(await account.get(`/replies/${id}`)).toMatchObject({ text: REPLY_FIELDS.text });
+});
+
 test("every page of the reply form passes axe, and fits 320 points", async ({ page, account }) => {
   const letter = await issueDocument(account, (await createPatient(account)).id, CONSULTATION_BODY);
   await page.setViewportSize({ width: 320, height: 640 });

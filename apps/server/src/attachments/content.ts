@@ -12,6 +12,8 @@ const THUMBNAIL_SIDE_PIXELS = 320;
 /** `\s` matches a byte order mark too. */
 const PADDED_PDF_HEADER = /^\s*%PDF-/;
 
+const HEIC_SIGNATURE = /^ftyp(heic|heix|mif1)$/;
+
 /** A PDF is stored as it was uploaded, because any change would break its digital signature. */
 export type AttachmentContent =
   { mediaType: "application/pdf" } | { mediaType: "image/jpeg"; photo: Buffer; thumbnail: Buffer };
@@ -48,6 +50,14 @@ export async function prepareContent(
     return convertImageUpload(context, upload, MAX_PHOTO_SIDE_PIXELS, encodePhoto);
   if (isCompletePdf(upload) || (await isPaddedPdf(context, upload)))
     return { mediaType: "application/pdf" };
+  if (HEIC_SIGNATURE.test(upload.firstBytes.toString("latin1", 4, 12))) {
+    throw createValidationError({
+      body: {
+        en: "HEIC photos cannot be read. Send it as a JPEG, or send a screenshot of it.",
+        "pt-BR": "Fotos HEIC não podem ser lidas. Envie-a como JPEG ou envie uma captura de tela.",
+      },
+    });
+  }
   throw createValidationError({
     body: {
       en: "This file is not a JPEG, PNG or WebP image, or a complete PDF.",

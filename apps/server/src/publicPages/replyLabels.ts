@@ -33,8 +33,8 @@ const ENGLISH_LABELS = {
     "Unless you already have its receipt, this was not received. You can copy or print it.",
   unknownTitle: "This address does not work",
   unknownMessage: "Scan the QR code on the letter again, or check each character of its address.",
-  busyTitle: "Too many requests",
-  busyMessage: "Nothing was sent. Wait a minute, then reload this page.",
+  retryMessage:
+    "The server cannot take it now. Do not close this page or go back. Wait a minute, then reload this page and agree to send the form again: your text goes with it.",
 };
 
 export const REPLY_LABELS: Localized<typeof ENGLISH_LABELS> = {
@@ -71,7 +71,7 @@ export const REPLY_LABELS: Localized<typeof ENGLISH_LABELS> = {
       "Se você não tem o comprovante, este texto não foi recebido. Você pode copiá-lo ou imprimi-lo.",
     unknownTitle: "Este endereço não funciona",
     unknownMessage: "Leia de novo o código QR da carta ou confira cada caractere do endereço.",
-    busyTitle: "Muitas solicitações",
-    busyMessage: "Nada foi enviado. Aguarde um minuto e recarregue esta página.",
+    retryMessage:
+      "O servidor não pode recebê-la agora. Não feche esta página nem volte. Aguarde um minuto, recarregue a página e confirme o reenvio do formulário: seu texto vai junto.",
   },
 };

@@ -112,7 +112,8 @@ export function buildUnknownLetterPage(language: Language): PublicPage {
   return buildReplyPage({ statusCode: 404, language, title }, <p>{unknownMessage}</p>);
 }
 
-export function buildBusyPage(language: Language): PublicPage {
-  const { busyTitle: title, busyMessage } = REPLY_LABELS[language];
-  return buildReplyPage({ statusCode: 429, language, title }, <p>{busyMessage}</p>);
+/** For a submission whose body was not read, so that only the sender's browser holds the text. */
+export function buildRetryPage(statusCode: number, language: Language): PublicPage {
+  const { notSent: title, retryMessage } = REPLY_LABELS[language];
+  return buildReplyPage({ statusCode, language, title, tone: "danger" }, <p>{retryMessage}</p>);
 }

@@ -19,9 +19,9 @@ import type { PublicPage } from "./cardPage";
 import { findKeyedDocument, type KeyedDocument } from "./keyedDocument";
 import { buildReplyFormPage, type Refusal } from "./replyFormPage";
 import {
-  buildBusyPage,
   buildClosedFormPage,
   buildReceiptPage,
+  buildRetryPage,
   buildUnknownLetterPage,
 } from "./replyPages";
 import {
@@ -59,10 +59,14 @@ const plainFormSchema = z
 
 type AddressedLetter = { document: KeyedDocument; letter: OpenLetter | null };
 
+function logUnhandledError(error: unknown, request: FastifyRequest): void {
+  request.log.error({ error: describeErrorForLog(error) }, "Unhandled reply error");
+}
+
 function toRefusal(error: unknown, request: FastifyRequest, submission: Submission): Refusal {
   const { values, hasFiles } = submission;
   if (!(error instanceof ApiError)) {
-    request.log.error({ error: describeErrorForLog(error) }, "Unhandled reply error");
+    logUnhandledError(error, request);
     return { statusCode: 500, values, hasFiles, message: MESSAGES.serverError };
   }
   const { fields, message } = error.body;
@@ -89,8 +93,11 @@ export const replyFormRoutes: Routes = async (app, { context }) => {
   app.decorateRequest("addressedLetter", null);
   app.setErrorHandler((error: FastifyError, request, reply) => {
     discardBody(request);
-    if (error.statusCode !== 429) return sendErrorPage(error, request, reply);
-    return sendPage(reply, buildBusyPage(getRequestLanguage(request)));
+    const { statusCode = 500 } = error;
+    const canResend = request.method === "POST" && (statusCode === 429 || statusCode >= 500);
+    if (!canResend) return sendErrorPage(error, request, reply);
+    if (statusCode >= 500) logUnhandledError(error, request);
+    return sendPage(reply, buildRetryPage(statusCode, getRequestLanguage(request)));
   });
 
   // Runs before the body is read, so that only the holder of a letter can make the server buffer one.

@@ -24,5 +24,6 @@ input[type="file"] { padding: 3px; border-color: var(--border); font-size: 0.9em
 .problem a { display: block; color: var(--danger); text-align: left; }
 dd { white-space: pre-wrap; unicode-bidi: plaintext; }
 dd.prose { font-weight: 400; }
-@media print { .card { padding: 0; border: 0; } }
+@page { margin: 18mm; }
+@media print { main { max-width: none; } .card { padding: 0; border: 0; } .notice { border: 1px solid; } }
 `;

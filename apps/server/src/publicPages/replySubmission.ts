@@ -6,7 +6,7 @@ import { prepareContent } from "../attachments/content";
 import type { ReceivedFile } from "../attachments/storeAttachment";
 import { ApiError, createValidationError } from "../common/errors";
 import type { ServerContext } from "../context";
-import { storeUpload, type Upload } from "../files/uploads";
+import { discardUpload, storeUpload, type Upload } from "../files/uploads";
 import { discardBody } from "../http/errorHandler";
 
 /** The longest valid text, percent-encoded, with room for its answers. */
@@ -44,6 +44,11 @@ export type Submission = { values: ReplyFormValues; hasFiles: boolean; uploads: 
 
 type FileHandler = (part: MultipartFile) => Promise<void>;
 
+/** A browser escapes a double quote in a file's name. */
+function formatFileName(submittedName: string): string {
+  return submittedName.replaceAll("%22", '"').slice(0, MAX_FILE_NAME_LENGTH);
+}
+
 function createFileError(fileName: string, message: Localized): ApiError {
   return createValidationError({
     files: createLocalized((language) => `“${fileName}”: ${message[language]}`),
@@ -67,14 +72,13 @@ async function readParts(
   for await (const part of generateParts(request)) {
     if (part.type === "field") {
       submission.values[part.fieldname] = String(part.value);
-    } else if (part.filename === "") {
-      // A browser sends such a part for each file input that was left empty.
-      part.file.resume();
-    } else {
-      submission.hasFiles = true;
-      if (!handleFile) return;
-      await handleFile(part);
+      continue;
     }
+    // A browser sends a part with no file name for each file input that was left empty.
+    if (part.filename) submission.hasFiles = true;
+    if (handleFile) await handleFile(part);
+    else if (part.filename) return;
+    else part.file.resume();
   }
 }
 
@@ -114,14 +118,17 @@ export async function readSubmission(
   submission: Submission,
 ): Promise<void> {
   async function storeFile({ file, filename }: MultipartFile): Promise<void> {
-    if (submission.uploads.length === MAX_REPLY_FILE_COUNT)
-      throw createValidationError({ files: MESSAGES.tooManyFiles });
-    const fileName = (filename ?? "").slice(0, MAX_FILE_NAME_LENGTH);
+    const fileName = filename ? formatFileName(filename) : `#${submission.uploads.length + 1}`;
     const upload = await storeUpload(context, professionalId, file).catch((error: unknown) => {
       const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
       throw isTooLarge ? createFileError(fileName, MESSAGES.largeFile) : error;
     });
+    const isEmptyInput = !filename && upload.byteCount === 0;
+    if (isEmptyInput) return discardUpload(context, upload);
+
     submission.uploads.push({ ...upload, fileName });
+    if (submission.uploads.length > MAX_REPLY_FILE_COUNT)
+      throw createValidationError({ files: MESSAGES.tooManyFiles });
   }
 
   if (request.isMultipart()) await readMultipartBody(request, submission, storeFile);

@@ -18,9 +18,9 @@ const MESSAGES = {
     "pt-BR": `Esta carta já tem ${MAX_LETTER_REPLY_COUNT} respostas, que é o limite. Fale com a clínica ou entregue sua resposta ao paciente em papel.`,
   },
   fileSpace: {
-    en: "The clinic cannot receive more files until it reads those that are waiting. Send your reply without files, and give them to the patient.",
+    en: "The clinic cannot receive more files for now. Send your reply without files, and give them to the patient.",
     "pt-BR":
-      "A clínica só pode receber mais arquivos depois de ler os que estão aguardando. Envie sua resposta sem arquivos e entregue-os ao paciente.",
+      "A clínica não pode receber mais arquivos no momento. Envie sua resposta sem arquivos e entregue-os ao paciente.",
   },
 } satisfies Record<string, Localized>;
 
