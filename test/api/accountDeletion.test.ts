@@ -129,6 +129,7 @@ async function createPopulatedAccount() {
     phone: "(11) 98765-4321",
     email: `${MARKER}@example.test`,
     notes: MARKER,
+    socialName: MARKER,
     guardianName: MARKER,
     guardianRelationship: MARKER,
   });

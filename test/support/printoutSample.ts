@@ -63,7 +63,11 @@ export const SAMPLE_PRINTOUT: Printout = {
   language: "pt-BR",
   letterhead: { name: "Clínica Aurora", line: "Rua das Flores, 10", logoUrl: null },
   title: "Orientações",
-  patient: { name: "Ana Teste", details: [{ label: "Idade", value: "37 anos" }] },
+  patient: {
+    name: "Ana Teste",
+    civilName: "André Teste",
+    details: [{ label: "Idade", value: "37 anos" }],
+  },
   blocks: Object.values(BLOCK_SAMPLES).map(({ block }) => block),
   issuer: {
     name: "Marta Lima",
@@ -96,6 +100,8 @@ const EXPECTED_TEXTS = [
   "Ana Teste",
   "Idade",
   "37 anos",
+  "Nome civil",
+  "André Teste",
   ...Object.values(signedSamples).flatMap(({ texts }) => texts),
   "Marta Lima",
   "Endodontia",

@@ -122,7 +122,8 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
 export async function seedTaperPatient(account: SampleAccount): Promise<void> {
   const date = account.setDay(6);
   const patient = await addSamplePatient(account, {
-    name: "Renata Quintela Lobo",
+    name: "Renato Quintela Lobo",
+    socialName: "Renata Quintela Lobo",
     birthDate: "1981-11-23",
     sex: "female",
     email: "renata.lobo@example.invalid",

@@ -45,6 +45,15 @@ function expectDetails(markedText: string, detailSource = source): void {
 
 describe("names", () => {
   test.each([
+    ["Bruno Prado", "«fullName:Bruno Prado» came."],
+    ["Bruno Prado", "«fullName:Zélia da Conceição Lima Dias» came."],
+    ["Bruno", "«namePart:Bruno» came."],
+    ["Zélia da Conceição", "«fullName:Zélia da Conceição Lima Dias» came."],
+  ])("with the social name %s: %s", (socialName, markedText) => {
+    expectDetails(markedText, withPatient({ socialName }));
+  });
+
+  test.each([
     "«fullName:ZELIA DA CONCEICAO  LIMA DIAS» came.",
     "«namePart:Zélia Dias» came. «namePart:Zélia»’s pain is better.",
     "🦷 Sra. «namePart:Dias», por 7 dias",

@@ -9,6 +9,18 @@ const BASE = {
   notes: "Asthma",
 };
 
+test("a social name that another device recorded is not overwritten", () => {
+  const base = { ...BASE, socialName: null };
+
+  const result = rebaseChanges(
+    base,
+    { ...base, socialName: "Téo" },
+    { ...base, socialName: "Rui" },
+  );
+
+  expect(result.keptFieldNames).toEqual(["socialName"]);
+});
+
 test("a stale edit sends only the fields that it changed", () => {
   const { changes } = rebaseChanges(
     BASE,
