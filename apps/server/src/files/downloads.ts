@@ -8,7 +8,7 @@ type FileLocation = Omit<StoredFile, "mediaType">;
 
 export type Download = StoredFile & { fileName: string };
 
-async function* generateChunks(
+export async function* generateChunks(
   context: ServerContext,
   { professionalId, id, byteCount }: FileLocation,
 ): AsyncGenerator<Buffer> {

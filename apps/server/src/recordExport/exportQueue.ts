@@ -10,10 +10,11 @@ export type ExportSession = Pick<FastifyRequest, "runAsTenant">;
 export async function startExport(
   { capacity }: ServerContext,
   reply: FastifyReply,
+  timeoutMs = EXPORT_TIMEOUT_MS,
 ): Promise<ExportSession> {
   const { request } = reply;
   const key = await request.getProfessionalId();
-  await holdSlot(reply, { limit: capacity.exportDownloads, key, timeoutMs: EXPORT_TIMEOUT_MS });
+  await holdSlot(reply, { limit: capacity.exportDownloads, key, timeoutMs });
   return {
     runAsTenant: (work) =>
       capacity.exportTransactions.runInSlot(key, () => request.runAsTenant(work)),

@@ -6,13 +6,13 @@ import {
   type Printout,
 } from "@rubrica/clinical/printouts";
 import { EXPORT_WORDING, type ExportedEntry } from "@rubrica/clinical/recordExport";
-import type { VNode } from "preact";
+import type { ComponentChildren, VNode } from "preact";
 import { BlockSection } from "../print/BlockSection";
 import { renderHtmlPage } from "../print/htmlPage";
 import { PrintoutHeader } from "../print/PrintoutHeader";
 import { createPrintoutStylesheet } from "../print/stylesheets";
 
-const TIMELINE_STYLESHEET = `
+export const TIMELINE_STYLESHEET = `
 .timeline-title { margin-top: 1.1em; color: var(--primary); font-size: 1em; break-after: avoid; }
 .entry { margin-top: 1.3em; }
 .timeline-title + .entry { margin-top: 0.5em; }
@@ -33,7 +33,9 @@ const TIMELINE_STYLESHEET = `
 /** `logo` is a data URI. */
 type HistoryPage = { printout: Printout; entries: ExportedEntry[]; logo: string | null };
 
-function EntrySection({ entry, copyMark }: { entry: ExportedEntry; copyMark: string }): VNode {
+type EntrySectionProps = { entry: ExportedEntry; copyMark: string; children?: ComponentChildren };
+
+export function EntrySection({ entry, copyMark, children }: EntrySectionProps): VNode {
   return (
     <section class={entry.isRecordCopy ? "entry record-copy" : "entry"}>
       <div class="entry-heading">
@@ -46,6 +48,7 @@ function EntrySection({ entry, copyMark }: { entry: ExportedEntry; copyMark: str
       {entry.blocks.map((block) => (
         <BlockSection block={block} />
       ))}
+      {children}
     </section>
   );
 }

@@ -80,7 +80,8 @@ export async function getHistoryPdfSource(
   ]);
   const language = options.language ?? professional.documentLanguage;
   const entries = await listExportedEntries(tenant, patientId, options, language);
-  const printout = buildHistoryPrintout({ medicines, conditions, seriesList, entries }, options, {
+  const hasFiles = entries.some(({ section }) => section === "files");
+  const printout = buildHistoryPrintout({ medicines, conditions, seriesList, hasFiles }, options, {
     patient,
     professional: { ...professional, documentLanguage: language },
     today: tenant.today,

@@ -21,7 +21,7 @@ export const ATTACHMENT_TYPE_LABELS: Record<AttachmentMediaType, Localized> = {
   "application/pdf": { en: "PDF", "pt-BR": "PDF" },
 };
 
-const FILE_EXTENSIONS: Record<AttachmentMediaType, string> = {
+export const FILE_EXTENSIONS: Record<AttachmentMediaType, string> = {
   "image/jpeg": "jpg",
   "application/pdf": "pdf",
 };

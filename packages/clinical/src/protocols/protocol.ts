@@ -103,7 +103,7 @@ export function listProtocolBodies(protocol: ProtocolFields): DocumentBody[] {
 /** `templates` are those that `protocol.templateIds` name. */
 export function listProtocolValues(
   protocol: ProtocolFields,
-  templates: TemplateChoice[],
+  templates: Pick<TemplateChoice, "name">[],
   language: Language,
 ): ComparedValue[] {
   const templateNames = templates.map((template) => template.name).join("\n");

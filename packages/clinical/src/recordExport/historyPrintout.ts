@@ -34,7 +34,6 @@ import {
   type PrintoutBlock,
   type PrintoutContext,
 } from "../printouts";
-import type { ExportedEntry } from "./exportedEntries";
 import { EXPORT_SECTIONS, type ExportOptions, type ExportSection } from "./exportOptions";
 import { EXPORT_WORDING } from "./exportWording";
 
@@ -43,7 +42,8 @@ type ExportedRecord = {
   /** With the private ones. Empty, like `seriesList`, when its section is not chosen. */
   conditions: Condition[];
   seriesList: MeasurementSeries[];
-  entries: ExportedEntry[];
+  /** True when the timeline lists a file. */
+  hasFiles: boolean;
 };
 
 function formatExportPeriod(options: ExportOptions, language: Language): string {
@@ -158,7 +158,7 @@ function buildResultBlocks(
 
 /** What the export prints above its timeline. */
 export function buildHistoryPrintout(
-  { medicines, conditions, seriesList, entries }: ExportedRecord,
+  { medicines, conditions, seriesList, hasFiles }: ExportedRecord,
   options: ExportOptions,
   context: PrintoutContext,
 ): Printout {
@@ -173,7 +173,7 @@ export function buildHistoryPrintout(
   const isEmptySection: Partial<Record<ExportSection, boolean>> = {
     conditions: statedConditions.length === 0,
     results: resultBlocks.length === 0,
-    files: !entries.some(({ section }) => section === "files"),
+    files: !hasFiles,
   };
   const sections = options.sections.filter((section) => !isEmptySection[section]);
 

@@ -1,3 +1,4 @@
+export * from "./archiveContents";
 export * from "./exportedEntries";
 export * from "./exportOptions";
 export * from "./exportWording";
