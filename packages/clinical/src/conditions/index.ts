@@ -5,5 +5,6 @@ export * from "./duplicates";
 export * from "./icdCodes";
 export * from "./mergeEdits";
 export * from "./partialDates";
+export * from "./sensitivity";
 export * from "./suggestConditions";
 export * from "./wording";

@@ -18,7 +18,7 @@ const FILLER_WORDS = ["de", "of", "em", "in", "desde", "since"];
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, "0"));
 
 /** The number of the month whose name, in either language, starts with `word`. */
-function findMonthNumber(word: string): string | undefined {
+export function findMonthNumber(word: string): string | undefined {
   if (word.length < MIN_MONTH_NAME_LENGTH) return undefined;
   return MONTH_NUMBERS.find((month) =>
     languageSchema.options.some((language) =>

@@ -13,12 +13,15 @@ export const importFieldSchema = z.enum([
   "taxId",
   "email",
   "phone",
+  "phoneAreaCode",
   "guardianName",
   "guardianRelationship",
   "allergies",
   "conditions",
   "privateConditions",
   "notes",
+  "archived",
+  "deathDate",
 ]);
 export type ImportField = z.infer<typeof importFieldSchema>;
 
@@ -34,12 +37,15 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, Localized> = {
   taxId: { en: "Tax ID", "pt-BR": "CPF" },
   email: { en: "E-mail", "pt-BR": "E-mail" },
   phone: { en: "Phone", "pt-BR": "Telefone" },
+  phoneAreaCode: { en: "Area code", "pt-BR": "DDD" },
   guardianName: { en: "Guardian", "pt-BR": "Responsável" },
   guardianRelationship: { en: "Guardian's relationship", "pt-BR": "Parentesco do responsável" },
   allergies: { en: "Allergies", "pt-BR": "Alergias" },
   conditions: { en: "Conditions", "pt-BR": "Condições" },
-  privateConditions: { en: "Private conditions", "pt-BR": "Condições privadas" },
+  privateConditions: { en: "Private conditions", "pt-BR": "Condições sigilosas" },
   notes: { en: "Notes", "pt-BR": "Observações" },
+  archived: { en: "Archived", "pt-BR": "Arquivado" },
+  deathDate: { en: "Date of death", "pt-BR": "Data do óbito" },
 };
 
 /** The fields that several columns can fill. Any other field takes one column. */

@@ -36,6 +36,7 @@ export type SheetOptions = {
 export type SheetPatient = Pick<
   PatientFields,
   | "name"
+  | "socialName"
   | "birthDate"
   | "sex"
   | "taxId"
@@ -46,7 +47,12 @@ export type SheetPatient = Pick<
   | "allergies"
   | "noKnownAllergies"
   | "notes"
-> & { socialName: string | null; conditions: ConditionFields[] };
+  | "archived"
+> & {
+  /** With one, `archived` is true. */
+  deathDate: CalendarDate | null;
+  conditions: ConditionFields[];
+};
 
 /** `rowNumber` is the one that a spreadsheet shows. A warning names a value that was left out. */
 export type ValidSheetRow = { rowNumber: number; patient: SheetPatient; warnings: Localized[] };
@@ -67,6 +73,8 @@ export type SheetQuestion =
 export type PatientSheet = {
   /** Those with a heading or a value. */
   columns: SheetColumn[];
+  /** About the whole file, such as a worksheet that was not read. */
+  notices: Localized[];
   question: SheetQuestion | null;
   /** Empty while there is a `question`. */
   rows: SheetRow[];

@@ -11,7 +11,7 @@ function computeCheckDigit(digits: string): number {
   return ((sum * 10) % 11) % 10;
 }
 
-function hasCpfCheckDigits(digits: string): boolean {
+export function hasCpfCheckDigits(digits: string): boolean {
   return [9, 10].every(
     (index) => computeCheckDigit(digits.slice(0, index)) === Number(digits[index]),
   );

@@ -1,0 +1,114 @@
+import type { Readable } from "node:stream";
+import { formatNumber } from "@rubrica/clinical/common";
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
+import {
+  createTooMuchContentError,
+  createUnsupportedFileError,
+  HEADER_SEARCH_ROW_COUNT,
+  SheetRefusalError,
+} from "@rubrica/clinical/patientSheets";
+import yauzl from "yauzl";
+import yazl from "yazl";
+
+const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
+const MAX_ENTRY_COUNT = 2000;
+/** The parser allocates every cell up to each sheet's last row and column, however few hold a value. */
+const MAX_GRID_CELL_COUNT =
+  (MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) * MAX_IMPORT_COLUMN_COUNT;
+/** In cells. A sheet may format its last row, number 1,048,576. */
+const EMPTY_ROW_COST = 3;
+const MAX_TAG_LENGTH = 1024 * 1024;
+
+const WORKBOOK_PART = "xl/workbook.xml";
+/** Leaves out images, charts, pivot caches and the like, which may be large. */
+const NEEDED_PART = /^xl\/(?:_rels\/workbook\.xml\.rels|(?:worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
+
+const ROW_TAG = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["'](\d+)/g;
+// A cell with only a style closes its own tag.
+const VALUE_CELL_TAG = /<(?:\w+:)?c\s(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)[^<>]*(?<!\/)>/g;
+// The parser reads an error cell as empty, and an ISO date cell in the server's time zone.
+const ERROR_OR_DATE_TYPE = /(<(?:\w+:)?c\s(?:[^<>]*?\s)?t=["'])[ed](?=["'])/g;
+
+type Extent = { lastTagRow: number; lastRow: number; lastColumn: number };
+
+function toColumnNumber(letters: string): number {
+  let columnNumber = 0;
+  for (const letter of letters) columnNumber = columnNumber * 26 + Number.parseInt(letter, 36) - 9;
+  return columnNumber;
+}
+
+function growExtent(extent: Extent, xml: string): void {
+  for (const [, row] of xml.matchAll(ROW_TAG)) {
+    extent.lastTagRow = Math.max(extent.lastTagRow, Number(row));
+  }
+  for (const [, letters = "", row] of xml.matchAll(VALUE_CELL_TAG)) {
+    extent.lastRow = Math.max(extent.lastRow, Number(row));
+    extent.lastColumn = Math.max(extent.lastColumn, toColumnNumber(letters));
+  }
+}
+
+function createExtentError({ lastTagRow, lastRow, lastColumn }: Extent): SheetRefusalError {
+  const rowCount = Math.max(lastTagRow, lastRow);
+  return new SheetRefusalError("too_large", {
+    en: `A sheet in this file reaches row ${formatNumber(rowCount, "en")} and column ${formatNumber(lastColumn, "en")}. Copy up to ${formatNumber(MAX_IMPORT_ROW_COUNT, "en")} patients into a new file.`,
+    "pt-BR": `Uma aba deste arquivo vai até a linha ${formatNumber(rowCount, "pt-BR")} e a coluna ${formatNumber(lastColumn, "pt-BR")}. Copie até ${formatNumber(MAX_IMPORT_ROW_COUNT, "pt-BR")} pacientes para um novo arquivo.`,
+  });
+}
+
+/** One character a byte, in pieces that never end inside a tag. */
+async function* readXmlPieces(stream: Readable): AsyncGenerator<string> {
+  let openTag = "";
+  for await (const chunk of stream) {
+    const xml = openTag + (chunk as Buffer).toString("latin1");
+    const tagStart = xml.lastIndexOf("<");
+    const end = tagStart > xml.lastIndexOf(">") ? tagStart : xml.length;
+    openTag = xml.slice(end);
+    if (openTag.length > MAX_TAG_LENGTH) throw createTooMuchContentError();
+    yield xml.slice(0, end);
+  }
+  yield openTag;
+}
+
+async function readPart(stream: Readable): Promise<{ content: Buffer; extent: Extent }> {
+  const extent = { lastTagRow: 0, lastRow: 0, lastColumn: 0 };
+  const chunks: Buffer[] = [];
+  for await (const xml of readXmlPieces(stream)) {
+    growExtent(extent, xml);
+    chunks.push(Buffer.from(xml.replace(ERROR_OR_DATE_TYPE, "$1str"), "latin1"));
+  }
+  return { content: Buffer.concat(chunks), extent };
+}
+
+async function listNeededEntries(zipFile: yauzl.ZipFile): Promise<yauzl.Entry[]> {
+  if (zipFile.entryCount > MAX_ENTRY_COUNT) throw createTooMuchContentError();
+  const entries: yauzl.Entry[] = [];
+  for await (const entry of zipFile.eachEntry()) {
+    if (NEEDED_PART.test(entry.fileName)) entries.push(entry);
+  }
+  if (!entries.some(({ fileName }) => fileName === WORKBOOK_PART))
+    throw createUnsupportedFileError();
+  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  if (unpackedBytes > MAX_UNPACKED_BYTES) throw createTooMuchContentError();
+  return entries;
+}
+
+/**
+ * A new archive of the parts that hold cells. The XLSX parser has no limits of its own, so it gets
+ * only what was measured here. yauzl fails an entry that is larger than it declares.
+ */
+export async function readWorkbookParts(bytes: Buffer): Promise<Readable> {
+  const zipFile = await yauzl.fromBufferPromise(bytes);
+  const archive = new yazl.ZipFile();
+  let gridCellCount = 0;
+  for (const entry of await listNeededEntries(zipFile)) {
+    const { content, extent } = await readPart(await zipFile.openReadStreamPromise(entry));
+    gridCellCount += Math.max(
+      extent.lastRow * extent.lastColumn,
+      extent.lastTagRow * EMPTY_ROW_COST,
+    );
+    if (gridCellCount > MAX_GRID_CELL_COUNT) throw createExtentError(extent);
+    archive.addBuffer(content, entry.fileName, { compressionLevel: 1 });
+  }
+  archive.end();
+  return archive.outputStream as Readable;
+}

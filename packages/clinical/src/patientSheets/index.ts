@@ -1,0 +1,11 @@
+export type { Cell } from "./cells";
+export * from "./checkWorksheets";
+export { hasMisreadCodePage } from "./encodingDamage";
+export { countHeadings } from "./headings";
+export * from "./refusals";
+export {
+  HEADER_SEARCH_ROW_COUNT,
+  toWorksheetRow,
+  type Worksheet,
+  type WorksheetRow,
+} from "./table";
