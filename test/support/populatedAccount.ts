@@ -12,6 +12,7 @@ import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
 import { recordValues } from "./measurementRecords";
+import { getLatestMergeId, mergePatients } from "./patientMerges";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -27,6 +28,7 @@ import type { TestServer } from "./testServer";
 
 const CLIENT_ID_NAMES = [
   "patient",
+  "otherPatient",
   "draft",
   "document",
   "referral",
@@ -49,6 +51,8 @@ type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
 export type RecordIds = ClientIds & {
   course: string;
   renewal: string;
+  /** A merge into `otherPatient`. */
+  merge: string;
   image: string;
   challenge: string;
   session: string;
@@ -144,6 +148,10 @@ export async function createPopulatedAccount(
     courseId: stoppedItem!.id,
   });
 
+  await createPatient(account, { id: ids.otherPatient, name: `${marker} Lima` });
+  const duplicate = await createPatient(account, { name: `${marker} de Lima` });
+  await mergePatients(account, ids.otherPatient, duplicate.id);
+
   const image = await uploadLogo(account);
   const { challengeId } = await account.post<{ challengeId: string }>("/me/pin-recovery", {
     password: account.password,
@@ -155,6 +163,7 @@ export async function createPopulatedAccount(
       ...ids,
       course: currentItem!.id,
       renewal: dueItem!.id,
+      merge: await getLatestMergeId(account, ids.otherPatient),
       image,
       challenge: challengeId,
       session,

@@ -40,6 +40,21 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   }),
   "GET /patients/{id}/deletion": (ids) => ({ url: `/patients/${ids.patient}/deletion` }),
   "DELETE /patients/{id}": (ids) => ({ url: `/patients/${ids.patient}` }),
+  "GET /patients/{id}/merge": (ids) => ({
+    url: `/patients/${ids.patient}/merge?duplicateId=${ids.otherPatient}`,
+  }),
+  "POST /patients/{id}/merge": (ids, pin) => ({
+    url: `/patients/${ids.patient}/merge`,
+    body: { pin, duplicateId: ids.otherPatient },
+  }),
+  "GET /patients/{id}/merges": (ids) => ({ url: `/patients/${ids.patient}/merges` }),
+  "GET /patients/{id}/merges/{mergeId}/undo": (ids) => ({
+    url: `/patients/${ids.otherPatient}/merges/${ids.merge}/undo`,
+  }),
+  "POST /patients/{id}/merges/{mergeId}/undo": (ids, pin) => ({
+    url: `/patients/${ids.otherPatient}/merges/${ids.merge}/undo`,
+    body: { pin },
+  }),
   "GET /patients/{id}/history": (ids) => ({ url: `/patients/${ids.patient}/history` }),
   "GET /patients/{id}/export": (ids) => ({ url: `/patients/${ids.patient}/export` }),
   "GET /patients/{id}/fhir": (ids) => ({ url: `/patients/${ids.patient}/fhir` }),
@@ -268,6 +283,7 @@ export const ROUTES_WITHOUT_IDS = [
   "POST /patients",
   "GET /patients/matches",
   "GET /patients/deleted",
+  "GET /patients/merged",
   "GET /templates",
   "POST /templates",
   "GET /protocols",

@@ -32,6 +32,7 @@ import { systemRoutes } from "./http/systemRoutes";
 import { measurementRoutes } from "./measurements/routes";
 import { medicineRoutes } from "./medicines/routes";
 import { refreshStalePatients } from "./medicines/stalePatients";
+import { patientMergeRoutes } from "./patientMerge/routes";
 import { patientRoutes } from "./patients/routes";
 import { printRoutes } from "./print/routes";
 import { protocolRoutes } from "./protocols/routes";
@@ -50,6 +51,7 @@ const SIGNED_IN_ROUTES = [
   sessionRoutes,
   accountRoutes,
   patientRoutes,
+  patientMergeRoutes,
   conditionRoutes,
   measurementRoutes,
   attachmentRoutes,

@@ -13,7 +13,11 @@ import {
   withdrawAttachment,
   type AttachmentKey,
 } from "./queries";
-import { storeAttachment, validateAttachmentRequest } from "./storeAttachment";
+import {
+  storeAttachment,
+  validateAttachmentRequest,
+  type AttachmentRequest,
+} from "./storeAttachment";
 
 const ATTACHMENT_URL = "/patients/:id/attachments/:attachmentId";
 
@@ -42,12 +46,15 @@ export const attachmentRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const attachment = { ...toAttachmentKey(request.params), ...request.query };
-      await request.runAsTenant((tenant) => validateAttachmentRequest(tenant, attachment));
+      const getAttachment = (): AttachmentRequest => ({
+        ...toAttachmentKey(request.params),
+        ...request.query,
+      });
+      await request.runAsTenant((tenant) => validateAttachmentRequest(tenant, getAttachment()));
       return receiveUpload(context, reply, async (upload) => {
         const content = await prepareContent(context, upload);
         return request.runAsTenant((tenant) =>
-          storeAttachment(tenant, attachment, { upload, content }, fileAllowanceMegabytes),
+          storeAttachment(tenant, getAttachment(), { upload, content }, fileAllowanceMegabytes),
         );
       });
     },
@@ -65,16 +72,17 @@ export const attachmentRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const key = toAttachmentKey(request.params);
       if (request.query.size === "thumbnail") {
         // One chunk, sent without a transfer slot, so that a screen of them delays no upload.
         const { mediaType, content } = await request.runAsTenant((tenant) =>
-          getThumbnail(tenant, key),
+          getThumbnail(tenant, toAttachmentKey(request.params)),
         );
         return reply.type(mediaType).send(content);
       }
 
-      const download = await request.runAsTenant((tenant) => getAttachmentDownload(tenant, key));
+      const download = await request.runAsTenant((tenant) =>
+        getAttachmentDownload(tenant, toAttachmentKey(request.params)),
+      );
       await holdTransferSlot(context, reply, download.professionalId);
       return sendDownload(context, reply, download);
     },
@@ -90,8 +98,9 @@ export const attachmentRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const key = toAttachmentKey(request.params);
-      await request.runAsTenant((tenant) => withdrawAttachment(tenant, key));
+      await request.runAsTenant((tenant) =>
+        withdrawAttachment(tenant, toAttachmentKey(request.params)),
+      );
       return reply.status(204).send();
     },
   );

@@ -16,7 +16,7 @@ import { assertWithinAllowance, lockAccountAttachments } from "./allowance";
 import type { AttachmentContent } from "./content";
 import { findAttachment, type AttachmentKey } from "./queries";
 
-type AttachmentRequest = AttachmentKey & AttachmentQuery;
+export type AttachmentRequest = AttachmentKey & AttachmentQuery;
 
 export type ReceivedFile = { upload: Upload; content: AttachmentContent };
 

@@ -72,13 +72,14 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request) => {
-      const { patientId, items, replacesId } = request.body;
+      const { items, replacesId } = request.body;
       const drugNames = items.map((item) => item.drugName);
       await Promise.race([
         lookUpUnlistedNames(request, drugNames),
         sleep(EDITOR_LOOKUP_TIMEOUT_MS),
       ]);
       const report = await request.runAsTenant(async (tenant) => {
+        const { patientId } = request.body;
         if (replacesId) await assertReplacedDocumentExists(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
         return checkPrescription(tenant, {

@@ -1,6 +1,12 @@
 import type { Language } from "@rubrica/clinical/common";
 import type { Delivery } from "@rubrica/clinical/deliveries";
-import type { Expression, Selectable, SelectQueryBuilder, ShallowDehydrateObject } from "kysely";
+import {
+  sql,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
+  type ShallowDehydrateObject,
+} from "kysely";
 import { formatDeliveryError } from "../common/deliveryErrors";
 import type { Database } from "../db/database";
 import type { Tenant, TenantReader } from "../db/tenantScope";
@@ -78,22 +84,12 @@ export async function withdrawDeliveries(tenant: Tenant, documentId: string): Pr
     .execute();
 }
 
-/** Revokes the links sent to `oldDestination`, and fails the messages still queued for it. */
-export async function revokeLinks(
-  tenant: Tenant,
-  patientId: string,
-  oldDestination: string,
-): Promise<void> {
-  const documentIds = tenant.db
-    .selectFrom("documents")
-    .select("id")
-    .where("professional_id", "=", tenant.professionalId)
-    .where("patient_id", "=", patientId);
+/** Revokes the links of the deliveries that meet `condition`, and fails those still queued. */
+async function revokeDeliveries(tenant: Tenant, condition: Expression<boolean>): Promise<void> {
   const update = tenant.db
     .updateTable("deliveries")
     .where("professional_id", "=", tenant.professionalId)
-    .where("document_id", "in", documentIds)
-    .where("destination", "=", oldDestination);
+    .where(condition);
 
   const [revokedRows, failedRows] = await Promise.all([
     update
@@ -118,5 +114,31 @@ export async function revokeLinks(
   await restoreSendProblems(
     tenant,
     revokedRows.filter((row) => row.status === "delivered").map((row) => row.document_id),
+  );
+}
+
+/** Revokes the links sent to `oldDestination`, and fails the messages still queued for it. */
+export function revokeLinks(
+  tenant: Tenant,
+  patientId: string,
+  oldDestination: string,
+): Promise<void> {
+  return revokeDeliveries(
+    tenant,
+    sql`destination = ${oldDestination} AND document_id IN (
+      SELECT id FROM documents
+      WHERE professional_id = ${tenant.professionalId} AND patient_id = ${patientId})`,
+  );
+}
+
+/** Likewise for each message with documents of several of `patientIds`, which one link opens. */
+export function revokeMixedMessages(tenant: Tenant, patientIds: string[]): Promise<void> {
+  return revokeDeliveries(
+    tenant,
+    sql`message_id IN (
+      SELECT message_id FROM deliveries JOIN documents ON documents.id = document_id
+      WHERE deliveries.professional_id = ${tenant.professionalId}
+        AND documents.professional_id = ${tenant.professionalId} AND patient_id = ANY (${patientIds})
+      GROUP BY message_id HAVING count(DISTINCT patient_id) > 1)`,
   );
 }

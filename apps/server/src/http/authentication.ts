@@ -5,6 +5,7 @@ import { createLargeReplies } from "../capacity/largeReplies";
 import { createSignedOutError } from "../common/errors";
 import { hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
+import { findKeptPatientId } from "../db/mergedPatients";
 import {
   getSessionProfessionalId,
   readAsSession,
@@ -16,6 +17,7 @@ import {
 import { TRANSFER_TIMEOUT_MS } from "./deadlines";
 import { runIdempotently, type RewordResult } from "./idempotency";
 import { getRequestLanguage } from "./language";
+import { followPatientMerge } from "./mergedPatients";
 
 const MAX_ANONYMOUS_BODY_BYTES = 16 * 1024;
 /** Node reads this much of a request together with its headers. */
@@ -82,7 +84,12 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     request.accountKey = key;
     function runTransaction(): Promise<Result> {
       largeReplies.assertBelowLimit(key);
-      return transact({ tokenHash, language: getRequestLanguage(request) });
+      const caller = { tokenHash, language: getRequestLanguage(request) };
+      return followPatientMerge(
+        request,
+        () => transact(caller),
+        (id) => readAsSession(context, caller, (reader) => findKeptPatientId(reader, id)),
+      );
     }
     function runAlone(): Promise<Result> {
       return expensiveRequests.runInSlot(key, runTransaction);

@@ -51,10 +51,10 @@ export const measurementRoutes: Routes = async (app) => {
         response: { 200: measurementEntrySchema },
       },
     },
-    (request) => {
-      const { id, entryId } = request.params;
-      return request.runAsTenant((tenant) => getMeasurementEntry(tenant, id, entryId));
-    },
+    (request) =>
+      request.runAsTenant((tenant) =>
+        getMeasurementEntry(tenant, request.params.id, request.params.entryId),
+      ),
   );
 
   app.post(
@@ -67,10 +67,9 @@ export const measurementRoutes: Routes = async (app) => {
         response: { 200: measurementEntrySchema },
       },
     },
-    (request) => {
-      const { id, entryId } = request.params;
-      const { valueIndex } = request.body;
-      return request.runAsTenant((tenant) => strikeValue(tenant, id, entryId, valueIndex));
-    },
+    (request) =>
+      request.runAsTenant((tenant) =>
+        strikeValue(tenant, request.params.id, request.params.entryId, request.body.valueIndex),
+      ),
   );
 };

@@ -68,9 +68,13 @@ export const medicineRoutes: Routes = async (app) => {
       },
     },
     async (request) => {
-      const { id, actionId } = request.params;
       const list = await request.runAsTenant((tenant) =>
-        gradeReaction(tenant, id, actionId, request.body.reactionGrade),
+        gradeReaction(
+          tenant,
+          request.params.id,
+          request.params.actionId,
+          request.body.reactionGrade,
+        ),
       );
       return limitMedicineList(list);
     },

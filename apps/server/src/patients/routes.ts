@@ -103,6 +103,7 @@ export const patientRoutes: Routes = async (app, { context }) => {
   app.get(
     "/patients/:id/deletion",
     {
+      config: { ignoresMerges: true },
       schema: {
         summary: "Count what deleting a patient would erase",
         params: idParamsSchema,
@@ -115,6 +116,7 @@ export const patientRoutes: Routes = async (app, { context }) => {
   app.delete(
     "/patients/:id",
     {
+      config: { ignoresMerges: true },
       schema: {
         summary: "Delete a patient who has no issued document, with their drafts and notes",
         params: idParamsSchema,

@@ -15,6 +15,7 @@ import { type Insertable } from "kysely";
 import { ApiError, createStaleRevisionError, createValidationError } from "../common/errors";
 import { acquireAdvisoryLock } from "../db/advisoryLock";
 import type { Database } from "../db/database";
+import { findKeptPatientId } from "../db/mergedPatients";
 import type { Tenant } from "../db/tenantScope";
 import { revokeLinks } from "../delivery/queries";
 import { appendHistoryEvent } from "../historyEvents/events";
@@ -47,7 +48,7 @@ function assertValidFields(
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
 }
 
-function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
+export function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
   const { allergies, noKnownAllergies } = normalizeAllergies(fields);
   return {
     name: fields.name,
@@ -68,15 +69,18 @@ function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns 
   };
 }
 
+/** A concurrent save waits here and gets a 409, instead of violating the unique index. */
+export async function lockTaxId(tenant: Tenant, taxId: string | null): Promise<void> {
+  const taxIdKey = getTaxIdKey(taxId);
+  if (taxIdKey) await acquireAdvisoryLock(tenant.db, `tax-id ${tenant.professionalId} ${taxIdKey}`);
+}
+
 /** Throws a 409 with `existingId` when a patient other than `patientId` has `taxId`. */
 async function reserveTaxId(tenant: Tenant, patientId: string, taxId: string): Promise<void> {
   const taxIdKey = getTaxIdKey(taxId);
   if (taxIdKey === null) return;
 
-  // A concurrent save waits here and gets the 409, instead of violating the unique index.
-  const lockName = `tax-id ${tenant.professionalId} ${taxIdKey}`;
-  await acquireAdvisoryLock(tenant.db, lockName);
-
+  await lockTaxId(tenant, taxId);
   const existing = await findPatientByTaxIdKey(tenant, taxIdKey);
   if (!existing || existing.id === patientId) return;
   const name = getDisplayName(existing);
@@ -92,13 +96,42 @@ async function reserveTaxId(tenant: Tenant, patientId: string, taxId: string): P
   });
 }
 
-/** A repeated `request.id` returns the stored patient unchanged. */
+/** The id of the record that holds the patient `id`, if it was stored before. */
+async function findStoredPatientId(tenant: Tenant, id: string): Promise<string | undefined> {
+  // Waits for a merge that is deleting the row, so that the next query sees its tombstone.
+  const row = await tenant.db
+    .selectFrom("patients")
+    .select("id")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", id)
+    .forKeyShare()
+    .executeTakeFirst();
+  return row?.id ?? findKeptPatientId(tenant, id);
+}
+
+/** Revokes the links of `after` that were sent to a contact of `before` that it lacks. */
+export async function revokeOutdatedLinks(
+  tenant: Tenant,
+  before: Patient,
+  after: Patient,
+): Promise<void> {
+  for (const contact of ["email", "phone"] as const) {
+    const oldDestination = before[contact];
+    if (oldDestination && oldDestination !== after[contact]) {
+      await revokeLinks(tenant, after.id, oldDestination);
+    }
+  }
+}
+
+/** A repeated `request.id` returns the stored patient unchanged, or the one it was merged into. */
 export async function createPatient(
   tenant: Tenant,
   request: CreatePatientRequest,
   phoneRegion: string,
 ): Promise<Patient> {
   assertValidFields(tenant, request, phoneRegion);
+  const storedId = await findStoredPatientId(tenant, request.id);
+  if (storedId) return getPatient(tenant, storedId);
   if (request.taxId) await reserveTaxId(tenant, request.id, request.taxId);
 
   const row = await tenant.db
@@ -152,11 +185,6 @@ export async function updatePatient(
   if (allergyChange) {
     await appendHistoryEvent(tenant, id, { type: "allergy", ...allergyChange });
   }
-  for (const contact of ["email", "phone"] as const) {
-    const oldDestination = before[contact];
-    if (oldDestination && oldDestination !== after[contact]) {
-      await revokeLinks(tenant, id, oldDestination);
-    }
-  }
+  await revokeOutdatedLinks(tenant, before, after);
   return after;
 }

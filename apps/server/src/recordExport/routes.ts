@@ -10,6 +10,7 @@ import {
 import { z } from "zod";
 import type { Routes } from "../context";
 import { getRequestLanguage } from "../http/language";
+import { getPatient } from "../patients/queries";
 import { startExport } from "./exportQueue";
 import { openAccountBundles, openPatientBundle } from "./fhirStreams";
 import { getHistoryPdfSource } from "./historyPdf";
@@ -56,7 +57,8 @@ export const recordExportRoutes: Routes = async (app, { context }) => {
     async (request, reply) => {
       const session = await startExport(context, reply);
       const language = request.query.language ?? getRequestLanguage(request);
-      const chunks = await openPatientBundle({ session, publicUrl, language }, request.params.id);
+      const patient = await session.runAsTenant((tenant) => getPatient(tenant, request.params.id));
+      const chunks = await openPatientBundle({ session, publicUrl, language }, patient.id);
       return reply.type(`${FHIR_JSON_TYPE}; charset=utf-8`).send(toByteStream(chunks));
     },
   );

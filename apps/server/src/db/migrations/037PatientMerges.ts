@@ -10,9 +10,10 @@ CREATE TABLE patient_merges (
   duplicate_folded_name text COLLATE "und-x-icu",
   duplicate_birth_date date,
   snapshot jsonb,
-  row_ids jsonb NOT NULL,
+  row_ids jsonb,
   merged_at timestamptz(3) NOT NULL,
   undone_at timestamptz(3),
+  undo_result jsonb,
   PRIMARY KEY (professional_id, id),
   FOREIGN KEY (professional_id, patient_id) REFERENCES patients ON DELETE CASCADE,
   CHECK ((snapshot IS NULL) = (undone_at IS NOT NULL))

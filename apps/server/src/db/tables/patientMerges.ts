@@ -10,14 +10,16 @@ export type PatientMergeTables = {
     duplicate_id: string;
     /** Greater than that of every earlier merge of either record. */
     merge_index: number;
-    /** This column and the next two are null once the merge is undone. */
+    /** This column and the next three are null once the merge is undone. */
     duplicate_folded_name: string | null;
     duplicate_birth_date: CalendarDate | null;
     /** Both patients before the merge, and its result. */
     snapshot: ColumnType<unknown, string, null>;
     /** The ids of the rows that each record held before the merge. */
-    row_ids: ColumnType<unknown, string, string>;
+    row_ids: ColumnType<unknown, string, null>;
     merged_at: Date;
     undone_at: Date | null;
+    /** The ids of the entries that were made between the merge and its undo. */
+    undo_result: ColumnType<unknown, never, string>;
   };
 };
