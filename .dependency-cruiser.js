@@ -52,6 +52,7 @@ const IMPORT_ORDERS = {
     "measurements",
     "attachments",
     "medicines",
+    "deaths",
     // Documents
     "decisionSupport",
     "templates",

@@ -55,6 +55,11 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/patients/${ids.otherPatient}/merges/${ids.merge}/undo`,
     body: { pin },
   }),
+  "PUT /patients/{id}/death": (ids) => ({
+    url: `/patients/${ids.patient}/death`,
+    body: { date: "2020-01-01" },
+  }),
+  "DELETE /patients/{id}/death": (ids) => ({ url: `/patients/${ids.patient}/death` }),
   "GET /patients/{id}/history": (ids) => ({ url: `/patients/${ids.patient}/history` }),
   "GET /patients/{id}/export": (ids) => ({ url: `/patients/${ids.patient}/export` }),
   "GET /patients/{id}/fhir": (ids) => ({ url: `/patients/${ids.patient}/fhir` }),

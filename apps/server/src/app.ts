@@ -14,6 +14,7 @@ import { createNotFoundError } from "./common/errors";
 import { conditionRoutes } from "./conditions/routes";
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDb } from "./db/database";
+import { deathRoutes } from "./deaths/routes";
 import { decisionSupportRoutes } from "./decisionSupport/routes";
 import { deliveryRoutes } from "./delivery/routes";
 import { dentistryRoutes } from "./dentistry/routes";
@@ -58,6 +59,7 @@ const SIGNED_IN_ROUTES = [
   historyRoutes,
   answerRoutes,
   medicineRoutes,
+  deathRoutes,
   dentistryRoutes,
   dentalEntryRoutes,
   recordExportRoutes,

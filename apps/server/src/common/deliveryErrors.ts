@@ -10,6 +10,10 @@ const MESSAGE_BUILDERS = {
     en: "The patient's contact changed before this message was sent.",
     "pt-BR": "O contato do paciente mudou antes do envio desta mensagem.",
   }),
+  patient_deceased: () => ({
+    en: "A death was recorded before this message was sent.",
+    "pt-BR": "Um óbito foi registrado antes do envio desta mensagem.",
+  }),
   mail_unconfirmed: (detail) => ({
     en: `No reply to the message, which may have arrived (${detail})`,
     "pt-BR": `Sem resposta à mensagem, que pode ter chegado (${detail})`,

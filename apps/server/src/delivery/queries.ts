@@ -84,6 +84,28 @@ export async function withdrawDeliveries(tenant: Tenant, documentId: string): Pr
     .execute();
 }
 
+/** Fails the messages still queued for a deceased patient. The caller holds the patient's lock. */
+export async function withdrawPatientDeliveries(tenant: Tenant, patientId: string): Promise<void> {
+  const documentIds = tenant.db
+    .selectFrom("documents")
+    .select("id")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId);
+  const failedRows = await tenant.db
+    .updateTable("deliveries")
+    .set({ status: "failed", error_type: "patient_deceased", last_event_at: tenant.now })
+    .where("professional_id", "=", tenant.professionalId)
+    .where("document_id", "in", documentIds)
+    .where("status", "=", "queued")
+    .returning("id")
+    .execute();
+  // The worklist shows these only if the death is undone.
+  await recordFailedSends(
+    tenant,
+    failedRows.map(({ id }) => id),
+  );
+}
+
 /** Revokes the links of the deliveries that meet `condition`, and fails those still queued. */
 async function revokeDeliveries(tenant: Tenant, condition: Expression<boolean>): Promise<void> {
   const update = tenant.db

@@ -16,7 +16,7 @@ import { toContentColumns, toDraftContent } from "./draftContent";
 import { checkReferences } from "./draftReferences";
 import { bindConditionsAgreement, bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
-import { assertDraft, assertNotArchived } from "./stateChecks";
+import { assertDraft, assertIssuable } from "./stateChecks";
 import { copyTemplateFields } from "./templateFields";
 
 function requireSamePatient(document: ClinicalDocument, patientId: string): ClinicalDocument {
@@ -36,7 +36,7 @@ export async function createDraft(
   const existingDocument = await findDocument(tenant, request.id);
   if (existingDocument) return requireSamePatient(existingDocument, patient.id);
 
-  assertNotArchived(patient);
+  assertIssuable(patient, request.type);
   await assertWithinQuota(tenant, DRAFT_QUOTA, request.id);
   const sentContent = await copyTemplateFields(tenant, toDraftContent(request), request);
   const agreedContent = await bindConditionsAgreement(tenant, sentContent, request);

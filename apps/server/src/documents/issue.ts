@@ -25,7 +25,7 @@ import {
 } from "./preview";
 import { DOCUMENT_COLUMNS, getDocument, lockDocument, toDocument } from "./queries";
 import { findReplacementConflict } from "./replacement";
-import { assertDraft, assertNotArchived } from "./stateChecks";
+import { assertDraft, assertIssuable } from "./stateChecks";
 import { generateVerificationKey, storeUniqueCode } from "./verificationCode";
 import { insertVerificationKey } from "./verificationKeys";
 
@@ -161,7 +161,7 @@ export async function issueDocuments(
   const documents = batch.map(({ document }) => document);
   if (await isRetry(tenant, batch)) return documents;
   documents.forEach(assertDraft);
-  assertNotArchived(patient);
+  for (const { type } of documents) assertIssuable(patient, type);
 
   // A draft may have moved to another patient before it was locked.
   if (documents.some(({ patientId }) => patientId !== patient.id)) throw createStalePreviewError();

@@ -48,6 +48,12 @@ export async function lockSendableDocuments(
   }
 
   const patient = await lockPatient(tenant, patientId);
+  if (patient.deathDate) {
+    throw createConflictError("patient_deceased", {
+      en: "This patient has died, so no message or link is sent. Share the PDF instead.",
+      "pt-BR": "Há um óbito registrado, e nenhuma mensagem ou link é enviado. Compartilhe o PDF.",
+    });
+  }
   const documents = await getDocuments(tenant, ids);
   documents.forEach(assertSendable);
   return { patient, documents };

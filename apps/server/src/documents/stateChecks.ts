@@ -1,4 +1,8 @@
-import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import {
+  findIssueRestriction,
+  type ClinicalDocument,
+  type DocumentType,
+} from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { createConflictError } from "../common/errors";
 
@@ -11,8 +15,15 @@ export function assertDraft(document: ClinicalDocument): void {
   }
 }
 
-export function assertNotArchived(patient: Patient): void {
-  if (patient.archived) {
+export function assertIssuable(patient: Patient, type: DocumentType): void {
+  const restriction = findIssueRestriction(patient, type);
+  if (restriction === "deceased") {
+    throw createConflictError("patient_deceased", {
+      en: "This patient has died, so no prescription or exam request can be issued.",
+      "pt-BR": "Há um óbito registrado. Não é possível emitir receitas nem pedidos de exames.",
+    });
+  }
+  if (restriction === "archived") {
     throw createConflictError("patient_archived", {
       en: "This patient is archived. Restore them to issue a new document.",
       "pt-BR": "Este paciente está arquivado. Restaure o cadastro para emitir um novo documento.",

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@rubrica/clinical/common";
 import type { MedicineAction, MedicineHistory, MedicineRecord } from "@rubrica/clinical/medicines";
 import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
@@ -82,14 +83,25 @@ async function listMedicineActions(tenant: Tenant, patientId: string): Promise<M
   }));
 }
 
+async function findDeathDate(tenant: Tenant, patientId: string): Promise<CalendarDate | null> {
+  const row = await tenant.db
+    .selectFrom("patients")
+    .select("death_date")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", patientId)
+    .executeTakeFirst();
+  return row?.death_date ?? null;
+}
+
 export async function loadMedicineHistory(
   tenant: Tenant,
   patientId: string,
 ): Promise<MedicineHistory> {
-  const [prescriptions, outsideMedicines, actions] = await Promise.all([
+  const [prescriptions, outsideMedicines, actions, deathDate] = await Promise.all([
     listPrescriptions(tenant, patientId),
     listOutsideMedicines(tenant, patientId),
     listMedicineActions(tenant, patientId),
+    findDeathDate(tenant, patientId),
   ]);
-  return { records: [...prescriptions, ...outsideMedicines], actions };
+  return { records: [...prescriptions, ...outsideMedicines], actions, deathDate };
 }

@@ -16,6 +16,13 @@ export function excludeArchivedPatients(
     SELECT id FROM patients WHERE professional_id = ${professionalId} AND archived)`;
 }
 
+/** Nothing can be resent to a deceased patient. An archived one can still get their documents. */
+const IS_RECIPIENT_ALIVE = sql<boolean>`NOT EXISTS (
+  SELECT FROM documents AS sent
+  JOIN patients ON patients.professional_id = sent.professional_id AND patients.id = sent.patient_id
+  WHERE sent.professional_id = send_problems.professional_id
+    AND sent.id = send_problems.document_id AND patients.death_date IS NOT NULL)`;
+
 export function selectDrafts({ db, professionalId }: TenantReader): ListedRows<"documents"> {
   return db
     .selectFrom("documents")
@@ -31,7 +38,8 @@ export function selectSendProblems({
   return db
     .selectFrom("send_problems")
     .where("send_problems.professional_id", "=", professionalId)
-    .where("send_problems.dismissed_at", "is", null);
+    .where("send_problems.dismissed_at", "is", null)
+    .where(IS_RECIPIENT_ALIVE);
 }
 
 export function selectNewReplies({ db, professionalId }: TenantReader): ListedRows<"replies"> {

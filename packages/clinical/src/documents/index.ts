@@ -1,3 +1,4 @@
+export * from "./afterDeath";
 export * from "./body";
 export * from "./bodyChanges";
 export * from "./bodyTransforms";

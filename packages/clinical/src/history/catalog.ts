@@ -1,6 +1,7 @@
 import { allergyDefinition } from "./types/allergy";
 import { attachmentDefinition } from "./types/attachment";
 import { conditionDefinition } from "./types/condition";
+import { deathDefinition } from "./types/death";
 import { measurementDefinition } from "./types/measurement";
 import { medicineDefinition } from "./types/medicine";
 import { noteDefinition } from "./types/note";
@@ -19,6 +20,7 @@ export const EVENT_DEFINITIONS = {
   reply: replyDefinition,
   tooth: toothDefinition,
   plan: planDefinition,
+  death: deathDefinition,
 };
 
 export type EventType = keyof typeof EVENT_DEFINITIONS;

@@ -8,7 +8,7 @@ import type { MedicineAction } from "./records";
 
 type Outcome = Extract<
   CourseStatus,
-  "finished" | "stopped" | "renewed" | "changed" | "not-started"
+  "ended" | "finished" | "stopped" | "renewed" | "changed" | "not-started"
 >;
 
 /** A course during the replay. `keys` are those of its first step, until its last step begins. */
@@ -23,6 +23,7 @@ export type CourseState = MatchCandidate & {
   outcome: Outcome | null;
   supersededBy: Course["supersededBy"];
   stop: MedicineAction | null;
+  endedByDeath: boolean;
   needsReview: boolean;
   /** The latest timed renewal that left this continuous course awaiting review. */
   timedRenewal: CourseState | null;
@@ -51,6 +52,7 @@ export function createCourseState(traced: TracedCourse): CourseState {
     outcome: null,
     supersededBy: null,
     stop: null,
+    endedByDeath: false,
     needsReview: false,
     timedRenewal: null,
     confirmedDate: null,
@@ -126,6 +128,7 @@ export function toCourse(course: CourseState, today: CalendarDate): Course {
     stopDate: stop?.date ?? null,
     stopReason: stop?.reason ?? null,
     stopNote: stop?.note ?? null,
+    endedByDeath: course.endedByDeath,
     needsReview: course.needsReview && !isPastCourse({ status }),
     confirmedDate: course.confirmedDate,
     actionId: course.actionId,

@@ -61,6 +61,7 @@ export function splitIntoSteps<Whole extends Course>(course: Whole, today: Calen
         stopDate: null,
         stopReason: null,
         stopNote: null,
+        endedByDeath: false,
       };
     }
     return {

@@ -1,6 +1,7 @@
 import { compareText, foldText, type CalendarDate } from "../common";
 import { findProtectedCourses } from "./backdatedCourses";
 import { toCourse } from "./courseState";
+import { endAtDeath } from "./endAtDeath";
 import { traceCourses, type TracedCourse } from "./lineage";
 import {
   isPastCourse,
@@ -127,6 +128,7 @@ export function deriveMedicines(
   for (const group of groupByIngredients(replayedCourses, actions)) {
     const protectedCourses = findProtectedCourses(group, { today, findTracedCourse });
     for (const state of replayHistory(group, { today, findTracedCourse, protectedCourses })) {
+      if (history.deathDate) endAtDeath(state, history.deathDate);
       const key = `${state.traced.keys.ingredients}|${state.rowRoute.key}`;
       const courses = coursesByKey.get(key) ?? [];
       courses.push(toCourse(state, today));

@@ -22,4 +22,4 @@ export * from "./stoppedDrugs";
 export * from "./stops";
 export * from "./takenDoses";
 export * from "./treatmentPeriods";
-export { REACTION_GRADE_LABELS, STOP_REASON_LABELS } from "./wording";
+export { COURSE_WORDING, REACTION_GRADE_LABELS, STOP_REASON_LABELS } from "./wording";

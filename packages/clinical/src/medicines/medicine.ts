@@ -30,7 +30,7 @@ const courseStatusSchema = z.enum([
   "current",
   /** Neither continuous nor of a stated duration. */
   "unstated",
-  /** Ran to its last day. */
+  /** Ran to its last day, or until the patient's death. */
   "ended",
   /** Had no stated duration, and was marked as finished on `endDate`. */
   "finished",
@@ -79,6 +79,8 @@ const courseSchema = courseStepSchema.extend({
   stopDate: z.iso.date().nullable().default(null),
   stopReason: stopReasonSchema.nullable(),
   stopNote: z.string().nullable(),
+  /** The status is "ended", on the date of death, or "not-started". */
+  endedByDeath: z.boolean().default(false),
   /** Another record conflicts with this course, and no answer says which one stands. */
   needsReview: z.boolean(),
   /** The day of the latest "Still taking?" that was answered with yes. */

@@ -150,6 +150,8 @@ function formatStatus(course: Course, language: Language): string {
       return course.endDate ? "" : wording.unstatedDuration;
     case "not-started":
       return wording.notStarted;
+    case "ended":
+      return course.endedByDeath ? wording.endedByDeath : wording.ended;
     case "unstated":
       return wording.unstatedDuration;
     case "finished":

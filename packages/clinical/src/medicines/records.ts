@@ -45,7 +45,11 @@ export type MedicineAction = DatedEntry & {
   addedAllergies: string[];
 };
 
-export type MedicineHistory = { records: MedicineRecord[]; actions: MedicineAction[] };
+export type MedicineHistory = {
+  records: MedicineRecord[];
+  actions: MedicineAction[];
+  deathDate?: CalendarDate | null;
+};
 
 export type PrescriptionDraft = Pick<ClinicalDocument, "id" | "replacesId"> & {
   prescriptionItems: RecordedItem[];
@@ -84,5 +88,5 @@ export function addDrafts(
     prescriber: null,
     items: draft.prescriptionItems,
   }));
-  return { records: [...records, ...draftRecords], actions };
+  return { ...history, records: [...records, ...draftRecords] };
 }

@@ -41,6 +41,7 @@ const ENTRY_ICONS = {
   reply: { icon: "chatbubble-ellipses-outline", tone: "neutral" },
   tooth: { icon: "close-circle-outline", tone: "neutral" },
   plan: { icon: "archive-outline", tone: "neutral" },
+  death: { icon: "flower-outline", tone: "neutral" },
   unknown: { icon: "ellipse-outline", tone: "neutral" },
 } satisfies Record<string, EntryIcon>;
 
@@ -57,7 +58,7 @@ export function getEntryBadge(entry: HistoryEntry, language: Language): BadgePro
   if (entry.type === "reply" && !isVoidEntry(entry)) {
     return { label: getFixedT(language, "replies")("sender.unconfirmed"), tone: "warning" };
   }
-  return (entry.type === "note" || entry.type === "reply") && isVoidEntry(entry)
+  return ["note", "reply", "death"].includes(entry.type) && isVoidEntry(entry)
     ? { label: getFixedT(language, "history")("timeline.inError"), tone: "danger" }
     : null;
 }

@@ -57,6 +57,8 @@ const EVENT_MAPPERS: EventMappers = {
   reply: toReplyResources,
   tooth: toTextResources,
   plan: toTextResources,
+  // The Patient resource has the date of death.
+  death: () => [],
   unknown: toTextResources,
 };
 

@@ -7,6 +7,7 @@ import type {
 import { joinParts, type CalendarDate, type Language } from "@rubrica/clinical/common";
 import { isAsNeeded, type PrescriptionItem } from "@rubrica/clinical/documents";
 import {
+  COURSE_WORDING,
   formatCourseOutcome,
   formatMedicineName,
   formatRegimen,
@@ -49,6 +50,16 @@ const STATEMENT_STATUSES: Record<CourseStatus, MedicationStatement["status"]> = 
 
 const DAYS_UNIT = { system: "http://unitsofmeasure.org", code: "d" };
 
+/** R4's "completed" would claim that a course that a death ended ran in full. */
+function getExportedStatus({ status, endedByDeath }: Course): CourseStatus {
+  return endedByDeath && status === "ended" ? "stopped" : status;
+}
+
+function formatStatusReason(course: Course, language: Language): string {
+  const deathReason = course.endedByDeath && COURSE_WORDING[language].endedByDeath;
+  return joinParts([deathReason, formatStopReason(course, language)], "; ");
+}
+
 function formatProduct(item: PrescriptionItem): string {
   return joinParts([formatMedicineName(item), item.form], ", ");
 }
@@ -65,9 +76,9 @@ function toDosage(item: PrescriptionItem, language: Language, startDate?: Calend
 }
 
 export function toItemOutcome(course: Course, language: Language): ItemOutcome {
-  const statusReason = { text: formatStopReason(course, language) };
+  const statusReason = { text: formatStatusReason(course, language) };
   return {
-    requestStatus: { status: FHIR_STATUSES[course.status], statusReason },
+    requestStatus: { status: FHIR_STATUSES[getExportedStatus(course)], statusReason },
     startDate: course.startDate,
   };
 }
@@ -133,8 +144,8 @@ export function toMedicationStatement(
   return {
     resourceType: "MedicationStatement",
     id: `${period.id}-statement`,
-    status: STATEMENT_STATUSES[period.status],
-    statusReason: [{ text: formatStopReason(period, bundle.language) }],
+    status: STATEMENT_STATUSES[getExportedStatus(period)],
+    statusReason: [{ text: formatStatusReason(period, bundle.language) }],
     medicationCodeableConcept: { text: formatProduct(period) },
     subject: bundle.patient,
     effectivePeriod: { start: period.startDate, end: end ?? undefined },
