@@ -98,7 +98,7 @@ export const patientsTranslations = defineTranslations({
       sex: "Sex",
       socialName: "Social name (optional)",
       socialNameHint:
-        "The name they go by. Documents lead with it, and add the civil name in small type.",
+        "The name they go by. Documents lead with it, and print the full name in small type.",
       taxId: "Tax ID (optional)",
     },
     list: {
@@ -249,7 +249,7 @@ export const patientsTranslations = defineTranslations({
       savedOnPhone: "Cadastro salvo neste celular",
       sex: "Sexo",
       socialName: "Nome social (opcional)",
-      socialNameHint: "Sai em destaque nos documentos, com o nome civil em letras menores.",
+      socialNameHint: "Sai em destaque nos documentos, com o nome completo em letras menores.",
       taxId: "CPF (opcional)",
     },
     list: {

@@ -10,7 +10,6 @@ import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
-import { formatCivilName } from "../../patients/patientLabels";
 import { ConditionsRow } from "./ConditionsRow";
 import { LatestValuesRow } from "./LatestValuesRow";
 import { PatientNotes } from "./PatientNotes";
@@ -21,7 +20,6 @@ type Props = { patient: Patient; leaveDayCount: number; onShowValue: (seriesKey:
 export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props): ReactElement {
   const { t } = useTranslation("history");
   const language = useLanguage();
-  const civilNameLine = formatCivilName(patient, language);
   return (
     <Card role="region" aria-label={t("facts.name")} style={styles.card}>
       <View style={styles.section}>
@@ -34,7 +32,6 @@ export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props)
             </View>
           </Row>
         ) : null}
-        {civilNameLine ? <AppText variant="secondary">{civilNameLine}</AppText> : null}
         {leaveDayCount > 0 && (
           <AppText variant="secondary" color="warning">
             {t("facts.leave", {

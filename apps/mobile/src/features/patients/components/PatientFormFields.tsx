@@ -49,6 +49,7 @@ export function PatientFormFields({ form }: Props): ReactElement {
           control={control}
           name="socialName"
           label={t("form.socialName")}
+          icon="person-circle-outline"
           hint={t("form.socialNameHint")}
           autoCapitalize="words"
           enterKeyHint="done"

@@ -9,18 +9,22 @@ import { ListRow } from "../../../components/lists/ListRow";
 import { AppText } from "../../../components/primitives/AppText";
 import { IconTile } from "../../../components/primitives/IconTile";
 import { Sheet } from "../../../components/sheets/Sheet";
+import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
 import { useArchivePatient } from "../hooks/useArchivePatient";
+import { formatCivilName } from "../patientLabels";
 import { DeletePatientSheet } from "./DeletePatientSheet";
 
 type Props = { patient: Patient; canDelete: boolean };
 
 export function PatientMenu({ patient, canDelete }: Props): ReactElement {
   const { t } = useTranslation("patients");
+  const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const { setArchived } = useArchivePatient();
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
   const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email], "\n");
+  const civilName = formatCivilName(patient, language);
   const taxId = patient.taxId && t("menu.taxId", { taxId: patient.taxId });
   const guardian =
     patient.guardianName && t("menu.guardian", { guardian: formatGuardian(patient) });
@@ -54,7 +58,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
       {openSheet === "menu" && (
         <Sheet title={t("menu.title")} subtitle={getDisplayName(patient)} onClose={closeSheet}>
           <AppText selectable>
-            {joinParts([contacts || t("menu.noContact"), taxId, guardian], "\n")}
+            {joinParts([contacts || t("menu.noContact"), civilName, taxId, guardian], "\n")}
           </AppText>
           <View>
             <ListRow
