@@ -283,6 +283,8 @@ export const ROUTES_WITHOUT_IDS = [
   "DELETE /me/signature",
   "PUT /me/push-token",
   "GET /me/export",
+  "GET /me/archive",
+  "GET /me/archive/contents",
   "GET /time-zones",
   "GET /patients",
   "POST /patients",

@@ -38,6 +38,7 @@ import { patientRoutes } from "./patients/routes";
 import { printRoutes } from "./print/routes";
 import { protocolRoutes } from "./protocols/routes";
 import { publicPageRoutes } from "./publicPages/routes";
+import { archiveRoutes } from "./recordExport/archive/routes";
 import { recordExportRoutes } from "./recordExport/routes";
 import { replyRoutes } from "./replies/routes";
 import { suggestionRoutes } from "./suggestions/routes";
@@ -63,6 +64,7 @@ const SIGNED_IN_ROUTES = [
   dentistryRoutes,
   dentalEntryRoutes,
   recordExportRoutes,
+  archiveRoutes,
   draftRoutes,
   documentRoutes,
   printRoutes,
