@@ -136,6 +136,7 @@ const IMPORT_ORDERS = {
     "history",
     "answers",
     "worklist",
+    "patientImport",
     "home",
   ],
 };

@@ -1,29 +1,33 @@
 import { MAX_PHOTO_SIDE_PIXELS } from "@rubrica/clinical/attachments";
-import type { FilePicker, FileSource } from "../../apps/mobile/src/services/filePicker";
+import type { FilePicker, PickedFile } from "../../apps/mobile/src/services/filePicker";
 
-function openFileChooser(source: FileSource): Promise<File[]> {
-  const input = document.createElement("input");
-  input.type = "file";
-  input.accept = source === "pdf" ? "application/pdf" : "image/*";
-  input.multiple = source !== "camera";
-  if (source === "camera") input.capture = "environment";
+function toPickedFile(file: File): PickedFile {
+  const { name, type: mimeType, size: byteCount } = file;
+  return { uri: URL.createObjectURL(file), name, mimeType, byteCount };
+}
+
+type ChooserAttributes = { accept?: string; capture?: string; multiple?: boolean };
+
+function openFileChooser(attributes: ChooserAttributes): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file" }, attributes);
   return new Promise((resolve) => {
-    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.onchange = () => resolve(Array.from(input.files ?? [], toPickedFile));
     input.oncancel = () => resolve([]);
     input.click();
   });
 }
 
-/** The file chooser stands in for the camera and both pickers, and object URLs for cached files. */
+/** The file chooser stands in for the camera and the pickers, and object URLs for cached files. */
 export const browserFilePicker: FilePicker = {
   requestCameraAccess: async () => true,
-  async pickFiles(source) {
-    return (await openFileChooser(source)).map((file) => ({
-      uri: URL.createObjectURL(file),
-      name: file.name,
-      mimeType: file.type,
-      byteCount: file.size,
-    }));
+  pickFiles(source) {
+    if (source === "camera") return openFileChooser({ accept: "image/*", capture: "environment" });
+    const accept = source === "pdf" ? "application/pdf" : "image/*";
+    return openFileChooser({ accept, multiple: true });
+  },
+  async pickSpreadsheet() {
+    const [file] = await openFileChooser({});
+    return file ?? null;
   },
   async scalePhoto(uri) {
     const photo = await createImageBitmap(await (await fetch(uri)).blob());

@@ -18,6 +18,7 @@ import { homeTranslations } from "./features/home/translations";
 import { lockTranslations } from "./features/lock/translations";
 import { measurementsTranslations } from "./features/measurements/translations";
 import { medicinesTranslations } from "./features/medicines/translations";
+import { patientImportTranslations } from "./features/patientImport/translations";
 import { patientsTranslations } from "./features/patients/translations";
 import { prescriptionsTranslations } from "./features/prescriptions/translations";
 import { printoutTranslations } from "./features/printout/translations";
@@ -50,6 +51,7 @@ const NAMESPACES = {
   lock: lockTranslations,
   measurements: measurementsTranslations,
   medicines: medicinesTranslations,
+  patientImport: patientImportTranslations,
   patients: patientsTranslations,
   prescriptions: prescriptionsTranslations,
   printout: printoutTranslations,

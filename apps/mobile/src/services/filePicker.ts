@@ -1,6 +1,6 @@
 import { MAX_PHOTO_SIDE_PIXELS } from "@rubrica/clinical/attachments";
 import { randomUUID } from "expo-crypto";
-import { getDocumentAsync } from "expo-document-picker";
+import { getDocumentAsync, type DocumentPickerOptions } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
@@ -21,6 +21,8 @@ export type FilePicker = {
   requestCameraAccess(): Promise<boolean>;
   /** Empty when the user cancels. */
   pickFiles(source: FileSource): Promise<PickedFile[]>;
+  /** Null when the user cancels. */
+  pickSpreadsheet(): Promise<PickedFile | null>;
   /** Writes an upright JPEG of at most `MAX_PHOTO_SIDE_PIXELS` a side, and returns its URI. */
   scalePhoto(uri: string): Promise<string>;
   readFile(uri: string): Promise<ArrayBuffer>;
@@ -39,15 +41,14 @@ function toPickedPhotos({ assets }: ImagePickerResult): PickedFile[] {
 function moveToCache(file: File): void {
   const directory = new Directory(Paths.cache, "DocumentPicker");
   directory.create({ idempotent: true });
-  file.moveSync(new File(directory, `${randomUUID()}.pdf`));
+  file.moveSync(new File(directory, randomUUID() + file.extension));
 }
 
-async function pickPdfs(): Promise<PickedFile[]> {
+async function pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]> {
   // iOS makes its own copy outside the cache. Copying that one would leave it there after sign-out.
   const hasSystemCopy = Platform.OS === "ios";
   const { assets } = await getDocumentAsync({
-    type: "application/pdf",
-    multiple: true,
+    ...options,
     copyToCacheDirectory: !hasSystemCopy,
   });
   return (assets ?? []).map(({ uri, name, mimeType }) => {
@@ -61,7 +62,7 @@ export const expoFilePicker: FilePicker = {
   requestCameraAccess: async () => (await requestCameraPermissionsAsync()).granted,
 
   async pickFiles(source) {
-    if (source === "pdf") return pickPdfs();
+    if (source === "pdf") return pickDocuments({ type: "application/pdf", multiple: true });
     if (source === "camera") return toPickedPhotos(await launchCameraAsync());
     return toPickedPhotos(
       await launchImageLibraryAsync({
@@ -70,6 +71,12 @@ export const expoFilePicker: FilePicker = {
         selectionLimit: MAX_SELECTION_COUNT,
       }),
     );
+  },
+
+  async pickSpreadsheet() {
+    // Providers label a CSV file with many media types, so a filter would disable ordinary files.
+    const [file] = await pickDocuments({ type: "*/*" });
+    return file ?? null;
   },
 
   async scalePhoto(uri) {

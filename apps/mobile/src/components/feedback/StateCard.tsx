@@ -13,9 +13,17 @@ type Props = {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: { label: string; onPress: () => void };
 };
 
-export function StateCard({ icon, title, message, tone, action }: Props): ReactElement {
+export function StateCard({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size={52} />
@@ -28,6 +36,7 @@ export function StateCard({ icon, title, message, tone, action }: Props): ReactE
         </AppText>
       ) : null}
       {action && <Button {...action} />}
+      {secondaryAction && <Button variant="outlined" {...secondaryAction} />}
     </Card>
   );
 }

@@ -2,17 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { ChoiceChips } from "../../components/fields/ChoiceChips";
 import { SearchField } from "../../components/fields/SearchField";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Row } from "../../components/primitives/Row";
 import { PatientList } from "../../features/patients/components/PatientList";
 import { spacing } from "../../theme";
 import type { MainNavigation } from "../../types/navigation";
 
 export function PatientsScreen(): ReactElement {
-  const { t } = useTranslation(["patients", "common"]);
+  const { t } = useTranslation(["patients", "patientImport", "common"]);
   const navigation = useNavigation<MainNavigation>();
   const [searchText, setSearchText] = useState("");
   const [showsArchived, setShowsArchived] = useState(false);
@@ -23,6 +25,10 @@ export function PatientsScreen(): ReactElement {
 
   function addPatient(): void {
     navigation.navigate("PatientForm", {});
+  }
+
+  function openImport(): void {
+    navigation.navigate("PatientImport");
   }
 
   return (
@@ -44,13 +50,22 @@ export function PatientsScreen(): ReactElement {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChoiceChips
-          hideLabel
-          label={t("list.filter")}
-          options={archiveOptions}
-          value={showsArchived}
-          onChange={setShowsArchived}
-        />
+        <Row wrap style={styles.filterRow}>
+          <ChoiceChips
+            hideLabel
+            label={t("list.filter")}
+            options={archiveOptions}
+            value={showsArchived}
+            onChange={setShowsArchived}
+          />
+          <Button
+            compact
+            variant="link"
+            label={t("patientImport:entry.short")}
+            accessibleName={t("patientImport:title")}
+            onPress={openImport}
+          />
+        </Row>
       </View>
       <PatientList
         searchText={searchText}
@@ -58,6 +73,7 @@ export function PatientsScreen(): ReactElement {
         onSelect={(patient) => navigation.navigate("PatientDetail", { patientId: patient.id })}
         onAdd={addPatient}
         onShowArchived={() => setShowsArchived(true)}
+        emptyAction={{ label: t("patientImport:entry.fromSpreadsheet"), onPress: openImport }}
       />
     </Screen>
   );
@@ -65,4 +81,5 @@ export function PatientsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  filterRow: { justifyContent: "space-between" },
 });

@@ -4,6 +4,7 @@ export type PatientRoutes = {
   /** `patientId` edits a patient; `newPatientId` fixes the id of a new one. */
   PatientForm: { patientId?: string; newPatientId?: string; returnOnSave?: boolean };
   PatientDetail: { patientId: string };
+  PatientImport: undefined;
   Conditions: { patientId: string };
   /** `conditionId` edits a condition. */
   ConditionForm: { patientId: string; conditionId?: string };

@@ -13,6 +13,8 @@ type Props = {
   onSelect: (patient: Patient) => void;
   onAdd: () => void;
   onShowArchived: () => void;
+  /** A second way out of the empty state. */
+  emptyAction?: { label: string; onPress: () => void };
 };
 
 export function PatientList({
@@ -21,6 +23,7 @@ export function PatientList({
   onSelect,
   onAdd,
   onShowArchived,
+  emptyAction,
 }: Props): ReactElement {
   const { t } = useTranslation("patients");
   const isOffline = useIsOffline();
@@ -54,6 +57,7 @@ export function PatientList({
         title={t("list.emptyTitle")}
         message={t("list.emptyMessage")}
         action={{ label: t("list.addFirst"), onPress: onAdd }}
+        secondaryAction={emptyAction}
       />
     );
   }

@@ -1,0 +1,188 @@
+import { defineTranslations } from "../../i18n/defineTranslations";
+
+export const patientImportTranslations = defineTranslations({
+  en: {
+    check: {
+      missingHint: "Tap the column that holds it, or add it to the file.",
+      progress: "Checking the file…",
+    },
+    column: {
+      empty: "Empty",
+      ignored: "Leave out",
+      name: "Column {{letter}}",
+      question: "What does this column hold?",
+    },
+    counts: { existing: "Existing", invalid: "Invalid", new: "New" },
+    dateOrder: {
+      hint: "Your answer applies to every birth date in the file.",
+      question: "Row {{rowNumber}} says {{text}}. Which date is that?",
+      title: "Day or month first?",
+    },
+    entry: { fromSpreadsheet: "Import a spreadsheet", short: "Import" },
+    problem: {
+      tooLarge: "This file is over {{megabyteCount}} MB. Split it, and import each part.",
+      unreadable: "The file could not be opened. Save it to this phone, and try again.",
+    },
+    recent: {
+      changed_one: "{{countText}} changed since",
+      changed_other: "{{countText}} changed since",
+      patients_one: "{{countText}} patient",
+      patients_other: "{{countText}} patients",
+      subject: "the recent imports",
+      title: "Recent imports",
+      undoName: "Undo the import of {{time}}",
+    },
+    result: {
+      allergies_one: "Allergies were added to {{countText}} existing patient.",
+      allergies_other: "Allergies were added to {{countText}} existing patients.",
+      noneNew: "No new patients",
+      title_one: "{{countText}} patient imported",
+      title_other: "{{countText}} patients imported",
+      undoHint: "For {{dayCount}} days you can undo this in Import patients.",
+    },
+    review: {
+      addAllergies_one: "Add new allergies to {{countText}} existing patient",
+      addAllergies_other: "Add new allergies to {{countText}} existing patients",
+      addAllergiesHint: "Nothing else in an existing record changes.",
+      addAllergiesOnly: "Add allergies",
+      chooseAnother: "Choose another file",
+      import_one: "Import {{countText}} patient",
+      import_other: "Import {{countText}} patients",
+      nothingNew: "No new patients to import",
+      retryHint: "The import may have gone through. Trying again adds nobody twice.",
+    },
+    row: { existing: "Existing", invalid: "Invalid", new: "New", number: "Row {{rowNumber}}" },
+    segment: {
+      allergies: "Allergies ({{countText}})",
+      columns: "Columns",
+      invalid: "Invalid ({{countText}})",
+      warnings: "Warnings ({{countText}})",
+    },
+    segmentHint: {
+      allergies: "The file has allergies that these patients' records did not.",
+      columns: "Tap a column to change what it holds.",
+      invalid: "These rows stay out. Correct them in the file and import it again.",
+      warnings: "Each of these rows has something to check.",
+    },
+    start: {
+      choose: "Choose file",
+      limits:
+        "A row for each patient, under headings in English or Portuguese. Up to {{rowCount}} rows and {{megabyteCount}} MB.",
+      message: "Choose a CSV or Excel (.xlsx) file. Nothing is saved until you have checked it.",
+      offline: "Importing needs a connection.",
+      optional: "Social name, tax ID, e-mail, phone, guardian, allergies, conditions and notes",
+      optionalTitle: "Optional columns",
+      required: "Name, birth date and sex",
+      requiredTitle: "Required columns",
+      title: "Bring your patients from a spreadsheet",
+    },
+    title: "Import patients",
+    undo: {
+      confirm: "Undo import",
+      kept_one: "{{countText}} stayed, because their record has changed.",
+      kept_other: "{{countText}} stayed, because their records have changed.",
+      message_one:
+        "This removes {{countText}} imported patient, unless their record has changed since. Allergies that were added to existing patients stay.",
+      message_other:
+        "This removes {{countText}} imported patients. Anyone whose record has changed since stays, and so do allergies that were added to existing patients.",
+      removed_one: "{{countText}} patient removed.",
+      removed_other: "{{countText}} patients removed.",
+      title: "Undo this import?",
+    },
+  },
+  "pt-BR": {
+    check: {
+      missingHint: "Toque na coluna que traz esse dado ou inclua-a no arquivo.",
+      progress: "Verificando o arquivo…",
+    },
+    column: {
+      empty: "Vazia",
+      ignored: "Ignorar",
+      name: "Coluna {{letter}}",
+      question: "O que há nesta coluna?",
+    },
+    counts: { existing: "Já cadastrados", invalid: "Inválidos", new: "Novos" },
+    dateOrder: {
+      hint: "A resposta vale para todas as datas de nascimento do arquivo.",
+      question: "A linha {{rowNumber}} traz {{text}}. Que data é essa?",
+      title: "Dia ou mês primeiro?",
+    },
+    entry: { fromSpreadsheet: "Importar planilha", short: "Importar" },
+    problem: {
+      tooLarge: "Este arquivo tem mais de {{megabyteCount}} MB. Divida-o e importe cada parte.",
+      unreadable: "Não foi possível abrir o arquivo. Salve-o neste celular e tente de novo.",
+    },
+    recent: {
+      changed_one: "{{countText}} com alterações",
+      changed_other: "{{countText}} com alterações",
+      patients_one: "{{countText}} paciente",
+      patients_other: "{{countText}} pacientes",
+      subject: "as importações recentes",
+      title: "Importações recentes",
+      undoName: "Desfazer a importação de {{time}}",
+    },
+    result: {
+      allergies_one: "Alergias adicionadas a {{countText}} cadastro existente.",
+      allergies_other: "Alergias adicionadas a {{countText}} cadastros existentes.",
+      noneNew: "Nenhum paciente novo",
+      title_one: "{{countText}} paciente importado",
+      title_other: "{{countText}} pacientes importados",
+      undoHint: "Por {{dayCount}} dias, é possível desfazer em Importar pacientes.",
+    },
+    review: {
+      addAllergies_one: "Adicionar novas alergias a {{countText}} cadastro existente",
+      addAllergies_other: "Adicionar novas alergias a {{countText}} cadastros existentes",
+      addAllergiesHint: "Nada mais muda em um cadastro existente.",
+      addAllergiesOnly: "Adicionar alergias",
+      chooseAnother: "Escolher outro arquivo",
+      import_one: "Importar {{countText}} paciente",
+      import_other: "Importar {{countText}} pacientes",
+      nothingNew: "Nenhum paciente novo",
+      retryHint: "A importação pode ter sido concluída. Tentar de novo não duplica ninguém.",
+    },
+    row: {
+      existing: "Já cadastrado",
+      invalid: "Inválido",
+      new: "Novo",
+      number: "Linha {{rowNumber}}",
+    },
+    segment: {
+      allergies: "Alergias ({{countText}})",
+      columns: "Colunas",
+      invalid: "Inválidos ({{countText}})",
+      warnings: "Avisos ({{countText}})",
+    },
+    segmentHint: {
+      allergies: "O arquivo traz alergias que não constavam nestes cadastros.",
+      columns: "Toque em uma coluna para alterar o que ela contém.",
+      invalid: "Estas linhas ficam de fora. Corrija-as no arquivo e importe de novo.",
+      warnings: "Cada uma destas linhas tem algo a conferir.",
+    },
+    start: {
+      choose: "Escolher arquivo",
+      limits:
+        "Uma linha por paciente, com cabeçalhos em português ou inglês. Até {{rowCount}} linhas e {{megabyteCount}} MB.",
+      message: "Escolha um arquivo CSV ou Excel (.xlsx). Nada é salvo antes de você conferir.",
+      offline: "Para importar, é preciso ter conexão.",
+      optional:
+        "Nome social, CPF, e-mail, telefone, responsável, alergias, condições e observações",
+      optionalTitle: "Colunas opcionais",
+      required: "Nome, data de nascimento e sexo",
+      requiredTitle: "Colunas obrigatórias",
+      title: "Traga seus pacientes de uma planilha",
+    },
+    title: "Importar pacientes",
+    undo: {
+      confirm: "Desfazer",
+      kept_one: "{{countText}} ficou, porque o prontuário mudou.",
+      kept_other: "{{countText}} ficaram, porque o prontuário mudou.",
+      message_one:
+        "Isso remove {{countText}} paciente importado, a menos que o prontuário tenha mudado desde então. As alergias adicionadas a cadastros existentes ficam.",
+      message_other:
+        "Isso remove {{countText}} pacientes importados. Fica quem teve o prontuário alterado desde então, e também as alergias adicionadas a cadastros existentes.",
+      removed_one: "{{countText}} paciente removido.",
+      removed_other: "{{countText}} pacientes removidos.",
+      title: "Desfazer esta importação?",
+    },
+  },
+});
