@@ -26,6 +26,7 @@ const IMPORT_ORDERS = {
     "worklist",
     "patientMerge",
     "patientImport",
+    "patientSheets",
   ],
   "apps/server/src": [
     // Platform

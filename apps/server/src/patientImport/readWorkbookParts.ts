@@ -28,6 +28,8 @@ const ROW_TAG = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["'](\d+)/g;
 const VALUE_CELL_TAG = /<(?:\w+:)?c\s(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)[^<>]*(?<!\/)>/g;
 // The parser reads an error cell as empty, and an ISO date cell in the server's time zone.
 const ERROR_OR_DATE_TYPE = /(<(?:\w+:)?c\s(?:[^<>]*?\s)?t=["'])[ed](?=["'])/g;
+/** Replacing that type adds two bytes to at least eight. */
+const MAX_GROWTH_RATIO = 1.25;
 
 type Extent = { lastTagRow: number; lastRow: number; lastColumn: number };
 
@@ -69,14 +71,18 @@ async function* readXmlPieces(stream: Readable): AsyncGenerator<string> {
   yield openTag;
 }
 
-async function readPart(stream: Readable): Promise<{ content: Buffer; extent: Extent }> {
+async function readPart(
+  stream: Readable,
+  byteCount: number,
+): Promise<{ content: Buffer; extent: Extent }> {
   const extent = { lastTagRow: 0, lastRow: 0, lastColumn: 0 };
-  const chunks: Buffer[] = [];
+  const content = Buffer.alloc(Math.ceil(byteCount * MAX_GROWTH_RATIO));
+  let length = 0;
   for await (const xml of readXmlPieces(stream)) {
     growExtent(extent, xml);
-    chunks.push(Buffer.from(xml.replace(ERROR_OR_DATE_TYPE, "$1str"), "latin1"));
+    length += content.write(xml.replace(ERROR_OR_DATE_TYPE, "$1str"), length, "latin1");
   }
-  return { content: Buffer.concat(chunks), extent };
+  return { content: content.subarray(0, length), extent };
 }
 
 async function listNeededEntries(zipFile: yauzl.ZipFile): Promise<yauzl.Entry[]> {
@@ -101,7 +107,8 @@ export async function readWorkbookParts(bytes: Buffer): Promise<Readable> {
   const archive = new yazl.ZipFile();
   let gridCellCount = 0;
   for (const entry of await listNeededEntries(zipFile)) {
-    const { content, extent } = await readPart(await zipFile.openReadStreamPromise(entry));
+    const stream = await zipFile.openReadStreamPromise(entry);
+    const { content, extent } = await readPart(stream, entry.uncompressedSize);
     gridCellCount += Math.max(
       extent.lastRow * extent.lastColumn,
       extent.lastTagRow * EMPTY_ROW_COST,

@@ -74,8 +74,20 @@ export function getConditionCatalog(): CatalogEntry[] {
   return catalog;
 }
 
+function indexCatalog(): Map<string, CatalogEntry[]> {
+  const index = new Map<string, CatalogEntry[]>();
+  for (const entry of getConditionCatalog()) {
+    for (const termKey of new Set(entry.terms.map(({ key }) => key))) {
+      index.set(termKey, [...(index.get(termKey) ?? []), entry]);
+    }
+  }
+  return index;
+}
+
+let entriesByTermKey: Map<string, CatalogEntry[]> | undefined;
+
 /** The entries of which `name` is a whole term, in either language. */
-export function findCatalogEntries(name: string): CatalogEntry[] {
-  const nameKey = toTermKey(name);
-  return getConditionCatalog().filter((entry) => entry.terms.some(({ key }) => key === nameKey));
+export function findCatalogEntries(name: string): readonly CatalogEntry[] {
+  entriesByTermKey ??= indexCatalog();
+  return entriesByTermKey.get(toTermKey(name)) ?? [];
 }

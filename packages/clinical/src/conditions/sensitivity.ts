@@ -44,13 +44,16 @@ function isSensitiveCode(icdCode: string | null): boolean {
   return isInRanges(icdCode, Object.values(SENSITIVE_RANGES).flat());
 }
 
-let sensitiveTermKeys: string[] | undefined;
+let sensitivePattern: RegExp | undefined;
 
-function listSensitiveTermKeys(): string[] {
-  sensitiveTermKeys ??= getConditionCatalog()
+/** Matches a stem, or a whole sensitive term. Keys hold only letters, digits and spaces. */
+function getSensitivePattern(): RegExp {
+  if (sensitivePattern) return sensitivePattern;
+  const paddedTermKeys = getConditionCatalog()
     .filter(({ icdCode }) => isSensitiveCode(icdCode))
-    .flatMap(({ terms }) => terms.map(({ key }) => key));
-  return sensitiveTermKeys;
+    .flatMap(({ terms }) => terms.map(({ key }) => ` ${key} `));
+  sensitivePattern = new RegExp([...SENSITIVE_WORD_STEMS, ...paddedTermKeys].join("|"));
+  return sensitivePattern;
 }
 
 /** True when the code, or the words of the name, tell of a condition that is usually private. */
@@ -62,7 +65,6 @@ export function isUsuallyPrivate({
   return (
     [icdCode, ...listIcdCodes(name)].some(isSensitiveCode) ||
     SENSITIVE_WHOLE_NAMES.includes(paddedKey.trim()) ||
-    SENSITIVE_WORD_STEMS.some((stem) => paddedKey.includes(stem)) ||
-    listSensitiveTermKeys().some((key) => paddedKey.includes(` ${key} `))
+    getSensitivePattern().test(paddedKey)
   );
 }

@@ -48,12 +48,14 @@ export function getCellText(cell: Cell | undefined): string {
 
 /** True for no text, and for a mark such as "-", "__/__/____" or "N/A". */
 export function isBlankCell(cell: Cell | undefined): boolean {
+  if (cell instanceof Date) return false;
   return cell === "" || EMPTY_VALUE.test(getCellText(cell));
 }
 
-/** Folded, without periods. Empty for a text that is too long to be a placeholder. */
+/** Folded, without periods. Empty for a text that is too long, or holds a number. */
 export function toPlaceholderKey(text: string): string {
-  return text.length > MAX_PLACEHOLDER_LENGTH ? "" : foldText(text).replaceAll(".", "");
+  if (text.length > MAX_PLACEHOLDER_LENGTH || /\d\d/.test(text)) return "";
+  return foldText(text).replaceAll(".", "");
 }
 
 /** True for "unknown" or "não informado". */

@@ -60,9 +60,19 @@ const SHIFTED_CELLS_ERROR: Localized = {
     "Esta linha tem mais células que o cabeçalho. Ponha entre aspas o valor que contém um separador.",
 };
 
-/** "Na" can be a surname, and "none" is a finding among allergies. */
+/** "Na" can be a surname, and an invalid row quotes its sex and birth date. */
+const LITERAL_FIELDS: ImportField[] = [
+  "firstName",
+  "middleName",
+  "lastName",
+  "birthDate",
+  "sex",
+  "notes",
+];
+
+/** Among allergies, "none" is a finding. */
 function isPlaceholder(text: string, field: ImportField): boolean {
-  if (["firstName", "middleName", "lastName", "notes"].includes(field)) return false;
+  if (LITERAL_FIELDS.includes(field)) return false;
   return isUnknownValue(text) || (field !== "allergies" && isNoValue(text));
 }
 

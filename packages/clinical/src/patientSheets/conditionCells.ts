@@ -20,7 +20,8 @@ const ITEM_SEPARATOR = /,(?!\d| ?(?:type|tipo|stage|est[aá]gio|grade|grau)\b)(?
 const CONJUNCTION = /[/+]| e | and /i;
 const LIST_BULLET = /^[-•*] +/;
 
-const NEGATION = /(?:^|[.,] )(?:nega|negou|sem|denies|no|not|nao(?![ -]hodgkin))\b/;
+const NEGATION =
+  /(?:^|[.,] )(?:nega|negou|sem|denies|no|not|nao(?![ -]hodgkin))\b|^(?:hiv|hbsag|hcv|vdrl|sifilis|syphilis|hepatit.*) (?:negativ[eoa]|nao reagente)$/;
 const NO_CONDITIONS =
   /^(?:(?:nega|sem|denies|no|nao|none|nil|nenhuma?)(?: (?:known|tem|possui|conditions|comorbidities|comorbidades?|doencas?|conhecidas?))*|healthy|saudavel|higid[oa]|nada|ndn)\.?$/;
 

@@ -1,8 +1,10 @@
 // UTF-8 that was once read as Windows-1252, as in "JoÃ£o", and the replacement character.
 const MISREAD_UTF8 = /Ã[\u0080-\u009F¡-¿ƒ‡‰Š•š]|Ã[“”]\p{L}|[ÂÄÅ][¡-¿]|â€|\uFFFD/u;
 
-// Mac OS Roman ("Jo‹o"), code page 850 ("Jos‚") or a non-Latin code page, read as Windows-1252.
-const MISREAD_CODE_PAGE = /[A-Za-z][\u0080-\u009F‚ƒ‡ˆ‹]|[a-z][ŽÆ]|[À-ÖØ-öø-ÿ]{4}/;
+// Mac OS Roman ("Jo‹o") or code page 850 ("Jos‚"), read as Windows-1252.
+const MISREAD_CODE_PAGE = /[A-Za-z][\u0080-\u009F‚ƒ‡ˆ‹]|[a-z][ŽÆ]/;
+// A Cyrillic or Greek code page read as Windows-1252 has only accented letters: "Âåðà".
+const MISREAD_ALPHABET = /^[À-ÿ\s-]{4,}$/;
 
 // A program writes "?" for each letter that its encoding lacks.
 const REPLACED_LETTER = /\p{L}\?+\p{L}|\?\?/u;
@@ -17,5 +19,6 @@ export function hasMisreadUtf8(text: string): boolean {
 
 /** Stricter than the test for other text, as a name has no symbols. */
 export function isDamagedName(name: string): boolean {
-  return hasMisreadUtf8(name) || hasMisreadCodePage(name) || REPLACED_LETTER.test(name);
+  const patterns = [MISREAD_UTF8, MISREAD_CODE_PAGE, MISREAD_ALPHABET, REPLACED_LETTER];
+  return patterns.some((pattern) => pattern.test(name));
 }

@@ -35,7 +35,7 @@ const PATIENT_WORDS = new Set("paciente patient cliente client".split(" "));
 /** Articles, and hints such as "(dd/mm/aaaa)", "(M/F)" and "(optional)". */
 const IGNORED_WORDS = new Set([
   ...PATIENT_WORDS,
-  ...`de do da of the s number numero principal primary main dd mm aa aaaa yy yyyy m f
+  ...`de do da of the s number numero principal primary main dd mm aa aaaa yy yyyy
     opcional optional obrigatorio required`.split(/\s+/),
 ]);
 const ALLERGY_WORD = /^(?:alergias?|alergic[oa]s?|allergy|allergies|allergic)$/;
@@ -44,7 +44,7 @@ const NON_LISTING_WORD = /^(?:no|sem|nega|nao|denies|date|data|reviewed|updated)
 
 function listHeadingWords(heading: string): string[] {
   return foldText(heading.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"))
-    .replace("com ddd", "")
+    .replace(/com ddd|\b(?:m ?\/ ?f|f ?\/ ?m)\b/, "")
     .split(/[^\p{L}]+/u)
     .filter(Boolean);
 }

@@ -5,6 +5,9 @@ import { readDateInOrder } from "./birthDates";
 import { isYesValue } from "./cells";
 import { readOptional, type OptionalReading, type Reading } from "./readings";
 
+// Databases fill an empty date with zeros, or with the first day of their calendar.
+const NO_DEATH = /^[0\s/.:-]*$|\b(?:0001|1753|1899|1900|9999|viv[oa]|alive)\b/i;
+
 const NOT_YES_OR_NO_CAUSE: Localized = { en: "Write yes or no.", "pt-BR": "Escreva sim ou não." };
 
 function readDeathDate(
@@ -32,11 +35,12 @@ export function readRecordState(
   const archived = readOptional("archived", archivedText, (text) =>
     isYesValue(text) ? { value: true } : { cause: NOT_YES_OR_NO_CAUSE },
   );
-  const death = readOptional("deathDate", deathText, (text) =>
+  const hasDied = !NO_DEATH.test(deathText);
+  const death = readOptional("deathDate", hasDied ? deathText : "", (text) =>
     readDeathDate(text, birthDate, options),
   );
   return {
-    value: { archived: archived.value === true || deathText !== "", deathDate: death.value },
+    value: { archived: archived.value === true || hasDied, deathDate: death.value },
     warnings: [...archived.warnings, ...death.warnings],
   };
 }

@@ -25,6 +25,7 @@ export type Table = {
 export const HEADER_SEARCH_ROW_COUNT = 50;
 /** A title or a value can match one heading by chance. */
 const MIN_HEADING_COUNT = 2;
+const TOTAL_LABEL = /^(?:sub|grand )?total\b/i;
 
 /** Null for a blank row. */
 export function toWorksheetRow(rowNumber: number, cells: Cell[]): WorksheetRow | null {
@@ -72,10 +73,16 @@ function isRepeatedHeader({ cells }: WorksheetRow, header: WorksheetRow): boolea
   return header.cells.every((cell, index) => getCellText(cell) === getCellText(cells[index]));
 }
 
+function isTotalRow({ cells }: WorksheetRow): boolean {
+  const firstText = getCellText(cells.find((cell) => cell !== ""));
+  return TOTAL_LABEL.test(firstText) && !cells.some(looksLikeDate);
+}
+
 function findMaxCellCount(header: WorksheetRow, rows: WorksheetRow[]): number {
   const shortestCount = rows.reduce((count, row) => Math.min(count, row.cellCount), Infinity);
-  // Some exports end every row but the header with a separator.
-  const hasTrailingSeparators = rows.some(({ cells }) => cells.length <= header.cellCount);
+  // Some exports end every row but the header with a separator. One row cannot show that.
+  const hasTrailingSeparators =
+    rows.length > 1 && rows.some(({ cells }) => cells.length <= header.cellCount);
   return hasTrailingSeparators ? Math.max(header.cellCount, shortestCount) : header.cellCount;
 }
 
@@ -89,7 +96,9 @@ export function findTable({ rows }: Worksheet): Table {
   }
 
   let headings = header.cells.map(getCellText);
-  let dataRows = rows.slice(firstRowIndex + 1).filter((row) => !isRepeatedHeader(row, header));
+  let dataRows = rows
+    .slice(firstRowIndex + 1)
+    .filter((row) => !isRepeatedHeader(row, header) && !isTotalRow(row));
   const rowAbove = rows[firstRowIndex - 1];
   if (rowAbove?.rowNumber === header.rowNumber - 1 && countValues(rowAbove) > 1) {
     headings = headings.map((heading, index) => heading || getCellText(rowAbove.cells[index]));

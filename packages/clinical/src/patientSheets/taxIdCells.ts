@@ -9,7 +9,7 @@ const CPF_LENGTH = 11;
 const MIN_SHORTENED_CPF_LENGTH = 8;
 const FILLER_NUMBER = /^(?:0+|(\d)\1{7,})$/;
 // Digits alone, or with the separators that a number format adds.
-const NUMBER_CELL = /^(?:\d+|\d{1,3}(?:[.,]\d{3})+(?:-\d\d)?)$/;
+const NUMBER_CELL = /^(?:\d+|\d{1,3}(?:[.,\s']\d{3})+(?:-\d\d)?)$/;
 
 const NOT_A_TAX_ID_CAUSE: Localized = {
   en: "This is not a tax ID.",
@@ -28,8 +28,12 @@ function isCpf(digits: string): boolean {
   );
 }
 
+function replaceFullWidthDigits(text: string): string {
+  return text.replace(/[０-９]/g, (digit) => digit.normalize("NFKC"));
+}
+
 function getDigits(text: string): string {
-  return removeZeroDecimals(text).replace(/\D/g, "");
+  return removeZeroDecimals(replaceFullWidthDigits(text)).replace(/\D/g, "");
 }
 
 /** Another country's tax ID must not gain zeros, so the heading or most values must show a CPF. */
@@ -41,7 +45,7 @@ export function isCpfColumn(heading: string, columnTexts: string[]): boolean {
 
 /** As typed, like the form's, except that a CPF gets its leading zeros back. */
 export function readTaxId(cellText: string, isCpfExpected: boolean): Reading<string> {
-  const text = removeZeroDecimals(cellText);
+  const text = removeZeroDecimals(replaceFullWidthDigits(cellText));
   const key = getTaxIdKey(text);
   if (key === null || FILLER_NUMBER.test(key)) return { cause: NOT_A_TAX_ID_CAUSE };
   if (isRoundedNumber(text) && !(/^\d{11}$/.test(text) && isCpf(text))) {
