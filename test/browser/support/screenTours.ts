@@ -184,7 +184,12 @@ const SETTINGS: Tour = {
   ChangePassword: [BACK, "Change password|Alterar senha"],
   SignedInPhones: [BACK, "Signed-in phones|Celulares conectados"],
   "SignedInPhones, sign-out sheet": ["Sign out Unknown|Desconectar Modelo"],
-  DataDeletion: [CLOSE, BACK, "Request data deletion|Solicitar exclusão"],
+  Archive: [CLOSE, BACK, "Export all records|Exportar cópia completa"],
+  "Archive, downloaded": [
+    "Download|Baixar",
+    (page) => page.getByRole("button", { name: /Save or share|Salvar ou/ }).waitFor(),
+  ],
+  DataDeletion: [BACK, "Request data deletion|Solicitar exclusão"],
   "DataDeletion, sheet": [fillPassword, "Request deletion|Solicitar exclusão"],
   ChangeEmail: [CLOSE, BACK, "Change e-mail|Alterar e-mail"],
   ConfirmEmail: [fillField("New e-mail|Novo e-mail", generateEmail), fillPassword, SEND_CODE],

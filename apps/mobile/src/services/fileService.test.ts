@@ -38,8 +38,16 @@ async function countStamps(content: ArrayBuffer) {
   return pdf.getPages().map((page) => page.node.normalizedEntries().XObject.keys().length);
 }
 
+/** The task creates its file, then settles as `downloadAsync` does. */
 function mockDownloadTask(downloadAsync: () => Promise<null>) {
-  return jest.spyOn(File, "createDownloadTask").mockReturnValue({ downloadAsync } as DownloadTask);
+  return jest.spyOn(File, "createDownloadTask").mockImplementation((_url, destination) => {
+    destination.create();
+    return { downloadAsync } as DownloadTask;
+  });
+}
+
+function getDownloadedFile() {
+  return jest.mocked(File.createDownloadTask).mock.lastCall![1];
 }
 
 function getSharedFile() {
@@ -102,20 +110,52 @@ test("one document can be shared twice under its file name", async () => {
   expect(getSharedFile()).toMatchObject({ name: SOURCE.fileName, exists: true });
 });
 
-test("a download sends the bearer token and is then shared", async () => {
+test("a download sends the bearer token", async () => {
   const createDownloadTask = mockDownloadTask(async () => null);
-  await expoFileService.shareDownload(DOWNLOAD);
-  expect(createDownloadTask).toHaveBeenCalledWith(DOWNLOAD.url, expect.any(File), {
-    headers: { Authorization: "Bearer token" },
-    sessionType: "foreground",
-  });
-  expect(getSharedFile().name).toBe("record.json");
+  await expoFileService.downloadFile(DOWNLOAD);
+  expect(createDownloadTask).toHaveBeenCalledWith(
+    DOWNLOAD.url,
+    expect.any(File),
+    expect.objectContaining({
+      headers: { Authorization: "Bearer token" },
+      sessionType: "foreground",
+    }),
+  );
 });
 
-test("a failed download shares nothing", async () => {
+test("a downloaded file is shared under its name", async () => {
+  mockDownloadTask(async () => null);
+  await expoFileService.shareFile(await expoFileService.downloadFile(DOWNLOAD));
+  expect(getSharedFile()).toMatchObject({ name: "record.json", exists: true });
+});
+
+test("a download reports the bytes written", async () => {
+  const createDownloadTask = mockDownloadTask(async () => null);
+  const onProgress = jest.fn();
+  await expoFileService.downloadFile({ ...DOWNLOAD, onProgress });
+  createDownloadTask.mock.lastCall![2]!.onProgress!({ bytesWritten: 2048, totalBytes: -1 });
+  expect(onProgress).toHaveBeenCalledWith(2048);
+});
+
+test("a failed download leaves no file", async () => {
   mockDownloadTask(() => Promise.reject(new Error("HTTP 503")));
-  await expect(expoFileService.shareDownload(DOWNLOAD)).rejects.toThrow("HTTP 503");
-  expect(shareAsync).not.toHaveBeenCalled();
+  await expect(expoFileService.downloadFile(DOWNLOAD)).rejects.toThrow("HTTP 503");
+  expect(getDownloadedFile().exists).toBe(false);
+});
+
+test("a cancelled download leaves no file, although its task never settles", () => {
+  mockDownloadTask(() => new Promise(() => {}));
+  const controller = new AbortController();
+  void expoFileService.downloadFile({ ...DOWNLOAD, signal: controller.signal });
+  controller.abort();
+  expect(getDownloadedFile().exists).toBe(false);
+});
+
+test("deleteLocalFiles removes a downloaded file", async () => {
+  mockDownloadTask(async () => null);
+  await expoFileService.downloadFile(DOWNLOAD);
+  await expoFileService.deleteLocalFiles();
+  expect(getDownloadedFile().exists).toBe(false);
 });
 
 test.each(["ImagePicker", "ImageManipulator", "DocumentPicker"])(

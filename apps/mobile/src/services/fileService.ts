@@ -4,13 +4,21 @@ import { shareAsync } from "expo-sharing";
 import { printHtml } from "./printHtml";
 import { printWithFooters } from "./printWithFooters";
 
-type Download = { url: string; token: string; fileName: string; mimeType: string };
+export type LocalFile = { uri: string; fileName: string; mimeType: string };
+
+type Download = Omit<LocalFile, "uri"> & {
+  url: string;
+  token: string;
+  signal?: AbortSignal;
+  onProgress?: (byteCount: number) => void;
+};
 
 export type FileService = {
   createPdf(source: PdfSource): Promise<ArrayBuffer>;
   sharePdf(source: PdfSource): Promise<void>;
-  /** Streams `url` to a file, so a large export is never held in memory. */
-  shareDownload(download: Download): Promise<void>;
+  /** Streams `url` to a file, so a large export is never held in memory. A failure leaves no file. */
+  downloadFile(download: Download): Promise<LocalFile>;
+  shareFile(file: LocalFile): Promise<void>;
   deleteLocalFiles(): Promise<void>;
 };
 
@@ -19,11 +27,15 @@ const LIBRARY_DIRECTORY_NAMES = ["Print", "ImagePicker", "ImageManipulator", "Do
 /** A receiving app may read a file after the share sheet closes, so these stay until sign-out. */
 const SHARE_DIRECTORY_NAME = "Shared";
 
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
+}
+
 function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   const file = new File(directory, fileName.replace(/[^\w.-]+/g, "-"));
-  if (file.exists) file.delete();
+  deleteIfPresent(file);
   return file;
 }
 
@@ -40,17 +52,28 @@ export const expoFileService: FileService = {
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
-  async shareDownload({ url, token, fileName, mimeType }) {
+  async downloadFile({ url, token, fileName, mimeType, signal, onProgress }) {
     const file = prepareSharedFile(fileName);
     // On Android a task waits 60 s for the next byte, where `downloadFileAsync` waits 10 s.
     const task = File.createDownloadTask(url, file, {
       headers: { Authorization: `Bearer ${token}` },
       // An iOS background session waits for a connection instead of failing.
       sessionType: "foreground",
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
     });
-    await task.downloadAsync();
-    await shareAsync(file.uri, { mimeType });
+    // On Android, a task that is cancelled between two reads never settles.
+    signal?.addEventListener("abort", () => deleteIfPresent(file));
+    try {
+      await task.downloadAsync();
+    } catch (error) {
+      if (!signal?.aborted) deleteIfPresent(file);
+      throw error;
+    }
+    return { uri: file.uri, fileName, mimeType };
   },
+
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
 
   async deleteLocalFiles() {
     for (const name of [...LIBRARY_DIRECTORY_NAMES, SHARE_DIRECTORY_NAME]) {

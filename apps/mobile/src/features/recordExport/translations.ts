@@ -2,9 +2,40 @@ import { defineTranslations } from "../../i18n/defineTranslations";
 
 export const recordExportTranslations = defineTranslations({
   en: {
-    account: {
-      export: "Export all records",
+    archive: {
+      title: "Export all records",
+      subtitle: "Everything in one ZIP file",
       fileName: "rubrica-records",
+      contents: {
+        subject: "the counts",
+        title: "What it holds",
+        subtitle:
+          "Records open in any browser. There are also FHIR files, and a spreadsheet of patients that imports again.",
+        patientCount: "Patients' records",
+        documentCount: "Issued documents",
+        attachmentCount: "Photos and PDFs",
+        draftCount: "Drafts",
+        templateCount: "Templates",
+        protocolCount: "Protocols",
+        size: "The PDFs and photos alone take {{size}}.",
+      },
+      confidentialTitle: "The file has no password",
+      confidentialMessage:
+        "It holds every patient's health data, private conditions included. Keep it where only you can open it.",
+      unsyncedTitle_one: "{{count}} change is only on this phone",
+      unsyncedTitle_other: "{{count}} changes are only on this phone",
+      unsyncedMessage: "The file holds only what has synced.",
+      reviewUnsynced: "Review",
+      download: "Download",
+      downloading: "Downloading",
+      progress: "{{size}} so far",
+      keepOpen: "Keep this screen open.",
+      failedTitle: "The download did not finish",
+      failedMessage: "Check your connection and the phone's free space, then download again.",
+      readyTitle: "Ready to save",
+      readyMessage: "Save it outside Rubrica. Signing out deletes this copy.",
+      save: "Save or share",
+      shareFailed: "The file could not be shared. Try again.",
     },
     detail: {
       title: "Documents",
@@ -79,9 +110,40 @@ export const recordExportTranslations = defineTranslations({
     },
   },
   "pt-BR": {
-    account: {
-      export: "Exportar prontuários",
-      fileName: "rubrica-prontuarios",
+    archive: {
+      title: "Cópia completa",
+      subtitle: "Tudo em um arquivo ZIP",
+      fileName: "rubrica-copia-completa",
+      contents: {
+        subject: "os totais",
+        title: "O que ela contém",
+        subtitle:
+          "Os prontuários abrem em qualquer navegador. Há também arquivos FHIR e uma planilha de pacientes que pode ser importada de novo.",
+        patientCount: "Prontuários",
+        documentCount: "Documentos emitidos",
+        attachmentCount: "Fotos e PDFs",
+        draftCount: "Rascunhos",
+        templateCount: "Modelos",
+        protocolCount: "Protocolos",
+        size: "Só os PDFs e as fotos ocupam {{size}}.",
+      },
+      confidentialTitle: "O arquivo não tem senha",
+      confidentialMessage:
+        "Ele contém os dados de saúde de todos os pacientes, inclusive condições sigilosas. Guarde-o onde só você possa abri-lo.",
+      unsyncedTitle_one: "{{count}} alteração está só neste celular",
+      unsyncedTitle_other: "{{count}} alterações estão só neste celular",
+      unsyncedMessage: "O arquivo contém apenas o que já foi sincronizado.",
+      reviewUnsynced: "Revisar",
+      download: "Baixar",
+      downloading: "Baixando",
+      progress: "{{size}} até agora",
+      keepOpen: "Mantenha esta tela aberta.",
+      failedTitle: "Não foi possível baixar tudo",
+      failedMessage: "Verifique a conexão e o espaço livre do celular, e baixe de novo.",
+      readyTitle: "Pronta para salvar",
+      readyMessage: "Salve-a fora do Rubrica. Sair da conta apaga esta cópia.",
+      save: "Salvar ou compartilhar",
+      shareFailed: "Não foi possível compartilhar o arquivo. Tente de novo.",
     },
     detail: {
       title: "Documentos",

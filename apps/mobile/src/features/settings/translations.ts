@@ -150,11 +150,12 @@ export const settingsTranslations = defineTranslations({
       submit: "Save e-mail",
       saved: "E-mail changed.",
     },
+    archive: { title: "Export all records", hint: "Everything in one ZIP file" },
     deletion: {
       title: "Request data deletion",
       exportTitle: "Export your records first",
       exportMessage:
-        "The request locks your account at once, so this is your last chance to take a copy. The export only lists photos and PDFs: to keep one, share it from its patient's timeline.",
+        "The request locks your account at once, so this is your last chance to take a copy. One ZIP file holds your records, documents, files, drafts, templates and protocols.",
       outcomeTitle: "What happens to your data",
       deletedTitle: "Deleted after {{days}} days",
       deletedMessage:
@@ -320,11 +321,12 @@ export const settingsTranslations = defineTranslations({
       submit: "Salvar e-mail",
       saved: "E-mail alterado.",
     },
+    archive: { title: "Exportar cópia completa", hint: "Tudo em um arquivo ZIP" },
     deletion: {
       title: "Solicitar exclusão dos dados",
       exportTitle: "Exporte seus prontuários antes",
       exportMessage:
-        "A solicitação bloqueia sua conta na hora. Esta é a última chance de guardar uma cópia. A exportação apenas lista as fotos e os PDFs: para guardar um arquivo, compartilhe-o pela linha do tempo do paciente.",
+        "A solicitação bloqueia sua conta na hora. Esta é a última chance de guardar uma cópia. Um arquivo ZIP reúne seus prontuários, documentos, arquivos, rascunhos, modelos e protocolos.",
       outcomeTitle: "O que acontece com seus dados",
       deletedTitle: "Excluídos após {{days}} dias",
       deletedMessage:

@@ -1,3 +1,4 @@
+import { ArchiveScreen } from "../../screens/settings/ArchiveScreen";
 import { ChangeEmailScreen } from "../../screens/settings/ChangeEmailScreen";
 import { ChangePasswordScreen } from "../../screens/settings/ChangePasswordScreen";
 import { ConfirmEmailScreen } from "../../screens/settings/ConfirmEmailScreen";
@@ -23,6 +24,7 @@ export const accountScreens = (
     <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
+    <Stack.Screen name="Archive" component={ArchiveScreen} />
     <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
   </Stack.Group>
 );

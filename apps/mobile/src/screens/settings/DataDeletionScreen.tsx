@@ -9,14 +9,14 @@ import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { AppText } from "../../components/primitives/AppText";
 import { Card } from "../../components/primitives/Card";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { ExportAllRecordsButton } from "../../features/recordExport/components/ExportAllRecordsButton";
 import { requestDeletion } from "../../features/settings/requestDeletion";
 import { PasswordField } from "../../forms/CredentialFields";
 import { useFormSubmission } from "../../forms/useFormSubmission";
 import { useSchemaForm } from "../../forms/useSchemaForm";
 import { useAppDispatch } from "../../store/hooks";
+import type { MainScreenProps } from "../../types/navigation";
 
-export function DataDeletionScreen(): ReactElement {
+export function DataDeletionScreen({ navigation }: MainScreenProps<"DataDeletion">): ReactElement {
   const { t } = useTranslation("settings");
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -30,7 +30,12 @@ export function DataDeletionScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t("deletion.title")} />}>
       <Card title={t("deletion.exportTitle")}>
         <AppText variant="secondary">{t("deletion.exportMessage")}</AppText>
-        <ExportAllRecordsButton />
+        <Button
+          variant="tinted"
+          icon="download-outline"
+          label={t("archive.title")}
+          onPress={() => navigation.navigate("Archive")}
+        />
       </Card>
       <Card title={t("deletion.outcomeTitle")}>
         <AlertCard

@@ -87,6 +87,13 @@ export function SettingsScreen({ navigation }: MainScreenProps<"Settings">): Rea
         <NotificationsRow />
         <ListRow
           flat
+          title={t("archive.title")}
+          subtitle={t("archive.hint")}
+          leading={<IconTile icon="download-outline" tone="success" />}
+          onPress={() => navigation.navigate("Archive")}
+        />
+        <ListRow
+          flat
           title={t("menu.signOut")}
           leading={<IconTile icon="log-out-outline" tone="neutral" />}
           onPress={() => setIsSignOutOpen(true)}

@@ -26,5 +26,6 @@ export type AccountRoutes = {
   ChangeEmail: undefined;
   ConfirmEmail: ChallengeParams;
   SignedInPhones: undefined;
+  Archive: undefined;
   DataDeletion: undefined;
 };

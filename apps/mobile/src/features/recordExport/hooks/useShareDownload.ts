@@ -18,8 +18,10 @@ export function useShareDownload(): DownloadSharing {
   return {
     ...state,
     async shareDownload({ path, ...file }) {
-      if (token)
-        await runShareTask(() => files.shareDownload({ ...file, url: apiUrl + path, token }));
+      if (!token) return;
+      await runShareTask(async () =>
+        files.shareFile(await files.downloadFile({ ...file, url: apiUrl + path, token })),
+      );
     },
   };
 }
