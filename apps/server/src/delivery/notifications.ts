@@ -44,6 +44,7 @@ export async function getDeliveryActivity(tenant: Tenant): Promise<DeliveryActiv
     .where("last_event_at", ">", subHours(tenant.now, ACTIVITY_WINDOW_HOURS))
     // A cancellation is the professional's own act, and the rest of its message still leaves.
     .where("error_type", "is distinct from", "document_cancelled")
+    .where("error_type", "is distinct from", "patient_deceased")
     .orderBy("last_event_at", "desc")
     .orderBy("message_id", "desc")
     .orderBy("document_index")

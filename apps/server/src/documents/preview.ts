@@ -13,6 +13,8 @@ import {
 } from "@rubrica/clinical/common";
 import {
   buildDocumentPrintout,
+  DECEASED_PATIENT_MESSAGE,
+  findIssueRestriction,
   MAX_BATCH_ITEM_COUNT,
   storedMedicineChangesSchema,
   validateDocumentBody,
@@ -139,7 +141,10 @@ export async function previewBatch(
       ...(await listLeaveNotices(tenant, draft, drafts)),
       ...(await listWaitingPrescriptionNotices(tenant, draft, drafts)),
     ];
-    const conflict = original && findReplacementConflict(original, drafts);
+    const conflict =
+      findIssueRestriction(patient, draft.type) === "deceased"
+        ? DECEASED_PATIENT_MESSAGE
+        : original && findReplacementConflict(original, drafts);
     const fieldErrors = {
       ...findExcerptErrors(draft, printoutJson),
       ...validateDocumentBody(content.body, context, original),

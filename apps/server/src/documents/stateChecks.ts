@@ -1,4 +1,5 @@
 import {
+  DECEASED_PATIENT_MESSAGE,
   findIssueRestriction,
   type ClinicalDocument,
   type DocumentType,
@@ -18,10 +19,7 @@ export function assertDraft(document: ClinicalDocument): void {
 export function assertIssuable(patient: Patient, type: DocumentType): void {
   const restriction = findIssueRestriction(patient, type);
   if (restriction === "deceased") {
-    throw createConflictError("patient_deceased", {
-      en: "This patient has died, so no prescription or exam request can be issued.",
-      "pt-BR": "Há um óbito registrado. Não é possível emitir receitas nem pedidos de exames.",
-    });
+    throw createConflictError("patient_deceased", DECEASED_PATIENT_MESSAGE);
   }
   if (restriction === "archived") {
     throw createConflictError("patient_archived", {

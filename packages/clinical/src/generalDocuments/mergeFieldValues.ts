@@ -14,7 +14,7 @@ import {
   formatMeasurementName,
   isMeasurementCode,
 } from "../measurements";
-import { formatAllergies, getDisplayName } from "../patients";
+import { formatAllergies, getAgeDate, getDisplayName } from "../patients";
 import { formatRegistration, formatTaxId, type DocumentContext } from "../printouts";
 import { formatStatedCondition, isStatedByDefault } from "./conditionTicks";
 import type { Leave } from "./leave";
@@ -89,7 +89,8 @@ const FIXED_FIELDS: readonly FixedField[] = [
   { name: "patient.name", getValue: ({ patient }) => getDisplayName(patient) },
   {
     name: "patient.age",
-    getValue: ({ patient, today }, language) => formatAge(patient.birthDate, today, language),
+    getValue: ({ patient, today }, language) =>
+      formatAge(patient.birthDate, getAgeDate(patient, today), language),
   },
   {
     name: "patient.firstName",

@@ -1,6 +1,6 @@
 import type { Localized } from "../common";
 import type { Condition } from "../conditions";
-import { listPatientNames } from "../patients";
+import { getAgeDate, listPatientNames } from "../patients";
 import type { PrintoutContext } from "../printouts";
 import { listConditionTerms, requireAbbreviation } from "./conditionTerms";
 import { createAgePattern, createBirthDatePattern, DATE_PATTERN } from "./datePatterns";
@@ -128,7 +128,7 @@ function listClinicalRules(source: DetailSource): DetailRule[] {
   const { words, abbreviations } = listConditionTerms(source.conditions);
   // An age may run into its unit, as in "58yo", so its match need not end a word.
   const ageExpression = new RegExp(
-    `(?<![a-z\\d])(?:${createAgePattern(patient.birthDate, today)})`,
+    `(?<![a-z\\d])(?:${createAgePattern(patient.birthDate, getAgeDate(patient, today))})`,
     "g",
   );
   return [

@@ -4,10 +4,10 @@ import { calendarDateSchema, type CalendarDate } from "../common";
 export const recordDeathSchema = z.object({ date: calendarDateSchema });
 export type RecordDeathRequest = z.output<typeof recordDeathSchema>;
 
+/** Absent from a patient's editable fields, such as those of a form. */
+export type OptionalDeathDate = { deathDate?: CalendarDate | null };
+
 /** The day on which the patient's age is counted: `today`, or an earlier date of death. */
-export function getAgeDate(
-  { deathDate }: { deathDate?: CalendarDate | null },
-  today: CalendarDate,
-): CalendarDate {
+export function getAgeDate({ deathDate }: OptionalDeathDate, today: CalendarDate): CalendarDate {
   return deathDate && deathDate < today ? deathDate : today;
 }

@@ -13,13 +13,21 @@ const MESSAGES = {
     en: "This date is before the patient was born.",
     "pt-BR": "Esta data é anterior ao nascimento do paciente.",
   },
+  birthAfterDeath: {
+    en: "The birth date cannot be after the date of death.",
+    "pt-BR": "A data de nascimento não pode ser posterior à do óbito.",
+  },
   missingGuardianName: {
     en: "Enter the guardian's name, or clear the relationship.",
     "pt-BR": "Informe o nome do responsável ou apague o parentesco.",
   },
 } satisfies Record<string, Localized>;
 
-export type PatientValidationContext = { today: CalendarDate; phoneRegion: string };
+export type PatientValidationContext = {
+  today: CalendarDate;
+  phoneRegion: string;
+  deathDate?: CalendarDate | null;
+};
 
 /** The rules that `patientFieldsSchema` cannot express, as they need `context` or two fields. */
 export function validatePatientFields(
@@ -32,6 +40,8 @@ export function validatePatientFields(
       en: "The birth date cannot be in the future.",
       "pt-BR": "A data de nascimento não pode estar no futuro.",
     };
+  } else if (birthDate && context.deathDate && birthDate > context.deathDate) {
+    errors.birthDate = MESSAGES.birthAfterDeath;
   }
   if (phone && !normalizePhone(phone, context.phoneRegion)) errors.phone = INVALID_PHONE_MESSAGE;
   if (guardianRelationship && !guardianName) errors.guardianName = MESSAGES.missingGuardianName;

@@ -8,7 +8,13 @@ import {
 } from "../common";
 import type { Condition } from "../conditions";
 import type { LatestValue } from "../measurements";
-import { getDisplayName, getSecondaryName, type PatientFields } from "../patients";
+import {
+  getAgeDate,
+  getDisplayName,
+  getSecondaryName,
+  type OptionalDeathDate,
+  type PatientFields,
+} from "../patients";
 import { formatTaxId } from "./formatTaxId";
 import type { LetterMedicine } from "./letterMedicine";
 import type { Printout, PrintoutBlock } from "./printout";
@@ -29,7 +35,7 @@ export type Issuer = Pick<
 >;
 
 export type PrintoutContext = {
-  patient: PatientFields;
+  patient: PatientFields & OptionalDeathDate;
   professional: Issuer;
   today: CalendarDate;
 };
@@ -47,9 +53,9 @@ export type DocumentContext = PrintoutContext & {
 
 const COUNCIL_NAMES: Record<Profession, string> = { doctor: "CRM", dentist: "CRO" };
 
-const PATIENT_LABELS: Localized<{ birthDate: string; age: string; taxId: string }> = {
-  en: { birthDate: "Date of birth", age: "Age", taxId: "Tax ID" },
-  "pt-BR": { birthDate: "Nascimento", age: "Idade", taxId: "CPF" },
+const PATIENT_LABELS: Localized<Record<"birthDate" | "deathDate" | "age" | "taxId", string>> = {
+  en: { birthDate: "Date of birth", deathDate: "Date of death", age: "Age", taxId: "Tax ID" },
+  "pt-BR": { birthDate: "Nascimento", deathDate: "Óbito", age: "Idade", taxId: "CPF" },
 };
 
 export function formatRegistration(
@@ -70,8 +76,13 @@ export function createPrintout(
   const civilName = getSecondaryName(patient);
   const details = [
     { label: labels.birthDate, value: formatLongDate(patient.birthDate, language) },
-    { label: labels.age, value: formatAge(patient.birthDate, today, language) },
+    {
+      label: labels.age,
+      value: formatAge(patient.birthDate, getAgeDate(patient, today), language),
+    },
   ];
+  if (patient.deathDate)
+    details.push({ label: labels.deathDate, value: formatLongDate(patient.deathDate, language) });
   if (patient.taxId)
     details.push({ label: labels.taxId, value: formatTaxId(patient.taxId, language) });
 

@@ -107,9 +107,12 @@ export function describeCourseStatus(
     case "current":
     case "unstated":
       return describeActiveCourse(course, today, language);
+    case "ended": {
+      const outcome = t(course.endedByDeath ? "status.endedByDeath" : "status.ended", { date });
+      return describeClosedCourse(course, outcome, language);
+    }
     case "stopped":
     case "not-started":
-    case "ended":
     case "finished":
       return describeClosedCourse(course, t(`status.${course.status}`, { date }), language);
     case "renewed":

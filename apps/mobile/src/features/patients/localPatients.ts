@@ -25,13 +25,20 @@ export function pickNewestRevision(copies: (Patient | undefined)[]): Patient | u
   );
 }
 
-export function toUnsyncedPatient(item: PatientItem, professionalId: string): Patient {
+/** No edit holds a death, so that comes from `storedPatient`, the server's copy. */
+export function toUnsyncedPatient(
+  item: PatientItem,
+  professionalId: string,
+  storedPatient: Patient | undefined,
+): Patient {
+  const deathDate = storedPatient?.deathDate ?? null;
   const { needsDuplicateCheck, ...fields } = item.content;
   return {
     ...fields,
     id: item.id,
     professionalId,
-    deathDate: null,
+    archived: fields.archived || deathDate !== null,
+    deathDate,
     revision: item.baseRevision ?? 0,
     createdAt: UNASSIGNED_TIMESTAMP,
     updatedAt: UNASSIGNED_TIMESTAMP,

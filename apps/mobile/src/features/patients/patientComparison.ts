@@ -3,6 +3,7 @@ import {
   getTaxIdKey,
   normalizeAllergies,
   patientFieldsSchema,
+  type OptionalDeathDate,
   type PatientFields,
 } from "@rubrica/clinical/patients";
 import { combineNotes } from "../sync/patientChanges";
@@ -49,10 +50,10 @@ export function comparePatients(
   });
 }
 
-/** The existing record's fields once the choices in `details` are applied. It is never archived. */
+/** The existing record's fields once the choices in `details` are applied. Only a death keeps it archived. */
 export function applyChoices(
   local: PatientFields,
-  existing: PatientFields,
+  existing: PatientFields & OptionalDeathDate,
   details: ComparedDetail[],
 ): PatientFields {
   const both = {
@@ -61,7 +62,7 @@ export function applyChoices(
     notes: combineNotes(existing.notes ?? "", local.notes ?? ""),
   };
   const sources = { local, existing, both };
-  const fields = { ...patientFieldsSchema.parse(existing), archived: false };
+  const fields = { ...patientFieldsSchema.parse(existing), archived: Boolean(existing.deathDate) };
   for (const { name, choice = "existing" } of details) {
     Object.assign(fields, { [name]: sources[choice][name] });
     if (name === "allergies") fields.noKnownAllergies = sources[choice].noKnownAllergies;

@@ -5,7 +5,12 @@ import {
   type CalendarDate,
   type Language,
 } from "@rubrica/clinical/common";
-import { getSecondaryName, type PatientFields } from "@rubrica/clinical/patients";
+import {
+  getAgeDate,
+  getSecondaryName,
+  type OptionalDeathDate,
+  type PatientFields,
+} from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 
 /** A short date with no-break spaces, so that it wraps as a whole. */
@@ -15,12 +20,15 @@ export function formatBirthDate(birthDate: CalendarDate, language: Language): st
 
 /** "37 years · Female". */
 export function formatAgeAndSex(
-  patient: PatientFields,
+  patient: PatientFields & OptionalDeathDate,
   today: CalendarDate,
   language: Language,
 ): string {
   const t = getFixedT(language, "common");
-  return joinParts([formatAge(patient.birthDate, today, language), t(`sex.${patient.sex}`)]);
+  return joinParts([
+    formatAge(patient.birthDate, getAgeDate(patient, today), language),
+    t(`sex.${patient.sex}`),
+  ]);
 }
 
 /** "Civil name: João Lima". Null unless the patient goes by a social name. */

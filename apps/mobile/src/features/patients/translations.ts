@@ -27,6 +27,33 @@ export const patientsTranslations = defineTranslations({
       existing: "Existing record",
       local: "On this phone",
     },
+    deathCorrection: {
+      done: "Date corrected",
+      message: "Medicines end on the corrected date.",
+      submit: "Save",
+      title: "Correct the date of death",
+    },
+    deathNotice: {
+      badge: "Deceased",
+      record:
+        "No prescriptions, exam requests or messages. You can still issue a report, a letter or a certificate.",
+      sending: "No message or link is sent. To hand over a document, share its PDF.",
+      title: "Died on {{date}}",
+    },
+    deathSheet: {
+      date: "Date of death",
+      done: "Death recorded",
+      message:
+        "The record is archived, medicines end on this date and no more messages are sent. Links already sent still open. You can undo this.",
+      submit: "Record death",
+      title: "Record a death",
+    },
+    deathUndo: {
+      done: "Record of death undone",
+      message:
+        "The record and medicines of {{name}} go back to how they were. Messages that were stopped show on Home, for you to resend.",
+      title: "Undo the record of death?",
+    },
     deleteSheet: {
       archive: "Archive",
       archiveHint: "Archiving hides them from your list and keeps everything.",
@@ -125,6 +152,8 @@ export const patientsTranslations = defineTranslations({
     menu: {
       archive: "Archive patient",
       archiveHint: "Hide from your list; history is kept",
+      correctDeath: "Correct date of death",
+      correctDeathHint: "Also moves the end of the medicines",
       delete: "Delete patient",
       deleteHint: "Possible until a document is issued",
       editHint: "Identity, allergies and contacts",
@@ -132,10 +161,14 @@ export const patientsTranslations = defineTranslations({
       exportHint: "As a PDF, or for another system",
       guardian: "Guardian: {{guardian}}",
       noContact: "No phone or e-mail recorded",
+      recordDeath: "Record death",
+      recordDeathHint: "Ends medicines and messages",
       restore: "Restore patient",
       restoreHint: "Show in your list again",
       taxId: "Tax ID {{taxId}}",
       title: "Patient options",
+      undoDeath: "Undo record of death",
+      undoDeathHint: "If it was recorded by mistake",
     },
     mergeSheet: {
       changes: "Changes: {{labels}}.",
@@ -177,6 +210,33 @@ export const patientsTranslations = defineTranslations({
     comparisonColumn: {
       existing: "Cadastro existente",
       local: "Neste celular",
+    },
+    deathCorrection: {
+      done: "Data corrigida",
+      message: "Os medicamentos são encerrados na data corrigida.",
+      submit: "Salvar",
+      title: "Corrigir a data do óbito",
+    },
+    deathNotice: {
+      badge: "Óbito",
+      record:
+        "Sem receitas, pedidos de exames ou mensagens. Ainda é possível emitir relatório, carta ou atestado.",
+      sending: "Nenhuma mensagem ou link é enviado. Para entregar um documento, compartilhe o PDF.",
+      title: "Óbito em {{date}}",
+    },
+    deathSheet: {
+      date: "Data do óbito",
+      done: "Óbito registrado",
+      message:
+        "O cadastro é arquivado, os medicamentos são encerrados nesta data e nenhuma mensagem é mais enviada. Os links já enviados continuam abrindo. É possível desfazer.",
+      submit: "Registrar óbito",
+      title: "Registrar óbito",
+    },
+    deathUndo: {
+      done: "Registro de óbito desfeito",
+      message:
+        "O cadastro e os medicamentos de {{name}} voltam a ser como eram. As mensagens interrompidas aparecem no Início, para você reenviar.",
+      title: "Desfazer o registro de óbito?",
     },
     deleteSheet: {
       archive: "Arquivar",
@@ -276,6 +336,8 @@ export const patientsTranslations = defineTranslations({
     menu: {
       archive: "Arquivar paciente",
       archiveHint: "Sai da lista; o histórico é mantido",
+      correctDeath: "Corrigir data do óbito",
+      correctDeathHint: "Também muda o fim dos medicamentos",
       delete: "Excluir paciente",
       deleteHint: "Só antes de emitir um documento",
       editHint: "Identificação, alergias e contatos",
@@ -283,10 +345,14 @@ export const patientsTranslations = defineTranslations({
       exportHint: "Em PDF ou para outro sistema",
       guardian: "Responsável: {{guardian}}",
       noContact: "Sem telefone nem e-mail no cadastro",
+      recordDeath: "Registrar óbito",
+      recordDeathHint: "Encerra medicamentos e mensagens",
       restore: "Restaurar paciente",
       restoreHint: "Volta a aparecer na sua lista",
       taxId: "CPF {{taxId}}",
       title: "Opções do paciente",
+      undoDeath: "Desfazer registro de óbito",
+      undoDeathHint: "Se foi registrado por engano",
     },
     mergeSheet: {
       changes: "Altera: {{labels}}.",

@@ -3,6 +3,7 @@ import {
   normalizeAllergies,
   patientFieldsSchema,
   type AllergyRecord,
+  type OptionalDeathDate,
   type PatientFields,
 } from "@rubrica/clinical/patients";
 
@@ -104,10 +105,12 @@ export type MergeConflicts = {
 export function rebaseChanges(
   base: PatientFields,
   edited: PatientFields,
-  latest: PatientFields,
+  latest: PatientFields & OptionalDeathDate,
   reenteredAllergies: string[] = [],
 ): MergeConflicts & { changes: Partial<PatientFields> } {
   const changes = getChangedFields(base, edited);
+  // The server would refuse the whole edit for restoring a patient who has since died.
+  if (latest.deathDate) delete changes.archived;
 
   function hasConflict(name: keyof PatientFields): boolean {
     return name in changes && ![null, base[name], edited[name]].includes(latest[name]);

@@ -45,7 +45,10 @@ export function DocumentWizardScreen({
             />
           }
         >
-          <DocumentTypePicker onSelect={(choice, template) => completeStep({ choice, template })} />
+          <DocumentTypePicker
+            isPatientDeceased={Boolean(patient?.deathDate)}
+            onSelect={(choice, template) => completeStep({ choice, template })}
+          />
         </Screen>
       )}
       {step === "patient" && (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { SendForm } from "../../features/delivery/components/SendForm";
 import { useGetDocumentQuery } from "../../features/documents/api";
+import { useLocalPatient } from "../../features/patients/hooks/useLocalPatient";
 import { IssuedDocumentsCard } from "../../features/wizard/components/IssuedDocumentsCard";
 import type { MainScreenProps } from "../../types/navigation";
 
@@ -13,6 +14,7 @@ export function SendDocumentsScreen({
 }: MainScreenProps<"SendDocuments">): ReactElement {
   const { t } = useTranslation("wizard");
   const { patientId, documentIds } = route.params;
+  const patient = useLocalPatient(patientId);
   const onlyDocumentId = documentIds.length === 1 ? documentIds[0] : undefined;
   const replacesId = useGetDocumentQuery(onlyDocumentId ?? skipToken).currentData?.replacesId;
 
@@ -29,7 +31,11 @@ export function SendDocumentsScreen({
     <SendForm
       isOptional
       header={
-        <ScreenHeader hideBack title={t("sendScreen.title")} subtitle={t("sendScreen.subtitle")} />
+        <ScreenHeader
+          hideBack
+          title={t("sendScreen.title")}
+          subtitle={patient?.deathDate ? undefined : t("sendScreen.subtitle")}
+        />
       }
       documentIds={documentIds}
       patientId={patientId}

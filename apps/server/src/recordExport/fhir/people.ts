@@ -40,6 +40,7 @@ export function toPatientResource(patient: Patient, bundle: BundleContext): Iden
     ],
     gender: patient.sex,
     birthDate: patient.birthDate,
+    deceasedDateTime: patient.deathDate ?? undefined,
     contact: toGuardianContacts(patient, bundle.language),
     generalPractitioner: [bundle.practitioner],
   };

@@ -26,6 +26,7 @@ import {
 import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { updatePreferences } from "../../../store/preferencesSlice";
 import type { MainNavigation } from "../../../types/navigation";
+import { DeathNotice } from "../../patients/components/DeathNotice";
 import { StalePatientNotice } from "../../patients/components/StalePatientNotice";
 import { usePatient } from "../../patients/hooks/usePatient";
 import { useReplacesSentDocument } from "../hooks/useReplacesSentDocument";
@@ -106,6 +107,15 @@ export function SendForm({
     if (!isSent) return;
     dispatch(updatePreferences({ lastChannels: channels }));
     if (navigation.isFocused()) onDone();
+  }
+
+  if (patient?.deathDate) {
+    return (
+      <Screen header={header} footer={<Button label={t("sendForm.done")} onPress={onDone} />}>
+        <DeathNotice deathDate={patient.deathDate} subject="sending" />
+        {children}
+      </Screen>
+    );
   }
 
   const footer = (

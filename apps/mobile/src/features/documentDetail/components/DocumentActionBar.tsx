@@ -12,6 +12,7 @@ import { useSharePdf } from "../../../services/useSharePdf";
 import { useAppDispatch } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { useShareLink } from "../../delivery/hooks/useShareLink";
+import { usePatient } from "../../patients/hooks/usePatient";
 import { loadDocumentPdfSource } from "../../sync/loadDocumentPdfSource";
 import { MoreActionsSheet } from "./MoreActionsSheet";
 
@@ -25,6 +26,8 @@ export function DocumentActionBar({ document }: Props): ReactElement {
   const { sharePdf, isSharing, error } = useSharePdf();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: documentId, patientId, status, deliveries } = document;
+  const { patient } = usePatient(patientId);
+  const isSendable = status !== "cancelled" && !patient?.deathDate;
   const linkSharing = useShareLink([documentId]);
   const wasSent = deliveries.some(({ channel }) => channel !== "share");
 
@@ -50,7 +53,7 @@ export function DocumentActionBar({ document }: Props): ReactElement {
       <RequestErrorCard error={error} onRetry={shareDocument} />
       <RequestErrorCard error={linkSharing.error} onRetry={linkSharing.shareLink} />
       <Row wrap>
-        {status !== "cancelled" && (
+        {isSendable && (
           <>
             <Button
               grow

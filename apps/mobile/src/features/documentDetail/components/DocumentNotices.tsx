@@ -12,6 +12,8 @@ import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLanguage } from "../../../i18n/language";
 import type { MainNavigation } from "../../../types/navigation";
+import { DeathNotice } from "../../patients/components/DeathNotice";
+import { usePatient } from "../../patients/hooks/usePatient";
 
 function DeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation("documentDetail");
@@ -40,11 +42,12 @@ function DeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
 
 type Props = { document: ClinicalDocument };
 
-/** A cancellation, or what keeps the patient from opening the latest message. */
+/** A cancellation, a death, or what keeps the patient from opening the latest message. */
 export function DocumentNotices({ document }: Props): ReactElement | ReactElement[] {
   const { t } = useTranslation("documentDetail");
   const navigation = useNavigation<MainNavigation>();
   const { status, cancelReason, replacedById, deliveries } = document;
+  const { patient } = usePatient(document.patientId);
 
   if (status === "cancelled") {
     return (
@@ -64,6 +67,8 @@ export function DocumentNotices({ document }: Props): ReactElement | ReactElemen
       </AlertCard>
     );
   }
+
+  if (patient?.deathDate) return <DeathNotice deathDate={patient.deathDate} subject="sending" />;
 
   return listUnusableDeliveries(deliveries).map((delivery) => (
     <DeliveryNotice key={delivery.id} delivery={delivery} />

@@ -15,9 +15,9 @@ const ENTRY_SHORTCUTS = [
 
 const DOCUMENT_SHORTCUT_COUNT = 4;
 
-type Props = { patientId: string };
+type Props = { patientId: string; isPatientDeceased: boolean };
 
-export function PatientShortcuts({ patientId }: Props): ReactElement {
+export function PatientShortcuts({ patientId, isPatientDeceased }: Props): ReactElement {
   const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
   // These start beyond the screen's edge, so they mount after the first paint.
@@ -43,13 +43,15 @@ export function PatientShortcuts({ patientId }: Props): ReactElement {
           onPress={() => navigation.navigate(route, { patientId })}
         />
       ))}
-      <Button
-        compact
-        variant="outlined"
-        icon="git-branch-outline"
-        label={t("shortcuts.applyProtocol")}
-        onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
-      />
+      {!isPatientDeceased && (
+        <Button
+          compact
+          variant="outlined"
+          icon="git-branch-outline"
+          label={t("shortcuts.applyProtocol")}
+          onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
+        />
+      )}
       {choices.map(({ type, kind, label, icon }) => (
         <Button
           key={label}

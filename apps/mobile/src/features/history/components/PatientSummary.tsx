@@ -44,7 +44,7 @@ export function PatientSummary({
       <WaitingDraftsCard patientId={patient.id} onShowAll={onShowDrafts} />
       <LastVisitCard patientId={patient.id} lineCount={2} />
       <UnsyncedWorkNotice />
-      <PatientShortcuts patientId={patient.id} />
+      <PatientShortcuts patientId={patient.id} isPatientDeceased={patient.deathDate !== null} />
     </>
   );
 }

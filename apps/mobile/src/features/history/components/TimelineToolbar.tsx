@@ -17,6 +17,8 @@ import {
 } from "../../documents/components/DocumentFilterSheet";
 import type { TimelineSearch } from "../hooks/useTimelineSearch";
 
+/** A death is one entry, whose date the summary already gives. */
+const FILTERABLE_EVENT_TYPES = EVENT_TYPES.filter((type) => type !== "death");
 const DENTAL_EVENT_TYPES: EventType[] = ["tooth", "plan"];
 
 function listTypeOptions(
@@ -25,7 +27,7 @@ function listTypeOptions(
 ): ChoiceOption<DocumentType | EventType>[] {
   return [
     ...listDocumentTypeOptions(language),
-    ...EVENT_TYPES.filter((type) => isDentist || !DENTAL_EVENT_TYPES.includes(type)).map(
+    ...FILTERABLE_EVENT_TYPES.filter((type) => isDentist || !DENTAL_EVENT_TYPES.includes(type)).map(
       (value) => ({
         value,
         label: EVENT_DEFINITIONS[value].filterLabel[language],

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import type { MainNavigation } from "../../../types/navigation";
+import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import { isAdverseReaction } from "../describeCourse";
 import { useRenewal } from "../hooks/useRenewal";
 import { CourseCorrections } from "./CourseCorrections";
@@ -15,6 +16,7 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
   const { t } = useTranslation("medicines");
   const navigation = useNavigation<MainNavigation>();
   const renewCourses = useRenewal(patientId);
+  const isPatientDeceased = Boolean(useLocalPatient(patientId)?.deathDate);
   const target = { patientId, courseId: course.id };
   const markProps = { ...target, courseName };
   const isPast = !isActiveCourse(course) && course.status !== "upcoming";
@@ -44,7 +46,7 @@ export function CourseActions({ patientId, course, courseName }: Props): ReactEl
       {course.status === "current" && course.needsReview && (
         <MarkCourseButton {...markProps} type="continue" needsReview />
       )}
-      {wasTolerated && (
+      {wasTolerated && !isPatientDeceased && (
         <Button
           compact
           variant="tinted"

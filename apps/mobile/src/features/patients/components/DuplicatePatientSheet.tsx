@@ -37,8 +37,10 @@ export function DuplicatePatientSheet({
   const { setArchived, isSaving } = useArchivePatient();
   const missingAllergies = (patient && findAllergyChange(patient, enteredAllergies)?.added) ?? [];
 
+  const isRestorable = patient?.archived && !patient.deathDate;
+
   async function openExisting(): Promise<void> {
-    if (!patient?.archived || (await setArchived(patient, false))) onOpenExisting();
+    if (!isRestorable || (await setArchived(patient, false))) onOpenExisting();
   }
 
   return (
@@ -58,7 +60,11 @@ export function DuplicatePatientSheet({
             ],
             "\n",
           )}
-          action={patient.archived && <Badge label={t("duplicateSheet.archived")} />}
+          action={
+            patient.archived && (
+              <Badge label={isRestorable ? t("duplicateSheet.archived") : t("deathNotice.badge")} />
+            )
+          }
         >
           <AllergyBadges patient={patient} />
         </Card>
@@ -73,7 +79,7 @@ export function DuplicatePatientSheet({
         />
       )}
       <Button
-        label={patient?.archived ? t("duplicateSheet.restoreAndOpen") : t("duplicateSheet.open")}
+        label={isRestorable ? t("duplicateSheet.restoreAndOpen") : t("duplicateSheet.open")}
         disabled={!patient}
         isLoading={isSaving}
         onPress={openExisting}

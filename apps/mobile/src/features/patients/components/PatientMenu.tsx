@@ -10,10 +10,13 @@ import { AppText } from "../../../components/primitives/AppText";
 import { IconTile } from "../../../components/primitives/IconTile";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useLanguage } from "../../../i18n/language";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import type { MainNavigation } from "../../../types/navigation";
 import { useArchivePatient } from "../hooks/useArchivePatient";
 import { formatCivilName } from "../patientLabels";
 import { DeletePatientSheet } from "./DeletePatientSheet";
+import { RecordDeathSheet } from "./RecordDeathSheet";
+import { UndoDeathSheet } from "./UndoDeathSheet";
 
 type Props = { patient: Patient; canDelete: boolean };
 
@@ -22,7 +25,10 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const { setArchived } = useArchivePatient();
-  const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
+  const isLocalOnly = useIsLocalOnlyPatient(patient.id);
+  const [openSheet, setOpenSheet] = useState<"menu" | "death" | "undoDeath" | "delete" | null>(
+    null,
+  );
   const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email], "\n");
   const civilName = formatCivilName(patient, language);
   const taxId = patient.taxId && t("menu.taxId", { taxId: patient.taxId });
@@ -75,13 +81,35 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
               leading={<IconTile icon="share-outline" />}
               onPress={() => openScreen("RecordExport")}
             />
-            <ListRow
-              flat
-              title={patient.archived ? t("menu.restore") : t("menu.archive")}
-              subtitle={patient.archived ? t("menu.restoreHint") : t("menu.archiveHint")}
-              leading={<IconTile icon="archive-outline" tone="neutral" />}
-              onPress={toggleArchived}
-            />
+            {!patient.deathDate && (
+              <ListRow
+                flat
+                title={patient.archived ? t("menu.restore") : t("menu.archive")}
+                subtitle={patient.archived ? t("menu.restoreHint") : t("menu.archiveHint")}
+                leading={<IconTile icon="archive-outline" tone="neutral" />}
+                onPress={toggleArchived}
+              />
+            )}
+            {!isLocalOnly && (
+              <ListRow
+                flat
+                title={patient.deathDate ? t("menu.correctDeath") : t("menu.recordDeath")}
+                subtitle={
+                  patient.deathDate ? t("menu.correctDeathHint") : t("menu.recordDeathHint")
+                }
+                leading={<IconTile icon="flower-outline" tone="neutral" />}
+                onPress={() => setOpenSheet("death")}
+              />
+            )}
+            {patient.deathDate !== null && (
+              <ListRow
+                flat
+                title={t("menu.undoDeath")}
+                subtitle={t("menu.undoDeathHint")}
+                leading={<IconTile icon="arrow-undo-outline" tone="neutral" />}
+                onPress={() => setOpenSheet("undoDeath")}
+              />
+            )}
             {canDelete && (
               <ListRow
                 flat
@@ -94,6 +122,8 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
           </View>
         </Sheet>
       )}
+      {openSheet === "death" && <RecordDeathSheet patient={patient} onClose={closeSheet} />}
+      {openSheet === "undoDeath" && <UndoDeathSheet patient={patient} onClose={closeSheet} />}
       {openSheet === "delete" && (
         <DeletePatientSheet
           patient={patient}

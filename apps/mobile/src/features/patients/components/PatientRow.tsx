@@ -1,5 +1,6 @@
 import { formatAge, joinParts } from "@rubrica/clinical/common";
 import {
+  getAgeDate,
   getDisplayName,
   matchesPatientSearch,
   parsePatientSearch,
@@ -33,12 +34,13 @@ export function PatientRow({ patient, searchText = "", onPress }: Props): ReactE
   const syncBadge = useSyncBadge(patient.id);
   const hasAllergies = patient.allergies.length > 0;
   const allergyBadge = { label: t("common:allergies"), tone: "danger" } as const;
-  const badge = syncBadge ?? (hasAllergies ? allergyBadge : undefined);
+  const deathBadge = patient.deathDate ? { label: t("deathNotice.badge") } : undefined;
+  const badge = syncBadge ?? deathBadge ?? (hasAllergies ? allergyBadge : undefined);
   const { birthDate, taxId } = patient;
   const name = getDisplayName(patient);
   const civilNameLine = needsCivilName(patient, searchText) && formatCivilName(patient, language);
   const ageLine = joinParts([
-    formatAge(birthDate, today, language),
+    formatAge(birthDate, getAgeDate(patient, today), language),
     formatBirthDate(birthDate, language),
   ]);
   return (
@@ -47,7 +49,10 @@ export function PatientRow({ patient, searchText = "", onPress }: Props): ReactE
       subtitle={joinParts([ageLine, taxId, civilNameLine], "\n")}
       leading={!isNarrow && <Avatar name={name} />}
       trailing={badge && <Badge {...badge} />}
-      trailingLabel={joinParts([syncBadge?.label, hasAllergies && t("list.hasAllergies")], ", ")}
+      trailingLabel={joinParts(
+        [syncBadge?.label, deathBadge?.label, hasAllergies && t("list.hasAllergies")],
+        ", ",
+      )}
       onPress={onPress}
     />
   );

@@ -24,6 +24,6 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
   const { currentData: cachedPatient } = patientsApi.endpoints.getPatient.useQueryState(
     id ?? skipToken,
   );
-  if (item) return toUnsyncedPatient(item, professionalId);
-  return pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
+  const storedPatient = pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
+  return item ? toUnsyncedPatient(item, professionalId, storedPatient) : storedPatient;
 }

@@ -40,7 +40,10 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
   const today = useToday();
   const { phoneRegion } = useProfessional();
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
-  const form = useSchemaForm(createPatientFormSchema({ today, phoneRegion }), toFormValues(base));
+  const form = useSchemaForm(
+    createPatientFormSchema({ today, phoneRegion, deathDate: base?.deathDate }),
+    toFormValues(base),
+  );
 
   async function saveFields(fields: PatientFields): Promise<void> {
     setDuplicate(null);

@@ -52,7 +52,13 @@ export function usePatientSearch(searchText: string, archived = false): PatientS
   useRemainingPages(query, isOffline && queryText !== "");
 
   const listedPatients = currentData?.pages.flatMap((page) => page.items) ?? [];
-  const unsyncedPatients = unsyncedItems.map((item) => toUnsyncedPatient(item, professionalId));
+  const unsyncedPatients = unsyncedItems.map((item) =>
+    toUnsyncedPatient(
+      item,
+      professionalId,
+      listedPatients.find(({ id }) => id === item.id),
+    ),
+  );
   // Reusing `queryText` from above the hooks would keep the React Compiler from memoising the merge.
   const search = parsePatientSearch(toQueryText(searchText));
   const patients =

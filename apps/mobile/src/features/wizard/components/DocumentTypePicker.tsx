@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isIssuableAfterDeath } from "@rubrica/clinical/documents";
 import type { Template } from "@rubrica/clinical/templates";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +14,7 @@ import { useTemplates } from "../../templates/hooks/useTemplates";
 import { ChoiceCard } from "./ChoiceCard";
 
 type Props = {
+  isPatientDeceased: boolean;
   /** `template` is set for one of My documents. */
   onSelect: (choice: DocumentTypeChoice, template?: Template) => void;
 };
@@ -28,10 +30,12 @@ function ChoiceGroup({ title, children }: { title: string; children: ReactNode }
   );
 }
 
-export function DocumentTypePicker({ onSelect }: Props): ReactElement {
+export function DocumentTypePicker({ isPatientDeceased, onSelect }: Props): ReactElement {
   const { t } = useTranslation("wizard");
   const navigation = useNavigation<MainNavigation>();
-  const choices = useDocumentChoices();
+  const choices = useDocumentChoices().filter(
+    ({ type }) => !isPatientDeceased || isIssuableAfterDeath(type),
+  );
   const pinnedTemplates = useTemplates().ownTemplates.filter(({ isPinned }) => isPinned);
 
   function renderChoice({ type, kind, ...card }: (typeof choices)[number]): ReactElement {

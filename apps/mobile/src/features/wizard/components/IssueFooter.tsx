@@ -53,9 +53,10 @@ export function IssueFooter({
   const [issueError] = reviews?.flatMap(({ issueErrors }) => issueErrors) ?? [];
   const alertCount = countUnreviewedAlerts(reviews ?? []);
   const alertReason = alertCount > 0 ? t("issue.unreviewedAlerts", { count: alertCount }) : null;
-  const disabledReason = patient.archived
-    ? t("issue.archivedPatient")
-    : (blockingReason ?? issueError ?? alertReason);
+  const disabledReason =
+    patient.archived && !patient.deathDate
+      ? t("issue.archivedPatient")
+      : (blockingReason ?? issueError ?? alertReason);
 
   function startSigning(): void {
     setRejectionMessage(null);

@@ -1,5 +1,5 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
-import { getDisplayName } from "@rubrica/clinical/patients";
+import { getAgeDate, getDisplayName } from "@rubrica/clinical/patients";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -48,7 +48,7 @@ export function PatientHeader({
         title={title}
         subtitle={joinParts([
           isolateDirection(getDisplayName(patient)),
-          formatAge(patient.birthDate, today, language),
+          formatAge(patient.birthDate, getAgeDate(patient, today), language),
         ])}
         action={action}
       />
