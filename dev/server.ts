@@ -7,6 +7,7 @@ import type { Settings } from "../apps/server/src/settings";
 import { createInboxSmsSender } from "./inboxSmsSender";
 import { pdfRoute } from "./pdfRoute";
 import { recordedDrugFacts } from "./recordedDrugFacts";
+import { readSheetInWorker } from "./sheetReader";
 
 export const DEV_MAIL_FROM = "Rubrica <no-reply@rubrica.example>";
 
@@ -24,6 +25,7 @@ export async function createDevServer(
     mailer,
     sms: createInboxSmsSender(mailer),
     drugFacts: options.usePubChem ? createPubChemClient(settings.pubChemUrl) : recordedDrugFacts,
+    readSheet: readSheetInWorker,
     clock: { now: () => new Date() },
     logging: { level: "warn" },
   });

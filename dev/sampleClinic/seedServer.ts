@@ -4,6 +4,7 @@ import { createPool } from "../../apps/server/src/db/pool";
 import { SendError } from "../../apps/server/src/messaging/sendError";
 import type { Settings } from "../../apps/server/src/settings";
 import { recordedDrugFacts } from "../recordedDrugFacts";
+import { readSheetInProcess } from "../sheetReader";
 
 const MAIL_TIMEOUT_MS = 20_000;
 
@@ -44,6 +45,7 @@ export async function startSeedServer(settings: Settings): Promise<SeedServer> {
     },
     sms: null,
     drugFacts: recordedDrugFacts,
+    readSheet: readSheetInProcess,
     clock: { now: () => fixedTime ?? new Date() },
     logging: { level: "warn" },
   });

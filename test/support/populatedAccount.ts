@@ -12,6 +12,7 @@ import { issuePlan, markTeeth, tickRow } from "./dentalRecords";
 import { getDocument } from "./documentRequests";
 import { createNote } from "./historyRecords";
 import { recordValues } from "./measurementRecords";
+import { importRows } from "./patientImports";
 import { getLatestMergeId, mergePatients } from "./patientMerges";
 import {
   buildPrescriptionBody,
@@ -44,6 +45,7 @@ const CLIENT_ID_NAMES = [
   "treatmentPlan",
   "planTick",
   "toothMark",
+  "patientImport",
 ] as const;
 
 type ClientIds = Record<(typeof CLIENT_ID_NAMES)[number], string>;
@@ -151,6 +153,8 @@ export async function createPopulatedAccount(
   await createPatient(account, { id: ids.otherPatient, name: `${marker} Lima` });
   const duplicate = await createPatient(account, { name: `${marker} de Lima` });
   await mergePatients(account, ids.otherPatient, duplicate.id);
+
+  await importRows(account, [{ name: `${marker} Imported` }], { id: ids.patientImport });
 
   const image = await uploadLogo(account);
   const { challengeId } = await account.post<{ challengeId: string }>("/me/pin-recovery", {

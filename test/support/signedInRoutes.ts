@@ -33,6 +33,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     body: { challengeId: ids.challenge, code: "000000", pin },
   }),
 
+  "POST /patients/imports/{id}/undo": (ids) => ({
+    url: `/patients/imports/${ids.patientImport}/undo`,
+  }),
+
   "GET /patients/{id}": (ids) => ({ url: `/patients/${ids.patient}` }),
   "PATCH /patients/{id}": (ids) => ({
     url: `/patients/${ids.patient}`,
@@ -290,6 +294,8 @@ export const ROUTES_WITHOUT_IDS = [
   "POST /patients",
   "GET /patients/matches",
   "GET /patients/deleted",
+  "POST /patients/import",
+  "GET /patients/imports",
   "GET /patients/merged",
   "GET /templates",
   "POST /templates",

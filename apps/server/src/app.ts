@@ -33,6 +33,7 @@ import { systemRoutes } from "./http/systemRoutes";
 import { measurementRoutes } from "./measurements/routes";
 import { medicineRoutes } from "./medicines/routes";
 import { refreshStalePatients } from "./medicines/stalePatients";
+import { patientImportRoutes } from "./patientImport/routes";
 import { patientMergeRoutes } from "./patientMerge/routes";
 import { patientRoutes } from "./patients/routes";
 import { printRoutes } from "./print/routes";
@@ -75,6 +76,7 @@ const SIGNED_IN_ROUTES = [
   protocolRoutes,
   decisionSupportRoutes,
   worklistRoutes,
+  patientImportRoutes,
 ];
 
 export type Server = { app: FastifyInstance; context: ServerContext };

@@ -1,4 +1,5 @@
 import type { EventEmitter } from "node:events";
+import type { SheetOptions, SheetResult } from "@rubrica/clinical/patientImport";
 import type { FastifyBaseLogger } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type pg from "pg";
@@ -10,6 +11,9 @@ import type { SmsSender } from "./messaging/smsSender";
 import type { DrugFactsSource } from "./pubChem/drugFactsSource";
 import type { Settings } from "./settings";
 
+/** It may transfer `bytes` to another thread, which empties them. */
+export type SheetReader = (bytes: ArrayBuffer, options: SheetOptions) => Promise<SheetResult>;
+
 /** Everything that touches the outside world. Each entry point passes its own implementations. */
 export type ServerDependencies = {
   settings: Settings;
@@ -17,6 +21,7 @@ export type ServerDependencies = {
   mailer: Mailer;
   sms: SmsSender | null;
   drugFacts: DrugFactsSource;
+  readSheet: SheetReader;
   clock: Clock;
   logging: { level: "info" | "warn"; stream?: { write(line: string): void } };
 };

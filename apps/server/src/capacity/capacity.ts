@@ -6,6 +6,8 @@ const QUEUE_TIMEOUT_MS = 10_000;
 const SHORT_QUEUE_TIMEOUT_MS = 1000;
 /** For a step of a transfer that has started, which a refusal would cut short. */
 const LONG_QUEUE_TIMEOUT_MS = 40_000;
+/** Outlasts an import of the largest file. */
+const IMPORT_QUEUE_TIMEOUT_MS = 20_000;
 
 const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
@@ -23,6 +25,7 @@ export type Capacity = Record<
   | "replyForms"
   | "fileChunks"
   | "imageConversions"
+  | "patientImports"
   | "exportDownloads"
   | "exportTransactions",
   ConcurrencyLimit
@@ -90,6 +93,16 @@ export function createCapacity(): Capacity {
       message: {
         en: "Too many images are waiting. The limit is 1 at a time.",
         "pt-BR": "Há muitas imagens na fila. O limite é de 1 por vez.",
+      },
+    }),
+    // Reading one file takes up to 100 MB.
+    patientImports: createConcurrencyLimit({
+      maxPerKey: 1,
+      maxTotal: 1,
+      maxWaitMs: IMPORT_QUEUE_TIMEOUT_MS,
+      message: {
+        en: "The server is busy with other imports.",
+        "pt-BR": "O servidor está ocupado com outras importações.",
       },
     }),
     exportDownloads: createConcurrencyLimit({

@@ -14,6 +14,10 @@ export const NOT_FOUND_MESSAGES = {
   medicine: { en: "This medicine was not found.", "pt-BR": "Este medicamento não foi encontrado." },
   note: { en: "This note was not found.", "pt-BR": "Esta anotação não foi encontrada." },
   patient: { en: "This patient was not found.", "pt-BR": "Este paciente não foi encontrado." },
+  patientImport: {
+    en: "This import was not found.",
+    "pt-BR": "Esta importação não foi encontrada.",
+  },
   PDF: { en: "This PDF was not found.", "pt-BR": "Este PDF não foi encontrado." },
   protocol: { en: "This protocol was not found.", "pt-BR": "Este protocolo não foi encontrado." },
   reaction: { en: "This reaction was not found.", "pt-BR": "Esta reação não foi encontrada." },

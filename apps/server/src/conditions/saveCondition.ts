@@ -39,7 +39,7 @@ type FieldColumns = Pick<
   "name" | "kind" | "icd_code" | "since" | "status" | "is_private"
 >;
 
-function toColumns({
+export function toConditionColumns({
   name,
   kind,
   icdCode,
@@ -114,7 +114,7 @@ export async function createCondition(
   const row = await tenant.db
     .insertInto("conditions")
     .values({
-      ...toColumns(fields),
+      ...toConditionColumns(fields),
       professional_id: tenant.professionalId,
       id,
       patient_id: patientId,
@@ -146,7 +146,7 @@ export async function updateCondition(
   if (listChangedFieldNames(before, fields).length === 0) return before;
   if (fields.since !== before.since) assertWithinLifetime(tenant, patient, "since", fields.since);
 
-  const after = await writeNextRevision(tenant, row, toColumns(fields));
+  const after = await writeNextRevision(tenant, row, toConditionColumns(fields));
   if (after.isPrivate && !before.isPrivate) await amendEntries(tenant, after, { kind: "private" });
   const facts = buildConditionFacts(after, before);
   await appendHistoryEvent(tenant, patientId, facts, getEventTime(tenant, writtenAt));

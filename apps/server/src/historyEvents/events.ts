@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { foldText, type CalendarDate } from "@rubrica/clinical/common";
 import { buildEntrySearchText, type EventFacts } from "@rubrica/clinical/history";
+import type { Selectable } from "kysely";
 import { getZonedDate } from "../common/timeZones";
 import { getWritingTime } from "../common/writingTime";
+import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 
 export type EventOptions = {
@@ -21,27 +23,37 @@ export function getEventTime(
   return { date: getZonedDate(createdAt, tenant.timeZone), createdAt };
 }
 
-/** Does nothing when an event with `id` exists. The caller holds the patient's lock. */
-export async function appendHistoryEvent(
+export function buildHistoryEventRow(
   tenant: Tenant,
   patientId: string,
   facts: EventFacts,
   { id = randomUUID(), date = tenant.today, createdAt = tenant.now }: EventOptions = {},
-): Promise<void> {
+): Omit<Selectable<Database["history_events"]>, "amendments"> {
   const { type, ...details } = facts;
+  return {
+    professional_id: tenant.professionalId,
+    id,
+    patient_id: patientId,
+    type,
+    calendar_date: date,
+    created_at: createdAt,
+    // Amendments have their own column, and a new event has none.
+    details: { ...details, amendments: undefined },
+    search_text: foldText(buildEntrySearchText(facts)),
+  };
+}
+
+/** Does nothing when an event with `options.id` exists. The caller holds the patient's lock. */
+export async function appendHistoryEvent(
+  tenant: Tenant,
+  patientId: string,
+  facts: EventFacts,
+  options?: EventOptions,
+): Promise<void> {
+  const row = buildHistoryEventRow(tenant, patientId, facts, options);
   await tenant.db
     .insertInto("history_events")
-    .values({
-      professional_id: tenant.professionalId,
-      id,
-      patient_id: patientId,
-      type,
-      calendar_date: date,
-      created_at: createdAt,
-      // Amendments have their own column, and a new event has none.
-      details: JSON.stringify({ ...details, amendments: undefined }),
-      search_text: foldText(buildEntrySearchText(facts)),
-    })
+    .values({ ...row, details: JSON.stringify(row.details) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

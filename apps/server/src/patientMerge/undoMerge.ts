@@ -3,7 +3,12 @@ import { getDisplayName, getTaxIdKey, type Patient } from "@rubrica/clinical/pat
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { revokeMixedMessages } from "../delivery/queries";
-import { findPatientByTaxIdKey, getPatient, lockPatientForDeletion } from "../patients/queries";
+import {
+  findPatientByTaxIdKey,
+  getPatient,
+  lockPatientForDeletion,
+  lockPatientList,
+} from "../patients/queries";
 import { lockTaxId, revokeOutdatedLinks } from "../patients/savePatient";
 import { describeLaterEntries } from "./laterEntries";
 import { moveRows, refreshDerivedRows } from "./patientRows";
@@ -107,6 +112,7 @@ export async function undoMerge(
   { id, mergeId }: MergeKey,
   phoneRegion: string,
 ): Promise<MergeUndo> {
+  await lockPatientList(tenant, "shared");
   const current = await lockPatientForDeletion(tenant, id);
   const merge = await getMergeRow(tenant, id, mergeId);
   if (merge.undone_at) return describeEarlierUndo(tenant, current, merge);

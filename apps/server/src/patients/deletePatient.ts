@@ -5,7 +5,8 @@ import { ApiError, createConflictError, createNotFoundError } from "../common/er
 import type { Tenant } from "../db/tenantScope";
 import { lockPatientForDeletion } from "./queries";
 
-const MAX_DELETED_ID_COUNT = 1000;
+/** Above the 20,000 patients that undoing one import can delete. */
+const MAX_DELETED_ID_COUNT = 21_000;
 
 const PIN_MESSAGES = {
   notesOrMedicines: {
@@ -52,11 +53,14 @@ async function assertNoPinRequired(tenant: Tenant, id: string): Promise<void> {
   throw new ApiError(403, { code: "pin_required", message, fields: { pin: message } });
 }
 
-async function recordDeletionInSessions({ db, professionalId }: Tenant, id: string): Promise<void> {
+export async function recordDeletionsInSessions(
+  { db, professionalId }: Tenant,
+  ids: string[],
+): Promise<void> {
   await db
     .updateTable("sessions")
     .set({
-      deleted_patient_ids: sql`(${id}::uuid || deleted_patient_ids)[1:${MAX_DELETED_ID_COUNT}]`,
+      deleted_patient_ids: sql`(${ids}::uuid[] || deleted_patient_ids)[1:${MAX_DELETED_ID_COUNT}]`,
     })
     .where("professional_id", "=", professionalId)
     .execute();
@@ -98,5 +102,5 @@ export async function deletePatient(
     .where("professional_id", "=", professionalId)
     .where("id", "=", id)
     .execute();
-  await recordDeletionInSessions(tenant, id);
+  await recordDeletionsInSessions(tenant, [id]);
 }

@@ -12,6 +12,7 @@ import {
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import { createNotFoundError } from "../common/errors";
+import { acquireAdvisoryLock, type LockMode } from "../db/advisoryLock";
 import type { Database } from "../db/database";
 import { createPage, decodeCursor, limitPageBytes, type PageSelect } from "../db/keyset";
 import { toContainsPattern } from "../db/likePattern";
@@ -70,6 +71,14 @@ async function loadPatient(select: PatientSelect, id: string): Promise<Patient> 
 
 export function getPatient(tenant: TenantReader, id: string): Promise<Patient> {
   return loadPatient(selectPatients(tenant), id);
+}
+
+/**
+ * An import and its undo hold this exclusively, since they cannot lock each tax ID. A save of a tax ID
+ * shares it. Take it before any patient's lock.
+ */
+export function lockPatientList(tenant: Tenant, mode: LockMode): Promise<void> {
+  return acquireAdvisoryLock(tenant.db, `patients ${tenant.professionalId}`, mode);
 }
 
 /** Blocks edits, deletion and other lockers until the transaction ends. Drafts can still be saved. */

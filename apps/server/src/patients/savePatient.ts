@@ -19,7 +19,13 @@ import { findKeptPatientId } from "../db/mergedPatients";
 import type { Tenant } from "../db/tenantScope";
 import { revokeLinks } from "../delivery/queries";
 import { appendHistoryEvent } from "../historyEvents/events";
-import { findPatientByTaxIdKey, getPatient, lockPatient, toPatient } from "./queries";
+import {
+  findPatientByTaxIdKey,
+  getPatient,
+  lockPatient,
+  lockPatientList,
+  toPatient,
+} from "./queries";
 
 type EditableColumns = Omit<
   Insertable<Database["patients"]>,
@@ -48,7 +54,8 @@ function assertValidFields(
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
 }
 
-export function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
+/** `fields.phone` is in E.164 form already. */
+export function toPatientColumns(fields: PatientFields): EditableColumns {
   const { allergies, noKnownAllergies } = normalizeAllergies(fields);
   return {
     name: fields.name,
@@ -59,7 +66,7 @@ export function toColumns(fields: PatientFields, phoneRegion: string): EditableC
     tax_id: fields.taxId,
     tax_id_key: getTaxIdKey(fields.taxId),
     email: fields.email,
-    phone: fields.phone && normalizePhone(fields.phone, phoneRegion),
+    phone: fields.phone,
     guardian_name: fields.guardianName,
     guardian_relationship: fields.guardianName && fields.guardianRelationship,
     allergies,
@@ -69,10 +76,17 @@ export function toColumns(fields: PatientFields, phoneRegion: string): EditableC
   };
 }
 
+export function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
+  const phone = fields.phone && normalizePhone(fields.phone, phoneRegion);
+  return toPatientColumns({ ...fields, phone });
+}
+
 /** A concurrent save waits here and gets a 409, instead of violating the unique index. */
 export async function lockTaxId(tenant: Tenant, taxId: string | null): Promise<void> {
   const taxIdKey = getTaxIdKey(taxId);
-  if (taxIdKey) await acquireAdvisoryLock(tenant.db, `tax-id ${tenant.professionalId} ${taxIdKey}`);
+  if (taxIdKey === null) return;
+  await lockPatientList(tenant, "shared");
+  await acquireAdvisoryLock(tenant.db, `tax-id ${tenant.professionalId} ${taxIdKey}`);
 }
 
 /** Throws a 409 with `existingId` when a patient other than `patientId` has `taxId`. */
@@ -155,6 +169,7 @@ export async function updatePatient(
   { revision, ...changes }: UpdatePatientRequest,
   phoneRegion: string,
 ): Promise<Patient> {
+  if (changes.taxId) await lockPatientList(tenant, "shared");
   const before = await lockPatient(tenant, id);
   if (revision !== before.revision) throw createStaleRevisionError("patient");
   assertValidFields(tenant, { guardianName: before.guardianName, ...changes }, phoneRegion);

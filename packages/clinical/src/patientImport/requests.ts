@@ -56,26 +56,12 @@ export type PatientImportQuery = z.output<typeof patientImportQuerySchema>;
 const importOutcomeSchema = z.enum(["new", "existing", "invalid"]);
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
 
-const rowPatientSchema = patientFieldsSchema
-  .pick({
-    name: true,
-    socialName: true,
-    birthDate: true,
-    sex: true,
-    taxId: true,
-    email: true,
-    phone: true,
-    guardianName: true,
-    guardianRelationship: true,
-    allergies: true,
-    noKnownAllergies: true,
-    notes: true,
-  })
-  .extend({
-    /** Null in a dry run, unless the record is already stored. */
-    id: z.uuid().nullable(),
-    conditions: z.array(conditionFieldsSchema),
-  });
+const rowPatientSchema = patientFieldsSchema.extend({
+  /** Null in a dry run, unless the record is already stored. */
+  id: z.uuid().nullable(),
+  deathDate: calendarDateSchema.nullable(),
+  conditions: z.array(conditionFieldsSchema),
+});
 
 const importRowSchema = z.object({
   /** As a spreadsheet shows it. */
@@ -115,6 +101,8 @@ export const patientImportReportSchema = z.object({
   /** The import to undo. Null in a dry run. */
   id: z.uuid().nullable(),
   columns: z.array(sheetColumnSchema),
+  /** About the whole file, such as a worksheet that was not read. */
+  notices: z.array(z.string()),
   /** Only in a dry run, which then has no rows. An import answers 422 with the same code. */
   question: importQuestionSchema.nullable(),
   newCount: z.int(),

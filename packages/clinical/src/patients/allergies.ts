@@ -54,7 +54,8 @@ export function addTypedAllergies(record: AllergyRecord, typedText: string): All
   return normalizeAllergies({ ...record, allergies: [...record.allergies, ...typedTags] });
 }
 
-function subtractTags(tags: string[], excludedTags: string[]): string[] {
+/** Ignores letter case and accents. */
+export function subtractTags(tags: string[], excludedTags: string[]): string[] {
   const excludedKeys = new Set(excludedTags.map(foldText));
   return tags.filter((tag) => !excludedKeys.has(foldText(tag)));
 }

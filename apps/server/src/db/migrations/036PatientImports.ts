@@ -5,13 +5,14 @@ CREATE TABLE patient_imports (
   id uuid NOT NULL,
   request_hash bytea NOT NULL,
   patient_ids uuid[] NOT NULL,
-  condition_counts smallint[] NOT NULL,
+  row_numbers integer[] NOT NULL,
+  event_counts smallint[] NOT NULL,
+  allergy_patient_count integer NOT NULL,
   created_at timestamptz(3) NOT NULL,
   undone_at timestamptz(3),
-  removed_patient_ids uuid[],
-  kept_count integer,
-  PRIMARY KEY (professional_id, id),
-  CHECK (cardinality(patient_ids) = cardinality(condition_counts))
+  removed_count integer NOT NULL DEFAULT 0,
+  kept_count integer NOT NULL DEFAULT 0,
+  PRIMARY KEY (professional_id, id)
 );
 CALL isolate_tenant_table('patient_imports');
 `;

@@ -1,3 +1,5 @@
+import type { Generated } from "kysely";
+
 export type PatientImportTables = {
   patient_imports: {
     professional_id: string;
@@ -6,12 +8,16 @@ export type PatientImportTables = {
     request_hash: Buffer;
     /** The patients that the import added. */
     patient_ids: string[];
-    /** How many conditions it gave each of `patient_ids`. */
-    condition_counts: number[];
+    /** The row that added each of `patient_ids`. */
+    row_numbers: number[];
+    /** How many history events it wrote for each of `patient_ids`. */
+    event_counts: number[];
+    /** The stored patients whose records lacked allergies of the file. */
+    allergy_patient_count: number;
     created_at: Date;
-    /** This column and the next two are null until the undo. */
     undone_at: Date | null;
-    removed_patient_ids: string[] | null;
-    kept_count: number | null;
+    /** With `kept_count`, the result of the undo. */
+    removed_count: Generated<number>;
+    kept_count: Generated<number>;
   };
 };

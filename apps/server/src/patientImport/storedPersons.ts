@@ -1,0 +1,95 @@
+import type { SheetPatient } from "@rubrica/clinical/patientImport";
+import { getTaxIdKey } from "@rubrica/clinical/patients";
+import { sql } from "kysely";
+import type { Tenant } from "../db/tenantScope";
+import { mapInBatches, splitIntoBatches } from "./batches";
+import type { Identity, Person } from "./personIndex";
+
+const PAGE_SIZE = 2000;
+
+export type StoredPerson = { person: Person; identities: Identity[] };
+
+/** The names and birth dates of the records that were merged away, by the kept patient's id. */
+async function listMergedIdentities(tenant: Tenant): Promise<Map<string, Identity[]>> {
+  const rows = await tenant.db
+    .selectFrom("patient_merges")
+    .select([
+      "patient_id as patientId",
+      "duplicate_folded_name as foldedName",
+      "duplicate_birth_date as birthDate",
+    ])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("undone_at", "is", null)
+    .$narrowType<Identity>()
+    .execute();
+  const identitiesById = new Map<string, Identity[]>();
+  for (const { patientId, ...identity } of rows) {
+    identitiesById.set(patientId, [...(identitiesById.get(patientId) ?? []), identity]);
+  }
+  return identitiesById;
+}
+
+function listPersonPage(
+  tenant: Tenant,
+  afterId: string | undefined,
+): Promise<(Omit<Person, "firstRowNumber"> & Identity)[]> {
+  const select = tenant.db
+    .selectFrom("patients")
+    .select([
+      "id",
+      sql<string>`coalesce(social_name, name)`.as("displayName"),
+      "folded_name as foldedName",
+      "birth_date as birthDate",
+      "tax_id_key as taxIdKey",
+      "archived",
+    ])
+    .where("professional_id", "=", tenant.professionalId)
+    .orderBy("id")
+    .limit(PAGE_SIZE);
+  return (afterId ? select.where("id", ">", afterId) : select).execute();
+}
+
+/** The stored patients, archived or not, who share a birth date or a tax ID with `sheetPatients`. */
+export async function listStoredPersons(
+  tenant: Tenant,
+  sheetPatients: SheetPatient[],
+): Promise<StoredPerson[]> {
+  const birthDates = new Set(sheetPatients.map(({ birthDate }) => birthDate));
+  const taxIdKeys = new Set(await mapInBatches(sheetPatients, ({ taxId }) => getTaxIdKey(taxId)));
+  const mergedIdentities = await listMergedIdentities(tenant);
+
+  const storedPersons: StoredPerson[] = [];
+  let page = await listPersonPage(tenant, undefined);
+  while (page.length > 0) {
+    for (const { foldedName, ...fields } of page) {
+      const { id, birthDate, taxIdKey } = fields;
+      const identities = [{ foldedName, birthDate }, ...(mergedIdentities.get(id) ?? [])];
+      const sharesBirthDate = identities.some((identity) => birthDates.has(identity.birthDate));
+      if (sharesBirthDate || (taxIdKey && taxIdKeys.has(taxIdKey))) {
+        storedPersons.push({ person: { ...fields, firstRowNumber: null }, identities });
+      }
+    }
+    page = await listPersonPage(tenant, page.at(-1)?.id);
+  }
+  return storedPersons;
+}
+
+/** By patient id. `isLocking` locks the patients as `lockPatient` does. */
+export async function getStoredAllergies(
+  tenant: Tenant,
+  ids: string[],
+  { isLocking }: { isLocking: boolean },
+): Promise<Map<string, string[]>> {
+  const allergiesById = new Map<string, string[]>();
+  for (const batch of splitIntoBatches(ids.toSorted())) {
+    const select = tenant.db
+      .selectFrom("patients")
+      .select(["id", "allergies"])
+      .where("professional_id", "=", tenant.professionalId)
+      .where(sql<boolean>`id = any(${batch})`)
+      .orderBy("id");
+    const rows = await (isLocking ? select.forNoKeyUpdate() : select).execute();
+    for (const { id, allergies } of rows) allergiesById.set(id, allergies);
+  }
+  return allergiesById;
+}

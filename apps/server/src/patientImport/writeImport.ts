@@ -1,0 +1,129 @@
+import { randomUUID } from "node:crypto";
+import type { Condition } from "@rubrica/clinical/conditions";
+import { buildConditionFacts } from "@rubrica/clinical/history";
+import { sql, type Selectable } from "kysely";
+import { toConditionColumns } from "../conditions/saveCondition";
+import type { Database } from "../db/database";
+import { discardQueryPlans } from "../db/queryPlans";
+import type { Tenant } from "../db/tenantScope";
+import { buildHistoryEventRow } from "../historyEvents/events";
+import { toPatientColumns } from "../patients/savePatient";
+import { splitIntoBatches } from "./batches";
+import type { ImportPlan, NewPatient } from "./planImport";
+
+/** A JSON column takes its value as an object. */
+type NewRow<Table extends keyof Database> = Partial<Selectable<Database[Table]>>;
+
+/** One JSON parameter keeps the statement the same for any number of rows, so it is prepared once. */
+async function insertRows<Table extends keyof Database>(
+  { db }: Tenant,
+  tableName: Table,
+  rows: NewRow<Table>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const table = sql.table(tableName);
+  const columns = sql.join(Object.keys(rows[0]).map((name) => sql.id(name)));
+  await sql`
+    INSERT INTO ${table} (${columns})
+    SELECT ${columns} FROM jsonb_populate_recordset(NULL::${table}, ${JSON.stringify(rows)})`.execute(
+    db,
+  );
+}
+
+function buildPatientRow(tenant: Tenant, { id, patient }: NewPatient): NewRow<"patients"> {
+  return {
+    ...toPatientColumns(patient),
+    death_date: patient.deathDate,
+    professional_id: tenant.professionalId,
+    id,
+    created_at: tenant.now,
+    updated_at: tenant.now,
+  };
+}
+
+function listNewConditions({ id: patientId, patient }: NewPatient): Condition[] {
+  // Conditions of one instant are listed by id, so sorted ids keep the cell's order.
+  const ids = patient.conditions.map(() => randomUUID()).sort();
+  return patient.conditions.map((fields, index) => ({
+    ...fields,
+    id: ids[index] as string,
+    patientId,
+    revision: 1,
+  }));
+}
+
+async function insertConditions(tenant: Tenant, conditions: Condition[]): Promise<void> {
+  const date = tenant.today;
+  const conditionRows = conditions.map((condition) => ({
+    ...toConditionColumns(condition),
+    professional_id: tenant.professionalId,
+    id: condition.id,
+    patient_id: condition.patientId,
+    recorded_date: date,
+    created_at: tenant.now,
+  }));
+  await insertRows(tenant, "conditions", conditionRows);
+
+  const eventRows = conditions.map((condition) =>
+    buildHistoryEventRow(tenant, condition.patientId, buildConditionFacts(condition, null), {
+      date,
+    }),
+  );
+  await insertRows(tenant, "history_events", eventRows);
+}
+
+async function insertDeathEvents(tenant: Tenant, newPatients: NewPatient[]): Promise<void> {
+  const eventRows = newPatients.flatMap(({ id, patient: { deathDate: date } }) =>
+    date ? [buildHistoryEventRow(tenant, id, { type: "death", amendments: [] }, { date })] : [],
+  );
+  await insertRows(tenant, "history_events", eventRows);
+}
+
+/** The history events that `insertNewPatients` writes for one patient. */
+export function countNewEvents({ patient }: NewPatient): number {
+  return patient.conditions.length + (patient.deathDate ? 1 : 0);
+}
+
+export async function insertNewPatients(tenant: Tenant, newPatients: NewPatient[]): Promise<void> {
+  const batches = splitIntoBatches(newPatients);
+  for (const batch of batches) {
+    const rows = batch.map((newPatient) => buildPatientRow(tenant, newPatient));
+    await insertRows(tenant, "patients", rows);
+  }
+
+  await discardQueryPlans(tenant.db);
+  for (const batch of batches) {
+    await insertDeathEvents(tenant, batch);
+    for (const conditions of splitIntoBatches(batch.flatMap(listNewConditions))) {
+      await insertConditions(tenant, conditions);
+    }
+  }
+}
+
+/** As an edit of each patient does. The caller holds their locks. */
+export async function appendAllergies(
+  tenant: Tenant,
+  newAllergies: ImportPlan["newAllergies"],
+): Promise<void> {
+  const date = tenant.today;
+  for (const batch of splitIntoBatches([...newAllergies])) {
+    const allergiesById = JSON.stringify(Object.fromEntries(batch));
+    await tenant.db
+      .updateTable("patients")
+      .set({
+        allergies: sql`allergies || ARRAY(SELECT jsonb_array_elements_text(${allergiesById}::jsonb -> id::text))`,
+        no_known_allergies: false,
+        revision: sql`revision + 1`,
+        updated_at: tenant.now,
+      })
+      .where("professional_id", "=", tenant.professionalId)
+      .where(sql<boolean>`id = any(${batch.map(([id]) => id)})`)
+      .execute();
+
+    const eventRows = batch.map(([id, added]) => {
+      const change = { added, removed: [], noKnownAllergies: false };
+      return buildHistoryEventRow(tenant, id, { type: "allergy", ...change }, { date });
+    });
+    await insertRows(tenant, "history_events", eventRows);
+  }
+}
