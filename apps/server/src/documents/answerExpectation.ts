@@ -3,8 +3,8 @@ import { NOT_A_REQUEST_MESSAGE } from "../answers/appendAnswer";
 import { refreshAnsweredRequest, trackRequest } from "../answers/requestTracking";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { lockPatient } from "../patients/queries";
-import { getDocument, lockDocument } from "./queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
+import { lockDocument } from "./queries";
 
 /** False is "No answer expected", and true undoes it. A repeat changes nothing. */
 export async function setAnswerExpected(
@@ -12,7 +12,7 @@ export async function setAnswerExpected(
   documentId: string,
   isExpected: boolean,
 ): Promise<void> {
-  await lockPatient(tenant, (await getDocument(tenant, documentId)).patientId);
+  await lockPatientOfDocument(tenant, documentId);
   const request = await lockDocument(tenant, documentId);
   if (request.status === "draft" || !isRequestDocument(request)) {
     throw createConflictError("not_a_request", NOT_A_REQUEST_MESSAGE);

@@ -6,7 +6,7 @@ import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { withdrawDeliveries } from "../delivery/queries";
 import { refreshDerivedMedicineRows } from "../medicines/renewals";
-import { lockPatient } from "../patients/queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 import { getDocument, lockDocument } from "./queries";
 
 type ReasonColumns = { cancel_reason: string } | { replacement_code: string };
@@ -38,7 +38,7 @@ export async function cancelDocument(
   id: string,
   reason: string,
 ): Promise<ClinicalDocument> {
-  await lockPatient(tenant, (await getDocument(tenant, id)).patientId);
+  await lockPatientOfDocument(tenant, id);
   const document = await lockDocument(tenant, id);
   if (document.cancelReason === reason) return document;
   if (document.status === "cancelled") {

@@ -2,7 +2,7 @@ import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import { createConflictError, createNotFoundError, createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { lockPatient } from "../patients/queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 import { getDocument } from "./queries";
 
 function assertSendable({ status }: Pick<ClinicalDocument, "status">): void {
@@ -28,17 +28,12 @@ export async function lockSendableDocuments(
   documentIds: string[],
 ): Promise<{ patient: Patient; documents: ClinicalDocument[] }> {
   const ids = [...new Set(documentIds)];
-  const rows = await tenant.db
-    .selectFrom("documents")
-    .select(["patient_id", "status"])
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "in", ids)
-    .execute();
-  const [patientId, otherPatientId] = new Set(rows.map((row) => row.patient_id));
-  if (!patientId || rows.length < ids.length) throw createNotFoundError("document");
-  // Before the lock too, because only an issued document's patient is fixed.
-  rows.forEach(assertSendable);
-  if (otherPatientId) {
+  const [firstId] = ids;
+  if (!firstId) throw createNotFoundError("document");
+  const patient = await lockPatientOfDocument(tenant, firstId);
+  const documents = await getDocuments(tenant, ids);
+  documents.forEach(assertSendable);
+  if (documents.some(({ patientId }) => patientId !== patient.id)) {
     throw createValidationError({
       documentIds: {
         en: "Only one patient's documents can be sent together.",
@@ -46,15 +41,11 @@ export async function lockSendableDocuments(
       },
     });
   }
-
-  const patient = await lockPatient(tenant, patientId);
   if (patient.deathDate) {
     throw createConflictError("patient_deceased", {
       en: "This patient has died, so no message or link is sent. Share the PDF instead.",
       "pt-BR": "Há um óbito registrado, e nenhuma mensagem ou link é enviado. Compartilhe o PDF.",
     });
   }
-  const documents = await getDocuments(tenant, ids);
-  documents.forEach(assertSendable);
   return { patient, documents };
 }

@@ -8,8 +8,7 @@ import { deriveLinkHash } from "../delivery/links";
 import { buildMessageTexts, type Message } from "../delivery/messages";
 import { restoreSendProblems } from "../delivery/sendProblems";
 import { resetWrongAnswers } from "../delivery/wrongAnswers";
-import { lockPatient } from "../patients/queries";
-import { getDocument } from "./queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 import { getDocuments, lockSendableDocuments } from "./sendableDocuments";
 
 const MAX_SHARED_LINKS_PER_DAY = 20;
@@ -118,8 +117,7 @@ export async function revokeSharedLink(
     });
   }
 
-  const { patientId } = await getDocument(tenant, delivery.document_id);
-  await lockPatient(tenant, patientId);
+  await lockPatientOfDocument(tenant, delivery.document_id);
   const rows = await tenant.db
     .updateTable("deliveries")
     .set({ link_status: "revoked" })

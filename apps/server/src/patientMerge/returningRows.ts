@@ -18,9 +18,14 @@ export type RowSplit = {
 
 const ITEM_IDS_SQL = sql<string[]>`jsonb_path_query_array(body, '$.prescriptionItems[*].id')`;
 
+/** The file of an accepted reply has the id of its event, and belongs to the letter. */
 const EVENT_SUBJECT_SQL = sql<string | null>`coalesce(
   details ->> 'answersId', details ->> 'courseId', details ->> 'conditionId',
-  details ->> 'planId', details -> 'planRow' ->> 'firstPlanId')`;
+  details ->> 'planId', details -> 'planRow' ->> 'firstPlanId',
+  (SELECT document_id::text FROM reply_files JOIN replies ON replies.id = reply_id
+    WHERE reply_files.professional_id = history_events.professional_id
+      AND replies.professional_id = history_events.professional_id
+      AND reply_files.id = history_events.id))`;
 
 /** Every version of a document goes where its first version goes. */
 function listReturningDocuments(documents: DocumentRow[], ownIds: Set<string>): DocumentRow[] {

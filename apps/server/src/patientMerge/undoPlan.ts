@@ -43,13 +43,15 @@ function filterHistory(
 
 async function listUndoChanges(
   tenant: Tenant,
-  patientId: string,
+  { kept: { id: patientId }, duplicate: { deathDate } }: Snapshot,
   { documents, outside_medicines: outsideMedicines, medicine_actions: actions }: RowIds,
 ): Promise<MergeUndo["medicineChanges"]> {
   const returningIds = new Set([documents, outsideMedicines, actions].flat());
   const history = await loadMedicineHistory(tenant, patientId);
   const keptHistory = filterHistory(history, ({ id }) => !returningIds.has(id));
-  const duplicateHistory = filterHistory(history, ({ id }) => returningIds.has(id));
+  const duplicateHistory = filterHistory({ ...history, deathDate }, ({ id }) =>
+    returningIds.has(id),
+  );
 
   const combined = await replayMedicineHistory(tenant, history);
   const kept = await replayMedicineHistory(tenant, keptHistory);
@@ -87,6 +89,6 @@ export async function planUndo(
       laterEntryCount: split.laterEntryIds.length,
       editedFields: listEditedFields(snapshot, current),
     },
-    medicineChanges: await listUndoChanges(tenant, current.id, split.returningIds),
+    medicineChanges: await listUndoChanges(tenant, snapshot, split.returningIds),
   };
 }

@@ -12,7 +12,6 @@ export type KeyedDocument = {
   key: string;
   professionalId: string;
   documentId: string;
-  patientId: string;
   kind: DocumentKind | null;
   language: Language;
   issuerName: string;
@@ -37,7 +36,6 @@ export async function findKeyedDocument(
       "key",
       "documents.professional_id as professionalId",
       "document_id as documentId",
-      "patient_id as patientId",
       "kind",
       sql<Language>`printout ->> 'language'`.as("language"),
       sql<string>`printout -> 'issuer' ->> 'name'`.as("issuerName"),

@@ -12,7 +12,7 @@ import {
   recordWrongAnswer,
   resetWrongAnswers,
 } from "../delivery/wrongAnswers";
-import { lockPatient } from "../patients/queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 
 export type LinkedDocument = {
   deliveryId: string;
@@ -26,9 +26,9 @@ export type LinkedDocument = {
 export type Link = {
   linkHash: Buffer;
   professionalId: string;
-  patientId: string;
-  /** The delivery that counts this link's wrong answers. */
+  /** The delivery that counts this link's wrong answers, and its document. */
   deliveryId: string;
+  documentId: string;
   /** Only for an e-mailed link: whoever receives a misdirected SMS or chat message knows that number. */
   acceptsPhoneDigits: boolean;
   status: "active" | "locked" | "revoked" | "expired";
@@ -59,7 +59,6 @@ export async function getLink(db: Db, linkHash: Buffer, now: Date): Promise<Link
       "deliveries.created_at as createdAt",
       "document_id as documentId",
       "documents.type",
-      "patient_id as patientId",
       sql<boolean>`channel = 'email' AND phone IS NOT NULL`.as("acceptsPhoneDigits"),
       "link_status as status",
       "cancelled_date as cancelledDate",
@@ -109,11 +108,12 @@ async function recordView(tenant: Tenant, documents: LinkedDocument[]): Promise<
 /** A refusal is returned and not thrown, because the wrong-answer count must commit. */
 export async function checkAnswer(
   tenant: Tenant,
-  { patientId, linkHash }: Link,
+  { documentId, linkHash }: Link,
   typedAnswer: string,
 ): Promise<AnswerResult> {
   // The link is read again under this lock, which serialises the patient's answers and a cancel.
-  const patient = await lockPatient(tenant, patientId);
+  const patient = await lockPatientOfDocument(tenant, documentId);
+  const patientId = patient.id;
   const link = await getLink(tenant.db, linkHash, tenant.now);
   const validDocuments = listValidDocuments(link);
   if (link.status !== "active" || validDocuments.length === 0)

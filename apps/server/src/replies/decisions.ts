@@ -7,7 +7,7 @@ import { withdrawAttachment } from "../attachments/queries";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
-import { lockPatient } from "../patients/queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 import { getReply, listReplyFiles } from "./queries";
 
 const MESSAGES = {
@@ -23,8 +23,8 @@ const MESSAGES = {
 
 /** Requests hold the patient's lock. The row's own lock holds back `deleteDismissedReplies`. */
 async function lockReply(tenant: Tenant, id: string): Promise<Reply> {
-  const { patientId } = await getReply(tenant, id);
-  await lockPatient(tenant, patientId);
+  const { documentId } = await getReply(tenant, id);
+  await lockPatientOfDocument(tenant, documentId);
   await tenant.db
     .selectFrom("replies")
     .select("id")

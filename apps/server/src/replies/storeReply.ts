@@ -4,7 +4,7 @@ import type { ReplyContent } from "@rubrica/clinical/replies";
 import { countStoredBytes, insertFiles, type ReceivedFile } from "../attachments/storeAttachment";
 import { getZonedDate, getZonedTime } from "../common/timeZones";
 import type { Tenant } from "../db/tenantScope";
-import { lockPatient } from "../patients/queries";
+import { lockPatientOfDocument } from "../patients/documentLock";
 import { findOpenLetter, type LetterKey } from "./letters";
 import { assertReplyFits, assertUnacceptedFilesFit } from "./limits";
 
@@ -48,12 +48,12 @@ async function insertReplyFiles(
 /** Null when the form has closed. The same reply sent again is stored once, and gets its first receipt. */
 export async function storeReply(
   tenant: Tenant,
-  key: LetterKey & { patientId: string },
+  key: LetterKey,
   reply: SubmittedReply,
 ): Promise<Receipt | null> {
   const { db, professionalId, now } = tenant;
   // Holds back a correction, and serialises the limits of the patient's letters.
-  await lockPatient(tenant, key.patientId);
+  await lockPatientOfDocument(tenant, key.documentId);
   const letter = await findOpenLetter(db, key, now);
   if (!letter) return null;
 
