@@ -10,6 +10,8 @@ export const preferencesSchema = z.object({
   biometrics: z.enum(["undecided", "enabled", "declined"]),
   /** The deleted patients that this phone has erased from its cache. */
   evictedPatientIds: z.array(z.string()).default([]),
+  /** The id of the kept record, by the id of each duplicate that was merged into it. */
+  keptPatientIds: z.record(z.string(), z.string()).default({}),
 });
 export type Preferences = z.output<typeof preferencesSchema>;
 
@@ -17,6 +19,7 @@ const initialState: Preferences = {
   lastChannels: null,
   biometrics: "undecided",
   evictedPatientIds: [],
+  keptPatientIds: {},
 };
 
 export const preferencesSlice = createSlice({

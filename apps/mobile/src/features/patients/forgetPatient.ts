@@ -27,15 +27,10 @@ export function forgetPatient(patientId: string): AppThunk {
   };
 }
 
-/** Erases from the cache the patients that any phone deleted. Their unsynced work stays. */
-export function evictDeletedPatients(deletedIds: string[]): AppThunk {
-  return async (dispatch, getState) => {
-    const { evictedPatientIds } = getState().preferences;
-    const newIds = deletedIds.filter((id) => !evictedPatientIds.includes(id));
-    if (newIds.length === 0) return;
-
-    for (const id of newIds) await dispatch(evictPatient(id));
-    dispatch(updatePreferences({ evictedPatientIds: deletedIds }));
+/** Erases the cached responses that name these patients. */
+export function evictPatients(ids: string[]): AppThunk {
+  return async (dispatch) => {
+    for (const id of ids) await dispatch(evictPatient(id));
     // The list page that named them is gone too, and offline search needs it.
     await dispatch(
       patientsApi.endpoints.listPatients.initiate(
@@ -43,5 +38,17 @@ export function evictDeletedPatients(deletedIds: string[]): AppThunk {
         { subscribe: false, forceRefetch: true },
       ),
     );
+  };
+}
+
+/** Erases from the cache the patients that any phone deleted. Their unsynced work stays. */
+export function evictDeletedPatients(deletedIds: string[]): AppThunk {
+  return async (dispatch, getState) => {
+    const { evictedPatientIds } = getState().preferences;
+    const newIds = deletedIds.filter((id) => !evictedPatientIds.includes(id));
+    if (newIds.length === 0) return;
+
+    await dispatch(evictPatients(newIds));
+    dispatch(updatePreferences({ evictedPatientIds: deletedIds }));
   };
 }

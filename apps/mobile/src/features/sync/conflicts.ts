@@ -17,6 +17,7 @@ export const conflictSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("duplicateNote") }),
   z.object({ type: z.literal("duplicateValues") }),
   z.object({ type: z.literal("mergedNotes") }),
+  z.object({ type: z.literal("notArchived") }),
   z.object({
     type: z.literal("unappliedCondition"),
     edited: conditionFieldsSchema,
@@ -71,6 +72,7 @@ export function describeConflict(conflict: Conflict, language: Language): ItemDe
     case "duplicateNote":
     case "duplicateValues":
     case "mergedNotes":
+    case "notArchived":
       return {
         title: t(`conflictTitle.${conflict.type}`),
         text: t(`conflictText.${conflict.type}`),

@@ -16,6 +16,7 @@ import { writeItem } from "../../store/writeItem";
 import { syncEndpoints } from "./api";
 import { invalidateItemTags, syncItem } from "./syncOutbox";
 import { localizeRejection } from "./uploadErrors";
+import { uploadPatientWork } from "./uploadItems";
 
 export function selectOpenDraft(state: RootState, editorKey: string): DraftItem | undefined {
   return Object.values(state.outbox.items).find(
@@ -112,6 +113,8 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
     const { content } = getDraft();
     dispatch(keepDraft(editorKey));
     await dispatch(syncItem(content.patientId));
+    // The edits of duplicates that were merged into this patient.
+    await dispatch(uploadPatientWork(content.patientId, "patient"));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;
     do {

@@ -1,6 +1,7 @@
 import { getDisplayName, type Patient, type PatientFields } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import type { AppThunk, RootState } from "../../store/createStore";
+import { selectCurrentPatientId } from "../../store/mergedPatients";
 import {
   getItemPatient,
   mayExistOnServer,
@@ -12,11 +13,13 @@ import { convertToCopy, removeItem } from "../../store/outboxSlice";
 import { getOutboxKindDefinition } from "./kinds";
 import { savePatient } from "./saveRecords";
 
-/** The items that belong to a patient, oldest first, without the patient's own. */
-export function selectPatientWork({ outbox }: RootState, patientId: string): OutboxItem[] {
-  return sortByWritingTime(Object.values(outbox.items)).filter(
-    (item) => item.id !== patientId && getItemPatient(item).patientId === patientId,
-  );
+/** The items of a patient and of their merged duplicates, oldest first, without the patient's own. */
+export function selectPatientWork(state: RootState, patientId: string): OutboxItem[] {
+  return sortByWritingTime(Object.values(state.outbox.items)).filter((item) => {
+    const ownerId = getItemPatient(item).patientId;
+    const isOwned = ownerId === patientId || selectCurrentPatientId(state, ownerId) === patientId;
+    return isOwned && item.id !== patientId;
+  });
 }
 
 /** The work of a patient who never reached the server is discarded with the patient. */
@@ -57,7 +60,7 @@ export function moveItem(item: OutboxItem, patient: Patient): AppThunk<void> {
 }
 
 /** Saves `fields` to `existing`, which is the same person as `duplicate`, and moves the work there. */
-export function mergeIntoPatient(
+export function moveIntoPatient(
   duplicate: PatientItem,
   existing: Patient,
   fields: PatientFields,

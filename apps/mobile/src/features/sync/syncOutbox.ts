@@ -3,6 +3,7 @@ import { getErrorMessage, isConnectionError, isRefusal, isRequestError } from ".
 import { getLanguage } from "../../i18n/language";
 import { baseApi } from "../../store/baseApi";
 import type { AppThunk, RootState } from "../../store/createStore";
+import { selectCurrentPatientId } from "../../store/mergedPatients";
 import {
   getItemPatient,
   isUnsynced,
@@ -27,7 +28,11 @@ const MAX_RETRY_DELAY_MS = 120_000;
 
 export function invalidateItemTags(item: OutboxItem): AppThunk<void> {
   const tags = getOutboxKindDefinition(item.kind).listTags?.(item) ?? [];
-  return (dispatch) => void dispatch(baseApi.util.invalidateTags(tags));
+  return (dispatch, getState) => {
+    // The server stores a merged duplicate's work in the kept record.
+    const keptTags = tags.map((tag) => ({ ...tag, id: selectCurrentPatientId(getState(), tag.id) }));
+    dispatch(baseApi.util.invalidateTags([...tags, ...keptTags]));
+  };
 }
 
 /** A patient's other records wait until the patient exists on the server. */

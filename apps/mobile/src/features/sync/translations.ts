@@ -27,6 +27,8 @@ export const syncTranslations = defineTranslations({
       keptAllergies:
         "Another device recorded it before your change arrived. Remove it again if it is wrong.",
       mergedNotes: "The text from both was kept. Edit the patient to check it.",
+      notArchived:
+        "The record that you archived has been merged into this one, which stays in your list.",
       unappliedCondition:
         "The record has: {{stored}}\nYou entered: {{edited}}\nEdit the condition if yours is right.",
       unappliedFields:
@@ -37,6 +39,7 @@ export const syncTranslations = defineTranslations({
       duplicateValues: "Values were saved twice",
       keptAllergies: "Allergy kept: {{allergies}}",
       mergedNotes: "Patient's notes changed on two devices",
+      notArchived: "Not archived",
       unappliedCondition: "Condition changed on two devices",
       unappliedFields: "Not changed: {{labels}}",
     },
@@ -65,6 +68,7 @@ export const syncTranslations = defineTranslations({
     },
     itemCard: {
       keepAsDifferent: "Keep as a different person",
+      merge: "Merge the two records",
       moveToExisting: "Move to the existing record",
       rejected: "Could not sync",
       showAll: "Show all",
@@ -168,6 +172,8 @@ export const syncTranslations = defineTranslations({
       keptAllergies:
         "Outro aparelho a registrou antes de sua alteração chegar. Remova de novo se estiver errada.",
       mergedNotes: "Os dois textos foram mantidos. Edite o cadastro para conferir.",
+      notArchived:
+        "O cadastro que você arquivou foi unificado com este, que continua na sua lista.",
       unappliedCondition:
         "No prontuário: {{stored}}\nVocê informou: {{edited}}\nEdite a condição se a sua versão estiver certa.",
       unappliedFields:
@@ -178,6 +184,7 @@ export const syncTranslations = defineTranslations({
       duplicateValues: "Medidas foram salvas duas vezes",
       keptAllergies: "Alergia mantida: {{allergies}}",
       mergedNotes: "Observações alteradas em dois aparelhos",
+      notArchived: "Cadastro não arquivado",
       unappliedCondition: "Condição alterada em dois aparelhos",
       unappliedFields: "Alteração não aplicada: {{labels}}",
     },
@@ -207,7 +214,8 @@ export const syncTranslations = defineTranslations({
     },
     itemCard: {
       keepAsDifferent: "Manter como outra pessoa",
-      moveToExisting: "Unir ao cadastro existente",
+      merge: "Unificar os dois cadastros",
+      moveToExisting: "Mover para o cadastro existente",
       rejected: "Não foi possível sincronizar",
       showAll: "Mostrar tudo",
       waitsForPatient: "Sincroniza após o cadastro",

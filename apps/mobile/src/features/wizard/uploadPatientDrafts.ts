@@ -3,9 +3,12 @@ import { usesConditions, usesLatestValues } from "@rubrica/clinical/generalDocum
 import type { AppThunk } from "../../store/createStore";
 import { uploadItems, uploadPatientWork } from "../sync/uploadItems";
 
-/** Uploads the patient's unsynced edit and then each draft. */
+/** Uploads the patient's unsynced edit, with those of their merged duplicates, and then each draft. */
 export function uploadPatientDrafts(patientId: string, draftIds: string[]): AppThunk {
-  return uploadItems([patientId, ...draftIds]);
+  return async (dispatch) => {
+    await dispatch(uploadPatientWork(patientId, "patient"));
+    await dispatch(uploadItems([patientId, ...draftIds]));
+  };
 }
 
 /** Uploads the unsynced conditions and values that `bodies` read, once the server has the patient. */

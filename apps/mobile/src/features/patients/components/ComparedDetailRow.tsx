@@ -6,23 +6,41 @@ import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, radii, spacing } from "../../../theme";
-import type { Choice, ComparedDetail } from "../patientComparison";
 
-type Props = { detail: ComparedDetail; onChoose: (choice: Choice) => void };
+/** One record's text for the detail. `title` names the record to a screen reader. */
+export type ComparedCell<Choice> = { choice: Choice; title: string; text: string };
 
-export function ComparedDetailRow({ detail, onChoose }: Props): ReactElement {
+type Props<Choice> = {
+  label: string;
+  cells: ComparedCell<Choice>[];
+  /** Undefined for a difference that the user has yet to decide. */
+  choice?: Choice;
+  /** The choice that keeps both texts, where there is one. */
+  bothChoice?: Choice;
+  /** Without it, the row offers no choice. */
+  onChoose?: (choice: Choice) => void;
+};
+
+export function ComparedDetailRow<Choice extends string>({
+  label,
+  cells,
+  choice: selectedChoice,
+  bothChoice,
+  onChoose,
+}: Props<Choice>): ReactElement {
   const { t } = useTranslation("patients");
-  const { label, localText, existingText, isDifferent, canKeepBoth } = detail;
+  const emptyText = t("comparison.emptyValue");
 
-  function renderOption(choice: Choice, text: string): ReactElement {
-    const isSelected = detail.choice === choice;
+  function renderOption(choice: Choice, text: string, title?: string): ReactElement {
+    const isSelected = choice === selectedChoice;
     return (
       <Touchable
+        key={choice}
         role="radio"
-        label={choice === "both" ? text : `${t(`comparisonColumn.${choice}`)}: ${text}`}
+        label={title ? `${title}: ${text}` : text}
         aria-checked={isSelected}
-        onPress={() => onChoose(choice)}
-        style={[styles.option, choice !== "both" && styles.cell, isSelected && styles.selected]}
+        onPress={() => onChoose?.(choice)}
+        style={[styles.option, choice !== bothChoice && styles.cell, isSelected && styles.selected]}
       >
         <Icon
           name={isSelected ? "radio-button-on" : "radio-button-off"}
@@ -36,31 +54,29 @@ export function ComparedDetailRow({ detail, onChoose }: Props): ReactElement {
     );
   }
 
-  if (!isDifferent) {
+  if (!onChoose) {
     return (
       <View style={styles.detail}>
         <AppText variant="secondary">{label}</AppText>
         <Row alignTop>
-          <AppText variant="label" color="text" style={styles.cell}>
-            {localText}
-          </AppText>
-          <AppText variant="label" color="text" style={styles.cell}>
-            {existingText}
-          </AppText>
+          {cells.map(({ choice, text }) => (
+            <AppText key={choice} variant="label" color="text" style={styles.cell}>
+              {text || emptyText}
+            </AppText>
+          ))}
         </Row>
       </View>
     );
   }
   return (
     <View role="radiogroup" aria-label={label} style={styles.detail}>
-      <AppText variant="secondary" color={detail.choice ? "textSecondary" : "warning"}>
-        {detail.choice ? label : t("comparison.chooseOne", { label })}
+      <AppText variant="secondary" color={selectedChoice ? "textSecondary" : "warning"}>
+        {selectedChoice ? label : t("comparison.chooseOne", { label })}
       </AppText>
       <Row style={styles.options}>
-        {renderOption("local", localText || t("comparison.emptyValue"))}
-        {renderOption("existing", existingText || t("comparison.emptyValue"))}
+        {cells.map(({ choice, text, title }) => renderOption(choice, text || emptyText, title))}
       </Row>
-      {canKeepBoth && renderOption("both", t("comparison.keepBoth"))}
+      {bothChoice && renderOption(bothChoice, t("comparison.keepBoth"))}
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -11,7 +10,6 @@ import { showToast } from "../../../components/feedback/Toast";
 import { Screen } from "../../../components/layout/Screen";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
-import { Row } from "../../../components/primitives/Row";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useLanguage } from "../../../i18n/language";
 import { useAppDispatch, useAppSelector, useToday } from "../../../store/hooks";
@@ -19,10 +17,11 @@ import type { PatientItem } from "../../../store/outboxItems";
 import type { MainNavigation } from "../../../types/navigation";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { getOutboxKindDefinition } from "../../sync/kinds";
-import { mergeIntoPatient, selectPatientWork } from "../../sync/patientWork";
-import { applyChoices, comparePatients, type Choices } from "../patientComparison";
+import { moveIntoPatient, selectPatientWork } from "../../sync/patientWork";
+import { applyChoices, comparePatients, type Choice, type Choices, type ComparedDetail } from "../patientComparison";
 import { formatAgeAndSex } from "../patientLabels";
 import { ComparedDetailRow } from "./ComparedDetailRow";
+import { ComparisonHeadings } from "./ComparisonHeadings";
 import { StalePatientNotice } from "./StalePatientNotice";
 
 type Props = { header: ReactNode; item: PatientItem; existing: Patient };
@@ -50,10 +49,10 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
       .map((patient) => `${getDisplayName(patient)}: ${formatAgeAndSex(patient, today, language)}`)
       .join("\n");
 
-  const merge = useRetryableTask<void>(async () => {
-    await dispatch(mergeIntoPatient(item, existing, fields));
+  const move = useRetryableTask<void>(async () => {
+    await dispatch(moveIntoPatient(item, existing, fields));
     setIsConfirming(false);
-    showToast(t("mergeSheet.done", { name: getDisplayName(fields) }));
+    showToast(t("moveSheet.done", { name: getDisplayName(fields) }));
     navigation.popTo("UnsyncedWork");
   });
 
@@ -67,14 +66,31 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         identityWarning
           ? `${t("comparison.identityWarning")}.\n${identityWarning}`
           : formatAgeAndSex(existing, today, language),
-        workTitles.length > 0 && [t("mergeSheet.movedWork"), ...workTitles].join("\n"),
-        changedLabels.length > 0 && t("mergeSheet.changes", { labels: changedLabels.join(", ") }),
+        workTitles.length > 0 && [t("moveSheet.movedWork"), ...workTitles].join("\n"),
+        changedLabels.length > 0 && t("moveSheet.changes", { labels: changedLabels.join(", ") }),
         removedAllergies.length > 0 &&
-          t("mergeSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
-        existing.archived && t("mergeSheet.restores"),
-        t("mergeSheet.warning"),
+          t("moveSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
+        existing.archived && t("moveSheet.restores"),
+        t("moveSheet.warning"),
       ],
       "\n\n",
+    );
+  }
+
+  function renderDetail(detail: ComparedDetail): ReactElement {
+    const choose = (choice: Choice): void => setChoices({ ...choices, [detail.name]: choice });
+    return (
+      <ComparedDetailRow<Choice>
+        key={detail.name}
+        label={detail.label}
+        cells={[
+          { choice: "local", title: t("comparisonColumn.local"), text: detail.localText },
+          { choice: "existing", title: t("comparisonColumn.existing"), text: detail.existingText },
+        ]}
+        choice={detail.choice}
+        bothChoice={detail.canKeepBoth ? "both" : undefined}
+        onChoose={detail.isDifferent ? choose : undefined}
+      />
     );
   }
 
@@ -104,38 +120,23 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         />
       )}
       <Card>
-        <Row alignTop>
-          <AppText variant="overline" style={styles.column}>
-            {t("comparisonColumn.local")}
-          </AppText>
-          <AppText variant="overline" style={styles.column}>
-            {t("comparisonColumn.existing")}
-          </AppText>
-        </Row>
+        <ComparisonHeadings titles={[t("comparisonColumn.local"), t("comparisonColumn.existing")]} />
         {details
           .filter(({ localText, existingText }) => localText || existingText)
-          .map((detail) => (
-            <ComparedDetailRow
-              key={detail.name}
-              detail={detail}
-              onChoose={(choice) => setChoices({ ...choices, [detail.name]: choice })}
-            />
-          ))}
+          .map(renderDetail)}
       </Card>
       {isConfirming && (
         <ConfirmSheet
-          title={t("mergeSheet.title", { name: getDisplayName(existing) })}
+          title={t("moveSheet.title", { name: getDisplayName(existing) })}
           message={describeMove()}
-          confirmLabel={t("mergeSheet.confirm")}
+          confirmLabel={t("moveSheet.confirm")}
           isDestructive={identityWarning !== false}
-          isLoading={merge.isRunning}
-          error={merge.error}
-          onConfirm={merge.runTask}
+          isLoading={move.isRunning}
+          error={move.error}
+          onConfirm={move.runTask}
           onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -19,9 +19,20 @@ export function DuplicatePatientActions({ item, existingId }: Props): ReactEleme
     dispatch(writeItem({ ...item, content: { ...item.content, needsDuplicateCheck: false } }));
   }
 
+  // Only a record that the server has can be merged.
+  const canMerge = item.baseRevision !== null;
   return (
     <>
+      {canMerge && (
+        <Button
+          label={t("itemCard.merge")}
+          onPress={() =>
+            navigation.navigate("MergePatients", { keptId: existingId, duplicateId: item.id })
+          }
+        />
+      )}
       <Button
+        variant={canMerge ? "outlined" : "solid"}
         label={t("itemCard.moveToExisting")}
         onPress={() => navigation.navigate("ComparePatients", { itemId: item.id, existingId })}
       />

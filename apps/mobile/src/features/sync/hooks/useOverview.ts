@@ -33,9 +33,8 @@ export function useOverview(
     refetchOnMountOrArgChange: refetchesOnMount,
   });
   const firstPage = query.currentData?.pages[0];
-  const changedRows = useRowChanges(firstPage?.loadedAt).flatMap((change) =>
-    change.patientId === patientId && change.row ? [change.row] : [],
-  );
+  const changes = useRowChanges(firstPage?.loadedAt, patientId ?? undefined);
+  const changedRows = patientId === null ? [] : changes.flatMap(({ row }) => row ?? []);
   const overview = firstPage?.overview;
   return { overview, isLoaded: isLocalOnly || overview !== undefined, changedRows, query };
 }

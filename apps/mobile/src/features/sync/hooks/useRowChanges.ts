@@ -1,6 +1,7 @@
 import { shallowEqual } from "react-redux";
 import { useLanguage } from "../../../i18n/language";
 import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
+import { selectKeptPatientIds } from "../../../store/mergedPatients";
 import { selectClosedItems } from "../../../store/outboxSelectors";
 import { listRowChanges, selectWritesSince, type RecordRowChange } from "../rowChanges";
 
@@ -18,7 +19,12 @@ export function useRowChanges(loadedAt: number | undefined, patientId?: string):
     shallowEqual,
   );
   const items = useAppSelector(selectClosedItems, shallowEqual);
-  return listRowChanges(writes, items, utcOffsetMinutes, language).filter(
-    (change) => !patientId || change.patientId === patientId,
+  const keptPatientIds = useAppSelector(selectKeptPatientIds);
+  const changes = listRowChanges(writes, items, utcOffsetMinutes, language);
+  if (!patientId) return changes;
+  // A form that was open during a merge still names the duplicate.
+  const currentId = keptPatientIds[patientId] ?? patientId;
+  return changes.filter(
+    (change) => (keptPatientIds[change.patientId] ?? change.patientId) === currentId,
   );
 }

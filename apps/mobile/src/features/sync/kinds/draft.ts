@@ -49,7 +49,7 @@ declare module "../../../store/outboxItems" {
 
 function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThunk<Promise<number>> {
   return async (dispatch) => {
-    const { body, patientName, conflictCopyAt, ...references } = content;
+    const { body, patientId, patientName, conflictCopyAt, ...references } = content;
     // An edit keeps what it omits, and a body that a template replaced lacks these keys.
     const request = {
       signedWordingHash: null,
@@ -61,10 +61,11 @@ function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThun
       id,
     };
     if (baseRevision === null) {
-      const createRequest = { ...request, writtenAt, conflictCopyAt };
+      const createRequest = { ...request, patientId, writtenAt, conflictCopyAt };
       await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
       return FIRST_REVISION;
     }
+    // Without `patientId`, which would move back a draft that the undo of a merge has moved.
     const editRequest = { ...request, revision: baseRevision };
     return (await dispatch(uploadDraftEdit.initiate(editRequest, UNTRACKED)).unwrap()).revision;
   };
@@ -72,7 +73,7 @@ function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThun
 
 function hasContent(document: ClinicalDocument, content: LocalDraftContent): boolean {
   const body = documentBodySchema.safeParse(content.body).data;
-  if (!body || document.patientId !== content.patientId) return false;
+  if (!body) return false;
   const storedBody = documentBodySchema.parse(document);
   // Structural sharing returns its first argument exactly when the two are deeply equal.
   return copyWithStructuralSharing(storedBody, normalizeBody(body)) === storedBody;

@@ -1,5 +1,5 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, getDisplayName, type Patient } from "@rubrica/clinical/patients";
+import { findAllergyChange, getDisplayName, type Patient, type PatientFields } from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
@@ -83,6 +83,20 @@ function loadRemovedAllergies(latest: Patient, baseRevision: number): AppThunk<P
   };
 }
 
+/** The allergies of `latest` that the item's edit may not remove, although `base` lists them. */
+function loadProtectedAllergies(
+  { id, content }: PatientItem,
+  base: PatientFields & Pick<Patient, "revision">,
+  latest: Patient,
+): AppThunk<Promise<string[]>> {
+  return async (dispatch) => {
+    if (!findAllergyChange(base, content)?.removed.length) return [];
+    // The edit is of a merged duplicate, and the kept record may have had the allergy too.
+    if (latest.id !== id) return latest.allergies;
+    return dispatch(loadRemovedAllergies(latest, base.revision));
+  };
+}
+
 export const patientKind: OutboxKindDefinition<"patient"> = {
   contentSchema,
   keepsBaseContent: true,
@@ -117,19 +131,19 @@ export const patientKind: OutboxKindDefinition<"patient"> = {
       throw error;
 
     const latest = await dispatch(loadLatestPatient.initiate(id, UNTRACKED)).unwrap();
-    const reenteredAllergies = findAllergyChange(baseContent, content)?.removed.length
-      ? await dispatch(loadRemovedAllergies(latest, baseRevision))
-      : [];
-    const { changes, ...conflicts } = rebaseChanges(
-      baseContent,
-      content,
-      latest,
-      reenteredAllergies,
-    );
-    await dispatch(sendPatientEdit({ ...changes, id, revision: latest.revision }));
+    const base = { ...baseContent, revision: baseRevision };
+    const protectedAllergies = await dispatch(loadProtectedAllergies(item, base, latest));
+    const { changes, ...outcome } = rebaseChanges(base, content, latest, protectedAllergies);
+    const conflicts = listPatientConflicts(outcome, content);
+    // Archiving a duplicate must not hide the record that it was merged into.
+    if (latest.id !== id && changes.archived && !latest.archived) {
+      delete changes.archived;
+      conflicts.push({ type: "notArchived" });
+    }
+    await dispatch(sendPatientEdit({ ...changes, id: latest.id, revision: latest.revision }));
 
-    for (const conflict of listPatientConflicts(conflicts, content))
-      dispatch(addConflictNotice({ patientId: id, patientName: getDisplayName(latest) }, conflict));
+    const patient = { patientId: latest.id, patientName: getDisplayName(latest) };
+    for (const conflict of conflicts) dispatch(addConflictNotice(patient, conflict));
     // The local fields still lack the other device's changes, so a further edit must merge too.
     return { type: "stored", revision: baseRevision };
   },
