@@ -138,6 +138,7 @@ const IMPORT_ORDERS = {
     "answers",
     "worklist",
     "patientImport",
+    "patientMerge",
     "home",
   ],
 };

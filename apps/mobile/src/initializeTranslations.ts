@@ -19,6 +19,7 @@ import { lockTranslations } from "./features/lock/translations";
 import { measurementsTranslations } from "./features/measurements/translations";
 import { medicinesTranslations } from "./features/medicines/translations";
 import { patientImportTranslations } from "./features/patientImport/translations";
+import { patientMergeTranslations } from "./features/patientMerge/translations";
 import { patientsTranslations } from "./features/patients/translations";
 import { prescriptionsTranslations } from "./features/prescriptions/translations";
 import { printoutTranslations } from "./features/printout/translations";
@@ -52,6 +53,7 @@ const NAMESPACES = {
   measurements: measurementsTranslations,
   medicines: medicinesTranslations,
   patientImport: patientImportTranslations,
+  patientMerge: patientMergeTranslations,
   patients: patientsTranslations,
   prescriptions: prescriptionsTranslations,
   printout: printoutTranslations,

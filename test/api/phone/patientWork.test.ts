@@ -11,7 +11,7 @@ import {
   saveVisitRecords,
   toVisitItem,
 } from "../../../apps/mobile/src/features/history/visitThunks";
-import { mergeIntoPatient, moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
+import { moveIntoPatient, moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
 import { savePatient } from "../../../apps/mobile/src/features/sync/saveRecords";
 import { uploadPatientWork } from "../../../apps/mobile/src/features/sync/uploadItems";
 import { createItem, type PatientItem } from "../../../apps/mobile/src/store/outboxItems";
@@ -52,7 +52,7 @@ test("a letter keeps its ticked condition when its patient joins the existing re
   phone.dispatch(putItem(createItem("draft", randomUUID(), { ...duplicate, ...sources, body })));
   const duplicateItem = phone.getState().outbox.items[duplicate.patientId] as PatientItem;
 
-  await phone.dispatch(mergeIntoPatient(duplicateItem, { ...patient }, patientFields));
+  await phone.dispatch(moveIntoPatient(duplicateItem, { ...patient }, patientFields));
   await phone.restart();
   await phone.reconnect();
 

@@ -6,6 +6,7 @@ import { dentistryScreens } from "./groups/dentistryScreens";
 import { documentScreens } from "./groups/documentScreens";
 import { measurementScreens } from "./groups/measurementScreens";
 import { medicineScreens } from "./groups/medicineScreens";
+import { patientMergeScreens } from "./groups/patientMergeScreens";
 import { patientScreens } from "./groups/patientScreens";
 import { replyScreens } from "./groups/replyScreens";
 import { syncScreens } from "./groups/syncScreens";
@@ -22,6 +23,7 @@ export function MainStack(): ReactElement {
       {worklistScreens}
       {syncScreens}
       {patientScreens}
+      {patientMergeScreens}
       {attachmentScreens}
       {measurementScreens}
       {medicineScreens}

@@ -6,6 +6,7 @@ import { BrandedLoader } from "../components/feedback/BrandedLoader";
 import { useSessionStatus } from "../features/auth/hooks/useSessionStatus";
 import { DeliveryNotifier } from "../features/delivery/components/DeliveryNotifier";
 import { AppLockGate } from "../features/lock/components/AppLockGate";
+import { MergedPatientSync } from "../features/patientMerge/components/MergedPatientSync";
 import { DeletedPatientEviction } from "../features/patients/components/DeletedPatientEviction";
 import { useAppLanguage } from "../features/settings/hooks/useAppLanguage";
 import { BackgroundSync } from "../features/sync/components/BackgroundSync";
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
           <MainStack />
           <BackgroundSync />
           <DeletedPatientEviction />
+          <MergedPatientSync />
           <DeliveryNotifier />
           <TemplatePreloader />
         </AppLockGate>

@@ -11,6 +11,7 @@ import type { DentistryRoutes } from "./routes/dentistry";
 import type { DocumentRoutes } from "./routes/documents";
 import type { MeasurementRoutes } from "./routes/measurements";
 import type { MedicineRoutes } from "./routes/medicines";
+import type { PatientMergeRoutes } from "./routes/patientMerge";
 import type { PatientRoutes } from "./routes/patients";
 import type { ReplyRoutes } from "./routes/replies";
 import type { SyncRoutes } from "./routes/sync";
@@ -33,6 +34,7 @@ export type MainRoutes = AccountRoutes &
   DocumentRoutes &
   MeasurementRoutes &
   MedicineRoutes &
+  PatientMergeRoutes &
   PatientRoutes &
   ReplyRoutes &
   SyncRoutes &

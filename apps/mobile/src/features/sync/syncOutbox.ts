@@ -30,7 +30,10 @@ export function invalidateItemTags(item: OutboxItem): AppThunk<void> {
   const tags = getOutboxKindDefinition(item.kind).listTags?.(item) ?? [];
   return (dispatch, getState) => {
     // The server stores a merged duplicate's work in the kept record.
-    const keptTags = tags.map((tag) => ({ ...tag, id: selectCurrentPatientId(getState(), tag.id) }));
+    const keptTags = tags.map((tag) => ({
+      ...tag,
+      id: selectCurrentPatientId(getState(), tag.id),
+    }));
     dispatch(baseApi.util.invalidateTags([...tags, ...keptTags]));
   };
 }

@@ -14,6 +14,7 @@ import { SelectionActions } from "../../features/history/components/SelectionAct
 import { useEntrySelection } from "../../features/history/hooks/useEntrySelection";
 import { usePatientOverview } from "../../features/history/hooks/usePatientOverview";
 import { useTimelineSearch } from "../../features/history/hooks/useTimelineSearch";
+import { useFollowMerge } from "../../features/patientMerge/hooks/useFollowMerge";
 import { PatientMenu } from "../../features/patients/components/PatientMenu";
 import { formatAgeAndSex, formatBirthDate } from "../../features/patients/patientLabels";
 import { useLanguage } from "../../i18n/language";
@@ -29,6 +30,7 @@ export function PatientDetailScreen({
   const language = useLanguage();
   const today = useToday();
   const { patient, overview, query } = usePatientOverview(patientId);
+  useFollowMerge(patientId);
   const search = useTimelineSearch();
   const selection = useEntrySelection();
   const isSearchingOrSelecting = search.isOpen || selection.selectedEntries !== null;

@@ -85,7 +85,7 @@ export function useVisitForm(
   const language = useLanguage();
   const today = useToday();
   const item = useOpenVisit(source);
-  const { visit, patientId } = item.content;
+  const { visit } = item.content;
   const [openedVisit] = useState(visit);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -95,7 +95,7 @@ export function useVisitForm(
     dispatch(updateVisit(item.id, changes));
   }
 
-  const uploads = useAttachmentUploads(patientId, visit.files, (update) =>
+  const uploads = useAttachmentUploads(source.patient.id, visit.files, (update) =>
     dispatch(updateVisitFiles(item.id, update)),
   );
 

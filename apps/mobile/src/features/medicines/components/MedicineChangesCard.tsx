@@ -36,16 +36,16 @@ function renderChange(change: MedicineChange, index: number): ReactElement {
   );
 }
 
-type Props = { changes: MedicineChange[]; subtitle: string; children?: ReactNode };
+type Props = { changes: MedicineChange[]; title?: string; subtitle?: string; children?: ReactNode };
 
-/** What signing or cancelling will do to the patient's medicine list. */
-export function MedicineChangesCard({ changes, subtitle, children }: Props): ReactElement {
+/** What signing, cancelling or merging will do to the patient's medicine list. */
+export function MedicineChangesCard({ changes, title, subtitle, children }: Props): ReactElement {
   const { t } = useTranslation("medicines");
   return (
     <Card
       role="region"
-      aria-label={t("changes.title")}
-      title={t("changes.title")}
+      aria-label={title ?? t("changes.title")}
+      title={title ?? t("changes.title")}
       subtitle={subtitle}
     >
       {changes.length > 0 ? (

@@ -18,7 +18,13 @@ import type { MainNavigation } from "../../../types/navigation";
 import { useRetryableTask } from "../../../utils/useRetryableTask";
 import { getOutboxKindDefinition } from "../../sync/kinds";
 import { moveIntoPatient, selectPatientWork } from "../../sync/patientWork";
-import { applyChoices, comparePatients, type Choice, type Choices, type ComparedDetail } from "../patientComparison";
+import {
+  applyChoices,
+  comparePatients,
+  type Choice,
+  type Choices,
+  type ComparedDetail,
+} from "../patientComparison";
 import { formatAgeAndSex } from "../patientLabels";
 import { ComparedDetailRow } from "./ComparedDetailRow";
 import { ComparisonHeadings } from "./ComparisonHeadings";
@@ -52,7 +58,7 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
   const move = useRetryableTask<void>(async () => {
     await dispatch(moveIntoPatient(item, existing, fields));
     setIsConfirming(false);
-    showToast(t("moveSheet.done", { name: getDisplayName(fields) }));
+    showToast(t("mergeSheet.done", { name: getDisplayName(fields) }));
     navigation.popTo("UnsyncedWork");
   });
 
@@ -66,12 +72,12 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         identityWarning
           ? `${t("comparison.identityWarning")}.\n${identityWarning}`
           : formatAgeAndSex(existing, today, language),
-        workTitles.length > 0 && [t("moveSheet.movedWork"), ...workTitles].join("\n"),
-        changedLabels.length > 0 && t("moveSheet.changes", { labels: changedLabels.join(", ") }),
+        workTitles.length > 0 && [t("mergeSheet.movedWork"), ...workTitles].join("\n"),
+        changedLabels.length > 0 && t("mergeSheet.changes", { labels: changedLabels.join(", ") }),
         removedAllergies.length > 0 &&
-          t("moveSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
-        existing.archived && t("moveSheet.restores"),
-        t("moveSheet.warning"),
+          t("mergeSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
+        existing.archived && t("mergeSheet.restores"),
+        t("mergeSheet.warning"),
       ],
       "\n\n",
     );
@@ -120,16 +126,18 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         />
       )}
       <Card>
-        <ComparisonHeadings titles={[t("comparisonColumn.local"), t("comparisonColumn.existing")]} />
+        <ComparisonHeadings
+          titles={[t("comparisonColumn.local"), t("comparisonColumn.existing")]}
+        />
         {details
           .filter(({ localText, existingText }) => localText || existingText)
           .map(renderDetail)}
       </Card>
       {isConfirming && (
         <ConfirmSheet
-          title={t("moveSheet.title", { name: getDisplayName(existing) })}
+          title={t("mergeSheet.title", { name: getDisplayName(existing) })}
           message={describeMove()}
-          confirmLabel={t("moveSheet.confirm")}
+          confirmLabel={t("mergeSheet.confirm")}
           isDestructive={identityWarning !== false}
           isLoading={move.isRunning}
           error={move.error}

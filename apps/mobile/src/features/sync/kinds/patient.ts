@@ -1,5 +1,10 @@
 import { joinParts } from "@rubrica/clinical/common";
-import { findAllergyChange, getDisplayName, type Patient, type PatientFields } from "@rubrica/clinical/patients";
+import {
+  findAllergyChange,
+  getDisplayName,
+  type Patient,
+  type PatientFields,
+} from "@rubrica/clinical/patients";
 import { getFixedT } from "i18next";
 import { z } from "zod";
 import { listPatientRecordTags, PATIENT_LIST_TAG } from "../../../api/cacheTags";
