@@ -13,6 +13,11 @@ import {
   updateVisit,
 } from "../../apps/mobile/src/features/history/visitThunks";
 import {
+  applyMergedPatients,
+  mergePatients,
+  undoMerge,
+} from "../../apps/mobile/src/features/patientMerge/mergeThunks";
+import {
   closeDraft,
   openDraft,
   selectOpenDraft,
@@ -121,6 +126,32 @@ export async function signTogether(
   const { previews } = await callEndpoint(phone, "loadPreviews", ids).unwrap();
   const documents = ids.map((id, index) => ({ id, fingerprint: previews[index].fingerprint }));
   return (await callEndpoint(phone, "issueBatch", { documents, pin }).unwrap()).documents;
+}
+
+export function mergeOnPhone(
+  phone: SimulatedPhone,
+  { pin }: TestAccount,
+  keptId: string,
+  duplicateId: string,
+): Promise<Patient> {
+  const request = { keptId, duplicateId, pin, choices: {}, isSamePersonConfirmed: false };
+  return phone.dispatch(mergePatients(request));
+}
+
+/** Undoes the patient's latest merge, if there is one. */
+export async function undoMergeOnPhone(
+  phone: SimulatedPhone,
+  { pin }: TestAccount,
+  patientId: string,
+): Promise<void> {
+  const [merge] = (await callEndpoint(phone, "listPatientMerges", patientId).unwrap()).items;
+  if (merge) await phone.dispatch(undoMerge({ patientId, mergeId: merge.id }, { pin }));
+}
+
+/** Learns of other phones' merges, as the app does on returning to the foreground. */
+export async function loadMerges(phone: SimulatedPhone): Promise<void> {
+  const mergedPatients = await callEndpoint(phone, "listMergedPatients").unwrap();
+  await phone.dispatch(applyMergedPatients(mergedPatients));
 }
 
 /** What the phone merges into a patient's list that was requested at `loadedAt`. */

@@ -13,10 +13,13 @@ import {
   callEndpoint,
   EDITOR_KEY,
   editPatient,
+  loadMerges,
+  mergeOnPhone,
   openEditor,
   signTogether,
   typeDraftText,
   typeNote,
+  undoMergeOnPhone,
   writeLetter,
   writeNote,
 } from "./phoneActions";
@@ -129,6 +132,19 @@ const STEPS = {
     const { status } = await account.request("DELETE", `/patients/${id}`, { pin: account.pin });
     if (status === 204) erasedTexts.push(...texts);
   },
+  async mergePatients(input) {
+    const { simulation, phone, index } = input;
+    const duplicate = choosePatient({ ...input, index: index + 1 });
+    const storedDuplicate = await simulation.account.request("GET", `/patients/${duplicate.id}`);
+    // Before the merge, whose response may be lost. The kept record's name replaces this one.
+    simulation.savedTexts = simulation.savedTexts.filter(
+      ({ text }) => text !== storedDuplicate.body.name,
+    );
+    await mergeOnPhone(phone, simulation.account, choosePatient(input).id, duplicate.id);
+  },
+  undoMerge: (input) =>
+    undoMergeOnPhone(input.phone, input.simulation.account, choosePatient(input).id),
+  loadMerges: ({ phone }) => loadMerges(phone),
   disconnect: ({ phone }) => phone.disconnect(),
   reconnect: ({ phone }) => phone.reconnect(),
   loseResponse: ({ phone }) => loseNextResponse(phone),
@@ -163,6 +179,7 @@ const STEP_WEIGHTS: Partial<Record<StepName, number>> = {
   editDraft: 10,
   reconnect: 6,
   saveNote: 4,
+  undoMerge: 4,
   renamePatient: 4,
   extendPatientNotes: 4,
   loseUploadResponse: 4,
@@ -170,16 +187,16 @@ const STEP_WEIGHTS: Partial<Record<StepName, number>> = {
   issueDraft: 1,
 };
 
-export const stepArbitrary: fc.Arbitrary<Step> = fc.record({
-  name: fc.oneof(
-    ...(Object.keys(STEPS) as StepName[]).map((name) => ({
-      arbitrary: fc.constant(name),
-      weight: STEP_WEIGHTS[name] ?? 2,
-    })),
-  ),
-  phoneIndex: fc.nat(1),
-  index: fc.nat(11),
-});
+export function createStepArbitrary(excludedNames: StepName[] = []): fc.Arbitrary<Step> {
+  const names = (Object.keys(STEPS) as StepName[]).filter((name) => !excludedNames.includes(name));
+  return fc.record({
+    name: fc.oneof(
+      ...names.map((name) => ({ arbitrary: fc.constant(name), weight: STEP_WEIGHTS[name] ?? 2 })),
+    ),
+    phoneIndex: fc.nat(1),
+    index: fc.nat(11),
+  });
+}
 
 export async function runSteps(simulation: Simulation, phones: SimulatedPhone[], steps: Step[]) {
   for (const [stepIndex, { name, phoneIndex, index }] of steps.entries()) {

@@ -50,6 +50,8 @@ export type SimulatedPhone = {
   getState(): RootState;
   setInterceptor(interceptor: Interceptor | null): void;
   disconnect(): Promise<void>;
+  /** Probes the API, and leaves the outbox as it is. */
+  restoreNetwork(): Promise<void>;
   /** Probes the API and uploads the outbox, as the app does when the network returns. */
   reconnect(): Promise<void>;
   /** Kills the app once its storage is idle, abandoning its open requests, and starts it again. */
@@ -111,6 +113,7 @@ export async function startPhone(
       interceptRequest = interceptor;
     },
     disconnect: () => setConnected(false),
+    restoreNetwork: () => setConnected(true),
     async reconnect() {
       await setConnected(true);
       await phone.dispatch(syncOutbox());

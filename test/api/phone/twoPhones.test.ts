@@ -10,10 +10,11 @@ import { expect, test } from "vitest";
 import { isWaitingForPatient } from "../../../apps/mobile/src/features/sync/syncOutbox";
 import { listWaitingItems } from "../../support/phoneActions";
 import {
+  createStepArbitrary,
   runSteps,
-  stepArbitrary,
   type SavedText,
   type Simulation,
+  type Step,
 } from "../../support/phoneSimulation";
 import { createDraft, createPatient } from "../../support/records";
 import { listStoredTexts, type StoredText } from "../../support/storedTexts";
@@ -21,7 +22,7 @@ import { createAccount } from "../../support/testAccounts";
 import { setUpTestServer } from "../../support/testServer";
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 25);
-const TIMEOUT_PER_RUN_MS = 20_000;
+const TIMEOUT_MS = RUN_COUNT * 20_000;
 
 const server = setUpTestServer();
 const httpClient = setUpPhoneClient(server);
@@ -49,16 +50,24 @@ async function settlePhone(phone: SimulatedPhone): Promise<void> {
   await phone.reconnect();
 }
 
-function expectTextKept({ text, phone, draftId }: SavedText, storedTexts: StoredText[]): void {
-  const occurrenceCount =
+function countOccurrences(text: string, storedTexts: StoredText[]): number {
+  return (
     storedTexts
       .map((stored) => stored.text)
       .join()
-      .split(text).length - 1;
+      .split(text).length - 1
+  );
+}
+
+function expectTextKept({ text, phone }: SavedText, storedTexts: StoredText[]): void {
   const isVisible = listWaitingItems(phone).some((item) => item.text.includes(text));
-  expect(occurrenceCount > 0 || isVisible, `${text} is kept`).toBe(true);
+  expect(countOccurrences(text, storedTexts) > 0 || isVisible, `${text} is kept`).toBe(true);
+}
+
+function expectTextNotRepeated({ text, draftId }: SavedText, storedTexts: StoredText[]): void {
   // A draft's conflict copy repeats the text that both versions share.
-  if (!draftId) expect(occurrenceCount, `occurrences of ${text}`).toBeLessThanOrEqual(1);
+  if (draftId) return;
+  expect(countOccurrences(text, storedTexts), `occurrences of ${text}`).toBeLessThanOrEqual(1);
 }
 
 /** A copy is marked, differs from every other document, and follows a true conflict. */
@@ -92,31 +101,57 @@ function expectOnlyBlockedWork(phone: SimulatedPhone): void {
   expect(phone.getState().outbox.unreadableRecords).toEqual([]);
 }
 
+type Outcome = { simulation: Simulation; phones: SimulatedPhone[]; storedTexts: StoredText[] };
+
+async function simulateSteps(steps: Step[]): Promise<Outcome> {
+  const simulation = await startSimulation();
+  const { account } = simulation;
+  const phones = [
+    await startSignedInPhone(httpClient, account),
+    await startSignedInPhone(httpClient, account),
+  ];
+  await runSteps(simulation, phones, steps);
+  for (const phone of phones) await settlePhone(phone);
+  return { simulation, phones, storedTexts: await listStoredTexts(account) };
+}
+
+function assertForRandomSteps(
+  stepArbitrary: fc.Arbitrary<Step>,
+  expectOutcome: (outcome: Outcome) => void,
+): Promise<void> {
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 100, size: "max" });
+  return fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => expectOutcome(await simulateSteps(steps))),
+    { numRuns: RUN_COUNT, unbiased: true },
+  );
+}
+
 test(
   "every saved text ends on the server once, or stays visible on its phone",
-  { timeout: RUN_COUNT * TIMEOUT_PER_RUN_MS },
+  { timeout: TIMEOUT_MS },
   () =>
-    fc.assert(
-      fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 100, size: "max" }), async (steps) => {
-        const simulation = await startSimulation();
-        const { account } = simulation;
-        const phones = [
-          await startSignedInPhone(httpClient, account),
-          await startSignedInPhone(httpClient, account),
-        ];
-
-        await runSteps(simulation, phones, steps);
-        for (const phone of phones) await settlePhone(phone);
-
-        const storedTexts = await listStoredTexts(account);
+    assertForRandomSteps(
+      createStepArbitrary(["undoMerge"]),
+      ({ simulation, phones, storedTexts }) => {
+        const allTexts = [...storedTexts, ...simulation.erasedTexts];
         const copies = storedTexts.filter(
           ({ id, document }) => document && !simulation.draftIds.includes(id),
         );
-        for (const savedText of simulation.savedTexts)
-          expectTextKept(savedText, [...storedTexts, ...simulation.erasedTexts]);
+        for (const savedText of simulation.savedTexts) {
+          expectTextKept(savedText, allTexts);
+          expectTextNotRepeated(savedText, allTexts);
+        }
         for (const copy of copies) expectCopyNeeded(copy, storedTexts, simulation);
         for (const phone of phones) expectOnlyBlockedWork(phone);
-      }),
-      { numRuns: RUN_COUNT, unbiased: true },
+      },
     ),
+);
+
+// An undo can leave a text in both records, such as notes that were edited while they were one.
+test("undoing merges loses no saved text", { timeout: TIMEOUT_MS }, () =>
+  assertForRandomSteps(createStepArbitrary(), ({ simulation, phones, storedTexts }) => {
+    for (const savedText of simulation.savedTexts)
+      expectTextKept(savedText, [...storedTexts, ...simulation.erasedTexts]);
+    for (const phone of phones) expectOnlyBlockedWork(phone);
+  }),
 );
