@@ -9,10 +9,16 @@ import {
   type CreatePatientRequest,
   type Patient,
   type PatientFields,
+  type PatientValidationContext,
   type UpdatePatientRequest,
 } from "@rubrica/clinical/patients";
 import { type Insertable } from "kysely";
-import { ApiError, createStaleRevisionError, createValidationError } from "../common/errors";
+import {
+  ApiError,
+  createConflictError,
+  createStaleRevisionError,
+  createValidationError,
+} from "../common/errors";
 import { acquireAdvisoryLock } from "../db/advisoryLock";
 import type { Database } from "../db/database";
 import { findKeptPatientId } from "../db/mergedPatients";
@@ -48,9 +54,9 @@ const OPTIONAL_FIELD_DEFAULTS = {
 function assertValidFields(
   tenant: Tenant,
   fields: Partial<PatientFields>,
-  phoneRegion: string,
+  context: Omit<PatientValidationContext, "today">,
 ): void {
-  const errors = validatePatientFields(fields, { today: tenant.today, phoneRegion });
+  const errors = validatePatientFields(fields, { ...context, today: tenant.today });
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
 }
 
@@ -143,7 +149,7 @@ export async function createPatient(
   request: CreatePatientRequest,
   phoneRegion: string,
 ): Promise<Patient> {
-  assertValidFields(tenant, request, phoneRegion);
+  assertValidFields(tenant, request, { phoneRegion });
   const storedId = await findStoredPatientId(tenant, request.id);
   if (storedId) return getPatient(tenant, storedId);
   if (request.taxId) await reserveTaxId(tenant, request.id, request.taxId);
@@ -172,7 +178,14 @@ export async function updatePatient(
   if (changes.taxId) await lockPatientList(tenant, "shared");
   const before = await lockPatient(tenant, id);
   if (revision !== before.revision) throw createStaleRevisionError("patient");
-  assertValidFields(tenant, { guardianName: before.guardianName, ...changes }, phoneRegion);
+  const { guardianName, deathDate } = before;
+  assertValidFields(tenant, { guardianName, ...changes }, { phoneRegion, deathDate });
+  if (deathDate && changes.archived === false) {
+    throw createConflictError("patient_deceased", {
+      en: "This patient has died. To restore them, undo the death.",
+      "pt-BR": "Há um óbito registrado. Para restaurar o cadastro, desfaça o registro do óbito.",
+    });
+  }
   if (changes.noKnownAllergies && !changes.allergies && before.allergies.length > 0) {
     throw createValidationError({
       allergies: {

@@ -112,7 +112,7 @@ export function SendForm({
   if (patient?.deathDate) {
     return (
       <Screen header={header} footer={<Button label={t("sendForm.done")} onPress={onDone} />}>
-        <DeathNotice deathDate={patient.deathDate} subject="sending" />
+        <DeathNotice deathDate={patient.deathDate} variant="sending" />
         {children}
       </Screen>
     );

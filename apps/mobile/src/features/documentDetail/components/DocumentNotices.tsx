@@ -68,7 +68,7 @@ export function DocumentNotices({ document }: Props): ReactElement | ReactElemen
     );
   }
 
-  if (patient?.deathDate) return <DeathNotice deathDate={patient.deathDate} subject="sending" />;
+  if (patient?.deathDate) return <DeathNotice deathDate={patient.deathDate} variant="sending" />;
 
   return listUnusableDeliveries(deliveries).map((delivery) => (
     <DeliveryNotice key={delivery.id} delivery={delivery} />

@@ -11,7 +11,7 @@ type Props = { patient: Patient };
 export function ArchivedPatientNotice({ patient }: Props): ReactElement | null {
   const { t } = useTranslation("patients");
   const { setArchived, isSaving } = useArchivePatient();
-  if (patient.deathDate) return <DeathNotice deathDate={patient.deathDate} subject="record" />;
+  if (patient.deathDate) return <DeathNotice deathDate={patient.deathDate} variant="record" />;
   if (!patient.archived) return null;
   return (
     <AlertCard tone="neutral" title={t("archive.noticeTitle")} message={t("archive.noticeMessage")}>

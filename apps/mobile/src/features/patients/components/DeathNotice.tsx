@@ -7,17 +7,17 @@ import { useLanguage } from "../../../i18n/language";
 type Props = {
   deathDate: CalendarDate;
   /** What the notice explains on its screen. */
-  subject: "record" | "sending";
+  variant: "record" | "sending";
 };
 
-export function DeathNotice({ deathDate, subject }: Props): ReactElement {
+export function DeathNotice({ deathDate, variant }: Props): ReactElement {
   const { t } = useTranslation("patients");
   const language = useLanguage();
   return (
     <AlertCard
       tone="neutral"
       title={t("deathNotice.title", { date: formatLongDate(deathDate, language) })}
-      message={t(`deathNotice.${subject}`)}
+      message={t(`deathNotice.${variant}`)}
     />
   );
 }
