@@ -27,7 +27,8 @@ const LINE_END = /\r\r\n|\r\n?/g;
 const SEPARATOR_LINE = /^"?sep=.?"?[,;\t]*\n/i;
 // The parser would hold every cell of such a line at once.
 const OVERLONG_LINE = /^.{1000000}/m;
-// Binary data, UTF-16 without its byte order mark, or markup such as HTML saved as ".xls".
+const UTF16_WITHOUT_BOM = /(?:[^\0]\0){8}/;
+// Binary data, or markup such as HTML saved as ".xls".
 const NON_CSV_CONTENT = /(?![\t\n\v\f])\p{Cc}|^\s*[<{]/u;
 
 function createEncodingError(): SheetRefusalError {
@@ -57,6 +58,7 @@ function countHeaderFields(preview: string, delimiter: string): number {
 /** A title above the table misleads the parser's own guess, so the headings decide first. */
 function chooseDelimiter(text: string): string {
   const preview = text.slice(0, PREVIEW_LENGTH);
+  if (UTF16_WITHOUT_BOM.test(preview)) throw createUnsupportedFileError();
   const headingCounts = DELIMITERS.map((delimiter) => countHeaderFields(preview, delimiter));
   const maxHeadingCount = Math.max(...headingCounts);
   if (maxHeadingCount > 1) return DELIMITERS[headingCounts.indexOf(maxHeadingCount)] ?? ",";

@@ -86,6 +86,10 @@ describe("tax IDs", () => {
     },
   );
 
+  test("a CPF loses a number format's separators", () => {
+    expect(checkValidRecord({ CPF: "11,144,477,735" }).patient.taxId).toBe("11144477735");
+  });
+
   test("a column of another country's IDs gains no zero", () => {
     const taxIds = ["123456797", "219099999", "078051120"];
     const { rows } = checkRecords(taxIds.map((taxId) => ({ "Tax ID": taxId })));

@@ -107,7 +107,7 @@ function readConditionCell(text: string, isPrivateColumn: boolean): ConditionsRe
     .map((statement) => splitStatement(statement, hasLines));
   const items = statements.flatMap((statement) => statement.items);
 
-  for (const item of items) {
+  for (const item of new Set(items)) {
     const name = readText(item, typedConditionSchema.shape.name);
     if (name.cause) {
       leaveOut(item, name.cause);

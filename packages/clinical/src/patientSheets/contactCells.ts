@@ -6,7 +6,6 @@ import {
 import {
   emailSchema,
   INVALID_PHONE_MESSAGE,
-  LINE_LENGTH_MESSAGE,
   MAX_FIELD_LENGTH,
   normalizePhone,
   type Localized,
@@ -26,6 +25,8 @@ export type PhoneContext = { phoneRegion: string; areaCode: string };
 const PHONE_SEPARATOR = /[/;,|\n]| (?:ou|or|e|and) /i;
 /** A number with more digits has its area code already. */
 const MAX_LOCAL_DIGIT_COUNT = 9;
+/** Enough for four numbers. The search for a number tries each group. */
+const MAX_DIGIT_GROUP_COUNT = 20;
 
 const SECOND_CONTACT_CAUSE: Localized = {
   en: "A record holds only one.",
@@ -71,7 +72,9 @@ function readPhone(text: string, { phoneRegion, areaCode }: PhoneContext): Candi
 
 function listPhoneCandidates(cellText: string, context: PhoneContext): Candidate[] {
   const text = removeZeroDecimals(cellText);
-  if (text.length > MAX_FIELD_LENGTH) return [{ text, reading: { cause: LINE_LENGTH_MESSAGE } }];
+  if (text.length > MAX_FIELD_LENGTH || text.split(/\d+/).length > MAX_DIGIT_GROUP_COUNT) {
+    return [{ text, reading: { cause: INVALID_PHONE_MESSAGE } }];
+  }
   if (isRoundedNumber(text)) return [{ text, reading: { cause: ROUNDED_NUMBER_CAUSE } }];
 
   const candidates = text

@@ -10,6 +10,8 @@ const MIN_SHORTENED_CPF_LENGTH = 8;
 const FILLER_NUMBER = /^(?:0+|(\d)\1{7,})$/;
 // Digits alone, or with the separators that a number format adds.
 const NUMBER_CELL = /^(?:\d+|\d{1,3}(?:[.,\s']\d{3})+(?:-\d\d)?)$/;
+// A whole CPF that is formatted as a number: "11.144.477.735".
+const GROUPED_NUMBER = /^\d\d(?:[.,\s']\d{3}){3}$/;
 
 const NOT_A_TAX_ID_CAUSE: Localized = {
   en: "This is not a tax ID.",
@@ -54,5 +56,5 @@ export function readTaxId(cellText: string, isCpfExpected: boolean): Reading<str
   if (isCpfExpected && NUMBER_CELL.test(text) && key.length < CPF_LENGTH) {
     return isCpf(key) ? { value: key.padStart(CPF_LENGTH, "0") } : { cause: INCOMPLETE_CPF_CAUSE };
   }
-  return readText(text, lineSchema);
+  return readText(isCpfExpected && GROUPED_NUMBER.test(text) ? key : text, lineSchema);
 }
