@@ -7,6 +7,7 @@ import {
   type CalendarDate,
   type Language,
 } from "@rubrica/clinical/common";
+import { formatShortPartialDate } from "@rubrica/clinical/conditions";
 import { toNameKey } from "@rubrica/clinical/drugs";
 import {
   hasSameIngredients,
@@ -47,11 +48,16 @@ function describeEnd(course: Course, language: Language): string {
   return status === "stopped" ? wording.formatStopped(date) : wording.formatEnded(date);
 }
 
+function describeOrigin(course: Course, language: Language): string {
+  if (!course.recalledPeriod)
+    return `${describeStart(course, language)}, ${describeEnd(course, language)}`;
+  const date = formatShortPartialDate(course.recalledPeriod.end, language);
+  return ORIGIN_WORDING[language].formatRecalled(date);
+}
+
 function toEarlierDrug(course: Course, period: EarlierDrug["period"]): EarlierDrug {
   const { id, drugName, strength, form, route } = course;
-  const origin = createLocalized(
-    (language) => `${describeStart(course, language)}, ${describeEnd(course, language)}`,
-  );
+  const origin = createLocalized((language) => describeOrigin(course, language));
   return { id, drugName, strength, form, route, origin, period };
 }
 

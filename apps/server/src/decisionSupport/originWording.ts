@@ -8,6 +8,7 @@ const ENGLISH_WORDING = {
   formatUpcoming: (date: string) => `due to start on ${date}`,
   formatUntil: (date: string) => `until ${date}`,
   formatStopped: (date: string) => `stopped on ${date}`,
+  formatRecalled: (date: string) => `past medicine, taken until ${date}`,
   formatEnded: (date: string) => `ended on ${date}`,
 };
 
@@ -22,6 +23,7 @@ export const ORIGIN_WORDING: Localized<typeof ENGLISH_WORDING> = {
     formatUpcoming: (date) => `início previsto em ${date}`,
     formatUntil: (date) => `até ${date}`,
     formatStopped: (date) => `uso suspenso em ${date}`,
+    formatRecalled: (date) => `medicamento anterior, usado até ${date}`,
     formatEnded: (date) => `uso encerrado em ${date}`,
   },
 };

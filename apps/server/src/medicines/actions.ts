@@ -29,7 +29,7 @@ import { refreshDerivedMedicineRows } from "./renewals";
 type ActionRow = Selectable<MedicineTables["medicine_actions"]>;
 
 /** The columns that the request decides. */
-type ActionColumns = Omit<
+export type ActionColumns = Omit<
   ActionRow,
   "professional_id" | "recorded_date" | "created_at" | "undone_at"
 >;
@@ -38,7 +38,7 @@ function createCourseChangedError(): ApiError {
   return createConflictError("course_changed", CONFLICT_MESSAGES.courseChanged);
 }
 
-function findActionRow(tenant: Tenant, actionId: string): Promise<ActionRow | undefined> {
+export function findActionRow(tenant: Tenant, actionId: string): Promise<ActionRow | undefined> {
   return tenant.db
     .selectFrom("medicine_actions")
     .selectAll()
@@ -47,7 +47,7 @@ function findActionRow(tenant: Tenant, actionId: string): Promise<ActionRow | un
     .executeTakeFirst();
 }
 
-function toActionColumns(
+export function toActionColumns(
   patientId: string,
   action: CreateMedicineActionRequest,
   defaultDate: CalendarDate,

@@ -20,7 +20,7 @@ import { refreshDerivedMedicineRows } from "./renewals";
 
 type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
 
-function findOutsideMedicineRow(
+export function findOutsideMedicineRow(
   tenant: Tenant,
   medicineId: string,
 ): Promise<OutsideMedicineRow | undefined> {

@@ -52,6 +52,7 @@ async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<
     isCancelled: row.removed_at !== null,
     replacesId: null,
     prescriber: row.prescriber,
+    recalledPeriod: row.recalled_period,
     items: [{ ...row.item, id: row.id }],
   }));
 }

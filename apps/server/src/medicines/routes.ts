@@ -2,6 +2,7 @@ import { idParamsSchema, idSchema } from "@rubrica/clinical/common";
 import {
   createMedicineActionSchema,
   createOutsideMedicineSchema,
+  createPastMedicineSchema,
   limitMedicineList,
   medicineListSchema,
   updateReactionSchema,
@@ -11,6 +12,7 @@ import type { Routes } from "../context";
 import { getPatient } from "../patients/queries";
 import { gradeReaction, recordMedicineAction, undoMedicineAction } from "./actions";
 import { recordOutsideMedicine, removeOutsideMedicine } from "./outsideMedicines";
+import { recordPastMedicine } from "./pastMedicines";
 import { getPatientMedicines } from "./patientMedicines";
 
 const response = { 200: medicineListSchema };
@@ -115,11 +117,29 @@ export const medicineRoutes: Routes = async (app) => {
     },
   );
 
+  app.post(
+    "/patients/:id/medications/past",
+    {
+      schema: {
+        summary: "Record a past medicine, with its dates and why it stopped",
+        params: idParamsSchema,
+        body: createPastMedicineSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const list = await request.runAsTenant((tenant) =>
+        recordPastMedicine(tenant, request.params.id, request.body),
+      );
+      return limitMedicineList(list);
+    },
+  );
+
   app.delete(
     "/patients/:id/medications/outside/:medicineId",
     {
       schema: {
-        summary: "Remove an outside medicine that was recorded by mistake",
+        summary: "Remove an outside or past medicine that was recorded by mistake",
         params: idParamsSchema.extend({ medicineId: idSchema }),
         response,
       },

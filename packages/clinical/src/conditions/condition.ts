@@ -75,11 +75,14 @@ function createParsedTextSchema(
   );
 }
 
+/** Gives a `PartialDate`, or null for a blank. */
+export const typedPartialDateSchema = createParsedTextSchema(parsePartialDate, MESSAGES.since);
+
 /** Takes the fields as people type them, and gives them as they are stored. */
 export const typedConditionSchema = conditionFieldsSchema.extend({
   name: lineSchema.refine(hasVisibleText, defineSchemaMessage(MESSAGES.name)),
   icdCode: createParsedTextSchema(parseIcdCode, MESSAGES.icdCode),
-  since: createParsedTextSchema(parsePartialDate, MESSAGES.since),
+  since: typedPartialDateSchema,
 });
 
 const requestSchema = typedConditionSchema.partial().extend({

@@ -1,10 +1,12 @@
 import {
+  addCalendarDays,
   calendarDateSchema,
   foldText,
   formatLongDate,
   formatMonth,
   formatShortDate,
   languageSchema,
+  type CalendarDate,
   type Language,
 } from "../common";
 
@@ -27,6 +29,17 @@ export function findMonthNumber(word: string): string | undefined {
   );
 }
 
+export function getFirstDay(date: PartialDate): CalendarDate {
+  return `${date}-01-01`.slice(0, "2012-03-31".length);
+}
+
+export function getLastDay(date: PartialDate): CalendarDate {
+  if (date.length === YEAR_LENGTH) return `${date}-12-31`;
+  if (date.length > MONTH_LENGTH) return date;
+  const nextMonth = addCalendarDays(getFirstDay(date), 31).slice(0, MONTH_LENGTH);
+  return addCalendarDays(getFirstDay(nextMonth), -1);
+}
+
 /**
  * Reads `2012`, `03/2012`, `2012-03`, `mar 2012`, `3/12/2012` (day first) or `2012-12-03`.
  * Returns null for anything else, including a year of two digits.
@@ -40,9 +53,8 @@ export function parsePartialDate(text: string): PartialDate | null {
   const smallerParts = month === undefined ? [] : [findMonthNumber(month) ?? month, ...days];
   const date = [year, ...smallerParts.map((part) => part.padStart(2, "0"))].join("-");
 
-  const firstDay = `${date}-01-01`.slice(0, "2012-03-31".length);
   const isValid =
-    /^\d{4}(-\d\d){0,2}$/.test(date) && calendarDateSchema.safeParse(firstDay).success;
+    /^\d{4}(-\d\d){0,2}$/.test(date) && calendarDateSchema.safeParse(getFirstDay(date)).success;
   return isValid ? date : null;
 }
 
@@ -59,4 +71,10 @@ export function formatShortPartialDate(date: PartialDate, language: Language): s
   if (date.length === YEAR_LENGTH) return date;
   if (date.length > MONTH_LENGTH) return formatShortDate(date, language);
   return formatShortDate(`${date}-01`, language).replace(/^\d+\W/, "");
+}
+
+/** "in 2012", "in Mar 2012" or "on 31 Mar 2012". */
+export function formatPartialDatePhrase(date: PartialDate, language: Language): string {
+  const prepositions = { en: date.length > MONTH_LENGTH ? "on" : "in", "pt-BR": "em" };
+  return `${prepositions[language]} ${formatShortPartialDate(date, language)}`;
 }

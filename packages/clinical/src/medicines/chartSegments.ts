@@ -5,12 +5,18 @@ import {
   type CalendarDate,
   type Language,
 } from "../common";
+import { formatShortPartialDate } from "../conditions";
 import { isBridgingSupply } from "./bridgingSupply";
 import { splitIntoSteps } from "./courseSteps";
 import { listDoseLabels } from "./doseLabels";
 import { isOutsideCourse, listAllMedicines, type Medicine, type MedicineList } from "./medicine";
 import { getNameVariantKey } from "./medicineKeys";
-import { formatCourseOutcome, formatMedicineName, formatStrengthAndDose } from "./medicineLines";
+import {
+  formatCourseOutcome,
+  formatMedicineName,
+  formatRecalledPeriod,
+  formatStrengthAndDose,
+} from "./medicineLines";
 import {
   findGaps,
   listTreatmentPeriods,
@@ -43,7 +49,16 @@ function formatRange({ startDate, endDate }: DateRange, language: Language): str
   return COURSE_WORDING[language].formatPeriod(start, formatShortDate(endDate, language));
 }
 
-function getPeriodKind({ status }: TreatmentPeriod): SegmentKind {
+function formatPeriodDates(period: TreatmentPeriod, language: Language): string {
+  const { startDate, endDate, recalledPeriod } = period;
+  if (recalledPeriod) return formatRecalledPeriod(recalledPeriod, language, formatShortPartialDate);
+  return endDate !== null && getPeriodKind(period) !== "unstated"
+    ? formatRange({ startDate, endDate }, language)
+    : COURSE_WORDING[language].formatFrom(formatShortDate(startDate, language));
+}
+
+function getPeriodKind({ status, recalledPeriod }: TreatmentPeriod): SegmentKind {
+  if (recalledPeriod) return "past";
   if (status === "unstated" || status === "finished") return "unstated";
   return status === "current" || status === "upcoming" ? status : "past";
 }
@@ -55,10 +70,7 @@ function toPeriodSegment(
 ): DatedSegment {
   const kind = getPeriodKind(period);
   const range = { startDate: period.startDate, endDate: period.endDate ?? OPEN_END_DATE };
-  const hasKnownEnd = period.endDate !== null && kind !== "unstated";
-  const dates = hasKnownEnd
-    ? formatRange(range, language)
-    : COURSE_WORDING[language].formatFrom(formatShortDate(period.startDate, language));
+  const dates = formatPeriodDates(period, language);
   const regimen = formatStrengthAndDose(period, language);
   return {
     ...range,
@@ -80,7 +92,9 @@ function toGapSegment(gap: DateRange, language: Language): DatedSegment {
 
 /** A supply in a lane of its own would read as a second dose. */
 function dropBridgingSupplies(periods: TreatmentPeriod[]): TreatmentPeriod[] {
-  const bridgedPeriods = periods.filter((period) => isOutsideCourse(period) || !period.endDate);
+  const bridgedPeriods = periods.filter(
+    (period) => !period.recalledPeriod && (isOutsideCourse(period) || !period.endDate),
+  );
   return periods.filter(
     (period) =>
       !bridgedPeriods.some(

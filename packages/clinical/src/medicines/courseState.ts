@@ -121,6 +121,7 @@ export function toCourse(course: CourseState, today: CalendarDate): Course {
     originId: traced.originId,
     documentId: isOutside(course) ? null : traced.record.id,
     prescriber: traced.record.prescriber,
+    recalledPeriod: traced.record.recalledPeriod ?? null,
     status,
     steps: steps.length > 1 ? steps : [],
     renewalDueDate: needsRenewal ? getLastCoveredDay(step, step.startDate) : null,

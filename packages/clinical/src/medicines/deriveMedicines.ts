@@ -1,6 +1,7 @@
 import { compareText, foldText, type CalendarDate } from "../common";
 import { findProtectedCourses } from "./backdatedCourses";
-import { toCourse } from "./courseState";
+import { selectSameRow } from "./courseMatching";
+import { toCourse, type CourseState } from "./courseState";
 import { endAtDeath } from "./endAtDeath";
 import { traceCourses, type TracedCourse } from "./lineage";
 import {
@@ -11,6 +12,7 @@ import {
   type MedicineList,
   type Reaction,
 } from "./medicine";
+import { createRecalledCourse } from "./recalledCourses";
 import type { MedicineHistory } from "./records";
 import { replayHistory, type IngredientHistory } from "./replay";
 
@@ -60,8 +62,39 @@ function listReactions(actions: TargetedActions): Reaction[] {
     .map(({ action, target }) => {
       const { id: courseId, drugName, strength, form, route } = target.items[0];
       const { id, date, note, reactionGrade: grade, addedAllergies } = action;
-      return { id, courseId, drugName, strength, form, route, date, note, grade, addedAllergies };
+      // The stop that was entered with a past medicine has that medicine's id.
+      const recalledDate = id === courseId ? (target.record.recalledPeriod?.end ?? null) : null;
+      const product = { drugName, strength, form, route };
+      return { id, courseId, ...product, date, recalledDate, note, grade, addedAllergies };
     });
+}
+
+function getRowKey({ traced, rowRoute }: CourseState): string {
+  return `${traced.keys.ingredients}|${rowRoute.key}`;
+}
+
+function listRecalledCourses(courses: TracedCourse[], actions: TargetedActions): CourseState[] {
+  return courses.flatMap((course) => {
+    const { recalledPeriod } = course.record;
+    if (!recalledPeriod) return [];
+    const ownActions = actions
+      .filter(({ target }) => target === course)
+      .map(({ action }) => action);
+    return createRecalledCourse(course, recalledPeriod, ownActions);
+  });
+}
+
+/** A past medicine whose route is blank, or stated where the row's is not, needs no row of its own. */
+function joinRow(course: CourseState, others: CourseState[]): void {
+  const sameIngredients = others.filter(({ keys }) => keys.ingredients === course.keys.ingredients);
+  course.rowRoute = selectSameRow(sameIngredients, course.keys)[0]?.rowRoute ?? course.rowRoute;
+}
+
+/** Keeps the order of `courses`, which have the latest start first. */
+function insertByStart(courses: Course[], course: Course): Course[] {
+  const earlierIndex = courses.findIndex(({ startDate }) => startDate < course.startDate);
+  const index = earlierIndex === -1 ? courses.length : earlierIndex;
+  return [...courses.slice(0, index), course, ...courses.slice(index)];
 }
 
 function compareByLatestEnd(first: Course, second: Course): number {
@@ -121,19 +154,29 @@ export function deriveMedicines(
     return target ? { action, target } : [];
   });
 
-  const replayedCourses = tracedCourses.filter(
+  const listedCourses = tracedCourses.filter(
     ({ record, keys }) => !record.isCancelled && (ingredientKeys?.has(keys.ingredients) ?? true),
   );
+  const replayedCourses = listedCourses.filter(({ record }) => !record.recalledPeriod);
+  const replayedActions = actions.filter(({ target }) => !target.record.recalledPeriod);
+  const states: CourseState[] = [];
   const coursesByKey = new Map<string, Course[]>();
-  for (const group of groupByIngredients(replayedCourses, actions)) {
+  for (const group of groupByIngredients(replayedCourses, replayedActions)) {
     const protectedCourses = findProtectedCourses(group, { today, findTracedCourse });
     for (const state of replayHistory(group, { today, findTracedCourse, protectedCourses })) {
       if (history.deathDate) endAtDeath(state, history.deathDate);
-      const key = `${state.traced.keys.ingredients}|${state.rowRoute.key}`;
+      states.push(state);
+      const key = getRowKey(state);
       const courses = coursesByKey.get(key) ?? [];
       courses.push(toCourse(state, today));
       coursesByKey.set(key, courses);
     }
+  }
+  for (const state of listRecalledCourses(listedCourses, actions)) {
+    joinRow(state, states);
+    states.push(state);
+    const key = getRowKey(state);
+    coursesByKey.set(key, insertByStart(coursesByKey.get(key) ?? [], toCourse(state, today)));
   }
 
   const medicines = [...coursesByKey]

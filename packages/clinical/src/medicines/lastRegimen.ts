@@ -83,6 +83,7 @@ export function findLastRegimen(item: PrescriptionItem, list: MedicineList): Las
   const [lastCourse] = medicines
     .flatMap((medicine) => medicine.courses)
     .filter((course) => course.status !== "not-started" && hasProductWords(course, productWords))
+    .filter(({ recalledPeriod }) => !recalledPeriod)
     .sort((first, second) => compareByStart(second, first));
   if (!lastCourse || isFollowedByReaction(lastCourse, list)) return null;
   if (!hasVisibleText(lastCourse.strength + lastCourse.dose + lastCourse.frequency)) return null;

@@ -22,6 +22,10 @@ export const reactionGradeSchema = z.enum(["serious", "side-effect"], {
 });
 export type ReactionGrade = z.infer<typeof reactionGradeSchema>;
 
+/** When a past medicine was taken, as `PartialDate` values: a year, a month or a day. */
+export const recalledPeriodSchema = z.object({ start: z.string().nullable(), end: z.string() });
+export type RecalledPeriod = z.output<typeof recalledPeriodSchema>;
+
 const TAKING_CONFIRMATION_DAYS = 30;
 
 const courseStatusSchema = z.enum([
@@ -68,6 +72,8 @@ const courseSchema = courseStepSchema.extend({
   status: courseStatusSchema,
   /** Planned or actual last day. Null while the course is open-ended. */
   endDate: z.iso.date().nullable(),
+  /** The dates to show for a past medicine. Its other dates are the widest that these can mean. */
+  recalledPeriod: recalledPeriodSchema.nullable().default(null),
   /** Last day that the prescription of a current, continuous course covers. */
   renewalDueDate: z.iso.date().nullable(),
   /** The course that takes over on `date`. Until then this one keeps its status. */
@@ -111,6 +117,8 @@ const reactionSchema = prescriptionItemSchema
     id: z.uuid(),
     courseId: z.uuid(),
     date: z.iso.date(),
+    /** The `PartialDate` to show instead, for the reaction that ended a past medicine. */
+    recalledDate: z.string().nullable().default(null),
     note: z.string().nullable(),
     grade: reactionGradeSchema.nullable(),
     /** The allergy tags that were added with the stop. */
@@ -132,6 +140,11 @@ export const medicineListSchema = z.object({
   reactions: z.array(reactionSchema).default([]),
 });
 export type MedicineList = z.output<typeof medicineListSchema>;
+
+/** The date to show: a `PartialDate`. */
+export function getReactionDate({ date, recalledDate }: Reaction): string {
+  return recalledDate ?? date;
+}
 
 export function isActiveCourse({ status }: Pick<Course, "status">): boolean {
   return status === "current" || status === "unstated";

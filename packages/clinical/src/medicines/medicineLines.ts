@@ -1,11 +1,12 @@
 import { formatLongDate, isolateDirection, joinParts, type Language } from "../common";
+import { formatLongPartialDate } from "../conditions";
 import {
   formatDuration,
   formatFrequency,
   formatStepsName,
   type PrescriptionItem,
 } from "../documents";
-import { isOutsideCourse, type Course } from "./medicine";
+import { isOutsideCourse, type Course, type RecalledPeriod } from "./medicine";
 import { COURSE_WORDING, STOP_REASON_LABELS } from "./wording";
 
 type Regimen = Pick<PrescriptionItem, "dose" | "route" | "frequency" | "asNeeded">;
@@ -122,15 +123,29 @@ export function formatCourseLine(course: Course, language: Language): string {
 }
 
 function formatSource(course: Course, language: Language): string {
-  if (!isOutsideCourse(course)) return "";
+  // Nobody recorded who prescribed a past medicine.
+  if (!isOutsideCourse(course) || course.recalledPeriod) return "";
   return joinParts([COURSE_WORDING[language].outside, course.prescriber], ": ");
+}
+
+/** "2019 to March 2021", or "Until 2021" when the start is unknown. */
+export function formatRecalledPeriod(
+  { start, end }: RecalledPeriod,
+  language: Language,
+  formatDate = formatLongPartialDate,
+): string {
+  const wording = COURSE_WORDING[language];
+  const endText = formatDate(end, language);
+  if (start === null) return wording.formatRecalledEnd(endText);
+  return start === end ? endText : wording.formatPeriod(formatDate(start, language), endText);
 }
 
 /** The dates of `course`. A course that never had a duration has only its start. */
 export function formatCoursePeriod(
-  course: Pick<Course, "status" | "startDate" | "endDate">,
+  course: Pick<Course, "status" | "startDate" | "endDate" | "recalledPeriod">,
   language: Language,
 ): string {
+  if (course.recalledPeriod) return formatRecalledPeriod(course.recalledPeriod, language);
   const wording = COURSE_WORDING[language];
   const start = formatLongDate(course.startDate, language);
   const hasUnknownEnd = course.status === "unstated" || course.status === "finished";
@@ -155,6 +170,7 @@ function formatStatus(course: Course, language: Language): string {
     case "unstated":
       return wording.unstatedDuration;
     case "finished":
+      if (course.recalledPeriod) return wording.ended;
       return wording.formatFinished(formatLongDate(course.endDate ?? course.startDate, language));
     case "stopped":
       return `${wording.stopped}: ${formatStopReason(course, language)}`;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../common";
 import type { ClinicalDocument, PrescriptionItem } from "../documents";
-import type { ReactionGrade, StopReason } from "./medicine";
+import type { ReactionGrade, RecalledPeriod, StopReason } from "./medicine";
 
 export type RecordedItem = PrescriptionItem & { id: string };
 
@@ -27,6 +27,8 @@ export type MedicineRecord = DatedEntry & {
   isFirstRelease: boolean;
   replacesId: string | null;
   prescriber: string | null;
+  /** Set for an outside record that was entered as a past medicine. */
+  recalledPeriod?: RecalledPeriod | null;
   items: RecordedItem[];
 };
 

@@ -19,18 +19,20 @@ import {
 import { findLifetimeDateError } from "../patients";
 import { reactionGradeSchema, stopReasonSchema } from "./medicine";
 
+export const MISSING_NOTE_MESSAGE = defineSchemaMessage({
+  en: "Say why it was stopped.",
+  "pt-BR": "Informe o motivo da suspensão.",
+});
+
+export const MISSING_NAME_MESSAGE = defineSchemaMessage({
+  en: "Enter the medicine's name.",
+  "pt-BR": "Informe o nome do medicamento.",
+});
+
 const MESSAGES = {
-  missingNote: defineSchemaMessage({
-    en: "Say why it was stopped.",
-    "pt-BR": "Informe o motivo da suspensão.",
-  }),
   unknownAction: defineSchemaMessage({
     en: "Choose stop, finish, continue or confirm.",
     "pt-BR": "Escolha “stop”, “finish”, “continue” ou “confirm”.",
-  }),
-  missingName: defineSchemaMessage({
-    en: "Enter the medicine's name.",
-    "pt-BR": "Informe o nome do medicamento.",
   }),
   tooFewDays: defineSchemaMessage({ en: "Use at least 1 day.", "pt-BR": "Use no mínimo 1 dia." }),
   tooManyDays: defineSchemaMessage({
@@ -62,7 +64,7 @@ export const stopMedicineSchema = z
   })
   .refine((stop) => stop.reason !== "other" || stop.note !== null, {
     path: ["note"],
-    error: MESSAGES.missingNote,
+    error: MISSING_NOTE_MESSAGE,
   });
 
 export const createMedicineActionSchema = z.discriminatedUnion(
@@ -80,7 +82,7 @@ export const updateReactionSchema = z.object({ reactionGrade: reactionGradeSchem
 export const createOutsideMedicineSchema = prescriptionItemSchema
   .extend({
     id: idSchema,
-    drugName: lineSchema.min(1, MESSAGES.missingName),
+    drugName: lineSchema.min(1, MISSING_NAME_MESSAGE),
     durationDays: z
       .int({ error: WHOLE_DAYS_MESSAGE })
       .min(1, MESSAGES.tooFewDays)

@@ -5,15 +5,16 @@ import {
   type ClinicalAlert,
   type StoppedDrug,
 } from "../alerts";
-import {
-  createLocalized,
-  formatShortDate,
-  joinParts,
-  type Language,
-  type Localized,
-} from "../common";
+import { createLocalized, joinParts, type Language, type Localized } from "../common";
+import { formatPartialDatePhrase } from "../conditions";
 import { getIngredientKey, type PrescriptionItem } from "../documents";
-import { listActiveMedicines, type Course, type MedicineList, type Reaction } from "./medicine";
+import {
+  getReactionDate,
+  listActiveMedicines,
+  type Course,
+  type MedicineList,
+  type Reaction,
+} from "./medicine";
 import { formatMedicineName, formatStopReason } from "./medicineLines";
 
 const REACTION_LABELS = {
@@ -26,9 +27,10 @@ function convertReaction(reaction: Reaction): StoppedDrug {
   const { id, drugName, strength, grade, note } = reaction;
   const label = REACTION_LABELS[grade ?? "ungraded"];
   const name = formatMedicineName(reaction);
+  const date = getReactionDate(reaction);
   const event: Localized = {
-    en: `${label.en} ${name} on ${formatShortDate(reaction.date, "en")}`,
-    "pt-BR": `${label["pt-BR"]} ${name} em ${formatShortDate(reaction.date, "pt-BR")}`,
+    en: `${label.en} ${name} ${formatPartialDatePhrase(date, "en")}`,
+    "pt-BR": `${label["pt-BR"]} ${name} ${formatPartialDatePhrase(date, "pt-BR")}`,
   };
   return {
     id,
@@ -44,10 +46,10 @@ function convertReaction(reaction: Reaction): StoppedDrug {
 function convertStoppedCourse(course: Course): StoppedDrug {
   const { originId: id, drugName, strength } = course;
   const name = formatMedicineName(course);
-  const date = course.stopDate ?? course.startDate;
+  const date = course.recalledPeriod?.end ?? course.stopDate ?? course.startDate;
   const description: Localized = {
-    en: `${name} was stopped on ${formatShortDate(date, "en")}: ${formatStopReason(course, "en")}.`,
-    "pt-BR": `O uso de ${name} foi suspenso em ${formatShortDate(date, "pt-BR")}: ${formatStopReason(course, "pt-BR")}.`,
+    en: `${name} was stopped ${formatPartialDatePhrase(date, "en")}: ${formatStopReason(course, "en")}.`,
+    "pt-BR": `O uso de ${name} foi suspenso ${formatPartialDatePhrase(date, "pt-BR")}: ${formatStopReason(course, "pt-BR")}.`,
   };
   return { id, drugName, strength, cause: "other", description };
 }

@@ -46,6 +46,7 @@ function listCoursesInScope(list: MedicineList, { course, scope }: StopDraft): C
     .filter((medicine) => medicine.key === key)
     .flatMap(listAllCourses)
     .filter(({ status }) => status !== "upcoming" && status !== "not-started")
+    .filter(({ recalledPeriod }) => !recalledPeriod)
     .filter((other) => scope === "medicine" || getKeys(other).regimen === getKeys(course).regimen)
     .sort((first, second) => compareByStart(second, first));
 }

@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate } from "../common";
+import { getFirstDay, getLastDay } from "../conditions";
 import { getLastCoveredDay, type PrescriptionItem } from "../documents";
 import { isBridgingSupply } from "./bridgingSupply";
 import { getStepIndex } from "./courseSteps";
@@ -21,6 +22,11 @@ function isWithdrawnOn(course: Course, date: CalendarDate): boolean {
 }
 
 function isTakenOn(course: Course, date: CalendarDate): boolean {
+  if (course.recalledPeriod) {
+    // Only the days that the partial dates leave in no doubt.
+    const { start, end } = course.recalledPeriod;
+    return getLastDay(start ?? end) <= date && date <= getFirstDay(end);
+  }
   if (course.status === "not-started" || course.startDate > date) return false;
   if (isWithdrawnOn(course, date)) return course.status !== "renewed";
   return course.endDate === null || course.endDate >= date;
@@ -43,6 +49,7 @@ function toTakenDose(course: Course, date: CalendarDate, rowCourses: Course[]): 
   const item = steps[getStepIndex(course, endDate && endDate < date ? endDate : date)] ?? course;
 
   function getRemark(): TakenDose["remark"] {
+    if (course.recalledPeriod) return null;
     if (isWithdrawnOn(course, date)) return "ended";
     if (startDate === date && !isRenewedOn(item, date, rowCourses)) return "started";
     const isContinuous = course.continuousUse || item.continuousUse;

@@ -48,17 +48,22 @@ export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
   return periods.reverse().sort(compareByStart);
 }
 
-/** The days between `periods` (oldest first) on which none of them ran. */
+/** The days between `periods` (oldest first) on which none of them ran, where those days are known. */
 export function findGaps(periods: TreatmentPeriod[]): DateRange[] {
   const gaps: DateRange[] = [];
   let firstUncoveredDay: CalendarDate | undefined;
-  for (const { startDate, endDate } of periods) {
-    if (firstUncoveredDay && firstUncoveredDay < startDate) {
+  let isAfterRecalledPeriod = false;
+  for (const { startDate, endDate, recalledPeriod } of periods) {
+    const hasExactDays = !recalledPeriod && !isAfterRecalledPeriod;
+    if (firstUncoveredDay && firstUncoveredDay < startDate && hasExactDays) {
       gaps.push({ startDate: firstUncoveredDay, endDate: addCalendarDays(startDate, -1) });
     }
     if (endDate === null) break;
     const nextDay = addCalendarDays(endDate, 1);
-    if (!firstUncoveredDay || nextDay > firstUncoveredDay) firstUncoveredDay = nextDay;
+    if (!firstUncoveredDay || nextDay > firstUncoveredDay) {
+      firstUncoveredDay = nextDay;
+      isAfterRecalledPeriod = recalledPeriod !== null;
+    }
   }
   return gaps;
 }

@@ -41,6 +41,7 @@ const ENGLISH_WORDING = {
   formatFrom: (date: string) => `From ${date}`,
   formatSince: (date: string) => `Since ${date}`,
   formatUntil: (date: string) => `until ${date}`,
+  formatRecalledEnd: (date: string) => `Until ${date}`,
   formatPeriod: (start: string, end: string) => `${start} to ${end}`,
   formatFinished: (date: string) => `marked as finished on ${date}`,
 };
@@ -63,6 +64,7 @@ export const COURSE_WORDING: Localized<typeof ENGLISH_WORDING> = {
     formatFrom: (date) => `A partir de ${date}`,
     formatSince: (date) => `Desde ${date}`,
     formatUntil: (date) => `até ${date}`,
+    formatRecalledEnd: (date) => `Até ${date}`,
     formatPeriod: (start, end) => `${start} a ${end}`,
     formatFinished: (date) => `marcado como concluído em ${date}`,
   },

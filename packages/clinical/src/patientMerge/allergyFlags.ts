@@ -1,8 +1,10 @@
 import { compareBySeverity } from "../alerts";
-import { formatShortDate, joinParts, type Language } from "../common";
+import { joinParts, type Language } from "../common";
+import { formatPartialDatePhrase } from "../conditions";
 import { getIngredientKey } from "../documents";
 import {
   formatMedicineName,
+  getReactionDate,
   isPastCourse,
   listAllergyFlags,
   listCourses,
@@ -18,10 +20,10 @@ type Flag = Omit<MergeAllergyFlag, "medicineName">;
 
 function describeReaction(reaction: Reaction, language: Language): Flag {
   const name = formatMedicineName(reaction);
-  const date = formatShortDate(reaction.date, language);
+  const date = formatPartialDatePhrase(getReactionDate(reaction), language);
   const sentence = {
-    en: `The other record has an adverse reaction to ${name} on ${date}`,
-    "pt-BR": `O outro cadastro tem uma reação adversa a ${name} em ${date}`,
+    en: `The other record has an adverse reaction to ${name} ${date}`,
+    "pt-BR": `O outro cadastro tem uma reação adversa a ${name} ${date}`,
   };
   return {
     severity: reaction.grade === "side-effect" ? "moderate" : "major",

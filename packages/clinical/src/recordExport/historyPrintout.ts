@@ -6,7 +6,7 @@ import {
   type CalendarDate,
   type Language,
 } from "../common";
-import type { Condition } from "../conditions";
+import { formatLongPartialDate, type Condition } from "../conditions";
 import {
   createConditionBlocks,
   createLatestValuesBlock,
@@ -17,6 +17,7 @@ import {
   compareByStart,
   formatCourseOutcome,
   formatCoursePeriod,
+  getReactionDate,
   formatCourseProduct,
   formatDosage,
   formatMedicineName,
@@ -101,7 +102,7 @@ function buildReactionBlocks({ reactions }: MedicineList, language: Language): P
     text: formatMedicineName(reaction),
     details: [
       joinParts([
-        formatLongDate(reaction.date, language),
+        formatLongPartialDate(getReactionDate(reaction), language),
         reaction.grade && REACTION_GRADE_LABELS[language][reaction.grade],
         reaction.note,
       ]),

@@ -36,6 +36,7 @@ const ENTRY_ICONS = {
   reaction: { icon: "alert-circle-outline", tone: "warning" },
   "reaction-removed": { icon: "arrow-undo-outline", tone: "neutral" },
   outside: { icon: "medkit-outline", tone: "neutral" },
+  past: { icon: "time-outline", tone: "neutral" },
   removed: { icon: "remove-circle-outline", tone: "neutral" },
   attachment: { icon: "attach-outline", tone: "neutral" },
   reply: { icon: "chatbubble-ellipses-outline", tone: "neutral" },

@@ -34,6 +34,7 @@ import { socialNamesScript } from "./034SocialNames";
 import { deathsScript } from "./035Deaths";
 import { patientImportsScript } from "./036PatientImports";
 import { patientMergesScript } from "./037PatientMerges";
+import { recalledPeriodsScript } from "./038RecalledPeriods";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -73,4 +74,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "035_deaths": deathsScript,
   "036_patient_imports": patientImportsScript,
   "037_patient_merges": patientMergesScript,
+  "038_recalled_periods": recalledPeriodsScript,
 };

@@ -1,6 +1,11 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import type { MedicineAction, ReactionGrade, StopReason } from "@rubrica/clinical/medicines";
+import type {
+  MedicineAction,
+  ReactionGrade,
+  RecalledPeriod,
+  StopReason,
+} from "@rubrica/clinical/medicines";
 import type { Generated, JSONColumnType } from "kysely";
 
 export type MedicineTables = {
@@ -11,6 +16,8 @@ export type MedicineTables = {
     item: JSONColumnType<PrescriptionItem>;
     prescriber: string | null;
     start_date: CalendarDate;
+    /** Set for a past medicine, whose stop is the action with the same id. */
+    recalled_period: JSONColumnType<RecalledPeriod | null, string | undefined, never>;
     /** `created_at` as a day in the professional's time zone. */
     recorded_date: CalendarDate;
     is_first_release: Generated<boolean>;

@@ -3,6 +3,7 @@ import type {
   Dosage,
   MedicationRequest,
   MedicationStatement,
+  Period,
 } from "@medplum/fhirtypes";
 import { joinParts, type CalendarDate, type Language } from "@rubrica/clinical/common";
 import { isAsNeeded, type PrescriptionItem } from "@rubrica/clinical/documents";
@@ -12,6 +13,7 @@ import {
   formatMedicineName,
   formatRegimen,
   formatStopReason,
+  getReactionDate,
   REACTION_GRADE_LABELS,
   type Course,
   type CourseStatus,
@@ -134,13 +136,18 @@ export function toMedicationRequests(
   }));
 }
 
+function toEffectivePeriod({ status, startDate, endDate, recalledPeriod }: Course): Period {
+  // A FHIR dateTime may be a year or a month.
+  if (recalledPeriod) return { start: recalledPeriod.start ?? undefined, end: recalledPeriod.end };
+  // A course marked as finished ended on an unknown day.
+  return { start: startDate, end: status === "finished" ? undefined : (endDate ?? undefined) };
+}
+
 /** What was taken, whoever prescribed it. */
 export function toMedicationStatement(
   period: TreatmentPeriod,
   bundle: BundleContext,
 ): IdentifiedResource {
-  // A course marked as finished ended on an unknown day.
-  const end = period.status === "finished" ? null : period.endDate;
   return {
     resourceType: "MedicationStatement",
     id: `${period.id}-statement`,
@@ -148,7 +155,7 @@ export function toMedicationStatement(
     statusReason: [{ text: formatStatusReason(period, bundle.language) }],
     medicationCodeableConcept: { text: formatProduct(period) },
     subject: bundle.patient,
-    effectivePeriod: { start: period.startDate, end: end ?? undefined },
+    effectivePeriod: toEffectivePeriod(period),
     informationSource: bundle.practitioner,
     derivedFrom: period.documentId ? [createReference("MedicationRequest", period.id)] : [],
     note: [{ text: formatCourseOutcome(period, bundle.language) }],
@@ -166,7 +173,7 @@ export function toAdverseEvent(
     actuality: "actual",
     event: { text: reaction.note ?? "" },
     subject: bundle.patient,
-    date: reaction.date,
+    date: getReactionDate(reaction),
     seriousness: {
       text: reaction.grade ? REACTION_GRADE_LABELS[bundle.language][reaction.grade] : "",
     },

@@ -3,8 +3,10 @@ import { joinParts, type CalendarDate, type Language, type Localized } from "../
 import { getLastCoveredDay, type PrescriptionItem, type RowText } from "../../documents";
 import {
   formatCoursePeriod,
+  formatRecalledPeriod,
   formatRegimen,
   formatStopReason,
+  recalledPeriodSchema,
   stopReasonSchema,
 } from "../../medicines";
 import { defineEvent } from "../definition";
@@ -13,21 +15,32 @@ const factsSchema = z.object({
   type: z.literal("medicine"),
   /**
    * "resumed" undoes a stop. "reaction" is an adverse reaction to a course that was already over.
-   * "outside" and "removed" concern a medicine prescribed elsewhere.
+   * "outside" is a medicine prescribed elsewhere, "past" one that was entered with its stop, and
+   * "removed" undoes either.
    */
-  action: z.enum(["stopped", "resumed", "reaction", "reaction-removed", "outside", "removed"]),
+  action: z.enum([
+    "stopped",
+    "resumed",
+    "reaction",
+    "reaction-removed",
+    "outside",
+    "past",
+    "removed",
+  ]),
   medicineName: z.string(),
   /** Id of the prescription item or outside medicine. */
   courseId: z.string(),
-  /** For "stopped" and "reaction". */
+  /** For "stopped", "reaction" and "past". */
   stop: z.object({ reason: stopReasonSchema, note: z.string().nullable() }).optional(),
-  /** For "outside", as are `prescriber` and `period`. */
+  /** For "outside" and "past". `prescriber` and `period` are for "outside" alone. */
   regimen: z
     .object({ dose: z.string(), route: z.string(), frequency: z.string(), asNeeded: z.boolean() })
     .optional(),
   prescriber: z.string().nullish(),
   /** The dates that the medicine was recorded with. Absent from the entries of the first release. */
   period: z.object({ startDate: z.iso.date(), endDate: z.iso.date().nullable() }).optional(),
+  /** For "past". */
+  recalledPeriod: recalledPeriodSchema.optional(),
   /** Never stored. An entry that the first release cached has this, and no `stop` or `regimen`. */
   summary: z.string().optional(),
 });
@@ -39,17 +52,19 @@ const ACTION_LABELS: Record<MedicineFacts["action"], Localized> = {
   reaction: { en: "Reaction recorded", "pt-BR": "Reação registrada" },
   "reaction-removed": { en: "Reaction removed", "pt-BR": "Reação removida" },
   outside: { en: "Prescribed elsewhere", "pt-BR": "Prescrito por outro profissional" },
+  past: { en: "Past medicine", "pt-BR": "Medicamento anterior" },
   removed: { en: "Removed from medicines", "pt-BR": "Removido dos medicamentos" },
 };
 
 function formatSummary(facts: MedicineFacts, language: Language): string {
-  const { stop, regimen, prescriber, period, summary = "" } = facts;
-  if (stop) return formatStopReason({ stopReason: stop.reason, stopNote: stop.note }, language);
-  if (!regimen) return summary;
+  const { stop, regimen, prescriber, period, recalledPeriod, summary = "" } = facts;
+  if (!stop && !regimen) return summary;
   return joinParts([
-    period && formatCoursePeriod({ ...period, status: "current" }, language),
-    formatRegimen(regimen, language),
+    period && formatCoursePeriod({ ...period, status: "current", recalledPeriod: null }, language),
+    recalledPeriod && formatRecalledPeriod(recalledPeriod, language),
+    regimen && formatRegimen(regimen, language),
     prescriber,
+    stop && formatStopReason({ stopReason: stop.reason, stopNote: stop.note }, language),
   ]);
 }
 
