@@ -15,6 +15,7 @@ import { createCondition } from "../support/conditionRecords";
 import { MINIMAL_PDF, uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
+import { mergePatients } from "../support/patientMerges";
 import {
   buildPrescriptionBody,
   createDraft,
@@ -59,6 +60,8 @@ const KEPT_ROW_COUNTS = {
   latest_values: 0,
   medicine_actions: 0,
   outside_medicines: 0,
+  patient_imports: 0,
+  patient_merges: 0,
   patient_renewals: 0,
   protocols: 0,
   push_tokens: 0,
@@ -129,7 +132,6 @@ async function createPopulatedAccount() {
     phone: "(11) 98765-4321",
     email: `${MARKER}@example.test`,
     notes: MARKER,
-    socialName: MARKER,
     guardianName: MARKER,
     guardianRelationship: MARKER,
   });
@@ -148,9 +150,14 @@ async function createPopulatedAccount() {
   await account.patch(`/patients/${patient.id}`, {
     revision: patient.revision,
     name: MARKER,
+    socialName: `Bia ${MARKER}`,
     taxId: "111.444.777-35",
     allergies: [MARKER],
   });
+  const duplicate = await createPatient(account, { name: MARKER, birthDate: patient.birthDate });
+  await mergePatients(account, patient.id, duplicate.id);
+  const sheet = Buffer.from(`Name,Birth date,Sex\nLia ${MARKER},1980-02-20,female\n`);
+  await account.request("POST", "/patients/import", sheet, { "content-type": "text/csv" });
   await createDraft(account, (await createPatient(account, { name: `Rui ${MARKER}` })).id);
   await createNote(account, patient.id, { text: MARKER });
   await createAttachment(account, patient.id, { title: MARKER });

@@ -9,7 +9,7 @@ import { readPatientRows } from "../support/patientMerges";
 const server = setUpUpgradedServer("sampleClinic");
 
 test("the first release's records can be merged, and come back whole", async () => {
-  const { pool, settings } = server.context;
+  const { pool } = server.context;
   const { rows } = await pool.query<{ id: string; patient_ids: string[] }>(`
     SELECT professional_id AS id, array_agg(DISTINCT patient_id) AS patient_ids
     FROM documents WHERE issued_at IS NOT NULL GROUP BY 1 ORDER BY count(*) DESC LIMIT 1`);
@@ -19,12 +19,12 @@ test("the first release's records can be merged, and come back whole", async () 
 
   await runAsProfessional(server.context, professionalId, (tenant) => {
     const request = { duplicateId, choices: {}, isSamePersonConfirmed: true };
-    return mergePatients(tenant, id, request, settings.phoneRegion);
+    return mergePatients(tenant, id, request);
   });
   const rowsWhileMerged = await readPatientRows(pool, duplicateId);
   await runAsProfessional(server.context, professionalId, async (tenant) => {
     const mergeId = (await listMerges(tenant, id)).items[0]!.id;
-    await undoMerge(tenant, { id, mergeId }, settings.phoneRegion);
+    await undoMerge(tenant, { id, mergeId });
   });
 
   expect(Object.values(rowsWhileMerged).flat()).toEqual([]);

@@ -30,6 +30,7 @@ import { getPreview } from "../support/documentRequests";
 import { findEnglishWords } from "../support/findEnglishWords";
 import { recordValues, strikeValue } from "../support/measurementRecords";
 import { listAllItems } from "../support/pages";
+import { previewMerge } from "../support/patientMerges";
 import {
   buildFullCertificate,
   buildFullPrescription,
@@ -37,7 +38,7 @@ import {
   PORTUGUESE_EXAM_REQUEST,
   PORTUGUESE_LETTER,
 } from "../support/portugueseRecords";
-import { createDraft, issueDocument } from "../support/records";
+import { createDraft, createPatient, issueDocument } from "../support/records";
 import { createFile, createReply, getReplyPath, submitReply } from "../support/replies";
 import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
@@ -318,6 +319,18 @@ describe("with every type and kind issued in Portuguese, there is no English in"
     const rows = await listAllItems<DocumentListItem>(addAcceptLanguage(account, "pt-BR"), url);
 
     expectNoEnglish({ rows: rows.flatMap(({ label, summary }) => [label, summary]).join("\n") });
+  });
+
+  test("the preview of a merge", async () => {
+    const kept = await createPatient(account, { allergies: ["Penicilina", "Losartana"] });
+
+    const preview = await previewMerge(addAcceptLanguage(account, "pt-BR"), kept.id, patientId);
+
+    expect(preview.medicineChanges).not.toEqual([]);
+    expectNoEnglish({
+      changes: preview.medicineChanges.flatMap(({ label, detail }) => [label, detail]).join("\n"),
+      flags: preview.allergyFlags.map(({ message }) => message).join("\n"),
+    });
   });
 
   test("the history's lines for a letter", async () => {

@@ -95,7 +95,6 @@ export async function mergePatients(
   tenant: Tenant,
   keptId: string,
   request: MergePatientsRequest,
-  phoneRegion: string,
 ): Promise<Patient> {
   const { duplicateId } = request;
   await lockPatients(tenant, [keptId, duplicateId]);
@@ -117,7 +116,7 @@ export async function mergePatients(
   await moveRows(tenant, rowIds.duplicate, { fromId: duplicateId, toId: keptId });
   await deleteDuplicate(tenant, duplicateId);
 
-  const merged = await writeKeptPatient(tenant, snapshot.merged, phoneRegion);
+  const merged = await writeKeptPatient(tenant, snapshot.merged);
   await revokeOutdatedLinks(tenant, patients.kept, merged);
   await revokeOutdatedLinks(tenant, patients.duplicate, merged);
   await refreshDerivedRows(tenant, keptId);

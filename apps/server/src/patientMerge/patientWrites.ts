@@ -1,18 +1,14 @@
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { toPatient } from "../patients/queries";
-import { toColumns } from "../patients/savePatient";
+import { toPatientColumns } from "../patients/savePatient";
 import type { Snapshot } from "./queries";
 
 /** Unlike an edit, it sets the revision and adds no history event. */
-export async function writeKeptPatient(
-  tenant: Tenant,
-  patient: Patient,
-  phoneRegion: string,
-): Promise<Patient> {
+export async function writeKeptPatient(tenant: Tenant, patient: Patient): Promise<Patient> {
   const row = await tenant.db
     .updateTable("patients")
-    .set({ ...toColumns(patient, phoneRegion), revision: patient.revision, updated_at: tenant.now })
+    .set({ ...toPatientColumns(patient), revision: patient.revision, updated_at: tenant.now })
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", patient.id)
     .returningAll()
@@ -44,12 +40,11 @@ export async function insertDuplicate(
   tenant: Tenant,
   patient: Patient,
   columns: Snapshot["duplicateColumns"],
-  phoneRegion: string,
 ): Promise<Patient> {
   const row = await tenant.db
     .insertInto("patients")
     .values({
-      ...toColumns(patient, phoneRegion),
+      ...toPatientColumns(patient),
       ...columns,
       professional_id: tenant.professionalId,
       id: patient.id,

@@ -22,8 +22,6 @@ const UNDO_URL = "/patients/:id/merges/:mergeId/undo";
 const config = { isExpensive: true, ignoresMerges: true };
 
 export const patientMergeRoutes: Routes = async (app, { context }) => {
-  const { phoneRegion } = context.settings;
-
   app.get(
     "/patients/merged",
     {
@@ -66,7 +64,7 @@ export const patientMergeRoutes: Routes = async (app, { context }) => {
     async (request) => {
       await verifySigningCredential(request, context, request.body);
       return request.runAsTenant((tenant) =>
-        mergePatients(tenant, request.params.id, request.body, phoneRegion),
+        mergePatients(tenant, request.params.id, request.body),
       );
     },
   );
@@ -109,7 +107,7 @@ export const patientMergeRoutes: Routes = async (app, { context }) => {
     },
     async (request) => {
       await verifySigningCredential(request, context, request.body);
-      return request.runAsTenant((tenant) => undoMerge(tenant, request.params, phoneRegion));
+      return request.runAsTenant((tenant) => undoMerge(tenant, request.params));
     },
   );
 };

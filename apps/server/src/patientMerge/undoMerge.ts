@@ -125,11 +125,7 @@ async function restoreDeath(tenant: Tenant, { id, deathDate }: Patient): Promise
 }
 
 /** A retry changes nothing. The caller verifies the signing credential first. */
-export async function undoMerge(
-  tenant: Tenant,
-  { id, mergeId }: MergeKey,
-  phoneRegion: string,
-): Promise<MergeUndo> {
+export async function undoMerge(tenant: Tenant, { id, mergeId }: MergeKey): Promise<MergeUndo> {
   await lockPatientList(tenant, "shared");
   const current = await lockPatientForDeletion(tenant, id);
   const merge = await getMergeRow(tenant, id, mergeId);
@@ -141,13 +137,8 @@ export async function undoMerge(
   await assertUndoable(tenant, merge, plan.patients);
 
   // The kept record first, because it may hold the duplicate's tax ID.
-  const kept = await writeKeptPatient(tenant, plan.patients.kept, phoneRegion);
-  const duplicate = await insertDuplicate(
-    tenant,
-    plan.patients.duplicate,
-    plan.duplicateColumns,
-    phoneRegion,
-  );
+  const kept = await writeKeptPatient(tenant, plan.patients.kept);
+  const duplicate = await insertDuplicate(tenant, plan.patients.duplicate, plan.duplicateColumns);
   await moveRows(tenant, plan.returningIds, { fromId: id, toId: duplicate.id });
   await markUndone(tenant, mergeId, plan.result);
 

@@ -92,6 +92,13 @@ export async function deletePatient(
   }
   if (!isPinConfirmed) await assertNoPinRequired(tenant, id);
 
+  const merges = await db
+    .deleteFrom("patient_merges")
+    .where("professional_id", "=", professionalId)
+    .where("patient_id", "=", id)
+    .where("undone_at", "is", null)
+    .returning("duplicate_id")
+    .execute();
   await db
     .deleteFrom("documents")
     .where("professional_id", "=", professionalId)
@@ -102,5 +109,5 @@ export async function deletePatient(
     .where("professional_id", "=", professionalId)
     .where("id", "=", id)
     .execute();
-  await recordDeletionsInSessions(tenant, [id]);
+  await recordDeletionsInSessions(tenant, [id, ...merges.map((merge) => merge.duplicate_id)]);
 }
