@@ -56,6 +56,7 @@ type SamplePatient = {
   stopMedicine(drugName: string, reason: StopReason, note: string): Promise<void>;
   addOutsideMedicine(medicine: Partial<CreateOutsideMedicineRequest>): Promise<void>;
   setAllergies(allergies: string[]): Promise<void>;
+  recordDeath(daysAgo: number): Promise<void>;
 };
 
 async function signDraft(account: SampleAccount, documentId: string): Promise<void> {
@@ -214,6 +215,10 @@ export async function addSamplePatient(
       if (!medicine) return;
       const action = { id, type: "stop", courseId: medicine.id, reason, note };
       await account.sendRequest("POST", `${patientUrl}/medications/actions`, action);
+    },
+
+    async recordDeath(daysAgo) {
+      await account.sendRequest("PUT", `${patientUrl}/death`, { date: account.getDate(daysAgo) });
     },
 
     async setAllergies(allergies) {

@@ -71,9 +71,14 @@ test("the logins name the doctor and the dentist that were created", async () =>
 
 test("each professional has twelve patients", async () => {
   const { rows } = await target.pool.query(
-    "SELECT count(*)::integer FROM patients GROUP BY professional_id",
+    "SELECT count(*)::integer FROM patients WHERE NOT archived GROUP BY professional_id",
   );
   expect(rows).toEqual([{ count: 12 }, { count: 12 }]);
+});
+
+test("the deceased patient's medicine ended at his death", async () => {
+  const { past } = await readRecord("Eurico", getPatientMedicines);
+  expect(past).toMatchObject([{ drugName: "Furosemide", endedByDeath: true }]);
 });
 
 test("the diabetic patient takes the latest dose of three medicines", async () => {

@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { createContinuousItem, createOralItem, createPrescription } from "../bodies";
 import type { SampleAccount, SampleProfile } from "../sampleAccount";
 import { seedSampleRecord, type SampleBody } from "../samplePatient";
+import { seedDeceasedPatient } from "./deceasedPatient";
 import { DIABETES_EXAMS, seedDiabeticPatient } from "./diabeticPatient";
 import { FOLLOW_UP_RECORDS } from "./followUpPatients";
 import { seedChildPatient, seedTaperPatient, seedWarfarinPatient } from "./recentPatients";
@@ -88,4 +89,5 @@ export async function seedDoctorClinic(account: SampleAccount): Promise<void> {
   await seedTaperPatient(account);
   await seedChildPatient(account);
   for (const record of FOLLOW_UP_RECORDS) await seedSampleRecord(account, record);
+  await seedDeceasedPatient(account);
 }

@@ -68,6 +68,7 @@ export async function recordOutsideMedicine(
   const patient = await lockPatient(tenant, patientId);
   const dateError = findStartDateError(startDate, {
     birthDate: patient.birthDate,
+    deathDate: patient.deathDate,
     today: tenant.today,
   });
   if (dateError) throw createValidationError({ startDate: dateError });

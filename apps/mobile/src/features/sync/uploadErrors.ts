@@ -9,6 +9,7 @@ const WORDED_CODES = [
   "limit_reached",
   "not_found",
   "patient_archived",
+  "patient_deceased",
   "possible_duplicate",
   "too_large",
 ] as const;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { joinParts } from "@rubrica/clinical/common";
+import { formatLongDate, joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -76,7 +76,9 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         changedLabels.length > 0 && t("mergeSheet.changes", { labels: changedLabels.join(", ") }),
         removedAllergies.length > 0 &&
           t("mergeSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
-        existing.archived && t("mergeSheet.restores"),
+        existing.deathDate
+          ? t("deathNotice.title", { date: formatLongDate(existing.deathDate, language) })
+          : existing.archived && t("mergeSheet.restores"),
         t("mergeSheet.warning"),
       ],
       "\n\n",
