@@ -46,7 +46,7 @@ export const undoResultSchema = z.object({
 export type UndoResult = z.output<typeof undoResultSchema>;
 
 /** The merges that have not been undone. */
-export function selectMerges({
+function selectMerges({
   db,
   professionalId,
 }: Tenant): SelectQueryBuilder<Database, "patient_merges", object> {

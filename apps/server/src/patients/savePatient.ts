@@ -82,7 +82,7 @@ export function toPatientColumns(fields: PatientFields): EditableColumns {
   };
 }
 
-export function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
+function toColumns(fields: PatientFields, phoneRegion: string): EditableColumns {
   const phone = fields.phone && normalizePhone(fields.phone, phoneRegion);
   return toPatientColumns({ ...fields, phone });
 }

@@ -18,7 +18,6 @@ const recordCountsSchema = z.object({ documentCount: z.int(), entryCount: z.int(
 const refusalSchema = z.object({ code: z.string(), message: z.string() }).nullable();
 
 export const mergePreviewQuerySchema = z.object({ duplicateId: idSchema });
-export type MergePreviewQuery = z.infer<typeof mergePreviewQuerySchema>;
 
 /** `GET /patients/:id/merge?duplicateId=`, where `:id` is the record to keep. */
 export const mergePreviewSchema = z.object({
@@ -58,7 +57,6 @@ const patientMergeSchema = z.object({
   /** As it stood before the merge. */
   duplicate: patientSchema.pick({ id: true, name: true, socialName: true, birthDate: true }),
 });
-export type PatientMerge = z.output<typeof patientMergeSchema>;
 
 /** `GET /patients/:id/merges`: the latest first, which is the only one that can be undone. */
 export const patientMergeListSchema = z.object({ items: z.array(patientMergeSchema) });
