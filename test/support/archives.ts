@@ -1,17 +1,20 @@
 import { buffer } from "node:stream/consumers";
+import { crc32 } from "node:zlib";
 import { fromBufferPromise } from "yauzl";
 import type { ApiClient } from "./apiClient";
 
 /** Each file's content by its path. */
 export type Archive = Map<string, Buffer>;
 
-/** Rejects for a truncated file, an unsafe path or a repeated one. */
+/** Rejects for a truncated file, a wrong checksum, an unsafe path or a repeated one. */
 export async function unzip(content: Buffer): Promise<Archive> {
   const zipFile = await fromBufferPromise(content);
   const archive: Archive = new Map();
   for await (const entry of zipFile.eachEntry()) {
     if (archive.has(entry.fileName)) throw new Error(`Repeated path: ${entry.fileName}`);
-    archive.set(entry.fileName, await buffer(await zipFile.openReadStreamPromise(entry)));
+    const file = await buffer(await zipFile.openReadStreamPromise(entry));
+    if (crc32(file) !== entry.crc32) throw new Error(`Wrong checksum: ${entry.fileName}`);
+    archive.set(entry.fileName, file);
   }
   return archive;
 }

@@ -13,6 +13,8 @@ export type ArchiveSession = ExportSession & {
   issuer: Issuer;
   language: Language;
   today: CalendarDate;
+  /** In the professional's time zone. */
+  now: Date;
 };
 
 /** Each page has its own short transaction, so a slow download holds no connection. */

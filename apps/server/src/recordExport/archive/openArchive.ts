@@ -1,22 +1,26 @@
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
+import { TZDate } from "@date-fns/tz";
 import type { Language } from "@rubrica/clinical/common";
 import { getDisplayName } from "@rubrica/clinical/patients";
 import { getIssuer } from "../../account/issuer";
 import type { ServerContext } from "../../context";
 import type { ExportSession } from "../exportQueue";
 import type { ArchiveSession } from "./archiveSession";
+import { generateZip, type ZipEntry } from "./generateZip";
 import { createIndexEntry, toIndexRow, type IndexRow } from "./indexPage";
 import { createPathReserver, toSlug } from "./paths";
 import { findPatientContents, generatePatientEntries } from "./patientDirectory";
-import { addSheetRow, createPendingSheet, isSheetFull, writeWorkbook } from "./patientSheet";
-import { listPatientIds } from "./queries";
+import { addSheetRow, createPendingSheet, generateSheetFile, isSheetFull } from "./patientSheet";
+import { countMergeSteps, listPatientIds } from "./queries";
 import { listTemplateEntries } from "./templates";
 import { ARCHIVE_FILE_NAMES } from "./wording";
-import { createZipStream, type ZipEntry } from "./zipStream";
+
+/** As it was when the download began. */
+type AccountState = { patientIds: string[]; mergeStepCount: number };
 
 async function* generateEntries(
   session: ArchiveSession,
-  patientIds: string[],
+  { patientIds, mergeStepCount }: AccountState,
 ): AsyncGenerator<ZipEntry> {
   const { language } = session;
   const names = ARCHIVE_FILE_NAMES[language];
@@ -25,12 +29,12 @@ async function* generateEntries(
   const sheetPaths: string[] = [];
   let sheet = createPendingSheet();
 
-  async function finishSheet(): Promise<ZipEntry> {
+  function finishSheet(): ZipEntry {
     const path = `${reservePath(names.patients)}.xlsx`;
-    const workbook = await writeWorkbook(sheet, language);
+    const chunks = generateSheetFile(sheet, language, session.now);
     sheetPaths.push(path);
     sheet = createPendingSheet();
-    return { path, chunks: [workbook], isCompressed: true };
+    return { path, chunks, isCompressed: true };
   }
 
   for (const id of patientIds) {
@@ -44,10 +48,14 @@ async function* generateEntries(
       yield { ...entry, path: `${directory}/${entry.path}` };
     }
     indexRows.push(toIndexRow(patient, directory, language));
-    if (isSheetFull(sheet)) yield await finishSheet();
+    if (isSheetFull(sheet)) yield finishSheet();
     addSheetRow(sheet, { patient, conditions, directory }, language);
   }
-  yield await finishSheet();
+  // A merge or its undo can move rows to a record that is already written, or is not in the list.
+  if ((await session.runAsTenant(countMergeSteps)) !== mergeStepCount) {
+    throw new Error("Patients were merged or separated while the archive was written");
+  }
+  yield finishSheet();
   yield* listTemplateEntries(session);
   yield createIndexEntry(session, { rows: indexRows, sheetPaths });
 }
@@ -58,11 +66,12 @@ export async function openArchive(
   exportSession: ExportSession,
   requestedLanguage?: Language,
 ): Promise<{ fileName: string; stream: Readable }> {
-  const { issuer, patientIds, today, now } = await exportSession.runAsTenant(async (tenant) => ({
+  const { issuer, today, now, ...state } = await exportSession.runAsTenant(async (tenant) => ({
     issuer: await getIssuer(tenant),
+    mergeStepCount: await countMergeSteps(tenant),
     patientIds: await listPatientIds(tenant),
     today: tenant.today,
-    now: tenant.now,
+    now: new TZDate(tenant.now, tenant.timeZone),
   }));
   const language = requestedLanguage ?? issuer.documentLanguage;
   const session: ArchiveSession = {
@@ -71,9 +80,10 @@ export async function openArchive(
     issuer: { ...issuer, documentLanguage: language },
     language,
     today,
+    now,
   };
   return {
     fileName: `${ARCHIVE_FILE_NAMES[language].archive}-${today}.zip`,
-    stream: createZipStream(generateEntries(session, patientIds), now),
+    stream: Readable.from(generateZip(generateEntries(session, state), now), { objectMode: false }),
   };
 }

@@ -18,7 +18,7 @@ import {
 import { generateRecordPage } from "./recordPage";
 import { generateReplyEntries } from "./replies";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./zipStream";
+import type { ZipEntry } from "./generateZip";
 
 const FHIR_PATH = "fhir.json";
 

@@ -1,17 +1,16 @@
 import type { Language } from "@rubrica/clinical/common";
 import { formatConditionLine, formatDiagnosis, type Condition } from "@rubrica/clinical/conditions";
-import { IMPORT_FIELD_LABELS, type ImportField } from "@rubrica/clinical/patientImport";
+import {
+  IMPORT_FIELD_LABELS,
+  MAX_IMPORT_ROW_COUNT,
+  type ImportField,
+} from "@rubrica/clinical/patientImport";
 import { formatAllergies, type Patient } from "@rubrica/clinical/patients";
-import writeXlsxFile from "write-excel-file/node";
+import { generateWorkbook } from "./generateWorkbook";
 import { ARCHIVE_WORDING, markPrivateConditions } from "./wording";
 
-// A workbook is built in memory and in one step. Both limits are also well within an import's.
-const MAX_SHEET_ROW_COUNT = 5000;
-const MAX_SHEET_TEXT_LENGTH = 2_000_000;
-
-/** Excel then keeps a cell as text also after it is edited. */
-const TEXT_FORMAT = "@";
-const COLUMN_WIDTH = 26;
+/** Bounds the rows in memory, and keeps a workbook below the 10 MB of an import. */
+const MAX_SHEET_TEXT_LENGTH = 4_000_000;
 
 type SheetPatient = { patient: Patient; conditions: Condition[]; directory: string };
 type Column = { heading: string; getText(row: SheetPatient): string | null };
@@ -71,11 +70,8 @@ function listColumns(language: Language): Column[] {
           conditions.filter(({ kind, status }) => kind === "condition" && status === "resolved"),
         ),
     },
-    {
-      heading: wording.archived,
-      getText: ({ patient }) => (patient.archived ? wording.yes : null),
-    },
-    { heading: wording.deathDate, getText: ({ patient }) => patient.deathDate },
+    defineColumn("archived", ({ patient }) => (patient.archived ? wording.yes : null)),
+    defineColumn("deathDate", ({ patient }) => patient.deathDate),
     { heading: wording.directory, getText: ({ directory }) => directory },
   ];
 }
@@ -91,19 +87,14 @@ export function addSheetRow(sheet: PendingSheet, row: SheetPatient, language: La
 }
 
 export function isSheetFull({ rows, textLength }: PendingSheet): boolean {
-  return rows.length >= MAX_SHEET_ROW_COUNT || textLength >= MAX_SHEET_TEXT_LENGTH;
+  return rows.length >= MAX_IMPORT_ROW_COUNT || textLength >= MAX_SHEET_TEXT_LENGTH;
 }
 
-/** Every cell is text, so that none becomes a formula, a number or a date. */
-export function writeWorkbook({ rows }: PendingSheet, language: Language): Promise<Buffer> {
-  const columns = listColumns(language);
-  const header = columns.map(({ heading }) => ({ value: heading, fontWeight: "bold" as const }));
-  const cellRows = rows.map((texts) =>
-    texts.map((value) => (value ? { value, type: String, format: TEXT_FORMAT } : null)),
-  );
-  return writeXlsxFile([header, ...cellRows], {
-    sheet: ARCHIVE_WORDING[language].patients,
-    columns: columns.map(() => ({ width: COLUMN_WIDTH })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+export function generateSheetFile(
+  { rows }: PendingSheet,
+  language: Language,
+  modifiedAt: Date,
+): AsyncGenerator<Buffer> {
+  const headings = listColumns(language).map(({ heading }) => heading);
+  return generateWorkbook({ name: ARCHIVE_WORDING[language].patients, headings, rows }, modifiedAt);
 }

@@ -39,6 +39,16 @@ export async function listPatientIds(tenant: Tenant): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
+/** A merge counts once, and its undo once more. */
+export async function countMergeSteps(tenant: Tenant): Promise<number> {
+  const { count } = await tenant.db
+    .selectFrom("patient_merges")
+    .select(sql<number>`count(*) + count(undone_at)`.as("count"))
+    .where("professional_id", "=", tenant.professionalId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export async function findPatient(tenant: Tenant, id: string): Promise<Patient | undefined> {
   const row = await tenant.db
     .selectFrom("patients")
