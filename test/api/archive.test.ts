@@ -2,6 +2,7 @@ import { posix } from "node:path";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Protocol } from "@rubrica/clinical/protocols";
+import type { ArchiveContents } from "@rubrica/clinical/recordExport";
 import { listStarterTemplates, type Template } from "@rubrica/clinical/templates";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import type { TestAccount } from "../support/apiClient";
@@ -10,8 +11,10 @@ import { createAttachment } from "../support/attachments";
 import { createCondition } from "../support/conditionRecords";
 import { MINIMAL_PDF, uploadPdf } from "../support/deliveries";
 import { buildPdf } from "../support/files";
+import { openStoredAccount, setUpUpgradedServer } from "../support/firstRelease";
 import { createNote } from "../support/historyRecords";
 import { copyRow, generateLongText } from "../support/largeRecords";
+import { mergePatients } from "../support/patientMerges";
 import { createPopulatedAccount, type PopulatedAccount } from "../support/populatedAccount";
 import {
   buildPrescriptionBody,
@@ -367,5 +370,42 @@ describe("templates and protocols", () => {
       prescriptionItems,
       templateIds: [template.id],
     });
+  });
+});
+
+test("a deceased patient is included and marked", async () => {
+  const account = await createAccount(server);
+  await account.put(`/patients/${(await createPatient(account)).id}/death`, { date: "2020-03-04" });
+
+  const archive = await downloadArchive(account);
+
+  expect(getText(archive, "index.html")).toMatch(/Ana Teste.*Deceased/);
+  expect(getText(archive, "record.html")).toMatch(/Date of death.*4 March 2020/);
+});
+
+test("merged records have one directory, with the documents of both", async () => {
+  const account = await createAccount(server);
+  const [kept, duplicate] = [await createPatient(account), await createPatient(account)];
+  for (const { id } of [kept, duplicate]) await issueDocument(account, id);
+  await mergePatients(account, kept.id, duplicate.id);
+
+  const paths = listPaths(await downloadArchive(account), /documents|record\.html/);
+
+  expect(paths.map((path) => path.split("/")[1])).toEqual(Array(3).fill("ana-teste-1990-01-01"));
+});
+
+describe("after the upgrade from the first release", () => {
+  const upgradedServer = setUpUpgradedServer("sampleClinic");
+
+  test("every patient and issued document is in the archive", async () => {
+    const account = await openStoredAccount(upgradedServer, "helena.prado@example.test");
+    const { patientCount, documentCount } =
+      await account.get<ArchiveContents>("/me/archive/contents");
+
+    const archive = await downloadArchive(account, "?language=en");
+
+    expect(documentCount).toBeGreaterThan(0);
+    expect(listPaths(archive, /record\.html$/)).toHaveLength(patientCount);
+    expect(listPaths(archive, /\/documents\//)).toHaveLength(documentCount);
   });
 });

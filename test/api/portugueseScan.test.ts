@@ -14,8 +14,10 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/history";
 import type { PdfSource, Printout } from "@rubrica/clinical/printouts";
+import { readSheet } from "read-excel-file/node";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
+import { downloadArchive, getFile, listPaths } from "../support/archives";
 import { createAttachment } from "../support/attachments";
 import { createCondition, updateCondition } from "../support/conditionRecords";
 import {
@@ -338,6 +340,25 @@ describe("with every type and kind issued in Portuguese, there is no English in"
 
     expect(lines.join("\n")).toContain("3 dias de afastamento");
     expectNoEnglish({ lines: lines.join("\n") });
+  });
+
+  test("the archive's paths, pages and sheet", async () => {
+    await createDraft(account, patientId, buildFullPrescription(TODAY));
+    await createReply(
+      account,
+      await issueDocument(account, patientId, buildFullBody("referral")),
+      REPLY_FORM,
+    );
+
+    const archive = await downloadArchive(account);
+
+    const pages = listPaths(archive, /\.html$/).map((path) => archive.get(path)!.toString());
+    expectNoEnglish({
+      paths: [...archive.keys()].join("\n").replaceAll(/[-/.]/g, " "),
+      // A draft shows its merge fields as they were typed.
+      pages: readHtmlText(pages.join("\n")).replaceAll(/\{\{.*?\}\}/g, ""),
+      sheet: (await readSheet(getFile(archive, ".xlsx"))).flat().join("\n"),
+    });
   });
 
   test.each(["full", "summary"])("the %s history export", async (documentDetail) => {

@@ -101,7 +101,7 @@ function readConditionCell(text: string, isPrivateColumn: boolean): ConditionsRe
   if (cell.cause) return leaveOut(text, cell.cause);
   if (text.split(/[,;|\n]/).length > MAX_CONDITION_COUNT * 2) return leaveOut(text, TOO_MANY_CAUSE);
   if (isYesValue(text)) return leaveOut(text, NOT_A_DIAGNOSIS_CAUSE);
-  const hasLines = cell.value.includes("\n");
+  const hasLines = cell.value.includes("\n") || LIST_BULLET.test(cell.value);
   const statements = cell.value
     .split(STATEMENT_SEPARATOR)
     .map((statement) => splitStatement(statement, hasLines));

@@ -47,7 +47,7 @@ function* generateParts(
   const wording = ARCHIVE_WORDING[language];
   const names = ARCHIVE_FILE_NAMES[language];
   const links = [
-    ...sheetPaths.map((path) => ({ label: `${wording.sheet} (${path})`, path })),
+    ...sheetPaths.map((path, index) => ({ label: sheetPaths.length > 1 ? `${wording.sheet} (${index + 1}/${sheetPaths.length})` : wording.sheet, path })),
     { label: wording.templates, path: `${names.templates}.html` },
     { label: wording.protocols, path: `${names.protocols}.html` },
   ];

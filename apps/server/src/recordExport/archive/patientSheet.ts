@@ -24,11 +24,12 @@ function formatAllergyCell(patient: Patient, language: Language): string {
     : patient.allergies.join("\n");
 }
 
+/** After a bullet, an import takes a comma as part of the name. */
 function formatActiveConditions(conditions: Condition[], isPrivate: boolean): string {
   return conditions
     .filter(({ kind, status }) => kind === "condition" && status === "active")
     .filter((condition) => condition.isPrivate === isPrivate)
-    .map(formatDiagnosis)
+    .map((condition) => `• ${formatDiagnosis(condition)}`)
     .join("\n");
 }
 
