@@ -137,6 +137,10 @@ export const ID_REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     url: `/patients/${ids.patient}/medications/outside`,
     body: { id: randomUUID(), drugName: "Aspirin" },
   }),
+  "POST /patients/{id}/medications/past": (ids) => ({
+    url: `/patients/${ids.patient}/medications/past`,
+    body: { id: randomUUID(), drugName: "Aspirin", end: "2025", reason: "switched" },
+  }),
   "DELETE /patients/{id}/medications/outside/{medicineId}": (ids) => ({
     url: `/patients/${ids.patient}/medications/outside/${ids.outsideMedicine}`,
   }),

@@ -14,9 +14,7 @@ import { templateSchema } from "@rubrica/clinical/templates";
 import { WORKLIST_ITEM_SCHEMAS, worklistCountsSchema } from "@rubrica/clinical/worklist";
 import { z } from "zod";
 import type { HttpRequest } from "../api/httpClient";
-import type { CachedResponse, ResponseCache } from "./persistence/responseCache";
-
-const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+import { UUID_PATTERN, type CachedResponse, type ResponseCache } from "./persistence/responseCache";
 
 /** A schema's defaults complete a response that an earlier release cached. */
 const RESPONSE_SCHEMAS: Record<string, z.ZodType> = {

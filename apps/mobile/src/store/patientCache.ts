@@ -20,7 +20,7 @@ export const patientCacheApi = baseApi.injectEndpoints({
     setRecentPatient: build.mutation<null, Patient>({
       async queryFn(patient, { extra }) {
         const cache = (extra as StoreDependencies).persistence.getResponseCache();
-        if (cache) await writeRecentPatient(cache, patient.id, patient);
+        if (cache) await writeRecentPatient(cache, patient);
         return { data: null };
       },
     }),

@@ -66,8 +66,8 @@ export const recentWritesSlice = createSlice({
       reducer: (writes, { payload }: PayloadAction<RecentWrite>) =>
         dropOldestWrites([...writes.filter(({ id }) => id !== payload.id), payload]),
     },
-    removePatientWrites: (writes, { payload: patientId }: PayloadAction<string>) =>
-      writes.filter((write) => write.patientId !== patientId),
+    removePatientWrites: (writes, { payload: patientIds }: PayloadAction<string[]>) =>
+      writes.filter(({ patientId }) => !patientIds.includes(patientId)),
   },
   extraReducers: (builder) => builder.addCase(clearSession, () => []),
 });

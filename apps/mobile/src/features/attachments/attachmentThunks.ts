@@ -45,7 +45,7 @@ export function withdrawAttachment(key: AttachmentKey): AppThunk {
   return async (dispatch, _getState, { persistence }) => {
     await dispatch(attachmentEndpoints.withdrawAttachment.initiate(key, UNTRACKED)).unwrap();
     dispatch(recordWrite({ ...key, row: null }));
-    await persistence.getResponseCache()?.deleteResponses(key.id);
+    await persistence.getResponseCache()?.deleteResponses([key.id]);
     // The file may have been the only answer to a request.
     dispatch(
       baseApi.util.invalidateTags([{ type: "History", id: key.patientId }, DOCUMENT_LIST_TAG]),

@@ -2,6 +2,7 @@ import type { TypedMutationOnQueryStarted } from "@reduxjs/toolkit/query/react";
 import type {
   CreateMedicineActionRequest,
   CreateOutsideMedicineRequest,
+  CreatePastMedicineRequest,
   MedicineList,
   ReactionGrade,
 } from "@rubrica/clinical/medicines";
@@ -68,6 +69,7 @@ export const {
   useGradeReactionMutation,
   useUndoMedicineActionMutation,
   useRecordOutsideMedicineMutation,
+  useRecordPastMedicineMutation,
   useRemoveOutsideMedicineMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -99,6 +101,14 @@ export const {
       ...WRITE_OPTIONS,
       query: ({ patientId, medicine }) =>
         buildWriteRequest(patientId, { url: "/outside", method: "POST", body: medicine }),
+    }),
+    recordPastMedicine: build.mutation<
+      MedicineList,
+      ForPatient<{ medicine: CreatePastMedicineRequest }>
+    >({
+      ...WRITE_OPTIONS,
+      query: ({ patientId, medicine }) =>
+        buildWriteRequest(patientId, { url: "/past", method: "POST", body: medicine }),
     }),
     removeOutsideMedicine: build.mutation<MedicineList, ForPatient<{ medicineId: string }>>({
       ...WRITE_OPTIONS,

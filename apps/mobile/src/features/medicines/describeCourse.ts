@@ -5,8 +5,10 @@ import {
   type CalendarDate,
   type Language,
 } from "@rubrica/clinical/common";
+import { formatShortPartialDate } from "@rubrica/clinical/conditions";
 import {
   formatMedicineName,
+  formatRecalledPeriod,
   formatStopReason,
   getStepIndex,
   listTreatmentPeriods,
@@ -92,6 +94,10 @@ export function describeCourseStatus(
   today: CalendarDate,
   language: Language,
 ): StatusLine {
+  if (course.recalledPeriod) {
+    const dates = formatRecalledPeriod(course.recalledPeriod, language, formatShortPartialDate);
+    return describeClosedCourse(course, dates, language);
+  }
   const t = getFixedT(language, "medicines");
   const date = formatShortDate(course.endDate ?? today, language);
   switch (course.status) {
@@ -131,7 +137,7 @@ export function describeRegimenStart(
   const isCurrent = course.status === "current";
   if (["unstated", "upcoming", "not-started"].includes(course.status) || course.steps.length > 0)
     return null;
-  if (isCurrent && !course.continuousUse) return null;
+  if (course.recalledPeriod || (isCurrent && !course.continuousUse)) return null;
   // The first renewal may be among the courses that the API omitted.
   if (medicine.earlierCourseCount > medicine.earlierCourses.length) return null;
 

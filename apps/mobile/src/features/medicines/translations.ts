@@ -108,6 +108,7 @@ export const medicinesTranslations = defineTranslations({
     },
     panel: {
       addOutside: "Add a medicine prescribed elsewhere",
+      addPast: "Add a past medicine",
       current: "Taking now",
       emptyMessage:
         "Medicines appear here when you issue a prescription or record one from elsewhere.",
@@ -121,6 +122,16 @@ export const medicinesTranslations = defineTranslations({
       title: "Past medicines",
       truncated:
         "These are {{shownCount}} of {{totalCount}}. Search the timeline or export the record for the older ones.",
+    },
+    pastForm: {
+      dates: "When",
+      datesHint: "A year or a month is enough.",
+      end: "Stopped",
+      medicineHint: "Only the name is required. Current medicines do not change.",
+      offlineTitle: "Saving needs a connection",
+      reason: "Why it stopped",
+      start: "Started (optional)",
+      title: "Past medicine",
     },
     reactionGrade: {
       label: "Kind of reaction",
@@ -141,6 +152,9 @@ export const medicinesTranslations = defineTranslations({
       message:
         "Remove {{name}} only if it was recorded by mistake. If the patient no longer takes it, stop it instead.",
       name: "Remove {{name}}",
+      pastMessage: "Remove {{name}} only if it was recorded by mistake.",
+      pastReactionMessage:
+        "Remove {{name}} only if it was recorded by mistake. Its adverse reaction stays until you undo that too.",
       title: "Remove this medicine?",
     },
     renewal: {
@@ -351,6 +365,7 @@ export const medicinesTranslations = defineTranslations({
     },
     panel: {
       addOutside: "Adicionar prescrição externa",
+      addPast: "Adicionar medicamento anterior",
       current: "Em uso",
       emptyMessage:
         "Os medicamentos aparecem aqui quando você emite uma receita ou registra uma prescrição externa.",
@@ -364,6 +379,16 @@ export const medicinesTranslations = defineTranslations({
       title: "Medicamentos anteriores",
       truncated:
         "Exibindo {{shownCount}} de {{totalCount}}. Para os mais antigos, busque na linha do tempo ou exporte o prontuário.",
+    },
+    pastForm: {
+      dates: "Quando",
+      datesHint: "Basta o ano ou o mês.",
+      end: "Fim",
+      medicineHint: "Só o nome é obrigatório. Os medicamentos em uso não mudam.",
+      offlineTitle: "É preciso conexão para salvar",
+      reason: "Por que parou",
+      start: "Início (opcional)",
+      title: "Medicamento anterior",
     },
     reactionGrade: {
       label: "Tipo de reação",
@@ -384,6 +409,9 @@ export const medicinesTranslations = defineTranslations({
       message:
         "Só remova {{name}} se o registro foi um engano. Se o paciente parou de usar, suspenda o medicamento.",
       name: "Remover {{name}}",
+      pastMessage: "Remova {{name}} apenas se o registro foi um engano.",
+      pastReactionMessage:
+        "Remova {{name}} apenas se o registro foi um engano. A reação adversa fica até que você também a desfaça.",
       title: "Remover este medicamento?",
     },
     renewal: {

@@ -1,20 +1,21 @@
 import type { AppThunk } from "../../store/createStore";
 import { removeItem } from "../../store/outboxSlice";
-import { writeRecentPatient } from "../../store/persistence/recentPatients";
+import { removeRecentPatients } from "../../store/persistence/recentPatients";
 import { updatePreferences } from "../../store/preferencesSlice";
 import { removePatientWrites } from "../../store/recentWritesSlice";
 import { discardItem, selectPatientWork } from "../sync/patientWork";
 import { patientsApi } from "./api";
 
-function evictPatient(patientId: string): AppThunk {
+/** One pass over the cache for all of them: an undone import deletes thousands. */
+function eraseCachedPatients(ids: string[]): AppThunk {
   return async (dispatch, _getState, { persistence }) => {
-    dispatch(removePatientWrites(patientId));
+    dispatch(removePatientWrites(ids));
 
     const cache = persistence.getResponseCache();
     if (!cache) return;
-    // First, so that the other recent patients are not deleted with this one.
-    await writeRecentPatient(cache, patientId, null);
-    await cache.deleteResponses(patientId);
+    // First, so that the other recent patients are not deleted with these.
+    await removeRecentPatients(cache, ids);
+    await cache.deleteResponses(ids);
   };
 }
 
@@ -23,14 +24,14 @@ export function forgetPatient(patientId: string): AppThunk {
   return (dispatch, getState) => {
     for (const item of selectPatientWork(getState(), patientId)) dispatch(discardItem(item));
     dispatch(removeItem(patientId));
-    return dispatch(evictPatient(patientId));
+    return dispatch(eraseCachedPatients([patientId]));
   };
 }
 
 /** Erases the cached responses that name these patients. */
 export function evictPatients(ids: string[]): AppThunk {
   return async (dispatch) => {
-    for (const id of ids) await dispatch(evictPatient(id));
+    await dispatch(eraseCachedPatients(ids));
     // The list page that named them is gone too, and offline search needs it.
     await dispatch(
       patientsApi.endpoints.listPatients.initiate(
@@ -44,8 +45,8 @@ export function evictPatients(ids: string[]): AppThunk {
 /** Erases from the cache the patients that any phone deleted. Their unsynced work stays. */
 export function evictDeletedPatients(deletedIds: string[]): AppThunk {
   return async (dispatch, getState) => {
-    const { evictedPatientIds } = getState().preferences;
-    const newIds = deletedIds.filter((id) => !evictedPatientIds.includes(id));
+    const evictedIds = new Set(getState().preferences.evictedPatientIds);
+    const newIds = deletedIds.filter((id) => !evictedIds.has(id));
     if (newIds.length === 0) return;
 
     await dispatch(evictPatients(newIds));

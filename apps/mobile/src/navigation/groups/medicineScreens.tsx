@@ -1,4 +1,5 @@
 import { OutsideMedicineScreen } from "../../screens/medicines/OutsideMedicineScreen";
+import { PastMedicineScreen } from "../../screens/medicines/PastMedicineScreen";
 import { RecordExportScreen } from "../../screens/medicines/RecordExportScreen";
 import { StopMedicineScreen } from "../../screens/medicines/StopMedicineScreen";
 import { Stack } from "../stack";
@@ -7,6 +8,7 @@ export const medicineScreens = (
   <Stack.Group>
     <Stack.Screen name="StopMedicine" component={StopMedicineScreen} />
     <Stack.Screen name="OutsideMedicine" component={OutsideMedicineScreen} />
+    <Stack.Screen name="PastMedicine" component={PastMedicineScreen} />
     <Stack.Screen name="RecordExport" component={RecordExportScreen} />
   </Stack.Group>
 );

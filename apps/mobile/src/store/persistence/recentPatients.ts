@@ -10,13 +10,13 @@ export async function readRecentPatients(cache: ResponseCache): Promise<Patient[
   return patientSchema.array().safeParse(response?.data).data ?? [];
 }
 
-/** Stores `patient` as the most recent one, or removes `id` when `patient` is null. */
-export async function writeRecentPatient(
-  cache: ResponseCache,
-  id: string,
-  patient: Patient | null,
-): Promise<void> {
-  const otherPatients = (await readRecentPatients(cache)).filter((other) => other.id !== id);
-  const patients = patient ? [patient, ...otherPatients] : otherPatients;
-  cache.writeResponse(CACHE_KEY, patients.slice(0, MAX_RECENT_PATIENT_COUNT));
+/** Stores `patient` as the most recent one. */
+export async function writeRecentPatient(cache: ResponseCache, patient: Patient): Promise<void> {
+  const otherPatients = (await readRecentPatients(cache)).filter(({ id }) => id !== patient.id);
+  cache.writeResponse(CACHE_KEY, [patient, ...otherPatients].slice(0, MAX_RECENT_PATIENT_COUNT));
+}
+
+export async function removeRecentPatients(cache: ResponseCache, ids: string[]): Promise<void> {
+  const otherPatients = (await readRecentPatients(cache)).filter(({ id }) => !ids.includes(id));
+  cache.writeResponse(CACHE_KEY, otherPatients);
 }

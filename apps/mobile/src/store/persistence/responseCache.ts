@@ -5,6 +5,8 @@ import type { EncryptedStorage } from "./encryptedStorage";
 
 // AsyncStorage on Android holds 6 MB in all and 2 MB a record. Half stays free for the outbox.
 export const MAX_CACHE_BYTES = 3_000_000;
+export const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
 const MAX_RESPONSE_LENGTH = 400_000;
 const MAX_RESPONSE_COUNT = 500;
 
@@ -27,8 +29,8 @@ export type CachedResponse = { data: unknown; loadedAt: number };
 export type ResponseCache = {
   readResponse(key: string): Promise<CachedResponse | undefined>;
   writeResponse(key: string, data: unknown, loadedAt?: number): void;
-  /** Deletes every response whose key or data mentions `id`. */
-  deleteResponses(id: string): Promise<void>;
+  /** Deletes every response whose key or data mentions one of `ids`. */
+  deleteResponses(ids: string[]): Promise<void>;
   /** Finishes the pending writes and ignores later ones. */
   close(): Promise<void>;
 };
@@ -77,9 +79,10 @@ export async function openResponseCache(storage: EncryptedStorage): Promise<Resp
     await writeIndex();
   }
 
-  async function deleteResponses(id: string): Promise<void> {
+  async function deleteResponses(ids: Set<string>): Promise<void> {
     for (const [key, { recordName }] of index) {
-      if (!JSON.stringify([key, await storage.readRecord(recordName)]).includes(id)) continue;
+      const text = JSON.stringify([key, await storage.readRecord(recordName)]);
+      if (!text.match(UUID_PATTERN)?.some((id) => ids.has(id))) continue;
       index.delete(key);
       await storage.deleteRecords([recordName]);
     }
@@ -97,8 +100,8 @@ export async function openResponseCache(storage: EncryptedStorage): Promise<Resp
       if (!isClosed)
         enqueueTask(() => storeResponse(key, JSON.stringify(data), loadedAt)).catch(() => {});
     },
-    async deleteResponses(id) {
-      if (!isClosed) await enqueueTask(() => deleteResponses(id));
+    async deleteResponses(ids) {
+      if (!isClosed) await enqueueTask(() => deleteResponses(new Set(ids)));
     },
     close() {
       isClosed = true;

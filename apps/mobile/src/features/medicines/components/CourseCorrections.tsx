@@ -5,6 +5,7 @@ import { Button } from "../../../components/buttons/Button";
 import { showToast } from "../../../components/feedback/Toast";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useRemoveOutsideMedicineMutation } from "../api";
+import { isAdverseReaction } from "../describeCourse";
 import { UndoActionButton } from "./UndoActionButton";
 
 const UNDOABLE_STATUSES = ["stopped", "finished", "current", "unstated", "not-started"] as const;
@@ -19,6 +20,12 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
   const undoableStatus = UNDOABLE_STATUSES.find((status) => status === course.status);
   const undoLabel = course.stopReason ? t("undo.stop") : t("common:actions.undo");
 
+  function getRemovalMessage(): string {
+    if (!course.recalledPeriod) return t("removal.message", { name: courseName });
+    const key = isAdverseReaction(course) ? "pastReactionMessage" : "pastMessage";
+    return t(`removal.${key}`, { name: courseName });
+  }
+
   async function confirmRemoval(): Promise<void> {
     if ((await removeMedicine({ patientId, medicineId: course.id })).error) return;
     setIsConfirmingRemoval(false);
@@ -27,7 +34,7 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
 
   return (
     <>
-      {course.actionId && undoableStatus && (
+      {course.actionId && undoableStatus && !course.recalledPeriod && (
         <UndoActionButton
           patientId={patientId}
           actionId={course.actionId}
@@ -49,7 +56,7 @@ export function CourseCorrections({ patientId, course, courseName }: Props): Rea
         <ConfirmSheet
           isDestructive
           title={t("removal.title")}
-          message={t("removal.message", { name: courseName })}
+          message={getRemovalMessage()}
           confirmLabel={t("common:actions.remove")}
           isLoading={removeState.isLoading}
           error={removeState.error}

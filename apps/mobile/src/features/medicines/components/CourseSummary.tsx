@@ -39,7 +39,7 @@ export function CourseSummary({ course, today, startText }: Props): ReactElement
       <AppText variant="secondary" color={status.color}>
         {status.text}
       </AppText>
-      {isOutsideCourse(course) && (
+      {isOutsideCourse(course) && !course.recalledPeriod && (
         <AppText variant="secondary">{joinParts([t("course.outside"), course.prescriber])}</AppText>
       )}
       {course.needsReview && (

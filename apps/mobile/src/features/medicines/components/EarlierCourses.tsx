@@ -26,7 +26,7 @@ export function EarlierCourses({ patientId, medicine, today }: Props): ReactElem
         {earlierCourses.slice(0, visibleCount).map((course) => {
           const status = describeCourseStatus(course, today, language);
           const title = joinParts([
-            formatShortDate(course.startDate, language),
+            !course.recalledPeriod && formatShortDate(course.startDate, language),
             formatMedicineName(course),
           ]);
           return (
@@ -36,7 +36,7 @@ export function EarlierCourses({ patientId, medicine, today }: Props): ReactElem
                 {joinParts([
                   course.dose,
                   course.frequency,
-                  isOutsideCourse(course) && t("course.outside"),
+                  isOutsideCourse(course) && !course.recalledPeriod && t("course.outside"),
                 ])}
               </AppText>
               {course.status !== "renewed" && (

@@ -52,6 +52,13 @@ export function MedicinesPanel({ patient: { id: patientId } }: Props): ReactElem
         accessibleName={t("panel.addOutside")}
         onPress={() => navigation.navigate("OutsideMedicine", { patientId })}
       />
+      <Button
+        variant="outlined"
+        icon="add"
+        label={t("pastForm.title")}
+        accessibleName={t("panel.addPast")}
+        onPress={() => navigation.navigate("PastMedicine", { patientId })}
+      />
       <ReactionList patientId={patientId} reactions={list.reactions} />
       {list.past.length > 0 && <PastMedicines patientId={patientId} list={list} />}
       {listAllMedicines(list).length > 0 && <CourseChart list={list} />}

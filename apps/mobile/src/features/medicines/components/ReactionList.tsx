@@ -1,5 +1,11 @@
-import { formatShortDate, joinParts } from "@rubrica/clinical/common";
-import { formatMedicineName, type Reaction, type ReactionGrade } from "@rubrica/clinical/medicines";
+import { joinParts } from "@rubrica/clinical/common";
+import { formatShortPartialDate } from "@rubrica/clinical/conditions";
+import {
+  formatMedicineName,
+  getReactionDate,
+  type Reaction,
+  type ReactionGrade,
+} from "@rubrica/clinical/medicines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -35,7 +41,10 @@ function ReactionRow({ patientId, reaction }: RowProps): ReactElement {
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="secondary" color="danger">
-            {joinParts([formatShortDate(reaction.date, language), reaction.note])}
+            {joinParts([
+              formatShortPartialDate(getReactionDate(reaction), language),
+              reaction.note,
+            ])}
           </AppText>
         </View>
         <UndoActionButton

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { formatShortDate } from "@rubrica/clinical/common";
 import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { FormProvider, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { AlertCard } from "../../../components/feedback/AlertCard";
@@ -94,7 +94,13 @@ export function StopMedicineForm({ patient, target }: Props): ReactElement {
         )}
       </Card>
       <Card>
-        <StopReasonFields control={control} patient={patient} isLaterReaction={isLaterReaction} />
+        <FormProvider {...form}>
+          <StopReasonFields
+            patient={patient}
+            drugName={course.drugName}
+            isLaterReaction={isLaterReaction}
+          />
+        </FormProvider>
         <DateTimeField
           mode="date"
           label={t(`${wording}.date`)}

@@ -1,21 +1,23 @@
 import { STOP_REASON_LABELS, stopReasonSchema, type StopReason } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { Checkbox } from "../../../components/fields/Checkbox";
 import { ChoiceChips } from "../../../components/fields/ChoiceChips";
 import { FormTextField } from "../../../forms/FormTextField";
 import { useLanguage } from "../../../i18n/language";
-import type { StopForm } from "../hooks/useStopMedicineForm";
+import type { StopReasonValues } from "../stopReasonValues";
 import { ReactionGradeField } from "./ReactionGradeField";
 
-type Props = { control: StopForm["control"]; patient: Patient; isLaterReaction: boolean };
+type Props = { patient: Patient; drugName: string; isLaterReaction?: boolean };
 
-export function StopReasonFields({ control, patient, isLaterReaction }: Props): ReactElement {
+/** Needs the `FormProvider` of a form with `StopReasonValues`. */
+export function StopReasonFields({ patient, drugName, isLaterReaction }: Props): ReactElement {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
+  const { control, setValue } = useFormContext<StopReasonValues>();
   const { field: reason, fieldState: reasonState } = useController({ control, name: "reason" });
   const { field: grade, fieldState: gradeState } = useController({
     control,
@@ -33,6 +35,11 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
     if (newReason === "adverse-reaction") return;
     grade.onChange(null);
     addsAllergy.onChange(false);
+  }
+
+  function changeAddsAllergy(isChecked: boolean): void {
+    if (isChecked) setValue("allergyTag", drugName);
+    addsAllergy.onChange(isChecked);
   }
 
   return (
@@ -57,7 +64,7 @@ export function StopReasonFields({ control, patient, isLaterReaction }: Props): 
             label={t("stop.addAllergy")}
             hint={t("stop.addAllergyHint")}
             isChecked={addsAllergy.value}
-            onChange={addsAllergy.onChange}
+            onChange={changeAddsAllergy}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { addSchemaIssue, defineSchemaMessage, lineSchema } from "@rubrica/clinical/common";
+import { addSchemaIssue } from "@rubrica/clinical/common";
 import {
   findStopDateError,
   listStopQuestions,
@@ -7,34 +7,21 @@ import {
   type Medicine,
   type MedicineList,
 } from "@rubrica/clinical/medicines";
-import { addTypedAllergies, findAllergyChange, type Patient } from "@rubrica/clinical/patients";
+import type { Patient } from "@rubrica/clinical/patients";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
-import { z } from "zod";
+import type { z } from "zod";
 import { useReplaceableSubmit, type ReplaceableSubmit } from "../../../forms/useReplaceableSubmit";
 import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useToday } from "../../../store/hooks";
 import { useRecordMedicineActionMutation, useUndoMedicineActionMutation } from "../api";
-import { useAllergyEdit } from "./useAllergyEdit";
+import { ALLERGY_SHAPE, NO_CHOICE_MESSAGE, refineStopReason } from "../stopReasonValues";
+import { useAddedAllergies } from "./useAddedAllergies";
 
-const NO_CHOICE_MESSAGE = defineSchemaMessage({
-  en: "Choose one of the two.",
-  "pt-BR": "Escolha uma das duas opções.",
-});
-
-const stopFormSchema = stopMedicineSchema
-  .safeExtend({ addsAllergy: z.boolean(), allergyTag: lineSchema })
-  .refine((values) => !values.addsAllergy || values.allergyTag !== "", {
-    path: ["allergyTag"],
-    error: defineSchemaMessage({ en: "Name the allergy.", "pt-BR": "Informe a alergia." }),
-  })
-  .refine((values) => values.reason !== "adverse-reaction" || values.reactionGrade !== null, {
-    path: ["reactionGrade"],
-    error: NO_CHOICE_MESSAGE,
-  });
+const stopFormSchema = stopMedicineSchema.safeExtend(ALLERGY_SHAPE).superRefine(refineStopReason);
 type StopFormOutput = z.output<typeof stopFormSchema>;
-export type StopForm = UseFormReturn<z.input<typeof stopFormSchema>, unknown, StopFormOutput>;
+type StopForm = UseFormReturn<z.input<typeof stopFormSchema>, unknown, StopFormOutput>;
 
 export type StopTarget = {
   list: MedicineList;
@@ -58,8 +45,7 @@ export function useStopMedicineForm(
   const today = useToday();
   const [recordAction] = useRecordMedicineActionMutation();
   const [undoAction] = useUndoMedicineActionMutation();
-  const saveAllergies = useAllergyEdit();
-  const [savedTags, setSavedTags] = useState<string[]>([]);
+  const saveAddedAllergies = useAddedAllergies(patient);
   const [id] = useState(randomUUID);
   const hasEnded = course.endDate !== null && course.endDate < today;
 
@@ -68,7 +54,7 @@ export function useStopMedicineForm(
     const dateError = findStopDateError(list, stop);
     if (dateError) addSchemaIssue(context, dateError, ["date"]);
     if (!values.upcomingCourses && listStopQuestions(list, stop).upcomingCourses.length > 0) {
-      context.addIssue({ code: "custom", path: ["upcomingCourses"], message: NO_CHOICE_MESSAGE });
+      addSchemaIssue(context, NO_CHOICE_MESSAGE, ["upcomingCourses"]);
     }
   });
   const form = useSchemaForm(schema, {
@@ -83,21 +69,10 @@ export function useStopMedicineForm(
     upcomingCourses: null,
     reactionGrade: null,
     addsAllergy: false,
-    allergyTag: course.drugName,
+    allergyTag: "",
   });
   const { scope = "medicine", date = today, reason } = useWatch({ control: form.control });
   const questions = listStopQuestions(list, { course, scope, date, reason });
-
-  /** Replaces the tags that an earlier submit of this form added, and returns the new ones. */
-  async function saveAddedAllergies(typedText: string): Promise<string[]> {
-    const allergies = patient.allergies.filter((tag) => !savedTags.includes(tag));
-    const before = { ...patient, allergies };
-    const after = addTypedAllergies(before, typedText);
-    const addedTags = findAllergyChange(before, after)?.added ?? [];
-    if (findAllergyChange(patient, after)) await saveAllergies(patient, after.allergies);
-    setSavedTags(addedTags);
-    return addedTags;
-  }
 
   async function saveStop({ addsAllergy, allergyTag, ...stop }: StopFormOutput): Promise<void> {
     // The allergy goes first: the outbox keeps it offline, where the stop fails.

@@ -26,6 +26,9 @@ export function CheckSummary({ check }: { check: ImportCheck }): ReactElement {
           onChange={check.chooseDateOrder}
         />
       )}
+      {report?.notices.map((notice) => (
+        <AlertCard key={notice} tone="warning" title={notice} />
+      ))}
       <RequestErrorCard error={error} onRetry={check.retryCheck} />
       {!report && !error && (
         <Card>
