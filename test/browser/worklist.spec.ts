@@ -73,6 +73,49 @@ test("counts that fail to load say so, and Retry shows them", async ({ page, acc
   await expect(getCountTiles(page)).toHaveAccessibleName("Unsigned drafts, 1");
 });
 
+test.describe("refreshing the counts", () => {
+  test("stops while another tab is open", async ({ page, account }) => {
+    await page.clock.install();
+    await signInWithDraft(page, account);
+    await expect(getCountTiles(page)).toHaveCount(1);
+    await page.getByRole("tab", { name: "More" }).click();
+    const requestUrls: string[] = [];
+    page.on("request", (request) => requestUrls.push(request.url()));
+
+    const deliveryPoll = page.waitForResponse("**/deliveries/activity");
+    await page.clock.fastForward("02:00");
+    await deliveryPoll;
+
+    expect(requestUrls.filter((url) => url.endsWith("/worklist"))).toEqual([]);
+  });
+
+  test("happens on returning to Home", async ({ page, account }) => {
+    await signInWithDraft(page, account);
+    await expect(getCountTiles(page)).toHaveAccessibleName("Unsigned drafts, 1");
+    await page.getByRole("tab", { name: "More" }).click();
+    await createDraft(account, (await createPatient(account)).id);
+
+    await page.getByRole("tab", { name: "Home" }).click();
+
+    await expect(getCountTiles(page)).toHaveAccessibleName("Unsigned drafts, 2");
+  });
+
+  test("loads another phone's draft for the offline list", async ({ page, account }) => {
+    await page.clock.install();
+    await signInWithDraft(page, account);
+    await expect(getCountTiles(page)).toHaveAccessibleName("Unsigned drafts, 1");
+    await createDraft(account, (await createPatient(account)).id);
+
+    const listResponse = page.waitForResponse("**/worklist/drafts");
+    await page.clock.fastForward("00:21");
+    await (await listResponse).finished();
+    await disconnectApi(page);
+    await openWorklist(page, "Unsigned drafts");
+
+    await expect(getRows(page)).toHaveCount(2);
+  });
+});
+
 test.describe("drafts", () => {
   test("a row opens its editor", async ({ page, account }) => {
     await signInWithDraft(page, account);
@@ -92,6 +135,22 @@ test.describe("drafts", () => {
 
     await expect(page.getByText("No draft is waiting to be signed")).toBeVisible();
     await expect.poll(() => listStoredDocuments(account)).toEqual([]);
+  });
+
+  test("the Discard sheet ends at its buttons when focus enters it as it opens", async ({
+    page,
+    account,
+  }) => {
+    await signInWithDraft(page, account);
+    await openWorklist(page, "Unsigned drafts");
+
+    await pressButton(page, /^Discard, /);
+    await page.keyboard.press("Tab");
+
+    const button = page.getByRole("button", { name: "Not now" });
+    await expect
+      .poll(() => button.evaluate((node) => innerHeight - node.getBoundingClientRect().bottom))
+      .toBeCloseTo(20, 0);
   });
 
   test("one that is only on this phone is counted and listed, after a restart too", async ({
@@ -124,6 +183,16 @@ test.describe("failed sends", () => {
 
     await openPatient(page);
     await expect(markedRow).toBeVisible();
+  });
+
+  test("are marked in Answers awaited", async ({ page, account }) => {
+    const patient = await createPatient(account, { phone: REFUSED_PHONE });
+    await failSend(account, [(await issueDocument(account, patient.id, REFERRAL_BODY)).id]);
+    await signIn(page, account);
+
+    await openWorklist(page, "Answers awaited");
+
+    await expect(getRows(page)).toContainText("Send failed");
   });
 
   test("the documents of one message are resent in one message", async ({ page, account }) => {

@@ -3,6 +3,7 @@ import { countDaysBetween, formatShortDate, joinParts } from "@rubrica/clinical/
 import { describeDocumentRow, type DocumentListItem } from "@rubrica/clinical/documents";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { getRowBadge } from "../../../components/clinical/StatusBadge";
 import { useLanguage } from "../../../i18n/language";
 import { useToday } from "../../../store/hooks";
 import type { MainNavigation } from "../../../types/navigation";
@@ -28,6 +29,7 @@ function AwaitedRequestRow({ item, dismissal }: RowProps<DocumentListItem>): Rea
         formatShortDate(date, language),
         dayCount > 0 && t("awaiting.age", { count: dayCount }),
       ])}
+      badge={item.sendProblem ? getRowBadge(item, language) : undefined}
       onPress={() => navigation.navigate("DocumentDetail", { documentId })}
     >
       <RowActions

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Avatar } from "../../../components/primitives/Avatar";
+import { Badge, type BadgeProps } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
@@ -16,6 +17,7 @@ type Props = {
   /** Why the row needs attention. */
   remark: string;
   remarkColor?: ColorName;
+  badge?: BadgeProps;
   onPress: () => void;
   /** The row's buttons. */
   children: ReactNode;
@@ -26,6 +28,7 @@ export function WorklistCard({
   description,
   remark,
   remarkColor = "textSecondary",
+  badge,
   onPress,
   children,
 }: Props): ReactElement {
@@ -34,7 +37,7 @@ export function WorklistCard({
     <Card role="article" style={styles.card}>
       <Touchable
         role="button"
-        label={joinParts([patientName, description, remark], ", ")}
+        label={joinParts([patientName, description, remark, badge?.label], ", ")}
         onPress={() => onPress()}
         style={styles.summary}
       >
@@ -49,6 +52,11 @@ export function WorklistCard({
           <AppText variant="secondary" color={remarkColor}>
             {remark}
           </AppText>
+          {badge && (
+            <Row>
+              <Badge {...badge} />
+            </Row>
+          )}
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>

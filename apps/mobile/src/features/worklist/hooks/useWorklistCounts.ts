@@ -1,5 +1,8 @@
-import type { WorklistCounts } from "@rubrica/clinical/worklist";
+import { useIsFocused } from "@react-navigation/native";
+import type { WorklistCounts, WorklistName } from "@rubrica/clinical/worklist";
+import { use, useEffect } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
+import { SheetsHiddenContext } from "../../../components/sheets/Sheet";
 import { useIsOffline } from "../../../store/hooks";
 import { useGetWorklistCountsQuery } from "../api";
 import { adjustCount } from "../localChanges";
@@ -21,24 +24,44 @@ type Counts = {
   query: LoadQuery & { requestId?: string; currentData?: WorklistCounts };
 };
 
-function countRows(serverCount: number, { items, loadedCount, query }: Worklist<unknown>): number {
-  const { hasNextPage } = query;
+/** Polls only while Home is in view, and refreshes as it comes back. */
+function usePolledCounts(): Counts["query"] {
+  const isFocused = useIsFocused();
+  const isLocked = use(SheetsHiddenContext);
+  const isOffline = useIsOffline();
+  const isPolling = isFocused && !isLocked && !isOffline;
+  const query = useGetWorklistCountsQuery(undefined, {
+    pollingInterval: isPolling ? POLLING_INTERVAL_MS : 0,
+  });
+  const { refetch } = query;
+  useEffect(() => {
+    if (isPolling) void refetch();
+  }, [isPolling, refetch]);
+  return query;
+}
+
+/** Reloads `list` when the polled count shows that another phone has changed it. */
+function useRowCount(
+  name: WorklistName,
+  countsQuery: Counts["query"],
+  { items, loadedCount, loadedAt, query }: Worklist<unknown>,
+): number {
+  const { hasNextPage, refetch } = query;
+  const serverCount = countsQuery.currentData?.[name] ?? 0;
+  const isWholeList = loadedAt !== undefined && !hasNextPage;
+  const isOutdated = isWholeList && !countsQuery.isFetching && loadedCount !== serverCount;
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, refetch]);
   return adjustCount(serverCount, { loadedCount, rowCount: items.length, hasNextPage });
 }
 
 /** Also loads the two lists whose actions work offline, so that they open there unvisited. */
 export function useWorklistCounts(): Counts {
-  const pollingInterval = useIsOffline() ? 0 : POLLING_INTERVAL_MS;
-  const query = useGetWorklistCountsQuery(undefined, { pollingInterval });
+  const query = usePolledCounts();
   const serverCounts = query.currentData ?? NO_COUNTS;
-  const drafts = useUnsignedDrafts();
   const requests = useAwaitedRequests({ skip: serverCounts.awaiting === 0 });
-  return {
-    counts: {
-      ...serverCounts,
-      drafts: countRows(serverCounts.drafts, drafts),
-      awaiting: countRows(serverCounts.awaiting, requests),
-    },
-    query,
-  };
+  const drafts = useRowCount("drafts", query, useUnsignedDrafts());
+  const awaiting = useRowCount("awaiting", query, requests);
+  return { counts: { ...serverCounts, drafts, awaiting }, query };
 }
