@@ -22,6 +22,10 @@
         height: 100%;
         overflow: clip;
       }
+      /* As on a phone, focus inside an opening sheet cannot scroll the view that clips it. */
+      [aria-modal="true"] [style*="overflow: hidden"] {
+        overflow: clip !important;
+      }
       /* As on a phone, a covered screen keeps its layout and a text area grows with its text. */
       [aria-hidden="true"][style*="display: none"] {
         display: flex !important;
