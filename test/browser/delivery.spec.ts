@@ -180,8 +180,7 @@ test("sending waits for a connection", async ({ page, account, context }) => {
   await expect(getStatus(page)).toContainText("Sent");
 });
 
-test("sending again after a lost response makes one delivery", async ({ page, account }) => {
-  const { getDocument } = await openIssuedLetter(page, account);
+async function loseNextSendResponse(page: Page) {
   await page.route(
     "**/send",
     async (route) => {
@@ -190,10 +189,36 @@ test("sending again after a lost response makes one delivery", async ({ page, ac
     },
     { times: 1 },
   );
+}
+
+test("sending again after a lost response makes one delivery", async ({ page, account }) => {
+  const { getDocument } = await openIssuedLetter(page, account);
+  await loseNextSendResponse(page);
   await sendByDefaultChannel(page);
   await getButton(page, "Retry").click();
   await expect(getStatus(page)).toContainText("Sent");
   expect((await getDocument()).deliveries).toHaveLength(1);
+});
+
+test("an address that is corrected after a lost response gets the message", async ({
+  page,
+  account,
+}) => {
+  const { patient, getDocument } = await openIssuedLetter(page, account);
+  const correctedEmail = `corrected.${patient.email}`;
+  await loseNextSendResponse(page);
+  await sendByDefaultChannel(page);
+  await expect(getButton(page, "Retry")).toBeVisible();
+
+  await getButton(page, "Change contacts").click();
+  await page.getByRole("textbox", { name: "E-mail" }).fill(correctedEmail);
+  await getButton(page, /^Save/).click();
+  await expect(page.getByRole("checkbox", { name: correctedEmail })).toBeChecked();
+  await getButton(page, "Send").click();
+
+  await expect
+    .poll(async () => (await getDocument()).deliveries.map(({ destination }) => destination))
+    .toEqual([patient.email, correctedEmail]);
 });
 
 test("a replacement and its original link to each other", async ({ page, account }) => {

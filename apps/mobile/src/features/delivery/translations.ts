@@ -104,7 +104,7 @@ export const deliveryTranslations = defineTranslations({
       opened: "Aberto em {{time}}",
       otherDocuments_one: "Junto com mais {{count}} documento.",
       otherDocuments_other: "Junto com mais {{count}} documentos.",
-      shared: "Repassado a outro aplicativo. O Rubrica não sabe se chegou.",
+      shared: "Passado ao menu de compartilhamento. O Rubrica não sabe se chegou.",
       title: "Envios",
     },
     resendScreen: {

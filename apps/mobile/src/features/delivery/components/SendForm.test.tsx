@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import type { HttpClient } from "../../../api/httpClient";
 import type { DeviceServices } from "../../../services/deviceServices";
@@ -36,6 +36,13 @@ test("a dismissed share sheet does not count as a share", async () => {
   await pressShareLink(async () => false);
   expect(await screen.findByRole("button", { name: "Share link", busy: false })).toBeEnabled();
   expect(screen.queryByLabelText("Done")).toBeNull();
+});
+
+test("a share sheet that never reports its result leaves Share link usable", async () => {
+  const shareText = jest.fn(() => new Promise<boolean>(() => {}));
+  await pressShareLink(shareText);
+  await waitFor(() => expect(shareText).toHaveBeenCalled());
+  expect(await screen.findByRole("button", { name: "Share link", busy: false })).toBeEnabled();
 });
 
 test("a share sheet that fails to open is reported", async () => {

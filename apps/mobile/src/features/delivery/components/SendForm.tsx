@@ -67,7 +67,7 @@ export function SendForm({
   const { patient, query } = usePatient(patientId);
   // Until an edit syncs, the server would send to the old contact and not to the one shown.
   const isPatientUnsynced = useUnsyncedItems("patient").some(({ id }) => id === patientId);
-  const { sendDocuments, isSending, error } = useSendDocuments(documentIds);
+  const { sendDocuments, isSending, error } = useSendDocuments(documentIds, patient?.revision);
   const sharing = useShareLink(documentIds);
   const [overrides, setOverrides] = useState<Partial<Record<Channel, boolean>>>({});
   const { hasDeadLink, isLoading: isCheckingLinks } = useReplacesSentDocument(

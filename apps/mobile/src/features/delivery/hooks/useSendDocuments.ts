@@ -9,13 +9,16 @@ type DocumentSending = {
   error: unknown;
 };
 
-export function useSendDocuments(documentIds: string[]): DocumentSending {
+export function useSendDocuments(
+  documentIds: string[],
+  patientRevision: number | undefined,
+): DocumentSending {
   const [requestSend, { isLoading, error }] = useSendDocumentsMutation();
   const { idempotencyKey: keyPrefix } = useIdempotencyKey();
 
   async function sendDocuments(channels: Channel[]): Promise<boolean> {
-    // A different choice of channels is a new request, not a retry.
-    const idempotencyKey = [keyPrefix, ...channels].join("-");
+    // Other channels, or an edit that may have corrected a contact, make a new request, not a retry.
+    const idempotencyKey = [keyPrefix, patientRevision, ...channels].join("-");
     const result = await requestSend({ documentIds, channels, idempotencyKey });
     return !result.error;
   }

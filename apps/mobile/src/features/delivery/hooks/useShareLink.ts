@@ -15,8 +15,8 @@ export function useShareLink(documentIds: string[]): LinkSharing {
   const { t } = useTranslation("delivery");
   const navigation = useNavigation();
   const { shareText } = useDeviceServices();
-  const [createSharedLink] = useCreateSharedLinkMutation();
-  const { runShareTask, ...state } = useShareTask(t("shareLink.failed"));
+  const [createSharedLink, { isLoading }] = useCreateSharedLinkMutation();
+  const { runShareTask, error } = useShareTask(t("shareLink.failed"));
   const [hasShared, setHasShared] = useState(false);
 
   async function shareMessage(): Promise<void> {
@@ -26,5 +26,11 @@ export function useShareLink(documentIds: string[]): LinkSharing {
     if (await shareText(message)) setHasShared(true);
   }
 
-  return { ...state, hasShared, shareLink: () => void runShareTask(shareMessage) };
+  // Busy only for the request: iOS reports nothing when the user cancels inside the chosen app.
+  return {
+    isSharing: isLoading,
+    error,
+    hasShared,
+    shareLink: () => void runShareTask(shareMessage),
+  };
 }
