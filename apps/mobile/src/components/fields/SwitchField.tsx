@@ -1,6 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, Switch, type StyleProp, type ViewStyle } from "react-native";
-import { colors, sizes, spacing } from "../../theme";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  Switch,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { colors, opacities, sizes, spacing } from "../../theme";
 import { Row } from "../primitives/Row";
 
 type Props = {
@@ -41,6 +48,7 @@ export function SwitchField({
         trackColor={{ false: colors.inputBorder, true: colors.primary }}
         thumbColor={colors.card}
         onValueChange={onChange}
+        style={disabled && styles.disabled}
       />
     </Row>
   );
@@ -55,4 +63,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
+  // iOS dims a disabled switch itself. Elsewhere `trackColor` overrides the disabled colour.
+  disabled: { opacity: Platform.OS === "ios" ? 1 : opacities.disabled },
 });
