@@ -123,6 +123,13 @@ test.describe("a new document of one's own", () => {
     await expect(page.getByRole("switch", { name: "Optional" })).toBeDisabled();
   });
 
+  test("dims the Optional switch inside a sentence", async ({ page }) => {
+    await openNewBlank(page, "Rest for ");
+
+    const switchView = page.getByRole("switch", { name: "Optional" }).locator("..");
+    await expect(switchView).toHaveCSS("opacity", "0.45");
+  });
+
   test("refuses a second blank of the same name", async ({ page }) => {
     await openNewBlank(page, "[[Side]] and ");
     await getTextBox(page, "Name of the blank").fill("side");
