@@ -1,4 +1,5 @@
 import { setUpPhone } from "../../support/simulatedPhone";
+import { patientFieldsSchema } from "@rubrica/clinical/patients";
 import { expect, test } from "vitest";
 import { mergeAnswers } from "../../../apps/mobile/src/features/answers/mergeAnswers";
 import { selectUnfinishedNote } from "../../../apps/mobile/src/features/history/unfinishedNote";
@@ -6,9 +7,12 @@ import {
   saveVisitRecords,
   toVisitItem,
 } from "../../../apps/mobile/src/features/history/visitThunks";
-import { moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
+import { moveIntoPatient, moveItem } from "../../../apps/mobile/src/features/sync/patientWork";
+import type { PatientItem } from "../../../apps/mobile/src/store/outboxItems";
 import { getAnswers, REFERRAL_BODY } from "../../support/answerRecords";
+import { mergePatients, undoLatestMerge } from "../../support/patientMerges";
 import {
+  editPatient,
   listChangesSince,
   listWaitingItems,
   loadTimeline,
@@ -24,15 +28,15 @@ const patient = setUpPatient(account);
 const phone = setUpPhone(server, account);
 const referral = createBeforeEach(() => issueDocument(account, patient.id, REFERRAL_BODY));
 
-function typeAnswer(): void {
+function typeAnswer(owner = patient): void {
   const values = [{ code: "ldl", value: "131" }];
-  typeNote(phone, patient, "Benign.", { category: "answer", values, answersId: referral.id });
+  typeNote(phone, owner, "Benign.", { category: "answer", values, answersId: referral.id });
 }
 
-async function saveAnswerOffline(): Promise<void> {
+async function saveAnswerOffline(owner = patient): Promise<void> {
   await phone.disconnect();
-  typeAnswer();
-  const item = toVisitItem(selectUnfinishedNote(phone.getState(), patient.id, referral.id)!);
+  typeAnswer(owner);
+  const item = toVisitItem(selectUnfinishedNote(phone.getState(), owner.id, referral.id)!);
   await phone.dispatch(saveVisitRecords(item, "2025-03-10"));
 }
 
@@ -83,4 +87,41 @@ test("an answer that is moved to another patient syncs without its request", asy
 
   expect(listWaitingItems(phone)).toEqual([]);
   expect(await loadTimeline(phone, other.id)).toHaveLength(2);
+});
+
+test("an answer syncs without its request when its patient's work joins another record", async () => {
+  const existing = await createPatient(account, { name: "Ana M. Teste", taxId: "111.444.777-35" });
+  await saveAnswerOffline();
+  await editPatient(phone, patient, { taxId: existing.taxId });
+  const duplicateItem = phone.getState().outbox.items[patient.id] as PatientItem;
+
+  await phone.dispatch(
+    moveIntoPatient(duplicateItem, existing, patientFieldsSchema.parse(existing)),
+  );
+  await phone.reconnect();
+
+  expect(listWaitingItems(phone)).toEqual([]);
+  expect(await loadTimeline(phone, existing.id)).toHaveLength(2);
+});
+
+test("an offline answer reaches its request after its patient is merged", async () => {
+  const kept = await createPatient(account, { name: "Ana M. Teste" });
+  await saveAnswerOffline();
+  await mergePatients(account, kept.id, patient.id);
+
+  await phone.reconnect();
+
+  expect(await listAnswerTypes(referral.id)).toEqual(["measurement", "note"]);
+});
+
+test("an offline answer waits with the reason when an undone merge takes its request away", async () => {
+  const kept = await createPatient(account, { name: "Ana M. Teste" });
+  await mergePatients(account, kept.id, patient.id);
+  await saveAnswerOffline(kept);
+  await undoLatestMerge(account, kept.id);
+
+  await phone.reconnect();
+
+  const rejection = { message: "That request is another patient's." };
+  expect(listWaitingItems(phone)).toMatchObject([{ item: { rejection } }, { item: { rejection } }]);
 });

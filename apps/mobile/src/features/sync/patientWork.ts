@@ -67,10 +67,19 @@ export function moveIntoPatient(
 ): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(savePatient(existing.id, fields, existing));
-    for (const { id } of selectPatientWork(getState(), duplicate.id)) {
-      // Work that waited for its patient keeps its id, by which a letter ticks a condition.
-      const copyId = duplicate.baseRevision === null ? id : randomUUID();
-      dispatch(reassignItem({ id, copyId }, { ...existing, ...fields }));
+    const patient = { ...existing, ...fields };
+    for (const item of selectPatientWork(getState(), duplicate.id)) {
+      const { id } = item;
+      if (duplicate.baseRevision === null) {
+        // Work that waited for its patient keeps its id, by which a letter ticks a condition.
+        dispatch(reassignItem({ id, copyId: id }, patient));
+      } else if (item.kind === "draft") {
+        // `moveItem` would erase the consent and signature that this same person gave.
+        dispatch(reassignItem({ id, copyId: randomUUID() }, patient));
+      } else {
+        // A stored duplicate keeps its rows, such as the request that `item` answers.
+        dispatch(moveItem(item, patient));
+      }
     }
     dispatch(removeItem(duplicate.id));
   };
