@@ -6,7 +6,7 @@ import { EXAM_REQUEST_BODY, REFERRAL_BODY } from "../support/answerRecords";
 import { createAttachment } from "../support/attachments";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
-import { issueDocument } from "../support/records";
+import { issueDocument, LETTER_BODY } from "../support/records";
 import { createBeforeEach, setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { setUpTestServer } from "../support/testServer";
 
@@ -80,6 +80,31 @@ test.each([
   expect(references.find(({ id }) => id === answer.id)).toMatchObject({
     context: { related: [{ reference: `ServiceRequest/${referral.id}` }] },
   });
+});
+
+test("every reference resolves after back-dated answers and a correction into a letter", async () => {
+  const fields = { answersId: referral.id, date: "2025-01-02" };
+  await createNote(account, patient.id, { category: "answer", ...fields });
+  await recordValues(account, patient.id, { creatinine: "1.1" }, fields);
+  await createAttachment(account, patient.id, fields);
+  await issueDocument(account, patient.id, { ...LETTER_BODY, replacesId: referral.id });
+
+  const { entry = [] } = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
+
+  const paths = entry.map(({ resource }) => `${resource!.resourceType}/${resource!.id}`);
+  const references = JSON.stringify(entry).match(/(?<="reference":")[^"]+/g)!;
+  expect(references).toContain(`ServiceRequest/${referral.id}`);
+  expect(references.filter((reference) => !paths.includes(reference))).toEqual([]);
+});
+
+test("an answer does not bring its request's template name into the exports", async () => {
+  const body = { ...REFERRAL_BODY, templateName: "Suspected angina" };
+  const { id } = await issueDocument(account, patient.id, body);
+  await createNote(account, patient.id, { category: "answer", answersId: id });
+
+  const bundle = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
+
+  expect(JSON.stringify(bundle) + (await getRecordHtml())).not.toContain("angina");
 });
 
 test("the record PDF says what an entry answers", async () => {

@@ -180,6 +180,14 @@ describe("answersId", () => {
   });
 });
 
+test("a result that is dated before its request closes it", async () => {
+  const fields = { answersId: referral.id, date: "2025-01-02" };
+
+  await recordValues(account, patient.id, { hba1c: "7" }, fields);
+
+  expect(await listAwaitedIds()).toEqual([]);
+});
+
 test("an answer is not the last visit", async () => {
   const visit = await createNote(account, patient.id, { date: "2025-01-02" });
   await writeAnswer(referral.id);
@@ -254,6 +262,28 @@ describe("a correction", () => {
 
     expect(await listAwaitedIds()).toEqual([]);
     expect(await listAnswerIds(correction.id)).toEqual([answer.id]);
+  });
+
+  test("into a letter awaits no answer", async () => {
+    await issueDocument(account, patient.id, { ...LETTER_BODY, replacesId: referral.id });
+
+    expect(await listAwaitedIds()).toEqual([]);
+  });
+
+  test("into a letter leaves its original open to a late answer", async () => {
+    await issueDocument(account, patient.id, { ...LETTER_BODY, replacesId: referral.id });
+
+    const answer = await writeAnswer(referral.id);
+
+    expect(await listAnswerIds(referral.id)).toEqual([answer.id]);
+  });
+
+  test("of a letter into a referral awaits an answer", async () => {
+    const letter = await issueDocument(account, patient.id, LETTER_BODY);
+
+    const correction = await correctReferral(letter.id);
+
+    expect(await listAwaitedIds()).toContain(correction.id);
   });
 
   test("that is still a draft has no answers", async () => {
