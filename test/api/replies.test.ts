@@ -1,5 +1,5 @@
 import type { Bundle } from "@medplum/fhirtypes";
-import type { HistoryEntry } from "@rubrica/clinical/history";
+import { describeHistoryEntry, type HistoryEntry } from "@rubrica/clinical/history";
 import type { PdfSource } from "@rubrica/clinical/printouts";
 import { getReplyFilePath, type Reply } from "@rubrica/clinical/replies";
 import { addDays } from "date-fns/addDays";
@@ -61,9 +61,9 @@ async function exportRecord(): Promise<string> {
   return (await account.get<PdfSource>(`/patients/${patient.id}/export`)).html;
 }
 
-async function findFhirResource() {
+async function findFhirResource(id = reply.id) {
   const bundle = await account.get<Bundle>(`/patients/${patient.id}/fhir`);
-  return bundle.entry!.find(({ resource }) => resource!.id === reply.id)?.resource;
+  return bundle.entry!.find(({ resource }) => resource!.id === id)?.resource;
 }
 
 describe("a new reply", () => {
@@ -105,6 +105,24 @@ describe("a new reply", () => {
 
   test("takes none of the account's allowance", async () => {
     expect((await requestUpload(account, patient.id, buildPdf(1_000_000))).status).toBe(200);
+  });
+});
+
+describe("isDocumentCancelled", () => {
+  async function isDocumentCancelled(): Promise<boolean> {
+    return (await account.get<Reply>(`/replies/${reply.id}`)).isDocumentCancelled;
+  }
+
+  test("is true once the letter is cancelled", async () => {
+    await account.post(`/documents/${letter.id}/cancel`, { reason: "Wrong patient" });
+
+    expect(await isDocumentCancelled()).toBe(true);
+  });
+
+  test("is false once the letter is corrected", async () => {
+    await issueDocument(account, patient.id, { ...CONSULTATION_BODY, replacesId: letter.id });
+
+    expect(await isDocumentCancelled()).toBe(false);
   });
 });
 
@@ -206,6 +224,31 @@ describe("accepting", () => {
       resourceType: "DocumentReference",
       status: "current",
       author: [{ display: "Dr. Lia Campos, CRM 45678/SP" }],
+    });
+  });
+
+  test.each([
+    ["en", "PDF from an unconfirmed sender"],
+    ["pt-BR", "PDF de remetente não confirmado"],
+  ] as const)("marks each file's row as unconfirmed, in %s", async (language, summary) => {
+    await updateReply("accept");
+
+    const entry = (await listEntries()).find(({ id }) => id === reply.files[0].id)!;
+    expect(describeHistoryEntry(entry, language)).toEqual({ label: "Dr. Lia Campos", summary });
+  });
+
+  test("marks each file as unconfirmed in the record PDF", async () => {
+    await updateReply("accept");
+
+    expect(await exportRecord()).toContain("Photo from an unconfirmed sender");
+  });
+
+  test("makes the unconfirmed sender the author of each file in FHIR", async () => {
+    await updateReply("accept");
+
+    expect(await findFhirResource(reply.files[0].id)).toMatchObject({
+      author: [{ display: "Dr. Lia Campos" }],
+      description: expect.stringContaining("PDF from an unconfirmed sender"),
     });
   });
 

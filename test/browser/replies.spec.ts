@@ -260,6 +260,17 @@ test("a dismissed reply is restored from its letter", async ({ page, account }) 
   await expect(page.getByRole("button", { name: "Dismiss", exact: true })).toBeVisible();
 });
 
+test("a reply says that its letter was cancelled", async ({ page, account }) => {
+  const letter = await issueDocument(account, (await createPatient(account)).id, REFERRAL_BODY);
+  await submitReplyWithFiles(letter);
+  await account.post(`/documents/${letter.id}/cancel`, { reason: "Wrong patient" });
+  await signIn(page, account);
+
+  await openFirstReply(page);
+
+  await expect(page.getByText("The letter was cancelled")).toBeVisible();
+});
+
 test("an accept that fails says so, and can be retried", async ({ page, account }) => {
   await signInAndOpenReply(page, account);
   await page.route("**/accept", (route) => route.abort(), { times: 1 });

@@ -66,7 +66,7 @@ async function attachFiles(
     await appendHistoryEvent(
       tenant,
       reply.patientId,
-      { type: "attachment", title, teeth: [], mediaType, byteCount },
+      { type: "attachment", title, teeth: [], mediaType, byteCount, isFromReply: true },
       { id: columns.id, date: reply.date, createdAt: new Date(reply.receivedAt) },
     );
   }

@@ -42,7 +42,8 @@ export async function getReply(tenant: Tenant, id: string): Promise<Reply> {
     .selectFrom("replies")
     .innerJoin("documents", "documents.id", "document_id")
     .selectAll("replies")
-    .select(["patient_id", "facts", PATIENT_NAME_COLUMN, STRUCK_DATE_COLUMN])
+    .select(["patient_id", "facts", "documents.status as document_status"])
+    .select([PATIENT_NAME_COLUMN, STRUCK_DATE_COLUMN])
     .where("replies.professional_id", "=", tenant.professionalId)
     .where("documents.professional_id", "=", tenant.professionalId)
     .where("replies.id", "=", id)
@@ -61,6 +62,7 @@ export async function getReply(tenant: Tenant, id: string): Promise<Reply> {
     patientName: row.patient_name,
     documentId: row.document_id,
     documentLabel: describeStoredFacts(row.facts, tenant.language).label,
+    isDocumentCancelled: row.document_status === "cancelled",
     files: files.map(({ id, mediaType, byteCount }) => ({ id, mediaType, byteCount })),
     struckDate: row.struck_date,
   };

@@ -48,6 +48,8 @@ export const replySchema = z.object({
   documentId: z.uuid(),
   /** In the reader's language. */
   documentLabel: z.string(),
+  /** Also true when a document of another kind replaced the letter. */
+  isDocumentCancelled: z.boolean().default(false),
   /** Without those that were withdrawn after the reply was accepted. */
   files: z.array(replyFileSchema),
   /** Set when an accepted reply was marked as entered in error. */

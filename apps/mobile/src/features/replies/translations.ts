@@ -24,6 +24,8 @@ export const repliesTranslations = defineTranslations({
       title: "Medicines",
     },
     notices: {
+      cancelledMessage: "Open the letter to see why, and check that this reply still applies.",
+      cancelledTitle: "The letter was cancelled",
       dismissedMessage:
         "It is not in the history, and is deleted {{dayCount}} days after it was dismissed.",
       dismissedTitle: "Dismissed",
@@ -71,6 +73,9 @@ export const repliesTranslations = defineTranslations({
       title: "Medicamentos",
     },
     notices: {
+      cancelledMessage:
+        "Abra a carta para ver o motivo e confira se esta resposta ainda se aplica.",
+      cancelledTitle: "A carta foi cancelada",
       dismissedMessage:
         "Ela não está no histórico e é excluída {{dayCount}} dias depois de dispensada.",
       dismissedTitle: "Dispensada",

@@ -18,7 +18,7 @@ export function toAttachmentResources(
       status: "current",
       type: { text: ATTACHMENT_TYPE_LABELS[mediaType][language] },
       subject: patient,
-      author: [practitioner],
+      author: entry.isFromReply ? [{ display: entry.title }] : [practitioner],
       description: joinParts([label, summary]),
       content: [{ attachment: { contentType: mediaType, url, size: byteCount, title: label } }],
       context: { period: { start: date, end: date } },

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLanguage } from "../../../i18n/language";
 
-export function ReplyNotice({ reply }: { reply: Reply }): ReactElement | null {
+export function ReplyNotice({ reply }: { reply: Reply }): ReactElement {
   const { t } = useTranslation("replies");
   const language = useLanguage();
   if (reply.struckDate) {
@@ -18,9 +18,15 @@ export function ReplyNotice({ reply }: { reply: Reply }): ReactElement | null {
       />
     );
   }
-  if (reply.status === "accepted") return null;
   return (
     <>
+      {reply.isDocumentCancelled && (
+        <AlertCard
+          tone="danger"
+          title={t("notices.cancelledTitle")}
+          message={t("notices.cancelledMessage")}
+        />
+      )}
       {reply.status === "dismissed" && (
         <AlertCard
           tone="neutral"
@@ -28,7 +34,13 @@ export function ReplyNotice({ reply }: { reply: Reply }): ReactElement | null {
           message={t("notices.dismissedMessage", { dayCount: DISMISSED_REPLY_RETENTION_DAYS })}
         />
       )}
-      <AlertCard tone="warning" title={t("sender.unconfirmed")} message={t("notices.newMessage")} />
+      {reply.status !== "accepted" && (
+        <AlertCard
+          tone="warning"
+          title={t("sender.unconfirmed")}
+          message={t("notices.newMessage")}
+        />
+      )}
     </>
   );
 }
