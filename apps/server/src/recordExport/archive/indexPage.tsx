@@ -1,4 +1,4 @@
-import { formatLongDate, formatNumber, joinParts, type Language } from "@rubrica/clinical/common";
+import { formatLongDate, formatNumber, isolateDirection, joinParts, type Language } from "@rubrica/clinical/common";
 import { getDisplayName, getSecondaryName, type Patient } from "@rubrica/clinical/patients";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import { EXPORT_WORDING } from "@rubrica/clinical/recordExport";
@@ -11,29 +11,28 @@ import type { ZipEntry } from "./generateZip";
 
 const ROW_BATCH_SIZE = 200;
 
-export type IndexRow = Link & { secondaryName: string | null; details: string };
+export type IndexRow = Link & { details: string };
 
 type IndexContents = { rows: IndexRow[]; sheetPaths: string[] };
 
 export function toIndexRow(patient: Patient, directory: string, language: Language): IndexRow {
   const wording = ARCHIVE_WORDING[language];
+  const civilName = getSecondaryName(patient);
   const status = patient.deathDate ? wording.deceased : patient.archived && wording.archived;
   return {
     label: getDisplayName(patient),
     path: `${directory}/${ARCHIVE_FILE_NAMES[language].record}.html`,
-    secondaryName: getSecondaryName(patient),
-    details: joinParts([status, formatLongDate(patient.birthDate, language)]),
+    details: joinParts([civilName && `${wording.civilName}: ${isolateDirection(civilName)}`, `${wording.born}: ${formatLongDate(patient.birthDate, language)}`, status]),
   };
 }
 
-function PatientRow({ label, path, secondaryName, details }: IndexRow): VNode {
+function PatientRow({ label, path, details }: IndexRow): VNode {
   return (
     <div class="index-row">
       <p>
         <a href={path}>
           <bdi>{label}</bdi>
-        </a>{" "}
-        {secondaryName && <bdi class="secondary">{secondaryName}</bdi>}
+        </a>
       </p>
       <p class="secondary">{details}</p>
     </div>
@@ -47,7 +46,13 @@ function* generateParts(
   const wording = ARCHIVE_WORDING[language];
   const names = ARCHIVE_FILE_NAMES[language];
   const links = [
-    ...sheetPaths.map((path, index) => ({ label: sheetPaths.length > 1 ? `${wording.sheet} (${index + 1}/${sheetPaths.length})` : wording.sheet, path })),
+    ...sheetPaths.map((path, index) => ({
+      label:
+        sheetPaths.length > 1
+          ? `${wording.sheet} (${index + 1}/${sheetPaths.length})`
+          : wording.sheet,
+      path,
+    })),
     { label: wording.templates, path: `${names.templates}.html` },
     { label: wording.protocols, path: `${names.protocols}.html` },
   ];
