@@ -5,6 +5,7 @@ import type { TestAccount } from "../../support/apiClient";
 import { createCondition } from "../../support/conditionRecords";
 import { generateEmail } from "../../support/credentials";
 import { issuePlan, markTeeth, tickRow } from "../../support/dentalRecords";
+import { createNote } from "../../support/historyRecords";
 import {
   buildPortuguesePrescription,
   createPortuguesePatient,
@@ -493,6 +494,53 @@ const ANSWERS: Tour = {
   "PatientDetail, answers": [BACK, BACK, PATIENTS, PATIENT],
 };
 
+const signInWithDuplicate: Step = async (page, account) => {
+  await createPortuguesePatient(account);
+  const { id } = await createPatient(account, {
+    name: "Maria Auxiliadora Vasconcellos",
+    birthDate: "1990-10-01",
+    notes: "Prefere a manhã.",
+  });
+  await issueDocument(account, id, buildPortuguesePrescription({ drugName: "Amoxicilina" }));
+  await signIn(page, account);
+};
+
+const addNoteAfterMerge: Step = async (page, account) => {
+  await expect(page.getByRole("button", { name: new RegExp(PATIENT_OPTIONS) })).toBeVisible();
+  const { items } = await account.get("/patients");
+  await createNote(account, items[0].id, { text: "Retorno sem queixas." });
+};
+
+const MERGE = "Merge records|Unificar cadastros";
+const UNDO_MERGE = "Undo merge|Desfazer unificação";
+
+const MERGES: Tour = {
+  "PatientForm, tax ID in use": [
+    signInWithDuplicate,
+    PATIENTS,
+    "Maria Auxiliadora Vasconcellos",
+    PATIENT_OPTIONS,
+    "Edit patient|Editar cadastro",
+    fillField("Tax ID.*|CPF.*", () => "111.444.777-35"),
+    SAVE_PATIENT,
+  ],
+  MergePatients: ["Merge the two|Unificar os dois"],
+  "MergePatients, confirmation": ["Kept record: 1 Jan 1990|Cadastro mantido: 01/01/1990", MERGE],
+  ChooseDuplicate: [CLOSE, BACK, PATIENT_OPTIONS, MERGE],
+  "ChooseDuplicate, merged": [
+    PATIENT,
+    "Duplicate: 1 Jan 1990|Duplicado: 01/01/1990",
+    MERGE,
+    "Same person|É a mesma",
+    pressPin,
+    addNoteAfterMerge,
+    PATIENT_OPTIONS,
+    MERGE,
+  ],
+  UndoMerge: [UNDO_MERGE],
+  "UndoMerge, done": [UNDO_MERGE, pressPin],
+};
+
 const OFFLINE: Tour = {
   "PatientForm, offline": [
     (_page, account) => createPatient(account),
@@ -512,7 +560,7 @@ const OFFLINE: Tour = {
   "Home, offline": [BACK, HOME],
   UnsyncedWork: [(page) => page.context().setOffline(false), "Some work|Falha ao sincronizar"],
   MoveWork: ["Move to a patient|Mover para outro paciente"],
-  ComparePatients: [BACK, "Move to the existing|Unir ao cadastro"],
+  ComparePatients: [BACK, "Move to the existing|Mover para o cadastro"],
   "ComparePatients, sheet": ["On this phone|Neste celular", "Continu"],
 };
 
@@ -532,5 +580,6 @@ export const TOURS = {
   worklist: WORKLIST,
   reply: REPLIES,
   answer: ANSWERS,
+  merge: MERGES,
   offline: OFFLINE,
 };

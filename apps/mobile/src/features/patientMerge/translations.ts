@@ -73,6 +73,8 @@ export const patientMergeTranslations = defineTranslations({
     undo: {
       done: "The records are separate again",
       editedFields: "Edited since the merge, and left as edited: {{labels}}.",
+      lasting:
+        "Links that the merge ended stay ended, and conditions that it made private stay private.",
       records: "The records afterwards",
       refused: "This merge cannot be undone",
       title: "Undo merge",
@@ -156,6 +158,8 @@ export const patientMergeTranslations = defineTranslations({
     undo: {
       done: "Os cadastros estão separados de novo",
       editedFields: "O que foi editado após a unificação fica como está: {{labels}}.",
+      lasting:
+        "Os links que a unificação encerrou não voltam, e as condições que ela tornou sigilosas continuam assim.",
       records: "Como ficam os cadastros",
       refused: "Esta unificação não pode ser desfeita",
       title: "Desfazer unificação",

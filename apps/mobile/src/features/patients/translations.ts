@@ -84,6 +84,9 @@ export const patientsTranslations = defineTranslations({
       archived: "Archived",
       born: "Born {{date}}",
       correctTaxId: "Correct the tax ID",
+      merge: "Merge the two records",
+      mergeHint:
+        "For the same person. Your other changes are saved, and you compare the records first.",
       missingAllergies: "Not on that record: {{allergies}}",
       nothingCopied:
         "Nothing in this form is copied. If this is the same person, add the allergy there.",
@@ -160,6 +163,8 @@ export const patientsTranslations = defineTranslations({
       export: "Export record",
       exportHint: "As a PDF, or for another system",
       guardian: "Guardian: {{guardian}}",
+      merge: "Merge records",
+      mergeHint: "Join a duplicate, or undo a merge",
       noContact: "No phone or e-mail recorded",
       recordDeath: "Record death",
       recordDeathHint: "Ends medicines and messages",
@@ -170,7 +175,7 @@ export const patientsTranslations = defineTranslations({
       undoDeath: "Undo record of death",
       undoDeathHint: "If it was recorded by mistake",
     },
-    mergeSheet: {
+    moveSheet: {
       changes: "Changes: {{labels}}.",
       confirm: "Move",
       done: "Moved to {{name}}",
@@ -268,6 +273,9 @@ export const patientsTranslations = defineTranslations({
       archived: "Arquivado",
       born: "Nascimento: {{date}}",
       correctTaxId: "Corrigir o CPF",
+      merge: "Unificar os dois cadastros",
+      mergeHint:
+        "Se for a mesma pessoa. As outras alterações são salvas, e você compara os cadastros antes.",
       missingAllergies: "Não consta nesse cadastro: {{allergies}}",
       nothingCopied:
         "Nada deste formulário é copiado. Se for a mesma pessoa, adicione a alergia lá.",
@@ -344,6 +352,8 @@ export const patientsTranslations = defineTranslations({
       export: "Exportar prontuário",
       exportHint: "Em PDF ou para outro sistema",
       guardian: "Responsável: {{guardian}}",
+      merge: "Unificar cadastros",
+      mergeHint: "Juntar um duplicado, ou desfazer",
       noContact: "Sem telefone nem e-mail no cadastro",
       recordDeath: "Registrar óbito",
       recordDeathHint: "Encerra medicamentos e mensagens",
@@ -354,14 +364,14 @@ export const patientsTranslations = defineTranslations({
       undoDeath: "Desfazer registro de óbito",
       undoDeathHint: "Se foi registrado por engano",
     },
-    mergeSheet: {
+    moveSheet: {
       changes: "Altera: {{labels}}.",
-      confirm: "Unir",
-      done: "Unido ao cadastro de {{name}}",
+      confirm: "Mover",
+      done: "Movido para o cadastro de {{name}}",
       movedWork: "Passa para este prontuário:",
       removesAllergies: "Remove a alergia a {{allergies}}.",
       restores: "O cadastro arquivado será restaurado.",
-      title: "Unir ao cadastro de {{name}}?",
+      title: "Mover para o cadastro de {{name}}?",
       warning: "Não é possível desfazer.",
     },
     picker: {

@@ -40,6 +40,7 @@ export function PatientFormScreen({
       base={base}
       onSaved={editedId || returnOnSave ? navigation.goBack : () => openPatient(patientId)}
       onOpenExisting={openPatient}
+      onMerge={(keptId) => navigation.replace("MergePatients", { keptId, duplicateId: patientId })}
     />
   );
 }

@@ -42,6 +42,7 @@ export function UndoPreview({ undo }: Props): ReactElement {
         {editedLabels.length > 0 && (
           <AppText>{t("undo.editedFields", { labels: editedLabels.join(", ") })}</AppText>
         )}
+        <AppText variant="secondary">{t("undo.lasting")}</AppText>
       </Card>
       <LaterEntriesCard undo={undo} />
       {SIDES.filter((side) => undo.medicineChanges[side].length > 0).map((side) => (

@@ -6,6 +6,7 @@ import { Button } from "../../../components/buttons/Button";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
+import { AppText } from "../../../components/primitives/AppText";
 import { Badge } from "../../../components/primitives/Badge";
 import { Card } from "../../../components/primitives/Card";
 import { Sheet } from "../../../components/sheets/Sheet";
@@ -21,6 +22,8 @@ type Props = {
   enteredAllergies: AllergyRecord;
   onOpenExisting: () => void;
   onSaveAnyway: () => void;
+  /** Undefined unless the form edits a record that the server has. */
+  onMerge?: () => void;
   onClose: () => void;
 };
 
@@ -29,6 +32,7 @@ export function DuplicatePatientSheet({
   enteredAllergies,
   onOpenExisting,
   onSaveAnyway,
+  onMerge,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation("patients");
@@ -71,14 +75,21 @@ export function DuplicatePatientSheet({
       ) : (
         <LoadStateCard subject={t("duplicateSheet.subject")} query={query} />
       )}
-      {missingAllergies.length > 0 && (
+      {missingAllergies.length > 0 && !onMerge && (
         <AlertCard
           tone="warning"
           title={t("duplicateSheet.missingAllergies", { allergies: missingAllergies.join(", ") })}
           message={t("duplicateSheet.nothingCopied")}
         />
       )}
+      {onMerge && (
+        <>
+          <AppText variant="secondary">{t("duplicateSheet.mergeHint")}</AppText>
+          <Button label={t("duplicateSheet.merge")} onPress={onMerge} />
+        </>
+      )}
       <Button
+        variant={onMerge ? "outlined" : "solid"}
         label={isRestorable ? t("duplicateSheet.restoreAndOpen") : t("duplicateSheet.open")}
         disabled={!patient}
         isLoading={isSaving}

@@ -58,7 +58,7 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
   const move = useRetryableTask<void>(async () => {
     await dispatch(moveIntoPatient(item, existing, fields));
     setIsConfirming(false);
-    showToast(t("mergeSheet.done", { name: getDisplayName(fields) }));
+    showToast(t("moveSheet.done", { name: getDisplayName(fields) }));
     navigation.popTo("UnsyncedWork");
   });
 
@@ -72,14 +72,14 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
         identityWarning
           ? `${t("comparison.identityWarning")}.\n${identityWarning}`
           : formatAgeAndSex(existing, today, language),
-        workTitles.length > 0 && [t("mergeSheet.movedWork"), ...workTitles].join("\n"),
-        changedLabels.length > 0 && t("mergeSheet.changes", { labels: changedLabels.join(", ") }),
+        workTitles.length > 0 && [t("moveSheet.movedWork"), ...workTitles].join("\n"),
+        changedLabels.length > 0 && t("moveSheet.changes", { labels: changedLabels.join(", ") }),
         removedAllergies.length > 0 &&
-          t("mergeSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
+          t("moveSheet.removesAllergies", { allergies: removedAllergies.join(", ") }),
         existing.deathDate
           ? t("deathNotice.title", { date: formatLongDate(existing.deathDate, language) })
-          : existing.archived && t("mergeSheet.restores"),
-        t("mergeSheet.warning"),
+          : existing.archived && t("moveSheet.restores"),
+        t("moveSheet.warning"),
       ],
       "\n\n",
     );
@@ -137,9 +137,9 @@ export function PatientComparison({ header, item, existing }: Props): ReactEleme
       </Card>
       {isConfirming && (
         <ConfirmSheet
-          title={t("mergeSheet.title", { name: getDisplayName(existing) })}
+          title={t("moveSheet.title", { name: getDisplayName(existing) })}
           message={describeMove()}
-          confirmLabel={t("mergeSheet.confirm")}
+          confirmLabel={t("moveSheet.confirm")}
           isDestructive={identityWarning !== false}
           isLoading={move.isRunning}
           error={move.error}

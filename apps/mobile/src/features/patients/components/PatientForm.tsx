@@ -6,6 +6,7 @@ import { Screen } from "../../../components/layout/Screen";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { SubmitButton } from "../../../forms/SubmitButton";
 import { useLeaveGuard } from "../../../forms/useLeaveGuard";
+import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { usePatientForm } from "../hooks/usePatientForm";
 import { DuplicatePatientSheet } from "./DuplicatePatientSheet";
 import { PatientFormFields } from "./PatientFormFields";
@@ -17,21 +18,36 @@ type Props = {
   base: Patient | null;
   onSaved: () => void;
   onOpenExisting: (existingId: string) => void;
+  onMerge: (existingId: string) => void;
 };
 
-export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props): ReactElement {
+export function PatientForm({
+  patientId,
+  base,
+  onSaved,
+  onOpenExisting,
+  onMerge,
+}: Props): ReactElement {
   const { t } = useTranslation("patients");
+  const isLocalOnly = useIsLocalOnlyPatient(patientId);
   const scrollRef = useRef<ScrollView>(null);
-  const { form, submission, saveAsDifferentPerson, duplicate, dismissDuplicate } = usePatientForm({
-    patientId,
-    base,
-    onSaved: leaveAfterSave,
-  });
+  const { form, submission, saveAsDifferentPerson, saveForMerge, duplicate, dismissDuplicate } =
+    usePatientForm({
+      patientId,
+      base,
+      onSaved: leaveAfterSave,
+      onSavedForMerge: leaveForMerge,
+    });
   const { confirmationSheet, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
   function leaveAfterSave(): void {
     allowLeaving();
     onSaved();
+  }
+
+  function leaveForMerge(existingId: string): void {
+    allowLeaving();
+    onMerge(existingId);
   }
 
   function openExisting(existingId: string): void {
@@ -73,6 +89,7 @@ export function PatientForm({ patientId, base, onSaved, onOpenExisting }: Props)
           enteredAllergies={duplicate.enteredFields}
           onOpenExisting={() => openExisting(duplicate.existingId)}
           onSaveAnyway={saveAsDifferentPerson}
+          onMerge={base && !isLocalOnly ? () => saveForMerge(duplicate) : undefined}
           onClose={dismissDuplicate}
         />
       )}

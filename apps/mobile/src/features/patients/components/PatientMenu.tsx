@@ -39,7 +39,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
     setOpenSheet(null);
   }
 
-  function openScreen(name: "PatientForm" | "RecordExport"): void {
+  function openScreen(name: "PatientForm" | "RecordExport" | "ChooseDuplicate"): void {
     closeSheet();
     navigation.navigate(name, { patientId: patient.id });
   }
@@ -81,6 +81,15 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
               leading={<IconTile icon="share-outline" />}
               onPress={() => openScreen("RecordExport")}
             />
+            {!isLocalOnly && (
+              <ListRow
+                flat
+                title={t("menu.merge")}
+                subtitle={t("menu.mergeHint")}
+                leading={<IconTile icon="git-merge-outline" />}
+                onPress={() => openScreen("ChooseDuplicate")}
+              />
+            )}
             {!patient.deathDate && (
               <ListRow
                 flat

@@ -7,7 +7,8 @@ import { showToast } from "../../../components/feedback/Toast";
 import { useFormSubmission, type FormSubmission } from "../../../forms/useFormSubmission";
 import { useSchemaForm } from "../../../forms/useSchemaForm";
 import { useAppDispatch, useProfessional, useToday } from "../../../store/hooks";
-import { savePatient } from "../../sync/saveRecords";
+import { usePatientOutboxItem } from "../../../store/outboxHooks";
+import { savePatient, type SaveOutcome } from "../../sync/saveRecords";
 import { findDuplicatePatient, type DuplicatePatient } from "../findDuplicatePatient";
 import {
   createPatientFormSchema,
@@ -22,6 +23,7 @@ type Options = {
   /** The record that the form opened with, or null for a new patient. */
   base: Patient | null;
   onSaved: () => void;
+  onSavedForMerge: (existingId: string) => void;
 };
 
 type Duplicate = DuplicatePatient & { enteredFields: PatientFields };
@@ -30,29 +32,41 @@ type PatientFormState = {
   form: PatientFormHandle;
   submission: FormSubmission;
   saveAsDifferentPerson: () => Promise<void>;
+  /** Saves the form, without a tax ID that `duplicate` holds. */
+  saveForMerge: (duplicate: DuplicatePatient) => Promise<void>;
   duplicate: Duplicate | null;
   dismissDuplicate: () => void;
 };
 
-export function usePatientForm({ patientId, base, onSaved }: Options): PatientFormState {
+export function usePatientForm({
+  patientId,
+  base,
+  onSaved,
+  onSavedForMerge,
+}: Options): PatientFormState {
   const { t } = useTranslation("patients");
   const dispatch = useAppDispatch();
   const today = useToday();
   const { phoneRegion } = useProfessional();
+  const storedFields = usePatientOutboxItem(patientId)?.baseContent ?? base;
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
   const form = useSchemaForm(
     createPatientFormSchema({ today, phoneRegion, deathDate: base?.deathDate }),
     toFormValues(base),
   );
 
-  async function saveFields(fields: PatientFields): Promise<void> {
+  function storeFields(fields: PatientFields): Promise<SaveOutcome> {
     setDuplicate(null);
-    const outcome = await dispatch(savePatient(patientId, fields, base)).catch((error: unknown) => {
+    return dispatch(savePatient(patientId, fields, base)).catch((error: unknown) => {
       if (isRequestError(error) && error.existingId) {
         setDuplicate({ existingId: error.existingId, sharedField: "taxId", enteredFields: fields });
       }
       throw error;
     });
+  }
+
+  async function saveFields(fields: PatientFields): Promise<void> {
+    const outcome = await storeFields(fields);
     showToast(outcome === "synced" ? t("form.saved") : t("form.savedOnPhone"));
     onSaved();
   }
@@ -63,10 +77,19 @@ export function usePatientForm({ patientId, base, onSaved }: Options): PatientFo
     else await saveFields(fields);
   });
 
+  function saveForMerge({ existingId, sharedField }: DuplicatePatient): Promise<void> {
+    return submission.submitWith(async (fields) => {
+      const taxId = sharedField === "taxId" ? (storedFields?.taxId ?? null) : fields.taxId;
+      await storeFields({ ...fields, taxId });
+      onSavedForMerge(existingId);
+    });
+  }
+
   return {
     form,
     submission,
     saveAsDifferentPerson: () => submission.submitWith(saveFields),
+    saveForMerge,
     duplicate,
     dismissDuplicate: () => setDuplicate(null),
   };
