@@ -62,11 +62,11 @@ function typeIntoOpenDraft(input: StepInput): void {
 }
 
 /** The patient as the phone's form would show them. */
-async function loadPatient(input: StepInput): Promise<Patient> {
-  const { id } = choosePatient(input);
+async function loadPatient(input: StepInput, id = choosePatient(input).id): Promise<Patient> {
   const item = input.phone.getState().outbox.items[id];
   if (item?.kind === "patient") return toUnsyncedPatient(item, input.simulation.account.id);
-  return callEndpoint(input.phone, "getPatient", id).unwrap();
+  const patient: Patient = await callEndpoint(input.phone, "getPatient", id).unwrap();
+  return patient.id === id ? patient : loadPatient(input, patient.id);
 }
 
 const STEPS = {

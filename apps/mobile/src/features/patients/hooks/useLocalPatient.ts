@@ -15,7 +15,7 @@ import { pickNewestRevision, selectListedPatient, toUnsyncedPatient } from "../l
 export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Patient | undefined {
   const store = useStore<RootState>();
   const professionalId = useProfessional().id;
-  const item = usePatientOutboxItem(id);
+  const ownItem = usePatientOutboxItem(id);
   // Read once for each id, because a selector would search every list after each action.
   const listedPatient = useMemo(
     () => (id === null ? undefined : selectListedPatient(store.getState(), id)),
@@ -25,5 +25,8 @@ export function useLocalPatient(id: string | null, fetchedPatient?: Patient): Pa
     id ?? skipToken,
   );
   const storedPatient = pickNewestRevision([cachedPatient, fetchedPatient, listedPatient]);
+  // For a merged duplicate's id the server answers with the kept record, which may have an edit too.
+  const storedPatientItem = usePatientOutboxItem(storedPatient?.id ?? null);
+  const item = ownItem ?? storedPatientItem;
   return item ? toUnsyncedPatient(item, professionalId, storedPatient) : storedPatient;
 }
