@@ -69,11 +69,11 @@ test("the logins name the doctor and the dentist that were created", async () =>
   expect(logins).toMatchObject(rows);
 });
 
-test("each professional has twelve patients", async () => {
+test("each professional has twelve patients, and the doctor also a duplicate", async () => {
   const { rows } = await target.pool.query(
-    "SELECT count(*)::integer FROM patients WHERE NOT archived GROUP BY professional_id",
+    "SELECT count(*)::integer FROM patients WHERE NOT archived GROUP BY professional_id ORDER BY 1",
   );
-  expect(rows).toEqual([{ count: 12 }, { count: 12 }]);
+  expect(rows).toEqual([{ count: 12 }, { count: 13 }]);
 });
 
 test("the deceased patient's medicine ended at his death", async () => {

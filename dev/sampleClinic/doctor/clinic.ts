@@ -5,6 +5,7 @@ import type { SampleAccount, SampleProfile } from "../sampleAccount";
 import { seedSampleRecord, type SampleBody } from "../samplePatient";
 import { seedDeceasedPatient } from "./deceasedPatient";
 import { DIABETES_EXAMS, seedDiabeticPatient } from "./diabeticPatient";
+import { seedDuplicatePatient } from "./duplicatePatient";
 import { FOLLOW_UP_RECORDS } from "./followUpPatients";
 import { seedChildPatient, seedTaperPatient, seedWarfarinPatient } from "./recentPatients";
 
@@ -90,4 +91,5 @@ export async function seedDoctorClinic(account: SampleAccount): Promise<void> {
   await seedChildPatient(account);
   for (const record of FOLLOW_UP_RECORDS) await seedSampleRecord(account, record);
   await seedDeceasedPatient(account);
+  await seedDuplicatePatient(account);
 }
