@@ -20,6 +20,7 @@ import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
 import { downloadArchive, getFile, listPaths } from "../support/archives";
 import { createAttachment } from "../support/attachments";
 import { createCondition, updateCondition } from "../support/conditionRecords";
+import { recordDeath } from "../support/deaths";
 import {
   deliverDocument,
   getLatestLinkPath,
@@ -359,6 +360,17 @@ describe("with every type and kind issued in Portuguese, there is no English in"
       pages: readHtmlText(pages.join("\n")).replaceAll(/\{\{.*?\}\}/g, ""),
       sheet: (await readSheet(getFile(archive, ".xlsx"))).flat().join("\n"),
     });
+  });
+
+  test("the history export of a deceased patient", async () => {
+    const { id } = await createPatient(account);
+    await issueDocument(account, id, buildFullPrescription(TODAY));
+    await recordDeath(account, id, "2027-02-01");
+    await recordDeath(account, id, TODAY);
+
+    const { html } = await account.get<PdfSource>(`/patients/${id}/export`);
+
+    expectNoEnglish({ html: readHtmlText(html) });
   });
 
   test.each(["full", "summary"])("the %s history export", async (documentDetail) => {
