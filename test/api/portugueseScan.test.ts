@@ -14,10 +14,9 @@ import {
 } from "@rubrica/clinical/generalDocuments";
 import { buildTreatmentLines, type HistoryEntry } from "@rubrica/clinical/history";
 import type { PdfSource, Printout } from "@rubrica/clinical/printouts";
-import { readSheet } from "read-excel-file/node";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
-import { downloadArchive, getFile, listPaths } from "../support/archives";
+import { downloadArchive, getFile, getText, listPaths, unzip } from "../support/archives";
 import { createAttachment } from "../support/attachments";
 import { createCondition, updateCondition } from "../support/conditionRecords";
 import { recordDeath } from "../support/deaths";
@@ -358,7 +357,7 @@ describe("with every type and kind issued in Portuguese, there is no English in"
       paths: [...archive.keys()].join("\n").replaceAll(/[-/.]/g, " "),
       // A draft shows its merge fields as they were typed.
       pages: readHtmlText(pages.join("\n")).replaceAll(/\{\{.*?\}\}/g, ""),
-      sheet: (await readSheet(getFile(archive, ".xlsx"))).flat().join("\n"),
+      sheet: readHtmlText(getText(await unzip(getFile(archive, ".xlsx")), "sheet1.xml")),
     });
   });
 

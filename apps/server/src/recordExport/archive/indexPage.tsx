@@ -1,4 +1,10 @@
-import { formatLongDate, formatNumber, isolateDirection, joinParts, type Language } from "@rubrica/clinical/common";
+import {
+  formatLongDate,
+  formatNumber,
+  isolateDirection,
+  joinParts,
+  type Language,
+} from "@rubrica/clinical/common";
 import { getDisplayName, getSecondaryName, type Patient } from "@rubrica/clinical/patients";
 import { formatRegistration } from "@rubrica/clinical/printouts";
 import { EXPORT_WORDING } from "@rubrica/clinical/recordExport";
@@ -22,7 +28,11 @@ export function toIndexRow(patient: Patient, directory: string, language: Langua
   return {
     label: getDisplayName(patient),
     path: `${directory}/${ARCHIVE_FILE_NAMES[language].record}.html`,
-    details: joinParts([civilName && `${wording.civilName}: ${isolateDirection(civilName)}`, `${wording.born}: ${formatLongDate(patient.birthDate, language)}`, status]),
+    details: joinParts([
+      civilName && `${wording.civilName}: ${isolateDirection(civilName)}`,
+      `${wording.born}: ${formatLongDate(patient.birthDate, language)}`,
+      status,
+    ]),
   };
 }
 
