@@ -54,7 +54,7 @@ test("800 patients take 5 taps", async ({ page, account }) => {
   await submitImport(page, "800 patients");
 
   expect((await getTapCount()) + PICKER_TAP_COUNT).toBe(5);
-  expect(await listAllItems(account, "/patients")).toHaveLength(800);
+  expect(await listAllItems(account, "/patients?archived=false")).toHaveLength(800);
 });
 
 test("the empty list offers the import, and then shows its patients", async ({ page }) => {
@@ -85,7 +85,9 @@ test("the last answer about day and month decides the birth date", async ({ page
   await page.getByRole("radio", { name: "4 March 1980" }).click();
   await submitImport(page);
 
-  expect(await listAllItems(account, "/patients")).toMatchObject([{ birthDate: "1980-03-04" }]);
+  expect(await listAllItems(account, "/patients?archived=false")).toMatchObject([
+    { birthDate: "1980-03-04" },
+  ]);
 });
 
 test("invalid and warned rows are listed by number", async ({ page }) => {

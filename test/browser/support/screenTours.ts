@@ -22,6 +22,7 @@ import {
   submitCredentials,
 } from "./accounts";
 import { chooseFiles, createPhotoFile } from "./attachments";
+import { chooseSpreadsheet } from "./patientImport";
 import { submitReplyWithFiles } from "./replies";
 import { DUE_COURSE, failSend, REFUSED_PHONE, submitReply } from "./worklist";
 
@@ -123,6 +124,35 @@ const FILL_PATIENT = [
   "Female|Feminino",
 ];
 
+const IMPORTED_LINES = [
+  "Paciente;Nascimento;Sexo;Nome da mãe;Celular;Alergias;Parentesco do responsável",
+  "Maria Auxiliadora Vasconcelos;03/04/1958;Feminino;Rosa;;dipirona;",
+  "Maximiliano Bartolomeu de Albuquerque Figueiredo;05/06/1971;Masculino;Rita;123;nega;",
+  "Ana Souza;;Feminino;Eva;(11) 98765-4321;;",
+];
+
+const PATIENT_IMPORT: Tour = {
+  "Patients, empty with import": [signIn, PATIENTS],
+  PatientImport: [
+    (_page, account) =>
+      createPatient(account, { name: "Maria Auxiliadora Vasconcelos", birthDate: "1958-04-03" }),
+    "Import",
+  ],
+  "PatientImport, date question": [
+    (page) => chooseSpreadsheet(page, IMPORTED_LINES.join("\n")),
+    (page) => page.getByRole("radio", { name: /1958/ }).first().waitFor(),
+  ],
+  "PatientImport, counts": ["3 (April|de abril)", "Add new allergies|Adicionar novas alergias"],
+  "PatientImport, column sheet": ["Nome da mãe"],
+  "PatientImport, invalid rows": [CLOSE, "Invalid|Inválidos"],
+  "PatientImport, result": [
+    "Import(ar)? 1",
+    (page) => page.getByText(/1 (patient imported|paciente importado)/).waitFor(),
+  ],
+  "PatientImport, recent imports": ["Done|Concluir", "Import"],
+  "PatientImport, undo sheet": ["Undo|Desfazer"],
+};
+
 const SIGNED_OUT: Tour = {
   SignIn: [openApp],
   PasswordRecovery: ["Forgot password|Esqueceu a senha"],
@@ -223,6 +253,11 @@ const PATIENT_RECORD: Tour = {
   OutsideMedicine: [
     "Stop medicine|Suspender medicamento",
     "Add a medicine prescribed elsewhere|Adicionar prescrição externa",
+  ],
+  "PastMedicine, errors": [
+    BACK,
+    "Add a past medicine|Adicionar medicamento anterior",
+    "Save medicine|Salvar medicamento",
   ],
   NoteDetail: [
     BACK,
@@ -581,5 +616,6 @@ export const TOURS = {
   reply: REPLIES,
   answer: ANSWERS,
   merge: MERGES,
+  import: PATIENT_IMPORT,
   offline: OFFLINE,
 };
