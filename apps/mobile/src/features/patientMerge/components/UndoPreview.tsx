@@ -26,6 +26,7 @@ export function UndoPreview({ undo }: Props): ReactElement {
       {undo.refusal && (
         <AlertCard tone="danger" title={t("undo.refused")} message={undo.refusal.message} />
       )}
+      <LaterEntriesCard undo={undo} />
       <Card title={t("undo.records")}>
         <ComparisonHeadings titles={SIDES.map((side) => t(`side.${side}`))} />
         {fields.map(({ name, label, texts }) => (
@@ -44,7 +45,6 @@ export function UndoPreview({ undo }: Props): ReactElement {
         )}
         <AppText variant="secondary">{t("undo.lasting")}</AppText>
       </Card>
-      <LaterEntriesCard undo={undo} />
       {SIDES.filter((side) => undo.medicineChanges[side].length > 0).map((side) => (
         <MedicineChangesCard
           key={side}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon } from "../../../components/primitives/Icon";
 import { Row } from "../../../components/primitives/Row";
@@ -29,10 +30,13 @@ export function ComparedDetailRow<Choice extends string>({
   onChoose,
 }: Props<Choice>): ReactElement {
   const { t } = useTranslation("patients");
+  const isNarrow = useIsNarrowLayout();
   const emptyText = t("comparison.emptyValue");
 
   function renderOption(choice: Choice, text: string, title?: string): ReactElement {
     const isSelected = choice === selectedChoice;
+    const isCell = choice !== bothChoice;
+    const isStacked = isCell && isNarrow;
     return (
       <Touchable
         key={choice}
@@ -40,14 +44,19 @@ export function ComparedDetailRow<Choice extends string>({
         label={title ? `${title}: ${text}` : text}
         aria-checked={isSelected}
         onPress={() => onChoose?.(choice)}
-        style={[styles.option, choice !== bothChoice && styles.cell, isSelected && styles.selected]}
+        style={[
+          styles.option,
+          isCell && styles.cell,
+          isStacked && styles.stacked,
+          isSelected && styles.selected,
+        ]}
       >
         <Icon
           name={isSelected ? "radio-button-on" : "radio-button-off"}
           color={isSelected ? "primary" : "textSecondary"}
           size={18}
         />
-        <AppText variant="label" color="text" style={styles.cell}>
+        <AppText variant="label" color="text" style={!isStacked && styles.cell}>
           {text}
         </AppText>
       </Touchable>
@@ -99,5 +108,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
   },
+  // Beside the mark, half of a narrow screen would break a long word.
+  stacked: { flexDirection: "column", alignItems: "stretch", gap: spacing.xxs },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
 });
