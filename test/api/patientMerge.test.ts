@@ -228,6 +228,47 @@ describe("medicines", () => {
     expect(allergyFlags).toMatchObject([{ message: expect.stringContaining("(cough)") }]);
   });
 
+  test("the preview shows an interaction between the two records' medicines", async () => {
+    await prescribeDrug(account, kept.id, { drugName: "Warfarin" });
+    await prescribeDrug(account, duplicate.id, { drugName: "Ibuprofen" });
+
+    const { interactions } = await previewRecords();
+
+    expect(interactions.alerts).toMatchObject([
+      { severity: "major", message: expect.stringMatching(/^Ibuprofen with Warfarin/) },
+    ]);
+  });
+
+  test("the preview leaves out an interaction within one record", async () => {
+    await prescribeDrug(account, kept.id, { drugName: "Loratadine" });
+    await prescribeDrug(account, duplicate.id, { drugName: "Warfarin" });
+    await prescribeDrug(account, duplicate.id, { drugName: "Ibuprofen" });
+
+    expect((await previewRecords()).interactions).toEqual({ alerts: [], unchecked: [] });
+  });
+
+  test("the preview shows no overlap for a medicine that the other record renews", async () => {
+    await prescribeDrug(account, kept.id, { drugName: "Losartan" });
+    await prescribeDrug(account, duplicate.id, { drugName: "Losartan" });
+
+    expect((await previewRecords()).interactions.alerts).toEqual([]);
+  });
+
+  test("the preview names a medicine that it could not check", async () => {
+    await prescribeDrug(account, kept.id, { drugName: "Warfarin" });
+    await prescribeDrug(account, duplicate.id, { drugName: "Zorblaxin" });
+
+    expect((await previewRecords()).interactions.unchecked).toEqual(["Zorblaxin"]);
+  });
+
+  test("an interaction that arose after the preview makes it stale", async () => {
+    await prescribeDrug(account, duplicate.id, { drugName: "Ibuprofen" });
+    const { fingerprint } = await previewRecords();
+    await prescribeDrug(account, kept.id, { drugName: "Warfarin" });
+
+    expect((await sendMerge({ fingerprint })).body.code).toBe("stale_preview");
+  });
+
   test("a preview read in Portuguese is worded in it, and has the same fingerprint", async () => {
     await prescribeDrug(account, duplicate.id, { drugName: "Losartana" });
 

@@ -12,10 +12,12 @@ import { toNameKey } from "@rubrica/clinical/drugs";
 import {
   hasSameIngredients,
   isOutsideCourse,
+  isPastCourse,
   isSameMedicine,
   isSameRegimen,
   listActiveMedicines,
   listAllCourses,
+  listCourses,
   type Course,
   type Medicine,
   type MedicineList,
@@ -140,4 +142,11 @@ function listRecentDrugs(list: MedicineList): EarlierDrug[] {
 /** The medicines of `list` that new `items` are checked against. */
 export function listEarlierDrugs(list: MedicineList, items: ScheduledItem[]): EarlierDrug[] {
   return [...listPrescribedDrugs(list, items), ...listRecentDrugs(list)];
+}
+
+/** One drug for each current, unstated or upcoming course, with that course's id. */
+export function listRunningDrugs(list: MedicineList): EarlierDrug[] {
+  return listCourses(list)
+    .filter((course) => !isPastCourse(course))
+    .map((course) => toEarlierDrug(course, { startDate: course.startDate, endDate: course.endDate }));
 }

@@ -1,3 +1,4 @@
+import { localizeAlertReport } from "@rubrica/clinical/alerts";
 import { createLocalized, type Localized } from "@rubrica/clinical/common";
 import type { Condition } from "@rubrica/clinical/conditions";
 import {
@@ -23,6 +24,7 @@ import { listStoredEntries } from "../measurements/queries";
 import { assertWithinValueLimits } from "../measurements/valueLimits";
 import { replayMedicineHistory } from "../medicines/patientMedicines";
 import { loadMedicineHistory } from "../medicines/queries";
+import { checkMergeInteractions } from "./interactions";
 import { assertWithinAllergyLimit, MERGE_MESSAGES } from "./refusals";
 
 type PatientRecord = {
@@ -36,7 +38,7 @@ type PatientRecord = {
 export type Comparison = {
   patients: MergedPair<Patient>;
   records: MergedPair<PatientRecord>;
-  medicines: Localized<Pick<MergePreview, "medicineChanges" | "allergyFlags">>;
+  medicines: Localized<Pick<MergePreview, "medicineChanges" | "allergyFlags" | "interactions">>;
   conditionsToMakePrivate: Condition[];
   fingerprint: string;
 };
@@ -59,9 +61,11 @@ export async function compareRecords(
   const combined = await replayMedicineHistory(tenant, combinedHistory);
 
   const lists = { own: kept.list, joining: duplicate.list, combined };
+  const interactions = await checkMergeInteractions(tenant.db, { kept: kept.list, combined });
   const medicines = createLocalized((language) => ({
     medicineChanges: listCombinationChanges(lists, language),
     allergyFlags: listMergeAllergyFlags({ kept, duplicate }, combined, language),
+    interactions: localizeAlertReport(interactions, language),
   }));
   const conditionsToMakePrivate = listConditionsToMakePrivate({
     kept: kept.conditions,

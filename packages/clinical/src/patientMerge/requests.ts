@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { signingCredentialSchema } from "../accounts";
-import { alertSchema } from "../alerts";
+import { alertReportSchema, alertSchema } from "../alerts";
 import { idSchema, lineSchema, timestampSchema } from "../common";
 import { medicineChangeSchema } from "../documents";
 import { patientSchema } from "../patients";
@@ -34,6 +34,8 @@ export const mergePreviewSchema = z.object({
   /** The duplicate's medicines that join the list, and each course of either that is affected. */
   medicineChanges: z.array(medicineChangeSchema),
   allergyFlags: z.array(allergyFlagSchema),
+  /** Interactions and overlaps between one record's running medicines and the other's. */
+  interactions: alertReportSchema,
   /** The conditions that become private because the other record has them as private. */
   privateConditionNames: z.array(z.string()),
   refusal: refusalSchema,
