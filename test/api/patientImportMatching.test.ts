@@ -98,6 +98,16 @@ describe("a row is existing", () => {
     expect(rows).toMatchObject([{ outcome: "existing", patient: { id: kept.id } }]);
   });
 
+  test("in the kept record, when a merge replaced that record's name", async () => {
+    const kept = await createClara();
+    const duplicate = await createClara({ name: "Clara Prado" });
+    await mergePatients(account, kept.id, duplicate.id, { choices: { name: "duplicate" } });
+
+    const { rows } = await importRows(account, [{}]);
+
+    expect(rows).toMatchObject([{ outcome: "existing", patient: { id: kept.id } }]);
+  });
+
   test("in its own record again, when the merge was undone", async () => {
     const [kept, duplicate] = [await createClara({ name: "Clara Prado" }), await createClara()];
     await mergePatients(account, kept.id, duplicate.id);

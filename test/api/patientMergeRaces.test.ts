@@ -7,13 +7,14 @@ import { requestUpload } from "../support/attachments";
 import { MINIMAL_PDF, waitForDeliveries } from "../support/deliveries";
 import { buildNoteRequest } from "../support/historyRecords";
 import { raceBehindLock } from "../support/lockRaces";
+import { buildCsv, sendImport } from "../support/patientImports";
 import {
   getLatestUndoUrl,
   listEntries,
   mergePatients,
   requestMerge,
 } from "../support/patientMerges";
-import { issueDocument } from "../support/records";
+import { createPatient, issueDocument } from "../support/records";
 import { REFERRAL_BODY, submitReply } from "../support/replies";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
 import { createClient } from "../support/testAccounts";
@@ -75,6 +76,22 @@ test("a replayed creation that waits for the merge does not bring the duplicate 
   await raceWithMerge(() => account.request("POST", "/patients", { id, name, birthDate, sex }));
 
   expect(await listPatientIds()).toEqual([kept.id]);
+});
+
+test("an allergy that is imported during the merge arrives in the kept record", async () => {
+  const { id, name, birthDate } = await createPatient(account, { name: "Clara Prado" });
+  const file = buildCsv([{ name, birthDate, allergies: "Latex" }]);
+
+  await raceBehindLock<unknown>(
+    server,
+    { professionalId: account.id, acquireLock: (tenant) => lockPatientForDeletion(tenant, id) },
+    [
+      () => requestMerge(account, kept.id, id),
+      () => sendImport(account, file, { addAllergies: "true" }),
+    ],
+  );
+
+  expect(await account.get(`/patients/${kept.id}`)).toMatchObject({ allergies: ["Latex"] });
 });
 
 test("a link that waits for the merge is shared", async () => {

@@ -57,6 +57,41 @@ describe("fields", () => {
     expect(undo.editedFields).toEqual(["notes"]);
   });
 
+  test.each([
+    { choice: "both", expectedNotes: "Prefers mornings.\n\nMoved house." },
+    { choice: "kept", expectedNotes: "Prefers mornings.\nMoved house." },
+    { choice: "duplicate", expectedNotes: "Prefers mornings.\n\nMoved house." },
+  ])("notes merged as $choice and added to since go back with the addition", async (testCase) => {
+    await editKept({ notes: "Prefers mornings." });
+    await account.patch(`/patients/${duplicate.id}`, { revision: 1, notes: "Uses a wheelchair." });
+    const merged = await mergeRecords({ choices: { notes: testCase.choice } });
+    await editKept({ notes: `${merged.notes}\nMoved house.` });
+
+    const undo = await undoMerge();
+
+    expect(undo.kept.notes).toBe(testCase.expectedNotes);
+    expect(undo.duplicate.notes).toBe("Uses a wheelchair.");
+  });
+
+  test("notes that would be too long refuse the undo and its preview", async () => {
+    await editKept({ notes: "a".repeat(15_000) });
+    await mergeRecords({ choices: { notes: "duplicate" } });
+    await editKept({ notes: "b".repeat(15_000) });
+    const url = await getLatestUndoUrl(account, kept.id);
+
+    expect((await account.request<ErrorBody>("GET", url)).body.code).toBe("limit_reached");
+    expect((await requestUndo(url)).body.code).toBe("limit_reached");
+  });
+
+  test("more allergies than a record holds refuse the undo and its preview", async () => {
+    await mergeRecords();
+    await editKept({ allergies: Array.from({ length: 100 }, (_tag, index) => `Tag ${index}`) });
+    const url = await getLatestUndoUrl(account, kept.id);
+
+    expect((await account.request<ErrorBody>("GET", url)).body.code).toBe("limit_reached");
+    expect((await requestUndo(url)).body.code).toBe("limit_reached");
+  });
+
   test("an allergy that was added since stays in the kept record", async () => {
     await mergeRecords();
     await editKept({ allergies: ["Latex", "Dipyrone", "Iodine"] });

@@ -148,5 +148,7 @@ export function listEarlierDrugs(list: MedicineList, items: ScheduledItem[]): Ea
 export function listRunningDrugs(list: MedicineList): EarlierDrug[] {
   return listCourses(list)
     .filter((course) => !isPastCourse(course))
-    .map((course) => toEarlierDrug(course, { startDate: course.startDate, endDate: course.endDate }));
+    .map((course) =>
+      toEarlierDrug(course, { startDate: course.startDate, endDate: course.endDate }),
+    );
 }

@@ -1,6 +1,7 @@
 import type { SheetPatient } from "@rubrica/clinical/patientImport";
 import { getTaxIdKey } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
+import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Tenant } from "../db/tenantScope";
 import { mapInBatches, splitIntoBatches } from "./batches";
 import type { Identity, Person } from "./personIndex";
@@ -9,22 +10,28 @@ const PAGE_SIZE = 2000;
 
 export type StoredPerson = { person: Person; identities: Identity[] };
 
-/** The names and birth dates of the records that were merged away, by the kept patient's id. */
+/** The names and birth dates that both records had before each merge, by the kept patient's id. */
 async function listMergedIdentities(tenant: Tenant): Promise<Map<string, Identity[]>> {
   const rows = await tenant.db
     .selectFrom("patient_merges")
-    .select([
+    .select(({ ref }) => [
       "patient_id as patientId",
-      "duplicate_folded_name as foldedName",
-      "duplicate_birth_date as birthDate",
+      jsonBuildObject({ foldedName: ref("kept_folded_name"), birthDate: ref("kept_birth_date") })
+        .$castTo<Identity>()
+        .as("kept"),
+      jsonBuildObject({
+        foldedName: ref("duplicate_folded_name"),
+        birthDate: ref("duplicate_birth_date"),
+      })
+        .$castTo<Identity>()
+        .as("duplicate"),
     ])
     .where("professional_id", "=", tenant.professionalId)
     .where("undone_at", "is", null)
-    .$narrowType<Identity>()
     .execute();
   const identitiesById = new Map<string, Identity[]>();
-  for (const { patientId, ...identity } of rows) {
-    identitiesById.set(patientId, [...(identitiesById.get(patientId) ?? []), identity]);
+  for (const { patientId, kept, duplicate } of rows) {
+    identitiesById.set(patientId, [...(identitiesById.get(patientId) ?? []), kept, duplicate]);
   }
   return identitiesById;
 }

@@ -10,7 +10,7 @@ import { createConflictError, createValidationError } from "../common/errors";
 import { updateCondition } from "../conditions/saveCondition";
 import { findKeptPatientId } from "../db/mergedPatients";
 import type { Tenant } from "../db/tenantScope";
-import { getPatient } from "../patients/queries";
+import { getPatient, lockPatientList } from "../patients/queries";
 import { revokeOutdatedLinks } from "../patients/savePatient";
 import { assertMergeable, compareRecords, type Comparison } from "./comparison";
 import { getPatientPair, lockPatients } from "./patientPair";
@@ -81,6 +81,8 @@ async function insertTombstone(
       patient_id: kept.id,
       duplicate_id: duplicate.id,
       merge_index: (await getLatestMergeIndex(tenant, [kept.id, duplicate.id])) + 1,
+      kept_folded_name: foldPatientNames(kept),
+      kept_birth_date: kept.birthDate,
       duplicate_folded_name: foldPatientNames(duplicate),
       duplicate_birth_date: duplicate.birthDate,
       snapshot: JSON.stringify(snapshot),
@@ -97,6 +99,8 @@ export async function mergePatients(
   request: MergePatientsRequest,
 ): Promise<Patient> {
   const { duplicateId } = request;
+  // An import matches rows to patients before it locks them.
+  await lockPatientList(tenant, "shared");
   await lockPatients(tenant, [keptId, duplicateId]);
   if ((await findKeptPatientId(tenant, duplicateId)) === keptId) return getPatient(tenant, keptId);
 

@@ -1,4 +1,4 @@
-import { MAX_LIST_LENGTH, type Localized } from "@rubrica/clinical/common";
+import { MAX_LIST_LENGTH, MAX_PROSE_LENGTH, type Localized } from "@rubrica/clinical/common";
 import type { MergePreview } from "@rubrica/clinical/patientMerge";
 import { ApiError, createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
@@ -25,6 +25,11 @@ export const MERGE_MESSAGES = {
     en: "Together the notes are over 20,000 characters. Keep one record's, or shorten them first.",
     "pt-BR":
       "Juntas, as observações passam de 20.000 caracteres. Mantenha as de um cadastro ou encurte-as primeiro.",
+  },
+  restoredNotesTooLong: {
+    en: "With the notes that would come back, this record's are over 20,000 characters. Shorten them first.",
+    "pt-BR":
+      "Com as observações que voltariam, as deste cadastro passam de 20.000 caracteres. Encurte-as primeiro.",
   },
   tooManyAllergies: {
     en: "A patient's record holds at most 100 allergies.",
@@ -53,6 +58,12 @@ export const MERGE_MESSAGES = {
 export function assertWithinAllergyLimit(allergies: string[]): void {
   if (allergies.length > MAX_LIST_LENGTH) {
     throw createConflictError("limit_reached", MERGE_MESSAGES.tooManyAllergies);
+  }
+}
+
+export function assertRestoredNotesFit(notes: string | null): void {
+  if (notes && notes.length > MAX_PROSE_LENGTH) {
+    throw createConflictError("limit_reached", MERGE_MESSAGES.restoredNotesTooLong);
   }
 }
 

@@ -22,7 +22,7 @@ import {
   type MergeRow,
   type UndoResult,
 } from "./queries";
-import { assertWithinAllergyLimit, findRefusal, MERGE_MESSAGES } from "./refusals";
+import { findRefusal, MERGE_MESSAGES } from "./refusals";
 import { planUndo, type UndoPlan } from "./undoPlan";
 
 type MergeKey = { id: string; mergeId: string };
@@ -45,7 +45,6 @@ async function assertUndoable(
 ): Promise<void> {
   for (const patient of [patients.kept, patients.duplicate]) {
     await assertTaxIdIsFree(tenant, merge.patient_id, patient);
-    assertWithinAllergyLimit(patient.allergies);
   }
   const { birthDate, deathDate } = patients.kept;
   if (deathDate && deathDate < birthDate) {
@@ -98,6 +97,8 @@ async function markUndone(tenant: Tenant, mergeId: string, result: UndoResult): 
     .set({
       undone_at: tenant.now,
       undo_result: JSON.stringify(result),
+      kept_folded_name: null,
+      kept_birth_date: null,
       duplicate_folded_name: null,
       duplicate_birth_date: null,
       snapshot: null,

@@ -22,6 +22,7 @@ import {
   type Snapshot,
   type UndoResult,
 } from "./queries";
+import { assertRestoredNotesFit, assertWithinAllergyLimit } from "./refusals";
 import { splitRows } from "./returningRows";
 
 export type UndoPlan = {
@@ -65,7 +66,7 @@ async function listUndoChanges(
   };
 }
 
-/** `merge` has not been undone, and `current` is the patient that holds it. */
+/** `merge` has not been undone, and `current` is the patient that holds it. Throws a 409 past a limit. */
 export async function planUndo(
   tenant: Tenant,
   current: Patient,
@@ -77,11 +78,14 @@ export async function planUndo(
   const allergies = [...duplicate.allergies, ...split.returningAllergies];
   // The duplicate's too, because a phone can hold the merged record under either id.
   const revision = current.revision + 1;
+  const patients = {
+    kept: { ...restoreKeptFields(snapshot, current), revision },
+    duplicate: { ...duplicate, ...normalizeAllergies({ ...duplicate, allergies }), revision },
+  };
+  for (const patient of Object.values(patients)) assertWithinAllergyLimit(patient.allergies);
+  assertRestoredNotesFit(patients.kept.notes);
   return {
-    patients: {
-      kept: { ...restoreKeptFields(snapshot, current), revision },
-      duplicate: { ...duplicate, ...normalizeAllergies({ ...duplicate, allergies }), revision },
-    },
+    patients,
     duplicateColumns: snapshot.duplicateColumns,
     returningIds: split.returningIds,
     result: {

@@ -96,3 +96,12 @@ test("the duplicate's tax ID goes back, even if it was typed into the kept recor
   expect(listEditedFields(snapshot, duplicate)).toEqual([]);
   expect(restoreKeptFields(snapshot, duplicate).taxId).toBeNull();
 });
+
+test("a line of the notes that was edited since the merge stays whole", () => {
+  const kept = { ...PATIENT, notes: "Prefers mornings." };
+  const duplicate = { ...PATIENT, notes: "Uses a wheelchair." };
+  const snapshot = { kept, duplicate, merged: combinePatientFields({ kept, duplicate }, {}) };
+  const notes = "Prefers evenings.\n\nUses a wheelchair. Needs the ramp.";
+
+  expect(restoreKeptFields(snapshot, { ...snapshot.merged, notes }).notes).toBe(notes);
+});

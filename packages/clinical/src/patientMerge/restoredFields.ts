@@ -1,3 +1,4 @@
+import { joinParts } from "../common";
 import { findAllergyChange, normalizeAllergies, type PatientFields } from "../patients";
 import {
   getFieldKey,
@@ -10,7 +11,7 @@ import {
 /** Both records before a merge, and the fields that the merge gave the kept one. */
 export type MergeSnapshot<Fields = PatientFields> = MergedPair<Fields> & { merged: Fields };
 
-/** The fields of the kept record, as it is now, that an undo leaves as they are. */
+/** The fields of the kept record, as it is now, that an undo leaves with their later edits. */
 export function listEditedFields(
   { duplicate, merged }: MergeSnapshot,
   current: PatientFields,
@@ -20,6 +21,20 @@ export function listEditedFields(
   return mergeFieldNameSchema.options
     .filter((name) => getFieldKey(current, name) !== getFieldKey(merged, name))
     .filter((name) => !(name === "taxId" && hasDuplicateTaxId));
+}
+
+/** `notes` without each line that `otherNotes` has too. Blank lines between the others stay. */
+function subtractLines(notes: string | null, otherNotes: string | null): string {
+  const otherLines = new Set(otherNotes?.split("\n"));
+  const lines = (notes ?? "").split("\n").filter((line) => line === "" || !otherLines.has(line));
+  return lines.join("\n").trim();
+}
+
+/** `currentNotes` without the duplicate's lines, and with the kept record's that the merge dropped. */
+function restoreNotes({ kept, merged }: MergeSnapshot, currentNotes: string | null): string | null {
+  const remainingNotes = subtractLines(currentNotes, subtractLines(merged.notes, kept.notes));
+  const droppedNotes = subtractLines(subtractLines(kept.notes, merged.notes), remainingNotes);
+  return joinParts([droppedNotes, remainingNotes], "\n\n") || null;
 }
 
 /**
@@ -44,5 +59,6 @@ export function restoreKeptFields<Fields extends PatientFields>(
   for (const name of mergeFieldNameSchema.options) {
     if (!editedFields.includes(name)) Object.assign(fields, pickField(kept, name));
   }
+  if (editedFields.includes("notes")) fields.notes = restoreNotes(snapshot, current.notes);
   return fields;
 }

@@ -7,6 +7,8 @@ CREATE TABLE patient_merges (
   patient_id uuid NOT NULL,
   duplicate_id uuid NOT NULL,
   merge_index integer NOT NULL,
+  kept_folded_name text COLLATE "und-x-icu",
+  kept_birth_date date,
   duplicate_folded_name text COLLATE "und-x-icu",
   duplicate_birth_date date,
   snapshot jsonb,

@@ -10,7 +10,9 @@ export type PatientMergeTables = {
     duplicate_id: string;
     /** Greater than that of every earlier merge of either record. */
     merge_index: number;
-    /** This column and the next three are null once the merge is undone. */
+    /** This column and the next five are null once the merge is undone. */
+    kept_folded_name: string | null;
+    kept_birth_date: CalendarDate | null;
     duplicate_folded_name: string | null;
     duplicate_birth_date: CalendarDate | null;
     /** Both patients before the merge, and its result. */
