@@ -1,9 +1,14 @@
-import { defineConfig } from "tsdown";
+import { defineConfig, type UserConfig } from "tsdown";
 
-export default defineConfig({
-  entry: ["src/main.ts", "src/commands/*.ts", "src/patientImport/sheetWorker.ts", "!**/*.test.ts"],
+const SHARED_OPTIONS = {
   platform: "node",
   target: "node20",
   // The workspace package is TypeScript source, which Node cannot import.
   deps: { alwaysBundle: [/^@rubrica\/clinical/] },
-});
+} satisfies UserConfig;
+
+export default defineConfig([
+  { ...SHARED_OPTIONS, entry: ["src/main.ts", "src/commands/*.ts", "!**/*.test.ts"] },
+  // Apart, so that each import's process loads none of the server's chunks.
+  { ...SHARED_OPTIONS, entry: "src/patientImport/importProcess.ts" },
+]);

@@ -5,7 +5,7 @@ import type { HistoryEntry } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
-import { readSheetInProcess, readSheetInWorker } from "../../dev/sheetReader";
+import { runImportInline, runImportInChild } from "../../dev/importRunners";
 import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
 import {
   buildCsv,
@@ -213,11 +213,11 @@ test("a failure after the first batches stores nobody", async () => {
   expect(await listPatientNames(account)).toEqual([]);
 });
 
-test("a worker thread gives the same report", async () => {
+test("a child process gives the same report", async () => {
   const file = buildCsv([...buildNumberedRows(600), { birthDate: "soon" }]);
   const expected = await importFile(account, file, { dryRun: "true" });
-  server.context.readSheet = readSheetInWorker;
-  onTestFinished(() => void (server.context.readSheet = readSheetInProcess));
+  server.context.runImport = runImportInChild;
+  onTestFinished(() => void (server.context.runImport = runImportInline));
 
   expect(await importFile(account, file, { dryRun: "true" })).toEqual(expected);
 });

@@ -37,7 +37,10 @@ function buildRow(index: number): string[] {
 
 /** A header, then `rowCount` valid rows of different people, with one condition each on average. */
 export function buildPracticeTable(rowCount: number): string[][] {
-  return [HEADINGS.split(";"), ...Array.from({ length: rowCount }, (_value, index) => buildRow(index))];
+  return [
+    HEADINGS.split(";"),
+    ...Array.from({ length: rowCount }, (_value, index) => buildRow(index)),
+  ];
 }
 
 export const TABLE_ENCODERS = {

@@ -95,7 +95,7 @@ export function createCapacity(): Capacity {
         "pt-BR": "Há muitas imagens na fila. O limite é de 1 por vez.",
       },
     }),
-    // Reading one file takes up to 100 MB.
+    // Each is a process of its own.
     patientImports: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 1,

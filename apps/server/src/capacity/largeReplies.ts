@@ -16,6 +16,12 @@ export type LargeReplies = {
   hasRecentExpensiveReply(key: string): boolean;
 };
 
+/** An import's report is JSON in a Buffer. */
+function isTextOrJson(reply: FastifyReply, payload: unknown): payload is string | Buffer {
+  if (!Buffer.isBuffer(payload)) return typeof payload === "string";
+  return String(reply.getHeader("content-type")).startsWith("application/json");
+}
+
 /** A large JSON reply blocks the event loop, and then stays in memory until its client has read it. */
 export function createLargeReplies(): LargeReplies {
   const byteCountsByKey = new Map<string, number>();
@@ -35,7 +41,7 @@ export function createLargeReplies(): LargeReplies {
 
   return {
     trackReply(key, reply, payload) {
-      if (typeof payload !== "string" || payload.length < MIN_TRACKED_LENGTH) return;
+      if (!isTextOrJson(reply, payload) || payload.length < MIN_TRACKED_LENGTH) return;
       if (payload.length >= MIN_EXPENSIVE_LENGTH) recordExpensiveReply(key);
       const byteCount = Buffer.byteLength(payload);
       addBytes(key, byteCount);

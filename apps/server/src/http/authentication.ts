@@ -54,6 +54,11 @@ function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
+/** For work that opens its own transaction, which then checks the token. */
+export function getSessionCaller(request: FastifyRequest): SessionCaller {
+  return { tokenHash: hashToken(getBearerToken(request)), language: getRequestLanguage(request) };
+}
+
 function buffersLargeBody({ headers, routeOptions }: FastifyRequest): boolean {
   if (routeOptions.config.streamsBody) return false;
   return "transfer-encoding" in headers || Number(headers["content-length"]) > MAX_SMALL_BODY_BYTES;
@@ -79,12 +84,11 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
     request: FastifyRequest,
     transact: (caller: SessionCaller) => Promise<Result>,
   ): Promise<Result> {
-    const tokenHash = hashToken(getBearerToken(request));
-    const key = await getAccountKey(tokenHash);
+    const caller = getSessionCaller(request);
+    const key = await getAccountKey(caller.tokenHash);
     request.accountKey = key;
     function runTransaction(): Promise<Result> {
       largeReplies.assertBelowLimit(key);
-      const caller = { tokenHash, language: getRequestLanguage(request) };
       return followPatientMerge(
         request,
         () => transact(caller),

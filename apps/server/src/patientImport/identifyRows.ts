@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { ADULT_AGE, isYoungerThan, type CalendarDate } from "@rubrica/clinical/common";
 import type { ValidSheetRow } from "@rubrica/clinical/patientImport";
 import { foldPatientNames, getDisplayName, getTaxIdKey } from "@rubrica/clinical/patients";
-import { mapInBatches } from "./batches";
 import { createPersonIndex, type Person, type PersonIndex } from "./personIndex";
 import type { StoredPerson } from "./storedPersons";
 
@@ -43,15 +42,15 @@ function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
 }
 
 /** Gives each row its person: a stored one, one from an earlier row, or a new one. */
-export async function identifyRows(
+export function identifyRows(
   rows: ValidSheetRow[],
   storedPersons: StoredPerson[],
-): Promise<IdentifiedRow[]> {
+): IdentifiedRow[] {
   const index = createPersonIndex();
-  await mapInBatches(storedPersons, ({ person, identities }) => {
+  for (const { person, identities } of storedPersons) {
     for (const identity of identities) index.addPerson(identity, person);
-  });
-  return mapInBatches(rows, (row) => identifyRow(index, row));
+  }
+  return rows.map((row) => identifyRow(index, row));
 }
 
 /**

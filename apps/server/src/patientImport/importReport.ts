@@ -6,7 +6,7 @@ import type {
   PatientImportReport,
   PatientSheet,
 } from "@rubrica/clinical/patientImport";
-import { mapInBatches } from "./batches";
+import { splitIntoBatches } from "./batches";
 import type { PlannedRow } from "./planImport";
 
 export type ImportResult = {
@@ -31,17 +31,17 @@ function toImportRow(row: PlannedRow, result: ImportResult, options: ReportOptio
   return { ...importRow, patient: { ...patient, id: id ?? null } };
 }
 
-export async function buildImportReport(
+/** The JSON of a `PatientImportReport`, in pieces, so that it is never in memory whole. */
+export function* serializeImportReport(
   { columns, notices, question }: PatientSheet,
   result: ImportResult,
   options: ReportOptions,
-): Promise<PatientImportReport> {
+): Generator<string> {
   function countRows(outcome: ImportOutcome): number {
     return result.rows.filter((row) => row.outcome === outcome).length;
   }
 
-  const listedRows = result.rows.filter((row) => options.rows === "all" || row.messages.length > 0);
-  return {
+  const summary: Omit<PatientImportReport, "rows"> = {
     id: result.id,
     columns,
     notices: notices.map((notice) => notice[options.language]),
@@ -50,6 +50,13 @@ export async function buildImportReport(
     existingCount: countRows("existing"),
     invalidCount: countRows("invalid"),
     newAllergyPatientCount: result.newAllergyPatientCount,
-    rows: await mapInBatches(listedRows, (row) => toImportRow(row, result, options)),
   };
+  yield `${JSON.stringify(summary).slice(0, -1)},"rows":[`;
+
+  const listedRows = result.rows.filter((row) => options.rows === "all" || row.messages.length > 0);
+  for (const [index, batch] of splitIntoBatches(listedRows).entries()) {
+    const rowTexts = batch.map((row) => JSON.stringify(toImportRow(row, result, options)));
+    yield (index > 0 ? "," : "") + rowTexts.join(",");
+  }
+  yield "]}";
 }

@@ -4,7 +4,6 @@ import type { ImportOutcome, SheetPatient, SheetRow } from "@rubrica/clinical/pa
 import { getDisplayName, subtractTags } from "@rubrica/clinical/patients";
 import { createBusyError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { mapInBatches } from "./batches";
 import {
   findTaxIdOwners,
   identifyRows,
@@ -190,7 +189,7 @@ export async function planImport(
   const storedPersons = (await listStoredPersons(tenant, sheetPatients)).filter(
     ({ person }) => !options.ignoredIds.has(person.id),
   );
-  const identifiedRows = await identifyRows(validRows, storedPersons);
+  const identifiedRows = identifyRows(validRows, storedPersons);
   const state: PlanState = {
     newPatients: new Map(),
     newAllergies: new Map(),
@@ -199,7 +198,7 @@ export async function planImport(
     addAllergies: options.addAllergies,
   };
 
-  const rows = await mapInBatches(identifiedRows, (row) => planRow(state, row));
+  const rows = identifiedRows.map((row) => planRow(state, row));
   for (const { rowNumber, name, error } of sheetRows.filter((row) => row.patient === null)) {
     rows.push({ rowNumber, outcome: "invalid", name, messages: [error] });
   }

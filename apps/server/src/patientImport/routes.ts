@@ -4,55 +4,20 @@ import {
   patientImportQuerySchema,
   patientImportReportSchema,
   patientImportSchema,
-  type PatientImportQuery,
-  type PatientImportReport,
 } from "@rubrica/clinical/patientImport";
-import type { FastifyRequest } from "fastify";
-import { ApiError } from "../common/errors";
-import { hashToken } from "../common/tokens";
-import type { Routes, ServerContext } from "../context";
-import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS, type Upload } from "../files/uploads";
-import { getRequestLanguage } from "../http/language";
-import { importPatients, previewImport } from "./importPatients";
-import { buildImportReport } from "./importReport";
+import type { FastifyReply } from "fastify";
+import type { Routes } from "../context";
+import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
+import { getSessionCaller } from "../http/authentication";
 import { listUndoableImports } from "./queries";
 import { undoImport } from "./undoImport";
-import { readUploadedSheet } from "./uploadedSheet";
 
-async function handleUpload(
-  context: ServerContext,
-  request: FastifyRequest,
-  query: PatientImportQuery,
-  upload: Upload,
-): Promise<PatientImportReport> {
-  const { id, dryRun, dateOrder, columns, addAllergies } = query;
-  const sheet = await readUploadedSheet(context, upload, {
-    dateOrder,
-    columnFields: columns,
-    today: await request.runAsTenant(async (tenant) => tenant.today),
-    phoneRegion: context.settings.phoneRegion,
-  });
-  if (sheet.question && !dryRun) {
-    throw new ApiError(422, { code: sheet.question.code, message: sheet.question.message });
-  }
-
-  // With an `id`, a retry is the same import whatever key it carries.
-  const idempotencyKey = id ? undefined : request.headers["idempotency-key"];
-  const requestParts = [upload.hash, dateOrder, columns, addAllergies, idempotencyKey];
-  const importRequest = {
-    id,
-    addAllergies,
-    rows: sheet.rows,
-    requestHash: hashToken(JSON.stringify(requestParts)),
-    hasIdempotencyKey: Boolean(idempotencyKey),
-  };
-  const result = await request.runAsTenant((tenant) =>
-    dryRun ? previewImport(tenant, sheet.rows) : importPatients(tenant, importRequest),
-  );
-  return buildImportReport(sheet, result, { ...query, language: getRequestLanguage(request) });
+function sendJsonBytes(reply: FastifyReply, json: Buffer): FastifyReply {
+  return reply.type("application/json; charset=utf-8").send(json);
 }
 
 export const patientImportRoutes: Routes = async (app, { context }) => {
+  const { databaseUrl, phoneRegion } = context.settings;
   acceptUploads(app);
 
   app.post(
@@ -65,12 +30,25 @@ export const patientImportRoutes: Routes = async (app, { context }) => {
         response: { 200: patientImportReportSchema },
       },
     },
-    (request, reply) =>
-      receiveUpload(context, reply, (upload) =>
-        context.capacity.patientImports.runInSlot(upload.professionalId, () =>
-          handleUpload(context, request, request.query, upload),
-        ),
-      ),
+    async (request, reply) => {
+      const report = await receiveUpload(
+        context,
+        reply,
+        ({ professionalId, id, byteCount, hash }) =>
+          context.capacity.patientImports.runInSlot(professionalId, () =>
+            context.runImport({
+              databaseUrl,
+              phoneRegion,
+              caller: getSessionCaller(request),
+              now: context.clock.now(),
+              upload: { id, byteCount, hash },
+              query: request.query,
+              idempotencyKey: request.headers["idempotency-key"]?.toString(),
+            }),
+          ),
+      );
+      return sendJsonBytes(reply, report);
+    },
   );
 
   app.get(

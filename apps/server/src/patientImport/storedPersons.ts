@@ -3,7 +3,7 @@ import { getTaxIdKey } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Tenant } from "../db/tenantScope";
-import { mapInBatches, splitIntoBatches } from "./batches";
+import { splitIntoBatches } from "./batches";
 import type { Identity, Person } from "./personIndex";
 
 const PAGE_SIZE = 2000;
@@ -62,7 +62,7 @@ export async function listStoredPersons(
   sheetPatients: SheetPatient[],
 ): Promise<StoredPerson[]> {
   const birthDates = new Set(sheetPatients.map(({ birthDate }) => birthDate));
-  const taxIdKeys = new Set(await mapInBatches(sheetPatients, ({ taxId }) => getTaxIdKey(taxId)));
+  const taxIdKeys = new Set(sheetPatients.map(({ taxId }) => getTaxIdKey(taxId)));
   const mergedIdentities = await listMergedIdentities(tenant);
 
   const storedPersons: StoredPerson[] = [];

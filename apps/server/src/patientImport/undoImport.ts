@@ -1,7 +1,6 @@
 import { IMPORT_UNDO_DAYS, type ImportUndoResult } from "@rubrica/clinical/patientImport";
 import { sql } from "kysely";
 import { createConflictError, createNotFoundError } from "../common/errors";
-import { discardQueryPlans } from "../db/queryPlans";
 import type { Tenant } from "../db/tenantScope";
 import { recordDeletionsInSessions } from "../patients/deletePatient";
 import { lockPatientList } from "../patients/queries";
@@ -51,7 +50,6 @@ export async function undoImport(tenant: Tenant, id: string): Promise<ImportUndo
     throw createConflictError("import_expired", EXPIRED_MESSAGE);
   }
 
-  await discardQueryPlans(tenant.db);
   // Under these locks, no entry can arrive between the check and the deletion.
   const storedCount = await lockPatientsForDeletion(tenant, row.patient_ids);
   const untouchedIds = await listUntouchedIds(tenant, id);

@@ -1,9 +1,9 @@
-import type { PatientSheet, SheetOptions, SheetRefusal } from "@rubrica/clinical/patientImport";
+import type { PatientSheet, SheetRefusal } from "@rubrica/clinical/patientImport";
 import { ApiError } from "../common/errors";
-import type { ServerContext } from "../context";
+import type { ImportJob } from "../context";
+import { runAsSession, type ScopeContext, type Tenant } from "../db/tenantScope";
 import { CHUNK_BYTES, getChunk } from "../files/queries";
-import { runChunkTransaction } from "../files/transfers";
-import type { Upload } from "../files/uploads";
+import { readPatientSheet } from "./readPatientSheet";
 
 const REFUSAL_STATUS_CODES: Record<SheetRefusal["code"], number> = {
   unsupported_file: 422,
@@ -13,24 +13,25 @@ const REFUSAL_STATUS_CODES: Record<SheetRefusal["code"], number> = {
   too_many_rows: 413,
 };
 
-async function readUploadBytes(context: ServerContext, upload: Upload): Promise<ArrayBuffer> {
-  const bytes = new Uint8Array(upload.byteCount);
+async function readUploadBytes(tenant: Tenant, upload: ImportJob["upload"]): Promise<Buffer> {
+  const bytes = Buffer.alloc(upload.byteCount);
   for (let byteOffset = 0; byteOffset < upload.byteCount; byteOffset += CHUNK_BYTES) {
-    const chunk = await runChunkTransaction(context, upload.professionalId, (tenant) =>
-      getChunk(tenant, upload.id, byteOffset),
-    );
-    bytes.set(chunk, byteOffset);
+    bytes.set(await getChunk(tenant, upload.id, byteOffset), byteOffset);
   }
-  return bytes.buffer;
+  return bytes;
 }
 
 /** Throws a 413 or a 422 for a file that cannot be imported at all. */
 export async function readUploadedSheet(
-  context: ServerContext,
-  upload: Upload,
-  options: SheetOptions,
+  context: ScopeContext,
+  { caller, upload, query, phoneRegion }: ImportJob,
 ): Promise<PatientSheet> {
-  const result = await context.readSheet(await readUploadBytes(context, upload), options);
-  if (result.refusal) throw new ApiError(REFUSAL_STATUS_CODES[result.refusal.code], result.refusal);
-  return result.sheet;
+  const { bytes, today } = await runAsSession(context, caller, async (tenant) => ({
+    bytes: await readUploadBytes(tenant, upload),
+    today: tenant.today,
+  }));
+  const options = { dateOrder: query.dateOrder, columnFields: query.columns, today, phoneRegion };
+  const { sheet, refusal } = await readPatientSheet(bytes, options);
+  if (refusal) throw new ApiError(REFUSAL_STATUS_CODES[refusal.code], refusal);
+  return sheet;
 }

@@ -4,7 +4,6 @@ import { buildConditionFacts } from "@rubrica/clinical/history";
 import { sql, type Selectable } from "kysely";
 import { toConditionColumns } from "../conditions/saveCondition";
 import type { Database } from "../db/database";
-import { discardQueryPlans } from "../db/queryPlans";
 import type { Tenant } from "../db/tenantScope";
 import { buildHistoryEventRow } from "../historyEvents/events";
 import { toPatientColumns } from "../patients/savePatient";
@@ -28,6 +27,11 @@ async function insertRows<Table extends keyof Database>(
     SELECT ${columns} FROM jsonb_populate_recordset(NULL::${table}, ${JSON.stringify(rows)})`.execute(
     db,
   );
+}
+
+/** With the statistics of small tables, each foreign key check can scan all of the account's rows. */
+async function refreshStatistics({ db }: Tenant): Promise<void> {
+  await sql`SELECT analyze_imported_tables()`.execute(db);
 }
 
 function buildPatientRow(tenant: Tenant, { id, patient }: NewPatient): NewRow<"patients"> {
@@ -91,13 +95,16 @@ export async function insertNewPatients(tenant: Tenant, newPatients: NewPatient[
     await insertRows(tenant, "patients", rows);
   }
 
-  await discardQueryPlans(tenant.db);
+  const isLarge = batches.length > 1;
+  if (isLarge) await refreshStatistics(tenant);
   for (const batch of batches) {
     await insertDeathEvents(tenant, batch);
     for (const conditions of splitIntoBatches(batch.flatMap(listNewConditions))) {
       await insertConditions(tenant, conditions);
     }
   }
+  // Again for the undo, whose cascade looks up each patient's conditions and events.
+  if (isLarge) await refreshStatistics(tenant);
 }
 
 /** As an edit of each patient does. The caller holds their locks. */
