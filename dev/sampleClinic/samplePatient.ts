@@ -7,6 +7,7 @@ import type { MeasurementCode, TypedValue } from "@rubrica/clinical/measurements
 import {
   listActiveMedicines,
   type CreateOutsideMedicineRequest,
+  type CreatePastMedicineRequest,
   type MedicineList,
   type StopReason,
 } from "@rubrica/clinical/medicines";
@@ -55,6 +56,7 @@ type SamplePatient = {
   cancelDocument(document: ClinicalDocument, reason: string): Promise<void>;
   stopMedicine(drugName: string, reason: StopReason, note: string): Promise<void>;
   addOutsideMedicine(medicine: Partial<CreateOutsideMedicineRequest>): Promise<void>;
+  addPastMedicine(medicine: Partial<CreatePastMedicineRequest>): Promise<void>;
   setAllergies(allergies: string[]): Promise<void>;
   recordDeath(daysAgo: number): Promise<void>;
 };
@@ -127,6 +129,7 @@ export async function addSamplePatient(
     tickPlanRow: (tick) =>
       createRecord(`${patientUrl}/plan-ticks`, { ...tick, date: account.getToday() }),
     addOutsideMedicine: (medicine) => createRecord(`${patientUrl}/medications/outside`, medicine),
+    addPastMedicine: (medicine) => createRecord(`${patientUrl}/medications/past`, medicine),
 
     async addVisit({
       daysAgo,

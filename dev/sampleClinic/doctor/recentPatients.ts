@@ -94,6 +94,12 @@ export async function seedWarfarinPatient(account: SampleAccount): Promise<void>
     startDate: account.getDate(400),
     prescriber: "Hospital cardiology clinic",
   });
+  await patient.addPastMedicine({
+    drugName: "Digoxin",
+    start: "2020-11",
+    end: "2022",
+    reason: "ineffective",
+  });
   await patient.issueDocument(warfarin, "viewed");
   const { id: answersId } = await patient.issueDocument(inrRequest, "viewed");
 

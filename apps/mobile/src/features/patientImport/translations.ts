@@ -50,6 +50,7 @@ export const patientImportTranslations = defineTranslations({
       import_other: "Import {{countText}} patients",
       nothingNew: "No new patients to import",
       retryHint: "The import may have gone through. Trying again adds nobody twice.",
+      title: "Check the file",
     },
     row: { existing: "Existing", invalid: "Invalid", new: "New", number: "Row {{rowNumber}}" },
     segment: {
@@ -139,6 +140,7 @@ export const patientImportTranslations = defineTranslations({
       import_other: "Importar {{countText}} pacientes",
       nothingNew: "Nenhum paciente novo",
       retryHint: "A importação pode ter sido concluída. Tentar de novo não duplica ninguém.",
+      title: "Conferir arquivo",
     },
     row: {
       existing: "Já cadastrado",

@@ -73,7 +73,7 @@ export function ImportReview({ spreadsheet, onChooseFile, onUndone }: Props): Re
       disableScroll
       header={
         <ScreenHeader
-          title={t("title")}
+          title={t("review.title")}
           subtitle={spreadsheet.name}
           action={
             isFileRefused ? undefined : (

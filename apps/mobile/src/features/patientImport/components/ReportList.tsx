@@ -75,7 +75,13 @@ export function ReportList({ rows, columns = [], onColumnPress, children }: Prop
           {children}
           {segment && (
             <>
-              <Segments options={options} value={segment.name} onChange={setChosenName} />
+              {options.length > 1 ? (
+                <Segments options={options} value={segment.name} onChange={setChosenName} />
+              ) : (
+                <AppText variant="overline" role="heading">
+                  {options[0]?.label}
+                </AppText>
+              )}
               <AppText variant="secondary">{t(`segmentHint.${segment.name}`)}</AppText>
             </>
           )}
