@@ -1,7 +1,13 @@
 import { createDraft, createPatient } from "../support/records";
 import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getPatientRow, openPatient, pressButton, startNewPatient } from "./support/patients";
+import {
+  choosePatientOption,
+  getPatientRow,
+  openPatient,
+  pressButton,
+  startNewPatient,
+} from "./support/patients";
 import { getPreview, getRecentDocuments, openPreview } from "./support/wizard";
 
 const NAMES = { name: "Rogério Peçanha Ávila", socialName: "Bruna Ávila" };
@@ -26,6 +32,17 @@ test("the patient's menu gives the civil name", async ({ page, account }) => {
   await pressButton(page, "Patient options");
 
   await expect(page.getByText(CIVIL_NAME_LINE)).toBeVisible();
+});
+
+test("the edit form's header gives no civil name", async ({ page, account }) => {
+  await createPatient(account, NAMES);
+  await signIn(page, account);
+  await openPatient(page, NAMES.socialName);
+
+  await choosePatientOption(page, "Edit patient");
+
+  await expect(page.getByRole("textbox", { name: "Social name" })).toHaveValue(NAMES.socialName);
+  await expect(page.getByText(NAMES.name)).toBeHidden();
 });
 
 test("a row gives the civil name only to a search for it", async ({ page, account }) => {

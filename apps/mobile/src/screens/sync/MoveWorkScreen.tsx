@@ -53,7 +53,7 @@ export function MoveWorkScreen({ route, navigation }: MainScreenProps<"MoveWork"
       <PatientPicker onSelect={selectPatient} />
       {target && (
         <ConfirmSheet
-          title={t("move.confirmTitle", { name: target.name })}
+          title={t("move.confirmTitle", { name: getDisplayName(target) })}
           message={[
             joinParts([
               formatAgeAndSex(target, today, language),

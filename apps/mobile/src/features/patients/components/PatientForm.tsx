@@ -1,4 +1,4 @@
-import type { Patient } from "@rubrica/clinical/patients";
+import { getDisplayName, type Patient } from "@rubrica/clinical/patients";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
@@ -71,7 +71,7 @@ export function PatientForm({
       header={
         <ScreenHeader
           title={base ? t("form.editTitle") : t("form.newTitle")}
-          subtitle={base?.name}
+          subtitle={base ? getDisplayName(base) : undefined}
         />
       }
       footer={
