@@ -12,6 +12,7 @@ import { deriveLinkToken } from "../../apps/server/src/delivery/links";
 import type { TestAccount } from "../support/apiClient";
 import { createAttachment } from "../support/attachments";
 import { createCondition } from "../support/conditionRecords";
+import { DEATH_DATE, recordDeath } from "../support/deaths";
 import { MINIMAL_PDF, uploadPdf } from "../support/deliveries";
 import { createNote } from "../support/historyRecords";
 import { recordValues } from "../support/measurementRecords";
@@ -274,6 +275,17 @@ describe("the purge", () => {
     ]) {
       expect(keptText).not.toContain(text);
     }
+  });
+
+  test("leaves no date of death that was never printed", async () => {
+    const account = await createAccount(server);
+    const patient = await createPatient(account);
+    await issueDocument(account, patient.id);
+    await recordDeath(account, patient.id, DEATH_DATE);
+
+    await requestDeletionAndRunPurge(account);
+
+    expect(JSON.stringify(await readAccountRows(account))).not.toContain(DEATH_DATE);
   });
 
   test("leaves issued documents rendering and verifying as before", async () => {

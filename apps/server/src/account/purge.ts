@@ -81,6 +81,7 @@ async function anonymizeRetainedRows(db: Db, professionalId: string, now: Date):
       allergies: [],
       no_known_allergies: false,
       notes: null,
+      death_date: null,
     })
     .where("professional_id", "=", professionalId)
     .execute();
