@@ -9,7 +9,12 @@ import {
   submitLinkForm,
   waitForDeliveries,
 } from "../support/deliveries";
-import { getDocument, getPreview, requestIssue } from "../support/documentRequests";
+import {
+  getDocument,
+  getPreview,
+  requestBatchIssue,
+  requestIssue,
+} from "../support/documentRequests";
 import { buildPrescriptionBody, createDraft, issueDocument, LETTER_BODY } from "../support/records";
 import { createReply, REFERRAL_BODY } from "../support/replies";
 import { setUpAccount, setUpPatient } from "../support/setUpRecords";
@@ -90,6 +95,17 @@ describe("a letter", () => {
     expect((await requestIssue(account, id, { fingerprint })).body.code).toBe("stale_preview");
   });
 
+  test("that lists medicines offers no draft prescription to sign with it", async () => {
+    await createDraft(account, patient.id, PRESCRIPTION_BODY);
+    const body = { ...LETTER_BODY, bodyText: "Takes {{patient.medicines}}." };
+    const { id } = await createDraft(account, patient.id, body);
+    expect((await getPreview(account, id)).notices).toHaveLength(1);
+
+    await recordDeath(account, patient.id);
+
+    expect((await getPreview(account, id)).notices).toEqual([]);
+  });
+
   test("can be corrected after a death", async () => {
     const { id } = await issueDocument(account, patient.id);
     await recordDeath(account, patient.id);
@@ -98,6 +114,15 @@ describe("a letter", () => {
 
     expect(await getDocument(account, id)).toMatchObject({ replacedById: correction.id });
   });
+});
+
+test("drafts that are signed together after a death are all refused with a prescription", async () => {
+  const letter = await createDraft(account, patient.id);
+  const prescription = await createDraft(account, patient.id, PRESCRIPTION_BODY);
+  await recordDeath(account, patient.id);
+
+  expect(await requestBatchIssue(account, [letter.id, prescription.id])).toMatchObject(REFUSAL);
+  expect(await getDocument(account, letter.id)).toMatchObject({ status: "draft" });
 });
 
 describe("after a death", () => {

@@ -139,7 +139,8 @@ export async function previewBatch(
     );
     const notices = [
       ...(await listLeaveNotices(tenant, draft, drafts)),
-      ...(await listWaitingPrescriptionNotices(tenant, draft, drafts)),
+      // After a death, no draft prescription can be signed with the letter.
+      ...(patient.deathDate ? [] : await listWaitingPrescriptionNotices(tenant, draft, drafts)),
     ];
     const conflict =
       findIssueRestriction(patient, draft.type) === "deceased"
