@@ -1,4 +1,5 @@
-import { foldText, type CalendarDate, type Localized, type LocalizedFieldErrors } from "../common";
+import { foldText, type Localized, type LocalizedFieldErrors } from "../common";
+import type { PrintoutContext } from "../printouts";
 import { findDefinitionProblems, type BlankDefinition } from "./blankDefinition";
 import { getBlankLeaveStart, listBlanks, listUsedDefinitions } from "./blanks";
 import { findBlankValueProblem, indexBlankValues, parseBlankDate } from "./blankValues";
@@ -60,7 +61,7 @@ export function validateBlankDefinitions(content: GeneralContent): LocalizedFiel
 /** Checks the filled values. `original` is the document that `content` corrects. */
 export function validateBlankValues(
   content: GeneralContent,
-  today: CalendarDate,
+  context: PrintoutContext,
   original: GeneralContent | null,
 ): LocalizedFieldErrors {
   const errors: LocalizedFieldErrors = {};
@@ -69,7 +70,7 @@ export function validateBlankValues(
     const value = values.get(foldText(blank.name)) ?? "";
     const leaveStart = blank.role === "leaveStart" && parseBlankDate(value);
     const problem = leaveStart
-      ? findLeaveStartProblem(leaveStart, today, original && getBlankLeaveStart(original))
+      ? findLeaveStartProblem(leaveStart, context, original && getBlankLeaveStart(original))
       : findBlankValueProblem(blank, value);
     if (problem) errors[`blankValues.${blank.name}`] = problem;
   }

@@ -1,4 +1,6 @@
 import { countDaysBetween, type CalendarDate, type Localized } from "../common";
+import { findAfterDeathError } from "../patients";
+import type { PrintoutContext } from "../printouts";
 
 // The limits of a period of leave, on a certificate or in a document's blanks.
 
@@ -31,9 +33,11 @@ export function isValidLeaveDayCount(dayCount: number | null): dayCount is numbe
 /** A correction may keep `originalStart`, however long ago that is. */
 export function findLeaveStartProblem(
   start: CalendarDate,
-  today: CalendarDate,
+  { patient, today }: PrintoutContext,
   originalStart: CalendarDate | null,
 ): Localized | null {
+  const afterDeathError = findAfterDeathError(start, patient);
+  if (afterDeathError) return afterDeathError;
   if (countDaysBetween(start, today) > MAX_BACKDATE_DAYS && start !== originalStart)
     return MESSAGES.startTooEarly;
   return countDaysBetween(today, start) > MAX_ADVANCE_DAYS ? MESSAGES.startTooLate : null;

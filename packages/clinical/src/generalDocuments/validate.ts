@@ -5,6 +5,7 @@ import {
   type Localized,
   type LocalizedFieldErrors,
 } from "../common";
+import { findAfterDeathError } from "../patients";
 import type { DocumentContext } from "../printouts";
 import { validateBlankDefinitions, validateBlankValues } from "./blankValidation";
 import { getKindDefinition, listKindFields } from "./catalog";
@@ -34,11 +35,14 @@ import { findStaleValuesProblem } from "./valueTicks";
 function findDateProblem(
   field: FieldOfType<"date">,
   fields: FieldValues,
-  today: string,
+  { patient, today }: DocumentContext,
 ): Localized | null {
   const { data: date, error } = calendarDateSchema.safeParse(fields[field.key]);
   if (error) return joinMessages(error.issues.map(getSchemaMessage));
   if (field.limit === "notFuture" && date > today) return MESSAGES.futureDate;
+  // A "notFuture" date is that of a visit or an examination.
+  const afterDeathError = field.limit === "notFuture" && findAfterDeathError(date, patient);
+  if (afterDeathError) return afterDeathError;
   if (field.limit === "notPast" && date < today) return MESSAGES.pastDate;
   const earliest =
     field.notBeforeKey && calendarDateSchema.safeParse(fields[field.notBeforeKey]).data;
@@ -94,7 +98,7 @@ function findValueProblem(
 
   const conflict = findConflict(field, content);
   if (conflict) return conflict;
-  if (field.type === "date") return findDateProblem(field, fields, context.today);
+  if (field.type === "date") return findDateProblem(field, fields, context);
   if (field.type === "time") return findTimeProblem(field, fields);
   if (field.type === "choice") return findChoiceProblem(field, [readText(value)]);
   if (field.type === "multiChoice") return findChoiceProblem(field, readStrings(value));
@@ -165,7 +169,7 @@ export function validateGeneralDocument(
   // A required field is empty if its only line will not print.
   const content = removeEmptyOptionalLines(typedContent);
   const errors: LocalizedFieldErrors = {
-    ...validateBlankValues(content, context.today, original),
+    ...validateBlankValues(content, context, original),
     ...validateDisclosures(content, context),
     ...getKindDefinition(content.kind).validate?.(content, context),
   };

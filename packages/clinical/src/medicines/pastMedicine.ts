@@ -12,7 +12,7 @@ import {
 } from "../common";
 import { getFirstDay, getLastDay, typedPartialDateSchema } from "../conditions";
 import { prescriptionItemSchema } from "../documents";
-import { findLifetimeDateError, type Patient } from "../patients";
+import { findAfterDeathError, findLifetimeDateError, type Patient } from "../patients";
 import { reactionGradeSchema, stopReasonSchema, type RecalledPeriod } from "./medicine";
 import { MISSING_NAME_MESSAGE, MISSING_NOTE_MESSAGE } from "./requests";
 
@@ -24,10 +24,6 @@ const MESSAGES = {
   endBeforeStart: {
     en: "It cannot stop before it started.",
     "pt-BR": "O fim não pode ser antes do início.",
-  },
-  afterDeath: {
-    en: "This date is after the patient's death.",
-    "pt-BR": "Esta data é posterior ao óbito.",
   },
 } satisfies Record<string, Localized>;
 
@@ -58,8 +54,10 @@ export function findRecalledPeriodErrors(
   today: CalendarDate,
 ): LocalizedFieldErrors {
   function findDateError(date: string): Localized | null {
-    if (deathDate && getFirstDay(date) > deathDate) return MESSAGES.afterDeath;
-    return findLifetimeDateError(date, { birthDate, today });
+    return (
+      findAfterDeathError(getFirstDay(date), { deathDate }) ??
+      findLifetimeDateError(date, { birthDate, today })
+    );
   }
 
   const startError = start && findDateError(start);

@@ -16,7 +16,7 @@ import {
   prescriptionItemSchema,
   WHOLE_DAYS_MESSAGE,
 } from "../documents";
-import { findLifetimeDateError, type OptionalDeathDate } from "../patients";
+import { findAfterDeathError, findLifetimeDateError, type OptionalDeathDate } from "../patients";
 import { reactionGradeSchema, stopReasonSchema } from "./medicine";
 
 export const MISSING_NOTE_MESSAGE = defineSchemaMessage({
@@ -106,14 +106,11 @@ export function findStartDateError(
   date: CalendarDate,
   limits: { birthDate: CalendarDate; today: CalendarDate } & OptionalDeathDate,
 ): Localized | null {
-  if (limits.deathDate && date > limits.deathDate) {
-    return {
-      en: "This date is after the patient's death.",
-      "pt-BR": "Esta data é posterior ao óbito do paciente.",
-    };
-  }
-  return findLifetimeDateError(date, limits, {
-    en: "The start date cannot be in the future.",
-    "pt-BR": "A data de início não pode estar no futuro.",
-  });
+  return (
+    findAfterDeathError(date, limits) ??
+    findLifetimeDateError(date, limits, {
+      en: "The start date cannot be in the future.",
+      "pt-BR": "A data de início não pode estar no futuro.",
+    })
+  );
 }

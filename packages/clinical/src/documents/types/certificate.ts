@@ -146,7 +146,7 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     const errors = validateDisclosures(body, context);
     if (certificateDays === null) errors.certificateDays = INVALID_LEAVE_DAYS_MESSAGE;
     const startProblem = certificateStart
-      ? findLeaveStartProblem(certificateStart, context.today, original?.certificateStart ?? null)
+      ? findLeaveStartProblem(certificateStart, context, original?.certificateStart ?? null)
       : MESSAGES.missingStart;
     if (startProblem) errors.certificateStart = startProblem;
     if (body.icdCode.trim() && !body.diagnosisConsent) {
@@ -155,7 +155,7 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     const { bodyText, blankValues } = toPrintedContent(body, context.professional.documentLanguage);
     const mergeProblem = findMergeProblem(bodyText, blankValues, context);
     if (mergeProblem) errors.bodyText = mergeProblem;
-    return { ...errors, ...validateBlankValues(body, context.today, original) };
+    return { ...errors, ...validateBlankValues(body, context, original) };
   },
 
   build(body, context) {
