@@ -5,18 +5,22 @@ import {
   patientFieldsSchema,
   type AllergyRecord,
 } from "../patients";
+import { findAllergyScope, type AllergyScope } from "./allergyHeadings";
 import { isBlankCell, isYesValue, toPlaceholderKey, type HeadedText } from "./cells";
-import { isSpecificAllergyHeading } from "./headings";
+import { listHeadingWords, splitCamelCase } from "./headings";
 import { formatCellError, formatCellWarning, readText, type OptionalReading } from "./readings";
 
 export type AllergyReading =
   (OptionalReading<AllergyRecord> & { error?: never }) | { error: Localized };
+
+type AllergyCell = HeadedText & { scope: AllergyScope | undefined };
 
 const NOT_RECORDED: AllergyRecord = { allergies: [], noKnownAllergies: false };
 /** The form's splitting takes quadratic time, and tags may have commas of their own. */
 const MAX_SEPARATOR_COUNT = MAX_LIST_LENGTH * 3;
 /** An unticked box does not show that anyone asked. */
 const UNTICKED_KEY = /^(?:n|false|falso|0)$/;
+const WHOLE_DENIAL = /all?erg|^nkd?a$/i;
 const LIST_BULLET = /^[ \t]*[-•*] +/gm;
 
 const UNTICKED_CAUSE: Localized = {
@@ -37,21 +41,29 @@ function findCellCause(text: string): Localized | undefined {
   return readText(text, proseSchema).cause;
 }
 
-function readAllergyCell({ heading, text }: HeadedText): AllergyRecord {
-  // "Yes" tells of an allergy only together with its heading, as in "Latex allergy: yes".
-  if (isYesValue(text) && heading !== "") {
-    return { allergies: [`${heading}: ${text}`], noKnownAllergies: false };
-  }
+/** A cell with no heading is as general as the form's field. */
+function toAllergyCell(cell: HeadedText): AllergyCell {
+  const scope = cell.heading === "" ? "general" : findAllergyScope(listHeadingWords(cell.heading));
+  return { ...cell, scope };
+}
+
+function readAllergyCell({ heading, text, scope }: AllergyCell): AllergyRecord {
   const typedText = text.replace(LIST_BULLET, "").replace(/[\r\n]+/g, ";");
-  const { allergies, noKnownAllergies } = addTypedAllergies(NOT_RECORDED, typedText);
+  const record = addTypedAllergies(NOT_RECORDED, typedText);
+  const tags = record.allergies.filter((tag) => !isBlankCell(tag));
+  // Under "Latex allergy", neither "yes" nor "hives" names the allergen.
+  const needsHeading = heading !== "" && (scope === "specific" || isYesValue(text));
+  // Under any other heading, "no" may deny only one allergy.
+  const isAboutAllAllergies = scope === "general" || (!scope && WHOLE_DENIAL.test(text));
   return {
-    allergies: allergies.filter((tag) => !isBlankCell(tag)),
-    noKnownAllergies: noKnownAllergies && !isSpecificAllergyHeading(heading),
+    allergies: needsHeading ? tags.map((tag) => `${splitCamelCase(heading)}: ${tag}`) : tags,
+    noKnownAllergies: record.noKnownAllergies && isAboutAllAllergies,
   };
 }
 
 /** Splits as the form does. Text that cannot be stored is an error, never a warning. */
-export function readAllergies(cells: HeadedText[]): AllergyReading {
+export function readAllergies(texts: HeadedText[]): AllergyReading {
+  const cells = texts.map(toAllergyCell);
   for (const { text } of cells) {
     const cause = findCellCause(text);
     if (cause) return { error: formatCellError("allergies", text, cause) };
@@ -67,7 +79,7 @@ export function readAllergies(cells: HeadedText[]): AllergyReading {
 
   const noKnownAllergies = records.some((record) => record.noKnownAllergies);
   const warnings = cells
-    .filter((cell) => isUnticked(cell) && !isSpecificAllergyHeading(cell.heading))
+    .filter((cell) => isUnticked(cell) && cell.scope === "general")
     .map(({ text }) => formatCellWarning("allergies", text, UNTICKED_CAUSE));
   return { value: normalizeAllergies({ allergies: result.data, noKnownAllergies }), warnings };
 }

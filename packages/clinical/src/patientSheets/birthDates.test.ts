@@ -32,6 +32,8 @@ test.each([
   "25/03/1985 00:00:00",
   "3/25/1985 12:00:00 AM",
   "1985-03-25T03:00:00.000Z",
+  "25/03/1985 (41 anos)",
+  "25/03/1.985",
   "19850325",
   "25031985",
   "31131",
@@ -52,6 +54,9 @@ test.each([
   "250385",
   "00/00/0000",
   "1899-12-30",
+  "01/01/1900",
+  "07/06/1905",
+  "1985-03-24T23:00:00.000Z",
   "ontem",
   "#VALUE!",
   new Date("1905-06-07"),
@@ -109,6 +114,11 @@ const SWAPPED_CELLS = [
 
 test("date cells that a spreadsheet may have swapped raise the question", () => {
   expect(checkDates(SWAPPED_CELLS).question).toMatchObject({ example: { text: "03/04/1985" } });
+});
+
+test("one date cell among texts on later days raises the question", () => {
+  const cells = ["25/12/1990", "17/05/1960", "30/01/1972", new Date("1985-03-04")];
+  expect(checkDates(cells).question?.code).toBe("ambiguous_dates");
 });
 
 test.each([

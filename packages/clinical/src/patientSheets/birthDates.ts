@@ -11,8 +11,8 @@ export type BirthDateColumn =
   | { question: SheetQuestion; readings?: never; order?: never }
   | { question?: never; readings: Reading<CalendarDate>[]; order: DateOrder | undefined };
 
-/** This many true dates all fall on days 1 to 12 in about one column in forty. */
-const MIN_SWAPPED_DATE_COUNT = 4;
+/** Fewer birth dates show the pattern of swapped ones too often by chance. */
+const MIN_PATTERN_CELL_COUNT = 4;
 
 const OTHER_ORDER_CAUSES: Record<DateOrder, Localized> = {
   dmy: {
@@ -57,7 +57,8 @@ function reopenSwappedDates(entries: DateEntry[], today: CalendarDate): DateEntr
   const textOrder = findColumnOrder(entries);
   const dates = entries.flatMap(({ cell }) => (cell instanceof Date ? [cell] : []));
   const hasSwapPattern =
-    dates.length >= MIN_SWAPPED_DATE_COUNT &&
+    dates.length > 0 &&
+    entries.length >= MIN_PATTERN_CELL_COUNT &&
     dates.every((date) => date.getUTCDate() <= 12) &&
     !entries.some(isAmbiguous);
   if (!textOrder || !hasSwapPattern) return entries;
@@ -107,7 +108,7 @@ export function readBirthDateColumn(
   // Beside 250385, the cell 50385 is 5 March 1985 and not a serial number.
   const hasUnseparatedDates = cells.some(({ cell }) => /^\d{6}$/.test(getCellText(cell)));
   const cellEntries = cells.map(({ rowNumber, cell }): DateEntry => {
-    const isUnseparated = hasUnseparatedDates && /^\d{5,6}$/.test(getCellText(cell));
+    const isUnseparated = hasUnseparatedDates && /^\d{4,6}$/.test(getCellText(cell));
     const readings = isUnseparated
       ? inBothOrders({ cause: UNSEPARATED_DIGITS_CAUSE })
       : readDateCell(cell, today);

@@ -9,18 +9,21 @@ export type HeadedText = { heading: string; text: string };
 const MAX_EXCERPT_LENGTH = 40;
 const MAX_PLACEHOLDER_LENGTH = 20;
 
-const EDGE_CHARACTER = /[\s\0\u200B\u200E\u200F\u2060]/;
+// MS-DOS programs end a file with U+001A.
+const EDGE_CHARACTER = /[\s\0\x1A\u200B\u200E\u200F\u2060]/;
 // Exports write ="0123" or '0123 to stop Excel from reading a number.
 const PROTECTED_NUMBER = /^(?:="([+(\d][\d\s()./-]*)"|'([+(\d][\d\s()./-]*))$/;
 
 const EMPTY_VALUE = /^(?:[\s\p{Pd}−_.,;:/()?*`]*|NULL|NaN|\\N|#?[nN]\/[aAdD])$/u;
 const UNKNOWN_VALUE_KEYS = new Set([
   ..."na ni n/i null nan unknown ignorado desconhecido desconhecida".split(" "),
-  ...["informado", "informada", "informadas", "consta", "sabe", "se aplica"].map(
+  ...["informado", "informada", "informadas", "consta", "sabe", "se aplica", "perguntado"].map(
     (ending) => `nao ${ending}`,
   ),
   ...["registrado", "registrada", "registradas"].map((ending) => `nao ${ending}`),
-  ...["recorded", "informed", "provided", "applicable", "known"].map((ending) => `not ${ending}`),
+  ...["recorded", "informed", "provided", "applicable", "known", "asked"].map(
+    (ending) => `not ${ending}`,
+  ),
   "sem informacao",
 ]);
 const NO_VALUE_KEY = /^(?:0|n|no|false|falso|none|nao|nao tem|nao possui|nenhuma?|sem)$/;
@@ -87,9 +90,9 @@ export function removeZeroDecimals(text: string): string {
 }
 
 /** One short line of `text`, for a message or a sample. */
-export function toExcerpt(text: string): string {
-  const line = text.slice(0, MAX_EXCERPT_LENGTH * 4).replace(/[\s\p{Cc}\p{Cs}]+/gu, " ");
+export function toExcerpt(text: string, maxLength = MAX_EXCERPT_LENGTH): string {
+  const line = text.slice(0, maxLength * 4).replace(/[\s\p{Cc}\p{Cs}]+/gu, " ");
   const characters = [...line];
-  if (characters.length <= MAX_EXCERPT_LENGTH) return line;
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join("")}…`;
+  if (characters.length <= maxLength) return line;
+  return `${characters.slice(0, maxLength).join("")}…`;
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { checkRecords, checkValidRecord, listRowErrors } from "../../../../test/support/worksheets";
+import { resolveAllergyTag } from "../drugs";
 import { patientFieldsSchema } from "../patients";
 
 function listWarnings(record: Record<string, string>): string[] {
@@ -42,8 +43,8 @@ describe("sex", () => {
       ["male", "male"],
     ],
     [
-      ["Mulher", "Homem", "Masc.", "Outro"],
-      ["female", "male", "male", "other"],
+      ["Mulher", "Homem", "Masc.", "Outro", "2 - Feminino"],
+      ["female", "male", "male", "other", "female"],
     ],
     [
       ["M", "Mulher"],
@@ -103,6 +104,7 @@ describe("contacts", () => {
     "5511987654321",
     "11987654321.0",
     "11/98765-4321",
+    "(0xx11) 98765-4321",
     "11 98765-4321 (mãe)",
     "(11) 3456-7890 / (11) 98765-4321",
     "1134567890, 11987654321",
@@ -156,7 +158,7 @@ describe("contacts", () => {
 });
 
 describe("allergies", () => {
-  test.each(["", "-", "?", "N/A", "não sabe", "Not recorded", "FALSE"])(
+  test.each(["", "-", "?", "N/A", "não sabe", "Não perguntado", "NI", "Not recorded", "FALSE"])(
     "%j is not recorded",
     (Allergies) => {
       expect(checkValidRecord({ Allergies }).patient).toMatchObject({
@@ -182,6 +184,7 @@ describe("allergies", () => {
     ["nega alergia a dipirona", ["nega alergia a dipirona"]],
     ["nega; látex", ["látex"]],
     ["MAÇÃ", ["MAÇÃ"]],
+    ["Ni", ["Ni"]],
     ["Sim", ["Allergies: Sim"]],
   ])("%j lists %j", (Allergies, allergies) => {
     expect(checkValidRecord({ Allergies }).patient).toMatchObject({
@@ -202,8 +205,82 @@ describe("allergies", () => {
     });
   });
 
-  test("no to one allergy is not none known", () => {
-    expect(checkValidRecord({ "Alergia a látex": "Não" }).patient.noKnownAllergies).toBe(false);
+  test.each([
+    "Alergia a látex",
+    "Food allergies",
+    "Reações adversas",
+    "O paciente já apresentou algum tipo de alergia a látex?",
+  ])("no under %j is not none known", (heading) => {
+    expect(checkValidRecord({ [heading]: "Não" }).patient.noKnownAllergies).toBe(false);
+  });
+
+  test.each(["Alergias / Intolerâncias", "Possui alguma alergia? Qual?", "DS_ALERGIA"])(
+    "a denial under %j is none known",
+    (heading) => {
+      expect(checkValidRecord({ [heading]: "Nega" }).patient.noKnownAllergies).toBe(true);
+    },
+  );
+
+  test.each([
+    ["Penicilina", "Não", false],
+    ["No known allergies", "No", false],
+    ["Ficha", "Nega alergias", true],
+  ])("under the chosen column %j, %j is none known: %j", (heading, text, isNoneKnown) => {
+    const { rows } = checkRecords([{ [heading]: text }], { columnFields: { 3: "allergies" } });
+    expect(rows[0]?.patient?.noKnownAllergies).toBe(isNoneKnown);
+  });
+
+  test.each([
+    ["Alergia a penicilina", "urticária"],
+    ["O paciente já apresentou alergia a penicilina?", "Sim"],
+  ])("the allergen in the heading %j is kept beside %j", (heading, text) => {
+    expect(checkValidRecord({ [heading]: text }).patient.allergies).toEqual([
+      `${heading}: ${text}`,
+    ]);
+  });
+
+  test("the alerts recognise an allergen that only the heading names", () => {
+    const { allergies } = checkValidRecord({ PenicillinAllergy: "Y" }).patient;
+    expect(allergies.map(resolveAllergyTag)).toMatchObject([{ classIds: ["penicillins"] }]);
+  });
+
+  test.each(["Qual?", "If yes, please specify", ""])(
+    "the column %j after an allergy column continues it",
+    (heading) => {
+      const record = { Alergias: "sulfa", [heading]: "dipirona", Cidade: "Santos" };
+      expect(checkValidRecord(record).patient.allergies).toEqual(["sulfa", "dipirona"]);
+    },
+  );
+
+  test("a follow-up to another question is not an allergy", () => {
+    const record = { Alergias: "sulfa", "Usa medicamento?": "Sim", "Qual?": "losartana" };
+    expect(checkValidRecord(record).patient.allergies).toEqual(["sulfa"]);
+  });
+
+  test.each([
+    ["Obs", "ALÉRGICA À DIPIRONA"],
+    ["Conditions", "Penicillin allergy"],
+    ["Anamnese", "Alergia: sulfa"],
+  ])("an allergy under %j raises a notice", (heading, text) => {
+    expect(checkRecords([{ [heading]: text }]).notices).toMatchObject([
+      {
+        en: expect.stringContaining(
+          `Row 2 mentions an allergy outside the allergy columns: “${text}”`,
+        ),
+      },
+    ]);
+  });
+
+  test.each(["Rinite alérgica", "Nega alergia a medicamentos", "No known allergy"])(
+    "the note %j raises no notice",
+    (Notes) => {
+      expect(checkRecords([{ Notes }]).notices).toEqual([]);
+    },
+  );
+
+  test("an allergy in notes that cannot be stored makes the row invalid", () => {
+    const sheet = checkRecords([{ Notes: "Alergia a lÃ¡tex" }]);
+    expect(listRowErrors(sheet)[0]).toMatch(/^Notes: “/);
   });
 
   test.each([
@@ -223,6 +300,11 @@ describe("conditions", () => {
     ["HAS e asma", ["HAS", "asma"]],
     ["Diabetes, type 2", ["Diabetes, type 2"]],
     ["Fracture, left wrist\nAsthma, gout", ["Fracture, left wrist", "Asthma", "gout"]],
+    ["Fracture, left wrist, asthma", ["Fracture, left wrist", "asthma"]],
+    ["Artrose, joelho direito", ["Artrose, joelho direito"]],
+    ["Asma, não especificada", ["Asma, não especificada"]],
+    ["• Hernia, seen in 2020", ["Hernia, seen in 2020"]],
+    ["• Diabetes, sem uso de insulina", ["Diabetes, sem uso de insulina"]],
     ["asma, ASMA", ["asma"]],
     ["asma, nega HAS, DM", ["asma"]],
     ["HIV negativo", []],

@@ -16,6 +16,7 @@ import type {
 } from "../patientImport";
 import { patientFieldsSchema, validatePatientFields, type Sex } from "../patients";
 import { readAllergies } from "./allergyCells";
+import { hasAllergyMention } from "./allergyMentions";
 import {
   getCellText,
   isBlankCell,
@@ -42,6 +43,8 @@ import { readTaxId } from "./taxIdCells";
 /** What the whole table has settled. */
 export type RowContext = {
   columns: SheetColumn[];
+  /** By column index, and longer than the excerpts in `columns`. */
+  headings: string[];
   options: SheetOptions;
   maxCellCount: number;
   letterM: Reading<Sex>;
@@ -70,18 +73,19 @@ const LITERAL_FIELDS: ImportField[] = [
   "notes",
 ];
 
-/** Among allergies, "none" is a finding. */
+/** Among allergies, "none" is a finding, and "Ni" is nickel. */
 function isPlaceholder(text: string, field: ImportField): boolean {
   if (LITERAL_FIELDS.includes(field)) return false;
-  return isUnknownValue(text) || (field !== "allergies" && isNoValue(text));
+  if (field === "allergies") return isUnknownValue(text) && text !== "Ni";
+  return isUnknownValue(text) || isNoValue(text);
 }
 
-function collectValues({ cells }: WorksheetRow, columns: SheetColumn[]): RowValues {
+function collectValues({ cells }: WorksheetRow, { columns, headings }: RowContext): RowValues {
   const values: RowValues = {};
-  for (const { index, heading, field } of columns) {
+  for (const { index, field } of columns) {
     const text = field ? getCellText(cells[index]) : "";
     if (!field || isBlankCell(text) || isPlaceholder(text, field)) continue;
-    (values[field] ??= []).push({ heading, text });
+    (values[field] ??= []).push({ heading: headings[index] ?? "", text });
   }
   return values;
 }
@@ -150,6 +154,12 @@ function readOptionalFields(
   return { value, warnings };
 }
 
+/** Notes that cannot be stored are only a warning, unless they tell of an allergy. */
+function findNotesError(text: string): Localized | undefined {
+  const cause = hasAllergyMention(text) ? readText(text, proseSchema).cause : undefined;
+  return cause && formatCellError("notes", text, cause);
+}
+
 function refuseFutureDate(
   reading: Reading<CalendarDate>,
   options: SheetOptions,
@@ -165,7 +175,7 @@ export function checkRow(
   context: RowContext,
 ): SheetRow {
   const { rowNumber } = row;
-  const values = collectValues(row, context.columns);
+  const values = collectValues(row, context);
   const nameText = getNameText(values);
   const invalidRow = { rowNumber, patient: null, name: toExcerpt(nameText) };
   if (row.cellCount > context.maxCellCount) return { ...invalidRow, error: SHIFTED_CELLS_ERROR };
@@ -174,12 +184,14 @@ export function checkRow(
   const birthDate = refuseFutureDate(dateReading, context.options);
   const sex = readSex(getText(values.sex), context.letterM);
   const allergies = readAllergies(values.allergies ?? []);
-  if (name.cause || birthDate.cause || sex.cause || allergies.error) {
+  const notesError = findNotesError(joinNotes(values.notes));
+  if (name.cause || birthDate.cause || sex.cause || allergies.error || notesError) {
     const errors = [
       name.cause && formatCellError("name", nameText, name.cause),
       birthDate.cause && formatCellError("birthDate", getText(values.birthDate), birthDate.cause),
       sex.cause && formatCellError("sex", getText(values.sex), sex.cause),
       allergies.error,
+      notesError,
     ];
     const error = createLocalized((language) =>
       joinParts(

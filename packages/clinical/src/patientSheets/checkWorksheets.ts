@@ -2,17 +2,20 @@ import type { CalendarDate, Localized } from "../common";
 import {
   MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_ROW_COUNT,
+  REPEATABLE_IMPORT_FIELDS,
   type ImportField,
   type PatientSheet,
   type SheetColumn,
   type SheetOptions,
   type SheetRow,
 } from "../patientImport";
+import { listAllergyNotices } from "./allergyMentions";
 import { readBirthDateColumn } from "./birthDates";
-import { getCellText, toExcerpt, type Cell } from "./cells";
+import { getCellText, isBlankCell, toExcerpt, type Cell } from "./cells";
 import { checkRow } from "./checkRow";
 import { createMissingColumnsQuestion, listColumns, listMissingFields } from "./columns";
 import { NOT_A_DATE } from "./dateCells";
+import { MAX_HEADING_LENGTH } from "./headings";
 import type { Reading } from "./readings";
 import {
   createEmptyFileError,
@@ -26,6 +29,9 @@ import { isCpfColumn } from "./taxIdCells";
 
 /** Conditions, allergies and warnings of one file. Each costs far more memory than its text. */
 const MAX_LIST_ITEM_COUNT = 150_000;
+/** Bounds the time, as a repeated part costs as much as any other and adds no item. */
+const MAX_LIST_PART_COUNT = 300_000;
+const LIST_SEPARATOR = /[,;|/\n]/;
 
 type Candidate = { name: string; table: Table; missingFields: ImportField[] };
 
@@ -57,6 +63,21 @@ function listCells(table: Table, columns: SheetColumn[], field: ImportField): Ce
   return column ? table.rows.map(({ cells }) => cells[column.index] ?? "") : [];
 }
 
+/** The separated parts of the cells that hold lists, repeats included. */
+function countListParts({ rows }: Table, columns: SheetColumn[]): number {
+  const listColumnIndexes = columns
+    .filter(({ field }) => field && field !== "notes" && REPEATABLE_IMPORT_FIELDS.includes(field))
+    .map(({ index }) => index);
+  let partCount = 0;
+  for (const { cells } of rows) {
+    for (const index of listColumnIndexes) {
+      const text = getCellText(cells[index]);
+      if (!isBlankCell(text)) partCount += text.split(LIST_SEPARATOR).length;
+    }
+  }
+  return partCount;
+}
+
 function countListItems(row: SheetRow): number {
   if (!row.patient) return 0;
   return row.patient.conditions.length + row.patient.allergies.length + row.warnings.length;
@@ -71,6 +92,7 @@ function checkRows(
   const taxIdHeading = columns.find(({ field }) => field === "taxId")?.heading ?? "";
   const context = {
     columns,
+    headings: table.headings.map((heading) => toExcerpt(heading, MAX_HEADING_LENGTH)),
     options,
     maxCellCount: table.maxCellCount,
     letterM: readLetterM(listCells(table, columns, "sex").map(getCellText)),
@@ -96,7 +118,9 @@ export function checkWorksheets(worksheets: Worksheet[], options: SheetOptions):
   if (table.rows.length > MAX_IMPORT_ROW_COUNT) throw createTooManyRowsError();
 
   const columns = listColumns(table, options.columnFields);
-  const sheet = { columns, notices: listNotices(chosen, others), question: null, rows: [] };
+  if (countListParts(table, columns) > MAX_LIST_PART_COUNT) throw createTooMuchContentError();
+  const notices = [...listNotices(chosen, others), ...listAllergyNotices(table, columns)];
+  const sheet = { columns, notices, question: null, rows: [] };
   const missingFields = listMissingFields(columns);
   if (missingFields.length > 0) {
     return { ...sheet, question: createMissingColumnsQuestion(missingFields) };

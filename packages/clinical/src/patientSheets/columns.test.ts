@@ -31,6 +31,15 @@ test.each([
   ["Celular (com DDD)", "phone"],
   ["WhatsApp", "phone"],
   ["Alergia a látex?", "allergies"],
+  ["Alergia (sim/não)", "allergies"],
+  ["Allergies (yes/no)", "allergies"],
+  ["Alerg.", "allergies"],
+  ["Allergen", "allergies"],
+  ["Hipersensibilidade", "allergies"],
+  ["Reações adversas", "allergies"],
+  ["Sensitivities", "allergies"],
+  ["Medical alerts", "notes"],
+  ["Nome da criança", "name"],
 ])("%j is the column of %s", (heading, expectedField) => {
   expect(matchHeading(heading)?.field).toBe(expectedField);
 });

@@ -7,8 +7,9 @@ import {
   type SheetOptions,
   type SheetQuestion,
 } from "../patientImport";
+import { isFollowUpHeading } from "./allergyHeadings";
 import { getCellText, isBlankCell, toExcerpt } from "./cells";
-import { isBareNameHeading, matchHeading } from "./headings";
+import { isBareNameHeading, listHeadingWords, matchHeading, type HeadingMatch } from "./headings";
 import type { Table } from "./table";
 
 const SAMPLE_COUNT = 3;
@@ -22,7 +23,7 @@ function listSamples({ rows }: Table, columnIndex: number): string[] {
     if (!isBlankCell(cells[columnIndex])) texts.add(getCellText(cells[columnIndex]));
     if (texts.size === SAMPLE_COUNT) break;
   }
-  return [...texts].map(toExcerpt);
+  return [...texts].map((text) => toExcerpt(text));
 }
 
 function hasField(columns: SheetColumn[], field: ImportField): boolean {
@@ -52,6 +53,18 @@ function isFirstNameColumn(column: RankedColumn, columns: RankedColumn[]): boole
   );
 }
 
+/** After "Tem alergia?", the column "Qual?" names the allergy. */
+function isAllergyFollowUp(headings: string[], columnIndex: number): boolean {
+  if (columnIndex === 0) return false;
+  if (!isFollowUpHeading(listHeadingWords(headings[columnIndex] ?? ""))) return false;
+  return matchColumn(headings, columnIndex - 1)?.field === "allergies";
+}
+
+function matchColumn(headings: string[], columnIndex: number): HeadingMatch | undefined {
+  if (isAllergyFollowUp(headings, columnIndex)) return { field: "allergies", rank: 0 };
+  return matchHeading(headings[columnIndex] ?? "");
+}
+
 export function listColumns(
   table: Table,
   columnFields: SheetOptions["columnFields"] = {},
@@ -64,7 +77,9 @@ export function listColumns(
     const heading = table.headings[index] ?? "";
     const override = columnFields[index];
     const match =
-      override === undefined ? matchHeading(heading) : { field: override, rank: OVERRIDE_RANK };
+      override === undefined
+        ? matchColumn(table.headings, index)
+        : { field: override, rank: OVERRIDE_RANK };
     const samples = listSamples(table, index);
     return { index, heading: toExcerpt(heading), samples, field: null, rank: 0, ...match };
   })

@@ -17,11 +17,14 @@ type ConditionsReading = OptionalReading<ConditionFields[]>;
 // Not inside parentheses, nor in "E11,9" or "Diabetes, type 2".
 const STATEMENT_SEPARATOR = /[\r\n]+|[;|](?![^()]{0,200}\))/;
 const ITEM_SEPARATOR = /,(?!\d| ?(?:type|tipo|stage|est[aá]gio|grade|grau)\b)(?![^()]{0,200}\))/i;
+/** Folded text that only describes the name before its comma: "Fracture, left wrist". */
+const QUALIFIER =
+  /^(?:(?:left|right)(?: [a-z]+)?|(?:[a-z]+ )?(?:esquerd|direit)[oa]|bilateral|mild|moderate|severe|leve|moderad[oa]|grave|(?:un)?controlled|controlad[oa]|unspecified|nao especificad[oa]|(?:without|sem) complica[a-z]+)(?: \([^()]+\))?$/;
 const CONJUNCTION = /[/+]| e | and /i;
 const LIST_BULLET = /^[-•*] +/;
 
 const NEGATION =
-  /(?:^|[.,] )(?:nega|negou|sem|denies|no|not|nao(?![ -]hodgkin))\b|^(?:hiv|hbsag|hcv|vdrl|sifilis|syphilis|hepatit.*) (?:negativ[eoa]|nao reagente)$/;
+  /(?:^|\. )(?:nega|negou|sem|denies|no|not|nao(?![ -]hodgkin))\b|, (?:nega|negou|denies)\b|^(?:hiv|hbsag|hcv|vdrl|sifilis|syphilis|hepatit.*) (?:negativ[eoa]|nao reagente)$/;
 const NO_CONDITIONS =
   /^(?:(?:nega|sem|denies|no|nao|none|nil|nenhuma?)(?: (?:known|tem|possui|conditions|comorbidities|comorbidades?|doencas?|conhecidas?))*|healthy|saudavel|higid[oa]|nada|ndn)\.?$/;
 
@@ -71,12 +74,21 @@ function toCondition(diagnosis: Diagnosis, isPrivateColumn: boolean): ConditionF
   };
 }
 
+function splitItems(statement: string): string[] {
+  const items: string[] = [];
+  for (const part of statement.split(ITEM_SEPARATOR)) {
+    const isQualifier = items.length > 0 && QUALIFIER.test(foldText(part)) && !isInCatalog(part);
+    items.push(isQualifier ? `${items.pop()},${part}` : part);
+  }
+  return items;
+}
+
 /** The items before the first denial, and the rest: in "nega HAS, DM" both are denied. */
 function splitStatement(
   statement: string,
   isOwnLine: boolean,
 ): { items: string[]; deniedText: string } {
-  const parts = statement.split(ITEM_SEPARATOR);
+  const parts = splitItems(statement);
   // In a list of one condition a line, a comma is usually part of the name.
   const items = (isOwnLine && !parts.every(isInCatalog) ? [statement] : parts)
     .map((item) => item.trim().replace(LIST_BULLET, ""))

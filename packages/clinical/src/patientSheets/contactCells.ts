@@ -23,6 +23,8 @@ type Candidate = { text: string; reading: Reading<string> };
 export type PhoneContext = { phoneRegion: string; areaCode: string };
 
 const PHONE_SEPARATOR = /[/;,|\n]| (?:ou|or|e|and) /i;
+// "(0xx11)" leaves room for a Brazilian carrier's code.
+const CARRIER_PLACEHOLDER = /\b0 ?xx ?/gi;
 /** A number with more digits has its area code already. */
 const MAX_LOCAL_DIGIT_COUNT = 9;
 /** Enough for four numbers. The search for a number tries each group. */
@@ -71,7 +73,7 @@ function readPhone(text: string, { phoneRegion, areaCode }: PhoneContext): Candi
 }
 
 function listPhoneCandidates(cellText: string, context: PhoneContext): Candidate[] {
-  const text = removeZeroDecimals(cellText);
+  const text = removeZeroDecimals(cellText).replace(CARRIER_PLACEHOLDER, "");
   if (text.length > MAX_FIELD_LENGTH || text.split(/\d+/).length > MAX_DIGIT_GROUP_COUNT) {
     return [{ text, reading: { cause: INVALID_PHONE_MESSAGE } }];
   }

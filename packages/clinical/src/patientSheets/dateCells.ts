@@ -17,11 +17,15 @@ const MAX_DATE_TEXT_LENGTH = 60;
 /** A year of two digits is ambiguous when its earlier century gives at most this age. */
 const MAX_PLAUSIBLE_AGE = 110;
 const SERIAL_EPOCH = "1899-12-30";
-/** An earlier serial number is an age or a year: a spreadsheet shows 1985 as 7 June 1905. */
-const MIN_SERIAL_DATE = "1910-01-01";
+/** An earlier date is a filler such as 01/01/1900, or the year 1985 shown as 7 June 1905. */
+const MIN_YEAR = 1910;
 
 const SERIAL_NUMBER = /^(\d{1,5})(?:[.,]0+)?$|^(\d{5})[.,]\d+$/;
 const TIME_OF_DAY = /(?:t|,? (?:as |at )?)\d{1,2}:\d\d.*$/;
+// Midnight east of Greenwich is the day before in UTC.
+const LATE_UTC_TIME = /[T ](?:1[3-9]|2[0-3]):[03]0(?::00)?(?:\.0+)? ?(?:Z|UTC|\+00(?::?00)?)$/;
+const AGE_SUFFIX = / ?\(\d+ ?(?:a|anos?|y|yrs?|years?)\)$/;
+const GROUPED_YEAR = /(?<=[/-][12])\.(?=\d{3}$)/;
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?:seg|ter|qua|qui|sex|sab|dom)[a-z]*(?:-feira)?)[.,]* /;
 const ORDINAL_SUFFIX = /(?<=\d)(?:st|nd|rd|th|o|°)(?![a-z])/;
@@ -34,6 +38,15 @@ export const NOT_A_DATE: Reading<CalendarDate> = {
     en: "Write a date that exists, with its day, month and year.",
     "pt-BR": "Escreva uma data que exista, com dia, mês e ano.",
   },
+};
+
+const TOO_EARLY_CAUSE: Localized = {
+  en: `A date before ${MIN_YEAR} stands for a missing one. Write the real date.`,
+  "pt-BR": `Uma data anterior a ${MIN_YEAR} indica que a data falta. Escreva a data real.`,
+};
+const TIME_ZONE_CAUSE: Localized = {
+  en: "The day depends on the time zone. Write the date without a time.",
+  "pt-BR": "O dia depende do fuso horário. Escreva a data sem a hora.",
 };
 
 function createCenturyCause(laterYear: number): Localized {
@@ -54,6 +67,7 @@ function readDateParts(
   if (!calendarDateSchema.safeParse(date).success) return NOT_A_DATE;
 
   const fullYear = Number(date.slice(0, 4));
+  if (fullYear < MIN_YEAR) return { cause: TOO_EARLY_CAUSE };
   const earlierAge = Number(today.slice(0, 4)) - (fullYear - 100);
   if (hasShortYear && earlierAge <= MAX_PLAUSIBLE_AGE)
     return { cause: createCenturyCause(fullYear) };
@@ -61,14 +75,18 @@ function readDateParts(
 }
 
 function readSerialDate(date: CalendarDate, today: CalendarDate): Reading<CalendarDate> {
-  return date < MIN_SERIAL_DATE ? NOT_A_DATE : readDateParts(date.split("-"), today);
+  const parts = date.split("-");
+  // A small serial number is an age or a year.
+  return Number(parts[0]) < MIN_YEAR ? NOT_A_DATE : readDateParts(parts, today);
 }
 
 /** The numbers and month name of `text`, in their written order. */
 function splitDateText(text: string): string[] {
   if (text.length > MAX_DATE_TEXT_LENGTH) return [];
   const dateText = foldText(text)
+    .replace(AGE_SUFFIX, "")
     .replace(TIME_OF_DAY, "")
+    .replace(GROUPED_YEAR, "")
     .replace(WEEKDAY, "")
     .replace(ORDINAL_SUFFIX, "");
   const digitGroups = YEAR_FIRST_DIGITS.exec(dateText) ?? YEAR_LAST_DIGITS.exec(dateText);
@@ -91,6 +109,7 @@ export function readDateCell(cell: Cell, today: CalendarDate): DateReadings {
 
   const parts = splitDateText(text);
   if (parts.length !== 3) return inBothOrders(NOT_A_DATE);
+  if (LATE_UTC_TIME.test(text)) return inBothOrders({ cause: TIME_ZONE_CAUSE });
   const [first = "", second = "", third = ""] = parts;
   const [firstMonth, secondMonth] = [first, second].map((part) =>
     /\d/.test(part) ? undefined : findMonthNumber(part),

@@ -1,16 +1,17 @@
 import { foldText, languageSchema } from "../common";
 import { IMPORT_FIELD_LABELS, importFieldSchema, type ImportField } from "../patientImport";
+import { findAllergyScope } from "./allergyHeadings";
 import { getCellText, type Cell } from "./cells";
 
 /** Of two columns for one field, the lower `rank` is chosen. */
 export type HeadingMatch = { field: ImportField; rank: number };
 
-const MAX_HEADING_LENGTH = 100;
+export const MAX_HEADING_LENGTH = 160;
 
-/** Besides each field's labels, in order of preference. */
+/** Besides each field's labels, in order of preference. `findAllergyScope` knows those of allergies. */
 // prettier-ignore
-const SYNONYMS: Record<ImportField, string> = {
-  name: "nome civil, civil name, legal name, nome de registro, nome e sobrenome, name and surname, first and last name, nome, name, nomes, names, nm",
+const SYNONYMS: Partial<Record<ImportField, string>> = {
+  name: "nome civil, civil name, legal name, nome de registro, nome e sobrenome, name and surname, first and last name, nome, name, nomes, names, nm, nome da criança, child name, nome do beneficiário",
   firstName: "given name, given names, forename, forenames, prenome, first, fname",
   middleName: "middle names, middle initial, middle, segundo nome",
   lastName: "surname, family name, último nome, sobrenomes, last, lname",
@@ -23,10 +24,9 @@ const SYNONYMS: Record<ImportField, string> = {
   phoneAreaCode: "código de área",
   guardianName: "guardian name, name of guardian, legal guardian, parent guardian, parent or guardian, nome do responsável, responsável legal, nome do responsável legal, responsável nome",
   guardianRelationship: "relationship to the patient, relationship, parentesco, grau de parentesco, parentesco ou vínculo, vínculo do responsável",
-  allergies: "allergy, known allergies, drug allergies, drug allergy, medication allergies, allergic to, allergic, allergens, has allergies, any allergies, alergia, alergias conhecidas, alergia medicamentosa, alergias medicamentosas, alergia a medicamentos, alergias a medicamentos, alérgico, alérgico a, possui alergia, possui alergias, tem alergia, tem alergias",
   conditions: "condition, medical conditions, health conditions, chronic conditions, diagnosis, diagnoses, problems, problem list, comorbidities, condição, condições de saúde, condições clínicas, condições médicas, diagnóstico, diagnósticos, doença, doenças, doenças crônicas, doenças preexistentes, comorbidade, comorbidades, patologias, problemas de saúde, cid, icd",
   privateConditions: "condições privadas",
-  notes: "note, comments, comment, remarks, observations, observação, observações gerais, obs, anotações, notas, comentários",
+  notes: "note, comments, comment, remarks, observations, observação, observações gerais, obs, anotações, notas, comentários, alerts, medical alerts, alertas",
   archived: "arquivada, inactive, inativo",
   deathDate: "death date, deceased, died, died on, óbito, dt óbito, data de falecimento, falecimento, falecido",
 };
@@ -38,12 +38,14 @@ const IGNORED_WORDS = new Set([
   ...`de do da of the s number numero principal primary main dd mm aa aaaa yy yyyy
     opcional optional obrigatorio required`.split(/\s+/),
 ]);
-const ALLERGY_WORD = /^(?:alergias?|alergic[oa]s?|allergy|allergies|allergic)$/;
-/** With one of these, a heading about allergies does not list them: "No known allergies". */
-const NON_LISTING_WORD = /^(?:no|sem|nega|nao|denies|date|data|reviewed|updated)$/;
 
-function listHeadingWords(heading: string): string[] {
-  return foldText(heading.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"))
+export function splitCamelCase(heading: string): string {
+  return heading.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2");
+}
+
+/** Folded, without digits and punctuation. */
+export function listHeadingWords(heading: string): string[] {
+  return foldText(splitCamelCase(heading))
     .replace(/com ddd|\b(?:m ?\/ ?f|f ?\/ ?m)\b/, "")
     .split(/[^\p{L}]+/u)
     .filter(Boolean);
@@ -56,7 +58,7 @@ function toHeadingKey(words: string[]): string {
 
 function listFieldMatches(field: ImportField): [string, HeadingMatch][] {
   const labels = languageSchema.options.map((language) => IMPORT_FIELD_LABELS[field][language]);
-  return [...labels, ...SYNONYMS[field].split(", ")].flatMap((heading, rank) => {
+  return [...labels, ...(SYNONYMS[field]?.split(", ") ?? [])].flatMap((heading, rank) => {
     const words = listHeadingWords(heading);
     const keys = [toHeadingKey(words), words.join("")];
     return keys.map((key): [string, HeadingMatch] => [key, { field, rank }]);
@@ -66,16 +68,6 @@ function listFieldMatches(field: ImportField): [string, HeadingMatch][] {
 const MATCHES_BY_KEY = new Map(importFieldSchema.options.flatMap(listFieldMatches));
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
-/** True for "Alergia a látex" or "Food allergies", under which "no" does not mean none known. */
-export function isSpecificAllergyHeading(heading: string): boolean {
-  const words = listHeadingWords(heading);
-  return (
-    words.some((word) => ALLERGY_WORD.test(word)) &&
-    !words.some((word) => NON_LISTING_WORD.test(word)) &&
-    !MATCHES_BY_KEY.has(toHeadingKey(words))
-  );
-}
-
 /** Only a whole heading matches, so "Nome da mãe" is not the name. */
 export function matchHeading(heading: string): HeadingMatch | undefined {
   if (heading.length > MAX_HEADING_LENGTH) return undefined;
@@ -83,7 +75,7 @@ export function matchHeading(heading: string): HeadingMatch | undefined {
   if (words.length === 1 && words.every((word) => PATIENT_WORDS.has(word))) {
     return { field: "name", rank: LAST_RANK };
   }
-  if (isSpecificAllergyHeading(heading)) return { field: "allergies", rank: LAST_RANK };
+  if (findAllergyScope(words)) return { field: "allergies", rank: LAST_RANK };
   return MATCHES_BY_KEY.get(toHeadingKey(words));
 }
 

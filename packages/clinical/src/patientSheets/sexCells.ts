@@ -28,7 +28,8 @@ export function readLetterM(columnTexts: string[]): Reading<Sex> {
 
 /** `letterM` is the column's result of `readLetterM`. */
 export function readSex(text: string, letterM: Reading<Sex>): Reading<Sex> {
-  const key = toPlaceholderKey(text);
+  // A code may come with its meaning: "2 - Feminino".
+  const key = toPlaceholderKey(text).replace(/^\d ?- ?(?=[a-z]{3})/, "");
   if (key === "m") return letterM;
   const match = SEX_PATTERNS.find(([, pattern]) => pattern.test(key));
   return match ? { value: match[0] } : { cause: UNKNOWN_SEX_CAUSE };
