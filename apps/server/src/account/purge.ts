@@ -22,9 +22,10 @@ const FULLY_PURGED_TABLES = [
   "send_problems",
   "medicine_actions",
   "outside_medicines",
+  // First, so that a refresh in progress commits before its renewals are deleted.
+  "stale_patients",
   "patient_renewals",
   "renewal_dismissals",
-  "stale_patients",
   "patient_imports",
   "patient_merges",
 ] as const;
