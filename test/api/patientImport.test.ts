@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { MAX_FILE_BYTES, type Page } from "@rubrica/clinical/common";
 import type { Condition } from "@rubrica/clinical/conditions";
 import type { HistoryEntry } from "@rubrica/clinical/history";
+import { patientImportReportSchema } from "@rubrica/clinical/patientImport";
 import type { Patient } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
@@ -126,6 +127,12 @@ describe("the report", () => {
     });
   });
 
+  test("has exactly the fields of its schema", async () => {
+    const report = await importRows(account, [...rows, { conditions: "Gout" }]);
+
+    expect(report).toEqual(patientImportReportSchema.parse(report));
+  });
+
   test("is in the reader's language", async () => {
     const report = await importRows(addAcceptLanguage(account, "pt-BR"), [{}, {}]);
 
@@ -213,13 +220,15 @@ test("a failure after the first batches stores nobody", async () => {
   expect(await listPatientNames(account)).toEqual([]);
 });
 
-test("a child process gives the same report", async () => {
-  const file = buildCsv([...buildNumberedRows(600), { birthDate: "soon" }]);
-  const expected = await importFile(account, file, { dryRun: "true" });
+test.each([
+  ["report", buildCsv([...buildNumberedRows(600), { birthDate: "soon" }])],
+  ["refusal", Buffer.from("%PDF-1.7")],
+])("a child process gives the same %s", async (_description, file) => {
+  const { status, body } = await sendImport(account, file, { dryRun: "true" });
   server.context.runImport = runImportInChild;
   onTestFinished(() => void (server.context.runImport = runImportInline));
 
-  expect(await importFile(account, file, { dryRun: "true" })).toEqual(expected);
+  expect(await sendImport(account, file, { dryRun: "true" })).toMatchObject({ status, body });
 });
 
 describe("a repeated request", () => {

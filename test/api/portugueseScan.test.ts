@@ -40,6 +40,7 @@ import {
   PORTUGUESE_EXAM_REQUEST,
   PORTUGUESE_LETTER,
 } from "../support/portugueseRecords";
+import { importRows } from "../support/patientImports";
 import { createDraft, createPatient, issueDocument } from "../support/records";
 import { createFile, createReply, getReplyPath, submitReply } from "../support/replies";
 import { createAccount, createClient } from "../support/testAccounts";
@@ -340,6 +341,30 @@ describe("with every type and kind issued in Portuguese, there is no English in"
 
     expect(lines.join("\n")).toContain("3 dias de afastamento");
     expectNoEnglish({ lines: lines.join("\n") });
+  });
+
+  test("the messages of an import's rows", async () => {
+    const [taxId, otherTaxId] = ["390.533.447-05", "168.995.350-09"];
+    const child = { birthDate: "2021-02-20", taxId: "871.283.750-40" };
+    await createPatient(account, { name: "Rui", birthDate: "1980-05-17", archived: true });
+
+    const { rows } = await importRows(
+      addAcceptLanguage(account, "pt-BR"),
+      [
+        { name: "Rui", allergies: "dipirona" },
+        { taxId },
+        { deathDate: "2020-03-25" },
+        { taxId: otherTaxId },
+        { name: "Clara Silva Nunes", taxId },
+        { name: "Davi", ...child },
+        { name: "Caio", ...child },
+      ],
+      { dryRun: "true" },
+    );
+
+    const messages = rows.flatMap(({ message }) => message ?? []);
+    expect(messages).toHaveLength(6);
+    expectNoEnglish({ messages: messages.join("\n") });
   });
 
   test("the archive's paths, pages and sheet", async () => {

@@ -2,8 +2,9 @@ import { MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
 import { expect, test } from "vitest";
 import { buildPracticeTable, TABLE_ENCODERS } from "../../support/largeSheets";
 import { importFile, importRows, undoImport } from "../../support/patientImports";
+import { measurePeakChildMemory } from "../../support/releaseServer";
 import { setUpCluster, signUp } from "../support/cluster";
-import { expectNoImpact } from "../support/impact";
+import { expectNoImpact, MEMORY_CAP_MEGABYTES } from "../support/impact";
 
 const MAX_DURATION_MS = 15_000;
 const TEST_TIMEOUT_MS = 180_000;
@@ -15,9 +16,11 @@ const table = buildPracticeTable(MAX_IMPORT_ROW_COUNT);
 function measureStep<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
   return expectNoImpact(cluster, async () => {
     const startMs = performance.now();
-    const result = await work();
+    const result = work();
+    const childMegabytes = await measurePeakChildMemory(cluster.servers[0], () => result);
     const durationMs = Math.round(performance.now() - startMs);
-    console.log(`${name}: ${durationMs} ms`);
+    console.log(`${name}: ${durationMs} ms; child process at ${childMegabytes} MB`);
+    expect.soft(childMegabytes).toBeLessThan(MEMORY_CAP_MEGABYTES);
     if (process.env.ASSERT_TIMINGS) expect.soft(durationMs).toBeLessThan(MAX_DURATION_MS);
     return result;
   });

@@ -7,8 +7,13 @@ import type { ImportRunner } from "../context";
 /** Below the 45 seconds after which a silent connection is closed. */
 const TIMEOUT_MS = 40_000;
 
-/** Under these limits, V8 also collects garbage soonest. */
-const HEAP_FLAGS = ["--max-old-space-size=256", "--max-semi-space-size=4"];
+/** docs/performance.md has the effect of each. */
+const HEAP_FLAGS = [
+  "--max-old-space-size=256",
+  "--max-semi-space-size=2",
+  "--heap-growing-percent=10",
+  "--single-threaded-gc",
+];
 
 const UNFINISHED_MESSAGE = {
   en: "The server could not finish this file. Try again, or split it into smaller files.",

@@ -7,6 +7,7 @@ import {
 } from "@rubrica/clinical/patientImport";
 import type { FastifyReply } from "fastify";
 import type { Routes } from "../context";
+import { binarySchema } from "../files/transfers";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getSessionCaller } from "../http/authentication";
 import { listUndoableImports } from "./queries";
@@ -25,7 +26,9 @@ export const patientImportRoutes: Routes = async (app, { context }) => {
     {
       ...UPLOAD_ROUTE_OPTIONS,
       schema: {
-        summary: "Import patients from a CSV or XLSX file; the body is the file's bytes",
+        summary: "Import patients from a CSV or XLSX file",
+        consumes: ["application/octet-stream"],
+        body: binarySchema,
         querystring: patientImportQuerySchema,
         response: { 200: patientImportReportSchema },
       },
