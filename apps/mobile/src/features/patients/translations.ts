@@ -36,7 +36,7 @@ export const patientsTranslations = defineTranslations({
     deathNotice: {
       badge: "Deceased",
       record:
-        "No prescriptions, exam requests or messages. You can still issue a report, a letter or a certificate.",
+        "No prescriptions, exam requests or messages. You can still issue a report or a letter.",
       sending: "No message or link is sent. To hand over a document, share its PDF.",
       title: "Died on {{date}}",
     },
@@ -225,7 +225,7 @@ export const patientsTranslations = defineTranslations({
     deathNotice: {
       badge: "Óbito",
       record:
-        "Sem receitas, pedidos de exames ou mensagens. Ainda é possível emitir relatório, carta ou atestado.",
+        "Sem receitas, pedidos de exames ou mensagens. Ainda é possível emitir relatórios e cartas.",
       sending: "Nenhuma mensagem ou link é enviado. Para entregar um documento, compartilhe o PDF.",
       title: "Óbito em {{date}}",
     },
