@@ -82,7 +82,7 @@ export function PatientForm({
       }
     >
       {base && <StalePatientNotice patientId={patientId} />}
-      <PatientFormFields form={form} />
+      <PatientFormFields form={form} deathDate={base?.deathDate} />
       {duplicate && (
         <DuplicatePatientSheet
           duplicate={duplicate}

@@ -1,5 +1,5 @@
 import { formatAge } from "@rubrica/clinical/common";
-import { sexSchema } from "@rubrica/clinical/patients";
+import { getAgeDate, sexSchema, type OptionalDeathDate } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { Controller, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,16 +15,16 @@ import { AllergyFields } from "./AllergyFields";
 // Autofill would offer the professional's own name and contacts.
 const NO_AUTOFILL = { autoComplete: "off", autoCorrect: false } as const;
 
-type Props = { form: PatientFormHandle };
+type Props = { form: PatientFormHandle } & OptionalDeathDate;
 
-export function PatientFormFields({ form }: Props): ReactElement {
+export function PatientFormFields({ form, deathDate }: Props): ReactElement {
   const { t } = useTranslation(["patients", "common"]);
   const language = useLanguage();
   const { control, setFocus } = form;
   const { defaultValues, dirtyFields } = useFormState({ control });
   // Read here, because the form changes `dirtyFields` in place.
   const isEdited = { email: dirtyFields.email, phone: dirtyFields.phone };
-  const today = useToday();
+  const ageDate = getAgeDate({ deathDate }, useToday());
   const sexOptions = sexSchema.options.map((value) => ({ value, label: t(`common:sex.${value}`) }));
 
   function getContactHint(contact: "email" | "phone"): string | undefined {
@@ -63,8 +63,8 @@ export function PatientFormFields({ form }: Props): ReactElement {
               label={t("form.birthDate")}
               value={field.value ?? null}
               hint={
-                field.value && field.value <= today
-                  ? formatAge(field.value, today, language)
+                field.value && field.value <= ageDate
+                  ? formatAge(field.value, ageDate, language)
                   : undefined
               }
               error={fieldState.error?.message}
