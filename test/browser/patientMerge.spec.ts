@@ -100,6 +100,27 @@ test("the comparison flags a medicine that the other record's allergy rules out"
   );
 });
 
+test("the comparison shows an interaction between the two records' medicines", async ({
+  page,
+  account,
+}) => {
+  const { kept, duplicate } = await createRecords(account);
+  await issueDocument(
+    account,
+    kept.id,
+    buildPrescriptionBody({ drugName: "Warfarin", durationDays: 30 }),
+  );
+  await issueDocument(
+    account,
+    duplicate.id,
+    buildPrescriptionBody({ drugName: "Ibuprofen", durationDays: 5 }),
+  );
+
+  await openComparison(page, account);
+
+  await expect(page.getByRole("alert")).toContainText([/warfarin/i]);
+});
+
 test("keeping the other record keeps a choice already made", async ({ page, account }) => {
   const { duplicate } = await createRecords(account);
   await openComparison(page, account);

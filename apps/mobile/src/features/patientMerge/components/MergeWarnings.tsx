@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useAppSelector } from "../../../store/hooks";
+import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAlertCard";
+import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { SEVERITY_TONES } from "../../decisionSupport/severityTones";
 import { selectPendingWork } from "../pendingWork";
 
@@ -11,7 +13,7 @@ type Props = { preview: MergePreview };
 /** What the professional must see before scrolling. */
 export function MergeWarnings({ preview }: Props): ReactElement {
   const { t } = useTranslation(["patientMerge", "patients"]);
-  const { kept, duplicate, refusal, identityConflicts, allergyFlags } = preview;
+  const { kept, duplicate, refusal, identityConflicts, allergyFlags, interactions } = preview;
   const pendingCount = useAppSelector(
     (state) => selectPendingWork(state, [kept.id, duplicate.id]).length,
   );
@@ -35,6 +37,10 @@ export function MergeWarnings({ preview }: Props): ReactElement {
           message={message}
         />
       ))}
+      {interactions.alerts.map((alert) => (
+        <ClinicalAlertCard key={alert.id} alert={alert} />
+      ))}
+      <UncheckedNotices names={interactions.unchecked} />
       {pendingCount > 0 && (
         <AlertCard
           tone="neutral"
