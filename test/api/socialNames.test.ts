@@ -48,12 +48,15 @@ describe("editing", () => {
     expect((await patchPatient({ socialName: " " })).body.socialName).toBeNull();
   });
 
-  test.each(["-", "123", "\u200B"])("%j, which has no letter, is refused", async (socialName) => {
-    expect(await patchPatient({ socialName })).toMatchObject({
-      status: 422,
-      body: { fields: { socialName: "Enter a name, or leave this blank." } },
-    });
-  });
+  test.each(["-", "123", "\u200B", "Não tem", "none", "não informado"])(
+    "%j, which is no name, is refused",
+    async (socialName) => {
+      expect(await patchPatient({ socialName })).toMatchObject({
+        status: 422,
+        body: { fields: { socialName: "Enter a name, or leave this blank." } },
+      });
+    },
+  );
 });
 
 describe("search", () => {

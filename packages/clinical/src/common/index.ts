@@ -1,3 +1,4 @@
+export * from "./absentValues";
 export * from "./calendarDates";
 export * from "./compareText";
 export * from "./contacts";

@@ -1,4 +1,10 @@
-import { getSchemaMessage, MAX_LIST_LENGTH, proseSchema, type Localized } from "../common";
+import {
+  getSchemaMessage,
+  MAX_LIST_LENGTH,
+  proseSchema,
+  toPlaceholderKey,
+  type Localized,
+} from "../common";
 import {
   addTypedAllergies,
   normalizeAllergies,
@@ -6,7 +12,7 @@ import {
   type AllergyRecord,
 } from "../patients";
 import { findAllergyScope, type AllergyScope } from "./allergyHeadings";
-import { isBlankCell, isYesValue, toPlaceholderKey, type HeadedText } from "./cells";
+import { isBlankCell, isYesValue, type HeadedText } from "./cells";
 import { listHeadingWords, splitCamelCase } from "./headings";
 import { formatCellError, formatCellWarning, readText, type OptionalReading } from "./readings";
 

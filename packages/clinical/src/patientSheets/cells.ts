@@ -1,4 +1,4 @@
-import { foldText } from "../common";
+import { toPlaceholderKey } from "../common";
 
 /** A `Date` is a workbook's date cell, in UTC. Any other value is its text. */
 export type Cell = string | Date;
@@ -7,7 +7,6 @@ export type Cell = string | Date;
 export type HeadedText = { heading: string; text: string };
 
 const MAX_EXCERPT_LENGTH = 40;
-const MAX_PLACEHOLDER_LENGTH = 20;
 
 // MS-DOS programs end a file with U+001A.
 const EDGE_CHARACTER = /[\s\0\x1A\u200B\u200E\u200F\u2060]/;
@@ -15,18 +14,6 @@ const EDGE_CHARACTER = /[\s\0\x1A\u200B\u200E\u200F\u2060]/;
 const PROTECTED_NUMBER = /^(?:="([+(\d][\d\s()./-]*)"|'([+(\d][\d\s()./-]*))$/;
 
 const EMPTY_VALUE = /^(?:[\s\p{Pd}−_.,;:/()?*`]*|NULL|NaN|\\N|#?[nN]\/[aAdD])$/u;
-const UNKNOWN_VALUE_KEYS = new Set([
-  ..."na ni n/i null nan unknown ignorado desconhecido desconhecida".split(" "),
-  ...["informado", "informada", "informadas", "consta", "sabe", "se aplica", "perguntado"].map(
-    (ending) => `nao ${ending}`,
-  ),
-  ...["registrado", "registrada", "registradas"].map((ending) => `nao ${ending}`),
-  ...["recorded", "informed", "provided", "applicable", "known", "asked"].map(
-    (ending) => `not ${ending}`,
-  ),
-  "sem informacao",
-]);
-const NO_VALUE_KEY = /^(?:0|n|no|false|falso|none|nao|nao tem|nao possui|nenhuma?|sem)$/;
 const YES_VALUE_KEY = /^(?:sim|s|yes|y|true|verdadeiro|x|1)$/;
 
 const FORMULA_ERROR = /^#(?:#{2,}|(?:REF|VALUE|VALOR|DIV\/0|N[UÚ]M|NULL|NULO)!|N[AO]ME\?)$/;
@@ -53,22 +40,6 @@ export function getCellText(cell: Cell | undefined): string {
 export function isBlankCell(cell: Cell | undefined): boolean {
   if (cell instanceof Date) return false;
   return cell === "" || EMPTY_VALUE.test(getCellText(cell));
-}
-
-/** Folded, without periods. Empty for a text that is too long, or holds a number. */
-export function toPlaceholderKey(text: string): string {
-  if (text.length > MAX_PLACEHOLDER_LENGTH || /\d\d/.test(text)) return "";
-  return foldText(text).replaceAll(".", "");
-}
-
-/** True for "unknown" or "não informado". */
-export function isUnknownValue(text: string): boolean {
-  return UNKNOWN_VALUE_KEYS.has(toPlaceholderKey(text));
-}
-
-/** True for "none" or "não tem". In an allergy column these are a finding. */
-export function isNoValue(text: string): boolean {
-  return NO_VALUE_KEY.test(toPlaceholderKey(text));
 }
 
 export function isYesValue(text: string): boolean {

@@ -1,6 +1,8 @@
 import {
   createLocalized,
   foldText,
+  isNoValue,
+  isUnknownValue,
   joinParts,
   lineSchema,
   proseSchema,
@@ -17,14 +19,7 @@ import type {
 import { patientFieldsSchema, validatePatientFields, type Sex } from "../patients";
 import { readAllergies } from "./allergyCells";
 import { hasAllergyMention } from "./allergyMentions";
-import {
-  getCellText,
-  isBlankCell,
-  isNoValue,
-  isUnknownValue,
-  toExcerpt,
-  type HeadedText,
-} from "./cells";
+import { getCellText, isBlankCell, toExcerpt, type HeadedText } from "./cells";
 import { readConditions } from "./conditionCells";
 import { readEmails, readPhones } from "./contactCells";
 import {

@@ -1,6 +1,5 @@
-import type { Localized } from "../common";
+import { toPlaceholderKey, type Localized } from "../common";
 import type { Sex } from "../patients";
-import { toPlaceholderKey } from "./cells";
 import type { Reading } from "./readings";
 
 const SEX_PATTERNS: [Sex, RegExp][] = [

@@ -6,6 +6,8 @@ import {
   emailSchema,
   hasVisibleText,
   idSchema,
+  isNoValue,
+  isUnknownValue,
   lineSchema,
   mapBlankToNull,
   proseSchema,
@@ -19,7 +21,7 @@ export const sexSchema = z.enum(["female", "male", "other"], {
 export type Sex = z.infer<typeof sexSchema>;
 
 const socialNameSchema = lineSchema.refine(
-  (text) => /\p{L}/u.test(text),
+  (text) => /\p{L}/u.test(text) && !isNoValue(text) && !isUnknownValue(text),
   defineSchemaMessage({
     en: "Enter a name, or leave this blank.",
     "pt-BR": "Informe um nome ou deixe em branco.",
