@@ -1,11 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema, type CalendarDate, type Localized } from "../common";
 
-export const DATE_AFTER_DEATH_MESSAGE: Localized = {
-  en: "This date is after the patient's death.",
-  "pt-BR": "Esta data é posterior ao óbito.",
-};
-
 export const recordDeathSchema = z.object({ date: calendarDateSchema });
 export type RecordDeathRequest = z.output<typeof recordDeathSchema>;
 
