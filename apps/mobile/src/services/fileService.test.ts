@@ -23,6 +23,10 @@ const DOWNLOAD = {
   mimeType: "application/json",
 };
 
+const ZIP_DOWNLOAD = { ...DOWNLOAD, fileName: "records.zip", mimeType: "application/zip" };
+/** Some content, then an end-of-central-directory record. */
+const ZIP_CONTENT = Uint8Array.from([...Array(40).fill(7), 0x50, 0x4b, 5, 6, ...Array(18).fill(0)]);
+
 let printedUri: string;
 
 async function createTwoPagePdf() {
@@ -48,6 +52,13 @@ function mockDownloadTask(downloadAsync: () => Promise<null>) {
 
 function getDownloadedFile() {
   return jest.mocked(File.createDownloadTask).mock.lastCall![1];
+}
+
+function mockDownloadContent(content: Uint8Array) {
+  mockDownloadTask(async () => {
+    getDownloadedFile().write(content);
+    return null;
+  });
 }
 
 function getSharedFile() {
@@ -140,6 +151,18 @@ test("a download reports the bytes written", async () => {
 test("a failed download leaves no file", async () => {
   mockDownloadTask(() => Promise.reject(new Error("HTTP 503")));
   await expect(expoFileService.downloadFile(DOWNLOAD)).rejects.toThrow("HTTP 503");
+  expect(getDownloadedFile().exists).toBe(false);
+});
+
+test("a whole ZIP file is kept", async () => {
+  mockDownloadContent(ZIP_CONTENT);
+  await expoFileService.downloadFile(ZIP_DOWNLOAD);
+  expect(getDownloadedFile().size).toBe(ZIP_CONTENT.length);
+});
+
+test.each([0, 40, 61])("a ZIP file that is cut at byte %i fails its download", async (length) => {
+  mockDownloadContent(ZIP_CONTENT.slice(0, length));
+  await expect(expoFileService.downloadFile(ZIP_DOWNLOAD)).rejects.toThrow("truncated");
   expect(getDownloadedFile().exists).toBe(false);
 });
 

@@ -1,6 +1,8 @@
 import type { PdfSource } from "@rubrica/clinical/printouts";
+import { ZIP_TYPE } from "@rubrica/clinical/recordExport";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { isCompleteZip } from "./isCompleteZip";
 import { printHtml } from "./printHtml";
 import { printWithFooters } from "./printWithFooters";
 
@@ -66,6 +68,7 @@ export const expoFileService: FileService = {
     signal?.addEventListener("abort", () => deleteIfPresent(file));
     try {
       await task.downloadAsync();
+      if (mimeType === ZIP_TYPE && !isCompleteZip(file)) throw new Error("ZIP file is truncated");
     } catch (error) {
       if (!signal?.aborted) deleteIfPresent(file);
       throw error;
