@@ -193,6 +193,22 @@ describe("with one patient", () => {
     expect(record).not.toContain(verificationCode);
   });
 
+  test("only a document itself has the key of its printed address", async () => {
+    const { printout } = await issueDocument(account, patient.id);
+    const key = printout!.issuance!.verificationUrl.split("/").at(-1)!;
+
+    const archive = await downloadArchive(account);
+
+    const paths = [...archive.keys()].filter((path) => archive.get(path)!.includes(key));
+    expect(paths).toEqual([`${DIRECTORY}/documents/${TODAY}-letter.html`]);
+  });
+
+  test("the record says where its files are", async () => {
+    await createAttachment(account, patient.id);
+
+    expect(await downloadRecord()).toContain("In the “files” folder");
+  });
+
   test("a record that is too long for a PDF is whole", async () => {
     const text = generateLongText();
     const { id } = await createNote(account, patient.id, { text });

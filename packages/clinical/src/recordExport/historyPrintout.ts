@@ -45,6 +45,8 @@ type ExportedRecord = {
   seriesList: MeasurementSeries[];
   /** True when the timeline lists a file. */
   hasFiles: boolean;
+  /** Says where the files are. By default, that they are left out. */
+  fileDetails?: string;
 };
 
 function formatExportPeriod(options: ExportOptions, language: Language): string {
@@ -57,7 +59,7 @@ function formatExportPeriod(options: ExportOptions, language: Language): string 
 
 /** Tells the reader what the export leaves out. */
 function buildScopeBlock(
-  options: ExportOptions,
+  options: ExportOptions & { fileDetails?: string },
   today: CalendarDate,
   language: Language,
 ): PrintoutBlock {
@@ -74,7 +76,10 @@ function buildScopeBlock(
     fields.push({ label: wording.sections.documents, value });
   }
   if (options.sections.includes("files"))
-    fields.push({ label: wording.sections.files, value: wording.fileDetails });
+    fields.push({
+      label: wording.sections.files,
+      value: options.fileDetails ?? wording.fileDetails,
+    });
   fields.push({ label: wording.exportDate, value: formatLongDate(today, language) });
   return { type: "fields", title: null, fields };
 }
@@ -159,7 +164,7 @@ function buildResultBlocks(
 
 /** What the export prints above its timeline. */
 export function buildHistoryPrintout(
-  { medicines, conditions, seriesList, hasFiles }: ExportedRecord,
+  { medicines, conditions, seriesList, hasFiles, fileDetails }: ExportedRecord,
   options: ExportOptions,
   context: PrintoutContext,
 ): Printout {
@@ -178,7 +183,7 @@ export function buildHistoryPrintout(
   };
   const sections = options.sections.filter((section) => !isEmptySection[section]);
 
-  const blocks = [buildScopeBlock({ ...options, sections }, context.today, language)];
+  const blocks = [buildScopeBlock({ ...options, sections, fileDetails }, context.today, language)];
   if (options.sections.includes("allergies")) {
     const text = formatAllergies(mapNestedTexts(context.patient, isolateDirection), language);
     blocks.push({ type: "text", title: wording.sections.allergies, text, boxed: true });

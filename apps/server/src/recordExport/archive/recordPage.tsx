@@ -73,7 +73,13 @@ async function loadSummary(
     listMeasurementSeries(tenant, patient.id),
   ]);
   const printout = buildHistoryPrintout(
-    { medicines, conditions: markPrivateConditions(conditions, language), seriesList, hasFiles },
+    {
+      medicines,
+      conditions: markPrivateConditions(conditions, language),
+      seriesList,
+      hasFiles,
+      fileDetails: ARCHIVE_WORDING[language].fileDetails,
+    },
     WHOLE_RECORD,
     { patient, professional: issuer, today },
   );
