@@ -1,8 +1,8 @@
 import { buffer } from "node:stream/consumers";
 import { expect, test } from "vitest";
 import writeXlsxFile from "write-excel-file/node";
-import yazl from "yazl";
 import { listRowErrors, SHEET_OPTIONS } from "../../../../test/support/worksheets";
+import { generateZip } from "../common/generateZip";
 import { readPatientSheet } from "./readPatientSheet";
 
 const HEADER = ["Nome", "Nascimento", "Sexo", "Alergias"];
@@ -10,11 +10,8 @@ const ANA = ["Ana Conceição", "25/03/1985", "F"];
 const RELATIONSHIPS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
 
 function createZip(parts: Record<string, string | Buffer>): Promise<Buffer> {
-  const zipFile = new yazl.ZipFile();
-  for (const [path, content] of Object.entries(parts))
-    zipFile.addBuffer(Buffer.from(content), path);
-  zipFile.end();
-  return buffer(zipFile.outputStream);
+  const entries = Object.entries(parts).map(([path, content]) => ({ path, chunks: [content] }));
+  return buffer(generateZip(entries, new Date()));
 }
 
 function formatRow(rowNumber: number, texts: string[], extraXml = ""): string {

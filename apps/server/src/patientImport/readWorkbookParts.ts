@@ -1,4 +1,5 @@
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { formatNumber } from "@rubrica/clinical/common";
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
 import {
@@ -8,7 +9,7 @@ import {
   SheetRefusalError,
 } from "@rubrica/clinical/patientSheets";
 import yauzl from "yauzl";
-import yazl from "yazl";
+import { generateZip, type ZipEntry } from "../common/generateZip";
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2000;
@@ -98,13 +99,9 @@ async function listNeededEntries(zipFile: yauzl.ZipFile): Promise<yauzl.Entry[]>
   return entries;
 }
 
-/**
- * A new archive of the parts that hold cells. The XLSX parser has no limits of its own, so it gets
- * only what was measured here. yauzl fails an entry that is larger than it declares.
- */
-export async function readWorkbookParts(bytes: Buffer): Promise<Readable> {
+/** yauzl fails an entry that is larger than it declares. */
+async function* generateMeasuredParts(bytes: Buffer): AsyncGenerator<ZipEntry> {
   const zipFile = await yauzl.fromBufferPromise(bytes);
-  const archive = new yazl.ZipFile();
   let gridCellCount = 0;
   for (const entry of await listNeededEntries(zipFile)) {
     const stream = await zipFile.openReadStreamPromise(entry);
@@ -114,8 +111,14 @@ export async function readWorkbookParts(bytes: Buffer): Promise<Readable> {
       extent.lastTagRow * EMPTY_ROW_COST,
     );
     if (gridCellCount > MAX_GRID_CELL_COUNT) throw createExtentError(extent);
-    archive.addBuffer(content, entry.fileName, { compressionLevel: 1 });
+    yield { path: entry.fileName, chunks: [content] };
   }
-  archive.end();
-  return archive.outputStream as Readable;
+}
+
+/**
+ * A new archive of the parts that hold cells. The XLSX parser has no limits of its own, so it gets
+ * only what was measured here.
+ */
+export async function readWorkbookParts(bytes: Buffer): Promise<Readable> {
+  return Readable.from(await buffer(generateZip(generateMeasuredParts(bytes), new Date())));
 }

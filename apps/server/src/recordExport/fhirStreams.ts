@@ -88,14 +88,18 @@ async function loadRecordStart(tenant: Tenant, patient: Patient): Promise<Record
     getPatientMedicines(tenant, patient),
     getRequestIdsByEntryId(tenant, patient.id),
   ]);
-  const firstPage = await loadRecordPage(tenant, patient.id);
+  const [firstPage, conditions, seriesList] = await Promise.all([
+    loadRecordPage(tenant, patient.id),
+    listConditionRows(tenant, patient.id),
+    listMeasurementSeries(tenant, patient.id),
+  ]);
   const { today, reactions } = list;
   return {
     patient,
     today,
     reactions,
-    conditions: await listConditionRows(tenant, patient.id),
-    seriesList: await listMeasurementSeries(tenant, patient.id),
+    conditions,
+    seriesList,
     medicines: listAllMedicines(list),
     requestIdsByEntryId,
     firstPage,
@@ -223,6 +227,15 @@ export async function openPatientBundle(
     record: await loadRecordStart(tenant, await getPatient(tenant, patientId)),
   }));
   return generateBundle({ ...request, issuer }, record);
+}
+
+/** For a caller that has read the issuer and `patient`. Reads nothing until the first chunk. */
+export async function* generatePatientBundle(
+  context: ExportContext,
+  patient: Patient,
+): AsyncGenerator<string> {
+  const record = await context.session.runAsTenant((tenant) => loadRecordStart(tenant, patient));
+  yield* generateBundle(context, record);
 }
 
 /** One Bundle on each line. Rejects before the first chunk when the session is not valid. */

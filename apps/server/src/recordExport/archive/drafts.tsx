@@ -7,7 +7,7 @@ import { generateHtmlPage, ListedSection, PatientPageHeader, ValueList } from ".
 import { generateJsonArray, generatePages, type ArchiveSession } from "./archiveSession";
 import { listDrafts } from "./queries";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 function generateDrafts(
   session: ArchiveSession,

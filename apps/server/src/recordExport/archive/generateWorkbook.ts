@@ -1,4 +1,4 @@
-import { generateZip } from "./generateZip";
+import { generateZip } from "../../common/generateZip";
 
 /** Excel refuses a workbook with a longer cell. */
 const MAX_CELL_LENGTH = 32_767;
@@ -79,7 +79,7 @@ async function* generateWorksheet({ headings, rows }: TextSheet): AsyncGenerator
 
 /**
  * An XLSX file whose every cell is text, so that none becomes a formula, a number or a date.
- * write-excel-file builds the whole file in one step, which would stall the server for seconds.
+ * write-excel-file builds the whole file at once, which takes 200 MB for 20,000 rows.
  */
 export function generateWorkbook(sheet: TextSheet, modifiedAt: Date): AsyncGenerator<Buffer> {
   const parts = {

@@ -13,7 +13,7 @@ import { BlockSection } from "../../print/BlockSection";
 import { generateHtmlPage, LinkList, type Link } from "./archivePage";
 import type { ArchiveSession } from "./archiveSession";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 const ROW_BATCH_SIZE = 200;
 

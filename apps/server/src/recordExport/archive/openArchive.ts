@@ -6,7 +6,7 @@ import { getIssuer } from "../../account/issuer";
 import type { ServerContext } from "../../context";
 import type { ExportSession } from "../exportQueue";
 import type { ArchiveSession } from "./archiveSession";
-import { generateZip, type ZipEntry } from "./generateZip";
+import { generateZip, type ZipEntry } from "../../common/generateZip";
 import { createIndexEntry, toIndexRow, type IndexRow } from "./indexPage";
 import { createPathReserver, toSlug } from "./paths";
 import { findPatientContents, generatePatientEntries } from "./patientDirectory";

@@ -2,7 +2,7 @@ import type { Condition } from "@rubrica/clinical/conditions";
 import type { Patient } from "@rubrica/clinical/patients";
 import { listConditions } from "../../conditions/queries";
 import type { Tenant } from "../../db/tenantScope";
-import { openPatientBundle } from "../fhirStreams";
+import { generatePatientBundle } from "../fhirStreams";
 import type { Link } from "./archivePage";
 import type { ArchiveSession } from "./archiveSession";
 import { listDraftEntries } from "./drafts";
@@ -18,7 +18,7 @@ import {
 import { generateRecordPage } from "./recordPage";
 import { generateReplyEntries } from "./replies";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 const FHIR_PATH = "fhir.json";
 
@@ -50,7 +50,7 @@ export async function* generatePatientEntries(
   session: ArchiveSession,
   { patient, conditions, documents, attachments, replyIds }: PatientContents,
 ): AsyncGenerator<ZipEntry> {
-  const { language, context } = session;
+  const { language, context, issuer } = session;
   const names = ARCHIVE_FILE_NAMES[language];
   const wording = ARCHIVE_WORDING[language];
   const issuedDocuments = documents.filter(({ status }) => status !== "draft");
@@ -69,7 +69,7 @@ export async function* generatePatientEntries(
     pageLinks.push({ label: wording.replies, path: `${names.replies}.html` });
   }
   const { publicUrl } = context.settings;
-  const bundleChunks = await openPatientBundle({ session, publicUrl, language }, patient.id);
+  const bundleChunks = generatePatientBundle({ session, issuer, publicUrl, language }, patient);
   yield { path: FHIR_PATH, chunks: bundleChunks };
   pageLinks.push({ label: wording.fhir, path: FHIR_PATH });
 

@@ -11,7 +11,7 @@ import type { ArchiveSession } from "./archiveSession";
 import { createPathReserver, toSlug } from "./paths";
 import type { AttachmentFileRow, DocumentFileRow } from "./queries";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 /** `path` is within the patient's directory. `entryId` is the timeline entry that links to it. */
 export type PatientFile = ZipEntry & Link & { entryId: string };

@@ -10,7 +10,7 @@ import type { ArchiveSession } from "./archiveSession";
 import { readStoredFile } from "./patientFiles";
 import { createPathReserver } from "./paths";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 async function* generateParts(
   session: ArchiveSession,

@@ -11,7 +11,7 @@ import { generateHtmlPage, ListedSection, ValueList } from "./archivePage";
 import { generateJsonArray, generatePages, type ArchiveSession } from "./archiveSession";
 import { listTemplateNames } from "./queries";
 import { ARCHIVE_FILE_NAMES, ARCHIVE_WORDING } from "./wording";
-import type { ZipEntry } from "./generateZip";
+import type { ZipEntry } from "../../common/generateZip";
 
 async function* generateTemplateParts(session: ArchiveSession): AsyncGenerator<ComponentChildren> {
   const { language } = session;

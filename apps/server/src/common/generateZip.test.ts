@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import { fromBufferPromise } from "yauzl";
-import { unzip } from "../../../../../test/support/archives";
+import { unzip } from "../../../../test/support/archives";
 import { generateZip, type ZipEntry } from "./generateZip";
 
 const NOW = new Date(2027, 0, 11, 15, 42, 10);
@@ -55,12 +55,24 @@ test("any entries unzip to their content", async () => {
   );
 });
 
-test("a central directory of several batches lists every entry", async () => {
+test("a central directory of several blocks lists every entry", async () => {
   const paths = Array.from({ length: 1100 }, (_value, index) => `${index}.txt`);
 
   const archive = await unzip(await createZip(paths.map((path) => ({ path, chunks: [path] }))));
 
   expect([...archive.values()].map(String)).toEqual(paths);
+});
+
+test("more than 65,535 entries are all counted", async () => {
+  const entries = Array.from({ length: 65_540 }, (_value, index) => ({
+    path: String(index),
+    chunks: [],
+    isCompressed: true,
+  }));
+
+  const zipFile = await fromBufferPromise(await createZip(entries));
+
+  expect(zipFile.entryCount).toBe(entries.length);
 });
 
 test("an entry has the time of the archive", async () => {
