@@ -55,6 +55,18 @@ async function chooseFile(content: string | Uint8Array = CSV_TEXT): Promise<void
   await fireEventAsync.press(screen.getByLabelText("Choose file"));
 }
 
+async function chooseColumnField(label: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByText("Name"));
+  await fireEventAsync.press(screen.getByRole("radio", { name: label }));
+}
+
+/** Returns the function that answers the next request. */
+function deferNextResponse(): (report: PatientImportReport) => Promise<void> {
+  let resolveResponse: (result: HttpResult) => void;
+  sendFile.mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+  return (data) => act(async () => resolveResponse({ data }));
+}
+
 beforeEach(() => {
   sendFile.mockReset().mockResolvedValue({ data: REPORT });
 });
@@ -100,6 +112,39 @@ test("a double tap sends one import", async () => {
   });
 
   expect(sendFile.mock.calls.filter(([{ params }]) => !params?.dryRun)).toHaveLength(1);
+});
+
+test("the sheet's notices are shown before the import", async () => {
+  const notice = "Only the sheet “Active” is read, not “Former”.";
+  sendFile.mockResolvedValue({ data: { ...REPORT, notices: [notice] } });
+  await chooseFile();
+
+  expect(await screen.findByText(notice)).toBeTruthy();
+});
+
+test("a dry run that answers after a later change of column is ignored", async () => {
+  await chooseFile();
+  const answerStaleRequest = deferNextResponse();
+  await chooseColumnField("Notes");
+  await chooseColumnField("Guardian");
+  await screen.findByLabelText("Import 2 patients");
+
+  await answerStaleRequest({ ...REPORT, newCount: 9 });
+
+  expect(screen.getByLabelText("Import 2 patients")).toBeTruthy();
+});
+
+test("a failed import offers no retry with a column that awaits its dry run", async () => {
+  await chooseFile();
+  const button = await screen.findByLabelText("Import 2 patients");
+  sendFile.mockResolvedValueOnce({ error: { status: 503, code: "busy", message: "Busy" } });
+  await fireEventAsync.press(button);
+  await screen.findByLabelText("Retry");
+  deferNextResponse();
+
+  await chooseColumnField("Notes");
+
+  expect(screen.queryByLabelText("Retry")).toBeNull();
 });
 
 test("offline, the screen says that importing needs a connection", async () => {

@@ -38,7 +38,7 @@ export function ImportReview({ spreadsheet, onChooseFile, onUndone }: Props): Re
       <ImportResult
         fileName={spreadsheet.name}
         report={submission.report}
-        hasAddedAllergies={addAllergies}
+        hasAddedAllergies={submission.hasAddedAllergies}
         onUndone={onUndone}
       />
     );
