@@ -1,11 +1,22 @@
 import { randomUUID } from "node:crypto";
 import type { Bundle } from "@medplum/fhirtypes";
 import type { ErrorBody } from "@rubrica/clinical/common";
-import type { MedicineList } from "@rubrica/clinical/medicines";
-import { describe, expect, test } from "vitest";
+import { prescriptionItemSchema } from "@rubrica/clinical/documents";
+import { listTreatmentOptions } from "@rubrica/clinical/history";
+import { findLastRegimen, type MedicineList } from "@rubrica/clinical/medicines";
+import { beforeEach, describe, expect, test } from "vitest";
 import type { ApiResponse } from "../support/apiClient";
+import { downloadArchive } from "../support/archives";
+import { recordDeath, undoDeath } from "../support/deaths";
 import { getPreview } from "../support/documentRequests";
 import { setUpMedicinePatient } from "../support/medicineRequests";
+import {
+  mergePatients,
+  previewMerge,
+  prescribeDrug,
+  undoLatestMerge,
+} from "../support/patientMerges";
+import { createPatient } from "../support/records";
 
 const ENALAPRIL = { drugName: "Enalapril", strength: "10 mg" };
 const REACTION = { reason: "adverse-reaction", reactionGrade: "serious", note: "angioedema" };
@@ -94,6 +105,12 @@ describe("beside a current course of the same medicine", () => {
     });
   });
 
+  test("it leaves the renewal date as it was", async () => {
+    await patient.prescribeItems([{ ...CURRENT_ITEM, durationDays: 30 }]);
+    const { body } = await recordPast({ end: "2027" });
+    expect(body.current).toMatchObject([{ renewalDueDate: "2027-03-30" }]);
+  });
+
   test("a reaction that is added to it later ends nothing", async () => {
     await patient.prescribeItems([CURRENT_ITEM]);
     const courseId = randomUUID();
@@ -102,6 +119,100 @@ describe("beside a current course of the same medicine", () => {
     const { body } = await sendRequest("POST", "actions", stop);
     expect(body).toMatchObject({ current: [{ endDate: null }], reactions: [{ courseId }] });
   });
+});
+
+describe("in the year of a prescription that has ended", () => {
+  beforeEach(async () => {
+    await patient.prescribeItems([{ ...ENALAPRIL, strength: "20 mg", durationDays: 7 }]);
+    patient.setDate("2027-06-01");
+    await recordPast({ end: "2027" });
+  });
+
+  test("the prescription leads the row", async () => {
+    expect((await patient.getMedicines()).past).toMatchObject([
+      { strength: "20 mg", earlierCourses: [{ strength: "10 mg" }] },
+    ]);
+  });
+
+  test("the prescription is still offered as the last regimen", async () => {
+    const item = prescriptionItemSchema.parse({ drugName: "Enalapril" });
+    expect(findLastRegimen(item, await patient.getMedicines())?.course.strength).toBe("20 mg");
+  });
+});
+
+describe("with a death", () => {
+  test("a partial end reaches no further than the death", async () => {
+    await recordPast({ end: "2024" });
+    await recordDeath(patient.account, patient.id, "2024-06-10");
+    expect((await patient.getMedicines()).past).toMatchObject([
+      { endDate: "2024-06-10", stopReason: "ineffective", recalledPeriod: { end: "2024" } },
+    ]);
+  });
+
+  test("undoing the death restores the list", async () => {
+    const { body } = await recordPast({ end: "2024" });
+    await recordDeath(patient.account, patient.id, "2024-06-10");
+    await undoDeath(patient.account, patient.id);
+    expect(await patient.getMedicines()).toEqual(body);
+  });
+
+  test("an end after the death is refused", async () => {
+    await recordDeath(patient.account, patient.id, "2024-06-10");
+    const { body } = await recordPast({ end: "07/2024" });
+    expect(body.fields).toEqual({ end: "This date is after the patient's death." });
+  });
+});
+
+describe("on a duplicate whose kept record takes the same medicine", () => {
+  let keptId: string;
+  let ownList: MedicineList;
+
+  beforeEach(async () => {
+    keptId = (await createPatient(patient.account)).id;
+    await prescribeDrug(patient.account, keptId, ENALAPRIL);
+    ownList = (await recordPast({ end: "2027", ...REACTION })).body;
+  });
+
+  test("the merge's preview flags the reaction", async () => {
+    const { allergyFlags } = await previewMerge(patient.account, keptId, patient.id);
+    expect(allergyFlags).toMatchObject([
+      { severity: "major", message: expect.stringContaining("Enalapril 10 mg in 2027") },
+    ]);
+  });
+
+  test("the merge ends nothing", async () => {
+    await mergePatients(patient.account, keptId, patient.id);
+    expect(await patient.account.get(`/patients/${keptId}/medications`)).toMatchObject({
+      current: [{ endDate: null, earlierCourses: [{ recalledPeriod: { end: "2027" } }] }],
+      reactions: [{ recalledDate: "2027" }],
+    });
+  });
+
+  test("undoing the merge gives back the medicine and its reaction", async () => {
+    await mergePatients(patient.account, keptId, patient.id);
+    await undoLatestMerge(patient.account, keptId);
+    expect(await patient.getMedicines()).toEqual(ownList);
+  });
+});
+
+test("a letter offers it as tried, with no invented day", async () => {
+  const { body } = await recordPast();
+  expect(listTreatmentOptions([], body, "en")).toMatchObject([
+    { text: "2019 to March 2021 – Enalapril 10 mg; stopped: Not effective" },
+  ]);
+});
+
+test.each([
+  ["adverse-reaction", ["past", "reaction-removed"]],
+  ["ineffective", ["past"]],
+])("undoing its stop for %s does not say that it was resumed", async (reason, expectedActions) => {
+  const id = randomUUID();
+  await recordPast({ id, reason });
+  await sendRequest("DELETE", `actions/${id}`);
+  const entries = await patient.listEntries();
+  expect(entries.map((entry) => entry.type === "medicine" && entry.action).sort()).toEqual(
+    expectedActions,
+  );
 });
 
 describe("a retry", () => {
@@ -172,6 +283,16 @@ describe("exports keep the partial dates", () => {
   test("of the FHIR adverse event", async () => {
     await recordPast(REACTION);
     expect(await listFhirResources("AdverseEvent")).toMatchObject([{ date: "2021-03" }]);
+  });
+
+  test("of the archive's record", async () => {
+    await recordPast({ drugName: "Nadolol", start: "2011", end: "05/2013", ...REACTION });
+    const html = [...(await downloadArchive(patient.account))]
+      .filter(([path]) => path.endsWith("record.html"))
+      .map(([, content]) => content.toString())
+      .find((text) => text.includes("Nadolol"));
+    expect(html).toContain("2011 to May 2013");
+    expect(html).not.toMatch(/January 2011|31 May 2013/);
   });
 
   test("of the record PDF", async () => {

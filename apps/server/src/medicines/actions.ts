@@ -170,11 +170,11 @@ function findActionEffect(
   return reaction && { courseId: reaction.courseId, medicineName: formatMedicineName(reaction) };
 }
 
-/** False for a stop that only records a reaction, because its course is over or cancelled. */
+/** False for a stop that only records a reaction, because its course is over, past or cancelled. */
 function hasEndedCourse(list: MedicineList, stopId: string): boolean {
   return listCourses(list).some(
-    ({ actionId, status }) =>
-      actionId === stopId && (status === "stopped" || status === "not-started"),
+    ({ actionId, status, recalledPeriod }) =>
+      actionId === stopId && !recalledPeriod && (status === "stopped" || status === "not-started"),
   );
 }
 
@@ -200,11 +200,12 @@ export async function undoMedicineAction(
     .where("professional_id", "=", tenant.professionalId)
     .where("id", "=", actionId)
     .execute();
-  if (row.type === "stop") {
+  const isResumed = hasEndedCourse(list, actionId);
+  if (isResumed || row.reason === "adverse-reaction") {
     await appendHistoryEvent(tenant, patientId, {
       ...effect,
       type: "medicine",
-      action: hasEndedCourse(list, actionId) ? "resumed" : "reaction-removed",
+      action: isResumed ? "resumed" : "reaction-removed",
     });
   }
   await refreshDerivedMedicineRows(tenant, patientId);

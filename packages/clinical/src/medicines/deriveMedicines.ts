@@ -1,4 +1,5 @@
 import { compareText, foldText, type CalendarDate } from "../common";
+import { getFirstDay } from "../conditions";
 import { findProtectedCourses } from "./backdatedCourses";
 import { selectSameRow } from "./courseMatching";
 import { toCourse, type CourseState } from "./courseState";
@@ -73,14 +74,18 @@ function getRowKey({ traced, rowRoute }: CourseState): string {
   return `${traced.keys.ingredients}|${rowRoute.key}`;
 }
 
-function listRecalledCourses(courses: TracedCourse[], actions: TargetedActions): CourseState[] {
+function listRecalledCourses(
+  courses: TracedCourse[],
+  actions: TargetedActions,
+  { deathDate }: MedicineHistory,
+): CourseState[] {
   return courses.flatMap((course) => {
     const { recalledPeriod } = course.record;
     if (!recalledPeriod) return [];
     const ownActions = actions
       .filter(({ target }) => target === course)
       .map(({ action }) => action);
-    return createRecalledCourse(course, recalledPeriod, ownActions);
+    return createRecalledCourse(course, recalledPeriod, ownActions, deathDate);
   });
 }
 
@@ -97,8 +102,13 @@ function insertByStart(courses: Course[], course: Course): Course[] {
   return [...courses.slice(0, index), course, ...courses.slice(index)];
 }
 
+/** A past medicine that ended "in 2027" is not known to be later than any dated course of that year. */
+function getEarliestEnd({ endDate, recalledPeriod }: Course): string {
+  return recalledPeriod ? getFirstDay(recalledPeriod.end) : (endDate ?? "");
+}
+
 function compareByLatestEnd(first: Course, second: Course): number {
-  return compareText(second.endDate ?? "", first.endDate ?? "");
+  return compareText(getEarliestEnd(second), getEarliestEnd(first));
 }
 
 /** Current courses before unstated ones; with neither, the course that was taken last. */
@@ -172,7 +182,7 @@ export function deriveMedicines(
       coursesByKey.set(key, courses);
     }
   }
-  for (const state of listRecalledCourses(listedCourses, actions)) {
+  for (const state of listRecalledCourses(listedCourses, actions, history)) {
     joinRow(state, states);
     states.push(state);
     const key = getRowKey(state);

@@ -3,7 +3,7 @@ import { getFirstDay, getLastDay } from "../conditions";
 import { createCourseState, type CourseState } from "./courseState";
 import type { TracedCourse } from "./lineage";
 import type { RecalledPeriod } from "./medicine";
-import type { MedicineAction } from "./records";
+import type { MedicineAction, MedicineHistory } from "./records";
 
 /** The earliest and latest days that `period` can mean. They order a course, and are never printed. */
 export function getPeriodBounds(
@@ -25,11 +25,19 @@ export function createRecalledCourse(
   traced: TracedCourse,
   period: RecalledPeriod,
   actions: MedicineAction[],
+  deathDate: MedicineHistory["deathDate"],
 ): CourseState {
   const course = createCourseState(traced);
   const { endDate } = getPeriodBounds(period, traced.record.recordedDate);
   const stop = actions.find(({ type }) => type === "stop") ?? null;
   // Once its own stop is undone, a later reaction does not say why it ended.
   const outcome = stop && stop.date <= endDate ? "stopped" : "finished";
-  return { ...course, outcome, endDate, stop, actionId: stop?.id ?? null };
+  const spansDeath = deathDate && course.startDate <= deathDate && deathDate < endDate;
+  return {
+    ...course,
+    outcome,
+    endDate: spansDeath ? deathDate : endDate,
+    stop,
+    actionId: stop?.id ?? null,
+  };
 }
