@@ -7,7 +7,8 @@ import {
 } from "@rubrica/clinical/patients";
 import { useRemainingPages } from "../../../api/useRemainingPages";
 import type { PagedQuery } from "../../../components/lists/PagedList";
-import { useIsOffline, useProfessional } from "../../../store/hooks";
+import { useAppSelector, useIsOffline, useProfessional } from "../../../store/hooks";
+import { selectKeptPatientIds } from "../../../store/mergedPatients";
 import { useUnsyncedItems } from "../../../store/outboxHooks";
 import { mergeRows } from "../../../utils/mergeRows";
 import { useListPatientsInfiniteQuery, useListRecentPatientsQuery } from "../api";
@@ -43,7 +44,9 @@ function mergePatients(listed: Patient[], recent: Patient[], unsynced: Patient[]
 export function usePatientSearch(searchText: string, archived = false): PatientSearchResult {
   const isOffline = useIsOffline();
   const professionalId = useProfessional().id;
-  const unsyncedItems = useUnsyncedItems("patient");
+  const keptPatientIds = useAppSelector(selectKeptPatientIds);
+  // An unsynced edit must not bring a merged duplicate back into the list.
+  const unsyncedItems = useUnsyncedItems("patient").filter(({ id }) => !(id in keptPatientIds));
   const queryText = toQueryText(searchText);
   const query = useListPatientsInfiniteQuery({ q: isOffline ? "" : queryText, archived });
   const recentPatients = useListRecentPatientsQuery(undefined, { skip: !isOffline }).currentData;
