@@ -7,12 +7,14 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { describe, expect, test } from "vitest";
 import { saveCondition } from "../../../apps/mobile/src/features/conditions/saveCondition";
 import { selectUnfinishedNotes } from "../../../apps/mobile/src/features/history/unfinishedNote";
+import { flushDraft, selectOpenDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
 import { uploadPatientDrafts } from "../../../apps/mobile/src/features/wizard/uploadPatientDrafts";
 import { cachePatient } from "../../../apps/mobile/src/store/patientCache";
 import { mergePatients, undoLatestMerge } from "../../support/patientMerges";
 import {
   appendToDraft,
   callEndpoint,
+  EDITOR_KEY,
   editPatient,
   listWaitingItems,
   loadMerges,
@@ -182,6 +184,68 @@ describe("after the phone has learnt of a merge", () => {
     const list = await callEndpoint(phone, "listPatients", { q: "", archived: false });
     expect(list.data).toMatchObject({ pages: [{ items: [{ id: kept.id }] }] });
     expect((await callEndpoint(phone, "listRecentPatients")).data).toEqual([]);
+  });
+});
+
+describe("a draft that is open in the editor", () => {
+  function getEditorPatientId(): string | undefined {
+    return selectOpenDraft(phone.getState(), EDITOR_KEY)?.content.patientId;
+  }
+
+  async function openDuplicateDraft(): Promise<void> {
+    await openEditor(phone, (await createDraft(account, duplicate.id)).id);
+  }
+
+  async function addKeptAllergyOffline(): Promise<void> {
+    const base = await getKeptPatient();
+    await phone.disconnect();
+    await editPatient(phone, base, { allergies: [...base.allergies, "iodine"] });
+    await phone.restoreNetwork();
+  }
+
+  test("takes the kept record as its patient at its first upload after a merge", async () => {
+    await openDuplicateDraft();
+    await mergePatients(account, kept.id, duplicate.id);
+    typeDraftText(phone, " More.");
+
+    await phone.dispatch(flushDraft(EDITOR_KEY));
+
+    expect(getEditorPatientId()).toBe(kept.id);
+  });
+
+  test("is previewed after the kept record's unsynced allergy is uploaded", async () => {
+    await openDuplicateDraft();
+    await mergePatients(account, kept.id, duplicate.id);
+    await loadMerges(phone);
+    await addKeptAllergyOffline();
+
+    await phone.dispatch(flushDraft(EDITOR_KEY));
+
+    expect((await getKeptPatient()).allergies).toEqual(["latex", "sulfa", "iodine"]);
+  });
+
+  test("returns to the duplicate when the phone learns of an undo", async () => {
+    const draft = await createDraft(account, duplicate.id);
+    await mergePatients(account, kept.id, duplicate.id);
+    await loadMerges(phone);
+    await openEditor(phone, draft.id);
+    await undoLatestMerge(account, kept.id);
+
+    await loadMerges(phone);
+
+    expect(getEditorPatientId()).toBe(duplicate.id);
+  });
+
+  test("returns to the duplicate at its first upload after an undo", async () => {
+    const draft = await createDraft(account, duplicate.id);
+    await mergePatients(account, kept.id, duplicate.id);
+    await openEditor(phone, draft.id);
+    await undoLatestMerge(account, kept.id);
+    typeDraftText(phone, " More.");
+
+    await phone.dispatch(flushDraft(EDITOR_KEY));
+
+    expect(getEditorPatientId()).toBe(duplicate.id);
   });
 });
 

@@ -12,6 +12,7 @@ import { selectKeptPatientIds, type KeptPatientIds } from "../../store/mergedPat
 import { cachePatient } from "../../store/patientCache";
 import { updatePreferences } from "../../store/preferencesSlice";
 import { evictPatients } from "../patients/forgetPatient";
+import { refreshDraftPatients } from "../sync/draftPatient";
 import { patientMergeApi, type MergedIds, type MergeReference } from "./api";
 import { requeueRefusedWork } from "./pendingWork";
 
@@ -33,13 +34,12 @@ function applyChanges(merges: MergedIds[], undoneMerges: MergedIds[]): AppThunk 
     dispatch(updatePreferences({ keptPatientIds }));
 
     for (const { keptId } of merges) dispatch(requeueRefusedWork(keptId));
+    const separatedIds = undoneMerges.flatMap(({ duplicateId, keptId }) => [duplicateId, keptId]);
     await dispatch(
-      evictPatients([
-        ...merges.map(({ duplicateId }) => duplicateId),
-        ...undoneMerges.flatMap(({ duplicateId, keptId }) => [duplicateId, keptId]),
-      ]),
+      evictPatients([...merges.map(({ duplicateId }) => duplicateId), ...separatedIds]),
     );
     dispatch(baseApi.util.invalidateTags([...CACHE_TAGS]));
+    await dispatch(refreshDraftPatients(separatedIds));
   };
 }
 

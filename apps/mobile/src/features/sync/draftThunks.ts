@@ -113,14 +113,14 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
     const { content } = getDraft();
     dispatch(keepDraft(editorKey));
     await dispatch(syncItem(content.patientId));
-    // The edits of duplicates that were merged into this patient.
-    await dispatch(uploadPatientWork(content.patientId, "patient"));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;
     do {
       syncedId = getDraft().id;
       await dispatch(syncItem(syncedId));
     } while (getDraft().id !== syncedId);
+    // The edits of merged records too. The draft's upload may just have revealed the merge.
+    await dispatch(uploadPatientWork(getDraft().content.patientId, "patient"));
 
     // A rejected patient edit may hold an allergy that the server's alerts would miss.
     const rejection = getState().outbox.items[content.patientId]?.rejection ?? getDraft().rejection;

@@ -97,6 +97,7 @@ export const syncTranslations = defineTranslations({
     notices: {
       dismiss: "Got it",
       draftCopied: "This draft was changed on another device. Your version was kept as a copy.",
+      draftMoved: "This draft is now in the record of {{name}}",
       emptyValue: "none",
     },
     patientDetail: {
@@ -245,6 +246,7 @@ export const syncTranslations = defineTranslations({
       dismiss: "Entendi",
       draftCopied:
         "Este rascunho foi alterado em outro aparelho. Sua versão foi mantida como cópia.",
+      draftMoved: "Este rascunho agora está no cadastro de {{name}}",
       emptyValue: "em branco",
     },
     patientDetail: {

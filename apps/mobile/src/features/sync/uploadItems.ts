@@ -1,5 +1,6 @@
 import { getLanguage } from "../../i18n/language";
 import type { AppThunk } from "../../store/createStore";
+import { selectCurrentPatientId } from "../../store/mergedPatients";
 import type { OutboxKind } from "../../store/outboxItems";
 import { selectPatientWork } from "./patientWork";
 import { syncItem } from "./syncOutbox";
@@ -22,7 +23,12 @@ export function uploadItems(ids: string[]): AppThunk {
  */
 export function uploadPatientWork(patientId: string, kind: OutboxKind): AppThunk {
   return (dispatch, getState) => {
-    const items = selectPatientWork(getState(), patientId).filter((item) => item.kind === kind);
+    const state = getState();
+    // For a merged duplicate's id, the server reads the kept record.
+    const currentId = selectCurrentPatientId(state, patientId);
+    const items = [state.outbox.items[currentId], ...selectPatientWork(state, currentId)]
+      .filter((item) => item !== undefined)
+      .filter((item) => item.kind === kind);
     return dispatch(uploadItems(items.map(({ id }) => id)));
   };
 }

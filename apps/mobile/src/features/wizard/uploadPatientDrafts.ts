@@ -7,7 +7,7 @@ import { uploadItems, uploadPatientWork } from "../sync/uploadItems";
 export function uploadPatientDrafts(patientId: string, draftIds: string[]): AppThunk {
   return async (dispatch) => {
     await dispatch(uploadPatientWork(patientId, "patient"));
-    await dispatch(uploadItems([patientId, ...draftIds]));
+    await dispatch(uploadItems(draftIds));
   };
 }
 

@@ -20,6 +20,7 @@ import type { DraftItem, LocalDraftContent } from "../../../store/outboxItems";
 import { recordWrite } from "../../../store/recentWritesSlice";
 import { syncEndpoints } from "../api";
 import { draftBodySchema, formatDraftText } from "../draftBody";
+import { updateDraftPatient } from "../draftPatient";
 import {
   FIRST_REVISION,
   patientReferenceSchema,
@@ -62,12 +63,15 @@ function sendDraft({ id, content, baseRevision, writtenAt }: DraftItem): AppThun
     };
     if (baseRevision === null) {
       const createRequest = { ...request, patientId, writtenAt, conflictCopyAt };
-      await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
+      const created = await dispatch(uploadNewDraft.initiate(createRequest, UNTRACKED)).unwrap();
+      dispatch(updateDraftPatient(created));
       return FIRST_REVISION;
     }
     // Without `patientId`, which would move back a draft that the undo of a merge has moved.
     const editRequest = { ...request, revision: baseRevision };
-    return (await dispatch(uploadDraftEdit.initiate(editRequest, UNTRACKED)).unwrap()).revision;
+    const edited = await dispatch(uploadDraftEdit.initiate(editRequest, UNTRACKED)).unwrap();
+    dispatch(updateDraftPatient(edited));
+    return edited.revision;
   };
 }
 
