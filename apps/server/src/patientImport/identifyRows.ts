@@ -26,7 +26,7 @@ function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
     samePersons.find((person) => taxIdKey !== null && person.taxIdKey === taxIdKey) ??
     samePersons.find((person) => !person.archived) ??
     samePersons[0];
-  if (samePerson) return { ...row, person: samePerson, taxIdKey };
+  if (samePerson) return { person: samePerson, taxIdKey, ...row };
 
   const similarPerson = index.findSimilarPerson(identity);
   const person: Person = {
@@ -38,7 +38,7 @@ function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
     firstRowNumber: row.rowNumber,
   };
   index.addPerson(identity, person);
-  return { ...row, person, taxIdKey, similarPerson };
+  return { person, taxIdKey, similarPerson, ...row };
 }
 
 /** Gives each row its person: a stored one, one from an earlier row, or a new one. */

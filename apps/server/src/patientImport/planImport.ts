@@ -134,7 +134,7 @@ function planStoredRow(state: PlanState, row: IdentifiedRow): PlannedRow {
 
   state.newAllergies.set(id, [...earlierAllergies, ...newAllergies]);
   messages.push(describeNewAllergies(newAllergies, state.addAllergies));
-  return { ...createRow(row, "existing", messages), newAllergies };
+  return { newAllergies, ...createRow(row, "existing", messages) };
 }
 
 /** The row may be a namesake's, so nothing of it is added, and its allergies are named. */

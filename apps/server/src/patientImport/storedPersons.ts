@@ -73,7 +73,7 @@ export async function listStoredPersons(
       const identities = [{ foldedName, birthDate }, ...(mergedIdentities.get(id) ?? [])];
       const sharesBirthDate = identities.some((identity) => birthDates.has(identity.birthDate));
       if (sharesBirthDate || (taxIdKey && taxIdKeys.has(taxIdKey))) {
-        storedPersons.push({ person: { ...fields, firstRowNumber: null }, identities });
+        storedPersons.push({ person: { firstRowNumber: null, ...fields }, identities });
       }
     }
     page = await listPersonPage(tenant, page.at(-1)?.id);

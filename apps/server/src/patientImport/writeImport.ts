@@ -36,12 +36,12 @@ async function refreshStatistics({ db }: Tenant): Promise<void> {
 
 function buildPatientRow(tenant: Tenant, { id, patient }: NewPatient): NewRow<"patients"> {
   return {
-    ...toPatientColumns(patient),
     death_date: patient.deathDate,
     professional_id: tenant.professionalId,
     id,
     created_at: tenant.now,
     updated_at: tenant.now,
+    ...toPatientColumns(patient),
   };
 }
 
@@ -49,22 +49,22 @@ function listNewConditions({ id: patientId, patient }: NewPatient): Condition[] 
   // Conditions of one instant are listed by id, so sorted ids keep the cell's order.
   const ids = patient.conditions.map(() => randomUUID()).sort();
   return patient.conditions.map((fields, index) => ({
-    ...fields,
     id: ids[index] as string,
     patientId,
     revision: 1,
+    ...fields,
   }));
 }
 
 async function insertConditions(tenant: Tenant, conditions: Condition[]): Promise<void> {
   const date = tenant.today;
   const conditionRows = conditions.map((condition) => ({
-    ...toConditionColumns(condition),
     professional_id: tenant.professionalId,
     id: condition.id,
     patient_id: condition.patientId,
     recorded_date: date,
     created_at: tenant.now,
+    ...toConditionColumns(condition),
   }));
   await insertRows(tenant, "conditions", conditionRows);
 

@@ -50,7 +50,7 @@ function findCellCause(text: string): Localized | undefined {
 /** A cell with no heading is as general as the form's field. */
 function toAllergyCell(cell: HeadedText): AllergyCell {
   const scope = cell.heading === "" ? "general" : findAllergyScope(listHeadingWords(cell.heading));
-  return { ...cell, scope };
+  return { scope, ...cell };
 }
 
 function readAllergyCell({ heading, text, scope }: AllergyCell): AllergyRecord {

@@ -133,7 +133,7 @@ function readOptionalFields(
     ),
     taxId: takeField("taxId", (text) => readTaxId(text, isCpfExpected)),
     email: takeValue(readEmails(listTexts(values.email))),
-    phone: takeValue(readPhones(listTexts(values.phone), { ...options, areaCode })),
+    phone: takeValue(readPhones(listTexts(values.phone), { phoneRegion: options.phoneRegion, areaCode })),
     guardianName,
     guardianRelationship: takeField("guardianRelationship", (text) => {
       const errors = validatePatientFields({ guardianName, guardianRelationship: text }, options);
