@@ -179,6 +179,14 @@ describe("a shared tax ID", () => {
     expect(rows[0]).toMatchObject({ outcome: "new", patient: { taxId: null } });
   });
 
+  test("does not go to a child whose parent's row is invalid", async () => {
+    const child = { name: "Davi Nunes", birthDate: "2020-01-20", taxId: CPF };
+
+    const report = await importRows(account, [{ birthDate: "soon", taxId: CPF }, child]);
+
+    expect(report.rows[1]).toMatchObject({ outcome: "new", patient: { taxId: null } });
+  });
+
   test("goes to neither of two children", async () => {
     const { rows } = await importRows(account, [CHILD, { ...CHILD, name: "Theo Nunes" }]);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ADULT_AGE, isYoungerThan, type CalendarDate } from "@rubrica/clinical/common";
-import type { ValidSheetRow } from "@rubrica/clinical/patientImport";
+import type { InvalidSheetRow, ValidSheetRow } from "@rubrica/clinical/patientImport";
 import { foldPatientNames, getDisplayName, getTaxIdKey } from "@rubrica/clinical/patients";
 import { createPersonIndex, type Person, type PersonIndex } from "./personIndex";
 import type { StoredPerson } from "./storedPersons";
@@ -16,6 +16,7 @@ export type IdentifiedRow = ValidSheetRow & {
 /** By tax ID key. Null for a tax ID that nobody keeps. */
 export type TaxIdOwners = Map<string, Person | null>;
 
+// Each spread comes last: on Node 20, a leading one gives every row a hidden class of its own.
 function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
   const { birthDate, taxId } = row.patient;
   const identity = { foldedName: foldPatientNames(row.patient), birthDate };
@@ -55,15 +56,16 @@ export function identifyRows(
 
 /**
  * A stored patient keeps their tax ID. One that several people of the file share goes to the oldest,
- * unless that is a minor too: it is then their parent's.
+ * unless that is a minor too: it is then their parent's. An invalid row counts as sharing it.
  */
 export function findTaxIdOwners(
   rows: IdentifiedRow[],
+  invalidRows: InvalidSheetRow[],
   storedPersons: StoredPerson[],
   today: CalendarDate,
 ): TaxIdOwners {
   const owners: TaxIdOwners = new Map();
-  const sharedKeys = new Set<string>();
+  const sharedKeys = new Set(invalidRows.flatMap(({ taxId }) => getTaxIdKey(taxId ?? null) ?? []));
   for (const { person, taxIdKey } of rows) {
     if (taxIdKey === null) continue;
     const oldestPerson = owners.get(taxIdKey);

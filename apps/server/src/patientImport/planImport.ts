@@ -185,6 +185,7 @@ export async function planImport(
   options: PlanOptions,
 ): Promise<ImportPlan> {
   const validRows = sheetRows.filter((row) => row.patient !== null);
+  const invalidRows = sheetRows.filter((row) => row.patient === null);
   const sheetPatients = validRows.map(({ patient }) => patient);
   const storedPersons = (await listStoredPersons(tenant, sheetPatients)).filter(
     ({ person }) => !options.ignoredIds.has(person.id),
@@ -193,13 +194,13 @@ export async function planImport(
   const state: PlanState = {
     newPatients: new Map(),
     newAllergies: new Map(),
-    taxIdOwners: findTaxIdOwners(identifiedRows, storedPersons, tenant.today),
+    taxIdOwners: findTaxIdOwners(identifiedRows, invalidRows, storedPersons, tenant.today),
     storedAllergies: await getComparedAllergies(tenant, identifiedRows, options),
     addAllergies: options.addAllergies,
   };
 
   const rows = identifiedRows.map((row) => planRow(state, row));
-  for (const { rowNumber, name, error } of sheetRows.filter((row) => row.patient === null)) {
+  for (const { rowNumber, name, error } of invalidRows) {
     rows.push({ rowNumber, outcome: "invalid", name, messages: [error] });
   }
   rows.sort((first, second) => first.rowNumber - second.rowNumber);

@@ -36,12 +36,13 @@ function describePerson({ displayName, firstRowNumber }: Person): Localized {
   };
 }
 
-/** `owner` is null when only minors share the tax ID. */
+/** `owner` is null when a minor shares the tax ID only with minors or invalid rows. */
 export function describeSharedTaxId(owner: Person | null): Localized {
   if (!owner) {
     return {
-      en: "The tax ID was left out: several children in this file share it.",
-      "pt-BR": "O CPF ficou de fora: ele aparece para mais de um menor de idade neste arquivo.",
+      en: "The tax ID was left out: another row has it too, so it may be a parent's.",
+      "pt-BR":
+        "O CPF ficou de fora: ele também aparece em outra linha e pode ser de um responsável.",
     };
   }
   const name = describePerson(owner);

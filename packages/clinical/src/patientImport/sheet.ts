@@ -57,7 +57,14 @@ export type SheetPatient = Pick<
 /** `rowNumber` is the one that a spreadsheet shows. A warning names a value that was left out. */
 export type ValidSheetRow = { rowNumber: number; patient: SheetPatient; warnings: Localized[] };
 /** `name` is as written, shortened, and may be empty. */
-export type InvalidSheetRow = { rowNumber: number; patient: null; name: string; error: Localized };
+export type InvalidSheetRow = {
+  rowNumber: number;
+  patient: null;
+  name: string;
+  error: Localized;
+  /** When its cell is valid. It may be a parent's, under which another row lists a child. */
+  taxId?: string;
+};
 export type SheetRow = ValidSheetRow | InvalidSheetRow;
 
 /** What the professional must settle before any row is read. */

@@ -133,7 +133,9 @@ function readOptionalFields(
     ),
     taxId: takeField("taxId", (text) => readTaxId(text, isCpfExpected)),
     email: takeValue(readEmails(listTexts(values.email))),
-    phone: takeValue(readPhones(listTexts(values.phone), { phoneRegion: options.phoneRegion, areaCode })),
+    phone: takeValue(
+      readPhones(listTexts(values.phone), { phoneRegion: options.phoneRegion, areaCode }),
+    ),
     guardianName,
     guardianRelationship: takeField("guardianRelationship", (text) => {
       const errors = validatePatientFields({ guardianName, guardianRelationship: text }, options);
@@ -194,7 +196,8 @@ export function checkRow(
         " ",
       ),
     );
-    return { ...invalidRow, error };
+    const taxId = readTaxId(getText(values.taxId), context.isCpfExpected).value ?? undefined;
+    return { error, taxId, ...invalidRow };
   }
 
   const optionalFields = readOptionalFields(values, context);
