@@ -5,7 +5,7 @@ import { createProcessRunner } from "../apps/server/src/patientImport/processRun
 /** The release's runner, on the source instead of the build. */
 export const runImportInChild = createProcessRunner(
   new URL("../apps/server/src/patientImport/importProcess.ts", import.meta.url),
-  ["--import", "tsx"],
+  { nodeFlags: ["--import", "tsx"] },
 );
 
 /** For many small files, where compiling the source for each child would take most of the time. */

@@ -21,6 +21,8 @@ const UNFINISHED_MESSAGE = {
     "O servidor não conseguiu concluir este arquivo. Tente de novo ou divida-o em arquivos menores.",
 };
 
+type RunnerOptions = { nodeFlags?: string[]; timeoutMs?: number };
+
 /** The child's only message. It writes a report to its standard output instead. */
 export type ImportRefusal = Pick<ApiError, "statusCode" | "body">;
 
@@ -28,14 +30,20 @@ export type ImportRefusal = Pick<ApiError, "statusCode" | "body">;
  * Runs each import in a new process, which gives all of its memory back. A worker thread cannot have
  * a heap limit of its own, because the server's `--max-old-space-size` overrides it.
  */
-export function createProcessRunner(moduleUrl: URL, nodeFlags: string[] = []): ImportRunner {
+export function createProcessRunner(
+  moduleUrl: URL,
+  { nodeFlags = [], timeoutMs = TIMEOUT_MS }: RunnerOptions = {},
+): ImportRunner {
   return async (job) => {
     const child = fork(moduleUrl, {
       execArgv: [...HEAP_FLAGS, ...nodeFlags],
       serialization: "advanced",
       stdio: ["ignore", "pipe", "inherit", "ipc"],
-      timeout: TIMEOUT_MS,
+      timeout: timeoutMs,
     });
+    // Without a free file descriptor, the child has no streams, and its "error" would end the server.
+    await once(child, "spawn");
+
     const refusals: ImportRefusal[] = [];
     child.once("message", (refusal: ImportRefusal) => refusals.push(refusal));
     child.send(job);

@@ -1,0 +1,2 @@
+// Stands in for an import that never yields to the event loop.
+for (;;);
