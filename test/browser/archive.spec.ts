@@ -16,7 +16,10 @@ async function openArchiveScreen(page: Page): Promise<void> {
   await expect(page.getByRole("heading", { name: "What it holds" })).toBeVisible();
 }
 
-test("the deletion screen leads to a ZIP file with a readable record", async ({ page, account }) => {
+test("the deletion screen leads to a ZIP file with a readable record", async ({
+  page,
+  account,
+}) => {
   await issueDocument(account, (await createPatient(account)).id);
   await signIn(page, account);
   await openSetting(page, "Request data deletion");
@@ -25,7 +28,9 @@ test("the deletion screen leads to a ZIP file with a readable record", async ({ 
   await expect(page.getByText("Ready to save")).toBeVisible();
   await expectAccessible(page);
 
-  const archive = await unzip(await downloadFile(page.getByRole("button", { name: "Save or share" })));
+  const archive = await unzip(
+    await downloadFile(page.getByRole("button", { name: "Save or share" })),
+  );
 
   await page.goto("about:blank");
   await page.setContent(getText(archive, "record.html"));
