@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { deliverDocument, setUpIssuedDocument, submitLinkForm } from "../support/deliveries";
-import { getDocument } from "../support/documentRequests";
-import { createDraft } from "../support/records";
+import { buildCertificateBody, getDocument } from "../support/documentRequests";
+import { createDraft, issueDocument } from "../support/records";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 import { issueVisit, listLinkPaths, shareDocuments } from "../support/visitMessages";
@@ -30,6 +30,15 @@ describe("a shared link", () => {
       `Marta Lima sent you 3 documents through Rubrica. Open them here:\n\n${url}`,
     );
     expect(message).toMatch(/\nCertificate: \S+\/d\/[0-9a-f]{32}$/);
+  });
+
+  test("numbers the own links that have the same label", async () => {
+    const { account, patient, certificate, documentIds } = await issueVisit(
+      await createAccount(server),
+    );
+    const second = await issueDocument(account, patient.id, buildCertificateBody(certificate.date));
+    const { message } = await shareDocuments(account, [...documentIds, second.id]);
+    expect(message).toMatch(/\nCertificate 1: \S+\n\nCertificate 2: \S+$/);
   });
 
   test("is logged as shared, and leaves each document issued", async () => {

@@ -97,6 +97,18 @@ function describeContents({ language, documents }: Message): {
   };
 }
 
+/** Documents with the same label are numbered, in the order of the message's page. */
+function listOwnLinks({ language, documents }: Message): { deliveryId: string; label: string }[] {
+  return documents.flatMap((document) => {
+    const { deliveryId, ownLinkLabel } = document;
+    if (!ownLinkLabel) return [];
+    const label = WORDING[language].labels[ownLinkLabel];
+    const sameLabelDocuments = documents.filter((other) => other.ownLinkLabel === ownLinkLabel);
+    if (sameLabelDocuments.length === 1) return { deliveryId, label };
+    return { deliveryId, label: `${label} ${sameLabelDocuments.indexOf(document) + 1}` };
+  });
+}
+
 /** A message may reach the wrong person, so it names only the professional. */
 export function buildMessageTexts(
   message: Message,
@@ -108,10 +120,9 @@ export function buildMessageTexts(
   const subject = wording.formatSubject(sender, contents);
 
   const url = `${publicUrl}/d/${deriveLinkToken(message.id, appSecret)}`;
-  const ownLinkLines = message.documents.flatMap(({ deliveryId, ownLinkLabel }) =>
-    ownLinkLabel
-      ? `${wording.labels[ownLinkLabel]}: ${publicUrl}/d/${deriveOwnLinkToken(deliveryId, appSecret)}`
-      : [],
+  const ownLinkLines = listOwnLinks(message).map(
+    ({ deliveryId, label }) =>
+      `${label}: ${publicUrl}/d/${deriveOwnLinkToken(deliveryId, appSecret)}`,
   );
   const hasOwnLinks = ownLinkLines.length > 0;
 
