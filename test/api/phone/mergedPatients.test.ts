@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { EMPTY_CONDITION_INPUT } from "@rubrica/clinical/conditions";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
 import type { HistoryPage } from "@rubrica/clinical/history";
+import type { MergeUndo } from "@rubrica/clinical/patientMerge";
 import type { Patient } from "@rubrica/clinical/patients";
 import { describe, expect, test } from "vitest";
 import { saveCondition } from "../../../apps/mobile/src/features/conditions/saveCondition";
@@ -10,7 +11,7 @@ import { selectUnfinishedNotes } from "../../../apps/mobile/src/features/history
 import { flushDraft, selectOpenDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
 import { uploadPatientDrafts } from "../../../apps/mobile/src/features/wizard/uploadPatientDrafts";
 import { cachePatient } from "../../../apps/mobile/src/store/patientCache";
-import { mergePatients, undoLatestMerge } from "../../support/patientMerges";
+import { getLatestMergeId, mergePatients, undoLatestMerge } from "../../support/patientMerges";
 import {
   appendToDraft,
   callEndpoint,
@@ -284,6 +285,28 @@ describe("merging on this phone", () => {
 });
 
 describe("undoing a merge", () => {
+  /** Merges the records, and previews the undo while a note for `patient` is unsynced. */
+  async function previewUndoWithUnsyncedNote(patient: Patient): Promise<MergeUndo> {
+    await mergeOnPhone(phone, account, kept.id, duplicate.id);
+    await phone.disconnect();
+    await writeNote(phone, patient, "Home visit");
+    await phone.restoreNetwork();
+    const reference = { patientId: kept.id, mergeId: await getLatestMergeId(account, kept.id) };
+    return callEndpoint(phone, "getUndoPreview", reference).unwrap();
+  }
+
+  test("the preview lists this phone's unsynced note as a later entry", async () => {
+    const preview = await previewUndoWithUnsyncedNote(kept);
+
+    expect(preview.laterEntries).toMatchObject([{ summary: "Home visit", side: "kept" }]);
+  });
+
+  test("the preview does not upload the duplicate's note into the kept record", async () => {
+    await previewUndoWithUnsyncedNote(duplicate);
+
+    expect(await listSummaries(kept.id)).not.toContain("Home visit");
+  });
+
   test("leaves no cached timeline that mixes the two records", async () => {
     await writeNote(phone, duplicate, "The other person's visit");
     await mergeOnPhone(phone, account, kept.id, duplicate.id);

@@ -12,7 +12,7 @@ import { PATIENT_LIST_TAG, type CacheTag } from "../../api/cacheTags";
 import { baseApi } from "../../store/baseApi";
 import { sendApiRequest } from "../../store/baseQuery";
 import type { AppDispatch } from "../../store/createStore";
-import { uploadPendingWork } from "./pendingWork";
+import { uploadKeptRecordWork, uploadPendingWork } from "./pendingWork";
 
 export type MergedIds = { keptId: string; duplicateId: string };
 export type MergeReference = { patientId: string; mergeId: string };
@@ -54,7 +54,12 @@ export const patientMergeApi = baseApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     getUndoPreview: build.query<MergeUndo, MergeReference>({
-      query: (reference) => ({ url: getUndoUrl(reference), skipOfflineCache: true }),
+      async queryFn(reference, api) {
+        await (api.dispatch as AppDispatch)(uploadKeptRecordWork(reference.patientId));
+        const request = { url: getUndoUrl(reference), skipOfflineCache: true };
+        const { data, error } = await sendApiRequest(request, api);
+        return error ? { error } : { data: data as MergeUndo };
+      },
       keepUnusedDataFor: 0,
     }),
     mergePatients: build.mutation<Patient, MergePatientsRequest & { keptId: string }>({

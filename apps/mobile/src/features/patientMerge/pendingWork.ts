@@ -1,5 +1,5 @@
 import type { AppThunk, RootState } from "../../store/createStore";
-import { isUnsynced, type OutboxItem } from "../../store/outboxItems";
+import { getItemPatient, isUnsynced, type OutboxItem } from "../../store/outboxItems";
 import { clearRejection } from "../../store/outboxSlice";
 import { getOutboxKindDefinition } from "../sync/kinds";
 import { selectPatientWork } from "../sync/patientWork";
@@ -15,12 +15,27 @@ export function selectPendingWork(state: RootState, patientIds: string[]): Outbo
 }
 
 /** Never rejects: an item that fails stays in the outbox, which reports it. */
-export function uploadPendingWork(patientIds: string[]): AppThunk {
+function tryUploadItems(items: OutboxItem[]): AppThunk {
   return async (dispatch, getState) => {
-    for (const { id } of selectPendingWork(getState(), patientIds)) {
+    for (const { id } of items) {
       if (getState().connectivity.isOffline) return;
       await dispatch(syncItem(id)).catch(() => {});
     }
+  };
+}
+
+export function uploadPendingWork(patientIds: string[]): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(tryUploadItems(selectPendingWork(getState(), patientIds)));
+}
+
+/** Leaves out the work that names a merged duplicate, which reaches that record after an undo. */
+export function uploadKeptRecordWork(keptId: string): AppThunk {
+  return (dispatch, getState) => {
+    const items = selectPendingWork(getState(), [keptId]).filter(
+      (item) => getItemPatient(item).patientId === keptId,
+    );
+    return dispatch(tryUploadItems(items));
   };
 }
 
