@@ -1,5 +1,4 @@
-import { localizeFieldErrors } from "@rubrica/clinical/common";
-import { parseDayCount } from "@rubrica/clinical/common";
+import { localizeFieldErrors, parseDayCount } from "@rubrica/clinical/common";
 import { findRejectedDaysErrors } from "@rubrica/clinical/documents";
 import { useState, type ReactElement } from "react";
 import { useLanguage } from "../../i18n/language";
