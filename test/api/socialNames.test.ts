@@ -48,6 +48,10 @@ describe("editing", () => {
     expect((await patchPatient({ socialName: " " })).body.socialName).toBeNull();
   });
 
+  test("a nickname that looks like a spreadsheet's NaN is stored", async () => {
+    expect((await patchPatient({ socialName: "Nan" })).body.socialName).toBe("Nan");
+  });
+
   test.each(["-", "123", "\u200B", "Não tem", "none", "não informado"])(
     "%j, which is no name, is refused",
     async (socialName) => {

@@ -20,8 +20,14 @@ export const sexSchema = z.enum(["female", "male", "other"], {
 });
 export type Sex = z.infer<typeof sexSchema>;
 
+function isName(text: string): boolean {
+  // "Na", "Ni" and "Nan" mean unknown in a spreadsheet, but are also nicknames.
+  const isPlaceholder = isNoValue(text) || (isUnknownValue(text) && text.length > 3);
+  return /\p{L}/u.test(text) && !isPlaceholder;
+}
+
 const socialNameSchema = lineSchema.refine(
-  (text) => /\p{L}/u.test(text) && !isNoValue(text) && !isUnknownValue(text),
+  isName,
   defineSchemaMessage({
     en: "Enter a name, or leave this blank.",
     "pt-BR": "Informe um nome ou deixe em branco.",
