@@ -14,13 +14,19 @@ import {
 } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, shadows, sizes, spacing } from "../../theme";
+import { colors, radii, shadows, spacing } from "../../theme";
 import { IconButton } from "../buttons/IconButton";
 import { AppText } from "../primitives/AppText";
 import { Row } from "../primitives/Row";
 import { Overlay } from "./Overlay";
 
 const OPEN_ANIMATION = { duration: 180 };
+
+/**
+ * On a resize the library ignores a target position of 0, and one that equals the current position
+ * even while it animates towards a stale one. A ratio, unlike a fixed gap, gives neither.
+ */
+const MAX_HEIGHT_RATIO = 0.94;
 
 /** A sheet draws above every view, so a locked app hides the open ones through this context. */
 export const SheetsHiddenContext = createContext(false);
@@ -73,8 +79,7 @@ export function Sheet({
             backgroundComponent={SheetBackground}
             animationConfigs={OPEN_ANIMATION}
             topInset={insets.top}
-            // The library ignores a resize that would put the sheet at its container's very top.
-            maxDynamicContentSize={containerHeight - insets.top - sizes.touchTarget}
+            maxDynamicContentSize={(containerHeight - insets.top) * MAX_HEIGHT_RATIO}
             enablePanDownToClose
             enableContentPanningGesture={!disableContentDrag}
             onClose={onClose}
