@@ -3,6 +3,7 @@ import { subHours } from "date-fns/subHours";
 import type { Tenant } from "../db/tenantScope";
 import { getLinkCutoff } from "../delivery/links";
 import type { KeyedDocument } from "./keyedDocument";
+import { parseAnswer } from "./parseAnswer";
 
 // A paper cannot be sent again as a link can, so this lock ends by itself.
 const MAX_WRONG_ANSWER_COUNT = 5;
@@ -71,8 +72,8 @@ export async function checkBirthYear(
   const remainingCount = MAX_WRONG_ANSWER_COUNT - wrongAnswerCount;
   if (remainingCount === 0) return refuseContent({ type: "locked" });
 
-  const answer = typedAnswer.normalize("NFKC").replace(/[\s.-]/g, "");
-  if (!/^\d{4}$/.test(answer)) return refuseContent({ type: "malformed", remainingCount });
+  const answer = parseAnswer(typedAnswer);
+  if (answer === null) return refuseContent({ type: "malformed", remainingCount });
   if (Number(answer) !== row.birth_year) {
     await storeWrongAnswerCount(tenant, documentId, wrongAnswerCount + 1);
     return refuseContent(

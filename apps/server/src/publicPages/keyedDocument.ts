@@ -2,9 +2,13 @@ import { timingSafeEqual } from "node:crypto";
 import type { CalendarDate, Language } from "@rubrica/clinical/common";
 import type { DocumentKind } from "@rubrica/clinical/generalDocuments";
 import { sql } from "kysely";
+import { z } from "zod";
 import { hashToken } from "../common/tokens";
 import type { Db } from "../db/database";
 import { normalizeCode } from "./verification";
+
+export const addressSchema = z.object({ code: z.string(), key: z.string() });
+export type Address = z.infer<typeof addressSchema>;
 
 /** The document that a printed address names. It holds no patient detail and no content. */
 export type KeyedDocument = {
@@ -25,7 +29,7 @@ export type KeyedDocument = {
 /** Null for an unknown code, a wrong key, and a document with no key. */
 export async function findKeyedDocument(
   ownerDb: Db,
-  typed: { code: string; key: string },
+  typed: Address,
 ): Promise<KeyedDocument | null> {
   const code = normalizeCode(typed.code);
   const row = await ownerDb

@@ -13,6 +13,7 @@ import {
   resetWrongAnswers,
 } from "../delivery/wrongAnswers";
 import { lockPatientOfDocument } from "../patients/documentLock";
+import { parseAnswer } from "./parseAnswer";
 
 export type LinkedDocument = {
   deliveryId: string;
@@ -119,8 +120,8 @@ export async function checkAnswer(
   if (link.status !== "active" || validDocuments.length === 0)
     return { isAdmitted: false, link, problem: null };
 
-  const answer = typedAnswer.normalize("NFKC").replace(/[\s.-]/g, "");
-  if (!/^\d{4}$/.test(answer)) {
+  const answer = parseAnswer(typedAnswer);
+  if (answer === null) {
     const remainingCount = await countRemainingAnswers(tenant, patientId);
     return { isAdmitted: false, link, problem: { type: "malformed", remainingCount } };
   }

@@ -16,7 +16,7 @@ import { createRateLimit } from "../http/rateLimit";
 import { findOpenLetter, type OpenLetter } from "../replies/letters";
 import { storeReply } from "../replies/storeReply";
 import type { PublicPage } from "./cardPage";
-import { findKeyedDocument, type KeyedDocument } from "./keyedDocument";
+import { addressSchema, findKeyedDocument, type KeyedDocument } from "./keyedDocument";
 import { buildReplyFormPage, type Refusal } from "./replyFormPage";
 import {
   buildClosedFormPage,
@@ -47,8 +47,6 @@ const MESSAGES = {
     "pt-BR": "O servidor não conseguiu salvá-la. Envie de novo.",
   },
 } satisfies Record<string, Localized>;
-
-const addressSchema = z.object({ code: z.string(), key: z.string() });
 
 /** The handler validates the values, so that it can return them with their errors. */
 const plainFormSchema = z

@@ -8,14 +8,16 @@ import { findOpenLetter } from "../replies/letters";
 import type { PublicPage } from "./cardPage";
 import { checkBirthYear, isContentExpired, type ContentRefusal } from "./contentAccess";
 import { buildContentPage } from "./contentPages";
-import { findKeyedDocument, type KeyedDocument } from "./keyedDocument";
+import {
+  addressSchema,
+  findKeyedDocument,
+  type Address,
+  type KeyedDocument,
+} from "./keyedDocument";
 import { HTML_RESPONSE, sendPage } from "./responses";
 import { runForVisitor } from "./runForVisitor";
 import { findPrintedPath, findVerification, getVerification } from "./verification";
 import { buildCodeFormPage, buildKeyedPage, buildVerificationPage } from "./verificationPages";
-
-const addressSchema = z.object({ code: z.string(), key: z.string() });
-type Address = z.infer<typeof addressSchema>;
 
 export const verificationRoutes: Routes = async (app, { context }) => {
   const { ownerDb, clock } = context;
