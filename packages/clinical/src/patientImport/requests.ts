@@ -34,8 +34,8 @@ const columnFieldsSchema = z
   .regex(
     new RegExp(`^${COLUMN_ENTRY}(,${COLUMN_ENTRY})*$`),
     defineSchemaMessage({
-      en: "Give each column as index:field, such as 3:email,4:taxId.",
-      "pt-BR": "Informe cada coluna como índice:campo, por exemplo 3:email,4:taxId.",
+      en: "Give each column as index:field, with commas between them.",
+      "pt-BR": "Informe cada coluna como índice:campo, com vírgulas entre elas.",
     }),
   )
   .transform(parseColumnFields);
