@@ -123,7 +123,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: "Rubrica API", version: "0.1.0" },
+      info: { title: "Rubrica API", version: "0.2.0" },
       components: { securitySchemes: { bearerAuth: { type: "http", scheme: "bearer" } } },
     },
     transform: (route) => {
