@@ -102,6 +102,14 @@ describe("a corrected e-mail address", () => {
     expect(await getProblem()).toBe("failed");
   });
 
+  test("does not bring back a dismissed failure", async () => {
+    const { account, document, correctEmail } = await setUpFailedSms();
+    await deliverDocument(account, document.id, ["sms"]);
+    await account.post(`/worklist/failedDeliveries/${document.id}/dismiss`);
+    await correctEmail();
+    expect(await account.get("/worklist")).toMatchObject({ failedDeliveries: 0 });
+  });
+
   test("does not mark a document that was viewed", async () => {
     const { correctEmail, getProblem } = await setUpFailedSms();
     await submitLinkForm(server, getLatestLinkPath(server), { answer: "1990" });

@@ -5,11 +5,13 @@ import { getLinkCutoff } from "./links";
 
 // Each function expects the caller to hold the patient's lock.
 
-/** For a query on `documents`. */
-export const SEND_PROBLEM_COLUMN = sql<SendProblem | null>`(
+const SEND_PROBLEM_SQL = sql<SendProblem | null>`(
   SELECT type FROM send_problems
   WHERE professional_id = documents.professional_id AND document_id = documents.id
-)`.as("send_problem");
+)`;
+
+/** For a query on `documents`. */
+export const SEND_PROBLEM_COLUMN = SEND_PROBLEM_SQL.as("send_problem");
 
 /** Records `type` for the document of each of `deliveryIds` that meets `condition`, undismissed. */
 async function upsertSendProblems(
@@ -58,7 +60,8 @@ export function recordLockedSends(tenant: Tenant, deliveryIds: string[]): Promis
 
 /**
  * For documents that lost a link. That link may have hidden a failure or lock of their latest
- * e-mail or SMS, or the lock of a link shared since.
+ * e-mail or SMS, or the lock of a link shared since. A problem that is already recorded stays as it
+ * is, so its dismissal holds.
  */
 export async function restoreSendProblems(tenant: Tenant, documentIds: string[]): Promise<void> {
   if (documentIds.length === 0) return;
@@ -78,6 +81,7 @@ export async function restoreSendProblems(tenant: Tenant, documentIds: string[])
     .where("documents.status", "<>", "cancelled")
     .where("deliveries.created_at", ">=", getLinkCutoff(tenant.now))
     .where(isUnresolved)
+    .where(sql<boolean>`${SEND_PROBLEM_SQL} IS NULL`)
     .execute();
   const failedIds = rows.filter((row) => row.status === "failed").map(({ id }) => id);
   const lockedIds = rows.filter((row) => row.link_status === "locked").map(({ id }) => id);
