@@ -50,6 +50,25 @@ test("records with one date of death become one deceased record", async () => {
   expect(await mergeDeceasedRecords()).toMatchObject({ deathDate: DEATH_DATE, archived: true });
 });
 
+test("the merged record has one entry of the death", async () => {
+  await mergeDeceasedRecords();
+
+  expect(await listEntries(account, kept.id)).toMatchObject([{ type: "death", date: DEATH_DATE }]);
+});
+
+test("an undo gives each deceased record its own entry back", async () => {
+  await recordDeath(kept);
+  await recordDeath(duplicate);
+  const listBothHistories = () =>
+    Promise.all([kept, duplicate].map(({ id }) => listEntries(account, id)));
+  const histories = await listBothHistories();
+  await mergePatients(account, kept.id, duplicate.id);
+
+  await undoLatestMerge(account, kept.id);
+
+  expect(await listBothHistories()).toEqual(histories);
+});
+
 test("a death that was recorded since the merge stays in the kept record alone", async () => {
   await prescribeDrug(account, duplicate.id, { drugName: "Losartan" });
   await mergePatients(account, kept.id, duplicate.id);

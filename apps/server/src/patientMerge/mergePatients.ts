@@ -13,6 +13,7 @@ import type { Tenant } from "../db/tenantScope";
 import { getPatient, lockPatientList } from "../patients/queries";
 import { revokeOutdatedLinks } from "../patients/savePatient";
 import { assertMergeable, compareRecords, type Comparison } from "./comparison";
+import { findDeathEntry } from "./deathEntries";
 import { getPatientPair, lockPatients } from "./patientPair";
 import { listRowIds, moveRows, refreshDerivedRows } from "./patientRows";
 import { deleteDuplicate, getDuplicateColumns, writeKeptPatient } from "./patientWrites";
@@ -46,12 +47,13 @@ async function buildSnapshot(
     ...patients,
     merged: { ...patients.kept, ...fields, revision },
     duplicateColumns: await getDuplicateColumns(tenant, patients.duplicate.id),
+    duplicateDeathEntry: await findDeathEntry(tenant, patients.duplicate.id),
   };
 }
 
 async function listMergedRowIds(
   tenant: Tenant,
-  { kept, duplicate }: Snapshot,
+  { kept, duplicate, duplicateDeathEntry }: Snapshot,
 ): Promise<MergedRowIds> {
   const drafts = await tenant.db
     .selectFrom("documents")
@@ -60,9 +62,11 @@ async function listMergedRowIds(
     .where("patient_id", "in", [kept.id, duplicate.id])
     .where("status", "=", "draft")
     .execute();
+  const duplicateIds = await listRowIds(tenant, duplicate.id);
+  const eventIds = duplicateIds.history_events?.filter((id) => id !== duplicateDeathEntry?.id);
   return {
     kept: await listRowIds(tenant, kept.id),
-    duplicate: await listRowIds(tenant, duplicate.id),
+    duplicate: { ...duplicateIds, history_events: eventIds },
     draftIds: drafts.map(({ id }) => id),
   };
 }

@@ -25,6 +25,8 @@ export const snapshotSchema = z.object({
   merged: patientSchema,
   /** The columns of the duplicate that a `Patient` does not show. */
   duplicateColumns: z.object({ archived_before_death: z.boolean() }),
+  /** The kept record has an entry of the same death, so this one does not move. */
+  duplicateDeathEntry: z.object({ id: z.string(), createdAt: z.string() }).nullable().default(null),
 });
 export type Snapshot = z.output<typeof snapshotSchema>;
 

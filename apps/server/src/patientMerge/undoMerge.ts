@@ -1,10 +1,8 @@
 import type { MergedPair, MergeUndo } from "@rubrica/clinical/patientMerge";
 import { getDisplayName, getTaxIdKey, type Patient } from "@rubrica/clinical/patients";
-import { sql } from "kysely";
 import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import { revokeMixedMessages, withdrawPatientDeliveries } from "../delivery/queries";
-import { appendHistoryEvent } from "../historyEvents/events";
+import { revokeMixedMessages } from "../delivery/queries";
 import {
   findPatientByTaxIdKey,
   getPatient,
@@ -12,12 +10,14 @@ import {
   lockPatientList,
 } from "../patients/queries";
 import { lockTaxId, revokeOutdatedLinks } from "../patients/savePatient";
+import { restoreDeathEntry } from "./deathEntries";
 import { describeLaterEntries } from "./laterEntries";
 import { moveRows, refreshDerivedRows } from "./patientRows";
 import { insertDuplicate, writeKeptPatient } from "./patientWrites";
 import {
   getLatestMergeIndex,
   getMergeRow,
+  snapshotSchema,
   undoResultSchema,
   type MergeRow,
   type UndoResult,
@@ -109,22 +109,6 @@ async function markUndone(tenant: Tenant, mergeId: string, result: UndoResult): 
     .execute();
 }
 
-/** Undoing or correcting the merged record's death also withdrew the duplicate's entry of it. */
-async function restoreDeath(tenant: Tenant, { id, deathDate }: Patient): Promise<void> {
-  if (!deathDate) return;
-  const entry = await tenant.db
-    .selectFrom("history_events")
-    .select("id")
-    .where("professional_id", "=", tenant.professionalId)
-    .where("patient_id", "=", id)
-    .where("type", "=", "death")
-    .where(sql<boolean>`amendments = '[]'`)
-    .executeTakeFirst();
-  if (entry) return;
-  await appendHistoryEvent(tenant, id, { type: "death", amendments: [] }, { date: deathDate });
-  await withdrawPatientDeliveries(tenant, id);
-}
-
 /** A retry changes nothing. The caller verifies the signing credential first. */
 export async function undoMerge(tenant: Tenant, { id, mergeId }: MergeKey): Promise<MergeUndo> {
   await lockPatientList(tenant, "shared");
@@ -143,7 +127,8 @@ export async function undoMerge(tenant: Tenant, { id, mergeId }: MergeKey): Prom
   await moveRows(tenant, plan.returningIds, { fromId: id, toId: duplicate.id });
   await markUndone(tenant, mergeId, plan.result);
 
-  await restoreDeath(tenant, duplicate);
+  const { duplicateDeathEntry } = snapshotSchema.parse(merge.snapshot);
+  await restoreDeathEntry(tenant, duplicate, duplicateDeathEntry);
   await revokeMixedMessages(tenant, [kept.id, duplicate.id]);
   for (const patient of [kept, duplicate]) {
     await revokeOutdatedLinks(tenant, current, patient);
