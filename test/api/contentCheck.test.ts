@@ -90,6 +90,22 @@ describe("the printed address", () => {
     expect({ status, location: headers.location }).toEqual({ status: 303, location: path });
   });
 
+  test.each(["/verify/CODE/KEY", "/verify/CODE/KEY/reply", "/d/token"])(
+    "%s with a final slash redirects to itself",
+    async (path) => {
+      const { status, headers } = await getPage(`${path}/`);
+
+      expect({ status, location: headers.location }).toEqual({ status: 308, location: path });
+    },
+  );
+
+  test.each(["/verify/CODE/KEY/more", "/d/token/more", "/d"])("%s gets a page", async (path) => {
+    const { status, body } = await getPage(path);
+
+    expect(status).toBe(404);
+    expect(getVisibleText(body)).toContain("This link does not work");
+  });
+
   test("does not mark the document as viewed", async () => {
     const { account, document, submitAnswer } = await setUpAddress();
     await deliverDocument(account, document.id);

@@ -10,6 +10,7 @@ import { buildLinkPage } from "./linkPages";
 import { replyFormRoutes } from "./replyRoutes";
 import { HTML_RESPONSE, sendErrorPage, sendPage } from "./responses";
 import { runForVisitor } from "./runForVisitor";
+import { handleUnknownAddresses } from "./unknownAddresses";
 import { verificationRoutes } from "./verificationRoutes";
 
 const tokenParamsSchema = z.object({ token: z.string() });
@@ -29,6 +30,7 @@ export const publicPageRoutes: Routes = async (app, { context }) => {
   app.setErrorHandler(sendErrorPage);
   await app.register(verificationRoutes, { context });
   await app.register(replyFormRoutes, { context });
+  for (const prefix of ["/verify", "/d"]) await app.register(handleUnknownAddresses, { prefix });
 
   app.get(
     "/d/:token",
