@@ -6,6 +6,7 @@ import {
   createDraft,
   createPatient,
   issueDocument,
+  LETTER_BODY,
 } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
@@ -161,6 +162,23 @@ test("an earlier prescription offers no correction", async ({ page, account }) =
 
   await expect(page.getByText(NOTICE_TITLE)).toBeVisible();
   await expect(getButton(page, /^Correct/)).toHaveCount(0);
+  await pressButton(page, "More actions");
+  await expect(getButton(page, /^Cancel document/)).toBeVisible();
+  await expect(getButton(page, /^Duplicate/)).toHaveCount(0);
+});
+
+test("the timeline offers to repeat a letter, but no prescription", async ({ page, account }) => {
+  const patient = await createPatient(account);
+  await issueDocument(account, patient.id, PRESCRIPTION_BODY);
+  await issueDocument(account, patient.id, { ...LETTER_BODY, title: "To the family" });
+  await recordDeath(account, patient.id);
+  await signIn(page, account);
+  await openArchivedPatients(page);
+
+  await getPatientRow(page, "Ana Teste").click();
+
+  await expect(getButton(page, /^Prescription/)).toBeVisible();
+  await expect(getButton(page, /^Repeat/)).toHaveAccessibleName(/To the family/);
 });
 
 test("a prescription that was drafted before the death cannot be issued", async ({

@@ -7,7 +7,10 @@ import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../..
 
 export const { useListProcedureNotesInfiniteQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** The search also returns other notes that hold the word. */
+    /**
+     * The stored search text has the label in every language, so one query serves both. The search
+     * also returns other notes that hold the word.
+     */
     listProcedureNotes: build.infiniteQuery<WithLoadTime<HistoryPage>, string, string>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg: patientId, pageParam }) => ({

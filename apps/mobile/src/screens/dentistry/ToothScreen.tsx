@@ -32,7 +32,13 @@ export function ToothScreen({ navigation, route }: MainScreenProps<"Tooth">): Re
 
   function renderRow({ item }: ListRenderItemInfo<TimelineRow>): ReactElement {
     if (item.type === "month") return <MonthHeading label={item.label} isPinned={false} />;
-    return <TimelineEntryRow patientId={patientId} {...item} />;
+    return (
+      <TimelineEntryRow
+        patientId={patientId}
+        isPatientDeceased={Boolean(patient?.deathDate)}
+        {...item}
+      />
+    );
   }
 
   return (

@@ -1,5 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { describeDocumentRow, type ClinicalDocument } from "@rubrica/clinical/documents";
+import {
+  describeDocumentRow,
+  isIssuableAfterDeath,
+  type ClinicalDocument,
+} from "@rubrica/clinical/documents";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,6 +26,7 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const { patient } = usePatient(document.patientId);
+  const isIssuable = !patient?.deathDate || isIssuableAfterDeath(document.type);
   const [duplicateDocument, duplication] = useDuplicateDocumentMutation();
   // Fixed while the sheet is open, so a retry makes no second draft.
   const [draftId] = useState(randomUUID);
@@ -48,14 +53,16 @@ export function MoreActionsSheet({ document, onClose }: Props): ReactElement {
     <Sheet title={t("moreActions.title")} subtitle={t("moreActions.subtitle")} onClose={onClose}>
       {patient && <ArchivedPatientNotice patient={patient} />}
       <RequestErrorCard error={duplication.error} onRetry={openDuplicate} />
-      <ListRow
-        flat
-        title={t("moreActions.duplicate")}
-        subtitle={t("moreActions.duplicateHint")}
-        leading={<IconTile icon="duplicate-outline" />}
-        trailing={duplication.isLoading ? <Spinner /> : undefined}
-        onPress={openDuplicate}
-      />
+      {isIssuable && (
+        <ListRow
+          flat
+          title={t("moreActions.duplicate")}
+          subtitle={t("moreActions.duplicateHint")}
+          leading={<IconTile icon="duplicate-outline" />}
+          trailing={duplication.isLoading ? <Spinner /> : undefined}
+          onPress={openDuplicate}
+        />
+      )}
       <SaveAsTemplateRow body={document} patientId={document.patientId} onOpen={onClose} />
       {document.status !== "cancelled" && (
         <ListRow

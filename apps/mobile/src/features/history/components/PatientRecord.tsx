@@ -72,6 +72,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
     ) : (
       <TimelineEntryRow
         patientId={patient.id}
+        isPatientDeceased={patient.deathDate !== null}
         entry={item.entry}
         isFirstOfDay={item.isFirstOfDay}
         isLastOfDay={item.isLastOfDay}

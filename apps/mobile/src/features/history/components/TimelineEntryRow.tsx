@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatRequestLabel } from "@rubrica/clinical/answers";
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
+import { isIssuableAfterDeath } from "@rubrica/clinical/documents";
 import {
   buildExcerpt,
   canQuoteEntry,
@@ -33,6 +34,7 @@ const ICON_TILE_SIZE = 36;
 
 type Props = {
   patientId: string;
+  isPatientDeceased: boolean;
   entry: HistoryEntry;
   /** Both default to true, which draws a whole card. */
   isFirstOfDay?: boolean;
@@ -46,6 +48,7 @@ type Props = {
 /** One entry's part of its day's card. */
 export function TimelineEntryRow({
   patientId,
+  isPatientDeceased,
   entry,
   isFirstOfDay = true,
   isLastOfDay = true,
@@ -63,7 +66,11 @@ export function TimelineEntryRow({
     useSyncBadge(isDocumentEntry(entry) ? null : entry.id) ?? getEntryBadge(entry, language);
   const isSelecting = isSelected !== undefined;
   const hasScreen = view.open !== undefined;
-  const isRepeatable = isDocumentEntry(entry) && entry.status !== "draft" && !isSelecting;
+  const isRepeatable =
+    isDocumentEntry(entry) &&
+    entry.status !== "draft" &&
+    !isSelecting &&
+    (!isPatientDeceased || isIssuableAfterDeath(entry.type));
   const date = formatShortDate(entry.date, language);
   const time = useEntryTimeLabel(entry);
   const { label, summary: wholeSummary } = describeHistoryEntry(entry, language);
