@@ -7,7 +7,6 @@ import type { Settings } from "../apps/server/src/settings";
 import { createInboxSmsSender } from "./inboxSmsSender";
 import { pdfRoute } from "./pdfRoute";
 import { recordedDrugFacts } from "./recordedDrugFacts";
-import { runImportInChild } from "./importRunners";
 
 export const DEV_MAIL_FROM = "Rubrica <no-reply@rubrica.example>";
 
@@ -25,7 +24,6 @@ export async function createDevServer(
     mailer,
     sms: createInboxSmsSender(mailer),
     drugFacts: options.usePubChem ? createPubChemClient(settings.pubChemUrl) : recordedDrugFacts,
-    runImport: runImportInChild,
     clock: { now: () => new Date() },
     logging: { level: "warn" },
   });

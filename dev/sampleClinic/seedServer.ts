@@ -4,7 +4,6 @@ import { createPool } from "../../apps/server/src/db/pool";
 import { SendError } from "../../apps/server/src/messaging/sendError";
 import type { Settings } from "../../apps/server/src/settings";
 import { recordedDrugFacts } from "../recordedDrugFacts";
-import { runImportInline } from "../importRunners";
 
 const MAIL_TIMEOUT_MS = 20_000;
 
@@ -45,7 +44,6 @@ export async function startSeedServer(settings: Settings): Promise<SeedServer> {
     },
     sms: null,
     drugFacts: recordedDrugFacts,
-    runImport: runImportInline,
     clock: { now: () => fixedTime ?? new Date() },
     logging: { level: "warn" },
   });

@@ -9,7 +9,6 @@ import { createSmtpMailer } from "../../apps/server/src/messaging/mailer";
 import { createGatewaySmsSender } from "../../apps/server/src/messaging/smsSender";
 import { createPubChemClient } from "../../apps/server/src/pubChem/pubChemClient";
 import { readSettings } from "../../apps/server/src/settings";
-import { runImportInline } from "../../dev/importRunners";
 import { createTestDatabase, type TestDatabase } from "./database";
 import { startHttpStub, type HttpStub } from "./httpStub";
 import { startSmtpServer, type TestSmtpServer } from "./smtpServer";
@@ -78,7 +77,6 @@ export function setUpTestServer(
         ? createGatewaySmsSender(settings.smsGatewayUrl, settings.smsGatewayToken)
         : null,
       drugFacts: createPubChemClient(settings.pubChemUrl),
-      runImport: runImportInline,
       clock: { now: () => frozenTime ?? new Date() },
       logging: { level: "info", stream: { write: (line) => server.logLines.push(line) } },
     });

@@ -1,5 +1,7 @@
-import type { PatientSheet, SheetOptions, ValidSheetRow } from "@rubrica/clinical/patientImport";
+import type { SheetOptions, SheetRow, SheetSummary, ValidSheetRow } from "@rubrica/clinical/patientImport";
 import { checkWorksheets, toWorksheetRow, type Cell } from "@rubrica/clinical/patientSheets";
+
+export type PatientSheet = SheetSummary & { rows: SheetRow[] };
 
 export const SHEET_OPTIONS: SheetOptions = { today: "2027-01-11", phoneRegion: "BR" };
 
@@ -7,7 +9,13 @@ const REQUIRED_CELLS = { Name: "Ana Souza", "Birth date": "1985-03-25", Sex: "F"
 
 export function checkGrid(grid: Cell[][], options: Partial<SheetOptions> = {}): PatientSheet {
   const rows = grid.flatMap((cells, index) => toWorksheetRow(index + 1, cells) ?? []);
-  return checkWorksheets([{ name: "", rows }], { ...SHEET_OPTIONS, ...options });
+  const checkedRows: SheetRow[] = [];
+  const steps = checkWorksheets([{ name: "", rows }], { ...SHEET_OPTIONS, ...options }, (row) =>
+    checkedRows.push(row),
+  );
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return { ...step.value, rows: checkedRows };
 }
 
 /** One valid patient for each record, whose cells are added or replaced by heading. */

@@ -5,7 +5,6 @@ import { migrateDatabase } from "./db/migrate";
 import { createPool } from "./db/pool";
 import { createSmtpMailer } from "./messaging/mailer";
 import { createGatewaySmsSender } from "./messaging/smsSender";
-import { createProcessRunner } from "./patientImport/processRunner";
 import { createPubChemClient } from "./pubChem/pubChemClient";
 import { readSettings } from "./settings";
 import { describeStartupError } from "./startupErrors";
@@ -38,7 +37,6 @@ try {
       ? createGatewaySmsSender(settings.smsGatewayUrl, settings.smsGatewayToken)
       : null,
     drugFacts: createPubChemClient(settings.pubChemUrl),
-    runImport: createProcessRunner(new URL("importProcess.mjs", import.meta.url)),
     clock: { now: () => new Date() },
     logging: { level: "info", stream: pino.destination(LOG_BUFFER_OPTIONS) },
   });

@@ -7,7 +7,7 @@ const SHORT_QUEUE_TIMEOUT_MS = 1000;
 /** For a step of a transfer that has started, which a refusal would cut short. */
 const LONG_QUEUE_TIMEOUT_MS = 40_000;
 /** Outlasts an import of the largest file. */
-const IMPORT_QUEUE_TIMEOUT_MS = 20_000;
+const IMPORT_QUEUE_TIMEOUT_MS = 15_000;
 
 const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
@@ -95,7 +95,7 @@ export function createCapacity(): Capacity {
         "pt-BR": "Há muitas imagens na fila. O limite é de 1 por vez.",
       },
     }),
-    // Each is a process of its own.
+    // One import holds up to 30 MB, and one of the pool's connections.
     patientImports: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 1,

@@ -1,9 +1,13 @@
 /** Bounds the memory of one step, and keeps each statement far below its timeout. */
-const BATCH_SIZE = 500;
+export const BATCH_SIZE = 500;
 
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  const batchCount = Math.ceil(items.length / BATCH_SIZE);
-  return Array.from({ length: batchCount }, (_value, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
+/** Takes from `items` only as each batch is requested. */
+export function* splitIntoBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
+  let batch: Item[] = [];
+  for (const item of items) {
+    if (batch.push(item) < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
 }

@@ -1,14 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { ADULT_AGE, isYoungerThan, type CalendarDate } from "@rubrica/clinical/common";
-import type { InvalidSheetRow, ValidSheetRow } from "@rubrica/clinical/patientImport";
+import type { SheetRow, ValidSheetRow } from "@rubrica/clinical/patientImport";
 import { foldPatientNames, getDisplayName, getTaxIdKey } from "@rubrica/clinical/patients";
+import type { Pacer } from "./pacer";
 import { createPersonIndex, type Person, type PersonIndex } from "./personIndex";
 import type { StoredPerson } from "./storedPersons";
 
-export type IdentifiedRow = ValidSheetRow & {
+/** All of a valid row that stays unpacked, as matching compares the rows with each other. */
+export type RowIdentity = {
   person: Person;
   /** Of the row's own tax ID, which may be another person's. */
   taxIdKey: string | null;
+  hasAllergies: boolean;
   /** Only in the row that adds `person`. */
   similarPerson?: Person;
 };
@@ -16,18 +19,18 @@ export type IdentifiedRow = ValidSheetRow & {
 /** By tax ID key. Null for a tax ID that nobody keeps. */
 export type TaxIdOwners = Map<string, Person | null>;
 
-// Each spread comes last: on Node 20, a leading one gives every row a hidden class of its own.
-function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
+function identifyRow(index: PersonIndex, row: ValidSheetRow): RowIdentity {
   const { birthDate, taxId } = row.patient;
   const identity = { foldedName: foldPatientNames(row.patient), birthDate };
   const taxIdKey = getTaxIdKey(taxId);
+  const hasAllergies = row.patient.allergies.length > 0;
 
   const samePersons = index.listSamePersons(identity);
   const samePerson =
     samePersons.find((person) => taxIdKey !== null && person.taxIdKey === taxIdKey) ??
     samePersons.find((person) => !person.archived) ??
     samePersons[0];
-  if (samePerson) return { person: samePerson, taxIdKey, ...row };
+  if (samePerson) return { person: samePerson, taxIdKey, hasAllergies };
 
   const similarPerson = index.findSimilarPerson(identity);
   const person: Person = {
@@ -39,19 +42,24 @@ function identifyRow(index: PersonIndex, row: ValidSheetRow): IdentifiedRow {
     firstRowNumber: row.rowNumber,
   };
   index.addPerson(identity, person);
-  return { person, taxIdKey, similarPerson, ...row };
+  return { person, taxIdKey, hasAllergies, similarPerson };
 }
 
-/** Gives each row its person: a stored one, one from an earlier row, or a new one. */
-export function identifyRows(
-  rows: ValidSheetRow[],
+/** Gives each valid row its person: a stored one, one from an earlier row, or a new one. */
+export async function identifyRows(
+  rows: Iterable<SheetRow>,
   storedPersons: StoredPerson[],
-): IdentifiedRow[] {
+  pacer: Pacer,
+): Promise<RowIdentity[]> {
   const index = createPersonIndex();
-  for (const { person, identities } of storedPersons) {
+  await pacer.visitItems(storedPersons, ({ person, identities }) => {
     for (const identity of identities) index.addPerson(identity, person);
-  }
-  return rows.map((row) => identifyRow(index, row));
+  });
+  const rowIdentities: RowIdentity[] = [];
+  await pacer.visitItems(rows, (row) => {
+    if (row.patient) rowIdentities.push(identifyRow(index, row));
+  });
+  return rowIdentities;
 }
 
 /**
@@ -59,13 +67,13 @@ export function identifyRows(
  * unless that is a minor too: it is then their parent's. An invalid row counts as sharing it.
  */
 export function findTaxIdOwners(
-  rows: IdentifiedRow[],
-  invalidRows: InvalidSheetRow[],
+  rows: RowIdentity[],
+  invalidRowKeys: Set<string>,
   storedPersons: StoredPerson[],
   today: CalendarDate,
 ): TaxIdOwners {
   const owners: TaxIdOwners = new Map();
-  const sharedKeys = new Set(invalidRows.flatMap(({ taxId }) => getTaxIdKey(taxId ?? null) ?? []));
+  const sharedKeys = new Set(invalidRowKeys);
   for (const { person, taxIdKey } of rows) {
     if (taxIdKey === null) continue;
     const oldestPerson = owners.get(taxIdKey);

@@ -5,9 +5,10 @@ import { createConflictError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import { lockPatientList } from "../patients/queries";
 import type { ImportResult } from "./importReport";
+import type { Pacer } from "./pacer";
 import { planImport } from "./planImport";
 import { deleteExpiredImports, findImportRow, type PatientImportRow } from "./queries";
-import { appendAllergies, countNewEvents, insertNewPatients } from "./writeImport";
+import { appendAllergies, insertNewPatients } from "./writeImport";
 
 const MESSAGES = {
   idInUse: {
@@ -22,17 +23,21 @@ const MESSAGES = {
 } satisfies Record<string, Localized>;
 
 export type ImportRequest = Pick<PatientImportQuery, "id" | "addAllergies"> & {
-  rows: SheetRow[];
+  rows: Iterable<SheetRow>;
+  pacer: Pacer;
   /** Of the file, the options that change its outcomes, and any `Idempotency-Key`. */
   requestHash: Buffer;
   hasIdempotencyKey: boolean;
 };
 
-export async function previewImport(tenant: Tenant, rows: SheetRow[]): Promise<ImportResult> {
-  const options = { addAllergies: false, isLocking: false, ignoredIds: new Set<string>() };
+function mapIdsByRowNumber(ids: string[], rowNumbers: number[]): Map<number, string> {
+  return new Map(ids.map((id, index) => [rowNumbers[index] as number, id]));
+}
+
+export async function previewImport(tenant: Tenant, { rows, pacer }: ImportRequest): Promise<ImportResult> {
+  const options = { addAllergies: false, isLocking: false, ignoredIds: new Set<string>(), pacer };
   const plan = await planImport(tenant, rows, options);
-  const newAllergyPatientCount = plan.newAllergies.size;
-  return { id: null, rows: plan.rows, patientIds: new Map(), newAllergyPatientCount };
+  return { id: null, plan, patientIds: new Map(), newAllergyPatientCount: plan.newAllergies.size };
 }
 
 async function findEarlierTry(
@@ -46,7 +51,7 @@ async function findEarlierTry(
 /** Plans the file again without the patients that it added, which gives the first try's outcomes. */
 async function replayImport(
   tenant: Tenant,
-  { rows, addAllergies, requestHash }: ImportRequest,
+  { rows, addAllergies, requestHash, pacer }: ImportRequest,
   earlierTry: PatientImportRow,
 ): Promise<ImportResult> {
   if (!earlierTry.request_hash.equals(requestHash)) {
@@ -55,13 +60,11 @@ async function replayImport(
   if (earlierTry.undone_at) throw createConflictError("import_undone", MESSAGES.undone);
 
   const ignoredIds = new Set(earlierTry.patient_ids);
-  const plan = await planImport(tenant, rows, { addAllergies, isLocking: false, ignoredIds });
+  const plan = await planImport(tenant, rows, { addAllergies, isLocking: false, ignoredIds, pacer });
   return {
     id: earlierTry.id,
-    rows: plan.rows,
-    patientIds: new Map(
-      earlierTry.patient_ids.map((id, index) => [earlierTry.row_numbers[index] as number, id]),
-    ),
+    plan,
+    patientIds: mapIdsByRowNumber(earlierTry.patient_ids, earlierTry.row_numbers),
     newAllergyPatientCount: earlierTry.allergy_patient_count,
   };
 }
@@ -75,12 +78,11 @@ export async function importPatients(
   const earlierTry = await findEarlierTry(tenant, request);
   if (earlierTry) return replayImport(tenant, request, earlierTry);
 
-  const { id = randomUUID(), addAllergies } = request;
-  const options = { addAllergies, isLocking: addAllergies, ignoredIds: new Set<string>() };
+  const { id = randomUUID(), addAllergies, pacer } = request;
+  const options = { addAllergies, isLocking: addAllergies, ignoredIds: new Set<string>(), pacer };
   const plan = await planImport(tenant, request.rows, options);
-  const newPatients = [...plan.newPatients.values()];
-  await insertNewPatients(tenant, newPatients);
-  if (addAllergies) await appendAllergies(tenant, plan.newAllergies);
+  const inserted = await insertNewPatients(tenant, plan.newPatients, pacer);
+  if (addAllergies) await appendAllergies(tenant, plan.newAllergies, pacer);
 
   await deleteExpiredImports(tenant);
   await tenant.db
@@ -89,17 +91,17 @@ export async function importPatients(
       professional_id: tenant.professionalId,
       id,
       request_hash: request.requestHash,
-      patient_ids: newPatients.map((newPatient) => newPatient.id),
-      row_numbers: newPatients.map(({ rowNumber }) => rowNumber),
-      event_counts: newPatients.map(countNewEvents),
+      patient_ids: inserted.ids,
+      row_numbers: inserted.rowNumbers,
+      event_counts: inserted.eventCounts,
       allergy_patient_count: plan.newAllergies.size,
       created_at: tenant.now,
     })
     .execute();
   return {
     id,
-    rows: plan.rows,
-    patientIds: new Map(newPatients.map((newPatient) => [newPatient.rowNumber, newPatient.id])),
+    plan,
+    patientIds: mapIdsByRowNumber(inserted.ids, inserted.rowNumbers),
     newAllergyPatientCount: plan.newAllergies.size,
   };
 }

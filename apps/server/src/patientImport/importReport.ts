@@ -1,18 +1,17 @@
 import type { Language } from "@rubrica/clinical/common";
 import type {
-  ImportOutcome,
   ImportRow,
   PatientImportQuery,
   PatientImportReport,
-  PatientSheet,
+  SheetSummary,
 } from "@rubrica/clinical/patientImport";
-import { splitIntoBatches } from "./batches";
-import type { PlannedRow } from "./planImport";
+import { createPacer } from "./pacer";
+import type { ImportPlan, PlannedRow } from "./planImport";
 
 export type ImportResult = {
   /** Null in a dry run. */
   id: string | null;
-  rows: PlannedRow[];
+  plan: ImportPlan;
   /** The stored id of each added patient, by the number of the row that added them. */
   patientIds: Map<number, string>;
   newAllergyPatientCount: number;
@@ -31,32 +30,51 @@ function toImportRow(row: PlannedRow, result: ImportResult, options: ReportOptio
   return { ...importRow, patient: { ...patient, id: id ?? null } };
 }
 
-/** The JSON of a `PatientImportReport`, in pieces, so that it is never in memory whole. */
-export function* serializeImportReport(
-  { columns, notices, question }: PatientSheet,
+/** The JSON of a `PatientImportReport`, in pieces. A row that is not listed gives an empty one. */
+function* generateJsonPieces(
+  { columns, notices, question }: SheetSummary,
   result: ImportResult,
   options: ReportOptions,
 ): Generator<string> {
-  function countRows(outcome: ImportOutcome): number {
-    return result.rows.filter((row) => row.outcome === outcome).length;
-  }
-
+  const { rows, outcomeCounts } = result.plan;
   const summary: Omit<PatientImportReport, "rows"> = {
     id: result.id,
     columns,
     notices: notices.map((notice) => notice[options.language]),
     question: question && { ...question, message: question.message[options.language] },
-    newCount: countRows("new"),
-    existingCount: countRows("existing"),
-    invalidCount: countRows("invalid"),
+    newCount: outcomeCounts.new,
+    existingCount: outcomeCounts.existing,
+    invalidCount: outcomeCounts.invalid,
     newAllergyPatientCount: result.newAllergyPatientCount,
   };
   yield `${JSON.stringify(summary).slice(0, -1)},"rows":[`;
 
-  const listedRows = result.rows.filter((row) => options.rows === "all" || row.messages.length > 0);
-  for (const [index, batch] of splitIntoBatches(listedRows).entries()) {
-    const rowTexts = batch.map((row) => JSON.stringify(toImportRow(row, result, options)));
-    yield (index > 0 ? "," : "") + rowTexts.join(",");
+  let separator = "";
+  for (const row of rows) {
+    const isListed = options.rows === "all" || row.messages.length > 0;
+    yield isListed ? separator + JSON.stringify(toImportRow(row, result, options)) : "";
+    if (isListed) separator = ",";
   }
   yield "]}";
+}
+
+/** Measures the JSON and then writes it, so that it is in memory only once. */
+export async function serializeImportReport(
+  sheet: SheetSummary,
+  result: ImportResult,
+  options: ReportOptions,
+): Promise<Buffer> {
+  // The import is committed, so it must not be reported as unfinished.
+  const pacer = createPacer(Infinity);
+  let byteCount = 0;
+  await pacer.visitItems(generateJsonPieces(sheet, result, options), (piece) => {
+    byteCount += Buffer.byteLength(piece);
+  });
+
+  const json = Buffer.alloc(byteCount);
+  let offset = 0;
+  await pacer.visitItems(generateJsonPieces(sheet, result, options), (piece) => {
+    offset += json.write(piece, offset);
+  });
+  return json;
 }

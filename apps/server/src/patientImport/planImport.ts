@@ -1,15 +1,17 @@
 import { foldText, MAX_LIST_LENGTH, type Localized } from "@rubrica/clinical/common";
 import { MAX_CONDITION_COUNT, type ConditionFields } from "@rubrica/clinical/conditions";
-import type { ImportOutcome, SheetPatient, SheetRow } from "@rubrica/clinical/patientImport";
-import { getDisplayName, subtractTags } from "@rubrica/clinical/patients";
+import type { ImportOutcome, InvalidSheetRow, SheetPatient, SheetRow, ValidSheetRow } from "@rubrica/clinical/patientImport";
+import { getDisplayName, getTaxIdKey, subtractTags } from "@rubrica/clinical/patients";
 import { createBusyError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
 import {
   findTaxIdOwners,
   identifyRows,
-  type IdentifiedRow,
+  type RowIdentity,
   type TaxIdOwners,
 } from "./identifyRows";
+import type { Pacer } from "./pacer";
+import { createPackedList, type PackedList } from "./packedList";
 import type { Person } from "./personIndex";
 import {
   ARCHIVED_MESSAGE,
@@ -22,7 +24,7 @@ import {
   TOO_MANY_CONDITIONS_MESSAGE,
   UNRECORDED_DEATH_MESSAGE,
 } from "./rowMessages";
-import { getStoredAllergies, listStoredPersons } from "./storedPersons";
+import { getStoredAllergies, listStoredPersons, type SheetKeys } from "./storedPersons";
 
 export type PlannedRow = {
   rowNumber: number;
@@ -30,7 +32,7 @@ export type PlannedRow = {
   name: string;
   messages: Localized[];
   /** An invalid row has neither this nor `patient`. */
-  person?: Person;
+  person?: Pick<Person, "id" | "firstRowNumber">;
   patient?: SheetPatient;
   newAllergies?: string[];
 };
@@ -38,9 +40,10 @@ export type PlannedRow = {
 export type NewPatient = { id: string; rowNumber: number; patient: SheetPatient };
 
 export type ImportPlan = {
-  rows: PlannedRow[];
-  /** By id, in the order of the rows. */
-  newPatients: Map<string, NewPatient>;
+  rows: Iterable<PlannedRow>;
+  outcomeCounts: Record<ImportOutcome, number>;
+  /** In the order of the rows. */
+  newPatients: Iterable<NewPatient>;
   /** By the stored patient's id. */
   newAllergies: Map<string, string[]>;
 };
@@ -51,9 +54,18 @@ type PlanOptions = {
   isLocking: boolean;
   /** Stored patients to treat as absent. */
   ignoredIds: Set<string>;
+  pacer: Pacer;
 };
 
-type PlanState = Omit<ImportPlan, "rows"> & {
+type IdentifiedRow = ValidSheetRow & RowIdentity;
+
+type PlanState = Pick<ImportPlan, "newAllergies"> & {
+  /** As their first rows give them. */
+  newPatients: PackedList<NewPatient>;
+  /** Of the persons who have several rows. */
+  repeatedIds: Set<string>;
+  /** The new patients among those, by id. Their later rows add to them, so they stay unpacked. */
+  repeatedPatients: Map<string, NewPatient>;
   taxIdOwners: TaxIdOwners;
   storedAllergies: Map<string, string[]>;
   addAllergies: boolean;
@@ -65,9 +77,10 @@ const PATIENTS_CHANGED_MESSAGE: Localized = {
 };
 
 function createRow(row: IdentifiedRow, outcome: ImportOutcome, messages: Localized[]): PlannedRow {
-  const { rowNumber, person, patient } = row;
+  const { rowNumber, patient } = row;
   const name = getDisplayName(patient);
   if (outcome === "invalid") return { rowNumber, outcome, name, messages };
+  const person = { id: row.person.id, firstRowNumber: row.person.firstRowNumber };
   return { rowNumber, outcome, name, messages, person, patient };
 }
 
@@ -76,17 +89,17 @@ function isOwnTaxId({ taxIdOwners }: PlanState, taxIdKey: string | null, person:
 }
 
 function planNewRow(state: PlanState, row: IdentifiedRow): PlannedRow {
-  const { rowNumber, person, taxIdKey, similarPerson } = row;
-  // Later rows of the same person add to this copy.
-  const patient = { ...row.patient };
+  const { rowNumber, person, patient, taxIdKey, similarPerson } = row;
   const messages = [...row.warnings];
   if (taxIdKey !== null && !isOwnTaxId(state, taxIdKey, person)) {
     patient.taxId = null;
     messages.push(describeSharedTaxId(state.taxIdOwners.get(taxIdKey) ?? null));
   }
   if (similarPerson) messages.push(describeSimilarPerson(similarPerson));
-  state.newPatients.set(person.id, { id: person.id, rowNumber, patient });
-  return createRow({ ...row, patient }, "new", messages);
+  const newPatient = { id: person.id, rowNumber, patient };
+  state.newPatients.push(newPatient);
+  if (state.repeatedIds.has(person.id)) state.repeatedPatients.set(person.id, newPatient);
+  return createRow(row, "new", messages);
 }
 
 /** A condition that either list has as private is private. */
@@ -141,10 +154,14 @@ function planStoredRow(state: PlanState, row: IdentifiedRow): PlannedRow {
 function planOtherTaxIdRow(state: PlanState, row: IdentifiedRow): PlannedRow {
   const { id } = row.person;
   const knownAllergies =
-    state.newPatients.get(id)?.patient.allergies ?? state.storedAllergies.get(id) ?? [];
+    state.repeatedPatients.get(id)?.patient.allergies ?? state.storedAllergies.get(id) ?? [];
   const allergies = subtractTags(row.patient.allergies, knownAllergies);
   const allergyMessages = allergies.length > 0 ? [describeNewAllergies(allergies, false)] : [];
   return createRow(row, "existing", [OTHER_TAX_ID_MESSAGE, ...allergyMessages]);
+}
+
+function planInvalidRow({ rowNumber, name, error }: InvalidSheetRow): PlannedRow {
+  return { rowNumber, outcome: "invalid", name, messages: [error] };
 }
 
 function planRow(state: PlanState, row: IdentifiedRow): PlannedRow {
@@ -157,19 +174,19 @@ function planRow(state: PlanState, row: IdentifiedRow): PlannedRow {
     isOwnTaxId(state, person.taxIdKey, person);
   if (hasTwoTaxIds) return planOtherTaxIdRow(state, row);
 
-  const newPatient = state.newPatients.get(person.id);
+  const newPatient = state.repeatedPatients.get(person.id);
   return newPatient ? planRepeatedRow(row, newPatient) : planStoredRow(state, row);
 }
 
 async function getComparedAllergies(
   tenant: Tenant,
-  rows: IdentifiedRow[],
+  rows: RowIdentity[],
   options: PlanOptions,
 ): Promise<Map<string, string[]>> {
   const ids = new Set(
     rows
       .filter(
-        ({ person, patient }) => person.firstRowNumber === null && patient.allergies.length > 0,
+        ({ person, hasAllergies }) => person.firstRowNumber === null && hasAllergies,
       )
       .map(({ person }) => person.id),
   );
@@ -178,31 +195,87 @@ async function getComparedAllergies(
   return storedAllergies;
 }
 
+async function collectKeys(
+  rows: Iterable<SheetRow>,
+  pacer: Pacer,
+): Promise<SheetKeys & { invalidRowKeys: Set<string> }> {
+  const birthDates = new Set<string>();
+  const taxIdKeys = new Set<string>();
+  const invalidRowKeys = new Set<string>();
+  await pacer.visitItems(rows, (row) => {
+    if (row.patient) birthDates.add(row.patient.birthDate);
+    const taxIdKey = getTaxIdKey(row.patient ? row.patient.taxId : (row.taxId ?? null));
+    if (taxIdKey !== null) (row.patient ? taxIdKeys : invalidRowKeys).add(taxIdKey);
+  });
+  return { birthDates, taxIdKeys, invalidRowKeys };
+}
+
+function findRepeatedIds(identities: RowIdentity[]): Set<string> {
+  const seenPersons = new Set<Person>();
+  const repeatedIds = new Set<string>();
+  for (const { person } of identities) {
+    if (seenPersons.has(person)) repeatedIds.add(person.id);
+    seenPersons.add(person);
+  }
+  return repeatedIds;
+}
+
+/** Shows each repeated patient with what their later rows added. */
+function createPlan(
+  { newPatients, repeatedPatients, newAllergies }: PlanState,
+  rows: Iterable<PlannedRow>,
+  outcomeCounts: ImportPlan["outcomeCounts"],
+): ImportPlan {
+  return {
+    outcomeCounts,
+    newAllergies,
+    rows: {
+      *[Symbol.iterator]() {
+        for (const row of rows) {
+          const repeated = row.outcome === "new" && repeatedPatients.get(row.person?.id ?? "");
+          yield repeated ? { ...row, patient: repeated.patient } : row;
+        }
+      },
+    },
+    newPatients: {
+      *[Symbol.iterator]() {
+        for (const newPatient of newPatients) yield repeatedPatients.get(newPatient.id) ?? newPatient;
+      },
+    },
+  };
+}
+
 /** Decides what becomes of each row. It writes nothing. */
 export async function planImport(
   tenant: Tenant,
-  sheetRows: SheetRow[],
+  sheetRows: Iterable<SheetRow>,
   options: PlanOptions,
 ): Promise<ImportPlan> {
-  const validRows = sheetRows.filter((row) => row.patient !== null);
-  const invalidRows = sheetRows.filter((row) => row.patient === null);
-  const sheetPatients = validRows.map(({ patient }) => patient);
-  const storedPersons = (await listStoredPersons(tenant, sheetPatients)).filter(
+  const { pacer } = options;
+  const keys = await collectKeys(sheetRows, pacer);
+  const storedPersons = (await listStoredPersons(tenant, keys)).filter(
     ({ person }) => !options.ignoredIds.has(person.id),
   );
-  const identifiedRows = identifyRows(validRows, storedPersons);
+  const identities = await identifyRows(sheetRows, storedPersons, pacer);
   const state: PlanState = {
-    newPatients: new Map(),
+    newPatients: createPackedList(),
+    repeatedIds: findRepeatedIds(identities),
+    repeatedPatients: new Map(),
     newAllergies: new Map(),
-    taxIdOwners: findTaxIdOwners(identifiedRows, invalidRows, storedPersons, tenant.today),
-    storedAllergies: await getComparedAllergies(tenant, identifiedRows, options),
+    taxIdOwners: findTaxIdOwners(identities, keys.invalidRowKeys, storedPersons, tenant.today),
+    storedAllergies: await getComparedAllergies(tenant, identities, options),
     addAllergies: options.addAllergies,
   };
 
-  const rows = identifiedRows.map((row) => planRow(state, row));
-  for (const { rowNumber, name, error } of invalidRows) {
-    rows.push({ rowNumber, outcome: "invalid", name, messages: [error] });
-  }
-  rows.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { rows, newPatients: state.newPatients, newAllergies: state.newAllergies };
+  const rows = createPackedList<PlannedRow>();
+  const outcomeCounts = { new: 0, existing: 0, invalid: 0 };
+  const nextIdentities = identities.values();
+  await pacer.visitItems(sheetRows, (sheetRow) => {
+    const row = sheetRow.patient
+      ? planRow(state, Object.assign(sheetRow, nextIdentities.next().value))
+      : planInvalidRow(sheetRow);
+    rows.push(row);
+    outcomeCounts[row.outcome] += 1;
+  });
+  return createPlan(state, rows, outcomeCounts);
 }

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
-import { listRowErrors, SHEET_OPTIONS } from "../../../../test/support/worksheets";
-import { readPatientSheet } from "./readPatientSheet";
+import { readSheetFile } from "../../../../test/support/sheetFiles";
+import { listRowErrors } from "../../../../test/support/worksheets";
 
 const GRID = [
   ["Nome", "Data de nascimento", "Sexo", "Alergias", "Observações"],
@@ -14,7 +14,7 @@ const HEADER = "Nome,Nascimento,Sexo,Alergias,Obs\n";
 const ROW = "Ana,25/03/1985,F,,\n";
 
 function readFile(content: string | Buffer) {
-  return readPatientSheet(Buffer.from(content), SHEET_OPTIONS);
+  return readSheetFile(Buffer.from(content));
 }
 
 async function listPatients(content: string | Buffer) {

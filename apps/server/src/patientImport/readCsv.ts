@@ -1,35 +1,29 @@
 import { isUtf8 } from "node:buffer";
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
 import {
   countHeadings,
-  createTooManyColumnsError,
   createTooManyRowsError,
   createTooMuchContentError,
   createUnsupportedFileError,
   hasMisreadCodePage,
   HEADER_SEARCH_ROW_COUNT,
   SheetRefusalError,
-  toWorksheetRow,
+  type Steps,
   type Worksheet,
-  type WorksheetRow,
 } from "@rubrica/clinical/patientSheets";
 import Papa from "papaparse";
+import { decodeCsv } from "./decodeCsv";
+import { createPackedWorksheet } from "./packedWorksheet";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const PREVIEW_LENGTH = 64 * 1024;
-/** Leaves room for a title, and for a header that each printed page repeats. */
-const MAX_PARSED_ROW_COUNT = MAX_IMPORT_ROW_COUNT * 1.1;
+/** The parser holds every cell of a row at once. */
+const MAX_ROW_LENGTH = 1_000_000;
 
-// Some exports end a line with CR CR LF.
-const LINE_END = /\r\r\n|\r\n?/g;
-// Excel does not show this line, so it has no row number.
-const SEPARATOR_LINE = /^"?sep=.?"?[,;\t]*\n/i;
-// The parser would hold every cell of such a line at once.
-const OVERLONG_LINE = /^.{1000000}/m;
 const UTF16_WITHOUT_BOM = /(?:[^\0]\0){8}/;
 // Binary data, or markup such as HTML saved as ".xls".
 const NON_CSV_CONTENT = /(?![\t\n\v\f])\p{Cc}|^\s*[<{]/u;
+
+/** `end` is the index in the parsed text after the row's line end. */
+type ParsedRow = { cells: string[]; hasQuoteError: boolean; end: number };
 
 function createEncodingError(): SheetRefusalError {
   return new SheetRefusalError("unreadable_file", {
@@ -46,18 +40,13 @@ function createQuoteError(rowNumber: number): SheetRefusalError {
   });
 }
 
-function decodeText(bytes: Buffer): string {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252").replace(LINE_END, "\n");
-}
-
 function countHeaderFields(preview: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(preview, { delimiter, skipEmptyLines: "greedy" });
   return Math.max(0, ...data.slice(0, HEADER_SEARCH_ROW_COUNT).map(countHeadings));
 }
 
 /** A title above the table misleads the parser's own guess, so the headings decide first. */
-function chooseDelimiter(text: string): string {
-  const preview = text.slice(0, PREVIEW_LENGTH);
+function chooseDelimiter(preview: string): string {
   if (UTF16_WITHOUT_BOM.test(preview)) throw createUnsupportedFileError();
   const headingCounts = DELIMITERS.map((delimiter) => countHeaderFields(preview, delimiter));
   const maxHeadingCount = Math.max(...headingCounts);
@@ -73,30 +62,57 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, "gm"), "$1$2");
 }
 
-function parseRows(text: string, delimiter: string): WorksheetRow[] {
-  const rows: WorksheetRow[] = [];
-  let rowNumber = 0;
+function parseRows(text: string, delimiter: string): ParsedRow[] {
+  const rows: ParsedRow[] = [];
   Papa.parse<string[]>(text, {
     delimiter,
     newline: "\n",
-    // The fast mode splits the whole text into lines first.
-    fastMode: false,
-    step({ data, errors }) {
-      rowNumber += 1;
-      if (errors.length > 0) throw createQuoteError(rowNumber);
-      const row = toWorksheetRow(rowNumber, data);
-      if (!row) return;
-      if (row.cells.length > MAX_IMPORT_COLUMN_COUNT) throw createTooManyColumnsError();
-      if (rows.push(row) > MAX_PARSED_ROW_COUNT) throw createTooManyRowsError();
+    step({ data, errors, meta }) {
+      rows.push({ cells: data, hasQuoteError: errors.length > 0, end: meta.cursor });
     },
   });
   return rows;
 }
 
-export function readCsv(bytes: Buffer): Worksheet {
-  const text = decodeText(bytes).replace(SEPARATOR_LINE, "");
-  const delimiter = chooseDelimiter(text);
-  if (OVERLONG_LINE.test(text)) throw createTooMuchContentError();
-  if (!isUtf8(bytes) && hasMisreadCodePage(text)) throw createEncodingError();
-  return { name: "", rows: parseRows(removeSpacesBeforeQuotes(text, delimiter), delimiter) };
+/** A row that may go on in the next piece is parsed again with it. */
+function* parsePieces(pieces: Iterable<string>, delimiter: string): Generator<ParsedRow> {
+  let openRowText = "";
+  for (const piece of pieces) {
+    // The parser would drop a byte order mark, and count its indexes from after it.
+    const text = removeSpacesBeforeQuotes((openRowText + piece).replace(/^\uFEFF+/, ""), delimiter);
+    const rows = parseRows(text, delimiter);
+    const openRow = rows.pop();
+    yield* rows;
+    openRowText = text.slice(rows.at(-1)?.end);
+    if (openRowText.length < MAX_ROW_LENGTH) continue;
+    // An unclosed quote takes in the rows after it.
+    if (openRow?.hasQuoteError && openRowText.includes("\n")) return yield openRow;
+    throw createTooMuchContentError();
+  }
+  yield* parseRows(openRowText, delimiter);
+}
+
+function* checkCodePage(bytes: Buffer): Steps<void> {
+  if (isUtf8(bytes)) return;
+  for (const piece of decodeCsv(bytes)) {
+    if (hasMisreadCodePage(piece)) throw createEncodingError();
+    yield;
+  }
+}
+
+export function* readCsv(bytes: Buffer): Steps<Worksheet> {
+  const [preview = ""] = decodeCsv(bytes);
+  const delimiter = chooseDelimiter(preview);
+  yield* checkCodePage(bytes);
+
+  const worksheet = createPackedWorksheet("");
+  let rowNumber = 0;
+  for (const { cells, hasQuoteError } of parsePieces(decodeCsv(bytes), delimiter)) {
+    rowNumber += 1;
+    if (hasQuoteError) throw createQuoteError(rowNumber);
+    worksheet.addRow(rowNumber, cells, cells.length);
+    if (worksheet.isTruncated) throw createTooManyRowsError();
+    yield;
+  }
+  return worksheet;
 }

@@ -1,10 +1,12 @@
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
-import type { SheetOptions, SheetResult } from "@rubrica/clinical/patientImport";
+import type { SheetOptions, SheetRefusal, SheetRow, SheetSummary } from "@rubrica/clinical/patientImport";
 import {
   checkWorksheets,
   SheetRefusalError,
   type Worksheet,
 } from "@rubrica/clinical/patientSheets";
+import type { Pacer } from "./pacer";
+import { createPackedList } from "./packedList";
 import { readCsv } from "./readCsv";
 import { readWorkbook } from "./readWorkbook";
 
@@ -33,11 +35,17 @@ const MESSAGES = {
   },
 };
 
+/** It has no rows while it has a question. */
+export type PackedSheet = SheetSummary & { rows: Iterable<SheetRow> };
+
+type SheetResult =
+  { sheet: PackedSheet; refusal?: never } | { sheet?: never; refusal: SheetRefusal };
+
 function hasSignature(bytes: Buffer, signature: string): boolean {
   return bytes.toString("latin1", 0, signature.length) === signature;
 }
 
-async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
+async function readWorksheets(bytes: Buffer, pacer: Pacer): Promise<Worksheet[]> {
   if (bytes.length > MAX_FILE_BYTES) throw new SheetRefusalError("too_large", MESSAGES.tooLarge);
   if (hasSignature(bytes, PDF_SIGNATURE))
     throw new SheetRefusalError("unsupported_file", MESSAGES.pdf);
@@ -45,13 +53,17 @@ async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
     const message = bytes.includes(ENCRYPTED_STREAM_NAME) ? MESSAGES.encrypted : MESSAGES.xls;
     throw new SheetRefusalError("unsupported_file", message);
   }
-  return hasSignature(bytes, ZIP_SIGNATURE) ? readWorkbook(bytes) : [readCsv(bytes)];
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(bytes, pacer);
+  return [await pacer.runSteps(readCsv(bytes))];
 }
 
-/** The checked rows of a CSV or XLSX file. It blocks its thread for seconds on a large one. */
-export async function readPatientSheet(bytes: Buffer, options: SheetOptions): Promise<SheetResult> {
+/** The checked rows of a CSV or XLSX file. */
+export async function readPatientSheet(bytes: Buffer, options: SheetOptions, pacer: Pacer): Promise<SheetResult> {
   try {
-    return { sheet: checkWorksheets(await readWorksheets(bytes), options) };
+    const worksheets = await readWorksheets(bytes, pacer);
+    const rows = createPackedList<SheetRow>();
+    const summary = await pacer.runSteps(checkWorksheets(worksheets, options, rows.push));
+    return { sheet: { ...summary, rows } };
   } catch (error) {
     if (error instanceof SheetRefusalError) return { refusal: error.refusal };
     throw error;

@@ -1,9 +1,9 @@
 import { buffer } from "node:stream/consumers";
 import { expect, test } from "vitest";
 import writeXlsxFile from "write-excel-file/node";
-import { listRowErrors, SHEET_OPTIONS } from "../../../../test/support/worksheets";
+import { readSheetFile } from "../../../../test/support/sheetFiles";
+import { listRowErrors } from "../../../../test/support/worksheets";
 import { generateZip } from "../common/generateZip";
-import { readPatientSheet } from "./readPatientSheet";
 
 const HEADER = ["Nome", "Nascimento", "Sexo", "Alergias"];
 const ANA = ["Ana Conceição", "25/03/1985", "F"];
@@ -36,7 +36,7 @@ function createWorkbook(
 }
 
 async function readFile(bytes: Buffer | Promise<Buffer>) {
-  return readPatientSheet(await bytes, SHEET_OPTIONS);
+  return readSheetFile(await bytes);
 }
 
 test("date and number cells give the values that they show", async () => {

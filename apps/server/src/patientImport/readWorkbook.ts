@@ -1,48 +1,66 @@
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
 import {
   createTooMuchContentError,
+  HEADER_SEARCH_ROW_COUNT,
   SheetRefusalError,
-  toWorksheetRow,
   type Cell,
   type Worksheet,
 } from "@rubrica/clinical/patientSheets";
-import readXlsxFile, { type Sheet } from "read-excel-file/node";
-import { readWorkbookParts } from "./readWorkbookParts";
+import { ApiError } from "../common/errors";
+import type { Pacer } from "./pacer";
+import { createPackedWorksheet } from "./packedWorksheet";
+import { readDateStyles } from "./xlsx/dateStyles";
+import { readSharedStrings } from "./xlsx/sharedStrings";
+import { createSheetHandlers } from "./xlsx/sheetHandlers";
+import { openWorkbookArchive } from "./xlsx/workbookArchive";
+import { readWorkbookLayout } from "./xlsx/workbookLayout";
 
-/** Many cells can share one stored string, so the unpacked size does not bound their text. */
+// Cells can share one stored string, and empty cells are not stored, so the unpacked size bounds neither.
 const MAX_TEXT_LENGTH = 16_000_000;
+const MAX_CELL_COUNT = (MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) * MAX_IMPORT_COLUMN_COUNT;
 
-function toCell(value: unknown): Cell {
-  return value instanceof Date ? value : String(value ?? "");
-}
+async function readSheets(bytes: Buffer, pacer: Pacer): Promise<Worksheet[]> {
+  const archive = await openWorkbookArchive(bytes, pacer);
+  const layout = await readWorkbookLayout(archive);
+  const context = {
+    getSharedString: await readSharedStrings(archive, layout.sharedStringsPath),
+    dateStyles: await readDateStyles(archive, layout.stylesPath),
+    uses1904Dates: layout.uses1904Dates,
+  };
 
-function toWorksheet({ sheet, data }: Sheet): Worksheet {
-  const rows = data.flatMap((values, index) => toWorksheetRow(index + 1, values.map(toCell)) ?? []);
-  return { name: sheet, rows };
-}
-
-function measureText(sheets: Sheet[]): number {
-  let length = 0;
-  for (const values of sheets.flatMap(({ data }) => data)) {
-    for (const value of values) length += typeof value === "string" ? value.length : 0;
+  let textLength = 0;
+  let cellCount = 0;
+  function measureRow(cells: Cell[]): void {
+    for (const cell of cells) textLength += typeof cell === "string" ? cell.length : 0;
+    cellCount += cells.length;
+    if (textLength > MAX_TEXT_LENGTH || cellCount > MAX_CELL_COUNT) {
+      throw createTooMuchContentError();
+    }
   }
-  return length;
+
+  const worksheets: Worksheet[] = [];
+  for (const { name, path } of layout.sheets) {
+    const worksheet = createPackedWorksheet(name);
+    const handlers = createSheetHandlers(context, (rowNumber, cells) => {
+      measureRow(cells);
+      // A workbook's cells cannot shift, so every row counts as equally long.
+      worksheet.addRow(rowNumber, cells, MAX_IMPORT_COLUMN_COUNT);
+    });
+    await archive.parsePart(path, { ...handlers, isDone: () => worksheet.isTruncated });
+    worksheets.push(worksheet);
+  }
+  return worksheets;
 }
 
-async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
+export async function readWorkbook(bytes: Buffer, pacer: Pacer): Promise<Worksheet[]> {
   try {
-    return await readXlsxFile(await readWorkbookParts(bytes), { trim: false });
+    return await readSheets(bytes, pacer);
   } catch (error) {
-    if (error instanceof SheetRefusalError) throw error;
+    if (error instanceof SheetRefusalError || error instanceof ApiError) throw error;
     // The ZIP and XML parsers throw plain errors for most kinds of damage.
     throw new SheetRefusalError("unreadable_file", {
       en: "This file is damaged or incomplete. Open it and save it again as XLSX.",
       "pt-BR": "Este arquivo está danificado ou incompleto. Abra-o e salve de novo como XLSX.",
     });
   }
-}
-
-export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
-  const sheets = await parseWorkbook(bytes);
-  if (measureText(sheets) > MAX_TEXT_LENGTH) throw createTooMuchContentError();
-  return sheets.map(toWorksheet);
 }

@@ -10,6 +10,7 @@ import type { Routes } from "../context";
 import { binarySchema } from "../files/transfers";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getSessionCaller } from "../http/authentication";
+import { importUpload } from "./importUpload";
 import { listUndoableImports } from "./queries";
 import { undoImport } from "./undoImport";
 
@@ -18,7 +19,6 @@ function sendJsonBytes(reply: FastifyReply, json: Buffer): FastifyReply {
 }
 
 export const patientImportRoutes: Routes = async (app, { context }) => {
-  const { databaseUrl, phoneRegion } = context.settings;
   acceptUploads(app);
 
   app.post(
@@ -34,21 +34,13 @@ export const patientImportRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request, reply) => {
-      const report = await receiveUpload(
-        context,
-        reply,
-        ({ professionalId, id, byteCount, hash }) =>
-          context.capacity.patientImports.runInSlot(professionalId, () =>
-            context.runImport({
-              databaseUrl,
-              phoneRegion,
-              caller: getSessionCaller(request),
-              now: context.clock.now(),
-              upload: { id, byteCount, hash },
-              query: request.query,
-              idempotencyKey: request.headers["idempotency-key"]?.toString(),
-            }),
-          ),
+      const report = await receiveUpload(context, reply, (upload) =>
+        importUpload(context, {
+          caller: getSessionCaller(request),
+          upload,
+          query: request.query,
+          idempotencyKey: request.headers["idempotency-key"]?.toString(),
+        }),
       );
       return sendJsonBytes(reply, report);
     },

@@ -1,12 +1,13 @@
-import type { SheetPatient } from "@rubrica/clinical/patientImport";
-import { getTaxIdKey } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Tenant } from "../db/tenantScope";
 import { splitIntoBatches } from "./batches";
 import type { Identity, Person } from "./personIndex";
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
+
+/** The birth dates and tax ID keys of a file's valid rows. */
+export type SheetKeys = { birthDates: Set<string>; taxIdKeys: Set<string> };
 
 export type StoredPerson = { person: Person; identities: Identity[] };
 
@@ -56,13 +57,11 @@ function listPersonPage(
   return (afterId ? select.where("id", ">", afterId) : select).execute();
 }
 
-/** The stored patients, archived or not, who share a birth date or a tax ID with `sheetPatients`. */
+/** The stored patients, archived or not, who share a birth date or a tax ID with the file. */
 export async function listStoredPersons(
   tenant: Tenant,
-  sheetPatients: SheetPatient[],
+  { birthDates, taxIdKeys }: SheetKeys,
 ): Promise<StoredPerson[]> {
-  const birthDates = new Set(sheetPatients.map(({ birthDate }) => birthDate));
-  const taxIdKeys = new Set(sheetPatients.map(({ taxId }) => getTaxIdKey(taxId)));
   const mergedIdentities = await listMergedIdentities(tenant);
 
   const storedPersons: StoredPerson[] = [];

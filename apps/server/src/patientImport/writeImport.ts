@@ -7,11 +7,15 @@ import type { Database } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
 import { buildHistoryEventRow } from "../historyEvents/events";
 import { toPatientColumns } from "../patients/savePatient";
-import { splitIntoBatches } from "./batches";
+import { BATCH_SIZE, splitIntoBatches } from "./batches";
+import type { Pacer } from "./pacer";
 import type { ImportPlan, NewPatient } from "./planImport";
 
 /** A JSON column takes its value as an object. */
 type NewRow<Table extends keyof Database> = Partial<Selectable<Database[Table]>>;
+
+/** What an undo and a retry need, with one item in each list for each patient. */
+type InsertedPatients = { ids: string[]; rowNumbers: number[]; eventCounts: number[] };
 
 /** One JSON parameter keeps the statement the same for any number of rows, so it is prepared once. */
 async function insertRows<Table extends keyof Database>(
@@ -84,36 +88,49 @@ async function insertDeathEvents(tenant: Tenant, newPatients: NewPatient[]): Pro
 }
 
 /** The history events that `insertNewPatients` writes for one patient. */
-export function countNewEvents({ patient }: NewPatient): number {
+function countNewEvents({ patient }: NewPatient): number {
   return patient.conditions.length + (patient.deathDate ? 1 : 0);
 }
 
-export async function insertNewPatients(tenant: Tenant, newPatients: NewPatient[]): Promise<void> {
-  const batches = splitIntoBatches(newPatients);
-  for (const batch of batches) {
+export async function insertNewPatients(
+  tenant: Tenant,
+  newPatients: Iterable<NewPatient>,
+  pacer: Pacer,
+): Promise<InsertedPatients> {
+  const inserted: InsertedPatients = { ids: [], rowNumbers: [], eventCounts: [] };
+  for (const batch of splitIntoBatches(newPatients)) {
+    await pacer.pause();
     const rows = batch.map((newPatient) => buildPatientRow(tenant, newPatient));
     await insertRows(tenant, "patients", rows);
+    inserted.ids.push(...batch.map(({ id }) => id));
+    inserted.rowNumbers.push(...batch.map(({ rowNumber }) => rowNumber));
+    inserted.eventCounts.push(...batch.map(countNewEvents));
   }
 
-  const isLarge = batches.length > 1;
+  const isLarge = inserted.ids.length > BATCH_SIZE;
   if (isLarge) await refreshStatistics(tenant);
-  for (const batch of batches) {
+  for (const batch of splitIntoBatches(newPatients)) {
+    await pacer.pause();
     await insertDeathEvents(tenant, batch);
     for (const conditions of splitIntoBatches(batch.flatMap(listNewConditions))) {
+      await pacer.pause();
       await insertConditions(tenant, conditions);
     }
   }
   // Again for the undo, whose cascade looks up each patient's conditions and events.
   if (isLarge) await refreshStatistics(tenant);
+  return inserted;
 }
 
 /** As an edit of each patient does. The caller holds their locks. */
 export async function appendAllergies(
   tenant: Tenant,
   newAllergies: ImportPlan["newAllergies"],
+  pacer: Pacer,
 ): Promise<void> {
   const date = tenant.today;
-  for (const batch of splitIntoBatches([...newAllergies])) {
+  for (const batch of splitIntoBatches(newAllergies)) {
+    await pacer.pause();
     const allergiesById = JSON.stringify(Object.fromEntries(batch));
     await tenant.db
       .updateTable("patients")

@@ -77,14 +77,13 @@ export type SheetQuestion =
       example: { rowNumber: number; text: string } & Record<DateOrder, CalendarDate>;
     };
 
-export type PatientSheet = {
+export type SheetSummary = {
   /** Those with a heading or a value. */
   columns: SheetColumn[];
   /** About the whole file, such as a worksheet that was not read. */
   notices: Localized[];
+  /** No row is read while there is one. */
   question: SheetQuestion | null;
-  /** Empty while there is a `question`. */
-  rows: SheetRow[];
 };
 
 /** Why a whole file cannot be read. */
@@ -92,7 +91,3 @@ export type SheetRefusal = {
   code: "unsupported_file" | "unreadable_file" | "empty_file" | "too_large" | "too_many_rows";
   message: Localized;
 };
-
-/** Plain data, so that it can leave a worker thread. */
-export type SheetResult =
-  { sheet: PatientSheet; refusal?: never } | { sheet?: never; refusal: SheetRefusal };

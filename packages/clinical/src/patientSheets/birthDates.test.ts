@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { checkRecords, listRowErrors } from "../../../../test/support/worksheets";
+import { checkRecords, listRowErrors, type PatientSheet } from "../../../../test/support/worksheets";
 import { addCalendarDays, formatLongDate, formatShortDate } from "../common";
-import type { DateOrder, PatientSheet } from "../patientImport";
+import type { DateOrder } from "../patientImport";
 import type { Cell } from "./cells";
 
 function checkDates(cells: Cell[], dateOrder?: DateOrder): PatientSheet {

@@ -3,6 +3,7 @@ import type { DateOrder, SheetOptions, SheetQuestion } from "../patientImport";
 import { getCellText, type Cell } from "./cells";
 import { inBothOrders, readDateCell, type DateReadings } from "./dateCells";
 import type { Reading } from "./readings";
+import { mapInSteps, type Steps } from "./steps";
 
 export type DateCell = { rowNumber: number; cell: Cell };
 type DateEntry = DateCell & DateReadings;
@@ -53,7 +54,7 @@ function findColumnOrder(entries: DateReadings[]): DateOrder | undefined {
  * A spreadsheet that expects the other order turns 03/04/1985 into the wrong date cell, and leaves
  * 25/04/1985 as text. When the column has that pattern, its date cells become ambiguous again.
  */
-function reopenSwappedDates(entries: DateEntry[], today: CalendarDate): DateEntry[] {
+function* reopenSwappedDates(entries: DateEntry[], today: CalendarDate): Steps<DateEntry[]> {
   const textOrder = findColumnOrder(entries);
   const dates = entries.flatMap(({ cell }) => (cell instanceof Date ? [cell] : []));
   const hasSwapPattern =
@@ -63,7 +64,7 @@ function reopenSwappedDates(entries: DateEntry[], today: CalendarDate): DateEntr
     !entries.some(isAmbiguous);
   if (!textOrder || !hasSwapPattern) return entries;
 
-  return entries.map((entry) => {
+  return yield* mapInSteps(entries, (entry) => {
     if (!(entry.cell instanceof Date)) return { ...entry, ...inBothOrders(entry[textOrder]) };
     if (entry.dmy.cause) return entry;
     const [year, month, day] = entry.dmy.value.split("-");
@@ -101,20 +102,20 @@ export function readDateInOrder(
 }
 
 /** One reading for each of `cells`, or the question of their order. */
-export function readBirthDateColumn(
+export function* readBirthDateColumn(
   cells: DateCell[],
   { dateOrder, today }: SheetOptions,
-): BirthDateColumn {
+): Steps<BirthDateColumn> {
   // Beside 250385, the cell 50385 is 5 March 1985 and not a serial number.
   const hasUnseparatedDates = cells.some(({ cell }) => /^\d{6}$/.test(getCellText(cell)));
-  const cellEntries = cells.map(({ rowNumber, cell }): DateEntry => {
+  const cellEntries = yield* mapInSteps(cells, ({ rowNumber, cell }): DateEntry => {
     const isUnseparated = hasUnseparatedDates && /^\d{4,6}$/.test(getCellText(cell));
     const readings = isUnseparated
       ? inBothOrders({ cause: UNSEPARATED_DIGITS_CAUSE })
       : readDateCell(cell, today);
     return { rowNumber, cell, ...readings };
   });
-  const entries = reopenSwappedDates(cellEntries, today);
+  const entries = yield* reopenSwappedDates(cellEntries, today);
 
   const order = dateOrder ?? findColumnOrder(entries);
   const ambiguousEntry = entries.find(isAmbiguous);

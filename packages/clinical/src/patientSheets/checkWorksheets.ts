@@ -1,56 +1,68 @@
 import type { CalendarDate, Localized } from "../common";
 import {
-  MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_ROW_COUNT,
   REPEATABLE_IMPORT_FIELDS,
   type ImportField,
-  type PatientSheet,
   type SheetColumn,
   type SheetOptions,
+  type SheetQuestion,
   type SheetRow,
+  type SheetSummary,
 } from "../patientImport";
-import { listAllergyNotices } from "./allergyMentions";
-import { readBirthDateColumn } from "./birthDates";
-import { getCellText, isBlankCell, toExcerpt, type Cell } from "./cells";
-import { checkRow } from "./checkRow";
+import { describeAllergyMention } from "./allergyMentions";
+import { readBirthDateColumn, type DateCell } from "./birthDates";
+import { getCellText, isBlankCell, toExcerpt } from "./cells";
+import { checkRow, type RowContext } from "./checkRow";
 import { createMissingColumnsQuestion, listColumns, listMissingFields } from "./columns";
 import { NOT_A_DATE } from "./dateCells";
 import { MAX_HEADING_LENGTH } from "./headings";
 import type { Reading } from "./readings";
 import {
   createEmptyFileError,
-  createTooManyColumnsError,
   createTooManyRowsError,
   createTooMuchContentError,
 } from "./refusals";
 import { readLetterM } from "./sexCells";
-import { findTable, type Table, type Worksheet } from "./table";
+import type { Steps } from "./steps";
+import { findTable, visitRows, type Table, type Worksheet } from "./table";
+import { surveyTable, type TableSurvey } from "./tableSurvey";
 import { isCpfColumn } from "./taxIdCells";
 
-/** Conditions, allergies and warnings of one file. Each costs far more memory than its text. */
+/** Conditions, allergies and warnings of one file. Each costs far more than its text. */
 const MAX_LIST_ITEM_COUNT = 150_000;
 /** Bounds the time, as a repeated part costs as much as any other and adds no item. */
 const MAX_LIST_PART_COUNT = 300_000;
 const LIST_SEPARATOR = /[,;|/\n]/;
 
-type Candidate = { name: string; table: Table; missingFields: ImportField[] };
+type Candidate = { table: Table; survey: TableSurvey; missingFields: ImportField[] };
 
-function toCandidate(worksheet: Worksheet): Candidate {
-  if (worksheet.rows.some(({ cells }) => cells.length > MAX_IMPORT_COLUMN_COUNT)) {
-    throw createTooManyColumnsError();
+/** The columns in which the meaning of a cell depends on the other cells. */
+type WholeColumns = { dateCells: DateCell[]; sexTexts: string[]; taxIdTexts: string[] };
+
+type RowPreparation =
+  | { question: SheetQuestion }
+  | { question: null; context: RowContext; birthDates: Reading<CalendarDate>[] };
+
+/** Those with the fewest missing columns come first. */
+function* listCandidates(worksheets: Worksheet[]): Steps<Candidate[]> {
+  const candidates: Candidate[] = [];
+  for (const worksheet of worksheets) {
+    const table = findTable(worksheet);
+    const survey = yield* surveyTable(table);
+    const missingFields = listMissingFields(listColumns(table.headings, survey));
+    if (survey.rowCount > 0) candidates.push({ table, survey, missingFields });
   }
-  const table = findTable(worksheet);
-  return { name: worksheet.name, table, missingFields: listMissingFields(listColumns(table)) };
+  return candidates.sort((first, second) => first.missingFields.length - second.missingFields.length);
 }
 
 /** Names the other worksheets that may list patients too. */
 function listNotices(chosen: Candidate, others: Candidate[]): Localized[] {
   const otherNames = others
     .filter(({ missingFields }) => missingFields.length <= Math.max(chosen.missingFields.length, 1))
-    .map(({ name }) => `“${toExcerpt(name)}”`)
+    .map(({ table }) => `“${toExcerpt(table.worksheet.name)}”`)
     .join(", ");
   if (otherNames === "") return [];
-  const name = toExcerpt(chosen.name);
+  const name = toExcerpt(chosen.table.worksheet.name);
   const notice = {
     en: `Only the sheet “${name}” is read, not ${otherNames}. To import another sheet, save it as a file of its own.`,
     "pt-BR": `Só a aba “${name}” é lida, e não ${otherNames}. Para importar outra aba, salve-a em um arquivo próprio.`,
@@ -58,24 +70,40 @@ function listNotices(chosen: Candidate, others: Candidate[]): Localized[] {
   return [notice];
 }
 
-function listCells(table: Table, columns: SheetColumn[], field: ImportField): Cell[] {
-  const column = columns.find((candidate) => candidate.field === field);
-  return column ? table.rows.map(({ cells }) => cells[column.index] ?? "") : [];
+function listAllergyNotices(survey: TableSurvey, columns: SheetColumn[]): Localized[] {
+  return columns
+    .filter(({ field }) => field !== "allergies")
+    .flatMap(({ index }) => survey.columns[index]?.allergyMention ?? [])
+    .map(describeAllergyMention);
 }
 
-/** The separated parts of the cells that hold lists, repeats included. */
-function countListParts({ rows }: Table, columns: SheetColumn[]): number {
-  const listColumnIndexes = columns
+function findColumn(columns: SheetColumn[], field: ImportField): SheetColumn | undefined {
+  return columns.find((column) => column.field === field);
+}
+
+function countListParts(text: string): number {
+  return isBlankCell(text) ? 0 : text.split(LIST_SEPARATOR).length;
+}
+
+/** Also refuses a table whose list cells have too many parts, repeats included. */
+function* collectWholeColumns(table: Table, columns: SheetColumn[]): Steps<WholeColumns> {
+  const dateIndex = findColumn(columns, "birthDate")?.index ?? -1;
+  const sexIndex = findColumn(columns, "sex")?.index ?? -1;
+  const taxIdIndex = findColumn(columns, "taxId")?.index ?? -1;
+  const listIndexes = columns
     .filter(({ field }) => field && field !== "notes" && REPEATABLE_IMPORT_FIELDS.includes(field))
     .map(({ index }) => index);
+
+  const wholeColumns: WholeColumns = { dateCells: [], sexTexts: [], taxIdTexts: [] };
   let partCount = 0;
-  for (const { cells } of rows) {
-    for (const index of listColumnIndexes) {
-      const text = getCellText(cells[index]);
-      if (!isBlankCell(text)) partCount += text.split(LIST_SEPARATOR).length;
-    }
-  }
-  return partCount;
+  yield* visitRows(table, ({ rowNumber, cells }) => {
+    wholeColumns.dateCells.push({ rowNumber, cell: cells[dateIndex] ?? "" });
+    wholeColumns.sexTexts.push(getCellText(cells[sexIndex]));
+    wholeColumns.taxIdTexts.push(getCellText(cells[taxIdIndex]));
+    for (const index of listIndexes) partCount += countListParts(getCellText(cells[index]));
+    if (partCount > MAX_LIST_PART_COUNT) throw createTooMuchContentError();
+  });
+  return wholeColumns;
 }
 
 function countListItems(row: SheetRow): number {
@@ -83,61 +111,57 @@ function countListItems(row: SheetRow): number {
   return row.patient.conditions.length + row.patient.allergies.length + row.warnings.length;
 }
 
-function checkRows(
-  table: Table,
+/** Settles what depends on whole columns, which the result does not keep in memory. */
+function* prepareRows(
+  { table, survey }: Candidate,
   columns: SheetColumn[],
-  birthDates: Reading<CalendarDate>[],
   options: SheetOptions,
-): SheetRow[] {
-  const taxIdHeading = columns.find(({ field }) => field === "taxId")?.heading ?? "";
+): Steps<RowPreparation> {
+  const { dateCells, sexTexts, taxIdTexts } = yield* collectWholeColumns(table, columns);
+  const missingFields = listMissingFields(columns);
+  if (missingFields.length > 0) return { question: createMissingColumnsQuestion(missingFields) };
+  const birthDates = yield* readBirthDateColumn(dateCells, options);
+  if (birthDates.question) return { question: birthDates.question };
+
   const context = {
     columns,
     headings: table.headings.map((heading) => toExcerpt(heading, MAX_HEADING_LENGTH)),
-    options,
-    maxCellCount: table.maxCellCount,
-    letterM: readLetterM(listCells(table, columns, "sex").map(getCellText)),
-    isCpfExpected: isCpfColumn(taxIdHeading, listCells(table, columns, "taxId").map(getCellText)),
+    options: { ...options, dateOrder: birthDates.order },
+    maxCellCount: survey.maxCellCount,
+    letterM: readLetterM(sexTexts),
+    isCpfExpected: yield* isCpfColumn(findColumn(columns, "taxId")?.heading ?? "", taxIdTexts),
   };
-  let listItemCount = 0;
-  return table.rows.map((row, index) => {
-    const checkedRow = checkRow(row, birthDates[index] ?? NOT_A_DATE, context);
-    listItemCount += countListItems(checkedRow);
-    if (listItemCount > MAX_LIST_ITEM_COUNT) throw createTooMuchContentError();
-    return checkedRow;
-  });
+  return { question: null, context, birthDates: birthDates.readings };
 }
 
-/** Reads the first worksheet with the most required columns. Throws a `SheetRefusalError`. */
-export function checkWorksheets(worksheets: Worksheet[], options: SheetOptions): PatientSheet {
-  const [chosen, ...others] = worksheets
-    .map(toCandidate)
-    .filter(({ table }) => table.rows.length > 0)
-    .sort((first, second) => first.missingFields.length - second.missingFields.length);
+/**
+ * Reads the first worksheet with the most required columns, and passes each checked row to `addRow`,
+ * unless the result has a question. Throws a `SheetRefusalError`.
+ */
+export function* checkWorksheets(
+  worksheets: Worksheet[],
+  options: SheetOptions,
+  addRow: (row: SheetRow) => void,
+): Steps<SheetSummary> {
+  const [chosen, ...others] = yield* listCandidates(worksheets);
   if (!chosen) throw createEmptyFileError();
-  const { table } = chosen;
-  if (table.rows.length > MAX_IMPORT_ROW_COUNT) throw createTooManyRowsError();
-
-  const columns = listColumns(table, options.columnFields);
-  if (countListParts(table, columns) > MAX_LIST_PART_COUNT) throw createTooMuchContentError();
-  const notices = [...listNotices(chosen, others), ...listAllergyNotices(table, columns)];
-  const sheet = { columns, notices, question: null, rows: [] };
-  const missingFields = listMissingFields(columns);
-  if (missingFields.length > 0) {
-    return { ...sheet, question: createMissingColumnsQuestion(missingFields) };
+  const { table, survey } = chosen;
+  if (table.worksheet.isTruncated || survey.rowCount > MAX_IMPORT_ROW_COUNT) {
+    throw createTooManyRowsError();
   }
 
-  const cells = listCells(table, columns, "birthDate");
-  const dateCells = table.rows.map(({ rowNumber }, index) => ({
-    rowNumber,
-    cell: cells[index] ?? "",
-  }));
-  const birthDates = readBirthDateColumn(dateCells, options);
-  if (birthDates.question) return { ...sheet, question: birthDates.question };
-  return {
-    ...sheet,
-    rows: checkRows(table, columns, birthDates.readings, {
-      ...options,
-      dateOrder: birthDates.order,
-    }),
-  };
+  const columns = listColumns(table.headings, survey, options.columnFields);
+  const notices = [...listNotices(chosen, others), ...listAllergyNotices(survey, columns)];
+  const preparation = yield* prepareRows(chosen, columns, options);
+  if (preparation.question) return { columns, notices, question: preparation.question };
+
+  const birthDates = preparation.birthDates.values();
+  let listItemCount = 0;
+  yield* visitRows(table, (row) => {
+    const checkedRow = checkRow(row, birthDates.next().value ?? NOT_A_DATE, preparation.context);
+    listItemCount += countListItems(checkedRow);
+    if (listItemCount > MAX_LIST_ITEM_COUNT) throw createTooMuchContentError();
+    addRow(checkedRow);
+  });
+  return { columns, notices, question: null };
 }

@@ -8,23 +8,13 @@ import {
   type SheetQuestion,
 } from "../patientImport";
 import { isFollowUpHeading } from "./allergyHeadings";
-import { getCellText, isBlankCell, toExcerpt } from "./cells";
+import { toExcerpt } from "./cells";
 import { isBareNameHeading, listHeadingWords, matchHeading, type HeadingMatch } from "./headings";
-import type { Table } from "./table";
+import type { TableSurvey } from "./tableSurvey";
 
-const SAMPLE_COUNT = 3;
 const OVERRIDE_RANK = -1;
 
 type RankedColumn = SheetColumn & { rank: number };
-
-function listSamples({ rows }: Table, columnIndex: number): string[] {
-  const texts = new Set<string>();
-  for (const { cells } of rows) {
-    if (!isBlankCell(cells[columnIndex])) texts.add(getCellText(cells[columnIndex]));
-    if (texts.size === SAMPLE_COUNT) break;
-  }
-  return [...texts].map((text) => toExcerpt(text));
-}
 
 function hasField(columns: SheetColumn[], field: ImportField): boolean {
   return columns.some((column) => column.field === field);
@@ -66,21 +56,18 @@ function matchColumn(headings: string[], columnIndex: number): HeadingMatch | un
 }
 
 export function listColumns(
-  table: Table,
+  headings: string[],
+  survey: TableSurvey,
   columnFields: SheetOptions["columnFields"] = {},
 ): SheetColumn[] {
-  const length = table.rows.reduce(
-    (count, { cells }) => Math.max(count, cells.length),
-    table.headings.length,
-  );
-  const columns = Array.from({ length }, (_, index): RankedColumn => {
-    const heading = table.headings[index] ?? "";
+  const columns = survey.columns.map((column, index): RankedColumn => {
+    const heading = headings[index] ?? "";
     const override = columnFields[index];
     const match =
       override === undefined
-        ? matchColumn(table.headings, index)
+        ? matchColumn(headings, index)
         : { field: override, rank: OVERRIDE_RANK };
-    const samples = listSamples(table, index);
+    const samples = [...column.samples].map((text) => toExcerpt(text));
     return { index, heading: toExcerpt(heading), samples, field: null, rank: 0, ...match };
   })
     .filter(({ heading, samples }) => heading !== "" || samples.length > 0)

@@ -1,6 +1,9 @@
 import { looksLikeDate } from "./dateCells";
+import { MAX_IMPORT_COLUMN_COUNT } from "../patientImport";
 import { getCellText, isBlankCell, type Cell } from "./cells";
 import { countHeadings, matchHeading } from "./headings";
+import { createTooManyColumnsError } from "./refusals";
+import type { Steps } from "./steps";
 
 export type WorksheetRow = {
   rowNumber: number;
@@ -10,15 +13,22 @@ export type WorksheetRow = {
   cellCount: number;
 };
 
-/** `rows` are those that are not blank. A CSV file is one worksheet, with an empty `name`. */
-export type Worksheet = { name: string; rows: WorksheetRow[] };
+export type Worksheet = {
+  /** Empty for a CSV file. */
+  name: string;
+  /** Those that are not blank. They are iterated several times, and never held at once. */
+  rows: Iterable<WorksheetRow>;
+  /** The reader stopped at its limit on rows. */
+  isTruncated?: boolean;
+};
 
 export type Table = {
+  worksheet: Worksheet;
   /** Empty when the worksheet has no header. */
   headings: string[];
-  rows: WorksheetRow[];
-  /** A longer row has a separator inside a value, which has shifted its cells. */
-  maxCellCount: number;
+  /** Infinite when the worksheet has no header. */
+  headerCellCount: number;
+  isPatientRow(row: WorksheetRow): boolean;
 };
 
 /** The header is among this many first rows that are not blank. */
@@ -27,11 +37,12 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 const MIN_HEADING_COUNT = 2;
 const TOTAL_LABEL = /^(?:sub|grand )?total\b/i;
 
-/** Null for a blank row. */
+/** Null for a blank row. Throws a `SheetRefusalError` for one with too many columns. */
 export function toWorksheetRow(rowNumber: number, cells: Cell[]): WorksheetRow | null {
   if (cells.every(isBlankCell)) return null;
   let length = cells.length;
   while (getCellText(cells[length - 1]) === "") length -= 1;
+  if (length > MAX_IMPORT_COLUMN_COUNT) throw createTooManyColumnsError();
   return { rowNumber, cells: cells.slice(0, length), cellCount: cells.length };
 }
 
@@ -40,8 +51,7 @@ function countValues({ cells }: WorksheetRow): number {
 }
 
 /** The row with the most known headings, or else the first that is about as wide as the table. */
-function findFirstRowIndex(rows: WorksheetRow[]): number {
-  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+function findFirstRowIndex(firstRows: WorksheetRow[]): number {
   const headingCounts = firstRows.map(({ cells }) => countHeadings(cells));
   const maxHeadingCount = Math.max(...headingCounts);
   if (maxHeadingCount >= MIN_HEADING_COUNT) return headingCounts.indexOf(maxHeadingCount);
@@ -78,35 +88,45 @@ function isTotalRow({ cells }: WorksheetRow): boolean {
   return TOTAL_LABEL.test(firstText) && !cells.some(looksLikeDate);
 }
 
-function findMaxCellCount(header: WorksheetRow, rows: WorksheetRow[]): number {
-  const shortestCount = rows.reduce((count, row) => Math.min(count, row.cellCount), Infinity);
-  // Some exports end every row but the header with a separator. One row cannot show that.
-  const hasTrailingSeparators =
-    rows.length > 1 && rows.some(({ cells }) => cells.length <= header.cellCount);
-  return hasTrailingSeparators ? Math.max(header.cellCount, shortestCount) : header.cellCount;
+function takeRows({ rows }: Worksheet, count: number): WorksheetRow[] {
+  const firstRows: WorksheetRow[] = [];
+  for (const row of rows) {
+    if (firstRows.push(row) === count) break;
+  }
+  return firstRows;
 }
 
 /** Separates the header and the patients' rows from any title above them. */
-export function findTable({ rows }: Worksheet): Table {
-  const firstRowIndex = findFirstRowIndex(rows);
+export function findTable(worksheet: Worksheet): Table {
+  const rows = takeRows(worksheet, HEADER_SEARCH_ROW_COUNT + 1);
+  const firstRowIndex = findFirstRowIndex(rows.slice(0, HEADER_SEARCH_ROW_COUNT));
   const header = rows[firstRowIndex];
   if (!header || !isHeader(header)) {
     // With no header to mark the table's start, a short first row may be a patient too.
-    return { headings: [], rows, maxCellCount: Infinity };
+    return { worksheet, headings: [], headerCellCount: Infinity, isPatientRow: () => true };
   }
 
   let headings = header.cells.map(getCellText);
-  let dataRows = rows
-    .slice(firstRowIndex + 1)
-    .filter((row) => !isRepeatedHeader(row, header) && !isTotalRow(row));
+  let lastHeaderRowNumber = header.rowNumber;
+  const isPatientRow = (row: WorksheetRow): boolean =>
+    row.rowNumber > lastHeaderRowNumber && !isRepeatedHeader(row, header) && !isTotalRow(row);
+
   const rowAbove = rows[firstRowIndex - 1];
   if (rowAbove?.rowNumber === header.rowNumber - 1 && countValues(rowAbove) > 1) {
     headings = headings.map((heading, index) => heading || getCellText(rowAbove.cells[index]));
   }
-  const [rowBelow] = dataRows;
+  const rowBelow = rows.find(isPatientRow);
   if (rowBelow && isSecondHeaderRow(rowBelow, headings)) {
     headings = mergeHeadings(headings, rowBelow);
-    dataRows = dataRows.slice(1);
+    lastHeaderRowNumber = rowBelow.rowNumber;
   }
-  return { headings, rows: dataRows, maxCellCount: findMaxCellCount(header, dataRows) };
+  return { worksheet, headings, headerCellCount: header.cellCount, isPatientRow };
+}
+
+/** Calls `visitRow` for each patient's row. */
+export function* visitRows(table: Table, visitRow: (row: WorksheetRow) => void): Steps<void> {
+  for (const row of table.worksheet.rows) {
+    if (table.isPatientRow(row)) visitRow(row);
+    yield;
+  }
 }

@@ -3,6 +3,7 @@ import { getTaxIdKey } from "../patients";
 import { hasCpfCheckDigits } from "../printouts";
 import { isRoundedNumber, removeZeroDecimals } from "./cells";
 import { readText, ROUNDED_NUMBER_CAUSE, type Reading } from "./readings";
+import { mapInSteps, type Steps } from "./steps";
 
 const CPF_LENGTH = 11;
 /** Check digits match by chance once in a hundred, so at most three zeros are restored. */
@@ -39,10 +40,10 @@ function getDigits(text: string): string {
 }
 
 /** Another country's tax ID must not gain zeros, so the heading or most values must show a CPF. */
-export function isCpfColumn(heading: string, columnTexts: string[]): boolean {
+export function* isCpfColumn(heading: string, columnTexts: string[]): Steps<boolean> {
   if (/cpf/i.test(heading)) return true;
-  const numbers = columnTexts.map(getDigits).filter(Boolean);
-  return numbers.filter(isCpf).length > numbers.length / 2;
+  const numbers = (yield* mapInSteps(columnTexts, getDigits)).filter(Boolean);
+  return (yield* mapInSteps(numbers, isCpf)).filter(Boolean).length > numbers.length / 2;
 }
 
 /** As typed, like the form's, except that a CPF gets its leading zeros back. */

@@ -1,2 +1,0 @@
-// Stands in for an import that never yields to the event loop.
-for (;;);
