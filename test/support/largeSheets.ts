@@ -43,6 +43,17 @@ export function buildPracticeTable(rowCount: number): string[][] {
   ];
 }
 
+/** With the 26 other columns of a practice system's export, a third of them different in each row. */
+export function widenTable(table: string[][]): string[][] {
+  return table.map((cells, rowIndex) => [
+    ...cells,
+    ...Array.from({ length: 26 }, (_value, index) => {
+      if (rowIndex === 0) return `Campo ${index}`;
+      return index % 3 === 0 ? `Rua ${index}, ${rowIndex}` : pickItem(SURNAMES, rowIndex + index);
+    }),
+  ]);
+}
+
 export const TABLE_ENCODERS = {
   CSV: async (table: string[][]): Promise<Buffer> =>
     Buffer.from(table.map((cells) => `"${cells.join('";"')}"`).join("\r\n")),
