@@ -9,6 +9,4 @@ const SHARED_OPTIONS = {
 
 export default defineConfig([
   { ...SHARED_OPTIONS, entry: ["src/main.ts", "src/commands/*.ts", "!**/*.test.ts"] },
-  // Apart, so that each import's process loads none of the server's chunks.
-  { ...SHARED_OPTIONS, entry: "src/patientImport/importProcess.ts" },
 ]);

@@ -5,7 +5,7 @@ import type { HistoryEntry } from "@rubrica/clinical/history";
 import { patientImportReportSchema } from "@rubrica/clinical/patientImport";
 import type { Patient } from "@rubrica/clinical/patients";
 import { sql } from "kysely";
-import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { addAcceptLanguage, type TestAccount } from "../support/apiClient";
 import {
   buildCsv,

@@ -1,4 +1,9 @@
-import type { SheetOptions, SheetRow, SheetSummary, ValidSheetRow } from "@rubrica/clinical/patientImport";
+import type {
+  SheetOptions,
+  SheetRow,
+  SheetSummary,
+  ValidSheetRow,
+} from "@rubrica/clinical/patientImport";
 import { checkWorksheets, toWorksheetRow, type Cell } from "@rubrica/clinical/patientSheets";
 
 export type PatientSheet = SheetSummary & { rows: SheetRow[] };

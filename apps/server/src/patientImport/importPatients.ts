@@ -34,7 +34,10 @@ function mapIdsByRowNumber(ids: string[], rowNumbers: number[]): Map<number, str
   return new Map(ids.map((id, index) => [rowNumbers[index] as number, id]));
 }
 
-export async function previewImport(tenant: Tenant, { rows, pacer }: ImportRequest): Promise<ImportResult> {
+export async function previewImport(
+  tenant: Tenant,
+  { rows, pacer }: ImportRequest,
+): Promise<ImportResult> {
   const options = { addAllergies: false, isLocking: false, ignoredIds: new Set<string>(), pacer };
   const plan = await planImport(tenant, rows, options);
   return { id: null, plan, patientIds: new Map(), newAllergyPatientCount: plan.newAllergies.size };
@@ -60,7 +63,12 @@ async function replayImport(
   if (earlierTry.undone_at) throw createConflictError("import_undone", MESSAGES.undone);
 
   const ignoredIds = new Set(earlierTry.patient_ids);
-  const plan = await planImport(tenant, rows, { addAllergies, isLocking: false, ignoredIds, pacer });
+  const plan = await planImport(tenant, rows, {
+    addAllergies,
+    isLocking: false,
+    ignoredIds,
+    pacer,
+  });
   return {
     id: earlierTry.id,
     plan,

@@ -1,15 +1,16 @@
 import { foldText, MAX_LIST_LENGTH, type Localized } from "@rubrica/clinical/common";
 import { MAX_CONDITION_COUNT, type ConditionFields } from "@rubrica/clinical/conditions";
-import type { ImportOutcome, InvalidSheetRow, SheetPatient, SheetRow, ValidSheetRow } from "@rubrica/clinical/patientImport";
+import type {
+  ImportOutcome,
+  InvalidSheetRow,
+  SheetPatient,
+  SheetRow,
+  ValidSheetRow,
+} from "@rubrica/clinical/patientImport";
 import { getDisplayName, getTaxIdKey, subtractTags } from "@rubrica/clinical/patients";
 import { createBusyError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
-import {
-  findTaxIdOwners,
-  identifyRows,
-  type RowIdentity,
-  type TaxIdOwners,
-} from "./identifyRows";
+import { findTaxIdOwners, identifyRows, type RowIdentity, type TaxIdOwners } from "./identifyRows";
 import type { Pacer } from "./pacer";
 import { createPackedList, type PackedList } from "./packedList";
 import type { Person } from "./personIndex";
@@ -185,9 +186,7 @@ async function getComparedAllergies(
 ): Promise<Map<string, string[]>> {
   const ids = new Set(
     rows
-      .filter(
-        ({ person, hasAllergies }) => person.firstRowNumber === null && hasAllergies,
-      )
+      .filter(({ person, hasAllergies }) => person.firstRowNumber === null && hasAllergies)
       .map(({ person }) => person.id),
   );
   const storedAllergies = await getStoredAllergies(tenant, [...ids], options);
@@ -239,7 +238,8 @@ function createPlan(
     },
     newPatients: {
       *[Symbol.iterator]() {
-        for (const newPatient of newPatients) yield repeatedPatients.get(newPatient.id) ?? newPatient;
+        for (const newPatient of newPatients)
+          yield repeatedPatients.get(newPatient.id) ?? newPatient;
       },
     },
   };

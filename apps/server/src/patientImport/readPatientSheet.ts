@@ -1,5 +1,10 @@
 import { MAX_FILE_BYTES } from "@rubrica/clinical/common";
-import type { SheetOptions, SheetRefusal, SheetRow, SheetSummary } from "@rubrica/clinical/patientImport";
+import type {
+  SheetOptions,
+  SheetRefusal,
+  SheetRow,
+  SheetSummary,
+} from "@rubrica/clinical/patientImport";
 import {
   checkWorksheets,
   SheetRefusalError,
@@ -58,7 +63,11 @@ async function readWorksheets(bytes: Buffer, pacer: Pacer): Promise<Worksheet[]>
 }
 
 /** The checked rows of a CSV or XLSX file. */
-export async function readPatientSheet(bytes: Buffer, options: SheetOptions, pacer: Pacer): Promise<SheetResult> {
+export async function readPatientSheet(
+  bytes: Buffer,
+  options: SheetOptions,
+  pacer: Pacer,
+): Promise<SheetResult> {
   try {
     const worksheets = await readWorksheets(bytes, pacer);
     const rows = createPackedList<SheetRow>();

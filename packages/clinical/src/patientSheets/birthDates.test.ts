@@ -1,6 +1,10 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { checkRecords, listRowErrors, type PatientSheet } from "../../../../test/support/worksheets";
+import {
+  checkRecords,
+  listRowErrors,
+  type PatientSheet,
+} from "../../../../test/support/worksheets";
 import { addCalendarDays, formatLongDate, formatShortDate } from "../common";
 import type { DateOrder } from "../patientImport";
 import type { Cell } from "./cells";

@@ -52,7 +52,9 @@ function* listCandidates(worksheets: Worksheet[]): Steps<Candidate[]> {
     const missingFields = listMissingFields(listColumns(table.headings, survey));
     if (survey.rowCount > 0) candidates.push({ table, survey, missingFields });
   }
-  return candidates.sort((first, second) => first.missingFields.length - second.missingFields.length);
+  return candidates.sort(
+    (first, second) => first.missingFields.length - second.missingFields.length,
+  );
 }
 
 /** Names the other worksheets that may list patients too. */

@@ -60,16 +60,17 @@ export function listColumns(
   survey: TableSurvey,
   columnFields: SheetOptions["columnFields"] = {},
 ): SheetColumn[] {
-  const columns = survey.columns.map((column, index): RankedColumn => {
-    const heading = headings[index] ?? "";
-    const override = columnFields[index];
-    const match =
-      override === undefined
-        ? matchColumn(headings, index)
-        : { field: override, rank: OVERRIDE_RANK };
-    const samples = [...column.samples].map((text) => toExcerpt(text));
-    return { index, heading: toExcerpt(heading), samples, field: null, rank: 0, ...match };
-  })
+  const columns = survey.columns
+    .map((column, index): RankedColumn => {
+      const heading = headings[index] ?? "";
+      const override = columnFields[index];
+      const match =
+        override === undefined
+          ? matchColumn(headings, index)
+          : { field: override, rank: OVERRIDE_RANK };
+      const samples = [...column.samples].map((text) => toExcerpt(text));
+      return { index, heading: toExcerpt(heading), samples, field: null, rank: 0, ...match };
+    })
     .filter(({ heading, samples }) => heading !== "" || samples.length > 0)
     .map((column, _, allColumns): RankedColumn =>
       isFirstNameColumn(column, allColumns) ? { ...column, field: "firstName" } : column,

@@ -1,6 +1,10 @@
 import { formatNumber } from "@rubrica/clinical/common";
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
-import { createTooMuchContentError, SheetRefusalError, type Cell } from "@rubrica/clinical/patientSheets";
+import {
+  createTooMuchContentError,
+  SheetRefusalError,
+  type Cell,
+} from "@rubrica/clinical/patientSheets";
 import { createTextCollector } from "./cellText";
 import { readCellValue, type CellContext } from "./cellValues";
 import type { XmlAttributes, XmlHandlers } from "./parseXml";

@@ -68,6 +68,8 @@ export async function readWorkbookLayout(archive: WorkbookArchive): Promise<Work
     sheets,
     sharedStringsPath: findOptionalPath("sharedStrings"),
     stylesPath: findOptionalPath("styles"),
-    uses1904Dates: elements.some(({ attributes }) => /^(?:1|true)$/.test(attributes.date1904 ?? "")),
+    uses1904Dates: elements.some(({ attributes }) =>
+      /^(?:1|true)$/.test(attributes.date1904 ?? ""),
+    ),
   };
 }
