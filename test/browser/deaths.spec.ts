@@ -181,6 +181,17 @@ test("the timeline offers to repeat a letter, but no prescription", async ({ pag
   await expect(getButton(page, /^Repeat/)).toHaveAccessibleName(/To the family/);
 });
 
+test("a refused merge with a living record promises no effects", async ({ page, account }) => {
+  await createPatient(account, { name: "Ana Maria Teste" });
+  await openDeceasedPatient(page, account);
+
+  await choosePatientOption(page, "Merge records");
+  await getPatientRow(page, "Ana Maria Teste").click();
+
+  await expect(page.getByText("These records cannot be merged")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "After the merge" })).toHaveCount(0);
+});
+
 test("a prescription that was drafted before the death cannot be issued", async ({
   page,
   account,

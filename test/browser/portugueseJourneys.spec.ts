@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { TestAccount } from "../support/apiClient";
 import { generateCredentials, generateEmail } from "../support/credentials";
 import { findEnglishWords } from "../support/findEnglishWords";
+import { createNote } from "../support/historyRecords";
 import { buildPortuguesePrescription, PORTUGUESE_LETTER } from "../support/portugueseRecords";
 import { createPatient, issueDocument } from "../support/records";
 import { enterPin, signIn, signUpAccount, submitCredentials } from "./support/accounts";
@@ -271,4 +272,18 @@ test("a note and a draft written offline sync on reconnecting", async ({
   await expect
     .poll(() => account.get(`/patients/${patient.id}/history`))
     .toMatchObject({ items: [{ type: "certificate" }, { summary: "Visita domiciliar." }] });
+});
+
+test("a procedure that was noted in Portuguese can be picked for a report", async ({
+  page,
+  account,
+}) => {
+  const { id } = await createPatient(account);
+  await createNote(account, id, { category: "procedure", text: "Infiltração no joelho" });
+  await signInToPatient(page, account);
+  await startDocument(page, "Relatório");
+
+  await pressButton(page, "Escolher do histórico");
+
+  await expect(page.getByRole("checkbox", { name: "Infiltração no joelho" })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { getDefaultChannels, listUnusableDeliveries } from "./channels";
+import { getDefaultChannels, getNextLastChannels, listUnusableDeliveries } from "./channels";
 import type { Delivery } from "./delivery";
 
 describe("getDefaultChannels", () => {
@@ -17,6 +17,20 @@ describe("getDefaultChannels", () => {
 
   test("selects nothing for a patient without contacts", () => {
     expect(getDefaultChannels([], ["email"])).toEqual([]);
+  });
+});
+
+describe("getNextLastChannels", () => {
+  test("remembers a choice between channels", () => {
+    expect(getNextLastChannels(["email", "sms"], ["sms"], ["email"])).toEqual(["sms"]);
+  });
+
+  test("keeps the last choice after a send on a patient's only channel", () => {
+    expect(getNextLastChannels(["sms"], ["sms"], ["email"])).toEqual(["email"]);
+  });
+
+  test("forgets a choice not to send after a send on a patient's only channel", () => {
+    expect(getNextLastChannels(["sms"], ["sms"], [])).toBeNull();
   });
 });
 

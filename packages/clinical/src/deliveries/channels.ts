@@ -60,6 +60,16 @@ export function getDefaultChannels(
   return rememberedChannels.length > 0 ? rememberedChannels : usableChannels.slice(0, 1);
 }
 
+/** What to remember after a send. A patient's only channel is no choice, but it ends a "none". */
+export function getNextLastChannels(
+  usableChannels: Channel[],
+  sentChannels: Channel[],
+  lastChannels: Channel[] | null,
+): Channel[] | null {
+  if (usableChannels.length > 1) return sentChannels;
+  return lastChannels?.length ? lastChannels : null;
+}
+
 export function formatDestination(channel: Delivery["channel"], destination: string): string {
   return channel === "sms" ? formatPhone(destination) : destination;
 }

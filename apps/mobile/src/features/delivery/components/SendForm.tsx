@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
   channelSchema,
   getDefaultChannels,
+  getNextLastChannels,
   resolveChannelTarget,
   type Channel,
 } from "@rubrica/clinical/deliveries";
@@ -105,7 +106,8 @@ export function SendForm({
   async function handleSend(): Promise<void> {
     const isSent = await sendDocuments(channels);
     if (!isSent) return;
-    dispatch(updatePreferences({ lastChannels: channels }));
+    const nextLastChannels = getNextLastChannels(usableChannels, channels, lastChannels);
+    dispatch(updatePreferences({ lastChannels: nextLastChannels }));
     if (navigation.isFocused()) onDone();
   }
 

@@ -134,7 +134,7 @@ export function MergeReview({
         onChoose={(name, choice) => setOwnChoices({ ...ownChoices, [name]: choice })}
         onChooseKept={onChooseKept}
       />
-      <MergeEffects preview={preview} choices={choices} />
+      {!preview.refusal && <MergeEffects preview={preview} choices={choices} />}
       {openSheet === "identity" && (
         <ConfirmSheet
           isDestructive
