@@ -1,8 +1,26 @@
+import { createHash } from "node:crypto";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { defineConfig, type UserConfig } from "tsdown";
+
+/** Any change to these can change a patient's stored medicine list. */
+const HASHED_DIRECTORIES = ["src", "../../packages/clinical/src"];
+
+function hashSources(): string {
+  const hash = createHash("sha256");
+  for (const directory of HASHED_DIRECTORIES.map((path) => join(import.meta.dirname, path))) {
+    const paths = readdirSync(directory, { recursive: true, encoding: "utf8" });
+    for (const path of paths.filter((each) => /\.(tsx?|json)$/.test(each)).sort()) {
+      hash.update(readFileSync(join(directory, path)));
+    }
+  }
+  return hash.digest("hex");
+}
 
 const SHARED_OPTIONS = {
   platform: "node",
   target: "node20",
+  env: { RUBRICA_SOURCE_HASH: hashSources() },
   // The workspace package is TypeScript source, which Node cannot import.
   deps: { alwaysBundle: [/^@rubrica\/clinical/] },
 } satisfies UserConfig;

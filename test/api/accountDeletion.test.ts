@@ -60,6 +60,7 @@ const KEPT_ROW_COUNTS = {
   idempotency_keys: 0,
   latest_values: 0,
   medicine_actions: 0,
+  medicine_lists: 0,
   outside_medicines: 0,
   patient_imports: 0,
   patient_merges: 0,

@@ -138,8 +138,8 @@ describe("an undo", () => {
       SELECT conrelid::regclass::text AS name FROM pg_constraint
       WHERE confrelid = 'patients'::regclass`.execute(server.context.ownerDb);
 
-    // A row in `stale_patients` is a migration's, not the professional's.
-    const otherTables = ["conditions", "history_events", "stale_patients"];
+    // A row in `stale_patients` is a migration's, and a read can leave one in `medicine_lists`.
+    const otherTables = ["conditions", "history_events", "medicine_lists", "stale_patients"];
     expect(new Set(rows.map(({ name }) => name))).toEqual(
       new Set([...LATER_ENTRY_TABLES, ...otherTables]),
     );

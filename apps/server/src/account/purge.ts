@@ -25,6 +25,7 @@ const FULLY_PURGED_TABLES = [
   // First, so that a refresh in progress commits before its renewals are deleted.
   "stale_patients",
   "patient_renewals",
+  "medicine_lists",
   "renewal_dismissals",
   "patient_imports",
   "patient_merges",

@@ -5,12 +5,11 @@ import {
   type LocalizedAlertReport,
 } from "@rubrica/clinical/alerts";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
-import { cancelRecords, listStoppedDrugs, type MedicineHistory } from "@rubrica/clinical/medicines";
+import { listStoppedDrugs, type MedicineSummary } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Db } from "../db/database";
 import type { Tenant } from "../db/tenantScope";
-import { replayMedicineHistory } from "../medicines/patientMedicines";
 import { assertCheckSize } from "./checkSize";
 import { listEarlierDrugs } from "./earlierDrugs";
 import { listRulesWithin } from "./interactionRules";
@@ -19,10 +18,9 @@ import { getCachedSynonyms } from "./synonyms";
 
 type Prescription = {
   patient: Pick<Patient, "allergies">;
-  history: MedicineHistory;
+  /** Without the documents that are being corrected, whose items do not count as history. */
+  medicines: MedicineSummary;
   items: PrescriptionItem[];
-  /** The documents that are being corrected, whose items do not count as history. */
-  replacedIds: string[];
 };
 
 /** Reads only the database: a name that is neither listed nor cached is reported as unchecked. */
@@ -38,11 +36,10 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<Localiz
 /** Checks `items` against each other, the patient's allergies and the patient's medicines. */
 export async function checkPrescription(
   tenant: Tenant,
-  { patient, history, items, replacedIds }: Prescription,
+  { patient, medicines, items }: Prescription,
 ): Promise<LocalizedAlertReport> {
   if (items.every((item) => item.drugName === "")) return { alerts: [], unchecked: [] };
 
-  const medicines = await replayMedicineHistory(tenant, cancelRecords(history, replacedIds));
   const scheduledItems = addPeriods(items, tenant.today);
   return checkDrugs(tenant.db, {
     items: scheduledItems,

@@ -1,6 +1,5 @@
 import type { EarlierDrug } from "@rubrica/clinical/alerts";
 import {
-  addCalendarDays,
   countDaysBetween,
   createLocalized,
   formatShortDate,
@@ -10,6 +9,7 @@ import {
 import { formatShortPartialDate } from "@rubrica/clinical/conditions";
 import { toNameKey } from "@rubrica/clinical/drugs";
 import {
+  getEarliestRecentDate,
   hasSameIngredients,
   isOutsideCourse,
   isPastCourse,
@@ -21,11 +21,11 @@ import {
   type Course,
   type Medicine,
   type MedicineList,
+  type MedicineSummary,
 } from "@rubrica/clinical/medicines";
 import { ORIGIN_WORDING } from "./originWording";
 import { endBefore, type ScheduledItem } from "./scheduledItems";
 
-const RECENT_COURSE_DAYS = 30;
 const LONG_TERM_COURSE_DAYS = 28;
 
 function getLastStep(course: Course): Course | Course["steps"][number] {
@@ -107,7 +107,7 @@ function getWholePeriod(medicine: Medicine): ScheduledItem["period"] {
   return { startDate, endDate };
 }
 
-function listPrescribedDrugs(list: MedicineList, items: ScheduledItem[]): EarlierDrug[] {
+function listPrescribedDrugs(list: MedicineSummary, items: ScheduledItem[]): EarlierDrug[] {
   const medicines = [...listActiveMedicines(list), ...list.upcoming];
   const replacementDates = new Map<Medicine, CalendarDate>();
   for (const item of items.filter(({ followsPrevious }) => !followsPrevious)) {
@@ -123,8 +123,8 @@ function listPrescribedDrugs(list: MedicineList, items: ScheduledItem[]): Earlie
 }
 
 /** The last course of each medicine that is not taken now, if it ended recently. */
-function listRecentDrugs(list: MedicineList): EarlierDrug[] {
-  const earliestEndDate = addCalendarDays(list.today, -RECENT_COURSE_DAYS);
+function listRecentDrugs(list: MedicineSummary): EarlierDrug[] {
+  const earliestEndDate = getEarliestRecentDate(list.today);
   return list.past
     .flatMap(
       (medicine) =>
@@ -140,7 +140,7 @@ function listRecentDrugs(list: MedicineList): EarlierDrug[] {
 }
 
 /** The medicines of `list` that new `items` are checked against. */
-export function listEarlierDrugs(list: MedicineList, items: ScheduledItem[]): EarlierDrug[] {
+export function listEarlierDrugs(list: MedicineSummary, items: ScheduledItem[]): EarlierDrug[] {
   return [...listPrescribedDrugs(list, items), ...listRecentDrugs(list)];
 }
 

@@ -13,7 +13,7 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Routes } from "../context";
 import { getRequestLanguage } from "../http/language";
-import { loadMedicineHistory } from "../medicines/queries";
+import { loadAffectedMedicines, summarizeAfterCancelling } from "../medicines/affectedMedicines";
 import { getPatient } from "../patients/queries";
 import { checkDrugList } from "./checkDrugList";
 import { checkDrugs, checkPrescription } from "./checkPrescription";
@@ -82,12 +82,12 @@ export const decisionSupportRoutes: Routes = async (app, { context }) => {
         const { patientId } = request.body;
         if (replacesId) await assertReplacedDocumentExists(tenant, replacesId);
         if (!patientId) return checkDrugs(tenant.db, { items, allergyTags: [] });
-        return checkPrescription(tenant, {
-          patient: await getPatient(tenant, patientId),
-          history: await loadMedicineHistory(tenant, patientId),
-          items,
-          replacedIds: replacesId ? [replacesId] : [],
-        });
+        const patient = await getPatient(tenant, patientId);
+        const change = { items: [], cancelledIds: replacesId ? [replacesId] : [] };
+        const medicines = await summarizeAfterCancelling(
+          await loadAffectedMedicines(tenant, patientId, change),
+        );
+        return checkPrescription(tenant, { patient, medicines, items });
       });
       return localizeAlertReport(report, getRequestLanguage(request));
     },

@@ -1,9 +1,9 @@
 import type { LocalizedAlertReport } from "@rubrica/clinical/alerts";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
-import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { Tenant } from "../db/tenantScope";
 import { checkPrescription } from "../decisionSupport/checkPrescription";
+import { summarizeAfterCancelling, type AffectedMedicines } from "../medicines/affectedMedicines";
 
 type BatchItem = { draftId: string; itemIndex: number; drugName: string };
 
@@ -14,16 +14,15 @@ type BatchAlerts = { report: LocalizedAlertReport; items: BatchItem[] };
 export async function checkBatch(
   tenant: Tenant,
   patient: Patient,
-  history: MedicineHistory,
+  medicines: AffectedMedicines,
   drafts: ClinicalDocument[],
 ): Promise<BatchAlerts> {
   // Sorted, so that alert ids and fingerprints do not depend on the order of the request.
   const sortedDrafts = drafts.toSorted((first, second) => first.id.localeCompare(second.id));
   const report = await checkPrescription(tenant, {
     patient,
-    history,
+    medicines: await summarizeAfterCancelling(medicines),
     items: sortedDrafts.flatMap((draft) => draft.prescriptionItems),
-    replacedIds: drafts.flatMap((draft) => draft.replacesId ?? []),
   });
   const items = sortedDrafts.flatMap(({ id: draftId, prescriptionItems }) =>
     prescriptionItems.map(({ drugName }, itemIndex) => ({ draftId, itemIndex, drugName })),

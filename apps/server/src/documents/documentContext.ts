@@ -4,12 +4,7 @@ import {
   usesLatestValues,
   usesMedicines,
 } from "@rubrica/clinical/generalDocuments";
-import {
-  addDrafts,
-  listLetterMedicines,
-  type MedicineHistory,
-  type MedicineList,
-} from "@rubrica/clinical/medicines";
+import { listLetterMedicines, type MedicineSummary } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { DocumentContext } from "@rubrica/clinical/printouts";
 import { getIssuer } from "../account/issuer";
@@ -18,10 +13,11 @@ import { listConditions } from "../conditions/queries";
 import type { Tenant } from "../db/tenantScope";
 import { getLatestValues } from "../measurements/latestValues";
 import {
-  getPatientMedicines,
-  listPrescriptionDrafts,
-  replayMedicineHistory,
-} from "../medicines/patientMedicines";
+  getMedicineSummary,
+  summarizeAfterIssuing,
+  type AffectedMedicines,
+} from "../medicines/affectedMedicines";
+import { listPrescriptionDrafts } from "../medicines/patientMedicines";
 
 export type StoredDocumentContext = DocumentContext & {
   patient: Patient;
@@ -32,7 +28,7 @@ async function buildContext(
   tenant: Tenant,
   patient: Patient,
   bodies: DocumentBody[],
-  medicines: MedicineList | null,
+  medicines: MedicineSummary | null,
 ): Promise<StoredDocumentContext> {
   const [professional, conditions, latestValues] = await Promise.all([
     getIssuer(tenant),
@@ -56,7 +52,9 @@ export async function loadDocumentContext(
   patient: Patient,
   bodies: DocumentBody[],
 ): Promise<StoredDocumentContext> {
-  const medicines = bodies.some(usesMedicines) ? await getPatientMedicines(tenant, patient) : null;
+  const medicines = bodies.some(usesMedicines)
+    ? await getMedicineSummary(tenant, patient.id)
+    : null;
   return buildContext(tenant, patient, bodies, medicines);
 }
 
@@ -64,10 +62,10 @@ export async function loadDocumentContext(
 export async function loadBatchContext(
   tenant: Tenant,
   patient: Patient,
-  history: MedicineHistory,
+  medicines: AffectedMedicines | null,
   drafts: ClinicalDocument[],
 ): Promise<StoredDocumentContext> {
-  if (!drafts.some(usesMedicines)) return buildContext(tenant, patient, drafts, null);
-  const issuedHistory = addDrafts(history, listPrescriptionDrafts(drafts), tenant.today);
-  return buildContext(tenant, patient, drafts, await replayMedicineHistory(tenant, issuedHistory));
+  if (!medicines || !drafts.some(usesMedicines)) return buildContext(tenant, patient, drafts, null);
+  const summary = await summarizeAfterIssuing(medicines, listPrescriptionDrafts(drafts));
+  return buildContext(tenant, patient, drafts, summary);
 }

@@ -23,13 +23,12 @@ import {
   type MedicineChange,
 } from "@rubrica/clinical/documents";
 import { usesMedicines } from "@rubrica/clinical/generalDocuments";
-import type { MedicineHistory } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import { createValidationError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
+import { loadAffectedMedicines, type AffectedMedicines } from "../medicines/affectedMedicines";
 import { findExcerptErrors } from "../medicines/excerpts";
 import { previewMedicineChanges } from "../medicines/medicineChanges";
-import { loadMedicineHistory } from "../medicines/queries";
 import { getPatient } from "../patients/queries";
 import { checkBatch, selectDraftAlerts } from "./batchAlerts";
 import { loadBatchContext, type StoredDocumentContext } from "./documentContext";
@@ -92,16 +91,17 @@ function assertBatchPrintoutLength(printoutLength: number): void {
   }
 }
 
-/** Empty when no draft prescribes or lists medicines, since nothing then reads it. */
-async function loadBatchHistory(
+/** Null when no draft prescribes or lists medicines, since nothing then reads them. */
+async function loadBatchMedicines(
   tenant: Tenant,
   patientId: string,
   drafts: ClinicalDocument[],
-): Promise<MedicineHistory> {
-  const needsHistory = drafts.some(
-    (draft) => draft.type === "prescription" || usesMedicines(draft),
-  );
-  return needsHistory ? loadMedicineHistory(tenant, patientId) : { records: [], actions: [] };
+): Promise<AffectedMedicines | null> {
+  if (!drafts.some((draft) => draft.type === "prescription" || usesMedicines(draft))) return null;
+  return loadAffectedMedicines(tenant, patientId, {
+    items: drafts.flatMap((draft) => draft.prescriptionItems),
+    cancelledIds: drafts.flatMap((draft) => draft.replacesId ?? []),
+  });
 }
 
 /** Previews `drafts` as signed together, in their order. Issue calls this under its locks. */
@@ -111,11 +111,12 @@ export async function previewBatch(
   drafts: ClinicalDocument[],
 ): Promise<PreviewedDraft[]> {
   assertBatchItemCount(drafts);
-  const history = await loadBatchHistory(tenant, patient.id, drafts);
-  // Each replays the history. Run together, they would block the event loop as one step.
-  const context = await loadBatchContext(tenant, patient, history, drafts);
-  const batchAlerts = await checkBatch(tenant, patient, history, drafts);
-  const changesByDraftId = await previewMedicineChanges(tenant, history, drafts);
+  const medicines = await loadBatchMedicines(tenant, patient.id, drafts);
+  // Each can replay medicines. Run together, they would block the event loop as one step.
+  const context = await loadBatchContext(tenant, patient, medicines, drafts);
+  const batchAlerts = medicines && (await checkBatch(tenant, patient, medicines, drafts));
+  const changesByDraftId =
+    medicines && (await previewMedicineChanges(tenant, medicines.history, drafts));
 
   const previewedDrafts: PreviewedDraft[] = [];
   let printoutLength = 0;
@@ -128,8 +129,10 @@ export async function previewBatch(
     const printoutJson = JSON.stringify(printout);
     printoutLength += printoutJson.length;
     assertBatchPrintoutLength(printoutLength);
-    const report = selectDraftAlerts(batchAlerts, draft);
-    const medicineChanges = changesByDraftId.get(draft.id) ?? createLocalized(() => []);
+    const report = batchAlerts
+      ? selectDraftAlerts(batchAlerts, draft)
+      : { alerts: [], unchecked: [] };
+    const medicineChanges = changesByDraftId?.get(draft.id) ?? createLocalized(() => []);
     // `content` adds what is signed but not printed, such as the patient's id. Wording is hashed in
     // one fixed language, so that a preview in one language can be signed in the other.
     const fingerprint = hash(

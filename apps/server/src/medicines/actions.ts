@@ -23,6 +23,7 @@ import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { CONFLICT_MESSAGES, describeStoredAction } from "./conflictMessages";
+import { getListReply } from "./listReply";
 import { getPatientMedicines } from "./patientMedicines";
 import { refreshDerivedMedicineRows } from "./renewals";
 
@@ -120,7 +121,7 @@ export async function recordMedicineAction(
   ]);
   if (existingRow) {
     assertSameAction(existingRow, patientId, action);
-    return list;
+    return getListReply(tenant, patient);
   }
 
   const course = listCourses(list).find((candidate) =>
@@ -142,7 +143,7 @@ export async function recordMedicineAction(
     .execute();
 
   // The replay decides which actions apply to which course; one that had no effect rolls back.
-  const updatedList = await getPatientMedicines(tenant, patient);
+  const updatedList = await refreshDerivedMedicineRows(tenant, patientId);
   const effect = findActionEffect(updatedList, action.id);
   if (!effect) throw createCourseChangedError();
 
@@ -155,8 +156,7 @@ export async function recordMedicineAction(
     };
     await appendHistoryEvent(tenant, patientId, facts, { date: columns.calendar_date });
   }
-  await refreshDerivedMedicineRows(tenant, patientId);
-  return updatedList;
+  return getListReply(tenant, patient);
 }
 
 /** Names every dose that an action changed, or else the drug of its reaction. */
@@ -189,7 +189,7 @@ export async function undoMedicineAction(
     getPatientMedicines(tenant, patient),
   ]);
   if (row?.patient_id !== patientId) throw createNotFoundError("change");
-  if (row.undone_at) return list;
+  if (row.undone_at) return getListReply(tenant, patient);
 
   const effect = findActionEffect(list, actionId);
   if (!effect) throw createCourseChangedError();
@@ -209,7 +209,7 @@ export async function undoMedicineAction(
     });
   }
   await refreshDerivedMedicineRows(tenant, patientId);
-  return getPatientMedicines(tenant, patient);
+  return getListReply(tenant, patient);
 }
 
 export async function gradeReaction(
@@ -230,5 +230,5 @@ export async function gradeReaction(
     .where("undone_at", "is", null)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw createNotFoundError("reaction");
-  return getPatientMedicines(tenant, patient);
+  return getListReply(tenant, patient);
 }

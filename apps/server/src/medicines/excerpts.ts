@@ -1,5 +1,6 @@
 import type { Localized, LocalizedFieldErrors } from "@rubrica/clinical/common";
 import type { ClinicalDocument } from "@rubrica/clinical/documents";
+import type { MedicineHistory } from "@rubrica/clinical/medicines";
 
 /**
  * Ends an excerpt of an instruction, in the document language. It is set in double brackets, with
@@ -10,14 +11,22 @@ export const EXCERPT_MARKS: Localized = {
   "pt-BR": "continua na receita",
 };
 
+function findExcerptMark(text: string): string | undefined {
+  // The document language can change between the queries for the history and for the issuer.
+  return Object.values(EXCERPT_MARKS).find((mark) => text.includes(`[[${mark}`));
+}
+
+export function hasExcerpts({ records }: MedicineHistory): boolean {
+  return records.some(({ items }) => items.some((item) => findExcerptMark(item.instructions)));
+}
+
 /** A letter must not print the excerpt that the medicine list holds of a very long instruction. */
 export function findExcerptErrors(
   draft: ClinicalDocument,
   printoutJson: string,
 ): LocalizedFieldErrors {
   if (draft.type !== "other") return {};
-  // The document language can change between the queries for the history and for the issuer.
-  const mark = Object.values(EXCERPT_MARKS).find((text) => printoutJson.includes(`[[${text}`));
+  const mark = findExcerptMark(printoutJson);
   if (!mark) return {};
   return {
     "fields.medicines": {

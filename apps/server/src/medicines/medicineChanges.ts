@@ -13,8 +13,8 @@ import {
 } from "@rubrica/clinical/medicines";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
+import { loadAffectedMedicines } from "./affectedMedicines";
 import { listPrescriptionDrafts } from "./patientMedicines";
-import { loadMedicineHistory } from "./queries";
 
 /** What each prescription among `drafts` changes, after the ones before it. Keyed by draft id. */
 export async function previewMedicineChanges(
@@ -46,8 +46,8 @@ export async function previewCancellation(
   if (type !== "prescription" || !issuedAt || status === "cancelled") {
     return { medicineChanges: [], letters: [] };
   }
-  const [history, letterRows] = await Promise.all([
-    loadMedicineHistory(tenant, patientId),
+  const [{ history }, letterRows] = await Promise.all([
+    loadAffectedMedicines(tenant, patientId, { items: [], cancelledIds: [id] }),
     tenant.db
       .selectFrom("documents")
       .select(["id", "facts"])

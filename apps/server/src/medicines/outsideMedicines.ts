@@ -15,7 +15,7 @@ import type { Tenant } from "../db/tenantScope";
 import { appendHistoryEvent } from "../historyEvents/events";
 import { lockPatient } from "../patients/queries";
 import { CONFLICT_MESSAGES, describeStoredMedicine } from "./conflictMessages";
-import { getPatientMedicines } from "./patientMedicines";
+import { getListReply } from "./listReply";
 import { refreshDerivedMedicineRows } from "./renewals";
 
 type OutsideMedicineRow = Selectable<MedicineTables["outside_medicines"]>;
@@ -104,7 +104,7 @@ export async function recordOutsideMedicine(
   } else {
     assertSameMedicine(await findOutsideMedicineRow(tenant, id), patientId, medicine);
   }
-  return getPatientMedicines(tenant, patient);
+  return getListReply(tenant, patient);
 }
 
 /** For a medicine recorded by mistake. The row stays, because actions may refer to it. */
@@ -132,5 +132,5 @@ export async function removeOutsideMedicine(
     });
     await refreshDerivedMedicineRows(tenant, patientId);
   }
-  return getPatientMedicines(tenant, patient);
+  return getListReply(tenant, patient);
 }

@@ -15,7 +15,7 @@ import { lockPatient } from "../patients/queries";
 import { findActionRow, toActionColumns, type ActionColumns } from "./actions";
 import { CONFLICT_MESSAGES, describeStoredMedicine } from "./conflictMessages";
 import { findOutsideMedicineRow } from "./outsideMedicines";
-import { getPatientMedicines } from "./patientMedicines";
+import { getListReply } from "./listReply";
 import { refreshDerivedMedicineRows } from "./renewals";
 
 function toStoredItem(medicine: CreatePastMedicineRequest): PrescriptionItem {
@@ -112,5 +112,5 @@ export async function recordPastMedicine(
     await insertPastMedicine(tenant, patientId, medicine);
     await refreshDerivedMedicineRows(tenant, patientId);
   }
-  return getPatientMedicines(tenant, patient);
+  return getListReply(tenant, patient);
 }

@@ -1,10 +1,18 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { MedicineAction, MedicineHistory, MedicineRecord } from "@rubrica/clinical/medicines";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { RECORDED_ITEMS_SQL } from "./recordedItemsSql";
 
-async function listPrescriptions(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
+function matchIds(ids: string[] | undefined): RawBuilder<boolean> {
+  return ids ? sql`id = any(${ids})` : sql`true`;
+}
+
+export async function listPrescriptions(
+  tenant: Tenant,
+  patientId: string,
+  ids?: string[],
+): Promise<MedicineRecord[]> {
   const rows = await tenant.db
     .selectFrom("documents")
     .select(["id", "status", "calendar_date", "sort_at", "replaces_id"])
@@ -12,6 +20,7 @@ async function listPrescriptions(tenant: Tenant, patientId: string): Promise<Med
     .select(sql<boolean>`medicine_changes IS NULL`.as("is_first_release"))
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
+    .where(matchIds(ids))
     .where("type", "=", "prescription")
     .where("issued_at", "is not", null)
     // The order of the window in `RECORDED_ITEMS_SQL`, so that the rows are sorted once.
@@ -33,12 +42,17 @@ async function listPrescriptions(tenant: Tenant, patientId: string): Promise<Med
   }));
 }
 
-async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<MedicineRecord[]> {
+async function listOutsideMedicines(
+  tenant: Tenant,
+  patientId: string,
+  ids?: string[],
+): Promise<MedicineRecord[]> {
   const rows = await tenant.db
     .selectFrom("outside_medicines")
     .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
+    .where(matchIds(ids))
     .orderBy("created_at")
     .orderBy("id")
     .execute();
@@ -57,12 +71,17 @@ async function listOutsideMedicines(tenant: Tenant, patientId: string): Promise<
   }));
 }
 
-async function listMedicineActions(tenant: Tenant, patientId: string): Promise<MedicineAction[]> {
+async function listMedicineActions(
+  tenant: Tenant,
+  patientId: string,
+  ids?: string[],
+): Promise<MedicineAction[]> {
   const rows = await tenant.db
     .selectFrom("medicine_actions")
     .selectAll()
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
+    .where(matchIds(ids))
     .where("undone_at", "is", null)
     .orderBy("created_at")
     .orderBy("id")
@@ -94,14 +113,19 @@ async function findDeathDate(tenant: Tenant, patientId: string): Promise<Calenda
   return row?.death_date ?? null;
 }
 
+/** With `entryIds`, it has only those records and actions. */
 export async function loadMedicineHistory(
   tenant: Tenant,
   patientId: string,
+  entryIds?: string[],
 ): Promise<MedicineHistory> {
+  if (entryIds?.length === 0) {
+    return { records: [], actions: [], deathDate: await findDeathDate(tenant, patientId) };
+  }
   const [prescriptions, outsideMedicines, actions, deathDate] = await Promise.all([
-    listPrescriptions(tenant, patientId),
-    listOutsideMedicines(tenant, patientId),
-    listMedicineActions(tenant, patientId),
+    listPrescriptions(tenant, patientId, entryIds),
+    listOutsideMedicines(tenant, patientId, entryIds),
+    listMedicineActions(tenant, patientId, entryIds),
     findDeathDate(tenant, patientId),
   ]);
   return { records: [...prescriptions, ...outsideMedicines], actions, deathDate };

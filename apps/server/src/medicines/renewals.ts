@@ -1,8 +1,13 @@
 import { compareText, type CalendarDate } from "@rubrica/clinical/common";
-import { listPlannedRenewals, type PlannedRenewal } from "@rubrica/clinical/medicines";
+import {
+  listPlannedRenewals,
+  type MedicineHistory,
+  type MedicineList,
+  type PlannedRenewal,
+} from "@rubrica/clinical/medicines";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
-import { loadMedicineHistory } from "./queries";
+import { replayAndStoreList } from "./storedLists";
 
 /** Keyed by the `originId` of the course. */
 async function loadDismissedDueDates(
@@ -53,18 +58,30 @@ async function storeRenewals(
     .execute();
 }
 
-/**
- * Rebuilds the rows that are derived from the patient's medicine history. Every transaction that
- * changes the history calls it after its last change, with the patient locked.
- */
-export async function refreshDerivedMedicineRows(tenant: Tenant, patientId: string): Promise<void> {
-  const [history, dismissedDueDates] = await Promise.all([
-    loadMedicineHistory(tenant, patientId),
-    loadDismissedDueDates(tenant, patientId),
-  ]);
+/** The patient is locked, and `history` is all of theirs. */
+export async function refreshRenewals(
+  tenant: Tenant,
+  patientId: string,
+  history: MedicineHistory,
+): Promise<void> {
+  const dismissedDueDates = await loadDismissedDueDates(tenant, patientId);
   const plannedRenewals = await computeThenYield(() => listPlannedRenewals(history));
   const renewals = plannedRenewals.filter(
     ({ originId, dueDate }) => dismissedDueDates.get(originId) !== dueDate,
   );
   await storeRenewals(tenant, patientId, renewals);
+}
+
+/**
+ * Rebuilds the rows that are derived from the patient's medicine history. Every transaction that
+ * changes the history calls it after its last change, with the patient locked. Returns the complete
+ * list, with no allergy flags.
+ */
+export async function refreshDerivedMedicineRows(
+  tenant: Tenant,
+  patientId: string,
+): Promise<MedicineList> {
+  const { history, list } = await replayAndStoreList(tenant, patientId);
+  await refreshRenewals(tenant, patientId, history);
+  return list;
 }

@@ -3,14 +3,15 @@ import {
   createMedicineActionSchema,
   createOutsideMedicineSchema,
   createPastMedicineSchema,
-  limitMedicineList,
   medicineListSchema,
   updateReactionSchema,
 } from "@rubrica/clinical/medicines";
 import { z } from "zod";
 import type { Routes } from "../context";
+import { sendJson } from "../http/sendJson";
 import { getPatient } from "../patients/queries";
 import { gradeReaction, recordMedicineAction, undoMedicineAction } from "./actions";
+import { getListReplyJson } from "./listReply";
 import { recordOutsideMedicine, removeOutsideMedicine } from "./outsideMedicines";
 import { recordPastMedicine } from "./pastMedicines";
 import { getPatientMedicines } from "./patientMedicines";
@@ -18,7 +19,7 @@ import { getPatientMedicines } from "./patientMedicines";
 const response = { 200: medicineListSchema };
 
 export const medicineRoutes: Routes = async (app) => {
-  // Every route here replays all of the patient's medicines.
+  // Every route here may replay all of the patient's medicines.
   app.addHook("onRoute", (route) => {
     route.config = { ...route.config, isExpensive: true };
   });
@@ -33,11 +34,14 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant(async (tenant) =>
-        getPatientMedicines(tenant, await getPatient(tenant, request.params.id)),
-      );
-      return request.query.complete ? list : limitMedicineList(list);
+    async (request, reply) => {
+      const list = await request.runAsTenant(async (tenant) => {
+        const patient = await getPatient(tenant, request.params.id);
+        return request.query.complete
+          ? getPatientMedicines(tenant, patient)
+          : getListReplyJson(tenant, patient);
+      });
+      return typeof list === "string" ? sendJson(reply, list) : list;
     },
   );
 
@@ -51,12 +55,10 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
+    (request) =>
+      request.runAsTenant((tenant) =>
         recordMedicineAction(tenant, request.params.id, request.body),
-      );
-      return limitMedicineList(list);
-    },
+      ),
   );
 
   app.patch(
@@ -69,17 +71,15 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
+    (request) =>
+      request.runAsTenant((tenant) =>
         gradeReaction(
           tenant,
           request.params.id,
           request.params.actionId,
           request.body.reactionGrade,
         ),
-      );
-      return limitMedicineList(list);
-    },
+      ),
   );
 
   app.delete(
@@ -91,12 +91,10 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
+    (request) =>
+      request.runAsTenant((tenant) =>
         undoMedicineAction(tenant, request.params.id, request.params.actionId),
-      );
-      return limitMedicineList(list);
-    },
+      ),
   );
 
   app.post(
@@ -109,12 +107,10 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
+    (request) =>
+      request.runAsTenant((tenant) =>
         recordOutsideMedicine(tenant, request.params.id, request.body),
-      );
-      return limitMedicineList(list);
-    },
+      ),
   );
 
   app.post(
@@ -127,12 +123,8 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
-        recordPastMedicine(tenant, request.params.id, request.body),
-      );
-      return limitMedicineList(list);
-    },
+    (request) =>
+      request.runAsTenant((tenant) => recordPastMedicine(tenant, request.params.id, request.body)),
   );
 
   app.delete(
@@ -144,11 +136,9 @@ export const medicineRoutes: Routes = async (app) => {
         response,
       },
     },
-    async (request) => {
-      const list = await request.runAsTenant((tenant) =>
+    (request) =>
+      request.runAsTenant((tenant) =>
         removeOutsideMedicine(tenant, request.params.id, request.params.medicineId),
-      );
-      return limitMedicineList(list);
-    },
+      ),
   );
 };

@@ -5,7 +5,8 @@ import type { RenewalTables } from "../db/tables/renewals";
 import { runAsProfessional } from "../db/tenantScope";
 import { describeErrorForLog } from "../http/logging";
 import { lockPatient } from "../patients/queries";
-import { refreshDerivedMedicineRows } from "./renewals";
+import { loadMedicineHistory } from "./queries";
+import { refreshRenewals } from "./renewals";
 
 type StalePatient = RenewalTables["stale_patients"];
 type RefreshContext = Pick<ServerContext, "pool" | "clock" | "ownerDb"> & {
@@ -39,7 +40,13 @@ async function refreshStalePatient(context: RefreshContext, key: StalePatient): 
         .where((expression) => expression.and(key))
         .executeTakeFirst();
       // Another server that is starting may have refreshed the patient.
-      if (numDeletedRows > 0n) await refreshDerivedMedicineRows(tenant, key.patient_id);
+      if (numDeletedRows === 0n) return;
+      // The patient's list is stored by its first read, so that the start does not wait for it.
+      await refreshRenewals(
+        tenant,
+        key.patient_id,
+        await loadMedicineHistory(tenant, key.patient_id),
+      );
     });
   } catch (error) {
     // One damaged history must not keep the server from starting. The next start tries it again.

@@ -22,7 +22,12 @@ export const MOVED_TABLE_KEYS = {
 export type MovedTable = keyof typeof MOVED_TABLE_KEYS;
 
 /** The other tables with a `patient_id`. The duplicate's rows in them are deleted with it. */
-export const UNMOVED_TABLES = ["latest_values", "patient_renewals", "stale_patients"];
+export const UNMOVED_TABLES = [
+  "latest_values",
+  "medicine_lists",
+  "patient_renewals",
+  "stale_patients",
+];
 
 const MOVED_TABLES = Object.keys(MOVED_TABLE_KEYS) as MovedTable[];
 
@@ -58,7 +63,7 @@ export async function moveRows(
   }
 }
 
-/** Rebuilds the patient's rows in `latest_values` and `patient_renewals`. */
+/** Rebuilds the patient's rows in `latest_values`, `medicine_lists` and `patient_renewals`. */
 export async function refreshDerivedRows(tenant: Tenant, patientId: string): Promise<void> {
   const [patient, entries] = await Promise.all([
     getPatient(tenant, patientId),

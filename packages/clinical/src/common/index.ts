@@ -9,6 +9,7 @@ export * from "./http";
 export * from "./language";
 export * from "./limits";
 export * from "./lists";
+export * from "./memoize";
 export * from "./nestedTexts";
 export * from "./numberFormatting";
 export * from "./pastedText";

@@ -1,3 +1,4 @@
+import { memoizeByText } from "../common";
 import { QUALIFIER_WORDS, SALT_WORDS } from "./data/qualifierWords";
 import { getDrugList, type DrugName, type Ingredient } from "./drugList";
 import { parseNames, type NamePart } from "./nameParser";
@@ -14,12 +15,10 @@ export type ResolvedDrug = {
 
 const LOOKUP_NAME_PATTERN = /^[a-z]{4,40}( [a-z]{1,40})?$/;
 
-function parseDrugName(text: string): NamePart<DrugName>[] {
-  return parseNames(text, {
-    valuesByName: getDrugList().namesByKey,
-    ignoredWords: QUALIFIER_WORDS,
-  });
-}
+// Each check of a prescription resolves the name of every medicine that the patient takes.
+const parseDrugName = memoizeByText((text): NamePart<DrugName>[] =>
+  parseNames(text, { valuesByName: getDrugList().namesByKey, ignoredWords: QUALIFIER_WORDS }),
+);
 
 export function resolveDrug(text: string, synonyms?: ExternalSynonyms): ResolvedDrug {
   const parts = parseDrugName(text);

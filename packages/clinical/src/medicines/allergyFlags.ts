@@ -3,13 +3,15 @@ import type { Language } from "../common";
 import { isPastCourse, type Course, type Medicine, type MedicineList } from "./medicine";
 import { formatMedicineName } from "./medicineLines";
 
+export type FlaggedDrug = Pick<Course, "drugName" | "strength" | "status">;
+
 /** The allergy flags of a medicine that is being taken or is upcoming. */
 export function listAllergyFlags(
-  course: Course,
+  course: FlaggedDrug,
   allergyTags: string[],
   language: Language,
 ): Medicine["allergyAlerts"] {
-  if (isPastCourse(course)) return [];
+  if (allergyTags.length === 0 || isPastCourse(course)) return [];
   // A strength can name a further ingredient, as in "500 mg + codeine 30 mg".
   const name = course.strength.includes("+") ? formatMedicineName(course) : course.drugName;
   return findAllergyAlerts([name], allergyTags).map(({ severity, message }) => ({

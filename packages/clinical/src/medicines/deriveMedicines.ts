@@ -25,6 +25,11 @@ type DeriveOptions = {
   ingredientKeys?: Set<string>;
 };
 
+export type MedicineRowParts = Pick<
+  Medicine,
+  "key" | "courses" | "earlierCourses" | "earlierCourseCount"
+>;
+
 const FINAL_STATUSES: CourseStatus[] = ["ended", "finished", "stopped"];
 
 /** Maps each item id to the latest version of its course: the uncancelled one, if there is any. */
@@ -91,7 +96,9 @@ function listRecalledCourses(
 
 /** A past medicine whose route is blank, or stated where the row's is not, needs no row of its own. */
 function joinRow(course: CourseState, others: CourseState[]): void {
-  const sameIngredients = others.filter(({ keys }) => keys.ingredients === course.keys.ingredients);
+  const sameIngredients = others.filter(
+    ({ traced }) => traced.keys.ingredients === course.keys.ingredients,
+  );
   course.rowRoute = selectSameRow(sameIngredients, course.keys)[0]?.rowRoute ?? course.rowRoute;
 }
 
@@ -122,6 +129,16 @@ function selectLeadingCourses(courses: Course[]): Course[] {
   return (finalCourses.length > 0 ? finalCourses.sort(compareByLatestEnd) : courses).slice(0, 1);
 }
 
+/** Empty when there is no course to lead the row. */
+export function createMedicineRow(parts: MedicineRowParts): Medicine[] {
+  const { key, courses, earlierCourses, earlierCourseCount } = parts;
+  const [leadingCourse] = courses;
+  if (!leadingCourse) return [];
+  return [
+    { key, courses, earlierCourses, earlierCourseCount, allergyAlerts: [], ...leadingCourse },
+  ];
+}
+
 /** A medicine's row, and a second one for its upcoming courses. Either may be missing. */
 function buildRows(key: string, allCourses: Course[]): Medicine[] {
   const upcomingCourses = allCourses
@@ -136,18 +153,29 @@ function buildRows(key: string, allCourses: Course[]): Medicine[] {
     },
     { courses: upcomingCourses, earlierCourses: [] },
   ];
-  return rows.flatMap(({ courses, earlierCourses }) => {
-    const [leadingCourse] = courses;
-    if (!leadingCourse) return [];
-    return {
-      key,
-      courses,
-      earlierCourses,
-      earlierCourseCount: earlierCourses.length,
-      allergyAlerts: [],
-      ...leadingCourse,
-    };
-  });
+  return rows.flatMap(({ courses, earlierCourses }) =>
+    createMedicineRow({ key, courses, earlierCourses, earlierCourseCount: earlierCourses.length }),
+  );
+}
+
+/** The sections of a list, each in its order. */
+export function groupByStatus(rows: Medicine[]): Omit<MedicineList, "today" | "reactions"> {
+  const medicines = rows
+    .map((medicine) => ({ medicine, name: foldText(medicine.drugName) }))
+    .sort(
+      (first, second) =>
+        compareText(first.name, second.name) ||
+        compareText(first.medicine.key, second.medicine.key),
+    )
+    .map(({ medicine }) => medicine);
+  const past = medicines.filter(isPastCourse).sort(compareByLatestEnd);
+  return {
+    current: medicines.filter((medicine) => medicine.status === "current"),
+    unstated: medicines.filter((medicine) => medicine.status === "unstated"),
+    upcoming: medicines.filter((medicine) => medicine.status === "upcoming"),
+    past,
+    pastCount: past.length,
+  };
 }
 
 /** Replays `history` into one row for each ingredient set and route, as it stands on `today`. */
@@ -189,21 +217,6 @@ export function deriveMedicines(
     coursesByKey.set(key, insertByStart(coursesByKey.get(key) ?? [], toCourse(state, today)));
   }
 
-  const medicines = [...coursesByKey]
-    .flatMap(([key, courses]) => buildRows(key, courses))
-    .sort(
-      (first, second) =>
-        compareText(foldText(first.drugName), foldText(second.drugName)) ||
-        compareText(first.key, second.key),
-    );
-  const past = medicines.filter(isPastCourse).sort(compareByLatestEnd);
-  return {
-    today,
-    current: medicines.filter((medicine) => medicine.status === "current"),
-    unstated: medicines.filter((medicine) => medicine.status === "unstated"),
-    upcoming: medicines.filter((medicine) => medicine.status === "upcoming"),
-    past,
-    pastCount: past.length,
-    reactions: listReactions(actions),
-  };
+  const rows = [...coursesByKey].flatMap(([key, courses]) => buildRows(key, courses));
+  return { today, ...groupByStatus(rows), reactions: listReactions(actions) };
 }

@@ -1,7 +1,7 @@
 import { foldText } from "../common";
 import { getStartDate, groupSteps, type Steps } from "../documents";
 import { resolveIngredients } from "../drugs";
-import { createKeyResolver, type MedicineKeys } from "./medicineKeys";
+import { getMedicineKeys, type MedicineKeys } from "./medicineKeys";
 import type { MedicineRecord, RecordedItem } from "./records";
 
 /** An item or a taper, linked to its versions in the documents that correct one another. */
@@ -93,13 +93,12 @@ function sortByChain(records: MedicineRecord[]): MedicineRecord[] {
 
 /** Every course of `records`, cancelled ones included. */
 export function traceCourses(records: MedicineRecord[]): TracedCourse[] {
-  const getKeys = createKeyResolver();
   const coursesByRecordId = new Map<string, TracedCourse[]>();
   for (const record of sortByChain(records)) {
     const courses = groupSteps(record.items).map((items) => {
-      const keys = getKeys(items[0]);
+      const keys = getMedicineKeys(items[0]);
       const lastStep = items.slice(1).at(-1);
-      const lastStepKeys = lastStep ? getKeys(lastStep) : keys;
+      const lastStepKeys = lastStep ? getMedicineKeys(lastStep) : keys;
       return { items, keys, lastStepKeys, record, originId: items[0].id, origin: record };
     });
     if (record.replacesId) inheritLineage(coursesByRecordId.get(record.replacesId) ?? [], courses);

@@ -1,4 +1,4 @@
-import { foldText } from "../common";
+import { foldText, memoizeByKey } from "../common";
 import { getIngredientKey, isAsNeeded, type PrescriptionItem } from "../documents";
 import { normalizeRoute } from "../drugs";
 import { normalizeFrequency, normalizeInstructions, normalizeSpelling } from "./regimenSpelling";
@@ -18,8 +18,6 @@ export type MedicineKeys = {
   regimen: string;
   instructions: string;
 };
-
-export type KeyResolver = (item: PrescriptionItem) => MedicineKeys;
 
 const STRENGTH_IN_NAME = /\b\d+(?:[.,]\d+)? ?(?:(?:mg|mcg|μg|g|ml|ui|iu)\b|%)?/g;
 const MODIFIED_RELEASE = /\b(xr|er|sr|cr|xl|mr|lp|retard|prolongada|extended|prolonged)\b/;
@@ -57,7 +55,7 @@ export function getNameVariantKey(drugName: string): string {
   return [normalizeSpelling(strength), MODIFIED_RELEASE.test(foldedName)].join("|");
 }
 
-export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
+function computeMedicineKeys(item: PrescriptionItem): MedicineKeys {
   const foldedName = foldText(item.drugName);
   const strength = item.strength || (foldedName.match(STRENGTH_IN_NAME) ?? []).join("+");
   const form = normalizeSpelling(item.form);
@@ -76,16 +74,8 @@ export function getMedicineKeys(item: PrescriptionItem): MedicineKeys {
   };
 }
 
-/** A memoised `getMedicineKeys`, since renewals repeat the same text. */
-export function createKeyResolver(): KeyResolver {
-  const keysByText = new Map<string, MedicineKeys>();
-  return (item) => {
-    const { drugName, strength, form, route, dose, frequency, asNeeded, instructions } = item;
-    const text = [drugName, strength, form, route, dose, frequency, asNeeded, instructions].join(
-      "\n",
-    );
-    const keys = keysByText.get(text) ?? getMedicineKeys(item);
-    keysByText.set(text, keys);
-    return keys;
-  };
-}
+/** Memoised, since renewals repeat the same text. */
+export const getMedicineKeys = memoizeByKey(computeMedicineKeys, (item) => {
+  const { drugName, strength, form, route, dose, frequency, asNeeded, instructions } = item;
+  return [drugName, strength, form, route, dose, frequency, asNeeded, instructions].join("\0");
+});

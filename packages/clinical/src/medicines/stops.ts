@@ -7,7 +7,7 @@ import {
   type MedicineList,
   type StopReason,
 } from "./medicine";
-import { createKeyResolver, getMedicineKeys } from "./medicineKeys";
+import { getMedicineKeys } from "./medicineKeys";
 import type { MedicineAction } from "./records";
 import { compareByStart } from "./treatmentPeriods";
 
@@ -37,7 +37,6 @@ export type StopDraft = Pick<MedicineAction, "scope" | "date"> & {
 
 /** The begun courses of the stopped medicine, or of the one stopped dose. Latest start first. */
 function listCoursesInScope(list: MedicineList, { course, scope }: StopDraft): Course[] {
-  const getKeys = createKeyResolver();
   const medicines = listAllMedicines(list);
   const key = medicines.find((medicine) =>
     listAllCourses(medicine).some(({ id }) => id === course.id),
@@ -47,7 +46,10 @@ function listCoursesInScope(list: MedicineList, { course, scope }: StopDraft): C
     .flatMap(listAllCourses)
     .filter(({ status }) => status !== "upcoming" && status !== "not-started")
     .filter(({ recalledPeriod }) => !recalledPeriod)
-    .filter((other) => scope === "medicine" || getKeys(other).regimen === getKeys(course).regimen)
+    .filter(
+      (other) =>
+        scope === "medicine" || getMedicineKeys(other).regimen === getMedicineKeys(course).regimen,
+    )
     .sort((first, second) => compareByStart(second, first));
 }
 

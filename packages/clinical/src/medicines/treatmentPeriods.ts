@@ -1,6 +1,6 @@
 import { addCalendarDays, type CalendarDate } from "../common";
 import { listAllCourses, type Course, type Medicine } from "./medicine";
-import { createKeyResolver } from "./medicineKeys";
+import { getMedicineKeys } from "./medicineKeys";
 
 /** Unbroken renewals of one regimen: the last course, with the `startDate` of the first. */
 export type TreatmentPeriod = Course & {
@@ -16,7 +16,6 @@ export function compareByStart(first: Course, second: Course): number {
 
 /** Oldest first. A taper is one period, and a course that never started is in none. */
 export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
-  const getKeys = createKeyResolver();
   const periods: TreatmentPeriod[] = [];
   const periodsByRegimen = new Map<string, TreatmentPeriod>();
   const periodsByCourseId = new Map<string, TreatmentPeriod>();
@@ -26,7 +25,7 @@ export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
     // A reply that the first release cached has no `supersededBy`.
     return course.supersededBy
       ? periodsByCourseId.get(course.supersededBy.courseId)
-      : periodsByRegimen.get(getKeys(course).regimen);
+      : periodsByRegimen.get(getMedicineKeys(course).regimen);
   }
 
   // Newest first, so a renewed course extends the period of the course that renewed it.
@@ -38,7 +37,7 @@ export function listTreatmentPeriods(medicine: Medicine): TreatmentPeriod[] {
     if (!period) {
       period = { sourceIds: [], ...course };
       periods.push(period);
-      periodsByRegimen.set(getKeys(course).regimen, period);
+      periodsByRegimen.set(getMedicineKeys(course).regimen, period);
     }
     periodsByCourseId.set(course.id, period);
     period.startDate = course.startDate;

@@ -35,6 +35,7 @@ import { deathsScript } from "./035Deaths";
 import { patientImportsScript } from "./036PatientImports";
 import { patientMergesScript } from "./037PatientMerges";
 import { recalledPeriodsScript } from "./038RecalledPeriods";
+import { medicineListsScript } from "./039MedicineLists";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -75,4 +76,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "036_patient_imports": patientImportsScript,
   "037_patient_merges": patientMergesScript,
   "038_recalled_periods": recalledPeriodsScript,
+  "039_medicine_lists": medicineListsScript,
 };

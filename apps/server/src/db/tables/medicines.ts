@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import type {
+  FlaggedDrug,
   MedicineAction,
   ReactionGrade,
   RecalledPeriod,
@@ -41,5 +42,20 @@ export type MedicineTables = {
     added_allergies: string[];
     created_at: Date;
     undone_at: Date | null;
+  };
+  medicine_lists: {
+    professional_id: string;
+    patient_id: string;
+    /** The `SOURCE_HASH` of the server that derived the row. */
+    source_hash: string;
+    /** A `daterange`: the professional's days on which a replay gives this result. */
+    valid_dates: string;
+    /** The JSON of the reply, without `today` and with no allergy flags. */
+    limited_list: string;
+    /** One for each row of `limited_list`, in its order. */
+    leading_drugs: JSONColumnType<FlaggedDrug[]>;
+    summary: string;
+    /** The result of `indexEntryIds`. */
+    entry_ids: JSONColumnType<Record<string, string[]>>;
   };
 };
