@@ -4,8 +4,11 @@ import { extractLinks } from "unpdf";
 import type { TestAccount } from "../support/apiClient";
 import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
+import { signIn } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { decodePdfQr, extractPageTexts } from "./support/pdf";
+import { decodeImageQr } from "./support/qrCode";
+import { getRecentDocuments } from "./support/wizard";
 
 const REFERRAL_BODY = {
   type: "other",
@@ -67,6 +70,20 @@ test("the printed address is a link in the PDF", async ({ account }) => {
   const { links } = await extractLinks(new Uint8Array(pdf));
 
   expect(links).toContain(await decodePdfQr(pdf));
+});
+
+test.describe("on a phone's dense screen", () => {
+  test.use({ deviceScaleFactor: 3 });
+
+  test("the app shows the QR code that the PDF prints", async ({ page, account }) => {
+    const pdf = await printDocument(account, REFERRAL_BODY);
+    await signIn(page, account);
+
+    await getRecentDocuments(page).click();
+    const screenshot = await page.getByRole("img", { name: "QR code" }).screenshot();
+
+    expect(await decodeImageQr(screenshot)).toBe(await decodePdfQr(pdf));
+  });
 });
 
 test("a referral prints Reply online, and its pages lead to the form", async ({

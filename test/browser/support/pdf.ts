@@ -1,8 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Locator } from "@playwright/test";
-import jsQR from "jsqr";
-import sharp from "sharp";
 import { extractText, getDocumentProxy, renderPageAsImage } from "unpdf";
+import { decodeImageQr } from "./qrCode";
 
 /** 144 dots an inch, which is coarser than any printer. */
 const QR_RENDER_SCALE = 2;
@@ -34,12 +33,8 @@ export async function decodePdfQr(pdf: Uint8Array): Promise<string> {
       canvasImport: () => import("@napi-rs/canvas"),
       scale: QR_RENDER_SCALE,
     });
-    const { data, info } = await sharp(png)
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const qrCode = jsQR(new Uint8ClampedArray(data), info.width, info.height);
-    if (qrCode) return qrCode.data;
+    const text = await decodeImageQr(png);
+    if (text) return text;
   }
   throw new Error(`No QR code was decoded from the PDF's ${numPages} pages`);
 }

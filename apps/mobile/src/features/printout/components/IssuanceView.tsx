@@ -2,10 +2,10 @@ import type { Language } from "@rubrica/clinical/common";
 import { PRINTOUT_LABELS, type Issuance } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { colors, spacing } from "../../../theme";
+import { QrCode } from "./QrCode";
 
 const QR_CODE_SIZE = 84;
 
@@ -17,7 +17,7 @@ export function IssuanceView({ issuance, language }: Props): ReactElement {
     <View style={styles.issuance}>
       <Row style={styles.row}>
         <View accessible role="img" aria-label={labels.qrCode}>
-          <QRCode value={issuance.verificationUrl} size={QR_CODE_SIZE} color={colors.text} />
+          <QrCode text={issuance.verificationUrl} size={QR_CODE_SIZE} />
         </View>
         <View style={styles.text}>
           {issuance.replyPrompt ? (
