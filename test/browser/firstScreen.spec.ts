@@ -6,9 +6,11 @@ import { createNote } from "../support/historyRecords";
 import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
+import { watchFrameTexts } from "./support/firstPaint";
 import { expect, test } from "./support/fixtures";
 import { getRegion, getStoredMedicines } from "./support/medicines";
-import { openPatient, pressButton } from "./support/patients";
+import { getPatientRow, openPatient, pressButton } from "./support/patients";
+import { goBack } from "./support/wizard";
 
 /** What a phone's status bar and home indicator leave of 844 points. */
 const SAFE_VIEWPORT = { width: 390, height: 844 - 47 - 34 };
@@ -97,3 +99,29 @@ test("three stops and a medicine with no duration leave room for the last visit'
   const lastVisit = page.getByRole("button", { name: /^Last visit/ });
   await expect(lastVisit.getByText(NOTE_TEXT)).toBeInViewport({ ratio: 0.5 });
 });
+
+for (const [summarySize, createSummary] of [
+  ["short", async (account: TestAccount) => (await createPatient(account)).id],
+  ["long", createChronicPatient],
+] as const) {
+  test(`a cached patient with a ${summarySize} summary is whole in the first frame`, async ({
+    page,
+    account,
+  }) => {
+    const patientId = await createSummary(account);
+    for (let index = 0; index < 12; index += 1) await createNote(account, patientId);
+    await openFirstScreen(page, account);
+    const entries = page.getByRole("article");
+    await expect(entries.first()).toBeVisible();
+    await goBack(page);
+
+    const readFirstFrame = await watchFrameTexts(page, "Ana Teste");
+    await getPatientRow(page, "Ana Teste").click();
+    const firstTexts = await readFirstFrame();
+    await expect(entries.nth(7)).toBeVisible();
+    const readLastFrame = await watchFrameTexts(page, "Ana Teste");
+
+    expect(firstTexts).toContainEqual(expect.stringMatching(/^Allergies/));
+    expect(firstTexts).toEqual(await readLastFrame());
+  });
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
-import { colors, typography, type ColorName, type TextVariant } from "../../theme";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { typography, type ColorName, type TextVariant } from "../../theme";
+import { textColorStyles } from "./textColorStyles";
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -9,7 +10,9 @@ export function AppText({ variant = "body", color, style, ...textProps }: Props)
   return (
     <Text
       {...textProps}
-      style={[typography[variant], { color: colors[color ?? defaultColor] }, style]}
+      style={[variantStyles[variant], textColorStyles[color ?? defaultColor], style]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);

@@ -16,6 +16,7 @@ import { saveNote } from "../../features/sync/saveRecords";
 import type { AppStore } from "../../store/createStore";
 import { recordWrite } from "../../store/recentWritesSlice";
 import type { MainScreenProps } from "../../types/navigation";
+import { runAfterPaint } from "../../utils/runAfterPaint";
 import { PatientDetailScreen } from "./PatientDetailScreen";
 
 const ISSUED_LETTER: DocumentHistoryEntry = {
@@ -64,6 +65,7 @@ async function renderPatientScreen(entries: object[]) {
     { httpClient, professional },
   );
   await screen.findByText("Leave in the last 60 days: 8 days");
+  await act(() => new Promise<void>(runAfterPaint));
   return { store, patient, disconnect: () => httpClient.mockResolvedValue(UNREACHABLE) };
 }
 

@@ -103,7 +103,7 @@ export function PatientDetailScreen({
         />
       }
     >
-      <PatientRecord patient={patient} overview={overview} search={search} selection={selection} />
+      <PatientRecord patient={patient} search={search} selection={selection} />
     </Screen>
   );
 }

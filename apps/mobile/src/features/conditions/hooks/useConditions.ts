@@ -2,6 +2,7 @@ import type { Condition } from "@rubrica/clinical/conditions";
 import { useUnsyncedItems } from "../../../store/outboxHooks";
 import {
   useOverview,
+  type Overview,
   type OverviewOptions,
   type OverviewQuery,
 } from "../../sync/hooks/useOverview";
@@ -19,7 +20,15 @@ type Conditions = {
 };
 
 export function useConditions(patientId: string | null, options?: OverviewOptions): Conditions {
-  const { overview, isLoaded, changedRows, query } = useOverview(patientId, options);
+  return useOverviewConditions(useOverview(patientId, options));
+}
+
+export function useOverviewConditions({
+  overview,
+  isLoaded,
+  changedRows,
+  query,
+}: Overview): Conditions {
   const removedIds = useUnsyncedItems("condition")
     .filter(({ rejection }) => rejection && REMOVAL_CODES.includes(rejection.code))
     .map(({ id }) => id);

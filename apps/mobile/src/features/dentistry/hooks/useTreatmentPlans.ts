@@ -1,5 +1,5 @@
 import type { TreatmentPlan } from "@rubrica/clinical/dentistry";
-import { useOverview, type OverviewQuery } from "../../sync/hooks/useOverview";
+import { useOverview, type Overview, type OverviewQuery } from "../../sync/hooks/useOverview";
 import { mergeTreatmentPlans } from "../mergeDentalWork";
 
 type TreatmentPlans = {
@@ -8,9 +8,16 @@ type TreatmentPlans = {
   query: OverviewQuery;
 };
 
-/** The overview's plans with this phone's later ticks. */
+/** The overview's plans with this phone's later ticks. Undefined until it has loaded. */
+export function mergeOverviewPlans({
+  overview,
+  isLoaded,
+  changedRows,
+}: Overview): TreatmentPlan[] | undefined {
+  return isLoaded ? mergeTreatmentPlans(overview?.treatmentPlans ?? [], changedRows) : undefined;
+}
+
 export function useTreatmentPlans(patientId: string): TreatmentPlans {
-  const { overview, isLoaded, changedRows, query } = useOverview(patientId);
-  const plans = mergeTreatmentPlans(overview?.treatmentPlans ?? [], changedRows);
-  return { plans: isLoaded ? plans : undefined, query };
+  const record = useOverview(patientId);
+  return { plans: mergeOverviewPlans(record), query: record.query };
 }

@@ -8,18 +8,19 @@ import { Icon } from "../../../components/primitives/Icon";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { colors, spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
-import { useConditions } from "../../conditions/hooks/useConditions";
+import { useOverviewConditions } from "../../conditions/hooks/useConditions";
+import type { Overview } from "../../sync/hooks/useOverview";
 
 /** Past procedures, such as a valve prosthesis, show even beyond this count. */
 const MAX_NAME_COUNT = 10;
 
-type Props = { patientId: string };
+type Props = { patientId: string; record: Overview };
 
 /** Names the active conditions and past procedures, and opens the whole list. */
-export function ConditionsRow({ patientId }: Props): ReactElement | null {
+export function ConditionsRow({ patientId, record }: Props): ReactElement | null {
   const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
-  const { conditions } = useConditions(patientId);
+  const { conditions } = useOverviewConditions(record);
   if (!conditions?.length) return null;
 
   const activeConditions = conditions.filter(({ status }) => status === "active");

@@ -7,6 +7,7 @@ import {
   formatMeasurementUnit,
   type LatestValue,
 } from "@rubrica/clinical/measurements";
+import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,17 +16,18 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
-import { useLatestValues } from "../../measurements/hooks/useLatestValues";
+import { mergeOverviewValues } from "../../measurements/hooks/useLatestValues";
+import type { Overview } from "../../sync/hooks/useOverview";
 import { listSummaryValues } from "../summaryValues";
 
-type Props = { patientId: string; onShowValue: (seriesKey: string) => void };
+type Props = { patient: Patient; record: Overview; onShowValue: (seriesKey: string) => void };
 
 /** Each value has its date, and opens its chart. */
-export function LatestValuesRow({ patientId, onShowValue }: Props): ReactElement | null {
+export function LatestValuesRow({ patient, record, onShowValue }: Props): ReactElement | null {
   const { t } = useTranslation("history");
   const language = useLanguage();
   const isNarrow = useIsNarrowLayout();
-  const { latestValues } = useLatestValues(patientId);
+  const latestValues = mergeOverviewValues(record, patient);
   if (!latestValues?.length) return null;
 
   function renderValue(value: LatestValue): ReactElement {

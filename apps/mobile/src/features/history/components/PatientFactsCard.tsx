@@ -10,16 +10,18 @@ import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
+import type { Overview } from "../../sync/hooks/useOverview";
 import { ConditionsRow } from "./ConditionsRow";
 import { LatestValuesRow } from "./LatestValuesRow";
 import { PatientNotes } from "./PatientNotes";
 
-type Props = { patient: Patient; leaveDayCount: number; onShowValue: (seriesKey: string) => void };
+type Props = { patient: Patient; record: Overview; onShowValue: (seriesKey: string) => void };
 
 /** Only the allergies show when they are empty. */
-export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props): ReactElement {
+export function PatientFactsCard({ patient, record, onShowValue }: Props): ReactElement {
   const { t } = useTranslation("history");
   const language = useLanguage();
+  const leaveDayCount = record.overview?.leaveDayCount ?? 0;
   return (
     <Card role="region" aria-label={t("facts.name")} style={styles.card}>
       <View style={styles.section}>
@@ -41,8 +43,8 @@ export function PatientFactsCard({ patient, leaveDayCount, onShowValue }: Props)
           </AppText>
         )}
       </View>
-      <ConditionsRow patientId={patient.id} />
-      <LatestValuesRow patientId={patient.id} onShowValue={onShowValue} />
+      <ConditionsRow patientId={patient.id} record={record} />
+      <LatestValuesRow patient={patient} record={record} onShowValue={onShowValue} />
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement } from "react";
@@ -7,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { Segments } from "../../../components/fields/Segments";
 import { PagedList } from "../../../components/lists/PagedList";
+import { useFirstPaintRowLimit } from "../../../components/lists/useFirstPaintRowLimit";
 import { useLanguage } from "../../../i18n/language";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { spacing } from "../../../theme";
@@ -23,13 +23,12 @@ import { TimelineToolbar } from "./TimelineToolbar";
 
 type Props = {
   patient: Patient;
-  overview: PatientOverview | undefined;
   search: TimelineSearch;
   selection: EntrySelection;
 };
 
 /** One virtualised list: the summary is its header, and the chosen segment its content. */
-export function PatientRecord({ patient, overview, search, selection }: Props): ReactElement {
+export function PatientRecord({ patient, search, selection }: Props): ReactElement {
   const { t } = useTranslation("history");
   const language = useLanguage();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
@@ -41,7 +40,9 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
   const { selectedEntries, toggleEntry, startSelection, deselectVoidEntries } = selection;
   const searchText = search.filters?.q;
   const showsTimeline = segment === "timeline" || search.isOpen;
-  const { rows, headingIndices } = buildTimelineRows(showsTimeline ? entries : [], language);
+  const entryLimit = useFirstPaintRowLimit(listRef);
+  const listedEntries = showsTimeline ? entries.slice(0, entryLimit) : [];
+  const { rows, headingIndices } = buildTimelineRows(listedEntries, language);
   const segmentOptions = useSegmentOptions(patient.id);
 
   useEffect(() => deselectVoidEntries(entries), [entries, deselectVoidEntries]);
@@ -109,7 +110,6 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
           >
             <PatientSummary
               patient={patient}
-              overview={overview}
               onShowMedicines={() => showSegment("medicines")}
               onShowValue={showSeries}
               onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
@@ -139,6 +139,7 @@ export function PatientRecord({ patient, overview, search, selection }: Props): 
       renderItem={renderRow}
       emptyState={emptyState}
       ListHeaderComponent={header}
+      {...(entries.length > entryLimit && { ListEmptyComponent: null, onEndReached: undefined })}
       {...(!showsTimeline && {
         ListEmptyComponent: (
           <SegmentPanel

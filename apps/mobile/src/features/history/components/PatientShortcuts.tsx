@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
-import { useDocumentChoices } from "../../suggestions/hooks/useDocumentChoices";
+import { useIsAfterFirstPaint } from "../../../utils/useIsAfterFirstPaint";
+import { DocumentShortcuts } from "./DocumentShortcuts";
 
 const ENTRY_SHORTCUTS = [
   { entry: "condition", route: "ConditionForm" },
@@ -13,18 +14,12 @@ const ENTRY_SHORTCUTS = [
   { entry: "file", route: "AttachmentForm" },
 ] as const;
 
-const DOCUMENT_SHORTCUT_COUNT = 4;
-
 type Props = { patientId: string; isPatientDeceased: boolean };
 
 export function PatientShortcuts({ patientId, isPatientDeceased }: Props): ReactElement {
   const { t } = useTranslation("history");
   const navigation = useNavigation<MainNavigation>();
-  // These start beyond the screen's edge, so they mount after the first paint.
-  const choiceCount = useDeferredValue(DOCUMENT_SHORTCUT_COUNT, 0);
-  const choices = useDocumentChoices({ cachedOnly: true })
-    .filter(({ kind }) => kind !== null)
-    .slice(0, choiceCount);
+  const isAfterFirstPaint = useIsAfterFirstPaint();
   return (
     <ScrollView
       horizontal
@@ -52,19 +47,8 @@ export function PatientShortcuts({ patientId, isPatientDeceased }: Props): React
           onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
         />
       )}
-      {choices.map(({ type, kind, label, icon }) => (
-        <Button
-          key={label}
-          compact
-          variant="outlined"
-          icon={icon}
-          label={label}
-          accessibleName={t("shortcuts.newDocument", { label })}
-          onPress={() =>
-            navigation.navigate("DocumentWizard", { patientId, choice: { type, kind } })
-          }
-        />
-      ))}
+      {/* These start beyond the screen's edge. */}
+      {isAfterFirstPaint && <DocumentShortcuts patientId={patientId} />}
     </ScrollView>
   );
 }

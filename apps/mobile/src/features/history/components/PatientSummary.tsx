@@ -1,4 +1,3 @@
-import type { PatientOverview } from "@rubrica/clinical/history";
 import type { Patient } from "@rubrica/clinical/patients";
 import type { ReactElement } from "react";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
@@ -7,6 +6,7 @@ import { CurrentMedicinesCard } from "../../medicines/components/CurrentMedicine
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
 import { ConflictNotices } from "../../sync/components/ConflictNotices";
 import { UnsyncedWorkNotice } from "../../sync/components/UnsyncedWorkNotice";
+import { useOverview } from "../../sync/hooks/useOverview";
 import { LastVisitCard } from "./LastVisitCard";
 import { PatientFactsCard } from "./PatientFactsCard";
 import { PatientShortcuts } from "./PatientShortcuts";
@@ -15,7 +15,6 @@ import { WaitingDraftsCard } from "./WaitingDraftsCard";
 
 type Props = {
   patient: Patient;
-  overview: PatientOverview | undefined;
   onShowMedicines: () => void;
   onShowValue: (seriesKey: string) => void;
   onShowDrafts: () => void;
@@ -23,24 +22,21 @@ type Props = {
 
 export function PatientSummary({
   patient,
-  overview,
   onShowMedicines,
   onShowValue,
   onShowDrafts,
 }: Props): ReactElement {
   const isLocalOnly = useIsLocalOnlyPatient(patient.id);
+  // Read once for all the cards, since each query hook builds selectors and dispatches at mount.
+  const record = useOverview(patient.id);
   return (
     <>
       <ArchivedPatientNotice patient={patient} />
       <ConflictNotices patientId={patient.id} />
       <UnfinishedNoteRow patientId={patient.id} />
-      <PatientFactsCard
-        patient={patient}
-        leaveDayCount={overview?.leaveDayCount ?? 0}
-        onShowValue={onShowValue}
-      />
+      <PatientFactsCard patient={patient} record={record} onShowValue={onShowValue} />
       {!isLocalOnly && <CurrentMedicinesCard patient={patient} onShowAll={onShowMedicines} />}
-      <TreatmentPlanCards patientId={patient.id} />
+      <TreatmentPlanCards patientId={patient.id} record={record} />
       <WaitingDraftsCard patientId={patient.id} onShowAll={onShowDrafts} />
       <LastVisitCard patientId={patient.id} lineCount={2} />
       <UnsyncedWorkNotice />

@@ -8,6 +8,7 @@ import { useListHistoryInfiniteQuery } from "../../../store/historyQuery";
 import { useAppDispatch } from "../../../store/hooks";
 import { useIsLocalOnlyPatient } from "../../../store/outboxHooks";
 import { cachePatient } from "../../../store/patientCache";
+import { runAfterPaint } from "../../../utils/runAfterPaint";
 import { useGetMedicinesQuery } from "../../medicines/api";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
@@ -32,7 +33,8 @@ export function usePatientOverview(patientId: string): PatientOverviewResult {
   const patient = useLocalPatient(patientId, fetchedPatient);
 
   useEffect(() => {
-    if (fetchedPatient) dispatch(cachePatient(fetchedPatient));
+    // For other screens and offline search. This screen passes `patient` to its summary.
+    if (fetchedPatient) return runAfterPaint(() => dispatch(cachePatient(fetchedPatient)));
   }, [dispatch, fetchedPatient]);
 
   const isDeleted = isNotFoundError(query.error);

@@ -1,7 +1,9 @@
 import { mergeIntoLatestValues, type LatestValue } from "@rubrica/clinical/measurements";
+import type { Patient } from "@rubrica/clinical/patients";
 import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import {
   useOverview,
+  type Overview,
   type OverviewOptions,
   type OverviewQuery,
 } from "../../sync/hooks/useOverview";
@@ -12,12 +14,18 @@ type LatestValues = {
   query: OverviewQuery;
 };
 
-export function useLatestValues(patientId: string | null, options?: OverviewOptions): LatestValues {
-  const { overview, isLoaded, changedRows, query } = useOverview(patientId, options);
-  const patient = useLocalPatient(patientId, overview?.patient);
-  if (!isLoaded || !patient) return { latestValues: undefined, query };
-
+/** Undefined until the overview has loaded. */
+export function mergeOverviewValues(
+  { overview, isLoaded, changedRows }: Overview,
+  patient: Patient,
+): LatestValue[] | undefined {
+  if (!isLoaded) return undefined;
   const entries = changedRows.filter((row) => row.type === "measurement");
-  const latestValues = mergeIntoLatestValues(overview?.latestValues ?? [], entries, patient);
-  return { latestValues, query };
+  return mergeIntoLatestValues(overview?.latestValues ?? [], entries, patient);
+}
+
+export function useLatestValues(patientId: string | null, options?: OverviewOptions): LatestValues {
+  const record = useOverview(patientId, options);
+  const patient = useLocalPatient(patientId, record.overview?.patient);
+  return { latestValues: patient && mergeOverviewValues(record, patient), query: record.query };
 }

@@ -4,15 +4,18 @@ import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { AlertCard } from "../../../components/feedback/AlertCard";
 import { useLanguage } from "../../../i18n/language";
-import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 
-type Props = { patientId: string; medicine: Medicine; style?: StyleProp<ViewStyle> };
+type Props = {
+  /** Undefined, when the phone has no copy of the patient, shows the server's alerts. */
+  allergyTags: string[] | undefined;
+  medicine: Medicine;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Checked on the phone, so that an allergy counts before it has synced. */
-export function AllergyFlags({ patientId, medicine, style }: Props): ReactElement | null {
+export function AllergyFlags({ allergyTags, medicine, style }: Props): ReactElement | null {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
-  const allergyTags = useLocalPatient(patientId)?.allergies;
   const allergyAlerts = allergyTags
     ? listAllergyFlags(medicine, allergyTags, language)
     : medicine.allergyAlerts;

@@ -24,7 +24,7 @@ import { CourseLine } from "./CourseLine";
 import { CourseSheet } from "./CourseSheet";
 import { StoppedMedicines } from "./StoppedMedicines";
 
-type Props = { patient: Pick<Patient, "id">; onShowAll: () => void };
+type Props = { patient: Pick<Patient, "id" | "allergies">; onShowAll: () => void };
 
 /** Takes no room when nothing is taken and nothing was stopped. */
 export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElement {
@@ -85,7 +85,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
                 onPress={() => setOpenCourseId(course.id)}
               />
             ))}
-            <AllergyFlags patientId={patient.id} medicine={medicine} style={styles.flag} />
+            <AllergyFlags allergyTags={patient.allergies} medicine={medicine} style={styles.flag} />
           </Fragment>
         ))}
         {list.unstated.length > 0 && (
@@ -96,7 +96,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
         {list.unstated.map((medicine) => (
           <AllergyFlags
             key={medicine.key}
-            patientId={patient.id}
+            allergyTags={patient.allergies}
             medicine={medicine}
             style={styles.flag}
           />

@@ -10,6 +10,7 @@ import { Row } from "../../../components/primitives/Row";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
+import { useLocalPatient } from "../../patients/hooks/useLocalPatient";
 import { describeRegimenStart, formatCourseName } from "../describeCourse";
 import type { RenewalSelection } from "../hooks/useRenewalSelection";
 import { AllergyFlags } from "./AllergyFlags";
@@ -29,6 +30,7 @@ type Props = {
 export function MedicineRow({ patientId, medicine, today, selection }: Props): ReactElement {
   const { t } = useTranslation("medicines");
   const language = useLanguage();
+  const allergyTags = useLocalPatient(patientId)?.allergies;
   const [isExpanded, setIsExpanded] = useState(false);
   const isPast = !selection && medicine.status !== "upcoming";
   // A past medicine is mostly read, so its actions wait behind a button.
@@ -82,7 +84,7 @@ export function MedicineRow({ patientId, medicine, today, selection }: Props): R
           )}
         </Row>
         {(!isPast || showsActions) && <TaperSteps course={course} today={today} />}
-        {index === 0 && !isPast && <AllergyFlags patientId={patientId} medicine={medicine} />}
+        {index === 0 && !isPast && <AllergyFlags allergyTags={allergyTags} medicine={medicine} />}
         <Row wrap style={styles.actions}>
           {index === courses.length - 1 && expander}
           {showsActions && (

@@ -13,9 +13,9 @@ import { MedicinesPanel } from "./MedicinesPanel";
 
 const LOSARTAN = { drugName: "Losartan", strength: "50 mg", continuousUse: true };
 
-const patient = { id: randomUUID() };
+const patient = { id: randomUUID(), allergies: ["penicillin"] };
 const prescription = buildPrescription("2020-03-01", LOSARTAN, { drugName: "Amoxicillin" });
-const list = deriveList("2020-03-05", [prescription], ["penicillin"]);
+const list = deriveList("2020-03-05", [prescription], patient.allergies);
 const httpClient: HttpClient = async () => ({ data: list });
 const summaryCard = <CurrentMedicinesCard patient={patient} onShowAll={() => {}} />;
 

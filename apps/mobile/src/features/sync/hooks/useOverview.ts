@@ -13,7 +13,7 @@ export type OverviewOptions = {
 
 export type OverviewQuery = LoadQuery & { requestId?: string; currentData?: unknown };
 
-type Overview = {
+export type Overview = {
   /** Undefined until it has loaded, and for a patient who is not on the server yet. */
   overview: PatientOverview | undefined;
   /** True also for a patient who is not on the server yet, and so has nothing to load. */
