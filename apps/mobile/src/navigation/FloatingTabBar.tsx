@@ -5,6 +5,7 @@ import {
 import { use, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useToastClearance } from "../components/feedback/toastClearance";
 import { AppText } from "../components/primitives/AppText";
 import { Icon } from "../components/primitives/Icon";
 import { Touchable } from "../components/primitives/Touchable";
@@ -18,11 +19,13 @@ const TAB_ICONS = {
   More: "grid",
 } as const;
 const NEW_BUTTON_SIZE = 58;
+const NEW_BUTTON_OVERHANG = spacing.sm;
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const bottomOffset = Math.max(insets.bottom, spacing.sm);
+  useToastClearance(bottomOffset + sizes.tabBar + NEW_BUTTON_OVERHANG);
 
   function renderTab(name: keyof TabRoutes): ReactElement {
     const isSelected = state.routes[state.index]?.name === name;
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
   newButton: {
     width: NEW_BUTTON_SIZE,
     height: NEW_BUTTON_SIZE,
-    marginTop: -spacing.sm,
+    marginTop: -NEW_BUTTON_OVERHANG,
     alignItems: "center",
     justifyContent: "center",
     backgroundColor: colors.primary,

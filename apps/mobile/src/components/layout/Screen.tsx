@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../theme";
+import { useToastClearance } from "../feedback/toastClearance";
 import { useContentPadding } from "./useContentPadding";
 
 type Props = {
@@ -13,6 +14,20 @@ type Props = {
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
+
+function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+    >
+      {children}
+    </View>
+  );
+}
 
 export function Screen({
   header,
@@ -44,9 +59,7 @@ export function Screen({
           {children}
         </ScrollView>
       )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>{footer}</View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }

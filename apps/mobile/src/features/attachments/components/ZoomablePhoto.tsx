@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit";
 import { IconButton } from "../../../components/buttons/IconButton";
+import { useToastClearance } from "../../../components/feedback/toastClearance";
 import { Row } from "../../../components/primitives/Row";
-import { colors, spacing } from "../../../theme";
+import { colors, sizes, spacing } from "../../../theme";
 
 /** On a 375-point screen, this gives each pixel of the largest photo a point. */
 const MAX_SCALE = 8;
 const SCALE_STEP = 2;
+const BUTTONS_OFFSET = spacing.md;
 
 type Props = { uri: string; label: string };
 
@@ -19,6 +21,7 @@ export function ZoomablePhoto({ uri, label }: Props): ReactElement {
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number>();
+  useToastClearance(BUTTONS_OFFSET + sizes.touchTarget);
 
   function multiplyScale(factor: number): void {
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
@@ -62,5 +65,5 @@ export function ZoomablePhoto({ uri, label }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden", backgroundColor: colors.photoBackdrop },
-  buttons: { position: "absolute", right: spacing.lg, bottom: spacing.md },
+  buttons: { position: "absolute", right: spacing.lg, bottom: BUTTONS_OFFSET },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../../components/buttons/IconButton";
+import { useToastClearance } from "../../../components/feedback/toastClearance";
 import { Screen } from "../../../components/layout/Screen";
 import { AppText } from "../../../components/primitives/AppText";
 import { BrandMark } from "../../../components/primitives/BrandMark";
@@ -19,6 +20,7 @@ type Props = {
 export function AuthLayout({ title, subtitle, onBack, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useToastClearance("top");
   return (
     <Screen header={<View style={{ height: insets.top + spacing.sm }} />}>
       <LinearGradient colors={[colors.accent, colors.primaryTint]} style={styles.panel}>
