@@ -3,11 +3,17 @@ import type { Patient } from "@rubrica/clinical/patients";
 import type { TestAccount } from "../support/apiClient";
 import { createNote } from "../support/historyRecords";
 import { mergePatients, undoLatestMerge } from "../support/patientMerges";
-import { buildPrescriptionBody, createPatient, issueDocument } from "../support/records";
+import {
+  buildPrescriptionBody,
+  createDraft,
+  createPatient,
+  issueDocument,
+} from "../support/records";
 import { enterPin, signIn } from "./support/accounts";
 import { loseNextResponse } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { choosePatientOption, getPatientRow, openPatient, pressButton } from "./support/patients";
+import { getRecentDocuments } from "./support/wizard";
 
 const KEPT_NAME = "Ana Teste";
 const DUPLICATE_NAME = "Ana Maria Teste";
@@ -212,6 +218,24 @@ test("an undo lists the later entries and separates the records", async ({ page,
   await expect(page.getByRole("listitem")).toContainText(["Written while merged"]);
   await getPatientRow(page, DUPLICATE_NAME).click();
   await expectPatientScreen(page, DUPLICATE_NAME);
+});
+
+test("an open draft returns to the duplicate when another phone undoes the merge", async ({
+  page,
+  account,
+}) => {
+  const { kept, duplicate } = await createRecords(account);
+  await createDraft(account, duplicate.id);
+  await mergePatients(account, kept.id, duplicate.id);
+  await page.clock.install();
+  await signIn(page, account);
+  await getRecentDocuments(page).first().click();
+  await expect(page.getByRole("button", { name: "Preview", exact: true })).toBeVisible();
+
+  await undoLatestMerge(account, kept.id);
+  await page.clock.fastForward("00:15");
+
+  await expect(page.getByText(new RegExp(`^.?${DUPLICATE_NAME}.? · \\d`))).toBeVisible();
 });
 
 test("an open duplicate turns into the kept record, with its offline note", async ({

@@ -8,6 +8,7 @@ import type { Patient } from "@rubrica/clinical/patients";
 import { describe, expect, test } from "vitest";
 import { saveCondition } from "../../../apps/mobile/src/features/conditions/saveCondition";
 import { selectUnfinishedNotes } from "../../../apps/mobile/src/features/history/unfinishedNote";
+import { refreshDraftPatients } from "../../../apps/mobile/src/features/sync/draftPatient";
 import { flushDraft, selectOpenDraft } from "../../../apps/mobile/src/features/sync/draftThunks";
 import { uploadPatientDrafts } from "../../../apps/mobile/src/features/wizard/uploadPatientDrafts";
 import { cachePatient } from "../../../apps/mobile/src/store/patientCache";
@@ -237,11 +238,41 @@ describe("a draft that is open in the editor", () => {
     expect(getEditorPatientId()).toBe(duplicate.id);
   });
 
-  test("returns to the duplicate at its first upload after an undo", async () => {
+  async function openDraftThroughUnknownMerge(): Promise<void> {
     const draft = await createDraft(account, duplicate.id);
     await mergePatients(account, kept.id, duplicate.id);
     await openEditor(phone, draft.id);
     await undoLatestMerge(account, kept.id);
+  }
+
+  test("returns to the duplicate after the undo of a merge that the phone never learnt of", async () => {
+    await openDraftThroughUnknownMerge();
+
+    await loadMerges(phone);
+
+    expect(getEditorPatientId()).toBe(duplicate.id);
+  });
+
+  test("returns to the duplicate before its preview, though it has nothing to upload", async () => {
+    await openDraftThroughUnknownMerge();
+
+    await phone.dispatch(flushDraft(EDITOR_KEY));
+
+    expect(getEditorPatientId()).toBe(duplicate.id);
+  });
+
+  test("does not take the kept record again from the offline cache", async () => {
+    await openDraftThroughUnknownMerge();
+    await loadMerges(phone);
+    await phone.disconnect();
+
+    await phone.dispatch(refreshDraftPatients());
+
+    expect(getEditorPatientId()).toBe(duplicate.id);
+  });
+
+  test("returns to the duplicate at its first upload after an undo", async () => {
+    await openDraftThroughUnknownMerge();
     typeDraftText(phone, " More.");
 
     await phone.dispatch(flushDraft(EDITOR_KEY));

@@ -51,6 +51,8 @@ export function applyMergedPatients({ items }: MergedPatients): AppThunk {
     const merges = listMissingMerges(latestIds, knownIds);
     const undoneMerges = listMissingMerges(knownIds, latestIds);
     if (merges.length + undoneMerges.length > 0) await dispatch(applyChanges(merges, undoneMerges));
+    // The list does not show a merge that was made and undone since the previous one.
+    else await dispatch(refreshDraftPatients());
   };
 }
 

@@ -40,6 +40,10 @@ export const { endpoints: syncEndpoints } = baseApi.injectEndpoints({
     loadDraft: build.mutation<ClinicalDocument, string>({
       query: (id) => ({ url: `/documents/${id}` }),
     }),
+    /** Never answered from the offline cache, whose copy may name the patient before a merge. */
+    reloadDraft: build.mutation<ClinicalDocument, string>({
+      query: (id) => ({ url: `/documents/${id}`, skipOfflineCache: true }),
+    }),
     uploadNewDraft: build.mutation<ClinicalDocument, CreateDocumentRequest>({
       query: (body) => ({ url: "/documents", method: "POST", body }),
       onQueryStarted: onDocumentWrite,

@@ -21,18 +21,23 @@ export function updateDraftPatient(document: ClinicalDocument): AppThunk<void> {
   };
 }
 
-/** Reloads the patient of each uploaded draft whose item names one of `patientIds`. */
-export function refreshDraftPatients(patientIds: string[]): AppThunk {
+/** Reloads the patient of an uploaded draft. A failed request leaves the item as it is. */
+export function refreshDraftPatient(id: string): AppThunk {
+  return async (dispatch) => {
+    const { data } = await dispatch(syncEndpoints.reloadDraft.initiate(id, UNTRACKED));
+    if (data) dispatch(updateDraftPatient(data));
+  };
+}
+
+/** Reloads the patient of each uploaded draft that is open in an editor, or names one of `patientIds`. */
+export function refreshDraftPatients(patientIds: string[] = []): AppThunk {
   return async (dispatch, getState) => {
     const drafts = Object.values(getState().outbox.items).filter(
       (item) =>
         item.kind === "draft" &&
         item.baseRevision !== null &&
-        patientIds.includes(item.content.patientId),
+        (item.editorKeys.length > 0 || patientIds.includes(item.content.patientId)),
     );
-    for (const { id } of drafts) {
-      const { data } = await dispatch(syncEndpoints.loadDraft.initiate(id, UNTRACKED));
-      if (data) dispatch(updateDraftPatient(data));
-    }
+    for (const { id } of drafts) await dispatch(refreshDraftPatient(id));
   };
 }

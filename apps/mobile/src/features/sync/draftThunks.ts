@@ -14,6 +14,7 @@ import {
 import { closeEditor, markDiscarded, putItem } from "../../store/outboxSlice";
 import { writeItem } from "../../store/writeItem";
 import { syncEndpoints } from "./api";
+import { refreshDraftPatient } from "./draftPatient";
 import { invalidateItemTags, syncItem } from "./syncOutbox";
 import { localizeRejection } from "./uploadErrors";
 import { uploadPatientWork } from "./uploadItems";
@@ -112,6 +113,9 @@ export function flushDraft(editorKey: string): AppThunk<Promise<string>> {
 
     const { content } = getDraft();
     dispatch(keepDraft(editorKey));
+    // No upload will reveal a merge or an undo that has moved a saved draft since.
+    if (!isUnsynced(getDraft()) && !getState().connectivity.isOffline)
+      await dispatch(refreshDraftPatient(getDraft().id));
     await dispatch(syncItem(content.patientId));
     // A background upload may turn the draft into a copy with a new id while this one waits.
     let syncedId: string;
