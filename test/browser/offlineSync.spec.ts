@@ -10,6 +10,7 @@ import {
   reconnectApi,
   restartApp,
   restartAppOffline,
+  waitUntilTypingIsStored,
 } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import {
@@ -283,6 +284,7 @@ test("a note reopens as typed after leaving it and after a restart", async ({ pa
   await getNoteText(page).press("End");
   await getNoteText(page).pressSequentially(" clear");
   await expectAccessible(page);
+  await waitUntilTypingIsStored(page);
 
   await restartApp(page, account.pin);
   await openPatient(page);
@@ -302,6 +304,7 @@ test("an addendum reopens as typed after a restart, until it is saved", async ({
   await startAddendum(page, account);
   await page.getByRole("textbox", { name: "Addendum" }).fill("Culture was negative");
   await expectAccessible(page);
+  await waitUntilTypingIsStored(page);
 
   await restartApp(page, account.pin);
   await openPatient(page);

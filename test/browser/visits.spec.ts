@@ -4,7 +4,7 @@ import type { TestAccount } from "../support/apiClient";
 import { createDraft, createPatient } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
-import { restartApp } from "./support/appLock";
+import { restartApp, waitUntilTypingIsStored } from "./support/appLock";
 import { chooseFiles, createPhotoFile } from "./support/attachments";
 import { expect, test } from "./support/fixtures";
 import { signInWithPrescription } from "./support/medicines";
@@ -34,6 +34,7 @@ test("a visit reopens as typed after a restart", async ({ page, account }) => {
   await signIn(page, account);
   await fillVisit(page);
   await expectAccessible(page);
+  await waitUntilTypingIsStored(page);
 
   await restartApp(page, account.pin);
   await openPatient(page);

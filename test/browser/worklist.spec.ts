@@ -4,7 +4,7 @@ import type { TestAccount } from "../support/apiClient";
 import { createDraft, createPatient, issueDocument, LETTER_BODY } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
-import { disconnectApi, restartAppOffline } from "./support/appLock";
+import { disconnectApi, restartAppOffline, waitUntilTypingIsStored } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { fillStopForm, signInWithPrescription } from "./support/medicines";
 import { answerIdentityQuestion, openPatientLink } from "./support/patientPage";
@@ -163,6 +163,7 @@ test.describe("drafts", () => {
     await disconnectApi(page);
     await writeLetter(page, "Home visit", "Seen at home.");
     await expect(page.getByText("Saved on this phone")).toBeVisible();
+    await waitUntilTypingIsStored(page);
 
     await restartAppOffline(page);
 

@@ -23,6 +23,7 @@ import {
   type AppStore,
   type RootState,
 } from "../../apps/mobile/src/store/createStore";
+import { flushStorage } from "../../apps/mobile/src/store/flushStorage";
 import type { TestAccount } from "./apiClient";
 import { createMemorySecretStore, UNREACHABLE } from "./appFakes";
 import { currentProcess, suspendForever, type AppProcess } from "./phoneStorage";
@@ -119,6 +120,8 @@ export async function startPhone(
       await phone.dispatch(syncOutbox());
     },
     async restart() {
+      // An app leaves the foreground before it is closed, as in `useFlushOnBackground`.
+      await phone.dispatch(flushStorage());
       // The simulated storage completes within the current turn of the event loop.
       await new Promise(setImmediate);
       killApp();

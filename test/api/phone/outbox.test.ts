@@ -24,6 +24,7 @@ import {
   loadTimeline,
   openEditor,
   signTogether,
+  typeDraftText,
   typeNote,
   writeLetter,
   writeNote,
@@ -296,6 +297,21 @@ describe("a draft", () => {
     expect(await account.get(`/documents/${draftId}`)).toMatchObject({
       bodyText: "Dear colleague",
     });
+  });
+
+  test("that conflicts gives its copy the keys typed during the upload", async () => {
+    const { id } = await createDraft(account, patient.id, { ...LETTER_BODY, bodyText: "Dose" });
+    await openEditor(phone, id);
+    await account.patch(`/documents/${id}`, { revision: 1, bodyText: "Changed elsewhere" });
+    typeDraftText(phone, " 5");
+    interceptNextWrite(phone, (_request, send) => {
+      typeDraftText(phone, "0");
+      return send();
+    });
+
+    await phone.reconnect();
+
+    expect(await listStoredSummaries(patient.id, "")).toEqual(["Dose 50", "Changed elsewhere"]);
   });
 
   test("whose id now belongs to another patient's document becomes a copy", async () => {

@@ -2,6 +2,8 @@ import { expect, type Page } from "@playwright/test";
 import { enterPin } from "./accounts";
 
 const ALL_URLS = "**/*";
+/** The app stores typed text within this time. */
+const MAX_WRITE_DELAY_MS = 1000;
 
 /** Fails every API call but still serves the app's files, so that it can restart while offline. */
 export async function disconnectApi(page: Page): Promise<void> {
@@ -27,6 +29,14 @@ export async function setDeviceLock(page: Page, kind: "biometrics" | "none"): Pr
 /** Passes the next biometric or passcode prompt. Playwright refuses any other. */
 export function passNextDevicePrompt(page: Page): void {
   page.once("dialog", (dialog) => void dialog.accept());
+}
+
+/** For a restart with an editor open. Unlike a phone, a reload does not wait for the last write. */
+export async function waitUntilTypingIsStored(page: Page): Promise<void> {
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    MAX_WRITE_DELAY_MS,
+  );
 }
 
 /** A cold start, unlocked with the PIN, ending on Home. */

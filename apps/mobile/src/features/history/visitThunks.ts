@@ -53,7 +53,6 @@ export function openVisit(item: VisitItem, editorKey: string): AppThunk<void> {
   };
 }
 
-/** Keeps the change on this phone at once. */
 export function updateVisit(itemId: string, changes: Partial<VisitInput>): AppThunk<void> {
   return (dispatch, getState) => {
     const item = getState().outbox.items[itemId];

@@ -79,6 +79,14 @@ function toRecords(state: AccountState): Records {
   return records;
 }
 
+/** The records of the unsynced items that are open in an editor. */
+function listEditedNames({ items }: AccountState): Set<string> {
+  const editedItems = Object.values(items).filter(
+    (item) => isUnsynced(item) && item.editorKeys.length > 0 && !item.isDiscarded,
+  );
+  return new Set(editedItems.map(({ id }) => OUTBOX_PREFIX + id));
+}
+
 export function createAccountPersistence(
   secretStore: SecretStore,
   reportFailure: (hasFailed: boolean) => void,
@@ -94,7 +102,7 @@ export function createAccountPersistence(
       account = { storage, writer, cache: await openResponseCache(storage) };
       return toStoredState(records);
     },
-    saveState: (state) => account?.writer.setRecords(toRecords(state)),
+    saveState: (state) => account?.writer.setRecords(toRecords(state), listEditedNames(state)),
     flushWrites: async () => account?.writer.flushWrites(),
     getResponseCache: () => account?.cache,
     async closeAccount({ keepUnsyncedWork }) {

@@ -4,6 +4,7 @@ import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector, useIsOffline } from "../../../store/hooks";
 import type { OutboxItem } from "../../../store/outboxItems";
 import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
+import { useFlushOnBackground } from "../hooks/useFlushOnBackground";
 import { canUpload, syncOutbox } from "../syncOutbox";
 
 const DEBOUNCE_MS = 500;
@@ -21,6 +22,7 @@ export function BackgroundSync(): null {
   const isOffline = useIsOffline();
   const uploadableContents = useAppSelector(selectUploadableContents, shallowEqual);
   useConnectivityMonitor();
+  useFlushOnBackground();
 
   useEffect(() => {
     if (isOffline || uploadableContents.length === 0) return undefined;
