@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStableCallback } from "../../utils/useStableCallback";
+import { useStableValue } from "../../utils/useStableValue";
 import { IconButton } from "../buttons/IconButton";
 import { Row } from "../primitives/Row";
 import { RemoveButton, type RemovalQuestion } from "./RemoveButton";
@@ -22,11 +24,15 @@ export function ItemControls<Item>({
   onChange,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  function moveItem(targetIndex: number): void {
+  const question = useStableValue(removalQuestion);
+  const moveItem = useStableCallback((targetIndex: number) => {
     const reordered = [...items];
     reordered.splice(targetIndex, 0, ...reordered.splice(index, 1));
     onChange(reordered);
-  }
+  });
+  const removeItem = useStableCallback(() =>
+    onChange(items.filter((_item, itemIndex) => itemIndex !== index)),
+  );
 
   return (
     <Row wrap>
@@ -48,11 +54,7 @@ export function ItemControls<Item>({
           />
         </>
       )}
-      <RemoveButton
-        itemName={itemName}
-        question={removalQuestion}
-        onRemove={() => onChange(items.filter((_item, itemIndex) => itemIndex !== index))}
-      />
+      <RemoveButton itemName={itemName} question={question} onRemove={removeItem} />
     </Row>
   );
 }

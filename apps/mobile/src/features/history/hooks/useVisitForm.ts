@@ -24,6 +24,8 @@ import {
   type VisitItem,
 } from "../visitThunks";
 
+const NO_ERRORS: FieldErrors = {};
+
 export type VisitSource = {
   patient: Patient;
   /** Opens this note or visit from the outbox, in place of the patient's unfinished one. */
@@ -76,7 +78,7 @@ function useOpenVisit({ patient, unsyncedNoteId, teeth = [], answersId }: VisitS
   return item?.kind === "visit" ? item : initialItem;
 }
 
-/** Each change is kept on this phone at once, and the form reopens with it until it is saved. */
+/** Each change is kept on this phone, and the form reopens with it until it is saved. */
 export function useVisitForm(
   source: VisitSource,
   onInvalid: (firstMessage: string) => void,
@@ -133,7 +135,7 @@ export function useVisitForm(
     visit,
     changeVisit,
     uploads,
-    errors: showsErrors ? findErrors() : {},
+    errors: showsErrors ? findErrors() : NO_ERRORS,
     isSaving,
     saveError,
     // A saved part gets a new id.

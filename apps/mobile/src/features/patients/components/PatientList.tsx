@@ -1,5 +1,5 @@
 import type { Patient } from "@rubrica/clinical/patients";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { PagedList } from "../../../components/lists/PagedList";
@@ -27,7 +27,8 @@ export function PatientList({
 }: Props): ReactElement {
   const { t } = useTranslation("patients");
   const isOffline = useIsOffline();
-  const { patients, query } = usePatientSearch(searchText, archived);
+  // Deferred, so that a keystroke can interrupt the rendering of a search's rows.
+  const { patients, query } = useDeferredValue(usePatientSearch(searchText, archived));
 
   function renderEmptyState(): ReactElement {
     if (searchText.trim()) {

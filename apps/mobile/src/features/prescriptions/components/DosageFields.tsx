@@ -11,7 +11,9 @@ import { AppText } from "../../../components/primitives/AppText";
 import { Row } from "../../../components/primitives/Row";
 import { useProfessional } from "../../../store/hooks";
 import { spacing } from "../../../theme";
-import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
+import { useStableCallback } from "../../../utils/useStableCallback";
+import { useItemTextField } from "../hooks/useItemTextField";
+import { NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
 import { ChoiceTextField } from "./ChoiceTextField";
 
 type Props = ItemFieldProps & {
@@ -23,15 +25,21 @@ type Props = ItemFieldProps & {
 /** The fields that change from one step of a taper to the next. */
 export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props): ReactElement {
   const { t } = useTranslation("prescriptions");
-  const { item, errors, onChange } = fieldProps;
+  const { item, errors } = fieldProps;
+  const onChange = useStableCallback(fieldProps.onChange);
   const { documentLanguage } = useProfessional();
   // Half of a narrow card would cut off a dose such as "2 comprimidos".
   const isNarrow = useIsNarrowLayout();
+  const strengthProps = useItemTextField(fieldProps, "strength");
+  const doseProps = useItemTextField(fieldProps, "dose");
+  const frequencyProps = useItemTextField(fieldProps, "frequency");
+  const quantityProps = useItemTextField(fieldProps, "quantity");
   const doseInput = useRef<TextInput>(null);
   const frequencyInput = useRef<TextInput>(null);
   const frequencies = ITEM_CHOICES[documentLanguage].frequency.filter(
     (frequency) => !isAsNeeded({ frequency, asNeeded: false }),
   );
+  const isTakenAsNeeded = isAsNeeded(item);
   const isAsNeededInText = isAsNeeded({ ...item, asNeeded: false });
 
   return (
@@ -44,7 +52,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
           placeholder={t("fields.strengthPlaceholder")}
           autoCapitalize="none"
           autoCorrect={false}
-          {...bindTextField(fieldProps, "strength")}
+          {...strengthProps}
           {...NEXT_KEY_PROPS}
           onSubmitEditing={() => doseInput.current?.focus()}
         />
@@ -55,7 +63,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
           placeholder={t("fields.dosePlaceholder")}
           autoCapitalize="none"
           autoCorrect={false}
-          {...bindTextField(fieldProps, "dose")}
+          {...doseProps}
           {...NEXT_KEY_PROPS}
           onSubmitEditing={() => frequencyInput.current?.focus()}
         />
@@ -65,11 +73,11 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
         label={t("fields.frequency")}
         choices={frequencies}
         enterKeyHint="done"
-        {...bindTextField(fieldProps, "frequency")}
+        {...frequencyProps}
         labelAccessory={
           <SwitchField
             label={t("fields.asNeeded")}
-            isOn={isAsNeeded(item)}
+            isOn={isTakenAsNeeded}
             disabled={isAsNeededInText}
             onChange={(asNeeded) => onChange({ asNeeded })}
           >
@@ -95,7 +103,7 @@ export function DosageFields({ strengthRef, hasNextStep, ...fieldProps }: Props)
           label={t("fields.quantity")}
           autoCapitalize="none"
           enterKeyHint="done"
-          {...bindTextField(fieldProps, "quantity")}
+          {...quantityProps}
         />
       </Row>
       {(!hasNextStep || item.continuousUse) && (

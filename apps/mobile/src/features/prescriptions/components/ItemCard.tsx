@@ -6,6 +6,8 @@ import { FieldError } from "../../../components/fields/FieldError";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
+import { useStableCallback } from "../../../utils/useStableCallback";
+import { useStableValue } from "../../../utils/useStableValue";
 import { ClinicalAlertCard } from "../../decisionSupport/components/ClinicalAlertCard";
 import { UncheckedNotices } from "../../decisionSupport/components/UncheckedNotices";
 import { ItemFields } from "./ItemFields";
@@ -40,7 +42,10 @@ export function ItemCard({
   const { steps, stepErrors, onChange } = stepsProps;
   const title = t("card.title", { medicineNumber });
   const errorMessages = new Set(stepErrors.flatMap((errors) => Object.values(errors)));
-  const alertCards = alerts.map((alert) => <ClinicalAlertCard key={alert.id} alert={alert} />);
+  const toggleCard = useStableCallback(onToggle);
+  const alertCards = useStableValue(alerts).map((alert) => (
+    <ClinicalAlertCard key={alert.id} alert={alert} />
+  ));
   const uncheckedNotice = isUnchecked && <UncheckedNotices names={[steps[0].drugName]} />;
 
   return (
@@ -80,7 +85,7 @@ export function ItemCard({
           icon={isExpanded ? "checkmark" : "create-outline"}
           label={isExpanded ? t("common:actions.done") : t("common:actions.edit")}
           accessibleName={t(isExpanded ? "card.doneName" : "card.editName", { medicineNumber })}
-          onPress={onToggle}
+          onPress={toggleCard}
         />
         {controls}
       </Row>

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { useProfessional } from "../../../store/hooks";
 import { DrugNameField } from "../../decisionSupport/components/DrugNameField";
-import { bindTextField, NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
+import { useItemTextField } from "../hooks/useItemTextField";
+import { NEXT_KEY_PROPS, type ItemFieldProps } from "../itemFieldProps";
 import { AdministrationFields } from "./AdministrationFields";
 import { DosageFields } from "./DosageFields";
 
@@ -29,6 +30,7 @@ export function ItemFields({
   const { t } = useTranslation("prescriptions");
   const { documentLanguage } = useProfessional();
   const { drugName } = fieldProps.item;
+  const drugNameProps = useItemTextField(fieldProps, "drugName");
   const strengthInput = useRef<TextInput>(null);
   const [isNameFocused, setIsNameFocused] = useState(false);
   const isNameIncomplete = isNameFocused && suggestDrugNames(drugName, documentLanguage).length > 0;
@@ -37,8 +39,8 @@ export function ItemFields({
     <>
       <DrugNameField
         label={t("fields.drugName")}
-        autoFocus={drugName === ""}
-        {...bindTextField(fieldProps, "drugName")}
+        autoFocus={drugNameProps.value === ""}
+        {...drugNameProps}
         {...NEXT_KEY_PROPS}
         onSubmitEditing={() => strengthInput.current?.focus()}
         onSelectSuggestion={() => strengthInput.current?.focus()}

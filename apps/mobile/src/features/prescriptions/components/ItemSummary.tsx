@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/primitives/AppText";
 import { useLanguage } from "../../../i18n/language";
 import { spacing } from "../../../theme";
+import { useStableValue } from "../../../utils/useStableValue";
 
 function formatDetails(item: PrescriptionItem, language: Language): string {
   const t = getFixedT(language, "prescriptions");
@@ -36,7 +37,9 @@ function formatLaterStart(
 
 type Props = { steps: Steps<PrescriptionItem> };
 
-export function ItemSummary({ steps }: Props): ReactElement {
+export function ItemSummary(props: Props): ReactElement {
+  // The editor groups the items into new arrays at each keystroke.
+  const steps = useStableValue(props.steps);
   const { t } = useTranslation("prescriptions");
   const language = useLanguage();
   const [firstStep] = steps;

@@ -1,5 +1,6 @@
 import type { FieldErrors } from "@rubrica/clinical/common";
 import { createEmptyBody, prescriptionItemSchema } from "@rubrica/clinical/documents";
+import { formatRegimen } from "@rubrica/clinical/medicines";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import { Switch } from "react-native";
@@ -14,6 +15,11 @@ import {
 import { buildPatientFields, buildProfessional } from "../../../../../../test/support/people";
 import type { BodyEditorProps } from "../../../types/bodyEditor";
 import { PrescriptionEditor } from "./PrescriptionEditor";
+
+jest.mock("@rubrica/clinical/medicines", () => {
+  const actual = jest.requireActual("@rubrica/clinical/medicines");
+  return { ...actual, formatRegimen: jest.fn(actual.formatRegimen) };
+});
 
 const ALLERGIC_TARGET: NonNullable<BodyEditorProps["target"]> = {
   patientId: "6f1c1c1e-6b0a-4c55-9d0e-0c8f4f3f7a11",
@@ -342,4 +348,14 @@ describe("PrescriptionEditor", () => {
     fireEvent.changeText(screen.getByLabelText("Drug name"), "Loratadine");
     expect(screen.queryByText(BLEEDING_ALERT.message)).toBeNull();
   });
+});
+
+test("a keystroke in one medicine does not render the summary of another", async () => {
+  await renderInApp(<EditorHarness drugNames={["Losartan", ""]} />);
+  expect(formatRegimen).toHaveBeenCalled();
+  jest.mocked(formatRegimen).mockClear();
+
+  fireEvent.changeText(screen.getByLabelText("Dose"), "1");
+
+  expect(formatRegimen).not.toHaveBeenCalled();
 });

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { Row } from "../../../components/primitives/Row";
+import { useStableCallback } from "../../../utils/useStableCallback";
 import { changeStep } from "../itemEdits";
 import type { ItemFieldProps } from "../itemFieldProps";
 import { StartDelayField } from "./StartDelayField";
@@ -39,6 +40,7 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
   const [firstStep, ...laterSteps] = steps;
   const lastStep = laterSteps.at(-1) ?? firstStep;
   const startProps = bindStep(stepsProps, 0);
+  const addStep = useStableCallback(() => onChange([...steps, createNextStep(lastStep)]));
   const [showsStart, setShowsStart] = useState(false);
   if (!showsStart && (firstStep.startDate || firstStep.startDelayDays)) setShowsStart(true);
 
@@ -62,7 +64,7 @@ export function ScheduleFields(stepsProps: StepsProps): ReactElement {
             icon="return-down-forward"
             label={t("step.add")}
             disabled={!canAddStep}
-            onPress={() => onChange([...steps, createNextStep(lastStep)])}
+            onPress={addStep}
           />
         )}
         {!showsStart && (

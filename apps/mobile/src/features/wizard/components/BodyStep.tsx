@@ -1,17 +1,16 @@
 import { localizeFieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
-import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { AlertCard } from "../../../components/feedback/AlertCard";
 import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLanguage } from "../../../i18n/language";
+import { flushStorage } from "../../../store/flushStorage";
+import { useAppDispatch } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
-import { localizeRejection } from "../../sync/uploadErrors";
 import { StartFromBar } from "../../templates/components/StartFromBar";
 import { findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "../hooks/useWizardDraft";
@@ -20,6 +19,7 @@ import { BodyForm } from "./BodyForm";
 import { DraftMenu } from "./DraftMenu";
 import { PatientHeader } from "./PatientHeader";
 import { ReplacementNotice } from "./ReplacementNotice";
+import { SaveFailureCard, SavePill } from "./SaveStatus";
 import { StaleRecordNotices } from "./StaleRecordNotices";
 
 type Props = {
@@ -43,11 +43,14 @@ export function BodyStep({
   onAddAnother,
   onDiscarded,
 }: Props): ReactElement {
-  const { t } = useTranslation("wizard");
+  const dispatch = useAppDispatch();
   const language = useLanguage();
-  const { type, kind, saveStatus, rejection, actions, context, original } = draft;
+  const { type, kind, actions, context, original } = draft;
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
+
+  // The draft stays open in the other steps, so leaving this one closes no editor.
+  useEffect(() => () => void dispatch(flushStorage()), [dispatch]);
 
   function submitBody(onValid: () => void): void {
     const body = actions.readBody();
@@ -67,23 +70,13 @@ export function BodyStep({
           title={draft.templateName || getBodyTypeLabel({ type, kind }, language)}
           context={context}
           isPrescribing={type === "prescription"}
-          saveStatus={saveStatus}
+          savePill={<SavePill draft={draft} />}
           action={<DraftMenu draft={draft} onDiscarded={onDiscarded} />}
         />
       }
       footer={
         <>
-          {saveStatus === "failed" && (
-            <AlertCard
-              tone="danger"
-              title={rejection ? t("saveFailure.rejectedTitle") : t("saveFailure.storageTitle")}
-              message={
-                rejection
-                  ? localizeRejection(rejection, language).message
-                  : t("saveFailure.storageMessage")
-              }
-            />
-          )}
+          <SaveFailureCard draft={draft} />
           <AddAnotherActions
             submitLabel={submitLabel}
             onSubmit={() => submitBody(onSubmit)}

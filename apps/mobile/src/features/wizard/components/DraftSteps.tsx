@@ -27,7 +27,8 @@ export function DraftSteps({ source, step, onPreview, onExit }: Props): ReactEle
   const isVisible = step === "body" || step === "preview";
 
   const announceKeptDraft = useEffectEvent(() => {
-    if (!draft || draft.saveStatus === "untouched" || draft.saveStatus === "failed") return;
+    const saveStatus = draft?.actions.readSaveStatus();
+    if (!draft || saveStatus === "untouched" || saveStatus === "failed") return;
     showToast(t("draft.kept", { patientName: getDisplayName(draft.context.patient) }));
   });
   useEffect(() => {

@@ -1,33 +1,22 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { getAgeDate, getDisplayName } from "@rubrica/clinical/patients";
-import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
-import { Badge } from "../../../components/primitives/Badge";
 import { Row } from "../../../components/primitives/Row";
 import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import { DosingValues } from "../../results/components/DosingValues";
-import type { DraftSaveStatus } from "../hooks/useDraft";
-
-const DRAFT_PILLS: Record<DraftSaveStatus, Omit<ComponentProps<typeof Badge>, "label">> = {
-  untouched: { tone: "neutral", icon: "create-outline" },
-  saving: { tone: "neutral", icon: "sync-outline" },
-  saved: { tone: "success", icon: "cloud-done-outline" },
-  savedOnPhone: { tone: "warning", icon: "phone-portrait-outline" },
-  failed: { tone: "danger", icon: "alert-circle" },
-};
 
 type Props = {
   title: string;
   context: PatientContext;
   /** Adds the weight or eGFR below the allergies. */
   isPrescribing: boolean;
-  saveStatus?: DraftSaveStatus;
+  savePill?: ReactNode;
   action?: ReactNode;
 };
 
@@ -36,10 +25,9 @@ export function PatientHeader({
   title,
   context: { patient, today },
   isPrescribing,
-  saveStatus,
+  savePill,
   action,
 }: Props): ReactElement {
-  const { t } = useTranslation("wizard");
   const language = useLanguage();
   const isNarrow = useIsNarrowLayout();
   return (
@@ -57,11 +45,7 @@ export function PatientHeader({
           <ScrollView tabIndex={0} style={styles.allergies}>
             <AllergyBadges patient={patient} />
           </ScrollView>
-          {saveStatus && (
-            <Row style={styles.pill}>
-              <Badge {...DRAFT_PILLS[saveStatus]} label={t(`saveStatus.${saveStatus}`)} />
-            </Row>
-          )}
+          {savePill && <Row style={styles.pill}>{savePill}</Row>}
         </Row>
         {isPrescribing && <DosingValues patient={patient} />}
       </View>

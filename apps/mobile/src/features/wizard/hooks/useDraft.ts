@@ -1,5 +1,5 @@
 import type { DocumentBody } from "@rubrica/clinical/documents";
-import { useDeferredValue, useEffect, useId, useRef } from "react";
+import { useEffect, useId, useRef } from "react";
 import { shallowEqual, useStore } from "react-redux";
 import type { RootState } from "../../../store/createStore";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
@@ -31,6 +31,8 @@ export type DraftActions = {
   discardDraft(): void;
   /** For handlers. A render reads the body with `useDraftBody`. */
   readBody(): DocumentBody;
+  /** For handlers. A render reads the status with `useDraftSaveStatus`. */
+  readSaveStatus(): DraftSaveStatus;
 };
 
 /** What typing in a draft's body leaves unchanged. */
@@ -43,7 +45,6 @@ export type DraftSummary = Pick<DraftItem, "id" | "rejection"> &
 
 type DraftEditor = {
   summary: DraftSummary | undefined;
-  saveStatus: DraftSaveStatus;
   actions: DraftActions;
 };
 
@@ -81,7 +82,7 @@ function selectSaveStatus(state: RootState, editorKey: string): DraftSaveStatus 
   return state.outbox.hasStorageFailure ? "failed" : "savedOnPhone";
 }
 
-/** One editor's draft. Each edit is stored on the phone at once and uploaded in the background. */
+/** One editor's draft. Its edits are stored on the phone and uploaded in the background. */
 export function useDraft(): DraftEditor {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -108,16 +109,17 @@ export function useDraft(): DraftEditor {
     flushDraft: () => dispatch(flushDraft(editorKey)),
     discardDraft: () => dispatch(discardDraft(editorKey)),
     readBody: () => selectBody(store.getState(), editorKey),
+    readSaveStatus: () => selectSaveStatus(store.getState(), editorKey),
   };
-
-  // Deferred, so that the first key after a save is painted before the new status renders.
-  const saveStatus = useDeferredValue(
-    useAppSelector((state) => selectSaveStatus(state, editorKey)),
-  );
 
   const summary = useAppSelector((state) => selectSummary(state, editorKey), shallowEqual);
 
-  return { summary, saveStatus, actions };
+  return { summary, actions };
+}
+
+/** Its caller renders at each save, and at the first keystroke after it. */
+export function useDraftSaveStatus({ editorKey }: DraftSummary): DraftSaveStatus {
+  return useAppSelector((state) => selectSaveStatus(state, editorKey));
 }
 
 /** Its caller renders at each keystroke. */

@@ -2,6 +2,7 @@ import { localizeFieldErrors, type FieldErrors } from "@rubrica/clinical/common"
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { useState } from "react";
 import { useLanguage } from "../../../i18n/language";
+import { useStableValue } from "../../../utils/useStableValue";
 import { collectTouchedPaths, findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "./useWizardDraft";
 
@@ -13,7 +14,7 @@ function useTouchedPaths(body: DocumentBody): ReadonlySet<string> {
   return paths;
 }
 
-/** The errors of touched fields, or of all. */
+/** The errors of touched fields, or of all. They keep their identity until one changes. */
 export function useVisibleErrors(
   body: DocumentBody,
   draft: WizardDraft,
@@ -25,5 +26,5 @@ export function useVisibleErrors(
   const visibleEntries = Object.entries(errors).filter(
     ([path]) => showsAllErrors || touchedPaths.has(path),
   );
-  return Object.fromEntries(visibleEntries);
+  return useStableValue(Object.fromEntries(visibleEntries));
 }

@@ -11,12 +11,11 @@ import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { useGetDocumentQuery } from "../../documents/api";
 import { usePatientContext, type PatientContext } from "../../editors/hooks/usePatientContext";
 import type { WizardParams } from "../wizardSteps";
-import { useDraft, type DraftActions, type DraftSaveStatus, type DraftSummary } from "./useDraft";
+import { useDraft, type DraftActions, type DraftSummary } from "./useDraft";
 import { useExistingDraft } from "./useExistingDraft";
 
-/** The open draft without its body. Its reference does not change with each keystroke. */
+/** The open draft without its body and save status. Neither typing nor saving changes its reference. */
 export type WizardDraft = DraftSummary & {
-  saveStatus: DraftSaveStatus;
   actions: DraftActions;
   context: PatientContext;
   /** The document that this draft replaces, once loaded. */
@@ -36,7 +35,7 @@ export function useWizardDraft(source: WizardParams): {
   draft: WizardDraft | null;
   query: LoadQuery;
 } {
-  const { summary, saveStatus, actions } = useDraft();
+  const { summary, actions } = useDraft();
   const draftQuery = useExistingDraft(source.draftId, actions);
   const { context, patientQuery } = usePatientContext(
     summary?.patientId ?? source.patientId ?? null,
@@ -60,6 +59,6 @@ export function useWizardDraft(source: WizardParams): {
   const hasContext = context !== null;
   useEffect(() => startNewDraft(), [hasContext]);
 
-  const draft = summary && context ? { ...summary, saveStatus, actions, context, original } : null;
+  const draft = summary && context ? { ...summary, actions, context, original } : null;
   return { draft, query: draftQuery.error ? draftQuery : patientQuery };
 }
