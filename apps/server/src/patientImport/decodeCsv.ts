@@ -1,7 +1,7 @@
 import { isUtf8 } from "node:buffer";
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 
-const PIECE_BYTES = 64 * 1024;
+export const PIECE_BYTES = 64 * 1024;
 
 // Some exports end a line with CR CR LF.
 const LINE_END = /\r\r\n|\r\n?/g;

@@ -3,6 +3,7 @@ import Papa from "papaparse";
 import { expect, test } from "vitest";
 import { readSheetFile } from "../../../../test/support/sheetFiles";
 import { listRowErrors } from "../../../../test/support/worksheets";
+import { PIECE_BYTES } from "./decodeCsv";
 
 const GRID = [
   ["Nome", "Data de nascimento", "Sexo", "Alergias", "Observações"],
@@ -73,6 +74,25 @@ test("a note survives any separator and quoting", async () => {
       },
     ),
   );
+});
+
+test("a row reads the same wherever a piece of the file ends in it", async () => {
+  const header = "Nome,Nascimento,Sexo,Obs,Outro\r\n";
+  const row = 'João, "25/03/1985",M,"a, ""b""\r\n😀",\r\r\n';
+  const fillerStart = "Ana,25/03/1985,F,,";
+  for (let offset = 0; offset <= Buffer.byteLength(row); offset += 1) {
+    const filler = fillerStart.padEnd(PIECE_BYTES - header.length - offset - 1, "x");
+    const { sheet } = await readFile(`${header}${filler}\n${row}${ROW}`);
+    expect(sheet?.rows.slice(1)).toMatchObject([
+      { rowNumber: 3, patient: { name: "João", birthDate: "1985-03-25", notes: 'a, "b"\n😀' } },
+      { rowNumber: 4, patient: { name: "Ana" } },
+    ]);
+  }
+});
+
+test("an unclosed quote is refused with its row, however much follows it", async () => {
+  const { refusal } = await readFile(`${HEADER}"Bia,25/03/1985,F,,\n${ROW.repeat(100_000)}`);
+  expect(refusal?.message.en).toMatch(/^Row 2 has a quotation mark/);
 });
 
 test("row numbers count blank rows, but not a sep= line or a line break in a cell", async () => {

@@ -5,18 +5,14 @@ import {
   patientImportReportSchema,
   patientImportSchema,
 } from "@rubrica/clinical/patientImport";
-import type { FastifyReply } from "fastify";
 import type { Routes } from "../context";
 import { binarySchema } from "../files/transfers";
 import { acceptUploads, receiveUpload, UPLOAD_ROUTE_OPTIONS } from "../files/uploads";
 import { getSessionCaller } from "../http/authentication";
+import { sendJson } from "../http/sendJson";
 import { importUpload } from "./importUpload";
 import { listUndoableImports } from "./queries";
 import { undoImport } from "./undoImport";
-
-function sendJsonBytes(reply: FastifyReply, json: Buffer): FastifyReply {
-  return reply.type("application/json; charset=utf-8").send(json);
-}
 
 export const patientImportRoutes: Routes = async (app, { context }) => {
   acceptUploads(app);
@@ -42,7 +38,7 @@ export const patientImportRoutes: Routes = async (app, { context }) => {
           idempotencyKey: request.headers["idempotency-key"]?.toString(),
         }),
       );
-      return sendJsonBytes(reply, report);
+      return sendJson(reply, report);
     },
   );
 

@@ -16,6 +16,12 @@ const OTHER_ALLERGY_HEADING =
 const NEGATION_WORDS = toWordSet("no sem nega nao denies");
 const METADATA_WORDS = toWordSet("date data reviewed updated");
 
+const SEVERITY_WORDS = toWordSet(
+  "severity criticality gravidade severidade grau intensidade nivel level",
+);
+// As in "Allergies and severity" or "Alergia/gravidade".
+const CONJUNCTION = /[/,;&+]|\b(?:and|with|e|com)\b/i;
+
 /** Words that name no allergen. The form takes "no drug allergies" as none known. */
 const GENERAL_WORDS = toWordSet(`
   a ao aos as algum alguma algumas ja apresenta apresentou possui tem teve e ou o de do da se sim
@@ -24,7 +30,7 @@ const GENERAL_WORDS = toWordSet(`
   desc descricao lista historico referidas relatadas paciente cliente voce
   any has have does you the to and or if yes no y which please specify list known drug drugs
   medication medications medicine medicines intolerances sensitivities adverse reactions adr adrs
-  history status patient client`);
+  with com history status patient client`);
 const CATEGORY_WORDS = toWordSet(`
   alimentar alimentares alimento alimentos ambientais respiratorias outra outras outros obs
   food foods environmental seasonal other non notes details`);
@@ -41,9 +47,20 @@ export function findAllergyScope(words: string[]): AllergyScope | undefined {
   const isNegated = words.slice(0, allergyIndex).some((word) => NEGATION_WORDS.has(word));
   if (isNegated || words.some((word) => METADATA_WORDS.has(word))) return undefined;
 
-  const otherWords = words.filter((word) => !ALLERGY_WORD.test(word) && !GENERAL_WORDS.has(word));
+  const otherWords = words.filter(
+    (word) => !ALLERGY_WORD.test(word) && !GENERAL_WORDS.has(word) && !SEVERITY_WORDS.has(word),
+  );
   if (otherWords.length === 0) return "general";
   return otherWords.every((word) => CATEGORY_WORDS.has(word)) ? "category" : "specific";
+}
+
+/** True for "Allergy severity", whose values are no allergens. "Latex allergy severity" names one. */
+export function isAllergySeverityHeading(heading: string, words: string[]): boolean {
+  return (
+    words.some((word) => SEVERITY_WORDS.has(word)) &&
+    !CONJUNCTION.test(heading.replaceAll("_", " ")) &&
+    findAllergyScope(words) !== "specific"
+  );
 }
 
 /** True for "Qual?", and for no heading, as under a merged cell. */

@@ -193,6 +193,23 @@ describe("allergies", () => {
     });
   });
 
+  test("a severity column adds no allergy", () => {
+    const { patient } = checkValidRecord({ Alergias: "látex", "Gravidade da alergia": "grave" });
+    expect(patient.allergies).toEqual(["látex"]);
+  });
+
+  test.each(["Allergies and severity", "Alergia/gravidade", "Allergies (with severity)"])(
+    "%j still lists allergies",
+    (heading) => {
+      expect(checkValidRecord({ [heading]: "látex" }).patient.allergies).toEqual(["látex"]);
+    },
+  );
+
+  test("the severity of a named allergy is kept with its heading", () => {
+    const { patient } = checkValidRecord({ "Latex allergy severity": "mild" });
+    expect(patient.allergies).toEqual(["Latex allergy severity: mild"]);
+  });
+
   test("several columns are combined", () => {
     const { patient } = checkValidRecord({
       "Drug allergies": "none",
@@ -383,4 +400,38 @@ test("any text gives an invalid row, or fields that the form accepts", () => {
       expect(patient && patientFieldsSchema.safeParse(patient).error).toBeFalsy();
     }),
   );
+});
+
+describe("a social name", () => {
+  test.each(["Nan", "Na", "Ni"])("%j is kept", (text) => {
+    expect(checkValidRecord({ "Social name": text }).patient.socialName).toBe(text);
+  });
+
+  test.each(["nan", "NaN", "NA", "NI", "N/I"])("%j is empty", (text) => {
+    expect(checkValidRecord({ "Social name": text }).patient.socialName).toBeNull();
+  });
+});
+
+describe("a CPF beside a guardian's", () => {
+  const CPF = "012.345.678-90";
+  const CHILD = { "Birth date": "2020-01-20", CPF };
+
+  test.each([
+    ["CPF do responsável", CPF],
+    ["cpf_mae", "1234567890"],
+    ["Guardian", `Rita Souza (CPF ${CPF})`],
+  ])("is left out of a child's row when %j is %j", (heading, text) => {
+    const { patient, warnings } = checkValidRecord({ ...CHILD, [heading]: text });
+    expect(patient.taxId).toBeNull();
+    expect(warnings.at(-1)?.en).toContain("a parent's or guardian's");
+  });
+
+  test("stays when the guardian has another", () => {
+    const { patient } = checkValidRecord({ ...CHILD, "CPF do responsável": "111.444.777-35" });
+    expect(patient.taxId).toBe(CPF);
+  });
+
+  test("stays with an adult who is their own payer", () => {
+    expect(checkValidRecord({ CPF, "CPF do responsável": CPF }).patient.taxId).toBe(CPF);
+  });
 });

@@ -22,6 +22,7 @@ import { hasAllergyMention } from "./allergyMentions";
 import { getCellText, isBlankCell, toExcerpt, type HeadedText } from "./cells";
 import { readConditions } from "./conditionCells";
 import { readEmails, readPhones } from "./contactCells";
+import { refuseGuardianTaxId } from "./guardianTaxIds";
 import {
   formatCellError,
   readName,
@@ -40,6 +41,7 @@ export type RowContext = {
   columns: SheetColumn[];
   /** By column index, and longer than the excerpts in `columns`. */
   headings: string[];
+  guardianIndexes: number[];
   options: SheetOptions;
   maxCellCount: number;
   letterM: Reading<Sex>;
@@ -68,9 +70,14 @@ const LITERAL_FIELDS: ImportField[] = [
   "notes",
 ];
 
+const NAME_FIELDS: ImportField[] = ["name", "socialName", "guardianName", "guardianRelationship"];
+/** Written as names are, unlike the marks "NA", "NI" and "nan". */
+const SHORT_NAME = /^N(?:a|an|i)$/;
+
 /** Among allergies, "none" is a finding, and "Ni" is nickel. */
 function isPlaceholder(text: string, field: ImportField): boolean {
   if (LITERAL_FIELDS.includes(field)) return false;
+  if (NAME_FIELDS.includes(field) && SHORT_NAME.test(text)) return false;
   if (field === "allergies") return isUnknownValue(text) && text !== "Ni";
   return isUnknownValue(text) || isNoValue(text);
 }
@@ -110,9 +117,11 @@ function joinNotes(cells: HeadedText[] = []): string {
 
 function readOptionalFields(
   values: RowValues,
+  { cells }: WorksheetRow,
+  birthDate: CalendarDate,
   context: RowContext,
 ): OptionalReading<OptionalFields> {
-  const { options, isCpfExpected } = context;
+  const { options, isCpfExpected, guardianIndexes } = context;
   const warnings: Localized[] = [];
   function takeValue<Value>(reading: OptionalReading<Value>): Value {
     warnings.push(...reading.warnings);
@@ -131,7 +140,13 @@ function readOptionalFields(
     socialName: takeField("socialName", (text) =>
       readName(text, patientFieldsSchema.shape.socialName),
     ),
-    taxId: takeField("taxId", (text) => readTaxId(text, isCpfExpected)),
+    taxId: takeField("taxId", (text) =>
+      refuseGuardianTaxId(
+        readTaxId(text, isCpfExpected),
+        { cells, guardianIndexes, birthDate },
+        options.today,
+      ),
+    ),
     email: takeValue(readEmails(listTexts(values.email))),
     phone: takeValue(
       readPhones(listTexts(values.phone), { phoneRegion: options.phoneRegion, areaCode }),
@@ -200,7 +215,7 @@ export function checkRow(
     return { error, taxId, ...invalidRow };
   }
 
-  const optionalFields = readOptionalFields(values, context);
+  const optionalFields = readOptionalFields(values, row, birthDate.value, context);
   const recordState = readRecordState(
     { archivedText: getText(values.archived), deathText: getText(values.deathDate) },
     birthDate.value,

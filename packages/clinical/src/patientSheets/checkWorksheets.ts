@@ -15,6 +15,7 @@ import { getCellText, isBlankCell, toExcerpt } from "./cells";
 import { checkRow, type RowContext } from "./checkRow";
 import { createMissingColumnsQuestion, listColumns, listMissingFields } from "./columns";
 import { NOT_A_DATE } from "./dateCells";
+import { listGuardianIndexes } from "./guardianTaxIds";
 import { MAX_HEADING_LENGTH } from "./headings";
 import type { Reading } from "./readings";
 import {
@@ -125,13 +126,16 @@ function* prepareRows(
   const birthDates = yield* readBirthDateColumn(dateCells, options);
   if (birthDates.question) return { question: birthDates.question };
 
+  const headings = table.headings.map((heading) => toExcerpt(heading, MAX_HEADING_LENGTH));
+  const taxIdColumn = findColumn(columns, "taxId");
   const context = {
     columns,
-    headings: table.headings.map((heading) => toExcerpt(heading, MAX_HEADING_LENGTH)),
+    headings,
+    guardianIndexes: listGuardianIndexes(headings).filter((index) => index !== taxIdColumn?.index),
     options: { ...options, dateOrder: birthDates.order },
     maxCellCount: survey.maxCellCount,
     letterM: readLetterM(sexTexts),
-    isCpfExpected: yield* isCpfColumn(findColumn(columns, "taxId")?.heading ?? "", taxIdTexts),
+    isCpfExpected: yield* isCpfColumn(taxIdColumn?.heading ?? "", taxIdTexts),
   };
   return { question: null, context, birthDates: birthDates.readings };
 }

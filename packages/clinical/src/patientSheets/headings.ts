@@ -1,6 +1,6 @@
 import { foldText, languageSchema } from "../common";
 import { IMPORT_FIELD_LABELS, importFieldSchema, type ImportField } from "../patientImport";
-import { findAllergyScope } from "./allergyHeadings";
+import { findAllergyScope, isAllergySeverityHeading } from "./allergyHeadings";
 import { getCellText, type Cell } from "./cells";
 
 /** Of two columns for one field, the lower `rank` is chosen. */
@@ -75,6 +75,9 @@ export function matchHeading(heading: string): HeadingMatch | undefined {
   if (words.length === 1 && words.every((word) => PATIENT_WORDS.has(word))) {
     return { field: "name", rank: LAST_RANK };
   }
+  // "(leve/grave)" only lists a severity's values.
+  const label = heading.replace(/\(.*/, "");
+  if (isAllergySeverityHeading(label, listHeadingWords(label))) return undefined;
   if (findAllergyScope(words)) return { field: "allergies", rank: LAST_RANK };
   return MATCHES_BY_KEY.get(toHeadingKey(words));
 }
