@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { defineConfig, type UserConfig } from "tsdown";
+import { defineConfig } from "tsdown";
 
 /** Any change to these can change a patient's stored medicine list. */
 const HASHED_DIRECTORIES = ["src", "../../packages/clinical/src"];
@@ -17,14 +17,20 @@ function hashSources(): string {
   return hash.digest("hex");
 }
 
-const SHARED_OPTIONS = {
+export default defineConfig({
+  entry: ["src/main.ts", "src/commands/*.ts", "!**/*.test.ts"],
   platform: "node",
   target: "node20",
   env: { RUBRICA_SOURCE_HASH: hashSources() },
-  // The workspace package is TypeScript source, which Node cannot import.
-  deps: { alwaysBundle: [/^@rubrica\/clinical/] },
-} satisfies UserConfig;
-
-export default defineConfig([
-  { ...SHARED_OPTIONS, entry: ["src/main.ts", "src/commands/*.ts", "!**/*.test.ts"] },
-]);
+  deps: {
+    alwaysBundle: [
+      // The workspace package is TypeScript source, which Node cannot import.
+      /^@rubrica\/clinical/,
+      // V8 keeps the text of every loaded module, and these are large with unused code and comments.
+      /^(date-fns|kysely|nodemailer|zod)(\/|$)/,
+      // Otherwise it would load a second zod.
+      "fastify-type-provider-zod",
+    ],
+  },
+  outputOptions: { comments: { legal: true, annotation: false, jsdoc: false } },
+});
