@@ -1,7 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { getAttachmentPath } from "@rubrica/clinical/attachments";
+import sharp from "sharp";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { IMPORT_TIMEOUT_MS } from "../../apps/server/src/patientImport/importUpload";
 import type { TestAccount } from "../support/apiClient";
 import { buildCsv, listPatientNames, sendImport } from "../support/patientImports";
+import { createPatient } from "../support/records";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
@@ -18,7 +22,7 @@ afterEach(() => void vi.restoreAllMocks());
 
 /** Runs `action` after the next import's upload, while that import waits for its slot. */
 function runWhileQueued(action: () => unknown): void {
-  vi.spyOn(server.context.capacity.patientImports, "runInSlot").mockImplementationOnce(
+  vi.spyOn(server.context.capacity.largeJobs, "runInSlot").mockImplementationOnce(
     async (_key, work) => {
       await action();
       return work();
@@ -49,4 +53,29 @@ test("a session that was revoked after the upload is refused", async () => {
     status: 401,
     body: { code: "signed_out" },
   });
+});
+
+/** Of a phone that was held upright. Resolves to the reply's status. */
+async function uploadPhoto(patientId: string, width: number, height: number): Promise<number> {
+  const photo = await sharp({ create: { width, height, channels: 3, background: "gray" } })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  const path = getAttachmentPath(patientId, randomUUID());
+  return (await account.request("PUT", path, photo, { "content-type": "image/jpeg" })).status;
+}
+
+test("only a very large photo waits for a running import", async () => {
+  const { largeJobs } = server.context.capacity;
+  const { id } = await createPatient(account);
+  const finishImport = await largeJobs.acquireSlot("another account");
+  const runInSlot = vi.spyOn(largeJobs, "runInSlot");
+
+  const largeStatus = uploadPhoto(id, 8160, 6120);
+  await vi.waitUntil(() => runInSlot.mock.calls.length > 0, { timeout: 20_000 });
+  const ordinaryStatus = await uploadPhoto(id, 4624, 3468);
+  finishImport();
+
+  expect([ordinaryStatus, await largeStatus]).toEqual([200, 200]);
+  expect(runInSlot).toHaveBeenCalledOnce();
 });

@@ -7,7 +7,7 @@ const SHORT_QUEUE_TIMEOUT_MS = 1000;
 /** For a step of a transfer that has started, which a refusal would cut short. */
 const LONG_QUEUE_TIMEOUT_MS = 40_000;
 /** Outlasts an import of the largest file. */
-const IMPORT_QUEUE_TIMEOUT_MS = 15_000;
+const LARGE_JOB_QUEUE_TIMEOUT_MS = 15_000;
 
 const MAX_TRANSACTION_COUNT = 4;
 const MAX_LARGE_BODY_COUNT = 4;
@@ -25,7 +25,7 @@ export type Capacity = Record<
   | "replyForms"
   | "fileChunks"
   | "imageConversions"
-  | "patientImports"
+  | "largeJobs"
   | "exportDownloads"
   | "exportTransactions",
   ConcurrencyLimit
@@ -95,14 +95,14 @@ export function createCapacity(): Capacity {
         "pt-BR": "Há muitas imagens na fila. O limite é de 1 por vez.",
       },
     }),
-    // One import holds up to 30 MB, and one of the pool's connections.
-    patientImports: createConcurrencyLimit({
+    // An import of patients, or the conversion of a very large image. Two would pass the memory cap.
+    largeJobs: createConcurrencyLimit({
       maxPerKey: 1,
       maxTotal: 1,
-      maxWaitMs: IMPORT_QUEUE_TIMEOUT_MS,
+      maxWaitMs: LARGE_JOB_QUEUE_TIMEOUT_MS,
       message: {
-        en: "The server is busy with other imports.",
-        "pt-BR": "O servidor está ocupado com outras importações.",
+        en: "The server is busy with other large files.",
+        "pt-BR": "O servidor está ocupado com outros arquivos grandes.",
       },
     }),
     exportDownloads: createConcurrencyLimit({

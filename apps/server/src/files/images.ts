@@ -9,6 +9,8 @@ const MAX_SIDE_PIXELS = 10_000;
 const MAX_DECODING_BYTES = 60_000_000;
 /** Decoding, and any whole copies of the scaled image. */
 const MAX_CONVERSION_BYTES = 70_000_000;
+/** Up to here, a conversion fits beside an import. A 16-megapixel camera photo does. */
+const MAX_ORDINARY_CONVERSION_BYTES = 50_000_000;
 
 /** Rows that libvips holds while it scales down an image that it can stream. */
 const BUFFERED_ROW_COUNT = 2000;
@@ -59,6 +61,10 @@ function estimateCopyBytes(
   return copyCount * width * height * scale ** 2 * 3;
 }
 
+function estimateConversionBytes(metadata: Metadata, sidePixels: number): number {
+  return estimateDecodingBytes(metadata) + estimateCopyBytes(metadata, sidePixels);
+}
+
 function validateDimensions(metadata: Metadata, sidePixels: number): void {
   const { width, height } = metadata;
   if (width * height > MAX_IMAGE_PIXELS) {
@@ -73,9 +79,10 @@ function validateDimensions(metadata: Metadata, sidePixels: number): void {
       "pt-BR": "Esta imagem é grande demais. O limite é de 10.000 pixels por lado.",
     });
   }
-  const decodingBytes = estimateDecodingBytes(metadata);
-  const conversionBytes = decodingBytes + estimateCopyBytes(metadata, sidePixels);
-  if (decodingBytes > MAX_DECODING_BYTES || conversionBytes > MAX_CONVERSION_BYTES) {
+  if (
+    estimateDecodingBytes(metadata) > MAX_DECODING_BYTES ||
+    estimateConversionBytes(metadata, sidePixels) > MAX_CONVERSION_BYTES
+  ) {
     rejectImage({
       en: "This image has too many pixels for its format. Choose a smaller one.",
       "pt-BR": "Esta imagem tem pixels demais para o formato. Escolha uma menor.",
@@ -89,6 +96,19 @@ export function hasImageSignature({ firstBytes }: Upload): boolean {
 
 export function scaleDown(image: Sharp, sidePixels: number): Sharp {
   return image.resize(sidePixels, sidePixels, { fit: "inside", withoutEnlargement: true });
+}
+
+async function openImage(
+  context: ServerContext,
+  upload: Upload,
+  sidePixels: number,
+): Promise<{ image: Sharp; metadata: Metadata }> {
+  const content = await readWholeFile(context, upload);
+  // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.
+  const image = sharp(content, { limitInputPixels: false, failOn: "error" });
+  const metadata = await image.metadata().catch(rejectMalformedImage);
+  validateDimensions(metadata, sidePixels);
+  return { image: scaleDown(image.autoOrient(), sidePixels), metadata };
 }
 
 /**
@@ -108,14 +128,20 @@ export async function convertImageUpload<Result>(
     });
   }
 
-  return context.capacity.imageConversions.runInSlot(upload.professionalId, async () => {
-    const content = await readWholeFile(context, upload);
-    // `validateDimensions` replaces sharp's pixel limit, in order to name the cause.
-    const image = sharp(content, { limitInputPixels: false, failOn: "error" });
-    const metadata = await image.metadata().catch(rejectMalformedImage);
-    validateDimensions(metadata, sidePixels);
-    return encodeImage(scaleDown(image.autoOrient(), sidePixels), metadata).catch(
-      rejectMalformedImage,
-    );
+  const { imageConversions, largeJobs } = context.capacity;
+  const key = upload.professionalId;
+  const conversion = await imageConversions.runInSlot(key, async () => {
+    const { image, metadata } = await openImage(context, upload, sidePixels);
+    if (estimateConversionBytes(metadata, sidePixels) > MAX_ORDINARY_CONVERSION_BYTES) return null;
+    return { result: await encodeImage(image, metadata).catch(rejectMalformedImage) };
   });
+  if (conversion) return conversion.result;
+
+  // It waits for any import without its bytes or the conversion slot, so ordinary photos go on.
+  return largeJobs.runInSlot(key, () =>
+    imageConversions.runInSlot(key, async () => {
+      const { image, metadata } = await openImage(context, upload, sidePixels);
+      return encodeImage(image, metadata).catch(rejectMalformedImage);
+    }),
+  );
 }

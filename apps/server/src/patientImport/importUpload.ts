@@ -71,10 +71,10 @@ async function runImportJob(context: ServerContext, job: ImportJob, pacer: Pacer
   return serializeImportReport(sheet, result, { rows: query.rows, language: caller.language });
 }
 
-/** Waits for the server's one slot for imports, and resolves to the report's JSON. */
+/** Waits for the server's one slot for large jobs, and resolves to the report's JSON. */
 export function importUpload(context: ServerContext, job: ImportJob): Promise<Buffer> {
   const pacer = createPacer(IMPORT_TIMEOUT_MS);
-  return context.capacity.patientImports.runInSlot(job.upload.professionalId, () =>
+  return context.capacity.largeJobs.runInSlot(job.upload.professionalId, () =>
     runImportJob(context, job, pacer),
   );
 }
