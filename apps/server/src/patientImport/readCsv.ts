@@ -74,22 +74,22 @@ function parseRows(text: string, delimiter: string): ParsedRow[] {
   return rows;
 }
 
-/** A row that may go on in the next piece is parsed again with it. */
-function* parsePieces(pieces: Iterable<string>, delimiter: string): Generator<ParsedRow> {
+/** Yields the rows that end in each piece. A row that may go on is parsed again with the next. */
+function* parsePieces(pieces: Iterable<string>, delimiter: string): Generator<ParsedRow[]> {
   let openRowText = "";
   for (const piece of pieces) {
     // The parser would drop a byte order mark, and count its indexes from after it.
     const text = removeSpacesBeforeQuotes((openRowText + piece).replace(/^\uFEFF+/, ""), delimiter);
     const rows = parseRows(text, delimiter);
     const openRow = rows.pop();
-    yield* rows;
+    yield rows;
     openRowText = text.slice(rows.at(-1)?.end);
     if (openRowText.length < MAX_ROW_LENGTH) continue;
     // An unclosed quote takes in the rows after it.
-    if (openRow?.hasQuoteError && openRowText.includes("\n")) return yield openRow;
+    if (openRow?.hasQuoteError && openRowText.includes("\n")) return yield [openRow];
     throw createTooMuchContentError();
   }
-  yield* parseRows(openRowText, delimiter);
+  yield parseRows(openRowText, delimiter);
 }
 
 function* checkCodePage(bytes: Buffer): Steps<void> {
@@ -107,12 +107,15 @@ export function* readCsv(bytes: Buffer): Steps<Worksheet> {
 
   const worksheet = createPackedWorksheet("");
   let rowNumber = 0;
-  for (const { cells, hasQuoteError } of parsePieces(decodeCsv(bytes), delimiter)) {
-    rowNumber += 1;
-    if (hasQuoteError) throw createQuoteError(rowNumber);
-    worksheet.addRow(rowNumber, cells, cells.length);
-    if (worksheet.isTruncated) throw createTooManyRowsError();
+  for (const rows of parsePieces(decodeCsv(bytes), delimiter)) {
     yield;
+    for (const { cells, hasQuoteError } of rows) {
+      rowNumber += 1;
+      if (hasQuoteError) throw createQuoteError(rowNumber);
+      worksheet.addRow(rowNumber, cells, cells.length);
+      if (worksheet.isTruncated) throw createTooManyRowsError();
+      yield;
+    }
   }
   return worksheet;
 }
