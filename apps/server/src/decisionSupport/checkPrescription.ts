@@ -29,7 +29,7 @@ export async function checkDrugs(db: Db, input: DrugCheckInput): Promise<Localiz
   const drugNames = [...items, ...earlierDrugs, ...stoppedDrugs].map((drug) => drug.drugName);
   const check = prepareDrugCheck(input, await getCachedSynonyms(db, drugNames));
   assertCheckSize(check.drugs, [...check.earlierDrugs, ...check.stops.map(({ drug }) => drug)]);
-  const rules = await listRulesWithin(db, check.subjectIds);
+  const rules = await listRulesWithin(db, check.subjectIds, check.itemSubjectIds);
   return computeThenYield(() => runDrugCheck(check, rules));
 }
 

@@ -26,11 +26,18 @@ export async function loadBundledRules(ownerDb: Db): Promise<void> {
   });
 }
 
-/** Rules with both sides among `subjectIds`. */
-export function listRulesWithin(db: Db, subjectIds: string[]): Promise<InteractionRule[]> {
+/** Rules with both sides among `subjectIds`, and either among `itemSubjectIds`. */
+export function listRulesWithin(
+  db: Db,
+  subjectIds: string[],
+  itemSubjectIds: string[],
+): Promise<InteractionRule[]> {
   return db
     .selectFrom("interaction_rules")
     .select(RULE_COLUMNS)
+    .where(
+      sql<boolean>`(ingredient_a = any(${itemSubjectIds}) OR ingredient_b = any(${itemSubjectIds}))`,
+    )
     .where(sql<boolean>`ingredient_a IN (SELECT unnest(${subjectIds}::text[]))`)
     .where(sql<boolean>`ingredient_b IN (SELECT unnest(${subjectIds}::text[]))`)
     .execute();

@@ -1,5 +1,11 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
-import type { MedicineAction, MedicineHistory, MedicineRecord } from "@rubrica/clinical/medicines";
+import type {
+  EntryIds,
+  EntryType,
+  MedicineAction,
+  MedicineHistory,
+  MedicineRecord,
+} from "@rubrica/clinical/medicines";
 import { sql, type RawBuilder } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { RECORDED_ITEMS_SQL } from "./recordedItemsSql";
@@ -117,15 +123,20 @@ async function findDeathDate(tenant: Tenant, patientId: string): Promise<Calenda
 export async function loadMedicineHistory(
   tenant: Tenant,
   patientId: string,
-  entryIds?: string[],
+  entryIds?: EntryIds[],
 ): Promise<MedicineHistory> {
-  if (entryIds?.length === 0) {
-    return { records: [], actions: [], deathDate: await findDeathDate(tenant, patientId) };
+  async function listEntries<Entry>(
+    type: EntryType,
+    listRows: (tenant: Tenant, patientId: string, ids?: string[]) => Promise<Entry[]>,
+  ): Promise<Entry[]> {
+    const ids = entryIds?.flatMap((idsByType) => idsByType[type] ?? []);
+    return ids?.length === 0 ? [] : listRows(tenant, patientId, ids);
   }
+
   const [prescriptions, outsideMedicines, actions, deathDate] = await Promise.all([
-    listPrescriptions(tenant, patientId, entryIds),
-    listOutsideMedicines(tenant, patientId, entryIds),
-    listMedicineActions(tenant, patientId, entryIds),
+    listEntries("prescription", listPrescriptions),
+    listEntries("outside", listOutsideMedicines),
+    listEntries("action", listMedicineActions),
     findDeathDate(tenant, patientId),
   ]);
   return { records: [...prescriptions, ...outsideMedicines], actions, deathDate };

@@ -3,6 +3,7 @@ import {
   indexEntryIds,
   limitMedicineList,
   summarizeMedicines,
+  type EntryIds,
   type FlaggedDrug,
   type MedicineHistory,
   type MedicineList,
@@ -122,23 +123,22 @@ export async function getLimitedList(
   return { json, leadingDrugs: row.leading_drugs };
 }
 
-/** `entryIds` are those that `indexEntryIds` gives for `ingredientKeys`. */
+/** `entryIds` has the result of `indexEntryIds` for each of `ingredientKeys` that is on record. */
 export async function findStoredSummary(
   tenant: Tenant,
   patientId: string,
   ingredientKeys: string[],
-): Promise<{ summary: MedicineSummary; entryIds: string[] } | undefined> {
+): Promise<{ summary: MedicineSummary; entryIds: EntryIds[] } | undefined> {
   const row = await selectValidRow(tenant, patientId)
     .select("summary")
     .select(
-      sql<string[][] | null>`(
-        SELECT jsonb_agg(entry_ids -> key) FROM unnest(${ingredientKeys}::text[]) AS key
-        WHERE entry_ids ? key)`.as("entry_ids"),
+      sql<(EntryIds | null)[] | null>`(
+        SELECT json_agg(entry_ids -> key) FROM unnest(${ingredientKeys}::text[]) AS key)`.as(
+        "entry_ids",
+      ),
     )
     .executeTakeFirst();
   if (!row) return undefined;
-  return {
-    summary: parseSummary(row.summary, tenant.today),
-    entryIds: row.entry_ids?.flat() ?? [],
-  };
+  const entryIds = (row.entry_ids ?? []).filter((ids) => ids !== null);
+  return { summary: parseSummary(row.summary, tenant.today), entryIds };
 }

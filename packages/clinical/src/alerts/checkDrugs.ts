@@ -30,7 +30,8 @@ type DrugCheck = {
   earlierDrugs: CheckedDrug[];
   stops: CheckedStop[];
   tags: ResolvedAllergyTag[];
-  /** The check needs only the rules that have both sides among these ids. */
+  /** The check needs only the rules with one side among these ids, and the other in `subjectIds`. */
+  itemSubjectIds: string[];
   subjectIds: string[];
 };
 
@@ -54,6 +55,10 @@ function listCheckedItems(items: readonly DrugInput[], synonyms?: ExternalSynony
     .filter((drug) => drug.name.trim() !== "");
 }
 
+function listDrugSubjectIds(drugs: CheckedDrug[]): string[] {
+  return [...new Set(drugs.flatMap((drug) => drug.ingredients).flatMap(listSubjectIds))];
+}
+
 /** Resolves every name. Blank items are skipped, and the others keep their indexes. */
 export function prepareDrugCheck(input: DrugCheckInput, synonyms?: ExternalSynonyms): DrugCheck {
   const drugs = listCheckedItems(input.items, synonyms);
@@ -63,7 +68,6 @@ export function prepareDrugCheck(input: DrugCheckInput, synonyms?: ExternalSynon
     itemIndexes: [],
     origin: drug.origin,
   }));
-  const ingredients = [...drugs, ...earlierDrugs].flatMap((drug) => drug.ingredients);
   return {
     drugs,
     earlierDrugs,
@@ -72,7 +76,8 @@ export function prepareDrugCheck(input: DrugCheckInput, synonyms?: ExternalSynon
       drug: createCheckedDrug(stop, index, synonyms),
     })),
     tags: input.allergyTags.filter((tag) => tag.trim() !== "").map(resolveAllergyTag),
-    subjectIds: [...new Set(ingredients.flatMap(listSubjectIds))],
+    itemSubjectIds: listDrugSubjectIds(drugs),
+    subjectIds: listDrugSubjectIds([...drugs, ...earlierDrugs]),
   };
 }
 

@@ -1,4 +1,4 @@
-import { foldText } from "../common";
+import { foldText, memoizeByText } from "../common";
 
 export type Vocabulary<Value> = {
   /** Keyed by `toNameKey`. */
@@ -35,9 +35,7 @@ function isNumber(token: string): boolean {
   return /^\d+h?$/.test(token);
 }
 
-export function toNameKey(text: string): string {
-  return tokenizeName(text).join(" ");
-}
+export const toNameKey = memoizeByText((text) => tokenizeName(text).join(" "));
 
 function findLongestName<Value>(
   tokens: string[],

@@ -15,12 +15,11 @@ export type ResolvedDrug = {
 
 const LOOKUP_NAME_PATTERN = /^[a-z]{4,40}( [a-z]{1,40})?$/;
 
-// Each check of a prescription resolves the name of every medicine that the patient takes.
 const parseDrugName = memoizeByText((text): NamePart<DrugName>[] =>
   parseNames(text, { valuesByName: getDrugList().namesByKey, ignoredWords: QUALIFIER_WORDS }),
 );
 
-export function resolveDrug(text: string, synonyms?: ExternalSynonyms): ResolvedDrug {
+function resolveWithSynonyms(text: string, synonyms?: ExternalSynonyms): ResolvedDrug {
   const parts = parseDrugName(text);
   const listedNames = parts.flatMap((part) => part.values);
   const ingredients = new Set(listedNames.flatMap((name) => name.ingredients));
@@ -41,6 +40,13 @@ export function resolveDrug(text: string, synonyms?: ExternalSynonyms): Resolved
       !hasOrphanSalt &&
       countStrengths(text) <= ingredients.size,
   };
+}
+
+// Each check of a prescription resolves the name of every medicine that the patient takes.
+const resolveListedDrug = memoizeByText(resolveWithSynonyms);
+
+export function resolveDrug(text: string, synonyms?: ExternalSynonyms): ResolvedDrug {
+  return synonyms?.size ? resolveWithSynonyms(text, synonyms) : resolveListedDrug(text);
 }
 
 /** The recognised ingredients of `text`. Use `resolveDrug` to learn whether they are all of them. */

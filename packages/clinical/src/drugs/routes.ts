@@ -1,4 +1,4 @@
-import { foldText } from "../common";
+import { foldText, memoizeByText } from "../common";
 import { splitCommaList } from "./drugList";
 
 const ROUTE_SYNONYMS = {
@@ -25,10 +25,10 @@ const ROUTES_BY_SYNONYM = new Map(
 );
 
 /** Comparison key: "V.O.", "via oral" and "by mouth" give "oral", as does blank text. */
-export function normalizeRoute(text: string): string {
+export const normalizeRoute = memoizeByText((text): string => {
   const key = foldText(text)
     .replace(/\./g, "")
     .replace(/^(por via|via|uso) | (route|use)$/g, "");
   if (key === "") return "oral";
   return ROUTES_BY_SYNONYM.get(key) ?? key;
-}
+});

@@ -1,6 +1,12 @@
 import { getMedicineKeys } from "./medicineKeys";
 import type { MedicineHistory, MedicineRecord } from "./records";
 
+export type EntryType = MedicineRecord["source"] | "action";
+
+export type EntryIds = Partial<Record<EntryType, string[]>>;
+
+type Entry = { type: EntryType; id: string };
+
 /** Maps each record's id to that of the first record in its chain of corrections. */
 function findChainIds(records: MedicineRecord[]): Map<string, string> {
   const replacedIds = new Map(records.map(({ id, replacesId }) => [id, replacesId]));
@@ -15,8 +21,14 @@ function findChainIds(records: MedicineRecord[]): Map<string, string> {
   );
 }
 
-function addToSet(sets: Map<string, Set<string>>, key: string, value: string): void {
-  sets.set(key, (sets.get(key) ?? new Set<string>()).add(value));
+function addToSet<Value>(sets: Map<string, Set<Value>>, key: string, value: Value): void {
+  sets.set(key, (sets.get(key) ?? new Set<Value>()).add(value));
+}
+
+function groupIdsByType(entries: Entry[]): EntryIds {
+  const entryIds: EntryIds = {};
+  for (const { type, id } of entries) (entryIds[type] ??= []).push(id);
+  return entryIds;
 }
 
 /**
@@ -24,18 +36,18 @@ function addToSet(sets: Map<string, Set<string>>, key: string, value: string): v
  * `deriveMedicines` gives the same rows as from all of `history`: every chain of corrections that
  * holds the medicine or a course that it names, and the actions on those chains.
  */
-export function indexEntryIds({ records, actions }: MedicineHistory): Record<string, string[]> {
+export function indexEntryIds({ records, actions }: MedicineHistory): Record<string, EntryIds> {
   const chainIdsByRecordId = findChainIds(records);
   const chainIdsByItemId = new Map<string, string>();
-  const entryIdsByChainId = new Map<string, Set<string>>();
-  for (const { id, items } of records) {
+  const entriesByChainId = new Map<string, Set<Entry>>();
+  for (const { id, source, items } of records) {
     const chainId = chainIdsByRecordId.get(id) ?? id;
-    addToSet(entryIdsByChainId, chainId, id);
+    addToSet(entriesByChainId, chainId, { type: source, id });
     for (const item of items) chainIdsByItemId.set(item.id, chainId);
   }
   for (const { id, courseId } of actions) {
     const chainId = chainIdsByItemId.get(courseId);
-    if (chainId) addToSet(entryIdsByChainId, chainId, id);
+    if (chainId) addToSet(entriesByChainId, chainId, { type: "action", id });
   }
 
   const chainIdsByKey = new Map<string, Set<string>>();
@@ -50,7 +62,9 @@ export function indexEntryIds({ records, actions }: MedicineHistory): Record<str
   return Object.fromEntries(
     [...chainIdsByKey].map(([key, chainIds]) => [
       key,
-      [...chainIds].flatMap((chainId) => [...(entryIdsByChainId.get(chainId) ?? [])]),
+      groupIdsByType(
+        [...chainIds].flatMap((chainId) => [...(entriesByChainId.get(chainId) ?? [])]),
+      ),
     ]),
   );
 }

@@ -32,7 +32,9 @@ const historyArbitrary = commandsArbitrary.map((commands) => {
 });
 
 function selectIndexedEntries(history: MedicineHistory, keys: Set<string>): MedicineHistory {
-  const entryIds = [...keys].flatMap((key) => indexEntryIds(history)[key] ?? []);
+  const entryIds = [...keys].flatMap((key) =>
+    Object.values(indexEntryIds(history)[key] ?? {}).flat(),
+  );
   return {
     records: history.records.filter(({ id }) => entryIds.includes(id)),
     actions: history.actions.filter(({ id }) => entryIds.includes(id)),
@@ -96,5 +98,7 @@ it("a medicine's entries include a course of another medicine that it replaces",
     replacedCourseId: other.items[0]!.id,
   });
 
-  expect(indexEntryIds(buildHistory([other, record])).losartan).toEqual([record.id, other.id]);
+  expect(indexEntryIds(buildHistory([other, record])).losartan).toEqual({
+    prescription: [record.id, other.id],
+  });
 });

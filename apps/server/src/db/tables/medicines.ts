@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@rubrica/clinical/common";
 import type { PrescriptionItem } from "@rubrica/clinical/documents";
 import type {
+  EntryIds,
   FlaggedDrug,
   MedicineAction,
   ReactionGrade,
@@ -56,6 +57,6 @@ export type MedicineTables = {
     leading_drugs: JSONColumnType<FlaggedDrug[]>;
     summary: string;
     /** The result of `indexEntryIds`. */
-    entry_ids: JSONColumnType<Record<string, string[]>>;
+    entry_ids: JSONColumnType<Record<string, EntryIds>>;
   };
 };
