@@ -7,6 +7,7 @@ import {
 } from "@rubrica/clinical/medicines";
 import { computeThenYield } from "../capacity/computeThenYield";
 import type { Tenant } from "../db/tenantScope";
+import { loadMedicineHistory } from "./queries";
 import { replayAndStoreList } from "./storedLists";
 
 /** Keyed by the `originId` of the course. */
@@ -58,8 +59,7 @@ async function storeRenewals(
     .execute();
 }
 
-/** The patient is locked, and `history` is all of theirs. */
-export async function refreshRenewals(
+async function deriveRenewals(
   tenant: Tenant,
   patientId: string,
   history: MedicineHistory,
@@ -72,6 +72,11 @@ export async function refreshRenewals(
   await storeRenewals(tenant, patientId, renewals);
 }
 
+/** For a change that leaves the medicine history as it is. The patient is locked. */
+export async function refreshRenewals(tenant: Tenant, patientId: string): Promise<void> {
+  await deriveRenewals(tenant, patientId, await loadMedicineHistory(tenant, patientId));
+}
+
 /**
  * Rebuilds the rows that are derived from the patient's medicine history. Every transaction that
  * changes the history calls it after its last change, with the patient locked. Returns the complete
@@ -82,6 +87,6 @@ export async function refreshDerivedMedicineRows(
   patientId: string,
 ): Promise<MedicineList> {
   const { history, list } = await replayAndStoreList(tenant, patientId);
-  await refreshRenewals(tenant, patientId, history);
+  await deriveRenewals(tenant, patientId, history);
   return list;
 }

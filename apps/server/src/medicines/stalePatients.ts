@@ -5,7 +5,6 @@ import type { RenewalTables } from "../db/tables/renewals";
 import { runAsProfessional } from "../db/tenantScope";
 import { describeErrorForLog } from "../http/logging";
 import { lockPatient } from "../patients/queries";
-import { loadMedicineHistory } from "./queries";
 import { refreshRenewals } from "./renewals";
 
 type StalePatient = RenewalTables["stale_patients"];
@@ -42,11 +41,7 @@ async function refreshStalePatient(context: RefreshContext, key: StalePatient): 
       // Another server that is starting may have refreshed the patient.
       if (numDeletedRows === 0n) return;
       // The patient's list is stored by its first read, so that the start does not wait for it.
-      await refreshRenewals(
-        tenant,
-        key.patient_id,
-        await loadMedicineHistory(tenant, key.patient_id),
-      );
+      await refreshRenewals(tenant, key.patient_id);
     });
   } catch (error) {
     // One damaged history must not keep the server from starting. The next start tries it again.

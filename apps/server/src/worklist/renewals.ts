@@ -7,7 +7,7 @@ import { createNotFoundError } from "../common/errors";
 import { createPage, decodeCursor, limitPageBytes } from "../db/keyset";
 import { DISPLAY_NAME_SQL, selectFromPatient } from "../db/patientNames";
 import type { Tenant } from "../db/tenantScope";
-import { refreshDerivedMedicineRows, sortByDueDate } from "../medicines/renewals";
+import { refreshRenewals, sortByDueDate } from "../medicines/renewals";
 import { lockPatient } from "../patients/queries";
 import { selectDueRenewals } from "./listedRows";
 
@@ -92,7 +92,7 @@ export async function dismissRenewals(tenant: Tenant, rowId: string): Promise<vo
         .doUpdateSet({ row_id: rowId, due_date: sql`excluded.due_date` }),
     )
     .execute();
-  await refreshDerivedMedicineRows(tenant, patientId);
+  await refreshRenewals(tenant, patientId);
 }
 
 /** Undoes `dismissRenewals` of the same row. */
@@ -104,5 +104,5 @@ export async function restoreRenewals(tenant: Tenant, rowId: string): Promise<vo
     .where("patient_id", "=", patientId)
     .where("row_id", "=", rowId)
     .execute();
-  await refreshDerivedMedicineRows(tenant, patientId);
+  await refreshRenewals(tenant, patientId);
 }
