@@ -86,6 +86,13 @@ test("an archived patient's tax ID points to their record and offers to restore 
   expect(await account.get("/patients")).toMatchObject({ items: [{ id: existing.id }] });
 });
 
+test("a CPF that was typed as digits is listed as it is printed", async ({ page, account }) => {
+  await createPatient(account, { taxId: "11144477735" });
+  await signIn(page, account);
+  await page.getByRole("tab", { name: "Patients" }).click();
+  await expect(page.getByRole("button", { name: "Ana Teste" })).toContainText("111.444.777-35");
+});
+
 test("the same name and birth date warns, and can still be saved", async ({ page, account }) => {
   await createPatient(account, { name: "RN de Ana" });
   await signIn(page, account);

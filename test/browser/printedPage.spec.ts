@@ -26,6 +26,12 @@ async function printDocument(account: TestAccount, body: object, patientFields =
   return { pdf, verificationCode, pageTexts: await extractPageTexts(pdf) };
 }
 
+test("a long specialty does not split the council registration", async ({ account }) => {
+  await account.patch("/me", { specialty: "Medicina de Família e Comunidade" });
+  const { pageTexts } = await printDocument(account, buildLetterBody("Seen today."));
+  expect(pageTexts[0]!.match(/CRM-SP 123456/g)).toHaveLength(2);
+});
+
 test("a report of 150 lines and a 200-character word loses no text", async ({ account }) => {
   const lines = [UNBROKEN_TEXT, ...buildLines(149)];
   const { pageTexts } = await printDocument(account, buildLetterBody(lines.join("\n")));

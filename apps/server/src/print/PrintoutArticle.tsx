@@ -3,7 +3,7 @@ import { PRINTOUT_LABELS, splitReplyBlocks, type Printout } from "@rubrica/clini
 import type { VNode } from "preact";
 import { BlockSection } from "./BlockSection";
 import { isForm, splitClosingBlocks } from "./pagination";
-import { formatCredentials, PrintoutHeader } from "./PrintoutHeader";
+import { Credentials, PrintoutHeader } from "./PrintoutHeader";
 
 /** Data URIs. */
 export type PrintoutImages = {
@@ -25,7 +25,9 @@ function Closing({ printout: { title, issuer, issuance, language }, images }: Pr
         <p>
           <strong>{issuer.name}</strong>
         </p>
-        <p class="secondary">{formatCredentials(issuer)}</p>
+        <p class="secondary">
+          <Credentials issuer={issuer} />
+        </p>
       </div>
       {issuance && (
         <div class="verification">

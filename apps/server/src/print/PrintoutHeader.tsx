@@ -1,4 +1,4 @@
-import { isolateDirection, joinParts } from "@rubrica/clinical/common";
+import { isolateDirection } from "@rubrica/clinical/common";
 import {
   listPrintedPatientDetails,
   PRINTOUT_LABELS,
@@ -9,8 +9,14 @@ import type { VNode } from "preact";
 /** `logo` is a data URI. */
 type Props = { printout: Printout; logo: string | null };
 
-export function formatCredentials({ specialty, registration }: Printout["issuer"]): string {
-  return joinParts([specialty && isolateDirection(specialty), registration]);
+/** A line that is too long breaks before the registration, not within it. */
+export function Credentials({ issuer }: Pick<Printout, "issuer">): VNode {
+  return (
+    <>
+      {issuer.specialty && `${isolateDirection(issuer.specialty)} · `}
+      <span class="registration">{issuer.registration}</span>
+    </>
+  );
 }
 
 function Letterhead({ printout: { letterhead, issuer }, logo }: Props): VNode {
@@ -27,7 +33,9 @@ function Letterhead({ printout: { letterhead, issuer }, logo }: Props): VNode {
             <strong>{issuer.name}</strong>
           </p>
         )}
-        <p>{formatCredentials(issuer)}</p>
+        <p>
+          <Credentials issuer={issuer} />
+        </p>
         {issuer.phone && <p>{issuer.phone}</p>}
       </div>
     </header>

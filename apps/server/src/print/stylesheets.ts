@@ -78,6 +78,7 @@ const PRINTOUT_STYLESHEET = `
 .verification img { flex: none; width: 6.8em; height: 6.8em; }
 .verification a { color: inherit; }
 .reply-prompt strong { color: var(--primary); font-size: 1.15em; }
+.registration { display: inline-block; }
 .code { font: 700 1.15em Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; white-space: nowrap; }
 
 @media print {

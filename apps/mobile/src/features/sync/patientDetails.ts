@@ -1,5 +1,6 @@
 import { formatPhone, formatShortDate, type Language } from "@rubrica/clinical/common";
 import { formatAllergies, formatGuardian, type PatientFields } from "@rubrica/clinical/patients";
+import { formatTaxId } from "@rubrica/clinical/printouts";
 import { getFixedT } from "i18next";
 
 /** In the order of the form. */
@@ -28,12 +29,13 @@ export function listPatientDetails(
   language: Language,
 ): PatientDetailLine[] {
   const t = getFixedT(language, ["sync", "common"]);
-  const { birthDate, sex, phone, allergies = [], noKnownAllergies = false } = patient;
+  const { birthDate, sex, taxId, phone, allergies = [], noKnownAllergies = false } = patient;
   const hasAllergyRecord = allergies.length > 0 || noKnownAllergies;
   const texts = {
     ...patient,
     birthDate: birthDate && formatShortDate(birthDate, language),
     sex: sex && t(`common:sex.${sex}`),
+    taxId: taxId && formatTaxId(taxId, language),
     phone: phone && formatPhone(phone),
     guardianName: formatGuardian(patient),
     allergies: hasAllergyRecord ? formatAllergies({ allergies, noKnownAllergies }, language) : "",

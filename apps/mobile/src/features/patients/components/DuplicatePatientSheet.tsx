@@ -1,5 +1,6 @@
 import { formatShortDate, joinParts } from "@rubrica/clinical/common";
 import { findAllergyChange, getDisplayName, type AllergyRecord } from "@rubrica/clinical/patients";
+import { formatTaxId } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -60,7 +61,7 @@ export function DuplicatePatientSheet({
             [
               formatCivilName(patient, language),
               t("duplicateSheet.born", { date: formatShortDate(patient.birthDate, language) }),
-              patient.taxId,
+              patient.taxId && formatTaxId(patient.taxId, language),
             ],
             "\n",
           )}

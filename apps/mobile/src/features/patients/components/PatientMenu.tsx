@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatPhone, joinParts } from "@rubrica/clinical/common";
 import { formatGuardian, getDisplayName, type Patient } from "@rubrica/clinical/patients";
+import { formatTaxId } from "@rubrica/clinical/printouts";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,7 +32,7 @@ export function PatientMenu({ patient, canDelete }: Props): ReactElement {
   );
   const contacts = joinParts([patient.phone && formatPhone(patient.phone), patient.email], "\n");
   const civilName = formatCivilName(patient, language);
-  const taxId = patient.taxId && t("menu.taxId", { taxId: patient.taxId });
+  const taxId = patient.taxId && t("menu.taxId", { taxId: formatTaxId(patient.taxId, language) });
   const guardian =
     patient.guardianName && t("menu.guardian", { guardian: formatGuardian(patient) });
 

@@ -6,6 +6,7 @@ import {
   parsePatientSearch,
   type Patient,
 } from "@rubrica/clinical/patients";
+import { formatTaxId } from "@rubrica/clinical/printouts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
@@ -46,7 +47,7 @@ export function PatientRow({ patient, searchText = "", onPress }: Props): ReactE
   return (
     <ListRow
       title={name}
-      subtitle={joinParts([ageLine, taxId, civilNameLine], "\n")}
+      subtitle={joinParts([ageLine, taxId && formatTaxId(taxId, language), civilNameLine], "\n")}
       leading={!isNarrow && <Avatar name={name} />}
       trailing={badge && <Badge {...badge} />}
       trailingLabel={joinParts(
