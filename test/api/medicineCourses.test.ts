@@ -149,6 +149,12 @@ describe("metformin since 9 January, renewed on 11 February,", () => {
     expect(listStopQuestions(list, stop).laterCourses).toMatchObject([{ documentId: renewal.id }]);
   });
 
+  test("asks about no prescription when the date is before it began", async () => {
+    const list = await patient.getMedicines();
+    const stop = { course: list.current[0]!, scope: "medicine", date: "2027-01-08" } as const;
+    expect(listStopQuestions(list, stop).laterCourses).toEqual([]);
+  });
+
   test.each([undefined, "restarted"])(
     "restarts with the renewal when the answer is %s",
     async (laterPrescriptions) => {

@@ -87,9 +87,11 @@ export function listStopQuestions(
   stop: StopDraft,
 ): { laterCourses: Course[]; upcomingCourses: Course[] } {
   const keys = getMedicineKeys(stop.course);
+  // Before its first day, the medicine's first prescription is not a later one.
+  const hadBegun = stop.date >= getEarliestStopDate(list, stop);
   return {
     laterCourses: listCoursesInScope(list, stop)
-      .filter(({ startDate }) => startDate > stop.date)
+      .filter(({ startDate }) => hadBegun && startDate > stop.date)
       .reverse(),
     upcomingCourses: list.upcoming
       .filter(({ key }) => key.startsWith(`${keys.ingredients}|`))
