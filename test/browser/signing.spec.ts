@@ -9,6 +9,7 @@ import {
   passNextDevicePrompt,
   restartAppOffline,
   setDeviceLock,
+  waitUntilTypingIsStored,
 } from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { fillNewPin } from "./support/settings";
@@ -59,6 +60,7 @@ test("five wrong PINs sign out, and an unsynced draft is there on return", async
   );
   await startDocument(page, "Letter");
   await page.getByRole("textbox", { name: "Title" }).fill("Unsynced letter");
+  await waitUntilTypingIsStored(page);
   await page.getByRole("button", { name: "Preview", exact: true }).click();
   await page.reload();
 
