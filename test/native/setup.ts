@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import { initializeTranslations } from "../../apps/mobile/src/initializeTranslations";
 import "../support/seedPropertyTests";
@@ -37,3 +38,8 @@ jest.mock(
   "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
   () => ({}),
 );
+
+// The preset's View lacks the measuring methods of the new architecture's elements.
+Object.assign(View.prototype, {
+  getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
+});

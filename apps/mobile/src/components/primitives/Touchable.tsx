@@ -1,15 +1,17 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 import { opacities, sizes } from "../../theme";
 
 type Props = Omit<PressableProps, "style" | "role"> & {
+  ref?: Ref<View>;
   role: Role;
   /** The accessible name. It replaces the children for a screen reader. */
   label: string;

@@ -98,23 +98,28 @@ export function PatientRecord({ patient, search, selection }: Props): ReactEleme
     />
   );
 
+  // Apart from `header`, so that choosing a segment does not render it again.
+  const summary = (
+    <View
+      style={styles.section}
+      onLayout={(event) => {
+        summaryHeightRef.current = event.nativeEvent.layout.height;
+      }}
+    >
+      <PatientSummary
+        patient={patient}
+        onShowMedicines={() => showSegment("medicines")}
+        onShowValue={showSeries}
+        onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
+      />
+    </View>
+  );
+
   const header = (
     <View style={[styles.section, styles.header]}>
       {!search.isOpen && (
         <>
-          <View
-            style={styles.section}
-            onLayout={(event) => {
-              summaryHeightRef.current = event.nativeEvent.layout.height;
-            }}
-          >
-            <PatientSummary
-              patient={patient}
-              onShowMedicines={() => showSegment("medicines")}
-              onShowValue={showSeries}
-              onShowDrafts={() => search.applySheetFilters({ status: "draft" })}
-            />
-          </View>
+          {summary}
           <Segments options={segmentOptions} value={segment} onChange={showSegment} />
         </>
       )}

@@ -1,7 +1,8 @@
 import { formatShortDate } from "@rubrica/clinical/common";
 import { listAxisTicks, type ChartLayout } from "@rubrica/clinical/medicines";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useMeasuredWidth } from "../../../components/layout/useMeasuredWidth";
 import { AppText } from "../../../components/primitives/AppText";
 import { useLanguage } from "../../../i18n/language";
 import { colors, MAX_CHART_FONT_SCALE, spacing } from "../../../theme";
@@ -28,10 +29,10 @@ export function ChartPlot({
   cursorPosition,
 }: ChartLayout & ValueSlots): ReactElement {
   const language = useLanguage();
-  const [width, setWidth] = useState(0);
+  const [width, measuredProps] = useMeasuredWidth();
   const ticks = listAxisTicks(axis, language);
   return (
-    <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.plot} {...measuredProps}>
       {valuePlot}
       <View aria-hidden style={styles.axis}>
         {ticks.map(({ label, position }) => (

@@ -12,12 +12,16 @@ import { StateCard } from "../../../components/feedback/StateCard";
 import { RowGroup } from "../../../components/lists/RowGroup";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
+import { useIsAfterFirstPaint } from "../../../utils/useIsAfterFirstPaint";
 import { useMeasurementSeries } from "../../measurements/hooks/useMeasurementSeries";
 import { CourseChart } from "../../medicines/components/CourseChart";
 import { useTreatment } from "../hooks/useTreatment";
 import { LatestResultRow } from "./LatestResultRow";
 import { ResponseChart } from "./ResponseChart";
 import { SeriesChips } from "./SeriesChips";
+
+/** The latest values that can be in the viewport below the shortest chart. */
+const FIRST_PAINT_ROW_COUNT = 3;
 
 function findLongestSeries(seriesList: MeasurementSeries[]): MeasurementSeries | undefined {
   return [...seriesList].sort((first, second) => second.points.length - first.points.length)[0];
@@ -40,6 +44,7 @@ export function ResultsPanel({
   const navigation = useNavigation<MainNavigation>();
   const { seriesList, query } = useMeasurementSeries(patientId);
   const treatment = useTreatment(patientId);
+  const rowLimit = useIsAfterFirstPaint() ? Infinity : FIRST_PAINT_ROW_COUNT;
   if (!seriesList) return <LoadStateCard subject={t("panel.subject")} query={query} />;
 
   const series = seriesList.find(({ key }) => key === seriesKey) ?? findLongestSeries(seriesList);
@@ -63,13 +68,15 @@ export function ResultsPanel({
           <ResponseChart patientId={patientId} series={series} treatment={treatment} />
           <Button variant="outlined" icon="add" {...addAction} />
           <RowGroup title={t("panel.latest")}>
-            {listLatestValues(seriesList).map((value) => (
-              <LatestResultRow
-                key={value.key}
-                value={value}
-                onPress={() => onSeriesChange(value.key)}
-              />
-            ))}
+            {listLatestValues(seriesList)
+              .slice(0, rowLimit)
+              .map((value) => (
+                <LatestResultRow
+                  key={value.key}
+                  value={value}
+                  onPress={() => onSeriesChange(value.key)}
+                />
+              ))}
           </RowGroup>
         </>
       ) : (

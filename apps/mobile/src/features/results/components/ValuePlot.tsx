@@ -7,9 +7,13 @@ import {
   type PlotLocation,
   type ValueLine,
 } from "@rubrica/clinical/results";
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg, { G, Line } from "react-native-svg";
+import {
+  useMeasuredWidth,
+  type MeasuredViewProps,
+} from "../../../components/layout/useMeasuredWidth";
 import { AppText } from "../../../components/primitives/AppText";
 import { Touchable } from "../../../components/primitives/Touchable";
 import { useLanguage } from "../../../i18n/language";
@@ -37,9 +41,9 @@ type Props = {
 function useValueLine(
   points: MeasurementPoint[],
   axis: DateRange,
-): { line: ValueLine; width: number; setWidth: (width: number) => void } {
-  const [width, setWidth] = useState(0);
-  return { line: layOutValueLine(points, axis, { width, height: HEIGHT }), width, setWidth };
+): { line: ValueLine; width: number; measuredProps: MeasuredViewProps } {
+  const [width, measuredProps] = useMeasuredWidth();
+  return { line: layOutValueLine(points, axis, { width, height: HEIGHT }), width, measuredProps };
 }
 
 export function ValuePlot({
@@ -50,7 +54,7 @@ export function ValuePlot({
   onSelect,
 }: Props): ReactElement {
   const language = useLanguage();
-  const { line, width, setWidth } = useValueLine(points, axis);
+  const { line, width, measuredProps } = useValueLine(points, axis);
   const touchLocation = useRef<PlotLocation | null>(null);
   const selection = line.points.find(({ point }) => point === selectedPoint);
   const scaleWidth =
@@ -71,7 +75,7 @@ export function ValuePlot({
     <Touchable
       role="button"
       label={accessibleName}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      {...measuredProps}
       onPressIn={recordTouch}
       onPress={selectTouchedPoint}
       // Without it, VoiceOver touches the centre of the plot.
