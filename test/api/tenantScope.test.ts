@@ -1,17 +1,31 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import type pg from "pg";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { hashToken } from "../../apps/server/src/common/tokens";
+import { createReadPool } from "../../apps/server/src/db/readPool";
 import {
   readAsSession,
   runAsProfessional,
   runAsSession,
+  type TenantRead,
 } from "../../apps/server/src/db/tenantScope";
 import { runIdempotently } from "../../apps/server/src/http/idempotency";
 import { createAccount } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
+let readPool: pg.Pool;
+
+beforeAll(() => {
+  readPool = createReadPool(server.context.settings.databaseUrl);
+});
+afterAll(() => readPool.end());
+
+function readWithToken<Result>(token: string, read: TenantRead<Result>): Promise<Result> {
+  const caller = { tokenHash: hashToken(token), language: "en" } as const;
+  return readAsSession({ readPool, clock: server.context.clock }, caller, read);
+}
 
 test("an unscoped query sees only the signed-in professional's rows", async () => {
   const [account] = await Promise.all([createAccount(server), createAccount(server)]);
@@ -69,10 +83,8 @@ test("a query sent after its scope has ended is refused", async () => {
 test("an unscoped read sees only the signed-in professional's rows", async () => {
   const [account] = await Promise.all([createAccount(server), createAccount(server)]);
 
-  const rows = await readAsSession(
-    server.context,
-    { tokenHash: hashToken(account.token), language: "en" },
-    ({ db }) => db.selectFrom("professionals").select("id").execute(),
+  const rows = await readWithToken(account.token, ({ db }) =>
+    db.selectFrom("professionals").select("id").execute(),
   );
 
   expect(rows).toEqual([{ id: account.id }]);
@@ -82,10 +94,8 @@ test("a read with an unknown token reaches no row and is refused", async () => {
   await createAccount(server);
 
   // Any visible row would fail the cast, and the read would reject with a database error.
-  const read = readAsSession(
-    server.context,
-    { tokenHash: hashToken("unknown"), language: "en" },
-    ({ db }) => sql`SELECT email::integer FROM professionals`.execute(db),
+  const read = readWithToken("unknown", ({ db }) =>
+    sql`SELECT email::integer FROM professionals`.execute(db),
   );
 
   await expect(read).rejects.toMatchObject({ statusCode: 401 });
@@ -100,16 +110,41 @@ test("a read is refused as soon as its token is revoked", async () => {
   expect((await account.request("GET", "/documents")).status).toBe(401);
 });
 
-test("a read cannot write", async () => {
+test("a read cannot lock rows", async () => {
   const account = await createAccount(server);
 
-  const read = readAsSession(
-    server.context,
-    { tokenHash: hashToken(account.token), language: "en" },
-    ({ db }) => db.deleteFrom("sessions").execute(),
+  const read = readWithToken(account.token, ({ db }) =>
+    db.selectFrom("sessions").select("id").forUpdate().execute(),
   );
 
   await expect(read).rejects.toThrow("read-only transaction");
+});
+
+test("the read pool cannot write", async () => {
+  await expect(readPool.query("DELETE FROM sessions")).rejects.toThrow("read-only transaction");
+});
+
+test("a read's connection sees no row once the read has ended", async () => {
+  const account = await createAccount(server);
+  await readWithToken(account.token, ({ db }) => sql`SELECT id FROM professionals`.execute(db));
+
+  const { rows } = await readPool.query("SELECT id FROM professionals");
+
+  expect(rows).toEqual([]);
+});
+
+test("a read that counts is refused for an unknown token", async () => {
+  const read = readWithToken("unknown", ({ db }) => sql`SELECT count(*) FROM patients`.execute(db));
+
+  await expect(read).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("every isolation policy hides the professional from the planner in a subquery", async () => {
+  const { rows } = await server.context.pool.query(
+    "SELECT tablename FROM pg_policies WHERE policyname = 'tenant_isolation' AND qual NOT LIKE '%SELECT%'",
+  );
+
+  expect(rows).toEqual([]);
 });
 
 test("work that swallows a database error is not acknowledged", async () => {

@@ -1,5 +1,5 @@
 import { CompiledQuery, sql, type Compilable, type RawBuilder } from "kysely";
-import { SCOPE_PROFESSIONAL_ID_SQL, type TenantReader } from "./tenantScope";
+import { SCOPE_PROFESSIONAL_ID, type TenantReader } from "./tenantScope";
 
 /** Returns the SQL parameter that stands for one of the query's named values. */
 export type BindValue<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
@@ -17,7 +17,7 @@ export function precompileQuery<Values, Row>(
 ): (reader: TenantReader, values: Values) => Promise<Row[]> {
   let query: CompiledQuery<Row> | undefined;
   return async ({ db }, values) => {
-    query ??= build({ db, professionalId: sql.raw(SCOPE_PROFESSIONAL_ID_SQL) }, (name) =>
+    query ??= build({ db, professionalId: SCOPE_PROFESSIONAL_ID }, (name) =>
       sql.val(new Placeholder<Values>(name)).$castTo(),
     ).compile();
     const parameters = query.parameters.map((parameter) =>

@@ -18,8 +18,8 @@ export type DraftContent = Pick<
 
 type ItemIdentity = { id: string; documentId: string; position: number };
 
-type ContentColumns = Pick<
-  Insertable<DocumentTables["documents"]>,
+export type ContentColumns = Pick<
+  Required<Insertable<DocumentTables["documents"]>>,
   | "facts"
   | "search_text"
   | "type"

@@ -5,14 +5,20 @@ import {
   type CreateDocumentRequest,
   type UpdateDocumentRequest,
 } from "@rubrica/clinical/documents";
+import { sql } from "kysely";
 import { assertWithinQuota, DRAFT_QUOTA } from "../capacity/quotas";
-import { createConflictError, createStaleRevisionError } from "../common/errors";
+import {
+  createConflictError,
+  createNotFoundError,
+  createStaleRevisionError,
+} from "../common/errors";
 import { getZonedDate } from "../common/timeZones";
 import { getWritingTime } from "../common/writingTime";
+import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { Tenant } from "../db/tenantScope";
 import { getPatient, lockPatient } from "../patients/queries";
 import { loadDocumentContext } from "./documentContext";
-import { toContentColumns, toDraftContent } from "./draftContent";
+import { toContentColumns, toDraftContent, type ContentColumns } from "./draftContent";
 import { checkReferences } from "./draftReferences";
 import { bindConditionsAgreement, bindSignature, clearOutdatedConsents } from "./patientConsents";
 import { DOCUMENT_COLUMNS, findDocument, getDocument, lockDocument, toDocument } from "./queries";
@@ -64,6 +70,27 @@ export async function createDraft(
   return requireSamePatient(await getDocument(tenant, request.id), patient.id);
 }
 
+const queryDraftUpdate = precompileQuery(
+  ({ db, professionalId }, bind: BindValue<ContentColumns & { id: string }>) =>
+    db
+      .updateTable("documents")
+      .set({
+        revision: sql<number>`revision + 1`,
+        type: bind("type"),
+        kind: bind("kind"),
+        body: bind("body"),
+        patient_id: bind("patient_id"),
+        template_id: bind("template_id"),
+        protocol_id: bind("protocol_id"),
+        replaces_id: bind("replaces_id"),
+        facts: bind("facts"),
+        search_text: bind("search_text"),
+      } satisfies Record<keyof ContentColumns | "revision", unknown>)
+      .where("professional_id", "=", professionalId)
+      .where("id", "=", bind("id"))
+      .returning(DOCUMENT_COLUMNS),
+);
+
 export async function updateDraft(
   tenant: Tenant,
   id: string,
@@ -85,16 +112,8 @@ export async function updateDraft(
   const clearedContent = clearOutdatedConsents(namedContent, storedContent, changes);
   const boundContent = await bindSignature(tenant, clearedContent, changes, storedContent);
 
-  const row = await tenant.db
-    .updateTable("documents")
-    .set({
-      revision: draft.revision + 1,
-      ...toContentColumns(id, boundContent),
-    })
-    .where("professional_id", "=", tenant.professionalId)
-    .where("id", "=", id)
-    .returning(DOCUMENT_COLUMNS)
-    .executeTakeFirstOrThrow();
+  const [row] = await queryDraftUpdate(tenant, { id, ...toContentColumns(id, boundContent) });
+  if (!row) throw createNotFoundError("document");
   return toDocument(row, tenant.language);
 }
 

@@ -3,9 +3,10 @@ import type { SendProblem } from "@rubrica/clinical/deliveries";
 import { describeStoredFacts, type ClinicalDocument } from "@rubrica/clinical/documents";
 import { formatCancellationNotice, type Printout } from "@rubrica/clinical/printouts";
 import { type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import { createNotFoundError } from "../common/errors";
 import type { Database } from "../db/database";
+import { toTimestamp, type WithJsonTimestamps } from "../db/jsonRows";
 import { DISPLAY_NAME_SQL, selectFromPatient } from "../db/patientNames";
 import { precompileQuery, type BindValue } from "../db/precompiledQuery";
 import type { DocumentTables } from "../db/tables/documents";
@@ -51,9 +52,8 @@ export const DOCUMENT_COLUMNS = [
   SEND_PROBLEM_COLUMN,
 ] as const;
 
-type DocumentRow = Pick<
-  Selectable<DocumentTables["documents"]>,
-  (typeof STORED_COLUMNS)[number]
+type DocumentRow = WithJsonTimestamps<
+  Pick<Selectable<DocumentTables["documents"]>, (typeof STORED_COLUMNS)[number]>
 > & {
   patient_name: string;
   send_problem: SendProblem | null;
@@ -81,7 +81,7 @@ export function toDocument(
     status: row.status,
     ...describeStoredFacts(row.facts, language),
     date: row.calendar_date,
-    conflictCopyAt: row.conflict_copy_at?.toISOString(),
+    conflictCopyAt: toTimestamp(row.conflict_copy_at) ?? undefined,
     sendProblem: row.send_problem ?? undefined,
     verificationCode: row.verification_code,
     pdfUrl: row.has_pdf && row.status !== "cancelled" ? `/documents/${row.id}/pdf` : null,
@@ -89,10 +89,10 @@ export function toDocument(
     protocolId: row.protocol_id,
     replacesId: row.replaces_id,
     replacedById: row.replaced_by_id,
-    issuedAt: row.issued_at?.toISOString() ?? null,
-    cancelledAt: row.cancelled_at?.toISOString() ?? null,
+    issuedAt: toTimestamp(row.issued_at),
+    cancelledAt: toTimestamp(row.cancelled_at),
     cancelReason: readCancelReason(row, language),
-    createdAt: row.created_at.toISOString(),
+    createdAt: toTimestamp(row.created_at),
     printout: toPrintout(row),
     deliveries,
     // Last, because V8 is several times slower at adding properties after a spread.
@@ -111,24 +111,29 @@ function selectDocument(
     .where("id", "=", id);
 }
 
-const queryDocument = precompileQuery((tenant, bind: BindValue<{ id: string }>) =>
-  selectDocument(tenant, bind("id")).select(
-    jsonArrayFrom(selectDeliveries(tenant, bind("id"))).as("deliveries"),
-  ),
-);
+// The driver parses one JSON value faster than a field for each column.
+const queryDocument = precompileQuery((tenant, bind: BindValue<{ id: string }>) => {
+  const deliveries = jsonArrayFrom(selectDeliveries(tenant, bind("id")));
+  const document = jsonObjectFrom(selectDocument(tenant, bind("id")));
+  return tenant.db.selectNoFrom([
+    document.$castTo<DocumentRow | null>().as("document"),
+    deliveries.as("deliveries"),
+  ]);
+});
 
-const queryDocumentForUpdate = precompileQuery((tenant, bind: BindValue<{ id: string }>) =>
-  selectDocument(tenant, bind("id")).forNoKeyUpdate(),
-);
+const queryDocumentForUpdate = precompileQuery((tenant, bind: BindValue<{ id: string }>) => {
+  const document = jsonObjectFrom(selectDocument(tenant, bind("id")).forNoKeyUpdate());
+  return tenant.db.selectNoFrom(document.$castTo<DocumentRow | null>().as("document"));
+});
 
 export async function findDocument(
   tenant: LocalizedReader,
   id: string,
 ): Promise<ClinicalDocument | null> {
   const [row] = await queryDocument(tenant, { id });
-  if (!row) return null;
+  if (!row?.document) return null;
   const deliveries = row.deliveries.map((delivery) => toDelivery(delivery, tenant.language));
-  return toDocument(row, tenant.language, deliveries);
+  return toDocument(row.document, tenant.language, deliveries);
 }
 
 export async function getDocument(tenant: LocalizedReader, id: string): Promise<ClinicalDocument> {
@@ -140,7 +145,7 @@ export async function getDocument(tenant: LocalizedReader, id: string): Promise<
 /** As `getDocument`, and locks the row until the transaction ends. */
 export async function lockDocument(tenant: Tenant, id: string): Promise<ClinicalDocument> {
   const [row] = await queryDocumentForUpdate(tenant, { id });
-  if (!row) throw createNotFoundError("document");
-  const deliveries = row.status === "draft" ? [] : await listDeliveries(tenant, id);
-  return toDocument(row, tenant.language, deliveries);
+  if (!row?.document) throw createNotFoundError("document");
+  const deliveries = row.document.status === "draft" ? [] : await listDeliveries(tenant, id);
+  return toDocument(row.document, tenant.language, deliveries);
 }

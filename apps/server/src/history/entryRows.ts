@@ -10,6 +10,7 @@ import {
 } from "@rubrica/clinical/history";
 import type { Selectable } from "kysely";
 import type { Database } from "../db/database";
+import { toTimestamp, type WithJsonTimestamps } from "../db/jsonRows";
 import type { Tenant } from "../db/tenantScope";
 import { readCancelReason } from "../documents/descriptionColumns";
 
@@ -33,9 +34,8 @@ export const EVENT_ENTRY_COLUMNS = [
   "amendments",
 ] as const;
 
-export type DocumentEntryRow = Pick<
-  Selectable<Database["documents"]>,
-  (typeof DOCUMENT_ENTRY_COLUMNS)[number]
+export type DocumentEntryRow = WithJsonTimestamps<
+  Pick<Selectable<Database["documents"]>, (typeof DOCUMENT_ENTRY_COLUMNS)[number]>
 > & { send_problem?: SendProblem | null };
 
 export type EventEntryRow = Pick<
@@ -55,7 +55,7 @@ export function toDocumentEntry(row: DocumentEntryRow, language: Language): Docu
     facts,
     status: row.status,
     cancelReason: readCancelReason(row, language),
-    conflictCopyAt: row.conflict_copy_at?.toISOString(),
+    conflictCopyAt: toTimestamp(row.conflict_copy_at) ?? undefined,
     sendProblem: row.send_problem ?? undefined,
   };
 }

@@ -43,15 +43,18 @@ export async function findLastVisitNote(
   tenant: Tenant,
   patientId: string,
 ): Promise<NoteHistoryEntry | undefined> {
-  const row = await tenant.db
+  const visitNotes = tenant.db
     .selectFrom("history_events")
-    .select(EVENT_ENTRY_COLUMNS)
     .where("professional_id", "=", tenant.professionalId)
     .where("patient_id", "=", patientId)
     .where("type", "=", "note")
     .where(sql<boolean>`details->>'category' IN ('visit', 'procedure')`)
-    .where(IS_VALID_EVENT)
-    .orderBy("calendar_date", "desc")
+    .where(IS_VALID_EVENT);
+  // The index finds the last day, so only that day's notes are sorted.
+  const lastDate = visitNotes.select("calendar_date").orderBy("calendar_date", "desc").limit(1);
+  const row = await visitNotes
+    .select(EVENT_ENTRY_COLUMNS)
+    .where("calendar_date", "=", lastDate)
     .orderBy(sql`details->'planRow' IS NULL`, "desc")
     .orderBy("created_at", "desc")
     .orderBy("id", "desc")

@@ -7,6 +7,7 @@ import {
 import { parseTextSearch, type HistoryEntry, type HistoryQuery } from "@rubrica/clinical/history";
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
+import { aggregateTuples, convertTupleToRow } from "../db/jsonRows";
 import {
   createPage,
   decodeCursor,
@@ -71,17 +72,35 @@ type TimelineValues = {
 type TimelineQuery = (
   tenant: LocalizedReader,
   values: TimelineValues,
-) => Promise<PageRow<TimelineRow>[]>;
+) => Promise<{ tuples: unknown[][] }[]>;
+
+type BranchFilters = Record<"document" | "event", RawBuilder<unknown>>;
+
+const NO_FILTERS: BranchFilters = { document: sql`true`, event: sql`true` };
+
+function createFilters(bind: BindValue<TimelineValues>): BranchFilters {
+  const isMatch = sql`calendar_date >= ${bind("from")}
+    AND (${bind("type")}::text IS NULL OR type = ${bind("type")})
+    AND search_text LIKE ALL (${bind("wordPatterns")})
+    AND search_text ~ ALL (${bind("numberPatterns")})`;
+  const hasTooth = createToothFilters(bind("tooth"));
+  return {
+    document: sql`${isMatch} AND ${hasTooth.document}
+      AND (${bind("status")}::text IS NULL OR status = ${bind("status")})`,
+    event: sql`${isMatch} AND ${hasTooth.event} AND ${bind("status")}::text IS NULL`,
+  };
+}
 
 // Each branch reads one index range backwards from the cursor, so every page costs the same.
-function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: number): TimelineQuery {
+function createTimelineQuery(
+  getFilters: (bind: BindValue<TimelineValues>) => BranchFilters,
+  documentBytes: RawBuilder<unknown>,
+  maxBytes: number,
+): TimelineQuery {
   return precompileQuery(({ db, professionalId }, bind: BindValue<TimelineValues>) => {
     const bound = sql`(${bind("boundDate")}, ${bind("boundTime")}, ${bind("boundId")})`;
-    const isMatch = sql`professional_id = ${professionalId} AND patient_id = ${bind("patientId")}
-      AND calendar_date >= ${bind("from")} AND (${bind("type")}::text IS NULL OR type = ${bind("type")})
-      AND search_text LIKE ALL (${bind("wordPatterns")})
-      AND search_text ~ ALL (${bind("numberPatterns")})`;
-    const hasTooth = createToothFilters(bind("tooth"));
+    const isOfPatient = sql`professional_id = ${professionalId} AND patient_id = ${bind("patientId")}`;
+    const filters = getFilters(bind);
     const order = sql`calendar_date DESC, sort_at DESC, id DESC`;
     const firstRows = sql`ORDER BY ${order} LIMIT ${bind("rowCount")}`;
     const rows = sql<Record<(typeof SELECTED_COLUMNS)[number], unknown>>`(
@@ -90,26 +109,31 @@ function createTimelineQuery(documentBytes: RawBuilder<unknown>, maxBytes: numbe
            replacement_code, conflict_copy_at, NULL::jsonb AS details, NULL::jsonb AS amendments,
            ${SEND_PROBLEM_COLUMN}, ${documentBytes} AS byte_count
          FROM documents
-         WHERE ${isMatch} AND (calendar_date, sort_at, id) < ${bound}
-           AND (${bind("status")}::text IS NULL OR status = ${bind("status")}) AND ${hasTooth.document}
+         WHERE ${isOfPatient} AND (calendar_date, sort_at, id) < ${bound} AND ${filters.document}
          ${firstRows})
         UNION ALL
         (SELECT id, calendar_date, created_at AS sort_at, type, NULL, NULL, NULL, NULL,
            NULL, NULL, details, amendments, NULL, byte_count
          FROM history_events
-         WHERE ${isMatch} AND (calendar_date, created_at, id) < ${bound}
-           AND ${bind("status")}::text IS NULL AND ${hasTooth.event}
+         WHERE ${isOfPatient} AND (calendar_date, created_at, id) < ${bound} AND ${filters.event}
          ${firstRows})
       ) AS entries ${firstRows})`;
-    return limitPageBytes(db, rows, { order, byteCount: sql`byte_count`, maxBytes })
-      .clearSelect()
-      .select(SELECTED_COLUMNS)
-      .$castTo<PageRow<TimelineRow>>();
+    const page = limitPageBytes(db, rows, { order, byteCount: sql`byte_count`, maxBytes });
+    return db.selectNoFrom(aggregateTuples(page, SELECTED_COLUMNS).as("tuples"));
   });
 }
 
-const queryTimelinePage = createTimelineQuery(LISTED_DOCUMENT_BYTE_COUNT, MAX_PAGE_BYTES);
-const queryExportPage = createTimelineQuery(sql`byte_count`, MAX_EXPORT_PAGE_BYTES);
+const queryUnfilteredPage = createTimelineQuery(
+  () => NO_FILTERS,
+  LISTED_DOCUMENT_BYTE_COUNT,
+  MAX_PAGE_BYTES,
+);
+const queryFilteredPage = createTimelineQuery(
+  createFilters,
+  LISTED_DOCUMENT_BYTE_COUNT,
+  MAX_PAGE_BYTES,
+);
+const queryExportPage = createTimelineQuery(createFilters, sql`byte_count`, MAX_EXPORT_PAGE_BYTES);
 
 /** The exclusive upper bound of the page: the cursor, or the end of the day `query.to`. */
 function getUpperBound({ cursor, to = MAX_DATE }: HistoryQuery): SortKey {
@@ -125,7 +149,7 @@ async function listEntries(
 ): Promise<Page<HistoryEntry>> {
   const [boundDate, boundEpochMs, boundId] = getUpperBound(query);
   const { words, numberPatterns } = parseTextSearch(query.q ?? "");
-  const rows = await queryPage(tenant, {
+  const [page] = await queryPage(tenant, {
     patientId,
     boundDate,
     boundTime: new Date(boundEpochMs).toISOString(),
@@ -138,6 +162,9 @@ async function listEntries(
     numberPatterns,
     rowCount: query.limit + 1,
   });
+  const rows = (page?.tuples ?? []).map((tuple) =>
+    convertTupleToRow<PageRow<TimelineRow>>(tuple, SELECTED_COLUMNS),
+  );
   // Any row proves that the patient exists, so only an empty page needs the lookup.
   if (rows.length === 0) await getPatient(tenant, patientId);
 
@@ -156,7 +183,13 @@ export function listHistory(
   patientId: string,
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
-  return listEntries(queryTimelinePage, tenant, patientId, query);
+  const isFiltered = [query.q, query.from, query.type, query.status, query.tooth].some(Boolean);
+  return listEntries(
+    isFiltered ? queryFilteredPage : queryUnfilteredPage,
+    tenant,
+    patientId,
+    query,
+  );
 }
 
 /** As `listHistory`, for a caller that goes on to read the whole of each document on the page. */

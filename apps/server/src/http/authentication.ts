@@ -6,6 +6,7 @@ import { createSignedOutError } from "../common/errors";
 import { hashToken } from "../common/tokens";
 import type { ServerContext } from "../context";
 import { findKeptPatientId } from "../db/mergedPatients";
+import { createReadPool } from "../db/readPool";
 import {
   getSessionProfessionalId,
   readAsSession,
@@ -38,7 +39,7 @@ declare module "fastify" {
     getProfessionalId(): Promise<string>;
     /** Checks the bearer token and runs `work` in one transaction, which rolls back on a throw. */
     runAsTenant<Result>(work: TenantWork<Result>): Promise<Result>;
-    /** As `runAsTenant` for a read without locks, in one round trip for each query. */
+    /** As `runAsTenant` for a read without locks, in one statement for each query. */
     readAsTenant<Result>(read: TenantRead<Result>): Promise<Result>;
     /** As `runAsTenant`, but a repeated `Idempotency-Key` on one URL returns the first result. */
     runOnceAsTenant<Result>(
@@ -79,6 +80,9 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   const { transactions, expensiveRequests, largeBodies } = context.capacity;
   const largeReplies = createLargeReplies();
   const getAccountKey = createAccountKeyLookup(context);
+  const readPool = createReadPool(context.settings.databaseUrl);
+  const readContext = { readPool, clock: context.clock };
+  app.addHook("onClose", () => readPool.end());
 
   async function runInTurn<Result>(
     request: FastifyRequest,
@@ -92,7 +96,7 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
       return followPatientMerge(
         request,
         () => transact(caller),
-        (id) => readAsSession(context, caller, (reader) => findKeptPatientId(reader, id)),
+        (id) => readAsSession(readContext, caller, (reader) => findKeptPatientId(reader, id)),
       );
     }
     function runAlone(): Promise<Result> {
@@ -116,7 +120,7 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   });
 
   app.decorateRequest("readAsTenant", function readAsTenant(read) {
-    return runInTurn(this, (caller) => readAsSession(context, caller, read));
+    return runInTurn(this, (caller) => readAsSession(readContext, caller, read));
   });
 
   app.decorateRequest("runOnceAsTenant", function runOnceAsTenant(work, rewordResult) {

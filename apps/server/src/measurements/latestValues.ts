@@ -5,6 +5,7 @@ import {
   type ValuesEntry,
 } from "@rubrica/clinical/measurements";
 import type { Patient } from "@rubrica/clinical/patients";
+import { sql } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { listMeasurementSeries } from "./queries";
 
@@ -27,15 +28,23 @@ export async function cacheLatestValues(
 
 /** Each with the one before. A corrected birth date or sex is a cache miss. */
 export async function getLatestValues(tenant: Tenant, patientId: string): Promise<LatestValue[]> {
-  const cachedRow = await tenant.db
-    .selectFrom(["latest_values", "patients"])
+  const cachedItems = tenant.db
+    .selectFrom("latest_values")
     .select("items")
-    .where("latest_values.professional_id", "=", tenant.professionalId)
-    .where("latest_values.patient_id", "=", patientId)
-    .where("patients.professional_id", "=", tenant.professionalId)
-    .where("patients.id", "=", patientId)
-    .whereRef("latest_values.birth_date", "=", "patients.birth_date")
-    .whereRef("latest_values.sex", "=", "patients.sex")
+    .where("professional_id", "=", tenant.professionalId)
+    .where("patient_id", "=", patientId)
+    .where("birth_date", "=", sql.ref<string>("patients.birth_date"))
+    .where("sex", "=", sql.ref<Patient["sex"]>("patients.sex"));
+  const hasValues = sql<boolean>`EXISTS (
+    SELECT FROM history_events
+    WHERE professional_id = ${tenant.professionalId} AND patient_id = ${patientId}
+      AND type = 'measurement')`;
+  const row = await tenant.db
+    .selectFrom("patients")
+    .select([cachedItems.as("items"), hasValues.as("hasValues")])
+    .where("professional_id", "=", tenant.professionalId)
+    .where("id", "=", patientId)
     .executeTakeFirst();
-  return cachedRow?.items ?? listLatestValues(await listMeasurementSeries(tenant, patientId));
+  if (row && !row.hasValues) return [];
+  return row?.items ?? listLatestValues(await listMeasurementSeries(tenant, patientId));
 }

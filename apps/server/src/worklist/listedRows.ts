@@ -16,12 +16,19 @@ export function excludeArchivedPatients(
     SELECT id FROM patients WHERE professional_id = ${professionalId} AND archived)`;
 }
 
-/** Nothing can be resent to a deceased patient. An archived one can still get their documents. */
-const IS_RECIPIENT_ALIVE = sql<boolean>`NOT EXISTS (
-  SELECT FROM documents AS sent
-  JOIN patients ON patients.professional_id = sent.professional_id AND patients.id = sent.patient_id
-  WHERE sent.professional_id = send_problems.professional_id
-    AND sent.id = send_problems.document_id AND patients.death_date IS NOT NULL)`;
+/**
+ * Nothing can be resent to a deceased patient. An archived one can still get their documents.
+ * As a join, a cached plan may read every document for each row.
+ */
+function excludeDeceasedRecipients(
+  professionalId: TenantReader["professionalId"],
+): RawBuilder<boolean> {
+  return sql`(
+    SELECT patient_id FROM documents AS sent
+    WHERE sent.professional_id = ${professionalId} AND sent.id = send_problems.document_id
+  ) NOT IN (
+    SELECT id FROM patients WHERE professional_id = ${professionalId} AND death_date IS NOT NULL)`;
+}
 
 export function selectDrafts({ db, professionalId }: TenantReader): ListedRows<"documents"> {
   return db
@@ -39,7 +46,7 @@ export function selectSendProblems({
     .selectFrom("send_problems")
     .where("send_problems.professional_id", "=", professionalId)
     .where("send_problems.dismissed_at", "is", null)
-    .where(IS_RECIPIENT_ALIVE);
+    .where(excludeDeceasedRecipients(professionalId));
 }
 
 export function selectNewReplies({ db, professionalId }: TenantReader): ListedRows<"replies"> {

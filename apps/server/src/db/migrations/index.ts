@@ -36,6 +36,8 @@ import { patientImportsScript } from "./036PatientImports";
 import { patientMergesScript } from "./037PatientMerges";
 import { recalledPeriodsScript } from "./038RecalledPeriods";
 import { medicineListsScript } from "./039MedicineLists";
+import { sessionLookupScript } from "./041SessionLookup";
+import { readIndexesScript } from "./042ReadIndexes";
 
 /** Applied in key order. A released script never changes; add a new one. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -77,4 +79,6 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "037_patient_merges": patientMergesScript,
   "038_recalled_periods": recalledPeriodsScript,
   "039_medicine_lists": medicineListsScript,
+  "041_session_lookup": sessionLookupScript,
+  "042_read_indexes": readIndexesScript,
 };
