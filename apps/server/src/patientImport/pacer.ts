@@ -3,7 +3,8 @@ import type { Steps } from "@rubrica/clinical/patientSheets";
 import { ApiError } from "../common/errors";
 
 /** Another request waits for one slice at each of its turns of the event loop. */
-const SLICE_MS = 3;
+const MIN_SLICE_MS = 3;
+const MAX_SLICE_MS = 15;
 
 const UNFINISHED_MESSAGE = {
   en: "The server could not finish this file. Try again, or split it into smaller files.",
@@ -29,11 +30,14 @@ export function createPacer(timeoutMs: number): Pacer {
 
   async function pause(): Promise<void> {
     if (!isSliceOver()) return;
+    const pauseStartMs = performance.now();
     await waitForNextTurn();
-    if (performance.now() >= deadlineMs) {
+    const nowMs = performance.now();
+    if (nowMs >= deadlineMs) {
       throw new ApiError(503, { code: "unfinished", message: UNFINISHED_MESSAGE });
     }
-    sliceEndMs = performance.now() + SLICE_MS;
+    // As long as the other work took, so that a busy server still gives the import half its time.
+    sliceEndMs = nowMs + Math.min(Math.max(nowMs - pauseStartMs, MIN_SLICE_MS), MAX_SLICE_MS);
   }
 
   return {

@@ -1,4 +1,3 @@
-import type { Readable } from "node:stream";
 import { createTooMuchContentError } from "@rubrica/clinical/patientSheets";
 import { Parser } from "saxen";
 import type { Pacer } from "../pacer";
@@ -34,7 +33,7 @@ function removePrefix(name: string): string {
 }
 
 export async function parseXml(
-  stream: Readable,
+  pieces: AsyncIterable<string>,
   { onOpenTag, onCloseTag, onText, isDone }: XmlHandlers,
   pacer: Pacer,
 ): Promise<void> {
@@ -54,7 +53,7 @@ export async function parseXml(
     .on("text", (text) => onText?.(decodeEntities(text)))
     .on("cdata", (text) => onText?.(text));
 
-  for await (const xml of stream.setEncoding("utf8") as AsyncIterable<string>) {
+  for await (const xml of pieces) {
     lengthSinceTag += xml.length;
     if (lengthSinceTag > MAX_TOKEN_LENGTH) throw createTooMuchContentError();
     parser.write(xml);
