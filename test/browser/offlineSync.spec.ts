@@ -84,6 +84,7 @@ async function addDraft(page: Page, text: string) {
   await expect(
     page.getByText("Saved on this phone", { exact: true }).filter({ visible: true }),
   ).toBeVisible();
+  await waitUntilTypingIsStored(page);
 }
 
 async function listDocumentTexts(account) {

@@ -1,7 +1,12 @@
 import { createPatient } from "../support/records";
 import { expectAccessible } from "./support/accessibility";
 import { signIn } from "./support/accounts";
-import { disconnectApi, reconnectApi, restartAppOffline } from "./support/appLock";
+import {
+  disconnectApi,
+  reconnectApi,
+  restartAppOffline,
+  waitUntilTypingIsStored,
+} from "./support/appLock";
 import { expect, test } from "./support/fixtures";
 import { addMedicine } from "./support/prescriptions";
 import {
@@ -68,6 +73,7 @@ test("a sentence typed offline survives a restart, in one draft", async ({ page,
   await startDocument(page, "Letter");
   await getLetterText(page).pressSequentially(sentence);
   await goBack(page);
+  await waitUntilTypingIsStored(page);
 
   await restartAppOffline(page);
   await getRecentDocuments(page).click();
