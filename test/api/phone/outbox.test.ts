@@ -299,6 +299,21 @@ describe("a draft", () => {
     });
   });
 
+  test("that is open is stored before its upload, so that a crash replays the request", async () => {
+    const { id } = await createDraft(account, patient.id);
+    await openEditor(phone, id);
+    typeDraftText(phone, " More.");
+    let storedKeys: string[] = [];
+    interceptNextWrite(phone, (_request, send) => {
+      storedKeys = [...phone.disk.items.keys()];
+      return send();
+    });
+
+    await phone.reconnect();
+
+    expect(storedKeys).toContainEqual(expect.stringContaining(`/outbox/${id}`));
+  });
+
   test("that conflicts gives its copy the keys typed during the upload", async () => {
     const { id } = await createDraft(account, patient.id, { ...LETTER_BODY, bodyText: "Dose" });
     await openEditor(phone, id);
