@@ -18,8 +18,8 @@ type Props = {
 };
 
 export function PatientList({
-  searchText,
-  archived,
+  searchText: latestSearchText,
+  archived: latestArchived,
   onSelect,
   onAdd,
   onShowArchived,
@@ -28,7 +28,12 @@ export function PatientList({
   const { t } = useTranslation("patients");
   const isOffline = useIsOffline();
   // Deferred, so that a keystroke can interrupt the rendering of a search's rows.
-  const { patients, query } = useDeferredValue(usePatientSearch(searchText, archived));
+  // The filters go with their result, so that an earlier empty result is not worded as theirs.
+  const { patients, query, searchText, archived } = useDeferredValue({
+    ...usePatientSearch(latestSearchText, latestArchived),
+    searchText: latestSearchText,
+    archived: latestArchived,
+  });
 
   function renderEmptyState(): ReactElement {
     if (searchText.trim()) {
