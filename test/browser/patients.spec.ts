@@ -86,6 +86,25 @@ test("an archived patient's tax ID points to their record and offers to restore 
   expect(await account.get("/patients")).toMatchObject({ items: [{ id: existing.id }] });
 });
 
+test("a refused restore of the existing record shows its reason", async ({ page, account }) => {
+  const existing = await createPatient(account, { taxId: "111.444.777-35", archived: true });
+  await signIn(page, account);
+  await startNewPatient(page, "Jose Silva");
+  await page.getByRole("textbox", { name: "Tax ID (optional)" }).fill("11144477735");
+  await pressButton(page, "Save patient");
+  const json = { code: "forbidden", message: "The record cannot be restored." };
+  await page.route(`**/patients/${existing.id}`, (route) =>
+    ["PUT", "PATCH"].includes(route.request().method())
+      ? route.fulfill({ status: 403, json })
+      : route.fallback(),
+  );
+
+  await pressButton(page, "Restore and open");
+
+  await expect(page.getByText(json.message)).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
 test("a CPF that was typed as digits is listed as it is printed", async ({ page, account }) => {
   await createPatient(account, { taxId: "11144477735" });
   await signIn(page, account);

@@ -46,6 +46,8 @@ export function DuplicatePatientSheet({
 
   async function openExisting(): Promise<void> {
     if (!isRestorable || (await setArchived(patient, false))) onOpenExisting();
+    // The sheet would hide the toast that gives the reason.
+    else onClose();
   }
 
   return (
