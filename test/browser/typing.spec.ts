@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { createPatient } from "../support/records";
 import { signIn } from "./support/accounts";
 import { disconnectApi } from "./support/appLock";
@@ -12,6 +13,20 @@ import {
   startDocument,
   writeLetter,
 } from "./support/wizard";
+
+/** With the clock paused, no timer can store the draft. */
+async function pauseClock(page: Page): Promise<void> {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
+
+async function failStorageWrites(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
+    };
+  });
+}
 
 test.beforeEach(async ({ page, account }) => {
   await createPatient(account);
@@ -33,9 +48,7 @@ test("the last key is previewed and issued", async ({ page, account }) => {
 
 test("going back a step stores the last key without a pause", async ({ page }) => {
   await disconnectApi(page);
-  // With the clock paused, no timer can store the draft.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await pauseClock(page);
   await getLetterText(page).fill("Dose 50");
 
   await goBack(page);
@@ -47,13 +60,22 @@ test("going back a step stores the last key without a pause", async ({ page }) =
 
 test("an offline draft that the phone cannot store says so", async ({ page }) => {
   await disconnectApi(page);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
-    };
-  });
+  await failStorageWrites(page);
 
   await getLetterText(page).fill("Dose 50");
 
   await expect(page.getByText("This draft is not saved")).toBeVisible();
+});
+
+test("a write that fails as the form is left is reported in place of the kept draft", async ({
+  page,
+}) => {
+  await disconnectApi(page);
+  await failStorageWrites(page);
+  await pauseClock(page);
+  await getLetterText(page).fill("Dose 50");
+
+  await goBack(page);
+
+  await expect(page.getByText("This phone could not store your work.")).toBeVisible();
 });

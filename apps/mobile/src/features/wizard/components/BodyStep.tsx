@@ -1,16 +1,15 @@
 import { localizeFieldErrors } from "@rubrica/clinical/common";
 import type { DocumentBody } from "@rubrica/clinical/documents";
 import { getBodyTypeLabel } from "@rubrica/clinical/templates";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { FieldErrorContext } from "../../../components/fields/FieldError";
 import { Screen } from "../../../components/layout/Screen";
 import { useErrorScrolling } from "../../../forms/useErrorScrolling";
 import { useLanguage } from "../../../i18n/language";
-import { flushStorage } from "../../../store/flushStorage";
-import { useAppDispatch } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import { ArchivedPatientNotice } from "../../patients/components/ArchivedPatientNotice";
+import { useFlushOnUnmount } from "../../sync/hooks/useFlushOnUnmount";
 import { StartFromBar } from "../../templates/components/StartFromBar";
 import { findEditorErrors } from "../draftValidation";
 import type { WizardDraft } from "../hooks/useWizardDraft";
@@ -43,14 +42,13 @@ export function BodyStep({
   onAddAnother,
   onDiscarded,
 }: Props): ReactElement {
-  const dispatch = useAppDispatch();
   const language = useLanguage();
   const { type, kind, actions, context, original } = draft;
   const [submittedBody, setSubmittedBody] = useState<DocumentBody | null>(null);
   const { scrollRef, formRef, registerErrorView, scrollToFirstError } = useErrorScrolling();
 
   // The draft stays open in the other steps, so leaving this one closes no editor.
-  useEffect(() => () => void dispatch(flushStorage()), [dispatch]);
+  useFlushOnUnmount();
 
   function submitBody(onValid: () => void): void {
     const body = actions.readBody();
