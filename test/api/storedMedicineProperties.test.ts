@@ -1,4 +1,3 @@
-import type { DocumentPreview } from "@rubrica/clinical/documents";
 import { limitMedicineList, type MedicineList } from "@rubrica/clinical/medicines";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -34,12 +33,11 @@ async function expectReplayedList(account: TestAccount, patientId: string, langu
 }
 
 /** With no stored list, a preview reads the whole history. */
-async function getReplayedPreviews(account: TestAccount, draftIds: string[]) {
-  const url = `/documents/preview?ids=${draftIds.join(",")}`;
-  const stored = await account.get<{ previews: DocumentPreview[] }>(url);
+async function getReplayedPreview<Preview>(account: TestAccount, url: string): Promise<Preview> {
+  const stored = await account.get<Preview>(url);
   await server.context.pool.query("DELETE FROM medicine_lists");
   expect(await account.get(url)).toEqual(stored);
-  return stored.previews;
+  return stored;
 }
 
 test("stored lists, and the previews made from them, equal a replay after any writes and waits", async () => {
@@ -53,10 +51,10 @@ test("stored lists, and the previews made from them, equal a replay after any wr
     const kept = await createPatient(account, { email: null });
     const duplicate = await createPatient(account, { email: null });
     const patientIds: [string, string] = [kept.id, duplicate.id];
-    const previewDrafts = (draftIds: string[]) => getReplayedPreviews(account, draftIds);
+    const getPreview = <Preview>(url: string) => getReplayedPreview<Preview>(account, url);
 
     for (const { write, waitDayCount, language } of steps) {
-      if (await applyWrite({ account, patientIds, previewDrafts }, write))
+      if (await applyWrite({ account, patientIds, getPreview }, write))
         acceptedTypes.add(write.type);
       for (const waitMs of [1000, waitDayCount * DAY_MS]) {
         time += waitMs;
@@ -67,5 +65,8 @@ test("stored lists, and the previews made from them, equal a replay after any wr
   });
 
   await fc.assert(property, { numRuns: 12, endOnFailure: true });
-  expect([...acceptedTypes]).toEqual(expect.arrayContaining(["prescribe", "correct", "stop"]));
+  // A grade is the one write that relies on its trigger alone.
+  expect([...acceptedTypes]).toEqual(
+    expect.arrayContaining(["prescribe", "correct", "stop", "grade"]),
+  );
 }, 180_000);

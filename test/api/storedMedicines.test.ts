@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import type { AlertReport } from "@rubrica/clinical/alerts";
 import type { MedicineList } from "@rubrica/clinical/medicines";
 import { beforeAll, beforeEach, expect, test } from "vitest";
 import { replayAndStoreList } from "../../apps/server/src/medicines/storedLists";
@@ -122,6 +124,30 @@ test("a writer that takes no lock deletes a list that is being stored", async ()
   );
 
   expect(await listCurrentDrugs(account, patientId)).toEqual([]);
+});
+
+test("a stopped medicine that the limited list omits still alerts", async () => {
+  const path = `/patients/${patientId}/medications`;
+  const pastMedicine = { end: "2020", reason: "ineffective" };
+  await account.post(`${path}/past`, {
+    ...pastMedicine,
+    id: randomUUID(),
+    drugName: "Enalapril",
+    end: "2010",
+  });
+  for (let index = 0; index < 100; index += 1) {
+    const drugName = `Remedy ${index}`;
+    await account.post(`${path}/past`, { ...pastMedicine, id: randomUUID(), drugName });
+  }
+
+  const { past } = await account.get<MedicineList>(path);
+  const { alerts } = await account.post<AlertReport>("/decision-support/check-prescription", {
+    patientId,
+    items: [{ drugName: "Enalapril" }],
+  });
+
+  expect(past.map(({ drugName }) => drugName)).not.toContain("Enalapril");
+  expect(alerts.map(({ kind }) => kind)).toContain("stop");
 });
 
 test("typed text that looks like the JSON of allergy flags stays text", async () => {

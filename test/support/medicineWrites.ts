@@ -1,18 +1,25 @@
 import { randomUUID } from "node:crypto";
 import { addCalendarDays, type CalendarDate } from "@rubrica/clinical/common";
-import type { ClinicalDocument, DocumentPreview } from "@rubrica/clinical/documents";
-import { listCourses, type MedicineList } from "@rubrica/clinical/medicines";
+import type { BatchPreview, ClinicalDocument } from "@rubrica/clinical/documents";
+import { listCourses, type MedicineList, type StopReason } from "@rubrica/clinical/medicines";
 import type { Patient } from "@rubrica/clinical/patients";
 import fc from "fast-check";
 import { expect } from "vitest";
 import type { HttpMethod, TestAccount } from "./apiClient";
 import { getLatestUndoUrl, requestMerge } from "./patientMerges";
-import { buildPrescriptionBody, createDraft } from "./records";
+import { buildPrescriptionBody, createDraft, LETTER_BODY } from "./records";
+
+const MEDICINES_LETTER_BODY = { ...LETTER_BODY, bodyText: "Takes {{patient.medicines}}" };
 
 const itemArbitrary = fc.record({
-  drugName: fc.constantFrom("Warfarin", "Warfarin", "Ibuprofen", "Amoxicillin", "Xarope caseiro"),
-  strength: fc.constantFrom("5 mg", "10 mg"),
-  durationDays: fc.option(fc.integer({ min: 1, max: 9 })),
+  // A brand, a combination and an unrecognised name are among them.
+  drugName: fc.oneof(
+    fc.constantFrom("Warfarin", "Marevan", "Ibuprofen"),
+    fc.constantFrom("Warfarin", "Amoxicillin", "Amoxicillin + clavulanate", "Xarope caseiro"),
+  ),
+  strength: fc.constantFrom("5 mg", "5 mg", "10 mg", "10 mg", "5 mg + codeine 30 mg"),
+  route: fc.constantFrom("Oral", "Oral", "", "Topical"),
+  durationDays: fc.option(fc.integer({ min: 1, max: 9 }), { freq: 3 }),
   continuousUse: fc.boolean(),
   relationToCurrent: fc.constantFrom(null, "replaces", "replaces-all", "adds"),
 });
@@ -29,6 +36,8 @@ export const writeArbitrary = fc.record({
   targetIndex: fc.nat(20),
   offsetDays: fc.oneof(fc.constant(0), fc.nat(6)),
   isAlternative: fc.boolean(),
+  hasSecondMedicine: fc.boolean(),
+  hasLetter: fc.boolean(),
   item: itemArbitrary,
   otherItem: itemArbitrary,
 });
@@ -39,8 +48,8 @@ type WriteContext = {
   account: TestAccount;
   /** A merge joins the second to the first. */
   patientIds: [string, string];
-  /** Returns the previews with which `draftIds` are then signed. */
-  previewDrafts: (draftIds: string[]) => Promise<DocumentPreview[]>;
+  /** Gets the preview at `url` before a signature or a cancellation. */
+  getPreview: <Preview>(url: string) => Promise<Preview>;
 };
 
 /** A single item, or a taper, that starts `offsetDays` after `today`. */
@@ -78,8 +87,12 @@ export async function applyWrite(context: WriteContext, write: Write): Promise<b
   async function issueBodies(...bodies: object[]): Promise<boolean> {
     if (patient.deathDate) return false;
     const drafts: ClinicalDocument[] = [];
-    for (const body of bodies) drafts.push(await createDraft(account, patient.id, body));
-    const previews = await context.previewDrafts(drafts.map((draft) => draft.id));
+    for (const body of write.hasLetter ? [...bodies, MEDICINES_LETTER_BODY] : bodies) {
+      drafts.push(await createDraft(account, patient.id, body));
+    }
+    const { previews } = await context.getPreview<BatchPreview>(
+      `/documents/preview?ids=${drafts.map((draft) => draft.id).join()}`,
+    );
     const documents = previews.map((preview) => ({
       id: preview.id,
       fingerprint: preview.fingerprint,
@@ -88,34 +101,49 @@ export async function applyWrite(context: WriteContext, write: Write): Promise<b
     return sendRequest("POST", "/documents/issue", { pin: account.pin, documents });
   }
 
-  const items = buildItems(write, list.today);
+  function recordPastMedicine(reason: StopReason): Promise<boolean> {
+    const { drugName, route } = item;
+    const end = isAlternative ? "2019" : pastDate;
+    return sendRequest("POST", `${path}/medications/past`, { id, drugName, route, end, reason });
+  }
+
+  const items = [...buildItems(write, list.today), ...(write.hasSecondMedicine ? [otherItem] : [])];
   const reason = isAlternative ? "adverse-reaction" : "ineffective";
-  const action = { id, courseId: course?.id };
   switch (write.type) {
     case "prescribe":
       return issueBodies(buildPrescriptionBody(...items));
     case "signTogether":
-      return issueBodies(buildPrescriptionBody(...items), buildPrescriptionBody(otherItem));
+      return issueBodies(
+        buildPrescriptionBody(...buildItems(write, list.today)),
+        buildPrescriptionBody(otherItem),
+      );
     case "correct":
       if (!course?.documentId) return false;
       return issueBodies({ ...buildPrescriptionBody(...items), replacesId: course.documentId });
     case "cancel":
-      return sendRequest("POST", `/documents/${course?.documentId}/cancel`, { reason: "Mistake" });
+      if (!course?.documentId) return false;
+      await context.getPreview(`/documents/${course.documentId}/cancellation`);
+      return sendRequest("POST", `/documents/${course.documentId}/cancel`, { reason: "Mistake" });
     case "stop":
       return sendRequest("POST", `${path}/medications/actions`, {
-        ...action,
+        id,
+        courseId: course?.id,
         type: "stop",
         reason,
         date: pastDate,
       });
     case "mark": {
       const type = isAlternative ? "finish" : "continue";
-      return sendRequest("POST", `${path}/medications/actions`, { ...action, type });
+      const courseId = (list.unstated[0] ?? course)?.id;
+      return sendRequest("POST", `${path}/medications/actions`, { id, courseId, type });
     }
-    case "grade":
-      return sendRequest("PATCH", `${path}/medications/actions/${list.reactions[0]?.id}`, {
-        reactionGrade: "side-effect",
+    case "grade": {
+      const [reaction] = list.reactions;
+      if (!reaction) await recordPastMedicine("adverse-reaction");
+      return sendRequest("PATCH", `${path}/medications/actions/${reaction?.id ?? id}`, {
+        reactionGrade: reaction?.grade === "side-effect" ? "serious" : "side-effect",
       });
+    }
     case "undoAction": {
       const actionId = courses.find((each) => each.actionId)?.actionId;
       return sendRequest("DELETE", `${path}/medications/actions/${actionId}`);
@@ -127,12 +155,7 @@ export async function applyWrite(context: WriteContext, write: Write): Promise<b
         startDate: pastDate,
       });
     case "past":
-      return sendRequest("POST", `${path}/medications/past`, {
-        id,
-        drugName: item.drugName,
-        end: isAlternative ? "2019" : pastDate,
-        reason,
-      });
+      return recordPastMedicine(reason);
     case "removeOutside": {
       const medicineId = courses.find(({ documentId }) => !documentId)?.id;
       return sendRequest("DELETE", `${path}/medications/outside/${medicineId}`);
