@@ -12,7 +12,10 @@ import type { TestServer } from "./testServer";
 type Credentials = { email: string; password: string };
 
 /** The code in the latest message to `email`, or undefined when that message has none. */
-export function findEmailedCode(server: TestServer, email: string): string | undefined {
+export function findEmailedCode(
+  server: Pick<TestServer, "smtp">,
+  email: string,
+): string | undefined {
   const message = server.smtp.messages.findLast(({ to }) => to === email);
   return message?.text.match(/\b\d{6}\b/)?.[0];
 }
