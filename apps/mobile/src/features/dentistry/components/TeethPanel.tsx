@@ -26,7 +26,7 @@ export function TeethPanel({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation("dentistry");
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
-  const { states, query } = useToothStates(patient.id);
+  const { states, query } = useToothStates(patient.id, { refetchesOnMount: true });
   const { plans = [] } = useTreatmentPlans(patient.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const inactivePlans = plans.filter((plan) => !isPlanActive(plan));

@@ -13,11 +13,13 @@ type ToothStates = {
   query: OverviewQuery;
 };
 
-/** The server's chart with this phone's later work. */
-export function useToothStates(patientId: string): ToothStates {
+/** The server's chart with this phone's later work. A tooth's screen shares the chart's request. */
+export function useToothStates(patientId: string, { refetchesOnMount = false } = {}): ToothStates {
   const isLocalOnly = useIsLocalOnlyPatient(patientId);
   const { plans, query: plansQuery } = useTreatmentPlans(patientId);
-  const query = useGetDentalChartQuery(isLocalOnly ? skipToken : patientId);
+  const query = useGetDentalChartQuery(isLocalOnly ? skipToken : patientId, {
+    refetchOnMountOrArgChange: refetchesOnMount,
+  });
   const chart = query.currentData;
   const changedRows = useRowChanges(chart?.loadedAt, patientId).flatMap(({ row }) => row ?? []);
   if (!plans) return { states: undefined, query: plansQuery };
