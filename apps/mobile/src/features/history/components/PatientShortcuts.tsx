@@ -47,8 +47,8 @@ export function PatientShortcuts({ patientId, isPatientDeceased }: Props): React
           onPress={() => navigation.navigate("ApplyProtocol", { patientId })}
         />
       )}
-      {/* These start beyond the screen's edge. */}
-      {isAfterFirstPaint && <DocumentShortcuts patientId={patientId} />}
+      {/* These start beyond the screen's edge, unless they replace the button above. */}
+      {(isAfterFirstPaint || isPatientDeceased) && <DocumentShortcuts patientId={patientId} />}
     </ScrollView>
   );
 }
