@@ -97,3 +97,9 @@ export function findDefinitionProblems(blank: BlankDefinition): LocalizedFieldEr
   if (role && isOptional) errors.isOptional = MESSAGES.formatOptionalLeave(name);
   return errors;
 }
+
+const TOOTH_BLANK_PATTERN = /^(tooth|teeth|dentes?)( \d+)?$/i;
+
+export function isToothBlank({ name, type }: BlankDefinition): boolean {
+  return type === "teeth" || (type === "text" && TOOTH_BLANK_PATTERN.test(name));
+}

@@ -50,6 +50,29 @@ test.each<[BlankType, string, string]>([
   expect(findBlankValueProblem(defineBlank(type), value)?.en).toContain(expectedMessage);
 });
 
+describe("a text blank that is named after a tooth", () => {
+  test.each([
+    ["Tooth", "78", "78"],
+    ["Teeth", "36 and 49", "49"],
+    ["Dente 2", "dente 368", "368"],
+  ])("%s refuses %j, naming the number that is no tooth", (name, value, expectedNumber) => {
+    expect(findBlankValueProblem({ name, type: "text" }, value)?.en).toContain(
+      `no tooth ${expectedNumber} `,
+    );
+  });
+
+  test.each(["38", "37 e 38", "36, distal root", "11-13", "supernumerary 19"])(
+    "takes %j",
+    (value) => {
+      expect(findBlankValueProblem({ name: "Tooth", type: "text" }, value)).toBeNull();
+    },
+  );
+});
+
+test("a text blank of another name takes any number", () => {
+  expect(findBlankValueProblem({ name: "Room", type: "text" }, "78")).toBeNull();
+});
+
 describe("a choice whose options differ by an accent", () => {
   const blank: BlankDefinition = { name: "Parentesco", type: "choice", options: ["Avó", "Avô"] };
 

@@ -12,9 +12,9 @@ import {
   type Language,
   type Localized,
 } from "../common";
-import type { BlankDefinition } from "./blankDefinition";
+import { isToothBlank, type BlankDefinition } from "./blankDefinition";
 import { INVALID_LEAVE_DAYS_MESSAGE, isValidLeaveDayCount } from "./leave";
-import { parseBareToothList } from "./toothLists";
+import { findInvalidTooth, parseBareToothList } from "./toothLists";
 import { formatTypedNumber, parseTypedNumber } from "./typedNumbers";
 
 type ParsedValue = { text: string; error?: never } | { text?: never; error: Localized };
@@ -29,6 +29,10 @@ const MESSAGES = {
   formatUnknownOption: (text: string, options: string[]): Localized => ({
     en: `“${text}” is not an option. Choose one of: ${options.join("; ")}.`,
     "pt-BR": `“${text}” não é uma opção. Escolha entre: ${options.join("; ")}.`,
+  }),
+  formatInvalidTooth: (number: string): Localized => ({
+    en: `There is no tooth ${number} in FDI numbering. Correct it, or describe the tooth in words.`,
+    "pt-BR": `Não existe dente ${number} na numeração FDI. Corrija ou descreva o dente com palavras.`,
   }),
   formatInvalidTeeth: (text: string): Localized => ({
     en: `“${text}” is not a list of FDI teeth, such as 36, 37.`,
@@ -102,6 +106,12 @@ function parseTeeth(text: string): ParsedValue {
     : { error: MESSAGES.formatInvalidTeeth(text) };
 }
 
+/** Words may describe any tooth, such as a supernumerary one. Bare numbers must be real teeth. */
+function parseToothText(text: string): ParsedValue {
+  const invalidTooth = findInvalidTooth(text);
+  return invalidTooth ? { error: MESSAGES.formatInvalidTooth(invalidTooth) } : { text };
+}
+
 function parseValue(blank: BlankDefinition, value: string, language: Language | null): ParsedValue {
   if (blank.type === "paragraph") return { text: value.trim() };
   const text = value.replace(/\s+/g, " ").trim();
@@ -109,7 +119,7 @@ function parseValue(blank: BlankDefinition, value: string, language: Language | 
     return { error: LINE_LENGTH_MESSAGE };
   switch (blank.type) {
     case "text":
-      return { text };
+      return isToothBlank(blank) ? parseToothText(text) : { text };
     case "number":
       return blank.role === "leaveDays" ? parseLeaveDays(text) : parseNumber(text, language);
     case "date":

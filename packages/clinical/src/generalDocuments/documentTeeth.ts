@@ -1,16 +1,10 @@
-import type { BlankDefinition } from "./blankDefinition";
+import { isToothBlank } from "./blankDefinition";
 import { listBlanks } from "./blanks";
 import type { GeneralContent } from "./content";
 import { readText } from "./fieldValues";
 import { createPlaceholderResolver, formatBlank, replacePlaceholders } from "./mergeFields";
 import { readPlanRows } from "./rows";
 import { listNamedTeeth } from "./toothLists";
-
-const TOOTH_BLANK_PATTERN = /^(tooth|teeth|dentes?)( \d+)?$/i;
-
-export function isToothBlank({ name, type }: BlankDefinition): boolean {
-  return type === "teeth" || (type === "text" && TOOTH_BLANK_PATTERN.test(name));
-}
 
 /** The sorted teeth of the plan's rows, the procedure, the site and the tooth blanks, never prose. */
 export function listDocumentTeeth(content: GeneralContent): string[] {

@@ -30,7 +30,6 @@ export {
 } from "./definition";
 export * from "./description";
 export * from "./disclosures";
-export { isToothBlank } from "./documentTeeth";
 export { buildGeneralExcerpt } from "./excerpt";
 export { generalFactsSchema } from "./facts";
 export { formatFee, parseFee, sumFees } from "./fees";

@@ -9,10 +9,26 @@ const ONLY_NUMBERS_AFTER_TOOTH_WORD = new RegExp(
   "i",
 );
 
+function splitListItems(text: string): string[] {
+  return text.split(TOKEN_SEPARATOR).filter((token) => !LIST_WORD.test(token));
+}
+
+function isTooth(item: string): boolean {
+  return toothSchema.safeParse(item).success;
+}
+
 /** The teeth of "36, 37" or "dentes 38 e 48". Empty when `text` holds anything else. */
 export function parseBareToothList(text: string): string[] {
-  const tokens = text.split(TOKEN_SEPARATOR).filter((token) => !LIST_WORD.test(token));
-  return tokens.every((token) => toothSchema.safeParse(token).success) ? tokens : [];
+  const items = splitListItems(text);
+  return items.every(isTooth) ? items : [];
+}
+
+/** The "78" of "37, 78". Undefined when `text` holds anything but a list of numbers. */
+export function findInvalidTooth(text: string): string | undefined {
+  const items = splitListItems(text);
+  return items.every((item) => /^\d+$/.test(item))
+    ? items.find((item) => !isTooth(item))
+    : undefined;
 }
 
 /** The teeth of "36, 37", "Exodontia dos dentes 38 e 48" or "Tooth 36, distal root". */
