@@ -30,7 +30,7 @@ export function SuggestionChips({
     ...earlierValues,
     ...presets.filter((value) => !earlierKeys.includes(foldText(value))),
   ]
-    .filter((value) => foldText(value).includes(searchKey) && value !== text)
+    .filter((value) => foldText(value).includes(searchKey) && value !== text.trim())
     .slice(0, MAX_CHIP_COUNT);
   if (values.length === 0) return null;
 
