@@ -6,6 +6,7 @@ import { signIn, signUpAccount } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { openPatient, pressButton } from "./support/patients";
 import { startTapCounter } from "./support/tapCounter";
+import { getPreview, getRecentDocuments, openPreview } from "./support/wizard";
 
 const PLAN_ROWS = [
   { procedure: "Scaling", fee: "220" },
@@ -26,6 +27,15 @@ function getPlanCard(page: Page) {
 
 async function pressRow(page: Page, procedure: string) {
   await page.getByRole("checkbox", { name: new RegExp(`^${procedure},`) }).click();
+}
+
+async function startPlan(page: Page) {
+  await openPatient(page);
+  await pressButton(page, "New document");
+  await page
+    .getByRole("button", { name: /^Dental treatment plan/ })
+    .first()
+    .click();
 }
 
 test("three rows of a plan are done in 7 taps", async ({ page }) => {
@@ -89,6 +99,25 @@ test("a finished plan leaves the summary, and returns when a tick is undone", as
   await page.getByRole("tab", { name: "Timeline" }).click();
 
   await expect(getPlanCard(page)).toHaveAccessibleName(/3 of 4 done/);
+});
+
+test("a correction's preview names the done row that it renames, and not the one it reprices", async ({
+  page,
+}) => {
+  const { account, plan } = await createDentalPatient();
+  await tickRow(account, plan, 0);
+  await tickRow(account, plan, 1);
+  await signIn(page, account);
+  await getRecentDocuments(page).click();
+  await pressButton(page, "Correct and replace");
+
+  await page.getByRole("textbox", { name: "Fee" }).nth(0).fill("250");
+  await page.getByRole("textbox", { name: "Procedure" }).nth(1).fill("Root canal retreatment");
+  await openPreview(page);
+
+  await expect(getPreview(page).getByRole("alert")).toContainText(
+    /1 procedure will no longer count as done.*Root canal · Tooth 36.*Done on 10 Mar 2025/,
+  );
 });
 
 test("an archived plan leaves the summary, and is restored from the timeline", async ({ page }) => {
@@ -160,12 +189,7 @@ test("a tooth on the chart opens its own entries", async ({ page }) => {
 
 test("a procedure's last fee is offered, and is filled in only by a tap", async ({ page }) => {
   await signIn(page, (await createDentalPatient()).account);
-  await openPatient(page);
-  await pressButton(page, "New document");
-  await page
-    .getByRole("button", { name: /^Dental treatment plan/ })
-    .first()
-    .click();
+  await startPlan(page);
   const feeField = page.getByRole("textbox", { name: "Fee" });
   const lastFee = page.getByRole("button", { name: "Last fee: R$ 1,150.50" });
 
@@ -175,4 +199,19 @@ test("a procedure's last fee is offered, and is filled in only by a tap", async 
   await lastFee.click();
 
   await expect(feeField).toHaveValue("1,150.50");
+});
+
+test("a procedure that is typed in full, with the keyboard's space, is not suggested", async ({
+  page,
+}) => {
+  await signIn(page, (await createDentalPatient()).account);
+  await startPlan(page);
+  const procedureField = page.getByRole("textbox", { name: "Procedure" });
+  const suggestion = page.getByRole("button", { name: "Root canal", exact: true });
+  await procedureField.fill("Root ");
+  await expect(suggestion).toBeVisible();
+
+  await procedureField.fill("Root canal ");
+
+  await expect(suggestion).toBeHidden();
 });

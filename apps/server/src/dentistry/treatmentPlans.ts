@@ -1,21 +1,14 @@
-import { removeDirectionIsolates } from "@rubrica/clinical/common";
 import {
   deriveTreatmentPlan,
   listLastFees,
+  toSignedRows,
   type PlanRowReference,
   type PlanTick,
   type ProcedureFee,
   type SignedPlan,
-  type SignedRow,
   type TreatmentPlan,
 } from "@rubrica/clinical/dentistry";
-import {
-  isPlanRowFilled,
-  parseFee,
-  readPlanRows,
-  splitTeeth,
-  type FieldValue,
-} from "@rubrica/clinical/generalDocuments";
+import type { FieldValue } from "@rubrica/clinical/generalDocuments";
 import { sql, type RawBuilder } from "kysely";
 import { createNotFoundError } from "../common/errors";
 import type { Tenant } from "../db/tenantScope";
@@ -41,17 +34,6 @@ const IS_ARCHIVED = sql<boolean>`coalesce((
 /** The printed table has each procedure with its blanks and merge fields as they were signed. */
 const PRINTED_PROCEDURES = sql<string[]>`
   jsonb_path_query_array(printout, '$.blocks[*] ? (@.type == "table").rows[*][1]')`;
-
-function toSignedRows(typedRows: FieldValue, printedProcedures: string[]): SignedRow[] {
-  return readPlanRows(typedRows)
-    .filter(isPlanRowFilled)
-    .map(({ procedure, teeth, fee }, index) => ({
-      procedure: removeDirectionIsolates(printedProcedures[index] ?? procedure),
-      teeth: splitTeeth(teeth).sort(),
-      // Issuing has validated every fee.
-      feeCents: parseFee(fee).cents ?? 0,
-    }));
-}
 
 /** Newest first. */
 async function listSignedPlans(

@@ -7,6 +7,7 @@ import {
   applyTickChanges,
   deriveTreatmentPlan,
   getPlanRowReference,
+  listRowsLosingTicks,
   type PlanTick,
   type SignedPlan,
   type SignedRow,
@@ -51,6 +52,22 @@ describe("a plan's progress", () => {
         const plan = deriveTreatmentPlan(buildPlan(rows), listTicks(rows).reverse());
 
         expect(plan.rows.map(({ tick }) => tick !== null)).toEqual(rows.map((row) => row.isTicked));
+      }),
+    );
+  });
+
+  test("names, before any correction, exactly the ticks that the correction loses", () => {
+    fc.assert(
+      fc.property(rowsArbitrary, rowsArbitrary, (originalRows, correctedRows) => {
+        const ticks = listTicks(originalRows);
+        const original = deriveTreatmentPlan(buildPlan(originalRows), ticks);
+        const correction = deriveTreatmentPlan(buildPlan(correctedRows), ticks);
+
+        const rows = [...listRowsLosingTicks(original, correctedRows), ...correction.rows];
+
+        expect(rows.flatMap(({ tick }) => tick?.noteId ?? []).sort()).toEqual(
+          ticks.map(({ noteId }) => noteId).sort(),
+        );
       }),
     );
   });

@@ -107,17 +107,30 @@ export function getPlanRowReference(plan: SignedPlan, rowIndex: number): PlanRow
   return { firstPlanId: plan.firstPlanId, occurrenceIndex };
 }
 
+function listTicks(plan: TreatmentPlan): PlanTick[] {
+  return plan.rows.flatMap(({ procedure, teeth, tick }, rowIndex) =>
+    tick ? { procedure, teeth, ...tick, planRow: getPlanRowReference(plan, rowIndex) } : [],
+  );
+}
+
 /** `plan` after a phone's own ticks and withdrawals, which the server's copy may lack. */
 export function applyTickChanges(
   plan: TreatmentPlan,
   addedTicks: PlanTick[],
   withdrawnNoteIds: string[],
 ): TreatmentPlan {
-  const listedTicks = plan.rows.flatMap(({ procedure, teeth, tick }, rowIndex) =>
-    tick ? { procedure, teeth, ...tick, planRow: getPlanRowReference(plan, rowIndex) } : [],
-  );
   const ticksById = new Map<string, PlanTick>();
-  for (const tick of [...listedTicks, ...addedTicks]) ticksById.set(tick.noteId, tick);
+  for (const tick of [...listTicks(plan), ...addedTicks]) ticksById.set(tick.noteId, tick);
   for (const noteId of withdrawnNoteIds) ticksById.delete(noteId);
   return deriveTreatmentPlan(plan, [...ticksById.values()]);
+}
+
+/** The done rows of `plan` whose ticks would have no row in a correction with `correctedRows`. */
+export function listRowsLosingTicks(
+  plan: TreatmentPlan,
+  correctedRows: SignedRow[],
+): TreatmentPlanRow[] {
+  const keptTicks = assignTicks(correctedRows, listTicks(plan));
+  const keptNoteIds = new Set([...keptTicks.values()].map(({ noteId }) => noteId));
+  return plan.rows.filter(({ tick }) => tick !== null && !keptNoteIds.has(tick.noteId));
 }

@@ -29,13 +29,19 @@ export const dentistryTranslations = defineTranslations({
       treated_one: "Treated: {{teeth}}",
       treated_other: "Treated: {{teeth}}",
     },
+    lostTicks: {
+      message:
+        "A row stays done only while it has the same procedure and teeth. The notes stay in the history, so ticking the work again would record it twice.",
+      title_one: "{{count}} procedure will no longer count as done",
+      title_other: "{{count}} procedures will no longer count as done",
+    },
     markMissing: {
       action: "Mark as missing",
       message: "The chart will show it as missing. You can undo this here.",
       title: "Mark tooth {{tooth}} as missing?",
     },
     markPresent: {
-      action: "Not missing",
+      action: "Mark as present",
       message: "The chart will show the tooth again. Its entries stay in the history.",
       title: "Is tooth {{tooth}} present?",
     },
@@ -121,13 +127,19 @@ export const dentistryTranslations = defineTranslations({
       treated_one: "Tratado: {{teeth}}",
       treated_other: "Tratados: {{teeth}}",
     },
+    lostTicks: {
+      message:
+        "Um item só continua feito se mantiver o procedimento e os dentes. As anotações ficam no histórico, e marcar de novo registraria o trabalho duas vezes.",
+      title_one: "{{count}} procedimento deixará de contar como feito",
+      title_other: "{{count}} procedimentos deixarão de contar como feitos",
+    },
     markMissing: {
       action: "Marcar como ausente",
       message: "O odontograma mostrará o dente como ausente. Você pode desfazer aqui.",
       title: "Marcar o dente {{tooth}} como ausente?",
     },
     markPresent: {
-      action: "Não está ausente",
+      action: "Marcar como presente",
       message: "O odontograma voltará a mostrar o dente. Os registros continuam no histórico.",
       title: "O dente {{tooth}} está presente?",
     },

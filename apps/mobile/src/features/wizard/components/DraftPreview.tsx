@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../theme";
 import { NoAlertsNote } from "../../decisionSupport/components/NoAlertsNote";
+import { LostTicksNotice } from "../../dentistry/components/LostTicksNotice";
 import { SignAgainNotice } from "../../editors/components/SignAgainNotice";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import { buildLocalPrintout } from "../../printout/buildLocalPrintout";
@@ -43,6 +44,9 @@ export function DraftPreview({
     <View role="region" aria-label={t("preview.region")} style={styles.preview}>
       {children}
       {original && <ReplacementNotice original={original} />}
+      {original?.kind === "dental-plan" && (
+        <LostTicksNotice original={original} body={body} printout={printout} />
+      )}
       {needsNewSignature(body, printout) && <SignAgainNotice />}
       {review?.notices.map((notice, index) => (
         <PreviewNoticeCard
