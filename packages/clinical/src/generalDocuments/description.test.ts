@@ -52,6 +52,15 @@ it("resolves merge fields in the facts", () => {
   expect(extractGeneralFacts(content, createLetterContext()).text).toBe("For Ana Teste.");
 });
 
+it.each([
+  ["Teeth: 46, 47\nLength (mm): 21 \n\nShade: A2", "Teeth: 46, 47 · Length (mm): 21 · Shade: A2"],
+  ["Cleared for judo.\nWeight: 70", "Cleared for judo. Weight: 70"],
+  ["Please come back\nat 10:30", "Please come back at 10:30"],
+])("summarises the lines %j as %j", (bodyText, expectedSummary) => {
+  const content = { ...createEmptyContent("letter"), bodyText };
+  expect(describeContent(content).summary).toBe(expectedSummary);
+});
+
 it("stores no code for a draft's invalid value", () => {
   const content = createCompleteContent("companion", { date: "x".repeat(20_000) });
   expect(extractGeneralFacts(content).codes).toEqual({ partOfDay: "morning" });

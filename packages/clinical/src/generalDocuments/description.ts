@@ -12,6 +12,9 @@ import { readPlanRows, readSections } from "./rows";
 
 const MAX_EXCERPT_LENGTH = 140;
 
+/** A line break between an unpunctuated line and one such as "Shade: A2". */
+const BREAK_BEFORE_LABEL = /([^\s.,;:!?]) *\n\s*(?=[^\s:][^\n:]{0,39}: )/g;
+
 const SUMMARY_FIELDS = new Map(
   documentKindSchema.options.map((kind) => {
     const { summaryKeys = [] } = getKindDefinition(kind);
@@ -31,7 +34,9 @@ function truncateText(text: string): string {
 }
 
 function createExcerpt(text: string): string {
-  return truncateText(text.replace(/\s+/g, " ").trim());
+  // With a space alone, a form's value would run into the next label, as in "46, 47 Length: 21".
+  const separatedText = text.replace(BREAK_BEFORE_LABEL, "$1 · ");
+  return truncateText(separatedText.replace(/\s+/g, " ").trim());
 }
 
 export function extractGeneralFacts(
