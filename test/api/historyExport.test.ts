@@ -55,6 +55,20 @@ test.each([
   expect(markers.filter((marker) => html.includes(marker))).toEqual([expected]);
 });
 
+test("a record with no medicine says that none is current", async () => {
+  expect(await getExportHtml("sections=medicines")).toMatch(/Current medicines.*None recorded/s);
+});
+
+test("a record whose only medicine has no stated duration does not say that none is current", async () => {
+  await account.post(`/patients/${patient.id}/medications/outside`, {
+    id: randomUUID(),
+    drugName: "Warfarin",
+  });
+  const html = await getExportHtml("sections=medicines");
+  expect(html).toMatch(/no stated duration.*Warfarin/s);
+  expect(html).not.toContain("None recorded");
+});
+
 test("a draft is left out", async () => {
   await createDraft(account, patient.id);
   expect(await getExportHtml()).not.toContain(LETTER_BODY.title);

@@ -134,8 +134,9 @@ function buildMedicineBlocks(
     .filter(({ endDate }) => !from || !endDate || endDate >= from)
     .sort((first, second) => compareByStart(second, first));
 
+  // The patient may be taking a medicine of no stated duration, so “None recorded” would mislead.
   const currentBlocks: PrintoutBlock[] =
-    current.length > 0
+    current.length > 0 || unstated.length > 0
       ? buildPeriodBlocks(wording.currentMedicines, current, language)
       : [{ type: "text", title: wording.currentMedicines, text: wording.noMedicines }];
   return [
