@@ -12,6 +12,7 @@ import {
   toDocumentListItem,
 } from "../documents/listDocuments";
 import { excludeArchivedPatients, selectAwaitedRequests, selectNewReplies } from "./listedRows";
+import { lookUpRow } from "./rowLookup";
 
 export const timeSortKeySchema = z.tuple([
   timestampSchema.transform((text) => new Date(text)),
@@ -35,10 +36,9 @@ export async function listAwaitedRequests(
   const sortKey = decodeCursor(cursor, timeSortKeySchema);
   const order = sql`requested_at, document_id`;
   let query = selectAwaitedRequests(tenant)
-    .innerJoin("documents", (join) =>
-      join
-        .onRef("documents.professional_id", "=", "answer_requests.professional_id")
-        .onRef("documents.id", "=", "answer_requests.document_id"),
+    .innerJoinLateral(
+      lookUpRow(tenant, "documents", "answer_requests.document_id").as("documents"),
+      (join) => join.onTrue(),
     )
     .select(DOCUMENT_LIST_COLUMNS)
     .select(["document_id", "answer_requests.issued_at as requested_at"])
@@ -66,10 +66,9 @@ export async function listNewReplies(
   const sortKey = decodeCursor(cursor, timeSortKeySchema);
   const order = sql`received_at DESC, reply_id DESC`;
   let query = selectNewReplies(tenant)
-    .innerJoin("documents", (join) =>
-      join
-        .onRef("documents.professional_id", "=", "replies.professional_id")
-        .onRef("documents.id", "=", "replies.document_id"),
+    .innerJoinLateral(
+      lookUpRow(tenant, "documents", "replies.document_id").as("documents"),
+      (join) => join.onTrue(),
     )
     .select(DOCUMENT_LIST_COLUMNS)
     .select(["replies.id as reply_id", "sender_name", "received_at"])

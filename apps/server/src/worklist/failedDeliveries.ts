@@ -11,6 +11,7 @@ import { LISTED_DOCUMENT_BYTE_COUNT } from "../documents/descriptionColumns";
 import { DOCUMENT_LIST_COLUMNS, toDocumentListItem } from "../documents/listDocuments";
 import { timeSortKeySchema } from "./documentLists";
 import { selectSendProblems } from "./listedRows";
+import { lookUpRow } from "./rowLookup";
 
 // In both columns, `problem_delivery` is the delivery that the row's problem names.
 
@@ -22,10 +23,11 @@ const CHANNELS_COLUMN = sql<Channel[]>`ARRAY(
   ORDER BY channel)`.as("channels");
 
 const RESEND_DOCUMENT_IDS_COLUMN = sql<string[]>`ARRAY(
-  SELECT document_id
-  FROM deliveries JOIN send_problems AS other USING (professional_id, document_id)
-  WHERE message_id = problem_delivery.message_id
-    AND professional_id = documents.professional_id AND other.dismissed_at IS NULL
+  SELECT document_id FROM deliveries
+  WHERE message_id = problem_delivery.message_id AND professional_id = documents.professional_id
+    AND (SELECT dismissed_at IS NULL FROM send_problems AS other
+      WHERE other.professional_id = deliveries.professional_id
+        AND other.document_id = deliveries.document_id)
   ORDER BY document_index)`.as("resend_document_ids");
 
 /** Newest first. */
@@ -41,15 +43,13 @@ export async function listFailedDeliveries(
     sql.ref<string>("problem_delivery.id"),
   );
   let query = selectSendProblems(tenant)
-    .innerJoin("documents", (join) =>
-      join
-        .onRef("documents.professional_id", "=", "send_problems.professional_id")
-        .onRef("documents.id", "=", "send_problems.document_id"),
+    .innerJoinLateral(
+      lookUpRow(tenant, "documents", "send_problems.document_id").as("documents"),
+      (join) => join.onTrue(),
     )
-    .innerJoin("deliveries as problem_delivery", (join) =>
-      join
-        .onRef("problem_delivery.professional_id", "=", "send_problems.professional_id")
-        .onRef("problem_delivery.id", "=", "send_problems.delivery_id"),
+    .innerJoinLateral(
+      lookUpRow(tenant, "deliveries", "send_problems.delivery_id").as("problem_delivery"),
+      (join) => join.onTrue(),
     )
     .select(DOCUMENT_LIST_COLUMNS)
     .select([
