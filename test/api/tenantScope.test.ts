@@ -11,7 +11,8 @@ import {
   type TenantRead,
 } from "../../apps/server/src/db/tenantScope";
 import { runIdempotently } from "../../apps/server/src/http/idempotency";
-import { createAccount } from "../support/testAccounts";
+import { createDraft, createPatient } from "../support/records";
+import { createAccount, createClient } from "../support/testAccounts";
 import { setUpTestServer } from "../support/testServer";
 
 const server = setUpTestServer();
@@ -108,6 +109,58 @@ test("a read is refused as soon as its token is revoked", async () => {
   await account.post("/auth/signout");
 
   expect((await account.request("GET", "/documents")).status).toBe(401);
+});
+
+test("a change to a draft is refused as soon as its token is revoked", async () => {
+  const account = await createAccount(server);
+  const draft = await createDraft(account, (await createPatient(account)).id);
+  await account.post("/auth/signout");
+
+  const body = { revision: draft.revision, bodyText: "Changed" };
+  const response = await account.request("PATCH", `/documents/${draft.id}`, body);
+
+  expect(response.status).toBe(401);
+});
+
+test("a change to a draft with an unknown token is refused before its body is validated", async () => {
+  const client = createClient(server, "unknown");
+
+  const response = await client.request("PATCH", `/documents/${randomUUID()}`, { revision: "" });
+
+  expect(response.status).toBe(401);
+});
+
+test("a read is refused once its session has expired", async () => {
+  const account = await createAccount(server);
+  server.setTime("2101-01-01T00:00:00Z");
+
+  const read = readWithToken(account.token, ({ db }) => sql`SELECT 1`.execute(db));
+
+  await expect(read).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("a read is refused while its account awaits deletion", async () => {
+  const account = await createAccount(server);
+  await server.context.pool.query(
+    "UPDATE professionals SET deletion_requested_at = now() WHERE id = $1",
+    [account.id],
+  );
+
+  const read = readWithToken(account.token, ({ db }) => sql`SELECT 1`.execute(db));
+
+  await expect(read).rejects.toMatchObject({ statusCode: 401 });
+});
+
+test("reads that share a connection and a cached plan each see their own professional", async () => {
+  const accounts = await Promise.all([createAccount(server), createAccount(server)]);
+
+  // PostgreSQL may cache a plan after five executions.
+  for (const account of Array.from({ length: 6 }, () => accounts).flat()) {
+    const rows = await readWithToken(account.token, ({ db }) =>
+      db.selectFrom("professionals").select("id").execute(),
+    );
+    expect(rows).toEqual([{ id: account.id }]);
+  }
 });
 
 test("a read cannot lock rows", async () => {

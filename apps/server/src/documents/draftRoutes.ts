@@ -29,6 +29,7 @@ export const draftRoutes: Routes = async (app) => {
   app.patch(
     "/documents/:id",
     {
+      config: { isSingleTransaction: true },
       schema: {
         summary: "Change a draft",
         params: idParamsSchema,

@@ -30,6 +30,11 @@ declare module "fastify" {
     streamsBody?: boolean;
     /** The handler can compute for tens of milliseconds, so an account runs one at a time. */
     isExpensive?: boolean;
+    /**
+     * The handler does nothing outside its transaction, which checks the token. So a small body is
+     * read without a lookup of its own, if the token was live within the last minute.
+     */
+    isSingleTransaction?: boolean;
   }
 
   interface FastifyRequest {
@@ -134,8 +139,13 @@ export function requireAuthentication(app: FastifyInstance, context: ServerConte
   // Runs before the body is read. A GET has none, so its own transaction checks the token.
   app.addHook("onRequest", async (request, reply) => {
     if (request.method === "GET" || request.method === "HEAD") return void getBearerToken(request);
+    const isLargeBody = buffersLargeBody(request);
+    if (request.routeOptions.config.isSingleTransaction && !isLargeBody) {
+      await getAccountKey(getSessionCaller(request).tokenHash);
+      return;
+    }
     const key = await request.getProfessionalId();
-    if (buffersLargeBody(request)) {
+    if (isLargeBody) {
       await holdSlot(reply, { limit: largeBodies, key, timeoutMs: TRANSFER_TIMEOUT_MS });
     }
   });

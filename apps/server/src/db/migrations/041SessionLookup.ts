@@ -5,11 +5,11 @@ export const sessionLookupScript = `
 -- owner's privileges. It returns nothing to a caller who lacks the token's hash.
 CREATE FUNCTION find_live_session(sought_hash bytea, lookup_time timestamptz)
 RETURNS TABLE (session_id uuid, professional_id uuid, time_zone text, document_language text)
-LANGUAGE plpgsql STABLE SECURITY DEFINER ROWS 1 SET search_path = public, pg_temp AS $$
+LANGUAGE plpgsql STABLE SECURITY DEFINER ROWS 1 SET search_path = pg_catalog, pg_temp AS $$
 BEGIN
   RETURN QUERY
   SELECT sessions.id, professionals.id, professionals.time_zone, professionals.document_language
-  FROM sessions JOIN professionals ON professionals.id = sessions.professional_id
+  FROM public.sessions JOIN public.professionals ON professionals.id = sessions.professional_id
   WHERE token_hash = sought_hash AND expires_at > lookup_time AND deletion_requested_at IS NULL;
 END $$;
 REVOKE EXECUTE ON FUNCTION find_live_session FROM PUBLIC;
