@@ -41,6 +41,10 @@ test("every count of a new account is zero", async () => {
   });
 });
 
+test.each(["0", "1.5", "many", "1e30"])("a maxCount of %s is refused", async (maxCount) => {
+  expect((await account.request("GET", `/worklist?maxCount=${maxCount}`)).status).toBe(422);
+});
+
 test("an unknown list is a 404", async () => {
   expect((await account.request("GET", "/worklist/other")).status).toBe(404);
 });

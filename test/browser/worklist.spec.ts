@@ -63,11 +63,11 @@ test("Home shows only the counts that are not zero", async ({ page, account }) =
 });
 
 test("counts that fail to load say so, and Retry shows them", async ({ page, account }) => {
-  await page.route("**/worklist", (route) => route.fulfill({ status: 500, body: "Error" }));
+  await page.route("**/worklist?*", (route) => route.fulfill({ status: 500, body: "Error" }));
   await signInWithDraft(page, account);
   await expect(page.getByText("Could not load what needs attention")).toBeVisible();
 
-  await page.unroute("**/worklist");
+  await page.unroute("**/worklist?*");
   await pressButton(page, "Retry");
 
   await expect(getCountTiles(page)).toHaveAccessibleName("Unsigned drafts, 1");
@@ -86,7 +86,7 @@ test.describe("refreshing the counts", () => {
     await page.clock.fastForward("02:00");
     await deliveryPoll;
 
-    expect(requestUrls.filter((url) => url.endsWith("/worklist"))).toEqual([]);
+    expect(requestUrls.filter((url) => url.includes("/worklist?"))).toEqual([]);
   });
 
   test("happens on returning to Home", async ({ page, account }) => {

@@ -3,7 +3,7 @@ import type { WorklistCounts, WorklistItem, WorklistName } from "@rubrica/clinic
 import { expect } from "vitest";
 import type { ApiClient } from "./apiClient";
 
-/** Every row of the list, read in pages of two. Fails unless `GET /worklist` counts as many. */
+/** Every row of the list, read in pages of two. Fails unless `GET /worklist` counts as many, up to any `maxCount`. */
 export async function listWorklistRows<Name extends WorklistName>(
   account: ApiClient,
   name: Name,
@@ -16,6 +16,8 @@ export async function listWorklistRows<Name extends WorklistName>(
     query = page.nextCursor && `&cursor=${page.nextCursor}`;
   }
   expect((await account.get<WorklistCounts>("/worklist"))[name]).toBe(rows.length);
+  const limitedCounts = await account.get<WorklistCounts>("/worklist?maxCount=2");
+  expect(limitedCounts[name]).toBe(Math.min(rows.length, 2));
   return rows;
 }
 

@@ -2,6 +2,7 @@ import { createPageSchema, idParamsSchema, pageQuerySchema } from "@rubrica/clin
 import {
   dismissibleWorklistNameSchema,
   WORKLIST_ITEM_SCHEMAS,
+  worklistCountsQuerySchema,
   worklistCountsSchema,
   type DismissibleWorklistName,
 } from "@rubrica/clinical/worklist";
@@ -31,9 +32,16 @@ export const worklistRoutes: Routes = async (app, { context }) => {
   app.get(
     "/worklist",
     {
-      schema: { summary: "Count the rows of each list", response: { 200: worklistCountsSchema } },
+      schema: {
+        summary: "Count the rows of each list",
+        querystring: worklistCountsQuerySchema,
+        response: { 200: worklistCountsSchema },
+      },
     },
-    (request) => request.readAsTenant((tenant) => countWorklistRows(tenant, context.clock.now())),
+    (request) =>
+      request.readAsTenant((tenant) =>
+        countWorklistRows(tenant, context.clock.now(), request.query),
+      ),
   );
 
   app.get(

@@ -13,6 +13,15 @@ export const worklistCountsSchema = z.object({
 });
 export type WorklistCounts = z.infer<typeof worklistCountsSchema>;
 
+export const worklistCountsQuerySchema = z.object({
+  /** Counting stops here, so that a long list costs no more than a short one. */
+  maxCount: z.coerce.number<number>().int().min(1).optional(),
+});
+export type WorklistCountsQuery = z.output<typeof worklistCountsQuerySchema>;
+
+/** The `maxCount` that Home asks for. A tile shows it as "99+". */
+export const MAX_TILE_COUNT = 100;
+
 export const worklistNameSchema = worklistCountsSchema.keyof();
 export type WorklistName = z.infer<typeof worklistNameSchema>;
 

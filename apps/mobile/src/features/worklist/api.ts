@@ -1,9 +1,10 @@
 import type { Page } from "@rubrica/clinical/common";
-import type {
-  DismissibleWorklistName,
-  WorklistCounts,
-  WorklistItem,
-  WorklistName,
+import {
+  MAX_TILE_COUNT,
+  type DismissibleWorklistName,
+  type WorklistCounts,
+  type WorklistItem,
+  type WorklistName,
 } from "@rubrica/clinical/worklist";
 import { DOCUMENT_LIST_TAG, WORKLIST_TAG } from "../../api/cacheTags";
 import { addLoadTime, baseApi, cursorPagination, type WithLoadTime } from "../../store/baseApi";
@@ -15,7 +16,7 @@ export const { useGetWorklistCountsQuery, useListWorklistInfiniteQuery, useSetDi
   baseApi.injectEndpoints({
     endpoints: (build) => ({
       getWorklistCounts: build.query<WorklistCounts, void>({
-        query: () => ({ url: "/worklist" }),
+        query: () => ({ url: "/worklist", params: { maxCount: MAX_TILE_COUNT } }),
         providesTags: [WORKLIST_TAG, DOCUMENT_LIST_TAG],
       }),
       listWorklist: build.infiniteQuery<WithLoadTime<WorklistPage>, WorklistName, string>({

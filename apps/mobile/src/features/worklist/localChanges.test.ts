@@ -36,6 +36,10 @@ describe("adjustCount", () => {
   test("adds a new draft to the count of a list with more pages", () => {
     expect(adjustCount(80, { loadedCount: 50, rowCount: 51, hasNextPage: true })).toBe(81);
   });
+
+  test("keeps a count that reached its maximum when this phone discards a draft", () => {
+    expect(adjustCount(100, { loadedCount: 30, rowCount: 29, hasNextPage: true })).toBe(100);
+  });
 });
 
 test("insertDismissedItems keeps every row in its position, whichever the server still lists", () => {

@@ -1,4 +1,5 @@
 import { isVoidEntry } from "@rubrica/clinical/history";
+import { MAX_TILE_COUNT } from "@rubrica/clinical/worklist";
 import type { RecordRowChange } from "../sync/rowChanges";
 
 /** `changes` is oldest first, so a record's last change decides whether it still answers. */
@@ -26,6 +27,8 @@ export function adjustCount(
   { loadedCount, rowCount, hasNextPage }: LoadedRows,
 ): number {
   if (rowCount === loadedCount) return serverCount;
+  // The server stopped counting, so an unknown number of rows remain.
+  if (hasNextPage && serverCount >= MAX_TILE_COUNT) return serverCount;
   // `serverCount` loads separately and may already include a change, so a whole list is counted.
   return hasNextPage ? serverCount + rowCount - loadedCount : rowCount;
 }

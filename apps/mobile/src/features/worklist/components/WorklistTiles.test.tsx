@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { renderInApp } from "../../../../../../test/native/renderInApp";
 import type { HttpClient } from "../../../api/httpClient";
 import { SheetsHiddenContext } from "../../../components/sheets/Sheet";
@@ -29,4 +29,17 @@ test.each([
   await act(() => jest.advanceTimersByTimeAsync(50_000));
 
   expect(requestCount).toBe(expected);
+});
+
+test.each([
+  { replies: 99, expected: "99" },
+  { replies: 100, expected: "99+" },
+])("a count of $replies is shown as $expected", async ({ replies, expected }) => {
+  const httpClient: HttpClient = async ({ url }) => ({
+    data: url === "/worklist" ? { ...COUNTS, replies } : { items: [], nextCursor: null },
+  });
+
+  await renderInApp(<WorklistTiles />, { httpClient });
+
+  expect(await screen.findByRole("button", { name: `New replies, ${expected}` })).toBeTruthy();
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatNumber } from "@rubrica/clinical/common";
-import type { WorklistName } from "@rubrica/clinical/worklist";
+import { MAX_TILE_COUNT, type WorklistName } from "@rubrica/clinical/worklist";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -9,7 +8,6 @@ import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon, type IconName } from "../../../components/primitives/Icon";
 import { Touchable } from "../../../components/primitives/Touchable";
-import { useLanguage } from "../../../i18n/language";
 import { useIsOffline } from "../../../store/hooks";
 import { colors, radii, spacing, tones, type Tone } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
@@ -31,7 +29,7 @@ const MIN_TILE_WIDTH = 88;
 function CountTile({ name, icon, tone, count }: Tile & { count: number }): ReactElement {
   const { t } = useTranslation("worklist");
   const navigation = useNavigation<MainNavigation>();
-  const countText = formatNumber(count, useLanguage());
+  const countText = count < MAX_TILE_COUNT ? String(count) : `${MAX_TILE_COUNT - 1}+`;
   // With large text fewer tiles share a row, and their words stay whole.
   const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const { foreground } = tones[tone];

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { WorklistCounts, WorklistName } from "@rubrica/clinical/worklist";
+import { MAX_TILE_COUNT, type WorklistCounts, type WorklistName } from "@rubrica/clinical/worklist";
 import { use, useEffect } from "react";
 import type { LoadQuery } from "../../../components/feedback/LoadStateCard";
 import { SheetsHiddenContext } from "../../../components/sheets/Sheet";
@@ -49,7 +49,8 @@ function useRowCount(
   const { hasNextPage, refetch } = query;
   const serverCount = countsQuery.currentData?.[name] ?? 0;
   const isWholeList = loadedAt !== undefined && !hasNextPage;
-  const isOutdated = isWholeList && !countsQuery.isFetching && loadedCount !== serverCount;
+  const expectedCount = Math.min(loadedCount, MAX_TILE_COUNT);
+  const isOutdated = isWholeList && !countsQuery.isFetching && serverCount !== expectedCount;
   useEffect(() => {
     if (isOutdated) void refetch();
   }, [isOutdated, refetch]);
