@@ -7,7 +7,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
-    // Each server holds up to 15 connections, and PostgreSQL allows 100 by default.
+    // PostgreSQL allows 100 connections by default. A server opens its 21 only as requests overlap,
+    // and a drill with two servers stays under 30.
     maxWorkers: 3,
     projects: [
       {
