@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseIcdCode, replaceIcdCommas, splitIcdCodeList } from "./icdCodes";
+import { formatIcdCodeList, parseIcdCode, replaceIcdCommas, splitIcdCodeList } from "./icdCodes";
 
 test.each([
   ["i10", "I10"],
@@ -28,4 +28,15 @@ test.each([
 
 test("a comma becomes a dot only inside a code", () => {
   expect(replaceIcdCommas("e11,9,I10,J45")).toBe("e11.9,I10,J45");
+});
+
+test.each([
+  ["E119", "E11.9"],
+  ["e11.9", "E11.9"],
+  ["e11,9; i10 / j450", "E11.9; I10 / J45.0"],
+  ["CA40.0, 1E32", "CA40.0, 1E32"],
+  ["b12 deficiency", "b12 deficiency"],
+  ["", ""],
+])("formatIcdCodeList prints %j as %j", (text, expected) => {
+  expect(formatIcdCodeList(text)).toBe(expected);
 });

@@ -29,3 +29,10 @@ export function splitIcdCodeList(text: string): { finishedText: string; lastText
 export function replaceIcdCommas(text: string): string {
   return text.replace(/\b([A-Z]\d\d),(?=\d\b)/gi, "$1.");
 }
+
+/** Prints "e119, i10" as "E11.9, I10". Text with any other word stays as typed: "b12 deficiency". */
+export function formatIcdCodeList(text: string): string {
+  const listText = replaceIcdCommas(text);
+  if (splitIcdCodeList(`${listText} `).lastText) return text;
+  return listText.replace(/[A-Z\d.]+/gi, (code) => parseIcdCode(code) ?? code);
+}

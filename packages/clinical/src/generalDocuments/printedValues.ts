@@ -1,4 +1,5 @@
 import type { Language } from "../common";
+import { formatIcdCodeList } from "../conditions";
 import type { DocumentContext } from "../printouts";
 import { listKindFields } from "./catalog";
 import { formatFieldCode, readFieldCode } from "./codedFields";
@@ -45,7 +46,7 @@ export function createPrintedValues(
       case "line":
         return mergeLine(text);
       case "diagnosis":
-        return content.diagnosisConsent ? mergeText(text.trim()) : "";
+        return content.diagnosisConsent ? formatIcdCodeList(mergeText(text.trim())) : "";
       case "date":
       case "time":
       case "choice":

@@ -5,6 +5,7 @@ import {
   joinParts,
   type Language,
 } from "../../common";
+import { formatIcdCodeList } from "../../conditions";
 import {
   addAgreementLine,
   findLeaveStartProblem,
@@ -176,8 +177,9 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
     const statement = formatStatement(body, context);
     if (statement.trim()) blocks.push({ type: "text", title: null, text: statement });
     if (body.icdCode && body.diagnosisConsent) {
+      const value = formatIcdCodeList(body.icdCode);
       blocks.push(
-        { type: "fields", title: null, fields: [{ label: wording.icdCode, value: body.icdCode }] },
+        { type: "fields", title: null, fields: [{ label: wording.icdCode, value }] },
         { type: "text", title: null, text: wording.consent },
       );
     }
@@ -200,6 +202,6 @@ export const certificateDefinition: TypeDefinition<FactsOfType<"certificate">> =
 
   buildSearchText(body, context) {
     const statement = context ? formatStatement(body, context) : body.bodyText;
-    return joinParts([body.icdCode, statement], " ");
+    return joinParts([formatIcdCodeList(body.icdCode), statement], " ");
   },
 };
