@@ -55,6 +55,16 @@ test("each document of a batch gets its own code", async () => {
   expect(new Set(body.documents.map((document) => document.verificationCode)).size).toBe(3);
 });
 
+test("a batch is listed as if it was signed one by one", async () => {
+  const ids = await createDraftIds(WARFARIN_BODY, ...Array<object>(5).fill(LETTER_BODY));
+
+  await requestBatchIssue(await reviewDrafts(ids));
+
+  const items = ids.map((id) => ({ id })).reverse();
+  expect(await account.get("/documents")).toMatchObject({ items });
+  expect(await account.get(`/patients/${patient.id}/history`)).toMatchObject({ items });
+});
+
 test("one invalid draft keeps every draft unissued", async () => {
   const ids = await createDraftIds(LETTER_BODY, { type: "exam" });
 

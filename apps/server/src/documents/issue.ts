@@ -86,7 +86,7 @@ function verifyDraft(previewedDraft: PreviewedDraft, reviews: Review[]): Verifie
 function freezeDraft(
   tenant: Tenant,
   { draft, context, report, medicineChanges, preview, review }: VerifiedDraft,
-  publicUrl: string,
+  { publicUrl, batchIndex }: { publicUrl: string; batchIndex: number },
 ): Promise<ClinicalDocument> {
   const { printout, fingerprint } = preview;
   const description = toDescriptionColumns(draft, context);
@@ -130,7 +130,8 @@ function freezeDraft(
         issued_at: tenant.now,
         conflict_copy_at: null,
         leave_last_day: getLeave(draft)?.lastDay ?? null,
-        sort_at: tenant.now,
+        // Lists break a tie by the random `id`, so a batch is spaced a millisecond apart.
+        sort_at: new Date(tenant.now.getTime() + batchIndex),
         calendar_date: tenant.today,
       })
       .where("professional_id", "=", tenant.professionalId)
@@ -172,8 +173,8 @@ export async function issueDocuments(
   const verifiedDrafts = previewedDrafts.map((draft) => verifyDraft(draft, reviews));
 
   const issuedDocuments: ClinicalDocument[] = [];
-  for (const draft of verifiedDrafts) {
-    const issuedDocument = await freezeDraft(tenant, draft, publicUrl);
+  for (const [batchIndex, draft] of verifiedDrafts.entries()) {
+    const issuedDocument = await freezeDraft(tenant, draft, { publicUrl, batchIndex });
     await trackIssuedDocument(tenant, issuedDocument);
     if (draft.original) await markReplaced(tenant, draft.original, issuedDocument);
     issuedDocuments.push(issuedDocument);

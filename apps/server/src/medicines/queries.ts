@@ -6,7 +6,7 @@ import type {
   MedicineHistory,
   MedicineRecord,
 } from "@rubrica/clinical/medicines";
-import { sql, type RawBuilder } from "kysely";
+import { sql, type RawBuilder, type NotNull } from "kysely";
 import type { Tenant } from "../db/tenantScope";
 import { RECORDED_ITEMS_SQL } from "./recordedItemsSql";
 
@@ -21,7 +21,7 @@ export async function listPrescriptions(
 ): Promise<MedicineRecord[]> {
   const rows = await tenant.db
     .selectFrom("documents")
-    .select(["id", "status", "calendar_date", "sort_at", "replaces_id"])
+    .select(["id", "status", "calendar_date", "issued_at", "replaces_id"])
     .select(RECORDED_ITEMS_SQL.as("items"))
     .select(sql<boolean>`medicine_changes IS NULL`.as("is_first_release"))
     .where("professional_id", "=", tenant.professionalId)
@@ -29,8 +29,9 @@ export async function listPrescriptions(
     .where(matchIds(ids))
     .where("type", "=", "prescription")
     .where("issued_at", "is not", null)
+    .$narrowType<{ issued_at: NotNull }>()
     // The order of the window in `RECORDED_ITEMS_SQL`, so that the rows are sorted once.
-    .orderBy("sort_at", "desc")
+    .orderBy("issued_at", "desc")
     .orderBy("created_at", "desc")
     .orderBy("id", "desc")
     .execute();
@@ -38,7 +39,7 @@ export async function listPrescriptions(
     id: row.id,
     source: "prescription",
     date: row.calendar_date,
-    recordedAt: row.sort_at.getTime(),
+    recordedAt: row.issued_at.getTime(),
     recordedDate: row.calendar_date,
     isFirstRelease: row.is_first_release,
     isCancelled: row.status === "cancelled",

@@ -26,5 +26,5 @@ const EXCERPTED_ITEMS_SQL = sql`(
 export const RECORDED_ITEMS_SQL = sql<RecordedItem[]>`
   CASE WHEN byte_count > ${LONG_PRESCRIPTION_BYTES}
     AND sum(byte_count) FILTER (WHERE byte_count > ${LONG_PRESCRIPTION_BYTES})
-      OVER (ORDER BY sort_at DESC, created_at DESC, id DESC ROWS UNBOUNDED PRECEDING) > ${MAX_LONG_PRESCRIPTIONS_BYTES}
+      OVER (ORDER BY issued_at DESC, created_at DESC, id DESC ROWS UNBOUNDED PRECEDING) > ${MAX_LONG_PRESCRIPTIONS_BYTES}
   THEN ${EXCERPTED_ITEMS_SQL} ELSE body -> 'prescriptionItems' END`;
