@@ -25,6 +25,19 @@ test("an unknown name has no facts and is not checked", async ({ page }) => {
   await expect(page.getByText("Not checked")).toBeVisible();
 });
 
+test("a failed look-up offers a retry, and does not say that there are no facts", async ({
+  page,
+}) => {
+  await page.route("**/facts?*", (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });
+  await page.getByRole("textbox", { name: "Drug name" }).fill("Warfarin");
+  await page.getByRole("button", { name: "Look up" }).click();
+
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await expect(page.getByText("No facts available")).toHaveCount(0);
+  await page.getByRole("button", { name: "Retry" }).click();
+  await expect(page.getByText("C19H16O4")).toBeVisible();
+});
+
 test("a list of drugs is checked against each other", async ({ page }) => {
   await page.getByRole("tab", { name: "Check a list" }).click();
   for (const drugName of ["Sinvastatina 20mg", "Klaricid"]) {

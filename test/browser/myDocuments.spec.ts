@@ -333,3 +333,16 @@ test.describe("a protocol's form", () => {
     expect(await listStoredDocuments(account)).toEqual([]);
   });
 });
+
+test("My documents that failed to load can be retried", async ({ page, account }) => {
+  await createTemplate(account, SPORTS_FORM);
+  await page.route(/\/templates(\?|$)/, (route) => route.fulfill({ status: 500, json: {} }));
+  await signIn(page, account);
+  await getButton(page, "New document").first().click();
+  await expect(page.getByText("Could not load templates")).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+
+  await expect(getButton(page, SPORTS_FORM.name)).toBeVisible();
+});

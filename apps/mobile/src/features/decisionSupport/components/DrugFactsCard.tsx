@@ -2,6 +2,7 @@ import { joinParts, type Language } from "@rubrica/clinical/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
@@ -21,10 +22,12 @@ export function DrugFactsCard({ drugName }: Props): ReactElement {
   const query = useGetDrugFactsQuery(drugName);
   const { currentData, isFetching } = query;
   const compounds = currentData?.compounds ?? [];
+  const hasFailed = !currentData && !isFetching && query.error !== undefined;
   return (
     <Card title={t("facts.title")} subtitle={t("facts.source")}>
       <StaleDataNotice subject={t("facts.subject")} query={query} />
-      {compounds.length === 0 && (
+      {hasFailed && <RequestErrorCard error={query.error} onRetry={query.refetch} />}
+      {compounds.length === 0 && !hasFailed && (
         <AppText>{isFetching ? t("facts.loading") : t("facts.none")}</AppText>
       )}
       {compounds.map(({ name, facts }) => (

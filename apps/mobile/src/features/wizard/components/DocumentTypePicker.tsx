@@ -5,7 +5,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
+import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { AppText } from "../../../components/primitives/AppText";
+import { useIsOffline } from "../../../store/hooks";
 import { spacing } from "../../../theme";
 import type { MainNavigation } from "../../../types/navigation";
 import type { DocumentTypeChoice } from "../../../types/routes/wizard";
@@ -31,12 +33,15 @@ function ChoiceGroup({ title, children }: { title: string; children: ReactNode }
 }
 
 export function DocumentTypePicker({ isPatientDeceased, onSelect }: Props): ReactElement {
-  const { t } = useTranslation("wizard");
+  const { t } = useTranslation(["wizard", "templates"]);
   const navigation = useNavigation<MainNavigation>();
   const choices = useDocumentChoices().filter(
     ({ type }) => !isPatientDeceased || isIssuableAfterDeath(type),
   );
-  const pinnedTemplates = useTemplates().ownTemplates.filter(({ isPinned }) => isPinned);
+  const isOffline = useIsOffline();
+  const { ownTemplates, query } = useTemplates();
+  const pinnedTemplates = ownTemplates.filter(({ isPinned }) => isPinned);
+  const hasFailed = !query.currentData && query.error !== undefined && !isOffline;
 
   function renderChoice({ type, kind, ...card }: (typeof choices)[number]): ReactElement {
     return <ChoiceCard key={kind ?? type} {...card} onPress={() => onSelect({ type, kind })} />;
@@ -70,6 +75,7 @@ export function DocumentTypePicker({ isPatientDeceased, onSelect }: Props): Reac
       <ChoiceGroup title={t("typePicker.clinical")}>
         {choices.filter(({ type }) => type !== "other").map(renderChoice)}
       </ChoiceGroup>
+      {hasFailed && <LoadStateCard subject={t("templates:subjects.templates")} query={query} />}
       {pinnedTemplates.length > 0 && (
         <ChoiceGroup title={t("typePicker.pinned")}>
           {pinnedTemplates.map(renderTemplate)}
