@@ -1,5 +1,5 @@
 import type { Patient } from "@rubrica/clinical/patients";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StateCard } from "../../../components/feedback/StateCard";
 import { PagedList } from "../../../components/lists/PagedList";
@@ -18,8 +18,8 @@ type Props = {
 };
 
 export function PatientList({
-  searchText: latestSearchText,
-  archived: latestArchived,
+  searchText,
+  archived,
   onSelect,
   onAdd,
   onShowArchived,
@@ -27,13 +27,7 @@ export function PatientList({
 }: Props): ReactElement {
   const { t } = useTranslation("patients");
   const isOffline = useIsOffline();
-  // Deferred, so that a keystroke can interrupt the rendering of a search's rows.
-  // The filters go with their result, so that an earlier empty result is not worded as theirs.
-  const { patients, query, searchText, archived } = useDeferredValue({
-    ...usePatientSearch(latestSearchText, latestArchived),
-    searchText: latestSearchText,
-    archived: latestArchived,
-  });
+  const { patients, query } = usePatientSearch(searchText, archived);
 
   function renderEmptyState(): ReactElement {
     if (searchText.trim()) {
