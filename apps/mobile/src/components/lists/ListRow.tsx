@@ -2,6 +2,7 @@ import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../theme";
+import { useIsLargeTextLayout } from "../layout/useIsLargeTextLayout";
 import { AppText } from "../primitives/AppText";
 import { Icon } from "../primitives/Icon";
 import { Touchable } from "../primitives/Touchable";
@@ -12,6 +13,7 @@ type Props = {
   subtitle?: string;
   /** One more line under the subtitle. */
   detail?: string;
+  /** Left out with large text, which needs its width. */
   leading?: ReactNode;
   /** Replaces the chevron. Give its text as `trailingLabel`, for screen readers. */
   trailing?: ReactNode;
@@ -30,6 +32,8 @@ export function ListRow({
   trailingLabel,
   flat,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
+  const lineCount = isLargeText ? 4 : 2;
   return (
     <Touchable
       role="button"
@@ -37,18 +41,18 @@ export function ListRow({
       onPress={() => onPress()}
       style={[styles.row, !flat && styles.card]}
     >
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
-        <AppText variant="item" numberOfLines={2}>
+        <AppText variant="item" numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}
         {detail ? (
-          <AppText variant="secondary" color="text" numberOfLines={1}>
+          <AppText variant="secondary" color="text" numberOfLines={isLargeText ? 2 : 1}>
             {detail}
           </AppText>
         ) : null}

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/buttons/Button";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
@@ -22,6 +23,7 @@ type Props = { patientId: string; onShowAll: () => void };
 
 export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement | null {
   const { t } = useTranslation("history");
+  const isLargeText = useIsLargeTextLayout();
   const language = useLanguage();
   const navigation = useNavigation<MainNavigation>();
   const today = useToday();
@@ -52,7 +54,7 @@ export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement
 
   return (
     <Card role="region" aria-label={t("drafts.name")} style={styles.card}>
-      <Row style={styles.header}>
+      <Row wrap={isLargeText} style={styles.header}>
         <AppText variant="overline" color="warning" role="heading" style={styles.title}>
           {t("drafts.count", { count: drafts.length })}
         </AppText>
@@ -77,7 +79,7 @@ export function WaitingDraftsCard({ patientId, onShowAll }: Props): ReactElement
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
   header: { marginRight: -spacing.sm },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   draft: {
     justifyContent: "center",
     paddingVertical: 4,

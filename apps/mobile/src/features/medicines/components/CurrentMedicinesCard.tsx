@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { LoadStateCard } from "../../../components/feedback/LoadStateCard";
 import { StaleDataNotice } from "../../../components/feedback/StaleDataNotice";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
@@ -29,6 +30,7 @@ type Props = { patient: Pick<Patient, "id" | "allergies">; onShowAll: () => void
 /** Takes no room when nothing is taken and nothing was stopped. */
 export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElement {
   const { t } = useTranslation(["medicines", "common"]);
+  const isLargeText = useIsLargeTextLayout();
   const language = useLanguage();
   const { list, query } = useMedicines(patient.id);
   const today = useToday();
@@ -52,7 +54,7 @@ export function CurrentMedicinesCard({ patient, onShowAll }: Props): ReactElemen
     <>
       {staleNotice}
       <Card role="region" aria-label={t("currentCard.title")} style={styles.card}>
-        <Row style={styles.header}>
+        <Row wrap={isLargeText} style={styles.header}>
           <View style={styles.titles}>
             <AppText variant="overline" role="heading">
               {t("currentCard.title")}
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xxs, paddingBottom: spacing.xs },
   // The button's own padding would indent its label.
   header: { marginRight: -spacing.sm },
-  titles: { flex: 1, paddingVertical: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   flag: { paddingBottom: spacing.sm },
   section: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.cardBorder },
 });

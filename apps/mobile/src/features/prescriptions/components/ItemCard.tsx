@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { FieldError } from "../../../components/fields/FieldError";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Card } from "../../../components/primitives/Card";
 import { Row } from "../../../components/primitives/Row";
@@ -48,6 +49,7 @@ export function ItemCard({
   ));
   const uncheckedNotice = isUnchecked && <UncheckedNotices names={[steps[0].drugName]} />;
 
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Card role="group" aria-label={title}>
       <AppText variant="overline">{title}</AppText>
@@ -77,7 +79,7 @@ export function ItemCard({
           {question}
         </>
       )}
-      <Row>
+      <Row wrap={isLargeText}>
         <Button
           grow
           compact

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { RequestErrorCard } from "../../../components/feedback/RequestErrorCard";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { Row } from "../../../components/primitives/Row";
 import { useReplyActions } from "../hooks/useReplyActions";
 
@@ -11,6 +12,7 @@ type Props = { reply: Reply; onDismissed: () => void };
 /** For a reply that is not in the history. */
 export function ReplyDecisionBar({ reply, onDismissed }: Props): ReactElement {
   const { t } = useTranslation("replies");
+  const isLargeText = useIsLargeTextLayout();
   const { runAction, lastAction, isRunning, error } = useReplyActions(reply);
   const secondAction = reply.status === "new" ? "dismiss" : "restore";
 
@@ -26,7 +28,7 @@ export function ReplyDecisionBar({ reply, onDismissed }: Props): ReactElement {
   return (
     <>
       <RequestErrorCard error={error} onRetry={retryAction} />
-      <Row>
+      <Row wrap={isLargeText}>
         <Button
           grow
           variant="outlined"

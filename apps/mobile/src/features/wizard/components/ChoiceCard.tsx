@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Icon, type IconName } from "../../../components/primitives/Icon";
 import { IconTile } from "../../../components/primitives/IconTile";
@@ -9,6 +10,7 @@ import { colors, radii, spacing } from "../../../theme";
 type Props = { label: string; description: string; icon: IconName; onPress: () => void };
 
 export function ChoiceCard({ label, description, icon, onPress }: Props): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Touchable
       role="button"
@@ -17,7 +19,7 @@ export function ChoiceCard({ label, description, icon, onPress }: Props): ReactE
       onPress={onPress}
       style={styles.card}
     >
-      <IconTile icon={icon} />
+      {!isLargeText && <IconTile icon={icon} />}
       <View style={styles.text}>
         <AppText variant="item">{label}</AppText>
         <AppText variant="secondary">{description}</AppText>

@@ -1,7 +1,7 @@
 import { formatAge, isolateDirection, joinParts } from "@rubrica/clinical/common";
 import { getAgeDate, getDisplayName } from "@rubrica/clinical/patients";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AllergyBadges } from "../../../components/clinical/AllergyBadges";
 import { ScreenHeader } from "../../../components/layout/ScreenHeader";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
@@ -10,6 +10,13 @@ import { useLanguage } from "../../../i18n/language";
 import { colors, spacing } from "../../../theme";
 import type { PatientContext } from "../../editors/hooks/usePatientContext";
 import { DosingValues } from "../../results/components/DosingValues";
+
+// Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
+const ALLERGIES_HEIGHT = 78;
+const MAX_ALLERGIES_SCALE = 1.6;
+// Fits "Saving" and "Saved" in both languages, so that autosave does not rewrap the allergies.
+const MIN_PILL_WIDTH = 92;
+const MAX_PILL_WIDTH = 108;
 
 type Props = {
   title: string;
@@ -30,6 +37,9 @@ export function PatientHeader({
 }: Props): ReactElement {
   const language = useLanguage();
   const isNarrow = useIsNarrowLayout();
+  const { fontScale } = useWindowDimensions();
+  const maxHeight = ALLERGIES_HEIGHT * Math.min(fontScale, MAX_ALLERGIES_SCALE);
+  const pillWidths = { minWidth: MIN_PILL_WIDTH * fontScale, maxWidth: MAX_PILL_WIDTH * fontScale };
   return (
     <>
       <ScreenHeader
@@ -42,10 +52,10 @@ export function PatientHeader({
       />
       <View style={styles.strip}>
         <Row alignTop style={[styles.badges, isNarrow && styles.narrowBadges]}>
-          <ScrollView tabIndex={0} style={styles.allergies}>
+          <ScrollView tabIndex={0} style={[styles.allergies, { maxHeight }]}>
             <AllergyBadges patient={patient} />
           </ScrollView>
-          {savePill && <Row style={styles.pill}>{savePill}</Row>}
+          {savePill && <Row style={[styles.pill, pillWidths]}>{savePill}</Row>}
         </Row>
         {isPrescribing && <DosingValues patient={patient} />}
       </View>
@@ -65,8 +75,6 @@ const styles = StyleSheet.create({
   badges: { gap: spacing.xs },
   // Beside the pill, one long allergy would push the next out of sight.
   narrowBadges: { flexDirection: "column-reverse", alignItems: "flex-end" },
-  // Two and a half rows, so that a long list visibly scrolls and leaves room for the form.
-  allergies: { alignSelf: "stretch", maxHeight: 78 },
-  // Fits "Saving" and "Saved" in both languages, so that autosave does not rewrap the allergies.
-  pill: { minWidth: 92, maxWidth: 108, justifyContent: "flex-end" },
+  allergies: { alignSelf: "stretch" },
+  pill: { justifyContent: "flex-end" },
 });

@@ -1,6 +1,7 @@
 import { joinParts } from "@rubrica/clinical/common";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeTextLayout } from "../../../components/layout/useIsLargeTextLayout";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { AppText } from "../../../components/primitives/AppText";
 import { Avatar } from "../../../components/primitives/Avatar";
@@ -33,6 +34,7 @@ export function WorklistCard({
   children,
 }: Props): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Card role="article" style={styles.card}>
       <Touchable
@@ -60,7 +62,7 @@ export function WorklistCard({
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
-      <Row>{children}</Row>
+      <Row wrap={isLargeText}>{children}</Row>
     </Card>
   );
 }
