@@ -55,6 +55,10 @@ test.each([
   expect(foldText(name)).toBe(expectedKey);
 });
 
+test("folding keeps at most 30 combining marks in a run", () => {
+  expect(foldText(`a${"\u20D0\u20D2".repeat(5000)}b`)).toHaveLength(32);
+});
+
 test("a blank optional field is null", () => {
   expect(mapBlankToNull(emailSchema).parse("  ")).toBeNull();
 });

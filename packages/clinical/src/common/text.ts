@@ -9,6 +9,7 @@ const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
 // Unicode's stream-safe limit. Normalising a longer run of combining marks takes quadratic time.
 const COMBINING_MARK_RUN = /[\p{M}\uFF9E\uFF9F]{31}/u;
+const EXCESS_COMBINING_MARKS = /([\p{M}\uFF9E\uFF9F]{30})[\p{M}\uFF9E\uFF9F]+/gu;
 
 // Both patterns match only such characters. Without the u flag, this test is much faster than they are.
 const NON_LATIN_CHARACTER = /[\u02FF-\uFFFF]/;
@@ -104,9 +105,14 @@ const PLAIN_SPELLINGS: Record<string, string> = {
 };
 const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join("")}]`, "g");
 
+/** For text that no schema has checked, such as a spreadsheet's cell. */
+function limitCombiningMarks(text: string): string {
+  return NON_LATIN_CHARACTER.test(text) ? text.replace(EXCESS_COMBINING_MARKS, "$1") : text;
+}
+
 /** Search key that ignores letter case, accents, apostrophe variants and extra whitespace. */
 export function foldText(text: string): string {
-  return text
+  return limitCombiningMarks(text)
     .replace(/[‘’ʼ`´]/g, "'")
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]|[\u200b-\u200f]/g, "")
