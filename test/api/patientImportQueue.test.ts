@@ -3,6 +3,7 @@ import { getAttachmentPath } from "@rubrica/clinical/attachments";
 import sharp from "sharp";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { IMPORT_TIMEOUT_MS } from "../../apps/server/src/patientImport/importUpload";
+import * as writeImport from "../../apps/server/src/patientImport/writeImport";
 import type { TestAccount } from "../support/apiClient";
 import { buildCsv, listPatientNames, sendImport } from "../support/patientImports";
 import { createPatient } from "../support/records";
@@ -40,6 +41,20 @@ test("the wait for a slot counts toward the timeout, after which nothing is stor
     status: 503,
     body: { code: "unfinished" },
   });
+  expect(await listPatientNames(account)).toEqual([]);
+});
+
+test("a timeout after the first batch was written stores nobody", async () => {
+  const getRealTime = performance.now.bind(performance);
+  const { insertNewPatients } = writeImport;
+  const insertSpy = vi.spyOn(writeImport, "insertNewPatients");
+  insertSpy.mockImplementationOnce(async (tenant, newPatients, pacer) => {
+    await insertNewPatients(tenant, newPatients, pacer);
+    vi.spyOn(performance, "now").mockImplementation(() => getRealTime() + IMPORT_TIMEOUT_MS);
+    return insertNewPatients(tenant, newPatients, pacer);
+  });
+
+  expect((await sendImport(account, FILE)).body).toMatchObject({ code: "unfinished" });
   expect(await listPatientNames(account)).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import { isUtf8 } from "node:buffer";
+import { MAX_IMPORT_ROW_LENGTH } from "@rubrica/clinical/patientImport";
 import {
   countHeadings,
   createTooManyRowsError,
@@ -15,8 +16,6 @@ import { decodeCsv } from "./decodeCsv";
 import { createPackedWorksheet } from "./packedWorksheet";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-/** The parser holds every cell of a row at once. */
-const MAX_ROW_LENGTH = 1_000_000;
 
 const UTF16_WITHOUT_BOM = /(?:[^\0]\0){8}/;
 // Binary data, or markup such as HTML saved as ".xls".
@@ -84,7 +83,7 @@ function* parsePieces(pieces: Iterable<string>, delimiter: string): Generator<Pa
     const openRow = rows.pop();
     yield rows;
     openRowText = text.slice(rows.at(-1)?.end);
-    if (openRowText.length < MAX_ROW_LENGTH) continue;
+    if (openRowText.length < MAX_IMPORT_ROW_LENGTH) continue;
     // An unclosed quote takes in the rows after it.
     if (openRow?.hasQuoteError && openRowText.includes("\n")) return yield [openRow];
     throw createTooMuchContentError();

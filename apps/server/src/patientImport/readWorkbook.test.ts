@@ -212,6 +212,7 @@ test.each([
   ["a row beyond the last", '<row r="999999999"/>', "row 999,999,999"],
   ["50 MB of padding", " ".repeat(50 * 1024 * 1024), "too much"],
   ["a tag of 2 MB", `<row a="${"a".repeat(2_000_000)}"/>`, "too much"],
+  ["a row of 250,000 characters", formatRow(3, ["a".repeat(250_000)]), "too much"],
   ["endless nesting", "<a>".repeat(1000), "too much"],
   ["a value in column 201", '<row r="3"><c r="GS3"><v>1</v></c></row>', "more than 200 columns"],
   ["a shared string that it lacks", '<row r="3"><c r="A3" t="s"><v>0</v></c></row>', "damaged"],
@@ -220,6 +221,27 @@ test.each([
 ])("a workbook with %s is refused", async (_, rowsXml, expectedText) => {
   const { refusal } = await readFile(createWorkbook(formatRow(2, ANA) + rowsXml));
   expect(refusal?.message.en).toContain(expectedText);
+});
+
+/** `sheetsXml` follows the sheet of patients. */
+function createWorkbookWithSheets(sheetsXml: string): Promise<Buffer> {
+  const workbookXml = `<workbook><sheets><sheet name="A" r:id="r1"/>${sheetsXml}</sheets></workbook>`;
+  return createWorkbook(formatRow(2, ANA), { "xl/workbook.xml": workbookXml });
+}
+
+test("a macro module that is listed as a sheet is skipped", async () => {
+  const moduleXml = '<sheet name="Module1" state="veryHidden" r:id=""/>';
+  expect((await readFile(createWorkbookWithSheets(moduleXml))).sheet?.rows).toHaveLength(1);
+});
+
+test.each([
+  ["256 sheets", '<sheet name="B" r:id="r1"/>'.repeat(255)],
+  [
+    "a sheet of 1,000 attributes",
+    `<sheet r:id="r1" ${Array.from({ length: 1000 }, (_, index) => `a${index}=""`).join(" ")}/>`,
+  ],
+])("a workbook that lists %s is refused", async (_, sheetsXml) => {
+  expect((await readFile(createWorkbookWithSheets(sheetsXml))).refusal?.code).toBe("too_large");
 });
 
 test("one long string that many cells share is refused", async () => {

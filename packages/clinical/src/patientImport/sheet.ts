@@ -7,6 +7,8 @@ import { importFieldSchema, type ImportField } from "./fields";
 /** Rows with any text, below the header. */
 export const MAX_IMPORT_ROW_COUNT = 20_000;
 export const MAX_IMPORT_COLUMN_COUNT = 200;
+/** In characters. A row is parsed and checked in one step, which blocks the event loop. */
+export const MAX_IMPORT_ROW_LENGTH = 200_000;
 
 export const dateOrderSchema = z.enum(["dmy", "mdy"]);
 export type DateOrder = z.infer<typeof dateOrderSchema>;

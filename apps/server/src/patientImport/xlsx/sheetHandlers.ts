@@ -1,5 +1,9 @@
 import { formatNumber } from "@rubrica/clinical/common";
-import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "@rubrica/clinical/patientImport";
+import {
+  MAX_IMPORT_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_IMPORT_ROW_LENGTH,
+} from "@rubrica/clinical/patientImport";
 import {
   createTooMuchContentError,
   SheetRefusalError,
@@ -13,8 +17,6 @@ import type { XmlAttributes, XmlHandlers } from "./parseXml";
 const MAX_ROW_NUMBER = 1_048_576;
 /** Up to here, a cell past the limit on columns may still be blank, such as a "-". */
 const MAX_COLUMN_NUMBER = 2 * MAX_IMPORT_COLUMN_COUNT;
-/** Each cell of a row can refer to the same long string. */
-const MAX_ROW_TEXT_LENGTH = 1_000_000;
 const CODE_BEFORE_A = "A".charCodeAt(0) - 1;
 
 function createExtentError(rowNumber: number, columnNumber: number): SheetRefusalError {
@@ -69,7 +71,7 @@ export function createSheetHandlers(
     if (cell === "") return;
     if (columnNumber > MAX_COLUMN_NUMBER) throw createExtentError(rowNumber, columnNumber);
     rowTextLength += typeof cell === "string" ? cell.length : 0;
-    if (rowTextLength > MAX_ROW_TEXT_LENGTH) throw createTooMuchContentError();
+    if (rowTextLength > MAX_IMPORT_ROW_LENGTH) throw createTooMuchContentError();
     while (cells.length < columnNumber - 1) cells.push("");
     cells[columnNumber - 1] = cell;
   }

@@ -5,6 +5,10 @@ import { WORKBOOK_PATH, type WorkbookArchive } from "./workbookArchive";
 
 const RELATIONSHIPS_PATH = "xl/_rels/workbook.xml.rels";
 const MAX_ELEMENT_COUNT = 2000;
+/** Above the number that the schema gives any of the listed elements. */
+const MAX_ATTRIBUTE_COUNT = 50;
+/** Each sheet keeps its last rows unpacked, and a survey of each of its columns. */
+const MAX_SHEET_COUNT = 255;
 
 export type WorkbookLayout = {
   /** In the order of their tabs, without charts. */
@@ -26,8 +30,13 @@ async function listElements(
   const elements: Element[] = [];
   await archive.parsePart(path, {
     onOpenTag(name, getAttributes) {
-      if (names.includes(name)) elements.push({ name, attributes: getAttributes() });
-      if (elements.length > MAX_ELEMENT_COUNT) throw createTooMuchContentError();
+      if (!names.includes(name)) return;
+      const attributes = getAttributes();
+      elements.push({ name, attributes });
+      const attributeCount = Object.keys(attributes).length;
+      if (elements.length > MAX_ELEMENT_COUNT || attributeCount > MAX_ATTRIBUTE_COUNT) {
+        throw createTooMuchContentError();
+      }
     },
   });
   return elements;
@@ -59,11 +68,14 @@ export async function readWorkbookLayout(archive: WorkbookArchive): Promise<Work
     .filter(({ name }) => name === "sheet")
     .flatMap(({ attributes }) => {
       const sheetId = getRelationshipId(attributes);
+      // Excel lists a macro module of a converted .xls file as a sheet with no part.
+      if (sheetId === "") return [];
       const relationship = relationships.find(({ id }) => id === sheetId);
       if (!relationship) throw new Error(`Workbook has no relationship with id ${sheetId}`);
       const sheet = { name: decodeEntities(attributes.name), path: relationship.path };
       return relationship.type === "worksheet" ? [sheet] : [];
     });
+  if (sheets.length > MAX_SHEET_COUNT) throw createTooMuchContentError();
   return {
     sheets,
     sharedStringsPath: findOptionalPath("sharedStrings"),
