@@ -140,6 +140,8 @@ export async function convertImageUpload<Result>(
   // It waits for any import without its bytes or the conversion slot, so ordinary photos go on.
   return largeJobs.runInSlot(key, () =>
     imageConversions.runInSlot(key, async () => {
+      // V8 does not see libvips allocate, and would keep an import's garbage. `npm start` exposes `gc`.
+      globalThis.gc?.();
       const { image, metadata } = await openImage(context, upload, sidePixels);
       return encodeImage(image, metadata).catch(rejectMalformedImage);
     }),
