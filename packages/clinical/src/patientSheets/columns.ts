@@ -9,7 +9,13 @@ import {
 } from "../patientImport";
 import { isFollowUpHeading } from "./allergyHeadings";
 import { toExcerpt } from "./cells";
-import { isBareNameHeading, listHeadingWords, matchHeading, type HeadingMatch } from "./headings";
+import {
+  isBareNameHeading,
+  listHeadingWords,
+  matchHeading,
+  MAX_HEADING_LENGTH,
+  type HeadingMatch,
+} from "./headings";
 import type { TableSurvey } from "./tableSurvey";
 
 const OVERRIDE_RANK = -1;
@@ -46,7 +52,8 @@ function isFirstNameColumn(column: RankedColumn, columns: RankedColumn[]): boole
 /** After "Tem alergia?", the column "Qual?" names the allergy. */
 function isAllergyFollowUp(headings: string[], columnIndex: number): boolean {
   if (columnIndex === 0) return false;
-  if (!isFollowUpHeading(listHeadingWords(headings[columnIndex] ?? ""))) return false;
+  const heading = toExcerpt(headings[columnIndex] ?? "", MAX_HEADING_LENGTH);
+  if (!isFollowUpHeading(listHeadingWords(heading))) return false;
   return matchColumn(headings, columnIndex - 1)?.field === "allergies";
 }
 
