@@ -130,7 +130,7 @@ test("an extracted tooth is missing, beside those that were marked", async () =>
 });
 
 test("the doctor has a row in every worklist", async () => {
-  const counts = await readRecord("Maria", (tenant) => countWorklistRows(tenant, tenant.now));
+  const counts = await readRecord("Maria", (tenant) => countWorklistRows(tenant, tenant.now, {}));
   expect(Object.values(counts)).not.toContain(0);
 });
 
