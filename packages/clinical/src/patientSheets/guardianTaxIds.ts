@@ -34,10 +34,9 @@ export function refuseGuardianTaxId(
   today: CalendarDate,
 ): Reading<string> {
   if (reading.cause || guardianIndexes.length === 0) return reading;
-  if (!isYoungerThan(ADULT_AGE, birthDate, today)) return reading;
   const guardianKeys = guardianIndexes
     .flatMap((index) => getCellText(cells[index]).match(NUMBER_IN_TEXT) ?? [])
     .map(toComparisonKey);
-  const isGuardians = guardianKeys.includes(toComparisonKey(reading.value));
-  return isGuardians ? { cause: GUARDIAN_TAX_ID_CAUSE } : reading;
+  if (!guardianKeys.includes(toComparisonKey(reading.value))) return reading;
+  return isYoungerThan(ADULT_AGE, birthDate, today) ? { cause: GUARDIAN_TAX_ID_CAUSE } : reading;
 }
